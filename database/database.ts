@@ -1,0 +1,33 @@
+import { Mutex } from 'async-mutex';
+
+import type { SqlConnection } from '@/services/sql-connection';
+
+export interface Database extends SqlConnection {
+  /** Statements inside `task` must use its argument: calling the database itself would deadlock. */
+  runTransaction<Result>(task: (transaction: SqlConnection) => Promise<Result>): Promise<Result>;
+}
+
+/** Serialises access, because a statement on a shared connection joins any open transaction. */
+export function createDatabase(connection: SqlConnection): Database {
+  const mutex = new Mutex();
+  return {
+    executeScript: (sql) => mutex.runExclusive(() => connection.executeScript(sql)),
+    runStatement: (sql, parameters) =>
+      mutex.runExclusive(() => connection.runStatement(sql, parameters)),
+    selectRows: (sql, parameters) =>
+      mutex.runExclusive(() => connection.selectRows(sql, parameters)),
+    runTransaction: (task) =>
+      mutex.runExclusive(async () => {
+        await connection.executeScript('BEGIN IMMEDIATE');
+        try {
+          const result = await task(connection);
+          await connection.executeScript('COMMIT');
+          return result;
+        } catch (error) {
+          // After SQLITE_FULL the transaction is already rolled back, and ROLLBACK itself fails.
+          await connection.executeScript('ROLLBACK').catch(() => undefined);
+          throw error;
+        }
+      }),
+  };
+}

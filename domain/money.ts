@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+export const moneySchema = z.object({
+  minorUnits: z.int().nonnegative(),
+  /** ISO 4217 code. */
+  currency: z.string().regex(/^[A-Z]{3}$/),
+});
+export type Money = z.infer<typeof moneySchema>;
+
+// Stored amounts depend on these ISO 4217 exponents, so they must not vary with the phone's Intl data.
+const ZERO_DECIMAL_CURRENCIES = new Set(
+  'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' '),
+);
+const THREE_DECIMAL_CURRENCIES = new Set('BHD IQD JOD KWD LYD OMR TND'.split(' '));
+
+export function getCurrencyExponent(currency: string): number {
+  if (ZERO_DECIMAL_CURRENCIES.has(currency)) return 0;
+  return THREE_DECIMAL_CURRENCIES.has(currency) ? 3 : 2;
+}
+
+export function createMoney(majorUnits: number, currency: string): Money {
+  return { minorUnits: Math.round(majorUnits * 10 ** getCurrencyExponent(currency)), currency };
+}
+
+export function getMajorUnits({ minorUnits, currency }: Money): number {
+  return minorUnits / 10 ** getCurrencyExponent(currency);
+}
+
+export function formatMoney(money: Money, locale: string): string {
+  const majorUnits = getMajorUnits(money);
+  const fractionDigits = Number.isInteger(majorUnits) ? 0 : getCurrencyExponent(money.currency);
+  return majorUnits.toLocaleString(locale, {
+    style: 'currency',
+    currency: money.currency,
+    minimumFractionDigits: fractionDigits,
+    maximumFractionDigits: fractionDigits,
+  });
+}

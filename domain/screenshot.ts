@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+const frameSchema = z.object({
+  left: z.number(),
+  top: z.number(),
+  width: z.number(),
+  height: z.number(),
+});
+/** A rectangle in image pixels, with the origin at the top left. */
+export type Frame = z.infer<typeof frameSchema>;
+
+const recognizedLineSchema = z.object({ text: z.string(), frame: frameSchema });
+export type RecognizedLine = z.infer<typeof recognizedLineSchema>;
+
+/** An image outside the app, before import. */
+export interface ScreenshotSource {
+  uri: string;
+  /** The photo library's id, when the image came from there. */
+  assetId: string | null;
+  capturedAt: number | null;
+}
+
+export const screenshotSchema = z.object({
+  id: z.string(),
+  assetId: z.string().nullable(),
+  /** SHA-256 of the file, in hexadecimal. */
+  contentHash: z.string(),
+  imagePath: z.string(),
+  thumbnailPath: z.string(),
+  width: z.number(),
+  height: z.number(),
+  lines: z.array(recognizedLineSchema),
+  /** Decoded barcode payloads. */
+  barcodes: z.array(z.string()),
+  capturedAt: z.number(),
+  /** True when the source had no capture time, so `capturedAt` is the import time. */
+  isCaptureTimeEstimated: z.boolean(),
+  /** The phone's zone and locale at import. */
+  timeZone: z.string(),
+  locale: z.string(),
+});
+export type Screenshot = z.infer<typeof screenshotSchema>;

@@ -1,0 +1,63 @@
+import type { ReminderType } from '@/domain/reminder';
+
+export const OUTFITS = ['none', 'scarf', 'partyHat', 'sunglasses', 'chefHat'] as const;
+export type Outfit = (typeof OUTFITS)[number];
+
+export const SEASONS = ['spring', 'summer', 'autumn', 'winter'] as const;
+export type Season = (typeof SEASONS)[number];
+
+export const APP_ICONS = ['default', 'autumn', 'night', 'blossom'] as const;
+export type AppIcon = (typeof APP_ICONS)[number];
+
+export type PurchaseType = 'monthly' | 'lifetime' | 'none';
+
+export interface WatchedDirectory {
+  name: string;
+  /** A security-scoped bookmark, which keeps access across launches. */
+  bookmark: string;
+  /** Files last modified before this timestamp are not imported. */
+  selectedAt: number;
+}
+
+export interface Settings {
+  hasCompletedOnboarding: boolean;
+  isPro: boolean;
+  purchaseType: PurchaseType;
+  isAutoImportEnabled: boolean;
+  /** Automatic import has processed every screenshot captured before this timestamp. */
+  autoImportCursor: number | null;
+  disabledReminderTypes: ReminderType[];
+  homeView: 'tree' | 'list';
+  /** Leaves archived after this timestamp have not been announced on Home. */
+  lastHomeVisitAt: number | null;
+  lastCleanupAt: number | null;
+  lastReviewPromptAt: number | null;
+  hasMapConsent: boolean;
+  isMascotActivityEnabled: boolean;
+  isSystemSearchEnabled: boolean;
+  watchedDirectory: WatchedDirectory | null;
+  outfit: Outfit;
+  season: Season;
+  appIcon: AppIcon;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  hasCompletedOnboarding: false,
+  isPro: false,
+  purchaseType: 'none',
+  isAutoImportEnabled: false,
+  autoImportCursor: null,
+  // Nearby reminders need background location, so the user opts in.
+  disabledReminderTypes: ['nearby'],
+  homeView: 'tree',
+  lastHomeVisitAt: null,
+  lastCleanupAt: null,
+  lastReviewPromptAt: null,
+  hasMapConsent: false,
+  isMascotActivityEnabled: false,
+  isSystemSearchEnabled: true,
+  watchedDirectory: null,
+  outfit: 'none',
+  season: 'summer',
+  appIcon: 'default',
+};

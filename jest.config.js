@@ -1,0 +1,66 @@
+// These packages ship ES modules or JSX only, so Jest must transform them.
+const transformedPackages = [
+  '@expo',
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify/flash-list',
+  '@solar-icons',
+  'dom-serializer',
+  'domelementtype',
+  'domhandler',
+  'domutils',
+  'entities',
+  'expo',
+  'htmlparser2',
+  'image-dimensions',
+  'immer',
+  'lottie-react-native',
+  'p-timeout',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+];
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${transformedPackages.join('|')}))`,
+  '/node_modules/react-native-reanimated/plugin/',
+  '/node_modules/@react-native/babel-preset/',
+];
+
+const getTransformer = (platform) =>
+  require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];
+
+/** Suites named *.test.tsx need React Native, and run once for each platform. */
+const createPlatformProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transform: { '\\.mjs$': getTransformer(platform) },
+  transformIgnorePatterns,
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
+    // Solar ships .mjs files under the "import" export condition only.
+    '^@solar-icons/react-native/(.+/.+)$':
+      '<rootDir>/node_modules/@solar-icons/react-native/dist/icons/$1.mjs',
+  },
+});
+
+/** Suites named *.test.ts cover code that imports no React Native module. */
+const nodeProject = {
+  displayName: 'node',
+  testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+  transform: { '\\.m?[jt]sx?$': getTransformer('ios') },
+  transformIgnorePatterns,
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+};
+
+module.exports = {
+  // The first render transforms lazily required modules when the cache is cold.
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '2GB',
+  projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
+};
