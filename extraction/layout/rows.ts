@@ -1,0 +1,69 @@
+import type { RecognizedLine } from '@/domain/screenshot';
+import type { ExtractionInput } from '@/extraction/extraction-input';
+import { getCenterY, getHeight, getHorizontalOverlap } from '@/extraction/layout/box';
+import type { Box } from '@/extraction/layout/screen-document';
+
+export interface TextBox extends Box {
+  text: string;
+}
+
+const COORDINATE_PRECISION = 1e6;
+const IRREGULAR_TEXT = /[^ -~]| {2}/;
+
+export function normalizeText(text: string): string {
+  if (!IRREGULAR_TEXT.test(text)) return text.trim();
+  return text
+    .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+function createTextBox({ text, frame }: RecognizedLine, imageWidth: number): TextBox {
+  // Rounding removes the floating-point error that would make a threshold depend on the scale.
+  const normalize = (pixels: number): number =>
+    Math.round((pixels / imageWidth) * COORDINATE_PRECISION) / COORDINATE_PRECISION;
+  return {
+    text: text.trim(),
+    left: normalize(frame.left),
+    top: normalize(frame.top),
+    right: normalize(frame.left + frame.width),
+    bottom: normalize(frame.top + frame.height),
+  };
+}
+
+function compareHorizontally(first: TextBox, second: TextBox): number {
+  const difference =
+    first.left - second.left || first.top - second.top || first.right - second.right;
+  return difference || Number(first.text > second.text) - Number(first.text < second.text);
+}
+
+function isSameRow(first: Box, second: Box): boolean {
+  const smallerHeight = Math.min(getHeight(first), getHeight(second));
+  const verticalOverlap = Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top);
+  return verticalOverlap > smallerHeight / 2 && getHorizontalOverlap(first, second) < smallerHeight;
+}
+
+export function createTextBoxes({ lines, width }: ExtractionInput): TextBox[] {
+  return lines.map((line) => createTextBox(line, width || 1)).filter(({ text }) => text !== '');
+}
+
+/** Returns rows from top to bottom, each from left to right, whatever the order of `boxes`. */
+export function groupRows(boxes: TextBox[]): TextBox[][] {
+  const sortedBoxes = [...boxes].sort(
+    (first, second) => getCenterY(first) - getCenterY(second) || compareHorizontally(first, second),
+  );
+  const rows: TextBox[][] = [];
+  for (const box of sortedBoxes) {
+    const row = rows.at(-1);
+    if (row && isSameRow(row[0], box) && isSameRow(row[row.length - 1], box)) row.push(box);
+    else rows.push([box]);
+  }
+  return rows.map((row) => row.sort(compareHorizontally));
+}
+
+export function joinText(items: readonly { text: string }[], separator: string): string {
+  return items.map(({ text }) => text).join(separator);
+}

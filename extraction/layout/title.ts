@@ -1,0 +1,92 @@
+import { MAX_TITLE_LENGTH } from '@/domain/draft';
+import { getHeight, getWidth } from '@/extraction/layout/box';
+import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
+import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+
+const MAX_RELATIVE_HEIGHT = 2.2;
+const MIN_WORD_SHARE = 0.55;
+/** Character width divided by line height. Fragments of a picture fall outside this range. */
+const GLYPH_ASPECT_RANGE = { min: 0.25, max: 1.3 };
+const TITLE_WEIGHTS = {
+  perImageWidthFromTop: -0.15,
+  severalWords: 0.2,
+  shortWord: -0.9,
+  sentence: -0.25,
+  overlong: -0.5,
+};
+
+const WORD = /[\p{L}'&]{2,}/gu;
+const THREE_LETTERS = /\p{L}{3}/u;
+const LINK_OR_EMAIL = /^\S*(?:[/@]|\.[a-z]{2,})\S*$|https?:|www\.|\.com\b/i;
+const INTERFACE_PHRASE = createWordPattern(`
+  back, done, edit, cancel, close, share, save, next, menu, search, home, inbox, more, details,
+  overview, about, description, reviews, photos, directions, settings, sign (?:in|up), log ?in,
+  follow, subscribe, delivered, imessage, (?:text )?message, (?:see|view|show|read) (?:all|more),
+  add to \\w+, buy now, (?:get|buy|my|your) tickets?, advertisement, sponsored,
+  (?:event|order|product|ticket|booking|appointment) (?:details?|view|info), (?:edit|new) event`);
+const INTERFACE_LABEL = composePattern`^\W*${INTERFACE_PHRASE}\W*$`;
+const LEADING_SYMBOLS = /^[^\p{L}\d"'(#$£€₹]+/u;
+const TRAILING_SYMBOLS = /[\s,.:;|·•<>©®=~_-]+$/;
+
+/** Removes surrounding symbols and shortens `text` to a valid title length, at a word boundary. */
+export function formatTitle(text: string): string {
+  const title = text
+    .slice(0, 2 * MAX_TITLE_LENGTH)
+    .replace(/\s+/g, ' ')
+    .replace(LEADING_SYMBOLS, '')
+    .replace(TRAILING_SYMBOLS, '');
+  if (title.length <= MAX_TITLE_LENGTH) return title;
+  const spaceIndex = title.lastIndexOf(' ', MAX_TITLE_LENGTH - 1);
+  const endIndex = spaceIndex > MAX_TITLE_LENGTH / 2 ? spaceIndex : MAX_TITLE_LENGTH - 1;
+  return `${title.slice(0, endIndex).replace(TRAILING_SYMBOLS, '')}…`;
+}
+
+function isReadable({ text, lines: [line] }: Paragraph): boolean {
+  const glyphAspect = getWidth(line) / line.text.length / getHeight(line);
+  const isDistorted = glyphAspect < GLYPH_ASPECT_RANGE.min || glyphAspect > GLYPH_ASPECT_RANGE.max;
+  if ((isDistorted && text.length < 12) || !THREE_LETTERS.test(text)) return false;
+  const sample = text.slice(0, MAX_TITLE_LENGTH);
+  const wordShare = (sample.match(WORD) ?? []).join(' ').length / sample.length;
+  return (
+    wordShare >= MIN_WORD_SHARE && !INTERFACE_LABEL.test(sample) && !LINK_OR_EMAIL.test(sample)
+  );
+}
+
+function scoreTitle({ text, top, relativeHeight }: Paragraph): number {
+  return (
+    Math.min(relativeHeight, MAX_RELATIVE_HEIGHT) +
+    TITLE_WEIGHTS.perImageWidthFromTop * top +
+    (text.includes(' ') ? TITLE_WEIGHTS.severalWords : 0) +
+    (text.length <= 4 ? TITLE_WEIGHTS.shortWord : 0) +
+    (text.endsWith('.') ? TITLE_WEIGHTS.sentence : 0) +
+    (text.length > 1.5 * MAX_TITLE_LENGTH ? TITLE_WEIGHTS.overlong : 0)
+  );
+}
+
+/** Returns the most prominent paragraph that reads as a name: not a date, link or control. */
+export function findTitleParagraph(
+  document: ScreenDocument,
+  isEligible: (paragraph: Paragraph) => boolean = () => true,
+): Paragraph | null {
+  const dateParagraphs = new Set(
+    document.dates
+      .filter(({ text, paragraph }) => text.length > 0.6 * paragraph.text.length)
+      .map(({ paragraph }) => paragraph),
+  );
+  const best = document.paragraphs
+    .map((paragraph) => ({ paragraph, score: scoreTitle(paragraph) }))
+    .sort((first, second) => second.score - first.score)
+    .find(
+      ({ paragraph }) =>
+        !dateParagraphs.has(paragraph) && isReadable(paragraph) && isEligible(paragraph),
+    );
+  return best?.paragraph ?? null;
+}
+
+export function findTitle(
+  document: ScreenDocument,
+  isEligible?: (paragraph: Paragraph) => boolean,
+): string | null {
+  const paragraph = findTitleParagraph(document, isEligible);
+  return paragraph === null ? null : formatTitle(paragraph.text);
+}

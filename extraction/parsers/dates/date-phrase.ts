@@ -1,0 +1,37 @@
+/** What a date phrase is resolved against. */
+export interface DateContext {
+  /** YYYY-MM-DD on which the text was written. */
+  referenceDate: string;
+  /** HH:mm at which the text was written. */
+  referenceTime: string;
+  timeZone: string;
+  locale: string;
+}
+
+/** In order: "14 March", "14/03/2027", "the 14th", "Friday", "tomorrow". */
+export type DateForm = 'monthName' | 'numeric' | 'dayOfMonth' | 'weekday' | 'relative';
+
+/** Offsets in the parsed text. `endIndex` is exclusive. */
+export interface TextSpan {
+  index: number;
+  endIndex: number;
+}
+
+/** A date, a time or both, or a range of them: "Fri 14 March, 7-9pm ET". */
+export interface DatePhrase extends TextSpan {
+  text: string;
+  /** YYYY-MM-DD, or null for a time alone. */
+  date: string | null;
+  dateForm: DateForm | null;
+  hasYear: boolean;
+  /** Other plausible values of `date`. */
+  alternativeDates: string[];
+  endDate: string | null;
+  /** HH:mm, or null for a date alone. */
+  time: string | null;
+  endTime: string | null;
+  /** True for "7:30", which gives "07:30" as printed. False for "7:30pm", "07:30" and "19:30". */
+  isMeridiemMissing: boolean;
+  /** The IANA zone, when one is printed. */
+  timeZone: string | null;
+}
