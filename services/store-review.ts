@@ -1,0 +1,4 @@
+export interface StoreReview {
+  /** The system decides whether to show its prompt. */
+  requestReview(): Promise<void>;
+}
