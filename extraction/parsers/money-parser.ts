@@ -1,0 +1,101 @@
+import { createMoney, getCurrencyExponent, type Money } from '@/domain/money';
+import { parseCurrencyMarker, type CurrencyMarker } from '@/extraction/parsers/currency-table';
+
+export interface MoneyMatch {
+  money: Money;
+  /** The range of the amount together with its currency marker. */
+  startIndex: number;
+  endIndex: number;
+  /** True when the marker may be a unit or a word, as in "6 ft". */
+  isAmbiguous: boolean;
+}
+
+const SPACE_GROUPED_AMOUNT = String.raw`\d{1,3}(?:[ '’]\d{3}(?![\d%+])){1,3}(?:[.,]\d{1,2})?`;
+const PUNCTUATED_AMOUNT = String.raw`\d+(?:[.,]\d+){0,5}`;
+const FRACTION_ONLY_AMOUNT = String.raw`(?<=^|[\s$£€])\.\d{2}(?!\d)`;
+const AMOUNT = new RegExp(
+  `${SPACE_GROUPED_AMOUNT}|${PUNCTUATED_AMOUNT}|${FRACTION_ONLY_AMOUNT}`,
+  'g',
+);
+
+const SYMBOL = String.raw`[$£¥฿\u20a0-\u20bf]`;
+const WORD = String.raw`[^\s\d()*,:;~+–-]`;
+/** Longest form first: "US $", then "Rs.", then a symbol that touches other text. */
+const PREFIX_MARKERS = [
+  new RegExp(String.raw`\b([a-z]{2,3} \$) ?$`, 'i'),
+  new RegExp(String.raw`(?:^|[\s(:~+–-])(${WORD}+?)\.? ?$`),
+  new RegExp(`(${SYMBOL}) ?$`),
+];
+const SUFFIX_MARKERS = [
+  new RegExp(String.raw`^(?:[.,] ?[-–]{1,2})? ?(${WORD}+?)\.?(?=$|[\s()*,;/!?+–-])`),
+];
+/** In "Size 10 $ 25" the symbol belongs to the second number. */
+const NEXT_AMOUNT = /^ [$£₹] ?\d/;
+/** Minor units that are printed small or after the symbol: "$24 99", "24€99", "24, 99 €". */
+const DETACHED_MINOR_UNITS: [pattern: RegExp, replacement: string][] = [
+  [/^([$£€] ?[\d,]{1,7})\.? (\d{2})$/, '$1.$2'],
+  [/^([\d .]{1,7}?) ?€ ?(\d{2})$/, '$1,$2 €'],
+  [/^([\d.]{1,7}), (\d{2})(?= ?\D{1,4}$)/, '$1,$2'],
+];
+const MARKER_SEARCH_LENGTH = 12;
+const MAX_MAJOR_UNITS = 1e12;
+
+/** Reads "1,299.00", "1.299,00", "1 299" and "1,29,999". Returns null for a run that is too long. */
+export function parseAmount(text: string, currency: string): Money | null {
+  const groups = text.replace(/[ '’]/g, '').split(/[.,]/);
+  const lastGroup = groups[groups.length - 1];
+  const allowsThreeDecimals = getCurrencyExponent(currency) === 3 || groups[0] === '0';
+  const hasFraction = groups.length > 1 && (lastGroup.length !== 3 || allowsThreeDecimals);
+  const majorUnits = Number(
+    hasFraction ? `${groups.slice(0, -1).join('')}.${lastGroup}` : groups.join(''),
+  );
+  return majorUnits < MAX_MAJOR_UNITS ? createMoney(majorUnits, currency) : null;
+}
+
+type MarkerMatch = CurrencyMarker & { length: number };
+
+function findMarker(text: string, patterns: RegExp[], locale: string): MarkerMatch | null {
+  for (const pattern of patterns) {
+    const match = pattern.exec(text);
+    const marker = match && parseCurrencyMarker(match[1], locale);
+    if (marker) return { ...marker, length: match[0].length };
+  }
+  return null;
+}
+
+/** The suffix decides in "$20 CAD", but not in "$20 $30", where it starts the next amount. */
+function selectMarker(prefix: MarkerMatch | null, suffix: MarkerMatch | null): MarkerMatch | null {
+  if (prefix === null || suffix === null) return prefix ?? suffix;
+  const isPrefixVague = prefix.isShared || prefix.isAmbiguous;
+  return isPrefixVague && !suffix.isShared && !suffix.isAmbiguous ? suffix : prefix;
+}
+
+/** Finds each amount that has a currency symbol, code or name. `locale` resolves "$" and "kr". */
+export function findMoneyMatches(text: string, locale: string): MoneyMatch[] {
+  const matches: MoneyMatch[] = [];
+  for (const { 0: amount, index } of text.matchAll(AMOUNT)) {
+    const amountEnd = index + amount.length;
+    const searchStart = Math.max(matches.at(-1)?.endIndex ?? 0, index - MARKER_SEARCH_LENGTH);
+    const followingText = text.slice(amountEnd, amountEnd + MARKER_SEARCH_LENGTH);
+    const prefix = findMarker(text.slice(searchStart, index), PREFIX_MARKERS, locale);
+    const suffix = NEXT_AMOUNT.test(followingText)
+      ? null
+      : findMarker(followingText, SUFFIX_MARKERS, locale);
+    const marker = selectMarker(prefix, suffix);
+    const money = marker && parseAmount(amount, marker.currency);
+    if (!money) continue;
+    matches.push({
+      money,
+      startIndex: index - (prefix?.length ?? 0),
+      endIndex: amountEnd + (marker === suffix ? marker.length : 0),
+      isAmbiguous: marker.isAmbiguous,
+    });
+  }
+  return matches;
+}
+
+/** Rewrites a line that holds only a price with detached minor units, such as "$24 99". */
+export function joinMinorUnits(line: string): string {
+  const rule = DETACHED_MINOR_UNITS.find(([pattern]) => pattern.test(line));
+  return rule ? line.replace(...rule) : line;
+}

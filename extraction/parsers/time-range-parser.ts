@@ -1,0 +1,67 @@
+import { RANGE_SEPARATOR } from '@/extraction/parsers/weekday-set-parser';
+
+export interface TimeRange {
+  open: string;
+  close: string;
+}
+
+const HALF_DAY_MINUTES = 12 * 60;
+const DAY_MINUTES = 24 * 60;
+/** Without am or pm, "5-10" opens in the afternoon and "6-2" in the morning. */
+const EARLIEST_OPENING_MINUTES = 6 * 60;
+/** Without am or pm, "9-10" lasts thirteen hours, not one. */
+const MIN_INFERRED_DURATION_MINUTES = 61;
+
+const NAMED_TIME = '(?:12 ?)?(?:noon|midday|midnight)';
+const CLOCK_TIME = String.raw`\d{1,2}(?:[:.h]?\d{2}(?::00)?|h)?(?: ?(?:[ap]\.? ?m\b\.?|[ap]\b|hrs\b))?`;
+const TIME = `(?:${NAMED_TIME}|${CLOCK_TIME})`;
+/** Matches lower-case text, but no part of a price range, a date or a phone number. */
+export const TIME_RANGE = String.raw`(?<![\d$£€₹]|\d[-/.:])${TIME} ?${RANGE_SEPARATOR}\s?${TIME}(?!\d|-\d)`;
+
+const TIME_PATTERN = new RegExp(TIME, 'g');
+const MERIDIEM_OR_NAME = /[ap]|noon|midnight/;
+const CLOCK_PARTS = /^(\d{1,2}?)[:.h]?(\d{2})?(?::00)?(?!\d) ?([ap])?/;
+
+/** Returns each possible reading in minutes after midnight, the morning first. */
+function listReadings(time: string): number[] {
+  if (time.endsWith('midnight')) return [0];
+  if (/noon|midday/.test(time)) return [HALF_DAY_MINUTES];
+  const [, hourText = '', minuteText = '0', meridiem] = CLOCK_PARTS.exec(time) ?? [];
+  const [hour, minute] = [Number(hourText), Number(minuteText)];
+  if (hour > 24 || minute > 59) return [];
+  const isTwentyFourHour = hour > 12 || (meridiem === undefined && hourText.startsWith('0'));
+  if (isTwentyFourHour) return [(hour % 24) * 60 + minute];
+  const morning = (hour % 12) * 60 + minute;
+  if (meridiem === undefined) return [morning, morning + HALF_DAY_MINUTES];
+  return [meridiem === 'a' ? morning : morning + HALF_DAY_MINUTES];
+}
+
+function formatMinutes(minutes: number): string {
+  return [Math.floor(minutes / 60), minutes % 60]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
+}
+
+/** Lower is more plausible: the shortest duration that reaches the minimum. */
+function rankDuration([open, close]: number[]): number {
+  return (close - open - MIN_INFERRED_DURATION_MINUTES + 2 * DAY_MINUTES) % DAY_MINUTES;
+}
+
+/** Narrows an opening time without am or pm by how the closing time is written. */
+function narrowOpenReadings(readings: number[], closeText: string): number[] {
+  if (readings.length < 2 || MERIDIEM_OR_NAME.test(closeText)) return readings;
+  const [morning, afternoon] = readings;
+  const isTwentyFourHour = listReadings(closeText).length === 1;
+  // On a 24-hour clock only "12:xx", whose morning reading is under 60 minutes, is the afternoon.
+  return [morning < (isTwentyFourHour ? 60 : EARLIEST_OPENING_MINUTES) ? afternoon : morning];
+}
+
+/** Reads a match of `TIME_RANGE` as opening and closing times, and infers a missing am or pm. */
+export function parseTimeRange(text: string): TimeRange | null {
+  const [openText, closeText] = text.match(TIME_PATTERN) ?? [];
+  if (openText === undefined || closeText === undefined) return null;
+  const [best] = narrowOpenReadings(listReadings(openText), closeText)
+    .flatMap((open) => listReadings(closeText).map((close) => [open, close]))
+    .sort((first, second) => rankDuration(first) - rankDuration(second));
+  return best ? { open: formatMinutes(best[0]), close: formatMinutes(best[1]) } : null;
+}

@@ -1,0 +1,120 @@
+import { getCarrierUrl, type CarrierName } from '@/extraction/parsers/carrier-table';
+import {
+  hasFedExCheckDigit,
+  hasGs1CheckDigit,
+  hasModulo7CheckDigit,
+  hasS10CheckDigit,
+  hasUpsCheckDigit,
+} from '@/extraction/parsers/tracking-check-digits';
+
+type TrackingFormat = [
+  carrier: CarrierName | null,
+  pattern: RegExp,
+  hasCheckDigit?: (trackingNumber: string) => boolean,
+];
+
+/** Formats that identify a parcel and its carrier without any other text. */
+const DISTINCTIVE_FORMATS: TrackingFormat[] = [
+  ['UPS', /^1Z[A-Z\d]{8}\d{8}$/, hasUpsCheckDigit],
+  ['USPS', /^9[1-5]\d{20}(?:\d{4})?$/, hasGs1CheckDigit],
+  ['USPS', /^[A-Z]{2}\d{9}US$/, hasS10CheckDigit],
+  ['Royal Mail', /^[A-Z]{2}\d{9}GB$/, hasS10CheckDigit],
+  ['Australia Post', /^[A-Z]{2}\d{9}AU$/, hasS10CheckDigit],
+  ['India Post', /^[A-Z]{2}\d{9}IN$/, hasS10CheckDigit],
+  ['Canada Post', /^[A-Z]{2}\d{9}CA$/, hasS10CheckDigit],
+  ['An Post', /^[A-Z]{2}\d{9}IE$/, hasS10CheckDigit],
+  ['NZ Post', /^[A-Z]{2}\d{9}NZ$/, hasS10CheckDigit],
+  [null, /^[A-Z]{2}\d{9}[A-WYZ][A-Z]$/, hasS10CheckDigit],
+  ['Amazon', /^TB[ACM]\d{12}$/],
+  ['LaserShip', /^1LS\d{12}$|^1LS\d{13}-1$|^1LSC[XY][A-Z\d]{10}$/],
+  ['GOFO Express', /^GFUS\d{14}$/],
+  ['Spee-Dee', /^SP\d{18}$/],
+  ['Landmark Global', /^LTN\d{8,9}N1$/],
+  ['Yodel', /^J?JD\d{16}$/],
+  ['DHL', /^(?:JJD|JVGL)\d{10,20}$|^GM\d{16,18}$/],
+  ['YunExpress', /^YT\d{16}$/],
+  ['Ekart', /^FMP[CP]\d{10}$/],
+];
+
+/** Formats that other identifiers share, so they count only when the text names the carrier. */
+const GENERIC_FORMATS: TrackingFormat[] = [
+  ['FedEx', /^\d{12}$/, hasFedExCheckDigit],
+  ['FedEx', /^\d{15}$|^\d{20,34}$/],
+  ['DHL', /^\d{10,11}$/, hasModulo7CheckDigit],
+  ['USPS', /^\d{20}$/, hasGs1CheckDigit],
+  ['USPS', /^420\d{27,31}$/],
+  ['UPS', /^[A-Z]\d{10}$/],
+  ['OnTrac', /^[CD]\d{14}$/],
+  ['Canada Post', /^\d{16}$/, hasGs1CheckDigit],
+  ['Purolator', /^\d{12}$|^[A-Z]{3}\d{9}$/],
+  ['DPD', /^\d{14}[A-Z\d]?$/],
+  ['Evri', /^[HT][A-Z\d]{5}\d{10}$/],
+  ['Delhivery', /^\d{13,14}$/],
+  ['Blue Dart', /^\d{11}$/],
+];
+
+const MISREAD_DIGITS: Record<string, string | undefined> = { O: '0', I: '1', L: '1', S: '5' };
+const MAX_VARIANT_COUNT = 64;
+
+export interface TrackingMatch {
+  trackingNumber: string;
+  carrier: CarrierName | null;
+  /** False when the number has a carrier's shape but fails its check digit. */
+  isValid: boolean;
+}
+
+/** Returns `text` first, then its spellings with look-alike letters read as digits. */
+function listVariants(text: string): string[] {
+  const variants = [text];
+  for (const [index, character] of [...text].entries()) {
+    const digit = MISREAD_DIGITS[character];
+    if (digit === undefined || variants.length >= MAX_VARIANT_COUNT) continue;
+    variants.push(
+      ...variants.map((variant) => variant.slice(0, index) + digit + variant.slice(index + 1)),
+    );
+  }
+  return variants;
+}
+
+export function normalizeTrackingNumber(text: string): string {
+  return text.replace(/\s/g, '').toUpperCase();
+}
+
+/** Matches `text` against the distinctive formats and those of `namedCarriers`. */
+export function parseTrackingNumber(
+  text: string,
+  namedCarriers: CarrierName[],
+): TrackingMatch | null {
+  const formats = [
+    ...GENERIC_FORMATS.filter(([carrier]) => carrier !== null && namedCarriers.includes(carrier)),
+    ...DISTINCTIVE_FORMATS,
+  ];
+  const printedNumber = normalizeTrackingNumber(text);
+  const matches = listVariants(printedNumber).flatMap((trackingNumber) =>
+    formats
+      .filter(([, pattern]) => pattern.test(trackingNumber))
+      .map(([carrier, , hasCheckDigit]) => ({
+        trackingNumber,
+        carrier,
+        isValid: hasCheckDigit?.(trackingNumber) ?? true,
+      })),
+  );
+  return (
+    matches.find(({ isValid }) => isValid) ??
+    matches.find(({ trackingNumber }) => trackingNumber === printedNumber) ??
+    null
+  );
+}
+
+/** Returns the tracking page of `carrier`, else of the carrier that the number's format implies. */
+export function getTrackingUrl(
+  carrier: string | null,
+  trackingNumber: string | null,
+): string | null {
+  if (!trackingNumber) return null;
+  const compactNumber = normalizeTrackingNumber(trackingNumber);
+  return (
+    getCarrierUrl(carrier ?? '', compactNumber) ??
+    getCarrierUrl(parseTrackingNumber(compactNumber, [])?.carrier ?? '', compactNumber)
+  );
+}
