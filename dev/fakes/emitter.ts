@@ -1,0 +1,18 @@
+export interface Emitter<Event> {
+  /** Returns a function that removes `listener`. */
+  addListener(listener: (event: Event) => void): () => void;
+  emitEvent(event: Event): void;
+  hasListeners(): boolean;
+}
+
+export function createEmitter<Event = void>(): Emitter<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    addListener(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emitEvent: (event) => [...listeners].forEach((listener) => listener(event)),
+    hasListeners: () => listeners.size > 0,
+  };
+}
