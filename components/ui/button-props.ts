@@ -1,0 +1,17 @@
+import type { Icon } from '@solar-icons/react-native/lib/types';
+import type { ViewProps } from 'react-native';
+
+export interface ButtonAction {
+  label: string;
+  onPress: () => void;
+}
+
+export interface ButtonProps extends ButtonAction {
+  icon?: Icon;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  isDestructive?: boolean;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
+  style?: ViewProps['style'];
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BaseButton } from '@/components/ui/base-button';
+import type { ButtonProps } from '@/components/ui/button-props';
+import { SPACING, type ColorName } from '@/constants/theme';
+
+interface TextButtonProps extends ButtonProps {
+  color?: ColorName;
+}
+
+export function TextButton({
+  color = 'primary',
+  isDestructive,
+  style,
+  ...buttonProps
+}: TextButtonProps): ReactNode {
+  return (
+    <BaseButton
+      {...buttonProps}
+      color={isDestructive ? 'danger' : color}
+      style={[styles.button, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,93 @@
+import { CheckCircleIcon } from '@solar-icons/react-native/bold/check-circle';
+import { DangerCircleIcon } from '@solar-icons/react-native/bold/danger-circle';
+import { InfoCircleIcon } from '@solar-icons/react-native/bold/info-circle';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { AppText } from '@/components/ui/app-text';
+import type { ButtonAction } from '@/components/ui/button-props';
+import { useTabBarClearance } from '@/components/ui/tab-bar';
+import { TextButton } from '@/components/ui/text-button';
+import { RADII, SPACING } from '@/constants/theme';
+import { SECOND_MS } from '@/domain/duration';
+import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+
+const DURATION_MS = 4 * SECOND_MS;
+const DURATION_WITH_ACTION_MS = 8 * SECOND_MS;
+const ICONS = { success: CheckCircleIcon, info: InfoCircleIcon, error: DangerCircleIcon };
+
+interface ToastOptions {
+  message: string;
+  type?: keyof typeof ICONS;
+  action?: ButtonAction;
+}
+
+export function showToast(options: ToastOptions): void {
+  AccessibilityInfo.announceForAccessibility(options.message);
+  Toast.show({
+    type: 'app',
+    props: options,
+    visibilityTime: options.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+  });
+}
+
+function ToastCard({ message, type = 'success', action }: ToastOptions): ReactNode {
+  const { colors, tones } = useTheme();
+  const styles = useStyles();
+  const StatusIcon = ICONS[type];
+  return (
+    <View style={styles.card}>
+      <StatusIcon
+        size={22}
+        color={type === 'error' ? tones.danger.outline : colors.inversePrimary}
+      />
+      <AppText variant="label" color="inverseText" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <TextButton
+          label={action.label}
+          color="inversePrimary"
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+// The library keeps a hidden toast mounted, where a screen reader could still reach its action.
+const TOAST_CONFIG: ToastConfig = {
+  app: ({ isVisible, props }: ToastConfigParams<ToastOptions>) =>
+    isVisible && <ToastCard {...props} />,
+};
+
+export function ToastHost(): ReactNode {
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={useTabBarClearance() + SPACING.sm}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    width: '92%',
+    maxWidth: 450,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingStart: SPACING.md,
+    paddingEnd: SPACING.sm,
+    borderRadius: RADII.lg,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: `0 8px 24px ${colors.shadow}`,
+  },
+  message: { flex: 1, paddingVertical: SPACING.gap },
+}));
