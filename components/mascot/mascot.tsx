@@ -1,0 +1,67 @@
+import LottieView, { type AnimationObject } from 'lottie-react-native';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import catching from '@/assets/animations/catching.generated.json';
+import idle from '@/assets/animations/idle.generated.json';
+import pleased from '@/assets/animations/pleased.generated.json';
+import sleeping from '@/assets/animations/sleeping.generated.json';
+import type { Outfit } from '@/domain/settings';
+
+const ANIMATIONS = { idle, catching, pleased, sleeping };
+export type MascotPose = keyof typeof ANIMATIONS;
+
+// In the units of assets/mascot.svg. The tongue and hats extend past the right and top of this box.
+const LAYOUT_WIDTH = 210;
+const LAYOUT_HEIGHT = 165;
+const STILL_FRAME_PROGRESS = 0.5;
+
+/** Distances from the top left of the mascot, as fractions of its `width`. */
+export const MASCOT_GEOMETRY = {
+  height: LAYOUT_HEIGHT / LAYOUT_WIDTH,
+  feetY: 120 / LAYOUT_WIDTH,
+  tongueTipX: 254 / LAYOUT_WIDTH,
+  tongueTipY: 41 / LAYOUT_WIDTH,
+};
+
+interface MascotProps {
+  width: number;
+  pose?: MascotPose;
+  outfit?: Outfit;
+}
+
+function selectAnimation(pose: MascotPose, outfit: Outfit): AnimationObject {
+  const animation = ANIMATIONS[pose];
+  const layers = animation.layers.filter(
+    ({ nm: name }) => !name.startsWith('outfit-') || name === `outfit-${outfit}`,
+  );
+  return { ...animation, layers };
+}
+
+export function Mascot({ width, pose = 'idle', outfit = 'none' }: MascotProps): ReactNode {
+  const isMotionReduced = useReducedMotion();
+  const source = useMemo(() => selectAnimation(pose, outfit), [pose, outfit]);
+  const scale = width / LAYOUT_WIDTH;
+  return (
+    <View aria-hidden style={[styles.container, { width, height: LAYOUT_HEIGHT * scale }]}>
+      <View style={[styles.canvas, { width: source.w * scale, height: source.h * scale }]}>
+        <LottieView
+          key={`${pose} ${outfit}`}
+          testID="mascot"
+          source={source}
+          autoPlay={!isMotionReduced}
+          loop
+          progress={isMotionReduced ? STILL_FRAME_PROGRESS : undefined}
+          style={styles.animation}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { pointerEvents: 'none' },
+  canvas: { position: 'absolute', left: 0, bottom: 0 },
+  animation: { flex: 1 },
+});
