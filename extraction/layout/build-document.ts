@@ -1,6 +1,7 @@
 import { createDateValue } from '@/domain/date-value';
 import type { ExtractionInput } from '@/extraction/extraction-input';
 import { getHeight } from '@/extraction/layout/box';
+import { createMessages, isChatLayout, readChatContent } from '@/extraction/layout/chat';
 import { isRecognitionNoise, removeSystemInterface } from '@/extraction/layout/interface-noise';
 import { groupParagraphs } from '@/extraction/layout/paragraphs';
 import {
@@ -10,7 +11,17 @@ import {
   normalizeText,
   type TextBox,
 } from '@/extraction/layout/rows';
-import type { ScreenDocument, TextRow } from '@/extraction/layout/screen-document';
+import type {
+  ChatMessage,
+  DateCandidate,
+  Paragraph,
+  ScreenDocument,
+  TextLine,
+  TextRow,
+} from '@/extraction/layout/screen-document';
+import { findEmailTimestamp } from '@/extraction/layout/timestamp';
+import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
+import { parseDates } from '@/extraction/parsers/dates/parse-dates';
 
 /** Shorter lines are often icons or fragments of a picture. */
 const MIN_BODY_TEXT_LENGTH = 5;
@@ -21,16 +32,12 @@ function getBodyTextHeight(boxes: TextBox[]): number {
   return heights.sort((first, second) => first - second)[(heights.length - 1) >> 1] || 1;
 }
 
-function buildRows(input: ExtractionInput): TextRow[] {
-  const boxes = createTextBoxes(input)
-    .map((box) => ({ ...box, text: normalizeText(box.text) }))
-    .filter((box) => !isRecognitionNoise(box));
-  const rows = removeSystemInterface(groupRows(boxes), input.height / input.width);
-  const bodyTextHeight = getBodyTextHeight(rows.flat());
+function createRows(boxRows: TextBox[][]): TextRow[] {
+  const bodyTextHeight = getBodyTextHeight(boxRows.flat());
   let index = 0;
-  return rows.map((row, rowIndex) => ({
-    text: joinText(row, ' '),
-    lines: row.map((box) => ({
+  return boxRows.map((boxes, rowIndex) => ({
+    text: joinText(boxes, ' '),
+    lines: boxes.map((box) => ({
       ...box,
       relativeHeight: getHeight(box) / bodyTextHeight,
       index: index++,
@@ -39,21 +46,66 @@ function buildRows(input: ExtractionInput): TextRow[] {
   }));
 }
 
+function readContentRows(input: ExtractionInput): TextRow[] {
+  const boxes = createTextBoxes(input)
+    .map((box) => ({ ...box, text: normalizeText(box.text) }))
+    .filter((box) => !isRecognitionNoise(box));
+  return createRows(removeSystemInterface(groupRows(boxes), input.height / input.width));
+}
+
+function findLineAtOffset({ lines }: Paragraph, offset: number): TextLine {
+  let endOffset = 0;
+  return lines.find(({ text }) => (endOffset += text.length + 1) > offset) ?? lines[0];
+}
+
+/** Text from an earlier day is read from the start of that day. */
+function withReferenceDate(context: DateContext, date: string | null | undefined): DateContext {
+  return !date || date === context.referenceDate
+    ? context
+    : { ...context, referenceDate: date, referenceTime: '00:00' };
+}
+
+function findDateCandidates(
+  paragraphs: Paragraph[],
+  messages: ChatMessage[],
+  context: DateContext,
+): DateCandidate[] {
+  const sentDates = new Map(messages.map(({ paragraph, sentDate }) => [paragraph, sentDate]));
+  return paragraphs.flatMap((paragraph) =>
+    parseDates(paragraph.text, withReferenceDate(context, sentDates.get(paragraph))).map(
+      (phrase) => ({
+        ...phrase,
+        paragraph,
+        line: findLineAtOffset(paragraph, phrase.index),
+      }),
+    ),
+  );
+}
+
 export function buildDocument(input: ExtractionInput): ScreenDocument {
-  const rows = buildRows(input);
-  const paragraphs = groupParagraphs(rows);
-  const text = joinText(paragraphs, '\n');
   const { timeZone, locale } = input;
   const capture = createDateValue(input.capturedAt, timeZone);
-  return {
-    input,
-    lines: rows.flatMap(({ lines }) => lines),
-    rows,
-    paragraphs,
-    text,
-    words: new Set(text.toLowerCase().match(/[a-z]+/g)),
-    messages: [],
-    dates: [],
-    dateContext: { referenceDate: capture.date, referenceTime: capture.time, timeZone, locale },
+  const captureContext = {
+    referenceDate: capture.date,
+    referenceTime: capture.time,
+    timeZone,
+    locale,
   };
+
+  const contentRows = readContentRows(input);
+  const chat = isChatLayout(contentRows) ? readChatContent(contentRows, captureContext) : null;
+  const rows = chat ? createRows(groupRows(chat.lines)) : contentRows;
+  const lines = rows.flatMap((row) => row.lines);
+  const paragraphs = groupParagraphs(rows);
+  const messages = chat ? createMessages(paragraphs, chat) : [];
+
+  const emailTimestamp = findEmailTimestamp(lines, captureContext);
+  const dateContext = withReferenceDate(captureContext, emailTimestamp?.date);
+  const dates = findDateCandidates(paragraphs, messages, dateContext).filter(
+    ({ line }) => line !== emailTimestamp?.line,
+  );
+
+  const text = joinText(paragraphs, '\n');
+  const words = new Set(text.toLowerCase().match(/[a-z]+/g));
+  return { input, lines, rows, paragraphs, text, words, messages, dates, dateContext };
 }

@@ -1,5 +1,89 @@
+import { findNumbers, resolveNumbers } from '@/extraction/parsers/dates/bare-number';
+import {
+  findMonthNameDates,
+  findTimeOffsets,
+  MONTH_NAME,
+} from '@/extraction/parsers/dates/chrono-dates';
+import {
+  findColonTimes,
+  findMeridiemTimes,
+  findNamedTimes,
+  findSpokenTimes,
+  findWordTimes,
+} from '@/extraction/parsers/dates/clock-time';
 import type { DateContext, DatePhrase } from '@/extraction/parsers/dates/date-phrase';
+import { getTextAfter, type DateToken } from '@/extraction/parsers/dates/date-token';
+import { HOUR_WORD } from '@/extraction/parsers/dates/number-words';
+import { findNumericDates } from '@/extraction/parsers/dates/numeric-date';
+import { parsePrintedZone } from '@/extraction/parsers/dates/printed-zone';
+import {
+  findDayPeriods,
+  findDaysOfMonth,
+  findRelativeDays,
+} from '@/extraction/parsers/dates/relative-day';
+import { resolveGroup } from '@/extraction/parsers/dates/resolve-group';
+import { groupTokens, mergeWeekdays } from '@/extraction/parsers/dates/token-groups';
+import { maskSpans } from '@/extraction/parsers/dates/token-mask';
+import { findWeekdays } from '@/extraction/parsers/dates/weekday';
+import { composePattern } from '@/extraction/parsers/pattern';
 
-export function parseDates(_text: string, _context: DateContext): DatePhrase[] {
-  return [];
+/** No real paragraph is longer, and masking is quadratic in the length. */
+const MAX_TEXT_LENGTH = 2000;
+
+interface TokenParser {
+  /** A cheap test that every text with a token passes. */
+  hint: RegExp;
+  findTokens: (text: string, context: DateContext) => DateToken[];
+}
+
+/** Each parser sees only the text that the parsers before it have not read. */
+const TOKEN_PARSERS: readonly TokenParser[] = [
+  { hint: /\d[-/.]\d/, findTokens: findNumericDates },
+  { hint: /half |quarter | past |min\w* (?:to|after) /i, findTokens: findSpokenTimes },
+  { hint: /\b(?:noon|midday|midnight)|12noon/i, findTokens: findNamedTimes },
+  { hint: /[\d ][ap]\.? ?m\b/i, findTokens: findMeridiemTimes },
+  { hint: /\d:\d/, findTokens: findColonTimes },
+  { hint: /clock|hrs|(?:fifteen|twenty|thirty|forty|fifty)\b/i, findTokens: findWordTimes },
+  { hint: composePattern`(?:\b|\d)${MONTH_NAME}(?![a-z])`, findTokens: findMonthNameDates },
+  { hint: /\bin .{1,16}(?:min|hour|hr|day|week)| later| from now/i, findTokens: findTimeOffsets },
+  { hint: /\b(?:mon|tue|wed|thu|fri|sat|sun)/i, findTokens: findWeekdays },
+  { hint: /\b(?:to[dmn]|tm|2[mn]|yest|this |next |last )/i, findTokens: findRelativeDays },
+  { hint: /\d(?:st|nd|rd|th)|\bthe /i, findTokens: findDaysOfMonth },
+  { hint: /ning\b|noon|arvo|night|nite/i, findTokens: findDayPeriods },
+  { hint: composePattern`\d|\b${HOUR_WORD}\b`, findTokens: findNumbers },
+];
+
+function findTokens(text: string, context: DateContext): DateToken[] {
+  const tokens: DateToken[] = [];
+  let remainingText = text;
+  for (const parser of TOKEN_PARSERS) {
+    if (!parser.hint.test(remainingText)) continue;
+    const foundTokens = parser.findTokens(remainingText, context);
+    remainingText = maskSpans(remainingText, foundTokens);
+    tokens.push(...foundTokens);
+  }
+  return tokens.sort((first, second) => first.index - second.index);
+}
+
+/** Extends each time over the zone that is printed after it. */
+function attachZones(tokens: DateToken[], text: string, context: DateContext): DateToken[] {
+  const date = tokens.find((token) => token.type === 'day')?.date ?? context.referenceDate;
+  return tokens.map((token) => {
+    if (token.type !== 'time') return token;
+    const zone = parsePrintedZone(getTextAfter(text, token), date, context.timeZone);
+    return zone
+      ? { ...token, timeZone: zone.timeZone, endIndex: token.endIndex + zone.length }
+      : token;
+  });
+}
+
+/** Returns the dates, times and ranges in `text`, in order. Dashes must be hyphens. */
+export function parseDates(text: string, context: DateContext): DatePhrase[] {
+  const rawTokens = findTokens(text.slice(0, MAX_TEXT_LENGTH), context);
+  if (rawTokens.length === 0) return [];
+  const tokens = mergeWeekdays(
+    resolveNumbers(attachZones(rawTokens, text, context), text, context),
+    text,
+  );
+  return groupTokens(tokens, text).map((group) => resolveGroup(group, text, context));
 }

@@ -1,0 +1,154 @@
+import { getCenterX, getWidth } from '@/extraction/layout/box';
+import type {
+  ChatMessage,
+  Paragraph,
+  TextLine,
+  TextRow,
+} from '@/extraction/layout/screen-document';
+import { parseTimestamp } from '@/extraction/layout/timestamp';
+import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
+import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+
+// Distances are in units of the image width.
+const HEADER_BOTTOM = 0.33;
+const CENTER_TOLERANCE = 0.04;
+const OUTGOING_BUBBLE = { minLeft: 0.2, minRight: 0.72 };
+const MIN_CHAT_SCORE = 3;
+
+const CLOCK = /\d\d?[:.]\d\d(?: ?[ap]m)?/;
+/** Read marks are recognised as a few stray characters. */
+const READ_MARKS = /(?: ?[✓✔√/vw]{1,2})?/;
+const COMPOSER =
+  /^\W*(?:imessage|(?:(?:type|write|send) an? |text |rcs |sms |signal )?message(?: [#@]\S+| . (?:sms|rcs))?|aa)\W*$/i;
+const RECEIPT_WORD = createWordPattern('delivered, read, seen, sent, edited, sms');
+const RECEIPT = composePattern`^(?:${CLOCK}\W+)?${RECEIPT_WORD}(?:\W+(?:at )?(?:${CLOCK}|\w+day))?$`;
+const PRESENCE = /^(?:online|typing\W*|last seen .*|active (?:now|.* ago))$/i;
+const BARE_CLOCK = composePattern`^${CLOCK}${READ_MARKS}$`;
+const TRAILING_CLOCK = composePattern` ${CLOCK}${READ_MARKS}$`;
+const SENDER_AND_CLOCK = composePattern`^(?:\S+ ){1,3}(?:(?:today|yesterday) at )?${CLOCK}$`;
+const TIME_PREPOSITION = /(?:\b(?:at|by|for|from|to|till?|until|around|about|it|say)|[@-])$/i;
+const CONVERSATIONAL_WORD = createWordPattern(`
+  i, we, u, me, let's, lets, ok, okay, yes, yeah, yep, yup, nah, sure, lol, haha, hey, thanks, sorry, cool,
+  perfect, sounds, see you, wanna, can't, omg, guys, works`);
+
+function isCentered(line: TextLine): boolean {
+  return Math.abs(getCenterX(line) - 0.5) < CENTER_TOLERANCE && getWidth(line) < 0.6;
+}
+
+function isOutgoing({ left, right }: TextLine | Paragraph): boolean {
+  return left > OUTGOING_BUBBLE.minLeft && right > OUTGOING_BUBBLE.minRight;
+}
+
+export function isConversational({ text }: { text: string }): boolean {
+  return text.includes('?') || CONVERSATIONAL_WORD.test(text);
+}
+
+/** True for bubbles of informal text, or for a message field below any text. */
+export function isChatLayout(rows: TextRow[]): boolean {
+  const lines = rows.flatMap((row) => row.lines);
+  const bubbles = rows.map((row) => row.lines[0]).filter((line) => !isCentered(line));
+  const informalBubbles = bubbles.filter(isConversational);
+  const hasComposer = rows
+    .slice(-4)
+    .some((row) => row.lines.some(({ text }) => COMPOSER.test(text)));
+  const hasReceipt = lines.some((line) => line.left > 0.5 && RECEIPT.test(line.text));
+  const hasBothSides = informalBubbles.some(isOutgoing) && !bubbles.every(isOutgoing);
+  const timestampCount = lines.filter(
+    (line) => line.relativeHeight <= 1 && BARE_CLOCK.test(line.text),
+  ).length;
+  const hasSeparator = lines.some(
+    (line) => isCentered(line) && /^(?:today|yesterday)\b/i.test(line.text),
+  );
+  const score =
+    3 * Number(hasComposer) +
+    2 * Number(hasBothSides) +
+    Number(hasReceipt) +
+    Number(timestampCount >= 2 || hasSeparator) +
+    Math.min(2, informalBubbles.length >> 1);
+  return score >= MIN_CHAT_SCORE;
+}
+
+/** A time alone is a message when it has a bubble of its own, in the size of message text. */
+function isMessageTimestamp(line: TextLine, row: TextRow, messageHeight: number): boolean {
+  if (!BARE_CLOCK.test(line.text)) return false;
+  return row.lines.length > 1 || line.relativeHeight < 0.9 * messageHeight;
+}
+
+function getMessageHeight(lines: TextLine[]): number {
+  const heights = lines
+    .filter(({ text }) => text.split(' ', 4).length === 4)
+    .map((line) => line.relativeHeight);
+  return heights.sort((first, second) => first - second)[heights.length >> 1] ?? 1;
+}
+
+/** Recognition can join a bubble's timestamp to its last line. Such times ascend down the screen. */
+function removeJoinedTimestamps(
+  lines: TextLine[],
+  context: DateContext,
+  hasOtherTimestamps: boolean,
+): TextLine[] {
+  const stampedLines = lines.filter(
+    ({ text }) =>
+      TRAILING_CLOCK.test(text) &&
+      (!TIME_PREPOSITION.test(text.replace(TRAILING_CLOCK, '')) || /^\S+ today at/i.test(text)),
+  );
+  const times = stampedLines.map(
+    ({ text }) => parseTimestamp(TRAILING_CLOCK.exec(text)?.[0] ?? '', context)?.time ?? '',
+  );
+  const isAscending = times.every((time, index) => index === 0 || time >= times[index - 1]);
+  const isCommon = stampedLines.length >= Math.max(2, lines.length / (hasOtherTimestamps ? 4 : 3));
+  if (!isAscending || !isCommon) return lines;
+  const stampedLineSet = new Set(stampedLines);
+  return lines.map((line) => {
+    if (!stampedLineSet.has(line)) return line;
+    const text = line.text.replace(TRAILING_CLOCK, '');
+    return {
+      ...line,
+      text: SENDER_AND_CLOCK.test(line.text) ? text.replace(/ \w+day at$/i, '') : text,
+    };
+  });
+}
+
+export interface ChatContent {
+  /** Without separators, timestamps, receipts and the message field. */
+  lines: TextLine[];
+  /** The date of each day separator, by its top edge, from top to bottom. */
+  separators: { top: number; date: string }[];
+}
+
+export function readChatContent(rows: TextRow[], context: DateContext): ChatContent {
+  const allLines = rows.flatMap((row) => row.lines);
+  const messageHeight = getMessageHeight(allLines);
+  const content: ChatContent = { lines: [], separators: [] };
+  let timestampCount = 0;
+  for (const line of allLines) {
+    const row = rows[line.rowIndex];
+    const isCaption = isCentered(line) || line !== row.lines[0];
+    const timestamp = isCaption ? parseTimestamp(line.text, context) : null;
+    if (timestamp?.date) content.separators.push({ top: line.top, date: timestamp.date });
+    else if (timestamp || isMessageTimestamp(line, row, messageHeight)) timestampCount++;
+    else if (![COMPOSER, RECEIPT, PRESENCE].some((pattern) => pattern.test(line.text)))
+      content.lines.push(line);
+  }
+  return { ...content, lines: removeJoinedTimestamps(content.lines, context, timestampCount > 0) };
+}
+
+/** Returns the paragraphs below the header as messages. A cropped image has no header. */
+export function createMessages(
+  paragraphs: Paragraph[],
+  { separators }: ChatContent,
+): ChatMessage[] {
+  let separatorIndex = -1;
+  return paragraphs
+    .filter(
+      (paragraph) =>
+        paragraph.bottom > HEADER_BOTTOM ||
+        isConversational(paragraph) ||
+        /\d/.test(paragraph.text),
+    )
+    .map((paragraph) => {
+      while (separators[separatorIndex + 1]?.top < paragraph.top) separatorIndex++;
+      const side = isOutgoing(paragraph) ? 'outgoing' : 'incoming';
+      return { paragraph, side, sentDate: separators[separatorIndex]?.date ?? null };
+    });
+}

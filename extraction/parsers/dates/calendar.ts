@@ -1,0 +1,46 @@
+import { addDays, getWeekday } from '@/domain/date-value';
+
+/** A date without a year can be this far in the past before it means next year. */
+const MAX_PAST_DAYS = 30;
+const MAX_SEARCH_DAYS = 366;
+
+/** Returns YYYY-MM-DD, or null when the day does not exist. */
+export function createDate(year: number, month: number, day: number): string | null {
+  const date = new Date(Date.UTC(year, month - 1, day));
+  const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
+  return exists ? date.toISOString().slice(0, 10) : null;
+}
+
+export function getYear(date: string): number {
+  return Number(date.slice(0, 4));
+}
+
+/** Returns `day` of the month that is `monthOffset` months after that of `date`. */
+export function createDateInMonth(date: string, monthOffset: number, day: number): string | null {
+  const monthIndex = 12 * getYear(date) + Number(date.slice(5, 7)) - 1 + monthOffset;
+  return createDate(Math.floor(monthIndex / 12), (monthIndex % 12) + 1, day);
+}
+
+/** Returns the readings of a date without a year, most plausible first. */
+export function listYearReadings(month: number, day: number, referenceDate: string): string[] {
+  const earliestDate = addDays(referenceDate, -MAX_PAST_DAYS);
+  const dates = [-1, 0, 1]
+    .map((yearOffset) => createDate(getYear(referenceDate) + yearOffset, month, day))
+    .filter((date) => date !== null);
+  const pastDates = dates.filter((date) => date < earliestDate);
+  return [...dates.slice(pastDates.length), ...pastDates.reverse()];
+}
+
+/** Returns the first date on or after `date` that falls on `weekday`. */
+export function getUpcomingWeekday(date: string, weekday: number): string {
+  return addDays(date, (weekday - getWeekday(date) + 7) % 7);
+}
+
+/** Returns the nearest date from `startDate` in `direction` that ends with `suffix`, such as "-07-23". */
+export function findDateWithSuffix(startDate: string, direction: 1 | -1, suffix: string): string {
+  for (let dayCount = 0; dayCount <= MAX_SEARCH_DAYS; dayCount++) {
+    const date = addDays(startDate, direction * dayCount);
+    if (date.endsWith(suffix)) return date;
+  }
+  return startDate;
+}

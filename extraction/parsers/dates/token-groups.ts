@@ -1,0 +1,117 @@
+import { addDays, getWeekday } from '@/domain/date-value';
+import { getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
+import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
+import {
+  getTextBefore,
+  getTextBetween,
+  RANGE_SEPARATOR,
+  type DateToken,
+  type DayPeriod,
+  type DayToken,
+  type TimeToken,
+} from '@/extraction/parsers/dates/date-token';
+import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+
+/** The tokens of one phrase. A second day or time is the end of a range. */
+export interface TokenGroup extends TextSpan {
+  days: DayToken[];
+  times: TimeToken[];
+  period: DayPeriod | null;
+}
+
+const MAX_GAP_LENGTH = 24;
+const PUNCTUATION = /[ ,:·•|@()«»*/-]*/;
+const CONNECTING_WORD = createWordPattern(
+  'at, on, of, from, for, by, around, about, between, the, starting, starts',
+);
+const CONNECTOR = composePattern`^${PUNCTUATION}(?:${CONNECTING_WORD}${PUNCTUATION}){0,2}$`;
+const SAME_DAY_GAP = /^\.?[ ,·•|(-]*(?:the )?$/i;
+const RESCHEDULING = /\b(?:mov|chang|reschedul|push|switch|postpon|shift)\w+ (?:\w+ ){0,3}from $/i;
+
+function isNamedDay({ form }: DayToken): boolean {
+  return form === 'weekday' || form === 'relative';
+}
+
+/** Selects the reading of `day` that falls on the weekday of `namedDay`, or marks the conflict. */
+function applyWeekday(day: DayToken, namedDay: DayToken): DayToken {
+  const weekday = getWeekday(namedDay.date);
+  const date = [day.date, ...day.fallbackDates].find((reading) =>
+    namedDay.form === 'weekday' ? getWeekday(reading) === weekday : reading === namedDay.date,
+  );
+  if (date !== undefined) {
+    // A weekday that selects an earlier year can be a misprint.
+    const isDoubtful = day.form === 'monthName' && date < day.date;
+    return { ...day, date, alternativeDates: isDoubtful ? [day.date] : [] };
+  }
+  if (namedDay.form === 'relative') return day;
+  return { ...day, alternativeDates: [getUpcomingWeekday(addDays(day.date, -3), weekday)] };
+}
+
+/** Merges the two tokens of "Friday 14 March", "14 March (Fri)" or "Tomorrow, 14 March". */
+export function mergeWeekdays(tokens: DateToken[], text: string): DateToken[] {
+  const mergedTokens: DateToken[] = [];
+  for (const token of tokens) {
+    const previous = mergedTokens.at(-1);
+    if (previous?.type !== 'day' || token.type !== 'day' || !isSameDay(previous, token, text)) {
+      mergedTokens.push(token);
+      continue;
+    }
+    const day = isNamedDay(token) ? applyWeekday(previous, token) : applyWeekday(token, previous);
+    const endIndex = token.endIndex + Number(text[token.endIndex] === ')');
+    mergedTokens.splice(-1, 1, { ...day, index: previous.index, endIndex });
+  }
+  return mergedTokens;
+}
+
+function isSameDay(first: DayToken, second: DayToken, text: string): boolean {
+  const gap = getTextBetween(text, first, second);
+  if (!SAME_DAY_GAP.test(gap)) return false;
+  if (!isNamedDay(second)) return isNamedDay(first);
+  return !/[.-]/.test(gap) && (!isNamedDay(first) || first.date === second.date);
+}
+
+function continuesRange(group: TokenGroup, gap: string, text: string): boolean {
+  const textBefore = getTextBefore(text, group);
+  if (RANGE_SEPARATOR.test(gap)) return !RESCHEDULING.test(textBefore);
+  return (
+    /^ and $/i.test(gap) && /\bbetween /i.test(textBefore + text.slice(group.index, group.endIndex))
+  );
+}
+
+function canJoin(group: TokenGroup, token: DateToken, text: string): boolean {
+  const gap = getTextBetween(text, group, token);
+  if (gap.length > MAX_GAP_LENGTH) return false;
+  if (token.type === 'period') return CONNECTOR.test(gap);
+  const [sameTypeTokens, otherTokens] =
+    token.type === 'day' ? [group.days, group.times] : [group.times, group.days];
+  if (sameTypeTokens.length !== 1) return sameTypeTokens.length === 0 && CONNECTOR.test(gap);
+  if (continuesRange(group, gap, text)) return true;
+  if (token.type === 'day' && /^ ?(?:&|and) ?$/i.test(gap)) {
+    return addDays(token.date, -1).slice(8) === group.days[0].date.slice(8);
+  }
+  // The second time of "Fri 9am - Sun 6pm" follows the end day, not the separator.
+  return (
+    otherTokens.length === 2 &&
+    sameTypeTokens[0].index > otherTokens[0].index &&
+    otherTokens[1].endIndex === group.endIndex &&
+    CONNECTOR.test(gap)
+  );
+}
+
+export function groupTokens(tokens: DateToken[], text: string): TokenGroup[] {
+  const groups: TokenGroup[] = [];
+  for (const token of tokens) {
+    let group = groups.at(-1);
+    if (group === undefined || !canJoin(group, token, text)) {
+      group = { index: token.index, endIndex: token.endIndex, days: [], times: [], period: null };
+      groups.push(group);
+    }
+    // A leading period can belong to a name, as in "Quiz night, Friday 8pm", so the span omits it.
+    if (group.days.length + group.times.length === 0) group.index = token.index;
+    group.endIndex = token.endIndex;
+    if (token.type === 'day') group.days.push(token);
+    if (token.type === 'time') group.times.push(token);
+    if (token.type === 'period') group.period ??= token.period;
+  }
+  return groups.filter(({ days, times }) => days.length + times.length > 0);
+}

@@ -1,0 +1,87 @@
+import { addDays, countDaysBetween, getWeekday } from '@/domain/date-value';
+import { createDateInMonth, getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
+import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
+import {
+  createDayToken,
+  getSpan,
+  getTextAfter,
+  getTextBefore,
+  type DayToken,
+} from '@/extraction/parsers/dates/date-token';
+import { parseNumber } from '@/extraction/parsers/dates/number-words';
+import { composePattern, createGlobalPattern, findMatches } from '@/extraction/parsers/pattern';
+
+const WEEKDAY_PREFIXES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
+const MONDAY = 1;
+
+export const WEEKDAY_NAME =
+  /(?:sun|mon|tues|wednes|thurs|fri|satur)day|sun|mon|tues?|weds?|thu(?:rs?)?|fri|sat/i;
+const PREFIX =
+  /(?:next|this) week(?: on|,)?|a week (?:on|from)|(?:this )?(?:up)?coming|this|next|last|first|second|third|fourth/;
+const SUFFIX = /(?:of )?(?:next|this) week|after next|week/;
+const WEEKDAY = createGlobalPattern(
+  composePattern`\b(?:(${PREFIX}) )?(${WEEKDAY_NAME})(?:,? (${SUFFIX}))?\b`,
+);
+
+// "sat", "sun" and "wed" are also ordinary words.
+const HOMONYM = /^(?:sat|sun|wed|mon)$/i;
+const HOMONYM_BEFORE = /(?:\b(?:i|we|he|she|they|the|just|was|full|newly) |c')$/i;
+const HOMONYM_AFTER = /^[ -](?:down|there|next to|through|nav|cream|dried|exposure|protection)\b/i;
+const MONTH_REFERENCE = /\b(this|next) month\b/i;
+
+function isHomonym(text: string, match: RegExpExecArray): boolean {
+  if (!HOMONYM.test(match[0])) return false;
+  const span = getSpan(match);
+  return (
+    HOMONYM_BEFORE.test(getTextBefore(text, span)) || HOMONYM_AFTER.test(getTextAfter(text, span))
+  );
+}
+
+/** Returns the date, followed by its alternatives. Weeks start on Monday. */
+function listWeekdayReadings(weekday: number, modifier: string, referenceDate: string): string[] {
+  const upcomingDate = getUpcomingWeekday(referenceDate, weekday);
+  const followingDate = addDays(upcomingDate, 7);
+  if (modifier === 'last') return [addDays(upcomingDate, -7)];
+  if (/^(?:a )?week|after next/.test(modifier)) return [followingDate];
+  if (!modifier.includes('next')) {
+    return upcomingDate === referenceDate ? [upcomingDate, followingDate] : [upcomingDate];
+  }
+  const nextWeekDate = getUpcomingWeekday(
+    getUpcomingWeekday(addDays(referenceDate, 1), MONDAY),
+    weekday,
+  );
+  if (modifier.includes('week') || getWeekday(referenceDate) === weekday) return [nextWeekDate];
+  if (nextWeekDate !== upcomingDate) return [nextWeekDate, upcomingDate];
+  return countDaysBetween(referenceDate, upcomingDate) <= 2
+    ? [upcomingDate, followingDate]
+    : [upcomingDate];
+}
+
+/** Resolves "the first Monday of next month". */
+function listOrdinalReadings(
+  weekday: number,
+  ordinal: number,
+  text: string,
+  referenceDate: string,
+): string[] {
+  const monthName = MONTH_REFERENCE.exec(text)?.[1].toLowerCase();
+  const weekStart =
+    monthName && createDateInMonth(referenceDate, Number(monthName === 'next'), 7 * ordinal - 6);
+  return weekStart ? [getUpcomingWeekday(weekStart, weekday)] : [];
+}
+
+/** Finds "Fri", "next Friday", "Friday next week" and "a week on Friday". */
+export function findWeekdays(text: string, { referenceDate }: DateContext): DayToken[] {
+  return findMatches(text, WEEKDAY)
+    .filter((match) => !isHomonym(text, match))
+    .flatMap((match) => {
+      const weekday = WEEKDAY_PREFIXES.indexOf(match[2].slice(0, 3).toLowerCase());
+      const modifier = (match[3] ?? match[1] ?? '').toLowerCase();
+      const ordinal = parseNumber(modifier);
+      const [date, ...alternativeDates] =
+        ordinal > 0
+          ? listOrdinalReadings(weekday, ordinal, text, referenceDate)
+          : listWeekdayReadings(weekday, modifier, referenceDate);
+      return date ? [createDayToken(getSpan(match), 'weekday', date, { alternativeDates })] : [];
+    });
+}
