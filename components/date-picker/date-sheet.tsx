@@ -1,0 +1,121 @@
+import { GlobalIcon } from '@solar-icons/react-native/bold/global';
+import { SunIcon } from '@solar-icons/react-native/bold/sun';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CalendarPicker } from '@/components/date-picker/calendar-picker';
+import { TimePicker } from '@/components/date-picker/time-picker';
+import { TimeZoneList } from '@/components/date-picker/time-zone-list';
+import { PrimaryButton } from '@/components/ui/primary-button';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SettingsGroup } from '@/components/ui/settings-group';
+import { SettingsRow } from '@/components/ui/settings-row';
+import { Sheet } from '@/components/ui/sheet';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { TextButton } from '@/components/ui/text-button';
+import { SPACING } from '@/constants/theme';
+import { formatCalendarDay, formatTime } from '@/domain/date-format';
+import { createDateValue, type DateValue, type TimeContext } from '@/domain/date-value';
+import { getTimeZoneCity } from '@/domain/time-zone';
+
+const DEFAULT_TIME = '12:00';
+
+interface DateSheetProps {
+  title: string;
+  initialValue: DateValue;
+  time: TimeContext;
+  isDateOnly: boolean;
+  onSubmit: (value: DateValue | null) => void;
+  onClose: () => void;
+}
+
+export function DateSheet({
+  title,
+  initialValue,
+  time,
+  isDateOnly,
+  onSubmit,
+  onClose,
+}: DateSheetProps): ReactNode {
+  const [date, setDate] = useState(initialValue.date);
+  const [timeOfDay, setTimeOfDay] = useState(initialValue.time ?? DEFAULT_TIME);
+  const [isAllDay, setIsAllDay] = useState(initialValue.time === null);
+  const [timeZone, setTimeZone] = useState(initialValue.timeZone);
+  const [page, setPage] = useState<'date' | 'time'>('date');
+  const [isTimeZoneSheetOpen, setIsTimeZoneSheetOpen] = useState(false);
+  const draft = { date, time: isAllDay ? null : timeOfDay, timeZone };
+
+  function selectTimeZone(nextTimeZone: string): void {
+    setTimeZone(nextTimeZone);
+    setIsTimeZoneSheetOpen(false);
+  }
+
+  const footer = (
+    <View style={styles.footer}>
+      <TextButton
+        label="Clear"
+        color="textSecondary"
+        onPress={() => onSubmit(null)}
+        style={styles.clearButton}
+      />
+      <PrimaryButton label="Done" onPress={() => onSubmit(draft)} style={styles.doneButton} />
+    </View>
+  );
+  const datePage = (
+    <CalendarPicker
+      selectedDate={date}
+      today={createDateValue(time.now, time.timeZone).date}
+      locale={time.locale}
+      onSelect={setDate}
+    />
+  );
+  const timePage = (
+    <>
+      <SettingsGroup>
+        <SwitchRow icon={SunIcon} label="All day" value={isAllDay} onValueChange={setIsAllDay} />
+        <SettingsRow
+          icon={GlobalIcon}
+          label="Time zone"
+          value={getTimeZoneCity(timeZone)}
+          onPress={() => setIsTimeZoneSheetOpen(true)}
+        />
+      </SettingsGroup>
+      {!isAllDay && <TimePicker value={timeOfDay} locale={time.locale} onChange={setTimeOfDay} />}
+    </>
+  );
+
+  return (
+    <>
+      <Sheet isOpen title={title} onClose={onClose} footer={footer}>
+        {!isDateOnly && (
+          <SegmentedControl
+            accessibilityLabel="Date or time"
+            options={[
+              { value: 'date', label: formatCalendarDay(date, time) },
+              { value: 'time', label: isAllDay ? 'All day' : formatTime(timeOfDay, time.locale) },
+            ]}
+            value={page}
+            onChange={setPage}
+          />
+        )}
+        <View style={styles.page}>{page === 'date' ? datePage : timePage}</View>
+      </Sheet>
+      <Sheet
+        isOpen={isTimeZoneSheetOpen}
+        isFullHeight
+        title="Time zone"
+        onClose={() => setIsTimeZoneSheetOpen(false)}
+      >
+        <TimeZoneList value={draft} viewerTimeZone={time.timeZone} onSelect={selectTimeZone} />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Fits either page, so that the sheet keeps its height when the page changes.
+  page: { minHeight: 408, gap: SPACING.gap },
+  footer: { flexDirection: 'row', gap: SPACING.sm },
+  clearButton: { flex: 1 },
+  doneButton: { flex: 2 },
+});

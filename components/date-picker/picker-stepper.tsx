@@ -1,0 +1,36 @@
+import { AltArrowLeftIcon } from '@solar-icons/react-native/linear/alt-arrow-left';
+import { AltArrowRightIcon } from '@solar-icons/react-native/linear/alt-arrow-right';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+
+interface PickerStepperProps extends PropsWithChildren {
+  unit: 'minute' | 'month' | 'year';
+  onStep: (step: number) => void;
+}
+
+export function PickerStepper({ unit, onStep, children }: PickerStepperProps): ReactNode {
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon={AltArrowLeftIcon}
+        accessibilityLabel={`Previous ${unit}`}
+        onPress={() => onStep(-1)}
+      />
+      <View aria-live="polite" style={styles.value}>
+        {children}
+      </View>
+      <IconButton
+        icon={AltArrowRightIcon}
+        accessibilityLabel={`Next ${unit}`}
+        onPress={() => onStep(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  value: { flex: 1 },
+});
