@@ -1,4 +1,5 @@
 const LINK_PREFIX = 'nableaf://';
+const SHORTCUT_QUERY = '?source=shortcut';
 const SCREEN_TARGETS = ['home', 'import', 'cleanup', 'challenge'] as const;
 const LEAF_TARGETS = ['leaf', 'ticket'] as const;
 
@@ -9,6 +10,15 @@ export type AppLink =
 /** Returns "nableaf://import" or "nableaf://leaf/ID". */
 export function formatAppLink(link: AppLink): string {
   return LINK_PREFIX + ('leafId' in link ? `${link.target}/${link.leafId}` : link.target);
+}
+
+/** Marks `link` as sent by a voice intent, a shortcut or system search, which are Pro features. */
+export function formatShortcutLink(link: AppLink): string {
+  return formatAppLink(link) + SHORTCUT_QUERY;
+}
+
+export function isShortcutLink(url: string): boolean {
+  return url.endsWith(SHORTCUT_QUERY);
 }
 
 /** Returns null for another scheme, an unknown target or a missing leaf id. */

@@ -1,0 +1,29 @@
+import type { TimeContext } from '@/domain/date-value';
+import type { LeafSummary } from '@/domain/leaf-summary';
+import { compareByUrgency } from '@/domain/lifecycle';
+import { formatAbsoluteDate } from '@/domain/system/absolute-date';
+
+/** The catalogue is kept in UserDefaults and reindexed whole on each change. */
+export const MAX_SEARCH_ENTRY_COUNT = 500;
+
+export interface SearchEntry {
+  /** The leaf's id. */
+  id: string;
+  title: string;
+  subtitle?: string;
+}
+
+/** Returns the most urgent leaves that are neither sensitive nor past their free access. */
+export function createSearchEntries(
+  leaves: readonly LeafSummary[],
+  time: TimeContext,
+): SearchEntry[] {
+  // One blank title would make expo-app-intents reject the whole catalogue.
+  return leaves
+    .filter(({ details, title }) => details !== null && title.trim() !== '')
+    .sort(compareByUrgency)
+    .slice(0, MAX_SEARCH_ENTRY_COUNT)
+    .map(({ id, title, period }) =>
+      period ? { id, title, subtitle: formatAbsoluteDate(period.start, time) } : { id, title },
+    );
+}

@@ -1,0 +1,91 @@
+import { formatAppLink } from '@/domain/app-link';
+import { formatTime } from '@/domain/date-format';
+import type { LeafFields } from '@/domain/leaf-fields';
+import type { TicketWindow } from '@/domain/ticket-window';
+
+type TripFields = LeafFields<'trip'>;
+
+/** Keeps a Live Activity's content under ActivityKit's limit of 4 KB. */
+const MAX_TITLE_LENGTH = 80;
+const MAX_VALUE_LENGTH = 16;
+const SEPARATOR = ' · ';
+
+export const TRIP_SYMBOL_NAMES = {
+  flight: 'airplane',
+  train: 'tram.fill',
+  coach: 'bus.fill',
+  ferry: 'ferry.fill',
+  stay: 'bed.double.fill',
+} as const satisfies Record<TripFields['mode'], string>;
+
+interface TicketField {
+  label: string;
+  value: string;
+}
+
+/** Readable on a locked phone, so it omits the booking reference and the passenger's name. */
+export interface TicketContent {
+  leafId: string;
+  url: string;
+  title: string;
+  /** The name of an SF Symbol. */
+  symbolName: (typeof TRIP_SYMBOL_NAMES)[TripFields['mode']];
+  /** Gate, seat and terminal, where known. */
+  fields: TicketField[];
+  /** "Gate B22 · Seat 14A" */
+  summary: string;
+  /** "Boards 18:45 · Departs 19:30", in the origin's local time. Empty when no time is known. */
+  schedule: string;
+  endAt: number;
+}
+
+export function truncateText(text: string, maxLength: number): string {
+  const characters = [...text];
+  return characters.length > maxLength ? `${characters.slice(0, maxLength - 1).join('')}…` : text;
+}
+
+function listTicketFields({ mode, gate, seat, terminal }: TripFields): TicketField[] {
+  return [
+    { label: mode === 'train' ? 'Platform' : 'Gate', value: gate },
+    { label: 'Seat', value: seat },
+    { label: 'Terminal', value: terminal },
+  ].flatMap(({ label, value }) =>
+    value ? { label, value: truncateText(value, MAX_VALUE_LENGTH) } : [],
+  );
+}
+
+function formatSchedule({ boardingAt, departAt }: TripFields, locale: string): string {
+  return [
+    { label: 'Boards', time: boardingAt?.time },
+    { label: 'Departs', time: departAt?.time },
+  ]
+    .flatMap(({ label, time }) => (time ? `${label} ${formatTime(time, locale)}` : []))
+    .join(SEPARATOR);
+}
+
+/** Returns the first two known fields on one line, or an empty string. */
+export function formatTicketSummary(fields: TripFields): string {
+  return listTicketFields(fields)
+    .slice(0, 2)
+    .map(({ label, value }) => `${label} ${value}`)
+    .join(SEPARATOR);
+}
+
+export function createTicketContent(window: TicketWindow, locale: string): TicketContent {
+  const { leaf, fields, endAt } = window;
+  const { flightNumber } = fields;
+  const title =
+    flightNumber && !leaf.title.includes(flightNumber)
+      ? flightNumber + SEPARATOR + leaf.title
+      : leaf.title;
+  return {
+    leafId: leaf.id,
+    url: formatAppLink({ target: 'ticket', leafId: leaf.id }),
+    title: truncateText(title, MAX_TITLE_LENGTH),
+    symbolName: TRIP_SYMBOL_NAMES[fields.mode],
+    fields: listTicketFields(fields),
+    summary: formatTicketSummary(fields) || 'Tap for your ticket',
+    schedule: formatSchedule(fields, locale),
+    endAt,
+  };
+}

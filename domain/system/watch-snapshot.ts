@@ -1,0 +1,95 @@
+import { z } from 'zod';
+
+import type { TimeContext } from '@/domain/date-value';
+import type { LeafSummary } from '@/domain/leaf-summary';
+import { compareByUrgency } from '@/domain/lifecycle';
+import { formatAbsoluteDate } from '@/domain/system/absolute-date';
+import { formatTicketSummary, truncateText } from '@/domain/system/ticket-content';
+
+const MAX_UPCOMING_COUNT = 20;
+const MAX_TEXT_LENGTH = 80;
+/** In characters of JSON. WatchConnectivity rejects a large application context. */
+const MAX_RECIPES_LENGTH = 40_000;
+
+interface WatchLeaf {
+  id: string;
+  title: string;
+  date: string;
+  detail: string | null;
+  /** The watch hides the row from this timestamp, without waiting for a new snapshot. */
+  archiveAt: number;
+}
+
+interface WatchRecipe {
+  id: string;
+  title: string;
+  steps: string[];
+}
+
+/** Decoded by targets/watch/Snapshot.swift. Raise `version` in both on an incompatible change. */
+export interface WatchSnapshot {
+  version: 1;
+  emptyMessage: string;
+  upcomingLeaves: WatchLeaf[];
+  recipes: WatchRecipe[];
+}
+
+/** Sent when the user taps "Made it". `reportId` identifies the tap. */
+export const recipeReportSchema = z.object({ reportId: z.string(), leafId: z.string() });
+export type RecipeReport = z.infer<typeof recipeReportSchema>;
+
+export const FREE_TIER_SNAPSHOT: WatchSnapshot = {
+  version: 1,
+  emptyMessage: 'The watch app is part of Nableaf Pro.',
+  upcomingLeaves: [],
+  recipes: [],
+};
+
+function getDetail({ details }: LeafSummary): string | null {
+  if (details?.kind === 'trip') return formatTicketSummary(details.fields);
+  if (details?.kind === 'event') return details.fields.venue;
+  return details?.kind === 'parcel' ? details.fields.carrier : null;
+}
+
+function createWatchLeaf(leaf: LeafSummary, time: TimeContext): WatchLeaf | null {
+  const { id, period, dueAt, archiveAt } = leaf;
+  if (period === null || dueAt === null || archiveAt === null) return null;
+  const detail = getDetail(leaf);
+  return {
+    id,
+    title: truncateText(leaf.title, MAX_TEXT_LENGTH),
+    date: formatAbsoluteDate(period.start, time),
+    detail: detail ? truncateText(detail, MAX_TEXT_LENGTH) : null,
+    archiveAt,
+  };
+}
+
+/** A recipe that does not fit is omitted, because one with missing steps cannot be cooked. */
+function selectRecipes(leaves: readonly LeafSummary[]): WatchRecipe[] {
+  const recipes: WatchRecipe[] = [];
+  let remainingLength = MAX_RECIPES_LENGTH;
+  for (const { id, title, details } of leaves) {
+    if (details?.kind !== 'recipe' || details.fields.steps.length === 0) continue;
+    const recipe = { id, title, steps: details.fields.steps };
+    const { length } = JSON.stringify(recipe);
+    if (length > remainingLength) continue;
+    recipes.push(recipe);
+    remainingLength -= length;
+  }
+  return recipes;
+}
+
+export function createWatchSnapshot(
+  leaves: readonly LeafSummary[],
+  time: TimeContext,
+): WatchSnapshot {
+  const readableLeaves = leaves.filter(({ details }) => details !== null).sort(compareByUrgency);
+  return {
+    version: 1,
+    emptyMessage: 'Nothing coming up.',
+    upcomingLeaves: readableLeaves
+      .slice(0, MAX_UPCOMING_COUNT)
+      .flatMap((leaf) => createWatchLeaf(leaf, time) ?? []),
+    recipes: selectRecipes(readableLeaves),
+  };
+}

@@ -1,0 +1,65 @@
+import { formatAppLink } from '@/domain/app-link';
+import { formatCalendarDay } from '@/domain/date-format';
+import type { TimeContext } from '@/domain/date-value';
+import type { LeafSummary } from '@/domain/leaf-summary';
+import { createTicketContent, type TicketContent } from '@/domain/system/ticket-content';
+import { getTicketWindow, type TicketWindow } from '@/domain/ticket-window';
+
+const MAX_TRIP_COUNT = 10;
+
+/** Stored in UserDefaults, which cannot hold null, so every value is a string. */
+export interface WidgetContent extends Pick<TicketContent, 'url' | 'title' | 'symbolName'> {
+  headline: string;
+  caption: string;
+}
+
+export interface WidgetEntry {
+  startAt: number;
+  content: WidgetContent;
+}
+
+const NO_TRIP_CONTENT: WidgetContent = {
+  url: formatAppLink({ target: 'home' }),
+  title: 'Nableaf',
+  symbolName: 'airplane',
+  headline: 'No trips coming up',
+  caption: 'Catch a booking to see it here',
+};
+
+export const FREE_TIER_CONTENT: WidgetContent = {
+  ...NO_TRIP_CONTENT,
+  headline: 'Day-of tickets',
+  caption: 'Part of Nableaf Pro',
+};
+
+function createWidgetContent(windows: TicketWindow[], time: TimeContext): WidgetContent {
+  const window = windows.find(({ endAt }) => time.now < endAt);
+  if (!window?.leaf.period) return NO_TRIP_CONTENT;
+  const ticket = createTicketContent(window, time.locale);
+  const common = { title: ticket.title, symbolName: ticket.symbolName, caption: ticket.schedule };
+  if (time.now >= window.startAt) return { ...common, url: ticket.url, headline: ticket.summary };
+  return {
+    ...common,
+    url: formatAppLink({ target: 'leaf', leafId: ticket.leafId }),
+    headline: formatCalendarDay(window.leaf.period.start.date, time),
+  };
+}
+
+/** Returns an entry for `time.now` and one for each later start or end of a ticket window. */
+export function createWidgetTimeline(
+  leaves: readonly LeafSummary[],
+  time: TimeContext,
+): WidgetEntry[] {
+  const windows = leaves
+    .flatMap((leaf) => getTicketWindow(leaf) ?? [])
+    .sort((first, second) => first.startAt - second.startAt)
+    .slice(0, MAX_TRIP_COUNT);
+  const boundaries = windows
+    .flatMap(({ startAt, endAt }) => [startAt, endAt])
+    .filter((timestamp) => timestamp > time.now)
+    .sort((first, second) => first - second);
+  return [time.now, ...new Set(boundaries)].map((startAt) => ({
+    startAt,
+    content: createWidgetContent(windows, { ...time, now: startAt }),
+  }));
+}
