@@ -34,10 +34,12 @@ export const AIRPORT_ALIASES = parseEntries(`
   PVG Pudong, SHA Hongqiao, PKX Daxing, ICN Incheon, GMP Gimpo, HND Haneda, NRT Narita, KIX Kansai,
   ITM Itami, MEL Tullamarine`);
 
-/** Local names of cities that have several major airports. */
+/** Other names for the city of a major airport: a local spelling, or a larger city that it serves. */
 export const CITY_ALIASES: Record<string, string[] | undefined> = {
+  Baltimore: ['Washington'],
   Brussels: ['Bruxelles'],
   Milan: ['Milano'],
+  Newark: ['New York'],
   Rome: ['Roma'],
   Warsaw: ['Warszawa'],
 };

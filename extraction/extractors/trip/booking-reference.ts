@@ -1,0 +1,64 @@
+import { findLabelledValue } from '@/extraction/layout/labelled-value';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
+
+const NOUN = /(?:reference|ref|code|number|no|id)\b\.?(?: (?:number|no|code)\b)?|#/;
+const PNR = /\bpnr\b(?: ?(?:number|no)\b)?\)?/;
+const PNR_NOTE = /(?: ?[(/] ?pnr\)?)?/;
+
+/** The airline's own reference comes first, because an agency prints its number beside it. */
+const LABELS = [
+  composePattern`\b(?:airline|flight) (?:booking |confirmation )?(?:reference|ref|confirmation|pnr)\b(?: ${NOUN})?`,
+  composePattern`${PNR}|\b(?:record )?locator\b`,
+  composePattern`\b(?:booking|confirmation|conf\.?|reservation) ?${NOUN}${PNR_NOTE}`,
+  composePattern`\b(?:confirmation|conf|reference|ref)\b(?: ${NOUN})?`,
+  composePattern`\b(?:reservation|booking)\b`,
+  composePattern`\b(?:trip|itinerary|order|res) ?${NOUN}`,
+];
+/** On trains and coaches the ticket number is what staff ask for. */
+const TICKET_LABEL = composePattern`\bticket(?: ${NOUN})?`;
+
+const VALUE = /^(?:is\b)?[\s:*"]*(?:[a-z]+: |[a-z\d]{2}\/)?#?([a-z\d]+(?:[.-][a-z\d]+)*)(?![\w:/])/i;
+const VALUE_LENGTH = { min: 5, max: 20 };
+const LETTERS_ONLY = /^[a-z]{6,7}$/i;
+const DATE_OR_QUANTITY = /^\d{1,2}[a-z]{3}(?:\d\d){0,2}$|^\d{1,4}[.-]\w{1,3}(?:[.-]\d{2,4})?$/i;
+const MONTH = /jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|[.-]/i;
+const WORD_ENDING = createWordPattern('\\w*[aeiou]\\w*(?:ed|ing)');
+/** Words of a reference's length that stand next to its label. */
+const LABEL_WORDS = createWordSet(`
+  ADULTS AIRLINE AIRPORT AMOUNT ARRIVAL ARRIVE ARRIVES BAGGAGE BOARDS CANCEL CHANGE CHANGES DEPART
+  DEPARTS DETAIL DETAILS ECONOMY FLIGHT FLIGHTS GUESTS HISTORY MANAGE NUMBER OFFICE ONLINE PAYMENT
+  PLEASE POLICY PREMIUM RECEIPT RETURN SINGLE STATUS SUMMARY SYSTEM THANKS TICKET TICKETS TRAVEL`);
+
+/** Parses the text after a reference label. Without a digit, only a six-letter form is accepted. */
+export function parseBookingReference(text: string, isCaseKnown = true): string | null {
+  const value = VALUE.exec(text.slice(0, 60))?.[1] ?? '';
+  const reference = value.toUpperCase();
+  if (value.length < VALUE_LENGTH.min || value.length > VALUE_LENGTH.max) return null;
+  if (/\d/.test(value)) return DATE_OR_QUANTITY.test(value) && MONTH.test(value) ? null : reference;
+  if (!LETTERS_ONLY.test(value) || (isCaseKnown && value !== reference)) return null;
+  return LABEL_WORDS.has(reference) || WORD_ENDING.test(value) ? null : reference;
+}
+
+interface ReferenceQuery {
+  acceptsTicketNumber: boolean;
+  /** Values that are known to be something else, in upper case and without spaces. */
+  excludedValues: string[];
+}
+
+export function findBookingReference(
+  document: ScreenDocument,
+  { acceptsTicketNumber, excludedValues }: ReferenceQuery,
+): string | null {
+  const isCaseKnown = /[A-Z]/.test(document.text);
+  const parseValue = (text: string): string | null => {
+    const reference = parseBookingReference(text, isCaseKnown);
+    return reference === null || excludedValues.includes(reference) ? null : reference;
+  };
+  for (const label of acceptsTicketNumber ? [...LABELS, TICKET_LABEL] : LABELS) {
+    if (!label.test(document.text)) continue;
+    const reference = findLabelledValue(document, { label, parseValue });
+    if (reference !== null) return reference;
+  }
+  return null;
+}

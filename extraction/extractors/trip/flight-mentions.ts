@@ -1,0 +1,55 @@
+import { findAirlineDesignator } from '@/extraction/extractors/trip/airlines';
+import {
+  findFlightNumbers,
+  FLIGHT_LABEL,
+  parseFlightNumber,
+  type FlightNumberMatch,
+} from '@/extraction/extractors/trip/flight-number-parser';
+import { collectMentions, findLabelText, type Mention } from '@/extraction/extractors/trip/mention';
+import { findLabelledValues } from '@/extraction/layout/labelled-value';
+import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
+import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+
+export type FlightMention = FlightNumberMatch & Mention;
+
+const CODESHARE_PREFIX = /\b(?:(?:operated|marketed|sold) (?:by|as)|codeshare)\b[^.\d]*$/i;
+/** Gate "B61" and booking reference "BA1234" have the form of a flight number. */
+const OTHER_LABEL = createWordPattern(`
+  gate(?: (?:is|has|now|changed|moved|from|to|\\w\\d+))*, seat, pnr, ref, reference, confirmation,
+  locator, aircraft, membership, flyer`);
+const OTHER_LABEL_PREFIX = composePattern`${OTHER_LABEL}[:# ]*$`;
+
+function isOwnFlight(document: ScreenDocument, mention: FlightMention): boolean {
+  const { line, paragraph, index, endIndex } = mention;
+  const text = paragraph.text.slice(index, endIndex);
+  const linePrefix = line.text.slice(0, Math.max(0, line.text.indexOf(text))).slice(-80);
+  if (CODESHARE_PREFIX.test(linePrefix) || OTHER_LABEL_PREFIX.test(linePrefix)) return false;
+  const isGateLike = text === line.text && /^[a-z]\d\d$/i.test(text);
+  return !isGateLike || findLabelText(document, line, (label) => FLIGHT_LABEL.test(label)) !== '';
+}
+
+function findLabelledFlightNumbers(document: ScreenDocument): Map<TextLine, string> {
+  if (!document.words.has('flight') && !document.words.has('flt')) return new Map();
+  const defaultDesignator = findAirlineDesignator(document.text);
+  const values = findLabelledValues(document, {
+    label: FLIGHT_LABEL,
+    parseValue: (text) => parseFlightNumber(text, defaultDesignator),
+  });
+  return new Map(values.map(({ valueLine, value }) => [valueLine, value]));
+}
+
+/** Finds each flight number in the document, without those of codeshare partners. */
+export function findFlightMentions(document: ScreenDocument): FlightMention[] {
+  const labelledNumbers = findLabelledFlightNumbers(document);
+  const mentions = collectMentions(document, ({ text, lines }) => {
+    const matches = /\d/.test(text) ? findFlightNumbers(text) : [];
+    if (matches.length > 0) return matches;
+    return lines.flatMap((line) => {
+      const flightNumber = labelledNumbers.get(line);
+      if (flightNumber === undefined) return [];
+      const index = text.indexOf(line.text);
+      return [{ flightNumber, index, endIndex: index }];
+    });
+  });
+  return mentions.filter((mention) => isOwnFlight(document, mention));
+}
