@@ -25,7 +25,7 @@ type AirportTier = 'major' | 'minor';
 const indexCache: Partial<Record<AirportTier, AirportIndex>> = {};
 
 /** Gives "São Paulo", "SAO PAULO" and "Sao-Paulo" the same key. */
-function createNameKey(name: string): string {
+export function createNameKey(name: string): string {
   return name
     .normalize('NFD')
     .toLowerCase()
