@@ -1,15 +1,92 @@
 import { createFields } from '@/domain/leaf-fields';
-import type { Extractor } from '@/extraction/extractor';
+import {
+  SCORES,
+  sumSignalWeights,
+  type ExtractedDraft,
+  type Extractor,
+  type Signal,
+} from '@/extraction/extractor';
+import { findPageLink } from '@/extraction/layout/page-link';
+import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
+import { countKeywords, countWords } from '@/extraction/layout/word-count';
+import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
+
+const MINUTES = /\b(\d{1,3})[ -]?min(?:ute)?s?\b\.?/;
+const READING_TIME = composePattern`${MINUTES} ?(?:to |of )?read|\bread(?:ing)?(?: time| in)?[:\s·•-]{1,3}(?:about |~)?${MINUTES}(?! ago)`;
+const WORD_TOTAL = /\b(\d{1,2},\d{3}|\d{3,5}) words\b/i;
+const WORDS_PER_MINUTE = 230;
+
+const BYLINE =
+  /(?:^|[·•|] )(?:(?:written|words|story|posted) )?by:? (?!the |a |\w+ing )[a-z.'-]+ [a-z.'-]+(?: [a-z'-]+)?(?:$|,| [·•|-]| and | on | in )/im;
+const PUBLISHING_KEYWORDS = createWordSet(`
+  article published subscribe newsletter opinion analysis essay blog news correspondent reporter editor
+  author columnist magazine photograph illustration getty reuters comments encyclopedia researchers
+  according said`);
+const SIGNALS: Signal[] = [
+  { pattern: BYLINE, weight: 16 },
+  {
+    pattern: createWordPattern(
+      'read (?:the )?(?:full|more), continue reading, listen to (?:this )?(?:article|story)',
+    ),
+    weight: 10,
+  },
+  {
+    pattern: /^(?:to:|dear |hi |hello )|\b(?:unsubscribe|kind regards|sincerely)\b/im,
+    weight: -20,
+  },
+  {
+    pattern: createWordPattern('terms (?:of|and) \\w+, you agree, settings, permissions?'),
+    weight: -10,
+  },
+];
+const WEIGHTS = { prose: 16, headline: 12, link: 8, perKeyword: 5 };
+const MAX_KEYWORD_COUNT = 3;
+const MIN_PROSE_LINE_COUNT = 4;
+const MIN_PROSE_LINE_WORD_COUNT = 6;
+const MIN_HEADLINE_WORD_COUNT = 4;
+const MIN_HEADLINE_HEIGHT = 1.2;
+
+/** A screenshot shows only part of an article, so its own text gives no estimate. */
+function findReadingMinutes(text: string): number | null {
+  const time = READING_TIME.exec(text);
+  if (time) return Number(time[1] ?? time[2]);
+  const wordTotal = WORD_TOTAL.exec(text)?.[1].replace(',', '');
+  return wordTotal ? Math.ceil(Number(wordTotal) / WORDS_PER_MINUTE) : null;
+}
+
+function isHeadline({ text, relativeHeight }: Paragraph): boolean {
+  return relativeHeight >= MIN_HEADLINE_HEIGHT && countWords(text) >= MIN_HEADLINE_WORD_COUNT;
+}
+
+function scoreArticle(document: ScreenDocument): number {
+  if (READING_TIME.test(document.text)) return SCORES.likely + WEIGHTS.headline;
+  if (document.messages.length > 0) return 0;
+  const proseLines = document.lines.filter(
+    ({ text }) => countWords(text) >= MIN_PROSE_LINE_WORD_COUNT,
+  );
+  const layoutScore =
+    (proseLines.length >= MIN_PROSE_LINE_COUNT ? WEIGHTS.prose : 0) +
+    (document.paragraphs.some(isHeadline) ? WEIGHTS.headline : 0);
+  if (layoutScore === 0) return 0;
+  return (
+    layoutScore +
+    sumSignalWeights(SIGNALS, document.text) +
+    WEIGHTS.perKeyword * Math.min(countKeywords(document, PUBLISHING_KEYWORDS), MAX_KEYWORD_COUNT) +
+    (findPageLink(document) === null ? 0 : WEIGHTS.link)
+  );
+}
+
+function extractArticle(document: ScreenDocument): ExtractedDraft[] {
+  const title = findTitle(document, isHeadline) ?? findTitle(document) ?? 'Article';
+  const fields = createFields('article', {
+    url: findPageLink(document),
+    minutes: findReadingMinutes(document.text),
+  });
+  return [{ kind: 'article', title, fields, uncertainFields: [] }];
+}
 
 export const articleExtractor: Extractor = {
-  scoreDocument: () => 0,
-  extractDrafts: (document) => [
-    {
-      kind: 'article',
-      title: findTitle(document) ?? 'Article',
-      fields: createFields('article'),
-      uncertainFields: [],
-    },
-  ],
+  scoreDocument: scoreArticle,
+  extractDrafts: extractArticle,
 };

@@ -1,15 +1,169 @@
-import { createFields } from '@/domain/leaf-fields';
-import type { Extractor } from '@/extraction/extractor';
+import { createFields, type LeafFields } from '@/domain/leaf-fields';
+import {
+  SCORES,
+  sumSignalWeights,
+  type ExtractedDraft,
+  type Extractor,
+  type Signal,
+} from '@/extraction/extractor';
+import {
+  findLabelledCode,
+  findUnlabelledCode,
+  suggestCodeCorrection,
+} from '@/extraction/extractors/code/discount-code';
+import { findWifiCredentials } from '@/extraction/extractors/code/wifi-credentials';
+import {
+  createDeadlineField,
+  findLabelledDate,
+  type DateField,
+} from '@/extraction/layout/labelled-date';
+import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
+import { countKeywords, countWords } from '@/extraction/layout/word-count';
+import { findLinks, getHostName } from '@/extraction/parsers/link-parser';
+import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
 
-export const codeExtractor: Extractor = {
-  scoreDocument: () => 0,
-  extractDrafts: (document) => [
+interface CodeDetails extends Pick<ExtractedDraft, 'title' | 'uncertainFields'> {
+  fields: Partial<LeafFields<'code'>>;
+}
+
+const DISCOUNT_KEYWORDS = createWordSet(
+  'code promocode coupon voucher promo discount off offer checkout gift',
+);
+const AMOUNT = /(?:[$£€₹]|\brs\.? ?)\d[\d,.]{0,7}|\b\d{1,3} ?[%€]/;
+const OFFER = composePattern`${AMOUNT}\s(?:off|discount|cashback|credit|voucher|gift card)\b|\bfree (?:shipping|delivery)\b`;
+const SAVING = composePattern`\b(?:save|extra|take) (${AMOUNT})`;
+const EXPIRY_LABEL = createWordPattern(`
+  expir\\w+, exp, valid(?:ity)?, ends?, ending, until, till?, through, thru, (?:use|redeem|order|book)(?: it)? (?:by|before),
+  last day`);
+const OTHER_DATE_LABEL = createWordPattern(
+  'starts?, issued, sent, received, purchased, made before',
+);
+const SIGNALS: Signal[] = [
+  { pattern: composePattern`${OFFER}|${SAVING}`, weight: 18 },
+  {
+    pattern: createWordPattern(
+      'coupons?, vouchers?, promo(?:code)?, discount, offer, redeem, gift card, referral, at checkout',
+    ),
+    weight: 10,
+  },
+  {
+    pattern: createWordPattern(
+      'expir\\w+, valid (?:until|till?|through|thru|to), (?:offer|sale) ends, use by',
+    ),
+    weight: 18,
+  },
+  { pattern: createWordPattern('add to (?:cart|bag|basket), buy now, in stock'), weight: -30 },
+  {
+    pattern: createWordPattern(
+      "verif(?:y|ication), one-time pass\\w+, otp, (?:do not|don't|never) share, (?:log|sign)[ -]?in code",
+    ),
+    weight: -45,
+  },
+];
+const LABELLED_CODE_WEIGHT = 30;
+const BARCODE_KEYWORDS = createWordSet('qr scan barcode loyalty membership');
+/** Below `SCORES.plausible`, because tickets, parcels and products also carry barcodes. */
+const BARCODE_SCORES = { alone: 34, withKeyword: 42 };
+
+const NON_MERCHANT_TEXT = createWordPattern(`
+  off, codes?, coupons?, vouchers?, promo, offers?, sale, deals?, discount, free, save, valid, expir\\w+, your?,
+  now, copy, apply, redeem, terms, today, hi, hello, to, only, rewards?, \\w*\\d\\w*`);
+const MAX_MERCHANT_WORD_COUNT = 4;
+
+function scoreDiscount(document: ScreenDocument): number {
+  if (countKeywords(document, DISCOUNT_KEYWORDS) === 0) return 0;
+  const textScore = sumSignalWeights(SIGNALS, document.text);
+  return textScore + (findLabelledCode(document) === null ? 0 : LABELLED_CODE_WEIGHT);
+}
+
+function scoreBarcode(document: ScreenDocument): number {
+  if (document.input.barcodes.length === 0) return 0;
+  return countKeywords(document, BARCODE_KEYWORDS) > 0
+    ? BARCODE_SCORES.withKeyword
+    : BARCODE_SCORES.alone;
+}
+
+function scoreCode(document: ScreenDocument): number {
+  if (findWifiCredentials(document) !== null) return SCORES.certain;
+  return Math.max(scoreDiscount(document), scoreBarcode(document));
+}
+
+function readWifiCode(document: ScreenDocument): CodeDetails | null {
+  const credentials = findWifiCredentials(document);
+  if (credentials === null) return null;
+  const { networkName, password } = credentials;
+  return {
+    title: networkName === null ? 'Wi-Fi password' : `${networkName} Wi-Fi`,
+    fields: { codeType: 'wifi', codeText: password, networkName },
+    uncertainFields: [],
+  };
+}
+
+function readBarcode(document: ScreenDocument): CodeDetails | null {
+  const [payload] = document.input.barcodes;
+  if (payload === undefined || scoreDiscount(document) > SCORES.note) return null;
+  const [link] = findLinks(payload);
+  const name = findTitle(document, ({ text }) => !/\b(?:scan|qr)\b/i.test(text));
+  return {
+    title: name ?? (link === undefined ? 'QR code' : `QR code for ${getHostName(link)}`),
+    fields: { codeType: 'qr', codeText: payload },
+    uncertainFields: [],
+  };
+}
+
+function findOffer(text: string): string | null {
+  const saving = SAVING.exec(text)?.[1];
+  const offer = saving === undefined ? OFFER.exec(text)?.[0] : `${saving} off`;
+  return offer === undefined ? null : offer[0].toUpperCase() + offer.slice(1).toLowerCase();
+}
+
+function readDiscountCode(document: ScreenDocument): CodeDetails {
+  const printedCode = findLabelledCode(document) ?? findUnlabelledCode(document);
+  const amount = AMOUNT.exec(document.text)?.[0].replace(/\D/g, '');
+  const correction = printedCode && amount ? suggestCodeCorrection(printedCode, amount) : null;
+  const isMerchant = ({ text }: Paragraph): boolean =>
+    text !== printedCode &&
+    countWords(text) <= MAX_MERCHANT_WORD_COUNT &&
+    !NON_MERCHANT_TEXT.test(text) &&
+    !/[!?.,]$/.test(text);
+  const merchant = findTitle(document, isMerchant);
+  const offer = findOffer(document.text) ?? 'Discount';
+  return {
+    title: merchant === null ? `${offer} code` : `${offer} from ${merchant}`,
+    fields: {
+      codeType: 'discount',
+      codeText: correction ?? printedCode ?? document.input.barcodes[0] ?? null,
+    },
+    uncertainFields:
+      printedCode && correction
+        ? [{ fieldName: 'codeText', sourceText: printedCode, alternatives: [printedCode] }]
+        : [],
+  };
+}
+
+function findExpiry(document: ScreenDocument): DateField {
+  const candidate = findLabelledDate(document, {
+    label: EXPIRY_LABEL,
+    otherLabel: OTHER_DATE_LABEL,
+  });
+  // "Ends midnight Sunday" lasts through Sunday, as a date alone does.
+  const deadline = candidate?.time === '00:00' ? { ...candidate, time: null } : candidate;
+  return createDeadlineField(document, 'expiresAt', deadline);
+}
+
+function extractCode(document: ScreenDocument): ExtractedDraft[] {
+  const { title, fields, uncertainFields } =
+    readWifiCode(document) ?? readBarcode(document) ?? readDiscountCode(document);
+  const expiry = findExpiry(document);
+  return [
     {
       kind: 'code',
-      title: findTitle(document) ?? 'Code',
-      fields: createFields('code'),
-      uncertainFields: [],
+      title,
+      fields: createFields('code', { ...fields, expiresAt: expiry.value }),
+      uncertainFields: [...uncertainFields, ...expiry.uncertainFields],
     },
-  ],
-};
+  ];
+}
+
+export const codeExtractor: Extractor = { scoreDocument: scoreCode, extractDrafts: extractCode };

@@ -1,15 +1,77 @@
 import { createFields } from '@/domain/leaf-fields';
-import type { Extractor } from '@/extraction/extractor';
+import { SCORES, type ExtractedDraft, type Extractor } from '@/extraction/extractor';
+import { readIngredients, readSteps } from '@/extraction/extractors/recipe/list-items';
+import { findRecipeSections, isInstruction } from '@/extraction/extractors/recipe/recipe-sections';
+import {
+  CLOSING_HEADING,
+  INGREDIENTS_HEADING,
+  INTERFACE_TEXT,
+  MEASURED_INGREDIENT,
+  STEPS_HEADING,
+} from '@/extraction/extractors/recipe/recipe-vocabulary';
+import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
+import { countKeywords } from '@/extraction/layout/word-count';
+import { createWordSet } from '@/extraction/parsers/pattern';
 
-export const recipeExtractor: Extractor = {
-  scoreDocument: () => 0,
-  extractDrafts: (document) => [
+const COOKING_KEYWORDS = createWordSet(`
+  recipe ingredients servings serves prep tbsp tsp tablespoon tablespoons teaspoon teaspoons cup cups
+  preheat oven bake simmer boil whisk stir fry roast knead blend drain chop chopped minced diced sliced
+  saucepan skillet pan bowl mix mixture dough batter flour butter sugar salt garlic onion oil eggs milk`);
+const SHOPPING_KEYWORDS = createWordSet('shopping groceries grocery basket cart subtotal receipt');
+/** Each count earns its weight up to its limit. */
+const EVIDENCE = {
+  keyword: { weight: 4, limit: 7 },
+  measuredIngredient: { weight: 8, limit: 4 },
+  ingredientsHeading: { weight: 22, limit: 1 },
+  stepsHeading: { weight: 10, limit: 1 },
+  instruction: { weight: 6, limit: 3 },
+};
+const NON_TITLE_PATTERNS = [INGREDIENTS_HEADING, STEPS_HEADING, CLOSING_HEADING, INTERFACE_TEXT];
+
+function weighEvidence(name: keyof typeof EVIDENCE, count: number): number {
+  return EVIDENCE[name].weight * Math.min(count, EVIDENCE[name].limit);
+}
+
+function scoreRecipe(document: ScreenDocument): number {
+  const keywordCount = countKeywords(document, COOKING_KEYWORDS);
+  if (keywordCount === 0) return 0;
+  const countRows = (pattern: RegExp): number =>
+    document.rows.filter(({ text }) => pattern.test(text)).length;
+  const countLines = (pattern: RegExp): number =>
+    document.lines.filter(({ text }) => pattern.test(text)).length;
+  const structureScore =
+    weighEvidence('ingredientsHeading', countLines(INGREDIENTS_HEADING)) +
+    weighEvidence('stepsHeading', countLines(STEPS_HEADING)) +
+    weighEvidence('instruction', document.rows.filter(isInstruction).length);
+  const score =
+    structureScore +
+    weighEvidence('keyword', keywordCount) +
+    weighEvidence('measuredIngredient', countRows(MEASURED_INGREDIENT));
+  const isShoppingList = structureScore === 0 && countKeywords(document, SHOPPING_KEYWORDS) > 0;
+  return isShoppingList ? 0 : Math.min(score, SCORES.certain);
+}
+
+function extractRecipe(document: ScreenDocument): ExtractedDraft[] {
+  const { ingredientLines, stepLines } = findRecipeSections(document);
+  const listTop = Math.min(ingredientLines[0]?.top ?? Infinity, stepLines[0]?.top ?? Infinity);
+  const isTitle = ({ text, top }: Paragraph): boolean =>
+    top < listTop && !NON_TITLE_PATTERNS.some((pattern) => pattern.test(text));
+  const fields = createFields('recipe', {
+    ingredients: readIngredients(ingredientLines),
+    steps: readSteps(stepLines),
+  });
+  return [
     {
       kind: 'recipe',
-      title: findTitle(document) ?? 'Recipe',
-      fields: createFields('recipe'),
+      title: findTitle(document, isTitle) ?? 'Recipe',
+      fields,
       uncertainFields: [],
     },
-  ],
+  ];
+}
+
+export const recipeExtractor: Extractor = {
+  scoreDocument: scoreRecipe,
+  extractDrafts: extractRecipe,
 };

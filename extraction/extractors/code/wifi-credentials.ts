@@ -1,0 +1,69 @@
+import { findLabelledValue } from '@/extraction/layout/labelled-value';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { countKeywords } from '@/extraction/layout/word-count';
+import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
+import { parseWifiPayload, type WifiCredentials } from '@/extraction/parsers/wifi-payload-parser';
+
+// "Wi-Fi" is two runs of letters in `ScreenDocument.words`.
+const WIFI_KEYWORDS = createWordSet('wifi fi ssid wlan wireless hotspot network');
+const LABEL_END = /(?: ?\(\w{1,8}\))?(?: is\b:?|'s\b| ?[:=]| -|$)/;
+const NETWORK_NOUN = createWordPattern('ssid, (?:network|wi-?fi|hotspot)(?: name| network)?');
+const PASSWORD_NOUN = createWordPattern(
+  'pass(?:word|code|phrase)?, pwd?, (?:network|security|wireless|wi-?fi|wpa2?) key',
+);
+const NETWORK_LABELS = [
+  composePattern`\b(?:ssid|network(?: name)?|(?:wi-?fi|hotspot) name)${LABEL_END}|^(?:ssid|network name) `,
+  composePattern`(?:${NETWORK_NOUN}|^name)${LABEL_END}|^network `,
+];
+const PASSWORD_LABEL = composePattern`${PASSWORD_NOUN}(?:${LABEL_END}|(?= \S+$))`;
+const PASSWORD_SENTENCE = composePattern`${PASSWORD_NOUN}(?: is\b|'s\b)`;
+const NETWORK_NAME_END = composePattern`[,;]| [/|·•] |(?:^| )(?:and (?:the )?)?${PASSWORD_NOUN}`;
+const FORM_TEXT = createWordPattern(`
+  password, network, wi-?fi, security, show, hide, copy, share, cancel, connect(?:ed)?, join, required,
+  incorrect, forgot, printed, written, advanced, settings, auto-join`);
+const FORM_LABEL = composePattern`^${FORM_TEXT}(?: ${FORM_TEXT})?:?$`;
+const MASK = /^[•*·.●]+$/;
+const MIN_PASSWORD_LENGTH = 6;
+const MAX_PASSWORD_LENGTH = 63;
+const MAX_NETWORK_NAME_LENGTH = 32;
+
+function removeQuotes(text: string): string {
+  return text.replace(/^["'](.+)["']\.?$/, '$1');
+}
+
+/** A value that fills its line may contain spaces. In a sentence it is one word. */
+function parsePassword(text: string, isInSentence: boolean): string | null {
+  const password = removeQuotes(
+    isInSentence ? text.split(' ', 1)[0].replace(/[.,]$/, '') : text.split(' (', 1)[0],
+  );
+  const hasValidLength =
+    password.length >= MIN_PASSWORD_LENGTH && password.length <= MAX_PASSWORD_LENGTH;
+  return hasValidLength && !FORM_LABEL.test(password) && !MASK.test(password) ? password : null;
+}
+
+function parseNetworkName(text: string): string | null {
+  const name = removeQuotes(text.split(NETWORK_NAME_END, 1)[0].trim());
+  return name !== '' && name.length <= MAX_NETWORK_NAME_LENGTH && !FORM_LABEL.test(name)
+    ? name
+    : null;
+}
+
+/** Reads a Wi-Fi QR code, else a printed password with its network name. */
+export function findWifiCredentials(document: ScreenDocument): WifiCredentials | null {
+  const payloadCredentials = document.input.barcodes.map(parseWifiPayload).find(Boolean);
+  if (payloadCredentials) return payloadCredentials;
+  if (countKeywords(document, WIFI_KEYWORDS) === 0) return null;
+  const isInSentence = PASSWORD_SENTENCE.test(document.text);
+  const password = findLabelledValue(document, {
+    label: PASSWORD_LABEL,
+    parseValue: (text) => parsePassword(text, isInSentence),
+  });
+  if (password === null) return null;
+  const names = NETWORK_LABELS.map((label) =>
+    findLabelledValue(document, { label, parseValue: parseNetworkName }),
+  );
+  return {
+    password,
+    networkName: names.find((name) => name !== null && name !== password) ?? null,
+  };
+}

@@ -1,0 +1,105 @@
+import {
+  BULLET,
+  CLOSING_HEADING,
+  COOKING_VERB,
+  INGREDIENTS_HEADING,
+  INTERFACE_TEXT,
+  MEASURED_INGREDIENT,
+  QUANTITY,
+  STEP_NUMBER,
+  STEPS_HEADING,
+} from '@/extraction/extractors/recipe/recipe-vocabulary';
+import { getWidth } from '@/extraction/layout/box';
+import { parseAddressBar } from '@/extraction/layout/page-link';
+import type { ScreenDocument, TextLine, TextRow } from '@/extraction/layout/screen-document';
+import { countWords } from '@/extraction/layout/word-count';
+import { composePattern } from '@/extraction/parsers/pattern';
+
+/** Each item stands for a whole row, so a quantity or a number in its own cell is included. */
+export interface RecipeSections {
+  ingredientLines: TextLine[];
+  stepLines: TextLine[];
+}
+
+const ADVERTISEMENT = /^(?:advertisement|sponsored|ad)$/i;
+const EXPLICIT_STEP = /^step ?\d/i;
+const INSTRUCTION = composePattern`^(?:(?:in an?|meanwhile|first|then|once|when|using)\b|(?!brown )${COOKING_VERB} (?!of\b))`;
+const MIN_INSTRUCTION_WORD_COUNT = 4;
+
+function isHeading(row: TextRow, heading: RegExp): boolean {
+  return row.lines.some(({ text }) => heading.test(text) && !text.endsWith('.'));
+}
+
+/** "Ingredients" beside "Method" is a tab bar, which does not tell which list is shown. */
+function isTabBar(row: TextRow): boolean {
+  return isHeading(row, INGREDIENTS_HEADING) && isHeading(row, STEPS_HEADING);
+}
+
+function isContent(row: TextRow, previousRow?: TextRow): boolean {
+  if (isTabBar(row) || ADVERTISEMENT.test(row.text)) return false;
+  if (isHeading(row, INGREDIENTS_HEADING) || isHeading(row, STEPS_HEADING)) return true;
+  const isAdvertised =
+    ADVERTISEMENT.test(previousRow?.text ?? '') && !isListItem(row) && !isInstruction(row);
+  return !isAdvertised && !INTERFACE_TEXT.test(row.text) && parseAddressBar(row.text) === null;
+}
+
+function isListItem({ text }: TextRow): boolean {
+  return BULLET.test(text) || QUANTITY.test(text);
+}
+
+export function isInstruction({ text }: TextRow): boolean {
+  if (EXPLICIT_STEP.test(text)) return true;
+  const sentence = text.replace(BULLET, '').replace(STEP_NUMBER, '');
+  const isSentence = countWords(sentence) >= MIN_INSTRUCTION_WORD_COUNT || sentence.endsWith('.');
+  return isSentence && INSTRUCTION.test(sentence) && !MEASURED_INGREDIENT.test(text);
+}
+
+function mergeCells({ text, lines }: TextRow): TextLine {
+  const widestLine = lines.reduce((widest, line) =>
+    getWidth(line) > getWidth(widest) ? line : widest,
+  );
+  return { ...widestLine, text, left: lines[0].left, right: lines[lines.length - 1].right };
+}
+
+function takeUntil(rows: TextRow[], isEnd: (row: TextRow) => boolean): TextRow[] {
+  const endIndex = rows.findIndex(isEnd);
+  return endIndex === -1 ? rows : rows.slice(0, endIndex);
+}
+
+/** Without a heading, the list starts at the run of items that holds the first measured one. */
+function findIngredientsStart(rows: TextRow[]): number {
+  const headingIndex = rows.findIndex((row) => isHeading(row, INGREDIENTS_HEADING));
+  if (headingIndex !== -1) return headingIndex + 1;
+  const leadingRows = takeUntil(rows, (row) => isHeading(row, STEPS_HEADING) || isInstruction(row));
+  let index = leadingRows.findIndex(({ text }) => MEASURED_INGREDIENT.test(text));
+  while (index > 0 && isListItem(rows[index - 1])) index--;
+  return index;
+}
+
+function findStepsStart(rows: TextRow[], ingredientsStart: number): number {
+  const headingIndex = rows.findIndex((row) => isHeading(row, STEPS_HEADING));
+  if (headingIndex !== -1) return headingIndex + 1;
+  return rows.findIndex((row, index) => index >= ingredientsStart && isInstruction(row));
+}
+
+function readSection(rows: TextRow[], startIndex: number, otherStartIndex: number): TextLine[] {
+  if (startIndex === -1) return [];
+  const sectionRows = rows.slice(
+    startIndex,
+    otherStartIndex > startIndex ? otherStartIndex : undefined,
+  );
+  const headings = [INGREDIENTS_HEADING, STEPS_HEADING, CLOSING_HEADING];
+  return takeUntil(sectionRows, (row) => headings.some((heading) => isHeading(row, heading))).map(
+    mergeCells,
+  );
+}
+
+export function findRecipeSections(document: ScreenDocument): RecipeSections {
+  const rows = document.rows.filter((row, index) => isContent(row, document.rows[index - 1]));
+  const ingredientsStart = findIngredientsStart(rows);
+  const stepsStart = findStepsStart(rows, ingredientsStart);
+  return {
+    ingredientLines: readSection(rows, ingredientsStart, stepsStart),
+    stepLines: readSection(rows, stepsStart, ingredientsStart),
+  };
+}

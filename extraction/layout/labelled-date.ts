@@ -1,0 +1,66 @@
+import type { DateValue } from '@/domain/date-value';
+import type { UncertainField } from '@/domain/draft';
+import { findLineAbove } from '@/extraction/layout/labelled-value';
+import type { DateCandidate, ScreenDocument } from '@/extraction/layout/screen-document';
+
+const MAX_LABEL_LENGTH = 60;
+
+export interface DateLabels {
+  label: RegExp;
+  /** Labels of dates with another meaning. The label that is nearest to a date decides. */
+  otherLabel: RegExp;
+}
+
+/** Returns the texts that may label `candidate`, nearest first. */
+function listLabelTexts(document: ScreenDocument, candidate: DateCandidate): string[] {
+  const { line, paragraph, index } = candidate;
+  const previousLine = document.lines[line.index - 1];
+  return [
+    paragraph.text.substring(index - MAX_LABEL_LENGTH, index),
+    previousLine?.rowIndex === line.rowIndex ? previousLine.text : '',
+    findLineAbove(document, line)?.text ?? '',
+  ].map((text) => text.slice(-MAX_LABEL_LENGTH));
+}
+
+/** Returns the first candidate that has a day and follows `label`, in or beside or below its line. */
+export function findLabelledDate(
+  document: ScreenDocument,
+  { label, otherLabel }: DateLabels,
+): DateCandidate | null {
+  const isLabelled = (candidate: DateCandidate): boolean => {
+    const labelText = listLabelTexts(document, candidate).find(
+      (text) => label.test(text) || otherLabel.test(text),
+    );
+    return label.test(labelText?.split(otherLabel).at(-1) ?? '');
+  };
+  return (
+    document.dates.find((candidate) => candidate.date !== null && isLabelled(candidate)) ?? null
+  );
+}
+
+export interface DateField {
+  value: DateValue | null;
+  uncertainFields: UncertainField[];
+}
+
+/** Converts a deadline to a field. A range gives its last day. */
+export function createDeadlineField(
+  document: ScreenDocument,
+  fieldName: string,
+  candidate: DateCandidate | null,
+): DateField {
+  if (!candidate?.date) return { value: null, uncertainFields: [] };
+  const value = {
+    date: candidate.endDate ?? candidate.date,
+    time: candidate.endTime ?? candidate.time,
+    timeZone: candidate.timeZone ?? document.input.timeZone,
+  };
+  const alternatives = candidate.alternativeDates.map((date) => ({ ...value, date }));
+  const isRelative = candidate.dateForm === 'relative' || candidate.dateForm === 'weekday';
+  const isUncertain =
+    alternatives.length > 0 || (isRelative && document.input.isCaptureTimeEstimated);
+  return {
+    value,
+    uncertainFields: isUncertain ? [{ fieldName, sourceText: candidate.text, alternatives }] : [],
+  };
+}
