@@ -32,6 +32,7 @@ import {
 } from '@/dev/fakes/fake-speech-synthesizer';
 import { createFakeStoreReview, type FakeStoreReview } from '@/dev/fakes/fake-store-review';
 import { createFakeTranslator, type FakeTranslator } from '@/dev/fakes/fake-translator';
+import { createFakeSystem, type FakeSystem } from '@/dev/fakes/system/fake-system';
 import type { ExternalRequestSource } from '@/services/external-request';
 import type { ImageAnalyzer } from '@/services/image-analyzer';
 
@@ -59,6 +60,7 @@ export interface Fakes {
   speechRecognizer: FakeSpeechRecognizer;
   speechSynthesizer: FakeSpeechSynthesizer;
   storeReview: FakeStoreReview;
+  system: FakeSystem;
   translator: FakeTranslator;
 }
 
@@ -92,6 +94,7 @@ export function createFakes(
     speechRecognizer: createFakeSpeechRecognizer(),
     speechSynthesizer: createFakeSpeechSynthesizer(),
     storeReview: createFakeStoreReview(),
+    system: createFakeSystem(fileStore),
     translator: createFakeTranslator(),
   };
 }
