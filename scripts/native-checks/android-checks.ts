@@ -1,0 +1,84 @@
+import { AndroidConfig, type AndroidManifest } from 'expo/config-plugins';
+import assert from 'node:assert/strict';
+import path from 'node:path';
+import { test } from 'node:test';
+
+const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAsync } =
+  AndroidConfig.Manifest;
+
+const EXPECTED_PERMISSIONS = [
+  'ACCESS_BACKGROUND_LOCATION',
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'INTERNET',
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_IMAGES',
+  'READ_MEDIA_VISUAL_USER_SELECTED',
+  'RECEIVE_BOOT_COMPLETED',
+  'RECORD_AUDIO',
+  'SCHEDULE_EXACT_ALARM',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
+];
+/** Libraries declare these, and Gradle would merge them into the app's manifest. */
+const EXPECTED_REMOVED_PERMISSIONS = [
+  'CAMERA',
+  'READ_CALENDAR',
+  'READ_CONTACTS',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_CALENDAR',
+  'WRITE_CONTACTS',
+  'WRITE_SETTINGS',
+  'com.google.android.c2dm.permission.RECEIVE',
+];
+
+function listPermissions({ manifest }: AndroidManifest, mergeRule: 'merge' | 'remove'): string[] {
+  return (manifest['uses-permission'] ?? [])
+    .filter(({ $ }) => ($['tools:node'] ?? 'merge') === mergeRule)
+    .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
+    .sort();
+}
+
+/** Returns the schemes and MIME types that the main activity accepts for `actionName`. */
+function listIntentData(manifest: AndroidManifest, actionName: string): (string | undefined)[] {
+  return (getMainActivityOrThrow(manifest)['intent-filter'] ?? [])
+    .filter(({ action }) => action?.[0].$['android:name'] === `android.intent.action.${actionName}`)
+    .flatMap(({ data = [] }) => data.map(({ $ }) => $['android:scheme'] ?? $['android:mimeType']));
+}
+
+export function registerAndroidChecks(projectDirectory: string): void {
+  const manifestPath = path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml');
+  const readManifest = (): Promise<AndroidManifest> => readAndroidManifestAsync(manifestPath);
+
+  test('Android: only the permissions in use are requested', async () => {
+    assert.deepEqual(listPermissions(await readManifest(), 'merge'), EXPECTED_PERMISSIONS);
+  });
+
+  test('Android: unused library permissions and push are removed', async () => {
+    assert.deepEqual(listPermissions(await readManifest(), 'remove'), EXPECTED_REMOVED_PERMISSIONS);
+  });
+
+  test('Android: cloud backup is off', async () => {
+    assert.equal(getMainApplicationOrThrow(await readManifest()).$['android:allowBackup'], 'false');
+  });
+
+  test('Android: the metrics backend of ML Kit is removed', async () => {
+    const { service: services = [] } = getMainApplicationOrThrow(await readManifest());
+    const backend = services.find(({ $ }) =>
+      $['android:name'].endsWith('.TransportBackendDiscovery'),
+    );
+    assert.partialDeepStrictEqual(backend?.$, { 'tools:node': 'remove' });
+  });
+
+  test('Android: the app opens nableaf links', async () => {
+    assert.ok(listIntentData(await readManifest(), 'VIEW').includes('nableaf'));
+  });
+
+  test('Android: the app accepts one or many shared images and nothing else', async () => {
+    const manifest = await readManifest();
+    assert.deepEqual(listIntentData(manifest, 'SEND'), ['image/*']);
+    assert.deepEqual(listIntentData(manifest, 'SEND_MULTIPLE'), ['image/*']);
+  });
+}
