@@ -24,6 +24,7 @@ import type { SpeechRecognizer } from '@/services/speech-recognizer';
 import type { SpeechSynthesizer } from '@/services/speech-synthesizer';
 import type { SqlConnection } from '@/services/sql-connection';
 import type { StoreReview } from '@/services/store-review';
+import type { SystemServices } from '@/services/system/system-services';
 import type { Translator } from '@/services/translator';
 
 /** Every device capability. An entry point creates one of these and passes it to the app. */
@@ -51,6 +52,7 @@ export interface Services {
   speechSynthesizer: SpeechSynthesizer;
   sqlConnection: SqlConnection;
   storeReview: StoreReview;
+  system: SystemServices;
   translator: Translator;
   /** Null when the build has no map token. */
   MapView: ComponentType<MapViewProps> | null;

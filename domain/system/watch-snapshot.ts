@@ -34,7 +34,7 @@ export interface WatchSnapshot {
   recipes: WatchRecipe[];
 }
 
-/** Sent when the user taps "Made it". `reportId` identifies the tap. */
+/** Sent when the user taps "Made it". `reportId` identifies the cooking session. */
 export const recipeReportSchema = z.object({ reportId: z.string(), leafId: z.string() });
 export type RecipeReport = z.infer<typeof recipeReportSchema>;
 

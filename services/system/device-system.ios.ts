@@ -1,0 +1,67 @@
+import {
+  getAppIconName,
+  setAlternateAppIcon,
+  supportsAlternateIcons,
+} from 'expo-alternate-app-icons';
+import { createWidget } from 'expo-widgets';
+import { Platform } from 'react-native';
+
+import { APP_ICONS } from '@/domain/settings';
+import { FREE_TIER_CONTENT } from '@/domain/system/widget-timeline';
+import type { ExternalRequestSource } from '@/services/external-request';
+import { createAppIntentSource, createSpotlightSearch } from '@/services/system/app-intents';
+import { createDirectoryWatcher } from '@/services/system/directory-watcher';
+import {
+  createMascotLiveActivity,
+  createTicketLiveActivity,
+} from '@/services/system/live-activities';
+import { createShareSource } from '@/services/system/share-source';
+import type {
+  AppIconSwitcher,
+  SystemServices,
+  TicketWidget,
+} from '@/services/system/system-services';
+import { createWatchConnection } from '@/services/system/watch-connection';
+import { renderTicketWidget } from '@/widgets/ticket-widget';
+
+const MIN_SPOTLIGHT_IOS_VERSION = 18;
+
+const appIcon: AppIconSwitcher = {
+  getIcon() {
+    const iconName = getAppIconName();
+    return APP_ICONS.find((icon) => icon === iconName) ?? 'default';
+  },
+  async setIcon(icon) {
+    await setAlternateAppIcon(icon === 'default' ? null : icon);
+  },
+};
+
+const ticketWidget: TicketWidget = {
+  async setTimeline(entries) {
+    // The name must equal the widget's name in app.json.
+    createWidget('TicketWidget', renderTicketWidget, FREE_TIER_CONTENT).updateTimeline(
+      entries.map(({ startAt, content }) => ({ date: new Date(startAt), props: content })),
+    );
+  },
+};
+
+export function createDeviceSystem(): SystemServices {
+  // A Mac runs the iPad app and reports itself as one.
+  const isTablet = Platform.OS === 'ios' && Platform.isPad;
+  const iosVersion = Number.parseInt(String(Platform.Version), 10);
+  return {
+    appIcon: supportsAlternateIcons ? appIcon : null,
+    directoryWatcher: isTablet ? createDirectoryWatcher() : null,
+    launcherShortcut: null,
+    mascotActivity: isTablet ? null : createMascotLiveActivity(),
+    search: iosVersion >= MIN_SPOTLIGHT_IOS_VERSION ? createSpotlightSearch() : null,
+    ticketActivity: isTablet ? null : createTicketLiveActivity(),
+    ticketWidget,
+    watch: isTablet ? null : createWatchConnection(),
+    hasAppIntents: true,
+  };
+}
+
+export function createSystemRequestSources(): ExternalRequestSource[] {
+  return [createAppIntentSource(), createShareSource()];
+}

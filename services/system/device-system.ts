@@ -1,0 +1,27 @@
+import type { ExternalRequestSource } from '@/services/external-request';
+import {
+  createLauncherShortcuts,
+  createLauncherShortcutSource,
+} from '@/services/system/launcher-shortcuts';
+import { createShareSource } from '@/services/system/share-source';
+import type { SystemServices } from '@/services/system/system-services';
+import { createTicketNotification } from '@/services/system/ticket-notification';
+
+/** The Android surfaces. iOS resolves device-system.ios.ts instead. */
+export function createDeviceSystem(): SystemServices {
+  return {
+    ...createLauncherShortcuts(),
+    // Switching icons disables MainActivity, which receives links, shares and shortcuts.
+    appIcon: null,
+    directoryWatcher: null,
+    mascotActivity: null,
+    ticketActivity: createTicketNotification(),
+    ticketWidget: null,
+    watch: null,
+    hasAppIntents: false,
+  };
+}
+
+export function createSystemRequestSources(): ExternalRequestSource[] {
+  return [createLauncherShortcutSource(), createShareSource()];
+}

@@ -1,0 +1,19 @@
+import { updateApplicationContext, watchEvents } from 'react-native-watch-connectivity';
+
+import { recipeReportSchema } from '@/domain/system/watch-snapshot';
+import type { WatchConnection } from '@/services/system/system-services';
+
+export function createWatchConnection(): WatchConnection {
+  return {
+    // The context must be a property list, which cannot hold null, so it carries JSON text.
+    sendSnapshot: async (snapshot) =>
+      updateApplicationContext({ snapshot: JSON.stringify(snapshot) }),
+    addReportListener: (listener) =>
+      watchEvents.addListener('user-info', (payloads) => {
+        for (const payload of payloads) {
+          const report = recipeReportSchema.safeParse(payload);
+          if (report.success) listener(report.data);
+        }
+      }),
+  };
+}
