@@ -1,9 +1,11 @@
 import { SCORES, type ExtractedDraft, type Extractor } from '@/extraction/extractor';
+import { findContactName } from '@/extraction/layout/chat';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
 
 function createTextDraft(document: ScreenDocument, kind: 'note' | 'custom'): ExtractedDraft {
-  const title = findTitle(document) ?? '';
+  const contactName = findContactName(document);
+  const title = contactName === null ? (findTitle(document) ?? '') : `Chat with ${contactName}`;
   return { kind, title, fields: { text: document.text }, uncertainFields: [] };
 }
 

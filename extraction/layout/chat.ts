@@ -2,6 +2,7 @@ import { getCenterX, getWidth } from '@/extraction/layout/box';
 import type {
   ChatMessage,
   Paragraph,
+  ScreenDocument,
   TextLine,
   TextRow,
 } from '@/extraction/layout/screen-document';
@@ -23,6 +24,7 @@ const COMPOSER =
 const RECEIPT_WORD = createWordPattern('delivered, read, seen, sent, edited, sms');
 const RECEIPT = composePattern`^(?:${CLOCK}\W+)?${RECEIPT_WORD}(?:\W+(?:at )?(?:${CLOCK}|\w+day))?$`;
 const PRESENCE = /^(?:online|typing\W*|last seen .*|active (?:now|.* ago))$/i;
+const CONTACT_NAME = /^\P{L}{0,4}(\p{L}[\p{L}.'-]+(?: [\p{L}&.'-]+){0,3})\P{L}{0,3}$/u;
 const BARE_CLOCK = composePattern`^${CLOCK}${READ_MARKS}$`;
 const TRAILING_CLOCK = composePattern` ${CLOCK}${READ_MARKS}$`;
 const SENDER_AND_CLOCK = composePattern`^(?:\S+ ){1,3}(?:(?:today|yesterday) at )?${CLOCK}$`;
@@ -151,4 +153,13 @@ export function createMessages(
       const side = isOutgoing(paragraph) ? 'outgoing' : 'incoming';
       return { paragraph, side, sentDate: separators[separatorIndex]?.date ?? null };
     });
+}
+
+/** Returns the name in a chat's header. */
+export function findContactName({ messages, paragraphs }: ScreenDocument): string | null {
+  if (messages.length === 0) return null;
+  const names = paragraphs
+    .filter(({ bottom }) => bottom <= HEADER_BOTTOM)
+    .map(({ text }) => CONTACT_NAME.exec(text)?.[1]);
+  return names.find((name) => name !== undefined && !isConversational({ text: name })) ?? null;
 }

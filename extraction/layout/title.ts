@@ -1,9 +1,11 @@
 import { MAX_TITLE_LENGTH } from '@/domain/draft';
-import { getHeight, getWidth } from '@/extraction/layout/box';
+import { getAlignmentOffset, getHeight, getWidth } from '@/extraction/layout/box';
+import { joinText } from '@/extraction/layout/rows';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 const MAX_RELATIVE_HEIGHT = 2.2;
+const MIN_STACKED_HEADING_HEIGHT = 1.4;
 const MIN_WORD_SHARE = 0.55;
 /** Character width divided by line height. Fragments of a picture fall outside this range. */
 const GLYPH_ASPECT_RANGE = { min: 0.25, max: 1.3 };
@@ -41,7 +43,8 @@ export function formatTitle(text: string): string {
   return `${title.slice(0, endIndex).replace(TRAILING_SYMBOLS, '')}…`;
 }
 
-function isReadable({ text, lines: [line] }: Paragraph): boolean {
+/** False for controls, links and the fragments that recognition finds in pictures. */
+export function isReadable({ text, lines: [line] }: Paragraph): boolean {
   const glyphAspect = getWidth(line) / line.text.length / getHeight(line);
   const isDistorted = glyphAspect < GLYPH_ASPECT_RANGE.min || glyphAspect > GLYPH_ASPECT_RANGE.max;
   if ((isDistorted && text.length < 12) || !THREE_LETTERS.test(text)) return false;
@@ -83,10 +86,31 @@ export function findTitleParagraph(
   return best?.paragraph ?? null;
 }
 
+function isSameHeading(upper: Paragraph | undefined, lower: Paragraph | undefined): boolean {
+  if (!upper || !lower || upper.relativeHeight < MIN_STACKED_HEADING_HEIGHT) return false;
+  const lineHeight = getHeight(upper.lines[0]);
+  return (
+    Math.abs(upper.relativeHeight / lower.relativeHeight - 1) < 0.15 &&
+    lower.top - upper.bottom < 0.8 * lineHeight &&
+    getAlignmentOffset(upper, lower) < lineHeight / 2
+  );
+}
+
+/** Returns the text of `paragraph` with the lines of the same large type that are stacked around it. */
+export function readHeading({ paragraphs, dates }: ScreenDocument, paragraph: Paragraph): string {
+  const dateParagraphs = new Set(dates.map((date) => date.paragraph));
+  const parts = paragraphs.filter((part) => part === paragraph || !dateParagraphs.has(part));
+  let startIndex = parts.indexOf(paragraph);
+  let endIndex = startIndex;
+  while (isSameHeading(parts[startIndex - 1], parts[startIndex])) startIndex--;
+  while (isSameHeading(parts[endIndex], parts[endIndex + 1])) endIndex++;
+  return formatTitle(joinText(parts.slice(startIndex, endIndex + 1), ' '));
+}
+
 export function findTitle(
   document: ScreenDocument,
   isEligible?: (paragraph: Paragraph) => boolean,
 ): string | null {
   const paragraph = findTitleParagraph(document, isEligible);
-  return paragraph === null ? null : formatTitle(paragraph.text);
+  return paragraph === null ? null : readHeading(document, paragraph);
 }

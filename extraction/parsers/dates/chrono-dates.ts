@@ -1,5 +1,4 @@
-import type { ParsedComponents, ParsedResult } from 'chrono-node/en';
-import { casual, Chrono } from 'chrono-node/en';
+import { casual, Chrono, type ParsedResult } from 'chrono-node/en';
 
 import { addDays, createDateValue, getStartTimestamp } from '@/domain/date-value';
 import { DAY_MS, MINUTE_MS } from '@/domain/duration';
@@ -50,13 +49,13 @@ function isPlausibleYear(result: ParsedResult, text: string, context: DateContex
 
 function createMonthNameToken(
   span: TextSpan,
-  components: ParsedComponents,
+  components: ParsedResult['start'],
   hasYear: boolean,
   context: DateContext,
 ): DayToken | null {
   const [month, day] = [Number(components.get('month')), Number(components.get('day'))];
   const [date, ...fallbackDates] = hasYear
-    ? [createDate(Number(components.get('year')), month, day)]
+    ? [createDate(Number(components.get('year')), month, day)].filter((reading) => reading !== null)
     : listYearReadings(month, day, context.referenceDate);
   return date ? createDayToken(span, 'monthName', date, { hasYear, fallbackDates }) : null;
 }

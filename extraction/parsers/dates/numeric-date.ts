@@ -9,12 +9,13 @@ import {
   type DayToken,
 } from '@/extraction/parsers/dates/date-token';
 import { WEEKDAY_NAME } from '@/extraction/parsers/dates/weekday';
+import { getLocaleRegion } from '@/extraction/parsers/locale-region';
 import { composePattern, createWordPattern, findMatches } from '@/extraction/parsers/pattern';
 
 const YEAR_FIRST_DATE = /\b(20\d\d)([-/.])(\d\d?)\2(\d\d?)(?:T(?=\d)|\b)/gi;
 const YEAR_LAST_DATE = /\b(?<![./:])(\d\d?)([-/.])(\d\d?)\2((?:19|20)?\d\d)\b(?![./:]\d)/g;
 const YEARLESS_DATE = /\b(?<![./:$£€₹])(\d\d?)(\/)(\d\d?)\b(?![./:]\d)/g;
-const MONTH_FIRST_LOCALE = /^en$|[-_](?:US|PH|PR|CA)(?![a-z])/i;
+const MONTH_FIRST_REGIONS = ['US', 'PH', 'PR', 'CA'];
 
 // "1/2" and "24/7" are more often a fraction or a score, so a date without a year needs a cue.
 const DATE_CUE = createWordPattern(`
@@ -45,7 +46,8 @@ function listReadings(
 
 function parseDayAndMonth(match: RegExpExecArray, context: DateContext): DayToken[] {
   const [first, second] = [Number(match[1]), Number(match[3])];
-  const [month, day] = MONTH_FIRST_LOCALE.test(context.locale) ? [first, second] : [second, first];
+  const isMonthFirst = MONTH_FIRST_REGIONS.includes(getLocaleRegion(context.locale));
+  const [month, day] = isMonthFirst ? [first, second] : [second, first];
   const localeDates = listReadings(match[4], month, day, context);
   const swappedDates = day === month ? [] : listReadings(match[4], day, month, context);
   const [date, ...otherDates] = [...localeDates.slice(0, 1), ...swappedDates.slice(0, 1)];

@@ -1,0 +1,113 @@
+import { findLineAbove } from '@/extraction/layout/labelled-value';
+import type { DateCandidate, ScreenDocument } from '@/extraction/layout/screen-document';
+import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+
+/** What the words around a date say that it is. `arrival` is a time such as "Doors 7pm". */
+export type DateRole = 'start' | 'end' | 'arrival' | 'unrelated' | 'unknown';
+
+export interface DateMention extends DateCandidate {
+  role: DateRole;
+  /** The clause around the phrase, up to any neighbouring phrase. */
+  textBefore: string;
+  textAfter: string;
+  /** The whole sentence, with its closing punctuation. */
+  sentence: string;
+}
+
+const MAX_CONTEXT_LENGTH = 160;
+const MAX_LABEL_LENGTH = 32;
+const SENTENCE_BREAK = /(?<!\b(?:dr|mr|mrs|ms|st|no))\. |[!?;]/i;
+const CLAUSE_BREAK = /,| - |[·•|]|\b(?:but|so)\b/i;
+
+const DEADLINE = createWordPattern(`
+  (?:rsvp|r\\.s\\.v\\.p|reply|respond|regist\\w+|book|order|pay|apply|enter|sign up|know|confirm|submit)\\b.{0,30} (?:by|before|until),
+  (?:cancel|refund|change|resched)\\w*\\b.{0,40} (?:by|before|until|after), deadline, due, expir\\w+, valid, early bird.{0,20},
+  (?:on|pre)-? ?sales?(?: \\w+)?, (?:sales?|offers?|entries|registrations?|bookings?) (?:ends?|closes?|starts?)`);
+const RECORD_DATE = createWordPattern(`
+  (?:order|purchase|booking|issue|payment|transaction|invoice) (?:date|time|date (?:&|and) time), (?:order )?placed, ordered,
+  purchased, issued, paid, posted, published, (?:next|last) \\w*(?:update|sync|backup|payment).{0,20}, updated, edited, modified,
+  created, sent, received, printed, joined, since, born, dob, date of birth, as of, last seen`);
+const OPENING_TIME = createWordPattern(`
+  (?:opening|office|business) hours, box office.{0,12}, open (?:until|till?|daily), clos(?:es?|ed|ing), shuts?, last entry, curfew, sunrise, sunset`);
+const FORMER_TIME = createWordPattern(`
+  instead of, rather than, not, originally(?: \\w+)?, previously, (?:previous|original|old) \\w+, was(?: scheduled)?,
+  (?:mov|chang|reschedul|push|switch|postpon|shift)\\w+ (?:\\w+ ){0,3}from`);
+const ARRIVAL = createWordPattern(`
+  (?:doors?|gates?|check-? ?in|registration)(?: opens?| starts?| begins?)?, arriv\\w+, entry, reporting, get there, be there`);
+const END = createWordPattern('ends?, ending, finish\\w*, until, till?, carriages');
+const START = createWordPattern(`
+  starts?, starting, begins?, show, showtime, kick[ -]?off, tip[ -]?off, first pitch, curtain, on stage, ceremony, when, date, time,
+  now, new \\w+, (?:moved|rescheduled|changed|postponed) (?:to|until), scheduled`);
+const LABEL_END = /(?: (?:date|time|is))?[ :.-]*(?:\b(?:on|at|by|from|for)[ :]*|@ ?)?$/;
+
+/** The first matching rule applies. */
+const ROLE_RULES: readonly { role: DateRole; pattern: RegExp }[] = [
+  {
+    role: 'unrelated',
+    pattern: composePattern`(?:${DEADLINE}|${RECORD_DATE}|${OPENING_TIME}|${FORMER_TIME})${LABEL_END}|^\W*(?:rsvp|booked on)\W*$`,
+  },
+  { role: 'arrival', pattern: composePattern`${ARRIVAL}${LABEL_END}` },
+  { role: 'start', pattern: /\bpostponed (?:until|till?) $/i },
+  { role: 'end', pattern: composePattern`${END}${LABEL_END}` },
+  { role: 'start', pattern: composePattern`${START}${LABEL_END}` },
+];
+const TRAILING_ARRIVAL_LABEL = composePattern`^ ${ARRIVAL}\W*$`;
+
+function getLastPart(text: string, separator: RegExp): string {
+  return text.split(separator).at(-1) ?? '';
+}
+
+/** Returns the short text to the left of or above a date that starts its paragraph. */
+function findLabel(document: ScreenDocument, { line, index }: DateCandidate): string {
+  if (index > 2) return '';
+  const leftLine = document.lines[line.index - 1];
+  const labels = [
+    leftLine?.rowIndex === line.rowIndex ? leftLine : null,
+    findLineAbove(document, line),
+  ];
+  return (
+    labels.find((label) => label && label.text.length <= MAX_LABEL_LENGTH && !/\d/.test(label.text))
+      ?.text ?? ''
+  );
+}
+
+function findRole(text: string): DateRole | undefined {
+  return ROLE_RULES.find(({ pattern }) => pattern.test(text))?.role;
+}
+
+export function listDateMentions(document: ScreenDocument): DateMention[] {
+  return document.dates.map((candidate, candidateIndex) => {
+    const { paragraph, index, endIndex } = candidate;
+    const [previous, next] = [
+      document.dates[candidateIndex - 1],
+      document.dates[candidateIndex + 1],
+    ];
+    const sentenceStart = getLastPart(
+      paragraph.text.slice(Math.max(0, index - MAX_CONTEXT_LENGTH), index),
+      SENTENCE_BREAK,
+    );
+    const [sentenceEnd] = paragraph.text
+      .slice(endIndex, endIndex + MAX_CONTEXT_LENGTH)
+      .split(SENTENCE_BREAK);
+    const startIndex = Math.max(
+      index - sentenceStart.length,
+      previous?.paragraph === paragraph ? previous.endIndex : 0,
+    );
+    const textBefore = getLastPart(paragraph.text.slice(startIndex, index), CLAUSE_BREAK);
+    const [textAfter] = sentenceEnd
+      .slice(0, next?.paragraph === paragraph ? next.index - endIndex : undefined)
+      .split(CLAUSE_BREAK);
+    const sentence = paragraph.text.slice(
+      index - sentenceStart.length,
+      endIndex + sentenceEnd.length + 1,
+    );
+    const label = document.messages.length > 0 ? '' : findLabel(document, candidate);
+    const role =
+      findRole(textBefore) ??
+      (TRAILING_ARRIVAL_LABEL.test(textAfter) && next?.paragraph !== paragraph
+        ? 'arrival'
+        : findRole(label)) ??
+      'unknown';
+    return { ...candidate, role, textBefore, textAfter, sentence };
+  });
+}

@@ -1,0 +1,121 @@
+import { addDays, createDateValue, getStartTimestamp, type DateValue } from '@/domain/date-value';
+import type { UncertainField } from '@/domain/draft';
+import { MINUTE_MS } from '@/domain/duration';
+import type { DateMention } from '@/extraction/event/date-role';
+import type { EventPlan } from '@/extraction/event/event-plan';
+import { guessMeridiem } from '@/extraction/event/meridiem';
+import { findLabelledValue } from '@/extraction/layout/labelled-value';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { parseDurationMinutes } from '@/extraction/parsers/dates/chrono-dates';
+import { formatMinutes, NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
+
+const MAX_ALTERNATIVE_COUNT = 3;
+const MAX_DURATION_TEXT_LENGTH = 40;
+
+interface EventSchedule {
+  start: DateValue | null;
+  end: DateValue | null;
+  uncertainFields: UncertainField[];
+}
+
+function addHalfDay(time: string): string {
+  return formatMinutes(parseMinutes(time) + NOON_MINUTES);
+}
+
+/** Returns the time of `mention`, followed by its other reading when am or pm is a guess. */
+function listTimeReadings(
+  mention: DateMention | null,
+  plan: EventPlan,
+  document: ScreenDocument,
+): string[] {
+  if (!mention?.time) return [];
+  if (!mention.isMeridiemMissing) return [mention.time];
+  const { isAfternoon, isCertain } = guessMeridiem(mention.time, plan, document);
+  const time = isAfternoon === mention.time >= '12:00' ? mention.time : addHalfDay(mention.time);
+  return isCertain ? [time] : [time, addHalfDay(time)];
+}
+
+function findDurationMinutes({ day, time }: EventPlan, document: ScreenDocument): number | null {
+  const parseValue = (text: string): number | null =>
+    parseDurationMinutes(text.slice(0, MAX_DURATION_TEXT_LENGTH));
+  const phrase = [time, day]
+    .map((mention) => /^ for (.*(?:h(?:ou)?r|min).*)/i.exec(mention?.textAfter ?? '')?.[1])
+    .find(Boolean);
+  return phrase
+    ? parseValue(phrase)
+    : findLabelledValue(document, { label: /^duration\b/i, parseValue });
+}
+
+function getEndTime({ time, end }: EventPlan, startTime: string): string | null {
+  if (time?.endTime) return time.time === startTime ? time.endTime : addHalfDay(time.endTime);
+  if (!end?.time) return null;
+  const isSameHalfDay =
+    end.isMeridiemMissing && end.time < startTime && addHalfDay(end.time) > startTime;
+  return isSameHalfDay ? addHalfDay(end.time) : end.time;
+}
+
+function resolveEnd(plan: EventPlan, start: DateValue, document: ScreenDocument): DateValue | null {
+  const lastDate = plan.day?.endDate ?? plan.end?.date ?? start.date;
+  const time = start.time === null ? null : getEndTime(plan, start.time);
+  if (lastDate > start.date) return { ...start, date: lastDate, time };
+  if (start.time === null || time === start.time) return null;
+  if (time !== null)
+    return { ...start, date: addDays(start.date, Number(time < start.time)), time };
+  const durationMinutes = findDurationMinutes(plan, document);
+  return durationMinutes === null
+    ? null
+    : createDateValue(getStartTimestamp(start) + durationMinutes * MINUTE_MS, start.timeZone);
+}
+
+/** A time without a day is on the day that its message was sent. */
+function getDefaultDate({ time }: EventPlan, { messages, dateContext }: ScreenDocument): string {
+  return (
+    messages.find(({ paragraph }) => paragraph === time?.paragraph)?.sentDate ??
+    dateContext.referenceDate
+  );
+}
+
+function listAlternatives(
+  plan: EventPlan,
+  start: DateValue,
+  document: ScreenDocument,
+): DateValue[] {
+  const otherDates = plan.day?.alternativeDates ?? [addDays(start.date, 1)];
+  const readings = [
+    start,
+    ...otherDates.map((date) => ({ ...start, date })),
+    ...plan.competingMentions.map((mention) => ({
+      ...start,
+      date: mention.date ?? start.date,
+      time: listTimeReadings(mention, plan, document).at(0) ?? start.time,
+    })),
+    ...listTimeReadings(plan.time, plan, document).map((time) => ({ ...start, time })),
+  ];
+  const distinctReadings = new Map(readings.map((value) => [`${value.date} ${value.time}`, value]));
+  return [...distinctReadings.values()].slice(1, 1 + MAX_ALTERNATIVE_COUNT);
+}
+
+function dependsOnCaptureTime({ day }: EventPlan): boolean {
+  return day?.dateForm !== 'monthName' && day?.dateForm !== 'numeric';
+}
+
+/** Converts the mentions of a plan to a start and an end, and reports a doubtful start. */
+export function resolveSchedule(plan: EventPlan, document: ScreenDocument): EventSchedule {
+  const { day, time } = plan;
+  if (day === null && time === null) return { start: null, end: null, uncertainFields: [] };
+  const start = {
+    date: day?.date ?? getDefaultDate(plan, document),
+    time: listTimeReadings(time, plan, document).at(0) ?? null,
+    timeZone: time?.timeZone ?? plan.end?.timeZone ?? document.input.timeZone,
+  };
+  const alternatives = listAlternatives(plan, start, document);
+  const isUncertain =
+    alternatives.length > 0 ||
+    (document.input.isCaptureTimeEstimated && dependsOnCaptureTime(plan));
+  const sourceText = [...new Set([day?.text, time?.text])].filter(Boolean).join(' … ');
+  return {
+    start,
+    end: resolveEnd(plan, start, document),
+    uncertainFields: isUncertain ? [{ fieldName: 'start', sourceText, alternatives }] : [],
+  };
+}

@@ -1,0 +1,139 @@
+import { createDateValue } from '@/domain/date-value';
+import type { DateMention } from '@/extraction/event/date-role';
+import type { EventPlan } from '@/extraction/event/event-plan';
+import { AGREEMENT, getMentionIntent } from '@/extraction/event/mention-intent';
+import { filterPageMentions } from '@/extraction/event/page-plan';
+import { ACTIVITY, CASUAL_ACTIVITY, ONLINE_VENUE, VENUE_TYPE } from '@/extraction/event/vocabulary';
+import { SCORES, sumSignalWeights, type Signal } from '@/extraction/extractor';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+
+const MAX_SCORE = SCORES.certain - 10;
+const MIN_LIST_LENGTH = { days: 3, times: 7 };
+const PAGE_WEIGHTS = { calendarDate: 14, namedDay: 6, time: 12, range: 5, past: -16, list: -45 };
+const CONVERSATION_WEIGHTS = { day: 12, time: 14, proposal: 6 };
+
+const BOOKING = createWordPattern(`
+  reservations?, reserved?, appointments?, appt, table for, party of, rsvp, invit(?:ed|es?|ation), save the date, booked, booking, registered`);
+const TICKETING = createWordPattern(
+  'tickets?, admit, admission, doors, box office, line-?up, kick[ -]?off, showtime, matinee, screen \\d+, row [a-z\\d]{1,2}',
+);
+const EVENT_PAGE = createWordPattern(`
+  events?, add to calendar, hosted by, organi[sz]e[rd], attend\\w*, invitees, guests, going, interested, register, join us, all[ -]day,
+  venue, speakers?, presents, live (?:music|at|in), free entry, dress code, all welcome, agenda, celebrat\\w+`);
+const DELIVERY = createWordPattern(
+  'parcel, package, shipment, tracking, courier, out for delivery, (?:be|was|been) delivered, shipped, dispatched',
+);
+const BILLING = createWordPattern(
+  'balance, statement, debited, credited, (?:bill|payment|amount) (?:is )?due, renews?, verification code, otp, transaction',
+);
+
+const COMMON_SIGNALS: readonly Signal[] = [
+  { pattern: BOOKING, weight: 20 },
+  { pattern: TICKETING, weight: 16 },
+  { pattern: ACTIVITY, weight: 12 },
+  { pattern: EVENT_PAGE, weight: 12 },
+  { pattern: DELIVERY, weight: -20 },
+  { pattern: BILLING, weight: -16 },
+];
+const PAGE_SIGNALS: readonly Signal[] = [
+  ...COMMON_SIGNALS,
+  { pattern: composePattern`${VENUE_TYPE}|${ONLINE_VENUE}|\b(?:location|where)\b`, weight: 8 },
+  {
+    pattern: createWordPattern('humidity, forecast, feels like, uv index, precipitation, cloudy'),
+    weight: -30,
+  },
+  {
+    pattern: createWordPattern(
+      'avg, calories, screen time, battery, snooze, missed call, voicemail, final score, full[ -]time',
+    ),
+    weight: -20,
+  },
+  {
+    pattern: createWordPattern(
+      '\\d+ (?:results|events|flights|trains)(?: found)?, sort by, filters?',
+    ),
+    weight: -20,
+  },
+];
+const CONVERSATION_SIGNALS: readonly Signal[] = [
+  ...COMMON_SIGNALS,
+  {
+    pattern: composePattern`${CASUAL_ACTIVITY}|\b(?:meet|come (?:over|round)|hang out|see (?:you|ya|u)|calendar)\b`,
+    weight: 8,
+  },
+  { pattern: AGREEMENT, weight: 6 },
+];
+
+function isPast({ day }: EventPlan, { input }: ScreenDocument): boolean {
+  const lastDate = day?.endDate ?? day?.date;
+  return Boolean(lastDate && lastDate < createDateValue(input.capturedAt, input.timeZone).date);
+}
+
+/** True for search results, an inbox or a timetable, where no date is the subject. */
+function isList(mentions: DateMention[], { day, end }: EventPlan): boolean {
+  const lastDate = day?.endDate ?? end?.date ?? day?.date ?? '';
+  const isOutsideEvent = ({ date }: DateMention): boolean =>
+    date !== null && (date < (day?.date ?? '') || date > lastDate);
+  const items = mentions.filter(
+    ({ role, paragraph }) => role === 'unknown' && paragraph.lines.length === 1,
+  );
+  const otherDates = new Set(
+    items
+      .filter(
+        (item) =>
+          isOutsideEvent(item) && item.line.relativeHeight > 0.85 * (day?.line.relativeHeight ?? 0),
+      )
+      .map(({ date }) => date),
+  );
+  const times = new Set(items.flatMap(({ time }) => time ?? []));
+  return otherDates.size + 1 >= MIN_LIST_LENGTH.days || times.size >= MIN_LIST_LENGTH.times;
+}
+
+function scorePage(document: ScreenDocument, plan: EventPlan, mentions: DateMention[]): number {
+  const { day, time, end } = plan;
+  if (day === null || (day.dateForm === 'weekday' && day.endDate !== null)) return 0;
+  const { referenceDate, referenceTime } = document.dateContext;
+  const hasStarted =
+    day.date === referenceDate &&
+    !time?.isMeridiemMissing &&
+    (time?.endTime ?? time?.time ?? '24:00') <= referenceTime;
+  return (
+    (day.dateForm === 'weekday' || day.dateForm === 'relative'
+      ? PAGE_WEIGHTS.namedDay
+      : PAGE_WEIGHTS.calendarDate) +
+    (time === null ? 0 : PAGE_WEIGHTS.time) +
+    (time?.endTime || day.endDate || end ? PAGE_WEIGHTS.range : 0) +
+    (isPast(plan, document) || hasStarted ? PAGE_WEIGHTS.past : 0) +
+    (isList(filterPageMentions(document, mentions), plan) ? PAGE_WEIGHTS.list : 0) +
+    sumSignalWeights(PAGE_SIGNALS, document.text)
+  );
+}
+
+function scoreConversation(document: ScreenDocument, plan: EventPlan): number {
+  const { day, time } = plan;
+  if ((day === null && time === null) || isPast(plan, document)) return 0;
+  const isProposed = [day, time].some(
+    (mention) => mention && getMentionIntent(mention) === 'proposal',
+  );
+  return (
+    (day === null ? 0 : CONVERSATION_WEIGHTS.day) +
+    (time === null ? 0 : CONVERSATION_WEIGHTS.time) +
+    (isProposed ? CONVERSATION_WEIGHTS.proposal : 0) +
+    sumSignalWeights(CONVERSATION_SIGNALS, document.text)
+  );
+}
+
+export function scoreEvent(
+  document: ScreenDocument,
+  plan: EventPlan,
+  mentions: DateMention[],
+): number {
+  if (plan.isCancelled) return 0;
+  return Math.min(
+    MAX_SCORE,
+    plan.source === 'page'
+      ? scorePage(document, plan, mentions)
+      : scoreConversation(document, plan),
+  );
+}

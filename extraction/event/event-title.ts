@@ -1,0 +1,141 @@
+import type { DateValue } from '@/domain/date-value';
+import type { EventPlan } from '@/extraction/event/event-plan';
+import { maskDates, splitSegments } from '@/extraction/event/venue';
+import { readName } from '@/extraction/event/venue-phrase';
+import { ACTIVITY, CASUAL_ACTIVITY, ONLINE_VENUE } from '@/extraction/event/vocabulary';
+import { findContactName } from '@/extraction/layout/chat';
+import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
+import { findTitleParagraph, readHeading } from '@/extraction/layout/title';
+import { findAddress } from '@/extraction/parsers/address-parser';
+import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+
+const MIN_HEADING_HEIGHT = 1.1;
+const MEALS_BY_START_TIME = [
+  { from: '16:30', name: 'Dinner' },
+  { from: '11:30', name: 'Lunch' },
+  { from: '00:00', name: 'Breakfast' },
+];
+
+const BOILERPLATE = createWordPattern(`
+  confirm(?:ed|ation), completed?, successful\\w*, reminder, thanks?, you(?:'re| are) (?:invited|going|in|all set|registered|booked), you'?ve, see you,
+  your (?:\\w+ )?(?:tickets?|order|booking|reservation|appointment|table|visit), save the date, join us, invites? you, together with,
+  (?:booking|reservation|appointment|order) (?:details|summary|id), table for, party of, admit one, general admission, [em]-?ticket, presents$`);
+const GREETING_OR_FIELD =
+  /^(?:hi|hello|hey|dear|please|to|from|we|date|time|when|where|venue|location|doors)\b/i;
+const SUBJECT_PREFIX =
+  /^(?:(?:re|fwd?|subject|(?:updated )?invitation|reminder|event|title|topic|what|confirmed): ?)+/i;
+const NAME_CUE =
+  /\b(?:tickets? (?:for|to)|you(?:'re| are) (?:going|invited) to|regist(?:ered|ering|ration) for|called) (?!you)(?=[a-z])/i;
+const NAME_LABEL = /^(?:event(?: name)?|title|topic|what|movie|show|service|class): ?(.+)/im;
+const QUALIFIER =
+  /\b(?!let's|it's|that's|what's|how's|there's|who's|here's)[a-z]+'s(?: \d\d?(?:st|nd|rd|th))?|\b(?:team|family|work|pub|dental|hair|surprise|leaving|video)/;
+const ACTIVITY_PHRASE = composePattern`(?:${QUALIFIER} )?${ACTIVITY}(?: ${ACTIVITY}| night\b)?(?! of \d)`;
+const TABLE_BOOKING = /\btables?\b|\breservation\b|\bparty of\b/i;
+const SIDE_REMARK = /\b(?:stuck|in a|after|before|have a|got a|my)\s*$/i;
+
+/** Returns the heading that names the event, which is not a confirmation sentence or a field. */
+export function findEventHeading(document: ScreenDocument): Paragraph | null {
+  return findTitleParagraph(document, ({ text }) => {
+    const name = text.replace(SUBJECT_PREFIX, '');
+    return !BOILERPLATE.test(name) && !GREETING_OR_FIELD.test(name) && findAddress([name]) === null;
+  });
+}
+
+function matchActivity(text: string, pattern: RegExp): string | null {
+  const match = pattern.exec(text);
+  return match && !SIDE_REMARK.test(text.slice(Math.max(0, match.index - 12), match.index))
+    ? match[0]
+    : null;
+}
+
+function findActivity(
+  document: ScreenDocument,
+  { day, time }: EventPlan,
+  start: DateValue | null,
+): string | null {
+  const texts = [day?.paragraph, time?.paragraph, ...document.paragraphs].map(
+    (paragraph) => paragraph?.text ?? '',
+  );
+  const findMatch = (pattern: RegExp): string | null =>
+    matchActivity(texts.find((text) => matchActivity(text, pattern)) ?? '', pattern);
+  const meal = TABLE_BOOKING.test(document.text)
+    ? MEALS_BY_START_TIME.find(({ from }) => (start?.time ?? '') >= from)
+    : undefined;
+  return findMatch(ACTIVITY_PHRASE) ?? meal?.name ?? findMatch(CASUAL_ACTIVITY);
+}
+
+/** Reads the name in "Event: Spring Gala" or "Your tickets for Spring Gala". */
+function findStatedName(document: ScreenDocument): string | null {
+  const text = [...maskDates(document).values()].join('\n');
+  const cue = NAME_CUE.exec(text);
+  const name =
+    splitSegments(NAME_LABEL.exec(text)?.[1] ?? '').at(0) ??
+    (cue && readName(text.slice(cue.index + cue[0].length)));
+  return name && !/^the (?:event|show|movie|game)$/i.test(name) ? name : null;
+}
+
+function readHeadingTitle(document: ScreenDocument, heading: Paragraph): string {
+  const hasDate = document.dates.some(
+    ({ paragraph, dateForm, time }) =>
+      paragraph === heading && (time !== null || dateForm === 'monthName'),
+  );
+  const text = hasDate
+    ? (splitSegments(maskDates(document).get(heading) ?? '').at(0) ?? '')
+    : readHeading(document, heading);
+  const title = text.replace(SUBJECT_PREFIX, '').replace(/ (?:on|at|@|for|from)$/i, '');
+  const occasion = /\b(?:wedding|birthday|baby shower|engagement|anniversary)\b/i.exec(
+    document.text,
+  )?.[0];
+  const isInvitation = /\binvit|\brsvp\b|\bsave the date\b|\bjoin us\b/i.test(document.text);
+  return occasion && isInvitation && !ACTIVITY.test(title)
+    ? `${capitalize(occasion.toLowerCase())}: ${title}`
+    : title;
+}
+
+function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+function composeTitle(
+  activity: string | null,
+  venue: string | null,
+  contactName: string | null,
+): string | null {
+  if (activity === null) return venue ?? (contactName && `Plans with ${contactName}`);
+  const name = activity.toLowerCase();
+  if (venue !== null)
+    return `${name} ${ONLINE_VENUE.test(venue) ? 'on' : 'at'} ${venue.split(',')[0]}`;
+  return contactName === null ? name : `${name} with ${contactName}`;
+}
+
+interface TitleParts {
+  plan: EventPlan;
+  heading: Paragraph | null;
+  venue: string | null;
+  start: DateValue | null;
+}
+
+/** Returns the event's printed name, or else a description such as "Dinner at Lupa". */
+export function createEventTitle(
+  document: ScreenDocument,
+  { plan, heading, venue, start }: TitleParts,
+): string {
+  const headingTitle =
+    heading && !venue?.startsWith(heading.text) ? readHeadingTitle(document, heading) : null;
+  if (headingTitle && heading && heading.relativeHeight >= MIN_HEADING_HEIGHT) return headingTitle;
+  const isName =
+    headingTitle !== null &&
+    heading !== null &&
+    !/[.!]$/.test(heading.text) &&
+    heading.top < (plan.day?.line.top ?? Infinity);
+  const activity = findActivity(document, plan, start);
+  const description = composeTitle(activity, venue, findContactName(document));
+  const isHeadingPreferred =
+    isName &&
+    (activity === null || ACTIVITY.test(headingTitle) || !BOILERPLATE.test(document.text));
+  return capitalize(
+    findStatedName(document) ??
+      (isHeadingPreferred ? headingTitle : description) ??
+      (headingTitle || 'Event'),
+  );
+}

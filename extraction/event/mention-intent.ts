@@ -1,0 +1,62 @@
+import type { DateMention } from '@/extraction/event/date-role';
+import { ACTIVITY } from '@/extraction/event/vocabulary';
+import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+
+/** A proposal can replace an earlier day or time. A remark can only supply a missing one. */
+type MentionIntent = 'proposal' | 'remark' | 'refusal' | 'ignored';
+
+const MAX_SHORT_CLAUSE_WORDS = 2;
+
+const INABILITY = /\b(?:can'?t|cannot|can not|won'?t|unable to)\b(?! wait| believe| miss)/;
+const OBJECTION = createWordPattern(`
+  (?:too|bit) (?:early|late|soon|tight), (?:does|do|wo|is)n'?t (?:work|good|great|suit), no good, not (?:free|good|possible|available|great|around),
+  (?:fully|all) booked, sold out, rather not, unavailable`);
+export const REFUSAL = composePattern`${INABILITY}(?:\W*$|[,.!]| (?:do|make|come|sorry|that|then)\b)|${OBJECTION}|^(?:nah|nope)\W*$`;
+export const AGREEMENT = createWordPattern(`
+  yes+, yeah, yep, yup, sure, perfect, works, deal, sounds (?:good|great), i'?m (?:in|down), count me in, see (?:you|ya|u), booked, confirmed`);
+
+const REFUSAL_BEFORE = composePattern`(?:${INABILITY}(?: (?:do|make|come|manage|book)(?: \w+){0,2})?|${OBJECTION}|\b(?:busy|away|working|nothing|no tables?))(?: at| on)? $`;
+const REFUSAL_AFTER = composePattern`^(?:'s| is| was| might be)?(?: a| way)? (?:${OBJECTION}|(?:out|bad|full|taken|gone|tricky|tough)\b)|^ i(?: ${INABILITY}|'m (?:busy|away|working))`;
+
+const PAST_TENSE = createWordPattern(`
+  was(?! thinking| hoping| wondering| able| made| booked| confirmed), were(?! thinking| able), went, slept, sat down, woke, left, did, saw, met,
+  stayed, ended, finished, landed, arrived, came, ate, (?:i|we) had, got (?:home|back|in|up), recovering from, thanks for`);
+const PAST_DAY = /\b(?:yesterday|last)\b/i;
+const PERSONAL_ERRAND = createWordPattern(`
+  (?:finish|leav|land|wak)\\w*, (?:get|off|at|have|got|from) (?:off|work), shift, (?:train|bus|flight|cab|taxi|uber)s?, (?:baby)?sitter, alarm,
+  (?:pick|drop)\\w* (?:\\w+ ){0,2}(?:up|off), head(?:ing)? (?:off|out|home), be (?:home|up), bed, stuck,
+  (?:i'll|will) (?:call|text|ring|book|pay|send|check|confirm|tell|ask|buy|let), (?:talk|speak|chat)(?: to you)?(?= $)`);
+const PLAN_CUE = createWordPattern(`
+  actually, make (?:it|that), instead, (?:how|what) about, (?:mov|push|chang|switch|reschedul|shift|bump)\\w+, now, let'?s, say,
+  (?:book|reserv|confirm|start)\\w*, table, tickets?, appointment, event, see (?:you|ya|u), meet, works?, it is, then, better, suits,
+  (?:can|could|shall) (?:we|you|do), only (?:had|have|has), i meant?, sorry`);
+const FIRST_PERSON = /\b(?:i|i'm|i'll|i've|im|my)\b/i;
+const OPTION = /^ ?(?:or|and an?|\/) ?$/i;
+
+function countWords(text: string): number {
+  return text.match(/[a-z']+/gi)?.length ?? 0;
+}
+
+export function getMentionIntent({
+  role,
+  text,
+  textBefore,
+  textAfter,
+  sentence,
+}: DateMention): MentionIntent {
+  if (REFUSAL_BEFORE.test(textBefore) || REFUSAL_AFTER.test(textAfter)) return 'refusal';
+  if (role === 'unrelated' || role === 'end' || PAST_DAY.test(text)) return 'ignored';
+  const clause = `${textBefore} ${textAfter}`;
+  const hasPlanCue = PLAN_CUE.test(clause);
+  if (PAST_TENSE.test(clause) && !hasPlanCue) return 'ignored';
+  if (role === 'arrival' || OPTION.test(textBefore) || PERSONAL_ERRAND.test(textBefore))
+    return 'remark';
+  if (hasPlanCue) return 'proposal';
+  if (FIRST_PERSON.test(textBefore)) return 'remark';
+  const isProposal =
+    sentence.endsWith('?') ||
+    countWords(clause) <= MAX_SHORT_CLAUSE_WORDS ||
+    ACTIVITY.test(clause) ||
+    PLAN_CUE.test(sentence);
+  return isProposal ? 'proposal' : 'remark';
+}

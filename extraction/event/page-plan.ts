@@ -1,0 +1,147 @@
+import type { DateMention, DateRole } from '@/extraction/event/date-role';
+import { EMPTY_PLAN, type EventPlan } from '@/extraction/event/event-plan';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import type { DateForm } from '@/extraction/parsers/dates/date-phrase';
+import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+
+const ROLE_WEIGHTS: Record<DateRole, number> = {
+  start: 3,
+  unknown: 0,
+  arrival: -4,
+  end: -8,
+  unrelated: -Infinity,
+};
+const FORM_WEIGHTS: Record<DateForm, number> = {
+  monthName: 4,
+  numeric: 3.5,
+  dayOfMonth: 2,
+  relative: 1,
+  weekday: 0.5,
+};
+const WEIGHTS = {
+  hasTime: 2,
+  hasEndDate: 2.5,
+  isPast: -5,
+  perRelativeHeight: 1.5,
+  perImageWidth: -1,
+};
+const MAX_END_ROW_DISTANCE = 2;
+
+const RECOMMENDATIONS = createWordPattern(`
+  more (?:like this|events|from), (?:similar|related|other|recommended|suggested) (?:events|shows), you (?:may|might) (?:also )?like`);
+const RECOMMENDATIONS_HEADING = composePattern`^${RECOMMENDATIONS}`;
+const COUNTDOWN = /^in\b|later$|from now$/i;
+const CANCELLATION_NOTICE =
+  /(?<!\bif .{0,40})\b(?:has been|have been|was|is|event|booking|reservation|appointment) (?:cancell?ed|called off)\b|^\W*cancell?ed\b/im;
+
+/** Returns the top edge of a section that advertises other events. */
+export function findContentBottom({ lines }: ScreenDocument): number {
+  return (
+    lines.find(({ text, index }) => index > 1 && RECOMMENDATIONS_HEADING.test(text))?.top ??
+    Infinity
+  );
+}
+
+/** Returns the mentions that can be the start or end of the page's own event. */
+export function filterPageMentions(
+  document: ScreenDocument,
+  mentions: DateMention[],
+): DateMention[] {
+  const contentBottom = findContentBottom(document);
+  return mentions.filter(
+    ({ role, line, text }) =>
+      role !== 'unrelated' && line.top < contentBottom && !COUNTDOWN.test(text),
+  );
+}
+
+function scoreDay(
+  { role, date, dateForm, time, endDate, line }: DateMention,
+  referenceDate: string,
+): number {
+  if (date === null || dateForm === null) return -Infinity;
+  return (
+    ROLE_WEIGHTS[role] / 2 +
+    FORM_WEIGHTS[dateForm] +
+    (time === null ? 0 : WEIGHTS.hasTime) +
+    (endDate === null || dateForm === 'weekday' ? 0 : WEIGHTS.hasEndDate) +
+    ((endDate ?? date) < referenceDate ? WEIGHTS.isPast : 0) +
+    WEIGHTS.perRelativeHeight * line.relativeHeight +
+    WEIGHTS.perImageWidth * line.top
+  );
+}
+
+function scoreTime({ role, line }: DateMention, day: DateMention): number {
+  const distance = line.top - day.line.top;
+  // A time is more often printed below its date than above it.
+  return ROLE_WEIGHTS[role] + WEIGHTS.perImageWidth * (distance < 0 ? -8 : 4) * distance;
+}
+
+function rankMentions(
+  mentions: DateMention[],
+  getScore: (mention: DateMention) => number,
+): DateMention[] {
+  return [...mentions].sort((first, second) => getScore(second) - getScore(first));
+}
+
+/** Finds "Ends 11pm", or the second row of a calendar entry's start and end. */
+function findEnd(
+  mentions: DateMention[],
+  day: DateMention,
+  time: DateMention | null,
+): DateMention | null {
+  const startIndex = Math.max(mentions.indexOf(day), time ? mentions.indexOf(time) : 0);
+  const start = mentions[startIndex];
+  const laterMentions = mentions.slice(startIndex + 1);
+  const end = laterMentions.find(({ role }) => role === 'end') ?? laterMentions.at(0);
+  if (end === undefined) return null;
+  const rowMentions = laterMentions.filter(({ line }) => line.rowIndex === end.line.rowIndex);
+  const merged = { ...end, time: rowMentions.find((mention) => mention.time)?.time ?? null };
+  if (end.role === 'end') return end.time === null ? merged : end;
+  const isStacked =
+    end.date !== null &&
+    end.line.rowIndex - start.line.rowIndex <= MAX_END_ROW_DISTANCE &&
+    end.paragraph.text.length - end.text.length <= 'to: '.length &&
+    rowMentions.length === laterMentions.length &&
+    (merged.time === null) === (time === null);
+  return isStacked ? merged : null;
+}
+
+/** Selects the most prominent day of a ticket, email, poster or listing, and the time nearest to it. */
+export function findPagePlan(document: ScreenDocument, allMentions: DateMention[]): EventPlan {
+  const mentions = filterPageMentions(document, allMentions);
+  const { referenceDate } = document.dateContext;
+  const [day, ...otherDays] = rankMentions(
+    mentions.filter(({ date }) => date !== null),
+    (mention) => scoreDay(mention, referenceDate),
+  );
+  if (day === undefined) return EMPTY_PLAN;
+  const timeMentions = mentions.filter(
+    (mention) =>
+      mention.time !== null &&
+      mention.role !== 'end' &&
+      (mention === day || mention.date === null || (mention.date === day.date && !day.endDate)),
+  );
+  const [time = null, ...otherTimes] = rankMentions(timeMentions, (mention) =>
+    scoreTime(mention, day),
+  );
+  const end = time?.endTime || day.endDate ? null : findEnd(mentions, day, time);
+  const competingDays = otherDays.filter(
+    (other) =>
+      other.date !== day.date &&
+      other.line !== end?.line &&
+      scoreDay(day, referenceDate) - scoreDay(other, referenceDate) < 1,
+  );
+  const competingTimes = otherTimes.filter(
+    (other) =>
+      other.line.rowIndex !== end?.line.rowIndex &&
+      (other.role === 'arrival' || (other.role === time?.role && time !== day)),
+  );
+  return {
+    ...EMPTY_PLAN,
+    day,
+    time,
+    end,
+    competingMentions: [...competingDays.slice(0, 2), ...competingTimes.slice(0, 1)],
+    isCancelled: CANCELLATION_NOTICE.test(document.text),
+  };
+}

@@ -1,0 +1,84 @@
+import { ACTIVITY, FUNCTION_WORDS, VENUE_TYPE } from '@/extraction/event/vocabulary';
+import { findAddress } from '@/extraction/parsers/address-parser';
+import {
+  composePattern,
+  createGlobalPattern,
+  createWordPattern,
+  findMatches,
+} from '@/extraction/parsers/pattern';
+
+export interface VenueCandidate {
+  name: string;
+  weight: number;
+}
+
+const MAX_NAME_WORDS = 7;
+const MAX_TEXT_LENGTH = 600;
+const WEIGHTS = { atCue: 4, weakCue: 1, venueType: 2, address: 2.5, commonNoun: 0.5 };
+
+const CUES = [
+  {
+    pattern: composePattern`(?:\b(?:venue|location|place)|${VENUE_TYPE})(?:(?:'s name)? is(?: called)?| called| named|:) `,
+    weight: WEIGHTS.atCue,
+  },
+  {
+    pattern: /(?<!\b(?:look|looking|good|bad|us|them|me) )(?:\bat|@|\boutside) /i,
+    weight: WEIGHTS.atCue,
+  },
+  {
+    pattern: /\b(?:thinking|(?:how|what) about|try|booked|let'?s do|go to|going to) /i,
+    weight: WEIGHTS.weakCue,
+  },
+  { pattern: /^|[.!?:,] |\b(?:in|to|from|with) /i, weight: 0 },
+].map(({ pattern, weight }) => ({
+  pattern: createGlobalPattern(composePattern`${pattern}[a-z\d]`),
+  weight,
+}));
+
+const NAME_CHARACTERS = /^(?:(?:st|dr|mt|co)\.|[\p{L}\d'&+ -])+/iu;
+const CONNECTOR = /^(?:and|&|of|the|-|\+)$/i;
+const NON_VENUE = createWordPattern(`
+  home, work, least, most, once, night, times?, moment, end, latest, door, weekend, same, address, event, date, details?, one,
+  reception, front desk, checkout, risk, cost, \\d{1,3}, \\d+-\\d.*, successfully, nice, good, great, open, closed, full`);
+const NON_VENUE_NAME = composePattern`^(?:the )?${NON_VENUE}$|^the (?:same|end|following)\b`;
+const COMMON_NOUN = composePattern`^(?:the )?${VENUE_TYPE}$`;
+const VENUE_TYPE_AT_END = composePattern`${VENUE_TYPE}(?: \d\w?)?$`;
+const ACTIVITY_AT_START = composePattern`^(?:the )?${ACTIVITY}`;
+const HOME = /^(?:mine|ours|yours|(?:my|our|your) (?:place|house|flat|apartment))\b/i;
+
+/** Returns the words at the start of `text`, up to punctuation or a function word. */
+export function readName(text: string): string {
+  const words = (NAME_CHARACTERS.exec(text.slice(0, 80))?.[0] ?? '').trim().split(' ');
+  const endIndex = words.findIndex((word, index) => {
+    if (!/^(?:and|-)$/i.test(word)) return FUNCTION_WORDS.has(word.toLowerCase());
+    return /^(?:the|then|bring|grab|get|go|walk|head)$/i.test(words[index + 1] ?? '');
+  });
+  const nameWords = words.slice(0, endIndex === -1 ? undefined : endIndex);
+  while (CONNECTOR.test(nameWords.at(-1) ?? '')) nameWords.pop();
+  return nameWords.length <= MAX_NAME_WORDS ? nameWords.join(' ') : '';
+}
+
+function readCandidate(text: string, cueWeight: number): VenueCandidate | null {
+  const home = cueWeight >= WEIGHTS.atCue ? HOME.exec(text) : null;
+  if (home) return { name: home[0], weight: WEIGHTS.address };
+  const name = readName(text);
+  if (name.length < 2 || NON_VENUE_NAME.test(name)) return null;
+  if (COMMON_NOUN.test(name))
+    return cueWeight >= WEIGHTS.atCue ? { name, weight: WEIGHTS.commonNoun } : null;
+  const address = /^\d+\w? /.test(name) ? findAddress([text.slice(0, 120)]) : null;
+  if (address !== null && text.startsWith(address))
+    return { name: address, weight: WEIGHTS.address };
+  const hasVenueType = (cueWeight > 0 ? VENUE_TYPE : VENUE_TYPE_AT_END).test(name);
+  if (!hasVenueType && (cueWeight === 0 || ACTIVITY_AT_START.test(name))) return null;
+  return { name, weight: cueWeight + (hasVenueType ? WEIGHTS.venueType : 0) };
+}
+
+/** Finds venues in running text whose dates are masked: "at Lupa", "the venue is Elm Hall". */
+export function findVenuePhrases(maskedText: string): VenueCandidate[] {
+  const text = maskedText.slice(0, MAX_TEXT_LENGTH);
+  return CUES.flatMap(({ pattern, weight }) =>
+    findMatches(text, pattern).map((match) =>
+      readCandidate(text.slice(match.index + match[0].length - 1), weight),
+    ),
+  ).filter((candidate) => candidate !== null);
+}

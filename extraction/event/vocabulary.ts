@@ -1,0 +1,49 @@
+import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
+
+export const MORNING_ACTIVITY = createWordPattern(`
+  breakfast, brekkie, brunch, coffee, (?:park ?|fun )?run, jog, hike, swim, surf, golf, marathon, yoga, pilates,
+  appointment, appt, check-?up, dentist, consultation, (?:eye|blood|driving) test, vaccination, physio,
+  haircut, interview, meeting, stand-?up, exam, viewing, inspection, conference, summit, workshop,
+  seminar, lecture, funeral, graduation, p[ou]o?ja`);
+
+export const EVENING_ACTIVITY = createWordPattern(`
+  dinner, supper, drinks, cocktails, pints?, beers?, happy hour, party, housewarming, movies?, film, gig,
+  concert, comedy, karaoke, quiz, trivia, poker, bowling, (?:board|video) games, musical, opera, ballet,
+  screening, premiere, gala, fireworks, (?:date|games?) night, sleepover, sangeet, open mic`);
+
+/** Says what a plan is, but only in a conversation: elsewhere these words are too common. */
+export const CASUAL_ACTIVITY = createWordPattern(`
+  pizza, tacos, sushi, curry, ramen, burgers, pub, cinema, gym, walk, call, catch[ -]?up, game, match, show,
+  tea, chai, practice, training, cleaning, session, visit, tour, play ?date`);
+
+const OTHER_ACTIVITY = createWordPattern(`
+  wedding, birthday, bday, anniversary, (?:baby|bridal) shower, engagement, christening, reunion, lunch,
+  picnic, bbq, barbecue, barbie, potluck, festival, webinar, meet-?up, hackathon, expo, exhibition,
+  fundraiser, ceremony, reception, rehearsal, recital, lesson, (?:master)?class, book club, climbing,
+  bouldering, tennis, padel, pickleball, badminton, squash, football, footy, five-a-side, soccer, cricket,
+  basketball, netball, volleyball, massage, tasting, parents'? evening, open (?:house|day), tournament`);
+
+export const ACTIVITY = composePattern`${OTHER_ACTIVITY}|${EVENING_ACTIVITY}|${MORNING_ACTIVITY}`;
+
+export const VENUE_TYPE = createWordPattern(`
+  hall, theat(?:re|er)s?, cinemas?, cineplex, playhouse, arena, stadium, auditorium, amphitheat(?:re|er),
+  ballroom, pavilion, cent(?:re|er), park, gardens?, grounds?, field, oval, square, estate, manor, barn, farm,
+  winery, brewery, taproom, club, lounge, bar, pub, inn, arms, tavern, caf[eé], restaurant, bistro, brasserie, grill,
+  kitchen, hotel, resort, church, cathedral, chapel, temple, museum, gallery, library, institute, academy,
+  university, college, school, campus, clinic, hospital, surgery, dental, practice, salon, spa, studios?,
+  stage, rooms?, rooftop, house, palace, beach, lanes, courts?, bhavan, maidan`);
+
+export const ONLINE_VENUE = createWordPattern(
+  'zoom, google meet, (?:microsoft|ms) teams, webex, facetime, skype',
+);
+
+/** Words that end a name in running text. Capital letters cannot be relied on for that. */
+export const FUNCTION_WORDS = createWordSet(`
+  a an at on in for to from by with near around after before until till til about off over out up
+  and or but so if then because cos as than that this these those which where when what who how
+  i i'm i'll i've i'd im we we're we'll we've you you're you'll u he she they they're it it's its me us them him
+  my our your their his her is are was were be been has have had will would can can't could should shall may
+  do does did don't won't isn't not no yes yeah yep ok okay please pls thanks again instead too also
+  just only still now here there tho though maybe anyone everyone all any some next last first
+  starts starting start opens sounds works looks located called named confirmed booked correct right
+  reply see let's lets lol haha later early late sharp tonight today tomorrow`);
