@@ -22,7 +22,7 @@ const BYLINE =
 const PUBLISHING_KEYWORDS = createWordSet(`
   article published subscribe newsletter opinion analysis essay blog news correspondent reporter editor
   author columnist magazine photograph illustration getty reuters comments encyclopedia researchers
-  according said`);
+  according`);
 const SIGNALS: Signal[] = [
   { pattern: BYLINE, weight: 16 },
   {
@@ -31,8 +31,9 @@ const SIGNALS: Signal[] = [
     ),
     weight: 10,
   },
-  {
-    pattern: /^(?:to:|dear |hi |hello )|\b(?:unsubscribe|kind regards|sincerely)\b/im,
+  { pattern: /," (?:\w+ ){0,3}(?:said|says|told)\b/i, weight: 10 },
+  { pattern: /\/search\?|\bdid you mean\b|\bpeople also ask\b/i, weight: -20 },
+  { pattern: /^(?:to:|dear |hi |hello )|\b(?:unsubscribe|kind regards|sincerely)\b/im,
     weight: -20,
   },
   {
@@ -40,7 +41,7 @@ const SIGNALS: Signal[] = [
     weight: -10,
   },
 ];
-const WEIGHTS = { prose: 16, headline: 12, link: 8, perKeyword: 5 };
+const WEIGHTS = { prose: 16, headline: 12, link: 15, perKeyword: 5 };
 const MAX_KEYWORD_COUNT = 3;
 const MIN_PROSE_LINE_COUNT = 4;
 const MIN_PROSE_LINE_WORD_COUNT = 6;

@@ -12,6 +12,7 @@ import {
   suggestCodeCorrection,
 } from '@/extraction/extractors/code/discount-code';
 import { findWifiCredentials } from '@/extraction/extractors/code/wifi-credentials';
+import { PURCHASE_BUTTON } from '@/extraction/extractors/product-extractor';
 import {
   createDeadlineField,
   findLabelledDate,
@@ -39,29 +40,22 @@ const EXPIRY_LABEL = createWordPattern(`
 const OTHER_DATE_LABEL = createWordPattern(
   'starts?, issued, sent, received, purchased, made before',
 );
-const SIGNALS: Signal[] = [
+const OFFER_SIGNALS: Signal[] = [
   { pattern: composePattern`${OFFER}|${SAVING}`, weight: 18 },
   {
-    pattern: createWordPattern(
-      'coupons?, vouchers?, promo(?:code)?, discount, offer, redeem, gift card, referral, at checkout',
-    ),
+    pattern: createWordPattern(`
+      coupons?, vouchers?, promo(?:code)?, discount, offer, redeem, gift card, referral, reward,
+      at checkout, (?:use|with) code`),
     weight: 10,
   },
-  {
-    pattern: createWordPattern(
-      'expir\\w+, valid (?:until|till?|through|thru|to), (?:offer|sale) ends, use by',
-    ),
-    weight: 18,
-  },
-  { pattern: createWordPattern('add to (?:cart|bag|basket), buy now, in stock'), weight: -30 },
-  {
-    pattern: createWordPattern(
-      "verif(?:y|ication), one-time pass\\w+, otp, (?:do not|don't|never) share, (?:log|sign)[ -]?in code",
-    ),
-    weight: -45,
-  },
 ];
-const LABELLED_CODE_WEIGHT = 30;
+/** These count only together with an offer, since sign-in codes also have a label and an expiry. */
+const CONTEXT_SIGNALS: Signal[] = [
+  { pattern: createWordPattern('expir\\w+, valid (?:until|till?|through|thru|to|from), (?:offer|sale) ends, use by'), weight: 18 },
+  { pattern: PURCHASE_BUTTON, weight: -30 },
+  { pattern: createWordPattern('verification, one-time pass\\w+, otp, (?:log|sign)[ -]?in code'), weight: -45 },
+];
+const LABELLED_CODE_WEIGHT = 36;
 const BARCODE_KEYWORDS = createWordSet('qr scan barcode loyalty membership');
 /** Below `SCORES.plausible`, because tickets, parcels and products also carry barcodes. */
 const BARCODE_SCORES = { alone: 34, withKeyword: 42 };
@@ -73,7 +67,9 @@ const MAX_MERCHANT_WORD_COUNT = 4;
 
 function scoreDiscount(document: ScreenDocument): number {
   if (countKeywords(document, DISCOUNT_KEYWORDS) === 0) return 0;
-  const textScore = sumSignalWeights(SIGNALS, document.text);
+  const offerScore = sumSignalWeights(OFFER_SIGNALS, document.text);
+  if (offerScore === 0) return 0;
+  const textScore = offerScore + sumSignalWeights(CONTEXT_SIGNALS, document.text);
   return textScore + (findLabelledCode(document) === null ? 0 : LABELLED_CODE_WEIGHT);
 }
 

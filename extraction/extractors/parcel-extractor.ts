@@ -11,6 +11,7 @@ import {
   findDistinctiveNumber,
   findTrackingNumber,
 } from '@/extraction/extractors/parcel/tracking-number';
+import { PURCHASE_BUTTON } from '@/extraction/extractors/product-extractor';
 import {
   createDeadlineField,
   findLabelledDate,
@@ -55,7 +56,7 @@ const SIGNALS: Signal[] = [
     ),
     weight: 12,
   },
-  { pattern: createWordPattern('add to (?:cart|bag|basket), buy now, in stock'), weight: -40 },
+  { pattern: PURCHASE_BUTTON, weight: -40 },
 ];
 const WEIGHTS = { carrier: 15, trackingNumber: 20 };
 
@@ -73,6 +74,7 @@ const NAME = /[a-z][a-z&-]{1,15}(?: [a-z&-]{1,15}){0,2}/;
 const LEADING_NAME = composePattern`^(${NAME})(?:$|[,.(]| [-·•|])`;
 const CARRIER_SUFFIX = createWordPattern('post, express, logistics, couriers?, freight, cargo');
 const CARRIER_LIKE_NAME = composePattern`^${NAME} ${CARRIER_SUFFIX}$`;
+const MIN_HEADING_HEIGHT = 1.2;
 const TRACKING_LINK = /track|trk/i;
 
 function scoreParcel(document: ScreenDocument): number {
@@ -112,10 +114,22 @@ function selectCarrier(
   return isFormatDecisive ? match.carrier : (namedCarrier ?? match.carrier);
 }
 
+/** As a sentence or a heading. In small print the words label a stage of a progress bar. */
+function isOutForDelivery(document: ScreenDocument): boolean {
+  return document.paragraphs.some(({ text, relativeHeight }) =>
+    (relativeHeight >= MIN_HEADING_HEIGHT ? /out for delivery/i : /(?:is|'s|now) out for delivery/i).test(text),
+  );
+}
+
 function findExpectedDate(document: ScreenDocument): DateField {
   const candidate =
     findLabelledDate(document, { label: FORECAST_LABEL, otherLabel: OTHER_DATE_LABEL }) ??
     findLabelledDate(document, { label: OUTCOME_LABEL, otherLabel: OTHER_DATE_LABEL });
+  if (candidate === null && isOutForDelivery(document)) {
+    const { referenceDate: date, timeZone } = document.dateContext;
+    const uncertainField = { fieldName: 'expectedDate', sourceText: 'Out for delivery', alternatives: [] };
+    return { value: { date, time: null, timeZone }, uncertainFields: [uncertainField] };
+  }
   const day = candidate && { ...candidate, time: null, endTime: null, timeZone: null };
   return createDeadlineField(document, 'expectedDate', day);
 }

@@ -29,11 +29,13 @@ const MENU_SECTION = createWordPattern(`
   menu, starters?, appeti[sz]ers, (?:small|large) plates, mains?(?: courses?)?, entr[eé]es, sides, desserts?,
   puddings, drinks, beverages, cocktails, wines?, antipasti, primi, secondi, dolci, pasta, pizzas?, salads,
   soups, sandwiches, burgers, tacos, curries, breads, noodles, snacks, specials, breakfast, brunch, coffee`);
-const MENU_HEADING = composePattern`^(?:[a-z]+ )?${MENU_SECTION}$`;
+const MENU_HEADING = composePattern`^(?:[a-z]+ (?:& |and )?)?${MENU_SECTION}$`;
+const MENU_TITLE = /^[\w '&-]{1,40} menu$/i;
 const MENU_ITEM = /[a-z)].{0,40}[ .][$£€₹]?\d{1,4}(?:[.,]\d{1,2})?(?: ?€|\/-)?$/i;
 const OPENING_STATUS = createWordPattern(`
   open(?:ing)? (?:now|hours|times|until|daily|24), (?:closes|opens) (?:at |soon|\\d+\\w*), closed now,
   (?:business|store|trading) hours, timings`);
+const RATING = /\b[1-5]\.\d\b[^\n\d]{0,12}\(\d/;
 const SIGNALS: Signal[] = [
   { pattern: OPENING_STATUS, weight: 20 },
   {
@@ -42,7 +44,7 @@ const SIGNALS: Signal[] = [
     ),
     weight: 20,
   },
-  { pattern: /\b[1-5]\.\d\b[^\n\d]{0,12}\(\d|\b\d[\d.]{0,4} ?(?:mi|km|m) away\b/i, weight: 8 },
+  { pattern: composePattern`${RATING}|\d ?(?:mi|km|m) away\b`, weight: 8 },
   {
     pattern: createWordPattern(
       'your (?:reservation|booking|appointment|order), confirmed, confirmation, rsvp, invite[sd]?, table for',
@@ -51,9 +53,7 @@ const SIGNALS: Signal[] = [
   },
   {
     pattern: createWordPattern(
-      '(?:ship|deliver|bill)(?:ping|y|ing)? (?:to|address), unsubscribe, sub-?total, receipt, invoice, balance',
-    ),
-    weight: -30,
+      '(?:ship|deliver|bill)(?:ping|y|ing)? (?:to|address), unsubscribe, sub-?total, receipt, invoice, balance'), weight: -55,
   },
 ];
 const WEIGHTS = {
@@ -67,9 +67,11 @@ const WEIGHTS = {
   calendarDate: -20,
 };
 const MAX_LISTING_KEYWORD_COUNT = 4;
+const MIN_RESULT_COUNT = 3;
 const MIN_MENU_ITEM_COUNT = 3;
 
 const NON_NAME_TEXT = composePattern`${MENU_HEADING}|${OPENING_STATUS}|^(?:hours|address|location|contact|closed|open|directions)\b|^(?:find|visit) us|\d ?[ap]m\b|\d:\d\d`;
+const NAME_BEFORE_ADDRESS = /(?:^|called |try )(?!it's)((?:[\w'&]+ ){0,2}[\w'&]+)(?:,| -| at| on) $/i;
 const NAME_AFFIX = /^(?:visit|welcome to) | (?:- )?menu$/i;
 
 function findHours(document: ScreenDocument): OpeningHours {
@@ -93,7 +95,7 @@ function findCoordinates(document: ScreenDocument): Coordinates | null {
 
 function isMenu(document: ScreenDocument): boolean {
   return (
-    document.lines.some(({ text }) => MENU_HEADING.test(text)) &&
+    document.lines.some(({ text }) => MENU_HEADING.test(text) || MENU_TITLE.test(text)) &&
     document.rows.filter(({ text }) => MENU_ITEM.test(text.slice(-40))).length >=
       MIN_MENU_ITEM_COUNT
   );
@@ -110,7 +112,12 @@ function scoreHours(document: ScreenDocument): number {
   return dayCount > 0 ? WEIGHTS.singleDayHours : 0;
 }
 
+function isResultList(document: ScreenDocument): boolean {
+  return document.rows.filter(({ text }) => RATING.test(text)).length >= MIN_RESULT_COUNT;
+}
+
 function scorePlace(document: ScreenDocument): number {
+  if (isResultList(document)) return 0;
   const listingKeywordCount = Math.min(
     countKeywords(document, LISTING_KEYWORDS),
     MAX_LISTING_KEYWORD_COUNT,
@@ -126,6 +133,13 @@ function scorePlace(document: ScreenDocument): number {
   return Math.min(score, SCORES.certain);
 }
 
+/** Reads "Kinka" from "Kinka, 218 Bedford Ave" in a chat, which has no heading. */
+function findNameBeforeAddress(document: ScreenDocument, address: string | null): string | null {
+  if (address === null) return null;
+  const message = document.messages.find(({ paragraph }) => paragraph.text.includes(address));
+  return NAME_BEFORE_ADDRESS.exec(message?.paragraph.text.split(address, 1)[0] ?? '')?.[1] ?? null;
+}
+
 function findPlaceName(document: ScreenDocument, address: string | null): string | null {
   const isName = ({ text }: Paragraph): boolean =>
     !NON_NAME_TEXT.test(text) && !address?.includes(text);
@@ -133,7 +147,7 @@ function findPlaceName(document: ScreenDocument, address: string | null): string
     label: /^name(?::|$)/i,
     parseValue: (text) => text,
   });
-  return labelledName ?? findTitle(document, isName)?.replace(NAME_AFFIX, '') ?? null;
+  return labelledName ?? findNameBeforeAddress(document, address) ?? findTitle(document, isName)?.replace(NAME_AFFIX, '') ?? null;
 }
 
 function extractPlace(document: ScreenDocument): ExtractedDraft[] {

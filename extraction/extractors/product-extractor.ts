@@ -14,13 +14,13 @@ import { countKeywords } from '@/extraction/layout/word-count';
 import { findMoneyMatches } from '@/extraction/parsers/money-parser';
 import { createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
 
-const PURCHASE_BUTTON = createWordPattern(`
+export const PURCHASE_BUTTON = createWordPattern(`
   add ?to ?(?:my |shopping )?(?:cart|bag|basket|trolley), buy (?:it )?now, pre-?order now,
   make (?:an )?offer, (?:message|contact|ask) seller, place bid`);
 const SHOP_KEYWORDS = createWordSet(`
   cart bag basket trolley wishlist buy stock size sizes colour color qty quantity reviews ratings
   seller sold brand condition warranty returns shipping delivery product specifications sku price
-  mrp rrp sale deal shop material pickup bid`);
+  mrp rrp sale deal shop material pickup bid products store vat item style model description`);
 const SIGNALS: Signal[] = [
   { pattern: PURCHASE_BUTTON, weight: 36 },
   {
@@ -37,7 +37,7 @@ const SIGNALS: Signal[] = [
   },
   {
     pattern: createWordPattern(
-      '(?:available|account|current|total) balance, transactions?, statements?, portfolio, market cap',
+      '(?:available|account|current|total) balance, transactions?, statements?, portfolio, market cap, paid to, you (?:paid|sent)',
     ),
     weight: -25,
   },
@@ -52,7 +52,7 @@ const SIGNALS: Signal[] = [
     weight: -15,
   },
 ];
-const WEIGHTS = { price: 18, prominentPrice: 6, perKeyword: 7, severalProducts: -35 };
+const WEIGHTS = { price: 18, prominentPrice: 6, perKeyword: 7, severalProducts: -35, chat: -20 };
 const MAX_KEYWORD_COUNT = 3;
 const PROMINENT_HEIGHT = 1.15;
 const MIN_LIST_ALTERNATIVE_COUNT = 2;
@@ -77,6 +77,7 @@ function scoreProduct(document: ScreenDocument): number {
     WEIGHTS.perKeyword * keywordCount +
     (selection.price.role === 'rate' ? 0 : WEIGHTS.price) +
     (selection.price.line.relativeHeight >= PROMINENT_HEIGHT ? WEIGHTS.prominentPrice : 0) +
+    (document.messages.length > 0 ? WEIGHTS.chat : 0) +
     (isList ? WEIGHTS.severalProducts * Math.max(1, buttonCount - 1) : 0)
   );
 }

@@ -12,21 +12,25 @@ import {
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
 import { countKeywords } from '@/extraction/layout/word-count';
-import { createWordSet } from '@/extraction/parsers/pattern';
+import { createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
 
 const COOKING_KEYWORDS = createWordSet(`
   recipe ingredients servings serves prep tbsp tsp tablespoon tablespoons teaspoon teaspoons cup cups
   preheat oven bake simmer boil whisk stir fry roast knead blend drain chop chopped minced diced sliced
-  saucepan skillet pan bowl mix mixture dough batter flour butter sugar salt garlic onion oil eggs milk`);
+  saucepan skillet pan bowl mix mixture dough batter flour butter sugar salt garlic onion oil eggs milk
+  cook heat season garnish onions pepper lemon cheese cream rice pasta chicken sauce`);
 const SHOPPING_KEYWORDS = createWordSet('shopping groceries grocery basket cart subtotal receipt');
 /** Each count earns its weight up to its limit. */
 const EVIDENCE = {
   keyword: { weight: 4, limit: 7 },
   measuredIngredient: { weight: 8, limit: 4 },
   ingredientsHeading: { weight: 22, limit: 1 },
+  summary: { weight: 14, limit: 3 },
   stepsHeading: { weight: 10, limit: 1 },
   instruction: { weight: 6, limit: 3 },
 };
+const SUMMARY = createWordPattern(`
+  jump to recipe, (?:prep|cook)(?:aration|ing)? time, (?:prep|cook|serves|servings):? \\d+, \\d+ ?servings`);
 const NON_TITLE_PATTERNS = [INGREDIENTS_HEADING, STEPS_HEADING, CLOSING_HEADING, INTERFACE_TEXT];
 
 function weighEvidence(name: keyof typeof EVIDENCE, count: number): number {
@@ -42,6 +46,7 @@ function scoreRecipe(document: ScreenDocument): number {
     document.lines.filter(({ text }) => pattern.test(text)).length;
   const structureScore =
     weighEvidence('ingredientsHeading', countLines(INGREDIENTS_HEADING)) +
+    weighEvidence('summary', countLines(SUMMARY)) +
     weighEvidence('stepsHeading', countLines(STEPS_HEADING)) +
     weighEvidence('instruction', document.rows.filter(isInstruction).length);
   const score =

@@ -20,8 +20,8 @@ const PASSWORD_SENTENCE = composePattern`${PASSWORD_NOUN}(?: is\b|'s\b)`;
 const NETWORK_NAME_END = composePattern`[,;]| [/|·•] |(?:^| )(?:and (?:the )?)?${PASSWORD_NOUN}`;
 const FORM_TEXT = createWordPattern(`
   password, network, wi-?fi, security, show, hide, copy, share, cancel, connect(?:ed)?, join, required,
-  incorrect, forgot, printed, written, advanced, settings, auto-join`);
-const FORM_LABEL = composePattern`^${FORM_TEXT}(?: ${FORM_TEXT})?:?$`;
+  enter, incorrect, forgot, printed, written, advanced, settings, auto-join`);
+const FORM_LABEL = composePattern`^${FORM_TEXT}(?: ${FORM_TEXT})?(?:[:?]|$)`;
 const MASK = /^[•*·.●]+$/;
 const MIN_PASSWORD_LENGTH = 6;
 const MAX_PASSWORD_LENGTH = 63;

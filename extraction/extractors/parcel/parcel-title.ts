@@ -13,7 +13,7 @@ const SENDER_PATTERNS = [
   composePattern`${PARCEL_NOUN} from (${NAME})${NAME_END}`,
   composePattern`\byour (${NAME}) ${PARCEL_NOUN}`,
 ];
-const SENDER_LABEL = /^(?:sender|shipper|seller|sold by|retailer|merchant)\b/i;
+const SENDER_LABEL = /^(?:sender|shipper|seller|sold by|retailer|merchant)\b|^from:?$/i;
 const ITEM_DETAILS = /^(?:qty|quantity|size|colou?r)\b|\b(?:qty|quantity):? ?\d/i;
 const STATUS_TEXT = createWordPattern(`
   parcels?, packages?, orders?, ship\\w*, deliver\\w*, track\\w*, arriv\\w*, dispatched, transit, way,
@@ -38,7 +38,7 @@ function findItemName(document: ScreenDocument): string | null {
 
 function findSender(document: ScreenDocument): string | null {
   const names = SENDER_PATTERNS.flatMap((pattern) => pattern.exec(document.text)?.[1] ?? []);
-  const parseValue = (text: string): string | null => (isName(text) ? text : null);
+  const parseValue = (text: string): string | null => (isName(text) && !/[,@]/.test(text) ? text : null);
   return names.find(isName) ?? findLabelledValue(document, { label: SENDER_LABEL, parseValue });
 }
 

@@ -25,7 +25,7 @@ const OTHER_NOUN = createWordPattern(
 const OTHER_LABEL = composePattern`${OTHER_NOUN}(?: ?${NUMBER_WORD}| us)?(?: on| at| is)?(?=[\s.:#+]*(?:$|[a-z-]{0,5}\d))`;
 
 /** A group has a digit, and is no part of a time, a date or a decimal. */
-const GROUP = /[a-z]{0,8}\d[a-z\d]{0,40}(?:-\d{1,10}){0,6}\b(?![:/.,]\d)/;
+const GROUP = /(?:[a-z]{1,3}-|[a-z]{0,8})\d[a-z\d]{0,40}(?:-\d{1,10}){0,6}\b(?![:/.,]\d)/;
 /** Captures a prefix of letters, the groups and a suffix of letters: "RR 1234 5678 5 GB". */
 const IDENTIFIER = createGlobalPattern(
   composePattern`\b([a-z]{1,4} )?(${GROUP}(?: (?:[a-z]{2} )?${GROUP}){0,11})( [a-z]{1,2}\b)?`,
@@ -33,7 +33,7 @@ const IDENTIFIER = createGlobalPattern(
 const SENTENCE_WORD = createWordPattern(`
   is, no, id, by, to, on, at, in, of, or, as, it, am, pm, via, for, ref, the, and, awb, ups, dhl, dpd,
   gls, tnt, [a-z]{4}`);
-const IDENTIFIER_HINT = /\d(?:[a-z -]{0,4}\d){3}/i;
+const IDENTIFIER_HINT = /\d{3}/;
 const MIN_LENGTH = { labelled: 8, unlabelled: 10 };
 const MAX_LENGTH = 40;
 const MAX_LINE_LENGTH = 400;
@@ -44,10 +44,15 @@ function findIdentifiers(text: string): RegExpExecArray[] {
     : [];
 }
 
+/** A later group of digits alone is the end of a longer number. */
+function isSelfContained(group: string, index: number): boolean {
+  return index === 0 || /[a-z]/i.test(group);
+}
+
 function findKnownFormats(text: string, carriers: CarrierName[]): TrackingMatch[] {
   return findIdentifiers(text)
     .flatMap(([whole, prefix = '', groups, suffix = '']) => [
-      ...new Set([whole, prefix + groups, groups + suffix, groups, ...groups.split(' ')]),
+      ...new Set([whole, prefix + groups, groups + suffix, groups, ...groups.split(' ').filter(isSelfContained)]),
     ])
     .filter((candidate) => candidate.length >= MIN_LENGTH.unlabelled)
     .flatMap((candidate) => parseTrackingNumber(candidate, carriers) ?? []);

@@ -1,5 +1,6 @@
 import type { Money } from '@/domain/money';
 import type { PriceCandidate, PriceRole } from '@/extraction/extractors/product/price-candidates';
+import { getHorizontalOverlap } from '@/extraction/layout/box';
 
 export interface PriceSelection {
   price: PriceCandidate;
@@ -11,6 +12,8 @@ export interface PriceSelection {
 /** A later role is used only when the screen has no amount with an earlier one. */
 const ROLE_PRECEDENCE: PriceRole[] = ['current', 'former', 'doubtful', 'rate'];
 const MIN_SIMILAR_HEIGHT_RATIO = 0.85;
+/** In image widths. */
+const MAX_PAIR_GAP = 0.2;
 const MAX_ALTERNATIVE_COUNT = 3;
 
 function keepMostProminent(candidates: PriceCandidate[]): PriceCandidate[] {
@@ -20,6 +23,14 @@ function keepMostProminent(candidates: PriceCandidate[]): PriceCandidate[] {
   );
   const labelled = tallest.filter(({ isLabelledCurrent }) => isLabelledCurrent);
   return labelled.length > 0 ? labelled : tallest;
+}
+
+function isAdjacentPrice(first: PriceCandidate, second: PriceCandidate): boolean {
+  return (
+    second.money.currency === first.money.currency &&
+    second.line.rowIndex - first.line.rowIndex <= 1 &&
+    getHorizontalOverlap(first.line, second.line) > -MAX_PAIR_GAP
+  );
 }
 
 export function selectCurrentPrice(candidates: PriceCandidate[]): PriceSelection | null {
@@ -32,9 +43,7 @@ export function selectCurrentPrice(candidates: PriceCandidate[]): PriceSelection
   if (first === undefined) return null;
   // Recognition loses a strikethrough, so the lower of two adjacent prices is the current one.
   const [second] = others;
-  const isPair =
-    second?.money.currency === first.money.currency &&
-    second.line.rowIndex - first.line.rowIndex <= 1;
+  const isPair = second !== undefined && isAdjacentPrice(first, second);
   const price = isPair && second.money.minorUnits < first.money.minorUnits ? second : first;
   const amounts = new Map(
     others.slice(isPair ? 1 : 0).map(({ money }) => [money.minorUnits, money]),

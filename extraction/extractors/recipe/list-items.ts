@@ -23,7 +23,7 @@ const UNFINISHED_PHRASE =
 const PREPARATION = createWordPattern(
   'and, or, for, to, into, plus, chopped, sliced, diced, drained, pieces, optional',
 );
-const TRAILING_PHRASE = composePattern`^(?:\(|${PREPARATION}|\S+$)`;
+const TRAILING_PHRASE = composePattern`^(?:\(|${PREPARATION}|\w{3,}ed$)`;
 const LETTERS = /\p{L}{2}/u;
 
 function getLineSpacing(previous: TextLine, line: TextLine): number {
@@ -74,12 +74,12 @@ export function readIngredients(lines: TextLine[]): string[] {
   const hasBullets = isBulleted(lines);
   const itemSpacing = findItemSpacing(lines);
   const isContinuation: ContinuationTest = (previous, line) => {
-    if (BULLET.test(line.text) || !isAdjacent(previous, line)) return false;
+    if (BULLET.test(line.text) || SUBHEADING.test(line.text) || !isAdjacent(previous, line)) return false;
     if (UNFINISHED_PHRASE.test(previous.text))
       return hasBullets || isFullLine(previous, line) || !QUANTITY.test(line.text);
     if (hasBullets)
       return (
-        isFullLine(previous, line) || !(QUANTITY.test(line.text) || SUBHEADING.test(line.text))
+        isFullLine(previous, line) || !QUANTITY.test(line.text)
       );
     if (!isFullLine(previous, line) || QUANTITY.test(line.text)) return false;
     return itemSpacing === null

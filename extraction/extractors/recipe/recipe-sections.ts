@@ -77,19 +77,17 @@ function findIngredientsStart(rows: TextRow[]): number {
 }
 
 function findStepsStart(rows: TextRow[], ingredientsStart: number): number {
-  const headingIndex = rows.findIndex((row) => isHeading(row, STEPS_HEADING));
+  // A title such as "How to make dal" also reads as a heading, so the search starts at the ingredients.
+  const headingIndex = rows.findIndex((row, index) => index >= ingredientsStart && isHeading(row, STEPS_HEADING));
   if (headingIndex !== -1) return headingIndex + 1;
   return rows.findIndex((row, index) => index >= ingredientsStart && isInstruction(row));
 }
 
-function readSection(rows: TextRow[], startIndex: number, otherStartIndex: number): TextLine[] {
+function readSection(rows: TextRow[], startIndex: number): TextLine[] {
   if (startIndex === -1) return [];
-  const sectionRows = rows.slice(
-    startIndex,
-    otherStartIndex > startIndex ? otherStartIndex : undefined,
-  );
+  
   const headings = [INGREDIENTS_HEADING, STEPS_HEADING, CLOSING_HEADING];
-  return takeUntil(sectionRows, (row) => headings.some((heading) => isHeading(row, heading))).map(
+  return takeUntil(rows.slice(startIndex), (row) => headings.some((heading) => isHeading(row, heading))).map(
     mergeCells,
   );
 }
@@ -99,7 +97,7 @@ export function findRecipeSections(document: ScreenDocument): RecipeSections {
   const ingredientsStart = findIngredientsStart(rows);
   const stepsStart = findStepsStart(rows, ingredientsStart);
   return {
-    ingredientLines: readSection(rows, ingredientsStart, stepsStart),
-    stepLines: readSection(rows, stepsStart, ingredientsStart),
+    ingredientLines: readSection(stepsStart === -1 ? rows : rows.slice(0, stepsStart), ingredientsStart),
+    stepLines: readSection(rows, stepsStart),
   };
 }
