@@ -1,4 +1,5 @@
 import type { PurchaseType } from '@/domain/settings';
+import { getBillingModule, type StoreProductType, type StorePurchase } from '@/modules/billing';
 
 export type ProductId = Exclude<PurchaseType, 'none'>;
 
@@ -21,4 +22,67 @@ export interface Billing {
   getEntitlement(): Promise<PurchaseType>;
   /** Calls `listener` when a purchase completes or is revoked outside `purchaseProduct`. */
   addPurchaseListener(listener: () => void): () => void;
+}
+
+const PRODUCT_IDS: ProductId[] = ['monthly', 'lifetime'];
+const STORE_PRODUCTS: Record<ProductId, { id: string; type: StoreProductType }> = {
+  monthly: { id: 'nableaf.pro.monthly', type: 'subs' },
+  lifetime: { id: 'nableaf.pro.lifetime', type: 'inapp' },
+};
+
+async function getProduct(productId: ProductId): Promise<BillingProduct> {
+  const { id, type } = STORE_PRODUCTS[productId];
+  return { id: productId, displayPrice: await getBillingModule().getDisplayPrice(id, type) };
+}
+
+/** Google refunds a purchase that is not finished within three days, so every query retries. */
+async function queryAndFinishPurchases(): Promise<StorePurchase[]> {
+  const purchases = await getBillingModule().getPurchases();
+  await Promise.allSettled(
+    purchases
+      .filter(({ state, isFinished }) => !isFinished && (state === 'active' || state === 'ended'))
+      .map(({ token }) => getBillingModule().finishPurchase(token)),
+  );
+  return purchases;
+}
+
+function hasActivePurchase(purchases: StorePurchase[], productId: ProductId): boolean {
+  const { id } = STORE_PRODUCTS[productId];
+  return purchases.some((purchase) => purchase.productId === id && purchase.state === 'active');
+}
+
+async function getEntitlement(): Promise<PurchaseType> {
+  const purchases = await queryAndFinishPurchases();
+  if (hasActivePurchase(purchases, 'lifetime')) return 'lifetime';
+  if (hasActivePurchase(purchases, 'monthly')) return 'monthly';
+  // A wrong device clock can fail verification, so this is not a definite "none".
+  const unverifiedPurchase = purchases.find(({ state }) => state === 'unverified');
+  if (unverifiedPurchase !== undefined) {
+    throw new Error(`Purchase of productId "${unverifiedPurchase.productId}" failed verification`);
+  }
+  return 'none';
+}
+
+async function purchaseProduct(productId: ProductId): Promise<PurchaseResult> {
+  const { id, type } = STORE_PRODUCTS[productId];
+  const result = await getBillingModule().purchaseProduct(id, type);
+  if (result === 'cancelled' || result === 'pending') return result;
+  // Google also reports `completed` and `alreadyOwned` for a purchase that awaits payment.
+  return hasActivePurchase(await queryAndFinishPurchases(), productId) ? 'purchased' : 'pending';
+}
+
+export function createDeviceBilling(): Billing {
+  return {
+    getProducts: () => Promise.all(PRODUCT_IDS.map(getProduct)),
+    purchaseProduct,
+    async restorePurchases() {
+      await getBillingModule().syncPurchases();
+      return getEntitlement();
+    },
+    getEntitlement,
+    addPurchaseListener(listener) {
+      const subscription = getBillingModule().addListener('onPurchasesChange', listener);
+      return () => subscription.remove();
+    },
+  };
 }

@@ -1,3 +1,5 @@
+import { Contact } from 'expo-contacts';
+
 export interface NewContact {
   name: string;
   phoneNumber: string | null;
@@ -8,4 +10,16 @@ export interface NewContact {
 export interface Contacts {
   /** Opens the system's contact editor, filled in. Returns false when it is cancelled. */
   presentContactForm(contact: NewContact): Promise<boolean>;
+}
+
+export function createDeviceContacts(): Contacts {
+  return {
+    presentContactForm: ({ name, phoneNumber, email, address }) =>
+      Contact.presentCreateForm({
+        givenName: name,
+        phones: phoneNumber === null ? [] : [{ label: 'main', number: phoneNumber }],
+        emails: email === null ? [] : [{ label: 'work', address: email }],
+        addresses: address === null ? [] : [{ label: 'work', street: address }],
+      }),
+  };
 }

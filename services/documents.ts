@@ -1,3 +1,10 @@
+import { File } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import { moveIntoStore } from '@/services/file-store';
+import { runStorageWrite } from '@/services/storage-write';
+
 export interface Documents {
   /** Writes a PDF to a path in the file store. Images in `html` must be data URIs. */
   renderPdf(html: string, destinationPath: string): Promise<void>;
@@ -5,4 +12,15 @@ export interface Documents {
   shareFile(uri: string, mimeType: string): Promise<void>;
   /** Returns a URI that the file store can read, or null when the picker is cancelled. */
   pickFile(): Promise<string | null>;
+}
+
+export function createDeviceDocuments(): Documents {
+  return {
+    async renderPdf(html, destinationPath) {
+      const { uri } = await runStorageWrite(() => printToFileAsync({ html }));
+      await moveIntoStore(uri, destinationPath);
+    },
+    shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+    pickFile: async () => (await File.pickFileAsync({ mimeTypes: ['*/*'] })).result?.uri ?? null,
+  };
 }

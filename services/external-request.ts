@@ -1,11 +1,33 @@
+import * as Linking from 'expo-linking';
+
 import type { ScreenshotSource } from '@/domain/screenshot';
 
 /** A request from outside the app: a link, a notification tap, a shortcut or shared images. */
 export type ExternalRequest =
-  { type: 'link'; url: string } | { type: 'images'; sources: ScreenshotSource[] };
+  | { type: 'link'; url: string }
+  | {
+      type: 'images';
+      sources: ScreenshotSource[];
+      /** Shortcuts require Pro. The share sheet does not. */
+      isFromShortcut?: boolean;
+    };
 
 /**
  * Reports each request once, including the one that launched the app. Returns a function that
  * removes the listener.
  */
 export type ExternalRequestSource = (listener: (request: ExternalRequest) => void) => () => void;
+
+export function createLinkSource(): ExternalRequestSource {
+  return (listener) => {
+    function reportLink(url: string): void {
+      // The native module keeps the latest link, which the next subscription would report again.
+      Linking.clearInitialURL();
+      listener({ type: 'link', url });
+    }
+    const subscription = Linking.addEventListener('url', ({ url }) => reportLink(url));
+    const launchUrl = Linking.getLinkingURL();
+    if (launchUrl) reportLink(launchUrl);
+    return () => subscription.remove();
+  };
+}

@@ -1,3 +1,7 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import { runStorageWrite } from '@/services/storage-write';
+
 export interface StoredFile {
   path: string;
   modifiedAt: number;
@@ -28,4 +32,85 @@ export interface FileStore {
   deleteFile(path: string): Promise<void>;
   /** Returns no files when the directory does not exist. Not recursive. */
   listFiles(directoryPath: string): Promise<StoredFile[]>;
+}
+
+function getFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+function prepareDestination(path: string): File {
+  const file = getFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+export function moveIntoStore(sourceUri: string, destinationPath: string): Promise<void> {
+  return runStorageWrite(() =>
+    new File(sourceUri).move(prepareDestination(destinationPath), { overwrite: true }),
+  );
+}
+
+// `File.copy` keeps the source's modification time on iOS, so a new copy would look like an old orphan.
+function copyFile(sourceUri: string, destinationPath: string): Promise<void> {
+  return runStorageWrite(async () => {
+    const bytes = await new File(sourceUri).bytes();
+    await prepareDestination(destinationPath).write(bytes);
+  });
+}
+
+async function readBytes(uri: string, offset: number, length: number): Promise<Uint8Array> {
+  const handle = new File(uri).open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return await handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
+async function openWriter(path: string): Promise<FileWriter> {
+  const handle = await runStorageWrite(async () => {
+    const file = getFile(path);
+    file.create({ intermediates: true, overwrite: true });
+    return file.open(FileMode.WriteOnly);
+  });
+  return {
+    writeBytes: (bytes) => runStorageWrite(() => handle.writeBytes(bytes)),
+    closeFile: async () => handle.close(),
+  };
+}
+
+async function listFiles(directoryPath: string): Promise<StoredFile[]> {
+  const directory = new Directory(Paths.document, directoryPath);
+  if (!directory.exists) return [];
+  return directory
+    .list()
+    .filter((entry) => entry instanceof File)
+    .map((file) => ({
+      path: `${directoryPath}/${file.name}`,
+      modifiedAt: file.lastModified ?? Date.now(),
+    }));
+}
+
+export function createDeviceFileStore(): FileStore {
+  const documentsUri = Paths.document.uri;
+  return {
+    getUri: (path) => Paths.join(documentsUri, path),
+    getAvailableBytes: async () => Paths.availableDiskSpace,
+    async getFileSize(uri) {
+      const file = new File(uri);
+      return file.exists ? file.size : null;
+    },
+    readBytes,
+    computeHash: async (uri) => new File(uri).digest('SHA-256'),
+    copyFile,
+    moveFile: (sourcePath, destinationPath) =>
+      moveIntoStore(getFile(sourcePath).uri, destinationPath),
+    openWriter,
+    async deleteFile(path) {
+      const file = getFile(path);
+      if (file.exists) file.delete();
+    },
+    listFiles,
+  };
 }

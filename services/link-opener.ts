@@ -1,3 +1,6 @@
+import * as Linking from 'expo-linking';
+import { Platform } from 'react-native';
+
 import type { Coordinates } from '@/domain/leaf-fields';
 
 export interface MapsTarget {
@@ -13,4 +16,40 @@ export interface LinkOpener {
   openSystemSettings(): Promise<void>;
   /** Opens the store's subscription management page. */
   openSubscriptionSettings(): Promise<void>;
+}
+
+const APP_STORE_SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscriptions';
+const PLAY_STORE_SUBSCRIPTIONS_URL = 'https://play.google.com/store/account/subscriptions';
+// Half of a truncated emoji, on which `encodeURIComponent` throws.
+const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
+
+/** Also encodes parentheses, which delimit the label in a geo URI. */
+function encodeQuery(query: string): string {
+  return encodeURIComponent(query.replace(LONE_SURROGATE, ''))
+    .replaceAll('(', '%28')
+    .replaceAll(')', '%29');
+}
+
+function formatMapsUrl({ query, coordinates }: MapsTarget): string {
+  const baseUrl = Platform.OS === 'ios' ? 'https://maps.apple.com/' : 'geo:0,0';
+  const encodedQuery = encodeQuery(query);
+  if (coordinates === null) return `${baseUrl}?q=${encodedQuery}`;
+  const position = `${coordinates.latitude.toFixed(6)},${coordinates.longitude.toFixed(6)}`;
+  return Platform.OS === 'ios'
+    ? `${baseUrl}?q=${encodedQuery}&ll=${position}`
+    : `${baseUrl}?q=${position}(${encodedQuery})`;
+}
+
+async function openUrl(url: string): Promise<void> {
+  await Linking.openURL(url);
+}
+
+export function createDeviceLinkOpener(): LinkOpener {
+  return {
+    openUrl,
+    openMaps: (target) => openUrl(formatMapsUrl(target)),
+    openSystemSettings: Linking.openSettings,
+    openSubscriptionSettings: () =>
+      openUrl(Platform.OS === 'ios' ? APP_STORE_SUBSCRIPTIONS_URL : PLAY_STORE_SUBSCRIPTIONS_URL),
+  };
 }

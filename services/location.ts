@@ -1,4 +1,10 @@
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import pTimeout from 'p-timeout';
+
+import { MINUTE_MS, SECOND_MS } from '@/domain/duration';
 import type { Coordinates } from '@/domain/leaf-fields';
+import { GEOFENCE_TASK_NAME } from '@/services/background-tasks';
 
 /** `background` includes `foreground`. */
 export type LocationPermission = 'undetermined' | 'denied' | 'foreground' | 'background';
@@ -15,4 +21,56 @@ export interface LocationProvider {
   getPosition(): Promise<Coordinates | null>;
   /** Replaces the monitored set. An empty array stops monitoring. */
   setGeofences(geofences: Geofence[]): Promise<void>;
+}
+
+const POSITION_TIMEOUT_MS = 5 * SECOND_MS;
+const MAX_POSITION_AGE_MS = 2 * MINUTE_MS;
+const REQUIRED_ACCURACY_METERS = 100;
+
+async function getPermission(): Promise<LocationPermission> {
+  const { status } = await Location.getForegroundPermissionsAsync();
+  if (status !== Location.PermissionStatus.GRANTED) return status;
+  return (await Location.getBackgroundPermissionsAsync()).granted ? 'background' : 'foreground';
+}
+
+async function requestPermission(level: 'foreground' | 'background'): Promise<LocationPermission> {
+  const { granted } = await Location.requestForegroundPermissionsAsync();
+  if (granted && level === 'background') await Location.requestBackgroundPermissionsAsync();
+  return getPermission();
+}
+
+async function readPosition(): Promise<Coordinates> {
+  const recentPosition = await Location.getLastKnownPositionAsync({
+    maxAge: MAX_POSITION_AGE_MS,
+    requiredAccuracy: REQUIRED_ACCURACY_METERS,
+  });
+  const { coords } =
+    recentPosition ??
+    (await Location.getCurrentPositionAsync({ mayShowUserSettingsDialog: false }));
+  return { latitude: coords.latitude, longitude: coords.longitude };
+}
+
+async function getPosition(): Promise<Coordinates | null> {
+  if (!(await Location.getForegroundPermissionsAsync()).granted) return null;
+  // `readPosition` rejects when location services are switched off.
+  return pTimeout(readPosition(), { milliseconds: POSITION_TIMEOUT_MS }).catch(() => null);
+}
+
+async function setGeofences(geofences: Geofence[]): Promise<void> {
+  const regions = geofences.map(({ leafId, latitude, longitude, radiusMeters }) => ({
+    identifier: leafId,
+    latitude,
+    longitude,
+    radius: radiusMeters,
+  }));
+  if (regions.length > 0) {
+    await Location.startGeofencingAsync(GEOFENCE_TASK_NAME, regions);
+  } else if (await TaskManager.isTaskRegisteredAsync(GEOFENCE_TASK_NAME)) {
+    // `stopGeofencingAsync` rejects on Android once the background permission is revoked.
+    await TaskManager.unregisterTaskAsync(GEOFENCE_TASK_NAME);
+  }
+}
+
+export function createDeviceLocation(): LocationProvider {
+  return { getPermission, requestPermission, getPosition, setGeofences };
 }

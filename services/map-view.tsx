@@ -1,3 +1,5 @@
+import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
+
 import type { Coordinates } from '@/domain/leaf-fields';
 
 export interface MapMarker {
@@ -14,4 +16,21 @@ export interface MapViewProps {
   onMarkerPress(markerId: string): void;
   onMapPress(coordinates: Coordinates): void;
   onLoadError(): void;
+}
+
+/** The returned view fills its parent. Mapbox is loaded and initialised at its first render. */
+export function createDeviceMapView(accessToken: string): ComponentType<MapViewProps> {
+  const LazyMap = lazy(async () => {
+    const { initializeMapbox, MapboxMap } = await import('@/services/mapbox-map');
+    await initializeMapbox(accessToken);
+    return { default: MapboxMap };
+  });
+
+  return function MapView(props: MapViewProps): ReactElement {
+    return (
+      <Suspense>
+        <LazyMap {...props} />
+      </Suspense>
+    );
+  };
 }

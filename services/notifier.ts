@@ -1,4 +1,10 @@
-import type { Reminder } from '@/domain/reminder';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { SECOND_MS } from '@/domain/duration';
+import { REMINDER_TYPES, type Reminder, type ReminderType } from '@/domain/reminder';
+import type { ExternalRequestSource } from '@/services/external-request';
 
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 
@@ -15,4 +21,108 @@ export interface Notifier {
   /** False on Android 12 and later until the user allows exact alarms. Always true on iOS. */
   canScheduleExactAlarms(): Promise<boolean>;
   requestExactAlarmPermission(): Promise<void>;
+}
+
+const PERMISSION_REQUESTED_KEY = 'hasRequestedNotificationPermission';
+// iOS truncates the delay to whole seconds and rejects zero.
+const MIN_DELAY_MS = 2 * SECOND_MS;
+
+const { HIGH, DEFAULT } = Notifications.AndroidImportance;
+const CHANNELS: Record<ReminderType, Notifications.NotificationChannelInput> = {
+  before: { name: 'Coming up', importance: HIGH },
+  leave: { name: 'Time to leave', importance: HIGH },
+  ticket: { name: 'Day-of tickets', importance: HIGH },
+  codeExpiry: { name: 'Codes about to expire', importance: DEFAULT },
+  priceDrop: { name: 'Price drops', importance: DEFAULT },
+  nearby: { name: 'Places nearby', importance: DEFAULT },
+  cleanup: { name: 'Sunday tidy', importance: DEFAULT },
+  weeklyChallenge: { name: 'Weekly dare', importance: DEFAULT },
+};
+
+async function createChannel(type: ReminderType): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(type, CHANNELS[type]);
+}
+
+async function getPermission(): Promise<NotificationPermission> {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status !== 'denied' || !canAskAgain) return status;
+  // Android 13 and later report the same values before the first request as after one refusal.
+  return (await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY)) === null
+    ? 'undetermined'
+    : 'denied';
+}
+
+async function requestPermission(): Promise<NotificationPermission> {
+  // Android shows its prompt only once a channel exists.
+  await Promise.all(REMINDER_TYPES.map(createChannel));
+  await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'true');
+  try {
+    return (await Notifications.requestPermissionsAsync()).status;
+  } catch {
+    // A refusal on a Mac rejects.
+    return 'denied';
+  }
+}
+
+async function submitReminder(
+  reminder: Reminder,
+  trigger: Notifications.NotificationTriggerInput,
+): Promise<void> {
+  const { id, type, title, body, url } = reminder;
+  await createChannel(type);
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    // iOS returns a date trigger as an interval, so the reminder is read back from `data`.
+    content: { title, body, sound: true, data: { url, reminderJson: JSON.stringify(reminder) } },
+    trigger,
+  });
+}
+
+async function listScheduledReminders(): Promise<Reminder[]> {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  return requests
+    .map(({ content }) => content.data?.reminderJson)
+    .filter((reminderJson) => typeof reminderJson === 'string')
+    .map((reminderJson): Reminder => JSON.parse(reminderJson));
+}
+
+export function createDeviceNotifier(): Notifier {
+  return {
+    getPermission,
+    requestPermission,
+    listScheduledReminders,
+    scheduleReminder: (reminder) =>
+      submitReminder(reminder, {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: Math.max(reminder.fireAt, Date.now() + MIN_DELAY_MS),
+        channelId: reminder.type,
+      }),
+    presentReminder: (reminder) => submitReminder(reminder, { channelId: reminder.type }),
+    cancelReminder: Notifications.cancelScheduledNotificationAsync,
+    canScheduleExactAlarms: async () =>
+      (await Notifications.getExactAlarmPermissionsAsync()).granted,
+    async requestExactAlarmPermission() {
+      await Notifications.requestExactAlarmPermissionsAsync();
+    },
+  };
+}
+
+export function createNotificationTapSource(): ExternalRequestSource {
+  // A launching tap can arrive as the last response and as an event, and twice on Android.
+  const reportedDeliveryIds = new Set<string>();
+  return (listener) => {
+    function reportTap({ notification }: Notifications.NotificationResponse): void {
+      Notifications.clearLastNotificationResponse();
+      const url = notification.request.content.data?.url;
+      const deliveryId = `${notification.request.identifier} ${notification.date}`;
+      if (typeof url !== 'string' || reportedDeliveryIds.has(deliveryId)) return;
+      reportedDeliveryIds.add(deliveryId);
+      listener({ type: 'link', url });
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) reportTap(launchResponse);
+    return () => subscription.remove();
+  };
 }

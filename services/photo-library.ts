@@ -1,4 +1,10 @@
+import * as MediaLibrary from 'expo-media-library';
+import { Platform } from 'react-native';
+
+import { AppError, serializeError } from '@/domain/app-error';
 import type { ScreenshotSource } from '@/domain/screenshot';
+import { pickImages } from '@/services/image-picker';
+import { listScreenshots } from '@/services/screenshot-query';
 
 export type PhotoPermission = 'undetermined' | 'granted' | 'limited' | 'denied';
 
@@ -27,4 +33,57 @@ export interface PhotoLibrary {
   /** Returns false when the user refuses the system's confirmation. */
   deleteAssets(assetIds: string[]): Promise<boolean>;
   addChangeListener(listener: () => void): () => void;
+}
+
+// PHPhotosError.userCancelled on iOS, and expo-media-library's message on Android.
+const DELETION_REFUSED_MESSAGE = /\b3072\b|didn't grant write permission/;
+
+function parsePermission(response: MediaLibrary.PermissionResponse): PhotoPermission {
+  return response.accessPrivileges === 'limited' ? 'limited' : response.status;
+}
+
+async function getPermission(): Promise<PhotoPermission> {
+  return parsePermission(await MediaLibrary.getPermissionsAsync(false, ['photo']));
+}
+
+async function requestWriteAccess(): Promise<boolean> {
+  const permission = await getPermission();
+  if (permission === 'granted' || permission === 'limited') return true;
+  return (await MediaLibrary.requestPermissionsAsync(true, ['photo'])).granted;
+}
+
+async function saveImage(uri: string): Promise<void> {
+  if (!(await requestWriteAccess())) {
+    throw new AppError('photoAccessDenied', `Saving uri "${uri}" requires write permission`);
+  }
+  await MediaLibrary.Asset.create(uri);
+}
+
+async function deleteAssets(assetIds: string[]): Promise<boolean> {
+  try {
+    await MediaLibrary.Asset.delete(assetIds.map((assetId) => new MediaLibrary.Asset(assetId)));
+    return true;
+  } catch (error) {
+    if (DELETION_REFUSED_MESSAGE.test(serializeError(error).message)) return false;
+    throw error;
+  }
+}
+
+export function createDevicePhotoLibrary(): PhotoLibrary {
+  return {
+    getPermission,
+    requestPermission: async () =>
+      parsePermission(await MediaLibrary.requestPermissionsAsync(false, ['photo'])),
+    listScreenshots,
+    isAssetInCloud: async (assetId) =>
+      Platform.OS === 'ios' && new MediaLibrary.Asset(assetId).getIsInCloud(),
+    getAssetUri: async (assetId) => new MediaLibrary.Asset(assetId).getUri(),
+    pickImages: async () => pickImages({ canReadLibrary: (await getPermission()) === 'granted' }),
+    saveImage,
+    deleteAssets,
+    addChangeListener(listener) {
+      const subscription = MediaLibrary.addListener(() => listener());
+      return () => subscription.remove();
+    },
+  };
 }

@@ -1,8 +1,95 @@
+import { getLocales } from 'expo-localization';
+import {
+  ExpoSpeechRecognitionModule as recognition,
+  type ExpoSpeechRecognitionErrorCode,
+  type ExpoSpeechRecognitionOptions,
+} from 'expo-speech-recognition';
+import { Platform } from 'react-native';
+
+import { createTranscriptTracker } from '@/services/transcript-tracker';
+
 /** `unsupported` means that the device cannot recognise speech without a server. */
 export type RecognitionAccess = 'granted' | 'denied' | 'unsupported';
 
 export interface SpeechRecognizer {
   requestAccess(): Promise<RecognitionAccess>;
-  /** Reports each newly heard phrase once, until the returned function is called. */
+  /**
+   * Reports newly heard words once, in lower case, until the returned function is called. One
+   * sentence can arrive in several calls.
+   */
   startListening(listener: (transcript: string) => void): () => void;
+}
+
+const RESTART_DELAY_MS = 500;
+const PERMANENT_ERRORS: ExpoSpeechRecognitionErrorCode[] = [
+  'not-allowed',
+  'service-not-allowed',
+  'language-not-supported',
+];
+const RECOGNITION_OPTIONS: ExpoSpeechRecognitionOptions = {
+  requiresOnDeviceRecognition: true,
+  continuous: true,
+  // Before iOS 18, a continuous session gives no final result until it stops.
+  interimResults: true,
+  // The library's default mode, `measurement`, lowers the volume of synthesised speech.
+  iosCategory: {
+    category: 'playAndRecord',
+    categoryOptions: ['defaultToSpeaker', 'allowBluetooth'],
+    mode: 'default',
+  },
+};
+
+/** Returns an English locale that is recognised on the device. Android 12 and earlier list none. */
+async function findOnDeviceLocale(): Promise<string | null> {
+  if (!recognition.supportsOnDeviceRecognition()) return null;
+  const { installedLocales } = await recognition.getSupportedLocales({});
+  const englishLocales = installedLocales.filter((locale) => locale.startsWith('en-'));
+  const deviceLocale = getLocales()[0].languageTag;
+  if (englishLocales.includes(deviceLocale)) return deviceLocale;
+  // On iOS the support check covers only the device's locale, and another one could use a server.
+  return Platform.OS === 'ios' ? null : (englishLocales[0] ?? null);
+}
+
+function startListening(listener: (transcript: string) => void): () => void {
+  const tracker = createTranscriptTracker();
+  let isStopped = false;
+
+  async function startSession(): Promise<void> {
+    const [locale, state] = await Promise.all([findOnDeviceLocale(), recognition.getStateAsync()]);
+    if (isStopped || locale === null || state !== 'inactive') return;
+    tracker.resetTranscript();
+    recognition.start({ ...RECOGNITION_OPTIONS, lang: locale });
+  }
+
+  const subscriptions = [
+    recognition.addListener('result', ({ results, isFinal }) => {
+      const newWords = tracker.extractNewWords(results[0]?.transcript ?? '');
+      if (isFinal) tracker.resetTranscript();
+      if (newWords.length > 0) listener(newWords.join(' '));
+    }),
+    recognition.addListener('error', ({ error }) => {
+      if (PERMANENT_ERRORS.includes(error)) isStopped = true;
+    }),
+    // The system ends a session after silence or an interruption.
+    recognition.addListener('end', () => {
+      setTimeout(() => startSession().catch(console.warn), RESTART_DELAY_MS);
+    }),
+  ];
+  startSession().catch(console.warn);
+
+  return () => {
+    isStopped = true;
+    subscriptions.forEach((subscription) => subscription.remove());
+    recognition.abort();
+  };
+}
+
+export function createDeviceSpeechRecognizer(): SpeechRecognizer {
+  return {
+    async requestAccess() {
+      if ((await findOnDeviceLocale().catch(() => null)) === null) return 'unsupported';
+      return (await recognition.requestMicrophonePermissionsAsync()).granted ? 'granted' : 'denied';
+    },
+    startListening,
+  };
 }

@@ -1,3 +1,7 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import { runStorageWrite } from '@/services/storage-write';
+
 export type SqlValue = string | number | null;
 
 /** One SQLite connection. `createDatabase` adds serial access and transactions. */
@@ -6,4 +10,27 @@ export interface SqlConnection {
   executeScript(sql: string): Promise<void>;
   runStatement(sql: string, parameters?: SqlValue[]): Promise<void>;
   selectRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+}
+
+const DATABASE_NAME = 'nableaf.db';
+
+/** Opens the database at the first statement, and again at the next one if that failed. */
+export function createDeviceSqlConnection(): SqlConnection {
+  let databasePromise: Promise<SQLiteDatabase> | null = null;
+
+  function getDatabase(): Promise<SQLiteDatabase> {
+    databasePromise ??= openDatabaseAsync(DATABASE_NAME).catch((error: unknown) => {
+      databasePromise = null;
+      throw error;
+    });
+    return databasePromise;
+  }
+
+  return {
+    executeScript: (sql) => runStorageWrite(async () => (await getDatabase()).execAsync(sql)),
+    async runStatement(sql, parameters = []) {
+      await runStorageWrite(async () => (await getDatabase()).runAsync(sql, parameters));
+    },
+    selectRows: async (sql, parameters = []) => (await getDatabase()).getAllAsync(sql, parameters),
+  };
 }

@@ -1,0 +1,63 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { createDeviceAppState } from '@/services/app-state';
+import { createDeviceAuthenticator } from '@/services/authenticator';
+import { excludeDataFromBackup } from '@/services/backup-exclusion';
+import { createDeviceBilling } from '@/services/billing';
+import { createDeviceCalendar } from '@/services/calendar';
+import { createDeviceClipboard } from '@/services/clipboard';
+import { createDeviceClock } from '@/services/clock';
+import { createDeviceContacts } from '@/services/contacts';
+import { createDeviceDisplay } from '@/services/display';
+import { createDeviceDocuments } from '@/services/documents';
+import { createLinkSource } from '@/services/external-request';
+import { createDeviceFileStore } from '@/services/file-store';
+import { createDeviceImageAnalyzer } from '@/services/image-analyzer';
+import { createDeviceImageProcessor } from '@/services/image-processor';
+import { createDeviceLinkOpener } from '@/services/link-opener';
+import { createDeviceLocation } from '@/services/location';
+import { createDeviceMapView } from '@/services/map-view';
+import { createDeviceNetwork } from '@/services/network';
+import { createDeviceNotifier, createNotificationTapSource } from '@/services/notifier';
+import { createDevicePhotoLibrary } from '@/services/photo-library';
+import type { Services } from '@/services/services';
+import { createDeviceSpeechRecognizer } from '@/services/speech-recognizer';
+import { createDeviceSpeechSynthesizer } from '@/services/speech-synthesizer';
+import { createDeviceSqlConnection } from '@/services/sql-connection';
+import { createDeviceStoreReview } from '@/services/store-review';
+import { createDeviceTranslator } from '@/services/translator';
+
+export function createDeviceServices(): Services {
+  excludeDataFromBackup().catch(console.error);
+
+  const mapboxToken = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
+  return {
+    appState: createDeviceAppState(),
+    authenticator: createDeviceAuthenticator(),
+    billing: createDeviceBilling(),
+    calendar: createDeviceCalendar(),
+    clipboard: createDeviceClipboard(),
+    clock: createDeviceClock(),
+    contacts: createDeviceContacts(),
+    display: createDeviceDisplay(),
+    documents: createDeviceDocuments(),
+    externalRequestSources: [createLinkSource(), createNotificationTapSource()],
+    fileStore: createDeviceFileStore(),
+    imageAnalyzer: createDeviceImageAnalyzer(),
+    imageProcessor: createDeviceImageProcessor(),
+    linkOpener: createDeviceLinkOpener(),
+    location: createDeviceLocation(),
+    network: createDeviceNetwork(),
+    notifier: createDeviceNotifier(),
+    photoLibrary: createDevicePhotoLibrary(),
+    settingsStorage: AsyncStorage,
+    speechRecognizer: createDeviceSpeechRecognizer(),
+    speechSynthesizer: createDeviceSpeechSynthesizer(),
+    sqlConnection: createDeviceSqlConnection(),
+    storeReview: createDeviceStoreReview(),
+    translator: createDeviceTranslator(),
+    MapView: mapboxToken ? createDeviceMapView(mapboxToken) : null,
+    createUuid: randomUUID,
+  };
+}

@@ -1,0 +1,57 @@
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerAsset,
+  type ImagePickerOptions,
+} from 'expo-image-picker';
+import { Asset } from 'expo-media-library';
+import { Platform } from 'react-native';
+
+import type { ScreenshotSource } from '@/domain/screenshot';
+import { runStorageWrite } from '@/services/storage-write';
+
+const PICKER_OPTIONS: ImagePickerOptions = {
+  mediaTypes: ['images'],
+  allowsMultipleSelection: true,
+  exif: true,
+  // Any other quality or representation re-encodes the file, which changes its hash.
+  quality: 1,
+  preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+};
+const EXIF_DATE_TIME = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)$/;
+const ANDROID_10_API_LEVEL = 29;
+
+/** Converts the picker's id to the form that expo-media-library gives the same asset. */
+function formatAssetId(pickerAssetId: string): string {
+  if (Platform.OS === 'ios') return `ph://${pickerAssetId}`;
+  const volume = Platform.Version === ANDROID_10_API_LEVEL ? 'external_primary' : 'external';
+  return `content://media/${volume}/images/media/${pickerAssetId}`;
+}
+
+/** Without an offset tag, the time is read in the device's zone. */
+function parseExifTime(exif: ImagePickerAsset['exif']): number | null {
+  const match = EXIF_DATE_TIME.exec(exif?.DateTimeOriginal ?? exif?.DateTime ?? '');
+  if (match === null) return null;
+  const [, year, month, day, time] = match;
+  const timestamp = Date.parse(`${year}-${month}-${day}T${time}${exif?.OffsetTimeOriginal ?? ''}`);
+  return Number.isNaN(timestamp) ? null : timestamp;
+}
+
+async function createSource(
+  image: ImagePickerAsset,
+  canReadLibrary: boolean,
+): Promise<ScreenshotSource> {
+  const assetId = image.assetId ? formatAssetId(image.assetId) : null;
+  // The picker also offers assets that the library does not return, such as hidden ones.
+  const creationTime =
+    assetId !== null && canReadLibrary
+      ? await new Asset(assetId).getCreationTime().catch(() => null)
+      : null;
+  return { uri: image.uri, assetId, capturedAt: creationTime ?? parseExifTime(image.exif) };
+}
+
+export async function pickImages(access: { canReadLibrary: boolean }): Promise<ScreenshotSource[]> {
+  // The picker copies each image to the cache directory.
+  const { assets } = await runStorageWrite(() => launchImageLibraryAsync(PICKER_OPTIONS));
+  return Promise.all((assets ?? []).map((image) => createSource(image, access.canReadLibrary)));
+}
