@@ -104,7 +104,7 @@ export const LIGHT_THEME: Theme = {
   seasons: {
     spring: { canopy: '#FDF2F8', ground: '#F3FAE8', foliage: FOLIAGE.spring, accent: '#F9A8D4' },
     summer: { canopy: '#F0FDF4', ground: '#FAF5EE', foliage: FOLIAGE.summer, accent: '#FDE047' },
-    autumn: { canopy: '#FFF4E5', ground: '#FAF0E1', foliage: FOLIAGE.autumn, accent: '#DC5A2B' },
+    autumn: { canopy: '#FFF4E5', ground: '#FBF2E6', foliage: FOLIAGE.autumn, accent: '#DC5A2B' },
     winter: { canopy: '#EFF6FF', ground: '#F1F5F9', foliage: FOLIAGE.winter, accent: '#BFDBFE' },
   },
 };

@@ -1,4 +1,10 @@
-import { useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useColorScheme,
+  type ImageStyle,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 
 import { DARK_THEME, LIGHT_THEME, type Theme } from '@/constants/theme';
 
@@ -12,8 +18,8 @@ export function useTheme(): Theme {
 export function createThemedStyles<const Styles extends NamedStyles>(
   createStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const lightStyles = createStyles(LIGHT_THEME);
-  const darkStyles = createStyles(DARK_THEME);
+  const lightStyles = StyleSheet.create(createStyles(LIGHT_THEME));
+  const darkStyles = StyleSheet.create(createStyles(DARK_THEME));
   return function useStyles() {
     return useTheme().isDark ? darkStyles : lightStyles;
   };

@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { ConfirmationProvider } from '@/components/ui/confirmation-provider';
+import { SheetProvider } from '@/components/ui/sheet-provider';
 import { ToastHost } from '@/components/ui/toast';
 
 /**
@@ -12,7 +12,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <>
       <ConfirmationProvider>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <SheetProvider>{children}</SheetProvider>
       </ConfirmationProvider>
       <ToastHost />
     </>

@@ -6,11 +6,12 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SheetBackdrop } from '@/components/ui/sheet-backdrop';
 import { SheetContent } from '@/components/ui/sheet-content';
+import { SheetContainer } from '@/components/ui/sheet-provider';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/theme';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -31,15 +32,6 @@ interface OpenSheetProps extends PropsWithChildren {
 export function Sheet({ isOpen, ...sheetProps }: OpenSheetProps & { isOpen: boolean }): ReactNode {
   // The modal's portal keeps the last content on screen during the closing animation.
   return isOpen && <OpenSheet {...sheetProps} />;
-}
-
-function ModalContainer({ children }: PropsWithChildren): ReactNode {
-  const styles = useStyles();
-  return (
-    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
-      {children}
-    </View>
-  );
 }
 
 function OpenSheet({
@@ -95,7 +87,7 @@ function OpenSheet({
       enablePanDownToClose={canDragToClose}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
-      containerComponent={ModalContainer}
+      containerComponent={SheetContainer}
       backdropComponent={renderBackdrop}
       onDismiss={requestClose}
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
@@ -110,7 +102,6 @@ function OpenSheet({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { pointerEvents: 'box-none' },
   background: {
     borderRadius: 0,
     borderTopLeftRadius: RADII.xl,

@@ -1,0 +1,28 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { Mascot } from '@/components/mascot/mascot';
+import { OUTFITS } from '@/domain/settings';
+
+function getAnimationProps() {
+  return screen.getByTestId('mascot', { includeHiddenElements: true }).props;
+}
+
+function getOutfitLayerNames() {
+  const layers: { nm: string }[] = getAnimationProps().source.layers;
+  return layers.map(({ nm }) => nm).filter((name) => name.startsWith('outfit-'));
+}
+
+describe('Mascot', () => {
+  it('has no outfit layer by default', async () => {
+    await render(<Mascot width={200} />);
+    expect(getOutfitLayerNames()).toEqual([]);
+  });
+
+  it.each(OUTFITS.filter((outfit) => outfit !== 'none'))(
+    'has only the layer of the %s outfit',
+    async (outfit) => {
+      await render(<Mascot width={200} outfit={outfit} />);
+      expect(getOutfitLayerNames()).toEqual([`outfit-${outfit}`]);
+    },
+  );
+});
