@@ -26,6 +26,7 @@ import { createDeviceSpeechRecognizer } from '@/services/speech-recognizer';
 import { createDeviceSpeechSynthesizer } from '@/services/speech-synthesizer';
 import { createDeviceSqlConnection } from '@/services/sql-connection';
 import { createDeviceStoreReview } from '@/services/store-review';
+import { createDeviceSystem, createSystemRequestSources } from '@/services/system/device-system';
 import { createDeviceTranslator } from '@/services/translator';
 
 export function createDeviceServices(): Services {
@@ -42,7 +43,11 @@ export function createDeviceServices(): Services {
     contacts: createDeviceContacts(),
     display: createDeviceDisplay(),
     documents: createDeviceDocuments(),
-    externalRequestSources: [createLinkSource(), createNotificationTapSource()],
+    externalRequestSources: [
+      createLinkSource(),
+      createNotificationTapSource(),
+      ...createSystemRequestSources(),
+    ],
     fileStore: createDeviceFileStore(),
     imageAnalyzer: createDeviceImageAnalyzer(),
     imageProcessor: createDeviceImageProcessor(),
@@ -56,6 +61,7 @@ export function createDeviceServices(): Services {
     speechSynthesizer: createDeviceSpeechSynthesizer(),
     sqlConnection: createDeviceSqlConnection(),
     storeReview: createDeviceStoreReview(),
+    system: createDeviceSystem(),
     translator: createDeviceTranslator(),
     MapView: mapboxToken ? createDeviceMapView(mapboxToken) : null,
     createUuid: randomUUID,
