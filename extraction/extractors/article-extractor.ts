@@ -33,7 +33,8 @@ const SIGNALS: Signal[] = [
   },
   { pattern: /," (?:\w+ ){0,3}(?:said|says|told)\b/i, weight: 10 },
   { pattern: /\/search\?|\bdid you mean\b|\bpeople also ask\b/i, weight: -20 },
-  { pattern: /^(?:to:|dear |hi |hello )|\b(?:unsubscribe|kind regards|sincerely)\b/im,
+  {
+    pattern: /^(?:to:|dear |hi |hello )|\b(?:unsubscribe|kind regards|sincerely)\b/im,
     weight: -20,
   },
   {

@@ -51,9 +51,17 @@ const OFFER_SIGNALS: Signal[] = [
 ];
 /** These count only together with an offer, since sign-in codes also have a label and an expiry. */
 const CONTEXT_SIGNALS: Signal[] = [
-  { pattern: createWordPattern('expir\\w+, valid (?:until|till?|through|thru|to|from), (?:offer|sale) ends, use by'), weight: 18 },
+  {
+    pattern: createWordPattern(
+      'expir\\w+, valid (?:until|till?|through|thru|to|from), (?:offer|sale) ends, use by',
+    ),
+    weight: 18,
+  },
   { pattern: PURCHASE_BUTTON, weight: -30 },
-  { pattern: createWordPattern('verification, one-time pass\\w+, otp, (?:log|sign)[ -]?in code'), weight: -45 },
+  {
+    pattern: createWordPattern('verification, one-time pass\\w+, otp, (?:log|sign)[ -]?in code'),
+    weight: -45,
+  },
 ];
 const LABELLED_CODE_WEIGHT = 36;
 const BARCODE_KEYWORDS = createWordSet('qr scan barcode loyalty membership');

@@ -117,7 +117,10 @@ function selectCarrier(
 /** As a sentence or a heading. In small print the words label a stage of a progress bar. */
 function isOutForDelivery(document: ScreenDocument): boolean {
   return document.paragraphs.some(({ text, relativeHeight }) =>
-    (relativeHeight >= MIN_HEADING_HEIGHT ? /out for delivery/i : /(?:is|'s|now) out for delivery/i).test(text),
+    (relativeHeight >= MIN_HEADING_HEIGHT
+      ? /out for delivery/i
+      : /(?:is|'s|now) out for delivery/i
+    ).test(text),
   );
 }
 
@@ -127,7 +130,11 @@ function findExpectedDate(document: ScreenDocument): DateField {
     findLabelledDate(document, { label: OUTCOME_LABEL, otherLabel: OTHER_DATE_LABEL });
   if (candidate === null && isOutForDelivery(document)) {
     const { referenceDate: date, timeZone } = document.dateContext;
-    const uncertainField = { fieldName: 'expectedDate', sourceText: 'Out for delivery', alternatives: [] };
+    const uncertainField = {
+      fieldName: 'expectedDate',
+      sourceText: 'Out for delivery',
+      alternatives: [],
+    };
     return { value: { date, time: null, timeZone }, uncertainFields: [uncertainField] };
   }
   const day = candidate && { ...candidate, time: null, endTime: null, timeZone: null };

@@ -53,7 +53,9 @@ const SIGNALS: Signal[] = [
   },
   {
     pattern: createWordPattern(
-      '(?:ship|deliver|bill)(?:ping|y|ing)? (?:to|address), unsubscribe, sub-?total, receipt, invoice, balance'), weight: -55,
+      '(?:ship|deliver|bill)(?:ping|y|ing)? (?:to|address), unsubscribe, sub-?total, receipt, invoice, balance',
+    ),
+    weight: -55,
   },
 ];
 const WEIGHTS = {
@@ -71,7 +73,8 @@ const MIN_RESULT_COUNT = 3;
 const MIN_MENU_ITEM_COUNT = 3;
 
 const NON_NAME_TEXT = composePattern`${MENU_HEADING}|${OPENING_STATUS}|^(?:hours|address|location|contact|closed|open|directions)\b|^(?:find|visit) us|\d ?[ap]m\b|\d:\d\d`;
-const NAME_BEFORE_ADDRESS = /(?:^|called |try )(?!it's)((?:[\w'&]+ ){0,2}[\w'&]+)(?:,| -| at| on) $/i;
+const NAME_BEFORE_ADDRESS =
+  /(?:^|called |try )(?!it's)((?:[\w'&]+ ){0,2}[\w'&]+)(?:,| -| at| on) $/i;
 const NAME_AFFIX = /^(?:visit|welcome to) | (?:- )?menu$/i;
 
 function findHours(document: ScreenDocument): OpeningHours {
@@ -147,7 +150,12 @@ function findPlaceName(document: ScreenDocument, address: string | null): string
     label: /^name(?::|$)/i,
     parseValue: (text) => text,
   });
-  return labelledName ?? findNameBeforeAddress(document, address) ?? findTitle(document, isName)?.replace(NAME_AFFIX, '') ?? null;
+  return (
+    labelledName ??
+    findNameBeforeAddress(document, address) ??
+    findTitle(document, isName)?.replace(NAME_AFFIX, '') ??
+    null
+  );
 }
 
 function extractPlace(document: ScreenDocument): ExtractedDraft[] {

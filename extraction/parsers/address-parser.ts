@@ -1,66 +1,53 @@
-const createAlternation = (...groups: string[]): string =>
-  `(?:${groups.join(' ').replaceAll(' ', '|')})`;
+import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
-const STREET_TYPE = createAlternation(
-  'street st road rd avenue ave boulevard blvd lane ln highway hwy parkway pkwy broadway',
-  'terrace tce crescent cres parade pde esplanade mews plaza marg salai',
+const STREET_TYPE = createWordPattern(`
+  street, st, road, rd, avenue, ave, boulevard, blvd, lane, ln, highway, hwy, parkway, pkwy, broadway,
+  terrace, tce, crescent, cres, parade, pde, esplanade, mews, plaza, marg, salai`);
+/** These are also everyday words, so they need a comma or the end of the line after them. */
+const AMBIGUOUS_STREET_TYPE = createWordPattern(`
+  drive, dr, way, court, ct, place, pl, square, sq, close, circle, cir, circuit, trail, loop, pike,
+  alley, row, walk, hill, grove, gardens, yard, wharf, quay, market, arcade, embankment`);
+const LEADING_STREET_TYPE = createWordPattern(
+  'broadway, jalan, rue, calle, carrer, avenida, rua, piazza',
 );
-/** Street types that are also everyday words, so they need a comma or the line's end after them. */
-const AMBIGUOUS_STREET_TYPE = createAlternation(
-  'drive dr way court ct place pl square sq close circle cir circuit trail loop pike alley',
-  'row walk hill green grove gardens gate yard wharf quay market arcade embankment',
-);
-const LEADING_STREET_TYPE = createAlternation('jalan rue calle carrer avenida rua piazza viale');
-const UNIT = createAlternation('unit suite ste shop flat apt level floor plot lot sublot sco no');
-const US_STATE = createAlternation(
-  'al ak az ar ca co ct dc de fl ga hi id il in ia ks ky la me md ma mi mn ms mo mt ne nv nh nj',
-  'nm ny nc nd oh ok or pa pr ri sc sd tn tx ut vt va wa wv wi wy',
-);
-const AUSTRALIAN_STATE = createAlternation('nsw vic qld wa sa tas act nt');
-const INDIAN_LOCALITY = createAlternation(
-  'road rd nagar marg sector block stage layout colony cross phase floor opp near',
-);
-const QUANTITY_UNIT = createAlternation(
-  'am pm min mins minute minutes hour hours hr km mi mile miles m ft people reviews',
-  'at on in to for of and or',
-);
+const UNIT_TYPE = /\b(?:unit|suite|ste|shop|flat|apt|level|floor|plot|(?:sub)?lot|no)/;
+const FLOOR = /\b(?:ground|first|\d{1,2}(?:st|nd|rd|th)) floor/;
+const US_STATE = createWordPattern(`
+  al, ak, az, ar, ca, co, ct, dc, de, fl, ga, hi, id, il, in, ia, ks, ky, la, me, md, ma, mi, mn, ms, mo,
+  mt, ne, nv, nh, nj, nm, ny, nc, nd, oh, ok, or, pa, pr, ri, sc, sd, tn, tx, ut, vt, va, wa, wv, wi, wy`);
+const AUSTRALIAN_STATE = createWordPattern('nsw, vic, qld, wa, sa, tas, act, nt');
+/** After a number, these show that it is a quantity or a time, as in "5 min drive". */
+const NON_NAME_WORD = createWordPattern(`
+  am, pm, mins?, minutes?, hours?, hrs?, km, mi, miles?, m, ft, people, reviews, at, on, in, to, for, of, and, or`);
 
-const HOUSE_NUMBER = String.raw`(?<![\w$£€₹:.,/–-])#?\d{1,5}[a-z]?(?:[-–/]\d{1,5}[a-z]?)?,?`;
-const NAME_WORD = String.raw`(?!${QUANTITY_UNIT}\b)(?:[a-zà-ÿ][a-zà-ÿ'’.-]{0,20}|\d{1,3}(?:st|nd|rd|th| feet| ft))`;
-const STREET = new RegExp(
-  [
-    String.raw`${HOUSE_NUMBER} (?:${NAME_WORD} ){1,4}${STREET_TYPE}\b`,
-    String.raw`${HOUSE_NUMBER} (?:${NAME_WORD} ){1,3}${AMBIGUOUS_STREET_TYPE}\.?(?: [ns]?[ew]?)?(?=,|$)`,
-    String.raw`${HOUSE_NUMBER} (?:broadway|${LEADING_STREET_TYPE})\b`,
-  ].join('|'),
-  'i',
-);
-const UNIT_PREFIX = new RegExp(
-  String.raw`\b(?:${UNIT}\.? ?(?:no\.? ?)?[a-z]?-?\d{1,5}[a-z]?|(?:ground|first|\d{1,2}(?:st|nd|rd|th)) floor)[,/ ]`,
-  'i',
-);
-const UNNUMBERED_STREET = new RegExp(
-  String.raw`^(?:${NAME_WORD},? ){1,5}(?:${STREET_TYPE}|${AMBIGUOUS_STREET_TYPE})\.?(?:,|$)`,
-  'i',
-);
-const POSTCODES = {
-  unitedStates: String.raw`[a-z.](?:, ?${US_STATE}| (?!id|in|or|me)${US_STATE}),? \d{5}(?:-\d{4})?|^${US_STATE} \d{5}$`,
-  unitedKingdom: String.raw`\b[a-z]{1,2}\d[a-z\d]? \d(?!st|nd|rd|th|gb|tb|hr|lb|ft)[abd-hjlnp-uw-z]{2}`,
-  australia: String.raw`\b${AUSTRALIAN_STATE},? \d{4}`,
-  canada: String.raw`\b[a-z]\d[a-z] \d[a-z]\d`,
-  india: String.raw`(?:,|\b${INDIAN_LOCALITY}|^(?!order|code|otp|ref|pin))[a-z ]{4,30}[,–-]? ?[1-8]\d{2} ?\d{3}`,
-};
-const POSTCODE = new RegExp(`(?:${Object.values(POSTCODES).join('|')})\\b`, 'i');
+const HOUSE_NUMBER = /(?<![\w$£€₹:.,/-])#?\d{1,5}[a-z]?(?:[-/]\d{1,5}[a-z]?)?,?/;
+const NAME_WORD = composePattern`(?!${NON_NAME_WORD})[a-zà-ÿ][a-zà-ÿ'.-]{0,20}|\d{1,3}(?:st|nd|rd|th| feet| ft)`;
+const COMPASS_POINT = /\b(?:[ns][ew]?|[ew])\b/;
+const STREET_END = composePattern`${STREET_TYPE}|${AMBIGUOUS_STREET_TYPE}\.?(?: ${COMPASS_POINT})?(?=,|$| #| ${UNIT_TYPE}\b)`;
+const STREET = composePattern`${HOUSE_NUMBER} (?:(?:${NAME_WORD} ){1,4}${STREET_END}|${LEADING_STREET_TYPE})`;
+const UNIT_PREFIX = composePattern`(?:${UNIT_TYPE}\.? ?(?:no\.? ?)?[a-z]?-?\d{1,5}[a-z]?|${FLOOR})[,/ ]`;
+/** Starts that need a postcode to confirm them: "Mill Road", "4 Kingsway" or a list of localities. */
+const UNNUMBERED_STREET = composePattern`(?:${NAME_WORD},? ){1,5}${STREET_END}\.?(?:,|$)`;
+const UNTYPED_STREET = composePattern`${HOUSE_NUMBER}(?: ${NAME_WORD}){1,3}(?:,|$)`;
+const POSSIBLE_START = composePattern`^(?:${UNNUMBERED_STREET}|${UNTYPED_STREET}|[^,]{3,40},[^,]{3,40},)`;
+
+const US_POSTCODE = composePattern`(?:^|, ?|[a-z] (?!id|in|or|me))${US_STATE},? \d{5}(?:-\d{4})?`;
+const UK_POSTCODE = /\b[a-z]{1,2}\d[a-z\d]? \d(?!th|gb|tb)[abd-hjlnp-uw-z]{2}/;
+const AUSTRALIAN_POSTCODE = composePattern`${AUSTRALIAN_STATE},? \d{4}`;
+const CANADIAN_POSTCODE = /\b[a-z]\d[a-z] \d[a-z]\d/;
+/** A state or city in full, then an Indian PIN or a ZIP code. */
+const REGION_AND_POSTCODE =
+  /(?:, ?|^)(?!order|code|otp|ref|call|phone)[a-z][a-z ]{2,25}[,-]? ?(?:[1-8]\d{2} ?\d{3}|\d{5}(?! \d))/;
+const POSTCODE = composePattern`(?:${US_POSTCODE}|${UK_POSTCODE}|${AUSTRALIAN_POSTCODE}|${CANADIAN_POSTCODE}|${REGION_AND_POSTCODE})\b`;
 /** A last line without one of the postcodes above: "Austin, TX", "60622" or "75011 Paris". */
-const LOCALITY_LINE = new RegExp(
-  String.raw`^(?:[a-z .]{3,30}, (?:${US_STATE}|${AUSTRALIAN_STATE})|\d{5,6}(?: (?!reviews)[a-zà-ÿ ]{3,20})?)$`,
-  'i',
+const LOCALITY_LINE = composePattern`^(?:[a-z .]{3,30}, (?:${US_STATE}|${AUSTRALIAN_STATE})|\d{4,6}(?: ${NAME_WORD}){0,2})$`;
+
+const CONTACT_LABEL = createWordPattern(
+  'open, closed, hours, directions, phone, tel, call, website',
 );
-const NON_ADDRESS_TEXT =
-  /\d ?[ap]m\b|\d:\d\d|[$£€₹@!?]|\.com\b|\b(?:open|closed|hours|directions|phone|tel|call|website)\b/i;
+const NON_ADDRESS_TEXT = composePattern`\d ?[ap]m\b|\d:\d\d|[$£€₹@!?]|\.com\b|${CONTACT_LABEL}`;
 const FIELD_SEPARATOR = / [·•|] /;
-const SENTENCE_END =
-  /(?<=[a-z]{5})\. |[!?(]| (?:at|on|for|from|and|if|so|but|tel|phone|call|open|[-–—])[ :]/i;
+const SENTENCE_END = composePattern`(?<=[a-z]{5})\. |[!?(]| (?:at|on|for|from|and|if|so|but|-|${CONTACT_LABEL})[ :]`;
 const MAX_LINE_LENGTH = 200;
 const MAX_CONTINUATION_LINE_COUNT = 3;
 
@@ -95,9 +82,8 @@ function readAddress(line: string, followingLines: string[]): string | null {
   const street = STREET.exec(line);
   const unit = UNIT_PREFIX.exec(line);
   if (street === null && unit === null) {
-    const isAddressLike = UNNUMBERED_STREET.test(line) || line.split(',').length > 2;
-    const startsNextLine = STREET.test(followingLines[0] ?? '');
-    return isAddressLike && !startsNextLine ? completeAddress(line, followingLines) : null;
+    const isStart = POSSIBLE_START.test(line) && !STREET.test(followingLines[0] ?? '');
+    return isStart ? completeAddress(line, followingLines) : null;
   }
   const startIndex = Math.min(street?.index ?? Infinity, unit?.index ?? Infinity);
   const text = line.slice(startIndex);

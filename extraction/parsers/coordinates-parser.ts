@@ -1,27 +1,30 @@
 import { coordinatesSchema, type Coordinates } from '@/domain/leaf-fields';
+import { composePattern } from '@/extraction/parsers/pattern';
 
-const NUMBER = String.raw`([-+]?\d{1,3}(?:\.\d{1,20})?)`;
-const DECIMAL = String.raw`([-+]?\d{1,3}\.\d{1,20})`;
-// Fewer decimal places inside other text are more likely prices or measurements.
-const PRECISE_DECIMAL = String.raw`([-+]?\d{1,3}\.\d{4,20})`;
-const URL_COMMA = '(?:,|%2C)(?:\\+|%20)?';
-const URL_PARAMETER = '(?:q|query|ll|sll|daddr|destination|center|coordinate)';
+const NUMBER = /([-+]?\d{1,3}(?:\.\d{1,20})?)/;
+const DECIMAL = /([-+]?\d{1,3}\.\d{1,20})/;
+/** Fewer decimal places inside other text are more likely prices or measurements. */
+const PRECISE_DECIMAL = /([-+]?\d{1,3}\.\d{4,20})/;
+const URL_COMMA = /(?:,|%2C)(?:%20)?/;
+const URL_PARAMETER = /q|query|ll|sll|daddr|destination|center|coordinate/;
 
 /** In order of precedence: a link's marker comes before the centre of its viewport. */
 const DECIMAL_PAIR_PATTERNS = [
-  `!3d${DECIMAL}!4d${DECIMAL}`,
-  `[?&]${URL_PARAMETER}=(?:loc:)?${DECIMAL}${URL_COMMA}${DECIMAL}`,
-  `[?&]m?lat=${DECIMAL}&m?(?:lon|lng)=${DECIMAL}`,
-  `/@${DECIMAL},${DECIMAL}`,
-  String.raw`#map=\d+/${DECIMAL}/${DECIMAL}`,
-  String.raw`\bgeo:${NUMBER},${NUMBER}`,
-  String.raw`\blat(?:itude)?[\s:]{1,3}${DECIMAL}[\s,°]{1,3}(?:lng|lon|long|longitude)[\s:]{1,3}${DECIMAL}`,
-  String.raw`^\(?${DECIMAL}(?: ?, ?| )${DECIMAL}\)?$`,
-  String.raw`(?<![\d.])${PRECISE_DECIMAL}°?(?: ?, ?| )${PRECISE_DECIMAL}`,
-].map((source) => new RegExp(source, 'i'));
+  composePattern`!3d${DECIMAL}!4d${DECIMAL}`,
+  composePattern`[?&]${URL_PARAMETER}=(?:loc:)?${DECIMAL}${URL_COMMA}${DECIMAL}`,
+  composePattern`[?&]m?lat=${DECIMAL}&m?(?:lon|lng)=${DECIMAL}`,
+  composePattern`/@${DECIMAL},${DECIMAL}`,
+  composePattern`#map=\d+/${DECIMAL}/${DECIMAL}`,
+  composePattern`\bgeo:${NUMBER},${NUMBER}`,
+  composePattern`\blat(?:itude)?[\s:]{1,3}${DECIMAL}[\s,°]{1,3}(?:lng|long?|longitude)[\s:]{1,3}${DECIMAL}`,
+  composePattern`^\(?${DECIMAL}(?: ?, ?| )${DECIMAL}\)?$`,
+  composePattern`(?<![\d.])${PRECISE_DECIMAL}°?(?: ?, ?| )${PRECISE_DECIMAL}`,
+];
 
-const ANGLE = String.raw`(\d{1,3}(?:\.\d{1,20})?) ?° ?(?:([\d.]{1,9})['′’] ?)?(?:([\d.]{1,9})["″”′']{1,2} ?)?`;
-const HEMISPHERE_PAIR = new RegExp(String.raw`${ANGLE}([NS])[\s,+]{0,3}${ANGLE}([EW])\b`, 'i');
+const ARC_MINUTES = /([\d.]{1,9})['′’] ?/;
+const ARC_SECONDS = /([\d.]{1,9})["″”′']{1,2} ?/;
+const ANGLE = composePattern`${NUMBER} ?° ?${ARC_MINUTES}?${ARC_SECONDS}?`;
+const HEMISPHERE_PAIR = composePattern`${ANGLE}([NS])[\s,+]{0,3}${ANGLE}([EW])\b`;
 
 function convertAngle([degrees, minutes = '0', seconds = '0', hemisphere]: string[]): number {
   const angle = Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600;

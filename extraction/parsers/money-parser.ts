@@ -1,5 +1,6 @@
 import { createMoney, getCurrencyExponent, type Money } from '@/domain/money';
 import { parseCurrencyMarker, type CurrencyMarker } from '@/extraction/parsers/currency-table';
+import { composePattern, createGlobalPattern, findMatches } from '@/extraction/parsers/pattern';
 
 export interface MoneyMatch {
   money: Money;
@@ -10,24 +11,24 @@ export interface MoneyMatch {
   isAmbiguous: boolean;
 }
 
-const SPACE_GROUPED_AMOUNT = String.raw`\d{1,3}(?:[ '’]\d{3}(?![\d%+])){1,3}(?:[.,]\d{1,2})?`;
-const PUNCTUATED_AMOUNT = String.raw`\d+(?:[.,]\d+){0,5}`;
-const FRACTION_ONLY_AMOUNT = String.raw`(?<=^|[\s$£€])\.\d{2}(?!\d)`;
-const AMOUNT = new RegExp(
-  `${SPACE_GROUPED_AMOUNT}|${PUNCTUATED_AMOUNT}|${FRACTION_ONLY_AMOUNT}`,
-  'g',
+const SPACE_GROUPED_AMOUNT = /\d{1,3}(?:[ '’]\d{3}(?![\d%+])){1,3}(?:[.,]\d{1,2})?/;
+const PUNCTUATED_AMOUNT = /\d+(?:[.,]\d+){0,5}/;
+const FRACTION_ONLY_AMOUNT = /(?<=^|[\s$£€])\.\d{2}(?!\d)/;
+const AMOUNT = createGlobalPattern(
+  composePattern`${SPACE_GROUPED_AMOUNT}|${PUNCTUATED_AMOUNT}|${FRACTION_ONLY_AMOUNT}`,
 );
 
-const SYMBOL = String.raw`[$£¥฿\u20a0-\u20bf]`;
-const WORD = String.raw`[^\s\d()*,:;~+–-]`;
+const SYMBOL = /[$£¥฿\u20a0-\u20bf]/;
+const WORD = /[^\s\d()*,:;~+-]+?/;
 /** Longest form first: "US $", then "Rs.", then a symbol that touches other text. */
 const PREFIX_MARKERS = [
-  new RegExp(String.raw`\b([a-z]{2,3} \$) ?$`, 'i'),
-  new RegExp(String.raw`(?:^|[\s(:~+–-])(${WORD}+?)\.? ?$`),
-  new RegExp(`(${SYMBOL}) ?$`),
+  /\b([a-z]{2,3} \$) ?$/i,
+  composePattern`(?<=^|[\s(:~+-])(${WORD})\.? ?$`,
+  composePattern`(${SYMBOL}) ?$`,
 ];
 const SUFFIX_MARKERS = [
-  new RegExp(String.raw`^(?:[.,] ?[-–]{1,2})? ?(${WORD}+?)\.?(?=$|[\s()*,;/!?+–-])`),
+  composePattern`^(?:[.,] ?-{1,2})? ?(${WORD})\.?(?=$|[\s()*,;/!?+-])`,
+  composePattern`^ ?(${SYMBOL})(?!\d)`,
 ];
 /** In "Size 10 $ 25" the symbol belongs to the second number. */
 const NEXT_AMOUNT = /^ [$£₹] ?\d/;
@@ -73,7 +74,7 @@ function selectMarker(prefix: MarkerMatch | null, suffix: MarkerMatch | null): M
 /** Finds each amount that has a currency symbol, code or name. `locale` resolves "$" and "kr". */
 export function findMoneyMatches(text: string, locale: string): MoneyMatch[] {
   const matches: MoneyMatch[] = [];
-  for (const { 0: amount, index } of text.matchAll(AMOUNT)) {
+  for (const { 0: amount, index } of findMatches(text, AMOUNT)) {
     const amountEnd = index + amount.length;
     const searchStart = Math.max(matches.at(-1)?.endIndex ?? 0, index - MARKER_SEARCH_LENGTH);
     const followingText = text.slice(amountEnd, amountEnd + MARKER_SEARCH_LENGTH);

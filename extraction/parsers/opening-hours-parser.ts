@@ -1,4 +1,5 @@
 import type { OpeningInterval } from '@/domain/leaf-fields';
+import { composePattern, createGlobalPattern, findMatches } from '@/extraction/parsers/pattern';
 import { parseTimeRange, TIME_RANGE, type TimeRange } from '@/extraction/parsers/time-range-parser';
 import {
   EVERY_WEEKDAY,
@@ -18,50 +19,54 @@ interface Rule {
   ranges: TimeRange[];
 }
 
-const ALL_DAY = String.raw`(?:24 ?(?:hours|hrs?|h)\b|24 ?[/x] ?7\b|open all day)`;
+const ALL_DAY = /24 ?(?:hours|hrs?|h)\b|24 ?[/x] ?7\b|open all day/;
 const ALL_DAY_RANGE: TimeRange = { open: '00:00', close: '00:00' };
-const RANGE = `(?:${TIME_RANGE}|${ALL_DAY})`;
-const MEAL = '(?:breakfast|brunch|lunch|dinner|morning|evening)';
-// "12-14 High Street" and "23-25 July" have the shape of a range without am, pm or minutes.
-const NOT_A_NUMBER_RANGE = String.raw`(?!\d{1,2} ?[-–] ?\d{1,2} (?!${WEEKDAY_SET}|and|closed|noon|mid|hrs)[a-z]{3})`;
-const NEXT_RANGE = String.raw`[\s,;&/|·•+]{1,3}(?:and )?(?:${MEAL}:?\s)?${NOT_A_NUMBER_RANGE}${RANGE}`;
-const RANGE_LIST = `${NOT_A_NUMBER_RANGE}${RANGE}(?:${NEXT_RANGE}){0,3}`;
-const FILLER_WORD = String.raw`(?:from|open|hours|only|on|(?:and|&|,) ?(?:(?:public |bank )?holidays|ph)|${MEAL}|\([a-z '’.]{1,30}\))`;
-const GAP = String.raw`[\s.:,|·•=–—-]{0,40}(?:${FILLER_WORD}[\s.:,–—-]{0,3}){0,3}`;
+const MEAL = /breakfast|brunch|lunch|dinner|morning|evening/;
+/** "12-14 High Street" and "23-25 July" have the shape of "9-17". */
+const NUMBER_RANGE = composePattern`\d{1,2} ?- ?\d{1,2} (?!${WEEKDAY_SET}|and|closed|noon|mid|hrs)[a-z]{3}`;
+const RANGE = composePattern`(?!${NUMBER_RANGE})${TIME_RANGE}|${ALL_DAY}`;
+const SHIFT_SEPARATOR = composePattern`[\s,;&/|·•+]{1,3}(?:and )?(?:${MEAL}:?\s)?`;
+const RANGE_LIST = composePattern`${RANGE}(?:${SHIFT_SEPARATOR}${RANGE}){0,3}`;
+const HOLIDAY = /(?:and |& )?(?:(?:public |bank )?holidays|ph)|\([a-z '.]{1,30}\)/;
+const FILLER = composePattern`from|open|hours|only|on|${HOLIDAY}|${MEAL}`;
+const GAP = composePattern`[\s.:,|·•=–—-]{0,40}(?:${FILLER}[\s.:,–—-]{0,3}){0,3}`;
 
-const DAYS_THEN_RANGES = new RegExp(`(${WEEKDAY_SET})${GAP}(${RANGE_LIST}|closed|off\\b)`, 'g');
-const RANGES_THEN_DAYS = new RegExp(
-  `(${RANGE_LIST}|closed)[ ,:(–—-]{1,3}(?:on |from )?(${WEEKDAY_SET})`,
-  'g',
+const DAYS_THEN_RANGES = createGlobalPattern(
+  composePattern`(${WEEKDAY_SET})${GAP}(${RANGE_LIST}|closed|off\b)`,
 );
-const CLOSED_DAYS = new RegExp(`(?:closed|except):? (?:on |every )?(${WEEKDAY_SET})`, 'g');
-const RANGES_WITHOUT_DAYS = new RegExp(
-  String.raw`\b(?:hours|open|opening times|timings?)\b[^\d]{0,20}?(${RANGE_LIST})`,
+const RANGES_THEN_DAYS = createGlobalPattern(
+  composePattern`(${RANGE_LIST}|closed)[ ,:(–—-]{1,3}(?:on |from )?(${WEEKDAY_SET})`,
 );
-const RANGE_PATTERN = new RegExp(`(${TIME_RANGE})|${ALL_DAY}`, 'g');
-const WEEKDAY_SET_PATTERN = new RegExp(WEEKDAY_SET);
-const HAPPY_HOUR = new RegExp(String.raw`happy hours?[^\d]{0,40}${TIME_RANGE}`, 'g');
+const CLOSED_DAYS = createGlobalPattern(
+  composePattern`(?:closed|except):? (?:on |every )?(${WEEKDAY_SET})`,
+);
+const EXCEPTION_BEFORE_RANGES = createGlobalPattern(
+  composePattern`\(?(except ${WEEKDAY_SET})\)?(${GAP}${RANGE_LIST})`,
+);
+const RANGES_WITHOUT_DAYS = composePattern`\b(?:hours|open|opening times|timings?)\b\D{0,20}?(${RANGE_LIST})|(?<=^|\n)24/7(?=\n|$)`;
+const RANGE_PATTERN = createGlobalPattern(composePattern`(${TIME_RANGE})|${ALL_DAY}`);
+const HAPPY_HOUR = createGlobalPattern(composePattern`happy hours?\D{0,40}${TIME_RANGE}`);
 
 function parseRanges(text: string): TimeRange[] {
-  return [...text.matchAll(RANGE_PATTERN)].flatMap(([, timeRange]) =>
+  return findMatches(text, RANGE_PATTERN).flatMap(([, timeRange]) =>
     timeRange === undefined ? ALL_DAY_RANGE : (parseTimeRange(timeRange) ?? []),
   );
 }
 
 /** Rewrites "9-5 mon-fri" as "mon-fri 9-5" when the line's first days follow a time. */
 function moveDaysFirst(line: string): string {
-  const dayIndex = line.search(WEEKDAY_SET_PATTERN);
+  const dayIndex = line.search(WEEKDAY_SET);
   if (dayIndex <= 0) return line;
   const rangeIndex = line.search(RANGES_THEN_DAYS);
   return rangeIndex >= 0 && rangeIndex < dayIndex ? line.replace(RANGES_THEN_DAYS, '$2 $1') : line;
 }
 
 function findRules(text: string): Rule[] {
-  const rules = [...text.matchAll(DAYS_THEN_RANGES)].map(([, days, ranges]) => ({
+  const rules = findMatches(text, DAYS_THEN_RANGES).map(([, days, ranges]) => ({
     days: parseWeekdaySet(days),
     ranges: parseRanges(ranges),
   }));
-  const closedRules = [...text.replace(DAYS_THEN_RANGES, ';').matchAll(CLOSED_DAYS)].map(
+  const closedRules = findMatches(text.replace(DAYS_THEN_RANGES, ';'), CLOSED_DAYS).map(
     ([, days]) => ({ days: parseWeekdaySet(days), ranges: [] }),
   );
   return [...rules, ...closedRules];
@@ -88,10 +93,11 @@ function resolveDay(day: number, rules: Rule[]): OpeningInterval[] {
 
 /** Reads weekly hours from text that has one row of the screen on each line. */
 export function parseOpeningHours(text: string): OpeningHours {
+  if (text.search(RANGE_PATTERN) === -1) return { intervals: [], isEveryDayAssumed: false };
   const normalizedText = text
     .toLowerCase()
-    .replace(/[^\S\n]+/g, ' ')
     .replace(HAPPY_HOUR, ';')
+    .replace(EXCEPTION_BEFORE_RANGES, '$2 $1')
     .split('\n')
     .map(moveDaysFirst)
     .join('\n');
@@ -99,7 +105,7 @@ export function parseOpeningHours(text: string): OpeningHours {
   const hasOpenDay = rules.some(({ ranges }) => ranges.length > 0);
   const dailyRanges = hasOpenDay
     ? []
-    : parseRanges(RANGES_WITHOUT_DAYS.exec(normalizedText)?.[1] ?? '');
+    : parseRanges(RANGES_WITHOUT_DAYS.exec(normalizedText)?.[0] ?? '');
   if (dailyRanges.length > 0) rules.push({ days: EVERY_WEEKDAY, ranges: dailyRanges });
   return {
     intervals: EVERY_WEEKDAY.flatMap((day) => resolveDay(day, rules)),

@@ -1,3 +1,4 @@
+import { composePattern, createGlobalPattern } from '@/extraction/parsers/pattern';
 import { RANGE_SEPARATOR } from '@/extraction/parsers/weekday-set-parser';
 
 export interface TimeRange {
@@ -12,13 +13,14 @@ const EARLIEST_OPENING_MINUTES = 6 * 60;
 /** Without am or pm, "9-10" lasts thirteen hours, not one. */
 const MIN_INFERRED_DURATION_MINUTES = 61;
 
-const NAMED_TIME = '(?:12 ?)?(?:noon|midday|midnight)';
-const CLOCK_TIME = String.raw`\d{1,2}(?:[:.h]?\d{2}(?::00)?|h)?(?: ?(?:[ap]\.? ?m\b\.?|[ap]\b|hrs\b))?`;
-const TIME = `(?:${NAMED_TIME}|${CLOCK_TIME})`;
-/** Matches lower-case text, but no part of a price range, a date or a phone number. */
-export const TIME_RANGE = String.raw`(?<![\d$£€₹]|\d[-/.:])${TIME} ?${RANGE_SEPARATOR}\s?${TIME}(?!\d|-\d)`;
+const NAMED_TIME = /(?:12(?::00)? ?)?(?:noon|midday|midnight)/;
+const CLOCK_TIME = /\d{1,2}(?:[:.h]?\d{2}(?::00)?|h)?/;
+const CLOCK_SUFFIX = / ?(?:[ap]\.?m\b\.?|[ap]\b|hrs\b)/;
+const TIME = composePattern`${NAMED_TIME}|${CLOCK_TIME}${CLOCK_SUFFIX}?`;
+/** The lookarounds exclude parts of a price range, a date and a phone number. */
+export const TIME_RANGE = composePattern`(?<![\d$£€₹]|\d[-.:])${TIME} ?${RANGE_SEPARATOR}\s?${TIME}(?!\d|-\d)`;
 
-const TIME_PATTERN = new RegExp(TIME, 'g');
+const TIME_PATTERN = createGlobalPattern(TIME);
 const MERIDIEM_OR_NAME = /[ap]|noon|midnight/;
 const CLOCK_PARTS = /^(\d{1,2}?)[:.h]?(\d{2})?(?::00)?(?!\d) ?([ap])?/;
 
@@ -56,7 +58,7 @@ function narrowOpenReadings(readings: number[], closeText: string): number[] {
   return [morning < (isTwentyFourHour ? 60 : EARLIEST_OPENING_MINUTES) ? afternoon : morning];
 }
 
-/** Reads a match of `TIME_RANGE` as opening and closing times, and infers a missing am or pm. */
+/** Reads a lower-case match of `TIME_RANGE`, and infers a missing am or pm. */
 export function parseTimeRange(text: string): TimeRange | null {
   const [openText, closeText] = text.match(TIME_PATTERN) ?? [];
   if (openText === undefined || closeText === undefined) return null;

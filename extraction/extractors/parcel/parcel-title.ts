@@ -38,7 +38,8 @@ function findItemName(document: ScreenDocument): string | null {
 
 function findSender(document: ScreenDocument): string | null {
   const names = SENDER_PATTERNS.flatMap((pattern) => pattern.exec(document.text)?.[1] ?? []);
-  const parseValue = (text: string): string | null => (isName(text) && !/[,@]/.test(text) ? text : null);
+  const parseValue = (text: string): string | null =>
+    isName(text) && !/[,@]/.test(text) ? text : null;
   return names.find(isName) ?? findLabelledValue(document, { label: SENDER_LABEL, parseValue });
 }
 

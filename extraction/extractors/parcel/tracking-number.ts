@@ -52,7 +52,13 @@ function isSelfContained(group: string, index: number): boolean {
 function findKnownFormats(text: string, carriers: CarrierName[]): TrackingMatch[] {
   return findIdentifiers(text)
     .flatMap(([whole, prefix = '', groups, suffix = '']) => [
-      ...new Set([whole, prefix + groups, groups + suffix, groups, ...groups.split(' ').filter(isSelfContained)]),
+      ...new Set([
+        whole,
+        prefix + groups,
+        groups + suffix,
+        groups,
+        ...groups.split(' ').filter(isSelfContained),
+      ]),
     ])
     .filter((candidate) => candidate.length >= MIN_LENGTH.unlabelled)
     .flatMap((candidate) => parseTrackingNumber(candidate, carriers) ?? []);

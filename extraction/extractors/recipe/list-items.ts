@@ -74,13 +74,11 @@ export function readIngredients(lines: TextLine[]): string[] {
   const hasBullets = isBulleted(lines);
   const itemSpacing = findItemSpacing(lines);
   const isContinuation: ContinuationTest = (previous, line) => {
-    if (BULLET.test(line.text) || SUBHEADING.test(line.text) || !isAdjacent(previous, line)) return false;
+    if (BULLET.test(line.text) || SUBHEADING.test(line.text) || !isAdjacent(previous, line))
+      return false;
     if (UNFINISHED_PHRASE.test(previous.text))
       return hasBullets || isFullLine(previous, line) || !QUANTITY.test(line.text);
-    if (hasBullets)
-      return (
-        isFullLine(previous, line) || !QUANTITY.test(line.text)
-      );
+    if (hasBullets) return isFullLine(previous, line) || !QUANTITY.test(line.text);
     if (!isFullLine(previous, line) || QUANTITY.test(line.text)) return false;
     return itemSpacing === null
       ? TRAILING_PHRASE.test(line.text)

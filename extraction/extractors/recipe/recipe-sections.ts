@@ -78,18 +78,20 @@ function findIngredientsStart(rows: TextRow[]): number {
 
 function findStepsStart(rows: TextRow[], ingredientsStart: number): number {
   // A title such as "How to make dal" also reads as a heading, so the search starts at the ingredients.
-  const headingIndex = rows.findIndex((row, index) => index >= ingredientsStart && isHeading(row, STEPS_HEADING));
+  const headingIndex = rows.findIndex(
+    (row, index) => index >= ingredientsStart && isHeading(row, STEPS_HEADING),
+  );
   if (headingIndex !== -1) return headingIndex + 1;
   return rows.findIndex((row, index) => index >= ingredientsStart && isInstruction(row));
 }
 
 function readSection(rows: TextRow[], startIndex: number): TextLine[] {
   if (startIndex === -1) return [];
-  
+
   const headings = [INGREDIENTS_HEADING, STEPS_HEADING, CLOSING_HEADING];
-  return takeUntil(rows.slice(startIndex), (row) => headings.some((heading) => isHeading(row, heading))).map(
-    mergeCells,
-  );
+  return takeUntil(rows.slice(startIndex), (row) =>
+    headings.some((heading) => isHeading(row, heading)),
+  ).map(mergeCells);
 }
 
 export function findRecipeSections(document: ScreenDocument): RecipeSections {
@@ -97,7 +99,10 @@ export function findRecipeSections(document: ScreenDocument): RecipeSections {
   const ingredientsStart = findIngredientsStart(rows);
   const stepsStart = findStepsStart(rows, ingredientsStart);
   return {
-    ingredientLines: readSection(stepsStart === -1 ? rows : rows.slice(0, stepsStart), ingredientsStart),
+    ingredientLines: readSection(
+      stepsStart === -1 ? rows : rows.slice(0, stepsStart),
+      ingredientsStart,
+    ),
     stepLines: readSection(rows, stepsStart),
   };
 }

@@ -48,5 +48,4 @@ const SUMMARY =
   /^\W{0,3}(?:(?:serves|servings?|yields?|(?:prep|cook|total)(?: time)?):? \d[^.]*$|\d+ (?:servings?|likes|comments)\b|#[a-z])/;
 /** Buttons and summary lines, which belong to neither list. */
 export const INTERFACE_TEXT = composePattern`^\W{0,3}${CONTROL}|^(?:\W{0,3}${CONTROL_LABEL}){1,5}\W{0,3}$|${SUMMARY}`;
-export const SUBHEADING =
-  /^(?:for the [a-z ]{3,25}|to (?:serve|garnish|finish)|[a-z &]{3,25}:)$/i;
+export const SUBHEADING = /^(?:for the [a-z ]{3,25}|to (?:serve|garnish|finish)|[a-z &]{3,25}:)$/i;
