@@ -17,6 +17,8 @@ export interface City {
 interface AirportIndex {
   byCode: Map<string, Airport>;
   byName: Map<string, Airport[]>;
+  /** The key of each name's first word. */
+  firstWordKeys: Set<string>;
 }
 
 type AirportTier = 'major' | 'minor';
@@ -33,13 +35,15 @@ export function createNameKey(name: string): string {
 }
 
 function createIndex(tier: AirportTier): AirportIndex {
-  const index: AirportIndex = { byCode: new Map(), byName: new Map() };
+  const index: AirportIndex = { byCode: new Map(), byName: new Map(), firstWordKeys: new Set() };
   for (const [timeZone, records] of Object.entries(encodedTable[tier])) {
     for (const record of records.split(';')) {
       const [code, ...names] = record.split('|');
       const airport = { code, city: names[0], timeZone, isMajor: tier === 'major' };
       index.byCode.set(code, airport);
-      for (const key of names.map(createNameKey)) {
+      for (const name of names) {
+        const key = createNameKey(name);
+        if (airport.isMajor) index.firstWordKeys.add(createNameKey(name.split(/[ '.-]/)[0]));
         index.byName.set(key, [...(index.byName.get(key) ?? []), airport]);
       }
     }
@@ -61,6 +65,15 @@ export function findAirport(code: string): Airport | null {
 /** Finds the airports of every city called `name`, or the one airport with that name. */
 export function findAirportsByName(name: string, tier: AirportTier): Airport[] {
   return getIndex(tier).byName.get(createNameKey(name)) ?? [];
+}
+
+export function isMajorCode(code: string): boolean {
+  return getIndex('major').byCode.has(code);
+}
+
+/** True when the name of a major airport or of its city starts with `word`. */
+export function isMajorNameStart(word: string): boolean {
+  return getIndex('major').firstWordKeys.has(createNameKey(word));
 }
 
 /** Lists the cities that have a major airport, in alphabetical order. */

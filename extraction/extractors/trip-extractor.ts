@@ -1,15 +1,56 @@
-import { createFields } from '@/domain/leaf-fields';
-import type { Extractor } from '@/extraction/extractor';
+import type { LeafFields } from '@/domain/leaf-fields';
+import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
+import { buildItinerary } from '@/extraction/extractors/trip/itinerary';
+import { findLegs } from '@/extraction/extractors/trip/legs';
+import { findStay } from '@/extraction/extractors/trip/stay';
+import { scoreStay, scoreTransport } from '@/extraction/extractors/trip/trip-score';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
 
+type TripFields = LeafFields<'trip'>;
+
+const MODE_NAMES: Record<TripFields['mode'], string> = {
+  flight: 'Flight',
+  train: 'Train',
+  coach: 'Coach',
+  ferry: 'Ferry',
+  stay: 'Stay',
+};
+const PASS_LINK = /\b(?:view|get|show|download|print|open)(?: your| my)? (?:boarding pass|ticket)/i;
+
+function createTitle(fields: TripFields): string | null {
+  const { mode, flightNumber } = fields;
+  const origin = fields.originName ?? fields.originCode;
+  const destination = fields.destinationName ?? fields.destinationCode;
+  if (mode === 'stay') return destination && `Stay at ${destination}`;
+  if (destination !== null) return `${origin ?? MODE_NAMES[mode]} to ${destination}`;
+  if (flightNumber !== null) return `Flight ${flightNumber}`;
+  return origin && `${MODE_NAMES[mode]} from ${origin}`;
+}
+
+/** A barcode is not always decoded, so the fields of a boarding pass also count. */
+function isTicket({ input, text }: ScreenDocument, fields: TripFields): boolean {
+  if (fields.mode === 'stay') return false;
+  if (input.barcodes.some((payload) => !/^https?:/i.test(payload))) return true;
+  if (fields.seat === null) return false;
+  const hasPassFields = fields.boardingAt !== null && fields.passengerName !== null;
+  return input.barcodes.length > 0 || (hasPassFields && !PASS_LINK.test(text));
+}
+
+function extractDrafts(document: ScreenDocument): ExtractedDraft[] {
+  const stayScore = scoreStay(document);
+  const isStay = stayScore > 0 && stayScore > scoreTransport(document);
+  const legs = isStay ? [findStay(document)] : buildItinerary(findLegs(document));
+  return legs.map(({ fields, uncertainFields }) => ({
+    kind: 'trip',
+    title: createTitle(fields) ?? findTitle(document) ?? MODE_NAMES[fields.mode],
+    fields,
+    uncertainFields,
+    isTicket: isTicket(document, fields),
+  }));
+}
+
 export const tripExtractor: Extractor = {
-  scoreDocument: () => 0,
-  extractDrafts: (document) => [
-    {
-      kind: 'trip',
-      title: findTitle(document) ?? 'Trip',
-      fields: createFields('trip'),
-      uncertainFields: [],
-    },
-  ],
+  scoreDocument: (document) => Math.max(scoreTransport(document), scoreStay(document)),
+  extractDrafts,
 };

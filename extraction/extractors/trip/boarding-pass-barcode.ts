@@ -3,6 +3,7 @@ import { decode } from 'bcbp';
 import { countDaysBetween } from '@/domain/date-value';
 import { formatFlightNumber } from '@/extraction/extractors/trip/flight-number-parser';
 import { parsePassengerName } from '@/extraction/extractors/trip/passenger-name';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
 
 export interface BarcodeLeg {
   flightNumber: string;
@@ -58,4 +59,10 @@ export function parseBoardingPassBarcode(payload: string, referenceDate: string)
       passengerName: parsePassengerName(passengerName),
     };
   });
+}
+
+export function findBarcodeLegs({ input, dateContext }: ScreenDocument): BarcodeLeg[] {
+  return input.barcodes.flatMap((payload) =>
+    parseBoardingPassBarcode(payload, dateContext.referenceDate),
+  );
 }

@@ -1,3 +1,4 @@
+import type { LeafFields } from '@/domain/leaf-fields';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
@@ -18,7 +19,8 @@ const LABELS = [
 /** On trains and coaches the ticket number is what staff ask for. */
 const TICKET_LABEL = composePattern`\bticket(?: ${NOUN})?`;
 
-const VALUE = /^(?:is\b)?[\s:*"]*(?:[a-z]+: |[a-z\d]{2}\/)?#?([a-z\d]+(?:[.-][a-z\d]+)*)(?![\w:/])/i;
+const VALUE =
+  /^(?:is\b)?[\s:*"]*(?:[a-z]+: |[a-z\d]{2}\/)?#?([a-z\d]+(?:[.-][a-z\d]+)*)(?![\w:/])/i;
 const VALUE_LENGTH = { min: 5, max: 20 };
 const LETTERS_ONLY = /^[a-z]{6,7}$/i;
 const DATE_OR_QUANTITY = /^\d{1,2}[a-z]{3}(?:\d\d){0,2}$|^\d{1,4}[.-]\w{1,3}(?:[.-]\d{2,4})?$/i;
@@ -40,22 +42,13 @@ export function parseBookingReference(text: string, isCaseKnown = true): string 
   return LABEL_WORDS.has(reference) || WORD_ENDING.test(value) ? null : reference;
 }
 
-interface ReferenceQuery {
-  acceptsTicketNumber: boolean;
-  /** Values that are known to be something else, in upper case and without spaces. */
-  excludedValues: string[];
-}
-
 export function findBookingReference(
   document: ScreenDocument,
-  { acceptsTicketNumber, excludedValues }: ReferenceQuery,
+  mode: LeafFields<'trip'>['mode'],
 ): string | null {
   const isCaseKnown = /[A-Z]/.test(document.text);
-  const parseValue = (text: string): string | null => {
-    const reference = parseBookingReference(text, isCaseKnown);
-    return reference === null || excludedValues.includes(reference) ? null : reference;
-  };
-  for (const label of acceptsTicketNumber ? [...LABELS, TICKET_LABEL] : LABELS) {
+  const parseValue = (text: string): string | null => parseBookingReference(text, isCaseKnown);
+  for (const label of mode === 'flight' ? LABELS : [...LABELS, TICKET_LABEL]) {
     if (!label.test(document.text)) continue;
     const reference = findLabelledValue(document, { label, parseValue });
     if (reference !== null) return reference;

@@ -1,0 +1,107 @@
+import {
+  findAirport,
+  findAirportsByName,
+  isMajorCode,
+  isMajorNameStart,
+  type Airport,
+} from '@/extraction/airports/airport-table';
+import { getPrefix } from '@/extraction/extractors/trip/mention';
+import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
+import { createWordSet, findMatches } from '@/extraction/parsers/pattern';
+
+/** An origin or a destination, as far as the text identifies it. */
+export interface Location {
+  /** City or station. */
+  name: string;
+  /** Several for "London", one for "Heathrow" or "LHR", none for a town without an airport. */
+  airports: Airport[];
+  isCode: boolean;
+}
+
+export type LocationMatch = Location & TextSpan;
+
+/** Codes that are also words or abbreviations. They count only where the position says so. */
+const WORD_CODES = createWordSet(`
+  ACC ACE ADD ALA AUS BOD BUD CAN CUR DAD DAR DEL DEN DUD FOR GIG GOT HAM HER IND IST KGS LAS LED LOS
+  MAD MAN OAK PAT PEN PER PIT POS REC SAN SAT SAW SEA SIN SUB TAS`);
+/** Codes of small airports that tickets print with another meaning. */
+const ABBREVIATIONS = createWordSet(`
+  JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC MON TUE WED THU FRI SUN ADT CHD INF PNR DEP ARR ETA
+  ETD STA STD GMT UTC BST CET EST EDT CST CDT MST MDT PST PDT USD GBP EUR AUD INR VAT GST TSA PRE SEQ
+  GRP REF TBA TBC TBD AIR THE AND YOU NEW ALL ONE WAY OUT VIA NON BAG ROW CAR BUS APP PDF SMS MRS SAS
+  TAP KLM ITA ANA CNF RAC`);
+const WORD_NAMES = createWordSet('nice split male cork jersey buffalo phoenix midway');
+
+const CODE_OR_PAIR = /\b[A-Z]{3}(?:[A-Z]{3})?\b/g;
+const WORD = /[A-Za-zÀ-ÖØ-öø-ž]+/g;
+const MAX_NAME_WORD_COUNT = 4;
+const NAME_GAP = /^(?:[ '/-]|\. ?)$/;
+const ROUTE_BEFORE = /\b([A-Z]{3})(?: to | TO |[^\w,.:]{1,4})$/;
+const ROUTE_AFTER = /^(?: to | TO |[^\w,.:]{1,4})([A-Z]{3})\b/;
+const TIME_OR_TERMINAL = /\d\d?:\d\d(?: ?[ap]m)?|\bT\d\b|\+\d|^(?:from|to)\b/gi;
+
+function isCodeInContext(code: string, text: string, index: number): boolean {
+  if (ABBREVIATIONS.has(code)) return false;
+  const isMajor = isMajorCode(code);
+  if (isMajor && !WORD_CODES.has(code)) return true;
+  const [prefix, suffix] = [getPrefix(text, index), text.slice(index + 3, index + 40)];
+  const followsTime = /\d(?: ?[ap]m)? \(?$/i.test(prefix);
+  if (code === 'IST' && followsTime) return false;
+  if (prefix.endsWith('(') && suffix.startsWith(')')) return true;
+  const partnerCodes = [ROUTE_BEFORE.exec(prefix)?.[1], ROUTE_AFTER.exec(suffix)?.[1]];
+  if (partnerCodes.some((partnerCode = '') => isMajorCode(partnerCode))) return true;
+  const otherText = (prefix + suffix).replace(TIME_OR_TERMINAL, '');
+  // Capitals set a code apart only in text of mixed case.
+  return !/\w/.test(otherText) || (isMajor && code !== 'SAT' && /[a-z]{2}/.test(otherText));
+}
+
+export function createAirportLocation(airport: Airport): Location {
+  return { name: airport.city, airports: [airport], isCode: true };
+}
+
+/** Finds "LHR", and both codes of a reservation system's "HKGSEA". Codes must be in upper case. */
+export function findAirportCodes(text: string): LocationMatch[] {
+  return findMatches(text, CODE_OR_PAIR).flatMap(({ 0: letters, index }) => {
+    const codes = letters.length === 3 ? [letters] : [letters.slice(0, 3), letters.slice(3)];
+    const isValid =
+      codes.length === 1 ? isCodeInContext(letters, text, index) : codes.every(isMajorCode);
+    if (!isValid) return [];
+    return codes.flatMap((code, codeIndex) => {
+      const airport = findAirport(code);
+      const span = { index: index + 3 * codeIndex, endIndex: index + 3 * codeIndex + 3 };
+      return airport === null ? [] : { ...createAirportLocation(airport), ...span };
+    });
+  });
+}
+
+function findLongestName(text: string, words: RegExpExecArray[]): LocationMatch | null {
+  const { index } = words[0];
+  let match: LocationMatch | null = null;
+  let endIndex = index;
+  for (const word of words) {
+    if (word.index > index && !NAME_GAP.test(text.slice(endIndex, word.index))) break;
+    endIndex = word.index + word[0].length;
+    const airports = findAirportsByName(text.slice(index, endIndex), 'major');
+    if (airports.length === 0) continue;
+    match = { name: getCityName(airports), airports, isCode: false, index, endIndex };
+  }
+  return match;
+}
+
+/** Of the airports that serve New York, one is in Newark, so the name is that of the majority. */
+export function getCityName(airports: Airport[]): string {
+  return airports.map(({ city }) => city).sort()[airports.length >> 1];
+}
+
+/** Finds the names of major airports and their cities, in any letter case. */
+export function findAirportNames(text: string): LocationMatch[] {
+  const words = findMatches(text, WORD);
+  const matches: LocationMatch[] = [];
+  words.forEach((word, wordIndex) => {
+    const isInPreviousName = word.index < (matches.at(-1)?.endIndex ?? 0);
+    if (isInPreviousName || WORD_NAMES.has(word[0]) || !isMajorNameStart(word[0])) return;
+    const match = findLongestName(text, words.slice(wordIndex, wordIndex + MAX_NAME_WORD_COUNT));
+    if (match !== null) matches.push(match);
+  });
+  return matches;
+}

@@ -1,0 +1,44 @@
+import { getStartTimestamp } from '@/domain/date-value';
+import type { Leg } from '@/extraction/extractors/trip/legs';
+
+function isCompatible(
+  first: string | null | undefined,
+  second: string | null | undefined,
+): boolean {
+  return !first || !second || first === second;
+}
+
+function isSameLeg({ fields: first }: Leg, { fields: second }: Leg): boolean {
+  if (!isCompatible(first.flightNumber, second.flightNumber)) return false;
+  const isRouteCompatible =
+    isCompatible(first.originName, second.originName) &&
+    isCompatible(first.destinationName, second.destinationName);
+  const isSameTime = !!first.departAt?.time && first.departAt.time === second.departAt?.time;
+  return isRouteCompatible || (isSameTime && first.departAt?.date === second.departAt?.date);
+}
+
+/** Fills the empty fields of `leg` from `repetition`. */
+function mergeLegs(leg: Leg, repetition: Leg): Leg {
+  const knownEntries = Object.entries(leg.fields).filter(([, value]) => value !== null);
+  const fields = { ...repetition.fields, ...Object.fromEntries(knownEntries) };
+  if (leg.fields.departAt?.time || !repetition.fields.departAt?.time) return { ...leg, fields };
+  return { ...repetition, fields: { ...fields, departAt: repetition.fields.departAt } };
+}
+
+/** Merges a leg's summary with its details, and sorts the legs by departure. */
+export function buildItinerary(legs: Leg[]): Leg[] {
+  const itinerary: Leg[] = [];
+  for (const leg of legs) {
+    const index = itinerary.findIndex((other) => isSameLeg(other, leg));
+    if (index === -1) itinerary.push(leg);
+    else itinerary[index] = mergeLegs(itinerary[index], leg);
+  }
+  const departures = itinerary.flatMap((leg) =>
+    leg.fields.departAt?.time ? { leg, timestamp: getStartTimestamp(leg.fields.departAt) } : [],
+  );
+  // Without a time for every leg, the printed order is the better evidence.
+  if (departures.length < itinerary.length) return itinerary;
+  return departures
+    .sort((first, second) => first.timestamp - second.timestamp)
+    .map(({ leg }) => leg);
+}

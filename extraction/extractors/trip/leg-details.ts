@@ -1,0 +1,83 @@
+import { listRowIndexes, type LegOutline } from '@/extraction/extractors/trip/leg-outlines';
+import { DETAIL_QUERIES, type DetailName } from '@/extraction/extractors/trip/detail-parsers';
+import { getCenterX } from '@/extraction/layout/box';
+import { findLabelledValues, type LabelledValue } from '@/extraction/layout/labelled-value';
+import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
+
+export type LegDetails = Record<DetailName, string | null>;
+
+const ARRIVAL_HEADING = /^arriv\w+/i;
+const MAX_ARRIVAL_ROW_DISTANCE = 2;
+
+/** Returns the index of the leg that names its flight on the row of `line`, else of the leg above. */
+export function findLegIndex(
+  document: ScreenDocument,
+  outlines: LegOutline[],
+  line: TextLine,
+): number {
+  const rowText = document.rows[line.rowIndex].text.replaceAll(' ', '');
+  const namedIndex = outlines.findIndex(
+    ({ flight }) => flight && rowText.includes(flight.flightNumber.replace(' ', '')),
+  );
+  if (namedIndex !== -1) return namedIndex;
+  const startedLegs = outlines.filter(
+    (outline) => Math.min(...listRowIndexes(outline)) <= line.rowIndex,
+  );
+  return Math.max(0, startedLegs.length - 1);
+}
+
+/** True for a gate or terminal in the destination's column or just under the destination. */
+function isAtDestination(
+  document: ScreenDocument,
+  outline: LegOutline,
+  name: DetailName,
+  { labelLine, valueLine }: LabelledValue<string>,
+): boolean {
+  if (name === 'seat') return false;
+  if (ARRIVAL_HEADING.test(labelLine.text)) return true;
+  const [start, end] = [
+    outline.origin ?? outline.departure,
+    outline.destination ?? outline.arrival,
+  ];
+  if (!start || !end || start.paragraph === end.paragraph) return false;
+  const rowLines = document.rows[labelLine.rowIndex].lines;
+  const rowOffset = labelLine.rowIndex - end.line.rowIndex;
+  if (start.line.rowIndex === end.line.rowIndex) {
+    const isRepeated =
+      rowLines.find(({ text }) => DETAIL_QUERIES[name].label.test(text)) !== labelLine;
+    const isAlone = rowLines.length === 1 && labelLine === valueLine && rowOffset > 0;
+    return getCenterX(labelLine) > 0.6 && (isRepeated || isAlone);
+  }
+  const isUnderDestination = rowOffset >= 0 && rowOffset <= MAX_ARRIVAL_ROW_DISTANCE;
+  return (
+    isUnderDestination &&
+    labelLine === valueLine &&
+    /terminal|plat/i.test(labelLine.text) &&
+    !/seat|board/i.test(document.rows[labelLine.rowIndex].text)
+  );
+}
+
+function findValues(document: ScreenDocument, name: DetailName): LabelledValue<string>[] {
+  const { label, parseValue, parseSentence } = DETAIL_QUERIES[name];
+  const paragraphs = document.paragraphs.filter(({ text }) => label.test(text));
+  const sentenceValues = paragraphs.flatMap(({ text, lines }) => {
+    const value = parseSentence(text);
+    const line = lines.find((candidate) => label.test(candidate.text)) ?? lines[0];
+    return value === null ? [] : { value, labelLine: line, valueLine: line };
+  });
+  const lines = paragraphs.flatMap((paragraph) => paragraph.lines);
+  return [...sentenceValues, ...findLabelledValues(document, { label, parseValue, lines })];
+}
+
+/** Returns the departure gate, the departure terminal and the seat of each outline. */
+export function findLegDetails(document: ScreenDocument, outlines: LegOutline[]): LegDetails[] {
+  const details = outlines.map((): LegDetails => ({ gate: null, seat: null, terminal: null }));
+  for (const name of ['gate', 'seat', 'terminal'] as const) {
+    for (const result of findValues(document, name)) {
+      const legIndex = findLegIndex(document, outlines, result.valueLine);
+      if (isAtDestination(document, outlines[legIndex], name, result)) continue;
+      details[legIndex][name] ??= result.value;
+    }
+  }
+  return details;
+}

@@ -1,0 +1,117 @@
+import type { FlightMention } from '@/extraction/extractors/trip/flight-mentions';
+import type { LocationMention } from '@/extraction/extractors/trip/location-mentions';
+import { getRowDistance, type Mention } from '@/extraction/extractors/trip/mention';
+import { assignInOrder } from '@/extraction/extractors/trip/ordered-assignment';
+import { refineLocation, type Route } from '@/extraction/extractors/trip/routes';
+import { findTimePairs, type TimePair } from '@/extraction/extractors/trip/time-pairs';
+import type { TripMentions } from '@/extraction/extractors/trip/trip-mentions';
+
+/** The mentions that identify one leg. */
+export interface LegOutline extends TimePair {
+  flight: FlightMention | null;
+  origin: LocationMention | null;
+  destination: LocationMention | null;
+}
+
+const MAX_LEG_COUNT = 16;
+/** Costs are in rows. */
+const COSTS = { unassigned: 40, routeWithoutCodes: 1.5, perRowFromTime: 0.1, smallAirport: 3 };
+export const EMPTY_OUTLINE: LegOutline = {
+  departure: null,
+  arrival: null,
+  flight: null,
+  origin: null,
+  destination: null,
+};
+
+export function listRowIndexes(outline: LegOutline): number[] {
+  const { flight, departure, arrival, origin, destination } = outline;
+  return [flight, departure, arrival, origin, destination].flatMap(
+    (mention) => mention?.line.rowIndex ?? [],
+  );
+}
+
+/** Returns the number of rows by which `mention` lies outside the rows of `outline`. */
+function getDistance(outline: LegOutline, { line }: Mention): number {
+  const rowIndexes = listRowIndexes(outline);
+  if (rowIndexes.length === 0) return 0;
+  return Math.max(
+    0,
+    Math.min(...rowIndexes) - line.rowIndex,
+    line.rowIndex - Math.max(...rowIndexes),
+  );
+}
+
+function getEndpointCost(
+  outline: LegOutline,
+  location: LocationMention,
+  time: Mention | null,
+): number {
+  const isSmallAirport = location.isCode && !location.airports[0].isMajor;
+  return (
+    getDistance(outline, location) / 2 +
+    (time === null ? 0 : COSTS.perRowFromTime * getRowDistance(location, time)) +
+    (location.isCode ? 0 : COSTS.routeWithoutCodes / 2) +
+    (isSmallAirport ? COSTS.smallAirport / 2 : 0)
+  );
+}
+
+function getRouteCost(outline: LegOutline, { origin, destination }: Route): number {
+  const { flight, departure, arrival } = outline;
+  if (flight?.paragraph === origin.paragraph && flight.paragraph === destination.paragraph)
+    return 0;
+  return (
+    getEndpointCost(outline, origin, departure) + getEndpointCost(outline, destination, arrival)
+  );
+}
+
+/** Returns the first mention of each flight that has no times but is a leg nonetheless. */
+function findUntimedFlights(
+  outlines: LegOutline[],
+  { flights, routes }: TripMentions,
+): FlightMention[] {
+  const flightNumbers = new Set(outlines.map(({ flight }) => flight?.flightNumber));
+  return flights.filter((flight) => {
+    const hasRoute = routes.some(({ origin }) => getRowDistance(origin, flight) === 0);
+    const isApart = outlines.every((outline) => getDistance(outline, flight) > 0);
+    const isLeg = outlines.length === 0 || (hasRoute && isApart);
+    if (!isLeg || flightNumbers.has(flight.flightNumber)) return false;
+    flightNumbers.add(flight.flightNumber);
+    return true;
+  });
+}
+
+function attachFlights(mentions: TripMentions): LegOutline[] {
+  const timedOutlines = findTimePairs(mentions)
+    .slice(0, MAX_LEG_COUNT)
+    .map((pair) => ({ ...EMPTY_OUTLINE, ...pair }));
+  const flights = assignInOrder(timedOutlines, mentions.flights, getDistance, COSTS.unassigned);
+  const outlines = timedOutlines.map((outline, index) => ({ ...outline, flight: flights[index] }));
+  const untimedFlights = findUntimedFlights(outlines, mentions);
+  return [...outlines, ...untimedFlights.map((flight) => ({ ...EMPTY_OUTLINE, flight }))]
+    .sort((first, second) => listRowIndexes(first)[0] - listRowIndexes(second)[0])
+    .slice(0, MAX_LEG_COUNT);
+}
+
+/** Reads "your flight to Denver", where only one end of the route is named. */
+function findPartialRoute({ locations }: TripMentions): Pick<LegOutline, 'origin' | 'destination'> {
+  const findByRole = (role: LocationMention['role']): LocationMention | null => {
+    const location = locations.find((mention) => mention.role === role);
+    return location ? refineLocation(location, locations) : null;
+  };
+  return { origin: findByRole('origin'), destination: findByRole('destination') };
+}
+
+/** Groups the mentions into at least one leg, in reading order. A leg can occur more than once. */
+export function findLegOutlines(mentions: TripMentions): LegOutline[] {
+  const flightOutlines = attachFlights(mentions);
+  const outlines = flightOutlines.length > 0 ? flightOutlines : [EMPTY_OUTLINE];
+  const routes = assignInOrder(outlines, mentions.routes, getRouteCost, COSTS.unassigned);
+  const routedOutlines = outlines.map((outline, index) => ({ ...outline, ...routes[index] }));
+  const legs = routedOutlines.filter(
+    ({ flight, origin, departure }) => [flight, origin, departure].filter(Boolean).length >= 2,
+  );
+  if (legs.length > 1) return legs;
+  const leg = legs[0] ?? routedOutlines.find(({ flight }) => flight) ?? routedOutlines[0];
+  return [leg.origin === null ? { ...leg, ...findPartialRoute(mentions) } : leg];
+}

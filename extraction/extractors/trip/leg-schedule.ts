@@ -1,0 +1,125 @@
+import {
+  addDays,
+  createDateValue,
+  getStartTimestamp,
+  shiftDate,
+  type DateValue,
+} from '@/domain/date-value';
+import type { UncertainField } from '@/domain/draft';
+import { HOUR_MS } from '@/domain/duration';
+import type { LegDates } from '@/extraction/extractors/trip/leg-dates';
+import type { ScheduleMention } from '@/extraction/extractors/trip/schedule-mentions';
+import type { TimePair } from '@/extraction/extractors/trip/time-pairs';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { formatMinutes, NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
+
+/** What is known about the times of one leg. */
+export interface ScheduleSource extends TimePair, LegDates {
+  boarding: ScheduleMention | null;
+  barcodeDate: string | null;
+  originTimeZone: string;
+  destinationTimeZone: string;
+  /** The end of the leg before, which dates a leg that prints no date. */
+  previousEnd: DateValue | null;
+}
+
+export interface LegSchedule {
+  departAt: DateValue | null;
+  arriveAt: DateValue | null;
+  boardingAt: DateValue | null;
+  uncertainFields: UncertainField[];
+}
+
+/** A screenshot without a date can show a journey that is already under way. */
+const MAX_ELAPSED_MS = 6 * HOUR_MS;
+const DAY_OFFSET = /(?<!(?:utc|gmt) ?)\+ ?([12])(?![\d:]| \d{3})|\b(next day)\b/i;
+
+/** Returns the first instant at or after `timestamp` at which a clock in `timeZone` shows `time`. */
+function findNextOccurrence(time: string, timeZone: string, timestamp: number): DateValue {
+  const value = { ...createDateValue(timestamp, timeZone), time };
+  return getStartTimestamp(value) >= timestamp ? value : shiftDate(value, 1);
+}
+
+function findDayOffset(document: ScreenDocument, { line }: ScheduleMention): number | null {
+  // A superscript "+1" can be recognised as a row of its own.
+  const rows = document.rows.slice(Math.max(0, line.rowIndex - 1), line.rowIndex + 2);
+  const match = DAY_OFFSET.exec(rows.map(({ text }) => text).join('\n'));
+  return match && Number(match[1] ?? 1);
+}
+
+function resolveDeparture(document: ScreenDocument, source: ScheduleSource): DateValue | null {
+  const { departure, boarding, previousEnd, originTimeZone: timeZone } = source;
+  const date = source.barcodeDate ?? source.departureDate?.date;
+  const time = departure?.time ?? null;
+  if (date !== undefined) return { date, time, timeZone };
+  const earliestTime = time ?? boarding?.time;
+  if (!earliestTime) return null;
+  const { arrival, arrivalDate, destinationTimeZone } = source;
+  let timestamp = previousEnd
+    ? getStartTimestamp(previousEnd)
+    : document.input.capturedAt - MAX_ELAPSED_MS;
+  if (arrival && arrivalDate) {
+    const dayBefore = addDays(arrivalDate.date, -1);
+    timestamp = getStartTimestamp({
+      date: dayBefore,
+      time: arrival.time,
+      timeZone: destinationTimeZone,
+    });
+  }
+  return { ...findNextOccurrence(earliestTime, timeZone, timestamp), time };
+}
+
+function resolveArrival(
+  document: ScreenDocument,
+  { arrival, arrivalDate, destinationTimeZone: timeZone }: ScheduleSource,
+  departAt: DateValue | null,
+): DateValue | null {
+  if (!arrival?.time) return null;
+  const dayOffset = findDayOffset(document, arrival);
+  const date = arrivalDate?.date ?? (departAt && dayOffset && addDays(departAt.date, dayOffset));
+  const printedValue = date ? { date, time: arrival.time, timeZone } : null;
+  if (departAt === null) return printedValue;
+  const departureTimestamp = getStartTimestamp(departAt);
+  if (printedValue && getStartTimestamp(printedValue) >= departureTimestamp) return printedValue;
+  return findNextOccurrence(arrival.time, timeZone, departureTimestamp);
+}
+
+/** Boarding at 23:40 for a departure at 00:20 is on the day before. */
+function resolveBoarding(time: string | null, departAt: DateValue | null): DateValue | null {
+  if (time === null || departAt === null) return null;
+  const minutesAfterDeparture = parseMinutes(time) - parseMinutes(departAt.time ?? time);
+  return shiftDate({ ...departAt, time }, minutesAfterDeparture > NOON_MINUTES ? -1 : 0);
+}
+
+function findDepartureDoubts(
+  document: ScreenDocument,
+  { departure, departureDate, barcodeDate, previousEnd, arrivalDate }: ScheduleSource,
+  departAt: DateValue,
+): UncertainField[] {
+  const isDateInferred = !barcodeDate && !departureDate && !previousEnd && !arrivalDate;
+  const isRelative =
+    departureDate?.dateForm === 'relative' || departureDate?.dateForm === 'weekday';
+  const otherDates = barcodeDate ? [] : (departureDate?.alternativeDates ?? []);
+  const alternatives = otherDates.map((date) => ({ ...departAt, date }));
+  if (isDateInferred) alternatives.push(shiftDate(departAt, 1));
+  // Timetables pad a 24-hour time with a zero, so only "7:30" can be in the evening.
+  if (departure?.time && departure.isMeridiemMissing && departure.time < '10:00') {
+    const time = formatMinutes(parseMinutes(departure.time) + NOON_MINUTES);
+    alternatives.push({ ...departAt, time });
+  }
+  if (alternatives.length === 0 && !(isRelative && document.input.isCaptureTimeEstimated))
+    return [];
+  const sourceText = (departureDate ?? departure)?.text ?? null;
+  return [{ fieldName: 'departAt', sourceText, alternatives }];
+}
+
+export function resolveSchedule(document: ScreenDocument, source: ScheduleSource): LegSchedule {
+  const departAt = resolveDeparture(document, source);
+  const arriveAt = resolveArrival(document, source, departAt);
+  return {
+    departAt,
+    arriveAt,
+    boardingAt: resolveBoarding(source.boarding?.time ?? null, departAt),
+    uncertainFields: departAt === null ? [] : findDepartureDoubts(document, source, departAt),
+  };
+}

@@ -1,0 +1,78 @@
+import type { UncertainField } from '@/domain/draft';
+import { createFields, type LeafFields } from '@/domain/leaf-fields';
+import {
+  findBarcodeLegs,
+  type BarcodeLeg,
+} from '@/extraction/extractors/trip/boarding-pass-barcode';
+import { findBookingReference } from '@/extraction/extractors/trip/booking-reference';
+import { findLegDates } from '@/extraction/extractors/trip/leg-dates';
+import { findLegDetails, findLegIndex } from '@/extraction/extractors/trip/leg-details';
+import {
+  EMPTY_OUTLINE,
+  findLegOutlines,
+  type LegOutline,
+} from '@/extraction/extractors/trip/leg-outlines';
+import { resolveSchedule } from '@/extraction/extractors/trip/leg-schedule';
+import { findPassengerName } from '@/extraction/extractors/trip/passenger-name';
+import { resolveRoute } from '@/extraction/extractors/trip/leg-route';
+import { findTripMentions } from '@/extraction/extractors/trip/trip-mentions';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+
+export interface Leg {
+  fields: LeafFields<'trip'>;
+  uncertainFields: UncertainField[];
+}
+
+/** Pairs each leg of a barcode with the outline that describes it. A pass shows its first leg. */
+function matchOutlines(barcodeLegs: BarcodeLeg[], outlines: LegOutline[]): LegOutline[] {
+  const matches = barcodeLegs.map(({ flightNumber, originCode }) =>
+    outlines.find(
+      ({ flight, origin }) =>
+        flight?.flightNumber === flightNumber ||
+        origin?.airports.some(({ code }) => code === originCode),
+    ),
+  );
+  if (!matches.some(Boolean)) matches[0] = outlines[0];
+  return matches.map((outline) => outline ?? EMPTY_OUTLINE);
+}
+
+/** Returns at least one leg, in reading order. A leg that is printed twice occurs twice. */
+export function findLegs(document: ScreenDocument): Leg[] {
+  const mentions = findTripMentions(document);
+  const barcodeLegs = findBarcodeLegs(document);
+  const textOutlines = findLegOutlines(mentions);
+  const outlines = barcodeLegs.length > 0 ? matchOutlines(barcodeLegs, textOutlines) : textOutlines;
+  const mode = barcodeLegs.length > 0 ? 'flight' : (mentions.mode ?? 'flight');
+  const dates = findLegDates(outlines, mentions.schedule);
+  const details = findLegDetails(document, outlines);
+  const boardingTimes = mentions.schedule.filter(({ role, time }) => role === 'boarding' && time);
+  const bookingReference = findBookingReference(document, mode);
+  const passengerName = findPassengerName(document);
+  const legs: Leg[] = [];
+  for (const [index, outline] of outlines.entries()) {
+    const barcodeLeg = barcodeLegs.at(index);
+    const previous = legs.at(-1)?.fields;
+    const { names, timeZones } = resolveRoute(outline, barcodeLeg, mode, document.input.timeZone);
+    const { uncertainFields, ...times } = resolveSchedule(document, {
+      ...outline,
+      ...dates[index],
+      ...timeZones,
+      boarding:
+        boardingTimes.find(({ line }) => findLegIndex(document, outlines, line) === index) ?? null,
+      barcodeDate: barcodeLeg?.date ?? null,
+      previousEnd: previous?.arriveAt ?? previous?.departAt ?? null,
+    });
+    const fields = createFields('trip', {
+      ...names,
+      ...times,
+      ...details[index],
+      mode,
+      flightNumber: barcodeLeg?.flightNumber ?? outline.flight?.flightNumber ?? null,
+      seat: barcodeLeg?.seat ?? details[index].seat,
+      bookingReference: barcodeLeg?.bookingReference ?? bookingReference,
+      passengerName: barcodeLeg?.passengerName ?? passengerName,
+    });
+    legs.push({ fields, uncertainFields });
+  }
+  return legs;
+}

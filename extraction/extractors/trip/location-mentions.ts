@@ -1,0 +1,130 @@
+import { findAirportsByName, type Airport } from '@/extraction/airports/airport-table';
+import {
+  findAirportCodes,
+  findAirportNames,
+  type Location,
+} from '@/extraction/extractors/trip/airport-parser';
+import {
+  collectMentions,
+  compareMentions,
+  findLabelText,
+  type Mention,
+} from '@/extraction/extractors/trip/mention';
+import type { ScheduleMention } from '@/extraction/extractors/trip/schedule-mentions';
+import { findProperNames } from '@/extraction/extractors/trip/station-parser';
+import { findLineAbove, findLineBelow } from '@/extraction/layout/labelled-value';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { maskSpans } from '@/extraction/parsers/dates/token-mask';
+import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+
+export interface LocationMention extends Location, Mention {
+  role: 'origin' | 'destination' | null;
+}
+
+const MAX_PARAGRAPH_LENGTH = 400;
+const ORIGIN_LABEL =
+  /\b(?:from|origin|source|boarding (?:point|station|at)|departure station)[: ]*$/i;
+const DESTINATION_LABEL = /\b(?:to|upto|destination|drop(?:ping)? point|arrival station)[: ]*$/i;
+const NON_ENDPOINT_WORD = createWordPattern(`
+  via, (?:stop|layover|stopover|change|connection|connect|transfer)s?(?: planes)?(?: in| at)?, air,
+  dear, hi, hello, mrs?, ms, miss, passenger, traveller, name, (?:hotels?|weather|cars?) in`);
+const NON_ENDPOINT_PREFIX = composePattern`(?<!non.?)${NON_ENDPOINT_WORD}[:, (]*$`;
+const NON_ENDPOINT_SUFFIX = /^ (?:air(?:lines|ways)?|(?:local )?time|layover)\b/i;
+const PERSON_LABEL = /^(?:passenger|traveller|traveler|name)s?(?: name)?:?$/i;
+const ROUTE_SEPARATOR = /^(?:, [A-Z]{2})?(?: \(\w+\))? ?(?:to|→|->|>|›|➔|➝|-) ?$/i;
+
+function parseRole(text: string): LocationMention['role'] {
+  if (ORIGIN_LABEL.test(text)) return 'origin';
+  return DESTINATION_LABEL.test(text) ? 'destination' : null;
+}
+
+function isLocationLabel(text: string): boolean {
+  const role = parseRole(text);
+  return role !== null && text.replace(ORIGIN_LABEL, '').replace(DESTINATION_LABEL, '') === '';
+}
+
+function addRoles(document: ScreenDocument, mentions: (Location & Mention)[]): LocationMention[] {
+  const isLabel = (text: string): boolean => isLocationLabel(text) || PERSON_LABEL.test(text);
+  return mentions.flatMap((mention) => {
+    const { prefix, suffix, line } = mention;
+    if (NON_ENDPOINT_PREFIX.test(prefix) || NON_ENDPOINT_SUFFIX.test(suffix)) return [];
+    const label = prefix === '' ? findLabelText(document, line, isLabel) : prefix;
+    return PERSON_LABEL.test(label) ? [] : { ...mention, role: parseRole(label) };
+  });
+}
+
+/** Finds airport codes and the names of major airports and cities. */
+export function findAirportMentions(document: ScreenDocument): LocationMention[] {
+  const isCaseKnown = /[A-Z]/.test(document.text);
+  const mentions = collectMentions(document, (paragraph) => {
+    const text = paragraph.text.slice(0, MAX_PARAGRAPH_LENGTH);
+    const names = findAirportNames(text);
+    const otherText = maskSpans(text, names);
+    return [...names, ...findAirportCodes(isCaseKnown ? otherText : otherText.toUpperCase())];
+  });
+  return addRoles(document, mentions);
+}
+
+function isWrittenRoute(origin?: Mention, destination?: Mention): boolean {
+  if (!origin || origin.paragraph !== destination?.paragraph) return false;
+  return ROUTE_SEPARATOR.test(origin.paragraph.text.slice(origin.endIndex, destination.index));
+}
+
+/** Returns the name on the row of `time`, else the one that starts the line under or over it. */
+function findNameAtTime(
+  document: ScreenDocument,
+  names: LocationMention[],
+  time: ScheduleMention,
+): LocationMention | undefined {
+  const rowNames = names.filter(({ line }) => line.rowIndex === time.line.rowIndex);
+  const neighbors = [findLineBelow(document, time.line), findLineAbove(document, time.line)];
+  return (
+    rowNames.find((name) => compareMentions(name, time) > 0) ??
+    rowNames.at(0) ??
+    neighbors.flatMap((line) => names.filter((name) => name.line === line && name.index === 0))[0]
+  );
+}
+
+/** A city in the phone's zone outranks a larger one with the same name elsewhere. */
+export function findCityAirports(name: string, timeZone: string): Airport[] {
+  const [match] = findAirportNames(name);
+  if (match?.airports.some((airport) => airport.timeZone === timeZone)) return match.airports;
+  const cityName = match ? name.slice(match.index, match.endIndex) : name;
+  const minorAirports = findAirportsByName(cityName, 'minor');
+  const localAirports = minorAirports.filter((airport) => airport.timeZone === timeZone);
+  return localAirports.length > 0 ? localAirports : (match?.airports ?? minorAirports);
+}
+
+/** Finds names that no table lists, by position: in "A to B", after a label or next to a time. */
+export function findStationMentions(
+  document: ScreenDocument,
+  schedule: ScheduleMention[],
+): LocationMention[] {
+  const isCaseKnown = /[A-Z]/.test(document.text);
+  const names = addRoles(
+    document,
+    collectMentions(document, ({ text }) =>
+      findProperNames(text.slice(0, MAX_PARAGRAPH_LENGTH), isCaseKnown).map((match) => ({
+        ...match,
+        airports: [],
+        isCode: false,
+      })),
+    ),
+  );
+  const stations = names.filter(
+    (name, index) =>
+      name.role !== null ||
+      isWrittenRoute(name, names[index + 1]) ||
+      isWrittenRoute(names[index - 1], name),
+  );
+  const timedStations: LocationMention[] = [];
+  for (const time of schedule.filter((mention) => mention.time !== null)) {
+    const unusedNames = names.filter((name) => !timedStations.includes(name));
+    const name = findNameAtTime(document, unusedNames, time);
+    if (name) timedStations.push(name);
+  }
+  return [...new Set([...stations, ...timedStations])].sort(compareMentions).map((station) => ({
+    ...station,
+    airports: findCityAirports(station.name, document.input.timeZone),
+  }));
+}

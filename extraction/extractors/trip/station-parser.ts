@@ -1,0 +1,60 @@
+import { formatName } from '@/extraction/extractors/trip/name-format';
+import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
+import { createWordSet, findMatches } from '@/extraction/parsers/pattern';
+
+export interface NameMatch extends TextSpan {
+  name: string;
+}
+
+/** Words that tickets print next to a station's name but never in it. */
+const STOP_WORDS = createWordSet(`
+  a add adult adults advance all am an and any anytime are arr arrival arrive arrives arriving at back
+  be before boarding book booked booking by calendar cancel cancelled change changes check class click
+  confirmation confirmed date delayed dep depart departing departs departure destination details direct
+  doj dropping due duration economy eticket expected fare ferry first flight for from go going h has
+  have here how hr hrs i if in inbound is it itinerary journey late leaves m me min mins my need next no
+  not now of off only or origin out outbound outward passenger pay peak plat platform please pm pnr
+  prior ready ref reference reservation reserved return route sailing scan scheduled seat seats see
+  service show single standard status stop stops swipe tap the this ticket tickets time to today
+  tomorrow total track train travel trip up us valid via view wallet we welcome will with you your
+  mon tue wed thu fri sat sun monday tuesday wednesday thursday friday saturday sunday
+  jan feb mar apr may jun jul aug sep sept oct nov dec`);
+/** These can stand inside a name, as in "Newcastle upon Tyne", but not at either end. */
+const PARTICLES = createWordSet('on upon de del la le du di en am u');
+const WORD = /[A-Za-zÀ-ÖØ-öø-ž][A-Za-zÀ-ÖØ-öø-ž']*\d*/g;
+const NAME_GAP = /^(?:[ -]| & )$/;
+const ABBREVIATED_WORD = /\b(?:st|mt|ft)\. $/i;
+const NAME_LENGTH = { min: 3, max: 45 };
+
+function groupWords(text: string, isNameWord: (word: string) => boolean): RegExpExecArray[][] {
+  const groups: RegExpExecArray[][] = [];
+  let endIndex = 0;
+  for (const word of findMatches(text, WORD)) {
+    const gap = text.slice(endIndex, word.index);
+    const isAbbreviated =
+      gap === '. ' && ABBREVIATED_WORD.test(text.slice(0, word.index).slice(-5));
+    const group = NAME_GAP.test(gap) || isAbbreviated ? groups.at(-1) : undefined;
+    const isParticle = PARTICLES.has(word[0].toLowerCase());
+    if (isParticle ? !group : !isNameWord(word[0])) continue;
+    if (group) group.push(word);
+    else groups.push([word]);
+    endIndex = word.index + word[0].length;
+  }
+  return groups;
+}
+
+/** Finds each run of words that can be a proper name. Its position decides whether it is a station. */
+export function findProperNames(text: string, isCaseKnown: boolean): NameMatch[] {
+  const isNameWord = (word: string): boolean =>
+    !STOP_WORDS.has(word.toLowerCase()) &&
+    !/\d/.test(word) &&
+    !(isCaseKnown && /^[a-z]/.test(word));
+  return groupWords(text, isNameWord).flatMap((words) => {
+    const [lastWord] = words.filter(([word]) => !PARTICLES.has(word.toLowerCase())).slice(-1);
+    const span = { index: words[0].index, endIndex: lastWord.index + lastWord[0].length };
+    const name = text.slice(span.index, span.endIndex);
+    if (name.length < NAME_LENGTH.min || name.length > NAME_LENGTH.max) return [];
+    // A station code such as "NDLS" keeps its capitals.
+    return { ...span, name: /^[A-Z]{3}$|^[^AEIOUa-z]{4}$/.test(name) ? name : formatName(name) };
+  });
+}

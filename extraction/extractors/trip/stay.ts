@@ -1,0 +1,50 @@
+import { addDays, type DateValue } from '@/domain/date-value';
+import { createFields } from '@/domain/leaf-fields';
+import { findBookingReference } from '@/extraction/extractors/trip/booking-reference';
+import type { Leg } from '@/extraction/extractors/trip/legs';
+import {
+  findAirportMentions,
+  findCityAirports,
+} from '@/extraction/extractors/trip/location-mentions';
+import { findPassengerName } from '@/extraction/extractors/trip/passenger-name';
+import { findPropertyName } from '@/extraction/extractors/trip/property-name';
+import { findStayDates, type StayDate } from '@/extraction/extractors/trip/stay-dates';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+
+const NIGHT_COUNT = /\b(\d{1,2})[ -]nights?\b/i;
+
+/** Reads a hotel or rental booking as one leg from check-in to check-out. */
+export function findStay(document: ScreenDocument): Leg {
+  const { checkIn, checkOut } = findStayDates(document);
+  const propertyName = findPropertyName(document);
+  const cities = findAirportMentions(document).filter(({ isCode }) => !isCode);
+  // "Hotel Bristol, Vienna" is in Vienna, and an address names its city last.
+  const city = cities.find(({ prefix }) => /(?:,|\d|\bin) $/i.test(prefix)) ?? cities.at(0);
+  const phoneTimeZone = document.input.timeZone;
+  const timeZone =
+    (city && findCityAirports(city.name, phoneTimeZone).at(0)?.timeZone) ?? phoneTimeZone;
+  const createValue = ({ date, time }: StayDate): DateValue | null =>
+    date === null ? null : { date, time, timeZone };
+  const nightCount = NIGHT_COUNT.exec(document.text)?.[1];
+  const lastDate = checkIn.date && nightCount ? addDays(checkIn.date, Number(nightCount)) : null;
+  const isOrdered = checkOut.date !== null && checkOut.date > (checkIn.date ?? '');
+  const alternatives = checkIn.alternativeDates.map((date) => ({
+    date,
+    time: checkIn.time,
+    timeZone,
+  }));
+  return {
+    fields: createFields('trip', {
+      mode: 'stay',
+      bookingReference: findBookingReference(document, 'stay'),
+      destinationName: propertyName ?? city?.name ?? null,
+      departAt: createValue(checkIn),
+      arriveAt: createValue(isOrdered ? checkOut : { ...checkOut, date: lastDate }),
+      passengerName: findPassengerName(document),
+    }),
+    uncertainFields:
+      alternatives.length > 0
+        ? [{ fieldName: 'departAt', sourceText: checkIn.text, alternatives }]
+        : [],
+  };
+}

@@ -1,0 +1,50 @@
+import type { LeafFields } from '@/domain/leaf-fields';
+import { sumSignalWeights, type Signal } from '@/extraction/extractor';
+import { createWordPattern } from '@/extraction/parsers/pattern';
+
+export type TransportMode = Exclude<LeafFields<'trip'>['mode'], 'stay'>;
+
+/** Of two modes with equal weights, the earlier one wins. */
+const MODE_SIGNALS: Record<TransportMode, Signal[]> = {
+  flight: [
+    { pattern: createWordPattern('flights?, flt'), weight: 2 },
+    { pattern: createWordPattern('air ?lines?, airways, boarding pass'), weight: 1 },
+  ],
+  ferry: [
+    { pattern: createWordPattern('ferry, ferries'), weight: 3 },
+    { pattern: createWordPattern('sailing, vessel, foot passengers?'), weight: 2 },
+  ],
+  train: [
+    {
+      pattern: createWordPattern('trains?, trn, rail(?:ways?|card)?, amtrak, eurostar'),
+      weight: 2,
+    },
+    {
+      pattern: createWordPattern('platform, plat, carriage, berth, off-peak, track \\d+'),
+      weight: 1,
+    },
+    { pattern: createWordPattern('(?:advance|anytime)(?: day)? (?:single|return)'), weight: 2 },
+    { pattern: /\bcoach:?\s(?:[a-z]\d?|\d\d?|seat)\b/i, weight: 2 },
+  ],
+  coach: [
+    { pattern: createWordPattern('\\w*bus, greyhound, national express'), weight: 2 },
+    {
+      pattern: createWordPattern('(?:coach|bus) (?:station|stop|ticket), boarding point'),
+      weight: 2,
+    },
+    { pattern: createWordPattern('coach'), weight: 1 },
+  ],
+};
+const FLIGHT_NUMBER_WEIGHT = 2;
+
+/** Returns null when nothing in `text` names a means of transport. */
+export function detectTransportMode(text: string, hasFlightNumber: boolean): TransportMode | null {
+  const modes = Object.keys(MODE_SIGNALS) as TransportMode[];
+  const weights = modes.map(
+    (mode) =>
+      sumSignalWeights(MODE_SIGNALS[mode], text) +
+      (mode === 'flight' && hasFlightNumber ? FLIGHT_NUMBER_WEIGHT : 0),
+  );
+  const maxWeight = Math.max(...weights);
+  return maxWeight === 0 ? null : modes[weights.indexOf(maxWeight)];
+}
