@@ -1,7 +1,12 @@
 import { getWeekday } from '@/domain/date-value';
 import type { DateMention } from '@/extraction/event/date-role';
 import { EMPTY_PLAN, type EventPlan } from '@/extraction/event/event-plan';
-import { AGREEMENT, getMentionIntent, REFUSAL } from '@/extraction/event/mention-intent';
+import {
+  AGREEMENT,
+  getMentionIntent,
+  isBareCorrection,
+  REFUSAL,
+} from '@/extraction/event/mention-intent';
 import { isConversational } from '@/extraction/layout/chat';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
@@ -15,6 +20,8 @@ const CANCELLATION = createWordPattern(`
   cancell?ed, cancell?ing, (?:have|had|need|got|going) to (?:cancel|bail|postpone|reschedule), gotta (?:cancel|bail),
   let'?s (?:cancel|skip|postpone|reschedule|leave it), call(?:ed|ing)? (?:\\w+ )?off, (?:is|it's|are|\\w+'s) off(?! \\w), rain ?check,
   (?:another|some other) (?:time|week), postponed, not happening, no longer (?:on|happening|going), (?:maybe|worries,?) next time`);
+const REPLY_START =
+  /^(?:yes|yeah|yep|nope|ok|okay|sure|sounds|that(?:'s| is| works| sounds))\b|^(?:no|great|perfect|correct)[,.!]/i;
 const CONDITION =
   /\b(?:if|unless|in case|not cancell?ed|be cancell?ed|(?:like|try|prefer) \w* ?another)\b/i;
 
@@ -22,6 +29,7 @@ const CONDITION =
 export function isConversation({ messages, paragraphs }: ScreenDocument): boolean {
   if (messages.length > 0 || paragraphs.length <= MAX_SHORT_TEXT_PARAGRAPHS) return true;
   const isUniform = paragraphs.every(({ relativeHeight }) => Math.abs(relativeHeight - 1) < 0.2);
+  if (isUniform && paragraphs.some(({ text }) => REPLY_START.test(text))) return true;
   const conversationalCount = paragraphs.filter(isConversational).length;
   return conversationalCount >= (isUniform ? MIN_CONVERSATIONAL_SHARE : 0.6) * paragraphs.length;
 }
@@ -121,7 +129,10 @@ export function findConversationPlan(
   let earlierPlan = EMPTY_PLAN;
   mentions.forEach((mention, index) => {
     const intent = getMentionIntent(mention);
-    if (intent === 'ignored') return;
+    // Without an earlier time, "make it 4" corrects a count.
+    const isCountCorrection = plan.time === null && isBareCorrection(mention);
+    if (intent === 'ignored' || isCountCorrection) return;
+    if (intent === 'aside' && paragraphs.length > MAX_SHORT_TEXT_PARAGRAPHS) return;
     if (intent === 'refusal') {
       plan = withdrawMention(plan, mention, earlierPlan);
       return;

@@ -28,7 +28,7 @@ const RECORD_DATE = createWordPattern(`
   purchased, issued, paid, posted, published, (?:next|last) \\w*(?:update|sync|backup|payment).{0,20}, updated, edited, modified,
   created, sent, received, printed, joined, since, born, dob, date of birth, as of, last seen`);
 const OPENING_TIME = createWordPattern(`
-  (?:opening|office|business) hours, box office.{0,12}, open (?:until|till?|daily), clos(?:es?|ed|ing), shuts?, last entry, curfew, sunrise, sunset`);
+  (?:opening|office|business) hours, box office.{0,12}, open (?:until|till?|daily), (?:are|we're) open, clos(?:es?|ed|ing), shuts?, last entry, curfew, sunrise, sunset`);
 const FORMER_TIME = createWordPattern(`
   instead of, rather than, not, originally(?: \\w+)?, previously, (?:previous|original|old) \\w+, was(?: scheduled)?,
   (?:mov|chang|reschedul|push|switch|postpon|shift)\\w+ (?:\\w+ ){0,3}from`);

@@ -6,12 +6,22 @@ import { filterPageMentions } from '@/extraction/event/page-plan';
 import { ACTIVITY, CASUAL_ACTIVITY, ONLINE_VENUE, VENUE_TYPE } from '@/extraction/event/vocabulary';
 import { SCORES, sumSignalWeights, type Signal } from '@/extraction/extractor';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 const MAX_SCORE = SCORES.certain - 10;
 const MIN_LIST_LENGTH = { days: 3, times: 7 };
-const PAGE_WEIGHTS = { calendarDate: 14, namedDay: 6, time: 12, range: 5, past: -16, list: -45 };
-const CONVERSATION_WEIGHTS = { day: 12, time: 14, proposal: 6 };
+const PAGE_WEIGHTS = {
+  calendarDate: 18,
+  namedDay: 6,
+  time: 14,
+  barcode: 16,
+  timeRange: 5,
+  dateRange: 12,
+  past: -24,
+  list: -45,
+};
+const CONVERSATION_WEIGHTS = { day: 10, time: 10, dayAndTime: 12, proposal: 6 };
 
 const BOOKING = createWordPattern(`
   reservations?, reserved?, appointments?, appt, table for, party of, rsvp, invit(?:ed|es?|ation), save the date, booked, booking, registered`);
@@ -70,6 +80,16 @@ function isPast({ day }: EventPlan, { input }: ScreenDocument): boolean {
   return Boolean(lastDate && lastDate < createDateValue(input.capturedAt, input.timeZone).date);
 }
 
+function isEarlierToday({ day, time }: EventPlan, { dateContext }: ScreenDocument): boolean {
+  const lastTime = time?.endTime ?? time?.time;
+  if (day?.date !== dateContext.referenceDate || !lastTime) return false;
+  const elapsedMinutes = parseMinutes(dateContext.referenceTime) - parseMinutes(lastTime);
+  // A time without am or pm is past for certain only when it is the phone's own clock.
+  return time?.isMeridiemMissing
+    ? Math.abs(elapsedMinutes % NOON_MINUTES) <= 1
+    : elapsedMinutes >= 0;
+}
+
 /** True for search results, an inbox or a timetable, where no date is the subject. */
 function isList(mentions: DateMention[], { day, end }: EventPlan): boolean {
   const lastDate = day?.endDate ?? end?.date ?? day?.date ?? '';
@@ -93,18 +113,21 @@ function isList(mentions: DateMention[], { day, end }: EventPlan): boolean {
 function scorePage(document: ScreenDocument, plan: EventPlan, mentions: DateMention[]): number {
   const { day, time, end } = plan;
   if (day === null || (day.dateForm === 'weekday' && day.endDate !== null)) return 0;
-  const { referenceDate, referenceTime } = document.dateContext;
-  const hasStarted =
-    day.date === referenceDate &&
-    !time?.isMeridiemMissing &&
-    (time?.endTime ?? time?.time ?? '24:00') <= referenceTime;
+  const isOver = isPast(plan, document) || isEarlierToday(plan, document);
+  // A past date is a timestamp, unless the page is a ticket or an event's listing.
+  const isListing =
+    day.line.index > 0 &&
+    [BOOKING, TICKETING, EVENT_PAGE].some((pattern) => pattern.test(document.text));
+  if (isOver && !isListing) return 0;
   return (
     (day.dateForm === 'weekday' || day.dateForm === 'relative'
       ? PAGE_WEIGHTS.namedDay
       : PAGE_WEIGHTS.calendarDate) +
     (time === null ? 0 : PAGE_WEIGHTS.time) +
-    (time?.endTime || day.endDate || end ? PAGE_WEIGHTS.range : 0) +
-    (isPast(plan, document) || hasStarted ? PAGE_WEIGHTS.past : 0) +
+    (document.input.barcodes.length > 0 ? PAGE_WEIGHTS.barcode : 0) +
+    (time?.endTime || end ? PAGE_WEIGHTS.timeRange : 0) +
+    (day.endDate ? PAGE_WEIGHTS.dateRange : 0) +
+    (isOver ? PAGE_WEIGHTS.past : 0) +
     (isList(filterPageMentions(document, mentions), plan) ? PAGE_WEIGHTS.list : 0) +
     sumSignalWeights(PAGE_SIGNALS, document.text)
   );
@@ -119,6 +142,7 @@ function scoreConversation(document: ScreenDocument, plan: EventPlan): number {
   return (
     (day === null ? 0 : CONVERSATION_WEIGHTS.day) +
     (time === null ? 0 : CONVERSATION_WEIGHTS.time) +
+    (day !== null && day.paragraph === time?.paragraph ? CONVERSATION_WEIGHTS.dayAndTime : 0) +
     (isProposed ? CONVERSATION_WEIGHTS.proposal : 0) +
     sumSignalWeights(CONVERSATION_SIGNALS, document.text)
   );

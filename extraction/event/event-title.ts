@@ -2,7 +2,12 @@ import type { DateValue } from '@/domain/date-value';
 import type { EventPlan } from '@/extraction/event/event-plan';
 import { maskDates, splitSegments } from '@/extraction/event/venue';
 import { readName } from '@/extraction/event/venue-phrase';
-import { ACTIVITY, CASUAL_ACTIVITY, ONLINE_VENUE } from '@/extraction/event/vocabulary';
+import {
+  ACTIVITY,
+  CASUAL_ACTIVITY,
+  ONLINE_VENUE,
+  TABLE_BOOKING,
+} from '@/extraction/event/vocabulary';
 import { findContactName } from '@/extraction/layout/chat';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitleParagraph, readHeading } from '@/extraction/layout/title';
@@ -23,14 +28,15 @@ const BOILERPLATE = createWordPattern(`
 const GREETING_OR_FIELD =
   /^(?:hi|hello|hey|dear|please|to|from|we|date|time|when|where|venue|location|doors)\b/i;
 const SUBJECT_PREFIX =
-  /^(?:(?:re|fwd?|subject|(?:updated )?invitation|reminder|event|title|topic|what|confirmed): ?)+/i;
+  /^(?:(?:re|fwd?|subject|(?:updated )?invitation|reminder|event|title|topic|what|(?:\w+ )?confirm\w+|you're \w+): ?)+/i;
 const NAME_CUE =
   /\b(?:tickets? (?:for|to)|you(?:'re| are) (?:going|invited) to|regist(?:ered|ering|ration) for|called) (?!you)(?=[a-z])/i;
 const NAME_LABEL = /^(?:event(?: name)?|title|topic|what|movie|show|service|class): ?(.+)/im;
 const QUALIFIER =
   /\b(?!let's|it's|that's|what's|how's|there's|who's|here's)[a-z]+'s(?: \d\d?(?:st|nd|rd|th))?|\b(?:team|family|work|pub|dental|hair|surprise|leaving|video)/;
 const ACTIVITY_PHRASE = composePattern`(?:${QUALIFIER} )?${ACTIVITY}(?: ${ACTIVITY}| night\b)?(?! of \d)`;
-const TABLE_BOOKING = /\btables?\b|\breservation\b|\bparty of\b/i;
+const FULL_WORDS: Record<string, string> = { bbq: 'BBQ', appt: 'appointment', bday: 'birthday' };
+const ABBREVIATION = /\b(?:bbq|appt|bday)\b/;
 const SIDE_REMARK = /\b(?:stuck|in a|after|before|have a|got a|my)\s*$/i;
 
 /** Returns the heading that names the event, which is not a confirmation sentence or a field. */
@@ -102,7 +108,7 @@ function composeTitle(
   contactName: string | null,
 ): string | null {
   if (activity === null) return venue ?? (contactName && `Plans with ${contactName}`);
-  const name = activity.toLowerCase();
+  const name = activity.toLowerCase().replace(ABBREVIATION, (word) => FULL_WORDS[word]);
   if (venue !== null)
     return `${name} ${ONLINE_VENUE.test(venue) ? 'on' : 'at'} ${venue.split(',')[0]}`;
   return contactName === null ? name : `${name} with ${contactName}`;
@@ -126,7 +132,7 @@ export function createEventTitle(
   const isName =
     headingTitle !== null &&
     heading !== null &&
-    !/[.!]$/.test(heading.text) &&
+    / .*[^.!]$/.test(heading.text) &&
     heading.top < (plan.day?.line.top ?? Infinity);
   const activity = findActivity(document, plan, start);
   const description = composeTitle(activity, venue, findContactName(document));

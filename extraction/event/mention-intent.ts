@@ -2,8 +2,11 @@ import type { DateMention } from '@/extraction/event/date-role';
 import { ACTIVITY } from '@/extraction/event/vocabulary';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
-/** A proposal can replace an earlier day or time. A remark can only supply a missing one. */
-type MentionIntent = 'proposal' | 'remark' | 'refusal' | 'ignored';
+/**
+ * A proposal can replace an earlier day or time. A remark can only supply a missing one. An
+ * aside is about the writer's own day: "I finish work at 6".
+ */
+type MentionIntent = 'proposal' | 'remark' | 'aside' | 'refusal' | 'ignored';
 
 const MAX_SHORT_CLAUSE_WORDS = 2;
 
@@ -15,7 +18,7 @@ export const REFUSAL = composePattern`${INABILITY}(?:\W*$|[,.!]| (?:do|make|come
 export const AGREEMENT = createWordPattern(`
   yes+, yeah, yep, yup, sure, perfect, works, deal, sounds (?:good|great), i'?m (?:in|down), count me in, see (?:you|ya|u), booked, confirmed`);
 
-const REFUSAL_BEFORE = composePattern`(?:${INABILITY}(?: (?:do|make|come|manage|book)(?: \w+){0,2})?|${OBJECTION}|\b(?:busy|away|working|nothing|no tables?))(?: at| on)? $`;
+const REFUSAL_BEFORE = composePattern`(?:${INABILITY}(?: (?:do|make|come|manage|book)(?: \w+){0,2})?|${OBJECTION}|\b(?:busy|away|working|nothing|not|no tables?))(?: at| on)? $`;
 const REFUSAL_AFTER = composePattern`^(?:'s| is| was| might be)?(?: a| way)? (?:${OBJECTION}|(?:out|bad|full|taken|gone|tricky|tough)\b)|^ i(?: ${INABILITY}|'m (?:busy|away|working))`;
 
 const PAST_TENSE = createWordPattern(`
@@ -23,13 +26,16 @@ const PAST_TENSE = createWordPattern(`
   stayed, ended, finished, landed, arrived, came, ate, (?:i|we) had, got (?:home|back|in|up), recovering from, thanks for`);
 const PAST_DAY = /\b(?:yesterday|last)\b/i;
 const PERSONAL_ERRAND = createWordPattern(`
-  (?:finish|leav|land|wak)\\w*, (?:get|off|at|have|got|from) (?:off|work), shift, (?:train|bus|flight|cab|taxi|uber)s?, (?:baby)?sitter, alarm,
+  finish(?:es|ing)?, leav(?:es?|ing), land(?:s|ing)?, wak(?:e|ing), (?:get|off|at|have|got|from) (?:off|work), shift, (?:train|bus|flight|cab|taxi|uber)s?, (?:baby)?sitter, alarm,
   (?:pick|drop)\\w* (?:\\w+ ){0,2}(?:up|off), head(?:ing)? (?:off|out|home), be (?:home|up), bed, stuck,
   (?:i'll|will) (?:call|text|ring|book|pay|send|check|confirm|tell|ask|buy|let), (?:talk|speak|chat)(?: to you)?(?= $)`);
 const PLAN_CUE = createWordPattern(`
   actually, make (?:it|that), instead, (?:how|what) about, (?:mov|push|chang|switch|reschedul|shift|bump)\\w+, now, let'?s, say,
   (?:book|reserv|confirm|start)\\w*, table, tickets?, appointment, event, see (?:you|ya|u), meet, works?, it is, then, better, suits,
-  (?:can|could|shall) (?:we|you|do), only (?:had|have|has), i meant?, sorry`);
+  (?:can|could|shall) (?:we|you|do), only (?:had|have|has), i meant?, sorry, it'?s at, want, prefer, try`);
+const HEAD_COUNT = createWordPattern(
+  'coming, joining, join, bringing, people, of us, plus one, dropped out',
+);
 const FIRST_PERSON = /\b(?:i|i'm|i'll|i've|im|my)\b/i;
 const OPTION = /^ ?(?:or|and an?|\/) ?$/i;
 
@@ -37,22 +43,28 @@ function countWords(text: string): number {
   return text.match(/[a-z']+/gi)?.length ?? 0;
 }
 
-export function getMentionIntent({
-  role,
-  text,
-  textBefore,
-  textAfter,
-  sentence,
-}: DateMention): MentionIntent {
+/** True for "make it 5", which can correct a time or a head count. */
+export function isBareCorrection({ text, textBefore, isMeridiemMissing }: DateMention): boolean {
+  return (
+    /^(?:\d\d?|[a-z]+)$/i.test(text) &&
+    isMeridiemMissing &&
+    /\b(?:make (?:it|that)|now) $/i.test(textBefore)
+  );
+}
+
+export function getMentionIntent(mention: DateMention): MentionIntent {
+  const { role, text, textBefore, textAfter, sentence, paragraph } = mention;
+  if (isBareCorrection(mention) && HEAD_COUNT.test(paragraph.text)) return 'ignored';
   if (REFUSAL_BEFORE.test(textBefore) || REFUSAL_AFTER.test(textAfter)) return 'refusal';
   if (role === 'unrelated' || role === 'end' || PAST_DAY.test(text)) return 'ignored';
   const clause = `${textBefore} ${textAfter}`;
-  const hasPlanCue = PLAN_CUE.test(clause);
-  if (PAST_TENSE.test(clause) && !hasPlanCue) return 'ignored';
-  if (role === 'arrival' || OPTION.test(textBefore) || PERSONAL_ERRAND.test(textBefore))
-    return 'remark';
-  if (hasPlanCue) return 'proposal';
+  const tenseText = countWords(clause) === 0 && !sentence.endsWith('?') ? paragraph.text : clause;
+  if (PAST_TENSE.test(tenseText) && !PLAN_CUE.test(tenseText)) return 'ignored';
+  if (PERSONAL_ERRAND.test(textBefore)) return 'aside';
+  if (role === 'arrival' || OPTION.test(textBefore)) return 'remark';
+  if (PLAN_CUE.test(clause)) return 'proposal';
   if (FIRST_PERSON.test(textBefore)) return 'remark';
+  if (mention.dateForm === 'monthName' && mention.time !== null) return 'proposal';
   const isProposal =
     sentence.endsWith('?') ||
     countWords(clause) <= MAX_SHORT_CLAUSE_WORDS ||

@@ -52,9 +52,10 @@ export function guessMeridiem(
   const is24Hour = !isSocialPlan && hour >= 10 && getLocaleRegion(locale) !== 'US';
   if (hour > AMBIGUOUS_HOURS.max || is24Hour)
     return { isAfternoon: false, isCertain: is24Hour || !cue?.isAfternoon };
+  const hasMorningPassed = isSocialPlan && isToday && morningMinutes < parseMinutes(referenceTime);
+  if (hasMorningPassed) return { isAfternoon: true, isCertain: cue?.isAfternoon ?? true };
   // A run or a meeting at 6 or 7 is as likely to be after work.
   if (cue !== null) return { ...cue, isCertain: cue.isAfternoon || hour >= 8 };
-  if (isSocialPlan && isToday && morningMinutes < parseMinutes(referenceTime))
-    return { isAfternoon: true, isCertain: true };
+
   return { isAfternoon: isSocialPlan || hour < 9, isCertain: !isSocialPlan && hour === 10 };
 }

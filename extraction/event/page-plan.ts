@@ -134,7 +134,9 @@ export function findPagePlan(document: ScreenDocument, allMentions: DateMention[
   const competingTimes = otherTimes.filter(
     (other) =>
       other.line.rowIndex !== end?.line.rowIndex &&
-      (other.role === 'arrival' || (other.role === time?.role && time !== day)),
+      other.role === time?.role &&
+      time !== day &&
+      time.endTime === null,
   );
   return {
     ...EMPTY_PLAN,

@@ -1,4 +1,9 @@
-import { ACTIVITY, FUNCTION_WORDS, VENUE_TYPE } from '@/extraction/event/vocabulary';
+import {
+  ACTIVITY,
+  CASUAL_ACTIVITY,
+  FUNCTION_WORDS,
+  VENUE_TYPE,
+} from '@/extraction/event/vocabulary';
 import { findAddress } from '@/extraction/parsers/address-parser';
 import {
   composePattern,
@@ -18,32 +23,39 @@ const WEIGHTS = { atCue: 4, weakCue: 1, venueType: 2, address: 2.5, commonNoun: 
 
 const CUES = [
   {
-    pattern: composePattern`(?:\b(?:venue|location|place)|${VENUE_TYPE})(?:(?:'s name)? is(?: called)?| called| named|:) `,
+    pattern: composePattern`(?:\b(?:venue|location|place)|${VENUE_TYPE})(?:(?:'s name)? is(?: called)?| called|:) |\bnamed `,
     weight: WEIGHTS.atCue,
   },
   {
-    pattern: /(?<!\b(?:look|looking|good|bad|us|them|me) )(?:\bat|@|\boutside) /i,
+    pattern: /(?<!\b(?:look|looking|located|good|bad|us|them|me) )(?:\bat|@|\boutside) /i,
     weight: WEIGHTS.atCue,
   },
   {
-    pattern: /\b(?:thinking|(?:how|what) about|try|booked|let'?s do|go to|going to) /i,
+    pattern:
+      /\b(?:thinking|(?:how|what) about|try|prefer|book(?:ed)?|reserve|confirm|let'?s do|go to|going to) /i,
     weight: WEIGHTS.weakCue,
   },
-  { pattern: /^|[.!?:,] |\b(?:in|to|from|with) /i, weight: 0 },
+  { pattern: /\b(?:in|to|at|from|with) /i, weight: 0 },
+  { pattern: /^|[.!?:,] /, weight: 0 },
 ].map(({ pattern, weight }) => ({
   pattern: createGlobalPattern(composePattern`${pattern}[a-z\d]`),
   weight,
 }));
 
-const NAME_CHARACTERS = /^(?:(?:st|dr|mt|co)\.|[\p{L}\d'&+ -])+/iu;
+const NAME_CHARACTERS = /^(?:\b(?:st|dr|mt|co)\.|[\p{L}\d'&+ -])+/iu;
 const CONNECTOR = /^(?:and|&|of|the|-|\+)$/i;
 const NON_VENUE = createWordPattern(`
-  home, work, least, most, once, night, times?, moment, end, latest, door, weekend, same, address, event, date, details?, one,
-  reception, front desk, checkout, risk, cost, \\d{1,3}, \\d+-\\d.*, successfully, nice, good, great, open, closed, full`);
-const NON_VENUE_NAME = composePattern`^(?:the )?${NON_VENUE}$|^the (?:same|end|following)\b`;
+  home, work, table, tickets?, seats?, reservation, booking, appointment, something, least, most, once, night, times?, moment, end, latest, door, weekend, same, address, event, date, details?, one,
+  reception, front desk, checkout, risk, cost, \\d{1,3}, \\d+-\\d.*, successfully, great, open, closed, full`);
+const NON_VENUE_START = createWordPattern(
+  'same, following, nice, good, lovely, usual, other, want, wanna, fancy, need, got, free, sound, bit',
+);
+const NON_VENUE_NAME = composePattern`^(?:the )?${NON_VENUE}$|^(?:the )?(?:end of|${NON_VENUE_START}(?: \w+)?$)`;
 const COMMON_NOUN = composePattern`^(?:the )?${VENUE_TYPE}$`;
 const VENUE_TYPE_AT_END = composePattern`${VENUE_TYPE}(?: \d\w?)?$`;
 const ACTIVITY_AT_START = composePattern`^(?:the )?${ACTIVITY}`;
+const ANY_ACTIVITY = composePattern`${ACTIVITY}|${CASUAL_ACTIVITY}`;
+const PRAISE = composePattern`^ is an? \w+ (?:place|spot|${VENUE_TYPE})`;
 const HOME = /^(?:mine|ours|yours|(?:my|our|your) (?:place|house|flat|apartment))\b/i;
 
 /** Returns the words at the start of `text`, up to punctuation or a function word. */
@@ -61,15 +73,18 @@ export function readName(text: string): string {
 function readCandidate(text: string, cueWeight: number): VenueCandidate | null {
   const home = cueWeight >= WEIGHTS.atCue ? HOME.exec(text) : null;
   if (home) return { name: home[0], weight: WEIGHTS.address };
-  const name = readName(text);
+  const name = readName(cueWeight >= WEIGHTS.atCue ? text.replace(/^an? /i, '') : text);
   if (name.length < 2 || NON_VENUE_NAME.test(name)) return null;
   if (COMMON_NOUN.test(name))
     return cueWeight >= WEIGHTS.atCue ? { name, weight: WEIGHTS.commonNoun } : null;
   const address = /^\d+\w? /.test(name) ? findAddress([text.slice(0, 120)]) : null;
   if (address !== null && text.startsWith(address))
     return { name: address, weight: WEIGHTS.address };
+  const textAfter = text.slice(name.length);
+  const isSuggestion = PRAISE.test(textAfter) || (name.includes(' ') && textAfter.startsWith('?'));
   const hasVenueType = (cueWeight > 0 ? VENUE_TYPE : VENUE_TYPE_AT_END).test(name);
-  if (!hasVenueType && (cueWeight === 0 || ACTIVITY_AT_START.test(name))) return null;
+  const isActivity = (cueWeight >= WEIGHTS.atCue ? ACTIVITY_AT_START : ANY_ACTIVITY).test(name);
+  if (!hasVenueType && (isActivity || (cueWeight === 0 && !isSuggestion))) return null;
   return { name, weight: cueWeight + (hasVenueType ? WEIGHTS.venueType : 0) };
 }
 

@@ -1,7 +1,13 @@
 import type { EventPlan } from '@/extraction/event/event-plan';
 import { findContentBottom } from '@/extraction/event/page-plan';
 import { findVenuePhrases, readName, type VenueCandidate } from '@/extraction/event/venue-phrase';
-import { ACTIVITY, FUNCTION_WORDS, ONLINE_VENUE, VENUE_TYPE } from '@/extraction/event/vocabulary';
+import {
+  ACTIVITY,
+  FUNCTION_WORDS,
+  ONLINE_VENUE,
+  TABLE_BOOKING,
+  VENUE_TYPE,
+} from '@/extraction/event/vocabulary';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { formatTitle, isReadable } from '@/extraction/layout/title';
@@ -11,27 +17,38 @@ import { composePattern, createWordPattern } from '@/extraction/parsers/pattern'
 
 const MAX_VENUE_LENGTH = 90;
 const MIN_PAGE_WEIGHT = 2;
+const MIN_CERTAIN_WEIGHT = 3;
 const LINE_WEIGHTS = {
   venueType: 4,
   aboveAddress: 4.5,
   address: 3.5,
   online: 3,
-  belowDate: 1.5,
+  belowDate: 2.3,
   locality: 1,
   title: -3,
   perImageWidthFromDate: -1,
 };
+const LABEL_WEIGHTS = { name: 10, singleWord: 2.2 };
 const MESSAGE_WEIGHTS = { answer: 3, besideDate: 1, latest: 1.5 };
 
-const VENUE_LABEL =
-  /^\W*(?:\w+ )?(?:venue|location|where|place|meeting point|cinema|theat(?:re|er)|restaurant|clinic)(?: name)?(?: ?:|$)/i;
-const STANDALONE_LABEL = /^\W*(?:event )?(?:venue|location|where|place|meeting point)\W*$/i;
+/** In order of preference. */
+const VENUE_LABELS = [
+  /^\W*(?:event )?(?:venue|location|where|place|meeting point)(?: name)?(?: ?[:-]|$)/i,
+  /^\W*(?:cinema|theat(?:re|er)|restaurant|clinic)(?: name)? ?:/i,
+];
+
 const NON_VENUE_START = createWordPattern(`
   date, time, when, where, venue, location, address, price, seats?, row, section, gate, tickets?, order, booking, confirmation, guests?, table,
   view, show, get, add, open, see, buy, book, share, join, find, about, hosted, organi[sz]e[dr], presented, by, from, to, with, feat, featuring,
-  doors, free, rsvp, dress, bring, details, directions, map, tb[acd], general, admission, all, dear, hi, hello`);
-const NON_VENUE_LINE = composePattern`^\W*${NON_VENUE_START}|[$£€₹!?©@]|\bpresents?\b|\.com\b`;
+  doors, free, rsvp, dress, bring, details, directions, map, tb[acd], general, admission, all, dear, hi, hello,
+  no, repeats?, every, alert, reminders?, edit, delete, cancel, modify, manage, save, register, \\d+ (?:guests?|people|tickets?|going|min\\w*|hours?|spots?|adults?|x)`);
+const NON_VENUE_LINE = composePattern`^\W*${NON_VENUE_START}|[$£€₹!?©@]|\b20\d\d\b|\bpresents?\b|\.com\b`;
 const SEGMENT_SEPARATOR = composePattern`${MASK}+| [·•|] `;
+
+interface Venue {
+  name: string;
+  isCertain: boolean;
+}
 
 /** Returns each paragraph's text with its dates masked. */
 export function maskDates({ paragraphs, dates }: ScreenDocument): Map<Paragraph, string> {
@@ -62,11 +79,10 @@ function isName(text: string): boolean {
   );
 }
 
-function findLabelledVenue(document: ScreenDocument): VenueCandidate | null {
+function findLabelledVenue(document: ScreenDocument, label: RegExp): VenueCandidate | null {
   const dateLines = new Set(document.dates.map(({ line }) => line));
   return findLabelledValue(document, {
-    label: VENUE_LABEL,
-    lines: document.lines.filter(({ text }) => text.includes(':') || STANDALONE_LABEL.test(text)),
+    label,
     parseValue: (text, line) => {
       const name = formatTitle(text);
       // Small text under "Location" is usually a label on a map.
@@ -75,7 +91,15 @@ function findLabelledVenue(document: ScreenDocument): VenueCandidate | null {
         !NON_VENUE_LINE.test(name) &&
         !dateLines.has(line) &&
         line.relativeHeight > 0.75;
-      return isValid ? { name, weight: name.includes(' ') || text !== line.text ? 10 : 2.4 } : null;
+      return isValid
+        ? {
+            name,
+            weight:
+              name.includes(' ') || text !== line.text
+                ? LABEL_WEIGHTS.name
+                : LABEL_WEIGHTS.singleWord,
+          }
+        : null;
     },
   });
 }
@@ -85,10 +109,12 @@ function scoreVenueLine(name: string, nextText: string, isBelowDate: boolean): n
     return LINE_WEIGHTS.address + (/^\d/.test(name) ? 0 : LINE_WEIGHTS.locality);
   const isAboveAddress = /^\d/.test(nextText) && findAddress([nextText]) !== null;
   return (
-    (VENUE_TYPE.test(name) && name.includes(' ') ? LINE_WEIGHTS.venueType : 0) +
+    (VENUE_TYPE.test(name) && name.includes(' ') && !/ in the /i.test(name)
+      ? LINE_WEIGHTS.venueType
+      : 0) +
     (isAboveAddress ? LINE_WEIGHTS.aboveAddress : 0) +
     (ONLINE_VENUE.test(name) ? LINE_WEIGHTS.online : 0) +
-    (isBelowDate && !ACTIVITY.test(name) ? LINE_WEIGHTS.belowDate : 0) +
+    (isBelowDate && name.includes(' ') && !ACTIVITY.test(name) ? LINE_WEIGHTS.belowDate : 0) +
     (/^the |, [a-z]/i.test(name) ? LINE_WEIGHTS.locality : 0)
   );
 }
@@ -160,13 +186,27 @@ export function findVenue(
   document: ScreenDocument,
   plan: EventPlan,
   title: Paragraph | null,
-): string | null {
+): Venue | null {
   const candidates =
     plan.source === 'conversation'
       ? listConversationCandidates(document, plan)
       : listPageCandidates(document, plan, title).filter(({ weight }) => weight >= MIN_PAGE_WEIGHT);
-  const rankedCandidates = [findLabelledVenue(document), ...candidates]
+  const rankedCandidates = [
+    ...VENUE_LABELS.map((label) => findLabelledVenue(document, label)),
+    ...candidates,
+  ]
     .filter((candidate) => candidate !== null)
     .sort((first, second) => second.weight - first.weight);
-  return rankedCandidates.at(0)?.name ?? null;
+  const best = rankedCandidates.at(0);
+  const isCertain = best !== undefined && best.weight >= MIN_CERTAIN_WEIGHT;
+  // A table booking is headed by the restaurant's name.
+  if (
+    !isCertain &&
+    title !== null &&
+    title.relativeHeight > 1.1 &&
+    TABLE_BOOKING.test(document.text)
+  ) {
+    return { name: formatTitle(title.text), isCertain: true };
+  }
+  return best ? { name: best.name, isCertain } : null;
 }

@@ -21,9 +21,12 @@ const OTHER_ACTIVITY = createWordPattern(`
   picnic, bbq, barbecue, barbie, potluck, festival, webinar, meet-?up, hackathon, expo, exhibition,
   fundraiser, ceremony, reception, rehearsal, recital, lesson, (?:master)?class, book club, climbing,
   bouldering, tennis, padel, pickleball, badminton, squash, football, footy, five-a-side, soccer, cricket,
-  basketball, netball, volleyball, massage, tasting, parents'? evening, open (?:house|day), tournament`);
+  basketball, netball, volleyball, massage, tasting, parents'? evening, open (?:house|day), tournament,
+  camping, marriage, (?:design|sprint|annual) review`);
 
 export const ACTIVITY = composePattern`${OTHER_ACTIVITY}|${EVENING_ACTIVITY}|${MORNING_ACTIVITY}`;
+
+export const TABLE_BOOKING = createWordPattern('tables?, reservation, party of');
 
 export const VENUE_TYPE = createWordPattern(`
   hall, theat(?:re|er)s?, cinemas?, cineplex, playhouse, arena, stadium, auditorium, amphitheat(?:re|er),
@@ -31,7 +34,8 @@ export const VENUE_TYPE = createWordPattern(`
   winery, brewery, taproom, club, lounge, bar, pub, inn, arms, tavern, caf[eé], restaurant, bistro, brasserie, grill,
   kitchen, hotel, resort, church, cathedral, chapel, temple, museum, gallery, library, institute, academy,
   university, college, school, campus, clinic, hospital, surgery, dental, practice, salon, spa, studios?,
-  stage, rooms?, rooftop, house, palace, beach, lanes, courts?, bhavan, maidan`);
+  stage, rooms?, rooftop, house, palace, beach, lanes, green, common, plaza, pier, lake, zoo, mall, gym, showgrounds?, racecourse, elementary, warehouse, forum,
+  bookshop, bookstore, diner, steakhouse, trattoria, pizzeria, boardroom, courts?, bhavan, maidan`);
 
 export const ONLINE_VENUE = createWordPattern(
   'zoom, google meet, (?:microsoft|ms) teams, webex, facetime, skype',

@@ -27,7 +27,8 @@ function extractDrafts(document: ScreenDocument): ExtractedDraft[] {
   const plan = findPlan(document, listDateMentions(document));
   const { start, end, uncertainFields } = resolveSchedule(plan, document);
   const heading = plan.source === 'page' ? findEventHeading(document) : null;
-  const venue = findVenue(document, plan, heading);
+  const { name: venue = null, isCertain = true } = findVenue(document, plan, heading) ?? {};
+  if (!isCertain) uncertainFields.push({ fieldName: 'venue', sourceText: venue, alternatives: [] });
   const coordinates = parseCoordinates([document.text, ...document.input.barcodes].join('\n'));
   return [
     {

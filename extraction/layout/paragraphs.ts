@@ -1,6 +1,9 @@
 import { getCenterX, getHeight, getWidth } from '@/extraction/layout/box';
 import { joinText } from '@/extraction/layout/rows';
 import type { Paragraph, TextLine, TextRow } from '@/extraction/layout/screen-document';
+import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
+import { WEEKDAY_NAME } from '@/extraction/parsers/dates/weekday';
+import { composePattern } from '@/extraction/parsers/pattern';
 
 /** A line wraps when it and the next word would be at least this wide, in image widths. */
 const MIN_WRAP_WIDTH = 0.58;
@@ -11,6 +14,8 @@ const ALIGNMENT_TOLERANCE = 0.015;
 /** Limits the search for the line above, which keeps grouping linear. */
 const MAX_LOOKBEHIND_LINES = 4;
 
+const DAY_NUMBER = /\d\d?(?:st|nd|rd|th)?/;
+const STACKED_DATE = composePattern`^(?:(?:${WEEKDAY_NAME}|${MONTH_NAME})\n${DAY_NUMBER}|(?:${WEEKDAY_NAME} )?${DAY_NUMBER}\n${MONTH_NAME}(?: \d{4})?)$`;
 const SENTENCE_END = /[.!?:]$/;
 const LIST_ITEM_OR_LABEL = /^(?:[•·*▪◦☐□✓-] |\d{1,2}[.)] |[a-z][a-z -]{1,18}: )/i;
 
@@ -40,10 +45,18 @@ function isAligned(upper: TextLine, lower: TextLine): boolean {
   return indent > 0 && indent < 4 * getCharacterWidth(upper) && LIST_ITEM_OR_LABEL.test(upper.text);
 }
 
+/** Posters and calendar badges print the parts of a date on separate lines. */
+function isStackedDate(upper: TextLine, lower: TextLine): boolean {
+  return (
+    upper.text.length + lower.text.length < 24 && STACKED_DATE.test(`${upper.text}\n${lower.text}`)
+  );
+}
+
 function isContinuation(upper: TextLine, lower: TextLine): boolean {
   const lineHeight = Math.max(getHeight(upper), getHeight(lower));
   if (lower.top - upper.bottom > MAX_GAP_IN_LINE_HEIGHTS * lineHeight) return false;
   if (upper.rowIndex === lower.rowIndex || !isAligned(upper, lower)) return false;
+  if (isStackedDate(upper, lower)) return true;
   const firstWordLength = `${lower.text} `.indexOf(' ');
   const unwrappedWidth = getWidth(upper) + (firstWordLength + 2) * getCharacterWidth(upper);
   return (

@@ -27,7 +27,8 @@ const NUMBER = createGlobalPattern(
 const HOUR_PREPOSITION = createWordPattern(`
   at, around, by, from, till?, until, after, before, between, make (?:it|that), say, (?:how|what) about,
   do, maybe, now, not, instead of, (?:mov|push|chang|switch|shift|bump)\\w+ (?:\\w+ ){0,3}to`);
-const CUE_BEFORE = composePattern`(?:${HOUR_PREPOSITION}(?: about| like)? |@ ?|^\*)$`;
+const TIME_LABEL = createWordPattern('time(?=:), doors(?: open)?, starts?, kick[ -]?off');
+const CUE_BEFORE = composePattern`(?:${HOUR_PREPOSITION}(?: about| like)? |${TIME_LABEL}:? |@ ?|^\*)$`;
 const CUE_AFTER =
   /^(?:\*| (?:it is|works|then|sharp|instead|suits|(?:is|sounds) (?:fine|good|great|perfect|better|ok|too))\b)/i;
 /** Any other word after a number makes it a count: "at 4 people", "at 12 High Street". */
@@ -106,6 +107,14 @@ function isNextToDay(neighbor: Neighbor | null): boolean {
   );
 }
 
+/** True for "14 March · 19.30" and "19.30-21.00", which would otherwise read as prices. */
+function isDottedTime(previous: Neighbor | null, textAfter: string): boolean {
+  return (
+    (previous?.token.type === 'day' && /^ [·•|-] $/.test(previous.gap)) ||
+    /^ ?- ?\d\d?\.(?:00|15|30|45)\b/.test(textAfter)
+  );
+}
+
 function isHour(
   numberText: string,
   { previous, next, textBefore, textAfter }: NumberContext,
@@ -119,10 +128,11 @@ function isHour(
   if (/^[a-z]|p$/i.test(numberText)) return false;
   if (isNextToDay(previous) || (CUE_AFTER.test(textAfter) && !/\b(?:for|of) $/i.test(textBefore)))
     return true;
-  if (isNextToDay(next) && numberText.includes('.')) return true;
+  if (numberText.includes('.') && (isNextToDay(next) || isDottedTime(previous, textAfter)))
+    return true;
   return (
     QUESTION_START.test(textBefore) &&
-    (textAfter.startsWith('?') || (isNextToDay(next) && next?.token.type === 'day'))
+    (/^(?:\?| at )/i.test(textAfter) || (isNextToDay(next) && next?.token.type === 'day'))
   );
 }
 
