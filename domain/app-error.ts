@@ -13,6 +13,7 @@ export type AppErrorCode =
   | 'leafNotFound'
   | 'upgradeRequired'
   | 'authenticationRequired'
+  | 'authenticationUnavailable'
   | 'offline'
   | 'backupCorrupt'
   | 'backupVersionUnsupported'
@@ -35,9 +36,11 @@ export interface SerializedAppError {
   message: string;
 }
 
+// SQLite, Android and iOS report a full device only in the message.
+const STORAGE_FULL_PATTERN = /disk is full|ENOSPC|no space left|enough space|out of space/i;
+
 export function serializeError(error: unknown): SerializedAppError {
-  return {
-    code: error instanceof AppError ? error.code : 'unexpected',
-    message: error instanceof Error ? error.message : String(error),
-  };
+  if (error instanceof AppError) return { code: error.code, message: error.message };
+  const message = error instanceof Error ? error.message : String(error);
+  return { code: STORAGE_FULL_PATTERN.test(message) ? 'storageFull' : 'unexpected', message };
 }

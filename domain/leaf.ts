@@ -43,9 +43,8 @@ const leafMetadataSchema = leafScheduleSchema.extend({
   lastOpenedAt: z.number(),
   manuallyArchivedAt: z.number().nullable(),
   restoredAt: z.number().nullable(),
+  /** Detection and the user can set it. Only the user clears it. */
   isSensitive: z.boolean(),
-  /** The user's choice, which outranks detection. */
-  sensitivityOverride: z.boolean().nullable(),
   /** Replaces the title of a sensitive leaf in lists. */
   visibleLabel: z.string().nullable(),
   /** Field names, or "title", that the user changed. Later screenshots do not overwrite them. */

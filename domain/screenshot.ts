@@ -40,3 +40,7 @@ export const screenshotSchema = z.object({
   locale: z.string(),
 });
 export type Screenshot = z.infer<typeof screenshotSchema>;
+
+export function getFilePaths(screenshot: Pick<Screenshot, 'imagePath' | 'thumbnailPath'>): string[] {
+  return [screenshot.imagePath, screenshot.thumbnailPath];
+}

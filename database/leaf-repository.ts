@@ -1,0 +1,94 @@
+import { hasRows, selectRecords } from '@/database/select-helpers';
+import type { Leaf } from '@/domain/leaf';
+import { FREE_ACCESS_DURATION_MS } from '@/domain/leaf-access';
+import type { LeafKind } from '@/domain/leaf-fields';
+import { getFieldsText } from '@/domain/leaf-text';
+import type { SqlConnection, SqlValue } from '@/services/sql-connection';
+
+/** Takes the current time as its one parameter. */
+export const IS_ACTIVE_SQL = '(archive_at IS NULL OR archive_at > ?)';
+
+/** `clauses` is the constant SQL after FROM. Values belong in `parameters`. */
+export function selectLeaves(
+  connection: SqlConnection,
+  clauses: string,
+  parameters: SqlValue[],
+): Promise<Leaf[]> {
+  return selectRecords<Leaf>(connection, `SELECT data FROM leaves ${clauses}`, parameters);
+}
+
+export async function findLeaf(connection: SqlConnection, leafId: string): Promise<Leaf | null> {
+  const leaves = await selectLeaves(connection, 'WHERE id = ?', [leafId]);
+  return leaves.at(0) ?? null;
+}
+
+export function listActiveLeaves(connection: SqlConnection, now: number): Promise<Leaf[]> {
+  return selectLeaves(connection, `WHERE ${IS_ACTIVE_SQL}`, [now]);
+}
+
+export function listLeavesByFlightNumber(
+  connection: SqlConnection,
+  flightNumber: string,
+): Promise<Leaf[]> {
+  const clauses = `WHERE flight_number = upper(replace(?, ' ', ''))`;
+  return selectLeaves(connection, clauses, [flightNumber]);
+}
+
+export function listLeavesByBookingReference(
+  connection: SqlConnection,
+  bookingReference: string,
+): Promise<Leaf[]> {
+  return selectLeaves(connection, 'WHERE booking_reference = upper(?)', [bookingReference]);
+}
+
+export async function countActiveLeaves(
+  connection: SqlConnection,
+  kind: LeafKind,
+  now: number,
+): Promise<number> {
+  const [{ leafCount }] = await connection.selectRows<{ leafCount: number }>(
+    `SELECT count(*) AS leafCount FROM leaves WHERE kind = ? AND ${IS_ACTIVE_SQL}`,
+    [kind, now],
+  );
+  return leafCount;
+}
+
+/** True when a leaf is archived, or its free access ends, in the interval (startAt, endAt]. */
+export function hasLeafTransition(
+  connection: SqlConnection,
+  startAt: number,
+  endAt: number,
+): Promise<boolean> {
+  return hasRows(
+    connection,
+    `SELECT 1 FROM leaves
+     WHERE (archive_at > ? AND archive_at <= ?) OR (last_imported_at > ? AND last_imported_at <= ?)`,
+    [startAt, endAt, startAt - FREE_ACCESS_DURATION_MS, endAt - FREE_ACCESS_DURATION_MS],
+  );
+}
+
+function deleteSearchEntry(transaction: SqlConnection, leafId: string): Promise<void> {
+  return transaction.runStatement(
+    'DELETE FROM leaf_search WHERE rowid = (SELECT row_id FROM leaves WHERE id = ?)',
+    [leafId],
+  );
+}
+
+/** Also updates the search index. Workflows call `writeLeaf`, which derives the schedule first. */
+export async function upsertLeaf(transaction: SqlConnection, leaf: Leaf): Promise<void> {
+  await transaction.runStatement(
+    'INSERT INTO leaves (id, data) VALUES (?, ?) ON CONFLICT (id) DO UPDATE SET data = excluded.data',
+    [leaf.id, JSON.stringify(leaf)],
+  );
+  await deleteSearchEntry(transaction, leaf.id);
+  if (leaf.isSensitive) return;
+  await transaction.runStatement(
+    'INSERT INTO leaf_search (rowid, title, body) SELECT row_id, ?, ? FROM leaves WHERE id = ?',
+    [leaf.title, [leaf.kind, getFieldsText(leaf), leaf.rawText].join('\n'), leaf.id],
+  );
+}
+
+export async function deleteLeafRow(transaction: SqlConnection, leafId: string): Promise<void> {
+  await deleteSearchEntry(transaction, leafId);
+  await transaction.runStatement('DELETE FROM leaves WHERE id = ?', [leafId]);
+}

@@ -1,0 +1,32 @@
+import type { Database } from '@/database/database';
+import { INITIAL_SCHEMA } from '@/database/migrations/001-initial-schema';
+import { AppError } from '@/domain/app-error';
+
+/** The schema version is the number of applied migrations. Append only: never edit a released one. */
+const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA];
+
+/** Applies each pending migration in a transaction, so a failure leaves the data unchanged. */
+export async function openDatabase(
+  database: Database,
+  migrations: readonly string[] = MIGRATIONS,
+): Promise<void> {
+  const [{ user_version: version }] = await database.selectRows<{ user_version: number }>(
+    'PRAGMA user_version',
+  );
+  if (version > migrations.length) {
+    const message = `user_version ${version} exceeds the supported version ${migrations.length}`;
+    throw new AppError('databaseVersionUnsupported', message);
+  }
+  await database.executeScript(`
+    PRAGMA busy_timeout = 5000;
+    PRAGMA journal_mode = WAL;
+    PRAGMA foreign_keys = ON;
+    PRAGMA secure_delete = ON;
+  `);
+  for (let index = version; index < migrations.length; index += 1) {
+    await database.runTransaction(async (transaction) => {
+      await transaction.executeScript(migrations[index]);
+      await transaction.executeScript(`PRAGMA user_version = ${index + 1}`);
+    });
+  }
+}

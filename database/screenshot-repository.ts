@@ -1,0 +1,91 @@
+import { hasRows, selectRecords } from '@/database/select-helpers';
+import {
+  registerTemporaryFiles,
+  unregisterTemporaryFiles,
+} from '@/database/temporary-file-repository';
+import { getFilePaths, type Screenshot } from '@/domain/screenshot';
+import type { SqlConnection } from '@/services/sql-connection';
+
+/** Two images are the same when either value is equal. Null matches nothing. */
+export interface ScreenshotIdentity {
+  assetId: string | null;
+  contentHash: string | null;
+}
+
+/** Returns a leaf of that screenshot: the next active one when there are several. */
+export async function findImportedLeafId(
+  connection: SqlConnection,
+  { assetId, contentHash }: ScreenshotIdentity,
+  now: number,
+): Promise<string | null> {
+  const rows = await connection.selectRows<{ id: string }>(
+    `SELECT leaves.id FROM screenshots
+     JOIN leaf_screenshots ON screenshot_id = screenshots.id
+     JOIN leaves ON leaves.id = leaf_id
+     WHERE asset_id = ? OR content_hash = ?
+     ORDER BY archive_at <= ?, due_at LIMIT 1`,
+    [assetId, contentHash, now],
+  );
+  return rows.at(0)?.id ?? null;
+}
+
+/** Returns the screenshots of a leaf, oldest capture first. */
+export function listLeafScreenshots(
+  connection: SqlConnection,
+  leafId: string,
+): Promise<Screenshot[]> {
+  return selectRecords<Screenshot>(
+    connection,
+    `SELECT data FROM screenshots JOIN leaf_screenshots ON screenshot_id = id
+     WHERE leaf_id = ? ORDER BY captured_at`,
+    [leafId],
+  );
+}
+
+/** Inserts the screenshot if it is new, which makes its files permanent, and links it. */
+export async function attachScreenshot(
+  transaction: SqlConnection,
+  leafId: string,
+  screenshot: Screenshot,
+): Promise<void> {
+  await transaction.runStatement('INSERT OR IGNORE INTO screenshots (id, data) VALUES (?, ?)', [
+    screenshot.id,
+    JSON.stringify(screenshot),
+  ]);
+  await unregisterTemporaryFiles(transaction, getFilePaths(screenshot));
+  await transaction.runStatement(
+    'INSERT OR IGNORE INTO leaf_screenshots (leaf_id, screenshot_id) VALUES (?, ?)',
+    [leafId, screenshot.id],
+  );
+}
+
+/** Deletes and dismisses the screenshot unless a leaf refers to it. Its files become temporary. */
+export async function deleteUnusedScreenshot(
+  transaction: SqlConnection,
+  screenshot: Screenshot,
+  now: number,
+): Promise<void> {
+  const linksSql = 'SELECT 1 FROM leaf_screenshots WHERE screenshot_id = ?';
+  if (await hasRows(transaction, linksSql, [screenshot.id])) return;
+  await transaction.runStatement('DELETE FROM screenshots WHERE id = ?', [screenshot.id]);
+  await dismissScreenshot(transaction, screenshot);
+  await registerTemporaryFiles(transaction, getFilePaths(screenshot), now);
+}
+
+export function dismissScreenshot(
+  connection: SqlConnection,
+  { assetId, contentHash }: Screenshot,
+): Promise<void> {
+  return connection.runStatement(
+    'INSERT INTO dismissed_screenshots (content_hash, asset_id) VALUES (?, ?)',
+    [contentHash, assetId],
+  );
+}
+
+export function isScreenshotDismissed(
+  connection: SqlConnection,
+  { assetId, contentHash }: ScreenshotIdentity,
+): Promise<boolean> {
+  const sql = 'SELECT 1 FROM dismissed_screenshots WHERE asset_id = ? OR content_hash = ?';
+  return hasRows(connection, sql, [assetId, contentHash]);
+}

@@ -1,0 +1,12 @@
+import type { UserAction } from '@/domain/user-action';
+import type { SqlConnection } from '@/services/sql-connection';
+
+export function insertUserAction(
+  connection: SqlConnection,
+  { type, leaf, performedAt }: UserAction,
+): Promise<void> {
+  return connection.runStatement(
+    'INSERT INTO user_actions (type, leaf_id, leaf_kind, performed_at) VALUES (?, ?, ?, ?)',
+    [type, leaf?.id ?? null, leaf?.kind ?? null, performedAt],
+  );
+}

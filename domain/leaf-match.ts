@@ -1,0 +1,58 @@
+import type { LeafContent } from '@/domain/draft';
+import { DAY_MS } from '@/domain/duration';
+import type { Leaf } from '@/domain/leaf';
+import { getLeafPeriod } from '@/domain/leaf-period';
+import { splitWords } from '@/domain/words';
+
+const HONORIFICS = new Set(['mr', 'mrs', 'ms', 'miss', 'mx', 'dr', 'mstr', 'master']);
+
+function hasConflict(first: string | null, second: string | null): boolean {
+  return first !== null && second !== null && first.toUpperCase() !== second.toUpperCase();
+}
+
+// Airlines reorder, abbreviate and truncate names: "SMITH/JONATH MR" is "Jonathan A Smith".
+function isSamePassenger(firstName: string | null, secondName: string | null): boolean {
+  if (firstName === null || secondName === null) return true;
+  const [shorterName, longerName] = [firstName, secondName]
+    .map((name) => splitWords(name).filter((word) => !HONORIFICS.has(word)))
+    .sort((first, second) => first.length - second.length);
+  return shorterName.every((word) =>
+    longerName.some((other) => other.startsWith(word) || word.startsWith(other)),
+  );
+}
+
+function isSameDepartureDay(existing: Leaf, incoming: Leaf): boolean {
+  const incomingDate = getLeafPeriod(incoming)?.start.date;
+  if (incomingDate !== undefined) return incomingDate === getLeafPeriod(existing)?.start.date;
+  // A gate-change message has no date. It is about the departure nearest to its capture time.
+  return existing.dueAt !== null && Math.abs(existing.dueAt - incoming.capturedAt) <= DAY_MS;
+}
+
+/** Both leaves must have the same flight number, which the caller's query ensures. */
+export function isSameFlight(existing: Leaf, incoming: Leaf): boolean {
+  if (existing.kind !== 'trip' || incoming.kind !== 'trip') return false;
+  return (
+    isSameDepartureDay(existing, incoming) &&
+    !hasConflict(existing.fields.originCode, incoming.fields.originCode) &&
+    !hasConflict(existing.fields.destinationCode, incoming.fields.destinationCode) &&
+    isSamePassenger(existing.fields.passengerName, incoming.fields.passengerName)
+  );
+}
+
+function isSameName(first: string | null, second: string | null): boolean {
+  const [shorterName, longerName] = [splitWords(first ?? ''), splitWords(second ?? '')].sort(
+    (left, right) => left.length - right.length,
+  );
+  return shorterName.length > 0 && shorterName.every((word) => longerName.includes(word));
+}
+
+/** True when two events agree on at least two of title, venue and day. */
+export function isSimilarEvent(first: LeafContent, second: LeafContent): boolean {
+  if (first.kind !== 'event' || second.kind !== 'event') return false;
+  const agreements = [
+    isSameName(first.title, second.title),
+    isSameName(first.fields.venue, second.fields.venue),
+    first.fields.start !== null && first.fields.start.date === second.fields.start?.date,
+  ];
+  return agreements.filter(Boolean).length >= 2;
+}

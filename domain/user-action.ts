@@ -1,0 +1,10 @@
+import type { LeafKind } from '@/domain/leaf-fields';
+
+export type UserActionType = 'import' | 'primaryAction' | 'recipeMade' | 'archive' | 'cleanup';
+
+/** Something that the user did. Weekly challenges count these. */
+export interface UserAction {
+  type: UserActionType;
+  leaf: { id: string; kind: LeafKind } | null;
+  performedAt: number;
+}

@@ -1,0 +1,7 @@
+import type { TimeContext } from '@/domain/date-value';
+import { useAppSelector } from '@/hooks/use-app-selector';
+
+/** Re-renders every minute. A list row uses `useTimeSelector` instead. */
+export function useCurrentTime(): TimeContext {
+  return useAppSelector((state) => state.time);
+}

@@ -1,0 +1,25 @@
+import type { LeafSummary } from '@/domain/leaf-summary';
+import { createQueryFn } from '@/store/api/create-query-fn';
+import { databaseApi } from '@/store/api/database-api';
+import { getLeafView, listActiveSummaries, type LeafView } from '@/workflows/leaves/leaf-queries';
+
+interface LeafViewKey {
+  leafId: string;
+  /** Only part of the cache key: relocking switches entries, which evicts the unlocked one. */
+  isUnlocked: boolean;
+}
+
+export const leafApi = databaseApi.injectEndpoints({
+  endpoints: (build) => ({
+    listActiveLeaves: build.query<LeafSummary[], void>({
+      queryFn: createQueryFn(listActiveSummaries),
+      providesTags: ['Database'],
+    }),
+    getLeafView: build.query<LeafView, LeafViewKey>({
+      queryFn: createQueryFn((context, { leafId }: LeafViewKey) => getLeafView(context, leafId)),
+      providesTags: ['Database'],
+    }),
+  }),
+});
+
+export const { useListActiveLeavesQuery, useGetLeafViewQuery } = leafApi;

@@ -1,0 +1,49 @@
+import { hasLeafTransition } from '@/database/leaf-repository';
+import type { AppStatus } from '@/services/app-state';
+import { databaseApi } from '@/store/api/database-api';
+import { deviceApi } from '@/store/api/device-api';
+import type { AppThunk } from '@/store/root-reducer';
+import { appStatusChanged } from '@/store/session-slice';
+import { timeUpdated } from '@/store/time-slice';
+import { finalizeExpiredDeletions } from '@/workflows/leaves/delete-leaf';
+import { refreshInputs, subscribeToInputs } from '@/workflows/refresh-inputs';
+import { settleTasks } from '@/workflows/task-runner';
+import { getTimeContext } from '@/workflows/workflow-context';
+
+function handleClockTick(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { context }) => {
+    const previousTime = getState().time;
+    const time = getTimeContext(context);
+    dispatch(timeUpdated(time));
+    const isCacheStale =
+      time.now < previousTime.now ||
+      time.timeZone !== previousTime.timeZone ||
+      (await hasLeafTransition(context.database, previousTime.now, time.now));
+    if (isCacheStale) dispatch(databaseApi.util.invalidateTags(['Database']));
+    await finalizeExpiredDeletions(context);
+  };
+}
+
+function handleAppStatus(status: AppStatus): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { context }) => {
+    dispatch(appStatusChanged(status));
+    if (status !== 'active') return;
+    context.notifyDataChanged();
+    dispatch(deviceApi.util.invalidateTags(['Device']));
+    await refreshInputs(context);
+  };
+}
+
+/** Call this once storage is initialised. Returns a function that removes the listeners. */
+export function subscribeToDevice(): AppThunk<() => void> {
+  return (dispatch, _getState, { context }) => {
+    const { appState, clock } = context.services;
+    const removers = [
+      clock.addTickListener(() => void settleTasks([dispatch(handleClockTick())])),
+      appState.addStatusListener((status) => void dispatch(handleAppStatus(status))),
+      ...subscribeToInputs(context),
+    ];
+    void dispatch(handleAppStatus(appState.getStatus()));
+    return () => removers.forEach((removeListener) => removeListener());
+  };
+}

@@ -1,0 +1,70 @@
+import pTimeout from 'p-timeout';
+
+import { SECOND_MS } from '@/domain/duration';
+import { planTiles, translateTileLines, type ImageTile } from '@/domain/image-tiles';
+import type { Screenshot } from '@/domain/screenshot';
+import { deleteTemporaryFiles, reserveTemporaryFiles } from '@/workflows/temporary-files';
+import type { WorkflowContext } from '@/workflows/workflow-context';
+
+const RECOGNITION_TIMEOUT_MS = 30 * SECOND_MS;
+
+type StoredImage = Pick<Screenshot, 'id' | 'imagePath' | 'width' | 'height'>;
+
+export interface ImageAnalysis extends Pick<Screenshot, 'lines' | 'barcodes'> {
+  /** True when text recognition failed or timed out for all or part of the image. */
+  hasRecognitionFailed: boolean;
+}
+
+async function analyzeFile({ services }: WorkflowContext, path: string): Promise<ImageAnalysis> {
+  const uri = services.fileStore.getUri(path);
+  const options = { milliseconds: RECOGNITION_TIMEOUT_MS };
+  const [lines, barcodes] = await Promise.allSettled([
+    pTimeout(services.imageAnalyzer.recognizeText(uri), options),
+    pTimeout(services.imageAnalyzer.detectBarcodes(uri), options),
+  ]);
+  return {
+    lines: lines.status === 'fulfilled' ? lines.value : [],
+    barcodes: barcodes.status === 'fulfilled' ? barcodes.value : [],
+    hasRecognitionFailed: lines.status === 'rejected',
+  };
+}
+
+async function analyzeTile(
+  context: WorkflowContext,
+  image: StoredImage,
+  tile: ImageTile,
+): Promise<ImageAnalysis> {
+  const { fileStore, imageProcessor } = context.services;
+  const tilePath = `temporary/${image.id}-${tile.crop.top}.jpg`;
+  const options = { crop: tile.crop, width: image.width };
+  await reserveTemporaryFiles(context, [tilePath]);
+  try {
+    await imageProcessor.renderImage(fileStore.getUri(image.imagePath), tilePath, options);
+    const analysis = await analyzeFile(context, tilePath);
+    return { ...analysis, lines: translateTileLines(tile, analysis.lines) };
+  } catch {
+    return { lines: [], barcodes: [], hasRecognitionFailed: true };
+  } finally {
+    await deleteTemporaryFiles(context, [tilePath]);
+  }
+}
+
+/** A recognition failure does not reject: the result holds the text that was read before it. */
+export async function analyzeImage(
+  context: WorkflowContext,
+  image: StoredImage,
+): Promise<ImageAnalysis> {
+  const tiles = planTiles(image.width, image.height);
+  if (tiles.length === 1) return analyzeFile(context, image.imagePath);
+  const analyses: ImageAnalysis[] = [];
+  for (const tile of tiles) {
+    const analysis = await analyzeTile(context, image, tile);
+    analyses.push(analysis);
+    if (analysis.hasRecognitionFailed) break;
+  }
+  return {
+    lines: analyses.flatMap((analysis) => analysis.lines),
+    barcodes: [...new Set(analyses.flatMap((analysis) => analysis.barcodes))],
+    hasRecognitionFailed: analyses.some((analysis) => analysis.hasRecognitionFailed),
+  };
+}

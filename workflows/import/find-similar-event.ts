@@ -1,0 +1,17 @@
+import { listActiveLeaves } from '@/database/leaf-repository';
+import type { LeafContent } from '@/domain/draft';
+import { isSimilarEvent } from '@/domain/leaf-match';
+import type { LeafSummary } from '@/domain/leaf-summary';
+import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
+import type { WorkflowContext } from '@/workflows/workflow-context';
+
+/** Ignores sensitive leaves, because a match would reveal their content. */
+export async function findSimilarEvent(
+  context: WorkflowContext,
+  content: LeafContent,
+): Promise<LeafSummary | null> {
+  if (content.kind !== 'event') return null;
+  const leaves = await listActiveLeaves(context.database, context.services.clock.getTime());
+  const matches = leaves.filter((leaf) => !leaf.isSensitive && isSimilarEvent(leaf, content));
+  return summarizeLeaves(context, matches).at(0) ?? null;
+}

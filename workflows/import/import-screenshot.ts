@@ -1,0 +1,30 @@
+import { getFilePaths, type ScreenshotSource } from '@/domain/screenshot';
+import {
+  prepareImport,
+  type ImportOptions,
+  type ImportPreparation,
+  type PendingImport,
+} from '@/workflows/import/prepare-import';
+import { saveImport, type SavedImport } from '@/workflows/import/save-import';
+import { settleTasks } from '@/workflows/task-runner';
+import { deleteTemporaryFiles } from '@/workflows/temporary-files';
+import type { WorkflowContext } from '@/workflows/workflow-context';
+
+export type ImportResult = SavedImport | Exclude<ImportPreparation, PendingImport>;
+
+/** Imports an image without review. */
+export async function importScreenshot(
+  context: WorkflowContext,
+  source: ScreenshotSource,
+  options?: ImportOptions,
+): Promise<ImportResult> {
+  const preparation = await prepareImport(context, source, options);
+  if (preparation.status !== 'ready') return preparation;
+  const { screenshot, drafts } = preparation;
+  try {
+    return await saveImport(context, screenshot, drafts);
+  } finally {
+    // This removes the copy only when no leaf claimed it.
+    await settleTasks([deleteTemporaryFiles(context, getFilePaths(screenshot))]);
+  }
+}

@@ -1,0 +1,53 @@
+import { imageDimensionsFromData } from 'image-dimensions';
+
+import { AppError } from '@/domain/app-error';
+import { dateValueSchema, getStartTimestamp } from '@/domain/date-value';
+import type { WorkflowContext } from '@/workflows/workflow-context';
+
+const MAX_FILE_BYTES = 50_000_000;
+const MAX_PIXEL_COUNT = 100_000_000;
+// A JPEG states its dimensions after its metadata segments, which can be this long.
+const HEADER_BYTES = 1_000_000;
+const METADATA_BYTES = 8192;
+const EXIF_DATE_PATTERN = /(\d{4}):(\d\d):(\d\d) (\d\d:\d\d):\d\d\0/;
+const XMP_DATE_PATTERN = /(?:DateCreated|CreateDate)(?:>|=")(\d{4})-(\d\d)-(\d\d)T(\d\d:\d\d)/;
+
+export interface ImageInfo {
+  width: number;
+  height: number;
+  extension: string;
+  byteCount: number;
+  /** The creation time in the file's EXIF or XMP metadata. */
+  capturedAt: number | null;
+}
+
+function readCaptureTime(header: Uint8Array, timeZone: string): number | null {
+  const text = String.fromCharCode(...header.subarray(0, METADATA_BYTES));
+  const match = XMP_DATE_PATTERN.exec(text) ?? EXIF_DATE_PATTERN.exec(text);
+  if (match === null) return null;
+  const [, year, month, day, time] = match;
+  const result = dateValueSchema.safeParse({ date: `${year}-${month}-${day}`, time, timeZone });
+  return result.success ? getStartTimestamp(result.data) : null;
+}
+
+/** Reads only the header, so an unusable file is refused before anything decodes or copies it. */
+export async function inspectImage({ services }: WorkflowContext, uri: string): Promise<ImageInfo> {
+  const byteCount = await services.fileStore.getFileSize(uri);
+  if (byteCount === null) throw new AppError('fileNotFound', `No file exists at uri "${uri}"`);
+  if (byteCount > MAX_FILE_BYTES) {
+    throw new AppError('fileTooLarge', `byteCount ${byteCount} exceeds ${MAX_FILE_BYTES}`);
+  }
+  const header = await services.fileStore.readBytes(uri, 0, HEADER_BYTES);
+  const dimensions = imageDimensionsFromData(header);
+  if (dimensions === undefined) {
+    throw new AppError('unsupportedFile', `The file at uri "${uri}" has no known image header`);
+  }
+  const { width, height, type } = dimensions;
+  const pixelCount = width * height;
+  if (pixelCount === 0) throw new AppError('corruptImage', `Dimensions are ${width}x${height}`);
+  if (pixelCount > MAX_PIXEL_COUNT) {
+    throw new AppError('imageTooLarge', `pixelCount ${pixelCount} exceeds ${MAX_PIXEL_COUNT}`);
+  }
+  const capturedAt = readCaptureTime(header, services.clock.getTimeZone());
+  return { width, height, extension: type, byteCount, capturedAt };
+}

@@ -1,0 +1,41 @@
+import pTimeout from 'p-timeout';
+
+import { AppError } from '@/domain/app-error';
+import { SECOND_MS } from '@/domain/duration';
+import type { ScreenshotSource } from '@/domain/screenshot';
+import type { PhotoAsset } from '@/services/photo-library';
+import type { WorkflowContext } from '@/workflows/workflow-context';
+
+const CLOUD_DOWNLOAD_TIMEOUT_MS = 15 * SECOND_MS;
+
+/** Asks for access the first time. Limited access is refused, because it hides new screenshots. */
+export async function requirePhotoAccess({ services }: WorkflowContext): Promise<void> {
+  const { photoLibrary } = services;
+  let permission = await photoLibrary.getPermission();
+  if (permission === 'undetermined') permission = await photoLibrary.requestPermission();
+  if (permission === 'granted') return;
+  const code = permission === 'limited' ? 'photoAccessLimited' : 'photoAccessDenied';
+  throw new AppError(code, `Photo permission is "${permission}"`);
+}
+
+export async function resolveAsset(
+  { services }: WorkflowContext,
+  { id, capturedAt }: PhotoAsset,
+): Promise<ScreenshotSource> {
+  const { photoLibrary } = services;
+  const isInCloud = await photoLibrary.isAssetInCloud(id);
+  try {
+    const options = { milliseconds: CLOUD_DOWNLOAD_TIMEOUT_MS };
+    return { uri: await pTimeout(photoLibrary.getAssetUri(id), options), assetId: id, capturedAt };
+  } catch (cause) {
+    const code = isInCloud ? 'assetInCloud' : 'fileNotFound';
+    throw new AppError(code, `getAssetUri failed for assetId "${id}"`, { cause });
+  }
+}
+
+export async function findLatestScreenshot(context: WorkflowContext): Promise<ScreenshotSource> {
+  await requirePhotoAccess(context);
+  const assets = await context.services.photoLibrary.listScreenshots({ limit: 1 });
+  if (assets.length === 0) throw new AppError('noScreenshots', 'listScreenshots returned 0 assets');
+  return resolveAsset(context, assets[0]);
+}

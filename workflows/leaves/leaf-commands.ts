@@ -1,0 +1,66 @@
+import type { Leaf } from '@/domain/leaf';
+import { applyEdit, type LeafEdit } from '@/domain/leaf-edit';
+import { revertLastUpdate } from '@/domain/leaf-merge';
+import { getLeafState } from '@/domain/lifecycle';
+import { authorizeLeaf, authorizeLeafOnAnyTier } from '@/workflows/leaves/leaf-authorization';
+import { updateLeaf, type LeafUpdater } from '@/workflows/leaves/write-leaf';
+import type { WorkflowContext } from '@/workflows/workflow-context';
+
+/** Prompts where needed and renews `lastOpenedAt`. Viewing an archived leaf does not restore it. */
+export async function openLeaf(context: WorkflowContext, leafId: string): Promise<void> {
+  await authorizeLeaf(context, leafId);
+  await updateLeaf(context, leafId, (leaf, now) =>
+    getLeafState(leaf, now) === 'archived' ? leaf : { ...leaf, lastOpenedAt: now },
+  );
+}
+
+export async function editLeaf(
+  context: WorkflowContext,
+  leafId: string,
+  edit: LeafEdit,
+): Promise<void> {
+  await authorizeLeaf(context, leafId);
+  await updateLeaf(context, leafId, (leaf, now) => applyEdit(leaf, edit, now));
+}
+
+export async function archiveLeaf(context: WorkflowContext, leafId: string): Promise<void> {
+  await authorizeLeafOnAnyTier(context, leafId);
+  const markArchived: LeafUpdater = (leaf, now) =>
+    getLeafState(leaf, now) === 'archived' ? leaf : { ...leaf, manuallyArchivedAt: now };
+  await updateLeaf(context, leafId, markArchived, 'archive');
+}
+
+/** Works on any tier, because it also undoes `archiveLeaf`. */
+export async function restoreLeaf(context: WorkflowContext, leafId: string): Promise<void> {
+  await authorizeLeafOnAnyTier(context, leafId);
+  await updateLeaf(context, leafId, (leaf, now) => {
+    const restoredLeaf = { ...leaf, manuallyArchivedAt: null, restoredAt: now };
+    if (restoredLeaf.kind !== 'product') return restoredLeaf;
+    return { ...restoredLeaf, fields: { ...restoredLeaf.fields, isPurchased: false } };
+  });
+}
+
+export async function undoLeafUpdate(context: WorkflowContext, leafId: string): Promise<void> {
+  await authorizeLeaf(context, leafId);
+  await updateLeaf(context, leafId, revertLastUpdate);
+}
+
+export async function setLeafPrivacy(
+  context: WorkflowContext,
+  leafId: string,
+  privacy: Pick<Leaf, 'isSensitive' | 'visibleLabel'>,
+): Promise<void> {
+  await authorizeLeafOnAnyTier(context, leafId);
+  // The leaf is on screen, so it locks at the next background and not under the user's finger.
+  context.markLeafUnlocked(leafId);
+  await updateLeaf(context, leafId, (leaf) => ({ ...leaf, ...privacy }));
+}
+
+/** Does not check access, because the watch reports this while the app is unattended. */
+export function markRecipeMade(context: WorkflowContext, leafId: string): Promise<void> {
+  const incrementMadeCount: LeafUpdater = (leaf) =>
+    leaf.kind === 'recipe'
+      ? { ...leaf, fields: { ...leaf.fields, madeCount: leaf.fields.madeCount + 1 } }
+      : leaf;
+  return updateLeaf(context, leafId, incrementMadeCount, 'recipeMade');
+}

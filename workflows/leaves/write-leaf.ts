@@ -1,0 +1,61 @@
+import { hasBranch, insertBranch } from '@/database/branch-repository';
+import { countActiveLeaves, findLeaf, upsertLeaf } from '@/database/leaf-repository';
+import { insertTripGroup } from '@/database/trip-group-repository';
+import { insertUserAction } from '@/database/user-action-repository';
+import { AppError } from '@/domain/app-error';
+import { AUTOMATIC_BRANCH_THRESHOLD, createBuiltInBranch } from '@/domain/branch';
+import { leafSchema, type Leaf } from '@/domain/leaf';
+import type { LeafKind } from '@/domain/leaf-fields';
+import { computeLeafSchedule } from '@/domain/lifecycle';
+import type { UserActionType } from '@/domain/user-action';
+import type { SqlConnection } from '@/services/sql-connection';
+import { commitChanges, type WorkflowContext } from '@/workflows/workflow-context';
+
+export type LeafUpdater = (leaf: Leaf, now: number) => Leaf;
+
+export async function requireLeaf(connection: SqlConnection, leafId: string): Promise<Leaf> {
+  const leaf = await findLeaf(connection, leafId);
+  if (leaf === null) throw new AppError('leafNotFound', `No leaf has leafId "${leafId}"`);
+  return leaf;
+}
+
+async function createAutomaticBranch(
+  transaction: SqlConnection,
+  kind: LeafKind,
+  now: number,
+): Promise<void> {
+  if (await hasBranch(transaction, kind)) return;
+  if ((await countActiveLeaves(transaction, kind, now)) < AUTOMATIC_BRANCH_THRESHOLD) return;
+  await insertBranch(transaction, createBuiltInBranch(kind, now));
+}
+
+/** The only way to store a leaf: it validates it and derives its schedule, group and branch. */
+export async function writeLeaf(
+  transaction: SqlConnection,
+  leaf: Leaf,
+  now: number,
+): Promise<void> {
+  // A trip without a group starts one, which takes the id of that first leg.
+  const tripGroupId = leaf.tripGroupId ?? (leaf.kind === 'trip' ? leaf.id : null);
+  if (tripGroupId !== null) await insertTripGroup(transaction, { id: tripGroupId, name: null });
+  const validLeaf = leafSchema.parse({ ...leaf, tripGroupId });
+  await upsertLeaf(transaction, { ...validLeaf, ...computeLeafSchedule(validLeaf) });
+  await createAutomaticBranch(transaction, leaf.kind, now);
+}
+
+/** Reads, changes and writes a leaf in one transaction. It does not check access. */
+export function updateLeaf(
+  context: WorkflowContext,
+  leafId: string,
+  update: LeafUpdater,
+  actionType?: UserActionType,
+): Promise<void> {
+  return commitChanges(context, async (transaction, now) => {
+    const leaf = await requireLeaf(transaction, leafId);
+    const updatedLeaf = update(leaf, now);
+    if (updatedLeaf === leaf) return;
+    await writeLeaf(transaction, updatedLeaf, now);
+    if (actionType === undefined) return;
+    await insertUserAction(transaction, { type: actionType, leaf, performedAt: now });
+  });
+}

@@ -1,0 +1,16 @@
+import type { LeafSummary } from '@/domain/leaf-summary';
+import { reconcileLock } from '@/workflows/leaves/leaf-authorization';
+import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
+import { coalesceTask, settleTasks } from '@/workflows/task-runner';
+import type { WorkflowContext } from '@/workflows/workflow-context';
+
+/** Makes one thing outside the app match the leaves and settings. It must be idempotent. */
+type Reconciler = (context: WorkflowContext, activeLeaves: LeafSummary[]) => Promise<void>;
+
+const RECONCILERS: Reconciler[] = [reconcileLock];
+
+/** Runs after each change to data or settings, on each clock tick and on foreground. */
+export const reconcileOutputs = coalesceTask(async (context) => {
+  const activeLeaves = await listActiveSummaries(context);
+  await settleTasks(RECONCILERS.map(async (reconcile) => reconcile(context, activeLeaves)));
+});

@@ -1,0 +1,17 @@
+import { settleTasks } from '@/workflows/task-runner';
+import type { WorkflowContext } from '@/workflows/workflow-context';
+
+/** Each reads one thing that may have changed outside the app. */
+const REFRESH_TASKS: ((context: WorkflowContext) => Promise<void>)[] = [];
+
+/** Each listens while the app runs, and returns a function that stops it. */
+const SUBSCRIPTIONS: ((context: WorkflowContext) => () => void)[] = [];
+
+/** Runs at launch, on foreground and in the periodic background task. */
+export function refreshInputs(context: WorkflowContext): Promise<void> {
+  return settleTasks(REFRESH_TASKS.map(async (refresh) => refresh(context)));
+}
+
+export function subscribeToInputs(context: WorkflowContext): (() => void)[] {
+  return SUBSCRIPTIONS.map((subscribe) => subscribe(context));
+}

@@ -1,0 +1,32 @@
+import {
+  filterTemporaryFiles,
+  listTemporaryFilesBefore,
+  registerTemporaryFiles,
+  unregisterTemporaryFiles,
+} from '@/database/temporary-file-repository';
+import { DAY_MS } from '@/domain/duration';
+import type { WorkflowContext } from '@/workflows/workflow-context';
+
+const ORPHAN_RETENTION_MS = DAY_MS;
+
+/** Call this before writing files. They are removed later unless a screenshot row claims them. */
+export function reserveTemporaryFiles(context: WorkflowContext, paths: string[]): Promise<void> {
+  return registerTemporaryFiles(context.database, paths, context.services.clock.getTime());
+}
+
+/** Ignores each path that a screenshot row has claimed. */
+export async function deleteTemporaryFiles(
+  { database, services }: WorkflowContext,
+  paths: string[],
+): Promise<void> {
+  const temporaryPaths = await filterTemporaryFiles(database, paths);
+  if (temporaryPaths.length === 0) return;
+  for (const path of temporaryPaths) await services.fileStore.deleteFile(path);
+  await unregisterTemporaryFiles(database, temporaryPaths);
+}
+
+/** Runs at start-up only, when no import or undo can still need an old file. */
+export async function deleteOrphanFiles(context: WorkflowContext): Promise<void> {
+  const cutoffAt = context.services.clock.getTime() - ORPHAN_RETENTION_MS;
+  await deleteTemporaryFiles(context, await listTemporaryFilesBefore(context.database, cutoffAt));
+}
