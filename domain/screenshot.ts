@@ -41,6 +41,8 @@ export const screenshotSchema = z.object({
 });
 export type Screenshot = z.infer<typeof screenshotSchema>;
 
-export function getFilePaths(screenshot: Pick<Screenshot, 'imagePath' | 'thumbnailPath'>): string[] {
+export function getFilePaths(
+  screenshot: Pick<Screenshot, 'imagePath' | 'thumbnailPath'>,
+): string[] {
   return [screenshot.imagePath, screenshot.thumbnailPath];
 }

@@ -34,7 +34,7 @@ export function createAppStore(services: Services): AppStore {
 
   const store: AppStore = configureStore({
     reducer: createRootReducer(services.settingsStorage),
-    preloadedState: { time: getTimeContext(context) } as RootState,
+    preloadedState: { time: getTimeContext(context) },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument },

@@ -50,7 +50,9 @@ async function findTripGroupId(transaction: SqlConnection, leaves: Leaf[]): Prom
   const relatedLeaves: Leaf[] = [...legs];
   for (const { fields } of legs) {
     if (fields.bookingReference === null) continue;
-    relatedLeaves.push(...(await listLeavesByBookingReference(transaction, fields.bookingReference)));
+    relatedLeaves.push(
+      ...(await listLeavesByBookingReference(transaction, fields.bookingReference)),
+    );
   }
   const groupedLeaf = relatedLeaves.find((leaf) => leaf.tripGroupId !== null);
   return groupedLeaf?.tripGroupId ?? legs.at(0)?.id ?? null;

@@ -26,7 +26,8 @@ export async function deleteLeaf(context: WorkflowContext, leafId: string): Prom
     const leaf = await requireLeaf(transaction, leafId);
     const screenshots = await listLeafScreenshots(transaction, leafId);
     await deleteLeafRow(transaction, leafId);
-    for (const screenshot of screenshots) await deleteUnusedScreenshot(transaction, screenshot, now);
+    for (const screenshot of screenshots)
+      await deleteUnusedScreenshot(transaction, screenshot, now);
     return { leaf, screenshots, deletedAt: now };
   });
   context.deletedLeaves.set(leafId, deletedLeaf);
@@ -42,7 +43,11 @@ export async function undoLeafDeletion(context: WorkflowContext, leafId: string)
   const { leaf, screenshots } = deletedLeaf;
   await commitChanges(context, async (transaction, now) => {
     const isBranchPresent = leaf.branchId !== null && (await hasBranch(transaction, leaf.branchId));
-    await writeLeaf(transaction, { ...leaf, branchId: isBranchPresent ? leaf.branchId : null }, now);
+    await writeLeaf(
+      transaction,
+      { ...leaf, branchId: isBranchPresent ? leaf.branchId : null },
+      now,
+    );
     for (const screenshot of screenshots) await attachScreenshot(transaction, leafId, screenshot);
   });
   context.deletedLeaves.delete(leafId);
@@ -55,7 +60,9 @@ function listFilePaths(deletedLeaves: Iterable<DeletedLeaf>): string[] {
 export function finalizeExpiredDeletions(context: WorkflowContext): Promise<void> {
   const { deletedLeaves, services } = context;
   const cutoffAt = services.clock.getTime() - UNDO_TIMEOUT_MS;
-  const expiredLeaves = [...deletedLeaves.values()].filter(({ deletedAt }) => deletedAt <= cutoffAt);
+  const expiredLeaves = [...deletedLeaves.values()].filter(
+    ({ deletedAt }) => deletedAt <= cutoffAt,
+  );
   for (const { leaf } of expiredLeaves) deletedLeaves.delete(leaf.id);
   // Legs share one image, which a more recent deletion may still restore.
   const retainedPaths = new Set(listFilePaths(deletedLeaves.values()));

@@ -1,0 +1,68 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { AboutScreen } from '@/app/screens/about-screen';
+import { AppearanceScreen } from '@/app/screens/appearance-screen';
+import { BackupScreen } from '@/app/screens/backup-screen';
+import { BranchScreen } from '@/app/screens/branch-screen';
+import { BranchesScreen } from '@/app/screens/branches-screen';
+import { CleanupScreen } from '@/app/screens/cleanup-screen';
+import { CookModeScreen } from '@/app/screens/cook-mode-screen';
+import { EditLeafScreen } from '@/app/screens/edit-leaf-screen';
+import { ImageScreen } from '@/app/screens/image-screen';
+import { LeafScreen } from '@/app/screens/leaf-screen';
+import { OnboardingScreen } from '@/app/screens/onboarding-screen';
+import { PaywallScreen } from '@/app/screens/paywall-screen';
+import { PhotoCleanupScreen } from '@/app/screens/photo-cleanup-screen';
+import { PinPlacementScreen } from '@/app/screens/pin-placement-screen';
+import { QuickAccessScreen } from '@/app/screens/quick-access-screen';
+import { RemindersScreen } from '@/app/screens/reminders-screen';
+import { TicketScreen } from '@/app/screens/ticket-screen';
+import { TripGroupScreen } from '@/app/screens/trip-group-screen';
+import { WeeklyChallengeScreen } from '@/app/screens/weekly-challenge-screen';
+import { TabNavigator } from '@/app/tab-navigator';
+import type { RootParamList } from '@/constants/routes';
+import { useSetting } from '@/hooks/use-setting';
+
+const Stack = createNativeStackNavigator<RootParamList>();
+
+// With an id, opening another leaf pushes a screen and does not reuse the current one's state.
+function getLeafId({ params }: { params: { leafId: string } }): string {
+  return params.leafId;
+}
+
+export function RootNavigator(): ReactNode {
+  const hasCompletedOnboarding = useSetting('hasCompletedOnboarding');
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {hasCompletedOnboarding ? (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Leaf" component={LeafScreen} getId={getLeafId} />
+          <Stack.Screen name="TripGroup" component={TripGroupScreen} />
+          <Stack.Screen name="Branch" component={BranchScreen} />
+          <Stack.Screen name="Branches" component={BranchesScreen} />
+          <Stack.Screen name="QuickAccess" component={QuickAccessScreen} />
+          <Stack.Screen name="Cleanup" component={CleanupScreen} />
+          <Stack.Screen name="PhotoCleanup" component={PhotoCleanupScreen} />
+          <Stack.Screen name="WeeklyChallenge" component={WeeklyChallengeScreen} />
+          <Stack.Screen name="Reminders" component={RemindersScreen} />
+          <Stack.Screen name="Appearance" component={AppearanceScreen} />
+          <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+          {/* A native modal presentation would cover sheets and toasts on iOS. */}
+          <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+            <Stack.Screen name="EditLeaf" component={EditLeafScreen} getId={getLeafId} />
+            <Stack.Screen name="Image" component={ImageScreen} getId={getLeafId} />
+            <Stack.Screen name="Ticket" component={TicketScreen} getId={getLeafId} />
+            <Stack.Screen name="CookMode" component={CookModeScreen} getId={getLeafId} />
+            <Stack.Screen name="PinPlacement" component={PinPlacementScreen} getId={getLeafId} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
+          </Stack.Group>
+        </>
+      ) : (
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}

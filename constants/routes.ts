@@ -1,0 +1,58 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Selects the paywall's headline. */
+export type ProFeature =
+  | 'leafAccess'
+  | 'archive'
+  | 'question'
+  | 'tree'
+  | 'autoImport'
+  | 'reminders'
+  | 'tickets'
+  | 'tripGroups'
+  | 'priceWatch'
+  | 'quickAccess'
+  | 'cookMode'
+  | 'leafActions'
+  | 'cleanup'
+  | 'weeklyChallenge'
+  | 'biometricLock'
+  | 'shortcuts'
+  | 'appearance';
+
+export type TabParamList = {
+  Home: undefined;
+  Archive: { shouldFocusSearch?: boolean } | undefined;
+  Question: undefined;
+  Settings: undefined;
+};
+
+export type RootParamList = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Leaf: { leafId: string };
+  EditLeaf: { leafId: string };
+  Image: { leafId: string; screenshotIndex: number };
+  Ticket: { leafId: string };
+  CookMode: { leafId: string };
+  PinPlacement: { leafId: string };
+  TripGroup: { tripGroupId: string };
+  Branch: { branchId: string };
+  Branches: undefined;
+  QuickAccess: undefined;
+  Cleanup: undefined;
+  PhotoCleanup: undefined;
+  WeeklyChallenge: undefined;
+  Paywall: { feature?: ProFeature } | undefined;
+  Reminders: undefined;
+  Appearance: undefined;
+  Shortcuts: undefined;
+  Backup: undefined;
+  About: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<
+  RootParamList,
+  Name
+>;

@@ -1,0 +1,22 @@
+import type { Leaf } from '@/domain/leaf';
+import { addScreenshot } from '@/test/add-screenshot';
+import type { TestContext } from '@/test/create-test-context';
+import { buildDraft, type DraftOptions } from '@/test/leaf-builders';
+import { prepareImport } from '@/workflows/import/prepare-import';
+import { saveImport } from '@/workflows/import/save-import';
+import { requireLeaf } from '@/workflows/leaves/write-leaf';
+
+/** Imports a screenshot of `lines` at the clock's time, and saves it as the given draft. */
+export async function addLeaf(
+  context: TestContext,
+  options: DraftOptions & { lines?: string[]; capturedAt?: number },
+): Promise<Leaf> {
+  const draft = buildDraft(options);
+  const { lines = [draft.title], capturedAt } = options;
+  const source = addScreenshot(context.services, { lines, capturedAt });
+  const preparation = await prepareImport(context, source);
+  if (preparation.status !== 'ready') throw new Error(`Import status is ${preparation.status}`);
+  const result = await saveImport(context, preparation.screenshot, [draft]);
+  if (result.status !== 'saved') throw new Error(`Import status is ${result.status}`);
+  return requireLeaf(context.database, result.leaves[0].leafId);
+}

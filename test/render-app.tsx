@@ -1,0 +1,43 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '@/app/app';
+import { startupApi } from '@/store/api/startup-api';
+import { createAppStore, type AppStore } from '@/store/create-app-store';
+import { settingsUpdated } from '@/store/settings-slice';
+import type { TestContext } from '@/test/create-test-context';
+
+async function launchApp(context: TestContext, store: AppStore): Promise<AppStore> {
+  await render(<App services={context.services} store={store} />);
+  await screen.findAllByRole('button');
+  return store;
+}
+
+/** Launches the real app over the context's services, database and settings. */
+export async function renderApp(context: TestContext): Promise<AppStore> {
+  const store = createAppStore(context.services);
+  await store.dispatch((_dispatch, _getState, extra) => extra.waitForSettings());
+  await store.dispatch(startupApi.endpoints.initializeStorage.initiate());
+  store.dispatch(settingsUpdated(context.getSettings()));
+  return launchApp(context, store);
+}
+
+/** Ends the process and launches a new one, which has only what was persisted. */
+export async function restartApp(
+  context: TestContext,
+  whileClosed?: () => unknown,
+): Promise<AppStore> {
+  // redux-persist writes one key for each timer callback.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
+  await screen.unmount();
+  await whileClosed?.();
+  return launchApp(context, createAppStore(context.services));
+}
+
+/** Waits for a control and presses it. */
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function enterText(label: string | RegExp, text: string): Promise<void> {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
