@@ -6,6 +6,11 @@ import { useRequestImport } from '@/hooks/use-request-import';
 import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-setting';
 import type { ExternalRequest } from '@/services/external-request';
+import { startSubscriptions } from '@/workflows/task-runner';
+
+function isFromShortcut(request: ExternalRequest): boolean {
+  return request.type === 'link' ? isShortcutLink(request.url) : request.isFromShortcut === true;
+}
 
 /** Routes links, notification taps and shared images. Each screen applies its own access gate. */
 export function ExternalRequestRouter(): null {
@@ -32,24 +37,18 @@ export function ExternalRequestRouter(): null {
   }
 
   const handleRequest = useEffectEvent((request: ExternalRequest): void => {
+    if (!isPro && isFromShortcut(request)) {
+      return navigation.navigate('Paywall', { feature: 'shortcuts' });
+    }
     if (request.type === 'images') return requestImport(request);
     const link = parseAppLink(request.url);
-    if (link === null) return;
-    if (isPro || !isShortcutLink(request.url)) return openLink(link);
-    navigation.navigate('Paywall', { feature: 'shortcuts' });
+    if (link !== null) openLink(link);
   });
 
-  useEffect(() => {
-    const removers = externalRequestSources.flatMap((addListener) => {
-      try {
-        return addListener((request) => handleRequest(request));
-      } catch (error) {
-        console.warn('An external request source failed to start:', error);
-        return [];
-      }
-    });
-    return () => removers.forEach((removeListener) => removeListener());
-  }, [externalRequestSources]);
+  useEffect(
+    () => startSubscriptions(externalRequestSources, (request) => handleRequest(request)),
+    [externalRequestSources],
+  );
 
   return null;
 }

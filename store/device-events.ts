@@ -41,7 +41,7 @@ export function subscribeToDevice(): AppThunk<() => void> {
     const removers = [
       clock.addTickListener(() => void settleTasks([dispatch(handleClockTick())])),
       appState.addStatusListener((status) => void dispatch(handleAppStatus(status))),
-      ...subscribeToInputs(context),
+      subscribeToInputs(context),
     ];
     void dispatch(handleAppStatus(appState.getStatus()));
     return () => removers.forEach((removeListener) => removeListener());

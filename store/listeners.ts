@@ -2,12 +2,15 @@ import { createListenerMiddleware, isAnyOf, type Middleware } from '@reduxjs/too
 
 import { databaseApi } from '@/store/api/database-api';
 import { permissionApi } from '@/store/api/permission-api';
+import { startupApi } from '@/store/api/startup-api';
 import type { AppDispatch, RootState } from '@/store/root-reducer';
 import { settingsUpdated } from '@/store/settings-slice';
 import { timeUpdated } from '@/store/time-slice';
 import { reconcileOutputs } from '@/workflows/reconcile-outputs';
 import { settleTasks } from '@/workflows/task-runner';
 import type { WorkflowContext } from '@/workflows/workflow-context';
+
+const selectStorageStatus = startupApi.endpoints.initializeStorage.select();
 
 export function createListeners(context: WorkflowContext): Middleware {
   const { startListening, middleware } = createListenerMiddleware<RootState, AppDispatch>();
@@ -21,7 +24,9 @@ export function createListeners(context: WorkflowContext): Middleware {
       requestNotificationPermission.matchFulfilled,
       requestLocationPermission.matchFulfilled,
     ),
-    effect: () => settleTasks([reconcileOutputs(context)]),
+    effect: async (_action, { getState }) => {
+      if (selectStorageStatus(getState()).isSuccess) await settleTasks([reconcileOutputs(context)]);
+    },
   });
 
   startListening({

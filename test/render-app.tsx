@@ -1,7 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/app';
-import { startupApi } from '@/store/api/startup-api';
 import { createAppStore, type AppStore } from '@/store/create-app-store';
 import { settingsUpdated } from '@/store/settings-slice';
 import type { TestContext } from '@/test/create-test-context';
@@ -16,7 +15,6 @@ async function launchApp(context: TestContext, store: AppStore): Promise<AppStor
 export async function renderApp(context: TestContext): Promise<AppStore> {
   const store = createAppStore(context.services);
   await store.dispatch((_dispatch, _getState, extra) => extra.waitForSettings());
-  await store.dispatch(startupApi.endpoints.initializeStorage.initiate());
   store.dispatch(settingsUpdated(context.getSettings()));
   return launchApp(context, store);
 }

@@ -1,4 +1,4 @@
-import { settleTasks } from '@/workflows/task-runner';
+import { settleTasks, startSubscriptions } from '@/workflows/task-runner';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 /** Each reads one thing that may have changed outside the app. */
@@ -12,6 +12,6 @@ export function refreshInputs(context: WorkflowContext): Promise<void> {
   return settleTasks(REFRESH_TASKS.map(async (refresh) => refresh(context)));
 }
 
-export function subscribeToInputs(context: WorkflowContext): (() => void)[] {
-  return SUBSCRIPTIONS.map((subscribe) => subscribe(context));
+export function subscribeToInputs(context: WorkflowContext): () => void {
+  return startSubscriptions(SUBSCRIPTIONS, context);
 }

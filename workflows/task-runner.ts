@@ -29,3 +29,19 @@ export async function settleTasks(promises: Promise<unknown>[]): Promise<void> {
     if (result.status === 'rejected') console.warn('Unattended task failed:', result.reason);
   }
 }
+
+/** Starts each subscription, logging one that throws. Returns a function that stops them all. */
+export function startSubscriptions<Argument>(
+  subscriptions: readonly ((argument: Argument) => () => void)[],
+  argument: Argument,
+): () => void {
+  const removers = subscriptions.flatMap((subscribe) => {
+    try {
+      return subscribe(argument);
+    } catch (error) {
+      console.warn('Subscription failed to start:', error);
+      return [];
+    }
+  });
+  return () => removers.forEach((removeListener) => removeListener());
+}
