@@ -12,6 +12,7 @@ import {
   suggestCodeCorrection,
 } from '@/extraction/extractors/code/discount-code';
 import { findWifiCredentials } from '@/extraction/extractors/code/wifi-credentials';
+import { PLACED_ORDER } from '@/extraction/extractors/parcel-extractor';
 import { PURCHASE_BUTTON } from '@/extraction/extractors/product-extractor';
 import {
   createDeadlineField,
@@ -32,7 +33,10 @@ const DISCOUNT_KEYWORDS = createWordSet(
   'code promocode coupon voucher promo discount off offer checkout gift',
 );
 const AMOUNT = /(?:[$£€₹]|\brs\.? ?)\d[\d,.]{0,7}|\b\d{1,3} ?[%€]/;
-const OFFER = composePattern`${AMOUNT}\s(?:off|discount|cashback|credit|voucher|gift card)\b|\bfree (?:shipping|delivery)\b`;
+const FREE_OFFER = createWordPattern(
+  'free (?:shipping|delivery), buy \\w+,? get \\w+ free, half price',
+);
+const OFFER = composePattern`${AMOUNT}\s(?:off|discount|cashback|credit|voucher|gift card)\b|${FREE_OFFER}`;
 const SAVING = composePattern`\b(?:save|extra|take) (${AMOUNT})`;
 const EXPIRY_LABEL = createWordPattern(`
   expir\\w+, exp, valid(?:ity)?, ends?, ending, until, till?, through, thru, (?:use|redeem|order|book)(?: it)? (?:by|before),
@@ -45,7 +49,7 @@ const OFFER_SIGNALS: Signal[] = [
   {
     pattern: createWordPattern(`
       coupons?, vouchers?, promo(?:code)?, discount, offer, redeem, gift card, referral, reward,
-      at checkout, (?:use|with) code`),
+      at checkout, (?:use|with|invite) code`),
     weight: 10,
   },
 ];
@@ -57,19 +61,20 @@ const CONTEXT_SIGNALS: Signal[] = [
     ),
     weight: 18,
   },
-  { pattern: PURCHASE_BUTTON, weight: -30 },
+  // A code beside a product, an order or a booking is an advertisement.
+  { pattern: composePattern`${PURCHASE_BUTTON}|${PLACED_ORDER}|\bis confirmed\b`, weight: -35 },
   {
     pattern: createWordPattern('verification, one-time pass\\w+, otp, (?:log|sign)[ -]?in code'),
     weight: -45,
   },
 ];
-const LABELLED_CODE_WEIGHT = 36;
+const CODE_WEIGHTS = { labelled: 36, unlabelled: 22 };
 const BARCODE_KEYWORDS = createWordSet('qr scan barcode loyalty membership');
 /** Below `SCORES.plausible`, because tickets, parcels and products also carry barcodes. */
 const BARCODE_SCORES = { alone: 34, withKeyword: 42 };
 
 const NON_MERCHANT_TEXT = createWordPattern(`
-  off, codes?, coupons?, vouchers?, promo, offers?, sale, deals?, discount, free, save, valid, expir\\w+, your?,
+  off, codes?, coupons?, vouchers?, promo\\w*, offers?, sale, deals?, discount, free, save, valid, expir\\w+, your?,
   now, copy, apply, redeem, terms, today, hi, hello, to, only, rewards?, \\w*\\d\\w*`);
 const MAX_MERCHANT_WORD_COUNT = 4;
 
@@ -78,7 +83,8 @@ function scoreDiscount(document: ScreenDocument): number {
   const offerScore = sumSignalWeights(OFFER_SIGNALS, document.text);
   if (offerScore === 0) return 0;
   const textScore = offerScore + sumSignalWeights(CONTEXT_SIGNALS, document.text);
-  return textScore + (findLabelledCode(document) === null ? 0 : LABELLED_CODE_WEIGHT);
+  if (findLabelledCode(document) !== null) return textScore + CODE_WEIGHTS.labelled;
+  return textScore + (findUnlabelledCode(document) === null ? 0 : CODE_WEIGHTS.unlabelled);
 }
 
 function scoreBarcode(document: ScreenDocument): number {

@@ -32,6 +32,9 @@ const PARCEL_NOUN = createWordPattern('parcel, package, shipment, order, deliver
 const PROGRESS = createWordPattern(`
   shipped, d[ie]spatched, on (?:its|the) way, arriv(?:es?|ing), (?:be|been|was) delivered, is (?:coming|due),
   ready (?:for|to) (?:collect(?:ion)?|pick ?up)`);
+export const PLACED_ORDER =
+  /\border ?(?:confirmed|placed|status|tracking|number|id\b|no\b|#)|\bfor your order\b/i;
+const STAGE_KEYWORDS = createWordSet('ordered packed shipped dispatched delivered');
 const SIGNALS: Signal[] = [
   { pattern: composePattern`${PARCEL_NOUN}[^.\n]{0,40}${PROGRESS}|\bdeliver your\b`, weight: 34 },
   {
@@ -46,19 +49,20 @@ const SIGNALS: Signal[] = [
   },
   {
     pattern: createWordPattern(
-      '(?:estimated|expected|scheduled) delivery, delivery (?:date|estimate|window), arriving',
+      '(?:estimated|expected|scheduled) delivery, delivery (?:date|estimate|window), (?:expected|arrives) by, arriving',
     ),
     weight: 20,
   },
   {
     pattern: createWordPattern(
-      'parcels?, packages?, shipments?, consignment, courier, awb, waybill, order (?:confirmed|placed|number)',
+      'parcels?, packages?, shipments?, consignment, courier, awb, waybill',
     ),
     weight: 12,
   },
+  { pattern: PLACED_ORDER, weight: 20 },
   { pattern: PURCHASE_BUTTON, weight: -40 },
 ];
-const WEIGHTS = { carrier: 15, trackingNumber: 20 };
+const WEIGHTS = { perStage: 6, carrier: 15, trackingNumber: 20 };
 
 const FORECAST_LABEL = createWordPattern(`
   arriv(?:es?|ing|al), expect(?:ed)?, estimated?, est, eta, due, (?:re)?scheduled, get it, coming,
@@ -84,6 +88,7 @@ function scoreParcel(document: ScreenDocument): number {
   if (textScore <= 0) return formatScore;
   const carriers = findCarrierNames(document.text);
   const valueScore =
+    WEIGHTS.perStage * countKeywords(document, STAGE_KEYWORDS) +
     (carriers.length > 0 ? WEIGHTS.carrier : 0) +
     (findTrackingNumber(document, carriers) === null ? 0 : WEIGHTS.trackingNumber);
   return Math.min(SCORES.certain, formatScore + textScore + valueScore);

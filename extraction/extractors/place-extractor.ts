@@ -6,6 +6,7 @@ import {
   type Extractor,
   type Signal,
 } from '@/extraction/extractor';
+import { isMenu, MENU_HEADING } from '@/extraction/extractors/place/menu';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import { findDocumentLinks } from '@/extraction/layout/page-link';
 import { joinText } from '@/extraction/layout/rows';
@@ -25,26 +26,20 @@ const VENUE_KEYWORDS = createWordSet(`
 const LISTING_KEYWORDS = createWordSet(
   'directions website call reviews address hours menu nearby places overview',
 );
-const MENU_SECTION = createWordPattern(`
-  menu, starters?, appeti[sz]ers, (?:small|large) plates, mains?(?: courses?)?, entr[eé]es, sides, desserts?,
-  puddings, drinks, beverages, cocktails, wines?, antipasti, primi, secondi, dolci, pasta, pizzas?, salads,
-  soups, sandwiches, burgers, tacos, curries, breads, noodles, snacks, specials, breakfast, brunch, coffee`);
-const MENU_HEADING = composePattern`^(?:[a-z]+ (?:& |and )?)?${MENU_SECTION}$`;
-const MENU_TITLE = /^[\w '&-]{1,40} menu$/i;
-const MENU_ITEM = /[a-z)].{0,40}[ .][$£€₹]?\d{1,4}(?:[.,]\d{1,2})?(?: ?€|\/-)?$/i;
 const OPENING_STATUS = createWordPattern(`
   open(?:ing)? (?:now|hours|times|until|daily|24), (?:closes|opens) (?:at |soon|\\d+\\w*), closed now,
   (?:business|store|trading) hours, timings`);
 const RATING = /\b[1-5]\.\d\b[^\n\d]{0,12}\(\d/;
+const MAP_ACTION = createWordPattern(`
+  get directions, (?:similar|nearby) places, (?:view|show|open) (?:on|in) (?:\\w+ )?maps?, route (?:to|from),
+  dropped pin, street view, suggest an edit, find us, visit us, plan your visit, dine-in`);
 const SIGNALS: Signal[] = [
   { pattern: OPENING_STATUS, weight: 20 },
   {
-    pattern: createWordPattern(
-      'get directions, (?:similar|nearby) places, dine-in, find us, visit us, dropped pin, street view, suggest an edit',
-    ),
+    pattern: MAP_ACTION,
     weight: 20,
   },
-  { pattern: composePattern`${RATING}|\d ?(?:mi|km|m) away\b`, weight: 8 },
+  { pattern: composePattern`${RATING}|\d ?(?:mi|km|m) away\b`, weight: 14 },
   {
     pattern: createWordPattern(
       'your (?:reservation|booking|appointment|order), confirmed, confirmation, rsvp, invite[sd]?, table for',
@@ -64,7 +59,7 @@ const WEIGHTS = {
   weeklyHours: 36,
   singleDayHours: 22,
   menu: 45,
-  venueKeyword: 8,
+  venueKeyword: 12,
   perListingKeyword: 5,
   calendarDate: -20,
 };
@@ -72,7 +67,10 @@ const MAX_LISTING_KEYWORD_COUNT = 4;
 const MIN_RESULT_COUNT = 3;
 const MIN_MENU_ITEM_COUNT = 3;
 
-const NON_NAME_TEXT = composePattern`${MENU_HEADING}|${OPENING_STATUS}|^(?:hours|address|location|contact|closed|open|directions)\b|^(?:find|visit) us|\d ?[ap]m\b|\d:\d\d`;
+const PAGE_HEADING = createWordPattern(`
+  hours, address, (?:our )?locations?, contact, closed, open, directions, (?:find|visit|about) us,
+  plan your visit, (?:restaurant|place|store|business) (?:details?|info)`);
+const NON_NAME_TEXT = composePattern`${MENU_HEADING}|${OPENING_STATUS}|^${PAGE_HEADING}|\d ?[ap]m\b|\d:\d\d`;
 const NAME_BEFORE_ADDRESS =
   /(?:^|called |try )(?!it's)((?:[\w'&]+ ){0,2}[\w'&]+)(?:,| -| at| on) $/i;
 const NAME_AFFIX = /^(?:visit|welcome to) | (?:- )?menu$/i;
@@ -93,14 +91,6 @@ function findPlaceAddress(document: ScreenDocument): string | null {
 function findCoordinates(document: ScreenDocument): Coordinates | null {
   return parseCoordinates(
     [...document.input.barcodes, ...findDocumentLinks(document), document.text].join('\n'),
-  );
-}
-
-function isMenu(document: ScreenDocument): boolean {
-  return (
-    document.lines.some(({ text }) => MENU_HEADING.test(text) || MENU_TITLE.test(text)) &&
-    document.rows.filter(({ text }) => MENU_ITEM.test(text.slice(-40))).length >=
-      MIN_MENU_ITEM_COUNT
   );
 }
 

@@ -25,7 +25,7 @@ const SIGNALS: Signal[] = [
   { pattern: PURCHASE_BUTTON, weight: 36 },
   {
     pattern: createWordPattern(
-      '(?:in|out of) stock, product details?, (?:select|choose) (?:a )?size, size (?:guide|chart), sold by',
+      '(?:in|out of) stock, product details?, (?:select|choose) (?:a )?size, size (?:guide|chart), sold (?:by|out), shop now',
     ),
     weight: 10,
   },

@@ -24,7 +24,9 @@ const HOUSE_NUMBER = /(?<![\w$£€₹:.,/-])#?\d{1,5}[a-z]?(?:[-/]\d{1,5}[a-z]?
 const NAME_WORD = composePattern`(?!${NON_NAME_WORD})[a-zà-ÿ][a-zà-ÿ'.-]{0,20}|\d{1,3}(?:st|nd|rd|th| feet| ft)`;
 const COMPASS_POINT = /\b(?:[ns][ew]?|[ew])\b/;
 const STREET_END = composePattern`${STREET_TYPE}|${AMBIGUOUS_STREET_TYPE}\.?(?: ${COMPASS_POINT})?(?=,|$| #| ${UNIT_TYPE}\b)`;
-const STREET = composePattern`${HOUSE_NUMBER} (?:(?:${NAME_WORD} ){1,4}${STREET_END}|${LEADING_STREET_TYPE})`;
+/** The order of continental Europe, confirmed by a postcode: "Torstraße 12, 10119 Berlin". */
+const STREET_THEN_NUMBER = /^[a-zß-ÿ][a-zß-ÿ' .-]{4,40} \d{1,3}[a-z]?(?=, \d{4,5} [a-z])/;
+const STREET = composePattern`${STREET_THEN_NUMBER}|${HOUSE_NUMBER} (?:(?:${NAME_WORD} ){1,4}${STREET_END}|${LEADING_STREET_TYPE})`;
 const UNIT_PREFIX = composePattern`(?:${UNIT_TYPE}\.? ?(?:no\.? ?)?[a-z]?-?\d{1,5}[a-z]?|${FLOOR})[,/ ]`;
 /** Starts that need a postcode to confirm them: "Mill Road", "4 Kingsway" or a list of localities. */
 const UNNUMBERED_STREET = composePattern`(?:${NAME_WORD},? ){1,5}${STREET_END}\.?(?:,|$)`;

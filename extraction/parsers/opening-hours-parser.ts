@@ -37,6 +37,9 @@ const DAYS_THEN_RANGES = createGlobalPattern(
 const RANGES_THEN_DAYS = createGlobalPattern(
   composePattern`(${RANGE_LIST}|closed)[ ,:(–—-]{1,3}(?:on |from )?(${WEEKDAY_SET})`,
 );
+const RANGES_ABOVE_DAYS = createGlobalPattern(
+  composePattern`(${RANGE_LIST}|closed)\n(${WEEKDAY_SET})(?=\n|$)`,
+);
 const CLOSED_DAYS = createGlobalPattern(
   composePattern`(?:closed|except):? (?:on |every )?(${WEEKDAY_SET})`,
 );
@@ -59,6 +62,13 @@ function moveDaysFirst(line: string): string {
   if (dayIndex <= 0) return line;
   const rangeIndex = line.search(RANGES_THEN_DAYS);
   return rangeIndex >= 0 && rangeIndex < dayIndex ? line.replace(RANGES_THEN_DAYS, '$2 $1') : line;
+}
+
+/** Moves each line of days above its times, when more of them pair up in that direction. */
+function moveDaysUp(text: string): string {
+  const isInverted =
+    findMatches(text, RANGES_ABOVE_DAYS).length > findMatches(text, DAYS_THEN_RANGES).length;
+  return isInverted ? text.replace(RANGES_ABOVE_DAYS, '$2\n$1') : text;
 }
 
 function findRules(text: string): Rule[] {
@@ -101,7 +111,7 @@ export function parseOpeningHours(text: string): OpeningHours {
     .split('\n')
     .map(moveDaysFirst)
     .join('\n');
-  const rules = findRules(normalizedText);
+  const rules = findRules(moveDaysUp(normalizedText));
   const hasOpenDay = rules.some(({ ranges }) => ranges.length > 0);
   const dailyRanges = hasOpenDay
     ? []

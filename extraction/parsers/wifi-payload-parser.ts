@@ -4,7 +4,7 @@ export interface WifiCredentials {
   password: string | null;
 }
 
-const WIFI_SCHEME = /^WIFI:/i;
+const WIFI_SCHEME = /^WIFI:(?=[A-Z]:)/i;
 const PAYLOAD_FIELD = /(?:^|;)([A-Z\d]{1,4}):((?:\\.|[^\\;]){0,256})/gi;
 
 /** Reads a QR payload such as "WIFI:T:WPA;S:Attic;P:otter;;". Returns null for any other payload. */

@@ -41,9 +41,14 @@ export function findLabelledCode(document: ScreenDocument): string | null {
   );
 }
 
+/** Returns a line that holds only letters and digits, else one word below a mention of a code. */
 export function findUnlabelledCode(document: ScreenDocument): string | null {
   const texts = document.lines.map(({ text }) => text.replace(BUTTON_SUFFIX, ''));
-  return texts.find((text) => LETTERS_AND_DIGITS.test(text)) ?? null;
+  const isWordAfterLabel = (text: string, index: number): boolean =>
+    parseCode(text) === text && CODE_LABEL.test(texts[index - 1] ?? '');
+  return (
+    texts.find((text) => LETTERS_AND_DIGITS.test(text)) ?? texts.find(isWordAfterLabel) ?? null
+  );
 }
 
 /** Returns "SAVE50" for `code` "SAVES0" and `amount` "50", or null when nothing looks misread. */

@@ -50,7 +50,9 @@ function parseNetworkName(text: string): string | null {
 
 /** Reads a Wi-Fi QR code, else a printed password with its network name. */
 export function findWifiCredentials(document: ScreenDocument): WifiCredentials | null {
-  const payloadCredentials = document.input.barcodes.map(parseWifiPayload).find(Boolean);
+  // A scanner app shows the payload as text.
+  const payloads = [...document.input.barcodes, ...document.lines.map(({ text }) => text)];
+  const payloadCredentials = payloads.map(parseWifiPayload).find(Boolean);
   if (payloadCredentials) return payloadCredentials;
   if (countKeywords(document, WIFI_KEYWORDS) === 0) return null;
   const isInSentence = PASSWORD_SENTENCE.test(document.text);

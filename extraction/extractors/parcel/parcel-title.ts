@@ -10,7 +10,7 @@ const NAME = /[a-z][\w&'.-]{0,20}(?: [\w&'.-]{1,20}){0,3}?/;
 const NAME_END =
   /$|[,!(\n]|\.\s|\.$| (?:is|has|was|will|should|arrives|today|tomorrow|on|with|by|via)\b/;
 const SENDER_PATTERNS = [
-  composePattern`${PARCEL_NOUN} from (${NAME})${NAME_END}`,
+  composePattern`${PARCEL_NOUN}(?: \w{8,34})? from (${NAME})${NAME_END}`,
   composePattern`\byour (${NAME}) ${PARCEL_NOUN}`,
 ];
 const SENDER_LABEL = /^(?:sender|shipper|seller|sold by|retailer|merchant)\b|^from:?$/i;
@@ -18,7 +18,7 @@ const ITEM_DETAILS = /^(?:qty|quantity|size|colou?r)\b|\b(?:qty|quantity):? ?\d/
 const STATUS_TEXT = createWordPattern(`
   parcels?, packages?, orders?, ship\\w*, deliver\\w*, track\\w*, arriv\\w*, dispatched, transit, way,
   expected, estimated, carrier, courier, status, updates?, details, label, thanks?, hi, hello, dear, to,
-  your?, we, today, tomorrow, yesterday, facility, depot, history, picked, collected, departed, \\w*\\d{4}\\w*`);
+  your?, we, today, tomorrow, yesterday, facility, depot, history, picked, collect\\w*, departed, \\w*\\d{4}\\w*`);
 const MAX_NAME_WORD_COUNT = 6;
 /** Below this offset, in image widths, a name without a label is usually a depot or a button. */
 const MAX_NAME_TOP = 0.6;

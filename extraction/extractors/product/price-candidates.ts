@@ -61,7 +61,11 @@ const ROLE_RULES: { role: PriceRole; before: RegExp; after: RegExp }[] = [
 ];
 const CURRENT_LABEL_BEFORE = composePattern`${CURRENT_LABEL}${LABEL_FILLER}`;
 /** Recognition drops a currency symbol, or reads it as another sign. */
-const UNMARKED_PRICE = /^(?:price:? ?[^\w\s]?([\d.,]{1,12})|[^\w\s+-]?(\d[\d,]{0,8}[.,]\d{2}))$/i;
+const UNMARKED_PRICES = [
+  /^price:? ?[^\w\s]?(\d[\d.,]{0,11})$/i,
+  /^[^\w\s+-]?(\d[\d,]{0,8}[.,]\d{2})$/,
+  /^(?:[%?] ?|(?=\d{1,2},\d))(\d[\d,]{1,8})(?:$| m\.?r\.?p| [%?(]?\d)/i,
+];
 const RECOMMENDATION_HEADING = createWordPattern(`
   (?:may|might) also like, also (?:bought|viewed), bought together, you might like, pairs well,
   (?:similar|related|recommended) (?:items|products), complete the look`);
@@ -82,8 +86,8 @@ function findDetachedLabel(document: ScreenDocument, line: TextLine): string {
 }
 
 function findUnmarkedPrice(line: TextLine, locale: string): PriceCandidate[] {
-  const match = UNMARKED_PRICE.exec(line.text);
-  const money = match && parseAmount(match[1] ?? match[2], getLocaleCurrency(locale));
+  const match = UNMARKED_PRICES.map((pattern) => pattern.exec(line.text)).find(Boolean);
+  const money = match && parseAmount(match[1], getLocaleCurrency(locale));
   return money ? [{ money, role: 'doubtful', isLabelledCurrent: false, line }] : [];
 }
 

@@ -1,0 +1,69 @@
+import {
+  findItemSpacing,
+  formatItems,
+  getLineSpacing,
+  groupItems,
+  isAdjacent,
+  isBulleted,
+  isFullLine,
+  isUnfinished,
+  removeSubheadings,
+  SENTENCE_END,
+  type ContinuationTest,
+} from '@/extraction/extractors/recipe/list-items';
+import { BULLET, STEP_NUMBER } from '@/extraction/extractors/recipe/recipe-vocabulary';
+import type { TextLine } from '@/extraction/layout/screen-document';
+
+/** Returns the lines whose numbers count upwards, which excludes a wrapped "5 minutes". */
+function findNumberedLines(lines: TextLine[]): Set<TextLine> {
+  const numberedLines = new Set<TextLine>();
+  let previousNumber: number | null = null;
+  let firstStyle: string | null = null;
+  for (const [index, line] of lines.entries()) {
+    const match = STEP_NUMBER.exec(line.text);
+    if (match === null) continue;
+    const number = Number(match[1] ?? match[2]);
+    const style = match[0].replace(/[\d ]/g, '').slice(0, 1).toLowerCase();
+    const isMidSentence = index > 0 && isUnfinished(lines[index - 1], line);
+    const isNext = number === (previousNumber ?? 0) + 1;
+    const hasSameStyle = style === (firstStyle ?? style);
+    // Recognition can lose a number or its full stop, so two of the three signs are enough.
+    if ([isNext, hasSameStyle, !isMidSentence].filter(Boolean).length < 2) continue;
+    if (firstStyle === 's' && !hasSameStyle) continue;
+    numberedLines.add(line);
+    previousNumber = number;
+    firstStyle ??= style;
+  }
+  return numberedLines;
+}
+
+function readNumberedSteps(lines: TextLine[], numberedLines: Set<TextLine>): string[] {
+  const isContinuation: ContinuationTest = (previous, line) => {
+    if (numberedLines.has(line)) return false;
+    if (numberedLines.has(previous) && previous.text.replace(STEP_NUMBER, '') === '') return true;
+    return isAdjacent(previous, line);
+  };
+  const items = groupItems(lines, isContinuation).filter(([line]) => numberedLines.has(line));
+  return formatItems(items, STEP_NUMBER);
+}
+
+function readUnnumberedSteps(lines: TextLine[]): string[] {
+  const hasBullets = isBulleted(lines);
+  const itemSpacing = findItemSpacing(lines) ?? Infinity;
+  const isContinuation: ContinuationTest = (previous, line) => {
+    if (BULLET.test(line.text) || !isAdjacent(previous, line)) return false;
+    if (hasBullets) return true;
+    if (getLineSpacing(previous, line) >= itemSpacing) return false;
+    if (SENTENCE_END.test(previous.text))
+      return itemSpacing !== Infinity && isFullLine(previous, line);
+    return isUnfinished(previous, line);
+  };
+  return formatItems(groupItems(lines, isContinuation), BULLET);
+}
+
+export function readSteps(sectionLines: TextLine[]): string[] {
+  const lines = removeSubheadings(sectionLines);
+  const numberedLines = findNumberedLines(lines);
+  const isNumbered = numberedLines.size > 1 || numberedLines.has(lines[0]);
+  return isNumbered ? readNumberedSteps(lines, numberedLines) : readUnnumberedSteps(lines);
+}
