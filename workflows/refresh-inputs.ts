@@ -1,11 +1,19 @@
+import {
+  scanWatchedDirectory,
+  subscribeToWatchedDirectory,
+} from '@/workflows/system/directory-import';
+import { subscribeToWatchReports } from '@/workflows/system/watch-reports';
 import { settleTasks, startSubscriptions } from '@/workflows/task-runner';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 /** Each reads one thing that may have changed outside the app. */
-const REFRESH_TASKS: ((context: WorkflowContext) => Promise<void>)[] = [];
+const REFRESH_TASKS: ((context: WorkflowContext) => Promise<void>)[] = [scanWatchedDirectory];
 
 /** Each listens while the app runs, and returns a function that stops it. */
-const SUBSCRIPTIONS: ((context: WorkflowContext) => () => void)[] = [];
+const SUBSCRIPTIONS: ((context: WorkflowContext) => () => void)[] = [
+  subscribeToWatchedDirectory,
+  subscribeToWatchReports,
+];
 
 /** Runs at launch, on foreground and in the periodic background task. */
 export function refreshInputs(context: WorkflowContext): Promise<void> {

@@ -3,11 +3,9 @@ import {
   setAlternateAppIcon,
   supportsAlternateIcons,
 } from 'expo-alternate-app-icons';
-import { createWidget } from 'expo-widgets';
 import { Platform } from 'react-native';
 
 import { APP_ICONS } from '@/domain/settings';
-import { FREE_TIER_CONTENT } from '@/domain/system/widget-timeline';
 import type { ExternalRequestSource } from '@/services/external-request';
 import { createAppIntentSource, createSpotlightSearch } from '@/services/system/app-intents';
 import { createDirectoryWatcher } from '@/services/system/directory-watcher';
@@ -16,13 +14,9 @@ import {
   createTicketLiveActivity,
 } from '@/services/system/live-activities';
 import { createShareSource } from '@/services/system/share-source';
-import type {
-  AppIconSwitcher,
-  SystemServices,
-  TicketWidget,
-} from '@/services/system/system-services';
+import type { AppIconSwitcher, SystemServices } from '@/services/system/system-services';
+import { createTicketWidget } from '@/services/system/ticket-widget';
 import { createWatchConnection } from '@/services/system/watch-connection';
-import { renderTicketWidget } from '@/widgets/ticket-widget';
 
 const MIN_SPOTLIGHT_IOS_VERSION = 18;
 
@@ -33,15 +27,6 @@ const appIcon: AppIconSwitcher = {
   },
   async setIcon(icon) {
     await setAlternateAppIcon(icon === 'default' ? null : icon);
-  },
-};
-
-const ticketWidget: TicketWidget = {
-  async setTimeline(entries) {
-    // The name must equal the widget's name in app.json.
-    createWidget('TicketWidget', renderTicketWidget, FREE_TIER_CONTENT).updateTimeline(
-      entries.map(({ startAt, content }) => ({ date: new Date(startAt), props: content })),
-    );
   },
 };
 
@@ -56,7 +41,7 @@ export function createDeviceSystem(): SystemServices {
     mascotActivity: isTablet ? null : createMascotLiveActivity(),
     search: iosVersion >= MIN_SPOTLIGHT_IOS_VERSION ? createSpotlightSearch() : null,
     ticketActivity: isTablet ? null : createTicketLiveActivity(),
-    ticketWidget,
+    ticketWidget: createTicketWidget(),
     watch: isTablet ? null : createWatchConnection(),
     hasAppIntents: true,
   };

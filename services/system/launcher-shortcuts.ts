@@ -33,12 +33,16 @@ export function createLauncherShortcuts(): {
 } {
   let importActions: Action[] = [];
   let leafActions: Action[] = [];
+  let publishedJson: string | undefined;
 
   async function publishActions(): Promise<void> {
     // `setItems` throws without a current activity.
     if (AppState.currentState !== 'active') return;
     const { setItems } = await loadQuickActions();
-    await setItems([...importActions, ...leafActions]);
+    const actions = [...importActions, ...leafActions];
+    const json = JSON.stringify(actions);
+    if (json !== publishedJson) await setItems(actions);
+    publishedJson = json;
   }
 
   return {
