@@ -1,0 +1,94 @@
+import type { StorePurchase } from '@/modules/billing';
+import { createDeviceBilling } from '@/services/billing';
+
+const mockStore = {
+  getPurchases: jest.fn(),
+  finishPurchase: jest.fn(),
+  purchaseProduct: jest.fn(),
+  syncPurchases: jest.fn(),
+};
+jest.mock('@/modules/billing', () => ({ getBillingModule: () => mockStore }));
+
+const MONTHLY: StorePurchase = {
+  productId: 'nableaf.pro.monthly',
+  token: 'monthly-token',
+  state: 'active',
+  isFinished: false,
+};
+const LIFETIME: StorePurchase = { ...MONTHLY, productId: 'nableaf.pro.lifetime' };
+const billing = createDeviceBilling();
+
+function setPurchases(...purchases: StorePurchase[]) {
+  mockStore.getPurchases.mockResolvedValue(purchases);
+}
+
+beforeEach(() => jest.resetAllMocks());
+
+describe('getEntitlement', () => {
+  it.each<[string, string, StorePurchase[]]>([
+    ['none', 'no purchases', []],
+    ['monthly', 'an active subscription', [MONTHLY]],
+    ['lifetime', 'both products', [MONTHLY, LIFETIME]],
+    ['none', 'a purchase that awaits payment', [{ ...LIFETIME, state: 'pending' }]],
+    ['none', 'an ended subscription', [{ ...MONTHLY, state: 'ended' }]],
+    ['none', 'an unknown product', [{ ...MONTHLY, productId: 'other' }]],
+  ])('returns %s for %s', async (expected, _description, purchases) => {
+    setPurchases(...purchases);
+    expect(await billing.getEntitlement()).toBe(expected);
+  });
+
+  it('rejects when the only purchase is unverified', async () => {
+    setPurchases({ ...LIFETIME, state: 'unverified' });
+    await expect(billing.getEntitlement()).rejects.toThrow('failed verification');
+  });
+
+  it('finishes only paid, verified purchases that are not finished yet', async () => {
+    setPurchases(
+      { ...MONTHLY, token: 'active' },
+      { ...MONTHLY, token: 'ended', state: 'ended' },
+      { ...MONTHLY, token: 'pending', state: 'pending' },
+      { ...MONTHLY, token: 'unverified', state: 'unverified' },
+      { ...MONTHLY, token: 'finished', isFinished: true },
+    );
+    await billing.getEntitlement();
+    expect(mockStore.finishPurchase.mock.calls).toEqual([['active'], ['ended']]);
+  });
+
+  it('grants the entitlement when finishing fails', async () => {
+    setPurchases(LIFETIME);
+    mockStore.finishPurchase.mockRejectedValue(new Error('Network error'));
+    expect(await billing.getEntitlement()).toBe('lifetime');
+  });
+});
+
+describe('purchaseProduct', () => {
+  it.each<[string, string, StorePurchase['state']]>([
+    ['purchased', 'completed', 'active'],
+    ['purchased', 'alreadyOwned', 'active'],
+    ['pending', 'completed', 'pending'],
+    ['pending', 'alreadyOwned', 'pending'],
+    ['cancelled', 'cancelled', 'ended'],
+  ])(
+    'returns %s when the store reports %s and the state is %s',
+    async (expected, result, state) => {
+      mockStore.purchaseProduct.mockResolvedValue(result);
+      setPurchases({ ...MONTHLY, state });
+      expect(await billing.purchaseProduct('monthly')).toBe(expected);
+    },
+  );
+
+  it('finishes a completed purchase before it resolves', async () => {
+    mockStore.purchaseProduct.mockResolvedValue('completed');
+    setPurchases(MONTHLY);
+    await billing.purchaseProduct('monthly');
+    expect(mockStore.finishPurchase).toHaveBeenCalledWith(MONTHLY.token);
+  });
+});
+
+describe('restorePurchases', () => {
+  it('returns an entitlement that appears only after synchronisation', async () => {
+    setPurchases();
+    mockStore.syncPurchases.mockImplementation(async () => setPurchases(LIFETIME));
+    expect(await billing.restorePurchases()).toBe('lifetime');
+  });
+});
