@@ -1,6 +1,6 @@
 import { createFields } from '@/domain/leaf-fields';
 import { SCORES, type ExtractedDraft, type Extractor } from '@/extraction/extractor';
-import { readIngredients, readSteps } from '@/extraction/extractors/recipe/list-items';
+import { readIngredients } from '@/extraction/extractors/recipe/ingredients';
 import { findRecipeSections, isInstruction } from '@/extraction/extractors/recipe/recipe-sections';
 import {
   CLOSING_HEADING,
@@ -9,6 +9,7 @@ import {
   MEASURED_INGREDIENT,
   STEPS_HEADING,
 } from '@/extraction/extractors/recipe/recipe-vocabulary';
+import { readSteps } from '@/extraction/extractors/recipe/steps';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
 import { countKeywords } from '@/extraction/layout/word-count';
