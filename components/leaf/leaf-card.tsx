@@ -1,0 +1,103 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LeafThumbnail } from '@/components/leaf/leaf-thumbnail';
+import { AppPressable } from '@/components/ui/app-pressable';
+import { AppText } from '@/components/ui/app-text';
+import { StatusTag } from '@/components/ui/status-tag';
+import { KIND_LABELS } from '@/constants/kind-labels';
+import { LEAF_CORNERS, RADII, SPACING } from '@/constants/theme';
+import { getFreeAccessText } from '@/domain/free-access-text';
+import { getLeafStatusText, getLeafTone } from '@/domain/leaf-status';
+import { getLeafSubtitle } from '@/domain/leaf-subtitle';
+import type { LeafSummary } from '@/domain/leaf-summary';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useSetting } from '@/hooks/use-setting';
+import { useTheme } from '@/hooks/use-theme';
+import { useTimeSelector } from '@/hooks/use-time-selector';
+
+const UNCERTAIN_LABEL = 'Check this';
+
+interface LeafCardProps {
+  leaf: LeafSummary;
+  /** These two replace the default wording. */
+  subtitle?: string;
+  status?: string;
+  /** Rendered beside the pressable area, so a control here is a separate accessibility element. */
+  trailing?: ReactNode;
+}
+
+export const LeafCard = memo(function LeafCard(props: LeafCardProps): ReactNode {
+  const { leaf, trailing } = props;
+  const navigation = useAppNavigation();
+  const { tones } = useTheme();
+  const isPro = useSetting('isPro');
+  const { tone, subtitle, status, accessText } = useTimeSelector((time) => ({
+    tone: getLeafTone(leaf, time.now),
+    subtitle: props.subtitle ?? getLeafSubtitle(leaf, time),
+    status: props.status ?? getLeafStatusText(leaf, time),
+    accessText: isPro ? null : getFreeAccessText(leaf, time),
+  }));
+  const uncertainLabel = leaf.hasUncertainFields && UNCERTAIN_LABEL;
+  const labels = [leaf.title, KIND_LABELS[leaf.kind], subtitle, status, uncertainLabel, accessText];
+
+  return (
+    <View
+      style={[styles.card, { backgroundColor: tones[tone].fill, borderColor: tones[tone].outline }]}
+    >
+      <AppPressable
+        accessibilityLabel={labels.filter(Boolean).join(', ')}
+        onPress={() => navigation.navigate('Leaf', { leafId: leaf.id })}
+        style={styles.content}
+      >
+        <LeafThumbnail leaf={leaf} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {leaf.title}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+          <View style={styles.status}>
+            <AppText variant="captionStrong" tone={tone}>
+              {status}
+            </AppText>
+            {uncertainLabel && (
+              <View style={[styles.tag, { borderColor: tones.due.outline }]}>
+                <StatusTag label={uncertainLabel} />
+              </View>
+            )}
+          </View>
+          {accessText !== null && (
+            <AppText variant="caption" color="textSecondary">
+              {accessText}
+            </AppText>
+          )}
+        </View>
+      </AppPressable>
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { ...LEAF_CORNERS, flexDirection: 'row', alignItems: 'center', borderWidth: 1 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    paddingVertical: SPACING.gap,
+    paddingHorizontal: 14,
+  },
+  text: { flex: 1 },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    marginTop: 2,
+  },
+  tag: { borderWidth: StyleSheet.hairlineWidth, borderRadius: RADII.sm },
+  trailing: { marginStart: -SPACING.sm, paddingEnd: SPACING.gap },
+});

@@ -1,0 +1,13 @@
+/** Returns "1 leaf" or "2 leaves". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Joins the non-empty parts on one line: "BA 178 · Tomorrow". */
+export function joinTextParts(parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,31 @@
+import {
+  countArchivedLeaves,
+  listArchivedLeavesWithFreeAccess,
+  selectArchivePage,
+  type ArchiveCursor,
+  type ArchivePage,
+} from '@/database/archive-repository';
+import type { LeafSummary } from '@/domain/leaf-summary';
+import { requirePro } from '@/workflows/leaves/leaf-authorization';
+import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
+import { getTierContext, type WorkflowContext } from '@/workflows/workflow-context';
+
+export async function getArchivePage(
+  context: WorkflowContext,
+  cursor: ArchiveCursor | null,
+): Promise<ArchivePage<LeafSummary>> {
+  requirePro(context);
+  const page = await selectArchivePage(context.database, cursor, context.services.clock.getTime());
+  return { ...page, leaves: summarizeLeaves(context, page.leaves) };
+}
+
+export function getArchivedCount({ database, services }: WorkflowContext): Promise<number> {
+  return countArchivedLeaves(database, services.clock.getTime());
+}
+
+/** Returns the archived leaves that Home lists on the free tier. Pro has the archive instead. */
+export async function listFreeArchivedSummaries(context: WorkflowContext): Promise<LeafSummary[]> {
+  const { isPro, now } = getTierContext(context);
+  if (isPro) return [];
+  return summarizeLeaves(context, await listArchivedLeavesWithFreeAccess(context.database, now));
+}
