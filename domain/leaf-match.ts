@@ -10,11 +10,18 @@ function hasConflict(first: string | null, second: string | null): boolean {
   return first !== null && second !== null && first.toUpperCase() !== second.toUpperCase();
 }
 
+function splitPassengerName(name: string): string[] {
+  const words = splitWords(name).filter((word) => !HONORIFICS.has(word));
+  // A middle initial would match a relative's first name.
+  const fullWords = words.filter((word) => word.length > 1);
+  return fullWords.length >= 2 ? fullWords : words;
+}
+
 // Airlines reorder, abbreviate and truncate names: "SMITH/JONATH MR" is "Jonathan A Smith".
 function isSamePassenger(firstName: string | null, secondName: string | null): boolean {
   if (firstName === null || secondName === null) return true;
   const [shorterName, longerName] = [firstName, secondName]
-    .map((name) => splitWords(name).filter((word) => !HONORIFICS.has(word)))
+    .map(splitPassengerName)
     .sort((first, second) => first.length - second.length);
   return shorterName.every((word) =>
     longerName.some((other) => other.startsWith(word) || word.startsWith(other)),

@@ -27,15 +27,17 @@ function computeDatedSchedule(details: LeafDetails): DatedSchedule | null {
   if (period === null) return null;
   const { start, end } = period;
   const dueAt = getStartTimestamp(start);
-  const getArchiveAt = (defaultDurationMs: number): number =>
-    end === null ? getEndTimestamp(start) + defaultDurationMs : getEndTimestamp(end);
+  const endAt = end && getEndTimestamp(end);
 
   if (details.kind === 'event') {
-    const archiveAt = getArchiveAt(start.time === null ? 0 : DEFAULT_EVENT_DURATION_MS);
+    const durationMs = start.time === null ? 0 : DEFAULT_EVENT_DURATION_MS;
+    const archiveAt = endAt ?? getEndTimestamp(start) + durationMs;
     return { dueAt, archiveAt, archiveReason: 'eventEnded' };
   }
   if (details.kind === 'trip') {
-    const archiveAt = getArchiveAt(UNKNOWN_ARRIVAL_TIMEOUT_MS);
+    // A boarding time is not a departure time, so only its day counts here.
+    const departure = details.fields.departAt ?? { ...start, time: null };
+    const archiveAt = endAt ?? getEndTimestamp(departure) + UNKNOWN_ARRIVAL_TIMEOUT_MS;
     return { dueAt, archiveAt, archiveReason: 'tripEnded' };
   }
   if (details.kind === 'parcel') {

@@ -1,0 +1,35 @@
+import { createDatabase } from '@/database/database';
+import { openDatabase } from '@/database/open-database';
+import { createNodeSqlConnection } from '@/test/node-sql-connection';
+
+const FIRST_MIGRATION = "CREATE TABLE items (name TEXT); INSERT INTO items VALUES ('first');";
+const SECOND_MIGRATION = "INSERT INTO items VALUES ('second');";
+
+async function createVersionOneDatabase() {
+  const database = createDatabase(createNodeSqlConnection());
+  await openDatabase(database, [FIRST_MIGRATION]);
+  return database;
+}
+
+describe('openDatabase', () => {
+  it('applies only the pending migrations', async () => {
+    const database = await createVersionOneDatabase();
+
+    await openDatabase(database, [FIRST_MIGRATION, SECOND_MIGRATION]);
+
+    expect(await database.selectRows('SELECT name FROM items')).toEqual([
+      { name: 'first' },
+      { name: 'second' },
+    ]);
+  });
+
+  it('leaves the data and version unchanged when a migration fails', async () => {
+    const database = await createVersionOneDatabase();
+
+    const opening = openDatabase(database, [FIRST_MIGRATION, `${SECOND_MIGRATION} INVALID SQL;`]);
+
+    await expect(opening).rejects.toMatchObject({ message: expect.stringContaining('syntax') });
+    expect(await database.selectRows('SELECT name FROM items')).toEqual([{ name: 'first' }]);
+    expect(await database.selectRows('PRAGMA user_version')).toEqual([{ user_version: 1 }]);
+  });
+});

@@ -1,0 +1,156 @@
+import { listLeafScreenshots } from '@/database/screenshot-repository';
+import { DAY_MS } from '@/domain/duration';
+import { addScreenshot } from '@/test/add-screenshot';
+import { createTestContext, type TestContext } from '@/test/create-test-context';
+import { importScreenshot } from '@/workflows/import/import-screenshot';
+import {
+  discardImport,
+  prepareImport,
+  type PendingImport,
+} from '@/workflows/import/prepare-import';
+import { initializeStorage } from '@/workflows/initialize-storage';
+import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
+
+let context: TestContext;
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+const addNoteImage = () => addScreenshot(context.services, { lines: ['Paint the hall green'] });
+const listStoredFiles = () =>
+  [...context.services.fileStore.files.keys()].filter((uri) =>
+    /images|thumbnails|temporary/.test(uri),
+  );
+
+async function getStoredScreenshot() {
+  const [leaf] = await listActiveSummaries(context);
+  const [screenshot] = await listLeafScreenshots(context.database, leaf.id);
+  return screenshot;
+}
+
+describe('importScreenshot', () => {
+  it('keeps a byte-identical copy of the image', async () => {
+    const { fileStore } = context.services;
+    const source = addNoteImage();
+
+    await importScreenshot(context, source);
+
+    const { imagePath } = await getStoredScreenshot();
+    expect(fileStore.readFile(fileStore.getUri(imagePath))).toEqual(fileStore.readFile(source.uri));
+  });
+
+  it('recognises the same content under another asset id', async () => {
+    const source = addNoteImage();
+    await importScreenshot(context, source);
+
+    const result = await importScreenshot(context, { ...source, assetId: null });
+
+    expect(result.status).toBe('duplicate');
+  });
+
+  it('recognises the same asset id with edited content', async () => {
+    const { assetId } = addNoteImage();
+    await importScreenshot(context, { ...addNoteImage(), assetId });
+
+    const result = await importScreenshot(context, { ...addNoteImage(), assetId });
+
+    expect(result.status).toBe('duplicate');
+  });
+
+  it('stores one leaf and one copy for two simultaneous imports', async () => {
+    const source = addNoteImage();
+
+    await Promise.all([importScreenshot(context, source), importScreenshot(context, source)]);
+
+    expect(await listActiveSummaries(context)).toHaveLength(1);
+    expect(listStoredFiles()).toHaveLength(2);
+  });
+
+  it.each(['failed', 'empty'] as const)('saves a note when recognition is %s', async (result) => {
+    context.services.imageAnalyzer.recognitionResult = result;
+
+    await importScreenshot(context, addNoteImage());
+
+    const [{ details }] = await listActiveSummaries(context);
+    expect(details).toEqual({ kind: 'note', fields: { text: '' } });
+  });
+
+  it('saves a note when recognition times out', async () => {
+    jest.useFakeTimers();
+    context.services.imageAnalyzer.recognitionResult = 'stalled';
+    const onProgress = () => void jest.advanceTimersByTimeAsync(30_000);
+
+    await importScreenshot(context, addNoteImage(), { onProgress }).finally(jest.useRealTimers);
+
+    expect(await listActiveSummaries(context)).toMatchObject([{ kind: 'note' }]);
+  });
+
+  it('reads each line of a scrolling screenshot once', async () => {
+    const lines = Array.from({ length: 200 }, (_, index) => `Line ${index}`);
+
+    await importScreenshot(context, addScreenshot(context.services, { lines }));
+
+    expect((await getStoredScreenshot()).lines.map(({ text }) => text)).toEqual(lines);
+  });
+
+  it('marks the capture time as estimated when the source has none', async () => {
+    await importScreenshot(context, { ...addNoteImage(), capturedAt: null });
+
+    expect((await getStoredScreenshot()).isCaptureTimeEstimated).toBe(true);
+  });
+
+  it('refuses a truncated image and keeps no file', async () => {
+    const { fileStore, photoLibrary } = context.services;
+    const source = photoLibrary.addAsset(fileStore.readFile(addNoteImage().uri).slice(0, 60));
+
+    await expect(importScreenshot(context, source)).rejects.toMatchObject({ code: 'corruptImage' });
+    expect(listStoredFiles()).toEqual([]);
+  });
+
+  it('refuses an image when the device is full', async () => {
+    const source = addNoteImage();
+    context.services.fileStore.availableBytes = 0;
+
+    await expect(importScreenshot(context, source)).rejects.toMatchObject({ code: 'storageFull' });
+  });
+});
+
+describe('a discarded screenshot', () => {
+  async function addDiscardedImage() {
+    const source = addNoteImage();
+    const { screenshot } = (await prepareImport(context, source)) as PendingImport;
+    await discardImport(context, screenshot);
+    return source;
+  }
+
+  it('leaves no file', async () => {
+    await addDiscardedImage();
+
+    expect(listStoredFiles()).toEqual([]);
+  });
+
+  it('is skipped by automatic import', async () => {
+    const result = await importScreenshot(context, await addDiscardedImage(), {
+      isAutomatic: true,
+    });
+
+    expect(result.status).toBe('dismissed');
+  });
+
+  it('can be imported on request', async () => {
+    expect((await importScreenshot(context, await addDiscardedImage())).status).toBe('saved');
+  });
+});
+
+describe('a process that ends during an import', () => {
+  it('has only the unsaved files removed at a start-up more than 24 hours later', async () => {
+    await importScreenshot(context, addNoteImage());
+    const savedFiles = listStoredFiles();
+    await prepareImport(context, addNoteImage());
+
+    context.services.clock.advanceTime(DAY_MS + 1);
+    await initializeStorage(context);
+
+    expect(listStoredFiles()).toEqual(savedFiles);
+  });
+});

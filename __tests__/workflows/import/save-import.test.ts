@@ -1,0 +1,72 @@
+import { listBranches } from '@/database/branch-repository';
+import type { LeafFields } from '@/domain/leaf-fields';
+import { addLeaf } from '@/test/add-leaf';
+import { createTestContext, type TestContext } from '@/test/create-test-context';
+import { buildDate } from '@/test/leaf-builders';
+
+let context: TestContext;
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+const addFlight = (fields: Partial<LeafFields<'trip'>>, isTicket = false) =>
+  addLeaf(context, {
+    kind: 'trip',
+    fields: { flightNumber: 'BA 178', departAt: buildDate('2027-03-12T21:30'), ...fields },
+    isTicket,
+  });
+
+describe('saveImport', () => {
+  it('updates the leaf of the same flight', async () => {
+    const { id } = await addFlight({ gate: 'B22' });
+
+    const leaf = await addFlight({ flightNumber: 'ba178', gate: 'B31' });
+
+    expect(leaf).toMatchObject({ id, fields: { gate: 'B31' } });
+  });
+
+  it('uses a later boarding pass as the ticket image', async () => {
+    const confirmation = await addFlight({});
+
+    const { fields } = await addFlight({}, true);
+
+    expect(fields).toMatchObject({ ticketImagePath: expect.stringMatching(/^images\//) });
+    expect(fields).not.toMatchObject({ ticketImagePath: confirmation.imagePath });
+  });
+
+  it('groups legs that share a booking reference', async () => {
+    const outbound = await addFlight({ bookingReference: 'K7Q2ZD' });
+
+    const inbound = await addFlight({ flightNumber: 'BA 179', bookingReference: 'K7Q2ZD' });
+
+    expect(inbound.tripGroupId).toBe(outbound.id);
+  });
+
+  it('gives unrelated trips their own groups', async () => {
+    const first = await addFlight({});
+
+    const second = await addFlight({ flightNumber: 'AA 100' });
+
+    expect(second.tripGroupId).not.toBe(first.tripGroupId);
+  });
+
+  it('never merges events by itself', async () => {
+    const fields = { start: buildDate('2027-03-12T20:00'), venue: 'Lupa' };
+    const first = await addLeaf(context, { kind: 'event', fields });
+
+    const second = await addLeaf(context, { kind: 'event', fields });
+
+    expect(second.id).not.toBe(first.id);
+  });
+
+  it.each([
+    [4, []],
+    [5, ['Recipes']],
+  ])('after %i recipes has the branches %j', async (leafCount, expectedNames) => {
+    for (let index = 0; index < leafCount; index += 1) await addLeaf(context, { kind: 'recipe' });
+
+    const branches = await listBranches(context.database);
+
+    expect(branches.map(({ name }) => name)).toEqual(expectedNames);
+  });
+});

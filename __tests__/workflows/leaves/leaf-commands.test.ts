@@ -1,0 +1,100 @@
+import { DAY_MS } from '@/domain/duration';
+import { addLeaf } from '@/test/add-leaf';
+import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
+import { TEST_TIME } from '@/test/leaf-builders';
+import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
+import { reconcileLock } from '@/workflows/leaves/leaf-authorization';
+import { archiveLeaf, openLeaf, restoreLeaf } from '@/workflows/leaves/leaf-commands';
+import { getLeafView, listActiveSummaries } from '@/workflows/leaves/leaf-queries';
+import { requireLeaf } from '@/workflows/leaves/write-leaf';
+
+let context: TestContext;
+beforeEach(async () => {
+  context = await createTestContext(PRO_SETTINGS);
+});
+
+async function addAgedNote(dayCount: number, isSensitive = false) {
+  const { id } = await addLeaf(context, { kind: 'note', isSensitive });
+  context.services.clock.advanceTime(dayCount * DAY_MS);
+  return id;
+}
+
+async function getArchiveDay(leafId: string) {
+  const { archiveAt } = await requireLeaf(context.database, leafId);
+  return (archiveAt! - TEST_TIME.now) / DAY_MS;
+}
+
+describe('openLeaf', () => {
+  it('postpones the archiving of a note', async () => {
+    const leafId = await addAgedNote(20);
+
+    await openLeaf(context, leafId);
+
+    expect(await getArchiveDay(leafId)).toBe(50);
+  });
+
+  it('does not restore an archived note', async () => {
+    const leafId = await addAgedNote(31);
+
+    await openLeaf(context, leafId);
+
+    expect(await getArchiveDay(leafId)).toBe(30);
+  });
+
+  it('renews nothing when the prompt is cancelled', async () => {
+    const leafId = await addAgedNote(20, true);
+    context.services.authenticator.authenticationResult = 'cancelled';
+
+    await expect(openLeaf(context, leafId)).rejects.toMatchObject({
+      code: 'authenticationRequired',
+    });
+    expect(await getArchiveDay(leafId)).toBe(30);
+  });
+
+  it('renews nothing after free access has ended', async () => {
+    const leafId = await addAgedNote(20);
+    context.updateSettings({ isPro: false });
+
+    await expect(openLeaf(context, leafId)).rejects.toMatchObject({ code: 'upgradeRequired' });
+    expect(await getArchiveDay(leafId)).toBe(30);
+  });
+});
+
+describe('archiveLeaf and restoreLeaf', () => {
+  it('archives a leaf after its free access has ended', async () => {
+    const leafId = await addAgedNote(2);
+    context.updateSettings({ isPro: false });
+
+    await archiveLeaf(context, leafId);
+
+    expect(await listActiveSummaries(context)).toEqual([]);
+  });
+
+  it('gives a restored note another 30 days', async () => {
+    const leafId = await addAgedNote(40);
+
+    await restoreLeaf(context, leafId);
+
+    expect(await getArchiveDay(leafId)).toBe(70);
+  });
+});
+
+describe('a sensitive leaf', () => {
+  it.each([archiveLeaf, restoreLeaf, deleteLeaf])('needs the unlock for %p', async (command) => {
+    const leafId = await addAgedNote(0, true);
+    context.services.authenticator.authenticationResult = 'failed';
+
+    await expect(command(context, leafId)).rejects.toMatchObject({
+      code: 'authenticationRequired',
+    });
+  });
+
+  it('stays locked after Pro lapses', async () => {
+    const leafId = await addAgedNote(0, true);
+    await reconcileLock(context);
+
+    context.updateSettings({ isPro: false });
+
+    expect((await getLeafView(context, leafId)).access).toBe('authenticationRequired');
+  });
+});
