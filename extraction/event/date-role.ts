@@ -21,7 +21,8 @@ const CLAUSE_BREAK = /,| - |[·•|]|\b(?:but|so)\b/i;
 
 const DEADLINE = createWordPattern(`
   (?:rsvp|r\\.s\\.v\\.p|reply|respond|regist\\w+|book|order|pay|apply|enter|sign up|know|confirm|submit)\\b.{0,30} (?:by|before|until),
-  (?:cancel|refund|change|resched)\\w*\\b.{0,40} (?:by|before|until|after), deadline, due, expir\\w+, valid, early bird.{0,20},
+  (?:cancel|refund|change|resched)\\w*\\b.{0,40} (?:by|before|until|after), deadline, due, expir\\w+, valid, early bird.{0,20}, rain date, pick-? ?up, (?:be|are|is) available,
+  deliver(?:y|ed), get it,
   (?:on|pre)-? ?sales?(?: \\w+)?, (?:sales?|offers?|entries|registrations?|bookings?) (?:ends?|closes?|starts?)`);
 const RECORD_DATE = createWordPattern(`
   (?:order|purchase|booking|issue|payment|transaction|invoice) (?:date|time|date (?:&|and) time), (?:order )?placed, ordered,

@@ -10,6 +10,7 @@ import { NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-tim
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 const MAX_SCORE = SCORES.certain - 10;
+const MIN_PROSE_LINE_COUNT = 4;
 const MIN_LIST_LENGTH = { days: 3, times: 7 };
 const PAGE_WEIGHTS = {
   calendarDate: 18,
@@ -20,11 +21,12 @@ const PAGE_WEIGHTS = {
   dateRange: 12,
   past: -24,
   list: -45,
+  insideProse: -10,
 };
 const CONVERSATION_WEIGHTS = { day: 10, time: 10, dayAndTime: 12, proposal: 6 };
 
 const BOOKING = createWordPattern(`
-  reservations?, reserved?, appointments?, appt, table for, party of, rsvp, invit(?:ed|es?|ation), save the date, booked, booking, registered`);
+  reservations?, (?<!rights )reserved?, appointments?, appt, table for, party of, rsvp, invit(?:ed|es?|ation), save the date, booked, booking, registered`);
 const TICKETING = createWordPattern(
   'tickets?, admit, admission, doors, box office, line-?up, kick[ -]?off, showtime, matinee, screen \\d+, row [a-z\\d]{1,2}',
 );
@@ -48,6 +50,18 @@ const COMMON_SIGNALS: readonly Signal[] = [
 ];
 const PAGE_SIGNALS: readonly Signal[] = [
   ...COMMON_SIGNALS,
+  {
+    pattern: createWordPattern(
+      'flights?, boarding, airlines?, depart(?:s|ure), platform \\d+, passengers?, coach [a-z], \\d nights',
+    ),
+    weight: -20,
+  },
+  {
+    pattern: createWordPattern(
+      'add to (?:cart|basket|bag), in stock, coupon, at checkout, open now, \\d+ reviews, min read',
+    ),
+    weight: -16,
+  },
   { pattern: composePattern`${VENUE_TYPE}|${ONLINE_VENUE}|\b(?:location|where)\b`, weight: 8 },
   {
     pattern: createWordPattern('humidity, forecast, feels like, uv index, precipitation, cloudy'),
@@ -55,7 +69,7 @@ const PAGE_SIGNALS: readonly Signal[] = [
   },
   {
     pattern: createWordPattern(
-      'avg, calories, screen time, battery, snooze, missed call, voicemail, final score, full[ -]time',
+      'avg, calories, screen time, battery, snooze, alarms?, missed call, voicemail, final score, full[ -]time',
     ),
     weight: -20,
   },
@@ -127,6 +141,7 @@ function scorePage(document: ScreenDocument, plan: EventPlan, mentions: DateMent
     (document.input.barcodes.length > 0 ? PAGE_WEIGHTS.barcode : 0) +
     (time?.endTime || end ? PAGE_WEIGHTS.timeRange : 0) +
     (day.endDate ? PAGE_WEIGHTS.dateRange : 0) +
+    (day.paragraph.lines.length >= MIN_PROSE_LINE_COUNT ? PAGE_WEIGHTS.insideProse : 0) +
     (isOver ? PAGE_WEIGHTS.past : 0) +
     (isList(filterPageMentions(document, mentions), plan) ? PAGE_WEIGHTS.list : 0) +
     sumSignalWeights(PAGE_SIGNALS, document.text)
@@ -136,14 +151,15 @@ function scorePage(document: ScreenDocument, plan: EventPlan, mentions: DateMent
 function scoreConversation(document: ScreenDocument, plan: EventPlan): number {
   const { day, time } = plan;
   if ((day === null && time === null) || isPast(plan, document)) return 0;
-  const isProposed = [day, time].some(
-    (mention) => mention && getMentionIntent(mention) === 'proposal',
+  const proposals = [day, time].filter(
+    (mention) => mention && ['decision', 'suggestion'].includes(getMentionIntent(mention)),
   );
+  const isComplete = proposals.length === 2 || (day !== null && day.paragraph === time?.paragraph);
   return (
     (day === null ? 0 : CONVERSATION_WEIGHTS.day) +
     (time === null ? 0 : CONVERSATION_WEIGHTS.time) +
-    (day !== null && day.paragraph === time?.paragraph ? CONVERSATION_WEIGHTS.dayAndTime : 0) +
-    (isProposed ? CONVERSATION_WEIGHTS.proposal : 0) +
+    (isComplete ? CONVERSATION_WEIGHTS.dayAndTime : 0) +
+    (proposals.length > 0 ? CONVERSATION_WEIGHTS.proposal : 0) +
     sumSignalWeights(CONVERSATION_SIGNALS, document.text)
   );
 }

@@ -15,6 +15,7 @@ import { findAddress } from '@/extraction/parsers/address-parser';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 const MIN_HEADING_HEIGHT = 1.1;
+const MAX_HEADING_DISTANCE_BELOW_DATE = 0.2;
 const MEALS_BY_START_TIME = [
   { from: '16:30', name: 'Dinner' },
   { from: '11:30', name: 'Lunch' },
@@ -22,9 +23,9 @@ const MEALS_BY_START_TIME = [
 ];
 
 const BOILERPLATE = createWordPattern(`
-  confirm(?:ed|ation), completed?, successful\\w*, reminder, thanks?, you(?:'re| are) (?:invited|going|in|all set|registered|booked), you'?ve, see you,
-  your (?:\\w+ )?(?:tickets?|order|booking|reservation|appointment|table|visit), save the date, join us, invites? you, together with,
-  (?:booking|reservation|appointment|order) (?:details|summary|id), table for, party of, admit one, general admission, [em]-?ticket, presents$`);
+  confirm(?:ed|ation), completed?, successful\\w*, reminder, thanks?, you(?:'re| are) (?:invited|going|in|all set|registered|booked|scheduled), you'?ve, see you,
+  your (?:\\w+ )?(?:tickets?|order|booking|reservation|appointment|table|visit|event), upcoming, save the date, join us, invites? you, together with,
+  (?:booking|reservation|appointment|order) (?:details|summary|id), table for, party of, admit one, general admission, [em]-?ticket, presents$, all-day, tickets$`);
 const GREETING_OR_FIELD =
   /^(?:hi|hello|hey|dear|please|to|from|we|date|time|when|where|venue|location|doors)\b/i;
 const SUBJECT_PREFIX =
@@ -40,11 +41,17 @@ const ABBREVIATION = /\b(?:bbq|appt|bday)\b/;
 const SIDE_REMARK = /\b(?:stuck|in a|after|before|have a|got a|my)\s*$/i;
 
 /** Returns the heading that names the event, which is not a confirmation sentence or a field. */
-export function findEventHeading(document: ScreenDocument): Paragraph | null {
-  return findTitleParagraph(document, ({ text }) => {
+export function findEventHeading(document: ScreenDocument, { day }: EventPlan): Paragraph | null {
+  const isName = ({ text }: Paragraph): boolean => {
     const name = text.replace(SUBJECT_PREFIX, '');
     return !BOILERPLATE.test(name) && !GREETING_OR_FIELD.test(name) && findAddress([name]) === null;
-  });
+  };
+  // Headings further below the date belong to sections, maps and other events.
+  const maxTop = (day?.line.bottom ?? Infinity) + MAX_HEADING_DISTANCE_BELOW_DATE;
+  return (
+    findTitleParagraph(document, (paragraph) => paragraph.top < maxTop && isName(paragraph)) ??
+    findTitleParagraph(document, isName)
+  );
 }
 
 function matchActivity(text: string, pattern: RegExp): string | null {

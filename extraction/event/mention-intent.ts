@@ -3,10 +3,11 @@ import { ACTIVITY } from '@/extraction/event/vocabulary';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 /**
- * A proposal can replace an earlier day or time. A remark can only supply a missing one. An
- * aside is about the writer's own day: "I finish work at 6".
+ * A decision ("make it 8") replaces an earlier day or time. A suggestion ("8?") does so with
+ * doubt until someone agrees. A remark can only supply a missing value, and an aside is about
+ * the writer's own day: "I finish work at 6".
  */
-type MentionIntent = 'proposal' | 'remark' | 'aside' | 'refusal' | 'ignored';
+type MentionIntent = 'decision' | 'suggestion' | 'remark' | 'aside' | 'refusal' | 'ignored';
 
 const MAX_SHORT_CLAUSE_WORDS = 2;
 
@@ -18,6 +19,9 @@ export const REFUSAL = composePattern`${INABILITY}(?:\W*$|[,.!]| (?:do|make|come
 export const AGREEMENT = createWordPattern(`
   yes+, yeah, yep, yup, sure, perfect, works, deal, sounds (?:good|great), i'?m (?:in|down), count me in, see (?:you|ya|u), booked, confirmed`);
 
+/** Accepts a suggestion, but can also accept its refusal. */
+export const ACKNOWLEDGEMENT = createWordPattern('ok, okay, cool, great, fine, done');
+
 const REFUSAL_BEFORE = composePattern`(?:${INABILITY}(?: (?:do|make|come|manage|book)(?: \w+){0,2})?|${OBJECTION}|\b(?:busy|away|working|nothing|not|no tables?))(?: at| on)? $`;
 const REFUSAL_AFTER = composePattern`^(?:'s| is| was| might be)?(?: a| way)? (?:${OBJECTION}|(?:out|bad|full|taken|gone|tricky|tough)\b)|^ i(?: ${INABILITY}|'m (?:busy|away|working))`;
 
@@ -25,10 +29,11 @@ const PAST_TENSE = createWordPattern(`
   was(?! thinking| hoping| wondering| able| made| booked| confirmed), were(?! thinking| able), went, slept, sat down, woke, left, did, saw, met,
   stayed, ended, finished, landed, arrived, came, ate, (?:i|we) had, got (?:home|back|in|up), recovering from, thanks for`);
 const PAST_DAY = /\b(?:yesterday|last)\b/i;
+const BOOKING_DAY = /\b(?:i|we) (?:booked|bought|got) (?:it|them|the \w+) (?:on )?$/i;
 const PERSONAL_ERRAND = createWordPattern(`
   finish(?:es|ing)?, leav(?:es?|ing), land(?:s|ing)?, wak(?:e|ing), (?:get|off|at|have|got|from) (?:off|work), shift, (?:train|bus|flight|cab|taxi|uber)s?, (?:baby)?sitter, alarm,
-  (?:pick|drop)\\w* (?:\\w+ ){0,2}(?:up|off), head(?:ing)? (?:off|out|home), be (?:home|up), bed, stuck,
-  (?:i'll|will) (?:call|text|ring|book|pay|send|check|confirm|tell|ask|buy|let), (?:talk|speak|chat)(?: to you)?(?= $)`);
+  (?:pick|drop)\\w* (?:\\w+ ){0,2}(?:up|off), head(?:ing)? (?:off|out|home), be (?:home|up), bed, stuck, home by,
+  (?:i'll|will) (?:call|text|ring|pay|send|check|tell|ask|let|(?:book|buy|confirm)(?: it| them)?(?= $)), (?:talk|speak|chat)(?: to you)?(?= $)`);
 const PLAN_CUE = createWordPattern(`
   actually, make (?:it|that), instead, (?:how|what) about, (?:mov|push|chang|switch|reschedul|shift|bump)\\w+, now, let'?s, say,
   (?:book|reserv|confirm|start)\\w*, table, tickets?, appointment, event, see (?:you|ya|u), meet, works?, it is, then, better, suits,
@@ -36,6 +41,7 @@ const PLAN_CUE = createWordPattern(`
 const HEAD_COUNT = createWordPattern(
   'coming, joining, join, bringing, people, of us, plus one, dropped out',
 );
+const MINUTES_AWAY = /^in .*min/i;
 const FIRST_PERSON = /\b(?:i|i'm|i'll|i've|im|my)\b/i;
 const OPTION = /^ ?(?:or|and an?|\/) ?$/i;
 
@@ -56,19 +62,20 @@ export function getMentionIntent(mention: DateMention): MentionIntent {
   const { role, text, textBefore, textAfter, sentence, paragraph } = mention;
   if (isBareCorrection(mention) && HEAD_COUNT.test(paragraph.text)) return 'ignored';
   if (REFUSAL_BEFORE.test(textBefore) || REFUSAL_AFTER.test(textAfter)) return 'refusal';
-  if (role === 'unrelated' || role === 'end' || PAST_DAY.test(text)) return 'ignored';
+  if (role === 'unrelated' || role === 'end') return 'ignored';
+  if (PAST_DAY.test(text) || BOOKING_DAY.test(textBefore)) return 'ignored';
   const clause = `${textBefore} ${textAfter}`;
   const tenseText = countWords(clause) === 0 && !sentence.endsWith('?') ? paragraph.text : clause;
   if (PAST_TENSE.test(tenseText) && !PLAN_CUE.test(tenseText)) return 'ignored';
-  if (PERSONAL_ERRAND.test(textBefore)) return 'aside';
+  if (PERSONAL_ERRAND.test(textBefore) || MINUTES_AWAY.test(text)) return 'aside';
   if (role === 'arrival' || OPTION.test(textBefore)) return 'remark';
-  if (PLAN_CUE.test(clause)) return 'proposal';
-  if (FIRST_PERSON.test(textBefore)) return 'remark';
-  if (mention.dateForm === 'monthName' && mention.time !== null) return 'proposal';
-  const isProposal =
+  if (PLAN_CUE.test(clause)) return 'decision';
+  if (FIRST_PERSON.test(textBefore) && !sentence.endsWith('?')) return 'remark';
+  if (mention.dateForm === 'monthName' && mention.time !== null) return 'decision';
+  const isSuggestion =
     sentence.endsWith('?') ||
     countWords(clause) <= MAX_SHORT_CLAUSE_WORDS ||
     ACTIVITY.test(clause) ||
     PLAN_CUE.test(sentence);
-  return isProposal ? 'proposal' : 'remark';
+  return isSuggestion ? 'suggestion' : 'remark';
 }

@@ -19,7 +19,7 @@ const FORM_WEIGHTS: Record<DateForm, number> = {
   weekday: 0.5,
 };
 const WEIGHTS = {
-  hasTime: 2,
+  hasTime: 1.5,
   hasEndDate: 2.5,
   isPast: -5,
   perRelativeHeight: 1.5,

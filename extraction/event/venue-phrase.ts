@@ -5,6 +5,7 @@ import {
   VENUE_TYPE,
 } from '@/extraction/event/vocabulary';
 import { findAddress } from '@/extraction/parsers/address-parser';
+import { MASK } from '@/extraction/parsers/dates/token-mask';
 import {
   composePattern,
   createGlobalPattern,
@@ -56,12 +57,15 @@ const VENUE_TYPE_AT_END = composePattern`${VENUE_TYPE}(?: \d\w?)?$`;
 const ACTIVITY_AT_START = composePattern`^(?:the )?${ACTIVITY}`;
 const ANY_ACTIVITY = composePattern`${ACTIVITY}|${CASUAL_ACTIVITY}`;
 const PRAISE = composePattern`^ is an? \w+ (?:place|spot|${VENUE_TYPE})`;
+const SUGGESTION_END = composePattern`^(?:\?| at ${MASK})`;
 const HOME = /^(?:mine|ours|yours|(?:my|our|your) (?:place|house|flat|apartment))\b/i;
 
 /** Returns the words at the start of `text`, up to punctuation or a function word. */
 export function readName(text: string): string {
   const words = (NAME_CHARACTERS.exec(text.slice(0, 80))?.[0] ?? '').trim().split(' ');
   const endIndex = words.findIndex((word, index) => {
+    if (/^works$/i.test(word))
+      return index === 0 || /^(?:for|too|then|fine)$/i.test(words[index + 1] ?? '');
     if (!/^(?:and|-)$/i.test(word)) return FUNCTION_WORDS.has(word.toLowerCase());
     return /^(?:the|then|bring|grab|get|go|walk|head)$/i.test(words[index + 1] ?? '');
   });
@@ -81,7 +85,8 @@ function readCandidate(text: string, cueWeight: number): VenueCandidate | null {
   if (address !== null && text.startsWith(address))
     return { name: address, weight: WEIGHTS.address };
   const textAfter = text.slice(name.length);
-  const isSuggestion = PRAISE.test(textAfter) || (name.includes(' ') && textAfter.startsWith('?'));
+  const isSuggestion =
+    PRAISE.test(textAfter) || (/ |'s$/i.test(name) && SUGGESTION_END.test(textAfter));
   const hasVenueType = (cueWeight > 0 ? VENUE_TYPE : VENUE_TYPE_AT_END).test(name);
   const isActivity = (cueWeight >= WEIGHTS.atCue ? ACTIVITY_AT_START : ANY_ACTIVITY).test(name);
   if (!hasVenueType && (isActivity || (cueWeight === 0 && !isSuggestion))) return null;

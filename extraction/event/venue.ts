@@ -23,12 +23,12 @@ const LINE_WEIGHTS = {
   aboveAddress: 4.5,
   address: 3.5,
   online: 3,
-  belowDate: 2.3,
+  besideDate: 2.3,
   locality: 1,
   title: -3,
   perImageWidthFromDate: -1,
 };
-const LABEL_WEIGHTS = { name: 10, singleWord: 2.2 };
+const LABEL_WEIGHTS = { name: 10, singleWord: 2 };
 const MESSAGE_WEIGHTS = { answer: 3, besideDate: 1, latest: 1.5 };
 
 /** In order of preference. */
@@ -40,9 +40,9 @@ const VENUE_LABELS = [
 const NON_VENUE_START = createWordPattern(`
   date, time, when, where, venue, location, address, price, seats?, row, section, gate, tickets?, order, booking, confirmation, guests?, table,
   view, show, get, add, open, see, buy, book, share, join, find, about, hosted, organi[sz]e[dr], presented, by, from, to, with, feat, featuring,
-  doors, free, rsvp, dress, bring, details, directions, map, tb[acd], general, admission, all, dear, hi, hello,
+  doors, free, rsvp, dress, bring, details, directions, map, tb[acd], general, admission, all, dear, hi, hello, in, \\w+ (?:standard |daylight )?time,
   no, repeats?, every, alert, reminders?, edit, delete, cancel, modify, manage, save, register, \\d+ (?:guests?|people|tickets?|going|min\\w*|hours?|spots?|adults?|x)`);
-const NON_VENUE_LINE = composePattern`^\W*${NON_VENUE_START}|[$£€₹!?©@]|\b20\d\d\b|\bpresents?\b|\.com\b`;
+const NON_VENUE_LINE = composePattern`^\W*${NON_VENUE_START}|[$£€₹!?@]|\b20\d\d\b|\bpresents?\b|\.com\b`;
 const SEGMENT_SEPARATOR = composePattern`${MASK}+| [·•|] `;
 
 interface Venue {
@@ -104,7 +104,7 @@ function findLabelledVenue(document: ScreenDocument, label: RegExp): VenueCandid
   });
 }
 
-function scoreVenueLine(name: string, nextText: string, isBelowDate: boolean): number {
+function scoreVenueLine(name: string, nextText: string, isBesideDate: boolean): number {
   if (findAddress([name]) !== null)
     return LINE_WEIGHTS.address + (/^\d/.test(name) ? 0 : LINE_WEIGHTS.locality);
   const isAboveAddress = /^\d/.test(nextText) && findAddress([nextText]) !== null;
@@ -114,7 +114,7 @@ function scoreVenueLine(name: string, nextText: string, isBelowDate: boolean): n
       : 0) +
     (isAboveAddress ? LINE_WEIGHTS.aboveAddress : 0) +
     (ONLINE_VENUE.test(name) ? LINE_WEIGHTS.online : 0) +
-    (isBelowDate && name.includes(' ') && !ACTIVITY.test(name) ? LINE_WEIGHTS.belowDate : 0) +
+    (isBesideDate && name.includes(' ') && !ACTIVITY.test(name) ? LINE_WEIGHTS.besideDate : 0) +
     (/^the |, [a-z]/i.test(name) ? LINE_WEIGHTS.locality : 0)
   );
 }
@@ -134,15 +134,16 @@ function listPageCandidates(
   );
   return paragraphs.flatMap((paragraph, index) => {
     const text = maskedTexts.get(paragraph) ?? '';
-    const isBelowDate =
+    const isBesideDate =
       dateParagraphs.includes(paragraph) ||
-      (index > 0 && dateParagraphs.includes(paragraphs[index - 1]));
+      (index > 0 && dateParagraphs.includes(paragraphs[index - 1])) ||
+      (paragraph !== title && /^the /i.test(text) && paragraphs[index + 1] === plan.day?.paragraph);
     const lineCandidates = splitSegments(text)
       .filter(isName)
       .map((name) => ({
         name,
         weight:
-          scoreVenueLine(name, paragraphs[index + 1]?.text ?? '', isBelowDate) +
+          scoreVenueLine(name, paragraphs[index + 1]?.text ?? '', isBesideDate) +
           (paragraph === title ? LINE_WEIGHTS.title : 0),
       }));
     const distance = Math.min(1, Math.abs(paragraph.top - (plan.day?.line.top ?? paragraph.top)));

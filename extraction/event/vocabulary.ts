@@ -49,5 +49,6 @@ export const FUNCTION_WORDS = createWordSet(`
   my our your their his her is are was were be been has have had will would can can't could should shall may
   do does did don't won't isn't not no yes yeah yep ok okay please pls thanks again instead too also
   just only still now here there tho though maybe anyone everyone all any some next last first
-  starts starting start opens sounds works looks located called named confirmed booked correct right
+  starts starting start opens closes shuts ends sounds looks thinking located called named confirmed booked correct right
+  what's that's there's here's who's where's how's when's
   reply see let's lets lol haha later early late sharp tonight today tomorrow`);

@@ -26,7 +26,7 @@ function scoreDocument(document: ScreenDocument): number {
 function extractDrafts(document: ScreenDocument): ExtractedDraft[] {
   const plan = findPlan(document, listDateMentions(document));
   const { start, end, uncertainFields } = resolveSchedule(plan, document);
-  const heading = plan.source === 'page' ? findEventHeading(document) : null;
+  const heading = plan.source === 'page' ? findEventHeading(document, plan) : null;
   const { name: venue = null, isCertain = true } = findVenue(document, plan, heading) ?? {};
   if (!isCertain) uncertainFields.push({ fieldName: 'venue', sourceText: venue, alternatives: [] });
   const coordinates = parseCoordinates([document.text, ...document.input.barcodes].join('\n'));

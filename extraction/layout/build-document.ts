@@ -8,6 +8,7 @@ import {
   createTextBoxes,
   groupRows,
   joinText,
+  measureBodyText,
   normalizeText,
   type TextBox,
 } from '@/extraction/layout/rows';
@@ -23,17 +24,8 @@ import { findEmailTimestamp } from '@/extraction/layout/timestamp';
 import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
 import { parseDates } from '@/extraction/parsers/dates/parse-dates';
 
-/** Shorter lines are often icons or fragments of a picture. */
-const MIN_BODY_TEXT_LENGTH = 5;
-
-function getBodyTextHeight(boxes: TextBox[]): number {
-  const bodyBoxes = boxes.filter(({ text }) => text.length >= MIN_BODY_TEXT_LENGTH);
-  const heights = (bodyBoxes.length > 0 ? bodyBoxes : boxes).map(getHeight);
-  return heights.sort((first, second) => first - second)[(heights.length - 1) >> 1] || 1;
-}
-
 function createRows(boxRows: TextBox[][]): TextRow[] {
-  const bodyTextHeight = getBodyTextHeight(boxRows.flat());
+  const bodyTextHeight = measureBodyText(boxRows.flat(), getHeight);
   let index = 0;
   return boxRows.map((boxes, rowIndex) => ({
     text: joinText(boxes, ' '),

@@ -5,6 +5,7 @@ import { composePattern, createWordPattern } from '@/extraction/parsers/pattern'
 // Distances are in units of the image width.
 const STATUS_BAR_HEIGHT = 0.095;
 const NAVIGATION_BAR_BOTTOM = 0.3;
+const MAX_BUTTON_HEIGHT = 0.07;
 const TAB_BAR_HEIGHT = 0.25;
 const MIN_PHONE_ASPECT_RATIO = 1.5;
 const MIN_TAB_COUNT = 3;
@@ -50,8 +51,12 @@ function isTabBar(row: TextBox[], imageHeight: number): boolean {
   );
 }
 
-function isNavigationButton({ text, bottom }: TextBox): boolean {
-  return bottom < NAVIGATION_BAR_BOTTOM && NAVIGATION_BUTTON.test(text);
+function isNavigationButton({ text, top, bottom }: TextBox): boolean {
+  return (
+    bottom < NAVIGATION_BAR_BOTTOM &&
+    bottom - top < MAX_BUTTON_HEIGHT &&
+    NAVIGATION_BUTTON.test(text)
+  );
 }
 
 function isKeyboardTopRow(row: TextBox[], imageHeight: number): boolean {

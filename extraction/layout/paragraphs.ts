@@ -1,5 +1,5 @@
 import { getCenterX, getHeight, getWidth } from '@/extraction/layout/box';
-import { joinText } from '@/extraction/layout/rows';
+import { getCharacterWidth, joinText } from '@/extraction/layout/rows';
 import type { Paragraph, TextLine, TextRow } from '@/extraction/layout/screen-document';
 import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
 import { WEEKDAY_NAME } from '@/extraction/parsers/dates/weekday';
@@ -19,10 +19,6 @@ const STACKED_DATE = composePattern`^(?:(?:${WEEKDAY_NAME}|${MONTH_NAME})\n${DAY
 const SENTENCE_END = /[.!?:]$/;
 const LIST_ITEM_OR_LABEL = /^(?:[•·*▪◦☐□✓-] |\d{1,2}[.)] |[a-z][a-z -]{1,18}: )/i;
 
-function getCharacterWidth(line: TextLine): number {
-  return getWidth(line) / line.text.length;
-}
-
 function getRatio(first: number, second: number): number {
   return Math.max(first, second) / Math.min(first, second);
 }
@@ -31,7 +27,8 @@ function getRatio(first: number, second: number): number {
 function isSameFont(upper: TextLine, lower: TextLine): boolean {
   const widthRatio = getRatio(getCharacterWidth(upper), getCharacterWidth(lower));
   const heightRatio = getRatio(getHeight(upper), getHeight(lower));
-  if (heightRatio < MAX_HEIGHT_RATIO) return true;
+  if (heightRatio < MAX_HEIGHT_RATIO)
+    return widthRatio < MAX_CHARACTER_WIDTH_RATIO || lower.text.length < 12;
   return (
     widthRatio < (lower.text.length < 12 ? MAX_CHARACTER_WIDTH_RATIO : MAX_HEIGHT_RATIO) &&
     heightRatio > 1.2

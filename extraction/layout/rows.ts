@@ -1,6 +1,6 @@
 import type { RecognizedLine } from '@/domain/screenshot';
 import type { ExtractionInput } from '@/extraction/extraction-input';
-import { getCenterY, getHeight, getHorizontalOverlap } from '@/extraction/layout/box';
+import { getCenterY, getHeight, getHorizontalOverlap, getWidth } from '@/extraction/layout/box';
 import type { Box } from '@/extraction/layout/screen-document';
 
 export interface TextBox extends Box {
@@ -8,6 +8,8 @@ export interface TextBox extends Box {
 }
 
 const COORDINATE_PRECISION = 1e6;
+/** Shorter lines are often icons or fragments of a picture. */
+const MIN_BODY_TEXT_LENGTH = 5;
 const IRREGULAR_TEXT = /[^ -~]| {2}/;
 
 export function normalizeText(text: string): string {
@@ -62,6 +64,17 @@ export function groupRows(boxes: TextBox[]): TextBox[][] {
     else rows.push([box]);
   }
   return rows.map((row) => row.sort(compareHorizontally));
+}
+
+export function getCharacterWidth(box: TextBox): number {
+  return getWidth(box) / box.text.length;
+}
+
+/** Returns the median size of the lines, which is taken as the size of body text. */
+export function measureBodyText(boxes: TextBox[], getSize: (box: TextBox) => number): number {
+  const bodyBoxes = boxes.filter(({ text }) => text.length >= MIN_BODY_TEXT_LENGTH);
+  const sizes = (bodyBoxes.length > 0 ? bodyBoxes : boxes).map(getSize);
+  return sizes.sort((first, second) => first - second)[Math.floor((sizes.length - 1) / 2)] || 1;
 }
 
 export function joinText(items: readonly { text: string }[], separator: string): string {

@@ -1,23 +1,27 @@
 import { MAX_TITLE_LENGTH } from '@/domain/draft';
-import { getAlignmentOffset, getHeight, getWidth } from '@/extraction/layout/box';
-import { joinText } from '@/extraction/layout/rows';
+import { getAlignmentOffset, getHeight } from '@/extraction/layout/box';
+import { getCharacterWidth, joinText, measureBodyText } from '@/extraction/layout/rows';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
-const MAX_RELATIVE_HEIGHT = 2.2;
+/** Large short text is often a logo or a fragment of a picture. */
+const MAX_SIZE = { text: 2.2, shortText: 1.8 };
 const MIN_STACKED_HEADING_HEIGHT = 1.4;
 const MIN_WORD_SHARE = 0.55;
 /** Character width divided by line height. Fragments of a picture fall outside this range. */
 const GLYPH_ASPECT_RANGE = { min: 0.25, max: 1.3 };
 const TITLE_WEIGHTS = {
   perImageWidthFromTop: -0.15,
-  severalWords: 0.2,
+  perCharacter: 0.006,
+  severalWords: 0.1,
+  straySymbol: -0.5,
   shortWord: -0.9,
   sentence: -0.25,
   overlong: -0.5,
 };
 
 const WORD = /[\p{L}'&]{2,}/gu;
+const STRAY_SYMBOL = /[©¢¥§=~_\\[\]{}]|^\(/;
 const THREE_LETTERS = /\p{L}{3}/u;
 const LINK_OR_EMAIL = /^\S*(?:[/@]|\.[a-z]{2,})\S*$|https?:|www\.|\.com\b/i;
 const INTERFACE_PHRASE = createWordPattern(`
@@ -45,7 +49,7 @@ export function formatTitle(text: string): string {
 
 /** False for controls, links and the fragments that recognition finds in pictures. */
 export function isReadable({ text, lines: [line] }: Paragraph): boolean {
-  const glyphAspect = getWidth(line) / line.text.length / getHeight(line);
+  const glyphAspect = getCharacterWidth(line) / getHeight(line);
   const isDistorted = glyphAspect < GLYPH_ASPECT_RANGE.min || glyphAspect > GLYPH_ASPECT_RANGE.max;
   if ((isDistorted && text.length < 12) || !THREE_LETTERS.test(text)) return false;
   const sample = text.slice(0, MAX_TITLE_LENGTH);
@@ -55,9 +59,21 @@ export function isReadable({ text, lines: [line] }: Paragraph): boolean {
   );
 }
 
-function scoreTitle({ text, top, relativeHeight }: Paragraph): number {
+function scoreTitle(
+  { text, top, relativeHeight, lines }: Paragraph,
+  bodyCharacterWidth: number,
+): number {
+  // An icon in a line's frame adds height, but does not widen its characters.
+  const relativeWidth = getCharacterWidth(lines[0]) / bodyCharacterWidth;
+  const size = Math.min(
+    Math.sqrt(relativeHeight * relativeWidth),
+    1.15 * relativeHeight,
+    1.15 * relativeWidth,
+  );
   return (
-    Math.min(relativeHeight, MAX_RELATIVE_HEIGHT) +
+    Math.min(size, text.length < 8 ? MAX_SIZE.shortText : MAX_SIZE.text) +
+    TITLE_WEIGHTS.perCharacter * Math.min(text.length, 24) +
+    (STRAY_SYMBOL.test(text) ? TITLE_WEIGHTS.straySymbol : 0) +
     TITLE_WEIGHTS.perImageWidthFromTop * top +
     (text.includes(' ') ? TITLE_WEIGHTS.severalWords : 0) +
     (text.length <= 4 ? TITLE_WEIGHTS.shortWord : 0) +
@@ -76,8 +92,9 @@ export function findTitleParagraph(
       .filter(({ text, paragraph }) => text.length > 0.6 * paragraph.text.length)
       .map(({ paragraph }) => paragraph),
   );
+  const bodyCharacterWidth = measureBodyText(document.lines, getCharacterWidth);
   const best = document.paragraphs
-    .map((paragraph) => ({ paragraph, score: scoreTitle(paragraph) }))
+    .map((paragraph) => ({ paragraph, score: scoreTitle(paragraph, bodyCharacterWidth) }))
     .sort((first, second) => second.score - first.score)
     .find(
       ({ paragraph }) =>

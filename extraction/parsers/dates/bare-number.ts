@@ -37,7 +37,7 @@ const WORD_AFTER_HOUR = createWordPattern(`
   please, pls, ok, okay, sounds, suits, though, tho, now, as, outside, near, by, i, we, you, yeah, right, lol,
   because, cos, before, after, this, next, would, should, see, not, too, latest, [ecmp][sd]?t`);
 const HOUR_END = composePattern`^(?: ?(?:$|[^a-z\d\s-])| - | ${WORD_AFTER_HOUR})`;
-const QUESTION_START = /(?:^|[.,!?] |\b(?:or|ok|so) )$/i;
+const QUESTION_START = /(?:^|[.,!?] |\b(?:or|ok|so|yes|yeah|yep|actually) )$/i;
 const ADJACENT = /^,? (?:the )?$/i;
 const CONJUNCTION = /^ ?(?:&|and) ?$/i;
 

@@ -31,7 +31,16 @@ const WORD_TIME = createGlobalPattern(
   composePattern`\b(?:(${HOUR})${O_CLOCK}|(${HOUR_WORD})[ -](${MINUTE_WORD})|([01]\d|2[0-3])\.?([0-5]\d) ?hrs)\b`,
 );
 const NAMED_TIME = /\b(?:12(?::00)? ?)?(noon|midday|midnight)\b/gi;
+const MISREAD_CLOCK = /\b[\doli]{1,2}:[\doli]{2}(?=\b|[ap]m)/gi;
 const MIDNIGHT_CUE = /(?:^|\b(?:at|by|to|till?|until|from|before|around)|-) ?$/i;
+
+/** Corrects letters that recognition put in place of digits: "7:3O", "l0:15". Keeps every offset. */
+export function repairClockDigits(text: string): string {
+  if (!text.includes(':')) return text;
+  return text.replace(MISREAD_CLOCK, (clock) =>
+    /\d/.test(clock) ? clock.replace(/o/gi, '0').replace(/[li]/gi, '1') : clock,
+  );
+}
 
 export function parseMinutes(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));

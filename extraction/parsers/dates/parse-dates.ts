@@ -10,6 +10,7 @@ import {
   findNamedTimes,
   findSpokenTimes,
   findWordTimes,
+  repairClockDigits,
 } from '@/extraction/parsers/dates/clock-time';
 import type { DateContext, DatePhrase } from '@/extraction/parsers/dates/date-phrase';
 import { getTextAfter, type DateToken } from '@/extraction/parsers/dates/date-token';
@@ -79,7 +80,7 @@ function attachZones(tokens: DateToken[], text: string, context: DateContext): D
 
 /** Returns the dates, times and ranges in `text`, in order. Dashes must be hyphens. */
 export function parseDates(text: string, context: DateContext): DatePhrase[] {
-  const rawTokens = findTokens(text.slice(0, MAX_TEXT_LENGTH), context);
+  const rawTokens = findTokens(repairClockDigits(text.slice(0, MAX_TEXT_LENGTH)), context);
   if (rawTokens.length === 0) return [];
   const tokens = mergeWeekdays(
     resolveNumbers(attachZones(rawTokens, text, context), text, context),
