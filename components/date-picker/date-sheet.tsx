@@ -113,7 +113,7 @@ export function DateSheet({
 }
 
 const styles = StyleSheet.create({
-  // Fits either page, so that the sheet keeps its height when the page changes.
+  // Keeps the sheet from collapsing when All day hides the time picker.
   page: { minHeight: 408, gap: SPACING.gap },
   footer: { flexDirection: 'row', gap: SPACING.sm },
   clearButton: { flex: 1 },

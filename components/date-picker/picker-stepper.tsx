@@ -1,5 +1,7 @@
+import { AddIcon } from '@solar-icons/react-native/linear/add';
 import { AltArrowLeftIcon } from '@solar-icons/react-native/linear/alt-arrow-left';
 import { AltArrowRightIcon } from '@solar-icons/react-native/linear/alt-arrow-right';
+import { MinusIcon } from '@solar-icons/react-native/linear/minus';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +16,7 @@ export function PickerStepper({ unit, onStep, children }: PickerStepperProps): R
   return (
     <View style={styles.stepper}>
       <IconButton
-        icon={AltArrowLeftIcon}
+        icon={unit === 'minute' ? MinusIcon : AltArrowLeftIcon}
         accessibilityLabel={`Previous ${unit}`}
         onPress={() => onStep(-1)}
       />
@@ -22,7 +24,7 @@ export function PickerStepper({ unit, onStep, children }: PickerStepperProps): R
         {children}
       </View>
       <IconButton
-        icon={AltArrowRightIcon}
+        icon={unit === 'minute' ? AddIcon : AltArrowRightIcon}
         accessibilityLabel={`Next ${unit}`}
         onPress={() => onStep(1)}
       />

@@ -66,7 +66,7 @@ export function TimePicker({ value, locale, onChange }: TimePickerProps): ReactN
       <View style={styles.header}>
         <View style={styles.stepper}>
           <PickerStepper unit="minute" onStep={(step) => setTime(hour, minute + step)}>
-            <AppText variant="title" align="center" maxFontSizeMultiplier={1}>
+            <AppText variant="title" align="center" maxFontSizeMultiplier={1.4}>
               {is24Hour ? value : `${hour % 12 || 12}:${padNumber(minute)}`}
             </AppText>
           </PickerStepper>
@@ -92,5 +92,5 @@ export function TimePicker({ value, locale, onChange }: TimePickerProps): ReactN
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.md },
-  stepper: { flexGrow: 1, flexBasis: 160, maxWidth: 220 },
+  stepper: { flexGrow: 1, flexBasis: 160, maxWidth: 240 },
 });

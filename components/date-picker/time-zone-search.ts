@@ -1,5 +1,10 @@
 import { getTimeZoneCity, isValidTimeZone } from '@/domain/time-zone';
-import { findAirportsByName, listCities, type City } from '@/extraction/airports/airport-table';
+import {
+  createNameKey,
+  findAirportsByName,
+  listCities,
+  type City,
+} from '@/extraction/airports/airport-table';
 
 const MAX_RESULT_COUNT = 20;
 const COMMON_TIME_ZONES = [
@@ -16,26 +21,31 @@ const COMMON_TIME_ZONES = [
   'UTC',
 ];
 
+function findMatchingCities(query: string, suggestedCities: City[]): City[] {
+  const queryKey = createNameKey(query);
+  if (queryKey === '') return [];
+  const partialMatches = [...suggestedCities, ...listCities()]
+    .map((city) => ({ city, matchIndex: createNameKey(city.name).indexOf(queryKey) }))
+    .filter(({ matchIndex }) => matchIndex >= 0)
+    .sort((first, second) => first.matchIndex - second.matchIndex)
+    .map(({ city }) => city);
+  const minorCities = findAirportsByName(query, 'minor').map(({ city, timeZone }) => ({
+    name: city,
+    timeZone,
+  }));
+  return [...partialMatches, ...minorCities];
+}
+
 /** For an empty `query`, returns the cities of `preferredTimeZones` and then of common zones. */
 export function searchCities(query: string, preferredTimeZones: string[]): City[] {
-  const candidates = [...preferredTimeZones, ...COMMON_TIME_ZONES].map((timeZone) => ({
+  const suggestedCities = [...preferredTimeZones, ...COMMON_TIME_ZONES].map((timeZone) => ({
     name: getTimeZoneCity(timeZone),
     timeZone,
   }));
-  const queryKey = query.trim().toLowerCase();
-  if (query.trim() !== '') {
-    const minorAirports = findAirportsByName(query, 'minor');
-    candidates.push(
-      ...listCities(),
-      ...minorAirports.map(({ city, timeZone }) => ({ name: city, timeZone })),
-    );
-  }
-  const getMatchIndex = ({ name }: City): number => name.toLowerCase().indexOf(queryKey);
-  const matches = candidates.filter((city) => getMatchIndex(city) >= 0);
-  const uniqueMatches = new Map(matches.map((city) => [`${city.name} ${city.timeZone}`, city]));
+  const cities = query.trim() === '' ? suggestedCities : findMatchingCities(query, suggestedCities);
+  const uniqueCities = new Map(cities.map((city) => [`${city.name} ${city.timeZone}`, city]));
   // An older phone's zone data may lack a zone that the table has.
-  return [...uniqueMatches.values()]
-    .sort((first, second) => getMatchIndex(first) - getMatchIndex(second))
+  return [...uniqueCities.values()]
     .slice(0, MAX_RESULT_COUNT)
     .filter(({ timeZone }) => isValidTimeZone(timeZone));
 }

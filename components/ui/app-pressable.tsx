@@ -25,6 +25,8 @@ export function AppPressable({
     <Pressable
       accessibilityRole="button"
       disabled={isDisabled}
+      // Without this, Android fades each child separately and overlapping children show through.
+      needsOffscreenAlphaCompositing
       onPress={handlePress}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...pressableProps}

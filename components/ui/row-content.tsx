@@ -34,12 +34,15 @@ export function RowContent({
       {icon && <IconBadge icon={icon} color={badgeColor} />}
       <View style={styles.text}>
         <View style={styles.firstLine}>
-          <AppText color={isDestructive ? 'danger' : 'text'}>{label}</AppText>
+          <AppText color={isDestructive ? 'danger' : 'text'} style={styles.label}>
+            {label}
+          </AppText>
           {value !== undefined && (
             <AppText variant="detail" color="textSecondary">
               {value}
             </AppText>
           )}
+          {hasProTag && <ProTag />}
         </View>
         {description !== undefined && (
           <AppText variant="caption" color="textSecondary">
@@ -47,7 +50,6 @@ export function RowContent({
           </AppText>
         )}
       </View>
-      {hasProTag && <ProTag />}
       {children}
     </View>
   );
@@ -63,11 +65,11 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
+  label: { flexGrow: 1 },
   firstLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
 });

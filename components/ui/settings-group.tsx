@@ -6,9 +6,6 @@ import { SectionHeading } from '@/components/ui/section-heading';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-/** Aligns a divider with the label of a row that has a badge. */
-const DIVIDER_INSET = 54;
-
 interface SettingsGroupProps extends PropsWithChildren {
   title?: string;
   footnote?: string;
@@ -47,7 +44,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   divider: {
     height: StyleSheet.hairlineWidth,
-    marginStart: DIVIDER_INSET,
+    marginHorizontal: SPACING.gap,
     backgroundColor: colors.border,
   },
 }));

@@ -23,9 +23,17 @@ interface SheetContentProps extends PropsWithChildren {
   title?: string;
   onClose: () => void;
   footer?: ReactNode;
+  /** While it returns true, touches are consumed, so a double tap cannot run an action twice. */
+  isClosing: () => boolean;
 }
 
-export function SheetContent({ title, onClose, footer, children }: SheetContentProps): ReactNode {
+export function SheetContent({
+  title,
+  onClose,
+  footer,
+  isClosing,
+  children,
+}: SheetContentProps): ReactNode {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -46,7 +54,11 @@ export function SheetContent({ title, onClose, footer, children }: SheetContentP
 
   // The sheet takes the height of the scrolling content, so the footer overlays its padding.
   return (
-    <View onAccessibilityEscape={onClose} style={styles.container}>
+    <View
+      onAccessibilityEscape={onClose}
+      onStartShouldSetResponderCapture={isClosing}
+      style={styles.container}
+    >
       <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
         <View
           ref={contentRef}

@@ -94,7 +94,12 @@ function OpenSheet({
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >
-      <SheetContent title={title} onClose={requestClose} footer={footer}>
+      <SheetContent
+        title={title}
+        onClose={requestClose}
+        footer={footer}
+        isClosing={() => onCloseRef.current === null}
+      >
         {children}
       </SheetContent>
     </BottomSheetModal>

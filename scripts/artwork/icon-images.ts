@@ -10,16 +10,16 @@ interface IconImage {
 
 const ICON_PALETTES: Record<AppIcon, { top: string; bottom: string; disc: string; leaf: string }> =
   {
-    default: { top: '#15803D', bottom: '#0B5D37', disc: '#F0FDF4', leaf: '#F59E0B' },
-    autumn: { top: '#FBA33C', bottom: '#E2571E', disc: '#FFF4DB', leaf: '#DC3D12' },
+    default: { top: '#DCFCE7', bottom: '#A7F3C0', disc: '#FAFFF5', leaf: '#F59E0B' },
+    autumn: { top: '#FFD88A', bottom: '#FBA33C', disc: '#FFF4DB', leaf: '#DC3D12' },
     night: { top: '#1E2A5A', bottom: '#0B1020', disc: '#2F3F7A', leaf: '#FDE68A' },
-    blossom: { top: '#F9A8D4', bottom: '#EC6FB0', disc: '#FFF1F7', leaf: '#EC4899' },
+    blossom: { top: '#FCD5E8', bottom: '#F9A8D4', disc: '#FFF1F7', leaf: '#EC4899' },
   };
 
 /** The eye white, mouth and stripes, which are holes in a single-colour icon. */
 const CUTOUT_COLORS = ['#FFFFFF', '#0B5D37', '#4ADE80'];
 /** Android masks an adaptive icon to a circle of 66/108 of its width. */
-const ADAPTIVE_SCALE = 0.62;
+const ADAPTIVE_SCALE = 0.68;
 
 function centerArtwork(artwork: string, scale: number): string {
   return `<g transform="translate(120 120) scale(${scale}) translate(-103 -82)">${artwork}</g>`;
@@ -29,14 +29,17 @@ function drawAppIcon(mascot: string, appIcon: AppIcon): string {
   const { top, bottom, disc, leaf } = ICON_PALETTES[appIcon];
   const branch = `
     <path d="M-40 140C40 120 130 130 250 112" stroke="#8A5A36" stroke-width="12"/>
-    <path transform="translate(146 128) rotate(160)" d="M0 0C-15-7-13-26 0-39 13-26 15-7 0 0Z" fill="${leaf}"/>`;
+    <g transform="translate(150 126) rotate(155)">
+      <path d="M0 0C-15-7-13-26 0-39 13-26 15-7 0 0Z" fill="${leaf}"/>
+      <path d="M0-5V-28" stroke="${disc}" stroke-width="1.5" stroke-linecap="round"/>
+    </g>`;
   return `
     <linearGradient id="background" x2="0" y2="1">
       <stop stop-color="${top}"/><stop offset="1" stop-color="${bottom}"/>
     </linearGradient>
     <rect width="240" height="240" fill="url(#background)"/>
-    <circle cx="120" cy="120" r="103" fill="${disc}"/>
-    ${centerArtwork(branch + mascot, 0.92)}`;
+    <circle cx="140" cy="104" r="84" fill="${disc}"/>
+    ${centerArtwork(branch + mascot, 1.06)}`;
 }
 
 function drawSilhouette(mascot: string, scale: number): string {

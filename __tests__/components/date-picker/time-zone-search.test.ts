@@ -16,6 +16,7 @@ describe('searchCities', () => {
     ['san fran', 'America/Los_Angeles'],
     [' MUMBAI ', 'Asia/Kolkata'],
     ['Inverness', 'Europe/London'],
+    ['são p', 'America/Sao_Paulo'],
     ['utc', 'UTC'],
   ])('finds the zone of "%s"', (query, expectedTimeZone) => {
     expect(searchCities(query, [])[0].timeZone).toBe(expectedTimeZone);

@@ -1,7 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Mascot } from '@/components/mascot/mascot';
 import { OUTFITS } from '@/domain/settings';
+
+jest.mock('react-native-reanimated', () => ({ useReducedMotion: jest.fn() }));
 
 function getAnimationProps() {
   return screen.getByTestId('mascot', { includeHiddenElements: true }).props;
@@ -13,6 +16,15 @@ function getOutfitLayerNames() {
 }
 
 describe('Mascot', () => {
+  it.each([
+    [true, false],
+    [false, true],
+  ])('sets autoPlay to %s when reduced motion is %s', async (expectedAutoPlay, isMotionReduced) => {
+    jest.mocked(useReducedMotion).mockReturnValueOnce(isMotionReduced);
+    await render(<Mascot width={200} />);
+    expect(getAnimationProps().autoPlay).toBe(expectedAutoPlay);
+  });
+
   it('has no outfit layer by default', async () => {
     await render(<Mascot width={200} />);
     expect(getOutfitLayerNames()).toEqual([]);
