@@ -44,18 +44,20 @@ export async function countArchivedLeaves(connection: SqlConnection, now: number
   return leafCount;
 }
 
-/** Counts the leaves that were active and then archived by time in the interval (startAt, endAt]. */
-export async function countAutoArchivedLeaves(
+/** Finds the leaves that were active until time archived them in the interval (startAt, endAt]. */
+export async function findAutoArchivedLeaves(
   connection: SqlConnection,
   startAt: number,
   endAt: number,
-): Promise<number> {
-  const [{ leafCount }] = await connection.selectRows<{ leafCount: number }>(
-    `SELECT count(*) AS leafCount FROM leaves WHERE archive_at > ? AND archive_at <= ?
+): Promise<{ leafCount: number; latestLeaf: Leaf } | null> {
+  // With max(), SQLite takes `data` from the row that holds the maximum.
+  const [{ leafCount, data }] = await connection.selectRows<{ leafCount: number; data: string }>(
+    `SELECT count(*) AS leafCount, max(archive_at), data FROM leaves
+     WHERE archive_at > ? AND archive_at <= ?
      AND archive_at > last_imported_at AND data ->> 'archiveReason' != 'manual'`,
     [startAt, endAt],
   );
-  return leafCount;
+  return leafCount === 0 ? null : { leafCount, latestLeaf: JSON.parse(data) as Leaf };
 }
 
 /** Returns the archived leaves that the free tier can still open, most recently archived first. */

@@ -4,9 +4,12 @@ import { createQueryFn } from '@/store/api/create-query-fn';
 import { databaseApi } from '@/store/api/database-api';
 import {
   getArchivedCount,
+  getArchiveNotice,
   getArchivePage,
   listFreeArchivedSummaries,
+  type ArchiveNotice,
 } from '@/workflows/archive/archive-queries';
+import { searchLeaves, type SearchPage } from '@/workflows/archive/search-leaves';
 
 const archiveApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -15,6 +18,17 @@ const archiveApi = databaseApi.injectEndpoints({
       queryFn: createQueryFn((context, { pageParam }: { pageParam: ArchiveCursor | null }) =>
         getArchivePage(context, pageParam),
       ),
+      providesTags: ['Database'],
+    }),
+    searchLeaves: build.infiniteQuery<SearchPage, string, number>({
+      infiniteQueryOptions: { initialPageParam: 0, getNextPageParam: (page) => page.nextOffset },
+      queryFn: createQueryFn((context, request: { queryArg: string; pageParam: number }) =>
+        searchLeaves(context, request.queryArg, request.pageParam),
+      ),
+      providesTags: ['Database'],
+    }),
+    getArchiveNotice: build.query<ArchiveNotice | null, number | null>({
+      queryFn: createQueryFn(getArchiveNotice),
       providesTags: ['Database'],
     }),
     getArchivedCount: build.query<number, void>({
@@ -30,6 +44,8 @@ const archiveApi = databaseApi.injectEndpoints({
 
 export const {
   useListArchivePagesInfiniteQuery,
+  useSearchLeavesInfiniteQuery,
+  useGetArchiveNoticeQuery,
   useGetArchivedCountQuery,
   useListFreeArchivedLeavesQuery,
 } = archiveApi;

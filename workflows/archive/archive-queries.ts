@@ -1,5 +1,6 @@
 import {
   countArchivedLeaves,
+  findAutoArchivedLeaves,
   listArchivedLeavesWithFreeAccess,
   selectArchivePage,
   type ArchiveCursor,
@@ -9,6 +10,11 @@ import type { LeafSummary } from '@/domain/leaf-summary';
 import { requirePro } from '@/workflows/leaves/leaf-authorization';
 import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
 import { getTierContext, type WorkflowContext } from '@/workflows/workflow-context';
+
+export interface ArchiveNotice {
+  leafCount: number;
+  latestLeaf: LeafSummary;
+}
 
 export async function getArchivePage(
   context: WorkflowContext,
@@ -28,4 +34,14 @@ export async function listFreeArchivedSummaries(context: WorkflowContext): Promi
   const { isPro, now } = getTierContext(context);
   if (isPro) return [];
   return summarizeLeaves(context, await listArchivedLeavesWithFreeAccess(context.database, now));
+}
+
+/** Returns null when time has archived no leaf since `lastVisitAt`. */
+export async function getArchiveNotice(
+  context: WorkflowContext,
+  lastVisitAt: number | null,
+): Promise<ArchiveNotice | null> {
+  const now = context.services.clock.getTime();
+  const result = await findAutoArchivedLeaves(context.database, lastVisitAt ?? 0, now);
+  return result && { ...result, latestLeaf: summarizeLeaves(context, [result.latestLeaf])[0] };
 }

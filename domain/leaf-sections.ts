@@ -1,0 +1,50 @@
+import { formatDate } from '@/domain/date-format';
+import { createDateValue, type TimeContext } from '@/domain/date-value';
+import type { LeafSchedule } from '@/domain/leaf';
+import { getLeafTone } from '@/domain/leaf-status';
+import type { LeafSummary } from '@/domain/leaf-summary';
+import { getLeafState } from '@/domain/lifecycle';
+import { getDayOffset } from '@/domain/relative-time';
+
+const DAYS_PER_WEEK = 7;
+
+export type SectionRow =
+  | { type: 'heading'; key: string; title: string }
+  | { type: 'leaf'; key: string; leaf: LeafSummary };
+
+export type SectionTitleGetter = (leaf: LeafSchedule, time: TimeContext) => string;
+
+/** Ignores `archiveAt`, so a leaf stays in its section during its exit animation. */
+export function getHomeSectionTitle({ dueAt }: LeafSchedule, time: TimeContext): string {
+  if (dueAt === null) return 'Any time';
+  const tone = getLeafTone({ dueAt, archiveAt: null, archiveReason: null }, time.now);
+  if (tone === 'due') return 'Ripe now';
+  return tone === 'upcoming' ? 'Ripening' : 'Later';
+}
+
+export function getArchiveSectionTitle(leaf: LeafSchedule, time: TimeContext): string {
+  const archiveAt = leaf.archiveAt ?? time.now;
+  const dayCount = -getDayOffset(archiveAt, time);
+  if (dayCount <= 1) return dayCount === 1 ? 'Fell yesterday' : 'Fell today';
+  if (dayCount <= DAYS_PER_WEEK) return 'Fell in the past week';
+  const { date } = createDateValue(archiveAt, time.timeZone);
+  return `Fell in ${formatDate(date, 'monthAndYear', time.locale)}`;
+}
+
+export function getSearchSectionTitle(leaf: LeafSchedule, time: TimeContext): string {
+  return getLeafState(leaf, time.now) === 'archived' ? 'On the ground' : 'On your tree';
+}
+
+/** Inserts a heading wherever the title changes. `titles[index]` belongs to `leaves[index]`. */
+export function createSectionRows(
+  leaves: readonly LeafSummary[],
+  titles: readonly string[],
+): SectionRow[] {
+  let headingCount = 0;
+  return leaves.flatMap((leaf, index): SectionRow[] => {
+    const leafRow: SectionRow = { type: 'leaf', key: leaf.id, leaf };
+    if (titles[index] === titles[index - 1]) return [leafRow];
+    headingCount += 1;
+    return [{ type: 'heading', key: `heading ${headingCount}`, title: titles[index] }, leafRow];
+  });
+}
