@@ -38,21 +38,27 @@ const MAX_NAME_WORD_COUNT = 4;
 const NAME_GAP = /^(?:[ '/-]|\. ?)$/;
 const ROUTE_BEFORE = /\b([A-Z]{3})(?: to | TO |[^\w,.:]{1,4})$/;
 const ROUTE_AFTER = /^(?: to | TO |[^\w,.:]{1,4})([A-Z]{3})\b/;
+const DATE_START = /^[,.]? (?:[a-z]{3,9} )?\d\d?(?![\d:])/i;
 const TIME_OR_TERMINAL = /\d\d?:\d\d(?: ?[ap]m)?|\bT\d\b|\+\d|^(?:from|to)\b/gi;
+
+export function isUnambiguousCode(code: string): boolean {
+  return isMajorCode(code) && !WORD_CODES.has(code);
+}
 
 function isCodeInContext(code: string, text: string, index: number): boolean {
   if (ABBREVIATIONS.has(code)) return false;
-  const isMajor = isMajorCode(code);
-  if (isMajor && !WORD_CODES.has(code)) return true;
+  if (isUnambiguousCode(code)) return true;
   const [prefix, suffix] = [getPrefix(text, index), text.slice(index + 3, index + 40)];
-  const followsTime = /\d(?: ?[ap]m)? \(?$/i.test(prefix);
-  if (code === 'IST' && followsTime) return false;
+  const followsTime = /:\d\d(?: ?[ap]m| ?hrs)? \(?$/i.test(prefix) && !/^ istanbul/i.test(suffix);
+  if ((code === 'IST' && followsTime) || (code === 'SAT' && DATE_START.test(suffix))) return false;
   if (prefix.endsWith('(') && suffix.startsWith(')')) return true;
   const partnerCodes = [ROUTE_BEFORE.exec(prefix)?.[1], ROUTE_AFTER.exec(suffix)?.[1]];
   if (partnerCodes.some((partnerCode = '') => isMajorCode(partnerCode))) return true;
   const otherText = (prefix + suffix).replace(TIME_OR_TERMINAL, '');
   // Capitals set a code apart only in text of mixed case.
-  return !/\w/.test(otherText) || (isMajor && code !== 'SAT' && /[a-z]{2}/.test(otherText));
+  return (
+    !/\w/.test(otherText) || (isMajorCode(code) && code !== 'SAT' && /[a-z]{2}/.test(otherText))
+  );
 }
 
 export function createAirportLocation(airport: Airport): Location {

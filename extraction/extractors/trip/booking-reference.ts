@@ -1,6 +1,8 @@
 import type { LeafFields } from '@/domain/leaf-fields';
+import { findOuterColumnValues } from '@/extraction/extractors/trip/table-column';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
 import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
 
 const NOUN = /(?:reference|ref|code|number|no|id)\b\.?(?: (?:number|no|code)\b)?|#/;
@@ -19,12 +21,13 @@ const LABELS = [
 /** On trains and coaches the ticket number is what staff ask for. */
 const TICKET_LABEL = composePattern`\bticket(?: ${NOUN})?`;
 
-const VALUE =
-  /^(?:is\b)?[\s:*"]*(?:[a-z]+: |[a-z\d]{2}\/)?#?([a-z\d]+(?:[.-][a-z\d]+)*)(?![\w:/])/i;
+/** Skips the "is" of a sentence, and the issuer in "AMADEUS: K2M9QD" or "DL/GH7TY2". */
+const VALUE_PREFIX = /(?:is\b)?[\s:*"]*(?:(?:amadeus|sabre|galileo|airline): |[a-z\d]{2}\/)?#?/;
+const DIGIT_GROUPS = /\d{3,4}(?: \d{3,4}){1,3}\b/;
+const VALUE = composePattern`^${VALUE_PREFIX}(${DIGIT_GROUPS}|[a-z\d]+(?:[.-][a-z\d]+)*)(?![\w/]|:\d)`;
 const VALUE_LENGTH = { min: 5, max: 20 };
 const LETTERS_ONLY = /^[a-z]{6,7}$/i;
-const DATE_OR_QUANTITY = /^\d{1,2}[a-z]{3}(?:\d\d){0,2}$|^\d{1,4}[.-]\w{1,3}(?:[.-]\d{2,4})?$/i;
-const MONTH = /jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|[.-]/i;
+const DATE = composePattern`^\d\d?-?${MONTH_NAME}-?\d*$|^\d{1,4}[.-]\d\d?(?:[.-]\d{2,4})?$`;
 const WORD_ENDING = createWordPattern('\\w*[aeiou]\\w*(?:ed|ing)');
 /** Words of a reference's length that stand next to its label. */
 const LABEL_WORDS = createWordSet(`
@@ -37,7 +40,7 @@ export function parseBookingReference(text: string, isCaseKnown = true): string 
   const value = VALUE.exec(text.slice(0, 60))?.[1] ?? '';
   const reference = value.toUpperCase();
   if (value.length < VALUE_LENGTH.min || value.length > VALUE_LENGTH.max) return null;
-  if (/\d/.test(value)) return DATE_OR_QUANTITY.test(value) && MONTH.test(value) ? null : reference;
+  if (/\d/.test(value)) return DATE.test(value) ? null : reference;
   if (!LETTERS_ONLY.test(value) || (isCaseKnown && value !== reference)) return null;
   return LABEL_WORDS.has(reference) || WORD_ENDING.test(value) ? null : reference;
 }
@@ -50,8 +53,10 @@ export function findBookingReference(
   const parseValue = (text: string): string | null => parseBookingReference(text, isCaseKnown);
   for (const label of mode === 'flight' ? LABELS : [...LABELS, TICKET_LABEL]) {
     if (!label.test(document.text)) continue;
-    const reference = findLabelledValue(document, { label, parseValue });
-    if (reference !== null) return reference;
+    const query = { label, parseValue };
+    const reference =
+      findLabelledValue(document, query) ?? findOuterColumnValues(document, query).at(0)?.value;
+    if (reference) return reference;
   }
   return null;
 }

@@ -4,6 +4,12 @@ import type { DatePhrase } from '@/extraction/parsers/dates/date-phrase';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
 import { composePattern, findMatches } from '@/extraction/parsers/pattern';
 
+interface CompactTimeContext {
+  hasFlightNumber: boolean;
+  /** The label beside or over the text, or "". */
+  label: string;
+}
+
 const FOUR_DIGITS = /\b(?<![:./$£€₹]|\b\w{2,3}-)([01]\d|2[0-3])([0-5]\d)\b(?![:./]\d|-\d\d\b)/g;
 const TIME_LABEL = /\b(?:dep|arr|(?:depart|arriv|board)\w*|[es]t[ad])(?: time| at)?[:. ]+$/i;
 const RANGE_START = /^-\d{4}\b/;
@@ -14,11 +20,14 @@ const RESERVATION_SYSTEM_DATE = composePattern`\b\d\d${MONTH_NAME}`;
  * Finds times without a colon, such as "1905". They count only after a label, or beside a flight
  * number in a range or in a reservation system's line: "EY 289 09JAN AMDAUH 0505 0700".
  */
-export function findCompactTimes(text: string, hasFlightNumber: boolean): DatePhrase[] {
+export function findCompactTimes(
+  text: string,
+  { hasFlightNumber, label }: CompactTimeContext,
+): DatePhrase[] {
   return findMatches(text, FOUR_DIGITS)
     .filter(({ index }) => {
       const prefix = getPrefix(text, index);
-      if (TIME_LABEL.test(prefix)) return true;
+      if (TIME_LABEL.test(prefix || `${label} `)) return true;
       if (!hasFlightNumber || /\d:\d\d/.test(text)) return false;
       const isInRange = RANGE_END.test(prefix) || RANGE_START.test(text.slice(index + 4));
       return isInRange || RESERVATION_SYSTEM_DATE.test(prefix);

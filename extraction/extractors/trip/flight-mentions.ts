@@ -1,6 +1,7 @@
 import { findAirlineDesignator } from '@/extraction/extractors/trip/airlines';
 import {
   findFlightNumbers,
+  findUnlistedFlightNumbers,
   FLIGHT_LABEL,
   parseFlightNumber,
   type FlightNumberMatch,
@@ -16,7 +17,7 @@ const CODESHARE_PREFIX = /\b(?:(?:operated|marketed|sold) (?:by|as)|codeshare)\b
 /** Gate "B61" and booking reference "BA1234" have the form of a flight number. */
 const OTHER_LABEL = createWordPattern(`
   gate(?: (?:is|has|now|changed|moved|from|to|\\w\\d+))*, seat, pnr, ref, reference, confirmation,
-  locator, aircraft, membership, flyer`);
+  locator, (?:booking|reservation) code, aircraft, membership, flyer`);
 const OTHER_LABEL_PREFIX = composePattern`${OTHER_LABEL}[:# ]*$`;
 
 function isOwnFlight(document: ScreenDocument, mention: FlightMention): boolean {
@@ -26,6 +27,10 @@ function isOwnFlight(document: ScreenDocument, mention: FlightMention): boolean 
   if (CODESHARE_PREFIX.test(linePrefix) || OTHER_LABEL_PREFIX.test(linePrefix)) return false;
   const isGateLike = text === line.text && /^[a-z]\d\d$/i.test(text);
   return !isGateLike || findLabelText(document, line, (label) => FLIGHT_LABEL.test(label)) !== '';
+}
+
+function hasOtherLabel(document: ScreenDocument, { line }: FlightMention): boolean {
+  return findLabelText(document, line, (text) => !/\d/.test(text) && OTHER_LABEL.test(text)) !== '';
 }
 
 function findLabelledFlightNumbers(document: ScreenDocument): Map<TextLine, string> {
@@ -52,4 +57,11 @@ export function findFlightMentions(document: ScreenDocument): FlightMention[] {
     });
   });
   return mentions.filter((mention) => isOwnFlight(document, mention));
+}
+
+/** Finds numbers of airlines that the table lacks. Only a route makes such text a flight number. */
+export function findUnlistedFlightMentions(document: ScreenDocument): FlightMention[] {
+  return collectMentions(document, ({ text }) => findUnlistedFlightNumbers(text)).filter(
+    (mention) => isOwnFlight(document, mention) && !hasOtherLabel(document, mention),
+  );
 }

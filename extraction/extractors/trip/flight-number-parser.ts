@@ -38,6 +38,8 @@ const FLIGHT_PREFIX = composePattern`(?:${FLIGHT_LABEL}|\bair(?:lines|ways)|${AI
 const SHORT_WORD = createWordPattern('to, at, on, in, is, of, by, no, for, and, was, has, the');
 const LABELLED_NUMBER = /^([a-z\d]{2}|[a-z]{3}) ?-? ?([\dOIl]{1,4})(?![\w:])/i;
 const BARE_NUMBER = composePattern`^(\d{1,4})${NUMBER_END}`;
+const UNLISTED_NUMBER = /^(?:[A-Z]{2}|\d[A-Z] ?)\d{3,4}$/;
+const NON_DESIGNATOR = composePattern`${SHORT_WORD}|usd|eur|gbp|aud|inr|rs|seq|row|pnr`;
 const AIRCRAFT_TYPE = /^A3[0-8]\d$/i;
 
 export function formatFlightNumber(designator: string, digits: string): string {
@@ -67,6 +69,20 @@ export function findFlightNumbers(text: string): FlightNumberMatch[] {
   return findMatches(text, NAMED_AIRLINE_NUMBER).map((match) =>
     createMatch(match, formatFlightNumber(findAirlineDesignator(match[0]) ?? '', match[1])),
   );
+}
+
+export function findUnlistedFlightNumbers(text: string): FlightNumberMatch[] {
+  return findMatches(text, CANDIDATE)
+    .filter(([number, designator]) => {
+      const isAlone = number === text && !/^[a-z]\d+$/i.test(number);
+      return (
+        (isAlone || UNLISTED_NUMBER.test(number)) &&
+        !NON_DESIGNATOR.test(designator) &&
+        designator === designator.toUpperCase() &&
+        /\d\d$/.test(number)
+      );
+    })
+    .map((match) => createMatch(match, formatFlightNumber(match[1], match[3])));
 }
 
 /**

@@ -21,8 +21,9 @@ function isSameLeg({ fields: first }: Leg, { fields: second }: Leg): boolean {
 function mergeLegs(leg: Leg, repetition: Leg): Leg {
   const knownEntries = Object.entries(leg.fields).filter(([, value]) => value !== null);
   const fields = { ...repetition.fields, ...Object.fromEntries(knownEntries) };
-  if (leg.fields.departAt?.time || !repetition.fields.departAt?.time) return { ...leg, fields };
-  return { ...repetition, fields: { ...fields, departAt: repetition.fields.departAt } };
+  const { departAt, arriveAt } = repetition.fields;
+  if (!departAt?.time || leg.fields.departAt?.time) return { ...leg, fields };
+  return { ...repetition, fields: { ...fields, departAt, arriveAt } };
 }
 
 /** Merges a leg's summary with its details, and sorts the legs by departure. */

@@ -64,6 +64,20 @@ function areDatesAbove(dates: DateMention[], anchors: (Mention | null)[]): boole
   return getGap(above) <= getGap(below) + HEADING_TOLERANCE;
 }
 
+/** Two dates over two times are a table that was read cell by cell, so the first is the departure's. */
+function findFirstOfPair(
+  dates: DateMention[],
+  date: DateMention,
+  { departure, arrival }: LegOutline,
+): DateMention {
+  const previous = dates[dates.indexOf(date) - 1];
+  if (!previous || !departure || !arrival) return date;
+  const isTable = [previous, date, departure].every(
+    (mention, index) => getRowDistance(mention, arrival) === 3 - index,
+  );
+  return isTable ? previous : date;
+}
+
 /** The arrival's date stands to its time as the departure's date does to the departure time. */
 function findArrivalDate(
   { departure, arrival }: LegOutline,
@@ -90,9 +104,11 @@ export function findLegDates(outlines: LegOutline[], schedule: ScheduleMention[]
   );
   const anchors = outlines.map(getAnchor);
   const side = areDatesAbove(candidates, anchors) ? 'above' : 'below';
-  const departureDates = outlines.map(({ departure }, index) =>
-    hasDate(departure) ? departure : (findNearestDates(candidates, anchors, index)[side] ?? null),
-  );
+  const departureDates = outlines.map(({ departure }, index) => {
+    if (hasDate(departure)) return departure;
+    const date = findNearestDates(candidates, anchors, index)[side] ?? null;
+    return date && side === 'above' ? findFirstOfPair(candidates, date, outlines[index]) : date;
+  });
   const unusedDates = dates.filter((date) => !departureDates.includes(date));
   return outlines.map((outline, index) => ({
     departureDate: departureDates[index],

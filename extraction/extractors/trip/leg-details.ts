@@ -1,5 +1,8 @@
 import { listRowIndexes, type LegOutline } from '@/extraction/extractors/trip/leg-outlines';
 import { DETAIL_QUERIES, type DetailName } from '@/extraction/extractors/trip/detail-parsers';
+import type { FlightMention } from '@/extraction/extractors/trip/flight-mentions';
+import { isCaption } from '@/extraction/extractors/trip/mention';
+import { findOuterColumnValues } from '@/extraction/extractors/trip/table-column';
 import { getCenterX } from '@/extraction/layout/box';
 import { findLabelledValues, type LabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
@@ -7,17 +10,19 @@ import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-docume
 export type LegDetails = Record<DetailName, string | null>;
 
 const ARRIVAL_HEADING = /^arriv\w+/i;
+/** "Heathrow T5" has no label. */
+const TERMINAL_SUFFIX = /^[ ,()-]{1,3}T(\d)\b/i;
 const MAX_ARRIVAL_ROW_DISTANCE = 2;
 
-/** Returns the index of the leg that names its flight on the row of `line`, else of the leg above. */
+/** Returns the index of the leg whose flight is named on the row of `line`, else of the leg above. */
 export function findLegIndex(
-  document: ScreenDocument,
   outlines: LegOutline[],
+  flights: FlightMention[],
   line: TextLine,
 ): number {
-  const rowText = document.rows[line.rowIndex].text.replaceAll(' ', '');
+  const rowFlight = flights.find((flight) => flight.line.rowIndex === line.rowIndex);
   const namedIndex = outlines.findIndex(
-    ({ flight }) => flight && rowText.includes(flight.flightNumber.replace(' ', '')),
+    ({ flight }) => flight && flight.flightNumber === rowFlight?.flightNumber,
   );
   if (namedIndex !== -1) return namedIndex;
   const startedLegs = outlines.filter(
@@ -66,15 +71,30 @@ function findValues(document: ScreenDocument, name: DetailName): LabelledValue<s
     return value === null ? [] : { value, labelLine: line, valueLine: line };
   });
   const lines = paragraphs.flatMap((paragraph) => paragraph.lines);
-  return [...sentenceValues, ...findLabelledValues(document, { label, parseValue, lines })];
+  const query = { label, parseValue, lines };
+  const columnValues = name === 'seat' ? findOuterColumnValues(document, query) : [];
+  // A gate that is not announced yet is blank, and the value over its label is another field's.
+  const labelledValues = findLabelledValues(document, query).filter(
+    ({ labelLine, valueLine }) =>
+      valueLine.rowIndex >= labelLine.rowIndex || isCaption(document, valueLine, labelLine),
+  );
+  return [...sentenceValues, ...labelledValues, ...columnValues];
 }
 
 /** Returns the departure gate, the departure terminal and the seat of each outline. */
-export function findLegDetails(document: ScreenDocument, outlines: LegOutline[]): LegDetails[] {
-  const details = outlines.map((): LegDetails => ({ gate: null, seat: null, terminal: null }));
+export function findLegDetails(
+  document: ScreenDocument,
+  outlines: LegOutline[],
+  flights: FlightMention[],
+): LegDetails[] {
+  const details = outlines.map(({ origin }): LegDetails => ({
+    gate: null,
+    seat: null,
+    terminal: TERMINAL_SUFFIX.exec(origin?.suffix ?? '')?.[1] ?? null,
+  }));
   for (const name of ['gate', 'seat', 'terminal'] as const) {
     for (const result of findValues(document, name)) {
-      const legIndex = findLegIndex(document, outlines, result.valueLine);
+      const legIndex = findLegIndex(outlines, flights, result.valueLine);
       if (isAtDestination(document, outlines[legIndex], name, result)) continue;
       details[legIndex][name] ??= result.value;
     }

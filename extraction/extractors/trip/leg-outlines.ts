@@ -2,7 +2,7 @@ import type { FlightMention } from '@/extraction/extractors/trip/flight-mentions
 import type { LocationMention } from '@/extraction/extractors/trip/location-mentions';
 import { getRowDistance, type Mention } from '@/extraction/extractors/trip/mention';
 import { assignInOrder } from '@/extraction/extractors/trip/ordered-assignment';
-import { refineLocation, type Route } from '@/extraction/extractors/trip/routes';
+import { isSameLocation, refineLocation, type Route } from '@/extraction/extractors/trip/routes';
 import { findTimePairs, type TimePair } from '@/extraction/extractors/trip/time-pairs';
 import type { TripMentions } from '@/extraction/extractors/trip/trip-mentions';
 
@@ -15,7 +15,7 @@ export interface LegOutline extends TimePair {
 
 const MAX_LEG_COUNT = 16;
 /** Costs are in rows. */
-const COSTS = { unassigned: 40, routeWithoutCodes: 1.5, perRowFromTime: 0.1, smallAirport: 3 };
+const COSTS = { unassigned: 40, routeWithoutCodes: 1.5, perRowFromTime: 0.1, obscureCodes: 3 };
 export const EMPTY_OUTLINE: LegOutline = {
   departure: null,
   arrival: null,
@@ -47,12 +47,14 @@ function getEndpointCost(
   location: LocationMention,
   time: Mention | null,
 ): number {
-  const isSmallAirport = location.isCode && !location.airports[0].isMajor;
+  const isObscureCode = location.isCode
+    ? !location.airports[0].isMajor
+    : !/[a-z]/.test(location.name);
   return (
     getDistance(outline, location) / 2 +
     (time === null ? 0 : COSTS.perRowFromTime * getRowDistance(location, time)) +
     (location.isCode ? 0 : COSTS.routeWithoutCodes / 2) +
-    (isSmallAirport ? COSTS.smallAirport / 2 : 0)
+    (isObscureCode ? COSTS.obscureCodes / 2 : 0)
   );
 }
 
@@ -99,7 +101,11 @@ function findPartialRoute({ locations }: TripMentions): Pick<LegOutline, 'origin
     const location = locations.find((mention) => mention.role === role);
     return location ? refineLocation(location, locations) : null;
   };
-  return { origin: findByRole('origin'), destination: findByRole('destination') };
+  const destination = findByRole('destination');
+  const otherCode = locations.find(
+    (location) => location.isCode && destination && !isSameLocation(location, destination),
+  );
+  return { origin: findByRole('origin') ?? otherCode ?? null, destination };
 }
 
 /** Groups the mentions into at least one leg, in reading order. A leg can occur more than once. */

@@ -17,6 +17,7 @@ import { formatMinutes, NOON_MINUTES, parseMinutes } from '@/extraction/parsers/
 export interface ScheduleSource extends TimePair, LegDates {
   boarding: ScheduleMention | null;
   barcodeDate: string | null;
+  hasGate: boolean;
   originTimeZone: string;
   destinationTimeZone: string;
   /** The end of the leg before, which dates a leg that prints no date. */
@@ -53,7 +54,9 @@ function resolveDeparture(document: ScreenDocument, source: ScheduleSource): Dat
   const time = departure?.time ?? null;
   if (date !== undefined) return { date, time, timeZone };
   const earliestTime = time ?? boarding?.time;
-  if (!earliestTime) return null;
+  // A gate is announced only on the day of departure.
+  if (!earliestTime)
+    return source.hasGate ? { date: document.dateContext.referenceDate, time, timeZone } : null;
   const { arrival, arrivalDate, destinationTimeZone } = source;
   let timestamp = previousEnd
     ? getStartTimestamp(previousEnd)
@@ -71,11 +74,15 @@ function resolveDeparture(document: ScreenDocument, source: ScheduleSource): Dat
 
 function resolveArrival(
   document: ScreenDocument,
-  { arrival, arrivalDate, destinationTimeZone: timeZone }: ScheduleSource,
+  { departure, arrival, arrivalDate, destinationTimeZone: timeZone }: ScheduleSource,
   departAt: DateValue | null,
 ): DateValue | null {
   if (!arrival?.time) return null;
-  const dayOffset = findDayOffset(document, arrival);
+  // When the departure has an offset too, both count from the first leg's day.
+  const dayOffset =
+    /^ ?\(?\+\d/.test(departure?.suffix ?? '') && !arrival.isRangeEnd
+      ? null
+      : findDayOffset(document, arrival);
   const date = arrivalDate?.date ?? (departAt && dayOffset && addDays(departAt.date, dayOffset));
   const printedValue = date ? { date, time: arrival.time, timeZone } : null;
   if (departAt === null) return printedValue;
@@ -84,11 +91,17 @@ function resolveArrival(
   return findNextOccurrence(arrival.time, timeZone, departureTimestamp);
 }
 
-/** Boarding at 23:40 for a departure at 00:20 is on the day before. */
-function resolveBoarding(time: string | null, departAt: DateValue | null): DateValue | null {
-  if (time === null || departAt === null) return null;
-  const minutesAfterDeparture = parseMinutes(time) - parseMinutes(departAt.time ?? time);
-  return shiftDate({ ...departAt, time }, minutesAfterDeparture > NOON_MINUTES ? -1 : 0);
+/** Boarding at 23:40 for 00:20 is on the day before, and "5:10" for 17:45 is in the afternoon. */
+function resolveBoarding(
+  boarding: ScheduleMention | null,
+  departAt: DateValue | null,
+): DateValue | null {
+  if (!boarding?.time || departAt === null) return null;
+  const minutes = parseMinutes(boarding.time);
+  const leadMinutes = parseMinutes(departAt.time ?? boarding.time) - minutes;
+  const isAfternoon = boarding.isMeridiemMissing && leadMinutes >= NOON_MINUTES;
+  const time = isAfternoon ? formatMinutes(minutes + NOON_MINUTES) : boarding.time;
+  return shiftDate({ ...departAt, time }, leadMinutes < -NOON_MINUTES ? -1 : 0);
 }
 
 function findDepartureDoubts(
@@ -119,7 +132,7 @@ export function resolveSchedule(document: ScreenDocument, source: ScheduleSource
   return {
     departAt,
     arriveAt,
-    boardingAt: resolveBoarding(source.boarding?.time ?? null, departAt),
+    boardingAt: resolveBoarding(source.boarding, departAt),
     uncertainFields: departAt === null ? [] : findDepartureDoubts(document, source, departAt),
   };
 }

@@ -15,6 +15,7 @@ import {
 import { resolveSchedule } from '@/extraction/extractors/trip/leg-schedule';
 import { findPassengerName } from '@/extraction/extractors/trip/passenger-name';
 import { resolveRoute } from '@/extraction/extractors/trip/leg-route';
+import { removeReplacedLegs } from '@/extraction/extractors/trip/replaced-legs';
 import { findTripMentions } from '@/extraction/extractors/trip/trip-mentions';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 
@@ -40,11 +41,11 @@ function matchOutlines(barcodeLegs: BarcodeLeg[], outlines: LegOutline[]): LegOu
 export function findLegs(document: ScreenDocument): Leg[] {
   const mentions = findTripMentions(document);
   const barcodeLegs = findBarcodeLegs(document);
-  const textOutlines = findLegOutlines(mentions);
+  const textOutlines = removeReplacedLegs(document, findLegOutlines(mentions));
   const outlines = barcodeLegs.length > 0 ? matchOutlines(barcodeLegs, textOutlines) : textOutlines;
   const mode = barcodeLegs.length > 0 ? 'flight' : (mentions.mode ?? 'flight');
   const dates = findLegDates(outlines, mentions.schedule);
-  const details = findLegDetails(document, outlines);
+  const details = findLegDetails(document, outlines, mentions.flights);
   const boardingTimes = mentions.schedule.filter(({ role, time }) => role === 'boarding' && time);
   const bookingReference = findBookingReference(document, mode);
   const passengerName = findPassengerName(document);
@@ -58,7 +59,10 @@ export function findLegs(document: ScreenDocument): Leg[] {
       ...dates[index],
       ...timeZones,
       boarding:
-        boardingTimes.find(({ line }) => findLegIndex(document, outlines, line) === index) ?? null,
+        boardingTimes.find(
+          ({ line }) => findLegIndex(outlines, mentions.flights, line) === index,
+        ) ?? null,
+      hasGate: details[index].gate !== null,
       barcodeDate: barcodeLeg?.date ?? null,
       previousEnd: previous?.arriveAt ?? previous?.departAt ?? null,
     });

@@ -23,13 +23,15 @@ export interface LocationMention extends Location, Mention {
 
 const MAX_PARAGRAPH_LENGTH = 400;
 const ORIGIN_LABEL =
-  /\b(?:from|origin|source|boarding (?:point|station|at)|departure station)[: ]*$/i;
+  /\b(?:fro?m|origin|source|boarding (?:point|station|at)|departure station)[: ]*$/i;
 const DESTINATION_LABEL = /\b(?:to|upto|destination|drop(?:ping)? point|arrival station)[: ]*$/i;
 const NON_ENDPOINT_WORD = createWordPattern(`
   via, (?:stop|layover|stopover|change|connection|connect|transfer)s?(?: planes)?(?: in| at)?, air,
   dear, hi, hello, mrs?, ms, miss, passenger, traveller, name, (?:hotels?|weather|cars?) in`);
 const NON_ENDPOINT_PREFIX = composePattern`(?<!non.?)${NON_ENDPOINT_WORD}[:, (]*$`;
 const NON_ENDPOINT_SUFFIX = /^ (?:air(?:lines|ways)?|(?:local )?time|layover)\b/i;
+const VEHICLE_PREFIX =
+  /\b(?:your|\d\d|[ap]m) (?:\w+ )?(?:train|coach|bus|ferry|trip|ticket|service) to $/i;
 const PERSON_LABEL = /^(?:passenger|traveller|traveler|name)s?(?: name)?:?$/i;
 const ROUTE_SEPARATOR = /^(?:, [A-Z]{2})?(?: \(\w+\))? ?(?:to|→|->|>|›|➔|➝|-) ?$/i;
 
@@ -111,14 +113,18 @@ export function findStationMentions(
       })),
     ),
   );
+  const hasBothRoles = ['origin', 'destination'].every((role) =>
+    names.some((name) => name.role === role),
+  );
   const stations = names.filter(
     (name, index) =>
-      name.role !== null ||
+      (name.role !== null && (hasBothRoles || VEHICLE_PREFIX.test(name.prefix))) ||
       isWrittenRoute(name, names[index + 1]) ||
       isWrittenRoute(names[index - 1], name),
   );
   const timedStations: LocationMention[] = [];
-  for (const time of schedule.filter((mention) => mention.time !== null)) {
+  const times = schedule.filter((mention) => mention.time !== null);
+  for (const time of times.length > 1 ? times : []) {
     const unusedNames = names.filter((name) => !timedStations.includes(name));
     const name = findNameAtTime(document, unusedNames, time);
     if (name) timedStations.push(name);

@@ -58,10 +58,10 @@ export function collectMentions<Value extends TextSpan>(
   return mentions.sort(compareMentions);
 }
 
-/** True when `label` is under `line` in a grid, and clearly nearer to it than to the next value. */
-function isCaption(document: ScreenDocument, line: TextLine, label: TextLine): boolean {
-  if (document.rows[label.rowIndex].lines.length === 1) return false;
-  const nextTop = findLineBelow(document, label)?.top ?? Infinity;
+/** True when `label` is under `line` in a grid, and clearly nearer to it than to the next row. */
+export function isCaption({ rows }: ScreenDocument, line: TextLine, label: TextLine): boolean {
+  if (rows[label.rowIndex].lines.length === 1) return false;
+  const nextTop = rows.at(label.rowIndex + 1)?.lines[0].top ?? Infinity;
   return label.top - line.bottom + getHeight(label) / 2 < nextTop - label.bottom;
 }
 

@@ -27,13 +27,17 @@ export function refineLocation(
   const position = locations.indexOf(location);
   const getDistance = (other: LocationMention): number =>
     getRowDistance(location, other) + Math.abs(locations.indexOf(other) - position - 0.25) / 100;
-  const [specific] = locations
-    .filter((other) => getRowDistance(location, other) <= MAX_REFINEMENT_ROW_DISTANCE)
+  const candidates = locations
     .filter((other) => other.isCode || other.airports.length < location.airports.length)
     .filter((other) => isSameLocation(location, other))
     .sort((first, second) => getDistance(first) - getDistance(second));
-  if (specific === undefined) return location;
-  return { ...location, name: specific.name, airports: specific.airports, isCode: specific.isCode };
+  if (candidates.length === 0) return location;
+  const { name, airports, isCode } = candidates[0];
+  if (getRowDistance(location, candidates[0]) <= MAX_REFINEMENT_ROW_DISTANCE) {
+    return { ...location, name, airports, isCode };
+  }
+  const isOnlyAirport = candidates.every((other) => other.airports[0] === airports[0]);
+  return isOnlyAirport ? { ...location, name, airports } : location;
 }
 
 /** In "Birmingham (BHM)" the code decides, although a larger city has the same name. */
@@ -70,15 +74,29 @@ function createRoute(first: LocationMention, second: LocationMention): Route | n
   return { origin: first, destination: second };
 }
 
+export function isCodeRoute({ origin, destination }: Route): boolean {
+  return origin.isCode && destination.isCode;
+}
+
+function isBetweenMinorCodes({ origin, destination }: Route): boolean {
+  return [origin, destination].every(
+    ({ isCode, airports, line }) => isCode && !airports[0].isMajor && line.text.length === 3,
+  );
+}
+
 /** Returns each pair of consecutive, different locations that can be a leg, in reading order. */
 export function findRoutes(mentions: LocationMention[]): Route[] {
   const locations = mentions
     .filter((mention, index) => !isOverriddenName(mention, mentions[index + 1]))
     .filter((_, index, all) => !isRepeatedPair(all, index) && !isRepeatedPair(all, index - 1))
     .map((mention) => refineLocation(mention, mentions));
-  const routes = locations
+  const pairs = locations
     .slice(1)
     .flatMap((location, index) => createRoute(locations[index], location) ?? []);
+  // Almost any three letters are the code of some airfield, including recognition noise.
+  const routes = pairs.every(isBetweenMinorCodes)
+    ? pairs
+    : pairs.filter((route) => !isBetweenMinorCodes(route));
   const isOnOneRow = ({ origin, destination }: Route): boolean =>
     getRowDistance(origin, destination) === 0;
   const routeRows = new Set(routes.filter(isOnOneRow).map(({ origin }) => origin.line.rowIndex));

@@ -1,8 +1,17 @@
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+import {
+  composePattern,
+  createGlobalPattern,
+  createWordPattern,
+  findMatches,
+} from '@/extraction/parsers/pattern';
 
 /** What a date or time means for the trip. A deadline or a booking date is `unrelated`. */
 export type ScheduleRole = 'departure' | 'arrival' | 'boarding' | 'unrelated';
 
+/** A status page prints a revised time beside the timetable's. */
+export type ScheduleStatus = 'revised' | 'timetable';
+
+const MAX_LABEL_WORD_COUNT = 4;
 const DEADLINE = createWordPattern(`
   clos(?:es?|ing|ure), ends?, opens?, (?:bag|baggage) ?drop, check-? ?in, latest, report(?:ing)?,
   (?:at|to) the (?:airport|gate|station|port), expires?, valid (?:until|till|to), cancel(?:lation)?`);
@@ -17,41 +26,34 @@ const CHANGED_FROM = /\b(?:changed|moved|delayed|rescheduled|retimed) from\b/;
 /** These words describe a value only when it follows closely. */
 const UNRELATED = composePattern`(?:${DEADLINE}|${RECORD_KEEPING}|${DURATION}|${FORMER_VALUE}|${CHANGED_FROM})(?:\W+(?:at|on|by|in|from|is|until|before|time|date|scheduled|departure|arrival|off|desk))*\W*$`;
 
-const ROLE_KEYWORDS: readonly { role: ScheduleRole; pattern: RegExp }[] = [
-  {
-    role: 'departure',
-    pattern: createWordPattern(`
-      dep, dept, depart\\w*, leav(?:es?|ing), take-? ?off, takes off, sails, [es]td, doj, pick-? ?up,
-      boarding (?:point|station|date), (?:delayed|rescheduled|retimed) (?:to|until|till)`),
-  },
-  {
-    role: 'arrival',
-    pattern: createWordPattern(
-      'arr, arriv\\w*, land(?:s|ing|ed)?, [es]ta, gets? in, drop(?:ping)?',
-    ),
-  },
-  {
-    role: 'boarding',
-    pattern: /\b(?<!on )board(?:s|ing)?\b(?! (?:pass|card|point|station|date))/i,
-  },
-];
-
-export const REVISION = createWordPattern(
-  'new, now, estimated, expected, actual, revised, delayed',
+const DEPARTURE = createWordPattern(`
+  dep, dept, depart\\w*, leav(?:es?|ing), take-? ?off, takes off, sails, [es]td, doj, pick-? ?up,
+  boarding (?:point|station|date), (?:delayed|rescheduled|retimed) (?:to|until|till)`);
+const ARRIVAL = createWordPattern(
+  'arr, arriv\\w*, land(?:s|ing|ed)?, [es]ta, gets? in, drop(?:ping)?',
 );
-export const TIMETABLE_VALUE = createWordPattern('scheduled, sched, planned');
+const BOARDING = /\b(?<!on )board(?:s|ing)?\b(?! (?:pass|card|group|zone))/;
+const REVISION = createWordPattern(`
+  new(?= dep| arr| time| board|:|$), now, estimated, expected, actual, revised, delayed, rescheduled`);
+const TIMETABLE_VALUE = createWordPattern('scheduled, sched, planned');
+const KEYWORD = createGlobalPattern(composePattern`(${DEPARTURE})|(${ARRIVAL})|${BOARDING}`);
 
 /** Returns the role that the last keyword of `text` gives to the value after it. */
 export function parseScheduleRole(text: string): ScheduleRole | null {
-  if (text === '') return null;
   if (UNRELATED.test(text)) return 'unrelated';
-  let role: ScheduleRole | null = null;
-  let remainingText = text;
-  for (;;) {
-    const keyword = ROLE_KEYWORDS.find(({ pattern }) => pattern.test(remainingText));
-    const match = keyword?.pattern.exec(remainingText);
-    if (!keyword || !match) return role;
-    role = keyword.role;
-    remainingText = remainingText.slice(match.index + match[0].length);
-  }
+  const match = findMatches(text, KEYWORD).at(-1);
+  if (match === undefined) return null;
+  if (match[1]) return 'departure';
+  return match[2] ? 'arrival' : 'boarding';
+}
+
+export function parseScheduleStatus(text: string): ScheduleStatus | null {
+  if (TIMETABLE_VALUE.test(text) && !/\bnow\b/i.test(text)) return 'timetable';
+  return REVISION.test(text) ? 'revised' : null;
+}
+
+export function isScheduleLabel(text: string): boolean {
+  const isSentence = text.split(' ').length > MAX_LABEL_WORD_COUNT && !text.endsWith(':');
+  if (isSentence || /\d/.test(text)) return false;
+  return parseScheduleRole(text) !== null || /^(?:scheduled|estimated|actual)/i.test(text);
 }

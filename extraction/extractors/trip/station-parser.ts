@@ -11,7 +11,7 @@ const STOP_WORDS = createWordSet(`
   a add adult adults advance all am an and any anytime are arr arrival arrive arrives arriving at back
   be before boarding book booked booking by calendar cancel cancelled change changes check class click
   confirmation confirmed date delayed dep depart departing departs departure destination details direct
-  doj dropping due duration economy eticket expected fare ferry first flight for from go going h has
+  doj dropping due duration economy eticket expected fare ferry first flight for frm from go going h has
   have here how hr hrs i if in inbound is it itinerary journey late leaves m me min mins my need next no
   not now of off only or origin out outbound outward passenger pay peak plat platform please pm pnr
   prior ready ref reference reservation reserved return route sailing scan scheduled seat seats see
@@ -24,6 +24,9 @@ const PARTICLES = createWordSet('on upon de del la le du di en am u');
 const WORD = /[A-Za-zÀ-ÖØ-öø-ž][A-Za-zÀ-ÖØ-öø-ž']*\d*/g;
 const NAME_GAP = /^(?:[ -]| & )$/;
 const ABBREVIATED_WORD = /\b(?:st|mt|ft)\. $/i;
+const LABEL_WORD = /^(?:coach|car|carriage|bus|berth|station|gate|terminal)(?: [a-z])?$/i;
+/** A word before a plain number or a colon is a label: "Route 2601", "Operator:". */
+const NUMBER_AFTER = /^ \d+(?:$| (?![a-z]{3}\b))|^: \D/i;
 const NAME_LENGTH = { min: 3, max: 45 };
 
 function groupWords(text: string, isNameWord: (word: string) => boolean): RegExpExecArray[][] {
@@ -54,6 +57,8 @@ export function findProperNames(text: string, isCaseKnown: boolean): NameMatch[]
     const span = { index: words[0].index, endIndex: lastWord.index + lastWord[0].length };
     const name = text.slice(span.index, span.endIndex);
     if (name.length < NAME_LENGTH.min || name.length > NAME_LENGTH.max) return [];
+    const isNote = text[span.index - 1] === '(';
+    if (isNote || LABEL_WORD.test(name) || NUMBER_AFTER.test(text.slice(span.endIndex))) return [];
     // A station code such as "NDLS" keeps its capitals.
     return { ...span, name: /^[A-Z]{3}$|^[^AEIOUa-z]{4}$/.test(name) ? name : formatName(name) };
   });

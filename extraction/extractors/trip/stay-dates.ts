@@ -25,23 +25,30 @@ const KEYWORD = createGlobalPattern(composePattern`(${CHECK_IN})|(${CHECK_OUT})|
 const MAX_COLUMN_LINE_COUNT = 3;
 
 function parseRole(text: string): StayRole | null {
-  const match = findMatches(text, KEYWORD).at(-1);
-  if (match === undefined) return null;
+  const matches = findMatches(text, KEYWORD);
+  const match = matches.at(-1);
+  // "Check-in Check-out" is the heading of two columns, recognised as one line.
+  if (match === undefined || (matches[0][1] && match[2] && !/\d/.test(text))) return null;
   if (match[1]) return 'checkIn';
   return match[2] ? 'checkOut' : 'unrelated';
 }
 
+function findRowLabelRole({ rows }: ScreenDocument, line: TextLine): StayRole | null {
+  const labels = rows[line.rowIndex].lines.filter(
+    ({ index, text }) => index < line.index && !/\d/.test(text),
+  );
+  return parseRole(labels.at(-1)?.text ?? '');
+}
+
 /** Looks for a keyword before the date, then left of it, then up its column. */
 function findRole(document: ScreenDocument, date: DateCandidate): StayRole | null {
-  let role = parseRole(getPrefix(date.paragraph.text, date.index));
   let line: TextLine | null = date.line;
-  for (let count = 0; role === null && line !== null && count <= MAX_COLUMN_LINE_COUNT; count++) {
-    const previous = document.lines[line.index - 1];
-    const isLabelBeside = previous?.rowIndex === line.rowIndex && !/\d/.test(previous.text);
-    role =
-      (count > 0 ? parseRole(line.text) : null) ??
-      (isLabelBeside ? parseRole(previous.text) : null);
+  let role =
+    parseRole(getPrefix(date.paragraph.text, date.index)) ?? findRowLabelRole(document, line);
+  for (let count = 0; role === null && count < MAX_COLUMN_LINE_COUNT; count++) {
     line = findLineAbove(document, line);
+    if (line === null) break;
+    role = parseRole(line.text) ?? findRowLabelRole(document, line);
   }
   return role;
 }
@@ -57,18 +64,28 @@ function combineDates(phrases: DateCandidate[]): StayDate {
   };
 }
 
-/** Finds labelled check-in and check-out dates, else a range of days. */
+/** Finds check-in and check-out by their labels, else as a range of days or the first two dates. */
 export function findStayDates(document: ScreenDocument): Record<'checkIn' | 'checkOut', StayDate> {
-  const dates = document.dates.slice(0, MAX_MENTION_COUNT);
-  const roles = dates.map((date) => findRole(document, date));
-  const ranges = dates.filter(({ endDate }, index) => endDate && roles[index] !== 'unrelated');
-  const checkInPhrases = dates.filter((_, index) => roles[index] === 'checkIn');
-  const checkOutPhrases = dates.filter((_, index) => roles[index] === 'checkOut');
+  const dates = document.dates
+    .slice(0, MAX_MENTION_COUNT)
+    .map((date) => ({ ...date, role: findRole(document, date) }))
+    .filter(({ role }) => role !== 'unrelated');
+  const days = dates.filter(({ dateForm }) => dateForm === 'monthName' || dateForm === 'numeric');
+  const ranges = days.filter(({ endDate }) => endDate !== null);
+  const starts = [
+    ...dates.filter(({ role }) => role === 'checkIn'),
+    ...ranges,
+    ...days.slice(0, 1),
+  ];
   // Check-out "07:00 - 11:00" ends the stay at 11:00.
-  const ends = [...checkOutPhrases, ...ranges].map((phrase) => ({
+  const ends = [
+    ...dates.filter(({ role }) => role === 'checkOut'),
+    ...ranges,
+    ...days.slice(1, 2),
+  ].map((phrase) => ({
     ...phrase,
     date: phrase.endDate ?? phrase.date,
     time: phrase.endTime ?? (phrase.endDate ? null : phrase.time),
   }));
-  return { checkIn: combineDates([...checkInPhrases, ...ranges]), checkOut: combineDates(ends) };
+  return { checkIn: combineDates(starts), checkOut: combineDates(ends) };
 }

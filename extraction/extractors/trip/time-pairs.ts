@@ -28,6 +28,9 @@ function listLegTimes(mentions: TripMentions): ScheduleMention[] {
     (mention) =>
       mention.time !== null && mention.role !== 'boarding' && isInContext(mention, mentions),
   );
+  // A status page with unlabelled columns prints the timetable's pair and the revised pair.
+  const isRevised = times.filter(({ status }) => status === 'revised').length >= 2;
+  if (isRevised) return times.filter(({ status }) => status !== 'timetable');
   // A third time in a table's row is a deadline or a duration.
   return times.filter(
     (time, index) => time.role !== null || index < 2 || getRowDistance(time, times[index - 2]) > 0,
@@ -44,11 +47,31 @@ function isDepartureList(times: ScheduleMention[], { flights }: TripMentions): b
   return flightCount === times.length && times.slice(1).every(hasFlightBefore);
 }
 
-function canBeArrival(departure: ScheduleMention, time: ScheduleMention): boolean {
+function canBeArrival(
+  departure: ScheduleMention,
+  time: ScheduleMention,
+  next?: ScheduleMention,
+): boolean {
+  // Two times on one row belong together, whatever stands above them.
+  if (next && getRowDistance(time, next) === 0 && getRowDistance(time, departure) > 0) return false;
   const dayCount = departure.date && time.date ? countDaysBetween(departure.date, time.date) : 0;
   return (
     Math.abs(dayCount) <= MAX_LEG_DAY_COUNT &&
     getRowDistance(departure, time) <= MAX_UNLABELLED_ROW_DISTANCE
+  );
+}
+
+/** True for an unlabelled time between a labelled departure and a labelled arrival. */
+function isStrayTime(
+  departure: ScheduleMention,
+  time: ScheduleMention,
+  next?: ScheduleMention,
+): boolean {
+  return (
+    departure.role === 'departure' &&
+    time.role === null &&
+    next?.role === 'arrival' &&
+    !next.isRangeEnd
   );
 }
 
@@ -57,22 +80,22 @@ export function findTimePairs(mentions: TripMentions): TimePair[] {
   const times = listLegTimes(mentions);
   const hasArrivals = !isDepartureList(times, mentions);
   const pairs: TimePair[] = [];
-  times.forEach((time, index) => {
-    const pair = pairs.at(-1);
+  for (const [index, time] of times.entries()) {
+    const [pair, next] = [pairs.at(-1), times.at(index + 1)];
     const openDeparture = pair?.arrival === null ? pair.departure : null;
-    if (time.role === null && openDeparture && times[index + 1]?.role === 'arrival') {
-      if (!times[index + 1].isRangeEnd && openDeparture.role === 'departure') return;
+    if (openDeparture && isStrayTime(openDeparture, time, next)) continue;
+    const followsDeparture =
+      hasArrivals && openDeparture && canBeArrival(openDeparture, time, next);
+    const role =
+      time.role === 'arrival' || (time.role === null && followsDeparture) ? 'arrival' : 'departure';
+    const current = pair?.[role];
+    if (pair && current && time.role !== null && time.status !== current.status) {
+      if (time.status === 'revised') pair[role] = { ...time, date: time.date ?? current.date };
+    } else if (pair && openDeparture && role === 'arrival') {
+      pair.arrival = time;
+    } else {
+      pairs.push({ departure: null, arrival: null, [role]: time });
     }
-    const isArrival =
-      time.role === null
-        ? hasArrivals && !time.endTime && !!openDeparture && canBeArrival(openDeparture, time)
-        : time.role === 'arrival';
-    const slot = isArrival ? 'arrival' : 'departure';
-    const current = pair?.[slot];
-    if (pair && current && current.status !== time.status && time.role !== null) {
-      if (time.status === 'revised') pair[slot] = { ...time, date: time.date ?? current.date };
-    } else if (pair && isArrival && openDeparture) pair.arrival = time;
-    else pairs.push({ departure: null, arrival: null, [slot]: time });
-  });
+  }
   return pairs;
 }

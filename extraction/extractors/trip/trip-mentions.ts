@@ -1,5 +1,6 @@
 import {
   findFlightMentions,
+  findUnlistedFlightMentions,
   type FlightMention,
 } from '@/extraction/extractors/trip/flight-mentions';
 import {
@@ -7,7 +8,13 @@ import {
   findStationMentions,
   type LocationMention,
 } from '@/extraction/extractors/trip/location-mentions';
-import { findRoutes, type Route } from '@/extraction/extractors/trip/routes';
+import { compareMentions } from '@/extraction/extractors/trip/mention';
+import {
+  findRoutes,
+  isCodeRoute,
+  isSameLocation,
+  type Route,
+} from '@/extraction/extractors/trip/routes';
 import {
   findScheduleMentions,
   type ScheduleMention,
@@ -28,34 +35,42 @@ export interface TripMentions {
   schedule: ScheduleMention[];
 }
 
-function findFlightLocations(
+/** The names of small towns include ordinary words, so they count only in a station's position. */
+function addTowns(
   document: ScreenDocument,
+  airports: LocationMention[],
   schedule: ScheduleMention[],
-  hasFlightNumber: boolean,
-): Pick<TripMentions, 'locations' | 'routes'> {
-  const locations = findAirportMentions(document);
-  const routes = findRoutes(locations);
-  if (routes.length > 0 || !hasFlightNumber) return { locations, routes };
-  // The names of small towns include ordinary words, so they count only in a station's position.
+): LocationMention[] {
   const towns = findStationMentions(document, schedule).filter(
-    ({ airports }) => airports.length > 0,
+    (town) =>
+      town.airports.length > 0 &&
+      !airports.some(
+        (airport) =>
+          isSameLocation(airport, town) ||
+          (airport.line === town.line && airport.index === town.index),
+      ),
   );
-  const townRoutes = findRoutes(towns);
-  return townRoutes.length > 0 ? { locations: towns, routes: townRoutes } : { locations, routes };
+  return [...airports, ...towns].sort(compareMentions);
 }
 
 export function findTripMentions(document: ScreenDocument): TripMentions {
-  const flights = findFlightMentions(document);
-  const mode = detectTransportMode(document.text, flights.length > 0);
-  const schedule = findScheduleMentions(document, flights);
-  if (mode === null || mode === 'flight') {
-    return {
-      mode,
-      flights,
-      schedule,
-      ...findFlightLocations(document, schedule, flights.length > 0),
-    };
+  const knownFlights = findFlightMentions(document);
+  const mode = detectTransportMode(document.text, knownFlights.length > 0);
+  if (mode !== null && mode !== 'flight') {
+    const schedule = findScheduleMentions(document, []);
+    const locations = findStationMentions(document, schedule);
+    return { mode, flights: [], schedule, locations, routes: findRoutes(locations) };
   }
-  const locations = findStationMentions(document, schedule);
-  return { mode, flights: [], schedule, locations, routes: findRoutes(locations) };
+  const airports = findAirportMentions(document);
+  const routes = findRoutes(airports);
+  const isAirlineUnknown =
+    knownFlights.length === 0 &&
+    routes.length > 0 &&
+    (mode === 'flight' || routes.some(isCodeRoute));
+  const flights = isAirlineUnknown ? findUnlistedFlightMentions(document) : knownFlights;
+  const schedule = findScheduleMentions(document, flights);
+  const flightCount = new Set(flights.map(({ flightNumber }) => flightNumber)).size;
+  if (routes.length >= flightCount) return { mode, flights, schedule, locations: airports, routes };
+  const locations = addTowns(document, airports, schedule);
+  return { mode, flights, schedule, locations, routes: findRoutes(locations) };
 }

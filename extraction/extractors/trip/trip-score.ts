@@ -1,6 +1,9 @@
-import { isMajorCode } from '@/extraction/airports/airport-table';
 import { SCORES, sumSignalWeights, type Signal } from '@/extraction/extractor';
+import { isUnambiguousCode } from '@/extraction/extractors/trip/airport-parser';
 import { findBarcodeLegs } from '@/extraction/extractors/trip/boarding-pass-barcode';
+import { findFlightMentions } from '@/extraction/extractors/trip/flight-mentions';
+import { findLegOutlines } from '@/extraction/extractors/trip/leg-outlines';
+import { isCodeRoute } from '@/extraction/extractors/trip/routes';
 import { findStayDates } from '@/extraction/extractors/trip/stay-dates';
 import { findTripMentions, type TripMentions } from '@/extraction/extractors/trip/trip-mentions';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
@@ -30,6 +33,12 @@ const TRANSPORT_SIGNALS: readonly Signal[] = [
   },
   { pattern: createWordPattern('board(?:s|ing), passengers?, adults?'), weight: 10 },
   { pattern: createWordPattern('gate, terminal, platform, seats?, berth'), weight: 10 },
+  {
+    pattern: createWordPattern(
+      'doors(?! clos), venue, concert, kick-? ?off, admission, rsvp, getting (?:t?here)',
+    ),
+    weight: -30,
+  },
 ];
 const STAY_SIGNALS: readonly Signal[] = [
   { pattern: BOOKING, weight: 25 },
@@ -49,26 +58,42 @@ const WEIGHTS = {
   time: 10,
   stayDates: 20,
 };
+const LODGING = createWordPattern('check[ -]?out, nights?, stay, hotel, hostel, inn, resort');
 const MIN_STAY_WEIGHT = 45;
 const PRICE = /[$£€₹] ?\d|\b(?:rs|inr|usd|eur|gbp|aud)\.? ?\d|\d ?€/gi;
-const THREE_CAPITALS = /\b[A-Z]{3}(?=[A-Z]{3}\b|\b)/g;
 const BOARD_HEADING =
   /^(?:live |all )?(?:departures|arrivals)\b|\b(?:departures|arrivals|timetable)$/im;
-const LIST_LIMITS = { priceCount: 3, timeCount: 4 };
+const LIST_LIMITS = { priceCount: 3, timeCount: 3 };
 
-function hasTransportHint({ words, text }: ScreenDocument): boolean {
+function hasTransportHint({ words }: ScreenDocument): boolean {
   if (TRANSPORT_WORDS.some((word) => words.has(word))) return true;
-  return (text.match(THREE_CAPITALS) ?? []).some(isMajorCode);
+  return [...words].some((word) => word.length === 3 && isUnambiguousCode(word.toUpperCase()));
+}
+
+/** True when one route is offered at several times. */
+function hasAlternativeDepartures(mentions: TripMentions): boolean {
+  const legs = findLegOutlines(mentions).filter(
+    ({ origin, departure }) => origin && departure && !departure.status,
+  );
+  const routeKeys = legs.map(({ origin, destination }) => `${origin?.name} ${destination?.name}`);
+  const departureKeys = legs.map(
+    ({ departure }, index) => `${routeKeys[index]} ${departure?.time}`,
+  );
+  return new Set(departureKeys).size > new Set(routeKeys).size;
 }
 
 /** True for search results, fare lists and departure boards, which nobody has booked. */
-function isListOfOptions({ text }: ScreenDocument, { schedule }: TripMentions): boolean {
-  const timeCount = schedule.filter(({ time }) => time !== null).length;
-  const hasManyTimes = timeCount >= LIST_LIMITS.timeCount;
-  if (hasManyTimes && BOARD_HEADING.test(text)) return true;
+function isListOfOptions({ text }: ScreenDocument, mentions: TripMentions): boolean {
   if (BOOKING.test(text)) return false;
+  const timeCount = mentions.schedule.filter(({ time }) => time !== null).length;
   const priceCount = text.match(PRICE)?.length ?? 0;
-  return SHOPPING.test(text) || priceCount >= LIST_LIMITS.priceCount - Number(hasManyTimes);
+  if (SHOPPING.test(text)) return true;
+  if (timeCount < LIST_LIMITS.timeCount) return false;
+  return (
+    priceCount >= LIST_LIMITS.priceCount ||
+    BOARD_HEADING.test(text) ||
+    hasAlternativeDepartures(mentions)
+  );
 }
 
 export function scoreTransport(document: ScreenDocument): number {
@@ -76,9 +101,7 @@ export function scoreTransport(document: ScreenDocument): number {
   if (!hasTransportHint(document)) return 0;
   const mentions = findTripMentions(document);
   const { mode, flights, routes, schedule } = mentions;
-  const hasCodeRoute = routes.some(
-    ({ origin, destination }) => origin.isCode && destination.isCode,
-  );
+  const hasCodeRoute = routes.some(isCodeRoute);
   const keywordWeight = sumSignalWeights(TRANSPORT_SIGNALS, document.text);
   const hasTime = schedule.some(({ time }) => time !== null);
   const hasDeparture = schedule.some(({ role }) => role === 'departure');
@@ -108,6 +131,9 @@ export function scoreStay(document: ScreenDocument): number {
   if (dates.length === 0 || !STAY_WORDS.some((word) => words.has(word))) return 0;
   const weight = sumSignalWeights(STAY_SIGNALS, text);
   if (weight < MIN_STAY_WEIGHT || (SHOPPING.test(text) && !BOOKING.test(text))) return 0;
+  // A flight also has a check-in, and its confirmation often advertises hotels.
+  if (!LODGING.test(text) || (words.has('flight') && findFlightMentions(document).length > 0))
+    return 0;
   const { checkIn, checkOut } = findStayDates(document);
   const hasEnd =
     checkOut.date === null ? /\d[ -]nights?\b/i.test(text) : checkOut.date !== checkIn.date;
