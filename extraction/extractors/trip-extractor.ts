@@ -3,7 +3,8 @@ import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
 import { buildItinerary } from '@/extraction/extractors/trip/itinerary';
 import { findLegs } from '@/extraction/extractors/trip/legs';
 import { findStay } from '@/extraction/extractors/trip/stay';
-import { scoreStay, scoreTransport } from '@/extraction/extractors/trip/trip-score';
+import { scoreStay } from '@/extraction/extractors/trip/stay-score';
+import { scoreTransport } from '@/extraction/extractors/trip/transport-score';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
 

@@ -41,13 +41,9 @@ const ROUTE_AFTER = /^(?: to | TO |[^\w,.:]{1,4})([A-Z]{3})\b/;
 const DATE_START = /^[,.]? (?:[a-z]{3,9} )?\d\d?(?![\d:])/i;
 const TIME_OR_TERMINAL = /\d\d?:\d\d(?: ?[ap]m)?|\bT\d\b|\+\d|^(?:from|to)\b/gi;
 
-export function isUnambiguousCode(code: string): boolean {
-  return isMajorCode(code) && !WORD_CODES.has(code);
-}
-
 function isCodeInContext(code: string, text: string, index: number): boolean {
   if (ABBREVIATIONS.has(code)) return false;
-  if (isUnambiguousCode(code)) return true;
+  if (isMajorCode(code) && !WORD_CODES.has(code)) return true;
   const [prefix, suffix] = [getPrefix(text, index), text.slice(index + 3, index + 40)];
   const followsTime = /:\d\d(?: ?[ap]m| ?hrs)? \(?$/i.test(prefix) && !/^ istanbul/i.test(suffix);
   if ((code === 'IST' && followsTime) || (code === 'SAT' && DATE_START.test(suffix))) return false;

@@ -109,6 +109,13 @@ export function findLegDates(outlines: LegOutline[], schedule: ScheduleMention[]
     const date = findNearestDates(candidates, anchors, index)[side] ?? null;
     return date && side === 'above' ? findFirstOfPair(candidates, date, outlines[index]) : date;
   });
+  // A trip's heading "25 - 29 Mar" dates its return.
+  const rangeEnd = dates.find(({ isRangeEnd, time }) => isRangeEnd && time === null);
+  const returnIndex = outlines.findIndex(
+    ({ destination }, index) =>
+      index > 0 && destination && destination.name === outlines[index - 1].origin?.name,
+  );
+  if (rangeEnd && returnIndex !== -1) departureDates[returnIndex] ??= rangeEnd;
   const unusedDates = dates.filter((date) => !departureDates.includes(date));
   return outlines.map((outline, index) => ({
     departureDate: departureDates[index],

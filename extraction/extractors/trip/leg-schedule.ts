@@ -12,6 +12,7 @@ import type { ScheduleMention } from '@/extraction/extractors/trip/schedule-ment
 import type { TimePair } from '@/extraction/extractors/trip/time-pairs';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { formatMinutes, NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
+import { createWordPattern } from '@/extraction/parsers/pattern';
 
 /** What is known about the times of one leg. */
 export interface ScheduleSource extends TimePair, LegDates {
@@ -20,7 +21,7 @@ export interface ScheduleSource extends TimePair, LegDates {
   hasGate: boolean;
   originTimeZone: string;
   destinationTimeZone: string;
-  /** The end of the leg before, which dates a leg that prints no date. */
+  /** The end of the leg that this one connects from. It dates a connection that prints no date. */
   previousEnd: DateValue | null;
 }
 
@@ -33,6 +34,10 @@ export interface LegSchedule {
 
 /** A screenshot without a date can show a journey that is already under way. */
 const MAX_ELAPSED_MS = 6 * HOUR_MS;
+/** These, like a gate, are shown only on the day of travel. */
+const LIVE_STATUS = createWordPattern(
+  'on time, delayed, now boarding, departed, landed, en route, in flight',
+);
 const DAY_OFFSET = /(?<!(?:utc|gmt) ?)\+ ?([12])(?![\d:]| \d{3})|\b(next day)\b/i;
 
 /** Returns the first instant at or after `timestamp` at which a clock in `timeZone` shows `time`. */
@@ -48,28 +53,29 @@ function findDayOffset(document: ScreenDocument, { line }: ScheduleMention): num
   return match && Number(match[1] ?? 1);
 }
 
+/** Returns the earliest instant at which a leg without a printed date can depart, if any is known. */
+function findEarliestDeparture(document: ScreenDocument, source: ScheduleSource): number | null {
+  const { arrival, arrivalDate, destinationTimeZone: timeZone, previousEnd } = source;
+  if (arrival && arrivalDate) {
+    return getStartTimestamp({ date: addDays(arrivalDate.date, -1), time: arrival.time, timeZone });
+  }
+  if (previousEnd) return getStartTimestamp(previousEnd);
+  const isDayOfTravel = source.hasGate || LIVE_STATUS.test(document.text);
+  return isDayOfTravel ? document.input.capturedAt - MAX_ELAPSED_MS : null;
+}
+
 function resolveDeparture(document: ScreenDocument, source: ScheduleSource): DateValue | null {
-  const { departure, boarding, previousEnd, originTimeZone: timeZone } = source;
+  const { departure, boarding, hasGate, originTimeZone: timeZone } = source;
   const date = source.barcodeDate ?? source.departureDate?.date;
   const time = departure?.time ?? null;
   if (date !== undefined) return { date, time, timeZone };
-  const earliestTime = time ?? boarding?.time;
-  // A gate is announced only on the day of departure.
-  if (!earliestTime)
-    return source.hasGate ? { date: document.dateContext.referenceDate, time, timeZone } : null;
-  const { arrival, arrivalDate, destinationTimeZone } = source;
-  let timestamp = previousEnd
-    ? getStartTimestamp(previousEnd)
-    : document.input.capturedAt - MAX_ELAPSED_MS;
-  if (arrival && arrivalDate) {
-    const dayBefore = addDays(arrivalDate.date, -1);
-    timestamp = getStartTimestamp({
-      date: dayBefore,
-      time: arrival.time,
-      timeZone: destinationTimeZone,
-    });
-  }
-  return { ...findNextOccurrence(earliestTime, timeZone, timestamp), time };
+  const firstTime = time ?? boarding?.time;
+  if (!firstTime)
+    return hasGate ? { date: document.dateContext.referenceDate, time, timeZone } : null;
+  const timestamp = findEarliestDeparture(document, source);
+  return timestamp === null
+    ? null
+    : { ...findNextOccurrence(firstTime, timeZone, timestamp), time };
 }
 
 function resolveArrival(

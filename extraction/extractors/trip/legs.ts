@@ -54,6 +54,8 @@ export function findLegs(document: ScreenDocument): Leg[] {
     const barcodeLeg = barcodeLegs.at(index);
     const previous = legs.at(-1)?.fields;
     const { names, timeZones } = resolveRoute(outline, barcodeLeg, mode, document.input.timeZone);
+    const isReturn =
+      names.destinationName !== null && names.destinationName === previous?.originName;
     const { uncertainFields, ...times } = resolveSchedule(document, {
       ...outline,
       ...dates[index],
@@ -64,7 +66,7 @@ export function findLegs(document: ScreenDocument): Leg[] {
         ) ?? null,
       hasGate: details[index].gate !== null,
       barcodeDate: barcodeLeg?.date ?? null,
-      previousEnd: previous?.arriveAt ?? previous?.departAt ?? null,
+      previousEnd: previous && !isReturn ? (previous.arriveAt ?? previous.departAt) : null,
     });
     const fields = createFields('trip', {
       ...names,

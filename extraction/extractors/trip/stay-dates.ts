@@ -1,3 +1,4 @@
+import { addDays } from '@/domain/date-value';
 import { getPrefix, MAX_MENTION_COUNT } from '@/extraction/extractors/trip/mention';
 import { findLineAbove } from '@/extraction/layout/labelled-value';
 import type { DateCandidate, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
@@ -17,6 +18,7 @@ export interface StayDate {
 
 type StayRole = 'checkIn' | 'checkOut' | 'unrelated';
 
+export const NIGHT_COUNT = /\b(\d{1,2})[ -]nights?\b/i;
 const CHECK_IN = createWordPattern('check(?:ing)?[ -]?in, arriv(?:al|e|es|ing)');
 const CHECK_OUT = createWordPattern('check(?:ing)?[ -]?out, depart(?:ure|s|ing)?');
 const UNRELATED = createWordPattern('cancel\\w*, refund\\w*, booked on, paid, payment, charged');
@@ -87,5 +89,9 @@ export function findStayDates(document: ScreenDocument): Record<'checkIn' | 'che
     date: phrase.endDate ?? phrase.date,
     time: phrase.endTime ?? (phrase.endDate ? null : phrase.time),
   }));
-  return { checkIn: combineDates(starts), checkOut: combineDates(ends) };
+  const [checkIn, checkOut] = [combineDates(starts), combineDates(ends)];
+  if ((checkOut.date ?? '') > (checkIn.date ?? '')) return { checkIn, checkOut };
+  const nightCount = Number(NIGHT_COUNT.exec(document.text)?.[1]);
+  const date = checkIn.date && nightCount ? addDays(checkIn.date, nightCount) : null;
+  return { checkIn, checkOut: { ...checkOut, date } };
 }

@@ -1,4 +1,4 @@
-import { addDays, type DateValue } from '@/domain/date-value';
+import type { DateValue } from '@/domain/date-value';
 import { createFields } from '@/domain/leaf-fields';
 import { findBookingReference } from '@/extraction/extractors/trip/booking-reference';
 import type { Leg } from '@/extraction/extractors/trip/legs';
@@ -10,8 +10,6 @@ import { findPassengerName } from '@/extraction/extractors/trip/passenger-name';
 import { findPropertyName } from '@/extraction/extractors/trip/property-name';
 import { findStayDates, type StayDate } from '@/extraction/extractors/trip/stay-dates';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-
-const NIGHT_COUNT = /\b(\d{1,2})[ -]nights?\b/i;
 
 /** Reads a hotel or rental booking as one leg from check-in to check-out. */
 export function findStay(document: ScreenDocument): Leg {
@@ -25,9 +23,6 @@ export function findStay(document: ScreenDocument): Leg {
     (city && findCityAirports(city.name, phoneTimeZone).at(0)?.timeZone) ?? phoneTimeZone;
   const createValue = ({ date, time }: StayDate): DateValue | null =>
     date === null ? null : { date, time, timeZone };
-  const nightCount = NIGHT_COUNT.exec(document.text)?.[1];
-  const lastDate = checkIn.date && nightCount ? addDays(checkIn.date, Number(nightCount)) : null;
-  const isOrdered = checkOut.date !== null && checkOut.date > (checkIn.date ?? '');
   const alternatives = checkIn.alternativeDates.map((date) => ({
     date,
     time: checkIn.time,
@@ -39,7 +34,7 @@ export function findStay(document: ScreenDocument): Leg {
       bookingReference: findBookingReference(document, 'stay'),
       destinationName: propertyName ?? city?.name ?? null,
       departAt: createValue(checkIn),
-      arriveAt: createValue(isOrdered ? checkOut : { ...checkOut, date: lastDate }),
+      arriveAt: createValue(checkOut),
       passengerName: findPassengerName(document),
     }),
     uncertainFields:

@@ -1,0 +1,33 @@
+import { SCORES, sumSignalWeights, type Signal } from '@/extraction/extractor';
+import { BOOKING, SHOPPING } from '@/extraction/extractors/trip/booking-signals';
+import { findFlightMentions } from '@/extraction/extractors/trip/flight-mentions';
+import { findStayDates, NIGHT_COUNT } from '@/extraction/extractors/trip/stay-dates';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { createWordPattern } from '@/extraction/parsers/pattern';
+
+/** A screenshot with none of these words is not parsed any further. */
+const STAY_WORDS = ['check', 'checkin', 'checkout', 'night', 'nights', 'stay', 'hotel'];
+const LODGING = createWordPattern('hotel, hostel, inn, resort, rooms?, host(?:ed)?, stay, guests?');
+const STAY_SIGNALS: readonly Signal[] = [
+  { pattern: BOOKING, weight: 25 },
+  { pattern: createWordPattern('check[ -]?in, your stay'), weight: 15 },
+  { pattern: createWordPattern('check[ -]?out'), weight: 15 },
+  { pattern: NIGHT_COUNT, weight: 15 },
+  { pattern: LODGING, weight: 15 },
+];
+/** Flights and conferences also have a check-in, but none of these. */
+const OVERNIGHT = createWordPattern('check[ -]?out, nights?, stay, hotel, hostel, inn, resort');
+const MIN_KEYWORD_WEIGHT = 45;
+const DATE_WEIGHT = 20;
+
+export function scoreStay(document: ScreenDocument): number {
+  const { words, text, dates } = document;
+  if (dates.length === 0 || !STAY_WORDS.some((word) => words.has(word))) return 0;
+  const keywordWeight = sumSignalWeights(STAY_SIGNALS, text);
+  if (keywordWeight < MIN_KEYWORD_WEIGHT || !OVERNIGHT.test(text)) return 0;
+  if (SHOPPING.test(text) && !BOOKING.test(text)) return 0;
+  // A flight's confirmation often advertises hotels.
+  if (words.has('flight') && findFlightMentions(document).length > 0) return 0;
+  const { checkIn, checkOut } = findStayDates(document);
+  return checkIn.date && checkOut.date ? Math.min(SCORES.certain, keywordWeight + DATE_WEIGHT) : 0;
+}
