@@ -3,7 +3,7 @@ import type { Clock } from '@/services/clock';
 import type { FileStore, FileWriter } from '@/services/file-store';
 
 const DOCUMENTS_URI = 'file:///documents/';
-const DEFAULT_AVAILABLE_BYTES = 32 * 1024 ** 3;
+export const DEFAULT_AVAILABLE_BYTES = 32 * 1024 ** 3;
 
 export interface FakeFile {
   bytes: Uint8Array<ArrayBuffer>;

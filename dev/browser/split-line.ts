@@ -1,0 +1,41 @@
+import type { Word } from 'tesseract.js';
+
+import type { RecognizedLine } from '@/domain/screenshot';
+
+/** A gap wider than this multiple of the text height separates two columns. */
+const MAX_WORD_GAP_RATIO = 1.2;
+/** Tesseract reads icons and barcodes as text with a mean confidence below this, out of 100. */
+const MIN_CONFIDENCE = 45;
+
+type RecognizedWord = Pick<Word, 'text' | 'bbox' | 'confidence'>;
+
+function joinWords(words: RecognizedWord[], scale: number): RecognizedLine {
+  const left = Math.min(...words.map(({ bbox }) => bbox.x0)) / scale;
+  const top = Math.min(...words.map(({ bbox }) => bbox.y0)) / scale;
+  const right = Math.max(...words.map(({ bbox }) => bbox.x1)) / scale;
+  const bottom = Math.max(...words.map(({ bbox }) => bbox.y1)) / scale;
+  return {
+    text: words.map(({ text }) => text).join(' '),
+    frame: { left, top, width: right - left, height: bottom - top },
+  };
+}
+
+function getMeanConfidence(words: RecognizedWord[]): number {
+  return words.reduce((total, { confidence }) => total + confidence, 0) / words.length;
+}
+
+/**
+ * Splits a Tesseract line at wide gaps, as the phones' engines do. `scale` is the size of the
+ * recognised image relative to the original, whose pixels the returned frames use.
+ */
+export function splitLine(words: RecognizedWord[], scale: number): RecognizedLine[] {
+  const maxGap = MAX_WORD_GAP_RATIO * Math.max(...words.map(({ bbox }) => bbox.y1 - bbox.y0));
+  const groups: RecognizedWord[][] = [];
+  words.forEach((word, index) => {
+    if (index === 0 || word.bbox.x0 - words[index - 1].bbox.x1 > maxGap) groups.push([]);
+    groups[groups.length - 1].push(word);
+  });
+  return groups
+    .filter((group) => getMeanConfidence(group) >= MIN_CONFIDENCE)
+    .map((group) => joinWords(group, scale));
+}

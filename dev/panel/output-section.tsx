@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import type { BrowserServices } from '@/dev/browser/create-browser-services';
+import { getCallLog, joinParts } from '@/dev/panel/call-log';
+import { ItemList, Section } from '@/dev/panel/controls';
+import { createDateValue } from '@/domain/date-value';
+
+export function OutputSection(services: BrowserServices): ReactElement {
+  const { clock, externalRequests, notifier } = services;
+  const scheduledItems = notifier.scheduledReminders.map(({ fireAt, title, body, url }) => {
+    const { date, time } = createDateValue(fireAt, clock.getTimeZone());
+    return {
+      text: joinParts(`${date} ${time}`, title, body),
+      onPress: () => externalRequests.openLink(url),
+    };
+  });
+  return (
+    <Section title="Notifications and other apps">
+      <p>What the app has handed to the phone. Press a notification to open it.</p>
+      {Object.entries(getCallLog(services)).map(([title, items]) => (
+        <ItemList key={title} title={title} items={items.reverse()} />
+      ))}
+      <ItemList title="Scheduled notifications" items={scheduledItems} />
+    </Section>
+  );
+}
