@@ -7,7 +7,7 @@ import { formatAbsoluteDate } from '@/domain/system/absolute-date';
 import { formatTicketSummary, truncateText } from '@/domain/system/ticket-content';
 
 const MAX_UPCOMING_COUNT = 20;
-const MAX_TEXT_LENGTH = 80;
+const MAX_DETAIL_LENGTH = 80;
 /** In characters of JSON. WatchConnectivity rejects a large application context. */
 const MAX_RECIPES_LENGTH = 40_000;
 
@@ -52,14 +52,14 @@ function getDetail({ details }: LeafSummary): string | null {
 }
 
 function createWatchLeaf(leaf: LeafSummary, time: TimeContext): WatchLeaf | null {
-  const { id, period, dueAt, archiveAt } = leaf;
+  const { id, title, period, dueAt, archiveAt } = leaf;
   if (period === null || dueAt === null || archiveAt === null) return null;
   const detail = getDetail(leaf);
   return {
     id,
-    title: truncateText(leaf.title, MAX_TEXT_LENGTH),
+    title,
     date: formatAbsoluteDate(period.start, time),
-    detail: detail ? truncateText(detail, MAX_TEXT_LENGTH) : null,
+    detail: detail ? truncateText(detail, MAX_DETAIL_LENGTH) : null,
     archiveAt,
   };
 }

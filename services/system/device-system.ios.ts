@@ -44,6 +44,7 @@ export function createDeviceSystem(): SystemServices {
     ticketWidget: createTicketWidget(),
     watch: isTablet ? null : createWatchConnection(),
     hasAppIntents: true,
+    hasHardwareTriggers: !isTablet,
   };
 }
 

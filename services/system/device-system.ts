@@ -10,7 +10,7 @@ import { createTicketNotification } from '@/services/system/ticket-notification'
 /** The Android surfaces. iOS resolves device-system.ios.ts instead. */
 export function createDeviceSystem(): SystemServices {
   return {
-    ...createLauncherShortcuts(),
+    ...createLauncherShortcuts(() => import('expo-quick-actions')),
     // Switching icons disables MainActivity, which receives links, shares and shortcuts.
     appIcon: null,
     directoryWatcher: null,
@@ -19,9 +19,10 @@ export function createDeviceSystem(): SystemServices {
     ticketWidget: null,
     watch: null,
     hasAppIntents: false,
+    hasHardwareTriggers: false,
   };
 }
 
 export function createSystemRequestSources(): ExternalRequestSource[] {
-  return [createLauncherShortcutSource(), createShareSource()];
+  return [createLauncherShortcutSource(() => import('expo-quick-actions')), createShareSource()];
 }

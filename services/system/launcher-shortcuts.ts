@@ -22,12 +22,12 @@ const IMPORT_ACTION: Action = {
  * The library reads the launch action once, on import. A background task can start JavaScript
  * before any activity exists, so the import is deferred until one does.
  */
-function loadQuickActions(): Promise<typeof QuickActions> {
-  return import('expo-quick-actions');
-}
+type QuickActionsLoader = () => Promise<
+  Pick<typeof QuickActions, 'addListener' | 'initial' | 'setItems'>
+>;
 
 /** Launchers search app shortcuts, so both surfaces share one list. */
-export function createLauncherShortcuts(): {
+export function createLauncherShortcuts(loadQuickActions: QuickActionsLoader): {
   launcherShortcut: ImportTrigger;
   search: SystemSearch;
 } {
@@ -65,7 +65,9 @@ export function createLauncherShortcuts(): {
   };
 }
 
-export function createLauncherShortcutSource(): ExternalRequestSource {
+export function createLauncherShortcutSource(
+  loadQuickActions: QuickActionsLoader,
+): ExternalRequestSource {
   const pendingActions: Action[] = [];
   let changeListener: (() => void) | undefined;
   let isObserving = false;

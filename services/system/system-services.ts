@@ -67,4 +67,6 @@ export interface SystemServices {
   watch: WatchConnection | null;
   /** True where Siri and the Shortcuts app can run the app's intents. */
   hasAppIntents: boolean;
+  /** True where Back Tap or the Action button can run a shortcut. */
+  hasHardwareTriggers: boolean;
 }

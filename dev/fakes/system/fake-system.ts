@@ -84,6 +84,7 @@ export function createFakeSystem(fileStore: FakeFileStore): FakeSystem {
       sendReport: reports.emitEvent,
     },
     hasAppIntents: true,
+    hasHardwareTriggers: true,
   };
   return system;
 }

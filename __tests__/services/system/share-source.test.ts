@@ -1,0 +1,91 @@
+import type { SharePayload } from 'expo-sharing';
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
+import { DAY_MS, HOUR_MS } from '@/domain/duration';
+import { createShareSource } from '@/services/system/share-source';
+
+/** File contents by URI. */
+const mockFiles = new Map<string, string>();
+const mockPayloads: SharePayload[] = [];
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
+jest.mock('expo-linking', () => ({ addEventListener: () => ({ remove: () => {} }) }));
+jest.mock('expo-sharing', () => ({
+  getSharedPayloads: () => [...mockPayloads],
+  clearSharedPayloads: () => mockPayloads.splice(0).forEach(({ value }) => mockFiles.delete(value)),
+}));
+jest.mock('expo-file-system', () => {
+  const createFile = (...segments: string[]) => {
+    const uri = segments.join('/');
+    return {
+      uri,
+      name: uri.split('/').at(-1),
+      delete: () => mockFiles.delete(uri),
+      async copy(destination: { uri: string }) {
+        const content = mockFiles.get(uri);
+        if (content === undefined) throw new Error(`No such file: ${uri}`);
+        mockFiles.set(destination.uri, content);
+      },
+    };
+  };
+  const createInbox = () => ({
+    toString: () => 'inbox',
+    create: () => {},
+    list: () =>
+      [...mockFiles.keys()].filter((uri) => uri.startsWith('inbox/')).map((uri) => createFile(uri)),
+  });
+  return { File: jest.fn(createFile), Directory: jest.fn(createInbox), Paths: {} };
+});
+
+function shareImage(uri: string, content: string): void {
+  mockFiles.set(uri, content);
+  mockPayloads.push({ shareType: 'image', value: uri });
+}
+
+async function collectSharedUris(): Promise<string[]> {
+  const uris: string[] = [];
+  createShareSource()((request) => {
+    if (request.type === 'images') uris.push(...request.sources.map(({ uri }) => uri));
+  });
+  await flushPromises();
+  return uris;
+}
+
+beforeEach(() => mockFiles.clear());
+
+test('reports copies that outlive the shared files', async () => {
+  shareImage('shared/first', 'first image');
+  shareImage('shared/second', 'second image');
+
+  const uris = await collectSharedUris();
+
+  expect(uris.map((uri) => mockFiles.get(uri))).toEqual(['first image', 'second image']);
+});
+
+test('does not report a share again at the next launch', async () => {
+  shareImage('shared/first', 'first image');
+  await collectSharedUris();
+
+  expect(await collectSharedUris()).toEqual([]);
+});
+
+test('reports an unreadable image by its original URI', async () => {
+  mockPayloads.push({ shareType: 'image', value: 'shared/missing' });
+
+  expect(await collectSharedUris()).toEqual(['shared/missing']);
+});
+
+test('ignores a shared web address', async () => {
+  mockPayloads.push({ shareType: 'url', value: 'https://example.com/image.png' });
+
+  expect(await collectSharedUris()).toEqual([]);
+});
+
+test('deletes copies that are more than a day old', async () => {
+  const recentUri = `inbox/${Date.now() - HOUR_MS}-recent`;
+  mockFiles.set(recentUri, 'image').set(`inbox/${Date.now() - DAY_MS - 1}-expired`, 'image');
+
+  await collectSharedUris();
+
+  expect([...mockFiles.keys()]).toEqual([recentUri]);
+});
