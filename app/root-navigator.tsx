@@ -17,6 +17,7 @@ import { PhotoCleanupScreen } from '@/app/screens/photo-cleanup-screen';
 import { PinPlacementScreen } from '@/app/screens/pin-placement-screen';
 import { QuickAccessScreen } from '@/app/screens/quick-access-screen';
 import { RemindersScreen } from '@/app/screens/reminders-screen';
+import { ShortcutsScreen } from '@/app/screens/shortcuts-screen';
 import { TicketScreen } from '@/app/screens/ticket-screen';
 import { TripGroupScreen } from '@/app/screens/trip-group-screen';
 import { WeeklyChallengeScreen } from '@/app/screens/weekly-challenge-screen';
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="WeeklyChallenge" component={WeeklyChallengeScreen} />
           <Stack.Screen name="Reminders" component={RemindersScreen} />
           <Stack.Screen name="Appearance" component={AppearanceScreen} />
+          <Stack.Screen name="Shortcuts" component={ShortcutsScreen} />
           <Stack.Screen name="Backup" component={BackupScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           {/* A native modal presentation would cover sheets and toasts on iOS. */}
