@@ -2,12 +2,11 @@ import type { ConfigContext, ExpoConfig } from 'expo/config';
 
 /** Extends app.json with the values that depend on the environment. See docs/release.md. */
 export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
-  const { APPLE_TEAM_ID, INCLUDE_WATCH_APP } = process.env;
   // With a watch target, Xcode needs the watchOS platform installed even for a simulator build.
-  const watchPlugins = INCLUDE_WATCH_APP === '1' ? ['@bacons/apple-targets'] : [];
+  const watchPlugins = process.env.INCLUDE_WATCH_APP === '1' ? ['@bacons/apple-targets'] : [];
   return {
     ...config,
-    ios: { ...config.ios, appleTeamId: APPLE_TEAM_ID },
+    ios: { ...config.ios, appleTeamId: process.env.APPLE_TEAM_ID },
     plugins: [...watchPlugins, ...(config.plugins ?? [])],
   };
 }

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createDeviceSystem } from '@/services/system/device-system';
 
 jest.mock('expo-alternate-app-icons', () => ({ supportsAlternateIcons: true }));
+jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-widgets', () => ({}));
 jest.mock('react-native-watch-connectivity', () => ({}));
 
