@@ -1,11 +1,6 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
 
 import { runStorageWrite } from '@/services/storage-write';
-
-export interface StoredFile {
-  path: string;
-  modifiedAt: number;
-}
 
 export interface FileWriter {
   writeBytes(bytes: Uint8Array): Promise<void>;
@@ -30,8 +25,6 @@ export interface FileStore {
   openWriter(path: string): Promise<FileWriter>;
   /** Does nothing when the file does not exist. */
   deleteFile(path: string): Promise<void>;
-  /** Returns no files when the directory does not exist. Not recursive. */
-  listFiles(directoryPath: string): Promise<StoredFile[]>;
 }
 
 function getFile(path: string): File {
@@ -50,12 +43,10 @@ export function moveIntoStore(sourceUri: string, destinationPath: string): Promi
   );
 }
 
-// `File.copy` keeps the source's modification time on iOS, so a new copy would look like an old orphan.
 function copyFile(sourceUri: string, destinationPath: string): Promise<void> {
-  return runStorageWrite(async () => {
-    const bytes = await new File(sourceUri).bytes();
-    await prepareDestination(destinationPath).write(bytes);
-  });
+  return runStorageWrite(() =>
+    new File(sourceUri).copy(prepareDestination(destinationPath), { overwrite: true }),
+  );
 }
 
 async function readBytes(uri: string, offset: number, length: number): Promise<Uint8Array> {
@@ -80,18 +71,6 @@ async function openWriter(path: string): Promise<FileWriter> {
   };
 }
 
-async function listFiles(directoryPath: string): Promise<StoredFile[]> {
-  const directory = new Directory(Paths.document, directoryPath);
-  if (!directory.exists) return [];
-  return directory
-    .list()
-    .filter((entry) => entry instanceof File)
-    .map((file) => ({
-      path: `${directoryPath}/${file.name}`,
-      modifiedAt: file.lastModified ?? Date.now(),
-    }));
-}
-
 export function createDeviceFileStore(): FileStore {
   const documentsUri = Paths.document.uri;
   return {
@@ -111,6 +90,5 @@ export function createDeviceFileStore(): FileStore {
       const file = getFile(path);
       if (file.exists) file.delete();
     },
-    listFiles,
   };
 }
