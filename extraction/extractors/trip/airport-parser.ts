@@ -33,6 +33,8 @@ const ABBREVIATIONS = createWordSet(`
 const WORD_NAMES = createWordSet('nice split male cork jersey buffalo phoenix midway');
 
 const CODE_OR_PAIR = /\b[A-Z]{3}(?:[A-Z]{3})?\b/g;
+/** A pair follows a date such as "20JAN". Elsewhere "BREEZE" is a word. */
+const PAIR_PREFIX = /\b\d\d[A-Z]{3}\b.{1,4}$/;
 const WORD = /[A-Za-zÀ-ÖØ-öø-ž]+/g;
 const MAX_NAME_WORD_COUNT = 4;
 const NAME_GAP = /^(?:[ '/-]|\. ?)$/;
@@ -66,7 +68,9 @@ export function findAirportCodes(text: string): LocationMatch[] {
   return findMatches(text, CODE_OR_PAIR).flatMap(({ 0: letters, index }) => {
     const codes = letters.length === 3 ? [letters] : [letters.slice(0, 3), letters.slice(3)];
     const isValid =
-      codes.length === 1 ? isCodeInContext(letters, text, index) : codes.every(isMajorCode);
+      codes.length === 1
+        ? isCodeInContext(letters, text, index)
+        : codes.every(isMajorCode) && PAIR_PREFIX.test(getPrefix(text, index));
     if (!isValid) return [];
     return codes.flatMap((code, codeIndex) => {
       const airport = findAirport(code);

@@ -6,7 +6,12 @@ import {
   parseFlightNumber,
   type FlightNumberMatch,
 } from '@/extraction/extractors/trip/flight-number-parser';
-import { collectMentions, findLabelText, type Mention } from '@/extraction/extractors/trip/mention';
+import {
+  collectMentions,
+  findLabelText,
+  getPrefix,
+  type Mention,
+} from '@/extraction/extractors/trip/mention';
 import { findLabelledValues } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
@@ -20,11 +25,14 @@ const OTHER_LABEL = createWordPattern(`
   locator, (?:booking|reservation) code, aircraft, membership, flyer`);
 const OTHER_LABEL_PREFIX = composePattern`${OTHER_LABEL}[:# ]*$`;
 
-function isOwnFlight(document: ScreenDocument, mention: FlightMention): boolean {
+function getLinePrefix({ paragraph, line, index }: Mention): string {
+  return getPrefix(line.text, index - paragraph.text.lastIndexOf(line.text, index));
+}
+
+function isFlight(document: ScreenDocument, mention: FlightMention): boolean {
   const { line, paragraph, index, endIndex } = mention;
   const text = paragraph.text.slice(index, endIndex);
-  const linePrefix = line.text.slice(0, Math.max(0, line.text.indexOf(text))).slice(-80);
-  if (CODESHARE_PREFIX.test(linePrefix) || OTHER_LABEL_PREFIX.test(linePrefix)) return false;
+  if (OTHER_LABEL_PREFIX.test(getLinePrefix(mention))) return false;
   const isGateLike = text === line.text && /^[a-z]\d\d$/i.test(text);
   return !isGateLike || findLabelText(document, line, (label) => FLIGHT_LABEL.test(label)) !== '';
 }
@@ -43,7 +51,7 @@ function findLabelledFlightNumbers(document: ScreenDocument): Map<TextLine, stri
   return new Map(values.map(({ valueLine, value }) => [valueLine, value]));
 }
 
-/** Finds each flight number in the document, without those of codeshare partners. */
+/** Finds each flight number in the document. A codeshare partner's counts only if it is alone. */
 export function findFlightMentions(document: ScreenDocument): FlightMention[] {
   const labelledNumbers = findLabelledFlightNumbers(document);
   const mentions = collectMentions(document, ({ text, lines }) => {
@@ -56,12 +64,14 @@ export function findFlightMentions(document: ScreenDocument): FlightMention[] {
       return [{ flightNumber, index, endIndex: index }];
     });
   });
-  return mentions.filter((mention) => isOwnFlight(document, mention));
+  const flights = mentions.filter((mention) => isFlight(document, mention));
+  const ticketedFlights = flights.filter((flight) => !CODESHARE_PREFIX.test(getLinePrefix(flight)));
+  return ticketedFlights.length > 0 ? ticketedFlights : flights;
 }
 
 /** Finds numbers of airlines that the table lacks. Only a route makes such text a flight number. */
 export function findUnlistedFlightMentions(document: ScreenDocument): FlightMention[] {
   return collectMentions(document, ({ text }) => findUnlistedFlightNumbers(text)).filter(
-    (mention) => isOwnFlight(document, mention) && !hasOtherLabel(document, mention),
+    (mention) => isFlight(document, mention) && !hasOtherLabel(document, mention),
   );
 }

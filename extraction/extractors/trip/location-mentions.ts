@@ -22,6 +22,7 @@ export interface LocationMention extends Location, Mention {
 }
 
 const MAX_PARAGRAPH_LENGTH = 400;
+const MAX_ROW_CODE_COUNT = 4;
 const ORIGIN_LABEL =
   /\b(?:fro?m|origin|source|boarding (?:point|station|at)|departure station)[: ]*$/i;
 const DESTINATION_LABEL = /\b(?:to|upto|destination|drop(?:ping)? point|arrival station)[: ]*$/i;
@@ -33,7 +34,8 @@ const NON_ENDPOINT_SUFFIX = /^ (?:air(?:lines|ways)?|(?:local )?time|layover)\b/
 const VEHICLE_PREFIX =
   /\b(?:your|\d\d|[ap]m) (?:\w+ )?(?:train|coach|bus|ferry|trip|ticket|service) to $/i;
 const PERSON_LABEL = /^(?:passenger|traveller|traveler|name)s?(?: name)?:?$/i;
-const ROUTE_SEPARATOR = /^(?:, [A-Z]{2})?(?: \(\w+\))? ?(?:to|→|->|>|›|➔|➝|-) ?$/i;
+const ROUTE_SEPARATOR =
+  /^(?:, [A-Z]{2}(?: - [\w .]+)?)?(?: \([\w .]+\))? ?(?:to|→|->|>|›|➔|➝|-) ?$/i;
 
 function parseRole(text: string): LocationMention['role'] {
   if (ORIGIN_LABEL.test(text)) return 'origin';
@@ -55,6 +57,24 @@ function addRoles(document: ScreenDocument, mentions: (Location & Mention)[]): L
   });
 }
 
+/** Recognition noise often spells an airfield's code, so such a code needs a partner or a time. */
+function isStrayCode(
+  { rows, text }: ScreenDocument,
+  { isCode, airports, line }: Location & Mention,
+  mentions: (Location & Mention)[],
+): boolean {
+  if (!isCode || line.text.length > 3) return false;
+  const rowCodeCount = mentions.filter(
+    (other) => other.isCode && other.line.rowIndex === line.rowIndex,
+  ).length;
+  if (airports[0].isMajor) return rowCodeCount > MAX_ROW_CODE_COUNT;
+  return (
+    rowCodeCount !== 2 &&
+    !/\d:\d\d/.test(rows[line.rowIndex].text) &&
+    !text.toLowerCase().includes(airports[0].city.toLowerCase())
+  );
+}
+
 /** Finds airport codes and the names of major airports and cities. */
 export function findAirportMentions(document: ScreenDocument): LocationMention[] {
   const isCaseKnown = /[A-Z]/.test(document.text);
@@ -64,7 +84,10 @@ export function findAirportMentions(document: ScreenDocument): LocationMention[]
     const otherText = maskSpans(text, names);
     return [...names, ...findAirportCodes(isCaseKnown ? otherText : otherText.toUpperCase())];
   });
-  return addRoles(document, mentions);
+  return addRoles(
+    document,
+    mentions.filter((mention) => !isStrayCode(document, mention, mentions)),
+  );
 }
 
 function isWrittenRoute(origin?: Mention, destination?: Mention): boolean {

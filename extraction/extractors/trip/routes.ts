@@ -78,25 +78,15 @@ export function isCodeRoute({ origin, destination }: Route): boolean {
   return origin.isCode && destination.isCode;
 }
 
-function isBetweenMinorCodes({ origin, destination }: Route): boolean {
-  return [origin, destination].every(
-    ({ isCode, airports, line }) => isCode && !airports[0].isMajor && line.text.length === 3,
-  );
-}
-
 /** Returns each pair of consecutive, different locations that can be a leg, in reading order. */
 export function findRoutes(mentions: LocationMention[]): Route[] {
   const locations = mentions
     .filter((mention, index) => !isOverriddenName(mention, mentions[index + 1]))
     .filter((_, index, all) => !isRepeatedPair(all, index) && !isRepeatedPair(all, index - 1))
     .map((mention) => refineLocation(mention, mentions));
-  const pairs = locations
+  const routes = locations
     .slice(1)
     .flatMap((location, index) => createRoute(locations[index], location) ?? []);
-  // Almost any three letters are the code of some airfield, including recognition noise.
-  const routes = pairs.every(isBetweenMinorCodes)
-    ? pairs
-    : pairs.filter((route) => !isBetweenMinorCodes(route));
   const isOnOneRow = ({ origin, destination }: Route): boolean =>
     getRowDistance(origin, destination) === 0;
   const routeRows = new Set(routes.filter(isOnOneRow).map(({ origin }) => origin.line.rowIndex));

@@ -15,7 +15,7 @@ const STOP_WORDS = createWordSet(`
   have here how hr hrs i if in inbound is it itinerary journey late leaves m me min mins my need next no
   not now of off only or origin out outbound outward passenger pay peak plat platform please pm pnr
   prior ready ref reference reservation reserved return route sailing scan scheduled seat seats see
-  service show single standard status stop stops swipe tap the this ticket tickets time to today
+  service show single standard status stop stops swipe tap terminal the this ticket tickets time to today
   tomorrow total track train travel trip up us valid via view wallet we welcome will with you your
   mon tue wed thu fri sat sun monday tuesday wednesday thursday friday saturday sunday
   jan feb mar apr may jun jul aug sep sept oct nov dec`);
@@ -24,9 +24,12 @@ const PARTICLES = createWordSet('on upon de del la le du di en am u');
 const WORD = /[A-Za-zÀ-ÖØ-öø-ž][A-Za-zÀ-ÖØ-öø-ž']*\d*/g;
 const NAME_GAP = /^(?:[ -]| & )$/;
 const ABBREVIATED_WORD = /\b(?:st|mt|ft)\. $/i;
-const LABEL_WORD = /^(?:coach|car|carriage|bus|berth|station|gate|terminal)(?: [a-z])?$/i;
+const LABEL_WORD = /^(?:coach|car|carriage|bus|berth|station|gate)(?: [a-z])?$/i;
 /** A word before a plain number or a colon is a label: "Route 2601", "Operator:". */
 const NUMBER_AFTER = /^ \d+(?:$| (?![a-z]{3}\b))|^: \D/i;
+/** In "Boston (South Station)" and "Chicago, IL - Union Station" the city is the name. */
+const NOTE_PREFIX = /\($|, [A-Z]{2} - $/;
+const STATE_SUFFIX = /^, [A-Z]{2}\b/;
 const NAME_LENGTH = { min: 3, max: 45 };
 
 function groupWords(text: string, isNameWord: (word: string) => boolean): RegExpExecArray[][] {
@@ -57,7 +60,8 @@ export function findProperNames(text: string, isCaseKnown: boolean): NameMatch[]
     const span = { index: words[0].index, endIndex: lastWord.index + lastWord[0].length };
     const name = text.slice(span.index, span.endIndex);
     if (name.length < NAME_LENGTH.min || name.length > NAME_LENGTH.max) return [];
-    const isNote = text[span.index - 1] === '(';
+    const isNote =
+      NOTE_PREFIX.test(text.slice(0, span.index)) && !STATE_SUFFIX.test(text.slice(span.endIndex));
     if (isNote || LABEL_WORD.test(name) || NUMBER_AFTER.test(text.slice(span.endIndex))) return [];
     // A station code such as "NDLS" keeps its capitals.
     return { ...span, name: /^[A-Z]{3}$|^[^AEIOUa-z]{4}$/.test(name) ? name : formatName(name) };

@@ -24,9 +24,14 @@ function isInContext(
 }
 
 function listLegTimes(mentions: TripMentions): ScheduleMention[] {
+  const boardingTimes = mentions.schedule
+    .filter(({ role }) => role === 'boarding')
+    .map(({ time }) => time);
   const times = mentions.schedule.filter(
     (mention) =>
-      mention.time !== null && mention.role !== 'boarding' && isInContext(mention, mentions),
+      mention.time !== null &&
+      (mention.role === 'departure' || !boardingTimes.includes(mention.time)) &&
+      isInContext(mention, mentions),
   );
   // A status page with unlabelled columns prints the timetable's pair and the revised pair.
   const isRevised = times.filter(({ status }) => status === 'revised').length >= 2;
@@ -94,6 +99,9 @@ export function findTimePairs(mentions: TripMentions): TimePair[] {
     } else if (pair && openDeparture && role === 'arrival') {
       pair.arrival = time;
     } else {
+      // A bare time just before a labelled departure is a notification's timestamp.
+      if (time.role === 'departure' && openDeparture?.role === null && !openDeparture.date)
+        pairs.pop();
       pairs.push({ departure: null, arrival: null, [role]: time });
     }
   }

@@ -16,11 +16,15 @@ const MODE_SIGNALS: Record<TransportMode, Signal[]> = {
   ],
   train: [
     {
-      pattern: createWordPattern('trains?, trn, rail(?:ways?|card)?, amtrak, eurostar'),
+      pattern: createWordPattern(
+        'trains?(?! with| like), trn, rail(?:ways?|card)?, amtrak, eurostar',
+      ),
       weight: 2,
     },
     {
-      pattern: createWordPattern('platform, plat, carriage, berth, off-peak, track \\d+'),
+      pattern: createWordPattern(
+        '(?:plat(?:form)?|track)\\W+\\d+\\w?, platform(?= to be|\\n), carriage, berth, off-peak',
+      ),
       weight: 1,
     },
     { pattern: createWordPattern('(?:advance|anytime)(?: day)? (?:single|return)'), weight: 2 },

@@ -17,7 +17,7 @@ const TRANSPORT_WORDS =
 
 const OTHER_ACTIVITY = createWordPattern(`
   doors(?! clos), venue, concert, kick-? ?off, admission, rsvp, vs, stadium, arena, sec(?:tion)?\\srow,
-  getting t?here, walk \\d+ min\\w*, workout`);
+  getting t?here, walk \\d+ min\\w*, min(?:ute)? read, said`);
 const KEYWORD_SIGNALS: readonly Signal[] = [
   { pattern: BOOKING, weight: 15 },
   {
@@ -38,7 +38,7 @@ const KEYWORD_SIGNALS: readonly Signal[] = [
 const FLIGHT_KEYWORD = createWordPattern(
   'flights?, flt, gate, boarding, airlines?, airways, depart(?:s|ure), lands',
 );
-const WEIGHTS = { flightNumber: 35, codeRoute: 35, namedRoute: 20, mode: 15, time: 10 };
+const WEIGHTS = { flightNumber: 45, codeRoute: 35, namedRoute: 20, mode: 15, time: 10 };
 /** The keyword weight that stands in for a missing time or means of transport. */
 const STRONG_KEYWORD_WEIGHT = 20;
 const PRICE = /[$£€₹] ?\d|\b(?:rs|inr|usd|eur|gbp|aud)\.? ?\d|\d ?€/gi;
