@@ -23,11 +23,12 @@ export function getHomeSectionTitle({ dueAt }: LeafSchedule, time: TimeContext):
 }
 
 export function getArchiveSectionTitle(leaf: LeafSchedule, time: TimeContext): string {
-  const archiveAt = leaf.archiveAt ?? time.now;
-  const dayCount = -getDayOffset(archiveAt, time);
+  // A leaf archived at midnight belongs to the day that ended.
+  const lastActiveAt = (leaf.archiveAt ?? time.now) - 1;
+  const dayCount = -getDayOffset(lastActiveAt, time);
   if (dayCount <= 1) return dayCount === 1 ? 'Fell yesterday' : 'Fell today';
   if (dayCount <= DAYS_PER_WEEK) return 'Fell in the past week';
-  const { date } = createDateValue(archiveAt, time.timeZone);
+  const { date } = createDateValue(lastActiveAt, time.timeZone);
   return `Fell in ${formatDate(date, 'monthAndYear', time.locale)}`;
 }
 

@@ -1,4 +1,10 @@
-import { formatCalendarDay, formatTime, getRelativeDayName } from '@/domain/date-format';
+import {
+  formatCalendarDay,
+  formatTime,
+  formatTimeZone,
+  getRelativeDayName,
+  hasForeignOffset,
+} from '@/domain/date-format';
 import {
   countDaysBetween,
   createDateValue,
@@ -52,15 +58,24 @@ function formatDayPhrase(value: DateValue, time: TimeContext): string {
   return relativeName ?? `on ${formatCalendarDay(value.date, time)}`;
 }
 
-/** Returns "tomorrow" or "on Tue 16 Mar", in the viewer's zone. */
-export function formatTimestampDay(timestamp: number, time: TimeContext): string {
-  return formatDayPhrase({ ...createDateValue(timestamp, time.timeZone), time: null }, time);
+/** Returns "tomorrow" or "on Tue 16 Mar". */
+export function formatTimestampDay(
+  timestamp: number,
+  time: TimeContext,
+  timeZone = time.timeZone,
+): string {
+  return formatDayPhrase({ ...createDateValue(timestamp, timeZone), time: null }, time);
 }
 
-/** Returns "tonight at 10:00 PM" or "on Tue 16 Mar at 8:05 AM", in the viewer's zone. */
-export function formatTimestamp(timestamp: number, time: TimeContext): string {
-  const value = createDateValue(timestamp, time.timeZone);
-  return `${formatDayPhrase(value, time)} at ${formatTime(value.time, time.locale)}`;
+/** Returns "tonight at 10:00 PM", followed by `timeZone` when its offset is not the viewer's. */
+export function formatTimestamp(
+  timestamp: number,
+  time: TimeContext,
+  timeZone = time.timeZone,
+): string {
+  const value = createDateValue(timestamp, timeZone);
+  const text = `${formatDayPhrase(value, time)} at ${formatTime(value.time, time.locale)}`;
+  return hasForeignOffset(value, time.timeZone) ? `${text} ${formatTimeZone(timeZone)}` : text;
 }
 
 /** Returns "today", "27 days ago" or, after two months, "on Tue 16 Mar". */

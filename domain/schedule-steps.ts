@@ -43,7 +43,7 @@ function getDueStep(leaf: Leaf, dueAt: number, time: TimeContext): ScheduleStep 
 function getArchiveCaption(leaf: Leaf, isArchived: boolean, time: TimeContext): string {
   if (leaf.archiveAt === null) return 'When you say so';
   if (leaf.dueAt !== null && !isArchived) return capitalizeText(getArchiveCondition(leaf));
-  return formatDayCaption(formatTimestampDay(leaf.archiveAt, time));
+  return formatDayCaption(formatTimestampDay(leaf.archiveAt - 1, time));
 }
 
 /** Returns the timeline of a leaf. One that is undated, or was archived early, has no due step. */

@@ -16,7 +16,7 @@ import { formatTimestamp, formatTimestampDay } from '@/domain/relative-time';
 export interface ScheduleDescription {
   state: LeafState;
   tone: LeafTone;
-  /** When, in the viewer's zone: "Ripe now. Falls tonight at 10:00 PM." */
+  /** When: "Ripe now. Falls tonight at 10:00 PM." */
   text: string;
   /** Why: "It ripens a day ahead and falls on landing." */
   reason: string;
@@ -31,25 +31,30 @@ export function getArchiveCondition(details: LeafDetails): string {
     return details.kind === 'trip' ? TRIP_WORDING[details.fields.mode].atEnd : 'when it ends';
   }
   if (period?.end) return 'after its last day';
-  if (details.kind === 'trip') return period?.start.time ? 'a day after it starts' : 'a day later';
+  if (details.kind === 'trip')
+    return period?.start.time ? 'a day after it starts' : 'when the next day ends';
   return period?.start.time ? '2 hours after it starts' : 'when its day ends';
 }
 
-function isMidnight(timestamp: number, { timeZone }: TimeContext): boolean {
+function isMidnight(timestamp: number, timeZone: string): boolean {
   return createDateValue(timestamp, timeZone).time === '00:00';
 }
 
 /** Returns when a leaf becomes due: "tomorrow at 8:00 PM", or only the day for a whole day. */
 export function formatDueWindowStart(dueAt: number, time: TimeContext): string {
   const startAt = dueAt - DUE_WINDOW_MS;
-  return (isMidnight(startAt, time) ? formatTimestampDay : formatTimestamp)(startAt, time);
+  return isMidnight(startAt, time.timeZone)
+    ? formatTimestampDay(startAt, time)
+    : formatTimestamp(startAt, time);
 }
 
-function formatArchiveTime(schedule: LeafSchedule, archiveAt: number, time: TimeContext): string {
-  if (schedule.archiveReason === 'inactive') return formatTimestampDay(archiveAt, time);
+/** Uses the zone of the leaf's own dates, so the time equals the arrival printed on the ticket. */
+function formatArchiveTime(details: LeafDetails, archiveAt: number, time: TimeContext): string {
+  const period = getLeafPeriod(details);
+  const { timeZone } = period?.end ?? period?.start ?? time;
+  if (!isMidnight(archiveAt, timeZone)) return formatTimestamp(archiveAt, time, timeZone);
   // Midnight belongs to the day that it ends: "on Sunday at midnight", not "on Monday at 12:00 AM".
-  if (!isMidnight(archiveAt, time)) return formatTimestamp(archiveAt, time);
-  return `${formatTimestampDay(archiveAt - 1, time)} at midnight`;
+  return `${formatTimestampDay(archiveAt - 1, time, timeZone)} at midnight`;
 }
 
 function getDueSentence(details: LeafDetails, schedule: LeafSchedule, time: TimeContext): string {
@@ -62,7 +67,10 @@ function getDueSentence(details: LeafDetails, schedule: LeafSchedule, time: Time
 function getText(details: LeafDetails, schedule: LeafSchedule, time: TimeContext): string {
   const { archiveAt, archiveReason } = schedule;
   if (archiveAt === null) return 'Stays until you let it fall.';
-  const archiveTime = formatArchiveTime(schedule, archiveAt, time);
+  const isDated = archiveReason !== 'inactive' && archiveReason !== 'manual';
+  const archiveTime = isDated
+    ? formatArchiveTime(details, archiveAt, time)
+    : formatTimestampDay(archiveAt, time);
   if (getLeafState(schedule, time.now) === 'archived') return `Fell ${archiveTime}.`;
   const exception = archiveReason === 'inactive' ? ' unless you open it again' : '';
   return `${getDueSentence(details, schedule, time)} Falls ${archiveTime}${exception}.`.trimStart();

@@ -1,5 +1,52 @@
-import type { ReactNode } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
-export function ArchiveScreen(): ReactNode {
-  return null;
+import { ArchiveList } from '@/components/archive/archive-list';
+import { AppText } from '@/components/ui/app-text';
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+import { TabHeader } from '@/components/ui/tab-header';
+import type { TabParamList } from '@/constants/routes';
+import { SPACING } from '@/constants/theme';
+import { formatCount } from '@/domain/text-format';
+import { useGetArchivedCountQuery } from '@/store/api/archive-api';
+
+export function ArchiveScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabParamList, 'Archive'>): ReactNode {
+  const [inputText, setInputText] = useState('');
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const { data: archivedCount = 0 } = useGetArchivedCountQuery();
+  const shouldFocusSearch = route.params?.shouldFocusSearch;
+
+  useEffect(() => {
+    if (!shouldFocusSearch) return;
+    inputRef.current?.focus();
+    navigation.setParams({ shouldFocusSearch: false });
+  }, [shouldFocusSearch, navigation]);
+
+  const countText = archivedCount > 0 && (
+    <AppText variant="label" color="textSecondary">
+      {formatCount(archivedCount, 'leaf', 'leaves')}
+    </AppText>
+  );
+  return (
+    <Screen header={<TabHeader title="The ground" trailing={countText} />}>
+      <View style={styles.search}>
+        <SearchField
+          ref={inputRef}
+          placeholder="Search all leaves"
+          value={inputText}
+          onChangeText={setInputText}
+        />
+      </View>
+      <ArchiveList inputText={inputText} onSuggestionSelect={setInputText} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+});

@@ -5,6 +5,7 @@ import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 export interface SearchPage {
+  query: string;
   leaves: LeafSummary[];
   /** Null on the last page. */
   nextOffset: number | null;
@@ -20,6 +21,7 @@ export async function searchLeaves(
   const now = context.services.clock.getTime();
   const leaves = await selectSearchMatches(context.database, { query, offset, now });
   return {
+    query,
     leaves: summarizeLeaves(context, leaves),
     nextOffset: leaves.length === SEARCH_PAGE_SIZE ? offset + SEARCH_PAGE_SIZE : null,
   };

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { G, Path, Svg } from 'react-native-svg';
+
+import { Mascot, MASCOT_GEOMETRY } from '@/components/mascot/mascot';
+import { EmptyState } from '@/components/ui/empty-state';
+import { SPACING } from '@/constants/theme';
+import { useAppearance } from '@/hooks/use-appearance';
+import { useRequestImport } from '@/hooks/use-request-import';
+import { useTheme } from '@/hooks/use-theme';
+
+const MASCOT_WIDTH = 236;
+const HEIGHT = MASCOT_WIDTH * MASCOT_GEOMETRY.height;
+const BRANCH_Y = MASCOT_WIDTH * MASCOT_GEOMETRY.feetY;
+
+function BranchIllustration(): ReactNode {
+  const { colors } = useTheme();
+  const { outfit } = useAppearance();
+  const { width } = useWindowDimensions();
+  return (
+    <View aria-hidden style={[styles.illustration, { width }]}>
+      <Svg width={width} height={HEIGHT} style={StyleSheet.absoluteFill}>
+        <G
+          transform={`translate(${width / 2} ${BRANCH_Y})`}
+          fill="none"
+          stroke={colors.branch}
+          strokeLinecap="round"
+        >
+          <Path d={`M${-width / 2 - 10} 22C-130 2 10 8 128 -8`} strokeWidth={15} />
+          <Path d="M114 -9Q134 -18 140 -40M100 -2Q122 8 127 34" strokeWidth={6} />
+        </G>
+      </Svg>
+      <Mascot width={MASCOT_WIDTH} outfit={outfit} />
+    </View>
+  );
+}
+
+export function EmptyBranch(): ReactNode {
+  const requestImport = useRequestImport();
+  return (
+    <EmptyState
+      illustration={<BranchIllustration />}
+      title={'Take a screenshot,\nthen tap Catch'}
+      message="Plans, flights and notes become leaves. They are read on this device."
+      secondaryAction={{
+        label: 'Choose older screenshots',
+        onPress: () => requestImport({ type: 'picker' }),
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: { alignItems: 'center', marginVertical: SPACING.md },
+});

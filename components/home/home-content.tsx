@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+
+import { ArchiveNoticeBanner } from '@/components/home/archive-notice-banner';
+import { BranchList } from '@/components/home/branch-list';
+import { EmptyBranch } from '@/components/home/empty-branch';
+import { FreeArchivedLeaves } from '@/components/home/free-archived-leaves';
+import { HomeHeader } from '@/components/home/home-header';
+import { TicketCards } from '@/components/home/ticket-cards';
+import { Screen } from '@/components/ui/screen';
+import { ScrollScreen } from '@/components/ui/scroll-screen';
+import type { LeafSummary } from '@/domain/leaf-summary';
+import { useArchiveNotice } from '@/hooks/use-archive-notice';
+import { useDisplayedLeaves } from '@/hooks/use-displayed-leaves';
+import { useSetting } from '@/hooks/use-setting';
+
+export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): ReactNode {
+  const isPro = useSetting('isPro');
+  const isTreeView = useSetting('homeView') === 'tree' && isPro;
+  const leaves = useDisplayedLeaves(activeLeaves);
+  const [notice, dismissNotice] = useArchiveNotice();
+  // The notice waits for the exit animation, which it would otherwise push down the screen.
+  const isNoticeShown = notice !== null && !leaves.some(({ id }) => id === notice.latestLeaf.id);
+  const noticeBanner = isNoticeShown && (
+    <ArchiveNoticeBanner notice={notice} onDismiss={dismissNotice} />
+  );
+
+  if (leaves.length === 0) {
+    return (
+      <ScrollScreen hasTabBar header={<HomeHeader hasLeaves={false} />}>
+        {noticeBanner}
+        <FreeArchivedLeaves />
+        <EmptyBranch />
+      </ScrollScreen>
+    );
+  }
+
+  const HomeView = BranchList;
+  return (
+    <Screen isFullWidth={isTreeView} header={<HomeHeader hasLeaves />}>
+      <HomeView
+        leaves={leaves}
+        banners={
+          <>
+            {isPro && <TicketCards leaves={leaves} />}
+            {noticeBanner}
+          </>
+        }
+      />
+    </Screen>
+  );
+}
