@@ -23,5 +23,11 @@ export function PickerGrid({ columnCount, cells }: PickerGridProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  grid: {
+    flexGrow: 1,
+    alignContent: 'space-around',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
 });

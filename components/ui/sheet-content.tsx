@@ -12,6 +12,7 @@ import { Keyboard, TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
+import { useIsTopSheet } from '@/components/ui/sheet-provider';
 import { SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -23,18 +24,18 @@ interface SheetContentProps extends PropsWithChildren {
   title?: string;
   onClose: () => void;
   footer?: ReactNode;
-  /** While it returns true, touches are consumed, so a double tap cannot run an action twice. */
-  isClosing: () => boolean;
+  sheetId: string;
 }
 
 export function SheetContent({
   title,
   onClose,
   footer,
-  isClosing,
+  sheetId,
   children,
 }: SheetContentProps): ReactNode {
   const styles = useStyles();
+  const isTopSheet = useIsTopSheet(sheetId);
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   const paddingBottom = (footer ? footerHeight : bottomInset) + SPACING.sm;
@@ -56,8 +57,8 @@ export function SheetContent({
   return (
     <View
       onAccessibilityEscape={onClose}
-      onStartShouldSetResponderCapture={isClosing}
-      style={styles.container}
+
+      style={[styles.container, !isTopSheet && styles.inactive]}
     >
       <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
         <View
@@ -96,6 +97,8 @@ export function SheetContent({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1 },
+  // A closing sheet takes no touches, so that a double tap cannot run an action twice.
+  inactive: { pointerEvents: 'none' },
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.md },
   header: {
     flexDirection: 'row',

@@ -2,8 +2,8 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   createContext,
   use,
-  useEffect,
   useId,
+  useLayoutEffect,
   useState,
   type Dispatch,
   type PropsWithChildren,
@@ -32,19 +32,34 @@ export function SheetProvider({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-/** Wraps one sheet, and hides it from screen readers while another covers it. */
-export function SheetContainer({ children }: PropsWithChildren): ReactNode {
-  const [sheetIds, setSheetIds] = use(SheetStackContext);
+/** Keeps the calling sheet on the stack while it is mounted, and returns its id. */
+export function useSheetRegistration(): string {
+  const [, setSheetIds] = use(SheetStackContext);
   const sheetId = useId();
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     setSheetIds((ids) => [...ids, sheetId]);
     return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, [sheetId, setSheetIds]);
 
+  return sheetId;
+}
+
+/** False for a sheet that another covers, and for one that is closing. */
+export function useIsTopSheet(sheetId: string): boolean {
+  const [sheetIds] = use(SheetStackContext);
+  return sheetIds.at(-1) === sheetId;
+}
+
+/** Wraps a sheet and its backdrop, and exposes them to screen readers only while on top. */
+export function SheetContainer({
+  sheetId,
+  children,
+}: PropsWithChildren<{ sheetId: string }>): ReactNode {
+  const isTopSheet = useIsTopSheet(sheetId);
   return (
     <View
-      aria-hidden={sheetIds.at(-1) !== sheetId}
+      aria-hidden={!isTopSheet}
       collapsable={false}
       style={[StyleSheet.absoluteFill, styles.container]}
     >

@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SheetBackdrop } from '@/components/ui/sheet-backdrop';
 import { SheetContent } from '@/components/ui/sheet-content';
-import { SheetContainer } from '@/components/ui/sheet-provider';
+import { SheetContainer, useSheetRegistration } from '@/components/ui/sheet-provider';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/theme';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -45,6 +45,7 @@ function OpenSheet({
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
+  const sheetId = useSheetRegistration();
   const modalRef = useRef<BottomSheetModal>(null);
   const onCloseRef = useRef<(() => void) | null>(null);
 
@@ -69,6 +70,11 @@ function OpenSheet({
   useBackHandler(onClose);
 
   const requestClose = useCallback(() => onCloseRef.current?.(), []);
+  // The library mounts these two as components, so their identity must not change.
+  const renderContainer = useCallback(
+    (containerProps: PropsWithChildren) => <SheetContainer {...containerProps} sheetId={sheetId} />,
+    [sheetId],
+  );
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
       <SheetBackdrop {...backdropProps} onPress={requestClose} />
@@ -87,19 +93,14 @@ function OpenSheet({
       enablePanDownToClose={canDragToClose}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
-      containerComponent={SheetContainer}
+      containerComponent={renderContainer}
       backdropComponent={renderBackdrop}
       onDismiss={requestClose}
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >
-      <SheetContent
-        title={title}
-        onClose={requestClose}
-        footer={footer}
-        isClosing={() => onCloseRef.current === null}
-      >
+      <SheetContent title={title} onClose={requestClose} footer={footer} sheetId={sheetId}>
         {children}
       </SheetContent>
     </BottomSheetModal>
