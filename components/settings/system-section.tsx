@@ -51,7 +51,7 @@ export function SystemSection(): ReactNode {
       {system.search !== null && (
         <SwitchRow
           label="System search"
-          description="Finds leaves by title, but never private ones"
+          description="Never shows private leaves"
           icon={MagnifierIcon}
           iconColor={KIND_COLORS.product}
           hasProTag={!isPro}
