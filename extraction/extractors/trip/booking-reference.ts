@@ -1,5 +1,5 @@
 import type { LeafFields } from '@/domain/leaf-fields';
-import { findOuterColumnValues } from '@/extraction/extractors/trip/table-column';
+import { findColumnValues } from '@/extraction/extractors/trip/table-column';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
@@ -55,7 +55,7 @@ export function findBookingReference(
     if (!label.test(document.text)) continue;
     const query = { label, parseValue };
     const reference =
-      findLabelledValue(document, query) ?? findOuterColumnValues(document, query).at(0)?.value;
+      findLabelledValue(document, query) ?? findColumnValues(document, query).at(0)?.value;
     if (reference) return reference;
   }
   return null;

@@ -1,3 +1,4 @@
+import { repairDigits } from '@/extraction/extractors/trip/digit-repair';
 import { composePattern } from '@/extraction/parsers/pattern';
 
 export type DetailName = 'gate' | 'seat' | 'terminal';
@@ -25,13 +26,13 @@ const NEW_GATE_PATTERNS = [
   composePattern`\b(?:now|instead)\b[^.]{0,40}?${GATE_WORD}:? (${GATE})${VALUE_END}`,
   composePattern`${GATE_WORD}[^.]{0,70}?\bnow:? (${GATE})${VALUE_END}`,
   composePattern`${CHANGE_VERB}[^.]{0,70}? to (?:${GATE_WORD} )?(${GATE})${VALUE_END}`,
-  composePattern`\b${GATE} ?(?:→|->|>) ?(${GATE})${VALUE_END}`,
+  composePattern`\b${GATE} ?(?:→|[-=]?[>~»]) ?(${GATE})${VALUE_END}`,
 ];
 
 /** The optional start skips the zone in "5 / 23A". */
 const SEAT_VALUE = composePattern`^(?:is |\d ?/ ?)?0*(\d{1,3} ?[a-l]|\d{1,3}|[a-z]\d{1,2})${VALUE_END}`;
 /** A row number has only digits, so "l2A" is "12A" and "3OC" is "30C". */
-const MISREAD_SEAT = /^(?=.?\d)[\dIl][\dOIl][A-HJK]$/;
+const MISREAD_SEAT_ROW = /^(?=.?\d)[\dil][\doil](?=[a-hjk]$)/i;
 const TERMINAL_VALUE = composePattern`^(?:t ?)?(\d{1,2}[a-z]?)${VALUE_END}|^([a-z]|north|south)(?: ?[^\w\s']|$| gate)`;
 
 function matchValue(pattern: RegExp, text: string): string | null {
@@ -44,8 +45,7 @@ function parseNewGate(text: string): string | null {
 }
 
 function parseSeat(text: string): string | null {
-  const isMisread = MISREAD_SEAT.test(text);
-  return matchValue(SEAT_VALUE, isMisread ? text.replace('O', '0').replace(/[Il]/, '1') : text);
+  return matchValue(SEAT_VALUE, text.replace(MISREAD_SEAT_ROW, repairDigits));
 }
 
 function parseTerminal(text: string): string | null {

@@ -3,6 +3,7 @@ import {
   findAirlineDesignator,
   isAirlineDesignator,
 } from '@/extraction/extractors/trip/airlines';
+import { repairDigits } from '@/extraction/extractors/trip/digit-repair';
 import { getPrefix } from '@/extraction/extractors/trip/mention';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import {
@@ -40,10 +41,18 @@ const LABELLED_NUMBER = /^([a-z\d]{2}|[a-z]{3}) ?-? ?([\dOIl]{1,4})(?![\w:])/i;
 const BARE_NUMBER = composePattern`^(\d{1,4})${NUMBER_END}`;
 const UNLISTED_NUMBER = /^(?:[A-Z]{2}|\d[A-Z] ?)\d{3,4}$/;
 const NON_DESIGNATOR = composePattern`${SHORT_WORD}|usd|eur|gbp|aud|inr|rs|seq|row|pnr`;
+const MISREAD_NUMBER = /\b([A-Zl\d]{2})([ -]?[\dOIl]{2,4})\b/g;
 const AIRCRAFT_TYPE = /^A3[0-8]\d$/i;
 
 export function formatFlightNumber(designator: string, digits: string): string {
   return `${designator.toUpperCase()} ${Number(digits)}`;
+}
+
+/** Repairs "Al 675" and "EKO18", where the airline table and the format decide. */
+function repairFlightNumber(text: string, printedDesignator: string, number: string): string {
+  const designator = printedDesignator.replace('l', 'I');
+  const isRepairable = isAirlineDesignator(designator) && /\d.*\d/.test(number);
+  return isRepairable ? designator + repairDigits(number) : text;
 }
 
 function isFlightNumber(match: RegExpExecArray): boolean {
@@ -62,7 +71,8 @@ function createMatch(match: RegExpExecArray, flightNumber: string): FlightNumber
 
 /** Finds "BA178", "U2 8531", "6E-204" and "Delta 1234". An unknown designator needs a label. */
 export function findFlightNumbers(text: string): FlightNumberMatch[] {
-  const matches = findMatches(text, CANDIDATE).filter(isFlightNumber);
+  const repairedText = text.replace(MISREAD_NUMBER, repairFlightNumber);
+  const matches = findMatches(repairedText, CANDIDATE).filter(isFlightNumber);
   if (matches.length > 0) {
     return matches.map((match) => createMatch(match, formatFlightNumber(match[1], match[3])));
   }
@@ -98,5 +108,5 @@ export function parseFlightNumber(text: string, defaultDesignator: string | null
   }
   const [matchedText, designator, characters] = LABELLED_NUMBER.exec(text) ?? [];
   if (matchedText !== text || !/\d/.test(characters) || SHORT_WORD.test(designator)) return null;
-  return formatFlightNumber(designator, characters.replace(/o/gi, '0').replace(/[il]/gi, '1'));
+  return formatFlightNumber(designator, repairDigits(characters));
 }

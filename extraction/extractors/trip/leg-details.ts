@@ -2,7 +2,7 @@ import { listRowIndexes, type LegOutline } from '@/extraction/extractors/trip/le
 import { DETAIL_QUERIES, type DetailName } from '@/extraction/extractors/trip/detail-parsers';
 import type { FlightMention } from '@/extraction/extractors/trip/flight-mentions';
 import { isCaption } from '@/extraction/extractors/trip/mention';
-import { findOuterColumnValues } from '@/extraction/extractors/trip/table-column';
+import { findColumnValues } from '@/extraction/extractors/trip/table-column';
 import { getCenterX } from '@/extraction/layout/box';
 import { findLabelledValues, type LabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
@@ -72,7 +72,10 @@ function findValues(document: ScreenDocument, name: DetailName): LabelledValue<s
   });
   const lines = paragraphs.flatMap((paragraph) => paragraph.lines);
   const query = { label, parseValue, lines };
-  const columnValues = name === 'seat' ? findOuterColumnValues(document, query) : [];
+  // A blank gate or terminal would shift the values of a merged row.
+  const columnValues = findColumnValues(document, query).filter(
+    ({ valueLine }) => name === 'seat' || document.rows[valueLine.rowIndex].lines.length > 1,
+  );
   // A gate that is not announced yet is blank, and the value over its label is another field's.
   const labelledValues = findLabelledValues(document, query).filter(
     ({ labelLine, valueLine }) =>

@@ -35,7 +35,7 @@ const VEHICLE_PREFIX =
   /\b(?:your|\d\d|[ap]m) (?:\w+ )?(?:train|coach|bus|ferry|trip|ticket|service) to $/i;
 const PERSON_LABEL = /^(?:passenger|traveller|traveler|name)s?(?: name)?:?$/i;
 const ROUTE_SEPARATOR =
-  /^(?:, [A-Z]{2}(?: - [\w .]+)?)?(?: \([\w .]+\))? ?(?:to|→|->|>|›|➔|➝|-) ?$/i;
+  /^(?:, [A-Z]{2}(?: - [\w .]+)?)?(?: \([\w .]+\))? ?(?:to|[-~=>»›→➔➝]{1,2}) ?$/i;
 
 function parseRole(text: string): LocationMention['role'] {
   if (ORIGIN_LABEL.test(text)) return 'origin';

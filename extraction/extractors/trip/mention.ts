@@ -1,3 +1,4 @@
+import { getColumnHeading } from '@/extraction/extractors/trip/table-column';
 import { getHeight } from '@/extraction/layout/box';
 import { findLineAbove, findLineBelow } from '@/extraction/layout/labelled-value';
 import type { Paragraph, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
@@ -78,5 +79,5 @@ export function findLabelText(
   const below = findLineBelow(document, line);
   if (isLabel(below) && isCaption(document, line, below)) return below.text;
   const above = findLineAbove(document, line);
-  return isLabel(above) ? above.text : '';
+  return isLabel(above) ? getColumnHeading(document, above, line) : '';
 }

@@ -1,4 +1,5 @@
 import { findCompactTimes } from '@/extraction/extractors/trip/compact-time';
+import { repairDigits } from '@/extraction/extractors/trip/digit-repair';
 import type { FlightMention } from '@/extraction/extractors/trip/flight-mentions';
 import { collectMentions, findLabelText, type Mention } from '@/extraction/extractors/trip/mention';
 import { isScheduleLabel } from '@/extraction/extractors/trip/schedule-role';
@@ -52,9 +53,7 @@ function groupByParagraph<Item extends { paragraph: Paragraph }>(
 
 /** Repairs "1O:35", and appends a "PM" that was recognised as a line of its own. Offsets are kept. */
 function repairTimes(document: ScreenDocument, text: string, { lines }: Paragraph): string {
-  const repairedText = text.replace(MISREAD_TIME, (time) =>
-    time.replace(/o/gi, '0').replace(/[il]/gi, '1'),
-  );
+  const repairedText = text.replace(MISREAD_TIME, repairDigits);
   if (!/:\d\d$/.test(repairedText)) return repairedText;
   const neighbors = [findLineBeside(document, lines[0]), findLineBelow(document, lines[0])];
   const meridiem = neighbors.find((line) => line && MERIDIEM.test(line.text));

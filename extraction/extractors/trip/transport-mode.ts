@@ -36,7 +36,10 @@ const MODE_SIGNALS: Record<TransportMode, Signal[]> = {
       pattern: createWordPattern('(?:coach|bus) (?:station|stop|ticket), boarding point'),
       weight: 2,
     },
-    { pattern: createWordPattern('coach'), weight: 1 },
+    {
+      pattern: createWordPattern('(?:your|by) coach, coach (?:to|from|\\d{3}|departs|journey)'),
+      weight: 1,
+    },
   ],
 };
 const FLIGHT_NUMBER_WEIGHT = 2;

@@ -92,7 +92,8 @@ function describesJourney(
   if (routes.some(isCodeRoute)) return hasStrongKeywords || timeCount >= (mode === null ? 2 : 1);
   const hasDeparture = schedule.some(({ role }) => role === 'departure' || role === 'boarding');
   if (routes.length === 0) return mode !== null && hasDeparture && hasStrongKeywords;
-  if (mode === null) return hasDeparture && hasStrongKeywords;
+  if (mode === null)
+    return hasStrongKeywords && (hasDeparture || /\b(?:airport|pnr)\b/i.test(text));
   return hasStrongKeywords || timeCount > 0;
 }
 
