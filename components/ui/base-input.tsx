@@ -1,19 +1,23 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import type { ComponentRef, ComponentType, ReactNode, RefAttributes } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { MAX_FONT_SCALE } from '@/components/ui/app-text';
 import { MIN_TOUCH_SIZE, SPACING, TEXT_VARIANTS } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
-export type BaseInputProps = Omit<TextInputProps, 'style'>;
+type InputProps = TextInputProps & RefAttributes<ComponentRef<typeof TextInput>>;
+export type BaseInputProps = Omit<InputProps, 'style'>;
+
+// The library's ref is the native input, but its declaration names the component type.
+const SheetTextInput = BottomSheetTextInput as ComponentType<InputProps>;
 
 /** An input without a frame. A sheet avoids the keyboard only for its own input component. */
 export function BaseInput(inputProps: BaseInputProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const isInsideSheet = useBottomSheetInternal(true) !== null;
-  const Input = isInsideSheet ? BottomSheetTextInput : TextInput;
+  const Input = isInsideSheet ? SheetTextInput : TextInput;
   return (
     <Input
       maxFontSizeMultiplier={MAX_FONT_SCALE}
