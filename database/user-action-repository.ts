@@ -10,3 +10,11 @@ export function insertUserAction(
     [type, leaf?.id ?? null, leaf?.kind ?? null, performedAt],
   );
 }
+
+export async function countAllUserActions(connection: SqlConnection): Promise<number> {
+  const [{ actionCount }] = await connection.selectRows<{ actionCount: number }>(
+    'SELECT count(*) AS actionCount FROM user_actions',
+    [],
+  );
+  return actionCount;
+}

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@/domain/leaf-fields';
 import type { ReminderType } from '@/domain/reminder';
 
 export const OUTFITS = ['none', 'scarf', 'partyHat', 'sunglasses', 'chefHat'] as const;
@@ -27,6 +28,8 @@ export interface Settings {
   /** Automatic import has processed every screenshot captured before this timestamp. */
   autoImportCursor: number | null;
   disabledReminderTypes: ReminderType[];
+  /** Reminders are planned from this, so that scheduling never waits for a location fix. */
+  lastPosition: Coordinates | null;
   homeView: 'tree' | 'list';
   /** Leaves archived after this timestamp have not been announced on Home. */
   lastHomeVisitAt: number | null;
@@ -49,6 +52,7 @@ export const DEFAULT_SETTINGS: Settings = {
   autoImportCursor: null,
   // Nearby reminders need background location, so the user opts in.
   disabledReminderTypes: ['nearby'],
+  lastPosition: null,
   homeView: 'tree',
   lastHomeVisitAt: null,
   lastCleanupAt: null,
@@ -61,3 +65,10 @@ export const DEFAULT_SETTINGS: Settings = {
   season: 'summer',
   appIcon: 'default',
 };
+
+export function isReminderTypeEnabled(
+  settings: Pick<Settings, 'isPro' | 'disabledReminderTypes'>,
+  type: ReminderType,
+): boolean {
+  return settings.isPro && !settings.disabledReminderTypes.includes(type);
+}
