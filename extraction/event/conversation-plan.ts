@@ -7,6 +7,7 @@ import {
   REFUSAL,
 } from '@/extraction/event/mention-intent';
 import { updatePlan, type MentionResponse } from '@/extraction/event/plan-update';
+import { parseTimeShiftMinutes } from '@/extraction/event/time-shift';
 import { isConversational } from '@/extraction/layout/chat';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { createWordPattern } from '@/extraction/parsers/pattern';
@@ -18,9 +19,10 @@ const MIN_CONVERSATIONAL_SHARE = 0.4;
 const CANCELLATION = createWordPattern(`
   cancell?ed, cancell?ing, (?:have|had|need|got|going) to (?:cancel|bail|postpone|reschedule), gotta (?:cancel|bail),
   let'?s (?:cancel|skip|postpone|reschedule|leave it), call(?:ed|ing)? (?:\\w+ )?off, (?:is|it's|are|\\w+'s) off(?! \\w), rain ?check,
-  (?:another|some other) (?:time|week), postponed, not happening, no longer (?:on|happening|going), (?:maybe|worries,?) next time`);
+  (?:another|some other) (?:time|day|night|week), postponed, not happening, no longer (?:on|happening|going), (?:maybe|worries,?) next time`);
 const REPLY_START =
   /^(?:yes|yeah|yep|nope|ok|okay|sure|sounds|that(?:'s| is| works| sounds))\b|^(?:no|great|perfect|correct)[,.!]/i;
+const RECONFIRMATION = /\b(?:still|back) on\b(?!.{0,80}\?)/i;
 const CONDITION =
   /\b(?:if|unless|in case|not cancell?ed|be cancell?ed|(?:like|try|prefer) \w* ?another)\b/i;
 
@@ -51,22 +53,26 @@ function readResponse(
   return replies.some(({ text }) => ACKNOWLEDGEMENT.test(text)) ? 'accepted' : 'unclear';
 }
 
-function isCalledOff(paragraphs: Paragraph[], { day, time }: EventPlan): boolean {
-  const [lastMention] = [day, time]
-    .filter((mention) => mention !== null)
-    .sort((first, second) => second.line.index - first.line.index);
-  if (lastMention === undefined) return false;
+/** Returns the text that can still change the plan: that of its last mention, and all after it. */
+function listClosingTexts(paragraphs: Paragraph[], { day, time }: EventPlan): string[] {
+  const lastMention = day && time && day.line.index > time.line.index ? day : (time ?? day);
+  if (lastMention === null) return [];
   const { paragraph, index, sentence, role } = lastMention;
+  // In "postponed to Friday", the words before the date are about the old plan.
+  const isReplacement = role === 'start' || sentence.endsWith('?');
   const laterTexts = paragraphs.slice(paragraphs.indexOf(paragraph) + 1).map(({ text }) => text);
-  const ownText =
-    role === 'start' || sentence.endsWith('?')
-      ? paragraph.text.slice(index)
-      : `${sentence} ${paragraph.text.slice(index)}`;
-  const texts = [ownText, ...laterTexts];
-  return (
-    texts.some((text) => CANCELLATION.test(text) && !CONDITION.test(text)) &&
-    !texts.some((text) => /\b(?:still|back) on\b(?!.*\?)/i.test(text))
-  );
+  return [isReplacement ? '' : sentence, paragraph.text.slice(index), ...laterTexts];
+}
+
+function isCalledOff(texts: string[]): boolean {
+  const hasCancellation = texts.some((text) => CANCELLATION.test(text) && !CONDITION.test(text));
+  return hasCancellation && !texts.some((text) => RECONFIRMATION.test(text));
+}
+
+function findShiftMinutes(paragraphs: Paragraph[], { time }: EventPlan): number {
+  const laterParagraphs = time ? paragraphs.slice(paragraphs.indexOf(time.paragraph) + 1) : [];
+  if (laterParagraphs.some(({ text }) => REFUSAL.test(text))) return 0;
+  return laterParagraphs.map(({ text }) => parseTimeShiftMinutes(text)).find(Boolean) ?? 0;
 }
 
 /** Follows the proposals, refusals and corrections in order, and returns what was agreed last. */
@@ -91,6 +97,7 @@ export function findConversationPlan(
   return {
     ...plan,
     source: 'conversation',
-    isCancelled: plan.isCancelled || isCalledOff(paragraphs, plan),
+    isCancelled: plan.isCancelled || isCalledOff(listClosingTexts(paragraphs, plan)),
+    shiftMinutes: findShiftMinutes(paragraphs, plan),
   };
 }

@@ -1,5 +1,6 @@
 import { findLineAbove } from '@/extraction/layout/labelled-value';
 import type { DateCandidate, ScreenDocument } from '@/extraction/layout/screen-document';
+import { getTextAfter } from '@/extraction/parsers/dates/date-token';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 /** What the words around a date say that it is. `arrival` is a time such as "Doors 7pm". */
@@ -16,7 +17,7 @@ export interface DateMention extends DateCandidate {
 
 const MAX_CONTEXT_LENGTH = 160;
 const MAX_LABEL_LENGTH = 32;
-const SENTENCE_BREAK = /(?<!\b(?:dr|mr|mrs|ms|st|no))\. |[!?;]/i;
+const SENTENCE_BREAK = /(?<!\b(?:dr|mr|mrs|ms|st|no|approx))\. |[!?;]/i;
 const CLAUSE_BREAK = /,| - |[·•|]|\b(?:but|so)\b/i;
 
 const DEADLINE = createWordPattern(`
@@ -39,7 +40,8 @@ const END = createWordPattern('ends?, ending, finish\\w*, until, till?, carriage
 const START = createWordPattern(`
   starts?, starting, begins?, show, showtime, kick[ -]?off, tip[ -]?off, first pitch, curtain, on stage, ceremony, when, date, time,
   now, new \\w+, (?:moved|rescheduled|changed|postponed) (?:to|until), scheduled`);
-const LABEL_END = /(?: (?:date|time|is))?[ :.-]*(?:\b(?:on|at|by|from|for)[ :]*|@ ?)?$/;
+const LABEL_END =
+  /(?: (?:date|time|is))?[ :.-]*(?:\b(?:on|at|by|from|for|around|about|approx\w*)[ :.]*|@ ?)?$/;
 
 /** The first matching rule applies. */
 const ROLE_RULES: readonly { role: DateRole; pattern: RegExp }[] = [
@@ -52,7 +54,7 @@ const ROLE_RULES: readonly { role: DateRole; pattern: RegExp }[] = [
   { role: 'end', pattern: composePattern`${END}${LABEL_END}` },
   { role: 'start', pattern: composePattern`${START}${LABEL_END}` },
 ];
-const TRAILING_ARRIVAL_LABEL = composePattern`^ ${ARRIVAL}\W*$`;
+const TRAILING_ARRIVAL_LABEL = composePattern`^ ${ARRIVAL}(?:$| ?[,/|·•])`;
 
 function getLastPart(text: string, separator: RegExp): string {
   return text.split(separator).at(-1) ?? '';
@@ -74,6 +76,26 @@ function findLabel(document: ScreenDocument, { line, index }: DateCandidate): st
 
 function findRole(text: string): DateRole | undefined {
   return ROLE_RULES.find(({ pattern }) => pattern.test(text))?.role;
+}
+
+/** "Mon-Sat 9am-6pm" repeats every week. */
+function isWeeklyHours({ dateForm, endDate, endTime, text }: DateCandidate): boolean {
+  return (
+    dateForm === 'weekday' && endDate !== null && endTime !== null && /^\D+(?:-| to )\D/i.test(text)
+  );
+}
+
+function findMentionRole(
+  document: ScreenDocument,
+  candidate: DateCandidate,
+  textBefore: string,
+): DateRole {
+  if (isWeeklyHours(candidate)) return 'unrelated';
+  const inlineRole = findRole(textBefore);
+  if (inlineRole !== undefined) return inlineRole;
+  if (TRAILING_ARRIVAL_LABEL.test(getTextAfter(candidate.paragraph.text, candidate)))
+    return 'arrival';
+  return findRole(document.messages.length > 0 ? '' : findLabel(document, candidate)) ?? 'unknown';
 }
 
 export function listDateMentions(document: ScreenDocument): DateMention[] {
@@ -102,13 +124,7 @@ export function listDateMentions(document: ScreenDocument): DateMention[] {
       index - sentenceStart.length,
       endIndex + sentenceEnd.length + 1,
     );
-    const label = document.messages.length > 0 ? '' : findLabel(document, candidate);
-    const role =
-      findRole(textBefore) ??
-      (TRAILING_ARRIVAL_LABEL.test(textAfter) && next?.paragraph !== paragraph
-        ? 'arrival'
-        : findRole(label)) ??
-      'unknown';
+    const role = findMentionRole(document, candidate, textBefore);
     return { ...candidate, role, textBefore, textAfter, sentence };
   });
 }

@@ -11,6 +11,8 @@ export interface EventPlan {
   competingMentions: DateMention[];
   /** HH:mm of an earlier proposal with am or pm, which a correction stays close to. */
   previousTime: string | null;
+  /** A later change by an amount of time: 60 for "push it an hour". */
+  shiftMinutes: number;
   isCancelled: boolean;
 }
 
@@ -21,5 +23,6 @@ export const EMPTY_PLAN: EventPlan = {
   end: null,
   competingMentions: [],
   previousTime: null,
+  shiftMinutes: 0,
   isCancelled: false,
 };

@@ -18,6 +18,11 @@ interface EventSchedule {
   uncertainFields: UncertainField[];
 }
 
+function addMinutes(value: DateValue, minutes: number): DateValue {
+  if (minutes === 0 || value.time === null) return value;
+  return createDateValue(getStartTimestamp(value) + minutes * MINUTE_MS, value.timeZone);
+}
+
 function addHalfDay(time: string): string {
   return formatMinutes(parseMinutes(time) + NOON_MINUTES);
 }
@@ -62,9 +67,7 @@ function resolveEnd(plan: EventPlan, start: DateValue, document: ScreenDocument)
   if (time !== null)
     return { ...start, date: addDays(start.date, Number(time < start.time)), time };
   const durationMinutes = findDurationMinutes(plan, document);
-  return durationMinutes === null
-    ? null
-    : createDateValue(getStartTimestamp(start) + durationMinutes * MINUTE_MS, start.timeZone);
+  return durationMinutes === null ? null : addMinutes(start, durationMinutes);
 }
 
 /** A time without a day is on the day that its message was sent. */
@@ -101,21 +104,22 @@ function dependsOnCaptureTime({ day }: EventPlan): boolean {
 
 /** Converts the mentions of a plan to a start and an end, and reports a doubtful start. */
 export function resolveSchedule(plan: EventPlan, document: ScreenDocument): EventSchedule {
-  const { day, time } = plan;
+  const { day, time, shiftMinutes } = plan;
   if (day === null && time === null) return { start: null, end: null, uncertainFields: [] };
   const start = {
     date: day?.date ?? getDefaultDate(plan, document),
     time: listTimeReadings(time, plan, document).at(0) ?? null,
     timeZone: time?.timeZone ?? plan.end?.timeZone ?? document.input.timeZone,
   };
-  const alternatives = listAlternatives(plan, start, document);
+  const end = resolveEnd(plan, start, document);
+  const alternatives = shiftMinutes === 0 ? listAlternatives(plan, start, document) : [start];
   const isUncertain =
     alternatives.length > 0 ||
     (document.input.isCaptureTimeEstimated && dependsOnCaptureTime(plan));
   const sourceText = [...new Set([day?.text, time?.text])].filter(Boolean).join(' … ');
   return {
-    start,
-    end: resolveEnd(plan, start, document),
+    start: addMinutes(start, shiftMinutes),
+    end: end && addMinutes(end, shiftMinutes),
     uncertainFields: isUncertain ? [{ fieldName: 'start', sourceText, alternatives }] : [],
   };
 }

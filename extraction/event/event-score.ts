@@ -18,7 +18,7 @@ const PAGE_WEIGHTS = {
   time: 14,
   barcode: 16,
   timeRange: 5,
-  dateRange: 12,
+  dateRange: 16,
   past: -24,
   list: -45,
   insideProse: -10,
@@ -32,7 +32,7 @@ const TICKETING = createWordPattern(
 );
 const EVENT_PAGE = createWordPattern(`
   events?, add to calendar, hosted by, organi[sz]e[rd], attend\\w*, invitees, guests, going, interested, register, join us, all[ -]day,
-  venue, speakers?, presents, live (?:music|at|in), free entry, dress code, all welcome, agenda, celebrat\\w+`);
+  venue, speakers?, talks?, keynote, session, presents, live (?:music|at|in), free entry, dress code, all welcome, agenda, celebrat\\w+`);
 const DELIVERY = createWordPattern(
   'parcel, package, shipment, tracking, courier, out for delivery, (?:be|was|been) delivered, shipped, dispatched',
 );
@@ -94,6 +94,11 @@ function isPast({ day }: EventPlan, { input }: ScreenDocument): boolean {
   return Boolean(lastDate && lastDate < createDateValue(input.capturedAt, input.timeZone).date);
 }
 
+/** Today's date without a time is in most headers and greetings, so it is weak evidence. */
+function isOnlyToday({ day, time }: EventPlan, { dateContext }: ScreenDocument): boolean {
+  return time === null && day?.endDate === null && day.date === dateContext.referenceDate;
+}
+
 function isEarlierToday({ day, time }: EventPlan, { dateContext }: ScreenDocument): boolean {
   const lastTime = time?.endTime ?? time?.time;
   if (day?.date !== dateContext.referenceDate || !lastTime) return false;
@@ -107,8 +112,10 @@ function isEarlierToday({ day, time }: EventPlan, { dateContext }: ScreenDocumen
 /** True for search results, an inbox or a timetable, where no date is the subject. */
 function isList(mentions: DateMention[], { day, end }: EventPlan): boolean {
   const lastDate = day?.endDate ?? end?.date ?? day?.date ?? '';
-  const isOutsideEvent = ({ date }: DateMention): boolean =>
-    date !== null && (date < (day?.date ?? '') || date > lastDate);
+  const isOutsideEvent = ({ date, dateForm }: DateMention): boolean =>
+    date !== null &&
+    !(dateForm === 'weekday' && day?.endDate) &&
+    (date < (day?.date ?? '') || date > lastDate);
   const items = mentions.filter(
     ({ role, paragraph }) => role === 'unknown' && paragraph.lines.length === 1,
   );
@@ -121,20 +128,23 @@ function isList(mentions: DateMention[], { day, end }: EventPlan): boolean {
       .map(({ date }) => date),
   );
   const times = new Set(items.flatMap(({ time }) => time ?? []));
-  return otherDates.size + 1 >= MIN_LIST_LENGTH.days || times.size >= MIN_LIST_LENGTH.times;
+  const dayCount = otherDates.size + 1;
+  return dayCount >= MIN_LIST_LENGTH.days || dayCount * times.size >= MIN_LIST_LENGTH.times;
 }
 
 function scorePage(document: ScreenDocument, plan: EventPlan, mentions: DateMention[]): number {
   const { day, time, end } = plan;
   if (day === null || (day.dateForm === 'weekday' && day.endDate !== null)) return 0;
-  const isOver = isPast(plan, document) || isEarlierToday(plan, document);
+  // A range that ends today is usually the period of a report.
+  const endsToday = day.endDate === document.dateContext.referenceDate;
+  const isOver = isPast(plan, document) || isEarlierToday(plan, document) || endsToday;
   // A past date is a timestamp, unless the page is a ticket or an event's listing.
   const isListing =
     day.line.index > 0 &&
     [BOOKING, TICKETING, EVENT_PAGE].some((pattern) => pattern.test(document.text));
   if (isOver && !isListing) return 0;
   return (
-    (day.dateForm === 'weekday' || day.dateForm === 'relative'
+    (day.dateForm === 'weekday' || day.dateForm === 'relative' || isOnlyToday(plan, document)
       ? PAGE_WEIGHTS.namedDay
       : PAGE_WEIGHTS.calendarDate) +
     (time === null ? 0 : PAGE_WEIGHTS.time) +
@@ -156,7 +166,7 @@ function scoreConversation(document: ScreenDocument, plan: EventPlan): number {
   );
   const isComplete = proposals.length === 2 || (day !== null && day.paragraph === time?.paragraph);
   return (
-    (day === null ? 0 : CONVERSATION_WEIGHTS.day) +
+    (day === null || isOnlyToday(plan, document) ? 0 : CONVERSATION_WEIGHTS.day) +
     (time === null ? 0 : CONVERSATION_WEIGHTS.time) +
     (isComplete ? CONVERSATION_WEIGHTS.dayAndTime : 0) +
     (proposals.length > 0 ? CONVERSATION_WEIGHTS.proposal : 0) +

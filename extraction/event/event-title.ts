@@ -114,8 +114,10 @@ function composeTitle(
   venue: string | null,
   contactName: string | null,
 ): string | null {
-  if (activity === null) return venue ?? (contactName && `Plans with ${contactName}`);
-  const name = activity.toLowerCase().replace(ABBREVIATION, (word) => FULL_WORDS[word]);
+  if (activity === null && venue === null) return contactName && `Plans with ${contactName}`;
+  const name = (activity ?? 'event')
+    .toLowerCase()
+    .replace(ABBREVIATION, (word) => FULL_WORDS[word]);
   if (venue !== null)
     return `${name} ${ONLINE_VENUE.test(venue) ? 'on' : 'at'} ${venue.split(',')[0]}`;
   return contactName === null ? name : `${name} with ${contactName}`;

@@ -15,7 +15,7 @@ const INABILITY = /\b(?:can'?t|cannot|can not|won'?t|unable to)\b(?! wait| belie
 const OBJECTION = createWordPattern(`
   (?:too|bit) (?:early|late|soon|tight), (?:does|do|wo|is)n'?t (?:work|good|great|suit), no good, not (?:free|good|possible|available|great|around),
   (?:fully|all) booked, sold out, rather not, unavailable`);
-export const REFUSAL = composePattern`${INABILITY}(?:\W*$|[,.!]| (?:do|make|come|sorry|that|then)\b)|${OBJECTION}|^(?:nah|nope)\W*$`;
+export const REFUSAL = composePattern`${INABILITY}(?:\W*$|[,.!]| (?:do|make|come|sorry|that|then|any ?more)\b)|${OBJECTION}|^(?:nah|nope)\W*$`;
 export const AGREEMENT = createWordPattern(`
   yes+, yeah, yep, yup, sure, perfect, works, deal, sounds (?:good|great), i'?m (?:in|down), count me in, see (?:you|ya|u), booked, confirmed`);
 
@@ -33,15 +33,16 @@ const BOOKING_DAY = /\b(?:i|we) (?:booked|bought|got) (?:it|them|the \w+) (?:on 
 const PERSONAL_ERRAND = createWordPattern(`
   finish(?:es|ing)?, leav(?:es?|ing), land(?:s|ing)?, wak(?:e|ing), (?:get|off|at|have|got|from) (?:off|work), shift, (?:train|bus|flight|cab|taxi|uber)s?, (?:baby)?sitter, alarm,
   (?:pick|drop)\\w* (?:\\w+ ){0,2}(?:up|off), head(?:ing)? (?:off|out|home), be (?:home|up), bed, stuck, home by,
-  (?:i'll|will) (?:call|text|ring|pay|send|check|tell|ask|let|(?:book|buy|confirm)(?: it| them)?(?= $)), (?:talk|speak|chat)(?: to you)?(?= $)`);
+  (?:i'll|i will|ill) (?:call|text|ring|pay|send|check|tell|ask|let|reach|be|get|arrive|come|(?:book|buy|confirm)(?: it| them)?(?= $)), (?:talk|speak|chat)(?: to you)?(?= $)`);
 const PLAN_CUE = createWordPattern(`
   actually, make (?:it|that), instead, (?:how|what) about, (?:mov|push|chang|switch|reschedul|shift|bump)\\w+, now, let'?s, say,
-  (?:book|reserv|confirm|start)\\w*, table, tickets?, appointment, event, see (?:you|ya|u), meet, works?, it is, then, better, suits,
+  (?:book|reserv|confirm|start)\\w*, table, tickets?, appointment, event, see (?:you|ya|u), meet, works?, it is, then(?=\\W?$), better, suits,
   (?:can|could|shall) (?:we|you|do), only (?:had|have|has), i meant?, sorry, it'?s at, want, prefer, try`);
 const HEAD_COUNT = createWordPattern(
   'coming, joining, join, bringing, people, of us, plus one, dropped out',
 );
-const MINUTES_AWAY = /^in .*min/i;
+const TIME_OFFSET = /^in .*min|later$/i;
+const FALLBACK_PLAN = /\bif it(?:'s)? (?:rain|snow|wet)|\b(?:back-?up|otherwise)\b|^then /i;
 const FIRST_PERSON = /\b(?:i|i'm|i'll|i've|im|my)\b/i;
 const OPTION = /^ ?(?:or|and an?|\/) ?$/i;
 
@@ -67,8 +68,9 @@ export function getMentionIntent(mention: DateMention): MentionIntent {
   const clause = `${textBefore} ${textAfter}`;
   const tenseText = countWords(clause) === 0 && !sentence.endsWith('?') ? paragraph.text : clause;
   if (PAST_TENSE.test(tenseText) && !PLAN_CUE.test(tenseText)) return 'ignored';
-  if (PERSONAL_ERRAND.test(textBefore) || MINUTES_AWAY.test(text)) return 'aside';
-  if (role === 'arrival' || OPTION.test(textBefore)) return 'remark';
+  if (PERSONAL_ERRAND.test(textBefore) || TIME_OFFSET.test(text)) return 'aside';
+  if (role === 'arrival' || FALLBACK_PLAN.test(sentence) || OPTION.test(textBefore))
+    return 'remark';
   if (PLAN_CUE.test(clause)) return 'decision';
   if (FIRST_PERSON.test(textBefore) && !sentence.endsWith('?')) return 'remark';
   if (mention.dateForm === 'monthName' && mention.time !== null) return 'decision';

@@ -1,5 +1,5 @@
 import type { EventPlan } from '@/extraction/event/event-plan';
-import { EVENING_ACTIVITY, MORNING_ACTIVITY } from '@/extraction/event/vocabulary';
+import { EVENING_ACTIVITY, MORNING_ACTIVITY, TABLE_BOOKING } from '@/extraction/event/vocabulary';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
 import { getLocaleRegion } from '@/extraction/parsers/locale-region';
@@ -21,41 +21,61 @@ function readCue(text: string): MeridiemGuess | null {
   return isMorning === isEvening ? null : { isAfternoon: isEvening, isCertain: true };
 }
 
+/** The words nearest to the time decide. A table booking without a meal's name is a dinner. */
+function findCue({ day, time }: EventPlan, { text }: ScreenDocument): MeridiemGuess | null {
+  const cue =
+    readCue(time ? `${time.textBefore} ${time.textAfter}` : '') ??
+    readCue(day?.paragraph.text ?? '') ??
+    readCue(text);
+  return cue ?? (TABLE_BOOKING.test(text) ? { isAfternoon: true, isCertain: true } : null);
+}
+
+/** "6:30" after "5:30pm" is in the same part of the day. */
+function readCorrection(morningMinutes: number, previousTime: string | null): MeridiemGuess | null {
+  if (previousTime === null) return null;
+  const nearMinutes = [morningMinutes, morningMinutes + NOON_MINUTES].find(
+    (minutes) => Math.abs(minutes - parseMinutes(previousTime)) <= MAX_CORRECTION_MINUTES,
+  );
+  return nearMinutes === undefined
+    ? null
+    : { isAfternoon: nearMinutes >= NOON_MINUTES, isCertain: true };
+}
+
+function guessFromContext(
+  morningMinutes: number,
+  plan: EventPlan,
+  document: ScreenDocument,
+): MeridiemGuess {
+  const hour = Math.floor(morningMinutes / 60);
+  if (hour < AMBIGUOUS_HOURS.min) {
+    const isDawn = hour >= 4 && /\b(?:sunrise|dawn|early start)\b/i.test(document.text);
+    return { isAfternoon: !isDawn, isCertain: !isDawn };
+  }
+  const { referenceDate, referenceTime, locale } = document.dateContext;
+  const isSocialPlan = plan.source === 'conversation';
+  // Outside the United States, a printed "10:30" is on the 24-hour clock.
+  if (!isSocialPlan && hour >= 10 && getLocaleRegion(locale) !== 'US')
+    return { isAfternoon: false, isCertain: true };
+  const cue = findCue(plan, document);
+  if (hour > AMBIGUOUS_HOURS.max) return { isAfternoon: false, isCertain: !cue?.isAfternoon };
+  const isToday = (plan.day?.date ?? referenceDate) === referenceDate;
+  if (isSocialPlan && isToday && morningMinutes < parseMinutes(referenceTime)) {
+    return { isAfternoon: true, isCertain: cue?.isAfternoon ?? true };
+  }
+  // A run or a meeting at 6 or 7 is as likely to be after work.
+  if (cue !== null) return { ...cue, isCertain: cue.isAfternoon || hour >= 8 };
+  return { isAfternoon: isSocialPlan || hour < 9, isCertain: !isSocialPlan && hour === 10 };
+}
+
 /** Chooses am or pm for a `printedTime` that has neither. */
 export function guessMeridiem(
   printedTime: string,
   plan: EventPlan,
   document: ScreenDocument,
 ): MeridiemGuess {
-  const isSocialPlan = plan.source === 'conversation';
   const morningMinutes = parseMinutes(printedTime) % NOON_MINUTES;
-  const hour = Math.floor(morningMinutes / 60);
-  if (plan.previousTime !== null) {
-    const previousMinutes = parseMinutes(plan.previousTime);
-    const nearMinutes = [morningMinutes, morningMinutes + NOON_MINUTES].find(
-      (minutes) => Math.abs(minutes - previousMinutes) <= MAX_CORRECTION_MINUTES,
-    );
-    if (nearMinutes !== undefined)
-      return { isAfternoon: nearMinutes >= NOON_MINUTES, isCertain: true };
-  }
-  if (hour < AMBIGUOUS_HOURS.min) {
-    const isDawn = hour >= 4 && /\b(?:sunrise|dawn|early start)\b/i.test(document.text);
-    return { isAfternoon: !isDawn, isCertain: !isDawn };
-  }
-  const { referenceDate, referenceTime, locale } = document.dateContext;
-  const isToday = (plan.day?.date ?? referenceDate) === referenceDate;
-  const cue =
-    readCue(plan.time?.paragraph.text ?? '') ??
-    readCue(plan.day?.paragraph.text ?? '') ??
-    readCue(document.text);
-  // Outside the United States, a printed "10:30" is on the 24-hour clock.
-  const is24Hour = !isSocialPlan && hour >= 10 && getLocaleRegion(locale) !== 'US';
-  if (hour > AMBIGUOUS_HOURS.max || is24Hour)
-    return { isAfternoon: false, isCertain: is24Hour || !cue?.isAfternoon };
-  const hasMorningPassed = isSocialPlan && isToday && morningMinutes < parseMinutes(referenceTime);
-  if (hasMorningPassed) return { isAfternoon: true, isCertain: cue?.isAfternoon ?? true };
-  // A run or a meeting at 6 or 7 is as likely to be after work.
-  if (cue !== null) return { ...cue, isCertain: cue.isAfternoon || hour >= 8 };
-
-  return { isAfternoon: isSocialPlan || hour < 9, isCertain: !isSocialPlan && hour === 10 };
+  return (
+    readCorrection(morningMinutes, plan.previousTime) ??
+    guessFromContext(morningMinutes, plan, document)
+  );
 }

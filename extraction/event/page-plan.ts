@@ -1,7 +1,7 @@
 import type { DateMention, DateRole } from '@/extraction/event/date-role';
 import { EMPTY_PLAN, type EventPlan } from '@/extraction/event/event-plan';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import type { DateForm } from '@/extraction/parsers/dates/date-phrase';
+import type { DateContext, DateForm } from '@/extraction/parsers/dates/date-phrase';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 const ROLE_WEIGHTS: Record<DateRole, number> = {
@@ -25,12 +25,13 @@ const WEIGHTS = {
   perRelativeHeight: 1.5,
   perImageWidth: -1,
 };
+const MIN_DECISIVE_MARGIN = 1;
 const MAX_END_ROW_DISTANCE = 2;
 
 const RECOMMENDATIONS = createWordPattern(`
   more (?:like this|events|from), (?:similar|related|other|recommended|suggested) (?:events|shows), you (?:may|might) (?:also )?like`);
 const RECOMMENDATIONS_HEADING = composePattern`^${RECOMMENDATIONS}`;
-const COUNTDOWN = /^in\b|later$|from now$/i;
+const COUNTDOWN = /^(?:with)?in\b|later$|from now$/i;
 const CANCELLATION_NOTICE =
   /(?<!\bif .{0,40})\b(?:has been|have been|was|is|event|booking|reservation|appointment) (?:cancell?ed|called off)\b|^\W*cancell?ed\b/im;
 
@@ -54,17 +55,22 @@ export function filterPageMentions(
   );
 }
 
-function scoreDay(
-  { role, date, dateForm, time, endDate, line }: DateMention,
-  referenceDate: string,
-): number {
+function isPastMention(
+  { date, endDate, time, endTime }: DateMention,
+  { referenceDate, referenceTime }: DateContext,
+): boolean {
+  return `${endDate ?? date} ${endTime ?? time ?? '24:00'}` <= `${referenceDate} ${referenceTime}`;
+}
+
+function scoreDay(mention: DateMention, context: DateContext): number {
+  const { role, date, dateForm, time, endDate, line } = mention;
   if (date === null || dateForm === null) return -Infinity;
   return (
     ROLE_WEIGHTS[role] / 2 +
     FORM_WEIGHTS[dateForm] +
     (time === null ? 0 : WEIGHTS.hasTime) +
     (endDate === null || dateForm === 'weekday' ? 0 : WEIGHTS.hasEndDate) +
-    ((endDate ?? date) < referenceDate ? WEIGHTS.isPast : 0) +
+    (isPastMention(mention, context) ? WEIGHTS.isPast : 0) +
     WEIGHTS.perRelativeHeight * line.relativeHeight +
     WEIGHTS.perImageWidth * line.top
   );
@@ -109,10 +115,10 @@ function findEnd(
 /** Selects the most prominent day of a ticket, email, poster or listing, and the time nearest to it. */
 export function findPagePlan(document: ScreenDocument, allMentions: DateMention[]): EventPlan {
   const mentions = filterPageMentions(document, allMentions);
-  const { referenceDate } = document.dateContext;
+  const getDayScore = (mention: DateMention): number => scoreDay(mention, document.dateContext);
   const [day, ...otherDays] = rankMentions(
     mentions.filter(({ date }) => date !== null),
-    (mention) => scoreDay(mention, referenceDate),
+    getDayScore,
   );
   if (day === undefined) return EMPTY_PLAN;
   const timeMentions = mentions.filter(
@@ -129,7 +135,7 @@ export function findPagePlan(document: ScreenDocument, allMentions: DateMention[
     (other) =>
       other.date !== day.date &&
       other.line !== end?.line &&
-      scoreDay(day, referenceDate) - scoreDay(other, referenceDate) < 1,
+      getDayScore(day) - getDayScore(other) < MIN_DECISIVE_MARGIN,
   );
   const competingTimes = otherTimes.filter(
     (other) =>

@@ -2,6 +2,7 @@ import { getWeekday } from '@/domain/date-value';
 import type { DateMention } from '@/extraction/event/date-role';
 import type { EventPlan } from '@/extraction/event/event-plan';
 import { getMentionIntent, isBareCorrection } from '@/extraction/event/mention-intent';
+import { ANY_ACTIVITY } from '@/extraction/event/vocabulary';
 import { NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
 
 /** How the next messages answer a mention. It is `pending` in the last message. */
@@ -70,6 +71,16 @@ function withdrawMention(plan: EventPlan, mention: DateMention, earlierPlan: Eve
   return { ...plan, competingMentions: otherOptions };
 }
 
+function findActivityName(mention: DateMention | null): string | undefined {
+  return ANY_ACTIVITY.exec(mention?.sentence ?? '')?.[0].toLowerCase();
+}
+
+/** "Is the game still Saturday?" is not about the practice that was just arranged. */
+function isOtherTopic({ day, time }: EventPlan, mention: DateMention): boolean {
+  const planActivity = findActivityName(day) ?? findActivityName(time);
+  return planActivity !== undefined && (findActivityName(mention) ?? planActivity) !== planActivity;
+}
+
 function applyChange(plan: EventPlan, mention: DateMention, isSettled: boolean): EventPlan {
   const changedPlan = applyMention(plan, mention);
   const replacedMention = mention.time === null ? plan.day : (plan.time ?? plan.day);
@@ -96,9 +107,11 @@ export function updatePlan(
       plan: { ...applyMention(plan, mention), isCancelled: response === 'refused' },
       earlierPlan,
     };
-  if (response === 'refused') return history;
+  if (response === 'refused' || mention.role === 'arrival') return history;
   const isUnanswered = response === 'pending' && mention.sentence.endsWith('?');
-  if (intent === 'remark' || intent === 'aside' || isUnanswered)
+  const isAboutPlan =
+    intent === 'decision' || (intent === 'suggestion' && !isOtherTopic(plan, mention));
+  if (!isAboutPlan || isUnanswered)
     return { plan: addCompetingMention(plan, mention), earlierPlan };
   return {
     plan: applyChange(plan, mention, intent === 'decision' || response === 'accepted'),

@@ -1,7 +1,8 @@
 import {
   ACTIVITY,
-  CASUAL_ACTIVITY,
+  ANY_ACTIVITY,
   FUNCTION_WORDS,
+  ONLINE_VENUE,
   VENUE_TYPE,
 } from '@/extraction/event/vocabulary';
 import { findAddress } from '@/extraction/parsers/address-parser';
@@ -20,7 +21,15 @@ export interface VenueCandidate {
 
 const MAX_NAME_WORDS = 7;
 const MAX_TEXT_LENGTH = 600;
-const WEIGHTS = { atCue: 4, weakCue: 1, venueType: 2, address: 2.5, commonNoun: 0.5 };
+const WEIGHTS = {
+  atCue: 4,
+  weakCue: 1,
+  venueType: 2.4,
+  home: 2,
+  online: 3.5,
+  address: 2.5,
+  commonNoun: 0.5,
+};
 
 const CUES = [
   {
@@ -33,7 +42,7 @@ const CUES = [
   },
   {
     pattern:
-      /\b(?:thinking|(?:how|what) about|try|prefer|book(?:ed)?|reserve|confirm|let'?s do|go to|going to) /i,
+      /\b(?:thinking|playing|(?:how|what) about|try|prefer|book(?:ed)?|reserve|confirm|let'?s do|go to|going to) /i,
     weight: WEIGHTS.weakCue,
   },
   { pattern: /\b(?:in|to|at|from|with) /i, weight: 0 },
@@ -47,7 +56,9 @@ const NAME_CHARACTERS = /^(?:\b(?:st|dr|mt|co)\.|[\p{L}\d'&+ -])+/iu;
 const CONNECTOR = /^(?:and|&|of|the|-|\+)$/i;
 const NON_VENUE = createWordPattern(`
   home, work, table, tickets?, seats?, reservation, booking, appointment, something, least, most, once, night, times?, moment, end, latest, door, weekend, same, address, event, date, details?, one,
-  reception, front desk, checkout, risk, cost, \\d{1,3}, \\d+-\\d.*, successfully, great, open, closed, full`);
+  reception, front desk, checkout, risk, cost, \\d{1,3}, \\d+-\\d.*, successfully,
+  great, cool, perfect, sure, fine, done, sweet, sorry, actually, hi, hey, oh, well, alright, awesome, brilliant, nope, reminder, remember,
+  unfortunately, otherwise, anyway, update, deal, amazing, free, busy, open, closed, full`);
 const NON_VENUE_START = createWordPattern(
   'same, following, nice, good, lovely, usual, other, want, wanna, fancy, need, got, free, sound, bit',
 );
@@ -55,8 +66,7 @@ const NON_VENUE_NAME = composePattern`^(?:the )?${NON_VENUE}$|^(?:the )?(?:end o
 const COMMON_NOUN = composePattern`^(?:the )?${VENUE_TYPE}$`;
 const VENUE_TYPE_AT_END = composePattern`${VENUE_TYPE}(?: \d\w?)?$`;
 const ACTIVITY_AT_START = composePattern`^(?:the )?${ACTIVITY}`;
-const ANY_ACTIVITY = composePattern`${ACTIVITY}|${CASUAL_ACTIVITY}`;
-const PRAISE = composePattern`^ is an? \w+ (?:place|spot|${VENUE_TYPE})`;
+const VENUE_END = composePattern`^ is an? \w+ (?:place|spot|${VENUE_TYPE})|^, ${MASK}`;
 const SUGGESTION_END = composePattern`^(?:\?| at ${MASK})`;
 const HOME = /^(?:mine|ours|yours|(?:my|our|your) (?:place|house|flat|apartment))\b/i;
 
@@ -76,7 +86,7 @@ export function readName(text: string): string {
 
 function readCandidate(text: string, cueWeight: number): VenueCandidate | null {
   const home = cueWeight >= WEIGHTS.atCue ? HOME.exec(text) : null;
-  if (home) return { name: home[0], weight: WEIGHTS.address };
+  if (home) return { name: home[0], weight: WEIGHTS.home };
   const name = readName(cueWeight >= WEIGHTS.atCue ? text.replace(/^an? /i, '') : text);
   if (name.length < 2 || NON_VENUE_NAME.test(name)) return null;
   if (COMMON_NOUN.test(name))
@@ -86,7 +96,7 @@ function readCandidate(text: string, cueWeight: number): VenueCandidate | null {
     return { name: address, weight: WEIGHTS.address };
   const textAfter = text.slice(name.length);
   const isSuggestion =
-    PRAISE.test(textAfter) || (/ |'s$/i.test(name) && SUGGESTION_END.test(textAfter));
+    VENUE_END.test(textAfter) || (/ |'s$/i.test(name) && SUGGESTION_END.test(textAfter));
   const hasVenueType = (cueWeight > 0 ? VENUE_TYPE : VENUE_TYPE_AT_END).test(name);
   const isActivity = (cueWeight >= WEIGHTS.atCue ? ACTIVITY_AT_START : ANY_ACTIVITY).test(name);
   if (!hasVenueType && (isActivity || (cueWeight === 0 && !isSuggestion))) return null;
@@ -96,9 +106,13 @@ function readCandidate(text: string, cueWeight: number): VenueCandidate | null {
 /** Finds venues in running text whose dates are masked: "at Lupa", "the venue is Elm Hall". */
 export function findVenuePhrases(maskedText: string): VenueCandidate[] {
   const text = maskedText.slice(0, MAX_TEXT_LENGTH);
-  return CUES.flatMap(({ pattern, weight }) =>
+  const online = ONLINE_VENUE.exec(text);
+  const candidates = CUES.flatMap(({ pattern, weight }) =>
     findMatches(text, pattern).map((match) =>
       readCandidate(text.slice(match.index + match[0].length - 1), weight),
     ),
-  ).filter((candidate) => candidate !== null);
+  );
+  return [...candidates, online && { name: online[0], weight: WEIGHTS.online }].filter(
+    (candidate) => candidate !== null,
+  );
 }

@@ -1,13 +1,7 @@
 import type { EventPlan } from '@/extraction/event/event-plan';
 import { findContentBottom } from '@/extraction/event/page-plan';
 import { findVenuePhrases, readName, type VenueCandidate } from '@/extraction/event/venue-phrase';
-import {
-  ACTIVITY,
-  FUNCTION_WORDS,
-  ONLINE_VENUE,
-  TABLE_BOOKING,
-  VENUE_TYPE,
-} from '@/extraction/event/vocabulary';
+import { ACTIVITY, FUNCTION_WORDS, TABLE_BOOKING, VENUE_TYPE } from '@/extraction/event/vocabulary';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { formatTitle, isReadable } from '@/extraction/layout/title';
@@ -22,7 +16,6 @@ const LINE_WEIGHTS = {
   venueType: 4,
   aboveAddress: 4.5,
   address: 3.5,
-  online: 3,
   besideDate: 2.3,
   locality: 1,
   title: -3,
@@ -34,7 +27,7 @@ const MESSAGE_WEIGHTS = { answer: 3, besideDate: 1, latest: 1.5 };
 /** In order of preference. */
 const VENUE_LABELS = [
   /^\W*(?:event )?(?:venue|location|where|place|meeting point)(?: name)?(?: ?[:-]|$)/i,
-  /^\W*(?:cinema|theat(?:re|er)|restaurant|clinic)(?: name)? ?:/i,
+  /^\W*(?:cinema|theat(?:re|er)|restaurant|clinic|office|room)(?: name)?(?: ?:|$)/i,
 ];
 
 const NON_VENUE_START = createWordPattern(`
@@ -42,7 +35,7 @@ const NON_VENUE_START = createWordPattern(`
   view, show, get, add, open, see, buy, book, share, join, find, about, hosted, organi[sz]e[dr], presented, by, from, to, with, feat, featuring,
   doors, free, rsvp, dress, bring, details, directions, map, tb[acd], general, admission, all, dear, hi, hello, in, \\w+ (?:standard |daylight )?time,
   no, repeats?, every, alert, reminders?, edit, delete, cancel, modify, manage, save, register, \\d+ (?:guests?|people|tickets?|going|min\\w*|hours?|spots?|adults?|x)`);
-const NON_VENUE_LINE = composePattern`^\W*${NON_VENUE_START}|[$£€₹!?@]|\b20\d\d\b|\bpresents?\b|\.com\b`;
+const NON_VENUE_LINE = composePattern`^\W*${NON_VENUE_START}|[$£€₹!?@:]|\b20\d\d\b|\bpresents?\b|\.com\b`;
 const SEGMENT_SEPARATOR = composePattern`${MASK}+| [·•|] `;
 
 interface Venue {
@@ -73,7 +66,7 @@ function isName(text: string): boolean {
     .filter((word) => FUNCTION_WORDS.has(word) && word !== 'and');
   return (
     text.length <= MAX_VENUE_LENGTH &&
-    functionWords.length <= 1 &&
+    functionWords.length <= Number(text.includes(' ')) &&
     !NON_VENUE_LINE.test(text) &&
     !/(?:^| )at /i.test(text)
   );
@@ -113,7 +106,6 @@ function scoreVenueLine(name: string, nextText: string, isBesideDate: boolean): 
       ? LINE_WEIGHTS.venueType
       : 0) +
     (isAboveAddress ? LINE_WEIGHTS.aboveAddress : 0) +
-    (ONLINE_VENUE.test(name) ? LINE_WEIGHTS.online : 0) +
     (isBesideDate && name.includes(' ') && !ACTIVITY.test(name) ? LINE_WEIGHTS.besideDate : 0) +
     (/^the |, [a-z]/i.test(name) ? LINE_WEIGHTS.locality : 0)
   );
@@ -134,10 +126,11 @@ function listPageCandidates(
   );
   return paragraphs.flatMap((paragraph, index) => {
     const text = maskedTexts.get(paragraph) ?? '';
-    const isBesideDate =
-      dateParagraphs.includes(paragraph) ||
-      (index > 0 && dateParagraphs.includes(paragraphs[index - 1])) ||
-      (paragraph !== title && /^the /i.test(text) && paragraphs[index + 1] === plan.day?.paragraph);
+    const previous = paragraphs[paragraphs[index - 1] === title ? index - 2 : index - 1];
+    const next = /^the /i.test(text) ? paragraphs[index + 1] : undefined;
+    const isBesideDate = [paragraph, previous, next].some(
+      (other) => other && dateParagraphs.includes(other),
+    );
     const lineCandidates = splitSegments(text)
       .filter(isName)
       .map((name) => ({
@@ -167,10 +160,7 @@ function listConversationCandidates(
   return [...maskDates(document)].flatMap(([paragraph, text], index, entries) => {
     const isAfterQuestion = index > 0 && /\bwhere\b/i.test(entries[index - 1][1]);
     const answer = isAfterQuestion && paragraph.relativeHeight > 0.9 ? readAnswer(text) : null;
-    const online = ONLINE_VENUE.exec(text)?.[0];
-    const names = [answer, online].flatMap((name) =>
-      name ? [{ name, weight: MESSAGE_WEIGHTS.answer }] : [],
-    );
+    const names = answer === null ? [] : [{ name: answer, weight: MESSAGE_WEIGHTS.answer }];
     const isBesideDate = paragraph === day?.paragraph || paragraph === time?.paragraph;
     const bonus =
       (MESSAGE_WEIGHTS.latest * index) / entries.length +

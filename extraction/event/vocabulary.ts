@@ -3,7 +3,7 @@ import { composePattern, createWordPattern, createWordSet } from '@/extraction/p
 export const MORNING_ACTIVITY = createWordPattern(`
   breakfast, brekkie, brunch, coffee, (?:park ?|fun )?run, jog, hike, swim, surf, golf, marathon, yoga, pilates,
   appointment, appt, check-?up, dentist, consultation, (?:eye|blood|driving) test, vaccination, physio,
-  haircut, interview, meeting, stand-?up, exam, viewing, inspection, conference, summit, workshop,
+  haircut, interview, meeting(?! notes| minutes), stand-?up, exam, viewing, inspection, conference, summit, workshop,
   seminar, lecture, funeral, graduation, p[ou]o?ja`);
 
 export const EVENING_ACTIVITY = createWordPattern(`
@@ -13,11 +13,11 @@ export const EVENING_ACTIVITY = createWordPattern(`
 
 /** Says what a plan is, but only in a conversation: elsewhere these words are too common. */
 export const CASUAL_ACTIVITY = createWordPattern(`
-  pizza, tacos, sushi, curry, ramen, burgers, pub, cinema, gym, walk, call, catch[ -]?up, game, match, show,
+  pizza, tapas, tacos, sushi, curry, ramen, burgers, pub, cinema, gym, walk, call, catch[ -]?up, game, match, show,
   tea, chai, practice, training, cleaning, session, visit, tour, play ?date`);
 
 const OTHER_ACTIVITY = createWordPattern(`
-  wedding, birthday, bday, anniversary, (?:baby|bridal) shower, engagement, christening, reunion, lunch,
+  wedding, (?<!happy )(?:birthday|bday|anniversary), (?:baby|bridal) shower, engagement, christening, reunion, lunch,
   picnic, bbq, barbecue, barbie, potluck, festival, webinar, meet-?up, hackathon, expo, exhibition,
   fundraiser, ceremony, reception, rehearsal, recital, lesson, (?:master)?class, book club, climbing,
   bouldering, tennis, padel, pickleball, badminton, squash, football, footy, five-a-side, soccer, cricket,
@@ -25,6 +25,8 @@ const OTHER_ACTIVITY = createWordPattern(`
   camping, marriage, (?:design|sprint|annual) review`);
 
 export const ACTIVITY = composePattern`${OTHER_ACTIVITY}|${EVENING_ACTIVITY}|${MORNING_ACTIVITY}`;
+
+export const ANY_ACTIVITY = composePattern`${ACTIVITY}|${CASUAL_ACTIVITY}`;
 
 export const TABLE_BOOKING = createWordPattern('tables?, reservation, party of');
 
@@ -35,7 +37,7 @@ export const VENUE_TYPE = createWordPattern(`
   kitchen, hotel, resort, church, cathedral, chapel, temple, museum, gallery, library, institute, academy,
   university, college, school, campus, clinic, hospital, surgery, dental, practice, salon, spa, studios?,
   stage, rooms?, rooftop, house, palace, beach, lanes, green, common, plaza, pier, lake, zoo, mall, gym, showgrounds?, racecourse, elementary, warehouse, forum,
-  bookshop, bookstore, diner, steakhouse, trattoria, pizzeria, boardroom, courts?, bhavan, maidan`);
+  bookshop, bookstore, diner, steakhouse, trattoria, pizzeria, boardroom, cellar, courts?, bhavan, maidan`);
 
 export const ONLINE_VENUE = createWordPattern(
   'zoom, google meet, (?:microsoft|ms) teams, webex, facetime, skype',
@@ -49,6 +51,6 @@ export const FUNCTION_WORDS = createWordSet(`
   my our your their his her is are was were be been has have had will would can can't could should shall may
   do does did don't won't isn't not no yes yeah yep ok okay please pls thanks again instead too also
   just only still now here there tho though maybe anyone everyone all any some next last first
-  starts starting start opens closes shuts ends sounds looks thinking located called named confirmed booked correct right
+  starts starting start opens moved moves cancelled closes shuts ends sounds looks thinking located called named confirmed booked correct right
   what's that's there's here's who's where's how's when's
   reply see let's lets lol haha later early late sharp tonight today tomorrow`);

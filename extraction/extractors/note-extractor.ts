@@ -3,9 +3,18 @@ import { findContactName } from '@/extraction/layout/chat';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
 
-function createTextDraft(document: ScreenDocument, kind: 'note' | 'custom'): ExtractedDraft {
+function findNoteTitle(document: ScreenDocument): string | null {
   const contactName = findContactName(document);
-  const title = contactName === null ? (findTitle(document) ?? '') : `Chat with ${contactName}`;
+  if (contactName !== null) return `Chat with ${contactName}`;
+  // In a group, a sender's name comes before the first message.
+  const firstMessage = document.messages.find(
+    ({ paragraph }) => paragraph.text.split(' ', 3).length === 3,
+  );
+  return firstMessage?.paragraph.text ?? findTitle(document);
+}
+
+function createTextDraft(document: ScreenDocument, kind: 'note' | 'custom'): ExtractedDraft {
+  const title = findNoteTitle(document) ?? '';
   return { kind, title, fields: { text: document.text }, uncertainFields: [] };
 }
 

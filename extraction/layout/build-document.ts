@@ -57,20 +57,28 @@ function withReferenceDate(context: DateContext, date: string | null | undefined
     : { ...context, referenceDate: date, referenceTime: '00:00' };
 }
 
+/** A number that answers "what time" is an hour, as it is in the question "7?". */
+function markTimeAnswer(text: string, previousText: string): string {
+  return /^\d\d?(?:\.\d\d)?$/.test(text) && /\bwhat time\b|^when\b/i.test(previousText)
+    ? `${text}?`
+    : text;
+}
+
 function findDateCandidates(
   paragraphs: Paragraph[],
   messages: ChatMessage[],
   context: DateContext,
 ): DateCandidate[] {
   const sentDates = new Map(messages.map(({ paragraph, sentDate }) => [paragraph, sentDate]));
-  return paragraphs.flatMap((paragraph) =>
-    parseDates(paragraph.text, withReferenceDate(context, sentDates.get(paragraph))).map(
-      (phrase) => ({
-        ...phrase,
-        paragraph,
-        line: findLineAtOffset(paragraph, phrase.index),
-      }),
-    ),
+  return paragraphs.flatMap((paragraph, index) =>
+    parseDates(
+      markTimeAnswer(paragraph.text, paragraphs[index - 1]?.text ?? ''),
+      withReferenceDate(context, sentDates.get(paragraph)),
+    ).map((phrase) => ({
+      ...phrase,
+      paragraph,
+      line: findLineAtOffset(paragraph, phrase.index),
+    })),
   );
 }
 

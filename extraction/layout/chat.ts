@@ -14,7 +14,7 @@ import { composePattern, createWordPattern } from '@/extraction/parsers/pattern'
 const HEADER_BOTTOM = 0.33;
 const CENTER_TOLERANCE = 0.04;
 const OUTGOING_BUBBLE = { minLeft: 0.2, minRight: 0.72 };
-const MIN_CHAT_SCORE = 3;
+const MIN_INFORMAL_SHARE = 0.18;
 
 const CLOCK = /\d\d?[:.]\d\d(?: ?[ap]m)?/;
 /** Read marks are recognised as a few stray characters. */
@@ -45,29 +45,21 @@ export function isConversational({ text }: { text: string }): boolean {
   return text.includes('?') || CONVERSATIONAL_WORD.test(text);
 }
 
-/** True for bubbles of informal text, or for a message field below any text. */
+/** A "Message" button among others is not a message field. */
+function isComposer({ lines }: TextRow): boolean {
+  const labels = lines.filter(({ text }) => text.length > 3 || COMPOSER.test(text));
+  return labels.length === 1 && labels[0].left < 0.4 && COMPOSER.test(labels[0].text);
+}
+
+/** True for informal text in bubbles on both sides, or for a message field below any text. */
 export function isChatLayout(rows: TextRow[]): boolean {
-  const lines = rows.flatMap((row) => row.lines);
+  if (rows.slice(-4).some(isComposer)) return true;
   const bubbles = rows.map((row) => row.lines[0]).filter((line) => !isCentered(line));
-  const informalBubbles = bubbles.filter(isConversational);
-  const hasComposer = rows
-    .slice(-4)
-    .some((row) => row.lines.some(({ text }) => COMPOSER.test(text)));
-  const hasReceipt = lines.some((line) => line.left > 0.5 && RECEIPT.test(line.text));
-  const hasBothSides = informalBubbles.some(isOutgoing) && !bubbles.every(isOutgoing);
-  const timestampCount = lines.filter(
-    (line) => line.relativeHeight <= 1 && BARE_CLOCK.test(line.text),
-  ).length;
-  const hasSeparator = lines.some(
-    (line) => isCentered(line) && /^(?:today|yesterday)\b/i.test(line.text),
-  );
-  const score =
-    3 * Number(hasComposer) +
-    2 * Number(hasBothSides) +
-    Number(hasReceipt) +
-    Number(timestampCount >= 2 || hasSeparator) +
-    Math.min(2, informalBubbles.length >> 1);
-  return score >= MIN_CHAT_SCORE;
+  const outgoingBubbles = bubbles.filter((line) => isOutgoing(line) && /[a-z]{2}/i.test(line.text));
+  const informalCount = bubbles.filter(isConversational).length;
+  const informalOutgoingCount = outgoingBubbles.filter(isConversational).length;
+  if (informalCount < Math.max(1, MIN_INFORMAL_SHARE * bubbles.length)) return false;
+  return outgoingBubbles.length >= 2 || (informalOutgoingCount === 1 && informalCount >= 2);
 }
 
 /** A time alone is a message when it has a bubble of its own, in the size of message text. */
@@ -99,7 +91,9 @@ function removeJoinedTimestamps(
   );
   const isAscending = times.every((time, index) => index === 0 || time >= times[index - 1]);
   const isCommon = stampedLines.length >= Math.max(2, lines.length / (hasOtherTimestamps ? 4 : 3));
-  if (!isAscending || !isCommon) return lines;
+  // Times that are all on a quarter hour are a programme, not a record of sending.
+  const isProgramme = times.every((time) => /(?:00|15|30|45)$/.test(time));
+  if (!isAscending || !isCommon || isProgramme) return lines;
   const stampedLineSet = new Set(stampedLines);
   return lines.map((line) => {
     if (!stampedLineSet.has(line)) return line;

@@ -7,7 +7,7 @@ import { composePattern } from '@/extraction/parsers/pattern';
 
 /** A line wraps when it and the next word would be at least this wide, in image widths. */
 const MIN_WRAP_WIDTH = 0.58;
-const MAX_GAP_IN_LINE_HEIGHTS = 0.75;
+const MAX_GAP_IN_LINE_HEIGHTS = { wrappedText: 0.75, stackedDate: 1.6 };
 const MAX_CHARACTER_WIDTH_RATIO = 1.25;
 const MAX_HEIGHT_RATIO = 1.08;
 const ALIGNMENT_TOLERANCE = 0.015;
@@ -51,12 +51,14 @@ function isStackedDate(upper: TextLine, lower: TextLine): boolean {
 
 function isContinuation(upper: TextLine, lower: TextLine): boolean {
   const lineHeight = Math.max(getHeight(upper), getHeight(lower));
-  if (lower.top - upper.bottom > MAX_GAP_IN_LINE_HEIGHTS * lineHeight) return false;
+  const gap = (lower.top - upper.bottom) / lineHeight;
+  if (gap > MAX_GAP_IN_LINE_HEIGHTS.stackedDate) return false;
   if (upper.rowIndex === lower.rowIndex || !isAligned(upper, lower)) return false;
   if (isStackedDate(upper, lower)) return true;
   const firstWordLength = `${lower.text} `.indexOf(' ');
   const unwrappedWidth = getWidth(upper) + (firstWordLength + 2) * getCharacterWidth(upper);
   return (
+    gap <= MAX_GAP_IN_LINE_HEIGHTS.wrappedText &&
     unwrappedWidth > Math.max(MIN_WRAP_WIDTH, getWidth(lower)) &&
     isSameFont(upper, lower) &&
     !SENTENCE_END.test(upper.text.slice(-1)) &&

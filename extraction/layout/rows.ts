@@ -10,7 +10,10 @@ export interface TextBox extends Box {
 const COORDINATE_PRECISION = 1e6;
 /** Shorter lines are often icons or fragments of a picture. */
 const MIN_BODY_TEXT_LENGTH = 5;
-const IRREGULAR_TEXT = /[^ -~]| {2}/;
+const IRREGULAR_TEXT = /[^ -{]| {2}/;
+/** Recognition reads the pronoun "I" as a bar. */
+const MISREAD_PRONOUN =
+  /(?<!\S)\|(?='[a-z]| (?:am|was|ha(?:ve|d|ven't)|can|will|do(?:n't)?|think|need|want|g[eo]t|booked|finish)\b)/gi;
 
 export function normalizeText(text: string): string {
   if (!IRREGULAR_TEXT.test(text)) return text.trim();
@@ -20,6 +23,7 @@ export function normalizeText(text: string): string {
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
     .replace(/\s+/g, ' ')
+    .replace(MISREAD_PRONOUN, 'I')
     .trim();
 }
 

@@ -108,7 +108,7 @@ function isSameHeading(upper: Paragraph | undefined, lower: Paragraph | undefine
   const lineHeight = getHeight(upper.lines[0]);
   return (
     Math.abs(upper.relativeHeight / lower.relativeHeight - 1) < 0.15 &&
-    lower.top - upper.bottom < 0.8 * lineHeight &&
+    lower.top - upper.bottom < 1.1 * lineHeight &&
     getAlignmentOffset(upper, lower) < lineHeight / 2
   );
 }

@@ -22,11 +22,13 @@ export const MONTH_NAME =
   /jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?/i;
 const TRAILING_YEAR = /[\s,/-]*(\d+)$/;
 const MODAL_MAY = /^(?:[a-z]+ may|may (?:first|second))$/i;
-const TIME_OFFSET = /^in\b|(?:later|from now)$/i;
+const TIME_OFFSET = /^(?:with)?in\b|(?:later|from now)$/i;
 const MAX_YEAR_DISTANCE = { twoDigits: 3, fourDigits: 100 };
 
+/** Chrono reads "an hour and a half" as one hour, so the phrase is replaced with one of the same length. */
 function parseText(text: string): ParsedResult[] {
-  return chrono.parse(text, new Date(...REFERENCE_FIELDS));
+  const rewrittenText = text.replace(/\ban hour and a half/gi, '1 hour, 30 minutes');
+  return chrono.parse(rewrittenText, new Date(...REFERENCE_FIELDS));
 }
 
 /** Rewrites spellings that chrono does not read, and keeps every offset. */

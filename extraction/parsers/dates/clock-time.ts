@@ -22,7 +22,7 @@ const SPOKEN_TIME = createGlobalPattern(
   composePattern`\b(?:(${FRACTION}) (past|after|to)|half) (${HOUR})${O_CLOCK}?(?:(${MERIDIEM})|\b(?![:.]\d))`,
 );
 const MERIDIEM_TIME = createGlobalPattern(
-  composePattern`${START}(${HOUR})(?:[:.]?([0-5]\d)(?::\d\d)?|[ -](${MINUTE_WORD}))?${O_CLOCK}?(${MERIDIEM})`,
+  composePattern`${START}(${HOUR})(?:[:.]?([0-5]\d)(?::\d\d)?|[ -](${MINUTE_WORD}|(?<= )(?:00|15|30|45)))?${O_CLOCK}?(${MERIDIEM})`,
 );
 const COLON_TIME = createGlobalPattern(
   composePattern`${START}(?<!(?:gmt|utc) ?-)(\d\d?):([0-5]\d)(?::\d\d)?(?:([ap])| ?(?:hrs|h))?\b`,
@@ -31,16 +31,7 @@ const WORD_TIME = createGlobalPattern(
   composePattern`\b(?:(${HOUR})${O_CLOCK}|(${HOUR_WORD})[ -](${MINUTE_WORD})|([01]\d|2[0-3])\.?([0-5]\d) ?hrs)\b`,
 );
 const NAMED_TIME = /\b(?:12(?::00)? ?)?(noon|midday|midnight)\b/gi;
-const MISREAD_CLOCK = /\b[\doli]{1,2}:[\doli]{2}(?=\b|[ap]m)/gi;
 const MIDNIGHT_CUE = /(?:^|\b(?:at|by|to|till?|until|from|before|around)|-) ?$/i;
-
-/** Corrects letters that recognition put in place of digits: "7:3O", "l0:15". Keeps every offset. */
-export function repairClockDigits(text: string): string {
-  if (!text.includes(':')) return text;
-  return text.replace(MISREAD_CLOCK, (clock) =>
-    /\d/.test(clock) ? clock.replace(/o/gi, '0').replace(/[li]/gi, '1') : clock,
-  );
-}
 
 export function parseMinutes(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
@@ -90,7 +81,9 @@ export function findSpokenTimes(text: string): TimeToken[] {
   return findTimes(text, SPOKEN_TIME, (match) => {
     const [, fraction = 'half', relation = 'past', hour, meridiem] = match;
     // "5 to 6pm" is a range, and "4 after 6pm" is a head count.
-    if (!/past/i.test(relation) && !/quarter|min/i.test(fraction)) return null;
+    const isSpelledOut =
+      !/\d/.test(fraction) && /\bat $/i.test(getTextBefore(text, getSpan(match)));
+    if (!/past/i.test(relation) && !/quarter|min/i.test(fraction) && !isSpelledOut) return null;
     const minute = parseNumber(fraction) * (/to/i.test(relation) ? -1 : 1);
     return createTimeToken(getSpan(match), hour, minute, meridiem);
   });

@@ -15,6 +15,8 @@ import { composePattern, createWordPattern, findMatches } from '@/extraction/par
 const YEAR_FIRST_DATE = /\b(20\d\d)([-/.])(\d\d?)\2(\d\d?)(?:T(?=\d)|\b)/gi;
 const YEAR_LAST_DATE = /\b(?<![./:])(\d\d?)([-/.])(\d\d?)\2((?:19|20)?\d\d)\b(?![./:]\d)/g;
 const YEARLESS_DATE = /\b(?<![./:$£€₹])(\d\d?)(\/)(\d\d?)\b(?![./:]\d)/g;
+/** "27.12." needs its closing dot, because "27.12" is a price and "06.03" is a time. */
+const DOTTED_YEARLESS_DATE = /\b(?<![./:$£€₹])(\d\d?)(\.)(\d\d)\.(?=,? \d)/g;
 const MONTH_FIRST_REGIONS = ['US', 'PH', 'PR', 'CA'];
 
 // "1/2" and "24/7" are more often a fraction or a score, so a date without a year needs a cue.
@@ -76,9 +78,9 @@ function hasDateCue(text: string, match: RegExpExecArray): boolean {
 
 /** Finds "2027-03-14", "14/03/27", "14.03.2027" and "on 3/14". The locale orders day and month. */
 export function findNumericDates(text: string, context: DateContext): DayToken[] {
-  const yearlessMatches = findMatches(text, YEARLESS_DATE).filter((match) =>
-    hasDateCue(text, match),
-  );
+  const yearlessMatches = [YEARLESS_DATE, DOTTED_YEARLESS_DATE]
+    .flatMap((pattern) => findMatches(text, pattern))
+    .filter((match) => hasDateCue(text, match));
   return [
     ...findMatches(text, YEAR_FIRST_DATE).flatMap(parseYearFirstDate),
     ...[...findMatches(text, YEAR_LAST_DATE), ...yearlessMatches].flatMap((match) =>

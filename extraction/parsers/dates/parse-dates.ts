@@ -10,20 +10,25 @@ import {
   findNamedTimes,
   findSpokenTimes,
   findWordTimes,
-  repairClockDigits,
 } from '@/extraction/parsers/dates/clock-time';
 import type { DateContext, DatePhrase } from '@/extraction/parsers/dates/date-phrase';
+import { normalizeDateSpelling } from '@/extraction/parsers/dates/date-spelling';
 import { getTextAfter, type DateToken } from '@/extraction/parsers/dates/date-token';
 import { HOUR_WORD } from '@/extraction/parsers/dates/number-words';
 import { findNumericDates } from '@/extraction/parsers/dates/numeric-date';
 import { parsePrintedZone } from '@/extraction/parsers/dates/printed-zone';
 import {
+  applyDayOffset,
   findDayPeriods,
   findDaysOfMonth,
   findRelativeDays,
 } from '@/extraction/parsers/dates/relative-day';
 import { resolveGroup } from '@/extraction/parsers/dates/resolve-group';
-import { groupTokens, mergeWeekdays } from '@/extraction/parsers/dates/token-groups';
+import {
+  groupTokens,
+  mergeWeekdays,
+  type TokenGroup,
+} from '@/extraction/parsers/dates/token-groups';
 import { maskSpans } from '@/extraction/parsers/dates/token-mask';
 import { findWeekdays } from '@/extraction/parsers/dates/weekday';
 import { composePattern } from '@/extraction/parsers/pattern';
@@ -40,13 +45,19 @@ interface TokenParser {
 /** Each parser sees only the text that the parsers before it have not read. */
 const TOKEN_PARSERS: readonly TokenParser[] = [
   { hint: /\d[-/.]\d/, findTokens: findNumericDates },
-  { hint: /half |quarter | past |min\w* (?:to|after) /i, findTokens: findSpokenTimes },
+  {
+    hint: /half |quarter | past |(?:min\w*|five|ten|twenty) (?:to|after) /i,
+    findTokens: findSpokenTimes,
+  },
   { hint: /\b(?:noon|midday|midnight)|12noon/i, findTokens: findNamedTimes },
   { hint: /[\d ][ap]\.? ?m\b/i, findTokens: findMeridiemTimes },
   { hint: /\d:\d/, findTokens: findColonTimes },
   { hint: /clock|hrs|(?:fifteen|twenty|thirty|forty|fifty)\b/i, findTokens: findWordTimes },
   { hint: composePattern`(?:\b|\d)${MONTH_NAME}(?![a-z])`, findTokens: findMonthNameDates },
-  { hint: /\bin .{1,16}(?:min|hour|hr|day|week)| later| from now/i, findTokens: findTimeOffsets },
+  {
+    hint: /\b(?:with)?in .{1,16}(?:min|hour|hr|day|week)| later| from now/i,
+    findTokens: findTimeOffsets,
+  },
   { hint: /\b(?:mon|tue|wed|thu|fri|sat|sun)/i, findTokens: findWeekdays },
   { hint: /\b(?:to[dmn]|tm|2[mn]|yest|this |next |last )/i, findTokens: findRelativeDays },
   { hint: /\d(?:st|nd|rd|th)|\bthe /i, findTokens: findDaysOfMonth },
@@ -78,13 +89,17 @@ function attachZones(tokens: DateToken[], text: string, context: DateContext): D
   });
 }
 
+function findTokenGroups(text: string, context: DateContext): TokenGroup[] {
+  const rawTokens = findTokens(text, context);
+  if (rawTokens.length === 0) return [];
+  const tokens = attachZones(rawTokens, text, context).map((token) => applyDayOffset(token, text));
+  return groupTokens(mergeWeekdays(resolveNumbers(tokens, text, context), text), text);
+}
+
 /** Returns the dates, times and ranges in `text`, in order. Dashes must be hyphens. */
 export function parseDates(text: string, context: DateContext): DatePhrase[] {
-  const rawTokens = findTokens(repairClockDigits(text.slice(0, MAX_TEXT_LENGTH)), context);
-  if (rawTokens.length === 0) return [];
-  const tokens = mergeWeekdays(
-    resolveNumbers(attachZones(rawTokens, text, context), text, context),
-    text,
+  const normalizedText = normalizeDateSpelling(text.slice(0, MAX_TEXT_LENGTH));
+  return findTokenGroups(normalizedText, context).map((group) =>
+    resolveGroup(group, text, context),
   );
-  return groupTokens(tokens, text).map((group) => resolveGroup(group, text, context));
 }

@@ -35,9 +35,10 @@ const ZONES_BY_NAME = new Map(
 const PLACE_NAME = /^(?:uk|london|india|sydney|melbourne|perth)$/i;
 const REGION_NAME = /^(?:eastern|central|mountain|pacific|mt)$/i;
 
+const COUNTRIES = / [(-] ?us (?:and|&) canada/;
 const OPENING = /^,? ?\(?/;
 const UTC_OFFSET = composePattern`${OPENING}(?:gmt|utc) ?([+-])(\d\d?)(?::?(\d\d))?\)?`;
-const ZONE_NAME = composePattern`${OPENING}([a-z]+)((?: standard| daylight)? time)?\b\)?`;
+const ZONE_NAME = composePattern`${OPENING}([a-z]+)((?: standard| daylight)? time)?\b${COUNTRIES}?\)?`;
 
 export interface PrintedZone {
   timeZone: string;

@@ -11,7 +11,7 @@ import {
   type DayToken,
   type PeriodToken,
 } from '@/extraction/parsers/dates/date-token';
-import { ORDINAL_WORD, parseNumber } from '@/extraction/parsers/dates/number-words';
+import { HOUR_WORD, ORDINAL_WORD, parseNumber } from '@/extraction/parsers/dates/number-words';
 import { MASK } from '@/extraction/parsers/dates/token-mask';
 import {
   composePattern,
@@ -35,6 +35,7 @@ const RELATIVE_DAY = new RegExp(
 const DAY_PERIOD = createGlobalPattern(
   composePattern`\b(?<!good )(?:in the |at )?(?:early |late )?${PERIOD}\b`,
 );
+const DAY_OFFSET = composePattern`\b(?<!for )(a|\d\d?|${HOUR_WORD}) (day|week)s? (?:from|after) $`;
 const PERIOD_SYNONYMS: Record<string, DayPeriod | undefined> = { arvo: 'afternoon', nite: 'night' };
 
 const DAY_NUMBER = composePattern`(the )?(\d\d?(?:st|nd|rd|th)|${ORDINAL_WORD})|(?<=on )the (\d\d?)`;
@@ -63,6 +64,19 @@ export function findRelativeDays(text: string, { referenceDate }: DateContext): 
       ? [day, createPeriodToken({ index: day.endIndex, endIndex: day.endIndex }, period[0])]
       : [day];
   });
+}
+
+/** Extends a day over an offset before it: "two weeks from today", "3 days after Friday". */
+export function applyDayOffset(token: DateToken, text: string): DateToken {
+  if (token.type !== 'day') return token;
+  const match = DAY_OFFSET.exec(getTextBefore(text, token));
+  if (match === null) return token;
+  const dayCount = (parseNumber(match[1]) || 1) * (/week/i.test(match[2]) ? 7 : 1);
+  return createDayToken(
+    { ...token, index: token.index - match[0].length },
+    'relative',
+    addDays(token.date, dayCount),
+  );
 }
 
 export function findDayPeriods(text: string): PeriodToken[] {

@@ -22,7 +22,7 @@ export interface TokenGroup extends TextSpan {
 const MAX_GAP_LENGTH = 24;
 const PUNCTUATION = /[ ,:·•|@()«»*/-]*/;
 const CONNECTING_WORD = createWordPattern(
-  'at, on, of, from, for, by, around, about, between, the, starting, starts',
+  'at, on, of, from, for, by, around, about, between, the, starting, starts, ish, sharp, before, after',
 );
 const CONNECTOR = composePattern`^${PUNCTUATION}(?:${CONNECTING_WORD}${PUNCTUATION}){0,2}$`;
 const SAME_DAY_GAP = /^\.?[ ,·•|(-]*(?:the )?$/i;
@@ -92,7 +92,7 @@ function canJoin(group: TokenGroup, token: DateToken, text: string): boolean {
   // The second time of "Fri 9am - Sun 6pm" follows the end day, not the separator.
   return (
     otherTokens.length === 2 &&
-    sameTypeTokens[0].index > otherTokens[0].index &&
+    sameTypeTokens[0].index < otherTokens[1].index &&
     otherTokens[1].endIndex === group.endIndex &&
     CONNECTOR.test(gap)
   );

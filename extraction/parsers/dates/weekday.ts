@@ -25,7 +25,7 @@ const WEEKDAY = createGlobalPattern(
 
 // "sat", "sun" and "wed" are also ordinary words.
 const HOMONYM = /^(?:sat|sun|wed|mon)$/i;
-const HOMONYM_BEFORE = /(?:\b(?:i|we|he|she|they|the|just|was|full|newly) |c')$/i;
+const HOMONYM_BEFORE = /(?:\b(?:i|we|he|she|they|the|just|was|full|newly) |[a-z]')$/i;
 const HOMONYM_AFTER = /^[ -](?:down|there|next to|through|nav|cream|dried|exposure|protection)\b/i;
 const MONTH_REFERENCE = /\b(this|next) month\b/i;
 

@@ -1,0 +1,44 @@
+import { extractDrafts } from '@/extraction/extract-drafts';
+import { createInputFromText } from '@/test/screen-text';
+
+function getUncertainFields(text: string, isCaptureTimeEstimated = false) {
+  return extractDrafts(createInputFromText(text, { isCaptureTimeEstimated }))[0].uncertainFields;
+}
+
+describe('uncertain fields of an event', () => {
+  it('are empty when the activity settles am or pm', () => {
+    expect(getUncertainFields('Dinner Friday at 8')).toEqual([]);
+  });
+
+  it('offer the morning when nothing settles am or pm', () => {
+    expect(getUncertainFields('See you Friday at 8')).toEqual([
+      {
+        fieldName: 'start',
+        sourceText: 'Friday at 8',
+        alternatives: [{ date: '2027-03-05', time: '08:00', timeZone: 'America/New_York' }],
+      },
+    ]);
+  });
+
+  it('offer the next day for a time without a day', () => {
+    expect(getUncertainFields('Dinner at 8?\n> Perfect\nMessage')).toMatchObject([
+      { alternatives: [{ date: '2027-03-04', time: '20:00' }] },
+    ]);
+  });
+
+  it('offer the second of two undecided options', () => {
+    expect(getUncertainFields('Dinner Friday at 7 or 8?')).toMatchObject([
+      { alternatives: [{ time: '20:00' }] },
+    ]);
+  });
+
+  it('include a relative date when the capture time is estimated', () => {
+    expect(getUncertainFields('Dinner tomorrow at 8pm', true)).toEqual([
+      { fieldName: 'start', sourceText: 'tomorrow at 8pm', alternatives: [] },
+    ]);
+  });
+
+  it('omit a calendar date when the capture time is estimated', () => {
+    expect(getUncertainFields('Dinner on 14 March at 8pm', true)).toEqual([]);
+  });
+});

@@ -1,0 +1,234 @@
+import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
+import { parseDates } from '@/extraction/parsers/dates/parse-dates';
+
+/** A Wednesday. */
+const CONTEXT: DateContext = {
+  referenceDate: '2027-03-03',
+  referenceTime: '12:00',
+  timeZone: 'America/New_York',
+  locale: 'en-US',
+};
+
+function parseText(text: string, overrides: Partial<DateContext> = {}) {
+  return parseDates(text, { ...CONTEXT, ...overrides });
+}
+
+describe('calendar dates', () => {
+  it.each([
+    '14 March',
+    '14th of March',
+    'March the 14th',
+    'Mar. 14, 2027',
+    'March fourteenth',
+    '14MAR27',
+    '14-Mar-2027',
+    "14 Mar '27",
+    'Sun,Mar14,2027',
+    '2027-03-14',
+    '3/14/27',
+    '14/03/2027',
+    '14.03.2027',
+    'on 3/14',
+    'the 14th',
+    'Sunday 14',
+    '14th of this month',
+  ])('reads "%s" as 14 March', (text) => {
+    expect(parseText(text)).toMatchObject([
+      { date: '2027-03-14', time: null, alternativeDates: [] },
+    ]);
+  });
+
+  it.each([
+    ['1 February', '2027-02-01'],
+    ['31 January', '2028-01-31'],
+    ['29 February', '2028-02-29'],
+    ['Tuesday 14 March', '2028-03-14'],
+    ['14 March, 20 guests', '2027-03-14'],
+    ['14 March 1200 Main Street', '2027-03-14'],
+  ])('infers the year of "%s" as in %s', (text, date) => {
+    expect(parseText(text)).toMatchObject([{ date, hasYear: false }]);
+  });
+
+  it.each([
+    ['en-US', '2027-04-05'],
+    ['en-GB', '2027-05-04'],
+    ['en-AU', '2027-05-04'],
+    ['en-IN', '2027-05-04'],
+  ])('orders day and month by the locale %s', (locale, date) => {
+    expect(parseText('04/05/2027', { locale })).toMatchObject([{ date }]);
+  });
+
+  it('lets a weekday override the order of the locale', () => {
+    expect(parseText('Tue 04/05/2027')).toMatchObject([
+      { date: '2027-05-04', alternativeDates: [] },
+    ]);
+  });
+
+  it('offers the swapped order when only that is in the near future', () => {
+    expect(parseText('10/03/2027')).toMatchObject([
+      { date: '2027-10-03', alternativeDates: ['2027-03-10'] },
+    ]);
+  });
+
+  it('offers the nearest such weekday when the weekday contradicts the date', () => {
+    expect(parseText('Saturday 14 March 2027')).toMatchObject([
+      { date: '2027-03-14', alternativeDates: ['2027-03-13'] },
+    ]);
+  });
+});
+
+describe('relative dates', () => {
+  it.each([
+    ['tonight', '2027-03-03'],
+    ['tmrw', '2027-03-04'],
+    ['the day after tomorrow', '2027-03-05'],
+    ['Fri', '2027-03-05'],
+    ['last Friday', '2027-02-26'],
+    ['next Monday', '2027-03-08'],
+    ['Friday next week', '2027-03-12'],
+    ['a week on Friday', '2027-03-12'],
+    ['in 2 weeks', '2027-03-17'],
+    ['two weeks from tomorrow', '2027-03-18'],
+    ['on the 2nd', '2027-04-02'],
+    ['the first Monday of next month', '2027-04-05'],
+  ])('reads "%s" as %s', (text, date) => {
+    expect(parseText(text)).toMatchObject([{ date, alternativeDates: [] }]);
+  });
+
+  it('gives both readings of "next" for a weekday later in the same week', () => {
+    expect(parseText('next Friday')).toMatchObject([
+      { date: '2027-03-12', alternativeDates: ['2027-03-05'] },
+    ]);
+  });
+
+  it("moves today's weekday to next week when its time has passed", () => {
+    expect(parseText('Wednesday 9am')).toMatchObject([{ date: '2027-03-10' }]);
+  });
+
+  it("keeps today's weekday when the evening reading of its time is still ahead", () => {
+    expect(parseText('Wednesday at 7')).toMatchObject([{ date: '2027-03-03' }]);
+  });
+
+  it('puts the small hours of a night on the next day', () => {
+    expect(parseText('tonight at 1')).toMatchObject([{ date: '2027-03-04', time: '01:00' }]);
+  });
+
+  it('counts an offset in elapsed time across a daylight saving change', () => {
+    const context = { referenceDate: '2027-03-14', referenceTime: '01:00' };
+    expect(parseText('in 2 hours', context)).toMatchObject([{ date: '2027-03-14', time: '04:00' }]);
+  });
+});
+
+describe('times', () => {
+  it.each([
+    '19:30',
+    '7:30pm',
+    '7.30 p.m.',
+    '730pm',
+    '7:30p',
+    '7:3O PM',
+    '1930 hrs',
+    'seven thirty pm',
+    'half past seven in the evening',
+    'evening 7:30',
+    'at 19.30',
+  ])('reads "%s" as 19:30', (text) => {
+    expect(parseText(text)).toMatchObject([{ time: '19:30', isMeridiemMissing: false }]);
+  });
+
+  it.each([
+    ['7:30', '07:30'],
+    ['half 7', '07:30'],
+    ['quarter to 8', '07:45'],
+    ["8 o'clock", '08:00'],
+    ['make it 8', '08:00'],
+    ['8 it is', '08:00'],
+    ['8ish', '08:00'],
+    ['8?', '08:00'],
+  ])('reads "%s" as %s without a meridiem', (text, time) => {
+    expect(parseText(text)).toMatchObject([{ time, isMeridiemMissing: true }]);
+  });
+
+  it.each([
+    ['noon', '12:00'],
+    ['12pm', '12:00'],
+    ['12:15am', '00:15'],
+    ['at midnight', '00:00'],
+  ])('reads "%s" as %s', (text, time) => {
+    expect(parseText(text)).toMatchObject([{ time }]);
+  });
+
+  it.each([
+    ['7pm PT', 'America/Los_Angeles'],
+    ['7pm (Central Time)', 'America/Chicago'],
+    ['7pm UK time', 'Europe/London'],
+    ['7pm IST', 'Asia/Kolkata'],
+    ['7pm AEDT', 'Australia/Sydney'],
+    ['7pm GMT+08:00', 'Etc/GMT-8'],
+    ['7pm UTC+5:30', 'Asia/Kolkata'],
+    ['7pm Central Park', null],
+  ])('reads the zone of "%s" as %s', (text, timeZone) => {
+    expect(parseText(text)).toMatchObject([{ time: '19:00', timeZone }]);
+  });
+});
+
+describe('ranges', () => {
+  it.each([
+    '23-25 July',
+    'July 23 - 25, 2027',
+    'Friday 23 - Sunday 25 July',
+    '23rd to 25th July',
+    'July 23, 24 & 25',
+  ])('reads "%s" as three days', (text) => {
+    expect(parseText(text)).toMatchObject([{ date: '2027-07-23', endDate: '2027-07-25' }]);
+  });
+
+  it('starts a range across New Year in the earlier year', () => {
+    expect(parseText('30 Dec - 2 Jan 2028')).toMatchObject([
+      { date: '2027-12-30', endDate: '2028-01-02' },
+    ]);
+  });
+
+  it('keeps a range that is in progress in the current year', () => {
+    expect(parseText('10 January - 25 April')).toMatchObject([
+      { date: '2027-01-10', endDate: '2027-04-25' },
+    ]);
+  });
+
+  it.each([
+    ['7-9pm', '19:00', '21:00'],
+    ['11-2pm', '11:00', '14:00'],
+    ['9am till 1', '09:00', '13:00'],
+    ['10pm - 2am', '22:00', '02:00'],
+    ['between 2 and 4:30pm', '14:00', '16:30'],
+    ['11:00 - 23:30', '11:00', '23:30'],
+  ])('reads "%s" as %s to %s', (text, time, endTime) => {
+    expect(parseText(text)).toMatchObject([{ time, endTime }]);
+  });
+
+  it('reads a rescheduling as two phrases', () => {
+    expect(parseText('moved from 6pm to 7pm')).toMatchObject([
+      { time: '18:00', endTime: null },
+      { time: '19:00' },
+    ]);
+  });
+});
+
+describe('text without a date', () => {
+  it.each([
+    'table for 4',
+    'at 12 High Street',
+    'around 1200 per head',
+    '$7.30',
+    '1/2 cup',
+    'open 24/7',
+    'the 3rd floor',
+    'we sat down',
+    'you may go',
+    '31/02/2027',
+    '415-555-0142',
+    'Midnight Library',
+  ])('finds nothing in "%s"', (text) => {
+    expect(parseText(text)).toEqual([]);
+  });
+});

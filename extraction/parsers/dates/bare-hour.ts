@@ -1,0 +1,123 @@
+import { createTimeToken } from '@/extraction/parsers/dates/clock-time';
+import {
+  RANGE_SEPARATOR,
+  type DateToken,
+  type NumberToken,
+  type TimeToken,
+} from '@/extraction/parsers/dates/date-token';
+import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+
+const HOUR_PREPOSITION = createWordPattern(`
+  at, around, by, from, till?, until, after, before, between, make (?:it|that), say, (?:how|what) about,
+  do, still, maybe, now, not, instead of, (?:mov|push|chang|switch|shift|bump)\\w+ (?:\\w+ ){0,3}to`);
+const TIME_LABEL = createWordPattern('time(?=:), doors(?: open)?, starts?, kick[ -]?off');
+const CUE_BEFORE = composePattern`(?:${HOUR_PREPOSITION}(?: about| like)? |${TIME_LABEL}:? |@ ?|^\*)$`;
+const CUE_AFTER =
+  /^(?:\*| (?:it is|works|then|sharp|instead|suits|(?:is|sounds) (?:fine|good|great|perfect|better|ok|too))\b)/i;
+/** Any other word after a number makes it a count: "at 4 people", "at 12 High Street". */
+const WORD_AFTER_HOUR = createWordPattern(`
+  at, on, in, for, to, till?, until, and, or, but, so, if, then, with, is, it, works?, sharp, instead,
+  please, pls, ok, okay, sounds, suits, though, tho, now, as, outside, near, by, i, we, you, yeah, right, lol,
+  because, cos, before, after, this, next, would, should, see, not, too, latest, [ecmp][sd]?t`);
+const HOUR_END = composePattern`^(?: ?(?:$|[^a-z\d\s-])| - | ${WORD_AFTER_HOUR})`;
+const QUESTION_START = /(?:^|[.,!?] |\b(?:or|ok|so|yes|yeah|yep|actually) )$/i;
+const COUNT_CUE =
+  /\b(?:for|of|all|just|only|the|an?|this|that|\w+other|good|big|episode|chapter|season|part|round|game|day|room) $/i;
+export const ADJACENT = /^,? (?:the )?$/i;
+export const CONJUNCTION = /^ ?(?:&|and) ?$/i;
+
+/** A token and the text between it and the number. */
+export interface Neighbor {
+  token: DateToken;
+  gap: string;
+}
+
+export interface NumberContext {
+  previous: Neighbor | null;
+  next: Neighbor | null;
+  secondNextToken: DateToken | null;
+  numberText: string;
+  textBefore: string;
+  textAfter: string;
+}
+
+function isTimeRangePartner(neighbor: Neighbor | null, textBefore: string): boolean {
+  if (neighbor === null) return false;
+  return (
+    RANGE_SEPARATOR.test(neighbor.gap) ||
+    /^ or $/i.test(neighbor.gap) ||
+    (CONJUNCTION.test(neighbor.gap) && /\bbetween /i.test(textBefore))
+  );
+}
+
+function isNextToDay(neighbor: Neighbor | null): boolean {
+  return (
+    neighbor !== null &&
+    ['day', 'period'].includes(neighbor.token.type) &&
+    ADJACENT.test(neighbor.gap)
+  );
+}
+
+/** True for "14 March · 19.30" and "19.30-21.00", which would otherwise read as prices. */
+function isDottedTime(previous: Neighbor | null, textAfter: string): boolean {
+  return (
+    (previous?.token.type === 'day' && /^ [·•|-] $/.test(previous.gap)) ||
+    /^ ?- ?\d\d?\.(?:00|15|30|45)\b/.test(textAfter)
+  );
+}
+
+/** "7-9pm", "9am-11" and "3 to 4 tomorrow". */
+function startsTimeRange({ next, secondNextToken, textBefore, textAfter }: NumberContext): boolean {
+  if (next === null || !isTimeRangePartner(next, textBefore)) return false;
+  if (next.token.type !== 'number') return next.token.type === 'time';
+  const precedesDay =
+    secondNextToken?.type === 'day' && secondNextToken.index === next.token.endIndex + 1;
+  return (precedesDay && !COUNT_CUE.test(textBefore)) || /^-\d\d?p\b/i.test(textAfter);
+}
+
+/** "8 in the morning" and "10 tonight". */
+function precedesDayPeriod({
+  next,
+  secondNextToken,
+  textBefore,
+  textAfter,
+}: NumberContext): boolean {
+  if (next?.token.type === 'period') return /^ (?:in the|at) /i.test(textAfter);
+  return isNextToDay(next) && secondNextToken?.type === 'period' && !COUNT_CUE.test(textBefore);
+}
+
+/** Cues that are too weak for a number in words: "Friday 7", "8 it is", "9?". */
+function hasWeakCue({ previous, next, numberText, textBefore, textAfter }: NumberContext): boolean {
+  if (isNextToDay(previous) || (CUE_AFTER.test(textAfter) && !COUNT_CUE.test(textBefore)))
+    return true;
+  if (numberText.includes('.') && (isNextToDay(next) || isDottedTime(previous, textAfter)))
+    return true;
+  if (/\.(?:15|30|45)$/.test(numberText) && /\b(?:for|it's|is) $/i.test(textBefore)) return true;
+  const precedesDay = isNextToDay(next) && next?.token.type === 'day';
+  return QUESTION_START.test(textBefore) && (precedesDay || /^(?:\?| at )/i.test(textAfter));
+}
+
+function isHour(context: NumberContext): boolean {
+  const { previous, next, numberText, textBefore, textAfter } = context;
+  if (startsTimeRange(context)) return true;
+  const precedesNumber = next?.token.type === 'number' && isTimeRangePartner(next, textBefore);
+  if (!precedesNumber && !isNextToDay(next) && !HOUR_END.test(textAfter)) return false;
+  if (/ish$/i.test(numberText) || CUE_BEFORE.test(textBefore) || precedesDayPeriod(context))
+    return true;
+  if (previous?.token.type === 'time' && isTimeRangePartner(previous, textBefore)) return true;
+  return /^[\d.]+$/.test(numberText) && hasWeakCue(context);
+}
+
+/** Reads a number without a colon, am or pm as a time when the words around it call for one. */
+export function readHour(number: NumberToken, context: NumberContext): TimeToken | null {
+  const { numberText, previous } = context;
+  const followsDay = previous?.token.type === 'day' && /^ at $/i.test(previous.gap);
+  const isUnmistakable = followsDay || numberText.includes('.');
+  // "around 1200" and "from 18" are more often a price and an age.
+  const isPlausible = isUnmistakable
+    ? number.value <= 23
+    : number.value <= 12 && number.minute !== 0;
+  if (number.value === 0 || !isPlausible || !isHour(context)) return null;
+  const hourText = numberText.startsWith('0') ? `0${number.value}` : String(number.value);
+  return createTimeToken(number, hourText, number.minute ?? 0, /p$/i.exec(numberText)?.[0]);
+}
