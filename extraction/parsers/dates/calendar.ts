@@ -1,8 +1,14 @@
 import { addDays, getWeekday } from '@/domain/date-value';
+import { getLocaleRegion } from '@/extraction/parsers/locale-region';
 
 /** A date without a year can be this far in the past before it means next year. */
 const MAX_PAST_DAYS = 30;
 const MAX_SEARCH_DAYS = 366;
+const MONTH_FIRST_REGIONS = ['US', 'PH', 'PR', 'CA'];
+
+export function isMonthFirstLocale(locale: string): boolean {
+  return MONTH_FIRST_REGIONS.includes(getLocaleRegion(locale));
+}
 
 /** Returns YYYY-MM-DD, or null when the day does not exist. */
 export function createDate(year: number, month: number, day: number): string | null {

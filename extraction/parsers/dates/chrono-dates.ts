@@ -2,7 +2,12 @@ import { casual, Chrono, type ParsedResult } from 'chrono-node/en';
 
 import { addDays, createDateValue, getStartTimestamp } from '@/domain/date-value';
 import { DAY_MS, MINUTE_MS } from '@/domain/duration';
-import { createDate, getYear, listYearReadings } from '@/extraction/parsers/dates/calendar';
+import {
+  createDate,
+  getYear,
+  isMonthFirstLocale,
+  listYearReadings,
+} from '@/extraction/parsers/dates/calendar';
 import { parseMinutes } from '@/extraction/parsers/dates/clock-time';
 import type { DateContext, TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import {
@@ -10,6 +15,7 @@ import {
   type DateToken,
   type DayToken,
 } from '@/extraction/parsers/dates/date-token';
+import { composePattern } from '@/extraction/parsers/pattern';
 
 // Chrono's refiners guess years and meridiems, so only its parsers are used.
 const chrono = new Chrono({ parsers: casual.parsers, refiners: [] });
@@ -20,6 +26,7 @@ const REFERENCE_FIELDS = [2024, 0, 2, 12] as const;
 
 export const MONTH_NAME =
   /jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?/i;
+const MONTH_AFTER = composePattern`^ ?${MONTH_NAME}\b`;
 const TRAILING_YEAR = /[\s,/-]*(\d+)$/;
 const MODAL_MAY = /^(?:[a-z]+ may|may (?:first|second))$/i;
 const TIME_OFFSET = /^(?:with)?in\b|(?:later|from now)$/i;
@@ -44,6 +51,7 @@ function isPlausibleYear(result: ParsedResult, text: string, context: DateContex
   if (/\d{4}/.test(result.text))
     return Math.abs(yearDistance) <= MAX_YEAR_DISTANCE.fourDigits && yearDistance <= 10;
   const endIndex = result.index + result.text.length;
+  if (MONTH_AFTER.test(text.slice(endIndex, endIndex + 12))) return false;
   const isCount =
     result.text.includes(' ') && /^ [a-z]{3}/i.test(text.slice(endIndex, endIndex + 4));
   return Math.abs(yearDistance) <= (isCount ? 0 : MAX_YEAR_DISTANCE.twoDigits);
@@ -87,29 +95,35 @@ function convertResult(result: ParsedResult, text: string, context: DateContext)
   ].filter((token) => token !== null);
 }
 
-function getLength(tokens: DayToken[]): number {
-  return tokens[tokens.length - 1].endIndex - tokens[0].index;
+/** Ranks the two readings of "2 March 14": by a printed year or ordinal, then by the locale. */
+function rankReading(result: ParsedResult, text: string, context: DateContext): number {
+  const hasYear = result.start.isCertain('year') && isPlausibleYear(result, text, context);
+  const isDayFirst = /^(?:on\s*)?\d/i.test(result.text);
+  if (hasYear && /\d{4}/.test(result.text)) return 4;
+  if (/\d(?:st|nd|rd|th)/i.test(result.text)) return 3;
+  if (hasYear) return 2;
+  if (/^[a-z.]+,/i.test(result.text)) return -1;
+  return Number(isDayFirst !== isMonthFirstLocale(context.locale));
 }
 
-/** Finds "14 March", "Mar 14th, 2027", "14MAR27" and "23-25 July". The longer of two overlapping readings wins. */
+/** Finds "14 March", "Mar 14th, 2027", "14MAR27" and "23-25 July". */
 export function findMonthNameDates(text: string, context: DateContext): DayToken[] {
-  const readings = parseText(normalizeSpelling(text))
-    .filter(
-      (result) =>
-        result.start.isCertain('day') &&
-        MONTH_NAME.test(result.text) &&
-        !MODAL_MAY.test(result.text),
-    )
-    .map((result) => convertResult(result, text, context))
-    .filter((tokens) => tokens.length > 0);
-  const acceptedReadings: DayToken[][] = [];
-  for (const tokens of readings) {
-    const previous = acceptedReadings.at(-1);
-    if (!previous || previous[previous.length - 1].endIndex <= tokens[0].index)
-      acceptedReadings.push(tokens);
-    else if (getLength(tokens) > getLength(previous)) acceptedReadings.splice(-1, 1, tokens);
+  const results = parseText(normalizeSpelling(text)).filter(
+    (result) =>
+      result.start.isCertain('day') && MONTH_NAME.test(result.text) && !MODAL_MAY.test(result.text),
+  );
+  // Readings that share a month name are alternatives.
+  const resultsByMonthIndex = new Map<number, ParsedResult>();
+  for (const result of results) {
+    const monthIndex = result.index + result.text.search(MONTH_NAME);
+    const previous = resultsByMonthIndex.get(monthIndex);
+    if (!previous || rankReading(result, text, context) > rankReading(previous, text, context)) {
+      resultsByMonthIndex.set(monthIndex, result);
+    }
   }
-  return acceptedReadings.flat();
+  return [...resultsByMonthIndex.values()]
+    .flatMap((result) => convertResult(result, text, context))
+    .filter((token, index, tokens) => index === 0 || tokens[index - 1].endIndex <= token.index);
 }
 
 function getOffsetMs({ start }: ParsedResult): number {

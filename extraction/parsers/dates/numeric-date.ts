@@ -1,5 +1,9 @@
 import { countDaysBetween } from '@/domain/date-value';
-import { createDate, listYearReadings } from '@/extraction/parsers/dates/calendar';
+import {
+  createDate,
+  isMonthFirstLocale,
+  listYearReadings,
+} from '@/extraction/parsers/dates/calendar';
 import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
 import {
   createDayToken,
@@ -9,7 +13,6 @@ import {
   type DayToken,
 } from '@/extraction/parsers/dates/date-token';
 import { WEEKDAY_NAME } from '@/extraction/parsers/dates/weekday';
-import { getLocaleRegion } from '@/extraction/parsers/locale-region';
 import { composePattern, createWordPattern, findMatches } from '@/extraction/parsers/pattern';
 
 const YEAR_FIRST_DATE = /\b(20\d\d)([-/.])(\d\d?)\2(\d\d?)(?:T(?=\d)|\b)/gi;
@@ -17,7 +20,6 @@ const YEAR_LAST_DATE = /\b(?<![./:])(\d\d?)([-/.])(\d\d?)\2((?:19|20)?\d\d)\b(?!
 const YEARLESS_DATE = /\b(?<![./:$£€₹])(\d\d?)(\/)(\d\d?)\b(?![./:]\d)/g;
 /** "27.12." needs its closing dot, because "27.12" is a price and "06.03" is a time. */
 const DOTTED_YEARLESS_DATE = /\b(?<![./:$£€₹])(\d\d?)(\.)(\d\d)\.(?=,? \d)/g;
-const MONTH_FIRST_REGIONS = ['US', 'PH', 'PR', 'CA'];
 
 // "1/2" and "24/7" are more often a fraction or a score, so a date without a year needs a cue.
 const DATE_CUE = createWordPattern(`
@@ -48,7 +50,7 @@ function listReadings(
 
 function parseDayAndMonth(match: RegExpExecArray, context: DateContext): DayToken[] {
   const [first, second] = [Number(match[1]), Number(match[3])];
-  const isMonthFirst = MONTH_FIRST_REGIONS.includes(getLocaleRegion(context.locale));
+  const isMonthFirst = isMonthFirstLocale(context.locale);
   const [month, day] = isMonthFirst ? [first, second] : [second, first];
   const localeDates = listReadings(match[4], month, day, context);
   const swappedDates = day === month ? [] : listReadings(match[4], day, month, context);

@@ -5,10 +5,14 @@ import {
   formatMinutes,
   MINUTES_PER_DAY,
   NOON_MINUTES,
+  parseMinutes,
 } from '@/extraction/parsers/dates/clock-time';
 import type { DateContext, DatePhrase } from '@/extraction/parsers/dates/date-phrase';
 import type { DayToken } from '@/extraction/parsers/dates/date-token';
 import type { TokenGroup } from '@/extraction/parsers/dates/token-groups';
+
+/** A plan that started this recently is still today's. */
+const MAX_ELAPSED_MINUTES = 120;
 
 type ResolvedDays = Pick<
   DatePhrase,
@@ -83,7 +87,10 @@ function skipElapsedWeekday(
 ): DatePhrase {
   const isToday =
     phrase.dateForm === 'weekday' && phrase.date === referenceDate && phrase.endDate === null;
-  if (!isToday || phrase.time === null || phrase.time >= referenceTime) return phrase;
+  if (!isToday || phrase.time === null) return phrase;
+  const minutes = parseMinutes(phrase.time);
+  const latestMinutes = phrase.isMeridiemMissing ? applyDayPeriod(minutes, 'evening') : minutes;
+  if (latestMinutes + MAX_ELAPSED_MINUTES >= parseMinutes(referenceTime)) return phrase;
   return { ...phrase, date: addDays(referenceDate, 7), alternativeDates: [referenceDate] };
 }
 

@@ -183,6 +183,12 @@ describe('ranges', () => {
     expect(parseText(text)).toMatchObject([{ date: '2027-07-23', endDate: '2027-07-25' }]);
   });
 
+  it('does not take the end day of a range for a year', () => {
+    expect(parseText('25 July-27 July')).toMatchObject([
+      { date: '2027-07-25', endDate: '2027-07-27' },
+    ]);
+  });
+
   it('starts a range across New Year in the earlier year', () => {
     expect(parseText('30 Dec - 2 Jan 2028')).toMatchObject([
       { date: '2027-12-30', endDate: '2028-01-02' },
