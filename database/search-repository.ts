@@ -7,21 +7,22 @@ export const SEARCH_PAGE_SIZE = 30;
 /** Bounds the cost of a pasted page of text. */
 const MAX_WORD_COUNT = 12;
 
-// The ranking reads only the archive index, so just one page of `data` is loaded however many match.
+// Each subquery reads only the archive index, and the last does not run when active leaves fill
+// the page. LIMIT -1 keeps SQLite from dropping the order of a subquery.
 const SEARCH_SQL = `
-  WITH page AS (
-    SELECT
-      row_id,
-      coalesce(archive_at <= ?, 0) AS is_archived,
-      row_id IN (SELECT rowid FROM leaf_search WHERE title MATCH ?) AS is_title_match,
-      abs(archive_at - ?) AS distance
+  WITH matches AS NOT MATERIALIZED (
+    SELECT row_id, archive_at, row_id IN (SELECT rowid FROM leaf_search WHERE title MATCH ?1) AS is_title_match
     FROM leaves INDEXED BY leaves_by_archive_time
-    WHERE row_id IN (SELECT rowid FROM leaf_search WHERE leaf_search MATCH ?)
-    ORDER BY is_archived, is_title_match DESC, distance NULLS LAST, row_id DESC
-    LIMIT ? OFFSET ?
+    WHERE +row_id IN (SELECT rowid FROM leaf_search WHERE leaf_search MATCH ?1)
+  ), active_matches AS (
+    SELECT row_id FROM matches WHERE coalesce(archive_at > ?2, TRUE)
+    ORDER BY is_title_match DESC, archive_at NULLS LAST, row_id DESC LIMIT -1
+  ), archived_matches AS (
+    SELECT row_id FROM matches WHERE archive_at <= ?2
+    ORDER BY is_title_match DESC, archive_at DESC, row_id DESC LIMIT -1
   )
-  SELECT data FROM page JOIN leaves USING (row_id)
-  ORDER BY is_archived, is_title_match DESC, distance NULLS LAST, row_id DESC`;
+  SELECT (SELECT data FROM leaves WHERE row_id = page.row_id) AS data
+  FROM (SELECT * FROM active_matches UNION ALL SELECT * FROM archived_matches LIMIT ?3 OFFSET ?4) AS page`;
 
 /** A word holds only letters and digits, and the quotes keep AND, OR and NOT from being operators. */
 function createPrefixExpression(word: string): string {
@@ -41,6 +42,6 @@ export async function selectSearchMatches(
   const words = [...new Set(splitWords(query))].slice(0, MAX_WORD_COUNT);
   if (words.length === 0) return [];
   const expression = words.map(createPrefixExpression).join(' AND ');
-  const parameters = [now, expression, now, expression, SEARCH_PAGE_SIZE, offset];
+  const parameters = [expression, now, SEARCH_PAGE_SIZE, offset];
   return selectRecords<Leaf>(connection, SEARCH_SQL, parameters);
 }

@@ -3,8 +3,8 @@ import type { Leaf } from '@/domain/leaf';
 import { getFreeAccessEndAt } from '@/domain/leaf-access';
 import { formatTimestamp } from '@/domain/relative-time';
 
-/** Returns "Open until tomorrow at 10:00 AM", for the free tier. */
+/** Returns "Locks tomorrow at 10:00 AM", for the free tier. */
 export function getFreeAccessText(leaf: Pick<Leaf, 'lastImportedAt'>, time: TimeContext): string {
   const endAt = getFreeAccessEndAt(leaf);
-  return time.now < endAt ? `Open until ${formatTimestamp(endAt, time)}` : 'Locked. Opens with Pro';
+  return time.now < endAt ? `Locks ${formatTimestamp(endAt, time)}` : 'Locked. Opens with Pro';
 }

@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAppSelector } from '@/hooks/use-app-selector';
+import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-setting';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 import { useGetArchiveNoticeQuery } from '@/store/api/archive-api';
@@ -9,10 +11,17 @@ import type { ArchiveNotice } from '@/workflows/archive/archive-queries';
 
 /** The notice stays until it is dismissed, or until the user leaves the screen that showed it. */
 export function useArchiveNotice(): [notice: ArchiveNotice | null, dismissNotice: () => void] {
+  const { clock } = useServices();
   const updateSettings = useUpdateSettings();
   const isFocused = useIsFocused();
   const isInBackground = useAppSelector((state) => state.session.appStatus === 'background');
-  const { currentData: notice = null } = useGetArchiveNoticeQuery(useSetting('lastHomeVisitAt'));
+  const lastVisitAt = useSetting('lastHomeVisitAt');
+  const { currentData: notice = null } = useGetArchiveNoticeQuery(lastVisitAt ?? skipToken);
+
+  // Without a first visit, a restored backup would announce its whole archive.
+  useEffect(() => {
+    if (lastVisitAt === null) updateSettings({ lastHomeVisitAt: clock.getTime() });
+  }, [lastVisitAt, updateSettings, clock]);
 
   function dismissNotice(): void {
     if (notice !== null) updateSettings({ lastHomeVisitAt: notice.latestLeaf.archiveAt });

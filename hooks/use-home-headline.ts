@@ -1,12 +1,14 @@
 import { findHeadlineLeaf, getHomeHeadline, type HomeHeadline } from '@/domain/home-headline';
 import type { LeafSummary } from '@/domain/leaf-summary';
+import { useLeaveAt } from '@/hooks/use-leave-at';
+import { useSetting } from '@/hooks/use-setting';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 
 export function useHomeHeadline(
   leaves: readonly LeafSummary[],
 ): HomeHeadline & { leaf: LeafSummary | null } {
-  return useTimeSelector((time) => {
-    const leaf = findHeadlineLeaf(leaves, time.now);
-    return { leaf, ...getHomeHeadline(leaf, null, time) };
-  });
+  const isPro = useSetting('isPro');
+  const leaf = useTimeSelector(({ now }) => findHeadlineLeaf(leaves, now));
+  const leaveAt = useLeaveAt(isPro ? leaf : null);
+  return { leaf, ...useTimeSelector((time) => getHomeHeadline(leaf, leaveAt, time)) };
 }

@@ -47,8 +47,8 @@ test('the subtitle of a sensitive leaf has its date and none of its details', ()
 });
 
 test.each([
-  [0, 'Open until tomorrow at 10:00 AM'],
-  [DAY_MS - 1, 'Open until today at 10:00 AM'],
+  [0, 'Locks tomorrow at 10:00 AM'],
+  [DAY_MS - 1, 'Locks today at 10:00 AM'],
   [DAY_MS, 'Locked. Opens with Pro'],
 ])('%d ms after an import, the free access text is "%s"', (elapsedMs, expected) => {
   const time = { ...TEST_TIME, now: TEST_TIME.now + elapsedMs };

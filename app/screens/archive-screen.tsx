@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from '
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { ArchiveList } from '@/components/archive/archive-list';
+import { ProGate } from '@/components/pro/pro-gate';
 import { AppText } from '@/components/ui/app-text';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
@@ -34,15 +35,17 @@ export function ArchiveScreen({
   );
   return (
     <Screen header={<TabHeader title="The ground" trailing={countText} />}>
-      <View style={styles.search}>
-        <SearchField
-          ref={inputRef}
-          placeholder="Search all leaves"
-          value={inputText}
-          onChangeText={setInputText}
-        />
-      </View>
-      <ArchiveList inputText={inputText} onSuggestionSelect={setInputText} />
+      <ProGate feature="archive">
+        <View style={styles.search}>
+          <SearchField
+            ref={inputRef}
+            placeholder="Search all leaves"
+            value={inputText}
+            onChangeText={setInputText}
+          />
+        </View>
+        <ArchiveList inputText={inputText} onSuggestionSelect={setInputText} />
+      </ProGate>
     </Screen>
   );
 }

@@ -69,7 +69,7 @@ export function BranchList({ leaves, banners }: BranchListProps): ReactNode {
         ListHeaderComponent={
           <>
             <MascotHeader leaves={leaves} />
-            <BranchSegment>{banners}</BranchSegment>
+            <BranchSegment style={styles.banners}>{banners}</BranchSegment>
           </>
         }
         ListFooterComponent={
@@ -87,6 +87,7 @@ export function BranchList({ leaves, banners }: BranchListProps): ReactNode {
 
 const styles = StyleSheet.create({
   raisedCell: { zIndex: 1 },
+  banners: { paddingTop: SPACING.xs },
   heading: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   leaf: { paddingBottom: LEAF_CARD_GAP },
   footer: { paddingHorizontal: SPACING.md },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LeafThumbnail } from '@/components/leaf/leaf-thumbnail';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
+import { ProTag } from '@/components/ui/pro-tag';
 import { StatusTag } from '@/components/ui/status-tag';
 import { KIND_LABELS } from '@/constants/kind-labels';
 import { LEAF_CORNERS, RADII, SPACING } from '@/constants/theme';
@@ -62,13 +63,14 @@ export const LeafCard = memo(function LeafCard(props: LeafCardProps): ReactNode 
             <AppText variant="captionStrong" tone={tone}>
               {status}
             </AppText>
+            {leaf.isUpgradeRequired && <ProTag />}
             {uncertainLabel && (
               <View style={[styles.tag, { borderColor: tones.due.outline }]}>
                 <StatusTag label={uncertainLabel} />
               </View>
             )}
           </View>
-          {accessText !== null && (
+          {accessText !== null && !leaf.isUpgradeRequired && (
             <AppText variant="caption" color="textSecondary">
               {accessText}
             </AppText>

@@ -5,37 +5,37 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { KindBadge } from '@/components/ui/kind-badge';
-import { FIXED_COLORS, RADII } from '@/constants/theme';
+import { RADII } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaf-summary';
 import { useServices } from '@/hooks/use-services';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
-const LOCKED_BLUR_RADIUS = 12;
-const ICON_SIZE = 22;
+const LOCKED_BLUR_RADIUS = 8;
+/** Crops the status bar off the top of a screenshot. */
+const CONTENT_POSITION = { top: '15%', left: '50%' };
 
 export function LeafThumbnail({ leaf }: { leaf: LeafSummary }): ReactNode {
   const { fileStore } = useServices();
   const { colors } = useTheme();
   const styles = useStyles();
   const { thumbnailPath, isUpgradeRequired } = leaf;
+  const AccessIcon = isUpgradeRequired ? LockKeyholeIcon : EyeClosedIcon;
   return (
     <View aria-hidden style={styles.container}>
       <View style={styles.frame}>
-        {thumbnailPath === null ? (
-          <EyeClosedIcon size={ICON_SIZE} color={colors.textSecondary} />
-        ) : (
+        {thumbnailPath !== null && (
           <Image
             source={{ uri: fileStore.getUri(thumbnailPath) }}
             recyclingKey={`${thumbnailPath} ${isUpgradeRequired}`}
             cachePolicy="memory"
-            contentPosition="top"
+            contentPosition={CONTENT_POSITION}
             blurRadius={isUpgradeRequired ? LOCKED_BLUR_RADIUS : 0}
-            style={StyleSheet.absoluteFill}
+            style={[StyleSheet.absoluteFill, isUpgradeRequired && styles.lockedImage]}
           />
         )}
-        {thumbnailPath !== null && isUpgradeRequired && (
-          <View style={[StyleSheet.absoluteFill, styles.scrim]}>
-            <LockKeyholeIcon size={ICON_SIZE} color={FIXED_COLORS.white} />
+        {(thumbnailPath === null || isUpgradeRequired) && (
+          <View style={styles.icon}>
+            <AccessIcon size={18} color={colors.textSecondary} />
           </View>
         )}
       </View>
@@ -55,12 +55,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: RADII.sm,
-    borderTopRightRadius: RADII.lg,
-    borderBottomLeftRadius: RADII.lg,
+    borderTopRightRadius: RADII.md,
+    borderBottomLeftRadius: RADII.md,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.background,
+    backgroundColor: colors.surfaceStrong,
   },
-  scrim: { alignItems: 'center', justifyContent: 'center', backgroundColor: FIXED_COLORS.scrim },
+  lockedImage: { opacity: 0.7 },
+  icon: { padding: 6, borderRadius: RADII.pill, backgroundColor: colors.background },
   badge: { position: 'absolute', end: 0, bottom: -6 },
 }));

@@ -27,7 +27,7 @@ const archiveApi = databaseApi.injectEndpoints({
       ),
       providesTags: ['Database'],
     }),
-    getArchiveNotice: build.query<ArchiveNotice | null, number | null>({
+    getArchiveNotice: build.query<ArchiveNotice | null, number>({
       queryFn: createQueryFn(getArchiveNotice),
       providesTags: ['Database'],
     }),

@@ -39,9 +39,9 @@ export async function listFreeArchivedSummaries(context: WorkflowContext): Promi
 /** Returns null when time has archived no leaf since `lastVisitAt`. */
 export async function getArchiveNotice(
   context: WorkflowContext,
-  lastVisitAt: number | null,
+  lastVisitAt: number,
 ): Promise<ArchiveNotice | null> {
   const now = context.services.clock.getTime();
-  const result = await findAutoArchivedLeaves(context.database, lastVisitAt ?? 0, now);
+  const result = await findAutoArchivedLeaves(context.database, lastVisitAt, now);
   return result && { ...result, latestLeaf: summarizeLeaves(context, [result.latestLeaf])[0] };
 }

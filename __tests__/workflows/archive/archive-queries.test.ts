@@ -75,18 +75,18 @@ describe('getArchiveNotice', () => {
     const { id } = await addLeaf(context, { kind: 'note' });
     context.services.clock.advanceTime(DAY_MS);
     await archiveLeaf(context, id);
-    expect(await getArchiveNotice(context, null)).toBeNull();
+    expect(await getArchiveNotice(context, 0)).toBeNull();
   });
 
   test('ignores a leaf that was already past when it was imported', async () => {
     await addEvent('Dinner', '2027-03-09T20:00');
-    expect(await getArchiveNotice(context, null)).toBeNull();
+    expect(await getArchiveNotice(context, 0)).toBeNull();
   });
 
   test('redacts the title of a sensitive leaf', async () => {
     await addLeaf(context, { kind: 'note', title: 'Safe combination', isSensitive: true });
     context.services.clock.advanceTime(30 * DAY_MS);
-    expect((await getArchiveNotice(context, null))?.latestLeaf.title).toBe('Private leaf');
+    expect((await getArchiveNotice(context, 0))?.latestLeaf.title).toBe('Private leaf');
   });
 });
 
