@@ -82,9 +82,13 @@ export async function upsertLeaf(transaction: SqlConnection, leaf: Leaf): Promis
   );
   await deleteSearchEntry(transaction, leaf.id);
   if (leaf.isSensitive) return;
+  // Queries use `splitWords`, which folds more letters than the tokenizer does.
+  const [title, body] = [leaf.title, `${leaf.kind} ${getFieldsText(leaf)} ${leaf.rawText}`].map(
+    (text) => splitWords(text).join(' '),
+  );
   await transaction.runStatement(
     'INSERT INTO leaf_search (rowid, title, body) SELECT row_id, ?, ? FROM leaves WHERE id = ?',
-    [leaf.title, [leaf.kind, getFieldsText(leaf), leaf.rawText].join('\n'), leaf.id],
+    [title, body, leaf.id],
   );
 }
 

@@ -1,8 +1,20 @@
+// These letters have no Unicode decomposition, and people type them without the stroke or ligature.
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+};
+
 /** Returns the words of `text` in lower case and without accents. */
 export function splitWords(text: string): string[] {
   const normalizedText = text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[øłđıßæœ]/g, (letter) => LETTER_REPLACEMENTS[letter]);
   return normalizedText.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
