@@ -1,9 +1,9 @@
 import type { LeafFields } from '@/domain/leaf-fields';
 import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
-import { buildItinerary } from '@/extraction/extractors/trip/itinerary';
-import { findLegs } from '@/extraction/extractors/trip/legs';
-import { findStay } from '@/extraction/extractors/trip/stay';
-import { scoreStay } from '@/extraction/extractors/trip/stay-score';
+import { buildItinerary } from '@/extraction/extractors/trip/legs/itinerary';
+import { findLegs } from '@/extraction/extractors/trip/legs/legs';
+import { findStay } from '@/extraction/extractors/trip/stay/stay';
+import { scoreStay } from '@/extraction/extractors/trip/stay/stay-score';
 import { scoreTransport } from '@/extraction/extractors/trip/transport-score';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';

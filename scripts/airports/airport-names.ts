@@ -25,7 +25,7 @@ export const AIRPORT_ALIASES = parseEntries(`
   PMI Majorca, SVQ Sevilla, TFS Tenerife South, TFN Tenerife North, LPA Las Palmas, LIS Lisboa,
   FNC Madeira, FCO Fiumicino, CIA Ciampino, MXP Malpensa, LIN Linate, BGY Bergamo, VCE Venezia,
   NAP Napoli, FLR Firenze, TRN Torino, SAW Sabiha Gökçen, PRG Praha, WAW Chopin, WMI Modlin,
-  JFK John F Kennedy, LGA LaGuardia, IAD Dulles, DCA Reagan, ORD O'Hare, MDW Midway,
+  JFK John F Kennedy, LGA LaGuardia, LGA Guardia, IAD Dulles, DCA Reagan, ORD O'Hare, MDW Midway,
   DFW Dallas Fort Worth, DAL Love Field, IAH Houston Bush, HOU Houston Hobby, SNA Orange County,
   OGG Maui, YYZ Pearson, YTZ Billy Bishop, SJD Los Cabos, EZE Ezeiza, AEP Aeroparque, GRU Guarulhos,
   CGH Congonhas, VCP Viracopos, VCP Campinas, GIG Galeão, SDU Santos Dumont, RAK Marrakech,

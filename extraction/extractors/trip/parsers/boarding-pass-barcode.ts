@@ -1,8 +1,8 @@
 import { decode } from 'bcbp';
 
 import { countDaysBetween } from '@/domain/date-value';
-import { formatFlightNumber } from '@/extraction/extractors/trip/flight-number-parser';
-import { parsePassengerName } from '@/extraction/extractors/trip/passenger-name';
+import { formatFlightNumber } from '@/extraction/extractors/trip/parsers/flight-number-parser';
+import { parsePassengerName } from '@/extraction/extractors/trip/parsers/passenger-name';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 
 export interface BarcodeLeg {

@@ -1,6 +1,6 @@
-import type { Location } from '@/extraction/extractors/trip/airport-parser';
-import type { LocationMention } from '@/extraction/extractors/trip/location-mentions';
-import { getRowDistance } from '@/extraction/extractors/trip/mention';
+import type { Location } from '@/extraction/extractors/trip/parsers/airport-parser';
+import type { LocationMention } from '@/extraction/extractors/trip/mentions/location-mentions';
+import { getRowDistance } from '@/extraction/extractors/trip/mentions/mention';
 
 export interface Route {
   origin: LocationMention;

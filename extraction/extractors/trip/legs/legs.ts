@@ -3,20 +3,20 @@ import { createFields, type LeafFields } from '@/domain/leaf-fields';
 import {
   findBarcodeLegs,
   type BarcodeLeg,
-} from '@/extraction/extractors/trip/boarding-pass-barcode';
-import { findBookingReference } from '@/extraction/extractors/trip/booking-reference';
-import { findLegDates } from '@/extraction/extractors/trip/leg-dates';
-import { findLegDetails, findLegIndex } from '@/extraction/extractors/trip/leg-details';
+} from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
+import { findBookingReference } from '@/extraction/extractors/trip/parsers/booking-reference';
+import { findLegDates, isReturnLeg } from '@/extraction/extractors/trip/legs/leg-dates';
+import { findLegDetails, findLegIndex } from '@/extraction/extractors/trip/legs/leg-details';
 import {
   EMPTY_OUTLINE,
   findLegOutlines,
   type LegOutline,
-} from '@/extraction/extractors/trip/leg-outlines';
-import { resolveSchedule } from '@/extraction/extractors/trip/leg-schedule';
-import { findPassengerName } from '@/extraction/extractors/trip/passenger-name';
-import { resolveRoute } from '@/extraction/extractors/trip/leg-route';
-import { removeReplacedLegs } from '@/extraction/extractors/trip/replaced-legs';
-import { findTripMentions } from '@/extraction/extractors/trip/trip-mentions';
+} from '@/extraction/extractors/trip/legs/leg-outlines';
+import { resolveSchedule } from '@/extraction/extractors/trip/legs/leg-schedule';
+import { findPassengerName } from '@/extraction/extractors/trip/parsers/passenger-name';
+import { resolveRoute } from '@/extraction/extractors/trip/legs/leg-route';
+import { removeReplacedLegs } from '@/extraction/extractors/trip/legs/replaced-legs';
+import { findTripMentions } from '@/extraction/extractors/trip/mentions/trip-mentions';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 
 export interface Leg {
@@ -52,10 +52,8 @@ export function findLegs(document: ScreenDocument): Leg[] {
   const legs: Leg[] = [];
   for (const [index, outline] of outlines.entries()) {
     const barcodeLeg = barcodeLegs.at(index);
-    const previous = legs.at(-1)?.fields;
+    const previous = isReturnLeg(outlines, index) ? undefined : legs.at(-1)?.fields;
     const { names, timeZones } = resolveRoute(outline, barcodeLeg, mode, document.input.timeZone);
-    const isReturn =
-      names.destinationName !== null && names.destinationName === previous?.originName;
     const { uncertainFields, ...times } = resolveSchedule(document, {
       ...outline,
       ...dates[index],
@@ -66,7 +64,7 @@ export function findLegs(document: ScreenDocument): Leg[] {
         ) ?? null,
       hasGate: details[index].gate !== null,
       barcodeDate: barcodeLeg?.date ?? null,
-      previousEnd: previous && !isReturn ? (previous.arriveAt ?? previous.departAt) : null,
+      previousEnd: previous?.arriveAt ?? previous?.departAt ?? null,
     });
     const fields = createFields('trip', {
       ...names,

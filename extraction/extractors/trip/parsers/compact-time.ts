@@ -1,4 +1,4 @@
-import { getPrefix } from '@/extraction/extractors/trip/mention';
+import { getPrefix } from '@/extraction/extractors/trip/mentions/mention';
 import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
 import type { DatePhrase } from '@/extraction/parsers/dates/date-phrase';
 import { getSpan } from '@/extraction/parsers/dates/date-token';

@@ -1,4 +1,4 @@
-import { getColumnHeading } from '@/extraction/extractors/trip/table-column';
+import { getColumnHeading } from '@/extraction/extractors/trip/mentions/table-column';
 import { getHeight } from '@/extraction/layout/box';
 import { findLineAbove, findLineBelow } from '@/extraction/layout/labelled-value';
 import type { Paragraph, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';

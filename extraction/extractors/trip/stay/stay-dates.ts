@@ -1,5 +1,5 @@
 import { addDays } from '@/domain/date-value';
-import { getPrefix, MAX_MENTION_COUNT } from '@/extraction/extractors/trip/mention';
+import { getPrefix, MAX_MENTION_COUNT } from '@/extraction/extractors/trip/mentions/mention';
 import { findLineAbove } from '@/extraction/layout/labelled-value';
 import type { DateCandidate, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import {

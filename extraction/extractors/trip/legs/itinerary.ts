@@ -1,5 +1,5 @@
 import { getStartTimestamp } from '@/domain/date-value';
-import type { Leg } from '@/extraction/extractors/trip/legs';
+import type { Leg } from '@/extraction/extractors/trip/legs/legs';
 
 function isCompatible(
   first: string | null | undefined,

@@ -1,16 +1,16 @@
-import type { FlightMention } from '@/extraction/extractors/trip/flight-mentions';
-import { findLabelText, type Mention } from '@/extraction/extractors/trip/mention';
+import type { FlightMention } from '@/extraction/extractors/trip/mentions/flight-mentions';
+import { findLabelText, type Mention } from '@/extraction/extractors/trip/mentions/mention';
 import {
   findSchedulePhrases,
   type SchedulePhrase,
-} from '@/extraction/extractors/trip/schedule-phrases';
+} from '@/extraction/extractors/trip/mentions/schedule-phrases';
 import {
   isScheduleLabel,
   parseScheduleRole,
   parseScheduleStatus,
   type ScheduleRole,
   type ScheduleStatus,
-} from '@/extraction/extractors/trip/schedule-role';
+} from '@/extraction/extractors/trip/parsers/schedule-role';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 
 export interface ScheduleMention extends SchedulePhrase, Mention {

@@ -1,8 +1,12 @@
-import { findCompactTimes } from '@/extraction/extractors/trip/compact-time';
-import { repairDigits } from '@/extraction/extractors/trip/digit-repair';
-import type { FlightMention } from '@/extraction/extractors/trip/flight-mentions';
-import { collectMentions, findLabelText, type Mention } from '@/extraction/extractors/trip/mention';
-import { isScheduleLabel } from '@/extraction/extractors/trip/schedule-role';
+import { findCompactTimes } from '@/extraction/extractors/trip/parsers/compact-time';
+import { repairDigits } from '@/extraction/extractors/trip/parsers/digit-repair';
+import type { FlightMention } from '@/extraction/extractors/trip/mentions/flight-mentions';
+import {
+  collectMentions,
+  findLabelText,
+  type Mention,
+} from '@/extraction/extractors/trip/mentions/mention';
+import { isScheduleLabel } from '@/extraction/extractors/trip/parsers/schedule-role';
 import { findLineBelow, findLineBeside } from '@/extraction/layout/labelled-value';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import type { DatePhrase, TextSpan } from '@/extraction/parsers/dates/date-phrase';

@@ -1,7 +1,7 @@
 import { countDaysBetween } from '@/domain/date-value';
-import { compareMentions, getRowDistance } from '@/extraction/extractors/trip/mention';
-import type { ScheduleMention } from '@/extraction/extractors/trip/schedule-mentions';
-import type { TripMentions } from '@/extraction/extractors/trip/trip-mentions';
+import { compareMentions, getRowDistance } from '@/extraction/extractors/trip/mentions/mention';
+import type { ScheduleMention } from '@/extraction/extractors/trip/mentions/schedule-mentions';
+import type { TripMentions } from '@/extraction/extractors/trip/mentions/trip-mentions';
 
 export interface TimePair {
   departure: ScheduleMention | null;

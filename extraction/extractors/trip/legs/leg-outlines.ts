@@ -1,10 +1,14 @@
-import type { FlightMention } from '@/extraction/extractors/trip/flight-mentions';
-import type { LocationMention } from '@/extraction/extractors/trip/location-mentions';
-import { getRowDistance, type Mention } from '@/extraction/extractors/trip/mention';
-import { assignInOrder } from '@/extraction/extractors/trip/ordered-assignment';
-import { isSameLocation, refineLocation, type Route } from '@/extraction/extractors/trip/routes';
-import { findTimePairs, type TimePair } from '@/extraction/extractors/trip/time-pairs';
-import type { TripMentions } from '@/extraction/extractors/trip/trip-mentions';
+import type { FlightMention } from '@/extraction/extractors/trip/mentions/flight-mentions';
+import type { LocationMention } from '@/extraction/extractors/trip/mentions/location-mentions';
+import { getRowDistance, type Mention } from '@/extraction/extractors/trip/mentions/mention';
+import { assignInOrder } from '@/extraction/extractors/trip/legs/ordered-assignment';
+import {
+  isSameLocation,
+  refineLocation,
+  type Route,
+} from '@/extraction/extractors/trip/mentions/routes';
+import { findTimePairs, type TimePair } from '@/extraction/extractors/trip/legs/time-pairs';
+import type { TripMentions } from '@/extraction/extractors/trip/mentions/trip-mentions';
 
 /** The mentions that identify one leg. */
 export interface LegOutline extends TimePair {
@@ -15,7 +19,13 @@ export interface LegOutline extends TimePair {
 
 const MAX_LEG_COUNT = 16;
 /** Costs are in rows. */
-const COSTS = { unassigned: 40, routeWithoutCodes: 1.5, perRowFromTime: 0.1, obscureCodes: 3 };
+const COSTS = {
+  unassigned: 40,
+  flightOutOfOrder: 5,
+  routeWithoutCodes: 1.5,
+  perRowFromTime: 0.1,
+  obscureCodes: 3,
+};
 export const EMPTY_OUTLINE: LegOutline = {
   departure: null,
   arrival: null,
@@ -87,7 +97,15 @@ function attachFlights(mentions: TripMentions): LegOutline[] {
   const timedOutlines = findTimePairs(mentions)
     .slice(0, MAX_LEG_COUNT)
     .map((pair) => ({ ...EMPTY_OUTLINE, ...pair }));
-  const flights = assignInOrder(timedOutlines, mentions.flights, getDistance, COSTS.unassigned);
+  const flightNumbers = [...new Set(mentions.flights.map(({ flightNumber }) => flightNumber))];
+  // With as many flights as pairs of times, a flight that is named twice still has only one pair.
+  const getCost = (outline: LegOutline, flight: FlightMention): number => {
+    const isOutOfOrder =
+      flightNumbers.length === timedOutlines.length &&
+      timedOutlines[flightNumbers.indexOf(flight.flightNumber)] !== outline;
+    return getDistance(outline, flight) + (isOutOfOrder ? COSTS.flightOutOfOrder : 0);
+  };
+  const flights = assignInOrder(timedOutlines, mentions.flights, getCost, COSTS.unassigned);
   const outlines = timedOutlines.map((outline, index) => ({ ...outline, flight: flights[index] }));
   const untimedFlights = findUntimedFlights(outlines, mentions);
   return [...outlines, ...untimedFlights.map((flight) => ({ ...EMPTY_OUTLINE, flight }))]

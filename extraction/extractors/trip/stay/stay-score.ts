@@ -1,7 +1,7 @@
 import { SCORES, sumSignalWeights, type Signal } from '@/extraction/extractor';
 import { BOOKING, SHOPPING } from '@/extraction/extractors/trip/booking-signals';
-import { findFlightMentions } from '@/extraction/extractors/trip/flight-mentions';
-import { findStayDates, NIGHT_COUNT } from '@/extraction/extractors/trip/stay-dates';
+import { findFlightMentions } from '@/extraction/extractors/trip/mentions/flight-mentions';
+import { findStayDates, NIGHT_COUNT } from '@/extraction/extractors/trip/stay/stay-dates';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { createWordPattern } from '@/extraction/parsers/pattern';
 

@@ -2,27 +2,27 @@ import {
   findFlightMentions,
   findUnlistedFlightMentions,
   type FlightMention,
-} from '@/extraction/extractors/trip/flight-mentions';
+} from '@/extraction/extractors/trip/mentions/flight-mentions';
 import {
   findAirportMentions,
   findStationMentions,
   type LocationMention,
-} from '@/extraction/extractors/trip/location-mentions';
-import { compareMentions } from '@/extraction/extractors/trip/mention';
+} from '@/extraction/extractors/trip/mentions/location-mentions';
+import { compareMentions } from '@/extraction/extractors/trip/mentions/mention';
 import {
   findRoutes,
   isCodeRoute,
   isSameLocation,
   type Route,
-} from '@/extraction/extractors/trip/routes';
+} from '@/extraction/extractors/trip/mentions/routes';
 import {
   findScheduleMentions,
   type ScheduleMention,
-} from '@/extraction/extractors/trip/schedule-mentions';
+} from '@/extraction/extractors/trip/mentions/schedule-mentions';
 import {
   detectTransportMode,
   type TransportMode,
-} from '@/extraction/extractors/trip/transport-mode';
+} from '@/extraction/extractors/trip/parsers/transport-mode';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 
 /** Every value that can belong to a leg. Each list is in reading order. */

@@ -3,15 +3,15 @@ import {
   findAirportCodes,
   findAirportNames,
   type Location,
-} from '@/extraction/extractors/trip/airport-parser';
+} from '@/extraction/extractors/trip/parsers/airport-parser';
 import {
   collectMentions,
   compareMentions,
   findLabelText,
   type Mention,
-} from '@/extraction/extractors/trip/mention';
-import type { ScheduleMention } from '@/extraction/extractors/trip/schedule-mentions';
-import { findProperNames } from '@/extraction/extractors/trip/station-parser';
+} from '@/extraction/extractors/trip/mentions/mention';
+import type { ScheduleMention } from '@/extraction/extractors/trip/mentions/schedule-mentions';
+import { findProperNames } from '@/extraction/extractors/trip/parsers/station-parser';
 import { findLineAbove, findLineBelow } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { maskSpans } from '@/extraction/parsers/dates/token-mask';

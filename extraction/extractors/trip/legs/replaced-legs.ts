@@ -1,4 +1,4 @@
-import { listRowIndexes, type LegOutline } from '@/extraction/extractors/trip/leg-outlines';
+import { listRowIndexes, type LegOutline } from '@/extraction/extractors/trip/legs/leg-outlines';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { composePattern } from '@/extraction/parsers/pattern';
 

@@ -5,7 +5,7 @@ import {
   isMajorNameStart,
   type Airport,
 } from '@/extraction/airports/airport-table';
-import { getPrefix } from '@/extraction/extractors/trip/mention';
+import { getPrefix } from '@/extraction/extractors/trip/mentions/mention';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import { createWordSet, findMatches } from '@/extraction/parsers/pattern';
 

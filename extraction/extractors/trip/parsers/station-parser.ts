@@ -1,4 +1,4 @@
-import { formatName } from '@/extraction/extractors/trip/name-format';
+import { formatName } from '@/extraction/extractors/trip/parsers/name-format';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import { createWordSet, findMatches } from '@/extraction/parsers/pattern';
 

@@ -1,5 +1,5 @@
 import type { LeafFields } from '@/domain/leaf-fields';
-import { findColumnValues } from '@/extraction/extractors/trip/table-column';
+import { findColumnValues } from '@/extraction/extractors/trip/mentions/table-column';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';

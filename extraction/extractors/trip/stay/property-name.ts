@@ -1,4 +1,4 @@
-import { formatName } from '@/extraction/extractors/trip/name-format';
+import { formatName } from '@/extraction/extractors/trip/parsers/name-format';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';

@@ -7,9 +7,9 @@ import {
 } from '@/domain/date-value';
 import type { UncertainField } from '@/domain/draft';
 import { HOUR_MS } from '@/domain/duration';
-import type { LegDates } from '@/extraction/extractors/trip/leg-dates';
-import type { ScheduleMention } from '@/extraction/extractors/trip/schedule-mentions';
-import type { TimePair } from '@/extraction/extractors/trip/time-pairs';
+import type { LegDates } from '@/extraction/extractors/trip/legs/leg-dates';
+import type { ScheduleMention } from '@/extraction/extractors/trip/mentions/schedule-mentions';
+import type { TimePair } from '@/extraction/extractors/trip/legs/time-pairs';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { formatMinutes, NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
 import { createWordPattern } from '@/extraction/parsers/pattern';

@@ -1,14 +1,14 @@
 import type { DateValue } from '@/domain/date-value';
 import { createFields } from '@/domain/leaf-fields';
-import { findBookingReference } from '@/extraction/extractors/trip/booking-reference';
-import type { Leg } from '@/extraction/extractors/trip/legs';
+import { findBookingReference } from '@/extraction/extractors/trip/parsers/booking-reference';
+import type { Leg } from '@/extraction/extractors/trip/legs/legs';
 import {
   findAirportMentions,
   findCityAirports,
-} from '@/extraction/extractors/trip/location-mentions';
-import { findPassengerName } from '@/extraction/extractors/trip/passenger-name';
-import { findPropertyName } from '@/extraction/extractors/trip/property-name';
-import { findStayDates, type StayDate } from '@/extraction/extractors/trip/stay-dates';
+} from '@/extraction/extractors/trip/mentions/location-mentions';
+import { findPassengerName } from '@/extraction/extractors/trip/parsers/passenger-name';
+import { findPropertyName } from '@/extraction/extractors/trip/stay/property-name';
+import { findStayDates, type StayDate } from '@/extraction/extractors/trip/stay/stay-dates';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 
 /** Reads a hotel or rental booking as one leg from check-in to check-out. */

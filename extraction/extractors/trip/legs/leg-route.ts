@@ -1,9 +1,9 @@
 import type { LeafFields } from '@/domain/leaf-fields';
 import { findAirport, type Airport } from '@/extraction/airports/airport-table';
-import type { Location } from '@/extraction/extractors/trip/airport-parser';
-import type { BarcodeLeg } from '@/extraction/extractors/trip/boarding-pass-barcode';
-import type { LegOutline } from '@/extraction/extractors/trip/leg-outlines';
-import type { TransportMode } from '@/extraction/extractors/trip/transport-mode';
+import type { Location } from '@/extraction/extractors/trip/parsers/airport-parser';
+import type { BarcodeLeg } from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
+import type { LegOutline } from '@/extraction/extractors/trip/legs/leg-outlines';
+import type { TransportMode } from '@/extraction/extractors/trip/parsers/transport-mode';
 
 interface Endpoint {
   name: string | null;

@@ -1,17 +1,17 @@
-import { findAirlineDesignator } from '@/extraction/extractors/trip/airlines';
+import { findAirlineDesignator } from '@/extraction/extractors/trip/parsers/airlines';
 import {
   findFlightNumbers,
   findUnlistedFlightNumbers,
   FLIGHT_LABEL,
   parseFlightNumber,
   type FlightNumberMatch,
-} from '@/extraction/extractors/trip/flight-number-parser';
+} from '@/extraction/extractors/trip/parsers/flight-number-parser';
 import {
   collectMentions,
   findLabelText,
   getPrefix,
   type Mention,
-} from '@/extraction/extractors/trip/mention';
+} from '@/extraction/extractors/trip/mentions/mention';
 import { findLabelledValues } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
