@@ -15,6 +15,8 @@ export type AppErrorCode =
   | 'authenticationRequired'
   | 'authenticationUnavailable'
   | 'offline'
+  | 'storeUnavailable'
+  | 'storeTimeout'
   | 'backupCorrupt'
   | 'backupVersionUnsupported'
   | 'databaseVersionUnsupported'

@@ -12,7 +12,7 @@ export type ReminderType = (typeof REMINDER_TYPES)[number];
 
 /** One local notification. */
 export interface Reminder {
-  /** Stable for a leaf and type, so that scheduling it again replaces it. */
+  /** Stable across plans, so that scheduling it again replaces it. */
   id: string;
   type: ReminderType;
   leafId: string | null;

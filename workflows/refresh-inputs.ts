@@ -1,3 +1,5 @@
+import { refreshEntitlement, subscribeToPurchases } from '@/workflows/billing';
+import { refreshPosition } from '@/workflows/reminders/position';
 import {
   scanWatchedDirectory,
   subscribeToWatchedDirectory,
@@ -7,10 +9,15 @@ import { settleTasks, startSubscriptions } from '@/workflows/task-runner';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 /** Each reads one thing that may have changed outside the app. */
-const REFRESH_TASKS: ((context: WorkflowContext) => Promise<void>)[] = [scanWatchedDirectory];
+const REFRESH_TASKS: ((context: WorkflowContext) => Promise<void>)[] = [
+  refreshEntitlement,
+  refreshPosition,
+  scanWatchedDirectory,
+];
 
 /** Each listens while the app runs, and returns a function that stops it. */
 const SUBSCRIPTIONS: ((context: WorkflowContext) => () => void)[] = [
+  subscribeToPurchases,
   subscribeToWatchedDirectory,
   subscribeToWatchReports,
 ];

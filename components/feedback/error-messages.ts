@@ -54,6 +54,11 @@ export const ERROR_MESSAGES: Record<AppErrorCode, ErrorMessage> = {
     message: 'Private leaves open with your phone’s passcode, face or fingerprint.',
   },
   offline: { title: 'You’re offline', message: 'Connect to the internet and try again.' },
+  storeUnavailable: { title: 'Store unavailable', message: 'Check your connection and try again.' },
+  storeTimeout: {
+    title: 'The store hasn’t answered yet',
+    message: 'If it confirms a purchase later, Pro unlocks by itself.',
+  },
   backupCorrupt: {
     title: 'That backup can’t be read',
     message: 'The file is damaged or isn’t a Nableaf backup. Nothing was changed.',

@@ -1,0 +1,61 @@
+import type { TimeContext } from '@/domain/date-value';
+import { HOUR_MS } from '@/domain/duration';
+import { listLeafReminders } from '@/domain/leaf-reminders';
+import type { LeafSummary } from '@/domain/leaf-summary';
+import { getLeafState } from '@/domain/lifecycle';
+import type { Reminder } from '@/domain/reminder';
+import { isReminderTypeEnabled, type Settings } from '@/domain/settings';
+
+/** iOS keeps at most 64 pending notifications. */
+const MAX_SCHEDULED_COUNT = 60;
+/** A reminder that moves further than this past its delivery is for a rebooking, not a delay. */
+const MIN_REPEAT_INTERVAL_MS = 12 * HOUR_MS;
+
+interface ReminderPlanInput {
+  leaves: readonly LeafSummary[];
+  settings: Settings;
+  time: TimeContext;
+  /** By reminder id, when a reminder fired or is scheduled to fire. */
+  deliveryTimes: ReadonlyMap<string, number>;
+}
+
+export interface ReminderPlan {
+  /** In order of `fireAt`, which is in the future. */
+  scheduledReminders: Reminder[];
+  /** To present now. Their `fireAt` is the current time. */
+  immediateReminders: Reminder[];
+}
+
+/** A delay or a new position can move these types into the future again after they have fired. */
+export function isDeliveryRecorded({ type }: Reminder): boolean {
+  return type === 'ticket' || type === 'leave';
+}
+
+export function planReminders({
+  leaves,
+  settings,
+  time,
+  deliveryTimes,
+}: ReminderPlanInput): ReminderPlan {
+  const { now } = time;
+
+  function isAlreadyDelivered({ id, fireAt }: Reminder): boolean {
+    const deliveredAt = deliveryTimes.get(id) ?? Infinity;
+    return deliveredAt <= now && fireAt - deliveredAt < MIN_REPEAT_INTERVAL_MS;
+  }
+
+  const reminders = leaves
+    .filter((leaf) => getLeafState(leaf, now) !== 'archived')
+    .flatMap((leaf) => listLeafReminders(leaf, settings.lastPosition, time))
+    .filter(({ type }) => isReminderTypeEnabled(settings, type))
+    .filter((reminder) => !isAlreadyDelivered(reminder));
+  return {
+    scheduledReminders: reminders
+      .filter(({ fireAt }) => fireAt > now)
+      .sort((first, second) => first.fireAt - second.fireAt)
+      .slice(0, MAX_SCHEDULED_COUNT),
+    immediateReminders: reminders
+      .filter(({ type, fireAt }) => type === 'ticket' && fireAt <= now)
+      .map((reminder) => ({ ...reminder, fireAt: now })),
+  };
+}

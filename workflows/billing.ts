@@ -1,0 +1,66 @@
+import pTimeout from 'p-timeout';
+
+import { AppError } from '@/domain/app-error';
+import { SECOND_MS } from '@/domain/duration';
+import type { PurchaseType } from '@/domain/settings';
+import type { BillingProduct, ProductId, PurchaseResult } from '@/services/billing';
+import type { WorkflowContext } from '@/workflows/workflow-context';
+
+const STORE_TIMEOUT_MS = 15 * SECOND_MS;
+
+/** The timeout only ends the wait. `request` continues, so a late response still takes effect. */
+function callStore<Result>(request: () => Promise<Result>): Promise<Result> {
+  const response = request().catch((cause: unknown) => {
+    throw new AppError('storeUnavailable', 'The store request failed', { cause });
+  });
+  return pTimeout(response, {
+    milliseconds: STORE_TIMEOUT_MS,
+    message: new AppError('storeTimeout', `No store response within ${STORE_TIMEOUT_MS} ms`),
+  });
+}
+
+function setEntitlement(context: WorkflowContext, purchaseType: PurchaseType): void {
+  context.updateSettings({ isPro: purchaseType !== 'none', purchaseType });
+}
+
+function syncEntitlement(
+  context: WorkflowContext,
+  queryEntitlement: () => Promise<PurchaseType>,
+): Promise<PurchaseType> {
+  const initialType = context.getSettings().purchaseType;
+  return callStore(async () => {
+    const purchaseType = await queryEntitlement();
+    // A purchase that completed during the query is newer than its response.
+    const isStale = context.getSettings().purchaseType !== initialType;
+    if (!isStale && purchaseType !== initialType) setEntitlement(context, purchaseType);
+    return context.getSettings().purchaseType;
+  });
+}
+
+export function listProducts({ services }: WorkflowContext): Promise<BillingProduct[]> {
+  return callStore(() => services.billing.getProducts());
+}
+
+export function purchaseProduct(
+  context: WorkflowContext,
+  productId: ProductId,
+): Promise<PurchaseResult> {
+  return callStore(async () => {
+    const result = await context.services.billing.purchaseProduct(productId);
+    if (result === 'purchased') setEntitlement(context, productId);
+    return result;
+  });
+}
+
+export function restorePurchases(context: WorkflowContext): Promise<PurchaseType> {
+  return syncEntitlement(context, () => context.services.billing.restorePurchases());
+}
+
+/** An unreachable or slow store is normal offline, and leaves the stored entitlement as it is. */
+export async function refreshEntitlement(context: WorkflowContext): Promise<void> {
+  await syncEntitlement(context, () => context.services.billing.getEntitlement()).catch(() => null);
+}
+
+export function subscribeToPurchases(context: WorkflowContext): () => void {
+  return context.services.billing.addPurchaseListener(() => void refreshEntitlement(context));
+}

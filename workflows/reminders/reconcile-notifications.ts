@@ -1,0 +1,86 @@
+import { deleteDelivery, getDeliveryTimes, upsertDelivery } from '@/database/reminder-repository';
+import { DAY_MS } from '@/domain/duration';
+import type { LeafSummary } from '@/domain/leaf-summary';
+import type { Reminder } from '@/domain/reminder';
+import { isDeliveryRecorded, planReminders, type ReminderPlan } from '@/domain/reminder-plan';
+import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
+
+const EMPTY_PLAN: ReminderPlan = { scheduledReminders: [], immediateReminders: [] };
+const DELIVERY_RETENTION_MS = 30 * DAY_MS;
+
+/**
+ * A force stop or a revoked exact alarm permission clears Android's alarms, but not the list of
+ * scheduled reminders. A process therefore trusts that list only after it has submitted a plan.
+ */
+const submittedContexts = new WeakSet<WorkflowContext>();
+
+async function updateSchedule(
+  context: WorkflowContext,
+  currentReminders: Reminder[],
+  plannedReminders: Reminder[],
+): Promise<void> {
+  const { clock, notifier } = context.services;
+  const plannedIds = new Set(plannedReminders.map(({ id }) => id));
+  for (const { id, fireAt } of currentReminders) {
+    // An inexact alarm fires late, and cancelling it meanwhile would lose the reminder.
+    if (!plannedIds.has(id) && fireAt > clock.getTime()) await notifier.cancelReminder(id);
+  }
+
+  const trustedReminders = submittedContexts.has(context) ? currentReminders : [];
+  const trustedJson = new Set(trustedReminders.map((reminder) => JSON.stringify(reminder)));
+  for (const reminder of plannedReminders) {
+    const isChanged = !trustedJson.has(JSON.stringify(reminder));
+    if (isChanged && reminder.fireAt > clock.getTime()) await notifier.scheduleReminder(reminder);
+  }
+  submittedContexts.add(context);
+}
+
+async function updateDeliveries(
+  { database }: WorkflowContext,
+  deliveryTimes: ReadonlyMap<string, number>,
+  plan: ReminderPlan,
+  now: number,
+): Promise<void> {
+  const reminders = [...plan.scheduledReminders, ...plan.immediateReminders].filter(
+    isDeliveryRecorded,
+  );
+  for (const [reminderId, fireAt] of deliveryTimes) {
+    const isWithdrawn = fireAt > now && !reminders.some(({ id }) => id === reminderId);
+    const isExpired = now - fireAt > DELIVERY_RETENTION_MS;
+    if (isWithdrawn || isExpired) await deleteDelivery(database, reminderId);
+  }
+  for (const reminder of reminders) {
+    if (deliveryTimes.get(reminder.id) === reminder.fireAt) continue;
+    await upsertDelivery(database, reminder);
+  }
+}
+
+/** Applies the difference between the scheduled and the planned reminders. It never prompts. */
+export async function reconcileNotifications(
+  context: WorkflowContext,
+  leaves: LeafSummary[],
+): Promise<void> {
+  const { notifier } = context.services;
+  const [permission, currentReminders, deliveryTimes] = await Promise.all([
+    notifier.getPermission(),
+    notifier.listScheduledReminders(),
+    getDeliveryTimes(context.database),
+  ]);
+  const time = getTimeContext(context);
+  const plan =
+    permission === 'granted'
+      ? planReminders({ leaves, settings: context.getSettings(), time, deliveryTimes })
+      : EMPTY_PLAN;
+
+  await updateSchedule(context, currentReminders, plan.scheduledReminders);
+  // Recording precedes presenting, so that a failed write cannot repeat a notification.
+  await updateDeliveries(context, deliveryTimes, plan, time.now);
+  for (const reminder of plan.immediateReminders) await notifier.presentReminder(reminder);
+}
+
+/** An alarm stays inexact until it is scheduled again, so the whole plan is resubmitted. */
+export async function requestExactAlarms(context: WorkflowContext): Promise<void> {
+  await context.services.notifier.requestExactAlarmPermission();
+  submittedContexts.delete(context);
+  context.notifyDataChanged();
+}
