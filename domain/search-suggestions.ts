@@ -3,10 +3,10 @@ import type { LeafSummary } from '@/domain/leaf-summary';
 import { splitWords } from '@/domain/words';
 
 const MAX_SUGGESTION_COUNT = 8;
-const MAX_WORD_COUNT = 2;
+const MAX_WORD_COUNT = 3;
 const MIN_LENGTH = 3;
 const PHRASE_SEPARATOR =
-  /(?:^|\s)(?:a|an|and|at|by|for|from|how|in|of|on|the|to|why|with|[-–—&+→])(?=\s)|[,:;·|()!?“”"]/i;
+  /(?:^|\s)(?:a|an|and|at|by|for|from|how|in|of|on|the|to|why|with|[-–—→])(?=\s)|[,:;·|()!?“”"]/i;
 const PROPER_NOUN = /^\p{Lu}/u;
 const LETTER = /\p{L}/u;
 

@@ -45,7 +45,7 @@ export function ArchiveEmptyState({ isSearching }: { isSearching: boolean }): Re
       title={isSearching ? 'No leaves match' : 'Nothing has fallen yet'}
       message={
         isSearching
-          ? 'Try a name, a place or any word in the screenshot. Private leaves are never searched.'
+          ? 'Try any word from the screenshot. Private leaves are never searched.'
           : 'When a plan is over, its leaf lands here. You can always find it and restore it.'
       }
     />

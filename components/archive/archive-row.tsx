@@ -1,4 +1,4 @@
-import { RestartIcon } from '@solar-icons/react-native/linear/restart';
+import { UndoLeftRoundIcon } from '@solar-icons/react-native/linear/undo-left-round';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -32,7 +32,7 @@ function RestoreButton({ leaf }: { leaf: LeafSummary }): ReactNode {
       onPress={startRestore}
       style={styles.button}
     >
-      <RestartIcon size={20} strokeWidth={1.8} color={colors.primary} />
+      <UndoLeftRoundIcon size={20} strokeWidth={1.8} color={colors.primary} />
       <AppText variant="captionStrong" color="primary" maxFontSizeMultiplier={1.2}>
         Restore
       </AppText>

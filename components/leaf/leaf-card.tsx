@@ -28,6 +28,11 @@ interface LeafCardProps {
   trailing?: ReactNode;
 }
 
+/** Keeps "9:30 PM" and "Athens time" on one line with a no-break space. */
+function preventTimeWrapping(text: string): string {
+  return text.replace(/ (?=[ap]m\b|time$)/gi, '\u00a0');
+}
+
 export const LeafCard = memo(function LeafCard(props: LeafCardProps): ReactNode {
   const { leaf, trailing } = props;
   const navigation = useAppNavigation();
@@ -56,8 +61,8 @@ export const LeafCard = memo(function LeafCard(props: LeafCardProps): ReactNode 
           <AppText variant="bodyStrong" numberOfLines={2}>
             {leaf.title}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {subtitle}
+          <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+            {preventTimeWrapping(subtitle)}
           </AppText>
           <View style={styles.status}>
             <AppText variant="captionStrong" tone={tone}>
@@ -72,7 +77,7 @@ export const LeafCard = memo(function LeafCard(props: LeafCardProps): ReactNode 
           </View>
           {accessText !== null && !leaf.isUpgradeRequired && (
             <AppText variant="caption" color="textSecondary">
-              {accessText}
+              {preventTimeWrapping(accessText)}
             </AppText>
           )}
         </View>

@@ -118,7 +118,8 @@ describe('listSearchSuggestions', () => {
     ['Dinner at Lupa', ['Lupa']],
     ['Athens to New York', ['New York']],
     ['Paint colours for the hall', ['Paint colours']],
-    ['The Harbour Lights Festival', ['Harbour Lights']],
+    ['The Harbour Lights Festival', ['Harbour Lights Festival']],
+    ['30% off from Fern & Field', ['Fern & Field']],
     ['🎉 2027', []],
   ])('for "%s" it suggests %j', (title, expected) => {
     const suggestions = listSearchSuggestions([buildSummary({ kind: 'note', title })]);
