@@ -26,7 +26,8 @@ function createTitle(fields: TripFields): string | null {
   if (mode === 'stay') return destination && `Stay at ${destination}`;
   if (destination !== null) return `${origin ?? MODE_NAMES[mode]} to ${destination}`;
   if (flightNumber !== null) return `Flight ${flightNumber}`;
-  return origin && `${MODE_NAMES[mode]} from ${origin}`;
+  if (origin !== null) return `${MODE_NAMES[mode]} from ${origin}`;
+  return fields.bookingReference && `${MODE_NAMES[mode]} booking`;
 }
 
 /** A barcode is not always decoded, so the fields of a boarding pass also count. */

@@ -4,7 +4,7 @@ import { createWordPattern } from '@/extraction/parsers/pattern';
 export const BOOKING = createWordPattern(`
   pnr, locator, confirm(?:ed|ation), (?:booking|reservation) (?:code|number|no|id|details), ref, reference,
   e-?ticket, ticket (?:number|no), boarding pass, itinerary, booked, checked in,
-  your (?:trips?|booking|reservation|tickets?|stay), upcoming`);
+  (?<!review |plan |complete )your (?:trips?|booking|reservation|tickets?|stay), upcoming`);
 
 /** Wording of a page that sells travel. */
 export const SHOPPING = createWordPattern(`

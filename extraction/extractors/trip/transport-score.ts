@@ -45,7 +45,7 @@ const WEIGHTS = { flightNumber: 45, codeRoute: 35, namedRoute: 20, mode: 15, tim
 /** The keyword weight that stands in for a missing time or means of transport. */
 const STRONG_KEYWORD_WEIGHT = 20;
 const PRICE = /[$£€₹] ?\d|\b(?:rs|inr|usd|eur|gbp|aud)\.? ?\d|\d ?€/gi;
-const CODE_OR_DESIGNATOR = /\b(?:[A-Z]{3}\b|[A-Z\d]{2}(?= ?\d{2,4}\b))/g;
+const CODE_OR_DESIGNATOR = /\b(?:[A-Z]{3}\b|[A-Z\d]{2}(?= ?\d{1,4}\b))/g;
 const BOARD_HEADING =
   /^(?:live |all )?(?:departures|arrivals)\b|\b(?:departures|arrivals|timetable)$/im;
 const LIST_LIMITS = { priceCount: 3, timeCount: 3 };

@@ -1,5 +1,8 @@
-import { getStartTimestamp } from '@/domain/date-value';
+import { countDaysBetween, getStartTimestamp } from '@/domain/date-value';
 import type { Leg } from '@/extraction/extractors/trip/legs/legs';
+
+/** A repetition that prints no date is dated after the first occurrence's arrival. */
+const MAX_REPETITION_DAY_COUNT = 2;
 
 function isCompatible(
   first: string | null | undefined,
@@ -10,11 +13,16 @@ function isCompatible(
 
 function isSameLeg({ fields: first }: Leg, { fields: second }: Leg): boolean {
   if (!isCompatible(first.flightNumber, second.flightNumber)) return false;
+  const dayCount =
+    first.departAt &&
+    second.departAt &&
+    countDaysBetween(first.departAt.date, second.departAt.date);
+  if (Math.abs(dayCount ?? 0) > MAX_REPETITION_DAY_COUNT) return false;
   const isRouteCompatible =
     isCompatible(first.originName, second.originName) &&
     isCompatible(first.destinationName, second.destinationName);
   const isSameTime = !!first.departAt?.time && first.departAt.time === second.departAt?.time;
-  return isRouteCompatible || (isSameTime && first.departAt?.date === second.departAt?.date);
+  return isRouteCompatible || (isSameTime && dayCount === 0);
 }
 
 /** Fills the empty fields of `leg` from `repetition`. */

@@ -97,7 +97,7 @@ function attachFlights(mentions: TripMentions): LegOutline[] {
   const timedOutlines = findTimePairs(mentions)
     .slice(0, MAX_LEG_COUNT)
     .map((pair) => ({ ...EMPTY_OUTLINE, ...pair }));
-  const flightNumbers = [...new Set(mentions.flights.map(({ flightNumber }) => flightNumber))];
+  const { flightNumbers } = mentions;
   // With as many flights as pairs of times, a flight that is named twice still has only one pair.
   const getCost = (outline: LegOutline, flight: FlightMention): number => {
     const isOutOfOrder =

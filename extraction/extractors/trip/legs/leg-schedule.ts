@@ -47,9 +47,10 @@ function findNextOccurrence(time: string, timeZone: string, timestamp: number): 
 }
 
 function findDayOffset(document: ScreenDocument, { line }: ScheduleMention): number | null {
-  // A superscript "+1" can be recognised as a row of its own.
   const rows = document.rows.slice(Math.max(0, line.rowIndex - 1), line.rowIndex + 2);
-  const match = DAY_OFFSET.exec(rows.map(({ text }) => text).join('\n'));
+  // A superscript "+1" can be a row of its own, but a row with a time belongs to another leg.
+  const ownRows = rows.filter(({ text, lines }) => lines.includes(line) || !/\d:\d/.test(text));
+  const match = DAY_OFFSET.exec(ownRows.map(({ text }) => text).join('\n'));
   return match && Number(match[1] ?? 1);
 }
 

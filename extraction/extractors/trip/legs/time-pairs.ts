@@ -1,4 +1,5 @@
 import { countDaysBetween } from '@/domain/date-value';
+import { listLegTimes } from '@/extraction/extractors/trip/legs/leg-times';
 import { compareMentions, getRowDistance } from '@/extraction/extractors/trip/mentions/mention';
 import type { ScheduleMention } from '@/extraction/extractors/trip/mentions/schedule-mentions';
 import type { TripMentions } from '@/extraction/extractors/trip/mentions/trip-mentions';
@@ -10,46 +11,17 @@ export interface TimePair {
 
 const MAX_LEG_DAY_COUNT = 3;
 const MAX_UNLABELLED_ROW_DISTANCE = 9;
-const MAX_CONTEXT_ROW_DISTANCE = 3;
-
-/** An unlabelled time far from every other trip value is a clock or a message's timestamp. */
-function isInContext(
-  time: ScheduleMention,
-  { flights, locations, schedule }: TripMentions,
-): boolean {
-  if (time.role !== null || time.date !== null) return true;
-  return [...flights, ...locations, ...schedule].some(
-    (other) => other !== time && getRowDistance(time, other) <= MAX_CONTEXT_ROW_DISTANCE,
-  );
-}
-
-function listLegTimes(mentions: TripMentions): ScheduleMention[] {
-  const boardingTimes = mentions.schedule
-    .filter(({ role }) => role === 'boarding')
-    .map(({ time }) => time);
-  const times = mentions.schedule.filter(
-    (mention) =>
-      mention.time !== null &&
-      (mention.role === 'departure' || !boardingTimes.includes(mention.time)) &&
-      isInContext(mention, mentions),
-  );
-  // A status page with unlabelled columns prints the timetable's pair and the revised pair.
-  const isRevised = times.filter(({ status }) => status === 'revised').length >= 2;
-  if (isRevised) return times.filter(({ status }) => status !== 'timetable');
-  // A third time in a table's row is a deadline or a duration.
-  return times.filter(
-    (time, index) => time.role !== null || index < 2 || getRowDistance(time, times[index - 2]) > 0,
-  );
-}
 
 /** True for a summary that gives each flight one time, so that no time is an arrival. */
-function isDepartureList(times: ScheduleMention[], { flights }: TripMentions): boolean {
-  const flightCount = new Set(flights.map(({ flightNumber }) => flightNumber)).size;
+function isDepartureList(
+  times: ScheduleMention[],
+  { flights, flightNumbers }: TripMentions,
+): boolean {
   const hasFlightBefore = (time: ScheduleMention, index: number): boolean =>
     flights.some(
       (flight) => compareMentions(times[index], flight) < 0 && compareMentions(flight, time) < 0,
     );
-  return flightCount === times.length && times.slice(1).every(hasFlightBefore);
+  return flightNumbers.length === times.length && times.slice(1).every(hasFlightBefore);
 }
 
 function canBeArrival(

@@ -28,6 +28,7 @@ const COLON_TIME = /\d:\d\d/;
 /** "14.20" and "14h20" can also be a price and a duration. */
 const OTHER_SEPARATOR_TIME =
   /(?<![\w.,]|[$£€₹] ?)([01]\d|2[0-3])[.h]([0-5]\d)\b(?![.,]\d| ?(?:€|m\b|min))/gi;
+const SHORT_DATE = /^\d\d\/\d\d(?![\w/])/;
 const MERIDIEM = /^[ap]\.?m\.?$/i;
 
 function overlaps(first: TextSpan, second: TextSpan): boolean {
@@ -64,6 +65,16 @@ function repairTimes(document: ScreenDocument, text: string, { lines }: Paragrap
   return meridiem ? `${repairedText} ${meridiem.text}` : repairedText;
 }
 
+/** Elsewhere "02/04" can be a fraction, so the date parser reads it only after a word such as "on". */
+function findShortDate({ dateContext }: ScreenDocument, text: string): DatePhrase[] {
+  const match = SHORT_DATE.exec(text);
+  if (match === null) return [];
+  return parseDates(`on ${match[0]}`, dateContext).map((phrase) => ({
+    ...phrase,
+    ...getSpan(match),
+  }));
+}
+
 /** Returns the document's dates and times, read with the conventions of tickets. */
 export function findSchedulePhrases(
   document: ScreenDocument,
@@ -97,6 +108,7 @@ export function findSchedulePhrases(
     ) {
       phrases = parseDates(maskSpans(text, spans), document.dateContext);
     }
-    return [...phrases, ...compactTimes].flatMap(splitRange);
+    const shortDates = phrases.some(({ date }) => date) ? [] : findShortDate(document, text);
+    return [...shortDates, ...phrases, ...compactTimes].flatMap(splitRange);
   });
 }

@@ -30,6 +30,8 @@ export interface TripMentions {
   /** Null when the text names no means of transport. */
   mode: TransportMode | null;
   flights: FlightMention[];
+  /** The distinct values of `flights`. */
+  flightNumbers: string[];
   locations: LocationMention[];
   routes: Route[];
   schedule: ScheduleMention[];
@@ -53,24 +55,38 @@ function addTowns(
   return [...airports, ...towns].sort(compareMentions);
 }
 
-export function findTripMentions(document: ScreenDocument): TripMentions {
-  const knownFlights = findFlightMentions(document);
-  const mode = detectTransportMode(document.text, knownFlights.length > 0);
-  if (mode !== null && mode !== 'flight') {
-    const schedule = findScheduleMentions(document, []);
-    const locations = findStationMentions(document, schedule);
-    return { mode, flights: [], schedule, locations, routes: findRoutes(locations) };
-  }
+function findAirTravelMentions(
+  document: ScreenDocument,
+  mode: 'flight' | null,
+  listedFlights: FlightMention[],
+): TripMentions {
   const airports = findAirportMentions(document);
   const routes = findRoutes(airports);
-  const isAirlineUnknown =
-    knownFlights.length === 0 &&
-    routes.length > 0 &&
-    (mode === 'flight' || routes.some(isCodeRoute));
-  const flights = isAirlineUnknown ? findUnlistedFlightMentions(document) : knownFlights;
+  const isFlightRoute = mode === 'flight' ? routes.length > 0 : routes.some(isCodeRoute);
+  const flights =
+    listedFlights.length === 0 && isFlightRoute
+      ? findUnlistedFlightMentions(document)
+      : listedFlights;
+  const flightNumbers = [...new Set(flights.map(({ flightNumber }) => flightNumber))];
   const schedule = findScheduleMentions(document, flights);
-  const flightCount = new Set(flights.map(({ flightNumber }) => flightNumber)).size;
-  if (routes.length >= flightCount) return { mode, flights, schedule, locations: airports, routes };
+  const mentions = { mode, flights, flightNumbers, schedule, locations: airports, routes };
+  if (routes.length >= flightNumbers.length) return mentions;
   const locations = addTowns(document, airports, schedule);
-  return { mode, flights, schedule, locations, routes: findRoutes(locations) };
+  return { ...mentions, locations, routes: findRoutes(locations) };
+}
+
+export function findTripMentions(document: ScreenDocument): TripMentions {
+  const flights = findFlightMentions(document);
+  const mode = detectTransportMode(document.text, flights.length > 0);
+  if (mode === null || mode === 'flight') return findAirTravelMentions(document, mode, flights);
+  const schedule = findScheduleMentions(document, []);
+  const locations = findStationMentions(document, schedule);
+  return {
+    mode,
+    flights: [],
+    flightNumbers: [],
+    schedule,
+    locations,
+    routes: findRoutes(locations),
+  };
 }

@@ -12,16 +12,27 @@ const AIRLINE_DESIGNATORS = createWordSet(`
 
 /** Airlines that print "Delta 1234" or "Flight 1234" without a designator. */
 const DESIGNATORS_BY_AIRLINE_NAME: Record<string, string> = {
+  'aer lingus': 'EI',
   'air canada': 'AC',
+  'air france': 'AF',
+  'air india': 'AI',
+  'air new zealand': 'NZ',
   alaska: 'AS',
   allegiant: 'G4',
   american: 'AA',
-  breeze: 'MX',
+  avelo: 'XP',
+  azul: 'AD',
+  'breeze airways': 'MX',
   'british airways': 'BA',
   delta: 'DL',
+  emirates: 'EK',
   frontier: 'F9',
   hawaiian: 'HA',
+  iberia: 'IB',
   jetblue: 'B6',
+  jetstar: 'JQ',
+  klm: 'KL',
+  latam: 'LA',
   lufthansa: 'LH',
   qantas: 'QF',
   southwest: 'WN',
@@ -29,6 +40,7 @@ const DESIGNATORS_BY_AIRLINE_NAME: Record<string, string> = {
   'sun country': 'SY',
   united: 'UA',
   'virgin atlantic': 'VS',
+  'virgin australia': 'VA',
   westjet: 'WS',
 };
 

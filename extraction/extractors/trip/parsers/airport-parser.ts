@@ -38,10 +38,22 @@ const PAIR_PREFIX = /\b\d\d[A-Z]{3}\b.{1,4}$/;
 const WORD = /[A-Za-zÀ-ÖØ-öø-ž]+/g;
 const MAX_NAME_WORD_COUNT = 4;
 const NAME_GAP = /^(?:[ '/-]|\. ?)$/;
-const ROUTE_BEFORE = /\b([A-Z]{3})(?: to | TO |[^\w,.:]{1,4})$/;
-const ROUTE_AFTER = /^(?: to | TO |[^\w,.:]{1,4})([A-Z]{3})\b/;
+const ROUTE_BEFORE = /\b([A-Z]{3})(?: to | TO |[^\w,.:]{1,5})$/;
+const ROUTE_AFTER = /^(?: to | TO |[^\w,.:]{1,5})([A-Z]{3})\b/;
 const DATE_START = /^[,.]? (?:[a-z]{3,9} )?\d\d?(?![\d:])/i;
 const TIME_OR_TERMINAL = /\d\d?:\d\d(?: ?[ap]m)?|\bT\d\b|\+\d|^(?:from|to)\b/gi;
+
+/** True for either code of "MAN-LHR" or "MAN 07:00 - 11:05 HER". */
+function hasMajorPartner(code: string, prefix: string, suffix: string): boolean {
+  const matches = [
+    ROUTE_BEFORE.exec(prefix.replace(TIME_OR_TERMINAL, '')),
+    ROUTE_AFTER.exec(suffix.replace(TIME_OR_TERMINAL, '')),
+  ];
+  // In a sentence in capitals, a word next to a code is no second code.
+  const isSentence =
+    !isMajorCode(code) && /[A-Z] $/.test(prefix) && /^ [A-Z]{3} [A-Z]/.test(suffix);
+  return !isSentence && matches.some((match) => match && isMajorCode(match[1]));
+}
 
 function isCodeInContext(code: string, text: string, index: number): boolean {
   if (ABBREVIATIONS.has(code)) return false;
@@ -50,8 +62,7 @@ function isCodeInContext(code: string, text: string, index: number): boolean {
   const followsTime = /:\d\d(?: ?[ap]m| ?hrs)? \(?$/i.test(prefix) && !/^ istanbul/i.test(suffix);
   if ((code === 'IST' && followsTime) || (code === 'SAT' && DATE_START.test(suffix))) return false;
   if (prefix.endsWith('(') && suffix.startsWith(')')) return true;
-  const partnerCodes = [ROUTE_BEFORE.exec(prefix)?.[1], ROUTE_AFTER.exec(suffix)?.[1]];
-  if (partnerCodes.some((partnerCode = '') => isMajorCode(partnerCode))) return true;
+  if (hasMajorPartner(code, prefix, suffix)) return true;
   const otherText = (prefix + suffix).replace(TIME_OR_TERMINAL, '');
   // Capitals set a code apart only in text of mixed case.
   return (

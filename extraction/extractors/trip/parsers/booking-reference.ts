@@ -9,7 +9,7 @@ const NOUN = /(?:reference|ref|code|number|no|id)\b\.?(?: (?:number|no|code)\b)?
 const PNR = /\bpnr\b(?: ?(?:number|no)\b)?\)?/;
 const PNR_NOTE = /(?: ?[(/] ?pnr\)?)?/;
 
-/** The airline's own reference comes first, because an agency prints its number beside it. */
+/** From most to least specific. The airline's own reference comes first, because an agency prints its number beside it. */
 const LABELS = [
   composePattern`\b(?:airline|flight) (?:booking |confirmation )?(?:reference|ref|confirmation|pnr)\b(?: ${NOUN})?`,
   composePattern`${PNR}|\b(?:record )?locator\b`,
@@ -17,12 +17,12 @@ const LABELS = [
   composePattern`\b(?:confirmation|conf|reference|ref)\b(?: ${NOUN})?`,
   composePattern`\b(?:reservation|booking)\b`,
   composePattern`\b(?:trip|itinerary|order|res) ?${NOUN}`,
-];
+].map((label) => composePattern`${label}(?: is\b)?`);
 /** On trains and coaches the ticket number is what staff ask for. */
 const TICKET_LABEL = composePattern`\bticket(?: ${NOUN})?`;
 
-/** Skips the "is" of a sentence, and the issuer in "AMADEUS: K2M9QD" or "DL/GH7TY2". */
-const VALUE_PREFIX = /(?:is\b)?[\s:*"]*(?:(?:amadeus|sabre|galileo|airline): |[a-z\d]{2}\/)?#?/;
+/** Skips punctuation, and the issuer in "AMADEUS: K2M9QD" or "DL/GH7TY2". */
+const VALUE_PREFIX = /[\s:*"]*(?:(?:amadeus|sabre|galileo|airline): |[a-z\d]{2}\/)?#?/;
 const DIGIT_GROUPS = /\d{3,4}(?: \d{3,4}){1,3}\b/;
 const VALUE = composePattern`^${VALUE_PREFIX}(${DIGIT_GROUPS}|[a-z\d]+(?:[.-][a-z\d]+)*)(?![\w/]|:\d)`;
 const VALUE_LENGTH = { min: 5, max: 20 };

@@ -27,7 +27,7 @@ const CHANGED_FROM = /\b(?:changed|moved|delayed|rescheduled|retimed) from\b/;
 const UNRELATED = composePattern`(?:${DEADLINE}|${RECORD_KEEPING}|${DURATION}|${FORMER_VALUE}|${CHANGED_FROM})(?:\W+(?:at|on|by|in|from|is|until|before|time|date|scheduled|departure|arrival|off|desk))*\W*$`;
 
 const DEPARTURE = createWordPattern(`
-  dep, dept, depart\\w*, leav(?:es?|ing), take-? ?off, takes off, sails, [es]td, doj, pick-? ?up,
+  dp, dep, dept, depart\\w*, leav(?:es?|ing), take-? ?off, takes off, sails, [es]td, doj, pick-? ?up,
   boarding (?:point|station|date), (?:delayed|rescheduled|retimed) (?:to|until|till)`);
 const ARRIVAL = createWordPattern(
   'arr, arriv\\w*, land(?:s|ing|ed)?, [es]ta, gets? in, drop(?:ping)?',

@@ -39,7 +39,8 @@ function groupWords(text: string, isNameWord: (word: string) => boolean): RegExp
     const gap = text.slice(endIndex, word.index);
     const isAbbreviated =
       gap === '. ' && ABBREVIATED_WORD.test(text.slice(0, word.index).slice(-5));
-    const group = NAME_GAP.test(gap) || isAbbreviated ? groups.at(-1) : undefined;
+    const isCodePair = gap === '-' && /^[A-Z]{3,4}$/.test(word[0]);
+    const group = (NAME_GAP.test(gap) && !isCodePair) || isAbbreviated ? groups.at(-1) : undefined;
     const isParticle = PARTICLES.has(word[0].toLowerCase());
     if (isParticle ? !group : !isNameWord(word[0])) continue;
     if (group) group.push(word);

@@ -16,7 +16,7 @@ const STAY_SIGNALS: readonly Signal[] = [
   { pattern: LODGING, weight: 15 },
 ];
 /** Flights and conferences also have a check-in, but none of these. */
-const OVERNIGHT = createWordPattern('check[ -]?out, nights?, stay, hotel, hostel, inn, resort');
+const OVERNIGHT = createWordPattern('check[ -]?out, nights?, stay, reservation at');
 const MIN_KEYWORD_WEIGHT = 45;
 const DATE_WEIGHT = 20;
 
