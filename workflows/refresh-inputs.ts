@@ -1,3 +1,4 @@
+import { importNewScreenshots, subscribeToPhotoLibrary } from '@/workflows/import/auto-import';
 import { refreshEntitlement, subscribeToPurchases } from '@/workflows/billing';
 import { refreshPosition } from '@/workflows/reminders/position';
 import {
@@ -10,6 +11,7 @@ import type { WorkflowContext } from '@/workflows/workflow-context';
 
 /** Each reads one thing that may have changed outside the app. */
 const REFRESH_TASKS: ((context: WorkflowContext) => Promise<void>)[] = [
+  importNewScreenshots,
   refreshEntitlement,
   refreshPosition,
   scanWatchedDirectory,
@@ -17,6 +19,7 @@ const REFRESH_TASKS: ((context: WorkflowContext) => Promise<void>)[] = [
 
 /** Each listens while the app runs, and returns a function that stops it. */
 const SUBSCRIPTIONS: ((context: WorkflowContext) => () => void)[] = [
+  subscribeToPhotoLibrary,
   subscribeToPurchases,
   subscribeToWatchedDirectory,
   subscribeToWatchReports,

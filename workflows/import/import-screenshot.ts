@@ -1,4 +1,5 @@
 import { getFilePaths, type ScreenshotSource } from '@/domain/screenshot';
+import { runOutsideReview } from '@/workflows/import/import-lock';
 import {
   prepareImport,
   type ImportOptions,
@@ -12,8 +13,7 @@ import type { WorkflowContext } from '@/workflows/workflow-context';
 
 export type ImportResult = SavedImport | Exclude<ImportPreparation, PendingImport>;
 
-/** Imports an image without review. */
-export async function importScreenshot(
+async function prepareAndSaveImport(
   context: WorkflowContext,
   source: ScreenshotSource,
   options?: ImportOptions,
@@ -27,4 +27,14 @@ export async function importScreenshot(
     // This removes the copy only when no leaf claimed it.
     await settleTasks([deleteTemporaryFiles(context, getFilePaths(screenshot))]);
   }
+}
+
+/** Imports an image without review. */
+export function importScreenshot(
+  context: WorkflowContext,
+  source: ScreenshotSource,
+  options?: ImportOptions,
+): Promise<ImportResult> {
+  const runImport = (): Promise<ImportResult> => prepareAndSaveImport(context, source, options);
+  return options?.isAutomatic ? runOutsideReview(context, runImport) : runImport();
 }

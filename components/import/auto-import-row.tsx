@@ -1,0 +1,55 @@
+import { MagicWand3Icon } from '@solar-icons/react-native/bold/magic-wand-3';
+import type { ReactNode } from 'react';
+
+import { useAction } from '@/components/feedback/use-action';
+import { useConfirmation } from '@/components/ui/confirmation-provider';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { useRequirePro } from '@/hooks/use-require-pro';
+import { useServices } from '@/hooks/use-services';
+import { useSetting } from '@/hooks/use-setting';
+import { useWorkflow } from '@/hooks/use-workflow';
+import {
+  useGetPermissionsQuery,
+  useRequestPhotoPermissionMutation,
+} from '@/store/api/permission-api';
+import { setAutoImportEnabled } from '@/workflows/import/auto-import';
+
+export function AutoImportRow(): ReactNode {
+  const { linkOpener } = useServices();
+  const isPro = useSetting('isPro');
+  const isEnabled = useSetting('isAutoImportEnabled') && isPro;
+  const { data: permissions } = useGetPermissionsQuery();
+  const [requestPhotoPermission] = useRequestPhotoPermissionMutation();
+  const requirePro = useRequirePro();
+  const requestConfirmation = useConfirmation();
+  const setEnabled = useWorkflow(setAutoImportEnabled);
+  const isPaused = isEnabled && permissions !== undefined && permissions.photos !== 'granted';
+
+  const [handleValueChange] = useAction(async (shouldEnable: boolean) => {
+    if (!shouldEnable) return setEnabled(false);
+    if (!requirePro('autoImport')) return;
+    if ((await requestPhotoPermission().unwrap()) === 'granted') return setEnabled(true);
+    const shouldOpenSettings = await requestConfirmation({
+      title: 'Auto-catch needs your photos',
+      message: 'Allow full access to photos in Settings, so that Nableaf sees new screenshots.',
+      confirmLabel: 'Open Settings',
+      icon: MagicWand3Icon,
+    });
+    if (shouldOpenSettings) await linkOpener.openSystemSettings();
+  });
+
+  return (
+    <SwitchRow
+      label="Auto-catch"
+      description={
+        isPaused
+          ? 'Paused until you allow full access to photos'
+          : 'New screenshots become leaves by themselves'
+      }
+      icon={MagicWand3Icon}
+      hasProTag={!isPro}
+      value={isEnabled}
+      onValueChange={handleValueChange}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { findImportedLeafId, isScreenshotDismissed } from '@/database/screenshot-repository';
+import { serializeError, type AppErrorCode } from '@/domain/app-error';
+import type { PhotoAsset } from '@/services/photo-library';
+import { isReviewOpen } from '@/workflows/import/import-lock';
+import { importScreenshot } from '@/workflows/import/import-screenshot';
+import { resolveAsset } from '@/workflows/import/photo-sources';
+import { runBatch } from '@/workflows/import/run-batch';
+import { coalesceTask, settleTasks } from '@/workflows/task-runner';
+import type { WorkflowContext } from '@/workflows/workflow-context';
+
+/** These describe the file itself, so a retry would fail in the same way. */
+const PERMANENT_ERROR_CODES: readonly AppErrorCode[] = [
+  'fileTooLarge',
+  'imageTooLarge',
+  'unsupportedFile',
+  'corruptImage',
+];
+
+/** Returns null while automatic import is off. */
+function getActiveCursor(context: WorkflowContext): number | null {
+  const { isPro, isAutoImportEnabled, autoImportCursor } = context.getSettings();
+  return isPro && isAutoImportEnabled ? autoImportCursor : null;
+}
+
+// The id is checked first, so that a known asset is neither downloaded nor hashed again.
+async function importAsset(context: WorkflowContext, asset: PhotoAsset): Promise<void> {
+  const { database, services } = context;
+  const identity = { assetId: asset.id, contentHash: null };
+  if ((await findImportedLeafId(database, identity, services.clock.getTime())) !== null) return;
+  if (await isScreenshotDismissed(database, identity)) return;
+  await importScreenshot(context, await resolveAsset(context, asset), { isAutomatic: true });
+}
+
+/** Returns the first asset that a later run must process, or null when none remains. */
+async function importAssets(
+  context: WorkflowContext,
+  assets: PhotoAsset[],
+): Promise<PhotoAsset | null> {
+  let firstPendingAsset: PhotoAsset | null = null;
+  for (const asset of assets) {
+    if (getActiveCursor(context) === null || isReviewOpen(context))
+      return firstPendingAsset ?? asset;
+    try {
+      await importAsset(context, asset);
+    } catch (error) {
+      const { code } = serializeError(error);
+      if (!PERMANENT_ERROR_CODES.includes(code)) firstPendingAsset ??= asset;
+      if (code === 'unexpected') console.warn(`Import of assetId "${asset.id}" failed:`, error);
+      if (code === 'storageFull') break;
+    }
+  }
+  return firstPendingAsset;
+}
+
+/** Imports the screenshots captured since `autoImportCursor`, oldest first. It never prompts. */
+export const importNewScreenshots = coalesceTask(async (context) => {
+  const { photoLibrary, clock } = context.services;
+  const cursor = getActiveCursor(context);
+  if (cursor === null || (await photoLibrary.getPermission()) !== 'granted') return;
+  const listedAt = clock.getTime();
+  const assets = (await photoLibrary.listScreenshots({ capturedSince: cursor })).reverse();
+  const pendingAsset = await runBatch(context, (batch) => importAssets(batch, assets));
+  // A capture time in the future must not move the cursor past screenshots yet to be taken.
+  const nextCursor = Math.min((pendingAsset ?? assets.at(-1))?.capturedAt ?? cursor, listedAt);
+  if (nextCursor > cursor && getActiveCursor(context) === cursor) {
+    context.updateSettings({ autoImportCursor: nextCursor });
+  }
+});
+
+export function subscribeToPhotoLibrary(context: WorkflowContext): () => void {
+  return context.services.photoLibrary.addChangeListener(
+    () => void settleTasks([importNewScreenshots(context)]),
+  );
+}
+
+/** Screenshots captured before automatic import is enabled are not imported. */
+export function setAutoImportEnabled(context: WorkflowContext, isEnabled: boolean): void {
+  const autoImportCursor = isEnabled ? context.services.clock.getTime() : null;
+  context.updateSettings({ isAutoImportEnabled: isEnabled, autoImportCursor });
+}
