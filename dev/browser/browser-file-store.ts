@@ -1,4 +1,4 @@
-import { del, getMany, keys, set } from 'idb-keyval';
+import { del, entries, set } from 'idb-keyval';
 
 import {
   createFakeFileStore,
@@ -18,8 +18,9 @@ function getFileUri(uri: string): string {
 }
 
 async function persistFiles({ files, addChangeListener }: FakeFileStore): Promise<void> {
-  const uris = (await keys<string>()).filter((key) => key.startsWith('file:'));
-  (await getMany<FakeFile>(uris)).forEach((file, index) => files.set(uris[index], file));
+  for (const [key, file] of await entries<string, FakeFile>()) {
+    if (key.startsWith('file:')) files.set(key, file);
+  }
   addChangeListener((uri) => void (files.has(uri) ? set(uri, files.get(uri)) : del(uri)));
 }
 

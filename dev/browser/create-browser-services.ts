@@ -3,14 +3,32 @@ import { createBrowserImageAnalyzer } from '@/dev/browser/browser-image-analyzer
 import { createBrowserImageProcessor } from '@/dev/browser/browser-image-processor';
 import { openBrowserSqlConnection } from '@/dev/browser/browser-sql-connection';
 import { openFileDialog, storeExternalFile } from '@/dev/browser/file-dialogs';
-import { persistFakes } from '@/dev/browser/persisted-state';
 import { createFakes, type Fakes } from '@/dev/fakes/create-fakes';
 import { createEmitter, type Emitter } from '@/dev/fakes/emitter';
 import { createFakeClock } from '@/dev/fakes/fake-clock';
 import { FakeMapView } from '@/dev/fakes/fake-map-view';
+import { persistFakes } from '@/dev/fakes/persist-fakes';
 import type { ScreenshotSource } from '@/domain/screenshot';
 import { createDeviceClock } from '@/services/clock';
 import type { Services } from '@/services/services';
+
+/** The other fakes only record calls, or hold what the app rebuilds at launch. */
+const PERSISTED_FAKES = [
+  'authenticator',
+  'billing',
+  'calendar',
+  'clock',
+  'documents',
+  'fileStore',
+  'imageAnalyzer',
+  'location',
+  'network',
+  'notifier',
+  'photoLibrary',
+  'settingsStorage',
+  'speechRecognizer',
+  'translator',
+] as const;
 
 export interface PickerRequest {
   resolve(sources: ScreenshotSource[]): void;
@@ -29,7 +47,8 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     openBrowserSqlConnection(),
   ]);
   const fakes = createFakes(clock, fileStore, createBrowserImageAnalyzer(fileStore));
-  persistFakes(fakes);
+  const saveFakes = persistFakes(fakes, PERSISTED_FAKES);
+  window.addEventListener('pagehide', saveFakes);
 
   const pickerRequests = createEmitter<PickerRequest>();
   fakes.photoLibrary.pickImages = () =>

@@ -99,12 +99,6 @@ export function createFakeFileStore(clock: Clock): FakeFileStore {
     },
     openWriter,
     deleteFile: async (path) => fileStore.removeFile(getUri(path)),
-    async listFiles(directoryPath) {
-      const directoryUri = getUri(directoryPath).replace(/\/?$/, '/');
-      return [...files]
-        .filter(([uri]) => uri.startsWith(directoryUri) && !uri.includes('/', directoryUri.length))
-        .map(([uri, { modifiedAt }]) => ({ path: uri.slice(DOCUMENTS_URI.length), modifiedAt }));
-    },
   };
   return fileStore;
 }

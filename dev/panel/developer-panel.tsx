@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { requestReset } from '@/dev/browser/persisted-state';
 import type { PreviewController } from '@/dev/browser/preview-controller';
+import { requestReset } from '@/dev/browser/reset';
 import { BillingSection } from '@/dev/panel/billing-section';
 import { ClockSection } from '@/dev/panel/clock-section';
 import { EventSection } from '@/dev/panel/event-section';

@@ -5,10 +5,10 @@ import { chromium, type Browser } from 'playwright-core';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findExecutable(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const searchPath: string = process.env.PATH ?? '';
   const executablePath =
-    CHROMIUM_PATH ??
-    PATH.split(path.delimiter)
+    process.env.CHROMIUM_PATH ??
+    searchPath.split(path.delimiter)
       .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
       .find((candidate) => existsSync(candidate));
   if (executablePath === undefined)

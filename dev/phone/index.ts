@@ -1,0 +1,32 @@
+import { registerDevMenuItems } from 'expo-dev-client';
+import 'expo-sqlite/localStorage/install';
+
+import { createFakeBilling } from '@/dev/fakes/fake-billing';
+import { createFakeClock } from '@/dev/fakes/fake-clock';
+import { persistFakes } from '@/dev/fakes/persist-fakes';
+import { DAY_MS, HOUR_MS } from '@/domain/duration';
+import { createDeviceServices } from '@/services/create-device-services';
+import { startApp } from '@/start-app';
+
+const deviceServices = createDeviceServices();
+const billing = createFakeBilling();
+const clock = createFakeClock(deviceServices.clock);
+persistFakes({ billing, clock }, ['billing', 'clock']);
+
+void registerDevMenuItems([
+  { name: 'Grant Pro', callback: () => billing.setEntitlement('monthly') },
+  { name: 'Revoke Pro', callback: () => billing.setEntitlement('none') },
+  ...(['purchased', 'cancelled', 'pending'] as const).map((purchaseResult) => ({
+    name: `Next purchase: ${purchaseResult}`,
+    callback: () => Object.assign(billing, { purchaseResult }),
+  })),
+  ...(['normal', 'slow', 'unreachable'] as const).map((connection) => ({
+    name: `Store connection: ${connection}`,
+    callback: () => Object.assign(billing, { connection }),
+  })),
+  { name: 'Clock: +1 hour', callback: () => clock.advanceTime(HOUR_MS) },
+  { name: 'Clock: +1 day', callback: () => clock.advanceTime(DAY_MS) },
+  { name: 'Clock: real time', callback: () => clock.advanceTime(-clock.offsetMs) },
+]);
+
+startApp({ ...deviceServices, billing, clock });
