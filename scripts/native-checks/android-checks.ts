@@ -1,5 +1,6 @@
 import { AndroidConfig, type AndroidManifest } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
@@ -74,6 +75,11 @@ export function registerAndroidChecks(projectDirectory: string): void {
 
   test('Android: the app opens nableaf links', async () => {
     assert.ok(listIntentData(await readManifest(), 'VIEW').includes('nableaf'));
+  });
+
+  test('Android: a replayed launch intent is cleared before modules read it', () => {
+    const activityPath = AndroidConfig.Paths.getProjectFilePath(projectDirectory, 'MainActivity');
+    assert.match(readFileSync(activityPath, 'utf8'), /LAUNCHED_FROM_HISTORY.*super\.onCreate/s);
   });
 
   test('Android: the app accepts one or many shared images and nothing else', async () => {

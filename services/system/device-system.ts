@@ -1,8 +1,5 @@
 import type { ExternalRequestSource } from '@/services/external-request';
-import {
-  createLauncherShortcuts,
-  createLauncherShortcutSource,
-} from '@/services/system/launcher-shortcuts';
+import { createLauncherShortcuts } from '@/services/system/launcher-shortcuts';
 import { createShareSource } from '@/services/system/share-source';
 import type { SystemServices } from '@/services/system/system-services';
 import { createTicketNotification } from '@/services/system/ticket-notification';
@@ -10,7 +7,7 @@ import { createTicketNotification } from '@/services/system/ticket-notification'
 /** The Android surfaces. iOS resolves device-system.ios.ts instead. */
 export function createDeviceSystem(): SystemServices {
   return {
-    ...createLauncherShortcuts(() => import('expo-quick-actions')),
+    ...createLauncherShortcuts(),
     // Switching icons disables MainActivity, which receives links, shares and shortcuts.
     appIcon: null,
     directoryWatcher: null,
@@ -24,5 +21,5 @@ export function createDeviceSystem(): SystemServices {
 }
 
 export function createSystemRequestSources(): ExternalRequestSource[] {
-  return [createLauncherShortcutSource(() => import('expo-quick-actions')), createShareSource()];
+  return [createShareSource()];
 }
