@@ -1,5 +1,20 @@
 import type { ReactNode } from 'react';
 
-export function RemindersScreen(): ReactNode {
-  return null;
+import { ProGate } from '@/components/pro/pro-gate';
+import { NotificationGate } from '@/components/settings/notification-gate';
+import { ReminderSwitches } from '@/components/settings/reminder-switches';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { ScrollScreen } from '@/components/ui/scroll-screen';
+import type { RootScreenProps } from '@/constants/routes';
+
+export function RemindersScreen({ navigation }: RootScreenProps<'Reminders'>): ReactNode {
+  return (
+    <ScrollScreen header={<ScreenHeader title="Reminders" onBack={navigation.goBack} />}>
+      <ProGate feature="reminders">
+        <NotificationGate>
+          <ReminderSwitches />
+        </NotificationGate>
+      </ProGate>
+    </ScrollScreen>
+  );
 }
