@@ -1,7 +1,5 @@
 import { isMajorCode } from '@/extraction/airports/airport-table';
 import { SCORES, sumSignalWeights, type Signal } from '@/extraction/extractor';
-import { isAirlineDesignator } from '@/extraction/extractors/trip/parsers/airlines';
-import { findBarcodeLegs } from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
 import { BOOKING, SHOPPING } from '@/extraction/extractors/trip/booking-signals';
 import { findLegOutlines } from '@/extraction/extractors/trip/legs/leg-outlines';
 import { isCodeRoute } from '@/extraction/extractors/trip/mentions/routes';
@@ -9,6 +7,8 @@ import {
   findTripMentions,
   type TripMentions,
 } from '@/extraction/extractors/trip/mentions/trip-mentions';
+import { isAirlineDesignator } from '@/extraction/extractors/trip/parsers/airlines';
+import { findBarcodeLegs } from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { createWordPattern } from '@/extraction/parsers/pattern';
 

@@ -1,11 +1,11 @@
 import { listRowIndexes, type LegOutline } from '@/extraction/extractors/trip/legs/leg-outlines';
+import type { FlightMention } from '@/extraction/extractors/trip/mentions/flight-mentions';
+import { isCaption } from '@/extraction/extractors/trip/mentions/mention';
+import { findColumnValues } from '@/extraction/extractors/trip/mentions/table-column';
 import {
   DETAIL_QUERIES,
   type DetailName,
 } from '@/extraction/extractors/trip/parsers/detail-parsers';
-import type { FlightMention } from '@/extraction/extractors/trip/mentions/flight-mentions';
-import { isCaption } from '@/extraction/extractors/trip/mentions/mention';
-import { findColumnValues } from '@/extraction/extractors/trip/mentions/table-column';
 import { getCenterX } from '@/extraction/layout/box';
 import { findLabelledValues, type LabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';

@@ -1,13 +1,13 @@
+import { assignInOrder } from '@/extraction/extractors/trip/legs/ordered-assignment';
+import { findTimePairs, type TimePair } from '@/extraction/extractors/trip/legs/time-pairs';
 import type { FlightMention } from '@/extraction/extractors/trip/mentions/flight-mentions';
 import type { LocationMention } from '@/extraction/extractors/trip/mentions/location-mentions';
 import { getRowDistance, type Mention } from '@/extraction/extractors/trip/mentions/mention';
-import { assignInOrder } from '@/extraction/extractors/trip/legs/ordered-assignment';
 import {
   isSameLocation,
   refineLocation,
   type Route,
 } from '@/extraction/extractors/trip/mentions/routes';
-import { findTimePairs, type TimePair } from '@/extraction/extractors/trip/legs/time-pairs';
 import type { TripMentions } from '@/extraction/extractors/trip/mentions/trip-mentions';
 
 /** The mentions that identify one leg. */
@@ -21,6 +21,7 @@ const MAX_LEG_COUNT = 16;
 /** Costs are in rows. */
 const COSTS = {
   unassigned: 40,
+  routeWithFlightNumber: -1,
   flightOutOfOrder: 5,
   routeWithoutCodes: 1.5,
   perRowFromTime: 0.1,
@@ -70,8 +71,9 @@ function getEndpointCost(
 
 function getRouteCost(outline: LegOutline, { origin, destination }: Route): number {
   const { flight, departure, arrival } = outline;
-  if (flight?.paragraph === origin.paragraph && flight.paragraph === destination.paragraph)
-    return 0;
+  if (flight?.paragraph === origin.paragraph && flight.paragraph === destination.paragraph) {
+    return COSTS.routeWithFlightNumber;
+  }
   return (
     getEndpointCost(outline, origin, departure) + getEndpointCost(outline, destination, arrival)
   );
@@ -126,6 +128,20 @@ function findPartialRoute({ locations }: TripMentions): Pick<LegOutline, 'origin
   return { origin: findByRole('origin') ?? otherCode ?? null, destination };
 }
 
+/** A summary of connecting flights times only the whole journey, so its arrival is a later leg's. */
+function removeFinalArrival(
+  leg: LegOutline,
+  nextLeg: LegOutline | undefined,
+  { locations }: TripMentions,
+): LegOutline {
+  const { arrival, destination } = leg;
+  if (!arrival || !destination || nextLeg?.departure !== null) return leg;
+  const isAtDestination = locations.some(
+    (location) => getRowDistance(location, arrival) <= 1 && isSameLocation(location, destination),
+  );
+  return isAtDestination ? leg : { ...leg, arrival: null };
+}
+
 /** Groups the mentions into at least one leg, in reading order. A leg can occur more than once. */
 export function findLegOutlines(mentions: TripMentions): LegOutline[] {
   const flightOutlines = attachFlights(mentions);
@@ -135,7 +151,8 @@ export function findLegOutlines(mentions: TripMentions): LegOutline[] {
   const legs = routedOutlines.filter(
     ({ flight, origin, departure }) => [flight, origin, departure].filter(Boolean).length >= 2,
   );
-  if (legs.length > 1) return legs;
+  if (legs.length > 1)
+    return legs.map((leg, index) => removeFinalArrival(leg, legs.at(index + 1), mentions));
   const leg = legs[0] ?? routedOutlines.find(({ flight }) => flight) ?? routedOutlines[0];
   return [leg.origin === null ? { ...leg, ...findPartialRoute(mentions) } : leg];
 }

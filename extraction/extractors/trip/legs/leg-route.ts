@@ -1,8 +1,9 @@
 import type { LeafFields } from '@/domain/leaf-fields';
-import { findAirport, type Airport } from '@/extraction/airports/airport-table';
-import type { Location } from '@/extraction/extractors/trip/parsers/airport-parser';
-import type { BarcodeLeg } from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
+import { findAirport, findAirportsByName, type Airport } from '@/extraction/airports/airport-table';
 import type { LegOutline } from '@/extraction/extractors/trip/legs/leg-outlines';
+import type { LocationMention } from '@/extraction/extractors/trip/mentions/location-mentions';
+import type { BarcodeLeg } from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
+import { parseStateTimeZone } from '@/extraction/extractors/trip/parsers/state-time-zone';
 import type { TransportMode } from '@/extraction/extractors/trip/parsers/transport-mode';
 
 interface Endpoint {
@@ -21,26 +22,36 @@ function createBarcodeEndpoint(code: string): Endpoint {
   return { code, name: airport?.city ?? null, timeZone: airport?.timeZone ?? null };
 }
 
-/** Of several cities with one name, the one in the phone's part of the world is meant. */
-function selectAirports(airports: Airport[], phoneTimeZone: string): Airport[] {
+/** Of several cities with one name, the one in the printed state or the phone's region is meant. */
+function selectAirports(
+  location: LocationMention,
+  mode: TransportMode,
+  phoneTimeZone: string,
+): Airport[] {
+  if (location.isCode) return location.airports;
+  const stateTimeZone = parseStateTimeZone(location.suffix);
+  const towns = stateTimeZone === null ? [] : findAirportsByName(location.name, 'minor');
+  const isInState = ({ timeZone }: Airport): boolean => timeZone === stateTimeZone;
+  if (!location.airports.some(isInState) && towns.some(isInState)) return towns.filter(isInState);
+  // A station's name is often that of an unrelated airfield on another continent.
+  const airports = location.airports.filter(({ isMajor }) => isMajor || mode === 'flight');
   const [region] = phoneTimeZone.split('/');
   const regionalAirports = airports.filter(({ timeZone }) => timeZone.startsWith(region));
   return regionalAirports.length > 0 ? regionalAirports : airports;
 }
 
 function createEndpoint(
-  location: Location | null,
+  location: LocationMention | null,
   mode: TransportMode,
   phoneTimeZone: string,
 ): Endpoint {
-  // A station's name is often that of an unrelated airfield on another continent.
-  const candidates = location?.airports.filter(({ isMajor }) => isMajor || mode === 'flight') ?? [];
-  const airports = selectAirports(candidates, phoneTimeZone);
+  if (location === null) return { name: null, code: null, timeZone: null };
+  const airports = selectAirports(location, mode, phoneTimeZone);
   const timeZones = new Set(airports.map(({ timeZone }) => timeZone));
   return {
-    name: location?.name ?? null,
+    name: location.name,
     code: mode === 'flight' && airports.length === 1 ? airports[0].code : null,
-    timeZone: timeZones.size === 1 ? airports[0].timeZone : null,
+    timeZone: timeZones.size === 1 ? airports[0].timeZone : parseStateTimeZone(location.suffix),
   };
 }
 

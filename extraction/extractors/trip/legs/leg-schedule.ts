@@ -5,11 +5,10 @@ import {
   shiftDate,
   type DateValue,
 } from '@/domain/date-value';
-import type { UncertainField } from '@/domain/draft';
 import { HOUR_MS } from '@/domain/duration';
 import type { LegDates } from '@/extraction/extractors/trip/legs/leg-dates';
-import type { ScheduleMention } from '@/extraction/extractors/trip/mentions/schedule-mentions';
 import type { TimePair } from '@/extraction/extractors/trip/legs/time-pairs';
+import type { ScheduleMention } from '@/extraction/extractors/trip/mentions/schedule-mentions';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { formatMinutes, NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
 import { createWordPattern } from '@/extraction/parsers/pattern';
@@ -29,7 +28,6 @@ export interface LegSchedule {
   departAt: DateValue | null;
   arriveAt: DateValue | null;
   boardingAt: DateValue | null;
-  uncertainFields: UncertainField[];
 }
 
 /** A screenshot without a date can show a journey that is already under way. */
@@ -111,35 +109,11 @@ function resolveBoarding(
   return shiftDate({ ...departAt, time }, leadMinutes < -NOON_MINUTES ? -1 : 0);
 }
 
-function findDepartureDoubts(
-  document: ScreenDocument,
-  { departure, departureDate, barcodeDate, previousEnd, arrivalDate }: ScheduleSource,
-  departAt: DateValue,
-): UncertainField[] {
-  const isDateInferred = !barcodeDate && !departureDate && !previousEnd && !arrivalDate;
-  const isRelative =
-    departureDate?.dateForm === 'relative' || departureDate?.dateForm === 'weekday';
-  const otherDates = barcodeDate ? [] : (departureDate?.alternativeDates ?? []);
-  const alternatives = otherDates.map((date) => ({ ...departAt, date }));
-  if (isDateInferred) alternatives.push(shiftDate(departAt, 1));
-  // Timetables pad a 24-hour time with a zero, so only "7:30" can be in the evening.
-  if (departure?.time && departure.isMeridiemMissing && departure.time < '10:00') {
-    const time = formatMinutes(parseMinutes(departure.time) + NOON_MINUTES);
-    alternatives.push({ ...departAt, time });
-  }
-  if (alternatives.length === 0 && !(isRelative && document.input.isCaptureTimeEstimated))
-    return [];
-  const sourceText = (departureDate ?? departure)?.text ?? null;
-  return [{ fieldName: 'departAt', sourceText, alternatives }];
-}
-
 export function resolveSchedule(document: ScreenDocument, source: ScheduleSource): LegSchedule {
   const departAt = resolveDeparture(document, source);
-  const arriveAt = resolveArrival(document, source, departAt);
   return {
     departAt,
-    arriveAt,
+    arriveAt: resolveArrival(document, source, departAt),
     boardingAt: resolveBoarding(source.boarding, departAt),
-    uncertainFields: departAt === null ? [] : findDepartureDoubts(document, source, departAt),
   };
 }

@@ -48,7 +48,7 @@ const isDuration: ExclusionRule = (times, index, { flightNumbers }) => {
   return (start + duration - end) % 60 === 0 && !/m$/i.test(times[index].text);
 };
 
-const EXCLUSION_RULES = [isIsolated, isHeaderTimestamp, isPassTimestamp, isDuration, isExtraColumn];
+const EXCLUSION_RULES = [isIsolated, isHeaderTimestamp, isPassTimestamp, isExtraColumn, isDuration];
 
 /** Returns the times that can be departures and arrivals, in reading order. */
 export function listLegTimes(mentions: TripMentions): ScheduleMention[] {

@@ -1,10 +1,5 @@
 import type { UncertainField } from '@/domain/draft';
 import { createFields, type LeafFields } from '@/domain/leaf-fields';
-import {
-  findBarcodeLegs,
-  type BarcodeLeg,
-} from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
-import { findBookingReference } from '@/extraction/extractors/trip/parsers/booking-reference';
 import { findLegDates, isReturnLeg } from '@/extraction/extractors/trip/legs/leg-dates';
 import { findLegDetails, findLegIndex } from '@/extraction/extractors/trip/legs/leg-details';
 import {
@@ -12,11 +7,20 @@ import {
   findLegOutlines,
   type LegOutline,
 } from '@/extraction/extractors/trip/legs/leg-outlines';
-import { resolveSchedule } from '@/extraction/extractors/trip/legs/leg-schedule';
-import { findPassengerName } from '@/extraction/extractors/trip/parsers/passenger-name';
 import { resolveRoute } from '@/extraction/extractors/trip/legs/leg-route';
+import {
+  resolveSchedule,
+  type ScheduleSource,
+} from '@/extraction/extractors/trip/legs/leg-schedule';
 import { removeReplacedLegs } from '@/extraction/extractors/trip/legs/replaced-legs';
+import { findUncertainTimes } from '@/extraction/extractors/trip/legs/uncertain-times';
 import { findTripMentions } from '@/extraction/extractors/trip/mentions/trip-mentions';
+import {
+  findBarcodeLegs,
+  type BarcodeLeg,
+} from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
+import { findBookingReference } from '@/extraction/extractors/trip/parsers/booking-reference';
+import { findPassengerName } from '@/extraction/extractors/trip/parsers/passenger-name';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 
 export interface Leg {
@@ -47,14 +51,18 @@ export function findLegs(document: ScreenDocument): Leg[] {
   const dates = findLegDates(outlines, mentions.schedule);
   const details = findLegDetails(document, outlines, mentions.flights);
   const boardingTimes = mentions.schedule.filter(({ role, time }) => role === 'boarding' && time);
-  const bookingReference = findBookingReference(document, mode);
+  const reference = findBookingReference(document, mode);
+  const isFlightNumber = mentions.flightNumbers.some(
+    (value) => value.replace(' ', '') === reference,
+  );
+  const bookingReference = isFlightNumber ? null : reference;
   const passengerName = findPassengerName(document);
   const legs: Leg[] = [];
   for (const [index, outline] of outlines.entries()) {
     const barcodeLeg = barcodeLegs.at(index);
     const previous = isReturnLeg(outlines, index) ? undefined : legs.at(-1)?.fields;
     const { names, timeZones } = resolveRoute(outline, barcodeLeg, mode, document.input.timeZone);
-    const { uncertainFields, ...times } = resolveSchedule(document, {
+    const source: ScheduleSource = {
       ...outline,
       ...dates[index],
       ...timeZones,
@@ -65,7 +73,8 @@ export function findLegs(document: ScreenDocument): Leg[] {
       hasGate: details[index].gate !== null,
       barcodeDate: barcodeLeg?.date ?? null,
       previousEnd: previous?.arriveAt ?? previous?.departAt ?? null,
-    });
+    };
+    const times = resolveSchedule(document, source);
     const fields = createFields('trip', {
       ...names,
       ...times,
@@ -76,7 +85,7 @@ export function findLegs(document: ScreenDocument): Leg[] {
       bookingReference: barcodeLeg?.bookingReference ?? bookingReference,
       passengerName: barcodeLeg?.passengerName ?? passengerName,
     });
-    legs.push({ fields, uncertainFields });
+    legs.push({ fields, uncertainFields: findUncertainTimes(document, source, times) });
   }
   return legs;
 }

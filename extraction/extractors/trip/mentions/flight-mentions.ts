@@ -1,3 +1,9 @@
+import {
+  collectMentions,
+  findLabelText,
+  getPrefix,
+  type Mention,
+} from '@/extraction/extractors/trip/mentions/mention';
 import { findAirlineDesignator } from '@/extraction/extractors/trip/parsers/airlines';
 import {
   findFlightNumbers,
@@ -6,12 +12,6 @@ import {
   parseFlightNumber,
   type FlightNumberMatch,
 } from '@/extraction/extractors/trip/parsers/flight-number-parser';
-import {
-  collectMentions,
-  findLabelText,
-  getPrefix,
-  type Mention,
-} from '@/extraction/extractors/trip/mentions/mention';
 import { findLabelledValues } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';

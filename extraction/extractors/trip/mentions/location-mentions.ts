@@ -1,16 +1,16 @@
 import { findAirportsByName, type Airport } from '@/extraction/airports/airport-table';
 import {
-  findAirportCodes,
-  findAirportNames,
-  type Location,
-} from '@/extraction/extractors/trip/parsers/airport-parser';
-import {
   collectMentions,
   compareMentions,
   findLabelText,
   type Mention,
 } from '@/extraction/extractors/trip/mentions/mention';
 import type { ScheduleMention } from '@/extraction/extractors/trip/mentions/schedule-mentions';
+import {
+  findAirportCodes,
+  findAirportNames,
+  type Location,
+} from '@/extraction/extractors/trip/parsers/airport-parser';
 import { findProperNames } from '@/extraction/extractors/trip/parsers/station-parser';
 import { findLineAbove, findLineBelow } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';

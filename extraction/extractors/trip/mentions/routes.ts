@@ -1,6 +1,6 @@
-import type { Location } from '@/extraction/extractors/trip/parsers/airport-parser';
 import type { LocationMention } from '@/extraction/extractors/trip/mentions/location-mentions';
 import { getRowDistance } from '@/extraction/extractors/trip/mentions/mention';
+import type { Location } from '@/extraction/extractors/trip/parsers/airport-parser';
 
 export interface Route {
   origin: LocationMention;
@@ -47,7 +47,7 @@ function isOverriddenName(location: LocationMention, next?: LocationMention): bo
   return !isSameLocation(location, next) && /^[a-z ,./]*\($/i.test(gap) && !/\bto\b/i.test(gap);
 }
 
-/** True for the city names in "ARN, VIE, Stockholm, Vienna", which repeat the codes before them. */
+/** True for the city names in "LHR, ATH, London, Athens", which repeat the codes before them. */
 function isRepeatedPair(locations: LocationMention[], index: number): boolean {
   if (index < 2 || index + 1 >= locations.length) return false;
   const [origin, destination, first, second] = locations.slice(index - 2, index + 2);

@@ -1,11 +1,11 @@
-import { findCompactTimes } from '@/extraction/extractors/trip/parsers/compact-time';
-import { repairDigits } from '@/extraction/extractors/trip/parsers/digit-repair';
 import type { FlightMention } from '@/extraction/extractors/trip/mentions/flight-mentions';
 import {
   collectMentions,
   findLabelText,
   type Mention,
 } from '@/extraction/extractors/trip/mentions/mention';
+import { findCompactTimes } from '@/extraction/extractors/trip/parsers/compact-time';
+import { repairDigits } from '@/extraction/extractors/trip/parsers/digit-repair';
 import { isScheduleLabel } from '@/extraction/extractors/trip/parsers/schedule-role';
 import { findLineBelow, findLineBeside } from '@/extraction/layout/labelled-value';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';

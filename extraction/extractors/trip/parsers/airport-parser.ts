@@ -33,7 +33,7 @@ const ABBREVIATIONS = createWordSet(`
 const WORD_NAMES = createWordSet('nice split male cork jersey buffalo phoenix midway');
 
 const CODE_OR_PAIR = /\b[A-Z]{3}(?:[A-Z]{3})?\b/g;
-/** A pair follows a date such as "20JAN". Elsewhere "BREEZE" is a word. */
+/** A pair follows a date such as "12MAR". Elsewhere "BREEZE" is a word. */
 const PAIR_PREFIX = /\b\d\d[A-Z]{3}\b.{1,4}$/;
 const WORD = /[A-Za-zÀ-ÖØ-öø-ž]+/g;
 const MAX_NAME_WORD_COUNT = 4;
@@ -70,11 +70,11 @@ function isCodeInContext(code: string, text: string, index: number): boolean {
   );
 }
 
-export function createAirportLocation(airport: Airport): Location {
+function createAirportLocation(airport: Airport): Location {
   return { name: airport.city, airports: [airport], isCode: true };
 }
 
-/** Finds "LHR", and both codes of a reservation system's "HKGSEA". Codes must be in upper case. */
+/** Finds "LHR", and both codes of a reservation system's "JFKLHR". Codes must be in upper case. */
 export function findAirportCodes(text: string): LocationMatch[] {
   return findMatches(text, CODE_OR_PAIR).flatMap(({ 0: letters, index }) => {
     const codes = letters.length === 3 ? [letters] : [letters.slice(0, 3), letters.slice(3)];
@@ -106,7 +106,7 @@ function findLongestName(text: string, words: RegExpExecArray[]): LocationMatch 
 }
 
 /** Of the airports that serve New York, one is in Newark, so the name is that of the majority. */
-export function getCityName(airports: Airport[]): string {
+function getCityName(airports: Airport[]): string {
   return airports.map(({ city }) => city).sort()[airports.length >> 1];
 }
 

@@ -1,4 +1,5 @@
 import type { LeafFields } from '@/domain/leaf-fields';
+import { findAirportsByName } from '@/extraction/airports/airport-table';
 import { findColumnValues } from '@/extraction/extractors/trip/mentions/table-column';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
@@ -26,6 +27,7 @@ const VALUE_PREFIX = /[\s:*"]*(?:(?:amadeus|sabre|galileo|airline): |[a-z\d]{2}\
 const DIGIT_GROUPS = /\d{3,4}(?: \d{3,4}){1,3}\b/;
 const VALUE = composePattern`^${VALUE_PREFIX}(${DIGIT_GROUPS}|[a-z\d]+(?:[.-][a-z\d]+)*)(?![\w/]|:\d)`;
 const VALUE_LENGTH = { min: 5, max: 20 };
+const SHORT_FLIGHT_NUMBER = /^[a-z]{2}\d{3}$/i;
 const LETTERS_ONLY = /^[a-z]{6,7}$/i;
 const DATE = composePattern`^\d\d?-?${MONTH_NAME}-?\d*$|^\d{1,4}[.-]\d\d?(?:[.-]\d{2,4})?$`;
 const WORD_ENDING = createWordPattern('\\w*[aeiou]\\w*(?:ed|ing)');
@@ -35,14 +37,16 @@ const LABEL_WORDS = createWordSet(`
   DEPARTS DETAIL DETAILS ECONOMY FLIGHT FLIGHTS GUESTS HISTORY MANAGE NUMBER OFFICE ONLINE PAYMENT
   PLEASE POLICY PREMIUM RECEIPT RETURN SINGLE STATUS SUMMARY SYSTEM THANKS TICKET TICKETS TRAVEL`);
 
-/** Parses the text after a reference label. Without a digit, only a six-letter form is accepted. */
-export function parseBookingReference(text: string, isCaseKnown = true): string | null {
+/** Parses the text after a reference label. Without a digit, it must be six or seven capitals. */
+function parseBookingReference(text: string, isCaseKnown: boolean): string | null {
   const value = VALUE.exec(text.slice(0, 60))?.[1] ?? '';
   const reference = value.toUpperCase();
   if (value.length < VALUE_LENGTH.min || value.length > VALUE_LENGTH.max) return null;
-  if (/\d/.test(value)) return DATE.test(value) ? null : reference;
+  if (/\d/.test(value))
+    return DATE.test(value) || SHORT_FLIGHT_NUMBER.test(value) ? null : reference;
   if (!LETTERS_ONLY.test(value) || (isCaseKnown && value !== reference)) return null;
-  return LABEL_WORDS.has(reference) || WORD_ENDING.test(value) ? null : reference;
+  const isCity = findAirportsByName(value, 'major').length > 0;
+  return isCity || LABEL_WORDS.has(reference) || WORD_ENDING.test(value) ? null : reference;
 }
 
 export function findBookingReference(

@@ -17,8 +17,8 @@ const RANGE_END = /\b\d{4}-$/;
 const RESERVATION_SYSTEM_DATE = composePattern`\b\d\d${MONTH_NAME}`;
 
 /**
- * Finds times without a colon, such as "1905". They count only after a label, or beside a flight
- * number in a range or in a reservation system's line: "EY 289 09JAN AMDAUH 0505 0700".
+ * Finds times without a colon, such as "2130". They count only after a label, or beside a flight
+ * number in a range or in a reservation system's line: "BA 178 12MAR JFKLHR 2130 0935".
  */
 export function findCompactTimes(
   text: string,

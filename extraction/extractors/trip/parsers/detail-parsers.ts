@@ -20,7 +20,7 @@ const VALUE_END =
 const GATE = /[a-z]{1,2}-?\d{1,3}[a-z]?|[a-hj-z] \d{1,3}|\d{1,3}(?:[a-z]\d?)?/;
 const GATE_WORD = /\b(?:gate|platform|plat|track|bay|stand)\b/;
 const GATE_VALUE = composePattern`^(?:is )?(${GATE})${VALUE_END}|^([a-z](?:/[a-z])?)$`;
-const CHANGE_VERB = /\b(?:chang|mov|switch|updat|reassign)\w+/;
+const CHANGE_VERB = /\b(?<!(?:seat|terminal)[^.]{0,20})(?:chang|mov|switch|updat|reassign)\w+/;
 const NEW_GATE_PATTERNS = [
   composePattern`\bnew (?:departure |boarding )?${GATE_WORD}(?: is| will be)?[: -]+(${GATE})${VALUE_END}`,
   composePattern`\b(?:now|instead)\b[^.]{0,40}?${GATE_WORD}:? (${GATE})${VALUE_END}`,
@@ -36,6 +36,7 @@ const MISREAD_SEAT_ROW = /^(?=.?\d)[\dil][\doil](?=[a-hjk]$)/i;
 const TERMINAL_VALUE = composePattern`^(?:t ?)?(\d{1,2}[a-z]?)${VALUE_END}|^([a-z]|north|south)(?: ?[^\w\s']|$| gate)`;
 
 function matchValue(pattern: RegExp, text: string): string | null {
+  if (/^n\/a\b/i.test(text)) return null;
   const match = pattern.exec(text.slice(0, MAX_SENTENCE_LENGTH));
   return match && (match[1] ?? match[2]).replace(/[ -]/, '').toUpperCase();
 }

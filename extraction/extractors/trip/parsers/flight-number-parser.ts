@@ -1,10 +1,10 @@
+import { getPrefix } from '@/extraction/extractors/trip/mentions/mention';
 import {
   AIRLINE_NAME,
   findAirlineDesignator,
   isAirlineDesignator,
 } from '@/extraction/extractors/trip/parsers/airlines';
 import { repairDigits } from '@/extraction/extractors/trip/parsers/digit-repair';
-import { getPrefix } from '@/extraction/extractors/trip/mentions/mention';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import {
   composePattern,

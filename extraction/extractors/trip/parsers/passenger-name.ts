@@ -1,6 +1,6 @@
+import { formatName } from '@/extraction/extractors/trip/parsers/name-format';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { formatName } from '@/extraction/extractors/trip/parsers/name-format';
 import { createWordPattern } from '@/extraction/parsers/pattern';
 
 const LABEL = /^(?:\d\. )?(?:(?:passenger|travell?er|guest)(?:s|\(s\))?(?: name)?|name)(?![a-z])/i;

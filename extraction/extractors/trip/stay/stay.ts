@@ -1,11 +1,11 @@
 import type { DateValue } from '@/domain/date-value';
 import { createFields } from '@/domain/leaf-fields';
-import { findBookingReference } from '@/extraction/extractors/trip/parsers/booking-reference';
 import type { Leg } from '@/extraction/extractors/trip/legs/legs';
 import {
   findAirportMentions,
   findCityAirports,
 } from '@/extraction/extractors/trip/mentions/location-mentions';
+import { findBookingReference } from '@/extraction/extractors/trip/parsers/booking-reference';
 import { findPassengerName } from '@/extraction/extractors/trip/parsers/passenger-name';
 import { findPropertyName } from '@/extraction/extractors/trip/stay/property-name';
 import { findStayDates, type StayDate } from '@/extraction/extractors/trip/stay/stay-dates';

@@ -1,0 +1,54 @@
+import { getStartTimestamp, shiftDate, type DateValue } from '@/domain/date-value';
+import type { UncertainField } from '@/domain/draft';
+import { HOUR_MS } from '@/domain/duration';
+import type { LegSchedule, ScheduleSource } from '@/extraction/extractors/trip/legs/leg-schedule';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { formatMinutes, NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
+
+/** Few legs take longer, so such an arrival without a printed date can be a misread time. */
+const MAX_PLAUSIBLE_DURATION_MS = 19 * HOUR_MS;
+
+function listDepartureAlternatives(
+  document: ScreenDocument,
+  source: ScheduleSource,
+  departAt: DateValue,
+): DateValue[] {
+  const { departure, departureDate, barcodeDate, previousEnd, arrivalDate } = source;
+  const otherDates = barcodeDate ? [] : (departureDate?.alternativeDates ?? []);
+  const alternatives = otherDates.map((date) => ({ ...departAt, date }));
+  const isDatedByCapture = !barcodeDate && !departureDate && !previousEnd && !arrivalDate;
+  if (isDatedByCapture) alternatives.push(shiftDate(departAt, 1));
+  // Timetables pad a 24-hour time with a zero, so "7:30" can be in the evening.
+  if (departure?.time && departure.isMeridiemMissing && departure.time < '10:00') {
+    const uses24HourClock = /\b(?:0\d|1[3-9]|2[0-3]):\d\d/.test(document.text);
+    const time = formatMinutes(parseMinutes(departure.time) + NOON_MINUTES);
+    if (!uses24HourClock) alternatives.push({ ...departAt, time });
+  }
+  return alternatives;
+}
+
+export function findUncertainTimes(
+  document: ScreenDocument,
+  source: ScheduleSource,
+  { departAt, arriveAt }: LegSchedule,
+): UncertainField[] {
+  if (departAt === null) return [];
+  const { departure, departureDate, arrival, arrivalDate } = source;
+  const fields: UncertainField[] = [];
+  const alternatives = listDepartureAlternatives(document, source, departAt);
+  const isRelative =
+    departureDate?.dateForm === 'relative' || departureDate?.dateForm === 'weekday';
+  if (alternatives.length > 0 || (isRelative && document.input.isCaptureTimeEstimated)) {
+    fields.push({
+      fieldName: 'departAt',
+      sourceText: (departureDate ?? departure)?.text ?? null,
+      alternatives,
+    });
+  }
+  const durationMs =
+    arriveAt && departAt.time ? getStartTimestamp(arriveAt) - getStartTimestamp(departAt) : 0;
+  if (arrival && !arrivalDate && durationMs > MAX_PLAUSIBLE_DURATION_MS) {
+    fields.push({ fieldName: 'arriveAt', sourceText: arrival.text, alternatives: [] });
+  }
+  return fields;
+}
