@@ -19,8 +19,9 @@ const SITE_AND_MINUTES = composePattern`\.[a-z]{2,4} [·•|-] ${MINUTES}(?! ago
 const WORD_TOTAL = /\b(\d{1,2},\d{3}|\d{3,5}) words\b/i;
 const WORDS_PER_MINUTE = 230;
 
-const BYLINE =
-  /(?:^|[·•|] )(?:(?:written|words|story|posted) )?by:? (?!the |a |\w+ing )[a-z.'-]+ [a-z.'-]+(?: [a-z'-]+)?(?:$|,| [·•|-]| and | on | in )/im;
+const BYLINE_LABEL = /(?:^|\n|[·•|] )(?:(?:written|words|story|posted) )?by:? /;
+const AUTHOR_NAME = /(?!the |a |appointment |\w+ing )[a-z.'-]{1,20}(?: [a-z.'-]{1,20}){1,2}/;
+export const BYLINE = composePattern`${BYLINE_LABEL}${AUTHOR_NAME}(?:$|[\n,]| [·•|-]| (?:and|on|in) )`;
 const PUBLISHING_KEYWORDS = createWordSet(`
   article published subscribe newsletter opinion analysis essay blog news correspondent reporter editor
   author columnist magazine photograph illustration getty reuters comments encyclopedia researchers

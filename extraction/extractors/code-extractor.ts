@@ -19,7 +19,7 @@ import {
   findLabelledDate,
   type DateField,
 } from '@/extraction/layout/labelled-date';
-import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
+import type { DateCandidate, Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
 import { countKeywords, countWords } from '@/extraction/layout/word-count';
 import { findLinks, getHostName } from '@/extraction/parsers/link-parser';
@@ -36,10 +36,10 @@ const AMOUNT = /(?:[$£€₹]|\brs\.? ?)\d[\d,.]{0,7}|\b\d{1,3} ?[%€]/;
 const FREE_OFFER = createWordPattern(
   'free (?:shipping|delivery), buy \\w+,? get \\w+ free, half price',
 );
-const OFFER = composePattern`${AMOUNT}\s(?:off|discount|cashback|credit|voucher|gift card)\b|${FREE_OFFER}`;
+const OFFER = composePattern`${AMOUNT}\s(?:off|discount|cashback|credit|voucher|gift card|to spend)\b|\b\d{2,4} off\b|${FREE_OFFER}`;
 const SAVING = composePattern`\b(?:save|extra|take) (${AMOUNT})`;
 const EXPIRY_LABEL = createWordPattern(`
-  expir\\w+, exp, valid(?:ity)?, ends?, ending, until, till?, through, thru, (?:use|redeem|order|book)(?: it)? (?:by|before),
+  expir\\w+, exp, valid(?:ity)?, ends?, ending, until, till?, through, thru, (?:used?|redeem(?:ed)?|order|book)(?: it)? (?:by|before),
   last day`);
 const OTHER_DATE_LABEL = createWordPattern(
   'starts?, issued, sent, received, purchased, made before',
@@ -57,7 +57,7 @@ const OFFER_SIGNALS: Signal[] = [
 const CONTEXT_SIGNALS: Signal[] = [
   {
     pattern: createWordPattern(
-      'expir\\w+, valid (?:until|till?|through|thru|to|from), (?:offer|sale) ends, use by',
+      'expir\\w+, valid (?:until|till?|through|thru|to|from), (?:offer|sale) ends, used? by',
     ),
     weight: 18,
   },
@@ -152,11 +152,18 @@ function readDiscountCode(document: ScreenDocument): CodeDetails {
   };
 }
 
+function isOnlyDay({ paragraph, endIndex }: DateCandidate): boolean {
+  return /^ only\b/i.test(paragraph.text.slice(endIndex));
+}
+
 function findExpiry(document: ScreenDocument): DateField {
-  const candidate = findLabelledDate(document, {
-    label: EXPIRY_LABEL,
-    otherLabel: OTHER_DATE_LABEL,
-  });
+  const candidate =
+    findLabelledDate(document, {
+      label: EXPIRY_LABEL,
+      otherLabel: OTHER_DATE_LABEL,
+    }) ??
+    document.dates.find(isOnlyDay) ??
+    null;
   // "Ends midnight Sunday" lasts through Sunday, as a date alone does.
   const deadline = candidate?.time === '00:00' ? { ...candidate, time: null } : candidate;
   return createDeadlineField(document, 'expiresAt', deadline);

@@ -62,11 +62,11 @@ const SIGNALS: Signal[] = [
   { pattern: PLACED_ORDER, weight: 20 },
   { pattern: PURCHASE_BUTTON, weight: -40 },
 ];
-const WEIGHTS = { perStage: 6, carrier: 15, trackingNumber: 20 };
+const WEIGHTS = { perStage: 6, carrier: 15, trackingNumber: 18 };
 
 const FORECAST_LABEL = createWordPattern(`
   arriv(?:es?|ing|al), expect(?:ed)?, estimated?, est, eta, due, (?:re)?scheduled, get it, coming,
-  be delivered, deliver(?:ing)?, (?<!for )delivery, with you`);
+  be delivered, deliver(?:ing)?, (?<!for )delivery, with you, (?:get|be) there`);
 const OUTCOME_LABEL = createWordPattern('delivered, out for delivery');
 const OTHER_DATE_LABEL = createWordPattern(`
   ordered, placed, order date, shipped, ship date, d[ie]spatched, sent, returns?, updated?, created,

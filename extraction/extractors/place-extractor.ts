@@ -1,3 +1,4 @@
+import { formatDate } from '@/domain/date-format';
 import { createFields, type Coordinates } from '@/domain/leaf-fields';
 import {
   SCORES,
@@ -6,6 +7,7 @@ import {
   type Extractor,
   type Signal,
 } from '@/extraction/extractor';
+import { BYLINE } from '@/extraction/extractors/article-extractor';
 import { isMenu, MENU_HEADING } from '@/extraction/extractors/place/menu';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import { findDocumentLinks } from '@/extraction/layout/page-link';
@@ -28,8 +30,8 @@ const LISTING_KEYWORDS = createWordSet(
 );
 const OPENING_STATUS = createWordPattern(`
   open(?:ing)? (?:now|hours|times|until|daily|24), (?:closes|opens) (?:at |soon|\\d+\\w*), closed now,
-  (?:business|store|trading) hours, timings`);
-const RATING = /\b[1-5]\.\d\b[^\n\d]{0,12}\(\d/;
+  (?:business|store|trading) hours, timings, by appointment`);
+const RATING = /\b[1-5]\.?\d\b[^\n\d]{0,12}\(\d/;
 const MAP_ACTION = createWordPattern(`
   get directions, (?:similar|nearby) places, (?:view|show|open) (?:on|in) (?:\\w+ )?maps?, route (?:to|from),
   dropped pin, street view, suggest an edit, find us, visit us, plan your visit, dine-in`);
@@ -52,6 +54,11 @@ const SIGNALS: Signal[] = [
     ),
     weight: -55,
   },
+  {
+    pattern: createWordPattern('shifts?, rota, timetable, downtime, alarms?, do not disturb'),
+    weight: -15,
+  },
+  { pattern: BYLINE, weight: -35 },
 ];
 const WEIGHTS = {
   address: 32,
@@ -69,14 +76,16 @@ const MIN_MENU_ITEM_COUNT = 3;
 
 const PAGE_HEADING = createWordPattern(`
   hours, address, (?:our )?locations?, contact, closed, open, directions, (?:find|visit|about) us,
-  plan your visit, (?:restaurant|place|store|business) (?:details?|info)`);
+  liked by, when we, plan your visit, (?:restaurant|place|store|business) (?:details?|info)`);
 const NON_NAME_TEXT = composePattern`${MENU_HEADING}|${OPENING_STATUS}|^${PAGE_HEADING}|\d ?[ap]m\b|\d:\d\d`;
 const NAME_BEFORE_ADDRESS =
   /(?:^|called |try )(?!it's)((?:[\w'&]+ ){0,2}[\w'&]+)(?:,| -| at| on) $/i;
 const NAME_AFFIX = /^(?:visit|welcome to) | (?:- )?menu$/i;
 
 function findHours(document: ScreenDocument): OpeningHours {
-  return parseOpeningHours(joinText(document.rows, '\n'));
+  const getWeekdayName = (): string =>
+    formatDate(document.dateContext.referenceDate, 'weekday', 'en');
+  return parseOpeningHours(joinText(document.rows, '\n').replace(/^today\b/gim, getWeekdayName));
 }
 
 function findPlaceAddress(document: ScreenDocument): string | null {

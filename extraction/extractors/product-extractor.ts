@@ -7,11 +7,10 @@ import {
 } from '@/extraction/extractor';
 import { selectCurrentPrice } from '@/extraction/extractors/product/current-price';
 import { findPriceCandidates } from '@/extraction/extractors/product/price-candidates';
+import { findProductTitle } from '@/extraction/extractors/product/product-title';
 import { findPageLink } from '@/extraction/layout/page-link';
-import type { Paragraph, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
-import { findTitle } from '@/extraction/layout/title';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { countKeywords } from '@/extraction/layout/word-count';
-import { findMoneyMatches } from '@/extraction/parsers/money-parser';
 import { createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
 
 export const PURCHASE_BUTTON = createWordPattern(`
@@ -36,9 +35,9 @@ const SIGNALS: Signal[] = [
     weight: -35,
   },
   {
-    pattern: createWordPattern(
-      '(?:available|account|current|total) balance, transactions?, statements?, portfolio, market cap, paid to, you (?:paid|sent)',
-    ),
+    pattern: createWordPattern(`
+      (?:available|account|current|total) balance, transactions?, statements, your (?:\\w+ )?bill,
+      paid to, you (?:paid|sent), portfolio, market cap, buy\\ssell`),
     weight: -25,
   },
   {
@@ -56,13 +55,6 @@ const WEIGHTS = { price: 18, prominentPrice: 6, perKeyword: 7, severalProducts: 
 const MAX_KEYWORD_COUNT = 3;
 const PROMINENT_HEIGHT = 1.15;
 const MIN_LIST_ALTERNATIVE_COUNT = 2;
-
-const NON_TITLE_TEXT = createWordPattern(`
-  \\d+ (?:reviews|ratings|sold), (?:in|out of) stock, free (?:shipping|delivery|returns), \\d+% off,
-  (?:select|choose) (?:a )?(?:size|colou?r), visit the, sold by, limited time, best ?seller, qty,
-  inclusive of, search`);
-/** How far a product's name can be from its price, in image widths. */
-const TITLE_DISTANCE = { above: 0.4, below: 0.2 };
 
 function scoreProduct(document: ScreenDocument): number {
   const keywordCount = Math.min(countKeywords(document, SHOP_KEYWORDS), MAX_KEYWORD_COUNT);
@@ -82,28 +74,12 @@ function scoreProduct(document: ScreenDocument): number {
   );
 }
 
-/** A shop's name is often the largest text, so text near the price comes first. */
-function findProductTitle(document: ScreenDocument, priceLine?: TextLine): string | null {
-  const isName = ({ text }: Paragraph): boolean =>
-    !NON_TITLE_TEXT.test(text) &&
-    !PURCHASE_BUTTON.test(text) &&
-    findMoneyMatches(text, document.input.locale).every(({ isAmbiguous }) => isAmbiguous);
-  const isNearPrice = ({ top, bottom }: Paragraph): boolean =>
-    priceLine !== undefined &&
-    priceLine.top - bottom < TITLE_DISTANCE.above &&
-    top - priceLine.bottom < TITLE_DISTANCE.below;
-  return (
-    findTitle(document, (paragraph) => isNearPrice(paragraph) && isName(paragraph)) ??
-    findTitle(document, isName)
-  );
-}
-
 function extractProduct(document: ScreenDocument): ExtractedDraft[] {
   const selection = selectCurrentPrice(findPriceCandidates(document));
   return [
     {
       kind: 'product',
-      title: findProductTitle(document, selection?.price.line) ?? findTitle(document) ?? 'Product',
+      title: findProductTitle(document, selection?.price.line) ?? 'Product',
       fields: createFields('product', {
         price: selection?.price.money ?? null,
         storeUrl: findPageLink(document),

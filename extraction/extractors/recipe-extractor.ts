@@ -19,7 +19,8 @@ const COOKING_KEYWORDS = createWordSet(`
   recipe ingredients servings serves prep tbsp tsp tablespoon tablespoons teaspoon teaspoons cup cups
   preheat oven bake simmer boil whisk stir fry roast knead blend drain chop chopped minced diced sliced
   saucepan skillet pan bowl mix mixture dough batter flour butter sugar salt garlic onion oil eggs milk
-  cook heat season garnish onions pepper lemon cheese cream rice pasta chicken sauce`);
+  cook heat season garnish onions pepper lemon cheese cream rice pasta chicken sauce oz ml juice`);
+const MIN_KEYWORD_COUNT = 2;
 const SHOPPING_KEYWORDS = createWordSet('shopping groceries grocery basket cart subtotal receipt');
 /** Each count earns its weight up to its limit. */
 const EVIDENCE = {
@@ -40,7 +41,7 @@ function weighEvidence(name: keyof typeof EVIDENCE, count: number): number {
 
 function scoreRecipe(document: ScreenDocument): number {
   const keywordCount = countKeywords(document, COOKING_KEYWORDS);
-  if (keywordCount === 0) return 0;
+  if (keywordCount < MIN_KEYWORD_COUNT && !document.words.has('ingredients')) return 0;
   const countRows = (pattern: RegExp): number =>
     document.rows.filter(({ text }) => pattern.test(text)).length;
   const countLines = (pattern: RegExp): number =>

@@ -15,10 +15,12 @@ export interface DateLabels {
 function listLabelTexts(document: ScreenDocument, candidate: DateCandidate): string[] {
   const { line, paragraph, index } = candidate;
   const previousLine = document.lines[line.index - 1];
+  const textAbove = findLineAbove(document, line)?.text ?? '';
   return [
     paragraph.text.substring(index - MAX_LABEL_LENGTH, index),
     previousLine?.rowIndex === line.rowIndex ? previousLine.text : '',
-    findLineAbove(document, line)?.text ?? '',
+    // A line with a number has its own value, so it does not label the next line.
+    /\d/.test(textAbove) ? '' : textAbove,
   ].map((text) => text.slice(-MAX_LABEL_LENGTH));
 }
 

@@ -26,12 +26,13 @@ const COMPASS_POINT = /\b(?:[ns][ew]?|[ew])\b/;
 const STREET_END = composePattern`${STREET_TYPE}|${AMBIGUOUS_STREET_TYPE}\.?(?: ${COMPASS_POINT})?(?=,|$| #| ${UNIT_TYPE}\b)`;
 /** The order of continental Europe, confirmed by a postcode: "Torstraße 12, 10119 Berlin". */
 const STREET_THEN_NUMBER = /^[a-zß-ÿ][a-zß-ÿ' .-]{4,40} \d{1,3}[a-z]?(?=, \d{4,5} [a-z])/;
-const STREET = composePattern`${STREET_THEN_NUMBER}|${HOUSE_NUMBER} (?:(?:${NAME_WORD} ){1,4}${STREET_END}|${LEADING_STREET_TYPE})`;
+const STREET = composePattern`${STREET_THEN_NUMBER}|${HOUSE_NUMBER} (?:(?:${NAME_WORD} ){1,4}${STREET_END}|${LEADING_STREET_TYPE}(?: ${NAME_WORD}){0,4})`;
 const UNIT_PREFIX = composePattern`(?:${UNIT_TYPE}\.? ?(?:no\.? ?)?[a-z]?-?\d{1,5}[a-z]?|${FLOOR})[,/ ]`;
 /** Starts that need a postcode to confirm them: "Mill Road", "4 Kingsway" or a list of localities. */
 const UNNUMBERED_STREET = composePattern`(?:${NAME_WORD},? ){1,5}${STREET_END}\.?(?:,|$)`;
 const UNTYPED_STREET = composePattern`${HOUSE_NUMBER}(?: ${NAME_WORD}){1,3}(?:,|$)`;
-const POSSIBLE_START = composePattern`^(?:${UNNUMBERED_STREET}|${UNTYPED_STREET}|[^,]{3,40},[^,]{3,40},)`;
+const LOCALITY_LIST = /^[^,]{3,40},[^,]{3,40},/;
+const POSSIBLE_START = composePattern`^(?:${UNNUMBERED_STREET}|${UNTYPED_STREET})|${LOCALITY_LIST}`;
 
 const US_POSTCODE = composePattern`(?:^|, ?|[a-z] (?!id|in|or|me))${US_STATE},? \d{5}(?:-\d{4})?`;
 const UK_POSTCODE = /\b[a-z]{1,2}\d[a-z\d]? \d(?!th|gb|tb)[abd-hjlnp-uw-z]{2}/;
@@ -84,13 +85,16 @@ function readAddress(line: string, followingLines: string[]): string | null {
   const street = STREET.exec(line);
   const unit = UNIT_PREFIX.exec(line);
   if (street === null && unit === null) {
-    const isStart = POSSIBLE_START.test(line) && !STREET.test(followingLines[0] ?? '');
-    return isStart ? completeAddress(line, followingLines) : null;
+    if (STREET.test(followingLines[0] ?? '')) return null;
+    if (POSSIBLE_START.test(line)) return completeAddress(line, followingLines);
+    return line.includes(',') ? completeAddress(line, []) : null;
   }
   const startIndex = Math.min(street?.index ?? Infinity, unit?.index ?? Infinity);
   const text = line.slice(startIndex);
   const address = completeAddress(text, followingLines);
-  if (address !== null || street === null) return address;
+  if (address !== null) return address;
+  if (street === null)
+    return LOCALITY_LIST.test(text) && !NON_ADDRESS_TEXT.test(text) ? text : null;
   const wrappedText = text.endsWith(',') ? `${text} ${followingLines[0] ?? ''}` : text;
   return cutAfterLocality(wrappedText, street.index + street[0].length - startIndex);
 }

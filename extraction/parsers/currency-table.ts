@@ -30,6 +30,7 @@ const CURRENCY_ROWS: CurrencyRow[] = [
   ['BGN', '', 'лв'],
   ['HRK', '', 'kn'],
   ['RSD', 'RS', 'din dinar dinara дин'],
+  ['BAM', 'BA', 'km'],
   ['MKD', 'MK', 'ден'],
   ['RUB', 'RU', '₽ р руб рублей'],
   ['BYN', 'BY', 'br р руб'],
@@ -74,12 +75,16 @@ const CURRENCY_ROWS: CurrencyRow[] = [
   ['DOP', 'DO', 'rd$'],
   ['PEN', 'PE', 's/'],
   ['PYG', 'PY', '₲ gs'],
+  ['BOB', 'BO', 'bs'],
+  ['GTQ', 'GT', 'q'],
   ['CRC', 'CR', '₡'],
 ];
 
 /** Markers that are also units, words or model names, as in "6 ft" and "Try 3". */
 const AMBIGUOUS_MARKERS = new Set(
-  'amd br cop dh din dt fr ft gel gs kd kn mad pen php r rm ron rub sr tk try'.split(' '),
+  'amd bam bob br bs cop dh din dt fr ft gel gs kd km kn mad pen php q r rm ron rub sr tk try'.split(
+    ' ',
+  ),
 );
 
 const CURRENCIES_BY_MARKER = new Map<string, string[]>();

@@ -17,6 +17,7 @@ const FRACTION_ONLY_AMOUNT = /(?<=^|[\s$£€])\.\d{2}(?!\d)/;
 const AMOUNT = createGlobalPattern(
   composePattern`${SPACE_GROUPED_AMOUNT}|${PUNCTUATED_AMOUNT}|${FRACTION_ONLY_AMOUNT}`,
 );
+const AMOUNT_TEXT = /^[.,]?\d[\d '’.,]*$/;
 
 const SYMBOL = /[$£¥฿\u20a0-\u20bf]/;
 const WORD = /[^\s\d()*,:;~+-]+?/;
@@ -32,17 +33,20 @@ const SUFFIX_MARKERS = [
 ];
 /** In "Size 10 $ 25" the symbol belongs to the second number. */
 const NEXT_AMOUNT = /^ [$£₹] ?\d/;
-/** Minor units that are printed small or after the symbol: "$24 99", "24€99", "24, 99 €". */
-const DETACHED_MINOR_UNITS: [pattern: RegExp, replacement: string][] = [
+/** Price-tag spellings: "$24 99", "24€99", "24, 99 €", "99p" and "249:-". */
+const PRICE_TAG_REWRITES: [pattern: RegExp, replacement: string][] = [
   [/^([$£€] ?[\d,]{1,7})\.? (\d{2})$/, '$1.$2'],
   [/^([\d .]{1,7}?) ?€ ?(\d{2})$/, '$1,$2 €'],
   [/^([\d.]{1,7}), (\d{2})(?= ?\D{1,4}$)/, '$1,$2'],
+  [/^(\d{2})p$/i, '£0.$1'],
+  [/^([\d ]{1,7}):-$/, '$1 kr'],
 ];
 const MARKER_SEARCH_LENGTH = 12;
 const MAX_MAJOR_UNITS = 1e12;
 
-/** Reads "1,299.00", "1.299,00", "1 299" and "1,29,999". Returns null for a run that is too long. */
+/** Reads "1,299.00", "1.299,00", "1 299" and "1,29,999". Returns null for any other text. */
 export function parseAmount(text: string, currency: string): Money | null {
+  if (!AMOUNT_TEXT.test(text)) return null;
   const groups = text.replace(/[ '’]/g, '').split(/[.,]/);
   const lastGroup = groups[groups.length - 1];
   const allowsThreeDecimals = getCurrencyExponent(currency) === 3 || groups[0] === '0';
@@ -95,8 +99,8 @@ export function findMoneyMatches(text: string, locale: string): MoneyMatch[] {
   return matches;
 }
 
-/** Rewrites a line that holds only a price with detached minor units, such as "$24 99". */
-export function joinMinorUnits(line: string): string {
-  const rule = DETACHED_MINOR_UNITS.find(([pattern]) => pattern.test(line));
+/** Rewrites a line that holds only a price tag into a form that `findMoneyMatches` reads. */
+export function normalizePriceTag(line: string): string {
+  const rule = PRICE_TAG_REWRITES.find(([pattern]) => pattern.test(line));
   return rule ? line.replace(...rule) : line;
 }

@@ -21,15 +21,15 @@ interface Rule {
 
 const ALL_DAY = /24 ?(?:hours|hrs?|h)\b|24 ?[/x] ?7\b|open all day/;
 const ALL_DAY_RANGE: TimeRange = { open: '00:00', close: '00:00' };
+const HOLIDAY = /(?:and |& )?(?:(?:public |bank )?holidays|ph)|\([a-z '.]{1,30}\)/;
 const MEAL = /breakfast|brunch|lunch|dinner|morning|evening/;
 /** "12-14 High Street" and "23-25 July" have the shape of "9-17". */
 const NUMBER_RANGE = composePattern`\d{1,2} ?- ?\d{1,2} (?!${WEEKDAY_SET}|and|closed|noon|mid|hrs)[a-z]{3}`;
 const RANGE = composePattern`(?!${NUMBER_RANGE})${TIME_RANGE}|${ALL_DAY}`;
-const SHIFT_SEPARATOR = composePattern`[\s,;&/|·•+]{1,3}(?:and )?(?:${MEAL}:?\s)?`;
+const SHIFT_SEPARATOR = composePattern`[\s,;&/|·•+]{1,3}(?:and )?(?:(?:${MEAL}|${HOLIDAY}):?\s)?`;
 const RANGE_LIST = composePattern`${RANGE}(?:${SHIFT_SEPARATOR}${RANGE}){0,3}`;
-const HOLIDAY = /(?:and |& )?(?:(?:public |bank )?holidays|ph)|\([a-z '.]{1,30}\)/;
-const FILLER = composePattern`from|open|hours|only|on|${HOLIDAY}|${MEAL}`;
-const GAP = composePattern`[\s.:,|·•=–—-]{0,40}(?:${FILLER}[\s.:,–—-]{0,3}){0,3}`;
+const FILLER = composePattern`from|open|hours|only|on|${HOLIDAY}|${MEAL}|\d{1,2}/\d{1,2}\b`;
+const GAP = composePattern`[\s.:,|·•=–—-]{0,40}(?:${FILLER}[\s.:,–—-]{0,3}){0,3}\(?`;
 
 const DAYS_THEN_RANGES = createGlobalPattern(
   composePattern`(${WEEKDAY_SET})${GAP}(${RANGE_LIST}|closed|off\b)`,
@@ -43,12 +43,23 @@ const RANGES_ABOVE_DAYS = createGlobalPattern(
 const CLOSED_DAYS = createGlobalPattern(
   composePattern`(?:closed|except):? (?:on |every )?(${WEEKDAY_SET})`,
 );
-const EXCEPTION_BEFORE_RANGES = createGlobalPattern(
-  composePattern`\(?(except ${WEEKDAY_SET})\)?(${GAP}${RANGE_LIST})`,
-);
-const RANGES_WITHOUT_DAYS = composePattern`\b(?:hours|open|opening times|timings?)\b\D{0,20}?(${RANGE_LIST})|(?<=^|\n)24/7(?=\n|$)`;
+const RANGES_WITHOUT_DAYS = composePattern`\b(?:hours|open|opening times|timings?)\b\D{0,20}?(${RANGE_LIST})|(?<=^|\n)${ALL_DAY}(?=\n|$)`;
 const RANGE_PATTERN = createGlobalPattern(composePattern`(${TIME_RANGE})|${ALL_DAY}`);
-const HAPPY_HOUR = createGlobalPattern(composePattern`happy hours?\D{0,40}${TIME_RANGE}`);
+const FULL_TIME = /\b\d{1,2}(?::\d{2}(?: ?[ap]m)?| ?[ap]m)\b/;
+
+/** Brings other spellings into the form that the patterns above read. ";" ends a rule. */
+const REWRITES = (
+  [
+    [composePattern`happy hours?\D{0,40}${TIME_RANGE}`, ';'],
+    // "5pmtue" has lost its space.
+    [/(\d(?:[ap]m)?)(?=mon|tue|wed|thu|fri|sat|sun)/, '$1 '],
+    [composePattern`between (${FULL_TIME}) and`, '$1 -'],
+    // Recognition drops a dash that stands in its own table cell.
+    [composePattern`(${WEEKDAY_SET}:?\s${FULL_TIME})\s(?=${FULL_TIME})`, '$1-'],
+    [composePattern`\(?(except ${WEEKDAY_SET})\)?(${GAP}${RANGE_LIST})`, '$2 $1'],
+    [composePattern`(closed [a-z -]{3,20}),(?= ${WEEKDAY_SET}[: ]{1,3}\d)`, '$1;'],
+  ] as const
+).map(([pattern, replacement]) => ({ pattern: createGlobalPattern(pattern), replacement }));
 
 function parseRanges(text: string): TimeRange[] {
   return findMatches(text, RANGE_PATTERN).flatMap(([, timeRange]) =>
@@ -104,13 +115,11 @@ function resolveDay(day: number, rules: Rule[]): OpeningInterval[] {
 /** Reads weekly hours from text that has one row of the screen on each line. */
 export function parseOpeningHours(text: string): OpeningHours {
   if (text.search(RANGE_PATTERN) === -1) return { intervals: [], isEveryDayAssumed: false };
-  const normalizedText = text
-    .toLowerCase()
-    .replace(HAPPY_HOUR, ';')
-    .replace(EXCEPTION_BEFORE_RANGES, '$2 $1')
-    .split('\n')
-    .map(moveDaysFirst)
-    .join('\n');
+  const rewrittenText = REWRITES.reduce(
+    (result, { pattern, replacement }) => result.replace(pattern, replacement),
+    text.toLowerCase(),
+  );
+  const normalizedText = rewrittenText.split('\n').map(moveDaysFirst).join('\n');
   const rules = findRules(moveDaysUp(normalizedText));
   const hasOpenDay = rules.some(({ ranges }) => ranges.length > 0);
   const dailyRanges = hasOpenDay

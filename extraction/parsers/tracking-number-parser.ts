@@ -48,7 +48,7 @@ const GENERIC_FORMATS: TrackingFormat[] = [
   ['Canada Post', /^\d{16}$/, hasGs1CheckDigit],
   ['Purolator', /^\d{12}$|^[A-Z]{3}\d{9}$/],
   ['DPD', /^\d{14}[A-Z\d]?$/],
-  ['Evri', /^[HT][A-Z\d]{5}\d{10}$/],
+  ['Evri', /^[HT]\d[A-Z\d]{4}\d{10}$/],
   ['Delhivery', /^\d{13,14}$/],
   ['Blue Dart', /^\d{11}$/],
 ];

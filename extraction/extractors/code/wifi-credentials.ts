@@ -16,7 +16,9 @@ const NETWORK_LABELS = [
   composePattern`(?:${NETWORK_NOUN}|^name)${LABEL_END}|^network `,
 ];
 const PASSWORD_LABEL = composePattern`${PASSWORD_NOUN}(?:${LABEL_END}|(?= \S+$))`;
-const PASSWORD_SENTENCE = composePattern`${PASSWORD_NOUN}(?: is\b|'s\b)`;
+const PASSWORD_SENTENCE = composePattern`${PASSWORD_NOUN}(?: is\b|'s\b)|\b(?:using|with|use|enter) (?:the )?password\s`;
+const QUOTED_NETWORK_NAME = /\b(?:connect to|join|network) "([^"]{1,32})"/i;
+const NAME_AND_PASSWORD = /\bwi-?fi: ([^\n/:]{1,32}) \/ (\S{8,63})$/im;
 const NETWORK_NAME_END = composePattern`[,;]| [/|·•] |(?:^| )(?:and (?:the )?)?${PASSWORD_NOUN}`;
 const FORM_TEXT = createWordPattern(`
   password, network, wi-?fi, security, show, hide, copy, share, cancel, connect(?:ed)?, join, required,
@@ -60,12 +62,16 @@ export function findWifiCredentials(document: ScreenDocument): WifiCredentials |
     label: PASSWORD_LABEL,
     parseValue: (text) => parsePassword(text, isInSentence),
   });
-  if (password === null) return null;
+  if (password === null) {
+    const match = NAME_AND_PASSWORD.exec(document.text);
+    return match && { networkName: match[1], password: match[2] };
+  }
   const names = NETWORK_LABELS.map((label) =>
     findLabelledValue(document, { label, parseValue: parseNetworkName }),
   );
+  const labelledName = names.find((name) => name !== null && name !== password);
   return {
     password,
-    networkName: names.find((name) => name !== null && name !== password) ?? null,
+    networkName: QUOTED_NETWORK_NAME.exec(document.text)?.[1] ?? labelledName ?? null,
   };
 }

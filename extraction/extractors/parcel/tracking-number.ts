@@ -1,5 +1,9 @@
-import { findLabelledValue, findLabelledValues } from '@/extraction/layout/labelled-value';
-import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import {
+  findLabelledValue,
+  findLabelledValues,
+  findLineBelow,
+} from '@/extraction/layout/labelled-value';
+import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import type { CarrierName } from '@/extraction/parsers/carrier-table';
 import {
   composePattern,
@@ -33,15 +37,15 @@ const IDENTIFIER = createGlobalPattern(
 const SENTENCE_WORD = createWordPattern(`
   is, no, id, by, to, on, at, in, of, or, as, it, am, pm, via, for, ref, the, and, awb, ups, dhl, dpd,
   gls, tnt, [a-z]{4}`);
-const IDENTIFIER_HINT = /\d{3}/;
+const IDENTIFIER_HINT = /\d ?\d ?\d/;
+const LETTER_SPACED_RUN = /\b\w(?: \w\b){7,40}/;
 const MIN_LENGTH = { labelled: 8, unlabelled: 10 };
 const MAX_LENGTH = 40;
 const MAX_LINE_LENGTH = 400;
 
 function findIdentifiers(text: string): RegExpExecArray[] {
-  return text.length <= MAX_LINE_LENGTH && IDENTIFIER_HINT.test(text)
-    ? findMatches(text, IDENTIFIER)
-    : [];
+  if (text.length > MAX_LINE_LENGTH || !IDENTIFIER_HINT.test(text)) return [];
+  return findMatches(text.replace(LETTER_SPACED_RUN, normalizeTrackingNumber), IDENTIFIER);
 }
 
 /** A later group of digits alone is the end of a longer number. */
@@ -90,10 +94,11 @@ function findLabelledNumber(
   document: ScreenDocument,
   carriers: CarrierName[],
 ): TrackingMatch | null {
-  const parseValue = (text: string): TrackingMatch | null => {
+  const parseValue = (text: string, line: TextLine): TrackingMatch | null => {
     const [value] = text.split(OTHER_LABEL, 1);
+    const wrappedValue = value + (findLineBelow(document, line)?.text ?? '');
     return (
-      findValidNumber([value], carriers) ??
+      findValidNumber([value, wrappedValue], carriers) ??
       findKnownFormats(value, carriers)[0] ??
       findUnknownFormat(value, MIN_LENGTH.labelled)
     );

@@ -2,7 +2,12 @@ import type { Money } from '@/domain/money';
 import { findLineAbove } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { getLocaleCurrency } from '@/extraction/parsers/currency-table';
-import { findMoneyMatches, joinMinorUnits, parseAmount } from '@/extraction/parsers/money-parser';
+import { getLocaleRegion } from '@/extraction/parsers/locale-region';
+import {
+  findMoneyMatches,
+  normalizePriceTag,
+  parseAmount,
+} from '@/extraction/parsers/money-parser';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 /**
@@ -20,15 +25,15 @@ export interface PriceCandidate {
 }
 
 const CURRENT_LABEL = createWordPattern(`
-  now, now only, (?:sale|our|your|deal|offer|special|current|final|selling) price, buy it now,
+  now, now only, (?:sale|discount|our|your|deal|offer|special|current|final|selling) price, buy it now,
   (?:down|reduced|dropped) to`);
 const FORMER_LABEL = createWordPattern(`
   was, r\\.?r\\.?p, m\\.?r\\.?p, msrp, list, reg, regular(?:ly)?, orig, original(?:ly)?, typical,
   compared? (?:at|to), comp\\.? value, previous(?:ly)?, usual(?:ly)?, normal(?:ly)?, retail,
   (?:down|reduced) from, instead of, don't pay, before, old, worth`);
 const UNRELATED_LABEL = createWordPattern(`
-  save, savings?, saved, discount, coupon, voucher, cashback, credit, gift card, rebate, earn, extra,
-  shipping, delivery, postage, p&p, fees?, tax, deposit, over, above, under, spend, orders? of,
+  save, savings?, saved, discount, coupon, voucher, cashback, credit, gift card, rebate, earn, get, extra,
+  shipping, delivery, postage, p&p, fees?, (?<!cl\\.? )tax, deposit, over, above, under, spend, orders? of,
   up ?to, plan, warranty, protection, insurance, installation, assembly, trade-in, used`);
 const RATE_LABEL = createWordPattern(
   '(?:payments|instal?lments) of, emi, as low as, \\d{1,2} ?x, pay in \\d',
@@ -41,12 +46,13 @@ const RATE_UNIT = createWordPattern(`
   ounce, count, ct, sheet, wash`);
 const LABEL_FILLER =
   /(?: (?:price|cost|charge|of|from|at|starts|starting|is|an|only)){0,3}[\s.:(]{0,3}$/;
+const UNRELATED_AFTER = composePattern`^(?: ${UNRELATED_SUFFIX}(?! (?:incl|free|calc))|\+ orders)`;
 
 const ROLE_RULES: { role: PriceRole; before: RegExp; after: RegExp }[] = [
   {
     role: 'unrelated',
     before: composePattern`${UNRELATED_LABEL}${LABEL_FILLER}|^[-+] ?$`,
-    after: composePattern`^(?: ${UNRELATED_SUFFIX}(?! (?:incl|free|calc))|\+ orders)`,
+    after: UNRELATED_AFTER,
   },
   {
     role: 'rate',
@@ -64,9 +70,11 @@ const CURRENT_LABEL_BEFORE = composePattern`${CURRENT_LABEL}${LABEL_FILLER}`;
 const UNMARKED_PRICES = [
   /^price:? ?[^\w\s]?(\d[\d.,]{0,11})$/i,
   /^[^\w\s+-]?(\d[\d,]{0,8}[.,]\d{2})$/,
-  /^(?:[%?] ?|(?=\d{1,2},\d))(\d[\d,]{1,8})(?:$| m\.?r\.?p| [%?(]?\d)/i,
+  /^(\d{1,2}(?:,\d{2,3}){1,2})$/,
 ];
-const RECOMMENDATION_HEADING = createWordPattern(`
+/** Latin-script recognisers lack "₹" and return a similar glyph. */
+const MISREAD_RUPEE_SIGN = /(?<=^| )[x%?¥=](?=\d[\d,]{2})/gi;
+export const RECOMMENDATION_HEADING = createWordPattern(`
   (?:may|might) also like, also (?:bought|viewed), bought together, you might like, pairs well,
   (?:similar|related|recommended) (?:items|products), complete the look`);
 const MAX_CONTEXT_LENGTH = 40;
@@ -92,7 +100,8 @@ function findUnmarkedPrice(line: TextLine, locale: string): PriceCandidate[] {
 }
 
 function findLinePrices(document: ScreenDocument, line: TextLine): PriceCandidate[] {
-  const text = joinMinorUnits(line.text);
+  const isIndian = getLocaleRegion(document.input.locale) === 'IN';
+  const text = normalizePriceTag(isIndian ? line.text.replace(MISREAD_RUPEE_SIGN, '₹') : line.text);
   const matches = findMoneyMatches(text, document.input.locale);
   if (matches.length === 0) return findUnmarkedPrice(line, document.input.locale);
   return matches.map(({ money, startIndex, endIndex, isAmbiguous }) => {
@@ -100,11 +109,14 @@ function findLinePrices(document: ScreenDocument, line: TextLine): PriceCandidat
       text.substring(startIndex - MAX_CONTEXT_LENGTH, startIndex) ||
       findDetachedLabel(document, line);
     const textAfter = text.slice(endIndex, endIndex + MAX_CONTEXT_LENGTH);
+    if (CURRENT_LABEL_BEFORE.test(textBefore) && !UNRELATED_AFTER.test(textAfter)) {
+      return { money, role: 'current', isLabelledCurrent: true, line };
+    }
     const rule = ROLE_RULES.find(
       ({ before, after }) => before.test(textBefore) || after.test(textAfter),
     );
     const role = rule?.role ?? (isAmbiguous ? 'doubtful' : 'current');
-    return { money, role, isLabelledCurrent: CURRENT_LABEL_BEFORE.test(textBefore), line };
+    return { money, role, isLabelledCurrent: false, line };
   });
 }
 

@@ -18,6 +18,9 @@ const PREPARATION = createWordPattern(
   'and, or, for, to, into, plus, chopped, sliced, diced, drained, pieces, optional',
 );
 const TRAILING_PHRASE = composePattern`^(?:\(|${PREPARATION}|\w{3,}ed$)`;
+const QUANTITY_AFTER_COMMA = /, \d/;
+/** Recognition reads "250g" as "2509", which no recipe has as a count. */
+const MISREAD_GRAMS = /^(\d{1,3}[05])9 (?!g\b|ml\b|grams)/i;
 
 export function readIngredients(sectionLines: TextLine[]): string[] {
   const lines = removeSubheadings(sectionLines);
@@ -33,5 +36,9 @@ export function readIngredients(sectionLines: TextLine[]): string[] {
       ? TRAILING_PHRASE.test(line.text)
       : getLineSpacing(previous, line) < itemSpacing;
   };
-  return formatItems(groupItems(lines, isContinuation), BULLET);
+  const items = formatItems(groupItems(lines, isContinuation), BULLET);
+  const isInlineList = items.length === 1 && QUANTITY_AFTER_COMMA.test(items[0]);
+  return (isInlineList ? items[0].split(', ') : items).map((item) =>
+    item.replace(MISREAD_GRAMS, '$1g '),
+  );
 }

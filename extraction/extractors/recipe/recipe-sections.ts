@@ -11,6 +11,7 @@ import {
 } from '@/extraction/extractors/recipe/recipe-vocabulary';
 import { getWidth } from '@/extraction/layout/box';
 import { parseAddressBar } from '@/extraction/layout/page-link';
+import { joinText } from '@/extraction/layout/rows';
 import type { ScreenDocument, TextLine, TextRow } from '@/extraction/layout/screen-document';
 import { countWords } from '@/extraction/layout/word-count';
 import { composePattern } from '@/extraction/parsers/pattern';
@@ -22,6 +23,7 @@ export interface RecipeSections {
 }
 
 const ADVERTISEMENT = /^(?:advertisement|sponsored|ad)$/i;
+const INLINE_HEADING = /^(ingredients|method|directions|instructions): (.{8,})$/i;
 const EXPLICIT_STEP = /^step ?\d/i;
 const INSTRUCTION = composePattern`^(?:(?:in an?|meanwhile|first|then|once|when|using)\b|(?!brown )${COOKING_VERB} (?!of\b))`;
 const MIN_INSTRUCTION_WORD_COUNT = 4;
@@ -30,13 +32,13 @@ function isHeading(row: TextRow, heading: RegExp): boolean {
   return row.lines.some(({ text }) => heading.test(text) && !text.endsWith('.'));
 }
 
-/** "Ingredients" beside "Method" is a tab bar, which does not tell which list is shown. */
-function isTabBar(row: TextRow): boolean {
+function hasBothHeadings(row: TextRow): boolean {
   return isHeading(row, INGREDIENTS_HEADING) && isHeading(row, STEPS_HEADING);
 }
 
 function isContent(row: TextRow, previousRow?: TextRow): boolean {
-  if (isTabBar(row) || ADVERTISEMENT.test(row.text)) return false;
+  // Both headings on one row are tabs, which do not tell which list is shown.
+  if (hasBothHeadings(row) || ADVERTISEMENT.test(row.text)) return false;
   if (isHeading(row, INGREDIENTS_HEADING) || isHeading(row, STEPS_HEADING)) return true;
   const isAdvertised =
     ADVERTISEMENT.test(previousRow?.text ?? '') && !isListItem(row) && !isInstruction(row);
@@ -59,6 +61,29 @@ function mergeCells({ text, lines }: TextRow): TextLine {
     getWidth(line) > getWidth(widest) ? line : widest,
   );
   return { ...widestLine, text, left: lines[0].left, right: lines[lines.length - 1].right };
+}
+
+/** Puts the ingredients above the steps when a wide page prints them side by side. */
+function stackColumns(rows: TextRow[]): TextRow[] {
+  const headingsIndex = rows.findIndex(hasBothHeadings);
+  if (headingsIndex === -1) return rows;
+  const [leftHeading, rightHeading] = rows[headingsIndex].lines;
+  const isInRightColumn = ({ left }: TextLine): boolean =>
+    left > (leftHeading.right + rightHeading.left) / 2;
+  const selectColumn = (isRight: boolean): TextRow[] =>
+    rows
+      .slice(headingsIndex)
+      .map(({ lines }) => lines.filter((line) => isInRightColumn(line) === isRight))
+      .filter((lines) => lines.length > 0)
+      .map((lines) => ({ text: joinText(lines, ' '), lines }));
+  const rightColumn = selectColumn(true);
+  return rightColumn.some(isInstruction) ? [...selectColumn(false), ...rightColumn] : rows;
+}
+
+/** Splits "Method: Mash the beans." into a heading and its first line. */
+function splitInlineHeading(row: TextRow): TextRow[] {
+  const parts = INLINE_HEADING.exec(row.text)?.slice(1);
+  return parts?.map((text) => ({ text, lines: [{ ...mergeCells(row), text }] })) ?? [row];
 }
 
 function takeUntil(rows: TextRow[], isEnd: (row: TextRow) => boolean): TextRow[] {
@@ -95,7 +120,9 @@ function readSection(rows: TextRow[], startIndex: number): TextLine[] {
 }
 
 export function findRecipeSections(document: ScreenDocument): RecipeSections {
-  const rows = document.rows.filter((row, index) => isContent(row, document.rows[index - 1]));
+  const rows = stackColumns(document.rows)
+    .flatMap(splitInlineHeading)
+    .filter((row, index, allRows) => isContent(row, allRows[index - 1]));
   const ingredientsStart = findIngredientsStart(rows);
   const stepsStart = findStepsStart(rows, ingredientsStart);
   return {

@@ -13,7 +13,7 @@ export const MEASURED_INGREDIENT = composePattern`^\W{0,3}[\d¼-¾⅐-⅞][\d¼-
 
 export const COOKING_VERB = createWordPattern(`
   add, arrange, bake, beat, blend, blitz, boil, bring, brown, brush, chill, chop, coat, combine, cook, cover,
-  cut, dice, divide, drain, drizzle, flip, fold, fry, garnish, grate, grease, grill, grind, heat, knead,
+  cut, dice, divide, drain, drizzle, enjoy, flip, fold, fry, garnish, grate, grease, grill, grind, heat, knead,
   marinate, mash, melt, mix, peel, place, pour, preheat, put, reduce, remove, rinse, roast, roll, rub, saute,
   scatter, sear, season, serve, shake, sift, simmer, slice, soak, soften, spread, sprinkle, stir, strain, tip,
   toast, toss, transfer, wash, whisk`);

@@ -11,8 +11,15 @@ import {
   SENTENCE_END,
   type ContinuationTest,
 } from '@/extraction/extractors/recipe/list-items';
-import { BULLET, STEP_NUMBER } from '@/extraction/extractors/recipe/recipe-vocabulary';
+import {
+  BULLET,
+  COOKING_VERB,
+  STEP_NUMBER,
+} from '@/extraction/extractors/recipe/recipe-vocabulary';
 import type { TextLine } from '@/extraction/layout/screen-document';
+import { countWords } from '@/extraction/layout/word-count';
+
+const MIN_STEP_WORD_COUNT = 4;
 
 /** Returns the lines whose numbers count upwards, which excludes a wrapped "5 minutes". */
 function findNumberedLines(lines: TextLine[]): Set<TextLine> {
@@ -47,6 +54,11 @@ function readNumberedSteps(lines: TextLine[], numberedLines: Set<TextLine>): str
   return formatItems(items, STEP_NUMBER);
 }
 
+/** False for a name, a reply or a button below the last step. */
+function isStepText(text: string): boolean {
+  return text.endsWith('.') || countWords(text) >= MIN_STEP_WORD_COUNT || COOKING_VERB.test(text);
+}
+
 function readUnnumberedSteps(lines: TextLine[]): string[] {
   const hasBullets = isBulleted(lines);
   const itemSpacing = findItemSpacing(lines) ?? Infinity;
@@ -58,7 +70,7 @@ function readUnnumberedSteps(lines: TextLine[]): string[] {
       return itemSpacing !== Infinity && isFullLine(previous, line);
     return isUnfinished(previous, line);
   };
-  return formatItems(groupItems(lines, isContinuation), BULLET);
+  return formatItems(groupItems(lines, isContinuation), BULLET).filter(isStepText);
 }
 
 export function readSteps(sectionLines: TextLine[]): string[] {

@@ -1,0 +1,37 @@
+import { findAddress } from '@/extraction/parsers/address-parser';
+
+describe('findAddress', () => {
+  it.each([
+    '310 W 4th St, Tulsa, OK 74103',
+    '9 Heron Way Suite 210, Boise, ID 83702',
+    'Flat 2, 18 Weavers Close, Leeds LS6 2QT',
+    '4 Kingsway, London WC2B 6AN',
+    '2/71 Marine Pde, Coogee NSW 2034',
+    'Plot 14, Sector 29, Gurugram, Haryana 122001',
+    '8 Rue des Lilas, 69003 Lyon',
+    'Lindenweg 4, 50667 Köln',
+  ])('reads %j whole', (address) => {
+    expect(findAddress(['Corner Shop', address, 'Share'])).toBe(address);
+  });
+
+  it('joins the lines up to the postcode', () => {
+    expect(findAddress(['18 Mill Lane', 'Otley', 'LS21 1AA', 'Parking nearby'])).toBe(
+      '18 Mill Lane, Otley, LS21 1AA',
+    );
+  });
+
+  it.each([
+    ['we are at 18 mill lane if you want to come', '18 mill lane'],
+    ['Cafe · 310 Oak St · Open now', '310 Oak St'],
+    ['Address: 310 Oak St, Tulsa, OK 74103 (918) 555-0142', '310 Oak St, Tulsa, OK 74103'],
+  ])('cuts the address out of %j', (line, expected) => {
+    expect(findAddress([line])).toBe(expected);
+  });
+
+  it.each(['5 min drive', '2 for the road', '3 easy steps to close your account', 'Order 482913'])(
+    'finds no address in %j',
+    (line) => {
+      expect(findAddress([line])).toBeNull();
+    },
+  );
+});

@@ -1,0 +1,90 @@
+import { parseOpeningHours } from '@/extraction/parsers/opening-hours-parser';
+
+const listDays = (text: string) => parseOpeningHours(text).intervals.map(({ day }) => day);
+const listIntervals = (text: string) =>
+  parseOpeningHours(text).intervals.map(({ day, open, close }) => `${day} ${open}-${close}`);
+
+describe('parseOpeningHours', () => {
+  it.each([
+    ['Tue-Thu 10-6', [2, 3, 4]],
+    ['SATURDAY THROUGH MONDAY 10-6', [0, 1, 6]],
+    ['Mon., Weds., and Fri.: 10-6', [1, 3, 5]],
+    ['M-W, F 10-6', [1, 2, 3, 5]],
+    ['Tu 10-6', [2]],
+    ['Weekends & public holidays 10-6', [0, 6]],
+    ['10am-6pm, 7 days a week', [0, 1, 2, 3, 4, 5, 6]],
+    ['Daily 10-6, closed Mondays', [0, 2, 3, 4, 5, 6]],
+    ['Daily except Tuesday 10am-6pm', [0, 1, 3, 4, 5, 6]],
+    ['Mon-Wed 10-6\nTue closed', [1, 3]],
+    ['Closed Mon, Tue-Thu 10am-6pm', [2, 3, 4]],
+    ['Mon closed Tue 10-6', [2]],
+    ['Sun-Sat 10-6', [0, 1, 2, 3, 4, 5, 6]],
+    ['24/7', [0, 1, 2, 3, 4, 5, 6]],
+  ])('reads the days of %j', (text, expectedDays) => {
+    expect(listDays(text)).toEqual(expectedDays);
+  });
+
+  it.each([
+    ['8.30 a.m. to 4 p.m.', '08:30-16:00'],
+    ['7a-3p', '07:00-15:00'],
+    ['0730-1600', '07:30-16:00'],
+    ['7:30am 4:00pm', '07:30-16:00'],
+    ['between 8am and 4pm', '08:00-16:00'],
+    ['08:00:00-16:00:00', '08:00-16:00'],
+    ['9h-18h', '09:00-18:00'],
+    ['6-11 pm', '18:00-23:00'],
+    ['11-3 pm', '11:00-15:00'],
+    ['10-4', '10:00-16:00'],
+    ['5-11', '17:00-23:00'],
+    ['9-10', '09:00-22:00'],
+    ['12:00-21:00', '12:00-21:00'],
+    ['5:30-22:00', '05:30-22:00'],
+    ['10:00-24:00', '10:00-00:00'],
+    ['6pm-2am', '18:00-02:00'],
+    ['18:00-2:00', '18:00-02:00'],
+    ['12 noon till midnight', '12:00-00:00'],
+    ['open 24 hours', '00:00-00:00'],
+  ])('reads the times %j', (text, expectedTimes) => {
+    expect(listIntervals(`Monday ${text}`)).toEqual([`1 ${expectedTimes}`]);
+  });
+
+  it.each([
+    'Mon 12-3pm & 6-10pm',
+    'Mon 12-3pm/6-10pm',
+    'Monday\n12-3pm\n6-10pm',
+    'Mon lunch 12-3pm, dinner 6-10pm',
+    'Lunch\nMon 12-3pm\nDinner\nMon 6-10pm',
+  ])('reads both shifts of %j', (text) => {
+    expect(listIntervals(text)).toEqual(['1 12:00-15:00', '1 18:00-22:00']);
+  });
+
+  it.each(['9am-5pm Fri, 10am-2pm Sat', '9am-5pm\nFriday\n10am-2pm\nSaturday'])(
+    'reads times that precede their days in %j',
+    (text) => {
+      expect(listIntervals(text)).toEqual(['5 09:00-17:00', '6 10:00-14:00']);
+    },
+  );
+
+  it('lets a single day override a range of days', () => {
+    expect(listIntervals('Thu 9-8\nThu-Fri 9-5')).toEqual(['4 09:00-20:00', '5 09:00-17:00']);
+  });
+
+  it('ignores a happy hour', () => {
+    expect(listIntervals('Happy hour Fri 4-6pm\nFri 3-11pm')).toEqual(['5 15:00-23:00']);
+  });
+
+  it('reports that it assumed every day for times without days', () => {
+    expect(parseOpeningHours('Hours: 9am-5pm').isEveryDayAssumed).toBe(true);
+  });
+
+  it.each([
+    'Sat 23-25 July',
+    'Mon 555-0142',
+    'Friday $20-30',
+    'Sunday\n12-14 Mill Lane',
+    'Sunday, 14 November 6:10 am - 6:58 am',
+    'Mon 25:00-31:00',
+  ])('finds no hours in %j', (text) => {
+    expect(listIntervals(text)).toEqual([]);
+  });
+});
