@@ -132,7 +132,8 @@ function readDiscountCode(document: ScreenDocument): CodeDetails {
   const printedCode = findLabelledCode(document) ?? findUnlabelledCode(document);
   const amount = AMOUNT.exec(document.text)?.[0].replace(/\D/g, '');
   const correction = printedCode && amount ? suggestCodeCorrection(printedCode, amount) : null;
-  const isMerchant = ({ text }: Paragraph): boolean =>
+  const isMerchant = ({ text, lines }: Paragraph): boolean =>
+    !AMOUNT.test(document.rows[lines[0].rowIndex].text) &&
     text !== printedCode &&
     countWords(text) <= MAX_MERCHANT_WORD_COUNT &&
     !NON_MERCHANT_TEXT.test(text) &&

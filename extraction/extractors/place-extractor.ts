@@ -9,7 +9,7 @@ import {
 } from '@/extraction/extractor';
 import { BYLINE } from '@/extraction/extractors/article-extractor';
 import { isMenu, MENU_HEADING } from '@/extraction/extractors/place/menu';
-import { findLabelledValue } from '@/extraction/layout/labelled-value';
+import { findLabelledValue, findLineAbove } from '@/extraction/layout/labelled-value';
 import { findDocumentLinks } from '@/extraction/layout/page-link';
 import { joinText } from '@/extraction/layout/rows';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
@@ -71,13 +71,13 @@ const WEIGHTS = {
   calendarDate: -20,
 };
 const MAX_LISTING_KEYWORD_COUNT = 4;
+const MIN_HEADING_HEIGHT = 1.2;
 const MIN_RESULT_COUNT = 3;
-const MIN_MENU_ITEM_COUNT = 3;
 
 const PAGE_HEADING = createWordPattern(`
   hours, address, (?:our )?locations?, contact, closed, open, directions, (?:find|visit|about) us,
   liked by, when we, plan your visit, (?:restaurant|place|store|business) (?:details?|info)`);
-const NON_NAME_TEXT = composePattern`${MENU_HEADING}|${OPENING_STATUS}|^${PAGE_HEADING}|\d ?[ap]m\b|\d:\d\d`;
+const NON_NAME_TEXT = composePattern`${MENU_HEADING}|${OPENING_STATUS}|^${PAGE_HEADING}|\d ?[ap]m\b|\d:\d\d|\?$`;
 const NAME_BEFORE_ADDRESS =
   /(?:^|called |try )(?!it's)((?:[\w'&]+ ){0,2}[\w'&]+)(?:,| -| at| on) $/i;
 const NAME_AFFIX = /^(?:visit|welcome to) | (?:- )?menu$/i;
@@ -135,26 +135,28 @@ function scorePlace(document: ScreenDocument): number {
   return Math.min(score, SCORES.certain);
 }
 
-/** Reads "Kinka" from "Kinka, 218 Bedford Ave" in a chat, which has no heading. */
+/** Reads "Kinka" from "Kinka, 218 Bedford Ave", or in a chat from the line above the address. */
 function findNameBeforeAddress(document: ScreenDocument, address: string | null): string | null {
   if (address === null) return null;
-  const message = document.messages.find(({ paragraph }) => paragraph.text.includes(address));
-  return NAME_BEFORE_ADDRESS.exec(message?.paragraph.text.split(address, 1)[0] ?? '')?.[1] ?? null;
+  const line = document.lines.find(({ text }) => text.includes(address));
+  if (line === undefined) return null;
+  const [textBefore] = line.text.split(address, 1);
+  if (textBefore !== '') return NAME_BEFORE_ADDRESS.exec(textBefore)?.[1] ?? null;
+  return document.messages.length > 0 ? (findLineAbove(document, line)?.text ?? null) : null;
 }
 
 function findPlaceName(document: ScreenDocument, address: string | null): string | null {
   const isName = ({ text }: Paragraph): boolean =>
     !NON_NAME_TEXT.test(text) && !address?.includes(text);
-  const labelledName = findLabelledValue(document, {
-    label: /^name(?::|$)/i,
-    parseValue: (text) => text,
-  });
-  return (
-    labelledName ??
+  const name =
+    findLabelledValue(document, { label: /^name(?::|$)/i, parseValue: (text) => text }) ??
+    findTitle(
+      document,
+      (paragraph) => paragraph.relativeHeight >= MIN_HEADING_HEIGHT && isName(paragraph),
+    ) ??
     findNameBeforeAddress(document, address) ??
-    findTitle(document, isName)?.replace(NAME_AFFIX, '') ??
-    null
-  );
+    findTitle(document, isName);
+  return name?.replace(NAME_AFFIX, '') ?? null;
 }
 
 function extractPlace(document: ScreenDocument): ExtractedDraft[] {

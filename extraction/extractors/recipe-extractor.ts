@@ -33,7 +33,13 @@ const EVIDENCE = {
 };
 const SUMMARY = createWordPattern(`
   jump to recipe, step \\d+ of, (?:prep|cook)(?:aration|ing)? time, (?:prep|cook|serves|servings):? \\d+, \\d+ ?servings`);
-const NON_TITLE_PATTERNS = [INGREDIENTS_HEADING, STEPS_HEADING, CLOSING_HEADING, INTERFACE_TEXT];
+const NON_TITLE_PATTERNS = [
+  INGREDIENTS_HEADING,
+  STEPS_HEADING,
+  CLOSING_HEADING,
+  INTERFACE_TEXT,
+  /\.$/,
+];
 
 function weighEvidence(name: keyof typeof EVIDENCE, count: number): number {
   return EVIDENCE[name].weight * Math.min(count, EVIDENCE[name].limit);

@@ -114,7 +114,6 @@ function resolveDay(day: number, rules: Rule[]): OpeningInterval[] {
 
 /** Reads weekly hours from text that has one row of the screen on each line. */
 export function parseOpeningHours(text: string): OpeningHours {
-  if (text.search(RANGE_PATTERN) === -1) return { intervals: [], isEveryDayAssumed: false };
   const rewrittenText = REWRITES.reduce(
     (result, { pattern, replacement }) => result.replace(pattern, replacement),
     text.toLowerCase(),

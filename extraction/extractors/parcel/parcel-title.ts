@@ -17,7 +17,7 @@ const SENDER_LABEL = /^(?:sender|shipper|seller|sold by|retailer|merchant)\b|^fr
 const ITEM_DETAILS = /^(?:qty|quantity|size|colou?r)\b|\b(?:qty|quantity):? ?\d/i;
 const STATUS_TEXT = createWordPattern(`
   parcels?, packages?, orders?, ship\\w*, deliver\\w*, track\\w*, arriv\\w*, dispatched, transit, way,
-  expected, estimated, carrier, courier, status, updates?, details, label, thanks?, hi, hello, dear, to,
+  expected, estimated, carrier, courier, status, updates?, details, label, id, number, thanks?, hi, hello, dear, to,
   your?, we, today, tomorrow, yesterday, facility, depot, history, picked, collect\\w*, departed, \\w*\\d{4}\\w*`);
 const MAX_NAME_WORD_COUNT = 6;
 /** Below this offset, in image widths, a name without a label is usually a depot or a button. */

@@ -40,7 +40,8 @@ export const CLOSING_HEADING = composePattern`^\W{0,4}${CLOSING_TITLE}${HEADING_
 const CONTROL = createWordPattern(`
   add (?:all )?(?:\\w+ )?to (?:\\w+ ){0,2}(?:list|cart|basket|plan), cook mode, prevent your screen,
   keep (?:the )?screen, jump to, start cooking, 1x ?2x, us customary, (?:view|see) all, add a comment,
-  (?:save|print|pin|rate|share)(?: this)? recipe, original recipe, i made (?:it|this)`);
+  (?:save|print|pin|rate|share)(?: this)? recipe, original recipe, i made (?:it|this),
+  did you make, tried this recipe`);
 const CONTROL_LABEL = createWordPattern(
   'save, print, pin, rate, share, metric, imperial, us, next, back, previous, more, reply, \\dx',
 );
