@@ -11,6 +11,11 @@ import {
   findUnlabelledCode,
   suggestCodeCorrection,
 } from '@/extraction/extractors/code/discount-code';
+import {
+  createDiscountTitle,
+  DISCOUNT_OFFER,
+  findOfferDigits,
+} from '@/extraction/extractors/code/discount-offer';
 import { findWifiCredentials } from '@/extraction/extractors/code/wifi-credentials';
 import { PLACED_ORDER } from '@/extraction/extractors/parcel-extractor';
 import { PURCHASE_BUTTON } from '@/extraction/extractors/product-extractor';
@@ -19,9 +24,9 @@ import {
   findLabelledDate,
   type DateField,
 } from '@/extraction/layout/labelled-date';
-import type { DateCandidate, Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
+import type { DateCandidate, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
-import { countKeywords, countWords } from '@/extraction/layout/word-count';
+import { countKeywords } from '@/extraction/layout/word-count';
 import { findLinks, getHostName } from '@/extraction/parsers/link-parser';
 import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
 
@@ -32,20 +37,14 @@ interface CodeDetails extends Pick<ExtractedDraft, 'title' | 'uncertainFields'> 
 const DISCOUNT_KEYWORDS = createWordSet(
   'code promocode coupon voucher promo discount off offer checkout gift',
 );
-const AMOUNT = /(?:[$£€₹]|\brs\.? ?)\d[\d,.]{0,7}|\b\d{1,3} ?[%€]/;
-const FREE_OFFER = createWordPattern(
-  'free (?:shipping|delivery), buy \\w+,? get \\w+ free, half price',
-);
-const OFFER = composePattern`${AMOUNT}\s(?:off|discount|cashback|credit|voucher|gift card|to spend)\b|\b\d{2,4} off\b|${FREE_OFFER}`;
-const SAVING = composePattern`\b(?:save|extra|take) (${AMOUNT})`;
 const EXPIRY_LABEL = createWordPattern(`
-  expir\\w+, exp, valid(?:ity)?, ends?, ending, until, till?, through, thru, (?:used?|redeem(?:ed)?|order|book)(?: it)? (?:by|before),
-  last day`);
+  expir\\w+, exp, valid(?:ity)?, ends?, ending, until, till?, through, thru,
+  (?:used?|redeem(?:ed)?|order|book)(?: it)? (?:by|before), last day`);
 const OTHER_DATE_LABEL = createWordPattern(
   'starts?, issued, sent, received, purchased, made before',
 );
 const OFFER_SIGNALS: Signal[] = [
-  { pattern: composePattern`${OFFER}|${SAVING}`, weight: 18 },
+  { pattern: DISCOUNT_OFFER, weight: 18 },
   {
     pattern: createWordPattern(`
       coupons?, vouchers?, promo(?:code)?, discount, offer, redeem, gift card, referral, reward,
@@ -72,11 +71,6 @@ const CODE_WEIGHTS = { labelled: 36, unlabelled: 22 };
 const BARCODE_KEYWORDS = createWordSet('qr scan barcode loyalty membership');
 /** Below `SCORES.plausible`, because tickets, parcels and products also carry barcodes. */
 const BARCODE_SCORES = { alone: 34, withKeyword: 42 };
-
-const NON_MERCHANT_TEXT = createWordPattern(`
-  off, codes?, coupons?, vouchers?, promo\\w*, offers?, sale, deals?, discount, free, save, valid, expir\\w+, your?,
-  now, copy, apply, redeem, terms, today, hi, hello, to, only, rewards?, \\w*\\d\\w*`);
-const MAX_MERCHANT_WORD_COUNT = 4;
 
 function scoreDiscount(document: ScreenDocument): number {
   if (countKeywords(document, DISCOUNT_KEYWORDS) === 0) return 0;
@@ -122,26 +116,12 @@ function readBarcode(document: ScreenDocument): CodeDetails | null {
   };
 }
 
-function findOffer(text: string): string | null {
-  const saving = SAVING.exec(text)?.[1];
-  const offer = saving === undefined ? OFFER.exec(text)?.[0] : `${saving} off`;
-  return offer === undefined ? null : offer[0].toUpperCase() + offer.slice(1).toLowerCase();
-}
-
 function readDiscountCode(document: ScreenDocument): CodeDetails {
   const printedCode = findLabelledCode(document) ?? findUnlabelledCode(document);
-  const amount = AMOUNT.exec(document.text)?.[0].replace(/\D/g, '');
+  const amount = findOfferDigits(document.text);
   const correction = printedCode && amount ? suggestCodeCorrection(printedCode, amount) : null;
-  const isMerchant = ({ text, lines }: Paragraph): boolean =>
-    !AMOUNT.test(document.rows[lines[0].rowIndex].text) &&
-    text !== printedCode &&
-    countWords(text) <= MAX_MERCHANT_WORD_COUNT &&
-    !NON_MERCHANT_TEXT.test(text) &&
-    !/[!?.,]$/.test(text);
-  const merchant = findTitle(document, isMerchant);
-  const offer = findOffer(document.text) ?? 'Discount';
   return {
-    title: merchant === null ? `${offer} code` : `${offer} from ${merchant}`,
+    title: createDiscountTitle(document, printedCode),
     fields: {
       codeType: 'discount',
       codeText: correction ?? printedCode ?? document.input.barcodes[0] ?? null,

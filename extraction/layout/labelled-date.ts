@@ -5,7 +5,7 @@ import type { DateCandidate, ScreenDocument } from '@/extraction/layout/screen-d
 
 const MAX_LABEL_LENGTH = 60;
 
-export interface DateLabels {
+interface DateLabels {
   label: RegExp;
   /** Labels of dates with another meaning. The label that is nearest to a date decides. */
   otherLabel: RegExp;

@@ -2,7 +2,7 @@ import { createMoney, getCurrencyExponent, type Money } from '@/domain/money';
 import { parseCurrencyMarker, type CurrencyMarker } from '@/extraction/parsers/currency-table';
 import { composePattern, createGlobalPattern, findMatches } from '@/extraction/parsers/pattern';
 
-export interface MoneyMatch {
+interface MoneyMatch {
   money: Money;
   /** The range of the amount together with its currency marker. */
   startIndex: number;

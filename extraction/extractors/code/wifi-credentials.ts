@@ -15,7 +15,7 @@ const NETWORK_LABELS = [
   composePattern`\b(?:ssid|network(?: name)?|(?:wi-?fi|hotspot) name)${LABEL_END}|^(?:ssid|network name) `,
   composePattern`(?:${NETWORK_NOUN}|^name)${LABEL_END}|^network `,
 ];
-const PASSWORD_LABEL = composePattern`${PASSWORD_NOUN}(?:${LABEL_END}|(?: again| please| pls)?\??$|(?= \S+$))`;
+const PASSWORD_LABEL = composePattern`${PASSWORD_NOUN}(?:${LABEL_END}|(?= \S+$))`;
 const PASSWORD_SENTENCE = composePattern`${PASSWORD_NOUN}(?: is\b|'s\b)|\b(?:using|with|use|enter) (?:the )?password\s`;
 const QUOTED_NETWORK_NAME = /\b(?:connect to|join|network) "([^"]{1,32})"/i;
 const NAME_AND_PASSWORD = /\bwi-?fi: ([^\n/:]{1,32}) \/ (\S{8,63})$/im;

@@ -2,7 +2,7 @@ import type { Money } from '@/domain/money';
 import type { PriceCandidate, PriceRole } from '@/extraction/extractors/product/price-candidates';
 import { getHorizontalOverlap } from '@/extraction/layout/box';
 
-export interface PriceSelection {
+interface PriceSelection {
   price: PriceCandidate;
   isUncertain: boolean;
   /** Other amounts that are about as prominent. */

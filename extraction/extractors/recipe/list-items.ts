@@ -1,6 +1,6 @@
 import { BULLET, SUBHEADING } from '@/extraction/extractors/recipe/recipe-vocabulary';
-import { getCenterY, getHeight, getWidth } from '@/extraction/layout/box';
-import { joinText } from '@/extraction/layout/rows';
+import { getCenterY, getHeight } from '@/extraction/layout/box';
+import { getCharacterWidth, joinText } from '@/extraction/layout/rows';
 import type { TextLine } from '@/extraction/layout/screen-document';
 import { composePattern } from '@/extraction/parsers/pattern';
 
@@ -12,6 +12,7 @@ const MAX_GAP_IN_LINE_HEIGHTS = 1.3;
 /** In image widths. A line wraps when its next word would end beyond this. */
 const MIN_WRAP_EDGE = 0.86;
 const MAX_INDENT = 0.01;
+const MAX_GLYPH_ASPECT = 0.7;
 const MIN_SUBHEADING_SIZE_RATIO = 1.1;
 
 export const SENTENCE_END = /[.!?][)"]?$/;
@@ -32,13 +33,14 @@ export function isAdjacent(previous: TextLine, line: TextLine): boolean {
   );
 }
 
-function getCharacterWidth(line: TextLine): number {
-  return getWidth(line) / line.text.length;
-}
-
 export function isFullLine(previous: TextLine, line: TextLine): boolean {
   const nextWordLength = line.text.split(' ', 1)[0].length + 1;
-  return previous.right + nextWordLength * getCharacterWidth(previous) > MIN_WRAP_EDGE;
+  // The gap between two cells inflates the character width of their row.
+  const characterWidth = Math.min(
+    getCharacterWidth(previous),
+    MAX_GLYPH_ASPECT * getHeight(previous),
+  );
+  return previous.right + nextWordLength * characterWidth > MIN_WRAP_EDGE;
 }
 
 export function isUnfinished(previous: TextLine, line: TextLine): boolean {

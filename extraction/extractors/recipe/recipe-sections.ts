@@ -17,7 +17,7 @@ import { countWords } from '@/extraction/layout/word-count';
 import { composePattern } from '@/extraction/parsers/pattern';
 
 /** Each item stands for a whole row, so a quantity or a number in its own cell is included. */
-export interface RecipeSections {
+interface RecipeSections {
   ingredientLines: TextLine[];
   stepLines: TextLine[];
 }
