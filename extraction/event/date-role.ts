@@ -22,24 +22,29 @@ const CLAUSE_BREAK = /,| - |[·•|]|\b(?:but|so)\b/i;
 
 const DEADLINE = createWordPattern(`
   (?:rsvp|r\\.s\\.v\\.p|reply|respond|regist\\w+|book|order|pay|apply|enter|sign up|know|confirm|submit)\\b.{0,30} (?:by|before|until),
-  (?:cancel|refund|change|resched)\\w*\\b.{0,40} (?:by|before|until|after), deadline, due, expir\\w+, valid, early bird.{0,20}, rain date, pick-? ?up, (?:be|are|is) available,
-  deliver(?:y|ed), get it,
-  (?:on|pre)-? ?sales?(?: \\w+)?, (?:sales?|offers?|entries|registrations?|bookings?) (?:ends?|closes?|starts?)`);
+  (?:cancel|refund|change|resched)\\w*\\b.{0,40} (?:by|before|until|after), deadline, due,
+  expir\\w+, valid, early bird.{0,20}, rain date, pick-? ?up, (?:be|are|is) available,
+  deliver(?:y|ed), get it, (?:on|pre)-? ?sales?(?: \\w+)?,
+  (?:sales?|offers?|entries|registrations?|bookings?) (?:ends?|closes?|starts?)`);
 const RECORD_DATE = createWordPattern(`
-  (?:order|purchase|booking|issue|payment|transaction|invoice) (?:date|time|date (?:&|and) time), (?:order )?placed, ordered,
-  purchased, issued, paid, posted, published, (?:next|last) \\w*(?:update|sync|backup|payment).{0,20}, updated, edited, modified,
-  created, sent, received, printed, joined, since, born, dob, date of birth, as of, last seen`);
+  (?:order|purchase|booking|issue|payment|transaction|invoice) (?:date|time|date (?:&|and) time),
+  (?:order )?placed, ordered, purchased, issued, paid, posted, published,
+  (?:next|last) \\w*(?:update|sync|backup|payment).{0,20}, updated, edited, modified, created,
+  sent, received, printed, joined, since, born, dob, date of birth, as of, last seen`);
 const OPENING_TIME = createWordPattern(`
-  (?:opening|office|business) hours, box office.{0,12}, open (?:until|till?|daily), (?:are|we're) open, clos(?:es?|ed|ing), shuts?, last entry, curfew, sunrise, sunset`);
+  (?:opening|office|business) hours, box office.{0,12}, open (?:until|till?|daily),
+  (?:are|we're) open, clos(?:es?|ed|ing), shuts?, reopens?, last entry, curfew, sunrise, sunset`);
 const FORMER_TIME = createWordPattern(`
-  instead of, rather than, not, originally(?: \\w+)?, previously, (?:previous|original|old) \\w+, was(?: scheduled)?,
-  (?:mov|chang|reschedul|push|switch|postpon|shift)\\w+ (?:\\w+ ){0,3}from`);
+  instead of, rather than, not, originally(?: \\w+)?, previously, (?:previous|original|old) \\w+,
+  was(?: scheduled)?, (?:mov|chang|reschedul|push|switch|postpon|shift)\\w+ (?:\\w+ ){0,3}from`);
 const ARRIVAL = createWordPattern(`
-  (?:doors?|gates?|check-? ?in|registration)(?: opens?| starts?| begins?)?, arriv\\w+, entry, reporting, get there, be there`);
+  (?:doors?|gates?|check-? ?in|registration)(?: opens?| starts?| begins?)?, arriv\\w+, entry,
+  reporting, get there, be there`);
 const END = createWordPattern('ends?, ending, finish\\w*, until, till?, carriages');
 const START = createWordPattern(`
-  starts?, starting, begins?, show, showtime, kick[ -]?off, tip[ -]?off, first pitch, curtain, on stage, ceremony, when, date, time,
-  now, new \\w+, (?:moved|rescheduled|changed|postponed) (?:to|until), scheduled`);
+  starts?, starting, begins?, show, showtime, kick[ -]?off, tip[ -]?off, first pitch, curtain,
+  on stage, ceremony, when, date, time, now, new \\w+,
+  (?:moved|rescheduled|changed|postponed) (?:to|until), scheduled`);
 const LABEL_END =
   /(?: (?:date|time|is))?[ :.-]*(?:\b(?:on|at|by|from|for|around|about|approx\w*)[ :.]*|@ ?)?$/;
 

@@ -1,13 +1,16 @@
 import { createDateValue } from '@/domain/date-value';
 import type { DateMention } from '@/extraction/event/date-role';
 import type { EventPlan } from '@/extraction/event/event-plan';
-import { AGREEMENT, getMentionIntent } from '@/extraction/event/mention-intent';
+import {
+  CONVERSATION_SIGNALS,
+  EVENT_LISTING,
+  PAGE_SIGNALS,
+} from '@/extraction/event/event-signals';
+import { getMentionIntent } from '@/extraction/event/mention-intent';
 import { filterPageMentions } from '@/extraction/event/page-plan';
-import { ACTIVITY, CASUAL_ACTIVITY, ONLINE_VENUE, VENUE_TYPE } from '@/extraction/event/vocabulary';
-import { SCORES, sumSignalWeights, type Signal } from '@/extraction/extractor';
+import { SCORES, sumSignalWeights } from '@/extraction/extractor';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 const MAX_SCORE = SCORES.certain - 10;
 const MIN_PROSE_LINE_COUNT = 4;
@@ -24,70 +27,6 @@ const PAGE_WEIGHTS = {
   insideProse: -10,
 };
 const CONVERSATION_WEIGHTS = { day: 10, time: 10, dayAndTime: 12, proposal: 6 };
-
-const BOOKING = createWordPattern(`
-  reservations?, (?<!rights )reserved?, appointments?, appt, table for, party of, rsvp, invit(?:ed|es?|ation), save the date, booked, booking, registered`);
-const TICKETING = createWordPattern(
-  'tickets?, admit, admission, doors, box office, line-?up, kick[ -]?off, showtime, matinee, screen \\d+, row [a-z\\d]{1,2}',
-);
-const EVENT_PAGE = createWordPattern(`
-  events?, add to calendar, hosted by, organi[sz]e[rd], attend\\w*, invitees, guests, going, interested, register, join us, all[ -]day,
-  venue, speakers?, talks?, keynote, session, presents, live (?:music|at|in), free entry, dress code, all welcome, agenda, celebrat\\w+`);
-const DELIVERY = createWordPattern(
-  'parcel, package, shipment, tracking, courier, out for delivery, (?:be|was|been) delivered, shipped, dispatched',
-);
-const BILLING = createWordPattern(
-  'balance, statement, debited, credited, (?:bill|payment|amount) (?:is )?due, renews?, verification code, otp, transaction',
-);
-
-const COMMON_SIGNALS: readonly Signal[] = [
-  { pattern: BOOKING, weight: 20 },
-  { pattern: TICKETING, weight: 16 },
-  { pattern: ACTIVITY, weight: 12 },
-  { pattern: EVENT_PAGE, weight: 12 },
-  { pattern: DELIVERY, weight: -20 },
-  { pattern: BILLING, weight: -16 },
-];
-const PAGE_SIGNALS: readonly Signal[] = [
-  ...COMMON_SIGNALS,
-  {
-    pattern: createWordPattern(
-      'flights?, boarding, airlines?, depart(?:s|ure), platform \\d+, passengers?, coach [a-z], \\d nights',
-    ),
-    weight: -20,
-  },
-  {
-    pattern: createWordPattern(
-      'add to (?:cart|basket|bag), in stock, coupon, at checkout, open now, \\d+ reviews, min read',
-    ),
-    weight: -16,
-  },
-  { pattern: composePattern`${VENUE_TYPE}|${ONLINE_VENUE}|\b(?:location|where)\b`, weight: 8 },
-  {
-    pattern: createWordPattern('humidity, forecast, feels like, uv index, precipitation, cloudy'),
-    weight: -30,
-  },
-  {
-    pattern: createWordPattern(
-      'avg, calories, screen time, battery, snooze, alarms?, missed call, voicemail, final score, full[ -]time',
-    ),
-    weight: -20,
-  },
-  {
-    pattern: createWordPattern(
-      '\\d+ (?:results|events|flights|trains)(?: found)?, sort by, filters?',
-    ),
-    weight: -20,
-  },
-];
-const CONVERSATION_SIGNALS: readonly Signal[] = [
-  ...COMMON_SIGNALS,
-  {
-    pattern: composePattern`${CASUAL_ACTIVITY}|\b(?:meet|come (?:over|round)|hang out|see (?:you|ya|u)|calendar)\b`,
-    weight: 8,
-  },
-  { pattern: AGREEMENT, weight: 6 },
-];
 
 function isPast({ day }: EventPlan, { input }: ScreenDocument): boolean {
   const lastDate = day?.endDate ?? day?.date;
@@ -139,9 +78,7 @@ function scorePage(document: ScreenDocument, plan: EventPlan, mentions: DateMent
   const endsToday = day.endDate === document.dateContext.referenceDate;
   const isOver = isPast(plan, document) || isEarlierToday(plan, document) || endsToday;
   // A past date is a timestamp, unless the page is a ticket or an event's listing.
-  const isListing =
-    day.line.index > 0 &&
-    [BOOKING, TICKETING, EVENT_PAGE].some((pattern) => pattern.test(document.text));
+  const isListing = day.line.index > 0 && EVENT_LISTING.test(document.text);
   if (isOver && !isListing) return 0;
   return (
     (day.dateForm === 'weekday' || day.dateForm === 'relative' || isOnlyToday(plan, document)

@@ -1,6 +1,6 @@
 import type { DateValue } from '@/domain/date-value';
 import type { EventPlan } from '@/extraction/event/event-plan';
-import { maskDates, splitSegments } from '@/extraction/event/venue';
+import { maskDates, splitSegments } from '@/extraction/event/masked-text';
 import { readName } from '@/extraction/event/venue-phrase';
 import {
   ACTIVITY,
@@ -10,7 +10,7 @@ import {
 } from '@/extraction/event/vocabulary';
 import { findContactName } from '@/extraction/layout/chat';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
-import { findTitleParagraph, readHeading } from '@/extraction/layout/title';
+import { findTitleParagraph, isProminent, readHeading } from '@/extraction/layout/title';
 import { findAddress } from '@/extraction/parsers/address-parser';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
@@ -23,9 +23,12 @@ const MEALS_BY_START_TIME = [
 ];
 
 const BOILERPLATE = createWordPattern(`
-  confirm(?:ed|ation), completed?, successful\\w*, reminder, thanks?, you(?:'re| are) (?:invited|going|in|all set|registered|booked|scheduled), you'?ve, see you,
-  your (?:\\w+ )?(?:tickets?|order|booking|reservation|appointment|table|visit|event), upcoming, save the date, join us, invites? you, together with,
-  (?:booking|reservation|appointment|order) (?:details|summary|id), table for, party of, admit one, general admission, [em]-?ticket, presents$, all-day, tickets$`);
+  confirm(?:ed|ation), completed?, successful\\w*, reminder, thanks?,
+  you(?:'re| are) (?:invited|going|in|all set|registered|booked|scheduled), you'?ve, see you,
+  your (?:\\w+ )?(?:tickets?|order|booking|reservation|appointment|table|visit|event), upcoming,
+  save the date, join us, invites? you, together with,
+  (?:booking|reservation|appointment|order) (?:details|summary|id), table for, party of, admit one,
+  general admission, [em]-?ticket, presents$, all-day, tickets(?=!?$)`);
 const GREETING_OR_FIELD =
   /^(?:hi|hello|hey|dear|please|to|from|we|date|time|when|where|venue|location|doors)\b/i;
 const SUBJECT_PREFIX =
@@ -33,8 +36,10 @@ const SUBJECT_PREFIX =
 const NAME_CUE =
   /\b(?:tickets? (?:for|to)|you(?:'re| are) (?:going|invited) to|regist(?:ered|ering|ration) for|called) (?!you)(?=[a-z])/i;
 const NAME_LABEL = /^(?:event(?: name)?|title|topic|what|movie|show|service|class): ?(.+)/im;
-const QUALIFIER =
-  /\b(?!let's|it's|that's|what's|how's|there's|who's|here's)[a-z]+'s(?: \d\d?(?:st|nd|rd|th))?|\b(?:team|family|work|pub|dental|hair|surprise|leaving|video)/;
+const POSSESSIVE = /\b(?!(?:let|it|that|what|how|t?here|who)'s)[a-z]+'s(?: \d\d?(?:st|nd|rd|th))?/;
+const QUALIFIER = composePattern`${POSSESSIVE}|\b(?:team|family|work|pub|dental|hair|surprise|leaving|video)`;
+const OCCASION = createWordPattern('wedding, birthday, baby shower, engagement, anniversary');
+const INVITATION = createWordPattern('invit\\w+, rsvp, save the date, join us');
 const ACTIVITY_PHRASE = composePattern`(?:${QUALIFIER} )?${ACTIVITY}(?: ${ACTIVITY}| night\b)?(?! of \d)`;
 const FULL_WORDS: Record<string, string> = { bbq: 'BBQ', appt: 'appointment', bday: 'birthday' };
 const ABBREVIATION = /\b(?:bbq|appt|bday)\b/;
@@ -96,13 +101,10 @@ function readHeadingTitle(document: ScreenDocument, heading: Paragraph): string 
     ? (splitSegments(maskDates(document).get(heading) ?? '').at(0) ?? '')
     : readHeading(document, heading);
   const title = text.replace(SUBJECT_PREFIX, '').replace(/ (?:on|at|@|for|from)$/i, '');
-  const occasion = /\b(?:wedding|birthday|baby shower|engagement|anniversary)\b/i.exec(
-    document.text,
-  )?.[0];
-  const isInvitation = /\binvit|\brsvp\b|\bsave the date\b|\bjoin us\b/i.test(document.text);
-  return occasion && isInvitation && !ACTIVITY.test(title)
-    ? `${capitalize(occasion.toLowerCase())}: ${title}`
-    : title;
+  const occasion = OCCASION.exec(document.text)?.[0].toLowerCase();
+  // An invitation's heading is often only the names.
+  const needsOccasion = INVITATION.test(document.text) && !ACTIVITY.test(title);
+  return occasion && needsOccasion ? `${occasion}: ${title}` : title;
 }
 
 function capitalize(text: string): string {
@@ -130,27 +132,30 @@ interface TitleParts {
   start: DateValue | null;
 }
 
-/** Returns the event's printed name, or else a description such as "Dinner at Lupa". */
-export function createEventTitle(
+/** A heading in body type is a name when it is a phrase above the date, and not a sender's name. */
+function isEventName(heading: Paragraph, { day }: EventPlan, { text }: ScreenDocument): boolean {
+  const isPhrase = heading.text.includes(' ') && !/[.!]$/.test(heading.text);
+  const isBookingNotice =
+    BOILERPLATE.test(text) && (ACTIVITY.test(text) || TABLE_BOOKING.test(text));
+  const isSenderName = isBookingNotice && !ACTIVITY.test(heading.text);
+  return isPhrase && !isSenderName && heading.top < (day?.line.top ?? Infinity);
+}
+
+function findPrintedName(
   document: ScreenDocument,
-  { plan, heading, venue, start }: TitleParts,
-): string {
-  const headingTitle =
-    heading && !venue?.startsWith(heading.text) ? readHeadingTitle(document, heading) : null;
-  if (headingTitle && heading && heading.relativeHeight >= MIN_HEADING_HEIGHT) return headingTitle;
-  const isName =
-    headingTitle !== null &&
-    heading !== null &&
-    / .*[^.!]$/.test(heading.text) &&
-    heading.top < (plan.day?.line.top ?? Infinity);
-  const activity = findActivity(document, plan, start);
-  const description = composeTitle(activity, venue, findContactName(document));
-  const isHeadingPreferred =
-    isName &&
-    (activity === null || ACTIVITY.test(headingTitle) || !BOILERPLATE.test(document.text));
-  return capitalize(
-    findStatedName(document) ??
-      (isHeadingPreferred ? headingTitle : description) ??
-      (headingTitle || 'Event'),
-  );
+  { plan, heading, venue }: TitleParts,
+): string | null {
+  if (heading === null || venue?.startsWith(heading.text)) return findStatedName(document);
+  const headingTitle = readHeadingTitle(document, heading);
+  if (isProminent(heading)) return headingTitle;
+  return findStatedName(document) ?? (isEventName(heading, plan, document) ? headingTitle : null);
+}
+
+/** Returns the event's printed name, or else a description such as "Dinner at Lupa". */
+export function createEventTitle(document: ScreenDocument, parts: TitleParts): string {
+  const { plan, venue, start } = parts;
+  const title =
+    findPrintedName(document, parts) ||
+    composeTitle(findActivity(document, plan, start), venue, findContactName(document));
+  return capitalize(title ?? 'Event');
 }

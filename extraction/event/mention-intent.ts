@@ -13,31 +13,43 @@ const MAX_SHORT_CLAUSE_WORDS = 2;
 
 const INABILITY = /\b(?:can'?t|cannot|can not|won'?t|unable to)\b(?! wait| believe| miss)/;
 const OBJECTION = createWordPattern(`
-  (?:too|bit) (?:early|late|soon|tight), (?:does|do|wo|is)n'?t (?:work|good|great|suit), no good, not (?:free|good|possible|available|great|around),
-  (?:fully|all) booked, sold out, rather not, unavailable`);
+  (?:too|bit) (?:early|late|soon|tight), (?:does|do|wo|is)n'?t (?:work|good|great|suit), no good,
+  not (?:free|good|possible|available|great|around), (?:fully|all) booked, sold out, rather not,
+  unavailable`);
 export const REFUSAL = composePattern`${INABILITY}(?:\W*$|[,.!]| (?:do|make|come|sorry|that|then|any ?more)\b)|${OBJECTION}|^(?:nah|nope)\W*$`;
 export const AGREEMENT = createWordPattern(`
-  yes+, yeah, yep, yup, sure, perfect, works, deal, sounds (?:good|great), i'?m (?:in|down), count me in, see (?:you|ya|u), booked, confirmed`);
+  yes+, yeah, yep, yup, sure, perfect, works, deal, sounds (?:good|great), i'?m (?:in|down),
+  count me in, see (?:you|ya|u), booked, confirmed`);
 
 /** Accepts a suggestion, but can also accept its refusal. */
 export const ACKNOWLEDGEMENT = createWordPattern('ok, okay, cool, great, fine, done');
 
-const REFUSAL_BEFORE = composePattern`(?:${INABILITY}(?: (?:do|make|come|manage|book)(?: \w+){0,2})?|${OBJECTION}|\b(?:busy|away|working|nothing|not|no tables?))(?: at| on)? $`;
-const REFUSAL_AFTER = composePattern`^(?:'s| is| was| might be)?(?: a| way)? (?:${OBJECTION}|(?:out|bad|full|taken|gone|tricky|tough)\b)|^ i(?: ${INABILITY}|'m (?:busy|away|working))`;
+const DECLINE = composePattern`${INABILITY}(?: (?:do|make|come|manage|book)(?: \w+){0,2})?`;
+const UNAVAILABILITY = createWordPattern('busy, away, working, nothing, not, no tables?');
+const UNSUITABILITY = createWordPattern('out, bad, full, taken, gone, tricky, tough');
+const LINKING_VERB = /(?:'s| is| was| might be)?(?: a| way)?/;
+const REFUSAL_BEFORE = composePattern`(?:${DECLINE}|${OBJECTION}|${UNAVAILABILITY})(?: at| on)? $`;
+const REFUSAL_AFTER = composePattern`^${LINKING_VERB} (?:${OBJECTION}|${UNSUITABILITY})|^ i ${INABILITY}|^ i'm ${UNAVAILABILITY}`;
 
 const PAST_TENSE = createWordPattern(`
-  was(?! thinking| hoping| wondering| able| made| booked| confirmed), were(?! thinking| able), went, slept, sat down, woke, left, did, saw, met,
-  stayed, ended, finished, landed, arrived, came, ate, (?:i|we) had, got (?:home|back|in|up), recovering from, thanks for`);
+  was(?! thinking| hoping| wondering| able| made| booked| confirmed), were(?! thinking| able),
+  went, slept, sat down, woke, left, did, saw, met, stayed, ended, finished, landed, arrived, came,
+  ate, (?:i|we) had, got (?:home|back|in|up), recovering from, thanks for`);
 const PAST_DAY = /\b(?:yesterday|last)\b/i;
 const BOOKING_DAY = /\b(?:i|we) (?:booked|bought|got) (?:it|them|the \w+) (?:on )?$/i;
 const PERSONAL_ERRAND = createWordPattern(`
-  finish(?:es|ing)?, leav(?:es?|ing), land(?:s|ing)?, wak(?:e|ing), (?:get|off|at|have|got|from) (?:off|work), shift, (?:train|bus|flight|cab|taxi|uber)s?, (?:baby)?sitter, alarm,
-  (?:pick|drop)\\w* (?:\\w+ ){0,2}(?:up|off), head(?:ing)? (?:off|out|home), be (?:home|up), bed, stuck, home by,
-  (?:i'll|i will|ill) (?:call|text|ring|pay|send|check|tell|ask|let|reach|be|get|arrive|come|(?:book|buy|confirm)(?: it| them)?(?= $)), (?:talk|speak|chat)(?: to you)?(?= $)`);
+  finish(?:es|ing)?, leav(?:es?|ing), land(?:s|ing)?, wak(?:e|ing),
+  (?:get|off|at|have|got|from) (?:off|work), shift, (?:train|bus|flight|cab|taxi|uber)s?,
+  (?:baby)?sitter, alarm, (?:pick|drop)\\w* (?:\\w+ ){0,2}(?:up|off),
+  head(?:ing)? (?:off|out|home), be (?:home|up), bed, stuck, home by,
+  (?:i'll|i will|ill) (?:call|text|ring|pay|send|check|tell|ask|let|reach|be|get|arrive|come|(?:book|buy|confirm)(?: it| them)?(?= $)),
+  (?:talk|speak|chat)(?: to you)?(?= $)`);
 const PLAN_CUE = createWordPattern(`
-  actually, make (?:it|that), instead, (?:how|what) about, (?:mov|push|chang|switch|reschedul|shift|bump)\\w+, now, let'?s, say,
-  (?:book|reserv|confirm|start)\\w*, table, tickets?, appointment, event, see (?:you|ya|u), meet, works?, it is, then(?=\\W?$), better, suits,
-  (?:can|could|shall) (?:we|you|do), only (?:had|have|has), i meant?, sorry, it'?s at, want, prefer, try`);
+  actually, make (?:it|that), instead, (?:how|what) about,
+  (?:mov|push|chang|switch|reschedul|shift|bump)\\w+, now, let'?s, say,
+  (?:book|reserv|confirm|start)\\w*, table, tickets?, appointment, event, see (?:you|ya|u), meet,
+  works?, it is, then(?=\\W?$), better, suits, (?:can|could|shall) (?:we|you|do),
+  only (?:had|have|has), i meant?, sorry, it'?s at, want, prefer, try`);
 const HEAD_COUNT = createWordPattern(
   'coming, joining, join, bringing, people, of us, plus one, dropped out',
 );

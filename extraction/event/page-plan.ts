@@ -29,7 +29,8 @@ const MIN_DECISIVE_MARGIN = 1;
 const MAX_END_ROW_DISTANCE = 2;
 
 const RECOMMENDATIONS = createWordPattern(`
-  more (?:like this|events|from), (?:similar|related|other|recommended|suggested) (?:events|shows), you (?:may|might) (?:also )?like`);
+  more (?:like this|events|from), (?:similar|related|other|recommended|suggested) (?:events|shows),
+  you (?:may|might) (?:also )?like`);
 const RECOMMENDATIONS_HEADING = composePattern`^${RECOMMENDATIONS}`;
 const COUNTDOWN = /^(?:with)?in\b|later$|from now$/i;
 const CANCELLATION_NOTICE =

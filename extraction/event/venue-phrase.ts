@@ -33,7 +33,7 @@ const WEIGHTS = {
 
 const CUES = [
   {
-    pattern: composePattern`(?:\b(?:venue|location|place)|${VENUE_TYPE})(?:(?:'s name)? is(?: called)?| called|:) |\bnamed `,
+    pattern: composePattern`(?:\b(?:venue|location|place)|${VENUE_TYPE})(?:(?:'s name)? is(?: called)?| called) |\bnamed `,
     weight: WEIGHTS.atCue,
   },
   {
@@ -55,16 +55,18 @@ const CUES = [
 const NAME_CHARACTERS = /^(?:\b(?:st|dr|mt|co)\.|[\p{L}\d'&+ -])+/iu;
 const CONNECTOR = /^(?:and|&|of|the|-|\+)$/i;
 const NON_VENUE = createWordPattern(`
-  home, work, table, tickets?, seats?, reservation, booking, appointment, something, least, most, once, night, times?, moment, end, latest, door, weekend, same, address, event, date, details?, one,
-  reception, front desk, checkout, risk, cost, \\d{1,3}, \\d+-\\d.*, successfully,
-  great, cool, perfect, sure, fine, done, sweet, sorry, actually, hi, hey, oh, well, alright, awesome, brilliant, nope, reminder, remember,
-  unfortunately, otherwise, anyway, update, deal, amazing, free, busy, open, closed, full`);
+  home, work, table, tickets?, seats?, reservation, booking, appointment, something, least, most,
+  once, night, times?, moment, end, latest, door, weekend, same, address, event, date, details?,
+  one, reception, front desk, checkout, risk, cost, \\d{1,3}, \\d+-\\d.*, successfully, great,
+  cool, perfect, sure, fine, done, sweet, sorry, actually, hi, hey, oh, well, alright, awesome,
+  brilliant, nope, reminder, remember, unfortunately, otherwise, anyway, update, deal, amazing,
+  free, busy, open, closed, full`);
 const NON_VENUE_START = createWordPattern(
   'same, following, nice, good, lovely, usual, other, want, wanna, fancy, need, got, free, sound, bit',
 );
 const NON_VENUE_NAME = composePattern`^(?:the )?${NON_VENUE}$|^(?:the )?(?:end of|${NON_VENUE_START}(?: \w+)?$)`;
 const COMMON_NOUN = composePattern`^(?:the )?${VENUE_TYPE}$`;
-const VENUE_TYPE_AT_END = composePattern`${VENUE_TYPE}(?: \d\w?)?$`;
+const VENUE_TYPE_AT_END = composePattern`${VENUE_TYPE}(?: [1-9]\w?)?$`;
 const ACTIVITY_AT_START = composePattern`^(?:the )?${ACTIVITY}`;
 const VENUE_END = composePattern`^ is an? \w+ (?:place|spot|${VENUE_TYPE})|^, ${MASK}`;
 const SUGGESTION_END = composePattern`^(?:\?| at ${MASK})`;

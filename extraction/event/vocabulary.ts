@@ -1,28 +1,31 @@
 import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
 
 export const MORNING_ACTIVITY = createWordPattern(`
-  breakfast, brekkie, brunch, coffee, (?:park ?|fun )?run, jog, hike, swim, surf, golf, marathon, yoga, pilates,
-  appointment, appt, check-?up, dentist, consultation, (?:eye|blood|driving) test, vaccination, physio,
-  haircut, interview, meeting(?! notes| minutes), stand-?up, exam, viewing, inspection, conference, summit, workshop,
-  seminar, lecture, funeral, graduation, p[ou]o?ja`);
+  breakfast, brekkie, brunch, coffee, (?:park ?|fun )?run, jog, hike, swim, surf, golf,
+  farmers'? market, marathon,
+  yoga, pilates, appointment, appt, check-?up, dentist, consultation, (?:eye|blood|driving) test,
+  vaccination, physio, haircut, interview, meeting(?! notes| minutes), stand-?up, exam, viewing,
+  inspection, conference, summit, workshop, seminar, lecture, funeral, graduation, p[ou]o?ja`);
 
 export const EVENING_ACTIVITY = createWordPattern(`
-  dinner, supper, drinks, cocktails, pints?, beers?, happy hour, party, housewarming, movies?, film, gig,
-  concert, comedy, karaoke, quiz, trivia, poker, bowling, (?:board|video) games, musical, opera, ballet,
-  screening, premiere, gala, fireworks, (?:date|games?) night, sleepover, sangeet, open mic`);
+  dinner, supper, drinks, cocktails, pints?, beers?, happy hour, party, housewarming, movies?,
+  film, gig, concert, comedy, karaoke, quiz, trivia, poker, bowling, (?:board|video) games,
+  musical, opera, ballet, screening, premiere, gala, fireworks, (?:date|games?) night, sleepover,
+  sangeet, open mic`);
 
 /** Says what a plan is, but only in a conversation: elsewhere these words are too common. */
 export const CASUAL_ACTIVITY = createWordPattern(`
-  pizza, tapas, tacos, sushi, curry, ramen, burgers, pub, cinema, gym, walk, call, catch[ -]?up, game, match, show,
-  tea, chai, practice, training, cleaning, session, visit, tour, play ?date`);
+  pizza, tapas, tacos, sushi, curry, ramen, burgers, pub, cinema, gym, walk, call, catch[ -]?up,
+  game, match, show, tea, chai, practice, training, cleaning, session, visit, tour, play ?date`);
 
 const OTHER_ACTIVITY = createWordPattern(`
-  wedding, (?<!happy )(?:birthday|bday|anniversary), (?:baby|bridal) shower, engagement, christening, reunion, lunch,
-  picnic, bbq, barbecue, barbie, potluck, festival, webinar, meet-?up, hackathon, expo, exhibition,
-  fundraiser, ceremony, reception, rehearsal, recital, lesson, (?:master)?class, book club, climbing,
-  bouldering, tennis, padel, pickleball, badminton, squash, football, footy, five-a-side, soccer, cricket,
-  basketball, netball, volleyball, massage, tasting, parents'? evening, open (?:house|day), tournament,
-  camping, marriage, (?:design|sprint|annual) review`);
+  wedding, (?<!happy )(?:birthday|bday|anniversary), (?:baby|bridal) shower, engagement,
+  christening, reunion, lunch, picnic, bbq, barbecue, barbie, potluck, festival, webinar, meet-?up,
+  hackathon, expo, exhibition, fundraiser, ceremony, reception, rehearsal, recital, lesson,
+  (?:master)?class, book club, climbing, bouldering, tennis, padel, pickleball, badminton, squash,
+  football, footy, five-a-side, soccer, cricket, basketball, netball, volleyball, massage, tasting,
+  parents'? evening, open (?:house|day), tournament, camping, marriage,
+  (?:design|sprint|annual) review`);
 
 export const ACTIVITY = composePattern`${OTHER_ACTIVITY}|${EVENING_ACTIVITY}|${MORNING_ACTIVITY}`;
 
@@ -31,13 +34,15 @@ export const ANY_ACTIVITY = composePattern`${ACTIVITY}|${CASUAL_ACTIVITY}`;
 export const TABLE_BOOKING = createWordPattern('tables?, reservation, party of');
 
 export const VENUE_TYPE = createWordPattern(`
-  hall, theat(?:re|er)s?, cinemas?, cineplex, playhouse, arena, stadium, auditorium, amphitheat(?:re|er),
-  ballroom, pavilion, cent(?:re|er), park, gardens?, grounds?, field, oval, square, estate, manor, barn, farm,
-  winery, brewery, taproom, club, lounge, bar, pub, inn, arms, tavern, caf[eé], restaurant, bistro, brasserie, grill,
-  kitchen, hotel, resort, church, cathedral, chapel, temple, museum, gallery, library, institute, academy,
-  university, college, school, campus, clinic, hospital, surgery, dental, practice, salon, spa, studios?,
-  stage, rooms?, rooftop, house, palace, beach, lanes, green, common, plaza, pier, lake, zoo, mall, gym, showgrounds?, racecourse, elementary, warehouse, forum,
-  bookshop, bookstore, diner, steakhouse, trattoria, pizzeria, boardroom, cellar, courts?, bhavan, maidan`);
+  hall, theat(?:re|er)s?, cinemas?, cineplex, playhouse, arena, stadium, auditorium,
+  amphitheat(?:re|er), ballroom, pavilion, cent(?:re|er), park, gardens?, grounds?, field, oval,
+  square, estate, manor, barn, farm, winery, brewery, taproom, club, lounge, bar, pub, inn, arms,
+  tavern, caf[eé], restaurant, bistro, brasserie, grill, kitchen, hotel, resort, church, cathedral,
+  chapel, temple, museum, gallery, library, institute, academy, university, college, school,
+  campus, clinic, hospital, surgery, dental, practice, salon, spa, studios?, stage, rooms?,
+  rooftop, house, palace, beach, lanes, green, common, plaza, pier, lake, zoo, mall, gym,
+  showgrounds?, racecourse, elementary, warehouse, forum, bookshop, bookstore, diner, steakhouse,
+  trattoria, pizzeria, boardroom, cellar, lab, courts?, bhavan, maidan`);
 
 export const ONLINE_VENUE = createWordPattern(
   'zoom, google meet, (?:microsoft|ms) teams, webex, facetime, skype',
@@ -53,4 +58,4 @@ export const FUNCTION_WORDS = createWordSet(`
   just only still now here there tho though maybe anyone everyone all any some next last first
   starts starting start opens moved moves cancelled closes shuts ends sounds looks thinking located called named confirmed booked correct right
   what's that's there's here's who's where's how's when's
-  reply see let's lets lol haha later early late sharp tonight today tomorrow`);
+  reply see let's lets hi hey lol haha later early late sharp tonight today tomorrow`);

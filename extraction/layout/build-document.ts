@@ -3,7 +3,7 @@ import type { ExtractionInput } from '@/extraction/extraction-input';
 import { getHeight } from '@/extraction/layout/box';
 import { createMessages, isChatLayout, readChatContent } from '@/extraction/layout/chat';
 import { isRecognitionNoise, removeSystemInterface } from '@/extraction/layout/interface-noise';
-import { groupParagraphs } from '@/extraction/layout/paragraphs';
+import { findLineAtOffset, groupParagraphs } from '@/extraction/layout/paragraphs';
 import {
   createTextBoxes,
   groupRows,
@@ -17,7 +17,6 @@ import type {
   DateCandidate,
   Paragraph,
   ScreenDocument,
-  TextLine,
   TextRow,
 } from '@/extraction/layout/screen-document';
 import { findEmailTimestamp } from '@/extraction/layout/timestamp';
@@ -43,11 +42,6 @@ function readContentRows(input: ExtractionInput): TextRow[] {
     .map((box) => ({ ...box, text: normalizeText(box.text) }))
     .filter((box) => !isRecognitionNoise(box));
   return createRows(removeSystemInterface(groupRows(boxes), input.height / input.width));
-}
-
-function findLineAtOffset({ lines }: Paragraph, offset: number): TextLine {
-  let endOffset = 0;
-  return lines.find(({ text }) => (endOffset += text.length + 1) > offset) ?? lines[0];
 }
 
 /** Text from an earlier day is read from the start of that day. */

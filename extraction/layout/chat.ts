@@ -30,8 +30,8 @@ const TRAILING_CLOCK = composePattern` ${CLOCK}${READ_MARKS}$`;
 const SENDER_AND_CLOCK = composePattern`^(?:\S+ ){1,3}(?:(?:today|yesterday) at )?${CLOCK}$`;
 const TIME_PREPOSITION = /(?:\b(?:at|by|for|from|to|till?|until|around|about|it|say)|[@-])$/i;
 const CONVERSATIONAL_WORD = createWordPattern(`
-  i, we, u, me, let's, lets, ok, okay, yes, yeah, yep, yup, nah, sure, lol, haha, hey, thanks, sorry, cool,
-  perfect, sounds, see you, wanna, can't, omg, guys, works`);
+  i, we, u, me, let's, lets, ok, okay, yes, yeah, yep, yup, nah, sure, lol, haha, hey, thanks,
+  sorry, cool, perfect, sounds, see you, wanna, can't, omg, guys, works`);
 
 function isCentered(line: TextLine): boolean {
   return Math.abs(getCenterX(line) - 0.5) < CENTER_TOLERANCE && getWidth(line) < 0.6;
@@ -105,7 +105,7 @@ function removeJoinedTimestamps(
   });
 }
 
-export interface ChatContent {
+interface ChatContent {
   /** Without separators, timestamps, receipts and the message field. */
   lines: TextLine[];
   /** The date of each day separator, by its top edge, from top to bottom. */

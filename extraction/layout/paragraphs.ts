@@ -15,7 +15,9 @@ const ALIGNMENT_TOLERANCE = 0.015;
 const MAX_LOOKBEHIND_LINES = 4;
 
 const DAY_NUMBER = /\d\d?(?:st|nd|rd|th)?/;
-const STACKED_DATE = composePattern`^(?:(?:${WEEKDAY_NAME}|${MONTH_NAME})\n${DAY_NUMBER}|(?:${WEEKDAY_NAME} )?${DAY_NUMBER}\n${MONTH_NAME}(?: \d{4})?)$`;
+const NAME_OVER_DAY = composePattern`(?:${WEEKDAY_NAME}|${MONTH_NAME})\n${DAY_NUMBER}`;
+const DAY_OVER_MONTH = composePattern`(?:${WEEKDAY_NAME} )?${DAY_NUMBER}\n${MONTH_NAME}(?: \d{4})?`;
+const STACKED_DATE = composePattern`^(?:${NAME_OVER_DAY}|${DAY_OVER_MONTH})$`;
 const SENTENCE_END = /[.!?:]$/;
 const LIST_ITEM_OR_LABEL = /^(?:[•·*▪◦☐□✓-] |\d{1,2}[.)] |[a-z][a-z -]{1,18}: )/i;
 
@@ -88,4 +90,10 @@ export function groupParagraphs(rows: TextRow[]): Paragraph[] {
     else groups.push([line]);
   }
   return groups.map(createParagraph);
+}
+
+/** Returns the line that holds the character at `offset` in the paragraph's text. */
+export function findLineAtOffset({ lines }: Paragraph, offset: number): TextLine {
+  let endOffset = 0;
+  return lines.find(({ text }) => (endOffset += text.length + 1) > offset) ?? lines[0];
 }

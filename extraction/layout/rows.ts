@@ -18,6 +18,7 @@ const MISREAD_PRONOUN =
 export function normalizeText(text: string): string {
   if (!IRREGULAR_TEXT.test(text)) return text.trim();
   return text
+    .normalize('NFC')
     .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[‘’]/g, "'")

@@ -10,7 +10,7 @@ const MAX_HEADER_ROW_DISTANCE = 2;
 const RECIPIENT = /^to(?:: ?\S| me\b)/i;
 const HEADER_LABEL = /^(?:date|sent): ?/i;
 
-export interface Timestamp {
+interface Timestamp {
   date: string | null;
   time: string | null;
 }

@@ -6,6 +6,7 @@ import { composePattern, createWordPattern } from '@/extraction/parsers/pattern'
 
 /** Large short text is often a logo or a fragment of a picture. */
 const MAX_SIZE = { text: 2.2, shortText: 1.8 };
+const MIN_PROMINENT_HEIGHT = 1.1;
 const MIN_STACKED_HEADING_HEIGHT = 1.4;
 const MIN_WORD_SHARE = 0.55;
 /** Character width divided by line height. Fragments of a picture fall outside this range. */
@@ -45,6 +46,10 @@ export function formatTitle(text: string): string {
   const spaceIndex = title.lastIndexOf(' ', MAX_TITLE_LENGTH - 1);
   const endIndex = spaceIndex > MAX_TITLE_LENGTH / 2 ? spaceIndex : MAX_TITLE_LENGTH - 1;
   return `${title.slice(0, endIndex).replace(TRAILING_SYMBOLS, '')}…`;
+}
+
+export function isProminent({ relativeHeight }: Paragraph): boolean {
+  return relativeHeight >= MIN_PROMINENT_HEIGHT;
 }
 
 /** False for controls, links and the fragments that recognition finds in pictures. */

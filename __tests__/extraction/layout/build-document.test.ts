@@ -33,6 +33,19 @@ describe('interface noise', () => {
   });
 });
 
+describe('text', () => {
+  it.each([
+    ['Cafe\u0301', 'Café'],
+    ['7\u20139\u202fpm', '7-9 pm'],
+    ['| can\u2019t', "I can't"],
+  ])('normalises %j to %j', (text, expectedText) => {
+    const input = createInputFromText('Hello');
+    expect(buildDocument({ ...input, lines: [{ ...input.lines[0], text }] }).text).toBe(
+      expectedText,
+    );
+  });
+});
+
 describe('paragraphs', () => {
   it('joins a wrapped line', () => {
     expect(buildFromText('The quick brown fox jumps over the lazy\n+ dog').text).toBe(

@@ -51,7 +51,7 @@ function isPlausibleYear(result: ParsedResult, text: string, context: DateContex
   if (/\d{4}/.test(result.text))
     return Math.abs(yearDistance) <= MAX_YEAR_DISTANCE.fourDigits && yearDistance <= 10;
   const endIndex = result.index + result.text.length;
-  if (MONTH_AFTER.test(text.slice(endIndex, endIndex + 12))) return false;
+  if (MONTH_AFTER.test(text.slice(endIndex))) return false;
   const isCount =
     result.text.includes(' ') && /^ [a-z]{3}/i.test(text.slice(endIndex, endIndex + 4));
   return Math.abs(yearDistance) <= (isCount ? 0 : MAX_YEAR_DISTANCE.twoDigits);
@@ -102,7 +102,9 @@ function rankReading(result: ParsedResult, text: string, context: DateContext): 
   if (hasYear && /\d{4}/.test(result.text)) return 4;
   if (/\d(?:st|nd|rd|th)/i.test(result.text)) return 3;
   if (hasYear) return 2;
-  if (/^[a-z.]+,/i.test(result.text)) return -1;
+  const endIndex = result.index + result.text.length;
+  const isDayDetached = /^[a-z.]+,/i.test(result.text) || MONTH_AFTER.test(text.slice(endIndex));
+  if (!isDayFirst && isDayDetached) return -1;
   return Number(isDayFirst !== isMonthFirstLocale(context.locale));
 }
 

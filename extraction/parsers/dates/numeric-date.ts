@@ -16,14 +16,15 @@ import { WEEKDAY_NAME } from '@/extraction/parsers/dates/weekday';
 import { composePattern, createWordPattern, findMatches } from '@/extraction/parsers/pattern';
 
 const YEAR_FIRST_DATE = /\b(20\d\d)([-/.])(\d\d?)\2(\d\d?)(?:T(?=\d)|\b)/gi;
-const YEAR_LAST_DATE = /\b(?<![./:])(\d\d?)([-/.])(\d\d?)\2((?:19|20)?\d\d)\b(?![./:]\d)/g;
-const YEARLESS_DATE = /\b(?<![./:$£€₹])(\d\d?)(\/)(\d\d?)\b(?![./:]\d)/g;
+const YEAR_LAST_DATE = /\b(?<!\d[./:])(\d\d?)([-/.])(\d\d?)\2((?:19|20)?\d\d)\b(?![./:]\d)/g;
+const YEARLESS_DATE = /\b(?<!\d[./:]|[$£€₹])(\d\d?)(\/)(\d\d?)\b(?![./:]\d)/g;
 /** "27.12." needs its closing dot, because "27.12" is a price and "06.03" is a time. */
-const DOTTED_YEARLESS_DATE = /\b(?<![./:$£€₹])(\d\d?)(\.)(\d\d)\.(?=,? \d)/g;
+const DOTTED_YEARLESS_DATE = /\b(?<!\d[./:]|[$£€₹])(\d\d?)(\.)(\d\d)\.(?=,? \d)/g;
 
 // "1/2" and "24/7" are more often a fraction or a score, so a date without a year needs a cue.
 const DATE_CUE = createWordPattern(`
-  on, by, for, from, to, until, till?, thru, through, date, due, ends?, exp, expires?, arriv\\w+, delivery`);
+  on, by, for, from, to, until, till?, thru, through, date, due, ends?, exp, expires?, arriv\\w+,
+  delivery`);
 const CUE_BEFORE = composePattern`(?:${DATE_CUE}|\b${WEEKDAY_NAME}|\d ?[ap]m)[ ,.:(]+$`;
 const TIME_AFTER = /^[ ,@-]+(?:at |from )?\d\d?(?:[:.]\d\d| ?[ap]m|-\d)/i;
 const UNIT_AFTER =

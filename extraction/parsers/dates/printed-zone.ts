@@ -40,7 +40,7 @@ const OPENING = /^,? ?\(?/;
 const UTC_OFFSET = composePattern`${OPENING}(?:gmt|utc) ?([+-])(\d\d?)(?::?(\d\d))?\)?`;
 const ZONE_NAME = composePattern`${OPENING}([a-z]+)((?: standard| daylight)? time)?\b${COUNTRIES}?\)?`;
 
-export interface PrintedZone {
+interface PrintedZone {
   timeZone: string;
   length: number;
 }

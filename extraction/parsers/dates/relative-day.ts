@@ -44,7 +44,8 @@ const DAY_OF_MONTH = createGlobalPattern(
 );
 /** "the 3rd floor" and "5th Avenue" are not dates, so only these words may follow a day. */
 const WORD_AFTER_DAY = createWordPattern(`
-  at, from, to, till?, until, between, around, in the, for, and, or, is, works?, then, instead, please, if, so, but, with, ok`);
+  at, from, to, till?, until, between, around, in the, for, and, or, is, works?, then, instead,
+  please, if, so, but, with, ok`);
 const DAY_END = composePattern`^(?: ?(?:$|[,.?!@&)-]|${MASK})| ${WORD_AFTER_DAY}| ${PERIOD})`;
 const TOKEN_BEFORE = composePattern`${MASK},? $`;
 const TOKEN_AFTER = composePattern`^(?: at| to|,| ?[&@-])? ?${MASK}`;

@@ -1,0 +1,67 @@
+import { AGREEMENT } from '@/extraction/event/mention-intent';
+import { ACTIVITY, CASUAL_ACTIVITY, ONLINE_VENUE, VENUE_TYPE } from '@/extraction/event/vocabulary';
+import type { Signal } from '@/extraction/extractor';
+import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+
+const BOOKING = createWordPattern(`
+  reservations?, (?<!rights )reserved?, appointments?, appt, table for, party of, rsvp,
+  invit(?:ed|es?|ation), save the date, booked, booking, registered`);
+const TICKETING = createWordPattern(
+  'tickets?, admit, admission, doors, box office, line-?up, kick[ -]?off, showtime, matinee, screen \\d+, row [a-z\\d]{1,2}',
+);
+const EVENT_PAGE = createWordPattern(`
+  events?, add to calendar, hosted by, organi[sz]e[rd], attend\\w*, invitees, guests, going,
+  interested, register, join us, all[ -]day, venue, speakers?, talks?, keynote, session, presents,
+  live (?:music|at|in), free entry, dress code, all welcome, agenda, celebrat\\w+`);
+const DELIVERY = createWordPattern(
+  'parcel, package, shipment, tracking, courier, out for delivery, (?:be|was|been) delivered, shipped, dispatched',
+);
+const BILLING = createWordPattern(
+  'balance, statement, debited, credited, (?:bill|payment|amount) (?:is )?due, renews?, verification code, otp, transaction',
+);
+const TRAVEL = createWordPattern(
+  'flights?, boarding, airlines?, depart(?:s|ure), platform \\d+, passengers?, coach [a-z], \\d nights',
+);
+const OTHER_PAGE = createWordPattern(
+  'add to (?:cart|basket|bag), in stock, coupon, at checkout, open now, \\d+ reviews, min read',
+);
+const WEATHER = createWordPattern(
+  'humidity, forecast, feels like, uv index, precipitation, cloudy',
+);
+const ACTIVITY_LOG = createWordPattern(
+  'avg, calories, screen time, battery, snooze, alarms?, missed call, voicemail, final score, full[ -]time',
+);
+const SEARCH_RESULTS = createWordPattern(
+  '\\d+ (?:results|events|flights|trains), sort by, filters?',
+);
+const MEETING = createWordPattern(
+  'meet, come (?:over|round), hang out, see (?:you|ya|u), calendar',
+);
+
+/** Words that only a booking, a ticket or an event's own page has. */
+export const EVENT_LISTING = composePattern`${BOOKING}|${TICKETING}|${EVENT_PAGE}`;
+
+const COMMON_SIGNALS: readonly Signal[] = [
+  { pattern: BOOKING, weight: 20 },
+  { pattern: TICKETING, weight: 16 },
+  { pattern: ACTIVITY, weight: 12 },
+  { pattern: EVENT_PAGE, weight: 12 },
+  { pattern: DELIVERY, weight: -20 },
+  { pattern: BILLING, weight: -16 },
+];
+
+export const PAGE_SIGNALS: readonly Signal[] = [
+  ...COMMON_SIGNALS,
+  { pattern: composePattern`${VENUE_TYPE}|${ONLINE_VENUE}|\b(?:location|where)\b`, weight: 8 },
+  { pattern: OTHER_PAGE, weight: -16 },
+  { pattern: TRAVEL, weight: -20 },
+  { pattern: ACTIVITY_LOG, weight: -20 },
+  { pattern: SEARCH_RESULTS, weight: -20 },
+  { pattern: WEATHER, weight: -30 },
+];
+
+export const CONVERSATION_SIGNALS: readonly Signal[] = [
+  ...COMMON_SIGNALS,
+  { pattern: composePattern`${CASUAL_ACTIVITY}|${MEETING}`, weight: 8 },
+  { pattern: AGREEMENT, weight: 6 },
+];

@@ -1,0 +1,133 @@
+import type { EventPlan } from '@/extraction/event/event-plan';
+import { maskDates, splitSegments } from '@/extraction/event/masked-text';
+import { findContentBottom } from '@/extraction/event/page-plan';
+import { findVenuePhrases, type VenueCandidate } from '@/extraction/event/venue-phrase';
+import { ACTIVITY, FUNCTION_WORDS, VENUE_TYPE } from '@/extraction/event/vocabulary';
+import { findLabelledValue, findLineBelow } from '@/extraction/layout/labelled-value';
+import type { Paragraph, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
+import { formatTitle, isReadable } from '@/extraction/layout/title';
+import { findAddress } from '@/extraction/parsers/address-parser';
+import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+
+const MAX_VENUE_LENGTH = 90;
+const MIN_WEIGHT = 2;
+/** Smaller text under "Location" is a label on a map. */
+const MIN_VALUE_HEIGHT = 0.75;
+const WEIGHTS = {
+  labelled: 10,
+  labelledSingleWord: 2,
+  venueType: 4,
+  aboveAddress: 4.5,
+  address: 3.5,
+  besideDate: 2.3,
+  articleOrLocality: 1,
+  prominentHeading: -3,
+  plainHeading: -2.2,
+  perImageWidthFromDate: -1,
+};
+
+/** In order of preference. */
+const VENUE_LABELS = [
+  /^\W*(?:event )?(?:venue|location|where|place|meeting point)(?: name)?(?: ?[:-]|$)/i,
+  /^\W*(?:cinema|theat(?:re|er)|restaurant|clinic|office|room)(?: name)?(?: ?:|$)/i,
+];
+
+const NON_VENUE_START = createWordPattern(`
+  date, time, when, where, venue, location, address, price, seats?, row, section, gate, tickets?,
+  order, booking, confirmation, guests?, table, view, show, get, add, open, see, buy, book, share,
+  join, find, about, hosted, organi[sz]e[dr], presented, by, from, to, with, feat, featuring,
+  doors, free, rsvp, dress, bring, details, directions, map, tb[acd], general, admission, all,
+  dear, hi, hello, in, \\w+ (?:standard |daylight )?time, no, repeats?, every, alert, reminders?,
+  edit, delete, cancel, modify, manage, save, register,
+  \\d+ (?:guests?|people|tickets?|going|min\\w*|hours?|spots?|adults?|x)`);
+const NON_VENUE_LINE = composePattern`^\W*${NON_VENUE_START}|[$£€₹!?@:]|\b20\d\d\b|\bpresents?\b|\.com\b`;
+
+function isName(text: string): boolean {
+  const functionWords = text
+    .toLowerCase()
+    .split(' ')
+    .filter((word) => FUNCTION_WORDS.has(word) && word !== 'and');
+  return (
+    text.length <= MAX_VENUE_LENGTH &&
+    functionWords.length <= Number(text.includes(' ')) &&
+    !NON_VENUE_LINE.test(text) &&
+    !/(?:^| )at /i.test(text)
+  );
+}
+
+/** Reads "Venue: Elm Hall", and the line below or beside "Location". */
+export function listLabelledVenues(document: ScreenDocument): VenueCandidate[] {
+  const dateLines = new Set(document.dates.map(({ line }) => line));
+  const parseValue = (text: string, line: TextLine): VenueCandidate | null => {
+    const name = formatTitle(text);
+    if (!/[a-z]{3}/i.test(name) || NON_VENUE_LINE.test(name)) return null;
+    if (dateLines.has(line) || line.relativeHeight <= MIN_VALUE_HEIGHT) return null;
+    const isSingleWordLine = text === line.text && !name.includes(' ');
+    return { name, weight: isSingleWordLine ? WEIGHTS.labelledSingleWord : WEIGHTS.labelled };
+  };
+  return VENUE_LABELS.flatMap((label) => findLabelledValue(document, { label, parseValue }) ?? []);
+}
+
+function scoreName(name: string, nextText: string, isBesideDate: boolean): number {
+  const formWeight = /^the |^\D.*, \w/i.test(name) ? WEIGHTS.articleOrLocality : 0;
+  if (findAddress([name]) !== null) return formWeight + WEIGHTS.address;
+  const isAboveAddress = /^\d/.test(nextText) && findAddress([nextText]) !== null;
+  const addressWeight = isAboveAddress ? WEIGHTS.aboveAddress : 0;
+  if (!name.includes(' ')) return addressWeight;
+  // "Music in the Park" names an event, not its venue.
+  const hasVenueType = VENUE_TYPE.test(name) && !/ in the /i.test(name);
+  return (
+    formWeight +
+    addressWeight +
+    (hasVenueType ? WEIGHTS.venueType : 0) +
+    (isBesideDate && !ACTIVITY.test(name) ? WEIGHTS.besideDate : 0)
+  );
+}
+
+/** Returns the paragraphs that hold or follow the date. A name with "The" can also precede it. */
+function findDateNeighbors(paragraphs: Paragraph[], dateParagraphs: Paragraph[]): Paragraph[] {
+  return paragraphs.filter(
+    (paragraph, index) =>
+      dateParagraphs.includes(paragraph) ||
+      dateParagraphs.includes(paragraphs[index - 1]) ||
+      (dateParagraphs.includes(paragraphs[index + 1]) && /^the /i.test(paragraph.text)),
+  );
+}
+
+function getHeadingWeight(heading: Paragraph): number {
+  return isProminent(heading) ? WEIGHTS.prominentHeading : WEIGHTS.plainHeading;
+}
+
+/** Lists the unlabelled venues of a page. Its `heading` is one only when the evidence is strong. */
+export function listPageVenues(
+  document: ScreenDocument,
+  { day, time, end }: EventPlan,
+  heading: Paragraph | null,
+): VenueCandidate[] {
+  const contentBottom = findContentBottom(document);
+  const maskedTexts = maskDates(document);
+  const dateParagraphs = [day, time, end].flatMap((mention) => mention?.paragraph ?? []);
+  const paragraphs = document.paragraphs
+    .filter(({ top }) => top < contentBottom)
+    .filter((paragraph) => dateParagraphs.includes(paragraph) || isReadable(paragraph));
+  const bodyParagraphs = paragraphs.filter((paragraph) => paragraph !== heading);
+  const dateNeighbors = findDateNeighbors(bodyParagraphs, dateParagraphs);
+
+  const candidates = paragraphs.flatMap((paragraph) => {
+    const text = maskedTexts.get(paragraph) ?? '';
+    const nextText = findLineBelow(document, paragraph.lines[0])?.text ?? '';
+    const headingWeight = paragraph === heading ? getHeadingWeight(heading) : 0;
+    const names = splitSegments(text)
+      .filter(isName)
+      .map((name) => ({
+        name,
+        weight: scoreName(name, nextText, dateNeighbors.includes(paragraph)) + headingWeight,
+      }));
+    const distance = day ? Math.min(1, Math.abs(paragraph.top - day.line.top)) : 0;
+    return [...names, ...findVenuePhrases(text)].map(({ name, weight }) => ({
+      name,
+      weight: weight + WEIGHTS.perImageWidthFromDate * distance,
+    }));
+  });
+  return candidates.filter(({ weight }) => weight >= MIN_WEIGHT);
+}
