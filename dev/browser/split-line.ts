@@ -6,6 +6,9 @@ import type { RecognizedLine } from '@/domain/screenshot';
 const MAX_WORD_GAP_RATIO = 1.2;
 /** Tesseract reads icons and barcodes as text with a mean confidence below this, out of 100. */
 const MIN_CONFIDENCE = 45;
+/** A tracking number or a booking reference has low confidence even when it is read correctly. */
+const IDENTIFIER_PATTERN = /(?=[A-Z]*\d)[A-Z\d]{5}/;
+const ALPHANUMERIC_PATTERN = /[\p{L}\d]/u;
 
 type RecognizedWord = Pick<Word, 'text' | 'bbox' | 'confidence'>;
 
@@ -20,8 +23,10 @@ function joinWords(words: RecognizedWord[], scale: number): RecognizedLine {
   };
 }
 
-function getMeanConfidence(words: RecognizedWord[]): number {
-  return words.reduce((total, { confidence }) => total + confidence, 0) / words.length;
+function isText(words: RecognizedWord[]): boolean {
+  const text = words.map((word) => word.text).join(' ');
+  const confidence = words.reduce((total, word) => total + word.confidence, 0) / words.length;
+  return (confidence >= MIN_CONFIDENCE ? ALPHANUMERIC_PATTERN : IDENTIFIER_PATTERN).test(text);
 }
 
 /**
@@ -35,7 +40,5 @@ export function splitLine(words: RecognizedWord[], scale: number): RecognizedLin
     if (index === 0 || word.bbox.x0 - words[index - 1].bbox.x1 > maxGap) groups.push([]);
     groups[groups.length - 1].push(word);
   });
-  return groups
-    .filter((group) => getMeanConfidence(group) >= MIN_CONFIDENCE)
-    .map((group) => joinWords(group, scale));
+  return groups.filter(isText).map((group) => joinWords(group, scale));
 }

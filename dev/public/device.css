@@ -67,6 +67,11 @@ body :is(input, textarea) {
   outline: none;
 }
 
+/* react-native-web ignores thumbColor while a switch is on. */
+body div:has(+ input[role='switch']:checked) {
+  background-color: white !important;
+}
+
 @font-face {
   font-family: 'Preview Sans';
   font-weight: 400;

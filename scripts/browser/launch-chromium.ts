@@ -8,7 +8,8 @@ function findExecutable(): string {
   const searchPath: string = process.env.PATH ?? '';
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    searchPath.split(path.delimiter)
+    searchPath
+      .split(path.delimiter)
       .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
       .find((candidate) => existsSync(candidate));
   if (executablePath === undefined)
