@@ -13,8 +13,8 @@ const SECRET_PATTERNS = [
 ];
 
 const CARD_NUMBER_PATTERNS = [
-  // A whole run of digits, with any grouping.
-  /(?<!\w|\d[ -])\d(?:[ -]?\d){12,18}(?!\w|[ -]\d)/g,
+  // A whole run of digits, with any grouping. No card starts with a group of 9 to 11 digits.
+  /(?<!\w|\d[ -])(?!\d{9,11}[ -])\d(?:[ -]?\d){12,18}(?!\w|[ -]\d)/g,
   // A number with its printed grouping, which may wrap or stand beside an expiry date.
   /\b\d{13,19}\b/g,
   /(?<!\w|\d{4}[ -])[2-6]\d{3}(?:[\s.-]{1,3}\d{4}){3}(?!\w|[ -]\d{4})/g,

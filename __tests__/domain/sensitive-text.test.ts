@@ -23,6 +23,7 @@ describe('isSensitiveText', () => {
     ['is an order number', 'ORDER #4242424242424242'],
     ['is a ticket number', 'E-ticket number Seat\n4242424242424242'],
     ['is a timestamp in milliseconds', '1800000000002'],
+    ['spans two table cells', '4242424242 424242'],
     ['is masked', 'Visa •••• 4242'],
   ])('ignores a number that %s', (_description, text) => {
     expect(isSensitiveText(text)).toBe(false);
