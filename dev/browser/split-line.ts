@@ -6,8 +6,8 @@ import type { RecognizedLine } from '@/domain/screenshot';
 const MAX_WORD_GAP_RATIO = 1.2;
 /** Tesseract reads icons and barcodes as text with a mean confidence below this, out of 100. */
 const MIN_CONFIDENCE = 45;
-/** A tracking number or a booking reference has low confidence even when it is read correctly. */
-const IDENTIFIER_PATTERN = /(?=[A-Z]*\d)[A-Z\d]{5}/;
+/** Dates, flight numbers and references have low confidence even when they are read correctly. */
+const TWO_DIGITS_PATTERN = /\d\D*\d/;
 const ALPHANUMERIC_PATTERN = /[\p{L}\d]/u;
 
 type RecognizedWord = Pick<Word, 'text' | 'bbox' | 'confidence'>;
@@ -26,7 +26,7 @@ function joinWords(words: RecognizedWord[], scale: number): RecognizedLine {
 function isText(words: RecognizedWord[]): boolean {
   const text = words.map((word) => word.text).join(' ');
   const confidence = words.reduce((total, word) => total + word.confidence, 0) / words.length;
-  return (confidence >= MIN_CONFIDENCE ? ALPHANUMERIC_PATTERN : IDENTIFIER_PATTERN).test(text);
+  return (confidence >= MIN_CONFIDENCE ? ALPHANUMERIC_PATTERN : TWO_DIGITS_PATTERN).test(text);
 }
 
 /**

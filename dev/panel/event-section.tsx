@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { readFileBytes, storeExternalImages } from '@/dev/browser/file-dialogs';
 import type { PreviewController } from '@/dev/browser/preview-controller';
 import { ActionButton, FileButton, ItemList, Section, Select } from '@/dev/panel/controls';
+import { createStorePages } from '@/dev/samples/shopping-samples';
 import { formatAppLink, formatShortcutLink } from '@/domain/app-link';
 import { handleGeofenceEntry, runBackgroundTasks } from '@/store/background-tasks';
 
@@ -65,6 +66,10 @@ export function EventSection({ services, store }: PreviewController): ReactEleme
       <ActionButton
         label="Run background tasks"
         onPress={() => store.dispatch(runBackgroundTasks())}
+      />
+      <ActionButton
+        label="Cut store prices by 20%"
+        onPress={() => Object.assign(services.network, { htmlByUrl: createStorePages(0.8) })}
       />
       <FileButton label="Share images to the app" onSelect={shareImages} />
       <FileButton label="Add to the watched directory" onSelect={addWatchedFiles} />

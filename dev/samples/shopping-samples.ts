@@ -50,8 +50,8 @@ export const SHIPPING_EMAIL: Sample = {
       drawColumns(painter, {
         'Estimated delivery': formatDayOffset(context, 3 + context.variantIndex, 'shortDate'),
       });
-      drawColumns(painter, { Carrier: 'UPS' });
-      drawColumns(painter, { 'Tracking number': '1Z999AA10123456784' });
+      drawColumns(painter, { Carrier: 'FedEx' });
+      drawColumns(painter, { 'Tracking number': '7743 8265 9133' });
     });
     drawButton(painter, 'Track package');
   },

@@ -20,6 +20,6 @@ it('drops low-confidence text', () => {
   expect(splitLine([buildWord('ull', 0, 10)], 1)).toEqual([]);
 });
 
-it('keeps a low-confidence identifier', () => {
-  expect(splitLine([buildWord('K7XR4M', 0, 10)], 1)).toHaveLength(1);
+it.each(['K7XR4M', '22:30', '3/12/25'])('keeps %s despite a low confidence', (text) => {
+  expect(splitLine([buildWord(text, 0, 10)], 1)).toHaveLength(1);
 });
