@@ -25,13 +25,16 @@ function isSameLeg({ fields: first }: Leg, { fields: second }: Leg): boolean {
   return isRouteCompatible || (isSameTime && dayCount === 0);
 }
 
-/** Fills the empty fields of `leg` from `repetition`. */
-function mergeLegs(leg: Leg, repetition: Leg): Leg {
+/** Keeps the first occurrence that has a departure time, and fills its empty fields from the other. */
+function mergeLegs(first: Leg, second: Leg): Leg {
+  const prefersSecond = !first.fields.departAt?.time && !!second.fields.departAt?.time;
+  const [leg, repetition] = prefersSecond ? [second, first] : [first, second];
   const knownEntries = Object.entries(leg.fields).filter(([, value]) => value !== null);
   const fields = { ...repetition.fields, ...Object.fromEntries(knownEntries) };
-  const { departAt, arriveAt } = repetition.fields;
-  if (!departAt?.time || leg.fields.departAt?.time) return { ...leg, fields };
-  return { ...repetition, fields: { ...fields, departAt, arriveAt } };
+  const { departAt, arriveAt } = fields;
+  const isOrdered =
+    !departAt || !arriveAt || getStartTimestamp(departAt) <= getStartTimestamp(arriveAt);
+  return { ...leg, fields: { ...fields, arriveAt: isOrdered ? arriveAt : null } };
 }
 
 /** Merges a leg's summary with its details, and sorts the legs by departure. */

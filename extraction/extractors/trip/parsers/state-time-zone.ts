@@ -6,11 +6,12 @@ const STATES_BY_TIME_ZONE = {
   'America/Phoenix': 'AZ',
   'America/Los_Angeles': 'CA NV OR WA',
 };
-const STATE_SUFFIX = /^, ([A-Z]{2})\b/;
+/** The lookahead keeps "Boston, or later" from naming Oregon. */
+export const STATE_SUFFIX = /^, ([a-z]{2})\b(?! (?!to )[a-z])/i;
 
 /** Returns the zone of the state in `suffix`, the text after a town's name: ", CA". */
 export function parseStateTimeZone(suffix: string): string | null {
-  const state = STATE_SUFFIX.exec(suffix)?.[1];
+  const state = STATE_SUFFIX.exec(suffix)?.[1].toUpperCase();
   const entry = Object.entries(STATES_BY_TIME_ZONE).find(
     ([, states]) => state && states.includes(state),
   );

@@ -1,4 +1,5 @@
 import { formatName } from '@/extraction/extractors/trip/parsers/name-format';
+import { STATE_SUFFIX } from '@/extraction/extractors/trip/parsers/state-time-zone';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import { createWordSet, findMatches } from '@/extraction/parsers/pattern';
 
@@ -28,8 +29,7 @@ const LABEL_WORD = /^(?:coach|car|carriage|bus|berth|station|gate)(?: [a-z])?$/i
 /** A word before a plain number or a colon is a label: "Route 2601", "Operator:". */
 const NUMBER_AFTER = /^ \d+(?:$| (?![a-z]{3}\b))|^: \D/i;
 /** In "Boston (South Station)" and "Chicago, IL - Union Station" the city is the name. */
-const NOTE_PREFIX = /\($|, [A-Z]{2} - $/;
-const STATE_SUFFIX = /^, [A-Z]{2}\b/;
+const NOTE_PREFIX = /\($|, [a-z]{2} - $/i;
 const NAME_LENGTH = { min: 3, max: 45 };
 
 function groupWords(text: string, isNameWord: (word: string) => boolean): RegExpExecArray[][] {

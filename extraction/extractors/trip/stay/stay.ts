@@ -4,12 +4,24 @@ import type { Leg } from '@/extraction/extractors/trip/legs/legs';
 import {
   findAirportMentions,
   findCityAirports,
+  type LocationMention,
 } from '@/extraction/extractors/trip/mentions/location-mentions';
 import { findBookingReference } from '@/extraction/extractors/trip/parsers/booking-reference';
 import { findPassengerName } from '@/extraction/extractors/trip/parsers/passenger-name';
+import { parseStateTimeZone } from '@/extraction/extractors/trip/parsers/state-time-zone';
 import { findPropertyName } from '@/extraction/extractors/trip/stay/property-name';
 import { findStayDates, type StayDate } from '@/extraction/extractors/trip/stay/stay-dates';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
+
+const STATE_AND_ZIP_CODE = /, [a-z]{2} \d{5}\b/i;
+
+function findTimeZone({ text, input }: ScreenDocument, city?: LocationMention): string {
+  const stateTimeZone = parseStateTimeZone(
+    city?.suffix ?? STATE_AND_ZIP_CODE.exec(text)?.[0] ?? '',
+  );
+  const airports = city ? findCityAirports(city.name, input.timeZone) : [];
+  return stateTimeZone ?? airports.at(0)?.timeZone ?? input.timeZone;
+}
 
 /** Reads a hotel or rental booking as one leg from check-in to check-out. */
 export function findStay(document: ScreenDocument): Leg {
@@ -18,9 +30,7 @@ export function findStay(document: ScreenDocument): Leg {
   const cities = findAirportMentions(document).filter(({ isCode }) => !isCode);
   // "Hotel Bristol, Vienna" is in Vienna, and an address names its city last.
   const city = cities.find(({ prefix }) => /(?:,|\d|\bin) $/i.test(prefix)) ?? cities.at(0);
-  const phoneTimeZone = document.input.timeZone;
-  const timeZone =
-    (city && findCityAirports(city.name, phoneTimeZone).at(0)?.timeZone) ?? phoneTimeZone;
+  const timeZone = findTimeZone(document, city);
   const createValue = ({ date, time }: StayDate): DateValue | null =>
     date === null ? null : { date, time, timeZone };
   const alternatives = checkIn.alternativeDates.map((date) => ({
