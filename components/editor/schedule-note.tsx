@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { LeafGlyph } from '@/components/ui/leaf-glyph';
+import { SPACING } from '@/constants/theme';
+import type { ScheduleDescription } from '@/domain/schedule-text';
+
+export function ScheduleNote({ schedule }: { schedule: ScheduleDescription }): ReactNode {
+  return (
+    <View accessible style={styles.note}>
+      <LeafGlyph tone={schedule.tone} size={20} />
+      <View style={styles.text}>
+        <AppText variant="captionStrong">{schedule.text}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {schedule.reason}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', gap: SPACING.sm },
+  text: { flex: 1 },
+});

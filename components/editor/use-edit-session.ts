@@ -1,0 +1,56 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+import { readFormContent } from '@/components/editor/leaf-form';
+import { useDiscardConfirmation } from '@/components/editor/use-discard-confirmation';
+import { useLeafEditor, type LeafEditor } from '@/components/editor/use-leaf-editor';
+import { useAction } from '@/components/feedback/use-action';
+import { leafContentSchema, type LeafContent } from '@/domain/draft';
+import type { Leaf } from '@/domain/leaf';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useWorkflow } from '@/hooks/use-workflow';
+import { editLeaf } from '@/workflows/leaves/leaf-commands';
+
+export interface EditSession {
+  editor: LeafEditor;
+  /** The leaf's content with the form applied. Null until `loadLeaf` is called. */
+  content: LeafContent | null;
+  isSaving: boolean;
+  /** Only the first call has an effect, so input survives a relock. */
+  loadLeaf(leaf: Leaf): void;
+  saveEdit(): void;
+}
+
+/** Edits a stored leaf, and asks before the screen closes with unsaved changes. */
+export function useEditSession(leafId: string): EditSession {
+  const navigation = useAppNavigation();
+  const editor = useLeafEditor();
+  const confirmDiscard = useDiscardConfirmation();
+  const submitEdit = useWorkflow(editLeaf);
+  const [original, setOriginal] = useState<LeafContent | null>(null);
+  const isSavedRef = useRef(false);
+  const edited = readFormContent(editor.selectedEntry.original, editor.selectedEntry.values);
+  const hasChanges = original !== null && (editor.hasChanges || edited.kind !== original.kind);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (isSavedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  const [saveEdit, isSaving] = useAction(async () => {
+    if (hasChanges) {
+      if (!(await editor.validateForm())) return;
+      await submitEdit(leafId, { original, edited });
+    }
+    isSavedRef.current = true;
+    navigation.goBack();
+  });
+
+  function loadLeaf(leaf: Leaf): void {
+    if (original !== null) return;
+    const content = leafContentSchema.parse(leaf);
+    setOriginal(content);
+    editor.loadDrafts([{ ...content, isSensitive: leaf.isSensitive, isTicket: false }]);
+  }
+
+  return { editor, content: original && edited, isSaving, loadLeaf, saveEdit };
+}
