@@ -1,7 +1,8 @@
 import { useCallback } from 'react';
 
 import { useAppDispatch } from '@/hooks/use-app-dispatch';
-import { importRequested, type ImportRequest } from '@/store/import-queue-slice';
+import { importRequested } from '@/store/import-queue-slice';
+import type { ImportRequest } from '@/workflows/import/import-request';
 
 export function useRequestImport(): (request: ImportRequest) => void {
   const dispatch = useAppDispatch();

@@ -1,9 +1,6 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { ScreenshotSource } from '@/domain/screenshot';
-
-export type ImportRequest =
-  { type: 'latest' } | { type: 'picker' } | { type: 'images'; sources: ScreenshotSource[] };
+import type { ImportRequest } from '@/workflows/import/import-request';
 
 export type QueuedImport = ImportRequest & { id: string };
 

@@ -1,4 +1,4 @@
-import { importNewScreenshots, subscribeToPhotoLibrary } from '@/workflows/import/auto-import';
+import { importNewScreenshots } from '@/workflows/import/auto-import';
 import { refreshEntitlement, subscribeToPurchases } from '@/workflows/billing';
 import { refreshPosition } from '@/workflows/reminders/position';
 import {
@@ -19,7 +19,6 @@ const REFRESH_TASKS: ((context: WorkflowContext) => Promise<void>)[] = [
 
 /** Each listens while the app runs, and returns a function that stops it. */
 const SUBSCRIPTIONS: ((context: WorkflowContext) => () => void)[] = [
-  subscribeToPhotoLibrary,
   subscribeToPurchases,
   subscribeToWatchedDirectory,
   subscribeToWatchReports,

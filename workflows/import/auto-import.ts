@@ -67,10 +67,11 @@ export const importNewScreenshots = coalesceTask(async (context) => {
   }
 });
 
+/** Imports now and after each library change. On iOS this prompts unless access is decided. */
 export function subscribeToPhotoLibrary(context: WorkflowContext): () => void {
-  return context.services.photoLibrary.addChangeListener(
-    () => void settleTasks([importNewScreenshots(context)]),
-  );
+  const startImport = (): void => void settleTasks([importNewScreenshots(context)]);
+  startImport();
+  return context.services.photoLibrary.addChangeListener(startImport);
 }
 
 /** Screenshots captured before automatic import is enabled are not imported. */

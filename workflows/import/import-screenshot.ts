@@ -1,6 +1,7 @@
 import { getFilePaths, type ScreenshotSource } from '@/domain/screenshot';
 import { runOutsideReview } from '@/workflows/import/import-lock';
 import {
+  isUnreadable,
   prepareImport,
   type ImportOptions,
   type ImportPreparation,
@@ -11,7 +12,8 @@ import { settleTasks } from '@/workflows/task-runner';
 import { deleteTemporaryFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
-export type ImportResult = SavedImport | Exclude<ImportPreparation, PendingImport>;
+export type ImportResult =
+  (SavedImport & { isUnreadable: boolean }) | Exclude<ImportPreparation, PendingImport>;
 
 async function prepareAndSaveImport(
   context: WorkflowContext,
@@ -22,7 +24,9 @@ async function prepareAndSaveImport(
   if (preparation.status !== 'ready') return preparation;
   const { screenshot, drafts } = preparation;
   try {
-    return await saveImport(context, screenshot, drafts);
+    const result = await saveImport(context, screenshot, drafts);
+    if (result.status !== 'saved') return result;
+    return { ...result, isUnreadable: isUnreadable(preparation) };
   } finally {
     // This removes the copy only when no leaf claimed it.
     await settleTasks([deleteTemporaryFiles(context, getFilePaths(screenshot))]);

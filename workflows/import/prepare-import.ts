@@ -29,7 +29,7 @@ export type ImportPreparation = PendingImport | DuplicateImport | { status: 'dis
 
 export interface ImportProgress {
   stage: 'recognizing' | 'classifying';
-  thumbnailPath: string;
+  imagePath: string;
 }
 
 export interface ImportOptions {
@@ -57,10 +57,10 @@ export async function prepareImport(
 
   const files = await storeImage(context, source.uri, image);
   const storedImage = { ...files, width: image.width, height: image.height };
-  onProgress?.({ stage: 'recognizing', thumbnailPath: files.thumbnailPath });
+  onProgress?.({ stage: 'recognizing', imagePath: files.imagePath });
   const { lines, barcodes, hasRecognitionFailed } = await analyzeImage(context, storedImage);
 
-  onProgress?.({ stage: 'classifying', thumbnailPath: files.thumbnailPath });
+  onProgress?.({ stage: 'classifying', imagePath: files.imagePath });
   const capturedAt = source.capturedAt ?? image.capturedAt;
   const screenshot: Screenshot = {
     ...storedImage,
@@ -76,6 +76,11 @@ export async function prepareImport(
     ? extractDraftsAsKind(screenshot, 'note')
     : extractDrafts(screenshot);
   return { status: 'ready', screenshot, drafts, hasRecognitionFailed };
+}
+
+/** True when there is nothing to review: recognition failed, or it found no text and no barcode. */
+export function isUnreadable({ hasRecognitionFailed, screenshot }: PendingImport): boolean {
+  return hasRecognitionFailed || screenshot.lines.length + screenshot.barcodes.length === 0;
 }
 
 /** Removes the app's copy. The original in the photo library is not touched. */

@@ -5,17 +5,21 @@ import {
 } from '@/database/leaf-repository';
 import { attachScreenshot, findImportedLeafId } from '@/database/screenshot-repository';
 import { insertUserAction } from '@/database/user-action-repository';
+import type { TimeContext } from '@/domain/date-value';
 import type { Draft } from '@/domain/draft';
+import { listChangeTexts } from '@/domain/field-change-text';
 import type { Leaf } from '@/domain/leaf';
-import { createLeaf } from '@/domain/leaf-creation';
+import { createLeaf, type LeafOrigin } from '@/domain/leaf-creation';
 import { isSameFlight } from '@/domain/leaf-match';
 import { mergeLeaf } from '@/domain/leaf-merge';
+import { REDACTED_TITLE } from '@/domain/leaf-summary';
+import { computeLeafSchedule, getLeafState } from '@/domain/lifecycle';
 import type { Screenshot } from '@/domain/screenshot';
 import { getReadingOrderText } from '@/extraction/extract-drafts';
 import type { SqlConnection } from '@/services/sql-connection';
 import type { DuplicateImport } from '@/workflows/import/prepare-import';
 import { writeLeaf } from '@/workflows/leaves/write-leaf';
-import { commitChanges, type WorkflowContext } from '@/workflows/workflow-context';
+import { commitChanges, getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
 export type ReviewedDraft = Draft & {
   /** What the user changed in the import sheet. */
@@ -24,10 +28,34 @@ export type ReviewedDraft = Draft & {
   targetLeafId?: string;
 };
 
+/** What saving one draft did. It holds no value of a sensitive leaf. */
+export interface SavedLeaf {
+  leafId: string;
+  title: string;
+  /** True when the draft was merged into an existing leaf. */
+  isUpdate: boolean;
+  /** True when that merge changed a field, so it can be undone. */
+  hasChanges: boolean;
+  changeTexts: string[];
+  isArchived: boolean;
+}
+
 export interface SavedImport {
   status: 'saved';
-  /** One for each draft. `isUpdate` is true when the draft was merged into an existing leaf. */
-  leaves: { leafId: string; isUpdate: boolean }[];
+  /** One for each draft. */
+  leaves: SavedLeaf[];
+}
+
+function describeSavedLeaf(leaf: Leaf, mergeTarget: Leaf | null, time: TimeContext): SavedLeaf {
+  const hasChanges = mergeTarget !== null && leaf.lastUpdate !== mergeTarget.lastUpdate;
+  return {
+    leafId: leaf.id,
+    title: leaf.isSensitive ? (leaf.visibleLabel ?? REDACTED_TITLE) : leaf.title,
+    isUpdate: mergeTarget !== null,
+    hasChanges,
+    changeTexts: hasChanges && !leaf.isSensitive ? listChangeTexts(leaf, time) : [],
+    isArchived: getLeafState(computeLeafSchedule(leaf), time.now) === 'archived',
+  };
 }
 
 async function findMergeTarget(
@@ -65,6 +93,7 @@ export function saveImport(
   drafts: ReviewedDraft[],
 ): Promise<SavedImport | DuplicateImport> {
   const rawText = getReadingOrderText(screenshot);
+  const time = getTimeContext(context);
   return commitChanges(context, async (transaction, now) => {
     // Another import of the same image may have finished since this one was prepared.
     const leafId = await findImportedLeafId(transaction, screenshot, now);
@@ -80,7 +109,7 @@ export function saveImport(
       const isUpdate = target !== null && !leaves.some((leaf) => leaf.id === target.id);
       const leaf = isUpdate ? mergeLeaf(target, newLeaf) : newLeaf;
       leaves.push(leaf);
-      result.leaves.push({ leafId: leaf.id, isUpdate });
+      result.leaves.push(describeSavedLeaf(leaf, isUpdate ? target : null, time));
     }
 
     const sharedGroupId = await findTripGroupId(transaction, leaves);
@@ -92,4 +121,21 @@ export function saveImport(
     }
     return result;
   });
+}
+
+export interface UpdateQuery {
+  draft: ReviewedDraft;
+  screenshot: LeafOrigin['screenshot'];
+}
+
+/** Returns the update that saving `draft` would make, or null when it would create a leaf. */
+export async function previewUpdate(
+  context: WorkflowContext,
+  { draft, screenshot }: UpdateQuery,
+): Promise<SavedLeaf | null> {
+  const time = getTimeContext(context);
+  const { editedFields = [] } = draft;
+  const leaf = createLeaf(draft, { id: '', screenshot, rawText: '', editedFields, now: time.now });
+  const target = await findMergeTarget(context.database, leaf, draft.targetLeafId);
+  return target && describeSavedLeaf(mergeLeaf(target, leaf), target, time);
 }

@@ -1,0 +1,76 @@
+import { ERROR_MESSAGES } from '@/components/feedback/error-messages';
+import { formatDateValue } from '@/domain/date-format';
+import { createDateValue, type TimeContext } from '@/domain/date-value';
+import { formatCount, joinTextParts } from '@/domain/text-format';
+import type { BulkSummary, ImportFailure } from '@/workflows/import/bulk-import';
+import type { SavedLeaf } from '@/workflows/import/save-import';
+
+const MAX_LISTED_ITEMS = 3;
+
+function formatLeafCount(count: number): string {
+  return formatCount(count, 'leaf', 'leaves');
+}
+
+export function formatShortList(items: string[]): string {
+  const omittedCount = items.length - MAX_LISTED_ITEMS;
+  return joinTextParts([
+    ...items.slice(0, MAX_LISTED_ITEMS),
+    omittedCount > 0 && `${omittedCount} more`,
+  ]);
+}
+
+function formatCreations(leaves: SavedLeaf[]): string {
+  if (leaves.length === 0) return '';
+  const subject = leaves.length === 1 ? 'Leaf' : formatLeafCount(leaves.length);
+  return `${subject} saved${leaves.every(({ isArchived }) => isArchived) ? ' to the ground' : ''}`;
+}
+
+function formatUpdates(leaves: SavedLeaf[]): string {
+  if (leaves.length === 0) return '';
+  if (leaves.length > 1) return `${formatLeafCount(leaves.length)} updated`;
+  return formatShortList(leaves[0].changeTexts) || `${leaves[0].title} updated`;
+}
+
+/** Returns "Leaf saved", "3 leaves saved" or "Gate B22 → B31". */
+export function formatSaveResult(leaves: SavedLeaf[]): string {
+  const creations = formatCreations(leaves.filter(({ isUpdate }) => !isUpdate));
+  const updates = formatUpdates(leaves.filter(({ hasChanges }) => hasChanges));
+  return joinTextParts([creations, updates]) || `Screenshot added to ${leaves[0].title}`;
+}
+
+export function formatSummaryTitle({ createdCount }: BulkSummary): string {
+  return createdCount === 0 ? 'No new leaves' : formatCount(createdCount, 'new leaf', 'new leaves');
+}
+
+export function listSummaryCounts(summary: BulkSummary): { label: string; count: number }[] {
+  return [
+    {
+      label: 'On your branch',
+      count: summary.createdCount - summary.archivedCount - summary.unreadableCount,
+    },
+    { label: 'Already over, so on the ground', count: summary.archivedCount },
+    { label: 'Unreadable, so saved as notes', count: summary.unreadableCount },
+    { label: 'Added to a trip', count: summary.updateCount },
+    { label: 'Already caught', count: summary.duplicateCount },
+    { label: 'Not caught yet', count: summary.remainingCount },
+  ].filter(({ count }) => count > 0);
+}
+
+// The picker's file names are random, so an image is named by its capture time or position.
+function formatFailedSource({ sourceIndex, capturedAt }: ImportFailure, time: TimeContext): string {
+  if (capturedAt === null) return `Image ${sourceIndex + 1}`;
+  return formatDateValue(createDateValue(capturedAt, time.timeZone), time);
+}
+
+/** Returns one notice for each cause, which names the images that it affected. */
+export function listFailureNotices(
+  failures: ImportFailure[],
+  time: TimeContext,
+): { title: string; message: string }[] {
+  return [...new Set(failures.map(({ code }) => code))].map((code) => {
+    const names = failures
+      .filter((failure) => failure.code === code)
+      .map((failure) => formatFailedSource(failure, time));
+    return { title: ERROR_MESSAGES[code].title, message: `Skipped: ${formatShortList(names)}` };
+  });
+}

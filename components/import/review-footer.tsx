@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { EditorEntry } from '@/components/editor/use-leaf-editor';
+import { listReviewedDrafts } from '@/components/import/reviewed-drafts';
+import { PrimaryButton } from '@/components/ui/primary-button';
+import { TextButton } from '@/components/ui/text-button';
+import { SPACING } from '@/constants/theme';
+import { describeDraftSchedule } from '@/domain/schedule-text';
+import { useCurrentTime } from '@/hooks/use-current-time';
+
+interface ReviewFooterProps {
+  entries: EditorEntry[];
+  isSaving: boolean;
+  onSave: () => void;
+  onDiscard: () => void;
+}
+
+export function ReviewFooter({
+  entries,
+  isSaving,
+  onSave,
+  onDiscard,
+}: ReviewFooterProps): ReactNode {
+  const time = useCurrentTime();
+  const isPast = listReviewedDrafts(entries).every(
+    (draft) => describeDraftSchedule(draft, time).state === 'archived',
+  );
+  return (
+    <View style={styles.footer}>
+      <TextButton
+        label="Discard"
+        color="textSecondary"
+        onPress={onDiscard}
+        style={styles.discardButton}
+      />
+      <PrimaryButton
+        label={isPast ? 'Save anyway' : 'Save leaf'}
+        isLoading={isSaving}
+        onPress={onSave}
+        style={styles.saveButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap-reverse', columnGap: SPACING.md },
+  discardButton: { flexGrow: 1 },
+  saveButton: { flexGrow: 2 },
+});

@@ -1,0 +1,118 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { showToast } from '@/components/ui/toast';
+import { serializeError, type AppErrorCode } from '@/domain/app-error';
+import type { Draft } from '@/domain/draft';
+import type { Screenshot } from '@/domain/screenshot';
+import { useAppDispatch } from '@/hooks/use-app-dispatch';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useWorkflow } from '@/hooks/use-workflow';
+import { importFinished, type QueuedImport } from '@/store/import-queue-slice';
+import type { BulkSummary } from '@/workflows/import/bulk-import';
+import {
+  runImportRequest,
+  type RequestOutcome,
+  type RequestProgress,
+} from '@/workflows/import/import-request';
+
+/** A duplicate is found within this time, so the sheet does not open only to close again. */
+const OPEN_DELAY_MS = 300;
+
+type ImportState =
+  | { stage: 'starting' }
+  | { stage: 'locating' }
+  | RequestProgress
+  | { stage: 'review'; screenshot: Screenshot }
+  | { stage: 'summary'; summary: BulkSummary }
+  | { stage: 'failed'; code: AppErrorCode };
+
+export interface ImportSession {
+  state: ImportState;
+  closeSession(): void;
+  /** Closes the session and opens the leaf that already holds the screenshot. */
+  openDuplicate(leafId: string): void;
+  retryRequest(): void;
+  /** The summary follows once the screenshot in progress is saved. */
+  stopBulkImport(): void;
+}
+
+/** Runs `request` while the calling component is mounted. */
+export function useImportSession(
+  request: QueuedImport,
+  onDraftsReady: (drafts: Draft[]) => void,
+): ImportSession {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const runRequest = useWorkflow(runImportRequest);
+  const [state, setState] = useState<ImportState>({ stage: 'starting' });
+  const [attemptIndex, setAttemptIndex] = useState(0);
+  const controllerRef = useRef<AbortController>(null);
+
+  function closeSession(): void {
+    dispatch(importFinished(request.id));
+  }
+
+  function openDuplicate(leafId: string): void {
+    closeSession();
+    navigation.navigate('Leaf', { leafId });
+    showToast({ type: 'info', message: 'You’ve already caught this one.' });
+  }
+
+  function retryRequest(): void {
+    setState({ stage: 'locating' });
+    setAttemptIndex(attemptIndex + 1);
+  }
+
+  const handleOutcome = useEffectEvent((outcome: RequestOutcome): void => {
+    switch (outcome.status) {
+      case 'ready':
+        onDraftsReady(outcome.drafts);
+        return setState({ stage: 'review', screenshot: outcome.screenshot });
+      case 'bulkFinished':
+        return setState({ stage: 'summary', summary: outcome.summary });
+      case 'duplicate':
+        return openDuplicate(outcome.leafId);
+      case 'dismissed':
+        return closeSession();
+      case 'savedAsNote':
+        closeSession();
+        return showToast({
+          type: 'info',
+          message: 'That couldn’t be read, so it’s saved as a note.',
+          action: {
+            label: 'Open',
+            onPress: () => navigation.navigate('Leaf', { leafId: outcome.leafId }),
+          },
+        });
+    }
+  });
+
+  const handleFailure = useEffectEvent((error: unknown): void => {
+    const { code } = serializeError(error);
+    if (code === 'unexpected') console.warn('Import request failed:', error);
+    setState({ stage: 'failed', code });
+  });
+
+  useEffect(() => {
+    const controller = new AbortController();
+    controllerRef.current = controller;
+    let isMounted = true;
+    runRequest(request, { signal: controller.signal, onProgress: setState })
+      .then((outcome) => isMounted && handleOutcome(outcome))
+      .catch((error: unknown) => isMounted && handleFailure(error));
+    return () => {
+      isMounted = false;
+      controller.abort();
+    };
+  }, [request, attemptIndex, runRequest]);
+
+  useEffect(() => {
+    const openSheet = (): void =>
+      setState((current) => (current.stage === 'starting' ? { stage: 'locating' } : current));
+    const timer = state.stage === 'starting' ? setTimeout(openSheet, OPEN_DELAY_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [state.stage]);
+
+  const stopBulkImport = (): void => controllerRef.current?.abort();
+  return { state, closeSession, openDuplicate, retryRequest, stopBulkImport };
+}
