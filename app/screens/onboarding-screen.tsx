@@ -1,5 +1,13 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+
+import { IntroductionPage } from '@/components/onboarding/introduction-page';
+import { PermissionsPage } from '@/components/onboarding/permissions-page';
 
 export function OnboardingScreen(): ReactNode {
-  return null;
+  const [page, setPage] = useState<'introduction' | 'permissions'>('introduction');
+  return page === 'introduction' ? (
+    <IntroductionPage onContinue={() => setPage('permissions')} />
+  ) : (
+    <PermissionsPage onBack={() => setPage('introduction')} />
+  );
 }

@@ -1,0 +1,48 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { ScreenFooter } from '@/components/ui/screen-footer';
+import { ScrollScreen } from '@/components/ui/scroll-screen';
+import { SPACING } from '@/constants/theme';
+
+interface OnboardingPageProps extends PropsWithChildren {
+  header: ReactNode;
+  illustration: ReactNode;
+  title: string;
+  message: string;
+  button: ReactNode;
+}
+
+export function OnboardingPage({
+  header,
+  illustration,
+  title,
+  message,
+  button,
+  children,
+}: OnboardingPageProps): ReactNode {
+  return (
+    <ScrollScreen
+      header={header}
+      footer={<ScreenFooter>{button}</ScreenFooter>}
+      contentStyle={styles.content}
+    >
+      {illustration}
+      <View style={styles.text}>
+        <AppText accessibilityRole="header" variant="display" align="center">
+          {title}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {message}
+        </AppText>
+      </View>
+      {children}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', gap: SPACING.lg },
+  text: { gap: SPACING.sm, paddingHorizontal: SPACING.sm },
+});
