@@ -14,7 +14,6 @@ import { findTitleParagraph, isProminent, readHeading } from '@/extraction/layou
 import { findAddress } from '@/extraction/parsers/address-parser';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
-const MIN_HEADING_HEIGHT = 1.1;
 const MAX_HEADING_DISTANCE_BELOW_DATE = 0.2;
 const MEALS_BY_START_TIME = [
   { from: '16:30', name: 'Dinner' },

@@ -56,7 +56,7 @@ const HEAD_COUNT = createWordPattern(
 const TIME_OFFSET = /^in .*min|later$/i;
 const FALLBACK_PLAN = /\bif it(?:'s)? (?:rain|snow|wet)|\b(?:back-?up|otherwise)\b|^then /i;
 const FIRST_PERSON = /\b(?:i|i'm|i'll|i've|im|my)\b/i;
-const OPTION = /^ ?(?:or|and an?|\/) ?$/i;
+const OPTION = /^ ?(?:or|(?:or|and) (?:an?|the)|\/) ?$/i;
 
 function countWords(text: string): number {
   return text.match(/[a-z']+/gi)?.length ?? 0;

@@ -5,7 +5,7 @@ import { findVenuePhrases, type VenueCandidate } from '@/extraction/event/venue-
 import { ACTIVITY, FUNCTION_WORDS, VENUE_TYPE } from '@/extraction/event/vocabulary';
 import { findLabelledValue, findLineBelow } from '@/extraction/layout/labelled-value';
 import type { Paragraph, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
-import { formatTitle, isReadable } from '@/extraction/layout/title';
+import { formatTitle, isProminent, isReadable } from '@/extraction/layout/title';
 import { findAddress } from '@/extraction/parsers/address-parser';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 

@@ -92,7 +92,7 @@ function removeJoinedTimestamps(
   const isAscending = times.every((time, index) => index === 0 || time >= times[index - 1]);
   const isCommon = stampedLines.length >= Math.max(2, lines.length / (hasOtherTimestamps ? 4 : 3));
   // Times that are all on a quarter hour are a programme, not a record of sending.
-  const isProgramme = times.every((time) => /(?:00|15|30|45)$/.test(time));
+  const isProgramme = times.every((time) => /^$|(?:00|15|30|45)$/.test(time));
   if (!isAscending || !isCommon || isProgramme) return lines;
   const stampedLineSet = new Set(stampedLines);
   return lines.map((line) => {

@@ -20,12 +20,13 @@ export interface TokenGroup extends TextSpan {
 }
 
 const MAX_GAP_LENGTH = 24;
-const PUNCTUATION = /[ ,:·•|@()«»*/-]*/;
+/** Includes the characters that a bullet is misread as. */
+const PUNCTUATION = /[ ,:·•|@()«»*+/⋅∙-]*/;
 const CONNECTING_WORD = createWordPattern(
   'at, on, of, from, for, by, around, about, between, the, starting, starts, ish, sharp, before, after',
 );
 const CONNECTOR = composePattern`^${PUNCTUATION}(?:${CONNECTING_WORD}${PUNCTUATION}){0,2}$`;
-const SAME_DAY_GAP = /^\.?[ ,·•|(-]*(?:the )?$/i;
+const SAME_DAY_GAP = /^\.?[ ,·•«»+⋅∙|(-]*(?:the )?$/i;
 const RESCHEDULING = /\b(?:mov|chang|reschedul|push|switch|postpon|shift)\w+ (?:\w+ ){0,3}from $/i;
 
 function isNamedDay({ form }: DayToken): boolean {
