@@ -14,13 +14,17 @@ import {
 } from '@/extraction/extractors/trip/legs/leg-schedule';
 import { removeReplacedLegs } from '@/extraction/extractors/trip/legs/replaced-legs';
 import { findUncertainTimes } from '@/extraction/extractors/trip/legs/uncertain-times';
-import { findTripMentions } from '@/extraction/extractors/trip/mentions/trip-mentions';
+import {
+  findTripMentions,
+  type TripMentions,
+} from '@/extraction/extractors/trip/mentions/trip-mentions';
 import {
   findBarcodeLegs,
   type BarcodeLeg,
 } from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
 import { findBookingReference } from '@/extraction/extractors/trip/parsers/booking-reference';
 import { findPassengerName } from '@/extraction/extractors/trip/parsers/passenger-name';
+import type { TransportMode } from '@/extraction/extractors/trip/parsers/transport-mode';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 
 export interface Leg {
@@ -41,6 +45,29 @@ function matchOutlines(barcodeLegs: BarcodeLeg[], outlines: LegOutline[]): LegOu
   return matches.map((outline) => outline ?? EMPTY_OUTLINE);
 }
 
+/** Finds the fields that all legs share. */
+function findBookingFields(
+  document: ScreenDocument,
+  mode: TransportMode,
+  { flightNumbers }: TripMentions,
+): Pick<Leg['fields'], 'bookingReference' | 'passengerName'> {
+  const reference = findBookingReference(document, mode);
+  const isFlightNumber = flightNumbers.some((value) => value.replace(' ', '') === reference);
+  return {
+    bookingReference: isFlightNumber ? null : reference,
+    passengerName: findPassengerName(document),
+  };
+}
+
+function findBoardingTime(
+  outlines: LegOutline[],
+  legIndex: number,
+  { schedule, flights }: TripMentions,
+): ScheduleSource['boarding'] {
+  const times = schedule.filter(({ role, time }) => role === 'boarding' && time !== null);
+  return times.find(({ line }) => findLegIndex(outlines, flights, line) === legIndex) ?? null;
+}
+
 /** Returns at least one leg, in reading order. A leg that is printed twice occurs twice. */
 export function findLegs(document: ScreenDocument): Leg[] {
   const mentions = findTripMentions(document);
@@ -50,13 +77,7 @@ export function findLegs(document: ScreenDocument): Leg[] {
   const mode = barcodeLegs.length > 0 ? 'flight' : (mentions.mode ?? 'flight');
   const dates = findLegDates(outlines, mentions.schedule);
   const details = findLegDetails(document, outlines, mentions.flights);
-  const boardingTimes = mentions.schedule.filter(({ role, time }) => role === 'boarding' && time);
-  const reference = findBookingReference(document, mode);
-  const isFlightNumber = mentions.flightNumbers.some(
-    (value) => value.replace(' ', '') === reference,
-  );
-  const bookingReference = isFlightNumber ? null : reference;
-  const passengerName = findPassengerName(document);
+  const { bookingReference, passengerName } = findBookingFields(document, mode, mentions);
   const legs: Leg[] = [];
   for (const [index, outline] of outlines.entries()) {
     const barcodeLeg = barcodeLegs.at(index);
@@ -66,10 +87,7 @@ export function findLegs(document: ScreenDocument): Leg[] {
       ...outline,
       ...dates[index],
       ...timeZones,
-      boarding:
-        boardingTimes.find(
-          ({ line }) => findLegIndex(outlines, mentions.flights, line) === index,
-        ) ?? null,
+      boarding: findBoardingTime(outlines, index, mentions),
       hasGate: details[index].gate !== null,
       barcodeDate: barcodeLeg?.date ?? null,
       previousEnd: previous?.arriveAt ?? previous?.departAt ?? null,

@@ -1,6 +1,7 @@
 import { getColumnHeading } from '@/extraction/extractors/trip/mentions/table-column';
 import { getHeight } from '@/extraction/layout/box';
 import { findLineAbove, findLineBelow } from '@/extraction/layout/labelled-value';
+import { findLineAtOffset } from '@/extraction/layout/paragraphs';
 import type { Paragraph, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
 
@@ -20,13 +21,11 @@ export interface Mention extends TextSpan {
 }
 
 export function createMention(paragraph: Paragraph, { index, endIndex }: TextSpan): Mention {
-  let lineEndIndex = 0;
-  const line = paragraph.lines.find(({ text }) => (lineEndIndex += text.length + 1) > index);
   return {
     paragraph,
     index,
     endIndex,
-    line: line ?? paragraph.lines[0],
+    line: findLineAtOffset(paragraph, index),
     prefix: getPrefix(paragraph.text, index),
     suffix: paragraph.text.slice(endIndex, endIndex + CONTEXT_LENGTH),
   };

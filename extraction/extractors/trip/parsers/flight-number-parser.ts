@@ -5,7 +5,9 @@ import {
   isAirlineDesignator,
 } from '@/extraction/extractors/trip/parsers/airlines';
 import { repairDigits } from '@/extraction/extractors/trip/parsers/digit-repair';
+import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
+import { WEEKDAY_NAME } from '@/extraction/parsers/dates/weekday';
 import {
   composePattern,
   createGlobalPattern,
@@ -22,10 +24,8 @@ export const FLIGHT_LABEL = /\b(?:flight|flt)(?: ?(?:number|no\b|code|#))?/i;
 
 /** Designators that also stand before a number in ordinary text: "at 10", "Fr 12". */
 const WORD_DESIGNATORS = createWordSet('AD AM AS AT BY DE EN ET ID KM LA ME MS NO OK OR OZ TO');
-const UNIT_OR_MONTH = createWordPattern(`
-  jan(?:uary)?, feb(?:ruary)?, mar(?:ch)?, apr(?:il)?, may, june?, july?, aug(?:ust)?,
-  sep(?:t|tember)?, oct(?:ober)?, nov(?:ember)?, dec(?:ember)?, [ap]m, kg, h, hrs?, hours?,
-  min(?:ute)?s?, days?, miles, points, tier, of`);
+const UNIT = /[ap]m|kg|h|hrs?|hours?|min(?:ute)?s?|days?|miles|points|tier|of/;
+const UNIT_OR_MONTH = composePattern`(?:${UNIT}|${MONTH_NAME})\b`;
 /** Excludes the start of a time, date, price or quantity. */
 const NUMBER_END = composePattern`\b(?![:.,/]\d|%| ${UNIT_OR_MONTH}(?! \d{1,2}\b(?!:)))`;
 const DESIGNATOR = /[a-z]{2,3}|[a-z]\d|\d[a-z]/;
@@ -39,8 +39,8 @@ const FLIGHT_PREFIX = composePattern`(?:${FLIGHT_LABEL}|\bair(?:lines|ways)|${AI
 const SHORT_WORD = createWordPattern('to, at, on, in, is, of, by, no, for, and, was, has, the');
 const LABELLED_NUMBER = /^([a-z\d]{2}|[a-z]{3}) ?-? ?([\dOIl]{1,4})(?![\w:])/i;
 const BARE_NUMBER = composePattern`^(\d{1,4})${NUMBER_END}`;
-const UNLISTED_NUMBER = /^(?:[A-Z]{2}|\d[A-Z] ?)\d{3,4}$/;
-const NON_DESIGNATOR = composePattern`${SHORT_WORD}|usd|eur|gbp|aud|inr|rs|seq|row|pnr`;
+const UNLISTED_NUMBER = /^(?:[a-z]{2}|\d[a-z] ?)\d{3,4}$/i;
+const NON_DESIGNATOR = composePattern`${SHORT_WORD}|usd|eur|gbp|aud|inr|rs|seq|row|pnr|\dh|${MONTH_NAME}|${WEEKDAY_NAME}`;
 const MISREAD_NUMBER = /\b([A-Zl\d]{2})([ -]?[\dOIl]{2,4})\b/g;
 const AIRCRAFT_TYPE = /^A3[0-8]\d$/i;
 
@@ -81,6 +81,7 @@ export function findFlightNumbers(text: string): FlightNumberMatch[] {
   );
 }
 
+/** Finds flight numbers by their form alone, whatever the designator. */
 export function findUnlistedFlightNumbers(text: string): FlightNumberMatch[] {
   return findMatches(text, CANDIDATE)
     .filter(([number, designator]) => {
@@ -88,7 +89,6 @@ export function findUnlistedFlightNumbers(text: string): FlightNumberMatch[] {
       return (
         (isAlone || UNLISTED_NUMBER.test(number)) &&
         !NON_DESIGNATOR.test(designator) &&
-        designator === designator.toUpperCase() &&
         /\d\d$/.test(number)
       );
     })

@@ -23,8 +23,11 @@ const DURATION = createWordPattern(`
   (?:boarding|boards|departs|departure|arrives|lands) in(?=\\W*$)`);
 const FORMER_VALUE = createWordPattern('was, instead of, original(?:ly)?, previous(?:ly)?, old');
 const CHANGED_FROM = /\b(?:changed|moved|delayed|rescheduled|retimed) from\b/;
-/** These words describe a value only when it follows closely. */
-const UNRELATED = composePattern`(?:${DEADLINE}|${RECORD_KEEPING}|${DURATION}|${FORMER_VALUE}|${CHANGED_FROM})(?:\W+(?:at|on|by|in|from|is|until|before|time|date|scheduled|departure|arrival|off|desk))*\W*$`;
+const UNRELATED_KEYWORD = composePattern`${DEADLINE}|${RECORD_KEEPING}|${DURATION}|${FORMER_VALUE}|${CHANGED_FROM}`;
+const LINKING_WORD = createWordPattern(`
+  at, on, by, in, from, is, until, before, time, date, scheduled, departure, arrival, off, desk`);
+/** Such a keyword describes a value only when nothing but linking words stands between them. */
+const UNRELATED = composePattern`${UNRELATED_KEYWORD}(?:\W+${LINKING_WORD})*\W*$`;
 
 const DEPARTURE = createWordPattern(`
   dp, dep, dept, depart\\w*, leav(?:es?|ing), take-? ?off, takes off, sails, [es]td, doj, pick-? ?up,

@@ -28,7 +28,7 @@ const MODE_SIGNALS: Record<TransportMode, Signal[]> = {
       weight: 1,
     },
     { pattern: createWordPattern('(?:advance|anytime)(?: day)? (?:single|return)'), weight: 2 },
-    { pattern: /\bcoach:?\s(?:[a-z]\d?|\d\d?|seat)\b/i, weight: 2 },
+    { pattern: /\bcoach:?\s(?:[a-z]\d?|\d\d?|seat)\b|\bcar:? \w\w?,?\sseat\b/i, weight: 2 },
   ],
   coach: [
     { pattern: createWordPattern('\\w*bus, greyhound, national express'), weight: 2 },

@@ -10,6 +10,7 @@ const NAME_PATTERNS = [
   /^(?:hotel|property|accommodation)(?: name)?: (.{3,60})$/im,
   /^(.{3,60}?) is expecting you\b/im,
 ];
+const ADDRESS_OR_CODE = /\d{3}|\d,|[a-z]\d/i;
 const PROPERTY_WORD = createWordPattern(`
   hotel, h[oô]tel, inn, resort, hostel, motel, lodge, suites, apartments?, villa, cottage, cabin, loft,
   guest ?house, b&b, chalet, studio, flat, residency, palace, ryokan, riad, campsite`);
@@ -19,9 +20,7 @@ const NON_NAME_WORD = createWordPattern(`
   airbnb, expedia, agoda, vrbo, upcoming, arrival, departure, dear, hi`);
 
 function canBeName({ text }: Paragraph): boolean {
-  return (
-    text.length <= MAX_NAME_LENGTH && !NON_NAME_WORD.test(text) && !/\d{3}|[a-z]\d/i.test(text)
-  );
+  return text.length <= MAX_NAME_LENGTH && !NON_NAME_WORD.test(text) && !ADDRESS_OR_CODE.test(text);
 }
 
 /** Finds the name of a hotel or rental: in a sentence, by a word such as "Inn", or as the title. */
