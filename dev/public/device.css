@@ -72,6 +72,11 @@ body div:has(+ input[role='switch']:checked) {
   background-color: white !important;
 }
 
+/* A Lottie canvas that mounts on a hidden screen keeps the default size, 300 by 150 pixels. */
+body canvas {
+  object-fit: cover;
+}
+
 @font-face {
   font-family: 'Preview Sans';
   font-weight: 400;

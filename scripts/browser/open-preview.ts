@@ -80,9 +80,7 @@ export async function openPreview(
       page.evaluate((value) => window.preview.addSampleLeaves(value), options),
     async grantPro() {
       await page.evaluate(() => window.preview.services.billing.setEntitlement('lifetime'));
-      await page.evaluate(() =>
-        window.preview.updateSettings({ isPro: true, purchaseType: 'lifetime' }),
-      );
+      await page.waitForFunction(() => window.preview.store.getState().settings.isPro);
     },
     setClock: (time) =>
       page.evaluate((value) => window.preview.services.clock.setTime(value), time),
