@@ -1,0 +1,74 @@
+import { formatDay, formatTime } from '@/domain/date-format';
+import { getStartTimestamp, type DateValue, type TimeContext } from '@/domain/date-value';
+import type { LeafDetails, LeafFields } from '@/domain/leaf-fields';
+import { TRIP_WORDING } from '@/domain/leaf-status';
+import { formatMoney } from '@/domain/money';
+import { formatCount } from '@/domain/text-format';
+
+interface KeyFigure {
+  label: string;
+  value: string;
+}
+
+function getDateFigure(
+  label: string,
+  value: DateValue | null,
+  time: TimeContext,
+): KeyFigure | null {
+  if (value === null) return null;
+  return {
+    label,
+    value: value.time ? formatTime(value.time, time.locale) : formatDay(value, time),
+  };
+}
+
+function getDayFigure(label: string, value: DateValue | null, time: TimeContext): KeyFigure | null {
+  return getDateFigure(label, value && { ...value, time: null }, time);
+}
+
+/** Gives the next of boarding, departure and arrival, or the last one when all are past. */
+function getTripFigure(fields: LeafFields<'trip'>, time: TimeContext): KeyFigure | null {
+  const { start, end } = TRIP_WORDING[fields.mode];
+  const stages = [
+    { label: 'Boards', value: fields.boardingAt },
+    { label: start, value: fields.departAt },
+    { label: end, value: fields.arriveAt },
+  ].flatMap(({ label, value }) => (value === null ? [] : { label, value }));
+  const stage = stages.find(({ value }) => getStartTimestamp(value) > time.now) ?? stages.at(-1);
+  return stage === undefined ? null : getDateFigure(stage.label, stage.value, time);
+}
+
+/** Returns the one value that is shown beside the primary action. */
+export function getKeyFigure({ kind, fields }: LeafDetails, time: TimeContext): KeyFigure | null {
+  switch (kind) {
+    case 'event':
+      return getDateFigure(
+        fields.start?.time ? formatDay(fields.start, time) : 'Starts',
+        fields.start,
+        time,
+      );
+    case 'trip':
+      return getTripFigure(fields, time);
+    case 'product': {
+      const price = fields.lastPrice ?? fields.price;
+      return price && { label: 'Price', value: formatMoney(price, time.locale) };
+    }
+    case 'parcel':
+      return getDayFigure('Delivery', fields.expectedDate, time);
+    case 'recipe':
+      return {
+        label: 'Made',
+        value: fields.madeCount === 0 ? 'Not yet' : formatCount(fields.madeCount, 'time'),
+      };
+    case 'article':
+      return fields.minutes === null
+        ? null
+        : { label: 'Reading time', value: `${fields.minutes} min` };
+    case 'code':
+      return getDayFigure('Expires', fields.expiresAt, time);
+    case 'place':
+    case 'note':
+    case 'custom':
+      return null;
+  }
+}

@@ -1,0 +1,57 @@
+import { insertUserAction } from '@/database/user-action-repository';
+import type { Leaf } from '@/domain/leaf';
+import { getClipboardText } from '@/domain/leaf-facts';
+import type { PrimaryAction } from '@/domain/primary-action';
+import type { CalendarResult } from '@/services/calendar';
+import { createCalendarEvent } from '@/workflows/leaf-actions/calendar-event';
+import { openInMaps, openWebUrl } from '@/workflows/leaf-actions/open-links';
+import { authorizeLeaf } from '@/workflows/leaves/leaf-authorization';
+import { requestReviewIfDue } from '@/workflows/review-prompt';
+import { settleTasks } from '@/workflows/task-runner';
+import { commitChanges, getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
+
+interface PrimaryActionResult {
+  isCompleted: boolean;
+  calendarResult?: CalendarResult;
+}
+
+async function callDevice(
+  context: WorkflowContext,
+  leaf: Leaf,
+  action: PrimaryAction,
+): Promise<PrimaryActionResult> {
+  const { calendar, clipboard } = context.services;
+  const time = getTimeContext(context);
+  if (action.type === 'calendar') {
+    const calendarResult = await calendar.presentEventForm(createCalendarEvent(leaf, time));
+    // Android never reports a save, so its unknown result has to count.
+    return {
+      isCompleted: calendarResult === 'saved' || calendarResult === 'unknown',
+      calendarResult,
+    };
+  }
+  if (action.type === 'copy') await clipboard.copyText(getClipboardText(leaf, time));
+  if (action.type === 'maps') await openInMaps(context, leaf);
+  if (action.type === 'link') await openWebUrl(context, action.url);
+  return { isCompleted: action.type !== 'edit' };
+}
+
+/** Performs the device's part of `action` and records it. The caller does any navigation. */
+export async function performPrimaryAction(
+  context: WorkflowContext,
+  leafId: string,
+  action: PrimaryAction,
+): Promise<PrimaryActionResult> {
+  const leaf = await authorizeLeaf(context, leafId);
+  const result = await callDevice(context, leaf, action);
+  if (!result.isCompleted) return result;
+  // A full device must not keep a ticket from opening.
+  await settleTasks([
+    commitChanges(context, (transaction, performedAt) =>
+      insertUserAction(transaction, { type: 'primaryAction', leaf, performedAt }),
+    ),
+  ]);
+  // The other actions leave the screen, where a prompt would interrupt them.
+  if (action.type === 'calendar' || action.type === 'copy') await requestReviewIfDue(context);
+  return result;
+}
