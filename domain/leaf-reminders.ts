@@ -53,7 +53,8 @@ function createLeaveReminder(
   const fireAt = getLeaveAt(leaf, position);
   if (fireAt === null || leaf.period === null) return null;
   const travelMinutes = getTravelMinutes(leaf, position);
-  const body = formatLeaveBody(leaf.period.start, travelMinutes, { ...time, now: fireAt });
+  const fireTime = { ...time, now: Math.max(fireAt, time.now) };
+  const body = formatLeaveBody(leaf.period.start, travelMinutes, fireTime);
   const reminder = createLeafReminder(leaf, { type: 'leave', fireAt, body });
   // An id is delivered once, so a new start time fires again and a new estimate does not.
   return { ...reminder, id: `${reminder.id}:${leaf.dueAt}` };

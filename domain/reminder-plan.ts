@@ -44,6 +44,11 @@ export function planReminders({
     return deliveredAt <= now && fireAt - deliveredAt < MIN_REPEAT_INTERVAL_MS;
   }
 
+  /** A longer estimate can move a scheduled leave reminder into the past. It must still fire. */
+  function isPresentedLate({ id, type }: Reminder): boolean {
+    return type === 'ticket' || (type === 'leave' && deliveryTimes.has(id));
+  }
+
   const reminders = leaves
     .filter((leaf) => getLeafState(leaf, now) !== 'archived')
     .flatMap((leaf) => listLeafReminders(leaf, settings.lastPosition, time))
@@ -55,7 +60,7 @@ export function planReminders({
       .sort((first, second) => first.fireAt - second.fireAt)
       .slice(0, MAX_SCHEDULED_COUNT),
     immediateReminders: reminders
-      .filter(({ type, fireAt }) => type === 'ticket' && fireAt <= now)
+      .filter((reminder) => reminder.fireAt <= now && isPresentedLate(reminder))
       .map((reminder) => ({ ...reminder, fireAt: now })),
   };
 }

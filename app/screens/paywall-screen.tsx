@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { PaywallHeadline } from '@/components/pro/paywall-headline';
 import { ProBenefits } from '@/components/pro/pro-benefits';
@@ -29,7 +28,15 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const product = products.find(({ id }) => id === selectedId) ?? products.at(0);
   return (
     <ScrollScreen
-      header={<ScreenHeader isModal title="Nableaf Pro" onBack={navigation.goBack} />}
+      header={
+        <ScreenHeader
+          isModal
+          onBack={navigation.goBack}
+          trailing={
+            <TextButton label="Restore purchases" isLoading={isRestoring} onPress={startRestore} />
+          }
+        />
+      }
       footer={product && <PurchaseFooter product={product} />}
     >
       <PaywallHeadline feature={route.params?.feature} />
@@ -49,14 +56,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
         Payment is taken from your store account. The monthly plan renews automatically unless you
         cancel it in the store at least 24 hours before it ends. If Pro ends, no leaf is deleted.
       </AppText>
-      <View style={styles.links}>
-        <TextButton label="Restore purchases" isLoading={isRestoring} onPress={startRestore} />
-        <TextButton label="Privacy" onPress={() => navigation.navigate('About')} />
-      </View>
+      <TextButton label="Your privacy" onPress={() => navigation.navigate('About')} />
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
-});

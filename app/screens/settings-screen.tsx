@@ -2,6 +2,7 @@ import { DisketteIcon } from '@solar-icons/react-native/bold/diskette';
 import { ShieldCheckIcon } from '@solar-icons/react-native/bold/shield-check';
 import type { ReactNode } from 'react';
 
+import { AutoImportRow } from '@/components/import/auto-import-row';
 import { FeatureRow } from '@/components/settings/feature-row';
 import { ProStatusCard } from '@/components/settings/pro-status-card';
 import { PurchasesSection } from '@/components/settings/purchases-section';
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactNode {
     <ScrollScreen hasTabBar header={<TabHeader title="Settings" />}>
       <ProStatusCard />
       <SettingsGroup title="Your leaves">
+        <AutoImportRow />
         <FeatureRow
           feature="reminders"
           label="Reminders"

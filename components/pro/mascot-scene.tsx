@@ -25,9 +25,9 @@ const LEAVES = [
   { x: 455, y: 86, rotation: 68 },
   { x: 446, y: 128, rotation: 140 },
   { x: 85, y: 86, rotation: 6 },
-  { x: 133, y: 118, rotation: 30 },
+  { x: 40, y: 122, rotation: 30 },
   { x: 577, y: 138, rotation: 166 },
-  { x: 528, y: 85, rotation: 24 },
+  { x: 540, y: 83, rotation: 24 },
 ];
 const ACCENTS = [
   { cx: 166, cy: 38, r: 5 },
@@ -80,7 +80,7 @@ export function MascotScene({ outfit, season, pose }: MascotSceneProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  scene: { ...LEAF_CORNERS, alignItems: 'center', overflow: 'hidden' },
+  scene: { ...LEAF_CORNERS, alignSelf: 'stretch', alignItems: 'center', overflow: 'hidden' },
   canvas: { width: CANVAS_WIDTH, height: HEIGHT },
   leaf: { position: 'absolute', marginLeft: -LEAF_SIZE / 2, marginTop: -LEAF_SIZE / 2 },
   mascot: {

@@ -17,7 +17,10 @@ export function PaywallHeadline({ feature }: { feature?: ProFeature }): ReactNod
   return (
     <View style={styles.headline}>
       <MascotScene season="summer" outfit={feature === 'cookMode' ? 'chefHat' : 'partyHat'} />
-      <AppText accessibilityRole="header" variant="title" align="center" style={styles.title}>
+      <AppText variant="button" color="primary" align="center" style={styles.productName}>
+        Nableaf Pro
+      </AppText>
+      <AppText accessibilityRole="header" variant="title" align="center">
         {title}
       </AppText>
       <AppText color="textSecondary" align="center">
@@ -29,5 +32,5 @@ export function PaywallHeadline({ feature }: { feature?: ProFeature }): ReactNod
 
 const styles = StyleSheet.create({
   headline: { gap: SPACING.xs },
-  title: { marginTop: SPACING.gap },
+  productName: { marginTop: SPACING.sm },
 });

@@ -9,8 +9,8 @@ import type { ProFeature } from '@/constants/routes';
 const BENEFITS: { feature: ProFeature; label: string; description: string }[] = [
   {
     feature: 'leafAccess',
-    label: 'Every leaf, for good',
-    description: 'Open, search and restore them at any time',
+    label: 'Every leaf, any time',
+    description: 'Open them all, and search the ground',
   },
   {
     feature: 'reminders',
@@ -25,7 +25,7 @@ const BENEFITS: { feature: ProFeature; label: string; description: string }[] = 
   {
     feature: 'tree',
     label: 'The whole tree',
-    description: 'Cookbook, places, wishlist and your own branches',
+    description: 'Cookbook, places, wishlist and more',
   },
   { feature: 'question', label: 'Ask', description: 'Answers from your own leaves' },
   {

@@ -6,6 +6,7 @@ import { BroomIcon } from '@solar-icons/react-native/bold/broom';
 import { ChatRoundDotsIcon } from '@solar-icons/react-native/bold/chat-round-dots';
 import { ChefHatIcon } from '@solar-icons/react-native/bold/chef-hat';
 import { CupStarIcon } from '@solar-icons/react-native/bold/cup-star';
+import { GlobalIcon } from '@solar-icons/react-native/bold/global';
 import { LeafIcon } from '@solar-icons/react-native/bold/leaf';
 import { LockKeyholeIcon } from '@solar-icons/react-native/bold/lock-keyhole';
 import { MagicWand3Icon } from '@solar-icons/react-native/bold/magic-wand-3';
@@ -14,7 +15,6 @@ import { QrCodeIcon } from '@solar-icons/react-native/bold/qr-code';
 import { Routing2Icon } from '@solar-icons/react-native/bold/routing-2';
 import { TagPriceIcon } from '@solar-icons/react-native/bold/tag-price';
 import { TicketIcon } from '@solar-icons/react-native/bold/ticket';
-import { Translation2Icon } from '@solar-icons/react-native/bold/translation-2';
 import type { Icon } from '@solar-icons/react-native/lib/types';
 
 import type { ProFeature } from '@/constants/routes';
@@ -97,7 +97,7 @@ export const PRO_FEATURES: Record<ProFeature, ProFeatureContent> = {
     message: 'Each step is read aloud. Say “next” when you are ready.',
   },
   leafActions: {
-    icon: Translation2Icon,
+    icon: GlobalIcon,
     iconColor: KIND_COLORS.place,
     title: 'Do more with a leaf',
     message: 'Translate it, add it to your contacts or export it as a PDF.',
@@ -129,8 +129,8 @@ export const PRO_FEATURES: Record<ProFeature, ProFeatureContent> = {
   },
   appearance: {
     icon: PaletteIcon,
-    iconColor: KIND_COLORS.event,
+    iconColor: KIND_COLORS.trip,
     title: 'Make it yours',
-    message: 'Outfits for the chameleon, seasons for the tree and a choice of app icons.',
+    message: 'An outfit for the chameleon and a season for its tree.',
   },
 };

@@ -23,7 +23,7 @@ export function useCloseOnUpgrade(): void {
       title: 'Pro is yours for life',
       message:
         'Your monthly subscription is not cancelled for you. Cancel it in the store so that you aren’t charged again.',
-      confirmLabel: 'Manage subscription',
+      confirmLabel: 'Open subscriptions',
       cancelLabel: 'Later',
     });
     if (isConfirmed) await linkOpener.openSubscriptionSettings();

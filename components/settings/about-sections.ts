@@ -1,12 +1,11 @@
 import { CardIcon } from '@solar-icons/react-native/bold/card';
 import { CloudCrossIcon } from '@solar-icons/react-native/bold/cloud-cross';
+import { GlobalIcon } from '@solar-icons/react-native/bold/global';
 import { LockKeyholeIcon } from '@solar-icons/react-native/bold/lock-keyhole';
 import { MapIcon } from '@solar-icons/react-native/bold/map';
 import { MapPointIcon } from '@solar-icons/react-native/bold/map-point';
-import { ShieldCheckIcon } from '@solar-icons/react-native/bold/shield-check';
 import { SmartphoneIcon } from '@solar-icons/react-native/bold/smartphone';
 import { TagPriceIcon } from '@solar-icons/react-native/bold/tag-price';
-import { Translation2Icon } from '@solar-icons/react-native/bold/translation-2';
 
 import type { RowContentProps } from '@/components/ui/row-content';
 import { KIND_COLORS } from '@/constants/theme';
@@ -47,7 +46,8 @@ export const ABOUT_SECTIONS: { title: string; rows: RowContentProps[] }[] = [
     rows: [
       {
         label: 'Checking a price',
-        description: 'It loads the product’s page, so that shop sees a visit.',
+        description:
+          'Nableaf loads the product’s page, so that shop sees a visit from your device.',
         icon: TagPriceIcon,
         iconColor: KIND_COLORS.product,
       },
@@ -61,7 +61,7 @@ export const ABOUT_SECTIONS: { title: string; rows: RowContentProps[] }[] = [
       {
         label: 'Translating',
         description: 'Your device may download a language first. The text is translated here.',
-        icon: Translation2Icon,
+        icon: GlobalIcon,
         iconColor: KIND_COLORS.event,
       },
       {

@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppPressable } from '@/components/ui/app-pressable';
+import { OptionCard } from '@/components/pro/option-card';
 import { AppText } from '@/components/ui/app-text';
 import { ProTag } from '@/components/ui/pro-tag';
 import { SectionHeading } from '@/components/ui/section-heading';
@@ -11,7 +11,6 @@ import { APP_ICONS, type AppIcon } from '@/domain/settings';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-setting';
-import { createThemedStyles } from '@/hooks/use-theme';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 
 const ICON_OPTIONS: Record<AppIcon, { label: string; source: number }> = {
@@ -23,7 +22,6 @@ const ICON_OPTIONS: Record<AppIcon, { label: string; source: number }> = {
 
 /** Renders nothing on a device that cannot change its icon. */
 export function AppIconPicker(): ReactNode {
-  const styles = useStyles();
   const { system } = useServices();
   const navigation = useAppNavigation();
   const updateSettings = useUpdateSettings();
@@ -42,12 +40,11 @@ export function AppIconPicker(): ReactNode {
       <SectionHeading title="App icon" />
       <View accessibilityRole="radiogroup" accessibilityLabel="App icon" style={styles.options}>
         {APP_ICONS.map((icon) => (
-          <AppPressable
+          <OptionCard
             key={icon}
-            accessibilityRole="radio"
             accessibilityLabel={`${ICON_OPTIONS[icon].label} icon`}
-            aria-checked={icon === selectedIcon}
-            style={[styles.option, icon === selectedIcon && styles.selectedOption]}
+            isSelected={icon === selectedIcon}
+            style={styles.option}
             onPress={() => selectIcon(icon)}
           >
             <Image source={ICON_OPTIONS[icon].source} style={styles.image} />
@@ -55,14 +52,14 @@ export function AppIconPicker(): ReactNode {
               {ICON_OPTIONS[icon].label}
             </AppText>
             {!isPro && icon !== 'default' && <ProTag />}
-          </AppPressable>
+          </OptionCard>
         ))}
       </View>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   option: {
@@ -70,11 +67,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.gap,
-    borderRadius: RADII.md,
-    borderWidth: 2,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
   },
-  selectedOption: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   image: { width: 56, height: 56, borderRadius: RADII.md },
-}));
+});

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { useAction } from '@/components/feedback/use-action';
-import { Mascot } from '@/components/mascot/mascot';
+import { MascotScene } from '@/components/pro/mascot-scene';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { LoadingState } from '@/components/ui/loading-state';
@@ -12,12 +12,10 @@ import {
   useRequestNotificationPermissionMutation,
 } from '@/store/api/permission-api';
 
-const MASCOT_WIDTH = 180;
-
 /** Renders `children` once notifications are allowed. After a refusal it never prompts again. */
 export function NotificationGate({ children }: PropsWithChildren): ReactNode {
   const { linkOpener } = useServices();
-  const { outfit } = useAppearance();
+  const appearance = useAppearance();
   const { data: permissions, isError, refetch } = useGetPermissionsQuery();
   const [requestPermission] = useRequestNotificationPermissionMutation();
   const [startRequest] = useAction(() => requestPermission().unwrap());
@@ -31,7 +29,7 @@ export function NotificationGate({ children }: PropsWithChildren): ReactNode {
     case 'undetermined':
       return (
         <EmptyState
-          illustration={<Mascot width={MASCOT_WIDTH} outfit={outfit} />}
+          illustration={<MascotScene {...appearance} />}
           title="Get a nudge in time"
           message="Nableaf can tell you when to leave, and show your gate on the day. You choose which reminders you get."
           action={{ label: 'Allow notifications', onPress: startRequest }}
@@ -40,7 +38,7 @@ export function NotificationGate({ children }: PropsWithChildren): ReactNode {
     case 'denied':
       return (
         <EmptyState
-          illustration={<Mascot width={MASCOT_WIDTH} outfit={outfit} pose="sleeping" />}
+          illustration={<MascotScene {...appearance} pose="sleeping" />}
           title="Notifications are off"
           message="Leaves still ripen and fall, but Nableaf can’t remind you. To change that, allow notifications in Settings."
           action={{ label: 'Open Settings', onPress: openSystemSettings }}

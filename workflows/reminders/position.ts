@@ -13,13 +13,15 @@ export async function readPosition(context: WorkflowContext): Promise<Coordinate
   return position;
 }
 
-/** Reads the position only when a reminder depends on it. */
+/** Reads the position only when a reminder depends on it, and clears it when no leaf can use it. */
 export async function refreshPosition(context: WorkflowContext): Promise<void> {
   const { database, services } = context;
   const settings = context.getSettings();
-  const isRequired =
-    (isReminderTypeEnabled(settings, 'leave') || isReminderTypeEnabled(settings, 'nearby')) &&
-    (await hasActiveLeafWithCoordinates(database, services.clock.getTime()));
-  if (isRequired) await readPosition(context);
-  else if (settings.lastPosition !== null) context.updateSettings({ lastPosition: null });
+  if (!(await hasActiveLeafWithCoordinates(database, services.clock.getTime()))) {
+    if (settings.lastPosition !== null) context.updateSettings({ lastPosition: null });
+    return;
+  }
+  if (isReminderTypeEnabled(settings, 'leave') || isReminderTypeEnabled(settings, 'nearby')) {
+    await readPosition(context);
+  }
 }

@@ -1,18 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { AppIconPicker } from '@/components/settings/app-icon-picker';
-import { SystemSection } from '@/components/settings/system-section';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { pressControl, renderApp } from '@/test/render-app';
-
-const mockSettingsContent = (
-  <>
-    <SystemSection />
-    <AppIconPicker />
-  </>
-);
-
-jest.mock('@/app/screens/settings-screen', () => ({ SettingsScreen: () => mockSettingsContent }));
 
 const ANDROID_OVERRIDES = {
   appIcon: null,
@@ -39,6 +28,7 @@ test('a free user can switch on the mascot activity', async () => {
 
 test('a Pro user can change the app icon', async () => {
   const { system } = await openSettings(await createTestContext(PRO_SETTINGS));
+  await pressControl(/^Appearance/);
 
   await pressControl('Night icon', 'radio');
 
@@ -47,6 +37,7 @@ test('a Pro user can change the app icon', async () => {
 
 test('a free user cannot change the app icon', async () => {
   const { store } = await openSettings(await createTestContext());
+  await pressControl(/^Appearance/);
 
   await pressControl('Night icon', 'radio');
 
@@ -83,7 +74,18 @@ test('controls are hidden for surfaces that the device lacks', async () => {
   await openSettings(context);
 
   expect(await screen.findByText('System search')).toBeOnTheScreen();
-  expect(screen.queryByText(/Lock screen chameleon|Watched folder|App icon/)).toBeNull();
+  expect(screen.queryByText(/Lock screen chameleon|Watched folder/)).toBeNull();
+});
+
+test('the icon picker is hidden on a device that cannot change its icon', async () => {
+  const context = await createTestContext(PRO_SETTINGS);
+  Object.assign(context.services.system, ANDROID_OVERRIDES);
+  await openSettings(context);
+
+  await pressControl(/^Appearance/);
+
+  expect(await screen.findByText('Season')).toBeOnTheScreen();
+  expect(screen.queryByText('App icon')).toBeNull();
 });
 
 test('the guides cover only the entry points that the device has', async () => {
