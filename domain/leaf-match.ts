@@ -29,9 +29,13 @@ function isSamePassenger(firstName: string | null, secondName: string | null): b
 }
 
 function isSameDepartureDay(existing: Leaf, incoming: Leaf): boolean {
-  const incomingDate = getLeafPeriod(incoming)?.start.date;
-  if (incomingDate !== undefined) return incomingDate === getLeafPeriod(existing)?.start.date;
-  // A gate-change message has no date. It is about the departure nearest to its capture time.
+  const start = getLeafPeriod(incoming)?.start;
+  if (start !== undefined) {
+    if (start.date === getLeafPeriod(existing)?.start.date) return true;
+    const isUncertain = incoming.uncertainFields.some(({ fieldName }) => fieldName === 'departAt');
+    if (start.time !== null || !isUncertain) return false;
+  }
+  // A gate-change message prints no date. It is about the departure nearest to its capture time.
   return existing.dueAt !== null && Math.abs(existing.dueAt - incoming.capturedAt) <= DAY_MS;
 }
 

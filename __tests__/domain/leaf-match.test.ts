@@ -33,6 +33,17 @@ describe('isSameFlight', () => {
 
     expect(isSameFlight(existing, notice)).toBe(expected);
   });
+
+  it('matches a notice whose date was assumed from a capture on the evening before', () => {
+    const notice = buildLeaf({
+      kind: 'trip',
+      fields: { departAt: buildDate('2027-03-11') },
+      uncertainFields: [{ fieldName: 'departAt', sourceText: null, alternatives: [] }],
+      capturedAt: Date.parse('2027-03-12T03:00Z'),
+    });
+
+    expect(isSameFlight(existing, notice)).toBe(true);
+  });
 });
 
 describe('isSimilarEvent', () => {
