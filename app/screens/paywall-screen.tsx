@@ -33,7 +33,12 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
           isModal
           onBack={navigation.goBack}
           trailing={
-            <TextButton label="Restore purchases" isLoading={isRestoring} onPress={startRestore} />
+            <TextButton
+              label="Restore"
+              accessibilityLabel="Restore purchases"
+              isLoading={isRestoring}
+              onPress={startRestore}
+            />
           }
         />
       }

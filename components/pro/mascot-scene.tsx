@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Circle, G, Path, Svg } from 'react-native-svg';
 
 import { Mascot, MASCOT_GEOMETRY, type MascotPose } from '@/components/mascot/mascot';
@@ -14,6 +14,8 @@ const HEIGHT = 168;
 const MASCOT_WIDTH = 150;
 const BRANCH_Y = 119;
 const LEAF_SIZE = 32;
+const COMPACT_WINDOW_WIDTH = 360;
+const COMPACT_SCALE = 0.72;
 
 const BRANCH_PATH = 'M-10 140C120 136 200 122 320 120S520 104 650 84';
 const SIDE_BRANCH_PATH =
@@ -50,9 +52,10 @@ interface MascotSceneProps {
 export function MascotScene({ outfit, season, pose }: MascotSceneProps): ReactNode {
   const { colors, seasons } = useTheme();
   const { canopy, foliage, accent } = seasons[season];
+  const scale = useWindowDimensions().width < COMPACT_WINDOW_WIDTH ? COMPACT_SCALE : 1;
   return (
-    <View aria-hidden style={[styles.scene, { backgroundColor: canopy }]}>
-      <View style={styles.canvas}>
+    <View aria-hidden style={[styles.scene, { height: HEIGHT * scale, backgroundColor: canopy }]}>
+      <View style={[styles.canvas, { transform: [{ scale }] }]}>
         <Svg width={CANVAS_WIDTH} height={HEIGHT}>
           {ACCENTS.map((circle, index) => (
             <Circle key={index} {...circle} fill={accent} />
@@ -80,7 +83,13 @@ export function MascotScene({ outfit, season, pose }: MascotSceneProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  scene: { ...LEAF_CORNERS, alignSelf: 'stretch', alignItems: 'center', overflow: 'hidden' },
+  scene: {
+    ...LEAF_CORNERS,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
   canvas: { width: CANVAS_WIDTH, height: HEIGHT },
   leaf: { position: 'absolute', marginLeft: -LEAF_SIZE / 2, marginTop: -LEAF_SIZE / 2 },
   mascot: {

@@ -19,7 +19,7 @@ const BENEFITS: { feature: ProFeature; label: string; description: string }[] = 
   },
   {
     feature: 'autoImport',
-    label: 'Automatic catching',
+    label: 'Auto-catch',
     description: 'New screenshots become leaves by themselves',
   },
   {

@@ -63,8 +63,7 @@ export const PRO_FEATURES: Record<ProFeature, ProFeatureContent> = {
     icon: BellIcon,
     iconColor: KIND_COLORS.event,
     title: 'Always leave on time',
-    message:
-      'A nudge before plans and flights, when a code is about to expire, and near a place you saved.',
+    message: 'Nudges for plans, flights, expiring codes and saved places nearby.',
   },
   tickets: {
     icon: TicketIcon,
@@ -131,6 +130,6 @@ export const PRO_FEATURES: Record<ProFeature, ProFeatureContent> = {
     icon: PaletteIcon,
     iconColor: KIND_COLORS.trip,
     title: 'Make it yours',
-    message: 'An outfit for the chameleon and a season for its tree.',
+    message: 'Dress the chameleon in a scarf or a party hat, and choose the season of its tree.',
   },
 };
