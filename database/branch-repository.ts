@@ -1,5 +1,7 @@
+import { selectLeaves } from '@/database/leaf-repository';
 import { hasRows } from '@/database/select-helpers';
 import type { Branch } from '@/domain/branch';
+import type { Leaf } from '@/domain/leaf';
 import type { SqlConnection } from '@/services/sql-connection';
 
 export function listBranches(connection: SqlConnection): Promise<Branch[]> {
@@ -18,4 +20,27 @@ export function insertBranch(connection: SqlConnection, branch: Branch): Promise
     'INSERT OR IGNORE INTO branches (id, name, kind, created_at) VALUES (?, ?, ?, ?)',
     [branch.id, branch.name, branch.kind, branch.createdAt],
   );
+}
+
+export function updateBranchName(
+  connection: SqlConnection,
+  branchId: string,
+  name: string,
+): Promise<void> {
+  return connection.runStatement('UPDATE branches SET name = ? WHERE id = ?', [name, branchId]);
+}
+
+export function deleteBranchRow(connection: SqlConnection, branchId: string): Promise<void> {
+  return connection.runStatement('DELETE FROM branches WHERE id = ?', [branchId]);
+}
+
+/** Returns the leaves whose `branchId` is set to it, including archived ones. */
+export function listBranchLeaves(connection: SqlConnection, branchId: string): Promise<Leaf[]> {
+  return selectLeaves(connection, 'WHERE branch_id = ?', [branchId]);
+}
+
+export function hasSensitiveLeaf(connection: SqlConnection, branchId: string): Promise<boolean> {
+  return hasRows(connection, 'SELECT 1 FROM leaves WHERE branch_id = ? AND is_sensitive', [
+    branchId,
+  ]);
 }
