@@ -28,7 +28,7 @@ const DEADLINE = createWordPattern(`
   (?:sales?|offers?|entries|registrations?|bookings?) (?:ends?|closes?|starts?)`);
 const RECORD_DATE = createWordPattern(`
   (?:order|purchase|booking|issue|payment|transaction|invoice) (?:date|time|date (?:&|and) time),
-  (?:order )?placed, ordered, purchased, issued, paid, posted, published,
+  (?:order )?placed, ordered, purchased, issued, paid, posted, announced, said, reported, published,
   (?:next|last) \\w*(?:update|sync|backup|payment).{0,20}, updated, edited, modified, created,
   sent, received, printed, joined, since, born, dob, date of birth, as of, last seen`);
 const OPENING_TIME = createWordPattern(`

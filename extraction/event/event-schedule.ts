@@ -78,15 +78,21 @@ function getDefaultDate({ time }: EventPlan, { messages, dateContext }: ScreenDo
   );
 }
 
+function listAlternativeDates({ day, source }: EventPlan, date: string): string[] {
+  if (day === null) return [addDays(date, 1)];
+  // Unlike a message, a page does not say in which week it was written.
+  const isWeekUnknown = source === 'page' && day.dateForm === 'weekday';
+  return isWeekUnknown ? [...day.alternativeDates, addDays(date, 7)] : day.alternativeDates;
+}
+
 function listAlternatives(
   plan: EventPlan,
   start: DateValue,
   document: ScreenDocument,
 ): DateValue[] {
-  const otherDates = plan.day?.alternativeDates ?? [addDays(start.date, 1)];
   const readings = [
     start,
-    ...otherDates.map((date) => ({ ...start, date })),
+    ...listAlternativeDates(plan, start.date).map((date) => ({ ...start, date })),
     ...plan.competingMentions.map((mention) => ({
       ...start,
       date: mention.date ?? start.date,

@@ -4,7 +4,7 @@ import type { Signal } from '@/extraction/extractor';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 const BOOKING = createWordPattern(`
-  reservations?, (?<!rights )reserved?, appointments?, appt, table for, party of, rsvp,
+  reservations?, (?<!rights )reserved?, (?<!by )appointments?, appt, table for, party of, rsvp,
   invit(?:ed|es?|ation), save the date, booked, booking, registered`);
 const TICKETING = createWordPattern(
   'tickets?, admit, admission, doors, box office, line-?up, kick[ -]?off, showtime, matinee, screen \\d+, row [a-z\\d]{1,2}',

@@ -20,6 +20,7 @@ const WEIGHTS = {
   aboveAddress: 4.5,
   address: 3.5,
   besideDate: 2.3,
+  repeated: 2,
   articleOrLocality: 1,
   prominentHeading: -3,
   plainHeading: -2.2,
@@ -70,7 +71,10 @@ export function listLabelledVenues(document: ScreenDocument): VenueCandidate[] {
 
 function scoreName(name: string, nextText: string, isBesideDate: boolean): number {
   const formWeight = /^the |^\D.*, \w/i.test(name) ? WEIGHTS.articleOrLocality : 0;
-  if (findAddress([name]) !== null) return formWeight + WEIGHTS.address;
+  if (findAddress([name]) !== null) {
+    const hasName = VENUE_TYPE.test(name) || /^\D+, \d/.test(name);
+    return hasName ? WEIGHTS.aboveAddress : WEIGHTS.address;
+  }
   const isAboveAddress = /^\d/.test(nextText) && findAddress([nextText]) !== null;
   const addressWeight = isAboveAddress ? WEIGHTS.aboveAddress : 0;
   if (!name.includes(' ')) return addressWeight;
@@ -113,6 +117,8 @@ export function listPageVenues(
   const bodyParagraphs = paragraphs.filter((paragraph) => paragraph !== heading);
   const dateNeighbors = findDateNeighbors(bodyParagraphs, dateParagraphs);
 
+  const lineTexts = new Set(document.lines.map(({ text }) => text.toLowerCase()));
+
   const candidates = paragraphs.flatMap((paragraph) => {
     const text = maskedTexts.get(paragraph) ?? '';
     const nextText = findLineBelow(document, paragraph.lines[0])?.text ?? '';
@@ -123,8 +129,13 @@ export function listPageVenues(
         name,
         weight: scoreName(name, nextText, dateNeighbors.includes(paragraph)) + headingWeight,
       }));
+    // "Your table at Lupa" is confirmed by a line that says only "Lupa".
+    const phrases = findVenuePhrases(text).map(({ name, weight }) => ({
+      name,
+      weight: weight + (lineTexts.has(name.toLowerCase()) && name !== text ? WEIGHTS.repeated : 0),
+    }));
     const distance = day ? Math.min(1, Math.abs(paragraph.top - day.line.top)) : 0;
-    return [...names, ...findVenuePhrases(text)].map(({ name, weight }) => ({
+    return [...names, ...phrases].map(({ name, weight }) => ({
       name,
       weight: weight + WEIGHTS.perImageWidthFromDate * distance,
     }));

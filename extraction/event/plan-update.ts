@@ -71,14 +71,18 @@ function withdrawMention(plan: EventPlan, mention: DateMention, earlierPlan: Eve
   return { ...plan, competingMentions: otherOptions };
 }
 
-function findActivityName(mention: DateMention | null): string | undefined {
-  return ANY_ACTIVITY.exec(mention?.sentence ?? '')?.[0].toLowerCase();
+function findActivityName(text = ''): string | undefined {
+  return ANY_ACTIVITY.exec(text)?.[0].toLowerCase();
 }
 
 /** "Is the game still Saturday?" is not about the practice that was just arranged. */
 function isOtherTopic({ day, time }: EventPlan, mention: DateMention): boolean {
-  const planActivity = findActivityName(day) ?? findActivityName(time);
-  return planActivity !== undefined && (findActivityName(mention) ?? planActivity) !== planActivity;
+  const planActivity = findActivityName(day?.sentence) ?? findActivityName(time?.sentence);
+  return (
+    planActivity !== undefined &&
+    (findActivityName(`${mention.textBefore} ${mention.textAfter}`) ?? planActivity) !==
+      planActivity
+  );
 }
 
 function applyChange(plan: EventPlan, mention: DateMention, isSettled: boolean): EventPlan {

@@ -1,4 +1,5 @@
 import { getCenterX, getWidth } from '@/extraction/layout/box';
+import { BARE_CLOCK, CLOCK, removeJoinedTimestamps } from '@/extraction/layout/joined-timestamps';
 import type {
   ChatMessage,
   Paragraph,
@@ -16,19 +17,12 @@ const CENTER_TOLERANCE = 0.04;
 const OUTGOING_BUBBLE = { minLeft: 0.2, minRight: 0.72 };
 const MIN_INFORMAL_SHARE = 0.18;
 
-const CLOCK = /\d\d?[:.]\d\d(?: ?[ap]m)?/;
-/** Read marks are recognised as a few stray characters. */
-const READ_MARKS = /(?: ?[✓✔√/vw]{1,2})?/;
 const COMPOSER =
   /^\W*(?:imessage|(?:(?:type|write|send) an? |text |rcs |sms |signal )?message(?: [#@]\S+| . (?:sms|rcs))?|aa)\W*$/i;
 const RECEIPT_WORD = createWordPattern('delivered, read, seen, sent, edited, sms');
 const RECEIPT = composePattern`^(?:${CLOCK}\W+)?${RECEIPT_WORD}(?:\W+(?:at )?(?:${CLOCK}|\w+day))?$`;
 const PRESENCE = /^(?:online|typing\W*|last seen .*|active (?:now|.* ago))$/i;
 const CONTACT_NAME = /^\P{L}{0,4}(\p{L}[\p{L}.'-]+(?: [\p{L}&.'-]+){0,3})\P{L}{0,3}$/u;
-const BARE_CLOCK = composePattern`^${CLOCK}${READ_MARKS}$`;
-const TRAILING_CLOCK = composePattern` ${CLOCK}${READ_MARKS}$`;
-const SENDER_AND_CLOCK = composePattern`^(?:\S+ ){1,3}(?:(?:today|yesterday) at )?${CLOCK}$`;
-const TIME_PREPOSITION = /(?:\b(?:at|by|for|from|to|till?|until|around|about|it|say)|[@-])$/i;
 const CONVERSATIONAL_WORD = createWordPattern(`
   i, we, u, me, let's, lets, ok, okay, yes, yeah, yep, yup, nah, sure, lol, haha, hey, thanks,
   sorry, cool, perfect, sounds, see you, wanna, can't, omg, guys, works`);
@@ -65,7 +59,7 @@ export function isChatLayout(rows: TextRow[]): boolean {
 /** A time alone is a message when it has a bubble of its own, in the size of message text. */
 function isMessageTimestamp(line: TextLine, row: TextRow, messageHeight: number): boolean {
   if (!BARE_CLOCK.test(line.text)) return false;
-  return row.lines.length > 1 || line.relativeHeight < 0.9 * messageHeight;
+  return row.lines.length > 1 || isCentered(line) || line.relativeHeight < 0.9 * messageHeight;
 }
 
 function getMessageHeight(lines: TextLine[]): number {
@@ -73,36 +67,6 @@ function getMessageHeight(lines: TextLine[]): number {
     .filter(({ text }) => text.split(' ', 4).length === 4)
     .map((line) => line.relativeHeight);
   return heights.sort((first, second) => first - second)[heights.length >> 1] ?? 1;
-}
-
-/** Recognition can join a bubble's timestamp to its last line. Such times ascend down the screen. */
-function removeJoinedTimestamps(
-  lines: TextLine[],
-  context: DateContext,
-  hasOtherTimestamps: boolean,
-): TextLine[] {
-  const stampedLines = lines.filter(
-    ({ text }) =>
-      TRAILING_CLOCK.test(text) &&
-      (!TIME_PREPOSITION.test(text.replace(TRAILING_CLOCK, '')) || /^\S+ today at/i.test(text)),
-  );
-  const times = stampedLines.map(
-    ({ text }) => parseTimestamp(TRAILING_CLOCK.exec(text)?.[0] ?? '', context)?.time ?? '',
-  );
-  const isAscending = times.every((time, index) => index === 0 || time >= times[index - 1]);
-  const isCommon = stampedLines.length >= Math.max(2, lines.length / (hasOtherTimestamps ? 4 : 3));
-  // Times that are all on a quarter hour are a programme, not a record of sending.
-  const isProgramme = times.every((time) => /^$|(?:00|15|30|45)$/.test(time));
-  if (!isAscending || !isCommon || isProgramme) return lines;
-  const stampedLineSet = new Set(stampedLines);
-  return lines.map((line) => {
-    if (!stampedLineSet.has(line)) return line;
-    const text = line.text.replace(TRAILING_CLOCK, '');
-    return {
-      ...line,
-      text: SENDER_AND_CLOCK.test(line.text) ? text.replace(/ \w+day at$/i, '') : text,
-    };
-  });
 }
 
 interface ChatContent {
@@ -114,19 +78,20 @@ interface ChatContent {
 
 export function readChatContent(rows: TextRow[], context: DateContext): ChatContent {
   const allLines = rows.flatMap((row) => row.lines);
-  const messageHeight = getMessageHeight(allLines);
-  const content: ChatContent = { lines: [], separators: [] };
-  let timestampCount = 0;
+  const bubbleLines: TextLine[] = [];
+  const separators: ChatContent['separators'] = [];
   for (const line of allLines) {
-    const row = rows[line.rowIndex];
-    const isCaption = isCentered(line) || line !== row.lines[0];
-    const timestamp = isCaption ? parseTimestamp(line.text, context) : null;
-    if (timestamp?.date) content.separators.push({ top: line.top, date: timestamp.date });
-    else if (timestamp || isMessageTimestamp(line, row, messageHeight)) timestampCount++;
-    else if (![COMPOSER, RECEIPT, PRESENCE].some((pattern) => pattern.test(line.text)))
-      content.lines.push(line);
+    const isCaption = isCentered(line) || line !== rows[line.rowIndex].lines[0];
+    const date = isCaption ? parseTimestamp(line.text, context)?.date : null;
+    const isControl = [COMPOSER, RECEIPT, PRESENCE].some((pattern) => pattern.test(line.text));
+    if (date) separators.push({ top: line.top, date });
+    else if (!isControl) bubbleLines.push(line);
   }
-  return { ...content, lines: removeJoinedTimestamps(content.lines, context, timestampCount > 0) };
+  const messageHeight = getMessageHeight(allLines);
+  const lines = removeJoinedTimestamps(bubbleLines).filter(
+    (line) => !isMessageTimestamp(line, rows[line.rowIndex], messageHeight),
+  );
+  return { lines, separators };
 }
 
 /** Returns the paragraphs below the header as messages. A cropped image has no header. */

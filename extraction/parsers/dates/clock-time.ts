@@ -12,7 +12,8 @@ export const MINUTES_PER_DAY = 24 * 60;
 export const NOON_MINUTES = 12 * 60;
 
 const HOUR = composePattern`\d\d?|${HOUR_WORD}`;
-const MERIDIEM = / ?[ap]\. ?m\b\.?| ?[ap]m\b/;
+/** Recognition can join a zone to the meridiem: "PMEST". */
+const MERIDIEM = / ?[ap]\. ?m\b\.?| ?[ap]m(?=\b|(?:[bceimp][sd]t|gmt|utc)\b)/;
 const O_CLOCK = / ?o['" ]?clock/;
 /** Not the tail of a price, a code or a longer time. */
 const START = /\b(?<![$£€₹#+]|\d[.,:])/;

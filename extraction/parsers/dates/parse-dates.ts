@@ -50,7 +50,7 @@ const TOKEN_PARSERS: readonly TokenParser[] = [
     findTokens: findSpokenTimes,
   },
   { hint: /\b(?:noon|midday|midnight)|12noon/i, findTokens: findNamedTimes },
-  { hint: /[\d ][ap]\.? ?m\b/i, findTokens: findMeridiemTimes },
+  { hint: /[\d ][ap]\.? ?m(?:\w{3})?\b/i, findTokens: findMeridiemTimes },
   { hint: /\d:\d/, findTokens: findColonTimes },
   { hint: /clock|hrs|(?:fifteen|twenty|thirty|forty|fifty)\b/i, findTokens: findWordTimes },
   { hint: composePattern`(?:\b|\d)${MONTH_NAME}(?![a-z])`, findTokens: findMonthNameDates },

@@ -164,6 +164,7 @@ describe('times', () => {
     ['7pm (Central Time)', 'America/Chicago'],
     ['7pm UK time', 'Europe/London'],
     ['7pm IST', 'Asia/Kolkata'],
+    ['7:00 PMBST', 'Europe/London'],
     ['7pm AEDT', 'Australia/Sydney'],
     ['7pm GMT+08:00', 'Etc/GMT-8'],
     ['7pm UTC+5:30', 'Asia/Kolkata'],
