@@ -1,3 +1,5 @@
+import { IS_ACTIVE_SQL, selectLeaves } from '@/database/leaf-repository';
+import type { Leaf } from '@/domain/leaf';
 import type { TripGroup } from '@/domain/trip-group';
 import type { SqlConnection } from '@/services/sql-connection';
 
@@ -5,4 +7,38 @@ import type { SqlConnection } from '@/services/sql-connection';
 export function insertTripGroup(connection: SqlConnection, group: TripGroup): Promise<void> {
   const sql = 'INSERT OR IGNORE INTO trip_groups (id, name) VALUES (?, ?)';
   return connection.runStatement(sql, [group.id, group.name]);
+}
+
+export function updateTripGroup(connection: SqlConnection, group: TripGroup): Promise<void> {
+  const sql = 'UPDATE trip_groups SET name = ? WHERE id = ?';
+  return connection.runStatement(sql, [group.name, group.id]);
+}
+
+export async function findTripGroup(
+  connection: SqlConnection,
+  tripGroupId: string,
+): Promise<TripGroup | null> {
+  const sql = 'SELECT id, name FROM trip_groups WHERE id = ?';
+  return (await connection.selectRows<TripGroup>(sql, [tripGroupId])).at(0) ?? null;
+}
+
+/** Includes archived leaves. */
+export function listTripGroupLeaves(
+  connection: SqlConnection,
+  tripGroupId: string,
+): Promise<Leaf[]> {
+  return selectLeaves(connection, 'WHERE trip_group_id = ?', [tripGroupId]);
+}
+
+/** Returns the groups that have an active leg, soonest first. */
+export async function listActiveTripGroupIds(
+  connection: SqlConnection,
+  now: number,
+): Promise<string[]> {
+  const rows = await connection.selectRows<{ id: string }>(
+    `SELECT trip_group_id AS id FROM leaves WHERE kind = 'trip' AND ${IS_ACTIVE_SQL}
+     GROUP BY trip_group_id ORDER BY min(due_at) NULLS LAST`,
+    [now],
+  );
+  return rows.map(({ id }) => id);
 }

@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
 
-export function TicketScreen(): ReactNode {
-  return null;
+import { LeafGate } from '@/components/leaf-detail/leaf-gate';
+import { TicketPage } from '@/components/trips/ticket-page';
+import type { RootScreenProps } from '@/constants/routes';
+
+export function TicketScreen({ route }: RootScreenProps<'Ticket'>): ReactNode {
+  return <LeafGate leafId={route.params.leafId}>{(view) => <TicketPage view={view} />}</LeafGate>;
 }

@@ -57,7 +57,7 @@ export function useAnyTierActions(leaf: LeafSummary): SheetAction[] {
     {
       label: 'Save original to Photos',
       icon: GalleryDownloadIcon,
-      iconColor: KIND_COLORS.event,
+      iconColor: KIND_COLORS.trip,
       onPress: startSave,
     },
     ...(isArchived ? [] : [archiveAction]),

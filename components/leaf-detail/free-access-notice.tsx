@@ -1,0 +1,24 @@
+import { ClockCircleIcon } from '@solar-icons/react-native/bold/clock-circle';
+import type { ReactNode } from 'react';
+
+import { NoticeBanner } from '@/components/ui/notice-banner';
+import type { Leaf } from '@/domain/leaf';
+import { getFreeAccessEndAt } from '@/domain/leaf-access';
+import { formatTimestamp } from '@/domain/relative-time';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useTimeSelector } from '@/hooks/use-time-selector';
+
+export function FreeAccessNotice({ leaf }: { leaf: Leaf }): ReactNode {
+  const navigation = useAppNavigation();
+  const endText = useTimeSelector((time) => formatTimestamp(getFreeAccessEndAt(leaf), time));
+  return (
+    <NoticeBanner
+      icon={ClockCircleIcon}
+      message={`This leaf opens until ${endText}.`}
+      action={{
+        label: 'Keep it open with Pro',
+        onPress: () => navigation.navigate('Paywall', { feature: 'leafAccess' }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { CalendarIcon } from '@solar-icons/react-native/bold/calendar';
+import { MapPointIcon } from '@solar-icons/react-native/bold/map-point';
+import { WalkingIcon } from '@solar-icons/react-native/bold/walking';
+import type { ReactNode } from 'react';
+
+import { useAction } from '@/components/feedback/use-action';
+import { SettingsGroup } from '@/components/ui/settings-group';
+import { SettingsRow } from '@/components/ui/settings-row';
+import { KIND_COLORS } from '@/constants/theme';
+import { formatTime } from '@/domain/date-format';
+import { createDateValue } from '@/domain/date-value';
+import { formatEventDays, formatEventTimes } from '@/domain/event-period-text';
+import type { LeafOfKind } from '@/domain/leaf';
+import { createUnredactedSummary } from '@/domain/unredacted-summary';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useLeaveAt } from '@/hooks/use-leave-at';
+import { useSetting } from '@/hooks/use-setting';
+import { useWorkflow } from '@/hooks/use-workflow';
+import { openInMaps } from '@/workflows/leaf-actions/open-links';
+
+export function EventDetails({ leaf }: { leaf: LeafOfKind<'event'> }): ReactNode {
+  const time = useCurrentTime();
+  const isPro = useSetting('isPro');
+  const [openVenue] = useAction(useWorkflow(openInMaps));
+  const summary = createUnredactedSummary(leaf);
+  const leaveAt = useLeaveAt(isPro ? summary : null);
+  const { period } = summary;
+  const { venue } = leaf.fields;
+  if (period === null && venue === null) return null;
+
+  return (
+    <SettingsGroup>
+      {period && (
+        <SettingsRow
+          icon={CalendarIcon}
+          iconColor={KIND_COLORS.event}
+          label={formatEventDays(period, time)}
+          description={formatEventTimes(period, time)}
+        />
+      )}
+      {venue !== null && (
+        <SettingsRow
+          icon={MapPointIcon}
+          iconColor={KIND_COLORS.place}
+          label={venue}
+          description="Open in maps"
+          onPress={() => openVenue(leaf)}
+        />
+      )}
+      {period && leaveAt !== null && leaveAt > time.now && (
+        <SettingsRow
+          icon={WalkingIcon}
+          iconColor={KIND_COLORS.trip}
+          label={`Leave around ${formatTime(createDateValue(leaveAt, period.start.timeZone).time, time.locale)}`}
+          description="An estimate. Edit the leaf to set the travel time."
+        />
+      )}
+    </SettingsGroup>
+  );
+}

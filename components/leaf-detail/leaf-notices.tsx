@@ -1,0 +1,65 @@
+import { ArchiveMinimalisticIcon } from '@solar-icons/react-native/bold/archive-minimalistic';
+import { CalendarAddIcon } from '@solar-icons/react-native/bold/calendar-add';
+import type { ReactNode } from 'react';
+
+import { useAction } from '@/components/feedback/use-action';
+import { UncertainFieldCard } from '@/components/leaf-detail/uncertain-field-card';
+import { NoticeBanner } from '@/components/ui/notice-banner';
+import { showToast } from '@/components/ui/toast';
+import type { Leaf } from '@/domain/leaf';
+import { getLeafPeriod } from '@/domain/leaf-period';
+import { isDateMissing } from '@/domain/leaf-status';
+import { getLeafState } from '@/domain/lifecycle';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useTimeSelector } from '@/hooks/use-time-selector';
+import { useWorkflow } from '@/hooks/use-workflow';
+import { restoreLeaf } from '@/workflows/leaves/leaf-commands';
+
+function ArchivedNotice({ leafId }: { leafId: string }): ReactNode {
+  const runRestoreLeaf = useWorkflow(restoreLeaf);
+  const [startRestore] = useAction(async () => {
+    await runRestoreLeaf(leafId);
+    showToast({ message: 'Back on its branch' });
+  });
+  return (
+    <NoticeBanner
+      tone="expiring"
+      icon={ArchiveMinimalisticIcon}
+      message="This leaf has fallen to the ground."
+      action={{ label: 'Restore', onPress: startRestore }}
+    />
+  );
+}
+
+function MissingDateNotice({ leaf }: { leaf: Leaf }): ReactNode {
+  const navigation = useAppNavigation();
+  const editAction = {
+    label: 'Add a date',
+    onPress: () => navigation.navigate('EditLeaf', { leafId: leaf.id }),
+  };
+  return (
+    <NoticeBanner
+      tone="due"
+      icon={CalendarAddIcon}
+      title="Needs a date"
+      message="With one, this leaf ripens and falls at the right time."
+      // For the other dated kinds, this is already the primary action.
+      action={leaf.kind === 'parcel' ? editAction : undefined}
+    />
+  );
+}
+
+/** What needs the user's attention before the details. */
+export function LeafNotices({ leaf }: { leaf: Leaf }): ReactNode {
+  const isArchived = useTimeSelector(({ now }) => getLeafState(leaf, now) === 'archived');
+  const needsDate = !isArchived && isDateMissing({ kind: leaf.kind, period: getLeafPeriod(leaf) });
+  return (
+    <>
+      {isArchived && <ArchivedNotice leafId={leaf.id} />}
+      {needsDate && <MissingDateNotice leaf={leaf} />}
+      {leaf.uncertainFields.map((field) => (
+        <UncertainFieldCard key={field.fieldName} leaf={leaf} field={field} />
+      ))}
+    </>
+  );
+}

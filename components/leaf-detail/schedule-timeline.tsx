@@ -1,0 +1,95 @@
+import { Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { LeafGlyph } from '@/components/ui/leaf-glyph';
+import { RADII, SPACING } from '@/constants/theme';
+import type { Leaf } from '@/domain/leaf';
+import type { LeafState } from '@/domain/lifecycle';
+import { listScheduleSteps, type ScheduleStep } from '@/domain/schedule-steps';
+import { describeSchedule } from '@/domain/schedule-text';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+
+const GLYPH_ROTATIONS: Record<LeafState, number> = { pending: 55, due: 55, archived: 125 };
+
+function getAlignment(index: number, stepCount: number): 'left' | 'center' | 'right' {
+  if (index === 0) return 'left';
+  return index === stepCount - 1 ? 'right' : 'center';
+}
+
+function TimelineTrack({
+  steps,
+  currentIndex,
+}: {
+  steps: ScheduleStep[];
+  currentIndex: number;
+}): ReactNode {
+  const { tones } = useTheme();
+  const styles = useStyles();
+  const { fill, outline } = tones[steps[currentIndex].tone];
+  const currentStyle = [styles.currentMarker, { backgroundColor: fill, borderColor: outline }];
+  return (
+    <View aria-hidden style={styles.track}>
+      {steps.map(({ state, tone }, index) => (
+        <Fragment key={state}>
+          {index > 0 && <View style={[styles.line, index <= currentIndex && styles.elapsedLine]} />}
+          <View style={index === currentIndex && currentStyle}>
+            <LeafGlyph tone={tone} size={34} rotation={GLYPH_ROTATIONS[state]} />
+          </View>
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+export function ScheduleTimeline({ leaf }: { leaf: Leaf }): ReactNode {
+  const styles = useStyles();
+  const time = useCurrentTime();
+  const steps = listScheduleSteps(leaf, time);
+  const schedule = describeSchedule(leaf, time);
+  const currentIndex = steps.findIndex(({ state }) => state === schedule.state);
+  return (
+    <View style={styles.timeline}>
+      <TimelineTrack steps={steps} currentIndex={currentIndex} />
+      <View style={styles.labels}>
+        {steps.map(({ state, tone, title, caption }, index) => {
+          const align = getAlignment(index, steps.length);
+          return (
+            <View
+              key={state}
+              accessible
+              style={align === 'center' ? styles.middleLabel : styles.label}
+            >
+              <AppText
+                variant="captionStrong"
+                align={align}
+                tone={index === currentIndex ? tone : undefined}
+              >
+                {title}
+              </AppText>
+              <AppText variant="caption" align={align} color="textSecondary">
+                {caption}
+              </AppText>
+            </View>
+          );
+        })}
+      </View>
+      <AppText variant="caption" color="textSecondary" style={styles.explanation}>
+        {schedule.text} {schedule.reason}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  timeline: { gap: SPACING.xs },
+  track: { flexDirection: 'row', alignItems: 'center' },
+  line: { flex: 1, height: 4, borderRadius: RADII.pill, backgroundColor: colors.border },
+  elapsedLine: { backgroundColor: tones.pending.outline },
+  currentMarker: { padding: SPACING.xs, borderRadius: RADII.pill, borderWidth: 1 },
+  labels: { flexDirection: 'row', gap: SPACING.sm },
+  label: { flex: 3 },
+  middleLabel: { flex: 4 },
+  explanation: { marginTop: SPACING.sm },
+}));

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useCopyText } from '@/components/leaf-detail/use-copy-text';
+import { AppText } from '@/components/ui/app-text';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ErrorState } from '@/components/ui/error-state';
+import { SecondaryButton } from '@/components/ui/secondary-button';
+import { useTheme } from '@/hooks/use-theme';
+import { useTranslateLeafQuery } from '@/store/api/translation-api';
+
+export function Translation({ leafId }: { leafId: string }): ReactNode {
+  const { colors } = useTheme();
+  const copyText = useCopyText();
+  const { data: text, isFetching, refetch } = useTranslateLeafQuery(leafId);
+
+  if (isFetching) {
+    return (
+      <EmptyState
+        illustration={<ActivityIndicator size="large" color={colors.primary} />}
+        title="Translating"
+        message="The first time, your phone downloads the language. Your text is never sent anywhere."
+      />
+    );
+  }
+  if (text === undefined) {
+    return (
+      <ErrorState
+        title="That didn’t translate"
+        message="A new language needs a connection to download. The text may also be in your language already, or in one that this phone can’t translate."
+        onRetry={refetch}
+      />
+    );
+  }
+  return (
+    <>
+      <AppText selectable>{text}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        Translated on this phone.
+      </AppText>
+      <SecondaryButton label="Copy translation" onPress={() => copyText(text)} />
+    </>
+  );
+}

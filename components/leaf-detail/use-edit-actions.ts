@@ -1,0 +1,54 @@
+import { EyeIcon } from '@solar-icons/react-native/bold/eye';
+import { EyeClosedIcon } from '@solar-icons/react-native/bold/eye-closed';
+import { PenIcon } from '@solar-icons/react-native/bold/pen';
+
+import { useAction } from '@/components/feedback/use-action';
+import type { SheetAction } from '@/components/ui/action-sheet';
+import { useConfirmation } from '@/components/ui/confirmation-provider';
+import { showToast } from '@/components/ui/toast';
+import { KIND_COLORS } from '@/constants/theme';
+import type { Leaf } from '@/domain/leaf';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useWorkflow } from '@/hooks/use-workflow';
+import { setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
+
+function usePrivacyActions(leaf: Leaf, openPrivacySheet: () => void): SheetAction[] {
+  const requestConfirmation = useConfirmation();
+  const setPrivacy = useWorkflow(setLeafPrivacy);
+  const [clearPrivacy] = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: 'Make this leaf public?',
+      message:
+        'It stays on this phone, but shows in lists, search and reminders without unlocking.',
+      confirmLabel: 'Make public',
+      icon: EyeIcon,
+    });
+    if (!isConfirmed) return;
+    await setPrivacy(leaf.id, { isSensitive: false, visibleLabel: null });
+    showToast({ message: 'This leaf is no longer private' });
+  });
+
+  const iconColor = KIND_COLORS.note;
+  const sheetAction = { icon: EyeClosedIcon, iconColor, onPress: openPrivacySheet };
+  if (!leaf.isSensitive) return [{ ...sheetAction, label: 'Make private' }];
+  return [
+    { ...sheetAction, label: 'Change visible label' },
+    { label: 'Make public', icon: EyeIcon, iconColor, onPress: clearPrivacy },
+  ];
+}
+
+/** Returns the menu actions that change the leaf. */
+export function useEditActions(
+  leaf: Leaf,
+  openSheet: (name: 'move' | 'privacy') => void,
+): SheetAction[] {
+  const navigation = useAppNavigation();
+  return [
+    {
+      label: 'Edit',
+      icon: PenIcon,
+      onPress: () => navigation.navigate('EditLeaf', { leafId: leaf.id }),
+    },
+    ...usePrivacyActions(leaf, () => openSheet('privacy')),
+  ];
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FactTiles } from '@/components/leaf-detail/fact-tiles';
+import { useDisplayOverride } from '@/components/leaf-detail/use-display-override';
+import { ZoomableImage } from '@/components/leaf-detail/zoomable-image';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import type { GrantedLeafView } from '@/workflows/leaves/leaf-queries';
+
+/** The tiles give the current gate and seat, which can be newer than those in the image. */
+export function TicketPage({ view: { leaf, screenshots } }: { view: GrantedLeafView }): ReactNode {
+  const navigation = useAppNavigation();
+  const paddingBottom = useBottomInset();
+  useDisplayOverride('maximizeBrightness');
+  useDisplayOverride('keepScreenAwake');
+  const ticketPath = leaf.kind === 'trip' ? leaf.fields.ticketImagePath : null;
+  const screenshot =
+    screenshots.find(({ imagePath }) => imagePath === ticketPath) ?? screenshots[0];
+
+  return (
+    <Screen
+      isFullWidth
+      header={<ScreenHeader isModal title={leaf.title} onBack={navigation.goBack} />}
+    >
+      <ZoomableImage screenshot={screenshot} accessibilityLabel="Your ticket" />
+      <View style={[styles.footer, { paddingBottom }]}>
+        {leaf.kind === 'trip' && (
+          <FactTiles leaf={leaf} fieldNames={['gate', 'seat', 'bookingReference']} />
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { ...CONTENT_COLUMN, paddingTop: SPACING.gap, paddingHorizontal: SPACING.md },
+});

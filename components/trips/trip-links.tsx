@@ -1,0 +1,71 @@
+import { ClockCircleIcon } from '@solar-icons/react-native/bold/clock-circle';
+import { RouteIcon } from '@solar-icons/react-native/bold/route';
+import { TicketIcon } from '@solar-icons/react-native/bold/ticket';
+import { useState, type ReactNode } from 'react';
+
+import { DelaySheet } from '@/components/trips/delay-sheet';
+import { formatTripGroupSize } from '@/components/trips/trip-group-text';
+import { SettingsGroup } from '@/components/ui/settings-group';
+import { SettingsRow } from '@/components/ui/settings-row';
+import { KIND_COLORS } from '@/constants/theme';
+import type { LeafOfKind } from '@/domain/leaf';
+import { getPrimaryAction } from '@/domain/primary-action';
+import { canReportDelay } from '@/domain/reported-delay';
+import { capitalizeText } from '@/domain/text-format';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useRequirePro } from '@/hooks/use-require-pro';
+import { useSetting } from '@/hooks/use-setting';
+import { useGetTripGroupQuery } from '@/store/api/trip-group-api';
+
+function TripGroupRow({ tripGroupId }: { tripGroupId: string }): ReactNode {
+  const navigation = useAppNavigation();
+  const isPro = useSetting('isPro');
+  const requirePro = useRequirePro();
+  const { data: group } = useGetTripGroupQuery(tripGroupId);
+  return (
+    <SettingsRow
+      icon={RouteIcon}
+      iconColor={KIND_COLORS.trip}
+      label={group?.name ?? 'This trip’s twig'}
+      description={group && `Twig with ${formatTripGroupSize(group)}`}
+      hasProTag={!isPro}
+      onPress={() => {
+        if (requirePro('tripGroups'))
+          navigation.navigate('TripGroup', { tripGroupId }, { pop: true });
+      }}
+    />
+  );
+}
+
+export function TripLinks({ leaf }: { leaf: LeafOfKind<'trip'> }): ReactNode {
+  const navigation = useAppNavigation();
+  const { now } = useCurrentTime();
+  const [isDelaySheetOpen, setIsDelaySheetOpen] = useState(false);
+  const hasTicketRow =
+    leaf.fields.ticketImagePath !== null && getPrimaryAction(leaf, now).type !== 'ticket';
+  return (
+    <>
+      <SettingsGroup>
+        {hasTicketRow && (
+          <SettingsRow
+            icon={TicketIcon}
+            iconColor={KIND_COLORS.trip}
+            label="Show ticket"
+            onPress={() => navigation.navigate('Ticket', { leafId: leaf.id })}
+          />
+        )}
+        {canReportDelay(leaf, now) && (
+          <SettingsRow
+            icon={ClockCircleIcon}
+            iconColor={KIND_COLORS.trip}
+            label={`${capitalizeText(leaf.fields.mode)} delayed?`}
+            onPress={() => setIsDelaySheetOpen(true)}
+          />
+        )}
+        {leaf.tripGroupId !== null && <TripGroupRow tripGroupId={leaf.tripGroupId} />}
+      </SettingsGroup>
+      {isDelaySheetOpen && <DelaySheet leaf={leaf} onClose={() => setIsDelaySheetOpen(false)} />}
+    </>
+  );
+}

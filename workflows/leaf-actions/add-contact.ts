@@ -1,0 +1,26 @@
+import type { Leaf } from '@/domain/leaf';
+import { findPhoneNumber } from '@/extraction/parsers/phone-number-parser';
+import type { NewContact } from '@/services/contacts';
+import { authorizeLeaf, requirePro } from '@/workflows/leaves/leaf-authorization';
+import type { WorkflowContext } from '@/workflows/workflow-context';
+
+const EMAIL_ADDRESS = /[\w.+-]{1,64}@(?:[a-z\d-]{1,63}\.){1,4}[a-z]{2,}/i;
+
+function createContact(leaf: Leaf, locale: string): NewContact {
+  const text = 'text' in leaf.fields ? leaf.fields.text : leaf.rawText;
+  const place = leaf.kind === 'place' ? leaf.fields : null;
+  return {
+    name: leaf.title,
+    phoneNumber: place?.phoneNumber ?? findPhoneNumber(text, locale),
+    email: EMAIL_ADDRESS.exec(text)?.[0] ?? null,
+    address: place?.address ?? null,
+  };
+}
+
+/** Opens the system's contact editor. Returns false when the user cancels it. */
+export async function addContact(context: WorkflowContext, leafId: string): Promise<boolean> {
+  const { clock, contacts } = context.services;
+  requirePro(context);
+  const leaf = await authorizeLeaf(context, leafId);
+  return contacts.presentContactForm(createContact(leaf, clock.getLocale()));
+}
