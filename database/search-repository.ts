@@ -6,6 +6,8 @@ import type { SqlConnection } from '@/services/sql-connection';
 export const SEARCH_PAGE_SIZE = 30;
 /** Bounds the cost of a pasted page of text. */
 const MAX_WORD_COUNT = 12;
+/** A word without one, such as the variation selector of an emoji, can match nothing. */
+const TOKEN_CHARACTER = /[\p{L}\p{N}]/u;
 
 // Each subquery reads only the archive index, and the last does not run when active leaves fill
 // the page. LIMIT -1 keeps SQLite from dropping the order of a subquery.
@@ -39,7 +41,9 @@ export async function selectSearchMatches(
   connection: SqlConnection,
   { query, offset, now }: { query: string; offset: number; now: number },
 ): Promise<Leaf[]> {
-  const words = [...new Set(splitWords(query))].slice(0, MAX_WORD_COUNT);
+  const words = [...new Set(splitWords(query))]
+    .filter((word) => TOKEN_CHARACTER.test(word))
+    .slice(0, MAX_WORD_COUNT);
   if (words.length === 0) return [];
   const expression = words.map(createPrefixExpression).join(' AND ');
   const parameters = [expression, now, SEARCH_PAGE_SIZE, offset];

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { LeafSummary } from '@/domain/leaf-summary';
 import { getLeafState } from '@/domain/lifecycle';
@@ -14,11 +14,13 @@ export function useDisplayedLeaves(activeLeaves: LeafSummary[]): LeafSummary[] {
   );
   if (!hasExitingLeaf && displayedLeaves !== activeLeaves) setDisplayedLeaves(activeLeaves);
 
+  const finishExit = useEffectEvent(() => setDisplayedLeaves(activeLeaves));
   useEffect(() => {
     if (!hasExitingLeaf) return;
-    const timeoutId = setTimeout(() => setDisplayedLeaves(activeLeaves), EXIT_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [hasExitingLeaf, activeLeaves]);
+    // It repeats because `activeLeaves` still holds the leaf until the query has refetched.
+    const intervalId = setInterval(() => finishExit(), EXIT_DURATION_MS);
+    return () => clearInterval(intervalId);
+  }, [hasExitingLeaf]);
 
   return displayedLeaves;
 }

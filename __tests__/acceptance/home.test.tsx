@@ -1,0 +1,158 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import * as leafThumbnail from '@/components/leaf/leaf-thumbnail';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/duration';
+import type { Leaf } from '@/domain/leaf';
+import { EXIT_DURATION_MS } from '@/hooks/use-displayed-leaves';
+import { addLeaf } from '@/test/add-leaf';
+import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
+import { buildDate } from '@/test/leaf-builders';
+import { findLeafCard, listLeafCardTitles, queryLeafCard } from '@/test/leaf-card-queries';
+import { enterText, pressControl, renderApp, restartApp } from '@/test/render-app';
+
+function createProListContext(): Promise<TestContext> {
+  return createTestContext({ ...PRO_SETTINGS, homeView: 'list' });
+}
+
+function addEvent(context: TestContext, title: string, start: string): Promise<Leaf> {
+  return addLeaf(context, { kind: 'event', title, fields: { start: buildDate(start) } });
+}
+
+function advanceTime(context: TestContext, durationMs: number): Promise<void> {
+  return act(async () => context.services.clock.advanceTime(durationMs));
+}
+
+afterEach(() => void jest.useRealTimers());
+
+test('acceptance 1: a fresh install shows the empty branch prompt and no leaves', async () => {
+  await renderApp(await createTestContext());
+
+  expect(await screen.findByText('Take a screenshot, then tap Catch')).toBeVisible();
+  expect(listLeafCardTitles()).toEqual([]);
+});
+
+test('acceptance 4: an event that ended 3 h ago is not on Home, and search finds it in the archive', async () => {
+  const context = await createProListContext();
+  await addEvent(context, 'Dinner at Lupa', '2027-03-10T20:00');
+  await addEvent(context, 'Dentist', '2027-03-10T11:00');
+  await addEvent(context, 'Concert', '2027-03-13T20:00');
+  context.services.clock.setTime('2027-03-11T01:00-05:00');
+  await renderApp(context);
+
+  await findLeafCard('Concert');
+  expect(queryLeafCard('Dinner at Lupa')).toBeNull();
+  await pressControl('The ground', 'tab');
+  await waitFor(() => expect(listLeafCardTitles()).toEqual(['Dinner at Lupa', 'Dentist']));
+  await enterText('Search all leaves', 'lup');
+  await waitFor(() => expect(listLeafCardTitles()).toEqual(['Dinner at Lupa']));
+  expect(queryLeafCard('Dinner at Lupa')).toHaveTextContent(/Event ended/);
+});
+
+describe('Home', () => {
+  test('orders leaves as in progress, due, pending, then undated', async () => {
+    const context = await createTestContext();
+    await addLeaf(context, { kind: 'note', title: 'Paint' });
+    await addEvent(context, 'Dinner', '2027-03-10T20:00');
+    await addEvent(context, 'Concert', '2027-03-13T20:00');
+    await addEvent(context, 'Workshop', '2027-03-10T09:00');
+    await renderApp(context);
+
+    await waitFor(() =>
+      expect(listLeafCardTitles()).toEqual(['Workshop', 'Dinner', 'Concert', 'Paint']),
+    );
+  });
+
+  test('keeps a newly archived leaf for its exit animation, then shows the notice', async () => {
+    const context = await createProListContext();
+    await addEvent(context, 'Workshop', '2027-03-10T09:00');
+    await renderApp(context);
+    await findLeafCard('Workshop');
+
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    await advanceTime(context, HOUR_MS);
+    await act(() => jest.advanceTimersByTimeAsync(EXIT_DURATION_MS - 1));
+    expect(listLeafCardTitles()).toEqual(['Workshop']);
+
+    expect(await screen.findByText('1 leaf fell')).toBeVisible();
+    expect(listLeafCardTitles()).toEqual([]);
+  });
+
+  test('announces once the leaves that were archived while the app was closed', async () => {
+    const context = await createProListContext();
+    await addEvent(context, 'Lunch', '2027-03-10T12:00');
+    await addEvent(context, 'Dinner', '2027-03-10T20:00');
+    await renderApp(context);
+    await findLeafCard('Lunch');
+
+    await restartApp(context, () => context.services.clock.advanceTime(DAY_MS));
+    await pressControl(/^2 leaves fell/);
+    await findLeafCard('Lunch');
+    await pressControl('Home', 'tab');
+    expect(screen.queryByText('2 leaves fell')).toBeNull();
+  });
+
+  test('re-renders on a clock tick only the card whose text changes', async () => {
+    const context = await createProListContext();
+    await addEvent(context, 'Call', '2027-03-10T10:30');
+    await addEvent(context, 'Concert', '2027-03-13T20:00');
+    const renderSpy = jest.spyOn(leafThumbnail, 'LeafThumbnail');
+    await renderApp(context);
+    await findLeafCard('Concert');
+
+    renderSpy.mockClear();
+    await advanceTime(context, MINUTE_MS);
+    expect(renderSpy.mock.calls.map(([{ leaf }]) => leaf.title)).toEqual(['Call']);
+  });
+
+  test('lists an archived leaf on the free tier until its free access ends', async () => {
+    const context = await createTestContext();
+    await addEvent(context, 'Breakfast', '2027-03-10T07:00');
+    await renderApp(context);
+
+    expect(await findLeafCard('Breakfast')).toHaveTextContent(/Locks tomorrow at 10:00 AM/);
+    expect(screen.getByText('Just fell')).toBeVisible();
+    await advanceTime(context, DAY_MS);
+    await waitFor(() => expect(screen.queryByText('Just fell')).toBeNull());
+  });
+
+  test('keeps the title, date and state of a leaf whose free access has ended', async () => {
+    const context = await createTestContext();
+    await addEvent(context, 'Dinner', '2027-03-11T20:00');
+    context.services.clock.advanceTime(DAY_MS);
+    await renderApp(context);
+
+    expect(await findLeafCard('Dinner')).toHaveAccessibleName(
+      'Dinner, Event, Tonight, 8:00 PM, In 10 hours, Locked. Opens with Pro',
+    );
+  });
+});
+
+describe('search', () => {
+  async function openSearch(): Promise<TestContext> {
+    const context = await createProListContext();
+    await addEvent(context, 'Dinner at Lupa', '2027-03-12T20:00');
+    await addEvent(context, 'Dentist', '2027-03-01T11:00');
+    await renderApp(context);
+    await findLeafCard('Dinner at Lupa');
+    await pressControl('Search');
+    return context;
+  }
+
+  test('a suggestion fills in the query and shows its result', async () => {
+    await openSearch();
+    await pressControl('Search for Lupa');
+
+    await waitFor(() => expect(listLeafCardTitles()).toEqual(['Dinner at Lupa']));
+    expect(screen.getByLabelText('Search all leaves')).toHaveDisplayValue('Lupa');
+  });
+
+  test('the previous results stay while the next query waits for the database', async () => {
+    const context = await openSearch();
+    await enterText('Search all leaves', 'lu');
+    await findLeafCard('Dinner at Lupa');
+
+    jest.spyOn(context.services.sqlConnection, 'selectRows').mockReturnValue(new Promise(() => {}));
+    await enterText('Search all leaves', 'lup');
+    expect(listLeafCardTitles()).toEqual(['Dinner at Lupa']);
+  });
+});

@@ -1,0 +1,88 @@
+import fc from 'fast-check';
+
+import { selectLeaves } from '@/database/leaf-repository';
+import { getDeliveryTimes } from '@/database/reminder-repository';
+import { getLeafState } from '@/domain/lifecycle';
+import { planReminders } from '@/domain/reminder-plan';
+import { commandSequenceArbitrary, type LifecycleCommand } from '@/test/lifecycle-commands';
+import { runCommands, type RunState } from '@/test/lifecycle-runner';
+import { getArchivePage } from '@/workflows/archive/archive-queries';
+import { getTimeContext } from '@/workflows/workflow-context';
+
+function assertProperty(predicate: (commands: LifecycleCommand[]) => Promise<void>): Promise<void> {
+  const property = fc.asyncProperty(commandSequenceArbitrary, predicate);
+  return fc.assert(property, { seed: 20270310, numRuns: 40 });
+}
+
+/** Checks the invariant after each command of each generated sequence. */
+function assertInvariant(checkInvariant: (state: RunState) => Promise<void>): Promise<void> {
+  return assertProperty(async (commands) => void (await runCommands(commands, checkInvariant)));
+}
+
+function sortById<Item extends { id: string }>(items: Item[]): Item[] {
+  return [...items].sort((first, second) => first.id.localeCompare(second.id));
+}
+
+function expectSameIds(leaves: { id: string }[], expectedIds: string[]): void {
+  expect(leaves.map(({ id }) => id).sort()).toEqual([...expectedIds].sort());
+}
+
+async function getObservableState({ app }: RunState) {
+  return {
+    homeLeaves: app.getHomeLeaves(),
+    archivedLeaves: (await getArchivePage(app.context, null)).leaves,
+    reminders: sortById(app.context.services.notifier.scheduledReminders),
+  };
+}
+
+/** Splits a clock change into `launchCount` steps, each followed by a cold start. */
+function splitClockChange(command: LifecycleCommand, launchCount: number): LifecycleCommand[] {
+  if (command.type !== 'advanceTime') return [command];
+  const getElapsedMs = (index: number) => Math.round((command.durationMs * index) / launchCount);
+  return Array.from({ length: launchCount }, (_, index) => ({
+    type: 'advanceTime',
+    durationMs: getElapsedMs(index + 1) - getElapsedMs(index),
+    isAppClosed: true,
+  }));
+}
+
+test('a leaf and its image stay stored until the user deletes it', () =>
+  assertInvariant(async ({ app: { context }, expectedLeafIds }) => {
+    const leaves = await selectLeaves(context.database, '', []);
+    expectSameIds(leaves, expectedLeafIds);
+    const { files, getUri } = context.services.fileStore;
+    expect(leaves.filter(({ imagePath }) => !files.has(getUri(imagePath)))).toEqual([]);
+  }));
+
+test('each leaf is on Home or in the archive, and never in both', () =>
+  assertInvariant(async (state) => {
+    const { homeLeaves, archivedLeaves } = await getObservableState(state);
+    expectSameIds([...homeLeaves, ...archivedLeaves], state.expectedLeafIds);
+    const { now } = getTimeContext(state.app.context);
+    const expectedLeaves = [...homeLeaves, ...archivedLeaves].filter(
+      (leaf) => getLeafState(leaf, now) === 'archived',
+    );
+    expect(archivedLeaves).toEqual(expectedLeaves);
+  }));
+
+test('the scheduled notifications equal the planned ones', () =>
+  assertInvariant(async (state) => {
+    const { context } = state.app;
+    const { homeLeaves, reminders } = await getObservableState(state);
+    const plan = planReminders({
+      leaves: homeLeaves,
+      settings: context.getSettings(),
+      time: getTimeContext(context),
+      deliveryTimes: await getDeliveryTimes(context.database),
+    });
+    expect(reminders).toEqual(sortById(plan.scheduledReminders));
+  }));
+
+test('the final state does not depend on how often the app was launched', () =>
+  assertProperty(async (commands) => {
+    const getFinalState = async (launchCount: number) =>
+      getObservableState(
+        await runCommands(commands.flatMap((command) => splitClockChange(command, launchCount))),
+      );
+    expect(await getFinalState(3)).toEqual(await getFinalState(1));
+  }));

@@ -1,0 +1,39 @@
+import type { LeafSummary } from '@/domain/leaf-summary';
+import { leafApi } from '@/store/api/leaf-api';
+import { startupApi } from '@/store/api/startup-api';
+import { createAppStore } from '@/store/create-app-store';
+import { subscribeToDevice } from '@/store/device-events';
+import { settingsUpdated } from '@/store/settings-slice';
+import { PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
+import type { TestServices } from '@/test/create-test-services';
+
+export interface HeadlessApp {
+  context: TestContext;
+  /** Reads the cache that Home renders, so a missed invalidation shows as a stale result. */
+  getHomeLeaves(): LeafSummary[];
+  closeApp(): void;
+}
+
+/** The fakes and SQLite resolve in microtasks, which all run before the next macrotask. */
+export function waitForIdle(): Promise<void> {
+  return new Promise((resolve) => setImmediate(resolve));
+}
+
+/** Starts the real store, listeners and reconcilers as Pro, without screens. */
+export async function launchHeadlessApp(services: TestServices): Promise<HeadlessApp> {
+  services.billing.entitlement = 'lifetime';
+  const store = createAppStore(services);
+  const { context, waitForSettings } = store.dispatch((_dispatch, _getState, extra) => extra);
+  await waitForSettings();
+  store.dispatch(settingsUpdated(PRO_SETTINGS));
+  await store.dispatch(startupApi.endpoints.initializeStorage.initiate()).unwrap();
+  const closeApp = store.dispatch(subscribeToDevice());
+  const { initiate, select } = leafApi.endpoints.listActiveLeaves;
+  await store.dispatch(initiate());
+  await waitForIdle();
+  return {
+    context: { ...context, services },
+    getHomeLeaves: () => select()(store.getState()).data ?? [],
+    closeApp,
+  };
+}

@@ -1,0 +1,88 @@
+import { addLeaf } from '@/test/add-leaf';
+import { createTestServices } from '@/test/create-test-services';
+import { launchHeadlessApp, waitForIdle, type HeadlessApp } from '@/test/headless-app';
+import { buildDraft } from '@/test/leaf-builders';
+import {
+  createDraftOptions,
+  type LeafCommand,
+  type LifecycleCommand,
+} from '@/test/lifecycle-commands';
+import { deleteLeaf, undoLeafDeletion } from '@/workflows/leaves/delete-leaf';
+import { archiveLeaf, editLeaf, openLeaf, restoreLeaf } from '@/workflows/leaves/leaf-commands';
+import { requireLeaf } from '@/workflows/leaves/write-leaf';
+
+export interface RunState {
+  app: HeadlessApp;
+  /** The model: every leaf that was imported and not deleted. */
+  expectedLeafIds: string[];
+}
+
+async function restartApp(state: RunState, whileClosed?: () => void): Promise<void> {
+  state.app.closeApp();
+  whileClosed?.();
+  state.app = await launchHeadlessApp(state.app.context.services);
+}
+
+async function runLeafCommand(state: RunState, command: LeafCommand): Promise<void> {
+  const { context } = state.app;
+  if (state.expectedLeafIds.length === 0) return;
+  const leafId = state.expectedLeafIds[command.index % state.expectedLeafIds.length];
+  switch (command.type) {
+    case 'open':
+      return openLeaf(context, leafId);
+    case 'archive':
+      return archiveLeaf(context, leafId);
+    case 'restore':
+      return restoreLeaf(context, leafId);
+    case 'delete':
+      state.expectedLeafIds = state.expectedLeafIds.filter((id) => id !== leafId);
+      return deleteLeaf(context, leafId);
+    case 'deleteAndUndo':
+      await deleteLeaf(context, leafId);
+      return undoLeafDeletion(context, leafId);
+    case 'edit': {
+      const original = await requireLeaf(context.database, leafId);
+      const options = createDraftOptions(command.template, context.services.clock.getTime());
+      return editLeaf(context, leafId, { original, edited: buildDraft(options) });
+    }
+  }
+}
+
+async function runCommand(state: RunState, command: LifecycleCommand): Promise<void> {
+  const { context } = state.app;
+  const { clock } = context.services;
+  switch (command.type) {
+    case 'import': {
+      const leaf = await addLeaf(context, createDraftOptions(command.template, clock.getTime()));
+      state.expectedLeafIds.push(leaf.id);
+      return;
+    }
+    case 'advanceTime': {
+      const advanceTime = () => clock.advanceTime(command.durationMs);
+      return command.isAppClosed ? restartApp(state, advanceTime) : advanceTime();
+    }
+    case 'setTimeZone':
+      return clock.setTimeZone(command.timeZone);
+    case 'restart':
+      return restartApp(state);
+    default:
+      return runLeafCommand(state, command);
+  }
+}
+
+/** Runs `commands` on a fresh installation. Ids are sequential, so two runs can be compared. */
+export async function runCommands(
+  commands: LifecycleCommand[],
+  checkInvariant?: (state: RunState) => Promise<void>,
+): Promise<RunState> {
+  let idCount = 0;
+  const services = { ...createTestServices(), createUuid: () => `id-${(idCount += 1)}` };
+  const state: RunState = { app: await launchHeadlessApp(services), expectedLeafIds: [] };
+  for (const command of commands) {
+    await runCommand(state, command);
+    await waitForIdle();
+    await checkInvariant?.(state);
+  }
+  state.app.closeApp();
+  return state;
+}
