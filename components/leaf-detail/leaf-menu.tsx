@@ -1,6 +1,7 @@
 import { MenuDotsIcon } from '@solar-icons/react-native/bold/menu-dots';
 import { useState, type ReactNode } from 'react';
 
+import { MoveLeafSheet } from '@/components/branches/move-leaf-sheet';
 import { PrivacySheet } from '@/components/leaf-detail/privacy-sheet';
 import { Translation } from '@/components/leaf-detail/translation';
 import { useAnyTierActions } from '@/components/leaf-detail/use-any-tier-actions';
@@ -33,6 +34,7 @@ export function LeafMenu({ view: { leaf, summary } }: { view: GrantedLeafView })
         onPress={() => setSheetName('menu')}
       />
       <ActionSheet {...getSheetProps('menu')} title={summary.title} actions={actions} />
+      <MoveLeafSheet {...getSheetProps('move')} leafId={leaf.id} />
       <PrivacySheet {...getSheetProps('privacy')} leaf={leaf} />
       <Sheet {...getSheetProps('translation')} title="Translation">
         <Translation leafId={leaf.id} />

@@ -3,44 +3,24 @@ import { GalleryDownloadIcon } from '@solar-icons/react-native/bold/gallery-down
 import { TrashBinMinimalisticIcon } from '@solar-icons/react-native/bold/trash-bin-minimalistic';
 
 import { useAction } from '@/components/feedback/use-action';
+import { useLeafRemoval } from '@/components/leaf-detail/use-leaf-removal';
 import type { SheetAction } from '@/components/ui/action-sheet';
 import { showToast } from '@/components/ui/toast';
 import { KIND_COLORS } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaf-summary';
 import { getLeafState } from '@/domain/lifecycle';
 import { formatCount } from '@/domain/text-format';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { saveOriginalImages } from '@/workflows/leaf-actions/save-original-images';
 import { deleteLeaf, undoLeafDeletion } from '@/workflows/leaves/delete-leaf';
 import { archiveLeaf, restoreLeaf } from '@/workflows/leaves/leaf-commands';
-import type { WorkflowContext } from '@/workflows/workflow-context';
-
-type LeafWorkflow = (context: WorkflowContext, leafId: string) => Promise<void>;
-
-/** The returned function runs `workflow`, leaves the screen and offers `undoWorkflow` in a toast. */
-function useRemoval(
-  workflow: LeafWorkflow,
-  undoWorkflow: LeafWorkflow,
-  message: string,
-): (leafId: string) => void {
-  const navigation = useAppNavigation();
-  const removeLeaf = useWorkflow(workflow);
-  const [startUndo] = useAction(useWorkflow(undoWorkflow));
-  const [startRemoval] = useAction(async (leafId: string) => {
-    await removeLeaf(leafId);
-    navigation.goBack();
-    showToast({ message, action: { label: 'Undo', onPress: () => startUndo(leafId) } });
-  });
-  return startRemoval;
-}
 
 /** Returns the actions that stay available after free access has ended. */
 export function useAnyTierActions(leaf: LeafSummary): SheetAction[] {
   const isArchived = useTimeSelector(({ now }) => getLeafState(leaf, now) === 'archived');
-  const startArchive = useRemoval(archiveLeaf, restoreLeaf, 'The leaf fell to the ground');
-  const startDelete = useRemoval(deleteLeaf, undoLeafDeletion, 'Leaf deleted');
+  const startArchive = useLeafRemoval(archiveLeaf, restoreLeaf, 'The leaf fell to the ground');
+  const startDelete = useLeafRemoval(deleteLeaf, undoLeafDeletion, 'Leaf deleted');
   const saveImages = useWorkflow(saveOriginalImages);
   const [startSave] = useAction(async () => {
     const imageCount = await saveImages(leaf.id);

@@ -1,5 +1,6 @@
 import { EyeIcon } from '@solar-icons/react-native/bold/eye';
 import { EyeClosedIcon } from '@solar-icons/react-native/bold/eye-closed';
+import { MoveToFolderIcon } from '@solar-icons/react-native/bold/move-to-folder';
 import { PenIcon } from '@solar-icons/react-native/bold/pen';
 
 import { useAction } from '@/components/feedback/use-action';
@@ -9,6 +10,8 @@ import { showToast } from '@/components/ui/toast';
 import { KIND_COLORS } from '@/constants/theme';
 import type { Leaf } from '@/domain/leaf';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useRequirePro } from '@/hooks/use-require-pro';
+import { useSetting } from '@/hooks/use-setting';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
 
@@ -43,11 +46,21 @@ export function useEditActions(
   openSheet: (name: 'move' | 'privacy') => void,
 ): SheetAction[] {
   const navigation = useAppNavigation();
+  const isPro = useSetting('isPro');
+  const requirePro = useRequirePro();
   return [
     {
       label: 'Edit',
       icon: PenIcon,
       onPress: () => navigation.navigate('EditLeaf', { leafId: leaf.id }),
+    },
+    {
+      label: 'Move to branch',
+      icon: MoveToFolderIcon,
+      hasProTag: !isPro,
+      onPress: () => {
+        if (requirePro('tree')) openSheet('move');
+      },
     },
     ...usePrivacyActions(leaf, () => openSheet('privacy')),
   ];

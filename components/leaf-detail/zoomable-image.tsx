@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
@@ -43,8 +43,9 @@ function ImageCanvas({
             accessibilityLabel={accessibilityLabel}
             source={{ uri: fileStore.getUri(screenshot.imagePath) }}
             cachePolicy="none"
-            // Unlike "contain", this does not downscale to the view's size, so a zoom stays sharp.
             contentFit="fill"
+            // A zoom needs every pixel. With "fill", Android downscales only a bitmap too large to draw.
+            allowDownscaling={Platform.OS === 'android'}
             style={[StyleSheet.absoluteFill, styles.image]}
           />
         </Animated.View>

@@ -4,6 +4,7 @@ import { WalkingIcon } from '@solar-icons/react-native/bold/walking';
 import type { ReactNode } from 'react';
 
 import { useAction } from '@/components/feedback/use-action';
+import { PinRow } from '@/components/leaf-detail/kinds/pin-row';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { KIND_COLORS } from '@/constants/theme';
@@ -26,6 +27,7 @@ export function EventDetails({ leaf }: { leaf: LeafOfKind<'event'> }): ReactNode
   const leaveAt = useLeaveAt(isPro ? summary : null);
   const { period } = summary;
   const { venue } = leaf.fields;
+  const hasLeaveTime = period !== null && leaveAt !== null && leaveAt > time.now;
   if (period === null && venue === null) return null;
 
   return (
@@ -47,14 +49,15 @@ export function EventDetails({ leaf }: { leaf: LeafOfKind<'event'> }): ReactNode
           onPress={() => openVenue(leaf)}
         />
       )}
-      {period && leaveAt !== null && leaveAt > time.now && (
+      {hasLeaveTime && (
         <SettingsRow
           icon={WalkingIcon}
           iconColor={KIND_COLORS.trip}
           label={`Leave around ${formatTime(createDateValue(leaveAt, period.start.timeZone).time, time.locale)}`}
-          description="An estimate. Edit the leaf to set the travel time."
+          description="An estimate, with 10 minutes to spare"
         />
       )}
+      {hasLeaveTime && <PinRow leaf={leaf} />}
     </SettingsGroup>
   );
 }
