@@ -14,20 +14,28 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import type { Point, Size } from '@/domain/tree/geometry';
+
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 const DOUBLE_TAP_MAX_DISTANCE = 24;
 
-export interface Size {
-  width: number;
-  height: number;
+interface PanZoomOptions {
+  minScale?: number;
+  initialScale?: number;
+  /** The edge of content taller than the viewport that is visible at first. */
+  initialEdge?: 'top' | 'bottom';
+  isDoubleTapEnabled?: boolean;
 }
 
-interface PanZoom {
+export interface PanZoom {
   /** Attach it to a view of the viewport's size. */
   gesture: ComposedGesture;
   /** Apply it to the content, which is centred in the viewport. */
   contentStyle: ReturnType<typeof useAnimatedStyle>;
+  scale: SharedValue<number>;
+  /** Animates to `nextScale` and centres `point`, which is in content coordinates. */
+  focusPoint(point: Point, nextScale: number): void;
 }
 
 /** Returns how far centred content can move each way before its edge enters the viewport. */
@@ -42,11 +50,17 @@ interface Axis {
   startDecay(velocity: number, scale: number): void;
   /** Keeps the content at viewport coordinate `focus` still while the scale changes. */
   zoomAround(focus: number, scale: number, nextScale: number, isAnimated: boolean): void;
+  centerCoordinate(contentCoordinate: number, scale: number): void;
 }
 
-/** The translation on one axis, starting at the leading edge of the content. */
-function useAxis(contentLength: number, viewportLength: number): Axis {
-  const offset = useSharedValue(getMaxOffset(contentLength, viewportLength));
+/** The translation on one axis. It starts at the leading edge, or with `sign` -1 the trailing one. */
+function useAxis(
+  contentLength: number,
+  viewportLength: number,
+  initialScale: number,
+  sign = 1,
+): Axis {
+  const offset = useSharedValue(sign * getMaxOffset(contentLength * initialScale, viewportLength));
 
   function getBounds(scale: number): [number, number] {
     'worklet';
@@ -72,14 +86,35 @@ function useAxis(contentLength: number, viewportLength: number): Axis {
       const nextOffset = clamp(origin + ((offset.get() - origin) * nextScale) / scale, min, max);
       offset.set(isAnimated ? withTiming(nextOffset) : nextOffset);
     },
+    centerCoordinate: (contentCoordinate, scale) => {
+      const [min, max] = getBounds(scale);
+      offset.set(withTiming(clamp((contentLength / 2 - contentCoordinate) * scale, min, max)));
+    },
   };
 }
 
 /** Pinch, pan and double-tap zoom. Remount the caller when either size changes. */
-export function usePanZoom(content: Size, viewport: Size): PanZoom {
-  const scale = useSharedValue(1);
-  const xAxis = useAxis(content.width, viewport.width);
-  const yAxis = useAxis(content.height, viewport.height);
+export function usePanZoom(content: Size, viewport: Size, options: PanZoomOptions = {}): PanZoom {
+  const {
+    minScale = 1,
+    initialScale = 1,
+    initialEdge = 'top',
+    isDoubleTapEnabled = true,
+  } = options;
+  const scale = useSharedValue(initialScale);
+  const xAxis = useAxis(content.width, viewport.width, initialScale);
+  const yAxis = useAxis(
+    content.height,
+    viewport.height,
+    initialScale,
+    initialEdge === 'top' ? 1 : -1,
+  );
+
+  function focusPoint({ x, y }: Point, nextScale: number): void {
+    xAxis.centerCoordinate(x, nextScale);
+    yAxis.centerCoordinate(y, nextScale);
+    scale.set(withTiming(nextScale));
+  }
 
   function zoomTo(nextScale: number, x: number, y: number, isAnimated: boolean): void {
     'worklet';
@@ -90,7 +125,7 @@ export function usePanZoom(content: Size, viewport: Size): PanZoom {
 
   const pinch = usePinchGesture({
     onUpdate: ({ scaleChange, focalX, focalY }) => {
-      zoomTo(clamp(scale.get() * scaleChange, 1, MAX_SCALE), focalX, focalY, false);
+      zoomTo(clamp(scale.get() * scaleChange, minScale, MAX_SCALE), focalX, focalY, false);
     },
   });
   const pan = usePanGesture({
@@ -105,9 +140,11 @@ export function usePanZoom(content: Size, viewport: Size): PanZoom {
     },
   });
   const doubleTap = useTapGesture({
+    enabled: isDoubleTapEnabled,
     numberOfTaps: 2,
     maxDistance: DOUBLE_TAP_MAX_DISTANCE,
-    onActivate: ({ x, y }) => zoomTo(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE, x, y, true),
+    onActivate: ({ x, y }) =>
+      zoomTo(scale.get() > minScale ? minScale : DOUBLE_TAP_SCALE, x, y, true),
   });
 
   const contentStyle = useAnimatedStyle(() => ({
@@ -117,5 +154,10 @@ export function usePanZoom(content: Size, viewport: Size): PanZoom {
       { scale: scale.get() },
     ],
   }));
-  return { gesture: useSimultaneousGestures(pinch, pan, doubleTap), contentStyle };
+  return {
+    gesture: useSimultaneousGestures(pinch, pan, doubleTap),
+    contentStyle,
+    scale,
+    focusPoint,
+  };
 }

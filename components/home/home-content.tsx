@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { BranchChipRow } from '@/components/branches/branch-chip-row';
 import { ArchiveNoticeBanner } from '@/components/home/archive-notice-banner';
 import { BranchList } from '@/components/home/branch-list';
 import { EmptyBranch } from '@/components/home/empty-branch';
 import { FreeArchivedLeaves } from '@/components/home/free-archived-leaves';
 import { HomeHeader } from '@/components/home/home-header';
 import { TicketCards } from '@/components/home/ticket-cards';
+import { TreeView } from '@/components/tree/tree-view';
 import { Screen } from '@/components/ui/screen';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
 import type { LeafSummary } from '@/domain/leaf-summary';
@@ -34,13 +36,14 @@ export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
     );
   }
 
-  const HomeView = BranchList;
+  const HomeView = isTreeView ? TreeView : BranchList;
   return (
     <Screen isFullWidth={isTreeView} header={<HomeHeader hasLeaves />}>
       <HomeView
         leaves={leaves}
         banners={
           <>
+            {isPro && !isTreeView && <BranchChipRow leaves={leaves} />}
             {isPro && <TicketCards leaves={leaves} />}
             {noticeBanner}
           </>

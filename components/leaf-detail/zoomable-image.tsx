@@ -5,7 +5,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import type { Screenshot } from '@/domain/screenshot';
-import { usePanZoom, type Size } from '@/hooks/use-pan-zoom';
+import type { Size } from '@/domain/tree/geometry';
+import { usePanZoom } from '@/hooks/use-pan-zoom';
 import { useServices } from '@/hooks/use-services';
 import { createThemedStyles } from '@/hooks/use-theme';
 

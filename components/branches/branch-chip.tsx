@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { getBranchIcon } from '@/components/branches/branch-icon';
+import { Chip } from '@/components/ui/chip';
+import { IconBadge } from '@/components/ui/icon-badge';
+import type { BranchGroup } from '@/domain/branch-groups';
+import { formatCount } from '@/domain/text-format';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+
+export function BranchChip({ group }: { group: BranchGroup }): ReactNode {
+  const navigation = useAppNavigation();
+  const { icon, iconColor } = getBranchIcon(group);
+  return (
+    <Chip
+      label={group.name}
+      count={group.leaves.length}
+      leading={<IconBadge icon={icon} color={iconColor} size={22} />}
+      accessibilityLabel={`${group.name}, ${formatCount(group.leaves.length, 'leaf', 'leaves')}`}
+      onPress={() => navigation.navigate('Branch', { branchId: group.id })}
+    />
+  );
+}

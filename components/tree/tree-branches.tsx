@@ -1,0 +1,82 @@
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { BranchChip } from '@/components/branches/branch-chip';
+import { TreeLeaf } from '@/components/tree/tree-leaf';
+import { TreeShape } from '@/components/tree/tree-shape';
+import type { TreeCamera } from '@/components/tree/use-tree-camera';
+import { AppPressable } from '@/components/ui/app-pressable';
+import type { TreeLayout } from '@/domain/tree/tree-layout';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useAppearance } from '@/hooks/use-appearance';
+import { useTheme } from '@/hooks/use-theme';
+
+interface TreeBranchesProps {
+  layout: TreeLayout;
+  camera: TreeCamera;
+}
+
+/** Draws three layers, so that no branch covers another's leaves or label. */
+export function TreeBranches({
+  layout: { branches, metrics },
+  camera,
+}: TreeBranchesProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { season } = useAppearance();
+  const { foliage } = useTheme().seasons[season];
+  const { scale } = camera;
+  // Labels keep their size while the tree is magnified.
+  const labelStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: 1 / Math.max(1, scale.get()) }],
+  }));
+
+  const shapeLayer = branches.map(({ key, shape, group }) => (
+    <Fragment key={key}>
+      <TreeShape shape={shape} />
+      <AppPressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => navigation.navigate('Branch', { branchId: group.id })}
+        style={[styles.branchTarget, shape.frame]}
+      />
+    </Fragment>
+  ));
+  const leafLayer = branches.flatMap(({ leaves }) =>
+    leaves.map((node, index) => (
+      <TreeLeaf
+        key={node.leaf.id}
+        node={node}
+        size={metrics.leafSize}
+        pendingColor={foliage[index % foliage.length]}
+        isDetailed={camera.zoomLevel === 'detail'}
+        onZoomIn={() => camera.zoomIn(node)}
+      />
+    )),
+  );
+  const labelLayer = branches.map(
+    ({ key, group, label }) =>
+      label && (
+        <View key={key} style={[styles.labelSlot, label.frame, styles[label.alignment]]}>
+          <Animated.View style={[styles.label, labelStyle]}>
+            <BranchChip group={group} />
+          </Animated.View>
+        </View>
+      ),
+  );
+  return (
+    <>
+      {shapeLayer}
+      {leafLayer}
+      {labelLayer}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  branchTarget: { position: 'absolute' },
+  labelSlot: { position: 'absolute', justifyContent: 'center', pointerEvents: 'box-none' },
+  left: { alignItems: 'flex-start' },
+  right: { alignItems: 'flex-end' },
+  label: { maxWidth: '100%' },
+});

@@ -1,0 +1,84 @@
+import type { Curve, Frame } from '@/domain/tree/geometry';
+import type { TreeMetrics } from '@/domain/tree/tree-metrics';
+
+const LABEL_HEIGHT = 44;
+const LABEL_WIDTH = 168;
+const EDGE_MARGIN = 12;
+/** Keeps a label clear of the trunk. */
+const TRUNK_MARGIN = 22;
+/** In a wide layout, branches start this much lower on the trunk, so that they still rise. */
+const WIDE_START_OFFSET = 62;
+
+/** -1 is left of the trunk and 1 is right of it. */
+type Side = -1 | 1;
+
+/** The space for a label, which is as wide as its text and touches the `alignment` edge. */
+export interface LabelSlot {
+  frame: Frame;
+  alignment: 'left' | 'right';
+}
+
+export interface BranchSlot {
+  curve: Curve;
+  label: LabelSlot;
+}
+
+/** The label is aligned to `anchorX`, and can extend as far as `limitX`. */
+function createLabelSlot(anchorX: number, limitX: number, centerY: number): LabelSlot {
+  const left = Math.min(anchorX, limitX);
+  const width = Math.abs(limitX - anchorX);
+  return {
+    frame: { left, top: centerY - LABEL_HEIGHT / 2, width, height: LABEL_HEIGHT },
+    alignment: anchorX < limitX ? 'left' : 'right',
+  };
+}
+
+/** Returns the horizontal distance from the trunk to the tip of the longest branch. */
+export function getMaxBranchSpan({ width, isWide, leafSize, rowCount }: TreeMetrics): number {
+  const availableSpan = width / 2 - EDGE_MARGIN - leafSize - (isWide ? LABEL_WIDTH : 0);
+  return Math.min(availableSpan, 120 + 110 * rowCount);
+}
+
+function createApexSlot(metrics: TreeMetrics): BranchSlot {
+  const { width, apexTop, rowsTop, rowHeight, leafSize } = metrics;
+  const x = width / 2;
+  const start = { x, y: rowsTop + rowHeight * 0.42 };
+  const end = { x: x + 3, y: apexTop + leafSize + 4 };
+  return {
+    curve: { start, control: { x: x - 2, y: (start.y + end.y) / 2 }, end },
+    label: createLabelSlot(x + leafSize * 0.75, width - EDGE_MARGIN / 2, end.y - leafSize * 0.4),
+  };
+}
+
+/** `rowIndex` is fractional for a branch between two rows. */
+function createSideSlot(metrics: TreeMetrics, side: Side, rowIndex: number): BranchSlot {
+  const { width, isWide, rowsTop, rowCount, rowHeight, leafSize } = metrics;
+  const getX = (distance: number): number => width / 2 + side * distance;
+  // Tips lie on an ellipse whose widest point is below the middle row.
+  const ellipseY = ((rowIndex + 0.5) / rowCount - 0.66) * (isWide ? 1.42 : 1.05);
+  const span = getMaxBranchSpan(metrics) * Math.sqrt(1 - ellipseY ** 2);
+  const rise = rowHeight * 0.6 + (isWide ? WIDE_START_OFFSET : 0);
+  const end = { x: getX(span), y: rowsTop + rowIndex * rowHeight + leafSize * 0.75 };
+  const control = { x: getX(span * 0.3), y: end.y + rise * 0.34 };
+  const edgeX = getX(width / 2 - EDGE_MARGIN);
+  return {
+    curve: { start: { x: getX(0), y: end.y + rise }, control, end },
+    label: isWide
+      ? createLabelSlot(getX(span + leafSize + 6), edgeX, end.y - 6)
+      : createLabelSlot(edgeX, getX(TRUNK_MARGIN), end.y + rowHeight * 0.5 + 7),
+  };
+}
+
+/** Returns the apex, then the other slots from the top down on alternating sides. */
+export function createBranchSlots(metrics: TreeMetrics, slotCount: number): BranchSlot[] {
+  const sideSlotCount = slotCount - 1;
+  const isStaggered = sideSlotCount % 2 === 1;
+  const sideSlots = Array.from({ length: sideSlotCount }, (_, index) =>
+    createSideSlot(
+      metrics,
+      index % 2 === 0 ? -1 : 1,
+      isStaggered ? index / 2 : Math.floor(index / 2),
+    ),
+  );
+  return [createApexSlot(metrics), ...sideSlots];
+}

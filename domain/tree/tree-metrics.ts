@@ -1,0 +1,57 @@
+import { clampValue, type Size } from '@/domain/tree/geometry';
+
+/** From this viewport width, a label fits beyond the tip of its branch instead of below it. */
+const WIDE_VIEWPORT_WIDTH = 700;
+const MIN_LAYOUT_WIDTH = 370;
+/** Labels are hard to read below this scale, so a taller tree starts partly off screen. */
+const MIN_INITIAL_SCALE = 0.78;
+const MIN_APEX_HEIGHT = 84;
+const MAX_APEX_HEIGHT = 170;
+const APEX_TO_ROW_RATIO = 0.85;
+const MAX_ROW_HEIGHT = 190;
+
+const NARROW_PRESET = { minRowHeight: 104, baseHeight: 120, leafRatio: 0.23, minLeafSize: 30 };
+const WIDE_PRESET = { minRowHeight: 66, baseHeight: 190, leafRatio: 0.36, minLeafSize: 36 };
+const MAX_LEAF_SIZE = 54;
+
+/** From the top: the apex, rows of two branches, then the base with the mascot and the ground. */
+export interface TreeMetrics extends Size {
+  isWide: boolean;
+  /** The scale at which the whole tree fits the viewport. */
+  minScale: number;
+  initialScale: number;
+  apexTop: number;
+  rowsTop: number;
+  rowsBottom: number;
+  rowCount: number;
+  rowHeight: number;
+  leafSize: number;
+}
+
+export function computeTreeMetrics(rowCount: number, viewport: Size): TreeMetrics {
+  const isWide = viewport.width >= WIDE_VIEWPORT_WIDTH;
+  const { minRowHeight, baseHeight, leafRatio, minLeafSize } = isWide ? WIDE_PRESET : NARROW_PRESET;
+  const minHeight = MIN_APEX_HEIGHT + rowCount * minRowHeight + baseHeight;
+  const minScale = Math.min(1, viewport.height / minHeight, viewport.width / MIN_LAYOUT_WIDTH);
+  const initialScale = Math.max(minScale, MIN_INITIAL_SCALE);
+  const height = Math.max(viewport.height / initialScale, minHeight);
+
+  const rowsBottom = height - baseHeight;
+  const proportionalApexHeight = (rowsBottom * APEX_TO_ROW_RATIO) / (rowCount + APEX_TO_ROW_RATIO);
+  const apexHeight = clampValue(proportionalApexHeight, MIN_APEX_HEIGHT, MAX_APEX_HEIGHT);
+  const rowHeight = Math.min((rowsBottom - apexHeight) / rowCount, MAX_ROW_HEIGHT);
+  const rowsTop = rowsBottom - rowCount * rowHeight;
+  return {
+    width: viewport.width / initialScale,
+    height,
+    isWide,
+    minScale,
+    initialScale,
+    apexTop: rowsTop - apexHeight,
+    rowsTop,
+    rowsBottom,
+    rowCount,
+    rowHeight,
+    leafSize: clampValue(rowHeight * leafRatio, minLeafSize, MAX_LEAF_SIZE),
+  };
+}
