@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@/domain/duration';
 import type { Coordinates } from '@/domain/leaf-fields';
 import type { LeafSummary } from '@/domain/leaf-summary';
 
-export const DEFAULT_TRAVEL_MINUTES = 30;
+const DEFAULT_TRAVEL_MINUTES = 30;
 const LEAVE_MARGIN_MINUTES = 10;
 
 // Uncalibrated values for a city.
