@@ -3,6 +3,7 @@ import type { Leaf } from '@/domain/leaf';
 import { FREE_ACCESS_DURATION_MS } from '@/domain/leaf-access';
 import type { LeafKind } from '@/domain/leaf-fields';
 import { getFieldsText } from '@/domain/leaf-text';
+import { splitWords } from '@/domain/words';
 import type { SqlConnection, SqlValue } from '@/services/sql-connection';
 
 /** Takes the current time as its one parameter. */
