@@ -1,12 +1,16 @@
 import { CloseIcon } from '@solar-icons/react-native/linear/close';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { HomeBanner } from '@/components/home/home-banner';
+import { AppPressable } from '@/components/ui/app-pressable';
+import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { LeafGlyph } from '@/components/ui/leaf-glyph';
+import { RADII, SPACING } from '@/constants/theme';
 import { formatCount } from '@/domain/text-format';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSetting } from '@/hooks/use-setting';
+import { createThemedStyles } from '@/hooks/use-theme';
 import type { ArchiveNotice } from '@/workflows/archive/archive-queries';
 
 interface ArchiveNoticeBannerProps {
@@ -16,7 +20,13 @@ interface ArchiveNoticeBannerProps {
 
 export function ArchiveNoticeBanner({ notice, onDismiss }: ArchiveNoticeBannerProps): ReactNode {
   const navigation = useAppNavigation();
+  const styles = useStyles();
   const { leafCount, latestLeaf } = notice;
+  const title = `${formatCount(leafCount, 'leaf', 'leaves')} fell`;
+  const message =
+    leafCount === 1
+      ? `${latestLeaf.title} is on the ground`
+      : `${latestLeaf.title} and ${leafCount - 1} more`;
   // The archive needs Pro, but a leaf inside its free access period does not.
   const shouldOpenLeaf = !useSetting('isPro') && !latestLeaf.isUpgradeRequired;
 
@@ -26,21 +36,46 @@ export function ArchiveNoticeBanner({ notice, onDismiss }: ArchiveNoticeBannerPr
   }
 
   return (
-    <HomeBanner
-      tone="expiring"
-      title={`${formatCount(leafCount, 'leaf', 'leaves')} fell`}
-      message={`${latestLeaf.title} ${leafCount === 1 ? 'is' : `and ${leafCount - 1} more are`} on the ground`}
-      accessibilityHint={shouldOpenLeaf ? 'Opens the leaf' : 'Opens the ground'}
-      onPress={handlePress}
-      leading={<LeafGlyph tone="expiring" size={30} rotation={125} />}
-      trailing={
-        <IconButton
-          icon={CloseIcon}
-          variant="plain"
-          accessibilityLabel="Dismiss"
-          onPress={onDismiss}
-        />
-      }
-    />
+    <View aria-live="polite" style={styles.banner}>
+      <AppPressable
+        accessibilityLabel={`${title}, ${message}`}
+        accessibilityHint={shouldOpenLeaf ? 'Opens the leaf' : 'Opens the ground'}
+        onPress={handlePress}
+        style={styles.content}
+      >
+        <LeafGlyph tone="expiring" size={30} rotation={125} />
+        <View style={styles.text}>
+          <AppText variant="button">{title}</AppText>
+          <AppText variant="caption" tone="expiring" numberOfLines={2}>
+            {message}
+          </AppText>
+        </View>
+      </AppPressable>
+      <IconButton
+        icon={CloseIcon}
+        variant="plain"
+        accessibilityLabel="Dismiss"
+        onPress={onDismiss}
+      />
+    </View>
   );
 }
+
+const useStyles = createThemedStyles(({ tones }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: SPACING.sm,
+    borderRadius: RADII.md,
+    backgroundColor: tones.expiring.fill,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    paddingVertical: SPACING.sm,
+    paddingStart: SPACING.gap,
+  },
+  text: { flex: 1 },
+}));

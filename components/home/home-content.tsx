@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { BranchChipRow } from '@/components/branches/branch-chip-row';
 import { ArchiveNoticeBanner } from '@/components/home/archive-notice-banner';
@@ -10,6 +11,7 @@ import { TicketCards } from '@/components/home/ticket-cards';
 import { TreeView } from '@/components/tree/tree-view';
 import { Screen } from '@/components/ui/screen';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
+import { CONTENT_COLUMN } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaf-summary';
 import { useArchiveNotice } from '@/hooks/use-archive-notice';
 import { useDisplayedLeaves } from '@/hooks/use-displayed-leaves';
@@ -28,9 +30,11 @@ export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
 
   if (leaves.length === 0) {
     return (
-      <ScrollScreen hasTabBar header={<HomeHeader hasLeaves={false} />}>
-        {noticeBanner}
-        <FreeArchivedLeaves />
+      <ScrollScreen hasTabBar isFullWidth header={<HomeHeader hasLeaves={false} />}>
+        <View style={CONTENT_COLUMN}>
+          {noticeBanner}
+          <FreeArchivedLeaves />
+        </View>
         <EmptyBranch />
       </ScrollScreen>
     );

@@ -11,8 +11,6 @@ import { useServices } from '@/hooks/use-services';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 const LOCKED_BLUR_RADIUS = 8;
-/** Crops the status bar off the top of a screenshot. */
-const CONTENT_POSITION = { top: '15%', left: '50%' };
 
 export function LeafThumbnail({ leaf }: { leaf: LeafSummary }): ReactNode {
   const { fileStore } = useServices();
@@ -28,7 +26,7 @@ export function LeafThumbnail({ leaf }: { leaf: LeafSummary }): ReactNode {
             source={{ uri: fileStore.getUri(thumbnailPath) }}
             recyclingKey={`${thumbnailPath} ${isUpgradeRequired}`}
             cachePolicy="memory"
-            contentPosition={CONTENT_POSITION}
+            contentPosition="left"
             blurRadius={isUpgradeRequired ? LOCKED_BLUR_RADIUS : 0}
             style={[StyleSheet.absoluteFill, isUpgradeRequired && styles.lockedImage]}
           />
