@@ -46,7 +46,7 @@ export const FIELD_SCHEMAS = {
     end: optionalDate,
     venue: optionalText,
     coordinates: optionalCoordinates,
-    /** The user's override of the travel time estimate. */
+    /** The user's travel time, used when the distance to the venue is unknown. */
     travelMinutes: optionalMinutes,
   }),
   trip: z.object({

@@ -20,6 +20,8 @@ type UnredactedKey =
 export interface LeafSummary extends LeafSchedule, Pick<Leaf, UnredactedKey> {
   title: string;
   period: LeafPeriod | null;
+  /** Never redacted, so that the leave reminder of a sensitive event is on time. */
+  travelMinutes: number | null;
   /** Null for a sensitive leaf. Shown blurred when `isUpgradeRequired`. */
   thumbnailPath: string | null;
   /** Null for a sensitive leaf and when `isUpgradeRequired`. */
@@ -46,6 +48,7 @@ export function redactLeaf(leaf: Leaf, tier: TierContext): LeafSummary {
     isSensitive,
     title: isSensitive ? (leaf.visibleLabel ?? REDACTED_TITLE) : leaf.title,
     period: getLeafPeriod(leaf),
+    travelMinutes: kind === 'event' ? fields.travelMinutes : null,
     thumbnailPath: isSensitive ? null : leaf.thumbnailPath,
     details: isSensitive || isFreeAccessExpired ? null : ({ kind, fields } as LeafDetails),
     isUpgradeRequired: isFreeAccessExpired,

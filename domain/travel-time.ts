@@ -25,9 +25,9 @@ function estimateTravelMinutes(origin: Coordinates, destination: Coordinates): n
   return Math.ceil(Math.min(walkingMinutes, transitMinutes));
 }
 
-export function getTravelMinutes({ details }: LeafSummary, position: Coordinates | null): number {
-  if (details?.kind !== 'event') return DEFAULT_TRAVEL_MINUTES;
-  const { coordinates, travelMinutes } = details.fields;
+export function getTravelMinutes(leaf: LeafSummary, position: Coordinates | null): number {
+  const { details, travelMinutes } = leaf;
+  const coordinates = details?.kind === 'event' ? details.fields.coordinates : null;
   const estimatedMinutes = position && coordinates && estimateTravelMinutes(position, coordinates);
   return estimatedMinutes ?? travelMinutes ?? DEFAULT_TRAVEL_MINUTES;
 }

@@ -31,6 +31,13 @@ describe('getTravelMinutes', () => {
     expect(getTravelMinutes(event, buildPosition(300))).toBe(45);
   });
 
+  test('uses the travelMinutes of a sensitive event', () => {
+    const fields = { start, travelMinutes: 90 };
+    const sensitiveEvent = buildSummary({ kind: 'event', fields, isSensitive: true });
+
+    expect(getTravelMinutes(sensitiveEvent, null)).toBe(90);
+  });
+
   test('keeps a travelMinutes of zero', () => {
     const call = buildSummary({ kind: 'event', fields: { start, travelMinutes: 0 } });
 

@@ -1,4 +1,5 @@
 import type { LeafSummary } from '@/domain/leaf-summary';
+import { isReminderTypeEnabled } from '@/domain/settings';
 import { createSearchEntries } from '@/domain/system/search-entries';
 import { createTicketContent } from '@/domain/system/ticket-content';
 import { createWatchSnapshot, FREE_TIER_SNAPSHOT } from '@/domain/system/watch-snapshot';
@@ -7,9 +8,8 @@ import { findOpenTicketWindows } from '@/domain/ticket-window';
 import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
 async function reconcileTickets(context: WorkflowContext, leaves: LeafSummary[]): Promise<void> {
-  const { isPro, disabledReminderTypes } = context.getSettings();
   const { now, locale } = getTimeContext(context);
-  const isEnabled = isPro && !disabledReminderTypes.includes('ticket');
+  const isEnabled = isReminderTypeEnabled(context.getSettings(), 'ticket');
   const windows = isEnabled ? findOpenTicketWindows(leaves, now) : [];
   await context.services.system.ticketActivity?.setTickets(
     windows.map((window) => createTicketContent(window, locale)),
