@@ -11,7 +11,7 @@ export function ScheduleNote({ schedule }: { schedule: ScheduleDescription }): R
     <View accessible style={styles.note}>
       <LeafGlyph tone={schedule.tone} size={20} />
       <View style={styles.text}>
-        <AppText variant="captionStrong">{schedule.text}</AppText>
+        <AppText variant="caption">{schedule.text}</AppText>
         <AppText variant="caption" color="textSecondary">
           {schedule.reason}
         </AppText>

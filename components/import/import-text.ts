@@ -11,7 +11,7 @@ function formatLeafCount(count: number): string {
   return formatCount(count, 'leaf', 'leaves');
 }
 
-export function formatShortList(items: string[]): string {
+function formatShortList(items: string[]): string {
   const omittedCount = items.length - MAX_LISTED_ITEMS;
   return joinTextParts([
     ...items.slice(0, MAX_LISTED_ITEMS),

@@ -35,7 +35,7 @@ export function PastDraftNotice({ editor }: { editor: LeafEditor }): ReactNode {
         tone="expiring"
         icon={HistoryIcon}
         title="This already happened"
-        message="With this date, the leaf goes straight to the ground."
+        message="It would fall straight to the ground."
         action={{ label: 'Change date', onPress: () => setIsPickerOpen(true) }}
       />
       {isPickerOpen && value !== null && (

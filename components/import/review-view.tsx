@@ -7,7 +7,6 @@ import { KindPicker } from '@/components/editor/kind-picker';
 import { ScheduleNote } from '@/components/editor/schedule-note';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import { ImportIllustration } from '@/components/import/import-illustration';
-import { formatShortList } from '@/components/import/import-text';
 import { LegList } from '@/components/import/leg-list';
 import { PastDraftNotice } from '@/components/import/past-draft-notice';
 import { getReviewedDraft } from '@/components/import/reviewed-drafts';
@@ -16,6 +15,7 @@ import { NoticeBanner } from '@/components/ui/notice-banner';
 import { isSensitiveContent } from '@/domain/leaf-edit';
 import { describeDraftSchedule } from '@/domain/schedule-text';
 import type { Screenshot } from '@/domain/screenshot';
+import { joinTextParts } from '@/domain/text-format';
 import { extractDraftsAsKind } from '@/extraction/extract-drafts';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { usePreviewUpdateQuery } from '@/store/api/import-api';
@@ -40,6 +40,7 @@ export function ReviewView({ editor, screenshot }: ReviewViewProps): ReactNode {
   const draft = getReviewedDraft(editor.selectedEntry);
   const schedule = describeDraftSchedule(draft, useCurrentTime());
   const update = useTripUpdate(draft, screenshot);
+  const isPast = schedule.state === 'archived';
   const hasSeveralLegs = editor.entries.length > 1;
   return (
     <>
@@ -57,12 +58,12 @@ export function ReviewView({ editor, screenshot }: ReviewViewProps): ReactNode {
           icon={RefreshCircleIcon}
           title={`Updates ${update.title}`}
           message={
-            formatShortList(update.changeTexts) ||
+            joinTextParts(update.changeTexts) ||
             'This screenshot joins the leaf you already have.'
           }
         />
       )}
-      {schedule.state === 'archived' && <PastDraftNotice editor={editor} />}
+      {isPast && <PastDraftNotice editor={editor} />}
       {(draft.isSensitive || isSensitiveContent(draft)) && (
         <NoticeBanner
           icon={EyeClosedIcon}
@@ -71,7 +72,7 @@ export function ReviewView({ editor, screenshot }: ReviewViewProps): ReactNode {
         />
       )}
       <EditorForm editor={editor} isCompact canConfirmFields={hasSeveralLegs} />
-      {update === null && <ScheduleNote schedule={schedule} />}
+      {update === null && !isPast && <ScheduleNote schedule={schedule} />}
     </>
   );
 }

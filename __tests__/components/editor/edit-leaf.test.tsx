@@ -1,0 +1,79 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { addLeaf } from '@/test/add-leaf';
+import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
+import { EVENT_LINES, listStoredLeaves } from '@/test/import-fixtures';
+import { buildDate, type DraftOptions } from '@/test/leaf-builders';
+import { enterText, pressControl, renderApp } from '@/test/render-app';
+
+const UNCERTAIN_EVENT: DraftOptions = {
+  kind: 'event',
+  fields: { start: buildDate('2027-03-12T20:00') },
+  uncertainFields: [{ fieldName: 'start', sourceText: 'make it 8', alternatives: [] }],
+};
+
+let context: TestContext;
+
+async function openEditor(options: Parameters<typeof addLeaf>[1]) {
+  context = await createTestContext(PRO_SETTINGS);
+  const { id } = await addLeaf(context, options);
+  context.services.externalRequests.openLink(`nableaf://leaf/${id}`);
+  await renderApp(context);
+  await pressControl(/^More/);
+  await pressControl(/^Edit/);
+  await screen.findByLabelText('Title');
+}
+
+async function submitEditor(buttonLabel = 'Save changes') {
+  await pressControl(buttonLabel);
+  await waitFor(() => expect(screen.queryByLabelText('Title', { hidden: true })).toBeNull());
+  return listStoredLeaves(context);
+}
+
+describe('EditLeafScreen', () => {
+  it('changes nothing when the form is unchanged', async () => {
+    await openEditor(UNCERTAIN_EVENT);
+    const expectedLeaves = await listStoredLeaves(context);
+    expect(await submitEditor()).toEqual(expectedLeaves);
+  });
+
+  it('recomputes the schedule from a new date', async () => {
+    await openEditor(UNCERTAIN_EVENT);
+    await pressControl('Starts');
+    await pressControl('Tomorrow');
+    await pressControl('Done');
+    expect(await submitEditor()).toMatchObject([{ dueAt: Date.parse('2027-03-12T01:00:00Z') }]);
+  });
+
+  it('confirms an uncertain field without changing it', async () => {
+    await openEditor(UNCERTAIN_EVENT);
+    await pressControl('Looks right');
+    expect(await submitEditor()).toMatchObject([{ uncertainFields: [], editedFields: [] }]);
+  });
+
+  it('extracts another kind from the stored lines', async () => {
+    await openEditor({ kind: 'note', lines: EVENT_LINES });
+    await pressControl('Event');
+    expect(await submitEditor()).toMatchObject([
+      { kind: 'event', fields: { start: buildDate('2027-03-12T20:00') } },
+    ]);
+  });
+
+  it('closes with unsaved text only after confirmation', async () => {
+    await openEditor({ kind: 'note', title: 'Paint' });
+    await enterText('Title', 'Tiles');
+    await pressControl('Close');
+    expect(await submitEditor('Discard changes')).toMatchObject([{ title: 'Paint' }]);
+  });
+
+  it('hides typed text while a sensitive leaf is locked, then restores it', async () => {
+    await openEditor({ kind: 'note', isSensitive: true });
+    await enterText('Text', 'hunter2');
+    await act(async () => context.services.appState.setStatus('background'));
+    expect(screen.queryByDisplayValue('hunter2', { hidden: true })).toBeNull();
+
+    await act(async () => context.services.appState.setStatus('active'));
+    await pressControl(/^Unlock/);
+    expect(await screen.findByDisplayValue('hunter2')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,245 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import type { Settings } from '@/domain/settings';
+import { addLeaf } from '@/test/add-leaf';
+import { addScreenshot } from '@/test/add-screenshot';
+import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
+import {
+  addNonImageAsset,
+  EVENT_LINES,
+  GATE_CHANGE_LINES,
+  ITINERARY_LINES,
+  listAppFileUris,
+  listStoredLeaves,
+} from '@/test/import-fixtures';
+import { buildDate, TEST_TIME } from '@/test/leaf-builders';
+import { enterText, pressControl, renderApp } from '@/test/render-app';
+
+const AUTO_IMPORT_SETTINGS: Partial<Settings> = {
+  ...PRO_SETTINGS,
+  isAutoImportEnabled: true,
+  autoImportCursor: TEST_TIME.now,
+};
+
+let context: TestContext;
+
+beforeEach(async () => {
+  context = await createTestContext();
+  context.services.photoLibrary.permission = 'granted';
+});
+
+async function openReview(lines: string[]) {
+  addScreenshot(context.services, { lines });
+  await renderApp(context);
+  await pressControl('Catch');
+  await screen.findByLabelText('Title');
+}
+
+async function saveReview(buttonLabel = 'Save leaf') {
+  await pressControl(buttonLabel);
+  await screen.findByRole('button', { name: 'Catch' });
+  return listStoredLeaves(context);
+}
+
+describe('review', () => {
+  it('replaces an uncertain value with an alternative in one press', async () => {
+    await openReview(['Dentist appointment on Friday at 7']);
+    await pressControl(/^7:00\sPM$/);
+    expect(screen.queryByText('Check this')).toBeNull();
+    expect(await saveReview()).toMatchObject([{ fields: { start: { time: '19:00' } } }]);
+  });
+
+  it('extracts the chosen kind and keeps a typed title', async () => {
+    await openReview(EVENT_LINES);
+    await enterText('Title', 'Ask Sam');
+    await pressControl('Note');
+    expect(await saveReview()).toMatchObject([
+      { kind: 'note', title: 'Ask Sam', fields: { text: EVENT_LINES[0] } },
+    ]);
+  });
+
+  it('restores typed input on returning to a kind', async () => {
+    await openReview(EVENT_LINES);
+    await enterText('Where', 'Upstairs');
+    await pressControl('Note');
+    await pressControl('Event');
+    expect(screen.getByLabelText('Where')).toHaveDisplayValue('Upstairs');
+  });
+
+  it('shows an error beside an invalid field and saves nothing', async () => {
+    await openReview(EVENT_LINES);
+    await enterText('Title', ' ');
+    await pressControl('Save leaf');
+    expect(await screen.findByText('Give this leaf a title.')).toBeOnTheScreen();
+    expect(await listStoredLeaves(context)).toEqual([]);
+  });
+
+  it('saves the edits of each leg', async () => {
+    await openReview(ITINERARY_LINES);
+    await enterText('Title', 'Overnight');
+    await pressControl(/^London to Athens/);
+    await enterText('Title', 'Connection');
+    expect(await saveReview()).toMatchObject([{ title: 'Overnight' }, { title: 'Connection' }]);
+  });
+
+  it('omits an excluded leg', async () => {
+    await openReview(ITINERARY_LINES);
+    await pressControl('Include New York to London', 'checkbox');
+    expect(await saveReview()).toMatchObject([{ title: 'London to Athens' }]);
+  });
+
+  it('says that a sensitive draft will be private', async () => {
+    await openReview(['Card number 4111 1111 1111 1111']);
+    expect(screen.getByText('This leaf will be private')).toBeOnTheScreen();
+  });
+
+  it('keeps the edited draft after a failed save', async () => {
+    await openReview(EVENT_LINES);
+    await enterText('Title', 'Ask Sam');
+    const runStatement = jest.spyOn(context.services.sqlConnection, 'runStatement');
+    runStatement.mockRejectedValueOnce(new Error('database or disk is full'));
+    await pressControl('Save leaf');
+    await screen.findByText(/is full/);
+    expect(await saveReview()).toMatchObject([{ title: 'Ask Sam' }]);
+  });
+
+  it('asks before discarding typed text', async () => {
+    await openReview(EVENT_LINES);
+    await enterText('Title', 'Ask Sam');
+    await pressControl('Discard');
+    await pressControl('Keep editing');
+    expect(await screen.findByDisplayValue('Ask Sam')).toBeOnTheScreen();
+  });
+
+  it('deletes the image copy on discard', async () => {
+    await openReview(EVENT_LINES);
+    await pressControl('Discard');
+    await waitFor(() => expect(listAppFileUris(context)).toEqual([]));
+  });
+});
+
+describe('past draft', () => {
+  beforeEach(() => openReview(['Dinner at Lupa today at 7am']));
+
+  it('is archived when saved unchanged', async () => {
+    expect(screen.getByText('This already happened')).toBeOnTheScreen();
+    await pressControl('Save anyway');
+    expect(await screen.findByText('Leaf saved to the ground')).toBeOnTheScreen();
+  });
+
+  it('is active after its date is changed', async () => {
+    await pressControl('Change date');
+    await pressControl('Tomorrow');
+    await pressControl('Done');
+    expect(await saveReview()).toMatchObject([{ fields: { start: { date: '2027-03-11' } } }]);
+  });
+});
+
+describe('similar event', () => {
+  it.each([
+    ['Update', ['20:00']],
+    ['Keep both', ['19:30', '20:00']],
+  ])('"%s" results in the start times %j', async (choice, expectedTimes) => {
+    const fields = { start: buildDate('2027-03-12T19:30') };
+    await addLeaf(context, { kind: 'event', title: 'Dinner at Lupa', fields });
+    await openReview(EVENT_LINES);
+    await pressControl('Save leaf');
+    expect(await saveReview(choice)).toMatchObject(
+      expectedTimes.map((time) => ({ fields: { start: { time } } })),
+    );
+  });
+});
+
+describe('trip update', () => {
+  const fields = { flightNumber: 'BA 178', departAt: buildDate('2027-03-10T21:30'), gate: 'B22' };
+
+  it('shows the change and reverts it on undo', async () => {
+    await addLeaf(context, { kind: 'trip', fields });
+    await openReview(GATE_CHANGE_LINES);
+    await saveReview();
+    expect(screen.getByText(/^Gate B22 → B31/)).toBeOnTheScreen();
+    await pressControl('Undo');
+    await screen.findByText('Update undone');
+    expect(await listStoredLeaves(context)).toMatchObject([{ fields: { gate: 'B22' } }]);
+  });
+
+  it('shows no value of a sensitive leaf before or after saving', async () => {
+    await addLeaf(context, { kind: 'trip', title: 'Secret trip', fields, isSensitive: true });
+    await openReview(GATE_CHANGE_LINES);
+    await screen.findByText('Updates Private leaf');
+    expect(screen.queryByText(/B22|Secret/)).toBeNull();
+    await saveReview();
+    expect(screen.getByText('Private leaf updated')).toBeOnTheScreen();
+  });
+});
+
+describe('import without review', () => {
+  it('saves a note and says so when recognition fails', async () => {
+    addScreenshot(context.services, { lines: EVENT_LINES });
+    context.services.imageAnalyzer.recognitionResult = 'failed';
+    await renderApp(context);
+    await pressControl('Catch');
+    expect(await screen.findByText(/saved as a note/)).toBeOnTheScreen();
+    expect(await listStoredLeaves(context)).toMatchObject([{ kind: 'note' }]);
+  });
+
+  it('summarises several shared images and names the failure', async () => {
+    const sources = [
+      addScreenshot(context.services, { lines: EVENT_LINES }),
+      addNonImageAsset(context),
+    ];
+    await renderApp(context);
+    await act(async () => context.services.externalRequests.shareImages(sources));
+    expect(await screen.findByText('1 new leaf')).toBeOnTheScreen();
+    expect(screen.getByText('That isn’t an image Nableaf can read')).toBeOnTheScreen();
+  });
+
+  it('imports automatically when the photo library changes', async () => {
+    context = await createTestContext(AUTO_IMPORT_SETTINGS, context.services);
+    await renderApp(context);
+    await screen.findByText(/^Take a screenshot/);
+    await act(async () => addScreenshot(context.services, { lines: EVENT_LINES }));
+    expect(await screen.findAllByText(/Dinner at Lupa/)).not.toHaveLength(0);
+  });
+});
+
+describe('failure', () => {
+  function limitAccess() {
+    context.services.photoLibrary.permission = 'limited';
+  }
+
+  function addCloudScreenshot() {
+    addScreenshot(context.services, { lines: EVENT_LINES, isInCloud: true });
+    context.services.photoLibrary.downloadResult = 'failed';
+  }
+
+  function fillStorage() {
+    addScreenshot(context.services, { lines: EVENT_LINES });
+    context.services.fileStore.availableBytes = 0;
+  }
+
+  it.each<[RegExp, string, () => unknown]>([
+    [/sees only some photos/, 'Open Settings', limitAccess],
+    [/No screenshots yet/, 'Choose a screenshot', () => {}],
+    [/is in the cloud/, 'Try again', addCloudScreenshot],
+    [/isn’t an image/, 'Choose a screenshot', () => addNonImageAsset(context)],
+    [/is full/, 'Try again', fillStorage],
+  ])('%s offers "%s"', async (title, actionLabel, injectFailure) => {
+    injectFailure();
+    await renderApp(context);
+    await pressControl('Catch');
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: actionLabel })).toBeOnTheScreen();
+  });
+
+  it('reviews an image from the picker while access is limited', async () => {
+    limitAccess();
+    context.services.photoLibrary.pickerSelection = [
+      addScreenshot(context.services, { lines: EVENT_LINES }),
+    ];
+    await renderApp(context);
+    await pressControl('Catch');
+    await pressControl('Choose a screenshot');
+    expect(await screen.findByDisplayValue('Dinner at Lupa')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,118 @@
+import type { AssetOptions } from '@/dev/fakes/fake-photo-library';
+import { DAY_MS, MINUTE_MS } from '@/domain/duration';
+import { addScreenshot } from '@/test/add-screenshot';
+import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
+import { addNonImageAsset, listStoredLeaves } from '@/test/import-fixtures';
+import { TEST_TIME } from '@/test/leaf-builders';
+import { importNewScreenshots, setAutoImportEnabled } from '@/workflows/import/auto-import';
+import { runImportRequest } from '@/workflows/import/import-request';
+import { discardImport } from '@/workflows/import/prepare-import';
+import { saveImport } from '@/workflows/import/save-import';
+import { refreshInputs } from '@/workflows/refresh-inputs';
+
+let context: TestContext;
+
+beforeEach(async () => {
+  context = await createTestContext(PRO_SETTINGS);
+  context.services.photoLibrary.permission = 'granted';
+  setAutoImportEnabled(context, true);
+});
+
+function addNote(text: string, options?: AssetOptions) {
+  context.services.clock.advanceTime(MINUTE_MS);
+  return addScreenshot(context.services, { lines: [text], ...options });
+}
+
+async function importAndListTitles() {
+  await importNewScreenshots(context);
+  return (await listStoredLeaves(context)).map(({ title }) => title).sort();
+}
+
+async function openReview() {
+  const controller = new AbortController();
+  const outcome = await runImportRequest(
+    context,
+    { type: 'latest' },
+    { signal: controller.signal },
+  );
+  if (outcome.status !== 'ready') throw new Error(`Import status is ${outcome.status}`);
+  return { ...outcome, closeReview: () => controller.abort() };
+}
+
+describe('importNewScreenshots', () => {
+  it('imports only screenshots captured after it was enabled', async () => {
+    addNote('Paint', { capturedAt: TEST_TIME.now - 1 });
+    addNote('Tiles');
+    expect(await importAndListTitles()).toEqual(['Tiles']);
+  });
+
+  it('runs when inputs are refreshed', async () => {
+    addNote('Paint');
+    await refreshInputs(context);
+    expect(await listStoredLeaves(context)).toHaveLength(1);
+  });
+
+  it.each([{ isPro: false }, { isAutoImportEnabled: false }])(
+    'imports nothing with %j',
+    async (settings) => {
+      context.updateSettings(settings);
+      addNote('Paint');
+      expect(await importAndListTitles()).toEqual([]);
+    },
+  );
+
+  it('does not prompt for photo access', async () => {
+    context.services.photoLibrary.permission = 'undetermined';
+    await importNewScreenshots(context);
+    expect(context.services.photoLibrary.permission).toBe('undetermined');
+  });
+
+  it('continues after a transient failure and retries it on the next run', async () => {
+    addNote('Paint', { isInCloud: true });
+    addNote('Tiles');
+    context.services.photoLibrary.downloadResult = 'failed';
+    expect(await importAndListTitles()).toEqual(['Tiles']);
+
+    context.services.photoLibrary.downloadResult = 'downloaded';
+    expect(await importAndListTitles()).toEqual(['Paint', 'Tiles']);
+  });
+
+  it('moves the cursor past a file that can never be imported', async () => {
+    addNonImageAsset(context);
+    const { capturedAt } = addNote('Tiles');
+    await importNewScreenshots(context);
+    expect(context.getSettings().autoImportCursor).toBe(capturedAt);
+  });
+
+  it('does not skip later screenshots after one dated in the future', async () => {
+    addNote('Paint', { capturedAt: TEST_TIME.now + DAY_MS });
+    await importNewScreenshots(context);
+    addNote('Tiles');
+    expect(await importAndListTitles()).toEqual(['Paint', 'Tiles']);
+  });
+});
+
+describe('importNewScreenshots and an open review', () => {
+  it('keeps the edits of the review', async () => {
+    addNote('Paint');
+    const { screenshot, drafts, closeReview } = await openReview();
+    await importNewScreenshots(context);
+    await saveImport(context, screenshot, [{ ...drafts[0], title: 'Hall paint' }]);
+    closeReview();
+    expect(await importAndListTitles()).toEqual(['Hall paint']);
+  });
+
+  it('imports a screenshot whose review was closed', async () => {
+    addNote('Paint');
+    (await openReview()).closeReview();
+    expect(await importAndListTitles()).toEqual(['Paint']);
+  });
+
+  it('skips a screenshot whose review was discarded', async () => {
+    addNote('Paint');
+    const { screenshot, closeReview } = await openReview();
+    await discardImport(context, screenshot);
+    closeReview();
+    expect(await importAndListTitles()).toEqual([]);
+  });
+});

@@ -1,0 +1,34 @@
+import { listActiveLeaves } from '@/database/leaf-repository';
+import type { AssetOptions, AssetSource } from '@/dev/fakes/fake-photo-library';
+import type { Leaf } from '@/domain/leaf';
+import { compareByUrgency } from '@/domain/lifecycle';
+import type { TestContext } from '@/test/create-test-context';
+
+export const EVENT_LINES = ['Dinner at Lupa on Friday at 8pm'];
+
+export const ITINERARY_LINES = [
+  'Booking reference K7Q2ZD',
+  'Flight BA 178',
+  'Friday 12 March 2027',
+  'Depart New York (JFK) 21:30',
+  'Arrive London (LHR) 09:35',
+  'Flight BA 632',
+  'Saturday 13 March 2027',
+  'Depart London (LHR) 12:15',
+  'Arrive Athens (ATH) 18:00',
+];
+
+export const GATE_CHANGE_LINES = ['Gate change', 'Flight BA 178 now departs from gate B31'];
+
+/** Returns the active leaves, most urgent first. */
+export async function listStoredLeaves({ database, services }: TestContext): Promise<Leaf[]> {
+  return (await listActiveLeaves(database, services.clock.getTime())).sort(compareByUrgency);
+}
+
+export function listAppFileUris({ services: { fileStore } }: TestContext): string[] {
+  return [...fileStore.files.keys()].filter((uri) => uri.startsWith(fileStore.getUri('')));
+}
+
+export function addNonImageAsset({ services }: TestContext, options?: AssetOptions): AssetSource {
+  return services.photoLibrary.addAsset(new Uint8Array(64).fill(65), options);
+}
