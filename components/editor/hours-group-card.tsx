@@ -2,9 +2,9 @@ import { TrashBinMinimalisticIcon } from '@solar-icons/react-native/linear/trash
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { PickerCell } from '@/components/date-picker/picker-cell';
 import { TimeField } from '@/components/date-picker/time-field';
 import type { HoursGroup } from '@/components/editor/field-codecs';
-import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { RADII, SPACING } from '@/constants/theme';
 import { formatDate } from '@/domain/date-format';
@@ -59,7 +59,7 @@ export function HoursGroupCard({ group, onChange, onRemove }: HoursGroupCardProp
       </View>
       <View style={styles.days}>
         {WEEKDAYS.map((day) => (
-          <Chip
+          <PickerCell
             key={day}
             label={formatDate(addDays(REFERENCE_SUNDAY, day), 'shortWeekday', locale)}
             isSelected={group.days.includes(day)}
@@ -81,5 +81,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   times: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   time: { flex: 1 },
-  days: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  days: { flexDirection: 'row' },
 }));

@@ -1,6 +1,7 @@
 import { useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 
 import { EditorForm } from '@/components/editor/editor-form';
+import { ErrorSummary } from '@/components/editor/error-summary';
 import { KindPicker } from '@/components/editor/kind-picker';
 import { ScheduleNote } from '@/components/editor/schedule-note';
 import type { EditSession } from '@/components/editor/use-edit-session';
@@ -44,6 +45,7 @@ export function LeafEditPage({ view, session }: LeafEditPageProps): ReactNode {
       header={<ScreenHeader isModal title="Edit leaf" onBack={() => navigation.goBack()} />}
       footer={
         <ScreenFooter>
+          <ErrorSummary editor={editor} />
           <PrimaryButton
             label="Save changes"
             isLoading={session.isSaving}

@@ -9,7 +9,6 @@ import {
   leafFormSchema,
   type LeafFormValues,
 } from '@/components/editor/leaf-form';
-import { showToast } from '@/components/ui/toast';
 import type { Draft } from '@/domain/draft';
 import { isSameValue } from '@/domain/leaf-edit';
 import type { LeafKind } from '@/domain/leaf-fields';
@@ -93,11 +92,10 @@ export function useLeafEditor(): LeafEditor {
   const setInput: LeafEditor['setInput'] = (name, value) => {
     const changes = { ...getDependentInputs(form.getValues(), name, value), [name]: value };
     for (const changedName of Object.keys(changes) as (keyof LeafFormValues)[]) {
-      const input = changes[changedName] ?? null;
-      // Partly typed text is not an error until the input loses focus.
-      const shouldValidate = typeof input !== 'string' || form.getFieldState(changedName).invalid;
-      form.setValue(changedName, input, { shouldValidate });
+      form.setValue(changedName, changes[changedName] ?? null);
     }
+    // Partly typed text is not an error until the input loses focus.
+    if (typeof value !== 'string' || form.getFieldState(name).invalid) void form.trigger();
   };
 
   const selectKind: LeafEditor['selectKind'] = (kind, extractDrafts) => {
@@ -114,11 +112,7 @@ export function useLeafEditor(): LeafEditor {
     ]);
   };
 
-  async function validateForm(): Promise<boolean> {
-    const isValid = await form.trigger(undefined, { shouldFocus: true });
-    if (!isValid) showToast({ type: 'error', message: 'Check the fields marked in red.' });
-    return isValid;
-  }
+  const validateForm = (): Promise<boolean> => form.trigger(undefined, { shouldFocus: true });
 
   return {
     control: form.control,

@@ -44,7 +44,7 @@ export function ImportSessionSheet({ request }: { request: QueuedImport }): Reac
     if (state.stage !== 'review') return null;
     return (
       <ReviewFooter
-        entries={editor.entries}
+        editor={editor}
         isSaving={review.isSaving}
         onSave={() => review.saveDrafts(state.screenshot)}
         onDiscard={() => review.discardDrafts(state.screenshot)}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { EditorEntry } from '@/components/editor/use-leaf-editor';
+import { ErrorSummary } from '@/components/editor/error-summary';
+import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import { listReviewedDrafts } from '@/components/import/reviewed-drafts';
 import { PrimaryButton } from '@/components/ui/primary-button';
 import { TextButton } from '@/components/ui/text-button';
@@ -10,37 +11,40 @@ import { describeDraftSchedule } from '@/domain/schedule-text';
 import { useCurrentTime } from '@/hooks/use-current-time';
 
 interface ReviewFooterProps {
-  entries: EditorEntry[];
+  editor: LeafEditor;
   isSaving: boolean;
   onSave: () => void;
   onDiscard: () => void;
 }
 
 export function ReviewFooter({
-  entries,
+  editor,
   isSaving,
   onSave,
   onDiscard,
 }: ReviewFooterProps): ReactNode {
   const time = useCurrentTime();
-  const isPast = listReviewedDrafts(entries).every(
+  const isPast = listReviewedDrafts(editor.entries).every(
     (draft) => describeDraftSchedule(draft, time).state === 'archived',
   );
   return (
-    <View style={styles.footer}>
-      <TextButton
-        label="Discard"
-        color="textSecondary"
-        onPress={onDiscard}
-        style={styles.discardButton}
-      />
-      <PrimaryButton
-        label={isPast ? 'Save anyway' : 'Save leaf'}
-        isLoading={isSaving}
-        onPress={onSave}
-        style={styles.saveButton}
-      />
-    </View>
+    <>
+      <ErrorSummary editor={editor} />
+      <View style={styles.footer}>
+        <TextButton
+          label="Discard"
+          color="textSecondary"
+          onPress={onDiscard}
+          style={styles.discardButton}
+        />
+        <PrimaryButton
+          label={isPast ? 'Save anyway' : 'Save leaf'}
+          isLoading={isSaving}
+          onPress={onSave}
+          style={styles.saveButton}
+        />
+      </View>
+    </>
   );
 }
 

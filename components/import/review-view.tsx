@@ -58,8 +58,7 @@ export function ReviewView({ editor, screenshot }: ReviewViewProps): ReactNode {
           icon={RefreshCircleIcon}
           title={`Updates ${update.title}`}
           message={
-            joinTextParts(update.changeTexts) ||
-            'This screenshot joins the leaf you already have.'
+            joinTextParts(update.changeTexts) || 'This screenshot joins the leaf you already have.'
           }
         />
       )}
