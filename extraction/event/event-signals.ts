@@ -22,6 +22,9 @@ const BILLING = createWordPattern(
 const TRAVEL = createWordPattern(
   'flights?, boarding, airlines?, depart(?:s|ure), platform \\d+, passengers?, coach [a-z], \\d nights',
 );
+const TRAVEL_OFFER = createWordPattern(
+  'railcard, (?:select|choose) (?:a |your )?fare, (?:basic|premium) economy, \\d travell?ers?, non-?stop flights?, per night, \\d bedrooms?, review your trip',
+);
 const OTHER_PAGE = createWordPattern(
   'add to (?:cart|basket|bag), in stock, coupon, at checkout, open now, \\d+ reviews, min read',
 );
@@ -57,6 +60,7 @@ export const PAGE_SIGNALS: readonly Signal[] = [
   { pattern: TRAVEL, weight: -20 },
   { pattern: ACTIVITY_LOG, weight: -20 },
   { pattern: SEARCH_RESULTS, weight: -20 },
+  { pattern: TRAVEL_OFFER, weight: -30 },
   { pattern: WEATHER, weight: -30 },
 ];
 

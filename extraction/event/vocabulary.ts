@@ -58,4 +58,4 @@ export const FUNCTION_WORDS = createWordSet(`
   just only still now here there tho though maybe anyone everyone all any some next last first
   starts starting start opens moved moves cancelled closes shuts ends sounds looks thinking located called named confirmed booked correct right
   what's that's there's here's who's where's how's when's
-  reply see let's lets hi hey lol haha later early late sharp tonight today tomorrow`);
+  reply see let's lets yet hi hey lol haha later early late sharp tonight today tomorrow`);

@@ -8,10 +8,10 @@ import {
   type Signal,
 } from '@/extraction/extractor';
 import { BYLINE } from '@/extraction/extractors/article-extractor';
+import { readHoursText } from '@/extraction/extractors/place/hours-table';
 import { isMenu, MENU_HEADING } from '@/extraction/extractors/place/menu';
 import { findLabelledValue, findLineAbove } from '@/extraction/layout/labelled-value';
 import { findDocumentLinks } from '@/extraction/layout/page-link';
-import { joinText } from '@/extraction/layout/rows';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
 import { countKeywords } from '@/extraction/layout/word-count';
@@ -85,7 +85,7 @@ const NAME_AFFIX = /^(?:visit|welcome to) | (?:- )?menu$/i;
 function findHours(document: ScreenDocument): OpeningHours {
   const getWeekdayName = (): string =>
     formatDate(document.dateContext.referenceDate, 'weekday', 'en');
-  return parseOpeningHours(joinText(document.rows, '\n').replace(/^today\b/gim, getWeekdayName));
+  return parseOpeningHours(readHoursText(document).replace(/^today\b/gim, getWeekdayName));
 }
 
 function findPlaceAddress(document: ScreenDocument): string | null {

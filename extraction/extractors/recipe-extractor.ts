@@ -22,6 +22,9 @@ const COOKING_KEYWORDS = createWordSet(`
   cook heat season garnish onions pepper lemon cheese cream rice pasta chicken sauce oz ml juice`);
 const MIN_KEYWORD_COUNT = 2;
 const SHOPPING_KEYWORDS = createWordSet('shopping groceries grocery basket cart subtotal receipt');
+const DIARY_LABEL =
+  /^(?:breakfast|lunch|dinner|snacks?)\b[\d\s:·-]*(?:k?cal)?$|\b(?:diary|add food|calories remaining)\b/i;
+const MIN_DIARY_LABEL_COUNT = 2;
 /** Each count earns its weight up to its limit. */
 const EVIDENCE = {
   keyword: { weight: 4, limit: 7 },
@@ -61,8 +64,11 @@ function scoreRecipe(document: ScreenDocument): number {
     structureScore +
     weighEvidence('keyword', keywordCount) +
     weighEvidence('measuredIngredient', countRows(MEASURED_INGREDIENT));
-  const isShoppingList = structureScore === 0 && countKeywords(document, SHOPPING_KEYWORDS) > 0;
-  return isShoppingList ? 0 : Math.min(score, SCORES.certain);
+  const isShoppingList = countKeywords(document, SHOPPING_KEYWORDS) > 0;
+  const isFoodDiary = countLines(DIARY_LABEL) >= MIN_DIARY_LABEL_COUNT;
+  return structureScore === 0 && (isShoppingList || isFoodDiary)
+    ? 0
+    : Math.min(score, SCORES.certain);
 }
 
 function extractRecipe(document: ScreenDocument): ExtractedDraft[] {

@@ -1,7 +1,11 @@
 import type { LeafFields } from '@/domain/leaf-fields';
 import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
-import { buildItinerary } from '@/extraction/extractors/trip/legs/itinerary';
+import {
+  buildItinerary,
+  markUncertainFlightNumbers,
+} from '@/extraction/extractors/trip/legs/itinerary';
 import { findLegs } from '@/extraction/extractors/trip/legs/legs';
+import { isCancelledWithoutReplacement } from '@/extraction/extractors/trip/legs/replaced-legs';
 import { findStay } from '@/extraction/extractors/trip/stay/stay';
 import { scoreStay } from '@/extraction/extractors/trip/stay/stay-score';
 import { scoreTransport } from '@/extraction/extractors/trip/transport-score';
@@ -43,7 +47,7 @@ function extractDrafts(document: ScreenDocument): ExtractedDraft[] {
   const stayScore = scoreStay(document);
   const isStay = stayScore > 0 && stayScore > scoreTransport(document);
   const legs = isStay ? [findStay(document)] : buildItinerary(findLegs(document));
-  return legs.map(({ fields, uncertainFields }) => ({
+  return markUncertainFlightNumbers(legs).map(({ fields, uncertainFields }) => ({
     kind: 'trip',
     title: createTitle(fields) ?? findTitle(document) ?? MODE_NAMES[fields.mode],
     fields,
@@ -52,7 +56,9 @@ function extractDrafts(document: ScreenDocument): ExtractedDraft[] {
   }));
 }
 
-export const tripExtractor: Extractor = {
-  scoreDocument: (document) => Math.max(scoreTransport(document), scoreStay(document)),
-  extractDrafts,
-};
+function scoreDocument(document: ScreenDocument): number {
+  if (isCancelledWithoutReplacement(document)) return 0;
+  return Math.max(scoreTransport(document), scoreStay(document));
+}
+
+export const tripExtractor: Extractor = { scoreDocument, extractDrafts };

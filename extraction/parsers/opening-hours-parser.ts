@@ -1,4 +1,5 @@
 import type { OpeningInterval } from '@/domain/leaf-fields';
+import { formatMinutes, NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
 import { composePattern, createGlobalPattern, findMatches } from '@/extraction/parsers/pattern';
 import { parseTimeRange, TIME_RANGE, type TimeRange } from '@/extraction/parsers/time-range-parser';
 import {
@@ -45,6 +46,13 @@ const CLOSED_DAYS = createGlobalPattern(
 );
 const RANGES_WITHOUT_DAYS = composePattern`\b(?:hours|open|opening times|timings?)\b\D{0,20}?(${RANGE_LIST})|(?<=^|\n)${ALL_DAY}(?=\n|$)`;
 const RANGE_PATTERN = createGlobalPattern(composePattern`(${TIME_RANGE})|${ALL_DAY}`);
+const BREAK_LABEL = /closed(?: daily)?(?: for lunch)?|lunch (?:break|closure)/;
+const BREAK = createGlobalPattern(
+  composePattern`${BREAK_LABEL}:? (?:from |between )?(${TIME_RANGE})`,
+);
+const MAX_BREAK_COUNT = 7;
+const DAY_SETS = createGlobalPattern(WEEKDAY_SET);
+const DAYS_AFTER_BREAK = composePattern`^,? (?:on )?(${WEEKDAY_SET})`;
 const FULL_TIME = /\b\d{1,2}(?::\d{2}(?: ?[ap]m)?| ?[ap]m)\b/;
 
 /** Brings other spellings into the form that the patterns above read. ";" ends a rule. */
@@ -93,8 +101,11 @@ function findRules(text: string): Rule[] {
   return [...rules, ...closedRules];
 }
 
+function getEnd({ open, close }: TimeRange): string {
+  return close > open ? close : '24:00';
+}
+
 function isOverlapping(first: TimeRange, second: TimeRange): boolean {
-  const getEnd = ({ open, close }: TimeRange): string => (close > open ? close : '24:00');
   return first.open < getEnd(second) && second.open < getEnd(first);
 }
 
@@ -112,13 +123,53 @@ function resolveDay(day: number, rules: Rule[]): OpeningInterval[] {
   return intervals.sort((first, second) => (first.open < second.open ? -1 : 1));
 }
 
+/** A break applies to the days before it on its line, else to those after it, else to every day. */
+function findBreaks(text: string): Rule[] {
+  return findMatches(text, BREAK)
+    .slice(0, MAX_BREAK_COUNT)
+    .map((match) => {
+      const textBefore = text.slice(text.lastIndexOf('\n', match.index) + 1, match.index);
+      const textAfter = text.slice(match.index + match[0].length);
+      const days =
+        findMatches(textBefore, DAY_SETS).at(-1)?.[0] ?? DAYS_AFTER_BREAK.exec(textAfter)?.[1];
+      return {
+        days: days === undefined ? EVERY_WEEKDAY : parseWeekdaySet(days),
+        ranges: parseRanges(match[1]).map(moveToDaytime),
+      };
+    });
+}
+
+/** "1-2" in a break means the afternoon. */
+function moveToDaytime({ open, close }: TimeRange): TimeRange {
+  const moveTime = (time: string): string =>
+    time < '07:00' ? formatMinutes(parseMinutes(time) + NOON_MINUTES) : time;
+  return { open: moveTime(open), close: moveTime(close) };
+}
+
+function splitAtBreak(interval: OpeningInterval, breaks: Rule[]): OpeningInterval[] {
+  const range = breaks
+    .flatMap(({ days, ranges }) => (days.includes(interval.day) ? ranges : []))
+    .find(({ open, close }) => interval.open < open && open < close && close < getEnd(interval));
+  return range
+    ? [
+        { ...interval, close: range.open },
+        { ...interval, open: range.close },
+      ]
+    : [interval];
+}
+
 /** Reads weekly hours from text that has one row of the screen on each line. */
 export function parseOpeningHours(text: string): OpeningHours {
   const rewrittenText = REWRITES.reduce(
     (result, { pattern, replacement }) => result.replace(pattern, replacement),
     text.toLowerCase(),
   );
-  const normalizedText = rewrittenText.split('\n').map(moveDaysFirst).join('\n');
+  const breaks = findBreaks(rewrittenText);
+  const normalizedText = rewrittenText
+    .replace(BREAK, ';')
+    .split('\n')
+    .map(moveDaysFirst)
+    .join('\n');
   const rules = findRules(moveDaysUp(normalizedText));
   const hasOpenDay = rules.some(({ ranges }) => ranges.length > 0);
   const dailyRanges = hasOpenDay
@@ -126,7 +177,9 @@ export function parseOpeningHours(text: string): OpeningHours {
     : parseRanges(RANGES_WITHOUT_DAYS.exec(normalizedText)?.[0] ?? '');
   if (dailyRanges.length > 0) rules.push({ days: EVERY_WEEKDAY, ranges: dailyRanges });
   return {
-    intervals: EVERY_WEEKDAY.flatMap((day) => resolveDay(day, rules)),
+    intervals: EVERY_WEEKDAY.flatMap((day) => resolveDay(day, rules)).flatMap((interval) =>
+      splitAtBreak(interval, breaks),
+    ),
     isEveryDayAssumed: dailyRanges.some((range) => range !== ALL_DAY_RANGE),
   };
 }

@@ -48,6 +48,8 @@ const PRICE = /[$£€₹] ?\d|\b(?:rs|inr|usd|eur|gbp|aud)\.? ?\d|\d ?€/gi;
 const CODE_OR_DESIGNATOR = /\b(?:[A-Z]{3}\b|[A-Z\d]{2}(?= ?\d{1,4}\b))/g;
 const BOARD_HEADING =
   /^(?:live |all )?(?:departures|arrivals)\b|\b(?:departures|arrivals|timetable)$/im;
+const CLOCK_LIST =
+  /^(?:world )?clocks?$|^time ?zones?\b|[+-]\d+ ?hrs?\b|\b(?:hours?|hrs?) (?:ahead|behind)\b/im;
 const LIST_LIMITS = { priceCount: 3, timeCount: 3 };
 
 function hasTransportHint({ words, text }: ScreenDocument): boolean {
@@ -92,6 +94,7 @@ function describesJourney(
   const timeCount = schedule.filter(({ time }) => time !== null).length;
   const hasStrongKeywords = keywordWeight >= STRONG_KEYWORD_WEIGHT;
   if (flights.length > 0) return routes.length > 0 || FLIGHT_KEYWORD.test(text);
+  if (mode === null && CLOCK_LIST.test(text)) return false;
   if (routes.some(isCodeRoute)) return hasStrongKeywords || timeCount >= (mode === null ? 2 : 1);
   const hasDeparture = schedule.some(({ role }) => role === 'departure' || role === 'boarding');
   if (routes.length === 0) return mode !== null && hasDeparture && hasStrongKeywords;

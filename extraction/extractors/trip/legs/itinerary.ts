@@ -37,6 +37,19 @@ function mergeLegs(first: Leg, second: Leg): Leg {
   return { ...leg, fields: { ...fields, arriveAt: isOrdered ? arriveAt : null } };
 }
 
+/** When one flight's number is unreadable, each of the others may belong to a neighbouring leg. */
+export function markUncertainFlightNumbers(legs: Leg[]): Leg[] {
+  const hasMissingNumber = legs.some(
+    ({ fields }) => fields.mode === 'flight' && fields.flightNumber === null,
+  );
+  return legs.map((leg) => {
+    const sourceText = leg.fields.flightNumber;
+    if (!hasMissingNumber || sourceText === null) return leg;
+    const uncertainField = { fieldName: 'flightNumber', sourceText, alternatives: [] };
+    return { ...leg, uncertainFields: [...leg.uncertainFields, uncertainField] };
+  });
+}
+
 /** Merges a leg's summary with its details, and sorts the legs by departure. */
 export function buildItinerary(legs: Leg[]): Leg[] {
   const itinerary: Leg[] = [];

@@ -95,17 +95,36 @@ function findUntimedFlights(
   });
 }
 
+/** Returns -1 when `mention` is above the rows of `outline`, 1 when below, and 0 when among them. */
+function getSide(outline: LegOutline, mention: Mention): number {
+  if (getDistance(outline, mention) === 0) return 0;
+  return Math.sign(mention.line.rowIndex - listRowIndexes(outline)[0]);
+}
+
+/** Flight numbers are above their times, unless one is below the last leg's times. */
+function findFlightNumberSide(outlines: LegOutline[], flights: FlightMention[]): 1 | -1 {
+  const lastOutline = outlines.at(-1);
+  return lastOutline && flights.some((flight) => getSide(lastOutline, flight) === 1) ? 1 : -1;
+}
+
 function attachFlights(mentions: TripMentions): LegOutline[] {
   const timedOutlines = findTimePairs(mentions)
     .slice(0, MAX_LEG_COUNT)
     .map((pair) => ({ ...EMPTY_OUTLINE, ...pair }));
   const { flightNumbers } = mentions;
+  // Where a number is missing, the nearest one is the neighbouring leg's, and is on the other side.
+  const hasMissingNumber =
+    flightNumbers.length < Math.min(timedOutlines.length, mentions.routes.length);
+  const numberSide = findFlightNumberSide(timedOutlines, mentions.flights);
   // With as many flights as pairs of times, a flight that is named twice still has only one pair.
   const getCost = (outline: LegOutline, flight: FlightMention): number => {
     const isOutOfOrder =
       flightNumbers.length === timedOutlines.length &&
       timedOutlines[flightNumbers.indexOf(flight.flightNumber)] !== outline;
-    return getDistance(outline, flight) + (isOutOfOrder ? COSTS.flightOutOfOrder : 0);
+    const isOnOtherSide = hasMissingNumber && getSide(outline, flight) === -numberSide;
+    return (
+      getDistance(outline, flight) + (isOutOfOrder || isOnOtherSide ? COSTS.flightOutOfOrder : 0)
+    );
   };
   const flights = assignInOrder(timedOutlines, mentions.flights, getCost, COSTS.unassigned);
   const outlines = timedOutlines.map((outline, index) => ({ ...outline, flight: flights[index] }));

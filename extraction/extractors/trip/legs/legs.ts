@@ -2,6 +2,7 @@ import type { UncertainField } from '@/domain/draft';
 import { createFields, type LeafFields } from '@/domain/leaf-fields';
 import { findLegDates, isReturnLeg } from '@/extraction/extractors/trip/legs/leg-dates';
 import { findLegDetails, findLegIndex } from '@/extraction/extractors/trip/legs/leg-details';
+import { listLegModes } from '@/extraction/extractors/trip/legs/leg-modes';
 import {
   EMPTY_OUTLINE,
   findLegOutlines,
@@ -74,13 +75,15 @@ export function findLegs(document: ScreenDocument): Leg[] {
   const barcodeLegs = findBarcodeLegs(document);
   const textOutlines = removeReplacedLegs(document, findLegOutlines(mentions));
   const outlines = barcodeLegs.length > 0 ? matchOutlines(barcodeLegs, textOutlines) : textOutlines;
-  const mode = barcodeLegs.length > 0 ? 'flight' : (mentions.mode ?? 'flight');
+  const documentMode = barcodeLegs.length > 0 ? 'flight' : (mentions.mode ?? 'flight');
+  const legModes = barcodeLegs.length > 0 ? [] : listLegModes(document, outlines, documentMode);
   const dates = findLegDates(outlines, mentions.schedule);
   const details = findLegDetails(document, outlines, mentions.flights);
-  const { bookingReference, passengerName } = findBookingFields(document, mode, mentions);
+  const { bookingReference, passengerName } = findBookingFields(document, documentMode, mentions);
   const legs: Leg[] = [];
   for (const [index, outline] of outlines.entries()) {
     const barcodeLeg = barcodeLegs.at(index);
+    const mode = legModes.at(index) ?? documentMode;
     const previous = isReturnLeg(outlines, index) ? undefined : legs.at(-1)?.fields;
     const { names, timeZones } = resolveRoute(outline, barcodeLeg, mode, document.input.timeZone);
     const source: ScheduleSource = {
