@@ -60,7 +60,7 @@ export const PAGE_SIGNALS: readonly Signal[] = [
   { pattern: TRAVEL, weight: -20 },
   { pattern: ACTIVITY_LOG, weight: -20 },
   { pattern: SEARCH_RESULTS, weight: -20 },
-  { pattern: TRAVEL_OFFER, weight: -30 },
+  { pattern: TRAVEL_OFFER, weight: -45 },
   { pattern: WEATHER, weight: -30 },
 ];
 
