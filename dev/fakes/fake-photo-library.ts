@@ -34,6 +34,8 @@ export interface FakePhotoLibrary extends PhotoLibrary {
   pickerSelection: ScreenshotSource[];
   savedImageUris: string[];
   addAsset(bytes: Uint8Array, options?: AssetOptions): AssetSource;
+  /** Backdates later assets, so that this one is the newest even after the clock was set back. */
+  addNewestAsset(bytes: Uint8Array): void;
 }
 
 export function getAssetSource({ id, uri, capturedAt }: FakeAsset): AssetSource {
@@ -80,6 +82,11 @@ export function createFakePhotoLibrary(clock: Clock, fileStore: FakeFileStore): 
       library.assets.sort((first, second) => second.capturedAt - first.capturedAt);
       changes.emitEvent();
       return getAssetSource(asset);
+    },
+    addNewestAsset(bytes) {
+      const capturedAt = clock.getTime();
+      for (const asset of library.assets) asset.capturedAt = Math.min(asset.capturedAt, capturedAt);
+      library.addAsset(bytes, { capturedAt });
     },
     getPermission: async () => library.permission,
     async requestPermission() {

@@ -16,7 +16,7 @@ export function LibrarySection({
   const newestAsset = photoLibrary.assets.at(0);
 
   async function addFiles(files: File[]): Promise<void> {
-    for (const file of files) photoLibrary.addAsset(await readFileBytes(file));
+    for (const file of files) photoLibrary.addNewestAsset(await readFileBytes(file));
   }
 
   function clearLibrary(): void {
@@ -30,8 +30,8 @@ export function LibrarySection({
           <img alt="Newest screenshot" src={fileStore.getObjectUrl(newestAsset.uri)} />
         )}
         <p>
-          Screenshots: {photoLibrary.assets.length}. The app reads the newest, so add a sample or an
-          image of your own first.
+          Screenshots: {photoLibrary.assets.length}. The app reads the newest, shown here. To
+          replace it, add a sample or an image of your own.
         </p>
       </div>
       {SAMPLES.map(({ name }) => (

@@ -56,7 +56,7 @@ export async function addSampleToLibrary(
   { clock, photoLibrary }: Fakes,
   sample: Sample,
 ): Promise<void> {
-  photoLibrary.addAsset((await renderSample(sample, clock)).bytes);
+  photoLibrary.addNewestAsset((await renderSample(sample, clock)).bytes);
 }
 
 /** Adds every sample, with the first as the newest screenshot. */

@@ -72,7 +72,7 @@ export async function openPreview(
     async addImageFile(filePath) {
       const fileBytes = new Uint8Array(await readFile(filePath));
       await page.evaluate(
-        (bytes) => window.preview.services.photoLibrary.addAsset(bytes),
+        (bytes) => window.preview.services.photoLibrary.addNewestAsset(bytes),
         fileBytes,
       );
     },
