@@ -1,5 +1,5 @@
 import { formatDay, formatTime } from '@/domain/date-format';
-import { getStartTimestamp, type DateValue, type TimeContext } from '@/domain/date-value';
+import { getEndTimestamp, type DateValue, type TimeContext } from '@/domain/date-value';
 import type { LeafDetails, LeafFields } from '@/domain/leaf-fields';
 import { TRIP_WORDING } from '@/domain/leaf-status';
 import { formatMoney } from '@/domain/money';
@@ -26,15 +26,14 @@ function getDayFigure(label: string, value: DateValue | null, time: TimeContext)
   return getDateFigure(label, value && { ...value, time: null }, time);
 }
 
-/** Gives the next of boarding, departure and arrival, or the last one when all are past. */
+/** Gives the next of boarding, departure and arrival. */
 function getTripFigure(fields: LeafFields<'trip'>, time: TimeContext): KeyFigure | null {
   const { start, end } = TRIP_WORDING[fields.mode];
-  const stages = [
+  const stage = [
     { label: 'Boards', value: fields.boardingAt },
     { label: start, value: fields.departAt },
     { label: end, value: fields.arriveAt },
-  ].flatMap(({ label, value }) => (value === null ? [] : { label, value }));
-  const stage = stages.find(({ value }) => getStartTimestamp(value) > time.now) ?? stages.at(-1);
+  ].find(({ value }) => value !== null && getEndTimestamp(value) > time.now);
   return stage === undefined ? null : getDateFigure(stage.label, stage.value, time);
 }
 

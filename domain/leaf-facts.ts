@@ -3,6 +3,7 @@ import type { LeafContent } from '@/domain/draft';
 import { EVENT_LABELS, getTripLabels } from '@/domain/field-labels';
 import type { LeafDetails, LeafFields, LeafKind } from '@/domain/leaf-fields';
 import { formatMoney, type Money } from '@/domain/money';
+import { formatWeeklyHours } from '@/domain/opening-hours';
 import { formatAbsoluteDate } from '@/domain/system/absolute-date';
 
 /** A field that has a value, as text. */
@@ -20,7 +21,7 @@ export const CODE_TEXT_LABELS = { discount: 'Discount code', wifi: 'Password', q
 const FIELD_LABELS: { [Kind in Exclude<LeafKind, 'trip' | 'code'>]: FieldLabels<Kind> } = {
   event: EVENT_LABELS,
   note: { text: 'Text' },
-  place: { address: 'Address', phoneNumber: 'Phone' },
+  place: { address: 'Address', phoneNumber: 'Phone', hours: 'Opening hours' },
   product: { price: 'Price', lastPrice: 'Latest price', storeUrl: 'Store link' },
   parcel: {
     expectedDate: 'Delivery day',
@@ -49,8 +50,14 @@ export function formatFieldValue(value: FieldValue, time: TimeContext): string {
   return 'currency' in value ? formatMoney(value, time.locale) : formatAbsoluteDate(value, time);
 }
 
+function getFieldValues({ kind, fields }: LeafDetails, locale: string): object {
+  if (kind !== 'place' || fields.hours.length === 0) return fields;
+  const rows = formatWeeklyHours(fields.hours, locale);
+  return { ...fields, hours: rows.map(({ days, hours }) => `${days} ${hours}`) };
+}
+
 export function listLeafFacts(details: LeafDetails, time: TimeContext): LeafFact[] {
-  const values = details.fields as Record<string, FieldValue | null>;
+  const values = getFieldValues(details, time.locale) as Record<string, FieldValue | null>;
   return Object.entries(getFieldLabels(details))
     .map(([fieldName, label]) => ({
       fieldName,

@@ -11,13 +11,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/app-text';
 import { KindBadge } from '@/components/ui/kind-badge';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { CONTENT_COLUMN, getKindTint, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { CONTENT_COLUMN, getKindTint, SPACING } from '@/constants/theme';
 import type { LeafKind } from '@/domain/leaf-fields';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 /** The scroll offsets between which the header's background fades in. */
-const HEADER_FADE_RANGE = [MIN_TOUCH_SIZE, 2 * MIN_TOUCH_SIZE];
+const HEADER_FADE_RANGE = [0, SPACING.lg];
+const MAX_LARGE_TITLE_LENGTH = 36;
 
 interface LeafLayoutProps extends PropsWithChildren {
   kind: LeafKind;
@@ -56,7 +57,10 @@ export function LeafLayout(props: LeafLayoutProps): ReactNode {
           <View style={styles.heading}>
             <KindBadge kind={kind} size={48} />
             <View style={styles.headingText}>
-              <AppText accessibilityRole="header" variant="title">
+              <AppText
+                accessibilityRole="header"
+                variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+              >
                 {title}
               </AppText>
               <AppText variant="detail" color="textSecondary">

@@ -10,22 +10,25 @@ import type { Leaf } from '@/domain/leaf';
 import { getLeafPeriod } from '@/domain/leaf-period';
 import { isDateMissing } from '@/domain/leaf-status';
 import { getLeafState } from '@/domain/lifecycle';
+import { describeSchedule } from '@/domain/schedule-text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { restoreLeaf } from '@/workflows/leaves/leaf-commands';
 
-function ArchivedNotice({ leafId }: { leafId: string }): ReactNode {
+function ArchivedNotice({ leaf }: { leaf: Leaf }): ReactNode {
+  const reason = useTimeSelector((time) => describeSchedule(leaf, time).reason);
   const runRestoreLeaf = useWorkflow(restoreLeaf);
   const [startRestore] = useAction(async () => {
-    await runRestoreLeaf(leafId);
+    await runRestoreLeaf(leaf.id);
     showToast({ message: 'Back on its branch' });
   });
   return (
     <NoticeBanner
       tone="expiring"
       icon={ArchiveMinimalisticIcon}
-      message="This leaf has fallen to the ground."
+      title="On the ground"
+      message={reason}
       action={{ label: 'Restore', onPress: startRestore }}
     />
   );
@@ -55,7 +58,7 @@ export function LeafNotices({ leaf }: { leaf: Leaf }): ReactNode {
   const needsDate = !isArchived && isDateMissing({ kind: leaf.kind, period: getLeafPeriod(leaf) });
   return (
     <>
-      {isArchived && <ArchivedNotice leafId={leaf.id} />}
+      {isArchived && <ArchivedNotice leaf={leaf} />}
       {needsDate && <MissingDateNotice leaf={leaf} />}
       {leaf.uncertainFields.map((field) => (
         <UncertainFieldCard key={field.fieldName} leaf={leaf} field={field} />

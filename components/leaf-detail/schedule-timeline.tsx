@@ -76,7 +76,7 @@ export function ScheduleTimeline({ leaf }: { leaf: Leaf }): ReactNode {
         })}
       </View>
       <AppText variant="caption" color="textSecondary" style={styles.explanation}>
-        {schedule.text} {schedule.reason}
+        {schedule.text}
       </AppText>
     </View>
   );
@@ -84,10 +84,17 @@ export function ScheduleTimeline({ leaf }: { leaf: Leaf }): ReactNode {
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   timeline: { gap: SPACING.xs },
-  track: { flexDirection: 'row', alignItems: 'center' },
+  track: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
   line: { flex: 1, height: 4, borderRadius: RADII.pill, backgroundColor: colors.border },
   elapsedLine: { backgroundColor: tones.pending.outline },
-  currentMarker: { padding: SPACING.xs, borderRadius: RADII.pill, borderWidth: 1 },
+  // The negative margin keeps all markers the same width, so the middle one stays centred.
+  currentMarker: {
+    zIndex: 1,
+    marginHorizontal: -5,
+    padding: SPACING.xs,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+  },
   labels: { flexDirection: 'row', gap: SPACING.sm },
   label: { flex: 3 },
   middleLabel: { flex: 4 },

@@ -1,6 +1,6 @@
 import { CopyIcon } from '@solar-icons/react-native/bold/copy';
 import { FileTextIcon } from '@solar-icons/react-native/bold/file-text';
-import { TranslationIcon } from '@solar-icons/react-native/bold/translation';
+import { GlobalIcon } from '@solar-icons/react-native/bold/global';
 import { UserPlusIcon } from '@solar-icons/react-native/bold/user-plus';
 
 import { useAction } from '@/components/feedback/use-action';
@@ -35,7 +35,7 @@ export function useContentActions(
   });
 
   const proActions = [
-    { label: 'Translate', icon: TranslationIcon, onPress: () => openSheet('translation') },
+    { label: 'Translate', icon: GlobalIcon, onPress: () => openSheet('translation') },
     { label: 'Add to contacts', icon: UserPlusIcon, onPress: startAddContact },
     { label: 'Export PDF', icon: FileTextIcon, onPress: () => startExport(leaf.id) },
   ];

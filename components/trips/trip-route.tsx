@@ -9,19 +9,26 @@ import { describeRoute, type RouteEndpoint } from '@/domain/trip-route';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useTheme } from '@/hooks/use-theme';
 
-function Endpoint({
-  endpoint,
-  align,
-}: {
+interface EndpointProps {
   endpoint: RouteEndpoint;
   align: 'left' | 'right';
-}): ReactNode {
-  const { title, isAirportCode, time, caption } = endpoint;
+}
+
+function EndpointTitle({ endpoint, align }: EndpointProps): ReactNode {
   return (
-    <View accessible style={styles.endpoint}>
-      <AppText variant={isAirportCode ? 'display' : 'heading'} align={align}>
-        {title}
-      </AppText>
+    <AppText
+      variant={endpoint.isAirportCode ? 'display' : 'heading'}
+      align={align}
+      style={styles.title}
+    >
+      {endpoint.title}
+    </AppText>
+  );
+}
+
+function EndpointTime({ endpoint: { time, caption }, align }: EndpointProps): ReactNode {
+  return (
+    <View style={styles.time}>
       {time !== null && (
         <AppText variant="button" align={align}>
           {time}
@@ -36,34 +43,47 @@ function Endpoint({
   );
 }
 
+function formatEndpoint({ title, time, caption }: RouteEndpoint): string {
+  return [title, time, caption].filter(Boolean).join(', ');
+}
+
 export function TripRoute({ fields }: { fields: LeafFields<'trip'> }): ReactNode {
   const { colors } = useTheme();
   const { origin, destination, duration } = describeRoute(fields, useCurrentTime());
+  const label = `${formatEndpoint(origin)}, to ${formatEndpoint(destination)}. ${duration ?? ''}`;
   return (
-    <View style={styles.route}>
-      <Endpoint endpoint={origin} align="left" />
-      <View style={styles.connector}>
-        <AppText variant="caption" color="textSecondary" align="center">
-          {duration}
-        </AppText>
-        <Svg aria-hidden width="100%" height={2}>
-          <Line
-            x2="100%"
-            y1={1}
-            y2={1}
-            stroke={colors.borderStrong}
-            strokeWidth={2}
-            strokeDasharray="2 3"
-          />
-        </Svg>
+    <View accessible accessibilityLabel={label}>
+      <View style={[styles.row, styles.titles]}>
+        <EndpointTitle endpoint={origin} align="left" />
+        <EndpointTitle endpoint={destination} align="right" />
       </View>
-      <Endpoint endpoint={destination} align="right" />
+      <View style={styles.row}>
+        <EndpointTime endpoint={origin} align="left" />
+        <View style={styles.connector}>
+          <AppText variant="caption" color="textSecondary" align="center">
+            {duration}
+          </AppText>
+          <Svg width="100%" height={2}>
+            <Line
+              x2="100%"
+              y1={1}
+              y2={1}
+              stroke={colors.borderStrong}
+              strokeWidth={2}
+              strokeDasharray="2 3"
+            />
+          </Svg>
+        </View>
+        <EndpointTime endpoint={destination} align="right" />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  route: { flexDirection: 'row', gap: SPACING.gap },
-  endpoint: { minWidth: '24%', maxWidth: '36%' },
-  connector: { flex: 1, justifyContent: 'center', gap: SPACING.xs, paddingBottom: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.gap },
+  titles: { alignItems: 'flex-end' },
+  title: { flex: 1 },
+  time: { maxWidth: '36%' },
+  connector: { flex: 1, gap: 2 },
 });

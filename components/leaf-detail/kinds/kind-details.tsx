@@ -19,10 +19,7 @@ export function KindDetails({ leaf }: { leaf: Leaf }): ReactNode {
       return (
         <>
           <TripRoute fields={leaf.fields} />
-          <FactTiles
-            leaf={leaf}
-            fieldNames={['gate', 'seat', 'bookingReference', 'terminal', 'passengerName']}
-          />
+          <FactTiles leaf={leaf} fieldNames={['gate', 'seat', 'bookingReference', 'terminal']} />
         </>
       );
     case 'place':

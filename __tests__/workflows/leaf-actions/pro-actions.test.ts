@@ -1,0 +1,81 @@
+import { DAY_MS } from '@/domain/duration';
+import { addLeaf } from '@/test/add-leaf';
+import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
+import type { DraftOptions } from '@/test/leaf-builders';
+import { addContact } from '@/workflows/leaf-actions/add-contact';
+import { exportPdf } from '@/workflows/leaf-actions/export-pdf';
+import { translateLeaf } from '@/workflows/leaf-actions/translate-leaf';
+import { deleteOrphanFiles } from '@/workflows/temporary-files';
+
+let context: TestContext;
+
+beforeEach(async () => {
+  context = await createTestContext(PRO_SETTINGS);
+});
+
+describe.each(Object.entries({ addContact, exportPdf, translateLeaf }))('%s', (_name, workflow) => {
+  test('is refused on the free tier', async () => {
+    context.updateSettings({ isPro: false });
+    const leaf = await addLeaf(context, { kind: 'note' });
+
+    await expect(workflow(context, leaf.id)).rejects.toMatchObject({ code: 'upgradeRequired' });
+  });
+
+  test('is refused for a sensitive leaf that stays locked', async () => {
+    context.services.authenticator.authenticationResult = 'cancelled';
+    const leaf = await addLeaf(context, { kind: 'note', isSensitive: true });
+
+    await expect(workflow(context, leaf.id)).rejects.toMatchObject({
+      code: 'authenticationRequired',
+    });
+  });
+});
+
+describe('an exported PDF', () => {
+  async function exportHtml(options: DraftOptions): Promise<string> {
+    const { documents, fileStore } = context.services;
+    await exportPdf(context, (await addLeaf(context, options)).id);
+    return new TextDecoder().decode(fileStore.readFile(documents.sharedFiles[0].uri));
+  }
+
+  test('escapes markup in the title and the fields', async () => {
+    const html = await exportHtml({ kind: 'note', title: 'A & <b>', fields: { text: '<script>' } });
+
+    expect(html).toContain('<h1>A &amp; &lt;b&gt;</h1>');
+    expect(html).toContain('<td>&lt;script&gt;</td>');
+  });
+
+  test('inlines the screenshot', async () => {
+    expect(await exportHtml({ kind: 'note' })).toMatch(/src="data:image\/jpeg;base64,[\w+/=]+"/);
+  });
+
+  test('has a file name without the path characters of its title', async () => {
+    await exportHtml({ kind: 'note', title: '../Café: 50% off?' });
+
+    expect(context.services.documents.sharedFiles[0].name).toBe('cafe-50-off.pdf');
+  });
+
+  test('is removed with the other temporary files', async () => {
+    await exportHtml({ kind: 'note' });
+    context.services.clock.advanceTime(2 * DAY_MS);
+    await deleteOrphanFiles(context);
+
+    const uris = [...context.services.fileStore.files.keys()];
+    expect(uris.filter((uri) => uri.includes('temporary/'))).toEqual([]);
+  });
+});
+
+test('a contact takes the phone number and email address from a note', async () => {
+  const fields = { text: 'Call (212) 982-5089\nor write to sam@pipes.example.' };
+  await addContact(context, (await addLeaf(context, { kind: 'note', title: 'Sam', fields })).id);
+
+  expect(context.services.contacts.presentedContacts).toEqual([
+    { name: 'Sam', phoneNumber: '(212) 982-5089', email: 'sam@pipes.example', address: null },
+  ]);
+});
+
+test('recognised text is translated to the language of the locale', async () => {
+  await translateLeaf(context, (await addLeaf(context, { kind: 'place', lines: ['Ouvert'] })).id);
+
+  expect(context.services.translator.requests).toEqual([{ text: 'Ouvert', targetLanguage: 'en' }]);
+});

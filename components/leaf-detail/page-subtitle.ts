@@ -1,0 +1,20 @@
+import { KIND_LABELS } from '@/constants/kind-labels';
+import { formatCalendarDay } from '@/domain/date-format';
+import type { TimeContext } from '@/domain/date-value';
+import type { Leaf } from '@/domain/leaf';
+import { getLeafStatusText, isDateMissing } from '@/domain/leaf-status';
+import { capitalizeText, joinTextParts } from '@/domain/text-format';
+import { createUnredactedSummary } from '@/domain/unredacted-summary';
+
+/** Returns "Event · In 10 hours", or "BA 178 · Tue 16 Mar" for a trip. */
+export function getPageSubtitle(leaf: Leaf, time: TimeContext): string {
+  const summary = createUnredactedSummary(leaf);
+  const privacyText = leaf.isSensitive && 'Private';
+  if (leaf.kind !== 'trip') {
+    const statusText = !isDateMissing(summary) && getLeafStatusText(summary, time);
+    return joinTextParts([KIND_LABELS[leaf.kind], statusText, privacyText]);
+  }
+  const { flightNumber, mode, passengerName } = leaf.fields;
+  const dayText = summary.period && formatCalendarDay(summary.period.start.date, time);
+  return joinTextParts([flightNumber ?? capitalizeText(mode), dayText, passengerName, privacyText]);
+}
