@@ -54,6 +54,10 @@ export async function countActiveLeaves(
   return leafCount;
 }
 
+export function hasSensitiveLeaf(connection: SqlConnection): Promise<boolean> {
+  return hasRows(connection, 'SELECT 1 FROM leaves WHERE is_sensitive', []);
+}
+
 /** True when a leaf is archived, or its free access ends, in the interval (startAt, endAt]. */
 export function hasLeafTransition(
   connection: SqlConnection,

@@ -37,7 +37,7 @@ export function listLeafScreenshots(
   return selectRecords<Screenshot>(
     connection,
     `SELECT data FROM screenshots JOIN leaf_screenshots ON screenshot_id = id
-     WHERE leaf_id = ? ORDER BY captured_at`,
+     WHERE leaf_id = ? ORDER BY captured_at, leaf_screenshots.rowid`,
     [leafId],
   );
 }
@@ -88,4 +88,8 @@ export function isScreenshotDismissed(
 ): Promise<boolean> {
   const sql = 'SELECT 1 FROM dismissed_screenshots WHERE asset_id = ? OR content_hash = ?';
   return hasRows(connection, sql, [assetId, contentHash]);
+}
+
+export function hasScreenshot(connection: SqlConnection, screenshotId: string): Promise<boolean> {
+  return hasRows(connection, 'SELECT 1 FROM screenshots WHERE id = ?', [screenshotId]);
 }

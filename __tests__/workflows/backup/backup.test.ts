@@ -1,0 +1,121 @@
+import { execFileSync } from 'node:child_process';
+
+import { addLeaf } from '@/test/add-leaf';
+import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
+import { buildDate } from '@/test/leaf-builders';
+import {
+  addPickedFile,
+  createBackupBytes,
+  listDocumentPaths,
+  readStoredData,
+} from '@/test/stored-data';
+import { restoreBackup } from '@/workflows/backup/restore-backup';
+import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
+import { archiveLeaf } from '@/workflows/leaves/leaf-commands';
+
+const EMPTY_DATA = { leaves: [], branches: [], tripGroups: [] };
+
+let source: TestContext;
+let target: TestContext;
+let noteId: string;
+
+beforeEach(async () => {
+  source = await createTestContext(PRO_SETTINGS);
+  target = await createTestContext();
+  const flight = { flightNumber: 'BA 178', departAt: buildDate('2027-03-12T21:30') };
+  await addLeaf(source, { kind: 'trip', fields: flight });
+  await addLeaf(source, { kind: 'trip', fields: { ...flight, gate: 'B22' }, isTicket: true });
+  await addLeaf(source, { kind: 'event', fields: { start: buildDate('2027-01-01') } });
+  await addLeaf(source, { kind: 'note', isSensitive: true });
+  noteId = (await addLeaf(source, { kind: 'note', title: 'Café ☕ paint' })).id;
+});
+
+const restoreBytes = (context: TestContext, bytes: Uint8Array) =>
+  restoreBackup(context, addPickedFile(context, bytes), () => {});
+
+function replaceText(bytes: Uint8Array, text: string, replacement: string) {
+  return Buffer.from(Buffer.from(bytes).toString('latin1').replace(text, replacement), 'latin1');
+}
+
+describe('exportBackup', () => {
+  it('writes a file that tar can list', async () => {
+    const names = execFileSync('tar', ['-tf', '-'], { input: await createBackupBytes(source) });
+
+    expect(String(names).match(/^images\//gm)).toHaveLength(5);
+  });
+
+  it('shares nothing when the unlock is cancelled', async () => {
+    source.services.authenticator.authenticationResult = 'cancelled';
+
+    await expect(createBackupBytes(source)).rejects.toMatchObject({
+      code: 'authenticationRequired',
+    });
+    expect(source.services.documents.sharedFiles).toEqual([]);
+  });
+});
+
+describe('restoreBackup', () => {
+  it('gives an empty app equal leaves and identical images', async () => {
+    await restoreBytes(target, await createBackupBytes(source));
+
+    expect(await readStoredData(target)).toEqual(await readStoredData(source));
+  });
+
+  it('restores more leaves than one page holds', async () => {
+    for (let index = 0; index < 120; index += 1) await addLeaf(source, { kind: 'recipe' });
+
+    await restoreBytes(target, await createBackupBytes(source));
+
+    expect(await readStoredData(target)).toEqual(await readStoredData(source));
+  });
+
+  it('does not grant Pro', async () => {
+    await restoreBytes(target, await createBackupBytes(source));
+
+    expect(target.getSettings().isPro).toBe(false);
+  });
+
+  it('keeps leaves that were changed or added after the backup', async () => {
+    const bytes = await createBackupBytes(source);
+    await archiveLeaf(source, noteId);
+    await addLeaf(source, { kind: 'note' });
+    const expectedData = await readStoredData(source);
+
+    await restoreBytes(source, bytes);
+
+    expect(await readStoredData(source)).toEqual(expectedData);
+  });
+
+  it('adds a leaf that was deleted after the backup', async () => {
+    const bytes = await createBackupBytes(source);
+    await deleteLeaf(source, noteId);
+
+    expect(await restoreBytes(source, bytes)).toEqual({ addedCount: 1, skippedCount: 3 });
+  });
+
+  it.each<[string, (bytes: Uint8Array) => Uint8Array]>([
+    ['an empty file', () => new Uint8Array()],
+    ['a file of another type', () => Buffer.alloc(2000, 'text')],
+    ['a truncated file', (bytes) => bytes.slice(0, bytes.length / 2)],
+    ['a changed title', (bytes) => replaceText(bytes, 'paint', 'point')],
+    ['a changed image', (bytes) => replaceText(bytes, 'IHDR', 'XXXX')],
+    [
+      'an entry outside the backup directories',
+      (bytes) => replaceText(bytes, 'leaves-0.json', '../../ab.json'),
+    ],
+  ])('changes nothing for %s', async (_name, corruptBytes) => {
+    const bytes = corruptBytes(await createBackupBytes(source));
+
+    await expect(restoreBytes(target, bytes)).rejects.toMatchObject({ code: 'backupCorrupt' });
+    expect(await readStoredData(target)).toEqual(EMPTY_DATA);
+    expect(listDocumentPaths(target)).toEqual([]);
+  });
+
+  it('refuses a newer format version', async () => {
+    const bytes = replaceText(await createBackupBytes(source), '"version":1', '"version":2');
+
+    await expect(restoreBytes(target, bytes)).rejects.toMatchObject({
+      code: 'backupVersionUnsupported',
+    });
+  });
+});

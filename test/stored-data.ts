@@ -1,0 +1,49 @@
+import { listBranches } from '@/database/branch-repository';
+import { selectLeaves } from '@/database/leaf-repository';
+import { listLeafScreenshots } from '@/database/screenshot-repository';
+import { getFilePaths } from '@/domain/screenshot';
+import type { TestContext } from '@/test/create-test-context';
+import { exportBackup } from '@/workflows/backup/export-backup';
+
+/** Reads every leaf with the hashes of its files. Rejects when one of those files is missing. */
+export async function readStoredLeaves({ database, services: { fileStore } }: TestContext) {
+  const leaves = await selectLeaves(database, 'ORDER BY id', []);
+  return Promise.all(
+    leaves.map(async (leaf) => {
+      const paths = [leaf, ...(await listLeafScreenshots(database, leaf.id))].flatMap(getFilePaths);
+      const hashes = paths.map((path) => fileStore.computeHash(fileStore.getUri(path)));
+      return { leaf, fileHashes: await Promise.all(hashes) };
+    }),
+  );
+}
+
+export async function readStoredData(context: TestContext) {
+  return {
+    leaves: await readStoredLeaves(context),
+    branches: await listBranches(context.database),
+    tripGroups: await context.database.selectRows('SELECT * FROM trip_groups ORDER BY id'),
+  };
+}
+
+/** Returns the paths of all files in the app's documents directory. */
+export function listDocumentPaths({ services: { fileStore } }: TestContext): string[] {
+  const documentsUri = fileStore.getUri('');
+  return [...fileStore.files.keys()]
+    .filter((uri) => uri.startsWith(documentsUri))
+    .map((uri) => uri.slice(documentsUri.length))
+    .sort();
+}
+
+export async function createBackupBytes(context: TestContext): Promise<Uint8Array> {
+  await exportBackup(context, () => {});
+  const { documents, fileStore } = context.services;
+  return fileStore.readFile(documents.sharedFiles[documents.sharedFiles.length - 1].uri);
+}
+
+/** Puts a file outside the app and selects it in the file picker. Returns its URI. */
+export function addPickedFile({ services }: TestContext, bytes: Uint8Array): string {
+  const uri = 'file:///downloads/picked-file';
+  services.fileStore.writeFile(uri, bytes);
+  services.documents.pickerSelection = uri;
+  return uri;
+}

@@ -1,0 +1,100 @@
+import { insertBranch } from '@/database/branch-repository';
+import { findLeaf } from '@/database/leaf-repository';
+import { attachScreenshot, hasScreenshot } from '@/database/screenshot-repository';
+import { insertTripGroup } from '@/database/trip-group-repository';
+import {
+  backupPageSchema,
+  type BackupPage,
+  type BackupRecord,
+} from '@/domain/backup/backup-format';
+import { getFilePaths } from '@/domain/screenshot';
+import {
+  readJsonEntry,
+  requireEntry,
+  unpackBackup,
+  validateBackup,
+  type UnpackedEntries,
+} from '@/workflows/backup/backup-reader';
+import type { ProgressListener } from '@/workflows/backup/file-streams';
+import { writeLeaf } from '@/workflows/leaves/write-leaf';
+import { settleTasks } from '@/workflows/task-runner';
+import { deleteTemporaryFiles, reserveTemporaryFiles } from '@/workflows/temporary-files';
+import type { WorkflowContext } from '@/workflows/workflow-context';
+
+/** The part of the progress bar that unpacking fills. */
+const UNPACK_FRACTION = 0.7;
+
+export interface RestoreSummary {
+  addedCount: number;
+  /** Leaves whose id was already present. They keep their current content. */
+  skippedCount: number;
+}
+
+async function moveImagesIntoStore(
+  context: WorkflowContext,
+  records: BackupRecord[],
+  entries: UnpackedEntries,
+): Promise<void> {
+  const paths = new Set<string>();
+  for (const screenshot of records.flatMap(({ screenshots }) => screenshots)) {
+    if (await hasScreenshot(context.database, screenshot.id)) continue;
+    getFilePaths(screenshot).forEach((path) => paths.add(path));
+  }
+  await reserveTemporaryFiles(context, [...paths]);
+  for (const path of paths) {
+    await context.services.fileStore.moveFile(requireEntry(entries, path).path, path);
+  }
+}
+
+/** Returns the number of added leaves. */
+async function restorePage(
+  context: WorkflowContext,
+  page: BackupPage,
+  entries: UnpackedEntries,
+): Promise<number> {
+  const newRecords: BackupRecord[] = [];
+  for (const record of page.records) {
+    if ((await findLeaf(context.database, record.leaf.id)) === null) newRecords.push(record);
+  }
+  // An expiring undo must not remove an image between its move and the commit below.
+  context.deletedLeaves.clear();
+  await moveImagesIntoStore(context, newRecords, entries);
+  await context.database.runTransaction(async (transaction) => {
+    for (const branch of page.branches) await insertBranch(transaction, branch);
+    for (const tripGroup of page.tripGroups) await insertTripGroup(transaction, tripGroup);
+    for (const { leaf, screenshots } of newRecords) {
+      await writeLeaf(transaction, leaf, context.services.clock.getTime());
+      for (const screenshot of screenshots) {
+        // On this phone the same asset id can belong to a different photo.
+        await attachScreenshot(transaction, leaf.id, { ...screenshot, assetId: null });
+      }
+    }
+  });
+  return newRecords.length;
+}
+
+/** Validates the whole file first, then adds the leaves that are missing. It deletes nothing. */
+export async function restoreBackup(
+  context: WorkflowContext,
+  uri: string,
+  onProgress: ProgressListener,
+): Promise<RestoreSummary> {
+  const entries: UnpackedEntries = new Map();
+  const summary = { addedCount: 0, skippedCount: 0 };
+  try {
+    await unpackBackup(context, uri, entries, (fraction) => onProgress(fraction * UNPACK_FRACTION));
+    const pageEntries = await validateBackup(context, entries);
+    for (const [index, entry] of pageEntries.entries()) {
+      const page = await readJsonEntry(context, entry, backupPageSchema);
+      const addedCount = await restorePage(context, page, entries);
+      summary.addedCount += addedCount;
+      summary.skippedCount += page.records.length - addedCount;
+      onProgress(UNPACK_FRACTION + ((1 - UNPACK_FRACTION) * (index + 1)) / pageEntries.length);
+    }
+    return summary;
+  } finally {
+    context.notifyDataChanged();
+    const temporaryPaths = [...entries.values()].map(({ path }) => path);
+    await settleTasks([deleteTemporaryFiles(context, temporaryPaths)]);
+  }
+}
