@@ -1,0 +1,136 @@
+import { createDatabase } from '@/database/database';
+import { openDatabase } from '@/database/open-database';
+import { addLeaf } from '@/test/add-leaf';
+import { addScreenshot } from '@/test/add-screenshot';
+import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
+import { createTestServices } from '@/test/create-test-services';
+import { collectFailureOutcomes, FAILURE_MODES, runWithFailure } from '@/test/failure-injection';
+import { buildDate } from '@/test/leaf-builders';
+import {
+  addPickedFile,
+  createBackupBytes,
+  listDocumentPaths,
+  readStoredLeaves,
+} from '@/test/stored-data';
+import { restoreBackup } from '@/workflows/backup/restore-backup';
+import { importScreenshot } from '@/workflows/import/import-screenshot';
+import {
+  deleteLeaf,
+  finalizeExpiredDeletions,
+  undoLeafDeletion,
+} from '@/workflows/leaves/delete-leaf';
+import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
+
+const NO_LEAF = { gates: [], fileCount: 0, searchEntryCount: 0 };
+const ORIGINAL_LEAF = { gates: ['B22'], fileCount: 2, searchEntryCount: 1 };
+const UPDATED_LEAF = { gates: ['B31'], fileCount: 4, searchEntryCount: 1 };
+
+const addFlight = (context: TestContext, gate: string) =>
+  addLeaf(context, {
+    kind: 'trip',
+    fields: { flightNumber: 'BA 178', departAt: buildDate('2027-06-12T21:30'), gate },
+  });
+
+async function createContextWithFlight() {
+  const context = await createTestContext(PRO_SETTINGS);
+  await addFlight(context, 'B22');
+  return context;
+}
+
+/** Returns the distinct states in order. Rejects when a leaf has lost one of its files. */
+async function listDistinctStates(contexts: TestContext[]) {
+  const states = new Set<string>();
+  for (const context of contexts) {
+    const leaves = await readStoredLeaves(context);
+    const gates = leaves.map(({ leaf }) => (leaf.kind === 'trip' ? leaf.fields.gate : null));
+    const searchEntries = await context.database.selectRows('SELECT rowid FROM leaf_search');
+    const fileCount = listDocumentPaths(context).length;
+    states.add(JSON.stringify({ gates, fileCount, searchEntryCount: searchEntries.length }));
+  }
+  return [...states].map((state) => JSON.parse(state));
+}
+
+describe.each(FAILURE_MODES)('after an injected %s at any step', (mode) => {
+  it('an import gives a whole leaf or none', async () => {
+    const lines = ['Flight BA 178', 'JFK to LHR', '12 June 2027 21:30', 'Gate B22'];
+
+    const outcomes = await collectFailureOutcomes(mode, createTestContext, (context) =>
+      importScreenshot(context, addScreenshot(context.services, { lines })),
+    );
+
+    expect(await listDistinctStates(outcomes)).toEqual([NO_LEAF, ORIGINAL_LEAF]);
+  });
+
+  it('a trip update applies completely or not at all', async () => {
+    const outcomes = await collectFailureOutcomes(mode, createContextWithFlight, (context) =>
+      addFlight(context, 'B31'),
+    );
+
+    expect(await listDistinctStates(outcomes)).toEqual([ORIGINAL_LEAF, UPDATED_LEAF]);
+  });
+
+  it('a deletion keeps the whole leaf or nothing of it', async () => {
+    const outcomes = await collectFailureOutcomes(
+      mode,
+      createContextWithFlight,
+      async (context) => {
+        await deleteLeaf(context, (await listActiveSummaries(context))[0].id);
+        context.services.clock.advanceTime(60_000);
+        await finalizeExpiredDeletions(context);
+      },
+    );
+
+    expect(await listDistinctStates(outcomes)).toEqual([ORIGINAL_LEAF, NO_LEAF]);
+  });
+
+  it('an undone deletion keeps the whole leaf or nothing of it', async () => {
+    const outcomes = await collectFailureOutcomes(
+      mode,
+      createContextWithFlight,
+      async (context) => {
+        const [{ id }] = await listActiveSummaries(context);
+        await deleteLeaf(context, id);
+        await undoLeafDeletion(context, id);
+      },
+    );
+
+    expect(await listDistinctStates(outcomes)).toEqual([ORIGINAL_LEAF, NO_LEAF]);
+  });
+
+  it('a backup restore gives a whole leaf or none', async () => {
+    const source = await createContextWithFlight();
+    await addFlight(source, 'B31');
+    const bytes = await createBackupBytes(source);
+
+    const outcomes = await collectFailureOutcomes(mode, createTestContext, (context) =>
+      restoreBackup(context, addPickedFile(context, bytes), () => {}),
+    );
+
+    expect(await listDistinctStates(outcomes)).toEqual([NO_LEAF, UPDATED_LEAF]);
+  });
+
+  it('a backup and its restore over the same leaves change nothing', async () => {
+    const outcomes = await collectFailureOutcomes(mode, createContextWithFlight, async (context) =>
+      restoreBackup(context, addPickedFile(context, await createBackupBytes(context)), () => {}),
+    );
+
+    expect(await listDistinctStates(outcomes)).toEqual([ORIGINAL_LEAF]);
+  });
+
+  it('a migration completes at the next start-up', async () => {
+    const outcomes: TestContext[] = [];
+    let hasFailed = true;
+    while (hasFailed) {
+      const services = createTestServices();
+      const failure = { mode, failingIndex: outcomes.length };
+      hasFailed = await runWithFailure({ services }, failure, () =>
+        openDatabase(createDatabase(services.sqlConnection)),
+      );
+      const context = await createTestContext({}, services);
+      await addFlight(context, 'B22');
+      outcomes.push(context);
+    }
+
+    expect(await listDistinctStates(outcomes)).toEqual([ORIGINAL_LEAF]);
+  });
+});
