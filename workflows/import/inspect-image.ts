@@ -1,16 +1,13 @@
 import { imageDimensionsFromData } from 'image-dimensions';
 
 import { AppError } from '@/domain/app-error';
-import { dateValueSchema, getStartTimestamp } from '@/domain/date-value';
+import { readImageMetadata } from '@/domain/image-metadata';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 const MAX_FILE_BYTES = 50_000_000;
 const MAX_PIXEL_COUNT = 100_000_000;
 // A JPEG states its dimensions after its metadata segments, which can be this long.
 const HEADER_BYTES = 1_000_000;
-const METADATA_BYTES = 8192;
-const EXIF_DATE_PATTERN = /(\d{4}):(\d\d):(\d\d) (\d\d:\d\d):\d\d\0/;
-const XMP_DATE_PATTERN = /(?:DateCreated|CreateDate)(?:>|=")(\d{4})-(\d\d)-(\d\d)T(\d\d:\d\d)/;
 
 export interface ImageInfo {
   width: number;
@@ -19,15 +16,6 @@ export interface ImageInfo {
   byteCount: number;
   /** The creation time in the file's EXIF or XMP metadata. */
   capturedAt: number | null;
-}
-
-function readCaptureTime(header: Uint8Array, timeZone: string): number | null {
-  const text = String.fromCharCode(...header.subarray(0, METADATA_BYTES));
-  const match = XMP_DATE_PATTERN.exec(text) ?? EXIF_DATE_PATTERN.exec(text);
-  if (match === null) return null;
-  const [, year, month, day, time] = match;
-  const result = dateValueSchema.safeParse({ date: `${year}-${month}-${day}`, time, timeZone });
-  return result.success ? getStartTimestamp(result.data) : null;
 }
 
 /** Reads only the header, so an unusable file is refused before anything decodes or copies it. */
@@ -48,6 +36,7 @@ export async function inspectImage({ services }: WorkflowContext, uri: string): 
   if (pixelCount > MAX_PIXEL_COUNT) {
     throw new AppError('imageTooLarge', `pixelCount ${pixelCount} exceeds ${MAX_PIXEL_COUNT}`);
   }
-  const capturedAt = readCaptureTime(header, services.clock.getTimeZone());
-  return { width, height, extension: type, byteCount, capturedAt };
+  const { capturedAt, isTransposed } = readImageMetadata(header, services.clock.getTimeZone());
+  const size = isTransposed ? { width: height, height: width } : { width, height };
+  return { ...size, extension: type, byteCount, capturedAt };
 }

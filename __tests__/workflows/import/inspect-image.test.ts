@@ -37,6 +37,15 @@ describe('inspectImage', () => {
     });
   });
 
+  it.each([
+    [3, { width: 30, height: 60 }],
+    [6, { width: 60, height: 30 }],
+  ])('applies EXIF orientation %i to the dimensions', async (orientation, expectedSize) => {
+    const bytes = await createImage().withMetadata({ orientation }).jpeg().toBuffer();
+
+    expect(await inspectBytes(bytes)).toMatchObject(expectedSize);
+  });
+
   it('refuses an image over 100 megapixels', async () => {
     const { uri } = addScreenshot(context.services, { lines: [], width: 10_001, height: 10_000 });
 
