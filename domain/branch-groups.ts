@@ -1,4 +1,10 @@
-import { MAIN_BRANCH_ID, MAIN_BRANCH_NAME, type Branch } from '@/domain/branch';
+import {
+  BUILT_IN_BRANCH_NAMES,
+  MAIN_BRANCH_ID,
+  MAIN_BRANCH_NAME,
+  type Branch,
+} from '@/domain/branch';
+import { LEAF_KINDS, type LeafKind } from '@/domain/leaf-fields';
 import type { LeafSummary } from '@/domain/leaf-summary';
 
 type BranchIdentity = Omit<Branch, 'createdAt'>;
@@ -11,8 +17,12 @@ export interface BranchGroup extends BranchIdentity {
 }
 
 /** Returns the branch that holds `leaf` once that branch exists. */
-export function getAssignedBranchId(leaf: Pick<LeafSummary, 'branchId' | 'kind'>): string {
+function getAssignedBranchId(leaf: Pick<LeafSummary, 'branchId' | 'kind'>): string {
   return leaf.branchId ?? leaf.kind;
+}
+
+function createMainGroup(): BranchGroup {
+  return { ...MAIN_BRANCH, isCustom: false, leaves: [] };
 }
 
 /** Returns the main branch first, keeps the order of both inputs and omits empty built-in ones. */
@@ -20,7 +30,7 @@ export function groupLeavesByBranch(
   leaves: readonly LeafSummary[],
   branches: readonly Branch[],
 ): BranchGroup[] {
-  const mainGroup: BranchGroup = { ...MAIN_BRANCH, isCustom: false, leaves: [] };
+  const mainGroup = createMainGroup();
   const groupsById = new Map<string, BranchGroup>();
   for (const { id, name, kind } of branches) {
     groupsById.set(id, { id, name, kind, isCustom: kind === null, leaves: [] });
@@ -30,6 +40,29 @@ export function groupLeavesByBranch(
   }
   const groups = [mainGroup, ...groupsById.values()];
   return groups.filter((group) => group.isCustom || group.leaves.length > 0);
+}
+
+/** Returns the group of a built-in branch, also before that branch exists. */
+export function createKindGroup(kind: LeafKind, leaves: readonly LeafSummary[]): BranchGroup {
+  return {
+    id: kind,
+    name: BUILT_IN_BRANCH_NAMES[kind],
+    kind,
+    isCustom: false,
+    leaves: leaves.filter((leaf) => getAssignedBranchId(leaf) === kind),
+  };
+}
+
+/** Returns null only for a custom branch that does not exist. */
+export function findBranchGroup(
+  branchId: string,
+  leaves: readonly LeafSummary[],
+  groups: readonly BranchGroup[],
+): BranchGroup | null {
+  const kind = LEAF_KINDS.find((candidate) => candidate === branchId);
+  if (kind !== undefined) return createKindGroup(kind, leaves);
+  const group = groups.find(({ id }) => id === branchId);
+  return group ?? (branchId === MAIN_BRANCH_ID ? createMainGroup() : null);
 }
 
 interface MoveTarget {

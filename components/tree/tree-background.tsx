@@ -22,10 +22,12 @@ export function TreeBackground({ scenery }: { scenery: TreeScenery }): ReactNode
   const { season } = useAppearance();
   const { canopy, ground, accent } = useTheme().seasons[season];
   const { data: archivedCount = 0 } = useGetArchivedCountQuery();
+  // Summer is the default, and has the plain canopy.
+  const accents = season === 'summer' ? [] : scenery.accents;
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.background]}>
       <View style={[styles.ellipse, scenery.canopy, { backgroundColor: canopy }]} />
-      {scenery.accents.map((frame, index) => (
+      {accents.map((frame, index) => (
         <View
           key={index}
           style={[styles.ellipse, styles.accent, frame, { backgroundColor: accent }]}

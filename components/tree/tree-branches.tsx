@@ -24,16 +24,23 @@ export function TreeBranches({
 }: TreeBranchesProps): ReactNode {
   const navigation = useAppNavigation();
   const { season } = useAppearance();
-  const { foliage } = useTheme().seasons[season];
+  const { colors, seasons } = useTheme();
+  const { foliage } = seasons[season];
+  const isDetailed = camera.zoomLevel === 'detail';
   const { scale } = camera;
   // Labels keep their size while the tree is magnified.
   const labelStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 1 / Math.max(1, scale.get()) }],
   }));
 
-  const shapeLayer = branches.map(({ key, shape, group }) => (
+  const shapeLayer = branches.map(({ key, shape, offshoots, group, label }) => (
     <Fragment key={key}>
-      <TreeShape shape={shape} />
+      {label?.connector && !isDetailed && (
+        <View style={[styles.connector, label.connector, { backgroundColor: colors.branch }]} />
+      )}
+      {[shape, ...offshoots].map((part) => (
+        <TreeShape key={part.path} shape={part} />
+      ))}
       <AppPressable
         aria-hidden
         tabIndex={-1}
@@ -49,7 +56,7 @@ export function TreeBranches({
         node={node}
         size={metrics.leafSize}
         pendingColor={foliage[index % foliage.length]}
-        isDetailed={camera.zoomLevel === 'detail'}
+        isDetailed={isDetailed}
         onZoomIn={() => camera.zoomIn(node)}
       />
     )),
@@ -74,6 +81,7 @@ export function TreeBranches({
 }
 
 const styles = StyleSheet.create({
+  connector: { position: 'absolute', opacity: 0.45 },
   branchTarget: { position: 'absolute' },
   labelSlot: { position: 'absolute', justifyContent: 'center', pointerEvents: 'box-none' },
   left: { alignItems: 'flex-start' },

@@ -68,7 +68,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bubble: {
     maxWidth: '100%',
     paddingVertical: SPACING.sm,
-    paddingHorizontal: SPACING.gap,
+    paddingHorizontal: 10,
     borderRadius: RADII.md,
     borderBottomRightRadius: SPACING.xs,
     backgroundColor: colors.surfaceStrong,

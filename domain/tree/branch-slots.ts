@@ -16,6 +16,8 @@ type Side = -1 | 1;
 export interface LabelSlot {
   frame: Frame;
   alignment: 'left' | 'right';
+  /** A line to the branch, for a label that lies between two branches. */
+  connector?: Frame;
 }
 
 export interface BranchSlot {
@@ -61,12 +63,18 @@ function createSideSlot(metrics: TreeMetrics, side: Side, rowIndex: number): Bra
   const end = { x: getX(span), y: rowsTop + rowIndex * rowHeight + leafSize * 0.75 };
   const control = { x: getX(span * 0.3), y: end.y + rise * 0.34 };
   const edgeX = getX(width / 2 - EDGE_MARGIN);
-  return {
-    curve: { start: { x: getX(0), y: end.y + rise }, control, end },
-    label: isWide
-      ? createLabelSlot(getX(span + leafSize + 6), edgeX, end.y - 6)
-      : createLabelSlot(edgeX, getX(TRUNK_MARGIN), end.y + rowHeight * 0.5 + 7),
+  const curve = { start: { x: getX(0), y: end.y + rise }, control, end };
+  if (isWide) return { curve, label: createLabelSlot(getX(span + leafSize + 6), edgeX, end.y - 6) };
+
+  const labelOffset = rowHeight * 0.46 + 12;
+  const label = createLabelSlot(edgeX, getX(TRUNK_MARGIN), end.y + labelOffset);
+  const connector = {
+    left: getX(span - 5) - 0.75,
+    top: end.y + 1,
+    width: 1.5,
+    height: labelOffset,
   };
+  return { curve, label: { ...label, connector } };
 }
 
 /** Returns the apex, then the other slots from the top down on alternating sides. */

@@ -18,6 +18,10 @@ import { createTreeScenery, TRUNK_TOP_WIDTH, type TreeScenery } from '@/domain/t
 const MAX_LEAVES_PER_SLOT = 16;
 /** The outer fraction of a branch that has leaves. */
 const FOLIAGE_FRACTION = 0.7;
+/** Keeps titles apart when the tree is magnified. */
+const MIN_LEAF_SPACING = 15;
+/** Anchors without a leaf get an offshoot, so that a sparse branch is more than a line. */
+const MIN_ANCHOR_COUNT = 4;
 const LEAF_ANGLE = 52;
 const BRANCH_TIP_WIDTH = 3.5;
 /** A first group with more leaves than this makes a tree of at least five slots instead of three. */
@@ -33,6 +37,7 @@ export interface BranchNode {
   key: string;
   group: BranchGroup;
   shape: Shape;
+  offshoots: Shape[];
   /** Null on the additional slots of a group that has several. */
   label: LabelSlot | null;
   /** The most urgent leaf is first, at the tip. */
@@ -64,18 +69,38 @@ function assignSlots([firstGroup, ...otherGroups]: readonly BranchGroup[]): Slot
   return [...parts, ...otherGroups.map((group) => ({ group, partIndex: 0, leaves: group.leaves }))];
 }
 
+function createOffshoot(start: Point, angle: number, length: number): Shape {
+  const control = movePoint(start, angle, length / 2);
+  // The smaller angle bends the tip upwards.
+  const end = movePoint(control, angle * 0.7, length / 2);
+  return createTaperedShape({ start, control, end }, 4.5, 2.5);
+}
+
 /** Positions as many of `leaves` as fit: one at the tip, then on alternating sides. */
-function positionLeaves(leaves: LeafSummary[], curve: Curve, leafSize: number): LeafNode[] {
+function createFoliage(
+  leaves: LeafSummary[],
+  curve: Curve,
+  leafSize: number,
+): Pick<BranchNode, 'leaves' | 'offshoots'> {
   const foliageLength = getDistance(curve.start, curve.end) * FOLIAGE_FRACTION;
-  const minSpacing = Math.max(15, leafSize * 0.44);
+  const minSpacing = Math.max(MIN_LEAF_SPACING, leafSize * 0.42);
   const capacity = Math.min(1 + Math.floor(foliageLength / minSpacing), MAX_LEAVES_PER_SLOT);
-  const leafCount = Math.min(leaves.length, capacity);
-  const spacing = clampValue(foliageLength / leafCount, minSpacing, leafSize * 0.85);
-  return sampleCurve(curve, spacing, leafCount).map((point, index) => {
+  const anchorCount = Math.min(Math.max(leaves.length, MIN_ANCHOR_COUNT), capacity);
+  const spacing = clampValue(foliageLength / anchorCount, minSpacing, leafSize * 0.85);
+  const anchors = sampleCurve(curve, spacing, anchorCount).map((point, index) => {
     const side = index === 0 ? 0 : (-1) ** index * Math.sign(curve.end.x - curve.start.x);
-    const rotation = point.angle + side * LEAF_ANGLE;
-    return { ...movePoint(point, rotation, leafSize * 0.48), leaf: leaves[index], rotation };
+    return { point, rotation: point.angle + side * LEAF_ANGLE };
   });
+  return {
+    leaves: anchors.slice(0, leaves.length).map(({ point, rotation }, index) => ({
+      ...movePoint(point, rotation, leafSize * 0.48),
+      leaf: leaves[index],
+      rotation,
+    })),
+    offshoots: anchors
+      .slice(Math.max(leaves.length, 1))
+      .map(({ point, rotation }) => createOffshoot(point, rotation, leafSize * 0.65)),
+  };
 }
 
 /** `groups` must not be empty. The cost depends on the number of groups, not of leaves. */
@@ -92,7 +117,7 @@ export function computeTreeLayout(groups: readonly BranchGroup[], viewport: Size
       group,
       shape: createTaperedShape(curve, startWidth, BRANCH_TIP_WIDTH),
       label: partIndex === 0 ? label : null,
-      leaves: positionLeaves(leaves, curve, metrics.leafSize),
+      ...createFoliage(leaves, curve, metrics.leafSize),
     };
   });
   return { metrics, scenery: createTreeScenery(metrics, slots[0].curve.start), branches };

@@ -10,7 +10,7 @@ const MAX_APEX_HEIGHT = 170;
 const APEX_TO_ROW_RATIO = 0.85;
 const MAX_ROW_HEIGHT = 190;
 
-const NARROW_PRESET = { minRowHeight: 104, baseHeight: 120, leafRatio: 0.23, minLeafSize: 30 };
+const NARROW_PRESET = { minRowHeight: 104, baseHeight: 120, leafRatio: 0.25, minLeafSize: 30 };
 const WIDE_PRESET = { minRowHeight: 66, baseHeight: 190, leafRatio: 0.36, minLeafSize: 36 };
 const MAX_LEAF_SIZE = 54;
 

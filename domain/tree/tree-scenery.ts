@@ -13,7 +13,7 @@ import type { TreeMetrics } from '@/domain/tree/tree-metrics';
 export const TRUNK_TOP_WIDTH = 9;
 const GROUND_HEIGHT = 24;
 const GOLDEN_ANGLE = 137.5;
-const ACCENT_COUNT = 22;
+const ACCENT_COUNT = 18;
 const MAX_HEADLINE_WIDTH = 240;
 
 /** Everything in the tree view that is not a branch or a leaf. */
@@ -59,7 +59,7 @@ function createAccents({ left, top, width, height }: Frame): Frame[] {
   return Array.from({ length: ACCENT_COUNT }, (_, index) => {
     const radius = 0.47 * Math.sqrt((index + 1) / ACCENT_COUNT);
     const { x, y } = movePoint({ x: 0.5, y: 0.5 }, index * GOLDEN_ANGLE, radius);
-    const size = 5 + 2 * (index % 3);
+    const size = 6 + 3 * (index % 3);
     return { left: left + x * width, top: top + y * height, width: size, height: size };
   });
 }
@@ -68,7 +68,7 @@ export function createTreeScenery(metrics: TreeMetrics, trunkTop: Point): TreeSc
   const { width, height, isWide, rowCount, minScale, initialScale } = metrics;
   const centerX = width / 2;
   const groundY = height - GROUND_HEIGHT;
-  const trunkWidth = Math.min(48 + 8 * rowCount, 80) * (isWide ? 1.4 : 1);
+  const trunkWidth = Math.min(46 + 5 * rowCount, 76) * (isWide ? 1.55 : 1);
   const canopy = createCanopy(metrics);
   const groundWidth = (2.2 * width * initialScale) / minScale;
   const mascotWidth = isWide ? 136 : 112;
@@ -79,8 +79,8 @@ export function createTreeScenery(metrics: TreeMetrics, trunkTop: Point): TreeSc
     control: { x: mascotX - mascotWidth * 0.3, y: feetY + 3 },
     end: { x: mascotX + mascotWidth * 0.58, y: feetY - 1 },
   };
-  const headlineRight = centerX - trunkWidth * 0.5;
-  const headlineWidth = Math.min(headlineRight - 12, MAX_HEADLINE_WIDTH);
+  const headlineRight = centerX - trunkWidth * 0.48;
+  const headlineWidth = Math.min(headlineRight - 10, MAX_HEADLINE_WIDTH);
   return {
     trunk: createTrunk(trunkTop, groundY + 8, trunkWidth),
     canopy,

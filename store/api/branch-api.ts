@@ -1,7 +1,9 @@
 import { listBranches } from '@/database/branch-repository';
 import type { Branch } from '@/domain/branch';
+import type { Money } from '@/domain/money';
 import { createQueryFn } from '@/store/api/create-query-fn';
 import { databaseApi } from '@/store/api/database-api';
+import { getSavedTotals } from '@/workflows/products/saved-totals';
 
 const branchApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -9,7 +11,11 @@ const branchApi = databaseApi.injectEndpoints({
       queryFn: createQueryFn(({ database }) => listBranches(database)),
       providesTags: ['Database'],
     }),
+    getSavedTotals: build.query<Money[], void>({
+      queryFn: createQueryFn(getSavedTotals),
+      providesTags: ['Database'],
+    }),
   }),
 });
 
-export const { useListBranchesQuery } = branchApi;
+export const { useListBranchesQuery, useGetSavedTotalsQuery } = branchApi;

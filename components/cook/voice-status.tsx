@@ -1,0 +1,58 @@
+import { MicrophoneIcon } from '@solar-icons/react-native/bold/microphone';
+import { VolumeSmallIcon } from '@solar-icons/react-native/bold/volume-small';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAction } from '@/components/feedback/use-action';
+import { AppText } from '@/components/ui/app-text';
+import { NoticeBanner } from '@/components/ui/notice-banner';
+import { RADII, SPACING } from '@/constants/theme';
+import { useServices } from '@/hooks/use-services';
+import { useTheme } from '@/hooks/use-theme';
+import type { RecognitionAccess } from '@/services/speech-recognizer';
+
+interface VoiceStatusProps {
+  access: RecognitionAccess | null;
+  isListening: boolean;
+}
+
+export function VoiceStatus({ access, isListening }: VoiceStatusProps): ReactNode {
+  const { tones } = useTheme();
+  const [openSettings] = useAction(useServices().linkOpener.openSystemSettings);
+  if (access === null) return null;
+  if (access === 'denied') {
+    return (
+      <NoticeBanner
+        message="The microphone is off for Nableaf, so use the buttons."
+        action={{ label: 'Open Settings', onPress: openSettings }}
+      />
+    );
+  }
+  if (access === 'unsupported') {
+    return (
+      <NoticeBanner message="This phone can’t recognise speech without sending it away, so use the buttons." />
+    );
+  }
+  const tone = isListening ? 'pending' : 'neutral';
+  const StatusIcon = isListening ? MicrophoneIcon : VolumeSmallIcon;
+  return (
+    <View accessible style={[styles.status, { backgroundColor: tones[tone].fill }]}>
+      <StatusIcon size={18} color={tones[tone].text} />
+      <AppText variant="label" tone={tone}>
+        {isListening ? 'Say “next”, “back” or “repeat”' : 'Reading aloud'}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.lg,
+  },
+});

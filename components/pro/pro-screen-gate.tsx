@@ -1,0 +1,22 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+
+import { ProGate } from '@/components/pro/pro-gate';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import type { ProFeature } from '@/constants/routes';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useSetting } from '@/hooks/use-setting';
+
+/** `ProGate` for `children` that are a whole modal screen. */
+export function ProScreenGate({
+  feature,
+  children,
+}: PropsWithChildren<{ feature: ProFeature }>): ReactNode {
+  const navigation = useAppNavigation();
+  if (useSetting('isPro')) return children;
+  return (
+    <Screen header={<ScreenHeader isModal onBack={navigation.goBack} />}>
+      <ProGate feature={feature} />
+    </Screen>
+  );
+}
