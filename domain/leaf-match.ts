@@ -29,14 +29,13 @@ function isSamePassenger(firstName: string | null, secondName: string | null): b
 }
 
 function isSameDepartureDay(existing: Leaf, incoming: Leaf): boolean {
-  const start = getLeafPeriod(incoming)?.start;
-  if (start !== undefined) {
-    if (start.date === getLeafPeriod(existing)?.start.date) return true;
-    const isUncertain = incoming.uncertainFields.some(({ fieldName }) => fieldName === 'departAt');
-    if (start.time !== null || !isUncertain) return false;
-  }
-  // A gate-change message prints no date. It is about the departure nearest to its capture time.
-  return existing.dueAt !== null && Math.abs(existing.dueAt - incoming.capturedAt) <= DAY_MS;
+  const existingDate = getLeafPeriod(existing)?.start.date;
+  const incomingDate = getLeafPeriod(incoming)?.start.date;
+  if (existingDate !== undefined && incomingDate !== undefined)
+    return existingDate === incomingDate;
+  // A gate-change message has no date. It is about the departure nearest to its capture time.
+  const [dated, undated] = incomingDate === undefined ? [existing, incoming] : [incoming, existing];
+  return dated.dueAt !== null && Math.abs(dated.dueAt - undated.capturedAt) <= DAY_MS;
 }
 
 /** Both leaves must have the same flight number, which the caller's query ensures. */

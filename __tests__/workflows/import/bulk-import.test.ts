@@ -1,7 +1,13 @@
 import { DAY_MS } from '@/domain/duration';
 import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, type TestContext } from '@/test/create-test-context';
-import { addNonImageAsset, EVENT_LINES, listStoredLeaves } from '@/test/import-fixtures';
+import {
+  addNonImageAsset,
+  EVENT_LINES,
+  GATE_CHANGE_LINES,
+  ITINERARY_LINES,
+  listStoredLeaves,
+} from '@/test/import-fixtures';
 import { TEST_TIME } from '@/test/leaf-builders';
 import { importInBulk } from '@/workflows/import/bulk-import';
 
@@ -54,6 +60,19 @@ describe('importInBulk', () => {
       remainingCount: 3,
       failures: [],
     });
+  });
+
+  it('merges an undated gate change with the older confirmation of its flight', async () => {
+    const capturedAt = TEST_TIME.now + 2 * DAY_MS;
+    await importInBulk(context, [
+      addScreenshot(context.services, { lines: ITINERARY_LINES }),
+      addScreenshot(context.services, { lines: GATE_CHANGE_LINES, capturedAt }),
+    ]);
+
+    expect(await listStoredLeaves(context)).toMatchObject([
+      { title: 'New York to London', fields: { gate: 'B31' } },
+      { title: 'London to Athens' },
+    ]);
   });
 
   it('counts a past event as archived', async () => {
