@@ -1,4 +1,5 @@
 import {
+  addDays,
   countDaysBetween,
   createDateValue,
   getStartTimestamp,
@@ -11,6 +12,7 @@ const DATE_STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
   weekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },
+  narrowWeekday: { weekday: 'narrow' },
   monthAndYear: { month: 'long', year: 'numeric' },
   dayAndMonth: { day: 'numeric', month: 'long' },
   shortDate: { weekday: 'short', day: 'numeric', month: 'short' },
@@ -25,6 +27,10 @@ const RELATIVE_DAY_NAMES: Record<number, string | undefined> = {
   1: 'Tomorrow',
 };
 const EVENING_START_TIME = '18:00';
+const REFERENCE_SUNDAY = '2023-01-01';
+
+/** 0 is Sunday. */
+export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
@@ -41,6 +47,14 @@ function formatLocalTime(localTime: string, style: DateStyle, locale: string): s
 
 export function formatDate(date: string, style: DateStyle, locale: string): string {
   return formatLocalTime(`${date}T00:00`, style, locale);
+}
+
+export function formatWeekday(
+  day: number,
+  locale: string,
+  style: DateStyle = 'shortWeekday',
+): string {
+  return formatDate(addDays(REFERENCE_SUNDAY, day), style, locale);
 }
 
 export function formatTime(time: string, locale: string): string {

@@ -46,7 +46,8 @@ export function FieldAlternatives({
   )
     .map((value) => ({ value, input: encodeFields({ [name]: value })[name] }))
     .filter(({ input }) => !isSameValue(input, values[name]));
-  const caption = [sourceText && `From “${sourceText}”.`, options.length > 0 && 'Or:'];
+  const isSourceShown = sourceText !== null && sourceText !== values[name];
+  const caption = [isSourceShown && `From “${sourceText}”.`, options.length > 0 && 'Or:'];
 
   return (
     <View style={styles.row}>

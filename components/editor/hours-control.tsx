@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HoursGroup } from '@/components/editor/field-codecs';
-import { HoursGroupCard, WEEKDAYS } from '@/components/editor/hours-group-card';
+import { HoursGroupFields } from '@/components/editor/hours-group-fields';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
+import { WEEKDAYS_FROM_MONDAY } from '@/domain/date-format';
 
 interface HoursControlProps {
   label: string;
@@ -16,7 +17,9 @@ interface HoursControlProps {
 
 export function HoursControl({ label, groups, onChange }: HoursControlProps): ReactNode {
   function addGroup(): void {
-    const days = WEEKDAYS.filter((day) => !groups.some((group) => group.days.includes(day)));
+    const days = WEEKDAYS_FROM_MONDAY.filter(
+      (day) => !groups.some((group) => group.days.includes(day)),
+    );
     onChange([...groups, { days, open: '09:00', close: '17:00' }]);
   }
 
@@ -24,7 +27,7 @@ export function HoursControl({ label, groups, onChange }: HoursControlProps): Re
     <FieldFrame label={label}>
       <View style={styles.groups}>
         {groups.map((group, index) => (
-          <HoursGroupCard
+          <HoursGroupFields
             key={index}
             group={group}
             onChange={(changed) =>
@@ -40,6 +43,6 @@ export function HoursControl({ label, groups, onChange }: HoursControlProps): Re
 }
 
 const styles = StyleSheet.create({
-  groups: { gap: SPACING.sm },
+  groups: { gap: SPACING.md },
   button: { alignSelf: 'flex-start', marginStart: -SPACING.sm, marginVertical: -SPACING.xs },
 });

@@ -56,12 +56,13 @@ export function ImportFailureView({ code, session }: ImportFailureViewProps): Re
   const [openSettings] = useAction(() => linkOpener.openSystemSettings());
   const { icon, primary, secondary } = RECOVERIES[code] ?? DEFAULT_RECOVERY;
 
-  // The user may have granted access in the system settings.
+  // The user leaves the app to grant access or to take a screenshot.
+  const shouldRetryOnForeground = primary === 'settings' || code === 'noScreenshots';
   const retryRequest = useEffectEvent(session.retryRequest);
   useEffect(() => {
-    if (primary !== 'settings') return;
+    if (!shouldRetryOnForeground) return;
     return appState.addStatusListener((status) => status === 'active' && retryRequest());
-  }, [appState, primary]);
+  }, [appState, shouldRetryOnForeground]);
 
   function openPicker(): void {
     session.closeSession();

@@ -17,11 +17,13 @@ const CARD_LEFT = MASCOT_WIDTH * MASCOT_GEOMETRY.tongueTipX - 6;
 
 interface ImportIllustrationProps extends PropsWithChildren {
   pose?: MascotPose;
+  shouldLoop?: boolean;
 }
 
 /** The mascot on a branch. `children` fill the card at the tip of its tongue. */
 export function ImportIllustration({
   pose = 'catching',
+  shouldLoop,
   children,
 }: ImportIllustrationProps): ReactNode {
   const { colors } = useTheme();
@@ -45,7 +47,7 @@ export function ImportIllustration({
           />
         </Svg>
         {children && <View style={styles.card}>{children}</View>}
-        <Mascot width={MASCOT_WIDTH} pose={pose} outfit={outfit} />
+        <Mascot width={MASCOT_WIDTH} pose={pose} outfit={outfit} shouldLoop={shouldLoop} />
       </View>
     </View>
   );

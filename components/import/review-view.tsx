@@ -44,7 +44,7 @@ export function ReviewView({ editor, screenshot }: ReviewViewProps): ReactNode {
   const hasSeveralLegs = editor.entries.length > 1;
   return (
     <>
-      <ImportIllustration>
+      <ImportIllustration shouldLoop={false}>
         <ScreenshotPreview screenshot={screenshot} />
       </ImportIllustration>
       <KindPicker

@@ -29,19 +29,30 @@ interface MascotProps {
   width: number;
   pose?: MascotPose;
   outfit?: Outfit;
+  /** When false, the animation plays up to its still frame and stops there. */
+  shouldLoop?: boolean;
 }
 
-function selectAnimation(pose: MascotPose, outfit: Outfit): AnimationObject {
+function selectAnimation(pose: MascotPose, outfit: Outfit, shouldLoop: boolean): AnimationObject {
   const animation = ANIMATIONS[pose];
   const layers = animation.layers.filter(
     ({ nm: name }) => !name.startsWith('outfit-') || name === `outfit-${outfit}`,
   );
-  return { ...animation, layers };
+  const lastFrame = shouldLoop ? animation.op : Math.round(animation.op * STILL_FRAME_PROGRESS);
+  return { ...animation, layers, op: lastFrame };
 }
 
-export function Mascot({ width, pose = 'idle', outfit = 'none' }: MascotProps): ReactNode {
+export function Mascot({
+  width,
+  pose = 'idle',
+  outfit = 'none',
+  shouldLoop = true,
+}: MascotProps): ReactNode {
   const isMotionReduced = useReducedMotion();
-  const source = useMemo(() => selectAnimation(pose, outfit), [pose, outfit]);
+  const source = useMemo(
+    () => selectAnimation(pose, outfit, shouldLoop),
+    [pose, outfit, shouldLoop],
+  );
   const scale = width / LAYOUT_WIDTH;
   return (
     <View aria-hidden style={[styles.container, { width, height: LAYOUT_HEIGHT * scale }]}>
@@ -51,7 +62,7 @@ export function Mascot({ width, pose = 'idle', outfit = 'none' }: MascotProps): 
           testID="mascot"
           source={source}
           autoPlay={!isMotionReduced}
-          loop
+          loop={shouldLoop}
           progress={isMotionReduced ? STILL_FRAME_PROGRESS : undefined}
           style={styles.animation}
         />

@@ -59,7 +59,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.gap,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADII.xl,
     backgroundColor: colors.surfaceStrong,
   },

@@ -25,6 +25,13 @@ describe('Mascot', () => {
     expect(getAnimationProps().autoPlay).toBe(expectedAutoPlay);
   });
 
+  it('stops halfway through the animation when it does not loop', async () => {
+    await render(<Mascot width={200} pose="catching" />);
+    const expectedLastFrame = Math.round(getAnimationProps().source.op / 2);
+    await screen.rerender(<Mascot width={200} pose="catching" shouldLoop={false} />);
+    expect(getAnimationProps()).toMatchObject({ loop: false, source: { op: expectedLastFrame } });
+  });
+
   it('has no outfit layer by default', async () => {
     await render(<Mascot width={200} />);
     expect(getOutfitLayerNames()).toEqual([]);

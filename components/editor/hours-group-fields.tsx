@@ -1,30 +1,23 @@
 import { TrashBinMinimalisticIcon } from '@solar-icons/react-native/linear/trash-bin-minimalistic';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PickerCell } from '@/components/date-picker/picker-cell';
 import { TimeField } from '@/components/date-picker/time-field';
 import type { HoursGroup } from '@/components/editor/field-codecs';
 import { IconButton } from '@/components/ui/icon-button';
-import { RADII, SPACING } from '@/constants/theme';
-import { formatDate } from '@/domain/date-format';
-import { addDays } from '@/domain/date-value';
+import { SPACING } from '@/constants/theme';
+import { formatWeekday, WEEKDAYS_FROM_MONDAY } from '@/domain/date-format';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { createThemedStyles } from '@/hooks/use-theme';
 
-/** In display order. 0 is Sunday. */
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
-const REFERENCE_SUNDAY = '2023-01-01';
-
-interface HoursGroupCardProps {
+interface HoursGroupFieldsProps {
   group: HoursGroup;
   onChange: (group: HoursGroup) => void;
   onRemove: () => void;
 }
 
-export function HoursGroupCard({ group, onChange, onRemove }: HoursGroupCardProps): ReactNode {
+export function HoursGroupFields({ group, onChange, onRemove }: HoursGroupFieldsProps): ReactNode {
   const { locale } = useCurrentTime();
-  const styles = useStyles();
 
   function toggleDay(day: number): void {
     const otherDays = group.days.filter((other) => other !== day);
@@ -32,7 +25,7 @@ export function HoursGroupCard({ group, onChange, onRemove }: HoursGroupCardProp
   }
 
   return (
-    <View style={styles.card}>
+    <View style={styles.group}>
       <View style={styles.times}>
         <View style={styles.time}>
           <TimeField
@@ -58,28 +51,25 @@ export function HoursGroupCard({ group, onChange, onRemove }: HoursGroupCardProp
         />
       </View>
       <View style={styles.days}>
-        {WEEKDAYS.map((day) => (
-          <PickerCell
-            key={day}
-            label={formatDate(addDays(REFERENCE_SUNDAY, day), 'shortWeekday', locale)}
-            isSelected={group.days.includes(day)}
-            onPress={() => toggleDay(day)}
-          />
+        {WEEKDAYS_FROM_MONDAY.map((day) => (
+          <View key={day} style={styles.day}>
+            <PickerCell
+              label={formatWeekday(day, locale, 'narrowWeekday')}
+              accessibilityLabel={formatWeekday(day, locale, 'weekday')}
+              isSelected={group.days.includes(day)}
+              onPress={() => toggleDay(day)}
+            />
+          </View>
         ))}
       </View>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  card: {
-    gap: SPACING.xs,
-    padding: SPACING.sm,
-    borderRadius: RADII.lg,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
+const styles = StyleSheet.create({
+  group: { gap: SPACING.xs },
   times: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   time: { flex: 1 },
   days: { flexDirection: 'row' },
-}));
+  day: { flex: 1, alignItems: 'center' },
+});
