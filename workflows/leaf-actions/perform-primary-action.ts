@@ -6,6 +6,7 @@ import type { CalendarResult } from '@/services/calendar';
 import { createCalendarEvent } from '@/workflows/leaf-actions/calendar-event';
 import { openInMaps, openWebUrl } from '@/workflows/leaf-actions/open-links';
 import { authorizeLeaf } from '@/workflows/leaves/leaf-authorization';
+import { checkWatchedPrice } from '@/workflows/products/price-watch';
 import { requestReviewIfDue } from '@/workflows/review-prompt';
 import { settleTasks } from '@/workflows/task-runner';
 import { commitChanges, getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
@@ -45,6 +46,8 @@ export async function performPrimaryAction(
   const leaf = await authorizeLeaf(context, leafId);
   const result = await callDevice(context, leaf, action);
   if (!result.isCompleted) return result;
+  // The request can take seconds, and a notification reports its result.
+  void checkWatchedPrice(context, leaf);
   // A full device must not keep a ticket from opening.
   await settleTasks([
     commitChanges(context, (transaction, performedAt) =>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LinkRow } from '@/components/leaf-detail/kinds/link-row';
 import { useLeafRemoval } from '@/components/leaf-detail/use-leaf-removal';
+import { PriceWatchPanel } from '@/components/price-watch/price-watch-panel';
 import { SecondaryButton } from '@/components/ui/secondary-button';
 import { SPACING } from '@/constants/theme';
 import type { LeafOfKind } from '@/domain/leaf';
@@ -17,6 +18,7 @@ export function ProductDetails({ leaf }: { leaf: LeafOfKind<'product'> }): React
   return (
     <>
       <LinkRow url={leaf.fields.storeUrl} kind={leaf.kind} />
+      {isActive && <PriceWatchPanel leaf={leaf} />}
       {isActive && (
         <View style={styles.buttons}>
           <SecondaryButton

@@ -1,0 +1,68 @@
+import { RefreshIcon } from '@solar-icons/react-native/bold/refresh';
+import { TagPriceIcon } from '@solar-icons/react-native/bold/tag-price';
+import { useState, type ReactNode } from 'react';
+
+import { useAction } from '@/components/feedback/use-action';
+import { PriceCheckNotice } from '@/components/price-watch/price-check-notice';
+import { SettingsGroup } from '@/components/ui/settings-group';
+import { SettingsRow } from '@/components/ui/settings-row';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { KIND_COLORS } from '@/constants/theme';
+import type { LeafOfKind } from '@/domain/leaf';
+import { formatMoney } from '@/domain/money';
+import type { PriceCheck } from '@/domain/price-check';
+import { isWebUrl } from '@/domain/primary-action';
+import { useRequirePro } from '@/hooks/use-require-pro';
+import { useSetting } from '@/hooks/use-setting';
+import { useTimeSelector } from '@/hooks/use-time-selector';
+import { useWorkflow } from '@/hooks/use-workflow';
+import { checkPrice, setPriceWatched } from '@/workflows/products/price-watch';
+
+/** Renders nothing for a product without a store link. */
+export function PriceWatchPanel({ leaf }: { leaf: LeafOfKind<'product'> }): ReactNode {
+  const { storeUrl, isPriceWatched, price, lastPrice } = leaf.fields;
+  const isPro = useSetting('isPro');
+  const locale = useTimeSelector((time) => time.locale);
+  const requirePro = useRequirePro();
+  const runCheck = useWorkflow(checkPrice);
+  const saveWatched = useWorkflow(setPriceWatched);
+  const [check, setCheck] = useState<PriceCheck | null>(null);
+  const [startCheck, isChecking] = useAction(async () => {
+    if (requirePro('priceWatch')) setCheck(await runCheck(leaf.id));
+  });
+  const [changeWatched] = useAction(async (isWatched: boolean) => {
+    if (requirePro('priceWatch')) await saveWatched(leaf.id, isWatched);
+  });
+  if (storeUrl === null || !isWebUrl(storeUrl)) return null;
+
+  const hasPriceChanged =
+    price !== null && lastPrice !== null && price.minorUnits !== lastPrice.minorUnits;
+  return (
+    <>
+      {check !== null && <PriceCheckNotice check={check} />}
+      <SettingsGroup>
+        <SettingsRow
+          label="Check price"
+          description={
+            hasPriceChanged ? `${formatMoney(price, locale)} when you caught it` : undefined
+          }
+          icon={RefreshIcon}
+          iconColor={KIND_COLORS.product}
+          hasProTag={!isPro}
+          isLoading={isChecking}
+          trailing={null}
+          onPress={startCheck}
+        />
+        <SwitchRow
+          label="Watch price"
+          description="Looks for a drop each time you open the store page"
+          icon={TagPriceIcon}
+          iconColor={KIND_COLORS.product}
+          hasProTag={!isPro}
+          value={isPro && isPriceWatched}
+          onValueChange={changeWatched}
+        />
+      </SettingsGroup>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { formatMoney, type Money } from '@/domain/money';
+
+const MIN_DROP_PERCENT = 1;
+
+export interface PriceReading {
+  status: 'read';
+  price: Money;
+  previousPrice: Money | null;
+}
+
+export type PriceFailure = 'offline' | 'unreadable' | 'currencyMismatch' | 'ambiguous';
+export type PriceCheck = PriceReading | { status: PriceFailure };
+
+/** A page lists a price for each variant, so this takes the one nearest to `previousPrice`. */
+export function comparePrices(pagePrices: Money[], previousPrice: Money | null): PriceCheck {
+  if (pagePrices.length === 0) return { status: 'unreadable' };
+  const { currency, minorUnits: previousAmount } = previousPrice ?? pagePrices[0];
+  const amounts = pagePrices
+    .filter((price) => price.currency === currency)
+    .map(({ minorUnits }) => minorUnits);
+  if (amounts.length === 0) return { status: 'currencyMismatch' };
+  const minorUnits = Math.min(Math.max(previousAmount, Math.min(...amounts)), Math.max(...amounts));
+  // Between a cheaper and a dearer variant, the price may have moved either way.
+  if (!amounts.includes(minorUnits)) return { status: 'ambiguous' };
+  return { status: 'read', price: { minorUnits, currency }, previousPrice };
+}
+
+export function isPriceDrop({ price, previousPrice }: PriceReading): boolean {
+  if (previousPrice === null) return false;
+  return price.minorUnits * 100 <= previousPrice.minorUnits * (100 - MIN_DROP_PERCENT);
+}
+
+/** Returns "Down to $80 from $100", "Up to $120 from $100" or "Still $100". */
+export function formatPriceChange({ price, previousPrice }: PriceReading, locale: string): string {
+  const priceText = formatMoney(price, locale);
+  if (previousPrice === null) return `Now ${priceText}`;
+  if (price.minorUnits === previousPrice.minorUnits) return `Still ${priceText}`;
+  const direction = price.minorUnits < previousPrice.minorUnits ? 'Down' : 'Up';
+  return `${direction} to ${priceText} from ${formatMoney(previousPrice, locale)}`;
+}

@@ -1,0 +1,95 @@
+import { SECOND_MS } from '@/domain/duration';
+import type { Leaf } from '@/domain/leaf';
+import { createLeafReminder } from '@/domain/leaf-reminders';
+import type { Money } from '@/domain/money';
+import {
+  comparePrices,
+  formatPriceChange,
+  isPriceDrop,
+  type PriceCheck,
+  type PriceReading,
+} from '@/domain/price-check';
+import { isWebUrl } from '@/domain/primary-action';
+import { isReminderTypeEnabled } from '@/domain/settings';
+import { readPagePrices } from '@/extraction/store-page/page-prices';
+import { authorizeLeaf, requirePro } from '@/workflows/leaves/leaf-authorization';
+import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
+import { requireLeaf, updateLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';
+import { settleTasks } from '@/workflows/task-runner';
+import { commitChanges, type WorkflowContext } from '@/workflows/workflow-context';
+
+const PAGE_LIMITS = { timeoutMs: 10 * SECOND_MS, maxBytes: 2_000_000 };
+
+/** Reads the leaf again, because an edit or another check can finish during the request. */
+function savePrice(
+  context: WorkflowContext,
+  leafId: string,
+  url: string,
+  pagePrices: Money[],
+): Promise<PriceCheck> {
+  return commitChanges(context, async (transaction, now): Promise<PriceCheck> => {
+    const leaf = await requireLeaf(transaction, leafId);
+    if (leaf.kind !== 'product' || leaf.fields.storeUrl !== url) return { status: 'unreadable' };
+    const check = comparePrices(pagePrices, leaf.fields.lastPrice ?? leaf.fields.price);
+    if (check.status !== 'read') return check;
+    const fields = { ...leaf.fields, lastPrice: check.price };
+    await writeLeaf(transaction, { ...leaf, fields }, now);
+    return check;
+  });
+}
+
+async function notifyPriceDrop(
+  context: WorkflowContext,
+  leafId: string,
+  reading: PriceReading,
+): Promise<void> {
+  const { clock, notifier } = context.services;
+  if (!isReminderTypeEnabled(context.getSettings(), 'priceDrop')) return;
+  if ((await notifier.getPermission()) !== 'granted') return;
+  const [summary] = summarizeLeaves(context, [await requireLeaf(context.database, leafId)]);
+  const body = summary.isSensitive
+    ? 'The price has dropped'
+    : formatPriceChange(reading, clock.getLocale());
+  const fireAt = clock.getTime();
+  await notifier.presentReminder(createLeafReminder(summary, { type: 'priceDrop', fireAt, body }));
+}
+
+async function refreshPrice(context: WorkflowContext, leaf: Leaf): Promise<PriceCheck> {
+  const { network } = context.services;
+  if (leaf.kind !== 'product') throw new TypeError(`kind is "${leaf.kind}", expected "product"`);
+  const { storeUrl: url, isPriceWatched } = leaf.fields;
+  if (url === null || !isWebUrl(url)) return { status: 'unreadable' };
+  if (!(await network.isOnline())) return { status: 'offline' };
+
+  const html = await network.fetchPage({ url, ...PAGE_LIMITS }).catch(() => null);
+  if (html === null) return { status: (await network.isOnline()) ? 'unreadable' : 'offline' };
+  const check = await savePrice(context, leaf.id, url, readPagePrices(html));
+  if (isPriceWatched && check.status === 'read' && isPriceDrop(check)) {
+    await settleTasks([notifyPriceDrop(context, leaf.id, check)]);
+  }
+  return check;
+}
+
+/** Fetches the store page. Every status other than "read" keeps `lastPrice`. */
+export async function checkPrice(context: WorkflowContext, leafId: string): Promise<PriceCheck> {
+  requirePro(context);
+  return refreshPrice(context, await authorizeLeaf(context, leafId));
+}
+
+/** Does nothing unless the already authorised `leaf` is a watched product. It never rejects. */
+export async function checkWatchedPrice(context: WorkflowContext, leaf: Leaf): Promise<void> {
+  const isWatched = leaf.kind === 'product' && leaf.fields.isPriceWatched;
+  if (isWatched && context.getSettings().isPro) await settleTasks([refreshPrice(context, leaf)]);
+}
+
+export async function setPriceWatched(
+  context: WorkflowContext,
+  leafId: string,
+  isPriceWatched: boolean,
+): Promise<void> {
+  requirePro(context);
+  await authorizeLeaf(context, leafId);
+  await updateLeaf(context, leafId, (leaf) =>
+    leaf.kind === 'product' ? { ...leaf, fields: { ...leaf.fields, isPriceWatched } } : leaf,
+  );
+}
