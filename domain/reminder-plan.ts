@@ -5,6 +5,7 @@ import type { LeafSummary } from '@/domain/leaf-summary';
 import { getLeafState } from '@/domain/lifecycle';
 import type { Reminder } from '@/domain/reminder';
 import { isReminderTypeEnabled, type Settings } from '@/domain/settings';
+import { planWeeklyReminders } from '@/domain/weekly-reminders';
 
 /** iOS keeps at most 64 pending notifications. */
 const MAX_SCHEDULED_COUNT = 60;
@@ -49,9 +50,10 @@ export function planReminders({
     return type === 'ticket' || (type === 'leave' && deliveryTimes.has(id));
   }
 
-  const reminders = leaves
-    .filter((leaf) => getLeafState(leaf, now) !== 'archived')
+  const activeLeaves = leaves.filter((leaf) => getLeafState(leaf, now) !== 'archived');
+  const reminders = activeLeaves
     .flatMap((leaf) => listLeafReminders(leaf, settings.lastPosition, time))
+    .concat(planWeeklyReminders(activeLeaves, settings.lastCleanupAt, time))
     .filter(({ type }) => isReminderTypeEnabled(settings, type))
     .filter((reminder) => !isAlreadyDelivered(reminder));
   return {

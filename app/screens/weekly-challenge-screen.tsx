@@ -1,5 +1,19 @@
 import type { ReactNode } from 'react';
 
-export function WeeklyChallengeScreen(): ReactNode {
-  return null;
+import { ProGate } from '@/components/pro/pro-gate';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { ChallengeContent } from '@/components/weekly-challenge/challenge-content';
+import type { RootScreenProps } from '@/constants/routes';
+
+export function WeeklyChallengeScreen({
+  navigation,
+}: RootScreenProps<'WeeklyChallenge'>): ReactNode {
+  return (
+    <Screen header={<ScreenHeader title="Weekly dare" onBack={navigation.goBack} />}>
+      <ProGate feature="weeklyChallenge">
+        <ChallengeContent />
+      </ProGate>
+    </Screen>
+  );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BranchChipRow } from '@/components/branches/branch-chip-row';
+import { WeeklyLinks } from '@/components/cleanup/weekly-links';
 import { ArchiveNoticeBanner } from '@/components/home/archive-notice-banner';
 import { BranchList } from '@/components/home/branch-list';
 import { EmptyBranch } from '@/components/home/empty-branch';
@@ -50,6 +51,7 @@ export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
             {isPro && !isTreeView && <BranchChipRow leaves={leaves} />}
             {isPro && <TicketCards leaves={leaves} />}
             {noticeBanner}
+            {isPro && <WeeklyLinks leaves={leaves} />}
           </>
         }
       />

@@ -50,13 +50,13 @@ export const REMINDER_ROWS = {
   },
   cleanup: {
     label: 'Sunday tidy',
-    description: 'When it’s time to tidy',
+    description: 'Sunday morning, unless you have just tidied',
     icon: BroomIcon,
     iconColor: KIND_COLORS.place,
   },
   weeklyChallenge: {
     label: 'Weekly dare',
-    description: 'A nudge about this week’s dare',
+    description: 'Monday evening, for the week’s new dare',
     icon: CupStarIcon,
     iconColor: KIND_COLORS.recipe,
   },

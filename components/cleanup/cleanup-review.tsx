@@ -1,0 +1,92 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CleanupPage } from '@/components/cleanup/cleanup-page';
+import { CleanupTimer } from '@/components/cleanup/cleanup-timer';
+import { DecisionFooter } from '@/components/cleanup/decision-footer';
+import { LeafPreview } from '@/components/cleanup/leaf-preview';
+import { useAction } from '@/components/feedback/use-action';
+import { LeafCard } from '@/components/leaf/leaf-card';
+import { AppText } from '@/components/ui/app-text';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { TextButton } from '@/components/ui/text-button';
+import { SPACING } from '@/constants/theme';
+import type { CleanupDecision, CleanupSession } from '@/domain/cleanup';
+import type { LeafSummary } from '@/domain/leaf-summary';
+import { formatTimeSince } from '@/domain/relative-time';
+import { useTimeSelector } from '@/hooks/use-time-selector';
+import { useWorkflow } from '@/hooks/use-workflow';
+import { restoreLeaf } from '@/workflows/leaves/leaf-commands';
+
+interface CleanupReviewProps {
+  session: CleanupSession;
+  leaf: LeafSummary;
+  /** Includes `leaf`. */
+  remainingCount: number;
+  /** An undefined `decision` returns the leaf to the queue. */
+  onDecision: (leafId: string, decision: CleanupDecision | undefined) => void;
+  onStop: () => void;
+}
+
+export function CleanupReview({
+  session,
+  leaf,
+  remainingCount,
+  onDecision,
+  onStop,
+}: CleanupReviewProps): ReactNode {
+  const [archivedLeafId, setArchivedLeafId] = useState<string | null>(null);
+  const status = useTimeSelector(
+    (time) => `Last opened ${formatTimeSince(leaf.lastOpenedAt, time)}`,
+  );
+  const runRestore = useWorkflow(restoreLeaf);
+  const leafCount = session.leafIds.length;
+  const decidedCount = leafCount - remainingCount;
+
+  function recordDecision(leafId: string, decision: CleanupDecision | undefined): void {
+    setArchivedLeafId(decision === 'archived' ? leafId : null);
+    onDecision(leafId, decision);
+  }
+
+  const [undoArchive] = useAction(async (leafId: string) => {
+    await runRestore(leafId);
+    recordDecision(leafId, undefined);
+  });
+
+  const footer = (
+    <DecisionFooter leaf={leaf} onDecision={(decision) => recordDecision(leaf.id, decision)} />
+  );
+  return (
+    <CleanupPage footer={footer}>
+      <View style={styles.status}>
+        <View style={styles.row}>
+          <CleanupTimer endAt={session.endAt} />
+          <View style={styles.spacer} />
+          {archivedLeafId !== null && (
+            <TextButton label="Undo drop" onPress={() => undoArchive(archivedLeafId)} />
+          )}
+          <TextButton label="Finish" onPress={onStop} />
+        </View>
+        <View style={styles.row}>
+          <View style={styles.spacer}>
+            <ProgressBar progress={decidedCount / leafCount} accessibilityLabel="Leaves sorted" />
+          </View>
+          <AppText variant="label" color="textSecondary" style={styles.position}>
+            {`${decidedCount + 1} of ${leafCount}`}
+          </AppText>
+        </View>
+      </View>
+      <View aria-live="polite">
+        <LeafCard leaf={leaf} status={status} />
+      </View>
+      <LeafPreview leaf={leaf} />
+    </CleanupPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { marginTop: -SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  spacer: { flex: 1 },
+  position: { paddingHorizontal: SPACING.sm },
+});

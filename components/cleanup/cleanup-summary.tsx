@@ -1,0 +1,63 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CleanupPage } from '@/components/cleanup/cleanup-page';
+import { MascotHeading } from '@/components/mascot/mascot-heading';
+import { AppText } from '@/components/ui/app-text';
+import { FactTile } from '@/components/ui/fact-tile';
+import { PrimaryButton } from '@/components/ui/primary-button';
+import { ScreenFooter } from '@/components/ui/screen-footer';
+import { TextButton } from '@/components/ui/text-button';
+import { SPACING } from '@/constants/theme';
+import { countDecisions, type CleanupSession } from '@/domain/cleanup';
+import { formatCount } from '@/domain/text-format';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useWorkflow } from '@/hooks/use-workflow';
+import { completeCleanup } from '@/workflows/cleanup/complete-cleanup';
+
+interface CleanupSummaryProps {
+  session: CleanupSession;
+  remainingCount: number;
+}
+
+export function CleanupSummary({ session, remainingCount }: CleanupSummaryProps): ReactNode {
+  const navigation = useAppNavigation();
+  const recordCompletion = useWorkflow(completeCleanup);
+  const archivedCount = countDecisions(session, 'archived');
+  // The queue can also empty on another screen, so no press handler can record this.
+  useEffect(() => void recordCompletion(), [recordCompletion]);
+
+  const footer = (
+    <ScreenFooter>
+      <PrimaryButton label="Clear out photos" onPress={() => navigation.navigate('PhotoCleanup')} />
+      <TextButton label="Done" onPress={navigation.goBack} />
+    </ScreenFooter>
+  );
+  return (
+    <CleanupPage footer={footer}>
+      <MascotHeading
+        pose="pleased"
+        title={remainingCount === 0 ? 'All tidy' : 'That’ll do for today'}
+        message={
+          remainingCount === 0
+            ? 'Every stale leaf is sorted.'
+            : `${formatCount(remainingCount, 'leaf', 'leaves')} can wait until next time.`
+        }
+      />
+      <View style={styles.tiles}>
+        <FactTile label="Kept" value={String(countDecisions(session, 'kept'))} />
+        <FactTile label="Dropped" value={String(archivedCount)} />
+        <FactTile label="Acted on" value={String(countDecisions(session, 'acted'))} />
+      </View>
+      {archivedCount > 0 && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          You can restore dropped leaves from the ground.
+        </AppText>
+      )}
+    </CleanupPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

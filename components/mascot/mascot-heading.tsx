@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { MascotPose } from '@/components/mascot/mascot';
+import { MascotScene } from '@/components/pro/mascot-scene';
+import { AppText } from '@/components/ui/app-text';
+import { SPACING } from '@/constants/theme';
+import { useAppearance } from '@/hooks/use-appearance';
+
+interface MascotHeadingProps {
+  title: string;
+  message: string;
+  pose?: MascotPose;
+}
+
+export function MascotHeading({ title, message, pose }: MascotHeadingProps): ReactNode {
+  const { outfit, season } = useAppearance();
+  return (
+    <View style={styles.heading}>
+      <MascotScene outfit={outfit} season={season} pose={pose} />
+      <View aria-live="polite" style={styles.text}>
+        <AppText accessibilityRole="header" variant="title" align="center">
+          {title}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {message}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: SPACING.lg },
+  text: { maxWidth: 320, gap: SPACING.sm },
+});

@@ -1,0 +1,13 @@
+import { getCurrentWeek } from '@/domain/week';
+import type { WeeklyChallenge } from '@/domain/weekly-challenge';
+import { useTimeSelector } from '@/hooks/use-time-selector';
+import { useGetWeeklyChallengeQuery } from '@/store/api/weekly-challenge-api';
+
+export function useWeeklyChallenge(): {
+  data?: WeeklyChallenge;
+  isError: boolean;
+  refetch(): unknown;
+} {
+  const weekStartDate = useTimeSelector((time) => getCurrentWeek(time).startDate);
+  return useGetWeeklyChallengeQuery({ weekStartDate });
+}

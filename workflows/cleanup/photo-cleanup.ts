@@ -1,0 +1,100 @@
+import { listImportedAssets, type ImportedAsset } from '@/database/photo-original-repository';
+import { redactLeaf } from '@/domain/leaf-summary';
+import { completeCleanup } from '@/workflows/cleanup/complete-cleanup';
+import { requirePhotoAccess } from '@/workflows/import/photo-sources';
+import { requireAuthentication, requirePro } from '@/workflows/leaves/leaf-authorization';
+import { requireLeaf } from '@/workflows/leaves/write-leaf';
+import { getTierContext, type WorkflowContext } from '@/workflows/workflow-context';
+
+export const MAX_BATCH_SIZE = 60;
+const ASSETS_PER_QUERY = 200;
+/** Bounds the search in a library whose originals are mostly in the cloud. */
+const MAX_UNVERIFIED_COUNT = 500;
+
+/** A photo library asset that is byte-identical to the app's copy. */
+export interface VerifiedOriginal {
+  assetId: string;
+  byteCount: number;
+  /** The redacted title of its leaf. */
+  title: string;
+  isSensitive: boolean;
+  /** Null when `isSensitive`. */
+  thumbnailPath: string | null;
+}
+
+export interface OriginalBatch {
+  originals: VerifiedOriginal[];
+  /** The assets that were edited, are only in the cloud, or have a damaged copy. */
+  unverifiedCount: number;
+}
+
+/** Returns the original's size, or null unless it and the copy both have the stored hash. */
+async function verifyFiles(
+  { services }: WorkflowContext,
+  asset: ImportedAsset,
+): Promise<number | null> {
+  const { fileStore, photoLibrary } = services;
+  if (await photoLibrary.isAssetInCloud(asset.assetId)) return null;
+  const originalUri = await photoLibrary.getAssetUri(asset.assetId);
+  const uris = [originalUri, fileStore.getUri(asset.imagePath)];
+  const hashes = await Promise.all(uris.map((uri) => fileStore.computeHash(uri)));
+  const isVerified = hashes.every((hash) => hash === asset.contentHash);
+  return isVerified ? fileStore.getFileSize(originalUri) : null;
+}
+
+async function verifyOriginal(
+  context: WorkflowContext,
+  asset: ImportedAsset,
+): Promise<VerifiedOriginal | null> {
+  // A missing or unreadable file rejects.
+  const byteCount = await verifyFiles(context, asset).catch(() => null);
+  if (byteCount === null) return null;
+  const leaf = await requireLeaf(context.database, asset.leafId);
+  const { title, isSensitive } = redactLeaf(leaf, getTierContext(context));
+  const thumbnailPath = isSensitive ? null : asset.thumbnailPath;
+  return { assetId: asset.assetId, byteCount, title, isSensitive, thumbnailPath };
+}
+
+async function verifyBatch(context: WorkflowContext, assetIds: string[]): Promise<OriginalBatch> {
+  const now = context.services.clock.getTime();
+  const batch: OriginalBatch = { originals: [], unverifiedCount: 0 };
+  for (let offset = 0; offset < assetIds.length; offset += ASSETS_PER_QUERY) {
+    const queriedIds = assetIds.slice(offset, offset + ASSETS_PER_QUERY);
+    for (const asset of await listImportedAssets(context.database, queriedIds, now)) {
+      const original = await verifyOriginal(context, asset);
+      if (original === null) batch.unverifiedCount += 1;
+      else batch.originals.push(original);
+      const isFull = batch.originals.length === MAX_BATCH_SIZE;
+      if (isFull || batch.unverifiedCount === MAX_UNVERIFIED_COUNT) return batch;
+    }
+  }
+  return batch;
+}
+
+/** Returns the newest deletable originals. It hashes only as many files as one batch needs. */
+export async function findDeletableOriginals(context: WorkflowContext): Promise<OriginalBatch> {
+  requirePro(context);
+  await requirePhotoAccess(context);
+  const assets = await context.services.photoLibrary.listScreenshots({});
+  const assetIds = assets.map(({ id }) => id);
+  return verifyBatch(context, assetIds);
+}
+
+/** Verifies `assetIds` again and deletes those that pass, with one system confirmation. */
+export async function deleteOriginals(
+  context: WorkflowContext,
+  assetIds: string[],
+): Promise<{ deletedCount: number; isRefused: boolean }> {
+  requirePro(context);
+  const { originals } = await verifyBatch(context, assetIds);
+  if (originals.length === 0) return { deletedCount: 0, isRefused: false };
+  // The system's confirmation shows the images.
+  if (originals.some(({ isSensitive }) => isSensitive)) {
+    await requireAuthentication(context, 'Unlock to delete private screenshots');
+  }
+  const verifiedIds = originals.map(({ assetId }) => assetId);
+  const isDeleted = await context.services.photoLibrary.deleteAssets(verifiedIds);
+  if (!isDeleted) return { deletedCount: 0, isRefused: true };
+  await completeCleanup(context);
+  return { deletedCount: verifiedIds.length, isRefused: false };
+}
