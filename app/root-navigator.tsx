@@ -27,11 +27,7 @@ import { useSetting } from '@/hooks/use-setting';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 
-// With an id, opening another leaf pushes a screen and does not reuse the current one's state.
-function getLeafId({ params }: { params: { leafId: string } }): string {
-  return params.leafId;
-}
-
+/** No screen has `getId`, because it reorders the stack, which can freeze a native stack. */
 export function RootNavigator(): ReactNode {
   const hasCompletedOnboarding = useSetting('hasCompletedOnboarding');
   return (
@@ -39,7 +35,7 @@ export function RootNavigator(): ReactNode {
       {hasCompletedOnboarding ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="Leaf" component={LeafScreen} getId={getLeafId} />
+          <Stack.Screen name="Leaf" component={LeafScreen} />
           <Stack.Screen name="TripGroup" component={TripGroupScreen} />
           <Stack.Screen name="Branch" component={BranchScreen} />
           <Stack.Screen name="Branches" component={BranchesScreen} />
@@ -54,11 +50,11 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="About" component={AboutScreen} />
           {/* A native modal presentation would cover sheets and toasts on iOS. */}
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
-            <Stack.Screen name="EditLeaf" component={EditLeafScreen} getId={getLeafId} />
-            <Stack.Screen name="Image" component={ImageScreen} getId={getLeafId} />
-            <Stack.Screen name="Ticket" component={TicketScreen} getId={getLeafId} />
-            <Stack.Screen name="CookMode" component={CookModeScreen} getId={getLeafId} />
-            <Stack.Screen name="PinPlacement" component={PinPlacementScreen} getId={getLeafId} />
+            <Stack.Screen name="EditLeaf" component={EditLeafScreen} />
+            <Stack.Screen name="Image" component={ImageScreen} />
+            <Stack.Screen name="Ticket" component={TicketScreen} />
+            <Stack.Screen name="CookMode" component={CookModeScreen} />
+            <Stack.Screen name="PinPlacement" component={PinPlacementScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
           </Stack.Group>
         </>

@@ -6,7 +6,7 @@ import { LEAF_KINDS } from '@/domain/leaf-fields';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { buildDate, type DraftOptions } from '@/test/leaf-builders';
-import { pressControl, renderApp } from '@/test/render-app';
+import { enterText, pressControl, renderApp } from '@/test/render-app';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 
 const EVENT: DraftOptions = {
@@ -99,6 +99,27 @@ test('a place is added to a trip group from the group’s screen', async () => {
   await pressControl('Done');
 
   expect(await screen.findByLabelText('Remove Borough Market from this trip')).toBeOnTheScreen();
+});
+
+test('a link to a sensitive leaf does not inherit the access of the open one', async () => {
+  const { id: leafId } = await addLeaf(context, { kind: 'note', title: 'Safe', isSensitive: true });
+  await renderLeaf({ kind: 'note', isSensitive: true });
+  context.services.authenticator.authenticationResult = 'cancelled';
+  await act(() =>
+    context.services.externalRequests.openLink(formatAppLink({ target: 'leaf', leafId })),
+  );
+
+  expect(await screen.findByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
+  expect(screen.queryByText('Safe')).toBeNull();
+});
+
+test('an edit that makes the leaf sensitive leaves it open', async () => {
+  await renderLeaf({ kind: 'note' });
+  await pressControl('Add text');
+  await enterText('Text', 'password: otter42');
+  await pressControl(/^Save/);
+
+  expect(await screen.findByText('Note · Fresh · Private')).toBeOnTheScreen();
 });
 
 describe('the ticket screen', () => {

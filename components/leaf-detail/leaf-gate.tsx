@@ -1,6 +1,6 @@
 import { LeafIcon } from '@solar-icons/react-native/bold/leaf';
 import { LockKeyholeIcon } from '@solar-icons/react-native/bold/lock-keyhole';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
 import { ERROR_MESSAGES } from '@/components/feedback/error-messages';
 import { LockedPreview } from '@/components/leaf-detail/locked-preview';
@@ -23,7 +23,8 @@ interface LeafGateProps {
 export function LeafGate({ leafId, children }: LeafGateProps): ReactNode {
   const navigation = useAppNavigation();
   const { view, error, refetch, isPasscodeMissing, requestUnlock } = useLeafGate(leafId);
-  if (view?.access === 'granted') return children(view);
+  // A link can change the leaf of a mounted screen, which must not keep the other leaf's state.
+  if (view?.access === 'granted') return <Fragment key={leafId}>{children(view)}</Fragment>;
   if (view?.access === 'upgradeRequired') return <LockedPreview leaf={view.summary} />;
 
   function renderState(): ReactNode {

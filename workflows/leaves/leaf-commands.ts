@@ -20,6 +20,8 @@ export async function editLeaf(
   edit: LeafEdit,
 ): Promise<void> {
   await authorizeLeaf(context, leafId);
+  // The edit can make the leaf sensitive while it is on screen.
+  context.markLeafUnlocked(leafId);
   await updateLeaf(context, leafId, (leaf, now) => applyEdit(leaf, edit, now));
 }
 
