@@ -28,14 +28,19 @@ function isSamePassenger(firstName: string | null, secondName: string | null): b
   );
 }
 
+// A gate-change message prints no date. It is about the departure nearest to its capture time.
+function isUndatedNoticeOf(notice: Leaf, flight: Leaf): boolean {
+  const start = getLeafPeriod(notice)?.start;
+  const isUncertain = notice.uncertainFields.some(({ fieldName }) => fieldName === 'departAt');
+  if (start !== undefined && (start.time !== null || !isUncertain)) return false;
+  return flight.dueAt !== null && Math.abs(flight.dueAt - notice.capturedAt) <= DAY_MS;
+}
+
+// Bulk import runs newest first, so the notice can be either leaf.
 function isSameDepartureDay(existing: Leaf, incoming: Leaf): boolean {
-  const existingDate = getLeafPeriod(existing)?.start.date;
-  const incomingDate = getLeafPeriod(incoming)?.start.date;
-  if (existingDate !== undefined && incomingDate !== undefined)
-    return existingDate === incomingDate;
-  // A gate-change message has no date. It is about the departure nearest to its capture time.
-  const [dated, undated] = incomingDate === undefined ? [existing, incoming] : [incoming, existing];
-  return dated.dueAt !== null && Math.abs(dated.dueAt - undated.capturedAt) <= DAY_MS;
+  const date = getLeafPeriod(incoming)?.start.date;
+  if (date !== undefined && date === getLeafPeriod(existing)?.start.date) return true;
+  return isUndatedNoticeOf(incoming, existing) || isUndatedNoticeOf(existing, incoming);
 }
 
 /** Both leaves must have the same flight number, which the caller's query ensures. */
