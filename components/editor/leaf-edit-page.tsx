@@ -1,4 +1,4 @@
-import { useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { EditorForm } from '@/components/editor/editor-form';
 import { ErrorSummary } from '@/components/editor/error-summary';
@@ -37,7 +37,8 @@ export function LeafEditPage({ view, session }: LeafEditPageProps): ReactNode {
   const { editor, content } = session;
 
   const loadLeaf = useEffectEvent(() => session.loadLeaf(view.leaf));
-  useLayoutEffect(() => loadLeaf(), []);
+  // A layout effect would reset the form before the parent's `useWatch` has subscribed.
+  useEffect(() => loadLeaf(), []);
 
   if (content === null) return null;
   return (

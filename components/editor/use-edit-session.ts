@@ -1,13 +1,11 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { readFormContent } from '@/components/editor/leaf-form';
-import { useDiscardConfirmation } from '@/components/editor/use-discard-confirmation';
 import { useLeafEditor, type LeafEditor } from '@/components/editor/use-leaf-editor';
+import { useUnsavedChangesGuard } from '@/components/editor/use-unsaved-changes-guard';
 import { useAction } from '@/components/feedback/use-action';
 import { leafContentSchema, type LeafContent } from '@/domain/draft';
 import type { Leaf } from '@/domain/leaf';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { editLeaf } from '@/workflows/leaves/leaf-commands';
 
@@ -23,26 +21,19 @@ export interface EditSession {
 
 /** Edits a stored leaf, and asks before the screen closes with unsaved changes. */
 export function useEditSession(leafId: string): EditSession {
-  const navigation = useAppNavigation();
   const editor = useLeafEditor();
-  const confirmDiscard = useDiscardConfirmation();
   const submitEdit = useWorkflow(editLeaf);
   const [original, setOriginal] = useState<LeafContent | null>(null);
-  const isSavedRef = useRef(false);
   const edited = readFormContent(editor.selectedEntry.original, editor.selectedEntry.values);
   const hasChanges = original !== null && (editor.hasChanges || edited.kind !== original.kind);
-
-  usePreventRemove(hasChanges, async ({ data }) => {
-    if (isSavedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
-  });
+  const leaveAfterSave = useUnsavedChangesGuard(hasChanges);
 
   const [saveEdit, isSaving] = useAction(async () => {
     if (hasChanges) {
       if (!(await editor.validateForm())) return;
       await submitEdit(leafId, { original, edited });
     }
-    isSavedRef.current = true;
-    navigation.goBack();
+    leaveAfterSave();
   });
 
   function loadLeaf(leaf: Leaf): void {

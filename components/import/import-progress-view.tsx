@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
+import { useDisplayOverride } from '@/hooks/use-display-override';
 import type { RequestProgress } from '@/workflows/import/import-request';
 
 const STEPS = {
@@ -33,6 +34,8 @@ function getStep(progress: RequestProgress | null): { label: string; fraction: n
 export function ImportProgressView({ progress, onCancel }: ImportProgressViewProps): ReactNode {
   const [isCancelling, setIsCancelling] = useState(false);
   const { label, fraction } = getStep(progress);
+  // Locking the screen would suspend a long bulk import.
+  useDisplayOverride('keepScreenAwake');
 
   function handleCancel(): void {
     setIsCancelling(true);
