@@ -6,7 +6,7 @@ import {
   useSearchLeavesInfiniteQuery,
 } from '@/store/api/archive-api';
 
-export interface ArchiveResults {
+interface ArchiveResults {
   /** The query that `leaves` answers, which trails the input. Null when they are the archive. */
   query: string | null;
   leaves: LeafSummary[];

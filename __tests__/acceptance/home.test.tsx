@@ -104,6 +104,25 @@ describe('Home', () => {
     expect(renderSpy.mock.calls.map(([{ leaf }]) => leaf.title)).toEqual(['Call']);
   });
 
+  test('marks the card of a leaf that has an uncertain field', async () => {
+    const context = await createTestContext();
+    const uncertainFields = [{ fieldName: 'start', sourceText: null, alternatives: [] }];
+    await addLeaf(context, { kind: 'event', title: 'Dinner', uncertainFields });
+    await renderApp(context);
+
+    expect(await findLeafCard('Dinner')).toHaveTextContent(/Check this/);
+  });
+
+  test('opens the ticket screen from the ticket card', async () => {
+    const context = await createTestContext(PRO_SETTINGS);
+    const fields = { departAt: buildDate('2027-03-10T13:00') };
+    await addLeaf(context, { kind: 'trip', title: 'Boston to Rome', fields, isTicket: true });
+    await renderApp(context);
+
+    await pressControl('Ticket for Boston to Rome, Departs 1:00 PM');
+    await waitFor(() => expect(context.services.display.isBrightnessMaximized()).toBe(true));
+  });
+
   test('lists an archived leaf on the free tier until its free access ends', async () => {
     const context = await createTestContext();
     await addEvent(context, 'Breakfast', '2027-03-10T07:00');

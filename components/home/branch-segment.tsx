@@ -9,7 +9,7 @@ import { useTheme } from '@/hooks/use-theme';
 /** Every segment starts and ends at this centre line and width, so rows of any height join. */
 export const BRANCH_X = 22;
 export const BRANCH_WIDTH = 9;
-export const BRANCH_GUTTER = 46;
+const BRANCH_GUTTER = 46;
 const BRANCH_LEFT = BRANCH_X - BRANCH_WIDTH / 2;
 const END_HEIGHT = 76;
 

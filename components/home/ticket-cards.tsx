@@ -75,7 +75,7 @@ function TicketCard({ content }: { content: TicketContent }): ReactNode {
         <View style={styles.action}>
           <TicketIcon size={18} color={KIND_COLORS.trip} />
           <AppText variant="captionStrong" style={styles.actionText}>
-            Open ticket
+            Show ticket
           </AppText>
         </View>
       </View>
