@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import { MascotHeading } from '@/components/mascot/mascot-heading';
+import { AnswerCard } from '@/components/question/answer-card';
+import { CitedLeaves } from '@/components/question/cited-leaves';
+import { DetailAnswerView } from '@/components/question/detail-answer-view';
+import { ExampleQuestions } from '@/components/question/example-questions';
+import { AppText } from '@/components/ui/app-text';
+import { ErrorState } from '@/components/ui/error-state';
+import { LoadingState } from '@/components/ui/loading-state';
+import { formatCount } from '@/domain/text-format';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useAnswerQuestionQuery } from '@/store/api/question-api';
+
+interface AnswerViewProps {
+  question: string;
+  onExampleSelect: (question: string) => void;
+}
+
+export function AnswerView({ question, onExampleSelect }: AnswerViewProps): ReactNode {
+  const { now } = useCurrentTime();
+  const { data: answer, isError, refetch } = useAnswerQuestionQuery({ question, now });
+  if (isError) return <ErrorState onRetry={refetch} />;
+  if (answer === undefined) return <LoadingState rowCount={2} />;
+  if (answer.type === 'detail') return <DetailAnswerView answer={answer} />;
+  if (answer.type === 'none') {
+    return (
+      <>
+        <MascotHeading
+          pose="sleeping"
+          title="No leaves match"
+          message="Try another day, or a name from the screenshot. Private leaves are never searched."
+        />
+        <ExampleQuestions onSelect={onExampleSelect} />
+      </>
+    );
+  }
+  const countText = formatCount(answer.leaves.length, 'leaf', 'leaves');
+  return (
+    <>
+      <AnswerCard subject={answer.label}>
+        <AppText variant="title">
+          {answer.isTruncated ? `The first ${countText}` : countText}
+        </AppText>
+      </AnswerCard>
+      <CitedLeaves leaves={answer.leaves} />
+    </>
+  );
+}

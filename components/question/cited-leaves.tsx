@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LeafCard } from '@/components/leaf/leaf-card';
+import { LEAF_CARD_GAP } from '@/components/leaf/leaf-list';
+import { SectionHeading } from '@/components/ui/section-heading';
+import type { LeafSummary } from '@/domain/leaf-summary';
+
+export function CitedLeaves({
+  title,
+  leaves,
+}: {
+  title?: string;
+  leaves: LeafSummary[];
+}): ReactNode {
+  return (
+    <View style={styles.list}>
+      {title !== undefined && <SectionHeading title={title} />}
+      {leaves.map((leaf) => (
+        <LeafCard key={leaf.id} leaf={leaf} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: LEAF_CARD_GAP },
+});

@@ -1,0 +1,58 @@
+import { addDays, createDateValue, type TimeContext } from '@/domain/date-value';
+import { DAYS_PER_WEEK, getCurrentWeek } from '@/domain/week';
+import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
+import { parseDates } from '@/extraction/parsers/dates/parse-dates';
+import { composePattern } from '@/extraction/parsers/pattern';
+
+/** Calendar days, both inclusive. */
+export interface DateRange {
+  startDate: string;
+  endDate: string;
+  /** The words of the question that gave it. */
+  text: string;
+}
+
+const NAMED_PERIOD = /\b(?:(this|next|last|the)(?: coming)? (weekend|week|month)|weekend)\b/;
+const NAMED_MONTH = composePattern`\b(?:in|during|for|this) (${MONTH_NAME}(?: \d{4})?)\b(?! \d)`;
+const PERIOD_OFFSETS: Record<string, number | undefined> = { last: -1, next: 1 };
+const DAYS_FROM_MONDAY_TO_SATURDAY = 5;
+
+function createMonthRange(date: string, monthOffset: number, text: string): DateRange {
+  const [year, month] = date.split('-').map(Number);
+  const [startDate, followingDate] = [monthOffset, monthOffset + 1].map((offset) =>
+    new Date(Date.UTC(year, month - 1 + offset)).toISOString().slice(0, 10),
+  );
+  return { startDate, endDate: addDays(followingDate, -1), text };
+}
+
+function findParsedDays(text: string, time: TimeContext): DateRange | null {
+  const today = createDateValue(time.now, time.timeZone);
+  const context = { ...time, referenceDate: today.date, referenceTime: today.time };
+  const phrase = parseDates(text, context).find(({ date }) => date !== null);
+  if (!phrase?.date) return null;
+  return { startDate: phrase.date, endDate: phrase.endDate ?? phrase.date, text: phrase.text };
+}
+
+function findNamedMonth(text: string, time: TimeContext): DateRange | null {
+  const match = NAMED_MONTH.exec(text);
+  const firstDay = match && findParsedDays(`1 ${match[1]}`, time);
+  return firstDay && createMonthRange(firstDay.startDate, 0, match[0]);
+}
+
+function findNamedPeriod(text: string, time: TimeContext): DateRange | null {
+  const match = NAMED_PERIOD.exec(text);
+  if (match === null) return null;
+  const [matchedText, determiner, unit = 'weekend'] = match;
+  const offset = PERIOD_OFFSETS[determiner] ?? 0;
+  if (unit === 'month') {
+    return createMonthRange(createDateValue(time.now, time.timeZone).date, offset, matchedText);
+  }
+  const monday = addDays(getCurrentWeek(time).startDate, offset * DAYS_PER_WEEK);
+  const startDate = unit === 'week' ? monday : addDays(monday, DAYS_FROM_MONDAY_TO_SATURDAY);
+  return { startDate, endDate: addDays(monday, DAYS_PER_WEEK - 1), text: matchedText };
+}
+
+/** Finds "in April", "on Friday" or "this weekend" in lower-case `text`. */
+export function findDateRange(text: string, time: TimeContext): DateRange | null {
+  return findNamedMonth(text, time) ?? findParsedDays(text, time) ?? findNamedPeriod(text, time);
+}

@@ -1,0 +1,70 @@
+import type { TimeContext } from '@/domain/date-value';
+import type { Leaf } from '@/domain/leaf';
+import type { LeafFact } from '@/domain/leaf-facts';
+import type { LeafKind } from '@/domain/leaf-fields';
+import { hasIntentField, listAnswerFacts } from '@/extraction/question/answer-facts';
+import { findExcerpt } from '@/extraction/question/find-excerpt';
+import type { Intent } from '@/extraction/question/intents';
+import type { Question } from '@/extraction/question/parse-question';
+import { findNameKeywords } from '@/extraction/question/rank-leaves';
+
+export interface LeafDescription {
+  facts: LeafFact[];
+  /** A line of the leaf's own text. */
+  excerpt: string | null;
+  /** The `detailName` of each requested detail that the leaf lacks. */
+  missingDetails: string[];
+}
+
+/** These answer a question that names a leaf and no detail. */
+const DEFAULT_FIELD_NAMES: Record<LeafKind, string[]> = {
+  event: ['start', 'venue'],
+  trip: ['departAt', 'flightNumber'],
+  note: [],
+  place: ['address', 'openingStatus', 'phoneNumber'],
+  product: ['lastPrice', 'price'],
+  parcel: ['expectedDate', 'carrier', 'trackingNumber'],
+  recipe: ['ingredients'],
+  article: ['minutes', 'url'],
+  code: ['codeText', 'networkName', 'expiresAt'],
+  custom: [],
+};
+
+/** Drops an intent whose word only names the leaf, as "gate" does in "Golden Gate Bakery". */
+function selectIntents(leaf: Leaf, { intents }: Question): Intent[] {
+  const specificIntents = intents.filter(
+    (intent) =>
+      !intent.isGeneric && (hasIntentField(leaf, intent) || !intent.pattern.test(leaf.title)),
+  );
+  return specificIntents.length > 0
+    ? specificIntents
+    : intents.filter(({ isGeneric }) => isGeneric);
+}
+
+function selectExcerpt(leaf: Leaf, { keywords }: Question, textIntents: Intent[]): string | null {
+  const nameKeywords = findNameKeywords(leaf, keywords);
+  const textKeywords = keywords.filter((keyword) => !nameKeywords.includes(keyword));
+  const patterns = textIntents.map((intent) => intent.linePattern ?? intent.pattern);
+  const excerpt = findExcerpt(leaf, textKeywords, patterns);
+  // A note has no other fields, so the line that names it is the closest answer.
+  return excerpt ?? ('text' in leaf.fields ? findExcerpt(leaf, keywords, []) : null);
+}
+
+/** Every value comes from a field or a line of `leaf`. */
+export function describeLeaf(leaf: Leaf, question: Question, time: TimeContext): LeafDescription {
+  const intents = selectIntents(leaf, question);
+  // An empty field is not looked up in the text, where another leg's value could match.
+  const textIntents = intents.filter((intent) => !hasIntentField(leaf, intent));
+  const excerpt = selectExcerpt(leaf, question, textIntents);
+  const isOverview = intents.length === 0 && (excerpt === null || question.topic !== null);
+  const fieldNames = isOverview
+    ? DEFAULT_FIELD_NAMES[leaf.kind]
+    : intents.flatMap((intent) => intent.fieldNames);
+  const facts = listAnswerFacts(leaf, fieldNames, time);
+  const missingIntents = intents.filter((intent) =>
+    textIntents.includes(intent)
+      ? excerpt === null
+      : !facts.some(({ fieldName }) => intent.fieldNames.includes(fieldName)),
+  );
+  return { facts, excerpt, missingDetails: missingIntents.map(({ detailName }) => detailName) };
+}

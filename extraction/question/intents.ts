@@ -1,0 +1,142 @@
+import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
+import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+
+/** A detail that a question can ask for. */
+export interface Intent {
+  /** Matches the words that ask for it. */
+  pattern: RegExp;
+  /** The fields that answer it, in whichever kinds have them. */
+  fieldNames: string[];
+  /** Completes "This leaf doesn't have". */
+  detailName: string;
+  /** For a kind without those fields, matches the line of text that answers. Default: `pattern`. */
+  linePattern?: RegExp;
+  /** Gives way to any other intent, as "when" does in "when do I land". */
+  isGeneric?: boolean;
+}
+
+const TIME_LINE = /\d:\d\d|\d ?[ap]m\b|\d\/\d|\b(?:mon|tues|wednes|thurs|fri|satur|sun)day\b/;
+const DATE_LINE = composePattern`${TIME_LINE}|\d(?:st|nd|rd|th)? ${MONTH_NAME}\b|\b${MONTH_NAME} \d`;
+const PRICE_LINE = /[$£€¥₹] ?\d|\d ?(?:€|(?:usd|gbp|eur|kr)\b)|\bfree (?:entry|admission)\b/i;
+const ADDRESS_LINE = /\b(?:address|location)\b|\d .{1,30} (?:st|street|rd|road|ave|avenue|lane)\b/i;
+
+/** Each intent sees only the words that the intents before it have not matched. */
+export const INTENTS: readonly Intent[] = [
+  {
+    pattern: createWordPattern(`
+      (booking|confirmation|reservation|reference) (references?|refs?|numbers?|no|codes?),
+      references?, refs?, confirmation, pnr, record locator`),
+    fieldNames: ['bookingReference'],
+    detailName: 'a booking reference',
+  },
+  {
+    pattern: createWordPattern('flight (numbers?|no)'),
+    fieldNames: ['flightNumber'],
+    detailName: 'a flight number',
+  },
+  {
+    pattern: createWordPattern('seats?( numbers?)?, sit, sitting'),
+    fieldNames: ['seat'],
+    detailName: 'a seat',
+  },
+  {
+    pattern: createWordPattern('(boarding |departure )?gates?( number)?'),
+    fieldNames: ['gate'],
+    detailName: 'a gate',
+  },
+  {
+    pattern: createWordPattern('platforms?( number)?'),
+    fieldNames: ['gate'],
+    detailName: 'a platform',
+  },
+  { pattern: createWordPattern('terminals?'), fieldNames: ['terminal'], detailName: 'a terminal' },
+  {
+    pattern: createWordPattern('boarding(?! pass), boards?'),
+    fieldNames: ['boardingAt'],
+    detailName: 'a boarding time',
+  },
+  {
+    pattern: createWordPattern('check(ing)? ?out'),
+    fieldNames: ['arriveAt'],
+    detailName: 'a check-out date',
+  },
+  {
+    pattern: createWordPattern('arriv(e|es|ed|ing|al), land(s|ed|ing)?, get (here|there|in), eta'),
+    fieldNames: ['arriveAt', 'expectedDate'],
+    detailName: 'an arrival time',
+  },
+  {
+    pattern: createWordPattern('track(ing)?( numbers?| no| codes?| id)?'),
+    fieldNames: ['trackingNumber'],
+    detailName: 'a tracking number',
+  },
+  {
+    pattern: createWordPattern('carrier, courier, who( is)? delivering'),
+    fieldNames: ['carrier'],
+    detailName: 'a carrier',
+  },
+  {
+    pattern: createWordPattern('expir(e|es|ed|ing|y|ation), valid, runs? out'),
+    fieldNames: ['expiresAt'],
+    detailName: 'an expiry date',
+  },
+  {
+    pattern: createWordPattern('ends?, ending, finish(es)?'),
+    fieldNames: ['end', 'arriveAt', 'expiresAt'],
+    detailName: 'an end time',
+  },
+  {
+    pattern: createWordPattern('how much, prices?, costs?'),
+    fieldNames: ['lastPrice', 'price'],
+    detailName: 'a price',
+    linePattern: PRICE_LINE,
+  },
+  {
+    pattern: createWordPattern('how long, how many (nights|hours|minutes), duration'),
+    fieldNames: ['duration', 'minutes'],
+    detailName: 'a duration',
+    linePattern: /\d ?(?:h|hrs?|hours?|mins?|minutes)\b/i,
+    isGeneric: true,
+  },
+  {
+    pattern: createWordPattern('opens?, opening, clos(e|es|ed|ing), shuts?, hours'),
+    fieldNames: ['openingStatus', 'hours'],
+    detailName: 'opening hours',
+  },
+  {
+    pattern: createWordPattern('(tele)?phone (numbers?|no), (tele)?phone$'),
+    fieldNames: ['phoneNumber'],
+    detailName: 'a phone number',
+    linePattern: /\d[\d ()-]{7,}\d/,
+  },
+  {
+    pattern: createWordPattern('ingredients?, what (do|will) (i|we) need, what goes in(to)?'),
+    fieldNames: ['ingredients'],
+    detailName: 'any ingredients',
+  },
+  {
+    pattern: createWordPattern('steps, method, how (do (i|you|we)|to) (make|cook|bake)'),
+    fieldNames: ['steps'],
+    detailName: 'any steps',
+  },
+  {
+    pattern: createWordPattern('links?, url, website'),
+    fieldNames: ['storeUrl', 'url', 'trackingUrl'],
+    detailName: 'a link',
+    linePattern: /https?:|\bwww\./i,
+  },
+  {
+    pattern: createWordPattern('when, times?, dates?, (what|which) day'),
+    fieldNames: ['start', 'departAt', 'expectedDate', 'expiresAt'],
+    detailName: 'a date',
+    linePattern: DATE_LINE,
+    isGeneric: true,
+  },
+  {
+    pattern: createWordPattern('where, address, location, venue, (what|which) (airport|station)'),
+    fieldNames: ['venue', 'address', 'route', 'expectedDate', 'carrier', 'storeUrl'],
+    detailName: 'a location',
+    linePattern: ADDRESS_LINE,
+    isGeneric: true,
+  },
+];

@@ -1,0 +1,92 @@
+import type { TimeContext } from '@/domain/date-value';
+import { splitWords } from '@/domain/words';
+import { createGlobalPattern, createWordPattern } from '@/extraction/parsers/pattern';
+import { findDateRange, type DateRange } from '@/extraction/question/date-range';
+import { INTENTS, type Intent } from '@/extraction/question/intents';
+import { extractKeywords, type Keyword } from '@/extraction/question/keywords';
+import { TOPICS, type Topic } from '@/extraction/question/topics';
+
+const MAX_QUESTION_LENGTH = 200;
+
+/** One reading of a question. */
+export interface Question {
+  /** The words in lower case, separated by spaces. */
+  text: string;
+  intents: Intent[];
+  topic: Topic | null;
+  range: DateRange | null;
+  /** A leaf must contain all of them. */
+  keywords: Keyword[];
+  /** True when only a leaf's title may supply the keywords. */
+  isTitleOnly: boolean;
+  order: 'next' | 'previous' | null;
+  isPlural: boolean;
+}
+
+const CONTRACTION = /['’‘`´ʼ](?:s|m|re|ve|ll|d)\b|(?<=\b(?:what|when|where|who|how))s\b/g;
+/** Each is replaced by words that the tables know. */
+const PARAPHRASES: [pattern: RegExp, replacement: string][] = [
+  [/\s+/g, ' '],
+  [CONTRACTION, ''],
+  [/\b(?:wknd|wkend|week[ -]end)\b/g, 'weekend'],
+  [/\b(?:am i|are we) (?:free|busy)\b/, 'what is on'],
+];
+const NEXT = createWordPattern(
+  'next, upcoming, coming up, soon, plans, planned, schedule, agenda, ^what( is)? (on|happening)$',
+);
+const PREVIOUS = createWordPattern('last, previous, (when|where) (was|were|did)');
+const PLURAL = createWordPattern(`
+  flights, trains, hotels, trips, parcels, packages, orders, deliveries, codes, discounts, coupons,
+  vouchers, recipes, articles, products, places, restaurants, events, plans, planned, wish ?list,
+  schedule, agenda, cookbook, reading (pile|list), all, upcoming, coming up, soon, (on|happening|cook|read)$`);
+
+function removeMatches(text: string, pattern: RegExp): string {
+  return text.replace(createGlobalPattern(pattern), ' ');
+}
+
+function normalizeWords(text: string): string {
+  return splitWords(text).join(' ');
+}
+
+function findIntents(text: string): { intents: Intent[]; remainingText: string } {
+  const intents: Intent[] = [];
+  let remainingText = text;
+  for (const intent of INTENTS) {
+    if (!intent.pattern.test(remainingText)) continue;
+    intents.push(intent);
+    remainingText = removeMatches(remainingText, intent.pattern);
+  }
+  return { intents, remainingText };
+}
+
+function createReading(text: string, range: DateRange | null): Question {
+  const { intents, remainingText } = findIntents(text);
+  const topic = TOPICS.find(({ pattern }) => pattern.test(text)) ?? null;
+  const previousOrder = PREVIOUS.test(text) ? 'previous' : null;
+  return {
+    text,
+    intents,
+    topic,
+    range,
+    keywords: extractKeywords(topic ? removeMatches(remainingText, topic.pattern) : remainingText),
+    isTitleOnly: false,
+    order: NEXT.test(text) ? 'next' : previousOrder,
+    isPlural: PLURAL.test(text),
+  };
+}
+
+/** Returns the readings to try in order. The later ones treat recognised words as plain keywords. */
+export function parseQuestion(input: string, time: TimeContext): Question[] {
+  const lowerCaseInput = input.slice(0, MAX_QUESTION_LENGTH).toLowerCase();
+  const text = PARAPHRASES.reduce((result, rule) => result.replace(...rule), lowerCaseInput);
+  const range = findDateRange(text, time);
+  const reading = createReading(
+    normalizeWords(range ? text.replace(range.text, ' ') : text),
+    range,
+  );
+  // "gate code" can be a note, and "Sunday roast" a recipe.
+  const literalReading = { ...reading, topic: null, keywords: extractKeywords(reading.text) };
+  const titleReading = range && { ...createReading(normalizeWords(text), null), isTitleOnly: true };
+  const alternatives = [literalReading, titleReading].filter((alternative) => alternative !== null);
+  return [reading, ...alternatives.filter(({ keywords }) => keywords.length > 0)];
+}

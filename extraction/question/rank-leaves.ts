@@ -1,0 +1,100 @@
+import type { TimeContext } from '@/domain/date-value';
+import type { Leaf } from '@/domain/leaf';
+import { getLeafPeriod } from '@/domain/leaf-period';
+import { countPeriodDays } from '@/domain/leaf-status';
+import { getFieldsText } from '@/domain/leaf-text';
+import { getLeafState } from '@/domain/lifecycle';
+import { hasIntentField } from '@/extraction/question/answer-facts';
+import type { DateRange } from '@/extraction/question/date-range';
+import { findKeywords, type Keyword } from '@/extraction/question/keywords';
+import type { Question } from '@/extraction/question/parse-question';
+
+type RouteSide = 'origin' | 'destination';
+
+const SIDES_BY_PREPOSITION = new Map<string, RouteSide>([
+  ['from', 'origin'],
+  ['leave', 'origin'],
+  ['to', 'destination'],
+  ['in', 'destination'],
+  ['into', 'destination'],
+]);
+
+/** Returns the keywords that name the leaf, as opposed to occurring somewhere in its text. */
+export function findNameKeywords(leaf: Leaf, keywords: Keyword[]): Keyword[] {
+  const hasProseFields = 'text' in leaf.fields || leaf.kind === 'recipe';
+  return findKeywords(
+    hasProseFields ? leaf.title : `${leaf.title} ${getFieldsText(leaf)}`,
+    keywords,
+  );
+}
+
+function isInRange(leaf: Leaf, { startDate, endDate }: DateRange): boolean {
+  const period = getLeafPeriod(leaf);
+  // A plan that the user archived before its start is off.
+  const isCancelled = leaf.dueAt !== null && (leaf.manuallyArchivedAt ?? Infinity) < leaf.dueAt;
+  if (period === null || isCancelled) return false;
+  const lastDay = period.end !== null && countPeriodDays(period) > 1 ? period.end : period.start;
+  return period.start.date <= endDate && lastDay.date >= startDate;
+}
+
+function findRouteKeywords(leaf: Leaf, keywords: Keyword[]): Record<RouteSide, Keyword[]> {
+  if (leaf.kind !== 'trip') return { origin: [], destination: [] };
+  const { originName, originCode, destinationName, destinationCode } = leaf.fields;
+  return {
+    origin: findKeywords([originName, originCode].join(' '), keywords),
+    destination: findKeywords([destinationName, destinationCode].join(' '), keywords),
+  };
+}
+
+function getRequestedSide({ text }: Question, [word]: Keyword): RouteSide | undefined {
+  const words = text.split(' ');
+  return SIDES_BY_PREPOSITION.get(words[words.indexOf(word) - 1]);
+}
+
+/** Legs share the text of their confirmation, so only the route tells which one is "to London". */
+function filterByRoute(leaves: Leaf[], question: Question): Leaf[] {
+  const keywords = question.keywords.filter((keyword) => getRequestedSide(question, keyword));
+  const routes = leaves.map((leaf) => findRouteKeywords(leaf, keywords));
+  const locations = [
+    ...new Set(routes.flatMap((route) => [...route.origin, ...route.destination])),
+  ];
+  return leaves.filter(
+    (leaf, index) =>
+      leaf.kind !== 'trip' ||
+      locations.every((keyword) =>
+        routes[index][getRequestedSide(question, keyword) ?? 'destination'].includes(keyword),
+      ),
+  );
+}
+
+function isEligible(leaf: Leaf, question: Question): boolean {
+  const { range, keywords, intents } = question;
+  if (range !== null && leaf.kind !== 'place' && !isInRange(leaf, range)) return false;
+  if (keywords.length > 0) return true;
+  // Without keywords or a topic, only the requested details say which leaf is meant.
+  return intents.every((intent) => intent.isGeneric || hasIntentField(leaf, intent));
+}
+
+/** Each criterion outweighs all later ones together. */
+function scoreLeaf(leaf: Leaf, { keywords, intents, order }: Question, now: number): number {
+  const isArchived = getLeafState(leaf, now) === 'archived';
+  const nameKeywordCount = findNameKeywords(leaf, keywords).length;
+  const criteria = [
+    nameKeywordCount === keywords.length,
+    nameKeywordCount > 0,
+    isArchived === (order === 'previous' && leaf.dueAt !== null),
+    intents.some((intent) => !intent.isGeneric && hasIntentField(leaf, intent)),
+    intents.some((intent) => hasIntentField(leaf, intent)),
+    order === 'next' && leaf.dueAt !== null && leaf.dueAt > now,
+  ];
+  return criteria.reduce((score, isMet) => 2 * score + Number(isMet), 0);
+}
+
+/** Returns the leaves that fit `question`, best first. Equal ones keep their order. */
+export function rankLeaves(leaves: Leaf[], question: Question, { now }: TimeContext): Leaf[] {
+  return filterByRoute(leaves, question)
+    .filter((leaf) => isEligible(leaf, question))
+    .map((leaf) => ({ leaf, score: scoreLeaf(leaf, question, now) }))
+    .sort((first, second) => second.score - first.score)
+    .map(({ leaf }) => leaf);
+}

@@ -1,0 +1,41 @@
+import type { LeafFields, LeafKind } from '@/domain/leaf-fields';
+import { createWordPattern } from '@/extraction/parsers/pattern';
+
+/** Words that name a kind of leaf, and that its text need not contain. */
+export interface Topic {
+  pattern: RegExp;
+  kind: LeafKind;
+  subtype?: LeafFields<'trip'>['mode'] | LeafFields<'code'>['codeType'];
+}
+
+function createTopic(kind: LeafKind, words: string, subtype?: Topic['subtype']): Topic {
+  return { pattern: createWordPattern(words), kind, subtype };
+}
+
+/** The first match applies, so "hotel wifi" asks for a code and not for a stay. */
+export const TOPICS: readonly Topic[] = [
+  createTopic('code', 'wi ?fi( network)?( passwords?| codes?| key| name)?', 'wifi'),
+  createTopic('code', 'qr( codes?)?', 'qr'),
+  createTopic('code', '(discount|promo|coupon|voucher)s?( codes?)?', 'discount'),
+  createTopic(
+    'trip',
+    'flights?( booking| tickets?)?, fly, flying, plane, boarding pass, (i|we) land',
+    'flight',
+  ),
+  createTopic('trip', 'trains?( booking| tickets?)?', 'train'),
+  createTopic('trip', '(coach|bus)(es)?( booking| tickets?)?', 'coach'),
+  createTopic('trip', '(ferry|ferries)( booking| tickets?)?', 'ferry'),
+  createTopic(
+    'trip',
+    'hotels?( booking| reservation)?, stay(s|ing)?, check(ing)? ?(in|into|out)',
+    'stay',
+  ),
+  createTopic('trip', 'trips?, journeys?, travel(l?ing)?, (i|we) (arrive|get in|get there|depart)'),
+  createTopic('parcel', 'parcels?, packages?, orders?, shipments?, deliver(y|ies|ed)'),
+  createTopic('code', '(?<!(booking|confirmation|reservation|reference|tracking) )codes?'),
+  createTopic('recipe', 'recipes?, cookbook, (can|should|could) (i|we) cook'),
+  createTopic('article', 'articles?, reading (pile|list), (can i|should i|to) read'),
+  createTopic('product', 'wish ?list, products?'),
+  createTopic('place', 'places?, restaurants?'),
+  createTopic('event', 'events?'),
+];
