@@ -10,7 +10,7 @@ const PHRASE_SEPARATOR =
 const PROPER_NOUN = /^\p{Lu}/u;
 const LETTER = /\p{L}/u;
 
-export interface SearchSuggestion {
+interface SearchSuggestion {
   query: string;
   kind: LeafKind;
 }

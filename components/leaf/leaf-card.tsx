@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { ProTag } from '@/components/ui/pro-tag';
 import { StatusTag } from '@/components/ui/status-tag';
 import { KIND_LABELS } from '@/constants/kind-labels';
-import { LEAF_CORNERS, RADII, SPACING } from '@/constants/theme';
+import { LEAF_CORNERS, RADII, SPACING, type Tone } from '@/constants/theme';
 import { getFreeAccessText } from '@/domain/free-access-text';
 import { getLeafStatusText, getLeafTone } from '@/domain/leaf-status';
 import { getLeafSubtitle } from '@/domain/leaf-subtitle';
@@ -21,9 +21,10 @@ const UNCERTAIN_LABEL = 'Check this';
 
 interface LeafCardProps {
   leaf: LeafSummary;
-  /** These two replace the default wording. */
+  /** These three replace the values derived from the leaf. */
   subtitle?: string;
   status?: string;
+  tone?: Tone;
   /** Rendered beside the pressable area, so a control here is a separate accessibility element. */
   trailing?: ReactNode;
 }
@@ -39,7 +40,7 @@ export const LeafCard = memo(function LeafCard(props: LeafCardProps): ReactNode 
   const { tones } = useTheme();
   const isPro = useSetting('isPro');
   const { tone, subtitle, status, accessText } = useTimeSelector((time) => ({
-    tone: getLeafTone(leaf, time.now),
+    tone: props.tone ?? getLeafTone(leaf, time.now),
     subtitle: props.subtitle ?? getLeafSubtitle(leaf, time),
     status: props.status ?? getLeafStatusText(leaf, time),
     accessText: isPro ? null : getFreeAccessText(leaf, time),
@@ -66,7 +67,7 @@ export const LeafCard = memo(function LeafCard(props: LeafCardProps): ReactNode 
           </AppText>
           <View style={styles.status}>
             <AppText variant="captionStrong" tone={tone}>
-              {status}
+              {preventTimeWrapping(status)}
             </AppText>
             {leaf.isUpgradeRequired && <ProTag />}
             {uncertainLabel && (
