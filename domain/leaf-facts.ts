@@ -7,7 +7,7 @@ import { formatWeeklyHours } from '@/domain/opening-hours';
 import { formatAbsoluteDate } from '@/domain/system/absolute-date';
 
 /** A field that has a value, as text. */
-export interface LeafFact {
+interface LeafFact {
   fieldName: string;
   label: string;
   value: string;
@@ -34,7 +34,7 @@ const FIELD_LABELS: { [Kind in Exclude<LeafKind, 'trip' | 'code'>]: FieldLabels<
   custom: { text: 'Text' },
 };
 
-export function getFieldLabels({ kind, fields }: LeafDetails): Record<string, string> {
+function getFieldLabels({ kind, fields }: LeafDetails): Record<string, string> {
   if (kind === 'trip') return getTripLabels(fields.mode);
   if (kind !== 'code') return FIELD_LABELS[kind];
   return {

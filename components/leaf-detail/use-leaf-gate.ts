@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useAction } from '@/components/feedback/use-action';
 import { usePrivacyCover } from '@/components/ui/privacy-cover';
 import { serializeError } from '@/domain/app-error';
 import { useAppSelector } from '@/hooks/use-app-selector';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import { useLeafView } from '@/hooks/use-leaf-view';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { openLeaf } from '@/workflows/leaves/leaf-commands';
@@ -34,7 +34,7 @@ function useRetainedLeafView(leafId: string): LeafViewResult {
 export function useLeafGate(leafId: string): LeafGateState {
   const result = useRetainedLeafView(leafId);
   const { view } = result;
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const isAppActive = useAppSelector((state) => state.session.appStatus === 'active');
   usePrivacyCover(view?.summary.isSensitive === true && !isAppActive);
 
@@ -52,7 +52,7 @@ export function useLeafGate(leafId: string): LeafGateState {
   });
 
   // The system cancels a prompt that starts before the app is active, as after a notification tap.
-  const canOpen = isFocused && isAppActive && view?.summary.isUpgradeRequired === false;
+  const canOpen = isVisible && view?.summary.isUpgradeRequired === false;
   const openedLeafIdRef = useRef<string | null>(null);
   const handleOpen = useEffectEvent(requestUnlock);
   useEffect(() => {
