@@ -4,7 +4,6 @@ import { createContext, useContext, useRef, type ReactElement, type ReactNode } 
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { BranchEnd, BranchSegment } from '@/components/home/branch-segment';
-import { FreeArchivedLeaves } from '@/components/home/free-archived-leaves';
 import { MascotHeader } from '@/components/home/mascot-header';
 import { LeafCard } from '@/components/leaf/leaf-card';
 import { LeafExitAnimation } from '@/components/leaf/leaf-exit-animation';
@@ -50,9 +49,10 @@ interface BranchListProps {
   leaves: readonly LeafSummary[];
   /** Shown between the mascot and the first section. */
   banners: ReactNode;
+  footer: ReactNode;
 }
 
-export function BranchList({ leaves, banners }: BranchListProps): ReactNode {
+export function BranchList({ leaves, banners, footer }: BranchListProps): ReactNode {
   const listRef = useRef<FlashListRef<SectionRow>>(null);
   useScrollToTop(listRef);
   const rows = useSectionRows(leaves, getHomeSectionTitle);
@@ -75,7 +75,7 @@ export function BranchList({ leaves, banners }: BranchListProps): ReactNode {
         ListFooterComponent={
           <>
             <BranchEnd />
-            <FreeArchivedLeaves style={styles.footer} />
+            <View style={styles.footer}>{footer}</View>
           </>
         }
         maintainVisibleContentPosition={UNANCHORED_SCROLL}

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LeafCard } from '@/components/leaf/leaf-card';
 import { LEAF_CARD_GAP, UNANCHORED_SCROLL } from '@/components/leaf/leaf-list';
@@ -9,7 +9,7 @@ import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import { useListFreeArchivedLeavesQuery } from '@/store/api/archive-api';
 
 /** The "Just fell" row: archived leaves that the free tier can still open. */
-export function FreeArchivedLeaves({ style }: Pick<ViewProps, 'style'>): ReactNode {
+export function FreeArchivedLeaves(): ReactNode {
   const { data: leaves = [] } = useListFreeArchivedLeavesQuery();
   const contentWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SPACING.md;
   if (leaves.length === 0) return null;
@@ -19,7 +19,7 @@ export function FreeArchivedLeaves({ style }: Pick<ViewProps, 'style'>): ReactNo
       ? { width: contentWidth }
       : { width: contentWidth - SPACING.md, paddingEnd: LEAF_CARD_GAP };
   return (
-    <View style={[styles.section, style]}>
+    <View style={styles.section}>
       <SectionHeading title="Just fell" />
       <View style={styles.row}>
         <FlashList

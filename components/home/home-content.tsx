@@ -41,20 +41,25 @@ export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
     );
   }
 
-  const HomeView = isTreeView ? TreeView : BranchList;
+  const weeklyLinks = <WeeklyLinks leaves={leaves} />;
+  const banners = (
+    <>
+      {isPro && <TicketCards leaves={leaves} />}
+      {noticeBanner}
+      {isPro && (isTreeView ? weeklyLinks : <BranchChipRow leaves={leaves} />)}
+    </>
+  );
   return (
     <Screen isFullWidth={isTreeView} header={<HomeHeader hasLeaves />}>
-      <HomeView
-        leaves={leaves}
-        banners={
-          <>
-            {isPro && !isTreeView && <BranchChipRow leaves={leaves} />}
-            {isPro && <TicketCards leaves={leaves} />}
-            {noticeBanner}
-            {isPro && <WeeklyLinks leaves={leaves} />}
-          </>
-        }
-      />
+      {isTreeView ? (
+        <TreeView leaves={leaves} banners={banners} />
+      ) : (
+        <BranchList
+          leaves={leaves}
+          banners={banners}
+          footer={isPro ? weeklyLinks : <FreeArchivedLeaves />}
+        />
+      )}
     </Screen>
   );
 }
