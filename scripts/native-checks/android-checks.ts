@@ -52,6 +52,8 @@ function listIntentData(manifest: AndroidManifest, actionName: string): (string 
 export function registerAndroidChecks(projectDirectory: string): void {
   const manifestPath = path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml');
   const readManifest = (): Promise<AndroidManifest> => readAndroidManifestAsync(manifestPath);
+  const activityPath = AndroidConfig.Paths.getProjectFilePath(projectDirectory, 'MainActivity');
+  const activitySource = readFileSync(activityPath, 'utf8');
 
   test('Android: only the permissions in use are requested', async () => {
     assert.deepEqual(listPermissions(await readManifest(), 'merge'), EXPECTED_PERMISSIONS);
@@ -78,8 +80,20 @@ export function registerAndroidChecks(projectDirectory: string): void {
   });
 
   test('Android: a replayed launch intent is cleared before modules read it', () => {
-    const activityPath = AndroidConfig.Paths.getProjectFilePath(projectDirectory, 'MainActivity');
-    assert.match(readFileSync(activityPath, 'utf8'), /LAUNCHED_FROM_HISTORY.*super\.onCreate/s);
+    assert.match(activitySource, /LAUNCHED_FROM_HISTORY.*super\.onCreate/s);
+  });
+
+  test('Android: Recents stores no screenshot of the app', () => {
+    assert.match(activitySource, /setRecentsScreenshotEnabled\(false\)/);
+  });
+
+  test('Android: R8 accepts the rules of libraries that predate Gradle plugin 9', () => {
+    const properties = readFileSync(
+      path.join(projectDirectory, 'android/gradle.properties'),
+      'utf8',
+    );
+    assert.match(properties, /^android\.r8\.proguardAndroidTxt\.disallowed=false$/m);
+    assert.match(properties, /^android\.r8\.strictFullModeForKeepRules=false$/m);
   });
 
   test('Android: the app accepts one or many shared images and nothing else', async () => {

@@ -72,6 +72,11 @@ export function registerIosChecks(projectDirectory: string): void {
     assert.deepEqual(findCaptures(modes, /<string>(.*?)</g).sort(), ['fetch', 'processing']);
   });
 
+  test('iOS: a launch without a scene starts the JavaScript runtime', () => {
+    const appDelegate = readFile(`${APP_TARGET}/AppDelegate.swift`);
+    assert.match(appDelegate, /let factory = .*initializeReactHost.*return super\.application/s);
+  });
+
   test('iOS: the app opens nableaf links', () => {
     assert.match(infoPlist, /CFBundleURLSchemes<\/key>\s*<array>\s*<string>nableaf</);
   });
