@@ -2,7 +2,7 @@ module.exports = {
   dependencies: {
     // ML Kit reports usage to Google and has no opt-out on iOS, which uses Vision instead.
     '@react-native-ml-kit/text-recognition': { platforms: { ios: null } },
-    // Its Android module is template code that does not implement the spec and fails to compile.
-    'react-native-watch-connectivity': { platforms: { android: null } },
+    // Replaced by modules/watch-session. Its native code does not build.
+    'react-native-watch-connectivity': { platforms: { ios: null, android: null } },
   },
 };

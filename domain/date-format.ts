@@ -32,6 +32,9 @@ const REFERENCE_SUNDAY = '2023-01-01';
 /** 0 is Sunday. */
 export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
+/** Precedes `h12` or `h23` in a locale that overrides its region's default clock. */
+export const HOUR_CYCLE_EXTENSION = '-u-hc-';
+
 const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
 // The value is already local, so it is formatted as UTC and no zone conversion applies.
@@ -39,7 +42,13 @@ function formatLocalTime(localTime: string, style: DateStyle, locale: string): s
   const key = `${locale} ${style}`;
   let formatter = formatterCache.get(key);
   if (formatter === undefined) {
-    formatter = new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' });
+    const [baseLocale, hourCycle] = locale.split(HOUR_CYCLE_EXTENSION);
+    formatter = new Intl.DateTimeFormat(baseLocale, {
+      ...DATE_STYLES[style],
+      // On iOS, Hermes resolves `hour12: true` to h11 in a 24-hour region, and prints "0:30 pm".
+      ...(hourCycle === 'h12' && { hourCycle }),
+      timeZone: 'UTC',
+    });
     formatterCache.set(key, formatter);
   }
   return formatter.format(Date.parse(`${localTime}:00Z`));
@@ -58,6 +67,8 @@ export function formatWeekday(
 }
 
 export function formatTime(time: string, locale: string): string {
+  // On Android, Hermes formats h23 as h24, and prints "24:30".
+  if (locale.endsWith(`${HOUR_CYCLE_EXTENSION}h23`)) return time;
   return formatLocalTime(`2000-01-01T${time}`, 'time', locale);
 }
 

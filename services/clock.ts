@@ -1,11 +1,13 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
+import { HOUR_CYCLE_EXTENSION } from '@/domain/date-format';
 import { MINUTE_MS } from '@/domain/duration';
 
 export interface Clock {
   /** Milliseconds since the Unix epoch. */
   getTime(): number;
   getTimeZone(): string;
+  /** A BCP 47 tag. The device's 24-hour setting is its extension, as in `en-US-u-hc-h23`. */
   getLocale(): string;
   /** Calls `listener` at each minute boundary. Returns a function that removes it. */
   addTickListener(listener: () => void): () => void;
@@ -24,15 +26,20 @@ function addTickListener(listener: () => void): () => void {
   return () => clearTimeout(timer);
 }
 
+function getLocale(): string {
+  // The region setting decides the date order, and on iOS it can differ from the language's.
+  const { languageCode, regionCode, languageTag } = getLocales()[0];
+  const locale = languageCode && regionCode ? `${languageCode}-${regionCode}` : languageTag;
+  const { uses24hourClock } = getCalendars()[0];
+  if (uses24hourClock === null) return locale;
+  return `${locale}${HOUR_CYCLE_EXTENSION}${uses24hourClock ? 'h23' : 'h12'}`;
+}
+
 export function createDeviceClock(): Clock {
   return {
     getTime: () => Date.now(),
     getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
-    getLocale() {
-      // The region setting decides the date order, and on iOS it can differ from the language's.
-      const { languageCode, regionCode, languageTag } = getLocales()[0];
-      return languageCode && regionCode ? `${languageCode}-${regionCode}` : languageTag;
-    },
+    getLocale,
     addTickListener,
   };
 }

@@ -5,7 +5,6 @@ import path from 'node:path';
 import { test } from 'node:test';
 
 const ML_KIT_PACKAGE = '@react-native-ml-kit/text-recognition';
-const WATCH_PACKAGE = 'react-native-watch-connectivity';
 
 /** Runs the command that CocoaPods and Gradle run to find native code. */
 function runAutolinking<Output>(command: string, platform: string): Output {
@@ -46,10 +45,5 @@ export function registerAutolinkingChecks(): void {
   test('ML Kit is linked on Android only', () => {
     assert.equal(isLibraryLinked(ML_KIT_PACKAGE, 'android'), true);
     assert.equal(isLibraryLinked(ML_KIT_PACKAGE, 'ios'), false);
-  });
-
-  test('Watch connectivity is linked on iOS only', () => {
-    assert.equal(isLibraryLinked(WATCH_PACKAGE, 'ios'), true);
-    assert.equal(isLibraryLinked(WATCH_PACKAGE, 'android'), false);
   });
 }

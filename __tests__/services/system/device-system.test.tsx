@@ -5,7 +5,6 @@ import { createDeviceSystem } from '@/services/system/device-system';
 jest.mock('expo-alternate-app-icons', () => ({ supportsAlternateIcons: true }));
 jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-widgets', () => ({}));
-jest.mock('react-native-watch-connectivity', () => ({}));
 
 function listSupportedSurfaces(): string[] {
   return Object.entries(createDeviceSystem()).flatMap(([name, surface]) => (surface ? name : []));
