@@ -1,11 +1,9 @@
-import { formatDate, formatTime } from '@/domain/date-format';
-import { addDays, createDateValue, getWeekday, type TimeContext } from '@/domain/date-value';
+import { formatTime, formatWeekday, WEEKDAYS_FROM_MONDAY } from '@/domain/date-format';
+import { createDateValue, getWeekday, type TimeContext } from '@/domain/date-value';
 import type { OpeningInterval } from '@/domain/leaf-fields';
 
 const MINUTES_PER_DAY = 24 * 60;
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
-const REFERENCE_SUNDAY = '2023-01-01';
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 function getMinuteOfWeek(day: number, time: string): number {
   return day * MINUTES_PER_DAY + Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
@@ -47,10 +45,6 @@ function findClosingTime(hours: OpeningInterval[], minute: number): string | nul
     closingTime = interval.close;
   }
   return null;
-}
-
-function formatWeekday(day: number, locale: string): string {
-  return formatDate(addDays(REFERENCE_SUNDAY, day), 'shortWeekday', locale);
 }
 
 function formatNextOpening(hours: OpeningInterval[], minute: number, locale: string): string {

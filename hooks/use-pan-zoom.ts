@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import {
   usePanGesture,
   usePinchGesture,
@@ -46,6 +47,7 @@ function getMaxOffset(contentLength: number, viewportLength: number): number {
 
 interface Axis {
   offset: SharedValue<number>;
+  initialOffset: number;
   moveBy(distance: number, scale: number): void;
   startDecay(velocity: number, scale: number): void;
   /** Keeps the content at viewport coordinate `focus` still while the scale changes. */
@@ -60,7 +62,8 @@ function useAxis(
   initialScale: number,
   sign = 1,
 ): Axis {
-  const offset = useSharedValue(sign * getMaxOffset(contentLength * initialScale, viewportLength));
+  const initialOffset = sign * getMaxOffset(contentLength * initialScale, viewportLength);
+  const offset = useSharedValue(initialOffset);
 
   function getBounds(scale: number): [number, number] {
     'worklet';
@@ -70,6 +73,7 @@ function useAxis(
 
   return {
     offset,
+    initialOffset,
     moveBy: (distance, scale) => {
       'worklet';
       const [min, max] = getBounds(scale);
@@ -93,7 +97,7 @@ function useAxis(
   };
 }
 
-/** Pinch, pan and double-tap zoom. Remount the caller when either size changes. */
+/** Pinch, pan and double-tap zoom. The view resets when either size changes. */
 export function usePanZoom(content: Size, viewport: Size, options: PanZoomOptions = {}): PanZoom {
   const {
     minScale = 1,
@@ -109,6 +113,21 @@ export function usePanZoom(content: Size, viewport: Size, options: PanZoomOption
     initialScale,
     initialEdge === 'top' ? 1 : -1,
   );
+
+  const sizeKey = [content.width, content.height, viewport.width, viewport.height].join();
+  useLayoutEffect(() => {
+    scale.set(initialScale);
+    xAxis.offset.set(xAxis.initialOffset);
+    yAxis.offset.set(yAxis.initialOffset);
+  }, [
+    sizeKey,
+    scale,
+    initialScale,
+    xAxis.offset,
+    xAxis.initialOffset,
+    yAxis.offset,
+    yAxis.initialOffset,
+  ]);
 
   function focusPoint({ x, y }: Point, nextScale: number): void {
     xAxis.centerCoordinate(x, nextScale);
@@ -140,7 +159,6 @@ export function usePanZoom(content: Size, viewport: Size, options: PanZoomOption
     },
   });
   const doubleTap = useTapGesture({
-    enabled: isDoubleTapEnabled,
     numberOfTaps: 2,
     maxDistance: DOUBLE_TAP_MAX_DISTANCE,
     onActivate: ({ x, y }) =>
@@ -155,7 +173,7 @@ export function usePanZoom(content: Size, viewport: Size, options: PanZoomOption
     ],
   }));
   return {
-    gesture: useSimultaneousGestures(pinch, pan, doubleTap),
+    gesture: useSimultaneousGestures(pinch, pan, ...(isDoubleTapEnabled ? [doubleTap] : [])),
     contentStyle,
     scale,
     focusPoint,

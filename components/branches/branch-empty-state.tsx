@@ -14,7 +14,7 @@ const DEFAULT_TEXT = {
 };
 const CUSTOM_BRANCH_TEXT = {
   title: 'No leaves here yet',
-  message: 'Open a leaf, tap ••• and choose “Move to branch”.',
+  message: 'Choose “Move to branch” in any leaf’s menu to hang it here.',
 };
 const TEXT_BY_BRANCH_ID: Record<string, typeof DEFAULT_TEXT | undefined> = {
   recipe: { title: 'Your cookbook is empty', message: 'Catch a recipe, then cook it hands-free.' },

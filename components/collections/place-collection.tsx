@@ -46,6 +46,7 @@ export function PlaceCollection({ leaves, empty }: CollectionProps): ReactNode {
       <LeafCard
         leaf={leaf}
         status={getOpeningStatusText(fields.hours, time)}
+        tone={isOpenNow(fields.hours, time) ? 'pending' : 'neutral'}
         trailing={pinAction}
       />
     );

@@ -38,8 +38,12 @@ export function TreeBranches({
       {label?.connector && !isDetailed && (
         <View style={[styles.connector, label.connector, { backgroundColor: colors.branch }]} />
       )}
-      {[shape, ...offshoots].map((part) => (
-        <TreeShape key={part.path} shape={part} />
+      <TreeShape shape={shape} />
+      {offshoots.map((offshoot, index) => (
+        <Fragment key={index}>
+          <TreeShape shape={offshoot.shape} />
+          <View style={[styles.offshootTip, offshoot.tip, { backgroundColor: foliage[2] }]} />
+        </Fragment>
       ))}
       <AppPressable
         aria-hidden
@@ -82,6 +86,7 @@ export function TreeBranches({
 
 const styles = StyleSheet.create({
   connector: { position: 'absolute', opacity: 0.45 },
+  offshootTip: { position: 'absolute', borderRadius: '50%' },
   branchTarget: { position: 'absolute' },
   labelSlot: { position: 'absolute', justifyContent: 'center', pointerEvents: 'box-none' },
   left: { alignItems: 'flex-start' },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
+import { TopEdgeFade } from '@/components/tree/top-edge-fade';
 import { TreeBackground } from '@/components/tree/tree-background';
 import { TreeBranches } from '@/components/tree/tree-branches';
 import { TreeControls } from '@/components/tree/tree-controls';
@@ -18,7 +19,6 @@ interface TreeCanvasProps {
   viewport: Size;
 }
 
-/** Remount it when the size of `viewport` or `layout` changes, which resets the camera. */
 export function TreeCanvas({ leaves, layout, viewport }: TreeCanvasProps): ReactNode {
   const { width, height } = layout.metrics;
   const camera = useTreeCamera(layout.metrics, viewport);
@@ -38,6 +38,7 @@ export function TreeCanvas({ leaves, layout, viewport }: TreeCanvasProps): React
             <TreeMascot leaves={leaves} scenery={layout.scenery} />
           </Animated.View>
         </View>
+        {camera.zoomLevel !== 'whole' && <TopEdgeFade />}
         <TreeControls
           isWholeTreeVisible={camera.zoomLevel === 'whole'}
           onZoomIn={zoomToMostUrgentLeaf}

@@ -39,7 +39,7 @@ export function useTreeCamera(metrics: TreeMetrics, viewport: Size): TreeCamera 
   useAnimatedReaction(
     () => getZoomLevel(scale.get(), minScale),
     (level, previousLevel) => {
-      if (previousLevel !== null && level !== previousLevel) scheduleOnRN(setZoomLevel, level);
+      if (level !== (previousLevel ?? zoomLevel)) scheduleOnRN(setZoomLevel, level);
     },
   );
   return {

@@ -4,8 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { MIN_TOUCH_SIZE, SPACING, type ColorName } from '@/constants/theme';
 
-export const TAB_HEADER_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.sm;
-
 interface TabHeaderProps {
   title: string;
   color?: ColorName;
@@ -31,7 +29,7 @@ export function TabHeader({ title, color, trailing }: TabHeaderProps): ReactNode
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: TAB_HEADER_HEIGHT,
+    minHeight: MIN_TOUCH_SIZE + 2 * SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

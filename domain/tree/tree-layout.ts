@@ -4,10 +4,12 @@ import { createBranchSlots, type LabelSlot } from '@/domain/tree/branch-slots';
 import {
   clampValue,
   createTaperedShape,
+  getBoundingFrame,
   getDistance,
   movePoint,
   sampleCurve,
   type Curve,
+  type Frame,
   type Point,
   type Shape,
   type Size,
@@ -33,11 +35,17 @@ export interface LeafNode extends Point {
   rotation: number;
 }
 
-export interface BranchNode {
+interface Offshoot {
+  shape: Shape;
+  /** A dot in the season's foliage colour. */
+  tip: Frame;
+}
+
+interface BranchNode {
   key: string;
   group: BranchGroup;
   shape: Shape;
-  offshoots: Shape[];
+  offshoots: Offshoot[];
   /** Null on the additional slots of a group that has several. */
   label: LabelSlot | null;
   /** The most urgent leaf is first, at the tip. */
@@ -69,11 +77,17 @@ function assignSlots([firstGroup, ...otherGroups]: readonly BranchGroup[]): Slot
   return [...parts, ...otherGroups.map((group) => ({ group, partIndex: 0, leaves: group.leaves }))];
 }
 
-function createOffshoot(start: Point, angle: number, length: number): Shape {
-  const control = movePoint(start, angle, length / 2);
-  // The smaller angle bends the tip upwards.
-  const end = movePoint(control, angle * 0.7, length / 2);
-  return createTaperedShape({ start, control, end }, 4.5, 2.5);
+function createOffshoot(
+  start: Point & { angle: number },
+  rotation: number,
+  length: number,
+): Offshoot {
+  const control = movePoint(start, (start.angle + rotation) / 2, length / 2);
+  const end = movePoint(control, rotation, length / 2);
+  return {
+    shape: createTaperedShape({ start, control, end }, 4, 2),
+    tip: getBoundingFrame([end], 3.5),
+  };
 }
 
 /** Positions as many of `leaves` as fit: one at the tip, then on alternating sides. */
@@ -86,7 +100,7 @@ function createFoliage(
   const minSpacing = Math.max(MIN_LEAF_SPACING, leafSize * 0.42);
   const capacity = Math.min(1 + Math.floor(foliageLength / minSpacing), MAX_LEAVES_PER_SLOT);
   const anchorCount = Math.min(Math.max(leaves.length, MIN_ANCHOR_COUNT), capacity);
-  const spacing = clampValue(foliageLength / anchorCount, minSpacing, leafSize * 0.85);
+  const spacing = clampValue(foliageLength / anchorCount, minSpacing, leafSize);
   const anchors = sampleCurve(curve, spacing, anchorCount).map((point, index) => {
     const side = index === 0 ? 0 : (-1) ** index * Math.sign(curve.end.x - curve.start.x);
     return { point, rotation: point.angle + side * LEAF_ANGLE };
@@ -99,7 +113,7 @@ function createFoliage(
     })),
     offshoots: anchors
       .slice(Math.max(leaves.length, 1))
-      .map(({ point, rotation }) => createOffshoot(point, rotation, leafSize * 0.65)),
+      .map(({ point, rotation }) => createOffshoot(point, rotation, leafSize * 0.75)),
   };
 }
 

@@ -48,7 +48,7 @@ function createTrunk(top: Point, baseY: number, baseWidth: number): Shape {
 
 function createCanopy(metrics: TreeMetrics): Frame {
   const { apexTop, rowsBottom, leafSize, isWide } = metrics;
-  const width = 2 * (getMaxBranchSpan(metrics) * 1.12 + leafSize * 1.2);
+  const width = 2 * (getMaxBranchSpan(metrics) * (isWide ? 1.25 : 1.12) + leafSize * 1.2);
   const top = apexTop + leafSize / 2;
   const bottom = rowsBottom + (isWide ? 70 : 20);
   return { left: (metrics.width - width) / 2, top, width, height: bottom - top };
@@ -71,7 +71,7 @@ export function createTreeScenery(metrics: TreeMetrics, trunkTop: Point): TreeSc
   const trunkWidth = Math.min(46 + 5 * rowCount, 76) * (isWide ? 1.55 : 1);
   const canopy = createCanopy(metrics);
   const groundWidth = (2.2 * width * initialScale) / minScale;
-  const mascotWidth = isWide ? 136 : 112;
+  const mascotWidth = isWide ? 124 : 112;
   const mascotX = centerX + trunkWidth * 0.45 + mascotWidth * 0.6;
   const feetY = groundY - mascotWidth * 0.27;
   const mascotCurve = {

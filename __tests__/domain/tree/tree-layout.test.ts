@@ -1,0 +1,111 @@
+import type { BranchGroup } from '@/domain/branch-groups';
+import { getDistance, type Frame } from '@/domain/tree/geometry';
+import { computeTreeLayout, type LeafNode, type TreeLayout } from '@/domain/tree/tree-layout';
+import { buildSummary } from '@/test/leaf-builders';
+
+const PHONE = { width: 390, height: 595 };
+const TABLET = { width: 1180, height: 571 };
+const VIEWPORTS = [{ width: 320, height: 364 }, PHONE, TABLET, { width: 820, height: 930 }];
+const baseLeaf = buildSummary({ kind: 'note' });
+
+function buildGroups(groupCount: number, leafCount: number): BranchGroup[] {
+  return Array.from({ length: groupCount }, (_group, groupIndex) => ({
+    id: `${groupIndex}`,
+    name: `Branch ${groupIndex}`,
+    kind: null,
+    isCustom: true,
+    leaves: Array.from({ length: leafCount }, (_leaf, index) => ({
+      ...baseLeaf,
+      id: `${groupIndex}.${index}`,
+    })),
+  }));
+}
+
+function listLeafNodes(layout: TreeLayout): LeafNode[] {
+  return layout.branches.flatMap(({ leaves }) => leaves);
+}
+
+function listLabelFrames(layout: TreeLayout): Frame[] {
+  return layout.branches.flatMap(({ label }) => label?.frame ?? []);
+}
+
+function listPairs<Item>(items: Item[]): [Item, Item][] {
+  return items.flatMap((first, index) =>
+    items.slice(index + 1).map((second): [Item, Item] => [first, second]),
+  );
+}
+
+function hasOverlap([first, second]: [Frame, Frame]): boolean {
+  return (
+    first.left < second.left + second.width &&
+    second.left < first.left + first.width &&
+    first.top < second.top + second.height &&
+    second.top < first.top + first.height
+  );
+}
+
+describe.each(VIEWPORTS)('with 1 to 20 branches in a $width x $height viewport', (viewport) => {
+  const layouts = Array.from({ length: 20 }, (_, index) =>
+    computeTreeLayout(buildGroups(index + 1, 30), viewport),
+  );
+
+  it('labels each branch once', () => {
+    expect(layouts.map((layout) => listLabelFrames(layout).length)).toEqual(
+      layouts.map((_, index) => index + 1),
+    );
+  });
+
+  it('keeps the labels and the headline apart', () => {
+    const pairs = layouts.flatMap((layout) =>
+      listPairs([...listLabelFrames(layout), layout.scenery.headline]),
+    );
+    expect(pairs.filter(hasOverlap)).toEqual([]);
+  });
+
+  it('keeps every leaf inside the layout', () => {
+    for (const layout of layouts) {
+      const { width, height, leafSize } = layout.metrics;
+      const margins = listLeafNodes(layout).flatMap(({ x, y }) => [x, y, width - x, height - y]);
+      expect(Math.min(...margins)).toBeGreaterThanOrEqual(leafSize / 2);
+    }
+  });
+
+  it('keeps leaf centres at least half a leaf apart', () => {
+    for (const layout of layouts) {
+      const distances = listPairs(listLeafNodes(layout)).map((pair) => getDistance(...pair));
+      expect(Math.min(...distances)).toBeGreaterThanOrEqual(layout.metrics.leafSize / 2);
+    }
+  });
+
+  it('fits the viewport at the minimum scale', () => {
+    for (const { metrics } of layouts) {
+      expect(Math.round(metrics.width * metrics.minScale)).toBeLessThanOrEqual(viewport.width);
+      expect(Math.round(metrics.height * metrics.minScale)).toBeLessThanOrEqual(viewport.height);
+    }
+  });
+});
+
+describe('computeTreeLayout', () => {
+  it.each([1, 5, 30])('draws all %i leaves of a single branch', (leafCount) => {
+    expect(listLeafNodes(computeTreeLayout(buildGroups(1, leafCount), PHONE))).toHaveLength(
+      leafCount,
+    );
+  });
+
+  it('draws only the first 16 of 500 leaves on a long branch', () => {
+    const groups = buildGroups(9, 500);
+    const drawnLeaves = computeTreeLayout(groups, TABLET).branches[5].leaves.map(
+      ({ leaf }) => leaf,
+    );
+    expect(drawnLeaves).toEqual(groups[5].leaves.slice(0, 16));
+  });
+
+  it('spreads the leaves over most of a tablet', () => {
+    const xValues = listLeafNodes(computeTreeLayout(buildGroups(9, 8), TABLET)).map(({ x }) => x);
+    expect(Math.max(...xValues) - Math.min(...xValues)).toBeGreaterThan(TABLET.width * 0.6);
+  });
+
+  it('starts a tall tree at a readable scale', () => {
+    expect(computeTreeLayout(buildGroups(20, 5), PHONE).metrics.initialScale).toBeGreaterThan(0.75);
+  });
+});
