@@ -9,7 +9,7 @@ import { requirePro } from '@/workflows/leaves/leaf-authorization';
 import { listActiveSummaries, summarizeLeaves } from '@/workflows/leaves/leaf-queries';
 import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
-const MAX_EXAMPLE_COUNT = 7;
+const MAX_EXAMPLE_COUNT = 6;
 
 export type QuestionAnswer = Answer<LeafSummary>;
 

@@ -8,6 +8,7 @@ import { PrimaryButton } from '@/components/ui/primary-button';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
+import { TextButton } from '@/components/ui/text-button';
 import { KIND_COLORS } from '@/constants/theme';
 import { findStaleLeaves } from '@/domain/cleanup';
 import type { LeafSummary } from '@/domain/leaf-summary';
@@ -31,15 +32,15 @@ export function CleanupIntroduction({
   const lastCleanupAt = useSetting('lastCleanupAt');
   const staleCount = findStaleLeaves(activeLeaves, time.now).length;
   const hasStaleLeaves = staleCount > 0;
-  const photoAction = {
-    label: 'Clear out photos',
-    onPress: () => navigation.navigate('PhotoCleanup'),
-  };
-  const footer = (
+  const openPhotoCleanup = (): void => navigation.navigate('PhotoCleanup');
+  const footer = hasStaleLeaves ? (
     <ScreenFooter>
-      <PrimaryButton
-        {...(hasStaleLeaves ? { label: 'Start tidying', onPress: onStart } : photoAction)}
-      />
+      <PrimaryButton label="Start tidying" onPress={onStart} />
+      <TextButton label="Skip to photos" onPress={openPhotoCleanup} />
+    </ScreenFooter>
+  ) : (
+    <ScreenFooter>
+      <PrimaryButton label="Clear out photos" onPress={openPhotoCleanup} />
     </ScreenFooter>
   );
 
@@ -66,19 +67,17 @@ export function CleanupIntroduction({
       >
         {hasStaleLeaves && (
           <SettingsRow
-            label="Stale leaves"
+            label="First, stale leaves"
             description="No date, and unopened for two weeks"
             icon={BroomIcon}
             iconColor={KIND_COLORS.place}
-            onPress={onStart}
           />
         )}
         <SettingsRow
-          label="Caught screenshots"
-          description="Delete the originals from your photos"
+          label={hasStaleLeaves ? 'Then, your photos' : 'You can still tidy your photos'}
+          description="Delete screenshots that are now leaves"
           icon={GalleryIcon}
           iconColor={KIND_COLORS.trip}
-          onPress={photoAction.onPress}
         />
       </SettingsGroup>
     </CleanupPage>

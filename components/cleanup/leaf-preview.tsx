@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ScreenshotImage } from '@/components/import/screenshot-image';
 import { AppText } from '@/components/ui/app-text';
-import { RADII, SPACING } from '@/constants/theme';
+import { getKindTint, RADII, SPACING } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaf-summary';
 import { useLeafView } from '@/hooks/use-leaf-view';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
@@ -15,7 +15,7 @@ export function LeafPreview({ leaf }: { leaf: LeafSummary }): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, !leaf.isSensitive && { backgroundColor: getKindTint(leaf.kind) }]}>
       {leaf.isSensitive ? (
         <>
           <EyeClosedIcon size={32} color={colors.textSecondary} />
@@ -24,7 +24,9 @@ export function LeafPreview({ leaf }: { leaf: LeafSummary }): ReactNode {
           </AppText>
         </>
       ) : (
-        view?.access === 'granted' && <ScreenshotImage imagePath={view.leaf.imagePath} />
+        <View style={styles.screenshot}>
+          {view?.access === 'granted' && <ScreenshotImage imagePath={view.leaf.imagePath} />}
+        </View>
       )}
     </View>
   );
@@ -39,8 +41,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.sm,
     overflow: 'hidden',
     borderRadius: RADII.lg,
-    borderWidth: 1,
-    borderColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  screenshot: {
+    flex: 1,
+    width: '68%',
+    marginTop: SPACING.md,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADII.md,
+    borderTopRightRadius: RADII.md,
+    backgroundColor: colors.background,
   },
 }));

@@ -39,20 +39,7 @@ export function PriceWatchPanel({ leaf }: { leaf: LeafOfKind<'product'> }): Reac
     price !== null && lastPrice !== null && price.minorUnits !== lastPrice.minorUnits;
   return (
     <>
-      {check !== null && <PriceCheckNotice check={check} />}
       <SettingsGroup>
-        <SettingsRow
-          label="Check price"
-          description={
-            hasPriceChanged ? `${formatMoney(price, locale)} when you caught it` : undefined
-          }
-          icon={RefreshIcon}
-          iconColor={KIND_COLORS.product}
-          hasProTag={!isPro}
-          isLoading={isChecking}
-          trailing={null}
-          onPress={startCheck}
-        />
         <SwitchRow
           label="Watch price"
           description="Looks for a drop each time you open the store page"
@@ -62,7 +49,22 @@ export function PriceWatchPanel({ leaf }: { leaf: LeafOfKind<'product'> }): Reac
           value={isPro && isPriceWatched}
           onValueChange={changeWatched}
         />
+        <SettingsRow
+          label="Check price"
+          description={
+            hasPriceChanged
+              ? `${formatMoney(price, locale)} when you caught it`
+              : 'Reads it from the store page now'
+          }
+          icon={RefreshIcon}
+          iconColor={KIND_COLORS.product}
+          hasProTag={!isPro}
+          isLoading={isChecking}
+          trailing={null}
+          onPress={startCheck}
+        />
       </SettingsGroup>
+      {check !== null && <PriceCheckNotice check={check} />}
     </>
   );
 }

@@ -29,7 +29,7 @@ export function AnswerView({ question, onExampleSelect }: AnswerViewProps): Reac
         <MascotHeading
           pose="sleeping"
           title="No leaves match"
-          message="Try another day, or a name from the screenshot. Private leaves are never searched."
+          message="Try another day or other words. Private leaves are never searched."
         />
         <ExampleQuestions onSelect={onExampleSelect} />
       </>

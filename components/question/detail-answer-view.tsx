@@ -21,13 +21,14 @@ function AnswerValue({
   value: string;
   isFirst: boolean;
 }): ReactNode {
+  const isShort = value.length <= MAX_HEADLINE_LENGTH && (isFirst || !value.includes('\n'));
   const shortVariant = isFirst ? 'title' : 'bodyStrong';
   return (
     <View accessible>
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
-      <AppText selectable variant={value.length <= MAX_HEADLINE_LENGTH ? shortVariant : 'body'}>
+      <AppText selectable variant={isShort ? shortVariant : 'body'}>
         {value}
       </AppText>
     </View>

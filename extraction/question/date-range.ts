@@ -1,6 +1,7 @@
 import { addDays, createDateValue, type TimeContext } from '@/domain/date-value';
 import { DAYS_PER_WEEK, getCurrentWeek } from '@/domain/week';
 import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
+import { parseNumber } from '@/extraction/parsers/dates/number-words';
 import { parseDates } from '@/extraction/parsers/dates/parse-dates';
 import { composePattern } from '@/extraction/parsers/pattern';
 
@@ -14,6 +15,9 @@ export interface DateRange {
 
 const NAMED_PERIOD = /\b(?:(this|next|last|the)(?: coming)? (weekend|week|month)|weekend)\b/;
 const NAMED_MONTH = composePattern`\b(?:in|during|for|this) (${MONTH_NAME}(?: \d{4})?)\b(?! \d)`;
+const UPCOMING_PERIOD = /\bnext (\d\d?|two|three|four|few|couple(?: of)?) (day|week)s\b/;
+/** What "few" and "couple" count as. */
+const VAGUE_COUNT = 3;
 const PERIOD_OFFSETS: Record<string, number | undefined> = { last: -1, next: 1 };
 const DAYS_FROM_MONDAY_TO_SATURDAY = 5;
 
@@ -52,7 +56,22 @@ function findNamedPeriod(text: string, time: TimeContext): DateRange | null {
   return { startDate, endDate: addDays(monday, DAYS_PER_WEEK - 1), text: matchedText };
 }
 
+function findUpcomingPeriod(text: string, time: TimeContext): DateRange | null {
+  const match = UPCOMING_PERIOD.exec(text);
+  if (match === null) return null;
+  const [matchedText, countText, unit] = match;
+  const count = /few|couple/.test(countText) ? VAGUE_COUNT : parseNumber(countText);
+  const startDate = createDateValue(time.now, time.timeZone).date;
+  const endDate = addDays(startDate, unit === 'week' ? count * DAYS_PER_WEEK : count);
+  return { startDate, endDate, text: matchedText };
+}
+
 /** Finds "in April", "on Friday" or "this weekend" in lower-case `text`. */
 export function findDateRange(text: string, time: TimeContext): DateRange | null {
-  return findNamedMonth(text, time) ?? findParsedDays(text, time) ?? findNamedPeriod(text, time);
+  return (
+    findNamedMonth(text, time) ??
+    findUpcomingPeriod(text, time) ??
+    findParsedDays(text, time) ??
+    findNamedPeriod(text, time)
+  );
 }

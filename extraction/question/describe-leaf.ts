@@ -45,9 +45,7 @@ function selectExcerpt(leaf: Leaf, { keywords }: Question, textIntents: Intent[]
   const nameKeywords = findNameKeywords(leaf, keywords);
   const textKeywords = keywords.filter((keyword) => !nameKeywords.includes(keyword));
   const patterns = textIntents.map((intent) => intent.linePattern ?? intent.pattern);
-  const excerpt = findExcerpt(leaf, textKeywords, patterns);
-  // A note has no other fields, so the line that names it is the closest answer.
-  return excerpt ?? ('text' in leaf.fields ? findExcerpt(leaf, keywords, []) : null);
+  return findExcerpt(leaf, textKeywords, patterns);
 }
 
 /** Every value comes from a field or a line of `leaf`. */
@@ -56,6 +54,10 @@ export function describeLeaf(leaf: Leaf, question: Question, time: TimeContext):
   // An empty field is not looked up in the text, where another leg's value could match.
   const textIntents = intents.filter((intent) => !hasIntentField(leaf, intent));
   const excerpt = selectExcerpt(leaf, question, textIntents);
+  if (excerpt === null && 'text' in leaf.fields && intents.every(({ isGeneric }) => isGeneric)) {
+    // No pattern knows every way in which a note can say where or when.
+    return { facts: [], excerpt: findExcerpt(leaf, question.keywords, []), missingDetails: [] };
+  }
   const isOverview = intents.length === 0 && (excerpt === null || question.topic !== null);
   const fieldNames = isOverview
     ? DEFAULT_FIELD_NAMES[leaf.kind]

@@ -104,7 +104,9 @@ export const INTENTS: readonly Intent[] = [
     detailName: 'opening hours',
   },
   {
-    pattern: createWordPattern('(tele)?phone (numbers?|no), (tele)?phone$'),
+    pattern: createWordPattern(
+      '(tele)?phone (numbers?|no), (tele)?phone$, ^(how do i )?(call|ring)',
+    ),
     fieldNames: ['phoneNumber'],
     detailName: 'a phone number',
     linePattern: /\d[\d ()-]{7,}\d/,
@@ -124,6 +126,13 @@ export const INTENTS: readonly Intent[] = [
     fieldNames: ['storeUrl', 'url', 'trackingUrl'],
     detailName: 'a link',
     linePattern: /https?:|\bwww\./i,
+  },
+  {
+    pattern: createWordPattern('number'),
+    fieldNames: ['phoneNumber'],
+    detailName: 'that number',
+    linePattern: /(?:#|\b(?:no|number)\b)\W{0,3}[a-z-]{0,6}\d/i,
+    isGeneric: true,
   },
   {
     pattern: createWordPattern('when, times?, dates?, (what|which) day'),

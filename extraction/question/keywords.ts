@@ -12,16 +12,19 @@ const STOP_WORDS = createWordSet(`
   what when where which who why how much many long time times date dates day
   i me my mine we us our you your it its they them their there here this that these those one
   a an the any some all anything anywhere something everything thing things stuff else
-  am is are was were be been do does did doing have has had got get gets getting
+  am is are was were be been do does did doing have has had having got get gets getting
   will would can could should shall need needs supposed
   to of for in into on at from by with about and or as up out off until till if so
   r u ur im ive pls plz hey hi thanks
   please tell show find give list remind know say says said again still exactly now right currently
   next last previous upcoming coming come comes soon due happening happen
-  planned plans booked booking reservation appointment schedule scheduled agenda calendar diary
+  planned plans booked schedule scheduled agenda calendar diary
   go goes going start starts starting begin begins leave leaves leaving depart departs departing departure
-  take takes use make saved save caught leaf screenshot screenshots details info name called number
+  buy bought take takes use make saved save caught leaf screenshot screenshots details info name called number
   price prices cost costs address location venue open opens close closes`);
+
+/** A leaf titled "Dentist" answers "dentist appointment", so these count only on their own. */
+const GENERIC_NOUNS = createWordSet('appointment appointments booking reservation ticket tickets');
 
 /** Each gives a possible base form. A form that is no word matches nothing, so it is harmless. */
 const BASE_FORM_RULES: [suffix: RegExp, replacement: string][] = [
@@ -51,7 +54,9 @@ export function extractKeywords(text: string): Keyword[] {
   const words = splitWords(text).filter(
     (word) => !STOP_WORDS.has(word) && /[\p{L}\p{N}]/u.test(word),
   );
-  return [...new Set(words)].slice(0, MAX_KEYWORD_COUNT).map(createKeyword);
+  const specificWords = words.filter((word) => !GENERIC_NOUNS.has(word));
+  const uniqueWords = [...new Set(specificWords.length > 0 ? specificWords : words)];
+  return uniqueWords.slice(0, MAX_KEYWORD_COUNT).map(createKeyword);
 }
 
 /** Returns the `keywords` that `text` contains as whole words. */

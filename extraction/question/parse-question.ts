@@ -1,4 +1,5 @@
 import type { TimeContext } from '@/domain/date-value';
+import type { LeafKind } from '@/domain/leaf-fields';
 import { splitWords } from '@/domain/words';
 import { createGlobalPattern, createWordPattern } from '@/extraction/parsers/pattern';
 import { findDateRange, type DateRange } from '@/extraction/question/date-range';
@@ -7,6 +8,7 @@ import { extractKeywords, type Keyword } from '@/extraction/question/keywords';
 import { TOPICS, type Topic } from '@/extraction/question/topics';
 
 const MAX_QUESTION_LENGTH = 200;
+const UNDATED_KINDS: readonly LeafKind[] = ['recipe', 'article', 'product'];
 
 /** One reading of a question. */
 export interface Question {
@@ -30,6 +32,7 @@ const PARAPHRASES: [pattern: RegExp, replacement: string][] = [
   [CONTRACTION, ''],
   [/\b(?:wknd|wkend|week[ -]end)\b/g, 'weekend'],
   [/\b(?:am i|are we) (?:free|busy)\b/, 'what is on'],
+  [/\bhow (?:long|many (?:hours|days|weeks)) (?:is it )?(?:until|till?|before)\b/, 'when'],
 ];
 const NEXT = createWordPattern(
   'next, upcoming, coming up, soon, plans, planned, schedule, agenda, ^what( is)? (on|happening)$',
@@ -67,7 +70,8 @@ function createReading(text: string, range: DateRange | null): Question {
     text,
     intents,
     topic,
-    range,
+    // "What can I cook tonight" asks for recipes, which have no date.
+    range: topic !== null && UNDATED_KINDS.includes(topic.kind) ? null : range,
     keywords: extractKeywords(topic ? removeMatches(remainingText, topic.pattern) : remainingText),
     isTitleOnly: false,
     order: NEXT.test(text) ? 'next' : previousOrder,

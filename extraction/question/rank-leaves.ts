@@ -33,7 +33,9 @@ function isInRange(leaf: Leaf, { startDate, endDate }: DateRange): boolean {
   // A plan that the user archived before its start is off.
   const isCancelled = leaf.dueAt !== null && (leaf.manuallyArchivedAt ?? Infinity) < leaf.dueAt;
   if (period === null || isCancelled) return false;
-  const lastDay = period.end !== null && countPeriodDays(period) > 1 ? period.end : period.start;
+  // An evening event that ends after midnight is not on the next day. An overnight flight is.
+  const isMultiDay = leaf.kind === 'trip' || countPeriodDays(period) > 1;
+  const lastDay = isMultiDay ? (period.end ?? period.start) : period.start;
   return period.start.date <= endDate && lastDay.date >= startDate;
 }
 

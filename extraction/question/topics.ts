@@ -36,6 +36,6 @@ export const TOPICS: readonly Topic[] = [
   createTopic('recipe', 'recipes?, cookbook, (can|should|could) (i|we) cook'),
   createTopic('article', 'articles?, reading (pile|list), (can i|should i|to) read'),
   createTopic('product', 'wish ?list, products?'),
-  createTopic('place', 'places?, restaurants?'),
+  createTopic('place', 'places?, restaurants?, (can|should|could) (i|we) eat'),
   createTopic('event', 'events?'),
 ];

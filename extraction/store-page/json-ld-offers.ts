@@ -50,8 +50,7 @@ function parseScript(script: string): unknown {
   }
 }
 
-/** Returns the prices of the first product in `scripts` that has any. Invalid JSON is skipped. */
-export function listJsonLdPrices(scripts: string[]): RawPrice[] {
-  const products = scripts.flatMap((script) => listProducts(parseScript(script)));
-  return products.map(listProductPrices).find((prices) => prices.length > 0) ?? [];
+/** Returns the prices of the products in `script`, or none when it is not valid JSON. */
+export function listJsonLdPrices(script: string): RawPrice[] {
+  return listProducts(parseScript(script)).flatMap(listProductPrices);
 }

@@ -7,36 +7,18 @@ import { listJsonLdPrices, type RawPrice } from '@/extraction/store-page/json-ld
 /** "1.299" is left to `parseAmount`, because stores also use the point to group thousands. */
 const DECIMAL_NUMBER = /^\d+(?:\.(?:\d{1,2}|\d{4,}))?$/;
 const FORMATTED_NUMBER = /\d(?:[\d '’.,]*\d)?/;
+/** In order of precedence. */
+const PRICE_PROPERTIES: [amountName: string, currencyName: string][] = [
+  ['product:sale_price:amount', 'product:sale_price:currency'],
+  ['product:price:amount', 'product:price:currency'],
+  ['og:price:amount', 'og:price:currency'],
+  ['price', 'priceCurrency'],
+];
 
 interface StructuredData {
-  jsonLdScripts: string[];
+  jsonLdPrices: Money[];
   /** The first value of each Open Graph and microdata property. Later ones are related products'. */
   properties: Map<string, string>;
-}
-
-function readStructuredData(html: string): StructuredData {
-  const jsonLdScripts: string[] = [];
-  const properties = new Map<string, string>();
-  const openElements: { attributes: Partial<Record<string, string>>; textIndex: number }[] = [];
-  const textChunks: string[] = [];
-
-  function closeElement(): void {
-    const { attributes = {}, textIndex } = openElements.pop() ?? {};
-    const getText = (): string => textChunks.slice(textIndex).join('');
-    if (attributes.type === 'application/ld+json') jsonLdScripts.push(getText());
-    const name = attributes.itemprop ?? attributes.property ?? attributes.name;
-    if (name?.includes('price') && !properties.has(name)) {
-      properties.set(name, attributes.content ?? getText());
-    }
-  }
-
-  new Parser({
-    onopentag: (_name, attributes) =>
-      openElements.push({ attributes, textIndex: textChunks.length }),
-    ontext: (text) => textChunks.push(text),
-    onclosetag: closeElement,
-  }).end(html);
-  return { jsonLdScripts, properties };
 }
 
 function parsePrice({ amount, currency }: RawPrice): Money | null {
@@ -50,21 +32,47 @@ function parsePrice({ amount, currency }: RawPrice): Money | null {
   return moneySchema.safeParse(price).success && price?.minorUnits !== 0 ? price : null;
 }
 
+function parsePrices(rawPrices: RawPrice[]): Money[] {
+  return rawPrices.map(parsePrice).filter((price) => price !== null);
+}
+
+function readStructuredData(html: string): StructuredData {
+  const jsonLdPrices: Money[] = [];
+  const properties = new Map<string, string>();
+  const openElements: { attributes: Partial<Record<string, string>>; textIndex: number }[] = [];
+  const textChunks: string[] = [];
+
+  function closeElement(): void {
+    const { attributes = {}, textIndex } = openElements.pop() ?? {};
+    const getText = (): string => textChunks.slice(textIndex).join('');
+    if (attributes.type === 'application/ld+json' && jsonLdPrices.length === 0) {
+      jsonLdPrices.push(...parsePrices(listJsonLdPrices(getText())));
+      // JSON-LD outranks the other sources, so the rest of the page need not be parsed.
+      if (jsonLdPrices.length > 0) parser.pause();
+    }
+    const name = attributes.itemprop ?? attributes.property ?? attributes.name;
+    if (name?.includes('price') && !properties.has(name)) {
+      properties.set(name, attributes.content ?? getText());
+    }
+  }
+
+  const parser = new Parser({
+    onopentag: (_name, attributes) =>
+      openElements.push({ attributes, textIndex: textChunks.length }),
+    ontext: (text) => textChunks.push(text),
+    onclosetag: closeElement,
+  });
+  parser.end(html);
+  return { jsonLdPrices, properties };
+}
+
 /** Returns the prices of the page's product, from JSON-LD, else Open Graph, else microdata. */
 export function readPagePrices(html: string): Money[] {
-  const { jsonLdScripts, properties } = readStructuredData(html);
-  const readProperties = (amountName: string, currencyName: string): RawPrice[] => [
-    { amount: properties.get(amountName), currency: properties.get(currencyName) },
-  ];
-  const sources = [
-    listJsonLdPrices(jsonLdScripts),
-    readProperties('product:sale_price:amount', 'product:sale_price:currency'),
-    readProperties('product:price:amount', 'product:price:currency'),
-    readProperties('og:price:amount', 'og:price:currency'),
-    readProperties('price', 'priceCurrency'),
-  ];
-  const priceLists = sources.map((source) =>
-    source.map(parsePrice).filter((price) => price !== null),
-  );
-  return priceLists.find((prices) => prices.length > 0) ?? [];
+  const { jsonLdPrices, properties } = readStructuredData(html);
+  if (jsonLdPrices.length > 0) return jsonLdPrices;
+  const rawPrices = PRICE_PROPERTIES.map(([amountName, currencyName]) => ({
+    amount: properties.get(amountName),
+    currency: properties.get(currencyName),
+  }));
+  return parsePrices(rawPrices).slice(0, 1);
 }

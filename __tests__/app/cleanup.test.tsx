@@ -1,0 +1,58 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { DAY_MS, MINUTE_MS } from '@/domain/duration';
+import { addLeaf } from '@/test/add-leaf';
+import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
+import { pressControl, renderApp } from '@/test/render-app';
+import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
+
+describe('cleanup', () => {
+  let context: TestContext;
+
+  beforeEach(async () => {
+    context = await createTestContext(PRO_SETTINGS);
+    for (const title of ['Paint', 'Shelves', 'Bulbs']) {
+      await addLeaf(context, { kind: 'note', title, fields: { text: title } });
+      context.services.clock.advanceTime(DAY_MS);
+    }
+    context.services.clock.advanceTime(14 * DAY_MS);
+    await renderApp(context);
+    await pressControl('Tidy, 3 stale leaves');
+    await pressControl('Start tidying');
+  });
+
+  it('applies each decision, then deletes the selected originals', async () => {
+    const now = context.services.clock.getTime();
+    await pressControl('Drop');
+    await screen.findByText('2 of 3');
+    await pressControl('Keep');
+    await screen.findByText('3 of 3');
+    await pressControl('Copy');
+    await screen.findByText('All tidy');
+    expect(await listActiveSummaries(context)).toMatchObject([
+      { title: 'Bulbs', lastOpenedAt: now },
+      { title: 'Shelves', lastOpenedAt: now },
+    ]);
+
+    await pressControl('Clear out photos');
+    await pressControl('Shelves', 'checkbox');
+    await pressControl('Delete originals');
+    await screen.findByText('0 of 1 selected');
+    expect(context.services.photoLibrary.assets).toHaveLength(1);
+  });
+
+  it('returns an archived leaf to the queue on undo', async () => {
+    await pressControl('Drop');
+    await pressControl('Undo drop');
+
+    expect(await screen.findByText('1 of 3')).toBeOnTheScreen();
+  });
+
+  it('changes no leaf when the timer ends', async () => {
+    const expectedLeaves = await listActiveSummaries(context);
+    await act(async () => context.services.clock.advanceTime(10 * MINUTE_MS));
+    await screen.findByText('Time’s up');
+
+    expect(await listActiveSummaries(context)).toEqual(expectedLeaves);
+  });
+});

@@ -1,0 +1,55 @@
+import {
+  createCleanupSession,
+  findStaleLeaves,
+  formatRemainingTime,
+  listUndecidedLeaves,
+} from '@/domain/cleanup';
+import { DAY_MS } from '@/domain/duration';
+import { buildDate, buildSummary, TEST_TIME } from '@/test/leaf-builders';
+
+const { now } = TEST_TIME;
+const STALE_TIME = now - 14 * DAY_MS;
+const staleLeaf = buildSummary({ kind: 'place', lastOpenedAt: STALE_TIME });
+
+describe('findStaleLeaves', () => {
+  it('includes an undated leaf from exactly 14 days unopened', () => {
+    expect(findStaleLeaves([staleLeaf], now - 1)).toEqual([]);
+    expect(findStaleLeaves([staleLeaf], now)).toEqual([staleLeaf]);
+  });
+
+  it('excludes a dated leaf', () => {
+    const fields = { start: buildDate('2027-06-01') };
+
+    expect(
+      findStaleLeaves([buildSummary({ kind: 'event', fields, lastOpenedAt: STALE_TIME })], now),
+    ).toEqual([]);
+  });
+
+  it('puts the least recently opened leaf first', () => {
+    const olderLeaf = { ...staleLeaf, lastOpenedAt: STALE_TIME - 1 };
+
+    expect(findStaleLeaves([staleLeaf, olderLeaf], now)).toEqual([olderLeaf, staleLeaf]);
+  });
+});
+
+describe('listUndecidedLeaves', () => {
+  const session = createCleanupSession([staleLeaf], now);
+
+  it('keeps a leaf that was opened during the session', () => {
+    expect(listUndecidedLeaves(session, [{ ...staleLeaf, lastOpenedAt: now }])).toHaveLength(1);
+  });
+
+  it('omits a leaf that is no longer active', () => {
+    expect(listUndecidedLeaves(session, [])).toEqual([]);
+  });
+});
+
+describe('formatRemainingTime', () => {
+  it.each([
+    [600_000, '10:00'],
+    [64_001, '1:05'],
+    [0, null],
+  ])('formats %d ms as %s', (remainingMs, expectedText) => {
+    expect(formatRemainingTime(remainingMs)).toBe(expectedText);
+  });
+});
