@@ -1,4 +1,5 @@
 import { Contact } from 'expo-contacts';
+import { Platform } from 'react-native';
 
 export interface NewContact {
   name: string;
@@ -16,7 +17,8 @@ export function createDeviceContacts(): Contacts {
   return {
     presentContactForm: ({ name, phoneNumber, email, address }) =>
       Contact.presentCreateForm({
-        givenName: name,
+        // Android's editor ignores a name in the intent's data rows, but accepts a company.
+        ...(Platform.OS === 'android' ? { company: name } : { givenName: name }),
         phones: phoneNumber === null ? [] : [{ label: 'main', number: phoneNumber }],
         emails: email === null ? [] : [{ label: 'work', address: email }],
         addresses: address === null ? [] : [{ label: 'work', street: address }],
