@@ -16,10 +16,14 @@ export interface LinkOpener {
   openSystemSettings(): Promise<void>;
   /** Opens the store's subscription management page. */
   openSubscriptionSettings(): Promise<void>;
+  /** Opens the store's standard terms, which govern a purchase. */
+  openTermsOfUse(): Promise<void>;
 }
 
 const APP_STORE_SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscriptions';
 const PLAY_STORE_SUBSCRIPTIONS_URL = 'https://play.google.com/store/account/subscriptions';
+const APP_STORE_TERMS_URL = 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/';
+const PLAY_STORE_TERMS_URL = 'https://play.google.com/about/play-terms/';
 // Half of a truncated emoji, on which `encodeURIComponent` throws.
 const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
 
@@ -51,5 +55,7 @@ export function createDeviceLinkOpener(): LinkOpener {
     openSystemSettings: Linking.openSettings,
     openSubscriptionSettings: () =>
       openUrl(Platform.OS === 'ios' ? APP_STORE_SUBSCRIPTIONS_URL : PLAY_STORE_SUBSCRIPTIONS_URL),
+    openTermsOfUse: () =>
+      openUrl(Platform.OS === 'ios' ? APP_STORE_TERMS_URL : PLAY_STORE_TERMS_URL),
   };
 }

@@ -12,7 +12,7 @@ async function openPaywall(billingOverrides: Partial<FakeBilling> = {}) {
   await pressControl('Settings', 'tab');
   const billing = Object.assign(context.services.billing, billingOverrides);
   await pressControl('Get Nableaf Pro');
-  return { billing, store };
+  return { billing, store, linkOpener: context.services.linkOpener };
 }
 
 test('buying the selected product closes the paywall and shows the Pro status', async () => {
@@ -33,6 +33,14 @@ test('the headline names the feature that opened the paywall', async () => {
   await pressControl('Keep this look with Pro');
 
   expect(await screen.findByRole('header', { name: 'Make it yours' })).toBeOnTheScreen();
+});
+
+test('the paywall links to the terms of use', async () => {
+  const { linkOpener } = await openPaywall();
+
+  await pressControl('Terms of Use');
+
+  expect(linkOpener.hasOpenedTermsOfUse).toBe(true);
 });
 
 test('a cancelled purchase returns to the paywall without a message', async () => {

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { useAction } from '@/components/feedback/use-action';
 import { PaywallHeadline } from '@/components/pro/paywall-headline';
 import { ProBenefits } from '@/components/pro/pro-benefits';
 import { ProductPicker } from '@/components/pro/product-picker';
@@ -13,15 +14,18 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { TextButton } from '@/components/ui/text-button';
 import type { RootScreenProps } from '@/constants/routes';
+import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-setting';
 import type { ProductId } from '@/services/billing';
 import { useListProductsQuery } from '@/store/api/billing-api';
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactNode {
+  const { linkOpener } = useServices();
   const purchaseType = useSetting('purchaseType');
   const { data: allProducts = [], isFetching, refetch } = useListProductsQuery();
   const [selectedId, setSelectedId] = useState<ProductId>();
   const [startRestore, isRestoring] = useRestorePurchases();
+  const [openTermsOfUse] = useAction(() => linkOpener.openTermsOfUse());
   useCloseOnUpgrade();
 
   const products = allProducts.filter(({ id }) => id !== purchaseType);
@@ -62,6 +66,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
         cancel it in the store at least 24 hours before it ends. If Pro ends, no leaf is deleted.
       </AppText>
       <TextButton label="Your privacy" onPress={() => navigation.navigate('About')} />
+      <TextButton label="Terms of Use" onPress={openTermsOfUse} />
     </ScrollScreen>
   );
 }

@@ -4,6 +4,7 @@ export interface FakeLinkOpener extends LinkOpener {
   openedUrls: string[];
   openedMapsTargets: MapsTarget[];
   openedSettings: ('system' | 'subscription')[];
+  hasOpenedTermsOfUse: boolean;
 }
 
 export function createFakeLinkOpener(): FakeLinkOpener {
@@ -11,10 +12,14 @@ export function createFakeLinkOpener(): FakeLinkOpener {
     openedUrls: [],
     openedMapsTargets: [],
     openedSettings: [],
+    hasOpenedTermsOfUse: false,
     openUrl: async (url) => void linkOpener.openedUrls.push(url),
     openMaps: async (target) => void linkOpener.openedMapsTargets.push(target),
     openSystemSettings: async () => void linkOpener.openedSettings.push('system'),
     openSubscriptionSettings: async () => void linkOpener.openedSettings.push('subscription'),
+    async openTermsOfUse() {
+      linkOpener.hasOpenedTermsOfUse = true;
+    },
   };
   return linkOpener;
 }
