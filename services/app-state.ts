@@ -1,4 +1,4 @@
-import { AppState, Platform } from 'react-native';
+import { AppState } from 'react-native';
 
 export type AppStatus = 'active' | 'inactive' | 'background';
 
@@ -7,33 +7,18 @@ export interface AppStateMonitor {
   addStatusListener(listener: (status: AppStatus) => void): () => void;
 }
 
-function getStatus(): AppStatus {
-  const state = AppState.currentState;
+function parseAppStatus(state: string | null | undefined): AppStatus {
   return state === 'active' || state === 'background' ? state : 'inactive';
 }
 
-function addStatusListener(listener: (status: AppStatus) => void): () => void {
-  let reportedStatus = getStatus();
-
-  function reportStatus(status: AppStatus): void {
-    if (status === reportedStatus) return;
-    reportedStatus = status;
-    listener(status);
-  }
-
-  const subscriptions = [AppState.addEventListener('change', () => reportStatus(getStatus()))];
-  // Android has no inactive state. An app that is visible in Recents only loses window focus.
-  if (Platform.OS === 'android') {
-    subscriptions.push(
-      AppState.addEventListener('focus', () => reportStatus(getStatus())),
-      AppState.addEventListener('blur', () => {
-        if (getStatus() === 'active') reportStatus('inactive');
-      }),
-    );
-  }
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
-
 export function createDeviceAppState(): AppStateMonitor {
-  return { getStatus, addStatusListener };
+  return {
+    getStatus: () => parseAppStatus(AppState.currentState),
+    addStatusListener(listener) {
+      const subscription = AppState.addEventListener('change', (state) =>
+        listener(parseAppStatus(state)),
+      );
+      return () => subscription.remove();
+    },
+  };
 }

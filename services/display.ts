@@ -1,12 +1,15 @@
 import * as Brightness from 'expo-brightness';
 import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
 /** Each method returns a function that reverts it. */
 export interface Display {
   keepScreenAwake(): () => void;
   maximizeBrightness(): () => void;
+  /** Blocks screenshots and the Recents thumbnail on Android. Does nothing on iOS. */
+  preventScreenCapture(): () => void;
 }
 
 function keepScreenAwake(): () => void {
@@ -14,6 +17,16 @@ function keepScreenAwake(): () => void {
   activateKeepAwakeAsync(tag).catch(console.warn);
   return () => {
     deactivateKeepAwake(tag).catch(console.warn);
+  };
+}
+
+function preventScreenCapture(): () => void {
+  // iOS becomes inactive before it captures the thumbnail, so the privacy cover is sufficient.
+  if (Platform.OS !== 'android') return () => {};
+  const tag = randomUUID();
+  preventScreenCaptureAsync(tag).catch(console.warn);
+  return () => {
+    allowScreenCaptureAsync(tag).catch(console.warn);
   };
 }
 
@@ -36,6 +49,7 @@ export function createDeviceDisplay(): Display {
   let brightnessQueue = Promise.resolve();
   return {
     keepScreenAwake,
+    preventScreenCapture,
     maximizeBrightness() {
       let requestRevert: () => void;
       const revertRequest = new Promise<void>((resolve) => {

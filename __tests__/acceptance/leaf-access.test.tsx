@@ -135,6 +135,17 @@ describe('a Pro leaf that contains a card number', () => {
     expect(screen.queryByText(CARD_NUMBER)).toBeNull();
   });
 
+  test('prevents screen capture until it is closed', async () => {
+    const { display } = context.services;
+    await openLink('leaf');
+    await screen.findByText(CARD_NUMBER);
+    expect(display.isScreenCapturePrevented()).toBe(true);
+
+    await pressControl('Back');
+
+    expect(display.isScreenCapturePrevented()).toBe(false);
+  });
+
   test('locks again in the background', async () => {
     await openLink('leaf');
     await screen.findByText(CARD_NUMBER);

@@ -6,6 +6,7 @@ let mockBrightness: number;
 jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 jest.mock('expo-crypto', () => ({}));
 jest.mock('expo-keep-awake', () => ({}));
+jest.mock('expo-screen-capture', () => ({}));
 jest.mock('expo-brightness', () => ({
   getBrightnessAsync: async () => mockBrightness,
   async setBrightnessAsync(brightness: number) {

@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 
 import { CodeDetails } from '@/components/leaf-detail/kinds/code-details';
+import { useContentProtection } from '@/components/leaf-detail/use-content-protection';
 import { useCopyText } from '@/components/leaf-detail/use-copy-text';
 import { LoadingState } from '@/components/ui/loading-state';
 import { PrimaryButton } from '@/components/ui/primary-button';
@@ -9,8 +10,9 @@ import type { LeafSummary } from '@/domain/leaf-summary';
 import { useLeafView } from '@/hooks/use-leaf-view';
 
 /** Reads the leaf itself, because a closing sheet keeps its last props on screen after a relock. */
-function CodeSheetContent({ leafId }: { leafId: string }): ReactNode {
-  const { view } = useLeafView(leafId);
+function CodeSheetContent({ leaf }: { leaf: LeafSummary }): ReactNode {
+  const { view } = useLeafView(leaf.id);
+  useContentProtection(leaf.isSensitive);
   const copyText = useCopyText();
   if (view?.access !== 'granted' || view.leaf.kind !== 'code') return <LoadingState rowCount={1} />;
   const { fields } = view.leaf;
@@ -38,7 +40,7 @@ export function CodeSheet({
   }, [isUnavailable, onClose]);
   return (
     <Sheet isOpen title={leaf.title} onClose={onClose}>
-      <CodeSheetContent leafId={leaf.id} />
+      <CodeSheetContent leaf={leaf} />
     </Sheet>
   );
 }

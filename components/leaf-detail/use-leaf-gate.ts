@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useAction } from '@/components/feedback/use-action';
-import { usePrivacyCover } from '@/components/ui/privacy-cover';
+import { useContentProtection } from '@/components/leaf-detail/use-content-protection';
 import { serializeError } from '@/domain/app-error';
 import { useAppSelector } from '@/hooks/use-app-selector';
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
@@ -36,7 +36,7 @@ export function useLeafGate(leafId: string): LeafGateState {
   const { view } = result;
   const isVisible = useIsScreenVisible();
   const isAppActive = useAppSelector((state) => state.session.appStatus === 'active');
-  usePrivacyCover(view?.summary.isSensitive === true && !isAppActive);
+  useContentProtection(view?.summary.isSensitive === true);
 
   const runOpenLeaf = useWorkflow(openLeaf);
   const [isPasscodeMissing, setIsPasscodeMissing] = useState(false);

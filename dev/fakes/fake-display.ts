@@ -3,6 +3,7 @@ import type { Display } from '@/services/display';
 export interface FakeDisplay extends Display {
   isKeptAwake(): boolean;
   isBrightnessMaximized(): boolean;
+  isScreenCapturePrevented(): boolean;
 }
 
 function acquireLock(locks: Set<symbol>): () => void {
@@ -14,10 +15,13 @@ function acquireLock(locks: Set<symbol>): () => void {
 export function createFakeDisplay(): FakeDisplay {
   const wakeLocks = new Set<symbol>();
   const brightnessLocks = new Set<symbol>();
+  const captureLocks = new Set<symbol>();
   return {
     isKeptAwake: () => wakeLocks.size > 0,
     isBrightnessMaximized: () => brightnessLocks.size > 0,
+    isScreenCapturePrevented: () => captureLocks.size > 0,
     keepScreenAwake: () => acquireLock(wakeLocks),
     maximizeBrightness: () => acquireLock(brightnessLocks),
+    preventScreenCapture: () => acquireLock(captureLocks),
   };
 }

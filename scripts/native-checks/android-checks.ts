@@ -23,7 +23,10 @@ const EXPECTED_PERMISSIONS = [
   'VIBRATE',
   'WRITE_EXTERNAL_STORAGE',
 ];
-/** Libraries declare these, and Gradle would merge them into the app's manifest. */
+/**
+ * Libraries declare these, and Gradle would merge them into the app's manifest. Do not add
+ * DETECT_SCREEN_CAPTURE: without it, expo-screen-capture throws at launch on Android 14 and later.
+ */
 const EXPECTED_REMOVED_PERMISSIONS = [
   'CAMERA',
   'READ_CALENDAR',
@@ -81,10 +84,6 @@ export function registerAndroidChecks(projectDirectory: string): void {
 
   test('Android: a replayed launch intent is cleared before modules read it', () => {
     assert.match(activitySource, /LAUNCHED_FROM_HISTORY.*super\.onCreate/s);
-  });
-
-  test('Android: Recents stores no screenshot of the app', () => {
-    assert.match(activitySource, /setRecentsScreenshotEnabled\(false\)/);
   });
 
   test('Android: R8 accepts the rules of libraries that predate Gradle plugin 9', () => {
