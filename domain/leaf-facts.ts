@@ -34,7 +34,7 @@ const FIELD_LABELS: { [Kind in Exclude<LeafKind, 'trip' | 'code'>]: FieldLabels<
   custom: { text: 'Text' },
 };
 
-function getFieldLabels({ kind, fields }: LeafDetails): Record<string, string> {
+export function getFieldLabels({ kind, fields }: LeafDetails): Record<string, string> {
   if (kind === 'trip') return getTripLabels(fields.mode);
   if (kind !== 'code') return FIELD_LABELS[kind];
   return {

@@ -12,7 +12,7 @@ interface QuestionKey {
   now: number;
 }
 
-const questionApi = databaseApi.injectEndpoints({
+export const questionApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     answerQuestion: build.query<QuestionAnswer, QuestionKey>({
       queryFn: createQueryFn((context, { question }: QuestionKey) =>

@@ -8,7 +8,7 @@ interface WeekKey {
   weekStartDate: string;
 }
 
-const weeklyChallengeApi = databaseApi.injectEndpoints({
+export const weeklyChallengeApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     getWeeklyChallenge: build.query<WeeklyChallenge, WeekKey>({
       queryFn: createQueryFn<WeeklyChallenge, WeekKey>(getWeeklyChallenge),
