@@ -34,7 +34,7 @@ export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
       <ScrollScreen hasTabBar isFullWidth header={<HomeHeader hasLeaves={false} />}>
         <View style={CONTENT_COLUMN}>
           {noticeBanner}
-          <FreeArchivedLeaves />
+          {!isPro && <FreeArchivedLeaves />}
         </View>
         <EmptyBranch />
       </ScrollScreen>

@@ -11,7 +11,7 @@ import {
 } from '@/workflows/archive/archive-queries';
 import { searchLeaves, type SearchPage } from '@/workflows/archive/search-leaves';
 
-const archiveApi = databaseApi.injectEndpoints({
+export const archiveApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     listArchivePages: build.infiniteQuery<ArchivePage<LeafSummary>, void, ArchiveCursor | null>({
       infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
