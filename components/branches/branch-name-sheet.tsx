@@ -53,7 +53,7 @@ export function BranchNameSheet(props: BranchNameSheetProps): ReactNode {
           <TextField
             autoFocus
             label="Branch name"
-            placeholder="Passwords, Documents, Gift ideas…"
+            placeholder="Passwords, Gift ideas…"
             returnKeyType="done"
             value={field.value}
             error={fieldState.error?.message}

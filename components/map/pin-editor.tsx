@@ -1,7 +1,7 @@
 import { GpsIcon } from '@solar-icons/react-native/bold/gps';
 import { MapIcon } from '@solar-icons/react-native/bold/map';
 import { TrashBinTrashIcon } from '@solar-icons/react-native/bold/trash-bin-trash';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MapPanel } from '@/components/map/map-panel';
@@ -32,7 +32,13 @@ export function PinEditor({ leaf }: { leaf: LeafOfKind<'place' | 'event'> }): Re
   const navigation = useAppNavigation();
   const map = useMapVisibility();
   const { coordinates, ...draft } = usePinDraft(leaf);
-  const [requestPosition, isLocating] = useCurrentPosition(draft.selectCoordinates);
+  const [devicePosition, setDevicePosition] = useState<Coordinates | null>(null);
+  const [requestPosition, isLocating] = useCurrentPosition((position) => {
+    setDevicePosition(position);
+    draft.selectCoordinates(position);
+  });
+  // The map fits its markers only on mount, and a pin from another source can be outside its view.
+  const mapKey = [devicePosition, draft.linkCoordinates].map(formatPin).join();
   const address = leaf.kind === 'place' ? leaf.fields.address : leaf.fields.venue;
   const color = KIND_COLORS[leaf.kind];
   const markers = coordinates ? [{ id: leaf.id, label: leaf.title, color, coordinates }] : [];
@@ -66,6 +72,7 @@ export function PinEditor({ leaf }: { leaf: LeafOfKind<'place' | 'event'> }): Re
       {map.isVisible && (
         <View style={styles.map}>
           <MapPanel
+            key={mapKey}
             markers={markers}
             onMapPress={draft.selectCoordinates}
             onLoadError={map.reportLoadError}
@@ -104,7 +111,7 @@ export function PinEditor({ leaf }: { leaf: LeafOfKind<'place' | 'event'> }): Re
       </SettingsGroup>
       <TextField
         label="Map link or coordinates"
-        placeholder="Paste from your maps app"
+        placeholder="Paste a link, or 51.507, -0.128"
         autoCapitalize="none"
         autoCorrect={false}
         value={draft.linkText}

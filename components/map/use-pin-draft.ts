@@ -11,11 +11,12 @@ import { useWorkflow } from '@/hooks/use-workflow';
 import { setLeafCoordinates } from '@/workflows/places/set-coordinates';
 
 const LINK_ERROR =
-  'There’s no position in that. Open a short link in your browser and copy the full address, or type coordinates such as 51.507, -0.128.';
+  'There’s no position in that. Open a short link first, then copy its full address.';
 
 interface PinDraft {
   coordinates: Coordinates | null;
   linkText: string;
+  linkCoordinates: Coordinates | null;
   linkError: string | undefined;
   canSave: boolean;
   isSaving: boolean;
@@ -56,6 +57,7 @@ export function usePinDraft(leaf: LeafOfKind<'place' | 'event'>): PinDraft {
   return {
     coordinates,
     linkText,
+    linkCoordinates,
     linkError,
     canSave,
     isSaving,

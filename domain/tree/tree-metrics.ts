@@ -4,7 +4,8 @@ import { clampValue, type Size } from '@/domain/tree/geometry';
 const WIDE_VIEWPORT_WIDTH = 700;
 const MIN_LAYOUT_WIDTH = 370;
 /** Labels are hard to read below this scale, so a taller tree starts partly off screen. */
-const MIN_INITIAL_SCALE = 0.78;
+const MIN_INITIAL_SCALE = 0.72;
+const TALL_TREE_SCALE = 0.85;
 const MIN_APEX_HEIGHT = 84;
 const MAX_APEX_HEIGHT = 170;
 const APEX_TO_ROW_RATIO = 0.85;
@@ -33,7 +34,7 @@ export function computeTreeMetrics(rowCount: number, viewport: Size): TreeMetric
   const { minRowHeight, baseHeight, leafRatio, minLeafSize } = isWide ? WIDE_PRESET : NARROW_PRESET;
   const minHeight = MIN_APEX_HEIGHT + rowCount * minRowHeight + baseHeight;
   const minScale = Math.min(1, viewport.height / minHeight, viewport.width / MIN_LAYOUT_WIDTH);
-  const initialScale = Math.max(minScale, MIN_INITIAL_SCALE);
+  const initialScale = minScale >= MIN_INITIAL_SCALE ? minScale : TALL_TREE_SCALE;
   const height = Math.max(viewport.height / initialScale, minHeight);
 
   const rowsBottom = height - baseHeight;

@@ -5,7 +5,7 @@ import { createQueryFn } from '@/store/api/create-query-fn';
 import { databaseApi } from '@/store/api/database-api';
 import { getSavedTotals } from '@/workflows/products/saved-totals';
 
-const branchApi = databaseApi.injectEndpoints({
+export const branchApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     listBranches: build.query<Branch[], void>({
       queryFn: createQueryFn(({ database }) => listBranches(database)),
