@@ -57,7 +57,10 @@ function encodePrice(price: Money | null): PriceInput {
   return { amount: getMajorUnits(price).toFixed(getCurrencyExponent(currency)), currency };
 }
 
-function decodeHours(groups: HoursGroup[]): OpeningInterval[] {
+function decodeHours(groups: HoursGroup[], payload: z.core.ParsePayload): OpeningInterval[] {
+  if (groups.some(({ days }) => days.length === 0)) {
+    return rejectInput(payload, 'Choose the days for these hours, or remove them.');
+  }
   return groups
     .flatMap(({ days, open, close }) => days.map((day) => ({ day, open, close })))
     .sort((first, second) => first.day - second.day || first.open.localeCompare(second.open));

@@ -40,13 +40,7 @@ export function FieldControl({ editor, field, trailing }: FieldControlProps): Re
     case 'price':
       return <PriceControl {...controlProps} />;
     case 'hours':
-      return (
-        <HoursControl
-          label={label}
-          groups={values.hours}
-          onChange={(groups) => editor.setInput('hours', groups)}
-        />
-      );
+      return <HoursControl editor={editor} label={label} />;
     case 'choice':
       return (
         <SegmentedControl

@@ -1,9 +1,11 @@
 import { AddCircleIcon } from '@solar-icons/react-native/linear/add-circle';
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import type { HoursGroup } from '@/components/editor/field-codecs';
 import { HoursGroupFields } from '@/components/editor/hours-group-fields';
+import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
@@ -11,29 +13,32 @@ import { WEEKDAYS_FROM_MONDAY } from '@/domain/date-format';
 
 interface HoursControlProps {
   label: string;
-  groups: HoursGroup[];
-  onChange: (groups: HoursGroup[]) => void;
+  editor: LeafEditor;
 }
 
-export function HoursControl({ label, groups, onChange }: HoursControlProps): ReactNode {
+export function HoursControl({ label, editor }: HoursControlProps): ReactNode {
+  const { fieldState } = useController({ control: editor.control, name: 'hours' });
+  const groups = editor.selectedEntry.values.hours;
+  const setGroups = (nextGroups: HoursGroup[]): void => editor.setInput('hours', nextGroups);
+
   function addGroup(): void {
     const days = WEEKDAYS_FROM_MONDAY.filter(
       (day) => !groups.some((group) => group.days.includes(day)),
     );
-    onChange([...groups, { days, open: '09:00', close: '17:00' }]);
+    setGroups([...groups, { days, open: '09:00', close: '17:00' }]);
   }
 
   return (
-    <FieldFrame label={label}>
+    <FieldFrame label={label} error={fieldState.error?.message}>
       <View style={styles.groups}>
         {groups.map((group, index) => (
           <HoursGroupFields
             key={index}
             group={group}
             onChange={(changed) =>
-              onChange(groups.map((other) => (other === group ? changed : other)))
+              setGroups(groups.map((other) => (other === group ? changed : other)))
             }
-            onRemove={() => onChange(groups.filter((other) => other !== group))}
+            onRemove={() => setGroups(groups.filter((other) => other !== group))}
           />
         ))}
       </View>

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Path, Rect, Svg } from 'react-native-svg';
 
@@ -11,7 +11,8 @@ import { useTheme } from '@/hooks/use-theme';
 export function ScreenshotImage({ imagePath }: { imagePath: string | null }): ReactNode {
   const { fileStore } = useServices();
   const { colors } = useTheme();
-  if (imagePath === null) {
+  const uri = useMemo(() => imagePath && fileStore.getUri(imagePath), [fileStore, imagePath]);
+  if (uri === null) {
     return (
       <Svg aria-hidden width="100%" height="100%" viewBox="0 0 70 118">
         <Rect width={70} height={36} fill={KIND_COLORS.event} fillOpacity={0.35} />
@@ -26,7 +27,7 @@ export function ScreenshotImage({ imagePath }: { imagePath: string | null }): Re
   }
   return (
     <Image
-      source={{ uri: fileStore.getUri(imagePath) }}
+      source={{ uri }}
       cachePolicy="none"
       contentPosition="top"
       style={StyleSheet.absoluteFill}

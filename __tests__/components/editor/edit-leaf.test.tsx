@@ -59,6 +59,32 @@ describe('EditLeafScreen', () => {
     ]);
   });
 
+  it('stores opening hours for the selected days', async () => {
+    await openEditor({ kind: 'place' });
+    await pressControl('Add hours');
+    await pressControl('Sunday');
+    await pressControl('Monday');
+    const hours = [2, 3, 4, 5, 6].map((day) => ({ day, open: '09:00', close: '17:00' }));
+    expect(await submitEditor()).toMatchObject([{ fields: { hours } }]);
+  });
+
+  it('removes opening hours', async () => {
+    await openEditor({
+      kind: 'place',
+      fields: { hours: [{ day: 1, open: '09:00', close: '17:00' }] },
+    });
+    await pressControl('Remove these hours');
+    expect(await submitEditor()).toMatchObject([{ fields: { hours: [] } }]);
+  });
+
+  it('gives a new price the currency of the locale', async () => {
+    await openEditor({ kind: 'product' });
+    await enterText('Price', '24.99');
+    expect(await submitEditor()).toMatchObject([
+      { fields: { price: { minorUnits: 2499, currency: 'USD' } } },
+    ]);
+  });
+
   it('closes with unsaved text only after confirmation', async () => {
     await openEditor({ kind: 'note', title: 'Paint' });
     await enterText('Title', 'Tiles');

@@ -149,6 +149,11 @@ describe('other inputs', () => {
     );
   });
 
+  it('refuses opening hours without a day', () => {
+    const hours = [{ days: [], open: '09:00', close: '17:00' }];
+    expect(listInvalidFields({ kind: 'place' }, { hours })).toEqual(['hours']);
+  });
+
   it('stores a travel time of zero', () => {
     expect(readFields({ kind: 'event' }, { travelMinutes: '0' })).toMatchObject({
       travelMinutes: 0,

@@ -1,6 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import type { Settings } from '@/domain/settings';
 import { addLeaf } from '@/test/add-leaf';
 import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
@@ -12,14 +11,8 @@ import {
   listAppFileUris,
   listStoredLeaves,
 } from '@/test/import-fixtures';
-import { buildDate, TEST_TIME } from '@/test/leaf-builders';
+import { buildDate } from '@/test/leaf-builders';
 import { enterText, pressControl, renderApp } from '@/test/render-app';
-
-const AUTO_IMPORT_SETTINGS: Partial<Settings> = {
-  ...PRO_SETTINGS,
-  isAutoImportEnabled: true,
-  autoImportCursor: TEST_TIME.now,
-};
 
 let context: TestContext;
 
@@ -194,12 +187,14 @@ describe('import without review', () => {
     expect(screen.getByText('That isn’t an image Nableaf can read')).toBeOnTheScreen();
   });
 
-  it('imports automatically when the photo library changes', async () => {
-    context = await createTestContext(AUTO_IMPORT_SETTINGS, context.services);
+  it('imports on a library change once automatic import is switched on', async () => {
+    context = await createTestContext(PRO_SETTINGS);
     await renderApp(context);
-    await screen.findByText(/^Take a screenshot/);
-    await act(async () => addScreenshot(context.services, { lines: EVENT_LINES }));
-    expect(await screen.findAllByText(/Dinner at Lupa/)).not.toHaveLength(0);
+    await pressControl('Settings', 'tab');
+    await pressControl(/^Auto-catch/, 'switch');
+    await screen.findByRole('switch', { name: /^Auto-catch/, checked: true });
+    addScreenshot(context.services, { lines: EVENT_LINES });
+    await waitFor(async () => expect(await listStoredLeaves(context)).toHaveLength(1));
   });
 });
 
@@ -213,6 +208,16 @@ describe('failure', () => {
     context.services.photoLibrary.downloadResult = 'failed';
   }
 
+  function addTruncatedScreenshot() {
+    const { fileStore } = context.services;
+    const { uri } = addScreenshot(context.services, { lines: EVENT_LINES });
+    fileStore.writeFile(uri, fileStore.readFile(uri).slice(0, -10));
+  }
+
+  function addOversizedScreenshot() {
+    addScreenshot(context.services, { lines: [], width: 20_000, height: 20_000 });
+  }
+
   function fillStorage() {
     addScreenshot(context.services, { lines: EVENT_LINES });
     context.services.fileStore.availableBytes = 0;
@@ -223,6 +228,8 @@ describe('failure', () => {
     [/No screenshots yet/, 'Choose a screenshot', () => {}],
     [/is in the cloud/, 'Try again', addCloudScreenshot],
     [/isn’t an image/, 'Choose a screenshot', () => addNonImageAsset(context)],
+    [/is damaged/, 'Choose a screenshot', addTruncatedScreenshot],
+    [/image is too big/, 'Choose a screenshot', addOversizedScreenshot],
     [/is full/, 'Try again', fillStorage],
   ])('%s offers "%s"', async (title, actionLabel, injectFailure) => {
     injectFailure();
