@@ -23,8 +23,25 @@ export async function findLeaf(connection: SqlConnection, leafId: string): Promi
   return leaves.at(0) ?? null;
 }
 
-export function listActiveLeaves(connection: SqlConnection, now: number): Promise<Leaf[]> {
-  return selectLeaves(connection, `WHERE ${IS_ACTIVE_SQL}`, [now]);
+/** Returns the revision of each active leaf. `leaf` is null for one of `knownRevisions`. */
+export async function listActiveRevisions(
+  connection: SqlConnection,
+  knownRevisions: string[],
+  now: number,
+): Promise<{ revision: string; leaf: Leaf | null }[]> {
+  const rows = await connection.selectRows<{ revision: string; data: string | null }>(
+    `SELECT revision, iif(revision IN (SELECT value FROM json_each(?)), NULL, data) AS data
+     FROM leaves WHERE ${IS_ACTIVE_SQL}`,
+    [JSON.stringify(knownRevisions), now],
+  );
+  return rows.map(({ revision, data }) => ({
+    revision,
+    leaf: data === null ? null : (JSON.parse(data) as Leaf),
+  }));
+}
+
+export function listActiveEvents(connection: SqlConnection, now: number): Promise<Leaf[]> {
+  return selectLeaves(connection, `WHERE kind = 'event' AND ${IS_ACTIVE_SQL}`, [now]);
 }
 
 export function listLeavesByFlightNumber(
@@ -82,7 +99,8 @@ function deleteSearchEntry(transaction: SqlConnection, leafId: string): Promise<
 /** Also updates the search index. Workflows call `writeLeaf`, which derives the schedule first. */
 export async function upsertLeaf(transaction: SqlConnection, leaf: Leaf): Promise<void> {
   await transaction.runStatement(
-    'INSERT INTO leaves (id, data) VALUES (?, ?) ON CONFLICT (id) DO UPDATE SET data = excluded.data',
+    `INSERT INTO leaves (id, data) VALUES (?, ?)
+     ON CONFLICT (id) DO UPDATE SET data = excluded.data, revision = excluded.revision`,
     [leaf.id, JSON.stringify(leaf)],
   );
   await deleteSearchEntry(transaction, leaf.id);

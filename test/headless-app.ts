@@ -1,7 +1,7 @@
 import type { LeafSummary } from '@/domain/leaf-summary';
 import { leafApi } from '@/store/api/leaf-api';
 import { startupApi } from '@/store/api/startup-api';
-import { createAppStore } from '@/store/create-app-store';
+import { createAppStore, type AppStore } from '@/store/create-app-store';
 import { subscribeToDevice } from '@/store/device-events';
 import { settingsUpdated } from '@/store/settings-slice';
 import { PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
@@ -9,6 +9,7 @@ import type { TestServices } from '@/test/create-test-services';
 
 export interface HeadlessApp {
   context: TestContext;
+  store: AppStore;
   /** Reads the cache that Home renders, so a missed invalidation shows as a stale result. */
   getHomeLeaves(): LeafSummary[];
   closeApp(): void;
@@ -33,6 +34,7 @@ export async function launchHeadlessApp(services: TestServices): Promise<Headles
   await waitForIdle();
   return {
     context: { ...context, services },
+    store,
     getHomeLeaves: () => select()(store.getState()).data ?? [],
     closeApp,
   };

@@ -1,4 +1,4 @@
-import { listActiveLeaves } from '@/database/leaf-repository';
+import { IS_ACTIVE_SQL, selectLeaves } from '@/database/leaf-repository';
 import type { AssetOptions, AssetSource } from '@/dev/fakes/fake-photo-library';
 import type { Leaf } from '@/domain/leaf';
 import { compareByUrgency } from '@/domain/lifecycle';
@@ -22,7 +22,8 @@ export const GATE_CHANGE_LINES = ['Gate change', 'Flight BA 178 now departs from
 
 /** Returns the active leaves, most urgent first. */
 export async function listStoredLeaves({ database, services }: TestContext): Promise<Leaf[]> {
-  return (await listActiveLeaves(database, services.clock.getTime())).sort(compareByUrgency);
+  const leaves = await selectLeaves(database, `WHERE ${IS_ACTIVE_SQL}`, [services.clock.getTime()]);
+  return leaves.sort(compareByUrgency);
 }
 
 export function listAppFileUris({ services: { fileStore } }: TestContext): string[] {

@@ -15,6 +15,8 @@ export const INITIAL_SCHEMA = `
   CREATE TABLE leaves (
     row_id INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
+    -- Each write assigns a new one, so a reader can skip the rows that it already has.
+    revision TEXT NOT NULL DEFAULT (hex(randomblob(8))),
     kind TEXT AS (data ->> 'kind') STORED,
     branch_id TEXT AS (data ->> 'branchId') STORED REFERENCES branches (id),
     trip_group_id TEXT AS (data ->> 'tripGroupId') STORED REFERENCES trip_groups (id),

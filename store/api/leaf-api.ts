@@ -13,6 +13,8 @@ export const leafApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
     listActiveLeaves: build.query<LeafSummary[], void>({
       queryFn: createQueryFn(listActiveSummaries),
+      // It compares by index, so one inserted leaf would replace every later summary with a copy.
+      structuralSharing: false,
       providesTags: ['Database'],
     }),
     getLeafView: build.query<LeafView, LeafViewKey>({

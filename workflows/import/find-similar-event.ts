@@ -1,4 +1,4 @@
-import { listActiveLeaves } from '@/database/leaf-repository';
+import { listActiveEvents } from '@/database/leaf-repository';
 import type { LeafContent } from '@/domain/draft';
 import { isSimilarEvent } from '@/domain/leaf-match';
 import type { LeafSummary } from '@/domain/leaf-summary';
@@ -11,7 +11,7 @@ export async function findSimilarEvent(
   content: LeafContent,
 ): Promise<LeafSummary | null> {
   if (content.kind !== 'event') return null;
-  const leaves = await listActiveLeaves(context.database, context.services.clock.getTime());
+  const leaves = await listActiveEvents(context.database, context.services.clock.getTime());
   const matches = leaves.filter((leaf) => !leaf.isSensitive && isSimilarEvent(leaf, content));
   return summarizeLeaves(context, matches).at(0) ?? null;
 }

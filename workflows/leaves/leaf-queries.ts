@@ -1,6 +1,7 @@
-import { listActiveLeaves } from '@/database/leaf-repository';
+import type { Database } from '@/database/database';
+import { listActiveRevisions } from '@/database/leaf-repository';
 import type { Leaf } from '@/domain/leaf';
-import { getLeafAccess, type LeafAccess } from '@/domain/leaf-access';
+import { getLeafAccess, isUpgradeRequired, type LeafAccess } from '@/domain/leaf-access';
 import { redactLeaf, type LeafSummary } from '@/domain/leaf-summary';
 import { compareByUrgency } from '@/domain/lifecycle';
 import type { Screenshot } from '@/domain/screenshot';
@@ -25,10 +26,28 @@ export function summarizeLeaves(context: WorkflowContext, leaves: Leaf[]): LeafS
   return leaves.map((leaf) => redactLeaf(leaf, tier));
 }
 
-/** Returns the leaves that are not archived, most urgent first. */
+/** The summaries of the previous read by revision. A write never needs to invalidate them. */
+const summaryCaches = new WeakMap<Database, Map<string, LeafSummary>>();
+
+/**
+ * Returns the leaves that are not archived, most urgent first. An unchanged leaf gives the same
+ * object as before, so it is not parsed again and its row does not render again.
+ */
 export async function listActiveSummaries(context: WorkflowContext): Promise<LeafSummary[]> {
-  const leaves = await listActiveLeaves(context.database, context.services.clock.getTime());
-  return summarizeLeaves(context, leaves).sort(compareByUrgency);
+  const tier = getTierContext(context);
+  const knownSummaries = new Map<string, LeafSummary>();
+  summaryCaches.get(context.database)?.forEach((summary, revision) => {
+    const hasSameAccess = summary.isUpgradeRequired === isUpgradeRequired(summary, tier);
+    if (hasSameAccess) knownSummaries.set(revision, summary);
+  });
+
+  const rows = await listActiveRevisions(context.database, [...knownSummaries.keys()], tier.now);
+  const summaries = new Map<string, LeafSummary>();
+  for (const { revision, leaf } of rows) {
+    summaries.set(revision, leaf ? redactLeaf(leaf, tier) : knownSummaries.get(revision)!);
+  }
+  summaryCaches.set(context.database, summaries);
+  return [...summaries.values()].sort(compareByUrgency);
 }
 
 /** Returns as much of a leaf as the user may see now. It never prompts. */
