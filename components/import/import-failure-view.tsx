@@ -12,6 +12,7 @@ import { useAction } from '@/components/feedback/use-action';
 import type { ImportSession } from '@/components/import/use-import-session';
 import type { ButtonAction } from '@/components/ui/button-props';
 import { EmptyState } from '@/components/ui/empty-state';
+import { hideToast } from '@/components/ui/toast';
 import type { AppErrorCode } from '@/domain/app-error';
 import { useRequestImport } from '@/hooks/use-request-import';
 import { useServices } from '@/hooks/use-services';
@@ -55,6 +56,9 @@ export function ImportFailureView({ code, session }: ImportFailureViewProps): Re
   const requestImport = useRequestImport();
   const [openSettings] = useAction(() => linkOpener.openSystemSettings());
   const { icon, primary, secondary } = RECOVERIES[code] ?? DEFAULT_RECOVERY;
+
+  // An earlier toast would cover the primary action.
+  useEffect(hideToast, []);
 
   // The user leaves the app to grant access or to take a screenshot.
   const shouldRetryOnForeground = primary === 'settings' || code === 'noScreenshots';

@@ -32,6 +32,10 @@ export function showToast(options: ToastOptions): void {
   });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastCard({ message, type = 'success', action }: ToastOptions): ReactNode {
   const { colors, tones } = useTheme();
   const styles = useStyles();
@@ -50,7 +54,7 @@ function ToastCard({ message, type = 'success', action }: ToastOptions): ReactNo
           label={action.label}
           color="inversePrimary"
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.onPress();
           }}
         />

@@ -28,9 +28,16 @@ async function openReview(lines: string[]) {
   await screen.findByLabelText('Title');
 }
 
+/** Home's list renders over several frames, which must not outlast the test. */
+async function waitForHomeList() {
+  await screen.findAllByText(/^Locks /, { hidden: true });
+  await act(() => new Promise(requestAnimationFrame));
+}
+
 async function saveReview(buttonLabel = 'Save leaf') {
   await pressControl(buttonLabel);
   await screen.findByRole('button', { name: 'Catch' });
+  await waitForHomeList();
   return listStoredLeaves(context);
 }
 
@@ -117,6 +124,7 @@ describe('past draft', () => {
   it('is archived when saved unchanged', async () => {
     expect(screen.getByText('This already happened')).toBeOnTheScreen();
     await pressControl('Save anyway');
+    await waitForHomeList();
     expect(await screen.findByText('Leaf saved to the ground')).toBeOnTheScreen();
   });
 
@@ -172,7 +180,8 @@ describe('import without review', () => {
     context.services.imageAnalyzer.recognitionResult = 'failed';
     await renderApp(context);
     await pressControl('Catch');
-    expect(await screen.findByText(/saved as a note/)).toBeOnTheScreen();
+    await waitForHomeList();
+    expect(screen.getByText(/saved as a note/)).toBeOnTheScreen();
     expect(await listStoredLeaves(context)).toMatchObject([{ kind: 'note' }]);
   });
 
@@ -183,7 +192,8 @@ describe('import without review', () => {
     ];
     await renderApp(context);
     await act(async () => context.services.externalRequests.shareImages(sources));
-    expect(await screen.findByText('1 new leaf')).toBeOnTheScreen();
+    await waitForHomeList();
+    expect(screen.getByText('1 new leaf')).toBeOnTheScreen();
     expect(screen.getByText('That isn’t an image Nableaf can read')).toBeOnTheScreen();
   });
 
@@ -194,7 +204,8 @@ describe('import without review', () => {
     await pressControl(/^Auto-catch/, 'switch');
     await screen.findByRole('switch', { name: /^Auto-catch/, checked: true });
     addScreenshot(context.services, { lines: EVENT_LINES });
-    await waitFor(async () => expect(await listStoredLeaves(context)).toHaveLength(1));
+    await screen.findAllByText(/Dinner at Lupa/, { hidden: true });
+    expect(await listStoredLeaves(context)).toHaveLength(1);
   });
 });
 
