@@ -164,6 +164,13 @@ describe('codes', () => {
     expect(screen.queryByText('otter-42')).toBeNull();
   });
 
+  it('covers an unlocked code while the app is inactive', async () => {
+    await pressControl('Unlock Private leaf');
+    await screen.findByText('otter-42');
+    await act(() => context.services.appState.setStatus('inactive'));
+    expect(screen.queryByText('otter-42')).toBeNull();
+  });
+
   it('hides an unlocked code in the background', async () => {
     await pressControl('Unlock Private leaf');
     await screen.findByText('otter-42');
