@@ -38,7 +38,7 @@ export const CHALLENGES = {
   },
   visitPlace: {
     title: 'Head to a place you saved',
-    instruction: 'Pick one and tap “Open in maps” to find the way.',
+    instruction: 'Pick one and tap “Open in maps”.',
     actionType: 'primaryAction',
     leafKind: 'place',
     targetCount: 1,

@@ -111,6 +111,7 @@ describe('answerQuestion', () => {
     'when is my flight to paris',
     'when is my flight to new york',
     'when is my train',
+    'which platform',
     'when is dinner on friday',
     "what's on today",
     'what time is it',

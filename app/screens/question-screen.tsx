@@ -37,7 +37,7 @@ export function QuestionScreen(): ReactNode {
         {question === '' ? (
           <>
             <MascotHeading
-              title="What do you want to know?"
+              title="What do you need?"
               message="Ask about anything you’ve caught. Your question stays on this device."
             />
             <ExampleQuestions onSelect={submitQuestion} />

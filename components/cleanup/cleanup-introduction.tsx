@@ -49,7 +49,7 @@ export function CleanupIntroduction({
       {hasStaleLeaves ? (
         <MascotHeading
           title={`${formatCount(staleCount, 'leaf has', 'leaves have')} gone stale`}
-          message="See how many you can sort in ten minutes. Nothing falls unless you drop it."
+          message="Sort what you can in ten minutes. Nothing falls unless you drop it."
         />
       ) : (
         <MascotHeading

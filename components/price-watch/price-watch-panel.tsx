@@ -1,16 +1,15 @@
 import { RefreshIcon } from '@solar-icons/react-native/bold/refresh';
 import { TagPriceIcon } from '@solar-icons/react-native/bold/tag-price';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useAction } from '@/components/feedback/use-action';
-import { PriceCheckNotice } from '@/components/price-watch/price-check-notice';
+import { reportPriceCheck } from '@/components/price-watch/report-price-check';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { KIND_COLORS } from '@/constants/theme';
 import type { LeafOfKind } from '@/domain/leaf';
 import { formatMoney } from '@/domain/money';
-import type { PriceCheck } from '@/domain/price-check';
 import { isWebUrl } from '@/domain/primary-action';
 import { useRequirePro } from '@/hooks/use-require-pro';
 import { useSetting } from '@/hooks/use-setting';
@@ -26,9 +25,8 @@ export function PriceWatchPanel({ leaf }: { leaf: LeafOfKind<'product'> }): Reac
   const requirePro = useRequirePro();
   const runCheck = useWorkflow(checkPrice);
   const saveWatched = useWorkflow(setPriceWatched);
-  const [check, setCheck] = useState<PriceCheck | null>(null);
   const [startCheck, isChecking] = useAction(async () => {
-    if (requirePro('priceWatch')) setCheck(await runCheck(leaf.id));
+    if (requirePro('priceWatch')) reportPriceCheck(await runCheck(leaf.id), locale);
   });
   const [changeWatched] = useAction(async (isWatched: boolean) => {
     if (requirePro('priceWatch')) await saveWatched(leaf.id, isWatched);
@@ -38,33 +36,30 @@ export function PriceWatchPanel({ leaf }: { leaf: LeafOfKind<'product'> }): Reac
   const hasPriceChanged =
     price !== null && lastPrice !== null && price.minorUnits !== lastPrice.minorUnits;
   return (
-    <>
-      <SettingsGroup>
-        <SwitchRow
-          label="Watch price"
-          description="Looks for a drop each time you open the store page"
-          icon={TagPriceIcon}
-          iconColor={KIND_COLORS.product}
-          hasProTag={!isPro}
-          value={isPro && isPriceWatched}
-          onValueChange={changeWatched}
-        />
-        <SettingsRow
-          label="Check price"
-          description={
-            hasPriceChanged
-              ? `${formatMoney(price, locale)} when you caught it`
-              : 'Reads it from the store page now'
-          }
-          icon={RefreshIcon}
-          iconColor={KIND_COLORS.product}
-          hasProTag={!isPro}
-          isLoading={isChecking}
-          trailing={null}
-          onPress={startCheck}
-        />
-      </SettingsGroup>
-      {check !== null && <PriceCheckNotice check={check} />}
-    </>
+    <SettingsGroup>
+      <SwitchRow
+        label="Watch price"
+        description="Looks for a drop each time you open the store page"
+        icon={TagPriceIcon}
+        iconColor={KIND_COLORS.product}
+        hasProTag={!isPro}
+        value={isPro && isPriceWatched}
+        onValueChange={changeWatched}
+      />
+      <SettingsRow
+        label="Check price"
+        description={
+          hasPriceChanged
+            ? `${formatMoney(price, locale)} when you caught it`
+            : 'Reads it from the store page now'
+        }
+        icon={RefreshIcon}
+        iconColor={KIND_COLORS.product}
+        hasProTag={!isPro}
+        isLoading={isChecking}
+        trailing={null}
+        onPress={startCheck}
+      />
+    </SettingsGroup>
   );
 }

@@ -22,7 +22,7 @@ export const TOPICS: readonly Topic[] = [
     'flights?( booking| tickets?)?, fly, flying, plane, boarding pass, (i|we) land',
     'flight',
   ),
-  createTopic('trip', 'trains?( booking| tickets?)?', 'train'),
+  createTopic('trip', 'trains?( booking| tickets?)?, platform', 'train'),
   createTopic('trip', '(coach|bus)(es)?( booking| tickets?)?', 'coach'),
   createTopic('trip', '(ferry|ferries)( booking| tickets?)?', 'ferry'),
   createTopic(
