@@ -35,7 +35,6 @@ export function useLeafGate(leafId: string): LeafGateState {
   const result = useRetainedLeafView(leafId);
   const { view } = result;
   const isVisible = useIsScreenVisible();
-  const isAppActive = useAppSelector((state) => state.session.appStatus === 'active');
   useContentProtection(view?.summary.isSensitive === true);
 
   const runOpenLeaf = useWorkflow(openLeaf);
