@@ -29,8 +29,8 @@ async function openReview(lines: string[]) {
 }
 
 /** Home's list renders over several frames, which must not outlast the test. */
-async function waitForHomeList() {
-  await screen.findAllByText(/^Locks /, { hidden: true });
+async function waitForHomeList(rowText = /^Locks /) {
+  await screen.findAllByText(rowText, { hidden: true });
   await act(() => new Promise(requestAnimationFrame));
 }
 
@@ -198,13 +198,13 @@ describe('import without review', () => {
   });
 
   it('imports on a library change once automatic import is switched on', async () => {
-    context = await createTestContext(PRO_SETTINGS);
+    context = await createTestContext({ ...PRO_SETTINGS, homeView: 'list' });
     await renderApp(context);
     await pressControl('Settings', 'tab');
     await pressControl(/^Auto-catch/, 'switch');
     await screen.findByRole('switch', { name: /^Auto-catch/, checked: true });
     addScreenshot(context.services, { lines: EVENT_LINES });
-    await screen.findAllByText(/Dinner at Lupa/, { hidden: true });
+    await waitForHomeList(/^Dinner at Lupa/);
     expect(await listStoredLeaves(context)).toHaveLength(1);
   });
 });
