@@ -97,7 +97,7 @@ function useAxis(
   };
 }
 
-/** Pinch, pan and double-tap zoom. The view resets when either size changes. */
+/** Pinch, pan and double-tap zoom. Unless magnified, the view resets when a size changes. */
 export function usePanZoom(content: Size, viewport: Size, options: PanZoomOptions = {}): PanZoom {
   const {
     minScale = 1,
@@ -116,6 +116,7 @@ export function usePanZoom(content: Size, viewport: Size, options: PanZoomOption
 
   const sizeKey = [content.width, content.height, viewport.width, viewport.height].join();
   useLayoutEffect(() => {
+    if (scale.get() > 1) return;
     scale.set(initialScale);
     xAxis.offset.set(xAxis.initialOffset);
     yAxis.offset.set(yAxis.initialOffset);

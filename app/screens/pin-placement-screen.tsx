@@ -7,7 +7,7 @@ import type { RootScreenProps } from '@/constants/routes';
 
 export function PinPlacementScreen({ route }: RootScreenProps<'PinPlacement'>): ReactNode {
   return (
-    <ProScreenGate feature="reminders">
+    <ProScreenGate feature="tree">
       <LeafGate leafId={route.params.leafId}>
         {({ leaf }) =>
           (leaf.kind === 'place' || leaf.kind === 'event') && <PinEditor leaf={leaf} />

@@ -1,6 +1,8 @@
 import { setWasmUrl } from '@lottiefiles/dotlottie-react';
 import { BackHandler, TextInput } from 'react-native';
 
+import { cancelDragClicks } from '@/dev/browser/cancel-drag-clicks';
+
 type BackListener = () => boolean | null | undefined;
 
 /** `Dimensions` reads the visual viewport, but the app's window is the body. */
@@ -33,6 +35,7 @@ export function installShims(): void {
   setWasmUrl('/vendor/dotlottie-player.wasm');
   bindViewportToBody();
   bindBackHandlerToEscape();
+  cancelDragClicks(window);
   // react-native-web lacks this method, which the bottom sheet's text input calls on blur.
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
