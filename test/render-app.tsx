@@ -1,13 +1,23 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/app/app';
 import { createAppStore, type AppStore } from '@/store/create-app-store';
 import { settingsUpdated } from '@/store/settings-slice';
 import type { TestContext } from '@/test/create-test-context';
 
+export async function waitForQueries(store: AppStore): Promise<void> {
+  await waitFor(() => {
+    const queries = Object.values(store.getState().databaseApi.queries);
+    expect(queries.map((query) => query?.status)).not.toContain('pending');
+  });
+  // The store notifies its subscribers on the next animation frame.
+  await act(() => new Promise(requestAnimationFrame));
+}
+
 async function launchApp(context: TestContext, store: AppStore): Promise<AppStore> {
   await render(<App services={context.services} store={store} />);
   await screen.findAllByRole('button');
+  await waitForQueries(store);
   return store;
 }
 

@@ -13,6 +13,7 @@ import {
   readStoredLeaves,
 } from '@/test/stored-data';
 import { restoreBackup } from '@/workflows/backup/restore-backup';
+import { deleteOriginals } from '@/workflows/cleanup/photo-cleanup';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
 import {
   deleteLeaf,
@@ -48,6 +49,15 @@ async function listDistinctStates(contexts: TestContext[]) {
     states.add(JSON.stringify({ gates, fileCount, searchEntryCount: searchEntries.length }));
   }
   return [...states].map((state) => JSON.parse(state));
+}
+
+function deleteAllOriginals(context: TestContext) {
+  const assetIds = context.services.photoLibrary.assets.map(({ id }) => id);
+  return deleteOriginals(context, assetIds);
+}
+
+function listDistinctOriginalCounts(contexts: TestContext[]) {
+  return [...new Set(contexts.map(({ services }) => services.photoLibrary.assets.length))];
 }
 
 describe.each(FAILURE_MODES)('after an injected %s at any step', (mode) => {
@@ -115,6 +125,27 @@ describe.each(FAILURE_MODES)('after an injected %s at any step', (mode) => {
     );
 
     expect(await listDistinctStates(outcomes)).toEqual([ORIGINAL_LEAF]);
+  });
+
+  it('a photo clean-up keeps the whole leaf', async () => {
+    const outcomes = await collectFailureOutcomes(
+      mode,
+      createContextWithFlight,
+      deleteAllOriginals,
+    );
+
+    expect(await listDistinctStates(outcomes)).toEqual([ORIGINAL_LEAF]);
+    expect(listDistinctOriginalCounts(outcomes)).toEqual([1, 0]);
+  });
+
+  it('a photo clean-up keeps an original whose copy is damaged', async () => {
+    const outcomes = await collectFailureOutcomes(mode, createContextWithFlight, (context) => {
+      const [imagePath] = listDocumentPaths(context);
+      context.services.fileStore.writeDocument(imagePath, new Uint8Array(100));
+      return deleteAllOriginals(context);
+    });
+
+    expect(listDistinctOriginalCounts(outcomes)).toEqual([1]);
   });
 
   it('a migration completes at the next start-up', async () => {
