@@ -52,6 +52,8 @@ async function listDistinctStates(contexts: TestContext[]) {
 }
 
 function deleteAllOriginals(context: TestContext) {
+  // The original of an upcoming trip is never deleted.
+  context.services.clock.setTime('2027-07-01T00:00:00Z');
   const assetIds = context.services.photoLibrary.assets.map(({ id }) => id);
   return deleteOriginals(context, assetIds);
 }

@@ -6,6 +6,8 @@ import { deleteTemporaryFiles, reserveTemporaryFiles } from '@/workflows/tempora
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 const THUMBNAIL_WIDTH = 240;
+const MIN_PHONE_ASPECT_RATIO = 1.9;
+const STATUS_BAR_HEIGHT_TO_WIDTH = 0.11;
 // Leaves room for the thumbnail and the database journal.
 const RESERVED_BYTES = 5_000_000;
 
@@ -24,9 +26,10 @@ async function renderThumbnail(
   { imagePath, thumbnailPath }: StoredFiles,
   image: ImageInfo,
 ): Promise<void> {
-  // A square at the origin is inside the image under every EXIF orientation.
   const side = Math.min(image.width, image.height);
-  const options = { crop: { left: 0, top: 0, width: side, height: side }, width: THUMBNAIL_WIDTH };
+  const isFullScreen = image.height >= image.width * MIN_PHONE_ASPECT_RATIO;
+  const top = isFullScreen ? Math.round(image.width * STATUS_BAR_HEIGHT_TO_WIDTH) : 0;
+  const options = { crop: { left: 0, top, width: side, height: side }, width: THUMBNAIL_WIDTH };
   try {
     const imageUri = services.fileStore.getUri(imagePath);
     await services.imageProcessor.renderImage(imageUri, thumbnailPath, options);
