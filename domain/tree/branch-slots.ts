@@ -20,7 +20,7 @@ export interface LabelSlot {
   connector?: Frame;
 }
 
-export interface BranchSlot {
+interface BranchSlot {
   curve: Curve;
   label: LabelSlot;
 }
