@@ -7,7 +7,7 @@ import { formatWeeklyHours } from '@/domain/opening-hours';
 import { formatAbsoluteDate } from '@/domain/system/absolute-date';
 
 /** A field that has a value, as text. */
-interface LeafFact {
+export interface LeafFact {
   fieldName: string;
   label: string;
   value: string;

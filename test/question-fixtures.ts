@@ -106,9 +106,9 @@ const DRAFTS: (DraftOptions & { lines?: string[] })[] = [
   },
   {
     kind: 'recipe',
-    title: 'Sunday pancakes',
+    title: 'Sunday lemon pancakes',
     fields: {
-      ingredients: ['200 g flour', '2 eggs'],
+      ingredients: ['200 g flour', '2 lemons'],
       steps: ['Whisk everything.', 'Fry for 3 minutes.'],
     },
   },

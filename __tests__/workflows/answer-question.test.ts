@@ -49,8 +49,8 @@ describe('answerQuestion', () => {
     ['when does the festival end', 'Sun, Mar 14'],
     ['joes promo code', 'SPRING20'],
     ['when does my coupon expire', 'Wed, Mar 31'],
-    ['what do i need for the pancakes', '200 g flour\n2 eggs'],
-    ['sunday pancakes', '200 g flour\n2 eggs'],
+    ['what do i need for the pancakes', '200 g flour\n2 lemons'],
+    ['sunday pancakes', '200 g flour\n2 lemons'],
     ["what's next", 'Thu, Mar 11, 8:00 PM'],
   ])('answers "%s" from a field', async (question, expectedValue) => {
     expect((await getDetailAnswer(question)).values[0]).toBe(expectedValue);
@@ -62,6 +62,8 @@ describe('answerQuestion', () => {
 
   it.each([
     ['how much flour in the pancakes', '200 g flour'],
+    ['how many lemons', '2 lemons'],
+    ['what did the dentist say', 'Bring the form\n24 March, 3pm'],
     ['whats the gate code', 'Gate code\n4412'],
     ['when do the bins go out', 'Bins go out on Thursday'],
     ['where did i park', 'Parked on level 3'],
@@ -81,7 +83,7 @@ describe('answerQuestion', () => {
     ['whats on in april', ['London to Athens']],
     ['what did i do last month', ['Dinner at Nopa']],
     ['what flights do i have', ['New York to London', 'London to Athens']],
-    ['what can i cook tonight', ['Sunday pancakes']],
+    ['what can i cook tonight', ['Sunday lemon pancakes']],
     ['whats open now', ['Golden Gate Bakery']],
   ])('answers "%s" with a list', async (question, expectedTitles) => {
     const leaves = expectedTitles.map((title) => ({ title }));

@@ -3,8 +3,9 @@ import type { Leaf } from '@/domain/leaf';
 import type { LeafFact } from '@/domain/leaf-facts';
 import type { LeafKind } from '@/domain/leaf-fields';
 import { hasIntentField, listAnswerFacts } from '@/extraction/question/answer-facts';
-import { findExcerpt } from '@/extraction/question/find-excerpt';
+import { findExcerpt, getOpeningLines } from '@/extraction/question/find-excerpt';
 import type { Intent } from '@/extraction/question/intents';
+import { findKeywords } from '@/extraction/question/keywords';
 import type { Question } from '@/extraction/question/parse-question';
 import { findNameKeywords } from '@/extraction/question/rank-leaves';
 
@@ -15,6 +16,8 @@ export interface LeafDescription {
   /** The `detailName` of each requested detail that the leaf lacks. */
   missingDetails: string[];
 }
+
+const QUANTITY_QUESTION = /\bhow (?:much|many)\b(?! minutes| hours)/;
 
 /** These answer a question that names a leaf and no detail. */
 const DEFAULT_FIELD_NAMES: Record<LeafKind, string[]> = {
@@ -41,9 +44,18 @@ function selectIntents(leaf: Leaf, { intents }: Question): Intent[] {
     : intents.filter(({ isGeneric }) => isGeneric);
 }
 
-function selectExcerpt(leaf: Leaf, { keywords }: Question, textIntents: Intent[]): string | null {
+function selectExcerpt(
+  leaf: Leaf,
+  { keywords, text }: Question,
+  textIntents: Intent[],
+): string | null {
   const nameKeywords = findNameKeywords(leaf, keywords);
   const textKeywords = keywords.filter((keyword) => !nameKeywords.includes(keyword));
+  if (leaf.kind === 'recipe' && textKeywords.length === 0 && QUANTITY_QUESTION.test(text)) {
+    // The ingredient is also in the title, as butter is in "Lemon butter pasta".
+    const { ingredients } = leaf.fields;
+    return ingredients.filter((line) => findKeywords(line, keywords).length > 0).join('\n') || null;
+  }
   const patterns = textIntents.map((intent) => intent.linePattern ?? intent.pattern);
   return findExcerpt(leaf, textKeywords, patterns);
 }
@@ -56,7 +68,11 @@ export function describeLeaf(leaf: Leaf, question: Question, time: TimeContext):
   const excerpt = selectExcerpt(leaf, question, textIntents);
   if (excerpt === null && 'text' in leaf.fields && intents.every(({ isGeneric }) => isGeneric)) {
     // No pattern knows every way in which a note can say where or when.
-    return { facts: [], excerpt: findExcerpt(leaf, question.keywords, []), missingDetails: [] };
+    return {
+      facts: [],
+      excerpt: getOpeningLines(leaf.fields.text, leaf.title),
+      missingDetails: [],
+    };
   }
   const isOverview = intents.length === 0 && (excerpt === null || question.topic !== null);
   const fieldNames = isOverview

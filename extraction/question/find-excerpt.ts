@@ -2,6 +2,7 @@ import type { Leaf } from '@/domain/leaf';
 import { extractKeywords, findKeywords, type Keyword } from '@/extraction/question/keywords';
 
 const MAX_LINE_COUNT = 500;
+const OPENING_LINE_COUNT = 6;
 
 /** Prefers the fields, which hold the user's edits and no interface text. */
 function listLineGroups(leaf: Leaf): string[][] {
@@ -40,4 +41,11 @@ export function findExcerpt(leaf: Leaf, keywords: Keyword[], patterns: RegExp[])
     if (excerpt !== null) return excerpt;
   }
   return null;
+}
+
+/** Returns the first lines of a note, without the one that repeats `title` unless it is alone. */
+export function getOpeningLines(text: string, title: string): string | null {
+  const lines = text.split('\n').map((line) => line.trim());
+  const bodyLines = lines.filter((line) => line !== '' && line !== title);
+  return bodyLines.slice(0, OPENING_LINE_COUNT).join('\n') || text.trim() || null;
 }

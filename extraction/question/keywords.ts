@@ -24,7 +24,8 @@ const STOP_WORDS = createWordSet(`
   price prices cost costs address location venue open opens close closes`);
 
 /** A leaf titled "Dentist" answers "dentist appointment", so these count only on their own. */
-const GENERIC_NOUNS = createWordSet('appointment appointments booking reservation ticket tickets');
+const OPTIONAL_WORDS = createWordSet(`
+  appointment appointments booking reservation ticket tickets colour color size kind type back`);
 
 /** Each gives a possible base form. A form that is no word matches nothing, so it is harmless. */
 const BASE_FORM_RULES: [suffix: RegExp, replacement: string][] = [
@@ -54,7 +55,7 @@ export function extractKeywords(text: string): Keyword[] {
   const words = splitWords(text).filter(
     (word) => !STOP_WORDS.has(word) && /[\p{L}\p{N}]/u.test(word),
   );
-  const specificWords = words.filter((word) => !GENERIC_NOUNS.has(word));
+  const specificWords = words.filter((word) => !OPTIONAL_WORDS.has(word));
   const uniqueWords = [...new Set(specificWords.length > 0 ? specificWords : words)];
   return uniqueWords.slice(0, MAX_KEYWORD_COUNT).map(createKeyword);
 }
