@@ -6,6 +6,7 @@ import {
   type DateValue,
   type TimeContext,
 } from '@/domain/date-value';
+import { memoizeFunction } from '@/domain/memoize-function';
 import { getTimeZoneCity, getUtcOffsetMs } from '@/domain/time-zone';
 
 const DATE_STYLES = {
@@ -35,23 +36,26 @@ export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 /** Precedes `h12` or `h23` in a locale that overrides its region's default clock. */
 export const HOUR_CYCLE_EXTENSION = '-u-hc-';
 
-const formatterCache = new Map<string, Intl.DateTimeFormat>();
+function createFormatter(style: DateStyle, locale: string): (localTime: string) => string {
+  const [baseLocale, hourCycle] = locale.split(HOUR_CYCLE_EXTENSION);
+  const formatter = new Intl.DateTimeFormat(baseLocale, {
+    ...DATE_STYLES[style],
+    // On iOS, Hermes resolves `hour12: true` to h11 in a 24-hour region, and prints "0:30 pm".
+    ...(hourCycle === 'h12' && { hourCycle }),
+    // The value is already local, so no zone conversion applies.
+    timeZone: 'UTC',
+  });
+  // Each clock tick formats the same dates again, and Intl is slow on Hermes.
+  return memoizeFunction((localTime) => formatter.format(Date.parse(`${localTime}:00Z`)));
+}
 
-// The value is already local, so it is formatted as UTC and no zone conversion applies.
+const getLocaleFormatters = memoizeFunction((locale: string) =>
+  memoizeFunction((style: DateStyle) => createFormatter(style, locale)),
+);
+
 function formatLocalTime(localTime: string, style: DateStyle, locale: string): string {
-  const key = `${locale} ${style}`;
-  let formatter = formatterCache.get(key);
-  if (formatter === undefined) {
-    const [baseLocale, hourCycle] = locale.split(HOUR_CYCLE_EXTENSION);
-    formatter = new Intl.DateTimeFormat(baseLocale, {
-      ...DATE_STYLES[style],
-      // On iOS, Hermes resolves `hour12: true` to h11 in a 24-hour region, and prints "0:30 pm".
-      ...(hourCycle === 'h12' && { hourCycle }),
-      timeZone: 'UTC',
-    });
-    formatterCache.set(key, formatter);
-  }
-  return formatter.format(Date.parse(`${localTime}:00Z`));
+  const getFormatter = getLocaleFormatters(locale);
+  return getFormatter(style)(localTime);
 }
 
 export function formatDate(date: string, style: DateStyle, locale: string): string {

@@ -23,12 +23,21 @@ const TRIP_LEAD_TIME_MS = DAY_MS;
 const CODE_EXPIRY_LEAD_TIME_MS = DAY_MS;
 const PREVIOUS_DAY_REMINDER_TIME = '09:00';
 
-export function createLeafReminder(
-  leaf: Pick<LeafSummary, 'id' | 'title'>,
-  { type, fireAt, body }: Pick<Reminder, 'type' | 'fireAt' | 'body'>,
-): Reminder {
-  const url = formatAppLink({ target: type === 'ticket' ? 'ticket' : 'leaf', leafId: leaf.id });
-  return { id: `${type}:${leaf.id}`, type, leafId: leaf.id, fireAt, title: leaf.title, body, url };
+/** The body is the slow part, so a plan formats it only for the reminders that it selects. */
+export interface ReminderCandidate extends Omit<Reminder, 'body'> {
+  formatBody(): string;
+}
+
+export function completeReminder({ formatBody, ...reminder }: ReminderCandidate): Reminder {
+  return { ...reminder, body: formatBody() };
+}
+
+export function createLeafReminder<Content extends Pick<Reminder, 'type' | 'fireAt'>>(
+  { id: leafId, title }: Pick<LeafSummary, 'id' | 'title'>,
+  content: Content,
+): Content & Omit<Reminder, 'body'> {
+  const url = formatAppLink({ target: content.type === 'ticket' ? 'ticket' : 'leaf', leafId });
+  return { id: `${content.type}:${leafId}`, leafId, title, url, ...content };
 }
 
 function getBeforeFireAt(kind: LeafKind, start: DateValue): number {
@@ -38,40 +47,43 @@ function getBeforeFireAt(kind: LeafKind, start: DateValue): number {
   return getStartTimestamp(start) - (kind === 'trip' ? TRIP_LEAD_TIME_MS : EVENT_LEAD_TIME_MS);
 }
 
-function createBeforeReminder(leaf: LeafSummary, time: TimeContext): Reminder | null {
+function createBeforeReminder(leaf: LeafSummary, time: TimeContext): ReminderCandidate | null {
   if (leaf.kind === 'code' || leaf.period === null) return null;
-  const fireAt = getBeforeFireAt(leaf.kind, leaf.period.start);
-  const body = formatBeforeBody(leaf, leaf.period.start, { ...time, now: fireAt });
-  return createLeafReminder(leaf, { type: 'before', fireAt, body });
+  const { start } = leaf.period;
+  const fireAt = getBeforeFireAt(leaf.kind, start);
+  const formatBody = (): string => formatBeforeBody(leaf, start, { ...time, now: fireAt });
+  return createLeafReminder(leaf, { type: 'before', fireAt, formatBody });
 }
 
 function createLeaveReminder(
   leaf: LeafSummary,
   position: Coordinates | null,
   time: TimeContext,
-): Reminder | null {
+): ReminderCandidate | null {
   const fireAt = getLeaveAt(leaf, position);
   if (fireAt === null || leaf.period === null) return null;
-  const travelMinutes = getTravelMinutes(leaf, position);
+  const { start } = leaf.period;
   const fireTime = { ...time, now: Math.max(fireAt, time.now) };
-  const body = formatLeaveBody(leaf.period.start, travelMinutes, fireTime);
-  const reminder = createLeafReminder(leaf, { type: 'leave', fireAt, body });
+  const formatBody = (): string =>
+    formatLeaveBody(start, getTravelMinutes(leaf, position), fireTime);
+  const reminder = createLeafReminder(leaf, { type: 'leave', fireAt, formatBody });
   // An id is delivered once, so a new start time fires again and a new estimate does not.
   return { ...reminder, id: `${reminder.id}:${leaf.dueAt}` };
 }
 
-function createTicketReminder(leaf: LeafSummary, time: TimeContext): Reminder | null {
+function createTicketReminder(leaf: LeafSummary, time: TimeContext): ReminderCandidate | null {
   const window = getTicketWindow(leaf);
   if (window === null) return null;
-  const body = formatTicketBody(window, time.locale);
-  return createLeafReminder(leaf, { type: 'ticket', fireAt: window.startAt, body });
+  const formatBody = (): string => formatTicketBody(window, time.locale);
+  return createLeafReminder(leaf, { type: 'ticket', fireAt: window.startAt, formatBody });
 }
 
-function createCodeExpiryReminder(leaf: LeafSummary, time: TimeContext): Reminder | null {
+function createCodeExpiryReminder(leaf: LeafSummary, time: TimeContext): ReminderCandidate | null {
   if (leaf.kind !== 'code' || leaf.dueAt === null || leaf.period === null) return null;
   const fireAt = leaf.dueAt - CODE_EXPIRY_LEAD_TIME_MS;
-  const body = formatCodeExpiryBody(leaf.period.start, { ...time, now: fireAt });
-  return createLeafReminder(leaf, { type: 'codeExpiry', fireAt, body });
+  const { start } = leaf.period;
+  const formatBody = (): string => formatCodeExpiryBody(start, { ...time, now: fireAt });
+  return createLeafReminder(leaf, { type: 'codeExpiry', fireAt, formatBody });
 }
 
 /** Returns every timed reminder of `leaf`, past ones and disabled types included. */
@@ -79,7 +91,7 @@ export function listLeafReminders(
   leaf: LeafSummary,
   position: Coordinates | null,
   time: TimeContext,
-): Reminder[] {
+): ReminderCandidate[] {
   return [
     createBeforeReminder(leaf, time),
     createLeaveReminder(leaf, position, time),

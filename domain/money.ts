@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { memoizeFunction } from '@/domain/memoize-function';
+
 export const moneySchema = z.object({
   minorUnits: z.int().nonnegative(),
   /** ISO 4217 code. */
@@ -26,13 +28,19 @@ export function getMajorUnits({ minorUnits, currency }: Money): number {
   return minorUnits / 10 ** getCurrencyExponent(currency);
 }
 
+/** `key` holds the locale, the currency and the number of fraction digits. */
+const getFormatter = memoizeFunction((key: string) => {
+  const [locale, currency, fractionDigits] = key.split(' ');
+  return new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: Number(fractionDigits),
+    maximumFractionDigits: Number(fractionDigits),
+  });
+});
+
 export function formatMoney(money: Money, locale: string): string {
   const majorUnits = getMajorUnits(money);
   const fractionDigits = Number.isInteger(majorUnits) ? 0 : getCurrencyExponent(money.currency);
-  return majorUnits.toLocaleString(locale, {
-    style: 'currency',
-    currency: money.currency,
-    minimumFractionDigits: fractionDigits,
-    maximumFractionDigits: fractionDigits,
-  });
+  return getFormatter(`${locale} ${money.currency} ${fractionDigits}`).format(majorUnits);
 }

@@ -1,6 +1,10 @@
 import type { TimeContext } from '@/domain/date-value';
 import { HOUR_MS } from '@/domain/duration';
-import { listLeafReminders } from '@/domain/leaf-reminders';
+import {
+  completeReminder,
+  listLeafReminders,
+  type ReminderCandidate,
+} from '@/domain/leaf-reminders';
 import type { LeafSummary } from '@/domain/leaf-summary';
 import { getLeafState } from '@/domain/lifecycle';
 import type { Reminder } from '@/domain/reminder';
@@ -40,29 +44,31 @@ export function planReminders({
 }: ReminderPlanInput): ReminderPlan {
   const { now } = time;
 
-  function isAlreadyDelivered({ id, fireAt }: Reminder): boolean {
+  function isAlreadyDelivered({ id, fireAt }: ReminderCandidate): boolean {
     const deliveredAt = deliveryTimes.get(id) ?? Infinity;
     return deliveredAt <= now && fireAt - deliveredAt < MIN_REPEAT_INTERVAL_MS;
   }
 
   /** A longer estimate can move a scheduled leave reminder into the past. It must still fire. */
-  function isPresentedLate({ id, type }: Reminder): boolean {
+  function isPresentedLate({ id, type }: ReminderCandidate): boolean {
     return type === 'ticket' || (type === 'leave' && deliveryTimes.has(id));
   }
 
   const activeLeaves = leaves.filter((leaf) => getLeafState(leaf, now) !== 'archived');
+  const weeklyReminders = planWeeklyReminders(activeLeaves, settings.lastCleanupAt, time);
   const reminders = activeLeaves
     .flatMap((leaf) => listLeafReminders(leaf, settings.lastPosition, time))
-    .concat(planWeeklyReminders(activeLeaves, settings.lastCleanupAt, time))
+    .concat(weeklyReminders.map((reminder) => ({ ...reminder, formatBody: () => reminder.body })))
     .filter(({ type }) => isReminderTypeEnabled(settings, type))
     .filter((reminder) => !isAlreadyDelivered(reminder));
   return {
     scheduledReminders: reminders
       .filter(({ fireAt }) => fireAt > now)
       .sort((first, second) => first.fireAt - second.fireAt)
-      .slice(0, MAX_SCHEDULED_COUNT),
+      .slice(0, MAX_SCHEDULED_COUNT)
+      .map(completeReminder),
     immediateReminders: reminders
       .filter((reminder) => reminder.fireAt <= now && isPresentedLate(reminder))
-      .map((reminder) => ({ ...reminder, fireAt: now })),
+      .map((reminder) => completeReminder({ ...reminder, fireAt: now })),
   };
 }

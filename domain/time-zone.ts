@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@/domain/duration';
+import { memoizeFunction } from '@/domain/memoize-function';
 
 // Hermes uses the operating system's zone data, and some versions know only one name of each pair.
 const RENAMED_TIME_ZONES: readonly (readonly string[])[] = [
@@ -14,8 +15,8 @@ const RENAMED_TIME_ZONES: readonly (readonly string[])[] = [
   ['Atlantic/Faroe', 'Atlantic/Faeroe'],
 ];
 
-const formatterCache = new Map<string, Intl.DateTimeFormat | null>();
-const dailyOffsetCache = new Map<string, number>();
+/** No zone changes its offset twice within the longer interval. */
+const SAMPLE_INTERVALS_MS = [7 * DAY_MS, DAY_MS];
 
 function createFormatter(timeZone: string): Intl.DateTimeFormat | null {
   try {
@@ -33,15 +34,10 @@ function createFormatter(timeZone: string): Intl.DateTimeFormat | null {
   }
 }
 
-function getFormatter(timeZone: string): Intl.DateTimeFormat | null {
-  let formatter = formatterCache.get(timeZone);
-  if (formatter === undefined) {
-    const names = RENAMED_TIME_ZONES.find((pair) => pair.includes(timeZone)) ?? [timeZone];
-    formatter = names.map(createFormatter).find((candidate) => candidate !== null) ?? null;
-    formatterCache.set(timeZone, formatter);
-  }
-  return formatter;
-}
+const getFormatter = memoizeFunction((timeZone: string) => {
+  const names = RENAMED_TIME_ZONES.find((pair) => pair.includes(timeZone)) ?? [timeZone];
+  return names.map(createFormatter).find((candidate) => candidate !== null) ?? null;
+});
 
 // Hermes lacks `timeZoneName: 'longOffset'`, which date libraries use, so this reads numeric fields.
 function computeUtcOffsetMs(timestamp: number, timeZone: string): number {
@@ -53,26 +49,23 @@ function computeUtcOffsetMs(timestamp: number, timeZone: string): number {
   return Date.UTC(year, month - 1, day, hour % 24, minute) - truncatedTimestamp;
 }
 
-function getDailyOffsetMs(epochDay: number, timeZone: string): number {
-  const key = `${timeZone} ${epochDay}`;
-  let offsetMs = dailyOffsetCache.get(key);
-  if (offsetMs === undefined) {
-    offsetMs = computeUtcOffsetMs(epochDay * DAY_MS, timeZone);
-    dailyOffsetCache.set(key, offsetMs);
-  }
-  return offsetMs;
-}
+const getOffsetSampler = memoizeFunction((timeZone: string) =>
+  memoizeFunction((timestamp: number) => computeUtcOffsetMs(timestamp, timeZone)),
+);
 
 export function isValidTimeZone(timeZone: string): boolean {
   return getFormatter(timeZone) !== null;
 }
 
-/** Returns local time minus UTC. Intl is slow, so only a day with a transition is uncached. */
+/** Returns local time minus UTC. Intl is slow, so an interval without a transition is read once. */
 export function getUtcOffsetMs(timestamp: number, timeZone: string): number {
-  const epochDay = Math.floor(timestamp / DAY_MS);
-  const offsetMs = getDailyOffsetMs(epochDay, timeZone);
-  const hasTransition = offsetMs !== getDailyOffsetMs(epochDay + 1, timeZone);
-  return hasTransition ? computeUtcOffsetMs(timestamp, timeZone) : offsetMs;
+  const sampleOffsetMs = getOffsetSampler(timeZone);
+  for (const intervalMs of SAMPLE_INTERVALS_MS) {
+    const startAt = Math.floor(timestamp / intervalMs) * intervalMs;
+    const offsetMs = sampleOffsetMs(startAt);
+    if (offsetMs === sampleOffsetMs(startAt + intervalMs)) return offsetMs;
+  }
+  return sampleOffsetMs(Math.floor(timestamp / MINUTE_MS) * MINUTE_MS);
 }
 
 /**

@@ -9,8 +9,12 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   œ: 'oe',
 };
 
+const NON_ASCII_CHARACTER = /[^\0-\x7f]/;
+
 /** Returns the words of `text` in lower case and without accents. */
 export function splitWords(text: string): string[] {
+  // Unicode normalisation and property classes are slow on Hermes.
+  if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase().match(/[a-z\d]+/g) ?? [];
   const normalizedText = text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -1,4 +1,4 @@
-import { listLeafReminders } from '@/domain/leaf-reminders';
+import { completeReminder, listLeafReminders } from '@/domain/leaf-reminders';
 import type { ReminderType } from '@/domain/reminder';
 import { buildDate, buildSummary, TEST_TIME, type LeafOptions } from '@/test/leaf-builders';
 
@@ -7,7 +7,7 @@ type DatedKind = keyof typeof DATE_FIELDS;
 type ReminderCase = [type: ReminderType, kind: DatedKind, localTime: string, expected: string];
 
 function listReminders(options: LeafOptions) {
-  return listLeafReminders(buildSummary(options), null, TEST_TIME);
+  return listLeafReminders(buildSummary(options), null, TEST_TIME).map(completeReminder);
 }
 
 function findReminder(type: ReminderType, options: LeafOptions) {
