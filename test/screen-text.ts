@@ -19,6 +19,7 @@ import type { ExtractionInput } from '@/extraction/extraction-input';
 const IMAGE = { width: 780, minHeight: 1688, margin: 32, statusBarTop: 30, contentTop: 280 };
 const TEXT_HEIGHTS: Record<string, number> = { '#': 60, '##': 46, '': 36, '~': 28 };
 const ROW_GAP = 32;
+const COLUMN_GAP = 20;
 const WRAP_GAP = 4;
 const CHARACTER_ASPECT_RATIO = 0.44;
 const CELL = /^(?:([>^]) )?(?:(##?|~) )?(.*)$/;
@@ -38,7 +39,10 @@ function layOutRow(row: string, top: number): RecognizedLine[] {
     const [, alignment = '', size = '', text] = CELL.exec(cell.trim()) ?? [];
     if (!text) return [];
     const height = TEXT_HEIGHTS[size];
-    const width = Math.min(columnWidth - 8, text.length * height * CHARACTER_ASPECT_RATIO);
+    const width = Math.min(
+      columnWidth - (cells.length > 1 ? COLUMN_GAP : 8),
+      text.length * height * CHARACTER_ASPECT_RATIO,
+    );
     const indent = (columnWidth - width) * ({ '^': 0.5, '>': 1 }[alignment] ?? 0);
     return [
       {

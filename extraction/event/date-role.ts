@@ -1,4 +1,4 @@
-import { findLineAbove } from '@/extraction/layout/labelled-value';
+import { findLineAbove, findLineBefore } from '@/extraction/layout/labelled-value';
 import type { DateCandidate, ScreenDocument } from '@/extraction/layout/screen-document';
 import { getTextAfter } from '@/extraction/parsers/dates/date-token';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
@@ -68,11 +68,7 @@ function getLastPart(text: string, separator: RegExp): string {
 /** Returns the short text to the left of or above a date that starts its paragraph. */
 function findLabel(document: ScreenDocument, { line, index }: DateCandidate): string {
   if (index > 2) return '';
-  const leftLine = document.lines[line.index - 1];
-  const labels = [
-    leftLine?.rowIndex === line.rowIndex ? leftLine : null,
-    findLineAbove(document, line),
-  ];
+  const labels = [findLineBefore(document, line), findLineAbove(document, line)];
   return (
     labels.find((label) => label && label.text.length <= MAX_LABEL_LENGTH && !/\d/.test(label.text))
       ?.text ?? ''

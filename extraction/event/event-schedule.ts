@@ -1,4 +1,5 @@
-import { addDays, createDateValue, getStartTimestamp, type DateValue } from '@/domain/date-value';
+import { addDays, createDateValue, getStartTimestamp } from '@/domain/date-value';
+import type { DateValue } from '@/domain/date-value';
 import type { UncertainField } from '@/domain/draft';
 import { MINUTE_MS } from '@/domain/duration';
 import type { DateMention } from '@/extraction/event/date-role';
@@ -7,10 +8,14 @@ import { guessMeridiem } from '@/extraction/event/meridiem';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { parseDurationMinutes } from '@/extraction/parsers/dates/chrono-dates';
-import { formatMinutes, NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
+import { addHalfDay } from '@/extraction/parsers/dates/clock-time';
+import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
 
 const MAX_ALTERNATIVE_COUNT = 3;
 const MAX_DURATION_TEXT_LENGTH = 40;
+
+const DURATION_AFTER = /^ for (.*(?:h(?:ou)?r|min).*)/i;
+const DURATION_BEFORE = /\bfor (.{1,12}(?:h(?:ou)?r|min)\w*) (?:from|starting(?: at)?) $/i;
 
 interface EventSchedule {
   start: DateValue | null;
@@ -21,10 +26,6 @@ interface EventSchedule {
 function addMinutes(value: DateValue, minutes: number): DateValue {
   if (minutes === 0 || value.time === null) return value;
   return createDateValue(getStartTimestamp(value) + minutes * MINUTE_MS, value.timeZone);
-}
-
-function addHalfDay(time: string): string {
-  return formatMinutes(parseMinutes(time) + NOON_MINUTES);
 }
 
 /** Returns the time of `mention`, followed by its other reading when am or pm is a guess. */
@@ -44,7 +45,11 @@ function findDurationMinutes({ day, time }: EventPlan, document: ScreenDocument)
   const parseValue = (text: string): number | null =>
     parseDurationMinutes(text.slice(0, MAX_DURATION_TEXT_LENGTH));
   const phrase = [time, day]
-    .map((mention) => /^ for (.*(?:h(?:ou)?r|min).*)/i.exec(mention?.textAfter ?? '')?.[1])
+    .flatMap((mention) => mention ?? [])
+    .map(
+      ({ textBefore, textAfter }) =>
+        (DURATION_AFTER.exec(textAfter) ?? DURATION_BEFORE.exec(textBefore))?.[1],
+    )
     .find(Boolean);
   return phrase
     ? parseValue(phrase)
@@ -104,10 +109,6 @@ function listAlternatives(
   return [...distinctReadings.values()].slice(1, 1 + MAX_ALTERNATIVE_COUNT);
 }
 
-function dependsOnCaptureTime({ day }: EventPlan): boolean {
-  return day?.dateForm !== 'monthName' && day?.dateForm !== 'numeric';
-}
-
 /** Converts the mentions of a plan to a start and an end, and reports a doubtful start. */
 export function resolveSchedule(plan: EventPlan, document: ScreenDocument): EventSchedule {
   const { day, time, shiftMinutes } = plan;
@@ -121,7 +122,7 @@ export function resolveSchedule(plan: EventPlan, document: ScreenDocument): Even
   const alternatives = shiftMinutes === 0 ? listAlternatives(plan, start, document) : [start];
   const isUncertain =
     alternatives.length > 0 ||
-    (document.input.isCaptureTimeEstimated && dependsOnCaptureTime(plan));
+    (document.input.isCaptureTimeEstimated && !isCalendarForm(day?.dateForm));
   const sourceText = [...new Set([day?.text, time?.text])].filter(Boolean).join(' … ');
   return {
     start: addMinutes(start, shiftMinutes),

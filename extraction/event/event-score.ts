@@ -11,6 +11,7 @@ import { filterPageMentions } from '@/extraction/event/page-plan';
 import { SCORES, sumSignalWeights } from '@/extraction/extractor';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
+import { isNamedForm } from '@/extraction/parsers/dates/date-phrase';
 
 const MAX_SCORE = SCORES.certain - 10;
 const MIN_PROSE_LINE_COUNT = 4;
@@ -81,7 +82,7 @@ function scorePage(document: ScreenDocument, plan: EventPlan, mentions: DateMent
   const isListing = day.line.index > 0 && EVENT_LISTING.test(document.text);
   if (isOver && !isListing) return 0;
   return (
-    (day.dateForm === 'weekday' || day.dateForm === 'relative' || isOnlyToday(plan, document)
+    (isNamedForm(day.dateForm) || isOnlyToday(plan, document)
       ? PAGE_WEIGHTS.namedDay
       : PAGE_WEIGHTS.calendarDate) +
     (time === null ? 0 : PAGE_WEIGHTS.time) +

@@ -4,15 +4,17 @@ import type { Signal } from '@/extraction/extractor';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 const BOOKING = createWordPattern(`
-  reservations?, (?<!rights )reserved?, (?<!by )appointments?, appt, table for, party of, rsvp,
-  invit(?:ed|es?|ation), save the date, booked, booking, registered`);
+  reservations?, (?<!rights )reserved?, (?<!by )appointments?, appt, table (?:for|at), party of, rsvp,
+  invit(?:ed|es?|ation), save the date,
+  (?<!(?:have|has|did) (?:you|u|\\w+one) |n't |not )booked, booking, registered`);
 const TICKETING = createWordPattern(
   'tickets?, admit, admission, doors, box office, line-?up, kick[ -]?off, showtime, matinee, screen \\d+, row [a-z\\d]{1,2}',
 );
 const EVENT_PAGE = createWordPattern(`
   events?, add to calendar, hosted by, organi[sz]e[rd], attend\\w*, invitees, guests, going,
   interested, register, join us, all[ -]day, venue, speakers?, talks?, keynote, session, presents,
-  live (?:music|at|in), free entry, dress code, all welcome, agenda, celebrat\\w+`);
+  live (?:music|at|in), free entry, dress code, all welcome, agenda, celebrat\\w+,
+  \\d+ (?:min\\w*|hours?|days?) before, does not repeat, repeats`);
 const DELIVERY = createWordPattern(
   'parcel, package, shipment, tracking, courier, out for delivery, (?:be|was|been) delivered, shipped, dispatched',
 );
@@ -23,16 +25,19 @@ const TRAVEL = createWordPattern(
   'flights?, boarding, airlines?, depart(?:s|ure), platform \\d+, passengers?, coach [a-z], \\d nights',
 );
 const TRAVEL_OFFER = createWordPattern(
-  'railcard, (?:select|choose) (?:a |your )?fare, (?:basic|premium) economy, \\d travell?ers?, non-?stop flights?, per night, \\d bedrooms?, review your trip',
+  `
+  railcard, (?:select|choose) (?:a |your )?fare, (?:basic|premium) economy, \\d travell?ers?, non-?stop flights?,
+  per night, \\d bedrooms?, review your trip, car (?:hire|rental), (?:hire|rental) car, or similar`,
 );
 const OTHER_PAGE = createWordPattern(
   'add to (?:cart|basket|bag), in stock, coupon, at checkout, open now, \\d+ reviews, min read',
 );
+const NEWS_REPORT = createWordPattern('said(?! yes), according to, told \\w+, spokes\\w+');
 const WEATHER = createWordPattern(
   'humidity, forecast, feels like, uv index, precipitation, cloudy',
 );
 const ACTIVITY_LOG = createWordPattern(
-  'avg, calories, screen time, battery, snooze, alarms?, missed call, voicemail, final score, full[ -]time',
+  'avg, calories, screen time, battery, snooze, alarms?, missed call, voicemail, final score, full[ -]time, recents, tasks, playlist, now playing',
 );
 const SEARCH_RESULTS = createWordPattern(
   '\\d+ (?:results|events|flights|trains), sort by, filters?',
@@ -57,6 +62,7 @@ export const PAGE_SIGNALS: readonly Signal[] = [
   ...COMMON_SIGNALS,
   { pattern: composePattern`${VENUE_TYPE}|${ONLINE_VENUE}|\b(?:location|where)\b`, weight: 8 },
   { pattern: OTHER_PAGE, weight: -16 },
+  { pattern: NEWS_REPORT, weight: -35 },
   { pattern: TRAVEL, weight: -20 },
   { pattern: ACTIVITY_LOG, weight: -20 },
   { pattern: SEARCH_RESULTS, weight: -20 },

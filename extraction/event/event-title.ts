@@ -6,6 +6,7 @@ import {
   ACTIVITY,
   CASUAL_ACTIVITY,
   ONLINE_VENUE,
+  removeOtherCommitments,
   TABLE_BOOKING,
 } from '@/extraction/event/vocabulary';
 import { findContactName } from '@/extraction/layout/chat';
@@ -15,6 +16,7 @@ import { findAddress } from '@/extraction/parsers/address-parser';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 const MAX_HEADING_DISTANCE_BELOW_DATE = 0.2;
+const MAX_HEADER_ROW_INDEX = 2;
 const MEALS_BY_START_TIME = [
   { from: '16:30', name: 'Dinner' },
   { from: '11:30', name: 'Lunch' },
@@ -42,7 +44,6 @@ const INVITATION = createWordPattern('invit\\w+, rsvp, save the date, join us');
 const ACTIVITY_PHRASE = composePattern`(?:${QUALIFIER} )?${ACTIVITY}(?: ${ACTIVITY}| night\b)?(?! of \d)`;
 const FULL_WORDS: Record<string, string> = { bbq: 'BBQ', appt: 'appointment', bday: 'birthday' };
 const ABBREVIATION = /\b(?:bbq|appt|bday)\b/;
-const SIDE_REMARK = /\b(?:stuck|in a|after|before|have a|got a|my)\s*$/i;
 
 /** Returns the heading that names the event, which is not a confirmation sentence or a field. */
 export function findEventHeading(document: ScreenDocument, { day }: EventPlan): Paragraph | null {
@@ -50,19 +51,15 @@ export function findEventHeading(document: ScreenDocument, { day }: EventPlan): 
     const name = text.replace(SUBJECT_PREFIX, '');
     return !BOILERPLATE.test(name) && !GREETING_OR_FIELD.test(name) && findAddress([name]) === null;
   };
-  // Headings further below the date belong to sections, maps and other events.
-  const maxTop = (day?.line.bottom ?? Infinity) + MAX_HEADING_DISTANCE_BELOW_DATE;
+  // Headings further below the date belong to other sections, except on a pass, whose header holds the date.
+  const isDateInHeader =
+    day !== null && day.line.left > 0.5 && day.line.rowIndex <= MAX_HEADER_ROW_INDEX;
+  const maxTop =
+    day === null || isDateInHeader ? Infinity : day.line.bottom + MAX_HEADING_DISTANCE_BELOW_DATE;
   return (
     findTitleParagraph(document, (paragraph) => paragraph.top < maxTop && isName(paragraph)) ??
     findTitleParagraph(document, isName)
   );
-}
-
-function matchActivity(text: string, pattern: RegExp): string | null {
-  const match = pattern.exec(text);
-  return match && !SIDE_REMARK.test(text.slice(Math.max(0, match.index - 12), match.index))
-    ? match[0]
-    : null;
 }
 
 function findActivity(
@@ -70,15 +67,13 @@ function findActivity(
   { day, time }: EventPlan,
   start: DateValue | null,
 ): string | null {
-  const texts = [day?.paragraph, time?.paragraph, ...document.paragraphs].map(
-    (paragraph) => paragraph?.text ?? '',
+  const text = removeOtherCommitments(
+    [day?.paragraph.text, time?.paragraph.text, document.text].join('\n'),
   );
-  const findMatch = (pattern: RegExp): string | null =>
-    matchActivity(texts.find((text) => matchActivity(text, pattern)) ?? '', pattern);
   const meal = TABLE_BOOKING.test(document.text)
     ? MEALS_BY_START_TIME.find(({ from }) => (start?.time ?? '') >= from)
     : undefined;
-  return findMatch(ACTIVITY_PHRASE) ?? meal?.name ?? findMatch(CASUAL_ACTIVITY);
+  return ACTIVITY_PHRASE.exec(text)?.[0] ?? meal?.name ?? CASUAL_ACTIVITY.exec(text)?.[0] ?? null;
 }
 
 /** Reads the name in "Event: Spring Gala" or "Your tickets for Spring Gala". */
@@ -106,7 +101,7 @@ function readHeadingTitle(document: ScreenDocument, heading: Paragraph): string 
   return occasion && needsOccasion ? `${occasion}: ${title}` : title;
 }
 
-function capitalize(text: string): string {
+function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -156,5 +151,5 @@ export function createEventTitle(document: ScreenDocument, parts: TitleParts): s
   const title =
     findPrintedName(document, parts) ||
     composeTitle(findActivity(document, plan, start), venue, findContactName(document));
-  return capitalize(title ?? 'Event');
+  return capitalizeFirstLetter(title ?? 'Event');
 }

@@ -1,5 +1,10 @@
 import type { EventPlan } from '@/extraction/event/event-plan';
-import { EVENING_ACTIVITY, MORNING_ACTIVITY, TABLE_BOOKING } from '@/extraction/event/vocabulary';
+import {
+  EVENING_ACTIVITY,
+  MORNING_ACTIVITY,
+  removeOtherCommitments,
+  TABLE_BOOKING,
+} from '@/extraction/event/vocabulary';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
 import { getLocaleRegion } from '@/extraction/parsers/locale-region';
@@ -9,7 +14,7 @@ const MAX_CORRECTION_MINUTES = 3 * 60;
 /** Hours in this range are within waking hours as both am and pm. */
 const AMBIGUOUS_HOURS = { min: 6, max: 10 };
 const MORNING_CUE = composePattern`${MORNING_ACTIVITY}|\b(?<!good )(?:morning(?![,!])|sunrise)\b`;
-const EVENING_CUE = composePattern`${EVENING_ACTIVITY}|\b(?<!good |last )(?:tonight|night|evening|after work|doors|pub)\b`;
+const EVENING_CUE = composePattern`${EVENING_ACTIVITY}|\b(?<!good |last )(?:tonight|night|evening|after work|doors|pub|pizza|tacos|tapas|sushi|curry)\b`;
 
 interface MeridiemGuess {
   isAfternoon: boolean;
@@ -25,8 +30,8 @@ function readCue(text: string): MeridiemGuess | null {
 function findCue({ day, time }: EventPlan, { text }: ScreenDocument): MeridiemGuess | null {
   const cue =
     readCue(time ? `${time.textBefore} ${time.textAfter}` : '') ??
-    readCue(day?.paragraph.text ?? '') ??
-    readCue(text);
+    readCue(removeOtherCommitments(day?.paragraph.text ?? '')) ??
+    readCue(removeOtherCommitments(text));
   return cue ?? (TABLE_BOOKING.test(text) ? { isAfternoon: true, isCertain: true } : null);
 }
 

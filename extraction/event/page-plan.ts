@@ -1,6 +1,8 @@
 import type { DateMention, DateRole } from '@/extraction/event/date-role';
-import { EMPTY_PLAN, type EventPlan } from '@/extraction/event/event-plan';
+import { EMPTY_PLAN } from '@/extraction/event/event-plan';
+import type { EventPlan } from '@/extraction/event/event-plan';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
 import type { DateContext, DateForm } from '@/extraction/parsers/dates/date-phrase';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
@@ -83,6 +85,16 @@ function scoreTime({ role, line }: DateMention, day: DateMention): number {
   return ROLE_WEIGHTS[role] + WEIGHTS.perImageWidth * (distance < 0 ? -8 : 4) * distance;
 }
 
+/** "Tuesday, 4pm" under "14 December" is that day's time, not the upcoming Tuesday's. */
+function canBeOnDay(mention: DateMention, day: DateMention): boolean {
+  if (mention === day || mention.date === null) return true;
+  const isAdjacentWeekday =
+    mention.dateForm === 'weekday' &&
+    isCalendarForm(day.dateForm) &&
+    Math.abs(mention.line.rowIndex - day.line.rowIndex) <= 1;
+  return day.endDate === null && (mention.date === day.date || isAdjacentWeekday);
+}
+
 function rankMentions(
   mentions: DateMention[],
   getScore: (mention: DateMention) => number,
@@ -123,10 +135,7 @@ export function findPagePlan(document: ScreenDocument, allMentions: DateMention[
   );
   if (day === undefined) return EMPTY_PLAN;
   const timeMentions = mentions.filter(
-    (mention) =>
-      mention.time !== null &&
-      mention.role !== 'end' &&
-      (mention === day || mention.date === null || (mention.date === day.date && !day.endDate)),
+    (mention) => mention.time !== null && mention.role !== 'end' && canBeOnDay(mention, day),
   );
   const [time = null, ...otherTimes] = rankMentions(timeMentions, (mention) =>
     scoreTime(mention, day),

@@ -1,9 +1,15 @@
 import type { EventPlan } from '@/extraction/event/event-plan';
 import { maskDates, splitSegments } from '@/extraction/event/masked-text';
 import { findContentBottom } from '@/extraction/event/page-plan';
-import { findVenuePhrases, type VenueCandidate } from '@/extraction/event/venue-phrase';
+import { findVenuePhrases } from '@/extraction/event/venue-phrase';
+import type { VenueCandidate } from '@/extraction/event/venue-phrase';
 import { ACTIVITY, FUNCTION_WORDS, VENUE_TYPE } from '@/extraction/event/vocabulary';
-import { findLabelledValue, findLineBelow } from '@/extraction/layout/labelled-value';
+import {
+  findLabelledValue,
+  findLineAbove,
+  findLineBefore,
+  findLineBelow,
+} from '@/extraction/layout/labelled-value';
 import type { Paragraph, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { formatTitle, isProminent, isReadable } from '@/extraction/layout/title';
 import { findAddress } from '@/extraction/parsers/address-parser';
@@ -33,6 +39,8 @@ const VENUE_LABELS = [
   /^\W*(?:cinema|theat(?:re|er)|restaurant|clinic|office|room)(?: name)?(?: ?:|$)/i,
 ];
 
+const OTHER_LABEL =
+  /^(?:categor(?:y|ies)|genres?|tags|track|type|organi[sz]ers?|speakers?|hosted by):?$/i;
 const NON_VENUE_START = createWordPattern(`
   date, time, when, where, venue, location, address, price, seats?, row, section, gate, tickets?,
   order, booking, confirmation, guests?, table, view, show, get, add, open, see, buy, book, share,
@@ -50,6 +58,7 @@ function isName(text: string): boolean {
     .filter((word) => FUNCTION_WORDS.has(word) && word !== 'and');
   return (
     text.length <= MAX_VENUE_LENGTH &&
+    /\p{L}{4}|^the /iu.test(text) &&
     functionWords.length <= Number(text.includes(' ')) &&
     !NON_VENUE_LINE.test(text) &&
     !/(?:^| )at /i.test(text)
@@ -88,14 +97,24 @@ function scoreName(name: string, nextText: string, isBesideDate: boolean): numbe
   );
 }
 
-/** Returns the paragraphs that hold or follow the date. A name with "The" can also precede it. */
-function findDateNeighbors(paragraphs: Paragraph[], dateParagraphs: Paragraph[]): Paragraph[] {
+/** Returns the paragraphs that hold or follow the date. A name precedes it in a calendar entry, or with "The". */
+function findDateNeighbors(
+  { words }: ScreenDocument,
+  paragraphs: Paragraph[],
+  dateParagraphs: Paragraph[],
+): Paragraph[] {
   return paragraphs.filter(
     (paragraph, index) =>
       dateParagraphs.includes(paragraph) ||
       dateParagraphs.includes(paragraphs[index - 1]) ||
-      (dateParagraphs.includes(paragraphs[index + 1]) && /^the /i.test(paragraph.text)),
+      (dateParagraphs.includes(paragraphs[index + 1]) &&
+        (words.has('alert') || /^the /i.test(paragraph.text))),
   );
+}
+
+function hasOtherLabel(document: ScreenDocument, { lines: [line] }: Paragraph): boolean {
+  const labels = [findLineBefore(document, line), findLineAbove(document, line)];
+  return labels.some((label) => label !== null && OTHER_LABEL.test(label.text));
 }
 
 function getHeadingWeight(heading: Paragraph): number {
@@ -113,9 +132,13 @@ export function listPageVenues(
   const dateParagraphs = [day, time, end].flatMap((mention) => mention?.paragraph ?? []);
   const paragraphs = document.paragraphs
     .filter(({ top }) => top < contentBottom)
-    .filter((paragraph) => dateParagraphs.includes(paragraph) || isReadable(paragraph));
+    .filter(
+      (paragraph) =>
+        dateParagraphs.includes(paragraph) ||
+        (isReadable(paragraph) && !hasOtherLabel(document, paragraph)),
+    );
   const bodyParagraphs = paragraphs.filter((paragraph) => paragraph !== heading);
-  const dateNeighbors = findDateNeighbors(bodyParagraphs, dateParagraphs);
+  const dateNeighbors = findDateNeighbors(document, bodyParagraphs, dateParagraphs);
 
   const lineTexts = new Set(document.lines.map(({ text }) => text.toLowerCase()));
 

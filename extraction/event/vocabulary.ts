@@ -1,4 +1,9 @@
-import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
+import {
+  composePattern,
+  createGlobalPattern,
+  createWordPattern,
+  createWordSet,
+} from '@/extraction/parsers/pattern';
 
 export const MORNING_ACTIVITY = createWordPattern(`
   breakfast, brekkie, brunch, coffee, (?:park ?|fun )?run, jog, hike, swim, surf, golf,
@@ -15,7 +20,7 @@ export const EVENING_ACTIVITY = createWordPattern(`
 
 /** Says what a plan is, but only in a conversation: elsewhere these words are too common. */
 export const CASUAL_ACTIVITY = createWordPattern(`
-  pizza, tapas, tacos, sushi, curry, ramen, burgers, pub, cinema, gym, walk, call, catch[ -]?up,
+  pizza, tapas, tacos, sushi, curry, ramen, burgers, roast, pub, cinema, gym, walk, call, catch[ -]?up,
   game, match, show, tea, chai, practice, training, cleaning, session, visit, tour, play ?date`);
 
 const OTHER_ACTIVITY = createWordPattern(`
@@ -30,6 +35,16 @@ const OTHER_ACTIVITY = createWordPattern(`
 export const ACTIVITY = composePattern`${OTHER_ACTIVITY}|${EVENING_ACTIVITY}|${MORNING_ACTIVITY}`;
 
 export const ANY_ACTIVITY = composePattern`${ACTIVITY}|${CASUAL_ACTIVITY}`;
+
+const COMMITMENT_CUE = /\b(?:stuck|in a|after|before|my|(?<!you )(?:have|got) an?|i have|i've got)/;
+const OTHER_COMMITMENT = createGlobalPattern(
+  composePattern`${COMMITMENT_CUE} ${ANY_ACTIVITY}|${ANY_ACTIVITY}(?= (?:un)?till? \d)`,
+);
+
+/** Removes the activities that a plan must fit around: "I have yoga until 6", "after lunch". */
+export function removeOtherCommitments(text: string): string {
+  return text.replace(OTHER_COMMITMENT, '');
+}
 
 export const TABLE_BOOKING = createWordPattern('tables?, reservation, party of');
 

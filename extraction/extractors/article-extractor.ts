@@ -1,14 +1,10 @@
 import { createFields } from '@/domain/leaf-fields';
-import {
-  SCORES,
-  sumSignalWeights,
-  type ExtractedDraft,
-  type Extractor,
-  type Signal,
-} from '@/extraction/extractor';
+import { SCORES, sumSignalWeights } from '@/extraction/extractor';
+import type { ExtractedDraft, Extractor, Signal } from '@/extraction/extractor';
+import { BYLINE } from '@/extraction/extractors/shared-signals';
 import { findPageLink } from '@/extraction/layout/page-link';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
-import { findTitle } from '@/extraction/layout/title';
+import { findTitle, hasHeadingSize, isReadable } from '@/extraction/layout/title';
 import { countKeywords, countWords } from '@/extraction/layout/word-count';
 import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
 
@@ -19,9 +15,6 @@ const SITE_AND_MINUTES = composePattern`\.[a-z]{2,4} [·•|-] ${MINUTES}(?! ago
 const WORD_TOTAL = /\b(\d{1,2},\d{3}|\d{3,5}) words\b/i;
 const WORDS_PER_MINUTE = 230;
 
-const BYLINE_LABEL = /(?:^|\n|[·•|] )(?:(?:written|words|story|posted) )?by:? /;
-const AUTHOR_NAME = /(?!the |a |appointment |\w+ing )[a-z.'-]{1,20}(?: [a-z.'-]{1,20}){1,2}/;
-export const BYLINE = composePattern`${BYLINE_LABEL}${AUTHOR_NAME}(?:$|[\n,]| [·•|-]| (?:and|on|in) )`;
 const PUBLISHING_KEYWORDS = createWordSet(`
   article published subscribe newsletter opinion analysis essay blog news correspondent reporter editor
   author columnist magazine photograph illustration getty reuters comments encyclopedia researchers
@@ -36,6 +29,11 @@ const SIGNALS: Signal[] = [
     weight: 10,
   },
   { pattern: /," (?:\w+ ){0,3}(?:said|says|told)\b/i, weight: 10 },
+  // A post, a video or a release note also has a heading above prose.
+  {
+    pattern: /\d[km]? (?:views|likes|reposts|retweets|replies)\b|^(?:@|[ru]\/)\w|\bwhat's new\b/im,
+    weight: -15,
+  },
   { pattern: /\/search\?|\bdid you mean\b|\bpeople also ask\b/i, weight: -20 },
   {
     pattern:
@@ -47,12 +45,20 @@ const SIGNALS: Signal[] = [
     weight: -10,
   },
 ];
-const WEIGHTS = { prose: 16, headline: 12, link: 15, dateline: 8, minutes: 20, perKeyword: 5 };
+const WEIGHTS = {
+  prose: 16,
+  longProse: 7,
+  headline: 12,
+  shortHeading: 8,
+  link: 15,
+  dateline: 8,
+  minutes: 20,
+  perKeyword: 5,
+};
 const MAX_KEYWORD_COUNT = 3;
-const MIN_PROSE_LINE_COUNT = 3;
-const MIN_PROSE_LINE_WORD_COUNT = 6;
+const MIN_LINE_COUNT = { prose: 3, longProse: 6 };
+const PROSE_LINE = /[a-z][,.;:"]?(?: "?[a-z][a-z'-]{0,20}[,.;:"]{0,2}){4}/i;
 const MIN_HEADLINE_WORD_COUNT = 4;
-const MIN_HEADLINE_HEIGHT = 1.2;
 
 /** A screenshot shows only part of an article, so its own text gives no estimate. */
 function findReadingMinutes(text: string): number | null {
@@ -62,8 +68,23 @@ function findReadingMinutes(text: string): number | null {
   return wordTotal ? Math.ceil(Number(wordTotal) / WORDS_PER_MINUTE) : null;
 }
 
-function isHeadline({ text, relativeHeight }: Paragraph): boolean {
-  return relativeHeight >= MIN_HEADLINE_HEIGHT && countWords(text) >= MIN_HEADLINE_WORD_COUNT;
+function isHeadline(paragraph: Paragraph): boolean {
+  return hasHeadingSize(paragraph) && countWords(paragraph.text) >= MIN_HEADLINE_WORD_COUNT;
+}
+
+function scoreLayout({ lines, paragraphs }: ScreenDocument): number {
+  const proseLines = lines.filter(({ text }) => PROSE_LINE.test(text));
+  const wrappedLines = paragraphs.flatMap((paragraph) =>
+    paragraph.lines.length >= MIN_LINE_COUNT.prose ? paragraph.lines : [],
+  );
+  const headingWeights = paragraphs
+    .filter((paragraph) => hasHeadingSize(paragraph) && isReadable(paragraph))
+    .map((heading) => (isHeadline(heading) ? WEIGHTS.headline : WEIGHTS.shortHeading));
+  return (
+    (proseLines.length >= MIN_LINE_COUNT.prose ? WEIGHTS.prose : 0) +
+    (wrappedLines.length >= MIN_LINE_COUNT.longProse ? WEIGHTS.longProse : 0) +
+    Math.max(0, ...headingWeights)
+  );
 }
 
 /** A notes app prints its date above the title, and a publication prints it below. */
@@ -81,12 +102,7 @@ function hasDateline(document: ScreenDocument): boolean {
 function scoreArticle(document: ScreenDocument): number {
   if (READING_TIME.test(document.text)) return SCORES.likely + WEIGHTS.headline;
   if (document.messages.length > 0) return 0;
-  const proseLines = document.lines.filter(
-    ({ text }) => countWords(text) >= MIN_PROSE_LINE_WORD_COUNT,
-  );
-  const layoutScore =
-    (proseLines.length >= MIN_PROSE_LINE_COUNT ? WEIGHTS.prose : 0) +
-    (document.paragraphs.some(isHeadline) ? WEIGHTS.headline : 0);
+  const layoutScore = scoreLayout(document);
   if (layoutScore === 0) return 0;
   return (
     layoutScore +

@@ -1,11 +1,7 @@
-import { createFields, type LeafFields } from '@/domain/leaf-fields';
-import {
-  SCORES,
-  sumSignalWeights,
-  type ExtractedDraft,
-  type Extractor,
-  type Signal,
-} from '@/extraction/extractor';
+import { createFields } from '@/domain/leaf-fields';
+import type { LeafFields } from '@/domain/leaf-fields';
+import { SCORES, sumSignalWeights } from '@/extraction/extractor';
+import type { ExtractedDraft, Extractor, Signal } from '@/extraction/extractor';
 import {
   findLabelledCode,
   findUnlabelledCode,
@@ -17,13 +13,9 @@ import {
   findOfferDigits,
 } from '@/extraction/extractors/code/discount-offer';
 import { findWifiCredentials } from '@/extraction/extractors/code/wifi-credentials';
-import { PLACED_ORDER } from '@/extraction/extractors/parcel-extractor';
-import { PURCHASE_BUTTON } from '@/extraction/extractors/product-extractor';
-import {
-  createDeadlineField,
-  findLabelledDate,
-  type DateField,
-} from '@/extraction/layout/labelled-date';
+import { PLACED_ORDER, PURCHASE_BUTTON } from '@/extraction/extractors/shared-signals';
+import { createDeadlineField, findLabelledDate } from '@/extraction/layout/labelled-date';
+import type { DateField } from '@/extraction/layout/labelled-date';
 import type { DateCandidate, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
 import { countKeywords } from '@/extraction/layout/word-count';
@@ -48,7 +40,7 @@ const OFFER_SIGNALS: Signal[] = [
   {
     pattern: createWordPattern(`
       coupons?, vouchers?, promo(?:code)?, discount, offer, redeem, gift card, referral, reward,
-      at checkout, (?:use|with|invite) code`),
+      at checkout, (?:use|with|invite|share your) code`),
     weight: 10,
   },
 ];
@@ -69,6 +61,8 @@ const CONTEXT_SIGNALS: Signal[] = [
 ];
 const CODE_WEIGHTS = { labelled: 36, unlabelled: 22 };
 const BARCODE_KEYWORDS = createWordSet('qr scan barcode loyalty membership');
+/** Shows that the image has a barcode when none was decoded. */
+const SCAN_INSTRUCTION = /\b(?:scan|show) (?:this|my) (?:qr|bar)|\bscan this code|^my qr\b/im;
 /** Below `SCORES.plausible`, because tickets, parcels and products also carry barcodes. */
 const BARCODE_SCORES = { alone: 34, withKeyword: 42 };
 
@@ -82,7 +76,8 @@ function scoreDiscount(document: ScreenDocument): number {
 }
 
 function scoreBarcode(document: ScreenDocument): number {
-  if (document.input.barcodes.length === 0) return 0;
+  if (document.input.barcodes.length === 0)
+    return SCAN_INSTRUCTION.test(document.text) ? BARCODE_SCORES.alone : 0;
   return countKeywords(document, BARCODE_KEYWORDS) > 0
     ? BARCODE_SCORES.withKeyword
     : BARCODE_SCORES.alone;
@@ -105,9 +100,9 @@ function readWifiCode(document: ScreenDocument): CodeDetails | null {
 }
 
 function readBarcode(document: ScreenDocument): CodeDetails | null {
-  const [payload] = document.input.barcodes;
-  if (payload === undefined || scoreDiscount(document) > SCORES.note) return null;
-  const [link] = findLinks(payload);
+  if (scoreBarcode(document) === 0 || scoreDiscount(document) > SCORES.note) return null;
+  const [payload = null] = document.input.barcodes;
+  const [link] = findLinks(payload ?? '');
   const name = findTitle(document, ({ text }) => !/\b(?:scan|qr)\b/i.test(text));
   return {
     title: name ?? (link === undefined ? 'QR code' : `QR code for ${getHostName(link)}`),
@@ -124,11 +119,11 @@ function readDiscountCode(document: ScreenDocument): CodeDetails {
     title: createDiscountTitle(document, printedCode),
     fields: {
       codeType: 'discount',
-      codeText: correction ?? printedCode ?? document.input.barcodes[0] ?? null,
+      codeText: printedCode ?? document.input.barcodes[0] ?? null,
     },
     uncertainFields:
       printedCode && correction
-        ? [{ fieldName: 'codeText', sourceText: printedCode, alternatives: [printedCode] }]
+        ? [{ fieldName: 'codeText', sourceText: printedCode, alternatives: [correction] }]
         : [],
   };
 }

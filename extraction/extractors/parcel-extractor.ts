@@ -1,49 +1,45 @@
 import { createFields } from '@/domain/leaf-fields';
-import {
-  SCORES,
-  sumSignalWeights,
-  type ExtractedDraft,
-  type Extractor,
-  type Signal,
-} from '@/extraction/extractor';
+import { SCORES, sumSignalWeights } from '@/extraction/extractor';
+import type { ExtractedDraft, Extractor, Signal } from '@/extraction/extractor';
 import { createParcelTitle } from '@/extraction/extractors/parcel/parcel-title';
 import {
   findDistinctiveNumber,
   findTrackingNumber,
 } from '@/extraction/extractors/parcel/tracking-number';
-import { PURCHASE_BUTTON } from '@/extraction/extractors/product-extractor';
-import {
-  createDeadlineField,
-  findLabelledDate,
-  type DateField,
-} from '@/extraction/layout/labelled-date';
+import { PLACED_ORDER, PURCHASE_BUTTON } from '@/extraction/extractors/shared-signals';
+import { createDeadlineField, findLabelledDate } from '@/extraction/layout/labelled-date';
+import type { DateField } from '@/extraction/layout/labelled-date';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import { findDocumentLinks } from '@/extraction/layout/page-link';
+import { joinText } from '@/extraction/layout/rows';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { hasHeadingSize } from '@/extraction/layout/title';
 import { countKeywords } from '@/extraction/layout/word-count';
-import { findCarrierNames, type CarrierName } from '@/extraction/parsers/carrier-table';
+import { findCarrierNames } from '@/extraction/parsers/carrier-table';
+import type { CarrierName } from '@/extraction/parsers/carrier-table';
 import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
-import { getTrackingUrl, type TrackingMatch } from '@/extraction/parsers/tracking-number-parser';
+import { getTrackingUrl } from '@/extraction/parsers/tracking-number-parser';
+import type { TrackingMatch } from '@/extraction/parsers/tracking-number-parser';
 
 const PARCEL_KEYWORDS = createWordSet(`
   parcel parcels package packages shipment shipped dispatched despatched tracking track delivery
-  courier carrier consignment awb waybill order transit`);
+  courier carrier consignment awb waybill order transit facility sorting locker`);
 const PARCEL_NOUN = createWordPattern('parcel, package, shipment, order, delivery, item');
 const PROGRESS = createWordPattern(`
   shipped, d[ie]spatched, on (?:its|the) way, arriv(?:es?|ing), (?:be|been|was) delivered, is (?:coming|due),
   ready (?:for|to) (?:collect(?:ion)?|pick ?up)`);
-export const PLACED_ORDER =
-  /\border ?(?:confirmed|placed|status|tracking|number|id\b|no\b|#)|\bfor your order\b/i;
 const STAGE_KEYWORDS = createWordSet('ordered packed shipped dispatched delivered');
 const SIGNALS: Signal[] = [
   { pattern: composePattern`${PARCEL_NOUN}[^.\n]{0,40}${PROGRESS}|\bdeliver your\b`, weight: 34 },
   {
-    pattern: composePattern`\btrack (?:your |my |this )?${PARCEL_NOUN}|\btracking ?(?:n[ou]|id|code|ref|#|:)`,
+    pattern: composePattern`\btrack (?:your |my |this )?${PARCEL_NOUN}|\b(?:tracking|shipment) ?(?:n[ou]|id|code|ref|#|:)`,
     weight: 25,
   },
   {
     pattern: createWordPattern(
-      'out for delivery, in transit, label created, delivery attempt(?:ed)?',
+      `
+      out for delivery, in transit, label created, delivery attempt(?:ed)?, ready to collect,
+      (?:sorting|distribution|delivery|regional) (?:cent(?:re|er)|facility|office|hub), customs clearance`,
     ),
     weight: 25,
   },
@@ -78,19 +74,23 @@ const NAME = /[a-z][a-z&-]{1,15}(?: [a-z&-]{1,15}){0,2}/;
 const LEADING_NAME = composePattern`^(${NAME})(?:$|[,.(]| [-·•|])`;
 const CARRIER_SUFFIX = createWordPattern('post, express, logistics, couriers?, freight, cargo');
 const CARRIER_LIKE_NAME = composePattern`^${NAME} ${CARRIER_SUFFIX}$`;
-const MIN_HEADING_HEIGHT = 1.2;
+
 const TRACKING_LINK = /track|trk/i;
 
 function scoreParcel(document: ScreenDocument): number {
   const formatScore = findDistinctiveNumber(document) === null ? 0 : SCORES.likely;
-  if (countKeywords(document, PARCEL_KEYWORDS) === 0) return formatScore;
+  if (countKeywords(document, PARCEL_KEYWORDS) === 0 && !/\d{10}/.test(document.text))
+    return formatScore;
   const textScore = sumSignalWeights(SIGNALS, document.text);
-  if (textScore <= 0) return formatScore;
   const carriers = findCarrierNames(document.text);
+  if (textScore < 0 || (textScore === 0 && carriers.length === 0)) return formatScore;
+  const match = findTrackingNumber(document, carriers);
+  // A carrier's name beside a number in its format needs no other wording.
+  if (textScore === 0 && !(match?.carrier && match.isValid)) return formatScore;
   const valueScore =
     WEIGHTS.perStage * countKeywords(document, STAGE_KEYWORDS) +
     (carriers.length > 0 ? WEIGHTS.carrier : 0) +
-    (findTrackingNumber(document, carriers) === null ? 0 : WEIGHTS.trackingNumber);
+    (match === null ? 0 : WEIGHTS.trackingNumber);
   return Math.min(SCORES.certain, formatScore + textScore + valueScore);
 }
 
@@ -121,11 +121,9 @@ function selectCarrier(
 
 /** As a sentence or a heading. In small print the words label a stage of a progress bar. */
 function isOutForDelivery(document: ScreenDocument): boolean {
-  return document.paragraphs.some(({ text, relativeHeight }) =>
-    (relativeHeight >= MIN_HEADING_HEIGHT
-      ? /out for delivery/i
-      : /(?:is|'s|now) out for delivery/i
-    ).test(text),
+  const headings = joinText(document.paragraphs.filter(hasHeadingSize), '\n');
+  return (
+    /out for delivery/i.test(headings) || /(?:is|'s|now) out for delivery/i.test(document.text)
   );
 }
 

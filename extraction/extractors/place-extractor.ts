@@ -1,23 +1,21 @@
 import { formatDate } from '@/domain/date-format';
-import { createFields, type Coordinates } from '@/domain/leaf-fields';
-import {
-  SCORES,
-  sumSignalWeights,
-  type ExtractedDraft,
-  type Extractor,
-  type Signal,
-} from '@/extraction/extractor';
-import { BYLINE } from '@/extraction/extractors/article-extractor';
+import { createFields } from '@/domain/leaf-fields';
+import type { Coordinates } from '@/domain/leaf-fields';
+import { SCORES, sumSignalWeights } from '@/extraction/extractor';
+import type { ExtractedDraft, Extractor, Signal } from '@/extraction/extractor';
 import { readHoursText } from '@/extraction/extractors/place/hours-table';
 import { isMenu, MENU_HEADING } from '@/extraction/extractors/place/menu';
+import { BYLINE, RATING } from '@/extraction/extractors/shared-signals';
 import { findLabelledValue, findLineAbove } from '@/extraction/layout/labelled-value';
 import { findDocumentLinks } from '@/extraction/layout/page-link';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
-import { findTitle } from '@/extraction/layout/title';
+import { findTitle, hasHeadingSize } from '@/extraction/layout/title';
 import { countKeywords } from '@/extraction/layout/word-count';
 import { findAddress } from '@/extraction/parsers/address-parser';
 import { parseCoordinates } from '@/extraction/parsers/coordinates-parser';
-import { parseOpeningHours, type OpeningHours } from '@/extraction/parsers/opening-hours-parser';
+import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
+import { parseOpeningHours } from '@/extraction/parsers/opening-hours-parser';
+import type { OpeningHours } from '@/extraction/parsers/opening-hours-parser';
 import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
 import { findPhoneNumber } from '@/extraction/parsers/phone-number-parser';
 
@@ -26,21 +24,17 @@ const VENUE_KEYWORDS = createWordSet(`
   brewery winery grill kitchen cuisine museum gallery library bookshop bookstore park garden gardens beach
   temple attraction landmark hotel salon spa gym pharmacy clinic market station zoo`);
 const LISTING_KEYWORDS = createWordSet(
-  'directions website call reviews address hours menu nearby places overview',
+  'directions website call reviews address hours menu nearby places overview navigate',
 );
 const OPENING_STATUS = createWordPattern(`
-  open(?:ing)? (?:now|hours|times|until|daily|24), (?:closes|opens) (?:at |soon|\\d+\\w*), closed now,
+  open(?:ing)? (?:now|hours|times|until|daily|24), (?:closes|opens) (?:at |soon|tomorrow|\\d+\\w*), closed now,
   (?:business|store|trading) hours, timings, by appointment`);
-const RATING = /\b[1-5]\.?\d\b[^\n\d]{0,12}\(\d/;
 const MAP_ACTION = createWordPattern(`
   get directions, (?:similar|nearby) places, (?:view|show|open) (?:on|in) (?:\\w+ )?maps?, route (?:to|from),
-  dropped pin, street view, suggest an edit, find us, visit us, plan your visit, dine-in`);
+  dropped pin, street view, suggest an edit, find us, visit us, plan your visit, dine-in, call\\swebsite`);
 const SIGNALS: Signal[] = [
   { pattern: OPENING_STATUS, weight: 20 },
-  {
-    pattern: MAP_ACTION,
-    weight: 20,
-  },
+  { pattern: MAP_ACTION, weight: 20 },
   { pattern: composePattern`${RATING}|\d ?(?:mi|km|m) away\b`, weight: 14 },
   {
     pattern: createWordPattern(
@@ -71,7 +65,6 @@ const WEIGHTS = {
   calendarDate: -20,
 };
 const MAX_LISTING_KEYWORD_COUNT = 4;
-const MIN_HEADING_HEIGHT = 1.2;
 const MIN_RESULT_COUNT = 3;
 
 const PAGE_HEADING = createWordPattern(`
@@ -108,7 +101,7 @@ function scoreHours(document: ScreenDocument): number {
   const { intervals, isEveryDayAssumed } = findHours(document);
   const dayCount = new Set(intervals.map(({ day }) => day)).size;
   if (dayCount > 1 && !isEveryDayAssumed) return WEIGHTS.weeklyHours;
-  if (document.dates.some(({ dateForm }) => dateForm === 'monthName' || dateForm === 'numeric')) {
+  if (document.dates.some(({ dateForm }) => isCalendarForm(dateForm))) {
     return WEIGHTS.calendarDate;
   }
   return dayCount > 0 ? WEIGHTS.singleDayHours : 0;
@@ -150,10 +143,7 @@ function findPlaceName(document: ScreenDocument, address: string | null): string
     !NON_NAME_TEXT.test(text) && !address?.includes(text);
   const name =
     findLabelledValue(document, { label: /^name(?::|$)/i, parseValue: (text) => text }) ??
-    findTitle(
-      document,
-      (paragraph) => paragraph.relativeHeight >= MIN_HEADING_HEIGHT && isName(paragraph),
-    ) ??
+    findTitle(document, (paragraph) => hasHeadingSize(paragraph) && isName(paragraph)) ??
     findNameBeforeAddress(document, address) ??
     findTitle(document, isName);
   return name?.replace(NAME_AFFIX, '') ?? null;

@@ -1,27 +1,23 @@
 import { createFields } from '@/domain/leaf-fields';
-import {
-  sumSignalWeights,
-  type ExtractedDraft,
-  type Extractor,
-  type Signal,
-} from '@/extraction/extractor';
+import { sumSignalWeights } from '@/extraction/extractor';
+import type { ExtractedDraft, Extractor, Signal } from '@/extraction/extractor';
 import { selectCurrentPrice } from '@/extraction/extractors/product/current-price';
 import { findPriceCandidates } from '@/extraction/extractors/product/price-candidates';
+import type { PriceRole } from '@/extraction/extractors/product/price-candidates';
 import { findProductTitle } from '@/extraction/extractors/product/product-title';
-import { findPageLink } from '@/extraction/layout/page-link';
-import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { PURCHASE_BUTTON, RATING } from '@/extraction/extractors/shared-signals';
+import { findPageLink, parseAddressBar } from '@/extraction/layout/page-link';
+import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { countKeywords } from '@/extraction/layout/word-count';
 import { createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
 
-export const PURCHASE_BUTTON = createWordPattern(`
-  add ?to ?(?:my |shopping )?(?:cart|bag|basket|trolley), buy (?:it )?now, pre-?order now,
-  make (?:an )?offer, (?:message|contact|ask) seller, place bid`);
 const SHOP_KEYWORDS = createWordSet(`
   cart bag basket trolley wishlist buy stock size sizes colour color qty quantity reviews ratings
   seller sold brand condition warranty returns shipping delivery product specifications sku price
   mrp rrp sale deal shop material pickup bid products store vat item style model description`);
 const SIGNALS: Signal[] = [
   { pattern: PURCHASE_BUTTON, weight: 36 },
+  { pattern: RATING, weight: 7 },
   {
     pattern: createWordPattern(
       '(?:in|out of) stock, product details?, (?:select|choose) (?:a )?size, size (?:guide|chart), sold (?:by|out), shop now',
@@ -51,14 +47,39 @@ const SIGNALS: Signal[] = [
     weight: -15,
   },
 ];
-const WEIGHTS = { price: 18, prominentPrice: 6, perKeyword: 7, severalProducts: -35, chat: -20 };
+const WEIGHTS = {
+  prominentPrice: 6,
+  perKeyword: 7,
+  severalProducts: -35,
+  chat: -20,
+  linkPreview: 15,
+};
+const PRICE_WEIGHTS: Record<PriceRole, number> = {
+  current: 18,
+  former: 18,
+  doubtful: 12,
+  rate: 0,
+  unrelated: 0,
+};
+const MAX_PREVIEW_ROW_DISTANCE = 2;
 const MAX_KEYWORD_COUNT = 3;
 const PROMINENT_HEIGHT = 1.15;
 const MIN_LIST_ALTERNATIVE_COUNT = 2;
 
+/** A price in a chat is a product's only in a link preview, which prints the shop's site near it. */
+function scoreChat({ messages, lines }: ScreenDocument, priceLine: TextLine): number {
+  if (messages.length === 0) return 0;
+  const hasSite = lines.some(
+    ({ text, rowIndex }) =>
+      Math.abs(rowIndex - priceLine.rowIndex) <= MAX_PREVIEW_ROW_DISTANCE &&
+      parseAddressBar(text) !== null,
+  );
+  return hasSite ? WEIGHTS.linkPreview : WEIGHTS.chat;
+}
+
 function scoreProduct(document: ScreenDocument): number {
   const keywordCount = Math.min(countKeywords(document, SHOP_KEYWORDS), MAX_KEYWORD_COUNT);
-  if (keywordCount === 0) return 0;
+  if (keywordCount === 0 && !/[$£€₹]/.test(document.text)) return 0;
   const textScore = sumSignalWeights(SIGNALS, document.text);
   const selection = selectCurrentPrice(findPriceCandidates(document));
   if (selection === null) return textScore;
@@ -67,9 +88,9 @@ function scoreProduct(document: ScreenDocument): number {
   return (
     textScore +
     WEIGHTS.perKeyword * keywordCount +
-    (selection.price.role === 'rate' ? 0 : WEIGHTS.price) +
+    PRICE_WEIGHTS[selection.price.role] +
     (selection.price.line.relativeHeight >= PROMINENT_HEIGHT ? WEIGHTS.prominentPrice : 0) +
-    (document.messages.length > 0 ? WEIGHTS.chat : 0) +
+    scoreChat(document, selection.price.line) +
     (isList ? WEIGHTS.severalProducts * Math.max(1, buttonCount - 1) : 0)
   );
 }

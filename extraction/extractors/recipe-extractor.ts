@@ -35,7 +35,7 @@ const EVIDENCE = {
   instruction: { weight: 6, limit: 3 },
 };
 const SUMMARY = createWordPattern(`
-  jump to recipe, step \\d+ of, (?:prep|cook)(?:aration|ing)? time, (?:prep|cook|serves|servings):? \\d+, \\d+ ?servings`);
+  jump to recipe, start cooking, step \\d+ of, (?:prep|cook)(?:aration|ing)? time, (?:prep|cook|serves|servings):? \\d+, \\d+ ?servings`);
 const NON_TITLE_PATTERNS = [
   INGREDIENTS_HEADING,
   STEPS_HEADING,

@@ -1,5 +1,9 @@
 import type { Box } from '@/extraction/layout/screen-document';
 
+const CENTER_TOLERANCE = 0.04;
+/** A wider line is near the centre whatever its alignment. */
+const MAX_CENTERED_WIDTH = 0.6;
+
 export function getWidth(box: Box): number {
   return box.right - box.left;
 }
@@ -16,6 +20,10 @@ export function getCenterY(box: Box): number {
   return (box.top + box.bottom) / 2;
 }
 
+export function isCentered(box: Box): boolean {
+  return Math.abs(getCenterX(box) - 0.5) < CENTER_TOLERANCE && getWidth(box) < MAX_CENTERED_WIDTH;
+}
+
 /** Returns the shared width. A negative result is the gap between the boxes. */
 export function getHorizontalOverlap(first: Box, second: Box): number {
   return Math.min(first.right, second.right) - Math.max(first.left, second.left);
@@ -28,4 +36,9 @@ export function getAlignmentOffset(first: Box, second: Box): number {
     Math.abs(getCenterX(first) - getCenterX(second)),
     Math.abs(first.right - second.right),
   );
+}
+
+/** Returns the larger size divided by the smaller. */
+export function getSizeRatio(first: number, second: number): number {
+  return Math.max(first, second) / Math.min(first, second);
 }

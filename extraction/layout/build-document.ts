@@ -3,15 +3,15 @@ import type { ExtractionInput } from '@/extraction/extraction-input';
 import { getHeight } from '@/extraction/layout/box';
 import { createMessages, isChatLayout, readChatContent } from '@/extraction/layout/chat';
 import { isRecognitionNoise, removeSystemInterface } from '@/extraction/layout/interface-noise';
-import { findLineAtOffset, groupParagraphs } from '@/extraction/layout/paragraphs';
 import {
-  createTextBoxes,
-  groupRows,
-  joinText,
-  measureBodyText,
+  joinLineFragments,
   normalizeText,
-  type TextBox,
-} from '@/extraction/layout/rows';
+  removeIcons,
+  splitMergedCells,
+} from '@/extraction/layout/line-repair';
+import { findLineAtOffset, groupParagraphs } from '@/extraction/layout/paragraphs';
+import { createTextBoxes, groupRows, joinText, measureBodyText } from '@/extraction/layout/rows';
+import type { TextBox } from '@/extraction/layout/rows';
 import type {
   ChatMessage,
   DateCandidate,
@@ -40,8 +40,12 @@ function createRows(boxRows: TextBox[][]): TextRow[] {
 function readContentRows(input: ExtractionInput): TextRow[] {
   const boxes = createTextBoxes(input)
     .map((box) => ({ ...box, text: normalizeText(box.text) }))
-    .filter((box) => !isRecognitionNoise(box));
-  return createRows(removeSystemInterface(groupRows(boxes), input.height / input.width));
+    .filter((box) => !isRecognitionNoise(box))
+    .map(removeIcons);
+  const rows = removeSystemInterface(groupRows(boxes), input.height / input.width).map(
+    joinLineFragments,
+  );
+  return createRows(rows.map((row, index) => splitMergedCells(row, rows[index - 1])));
 }
 
 /** Text from an earlier day is read from the start of that day. */
@@ -64,9 +68,11 @@ function findDateCandidates(
   context: DateContext,
 ): DateCandidate[] {
   const sentDates = new Map(messages.map(({ paragraph, sentDate }) => [paragraph, sentDate]));
-  return paragraphs.flatMap((paragraph, index) =>
+  // A chat's header can name a day, as in "Sunday Runners".
+  const sources = messages.length > 0 ? [...sentDates.keys()] : paragraphs;
+  return sources.flatMap((paragraph, index) =>
     parseDates(
-      markTimeAnswer(paragraph.text, paragraphs[index - 1]?.text ?? ''),
+      markTimeAnswer(paragraph.text, sources[index - 1]?.text ?? ''),
       withReferenceDate(context, sentDates.get(paragraph)),
     ).map((phrase) => ({
       ...phrase,
@@ -101,5 +107,6 @@ export function buildDocument(input: ExtractionInput): ScreenDocument {
 
   const text = joinText(paragraphs, '\n');
   const words = new Set(text.toLowerCase().match(/[a-z]+/g));
-  return { input, lines, rows, paragraphs, text, words, messages, dates, dateContext };
+  const hasCapitals = /[A-Z]/.test(text);
+  return { input, lines, rows, paragraphs, text, words, hasCapitals, messages, dates, dateContext };
 }

@@ -1,4 +1,4 @@
-import { getCenterX, getWidth } from '@/extraction/layout/box';
+import { isCentered } from '@/extraction/layout/box';
 import { BARE_CLOCK, CLOCK, removeJoinedTimestamps } from '@/extraction/layout/joined-timestamps';
 import type {
   ChatMessage,
@@ -9,11 +9,11 @@ import type {
 } from '@/extraction/layout/screen-document';
 import { parseTimestamp } from '@/extraction/layout/timestamp';
 import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
+import { repairClockDigits } from '@/extraction/parsers/digit-repair';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 // Distances are in units of the image width.
 const HEADER_BOTTOM = 0.33;
-const CENTER_TOLERANCE = 0.04;
 const OUTGOING_BUBBLE = { minLeft: 0.2, minRight: 0.72 };
 const MIN_INFORMAL_SHARE = 0.18;
 
@@ -26,10 +26,6 @@ const CONTACT_NAME = /^\P{L}{0,4}(\p{L}[\p{L}.'-]+(?: [\p{L}&.'-]+){0,3})\P{L}{0
 const CONVERSATIONAL_WORD = createWordPattern(`
   i, we, u, me, let's, lets, ok, okay, yes, yeah, yep, yup, nah, sure, lol, haha, hey, thanks,
   sorry, cool, perfect, sounds, see you, wanna, can't, omg, guys, works`);
-
-function isCentered(line: TextLine): boolean {
-  return Math.abs(getCenterX(line) - 0.5) < CENTER_TOLERANCE && getWidth(line) < 0.6;
-}
 
 function isOutgoing({ left, right }: TextLine | Paragraph): boolean {
   return left > OUTGOING_BUBBLE.minLeft && right > OUTGOING_BUBBLE.minRight;
@@ -56,10 +52,12 @@ export function isChatLayout(rows: TextRow[]): boolean {
   return outgoingBubbles.length >= 2 || (informalOutgoingCount === 1 && informalCount >= 2);
 }
 
-/** A time alone is a message when it has a bubble of its own, in the size of message text. */
+/** A time alone is a message when a timestamp follows it, or when it has the size of message text. */
 function isMessageTimestamp(line: TextLine, row: TextRow, messageHeight: number): boolean {
   if (!BARE_CLOCK.test(line.text)) return false;
-  return row.lines.length > 1 || isCentered(line) || line.relativeHeight < 0.9 * messageHeight;
+  if (row.lines.length > 1)
+    return line.index > row.lines[0].index || !BARE_CLOCK.test(row.lines[1].text);
+  return isCentered(line) || line.relativeHeight < 0.9 * messageHeight;
 }
 
 function getMessageHeight(lines: TextLine[]): number {
@@ -85,7 +83,7 @@ export function readChatContent(rows: TextRow[], context: DateContext): ChatCont
     const date = isCaption ? parseTimestamp(line.text, context)?.date : null;
     const isControl = [COMPOSER, RECEIPT, PRESENCE].some((pattern) => pattern.test(line.text));
     if (date) separators.push({ top: line.top, date });
-    else if (!isControl) bubbleLines.push(line);
+    else if (!isControl) bubbleLines.push({ ...line, text: repairClockDigits(line.text) });
   }
   const messageHeight = getMessageHeight(allLines);
   const lines = removeJoinedTimestamps(bubbleLines).filter(

@@ -13,7 +13,7 @@ export const BARE_CLOCK = composePattern`^${CLOCK}${READ_MARKS}$`;
 const TRAILING_CLOCK = composePattern`(?:^| )${CLOCK}${READ_MARKS}$`;
 const SENDER_HEADER = composePattern`^(\S+) (?:today|yesterday) at ${CLOCK}$`;
 const TIME_CUE = createWordPattern(
-  'at, by, for, from, to, till?, until, around, about, it, say, or, today, tonight, tomorrow',
+  'at, by, for, from, to, till?, until, around, about, it, is, the, do, say, or, meet, starts?, today, tonight, tomorrow',
 );
 const STATED_TIME = composePattern`(?:${TIME_CUE}|\b${WEEKDAY_NAME},?|[@-])${TRAILING_CLOCK}`;
 
@@ -23,9 +23,9 @@ function parseTrailingClock({ text }: TextLine): number | null {
   return hour === undefined ? null : (Number(hour) * 60 + Number(minute)) % NOON_MINUTES;
 }
 
-/** People plan in steps of five minutes, so any other time is a record of sending. */
+/** Two nearby times on the quarter hour can both be proposals. */
 function isRoundTime(minutes: number): boolean {
-  return minutes % 5 === 0;
+  return minutes % 15 === 0;
 }
 
 function hasNearbyTimestamp(clocks: (number | null)[], index: number, minutes: number): boolean {
@@ -48,7 +48,8 @@ export function removeJoinedTimestamps(lines: TextLine[]): TextLine[] {
     const minutes = clocks[index];
     if (minutes === null || BARE_CLOCK.test(line.text)) return line;
     const hasOwnTimestamp = BARE_CLOCK.test(lines[index + 1]?.text ?? '');
-    if (hasOwnTimestamp || !hasNearbyTimestamp(clocks, index, minutes)) return line;
+    const isTimestamp = minutes % 5 !== 0 || hasNearbyTimestamp(clocks, index, minutes);
+    if (hasOwnTimestamp || !isTimestamp) return line;
     const senderName = isRoundTime(minutes) ? undefined : SENDER_HEADER.exec(line.text)?.[1];
     if (senderName === undefined && STATED_TIME.test(line.text)) return line;
     return { ...line, text: senderName ?? line.text.replace(TRAILING_CLOCK, '') };

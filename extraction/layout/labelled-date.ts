@@ -1,7 +1,8 @@
 import type { DateValue } from '@/domain/date-value';
 import type { UncertainField } from '@/domain/draft';
-import { findLineAbove } from '@/extraction/layout/labelled-value';
+import { findLineAbove, findLineBefore } from '@/extraction/layout/labelled-value';
 import type { DateCandidate, ScreenDocument } from '@/extraction/layout/screen-document';
+import { isNamedForm } from '@/extraction/parsers/dates/date-phrase';
 
 const MAX_LABEL_LENGTH = 60;
 
@@ -14,11 +15,10 @@ interface DateLabels {
 /** Returns the texts that may label `candidate`, nearest first. */
 function listLabelTexts(document: ScreenDocument, candidate: DateCandidate): string[] {
   const { line, paragraph, index } = candidate;
-  const previousLine = document.lines[line.index - 1];
   const textAbove = findLineAbove(document, line)?.text ?? '';
   return [
     paragraph.text.substring(index - MAX_LABEL_LENGTH, index),
-    previousLine?.rowIndex === line.rowIndex ? previousLine.text : '',
+    findLineBefore(document, line)?.text ?? '',
     // A line with a number has its own value, so it does not label the next line.
     /\d/.test(textAbove) ? '' : textAbove,
   ].map((text) => text.slice(-MAX_LABEL_LENGTH));
@@ -58,9 +58,9 @@ export function createDeadlineField(
     timeZone: candidate.timeZone ?? document.input.timeZone,
   };
   const alternatives = candidate.alternativeDates.map((date) => ({ ...value, date }));
-  const isRelative = candidate.dateForm === 'relative' || candidate.dateForm === 'weekday';
   const isUncertain =
-    alternatives.length > 0 || (isRelative && document.input.isCaptureTimeEstimated);
+    alternatives.length > 0 ||
+    (isNamedForm(candidate.dateForm) && document.input.isCaptureTimeEstimated);
   return {
     value,
     uncertainFields: isUncertain ? [{ fieldName, sourceText: candidate.text, alternatives }] : [],

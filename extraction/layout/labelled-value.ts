@@ -61,6 +61,12 @@ export function findLineBeside(document: ScreenDocument, line: TextLine): TextLi
   return nextLine?.rowIndex === line.rowIndex ? nextLine : null;
 }
 
+/** Returns the next cell to the left of `line`. */
+export function findLineBefore(document: ScreenDocument, line: TextLine): TextLine | null {
+  const previousLine = document.lines[line.index - 1];
+  return previousLine?.rowIndex === line.rowIndex ? previousLine : null;
+}
+
 /** Returns the lines that can hold the value of a label that stands alone, most likely first. */
 function listValueLines(document: ScreenDocument, label: TextLine): TextLine[] {
   const beside = findLineBeside(document, label);

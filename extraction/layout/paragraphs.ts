@@ -1,4 +1,4 @@
-import { getCenterX, getHeight, getWidth } from '@/extraction/layout/box';
+import { getCenterX, getHeight, getSizeRatio, getWidth } from '@/extraction/layout/box';
 import { getCharacterWidth, joinText } from '@/extraction/layout/rows';
 import type { Paragraph, TextLine, TextRow } from '@/extraction/layout/screen-document';
 import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
@@ -7,9 +7,10 @@ import { composePattern } from '@/extraction/parsers/pattern';
 
 /** A line wraps when it and the next word would be at least this wide, in image widths. */
 const MIN_WRAP_WIDTH = 0.58;
-const MAX_GAP_IN_LINE_HEIGHTS = { wrappedText: 0.75, stackedDate: 1.6 };
-const MAX_CHARACTER_WIDTH_RATIO = 1.25;
-const MAX_HEIGHT_RATIO = 1.08;
+const MAX_GAP_IN_LINE_HEIGHTS = { wrappedText: 0.75, splitDate: 1.6 };
+const MAX_SIZE_RATIO = { equal: 1.08, similar: 1.25 };
+/** The mean character width of a shorter line depends on its letters more than on its font. */
+const MIN_MEASURABLE_LENGTH = 12;
 const ALIGNMENT_TOLERANCE = 0.015;
 /** Limits the search for the line above, which keeps grouping linear. */
 const MAX_LOOKBEHIND_LINES = 4;
@@ -17,24 +18,19 @@ const MAX_LOOKBEHIND_LINES = 4;
 const DAY_NUMBER = /\d\d?(?:st|nd|rd|th)?/;
 const NAME_OVER_DAY = composePattern`(?:${WEEKDAY_NAME}|${MONTH_NAME})\n${DAY_NUMBER}`;
 const DAY_OVER_MONTH = composePattern`(?:${WEEKDAY_NAME} )?${DAY_NUMBER}\n${MONTH_NAME}(?: \d{4})?`;
-const STACKED_DATE = composePattern`^(?:${NAME_OVER_DAY}|${DAY_OVER_MONTH})$`;
+const SPLIT_DATE = composePattern`^(?:${NAME_OVER_DAY}|${DAY_OVER_MONTH})$`;
 const SENTENCE_END = /[.!?:]$/;
 const LIST_ITEM_OR_LABEL = /^(?:[•·*▪◦☐□✓-] |\d{1,2}[.)] |[a-z][a-z -]{1,18}: )/i;
 
-function getRatio(first: number, second: number): number {
-  return Math.max(first, second) / Math.min(first, second);
-}
-
 // Some recognisers fit the frame to the glyphs, so one font can give different heights.
 function isSameFont(upper: TextLine, lower: TextLine): boolean {
-  const widthRatio = getRatio(getCharacterWidth(upper), getCharacterWidth(lower));
-  const heightRatio = getRatio(getHeight(upper), getHeight(lower));
-  if (heightRatio < MAX_HEIGHT_RATIO)
-    return widthRatio < MAX_CHARACTER_WIDTH_RATIO || lower.text.length < 12;
-  return (
-    widthRatio < (lower.text.length < 12 ? MAX_CHARACTER_WIDTH_RATIO : MAX_HEIGHT_RATIO) &&
-    heightRatio > 1.2
-  );
+  const widthRatio = getSizeRatio(getCharacterWidth(upper), getCharacterWidth(lower));
+  const heightRatio = getSizeRatio(getHeight(upper), getHeight(lower));
+  const isShort = lower.text.length < MIN_MEASURABLE_LENGTH;
+  if (heightRatio < MAX_SIZE_RATIO.equal) return isShort || widthRatio < MAX_SIZE_RATIO.similar;
+  // Another font size changes the width as much as the height.
+  const isOnlyHeightDifferent = heightRatio > Math.min(1.2, MAX_SIZE_RATIO.equal * widthRatio);
+  return isOnlyHeightDifferent && widthRatio < MAX_SIZE_RATIO[isShort ? 'similar' : 'equal'];
 }
 
 function isAligned(upper: TextLine, lower: TextLine): boolean {
@@ -44,19 +40,23 @@ function isAligned(upper: TextLine, lower: TextLine): boolean {
   return indent > 0 && indent < 4 * getCharacterWidth(upper) && LIST_ITEM_OR_LABEL.test(upper.text);
 }
 
-/** Posters and calendar badges print the parts of a date on separate lines. */
-function isStackedDate(upper: TextLine, lower: TextLine): boolean {
+/** Posters and calendar badges print the parts of a date on separate lines or in separate columns. */
+function isSplitDate(upper: TextLine, lower: TextLine): boolean {
   return (
-    upper.text.length + lower.text.length < 24 && STACKED_DATE.test(`${upper.text}\n${lower.text}`)
+    upper.text.length + lower.text.length < 24 && SPLIT_DATE.test(`${upper.text}\n${lower.text}`)
   );
 }
 
 function isContinuation(upper: TextLine, lower: TextLine): boolean {
   const lineHeight = Math.max(getHeight(upper), getHeight(lower));
   const gap = (lower.top - upper.bottom) / lineHeight;
-  if (gap > MAX_GAP_IN_LINE_HEIGHTS.stackedDate) return false;
-  if (upper.rowIndex === lower.rowIndex || !isAligned(upper, lower)) return false;
-  if (isStackedDate(upper, lower)) return true;
+  if (gap > MAX_GAP_IN_LINE_HEIGHTS.splitDate) return false;
+  if (upper.rowIndex === lower.rowIndex) {
+    const hasMonth = MONTH_NAME.test(upper.text + lower.text);
+    return lower.index === upper.index + 1 && hasMonth && isSplitDate(upper, lower);
+  }
+  if (!isAligned(upper, lower)) return false;
+  if (isSplitDate(upper, lower)) return true;
   const firstWordLength = `${lower.text} `.indexOf(' ');
   const unwrappedWidth = getWidth(upper) + (firstWordLength + 2) * getCharacterWidth(upper);
   return (

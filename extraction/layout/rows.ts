@@ -10,34 +10,17 @@ export interface TextBox extends Box {
 const COORDINATE_PRECISION = 1e6;
 /** Shorter lines are often icons or fragments of a picture. */
 const MIN_BODY_TEXT_LENGTH = 5;
-const IRREGULAR_TEXT = /[^ -{]| {2}/;
-/** Recognition reads the pronoun "I" as a bar. */
-const MISREAD_PRONOUN =
-  /(?<!\S)\|(?='[a-z]| (?:am|was|ha(?:ve|d|ven't)|can|will|do(?:n't)?|think|need|want|g[eo]t|booked|finish)\b)/gi;
-
-export function normalizeText(text: string): string {
-  if (!IRREGULAR_TEXT.test(text)) return text.trim();
-  return text
-    .normalize('NFC')
-    .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"')
-    .replace(/\s+/g, ' ')
-    .replace(MISREAD_PRONOUN, 'I')
-    .trim();
-}
 
 function createTextBox({ text, frame }: RecognizedLine, imageWidth: number): TextBox {
   // Rounding removes the floating-point error that would make a threshold depend on the scale.
-  const normalize = (pixels: number): number =>
+  const scalePixels = (pixels: number): number =>
     Math.round((pixels / imageWidth) * COORDINATE_PRECISION) / COORDINATE_PRECISION;
   return {
     text: text.trim(),
-    left: normalize(frame.left),
-    top: normalize(frame.top),
-    right: normalize(frame.left + frame.width),
-    bottom: normalize(frame.top + frame.height),
+    left: scalePixels(frame.left),
+    top: scalePixels(frame.top),
+    right: scalePixels(frame.left + frame.width),
+    bottom: scalePixels(frame.top + frame.height),
   };
 }
 
@@ -73,6 +56,12 @@ export function groupRows(boxes: TextBox[]): TextBox[][] {
 
 export function getCharacterWidth(box: TextBox): number {
   return getWidth(box) / box.text.length;
+}
+
+/** Estimates the frame of `text`, which starts at `index` in the text of `box`. */
+export function sliceBox<Line extends TextBox>(box: Line, index: number, text: string): Line {
+  const left = box.left + index * getCharacterWidth(box);
+  return { ...box, text, left, right: left + text.length * getCharacterWidth(box) };
 }
 
 /** Returns the median size of the lines, which is taken as the size of body text. */

@@ -58,6 +58,8 @@ export interface ScreenDocument {
   text: string;
   /** The distinct runs of letters in `text`, in lower case. A lookup is cheaper than a search. */
   words: ReadonlySet<string>;
+  /** When false, letter case cannot tell a code or a name from a word. */
+  hasCapitals: boolean;
   /** Empty unless the screenshot is laid out as a conversation. */
   messages: ChatMessage[];
   /** Excludes message timestamps, day separators and an email's sent date. */

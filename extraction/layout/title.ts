@@ -7,6 +7,7 @@ import { composePattern, createWordPattern } from '@/extraction/parsers/pattern'
 /** Large short text is often a logo or a fragment of a picture. */
 const MAX_SIZE = { text: 2.2, shortText: 1.8 };
 const MIN_PROMINENT_HEIGHT = 1.1;
+const MIN_HEADING_HEIGHT = 1.2;
 const MIN_STACKED_HEADING_HEIGHT = 1.4;
 const MIN_WORD_SHARE = 0.55;
 /** Character width divided by line height. Fragments of a picture fall outside this range. */
@@ -30,7 +31,8 @@ const INTERFACE_PHRASE = createWordPattern(`
   overview, about, description, reviews, photos, directions, settings, sign (?:in|up), log ?in,
   follow, subscribe, delivered, imessage, (?:text )?message, (?:see|view|show|read) (?:all|more),
   add to \\w+, buy now, (?:get|buy|my|your) tickets?, advertisement, sponsored,
-  (?:event|order|product|ticket|booking|appointment) (?:details?|view|info), (?:edit|new) event`);
+  (?:event|order|product|ticket|booking|appointment) (?:details?|view|info), notify me,
+  (?:manage|modify|view|edit|new|cancel|change|delete|download|share|track)(?: your| my)? (?:event|reservation|booking|appointment|order|tickets?)`);
 const INTERFACE_LABEL = composePattern`^\W*${INTERFACE_PHRASE}\W*$`;
 const LEADING_SYMBOLS = /^[^\p{L}\d"'(#$£€₹]+/u;
 const TRAILING_SYMBOLS = /[\s,.:;|·•<>©®=~_-]+$/;
@@ -50,6 +52,10 @@ export function formatTitle(text: string): string {
 
 export function isProminent({ relativeHeight }: Paragraph): boolean {
   return relativeHeight >= MIN_PROMINENT_HEIGHT;
+}
+
+export function hasHeadingSize({ relativeHeight }: Paragraph): boolean {
+  return relativeHeight >= MIN_HEADING_HEIGHT;
 }
 
 /** False for controls, links and the fragments that recognition finds in pictures. */

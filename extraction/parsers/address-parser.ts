@@ -26,7 +26,10 @@ const COMPASS_POINT = /\b(?:[ns][ew]?|[ew])\b/;
 const STREET_END = composePattern`${STREET_TYPE}|${AMBIGUOUS_STREET_TYPE}\.?(?: ${COMPASS_POINT})?(?=,|$| #| ${UNIT_TYPE}\b)`;
 /** The order of continental Europe, confirmed by a postcode: "Torstraße 12, 10119 Berlin". */
 const STREET_THEN_NUMBER = /^[a-zß-ÿ][a-zß-ÿ' .-]{4,40} \d{1,3}[a-z]?(?=, \d{4,5} [a-z])/;
-const STREET = composePattern`${STREET_THEN_NUMBER}|${HOUSE_NUMBER} (?:(?:${NAME_WORD} ){1,4}${STREET_END}|${LEADING_STREET_TYPE}(?: ${NAME_WORD}){0,4})`;
+const COMPOUND_STREET =
+  /\b[a-zß-ÿ-]{3,30}(?:stra(?:ß|ss|b)e|str\.|gasse|platz|allee|straat|gracht) \d{1,3}[a-z]?\b/;
+const NUMBER_THEN_STREET = composePattern`${HOUSE_NUMBER} (?:(?:${NAME_WORD} ){1,4}${STREET_END}|${LEADING_STREET_TYPE}(?: ${NAME_WORD}){0,4})`;
+const STREET = composePattern`${STREET_THEN_NUMBER}|${COMPOUND_STREET}|${NUMBER_THEN_STREET}`;
 const UNIT_PREFIX = composePattern`(?:${UNIT_TYPE}\.? ?(?:no\.? ?)?[a-z]?-?\d{1,5}[a-z]?|${FLOOR})[,/ ]`;
 /** Starts that need a postcode to confirm them: "Mill Road", "4 Kingsway" or a list of localities. */
 const UNNUMBERED_STREET = composePattern`(?:${NAME_WORD},? ){1,5}${STREET_END}\.?(?:,|$)`;

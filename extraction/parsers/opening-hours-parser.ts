@@ -1,7 +1,8 @@
 import type { OpeningInterval } from '@/domain/leaf-fields';
-import { formatMinutes, NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
+import { addHalfDay } from '@/extraction/parsers/dates/clock-time';
 import { composePattern, createGlobalPattern, findMatches } from '@/extraction/parsers/pattern';
-import { parseTimeRange, TIME_RANGE, type TimeRange } from '@/extraction/parsers/time-range-parser';
+import { parseTimeRange, TIME_RANGE } from '@/extraction/parsers/time-range-parser';
+import type { TimeRange } from '@/extraction/parsers/time-range-parser';
 import {
   EVERY_WEEKDAY,
   parseWeekdaySet,
@@ -61,7 +62,13 @@ const REWRITES = (
     [composePattern`happy hours?\D{0,40}${TIME_RANGE}`, ';'],
     // "5pmtue" has lost its space.
     [/(\d(?:[ap]m)?)(?=mon|tue|wed|thu|fri|sat|sun)/, '$1 '],
-    [composePattern`between (${FULL_TIME}) and`, '$1 -'],
+    // Separates the initials in "mwf" and "tth".
+    [/(m|t[uh]?|w|f)(?=(?:t[uh]?|w|f|s[au]){1,6}:? \d)(?<=\b(?:m|t[uh]?|w|f){1,5})/, '$1/'],
+    [/\bs ?[-/&] ?s(?=:? \d)/, 'sat-sun'],
+    [
+      composePattern`(?:between|opens?(?: at)?:?) (${FULL_TIME})[ ,-]+(?:(?:and )?closes?(?: at)?:?|and)(?= \d)`,
+      '$1 -',
+    ],
     // Recognition drops a dash that stands in its own table cell.
     [composePattern`(${WEEKDAY_SET}:?\s${FULL_TIME})\s(?=${FULL_TIME})`, '$1-'],
     [composePattern`\(?(except ${WEEKDAY_SET})\)?(${GAP}${RANGE_LIST})`, '$2 $1'],
@@ -141,8 +148,7 @@ function findBreaks(text: string): Rule[] {
 
 /** "1-2" in a break means the afternoon. */
 function moveToDaytime({ open, close }: TimeRange): TimeRange {
-  const moveTime = (time: string): string =>
-    time < '07:00' ? formatMinutes(parseMinutes(time) + NOON_MINUTES) : time;
+  const moveTime = (time: string): string => (time < '07:00' ? addHalfDay(time) : time);
   return { open: moveTime(open), close: moveTime(close) };
 }
 

@@ -1,3 +1,8 @@
+import {
+  formatMinutes,
+  MINUTES_PER_DAY,
+  NOON_MINUTES,
+} from '@/extraction/parsers/dates/clock-time';
 import { composePattern, createGlobalPattern } from '@/extraction/parsers/pattern';
 import { RANGE_SEPARATOR } from '@/extraction/parsers/weekday-set-parser';
 
@@ -6,8 +11,6 @@ export interface TimeRange {
   close: string;
 }
 
-const HALF_DAY_MINUTES = 12 * 60;
-const DAY_MINUTES = 24 * 60;
 /** Without am or pm, "5-10" opens in the afternoon and "6-2" in the morning. */
 const EARLIEST_OPENING_MINUTES = 6 * 60;
 /** Without am or pm, "9-10" lasts thirteen hours, not one. */
@@ -27,26 +30,20 @@ const CLOCK_PARTS = /^(\d{1,2}?)[:.h]?(\d{2})?(?::00)?(?!\d) ?([ap])?/;
 /** Returns each possible reading in minutes after midnight, the morning first. */
 function listReadings(time: string): number[] {
   if (time.endsWith('midnight')) return [0];
-  if (/noon|midday/.test(time)) return [HALF_DAY_MINUTES];
+  if (/noon|midday/.test(time)) return [NOON_MINUTES];
   const [, hourText = '', minuteText = '0', meridiem] = CLOCK_PARTS.exec(time) ?? [];
   const [hour, minute] = [Number(hourText), Number(minuteText)];
   if (hour > 24 || minute > 59) return [];
   const isTwentyFourHour = hour > 12 || (meridiem === undefined && hourText.startsWith('0'));
   if (isTwentyFourHour) return [(hour % 24) * 60 + minute];
   const morning = (hour % 12) * 60 + minute;
-  if (meridiem === undefined) return [morning, morning + HALF_DAY_MINUTES];
-  return [meridiem === 'a' ? morning : morning + HALF_DAY_MINUTES];
-}
-
-function formatMinutes(minutes: number): string {
-  return [Math.floor(minutes / 60), minutes % 60]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
+  if (meridiem === undefined) return [morning, morning + NOON_MINUTES];
+  return [meridiem === 'a' ? morning : morning + NOON_MINUTES];
 }
 
 /** Lower is more plausible: the shortest duration that reaches the minimum. */
 function rankDuration([open, close]: number[]): number {
-  return (close - open - MIN_INFERRED_DURATION_MINUTES + 2 * DAY_MINUTES) % DAY_MINUTES;
+  return (close - open - MIN_INFERRED_DURATION_MINUTES + 2 * MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }
 
 /** Narrows an opening time without am or pm by how the closing time is written. */

@@ -1,4 +1,6 @@
-import { getCarrierUrl, type CarrierName } from '@/extraction/parsers/carrier-table';
+import { getCarrierUrl } from '@/extraction/parsers/carrier-table';
+import type { CarrierName } from '@/extraction/parsers/carrier-table';
+import { repairDigits } from '@/extraction/parsers/digit-repair';
 import {
   hasFedExCheckDigit,
   hasGs1CheckDigit,
@@ -41,6 +43,7 @@ const GENERIC_FORMATS: TrackingFormat[] = [
   ['FedEx', /^\d{12}$/, hasFedExCheckDigit],
   ['FedEx', /^\d{15}$|^\d{20,34}$/],
   ['DHL', /^\d{10,11}$/, hasModulo7CheckDigit],
+  ['DHL', /^00\d{18}$/, hasGs1CheckDigit],
   ['USPS', /^\d{20}$/, hasGs1CheckDigit],
   ['USPS', /^420\d{27,31}$/],
   ['UPS', /^[A-Z]\d{10}$/],
@@ -53,7 +56,6 @@ const GENERIC_FORMATS: TrackingFormat[] = [
   ['Blue Dart', /^\d{11}$/],
 ];
 
-const MISREAD_DIGITS: Record<string, string | undefined> = { O: '0', I: '1', L: '1', S: '5' };
 const MAX_VARIANT_COUNT = 64;
 
 export interface TrackingMatch {
@@ -67,8 +69,8 @@ export interface TrackingMatch {
 function listVariants(text: string): string[] {
   const variants = [text];
   for (const [index, character] of [...text].entries()) {
-    const digit = MISREAD_DIGITS[character];
-    if (digit === undefined || variants.length >= MAX_VARIANT_COUNT) continue;
+    const digit = repairDigits(character);
+    if (digit === character || variants.length >= MAX_VARIANT_COUNT) continue;
     variants.push(
       ...variants.map((variant) => variant.slice(0, index) + digit + variant.slice(index + 1)),
     );

@@ -1,5 +1,6 @@
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
+import { repairDigits } from '@/extraction/parsers/digit-repair';
 import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
 
 const OTHER_CODE_TYPE = createWordPattern(`
@@ -18,7 +19,6 @@ const NON_CODE_WORDS = createWordSet(`
   coupons details discount does during ends enter expired expires expiry from gets gives here inside into
   just must needed offer offers once online only redeem required reveal save sent share shop terms that
   this today until used valid voucher wallet when which will with within works worth your`);
-const LOOKALIKE_DIGITS: Record<string, string> = { O: '0', I: '1', L: '1', Z: '2', S: '5' };
 
 function parseCode(text: string): string | null {
   const code = LEADING_CODE.exec(text)?.[1];
@@ -53,7 +53,8 @@ export function findUnlabelledCode(document: ScreenDocument): string | null {
 
 /** Returns "SAVE50" for `code` "SAVES0" and `amount` "50", or null when nothing looks misread. */
 export function suggestCodeCorrection(code: string, amount: string): string | null {
-  const ending = code.slice(-amount.length).toUpperCase();
-  const digits = ending.replace(/[OILZS]/g, (letter) => LOOKALIKE_DIGITS[letter]);
-  return ending !== amount && digits === amount ? code.slice(0, -amount.length) + amount : null;
+  const ending = code.slice(-amount.length);
+  return ending !== amount && repairDigits(ending) === amount
+    ? code.slice(0, -amount.length) + amount
+    : null;
 }

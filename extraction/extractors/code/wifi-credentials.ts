@@ -17,6 +17,8 @@ const NETWORK_LABELS = [
 ];
 const PASSWORD_LABEL = composePattern`${PASSWORD_NOUN}(?:${LABEL_END}|(?= \S+$))`;
 const PASSWORD_SENTENCE = composePattern`${PASSWORD_NOUN}(?: is\b|'s\b)|\b(?:using|with|use|enter) (?:the )?password\s`;
+const PASSWORD_QUESTION = composePattern`\bwi-?fi(?: ${PASSWORD_NOUN}|\?)`;
+const PASSWORD_REPLY = /^(?=.*[\d_-])\S{8,63}$/;
 const QUOTED_NETWORK_NAME = /\b(?:connect to|join|network) "([^"]{1,32})"/i;
 const NAME_AND_PASSWORD = /\bwi-?fi: ([^\n/:]{1,32}) \/ (\S{8,63})$/im;
 const NETWORK_NAME_END = composePattern`[,;]| [/|·•] |(?:^| )(?:and (?:the )?)?${PASSWORD_NOUN}`;
@@ -50,6 +52,20 @@ function parseNetworkName(text: string): string | null {
     : null;
 }
 
+/** Reads the one-word answer to "what's the wifi password?". */
+function findPasswordReply({ messages }: ScreenDocument): string | null {
+  const questionIndex = messages.findIndex(({ paragraph }) =>
+    PASSWORD_QUESTION.test(paragraph.text),
+  );
+  if (questionIndex === -1) return null;
+  const replies = messages
+    .slice(questionIndex)
+    .filter(({ side }) => side !== messages[questionIndex].side);
+  return (
+    replies.map(({ paragraph }) => paragraph.text).find((text) => PASSWORD_REPLY.test(text)) ?? null
+  );
+}
+
 /** Reads a Wi-Fi QR code, else a printed password with its network name. */
 export function findWifiCredentials(document: ScreenDocument): WifiCredentials | null {
   // A scanner app shows the payload as text.
@@ -58,10 +74,11 @@ export function findWifiCredentials(document: ScreenDocument): WifiCredentials |
   if (payloadCredentials) return payloadCredentials;
   if (countKeywords(document, WIFI_KEYWORDS) === 0) return null;
   const isInSentence = PASSWORD_SENTENCE.test(document.text);
-  const password = findLabelledValue(document, {
-    label: PASSWORD_LABEL,
-    parseValue: (text) => parsePassword(text, isInSentence),
-  });
+  const password =
+    findLabelledValue(document, {
+      label: PASSWORD_LABEL,
+      parseValue: (text) => parsePassword(text, isInSentence),
+    }) ?? findPasswordReply(document);
   if (password === null) {
     const match = NAME_AND_PASSWORD.exec(document.text);
     return match && { networkName: match[1], password: match[2] };

@@ -1,5 +1,5 @@
 import type { Money } from '@/domain/money';
-import { findLineAbove } from '@/extraction/layout/labelled-value';
+import { findLineAbove, findLineBefore } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { getLocaleCurrency } from '@/extraction/parsers/currency-table';
 import { getLocaleRegion } from '@/extraction/parsers/locale-region';
@@ -83,9 +83,7 @@ const DIGIT = /\d/;
 
 /** Returns the label of a price that starts its line: the cell to its left, or a short line above. */
 function findDetachedLabel(document: ScreenDocument, line: TextLine): string {
-  const previousLine = document.lines[line.index - 1];
-  const labelLine =
-    previousLine?.rowIndex === line.rowIndex ? previousLine : findLineAbove(document, line);
+  const labelLine = findLineBefore(document, line) ?? findLineAbove(document, line);
   const text = labelLine?.text.slice(-MAX_CONTEXT_LENGTH) ?? '';
   const isUnfinished = /\b(?:of|over|above|from|to)$/i.test(text);
   // "Save" alone is a button, and "Free delivery" labels no amount.

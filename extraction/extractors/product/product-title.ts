@@ -1,4 +1,7 @@
 import { RECOMMENDATION_HEADING } from '@/extraction/extractors/product/price-candidates';
+import { PURCHASE_BUTTON } from '@/extraction/extractors/shared-signals';
+import { isCentered } from '@/extraction/layout/box';
+import { findLineBeside } from '@/extraction/layout/labelled-value';
 import type { Paragraph, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { findTitleParagraph } from '@/extraction/layout/title';
 import { countWords } from '@/extraction/layout/word-count';
@@ -11,7 +14,17 @@ const NON_NAME_TEXT = createWordPattern(`
   best ?seller, qty, inclusive of, search, price, add to, (?:buy|shop) (?:it )?now`);
 /** How far a product's name can be from its price, in image widths. */
 const MAX_DISTANCE = { above: 0.4, below: 0.2 };
+const MAX_HEADER_TOP = 0.4;
+const MAX_FRAGMENT_LENGTH = 4;
 const MIN_WORD_COUNT_BEFORE_PRICE = 3;
+
+/** True for a few letters from a picture, and for one word centred in the first row. */
+function isLogo(paragraph: Paragraph): boolean {
+  const { text, lines } = paragraph;
+  const isPageHeader =
+    lines[0].rowIndex === 0 && paragraph.top < MAX_HEADER_TOP && isCentered(lines[0]);
+  return text.length <= MAX_FRAGMENT_LENGTH || (isPageHeader && !text.includes(' '));
+}
 
 /** A shop's name is often the largest text, so text near the price comes first. */
 export function findProductTitle(document: ScreenDocument, priceLine?: TextLine): string | null {
@@ -25,9 +38,14 @@ export function findProductTitle(document: ScreenDocument, priceLine?: TextLine)
       lines.some((line) => line === priceLine) && countWords(name) >= MIN_WORD_COUNT_BEFORE_PRICE;
     return price === undefined || precedesPrice ? name : null;
   };
-  const isName = (paragraph: Paragraph): boolean => readName(paragraph) !== null;
+  const isName = (paragraph: Paragraph): boolean =>
+    !isLogo(paragraph) && readName(paragraph) !== null;
+  // A price beside the purchase button is in a bottom bar, at any distance from the name.
+  const isInBottomBar =
+    priceLine && PURCHASE_BUTTON.test(findLineBeside(document, priceLine)?.text ?? '');
   const isNearPrice = ({ top, bottom }: Paragraph): boolean =>
     priceLine !== undefined &&
+    !isInBottomBar &&
     priceLine.top - bottom < MAX_DISTANCE.above &&
     top - priceLine.bottom < MAX_DISTANCE.below;
   const paragraph =

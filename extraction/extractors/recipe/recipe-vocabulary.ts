@@ -9,7 +9,11 @@ const WEIGHT_UNIT = /g|gm|grams?|kg|oz|ounces?|lbs?|pounds?/;
 const COUNT_UNIT =
   /(?:clove|can|tin|stick|slice|sprig|egg|onion)s?|pinch|handful|bunch|large|medium/;
 const UNIT = composePattern`(?:${VOLUME_UNIT}|${WEIGHT_UNIT}|${COUNT_UNIT})\b`;
-export const MEASURED_INGREDIENT = composePattern`^\W{0,3}[\d¼-¾⅐-⅞][\d¼-¾⅐-⅞ ./-]{0,7}${UNIT}|[-:] [\d¼-¾/.]{1,5} ${UNIT}$`;
+const NUTRIENT = createWordPattern(
+  'protein, fats?, carb\\w+, fib(?:re|er), sugars, saturates, weight, size',
+);
+const NAME_BEFORE_QUANTITY = composePattern`(?:[-:]|^[a-z]+(?: [a-z]+){0,2})(?<!${NUTRIENT}:?)`;
+export const MEASURED_INGREDIENT = composePattern`^\W{0,3}[\d¼-¾⅐-⅞][\d¼-¾⅐-⅞ ./-]{0,7}${UNIT}|${NAME_BEFORE_QUANTITY} [\d¼-¾/.]{1,5} ?${UNIT}$`;
 
 export const COOKING_VERB = createWordPattern(`
   add, arrange, bake, beat, blend, blitz, boil, bring, brown, brush, chill, chop, coat, combine, cook, cover,
@@ -46,7 +50,7 @@ const CONTROL_LABEL = createWordPattern(
   'save, print, pin, rate, share, metric, imperial, us, next, back, previous, more, reply, \\dx',
 );
 const SUMMARY =
-  /^\W{0,3}(?:(?:serves|servings?|yields?|(?:prep|cook|total)(?: time)?):? \d[^.]*$|(?:for )?\d+ (?:servings?|likes|comments)\b|#[a-z])/;
+  /^\W{0,3}(?:(?:serves|servings?|yields?|(?:prep|cook|total)(?: time)?):? \d[^.]*$|(?:for |\d+ ?m\w* )?\d+ (?:servings?|likes|comments)\b|#[a-z])/;
 /** Buttons and summary lines, which belong to neither list. */
 export const INTERFACE_TEXT = composePattern`^\W{0,3}${CONTROL}|^(?:\W{0,3}${CONTROL_LABEL}){1,5}\W{0,3}$|${SUMMARY}`;
 export const SUBHEADING = /^(?:for the [a-z ]{3,25}|to (?:serve|garnish|finish)|[a-z &]{3,25}:)$/i;

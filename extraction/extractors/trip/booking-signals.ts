@@ -12,4 +12,5 @@ export const SHOPPING = createWordPattern(`
   (?:select|choose) (?:an? |your )?(?:flight|fare|train|outbound|return|depart\\w+|rooms?),
   search (?:flights?|trains|buses|results), (?:seats?|rooms?) left, track prices, book (?:now|by),
   sort(?:ed)? by, filters?, reserve(?! (?:a |your )?(?:seat|car)), (?:best|top) (?:departing )?flights,
-  view deals?, (?:see|check) availability, sale, (?:fares|flights) from \\W?\\d+, confirm and pay`);
+  view deals?, (?:see|check) availability, sale, (?:fares|flights) from \\W?\\d+, confirm and pay,
+  multi-?city, round[ -]?trip\\sone[ -]way, one[ -]way\\s(?:round[ -]?trip|return)`);

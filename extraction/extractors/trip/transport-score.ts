@@ -1,22 +1,22 @@
 import { isMajorCode } from '@/extraction/airports/airport-table';
-import { SCORES, sumSignalWeights, type Signal } from '@/extraction/extractor';
+import { SCORES, sumSignalWeights } from '@/extraction/extractor';
+import type { Signal } from '@/extraction/extractor';
 import { BOOKING, SHOPPING } from '@/extraction/extractors/trip/booking-signals';
 import { findLegOutlines } from '@/extraction/extractors/trip/legs/leg-outlines';
 import { isCodeRoute } from '@/extraction/extractors/trip/mentions/routes';
-import {
-  findTripMentions,
-  type TripMentions,
-} from '@/extraction/extractors/trip/mentions/trip-mentions';
+import { findTripMentions } from '@/extraction/extractors/trip/mentions/trip-mentions';
+import type { TripMentions } from '@/extraction/extractors/trip/mentions/trip-mentions';
 import { isAirlineDesignator } from '@/extraction/extractors/trip/parsers/airlines';
 import { findBarcodeLegs } from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { createWordPattern } from '@/extraction/parsers/pattern';
+import { countKeywords } from '@/extraction/layout/word-count';
+import { createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
 
 /** A screenshot with none of these words and no airport codes is not parsed any further. */
-const TRANSPORT_WORDS =
-  `flight flights flt airline airlines airways boarding gate terminal pnr depart
-  departs departure departing dep lands train trains rail railcard platform carriage coach bus ferry
-  ferries sailing outbound outward itinerary passenger journey seat`.split(/\s+/);
+const TRANSPORT_KEYWORDS = createWordSet(`
+  flight flights flt airline airlines airways boarding gate terminal pnr depart departs departure
+  departing dep lands train trains rail railcard platform carriage coach bus ferry ferries sailing
+  outbound outward itinerary passenger journey seat trip hbf tgv`);
 
 const OTHER_ACTIVITY = createWordPattern(`
   doors(?! clos), venue, concert, kick-? ?off, admission, rsvp, vs, stadium, arena, sec(?:tion)?\\srow,
@@ -42,7 +42,7 @@ const FLIGHT_KEYWORD = createWordPattern(
   'flights?, flt, gate, boarding, airlines?, airways, depart(?:s|ure), lands',
 );
 const WEIGHTS = { flightNumber: 45, codeRoute: 35, namedRoute: 20, mode: 15, time: 10 };
-/** The keyword weight that stands in for a missing time or means of transport. */
+/** The keyword weight that compensates for a missing time or means of transport. */
 const STRONG_KEYWORD_WEIGHT = 20;
 const PRICE = /[$£€₹] ?\d|\b(?:rs|inr|usd|eur|gbp|aud)\.? ?\d|\d ?€/gi;
 const CODE_OR_DESIGNATOR = /\b(?:[A-Z]{3}\b|[A-Z\d]{2}(?= ?\d{1,4}\b))/g;
@@ -52,9 +52,10 @@ const CLOCK_LIST =
   /^(?:world )?clocks?$|^time ?zones?\b|[+-]\d+ ?hrs?\b|\b(?:hours?|hrs?) (?:ahead|behind)\b/im;
 const LIST_LIMITS = { priceCount: 3, timeCount: 3 };
 
-function hasTransportHint({ words, text }: ScreenDocument): boolean {
-  if (TRANSPORT_WORDS.some((word) => words.has(word))) return true;
-  const capitals = (/[A-Z]/.test(text) ? text : text.toUpperCase()).match(CODE_OR_DESIGNATOR) ?? [];
+function hasTransportHint(document: ScreenDocument): boolean {
+  if (countKeywords(document, TRANSPORT_KEYWORDS) > 0) return true;
+  const { text, hasCapitals } = document;
+  const capitals = (hasCapitals ? text : text.toUpperCase()).match(CODE_OR_DESIGNATOR) ?? [];
   return capitals.some((code) => isMajorCode(code) || isAirlineDesignator(code));
 }
 
@@ -95,7 +96,10 @@ function describesJourney(
   const hasStrongKeywords = keywordWeight >= STRONG_KEYWORD_WEIGHT;
   if (flights.length > 0) return routes.length > 0 || FLIGHT_KEYWORD.test(text);
   if (mode === null && CLOCK_LIST.test(text)) return false;
-  if (routes.some(isCodeRoute)) return hasStrongKeywords || timeCount >= (mode === null ? 2 : 1);
+  if (routes.some(isCodeRoute)) {
+    const hasTravelWord = mode !== null || keywordWeight > 0;
+    return hasStrongKeywords || timeCount >= 2 || (hasTravelWord && timeCount === 1);
+  }
   const hasDeparture = schedule.some(({ role }) => role === 'departure' || role === 'boarding');
   if (routes.length === 0) return mode !== null && hasDeparture && hasStrongKeywords;
   if (mode === null)

@@ -25,7 +25,7 @@ const HOUR_END = composePattern`^(?: ?(?:$|[^a-z\d\s-])| - | ${WORD_AFTER_HOUR})
 const QUESTION_START = /(?:^|[.,!?] |\b(?:or|ok|so|yes|yeah|yep|actually) )$/i;
 const COUNT_CUE =
   /\b(?:for|of|all|just|only|the|an?|this|that|\w+other|good|big|episode|chapter|season|part|round|game|day|room) $/i;
-export const ADJACENT = /^,? (?:the )?$/i;
+export const ADJACENT = /^,? (?:the |of )?$/i;
 export const CONJUNCTION = /^ ?(?:&|and) ?$/i;
 
 /** A token and the text between it and the number. */
@@ -108,7 +108,7 @@ function isHour(context: NumberContext): boolean {
   if (/ish$/i.test(numberText) || CUE_BEFORE.test(textBefore) || precedesDayPeriod(context))
     return true;
   if (previous?.token.type === 'time' && isTimeRangePartner(previous, textBefore)) return true;
-  return /^[\d.]+$/.test(numberText) && hasWeakCue(context);
+  return /^\d/.test(numberText) && hasWeakCue(context);
 }
 
 /** Reads a number without a colon, am or pm as a time when the words around it call for one. */

@@ -13,10 +13,10 @@ export const NOON_MINUTES = 12 * 60;
 
 const HOUR = composePattern`\d\d?|${HOUR_WORD}`;
 /** Recognition can join a zone to the meridiem: "PMEST". */
-const MERIDIEM = / ?[ap]\. ?m\b\.?| ?[ap]m(?=\b|(?:[bceimp][sd]t|gmt|utc)\b)/;
+const MERIDIEM = / ?[ap](?:\. ?| )m\b\.?| ?[ap]m(?=\b|(?:[bceimp][sd]t|gmt|utc)\b)/;
 const O_CLOCK = / ?o['" ]?clock/;
-/** Not the tail of a price, a code or a longer time. */
-const START = /\b(?<![$£€₹#+]|\d[.,:])/;
+/** Not the tail of a price, a code or a longer time. Recognition can lose the space after "at" or a comma. */
+const START = /\b(?<![$£€₹#+]|\d[.,:])|(?=\d\d?(?::\d\d| ?[ap]m))(?<=\bat|,)/;
 const FRACTION = composePattern`half|(?:a )?quarter|(?:five|${MINUTE_WORD}|\d\d?)(?: min(?:ute)?s?)?`;
 
 const SPOKEN_TIME = createGlobalPattern(
@@ -31,7 +31,7 @@ const COLON_TIME = createGlobalPattern(
 const WORD_TIME = createGlobalPattern(
   composePattern`\b(?:(${HOUR})${O_CLOCK}|(${HOUR_WORD})[ -](${MINUTE_WORD})|([01]\d|2[0-3])\.?([0-5]\d) ?hrs)\b`,
 );
-const NAMED_TIME = /\b(?:12(?::00)? ?)?(noon|midday|midnight)\b/gi;
+const NAMED_TIME = /\b(?:12(?::00)? ?)?(noon|midday|midnight)(?:-?ish)?\b/gi;
 const MIDNIGHT_CUE = /(?:^|\b(?:at|by|to|till?|until|from|before|around)|-) ?$/i;
 
 export function parseMinutes(time: string): number {
@@ -42,6 +42,10 @@ export function parseMinutes(time: string): number {
 export function formatMinutes(minutes: number): string {
   const hour = Math.floor(minutes / 60) % 24;
   return `${String(hour).padStart(2, '0')}:${String(minutes % 60).padStart(2, '0')}`;
+}
+
+export function addHalfDay(time: string): string {
+  return formatMinutes(parseMinutes(time) + NOON_MINUTES);
 }
 
 export function createTimeToken(

@@ -35,3 +35,13 @@ export interface DatePhrase extends TextSpan {
   /** The IANA zone, when one is printed. */
   timeZone: string | null;
 }
+
+/** True for "14 March" and "14/03", which do not depend on when they were written. */
+export function isCalendarForm(form: DateForm | null | undefined): boolean {
+  return form === 'monthName' || form === 'numeric';
+}
+
+/** True for "Friday" and "tomorrow", which have no day number. */
+export function isNamedForm(form: DateForm | null | undefined): boolean {
+  return form === 'weekday' || form === 'relative';
+}

@@ -15,7 +15,7 @@ const WORD_VALUES = new Map<string, number>([
 
 const DIGIT_WORD = new RegExp(CARDINALS.slice(0, 9).join('|'));
 export const HOUR_WORD = new RegExp(CARDINALS.slice(0, 12).join('|'));
-export const MINUTE_WORD = composePattern`ten|fifteen|(?:twenty|thirty|forty|fifty)(?:[ -]${DIGIT_WORD})?`;
+export const MINUTE_WORD = composePattern`oh ${DIGIT_WORD}|ten|fifteen|(?:twenty|thirty|forty|fifty)(?:[ -]${DIGIT_WORD})?`;
 export const ORDINAL_WORD = composePattern`(?:(?:twenty|thirty)[ -])?${new RegExp(ORDINALS.join('|'))}|thirtieth`;
 
 /** Parses "27", "27th", "twenty-seven" or "twenty seventh". */

@@ -26,6 +26,7 @@ const DATE_CUE = createWordPattern(`
   on, by, for, from, to, until, till?, thru, through, date, due, ends?, exp, expires?, arriv\\w+,
   delivery`);
 const CUE_BEFORE = composePattern`(?:${DATE_CUE}|\b${WEEKDAY_NAME}|\d ?[ap]m)[ ,.:(]+$`;
+const PADDED_DATE = /^\d\d\/\d\d$/;
 const TIME_AFTER = /^[ ,@-]+(?:at |from )?\d\d?(?:[:.]\d\d| ?[ap]m|-\d)/i;
 const UNIT_AFTER =
   /^ ?(?:cups?|tsp|tbsp|tea|table|inch|hours?|min|of\b|off\b|price|people|stars?)/i;
@@ -76,6 +77,7 @@ function parseYearFirstDate(match: RegExpExecArray): DayToken[] {
 function hasDateCue(text: string, match: RegExpExecArray): boolean {
   const textAfter = getTextAfter(text, getSpan(match));
   if (UNIT_AFTER.test(textAfter)) return false;
+  if (match.index === 0 && PADDED_DATE.test(match[0])) return true;
   return CUE_BEFORE.test(getTextBefore(text, getSpan(match))) || TIME_AFTER.test(textAfter);
 }
 

@@ -54,11 +54,11 @@ const TOKEN_PARSERS: readonly TokenParser[] = [
   { hint: /\d:\d/, findTokens: findColonTimes },
   { hint: /clock|hrs|(?:fifteen|twenty|thirty|forty|fifty)\b/i, findTokens: findWordTimes },
   { hint: composePattern`(?:\b|\d)${MONTH_NAME}(?![a-z])`, findTokens: findMonthNameDates },
+  { hint: /\b(?:mon|tue|wed|thu|fri|sat|sun)/i, findTokens: findWeekdays },
   {
     hint: /\b(?:with)?in .{1,16}(?:min|hour|hr|day|week)| later| from now/i,
     findTokens: findTimeOffsets,
   },
-  { hint: /\b(?:mon|tue|wed|thu|fri|sat|sun)/i, findTokens: findWeekdays },
   { hint: /\b(?:to[dmn]|tm|2[mn]|yest|this |next |last )/i, findTokens: findRelativeDays },
   { hint: /\d(?:st|nd|rd|th)|\bthe /i, findTokens: findDaysOfMonth },
   { hint: /ning\b|noon|arvo|night|nite/i, findTokens: findDayPeriods },
@@ -98,7 +98,7 @@ function findTokenGroups(text: string, context: DateContext): TokenGroup[] {
 
 /** Returns the dates, times and ranges in `text`, in order. Dashes must be hyphens. */
 export function parseDates(text: string, context: DateContext): DatePhrase[] {
-  const normalizedText = normalizeDateSpelling(text.slice(0, MAX_TEXT_LENGTH));
+  const normalizedText = normalizeDateSpelling(text.slice(0, MAX_TEXT_LENGTH), context.locale);
   return findTokenGroups(normalizedText, context).map((group) =>
     resolveGroup(group, text, context),
   );

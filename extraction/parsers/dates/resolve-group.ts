@@ -7,6 +7,7 @@ import {
   NOON_MINUTES,
   parseMinutes,
 } from '@/extraction/parsers/dates/clock-time';
+import { isCalendarForm, isNamedForm } from '@/extraction/parsers/dates/date-phrase';
 import type { DateContext, DatePhrase } from '@/extraction/parsers/dates/date-phrase';
 import type { DayToken } from '@/extraction/parsers/dates/date-token';
 import type { TokenGroup } from '@/extraction/parsers/dates/token-groups';
@@ -26,7 +27,7 @@ function getPrintedSuffix({ date, form }: DayToken): string {
 }
 
 function isPartialDate({ form, hasYear }: DayToken): boolean {
-  return !hasYear && form !== 'weekday' && form !== 'relative';
+  return !hasYear && !isNamedForm(form);
 }
 
 /** The less complete end of a range takes its month and year from the other. */
@@ -38,7 +39,7 @@ function resolveDays([start, end]: (DayToken | undefined)[]): ResolvedDays {
   if (!end) return { ...startDay, endDate: null };
   if (end.form === 'weekday')
     return { ...startDay, endDate: getUpcomingWeekday(date, getWeekday(end.date)) };
-  if (isPartialDate(start) && (end.form === 'monthName' || end.form === 'numeric')) {
+  if (isPartialDate(start) && isCalendarForm(end.form)) {
     const startDate = findDateWithSuffix(end.date, -1, getPrintedSuffix(start));
     return {
       date: startDate,

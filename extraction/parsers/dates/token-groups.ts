@@ -1,14 +1,17 @@
 import { addDays, getWeekday } from '@/domain/date-value';
 import { getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
+import { isNamedForm } from '@/extraction/parsers/dates/date-phrase';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import {
   getTextBefore,
   getTextBetween,
   RANGE_SEPARATOR,
-  type DateToken,
-  type DayPeriod,
-  type DayToken,
-  type TimeToken,
+} from '@/extraction/parsers/dates/date-token';
+import type {
+  DateToken,
+  DayPeriod,
+  DayToken,
+  TimeToken,
 } from '@/extraction/parsers/dates/date-token';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
@@ -28,10 +31,6 @@ const CONNECTING_WORD = createWordPattern(
 const CONNECTOR = composePattern`^${PUNCTUATION}(?:${CONNECTING_WORD}${PUNCTUATION}){0,2}$`;
 const SAME_DAY_GAP = /^\.?[ ,·•«»+⋅∙|(-]*(?:the )?$/i;
 const RESCHEDULING = /\b(?:mov|chang|reschedul|push|switch|postpon|shift)\w+ (?:\w+ ){0,3}from $/i;
-
-function isNamedDay({ form }: DayToken): boolean {
-  return form === 'weekday' || form === 'relative';
-}
 
 /** Selects the reading of `day` that falls on the weekday of `namedDay`, or marks the conflict. */
 function applyWeekday(day: DayToken, namedDay: DayToken): DayToken {
@@ -57,7 +56,9 @@ export function mergeWeekdays(tokens: DateToken[], text: string): DateToken[] {
       mergedTokens.push(token);
       continue;
     }
-    const day = isNamedDay(token) ? applyWeekday(previous, token) : applyWeekday(token, previous);
+    const day = isNamedForm(token.form)
+      ? applyWeekday(previous, token)
+      : applyWeekday(token, previous);
     const endIndex = token.endIndex + Number(text[token.endIndex] === ')');
     mergedTokens.splice(-1, 1, { ...day, index: previous.index, endIndex });
   }
@@ -67,8 +68,8 @@ export function mergeWeekdays(tokens: DateToken[], text: string): DateToken[] {
 function isSameDay(first: DayToken, second: DayToken, text: string): boolean {
   const gap = getTextBetween(text, first, second);
   if (!SAME_DAY_GAP.test(gap)) return false;
-  if (!isNamedDay(second)) return isNamedDay(first);
-  return !/[.-]/.test(gap) && (!isNamedDay(first) || first.date === second.date);
+  if (!isNamedForm(second.form)) return isNamedForm(first.form);
+  return !/[.-]/.test(gap) && (!isNamedForm(first.form) || first.date === second.date);
 }
 
 function continuesRange(group: TokenGroup, gap: string, text: string): boolean {

@@ -18,7 +18,7 @@ export const WEEKDAY_NAME =
   /(?:sun|mon|tues|wednes|thurs|fri|satur)day|sun|mon|tues?|weds?|thu(?:rs?)?|fri|sat/i;
 const PREFIX =
   /(?:next|this) week(?: on|,)?|a week (?:on|from)|(?:this )?(?:up)?coming|this|next|last|first|second|third|fourth/;
-const SUFFIX = /(?:of )?(?:next|this) week|after next|week/;
+const SUFFIX = /(?:of )?(?:next|this) week|after next|week|in (?:a|one|two|three|\d) weeks?/;
 const WEEKDAY = createGlobalPattern(
   composePattern`\b(?:(${PREFIX}) )?(${WEEKDAY_NAME})(?:,? (${SUFFIX}))?\b`,
 );
@@ -43,6 +43,15 @@ function listWeekdayReadings(weekday: number, modifier: string, referenceDate: s
   const followingDate = addDays(upcomingDate, 7);
   if (modifier === 'last') return [addDays(upcomingDate, -7)];
   if (/^(?:a )?week|after next/.test(modifier)) return [followingDate];
+  if (modifier.startsWith('in ')) {
+    // The weeks count from this week's occurrence, or from the upcoming one.
+    const dayCount = 7 * (parseNumber(modifier.slice(3)) || 1);
+    const thisWeekDate = getUpcomingWeekday(
+      getUpcomingWeekday(addDays(referenceDate, -6), MONDAY),
+      weekday,
+    );
+    return [...new Set([thisWeekDate, upcomingDate])].map((date) => addDays(date, dayCount));
+  }
   if (!modifier.includes('next')) {
     return upcomingDate === referenceDate ? [upcomingDate, followingDate] : [upcomingDate];
   }
@@ -77,7 +86,7 @@ export function findWeekdays(text: string, { referenceDate }: DateContext): DayT
     .flatMap((match) => {
       const weekday = WEEKDAY_PREFIXES.indexOf(match[2].slice(0, 3).toLowerCase());
       const modifier = (match[3] ?? match[1] ?? '').toLowerCase();
-      const ordinal = parseNumber(modifier);
+      const ordinal = parseNumber(match[1] ?? '');
       const [date, ...alternativeDates] =
         ordinal > 0
           ? listOrdinalReadings(weekday, ordinal, text, referenceDate)

@@ -1,7 +1,9 @@
 import type { LegOutline } from '@/extraction/extractors/trip/legs/leg-outlines';
-import { getRowDistance, type Mention } from '@/extraction/extractors/trip/mentions/mention';
+import { getRowDistance } from '@/extraction/extractors/trip/mentions/mention';
+import type { Mention } from '@/extraction/extractors/trip/mentions/mention';
 import type { ScheduleMention } from '@/extraction/extractors/trip/mentions/schedule-mentions';
 import { getCenterY } from '@/extraction/layout/box';
+import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
 
 type DateMention = ScheduleMention & { date: string };
 type Side = 'above' | 'below';
@@ -134,10 +136,7 @@ function findArrivalDate(
 /** Returns the printed dates of each outline. */
 export function findLegDates(outlines: LegOutline[], schedule: ScheduleMention[]): LegDates[] {
   // "Today" or "Friday" counts only when no calendar date is printed.
-  const dates = preferDates(
-    schedule.filter(hasDate),
-    ({ dateForm }) => dateForm === 'monthName' || dateForm === 'numeric',
-  );
+  const dates = preferDates(schedule.filter(hasDate), ({ dateForm }) => isCalendarForm(dateForm));
   const departureDates = findDepartureDates(outlines, dates);
   const unusedDates = dates.filter((date) => !departureDates.includes(date));
   return outlines.map((outline, index) => ({

@@ -15,6 +15,7 @@ export type LegDetails = Record<DetailName, string | null>;
 const ARRIVAL_HEADING = /^arriv\w+/i;
 /** "Heathrow T5" has no label. */
 const TERMINAL_SUFFIX = /^[ ,()-]{1,3}T(\d)\b/i;
+const UNLABELLED_FORMS = { gate: /^[a-h]\d\d$/i, seat: /^[1-6]\d[a-f]$/i };
 const MAX_ARRIVAL_ROW_DISTANCE = 2;
 
 /** Returns the index of the leg whose flight is named on the row of `line`, else of the leg above. */
@@ -75,16 +76,27 @@ function findValues(document: ScreenDocument, name: DetailName): LabelledValue<s
   });
   const lines = paragraphs.flatMap((paragraph) => paragraph.lines);
   const query = { label, parseValue, lines };
-  // A blank gate or terminal would shift the values of a merged row.
-  const columnValues = findColumnValues(document, query).filter(
-    ({ valueLine }) => name === 'seat' || document.rows[valueLine.rowIndex].lines.length > 1,
-  );
+
   // A gate that is not announced yet is blank, and the value over its label is another field's.
   const labelledValues = findLabelledValues(document, query).filter(
     ({ labelLine, valueLine }) =>
       valueLine.rowIndex >= labelLine.rowIndex || isCaption(document, valueLine, labelLine),
   );
-  return [...sentenceValues, ...labelledValues, ...columnValues];
+  return [...sentenceValues, ...labelledValues, ...findColumnValues(document, query)];
+}
+
+/** Recognition often loses a pass's small labels, but a flight's gate and seat have distinct forms. */
+function findUnlabelledValue(
+  { lines, text }: ScreenDocument,
+  name: 'gate' | 'seat',
+  details: LegDetails,
+): string | null {
+  if (DETAIL_QUERIES[name].label.test(text)) return null;
+  const values = lines
+    .filter((line) => UNLABELLED_FORMS[name].test(line.text) && line.relativeHeight >= 1)
+    .map((line) => line.text.toUpperCase())
+    .filter((value) => !Object.values(details).includes(value));
+  return values.length === 1 ? values[0] : null;
 }
 
 /** Returns the departure gate, the departure terminal and the seat of each outline. */
@@ -104,6 +116,11 @@ export function findLegDetails(
       if (isAtDestination(document, outlines[legIndex], name, result)) continue;
       details[legIndex][name] ??= result.value;
     }
+  }
+  if (outlines.length === 1 && flights.length > 0) {
+    details[0].seat ??= findUnlabelledValue(document, 'seat', details[0]);
+    if (details[0].seat !== null)
+      details[0].gate ??= findUnlabelledValue(document, 'gate', details[0]);
   }
   return details;
 }

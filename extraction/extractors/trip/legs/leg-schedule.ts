@@ -1,16 +1,11 @@
-import {
-  addDays,
-  createDateValue,
-  getStartTimestamp,
-  shiftDate,
-  type DateValue,
-} from '@/domain/date-value';
+import { addDays, createDateValue, getStartTimestamp, shiftDate } from '@/domain/date-value';
+import type { DateValue } from '@/domain/date-value';
 import { HOUR_MS } from '@/domain/duration';
 import type { LegDates } from '@/extraction/extractors/trip/legs/leg-dates';
 import type { TimePair } from '@/extraction/extractors/trip/legs/time-pairs';
 import type { ScheduleMention } from '@/extraction/extractors/trip/mentions/schedule-mentions';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { formatMinutes, NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
+import { addHalfDay, NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
 import { createWordPattern } from '@/extraction/parsers/pattern';
 
 /** What is known about the times of one leg. */
@@ -102,10 +97,9 @@ function resolveBoarding(
   departAt: DateValue | null,
 ): DateValue | null {
   if (!boarding?.time || departAt === null) return null;
-  const minutes = parseMinutes(boarding.time);
-  const leadMinutes = parseMinutes(departAt.time ?? boarding.time) - minutes;
+  const leadMinutes = parseMinutes(departAt.time ?? boarding.time) - parseMinutes(boarding.time);
   const isAfternoon = boarding.isMeridiemMissing && leadMinutes >= NOON_MINUTES;
-  const time = isAfternoon ? formatMinutes(minutes + NOON_MINUTES) : boarding.time;
+  const time = isAfternoon ? addHalfDay(boarding.time) : boarding.time;
   return shiftDate({ ...departAt, time }, leadMinutes < -NOON_MINUTES ? -1 : 0);
 }
 

@@ -20,14 +20,21 @@ export function assignInOrder<Target, Candidate>(
   });
   for (const target of targets) {
     const previous = best;
-    const extend = (count: number, candidate: Candidate | null): Assignment<Candidate> => ({
+    const extendAssignment = (
+      count: number,
+      candidate: Candidate | null,
+    ): Assignment<Candidate> => ({
       cost:
         previous[count].cost + (candidate === null ? unassignedCost : getCost(target, candidate)),
       candidates: [...previous[count].candidates, candidate],
     });
-    best = [extend(0, null)];
+    best = [extendAssignment(0, null)];
     for (const [index, candidate] of candidates.entries()) {
-      const options = [best[index], extend(index + 1, null), extend(index, candidate)];
+      const options = [
+        best[index],
+        extendAssignment(index + 1, null),
+        extendAssignment(index, candidate),
+      ];
       best.push(options.reduce((lowest, option) => (option.cost < lowest.cost ? option : lowest)));
     }
   }

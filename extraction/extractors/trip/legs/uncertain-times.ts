@@ -1,9 +1,11 @@
-import { getStartTimestamp, shiftDate, type DateValue } from '@/domain/date-value';
+import { getStartTimestamp, shiftDate } from '@/domain/date-value';
+import type { DateValue } from '@/domain/date-value';
 import type { UncertainField } from '@/domain/draft';
 import { HOUR_MS } from '@/domain/duration';
 import type { LegSchedule, ScheduleSource } from '@/extraction/extractors/trip/legs/leg-schedule';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { formatMinutes, NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
+import { addHalfDay } from '@/extraction/parsers/dates/clock-time';
+import { isNamedForm } from '@/extraction/parsers/dates/date-phrase';
 
 /** Few legs take longer, so such an arrival without a printed date can be a misread time. */
 const MAX_PLAUSIBLE_DURATION_MS = 19 * HOUR_MS;
@@ -21,10 +23,17 @@ function listDepartureAlternatives(
   // Timetables pad a 24-hour time with a zero, so "7:30" can be in the evening.
   if (departure?.time && departure.isMeridiemMissing && departure.time < '10:00') {
     const uses24HourClock = /\b(?:0\d|1[3-9]|2[0-3]):\d\d/.test(document.text);
-    const time = formatMinutes(parseMinutes(departure.time) + NOON_MINUTES);
-    if (!uses24HourClock) alternatives.push({ ...departAt, time });
+    if (!uses24HourClock) alternatives.push({ ...departAt, time: addHalfDay(departure.time) });
   }
   return alternatives;
+}
+
+/** A leg's only time, alone on its line and without a label, can be its boarding or its arrival. */
+function isUnlabelledLoneTime({ departure, arrival, boarding }: ScheduleSource): boolean {
+  if (departure === null || arrival !== null || boarding !== null) return false;
+  return (
+    departure.role === null && departure.date === null && departure.text === departure.line.text
+  );
 }
 
 export function findUncertainTimes(
@@ -36,9 +45,12 @@ export function findUncertainTimes(
   const { departure, departureDate, arrival, arrivalDate } = source;
   const fields: UncertainField[] = [];
   const alternatives = listDepartureAlternatives(document, source, departAt);
-  const isRelative =
-    departureDate?.dateForm === 'relative' || departureDate?.dateForm === 'weekday';
-  if (alternatives.length > 0 || (isRelative && document.input.isCaptureTimeEstimated)) {
+  const isRelative = isNamedForm(departureDate?.dateForm);
+  if (
+    alternatives.length > 0 ||
+    isUnlabelledLoneTime(source) ||
+    (isRelative && document.input.isCaptureTimeEstimated)
+  ) {
     fields.push({
       fieldName: 'departAt',
       sourceText: (departureDate ?? departure)?.text ?? null,

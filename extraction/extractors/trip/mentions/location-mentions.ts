@@ -77,12 +77,14 @@ function isStrayCode(
 
 /** Finds airport codes and the names of major airports and cities. */
 export function findAirportMentions(document: ScreenDocument): LocationMention[] {
-  const isCaseKnown = /[A-Z]/.test(document.text);
   const mentions = collectMentions(document, (paragraph) => {
     const text = paragraph.text.slice(0, MAX_PARAGRAPH_LENGTH);
     const names = findAirportNames(text);
     const otherText = maskSpans(text, names);
-    return [...names, ...findAirportCodes(isCaseKnown ? otherText : otherText.toUpperCase())];
+    return [
+      ...names,
+      ...findAirportCodes(document.hasCapitals ? otherText : otherText.toUpperCase()),
+    ];
   });
   return addRoles(
     document,
@@ -125,11 +127,10 @@ export function findStationMentions(
   document: ScreenDocument,
   schedule: ScheduleMention[],
 ): LocationMention[] {
-  const isCaseKnown = /[A-Z]/.test(document.text);
   const names = addRoles(
     document,
     collectMentions(document, ({ text }) =>
-      findProperNames(text.slice(0, MAX_PARAGRAPH_LENGTH), isCaseKnown).map((match) => ({
+      findProperNames(text.slice(0, MAX_PARAGRAPH_LENGTH), document.hasCapitals).map((match) => ({
         ...match,
         airports: [],
         isCode: false,

@@ -1,6 +1,6 @@
 import { getColumnHeading } from '@/extraction/extractors/trip/mentions/table-column';
 import { getHeight } from '@/extraction/layout/box';
-import { findLineAbove, findLineBelow } from '@/extraction/layout/labelled-value';
+import { findLineAbove, findLineBefore, findLineBelow } from '@/extraction/layout/labelled-value';
 import { findLineAtOffset } from '@/extraction/layout/paragraphs';
 import type { Paragraph, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
@@ -73,8 +73,8 @@ export function findLabelText(
 ): string {
   const isLabel = (label?: TextLine | null): label is TextLine =>
     !!label && label.text.length <= MAX_LABEL_LENGTH && isLabelText(label.text);
-  const previous = document.lines[line.index - 1];
-  if (isLabel(previous) && previous.rowIndex === line.rowIndex) return previous.text;
+  const before = findLineBefore(document, line);
+  if (isLabel(before)) return before.text;
   const below = findLineBelow(document, line);
   if (isLabel(below) && isCaption(document, line, below)) return below.text;
   const above = findLineAbove(document, line);

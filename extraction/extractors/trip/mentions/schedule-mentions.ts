@@ -1,19 +1,24 @@
 import type { FlightMention } from '@/extraction/extractors/trip/mentions/flight-mentions';
-import { findLabelText, type Mention } from '@/extraction/extractors/trip/mentions/mention';
-import {
-  findSchedulePhrases,
-  type SchedulePhrase,
-} from '@/extraction/extractors/trip/mentions/schedule-phrases';
+import { findLabelText } from '@/extraction/extractors/trip/mentions/mention';
+import type { Mention } from '@/extraction/extractors/trip/mentions/mention';
+import { findSchedulePhrases } from '@/extraction/extractors/trip/mentions/schedule-phrases';
+import type { SchedulePhrase } from '@/extraction/extractors/trip/mentions/schedule-phrases';
 import {
   isScheduleLabel,
+  listScheduleKeywords,
   parseScheduleRole,
   parseScheduleStatus,
-  type ScheduleRole,
-  type ScheduleStatus,
 } from '@/extraction/extractors/trip/parsers/schedule-role';
+import type {
+  ScheduleRole,
+  ScheduleStatus,
+} from '@/extraction/extractors/trip/parsers/schedule-role';
+import { findLineAbove } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 
-export interface ScheduleMention extends SchedulePhrase, Mention {
+type PhraseMention = SchedulePhrase & Mention;
+
+export interface ScheduleMention extends PhraseMention {
   role: ScheduleRole | null;
   status: ScheduleStatus | null;
 }
@@ -32,6 +37,18 @@ function getDescription(document: ScreenDocument, mention: Mention, previous?: M
   return `${trailingLabel ?? findLabelText(document, mention.line, isScheduleLabel)} ${clause}`;
 }
 
+/** Pairs "Boards Departs" with "9:10 9:50" when each row was recognised as one line. */
+function findMergedLabel(
+  document: ScreenDocument,
+  phrase: PhraseMention,
+  phrases: PhraseMention[],
+): string | undefined {
+  const times = phrases.filter(({ line, time }) => line === phrase.line && time !== null);
+  if (times.length < 2 || parseScheduleRole(phrase.line.text) !== null) return undefined;
+  const keywords = listScheduleKeywords(findLineAbove(document, phrase.line)?.text ?? '');
+  return keywords.length === times.length ? keywords[times.indexOf(phrase)] : undefined;
+}
+
 /** Finds the dates and times that can belong to a leg, in reading order. */
 export function findScheduleMentions(
   document: ScreenDocument,
@@ -40,7 +57,9 @@ export function findScheduleMentions(
   return findSchedulePhrases(document, flights)
     .map((phrase, index, phrases): ScheduleMention => {
       const previous = phrases[index - (phrase.isRangeEnd ? 2 : 1)];
-      const description = getDescription(document, phrase, previous).trim();
+      const description =
+        findMergedLabel(document, phrase, phrases) ??
+        getDescription(document, phrase, previous).trim();
       const role = parseScheduleRole(description);
       const isArrival = phrase.isRangeEnd && (role === null || role === 'departure');
       return {

@@ -1,11 +1,7 @@
 import type { FlightMention } from '@/extraction/extractors/trip/mentions/flight-mentions';
-import {
-  collectMentions,
-  findLabelText,
-  type Mention,
-} from '@/extraction/extractors/trip/mentions/mention';
+import { collectMentions, findLabelText } from '@/extraction/extractors/trip/mentions/mention';
+import type { Mention } from '@/extraction/extractors/trip/mentions/mention';
 import { findCompactTimes } from '@/extraction/extractors/trip/parsers/compact-time';
-import { repairDigits } from '@/extraction/extractors/trip/parsers/digit-repair';
 import { isScheduleLabel } from '@/extraction/extractors/trip/parsers/schedule-role';
 import { findLineBelow, findLineBeside } from '@/extraction/layout/labelled-value';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
@@ -23,15 +19,13 @@ const LABELLED_NUMBER =
   /\b(?:terminal|gate|seat|platform|coach|car|group|zone):? \d+\b(?![:./]\d)/gi;
 /** On a ticket a number alone is a count or a code, never an hour. */
 const CLOCK_NOTATION = /\d[:.]\d\d(?!\.\d)|\d ?(?:[ap]\.?m|hrs)|noon|midday|midnight/i;
-const MISREAD_TIME = /\b[\dOIl][\dOIl]?:[\dOIl]{2}(?![a-z]{3})/gi;
 const COLON_TIME = /\d:\d\d/;
 /** "14.20" and "14h20" can also be a price and a duration. */
 const OTHER_SEPARATOR_TIME =
   /(?<![\w.,]|[$£€₹] ?)([01]\d|2[0-3])[.h]([0-5]\d)\b(?![.,]\d| ?(?:€|m\b|min))/gi;
-const SHORT_DATE = /^\d\d\/\d\d(?![\w/])/;
 const MERIDIEM = /^[ap]\.?m\.?$/i;
 
-function overlaps(first: TextSpan, second: TextSpan): boolean {
+function isOverlapping(first: TextSpan, second: TextSpan): boolean {
   return first.index < second.endIndex && second.index < first.endIndex;
 }
 
@@ -56,23 +50,12 @@ function groupByParagraph<Item extends { paragraph: Paragraph }>(
   return groups;
 }
 
-/** Repairs "1O:35", and appends a "PM" that was recognised as a line of its own. Offsets are kept. */
-function repairTimes(document: ScreenDocument, text: string, { lines }: Paragraph): string {
-  const repairedText = text.replace(MISREAD_TIME, repairDigits);
-  if (!/:\d\d$/.test(repairedText)) return repairedText;
+/** Appends a "PM" that was recognised as a line of its own. */
+function appendMeridiem(document: ScreenDocument, text: string, { lines }: Paragraph): string {
+  if (!/:\d\d$/.test(text)) return text;
   const neighbors = [findLineBeside(document, lines[0]), findLineBelow(document, lines[0])];
   const meridiem = neighbors.find((line) => line && MERIDIEM.test(line.text));
-  return meridiem ? `${repairedText} ${meridiem.text}` : repairedText;
-}
-
-/** Elsewhere "02/04" can be a fraction, so the date parser reads it only after a word such as "on". */
-function findShortDate({ dateContext }: ScreenDocument, text: string): DatePhrase[] {
-  const match = SHORT_DATE.exec(text);
-  if (match === null) return [];
-  return parseDates(`on ${match[0]}`, dateContext).map((phrase) => ({
-    ...phrase,
-    ...getSpan(match),
-  }));
+  return meridiem ? `${text} ${meridiem.text}` : text;
 }
 
 /** Returns the document's dates and times, read with the conventions of tickets. */
@@ -88,7 +71,7 @@ export function findSchedulePhrases(
     const printedText = paragraph.text.slice(0, MAX_PARAGRAPH_LENGTH);
     if (!/\d/.test(printedText)) return phrases.flatMap(splitRange);
     const colonText = usesColons ? printedText : printedText.replace(OTHER_SEPARATOR_TIME, '$1:$2');
-    const text = repairTimes(document, colonText, paragraph);
+    const text = appendMeridiem(document, colonText, paragraph);
     const flightSpans = flightsByParagraph.get(paragraph) ?? [];
     const compactTimes = findCompactTimes(maskSpans(text, flightSpans), {
       hasFlightNumber: flightSpans.length > 0,
@@ -104,11 +87,10 @@ export function findSchedulePhrases(
     ];
     if (
       text !== printedText ||
-      phrases.some((phrase) => spans.some((span) => overlaps(span, phrase)))
+      phrases.some((phrase) => spans.some((span) => isOverlapping(span, phrase)))
     ) {
       phrases = parseDates(maskSpans(text, spans), document.dateContext);
     }
-    const shortDates = phrases.some(({ date }) => date) ? [] : findShortDate(document, text);
-    return [...shortDates, ...phrases, ...compactTimes].flatMap(splitRange);
+    return [...phrases, ...compactTimes].flatMap(splitRange);
   });
 }

@@ -1,12 +1,13 @@
-import { getHorizontalOverlap, getWidth } from '@/extraction/layout/box';
-import {
-  findLineBelow,
-  type LabelledValue,
-  type LabelQuery,
-} from '@/extraction/layout/labelled-value';
+import { getHorizontalOverlap } from '@/extraction/layout/box';
+import { findLineBelow } from '@/extraction/layout/labelled-value';
+import type { LabelledValue, LabelQuery } from '@/extraction/layout/labelled-value';
+import { CELL_SEPARATOR } from '@/extraction/layout/line-repair';
+import { sliceBox } from '@/extraction/layout/rows';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
+import { countWords } from '@/extraction/layout/word-count';
 
 const HEADER = /^[^\d,:!?]{8,100}$/;
+const OPTIONAL_COLUMN = /gate|plat|track|bay|stand|term/i;
 const SENTENCE_WORD = /\b(?:your?|my|the|an?|not|is|are|choose|select|change|add)\b/i;
 
 /** Returns the cells of the next row that are under `header`. */
@@ -14,13 +15,6 @@ function listCells({ rows }: ScreenDocument, header: TextLine): TextLine[] {
   return (rows.at(header.rowIndex + 1)?.lines ?? []).filter(
     (cell) => getHorizontalOverlap(cell, header) > 0,
   );
-}
-
-/** Estimates the frame of the matched words from their offsets in `line`. */
-function sliceLine(line: TextLine, { 0: text, index }: RegExpExecArray): TextLine {
-  const characterWidth = getWidth(line) / line.text.length;
-  const left = line.left + index * characterWidth;
-  return { ...line, text, left, right: left + text.length * characterWidth };
 }
 
 /** Returns the words of `header` that are over `cell`, when it spans several columns. */
@@ -31,15 +25,22 @@ export function getColumnHeading(
 ): string {
   const cells = listCells(document, header);
   if (cells.length < 2) return header.text;
-  const words = [...header.text.matchAll(/\S+/g)].map((match) => sliceLine(header, match));
+  const words = [...header.text.matchAll(/\S+/g)].map((match) =>
+    sliceBox(header, match.index, match[0]),
+  );
   return words
     .filter((word) => [cell, null].includes(findLineBelow(document, word)))
     .map(({ text }) => text)
     .join(' ');
 }
 
-/** When the values are one line too, only the first and the last column can be told apart. */
-function getOuterWord(header: TextLine, label: RegExpExecArray, values: TextLine): string {
+/** Reads values that are one line too: by index when each heading has one, else only the first and last. */
+function getMergedValue(header: TextLine, label: RegExpExecArray, values: TextLine): string {
+  const cells = values.text.split(CELL_SEPARATOR);
+  if (cells.length === countWords(header.text))
+    return cells[countWords(header.text.slice(0, label.index)) - 1];
+  // A gate or terminal is often blank, and the outer word is then another column's.
+  if (OPTIONAL_COLUMN.test(label[0])) return '';
   const words = values.text.split(/[ /]/);
   // "Seat selection" over "1 cabin bag" is no table, so a first value needs a letter.
   if (label.index === 0) return /[a-z]/i.test(words[0]) ? words[0] : '';
@@ -56,9 +57,12 @@ export function findColumnValues(
     if (match === null || match[0] === labelLine.text || SENTENCE_WORD.test(labelLine.text))
       return [];
     const hasColumns = listCells(document, labelLine).length > 1;
-    const valueLine = findLineBelow(document, hasColumns ? sliceLine(labelLine, match) : labelLine);
+    const valueLine = findLineBelow(
+      document,
+      hasColumns ? sliceBox(labelLine, match.index, match[0]) : labelLine,
+    );
     if (valueLine === null) return [];
-    const text = hasColumns ? valueLine.text : getOuterWord(labelLine, match, valueLine);
+    const text = hasColumns ? valueLine.text : getMergedValue(labelLine, match, valueLine);
     const value = hasColumns || /\d/.test(text) ? parseValue(text, valueLine) : null;
     return value === null ? [] : { value, labelLine, valueLine };
   });

@@ -40,6 +40,7 @@ const MAX_NAME_WORD_COUNT = 4;
 const NAME_GAP = /^(?:[ '/-]|\. ?)$/;
 const ROUTE_BEFORE = /\b([A-Z]{3})(?: to | TO |[^\w,.:]{1,5})$/;
 const ROUTE_AFTER = /^(?: to | TO |[^\w,.:]{1,5})([A-Z]{3})\b/;
+const ROUTE_ALONE = /^[A-Z]{3} ?[-+>»→✈]{1,2} ?[A-Z]{3}$/;
 const DATE_START = /^[,.]? (?:[a-z]{3,9} )?\d\d?(?![\d:])/i;
 const TIME_OR_TERMINAL = /\d\d?:\d\d(?: ?[ap]m)?|\bT\d\b|\+\d|^(?:from|to)\b/gi;
 
@@ -62,7 +63,7 @@ function isCodeInContext(code: string, text: string, index: number): boolean {
   const followsTime = /:\d\d(?: ?[ap]m| ?hrs)? \(?$/i.test(prefix) && !/^ istanbul/i.test(suffix);
   if ((code === 'IST' && followsTime) || (code === 'SAT' && DATE_START.test(suffix))) return false;
   if (prefix.endsWith('(') && suffix.startsWith(')')) return true;
-  if (hasMajorPartner(code, prefix, suffix)) return true;
+  if (ROUTE_ALONE.test(text) || hasMajorPartner(code, prefix, suffix)) return true;
   const otherText = (prefix + suffix).replace(TIME_OR_TERMINAL, '');
   // Capitals set a code apart only in text of mixed case.
   return (

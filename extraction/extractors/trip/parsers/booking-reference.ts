@@ -38,13 +38,13 @@ const LABEL_WORDS = createWordSet(`
   PLEASE POLICY PREMIUM RECEIPT RETURN SINGLE STATUS SUMMARY SYSTEM THANKS TICKET TICKETS TRAVEL`);
 
 /** Parses the text after a reference label. Without a digit, it must be six or seven capitals. */
-function parseBookingReference(text: string, isCaseKnown: boolean): string | null {
+function parseBookingReference(text: string, hasCapitals: boolean): string | null {
   const value = VALUE.exec(text.slice(0, 60))?.[1] ?? '';
   const reference = value.toUpperCase();
   if (value.length < VALUE_LENGTH.min || value.length > VALUE_LENGTH.max) return null;
   if (/\d/.test(value))
     return DATE.test(value) || SHORT_FLIGHT_NUMBER.test(value) ? null : reference;
-  if (!LETTERS_ONLY.test(value) || (isCaseKnown && value !== reference)) return null;
+  if (!LETTERS_ONLY.test(value) || (hasCapitals && value !== reference)) return null;
   const isCity = findAirportsByName(value, 'major').length > 0;
   return isCity || LABEL_WORDS.has(reference) || WORD_ENDING.test(value) ? null : reference;
 }
@@ -53,8 +53,8 @@ export function findBookingReference(
   document: ScreenDocument,
   mode: LeafFields<'trip'>['mode'],
 ): string | null {
-  const isCaseKnown = /[A-Z]/.test(document.text);
-  const parseValue = (text: string): string | null => parseBookingReference(text, isCaseKnown);
+  const parseValue = (text: string): string | null =>
+    parseBookingReference(text, document.hasCapitals);
   for (const label of mode === 'flight' ? LABELS : [...LABELS, TICKET_LABEL]) {
     if (!label.test(document.text)) continue;
     const query = { label, parseValue };

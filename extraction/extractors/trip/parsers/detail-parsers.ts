@@ -1,4 +1,4 @@
-import { repairDigits } from '@/extraction/extractors/trip/parsers/digit-repair';
+import { repairDigits } from '@/extraction/parsers/digit-repair';
 import { composePattern } from '@/extraction/parsers/pattern';
 
 export type DetailName = 'gate' | 'seat' | 'terminal';

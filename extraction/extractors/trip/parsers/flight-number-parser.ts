@@ -4,10 +4,10 @@ import {
   findAirlineDesignator,
   isAirlineDesignator,
 } from '@/extraction/extractors/trip/parsers/airlines';
-import { repairDigits } from '@/extraction/extractors/trip/parsers/digit-repair';
 import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import { WEEKDAY_NAME } from '@/extraction/parsers/dates/weekday';
+import { repairDigits } from '@/extraction/parsers/digit-repair';
 import {
   composePattern,
   createGlobalPattern,

@@ -50,6 +50,10 @@ export function parseScheduleRole(text: string): ScheduleRole | null {
   return match[2] ? 'arrival' : 'boarding';
 }
 
+export function listScheduleKeywords(text: string): string[] {
+  return findMatches(text, KEYWORD).map(([keyword]) => keyword);
+}
+
 export function parseScheduleStatus(text: string): ScheduleStatus | null {
   if (TIMETABLE_VALUE.test(text) && !/\bnow\b/i.test(text)) return 'timetable';
   return REVISION.test(text) ? 'revised' : null;

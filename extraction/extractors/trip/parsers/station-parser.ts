@@ -51,11 +51,11 @@ function groupWords(text: string, isNameWord: (word: string) => boolean): RegExp
 }
 
 /** Finds each run of words that can be a proper name. Its position decides whether it is a station. */
-export function findProperNames(text: string, isCaseKnown: boolean): NameMatch[] {
+export function findProperNames(text: string, hasCapitals: boolean): NameMatch[] {
   const isNameWord = (word: string): boolean =>
     !STOP_WORDS.has(word.toLowerCase()) &&
     !/\d/.test(word) &&
-    !(isCaseKnown && /^[a-z]/.test(word));
+    !(hasCapitals && /^[a-z]/.test(word));
   return groupWords(text, isNameWord).flatMap((words) => {
     const [lastWord] = words.filter(([word]) => !PARTICLES.has(word.toLowerCase())).slice(-1);
     const span = { index: words[0].index, endIndex: lastWord.index + lastWord[0].length };

@@ -8,7 +8,7 @@ export type TransportMode = Exclude<LeafFields<'trip'>['mode'], 'stay'>;
 const MODE_SIGNALS: Record<TransportMode, Signal[]> = {
   flight: [
     { pattern: createWordPattern('flights?, flt'), weight: 2 },
-    { pattern: createWordPattern('air ?lines?, airways, boarding pass'), weight: 1 },
+    { pattern: createWordPattern('air ?lines?, airways, boarding (?:pass|time)'), weight: 1 },
   ],
   ferry: [
     { pattern: createWordPattern('ferry, ferries'), weight: 3 },
@@ -17,7 +17,7 @@ const MODE_SIGNALS: Record<TransportMode, Signal[]> = {
   train: [
     {
       pattern: createWordPattern(
-        'trains?(?! with| like), trn, rail(?:ways?|card)?, amtrak, eurostar',
+        'trains?(?! with| like), trn, rail(?:ways?|card)?, amtrak, eurostar, (?:ice?|tgv) ?\\d\\d+, hbf',
       ),
       weight: 2,
     },
@@ -37,7 +37,9 @@ const MODE_SIGNALS: Record<TransportMode, Signal[]> = {
       weight: 2,
     },
     {
-      pattern: createWordPattern('(?:your|by) coach, coach (?:to|from|\\d{3}|departs|journey)'),
+      pattern: createWordPattern(
+        '(?:your|by) coach, coach (?:to|from|\\d{3}|departs|journey), sleeper, seater',
+      ),
       weight: 1,
     },
   ],

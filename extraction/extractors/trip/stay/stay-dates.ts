@@ -2,6 +2,7 @@ import { addDays } from '@/domain/date-value';
 import { getPrefix, MAX_MENTION_COUNT } from '@/extraction/extractors/trip/mentions/mention';
 import { findLineAbove } from '@/extraction/layout/labelled-value';
 import type { DateCandidate, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
+import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
 import {
   composePattern,
   createGlobalPattern,
@@ -72,7 +73,7 @@ export function findStayDates(document: ScreenDocument): Record<'checkIn' | 'che
     .slice(0, MAX_MENTION_COUNT)
     .map((date) => ({ ...date, role: findRole(document, date) }))
     .filter(({ role }) => role !== 'unrelated');
-  const days = dates.filter(({ dateForm }) => dateForm === 'monthName' || dateForm === 'numeric');
+  const days = dates.filter(({ dateForm }) => isCalendarForm(dateForm));
   const ranges = days.filter(({ endDate }) => endDate !== null);
   const starts = [
     ...dates.filter(({ role }) => role === 'checkIn'),

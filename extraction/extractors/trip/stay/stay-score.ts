@@ -1,12 +1,14 @@
-import { SCORES, sumSignalWeights, type Signal } from '@/extraction/extractor';
+import { SCORES, sumSignalWeights } from '@/extraction/extractor';
+import type { Signal } from '@/extraction/extractor';
 import { BOOKING, SHOPPING } from '@/extraction/extractors/trip/booking-signals';
 import { findFlightMentions } from '@/extraction/extractors/trip/mentions/flight-mentions';
 import { findStayDates, NIGHT_COUNT } from '@/extraction/extractors/trip/stay/stay-dates';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { createWordPattern } from '@/extraction/parsers/pattern';
+import { countKeywords } from '@/extraction/layout/word-count';
+import { createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
 
 /** A screenshot with none of these words is not parsed any further. */
-const STAY_WORDS = ['check', 'checkin', 'checkout', 'night', 'nights', 'stay', 'hotel'];
+const STAY_KEYWORDS = createWordSet('check checkin checkout night nights stay hotel');
 const LODGING = createWordPattern('hotel, hostel, inn, resort, rooms?, host(?:ed)?, stay, guests?');
 const STAY_SIGNALS: readonly Signal[] = [
   { pattern: BOOKING, weight: 25 },
@@ -22,7 +24,7 @@ const DATE_WEIGHT = 20;
 
 export function scoreStay(document: ScreenDocument): number {
   const { words, text, dates } = document;
-  if (dates.length === 0 || !STAY_WORDS.some((word) => words.has(word))) return 0;
+  if (dates.length === 0 || countKeywords(document, STAY_KEYWORDS) === 0) return 0;
   const keywordWeight = sumSignalWeights(STAY_SIGNALS, text);
   if (keywordWeight < MIN_KEYWORD_WEIGHT || !OVERNIGHT.test(text)) return 0;
   if (SHOPPING.test(text) && !BOOKING.test(text)) return 0;

@@ -1,0 +1,89 @@
+import { getHeight, getHorizontalOverlap, getSizeRatio } from '@/extraction/layout/box';
+import { getCharacterWidth, sliceBox } from '@/extraction/layout/rows';
+import type { TextBox } from '@/extraction/layout/rows';
+import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
+import { composePattern } from '@/extraction/parsers/pattern';
+
+const IRREGULAR_TEXT = /[^ -{]| {2}/;
+/** Recognition reads the pronoun "I" as a bar. */
+const MISREAD_PRONOUN =
+  /(?<!\S)\|(?='[a-z]| (?:am|was|ha(?:ve|d|ven't)|can|will|do(?:n't)?|think|need|want|g[eo]t|booked|finish)\b)/gi;
+
+/** What recognition returns for a pin, a clock, a chevron or the edge of a button. */
+const ICON = /[([]?[©®¢§|][)\]]?|\[[jl1]?\]|\[[jl]|\(@|@\)/;
+const LEADING_ICON = composePattern`^(?:${ICON}|[q=]) (?=[^\s&]{2}|\d)`;
+const TRAILING_ICON = composePattern` (?:${ICON}|>)$`;
+/** A space that is not inside "7:55 AM", "12 Mar 2027" or "BA 178". */
+export const CELL_SEPARATOR = composePattern` (?!(?:[ap]m\b|${MONTH_NAME}\b(?! \d\d?\b(?!:))))(?<!\b${MONTH_NAME} (?=\d+\b(?!:))|, |^[a-z]{2} )`;
+const MAX_COLUMN_COUNT = 6;
+const MAX_MERGED_LENGTH = 60;
+const MAX_HEIGHT_IN_CHARACTER_WIDTHS = 2.1;
+const MAX_WORD_GAP_IN_CHARACTER_WIDTHS = 1.1;
+const MAX_FRAGMENT_HEIGHT_RATIO = 1.15;
+
+export function normalizeText(text: string): string {
+  if (!IRREGULAR_TEXT.test(text)) return text.trim();
+  return text
+    .normalize('NFC')
+    .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/\s+/g, ' ')
+    .replace(MISREAD_PRONOUN, 'I')
+    .trim();
+}
+
+/** Removes an icon at either end of a line, and the height that it adds to the frame. */
+export function removeIcons(box: TextBox): TextBox {
+  const startIndex = LEADING_ICON.exec(box.text)?.[0].length ?? 0;
+  const text = box.text.slice(startIndex).replace(TRAILING_ICON, '');
+  if (text === box.text) return box;
+  const inset =
+    Math.max(0, getHeight(box) - MAX_HEIGHT_IN_CHARACTER_WIDTHS * getCharacterWidth(box)) / 2;
+  return { ...sliceBox(box, startIndex, text), top: box.top + inset, bottom: box.bottom - inset };
+}
+
+function isSameLine(first: TextBox, second: TextBox): boolean {
+  const characterWidth = Math.min(getCharacterWidth(first), getCharacterWidth(second));
+  return (
+    second.left - first.right < MAX_WORD_GAP_IN_CHARACTER_WIDTHS * characterWidth &&
+    getSizeRatio(getHeight(first), getHeight(second)) < MAX_FRAGMENT_HEIGHT_RATIO
+  );
+}
+
+/** Joins the cells of `row` that are only a space apart, which recognition can return separately. */
+export function joinLineFragments(row: TextBox[]): TextBox[] {
+  const lines: TextBox[] = [];
+  for (const box of row) {
+    const line = lines.at(-1);
+    if (line && isSameLine(line, box)) {
+      lines.splice(-1, 1, { ...line, text: `${line.text} ${box.text}`, right: box.right });
+    } else {
+      lines.push(box);
+    }
+  }
+  return lines;
+}
+
+function splitUnderLabels(box: TextBox, rowAbove: TextBox[]): TextBox[] {
+  const labels = rowAbove.filter(
+    (label) =>
+      getHorizontalOverlap(label, box) > 0 &&
+      box.top - label.bottom < getHeight(box) &&
+      !/\d/.test(label.text),
+  );
+  if (labels.length < 2 || box.text.length > MAX_MERGED_LENGTH || !/\d/.test(box.text))
+    return [box];
+  const values = box.text.split(CELL_SEPARATOR);
+  return values.length === labels.length
+    ? labels.map(({ left, right }, index) => ({ ...box, text: values[index], left, right }))
+    : [box];
+}
+
+/** Splits a line of values that spans a row of labels, when it has one value for each. */
+export function splitMergedCells(row: TextBox[], rowAbove: TextBox[] = []): TextBox[] {
+  return rowAbove.length > MAX_COLUMN_COUNT
+    ? row
+    : row.flatMap((box) => splitUnderLabels(box, rowAbove));
+}
