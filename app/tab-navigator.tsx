@@ -23,7 +23,7 @@ function ConnectedTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
   return (
     <TabBar
-      activeTab={activeRoute.name as keyof TabParamList}
+      activeTab={activeRoute.name}
       onTabPress={handleTabPress}
       onImportPress={() => requestImport({ type: 'latest' })}
       onImportLongPress={() => requestImport({ type: 'picker' })}

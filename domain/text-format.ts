@@ -1,6 +1,10 @@
-/** Returns "1 leaf" or "2 leaves". */
+/** Returns "1 step" or "2 steps". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function formatLeafCount(count: number): string {
+  return formatCount(count, 'leaf', 'leaves');
 }
 
 export function capitalizeText(text: string): string {

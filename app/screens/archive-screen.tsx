@@ -10,7 +10,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { TabHeader } from '@/components/ui/tab-header';
 import type { TabParamList } from '@/constants/routes';
 import { SPACING } from '@/constants/theme';
-import { formatCount } from '@/domain/text-format';
+import { formatLeafCount } from '@/domain/text-format';
 import { useGetArchivedCountQuery } from '@/store/api/archive-api';
 
 export function ArchiveScreen({
@@ -30,7 +30,7 @@ export function ArchiveScreen({
 
   const countText = archivedCount > 0 && (
     <AppText variant="label" color="textSecondary">
-      {formatCount(archivedCount, 'leaf', 'leaves')}
+      {formatLeafCount(archivedCount)}
     </AppText>
   );
   return (

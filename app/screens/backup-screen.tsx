@@ -12,7 +12,7 @@ import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { showToast } from '@/components/ui/toast';
 import type { RootScreenProps } from '@/constants/routes';
-import { formatCount } from '@/domain/text-format';
+import { formatLeafCount } from '@/domain/text-format';
 import { useServices } from '@/hooks/use-services';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { exportBackup } from '@/workflows/backup/export-backup';
@@ -20,7 +20,7 @@ import { restoreBackup, type RestoreSummary } from '@/workflows/backup/restore-b
 
 function formatRestoreSummary({ addedCount, skippedCount }: RestoreSummary): string {
   if (addedCount === 0) return 'Everything in that backup is already here';
-  const addedText = `${formatCount(addedCount, 'leaf', 'leaves')} restored`;
+  const addedText = `${formatLeafCount(addedCount)} restored`;
   return skippedCount === 0 ? addedText : `${addedText}, ${skippedCount} already here`;
 }
 

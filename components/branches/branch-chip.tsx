@@ -4,7 +4,7 @@ import { getBranchIcon } from '@/components/branches/branch-icon';
 import { Chip } from '@/components/ui/chip';
 import { IconBadge } from '@/components/ui/icon-badge';
 import type { BranchGroup } from '@/domain/branch-groups';
-import { formatCount } from '@/domain/text-format';
+import { formatLeafCount } from '@/domain/text-format';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 export function BranchChip({ group }: { group: BranchGroup }): ReactNode {
@@ -15,7 +15,7 @@ export function BranchChip({ group }: { group: BranchGroup }): ReactNode {
       label={group.name}
       count={group.leaves.length}
       leading={<IconBadge icon={icon} color={iconColor} size={22} />}
-      accessibilityLabel={`${group.name}, ${formatCount(group.leaves.length, 'leaf', 'leaves')}`}
+      accessibilityLabel={`${group.name}, ${formatLeafCount(group.leaves.length)}`}
       onPress={() => navigation.navigate('Branch', { branchId: group.id })}
     />
   );

@@ -11,7 +11,7 @@ import { SettingsRow } from '@/components/ui/settings-row';
 import { AUTOMATIC_BRANCH_THRESHOLD } from '@/domain/branch';
 import { createKindGroup, type BranchGroup } from '@/domain/branch-groups';
 import { COLLECTION_KINDS } from '@/domain/collections';
-import { formatCount } from '@/domain/text-format';
+import { formatLeafCount } from '@/domain/text-format';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { BranchOverview } from '@/hooks/use-branch-overview';
 import { useWorkflow } from '@/hooks/use-workflow';
@@ -25,7 +25,7 @@ function BranchRow({ group }: { group: BranchGroup }): ReactNode {
         <SettingsRow
           {...getBranchIcon(group)}
           label={group.name}
-          value={formatCount(group.leaves.length, 'leaf', 'leaves')}
+          value={formatLeafCount(group.leaves.length)}
           trailing={group.isCustom ? null : undefined}
           onPress={() => navigation.navigate('Branch', { branchId: group.id })}
         />

@@ -10,7 +10,7 @@ import { ScreenFooter } from '@/components/ui/screen-footer';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
 import { countDecisions, type CleanupSession } from '@/domain/cleanup';
-import { formatCount } from '@/domain/text-format';
+import { formatLeafCount } from '@/domain/text-format';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { completeCleanup } from '@/workflows/cleanup/complete-cleanup';
@@ -41,7 +41,7 @@ export function CleanupSummary({ session, remainingCount }: CleanupSummaryProps)
         message={
           remainingCount === 0
             ? 'Every stale leaf is sorted.'
-            : `${formatCount(remainingCount, 'leaf', 'leaves')} can wait until next time.`
+            : `${formatLeafCount(remainingCount)} can wait until next time.`
         }
       />
       <View style={styles.tiles}>

@@ -3,11 +3,11 @@ import { LockKeyholeIcon } from '@solar-icons/react-native/linear/lock-keyhole';
 import { QrCodeIcon } from '@solar-icons/react-native/linear/qr-code';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { CardAction } from '@/components/collections/card-action';
 import { CodeSheet } from '@/components/collections/code-sheet';
 import type { CollectionProps } from '@/components/collections/collection-props';
 import { useAction } from '@/components/feedback/use-action';
 import { useCopyText } from '@/components/leaf-detail/use-copy-text';
+import { CardAction } from '@/components/leaf/card-action';
 import { LeafCard } from '@/components/leaf/leaf-card';
 import { LeafList } from '@/components/leaf/leaf-list';
 import { getVisibleFields } from '@/domain/collections';

@@ -2,9 +2,9 @@ import { MapPointIcon } from '@solar-icons/react-native/linear/map-point';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CardAction } from '@/components/collections/card-action';
 import type { CollectionProps } from '@/components/collections/collection-props';
 import { PlaceMap } from '@/components/collections/place-map';
+import { CardAction } from '@/components/leaf/card-action';
 import { LeafCard } from '@/components/leaf/leaf-card';
 import { LeafList } from '@/components/leaf/leaf-list';
 import { useMapVisibility } from '@/components/map/use-map-visibility';

@@ -3,10 +3,10 @@ import { WalletIcon } from '@solar-icons/react-native/bold/wallet';
 import { CheckCircleIcon } from '@solar-icons/react-native/linear/check-circle';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { CardAction } from '@/components/collections/card-action';
 import type { CollectionProps } from '@/components/collections/collection-props';
 import { ProductTotals } from '@/components/collections/product-totals';
 import { useAction } from '@/components/feedback/use-action';
+import { CardAction } from '@/components/leaf/card-action';
 import { LeafCard } from '@/components/leaf/leaf-card';
 import { LeafList } from '@/components/leaf/leaf-list';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';

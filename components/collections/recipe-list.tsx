@@ -1,11 +1,11 @@
 import { CheckCircleIcon } from '@solar-icons/react-native/linear/check-circle';
 import type { ReactElement, ReactNode } from 'react';
 
-import { CardAction } from '@/components/collections/card-action';
 import type { CollectionProps } from '@/components/collections/collection-props';
 import { CollectionSummary } from '@/components/collections/collection-summary';
 import { useRecordRecipeMade } from '@/components/cook/use-record-recipe-made';
 import { useAction } from '@/components/feedback/use-action';
+import { CardAction } from '@/components/leaf/card-action';
 import { LeafCard } from '@/components/leaf/leaf-card';
 import { LeafList } from '@/components/leaf/leaf-list';
 import { useConfirmation } from '@/components/ui/confirmation-provider';

@@ -8,13 +8,13 @@ import { CookStep } from '@/components/cook/cook-step';
 import type { CookSession } from '@/components/cook/use-cook-session';
 import { useVoiceControl } from '@/components/cook/use-voice-control';
 import { VoiceStatus } from '@/components/cook/voice-status';
-import { useDisplayOverride } from '@/components/leaf-detail/use-display-override';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { getStepUtterance, type CookCommand } from '@/domain/cook-commands';
 import type { LeafOfKind } from '@/domain/leaf';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useDisplayOverride } from '@/hooks/use-display-override';
 
 interface CookPageProps {
   leaf: LeafOfKind<'recipe'>;

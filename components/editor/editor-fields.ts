@@ -24,7 +24,7 @@ interface FieldOptions {
 export type EditorField = FieldControl & FieldOptions & { label: string };
 
 /** The values that decide which fields a form has. */
-export interface FormVariant extends Pick<FieldInputs, 'mode' | 'codeType'> {
+interface FormVariant extends Pick<FieldInputs, 'mode' | 'codeType'> {
   kind: LeafKind;
 }
 

@@ -14,7 +14,7 @@ import { parseAmount } from '@/extraction/parsers/money-parser';
 
 const AMOUNT = /^[.,]?\d[\d.,' ]{0,14}$/;
 
-export interface PriceInput {
+interface PriceInput {
   amount: string;
   currency: string;
 }

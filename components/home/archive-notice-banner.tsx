@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { LeafGlyph } from '@/components/ui/leaf-glyph';
 import { RADII, SPACING } from '@/constants/theme';
-import { formatCount } from '@/domain/text-format';
+import { formatLeafCount } from '@/domain/text-format';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSetting } from '@/hooks/use-setting';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -22,7 +22,7 @@ export function ArchiveNoticeBanner({ notice, onDismiss }: ArchiveNoticeBannerPr
   const navigation = useAppNavigation();
   const styles = useStyles();
   const { leafCount, latestLeaf } = notice;
-  const title = `${formatCount(leafCount, 'leaf', 'leaves')} fell`;
+  const title = `${formatLeafCount(leafCount)} fell`;
   const message =
     leafCount === 1
       ? `${latestLeaf.title} is on the ground`

@@ -27,13 +27,11 @@ export function BulkSummaryView({ summary }: { summary: BulkSummary }): ReactNod
       <AppText accessibilityRole="header" aria-live="polite" variant="title" align="center">
         {formatSummaryTitle(summary)}
       </AppText>
-      {counts.length > 0 && (
-        <SettingsGroup footnote={summary.remainingCount > 0 ? RESUME_HINT : undefined}>
-          {counts.map(({ label, count }) => (
-            <SettingsRow key={label} label={label} value={String(count)} />
-          ))}
-        </SettingsGroup>
-      )}
+      <SettingsGroup footnote={summary.remainingCount > 0 ? RESUME_HINT : undefined}>
+        {counts.map(({ label, count }) => (
+          <SettingsRow key={label} label={label} value={String(count)} />
+        ))}
+      </SettingsGroup>
       {notices.map((notice) => (
         <NoticeBanner key={notice.title} {...notice} tone="danger" icon={DangerCircleIcon} />
       ))}

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
-import { useDisplayOverride } from '@/components/leaf-detail/use-display-override';
+import { useDisplayOverride } from '@/hooks/use-display-override';
 import type { RequestProgress } from '@/workflows/import/import-request';
 
 const STEPS = {

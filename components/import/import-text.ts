@@ -1,15 +1,11 @@
 import { ERROR_MESSAGES } from '@/components/feedback/error-messages';
 import { formatDateValue } from '@/domain/date-format';
 import { createDateValue, type TimeContext } from '@/domain/date-value';
-import { formatCount, joinTextParts } from '@/domain/text-format';
+import { formatCount, formatLeafCount, joinTextParts } from '@/domain/text-format';
 import type { BulkSummary, ImportFailure } from '@/workflows/import/bulk-import';
 import type { SavedLeaf } from '@/workflows/import/save-import';
 
 const MAX_LISTED_ITEMS = 3;
-
-function formatLeafCount(count: number): string {
-  return formatCount(count, 'leaf', 'leaves');
-}
 
 function formatShortList(items: string[]): string {
   const omittedCount = items.length - MAX_LISTED_ITEMS;

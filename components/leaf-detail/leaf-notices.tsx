@@ -2,10 +2,9 @@ import { ArchiveMinimalisticIcon } from '@solar-icons/react-native/bold/archive-
 import { CalendarAddIcon } from '@solar-icons/react-native/bold/calendar-add';
 import type { ReactNode } from 'react';
 
-import { useAction } from '@/components/feedback/use-action';
 import { UncertainFieldCard } from '@/components/leaf-detail/uncertain-field-card';
+import { useRestoreLeaf } from '@/components/leaf/use-restore-leaf';
 import { NoticeBanner } from '@/components/ui/notice-banner';
-import { showToast } from '@/components/ui/toast';
 import type { Leaf } from '@/domain/leaf';
 import { getLeafPeriod } from '@/domain/leaf-period';
 import { isDateMissing } from '@/domain/leaf-status';
@@ -13,16 +12,10 @@ import { getLeafState } from '@/domain/lifecycle';
 import { describeSchedule } from '@/domain/schedule-text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTimeSelector } from '@/hooks/use-time-selector';
-import { useWorkflow } from '@/hooks/use-workflow';
-import { restoreLeaf } from '@/workflows/leaves/leaf-commands';
 
 function ArchivedNotice({ leaf }: { leaf: Leaf }): ReactNode {
   const reason = useTimeSelector((time) => describeSchedule(leaf, time).reason);
-  const runRestoreLeaf = useWorkflow(restoreLeaf);
-  const [startRestore] = useAction(async () => {
-    await runRestoreLeaf(leaf.id);
-    showToast({ message: 'Back on its branch' });
-  });
+  const startRestore = useRestoreLeaf(leaf.id);
   return (
     <NoticeBanner
       tone="expiring"

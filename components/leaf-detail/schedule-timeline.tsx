@@ -18,13 +18,12 @@ function getAlignment(index: number, stepCount: number): 'left' | 'center' | 'ri
   return index === stepCount - 1 ? 'right' : 'center';
 }
 
-function TimelineTrack({
-  steps,
-  currentIndex,
-}: {
+interface TimelineTrackProps {
   steps: ScheduleStep[];
   currentIndex: number;
-}): ReactNode {
+}
+
+function TimelineTrack({ steps, currentIndex }: TimelineTrackProps): ReactNode {
   const { tones } = useTheme();
   const styles = useStyles();
   const { fill, outline } = tones[steps[currentIndex].tone];

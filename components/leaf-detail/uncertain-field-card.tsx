@@ -19,13 +19,12 @@ import { createThemedStyles } from '@/hooks/use-theme';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { editLeaf } from '@/workflows/leaves/leaf-commands';
 
-export function UncertainFieldCard({
-  leaf,
-  field,
-}: {
+interface UncertainFieldCardProps {
   leaf: Leaf;
   field: UncertainField;
-}): ReactNode {
+}
+
+export function UncertainFieldCard({ leaf, field }: UncertainFieldCardProps): ReactNode {
   const { fieldName, sourceText, alternatives } = field;
   const navigation = useAppNavigation();
   const styles = useStyles();

@@ -23,13 +23,12 @@ import { reportDelay } from '@/workflows/trips/report-delay';
 const STEP_MS = 5 * MINUTE_MS;
 const PRESETS_MS = [30, 60, 120, 240, 480].map((minutes) => minutes * MINUTE_MS);
 
-function DelayPicker({
-  delayMs,
-  onChange,
-}: {
+interface DelayPickerProps {
   delayMs: number;
   onChange: (delayMs: number) => void;
-}): ReactNode {
+}
+
+function DelayPicker({ delayMs, onChange }: DelayPickerProps): ReactNode {
   return (
     <>
       <View style={styles.stepper}>
@@ -62,13 +61,12 @@ function DelayPicker({
   );
 }
 
-export function DelaySheet({
-  leaf,
-  onClose,
-}: {
+interface DelaySheetProps {
   leaf: LeafOfKind<'trip'>;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function DelaySheet({ leaf, onClose }: DelaySheetProps): ReactNode {
   const [delayMs, setDelayMs] = useState(PRESETS_MS[0]);
   const runReportDelay = useWorkflow(reportDelay);
   const [startUndo] = useAction(() => runReportDelay(leaf.id, -delayMs));

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FactTiles } from '@/components/leaf-detail/fact-tiles';
-import { useDisplayOverride } from '@/components/leaf-detail/use-display-override';
 import { ZoomableImage } from '@/components/leaf-detail/zoomable-image';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useDisplayOverride } from '@/hooks/use-display-override';
 import type { GrantedLeafView } from '@/workflows/leaves/leaf-queries';
 
 /** The tiles give the current gate and seat, which can be newer than those in the image. */

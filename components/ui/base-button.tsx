@@ -7,7 +7,7 @@ import type { ButtonProps } from '@/components/ui/button-props';
 import { SPACING, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-interface BaseButtonProps extends Omit<ButtonProps, 'isDestructive'> {
+interface BaseButtonProps extends ButtonProps {
   color: ColorName;
   background?: ReactNode;
 }

@@ -10,7 +10,6 @@ export interface ButtonProps extends ButtonAction {
   icon?: Icon;
   isLoading?: boolean;
   isDisabled?: boolean;
-  isDestructive?: boolean;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
   style?: ViewProps['style'];

@@ -30,7 +30,7 @@ export const KIND_ICONS: Record<LeafKind, Icon> = {
 
 interface KindBadgeProps {
   kind: LeafKind;
-  size?: number;
+  size: number;
 }
 
 export function KindBadge({ kind, size }: KindBadgeProps): ReactNode {

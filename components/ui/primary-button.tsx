@@ -9,7 +9,15 @@ import { useTheme } from '@/hooks/use-theme';
 const HEIGHT = 48;
 const SEGMENT_OVERLAP = 2;
 
-export function PrimaryButton({ isDestructive, style, ...buttonProps }: ButtonProps): ReactNode {
+interface PrimaryButtonProps extends ButtonProps {
+  isDestructive?: boolean;
+}
+
+export function PrimaryButton({
+  isDestructive,
+  style,
+  ...buttonProps
+}: PrimaryButtonProps): ReactNode {
   const { colors } = useTheme();
   const enabledColor = isDestructive ? colors.danger : colors.primary;
   const fill = { backgroundColor: buttonProps.isDisabled ? colors.border : enabledColor };

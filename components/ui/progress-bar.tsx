@@ -2,22 +2,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { RADII, type Tone } from '@/constants/theme';
-import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import { RADII } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/use-theme';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
   progress: number;
   accessibilityLabel: string;
-  tone?: Tone;
 }
 
-export function ProgressBar({
-  progress,
-  accessibilityLabel,
-  tone = 'pending',
-}: ProgressBarProps): ReactNode {
-  const { tones } = useTheme();
+export function ProgressBar({ progress, accessibilityLabel }: ProgressBarProps): ReactNode {
   const styles = useStyles();
   const percentage = progress > 0 ? Math.round(Math.min(progress, 1) * 100) : 0;
   const widthStyle = useAnimatedStyle(() => ({ width: withTiming(`${percentage}%` as const) }));
@@ -31,12 +25,12 @@ export function ProgressBar({
       aria-valuenow={percentage}
       style={styles.track}
     >
-      <Animated.View style={[styles.fill, { backgroundColor: tones[tone].outline }, widthStyle]} />
+      <Animated.View style={[styles.fill, widthStyle]} />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, tones }) => ({
   track: {
     height: 8,
     alignSelf: 'stretch',
@@ -44,5 +38,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.border,
   },
-  fill: { height: '100%', borderRadius: RADII.pill },
+  fill: { height: '100%', borderRadius: RADII.pill, backgroundColor: tones.pending.outline },
 }));

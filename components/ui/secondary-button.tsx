@@ -5,10 +5,9 @@ import type { ButtonProps } from '@/components/ui/button-props';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-export function SecondaryButton({ isDestructive, style, ...buttonProps }: ButtonProps): ReactNode {
+export function SecondaryButton({ style, ...buttonProps }: ButtonProps): ReactNode {
   const styles = useStyles();
-  const color = isDestructive ? 'danger' : 'primary';
-  return <BaseButton {...buttonProps} color={color} style={[styles.button, style]} />;
+  return <BaseButton {...buttonProps} color="primary" style={[styles.button, style]} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -14,6 +14,8 @@ interface SettingsGroupProps extends PropsWithChildren {
 export function SettingsGroup({ title, footnote, children }: SettingsGroupProps): ReactNode {
   const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
+  if (rows.length === 0) return null;
+
   return (
     <View style={styles.group}>
       {title !== undefined && <SectionHeading title={title} />}

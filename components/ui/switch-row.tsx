@@ -9,29 +9,21 @@ import { useTheme } from '@/hooks/use-theme';
 interface SwitchRowProps extends Omit<RowContentProps, 'value' | 'isDestructive'> {
   value: boolean;
   onValueChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** The whole row is the control, so the switch itself receives no touch or focus. */
-export function SwitchRow({
-  value,
-  onValueChange,
-  isDisabled,
-  ...contentProps
-}: SwitchRowProps): ReactNode {
+export function SwitchRow({ value, onValueChange, ...contentProps }: SwitchRowProps): ReactNode {
   const { colors, tones } = useTheme();
   return (
     <AppPressable
       accessibilityRole="switch"
       aria-checked={value}
-      isDisabled={isDisabled}
       onPress={() => onValueChange(!value)}
     >
       <RowContent {...contentProps}>
         <View aria-hidden style={styles.indicator}>
           <Switch
             value={value}
-            disabled={isDisabled}
             thumbColor={FIXED_COLORS.white}
             trackColor={{ false: colors.borderStrong, true: tones.pending.outline }}
           />

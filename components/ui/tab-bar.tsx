@@ -20,13 +20,13 @@ const TABS = [
   { name: 'Question', label: 'Ask', icon: ChatRoundDotsIcon },
   { name: 'Settings', label: 'Settings', icon: SettingsIcon },
 ] as const;
-export type TabName = (typeof TABS)[number]['name'];
+type TabName = (typeof TABS)[number]['name'];
 
 interface TabBarProps {
   activeTab: string;
   onTabPress: (name: TabName) => void;
   onImportPress: () => void;
-  onImportLongPress?: () => void;
+  onImportLongPress: () => void;
 }
 
 /** Returns the bottom padding that keeps a tab's content clear of the floating bar. */

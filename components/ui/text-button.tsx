@@ -11,17 +11,10 @@ interface TextButtonProps extends ButtonProps {
 
 export function TextButton({
   color = 'primary',
-  isDestructive,
   style,
   ...buttonProps
 }: TextButtonProps): ReactNode {
-  return (
-    <BaseButton
-      {...buttonProps}
-      color={isDestructive ? 'danger' : color}
-      style={[styles.button, style]}
-    />
-  );
+  return <BaseButton {...buttonProps} color={color} style={[styles.button, style]} />;
 }
 
 const styles = StyleSheet.create({

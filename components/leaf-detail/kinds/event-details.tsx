@@ -28,7 +28,6 @@ export function EventDetails({ leaf }: { leaf: LeafOfKind<'event'> }): ReactNode
   const { period } = summary;
   const { venue } = leaf.fields;
   const hasLeaveTime = period !== null && leaveAt !== null && leaveAt > time.now;
-  if (period === null && venue === null) return null;
 
   return (
     <SettingsGroup>
