@@ -1,4 +1,4 @@
-import type { LeafContent } from '@/domain/draft';
+import type { LeafContent, UncertainField } from '@/domain/draft';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 
 /** The scale that every kind's score uses. The highest score decides the kind. */
@@ -36,4 +36,12 @@ export interface Signal {
 /** Adds the weight of each signal that occurs in `text`, once. */
 export function sumSignalWeights(signals: readonly Signal[], text: string): number {
   return signals.reduce((sum, { pattern, weight }) => (pattern.test(text) ? sum + weight : sum), 0);
+}
+
+export function createUncertainField(
+  fieldName: string,
+  sourceText: string | null,
+  alternatives: UncertainField['alternatives'] = [],
+): UncertainField {
+  return { fieldName, sourceText, alternatives };
 }

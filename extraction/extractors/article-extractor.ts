@@ -19,6 +19,7 @@ const PUBLISHING_KEYWORDS = createWordSet(`
   article published subscribe newsletter opinion analysis essay blog news correspondent reporter editor
   author columnist magazine photograph illustration getty reuters comments encyclopedia researchers
   according`);
+const FIRST_PERSON_PROSE = /(?:\bi\s[\s\S]{1,150}){2}\bi\s/i;
 const SIGNALS: Signal[] = [
   { pattern: BYLINE, weight: 16 },
   { pattern: /\d ?(?:h|hours?|days?|minutes|mins?) ago\b/i, weight: 5 },
@@ -34,6 +35,7 @@ const SIGNALS: Signal[] = [
     pattern: /\d[km]? (?:views|likes|reposts|retweets|replies)\b|^(?:@|[ru]\/)\w|\bwhat's new\b/im,
     weight: -15,
   },
+  { pattern: FIRST_PERSON_PROSE, weight: -10 },
   { pattern: /\/search\?|\bdid you mean\b|\bpeople also ask\b/i, weight: -20 },
   {
     pattern:

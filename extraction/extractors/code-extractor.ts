@@ -1,6 +1,6 @@
 import { createFields } from '@/domain/leaf-fields';
 import type { LeafFields } from '@/domain/leaf-fields';
-import { SCORES, sumSignalWeights } from '@/extraction/extractor';
+import { createUncertainField, SCORES, sumSignalWeights } from '@/extraction/extractor';
 import type { ExtractedDraft, Extractor, Signal } from '@/extraction/extractor';
 import {
   findLabelledCode,
@@ -123,7 +123,7 @@ function readDiscountCode(document: ScreenDocument): CodeDetails {
     },
     uncertainFields:
       printedCode && correction
-        ? [{ fieldName: 'codeText', sourceText: printedCode, alternatives: [correction] }]
+        ? [createUncertainField('codeText', printedCode, [correction])]
         : [],
   };
 }

@@ -1,12 +1,17 @@
 import { createFields } from '@/domain/leaf-fields';
-import { findConversationPlan, isConversation } from '@/extraction/event/conversation-plan';
-import { listDateMentions, type DateMention } from '@/extraction/event/date-role';
-import type { EventPlan } from '@/extraction/event/event-plan';
-import { resolveSchedule } from '@/extraction/event/event-schedule';
-import { scoreEvent } from '@/extraction/event/event-score';
-import { createEventTitle, findEventHeading } from '@/extraction/event/event-title';
-import { findPagePlan } from '@/extraction/event/page-plan';
-import { findVenue } from '@/extraction/event/venue';
+import {
+  findConversationPlan,
+  isConversation,
+} from '@/extraction/extractors/event/conversation-plan';
+import { listDateMentions } from '@/extraction/extractors/event/date-role';
+import type { DateMention } from '@/extraction/extractors/event/date-role';
+import type { EventPlan } from '@/extraction/extractors/event/event-plan';
+import { resolveEventSchedule } from '@/extraction/extractors/event/event-schedule';
+import { scoreEvent } from '@/extraction/extractors/event/event-score';
+import { createEventTitle, findEventHeading } from '@/extraction/extractors/event/event-title';
+import { findPagePlan } from '@/extraction/extractors/event/page-plan';
+import { findVenue } from '@/extraction/extractors/event/venue';
+import { createUncertainField } from '@/extraction/extractor';
 import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { parseCoordinates } from '@/extraction/parsers/coordinates-parser';
@@ -25,10 +30,10 @@ function scoreDocument(document: ScreenDocument): number {
 
 function extractDrafts(document: ScreenDocument): ExtractedDraft[] {
   const plan = findPlan(document, listDateMentions(document));
-  const { start, end, uncertainFields } = resolveSchedule(plan, document);
+  const { start, end, uncertainFields } = resolveEventSchedule(plan, document);
   const heading = plan.source === 'page' ? findEventHeading(document, plan) : null;
   const { name: venue = null, isCertain = true } = findVenue(document, plan, heading) ?? {};
-  if (!isCertain) uncertainFields.push({ fieldName: 'venue', sourceText: venue, alternatives: [] });
+  if (!isCertain) uncertainFields.push(createUncertainField('venue', venue));
   const coordinates = parseCoordinates([document.text, ...document.input.barcodes].join('\n'));
   return [
     {

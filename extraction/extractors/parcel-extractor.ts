@@ -1,7 +1,7 @@
 import { createFields } from '@/domain/leaf-fields';
-import { SCORES, sumSignalWeights } from '@/extraction/extractor';
+import { createUncertainField, SCORES, sumSignalWeights } from '@/extraction/extractor';
 import type { ExtractedDraft, Extractor, Signal } from '@/extraction/extractor';
-import { createParcelTitle } from '@/extraction/extractors/parcel/parcel-title';
+import { createParcelTitle, PARCEL_NOUN } from '@/extraction/extractors/parcel/parcel-title';
 import {
   findDistinctiveNumber,
   findTrackingNumber,
@@ -24,7 +24,7 @@ import type { TrackingMatch } from '@/extraction/parsers/tracking-number-parser'
 const PARCEL_KEYWORDS = createWordSet(`
   parcel parcels package packages shipment shipped dispatched despatched tracking track delivery
   courier carrier consignment awb waybill order transit facility sorting locker`);
-const PARCEL_NOUN = createWordPattern('parcel, package, shipment, order, delivery, item');
+
 const PROGRESS = createWordPattern(`
   shipped, d[ie]spatched, on (?:its|the) way, arriv(?:es?|ing), (?:be|been|was) delivered, is (?:coming|due),
   ready (?:for|to) (?:collect(?:ion)?|pick ?up)`);
@@ -45,7 +45,7 @@ const SIGNALS: Signal[] = [
   },
   {
     pattern: createWordPattern(
-      '(?:estimated|expected|scheduled) delivery, delivery (?:date|estimate|window), (?:expected|arrives) by, arriving',
+      '(?:estimated|expected|scheduled) delivery, delivery (?:date|estimate|window), (?:expected|arrives) by, arriving, get it(?= by| \\w+,? \\d)',
     ),
     weight: 20,
   },
@@ -133,11 +133,7 @@ function findExpectedDate(document: ScreenDocument): DateField {
     findLabelledDate(document, { label: OUTCOME_LABEL, otherLabel: OTHER_DATE_LABEL });
   if (candidate === null && isOutForDelivery(document)) {
     const { referenceDate: date, timeZone } = document.dateContext;
-    const uncertainField = {
-      fieldName: 'expectedDate',
-      sourceText: 'Out for delivery',
-      alternatives: [],
-    };
+    const uncertainField = createUncertainField('expectedDate', 'Out for delivery');
     return { value: { date, time: null, timeZone }, uncertainFields: [uncertainField] };
   }
   const day = candidate && { ...candidate, time: null, endTime: null, timeZone: null };
@@ -158,11 +154,7 @@ function extractParcel(document: ScreenDocument): ExtractedDraft[] {
     null;
   const { value: expectedDate, uncertainFields } = findExpectedDate(document);
   if (match?.isValid === false) {
-    uncertainFields.push({
-      fieldName: 'trackingNumber',
-      sourceText: trackingNumber,
-      alternatives: [],
-    });
+    uncertainFields.push(createUncertainField('trackingNumber', trackingNumber));
   }
   const fields = createFields('parcel', { carrier, trackingNumber, trackingUrl, expectedDate });
   return [{ kind: 'parcel', title: createParcelTitle(document, carrier), fields, uncertainFields }];

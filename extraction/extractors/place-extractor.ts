@@ -1,7 +1,7 @@
 import { formatDate } from '@/domain/date-format';
 import { createFields } from '@/domain/leaf-fields';
 import type { Coordinates } from '@/domain/leaf-fields';
-import { SCORES, sumSignalWeights } from '@/extraction/extractor';
+import { createUncertainField, SCORES, sumSignalWeights } from '@/extraction/extractor';
 import type { ExtractedDraft, Extractor, Signal } from '@/extraction/extractor';
 import { readHoursText } from '@/extraction/extractors/place/hours-table';
 import { isMenu, MENU_HEADING } from '@/extraction/extractors/place/menu';
@@ -162,9 +162,7 @@ function extractPlace(document: ScreenDocument): ExtractedDraft[] {
         hours: intervals,
         coordinates: findCoordinates(document),
       }),
-      uncertainFields: isEveryDayAssumed
-        ? [{ fieldName: 'hours', sourceText: null, alternatives: [] }]
-        : [],
+      uncertainFields: isEveryDayAssumed ? [createUncertainField('hours', null)] : [],
     },
   ];
 }

@@ -1,5 +1,5 @@
 import { createFields } from '@/domain/leaf-fields';
-import { sumSignalWeights } from '@/extraction/extractor';
+import { createUncertainField, sumSignalWeights } from '@/extraction/extractor';
 import type { ExtractedDraft, Extractor, Signal } from '@/extraction/extractor';
 import { selectCurrentPrice } from '@/extraction/extractors/product/current-price';
 import { findPriceCandidates } from '@/extraction/extractors/product/price-candidates';
@@ -97,25 +97,15 @@ function scoreProduct(document: ScreenDocument): number {
 
 function extractProduct(document: ScreenDocument): ExtractedDraft[] {
   const selection = selectCurrentPrice(findPriceCandidates(document));
-  return [
-    {
-      kind: 'product',
-      title: findProductTitle(document, selection?.price.line) ?? 'Product',
-      fields: createFields('product', {
-        price: selection?.price.money ?? null,
-        storeUrl: findPageLink(document),
-      }),
-      uncertainFields: selection?.isUncertain
-        ? [
-            {
-              fieldName: 'price',
-              sourceText: selection.price.line.text,
-              alternatives: selection.alternatives,
-            },
-          ]
-        : [],
-    },
-  ];
+  const { price, alternatives, isUncertain } = selection ?? {};
+  const title = findProductTitle(document, price?.line) ?? 'Product';
+  const fields = createFields('product', {
+    price: price?.money ?? null,
+    storeUrl: findPageLink(document),
+  });
+  const uncertainFields =
+    price && isUncertain ? [createUncertainField('price', price.line.text, alternatives)] : [];
+  return [{ kind: 'product', title, fields, uncertainFields }];
 }
 
 export const productExtractor: Extractor = {

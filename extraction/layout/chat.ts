@@ -22,7 +22,7 @@ const COMPOSER =
 const RECEIPT_WORD = createWordPattern('delivered, read, seen, sent, edited, sms');
 const RECEIPT = composePattern`^(?:${CLOCK}\W+)?${RECEIPT_WORD}(?:\W+(?:at )?(?:${CLOCK}|\w+day))?$`;
 const PRESENCE = /^(?:online|typing\W*|last seen .*|active (?:now|.* ago))$/i;
-const CONTACT_NAME = /^\P{L}{0,4}(\p{L}[\p{L}.'-]+(?: [\p{L}&.'-]+){0,3})\P{L}{0,3}$/u;
+const CONTACT_NAME = /^(?:\P{L}{0,5} )?(\p{L}[\p{L}.'-]+(?: [\p{L}&.'-]+){0,3})\P{L}{0,3}$/u;
 const CONVERSATIONAL_WORD = createWordPattern(`
   i, we, u, me, let's, lets, ok, okay, yes, yeah, yep, yup, nah, sure, lol, haha, hey, thanks,
   sorry, cool, perfect, sounds, see you, wanna, can't, omg, guys, works`);

@@ -8,7 +8,7 @@ import { composePattern } from '@/extraction/parsers/pattern';
 /** A line wraps when it and the next word would be at least this wide, in image widths. */
 const MIN_WRAP_WIDTH = 0.58;
 const MAX_GAP_IN_LINE_HEIGHTS = { wrappedText: 0.75, splitDate: 1.6 };
-const MAX_SIZE_RATIO = { equal: 1.08, similar: 1.25 };
+const MAX_SIZE_RATIO = { equal: 1.08, similar: 1.25, withDescenders: 1.45 };
 /** The mean character width of a shorter line depends on its letters more than on its font. */
 const MIN_MEASURABLE_LENGTH = 12;
 const ALIGNMENT_TOLERANCE = 0.015;
@@ -28,8 +28,9 @@ function isSameFont(upper: TextLine, lower: TextLine): boolean {
   const heightRatio = getSizeRatio(getHeight(upper), getHeight(lower));
   const isShort = lower.text.length < MIN_MEASURABLE_LENGTH;
   if (heightRatio < MAX_SIZE_RATIO.equal) return isShort || widthRatio < MAX_SIZE_RATIO.similar;
+  if (heightRatio > MAX_SIZE_RATIO.withDescenders) return false;
   // Another font size changes the width as much as the height.
-  const isOnlyHeightDifferent = heightRatio > Math.min(1.2, MAX_SIZE_RATIO.equal * widthRatio);
+  const isOnlyHeightDifferent = heightRatio > MAX_SIZE_RATIO.equal * widthRatio;
   return isOnlyHeightDifferent && widthRatio < MAX_SIZE_RATIO[isShort ? 'similar' : 'equal'];
 }
 

@@ -29,7 +29,7 @@ const LINK_OR_EMAIL = /^\S*(?:[/@]|\.[a-z]{2,})\S*$|https?:|www\.|\.com\b/i;
 const INTERFACE_PHRASE = createWordPattern(`
   back, done, edit, cancel, close, share, save, next, menu, search, home, inbox, more, details,
   overview, about, description, reviews, photos, directions, settings, sign (?:in|up), log ?in,
-  follow, subscribe, delivered, imessage, (?:text )?message, (?:see|view|show|read) (?:all|more),
+  follow, subscribe, posts?, delivered, imessage, (?:text )?message, (?:see|view|show|read) (?:all|more),
   add to \\w+, buy now, (?:get|buy|my|your) tickets?, advertisement, sponsored,
   (?:event|order|product|ticket|booking|appointment) (?:details?|view|info), notify me,
   (?:manage|modify|view|edit|new|cancel|change|delete|download|share|track)(?: your| my)? (?:event|reservation|booking|appointment|order|tickets?)`);
@@ -88,7 +88,7 @@ function scoreTitle(
     TITLE_WEIGHTS.perImageWidthFromTop * top +
     (text.includes(' ') ? TITLE_WEIGHTS.severalWords : 0) +
     (text.length <= 4 ? TITLE_WEIGHTS.shortWord : 0) +
-    (text.endsWith('.') ? TITLE_WEIGHTS.sentence : 0) +
+    (/[.!]$/.test(text) ? TITLE_WEIGHTS.sentence : 0) +
     (text.length > 1.5 * MAX_TITLE_LENGTH ? TITLE_WEIGHTS.overlong : 0)
   );
 }

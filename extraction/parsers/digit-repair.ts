@@ -1,12 +1,17 @@
+import { composePattern, createGlobalPattern } from '@/extraction/parsers/pattern';
+
 const DIGITS_BY_LETTER: Record<string, string> = { o: '0', i: '1', l: '1', s: '5', g: '9' };
-const MISREAD_CLOCK = /\b(?=\w{0,2}:?\w?\d)(?!is|so|go)[\doilsg]{1,2}:[\doils]{2}(?=\b|[ap]m)/gi;
+const MISREAD_COLON_TIME = /\b(?=\w{0,2}:?\w?\d)(?!is|so|go)[\doilsg]{1,2}:[\doils]{2}(?=\b|[ap]m)/;
+/** "Sam" is a name unless it is part of a range. */
+const MISREAD_HOUR = /\b(?:[ls]|1[oil]|[il]\d)(?=pm\b|am-\d|(?<=[ap]m-.)am\b)/;
+const MISREAD_CLOCK = createGlobalPattern(composePattern`${MISREAD_COLON_TIME}|${MISREAD_HOUR}`);
 
 /** Replaces the letters that recognition confuses with digits. `text` must be a numeric format. */
 export function repairDigits(text: string): string {
   return text.replace(/[oilsg]/gi, (letter) => DIGITS_BY_LETTER[letter.toLowerCase()]);
 }
 
-/** Rewrites "7:3O" as "7:30". The length of `text` does not change. */
+/** Rewrites "7:3O" as "7:30" and "Spm" as "5pm". The length of `text` does not change. */
 export function repairClockDigits(text: string): string {
   return text.replace(MISREAD_CLOCK, repairDigits);
 }

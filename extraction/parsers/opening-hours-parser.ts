@@ -1,5 +1,6 @@
 import type { OpeningInterval } from '@/domain/leaf-fields';
 import { addHalfDay } from '@/extraction/parsers/dates/clock-time';
+import { repairClockDigits } from '@/extraction/parsers/digit-repair';
 import { composePattern, createGlobalPattern, findMatches } from '@/extraction/parsers/pattern';
 import { parseTimeRange, TIME_RANGE } from '@/extraction/parsers/time-range-parser';
 import type { TimeRange } from '@/extraction/parsers/time-range-parser';
@@ -168,7 +169,7 @@ function splitAtBreak(interval: OpeningInterval, breaks: Rule[]): OpeningInterva
 export function parseOpeningHours(text: string): OpeningHours {
   const rewrittenText = REWRITES.reduce(
     (result, { pattern, replacement }) => result.replace(pattern, replacement),
-    text.toLowerCase(),
+    repairClockDigits(text).toLowerCase(),
   );
   const breaks = findBreaks(rewrittenText);
   const normalizedText = rewrittenText

@@ -4,7 +4,7 @@ import {
   NOON_MINUTES,
 } from '@/extraction/parsers/dates/clock-time';
 import { composePattern, createGlobalPattern } from '@/extraction/parsers/pattern';
-import { RANGE_SEPARATOR } from '@/extraction/parsers/weekday-set-parser';
+import { HOURS_RANGE_SEPARATOR } from '@/extraction/parsers/weekday-set-parser';
 
 export interface TimeRange {
   open: string;
@@ -21,7 +21,7 @@ const CLOCK_TIME = /\d{1,2}(?:[:.h]?\d{2}(?::00)?|h)?/;
 const CLOCK_SUFFIX = / ?(?:[ap]\.?m\b\.?|[ap]\b|hrs\b)/;
 const TIME = composePattern`${NAMED_TIME}|${CLOCK_TIME}${CLOCK_SUFFIX}?`;
 /** The lookarounds exclude parts of a price range, a date and a phone number. */
-export const TIME_RANGE = composePattern`(?<![\d$£€₹]|\d[-.:])${TIME} ?${RANGE_SEPARATOR}\s?${TIME}(?!\d|-\d)`;
+export const TIME_RANGE = composePattern`(?<![\d$£€₹]|\d[-.:])${TIME} ?${HOURS_RANGE_SEPARATOR}\s?${TIME}(?!\d|-\d)`;
 
 const TIME_PATTERN = createGlobalPattern(TIME);
 const MERIDIEM_OR_NAME = /[ap]|noon|midnight/;

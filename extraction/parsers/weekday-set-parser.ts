@@ -11,8 +11,8 @@ const FULL_NAME = /(?:sun|mon|tues|wednes|thurs|fri|satur)days?/;
 const ABBREVIATION = /sun|mon|tues?|weds?|thu(?:rs?)?|fri|sat/;
 const INITIALS = /su|mo|tu|we|th|fr|sa|m|t|w|f/;
 const DAY = composePattern`(?:${FULL_NAME}|${ABBREVIATION}|${INITIALS})(?![a-z'])\.?`;
-export const RANGE_SEPARATOR = /[-–—~]{1,2}|to|through|thru|until|'?till?/;
-const DAY_SEPARATOR = composePattern` ?(?:${RANGE_SEPARATOR}|(?:, )?(?:and|&)|[,/+]) ?| `;
+export const HOURS_RANGE_SEPARATOR = /[-–—~]{1,2}|to|through|thru|until|'?till?/;
+const DAY_SEPARATOR = composePattern` ?(?:${HOURS_RANGE_SEPARATOR}|(?:, )?(?:and|&)|[,/+]) ?| `;
 const DAY_LIST = composePattern`${DAY}(?:${DAY_SEPARATOR}${DAY}){1,6}`;
 const SINGLE_WORD = composePattern`(?:${WORKING_DAYS}|${WEEKEND}|${WHOLE_WEEK}|${FULL_NAME}|${ABBREVIATION})(?![a-z])`;
 /** Initials alone count only before a time, since "we" is also a word. */
@@ -20,7 +20,7 @@ const INITIALS_BEFORE_TIME = composePattern`${INITIALS}(?=[.: ]{1,3}(?:\d|closed
 // The lookbehind excludes the "m" of "I'm" and of "p.m.".
 export const WEEKDAY_SET = composePattern`\b(?<!'|[ap]\.)(?:${DAY_LIST}|${SINGLE_WORD}|${INITIALS_BEFORE_TIME})`;
 
-const DAY_IN_LIST = createGlobalPattern(composePattern`(${RANGE_SEPARATOR} ?)?\b(${DAY})`);
+const DAY_IN_LIST = createGlobalPattern(composePattern`(${HOURS_RANGE_SEPARATOR} ?)?\b(${DAY})`);
 
 /** Expands a lower-case match of `WEEKDAY_SET`, such as "fri-mon" or "tue & thu". 0 is Sunday. */
 export function parseWeekdaySet(text: string): number[] {

@@ -5,7 +5,7 @@ import { countWords } from '@/extraction/layout/word-count';
 import { findCarrierNames } from '@/extraction/parsers/carrier-table';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
-const PARCEL_NOUN = createWordPattern('parcel, package, order, shipment, delivery, item');
+export const PARCEL_NOUN = createWordPattern('parcel, package, order, shipment, delivery, item');
 const NAME = /[a-z][\w&'.-]{0,20}(?: [\w&'.-]{1,20}){0,3}?/;
 const NAME_END =
   /$|[,!(\n]|\.\s|\.$| (?:is|has|was|will|should|arrives|today|tomorrow|on|with|by|via)\b/;

@@ -1,4 +1,5 @@
 import type { Money } from '@/domain/money';
+import { RECOMMENDATION_HEADING } from '@/extraction/extractors/shared-signals';
 import { findLineAbove, findLineBefore } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { getLocaleCurrency } from '@/extraction/parsers/currency-table';
@@ -74,12 +75,9 @@ const UNMARKED_PRICES = [
 ];
 /** Latin-script recognisers lack "₹" and return a similar glyph. */
 const MISREAD_RUPEE_SIGN = /(?<=^| )[x%?¥=](?=\d[\d,]{2})/gi;
-export const RECOMMENDATION_HEADING = createWordPattern(`
-  (?:may|might) also like, also (?:bought|viewed), bought together, you might like, pairs well,
-  (?:similar|related|recommended) (?:items|products), complete the look`);
+
 const MAX_CONTEXT_LENGTH = 40;
 const MAX_LABEL_LINE_LENGTH = 16;
-const DIGIT = /\d/;
 
 /** Returns the label of a price that starts its line: the cell to its left, or a short line above. */
 function findDetachedLabel(document: ScreenDocument, line: TextLine): string {
@@ -121,7 +119,7 @@ function findLinePrices(document: ScreenDocument, line: TextLine): PriceCandidat
 /** Returns the amounts in reading order, without those of recommended products. */
 export function findPriceCandidates(document: ScreenDocument): PriceCandidate[] {
   const candidates = document.lines
-    .filter(({ text }) => DIGIT.test(text))
+    .filter(({ text }) => /\d/.test(text))
     .flatMap((line) => findLinePrices(document, line))
     .filter(({ money }) => money.minorUnits > 0);
   const firstPrice = candidates.find(({ role }) => role === 'current');

@@ -1,5 +1,4 @@
-import { RECOMMENDATION_HEADING } from '@/extraction/extractors/product/price-candidates';
-import { PURCHASE_BUTTON } from '@/extraction/extractors/shared-signals';
+import { PURCHASE_BUTTON, RECOMMENDATION_HEADING } from '@/extraction/extractors/shared-signals';
 import { isCentered } from '@/extraction/layout/box';
 import { findLineBeside } from '@/extraction/layout/labelled-value';
 import type { Paragraph, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';

@@ -9,12 +9,12 @@ import { composePattern, createWordPattern } from '@/extraction/parsers/pattern'
 
 const HOUR_PREPOSITION = createWordPattern(`
   at, around, by, from, till?, until, after, before, between, make (?:it|that), say,
-  (?:how|what) about, do, still, maybe, now, not, instead of,
+  (?:how|what) about, do, still, on for, maybe, now, not, instead of,
   (?:mov|push|chang|switch|shift|bump)\\w+ (?:\\w+ ){0,3}to`);
 const TIME_LABEL = createWordPattern('time(?=:), doors(?: open)?, starts?, kick[ -]?off');
-const CUE_BEFORE = composePattern`(?:${HOUR_PREPOSITION}(?: about| like)? |${TIME_LABEL}:? |@ ?|^\*)$`;
+const CUE_BEFORE = composePattern`(?:${HOUR_PREPOSITION}(?: about| like)? |${TIME_LABEL}(?::| is)? |@ ?|^\*)$`;
 const CUE_AFTER =
-  /^(?:\*| (?:it is|works|then|sharp|instead|suits|(?:is|sounds) (?:fine|good|great|perfect|better|ok|too))\b)/i;
+  /^(?:\*| (?:ok|okay|good|work)\?| (?:it is|works|then|sharp|instead|suits|(?:is|sounds) (?:fine|good|great|perfect|better|ok|too))\b)/i;
 /** Any other word after a number makes it a count: "at 4 people", "at 12 High Street". */
 const WORD_AFTER_HOUR = createWordPattern(`
   at, on, in, for, to, till?, until, and, or, but, so, if, then, with, is, it, works?, sharp,
@@ -94,7 +94,11 @@ function hasWeakCue({ previous, next, numberText, textBefore, textAfter }: Numbe
     return true;
   if (numberText.includes('.') && (isNextToDay(next) || isDottedTime(previous, textAfter)))
     return true;
-  if (/\.(?:15|30|45)$/.test(numberText) && /\b(?:for|it's|is|an?|the) $/i.test(textBefore))
+  const isQuarterHour = /\.(?:15|30|45)$/.test(numberText);
+  if (
+    isQuarterHour &&
+    (/\b(?:for|it's|is|an?|the) $/i.test(textBefore) || /^\?|^ (?:start|ok)/i.test(textAfter))
+  )
     return true;
   const precedesDay = isNextToDay(next) && next?.token.type === 'day';
   return QUESTION_START.test(textBefore) && (precedesDay || /^(?:\?| at )/i.test(textAfter));

@@ -17,6 +17,7 @@ const MERIDIEM = / ?[ap](?:\. ?| )m\b\.?| ?[ap]m(?=\b|(?:[bceimp][sd]t|gmt|utc)\
 const O_CLOCK = / ?o['" ]?clock/;
 /** Not the tail of a price, a code or a longer time. Recognition can lose the space after "at" or a comma. */
 const START = /\b(?<![$£€₹#+]|\d[.,:])|(?=\d\d?(?::\d\d| ?[ap]m))(?<=\bat|,)/;
+const DURATION_UNIT = / ?\/ ?(?:km|mi)\b| (?:pace|mins?|minutes|remaining)\b/;
 const FRACTION = composePattern`half|(?:a )?quarter|(?:five|${MINUTE_WORD}|\d\d?)(?: min(?:ute)?s?)?`;
 
 const SPOKEN_TIME = createGlobalPattern(
@@ -26,7 +27,7 @@ const MERIDIEM_TIME = createGlobalPattern(
   composePattern`${START}(${HOUR})(?:[:.]?([0-5]\d)(?::\d\d)?|[ -](${MINUTE_WORD}|(?<= )(?:00|15|30|45)))?${O_CLOCK}?(${MERIDIEM})`,
 );
 const COLON_TIME = createGlobalPattern(
-  composePattern`${START}(?<!(?:gmt|utc) ?-)(\d\d?):([0-5]\d)(?::\d\d)?(?:([ap])| ?(?:hrs|h))?\b`,
+  composePattern`${START}(?<!(?:gmt|utc) ?-)(\d\d?):([0-5]\d)(?::\d\d)?(?:([ap])| ?(?:hrs|h))?\b(?!${DURATION_UNIT})`,
 );
 const WORD_TIME = createGlobalPattern(
   composePattern`\b(?:(${HOUR})${O_CLOCK}|(${HOUR_WORD})[ -](${MINUTE_WORD})|([01]\d|2[0-3])\.?([0-5]\d) ?hrs)\b`,

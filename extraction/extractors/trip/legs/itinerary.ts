@@ -1,4 +1,5 @@
 import { countDaysBetween, getStartTimestamp } from '@/domain/date-value';
+import { createUncertainField } from '@/extraction/extractor';
 import type { Leg } from '@/extraction/extractors/trip/legs/legs';
 
 /** A repetition that prints no date is dated after the first occurrence's arrival. */
@@ -45,7 +46,7 @@ export function markUncertainFlightNumbers(legs: Leg[]): Leg[] {
   return legs.map((leg) => {
     const sourceText = leg.fields.flightNumber;
     if (!hasMissingNumber || sourceText === null) return leg;
-    const uncertainField = { fieldName: 'flightNumber', sourceText, alternatives: [] };
+    const uncertainField = createUncertainField('flightNumber', sourceText);
     return { ...leg, uncertainFields: [...leg.uncertainFields, uncertainField] };
   });
 }

@@ -10,7 +10,7 @@ import { getCenterX } from '@/extraction/layout/box';
 import { findLabelledValues, type LabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 
-export type LegDetails = Record<DetailName, string | null>;
+type LegDetails = Record<DetailName, string | null>;
 
 const ARRIVAL_HEADING = /^arriv\w+/i;
 /** "Heathrow T5" has no label. */

@@ -165,7 +165,18 @@ function removeFinalArrival(
 export function findLegOutlines(mentions: TripMentions): LegOutline[] {
   const flightOutlines = attachFlights(mentions);
   const outlines = flightOutlines.length > 0 ? flightOutlines : [EMPTY_OUTLINE];
-  const routes = assignInOrder(outlines, mentions.routes, getRouteCost, COSTS.unassigned);
+  // A coach's stops are streets, so a heading such as "Leeds to York" names its route better.
+  const writtenRoutes = mentions.routes.filter(
+    ({ origin, destination }) => origin.paragraph === destination.paragraph,
+  );
+  const usesHeading =
+    mentions.mode === 'coach' && outlines.length === 1 && writtenRoutes.length > 0;
+  const routes = assignInOrder(
+    outlines,
+    usesHeading ? writtenRoutes : mentions.routes,
+    getRouteCost,
+    COSTS.unassigned,
+  );
   const routedOutlines = outlines.map((outline, index) => ({ ...outline, ...routes[index] }));
   const legs = routedOutlines.filter(
     ({ flight, origin, departure }) => [flight, origin, departure].filter(Boolean).length >= 2,

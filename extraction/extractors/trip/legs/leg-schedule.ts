@@ -88,7 +88,11 @@ function resolveArrival(
   if (departAt === null) return printedValue;
   const departureTimestamp = getStartTimestamp(departAt);
   if (printedValue && getStartTimestamp(printedValue) >= departureTimestamp) return printedValue;
-  return findNextOccurrence(arrival.time, timeZone, departureTimestamp);
+  // After a departure at "11:15am", "2:40" is on the 12-hour clock too.
+  const isAmbiguous = arrival.isMeridiemMissing && /[ap]m\b/i.test(departure?.text ?? '');
+  return (isAmbiguous ? [arrival.time, addHalfDay(arrival.time)] : [arrival.time])
+    .map((time) => findNextOccurrence(time, timeZone, departureTimestamp))
+    .sort((first, second) => getStartTimestamp(first) - getStartTimestamp(second))[0];
 }
 
 /** Boarding at 23:40 for 00:20 is on the day before, and "5:10" for 17:45 is in the afternoon. */
@@ -103,7 +107,7 @@ function resolveBoarding(
   return shiftDate({ ...departAt, time }, leadMinutes < -NOON_MINUTES ? -1 : 0);
 }
 
-export function resolveSchedule(document: ScreenDocument, source: ScheduleSource): LegSchedule {
+export function resolveLegSchedule(document: ScreenDocument, source: ScheduleSource): LegSchedule {
   const departAt = resolveDeparture(document, source);
   return {
     departAt,

@@ -10,7 +10,7 @@ import {
 } from '@/extraction/extractors/trip/legs/leg-outlines';
 import { resolveRoute } from '@/extraction/extractors/trip/legs/leg-route';
 import {
-  resolveSchedule,
+  resolveLegSchedule,
   type ScheduleSource,
 } from '@/extraction/extractors/trip/legs/leg-schedule';
 import { removeReplacedLegs } from '@/extraction/extractors/trip/legs/replaced-legs';
@@ -95,7 +95,7 @@ export function findLegs(document: ScreenDocument): Leg[] {
       barcodeDate: barcodeLeg?.date ?? null,
       previousEnd: previous?.arriveAt ?? previous?.departAt ?? null,
     };
-    const times = resolveSchedule(document, source);
+    const times = resolveLegSchedule(document, source);
     const fields = createFields('trip', {
       ...names,
       ...times,

@@ -2,6 +2,7 @@ import { getStartTimestamp, shiftDate } from '@/domain/date-value';
 import type { DateValue } from '@/domain/date-value';
 import type { UncertainField } from '@/domain/draft';
 import { HOUR_MS } from '@/domain/duration';
+import { createUncertainField } from '@/extraction/extractor';
 import type { LegSchedule, ScheduleSource } from '@/extraction/extractors/trip/legs/leg-schedule';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { addHalfDay } from '@/extraction/parsers/dates/clock-time';
@@ -51,16 +52,13 @@ export function findUncertainTimes(
     isUnlabelledLoneTime(source) ||
     (isRelative && document.input.isCaptureTimeEstimated)
   ) {
-    fields.push({
-      fieldName: 'departAt',
-      sourceText: (departureDate ?? departure)?.text ?? null,
-      alternatives,
-    });
+    const sourceText = (departureDate ?? departure)?.text ?? null;
+    fields.push(createUncertainField('departAt', sourceText, alternatives));
   }
   const durationMs =
     arriveAt && departAt.time ? getStartTimestamp(arriveAt) - getStartTimestamp(departAt) : 0;
   if (arrival && !arrivalDate && durationMs > MAX_PLAUSIBLE_DURATION_MS) {
-    fields.push({ fieldName: 'arriveAt', sourceText: arrival.text, alternatives: [] });
+    fields.push(createUncertainField('arriveAt', arrival.text));
   }
   return fields;
 }

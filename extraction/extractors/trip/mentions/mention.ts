@@ -20,7 +20,7 @@ export interface Mention extends TextSpan {
   suffix: string;
 }
 
-export function createMention(paragraph: Paragraph, { index, endIndex }: TextSpan): Mention {
+function createMention(paragraph: Paragraph, { index, endIndex }: TextSpan): Mention {
   return {
     paragraph,
     index,

@@ -18,7 +18,7 @@ export interface Location {
   isCode: boolean;
 }
 
-export type LocationMatch = Location & TextSpan;
+type LocationMatch = Location & TextSpan;
 
 /** Codes that are also words or abbreviations. They count only where the position says so. */
 const WORD_CODES = createWordSet(`

@@ -61,6 +61,7 @@ export function parseScheduleStatus(text: string): ScheduleStatus | null {
 
 export function isScheduleLabel(text: string): boolean {
   const isSentence = text.split(' ').length > MAX_LABEL_WORD_COUNT && !text.endsWith(':');
-  if (isSentence || /\d/.test(text)) return false;
+  // "WAS" alone is a station's code.
+  if (isSentence || /\d|^was$/i.test(text)) return false;
   return parseScheduleRole(text) !== null || /^(?:scheduled|estimated|actual)/i.test(text);
 }

@@ -3,7 +3,7 @@ import { STATE_SUFFIX } from '@/extraction/extractors/trip/parsers/state-time-zo
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import { createWordSet, findMatches } from '@/extraction/parsers/pattern';
 
-export interface NameMatch extends TextSpan {
+interface NameMatch extends TextSpan {
   name: string;
 }
 

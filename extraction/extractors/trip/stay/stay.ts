@@ -1,16 +1,18 @@
 import type { DateValue } from '@/domain/date-value';
 import { createFields } from '@/domain/leaf-fields';
+import { createUncertainField } from '@/extraction/extractor';
 import type { Leg } from '@/extraction/extractors/trip/legs/legs';
 import {
   findAirportMentions,
   findCityAirports,
-  type LocationMention,
 } from '@/extraction/extractors/trip/mentions/location-mentions';
+import type { LocationMention } from '@/extraction/extractors/trip/mentions/location-mentions';
 import { findBookingReference } from '@/extraction/extractors/trip/parsers/booking-reference';
 import { findPassengerName } from '@/extraction/extractors/trip/parsers/passenger-name';
 import { parseStateTimeZone } from '@/extraction/extractors/trip/parsers/state-time-zone';
 import { findPropertyName } from '@/extraction/extractors/trip/stay/property-name';
-import { findStayDates, type StayDate } from '@/extraction/extractors/trip/stay/stay-dates';
+import { findStayDates } from '@/extraction/extractors/trip/stay/stay-dates';
+import type { StayDate } from '@/extraction/extractors/trip/stay/stay-dates';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 
 const STATE_AND_ZIP_CODE = /, [a-z]{2} \d{5}\b/i;
@@ -48,8 +50,6 @@ export function findStay(document: ScreenDocument): Leg {
       passengerName: findPassengerName(document),
     }),
     uncertainFields:
-      alternatives.length > 0
-        ? [{ fieldName: 'departAt', sourceText: checkIn.text, alternatives }]
-        : [],
+      alternatives.length > 0 ? [createUncertainField('departAt', checkIn.text, alternatives)] : [],
   };
 }

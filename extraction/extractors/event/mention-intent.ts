@@ -1,5 +1,5 @@
-import type { DateMention } from '@/extraction/event/date-role';
-import { ACTIVITY } from '@/extraction/event/vocabulary';
+import type { DateMention } from '@/extraction/extractors/event/date-role';
+import { ACTIVITY } from '@/extraction/extractors/event/vocabulary';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 /**
@@ -58,7 +58,7 @@ const FALLBACK_PLAN = /\bif it(?:'s)? (?:rain|snow|wet)|\b(?:back-?up|otherwise)
 const FIRST_PERSON = /\b(?:i|i'm|i'll|i've|im|my)\b/i;
 const OPTION = /^ ?(?:or|(?:or|and) (?:an?|the)|\/) ?$/i;
 
-function countWords(text: string): number {
+function countLetterRuns(text: string): number {
   return text.match(/[a-z']+/gi)?.length ?? 0;
 }
 
@@ -78,7 +78,8 @@ export function getMentionIntent(mention: DateMention): MentionIntent {
   if (role === 'unrelated' || role === 'end') return 'ignored';
   if (PAST_DAY.test(text) || BOOKING_DAY.test(textBefore)) return 'ignored';
   const clause = `${textBefore} ${textAfter}`;
-  const tenseText = countWords(clause) === 0 && !sentence.endsWith('?') ? paragraph.text : clause;
+  const tenseText =
+    countLetterRuns(clause) === 0 && !sentence.endsWith('?') ? paragraph.text : clause;
   if (PAST_TENSE.test(tenseText) && !PLAN_CUE.test(tenseText)) return 'ignored';
   if (PERSONAL_ERRAND.test(textBefore) || TIME_OFFSET.test(text)) return 'aside';
   if (role === 'arrival' || FALLBACK_PLAN.test(sentence) || OPTION.test(textBefore))
@@ -88,7 +89,7 @@ export function getMentionIntent(mention: DateMention): MentionIntent {
   if (mention.dateForm === 'monthName' && mention.time !== null) return 'decision';
   const isSuggestion =
     sentence.endsWith('?') ||
-    countWords(clause) <= MAX_SHORT_CLAUSE_WORDS ||
+    countLetterRuns(clause) <= MAX_SHORT_CLAUSE_WORDS ||
     ACTIVITY.test(clause) ||
     PLAN_CUE.test(sentence);
   return isSuggestion ? 'suggestion' : 'remark';

@@ -35,7 +35,7 @@ const OPENING_TIME = createWordPattern(`
   (?:opening|office|business) hours, box office.{0,12}, open (?:until|till?|daily),
   (?:are|we're) open, clos(?:es?|ed|ing), shuts?, reopens?, last entry, curfew, sunrise, sunset`);
 const FORMER_TIME = createWordPattern(`
-  instead of, rather than, not, originally(?: \\w+)?, previously, (?:previous|original|old) \\w+,
+  instead of, rather than, not, originally(?: \\w+)?, previously, (?:previous|original|old)(?: \\w+|(?=:)),
   was(?: scheduled)?, (?:mov|chang|reschedul|push|switch|postpon|shift)\\w+ (?:\\w+ ){0,3}from`);
 const ARRIVAL = createWordPattern(`
   (?:doors?|gates?|check-? ?in|registration)(?: opens?| starts?| begins?)?, arriv\\w+, entry,

@@ -4,7 +4,7 @@ import {
   FUNCTION_WORDS,
   ONLINE_VENUE,
   VENUE_TYPE,
-} from '@/extraction/event/vocabulary';
+} from '@/extraction/extractors/event/vocabulary';
 import { findAddress } from '@/extraction/parsers/address-parser';
 import { MASK } from '@/extraction/parsers/dates/token-mask';
 import {

@@ -1,4 +1,4 @@
-import type { DateMention } from '@/extraction/event/date-role';
+import type { DateMention } from '@/extraction/extractors/event/date-role';
 
 /** The mentions that give an event's day and time. One mention can give both. */
 export interface EventPlan {

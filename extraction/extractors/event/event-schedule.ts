@@ -2,18 +2,22 @@ import { addDays, createDateValue, getStartTimestamp } from '@/domain/date-value
 import type { DateValue } from '@/domain/date-value';
 import type { UncertainField } from '@/domain/draft';
 import { MINUTE_MS } from '@/domain/duration';
-import type { DateMention } from '@/extraction/event/date-role';
-import type { EventPlan } from '@/extraction/event/event-plan';
-import { guessMeridiem } from '@/extraction/event/meridiem';
+import type { DateMention } from '@/extraction/extractors/event/date-role';
+import type { EventPlan } from '@/extraction/extractors/event/event-plan';
+import { maskDates } from '@/extraction/extractors/event/masked-text';
+import { guessMeridiem } from '@/extraction/extractors/event/meridiem';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { parseDurationMinutes } from '@/extraction/parsers/dates/chrono-dates';
 import { addHalfDay } from '@/extraction/parsers/dates/clock-time';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
+import { composePattern } from '@/extraction/parsers/pattern';
 
 const MAX_ALTERNATIVE_COUNT = 3;
 const MAX_DURATION_TEXT_LENGTH = 40;
 
+const NUMBER_QUESTION = /(?<![$£€₹\d])(?:1[0-2]|\d)(?: [a-z]+)?\?/i;
+const TIME_FRAGMENT = composePattern`${NUMBER_QUESTION}|(?<![$£€₹\d])\d\d?[:.][0-5][05]\b|\d\S? ?am\b|pm\b`;
 const DURATION_AFTER = /^ for (.*(?:h(?:ou)?r|min).*)/i;
 const DURATION_BEFORE = /\bfor (.{1,12}(?:h(?:ou)?r|min)\w*) (?:from|starting(?: at)?) $/i;
 
@@ -109,8 +113,15 @@ function listAlternatives(
   return [...distinctReadings.values()].slice(1, 1 + MAX_ALTERNATIVE_COUNT);
 }
 
+/** True when text that no parser read looks like a time, and could supply or correct the plan's. */
+function hasUnreadTime({ time, source }: EventPlan, document: ScreenDocument): boolean {
+  if (time !== null && source === 'page') return false;
+  const pattern = time === null ? TIME_FRAGMENT : NUMBER_QUESTION;
+  return [...maskDates(document).values()].some((text) => pattern.test(text));
+}
+
 /** Converts the mentions of a plan to a start and an end, and reports a doubtful start. */
-export function resolveSchedule(plan: EventPlan, document: ScreenDocument): EventSchedule {
+export function resolveEventSchedule(plan: EventPlan, document: ScreenDocument): EventSchedule {
   const { day, time, shiftMinutes } = plan;
   if (day === null && time === null) return { start: null, end: null, uncertainFields: [] };
   const start = {
@@ -122,6 +133,7 @@ export function resolveSchedule(plan: EventPlan, document: ScreenDocument): Even
   const alternatives = shiftMinutes === 0 ? listAlternatives(plan, start, document) : [start];
   const isUncertain =
     alternatives.length > 0 ||
+    hasUnreadTime(plan, document) ||
     (document.input.isCaptureTimeEstimated && !isCalendarForm(day?.dateForm));
   const sourceText = [...new Set([day?.text, time?.text])].filter(Boolean).join(' … ');
   return {

@@ -1,13 +1,13 @@
-import type { DateMention } from '@/extraction/event/date-role';
-import { EMPTY_PLAN, type EventPlan } from '@/extraction/event/event-plan';
+import type { DateMention } from '@/extraction/extractors/event/date-role';
+import { EMPTY_PLAN, type EventPlan } from '@/extraction/extractors/event/event-plan';
 import {
   ACKNOWLEDGEMENT,
   AGREEMENT,
   getMentionIntent,
   REFUSAL,
-} from '@/extraction/event/mention-intent';
-import { updatePlan, type MentionResponse } from '@/extraction/event/plan-update';
-import { parseTimeShiftMinutes } from '@/extraction/event/time-shift';
+} from '@/extraction/extractors/event/mention-intent';
+import { updatePlan, type MentionResponse } from '@/extraction/extractors/event/plan-update';
+import { parseTimeShiftMinutes } from '@/extraction/extractors/event/time-shift';
 import { isConversational } from '@/extraction/layout/chat';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { createWordPattern } from '@/extraction/parsers/pattern';

@@ -1,9 +1,9 @@
-import type { EventPlan } from '@/extraction/event/event-plan';
-import { maskDates, splitSegments } from '@/extraction/event/masked-text';
-import { findContentBottom } from '@/extraction/event/page-plan';
-import { findVenuePhrases } from '@/extraction/event/venue-phrase';
-import type { VenueCandidate } from '@/extraction/event/venue-phrase';
-import { ACTIVITY, FUNCTION_WORDS, VENUE_TYPE } from '@/extraction/event/vocabulary';
+import type { EventPlan } from '@/extraction/extractors/event/event-plan';
+import { maskDates, splitSegments } from '@/extraction/extractors/event/masked-text';
+import { findContentBottom } from '@/extraction/extractors/event/page-plan';
+import { findVenuePhrases } from '@/extraction/extractors/event/venue-phrase';
+import type { VenueCandidate } from '@/extraction/extractors/event/venue-phrase';
+import { ACTIVITY, FUNCTION_WORDS, VENUE_TYPE } from '@/extraction/extractors/event/vocabulary';
 import {
   findLabelledValue,
   findLineAbove,
@@ -42,7 +42,8 @@ const VENUE_LABELS = [
 const OTHER_LABEL =
   /^(?:categor(?:y|ies)|genres?|tags|track|type|organi[sz]ers?|speakers?|hosted by):?$/i;
 const NON_VENUE_START = createWordPattern(`
-  date, time, when, where, venue, location, address, price, seats?, row, section, gate, tickets?,
+  date, time, when, where, venue, location, address, price, seats?, row, section, gates?, tickets?, starts?, ends?, kick[ -]?off,
+ 
   order, booking, confirmation, guests?, table, view, show, get, add, open, see, buy, book, share,
   join, find, about, hosted, organi[sz]e[dr], presented, by, from, to, with, feat, featuring,
   doors, free, rsvp, dress, bring, details, directions, map, tb[acd], general, admission, all,

@@ -20,7 +20,7 @@ export const EVENING_ACTIVITY = createWordPattern(`
 
 /** Says what a plan is, but only in a conversation: elsewhere these words are too common. */
 export const CASUAL_ACTIVITY = createWordPattern(`
-  pizza, tapas, tacos, sushi, curry, ramen, burgers, roast, pub, cinema, gym, walk, call, catch[ -]?up,
+  food, pizza, tapas, tacos, sushi, curry, ramen, burgers, roast, pub, cinema, gym, walk, call, catch[ -]?up,
   game, match, show, tea, chai, practice, training, cleaning, session, visit, tour, play ?date`);
 
 const OTHER_ACTIVITY = createWordPattern(`
@@ -29,7 +29,7 @@ const OTHER_ACTIVITY = createWordPattern(`
   hackathon, expo, exhibition, fundraiser, ceremony, reception, rehearsal, recital, lesson,
   (?:master)?class, book club, climbing, bouldering, tennis, padel, pickleball, badminton, squash,
   football, footy, five-a-side, soccer, cricket, basketball, netball, volleyball, massage, tasting,
-  parents'? evening, open (?:house|day), tournament, camping, marriage,
+  parents'? evening, open (?:house|day), tournament, camping, marriage, f[eê]te, (?:yard|garage|bake|jumble) sale,
   (?:design|sprint|annual) review`);
 
 export const ACTIVITY = composePattern`${OTHER_ACTIVITY}|${EVENING_ACTIVITY}|${MORNING_ACTIVITY}`;

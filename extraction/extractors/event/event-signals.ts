@@ -1,5 +1,10 @@
-import { AGREEMENT } from '@/extraction/event/mention-intent';
-import { ACTIVITY, CASUAL_ACTIVITY, ONLINE_VENUE, VENUE_TYPE } from '@/extraction/event/vocabulary';
+import { AGREEMENT } from '@/extraction/extractors/event/mention-intent';
+import {
+  ACTIVITY,
+  CASUAL_ACTIVITY,
+  ONLINE_VENUE,
+  VENUE_TYPE,
+} from '@/extraction/extractors/event/vocabulary';
 import type { Signal } from '@/extraction/extractor';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
@@ -19,7 +24,7 @@ const DELIVERY = createWordPattern(
   'parcel, package, shipment, tracking, courier, out for delivery, (?:be|was|been) delivered, shipped, dispatched',
 );
 const BILLING = createWordPattern(
-  'balance, statement, debited, credited, (?:bill|payment|amount) (?:is )?due, renews?, verification code, otp, transaction',
+  'balance, statement, debited, credited, (?:bill|payment|amount) (?:is )?due, renews?, verification code, otp, transaction, maintenance',
 );
 const TRAVEL = createWordPattern(
   'flights?, boarding, airlines?, depart(?:s|ure), platform \\d+, passengers?, coach [a-z], \\d nights',
@@ -74,4 +79,5 @@ export const CONVERSATION_SIGNALS: readonly Signal[] = [
   ...COMMON_SIGNALS,
   { pattern: composePattern`${CASUAL_ACTIVITY}|${MEETING}`, weight: 8 },
   { pattern: AGREEMENT, weight: 6 },
+  { pattern: createWordPattern('some ?time(?! after), one of these days'), weight: -12 },
 ];

@@ -1,10 +1,10 @@
-import type { EventPlan } from '@/extraction/event/event-plan';
+import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import {
   EVENING_ACTIVITY,
   MORNING_ACTIVITY,
   removeOtherCommitments,
   TABLE_BOOKING,
-} from '@/extraction/event/vocabulary';
+} from '@/extraction/extractors/event/vocabulary';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
 import { getLocaleRegion } from '@/extraction/parsers/locale-region';
@@ -13,7 +13,7 @@ import { composePattern } from '@/extraction/parsers/pattern';
 const MAX_CORRECTION_MINUTES = 3 * 60;
 /** Hours in this range are within waking hours as both am and pm. */
 const AMBIGUOUS_HOURS = { min: 6, max: 10 };
-const MORNING_CUE = composePattern`${MORNING_ACTIVITY}|\b(?<!good )(?:morning(?![,!])|sunrise)\b`;
+const MORNING_CUE = composePattern`${MORNING_ACTIVITY}|\b(?<!good )(?:morning(?![,!])|sunrise|before work)\b`;
 const EVENING_CUE = composePattern`${EVENING_ACTIVITY}|\b(?<!good |last )(?:tonight|night|evening|after work|doors|pub|pizza|tacos|tapas|sushi|curry)\b`;
 
 interface MeridiemGuess {
@@ -69,7 +69,8 @@ function guessFromContext(
   }
   // A run or a meeting at 6 or 7 is as likely to be after work.
   if (cue !== null) return { ...cue, isCertain: cue.isAfternoon || hour >= 8 };
-  return { isAfternoon: isSocialPlan || hour < 9, isCertain: !isSocialPlan && hour === 10 };
+  const isAfternoon = isSocialPlan ? morningMinutes <= AMBIGUOUS_HOURS.max * 60 : hour < 9;
+  return { isAfternoon, isCertain: !isSocialPlan && hour === 10 };
 }
 
 /** Chooses am or pm for a `printedTime` that has neither. */

@@ -1,8 +1,8 @@
 import { getWeekday } from '@/domain/date-value';
-import type { DateMention } from '@/extraction/event/date-role';
-import type { EventPlan } from '@/extraction/event/event-plan';
-import { getMentionIntent, isBareCorrection } from '@/extraction/event/mention-intent';
-import { ANY_ACTIVITY } from '@/extraction/event/vocabulary';
+import type { DateMention } from '@/extraction/extractors/event/date-role';
+import type { EventPlan } from '@/extraction/extractors/event/event-plan';
+import { getMentionIntent, isBareCorrection } from '@/extraction/extractors/event/mention-intent';
+import { ANY_ACTIVITY } from '@/extraction/extractors/event/vocabulary';
 import { NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
 
 /** How the next messages answer a mention. It is `pending` in the last message. */
@@ -113,12 +113,10 @@ export function updatePlan(
     };
   if (response === 'refused' || mention.role === 'arrival') return history;
   const isUnanswered = response === 'pending' && mention.sentence.endsWith('?');
-  const isAboutPlan =
-    intent === 'decision' || (intent === 'suggestion' && !isOtherTopic(plan, mention));
+  const isSameTopic = !isOtherTopic(plan, mention);
+  const isAboutPlan = intent === 'decision' || (intent === 'suggestion' && isSameTopic);
   if (!isAboutPlan || isUnanswered)
     return { plan: addCompetingMention(plan, mention), earlierPlan };
-  return {
-    plan: applyChange(plan, mention, intent === 'decision' || response === 'accepted'),
-    earlierPlan: plan,
-  };
+  const isSettled = isSameTopic && (intent === 'decision' || response === 'accepted');
+  return { plan: applyChange(plan, mention, isSettled), earlierPlan: plan };
 }

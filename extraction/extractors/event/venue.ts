@@ -1,8 +1,12 @@
-import type { EventPlan } from '@/extraction/event/event-plan';
-import { maskDates } from '@/extraction/event/masked-text';
-import { listLabelledVenues, listPageVenues } from '@/extraction/event/page-venue';
-import { findVenuePhrases, readName, type VenueCandidate } from '@/extraction/event/venue-phrase';
-import { ACTIVITY, TABLE_BOOKING } from '@/extraction/event/vocabulary';
+import type { EventPlan } from '@/extraction/extractors/event/event-plan';
+import { maskDates } from '@/extraction/extractors/event/masked-text';
+import { listLabelledVenues, listPageVenues } from '@/extraction/extractors/event/page-venue';
+import {
+  findVenuePhrases,
+  readName,
+  type VenueCandidate,
+} from '@/extraction/extractors/event/venue-phrase';
+import { ACTIVITY, TABLE_BOOKING } from '@/extraction/extractors/event/vocabulary';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { formatTitle, isProminent } from '@/extraction/layout/title';
 
@@ -14,10 +18,12 @@ interface Venue {
   isCertain: boolean;
 }
 
-/** Reads a name that is a whole message, or a whole question: "Dishoom?". */
+/** Reads a name that is the whole first clause of a message: "Dishoom?". */
 function readAnswer(text: string): string | null {
   const name = readName(text);
-  return name.length > 2 && name.length >= text.length - 2 && !ACTIVITY.test(name) ? name : null;
+  return name.length > 2 && name.length >= text.split(',', 1)[0].length - 2 && !ACTIVITY.test(name)
+    ? name
+    : null;
 }
 
 function listConversationVenues(

@@ -1,14 +1,14 @@
 import type { DateValue } from '@/domain/date-value';
-import type { EventPlan } from '@/extraction/event/event-plan';
-import { maskDates, splitSegments } from '@/extraction/event/masked-text';
-import { readName } from '@/extraction/event/venue-phrase';
+import type { EventPlan } from '@/extraction/extractors/event/event-plan';
+import { maskDates, splitSegments } from '@/extraction/extractors/event/masked-text';
+import { readName } from '@/extraction/extractors/event/venue-phrase';
 import {
   ACTIVITY,
   CASUAL_ACTIVITY,
   ONLINE_VENUE,
   removeOtherCommitments,
   TABLE_BOOKING,
-} from '@/extraction/event/vocabulary';
+} from '@/extraction/extractors/event/vocabulary';
 import { findContactName } from '@/extraction/layout/chat';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitleParagraph, isProminent, readHeading } from '@/extraction/layout/title';
@@ -29,7 +29,8 @@ const BOILERPLATE = createWordPattern(`
   your (?:\\w+ )?(?:tickets?|order|booking|reservation|appointment|table|visit|event), upcoming,
   save the date, join us, invites? you, together with,
   (?:booking|reservation|appointment|order) (?:details|summary|id), table for, party of, admit one,
-  general admission, [em]-?ticket, presents$, all-day, tickets(?=!?$)`);
+  general admission, [em]-?ticket, presents$, all-day, tickets(?=!?$),
+  ^(?:appointment|booking|reservation|event|ticket)s?$`);
 const GREETING_OR_FIELD =
   /^(?:hi|hello|hey|dear|please|to|from|we|date|time|when|where|venue|location|doors)\b/i;
 const SUBJECT_PREFIX =

@@ -1,15 +1,16 @@
 import { createDateValue } from '@/domain/date-value';
-import type { DateMention } from '@/extraction/event/date-role';
-import type { EventPlan } from '@/extraction/event/event-plan';
+import type { DateMention } from '@/extraction/extractors/event/date-role';
+import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import {
   CONVERSATION_SIGNALS,
   EVENT_LISTING,
   PAGE_SIGNALS,
-} from '@/extraction/event/event-signals';
-import { getMentionIntent } from '@/extraction/event/mention-intent';
-import { filterPageMentions } from '@/extraction/event/page-plan';
+} from '@/extraction/extractors/event/event-signals';
+import { getMentionIntent } from '@/extraction/extractors/event/mention-intent';
+import { filterPageMentions } from '@/extraction/extractors/event/page-plan';
 import { SCORES, sumSignalWeights } from '@/extraction/extractor';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { hasHeadingSize } from '@/extraction/layout/title';
 import { NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
 import { isNamedForm } from '@/extraction/parsers/dates/date-phrase';
 
@@ -23,6 +24,7 @@ const PAGE_WEIGHTS = {
   barcode: 16,
   timeRange: 5,
   dateRange: 16,
+  largeDate: 2,
   past: -24,
   list: -45,
   insideProse: -10,
@@ -89,6 +91,7 @@ function scorePage(document: ScreenDocument, plan: EventPlan, mentions: DateMent
     (document.input.barcodes.length > 0 ? PAGE_WEIGHTS.barcode : 0) +
     (time?.endTime || end ? PAGE_WEIGHTS.timeRange : 0) +
     (day.endDate ? PAGE_WEIGHTS.dateRange : 0) +
+    (hasHeadingSize(day.paragraph) ? PAGE_WEIGHTS.largeDate : 0) +
     (day.paragraph.lines.length >= MIN_PROSE_LINE_COUNT ? PAGE_WEIGHTS.insideProse : 0) +
     (isOver ? PAGE_WEIGHTS.past : 0) +
     (isList(filterPageMentions(document, mentions), plan) ? PAGE_WEIGHTS.list : 0) +

@@ -1,10 +1,10 @@
-import type { DateMention, DateRole } from '@/extraction/event/date-role';
-import { EMPTY_PLAN } from '@/extraction/event/event-plan';
-import type { EventPlan } from '@/extraction/event/event-plan';
+import type { DateMention, DateRole } from '@/extraction/extractors/event/date-role';
+import { EMPTY_PLAN } from '@/extraction/extractors/event/event-plan';
+import type { EventPlan } from '@/extraction/extractors/event/event-plan';
+import { RECOMMENDATION_HEADING } from '@/extraction/extractors/shared-signals';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
 import type { DateContext, DateForm } from '@/extraction/parsers/dates/date-phrase';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 const ROLE_WEIGHTS: Record<DateRole, number> = {
   start: 3,
@@ -30,10 +30,6 @@ const WEIGHTS = {
 const MIN_DECISIVE_MARGIN = 1;
 const MAX_END_ROW_DISTANCE = 2;
 
-const RECOMMENDATIONS = createWordPattern(`
-  more (?:like this|events|from), (?:similar|related|other|recommended|suggested) (?:events|shows),
-  you (?:may|might) (?:also )?like`);
-const RECOMMENDATIONS_HEADING = composePattern`^${RECOMMENDATIONS}`;
 const COUNTDOWN = /^(?:with)?in\b|later$|from now$/i;
 const CANCELLATION_NOTICE =
   /(?<!\bif .{0,40})\b(?:has been|have been|was|is|event|booking|reservation|appointment) (?:cancell?ed|called off)\b|^\W*cancell?ed\b/im;
@@ -41,7 +37,7 @@ const CANCELLATION_NOTICE =
 /** Returns the top edge of a section that advertises other events. */
 export function findContentBottom({ lines }: ScreenDocument): number {
   return (
-    lines.find(({ text, index }) => index > 1 && RECOMMENDATIONS_HEADING.test(text))?.top ??
+    lines.find(({ text, index }) => index > 1 && text.search(RECOMMENDATION_HEADING) === 0)?.top ??
     Infinity
   );
 }
@@ -88,10 +84,11 @@ function scoreTime({ role, line }: DateMention, day: DateMention): number {
 /** "Tuesday, 4pm" under "14 December" is that day's time, not the upcoming Tuesday's. */
 function canBeOnDay(mention: DateMention, day: DateMention): boolean {
   if (mention === day || mention.date === null) return true;
+  const isAdjacent = day.paragraph.lines.some(
+    ({ rowIndex }) => Math.abs(mention.line.rowIndex - rowIndex) <= 1,
+  );
   const isAdjacentWeekday =
-    mention.dateForm === 'weekday' &&
-    isCalendarForm(day.dateForm) &&
-    Math.abs(mention.line.rowIndex - day.line.rowIndex) <= 1;
+    isAdjacent && mention.dateForm === 'weekday' && isCalendarForm(day.dateForm);
   return day.endDate === null && (mention.date === day.date || isAdjacentWeekday);
 }
 
