@@ -28,8 +28,9 @@ export const INITIAL_SCHEMA = `
     booking_reference TEXT AS (upper(data ->> '$.fields.bookingReference')) STORED,
     data TEXT NOT NULL
   );
-  CREATE INDEX leaves_by_archive_time ON leaves (archive_at);
-  CREATE INDEX leaves_by_kind ON leaves (kind, archive_at);
+  -- The trailing columns of these two let a query reject a row without reading it.
+  CREATE INDEX leaves_by_archive_time ON leaves (archive_at, row_id, revision);
+  CREATE INDEX leaves_by_kind ON leaves (kind, archive_at, row_id, due_at, is_sensitive);
   CREATE INDEX leaves_by_import_time ON leaves (last_imported_at);
   CREATE INDEX leaves_by_branch ON leaves (branch_id);
   CREATE INDEX leaves_by_trip_group ON leaves (trip_group_id);

@@ -17,7 +17,8 @@ export function createQueryFn<Result, Argument = void>(
     const { context, waitForSettings } = api.extra as ThunkExtra;
     try {
       await waitForSettings();
-      return { data: await workflow(context, argument) };
+      // Immer visits every nested value of an object that is not frozen.
+      return { data: Object.freeze(await workflow(context, argument)) };
     } catch (error) {
       return { error: serializeError(error) };
     }
