@@ -1,4 +1,4 @@
-import { Parser } from 'htmlparser2';
+import { DomUtils, parseDocument } from 'htmlparser2';
 
 import { createMoney, moneySchema, type Money } from '@/domain/money';
 import { parseAmount } from '@/extraction/parsers/money-parser';
@@ -15,11 +15,10 @@ const PRICE_PROPERTIES: [amountName: string, currencyName: string][] = [
   ['price', 'priceCurrency'],
 ];
 
-interface StructuredData {
-  jsonLdPrices: Money[];
-  /** The first value of each Open Graph and microdata property. Later ones are related products'. */
-  properties: Map<string, string>;
-}
+// Parsing a whole page blocks the JavaScript thread for a second, so patterns locate the elements.
+const COMMENT_OR_SCRIPT = /<(?:!--[\s\S]*?(?:-->|$)|script\b([^<>]*)>([\s\S]*?)(?:<\/script>|$))/gi;
+const PRICE_ATTRIBUTE = /\s(?:itemprop|property|name)\s*=\s*["']?([\w:]*price[\w:]*)["'\s/>]/gi;
+const MAX_ELEMENT_LENGTH = 4000;
 
 function parsePrice({ amount, currency }: RawPrice): Money | null {
   const currencyCode = String(currency).trim().toUpperCase();
@@ -36,43 +35,43 @@ function parsePrices(rawPrices: RawPrice[]): Money[] {
   return rawPrices.map(parsePrice).filter((price) => price !== null);
 }
 
-function readStructuredData(html: string): StructuredData {
-  const jsonLdPrices: Money[] = [];
-  const properties = new Map<string, string>();
-  const openElements: { attributes: Partial<Record<string, string>>; textIndex: number }[] = [];
-  const textChunks: string[] = [];
+function readJsonLdPrices(html: string): Money[] {
+  for (const [, attributes = '', script] of html.matchAll(COMMENT_OR_SCRIPT)) {
+    const prices = attributes.includes('application/ld')
+      ? parsePrices(listJsonLdPrices(script))
+      : [];
+    if (prices.length > 0) return prices;
+  }
+  return [];
+}
 
-  function closeElement(): void {
-    const { attributes = {}, textIndex } = openElements.pop() ?? {};
-    const getText = (): string => textChunks.slice(textIndex).join('');
-    if (attributes.type === 'application/ld+json' && jsonLdPrices.length === 0) {
-      jsonLdPrices.push(...parsePrices(listJsonLdPrices(getText())));
-      // JSON-LD outranks the other sources, so the rest of the page need not be parsed.
-      if (jsonLdPrices.length > 0) parser.pause();
-    }
-    const name = attributes.itemprop ?? attributes.property ?? attributes.name;
-    if (name?.includes('price') && !properties.has(name)) {
-      properties.set(name, attributes.content ?? getText());
-    }
+/** Returns the `content` attribute, else the text, of the element whose tag spans `index`. */
+function readElementValue(markup: string, index: number): string | undefined {
+  const fragment = markup.slice(markup.lastIndexOf('<', index), index + MAX_ELEMENT_LENGTH);
+  const element = parseDocument(fragment).children.find((node) => 'attribs' in node);
+  return element && (element.attribs.content ?? DomUtils.textContent(element));
+}
+
+/** Reads the first value of each Open Graph or microdata property. Later ones are other products'. */
+function readPropertyPrices(html: string): Money[] {
+  const markup = html.replace(COMMENT_OR_SCRIPT, '');
+  const matches = [...markup.matchAll(PRICE_ATTRIBUTE)];
+
+  function readProperty(propertyName: string): string | undefined {
+    const match = matches.find(([, name]) => name === propertyName);
+    return match && readElementValue(markup, match.index);
   }
 
-  const parser = new Parser({
-    onopentag: (_name, attributes) =>
-      openElements.push({ attributes, textIndex: textChunks.length }),
-    ontext: (text) => textChunks.push(text),
-    onclosetag: closeElement,
-  });
-  parser.end(html);
-  return { jsonLdPrices, properties };
+  return parsePrices(
+    PRICE_PROPERTIES.map(([amountName, currencyName]) => ({
+      amount: readProperty(amountName),
+      currency: readProperty(currencyName),
+    })),
+  );
 }
 
 /** Returns the prices of the page's product, from JSON-LD, else Open Graph, else microdata. */
 export function readPagePrices(html: string): Money[] {
-  const { jsonLdPrices, properties } = readStructuredData(html);
-  if (jsonLdPrices.length > 0) return jsonLdPrices;
-  const rawPrices = PRICE_PROPERTIES.map(([amountName, currencyName]) => ({
-    amount: properties.get(amountName),
-    currency: properties.get(currencyName),
-  }));
-  return parsePrices(rawPrices).slice(0, 1);
+  const jsonLdPrices = readJsonLdPrices(html);
+  return jsonLdPrices.length > 0 ? jsonLdPrices : readPropertyPrices(html).slice(0, 1);
 }

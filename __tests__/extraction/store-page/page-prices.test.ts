@@ -63,6 +63,11 @@ describe('readPagePrices', () => {
 
   it.each([
     ['an amount in plain text', '<p>Free delivery over $50</p>'],
+    [
+      'markup in a comment',
+      `<!-- ${OPEN_GRAPH_HTML}${buildScript(buildProduct({ price: 5 }))} -->`,
+    ],
+    ['markup in a script', `<script type="text/template">${OPEN_GRAPH_HTML}</script>`],
     ['a price of 0', buildScript(buildProduct({ price: 0 }))],
     ['a price without a currency', '<span itemprop="price">80</span>'],
     [
