@@ -21,7 +21,7 @@ const IS_TICKET_SQL = `(
   OR json_array_length(screenshots.data, '$.barcodes') > 0
   OR (kind = 'event' AND leaves.data ->> 'rawText' LIKE '%ticket%'))`;
 
-/** Returns the imported ones of `assetIds`, newest first, except the tickets of active leaves. */
+/** Returns the imported ones of `assetIds`, in that order, except the tickets of active leaves. */
 export function listImportedAssets(
   connection: SqlConnection,
   assetIds: string[],
@@ -31,9 +31,9 @@ export function listImportedAssets(
     `SELECT asset_id AS assetId, content_hash AS contentHash,
        data ->> 'imagePath' AS imagePath, data ->> 'thumbnailPath' AS thumbnailPath,
        (SELECT leaf_id FROM ${LINKED_LEAVES_SQL} ORDER BY is_sensitive DESC) AS leafId
-     FROM screenshots WHERE asset_id IN (SELECT value FROM json_each(?))
-     AND NOT EXISTS (SELECT 1 FROM ${LINKED_LEAVES_SQL} AND ${IS_ACTIVE_SQL} AND ${IS_TICKET_SQL})
-     ORDER BY captured_at DESC`,
+     FROM json_each(?) AS assets CROSS JOIN screenshots ON asset_id = assets.value
+     WHERE NOT EXISTS (SELECT 1 FROM ${LINKED_LEAVES_SQL} AND ${IS_ACTIVE_SQL} AND ${IS_TICKET_SQL})
+     ORDER BY assets.key`,
     [JSON.stringify(assetIds), now],
   );
 }

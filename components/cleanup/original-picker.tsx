@@ -19,18 +19,19 @@ import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 import { useWorkflow } from '@/hooks/use-workflow';
-import {
-  deleteOriginals,
-  MAX_BATCH_SIZE,
-  type OriginalBatch,
-} from '@/workflows/cleanup/photo-cleanup';
+import { deleteOriginals, type OriginalBatch } from '@/workflows/cleanup/photo-cleanup';
 
 interface OriginalPickerProps {
   batch: OriginalBatch;
+  nextBatchButton: ReactNode;
   onLibraryChange: () => Promise<unknown>;
 }
 
-export function OriginalPicker({ batch, onLibraryChange }: OriginalPickerProps): ReactNode {
+export function OriginalPicker({
+  batch,
+  nextBatchButton,
+  onLibraryChange,
+}: OriginalPickerProps): ReactNode {
   const { originals, unverifiedCount } = batch;
   const navigation = useAppNavigation();
   const locale = useTimeSelector((time) => time.locale);
@@ -69,7 +70,7 @@ export function OriginalPicker({ batch, onLibraryChange }: OriginalPickerProps):
       <NoticeBanner
         tone="due"
         title="The leaf becomes the only copy"
-        message="Nableaf holds an exact copy of each of these. Leaves aren’t part of your phone’s cloud backup."
+        message="Nableaf holds an exact copy of each of these. Leaves aren’t part of your device’s cloud backup."
         action={{ label: 'Back up first', onPress: () => navigation.navigate('Backup') }}
       />
       <View>
@@ -92,9 +93,8 @@ export function OriginalPicker({ batch, onLibraryChange }: OriginalPickerProps):
           ))}
         </View>
       </View>
+      {nextBatchButton}
       <AppText variant="caption" color="textSecondary">
-        {originals.length === MAX_BATCH_SIZE &&
-          `Screenshots are offered ${MAX_BATCH_SIZE} at a time. `}
         {formatExclusions(unverifiedCount)}
       </AppText>
     </CleanupPage>

@@ -1,26 +1,25 @@
 import { StackActions } from '@react-navigation/native';
 import { GalleryIcon } from '@solar-icons/react-native/bold/gallery';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { CleanupPage } from '@/components/cleanup/cleanup-page';
 import { OriginalPicker } from '@/components/cleanup/original-picker';
 import { formatExclusions } from '@/components/cleanup/photo-cleanup-text';
 import { ERROR_MESSAGES } from '@/components/feedback/error-messages';
-import { useAction } from '@/components/feedback/use-action';
+import { useOpenSettingsAction } from '@/components/feedback/use-open-settings-action';
 import { MascotHeading } from '@/components/mascot/mascot-heading';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { PrimaryButton } from '@/components/ui/primary-button';
 import { ScreenFooter } from '@/components/ui/screen-footer';
+import { SecondaryButton } from '@/components/ui/secondary-button';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
 import { useFindDeletableOriginalsQuery } from '@/store/api/photo-cleanup-api';
 
 function QueryFailure({ code, onRetry }: { code?: string; onRetry: () => void }): ReactNode {
-  const { linkOpener } = useServices();
-  const [openSettings] = useAction(() => linkOpener.openSystemSettings());
+  const openSettingsAction = useOpenSettingsAction();
   if (code !== 'photoAccessDenied' && code !== 'photoAccessLimited')
     return <ErrorState onRetry={onRetry} />;
   return (
@@ -28,7 +27,7 @@ function QueryFailure({ code, onRetry }: { code?: string; onRetry: () => void })
       icon={GalleryIcon}
       title={ERROR_MESSAGES[code].title}
       message="Allow full access to photos in Settings, so that it can find the screenshots you have caught."
-      action={{ label: 'Open Settings', onPress: openSettings }}
+      action={openSettingsAction}
     />
   );
 }
@@ -36,7 +35,8 @@ function QueryFailure({ code, onRetry }: { code?: string; onRetry: () => void })
 export function PhotoCleanupContent(): ReactNode {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
-  const { data: batch, error, refetch } = useFindDeletableOriginalsQuery();
+  const [cursor, setCursor] = useState<string | null>(null);
+  const { currentData: batch, error, refetch } = useFindDeletableOriginalsQuery(cursor);
 
   if (error !== undefined) {
     return (
@@ -54,7 +54,15 @@ export function PhotoCleanupContent(): ReactNode {
       />
     );
   }
-  if (batch.originals.length > 0) return <OriginalPicker batch={batch} onLibraryChange={refetch} />;
+
+  const nextBatchButton = batch.nextCursor !== null && (
+    <SecondaryButton label="Show older screenshots" onPress={() => setCursor(batch.nextCursor)} />
+  );
+  if (batch.originals.length > 0) {
+    return (
+      <OriginalPicker batch={batch} nextBatchButton={nextBatchButton} onLibraryChange={refetch} />
+    );
+  }
 
   const footer = (
     <ScreenFooter>
@@ -65,9 +73,10 @@ export function PhotoCleanupContent(): ReactNode {
     <CleanupPage footer={footer}>
       <MascotHeading
         pose="pleased"
-        title="Nothing left to clear"
+        title={batch.nextCursor === null ? 'Nothing left to clear' : 'Nothing to clear so far'}
         message={formatExclusions(batch.unverifiedCount)}
       />
+      {nextBatchButton}
     </CleanupPage>
   );
 }

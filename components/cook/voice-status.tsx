@@ -3,11 +3,10 @@ import { VolumeSmallIcon } from '@solar-icons/react-native/bold/volume-small';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAction } from '@/components/feedback/use-action';
+import { useOpenSettingsAction } from '@/components/feedback/use-open-settings-action';
 import { AppText } from '@/components/ui/app-text';
 import { NoticeBanner } from '@/components/ui/notice-banner';
 import { RADII, SPACING } from '@/constants/theme';
-import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
 import type { RecognitionAccess } from '@/services/speech-recognizer';
 
@@ -18,13 +17,13 @@ interface VoiceStatusProps {
 
 export function VoiceStatus({ access, isListening }: VoiceStatusProps): ReactNode {
   const { tones } = useTheme();
-  const [openSettings] = useAction(useServices().linkOpener.openSystemSettings);
+  const openSettingsAction = useOpenSettingsAction();
   if (access === null) return null;
   if (access === 'denied') {
     return (
       <NoticeBanner
         message="The microphone is off for Nableaf, so use the buttons."
-        action={{ label: 'Open Settings', onPress: openSettings }}
+        action={openSettingsAction}
       />
     );
   }

@@ -8,7 +8,7 @@ import type { Icon } from '@solar-icons/react-native/lib/types';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { ERROR_MESSAGES } from '@/components/feedback/error-messages';
-import { useAction } from '@/components/feedback/use-action';
+import { useOpenSettingsAction } from '@/components/feedback/use-open-settings-action';
 import type { ImportSession } from '@/components/import/use-import-session';
 import type { ButtonAction } from '@/components/ui/button-props';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -52,9 +52,9 @@ interface ImportFailureViewProps {
 }
 
 export function ImportFailureView({ code, session }: ImportFailureViewProps): ReactNode {
-  const { appState, linkOpener } = useServices();
+  const { appState } = useServices();
   const requestImport = useRequestImport();
-  const [openSettings] = useAction(() => linkOpener.openSystemSettings());
+  const openSettingsAction = useOpenSettingsAction();
   const { icon, primary, secondary } = RECOVERIES[code] ?? DEFAULT_RECOVERY;
 
   // An earlier toast would cover the primary action.
@@ -74,7 +74,7 @@ export function ImportFailureView({ code, session }: ImportFailureViewProps): Re
   }
 
   const actions: Record<ActionName, ButtonAction> = {
-    settings: { label: 'Open Settings', onPress: openSettings },
+    settings: openSettingsAction,
     picker: { label: 'Choose a screenshot', onPress: openPicker },
     retry: { label: 'Try again', onPress: session.retryRequest },
     close: { label: 'Not now', onPress: session.closeSession },

@@ -1,11 +1,11 @@
 import { useAction } from '@/components/feedback/use-action';
+import { useOpenSettingsAction } from '@/components/feedback/use-open-settings-action';
 import type { ButtonAction } from '@/components/ui/button-props';
 import { showToast } from '@/components/ui/toast';
 import type { LeafSummary } from '@/domain/leaf-summary';
 import { getPrimaryAction } from '@/domain/primary-action';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRequirePro } from '@/hooks/use-require-pro';
-import { useServices } from '@/hooks/use-services';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 import { useWorkflow } from '@/hooks/use-workflow';
 import type { CalendarResult } from '@/services/calendar';
@@ -18,13 +18,12 @@ export function usePrimaryAction(
 ): ButtonAction & { isLoading: boolean } {
   const { id: leafId, details } = leaf;
   const navigation = useAppNavigation();
-  const { linkOpener } = useServices();
   const requirePro = useRequirePro();
   const performAction = useWorkflow(performPrimaryAction);
   const action = useTimeSelector(
     ({ now }) => details && getPrimaryAction({ ...leaf, ...details }, now),
   );
-  const [openSettings] = useAction(linkOpener.openSystemSettings);
+  const openSettingsAction = useOpenSettingsAction();
 
   function reportCalendarResult(result: CalendarResult | undefined): void {
     if (result === 'saved') showToast({ message: 'Added to your calendar' });
@@ -32,7 +31,7 @@ export function usePrimaryAction(
     showToast({
       type: 'error',
       message: 'Allow calendar access to add this.',
-      action: { label: 'Settings', onPress: openSettings },
+      action: openSettingsAction,
     });
   }
 

@@ -1,4 +1,5 @@
 import { useAction } from '@/components/feedback/use-action';
+import { useOpenSettingsAction } from '@/components/feedback/use-open-settings-action';
 import { showToast } from '@/components/ui/toast';
 import type { Coordinates } from '@/domain/leaf-fields';
 import { useServices } from '@/hooks/use-services';
@@ -8,19 +9,22 @@ import { useRequestLocationPermissionMutation } from '@/store/api/permission-api
 export function useCurrentPosition(
   onPosition: (position: Coordinates) => void,
 ): [requestPosition: () => void, isLocating: boolean] {
-  const { location, linkOpener } = useServices();
+  const { location } = useServices();
   const [requestLocationPermission] = useRequestLocationPermissionMutation();
-  const [openSettings] = useAction(linkOpener.openSystemSettings);
+  const openSettingsAction = useOpenSettingsAction();
   return useAction(async () => {
     if ((await requestLocationPermission('foreground').unwrap()) === 'denied') {
-      const action = { label: 'Settings', onPress: openSettings };
-      return showToast({ type: 'error', message: 'Allow location to pin where you are.', action });
+      return showToast({
+        type: 'error',
+        message: 'Allow location to pin where you are.',
+        action: openSettingsAction,
+      });
     }
     const position = await location.getPosition();
     if (position !== null) return onPosition(position);
     showToast({
       type: 'error',
-      message: 'Your phone can’t tell where you are. Try again outside.',
+      message: 'Your device can’t tell where you are. Try again outside.',
     });
   });
 }

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '@/components/feedback/use-action';
+import { useOpenSettingsAction } from '@/components/feedback/use-open-settings-action';
 import { REMINDER_ROWS } from '@/components/settings/reminder-rows';
 import { useConfirmation } from '@/components/ui/confirmation-provider';
 import { NoticeBanner } from '@/components/ui/notice-banner';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { SPACING } from '@/constants/theme';
 import { useReminderType } from '@/hooks/use-reminder-type';
-import { useServices } from '@/hooks/use-services';
 import { useWorkflow } from '@/hooks/use-workflow';
 import {
   useGetPermissionsQuery,
@@ -27,7 +27,6 @@ const LOCATION_DISCLOSURE = {
 };
 
 export function NearbySwitch(): ReactNode {
-  const { linkOpener } = useServices();
   const requestConfirmation = useConfirmation();
   const updatePosition = useWorkflow(refreshPosition);
   const [isEnabled, setIsEnabled] = useReminderType('nearby');
@@ -35,7 +34,7 @@ export function NearbySwitch(): ReactNode {
   const { data: permissions, isFetching } = useGetPermissionsQuery();
   const hasPermission = permissions?.location === 'background';
 
-  const [openSystemSettings] = useAction(() => linkOpener.openSystemSettings());
+  const openSettingsAction = useOpenSettingsAction();
   const [enableReminders] = useAction(async () => {
     if (!hasPermission) {
       if (!(await requestConfirmation(LOCATION_DISCLOSURE))) return;
@@ -58,7 +57,7 @@ export function NearbySwitch(): ReactNode {
           <NoticeBanner
             tone="due"
             message="This stays off until Nableaf is allowed your location all the time."
-            action={{ label: 'Open Settings', onPress: openSystemSettings }}
+            action={openSettingsAction}
             onDismiss={() => setIsEnabled(false)}
           />
         </View>

@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { useAction } from '@/components/feedback/use-action';
+import { useOpenSettingsAction } from '@/components/feedback/use-open-settings-action';
 import { MascotScene } from '@/components/pro/mascot-scene';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { LoadingState } from '@/components/ui/loading-state';
 import { useAppearance } from '@/hooks/use-appearance';
-import { useServices } from '@/hooks/use-services';
 import {
   useGetPermissionsQuery,
   useRequestNotificationPermissionMutation,
@@ -14,12 +14,11 @@ import {
 
 /** Renders `children` once notifications are allowed. After a refusal it never prompts again. */
 export function NotificationGate({ children }: PropsWithChildren): ReactNode {
-  const { linkOpener } = useServices();
   const appearance = useAppearance();
   const { data: permissions, isError, refetch } = useGetPermissionsQuery();
   const [requestPermission] = useRequestNotificationPermissionMutation();
   const [startRequest] = useAction(() => requestPermission().unwrap());
-  const [openSystemSettings] = useAction(() => linkOpener.openSystemSettings());
+  const openSettingsAction = useOpenSettingsAction();
 
   switch (permissions?.notifications) {
     case undefined:
@@ -41,7 +40,7 @@ export function NotificationGate({ children }: PropsWithChildren): ReactNode {
           illustration={<MascotScene {...appearance} pose="sleeping" />}
           title="Notifications are off"
           message="Leaves still ripen and fall, but Nableaf can’t remind you. To change that, allow notifications in Settings."
-          action={{ label: 'Open Settings', onPress: openSystemSettings }}
+          action={openSettingsAction}
         />
       );
   }

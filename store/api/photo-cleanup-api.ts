@@ -4,7 +4,7 @@ import { findDeletableOriginals, type OriginalBatch } from '@/workflows/cleanup/
 
 const photoCleanupApi = deviceApi.injectEndpoints({
   endpoints: (build) => ({
-    findDeletableOriginals: build.query<OriginalBatch, void>({
+    findDeletableOriginals: build.query<OriginalBatch, string | null>({
       queryFn: createQueryFn(findDeletableOriginals),
       providesTags: ['Device'],
     }),

@@ -26,6 +26,8 @@ export interface OriginalBatch {
   originals: VerifiedOriginal[];
   /** The assets that were edited, are only in the cloud, or have a damaged copy. */
   unverifiedCount: number;
+  /** The `cursor` of the next batch, or null when no older original remains. */
+  nextCursor: string | null;
 }
 
 /** Returns the original's size, or null unless it and the copy both have the stored hash. */
@@ -57,26 +59,31 @@ async function verifyOriginal(
 
 async function verifyBatch(context: WorkflowContext, assetIds: string[]): Promise<OriginalBatch> {
   const now = context.services.clock.getTime();
-  const batch: OriginalBatch = { originals: [], unverifiedCount: 0 };
+  const batch: OriginalBatch = { originals: [], unverifiedCount: 0, nextCursor: null };
   for (let offset = 0; offset < assetIds.length; offset += ASSETS_PER_QUERY) {
     const queriedIds = assetIds.slice(offset, offset + ASSETS_PER_QUERY);
     for (const asset of await listImportedAssets(context.database, queriedIds, now)) {
+      const isFull = batch.originals.length === MAX_BATCH_SIZE;
+      if (isFull || batch.unverifiedCount === MAX_UNVERIFIED_COUNT) return batch;
       const original = await verifyOriginal(context, asset);
       if (original === null) batch.unverifiedCount += 1;
       else batch.originals.push(original);
-      const isFull = batch.originals.length === MAX_BATCH_SIZE;
-      if (isFull || batch.unverifiedCount === MAX_UNVERIFIED_COUNT) return batch;
+      batch.nextCursor = asset.assetId;
     }
   }
-  return batch;
+  return { ...batch, nextCursor: null };
 }
 
-/** Returns the newest deletable originals. It hashes only as many files as one batch needs. */
-export async function findDeletableOriginals(context: WorkflowContext): Promise<OriginalBatch> {
+/** Returns the newest deletable originals after the asset id `cursor`, and hashes no further files. */
+export async function findDeletableOriginals(
+  context: WorkflowContext,
+  cursor: string | null = null,
+): Promise<OriginalBatch> {
   requirePro(context);
   await requirePhotoAccess(context);
   const assets = await context.services.photoLibrary.listScreenshots({});
-  const assetIds = assets.map(({ id }) => id);
+  const startIndex = assets.findIndex(({ id }) => id === cursor) + 1;
+  const assetIds = assets.slice(startIndex).map(({ id }) => id);
   return verifyBatch(context, assetIds);
 }
 
