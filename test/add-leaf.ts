@@ -1,7 +1,7 @@
 import type { Leaf } from '@/domain/leaf';
 import { addScreenshot } from '@/test/add-screenshot';
 import type { TestContext } from '@/test/create-test-context';
-import { buildDraft, type DraftOptions } from '@/test/leaf-builders';
+import { buildDate, buildDraft, type DraftOptions } from '@/test/leaf-builders';
 import { prepareImport } from '@/workflows/import/prepare-import';
 import { saveImport } from '@/workflows/import/save-import';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
@@ -19,4 +19,9 @@ export async function addLeaf(
   const result = await saveImport(context, preparation.screenshot, [draft]);
   if (result.status !== 'saved') throw new Error(`Import status is ${result.status}`);
   return requireLeaf(context.database, result.leaves[0].leafId);
+}
+
+/** `start` is in the format of `buildDate`. */
+export function addEvent(context: TestContext, title: string, start: string): Promise<Leaf> {
+  return addLeaf(context, { kind: 'event', title, fields: { start: buildDate(start) } });
 }

@@ -31,3 +31,8 @@ export async function createTestContext(
   await initializeStorage(context);
   return context;
 }
+
+/** Returns the context of a new process, which has only what `context` has persisted. */
+export function restartContext(context: TestContext): Promise<TestContext> {
+  return createTestContext(context.getSettings(), context.services);
+}

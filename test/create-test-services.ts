@@ -5,16 +5,16 @@ import { createFakeClock } from '@/dev/fakes/fake-clock';
 import { createFakeFileStore } from '@/dev/fakes/fake-file-store';
 import type { Clock } from '@/services/clock';
 import type { Services } from '@/services/services';
+import { TEST_TIME } from '@/test/leaf-builders';
 import { createNodeSqlConnection } from '@/test/node-sql-connection';
 import { createRecordedImageAnalyzer, createRecordedImageProcessor } from '@/test/recorded-image';
 
 export type TestServices = Omit<Services, keyof Fakes> & Fakes;
 
-/** Wednesday 10 March 2027, 10:00 in New York. */
 const STOPPED_CLOCK: Clock = {
-  getTime: () => Date.parse('2027-03-10T15:00:00Z'),
-  getTimeZone: () => 'America/New_York',
-  getLocale: () => 'en-US',
+  getTime: () => TEST_TIME.now,
+  getTimeZone: () => TEST_TIME.timeZone,
+  getLocale: () => TEST_TIME.locale,
   addTickListener: () => () => {},
 };
 

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@/domain/duration';
-import { createTestContext, type TestContext } from '@/test/create-test-context';
+import { restartContext, type TestContext } from '@/test/create-test-context';
 
 /** `error` fails one call. `crash` also fails every later one, as if the process had ended. */
 export const FAILURE_MODES = ['error', 'crash'] as const;
@@ -73,7 +73,7 @@ export async function collectFailureOutcomes(
     const failure = { mode, failingIndex: outcomes.length };
     hasFailed = await runWithFailure(context, failure, () => operation(context));
     context.services.clock.advanceTime(DAY_MS + 1);
-    outcomes.push(await createTestContext(context.getSettings(), context.services));
+    outcomes.push(await restartContext(context));
   }
   return outcomes;
 }

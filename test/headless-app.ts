@@ -1,11 +1,11 @@
 import type { LeafSummary } from '@/domain/leaf-summary';
 import { leafApi } from '@/store/api/leaf-api';
 import { startupApi } from '@/store/api/startup-api';
-import { createAppStore, type AppStore } from '@/store/create-app-store';
+import { type AppStore } from '@/store/create-app-store';
 import { subscribeToDevice } from '@/store/device-events';
-import { settingsUpdated } from '@/store/settings-slice';
 import { PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import type { TestServices } from '@/test/create-test-services';
+import { createTestStore } from '@/test/create-test-store';
 
 export interface HeadlessApp {
   context: TestContext;
@@ -23,10 +23,8 @@ export function waitForIdle(): Promise<void> {
 /** Starts the real store, listeners and reconcilers as Pro, without screens. */
 export async function launchHeadlessApp(services: TestServices): Promise<HeadlessApp> {
   services.billing.entitlement = 'lifetime';
-  const store = createAppStore(services);
-  const { context, waitForSettings } = store.dispatch((_dispatch, _getState, extra) => extra);
-  await waitForSettings();
-  store.dispatch(settingsUpdated(PRO_SETTINGS));
+  const store = await createTestStore(services, PRO_SETTINGS);
+  const context = store.dispatch((_dispatch, _getState, extra) => extra.context);
   await store.dispatch(startupApi.endpoints.initializeStorage.initiate()).unwrap();
   const closeApp = store.dispatch(subscribeToDevice());
   const { initiate, select } = leafApi.endpoints.listActiveLeaves;

@@ -26,10 +26,6 @@ export async function listStoredLeaves({ database, services }: TestContext): Pro
   return leaves.sort(compareByUrgency);
 }
 
-export function listAppFileUris({ services: { fileStore } }: TestContext): string[] {
-  return [...fileStore.files.keys()].filter((uri) => uri.startsWith(fileStore.getUri('')));
-}
-
 export function addNonImageAsset({ services }: TestContext, options?: AssetOptions): AssetSource {
   return services.photoLibrary.addAsset(new Uint8Array(64).fill(65), options);
 }

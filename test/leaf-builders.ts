@@ -30,6 +30,13 @@ export function buildDate(localTime: string, timeZone = TEST_TIME.timeZone): Dat
   return { date, time, timeZone };
 }
 
+export function buildEventOptions(start: string, end?: string, timeZone?: string): DraftOptions {
+  return {
+    kind: 'event',
+    fields: { start: buildDate(start, timeZone), end: end ? buildDate(end, timeZone) : null },
+  };
+}
+
 export function buildDraft(options: DraftOptions): Draft {
   const defaults = { fields: {}, uncertainFields: [], isSensitive: false, isTicket: false };
   return draftSchema.parse({ ...defaults, title: `Test ${options.kind}`, ...options });

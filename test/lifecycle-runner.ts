@@ -17,7 +17,7 @@ export interface RunState {
   expectedLeafIds: string[];
 }
 
-async function restartApp(state: RunState, whileClosed?: () => void): Promise<void> {
+async function restartHeadlessApp(state: RunState, whileClosed?: () => void): Promise<void> {
   state.app.closeApp();
   whileClosed?.();
   state.app = await launchHeadlessApp(state.app.context.services);
@@ -59,18 +59,18 @@ async function runCommand(state: RunState, command: LifecycleCommand): Promise<v
     }
     case 'advanceTime': {
       const advanceTime = () => clock.advanceTime(command.durationMs);
-      return command.isAppClosed ? restartApp(state, advanceTime) : advanceTime();
+      return command.isAppClosed ? restartHeadlessApp(state, advanceTime) : advanceTime();
     }
     case 'setTimeZone':
       return clock.setTimeZone(command.timeZone);
     case 'restart':
-      return restartApp(state);
+      return restartHeadlessApp(state);
     default:
       return runLeafCommand(state, command);
   }
 }
 
-/** Runs `commands` on a fresh installation. Ids are sequential, so two runs can be compared. */
+/** Runs `commands` on a new installation. Ids are sequential, so two runs can be compared. */
 export async function runCommands(
   commands: LifecycleCommand[],
   checkInvariant?: (state: RunState) => Promise<void>,

@@ -2,8 +2,8 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 
 import { App } from '@/app/app';
 import { createAppStore, type AppStore } from '@/store/create-app-store';
-import { settingsUpdated } from '@/store/settings-slice';
 import type { TestContext } from '@/test/create-test-context';
+import { createTestStore } from '@/test/create-test-store';
 
 export async function waitForQueries(store: AppStore): Promise<void> {
   await waitFor(() => {
@@ -23,10 +23,7 @@ async function launchApp(context: TestContext, store: AppStore): Promise<AppStor
 
 /** Launches the real app over the context's services, database and settings. */
 export async function renderApp(context: TestContext): Promise<AppStore> {
-  const store = createAppStore(context.services);
-  await store.dispatch((_dispatch, _getState, extra) => extra.waitForSettings());
-  store.dispatch(settingsUpdated(context.getSettings()));
-  return launchApp(context, store);
+  return launchApp(context, await createTestStore(context.services, context.getSettings()));
 }
 
 /** Ends the process and launches a new one, which has only what was persisted. */

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -15,8 +15,4 @@ function Providers({ children }: PropsWithChildren) {
 /** Renders a component that needs sheets, dialogs or toasts, but no store or navigator. */
 export function renderComponent(element: ReactElement) {
   return render(element, { wrapper: Providers });
-}
-
-export async function pressControl(name: string | RegExp, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
 }

@@ -6,7 +6,7 @@ import type { TestContext } from '@/test/create-test-context';
 import { exportBackup } from '@/workflows/backup/export-backup';
 
 /** Reads every leaf with the hashes of its files. Rejects when one of those files is missing. */
-export async function readStoredLeaves({ database, services: { fileStore } }: TestContext) {
+export async function readLeavesWithHashes({ database, services: { fileStore } }: TestContext) {
   const leaves = await selectLeaves(database, 'ORDER BY id', []);
   return Promise.all(
     leaves.map(async (leaf) => {
@@ -19,7 +19,7 @@ export async function readStoredLeaves({ database, services: { fileStore } }: Te
 
 export async function readStoredData(context: TestContext) {
   return {
-    leaves: await readStoredLeaves(context),
+    leaves: await readLeavesWithHashes(context),
     branches: await listBranches(context.database),
     tripGroups: await context.database.selectRows('SELECT * FROM trip_groups ORDER BY id'),
   };

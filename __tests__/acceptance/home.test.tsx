@@ -2,9 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import * as leafThumbnail from '@/components/leaf/leaf-thumbnail';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/duration';
-import type { Leaf } from '@/domain/leaf';
 import { EXIT_DURATION_MS } from '@/hooks/use-displayed-leaves';
-import { addLeaf } from '@/test/add-leaf';
+import { addEvent, addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { buildDate } from '@/test/leaf-builders';
 import { findLeafCard, listLeafCardTitles, queryLeafCard } from '@/test/leaf-card-queries';
@@ -14,17 +13,13 @@ function createProListContext(): Promise<TestContext> {
   return createTestContext({ ...PRO_SETTINGS, homeView: 'list' });
 }
 
-function addEvent(context: TestContext, title: string, start: string): Promise<Leaf> {
-  return addLeaf(context, { kind: 'event', title, fields: { start: buildDate(start) } });
-}
-
 function advanceTime(context: TestContext, durationMs: number): Promise<void> {
   return act(async () => context.services.clock.advanceTime(durationMs));
 }
 
 afterEach(() => void jest.useRealTimers());
 
-test('acceptance 1: a fresh install shows the empty branch prompt and no leaves', async () => {
+test('acceptance 1: a new installation shows the empty branch prompt and no leaves', async () => {
   await renderApp(await createTestContext());
 
   expect(await screen.findByText('Take a screenshot, then tap Catch')).toBeVisible();

@@ -23,7 +23,7 @@ describe('openDatabase', () => {
     ]);
   });
 
-  it('leaves the data and version unchanged when a migration fails', async () => {
+  it('keeps the data and version unchanged when a migration fails', async () => {
     const database = await createVersionOneDatabase();
 
     const opening = openDatabase(database, [FIRST_MIGRATION, `${SECOND_MIGRATION} INVALID SQL;`]);

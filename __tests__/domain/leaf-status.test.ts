@@ -1,11 +1,10 @@
 import { DAY_MS } from '@/domain/duration';
 import { getLeafStatusText, getLeafTone } from '@/domain/leaf-status';
 import type { LeafSummary } from '@/domain/leaf-summary';
-import { buildDate, buildSummary, TEST_TIME } from '@/test/leaf-builders';
+import { buildDate, buildEventOptions, buildSummary, TEST_TIME } from '@/test/leaf-builders';
 
 function buildEvent(start: string, end?: string): LeafSummary {
-  const fields = { start: buildDate(start), end: end ? buildDate(end) : null };
-  return buildSummary({ kind: 'event', fields });
+  return buildSummary(buildEventOptions(start, end));
 }
 
 function getStatusAt(

@@ -1,57 +1,73 @@
 import { DAY_MS } from '@/domain/duration';
 import { compareByUrgency, getLeafState } from '@/domain/lifecycle';
-import { buildDate, buildLeaf, TEST_TIME, type LeafOptions } from '@/test/leaf-builders';
-
-const buildEvent = (start: string, end?: string, timeZone?: string): LeafOptions => ({
-  kind: 'event',
-  fields: { start: buildDate(start, timeZone), end: end ? buildDate(end, timeZone) : null },
-});
+import {
+  buildDate,
+  buildEventOptions,
+  buildLeaf,
+  TEST_TIME,
+  type LeafOptions,
+} from '@/test/leaf-builders';
 
 // New York's clocks go forward on 14 March 2027 and back on 7 November 2027.
 const DATED_CASES: [string, LeafOptions, string, string][] = [
   [
     'a timed event',
-    buildEvent('2027-03-12T20:00', '2027-03-12T23:30'),
+    buildEventOptions('2027-03-12T20:00', '2027-03-12T23:30'),
     '03-13T01:00',
     '03-13T04:30',
   ],
-  ['an event with no end', buildEvent('2027-03-12T20:00'), '03-13T01:00', '03-13T03:00'],
+  ['an event with no end', buildEventOptions('2027-03-12T20:00'), '03-13T01:00', '03-13T03:00'],
   [
     'an event that ends at its start',
-    buildEvent('2027-03-12T20:00', '2027-03-12T20:00'),
+    buildEventOptions('2027-03-12T20:00', '2027-03-12T20:00'),
     '03-13T01:00',
     '03-13T03:00',
   ],
   [
     'an event past midnight',
-    buildEvent('2027-03-12T22:00', '2027-03-12T02:00'),
+    buildEventOptions('2027-03-12T22:00', '2027-03-12T02:00'),
     '03-13T03:00',
     '03-13T07:00',
   ],
-  ['an all-day event', buildEvent('2027-03-12'), '03-12T05:00', '03-13T05:00'],
-  ['a multi-day event', buildEvent('2027-03-19', '2027-03-21'), '03-19T04:00', '03-22T04:00'],
+  ['an all-day event', buildEventOptions('2027-03-12'), '03-12T05:00', '03-13T05:00'],
+  [
+    'a multi-day event',
+    buildEventOptions('2027-03-19', '2027-03-21'),
+    '03-19T04:00',
+    '03-22T04:00',
+  ],
   [
     'an all-day event with an earlier end',
-    buildEvent('2027-03-19', '2027-03-02'),
+    buildEventOptions('2027-03-19', '2027-03-02'),
     '03-19T04:00',
     '03-20T04:00',
   ],
   [
     'an event in another zone',
-    buildEvent('2027-03-12T20:00', undefined, 'Asia/Kolkata'),
+    buildEventOptions('2027-03-12T20:00', undefined, 'Asia/Kolkata'),
     '03-12T14:30',
     '03-12T16:30',
   ],
   [
-    'an event across the spring change',
-    buildEvent('2027-03-14T01:00'),
+    'an event across the start of DST',
+    buildEventOptions('2027-03-14T01:00'),
     '03-14T06:00',
     '03-14T08:00',
   ],
-  ['an event in the skipped hour', buildEvent('2027-03-14T02:30'), '03-14T07:30', '03-14T09:30'],
-  ['an event in the repeated hour', buildEvent('2027-11-07T01:30'), '11-07T05:30', '11-07T07:30'],
-  ['an event on the 23-hour day', buildEvent('2027-03-14'), '03-14T05:00', '03-15T04:00'],
-  ['an event on the 25-hour day', buildEvent('2027-11-07'), '11-07T04:00', '11-08T05:00'],
+  [
+    'an event in the skipped hour',
+    buildEventOptions('2027-03-14T02:30'),
+    '03-14T07:30',
+    '03-14T09:30',
+  ],
+  [
+    'an event in the repeated hour',
+    buildEventOptions('2027-11-07T01:30'),
+    '11-07T05:30',
+    '11-07T07:30',
+  ],
+  ['an event on the 23-hour day', buildEventOptions('2027-03-14'), '03-14T05:00', '03-15T04:00'],
+  ['an event on the 25-hour day', buildEventOptions('2027-11-07'), '11-07T04:00', '11-08T05:00'],
   [
     'an overnight flight',
     {
@@ -98,13 +114,13 @@ const DATED_CASES: [string, LeafOptions, string, string][] = [
     '03-13T05:00',
   ],
   [
-    'a parcel across the spring change',
+    'a parcel across the start of DST',
     { kind: 'parcel', fields: { expectedDate: buildDate('2027-03-13') } },
     '03-13T05:00',
     '03-16T04:00',
   ],
   [
-    'a parcel across the autumn change',
+    'a parcel across the end of DST',
     { kind: 'parcel', fields: { expectedDate: buildDate('2027-11-06T14:00') } },
     '11-06T04:00',
     '11-09T05:00',
@@ -169,26 +185,30 @@ describe('manual changes', () => {
   const { now } = TEST_TIME;
 
   it('archives a leaf at manuallyArchivedAt', () => {
-    const leaf = buildLeaf({ ...buildEvent('2027-06-01'), manuallyArchivedAt: now });
+    const leaf = buildLeaf({ ...buildEventOptions('2027-06-01'), manuallyArchivedAt: now });
 
     expect(leaf).toMatchObject({ archiveAt: now, archiveReason: 'manual' });
   });
 
   it('keeps a restored past event pending for 30 days', () => {
-    const leaf = buildLeaf({ ...buildEvent('2027-03-01'), lastOpenedAt: 0, restoredAt: now });
+    const leaf = buildLeaf({
+      ...buildEventOptions('2027-03-01'),
+      lastOpenedAt: 0,
+      restoredAt: now,
+    });
 
     expect(leaf).toMatchObject({ dueAt: null, archiveAt: now + 30 * DAY_MS });
   });
 
   it('extends a restored past event when it is opened later', () => {
     const lastOpenedAt = now + DAY_MS;
-    const leaf = buildLeaf({ ...buildEvent('2027-03-01'), lastOpenedAt, restoredAt: now });
+    const leaf = buildLeaf({ ...buildEventOptions('2027-03-01'), lastOpenedAt, restoredAt: now });
 
     expect(leaf.archiveAt).toBe(lastOpenedAt + 30 * DAY_MS);
   });
 
   it('applies the event rule to a restored event with a future date', () => {
-    const leaf = buildLeaf({ ...buildEvent('2027-03-12T20:00'), restoredAt: now });
+    const leaf = buildLeaf({ ...buildEventOptions('2027-03-12T20:00'), restoredAt: now });
 
     expect(leaf.archiveAt).toBe(Date.parse('2027-03-13T03:00Z'));
   });
@@ -197,9 +217,9 @@ describe('manual changes', () => {
 describe('compareByUrgency', () => {
   it('orders in-progress, due and pending leaves before undated ones, newest first', () => {
     const expectedOrder = [
-      buildLeaf({ ...buildEvent('2027-03-09', '2027-03-11'), title: 'in progress' }),
-      buildLeaf({ ...buildEvent('2027-03-10T20:00'), title: 'due' }),
-      buildLeaf({ ...buildEvent('2027-04-01'), title: 'pending' }),
+      buildLeaf({ ...buildEventOptions('2027-03-09', '2027-03-11'), title: 'in progress' }),
+      buildLeaf({ ...buildEventOptions('2027-03-10T20:00'), title: 'due' }),
+      buildLeaf({ ...buildEventOptions('2027-04-01'), title: 'pending' }),
       buildLeaf({ kind: 'note', title: 'new' }),
       buildLeaf({ kind: 'recipe', title: 'old', importedAt: TEST_TIME.now - DAY_MS }),
     ];

@@ -25,7 +25,7 @@ test.each([
   ['after', REPORTED_AT + 1, '23:00'],
   ['before', REPORTED_AT - 1, '22:30'],
 ])(
-  'a screenshot taken %s the report leaves the newer departure',
+  'a screenshot taken %s the report gives the newer departure',
   (_order, capturedAt, expectedTime) => {
     const update = buildLeaf({
       kind: 'trip',

@@ -3,6 +3,7 @@ import { describeDraftSchedule, describeSchedule } from '@/domain/schedule-text'
 import {
   buildDate,
   buildDraft,
+  buildEventOptions,
   buildLeaf,
   TEST_TIME,
   type DraftOptions,
@@ -12,33 +13,29 @@ import {
 const departAt = buildDate('2027-03-11T08:05');
 const arriveAt = buildDate('2027-03-11T19:45', 'Europe/London');
 
-function createEventOptions(start: string): DraftOptions {
-  return { kind: 'event', fields: { start: buildDate(start) } };
-}
-
 describe('describeDraftSchedule', () => {
   test.each<[string, DraftOptions, string, string]>([
     [
       'a due event',
-      createEventOptions('2027-03-10T20:00'),
+      buildEventOptions('2027-03-10T20:00'),
       'Ripe now. Falls tonight at 10:00 PM.',
       'It ripens a day ahead and falls 2 hours after it starts.',
     ],
     [
       'a pending event',
-      createEventOptions('2027-03-12T20:00'),
+      buildEventOptions('2027-03-12T20:00'),
       'Ripens tomorrow at 8:00 PM. Falls on Fri, Mar 12 at 10:00 PM.',
       'It ripens a day ahead and falls 2 hours after it starts.',
     ],
     [
       'an all-day event',
-      createEventOptions('2027-03-12'),
+      buildEventOptions('2027-03-12'),
       'Ripens tomorrow. Falls on Fri, Mar 12 at midnight.',
       'It ripens a day ahead and falls when its day ends.',
     ],
     [
       'a past event',
-      createEventOptions('2027-03-09T20:00'),
+      buildEventOptions('2027-03-09T20:00'),
       'Falls as soon as you save it.',
       'Its date has passed.',
     ],
@@ -78,7 +75,7 @@ describe('describeDraftSchedule', () => {
 });
 
 describe('describeSchedule', () => {
-  const leaf = buildLeaf(createEventOptions('2027-03-12T20:00'));
+  const leaf = buildLeaf(buildEventOptions('2027-03-12T20:00'));
 
   test.each([
     ['2027-03-11T19:59:59.999-05:00', 'Ripens tonight at 8:00 PM. Falls tomorrow at 10:00 PM.'],
@@ -119,7 +116,7 @@ describe('listScheduleSteps', () => {
 
   test('a leaf archived before it became due has no due step', () => {
     const texts = listStepTexts({
-      ...createEventOptions('2027-03-20T20:00'),
+      ...buildEventOptions('2027-03-20T20:00'),
       manuallyArchivedAt: TEST_TIME.now,
     });
     expect(texts).toEqual(['Caught: Today', 'Fell: Today']);

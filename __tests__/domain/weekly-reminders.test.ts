@@ -5,7 +5,7 @@ import { buildSummary, TEST_TIME } from '@/test/leaf-builders';
 const leaves = [buildSummary({ kind: 'place', lastOpenedAt: TEST_TIME.now - 12 * DAY_MS })];
 
 describe('planWeeklyReminders', () => {
-  it('plans Sunday morning and Monday evening in local time, across a clock change', () => {
+  it('plans Sunday morning and Monday evening in local time, across the start of DST', () => {
     expect(planWeeklyReminders(leaves, null, TEST_TIME)).toMatchObject([
       { type: 'cleanup', fireAt: Date.parse('2027-03-14T10:00-04:00'), url: 'nableaf://cleanup' },
       {

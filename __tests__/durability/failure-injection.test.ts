@@ -10,7 +10,7 @@ import {
   addPickedFile,
   createBackupBytes,
   listDocumentPaths,
-  readStoredLeaves,
+  readLeavesWithHashes,
 } from '@/test/stored-data';
 import { restoreBackup } from '@/workflows/backup/restore-backup';
 import { deleteOriginals } from '@/workflows/cleanup/photo-cleanup';
@@ -42,7 +42,7 @@ async function createContextWithFlight() {
 async function listDistinctStates(contexts: TestContext[]) {
   const states = new Set<string>();
   for (const context of contexts) {
-    const leaves = await readStoredLeaves(context);
+    const leaves = await readLeavesWithHashes(context);
     const gates = leaves.map(({ leaf }) => (leaf.kind === 'trip' ? leaf.fields.gate : null));
     const searchEntries = await context.database.selectRows('SELECT rowid FROM leaf_search');
     const fileCount = listDocumentPaths(context).length;

@@ -76,7 +76,7 @@ async function readAllScreens(app: Awaited<ReturnType<typeof renderWithSecrets>>
   return screens;
 }
 
-describe('a secret in a sensitive leaf, before the unlock', () => {
+describe('a secret in a sensitive leaf, before authentication', () => {
   it.each([true, false])('is on no screen or label when isPro is %s', async (isPro) => {
     const screens = await readAllScreens(await renderWithSecrets(isPro));
 
@@ -127,7 +127,7 @@ describe('a secret in a sensitive leaf, before the unlock', () => {
   });
 });
 
-describe('a secret in a sensitive leaf, after the unlock', () => {
+describe('a secret in a sensitive leaf, after authentication', () => {
   it('is on the leaf screen', async () => {
     const { openRoute, services, tripId } = await renderWithSecrets();
     services.authenticator.authenticationResult = 'success';

@@ -3,7 +3,8 @@ import type { ComponentProps } from 'react';
 
 import { DateField } from '@/components/date-picker/date-field';
 import { Sheet } from '@/components/ui/sheet';
-import { pressControl, renderComponent } from '@/test/render-component';
+import { pressControl } from '@/test/render-app';
+import { renderComponent } from '@/test/render-component';
 
 const TIME = {
   now: Date.parse('2027-03-15T14:00:00Z'),

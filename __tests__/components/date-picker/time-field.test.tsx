@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { TimeField } from '@/components/date-picker/time-field';
-import { pressControl, renderComponent } from '@/test/render-component';
+import { pressControl } from '@/test/render-app';
+import { renderComponent } from '@/test/render-component';
 
 async function openPicker(value: string, locale: string) {
   const onChange = jest.fn();

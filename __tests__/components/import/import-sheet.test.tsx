@@ -8,11 +8,11 @@ import {
   EVENT_LINES,
   GATE_CHANGE_LINES,
   ITINERARY_LINES,
-  listAppFileUris,
   listStoredLeaves,
 } from '@/test/import-fixtures';
 import { buildDate } from '@/test/leaf-builders';
 import { enterText, pressControl, renderApp } from '@/test/render-app';
+import { listDocumentPaths } from '@/test/stored-data';
 
 let context: TestContext;
 
@@ -114,7 +114,7 @@ describe('review', () => {
   it('deletes the image copy on discard', async () => {
     await openReview(EVENT_LINES);
     await pressControl('Discard');
-    await waitFor(() => expect(listAppFileUris(context)).toEqual([]));
+    await waitFor(() => expect(listDocumentPaths(context)).toEqual([]));
   });
 });
 

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { useConfirmation } from '@/components/ui/confirmation-provider';
 import { TextButton } from '@/components/ui/text-button';
 import { mockBackButton } from '@/test/mock-back-button';
-import { pressControl, renderComponent } from '@/test/render-component';
+import { pressControl } from '@/test/render-app';
+import { renderComponent } from '@/test/render-component';
 
 async function openDialog(titles = ['Delete this leaf?']) {
   const onResult = jest.fn();

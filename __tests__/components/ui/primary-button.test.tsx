@@ -1,7 +1,7 @@
 import { render } from '@testing-library/react-native';
 
 import { PrimaryButton } from '@/components/ui/primary-button';
-import { pressControl } from '@/test/render-component';
+import { pressControl } from '@/test/render-app';
 
 describe('PrimaryButton', () => {
   it.each([{ isLoading: true }, { isDisabled: true }])('ignores a press with %j', async (props) => {

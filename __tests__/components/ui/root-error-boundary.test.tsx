@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { RootErrorBoundary } from '@/components/ui/root-error-boundary';
-import { pressControl } from '@/test/render-component';
+import { pressControl } from '@/test/render-app';
 
 async function renderFailingChild() {
   // React logs every error that a boundary catches.

@@ -3,7 +3,7 @@ import { createRef, type ComponentRef } from 'react';
 import { TextInput } from 'react-native';
 
 import { SearchField } from '@/components/ui/search-field';
-import { pressControl } from '@/test/render-component';
+import { pressControl } from '@/test/render-app';
 
 describe('SearchField', () => {
   it('forwards its ref to the input', async () => {

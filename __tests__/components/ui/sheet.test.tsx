@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { Sheet } from '@/components/ui/sheet';
 import { mockBackButton } from '@/test/mock-back-button';
-import { pressControl, renderComponent } from '@/test/render-component';
+import { pressControl } from '@/test/render-app';
+import { renderComponent } from '@/test/render-component';
 
 async function openSheet() {
   const onClose = jest.fn();

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { showToast } from '@/components/ui/toast';
-import { pressControl, renderComponent } from '@/test/render-component';
+import { pressControl } from '@/test/render-app';
+import { renderComponent } from '@/test/render-component';
 
 jest.useFakeTimers();
 

@@ -1,9 +1,7 @@
 import { ARCHIVE_PAGE_SIZE } from '@/database/archive-repository';
 import { DAY_MS } from '@/domain/duration';
-import type { Leaf } from '@/domain/leaf';
-import { addLeaf } from '@/test/add-leaf';
+import { addEvent, addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
-import { buildDate } from '@/test/leaf-builders';
 import {
   getArchivedCount,
   getArchiveNotice,
@@ -18,10 +16,6 @@ beforeEach(async () => {
   context = await createTestContext(PRO_SETTINGS);
 });
 
-function addEvent(title: string, start: string): Promise<Leaf> {
-  return addLeaf(context, { kind: 'event', title, fields: { start: buildDate(start) } });
-}
-
 describe('getArchivePage', () => {
   test.each([
     ['2027-03-10T21:59:59.999-05:00', 0],
@@ -29,7 +23,7 @@ describe('getArchivePage', () => {
   ])(
     'at %s the archive holds %d of an event that ends at 22:00',
     async (instant, expectedCount) => {
-      await addEvent('Dinner', '2027-03-10T20:00');
+      await addEvent(context, 'Dinner', '2027-03-10T20:00');
       context.services.clock.setTime(instant);
       expect((await getArchivePage(context, null)).leaves).toHaveLength(expectedCount);
       expect(await getArchivedCount(context)).toBe(expectedCount);
@@ -37,9 +31,9 @@ describe('getArchivePage', () => {
   );
 
   test('lists the most recently archived leaf first', async () => {
-    await addEvent('Monday', '2027-03-08T20:00');
-    await addEvent('Tuesday', '2027-03-09T20:00');
-    await addEvent('Sunday', '2027-03-07T20:00');
+    await addEvent(context, 'Monday', '2027-03-08T20:00');
+    await addEvent(context, 'Tuesday', '2027-03-09T20:00');
+    await addEvent(context, 'Sunday', '2027-03-07T20:00');
     const { leaves } = await getArchivePage(context, null);
     expect(leaves.map(({ title }) => title)).toEqual(['Tuesday', 'Monday', 'Sunday']);
   });
@@ -63,9 +57,9 @@ describe('getArchivePage', () => {
 
 describe('getArchiveNotice', () => {
   test('counts the leaves archived after the last visit and names the latest', async () => {
-    const lunch = await addEvent('Lunch', '2027-03-10T12:00');
-    await addEvent('Dinner', '2027-03-10T20:00');
-    await addEvent('Tea', '2027-03-10T16:00');
+    const lunch = await addEvent(context, 'Lunch', '2027-03-10T12:00');
+    await addEvent(context, 'Dinner', '2027-03-10T20:00');
+    await addEvent(context, 'Tea', '2027-03-10T16:00');
     context.services.clock.advanceTime(DAY_MS);
     const notice = await getArchiveNotice(context, lunch.archiveAt);
     expect(notice).toMatchObject({ leafCount: 2, latestLeaf: { title: 'Dinner' } });
@@ -79,7 +73,7 @@ describe('getArchiveNotice', () => {
   });
 
   test('ignores a leaf that was already past when it was imported', async () => {
-    await addEvent('Dinner', '2027-03-09T20:00');
+    await addEvent(context, 'Dinner', '2027-03-09T20:00');
     expect(await getArchiveNotice(context, 0)).toBeNull();
   });
 
@@ -99,7 +93,7 @@ describe('listFreeArchivedSummaries', () => {
     'lists $expectedCount at $elapsedMs ms after the import when isPro is $isPro',
     async ({ isPro, elapsedMs, expectedCount }) => {
       context.updateSettings({ isPro });
-      await addEvent('Lunch', '2027-03-10T12:00');
+      await addEvent(context, 'Lunch', '2027-03-10T12:00');
       context.services.clock.advanceTime(elapsedMs);
       expect(await listFreeArchivedSummaries(context)).toHaveLength(expectedCount);
     },

@@ -84,11 +84,9 @@ describe('searchLeaves', () => {
     const firstPage = await searchLeaves(context, 'test');
     const secondPage = await searchLeaves(context, 'test', firstPage.nextOffset ?? 0);
     const leafIds = [...firstPage.leaves, ...secondPage.leaves].map(({ id }) => id);
-    expect([leafIds.length, new Set(leafIds).size, secondPage.nextOffset]).toEqual([
-      leafCount,
-      leafCount,
-      null,
-    ]);
+    expect(leafIds).toHaveLength(leafCount);
+    expect(new Set(leafIds).size).toBe(leafCount);
+    expect(secondPage.nextOffset).toBeNull();
   });
 
   test('does not find a sensitive leaf', async () => {

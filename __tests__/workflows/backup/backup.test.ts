@@ -44,7 +44,7 @@ describe('exportBackup', () => {
     expect(String(names).match(/^images\//gm)).toHaveLength(5);
   });
 
-  it('shares nothing when the unlock is cancelled', async () => {
+  it('shares nothing when authentication is cancelled', async () => {
     source.services.authenticator.authenticationResult = 'cancelled';
 
     await expect(createBackupBytes(source)).rejects.toMatchObject({
@@ -111,7 +111,7 @@ describe('restoreBackup', () => {
     expect(listDocumentPaths(target)).toEqual([]);
   });
 
-  it('refuses a newer format version', async () => {
+  it('rejects a newer format version', async () => {
     const bytes = replaceText(await createBackupBytes(source), '"version":1', '"version":2');
 
     await expect(restoreBytes(target, bytes)).rejects.toMatchObject({

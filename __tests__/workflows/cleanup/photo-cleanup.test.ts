@@ -42,7 +42,6 @@ const VERIFICATION_FAILURES: [description: string, causeFailure: () => unknown][
 
 beforeEach(async () => {
   context = await createTestContext(PRO_SETTINGS);
-  context.services.photoLibrary.permission = 'granted';
   leaf = await addLeaf(context, { kind: 'note', title: 'Paint' });
   [asset] = context.services.photoLibrary.assets;
 });

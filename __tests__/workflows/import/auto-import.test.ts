@@ -14,7 +14,6 @@ let context: TestContext;
 
 beforeEach(async () => {
   context = await createTestContext(PRO_SETTINGS);
-  context.services.photoLibrary.permission = 'granted';
   setAutoImportEnabled(context, true);
 });
 

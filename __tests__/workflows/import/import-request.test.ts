@@ -2,7 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 
 import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext } from '@/test/create-test-context';
-import { EVENT_LINES, listAppFileUris, listStoredLeaves } from '@/test/import-fixtures';
+import { EVENT_LINES, listStoredLeaves } from '@/test/import-fixtures';
+import { listDocumentPaths } from '@/test/stored-data';
 import { runImportRequest } from '@/workflows/import/import-request';
 
 describe('runImportRequest', () => {
@@ -19,7 +20,7 @@ describe('runImportRequest', () => {
       await setImmediate();
 
       expect(await listStoredLeaves(context)).toEqual([]);
-      expect(listAppFileUris(context)).toEqual([]);
+      expect(listDocumentPaths(context)).toEqual([]);
     },
   );
 
@@ -37,7 +38,7 @@ describe('runImportRequest', () => {
     await setImmediate();
 
     expect(outcome.status).toBe('savedAsNote');
-    expect(listAppFileUris(context)).toHaveLength(2);
+    expect(listDocumentPaths(context)).toHaveLength(2);
   });
 
   it('is dismissed when the picker is cancelled', async () => {

@@ -2,6 +2,7 @@ import { listLeafScreenshots } from '@/database/screenshot-repository';
 import { DAY_MS } from '@/domain/duration';
 import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, type TestContext } from '@/test/create-test-context';
+import { listDocumentPaths } from '@/test/stored-data';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
 import {
   discardImport,
@@ -17,10 +18,6 @@ beforeEach(async () => {
 });
 
 const addNoteImage = () => addScreenshot(context.services, { lines: ['Paint the hall green'] });
-const listStoredFiles = () =>
-  [...context.services.fileStore.files.keys()].filter((uri) =>
-    /images|thumbnails|temporary/.test(uri),
-  );
 
 async function getStoredScreenshot() {
   const [leaf] = await listActiveSummaries(context);
@@ -63,7 +60,7 @@ describe('importScreenshot', () => {
     await Promise.all([importScreenshot(context, source), importScreenshot(context, source)]);
 
     expect(await listActiveSummaries(context)).toHaveLength(1);
-    expect(listStoredFiles()).toHaveLength(2);
+    expect(listDocumentPaths(context)).toHaveLength(2);
   });
 
   it.each(['failed', 'empty'] as const)('saves a note when recognition is %s', async (result) => {
@@ -99,15 +96,15 @@ describe('importScreenshot', () => {
     expect((await getStoredScreenshot()).isCaptureTimeEstimated).toBe(true);
   });
 
-  it('refuses a truncated image and keeps no file', async () => {
+  it('rejects a truncated image and keeps no file', async () => {
     const { fileStore, photoLibrary } = context.services;
     const source = photoLibrary.addAsset(fileStore.readFile(addNoteImage().uri).slice(0, 60));
 
     await expect(importScreenshot(context, source)).rejects.toMatchObject({ code: 'corruptImage' });
-    expect(listStoredFiles()).toEqual([]);
+    expect(listDocumentPaths(context)).toEqual([]);
   });
 
-  it('refuses an image when the device is full', async () => {
+  it('rejects an image when the device is full', async () => {
     const source = addNoteImage();
     context.services.fileStore.availableBytes = 0;
 
@@ -123,10 +120,10 @@ describe('a discarded screenshot', () => {
     return source;
   }
 
-  it('leaves no file', async () => {
+  it('has its files deleted', async () => {
     await addDiscardedImage();
 
-    expect(listStoredFiles()).toEqual([]);
+    expect(listDocumentPaths(context)).toEqual([]);
   });
 
   it('is skipped by automatic import', async () => {
@@ -145,12 +142,12 @@ describe('a discarded screenshot', () => {
 describe('a process that ends during an import', () => {
   it('has only the unsaved files removed at a start-up more than 24 hours later', async () => {
     await importScreenshot(context, addNoteImage());
-    const savedFiles = listStoredFiles();
+    const savedPaths = listDocumentPaths(context);
     await prepareImport(context, addNoteImage());
 
     context.services.clock.advanceTime(DAY_MS + 1);
     await initializeStorage(context);
 
-    expect(listStoredFiles()).toEqual(savedFiles);
+    expect(listDocumentPaths(context)).toEqual(savedPaths);
   });
 });

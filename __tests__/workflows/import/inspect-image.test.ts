@@ -31,7 +31,7 @@ describe('inspectImage', () => {
     expect(image.capturedAt).toBe(Date.parse('2027-03-03T23:20Z'));
   });
 
-  it.each(['', '%PDF-1.7 and more text'])('refuses the non-image content "%s"', async (content) => {
+  it.each(['', '%PDF-1.7 and more text'])('rejects the non-image content "%s"', async (content) => {
     await expect(inspectBytes(Buffer.from(content))).rejects.toMatchObject({
       code: 'unsupportedFile',
     });
@@ -46,19 +46,19 @@ describe('inspectImage', () => {
     expect(await inspectBytes(bytes)).toMatchObject(expectedSize);
   });
 
-  it('refuses an image over 100 megapixels', async () => {
+  it('rejects an image over 100 megapixels', async () => {
     const { uri } = addScreenshot(context.services, { lines: [], width: 10_001, height: 10_000 });
 
     await expect(inspectImage(context, uri)).rejects.toMatchObject({ code: 'imageTooLarge' });
   });
 
-  it('refuses a file over 50 MB', async () => {
+  it('rejects a file over 50 MB', async () => {
     await expect(inspectBytes(new Uint8Array(50_000_001))).rejects.toMatchObject({
       code: 'fileTooLarge',
     });
   });
 
-  it('refuses a missing file', async () => {
+  it('rejects a missing file', async () => {
     await expect(inspectImage(context, 'file:///missing.png')).rejects.toMatchObject({
       code: 'fileNotFound',
     });

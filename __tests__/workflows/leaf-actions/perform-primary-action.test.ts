@@ -16,7 +16,7 @@ beforeEach(async () => {
   context = await createTestContext(PRO_SETTINGS);
 });
 
-async function performActionOf(options: DraftOptions): Promise<void> {
+async function addLeafAndPerformAction(options: DraftOptions): Promise<void> {
   const leaf = await addLeaf(context, options);
   await performPrimaryAction(context, leaf.id, getPrimaryAction(leaf, TEST_TIME.now));
 }
@@ -28,28 +28,28 @@ test.each([
   ['denied', 0],
 ] as const)('the calendar result "%s" records %i actions', async (formResult, expectedCount) => {
   context.services.calendar.formResult = formResult;
-  await performActionOf({ kind: 'event', fields: { start: buildDate('2027-03-12') } });
+  await addLeafAndPerformAction({ kind: 'event', fields: { start: buildDate('2027-03-12') } });
 
   const sql = `SELECT 1 FROM user_actions WHERE type = 'primaryAction'`;
   expect(await context.database.selectRows(sql, [])).toHaveLength(expectedCount);
 });
 
 test('a product opens its store page', async () => {
-  await performActionOf(PRODUCT);
+  await addLeafAndPerformAction(PRODUCT);
 
   expect(context.services.linkOpener.openedUrls).toEqual(['https://shop.example/boots']);
 });
 
-test('a link is refused offline', async () => {
+test('a link is rejected offline', async () => {
   context.services.network.isOffline = true;
 
-  await expect(performActionOf(PRODUCT)).rejects.toMatchObject({ code: 'offline' });
+  await expect(addLeafAndPerformAction(PRODUCT)).rejects.toMatchObject({ code: 'offline' });
   expect(context.services.linkOpener.openedUrls).toEqual([]);
 });
 
 test('a place opens its address in maps, also offline', async () => {
   context.services.network.isOffline = true;
-  await performActionOf({ kind: 'place', fields: { address: '170 Thompson St' } });
+  await addLeafAndPerformAction({ kind: 'place', fields: { address: '170 Thompson St' } });
 
   expect(context.services.linkOpener.openedMapsTargets).toEqual([
     { query: '170 Thompson St', coordinates: null },
@@ -57,7 +57,7 @@ test('a place opens its address in maps, also offline', async () => {
 });
 
 test('a code is copied without its title', async () => {
-  await performActionOf(CODE);
+  await addLeafAndPerformAction(CODE);
 
   expect(context.services.clipboard.copiedTexts).toEqual(['SAVE10']);
 });
@@ -65,7 +65,7 @@ test('a code is copied without its title', async () => {
 test('a sensitive code is not copied when the prompt is cancelled', async () => {
   context.services.authenticator.authenticationResult = 'cancelled';
 
-  await expect(performActionOf({ ...CODE, isSensitive: true })).rejects.toMatchObject({
+  await expect(addLeafAndPerformAction({ ...CODE, isSensitive: true })).rejects.toMatchObject({
     code: 'authenticationRequired',
   });
   expect(context.services.clipboard.copiedTexts).toEqual([]);

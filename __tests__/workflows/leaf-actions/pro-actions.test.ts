@@ -14,14 +14,14 @@ beforeEach(async () => {
 });
 
 describe.each(Object.entries({ addContact, exportPdf, translateLeaf }))('%s', (_name, workflow) => {
-  test('is refused on the free tier', async () => {
+  test('is rejected on the free tier', async () => {
     context.updateSettings({ isPro: false });
     const leaf = await addLeaf(context, { kind: 'note' });
 
     await expect(workflow(context, leaf.id)).rejects.toMatchObject({ code: 'upgradeRequired' });
   });
 
-  test('is refused for a sensitive leaf that stays locked', async () => {
+  test('is rejected for a sensitive leaf that stays locked', async () => {
     context.services.authenticator.authenticationResult = 'cancelled';
     const leaf = await addLeaf(context, { kind: 'note', isSensitive: true });
 

@@ -80,14 +80,17 @@ describe('archiveLeaf and restoreLeaf', () => {
 });
 
 describe('a sensitive leaf', () => {
-  it.each([archiveLeaf, restoreLeaf, deleteLeaf])('needs the unlock for %p', async (command) => {
-    const leafId = await addAgedNote(0, true);
-    context.services.authenticator.authenticationResult = 'failed';
+  it.each([archiveLeaf, restoreLeaf, deleteLeaf])(
+    'requires authentication for %p',
+    async (command) => {
+      const leafId = await addAgedNote(0, true);
+      context.services.authenticator.authenticationResult = 'failed';
 
-    await expect(command(context, leafId)).rejects.toMatchObject({
-      code: 'authenticationRequired',
-    });
-  });
+      await expect(command(context, leafId)).rejects.toMatchObject({
+        code: 'authenticationRequired',
+      });
+    },
+  );
 
   it('stays locked after Pro lapses', async () => {
     const leafId = await addAgedNote(0, true);

@@ -27,7 +27,6 @@ async function openStorePage(): Promise<void> {
 
 beforeEach(async () => {
   context = await createTestContext(PRO_SETTINGS);
-  context.services.notifier.permission = 'granted';
   const fields = { price: createMoney(100, 'USD'), storeUrl: STORE_URL, isPriceWatched: true };
   leafId = (await addLeaf(context, { kind: 'product', title: 'Boots', fields })).id;
 });

@@ -1,6 +1,11 @@
 import { DAY_MS, HOUR_MS } from '@/domain/duration';
 import { addLeaf } from '@/test/add-leaf';
-import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
+import {
+  createTestContext,
+  PRO_SETTINGS,
+  restartContext,
+  type TestContext,
+} from '@/test/create-test-context';
 import { buildSummary } from '@/test/leaf-builders';
 import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
 import { archiveLeaf } from '@/workflows/leaves/leaf-commands';
@@ -113,20 +118,20 @@ describe('presentNearbyReminder', () => {
   });
 
   test.each([
-    ['is silent 1 ms before the cooldown ends', 7 * DAY_MS - 1, 1],
+    ['presents nothing 1 ms before the cooldown ends', 7 * DAY_MS - 1, 1],
     ['presents again when the cooldown ends', 7 * DAY_MS, 2],
   ])('%s, across a restart', async (_description, elapsedMs, expectedCount) => {
     const leafId = await addPlace();
     await presentNearbyReminder(context, leafId);
     context.services.clock.advanceTime(elapsedMs);
-    const restartedContext = await createTestContext(context.getSettings(), context.services);
+    const restartedContext = await restartContext(context);
 
     await presentNearbyReminder(restartedContext, leafId);
 
     expect(listDeliveredTitles()).toHaveLength(expectedCount);
   });
 
-  test('is silent for a place opened within the last hour', async () => {
+  test('presents nothing for a place opened within the last hour', async () => {
     await presentNearbyReminder(context, await addPlace({ ageMs: HOUR_MS - 1 }));
 
     expect(listDeliveredTitles()).toEqual([]);
@@ -142,7 +147,7 @@ describe('presentNearbyReminder', () => {
     ...DISABLING_CHANGES,
     ['the place is archived', (leafId) => archiveLeaf(context, leafId)],
     ['the place is deleted', (leafId) => deleteLeaf(context, leafId)],
-  ])('is silent when %s', async (_description, applyChange) => {
+  ])('presents nothing when %s', async (_description, applyChange) => {
     const leafId = await addPlace();
     await applyChange(leafId);
 

@@ -4,7 +4,12 @@ import type { Leaf } from '@/domain/leaf';
 import type { LeafFields } from '@/domain/leaf-fields';
 import type { ReminderType } from '@/domain/reminder';
 import { addLeaf } from '@/test/add-leaf';
-import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
+import {
+  createTestContext,
+  PRO_SETTINGS,
+  restartContext,
+  type TestContext,
+} from '@/test/create-test-context';
 import { buildDate } from '@/test/leaf-builders';
 import { deleteLeaf, undoLeafDeletion } from '@/workflows/leaves/delete-leaf';
 import { archiveLeaf, setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
@@ -35,17 +40,17 @@ async function runReconciler(time?: string) {
 }
 
 async function restartProcess() {
-  context = await createTestContext(context.getSettings(), context.services);
+  context = await restartContext(context);
 }
 
-async function addEvent() {
+async function addReconciledEvent() {
   const fields = { start: buildDate('2027-03-12T20:00'), venue: 'Lupa', coordinates: VENUE };
   const leaf = await addLeaf(context, { kind: 'event', title: 'Dinner at Lupa', fields });
   await runReconciler();
   return leaf.id;
 }
 
-async function addTrip(departureTime: string) {
+async function addReconciledTrip(departureTime: string) {
   const leaf = await addLeaf(context, {
     kind: 'trip',
     fields: { departAt: buildDate(departureTime) },
@@ -77,7 +82,7 @@ function countDeliveries(type: ReminderType) {
 
 describe('the schedule', () => {
   test('follows an edit', async () => {
-    await editFields(await addEvent(), { start: buildDate('2027-03-13T13:00') });
+    await editFields(await addReconciledEvent(), { start: buildDate('2027-03-13T13:00') });
 
     expect(listFireTimes()).toEqual(
       ['2027-03-13T12:00-05:00', '2027-03-13T12:20-05:00'].map(Date.parse),
@@ -92,7 +97,7 @@ describe('the schedule', () => {
     ['a lapse', () => context.updateSettings({ isPro: false })],
     ['a revoked permission', () => (context.services.notifier.permission = 'denied')],
   ])('is emptied by %s', async (_description, applyChange) => {
-    await applyChange(await addEvent());
+    await applyChange(await addReconciledEvent());
 
     await runReconciler();
 
@@ -100,7 +105,10 @@ describe('the schedule', () => {
   });
 
   test('loses the text of a leaf that is marked sensitive', async () => {
-    await setLeafPrivacy(context, await addEvent(), { isSensitive: true, visibleLabel: null });
+    await setLeafPrivacy(context, await addReconciledEvent(), {
+      isSensitive: true,
+      visibleLabel: null,
+    });
 
     await runReconciler();
 
@@ -109,7 +117,7 @@ describe('the schedule', () => {
   });
 
   test('is not written when nothing changed', async () => {
-    await addEvent();
+    await addReconciledEvent();
     const writeSpies = [
       jest.spyOn(context.services.notifier, 'scheduleReminder'),
       jest.spyOn(context.services.notifier, 'cancelReminder'),
@@ -125,7 +133,7 @@ describe('the schedule', () => {
     ['a restart', restartProcess],
     ['exact alarms are allowed', () => requestExactAlarms(context)],
   ])('is submitted again after %s', async (_description, applyChange) => {
-    await addEvent();
+    await addReconciledEvent();
     const scheduleReminder = jest.spyOn(context.services.notifier, 'scheduleReminder');
 
     await applyChange();
@@ -136,7 +144,7 @@ describe('the schedule', () => {
 
   test('keeps an overdue reminder that the system has yet to deliver', async () => {
     const { notifier } = context.services;
-    await addEvent();
+    await addReconciledEvent();
     jest.spyOn(notifier, 'listScheduledReminders').mockResolvedValue(notifier.scheduledReminders);
     const cancelReminder = jest.spyOn(notifier, 'cancelReminder');
 
@@ -148,7 +156,7 @@ describe('the schedule', () => {
   test('does not prompt for permission', async () => {
     context.services.notifier.permission = 'undetermined';
 
-    await addEvent();
+    await addReconciledEvent();
 
     expect(context.services.notifier.permission).toBe('undetermined');
   });
@@ -156,7 +164,7 @@ describe('the schedule', () => {
 
 describe('the leave reminder', () => {
   test('is not repeated when the user gets closer', async () => {
-    await addEvent();
+    await addReconciledEvent();
     context.updateSettings({ lastPosition: VENUE });
 
     await runReconciler('2027-03-12T19:30-05:00');
@@ -166,7 +174,7 @@ describe('the leave reminder', () => {
   });
 
   test('is presented at once when a longer estimate moves it into the past', async () => {
-    await addEvent();
+    await addReconciledEvent();
     context.updateSettings({ lastPosition: DISTANT_POSITION });
 
     await runReconciler('2027-03-12T19:10-05:00');
@@ -178,13 +186,13 @@ describe('the leave reminder', () => {
   test('is skipped for an event imported after its leave time', async () => {
     context.services.clock.setTime('2027-03-12T19:30-05:00');
 
-    await addEvent();
+    await addReconciledEvent();
 
     expect(countDeliveries('leave')).toBe(0);
   });
 
   test('is scheduled again for a new start time', async () => {
-    const leafId = await addEvent();
+    const leafId = await addReconciledEvent();
     context.services.clock.setTime('2027-03-12T19:35-05:00');
 
     await editFields(leafId, { start: buildDate('2027-03-12T20:30') });
@@ -195,7 +203,7 @@ describe('the leave reminder', () => {
 
 describe('the ticket reminder is delivered once', () => {
   test('for a trip imported inside its window, across a restart', async () => {
-    await addTrip('2027-03-10T12:00');
+    await addReconciledTrip('2027-03-10T12:00');
     context.services.clock.advanceTime(MINUTE_MS);
 
     await restartProcess();
@@ -205,7 +213,7 @@ describe('the ticket reminder is delivered once', () => {
   });
 
   test('when it fired while the app was closed', async () => {
-    await addTrip('2027-03-12T16:00');
+    await addReconciledTrip('2027-03-12T16:00');
 
     await restartProcess();
     await runReconciler('2027-03-12T13:00-05:00');
@@ -214,7 +222,7 @@ describe('the ticket reminder is delivered once', () => {
   });
 
   test('when a delay moves the window into the future again', async () => {
-    await editFields(await addTrip('2027-03-10T12:00'), {
+    await editFields(await addReconciledTrip('2027-03-10T12:00'), {
       departAt: buildDate('2027-03-10T17:00'),
     });
 
@@ -224,7 +232,7 @@ describe('the ticket reminder is delivered once', () => {
   });
 
   test('when a deletion is undone', async () => {
-    const leafId = await addTrip('2027-03-10T12:00');
+    const leafId = await addReconciledTrip('2027-03-10T12:00');
     await deleteLeaf(context, leafId);
     await runReconciler();
 
@@ -235,7 +243,7 @@ describe('the ticket reminder is delivered once', () => {
   });
 
   test('when it was withdrawn before the window and enabled inside it', async () => {
-    await addTrip('2027-03-10T15:00');
+    await addReconciledTrip('2027-03-10T15:00');
     setDisabledTypes(['ticket']);
     await runReconciler();
     context.services.clock.advanceTime(2 * HOUR_MS);
@@ -248,7 +256,7 @@ describe('the ticket reminder is delivered once', () => {
 });
 
 test('a delivery record is deleted after 30 days', async () => {
-  await addTrip('2027-03-10T12:00');
+  await addReconciledTrip('2027-03-10T12:00');
   context.services.clock.advanceTime(30 * DAY_MS + 1);
 
   await runReconciler();

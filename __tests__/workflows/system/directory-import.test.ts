@@ -4,7 +4,12 @@ import path from 'node:path';
 
 import { DAY_MS } from '@/domain/duration';
 import { addScreenshot } from '@/test/add-screenshot';
-import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
+import {
+  createTestContext,
+  PRO_SETTINGS,
+  restartContext,
+  type TestContext,
+} from '@/test/create-test-context';
 import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 import { scanWatchedDirectory } from '@/workflows/system/directory-import';
@@ -77,7 +82,7 @@ test('imports only the files added while the app was closed after a restart', as
   await scanDirectory();
 
   writeFile('second.png');
-  context = await createTestContext(context.getSettings(), context.services);
+  context = await restartContext(context);
 
   expect(await scanDirectory()).toHaveLength(2);
 });
@@ -87,7 +92,7 @@ test('does not import the file of a deleted leaf after a restart', async () => {
   const [leaf] = await scanDirectory();
 
   await deleteLeaf(context, leaf.id);
-  context = await createTestContext(context.getSettings(), context.services);
+  context = await restartContext(context);
 
   expect(await scanDirectory()).toEqual([]);
 });

@@ -140,7 +140,7 @@ test('a failing surface does not stop the others', async () => {
 });
 
 test.each(['ticketActivity', 'ticketWidget', 'search', 'watch'] as const)(
-  'a secret leaves the %s payload when its leaves become sensitive',
+  'a secret is removed from the %s payload when its leaves become sensitive',
   async (surfaceName) => {
     const context = await createTestContext(PRO_SETTINGS);
     const surface = context.services.system[surfaceName];

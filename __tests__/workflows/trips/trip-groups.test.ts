@@ -54,16 +54,21 @@ test('a blank name restores the derived one', async () => {
   expect((await getTripGroupView(context, tripGroupId)).name).toBe('Trip to Athens');
 });
 
-test('a place can be added and removed again', async () => {
+test('an added place is listed in its group', async () => {
   const place = await addLeaf(context, { kind: 'place' });
   await setPlaceTripGroup(context, place.id, tripGroupId);
   expect((await getTripGroupView(context, tripGroupId)).places).toMatchObject([{ id: place.id }]);
+});
+
+test('a removed place is not listed in its group', async () => {
+  const place = await addLeaf(context, { kind: 'place' });
+  await setPlaceTripGroup(context, place.id, tripGroupId);
   await setPlaceTripGroup(context, place.id, null);
 
   expect((await getTripGroupView(context, tripGroupId)).places).toEqual([]);
 });
 
-test('adding a place is refused on the free tier', async () => {
+test('adding a place is rejected on the free tier', async () => {
   const place = await addLeaf(context, { kind: 'place' });
   context.updateSettings({ isPro: false });
 
