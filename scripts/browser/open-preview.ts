@@ -17,6 +17,7 @@ export interface PreviewDriver {
   page: Page;
   /** Console errors, uncaught exceptions and blocked requests to other hosts. */
   errors: string[];
+  pressButton(name: string): Promise<void>;
   addSample(sampleName: string): Promise<void>;
   addImageFile(filePath: string): Promise<void>;
   addSampleLeaves(options?: SampleLeafOptions): Promise<string[]>;
@@ -26,8 +27,8 @@ export interface PreviewDriver {
   updateSettings(changes: Partial<Settings>): Promise<void>;
   openLink(url: string): Promise<void>;
   reloadPage(): Promise<void>;
-  /** Hides the preview's banner and the label of its handle. */
-  captureScreenshot(outputPath: string): Promise<void>;
+  /** Returns a PNG without the call banner and the label of the panel's handle. */
+  captureScreenshot(outputPath?: string): Promise<Buffer>;
 }
 
 async function recordErrors(page: Page, serverUrl: string): Promise<string[]> {
@@ -68,6 +69,7 @@ export async function openPreview(
   return {
     page,
     errors,
+    pressButton: (name) => page.getByRole('button', { name, exact: true }).click(),
     addSample: (sampleName) => page.evaluate((name) => window.preview.addSample(name), sampleName),
     async addImageFile(filePath) {
       const fileBytes = new Uint8Array(await readFile(filePath));
@@ -89,9 +91,9 @@ export async function openPreview(
     openLink: (url) =>
       page.evaluate((value) => window.preview.services.externalRequests.openLink(value), url),
     reloadPage: () => loadPage(page, serverUrl),
-    async captureScreenshot(outputPath) {
+    captureScreenshot(outputPath) {
       const style = '.call-banner { display: none } .panel-handle { color: transparent }';
-      await page.screenshot({ path: outputPath, style });
+      return page.screenshot({ path: outputPath, style });
     },
   };
 }
