@@ -15,10 +15,13 @@ import {
 import { decodeTarHeader, getPaddingLength, TAR_BLOCK_BYTES } from '@/domain/backup/tar-header';
 import {
   copyByteRange,
-  writeTemporaryFile,
+  writeReservedFile,
   type ProgressListener,
 } from '@/workflows/backup/file-streams';
+import { reserveTemporaryFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
+
+const PATHS_PER_RESERVATION = 100;
 
 interface UnpackedEntry {
   /** A temporary file. */
@@ -60,6 +63,14 @@ async function requireSupportedVersion(
   throw new AppError('backupVersionUnsupported', message);
 }
 
+/** Each commit waits for the disk, so one serves many entries. Orphan removal drops unused paths. */
+async function reservePathBatch(context: WorkflowContext): Promise<string[]> {
+  const prefix = `temporary/${context.services.createUuid()}`;
+  const paths = Array.from({ length: PATHS_PER_RESERVATION }, (_, index) => `${prefix}-${index}`);
+  await reserveTemporaryFiles(context, paths);
+  return paths;
+}
+
 /** Fills `entries` as it goes, so that the caller can remove their files after a failure too. */
 export async function unpackBackup(
   context: WorkflowContext,
@@ -70,6 +81,7 @@ export async function unpackBackup(
   const { fileStore } = context.services;
   const fileSize = (await fileStore.getFileSize(uri)) ?? 0;
   let headerOffset = 0;
+  let reservedPaths: string[] = [];
   while (headerOffset < fileSize) {
     const header = decodeTarHeader(await fileStore.readBytes(uri, headerOffset, TAR_BLOCK_BYTES));
     if (header === null) return;
@@ -82,11 +94,11 @@ export async function unpackBackup(
     ) {
       throw new AppError('backupCorrupt', `The header at offset ${headerOffset} is invalid`);
     }
-    const entry = { path: `temporary/${context.services.createUuid()}`, byteCount, checksum: '' };
+    const pathIndex = entries.size % PATHS_PER_RESERVATION;
+    if (pathIndex === 0) reservedPaths = await reservePathBatch(context);
+    const entry = { path: reservedPaths[pathIndex], byteCount, checksum: '' };
     entries.set(name, entry);
-    await writeTemporaryFile(context, entry.path, (writer) =>
-      copyByteRange(context, range, writer),
-    );
+    await writeReservedFile(context, entry.path, (writer) => copyByteRange(context, range, writer));
     entry.checksum = await fileStore.computeHash(fileStore.getUri(entry.path));
     if (headerOffset === 0) await requireSupportedVersion(context, entries);
     headerOffset = range.offset + byteCount + getPaddingLength(byteCount);

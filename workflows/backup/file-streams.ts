@@ -13,18 +13,27 @@ interface ByteRange {
   byteCount: number;
 }
 
-export async function writeTemporaryFile<Result>(
+/** `path` must be reserved as a temporary file. */
+export async function writeReservedFile<Result>(
   context: WorkflowContext,
   path: string,
   writeContent: (writer: FileWriter) => Promise<Result>,
 ): Promise<Result> {
-  await reserveTemporaryFiles(context, [path]);
   const writer = await context.services.fileStore.openWriter(path);
   try {
     return await writeContent(writer);
   } finally {
     await writer.closeFile();
   }
+}
+
+export async function writeTemporaryFile<Result>(
+  context: WorkflowContext,
+  path: string,
+  writeContent: (writer: FileWriter) => Promise<Result>,
+): Promise<Result> {
+  await reserveTemporaryFiles(context, [path]);
+  return writeReservedFile(context, path, writeContent);
 }
 
 export async function copyByteRange(

@@ -1,6 +1,7 @@
 import { insertBranch } from '@/database/branch-repository';
 import { findLeaf } from '@/database/leaf-repository';
 import { attachScreenshot, hasScreenshot } from '@/database/screenshot-repository';
+import { unregisterTemporaryFiles } from '@/database/temporary-file-repository';
 import { insertTripGroup } from '@/database/trip-group-repository';
 import {
   backupPageSchema,
@@ -44,6 +45,9 @@ async function moveImagesIntoStore(
   for (const path of paths) {
     await context.services.fileStore.moveFile(requireEntry(entries, path).path, path);
   }
+  // Otherwise the final cleanup would look for each moved file.
+  const sourcePaths = [...paths].map((path) => requireEntry(entries, path).path);
+  await unregisterTemporaryFiles(context.database, sourcePaths);
 }
 
 /** Returns the number of added leaves. */
