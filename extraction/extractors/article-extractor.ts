@@ -11,7 +11,7 @@ import { composePattern, createWordPattern, createWordSet } from '@/extraction/p
 const MINUTES = /\b(\d{1,3})[ -]?min(?:ute)?s?\b\.?/;
 const READING_TIME = composePattern`${MINUTES} ?(?:to |of )?read|\bread(?:ing)?(?: time| in)?[:\s·•-]{1,3}(?:about |~)?${MINUTES}(?! ago)`;
 /** Reading apps show the time beside the site's name: "example.com · 4 min". */
-const SITE_AND_MINUTES = composePattern`\.[a-z]{2,4} [·•|-] ${MINUTES}(?! ago)`;
+const SITE_AND_MINUTES = composePattern`\.[a-z]{2,4}(?: [·•|«+-] |\n)${MINUTES}(?! ago)`;
 const WORD_TOTAL = /\b(\d{1,2},\d{3}|\d{3,5}) words\b/i;
 const WORDS_PER_MINUTE = 230;
 

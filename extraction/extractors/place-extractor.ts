@@ -5,7 +5,7 @@ import { createUncertainField, SCORES, sumSignalWeights } from '@/extraction/ext
 import type { ExtractedDraft, Extractor, Signal } from '@/extraction/extractor';
 import { readHoursText } from '@/extraction/extractors/place/hours-table';
 import { isMenu, MENU_HEADING } from '@/extraction/extractors/place/menu';
-import { BYLINE, RATING } from '@/extraction/extractors/shared-signals';
+import { BYLINE, hasUpcomingDateTime, RATING } from '@/extraction/extractors/shared-signals';
 import { findLabelledValue, findLineAbove } from '@/extraction/layout/labelled-value';
 import { findDocumentLinks } from '@/extraction/layout/page-link';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
@@ -63,6 +63,7 @@ const WEIGHTS = {
   venueKeyword: 12,
   perListingKeyword: 5,
   calendarDate: -20,
+  upcomingDateTime: -30,
 };
 const MAX_LISTING_KEYWORD_COUNT = 4;
 const MIN_RESULT_COUNT = 3;
@@ -120,6 +121,7 @@ function scorePlace(document: ScreenDocument): number {
   const score =
     sumSignalWeights(SIGNALS, document.text) +
     scoreHours(document) +
+    (hasUpcomingDateTime(document) ? WEIGHTS.upcomingDateTime : 0) +
     WEIGHTS.perListingKeyword * listingKeywordCount +
     (countKeywords(document, VENUE_KEYWORDS) > 0 ? WEIGHTS.venueKeyword : 0) +
     (findPlaceAddress(document) === null ? 0 : WEIGHTS.address) +

@@ -5,7 +5,11 @@ import { selectCurrentPrice } from '@/extraction/extractors/product/current-pric
 import { findPriceCandidates } from '@/extraction/extractors/product/price-candidates';
 import type { PriceRole } from '@/extraction/extractors/product/price-candidates';
 import { findProductTitle } from '@/extraction/extractors/product/product-title';
-import { PURCHASE_BUTTON, RATING } from '@/extraction/extractors/shared-signals';
+import {
+  hasUpcomingDateTime,
+  PURCHASE_BUTTON,
+  RATING,
+} from '@/extraction/extractors/shared-signals';
 import { findPageLink, parseAddressBar } from '@/extraction/layout/page-link';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { countKeywords } from '@/extraction/layout/word-count';
@@ -53,6 +57,7 @@ const WEIGHTS = {
   severalProducts: -35,
   chat: -20,
   linkPreview: 15,
+  upcomingDateTime: -30,
 };
 const PRICE_WEIGHTS: Record<PriceRole, number> = {
   current: 18,
@@ -91,6 +96,7 @@ function scoreProduct(document: ScreenDocument): number {
     PRICE_WEIGHTS[selection.price.role] +
     (selection.price.line.relativeHeight >= PROMINENT_HEIGHT ? WEIGHTS.prominentPrice : 0) +
     scoreChat(document, selection.price.line) +
+    (hasUpcomingDateTime(document) ? WEIGHTS.upcomingDateTime : 0) +
     (isList ? WEIGHTS.severalProducts * Math.max(1, buttonCount - 1) : 0)
   );
 }

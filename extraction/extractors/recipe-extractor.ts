@@ -19,7 +19,8 @@ const COOKING_KEYWORDS = createWordSet(`
   recipe ingredients servings serves prep tbsp tsp tablespoon tablespoons teaspoon teaspoons cup cups
   preheat oven bake simmer boil whisk stir fry roast knead blend drain chop chopped minced diced sliced
   saucepan skillet pan bowl mix mixture dough batter flour butter sugar salt garlic onion oil eggs milk
-  cook heat season garnish onions pepper lemon cheese cream rice pasta chicken sauce oz ml juice`);
+  cook heat season garnish onions pepper lemon cheese cream rice pasta chicken sauce oz ml juice
+  cooking preparation`);
 const MIN_KEYWORD_COUNT = 2;
 const SHOPPING_KEYWORDS = createWordSet('shopping groceries grocery basket cart subtotal receipt');
 const DIARY_LABEL =

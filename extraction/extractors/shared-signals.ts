@@ -1,10 +1,12 @@
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
-// Wording that is evidence for one kind and against others.
+// Evidence for one kind and against others.
 
 export const PURCHASE_BUTTON = createWordPattern(`
   add ?to ?(?:my |shopping )?(?:cart|bag|basket|trolley), buy (?:it )?now, pre-?order now,
-  make (?:an )?offer, (?:message|contact|ask) seller, place bid,
+  make (?:an )?offer, (?:message|contact|ask|send) seller, place bid, buy(?: for)?(?= [$£€₹]),
   in den warenkorb, au panier, al carr(?:ito|ello)`);
 
 export const PLACED_ORDER =
@@ -19,3 +21,12 @@ export const BYLINE = composePattern`${BYLINE_LABEL}${AUTHOR_NAME}(?:$|[\n,]| [�
 export const RECOMMENDATION_HEADING = createWordPattern(`
   (?:you )?m(?:ay|ight) (?:also )?like, also (?:bought|viewed), bought together, pairs well, complete the look,
   more (?:like this|events|from), (?:similar|related|other|recommended|suggested) (?:events|shows|items|products)`);
+
+/** True for an upcoming date with a time on its row. An event's page also has a price and an address. */
+export function hasUpcomingDateTime({ dates, dateContext }: ScreenDocument): boolean {
+  return dates.some(({ date, dateForm, time, line }, index) => {
+    const next = dates.at(index + 1);
+    const hasTime = time !== null || (next?.line.rowIndex === line.rowIndex && next.time !== null);
+    return hasTime && isCalendarForm(dateForm) && (date ?? '') > dateContext.referenceDate;
+  });
+}

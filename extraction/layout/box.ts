@@ -1,5 +1,6 @@
 import type { Box } from '@/extraction/layout/screen-document';
 
+export const ALIGNMENT_TOLERANCE = 0.015;
 const CENTER_TOLERANCE = 0.04;
 /** A wider line is near the centre whatever its alignment. */
 const MAX_CENTERED_WIDTH = 0.6;

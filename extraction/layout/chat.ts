@@ -19,6 +19,7 @@ const MIN_INFORMAL_SHARE = 0.18;
 
 const COMPOSER =
   /^\W*(?:imessage|(?:(?:type|write|send) an? |text |rcs |sms |signal )?message(?: [#@]\S+| . (?:sms|rcs))?|aa)\W*$/i;
+const SENTENCE = /\S{2}(?: \S{1,30}){2} \S{2}/;
 const RECEIPT_WORD = createWordPattern('delivered, read, seen, sent, edited, sms');
 const RECEIPT = composePattern`^(?:${CLOCK}\W+)?${RECEIPT_WORD}(?:\W+(?:at )?(?:${CLOCK}|\w+day))?$`;
 const PRESENCE = /^(?:online|typing\W*|last seen .*|active (?:now|.* ago))$/i;
@@ -35,6 +36,10 @@ export function isConversational({ text }: { text: string }): boolean {
   return text.includes('?') || CONVERSATIONAL_WORD.test(text);
 }
 
+function isSentence({ text }: TextLine): boolean {
+  return SENTENCE.test(text);
+}
+
 /** A "Message" button among others is not a message field. */
 function isComposer({ lines }: TextRow): boolean {
   const labels = lines.filter(({ text }) => text.length > 3 || COMPOSER.test(text));
@@ -43,7 +48,10 @@ function isComposer({ lines }: TextRow): boolean {
 
 /** True for informal text in bubbles on both sides, or for a message field below any text. */
 export function isChatLayout(rows: TextRow[]): boolean {
-  if (rows.slice(-4).some(isComposer)) return true;
+  // Only icons, keys and suggested words follow the message field.
+  const lastSentenceRowIndex =
+    rows.flatMap(({ lines }) => lines.filter(isSentence)).at(-1)?.rowIndex ?? 0;
+  if (rows.slice(Math.max(0, lastSentenceRowIndex - 1)).some(isComposer)) return true;
   const bubbles = rows.map((row) => row.lines[0]).filter((line) => !isCentered(line));
   const outgoingBubbles = bubbles.filter((line) => isOutgoing(line) && /[a-z]{2}/i.test(line.text));
   const informalCount = bubbles.filter(isConversational).length;
@@ -61,9 +69,7 @@ function isMessageTimestamp(line: TextLine, row: TextRow, messageHeight: number)
 }
 
 function getMessageHeight(lines: TextLine[]): number {
-  const heights = lines
-    .filter(({ text }) => text.split(' ', 4).length === 4)
-    .map((line) => line.relativeHeight);
+  const heights = lines.filter(isSentence).map((line) => line.relativeHeight);
   return heights.sort((first, second) => first - second)[heights.length >> 1] ?? 1;
 }
 

@@ -1,4 +1,10 @@
-import { getCenterX, getHeight, getSizeRatio, getWidth } from '@/extraction/layout/box';
+import {
+  ALIGNMENT_TOLERANCE,
+  getCenterX,
+  getHeight,
+  getSizeRatio,
+  getWidth,
+} from '@/extraction/layout/box';
 import { getCharacterWidth, joinText } from '@/extraction/layout/rows';
 import type { Paragraph, TextLine, TextRow } from '@/extraction/layout/screen-document';
 import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
@@ -11,7 +17,6 @@ const MAX_GAP_IN_LINE_HEIGHTS = { wrappedText: 0.75, splitDate: 1.6 };
 const MAX_SIZE_RATIO = { equal: 1.08, similar: 1.25, withDescenders: 1.45 };
 /** The mean character width of a shorter line depends on its letters more than on its font. */
 const MIN_MEASURABLE_LENGTH = 12;
-const ALIGNMENT_TOLERANCE = 0.015;
 /** Limits the search for the line above, which keeps grouping linear. */
 const MAX_LOOKBEHIND_LINES = 4;
 

@@ -1,5 +1,5 @@
 import { MAX_TITLE_LENGTH } from '@/domain/draft';
-import { getAlignmentOffset, getHeight } from '@/extraction/layout/box';
+import { ALIGNMENT_TOLERANCE, getAlignmentOffset, getHeight } from '@/extraction/layout/box';
 import { getCharacterWidth, joinText, measureBodyText } from '@/extraction/layout/rows';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
@@ -9,6 +9,7 @@ const MAX_SIZE = { text: 2.2, shortText: 1.8 };
 const MIN_PROMINENT_HEIGHT = 1.1;
 const MIN_HEADING_HEIGHT = 1.2;
 const MIN_STACKED_HEADING_HEIGHT = 1.4;
+const MAX_FRAGMENT_LENGTH = 4;
 const MIN_WORD_SHARE = 0.55;
 /** Character width divided by line height. Fragments of a picture fall outside this range. */
 const GLYPH_ASPECT_RANGE = { min: 0.25, max: 1.3 };
@@ -17,7 +18,7 @@ const TITLE_WEIGHTS = {
   perCharacter: 0.006,
   severalWords: 0.1,
   straySymbol: -0.5,
-  shortWord: -0.9,
+  shortWord: -0.5,
   sentence: -0.25,
   overlong: -0.5,
 };
@@ -70,6 +71,19 @@ export function isReadable({ text, lines: [line] }: Paragraph): boolean {
   );
 }
 
+/** A short word is text, and not part of a picture, when it is aligned with a longer line near it. */
+function isPictureFragment({ rows }: ScreenDocument, { text, lines: [line] }: Paragraph): boolean {
+  if (text.length > MAX_FRAGMENT_LENGTH) return false;
+  return !rows
+    .slice(Math.max(0, line.rowIndex - 1), line.rowIndex + 2)
+    .flatMap(({ lines }) => lines)
+    .some(
+      (other) =>
+        other.text.length > MAX_FRAGMENT_LENGTH &&
+        getAlignmentOffset(line, other) < ALIGNMENT_TOLERANCE,
+    );
+}
+
 function scoreTitle(
   { text, top, relativeHeight, lines }: Paragraph,
   bodyCharacterWidth: number,
@@ -87,7 +101,7 @@ function scoreTitle(
     (STRAY_SYMBOL.test(text) ? TITLE_WEIGHTS.straySymbol : 0) +
     TITLE_WEIGHTS.perImageWidthFromTop * top +
     (text.includes(' ') ? TITLE_WEIGHTS.severalWords : 0) +
-    (text.length <= 4 ? TITLE_WEIGHTS.shortWord : 0) +
+    (text.length <= MAX_FRAGMENT_LENGTH ? TITLE_WEIGHTS.shortWord : 0) +
     (/[.!]$/.test(text) ? TITLE_WEIGHTS.sentence : 0) +
     (text.length > 1.5 * MAX_TITLE_LENGTH ? TITLE_WEIGHTS.overlong : 0)
   );
@@ -109,7 +123,10 @@ export function findTitleParagraph(
     .sort((first, second) => second.score - first.score)
     .find(
       ({ paragraph }) =>
-        !dateParagraphs.has(paragraph) && isReadable(paragraph) && isEligible(paragraph),
+        !dateParagraphs.has(paragraph) &&
+        isReadable(paragraph) &&
+        !isPictureFragment(document, paragraph) &&
+        isEligible(paragraph),
     );
   return best?.paragraph ?? null;
 }

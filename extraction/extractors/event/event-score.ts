@@ -1,4 +1,5 @@
 import { createDateValue } from '@/domain/date-value';
+import { SCORES, sumSignalWeights } from '@/extraction/extractor';
 import type { DateMention } from '@/extraction/extractors/event/date-role';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import {
@@ -8,23 +9,20 @@ import {
 } from '@/extraction/extractors/event/event-signals';
 import { getMentionIntent } from '@/extraction/extractors/event/mention-intent';
 import { filterPageMentions } from '@/extraction/extractors/event/page-plan';
-import { SCORES, sumSignalWeights } from '@/extraction/extractor';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { hasHeadingSize } from '@/extraction/layout/title';
 import { NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
 import { isNamedForm } from '@/extraction/parsers/dates/date-phrase';
 
 const MAX_SCORE = SCORES.certain - 10;
 const MIN_PROSE_LINE_COUNT = 4;
-const MIN_LIST_LENGTH = { days: 3, times: 7 };
+const MIN_LIST_LENGTH = { days: 3, times: 7, timesUnderDay: 4 };
 const PAGE_WEIGHTS = {
-  calendarDate: 18,
+  calendarDate: 19,
   namedDay: 6,
   time: 14,
   barcode: 16,
   timeRange: 5,
   dateRange: 16,
-  largeDate: 2,
   past: -24,
   list: -45,
   insideProse: -10,
@@ -52,7 +50,7 @@ function isEarlierToday({ day, time }: EventPlan, { dateContext }: ScreenDocumen
 }
 
 /** True for search results, an inbox or a timetable, where no date is the subject. */
-function isList(mentions: DateMention[], { day, end }: EventPlan): boolean {
+function isList(mentions: DateMention[], { day, time, end }: EventPlan): boolean {
   const lastDate = day?.endDate ?? end?.date ?? day?.date ?? '';
   const isOutsideEvent = ({ date, dateForm }: DateMention): boolean =>
     date !== null &&
@@ -71,7 +69,13 @@ function isList(mentions: DateMention[], { day, end }: EventPlan): boolean {
   );
   const times = new Set(items.flatMap(({ time }) => time ?? []));
   const dayCount = otherDates.size + 1;
-  return dayCount >= MIN_LIST_LENGTH.days || dayCount * times.size >= MIN_LIST_LENGTH.times;
+  const minTimeCount =
+    day?.time || time?.endTime ? MIN_LIST_LENGTH.times : MIN_LIST_LENGTH.timesUnderDay;
+  return (
+    dayCount >= MIN_LIST_LENGTH.days ||
+    times.size >= minTimeCount ||
+    dayCount * times.size >= MIN_LIST_LENGTH.times
+  );
 }
 
 function scorePage(document: ScreenDocument, plan: EventPlan, mentions: DateMention[]): number {
@@ -80,9 +84,10 @@ function scorePage(document: ScreenDocument, plan: EventPlan, mentions: DateMent
   // A range that ends today is usually the period of a report.
   const endsToday = day.endDate === document.dateContext.referenceDate;
   const isOver = isPast(plan, document) || isEarlierToday(plan, document) || endsToday;
-  // A past date is a timestamp, unless the page is a ticket or an event's listing.
+  // A past date without a range of times is a timestamp, unless the page is a ticket or a listing.
+  const canBeTimestamp = isOver && !(time?.endTime && day.endDate === null);
   const isListing = day.line.index > 0 && EVENT_LISTING.test(document.text);
-  if (isOver && !isListing) return 0;
+  if (canBeTimestamp && !isListing) return 0;
   return (
     (isNamedForm(day.dateForm) || isOnlyToday(plan, document)
       ? PAGE_WEIGHTS.namedDay
@@ -91,9 +96,8 @@ function scorePage(document: ScreenDocument, plan: EventPlan, mentions: DateMent
     (document.input.barcodes.length > 0 ? PAGE_WEIGHTS.barcode : 0) +
     (time?.endTime || end ? PAGE_WEIGHTS.timeRange : 0) +
     (day.endDate ? PAGE_WEIGHTS.dateRange : 0) +
-    (hasHeadingSize(day.paragraph) ? PAGE_WEIGHTS.largeDate : 0) +
     (day.paragraph.lines.length >= MIN_PROSE_LINE_COUNT ? PAGE_WEIGHTS.insideProse : 0) +
-    (isOver ? PAGE_WEIGHTS.past : 0) +
+    (canBeTimestamp ? PAGE_WEIGHTS.past : 0) +
     (isList(filterPageMentions(document, mentions), plan) ? PAGE_WEIGHTS.list : 0) +
     sumSignalWeights(PAGE_SIGNALS, document.text)
   );

@@ -13,7 +13,7 @@ const BOOKING = createWordPattern(`
   invit(?:ed|es?|ation), save the date,
   (?<!(?:have|has|did) (?:you|u|\\w+one) |n't |not )booked, booking, registered`);
 const TICKETING = createWordPattern(
-  'tickets?, admit, admission, doors, box office, line-?up, kick[ -]?off, showtime, matinee, screen \\d+, row [a-z\\d]{1,2}',
+  'tickets?, admit, admission, doors, box office, line-?up, kick[ -]?off, showtime, matinee, screen \\d+, row\\s(?:\\w\\w?|seats?)',
 );
 const EVENT_PAGE = createWordPattern(`
   events?, add to calendar, hosted by, organi[sz]e[rd], attend\\w*, invitees, guests, going,
@@ -41,8 +41,10 @@ const NEWS_REPORT = createWordPattern('said(?! yes), according to, told \\w+, sp
 const WEATHER = createWordPattern(
   'humidity, forecast, feels like, uv index, precipitation, cloudy',
 );
-const ACTIVITY_LOG = createWordPattern(
-  'avg, calories, screen time, battery, snooze, alarms?, missed call, voicemail, final score, full[ -]time, recents, tasks, playlist, now playing',
+const UTILITY_SCREEN = createWordPattern(
+  `
+  avg, calories, asleep, screen time, battery, automatic backup, snooze, alarms?, missed call, voicemail, recents, tasks,
+  final score, full[ -]time, playlist, now playing, share contact`,
 );
 const SEARCH_RESULTS = createWordPattern(
   '\\d+ (?:results|events|flights|trains), sort by, filters?',
@@ -69,7 +71,7 @@ export const PAGE_SIGNALS: readonly Signal[] = [
   { pattern: OTHER_PAGE, weight: -16 },
   { pattern: NEWS_REPORT, weight: -35 },
   { pattern: TRAVEL, weight: -20 },
-  { pattern: ACTIVITY_LOG, weight: -20 },
+  { pattern: UTILITY_SCREEN, weight: -20 },
   { pattern: SEARCH_RESULTS, weight: -20 },
   { pattern: TRAVEL_OFFER, weight: -45 },
   { pattern: WEATHER, weight: -30 },

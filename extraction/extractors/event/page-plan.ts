@@ -122,6 +122,20 @@ function findEnd(
   return isStacked ? merged : null;
 }
 
+/** Finds the end in a calendar entry with two columns, each a day over a time. */
+function findEndColumn(
+  mentions: DateMention[],
+  day: DateMention,
+  time: DateMention | null,
+): DateMention | null {
+  const [endDay, endTime] = [day, time].map((start) =>
+    mentions.find(
+      ({ line }) => line.rowIndex === start?.line.rowIndex && line.index > start.line.index,
+    ),
+  );
+  return endDay?.date && endTime?.time ? { ...endTime, date: endDay.date } : null;
+}
+
 /** Selects the most prominent day of a ticket, email, poster or listing, and the time nearest to it. */
 export function findPagePlan(document: ScreenDocument, allMentions: DateMention[]): EventPlan {
   const mentions = filterPageMentions(document, allMentions);
@@ -137,11 +151,14 @@ export function findPagePlan(document: ScreenDocument, allMentions: DateMention[
   const [time = null, ...otherTimes] = rankMentions(timeMentions, (mention) =>
     scoreTime(mention, day),
   );
-  const end = time?.endTime || day.endDate ? null : findEnd(mentions, day, time);
+  const end =
+    time?.endTime || day.endDate
+      ? null
+      : (findEndColumn(mentions, day, time) ?? findEnd(mentions, day, time));
   const competingDays = otherDays.filter(
     (other) =>
       other.date !== day.date &&
-      other.line !== end?.line &&
+      other.date !== end?.date &&
       getDayScore(day) - getDayScore(other) < MIN_DECISIVE_MARGIN,
   );
   const competingTimes = otherTimes.filter(

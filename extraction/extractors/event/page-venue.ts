@@ -50,6 +50,7 @@ const NON_VENUE_START = createWordPattern(`
   dear, hi, hello, in, \\w+ (?:standard |daylight )?time, no, repeats?, every, alert, reminders?,
   edit, delete, cancel, modify, manage, save, register,
   \\d+ (?:guests?|people|tickets?|going|min\\w*|hours?|spots?|adults?|x)`);
+const NEXT_LABEL = composePattern` ${NON_VENUE_START}:`;
 const NON_VENUE_LINE = composePattern`^\W*${NON_VENUE_START}|[$£€₹!?@:]|\b20\d\d\b|\bpresents?\b|\.com\b`;
 
 function isName(text: string): boolean {
@@ -70,7 +71,7 @@ function isName(text: string): boolean {
 export function listLabelledVenues(document: ScreenDocument): VenueCandidate[] {
   const dateLines = new Set(document.dates.map(({ line }) => line));
   const parseValue = (text: string, line: TextLine): VenueCandidate | null => {
-    const name = formatTitle(text);
+    const name = formatTitle(text.split(NEXT_LABEL, 1)[0]);
     if (!/[a-z]{3}/i.test(name) || NON_VENUE_LINE.test(name)) return null;
     if (dateLines.has(line) || line.relativeHeight <= MIN_VALUE_HEIGHT) return null;
     const isSingleWordLine = text === line.text && !name.includes(' ');

@@ -14,7 +14,7 @@ const DISH_KEYWORDS = createWordSet(`
   ramen noodles dumplings sushi chicken beef pork lamb fish prawns steak grilled fried roasted espresso
   latte cappuccino americano croissant cheesecake`);
 /** Food diaries, baskets and receipts also list dishes beside numbers. */
-const NON_MENU_KEYWORDS = createWordSet('calories total subtotal checkout');
+const NON_MENU_KEYWORDS = createWordSet('calories total subtotal checkout expenses spent balance');
 const TRAILING_PRICE = /(?:[a-z)][ .]{1,12}|[$£€₹] ?)\d{1,4}(?:[.,]\d{1,2})?(?: ?€|\/-)?$/i;
 const PRICE_SEARCH_LENGTH = 24;
 const MIN_DISH_KEYWORD_COUNT = 3;

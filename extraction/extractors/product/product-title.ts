@@ -14,15 +14,10 @@ const NON_NAME_TEXT = createWordPattern(`
 /** How far a product's name can be from its price, in image widths. */
 const MAX_DISTANCE = { above: 0.4, below: 0.2 };
 const MAX_HEADER_TOP = 0.4;
-const MAX_FRAGMENT_LENGTH = 4;
 const MIN_WORD_COUNT_BEFORE_PRICE = 3;
 
-/** True for a few letters from a picture, and for one word centred in the first row. */
-function isLogo(paragraph: Paragraph): boolean {
-  const { text, lines } = paragraph;
-  const isPageHeader =
-    lines[0].rowIndex === 0 && paragraph.top < MAX_HEADER_TOP && isCentered(lines[0]);
-  return text.length <= MAX_FRAGMENT_LENGTH || (isPageHeader && !text.includes(' '));
+function isShopLogo(paragraph: Paragraph): boolean {
+  return paragraph.top < MAX_HEADER_TOP && isCentered(paragraph) && !paragraph.text.includes(' ');
 }
 
 /** A shop's name is often the largest text, so text near the price comes first. */
@@ -38,7 +33,7 @@ export function findProductTitle(document: ScreenDocument, priceLine?: TextLine)
     return price === undefined || precedesPrice ? name : null;
   };
   const isName = (paragraph: Paragraph): boolean =>
-    !isLogo(paragraph) && readName(paragraph) !== null;
+    !isShopLogo(paragraph) && readName(paragraph) !== null;
   // A price beside the purchase button is in a bottom bar, at any distance from the name.
   const isInBottomBar =
     priceLine && PURCHASE_BUTTON.test(findLineBeside(document, priceLine)?.text ?? '');

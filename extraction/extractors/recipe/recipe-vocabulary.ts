@@ -50,7 +50,7 @@ const CONTROL_LABEL = createWordPattern(
   'save, print, pin, rate, share, metric, imperial, us, next, back, previous, more, reply, \\dx',
 );
 const SUMMARY =
-  /^\W{0,3}(?:(?:serves|servings?|yields?|(?:prep|cook|total)(?: time)?):? \d[^.]*$|(?:for |\d+ ?m\w* )?\d+ (?:servings?|likes|comments)\b|#[a-z])/;
+  /^\W{0,3}(?:(?:serves|servings?|yields?|(?:prep|cook|total)(?: time)?)[: -]+\d[^.]*$|(?:for |\d+ ?m\w* )?\d+ (?:servings?|likes|comments)\b|#[a-z])/;
 /** Buttons and summary lines, which belong to neither list. */
 export const INTERFACE_TEXT = composePattern`^\W{0,3}${CONTROL}|^(?:\W{0,3}${CONTROL_LABEL}){1,5}\W{0,3}$|${SUMMARY}`;
 export const SUBHEADING = /^(?:for the [a-z ]{3,25}|to (?:serve|garnish|finish)|[a-z &]{3,25}:)$/i;

@@ -16,6 +16,8 @@ const ARRIVAL_HEADING = /^arriv\w+/i;
 /** "Heathrow T5" has no label. */
 const TERMINAL_SUFFIX = /^[ ,()-]{1,3}T(\d)\b/i;
 const UNLABELLED_FORMS = { gate: /^[a-h]\d\d$/i, seat: /^[1-6]\d[a-f]$/i };
+/** Smaller text of that form is a road's number on a map. */
+const MIN_VALUE_HEIGHT = 0.75;
 const MAX_ARRIVAL_ROW_DISTANCE = 2;
 
 /** Returns the index of the leg whose flight is named on the row of `line`, else of the leg above. */
@@ -93,7 +95,9 @@ function findUnlabelledValue(
 ): string | null {
   if (DETAIL_QUERIES[name].label.test(text)) return null;
   const values = lines
-    .filter((line) => UNLABELLED_FORMS[name].test(line.text) && line.relativeHeight >= 1)
+    .filter(
+      (line) => UNLABELLED_FORMS[name].test(line.text) && line.relativeHeight >= MIN_VALUE_HEIGHT,
+    )
     .map((line) => line.text.toUpperCase())
     .filter((value) => !Object.values(details).includes(value));
   return values.length === 1 ? values[0] : null;

@@ -58,9 +58,13 @@ export function collectMentions<Value extends TextSpan>(
   return mentions.sort(compareMentions);
 }
 
-/** True when `label` is under `line` in a grid, and clearly nearer to it than to the next row. */
+/** True when `label` is under `line` in a grid, and the next row is clearly further away or not in columns. */
 export function isCaption({ rows }: ScreenDocument, line: TextLine, label: TextLine): boolean {
-  if (rows[label.rowIndex].lines.length === 1) return false;
+  const [valueCount, labelCount, nextCount] = [-1, 0, 1].map(
+    (offset) => rows[label.rowIndex + offset]?.lines.length,
+  );
+  if (labelCount === 1) return false;
+  if (labelCount > 2 && valueCount === labelCount && nextCount === 1) return true;
   const nextTop = rows.at(label.rowIndex + 1)?.lines[0].top ?? Infinity;
   return label.top - line.bottom + getHeight(label) / 2 < nextTop - label.bottom;
 }
