@@ -28,6 +28,8 @@ describe('answerQuestion', () => {
     ['how long until my flight', 'Tue, Mar 16, 8:05 AM'],
     ['how long is the flight', '7 h 40 min'],
     ['when do i land', 'Tue, Mar 16, 7:45 PM London time'],
+    ['what time do i get to london', 'Tue, Mar 16, 7:45 PM London time'],
+    ['how do i get to the festival', 'Pier 17'],
     ['when is boarding', 'Tue, Mar 16, 7:25 AM'],
     ['What’s my seat?', '22A'],
     ['seat on ba178', '22A'],
@@ -84,10 +86,18 @@ describe('answerQuestion', () => {
     ['what did i do last month', ['Dinner at Nopa']],
     ['what flights do i have', ['New York to London', 'London to Athens']],
     ['what can i cook tonight', ['Sunday lemon pancakes']],
+    ['how much is my wishlist', ['Wooden train set', 'Leather Chelsea Boot']],
     ['whats open now', ['Golden Gate Bakery']],
   ])('answers "%s" with a list', async (question, expectedTitles) => {
     const leaves = expectedTitles.map((title) => ({ title }));
     expect(await answerQuestion(context, question)).toMatchObject({ type: 'list', leaves });
+  });
+
+  it.each([
+    ['show my notes', 'On your tree'],
+    ['what’s ripe?', 'Coming up'],
+  ])('labels the list for "%s"', async (question, expectedLabel) => {
+    expect(await answerQuestion(context, question)).toMatchObject({ label: expectedLabel });
   });
 
   it.each([
@@ -112,6 +122,7 @@ describe('answerQuestion', () => {
   it.each([
     'when is my flight to paris',
     'when is my flight to new york',
+    'when is the flight back',
     'when is my train',
     'which platform',
     'when is dinner on friday',
@@ -122,6 +133,29 @@ describe('answerQuestion', () => {
   ])('matches no leaf for "%s"', async (question) => {
     expect(await answerQuestion(context, question)).toEqual(NO_ANSWER);
   });
+});
+
+describe('a round trip', () => {
+  it.each(['when is my return flight', 'when’s the flight back', 'when do i fly home'])(
+    'answers "%s" from the return leg',
+    async (question) => {
+      const context = await createTestContext(PRO_SETTINGS);
+      const addLeg = (originName: string, destinationName: string, date: string) =>
+        addLeaf(context, {
+          kind: 'trip',
+          fields: {
+            originName,
+            destinationName,
+            departAt: buildDate(date),
+            bookingReference: 'K7Q2ZD',
+          },
+        });
+      await addLeg('Boston', 'Oslo', '2027-03-13T09:00');
+      const { id } = await addLeg('Oslo', 'Boston', '2027-03-20T09:00');
+
+      expect((await answerQuestion(context, question)).leaves).toMatchObject([{ id }]);
+    },
+  );
 });
 
 describe('leaves that do not contribute', () => {

@@ -2,7 +2,7 @@ import { LEAF_KINDS } from '@/domain/leaf-fields';
 import type { LeafSummary } from '@/domain/leaf-summary';
 
 const GENERAL_QUESTIONS = ['What’s next?', 'What’s on this weekend?', 'What’s my seat?'];
-/** A longer question does not fit in a chip. */
+/** A longer question does not fit on one line. */
 const MAX_EXAMPLE_LENGTH = 38;
 
 function createLeafQuestion({ details, title }: LeafSummary): string | null {

@@ -23,6 +23,7 @@ export interface Question {
   isTitleOnly: boolean;
   order: 'next' | 'previous' | null;
   isPlural: boolean;
+  isReturnTrip: boolean;
 }
 
 const CONTRACTION = /['’‘`´ʼ](?:s|m|re|ve|ll|d)\b|(?<=\b(?:what|when|where|who|how))s\b/g;
@@ -33,15 +34,20 @@ const PARAPHRASES: [pattern: RegExp, replacement: string][] = [
   [/\b(?:wknd|wkend|week[ -]end)\b/g, 'weekend'],
   [/\b(?:am i|are we) (?:free|busy)\b/, 'what is on'],
   [/\bhow (?:long|many (?:hours|days|weeks)) (?:is it )?(?:until|till?|before)\b/, 'when'],
+  [/\b(?:when|what time) (?:do|will) (?:i|we) get (?:in)?to\b/, 'when do i arrive in'],
+  [/\bhow (?:do|can) (?:i|we) get to\b/, 'where is'],
+  [/^what(?: is)? (?:ripe|ripening|due)\b/, 'what is coming up'],
+  [/\bhow much\b(?= is (?:on )?(?:my|the) wish ?list)/, 'what'],
 ];
 const NEXT = createWordPattern(
   'next, upcoming, coming up, soon, plans, planned, schedule, agenda, ^what( is)? (on|happening)$',
 );
 const PREVIOUS = createWordPattern('last, previous, (when|where) (was|were|did)');
+const RETURN_TRIP = createWordPattern('return, back, home');
 const PLURAL = createWordPattern(`
   flights, trains, hotels, trips, parcels, packages, orders, deliveries, codes, discounts, coupons,
   vouchers, recipes, articles, products, places, restaurants, events, plans, planned, wish ?list,
-  schedule, agenda, cookbook, reading (pile|list), all, upcoming, coming up, soon, (on|happening|cook|read)$`);
+  notes, schedule, agenda, cookbook, reading (pile|list), all, upcoming, coming up, soon, (on|happening|cook|read)$`);
 
 function removeMatches(text: string, pattern: RegExp): string {
   return text.replace(createGlobalPattern(pattern), ' ');
@@ -66,16 +72,19 @@ function createReading(text: string, range: DateRange | null): Question {
   const { intents, remainingText } = findIntents(text);
   const topic = TOPICS.find(({ pattern }) => pattern.test(text)) ?? null;
   const previousOrder = PREVIOUS.test(text) ? 'previous' : null;
+  const isReturnTrip = topic?.kind === 'trip' && topic.subtype !== 'stay' && RETURN_TRIP.test(text);
+  const keywordText = topic ? removeMatches(remainingText, topic.pattern) : remainingText;
   return {
     text,
     intents,
     topic,
     // "What can I cook tonight" asks for recipes, which have no date.
     range: topic !== null && UNDATED_KINDS.includes(topic.kind) ? null : range,
-    keywords: extractKeywords(topic ? removeMatches(remainingText, topic.pattern) : remainingText),
+    keywords: extractKeywords(isReturnTrip ? removeMatches(keywordText, RETURN_TRIP) : keywordText),
     isTitleOnly: false,
     order: NEXT.test(text) ? 'next' : previousOrder,
     isPlural: PLURAL.test(text),
+    isReturnTrip,
   };
 }
 

@@ -69,6 +69,20 @@ function filterByRoute(leaves: Leaf[], question: Question): Leaf[] {
   );
 }
 
+/** True when `leaf` ends where an earlier leg of its trip group started. */
+function isReturnLeg(leaf: Leaf, leaves: Leaf[]): boolean {
+  if (leaf.kind !== 'trip' || leaf.dueAt === null) return false;
+  const { dueAt, tripGroupId, fields } = leaf;
+  return leaves.some(
+    (other) =>
+      other.kind === 'trip' &&
+      other.tripGroupId === tripGroupId &&
+      (other.dueAt ?? Infinity) < dueAt &&
+      other.fields.originName !== null &&
+      other.fields.originName === fields.destinationName,
+  );
+}
+
 function isEligible(leaf: Leaf, question: Question): boolean {
   const { range, keywords, intents } = question;
   if (range !== null && leaf.kind !== 'place' && !isInRange(leaf, range)) return false;
@@ -96,6 +110,7 @@ function scoreLeaf(leaf: Leaf, { keywords, intents, order }: Question, now: numb
 export function rankLeaves(leaves: Leaf[], question: Question, { now }: TimeContext): Leaf[] {
   return filterByRoute(leaves, question)
     .filter((leaf) => isEligible(leaf, question))
+    .filter((leaf) => !question.isReturnTrip || isReturnLeg(leaf, leaves))
     .map((leaf) => ({ leaf, score: scoreLeaf(leaf, question, now) }))
     .sort((first, second) => second.score - first.score)
     .map(({ leaf }) => leaf);

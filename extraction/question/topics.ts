@@ -38,4 +38,5 @@ export const TOPICS: readonly Topic[] = [
   createTopic('product', 'wish ?list, products?'),
   createTopic('place', 'places?, restaurants?, (can|should|could) (i|we) eat'),
   createTopic('event', 'events?'),
+  createTopic('note', 'notes?'),
 ];
