@@ -1,10 +1,20 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/cleanup/double-tap-guard';
 import { DAY_MS, MINUTE_MS } from '@/domain/duration';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { pressControl, renderApp } from '@/test/render-app';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
+
+async function waitForDoubleTapInterval(): Promise<void> {
+  await act(() => new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS)));
+}
+
+async function pressFooterControl(name: string): Promise<void> {
+  await waitForDoubleTapInterval();
+  await pressControl(name);
+}
 
 describe('cleanup', () => {
   let context: TestContext;
@@ -23,18 +33,18 @@ describe('cleanup', () => {
 
   it('applies each decision, then deletes the selected originals', async () => {
     const now = context.services.clock.getTime();
-    await pressControl('Drop');
+    await pressFooterControl('Drop');
     await screen.findByText('2 of 3');
-    await pressControl('Keep');
+    await pressFooterControl('Keep');
     await screen.findByText('3 of 3');
-    await pressControl('Copy');
+    await pressFooterControl('Copy');
     await screen.findByText('All tidy');
     expect(await listActiveSummaries(context)).toMatchObject([
       { title: 'Bulbs', lastOpenedAt: now },
       { title: 'Shelves', lastOpenedAt: now },
     ]);
 
-    await pressControl('Clear out photos');
+    await pressFooterControl('Clear out photos');
     await pressControl('Shelves', 'checkbox');
     await pressControl('Delete originals');
     await screen.findByText('0 of 1 selected');
@@ -42,10 +52,22 @@ describe('cleanup', () => {
   });
 
   it('returns an archived leaf to the queue on undo', async () => {
-    await pressControl('Drop');
+    await pressFooterControl('Drop');
     await pressControl('Undo drop');
 
     expect(await screen.findByText('1 of 3')).toBeOnTheScreen();
+  });
+
+  it('archives only one leaf on a double tap', async () => {
+    await waitForDoubleTapInterval();
+    jest.useFakeTimers();
+    await pressControl('Drop');
+    await screen.findByText('2 of 3');
+    await pressControl('Drop');
+    await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS));
+    jest.useRealTimers();
+
+    expect(await listActiveSummaries(context)).toHaveLength(2);
   });
 
   it('changes no leaf when the timer ends', async () => {

@@ -1,15 +1,11 @@
-import { BroomIcon } from '@solar-icons/react-native/bold/broom';
-import { GalleryIcon } from '@solar-icons/react-native/bold/gallery';
 import type { ReactNode } from 'react';
 
 import { CleanupPage } from '@/components/cleanup/cleanup-page';
 import { MascotHeading } from '@/components/mascot/mascot-heading';
+import { AppText } from '@/components/ui/app-text';
 import { PrimaryButton } from '@/components/ui/primary-button';
 import { ScreenFooter } from '@/components/ui/screen-footer';
-import { SettingsGroup } from '@/components/ui/settings-group';
-import { SettingsRow } from '@/components/ui/settings-row';
 import { TextButton } from '@/components/ui/text-button';
-import { KIND_COLORS } from '@/constants/theme';
 import { findStaleLeaves } from '@/domain/cleanup';
 import type { LeafSummary } from '@/domain/leaf-summary';
 import { formatTimeSince } from '@/domain/relative-time';
@@ -49,7 +45,7 @@ export function CleanupIntroduction({
       {hasStaleLeaves ? (
         <MascotHeading
           title={`${formatCount(staleCount, 'leaf has', 'leaves have')} gone stale`}
-          message="Sort what you can in ten minutes. Nothing falls unless you drop it."
+          message="No date, and unopened for two weeks. Keep or drop what you can in ten minutes, then clear out your photos."
         />
       ) : (
         <MascotHeading
@@ -58,28 +54,11 @@ export function CleanupIntroduction({
           message="A leaf with no date turns up here after two weeks unopened."
         />
       )}
-      <SettingsGroup
-        footnote={
-          lastCleanupAt === null
-            ? undefined
-            : `You last tidied ${formatTimeSince(lastCleanupAt, time)}.`
-        }
-      >
-        {hasStaleLeaves && (
-          <SettingsRow
-            label="First, stale leaves"
-            description="No date, and unopened for two weeks"
-            icon={BroomIcon}
-            iconColor={KIND_COLORS.place}
-          />
-        )}
-        <SettingsRow
-          label={hasStaleLeaves ? 'Then, your photos' : 'You can still tidy your photos'}
-          description="Delete screenshots that are now leaves"
-          icon={GalleryIcon}
-          iconColor={KIND_COLORS.trip}
-        />
-      </SettingsGroup>
+      {lastCleanupAt !== null && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          You last tidied {formatTimeSince(lastCleanupAt, time)}.
+        </AppText>
+      )}
     </CleanupPage>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CleanupPage } from '@/components/cleanup/cleanup-page';
 import { CleanupTimer } from '@/components/cleanup/cleanup-timer';
 import { DecisionFooter } from '@/components/cleanup/decision-footer';
+import { DoubleTapGuard } from '@/components/cleanup/double-tap-guard';
 import { LeafPreview } from '@/components/cleanup/leaf-preview';
 import { useAction } from '@/components/feedback/use-action';
 import { LeafCard } from '@/components/leaf/leaf-card';
@@ -54,7 +55,9 @@ export function CleanupReview({
   });
 
   const footer = (
-    <DecisionFooter leaf={leaf} onDecision={(decision) => recordDecision(leaf.id, decision)} />
+    <DoubleTapGuard key={leaf.id}>
+      <DecisionFooter leaf={leaf} onDecision={(decision) => recordDecision(leaf.id, decision)} />
+    </DoubleTapGuard>
   );
   return (
     <CleanupPage footer={footer}>
@@ -63,7 +66,11 @@ export function CleanupReview({
           <CleanupTimer endAt={session.endAt} />
           <View style={styles.spacer} />
           {archivedLeafId !== null && (
-            <TextButton label="Undo drop" onPress={() => undoArchive(archivedLeafId)} />
+            <TextButton
+              label="Undo"
+              accessibilityLabel="Undo drop"
+              onPress={() => undoArchive(archivedLeafId)}
+            />
           )}
           <TextButton label="Finish" onPress={onStop} />
         </View>

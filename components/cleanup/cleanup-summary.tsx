@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CleanupPage } from '@/components/cleanup/cleanup-page';
+import { DoubleTapGuard } from '@/components/cleanup/double-tap-guard';
 import { MascotHeading } from '@/components/mascot/mascot-heading';
 import { AppText } from '@/components/ui/app-text';
 import { FactTile } from '@/components/ui/fact-tile';
@@ -28,10 +29,15 @@ export function CleanupSummary({ session, remainingCount }: CleanupSummaryProps)
   useEffect(() => void recordCompletion(), [recordCompletion]);
 
   const footer = (
-    <ScreenFooter>
-      <PrimaryButton label="Clear out photos" onPress={() => navigation.navigate('PhotoCleanup')} />
-      <TextButton label="Done" onPress={navigation.goBack} />
-    </ScreenFooter>
+    <DoubleTapGuard>
+      <ScreenFooter>
+        <PrimaryButton
+          label="Clear out photos"
+          onPress={() => navigation.navigate('PhotoCleanup')}
+        />
+        <TextButton label="Done" onPress={navigation.goBack} />
+      </ScreenFooter>
+    </DoubleTapGuard>
   );
   return (
     <CleanupPage footer={footer}>
