@@ -118,6 +118,15 @@ describe('Home', () => {
     await waitFor(() => expect(context.services.display.isBrightnessMaximized()).toBe(true));
   });
 
+  test('omits the weekly links above the tree while a ticket is shown', async () => {
+    const context = await createTestContext(PRO_SETTINGS);
+    await addLeaf(context, { kind: 'trip', fields: { departAt: buildDate('2027-03-10T13:00') } });
+    await renderApp(context);
+    await screen.findByRole('button', { name: /^Ticket for/ });
+
+    expect(screen.queryByText('Weekly dare')).toBeNull();
+  });
+
   test('lists an archived leaf on the free tier until its free access ends', async () => {
     const context = await createTestContext();
     await addEvent(context, 'Breakfast', '2027-03-10T07:00');

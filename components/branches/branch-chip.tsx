@@ -7,12 +7,18 @@ import type { BranchGroup } from '@/domain/branch-groups';
 import { formatLeafCount } from '@/domain/text-format';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
-export function BranchChip({ group }: { group: BranchGroup }): ReactNode {
+interface BranchChipProps {
+  group: BranchGroup;
+  maxFontScale?: number;
+}
+
+export function BranchChip({ group, maxFontScale }: BranchChipProps): ReactNode {
   const navigation = useAppNavigation();
   const { icon, iconColor } = getBranchIcon(group);
   return (
     <Chip
       label={group.name}
+      maxFontScale={maxFontScale}
       count={group.leaves.length}
       leading={<IconBadge icon={icon} color={iconColor} size={22} />}
       accessibilityLabel={`${group.name}, ${formatLeafCount(group.leaves.length)}`}

@@ -14,14 +14,17 @@ import { Screen } from '@/components/ui/screen';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { CONTENT_COLUMN } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaf-summary';
+import { findOpenTicketWindows } from '@/domain/ticket-window';
 import { useArchiveNotice } from '@/hooks/use-archive-notice';
 import { useDisplayedLeaves } from '@/hooks/use-displayed-leaves';
 import { useSetting } from '@/hooks/use-setting';
+import { useTimeSelector } from '@/hooks/use-time-selector';
 
 export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): ReactNode {
   const isPro = useSetting('isPro');
   const isTreeView = useSetting('homeView') === 'tree' && isPro;
   const leaves = useDisplayedLeaves(activeLeaves);
+  const hasTicket = useTimeSelector(({ now }) => findOpenTicketWindows(leaves, now).length > 0);
   const [notice, dismissNotice] = useArchiveNotice();
   // The notice waits for the exit animation, which it would otherwise push down the screen.
   const isNoticeShown = notice !== null && !leaves.some(({ id }) => id === notice.latestLeaf.id);
@@ -46,7 +49,8 @@ export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
     <>
       {isPro && <TicketCards leaves={leaves} />}
       {noticeBanner}
-      {isPro && (isTreeView ? weeklyLinks : <BranchChipRow leaves={leaves} />)}
+      {isTreeView && !hasTicket && !isNoticeShown && weeklyLinks}
+      {isPro && !isTreeView && <BranchChipRow leaves={leaves} />}
     </>
   );
   return (

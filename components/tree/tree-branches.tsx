@@ -12,6 +12,9 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppearance } from '@/hooks/use-appearance';
 import { useTheme } from '@/hooks/use-theme';
 
+/** A label has a fixed slot beside the trunk. The Branches screen has the names at full scale. */
+const MAX_LABEL_FONT_SCALE = 1.2;
+
 interface TreeBranchesProps {
   layout: TreeLayout;
   camera: TreeCamera;
@@ -70,7 +73,7 @@ export function TreeBranches({
       label && (
         <View key={key} style={[styles.labelSlot, label.frame, styles[label.alignment]]}>
           <Animated.View style={[styles.label, labelStyle]}>
-            <BranchChip group={group} />
+            <BranchChip group={group} maxFontScale={MAX_LABEL_FONT_SCALE} />
           </Animated.View>
         </View>
       ),

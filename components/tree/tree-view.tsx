@@ -1,5 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 
 import { QueryGate } from '@/components/feedback/query-gate';
 import { TreeCanvas } from '@/components/tree/tree-canvas';
@@ -38,7 +44,13 @@ export function TreeView({ leaves, banners }: TreeViewProps): ReactNode {
 
   return (
     <>
-      <View style={styles.banners}>{banners}</View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.banners}
+        contentContainerStyle={styles.bannerContent}
+      >
+        {banners}
+      </ScrollView>
       <View
         onLayout={handleLayout}
         style={[styles.area, measuredArea === null && styles.unmeasured]}
@@ -58,7 +70,9 @@ export function TreeView({ leaves, banners }: TreeViewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  banners: { maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: SPACING.md },
+  // Several tickets, or large text, scroll here instead of pushing the tree under the tab bar.
+  banners: { flexGrow: 0, maxWidth: MAX_CONTENT_WIDTH, maxHeight: '42%' },
+  bannerContent: { paddingHorizontal: SPACING.md },
   area: { flex: 1, overflow: 'hidden' },
   unmeasured: { opacity: 0 },
 });

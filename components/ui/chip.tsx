@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppPressable } from '@/components/ui/app-pressable';
-import { AppText } from '@/components/ui/app-text';
+import { AppText, MAX_FONT_SCALE } from '@/components/ui/app-text';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 
@@ -14,6 +14,7 @@ interface ChipProps {
   leading?: ReactNode;
   count?: number;
   accessibilityLabel?: string;
+  maxFontScale?: number;
 }
 
 export function Chip({
@@ -21,6 +22,7 @@ export function Chip({
   isSelected,
   leading,
   count,
+  maxFontScale = MAX_FONT_SCALE,
   ...pressableProps
 }: ChipProps): ReactNode {
   const styles = useStyles();
@@ -28,11 +30,21 @@ export function Chip({
     <AppPressable {...pressableProps} aria-selected={isSelected} style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         {leading && <View style={styles.leading}>{leading}</View>}
-        <AppText variant="label" color={isSelected ? 'primary' : 'text'} numberOfLines={1}>
+        <AppText
+          variant="label"
+          color={isSelected ? 'primary' : 'text'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale}
+        >
           {label}
         </AppText>
         {count !== undefined && (
-          <AppText variant="label" color="textSecondary" style={styles.count}>
+          <AppText
+            variant="label"
+            color="textSecondary"
+            maxFontSizeMultiplier={maxFontScale}
+            style={styles.count}
+          >
             {count}
           </AppText>
         )}
