@@ -84,6 +84,17 @@ describe('places', () => {
     expect(await screen.findByTestId('map')).toBeOnTheScreen();
   });
 
+  it('asks for consent again after it is withdrawn', async () => {
+    context.updateSettings({ hasMapConsent: true });
+    await renderApp(context);
+    await pressControl('Settings', 'tab');
+    await pressControl('Stop using Mapbox maps');
+    await pressControl('Branches');
+    await pressControl(/^Places/);
+    await pressControl('Map', 'radio');
+    expect(await screen.findByText('Load the map?')).toBeOnTheScreen();
+  });
+
   it('offers no map in a build without one', async () => {
     context.services.MapView = null;
     await openCollection(/^Places/);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { MascotScene } from '@/components/pro/mascot-scene';
+import { MascotScene } from '@/components/mascot/mascot-scene';
 import { AppIconPicker } from '@/components/settings/app-icon-picker';
 import { OutfitPicker, SeasonPicker } from '@/components/settings/appearance-pickers';
 import { PrimaryButton } from '@/components/ui/primary-button';

@@ -1,31 +1,27 @@
 import { useState, type ReactNode } from 'react';
 
-import { useAction } from '@/components/feedback/use-action';
 import { PaywallHeadline } from '@/components/pro/paywall-headline';
 import { ProBenefits } from '@/components/pro/pro-benefits';
 import { ProductPicker } from '@/components/pro/product-picker';
 import { ProductPlaceholder } from '@/components/pro/product-placeholder';
 import { PurchaseFooter } from '@/components/pro/purchase-footer';
+import { PurchaseTerms } from '@/components/pro/purchase-terms';
 import { useCloseOnUpgrade } from '@/components/pro/use-close-on-upgrade';
 import { useRestorePurchases } from '@/components/pro/use-restore-purchases';
-import { AppText } from '@/components/ui/app-text';
 import { NoticeBanner } from '@/components/ui/notice-banner';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { TextButton } from '@/components/ui/text-button';
 import type { RootScreenProps } from '@/constants/routes';
-import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-setting';
 import type { ProductId } from '@/services/billing';
 import { useListProductsQuery } from '@/store/api/billing-api';
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactNode {
-  const { linkOpener } = useServices();
   const purchaseType = useSetting('purchaseType');
   const { data: allProducts = [], isFetching, refetch } = useListProductsQuery();
   const [selectedId, setSelectedId] = useState<ProductId>();
   const [startRestore, isRestoring] = useRestorePurchases();
-  const [openTermsOfUse] = useAction(() => linkOpener.openTermsOfUse());
   useCloseOnUpgrade();
 
   const products = allProducts.filter(({ id }) => id !== purchaseType);
@@ -61,12 +57,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
         />
       )}
       <ProBenefits />
-      <AppText variant="caption" color="textSecondary" align="center">
-        Payment is taken from your store account. The monthly plan renews automatically unless you
-        cancel it in the store at least 24 hours before it ends. If Pro ends, no leaf is deleted.
-      </AppText>
-      <TextButton label="Your privacy" onPress={() => navigation.navigate('About')} />
-      <TextButton label="Terms of Use" onPress={openTermsOfUse} />
+      <PurchaseTerms />
     </ScrollScreen>
   );
 }

@@ -3,6 +3,7 @@ import { ShieldCheckIcon } from '@solar-icons/react-native/bold/shield-check';
 import type { ReactNode } from 'react';
 
 import { AutoImportRow } from '@/components/import/auto-import-row';
+import { MapConsentRow } from '@/components/map/map-consent-row';
 import { FeatureRow } from '@/components/settings/feature-row';
 import { ProStatusCard } from '@/components/settings/pro-status-card';
 import { PurchasesSection } from '@/components/settings/purchases-section';
@@ -19,6 +20,7 @@ import { useGetPermissionsQuery } from '@/store/api/permission-api';
 export function SettingsScreen(): ReactNode {
   const navigation = useAppNavigation();
   const isPro = useSetting('isPro');
+  const hasMapConsent = useSetting('hasMapConsent');
   const { data: permissions } = useGetPermissionsQuery();
   const areRemindersBlocked = isPro && permissions && permissions.notifications !== 'granted';
   return (
@@ -48,6 +50,7 @@ export function SettingsScreen(): ReactNode {
           iconColor={KIND_COLORS.article}
           onPress={() => navigation.navigate('Backup')}
         />
+        {hasMapConsent && <MapConsentRow />}
         <SettingsRow
           label="Privacy and credits"
           icon={ShieldCheckIcon}

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { useRecordRecipeMade } from '@/components/cook/use-record-recipe-made';
 import { useAction } from '@/components/feedback/use-action';
-import { MascotScene } from '@/components/pro/mascot-scene';
+import { MascotScene } from '@/components/mascot/mascot-scene';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { TextButton } from '@/components/ui/text-button';

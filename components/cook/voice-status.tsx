@@ -29,7 +29,7 @@ export function VoiceStatus({ access, isListening }: VoiceStatusProps): ReactNod
   }
   if (access === 'unsupported') {
     return (
-      <NoticeBanner message="This phone can’t recognise speech without sending it away, so use the buttons." />
+      <NoticeBanner message="This device can’t recognise speech without sending it away, so use the buttons." />
     );
   }
   const tone = isListening ? 'pending' : 'neutral';

@@ -71,15 +71,15 @@ export function PinEditor({ leaf }: { leaf: LeafOfKind<'place' | 'event'> }): Re
       {map.failure && <NoticeBanner {...map.failure} onDismiss={map.hideMap} />}
       {map.isVisible && (
         <View style={styles.map}>
+          <AppText variant="caption" color="textSecondary">
+            Tap the map to drop the pin.
+          </AppText>
           <MapPanel
             key={mapKey}
             markers={markers}
             onMapPress={draft.selectCoordinates}
             onLoadError={map.reportLoadError}
           />
-          <AppText variant="caption" color="textSecondary">
-            Tap the map to drop the pin.
-          </AppText>
         </View>
       )}
       <SettingsGroup>

@@ -14,7 +14,7 @@ const CONSENT_DIALOG = {
   title: 'Load the map?',
   message:
     'Maps come from Mapbox. It sees your IP address and the area you look at, and counts the visit ' +
-    'with an identifier and your phone’s model. Your leaves stay on this phone.',
+    'with an identifier and your device’s model. Your leaves stay on this device.',
   confirmLabel: 'Load the map',
   cancelLabel: 'Not now',
   icon: MapIcon,

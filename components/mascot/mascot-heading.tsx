@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MascotPose } from '@/components/mascot/mascot';
-import { MascotScene } from '@/components/pro/mascot-scene';
+import { MascotScene } from '@/components/mascot/mascot-scene';
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
 import { useAppearance } from '@/hooks/use-appearance';

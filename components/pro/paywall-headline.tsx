@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MascotScene } from '@/components/pro/mascot-scene';
+import { MascotScene } from '@/components/mascot/mascot-scene';
 import { PRO_FEATURES } from '@/components/pro/pro-features';
 import { AppText } from '@/components/ui/app-text';
 import type { ProFeature } from '@/constants/routes';

@@ -41,7 +41,7 @@ const BENEFITS: { feature: ProFeature; label: string; description: string }[] = 
   {
     feature: 'cleanup',
     label: 'Sunday tidy and weekly dare',
-    description: 'Fewer screenshots, more of them done',
+    description: 'Use what you saved, and clear the rest',
   },
   {
     feature: 'appearance',

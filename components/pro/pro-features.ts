@@ -81,7 +81,7 @@ export const PRO_FEATURES: Record<ProFeature, ProFeatureContent> = {
     icon: TagPriceIcon,
     iconColor: KIND_COLORS.product,
     title: 'Spot a price drop',
-    message: 'Check a wishlist price in one tap, and see when it has fallen.',
+    message: 'Check a wishlist price in one tap, and see when it has dropped.',
   },
   quickAccess: {
     icon: QrCodeIcon,
@@ -124,7 +124,7 @@ export const PRO_FEATURES: Record<ProFeature, ProFeatureContent> = {
     icon: BoltIcon,
     iconColor: KIND_COLORS.recipe,
     title: 'Catch from anywhere',
-    message: 'Use a shortcut to catch a screenshot the moment you take it.',
+    message: 'Catch a screenshot with a shortcut, and reach your leaves from outside the app.',
   },
   appearance: {
     icon: PaletteIcon,

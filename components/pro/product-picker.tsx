@@ -2,9 +2,9 @@ import { CheckCircleIcon } from '@solar-icons/react-native/bold/check-circle';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OptionCard } from '@/components/pro/option-card';
 import { PRODUCT_TEXT } from '@/components/pro/product-text';
 import { AppText } from '@/components/ui/app-text';
+import { OptionCard } from '@/components/ui/option-card';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import type { BillingProduct, ProductId } from '@/services/billing';

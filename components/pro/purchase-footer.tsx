@@ -1,11 +1,9 @@
-import { ClockCircleIcon } from '@solar-icons/react-native/bold/clock-circle';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '@/components/feedback/use-action';
 import { PRODUCT_TEXT } from '@/components/pro/product-text';
 import { AppText } from '@/components/ui/app-text';
-import { NoticeBanner } from '@/components/ui/notice-banner';
 import { PrimaryButton } from '@/components/ui/primary-button';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { SPACING } from '@/constants/theme';
@@ -14,31 +12,32 @@ import type { BillingProduct } from '@/services/billing';
 import { purchaseProduct } from '@/workflows/billing';
 
 export function PurchaseFooter({ product }: { product: BillingProduct }): ReactNode {
-  const purchase = useWorkflow(purchaseProduct);
+  const runPurchase = useWorkflow(purchaseProduct);
   const [isPending, setIsPending] = useState(false);
   const [startPurchase, isPurchasing] = useAction(async () => {
-    if ((await purchase(product.id)) === 'pending') setIsPending(true);
+    setIsPending(false);
+    setIsPending((await runPurchase(product.id)) === 'pending');
   });
   const { getActionLabel, terms } = PRODUCT_TEXT[product.id];
+  const actionLabel = getActionLabel(product.displayPrice);
   return (
     <ScreenFooter>
       <View style={styles.content}>
-        {isPending && (
-          <NoticeBanner
-            tone="due"
-            icon={ClockCircleIcon}
-            title="Waiting for approval or payment"
-            message="Pro unlocks by itself once the store confirms."
-          />
-        )}
         <PrimaryButton
-          label={getActionLabel(product.displayPrice)}
+          label={isPurchasing ? 'Waiting for the store' : actionLabel}
+          accessibilityLabel={actionLabel}
           isLoading={isPurchasing}
           onPress={startPurchase}
         />
-        <AppText variant="caption" color="textSecondary" align="center">
-          {terms}
-        </AppText>
+        {isPending ? (
+          <AppText accessibilityRole="alert" variant="captionStrong" tone="due" align="center">
+            Waiting for approval or payment. Pro then unlocks by itself.
+          </AppText>
+        ) : (
+          <AppText variant="caption" color="textSecondary" align="center">
+            {terms}
+          </AppText>
+        )}
       </View>
     </ScreenFooter>
   );

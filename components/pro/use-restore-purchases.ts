@@ -4,9 +4,9 @@ import { useWorkflow } from '@/hooks/use-workflow';
 import { restorePurchases } from '@/workflows/billing';
 
 export function useRestorePurchases(): [startRestore: () => void, isRestoring: boolean] {
-  const restore = useWorkflow(restorePurchases);
+  const runRestore = useWorkflow(restorePurchases);
   return useAction(async () => {
-    const purchaseType = await restore();
+    const purchaseType = await runRestore();
     showToast(
       purchaseType === 'none'
         ? { type: 'info', message: 'This store account has no Pro purchase.' }

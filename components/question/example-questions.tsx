@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/ui/chip';
-import { SPACING } from '@/constants/theme';
+import { SettingsGroup } from '@/components/ui/settings-group';
+import { SettingsRow } from '@/components/ui/settings-row';
 import { useListExampleQuestionsQuery } from '@/store/api/question-api';
 
 export function ExampleQuestions({
@@ -15,20 +14,12 @@ export function ExampleQuestions({
   const { data: questions = [] } = useListExampleQuestionsQuery(undefined, {
     skip: !useIsFocused(),
   });
+  if (questions.length === 0) return null;
   return (
-    <View style={styles.chips}>
+    <SettingsGroup>
       {questions.map((question) => (
-        <Chip key={question} label={question} onPress={() => onSelect(question)} />
+        <SettingsRow key={question} label={question} onPress={() => onSelect(question)} />
       ))}
-    </View>
+    </SettingsGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.sm,
-  },
-});

@@ -35,7 +35,7 @@ export const ABOUT_SECTIONS: { title: string; rows: RowContentProps[] }[] = [
       {
         label: 'No cloud copy',
         description:
-          'Leaves are left out of cloud backups. Save a backup file before you change phone.',
+          'Leaves are left out of cloud backups. Save a backup file before you change device.',
         icon: CloudCrossIcon,
         iconColor: KIND_COLORS.article,
       },

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 
 import { useAction } from '@/components/feedback/use-action';
 import { useOpenSettingsAction } from '@/components/feedback/use-open-settings-action';
-import { MascotScene } from '@/components/pro/mascot-scene';
+import { MascotScene } from '@/components/mascot/mascot-scene';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { LoadingState } from '@/components/ui/loading-state';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OptionCard } from '@/components/pro/option-card';
 import { AppText } from '@/components/ui/app-text';
+import { OptionCard } from '@/components/ui/option-card';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { SPACING } from '@/constants/theme';
 

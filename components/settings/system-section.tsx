@@ -9,6 +9,7 @@ import { SettingsRow } from '@/components/ui/settings-row';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { KIND_COLORS } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useRequirePro } from '@/hooks/use-require-pro';
 import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-setting';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
@@ -17,13 +18,13 @@ export function SystemSection(): ReactNode {
   const { system } = useServices();
   const navigation = useAppNavigation();
   const updateSettings = useUpdateSettings();
+  const requirePro = useRequirePro();
   const isPro = useSetting('isPro');
   const isMascotActivityEnabled = useSetting('isMascotActivityEnabled');
   const isSystemSearchEnabled = useSetting('isSystemSearchEnabled');
 
   function setSystemSearchEnabled(isEnabled: boolean): void {
-    if (isPro) updateSettings({ isSystemSearchEnabled: isEnabled });
-    else navigation.navigate('Paywall', { feature: 'shortcuts' });
+    if (requirePro('shortcuts')) updateSettings({ isSystemSearchEnabled: isEnabled });
   }
 
   return (

@@ -7,7 +7,7 @@ import { useAction } from '@/components/feedback/use-action';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { KIND_COLORS } from '@/constants/theme';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useRequirePro } from '@/hooks/use-require-pro';
 import { useSetting } from '@/hooks/use-setting';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 import { useWorkflow } from '@/hooks/use-workflow';
@@ -21,13 +21,12 @@ export function WatchedDirectoryRow(): ReactNode {
   const { isError } = useCheckDirectoryAccessQuery(directory?.bookmark ?? skipToken);
   const [chooseDirectory, isChoosing] = useAction(useWorkflow(chooseWatchedDirectory));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const navigation = useAppNavigation();
+  const requirePro = useRequirePro();
   const updateSettings = useUpdateSettings();
 
   function handlePress(): void {
     if (directory !== null) setIsMenuOpen(true);
-    else if (isPro) chooseDirectory();
-    else navigation.navigate('Paywall', { feature: 'autoImport' });
+    else if (requirePro('autoImport')) chooseDirectory();
   }
 
   return (

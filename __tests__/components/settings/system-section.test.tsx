@@ -30,7 +30,7 @@ test('a Pro user can change the app icon', async () => {
   const { system } = await openSettings(await createTestContext(PRO_SETTINGS));
   await pressControl(/^Appearance/);
 
-  await pressControl('Night icon', 'radio');
+  await pressControl('Night', 'radio');
 
   await waitFor(() => expect(system.appIcon.icon).toBe('night'));
 });
@@ -39,7 +39,7 @@ test('a free user cannot change the app icon', async () => {
   const { store } = await openSettings(await createTestContext());
   await pressControl(/^Appearance/);
 
-  await pressControl('Night icon', 'radio');
+  await pressControl('Night', 'radio');
 
   expect(store.getState().settings.appIcon).toBe('default');
 });
