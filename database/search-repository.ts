@@ -9,22 +9,30 @@ const MAX_WORD_COUNT = 12;
 /** A word without one, such as the variation selector of an emoji, can match nothing. */
 const TOKEN_CHARACTER = /[\p{L}\p{N}]/u;
 
-// Each subquery reads only the archive index, and the last does not run when active leaves fill
-// the page. LIMIT -1 keeps SQLite from dropping the order of a subquery.
+// Each group reads only the archive index, in order, and stops when the page is full.
+// LIMIT -1 keeps SQLite from dropping the order of a subquery.
 const SEARCH_SQL = `
-  WITH matches AS NOT MATERIALIZED (
-    SELECT row_id, archive_at, row_id IN (SELECT rowid FROM leaf_search WHERE title MATCH ?1) AS is_title_match
+  WITH entries AS NOT MATERIALIZED (
+    SELECT row_id, archive_at,
+      +row_id IN (SELECT rowid FROM leaf_search WHERE title MATCH ?1) AS is_title_match,
+      +row_id IN (SELECT rowid FROM leaf_search WHERE leaf_search MATCH ?1) AS is_match
     FROM leaves INDEXED BY leaves_by_archive_time
-    WHERE +row_id IN (SELECT rowid FROM leaf_search WHERE leaf_search MATCH ?1)
   ), active_matches AS (
-    SELECT row_id FROM matches WHERE coalesce(archive_at > ?2, TRUE)
+    SELECT row_id FROM entries WHERE (archive_at IS NULL OR archive_at > ?2) AND is_match
     ORDER BY is_title_match DESC, archive_at NULLS LAST, row_id DESC LIMIT -1
-  ), archived_matches AS (
-    SELECT row_id FROM matches WHERE archive_at <= ?2
-    ORDER BY is_title_match DESC, archive_at DESC, row_id DESC LIMIT -1
+  ), archived_title_matches AS (
+    SELECT row_id FROM entries WHERE archive_at <= ?2 AND is_title_match
+    ORDER BY archive_at DESC, row_id DESC LIMIT -1
+  ), archived_body_matches AS (
+    SELECT row_id FROM entries WHERE archive_at <= ?2 AND is_match AND NOT is_title_match
+    ORDER BY archive_at DESC, row_id DESC LIMIT -1
   )
-  SELECT (SELECT data FROM leaves WHERE row_id = page.row_id) AS data
-  FROM (SELECT * FROM active_matches UNION ALL SELECT * FROM archived_matches LIMIT ?3 OFFSET ?4) AS page`;
+  SELECT (SELECT data FROM leaves WHERE row_id = page.row_id) AS data FROM (
+    SELECT * FROM active_matches
+    UNION ALL SELECT * FROM archived_title_matches
+    UNION ALL SELECT * FROM archived_body_matches
+    LIMIT ?3 OFFSET ?4
+  ) AS page`;
 
 /** A word holds only letters and digits, and the quotes keep AND, OR and NOT from being operators. */
 function createPrefixExpression(word: string): string {
