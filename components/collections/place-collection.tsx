@@ -1,11 +1,9 @@
-import { MapPointIcon } from '@solar-icons/react-native/linear/map-point';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CollectionProps } from '@/components/collections/collection-props';
+import { PlaceCard } from '@/components/collections/place-card';
 import { PlaceMap } from '@/components/collections/place-map';
-import { CardAction } from '@/components/leaf/card-action';
-import { LeafCard } from '@/components/leaf/leaf-card';
 import { LeafList } from '@/components/leaf/leaf-list';
 import { useMapVisibility } from '@/components/map/use-map-visibility';
 import { Chip } from '@/components/ui/chip';
@@ -14,10 +12,8 @@ import { NoticeBanner } from '@/components/ui/notice-banner';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SPACING } from '@/constants/theme';
 import { getVisibleFields } from '@/domain/collections';
-import type { LeafSummary } from '@/domain/leaf-summary';
-import { getOpeningStatusText, isOpenNow } from '@/domain/opening-hours';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useCurrentTime } from '@/hooks/use-current-time';
+import { isOpenNow } from '@/domain/opening-hours';
+import { useTimeSelector } from '@/hooks/use-time-selector';
 
 const VIEW_OPTIONS = [
   { value: 'list', label: 'List' },
@@ -25,36 +21,13 @@ const VIEW_OPTIONS = [
 ] as const;
 
 export function PlaceCollection({ leaves, empty }: CollectionProps): ReactNode {
-  const navigation = useAppNavigation();
-  const time = useCurrentTime();
+  const openLeaves = useTimeSelector((time) =>
+    leaves.filter((leaf) => isOpenNow(getVisibleFields(leaf, 'place')?.hours ?? [], time)),
+  );
   const map = useMapVisibility();
   const [isFiltered, setIsFiltered] = useState(false);
   if (leaves.length === 0) return <LeafList leaves={leaves} empty={empty} />;
 
-  function renderLeaf(leaf: LeafSummary): ReactElement {
-    const fields = getVisibleFields(leaf, 'place');
-    if (fields === null) return <LeafCard leaf={leaf} />;
-    const pinAction = fields.coordinates === null && (
-      <CardAction
-        icon={MapPointIcon}
-        label="Pin"
-        leafTitle={leaf.title}
-        onPress={() => navigation.navigate('PinPlacement', { leafId: leaf.id })}
-      />
-    );
-    return (
-      <LeafCard
-        leaf={leaf}
-        status={getOpeningStatusText(fields.hours, time)}
-        tone={isOpenNow(fields.hours, time) ? 'pending' : 'neutral'}
-        trailing={pinAction}
-      />
-    );
-  }
-
-  const openLeaves = leaves.filter((leaf) =>
-    isOpenNow(getVisibleFields(leaf, 'place')?.hours ?? [], time),
-  );
   const shownLeaves = isFiltered ? openLeaves : leaves;
   const filteredEmptyState = (
     <EmptyState
@@ -90,7 +63,11 @@ export function PlaceCollection({ leaves, empty }: CollectionProps): ReactNode {
       {map.isVisible ? (
         <PlaceMap leaves={shownLeaves} onLoadError={map.reportLoadError} />
       ) : (
-        <LeafList leaves={shownLeaves} empty={filteredEmptyState} renderLeaf={renderLeaf} />
+        <LeafList
+          leaves={shownLeaves}
+          empty={filteredEmptyState}
+          renderLeaf={(leaf) => <PlaceCard leaf={leaf} />}
+        />
       )}
     </>
   );

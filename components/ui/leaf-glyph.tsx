@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { G, Path, Svg } from 'react-native-svg';
 
 import { FIXED_COLORS, type LeafTone } from '@/constants/theme';
@@ -13,7 +13,7 @@ interface LeafGlyphProps {
   rotation?: number;
 }
 
-export function LeafGlyph({
+export const LeafGlyph = memo(function LeafGlyph({
   tone = 'pending',
   color,
   size = 24,
@@ -34,4 +34,4 @@ export function LeafGlyph({
       </G>
     </Svg>
   );
-}
+});
