@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { TabHeader } from '@/components/ui/tab-header';
 import type { TabParamList } from '@/constants/routes';
-import { SPACING } from '@/constants/theme';
+import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 import { formatLeafCount } from '@/domain/text-format';
 import { useGetArchivedCountQuery } from '@/store/api/archive-api';
 
@@ -34,7 +34,10 @@ export function ArchiveScreen({
     </AppText>
   );
   return (
-    <Screen header={<TabHeader title="The ground" trailing={countText} />}>
+    <Screen isFullWidth>
+      <View style={CONTENT_COLUMN}>
+        <TabHeader title="The ground" trailing={countText} />
+      </View>
       <ProGate feature="archive">
         <View style={styles.search}>
           <SearchField
@@ -51,5 +54,5 @@ export function ArchiveScreen({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  search: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
 });

@@ -11,7 +11,7 @@ import { ErrorState } from '@/components/ui/error-state';
 import { LoadingState } from '@/components/ui/loading-state';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { useTabBarClearance } from '@/components/ui/tab-bar';
-import { SPACING } from '@/constants/theme';
+import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 import {
   getArchiveSectionTitle,
   getSearchSectionTitle,
@@ -64,7 +64,7 @@ export function ArchiveList({ inputText, onSuggestionSelect }: ArchiveListProps)
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={UNANCHORED_SCROLL}
-      contentContainerStyle={{ paddingHorizontal: SPACING.md, paddingBottom }}
+      contentContainerStyle={{ ...CONTENT_COLUMN, paddingHorizontal: SPACING.md, paddingBottom }}
     />
   );
 }

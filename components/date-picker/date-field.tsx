@@ -4,7 +4,7 @@ import { DateSheet } from '@/components/date-picker/date-sheet';
 import type { FieldProps } from '@/components/ui/field-frame';
 import { PressableField } from '@/components/ui/pressable-field';
 import { formatDateValue } from '@/domain/date-format';
-import { createDateValue, type DateValue, type TimeContext } from '@/domain/date-value';
+import { type DateValue, type TimeContext } from '@/domain/date-value';
 
 interface DateFieldProps extends FieldProps {
   value: DateValue | null;
@@ -12,8 +12,8 @@ interface DateFieldProps extends FieldProps {
   time: TimeContext;
   /** Hides the time and time zone controls. */
   isDateOnly?: boolean;
-  /** The picker's initial value while `value` is null. Defaults to the whole of today. */
-  defaultValue?: DateValue | null;
+  /** The picker's initial value while `value` is null. */
+  defaultValue: DateValue;
 }
 
 export function DateField({
@@ -42,9 +42,7 @@ export function DateField({
       {isOpen && (
         <DateSheet
           title={fieldProps.label}
-          initialValue={
-            value ?? defaultValue ?? { ...createDateValue(time.now, time.timeZone), time: null }
-          }
+          initialValue={value ?? defaultValue}
           time={time}
           isDateOnly={isDateOnly}
           onSubmit={submitValue}

@@ -10,7 +10,7 @@ import { LeafExitAnimation } from '@/components/leaf/leaf-exit-animation';
 import { LEAF_CARD_GAP, UNANCHORED_SCROLL } from '@/components/leaf/leaf-list';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { useTabBarClearance } from '@/components/ui/tab-bar';
-import { SPACING } from '@/constants/theme';
+import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 import { getHomeSectionTitle, type SectionRow } from '@/domain/leaf-sections';
 import type { LeafSummary } from '@/domain/leaf-summary';
 import { getLeafState } from '@/domain/lifecycle';
@@ -79,7 +79,7 @@ export function BranchList({ leaves, banners, footer }: BranchListProps): ReactN
           </>
         }
         maintainVisibleContentPosition={UNANCHORED_SCROLL}
-        contentContainerStyle={{ paddingBottom }}
+        contentContainerStyle={{ ...CONTENT_COLUMN, paddingBottom }}
       />
     </RowsContext>
   );

@@ -10,27 +10,33 @@ import { useRequestImport } from '@/hooks/use-request-import';
 import { useTheme } from '@/hooks/use-theme';
 
 const MASCOT_WIDTH = 236;
-const HEIGHT = MASCOT_WIDTH * MASCOT_GEOMETRY.height;
-const BRANCH_Y = MASCOT_WIDTH * MASCOT_GEOMETRY.feetY;
+/** In a shorter window the illustration shrinks, so that the link stays above the tab bar. */
+const FULL_SCALE_WINDOW_HEIGHT = 800;
 
 function BranchIllustration(): ReactNode {
   const { colors } = useTheme();
   const { outfit } = useAppearance();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const scale = Math.min(1, (height / FULL_SCALE_WINDOW_HEIGHT) ** 2);
+  const mascotWidth = MASCOT_WIDTH * scale;
   return (
     <View aria-hidden style={[styles.illustration, { width }]}>
-      <Svg width={width} height={HEIGHT} style={StyleSheet.absoluteFill}>
+      <Svg
+        width={width}
+        height={mascotWidth * MASCOT_GEOMETRY.height}
+        style={StyleSheet.absoluteFill}
+      >
         <G
-          transform={`translate(${width / 2} ${BRANCH_Y})`}
+          transform={`translate(${width / 2} ${mascotWidth * MASCOT_GEOMETRY.feetY}) scale(${scale})`}
           fill="none"
           stroke={colors.branch}
           strokeLinecap="round"
         >
-          <Path d={`M${-width / 2 - 10} 22C-130 2 10 8 128 -8`} strokeWidth={15} />
+          <Path d={`M${-width / scale / 2 - 10} 22C-130 2 10 8 128 -8`} strokeWidth={15} />
           <Path d="M114 -9Q134 -18 140 -40M100 -2Q122 8 127 34" strokeWidth={6} />
         </G>
       </Svg>
-      <Mascot width={MASCOT_WIDTH} outfit={outfit} />
+      <Mascot width={mascotWidth} outfit={outfit} />
     </View>
   );
 }

@@ -54,7 +54,7 @@ export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
     </>
   );
   return (
-    <Screen isFullWidth={isTreeView} header={<HomeHeader hasLeaves />}>
+    <Screen isFullWidth header={<HomeHeader hasLeaves />}>
       {isTreeView ? (
         <TreeView leaves={leaves} banners={banners} />
       ) : (

@@ -1,17 +1,15 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
 import { Mascot, MASCOT_GEOMETRY, type MascotPose } from '@/components/mascot/mascot';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useAppearance } from '@/hooks/use-appearance';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 const MASCOT_WIDTH = 168;
 const HEIGHT = MASCOT_WIDTH * MASCOT_GEOMETRY.height;
 const BRANCH_Y = MASCOT_WIDTH * MASCOT_GEOMETRY.feetY + 2;
-/** How far the branch extends to the left of the mascot. The container clips the excess. */
-const BRANCH_OVERHANG = MAX_CONTENT_WIDTH / 2;
 const CARD_WIDTH = 72;
 const CARD_LEFT = MASCOT_WIDTH * MASCOT_GEOMETRY.tongueTipX - 6;
 
@@ -29,17 +27,19 @@ export function ImportIllustration({
   const { colors } = useTheme();
   const { outfit } = useAppearance();
   const styles = useStyles();
+  // The branch starts beyond the left edge of the enclosing scroll view, which clips it.
+  const overhang = useWindowDimensions().width / 2;
   return (
     <View style={styles.container}>
       <View style={{ width: children ? CARD_LEFT + CARD_WIDTH : MASCOT_WIDTH }}>
         <Svg
           aria-hidden
-          width={BRANCH_OVERHANG + MASCOT_WIDTH}
+          width={overhang + MASCOT_WIDTH}
           height={HEIGHT}
-          style={styles.branch}
+          style={[styles.branch, { left: -overhang }]}
         >
           <Path
-            d={`M0 ${BRANCH_Y + 34}Q${BRANCH_OVERHANG - 40} ${BRANCH_Y + 2} ${BRANCH_OVERHANG + MASCOT_WIDTH - 10} ${BRANCH_Y}`}
+            d={`M0 ${BRANCH_Y + 22}Q${overhang - 40} ${BRANCH_Y + 2} ${overhang + MASCOT_WIDTH - 10} ${BRANCH_Y}`}
             fill="none"
             stroke={colors.branch}
             strokeWidth={9}
@@ -57,13 +57,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // The top padding leaves room for a hat.
   container: {
     alignItems: 'center',
-    overflow: 'hidden',
     paddingTop: SPACING.lg,
     marginTop: -SPACING.md,
     marginBottom: -SPACING.sm,
     marginHorizontal: -SPACING.md,
   },
-  branch: { position: 'absolute', left: -BRANCH_OVERHANG },
+  branch: { position: 'absolute' },
   card: {
     position: 'absolute',
     left: CARD_LEFT,

@@ -5,6 +5,12 @@ import { TEXT_VARIANTS, type ColorName, type TextVariant, type Tone } from '@/co
 import { useTheme } from '@/hooks/use-theme';
 
 export const MAX_FONT_SCALE = 2;
+/** Large variants scale less, as the system's own do, so that a long word still fits on a line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.6,
+  heading: 1.8,
+};
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -26,7 +32,7 @@ export function AppText({
   const textColor = tone ? tones[tone].text : colors[color];
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[TEXT_VARIANTS[variant], { color: textColor, textAlign: align, flexShrink: 1 }, style]}
       {...textProps}
     />

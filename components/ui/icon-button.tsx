@@ -5,7 +5,7 @@ import { AppPressable } from '@/components/ui/app-pressable';
 import { MIN_TOUCH_SIZE, RADII } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
-const ICON_COLORS = { outlined: 'primary', filled: 'onPrimary', plain: 'textSecondary' } as const;
+const ICON_COLORS = { outlined: 'primary', plain: 'textSecondary' } as const;
 
 interface IconButtonProps {
   icon: Icon;
@@ -41,7 +41,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.pill,
   },
   outlined: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
-  filled: { backgroundColor: colors.primary },
   plain: {},
   disabled: { opacity: 0.4 },
 }));

@@ -47,7 +47,7 @@ export function LoadingState({ rowCount = 4 }: LoadingStateProps): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  list: { gap: SPACING.gap, padding: SPACING.md },
+  list: { gap: SPACING.gap, paddingVertical: SPACING.sm },
   card: {
     ...LEAF_CORNERS,
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN } from '@/constants/theme';
@@ -11,24 +11,17 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** Removes the maximum content width on tablets. */
   isFullWidth?: boolean;
-  contentStyle?: ViewProps['style'];
 }
 
 /** A page that does not scroll and has no gutter, for a list or a canvas. */
-export function Screen({
-  children,
-  header,
-  footer,
-  isFullWidth = false,
-  contentStyle,
-}: ScreenProps): ReactNode {
+export function Screen({ children, header, footer, isFullWidth = false }: ScreenProps): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
   const styles = useStyles();
   const columnStyle = !isFullWidth && CONTENT_COLUMN;
   return (
     <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={columnStyle}>{header}</View>
-      <View style={[styles.content, columnStyle, contentStyle]}>{children}</View>
+      <View style={[styles.content, columnStyle]}>{children}</View>
       {footer}
     </View>
   );

@@ -16,7 +16,14 @@ const VALUE = { date: '2027-03-19', time: '20:00', timeZone: 'America/New_York' 
 async function openPicker(props: Partial<ComponentProps<typeof DateField>> = {}) {
   const onChange = jest.fn();
   await renderComponent(
-    <DateField label="Starts" value={VALUE} time={TIME} onChange={onChange} {...props} />,
+    <DateField
+      label="Starts"
+      value={VALUE}
+      defaultValue={VALUE}
+      time={TIME}
+      onChange={onChange}
+      {...props}
+    />,
   );
   await pressControl('Starts');
   await screen.findByRole('button', { name: 'Done' });
@@ -119,7 +126,13 @@ describe('DateField', () => {
   it('returns to the enclosing sheet after a date is chosen', async () => {
     await renderComponent(
       <Sheet isOpen title="Edit leaf" onClose={jest.fn()}>
-        <DateField label="Starts" value={VALUE} time={TIME} onChange={jest.fn()} />
+        <DateField
+          label="Starts"
+          value={VALUE}
+          defaultValue={VALUE}
+          time={TIME}
+          onChange={jest.fn()}
+        />
       </Sheet>,
     );
     await pressControl('Starts');
