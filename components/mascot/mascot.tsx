@@ -33,13 +33,12 @@ interface MascotProps {
   shouldLoop?: boolean;
 }
 
-function selectAnimation(pose: MascotPose, outfit: Outfit, shouldLoop: boolean): AnimationObject {
+function selectLayers(pose: MascotPose, outfit: Outfit): AnimationObject {
   const animation = ANIMATIONS[pose];
   const layers = animation.layers.filter(
     ({ nm: name }) => !name.startsWith('outfit-') || name === `outfit-${outfit}`,
   );
-  const lastFrame = shouldLoop ? animation.op : Math.round(animation.op * STILL_FRAME_PROGRESS);
-  return { ...animation, layers, op: lastFrame };
+  return { ...animation, layers };
 }
 
 export function Mascot({
@@ -49,10 +48,13 @@ export function Mascot({
   shouldLoop = true,
 }: MascotProps): ReactNode {
   const isMotionReduced = useReducedMotion();
-  const source = useMemo(
-    () => selectAnimation(pose, outfit, shouldLoop),
-    [pose, outfit, shouldLoop],
-  );
+  const source = useMemo(() => {
+    const animation = selectLayers(pose, outfit);
+    // `ip` and `op` are the first and last frames. A paused animation shows the first.
+    const stillFrame = Math.round(animation.op * STILL_FRAME_PROGRESS);
+    if (isMotionReduced) return { ...animation, ip: stillFrame };
+    return shouldLoop ? animation : { ...animation, op: stillFrame };
+  }, [pose, outfit, shouldLoop, isMotionReduced]);
   const scale = width / LAYOUT_WIDTH;
   return (
     <View aria-hidden style={[styles.container, { width, height: LAYOUT_HEIGHT * scale }]}>
@@ -63,7 +65,7 @@ export function Mascot({
           source={source}
           autoPlay={!isMotionReduced}
           loop={shouldLoop}
-          progress={isMotionReduced ? STILL_FRAME_PROGRESS : undefined}
+
           style={styles.animation}
         />
       </View>

@@ -32,6 +32,12 @@ describe('Mascot', () => {
     expect(getAnimationProps()).toMatchObject({ loop: false, source: { op: expectedLastFrame } });
   });
 
+  it('shows the middle frame when motion is reduced', async () => {
+    jest.mocked(useReducedMotion).mockReturnValueOnce(true);
+    await render(<Mascot width={200} pose="catching" shouldLoop={false} />);
+    expect(getAnimationProps().source).toMatchObject({ ip: 27, op: 54 });
+  });
+
   it('has no outfit layer by default', async () => {
     await render(<Mascot width={200} />);
     expect(getOutfitLayerNames()).toEqual([]);
