@@ -79,3 +79,10 @@ test('recognised text is translated to the language of the locale', async () => 
 
   expect(context.services.translator.requests).toEqual([{ text: 'Ouvert', targetLanguage: 'en' }]);
 });
+
+test('the status bar is not translated', async () => {
+  const leaf = await addLeaf(context, { kind: 'place', lines: ['9:41', 'Ouvert'] });
+  await translateLeaf(context, leaf.id);
+
+  expect(context.services.translator.requests).toMatchObject([{ text: 'Ouvert' }]);
+});
