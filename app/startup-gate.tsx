@@ -12,7 +12,7 @@ function getStartupErrorMessage(code: string | undefined): ErrorMessage {
   if (code === 'databaseVersionUnsupported' || code === 'storageFull') return ERROR_MESSAGES[code];
   return {
     title: 'Your leaves didn’t open',
-    message: 'They are still on this phone and have not been changed. Try again, or restart it.',
+    message: 'They are still on this device and have not been changed. Try again, or restart it.',
   };
 }
 

@@ -25,9 +25,14 @@ function formatValue(
   return formatDateDifference(value, typeof other === 'string' ? null : other, time);
 }
 
-function formatChange({ previousValue, value }: FieldChange, time: TimeContext): string {
-  const text = formatValue(value, previousValue, time);
-  return previousValue === null ? text : `${formatValue(previousValue, value, time)} → ${text}`;
+/** An added date omits its day when that is the day of `departure`. */
+function formatChange(
+  { previousValue, value }: FieldChange,
+  departure: DateValue | null,
+  time: TimeContext,
+): string {
+  if (previousValue === null) return formatValue(value, departure, time);
+  return `${formatValue(previousValue, value, time)} → ${formatValue(value, previousValue, time)}`;
 }
 
 /**
@@ -37,6 +42,7 @@ function formatChange({ previousValue, value }: FieldChange, time: TimeContext):
 export function listChangeTexts(leaf: Leaf, time: TimeContext): string[] {
   const labels: Partial<Record<string, string>> =
     leaf.kind === 'trip' ? getTripLabels(leaf.fields.mode) : EVENT_LABELS;
+  const departure = leaf.kind === 'trip' ? leaf.fields.departAt : null;
   const changes = listCurrentChanges(leaf);
   const replacements = changes.filter(({ previousValue }) => previousValue !== null);
   const additions = changes.filter(({ previousValue }) => previousValue === null);
@@ -45,6 +51,6 @@ export function listChangeTexts(leaf: Leaf, time: TimeContext): string[] {
       return change.previousValue === null ? 'Ticket added' : 'New ticket';
     }
     const label = labels[change.fieldName];
-    return label === undefined ? [] : `${label} ${formatChange(change, time)}`;
+    return label === undefined ? [] : `${label} ${formatChange(change, departure, time)}`;
   });
 }

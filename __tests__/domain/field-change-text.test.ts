@@ -33,6 +33,12 @@ describe('listChangeTexts', () => {
     expect(describeUpdate(existing, { departAt: buildDate(departure) })).toEqual([expectedText]);
   });
 
+  it('omits the day of a boarding time added on the departure day', () => {
+    const existing = { departAt: buildDate('2027-03-12T21:30') };
+    const incoming = { boardingAt: buildDate('2027-03-12T20:45') };
+    expect(describeUpdate(existing, incoming)).toEqual(['Boards 20:45']);
+  });
+
   it('does not show the path of a ticket image', () => {
     expect(describeUpdate({}, { ticketImagePath: 'images/a.png' })).toEqual(['Ticket added']);
   });

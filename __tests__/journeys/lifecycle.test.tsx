@@ -68,8 +68,8 @@ async function importScreenText(
   const { lines, width, height } = createInputFromText(text);
   await act(async () => addScreenshot(context.services, { lines, width, height, capturedAt }));
   await pressControl('Catch');
-  await pressControl('Save leaf');
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Save leaf' })).toBeNull());
+  await pressControl(/^Save /);
+  await waitFor(() => expect(screen.queryByRole('button', { name: /^Save / })).toBeNull());
 }
 
 function expectCardTitles(expectedTitles: string[]): Promise<void> {

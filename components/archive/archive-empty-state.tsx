@@ -42,7 +42,7 @@ export function ArchiveEmptyState({ isSearching }: { isSearching: boolean }): Re
   return (
     <EmptyState
       illustration={<ArchiveIllustration />}
-      title={isSearching ? 'No leaves match' : 'Nothing has fallen yet'}
+      title={isSearching ? 'No leaves match' : 'Nothing on the ground'}
       message={
         isSearching
           ? 'Try any word from the screenshot. Private leaves are never searched.'

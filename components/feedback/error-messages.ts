@@ -8,7 +8,7 @@ export interface ErrorMessage {
 export const ERROR_MESSAGES: Record<AppErrorCode, ErrorMessage> = {
   photoAccessDenied: {
     title: 'Nableaf can’t see your screenshots',
-    message: 'Allow access to photos in Settings. They are read on this phone and never uploaded.',
+    message: 'Allow access to photos in Settings. They are read on this device and never uploaded.',
   },
   photoAccessLimited: {
     title: 'Nableaf sees only some photos',
@@ -20,7 +20,7 @@ export const ERROR_MESSAGES: Record<AppErrorCode, ErrorMessage> = {
   },
   assetInCloud: {
     title: 'That screenshot is in the cloud',
-    message: 'Go online so that your phone can download it, then try again.',
+    message: 'Go online so that your device can download it, then try again.',
   },
   fileTooLarge: {
     title: 'That file is too big',
@@ -43,7 +43,7 @@ export const ERROR_MESSAGES: Record<AppErrorCode, ErrorMessage> = {
     message: 'It may have been moved or deleted. Choose it again.',
   },
   storageFull: {
-    title: 'Your phone is full',
+    title: 'Your device is full',
     message: 'Free up some space and try again. Your photos and leaves are untouched.',
   },
   leafNotFound: { title: 'This leaf is gone', message: 'It has been deleted.' },
@@ -51,7 +51,7 @@ export const ERROR_MESSAGES: Record<AppErrorCode, ErrorMessage> = {
   authenticationRequired: { title: 'This leaf is private', message: 'Unlock it to carry on.' },
   authenticationUnavailable: {
     title: 'Set a passcode first',
-    message: 'Private leaves open with your phone’s passcode, face or fingerprint.',
+    message: 'Private leaves open with your device’s passcode, face or fingerprint.',
   },
   offline: { title: 'You’re offline', message: 'Connect to the internet and try again.' },
   storeUnavailable: { title: 'Store unavailable', message: 'Check your connection and try again.' },

@@ -24,9 +24,7 @@ export function ArchiveNoticeBanner({ notice, onDismiss }: ArchiveNoticeBannerPr
   const { leafCount, latestLeaf } = notice;
   const title = `${formatLeafCount(leafCount)} fell`;
   const message =
-    leafCount === 1
-      ? `${latestLeaf.title} is on the ground`
-      : `${latestLeaf.title} and ${leafCount - 1} more`;
+    leafCount === 1 ? latestLeaf.title : `${latestLeaf.title} and ${leafCount - 1} more`;
   // The archive needs Pro, but a leaf inside its free access period does not.
   const shouldOpenLeaf = !useSetting('isPro') && !latestLeaf.isUpgradeRequired;
 

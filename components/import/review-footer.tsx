@@ -24,9 +24,9 @@ export function ReviewFooter({
   onDiscard,
 }: ReviewFooterProps): ReactNode {
   const time = useCurrentTime();
-  const isPast = listReviewedDrafts(editor.entries).every(
-    (draft) => describeDraftSchedule(draft, time).state === 'archived',
-  );
+  const drafts = listReviewedDrafts(editor.entries);
+  const saveLabel = drafts.length === 1 ? 'Save leaf' : `Save ${drafts.length} leaves`;
+  const isPast = drafts.every((draft) => describeDraftSchedule(draft, time).state === 'archived');
   return (
     <>
       <ErrorSummary editor={editor} />
@@ -38,7 +38,7 @@ export function ReviewFooter({
           style={styles.discardButton}
         />
         <PrimaryButton
-          label={isPast ? 'Save anyway' : 'Save leaf'}
+          label={isPast ? 'Save anyway' : saveLabel}
           isLoading={isSaving}
           onPress={onSave}
           style={styles.saveButton}

@@ -14,7 +14,7 @@ export function FreeAccessNotice({ leaf }: { leaf: Leaf }): ReactNode {
   return (
     <NoticeBanner
       icon={ClockCircleIcon}
-      message={`This leaf opens until ${endText}.`}
+      message={`This leaf locks ${endText}.`}
       action={{
         label: 'Keep it open with Pro',
         onPress: () => navigation.navigate('Paywall', { feature: 'leafAccess' }),

@@ -5,32 +5,29 @@ import { useAction } from '@/components/feedback/use-action';
 import { AppText } from '@/components/ui/app-text';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
-import { formatCalendarDay, formatTime } from '@/domain/date-format';
-import { createDateValue, type TimeContext } from '@/domain/date-value';
 import { listChangeTexts } from '@/domain/field-change-text';
 import type { Leaf } from '@/domain/leaf';
-import { getDayOffset } from '@/domain/relative-time';
+import { formatTimestamp } from '@/domain/relative-time';
+import { joinTextParts } from '@/domain/text-format';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { undoLeafUpdate } from '@/workflows/leaves/leaf-commands';
-
-function formatCaptureTime(capturedAt: number, time: TimeContext): string {
-  const value = createDateValue(capturedAt, time.timeZone);
-  const isToday = getDayOffset(capturedAt, time) === 0;
-  return isToday ? formatTime(value.time, time.locale) : formatCalendarDay(value.date, time);
-}
 
 export function LastUpdateNote({ leaf }: { leaf: Leaf }): ReactNode {
   const time = useCurrentTime();
   const [startUndo] = useAction(useWorkflow(undoLeafUpdate));
   const changeTexts = listChangeTexts(leaf, time);
   if (leaf.lastUpdate === null || changeTexts.length === 0) return null;
-  const captureTime = formatCaptureTime(leaf.lastUpdate.capturedAt, time);
+
   return (
     <View style={styles.note}>
-      <AppText variant="caption" color="textSecondary">
-        {`${changeTexts.join(', ')}, from your ${captureTime} screenshot.`}
-      </AppText>
+      <View accessible style={styles.text}>
+        <AppText variant="captionStrong">{joinTextParts(changeTexts)}</AppText>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+        >{`From a screenshot taken ${formatTimestamp(leaf.lastUpdate.capturedAt, time)}`}</AppText>
+      </View>
       <TextButton
         label="Undo"
         accessibilityLabel="Undo this update"
@@ -48,5 +45,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
+  text: { flex: 1 },
   button: { flexShrink: 0, marginVertical: -SPACING.md, marginEnd: -SPACING.sm },
 });

@@ -19,7 +19,7 @@ export function Translation({ leafId }: { leafId: string }): ReactNode {
       <EmptyState
         illustration={<ActivityIndicator size="large" color={colors.primary} />}
         title="Translating"
-        message="The first time, your phone downloads the language. Your text is never sent anywhere."
+        message="The first time, your device downloads the language. Your text is never sent anywhere."
       />
     );
   }
@@ -27,7 +27,7 @@ export function Translation({ leafId }: { leafId: string }): ReactNode {
     return (
       <ErrorState
         title="That didn’t translate"
-        message="A new language needs a connection to download. The text may also be in your language already, or in one that this phone can’t translate."
+        message="Go online to download a new language. Some languages, and your own, can’t be translated."
         onRetry={refetch}
       />
     );
@@ -36,7 +36,7 @@ export function Translation({ leafId }: { leafId: string }): ReactNode {
     <>
       <AppText selectable>{text}</AppText>
       <AppText variant="caption" color="textSecondary">
-        Translated on this phone.
+        Translated on this device.
       </AppText>
       <SecondaryButton label="Copy translation" onPress={() => copyText(text)} />
     </>

@@ -20,10 +20,9 @@ function usePrivacyActions(leaf: Leaf, openPrivacySheet: () => void): SheetActio
   const setPrivacy = useWorkflow(setLeafPrivacy);
   const [clearPrivacy] = useAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: 'Make this leaf public?',
-      message:
-        'It stays on this phone, but shows in lists, search and reminders without unlocking.',
-      confirmLabel: 'Make public',
+      title: 'Turn off privacy for this leaf?',
+      message: 'It will show in lists, search and reminders, and open without unlocking.',
+      confirmLabel: 'Turn off privacy',
       icon: EyeIcon,
     });
     if (!isConfirmed) return;
@@ -36,7 +35,7 @@ function usePrivacyActions(leaf: Leaf, openPrivacySheet: () => void): SheetActio
   if (!leaf.isSensitive) return [{ ...sheetAction, label: 'Make private' }];
   return [
     { ...sheetAction, label: 'Change visible label' },
-    { label: 'Make public', icon: EyeIcon, iconColor, onPress: clearPrivacy },
+    { label: 'Turn off privacy', icon: EyeIcon, iconColor, onPress: clearPrivacy },
   ];
 }
 

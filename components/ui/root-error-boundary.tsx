@@ -24,7 +24,7 @@ export class RootErrorBoundary extends Component<PropsWithChildren, RootErrorBou
         <Text accessibilityRole="header" style={styles.title}>
           Something went wrong
         </Text>
-        <Text style={styles.message}>Your saved leaves are still on this phone.</Text>
+        <Text style={styles.message}>Your saved leaves are still on this device.</Text>
         <Text selectable style={styles.details}>
           {errorMessage}
         </Text>

@@ -79,13 +79,16 @@ describe('review', () => {
     await enterText('Title', 'Overnight');
     await pressControl(/^London to Athens/);
     await enterText('Title', 'Connection');
-    expect(await saveReview()).toMatchObject([{ title: 'Overnight' }, { title: 'Connection' }]);
+    expect(await saveReview('Save 3 leaves')).toMatchObject([
+      { title: 'Overnight' },
+      { title: 'Connection' },
+    ]);
   });
 
   it('omits an excluded leg', async () => {
     await openReview(ITINERARY_LINES);
     await pressControl('Include New York to London', 'checkbox');
-    expect(await saveReview()).toMatchObject([{ title: 'London to Athens' }]);
+    expect(await saveReview('Save 2 leaves')).toMatchObject([{ title: 'London to Athens' }]);
   });
 
   it('says that a sensitive draft will be private', async () => {
