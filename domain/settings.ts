@@ -27,6 +27,8 @@ export interface Settings {
   isAutoImportEnabled: boolean;
   /** Automatic import has processed every screenshot captured before this timestamp. */
   autoImportCursor: number | null;
+  /** True when full storage stopped the last run, which may have been in the background. */
+  isAutoImportOutOfStorage: boolean;
   disabledReminderTypes: ReminderType[];
   /** Reminders are planned from this, so that scheduling never waits for a location fix. */
   lastPosition: Coordinates | null;
@@ -50,6 +52,7 @@ export const DEFAULT_SETTINGS: Settings = {
   purchaseType: 'none',
   isAutoImportEnabled: false,
   autoImportCursor: null,
+  isAutoImportOutOfStorage: false,
   // Nearby reminders need background location, so the user opts in.
   disabledReminderTypes: ['nearby'],
   lastPosition: null,

@@ -1,13 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import * as leafThumbnail from '@/components/leaf/leaf-thumbnail';
+import { DEFAULT_AVAILABLE_BYTES } from '@/dev/fakes/fake-file-store';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/duration';
 import { EXIT_DURATION_MS } from '@/hooks/use-displayed-leaves';
 import { addEvent, addLeaf } from '@/test/add-leaf';
+import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { buildDate } from '@/test/leaf-builders';
 import { findLeafCard, listLeafCardTitles, queryLeafCard } from '@/test/leaf-card-queries';
 import { enterText, pressControl, renderApp, restartApp } from '@/test/render-app';
+import { setAutoImportEnabled } from '@/workflows/import/auto-import';
 
 function createProListContext(): Promise<TestContext> {
   return createTestContext({ ...PRO_SETTINGS, homeView: 'list' });
@@ -147,6 +150,37 @@ describe('Home', () => {
     expect(await findLeafCard('Dinner')).toHaveAccessibleName(
       'Dinner, Event, Tonight, 8:00 PM, In 10 hours, Locked. Opens with Pro',
     );
+  });
+});
+
+describe('the automatic import notice', () => {
+  let context: TestContext;
+
+  beforeEach(async () => {
+    context = await createProListContext();
+    context.services.photoLibrary.permission = 'granted';
+    setAutoImportEnabled(context, true);
+    addScreenshot(context.services, { lines: ['Paint'] });
+  });
+
+  test('asks for photo access after it is revoked', async () => {
+    context.services.photoLibrary.permission = 'limited';
+    await renderApp(context);
+
+    expect(await screen.findByText(/^Allow full access to photos/)).toBeVisible();
+  });
+
+  test('asks for space until the screenshot is imported', async () => {
+    const { appState, fileStore } = context.services;
+    fileStore.availableBytes = 0;
+    await renderApp(context);
+    await screen.findByText(/^Free up some space/);
+
+    await act(() => appState.setStatus('background'));
+    fileStore.availableBytes = DEFAULT_AVAILABLE_BYTES;
+    await act(() => appState.setStatus('active'));
+    await findLeafCard('Paint');
+    expect(screen.queryByText('Auto-catch is paused')).toBeNull();
   });
 });
 

@@ -9,6 +9,7 @@ import { EmptyBranch } from '@/components/home/empty-branch';
 import { FreeArchivedLeaves } from '@/components/home/free-archived-leaves';
 import { HomeHeader } from '@/components/home/home-header';
 import { TicketCards } from '@/components/home/ticket-cards';
+import { AutoImportNotice } from '@/components/import/auto-import-notice';
 import { TreeView } from '@/components/tree/tree-view';
 import { Screen } from '@/components/ui/screen';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
@@ -36,6 +37,7 @@ export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
     return (
       <ScrollScreen hasTabBar isFullWidth header={<HomeHeader hasLeaves={false} />}>
         <View style={CONTENT_COLUMN}>
+          <AutoImportNotice />
           {noticeBanner}
           {!isPro && <FreeArchivedLeaves />}
         </View>
@@ -48,6 +50,7 @@ export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
   const banners = (
     <>
       {isPro && <TicketCards leaves={leaves} />}
+      <AutoImportNotice />
       {noticeBanner}
       {isTreeView && !hasTicket && !isNoticeShown && weeklyLinks}
       {isPro && !isTreeView && <BranchChipRow leaves={leaves} />}

@@ -2,28 +2,26 @@ import { MagicWand3Icon } from '@solar-icons/react-native/bold/magic-wand-3';
 import type { ReactNode } from 'react';
 
 import { useAction } from '@/components/feedback/use-action';
+import { AUTO_IMPORT_REMEDIES } from '@/components/import/import-text';
 import { useConfirmation } from '@/components/ui/confirmation-provider';
 import { SwitchRow } from '@/components/ui/switch-row';
+import { useAutoImportStatus } from '@/hooks/use-auto-import-status';
 import { useRequirePro } from '@/hooks/use-require-pro';
 import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-setting';
 import { useWorkflow } from '@/hooks/use-workflow';
-import {
-  useGetPermissionsQuery,
-  useRequestPhotoPermissionMutation,
-} from '@/store/api/permission-api';
+import { useRequestPhotoPermissionMutation } from '@/store/api/permission-api';
 import { setAutoImportEnabled } from '@/workflows/import/auto-import';
 
 export function AutoImportRow(): ReactNode {
   const { linkOpener } = useServices();
   const isPro = useSetting('isPro');
-  const isEnabled = useSetting('isAutoImportEnabled') && isPro;
-  const { data: permissions } = useGetPermissionsQuery();
+  const status = useAutoImportStatus();
   const [requestPhotoPermission] = useRequestPhotoPermissionMutation();
   const requirePro = useRequirePro();
   const requestConfirmation = useConfirmation();
   const setEnabled = useWorkflow(setAutoImportEnabled);
-  const isPaused = isEnabled && permissions !== undefined && permissions.photos !== 'granted';
+  const remedy = AUTO_IMPORT_REMEDIES[status];
 
   const [handleValueChange] = useAction(async (shouldEnable: boolean) => {
     if (!shouldEnable) return setEnabled(false);
@@ -41,14 +39,10 @@ export function AutoImportRow(): ReactNode {
   return (
     <SwitchRow
       label="Auto-catch"
-      description={
-        isPaused
-          ? 'Paused until you allow full access to photos'
-          : 'New screenshots become leaves by themselves'
-      }
+      description={remedy ? `Paused. ${remedy}` : 'New screenshots become leaves by themselves'}
       icon={MagicWand3Icon}
       hasProTag={!isPro}
-      value={isEnabled}
+      value={status !== 'disabled'}
       onValueChange={handleValueChange}
     />
   );

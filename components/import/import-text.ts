@@ -2,10 +2,17 @@ import { ERROR_MESSAGES } from '@/components/feedback/error-messages';
 import { formatDateValue } from '@/domain/date-format';
 import { createDateValue, type TimeContext } from '@/domain/date-value';
 import { formatCount, formatLeafCount, joinTextParts } from '@/domain/text-format';
+import type { AutoImportStatus } from '@/hooks/use-auto-import-status';
 import type { BulkSummary, ImportFailure } from '@/workflows/import/bulk-import';
 import type { SavedLeaf } from '@/workflows/import/save-import';
 
 const MAX_LISTED_ITEMS = 3;
+
+/** What the user must do to resume automatic import. */
+export const AUTO_IMPORT_REMEDIES: Partial<Record<AutoImportStatus, string>> = {
+  accessMissing: 'Allow full access to photos and it will catch up.',
+  storageFull: 'Free up some space and it will catch up.',
+};
 
 function formatShortList(items: string[]): string {
   const omittedCount = items.length - MAX_LISTED_ITEMS;

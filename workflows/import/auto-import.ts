@@ -31,25 +31,28 @@ async function importAsset(context: WorkflowContext, asset: PhotoAsset): Promise
   await importScreenshot(context, await resolveAsset(context, asset), { isAutomatic: true });
 }
 
-/** Returns the first asset that a later run must process, or null when none remains. */
-async function importAssets(
-  context: WorkflowContext,
-  assets: PhotoAsset[],
-): Promise<PhotoAsset | null> {
-  let firstPendingAsset: PhotoAsset | null = null;
+interface RunResult {
+  /** The first asset that a later run must process, or null when none remains. */
+  pendingAsset: PhotoAsset | null;
+  isStorageFull: boolean;
+}
+
+async function importAssets(context: WorkflowContext, assets: PhotoAsset[]): Promise<RunResult> {
+  let pendingAsset: PhotoAsset | null = null;
   for (const asset of assets) {
-    if (getActiveCursor(context) === null || isReviewOpen(context))
-      return firstPendingAsset ?? asset;
+    if (getActiveCursor(context) === null || isReviewOpen(context)) {
+      return { pendingAsset: pendingAsset ?? asset, isStorageFull: false };
+    }
     try {
       await importAsset(context, asset);
     } catch (error) {
       const { code } = serializeError(error);
-      if (!PERMANENT_ERROR_CODES.includes(code)) firstPendingAsset ??= asset;
+      if (!PERMANENT_ERROR_CODES.includes(code)) pendingAsset ??= asset;
       if (code === 'unexpected') console.warn(`Import of assetId "${asset.id}" failed:`, error);
-      if (code === 'storageFull') break;
+      if (code === 'storageFull') return { pendingAsset, isStorageFull: true };
     }
   }
-  return firstPendingAsset;
+  return { pendingAsset, isStorageFull: false };
 }
 
 /** Imports the screenshots captured since `autoImportCursor`, oldest first. It never prompts. */
@@ -59,7 +62,12 @@ export const importNewScreenshots = coalesceTask(async (context) => {
   if (cursor === null || (await photoLibrary.getPermission()) !== 'granted') return;
   const listedAt = clock.getTime();
   const assets = (await photoLibrary.listScreenshots({ capturedSince: cursor })).reverse();
-  const pendingAsset = await runBatch(context, (batch) => importAssets(batch, assets));
+  const { pendingAsset, isStorageFull } = await runBatch(context, (batch) =>
+    importAssets(batch, assets),
+  );
+  if (isStorageFull !== context.getSettings().isAutoImportOutOfStorage) {
+    context.updateSettings({ isAutoImportOutOfStorage: isStorageFull });
+  }
   // A capture time in the future must not move the cursor past screenshots yet to be taken.
   const nextCursor = Math.min((pendingAsset ?? assets.at(-1))?.capturedAt ?? cursor, listedAt);
   if (nextCursor > cursor && getActiveCursor(context) === cursor) {
