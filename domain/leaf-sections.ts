@@ -49,3 +49,12 @@ export function createSectionRows(
     return [{ type: 'heading', key: `heading ${headingCount}`, title: titles[index] }, leafRow];
   });
 }
+
+/** True for the row of an archived leaf, and for a heading whose leaves are all archived. */
+export function isRowArchived(rows: readonly SectionRow[], index: number, now: number): boolean {
+  const isArchivedLeaf = (row?: SectionRow): boolean =>
+    row?.type === 'leaf' && getLeafState(row.leaf, now) === 'archived';
+  if (rows.at(index)?.type !== 'heading') return isArchivedLeaf(rows.at(index));
+  const nextKeptRow = rows.find((row, rowIndex) => rowIndex > index && !isArchivedLeaf(row));
+  return nextKeptRow?.type !== 'leaf';
+}

@@ -3,6 +3,7 @@ import {
   createSectionRows,
   getArchiveSectionTitle,
   getHomeSectionTitle,
+  isRowArchived,
 } from '@/domain/leaf-sections';
 import { buildSummary, TEST_TIME } from '@/test/leaf-builders';
 
@@ -36,4 +37,12 @@ test('createSectionRows puts one heading before each run of equal titles', () =>
   const rows = createSectionRows(leaves, ['First', 'First', 'Second']);
   const labels = rows.map((row) => (row.type === 'heading' ? row.title : row.leaf.id));
   expect(labels).toEqual(['First', 'a', 'b', 'Second', 'c']);
+});
+
+test('a heading counts as archived only when every leaf of its section is', () => {
+  const active = buildSummary({ kind: 'note' });
+  const archived = { ...active, archiveAt: TEST_TIME.now };
+  const rows = createSectionRows([archived, archived, active], ['First', 'Second', 'Second']);
+  const results = rows.map((_row, index) => isRowArchived(rows, index, TEST_TIME.now));
+  expect(results).toEqual([true, true, false, true, false]);
 });

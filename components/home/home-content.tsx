@@ -7,6 +7,7 @@ import { ArchiveNoticeBanner } from '@/components/home/archive-notice-banner';
 import { BranchList } from '@/components/home/branch-list';
 import { EmptyBranch } from '@/components/home/empty-branch';
 import { FreeArchivedLeaves } from '@/components/home/free-archived-leaves';
+import { ExpandingView } from '@/components/home/height-transitions';
 import { HomeHeader } from '@/components/home/home-header';
 import { TicketCards } from '@/components/home/ticket-cards';
 import { AutoImportNotice } from '@/components/import/auto-import-notice';
@@ -51,9 +52,14 @@ export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
     <>
       {isPro && <TicketCards leaves={leaves} />}
       <AutoImportNotice />
+<<<<<<< HEAD
       {noticeBanner}
       {isTreeView && !hasTicket && !isNoticeShown && weeklyLinks}
       {isPro && !isTreeView && <BranchChipRow leaves={leaves} />}
+=======
+      {isTreeView ? noticeBanner : <ExpandingView>{noticeBanner}</ExpandingView>}
+      {isPro && (isTreeView ? weeklyLinks : <BranchChipRow leaves={leaves} />)}
+>>>>>>> 9f07227 (Slide rows into the space of a fallen leaf)
     </>
   );
   return (

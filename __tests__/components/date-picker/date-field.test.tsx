@@ -61,7 +61,7 @@ describe('DateField', () => {
     const onChange = await openPicker({ value: null, time });
     await pressControl('Tomorrow');
     await pressControl('Done');
-    expect(onChange).toHaveBeenCalledWith({ ...VALUE, date: '2027-04-01', time: null });
+    expect(onChange).toHaveBeenCalledWith({ ...VALUE, date: '2027-04-01' });
   });
 
   it('shows the current month after Today is pressed', async () => {

@@ -81,7 +81,11 @@ test('recognised text is translated to the language of the locale', async () => 
 });
 
 test('the status bar is not translated', async () => {
-  const leaf = await addLeaf(context, { kind: 'place', lines: ['9:41', 'Ouvert'] });
+  const lines = [
+    { text: '9:41', frame: { left: 90, top: 45, width: 110, height: 48 } },
+    { text: 'Ouvert', frame: { left: 48, top: 600, width: 150, height: 48 } },
+  ];
+  const leaf = await addLeaf(context, { kind: 'place', lines });
   await translateLeaf(context, leaf.id);
 
   expect(context.services.translator.requests).toMatchObject([{ text: 'Ouvert' }]);
