@@ -52,7 +52,7 @@ export function getHomeHeadline(
   if (leaf === null) return { subject: 'Nothing is ripening', status: 'All quiet for now' };
   const status = getLeafStatusText(leaf, time);
   if (leaf.dueAt === null) return { subject: `Drying: ${leaf.title}`, status };
-  if (time.now >= leaf.dueAt) return { subject: `Now: ${leaf.title}`, status };
+  if (time.now >= leaf.dueAt) return { subject: leaf.title, status };
   const leaveText = leaveAt === null ? null : getLeaveText(leaveAt, time);
   return { subject: `Next: ${leaf.title}`, status: leaveText ?? status };
 }

@@ -70,8 +70,12 @@ function getArchiveReasonText({ archiveReason, details, period }: StatusInput): 
   return ARCHIVE_REASON_LABELS[archiveReason ?? 'manual'];
 }
 
-function formatArchiveCountdown({ archiveAt }: LeafSchedule, time: TimeContext): string {
-  return archiveAt === null ? '' : `Falls ${formatTimeUntil(archiveAt, time)}`;
+function formatArchiveCountdown({ archiveAt, period }: StatusInput, time: TimeContext): string {
+  if (archiveAt === null) return '';
+  if (period?.start.time !== null) return `Falls ${formatTimeUntil(archiveAt, time)}`;
+  // A whole-day leaf is archived at midnight, which belongs to the day that it ends.
+  const lastDay = { ...createDateValue(archiveAt - 1, period.start.timeZone), time: null };
+  return `Falls ${formatCountdown(lastDay, time)}`;
 }
 
 function getUndatedText(leaf: StatusInput, time: TimeContext): string {

@@ -22,18 +22,29 @@ export interface ScheduleDescription {
   reason: string;
 }
 
+const VERBS = {
+  present: { start: 'starts', end: 'ends', expire: 'expires' },
+  past: { start: 'started', end: 'ended', expire: 'expired' },
+};
+
 /** Returns what archives a dated leaf: "when it ends", "on landing". */
-export function getArchiveCondition(details: LeafDetails): string {
+export function getArchiveCondition(
+  details: LeafDetails,
+  tense: keyof typeof VERBS = 'present',
+): string {
   const period = getLeafPeriod(details);
-  if (details.kind === 'code') return 'when it expires';
+  const verbs = VERBS[tense];
+  if (details.kind === 'code') return `when it ${verbs.expire}`;
   if (details.kind === 'parcel') return '2 days after delivery';
   if (period?.end?.time) {
-    return details.kind === 'trip' ? TRIP_WORDING[details.fields.mode].atEnd : 'when it ends';
+    return details.kind === 'trip'
+      ? TRIP_WORDING[details.fields.mode].atEnd
+      : `when it ${verbs.end}`;
   }
   if (period?.end) return 'after its last day';
   if (details.kind === 'trip')
-    return period?.start.time ? 'a day after it starts' : 'when the next day ends';
-  return period?.start.time ? '2 hours after it starts' : 'when its day ends';
+    return period?.start.time ? `a day after it ${verbs.start}` : `when the next day ${verbs.end}`;
+  return period?.start.time ? `2 hours after it ${verbs.start}` : `when its day ${verbs.end}`;
 }
 
 function isMidnight(timestamp: number, timeZone: string): boolean {
@@ -84,7 +95,8 @@ function getReason(
   if (archiveReason === null) return 'It does not ripen or fall by itself.';
   if (archiveReason === 'manual') return 'You let it fall.';
   const isInactivity = archiveReason === 'inactive';
-  const condition = isInactivity ? 'after 30 days unopened' : getArchiveCondition(details);
+  const tense = state === 'archived' ? 'past' : 'present';
+  const condition = isInactivity ? 'after 30 days unopened' : getArchiveCondition(details, tense);
   if (state === 'archived') return `It fell ${condition}.`;
   return isInactivity ? `It falls ${condition}.` : `It ripens a day ahead and falls ${condition}.`;
 }

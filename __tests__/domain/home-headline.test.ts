@@ -21,12 +21,7 @@ const undated = buildSummary({ kind: 'recipe' });
 
 test.each([
   ['a due leaf to one in progress', [inProgress, due], 'Next: Dinner', 'In 10 hours'],
-  [
-    'a leaf in progress to an upcoming one',
-    [inProgress, upcoming],
-    'Now: Workshop',
-    'Happening now',
-  ],
+  ['a leaf in progress to an upcoming one', [inProgress, upcoming], 'Workshop', 'Happening now'],
   ['an upcoming leaf to an expiring one', [upcoming, expiring], 'Next: Concert', 'In 3 days'],
   ['an expiring leaf to a pending one', [pending, expiring], 'Drying: Paint', 'Falls in 3 days'],
   ['a pending leaf to an undated one', [pending, undated], 'Next: Wedding', 'In 31 days'],

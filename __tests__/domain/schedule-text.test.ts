@@ -122,3 +122,8 @@ describe('listScheduleSteps', () => {
     expect(texts).toEqual(['Caught: Today', 'Fell: Today']);
   });
 });
+
+test('the reason of an archived leaf is in the past tense', () => {
+  const leaf = buildLeaf({ kind: 'event', fields: { start: buildDate('2027-03-01T20:00') } });
+  expect(describeSchedule(leaf, TEST_TIME).reason).toBe('It fell 2 hours after it started.');
+});

@@ -14,6 +14,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 
 function ArchivedNotice({ leaf }: { leaf: Leaf }): ReactNode {
+  const isPurchased = leaf.kind === 'product' && leaf.fields.isPurchased;
   const reason = useTimeSelector((time) => describeSchedule(leaf, time).reason);
   const startRestore = useRestoreLeaf(leaf.id);
   return (
@@ -21,7 +22,7 @@ function ArchivedNotice({ leaf }: { leaf: Leaf }): ReactNode {
       tone="expiring"
       icon={ArchiveMinimalisticIcon}
       title="On the ground"
-      message={reason}
+      message={isPurchased ? 'You bought it.' : reason}
       action={{ label: 'Restore', onPress: startRestore }}
     />
   );

@@ -3,6 +3,7 @@ import { formatCalendarDay } from '@/domain/date-format';
 import type { TimeContext } from '@/domain/date-value';
 import type { Leaf } from '@/domain/leaf';
 import { getLeafStatusText, isDateMissing } from '@/domain/leaf-status';
+import { getLeafState } from '@/domain/lifecycle';
 import { capitalizeText, joinTextParts } from '@/domain/text-format';
 import { createUnredactedSummary } from '@/domain/unredacted-summary';
 
@@ -11,7 +12,9 @@ export function getPageSubtitle(leaf: Leaf, time: TimeContext): string {
   const summary = createUnredactedSummary(leaf);
   const privacyText = leaf.isSensitive && 'Private';
   if (leaf.kind !== 'trip') {
-    const statusText = !isDateMissing(summary) && getLeafStatusText(summary, time);
+    // A notice gives the status of an archived or undated leaf.
+    const hasNotice = getLeafState(leaf, time.now) === 'archived' || isDateMissing(summary);
+    const statusText = !hasNotice && getLeafStatusText(summary, time);
     return joinTextParts([KIND_LABELS[leaf.kind], statusText, privacyText]);
   }
   const { flightNumber, mode, passengerName } = leaf.fields;
