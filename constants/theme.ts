@@ -41,6 +41,7 @@ export const TEXT_VARIANTS = {
   caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 18 },
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+export const MAX_FONT_SCALE = 2;
 
 const LIGHT_COLORS = {
   background: '#FFFFFF',

@@ -1,6 +1,6 @@
 import { AltArrowDownIcon } from '@solar-icons/react-native/linear/alt-arrow-down';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { listEditorFields, type EditorField } from '@/components/editor/editor-fields';
 import { FieldAlternatives } from '@/components/editor/field-alternatives';
@@ -8,10 +8,10 @@ import { FieldControl } from '@/components/editor/field-control';
 import { encodeFields, isBlankInput, readFormContent } from '@/components/editor/leaf-form';
 import { TextControl } from '@/components/editor/text-control';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
-import { MAX_FONT_SCALE } from '@/components/ui/app-text';
 import { StatusTag } from '@/components/ui/status-tag';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
+import { useFontScale } from '@/hooks/use-font-scale';
 
 /** Scales with the text, so that fields that share a row wrap before their labels do. */
 const MIN_FIELD_WIDTH = 76;
@@ -30,7 +30,7 @@ export function EditorForm({
   canConfirmFields,
 }: EditorFormProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(!isCompact);
-  const minWidth = MIN_FIELD_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const minWidth = MIN_FIELD_WIDTH * useFontScale();
   const { original, values } = editor.selectedEntry;
   const { uncertainFields: unconfirmedFields } = readFormContent(original, values);
   const initialInputs = encodeFields(original.fields);

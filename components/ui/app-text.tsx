@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { TEXT_VARIANTS, type ColorName, type TextVariant, type Tone } from '@/constants/theme';
+import {
+  MAX_FONT_SCALE,
+  TEXT_VARIANTS,
+  type ColorName,
+  type TextVariant,
+  type Tone,
+} from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-export const MAX_FONT_SCALE = 2;
 /** Large variants scale less, as the system's own do, so that a long word still fits on a line. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.4,

@@ -2,8 +2,7 @@ import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-she
 import type { ComponentRef, ComponentType, ReactNode, RefAttributes } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { MAX_FONT_SCALE } from '@/components/ui/app-text';
-import { MIN_TOUCH_SIZE, SPACING, TEXT_VARIANTS } from '@/constants/theme';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING, TEXT_VARIANTS } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 type InputProps = TextInputProps & RefAttributes<ComponentRef<typeof TextInput>>;

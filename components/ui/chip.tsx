@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppPressable } from '@/components/ui/app-pressable';
-import { AppText, MAX_FONT_SCALE } from '@/components/ui/app-text';
-import { RADII, SPACING } from '@/constants/theme';
+import { AppText } from '@/components/ui/app-text';
+import { MAX_FONT_SCALE, RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 interface ChipProps {

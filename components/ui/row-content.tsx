@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
-  label: { flexGrow: 1 },
+  label: { flexGrow: 1, maxWidth: '100%' },
   firstLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -5,7 +5,10 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { AppText } from '@/components/ui/app-text';
 import { CONTENT_COLUMN, RADII, SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { createThemedStyles } from '@/hooks/use-theme';
+
+const MIN_ACTION_WIDTH = 176;
 
 interface ScreenFooterProps extends PropsWithChildren {
   /** The key figure beside the action. The action wraps below it when both do not fit. */
@@ -15,6 +18,7 @@ interface ScreenFooterProps extends PropsWithChildren {
 export function ScreenFooter({ figure, children }: ScreenFooterProps): ReactNode {
   const bottomInset = useBottomInset();
   const styles = useStyles();
+  const flexBasis = MIN_ACTION_WIDTH * useFontScale();
   return (
     <KeyboardStickyView offset={{ opened: bottomInset - SPACING.gap }}>
       <View style={[styles.footer, { paddingBottom: bottomInset }]}>
@@ -26,7 +30,7 @@ export function ScreenFooter({ figure, children }: ScreenFooterProps): ReactNode
             <AppText variant="heading">{figure.value}</AppText>
           </View>
         )}
-        <View style={styles.actions}>{children}</View>
+        <View style={[styles.actions, { flexBasis }]}>{children}</View>
       </View>
     </KeyboardStickyView>
   );
@@ -48,5 +52,5 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
     boxShadow: `0 -2px 12px ${colors.shadow}`,
   },
   figure: { minWidth: '28%', maxWidth: '100%' },
-  actions: { flexGrow: 1, flexBasis: 176, gap: SPACING.xs },
+  actions: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
 }));
