@@ -52,14 +52,9 @@ export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
     <>
       {isPro && <TicketCards leaves={leaves} />}
       <AutoImportNotice />
-<<<<<<< HEAD
-      {noticeBanner}
+      {isTreeView ? noticeBanner : <ExpandingView>{noticeBanner}</ExpandingView>}
       {isTreeView && !hasTicket && !isNoticeShown && weeklyLinks}
       {isPro && !isTreeView && <BranchChipRow leaves={leaves} />}
-=======
-      {isTreeView ? noticeBanner : <ExpandingView>{noticeBanner}</ExpandingView>}
-      {isPro && (isTreeView ? weeklyLinks : <BranchChipRow leaves={leaves} />)}
->>>>>>> 9f07227 (Slide rows into the space of a fallen leaf)
     </>
   );
   return (
