@@ -1,4 +1,4 @@
-import { isCentered } from '@/extraction/layout/box';
+import { getHeight, isCentered } from '@/extraction/layout/box';
 import { BARE_CLOCK, CLOCK, removeJoinedTimestamps } from '@/extraction/layout/joined-timestamps';
 import type {
   ChatMessage,
@@ -80,13 +80,24 @@ interface ChatContent {
   separators: { top: number; date: string }[];
 }
 
+/** A separator with a time and no day is today's. Unlike a bubble's timestamp, it has space above it. */
+function readSeparatorDate(line: TextLine, rows: TextRow[], context: DateContext): string | null {
+  const { lines } = rows[line.rowIndex];
+  const timestamp =
+    isCentered(line) || line !== lines[0] ? parseTimestamp(line.text, context) : null;
+  if (timestamp === null) return null;
+  const gap = line.top - (rows[line.rowIndex - 1]?.lines[0].bottom ?? 0);
+  return (
+    timestamp.date ?? (lines.length === 1 && gap > getHeight(line) ? context.referenceDate : null)
+  );
+}
+
 export function readChatContent(rows: TextRow[], context: DateContext): ChatContent {
   const allLines = rows.flatMap((row) => row.lines);
   const bubbleLines: TextLine[] = [];
   const separators: ChatContent['separators'] = [];
   for (const line of allLines) {
-    const isCaption = isCentered(line) || line !== rows[line.rowIndex].lines[0];
-    const date = isCaption ? parseTimestamp(line.text, context)?.date : null;
+    const date = readSeparatorDate(line, rows, context);
     const isControl = [COMPOSER, RECEIPT, PRESENCE].some((pattern) => pattern.test(line.text));
     if (date) separators.push({ top: line.top, date });
     else if (!isControl) bubbleLines.push({ ...line, text: repairClockDigits(line.text) });

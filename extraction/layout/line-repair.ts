@@ -10,8 +10,8 @@ const MISREAD_PRONOUN =
   /(?<!\S)\|(?='[a-z]| (?:am|was|ha(?:ve|d|ven't)|can|will|do(?:n't)?|think|need|want|g[eo]t|booked|finish)\b)/gi;
 
 /** What recognition returns for a pin, a clock, a chevron or the edge of a button. */
-const ICON = /[([]?[©®¢§|][)\]]?|\[[jl1]?\]|\[[jl]|\(@|@\)/;
-const LEADING_ICON = composePattern`^(?:${ICON}|[q=]) (?=[^\s&]{2}|\d)`;
+const ICON = /[([]?[©®¢§|][)\]]?|\[[jl1]?\]|\[[jl]|\(@|@\)|\\/;
+const LEADING_ICON = composePattern`^(?:${ICON}|[q=([]) (?=[^\s&]{2}|\d)`;
 const TRAILING_ICON = composePattern` (?:${ICON}|>)$`;
 /** A space that is not inside "7:55 AM", "12 Mar 2027" or "BA 178". */
 export const CELL_SEPARATOR = composePattern` (?!(?:[ap]m\b|${MONTH_NAME}\b(?! \d\d?\b(?!:))))(?<!\b${MONTH_NAME} (?=\d+\b(?!:))|, |^[a-z]{2} )`;
@@ -57,11 +57,8 @@ export function joinLineFragments(row: TextBox[]): TextBox[] {
   const lines: TextBox[] = [];
   for (const box of row) {
     const line = lines.at(-1);
-    if (line && isSameLine(line, box)) {
-      lines.splice(-1, 1, { ...line, text: `${line.text} ${box.text}`, right: box.right });
-    } else {
-      lines.push(box);
-    }
+    if (!line || !isSameLine(line, box)) lines.push(box);
+    else lines.splice(-1, 1, { ...line, text: `${line.text} ${box.text}`, right: box.right });
   }
   return lines;
 }

@@ -7,7 +7,7 @@ import { parseDates } from '@/extraction/parsers/dates/parse-dates';
 const MAX_TIMESTAMP_LENGTH = 48;
 const MAX_STRAY_CHARACTERS = 3;
 const MAX_HEADER_ROW_DISTANCE = 2;
-const RECIPIENT = /^to(?:: ?\S| me\b)/i;
+const RECIPIENT = /^to(?:: ?\S| ?me\b)/i;
 const HEADER_LABEL = /^(?:date|sent): ?/i;
 
 interface Timestamp {

@@ -17,9 +17,9 @@ const MAX_SHORT_TEXT_PARAGRAPHS = 2;
 const MIN_CONVERSATIONAL_SHARE = 0.4;
 
 const CANCELLATION = createWordPattern(`
-  cancell?ed, cancell?ing, (?:have|had|need|got|going) to (?:cancel|bail|postpone|reschedule),
+  cancell?ed, cancell?ing, (?:have|had|need|got|going) to (?:cancel|bail|pass|postpone|reschedule),
   gotta (?:cancel|bail), let'?s (?:cancel|skip|postpone|reschedule|leave it),
-  call(?:ed|ing)? (?:\\w+ )?off, (?:is|it's|are|\\w+'s) off(?! \\w), rain ?check,
+  call(?:ed|ing)? (?:\\w+ )?off, (?:is|it's|are|\\w+'s) off(?! \\w), rain ?check, rained (?:out|off),
   (?:another|some other) (?:time|day|night|week), postponed, not happening,
   no longer (?:on|happening|going), (?:maybe|worries,?) next time`);
 const REPLY_START =

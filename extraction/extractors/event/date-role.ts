@@ -17,12 +17,12 @@ export interface DateMention extends DateCandidate {
 
 const MAX_CONTEXT_LENGTH = 160;
 const MAX_LABEL_LENGTH = 32;
-const SENTENCE_BREAK = /(?<!\b(?:dr|mr|mrs|ms|st|no|approx))\. |[!?;]/i;
+const SENTENCE_BREAK = /(?<!\b(?:dr|mr|mrs|ms|st|approx))\. |[!?;]/i;
 const CLAUSE_BREAK = /,| - |[·•|]|\b(?:but|so)\b/i;
 
 const DEADLINE = createWordPattern(`
   (?:rsvp|r\\.s\\.v\\.p|reply|respond|regist\\w+|book|order|pay|apply|enter|sign up|know|confirm|submit)\\b.{0,30} (?:by|before|until),
-  (?:cancel|refund|change|resched)\\w*\\b.{0,40} (?:by|before|until|after), deadline, due,
+  (?:cancel|refund|change|resched)\\w*\\b.{0,40} (?:by|before|until|after), deadline, due, renews?,
   expir\\w+, valid, early bird.{0,20}, rain date, pick-? ?up, (?:be|are|is) available,
   deliver(?:y|ed), get it, (?:on|pre)-? ?sales?(?: \\w+)?,
   (?:sales?|offers?|entries|registrations?|bookings?) (?:ends?|closes?|starts?)`);

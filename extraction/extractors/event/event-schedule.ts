@@ -16,8 +16,9 @@ import { composePattern } from '@/extraction/parsers/pattern';
 const MAX_ALTERNATIVE_COUNT = 3;
 const MAX_DURATION_TEXT_LENGTH = 40;
 
-const NUMBER_QUESTION = /(?<![$£€₹\d])(?:1[0-2]|\d)(?: [a-z]+)?\?/i;
-const TIME_FRAGMENT = composePattern`${NUMBER_QUESTION}|(?<![$£€₹\d])\d\d?[:.][0-5][05]\b|\d\S? ?am\b|pm\b`;
+const POSSIBLE_HOUR =
+  /(?<![$£€₹\d])(?:1[0-2]|\d)(?: [a-z]+)?\?|^(?:1[0-2]|\d) (?:and|at|if|is|or)\b/i;
+const TIME_FRAGMENT = composePattern`${POSSIBLE_HOUR}|(?<![$£€₹\d])\d\d?[:.][0-5][05]\b|\d\S? ?am\b|pm\b`;
 const DURATION_AFTER = /^ for (.*(?:h(?:ou)?r|min).*)/i;
 const DURATION_BEFORE = /\bfor (.{1,12}(?:h(?:ou)?r|min)\w*) (?:from|starting(?: at)?) $/i;
 
@@ -116,7 +117,7 @@ function listAlternatives(
 /** True when text that no parser read looks like a time, and could supply or correct the plan's. */
 function hasUnreadTime({ time, source }: EventPlan, document: ScreenDocument): boolean {
   if (time !== null && source === 'page') return false;
-  const pattern = time === null ? TIME_FRAGMENT : NUMBER_QUESTION;
+  const pattern = time === null ? TIME_FRAGMENT : POSSIBLE_HOUR;
   return [...maskDates(document).values()].some((text) => pattern.test(text));
 }
 

@@ -14,8 +14,7 @@ const MAX_SHORT_CLAUSE_WORDS = 2;
 const INABILITY = /\b(?:can'?t|cannot|can not|won'?t|unable to)\b(?! wait| believe| miss)/;
 const OBJECTION = createWordPattern(`
   (?:too|bit) (?:early|late|soon|tight), (?:does|do|wo|is)n'?t (?:work|good|great|suit), no good,
-  not (?:free|good|possible|available|great|around), (?:fully|all) booked, sold out, rather not,
-  unavailable`);
+  not (?:free|good|possible|available|great|around), (?:fully|all) booked, sold out, (?:rather|absolutely|definitely) not, no (?:way|chance)(?=[,.]), unavailable`);
 export const REFUSAL = composePattern`${INABILITY}(?:\W*$|[,.!]| (?:do|make|come|sorry|that|then|any ?more)\b)|${OBJECTION}|^(?:nah|nope)\W*$`;
 export const AGREEMENT = createWordPattern(`
   yes+, yeah, yep, yup, sure, perfect, works, deal, sounds (?:good|great), i'?m (?:in|down),
@@ -91,6 +90,7 @@ export function getMentionIntent(mention: DateMention): MentionIntent {
     sentence.endsWith('?') ||
     countLetterRuns(clause) <= MAX_SHORT_CLAUSE_WORDS ||
     ACTIVITY.test(clause) ||
-    PLAN_CUE.test(sentence);
+    PLAN_CUE.test(sentence) ||
+    (textBefore === '' && mention.date === null);
   return isSuggestion ? 'suggestion' : 'remark';
 }

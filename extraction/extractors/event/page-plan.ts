@@ -5,6 +5,7 @@ import { RECOMMENDATION_HEADING } from '@/extraction/extractors/shared-signals';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
 import type { DateContext, DateForm } from '@/extraction/parsers/dates/date-phrase';
+import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 const ROLE_WEIGHTS: Record<DateRole, number> = {
   start: 3,
@@ -31,8 +32,10 @@ const MIN_DECISIVE_MARGIN = 1;
 const MAX_END_ROW_DISTANCE = 2;
 
 const COUNTDOWN = /^(?:with)?in\b|later$|from now$/i;
-const CANCELLATION_NOTICE =
-  /(?<!\bif .{0,40})\b(?:has been|have been|was|is|event|booking|reservation|appointment) (?:cancell?ed|called off)\b|^\W*cancell?ed\b/im;
+const CANCELLATION = createWordPattern(`
+  (?:been|was|is|event|booking|reservation|appointment) (?:cancell?ed|called off), (?<=^|\\n)cancell?ed, (?<!be |if )cancell?ed(?=\\n),
+  (?:not|won't|no longer)(?: be)? (?:go(?:ing)? ahead|tak(?:e|ing) place), (?:decided|decision|had) to cancel, postponed indefinitely`);
+const CANCELLATION_NOTICE = composePattern`${CANCELLATION}(?<!\bif .{0,70})`;
 
 /** Returns the top edge of a section that advertises other events. */
 export function findContentBottom({ lines }: ScreenDocument): number {

@@ -3,7 +3,7 @@ import { maskDates, splitSegments } from '@/extraction/extractors/event/masked-t
 import { findContentBottom } from '@/extraction/extractors/event/page-plan';
 import { findVenuePhrases } from '@/extraction/extractors/event/venue-phrase';
 import type { VenueCandidate } from '@/extraction/extractors/event/venue-phrase';
-import { ACTIVITY, FUNCTION_WORDS, VENUE_TYPE } from '@/extraction/extractors/event/vocabulary';
+import { FUNCTION_WORDS, VENUE_TYPE } from '@/extraction/extractors/event/vocabulary';
 import {
   findLabelledValue,
   findLineAbove,
@@ -39,6 +39,7 @@ const VENUE_LABELS = [
   /^\W*(?:cinema|theat(?:re|er)|restaurant|clinic|office|room)(?: name)?(?: ?:|$)/i,
 ];
 
+const DURATION = /^\d+ ?(?:h|min)/i;
 const OTHER_LABEL =
   /^(?:categor(?:y|ies)|genres?|tags|track|type|organi[sz]ers?|speakers?|hosted by):?$/i;
 const NON_VENUE_START = createWordPattern(`
@@ -51,7 +52,7 @@ const NON_VENUE_START = createWordPattern(`
   edit, delete, cancel, modify, manage, save, register,
   \\d+ (?:guests?|people|tickets?|going|min\\w*|hours?|spots?|adults?|x)`);
 const NEXT_LABEL = composePattern` ${NON_VENUE_START}:`;
-const NON_VENUE_LINE = composePattern`^\W*${NON_VENUE_START}|[$£€₹!?@:]|\b20\d\d\b|\bpresents?\b|\.com\b`;
+const NON_VENUE_LINE = composePattern`^\W*${NON_VENUE_START}|[$£€₹!?@]|^(?!the ).*:|\b20\d\d\b|\bpresents?\b|\.com\b`;
 
 function isName(text: string): boolean {
   const functionWords = text
@@ -95,7 +96,7 @@ function scoreName(name: string, nextText: string, isBesideDate: boolean): numbe
     formWeight +
     addressWeight +
     (hasVenueType ? WEIGHTS.venueType : 0) +
-    (isBesideDate && !ACTIVITY.test(name) ? WEIGHTS.besideDate : 0)
+    (isBesideDate ? WEIGHTS.besideDate : 0)
   );
 }
 
@@ -139,7 +140,9 @@ export function listPageVenues(
         dateParagraphs.includes(paragraph) ||
         (isReadable(paragraph) && !hasOtherLabel(document, paragraph)),
     );
-  const bodyParagraphs = paragraphs.filter((paragraph) => paragraph !== heading);
+  const bodyParagraphs = paragraphs.filter(
+    (paragraph) => paragraph !== heading && !DURATION.test(paragraph.text),
+  );
   const dateNeighbors = findDateNeighbors(document, bodyParagraphs, dateParagraphs);
 
   const lineTexts = new Set(document.lines.map(({ text }) => text.toLowerCase()));

@@ -45,7 +45,7 @@ const CUES = [
       /\b(?:thinking|playing|(?:how|what) about|try|prefer|book(?:ed)?|reserve|confirm|let'?s do|go to|going to) /i,
     weight: WEIGHTS.weakCue,
   },
-  { pattern: /\b(?:in|to|at|from|with) /i, weight: 0 },
+  { pattern: /\b(?:in|to(?! \w+ the\b)|at|from|with) /i, weight: 0 },
   { pattern: /^|[.!?:,] /, weight: 0 },
 ].map(({ pattern, weight }) => ({
   pattern: createGlobalPattern(composePattern`${pattern}[a-z\d]`),

@@ -34,7 +34,7 @@ const FORMER_LABEL = createWordPattern(`
   (?:down|reduced) from, instead of, don't pay, before, old, worth`);
 const UNRELATED_LABEL = createWordPattern(`
   save, savings?, saved, discount, coupon, voucher, cashback, credit, gift card, rebate, earn, get, extra,
-  shipping, delivery, postage, p&p, fees?, (?<!cl\\.? )tax, deposit, over, above, under, spend, orders? of,
+  shipping, delivery, postage, p&p, fees?, (?<!cl\\.? )tax, deposit, over, above, under, spend, orders, order of,
   up ?to, plan, warranty, protection, insurance, installation, assembly, trade-in, used`);
 const RATE_LABEL = createWordPattern(
   '(?:payments|instal?lments) of, emi, as low as, \\d{1,2} ?x, pay in \\d',

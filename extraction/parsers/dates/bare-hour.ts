@@ -9,12 +9,14 @@ import { composePattern, createWordPattern } from '@/extraction/parsers/pattern'
 
 const HOUR_PREPOSITION = createWordPattern(`
   at, around, by, from, till?, until, after, before, between, make (?:it|that), say,
-  (?:how|what) about, do, still, on for, maybe, now, not, instead of,
+  (?:how|what) about, do, still, on for, chance of, maybe, now, not, instead of,
   (?:mov|push|chang|switch|shift|bump)\\w+ (?:\\w+ ){0,3}to`);
 const TIME_LABEL = createWordPattern('time(?=:), doors(?: open)?, starts?, kick[ -]?off');
 const CUE_BEFORE = composePattern`(?:${HOUR_PREPOSITION}(?: about| like)? |${TIME_LABEL}(?::| is)? |@ ?|^\*)$`;
-const CUE_AFTER =
-  /^(?:\*| (?:ok|okay|good|work)\?| (?:it is|works|then|sharp|instead|suits|(?:is|sounds) (?:fine|good|great|perfect|better|ok|too))\b)/i;
+const APPROVAL = createWordPattern(`
+  it is, works, then, sharp, instead, suits, as usual, (?:ok|okay|good|work)(?=\\?), would (?:work|suit),
+  (?:is|sounds|would be) (?:fine|good|great|perfect|better|easier|ok|too)`);
+const CUE_AFTER = composePattern`^(?:\*| ${APPROVAL})`;
 /** Any other word after a number makes it a count: "at 4 people", "at 12 High Street". */
 const WORD_AFTER_HOUR = createWordPattern(`
   at, on, in, for, to, till?, until, and, or, but, so, if, then, with, is, it, works?, sharp,

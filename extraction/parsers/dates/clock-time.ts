@@ -53,23 +53,15 @@ export function createTimeToken(
   { index, endIndex }: TextSpan,
   hourText: string,
   minute: number,
-  meridiem?: string,
+  meridiem = '',
 ): TimeToken | null {
   const hour = parseNumber(hourText);
   if (hour > 24 || (hour === 24 && minute > 0)) return null;
   const is24Hour = hour > 12 || (!meridiem && hourText.startsWith('0'));
-  if (is24Hour || !meridiem) {
-    const minutes = (hour * 60 + minute + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-    return { type: 'time', index, endIndex, minutes, notation: is24Hour ? '24Hour' : 'ambiguous' };
-  }
-  const minutes = (hour % 12) * 60 + (/p/i.test(meridiem) ? NOON_MINUTES : 0) + minute;
-  return {
-    type: 'time',
-    index,
-    endIndex,
-    minutes: (minutes + MINUTES_PER_DAY) % MINUTES_PER_DAY,
-    notation: 'meridiem',
-  };
+  const notation = is24Hour ? '24Hour' : meridiem ? 'meridiem' : 'ambiguous';
+  const dayHour = notation === 'meridiem' ? (hour % 12) + (/p/i.test(meridiem) ? 12 : 0) : hour;
+  const minutes = (dayHour * 60 + minute + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  return { type: 'time', index, endIndex, minutes, notation };
 }
 
 function findTimes(

@@ -33,6 +33,7 @@ const NEW_GATE_PATTERNS = [
 const SEAT_VALUE = composePattern`^(?:is |\d ?/ ?)?0*(\d{1,3} ?[a-l]|\d{1,3}|[a-z]\d{1,2})${VALUE_END}`;
 /** A row number has only digits, so "l2A" is "12A" and "3OC" is "30C". */
 const MISREAD_SEAT_ROW = /^(?=.?\d)[\dil][\doil](?=[a-hjk]$)/i;
+const MISREAD_SEAT_LETTER = /(?<=^\d\d?)[)\]]$/;
 const TERMINAL_VALUE = composePattern`^(?:t ?)?(\d{1,2}[a-z]?)${VALUE_END}|^([a-z]|north|south)(?: ?[^\w\s']|$| gate)`;
 
 function matchValue(pattern: RegExp, text: string): string | null {
@@ -46,7 +47,10 @@ function parseNewGate(text: string): string | null {
 }
 
 function parseSeat(text: string): string | null {
-  return matchValue(SEAT_VALUE, text.replace(MISREAD_SEAT_ROW, repairDigits));
+  return matchValue(
+    SEAT_VALUE,
+    text.replace(MISREAD_SEAT_ROW, repairDigits).replace(MISREAD_SEAT_LETTER, 'J'),
+  );
 }
 
 function parseTerminal(text: string): string | null {

@@ -9,7 +9,7 @@ const HONORIFIC = /\b(?:mrs?|ms|miss|mstr|mx|dr)\b\.?|mrs?$/gi;
 const OTHER_LABEL = createWordPattern(`
   info, information, details?, name, number, no, receipt, ticket, seats?, class, flight, flyer,
   boarding, booking, group, zone, gate, status, card, adults?, itinerary, economy, business, fare,
-  bags?, baggage, code, reference, time, date, and, the, your, must, are, to, of, for, in`);
+  bags?, baggage, code, reference, time, date, room, and, the, your, must, are, to, of, for, in`);
 const MAX_NAME_LENGTH = 50;
 
 /** Returns "John Doe" for "DOE/JOHN MR", "Doe, John" and "Mr John Doe". */

@@ -3,6 +3,7 @@ import { getPrefix, MAX_MENTION_COUNT } from '@/extraction/extractors/trip/menti
 import { findLineAbove } from '@/extraction/layout/labelled-value';
 import type { DateCandidate, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
+import { getTextAfter } from '@/extraction/parsers/dates/date-token';
 import {
   composePattern,
   createGlobalPattern,
@@ -37,17 +38,17 @@ function parseRole(text: string): StayRole | null {
 }
 
 function findRowLabelRole({ rows }: ScreenDocument, line: TextLine): StayRole | null {
-  const labels = rows[line.rowIndex].lines.filter(
-    ({ index, text }) => index < line.index && !/\d/.test(text),
-  );
-  return parseRole(labels.at(-1)?.text ?? '');
+  const labels = rows[line.rowIndex].lines.filter(({ index }) => index < line.index);
+  return labels.flatMap(({ text }) => parseRole(text) ?? []).at(-1) ?? null;
 }
 
-/** Looks for a keyword before the date, then left of it, then up its column. */
+/** Looks for a keyword in the date's line, then left of it, then up its column. */
 function findRole(document: ScreenDocument, date: DateCandidate): StayRole | null {
   let line: TextLine | null = date.line;
+  const { paragraph, index } = date;
   let role =
-    parseRole(getPrefix(date.paragraph.text, date.index)) ?? findRowLabelRole(document, line);
+    parseRole(getPrefix(paragraph.text, index) || getTextAfter(paragraph.text, date)) ??
+    findRowLabelRole(document, line);
   for (let count = 0; role === null && count < MAX_COLUMN_LINE_COUNT; count++) {
     line = findLineAbove(document, line);
     if (line === null) break;
