@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import type { PreviewDriver } from '@/scripts/browser/open-preview';
 import { runPreview } from '@/scripts/browser/run-preview';
 
-/** The title of the newest sample in a fresh photo library. */
+/** The title of the newest sample in the initial photo library. */
 const EXPECTED_TITLE = 'Dinner at Casa Oliva';
 
 /** Follows a new user from onboarding to a saved leaf, with real text recognition. */
@@ -24,6 +24,9 @@ async function checkFirstImport({ page, pressButton, reloadPage }: PreviewDriver
     () => window.preview.services.calendar.presentedEvents.at(0)?.start.time,
   );
   assert.equal(await startTime.jsonValue(), '20:00');
+
+  await page.keyboard.press('Escape');
+  await page.getByRole('tab', { name: 'Home' }).waitFor();
 }
 
 void runPreview(async (installApp) => checkFirstImport(await installApp())).then(() =>

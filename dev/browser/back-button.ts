@@ -29,5 +29,5 @@ export function bindBackButtonToEscape(): void {
   }
 
   // A focused text input stops the event before the bubbling phase.
-  window.addEventListener('keydown', handleKeyDown, { capture: true });
+  document.addEventListener('keydown', handleKeyDown, { capture: true });
 }

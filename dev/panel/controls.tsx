@@ -66,6 +66,27 @@ export function FileButton({ label, onSelect }: FileButtonProps): ReactElement {
   );
 }
 
+interface TextFormProps {
+  inputLabel: string;
+  buttonLabel: string;
+  defaultValue: string;
+  onSubmit(text: string): void;
+}
+
+export function TextForm({
+  inputLabel,
+  buttonLabel,
+  defaultValue,
+  onSubmit,
+}: TextFormProps): ReactElement {
+  return (
+    <form className="field" action={(formData) => onSubmit(String(formData.get('text')))}>
+      <input aria-label={inputLabel} name="text" defaultValue={defaultValue} required />
+      <button>{buttonLabel}</button>
+    </form>
+  );
+}
+
 interface SelectProps<Value> {
   label: string;
   /** A value, or a value with its label. */

@@ -2,34 +2,15 @@ import type { ReactElement } from 'react';
 
 import { readFileBytes, storeExternalImages } from '@/dev/browser/file-dialogs';
 import type { PreviewController } from '@/dev/browser/preview-controller';
-import { ActionButton, FileButton, ItemList, Section, Select } from '@/dev/panel/controls';
+import { ActionButton, FileButton, Section, Select, TextForm } from '@/dev/panel/controls';
+import { GeofenceList } from '@/dev/panel/geofence-list';
 import { createStorePages } from '@/dev/samples/shopping-samples';
 import { formatAppLink, formatShortcutLink } from '@/domain/app-link';
-import { handleGeofenceEntry, runBackgroundTasks } from '@/store/background-tasks';
+import { runBackgroundTasks } from '@/store/background-tasks';
 
-interface TextFormProps {
-  inputLabel: string;
-  buttonLabel: string;
-  defaultValue: string;
-  onSubmit(text: string): void;
-}
-
-function TextForm({
-  inputLabel,
-  buttonLabel,
-  defaultValue,
-  onSubmit,
-}: TextFormProps): ReactElement {
-  return (
-    <form className="field" action={(formData) => onSubmit(String(formData.get('text')))}>
-      <input aria-label={inputLabel} name="text" defaultValue={defaultValue} required />
-      <button>{buttonLabel}</button>
-    </form>
-  );
-}
-
-export function EventSection({ services, store }: PreviewController): ReactElement {
-  const { appState, externalRequests, fileStore, location, speechRecognizer, system } = services;
+export function EventSection(preview: PreviewController): ReactElement {
+  const { services, store } = preview;
+  const { appState, externalRequests, fileStore, speechRecognizer, system } = services;
 
   async function shareImages(files: File[]): Promise<void> {
     externalRequests.shareImages(await storeExternalImages(fileStore, files));
@@ -53,6 +34,7 @@ export function EventSection({ services, store }: PreviewController): ReactEleme
         defaultValue="next"
         onSubmit={speechRecognizer.emitTranscript}
       />
+      {!speechRecognizer.isListening() && <p>The app listens only in cook mode.</p>}
       <TextForm
         inputLabel="App link"
         buttonLabel="Open link"
@@ -73,13 +55,10 @@ export function EventSection({ services, store }: PreviewController): ReactEleme
       />
       <FileButton label="Share images to the app" onSelect={shareImages} />
       <FileButton label="Add to the watched directory" onSelect={addWatchedFiles} />
-      <ItemList
-        title="Geofences"
-        items={location.geofences.map(({ leafId, latitude, longitude }) => ({
-          text: `Enter ${latitude.toFixed(4)}, ${longitude.toFixed(4)}`,
-          onPress: () => store.dispatch(handleGeofenceEntry(leafId)),
-        }))}
-      />
+      {system.directoryWatcher.watchedBookmark === null && (
+        <p>No directory is watched. With Pro, choose “Watched folder” in Settings.</p>
+      )}
+      <GeofenceList {...preview} />
     </Section>
   );
 }

@@ -49,6 +49,7 @@ export function LibrarySection({
           onPress={() => addSampleLeaves({ minLeafCount })}
         />
       ))}
+      <p>Leaves appear in batches. Adding 500 can take a few minutes.</p>
     </Section>
   );
 }

@@ -6,34 +6,38 @@ import { getAssetSource } from '@/dev/fakes/fake-photo-library';
 import { FileButton } from '@/dev/panel/controls';
 import type { ScreenshotSource } from '@/domain/screenshot';
 
-/** Stands in for the system's photo picker. */
-export function PhotoPicker({
-  fileStore,
-  photoLibrary,
-  pickerRequests,
-}: BrowserServices): ReactNode {
-  const [request, setRequest] = useState<PickerRequest | null>(null);
-  useEffect(() => pickerRequests.addListener(setRequest), [pickerRequests]);
+interface PickerDialogProps {
+  services: BrowserServices;
+  onClose(sources: ScreenshotSource[]): void;
+}
 
-  function closePicker(sources: ScreenshotSource[]): void {
-    request?.resolve(sources);
-    setRequest(null);
-  }
+function PickerDialog({ services, onClose }: PickerDialogProps): ReactNode {
+  const { fileStore, photoLibrary } = services;
+
+  // The picker covers the app, so it takes Escape before the app's back listeners do.
+  useEffect(() => {
+    function handleKeyDown(event: KeyboardEvent): void {
+      if (event.key !== 'Escape') return;
+      event.stopPropagation();
+      onClose([]);
+    }
+    window.addEventListener('keydown', handleKeyDown, { capture: true });
+    return () => window.removeEventListener('keydown', handleKeyDown, { capture: true });
+  }, [onClose]);
 
   function submitSelection(formData: FormData): void {
-    closePicker(photoLibrary.assets.filter(({ id }) => formData.has(id)).map(getAssetSource));
+    onClose(photoLibrary.assets.filter(({ id }) => formData.has(id)).map(getAssetSource));
   }
 
-  if (request === null) return null;
   return (
     <form className="photo-picker" aria-label="Photo picker" action={submitSelection}>
       <header>
-        <button type="button" onClick={() => closePicker([])}>
+        <button type="button" onClick={() => onClose([])}>
           Cancel
         </button>
         <FileButton
           label="Browse files"
-          onSelect={(files) => storeExternalImages(fileStore, files).then(closePicker)}
+          onSelect={(files) => storeExternalImages(fileStore, files).then(onClose)}
         />
         <button>Add selected</button>
       </header>
@@ -47,4 +51,18 @@ export function PhotoPicker({
       </div>
     </form>
   );
+}
+
+/** A fake of the system's photo picker. */
+export function PhotoPicker(services: BrowserServices): ReactNode {
+  const { pickerRequests } = services;
+  const [request, setRequest] = useState<PickerRequest | null>(null);
+  useEffect(() => pickerRequests.addListener(setRequest), [pickerRequests]);
+
+  function closePicker(sources: ScreenshotSource[]): void {
+    request?.resolve(sources);
+    setRequest(null);
+  }
+
+  return request !== null && <PickerDialog services={services} onClose={closePicker} />;
 }

@@ -9,7 +9,7 @@ import type { WorkflowContext } from '@/workflows/workflow-context';
 const MAP_CENTER = { latitude: 40.727, longitude: -73.998 };
 const MAP_RADIUS_DEGREES = 0.007;
 
-/** A screenshot has no coordinates, so this stands in for the user who pins the place on the map. */
+/** A screenshot has no coordinates, so this sets those that a user would choose on the map. */
 function addPlaceCoordinates(draft: Draft, variantIndex: number): Draft {
   if (draft.kind !== 'place') return draft;
   const latitude = MAP_CENTER.latitude + MAP_RADIUS_DEGREES * Math.cos(variantIndex);
@@ -56,15 +56,13 @@ export async function importSamples(
 ): Promise<string[]> {
   const batchContext = { ...context, notifyDataChanged: () => {} };
   const leafIds = new Set<string>();
-  try {
-    for (let variantIndex = 0; leafIds.size < minLeafCount; variantIndex += 1) {
-      for (const sample of samples) {
-        const savedIds = await importSample(batchContext, fileStore, sample, variantIndex);
-        savedIds.forEach((leafId) => leafIds.add(leafId));
-      }
+  for (let variantIndex = 0; leafIds.size < minLeafCount; variantIndex += 1) {
+    for (const sample of samples) {
+      const savedIds = await importSample(batchContext, fileStore, sample, variantIndex);
+      savedIds.forEach((leafId) => leafIds.add(leafId));
     }
-    return [...leafIds];
-  } finally {
+    // Once for each variant, so that the app shows the progress of a long run.
     context.notifyDataChanged();
   }
+  return [...leafIds];
 }
