@@ -25,7 +25,7 @@ function parseInput(line: string): ExtractionInput {
   throw new TypeError(issues.join('; '));
 }
 
-async function main(): Promise<void> {
+async function extractStandardInput(): Promise<void> {
   let lineNumber = 0;
   for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
     lineNumber++;
@@ -43,4 +43,4 @@ async function main(): Promise<void> {
   }
 }
 
-void main();
+void extractStandardInput();

@@ -1,7 +1,7 @@
 import { fetch } from 'expo/fetch';
 import { getNetworkStateAsync } from 'expo-network';
 
-export interface PageRequest {
+interface PageRequest {
   url: string;
   timeoutMs: number;
   /** The body is truncated at this length. */

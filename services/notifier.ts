@@ -4,7 +4,6 @@ import { Platform } from 'react-native';
 
 import { SECOND_MS } from '@/domain/duration';
 import { REMINDER_TYPES, type Reminder, type ReminderType } from '@/domain/reminder';
-import type { ExternalRequestSource } from '@/services/external-request';
 
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 
@@ -105,24 +104,5 @@ export function createDeviceNotifier(): Notifier {
     async requestExactAlarmPermission() {
       await Notifications.requestExactAlarmPermissionsAsync();
     },
-  };
-}
-
-export function createNotificationTapSource(): ExternalRequestSource {
-  // A launching tap can arrive as the last response and as an event, and twice on Android.
-  const reportedDeliveryIds = new Set<string>();
-  return (listener) => {
-    function reportTap({ notification }: Notifications.NotificationResponse): void {
-      Notifications.clearLastNotificationResponse();
-      const url = notification.request.content.data?.url;
-      const deliveryId = `${notification.request.identifier} ${notification.date}`;
-      if (typeof url !== 'string' || reportedDeliveryIds.has(deliveryId)) return;
-      reportedDeliveryIds.add(deliveryId);
-      listener({ type: 'link', url });
-    }
-    const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
-    const launchResponse = Notifications.getLastNotificationResponse();
-    if (launchResponse) reportTap(launchResponse);
-    return () => subscription.remove();
   };
 }

@@ -1,4 +1,4 @@
-export interface TranscriptTracker {
+interface TranscriptTracker {
   /** Returns, in lower case, the words that no transcript since the last reset contained. */
   extractNewWords(transcript: string): string[];
   resetTranscript(): void;

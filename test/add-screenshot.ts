@@ -12,7 +12,7 @@ const CHARACTER_WIDTH = 24;
 const TEXT_HEIGHT = 48;
 const LINE_HEIGHT = 84;
 
-export interface ScreenshotOptions extends AssetOptions {
+interface ScreenshotOptions extends AssetOptions {
   /** Strings are laid out in one left-aligned column. */
   lines: RecognizedLine[] | string[];
   barcodes?: string[];

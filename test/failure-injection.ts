@@ -3,7 +3,7 @@ import { restartContext, type TestContext } from '@/test/create-test-context';
 
 /** `error` fails one call. `crash` also fails every later one, as if the process had ended. */
 export const FAILURE_MODES = ['error', 'crash'] as const;
-export type FailureMode = (typeof FAILURE_MODES)[number];
+type FailureMode = (typeof FAILURE_MODES)[number];
 
 type AsyncMethods = Record<string, (...parameters: unknown[]) => Promise<unknown>>;
 

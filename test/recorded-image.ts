@@ -12,7 +12,7 @@ const HEADER_LENGTH = PNG_HEADER.length / 2;
 const OFFSETS = { chunkType: 12, width: 16, height: 20, checksum: 29 };
 
 /** A test image: a PNG header followed, in place of pixels, by what a recogniser would find. */
-export interface RecordedImage {
+interface RecordedImage {
   /** Gives images with the same text different content hashes. */
   id: string;
   width: number;
@@ -30,7 +30,7 @@ export function encodeRecordedImage(image: RecordedImage): Uint8Array {
   return new Uint8Array(Buffer.concat([header, Buffer.from(JSON.stringify(image))]));
 }
 
-export function decodeRecordedImage(bytes: Uint8Array): RecordedImage {
+function decodeRecordedImage(bytes: Uint8Array): RecordedImage {
   try {
     return JSON.parse(Buffer.from(bytes.subarray(HEADER_LENGTH)).toString());
   } catch (error) {

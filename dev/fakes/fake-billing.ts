@@ -2,8 +2,12 @@ import { createEmitter } from '@/dev/fakes/emitter';
 import type { PurchaseType } from '@/domain/settings';
 import type { Billing, BillingProduct, ProductId, PurchaseResult } from '@/services/billing';
 
+const PRODUCTS: BillingProduct[] = [
+  { id: 'monthly', displayPrice: '$2.99' },
+  { id: 'lifetime', displayPrice: '$29.99' },
+];
+
 export interface FakeBilling extends Billing {
-  products: BillingProduct[];
   /** What the store account owns. Assigning it does not notify the app. */
   entitlement: PurchaseType;
   purchaseResult: PurchaseResult;
@@ -26,10 +30,6 @@ export function createFakeBilling(): FakeBilling {
   }
 
   const billing: FakeBilling = {
-    products: [
-      { id: 'monthly', displayPrice: '$2.99' },
-      { id: 'lifetime', displayPrice: '$29.99' },
-    ],
     entitlement: 'none',
     purchaseResult: 'purchased',
     pendingProductId: null,
@@ -42,7 +42,7 @@ export function createFakeBilling(): FakeBilling {
     },
     async getProducts() {
       await connectToStore();
-      return billing.products.map((product) => ({ ...product }));
+      return PRODUCTS;
     },
     async purchaseProduct(productId) {
       await connectToStore();

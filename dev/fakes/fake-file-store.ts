@@ -1,4 +1,5 @@
 import { createEmitter } from '@/dev/fakes/emitter';
+import { AppError } from '@/domain/app-error';
 import type { Clock } from '@/services/clock';
 import type { FileStore, FileWriter } from '@/services/file-store';
 
@@ -49,7 +50,9 @@ export function createFakeFileStore(clock: Clock): FakeFileStore {
   const changes = createEmitter<string>();
 
   function assertSpaceAvailable(byteCount: number): void {
-    if (byteCount > fileStore.availableBytes) throw new Error('ENOSPC: No space left on device');
+    if (byteCount > fileStore.availableBytes) {
+      throw new AppError('storageFull', `byteCount ${byteCount} exceeds availableBytes`);
+    }
   }
 
   async function openWriter(path: string): Promise<FileWriter> {

@@ -3,16 +3,13 @@ import type { ImageAnalyzer } from '@/services/image-analyzer';
 export interface FakeImageAnalyzer extends ImageAnalyzer {
   /** `empty` finds no text, `failed` rejects and `stalled` never settles. */
   recognitionResult: 'recognized' | 'empty' | 'failed' | 'stalled';
-  recognitionCount: number;
 }
 
 /** Adds failure injection to `baseAnalyzer`. */
 export function createFakeImageAnalyzer(baseAnalyzer: ImageAnalyzer): FakeImageAnalyzer {
   const analyzer: FakeImageAnalyzer = {
     recognitionResult: 'recognized',
-    recognitionCount: 0,
     async recognizeText(uri) {
-      analyzer.recognitionCount += 1;
       switch (analyzer.recognitionResult) {
         case 'recognized':
           return baseAnalyzer.recognizeText(uri);

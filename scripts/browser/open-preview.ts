@@ -54,7 +54,7 @@ async function loadPage(page: Page, serverUrl: string): Promise<void> {
   await page.waitForFunction(() => window.preview !== undefined);
 }
 
-/** Opens a fresh installation that fills the viewport. */
+/** Opens a new installation that fills the viewport. */
 export async function openPreview(
   browser: Browser,
   serverUrl: string,

@@ -6,7 +6,7 @@ import { createInterface } from 'node:readline';
 
 const REPOSITORY_ROOT = path.join(__dirname, '../..');
 
-export interface DevServer {
+interface DevServer {
   url: string;
   stopServer(): void;
 }

@@ -4,7 +4,7 @@ import { createDirectoryBookmark, resolveDirectoryBookmark } from '@/modules/fil
 import type { DirectoryWatcher } from '@/services/system/system-services';
 
 async function openDirectory(bookmark: string): Promise<Directory> {
-  return new Directory((await resolveDirectoryBookmark(bookmark)).uri);
+  return new Directory(await resolveDirectoryBookmark(bookmark));
 }
 
 export function createDirectoryWatcher(): DirectoryWatcher {

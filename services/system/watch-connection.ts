@@ -9,7 +9,7 @@ async function takeReports(): Promise<RecipeReport[]> {
 
 export function createWatchConnection(): WatchConnection {
   return {
-    // The context must be a property list, which cannot hold null, so it carries JSON text.
+    // The application context must be a property list, which cannot hold null, so it carries JSON text.
     sendSnapshot: async (snapshot) =>
       getWatchSessionModule().sendSnapshot(JSON.stringify(snapshot)),
     addReportListener(listener) {

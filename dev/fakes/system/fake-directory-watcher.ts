@@ -6,7 +6,6 @@ const DESKTOP_URI = 'file:///desktop/';
 
 /** A bookmark is the URI of a directory in the fake file store. */
 export interface FakeDirectoryWatcher extends DirectoryWatcher {
-  isPickerCancelled: boolean;
   isDirectoryMissing: boolean;
   watchedBookmark: string | null;
   /** Writes to the directory that the picker returns. */
@@ -16,15 +15,13 @@ export interface FakeDirectoryWatcher extends DirectoryWatcher {
 export function createFakeDirectoryWatcher(fileStore: FakeFileStore): FakeDirectoryWatcher {
   const changes = createEmitter();
   const watcher: FakeDirectoryWatcher = {
-    isPickerCancelled: false,
     isDirectoryMissing: false,
     watchedBookmark: null,
     addFile(name, bytes) {
       fileStore.writeFile(DESKTOP_URI + name, bytes);
       if (watcher.watchedBookmark === DESKTOP_URI) changes.emitEvent();
     },
-    pickDirectory: async () =>
-      watcher.isPickerCancelled ? null : { name: 'Desktop', bookmark: DESKTOP_URI },
+    pickDirectory: async () => ({ name: 'Desktop', bookmark: DESKTOP_URI }),
     async listFiles(bookmark) {
       if (watcher.isDirectoryMissing) throw new Error(`ENOENT: No such directory: ${bookmark}`);
       return [...fileStore.files]

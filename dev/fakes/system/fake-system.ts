@@ -19,12 +19,16 @@ import type {
   WatchConnection,
 } from '@/services/system/system-services';
 
+interface FakeImportTrigger extends ImportTrigger {
+  isVisible: boolean;
+}
+
 /** Has the surfaces of every platform. Each records the last value that it was given. */
 export interface FakeSystem extends SystemServices {
   appIcon: AppIconSwitcher & { icon: AppIcon };
   directoryWatcher: FakeDirectoryWatcher;
-  launcherShortcut: ImportTrigger & { isVisible: boolean };
-  mascotActivity: ImportTrigger & { isVisible: boolean };
+  launcherShortcut: FakeImportTrigger;
+  mascotActivity: FakeImportTrigger;
   search: SystemSearch & { entries: SearchEntry[] };
   ticketActivity: TicketActivity & { tickets: TicketContent[] };
   ticketWidget: TicketWidget & { entries: WidgetEntry[] };
@@ -32,6 +36,16 @@ export interface FakeSystem extends SystemServices {
     snapshot: WatchSnapshot | null;
     sendReport(report: RecipeReport): void;
   };
+}
+
+function createFakeImportTrigger(): FakeImportTrigger {
+  const trigger: FakeImportTrigger = {
+    isVisible: false,
+    async setVisible(isVisible) {
+      trigger.isVisible = isVisible;
+    },
+  };
+  return trigger;
 }
 
 export function createFakeSystem(fileStore: FakeFileStore): FakeSystem {
@@ -45,18 +59,8 @@ export function createFakeSystem(fileStore: FakeFileStore): FakeSystem {
       },
     },
     directoryWatcher: createFakeDirectoryWatcher(fileStore),
-    launcherShortcut: {
-      isVisible: false,
-      async setVisible(isVisible) {
-        system.launcherShortcut.isVisible = isVisible;
-      },
-    },
-    mascotActivity: {
-      isVisible: false,
-      async setVisible(isVisible) {
-        system.mascotActivity.isVisible = isVisible;
-      },
-    },
+    launcherShortcut: createFakeImportTrigger(),
+    mascotActivity: createFakeImportTrigger(),
     search: {
       entries: [],
       async setEntries(entries) {
