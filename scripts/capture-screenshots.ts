@@ -7,24 +7,32 @@ import type { PreviewDriver } from '@/scripts/browser/open-preview';
 import { runPreview, type AppInstaller } from '@/scripts/browser/run-preview';
 
 const OUTPUT_DIRECTORY = 'docs/images';
-const IMPORT_TIME = '2027-03-10T09:41:00-05:00';
-/** The sample dinner and parcel are due at this time. */
-const CAPTURE_TIME = '2027-03-11T09:41:00-05:00';
 const POLL_INTERVAL_MS = 1000;
 const MAX_POLL_COUNT = 30;
 
-const LIST_SAMPLES = ['Shipping email', 'Discount email', 'Festival poster'];
+const LIST_SAMPLES = ['Dinner chat', 'Discount email', 'Festival poster'];
 const TRIP_SAMPLES = ['Flight confirmation', 'Boarding pass', 'Gate change'];
 const COLLECTION_SAMPLES = ['Recipe page', 'Place listing', 'Product page'];
 
-/** Stops the clock and numbers the ids, because both affect the order and position of leaves. */
-async function fixTimeAndIds({ page, setClock }: PreviewDriver): Promise<void> {
-  await page.clock.setFixedTime(IMPORT_TIME);
-  await setClock(IMPORT_TIME);
-  await page.evaluate(() => {
+function setClockDate(app: PreviewDriver, date: string): Promise<void> {
+  return app.setClock(`${date}T09:41:00-05:00`);
+}
+
+/** Stops the clock and the animations, and numbers the ids, so that each run draws the same. */
+async function installDeterministicApp(
+  installApp: AppInstaller,
+  colorScheme: 'light' | 'dark',
+): Promise<PreviewDriver> {
+  const app = await installApp({ colorScheme, reducedMotion: 'reduce' });
+  await app.page.clock.setFixedTime(Date.now());
+  await setClockDate(app, '2027-03-08');
+  await app.page.evaluate(() => {
     let idCount = 0;
     window.preview.services.createUuid = () => `id-${(idCount += 1)}`;
   });
+  await app.updateSettings({ hasCompletedOnboarding: true, homeView: 'list' });
+  await app.grantPro();
+  return app;
 }
 
 /** Waits until two consecutive screenshots are equal. */
@@ -41,28 +49,20 @@ async function captureStableScreen({ page, captureScreenshot }: PreviewDriver): 
 }
 
 async function captureImportSheet(app: PreviewDriver): Promise<Buffer> {
+  await setClockDate(app, '2027-03-10');
   await app.addSample('Dinner chat');
   await app.pressButton('Catch');
   await app.page.getByRole('textbox', { name: 'Title' }).waitFor();
-  const screenshot = await captureStableScreen(app);
-  await app.pressButton('Save leaf');
-  return screenshot;
+  return captureStableScreen(app);
 }
 
-async function captureScreens(app: PreviewDriver): Promise<Buffer[]> {
-  await fixTimeAndIds(app);
-  await app.updateSettings({ hasCompletedOnboarding: true, homeView: 'list' });
-  await app.grantPro();
-  const importSheet = await captureImportSheet(app);
-
+async function captureLeafScreens(app: PreviewDriver): Promise<Buffer[]> {
+  // A sample's dates follow the clock. These make the parcel and the dinner due on 11 March.
+  await app.addSampleLeaves({ sampleNames: ['Shipping email'] });
+  await setClockDate(app, '2027-03-10');
   const [tripId] = await app.addSampleLeaves({ sampleNames: TRIP_SAMPLES });
   await app.addSampleLeaves({ sampleNames: LIST_SAMPLES });
-  await app.setClock(CAPTURE_TIME);
-  await app.openLink(formatAppLink({ target: 'leaf', leafId: tripId }));
-  await app.page.getByRole('button', { name: 'Back' }).waitFor();
-  const trip = await captureStableScreen(app);
-
-  await app.pressButton('Back');
+  await setClockDate(app, '2027-03-11');
   const list = await captureStableScreen(app);
 
   await app.addSampleLeaves({ sampleNames: COLLECTION_SAMPLES, minLeafCount: 15 });
@@ -74,15 +74,21 @@ async function captureScreens(app: PreviewDriver): Promise<Buffer[]> {
   await app.page.keyboard.press('Enter');
   const answer = await captureStableScreen(app);
 
-  return [importSheet, list, trip, tree, answer];
+  await setClockDate(app, '2027-03-12');
+  await app.openLink(formatAppLink({ target: 'leaf', leafId: tripId }));
+  await app.page.getByRole('button', { name: 'Show ticket' }).waitFor();
+  const trip = await captureStableScreen(app);
+
+  return [list, trip, tree, answer];
 }
 
 async function writeStrips(installApp: AppInstaller): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const colorScheme of ['light', 'dark'] as const) {
-    // Reduced motion keeps the mascot on one frame.
-    const app = await installApp({ colorScheme, reducedMotion: 'reduce' });
-    const strip = await composeStrip(await captureScreens(app));
+    const strip = await composeStrip([
+      await captureImportSheet(await installDeterministicApp(installApp, colorScheme)),
+      ...(await captureLeafScreens(await installDeterministicApp(installApp, colorScheme))),
+    ]);
     const outputPath = `${OUTPUT_DIRECTORY}/screens-${colorScheme}.png`;
     await writeFile(outputPath, strip);
     console.log(`${outputPath}: ${Math.round(strip.length / 1000)} kB`);
