@@ -20,7 +20,7 @@ interface ImportIllustrationProps extends PropsWithChildren {
 
 /** The mascot on a branch. `children` fill the card at the tip of its tongue. */
 export function ImportIllustration({
-  pose = 'catching',
+  pose = 'importing',
   shouldLoop,
   children,
 }: ImportIllustrationProps): ReactNode {

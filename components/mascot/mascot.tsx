@@ -3,13 +3,13 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import catching from '@/assets/animations/catching.generated.json';
+import importing from '@/assets/animations/importing.generated.json';
 import idle from '@/assets/animations/idle.generated.json';
 import pleased from '@/assets/animations/pleased.generated.json';
 import sleeping from '@/assets/animations/sleeping.generated.json';
 import type { Outfit } from '@/domain/settings';
 
-const ANIMATIONS = { idle, catching, pleased, sleeping };
+const ANIMATIONS = { idle, importing, pleased, sleeping };
 export type MascotPose = keyof typeof ANIMATIONS;
 
 // In the units of assets/mascot.svg. The tongue and hats extend past the right and top of this box.

@@ -46,7 +46,7 @@ export const POSES: Record<string, Pose> = {
       },
     },
   },
-  catching: {
+  importing: {
     frameCount: 54,
     layers: {
       root: { rotation: { 0: 0, 7: -3, 12: 1, 18: 0 } },

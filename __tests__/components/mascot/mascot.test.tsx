@@ -26,15 +26,15 @@ describe('Mascot', () => {
   });
 
   it('stops halfway through the animation when it does not loop', async () => {
-    await render(<Mascot width={200} pose="catching" />);
+    await render(<Mascot width={200} pose="importing" />);
     const expectedLastFrame = Math.round(getAnimationProps().source.op / 2);
-    await screen.rerender(<Mascot width={200} pose="catching" shouldLoop={false} />);
+    await screen.rerender(<Mascot width={200} pose="importing" shouldLoop={false} />);
     expect(getAnimationProps()).toMatchObject({ loop: false, source: { op: expectedLastFrame } });
   });
 
   it('shows the middle frame when motion is reduced', async () => {
     jest.mocked(useReducedMotion).mockReturnValueOnce(true);
-    await render(<Mascot width={200} pose="catching" shouldLoop={false} />);
+    await render(<Mascot width={200} pose="importing" shouldLoop={false} />);
     expect(getAnimationProps().source).toMatchObject({ ip: 27, op: 54 });
   });
 
