@@ -16,6 +16,7 @@ function HomeViewToggle(): ReactNode {
   return (
     <Chip
       label={isTreeView ? 'List' : 'Tree'}
+      maxFontSizeMultiplier={1.2}
       onPress={() => updateSettings({ homeView: isTreeView ? 'list' : 'tree' })}
     />
   );

@@ -17,6 +17,8 @@ const CANVAS_HEIGHT = 56;
 /** Where the mascot stands, from the bottom of the canvas. */
 const FEET_OFFSET = MASCOT_WIDTH * (MASCOT_GEOMETRY.height - MASCOT_GEOMETRY.feetY);
 const FOLIAGE_WIDTH = 44;
+/** The bubble repeats the text of a card, which scales in full. */
+const MAX_BUBBLE_FONT_SCALE = 1.3;
 /** Below this width the speech bubble needs the space of the foliage. */
 const MIN_WIDTH_WITH_FOLIAGE = 360;
 
@@ -55,10 +57,16 @@ export function MascotHeader({ leaves }: { leaves: readonly LeafSummary[] }): Re
       </View>
       <View style={styles.speech}>
         <View accessible style={styles.bubble}>
-          <AppText variant="caption" numberOfLines={2}>
+          <AppText
+            variant="caption"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BUBBLE_FONT_SCALE}
+          >
             {subject}
           </AppText>
-          <AppText variant="captionStrong">{status}</AppText>
+          <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_BUBBLE_FONT_SCALE}>
+            {status}
+          </AppText>
         </View>
       </View>
       <Mascot width={MASCOT_WIDTH} outfit={outfit} pose={leaf === null ? 'sleeping' : 'idle'} />

@@ -13,11 +13,14 @@ import { getLeafStatusText, getLeafTone } from '@/domain/leaf-status';
 import { getLeafSubtitle } from '@/domain/leaf-subtitle';
 import type { LeafSummary } from '@/domain/leaf-summary';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useSetting } from '@/hooks/use-setting';
 import { useTheme } from '@/hooks/use-theme';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 
 const UNCERTAIN_LABEL = 'Check this';
+/** Larger text needs the width of the thumbnail. */
+const MAX_THUMBNAIL_FONT_SCALE = 1.6;
 
 interface LeafCardProps {
   leaf: LeafSummary;
@@ -39,6 +42,7 @@ export const LeafCard = memo(function LeafCard(props: LeafCardProps): ReactNode 
   const navigation = useAppNavigation();
   const { tones } = useTheme();
   const isPro = useSetting('isPro');
+  const hasThumbnail = useFontScale() <= MAX_THUMBNAIL_FONT_SCALE;
   const { tone, subtitle, status, accessText } = useTimeSelector((time) => ({
     tone: props.tone ?? getLeafTone(leaf, time.now),
     subtitle: props.subtitle ?? getLeafSubtitle(leaf, time),
@@ -57,7 +61,7 @@ export const LeafCard = memo(function LeafCard(props: LeafCardProps): ReactNode 
         onPress={() => navigation.navigate('Leaf', { leafId: leaf.id })}
         style={styles.content}
       >
-        <LeafThumbnail leaf={leaf} />
+        {hasThumbnail && <LeafThumbnail leaf={leaf} />}
         <View style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {leaf.title}

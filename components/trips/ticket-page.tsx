@@ -28,9 +28,7 @@ export function TicketPage({ view: { leaf, screenshots } }: { view: GrantedLeafV
     >
       <ZoomableImage screenshot={screenshot} accessibilityLabel="Your ticket" />
       <View style={[styles.footer, { paddingBottom }]}>
-        {leaf.kind === 'trip' && (
-          <FactTiles leaf={leaf} fieldNames={['gate', 'seat', 'bookingReference']} />
-        )}
+        {leaf.kind === 'trip' && <FactTiles leaf={leaf} fieldNames={['gate', 'seat']} />}
       </View>
     </Screen>
   );

@@ -17,7 +17,7 @@ export function TabHeader({ title, color, trailing }: TabHeaderProps): ReactNode
         accessibilityRole="header"
         variant="title"
         color={color}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.3}
         style={styles.title}
       >
         {title}
