@@ -1,4 +1,4 @@
-import { formatDay, formatTime } from '@/domain/date-format';
+import { formatDay, formatTime, formatTimeZone, hasForeignOffset } from '@/domain/date-format';
 import { getEndTimestamp, type DateValue, type TimeContext } from '@/domain/date-value';
 import type { LeafDetails, LeafFields } from '@/domain/leaf-fields';
 import { TRIP_WORDING } from '@/domain/leaf-status';
@@ -26,6 +26,14 @@ function getDayFigure(label: string, value: DateValue | null, time: TimeContext)
   return getDateFigure(label, value && { ...value, time: null }, time);
 }
 
+function getEventFigure(start: DateValue | null, time: TimeContext): KeyFigure | null {
+  if (!start?.time) return getDateFigure('Starts', start, time);
+  const label = hasForeignOffset(start, time.timeZone)
+    ? formatTimeZone(start.timeZone)
+    : formatDay(start, time);
+  return getDateFigure(label, start, time);
+}
+
 /** Gives the next of boarding, departure and arrival. */
 function getTripFigure(fields: LeafFields<'trip'>, time: TimeContext): KeyFigure | null {
   const { start, end } = TRIP_WORDING[fields.mode];
@@ -41,11 +49,7 @@ function getTripFigure(fields: LeafFields<'trip'>, time: TimeContext): KeyFigure
 export function getKeyFigure({ kind, fields }: LeafDetails, time: TimeContext): KeyFigure | null {
   switch (kind) {
     case 'event':
-      return getDateFigure(
-        fields.start?.time ? formatDay(fields.start, time) : 'Starts',
-        fields.start,
-        time,
-      );
+      return getEventFigure(fields.start, time);
     case 'trip':
       return getTripFigure(fields, time);
     case 'product': {

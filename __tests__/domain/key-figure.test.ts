@@ -19,3 +19,13 @@ test.each([
 
   expect(getKeyFigure(FLIGHT, time)).toEqual(expectedFigure);
 });
+
+test('the figure of an event in another zone names that zone', () => {
+  const fields = { start: buildDate('2027-03-11T20:00', 'Europe/London') };
+  const time = { ...TEST_TIME, locale: 'en-GB' };
+
+  expect(getKeyFigure(buildLeaf({ kind: 'event', fields }), time)).toEqual({
+    label: 'London time',
+    value: '20:00',
+  });
+});

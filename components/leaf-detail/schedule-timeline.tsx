@@ -74,9 +74,11 @@ export function ScheduleTimeline({ leaf }: { leaf: Leaf }): ReactNode {
           );
         })}
       </View>
-      <AppText variant="caption" color="textSecondary" style={styles.explanation}>
-        {schedule.text}
-      </AppText>
+      {leaf.archiveAt !== null && (
+        <AppText variant="caption" color="textSecondary" style={styles.explanation}>
+          {schedule.text}
+        </AppText>
+      )}
     </View>
   );
 }
