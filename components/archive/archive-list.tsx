@@ -1,17 +1,16 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { type ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ArchiveEmptyState } from '@/components/archive/archive-empty-state';
 import { ArchiveRow } from '@/components/archive/archive-row';
 import { SearchSuggestions } from '@/components/archive/search-suggestions';
-import { LEAF_CARD_GAP, UNANCHORED_SCROLL } from '@/components/leaf/leaf-list';
+import { LEAF_CARD_GAP } from '@/components/leaf/leaf-list';
+import { LeafSectionList } from '@/components/leaf/leaf-section-list';
 import { ErrorState } from '@/components/ui/error-state';
 import { LoadingState } from '@/components/ui/loading-state';
 import { SectionHeading } from '@/components/ui/section-heading';
-import { useTabBarClearance } from '@/components/ui/tab-bar';
-import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import {
   getArchiveSectionTitle,
   getSearchSectionTitle,
@@ -42,18 +41,13 @@ export function ArchiveList({ inputText, onSuggestionSelect }: ArchiveListProps)
     useArchiveResults(inputText);
   const isSearching = query !== null;
   const rows = useSectionRows(leaves, isSearching ? getSearchSectionTitle : getArchiveSectionTitle);
-  const paddingBottom = useTabBarClearance();
-  const listRef = useRef<FlashListRef<SectionRow>>(null);
-  useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
 
   if (isError) return <ErrorState onRetry={refetch} />;
   return (
-    <FlashList
-      ref={listRef}
+    <LeafSectionList
       data={rows}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
+      scrollResetKey={query}
+      paddingHorizontal={SPACING.md}
       renderItem={renderRow}
       onEndReached={fetchNextPage}
       onEndReachedThreshold={1}
@@ -63,8 +57,6 @@ export function ArchiveList({ inputText, onSuggestionSelect }: ArchiveListProps)
       }
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={UNANCHORED_SCROLL}
-      contentContainerStyle={{ ...CONTENT_COLUMN, paddingHorizontal: SPACING.md, paddingBottom }}
     />
   );
 }

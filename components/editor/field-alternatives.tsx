@@ -30,7 +30,7 @@ function formatAlternative(value: Alternative, currentInput: unknown, time: Time
   return formatDateDifference(value, dateValueSchema.safeParse(currentInput).data ?? null, time);
 }
 
-/** Once an alternative is chosen, the extracted value is offered in its place. */
+/** Once an alternative is chosen, the extracted value replaces it as an option. */
 export function FieldAlternatives({
   editor,
   name,

@@ -91,7 +91,7 @@ describe('review', () => {
     expect(await saveReview()).toMatchObject([{ title: 'London to Athens' }]);
   });
 
-  it('says that a sensitive draft will be private', async () => {
+  it('shows a notice for a sensitive draft', async () => {
     await openReview(['Card number 4111 1111 1111 1111']);
     expect(screen.getByText('This leaf will be private')).toBeOnTheScreen();
   });
