@@ -16,7 +16,7 @@ function HomeViewToggle(): ReactNode {
   return (
     <Chip
       label={isTreeView ? 'List' : 'Tree'}
-      maxFontSizeMultiplier={1.2}
+      maxFontScale={1.2}
       onPress={() => updateSettings({ homeView: isTreeView ? 'list' : 'tree' })}
     />
   );
