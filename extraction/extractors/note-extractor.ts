@@ -1,15 +1,15 @@
-import { SCORES, type ExtractedDraft, type Extractor } from '@/extraction/extractor';
+import { SCORES } from '@/extraction/extractor';
+import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
 import { findContactName } from '@/extraction/layout/chat';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
+import { countWords } from '@/extraction/layout/word-count';
 
 function findNoteTitle(document: ScreenDocument): string | null {
   const contactName = findContactName(document);
   if (contactName !== null) return `Chat with ${contactName}`;
   // In a group, a sender's name comes before the first message.
-  const firstMessage = document.messages.find(
-    ({ paragraph }) => paragraph.text.split(' ', 3).length === 3,
-  );
+  const firstMessage = document.messages.find(({ paragraph }) => countWords(paragraph.text) > 2);
   return firstMessage?.paragraph.text ?? findTitle(document);
 }
 

@@ -1,5 +1,6 @@
 import { createFields } from '@/domain/leaf-fields';
-import { SCORES, type ExtractedDraft, type Extractor } from '@/extraction/extractor';
+import { SCORES } from '@/extraction/extractor';
+import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
 import { readIngredients } from '@/extraction/extractors/recipe/ingredients';
 import { findRecipeSections, isInstruction } from '@/extraction/extractors/recipe/recipe-sections';
 import {
@@ -13,7 +14,7 @@ import { readSteps } from '@/extraction/extractors/recipe/steps';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
 import { countKeywords } from '@/extraction/layout/word-count';
-import { createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
+import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
 
 const COOKING_KEYWORDS = createWordSet(`
   recipe ingredients servings serves prep tbsp tsp tablespoon tablespoons teaspoon teaspoons cup cups
@@ -26,7 +27,7 @@ const SHOPPING_KEYWORDS = createWordSet('shopping groceries grocery basket cart 
 const DIARY_LABEL =
   /^(?:breakfast|lunch|dinner|snacks?)\b[\d\s:·-]*(?:k?cal)?$|\b(?:diary|add food|calories remaining)\b/i;
 const MIN_DIARY_LABEL_COUNT = 2;
-/** Each count earns its weight up to its limit. */
+/** Each occurrence adds `weight`, up to `limit` occurrences. */
 const EVIDENCE = {
   keyword: { weight: 4, limit: 7 },
   measuredIngredient: { weight: 8, limit: 4 },
@@ -37,13 +38,7 @@ const EVIDENCE = {
 };
 const SUMMARY = createWordPattern(`
   jump to recipe, start cooking, step \\d+ of, (?:prep|cook)(?:aration|ing)? time, (?:prep|cook|serves|servings):? \\d+, \\d+ ?servings`);
-const NON_TITLE_PATTERNS = [
-  INGREDIENTS_HEADING,
-  STEPS_HEADING,
-  CLOSING_HEADING,
-  INTERFACE_TEXT,
-  /\.$/,
-];
+const NON_TITLE_TEXT = composePattern`${INGREDIENTS_HEADING}|${STEPS_HEADING}|${CLOSING_HEADING}|${INTERFACE_TEXT}|\.$`;
 
 function weighEvidence(name: keyof typeof EVIDENCE, count: number): number {
   return EVIDENCE[name].weight * Math.min(count, EVIDENCE[name].limit);
@@ -76,19 +71,13 @@ function extractRecipe(document: ScreenDocument): ExtractedDraft[] {
   const { ingredientLines, stepLines } = findRecipeSections(document);
   const listTop = Math.min(ingredientLines[0]?.top ?? Infinity, stepLines[0]?.top ?? Infinity);
   const isTitle = ({ text, top }: Paragraph): boolean =>
-    top < listTop && !NON_TITLE_PATTERNS.some((pattern) => pattern.test(text));
+    top < listTop && !NON_TITLE_TEXT.test(text);
   const fields = createFields('recipe', {
     ingredients: readIngredients(ingredientLines),
     steps: readSteps(stepLines),
   });
-  return [
-    {
-      kind: 'recipe',
-      title: findTitle(document, isTitle) ?? 'Recipe',
-      fields,
-      uncertainFields: [],
-    },
-  ];
+  const title = findTitle(document, isTitle) ?? 'Recipe';
+  return [{ kind: 'recipe', title, fields, uncertainFields: [] }];
 }
 
 export const recipeExtractor: Extractor = {

@@ -49,7 +49,7 @@ function readContentRows(input: ExtractionInput): TextRow[] {
 }
 
 /** Text from an earlier day is read from the start of that day. */
-function withReferenceDate(context: DateContext, date: string | null | undefined): DateContext {
+function applyReferenceDate(context: DateContext, date: string | null | undefined): DateContext {
   return !date || date === context.referenceDate
     ? context
     : { ...context, referenceDate: date, referenceTime: '00:00' };
@@ -73,7 +73,7 @@ function findDateCandidates(
   return sources.flatMap((paragraph, index) =>
     parseDates(
       markTimeAnswer(paragraph.text, sources[index - 1]?.text ?? ''),
-      withReferenceDate(context, sentDates.get(paragraph)),
+      applyReferenceDate(context, sentDates.get(paragraph)),
     ).map((phrase) => ({
       ...phrase,
       paragraph,
@@ -100,7 +100,7 @@ export function buildDocument(input: ExtractionInput): ScreenDocument {
   const messages = chat ? createMessages(paragraphs, chat) : [];
 
   const emailTimestamp = findEmailTimestamp(lines, captureContext);
-  const dateContext = withReferenceDate(captureContext, emailTimestamp?.date);
+  const dateContext = applyReferenceDate(captureContext, emailTimestamp?.date);
   const dates = findDateCandidates(paragraphs, messages, dateContext).filter(
     ({ line }) => line !== emailTimestamp?.line,
   );

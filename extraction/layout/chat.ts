@@ -1,5 +1,6 @@
 import { getHeight, isCentered } from '@/extraction/layout/box';
 import { BARE_CLOCK, CLOCK, removeJoinedTimestamps } from '@/extraction/layout/joined-timestamps';
+import { measureBodyText } from '@/extraction/layout/rows';
 import type {
   ChatMessage,
   Paragraph,
@@ -68,11 +69,6 @@ function isMessageTimestamp(line: TextLine, row: TextRow, messageHeight: number)
   return isCentered(line) || line.relativeHeight < 0.9 * messageHeight;
 }
 
-function getMessageHeight(lines: TextLine[]): number {
-  const heights = lines.filter(isSentence).map((line) => line.relativeHeight);
-  return heights.sort((first, second) => first - second)[heights.length >> 1] ?? 1;
-}
-
 interface ChatContent {
   /** Without separators, timestamps, receipts and the message field. */
   lines: TextLine[];
@@ -102,7 +98,7 @@ export function readChatContent(rows: TextRow[], context: DateContext): ChatCont
     if (date) separators.push({ top: line.top, date });
     else if (!isControl) bubbleLines.push({ ...line, text: repairClockDigits(line.text) });
   }
-  const messageHeight = getMessageHeight(allLines);
+  const messageHeight = measureBodyText(allLines.filter(isSentence), (line) => line.relativeHeight);
   const lines = removeJoinedTimestamps(bubbleLines).filter(
     (line) => !isMessageTimestamp(line, rows[line.rowIndex], messageHeight),
   );

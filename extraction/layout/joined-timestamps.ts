@@ -17,7 +17,7 @@ const TIME_CUE = createWordPattern(
 );
 const STATED_TIME = composePattern`(?:${TIME_CUE}|\b${WEEKDAY_NAME},?|[@-])${TRAILING_CLOCK}`;
 
-/** Returns the minutes, on a 12-hour dial, of the clock that ends `line`. */
+/** Returns the minutes, on the 12-hour clock, of the clock that ends `line`. */
 function parseTrailingClock({ text }: TextLine): number | null {
   const [hour, minute] = TRAILING_CLOCK.exec(text)?.[0].match(/\d+/g) ?? [];
   return hour === undefined ? null : (Number(hour) * 60 + Number(minute)) % NOON_MINUTES;

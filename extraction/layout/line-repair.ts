@@ -2,12 +2,20 @@ import { getHeight, getHorizontalOverlap, getSizeRatio } from '@/extraction/layo
 import { getCharacterWidth, sliceBox } from '@/extraction/layout/rows';
 import type { TextBox } from '@/extraction/layout/rows';
 import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
-import { composePattern } from '@/extraction/parsers/pattern';
+import { WEEKDAY_NAME } from '@/extraction/parsers/dates/weekday';
+import { composePattern, createGlobalPattern } from '@/extraction/parsers/pattern';
 
 const IRREGULAR_TEXT = /[^ -{]| {2}/;
 /** Recognition reads the pronoun "I" as a bar. */
 const MISREAD_PRONOUN =
   /(?<!\S)\|(?='[a-z]| (?:am|was|ha(?:ve|d|ven't)|can|will|do(?:n't)?|think|need|want|g[eo]t|booked|finish)\b)/gi;
+
+/** The number must continue as a date or a time, because "FRIDAY20" alone is a discount code. */
+const WORD_BEFORE_NUMBER = composePattern`(?:\b(?:${WEEKDAY_NAME}|on|to|from|until)|at(?<![a-z]at))(?=\d\d?(?::\d\d| ?[ap]m\b|(?:\w\w)? ?${MONTH_NAME}))`;
+const NUMBER_BEFORE_WORD = composePattern`\b\d{1,4}(?=(?:at|on|to|${WEEKDAY_NAME})(?: |\d\d?:))|\d,(?=\d\d?(?::\d\d| ?[ap]m\b))`;
+const TEXT_BEFORE_LOST_SPACE = createGlobalPattern(
+  composePattern`${WORD_BEFORE_NUMBER}|${NUMBER_BEFORE_WORD}| at(?=(?:1[0-2]|\d)\b)`,
+);
 
 /** What recognition returns for a pin, a clock, a chevron or the edge of a button. */
 const ICON = /[([]?[©®¢§|][)\]]?|\[[jl1]?\]|\[[jl]|\(@|@\)|\\/;
@@ -16,14 +24,16 @@ const TRAILING_ICON = composePattern` (?:${ICON}|>)$`;
 /** A space that is not inside "7:55 AM", "12 Mar 2027" or "BA 178". */
 export const CELL_SEPARATOR = composePattern` (?!(?:[ap]m\b|${MONTH_NAME}\b(?! \d\d?\b(?!:))))(?<!\b${MONTH_NAME} (?=\d+\b(?!:))|, |^[a-z]{2} )`;
 const MAX_COLUMN_COUNT = 6;
+const MAX_LABEL_GAP_IN_LINE_HEIGHTS = 1.5;
 const MAX_MERGED_LENGTH = 60;
 const MAX_HEIGHT_IN_CHARACTER_WIDTHS = 2.1;
 const MAX_WORD_GAP_IN_CHARACTER_WIDTHS = 1.1;
 const MAX_FRAGMENT_HEIGHT_RATIO = 1.15;
 
 export function normalizeText(text: string): string {
-  if (!IRREGULAR_TEXT.test(text)) return text.trim();
-  return text
+  const spacedText = /\d/.test(text) ? text.replace(TEXT_BEFORE_LOST_SPACE, '$& ') : text;
+  if (!IRREGULAR_TEXT.test(text)) return spacedText.trim();
+  return spacedText
     .normalize('NFC')
     .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
@@ -67,7 +77,7 @@ function splitUnderLabels(box: TextBox, rowAbove: TextBox[]): TextBox[] {
   const labels = rowAbove.filter(
     (label) =>
       getHorizontalOverlap(label, box) > 0 &&
-      box.top - label.bottom < getHeight(box) &&
+      box.top - label.bottom < MAX_LABEL_GAP_IN_LINE_HEIGHTS * getHeight(box) &&
       !/\d/.test(label.text),
   );
   if (labels.length < 2 || box.text.length > MAX_MERGED_LENGTH || !/\d/.test(box.text))

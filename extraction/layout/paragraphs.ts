@@ -13,7 +13,7 @@ import { composePattern } from '@/extraction/parsers/pattern';
 
 /** A line wraps when it and the next word would be at least this wide, in image widths. */
 const MIN_WRAP_WIDTH = 0.58;
-const MAX_GAP_IN_LINE_HEIGHTS = { wrappedText: 0.75, splitDate: 1.6 };
+const MAX_GAP_IN_LINE_HEIGHTS = { wrappedText: 0.75, splitDate: 2 };
 const MAX_SIZE_RATIO = { equal: 1.08, similar: 1.25, withDescenders: 1.45 };
 /** The mean character width of a shorter line depends on its letters more than on its font. */
 const MIN_MEASURABLE_LENGTH = 12;

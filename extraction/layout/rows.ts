@@ -65,7 +65,10 @@ export function sliceBox<Line extends TextBox>(box: Line, index: number, text: s
 }
 
 /** Returns the median size of the lines, which is taken as the size of body text. */
-export function measureBodyText(boxes: TextBox[], getSize: (box: TextBox) => number): number {
+export function measureBodyText<Line extends TextBox>(
+  boxes: Line[],
+  getSize: (box: Line) => number,
+): number {
   const bodyBoxes = boxes.filter(({ text }) => text.length >= MIN_BODY_TEXT_LENGTH);
   const sizes = (bodyBoxes.length > 0 ? bodyBoxes : boxes).map(getSize);
   return sizes.sort((first, second) => first - second)[Math.floor((sizes.length - 1) / 2)] || 1;

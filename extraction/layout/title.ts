@@ -26,7 +26,7 @@ const TITLE_WEIGHTS = {
 const WORD = /[\p{L}'&]{2,}/gu;
 const STRAY_SYMBOL = /[©¢¥§=~_\\[\]{}]|^\(/;
 const THREE_LETTERS = /\p{L}{3}/u;
-const LINK_OR_EMAIL = /^\S*(?:[/@]|\.[a-z]{2,})\S*$|https?:|www\.|\.com\b/i;
+const LINK_OR_EMAIL = /^\S*(?:[/@]|\.[a-z]{2,})\S*$|https?:|www\.|\.com\b(?!\))/i;
 const INTERFACE_PHRASE = createWordPattern(`
   back, done, edit, cancel, close, share, save, next, menu, search, home, inbox, more, details,
   overview, about, description, reviews, photos, directions, settings, sign (?:in|up), log ?in,

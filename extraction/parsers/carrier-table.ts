@@ -1,7 +1,7 @@
 type CarrierRow = [name: string, namePattern: RegExp, trackingUrl: string];
 
 /**
- * "{}" in a URL stands for the tracking number; a URL without it is the carrier's tracking form.
+ * "{}" in a URL is replaced by the tracking number; a URL without it is the carrier's tracking form.
  * Amazon is last because its name also appears on parcels that another carrier delivers.
  */
 // prettier-ignore

@@ -70,7 +70,7 @@ const REWRITES = (
       composePattern`(?:between|opens?(?: at)?:?) (${FULL_TIME})[ ,-]+(?:(?:and )?closes?(?: at)?:?|and)(?= \d)`,
       '$1 -',
     ],
-    // Recognition drops a dash that stands in its own table cell.
+    // Recognition drops a dash that has its own table cell.
     [composePattern`(${WEEKDAY_SET}:?\s${FULL_TIME})\s(?=${FULL_TIME})`, '$1-'],
     [composePattern`\(?(except ${WEEKDAY_SET})\)?(${GAP}${RANGE_LIST})`, '$2 $1'],
     [composePattern`(closed [a-z -]{3,20}),(?= ${WEEKDAY_SET}[: ]{1,3}\d)`, '$1;'],

@@ -11,6 +11,9 @@ describe('parseOpeningHours', () => {
     ['Mon., Weds., and Fri.: 10-6', [1, 3, 5]],
     ['M-W, F 10-6', [1, 2, 3, 5]],
     ['Tu 10-6', [2]],
+    ['MWF 10-6', [1, 3, 5]],
+    ['TTh 10-6', [2, 4]],
+    ['S-S 10-6', [0, 6]],
     ['Weekends & public holidays 10-6', [0, 6]],
     ['10am-6pm, 7 days a week', [0, 1, 2, 3, 4, 5, 6]],
     ['Daily 10-6, closed Mondays', [0, 2, 3, 4, 5, 6]],
@@ -27,6 +30,8 @@ describe('parseOpeningHours', () => {
   it.each([
     ['8.30 a.m. to 4 p.m.', '08:30-16:00'],
     ['7a-3p', '07:00-15:00'],
+    ['opens 9am closes 5pm', '09:00-17:00'],
+    ['Spm-lam', '17:00-01:00'],
     ['0730-1600', '07:30-16:00'],
     ['7:30am 4:00pm', '07:30-16:00'],
     ['between 8am and 4pm', '08:00-16:00'],

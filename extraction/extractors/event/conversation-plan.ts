@@ -61,7 +61,7 @@ function listClosingTexts(paragraphs: Paragraph[], { day, time }: EventPlan): st
   if (lastMention === null) return [];
   const { paragraph, index, sentence, role } = lastMention;
   // In "postponed to Friday", the words before the date are about the old plan.
-  const isReplacement = role === 'start' || sentence.endsWith('?');
+  const isReplacement = role === 'start' || /\?$|\binstead\b/i.test(sentence);
   const laterTexts = paragraphs.slice(paragraphs.indexOf(paragraph) + 1).map(({ text }) => text);
   return [isReplacement ? '' : sentence, paragraph.text.slice(index), ...laterTexts];
 }

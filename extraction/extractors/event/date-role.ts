@@ -23,7 +23,7 @@ const CLAUSE_BREAK = /,| - |[·•|]|\b(?:but|so)\b/i;
 const DEADLINE = createWordPattern(`
   (?:rsvp|r\\.s\\.v\\.p|reply|respond|regist\\w+|book|order|pay|apply|enter|sign up|know|confirm|submit)\\b.{0,30} (?:by|before|until),
   (?:cancel|refund|change|resched)\\w*\\b.{0,40} (?:by|before|until|after), deadline, due, renews?,
-  expir\\w+, valid, early bird.{0,20}, rain date, pick-? ?up, (?:be|are|is) available,
+  expir\\w+, valid(?! on| for), early bird.{0,20}, rain date, pick-? ?up, (?:be|are|is) available,
   deliver(?:y|ed), get it, (?:on|pre)-? ?sales?(?: \\w+)?,
   (?:sales?|offers?|entries|registrations?|bookings?) (?:ends?|closes?|starts?)`);
 const RECORD_DATE = createWordPattern(`
@@ -59,7 +59,8 @@ const ROLE_RULES: readonly { role: DateRole; pattern: RegExp }[] = [
   { role: 'end', pattern: composePattern`${END}${LABEL_END}` },
   { role: 'start', pattern: composePattern`${START}${LABEL_END}` },
 ];
-const TRAILING_ARRIVAL_LABEL = composePattern`^ ${ARRIVAL}(?:$| ?[,/|·•])`;
+/** Follows the first time in "6pm doors" and in "6pm for 6.30pm". */
+const TRAILING_ARRIVAL_LABEL = composePattern`^ ${ARRIVAL}(?:$| ?[,/|·•])|^ for (?:an? )?\d\d?(?:[:.]\d\d| ?[ap]m)`;
 
 function getLastPart(text: string, separator: RegExp): string {
   return text.split(separator).at(-1) ?? '';
@@ -99,33 +100,31 @@ function findMentionRole(
   return findRole(document.messages.length > 0 ? '' : findLabel(document, candidate)) ?? 'unknown';
 }
 
+/** Returns the sentence around `dates[dateIndex]`, and its clause up to the neighbouring dates. */
+function readContext(
+  dates: DateCandidate[],
+  dateIndex: number,
+): Pick<DateMention, 'textBefore' | 'textAfter' | 'sentence'> {
+  const { paragraph, index, endIndex } = dates[dateIndex];
+  const { text } = paragraph;
+  const [previous, next] = [dates[dateIndex - 1], dates[dateIndex + 1]];
+  const precedingText = text.slice(Math.max(0, index - MAX_CONTEXT_LENGTH), index);
+  const followingText = text.slice(endIndex, endIndex + MAX_CONTEXT_LENGTH);
+  const sentenceStart = index - getLastPart(precedingText, SENTENCE_BREAK).length;
+  const sentenceEnd = endIndex + followingText.split(SENTENCE_BREAK)[0].length;
+  const start = Math.max(sentenceStart, previous?.paragraph === paragraph ? previous.endIndex : 0);
+  const end = Math.min(sentenceEnd, next?.paragraph === paragraph ? next.index : Infinity);
+  return {
+    textBefore: getLastPart(text.slice(start, index), CLAUSE_BREAK),
+    textAfter: text.slice(endIndex, end).split(CLAUSE_BREAK)[0],
+    sentence: text.slice(sentenceStart, sentenceEnd + 1),
+  };
+}
+
 export function listDateMentions(document: ScreenDocument): DateMention[] {
-  return document.dates.map((candidate, candidateIndex) => {
-    const { paragraph, index, endIndex } = candidate;
-    const [previous, next] = [
-      document.dates[candidateIndex - 1],
-      document.dates[candidateIndex + 1],
-    ];
-    const sentenceStart = getLastPart(
-      paragraph.text.slice(Math.max(0, index - MAX_CONTEXT_LENGTH), index),
-      SENTENCE_BREAK,
-    );
-    const [sentenceEnd] = paragraph.text
-      .slice(endIndex, endIndex + MAX_CONTEXT_LENGTH)
-      .split(SENTENCE_BREAK);
-    const startIndex = Math.max(
-      index - sentenceStart.length,
-      previous?.paragraph === paragraph ? previous.endIndex : 0,
-    );
-    const textBefore = getLastPart(paragraph.text.slice(startIndex, index), CLAUSE_BREAK);
-    const [textAfter] = sentenceEnd
-      .slice(0, next?.paragraph === paragraph ? next.index - endIndex : undefined)
-      .split(CLAUSE_BREAK);
-    const sentence = paragraph.text.slice(
-      index - sentenceStart.length,
-      endIndex + sentenceEnd.length + 1,
-    );
-    const role = findMentionRole(document, candidate, textBefore);
-    return { ...candidate, role, textBefore, textAfter, sentence };
+  return document.dates.map((candidate, dateIndex) => {
+    const context = readContext(document.dates, dateIndex);
+    const role = findMentionRole(document, candidate, context.textBefore);
+    return { ...candidate, ...context, role };
   });
 }

@@ -14,7 +14,8 @@ const MAX_SHORT_CLAUSE_WORDS = 2;
 const INABILITY = /\b(?:can'?t|cannot|can not|won'?t|unable to)\b(?! wait| believe| miss)/;
 const OBJECTION = createWordPattern(`
   (?:too|bit) (?:early|late|soon|tight), (?:does|do|wo|is)n'?t (?:work|good|great|suit), no good,
-  not (?:free|good|possible|available|great|around), (?:fully|all) booked, sold out, (?:rather|absolutely|definitely) not, no (?:way|chance)(?=[,.]), unavailable`);
+  not (?:free|good|possible|available|great|around), (?:fully|all) booked, sold out,
+  (?:rather|absolutely|definitely) not, no (?:way|chance)(?=[,.]), unavailable`);
 export const REFUSAL = composePattern`${INABILITY}(?:\W*$|[,.!]| (?:do|make|come|sorry|that|then|any ?more)\b)|${OBJECTION}|^(?:nah|nope)\W*$`;
 export const AGREEMENT = createWordPattern(`
   yes+, yeah, yep, yup, sure, perfect, works, deal, sounds (?:good|great), i'?m (?:in|down),
@@ -38,7 +39,7 @@ const PAST_DAY = /\b(?:yesterday|last)\b/i;
 const BOOKING_DAY = /\b(?:i|we) (?:booked|bought|got) (?:it|them|the \w+) (?:on )?$/i;
 const PERSONAL_ERRAND = createWordPattern(`
   finish(?:es|ing)?, leav(?:es?|ing), land(?:s|ing)?, wak(?:e|ing),
-  (?:get|off|at|have|got|from) (?:off|work), shift, (?:train|bus|flight|cab|taxi|uber)s?,
+  (?:get|off|at|have|got|from) (?:off|work), shift, working, (?:train|bus|flight|cab|taxi|uber)s?,
   (?:baby)?sitter, alarm, (?:pick|drop)\\w* (?:\\w+ ){0,2}(?:up|off),
   head(?:ing)? (?:off|out|home), be (?:home|up), bed, stuck, home by,
   (?:i'll|i will|ill) (?:call|text|ring|pay|send|check|tell|ask|let|reach|be|get|arrive|come|(?:book|buy|confirm)(?: it| them)?(?= $)),
@@ -80,7 +81,9 @@ export function getMentionIntent(mention: DateMention): MentionIntent {
   const tenseText =
     countLetterRuns(clause) === 0 && !sentence.endsWith('?') ? paragraph.text : clause;
   if (PAST_TENSE.test(tenseText) && !PLAN_CUE.test(tenseText)) return 'ignored';
-  if (PERSONAL_ERRAND.test(textBefore) || TIME_OFFSET.test(text)) return 'aside';
+  // In "working today and Friday", the second day shares the first one's verb.
+  const verbText = /^ and $/i.test(textBefore) ? sentence : textBefore;
+  if (PERSONAL_ERRAND.test(verbText) || TIME_OFFSET.test(text)) return 'aside';
   if (role === 'arrival' || FALLBACK_PLAN.test(sentence) || OPTION.test(textBefore))
     return 'remark';
   if (PLAN_CUE.test(clause)) return 'decision';

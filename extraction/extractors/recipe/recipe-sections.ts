@@ -16,7 +16,7 @@ import type { ScreenDocument, TextLine, TextRow } from '@/extraction/layout/scre
 import { countWords } from '@/extraction/layout/word-count';
 import { composePattern } from '@/extraction/parsers/pattern';
 
-/** Each item stands for a whole row, so a quantity or a number in its own cell is included. */
+/** Each line is a merged row, so a quantity or a number in its own cell is included. */
 interface RecipeSections {
   ingredientLines: TextLine[];
   stepLines: TextLine[];

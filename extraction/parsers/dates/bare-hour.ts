@@ -9,7 +9,7 @@ import { composePattern, createWordPattern } from '@/extraction/parsers/pattern'
 
 const HOUR_PREPOSITION = createWordPattern(`
   at, around, by, from, till?, until, after, before, between, make (?:it|that), say,
-  (?:how|what) about, do, still, on for, chance of, maybe, now, not, instead of,
+  (?:how|what) about, do, still, on for, chance of, ^like, prob(?:s|ably)?, maybe, now, not, instead of,
   (?:mov|push|chang|switch|shift|bump)\\w+ (?:\\w+ ){0,3}to`);
 const TIME_LABEL = createWordPattern('time(?=:), doors(?: open)?, starts?, kick[ -]?off');
 const CUE_BEFORE = composePattern`(?:${HOUR_PREPOSITION}(?: about| like)? |${TIME_LABEL}(?::| is)? |@ ?|^\*)$`;
@@ -45,7 +45,7 @@ export interface NumberContext {
   textAfter: string;
 }
 
-function isTimeRangePartner(neighbor: Neighbor | null, textBefore: string): boolean {
+function formsTimeRange(neighbor: Neighbor | null, textBefore: string): boolean {
   if (neighbor === null) return false;
   return (
     RANGE_SEPARATOR.test(neighbor.gap) ||
@@ -72,7 +72,7 @@ function isDottedTime(previous: Neighbor | null, textAfter: string): boolean {
 
 /** "7-9pm", "9am-11" and "3 to 4 tomorrow". */
 function startsTimeRange({ next, secondNextToken, textBefore, textAfter }: NumberContext): boolean {
-  if (next === null || !isTimeRangePartner(next, textBefore)) return false;
+  if (next === null || !formsTimeRange(next, textBefore)) return false;
   if (next.token.type !== 'number') return next.token.type === 'time';
   const precedesDay =
     secondNextToken?.type === 'day' && secondNextToken.index === next.token.endIndex + 1;
@@ -109,11 +109,11 @@ function hasWeakCue({ previous, next, numberText, textBefore, textAfter }: Numbe
 function isHour(context: NumberContext): boolean {
   const { previous, next, numberText, textBefore, textAfter } = context;
   if (startsTimeRange(context)) return true;
-  const precedesNumber = next?.token.type === 'number' && isTimeRangePartner(next, textBefore);
+  const precedesNumber = next?.token.type === 'number' && formsTimeRange(next, textBefore);
   if (!precedesNumber && !isNextToDay(next) && !HOUR_END.test(textAfter)) return false;
   if (/ish$/i.test(numberText) || CUE_BEFORE.test(textBefore) || precedesDayPeriod(context))
     return true;
-  if (previous?.token.type === 'time' && isTimeRangePartner(previous, textBefore)) return true;
+  if (previous?.token.type === 'time' && formsTimeRange(previous, textBefore)) return true;
   return /^\d/.test(numberText) && hasWeakCue(context);
 }
 

@@ -33,7 +33,7 @@ export function findNumbers(text: string): NumberToken[] {
   });
 }
 
-function isDayRangePartner(neighbor: Neighbor | null): boolean {
+function formsDayRange(neighbor: Neighbor | null): boolean {
   if (neighbor?.token.type !== 'day') return false;
   return neighbor.token.form === 'monthName' && CONJUNCTION.test(neighbor.gap);
 }
@@ -50,7 +50,7 @@ function readDay(
     ADJACENT.test(previous.gap)
       ? previous.token
       : null;
-  const isInRange = isDayRangePartner(previous) || isDayRangePartner(next);
+  const isInRange = formsDayRange(previous) || formsDayRange(next);
   if (number.minute !== null || (weekday === null && !isInRange)) return null;
   const day = createDayOfMonthToken(number, number.value, context);
   if (day === null || weekday === null) return day;

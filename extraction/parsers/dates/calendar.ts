@@ -2,7 +2,7 @@ import { addDays, getWeekday } from '@/domain/date-value';
 import { getLocaleRegion } from '@/extraction/parsers/locale-region';
 
 /** A date without a year can be this far in the past before it means next year. */
-const MAX_PAST_DAYS = 30;
+export const MAX_PAST_DAYS = 30;
 const MAX_SEARCH_DAYS = 366;
 const MONTH_FIRST_REGIONS = ['US', 'PH', 'PR', 'CA'];
 

@@ -40,7 +40,7 @@ function parseText(text: string): ParsedResult[] {
 
 /** Rewrites spellings that chrono does not read, and keeps every offset. */
 function normalizeSpelling(text: string): string {
-  return text.replace(/ the (?=\d)|day(?=\d)|(?<=^\d\d?|, \d\d?)\. | '(?=\d\d\b)/gi, (match) =>
+  return text.replace(/ the (?=\d)|(?<=^\d\d?|, \d\d?)\. | '(?=\d\d\b)/gi, (match) =>
     ' '.repeat(match.length),
   );
 }

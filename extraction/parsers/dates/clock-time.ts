@@ -15,8 +15,8 @@ const HOUR = composePattern`\d\d?|${HOUR_WORD}`;
 /** Recognition can join a zone to the meridiem: "PMEST". */
 const MERIDIEM = / ?[ap](?:\. ?| )m\b\.?| ?[ap]m(?=\b|(?:[bceimp][sd]t|gmt|utc)\b)/;
 const O_CLOCK = / ?o['" ]?clock/;
-/** Not the tail of a price, a code or a longer time. Recognition can lose the space after "at" or a comma. */
-const START = /\b(?<![$£€₹#+]|\d[.,:])|(?=\d\d?(?::\d\d| ?[ap]m))(?<=\bat|,)/;
+/** Not the tail of a price, a code or a longer time. */
+const START = /\b(?<![$£€₹#+]|\d[.,:])/;
 const DURATION_UNIT = / ?\/ ?(?:km|mi)\b| (?:pace|mins?|minutes|remaining)\b/;
 const FRACTION = composePattern`half|(?:a )?quarter|(?:five|${MINUTE_WORD}|\d\d?)(?: min(?:ute)?s?)?`;
 

@@ -3,9 +3,12 @@ import { translateMonthNames } from '@/extraction/parsers/dates/locale-months';
 import { repairClockDigits, repairDigits } from '@/extraction/parsers/digit-repair';
 import { composePattern, createGlobalPattern } from '@/extraction/parsers/pattern';
 
-const MISREAD_DAY = /[123][oil]|[oil]\d|[12]s/;
+const DAY = /[123][oils]|[oil]\d/;
+const MISREAD_DAY = composePattern`${DAY}(?=(?:st|nd|rd|th)?\b)(?:(?=(?:\w\w)? ${MONTH_NAME}\b)|(?<=\b(?:${MONTH_NAME}|at) ..))`;
+const MISREAD_YEAR = /2o[\doils]{2}\b/;
+const NUMERIC_DATE = /[\doil]{1,2}[/.][\doil]{1,2}[/.][\do]{2,4}\b/;
 const MISREAD_NUMBER = createGlobalPattern(
-  composePattern`\b(?:${MISREAD_DAY}\b(?:(?= ${MONTH_NAME}\b| ?[ap]m\b)|(?<=\b(?:${MONTH_NAME}|at) ..))|2o[\doils]{2}\b)`,
+  composePattern`\b(?:${MISREAD_DAY}|${MISREAD_YEAR}|${NUMERIC_DATE})`,
 );
 const DAY_LIST = /\b(\d\d?)((?:, \d\d?){1,5}),? (?:&|and) (\d\d?)\b/gi;
 

@@ -99,10 +99,8 @@ export function createDayOfMonthToken(
 }
 
 function isDayOfMonth(text: string, match: RegExpExecArray): boolean {
-  const [textBefore, textAfter] = [
-    getTextBefore(text, getSpan(match)),
-    getTextAfter(text, getSpan(match)),
-  ];
+  const textBefore = getTextBefore(text, getSpan(match));
+  const textAfter = getTextAfter(text, getSpan(match));
   if (!DAY_END.test(textAfter)) return false;
   const hasArticleAndDigits = match[1] !== undefined && /\d/.test(match[0]);
   return (

@@ -55,8 +55,8 @@ function resolveDays([start, end]: (DayToken | undefined)[]): ResolvedDays {
   return { ...startDay, endDate: endDate >= date ? endDate : null };
 }
 
-/** Returns the minutes from `start` to `end` on a 12-hour dial. */
-function getDialDistance(start: number, end: number): number {
+/** Returns the minutes from `start` to `end` on the 12-hour clock. */
+function getHalfDayDistance(start: number, end: number): number {
   return (end - start + MINUTES_PER_DAY) % NOON_MINUTES || NOON_MINUTES;
 }
 
@@ -66,13 +66,13 @@ function resolveTimes({ times, period }: TokenGroup): ResolvedTimes {
   const is24Hour = times.some(({ notation }) => notation === '24Hour');
   let startMinutes = start.minutes;
   if (start.notation !== 'meridiem' && end?.notation === 'meridiem') {
-    startMinutes = end.minutes - getDialDistance(start.minutes, end.minutes) + MINUTES_PER_DAY;
+    startMinutes = end.minutes - getHalfDayDistance(start.minutes, end.minutes) + MINUTES_PER_DAY;
   } else if (start.notation === 'ambiguous' && !is24Hour && period !== null) {
     startMinutes = applyDayPeriod(start.minutes, period);
   }
   const isEndInferred = end?.notation === 'ambiguous' && !is24Hour;
   const endMinutes = isEndInferred
-    ? startMinutes + getDialDistance(start.minutes, end.minutes)
+    ? startMinutes + getHalfDayDistance(start.minutes, end.minutes)
     : end?.minutes;
   return {
     time: formatMinutes(startMinutes),

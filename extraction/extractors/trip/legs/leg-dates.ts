@@ -115,7 +115,7 @@ function findDepartureDates(outlines: LegOutline[], dates: DateMention[]): (Date
   });
 }
 
-/** The arrival's date stands to its time as the departure's date does to the departure time. */
+/** The arrival's date has the same row offset from its time as the departure's date has. */
 function findArrivalDate(
   { departure, arrival }: LegOutline,
   departureDate: DateMention | null,

@@ -72,7 +72,7 @@ function findValues(document: ScreenDocument, name: DetailName): LabelledValue<s
   const { label, parseValue, parseSentence } = DETAIL_QUERIES[name];
   const paragraphs = document.paragraphs.filter(({ text }) => label.test(text));
   const sentenceValues = paragraphs.flatMap(({ text, lines }) => {
-    const value = parseSentence(text);
+    const value = parseSentence?.(text) ?? null;
     const line = lines.find((candidate) => label.test(candidate.text)) ?? lines[0];
     return value === null ? [] : { value, labelLine: line, valueLine: line };
   });

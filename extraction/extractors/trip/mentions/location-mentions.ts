@@ -57,7 +57,7 @@ function addRoles(document: ScreenDocument, mentions: (Location & Mention)[]): L
   });
 }
 
-/** Recognition noise often spells an airfield's code, so such a code needs a partner or a time. */
+/** Recognition noise often spells an airfield's code, so such a code needs a second code or a time. */
 function isStrayCode(
   { rows, text }: ScreenDocument,
   { isCode, airports, line }: Location & Mention,

@@ -45,7 +45,7 @@ const DATE_START = /^[,.]? (?:[a-z]{3,9} )?\d\d?(?![\d:])/i;
 const TIME_OR_TERMINAL = /\d\d?:\d\d(?: ?[ap]m)?|\bT\d\b|\+\d|^(?:from|to)\b/gi;
 
 /** True for either code of "MAN-LHR" or "MAN 07:00 - 11:05 HER". */
-function hasMajorPartner(code: string, prefix: string, suffix: string): boolean {
+function isPairedWithMajorCode(code: string, prefix: string, suffix: string): boolean {
   const matches = [
     ROUTE_BEFORE.exec(prefix.replace(TIME_OR_TERMINAL, '')),
     ROUTE_AFTER.exec(suffix.replace(TIME_OR_TERMINAL, '')),
@@ -63,7 +63,7 @@ function isCodeInContext(code: string, text: string, index: number): boolean {
   const followsTime = /:\d\d(?: ?[ap]m| ?hrs)? \(?$/i.test(prefix) && !/^ istanbul/i.test(suffix);
   if ((code === 'IST' && followsTime) || (code === 'SAT' && DATE_START.test(suffix))) return false;
   if (prefix.endsWith('(') && suffix.startsWith(')')) return true;
-  if (ROUTE_ALONE.test(text) || hasMajorPartner(code, prefix, suffix)) return true;
+  if (ROUTE_ALONE.test(text) || isPairedWithMajorCode(code, prefix, suffix)) return true;
   const otherText = (prefix + suffix).replace(TIME_OR_TERMINAL, '');
   // Capitals set a code apart only in text of mixed case.
   return (

@@ -4,6 +4,7 @@ import { countDaysBetween } from '@/domain/date-value';
 import { formatFlightNumber } from '@/extraction/extractors/trip/parsers/flight-number-parser';
 import { parsePassengerName } from '@/extraction/extractors/trip/parsers/passenger-name';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { getYear, MAX_PAST_DAYS } from '@/extraction/parsers/dates/calendar';
 
 export interface BarcodeLeg {
   flightNumber: string;
@@ -22,7 +23,6 @@ type DecodedLeg = NonNullable<NonNullable<ReturnType<typeof decode>['data']>['le
 const BOARDING_PASS_START = /^M[1-4].{28}[A-Z]{6}/;
 const ROUTE_AND_FLIGHT = /^([A-Z]{3}) ([A-Z]{3}) ([A-Z\d]{2,3}) (\d{1,4})[A-Z]?$/;
 const SEAT = /^0*([1-9]\d*[A-Z])$/;
-const MAX_PAST_DAY_COUNT = 30;
 
 function decodeLegs(payload: string, year: number): DecodedLeg[] {
   return decode(payload, year).data?.legs ?? [];
@@ -30,12 +30,12 @@ function decodeLegs(payload: string, year: number): DecodedLeg[] {
 
 /** The barcode holds a day of the year, so this takes its first occurrence that is not long past. */
 function resolveDate(payload: string, legIndex: number, referenceDate: string): string | null {
-  const referenceYear = Number(referenceDate.slice(0, 4));
+  const referenceYear = getYear(referenceDate);
   const dates = [-1, 0, 1]
     .map((yearOffset) => decodeLegs(payload, referenceYear + yearOffset)[legIndex].flightDate)
     .flatMap((date) => (date && !Number.isNaN(date.getTime()) ? [date.toISOString()] : []))
     .map((timestamp) => timestamp.slice(0, 10));
-  const date = dates.find((value) => countDaysBetween(value, referenceDate) <= MAX_PAST_DAY_COUNT);
+  const date = dates.find((value) => countDaysBetween(value, referenceDate) <= MAX_PAST_DAYS);
   return date ?? dates.at(-1) ?? null;
 }
 

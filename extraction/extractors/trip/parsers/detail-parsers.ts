@@ -8,7 +8,7 @@ interface DetailQuery {
   /** Reads the value at the start of the text after, beside or under the label. */
   parseValue: (text: string) => string | null;
   /** Reads a value that outranks labelled ones, such as the new gate in a notice of a change. */
-  parseSentence: (text: string) => string | null;
+  parseSentence?: (text: string) => string | null;
 }
 
 const MAX_SENTENCE_LENGTH = 600;
@@ -67,11 +67,6 @@ export const DETAIL_QUERIES: Record<DetailName, DetailQuery> = {
   seat: {
     label: composePattern`\b(?:seat(?:s|\(s\))?|berth)(?![a-z])${NUMBER_WORD}`,
     parseValue: parseSeat,
-    parseSentence: () => null,
   },
-  terminal: {
-    label: /\b(?:terminal|term)\b/i,
-    parseValue: parseTerminal,
-    parseSentence: () => null,
-  },
+  terminal: { label: /\b(?:terminal|term)\b/i, parseValue: parseTerminal },
 };

@@ -6,6 +6,7 @@ import {
 } from '@/extraction/extractors/trip/parsers/airlines';
 import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
+import { getSpan } from '@/extraction/parsers/dates/date-token';
 import { WEEKDAY_NAME } from '@/extraction/parsers/dates/weekday';
 import { repairDigits } from '@/extraction/parsers/digit-repair';
 import {
@@ -66,7 +67,7 @@ function isFlightNumber(match: RegExpExecArray): boolean {
 }
 
 function createMatch(match: RegExpExecArray, flightNumber: string): FlightNumberMatch {
-  return { flightNumber, index: match.index, endIndex: match.index + match[0].length };
+  return { flightNumber, ...getSpan(match) };
 }
 
 /** Finds "BA178", "U2 8531", "6E-204" and "Delta 1234". An unknown designator needs a label. */

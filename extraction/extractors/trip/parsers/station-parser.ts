@@ -20,7 +20,7 @@ const STOP_WORDS = createWordSet(`
   tomorrow total track train travel trip up us valid via view wallet we welcome will with you your
   mon tue wed thu fri sat sun monday tuesday wednesday thursday friday saturday sunday
   jan feb mar apr may jun jul aug sep sept oct nov dec`);
-/** These can stand inside a name, as in "Newcastle upon Tyne", but not at either end. */
+/** These can occur inside a name, as in "Newcastle upon Tyne", but not at either end. */
 const PARTICLES = createWordSet('on upon de del la le du di en am u');
 const WORD = /[A-Za-zÀ-ÖØ-öø-ž][A-Za-zÀ-ÖØ-öø-ž']*\d*/g;
 const NAME_GAP = /^(?:[ -]| & )$/;
