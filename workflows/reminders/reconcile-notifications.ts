@@ -44,15 +44,16 @@ async function updateDeliveries(
   const reminders = [...plan.scheduledReminders, ...plan.immediateReminders].filter(
     isDeliveryRecorded,
   );
-  for (const [reminderId, fireAt] of deliveryTimes) {
+  const staleDeliveries = [...deliveryTimes].filter(([reminderId, fireAt]) => {
     const isWithdrawn = fireAt > now && !reminders.some(({ id }) => id === reminderId);
-    const isExpired = now - fireAt > DELIVERY_RETENTION_MS;
-    if (isWithdrawn || isExpired) await deleteDelivery(database, reminderId);
-  }
-  for (const reminder of reminders) {
-    if (deliveryTimes.get(reminder.id) === reminder.fireAt) continue;
-    await upsertDelivery(database, reminder);
-  }
+    return isWithdrawn || now - fireAt > DELIVERY_RETENTION_MS;
+  });
+  const changedReminders = reminders.filter(({ id, fireAt }) => deliveryTimes.get(id) !== fireAt);
+  if (staleDeliveries.length + changedReminders.length === 0) return;
+  await database.runTransaction(async (transaction) => {
+    for (const [reminderId] of staleDeliveries) await deleteDelivery(transaction, reminderId);
+    for (const reminder of changedReminders) await upsertDelivery(transaction, reminder);
+  });
 }
 
 /** Applies the difference between the scheduled and the planned reminders. It never prompts. */
