@@ -9,11 +9,11 @@ import { requirePro } from '@/workflows/leaves/leaf-authorization';
 import { listActiveSummaries, summarizeLeaves } from '@/workflows/leaves/leaf-queries';
 import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
-const MAX_EXAMPLE_COUNT = 6;
+const MAX_EXAMPLE_COUNT = 5;
 
 export type QuestionAnswer = Answer<LeafSummary>;
 
-/** Answers with the first reading of `text` that matches a leaf. It reads no sensitive leaf. */
+/** Uses the first interpretation of `text` that matches a leaf. It reads no sensitive leaf. */
 export async function answerQuestion(
   context: WorkflowContext,
   text: string,
@@ -24,7 +24,7 @@ export async function answerQuestion(
     const kinds = listCandidateKinds(question);
     const candidates = await selectCandidates(context.database, question, kinds, time.now);
     const answer = composeAnswer(question, rankLeaves(candidates, question, time), time);
-    // A later reading is a guess: "when is my train" must not report that a toy train has no date.
+    // A fallback must answer in full: "when is my train" must not cite a toy train without a date.
     const isAccepted = index === 0 ? answer.type !== 'none' : isAnswerComplete(answer);
     if (isAccepted) return { ...answer, leaves: summarizeLeaves(context, answer.leaves) };
   }

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { IngredientsButton } from '@/components/cook/ingredients-button';
 import { AppText } from '@/components/ui/app-text';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { SPACING } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import type { LeafOfKind } from '@/domain/leaf';
 
 /** A longer step uses a smaller size, because a cook cannot scroll hands-free. */
@@ -48,7 +48,7 @@ export function CookStep({ leaf, stepIndex, voiceStatus }: CookStepProps): React
 const styles = StyleSheet.create({
   progress: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   progressRow: {
-    minHeight: 44,
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -41,7 +41,7 @@ const BENEFITS: { feature: ProFeature; label: string; description: string }[] = 
   {
     feature: 'cleanup',
     label: 'Sunday tidy and weekly dare',
-    description: 'Use what you saved, and clear the rest',
+    description: 'Use what you save, clear the rest',
   },
   {
     feature: 'appearance',

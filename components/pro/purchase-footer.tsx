@@ -31,7 +31,7 @@ export function PurchaseFooter({ product }: { product: BillingProduct }): ReactN
         />
         {isPending ? (
           <AppText accessibilityRole="alert" variant="captionStrong" tone="due" align="center">
-            Waiting for approval or payment. Pro then unlocks by itself.
+            Waiting for approval or payment.
           </AppText>
         ) : (
           <AppText variant="caption" color="textSecondary" align="center">

@@ -44,7 +44,7 @@ export function AppIconPicker(): ReactNode {
       values={APP_ICONS}
       labels={ICON_LABELS}
       selectedValue={selectedIcon}
-      columnCount={4}
+      maxColumnCount={4}
       onSelect={selectIcon}
       renderPreview={(icon) => <Image source={ICON_SOURCES[icon]} style={styles.image} />}
     />

@@ -34,7 +34,7 @@ export function OutfitPicker(props: PickerProps<Outfit>): ReactNode {
       title="Outfit"
       values={OUTFITS}
       labels={OUTFIT_LABELS}
-      columnCount={3}
+      maxColumnCount={3}
       renderPreview={(outfit) => (
         <View style={styles.mascot}>
           <Mascot width={64} outfit={outfit} />
@@ -60,7 +60,7 @@ export function SeasonPicker(props: PickerProps<Season>): ReactNode {
       title="Season"
       values={SEASONS}
       labels={SEASON_LABELS}
-      columnCount={4}
+      maxColumnCount={4}
       renderPreview={(season) => <SeasonSwatch season={season} />}
     />
   );

@@ -11,7 +11,7 @@ interface OptionGridProps<Value extends string> {
   values: readonly Value[];
   labels: Record<Value, string>;
   selectedValue: Value;
-  columnCount: number;
+  maxColumnCount: number;
   onSelect: (value: Value) => void;
   renderPreview: (value: Value) => ReactNode;
 }
@@ -21,7 +21,7 @@ export function OptionGrid<Value extends string>({
   values,
   labels,
   selectedValue,
-  columnCount,
+  maxColumnCount,
   onSelect,
   renderPreview,
 }: OptionGridProps<Value>): ReactNode {
@@ -30,7 +30,10 @@ export function OptionGrid<Value extends string>({
       <SectionHeading title={title} />
       <View accessibilityRole="radiogroup" accessibilityLabel={title} style={styles.grid}>
         {values.map((value) => (
-          <View key={value} style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}>
+          <View
+            key={value}
+            style={[styles.cell, { minWidth: `${Math.floor(100 / maxColumnCount)}%` }]}
+          >
             <OptionCard
               accessibilityLabel={labels[value]}
               isSelected={value === selectedValue}
@@ -38,11 +41,7 @@ export function OptionGrid<Value extends string>({
               style={styles.option}
             >
               {renderPreview(value)}
-              <AppText
-                variant={value === selectedValue ? 'captionStrong' : 'caption'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
+              <AppText variant={value === selectedValue ? 'captionStrong' : 'caption'}>
                 {labels[value]}
               </AppText>
             </OptionCard>
@@ -57,5 +56,10 @@ const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { flexGrow: 1, padding: SPACING.xs },
-  option: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.gap },
+  option: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.gap,
+    paddingHorizontal: 2,
+  },
 });

@@ -28,10 +28,10 @@ interface TreeViewProps {
 
 export function TreeView({ leaves, banners }: TreeViewProps): ReactNode {
   const groupsQuery = useBranchGroups(leaves);
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const bottomInset = useTabBarClearance() + TREE_CONTROLS_HEIGHT - SPACING.xs;
   const [measuredArea, setMeasuredArea] = useState<Size | null>(null);
-  const area = measuredArea ?? window;
+  const area = measuredArea ?? windowSize;
   const viewport = {
     width: Math.round(area.width),
     height: Math.max(Math.round(area.height - bottomInset), MIN_VIEWPORT_HEIGHT),

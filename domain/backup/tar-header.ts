@@ -4,7 +4,7 @@ export const TAR_BLOCK_BYTES = 512;
 /** Byte offsets of the POSIX ustar header fields. */
 const OFFSETS = { name: 0, mode: 100, size: 124, time: 136, checksum: 148, type: 156, magic: 257 };
 
-export interface TarEntry {
+interface TarEntry {
   name: string;
   byteCount: number;
 }

@@ -16,8 +16,8 @@ export interface DateRange {
 const NAMED_PERIOD = /\b(?:(this|next|last|the)(?: coming)? (weekend|week|month)|weekend)\b/;
 const NAMED_MONTH = composePattern`\b(?:in|during|for|this) (${MONTH_NAME}(?: \d{4})?)\b(?! \d)`;
 const UPCOMING_PERIOD = /\bnext (\d\d?|two|three|four|few|couple(?: of)?) (day|week)s\b/;
-/** What "few" and "couple" count as. */
-const VAGUE_COUNT = 3;
+/** The value of "few" and "couple". */
+const DEFAULT_PERIOD_COUNT = 3;
 const PERIOD_OFFSETS: Record<string, number | undefined> = { last: -1, next: 1 };
 const DAYS_FROM_MONDAY_TO_SATURDAY = 5;
 
@@ -60,7 +60,7 @@ function findUpcomingPeriod(text: string, time: TimeContext): DateRange | null {
   const match = UPCOMING_PERIOD.exec(text);
   if (match === null) return null;
   const [matchedText, countText, unit] = match;
-  const count = /few|couple/.test(countText) ? VAGUE_COUNT : parseNumber(countText);
+  const count = /few|couple/.test(countText) ? DEFAULT_PERIOD_COUNT : parseNumber(countText);
   const startDate = createDateValue(time.now, time.timeZone).date;
   const endDate = addDays(startDate, unit === 'week' ? count * DAYS_PER_WEEK : count);
   return { startDate, endDate, text: matchedText };

@@ -67,7 +67,7 @@ export function describeLeaf(leaf: Leaf, question: Question, time: TimeContext):
   const textIntents = intents.filter((intent) => !hasIntentField(leaf, intent));
   const excerpt = selectExcerpt(leaf, question, textIntents);
   if (excerpt === null && 'text' in leaf.fields && intents.every(({ isGeneric }) => isGeneric)) {
-    // No pattern knows every way in which a note can say where or when.
+    // Free text can state a date or location in a form that no `linePattern` matches.
     return {
       facts: [],
       excerpt: getOpeningLines(leaf.fields.text, leaf.title),

@@ -11,7 +11,7 @@ export interface Intent {
   detailName: string;
   /** For a kind without those fields, matches the line of text that answers. Default: `pattern`. */
   linePattern?: RegExp;
-  /** Gives way to any other intent, as "when" does in "when do I land". */
+  /** Is ignored beside any other intent, as "when" is in "when do I land". */
   isGeneric?: boolean;
 }
 

@@ -10,7 +10,7 @@ import { TOPICS, type Topic } from '@/extraction/question/topics';
 const MAX_QUESTION_LENGTH = 200;
 const UNDATED_KINDS: readonly LeafKind[] = ['recipe', 'article', 'product'];
 
-/** One reading of a question. */
+/** One interpretation of a question. */
 export interface Question {
   /** The words in lower case, separated by spaces. */
   text: string;
@@ -27,7 +27,7 @@ export interface Question {
 }
 
 const CONTRACTION = /['’‘`´ʼ](?:s|m|re|ve|ll|d)\b|(?<=\b(?:what|when|where|who|how))s\b/g;
-/** Each is replaced by words that the tables know. */
+/** Each replacement matches a pattern of `INTENTS`, `TOPICS` or this file. */
 const PARAPHRASES: [pattern: RegExp, replacement: string][] = [
   [/\s+/g, ' '],
   [CONTRACTION, ''],
@@ -68,7 +68,7 @@ function findIntents(text: string): { intents: Intent[]; remainingText: string }
   return { intents, remainingText };
 }
 
-function createReading(text: string, range: DateRange | null): Question {
+function createQuestion(text: string, range: DateRange | null): Question {
   const { intents, remainingText } = findIntents(text);
   const topic = TOPICS.find(({ pattern }) => pattern.test(text)) ?? null;
   const previousOrder = PREVIOUS.test(text) ? 'previous' : null;
@@ -88,18 +88,21 @@ function createReading(text: string, range: DateRange | null): Question {
   };
 }
 
-/** Returns the readings to try in order. The later ones treat recognised words as plain keywords. */
+/** Returns interpretations in order of precedence. Fallbacks treat recognised words as keywords. */
 export function parseQuestion(input: string, time: TimeContext): Question[] {
   const lowerCaseInput = input.slice(0, MAX_QUESTION_LENGTH).toLowerCase();
   const text = PARAPHRASES.reduce((result, rule) => result.replace(...rule), lowerCaseInput);
   const range = findDateRange(text, time);
-  const reading = createReading(
+  const question = createQuestion(
     normalizeWords(range ? text.replace(range.text, ' ') : text),
     range,
   );
   // "gate code" can be a note, and "Sunday roast" a recipe.
-  const literalReading = { ...reading, topic: null, keywords: extractKeywords(reading.text) };
-  const titleReading = range && { ...createReading(normalizeWords(text), null), isTitleOnly: true };
-  const alternatives = [literalReading, titleReading].filter((alternative) => alternative !== null);
-  return [reading, ...alternatives.filter(({ keywords }) => keywords.length > 0)];
+  const literalQuestion = { ...question, topic: null, keywords: extractKeywords(question.text) };
+  const titleQuestion = range && {
+    ...createQuestion(normalizeWords(text), null),
+    isTitleOnly: true,
+  };
+  const fallbacks = [literalQuestion, titleQuestion].filter((fallback) => fallback !== null);
+  return [question, ...fallbacks.filter(({ keywords }) => keywords.length > 0)];
 }

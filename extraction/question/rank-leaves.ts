@@ -30,7 +30,6 @@ export function findNameKeywords(leaf: Leaf, keywords: Keyword[]): Keyword[] {
 
 function isInRange(leaf: Leaf, { startDate, endDate }: DateRange): boolean {
   const period = getLeafPeriod(leaf);
-  // A plan that the user archived before its start is off.
   const isCancelled = leaf.dueAt !== null && (leaf.manuallyArchivedAt ?? Infinity) < leaf.dueAt;
   if (period === null || isCancelled) return false;
   // An evening event that ends after midnight is not on the next day. An overnight flight is.
