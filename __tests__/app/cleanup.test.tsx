@@ -5,6 +5,7 @@ import { DAY_MS, MINUTE_MS } from '@/domain/duration';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { pressControl, renderApp } from '@/test/render-app';
+import { MAX_BATCH_SIZE } from '@/workflows/cleanup/photo-cleanup';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 
 async function waitForDoubleTapInterval(): Promise<void> {
@@ -76,5 +77,19 @@ describe('cleanup', () => {
     await screen.findByText('Time’s up');
 
     expect(await listActiveSummaries(context)).toEqual(expectedLeaves);
+  });
+});
+
+describe('photo cleanup', () => {
+  it('shows the older originals after a full batch', async () => {
+    const context = await createTestContext(PRO_SETTINGS);
+    for (let index = 0; index <= MAX_BATCH_SIZE; index++) await addLeaf(context, { kind: 'note' });
+    await renderApp(context);
+    await pressControl(/^Tidy/);
+    await pressControl('Clear out photos');
+
+    await pressControl('Show older screenshots');
+
+    expect(await screen.findByText('1 of 1 selected')).toBeOnTheScreen();
   });
 });

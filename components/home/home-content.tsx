@@ -53,7 +53,7 @@ export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
       {isPro && <TicketCards leaves={leaves} />}
       <AutoImportNotice />
       {isTreeView ? noticeBanner : <ExpandingView>{noticeBanner}</ExpandingView>}
-      {isTreeView && !hasTicket && !isNoticeShown && weeklyLinks}
+      {isTreeView && !hasTicket && weeklyLinks}
       {isPro && !isTreeView && <BranchChipRow leaves={leaves} />}
     </>
   );
