@@ -87,3 +87,10 @@ describe('getReadingOrderText', () => {
     );
   });
 });
+
+describe('a chat extracted as a place', () => {
+  it('is titled with the venue that it names', () => {
+    const input = createInputFromText('> I miss you!\nLunch at Casa Verde on Friday?\niMessage');
+    expect(extractDraftsAsKind(input, 'place')).toMatchObject([{ title: 'Casa Verde' }]);
+  });
+});

@@ -13,9 +13,18 @@ function findNoteTitle(document: ScreenDocument): string | null {
   return firstMessage?.paragraph.text ?? findTitle(document);
 }
 
+/** Keeps the cells of a row on one line, so that values stay in the order of their labels. */
+function formatText({ paragraphs }: ScreenDocument): string {
+  const parts = paragraphs.map(({ text, lines }, index) => {
+    const isSameRow = lines[0].rowIndex === paragraphs[index - 1]?.lines[0].rowIndex;
+    return (isSameRow ? ' · ' : '\n') + text;
+  });
+  return parts.join('').trimStart();
+}
+
 function createTextDraft(document: ScreenDocument, kind: 'note' | 'custom'): ExtractedDraft {
   const title = findNoteTitle(document) ?? '';
-  return { kind, title, fields: { text: document.text }, uncertainFields: [] };
+  return { kind, title, fields: { text: formatText(document) }, uncertainFields: [] };
 }
 
 export const noteExtractor: Extractor = {

@@ -3,6 +3,8 @@ import { createFields } from '@/domain/leaf-fields';
 import type { Coordinates } from '@/domain/leaf-fields';
 import { createUncertainField, SCORES, sumSignalWeights } from '@/extraction/extractor';
 import type { ExtractedDraft, Extractor, Signal } from '@/extraction/extractor';
+import { EMPTY_PLAN } from '@/extraction/extractors/event/event-plan';
+import { findVenue } from '@/extraction/extractors/event/venue';
 import { readHoursText } from '@/extraction/extractors/place/hours-table';
 import { isMenu, MENU_HEADING } from '@/extraction/extractors/place/menu';
 import { BYLINE, hasUpcomingDateTime, RATING } from '@/extraction/extractors/shared-signals';
@@ -140,6 +142,12 @@ function findNameBeforeAddress(document: ScreenDocument, address: string | null)
   return document.messages.length > 0 ? (findLineAbove(document, line)?.text ?? null) : null;
 }
 
+/** Reads "Kinka" from the message "dinner at Kinka?". */
+function findNameInChat(document: ScreenDocument): string | null {
+  if (document.messages.length === 0) return null;
+  return findVenue(document, { ...EMPTY_PLAN, source: 'conversation' }, null)?.name ?? null;
+}
+
 function findPlaceName(document: ScreenDocument, address: string | null): string | null {
   const isName = ({ text }: Paragraph): boolean =>
     !NON_NAME_TEXT.test(text) && !address?.includes(text);
@@ -147,6 +155,7 @@ function findPlaceName(document: ScreenDocument, address: string | null): string
     findLabelledValue(document, { label: /^name(?::|$)/i, parseValue: (text) => text }) ??
     findTitle(document, (paragraph) => hasHeadingSize(paragraph) && isName(paragraph)) ??
     findNameBeforeAddress(document, address) ??
+    findNameInChat(document) ??
     findTitle(document, isName);
   return name?.replace(NAME_AFFIX, '') ?? null;
 }

@@ -14,5 +14,5 @@ export function repairDigits(text: string): string {
 
 /** Rewrites "7:3O" as "7:30" and "Spm" as "5pm". The length of `text` does not change. */
 export function repairClockDigits(text: string): string {
-  return text.replace(MISREAD_CLOCK, repairDigits);
+  return /:\w|[ap]m\b/i.test(text) ? text.replace(MISREAD_CLOCK, repairDigits) : text;
 }

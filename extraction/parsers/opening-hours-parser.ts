@@ -57,6 +57,9 @@ const DAY_SETS = createGlobalPattern(WEEKDAY_SET);
 const DAYS_AFTER_BREAK = composePattern`^,? (?:on )?(${WEEKDAY_SET})`;
 const FULL_TIME = /\b\d{1,2}(?::\d{2}(?: ?[ap]m)?| ?[ap]m)\b/;
 
+/** A cheap test that every text with hours passes. */
+const HOURS_HINT = composePattern`${TIME_RANGE}|${ALL_DAY}|${FULL_TIME}[\s,-]+(?:\d|and|close)`;
+
 /** Brings other spellings into the form that the patterns above read. ";" ends a rule. */
 const REWRITES = (
   [
@@ -167,9 +170,11 @@ function splitAtBreak(interval: OpeningInterval, breaks: Rule[]): OpeningInterva
 
 /** Reads weekly hours from text that has one row of the screen on each line. */
 export function parseOpeningHours(text: string): OpeningHours {
+  const lowerCaseText = repairClockDigits(text).toLowerCase();
+  if (!HOURS_HINT.test(lowerCaseText)) return { intervals: [], isEveryDayAssumed: false };
   const rewrittenText = REWRITES.reduce(
     (result, { pattern, replacement }) => result.replace(pattern, replacement),
-    repairClockDigits(text).toLowerCase(),
+    lowerCaseText,
   );
   const breaks = findBreaks(rewrittenText);
   const normalizedText = rewrittenText

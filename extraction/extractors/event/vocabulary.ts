@@ -38,7 +38,7 @@ export const ANY_ACTIVITY = composePattern`${ACTIVITY}|${CASUAL_ACTIVITY}`;
 
 const COMMITMENT_CUE = /\b(?:stuck|in a|after|before|my|(?<!you )(?:have|got) an?|i have|i've got)/;
 const OTHER_COMMITMENT = createGlobalPattern(
-  composePattern`${COMMITMENT_CUE} ${ANY_ACTIVITY}|${ANY_ACTIVITY}(?= (?:un)?till? \d)`,
+  composePattern`${COMMITMENT_CUE} ${ANY_ACTIVITY}|\b\w+(?= (?:un)?till? \d)`,
 );
 
 /** Removes the activities that a plan must fit around: "I have yoga until 6", "after lunch". */
