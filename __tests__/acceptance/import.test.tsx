@@ -14,6 +14,13 @@ async function importLatestScreenshot() {
   await screen.findByRole('button', { name: /^Dinner at Lupa/ });
 }
 
+/** Opening a leaf refetches queries on the next frame, which must not outlast the test. */
+async function findCalendarButton() {
+  const button = await screen.findByRole('button', { name: 'Add to calendar' });
+  await act(() => new Promise(requestAnimationFrame));
+  return button;
+}
+
 describe('importing the latest screenshot', () => {
   it('acceptance 2: creates an event with its time, whose primary action adds it to the calendar', async () => {
     const context = await createTestContext();
@@ -23,7 +30,7 @@ describe('importing the latest screenshot', () => {
     await importLatestScreenshot();
     await pressControl(/^Dinner at Lupa/);
 
-    expect(await screen.findByRole('button', { name: 'Add to calendar' })).toBeVisible();
+    expect(await findCalendarButton()).toBeVisible();
     expect(await listStoredLeaves(context)).toMatchObject([
       { kind: 'event', fields: { start: buildDate('2027-03-12T20:00') } },
     ]);
@@ -49,7 +56,7 @@ describe('importing the latest screenshot', () => {
 
     await pressControl('Catch');
 
-    expect(await screen.findByRole('button', { name: 'Add to calendar' })).toBeVisible();
+    expect(await findCalendarButton()).toBeVisible();
     expect(await listStoredLeaves(context)).toHaveLength(1);
   });
 
