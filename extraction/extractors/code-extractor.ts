@@ -19,6 +19,7 @@ import type { DateField } from '@/extraction/layout/labelled-date';
 import type { DateCandidate, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
 import { countKeywords } from '@/extraction/layout/word-count';
+import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
 import { findLinks, getHostName } from '@/extraction/parsers/link-parser';
 import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
 
@@ -128,8 +129,12 @@ function readDiscountCode(document: ScreenDocument): CodeDetails {
   };
 }
 
-function isOnlyDay({ paragraph, endIndex }: DateCandidate): boolean {
-  return /^ only\b/i.test(paragraph.text.slice(endIndex));
+/** True for "5-7 March" and "Friday only". */
+function isOfferPeriod({ paragraph, endIndex, endDate, dateForm }: DateCandidate): boolean {
+  return (
+    (endDate !== null && isCalendarForm(dateForm)) ||
+    /^ only\b/i.test(paragraph.text.slice(endIndex))
+  );
 }
 
 function findExpiry(document: ScreenDocument): DateField {
@@ -138,7 +143,7 @@ function findExpiry(document: ScreenDocument): DateField {
       label: EXPIRY_LABEL,
       otherLabel: OTHER_DATE_LABEL,
     }) ??
-    document.dates.find(isOnlyDay) ??
+    document.dates.find(isOfferPeriod) ??
     null;
   // "Ends midnight Sunday" lasts through Sunday, as a date alone does.
   const deadline = candidate?.time === '00:00' ? { ...candidate, time: null } : candidate;

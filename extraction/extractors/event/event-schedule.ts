@@ -6,19 +6,16 @@ import type { DateMention } from '@/extraction/extractors/event/date-role';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import { maskDates } from '@/extraction/extractors/event/masked-text';
 import { guessMeridiem } from '@/extraction/extractors/event/meridiem';
+import { hasUnreadSchedule, isInNextWeek } from '@/extraction/extractors/event/unread-text';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { parseDurationMinutes } from '@/extraction/parsers/dates/chrono-dates';
 import { addHalfDay } from '@/extraction/parsers/dates/clock-time';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
-import { composePattern } from '@/extraction/parsers/pattern';
 
 const MAX_ALTERNATIVE_COUNT = 3;
 const MAX_DURATION_TEXT_LENGTH = 40;
 
-const POSSIBLE_HOUR =
-  /(?<![$£€₹\d])(?:1[0-2]|\d)(?: [a-z]+)?\?|^(?:1[0-2]|\d) (?:and|at|if|is|or)\b/i;
-const TIME_FRAGMENT = composePattern`${POSSIBLE_HOUR}|(?<![$£€₹\d])\d\d?[:.][0-5][05]\b|\d\S? ?am\b|pm\b`;
 const DURATION_AFTER = /^ for (.*(?:h(?:ou)?r|min).*)/i;
 const DURATION_BEFORE = /\bfor (.{1,12}(?:h(?:ou)?r|min)\w*) (?:from|starting(?: at)?) $/i;
 
@@ -92,7 +89,8 @@ function listAlternativeDates({ day, source }: EventPlan, date: string): string[
   if (day === null) return [addDays(date, 1)];
   // Unlike a message, a page does not say in which week it was written.
   const isWeekUnknown = source === 'page' && day.dateForm === 'weekday';
-  return isWeekUnknown ? [...day.alternativeDates, addDays(date, 7)] : day.alternativeDates;
+  const dates = [day.date ?? date, ...day.alternativeDates];
+  return isWeekUnknown ? [...dates, addDays(date, 7)] : dates;
 }
 
 function listAlternatives(
@@ -114,19 +112,14 @@ function listAlternatives(
   return [...distinctReadings.values()].slice(1, 1 + MAX_ALTERNATIVE_COUNT);
 }
 
-/** True when text that no parser read looks like a time, and could supply or correct the plan's. */
-function hasUnreadTime({ time, source }: EventPlan, document: ScreenDocument): boolean {
-  if (time !== null && source === 'page') return false;
-  const pattern = time === null ? TIME_FRAGMENT : POSSIBLE_HOUR;
-  return [...maskDates(document).values()].some((text) => pattern.test(text));
-}
-
 /** Converts the mentions of a plan to a start and an end, and reports a doubtful start. */
 export function resolveEventSchedule(plan: EventPlan, document: ScreenDocument): EventSchedule {
   const { day, time, shiftMinutes } = plan;
   if (day === null && time === null) return { start: null, end: null, uncertainFields: [] };
+  const maskedText = [...maskDates(document).values()].join('\n');
+  const date = day?.date ?? getDefaultDate(plan, document);
   const start = {
-    date: day?.date ?? getDefaultDate(plan, document),
+    date: addDays(date, isInNextWeek(plan, maskedText, document.dateContext) ? 7 : 0),
     time: listTimeReadings(time, plan, document).at(0) ?? null,
     timeZone: time?.timeZone ?? plan.end?.timeZone ?? document.input.timeZone,
   };
@@ -134,7 +127,7 @@ export function resolveEventSchedule(plan: EventPlan, document: ScreenDocument):
   const alternatives = shiftMinutes === 0 ? listAlternatives(plan, start, document) : [start];
   const isUncertain =
     alternatives.length > 0 ||
-    hasUnreadTime(plan, document) ||
+    hasUnreadSchedule(plan, maskedText) ||
     (document.input.isCaptureTimeEstimated && !isCalendarForm(day?.dateForm));
   const sourceText = [...new Set([day?.text, time?.text])].filter(Boolean).join(' … ');
   return {

@@ -70,10 +70,11 @@ function isDottedTime(previous: Neighbor | null, textAfter: string): boolean {
   );
 }
 
-/** "7-9pm", "9am-11" and "3 to 4 tomorrow". */
+/** "7-9pm", "9am-11", "11 till 3" and "3 to 4 tomorrow". */
 function startsTimeRange({ next, secondNextToken, textBefore, textAfter }: NumberContext): boolean {
   if (next === null || !formsTimeRange(next, textBefore)) return false;
   if (next.token.type !== 'number') return next.token.type === 'time';
+  if (/til/i.test(next.gap)) return true;
   const precedesDay =
     secondNextToken?.type === 'day' && secondNextToken.index === next.token.endIndex + 1;
   return (precedesDay && !COUNT_CUE.test(textBefore)) || /^-\d\d?p\b/i.test(textAfter);

@@ -1,0 +1,33 @@
+import type { EventPlan } from '@/extraction/extractors/event/event-plan';
+import { getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
+import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
+import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
+import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+
+const POSSIBLE_HOUR =
+  /(?<![$£€₹\d])(?:1[0-2]|\d)(?: [a-z]+)?\?|\n(?:1[0-2]|\d) (?:and|at|if|is|or)\b/;
+const TIME_FRAGMENT = composePattern`${POSSIBLE_HOUR}|(?<![$£€₹\d])\d\d?[:.][0-5][05]\b|\d\S? ?am\b|pm\b`;
+const PARTIAL_PHRASE = createWordPattern(
+  'next (?:week|weekend|month), the (?:day|week) (?:after|before), (?:half|quarter) past',
+);
+const MONTH_ALONE = composePattern`\b(?![a-z]{3}\b)${MONTH_NAME}\b`;
+const POSSIBLE_CHANGE = composePattern`${POSSIBLE_HOUR}|${PARTIAL_PHRASE}`;
+const NEXT_WEEK_QUESTION = /\b(?:next week(?:end)?|the week after)\?/i;
+
+/** True when `maskedText` has wording that no parser read and that could complete or change the plan. */
+export function hasUnreadSchedule({ day, time, source }: EventPlan, maskedText: string): boolean {
+  if (time === null && TIME_FRAGMENT.test(maskedText)) return true;
+  if (day?.dateForm === 'dayOfMonth' && MONTH_ALONE.test(maskedText)) return true;
+  return source === 'conversation' && POSSIBLE_CHANGE.test(maskedText);
+}
+
+/** True for a weekday that was read as this week's, in a conversation that asks "next week?". */
+export function isInNextWeek(
+  { day }: EventPlan,
+  maskedText: string,
+  { referenceDate }: DateContext,
+): boolean {
+  if (day?.dateForm !== 'weekday' || !NEXT_WEEK_QUESTION.test(maskedText)) return false;
+  const sunday = getUpcomingWeekday(referenceDate, 0);
+  return (day.date ?? '') <= sunday && !/this/i.test(day.text);
+}
