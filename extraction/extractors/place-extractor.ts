@@ -7,7 +7,12 @@ import { EMPTY_PLAN } from '@/extraction/extractors/event/event-plan';
 import { findVenue } from '@/extraction/extractors/event/venue';
 import { readHoursText } from '@/extraction/extractors/place/hours-table';
 import { isMenu, MENU_HEADING } from '@/extraction/extractors/place/menu';
-import { BYLINE, hasUpcomingDateTime, RATING } from '@/extraction/extractors/shared-signals';
+import {
+  BYLINE,
+  hasUpcomingDateTime,
+  isResultList,
+  RATING,
+} from '@/extraction/extractors/shared-signals';
 import { findLabelledValue, findLineAbove } from '@/extraction/layout/labelled-value';
 import { findDocumentLinks } from '@/extraction/layout/page-link';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
@@ -68,7 +73,6 @@ const WEIGHTS = {
   upcomingDateTime: -30,
 };
 const MAX_LISTING_KEYWORD_COUNT = 4;
-const MIN_RESULT_COUNT = 3;
 
 const PAGE_HEADING = createWordPattern(`
   hours, address, (?:our )?locations?, contact, closed, open, directions, (?:find|visit|about) us,
@@ -108,10 +112,6 @@ function scoreHours(document: ScreenDocument): number {
     return WEIGHTS.calendarDate;
   }
   return dayCount > 0 ? WEIGHTS.singleDayHours : 0;
-}
-
-function isResultList(document: ScreenDocument): boolean {
-  return document.rows.filter(({ text }) => RATING.test(text)).length >= MIN_RESULT_COUNT;
 }
 
 function scorePlace(document: ScreenDocument): number {

@@ -7,6 +7,7 @@ import type { PriceRole } from '@/extraction/extractors/product/price-candidates
 import { findProductTitle } from '@/extraction/extractors/product/product-title';
 import {
   hasUpcomingDateTime,
+  isResultList,
   PURCHASE_BUTTON,
   RATING,
 } from '@/extraction/extractors/shared-signals';
@@ -89,7 +90,9 @@ function scoreProduct(document: ScreenDocument): number {
   const selection = selectCurrentPrice(findPriceCandidates(document));
   if (selection === null) return textScore;
   const buttonCount = document.lines.filter(({ text }) => PURCHASE_BUTTON.test(text)).length;
-  const isList = buttonCount !== 1 && selection.alternatives.length >= MIN_LIST_ALTERNATIVE_COUNT;
+  const isList =
+    buttonCount !== 1 &&
+    (selection.alternatives.length >= MIN_LIST_ALTERNATIVE_COUNT || isResultList(document));
   return (
     textScore +
     WEIGHTS.perKeyword * keywordCount +

@@ -30,3 +30,10 @@ export function hasUpcomingDateTime({ dates, dateContext }: ScreenDocument): boo
     return hasTime && isCalendarForm(dateForm) && (date ?? '') > dateContext.referenceDate;
   });
 }
+
+const MIN_RESULT_COUNT = 3;
+
+/** True for search results, which have a rating each. */
+export function isResultList({ rows }: ScreenDocument): boolean {
+  return rows.filter(({ text }) => RATING.test(text)).length >= MIN_RESULT_COUNT;
+}

@@ -33,7 +33,7 @@ function isSameFont(upper: TextLine, lower: TextLine): boolean {
   const heightRatio = getSizeRatio(getHeight(upper), getHeight(lower));
   const isShort = lower.text.length < MIN_MEASURABLE_LENGTH;
   if (heightRatio < MAX_SIZE_RATIO.equal) return isShort || widthRatio < MAX_SIZE_RATIO.similar;
-  if (heightRatio > MAX_SIZE_RATIO.withDescenders) return false;
+  if (isShort && heightRatio > MAX_SIZE_RATIO.withDescenders) return false;
   // Another font size changes the width as much as the height.
   const isOnlyHeightDifferent = heightRatio > MAX_SIZE_RATIO.equal * widthRatio;
   return isOnlyHeightDifferent && widthRatio < MAX_SIZE_RATIO[isShort ? 'similar' : 'equal'];

@@ -13,7 +13,7 @@ export const DISCOUNT_OFFER = composePattern`${OFFER}|${SAVING}`;
 
 const NON_MERCHANT_TEXT = createWordPattern(`
   off, codes?, coupons?, vouchers?, promo\\w*, offers?, sale, deals?, discount, free, save, valid,
-  expir\\w+, your?, now, copy, apply, redeem, terms, today, hi, hello, to, only, rewards?, \\w*\\d\\w*`);
+  expir\\w+, your?, now, copy, apply, redeem, terms, today, hi, hello, thanks?, welcome, to, only, rewards?, \\w*\\d\\w*`);
 const MAX_MERCHANT_WORD_COUNT = 4;
 
 /** Returns "20" for "Take 20% off". */

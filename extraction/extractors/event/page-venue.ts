@@ -52,7 +52,7 @@ const NON_VENUE_START = createWordPattern(`
   edit, delete, cancel, modify, manage, save, register,
   \\d+ (?:guests?|people|tickets?|going|min\\w*|hours?|spots?|adults?|x)`);
 const NEXT_LABEL = composePattern` ${NON_VENUE_START}:`;
-const NON_VENUE_LINE = composePattern`^\W*${NON_VENUE_START}|[$£€₹!?@]|^(?!the ).*:|\b20\d\d\b|\b(?:presents?|to follow)\b|\.com\b`;
+const NON_VENUE_LINE = composePattern`^\W*${NON_VENUE_START}|^${VENUE_TYPE}'s|[$£€₹!?@]|^(?!the ).*:|\b20\d\d\b|\b(?:presents?|to follow)\b|\.com\b`;
 
 function isName(text: string): boolean {
   const functionWords = text

@@ -52,5 +52,5 @@ const CONTROL_LABEL = createWordPattern(
 const SUMMARY =
   /^\W{0,3}(?:(?:serves|servings?|yields?|(?:prep|cook|total)(?: time)?)[: -]+\d[^.]*$|(?:for |\d+ ?m\w* )?\d+ (?:servings?|likes|comments)\b|#[a-z])/;
 /** Buttons and summary lines, which belong to neither list. */
-export const INTERFACE_TEXT = composePattern`^\W{0,3}${CONTROL}|^(?:\W{0,3}${CONTROL_LABEL}){1,5}\W{0,3}$|${SUMMARY}`;
+export const INTERFACE_TEXT = composePattern`^\W{0,3}${CONTROL}|^(?:\W{0,3}${CONTROL_LABEL}){1,5}(?!\.$)\W{0,3}$|${SUMMARY}`;
 export const SUBHEADING = /^(?:for the [a-z ]{3,25}|to (?:serve|garnish|finish)|[a-z &]{3,25}:)$/i;

@@ -12,8 +12,8 @@ const NAME_PATTERNS = [
 ];
 const ADDRESS_OR_CODE = /\d{3}|\d,|[a-z]\d/i;
 const PROPERTY_WORD = createWordPattern(`
-  hotel, h[oô]tel, inn, resort, hostel, motel, lodge, suites, apartments?, villa, cottage, cabin, loft,
-  guest ?house, b&b, chalet, studio, flat, residency, palace, ryokan, riad, campsite`);
+  hotel, h[oô]tel, inn, resort, hostel, motel, lodge, suites, apartments?, villas?, cottages?, cabins?, loft,
+  guest ?house, b&b, chalets?, studio, flat, residency, palace, ryokan, riad, campsite`);
 const NON_NAME_WORD = createWordPattern(`
   confirm\\w*, booking, booked, reservations?, check[ -]?(?:in|out), your?, thanks?, trips?, guests?,
   nights?, total, details, itinerary, receipt, hosted, address, contact, call, message, directions,
@@ -26,7 +26,10 @@ function canBeName({ text }: Paragraph): boolean {
 /** Finds the name of a hotel or rental: in a sentence, by a word such as "Inn", or as the title. */
 export function findPropertyName(document: ScreenDocument): string | null {
   const isPropertyName = (paragraph: Paragraph): boolean =>
-    canBeName(paragraph) && paragraph.text.includes(' ') && PROPERTY_WORD.test(paragraph.text);
+    canBeName(paragraph) &&
+    paragraph.text.includes(' ') &&
+    PROPERTY_WORD.test(paragraph.text) &&
+    !/^room\b/i.test(document.rows[paragraph.lines[0].rowIndex].text);
   const name =
     NAME_PATTERNS.map((pattern) => pattern.exec(document.text)?.[1]).find(Boolean) ??
     findTitle(document, isPropertyName) ??
