@@ -1,4 +1,3 @@
-import { AppError } from '@/domain/app-error';
 import { CHECKSUMS_NAME } from '@/domain/backup/backup-format';
 import { encodeTarHeader, getPaddingLength, TAR_BLOCK_BYTES } from '@/domain/backup/tar-header';
 import type { FileWriter } from '@/services/file-store';
@@ -22,20 +21,24 @@ export function createBackupWriter(context: WorkflowContext, writer: FileWriter)
     if (name in checksums) return;
     const uri = fileStore.getUri(path);
     const byteCount = await fileStore.getFileSize(uri);
-    if (byteCount === null) throw new AppError('fileNotFound', `No file exists at path "${path}"`);
+    // One missing image must not prevent a backup of its leaf and of all the others.
+    if (byteCount === null) return addBytes(name, new Uint8Array());
     checksums[name] = await fileStore.computeHash(uri);
     await writer.writeBytes(encodeTarHeader({ name, byteCount }));
     await copyByteRange(context, { uri, offset: 0, byteCount }, writer);
     await writer.writeBytes(new Uint8Array(getPaddingLength(byteCount)));
   }
 
-  // The text passes through a file because the file store hashes files natively.
-  async function addJson(name: string, value: unknown): Promise<void> {
-    const path = `temporary/${context.services.createUuid()}.json`;
-    const bytes = new TextEncoder().encode(JSON.stringify(value));
-    await writeTemporaryFile(context, path, (jsonWriter) => jsonWriter.writeBytes(bytes));
+  // The bytes pass through a file because the file store hashes files natively.
+  async function addBytes(name: string, bytes: Uint8Array): Promise<void> {
+    const path = `temporary/${context.services.createUuid()}`;
+    await writeTemporaryFile(context, path, (entryWriter) => entryWriter.writeBytes(bytes));
     await addEntry(name, path);
     await deleteTemporaryFiles(context, [path]);
+  }
+
+  function addJson(name: string, value: unknown): Promise<void> {
+    return addBytes(name, new TextEncoder().encode(JSON.stringify(value)));
   }
 
   async function finishBackup(): Promise<void> {

@@ -69,6 +69,14 @@ describe('restoreBackup', () => {
     expect(await readStoredData(target)).toEqual(await readStoredData(source));
   });
 
+  it('restores every leaf when one image file was missing at export', async () => {
+    await source.services.fileStore.deleteFile(listDocumentPaths(source)[0]);
+
+    const summary = await restoreBytes(target, await createBackupBytes(source));
+
+    expect(summary.addedCount).toBe(4);
+  });
+
   it('does not grant Pro', async () => {
     await restoreBytes(target, await createBackupBytes(source));
 
