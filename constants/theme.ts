@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-import type { LeafKind } from '@/domain/leaf-fields';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import type { Season } from '@/domain/settings';
 
 export const SPACING = { xs: 4, sm: 8, gap: 12, md: 16, lg: 24, xl: 32 } as const;

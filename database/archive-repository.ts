@@ -1,6 +1,6 @@
 import { selectLeaves } from '@/database/leaf-repository';
-import type { Leaf } from '@/domain/leaf';
-import { FREE_ACCESS_DURATION_MS } from '@/domain/leaf-access';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { FREE_ACCESS_DURATION_MS } from '@/domain/leaves/leaf-access';
 import type { SqlConnection } from '@/services/sql-connection';
 
 /** The sort key of the last leaf of a page. */

@@ -1,7 +1,7 @@
 import { selectLeaves } from '@/database/leaf-repository';
 import { hasRows } from '@/database/select-helpers';
-import type { Branch } from '@/domain/branch';
-import type { Leaf } from '@/domain/leaf';
+import type { Branch } from '@/domain/branches/branch';
+import type { Leaf } from '@/domain/leaves/leaf';
 import type { SqlConnection } from '@/services/sql-connection';
 
 export function listBranches(connection: SqlConnection): Promise<Branch[]> {

@@ -1,8 +1,8 @@
 import { hasRows, selectRecords } from '@/database/select-helpers';
-import type { Leaf } from '@/domain/leaf';
-import { FREE_ACCESS_DURATION_MS } from '@/domain/leaf-access';
-import type { LeafKind } from '@/domain/leaf-fields';
-import { getFieldsText } from '@/domain/leaf-text';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { FREE_ACCESS_DURATION_MS } from '@/domain/leaves/leaf-access';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
+import { getFieldsText } from '@/domain/leaves/leaf-text';
 import { splitWords } from '@/domain/words';
 import type { SqlConnection, SqlValue } from '@/services/sql-connection';
 

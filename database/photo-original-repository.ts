@@ -1,5 +1,5 @@
 import { IS_ACTIVE_SQL } from '@/database/leaf-repository';
-import type { Screenshot } from '@/domain/screenshot';
+import type { Screenshot } from '@/domain/images/screenshot';
 import type { SqlConnection } from '@/services/sql-connection';
 
 /** An imported screenshot that has an asset in the photo library. */

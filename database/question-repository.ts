@@ -1,8 +1,8 @@
 import { IS_ACTIVE_SQL } from '@/database/leaf-repository';
 import { selectRecords } from '@/database/select-helpers';
-import { DAY_MS } from '@/domain/duration';
-import type { Leaf } from '@/domain/leaf';
-import type { LeafKind } from '@/domain/leaf-fields';
+import type { Leaf } from '@/domain/leaves/leaf';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
+import { DAY_MS } from '@/domain/time/duration';
 import type { Question } from '@/extraction/question/parse-question';
 import type { SqlConnection, SqlValue } from '@/services/sql-connection';
 

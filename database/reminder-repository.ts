@@ -1,6 +1,6 @@
 import { IS_ACTIVE_SQL } from '@/database/leaf-repository';
 import { hasRows } from '@/database/select-helpers';
-import type { Reminder } from '@/domain/reminder';
+import type { Reminder } from '@/domain/reminders/reminder';
 import type { SqlConnection } from '@/services/sql-connection';
 
 export function hasActiveLeafWithCoordinates(

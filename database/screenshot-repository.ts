@@ -3,7 +3,7 @@ import {
   registerTemporaryFiles,
   unregisterTemporaryFiles,
 } from '@/database/temporary-file-repository';
-import { getFilePaths, type Screenshot } from '@/domain/screenshot';
+import { getFilePaths, type Screenshot } from '@/domain/images/screenshot';
 import type { SqlConnection } from '@/services/sql-connection';
 
 /** Two images are the same when either value is equal. Null matches nothing. */

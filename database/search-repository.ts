@@ -1,5 +1,5 @@
 import { selectRecords } from '@/database/select-helpers';
-import type { Leaf } from '@/domain/leaf';
+import type { Leaf } from '@/domain/leaves/leaf';
 import { splitWords } from '@/domain/words';
 import type { SqlConnection } from '@/services/sql-connection';
 

@@ -1,6 +1,6 @@
 import { IS_ACTIVE_SQL, selectLeaves } from '@/database/leaf-repository';
-import type { Leaf } from '@/domain/leaf';
-import type { TripGroup } from '@/domain/trip-group';
+import type { Leaf } from '@/domain/leaves/leaf';
+import type { TripGroup } from '@/domain/trips/trip-group';
 import type { SqlConnection } from '@/services/sql-connection';
 
 /** Does nothing when a group with that id exists. */

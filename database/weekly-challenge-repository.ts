@@ -1,5 +1,5 @@
 import { IS_ACTIVE_SQL } from '@/database/leaf-repository';
-import type { Week } from '@/domain/week';
+import type { Week } from '@/domain/time/week';
 import type { ChallengeDefinition, ChallengeType } from '@/domain/weekly-challenge';
 import type { SqlConnection } from '@/services/sql-connection';
 

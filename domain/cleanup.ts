@@ -1,6 +1,6 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/domain/duration';
-import type { LeafSummary } from '@/domain/leaf-summary';
-import { getLeafState } from '@/domain/lifecycle';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { getLeafState } from '@/domain/leaves/lifecycle';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/duration';
 
 const CLEANUP_DURATION_MS = 10 * MINUTE_MS;
 const STALE_TIMEOUT_MS = 14 * DAY_MS;

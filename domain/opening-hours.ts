@@ -1,6 +1,6 @@
-import { formatTime, formatWeekday, WEEKDAYS_FROM_MONDAY } from '@/domain/date-format';
-import { createDateValue, getWeekday, type TimeContext } from '@/domain/date-value';
-import type { OpeningInterval } from '@/domain/leaf-fields';
+import type { OpeningInterval } from '@/domain/leaves/leaf-fields';
+import { formatTime, formatWeekday, WEEKDAYS_FROM_MONDAY } from '@/domain/time/date-format';
+import { createDateValue, getWeekday, type TimeContext } from '@/domain/time/date-value';
 
 const MINUTES_PER_DAY = 24 * 60;
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;

@@ -1,5 +1,5 @@
-import type { Coordinates } from '@/domain/leaf-fields';
-import type { ReminderType } from '@/domain/reminder';
+import type { Coordinates } from '@/domain/leaves/leaf-fields';
+import type { ReminderType } from '@/domain/reminders/reminder';
 
 export const OUTFITS = ['none', 'scarf', 'partyHat', 'sunglasses', 'chefHat'] as const;
 export type Outfit = (typeof OUTFITS)[number];

@@ -1,4 +1,4 @@
-import type { LeafKind } from '@/domain/leaf-fields';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
 
 export type UserActionType = 'import' | 'primaryAction' | 'recipeMade' | 'archive' | 'cleanup';
 

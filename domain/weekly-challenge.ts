@@ -1,10 +1,10 @@
-import { DAY_MS } from '@/domain/duration';
-import type { LeafKind } from '@/domain/leaf-fields';
-import type { LeafSummary } from '@/domain/leaf-summary';
-import { getLeafState } from '@/domain/lifecycle';
-import { getPrimaryAction, type PrimaryAction } from '@/domain/primary-action';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { getLeafState } from '@/domain/leaves/lifecycle';
+import { getPrimaryAction, type PrimaryAction } from '@/domain/leaves/primary-action';
+import { DAY_MS } from '@/domain/time/duration';
+import { DAYS_PER_WEEK, type Week } from '@/domain/time/week';
 import type { UserActionType } from '@/domain/user-action';
-import { DAYS_PER_WEEK, type Week } from '@/domain/week';
 
 export interface ChallengeDefinition {
   title: string;

@@ -1,4 +1,4 @@
-import type { LeafKind } from '@/domain/leaf-fields';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import type { Extractor } from '@/extraction/extractor';
 import { articleExtractor } from '@/extraction/extractors/article-extractor';
 import { codeExtractor } from '@/extraction/extractors/code-extractor';

@@ -1,7 +1,7 @@
-import { getEndTimestamp, getStartTimestamp, type DateValue } from '@/domain/date-value';
-import { draftSchema, type Draft } from '@/domain/draft';
-import { leafDetailsSchema, type LeafKind } from '@/domain/leaf-fields';
-import { isSensitiveText } from '@/domain/sensitive-text';
+import { draftSchema, type Draft } from '@/domain/leaves/draft';
+import { leafDetailsSchema, type LeafKind } from '@/domain/leaves/leaf-fields';
+import { isSensitiveText } from '@/domain/leaves/sensitive-text';
+import { getEndTimestamp, getStartTimestamp, type DateValue } from '@/domain/time/date-value';
 import { classifyDocument, EXTRACTORS } from '@/extraction/classifier';
 import type { ExtractionInput } from '@/extraction/extraction-input';
 import type { ExtractedDraft } from '@/extraction/extractor';

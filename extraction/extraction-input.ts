@@ -1,4 +1,4 @@
-import type { Screenshot } from '@/domain/screenshot';
+import type { Screenshot } from '@/domain/images/screenshot';
 
 /** What extraction knows about one image. `lines` are in no particular order. */
 export type ExtractionInput = Pick<

@@ -1,4 +1,4 @@
-import type { LeafContent, UncertainField } from '@/domain/draft';
+import type { LeafContent, UncertainField } from '@/domain/leaves/draft';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 
 /** The scale that every kind's score uses. The highest score decides the kind. */

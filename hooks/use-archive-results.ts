@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import {
   useListArchivePagesInfiniteQuery,
   useSearchLeavesInfiniteQuery,

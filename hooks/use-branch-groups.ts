@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { groupLeavesByBranch, type BranchGroup } from '@/domain/branch-groups';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import { groupLeavesByBranch, type BranchGroup } from '@/domain/branches/branch-groups';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useListBranchesQuery } from '@/store/api/branch-api';
 
 interface BranchGroupsResult {

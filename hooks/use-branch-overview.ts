@@ -1,5 +1,5 @@
-import type { BranchGroup } from '@/domain/branch-groups';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { BranchGroup } from '@/domain/branches/branch-groups';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useBranchGroups } from '@/hooks/use-branch-groups';
 import { useListActiveLeavesQuery } from '@/store/api/leaf-api';
 

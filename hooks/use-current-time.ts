@@ -1,4 +1,4 @@
-import type { TimeContext } from '@/domain/date-value';
+import type { TimeContext } from '@/domain/time/date-value';
 import { useAppSelector } from '@/hooks/use-app-selector';
 
 /** Re-renders every minute. A list row uses `useTimeSelector` instead. */

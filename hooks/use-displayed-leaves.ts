@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { LeafSummary } from '@/domain/leaf-summary';
-import { getLeafState } from '@/domain/lifecycle';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { getLeafState } from '@/domain/leaves/lifecycle';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 
 export const EXIT_DURATION_MS = 1600;

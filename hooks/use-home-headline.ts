@@ -1,5 +1,9 @@
-import { findHeadlineLeaf, getHomeHeadline, type HomeHeadline } from '@/domain/home-headline';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import {
+  findHeadlineLeaf,
+  getHomeHeadline,
+  type HomeHeadline,
+} from '@/domain/presentation/home-headline';
 import { useLeaveAt } from '@/hooks/use-leave-at';
 import { useSetting } from '@/hooks/use-setting';
 import { useTimeSelector } from '@/hooks/use-time-selector';

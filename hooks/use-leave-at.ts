@@ -1,5 +1,5 @@
-import type { LeafSummary } from '@/domain/leaf-summary';
-import { getLeaveAt } from '@/domain/travel-time';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { getLeaveAt } from '@/domain/reminders/travel-time';
 import { useSetting } from '@/hooks/use-setting';
 import { useGetPositionQuery } from '@/store/api/location-api';
 

@@ -1,4 +1,4 @@
-import type { ReminderType } from '@/domain/reminder';
+import type { ReminderType } from '@/domain/reminders/reminder';
 import { useSetting } from '@/hooks/use-setting';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 

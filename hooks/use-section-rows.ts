@@ -1,12 +1,12 @@
 import { useCallback, useMemo } from 'react';
 
-import type { TimeContext } from '@/domain/date-value';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import {
   createSectionRows,
   type SectionRow,
   type SectionTitleGetter,
-} from '@/domain/leaf-sections';
-import type { LeafSummary } from '@/domain/leaf-summary';
+} from '@/domain/presentation/leaf-sections';
+import type { TimeContext } from '@/domain/time/date-value';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 
 /** A clock tick changes the result only when a leaf moves to another section. */

@@ -2,7 +2,7 @@ import { lruMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import type { TimeContext } from '@/domain/date-value';
+import type { TimeContext } from '@/domain/time/date-value';
 import { useAppSelector } from '@/hooks/use-app-selector';
 
 /** Derives a value from the time, and re-renders only when it is no longer shallowly equal. */

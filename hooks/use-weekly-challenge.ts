@@ -1,4 +1,4 @@
-import { getCurrentWeek } from '@/domain/week';
+import { getCurrentWeek } from '@/domain/time/week';
 import type { WeeklyChallenge } from '@/domain/weekly-challenge';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 import { useGetWeeklyChallengeQuery } from '@/store/api/weekly-challenge-api';

@@ -3,8 +3,8 @@ import { createInterface } from 'node:readline';
 
 import { z } from 'zod';
 
-import { screenshotSchema } from '@/domain/screenshot';
-import { isValidTimeZone } from '@/domain/time-zone';
+import { screenshotSchema } from '@/domain/images/screenshot';
+import { isValidTimeZone } from '@/domain/time/time-zone';
 import { extractDrafts } from '@/extraction/extract-drafts';
 import type { ExtractionInput } from '@/extraction/extraction-input';
 import { serializeDraft } from '@/scripts/serialize-draft';

@@ -1,8 +1,8 @@
-import { getStartTimestamp, type DateValue } from '@/domain/date-value';
-import type { Draft } from '@/domain/draft';
-import type { LeafKind } from '@/domain/leaf-fields';
+import type { Draft } from '@/domain/leaves/draft';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import { getMajorUnits } from '@/domain/money';
-import { getUtcOffsetMs } from '@/domain/time-zone';
+import { getStartTimestamp, type DateValue } from '@/domain/time/date-value';
+import { getUtcOffsetMs } from '@/domain/time/time-zone';
 
 interface SerializedDraft {
   kind: LeafKind;

@@ -7,7 +7,7 @@ import {
 } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
-import { addDays, getStartTimestamp, type DateValue } from '@/domain/date-value';
+import { addDays, getStartTimestamp, type DateValue } from '@/domain/time/date-value';
 
 export interface CalendarEvent {
   title: string;

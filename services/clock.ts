@@ -1,7 +1,7 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import { HOUR_CYCLE_EXTENSION } from '@/domain/date-format';
-import { MINUTE_MS } from '@/domain/duration';
+import { HOUR_CYCLE_EXTENSION } from '@/domain/time/date-format';
+import { MINUTE_MS } from '@/domain/time/duration';
 
 export interface Clock {
   /** Milliseconds since the Unix epoch. */

@@ -1,6 +1,6 @@
 import * as Linking from 'expo-linking';
 
-import type { ScreenshotSource } from '@/domain/screenshot';
+import type { ScreenshotSource } from '@/domain/images/screenshot';
 
 /** A request from outside the app: a link, a notification tap, a shortcut or shared images. */
 export type ExternalRequest =

@@ -2,7 +2,7 @@ import TextRecognition from '@react-native-ml-kit/text-recognition';
 import { scanFromURLAsync } from 'expo-camera';
 import { Platform } from 'react-native';
 
-import type { RecognizedLine } from '@/domain/screenshot';
+import type { RecognizedLine } from '@/domain/images/screenshot';
 import { getImageAnalysisModule } from '@/modules/image-analysis';
 
 export interface ImageAnalyzer {

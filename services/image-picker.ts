@@ -7,7 +7,7 @@ import {
 import { Asset } from 'expo-media-library';
 import { Platform } from 'react-native';
 
-import type { ScreenshotSource } from '@/domain/screenshot';
+import type { ScreenshotSource } from '@/domain/images/screenshot';
 import { runStorageWrite } from '@/services/storage-write';
 
 const PICKER_OPTIONS: ImagePickerOptions = {

@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import type { Frame } from '@/domain/screenshot';
+import type { Frame } from '@/domain/images/screenshot';
 import { moveIntoStore } from '@/services/file-store';
 import { runStorageWrite } from '@/services/storage-write';
 

@@ -1,7 +1,7 @@
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
-import type { Coordinates } from '@/domain/leaf-fields';
+import type { Coordinates } from '@/domain/leaves/leaf-fields';
 
 export interface MapsTarget {
   /** An address or a name, as plain text. */

@@ -2,8 +2,8 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import pTimeout from 'p-timeout';
 
-import { MINUTE_MS, SECOND_MS } from '@/domain/duration';
-import type { Coordinates } from '@/domain/leaf-fields';
+import type { Coordinates } from '@/domain/leaves/leaf-fields';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time/duration';
 import { GEOFENCE_TASK_NAME } from '@/services/background-tasks';
 
 /** `background` includes `foreground`. */

@@ -2,7 +2,7 @@ import * as Mapbox from '@rnmapbox/maps';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
-import type { Coordinates } from '@/domain/leaf-fields';
+import type { Coordinates } from '@/domain/leaves/leaf-fields';
 import type { MapMarker, MapViewProps } from '@/services/map-view';
 
 // The margin gives a single marker a street-level zoom.

@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { SECOND_MS } from '@/domain/duration';
-import { REMINDER_TYPES, type Reminder, type ReminderType } from '@/domain/reminder';
+import { REMINDER_TYPES, type Reminder, type ReminderType } from '@/domain/reminders/reminder';
+import { SECOND_MS } from '@/domain/time/duration';
 
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 

@@ -2,7 +2,7 @@ import * as MediaLibrary from 'expo-media-library';
 import { Platform } from 'react-native';
 
 import { AppError, serializeError } from '@/domain/app-error';
-import type { ScreenshotSource } from '@/domain/screenshot';
+import type { ScreenshotSource } from '@/domain/images/screenshot';
 import { pickImages } from '@/services/image-picker';
 import { listScreenshots } from '@/services/screenshot-query';
 

@@ -1,7 +1,7 @@
 import * as Speech from 'expo-speech';
 import pTimeout from 'p-timeout';
 
-import { SECOND_MS } from '@/domain/duration';
+import { SECOND_MS } from '@/domain/time/duration';
 
 export interface SpeechSynthesizer {
   /** Interrupts the current utterance. Resolves when this one ends, is stopped or fails. */

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { TimeContext } from '@/domain/date-value';
+import type { TimeContext } from '@/domain/time/date-value';
 
 // `createAppStore` replaces this with the clock's reading before anything renders.
 const initialState: TimeContext = { now: 0, timeZone: 'UTC', locale: 'en' };

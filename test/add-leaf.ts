@@ -1,4 +1,4 @@
-import type { Leaf } from '@/domain/leaf';
+import type { Leaf } from '@/domain/leaves/leaf';
 import { addScreenshot } from '@/test/add-screenshot';
 import type { TestContext } from '@/test/create-test-context';
 import { buildDate, buildDraft, type DraftOptions } from '@/test/leaf-builders';

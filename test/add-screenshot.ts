@@ -1,5 +1,5 @@
 import type { AssetOptions, AssetSource } from '@/dev/fakes/fake-photo-library';
-import type { RecognizedLine } from '@/domain/screenshot';
+import type { RecognizedLine } from '@/domain/images/screenshot';
 import type { TestServices } from '@/test/create-test-services';
 import { encodeRecordedImage } from '@/test/recorded-image';
 

@@ -6,7 +6,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { Draft } from '@/domain/draft';
+import type { Draft } from '@/domain/leaves/draft';
 import type { ExtractionInput } from '@/extraction/extraction-input';
 import { isDateValue, serializeDateValue } from '@/scripts/serialize-draft';
 import { createInputFromText } from '@/test/screen-text';

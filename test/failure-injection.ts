@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/domain/duration';
+import { DAY_MS } from '@/domain/time/duration';
 import { restartContext, type TestContext } from '@/test/create-test-context';
 
 /** `error` fails one call. `crash` also fails every later one, as if the process had ended. */

@@ -1,4 +1,4 @@
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { leafApi } from '@/store/api/leaf-api';
 import { startupApi } from '@/store/api/startup-api';
 import { type AppStore } from '@/store/create-app-store';

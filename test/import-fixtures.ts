@@ -1,7 +1,7 @@
 import { IS_ACTIVE_SQL, selectLeaves } from '@/database/leaf-repository';
 import type { AssetOptions, AssetSource } from '@/dev/fakes/fake-photo-library';
-import type { Leaf } from '@/domain/leaf';
-import { compareByUrgency } from '@/domain/lifecycle';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { compareByUrgency } from '@/domain/leaves/lifecycle';
 import type { TestContext } from '@/test/create-test-context';
 
 export const EVENT_LINES = ['Dinner at Lupa on Friday at 8pm'];

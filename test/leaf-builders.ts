@@ -1,10 +1,10 @@
-import type { DateValue } from '@/domain/date-value';
-import { draftSchema, type Draft, type UncertainField } from '@/domain/draft';
-import type { Leaf } from '@/domain/leaf';
-import { createLeaf } from '@/domain/leaf-creation';
-import type { LeafFields, LeafKind } from '@/domain/leaf-fields';
-import { redactLeaf, type LeafSummary } from '@/domain/leaf-summary';
-import { computeLeafSchedule } from '@/domain/lifecycle';
+import { draftSchema, type Draft, type UncertainField } from '@/domain/leaves/draft';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { createLeaf } from '@/domain/leaves/leaf-creation';
+import type { LeafFields, LeafKind } from '@/domain/leaves/leaf-fields';
+import { redactLeaf, type LeafSummary } from '@/domain/leaves/leaf-summary';
+import { computeLeafSchedule } from '@/domain/leaves/lifecycle';
+import type { DateValue } from '@/domain/time/date-value';
 
 /** The test clock's initial reading: Wednesday 10 March 2027, 10:00 in New York. */
 export const TEST_TIME = {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { createDateValue, type DateValue } from '@/domain/date-value';
-import { DAY_MS, HOUR_MS } from '@/domain/duration';
+import { createDateValue, type DateValue } from '@/domain/time/date-value';
+import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import type { DraftOptions } from '@/test/leaf-builders';
 
 const DRAFT_KINDS = ['event', 'trip', 'note', 'parcel', 'code', 'recipe'] as const;

@@ -2,7 +2,7 @@ import { Buffer } from 'node:buffer';
 import { crc32 } from 'node:zlib';
 
 import type { FakeFileStore } from '@/dev/fakes/fake-file-store';
-import type { Frame, RecognizedLine } from '@/domain/screenshot';
+import type { Frame, RecognizedLine } from '@/domain/images/screenshot';
 import type { ImageAnalyzer } from '@/services/image-analyzer';
 import type { ImageProcessor, RenderOptions } from '@/services/image-processor';
 

@@ -13,7 +13,7 @@
  *
  * Alignment comes before size: "^ # Title".
  */
-import type { RecognizedLine } from '@/domain/screenshot';
+import type { RecognizedLine } from '@/domain/images/screenshot';
 import type { ExtractionInput } from '@/extraction/extraction-input';
 
 const IMAGE = { width: 780, minHeight: 1688, margin: 32, statusBarTop: 30, contentTop: 280 };

@@ -1,7 +1,7 @@
 import { listBranches } from '@/database/branch-repository';
 import { selectLeaves } from '@/database/leaf-repository';
 import { listLeafScreenshots } from '@/database/screenshot-repository';
-import { getFilePaths } from '@/domain/screenshot';
+import { getFilePaths } from '@/domain/images/screenshot';
 import type { TestContext } from '@/test/create-test-context';
 import { exportBackup } from '@/workflows/backup/export-backup';
 

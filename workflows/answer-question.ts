@@ -1,5 +1,5 @@
 import { selectCandidates } from '@/database/question-repository';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { composeAnswer, isAnswerComplete, type Answer } from '@/extraction/question/compose-answer';
 import { listExampleCandidates } from '@/extraction/question/example-questions';
 import { parseQuestion } from '@/extraction/question/parse-question';

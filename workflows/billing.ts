@@ -1,8 +1,8 @@
 import pTimeout from 'p-timeout';
 
 import { AppError } from '@/domain/app-error';
-import { SECOND_MS } from '@/domain/duration';
 import type { PurchaseType } from '@/domain/settings';
+import { SECOND_MS } from '@/domain/time/duration';
 import type { BillingProduct, ProductId, PurchaseResult } from '@/services/billing';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 

@@ -1,4 +1,4 @@
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { reconcileLock } from '@/workflows/leaves/leaf-authorization';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 import { reconcileGeofences } from '@/workflows/reminders/nearby-reminders';

@@ -1,5 +1,5 @@
-import { importNewScreenshots } from '@/workflows/import/auto-import';
 import { refreshEntitlement, subscribeToPurchases } from '@/workflows/billing';
+import { importNewScreenshots } from '@/workflows/import/auto-import';
 import { refreshPosition } from '@/workflows/reminders/position';
 import {
   scanWatchedDirectory,

@@ -1,5 +1,5 @@
 import { countAllUserActions } from '@/database/user-action-repository';
-import { DAY_MS } from '@/domain/duration';
+import { DAY_MS } from '@/domain/time/duration';
 import { settleTasks } from '@/workflows/task-runner';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 

@@ -4,7 +4,7 @@ import {
   registerTemporaryFiles,
   unregisterTemporaryFiles,
 } from '@/database/temporary-file-repository';
-import { DAY_MS } from '@/domain/duration';
+import { DAY_MS } from '@/domain/time/duration';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 const ORPHAN_RETENTION_MS = DAY_MS;

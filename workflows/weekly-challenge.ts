@@ -3,7 +3,7 @@ import {
   findChallengeType,
   insertChallenge,
 } from '@/database/weekly-challenge-repository';
-import { getCurrentWeek, type Week } from '@/domain/week';
+import { getCurrentWeek, type Week } from '@/domain/time/week';
 import {
   CHALLENGES,
   selectChallengeType,

@@ -1,9 +1,9 @@
 import type { Database } from '@/database/database';
-import type { TimeContext } from '@/domain/date-value';
-import type { Leaf } from '@/domain/leaf';
-import type { TierContext } from '@/domain/leaf-access';
-import type { Screenshot } from '@/domain/screenshot';
+import type { Screenshot } from '@/domain/images/screenshot';
+import type { Leaf } from '@/domain/leaves/leaf';
+import type { TierContext } from '@/domain/leaves/leaf-access';
 import type { Settings } from '@/domain/settings';
+import type { TimeContext } from '@/domain/time/date-value';
 import type { Services } from '@/services/services';
 import type { SqlConnection } from '@/services/sql-connection';
 

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import * as leafThumbnail from '@/components/leaf/leaf-thumbnail';
 import { DEFAULT_AVAILABLE_BYTES } from '@/dev/fakes/fake-file-store';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/duration';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/duration';
 import { EXIT_DURATION_MS } from '@/hooks/use-displayed-leaves';
 import { addEvent, addLeaf } from '@/test/add-leaf';
 import { addScreenshot } from '@/test/add-screenshot';

@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { formatAppLink } from '@/domain/app-link';
-import { HOUR_MS } from '@/domain/duration';
+import { HOUR_MS } from '@/domain/time/duration';
 import type { AppStatus } from '@/services/app-state';
 import { addLeaf } from '@/test/add-leaf';
+import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { buildDate, TEST_TIME } from '@/test/leaf-builders';
 import { enterText, pressControl, renderApp } from '@/test/render-app';
-import { addScreenshot } from '@/test/add-screenshot';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '@/components/cleanup/double-tap-guard';
-import { DAY_MS, MINUTE_MS } from '@/domain/duration';
+import { DAY_MS, MINUTE_MS } from '@/domain/time/duration';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { pressControl, renderApp } from '@/test/render-app';

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { formatAppLink } from '@/domain/app-link';
-import type { Leaf } from '@/domain/leaf';
-import { LEAF_KINDS } from '@/domain/leaf-fields';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { LEAF_KINDS } from '@/domain/leaves/leaf-fields';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { buildDate, type DraftOptions } from '@/test/leaf-builders';

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 
 import * as leafThumbnail from '@/components/leaf/leaf-thumbnail';
-import { MINUTE_MS } from '@/domain/duration';
+import { MINUTE_MS } from '@/domain/time/duration';
 import { runWorkflow } from '@/store/run-workflow';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';

@@ -4,7 +4,7 @@ import {
   formatRemainingTime,
   listUndecidedLeaves,
 } from '@/domain/cleanup';
-import { DAY_MS } from '@/domain/duration';
+import { DAY_MS } from '@/domain/time/duration';
 import { buildDate, buildSummary, TEST_TIME } from '@/test/leaf-builders';
 
 const { now } = TEST_TIME;

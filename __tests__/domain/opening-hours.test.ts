@@ -1,6 +1,6 @@
-import { getStartTimestamp, type TimeContext } from '@/domain/date-value';
-import type { OpeningInterval } from '@/domain/leaf-fields';
+import type { OpeningInterval } from '@/domain/leaves/leaf-fields';
 import { formatWeeklyHours, getOpeningStatusText, isOpenNow } from '@/domain/opening-hours';
+import { getStartTimestamp, type TimeContext } from '@/domain/time/date-value';
 import { buildDate, TEST_TIME } from '@/test/leaf-builders';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];

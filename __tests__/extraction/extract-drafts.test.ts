@@ -1,4 +1,4 @@
-import { createFields, LEAF_KINDS } from '@/domain/leaf-fields';
+import { createFields, LEAF_KINDS } from '@/domain/leaves/leaf-fields';
 import {
   extractDrafts,
   extractDraftsAsKind,

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { draftSchema } from '@/domain/draft';
-import { LEAF_KINDS, leafDetailsSchema } from '@/domain/leaf-fields';
+import { draftSchema } from '@/domain/leaves/draft';
+import { LEAF_KINDS, leafDetailsSchema } from '@/domain/leaves/leaf-fields';
 import { EXTRACTORS } from '@/extraction/classifier';
 import { extractDrafts } from '@/extraction/extract-drafts';
 import type { ExtractionInput } from '@/extraction/extraction-input';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeMapView } from '@/dev/fakes/fake-map-view';
-import { DAY_MS } from '@/domain/duration';
+import { DAY_MS } from '@/domain/time/duration';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS } from '@/test/create-test-context';
 import { buildDate, type DraftOptions } from '@/test/leaf-builders';

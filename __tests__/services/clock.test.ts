@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import { formatTime } from '@/domain/date-format';
+import { formatTime } from '@/domain/time/date-format';
 import { getLocaleRegion } from '@/extraction/parsers/locale-region';
 import { createDeviceClock } from '@/services/clock';
 

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { Reminder } from '@/domain/reminder';
+import type { Reminder } from '@/domain/reminders/reminder';
 import { createDeviceNotifier } from '@/services/notifier';
 
 jest.mock('@react-native-async-storage/async-storage', () =>

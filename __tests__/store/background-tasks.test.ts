@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/domain/duration';
+import { DAY_MS } from '@/domain/time/duration';
 import { handleGeofenceEntry, runBackgroundTasks } from '@/store/background-tasks';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS } from '@/test/create-test-context';

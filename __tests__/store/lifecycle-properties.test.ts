@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { selectLeaves } from '@/database/leaf-repository';
 import { getDeliveryTimes } from '@/database/reminder-repository';
-import { getLeafState } from '@/domain/lifecycle';
-import { planReminders } from '@/domain/reminder-plan';
+import { getLeafState } from '@/domain/leaves/lifecycle';
+import { planReminders } from '@/domain/reminders/reminder-plan';
 import { commandSequenceArbitrary, type LifecycleCommand } from '@/test/lifecycle-commands';
 import { runCommands, type RunState } from '@/test/lifecycle-runner';
 import { getArchivePage } from '@/workflows/archive/archive-queries';

@@ -1,5 +1,5 @@
 import { insertUserAction } from '@/database/user-action-repository';
-import { DAY_MS } from '@/domain/duration';
+import { DAY_MS } from '@/domain/time/duration';
 import { createTestContext } from '@/test/create-test-context';
 import { TEST_TIME } from '@/test/leaf-builders';
 import { requestReviewIfDue } from '@/workflows/review-prompt';

@@ -10,7 +10,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { TabHeader } from '@/components/ui/tab-header';
 import type { TabParamList } from '@/constants/routes';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
-import { formatLeafCount } from '@/domain/text-format';
+import { formatLeafCount } from '@/domain/presentation/text-format';
 import { useGetArchivedCountQuery } from '@/store/api/archive-api';
 
 export function ArchiveScreen({

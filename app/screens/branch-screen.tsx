@@ -7,7 +7,7 @@ import { ProGate } from '@/components/pro/pro-gate';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import type { RootScreenProps } from '@/constants/routes';
-import { findBranchGroup } from '@/domain/branch-groups';
+import { findBranchGroup } from '@/domain/branches/branch-groups';
 import { useBranchOverview } from '@/hooks/use-branch-overview';
 
 export function BranchScreen({ navigation, route }: RootScreenProps<'Branch'>): ReactNode {

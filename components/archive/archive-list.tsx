@@ -15,7 +15,7 @@ import {
   getArchiveSectionTitle,
   getSearchSectionTitle,
   type SectionRow,
-} from '@/domain/leaf-sections';
+} from '@/domain/presentation/leaf-sections';
 import { useArchiveResults } from '@/hooks/use-archive-results';
 import { useSectionRows } from '@/hooks/use-section-rows';
 

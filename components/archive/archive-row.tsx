@@ -4,8 +4,8 @@ import { memo, type ReactNode } from 'react';
 import { CardAction } from '@/components/leaf/card-action';
 import { LeafCard } from '@/components/leaf/leaf-card';
 import { useRestoreLeaf } from '@/components/leaf/use-restore-leaf';
-import type { LeafSummary } from '@/domain/leaf-summary';
-import { getLeafState } from '@/domain/lifecycle';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { getLeafState } from '@/domain/leaves/lifecycle';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 

@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
 import { KindBadge } from '@/components/ui/kind-badge';
-import { listSearchSuggestions } from '@/domain/search-suggestions';
+import { listSearchSuggestions } from '@/domain/presentation/search-suggestions';
 import { useListArchivePagesInfiniteQuery } from '@/store/api/archive-api';
 import { useListActiveLeavesQuery } from '@/store/api/leaf-api';
 

@@ -5,8 +5,8 @@ import { BranchChip } from '@/components/branches/branch-chip';
 import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
 import { SPACING } from '@/constants/theme';
-import { MAIN_BRANCH_ID } from '@/domain/branch';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import { MAIN_BRANCH_ID } from '@/domain/branches/branch';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useBranchGroups } from '@/hooks/use-branch-groups';
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { getBranchIcon } from '@/components/branches/branch-icon';
 import { Chip } from '@/components/ui/chip';
 import { IconBadge } from '@/components/ui/icon-badge';
-import type { BranchGroup } from '@/domain/branch-groups';
-import { formatLeafCount } from '@/domain/text-format';
+import type { BranchGroup } from '@/domain/branches/branch-groups';
+import { formatLeafCount } from '@/domain/presentation/text-format';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 interface BranchChipProps {

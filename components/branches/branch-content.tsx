@@ -7,8 +7,8 @@ import { PlaceCollection } from '@/components/collections/place-collection';
 import { ProductList } from '@/components/collections/product-list';
 import { RecipeList } from '@/components/collections/recipe-list';
 import { LeafList } from '@/components/leaf/leaf-list';
-import type { BranchGroup } from '@/domain/branch-groups';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { BranchGroup } from '@/domain/branches/branch-groups';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 
 interface BranchContentProps {
   group: BranchGroup;

@@ -5,7 +5,7 @@ import { getBranchIcon } from '@/components/branches/branch-icon';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconBadge } from '@/components/ui/icon-badge';
 import { SPACING } from '@/constants/theme';
-import { MAIN_BRANCH_ID, type Branch } from '@/domain/branch';
+import { MAIN_BRANCH_ID, type Branch } from '@/domain/branches/branch';
 import { useRequestImport } from '@/hooks/use-request-import';
 
 const DEFAULT_TEXT = {

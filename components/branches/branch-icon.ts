@@ -4,7 +4,7 @@ import type { Icon } from '@solar-icons/react-native/lib/types';
 
 import { KIND_ICONS } from '@/components/ui/kind-badge';
 import { KIND_COLORS, LIGHT_THEME } from '@/constants/theme';
-import { MAIN_BRANCH_ID, type Branch } from '@/domain/branch';
+import { MAIN_BRANCH_ID, type Branch } from '@/domain/branches/branch';
 
 // A badge has a white icon, so it keeps the light theme's colours in both schemes.
 const { primary, branch } = LIGHT_THEME.colors;

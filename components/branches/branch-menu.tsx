@@ -9,8 +9,8 @@ import { ActionSheet } from '@/components/ui/action-sheet';
 import { useConfirmation } from '@/components/ui/confirmation-provider';
 import { IconButton } from '@/components/ui/icon-button';
 import { showToast } from '@/components/ui/toast';
-import type { BranchGroup } from '@/domain/branch-groups';
-import { formatCount } from '@/domain/text-format';
+import type { BranchGroup } from '@/domain/branches/branch-groups';
+import { formatCount } from '@/domain/presentation/text-format';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { deleteBranch, renameBranch } from '@/workflows/branches/branch-commands';
 

@@ -6,7 +6,7 @@ import { useAction } from '@/components/feedback/use-action';
 import { PrimaryButton } from '@/components/ui/primary-button';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
-import { getBranchNameError, type Branch } from '@/domain/branch';
+import { getBranchNameError, type Branch } from '@/domain/branches/branch';
 import { useListBranchesQuery } from '@/store/api/branch-api';
 
 interface BranchNameSheetProps {

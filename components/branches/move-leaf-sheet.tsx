@@ -9,7 +9,7 @@ import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
-import { listMoveTargets } from '@/domain/branch-groups';
+import { listMoveTargets } from '@/domain/branches/branch-groups';
 import { useLeafView } from '@/hooks/use-leaf-view';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { useListBranchesQuery } from '@/store/api/branch-api';

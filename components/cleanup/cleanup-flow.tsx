@@ -9,7 +9,7 @@ import {
   type CleanupDecision,
   type CleanupSession,
 } from '@/domain/cleanup';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useServices } from '@/hooks/use-services';
 
 export function CleanupFlow({ activeLeaves }: { activeLeaves: LeafSummary[] }): ReactNode {

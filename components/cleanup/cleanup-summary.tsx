@@ -11,7 +11,7 @@ import { ScreenFooter } from '@/components/ui/screen-footer';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
 import { countDecisions, type CleanupSession } from '@/domain/cleanup';
-import { formatLeafCount } from '@/domain/text-format';
+import { formatLeafCount } from '@/domain/presentation/text-format';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { completeCleanup } from '@/workflows/cleanup/complete-cleanup';

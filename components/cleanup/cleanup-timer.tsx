@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { RADII, SPACING } from '@/constants/theme';
 import { formatRemainingTime } from '@/domain/cleanup';
-import { SECOND_MS } from '@/domain/duration';
+import { SECOND_MS } from '@/domain/time/duration';
 import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
 

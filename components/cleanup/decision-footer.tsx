@@ -9,7 +9,7 @@ import { SecondaryButton } from '@/components/ui/secondary-button';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
 import type { CleanupDecision } from '@/domain/cleanup';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { archiveLeaf, openLeaf } from '@/workflows/leaves/leaf-commands';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ScreenshotImage } from '@/components/import/screenshot-image';
 import { AppText } from '@/components/ui/app-text';
 import { getKindTint, RADII, SPACING } from '@/constants/theme';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useLeafView } from '@/hooks/use-leaf-view';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 

@@ -1,4 +1,4 @@
-import { formatCount } from '@/domain/text-format';
+import { formatCount } from '@/domain/presentation/text-format';
 
 const BYTES_PER_KILOBYTE = 1000;
 const BYTES_PER_MEGABYTE = 1_000_000;

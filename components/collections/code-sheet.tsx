@@ -6,7 +6,7 @@ import { useCopyText } from '@/components/leaf-detail/use-copy-text';
 import { LoadingState } from '@/components/ui/loading-state';
 import { PrimaryButton } from '@/components/ui/primary-button';
 import { Sheet } from '@/components/ui/sheet';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useLeafView } from '@/hooks/use-leaf-view';
 
 /** Reads the leaf itself, because a closing sheet keeps its last props on screen after a relock. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 
 export interface CollectionProps {
   leaves: readonly LeafSummary[];

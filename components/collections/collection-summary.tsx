@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { KindBadge } from '@/components/ui/kind-badge';
 import { getKindTint, RADII, SPACING } from '@/constants/theme';
-import type { LeafKind } from '@/domain/leaf-fields';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
 
 interface CollectionSummaryProps {
   kind: LeafKind;

@@ -10,7 +10,7 @@ import { LeafList } from '@/components/leaf/leaf-list';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { showToast } from '@/components/ui/toast';
 import { KIND_COLORS } from '@/constants/theme';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { restoreLeaf } from '@/workflows/leaves/leaf-commands';
 import { resolveProduct, type ProductResolution } from '@/workflows/products/resolve-product';

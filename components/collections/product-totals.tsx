@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { CollectionSummary } from '@/components/collections/collection-summary';
-import { formatTotals, getVisibleFields, sumProductPrices } from '@/domain/collections';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import { formatTotals, getVisibleFields, sumProductPrices } from '@/domain/branches/collections';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 import { useGetSavedTotalsQuery } from '@/store/api/branch-api';
 

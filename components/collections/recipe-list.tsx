@@ -10,8 +10,8 @@ import { LeafCard } from '@/components/leaf/leaf-card';
 import { LeafList } from '@/components/leaf/leaf-list';
 import { useConfirmation } from '@/components/ui/confirmation-provider';
 import { KIND_ICONS } from '@/components/ui/kind-badge';
-import { formatMadeCount, getMadeCount } from '@/domain/collections';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import { formatMadeCount, getMadeCount } from '@/domain/branches/collections';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 
 export function RecipeList({ leaves, empty }: CollectionProps): ReactNode {
   const requestConfirmation = useConfirmation();

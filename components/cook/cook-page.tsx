@@ -12,7 +12,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { getStepUtterance, type CookCommand } from '@/domain/cook-commands';
-import type { LeafOfKind } from '@/domain/leaf';
+import type { LeafOfKind } from '@/domain/leaves/leaf';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDisplayOverride } from '@/hooks/use-display-override';
 

@@ -5,7 +5,7 @@ import { IngredientsButton } from '@/components/cook/ingredients-button';
 import { AppText } from '@/components/ui/app-text';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
-import type { LeafOfKind } from '@/domain/leaf';
+import type { LeafOfKind } from '@/domain/leaves/leaf';
 
 /** A longer step uses a smaller size, because a cook cannot scroll hands-free. */
 const MAX_DISPLAY_LENGTH = 160;

@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, getWeekday } from '@/domain/date-value';
+import { addDays, countDaysBetween, getWeekday } from '@/domain/time/date-value';
 import { getLocaleRegion } from '@/extraction/parsers/locale-region';
 
 const DAYS_PER_WEEK = 7;

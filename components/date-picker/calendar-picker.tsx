@@ -11,8 +11,8 @@ import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
 import { TextButton } from '@/components/ui/text-button';
 import { MIN_TOUCH_SIZE, TEXT_VARIANTS } from '@/constants/theme';
-import { formatDate } from '@/domain/date-format';
-import { addDays } from '@/domain/date-value';
+import { formatDate } from '@/domain/time/date-format';
+import { addDays } from '@/domain/time/date-value';
 
 const MONTHS_PER_YEAR = 12;
 const MAX_WEEK_COUNT = 6;

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { DateSheet } from '@/components/date-picker/date-sheet';
 import type { FieldProps } from '@/components/ui/field-frame';
 import { PressableField } from '@/components/ui/pressable-field';
-import { formatDateValue } from '@/domain/date-format';
-import { type DateValue, type TimeContext } from '@/domain/date-value';
+import { formatDateValue } from '@/domain/time/date-format';
+import { type DateValue, type TimeContext } from '@/domain/time/date-value';
 
 interface DateFieldProps extends FieldProps {
   value: DateValue | null;

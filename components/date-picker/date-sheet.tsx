@@ -14,9 +14,9 @@ import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
-import { formatCalendarDay, formatTime } from '@/domain/date-format';
-import { createDateValue, type DateValue, type TimeContext } from '@/domain/date-value';
-import { getTimeZoneCity } from '@/domain/time-zone';
+import { formatCalendarDay, formatTime } from '@/domain/time/date-format';
+import { createDateValue, type DateValue, type TimeContext } from '@/domain/time/date-value';
+import { getTimeZoneCity } from '@/domain/time/time-zone';
 
 const DEFAULT_TIME = '12:00';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_CELL_FONT_SCALE, PickerCell } from '@/components/date-picker/picker-cell';
 import { getMonthStart, listCalendarWeeks } from '@/components/date-picker/calendar-month';
+import { MAX_CELL_FONT_SCALE, PickerCell } from '@/components/date-picker/picker-cell';
 import { AppText } from '@/components/ui/app-text';
-import { formatDate } from '@/domain/date-format';
+import { formatDate } from '@/domain/time/date-format';
 
 export interface CalendarProps {
   selectedDate: string;

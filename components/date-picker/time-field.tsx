@@ -5,7 +5,7 @@ import type { FieldProps } from '@/components/ui/field-frame';
 import { PressableField } from '@/components/ui/pressable-field';
 import { PrimaryButton } from '@/components/ui/primary-button';
 import { Sheet } from '@/components/ui/sheet';
-import { formatTime } from '@/domain/date-format';
+import { formatTime } from '@/domain/time/date-format';
 
 interface TimeFieldProps extends FieldProps {
   /** HH:mm. */

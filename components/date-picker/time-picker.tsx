@@ -7,8 +7,8 @@ import { AppText } from '@/components/ui/app-text';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SPACING } from '@/constants/theme';
-import { formatTime } from '@/domain/date-format';
-import { HOUR_MS, MINUTE_MS } from '@/domain/duration';
+import { formatTime } from '@/domain/time/date-format';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time/duration';
 
 const COLUMN_COUNT = 6;
 const MINUTE_INTERVAL = 5;

@@ -5,8 +5,8 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { SearchField } from '@/components/ui/search-field';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
-import { getStartTimestamp, type DateValue } from '@/domain/date-value';
-import { getUtcOffsetMs } from '@/domain/time-zone';
+import { getStartTimestamp, type DateValue } from '@/domain/time/date-value';
+import { getUtcOffsetMs } from '@/domain/time/time-zone';
 
 interface TimeZoneListProps {
   value: DateValue;

@@ -1,4 +1,4 @@
-import { getTimeZoneCity, isValidTimeZone } from '@/domain/time-zone';
+import { getTimeZoneCity, isValidTimeZone } from '@/domain/time/time-zone';
 import {
   createNameKey,
   findAirportsByName,

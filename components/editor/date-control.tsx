@@ -6,7 +6,7 @@ import { getDefaultDate } from '@/components/editor/dependent-inputs';
 import type { FieldNameOf } from '@/components/editor/field-codecs';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import type { FieldProps } from '@/components/ui/field-frame';
-import type { DateValue } from '@/domain/date-value';
+import type { DateValue } from '@/domain/time/date-value';
 import { useCurrentTime } from '@/hooks/use-current-time';
 
 interface DateControlProps extends Omit<FieldProps, 'error'> {

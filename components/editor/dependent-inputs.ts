@@ -7,7 +7,7 @@ import {
   shiftDate,
   type DateValue,
   type TimeContext,
-} from '@/domain/date-value';
+} from '@/domain/time/date-value';
 import { findAirport } from '@/extraction/airports/airport-table';
 import { getTrackingUrl } from '@/extraction/parsers/tracking-number-parser';
 

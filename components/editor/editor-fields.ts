@@ -1,7 +1,7 @@
 import type { FieldInputs, FieldNameOf } from '@/components/editor/field-codecs';
-import type { DateValue } from '@/domain/date-value';
-import { EVENT_LABELS, getTripLabels } from '@/domain/field-labels';
-import type { LeafKind } from '@/domain/leaf-fields';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
+import { EVENT_LABELS, getTripLabels } from '@/domain/presentation/field-labels';
+import type { DateValue } from '@/domain/time/date-value';
 
 export type TextInputType =
   'name' | 'multiline' | 'uppercase' | 'verbatim' | 'airport' | 'link' | 'phone' | 'integer';

@@ -8,11 +8,11 @@ import { AppText } from '@/components/ui/app-text';
 import { Chip } from '@/components/ui/chip';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
-import { dateValueSchema, type TimeContext } from '@/domain/date-value';
-import type { UncertainField } from '@/domain/draft';
-import { formatDateDifference } from '@/domain/field-change-text';
-import { isSameValue } from '@/domain/leaf-edit';
+import type { UncertainField } from '@/domain/leaves/draft';
+import { isSameValue } from '@/domain/leaves/leaf-edit';
 import { formatMoney } from '@/domain/money';
+import { formatDateDifference } from '@/domain/presentation/field-change-text';
+import { dateValueSchema, type TimeContext } from '@/domain/time/date-value';
 import { useCurrentTime } from '@/hooks/use-current-time';
 
 type Alternative = UncertainField['alternatives'][number];

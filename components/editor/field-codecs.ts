@@ -6,9 +6,9 @@ import {
   parseLinkInput,
   parseMinutesInput,
 } from '@/components/editor/input-parsers';
-import { dateValueSchema } from '@/domain/date-value';
-import { FIELD_SCHEMAS, type OpeningInterval } from '@/domain/leaf-fields';
+import { FIELD_SCHEMAS, type OpeningInterval } from '@/domain/leaves/leaf-fields';
 import { getCurrencyExponent, getMajorUnits, moneySchema, type Money } from '@/domain/money';
+import { dateValueSchema } from '@/domain/time/date-value';
 import { parseCoordinates } from '@/extraction/parsers/coordinates-parser';
 import { parseAmount } from '@/extraction/parsers/money-parser';
 

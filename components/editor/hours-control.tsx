@@ -9,7 +9,7 @@ import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
-import { WEEKDAYS_FROM_MONDAY } from '@/domain/date-format';
+import { WEEKDAYS_FROM_MONDAY } from '@/domain/time/date-format';
 
 interface HoursControlProps {
   label: string;

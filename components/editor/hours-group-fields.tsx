@@ -7,7 +7,7 @@ import { TimeField } from '@/components/date-picker/time-field';
 import type { HoursGroup } from '@/components/editor/field-codecs';
 import { IconButton } from '@/components/ui/icon-button';
 import { SPACING } from '@/constants/theme';
-import { formatWeekday, WEEKDAYS_FROM_MONDAY } from '@/domain/date-format';
+import { formatWeekday, WEEKDAYS_FROM_MONDAY } from '@/domain/time/date-format';
 import { useCurrentTime } from '@/hooks/use-current-time';
 
 interface HoursGroupFieldsProps {

@@ -4,7 +4,7 @@ import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
 import { KindBadge } from '@/components/ui/kind-badge';
 import { KIND_LABELS } from '@/constants/kind-labels';
-import { LEAF_KINDS, type LeafKind } from '@/domain/leaf-fields';
+import { LEAF_KINDS, type LeafKind } from '@/domain/leaves/leaf-fields';
 
 interface KindPickerProps {
   value: LeafKind;

@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { listEditorFields } from '@/components/editor/editor-fields';
 import { FIELD_CODECS, type FieldInputs, type FieldName } from '@/components/editor/field-codecs';
-import { getEndTimestamp, getStartTimestamp, type DateValue } from '@/domain/date-value';
-import { MAX_TITLE_LENGTH, type LeafContent } from '@/domain/draft';
-import { isSameValue } from '@/domain/leaf-edit';
-import { createFields, LEAF_KINDS, leafDetailsSchema } from '@/domain/leaf-fields';
+import { MAX_TITLE_LENGTH, type LeafContent } from '@/domain/leaves/draft';
+import { isSameValue } from '@/domain/leaves/leaf-edit';
+import { createFields, LEAF_KINDS, leafDetailsSchema } from '@/domain/leaves/leaf-fields';
+import { getEndTimestamp, getStartTimestamp, type DateValue } from '@/domain/time/date-value';
 
 const FIELD_NAMES = Object.keys(FIELD_CODECS) as FieldName[];
 const DEFAULT_FIELDS = Object.assign({}, ...LEAF_KINDS.map((kind) => createFields(kind)));

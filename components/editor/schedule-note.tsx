@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { LeafGlyph } from '@/components/ui/leaf-glyph';
 import { SPACING } from '@/constants/theme';
-import type { ScheduleDescription } from '@/domain/schedule-text';
+import type { ScheduleDescription } from '@/domain/presentation/schedule-text';
 
 export function ScheduleNote({ schedule }: { schedule: ScheduleDescription }): ReactNode {
   return (

@@ -7,7 +7,7 @@ import type { FieldNameOf } from '@/components/editor/field-codecs';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import type { FieldProps } from '@/components/ui/field-frame';
 import { TextField } from '@/components/ui/text-field';
-import { MAX_TITLE_LENGTH } from '@/domain/draft';
+import { MAX_TITLE_LENGTH } from '@/domain/leaves/draft';
 
 const INPUT_PROPS = {
   title: { maxLength: MAX_TITLE_LENGTH },

@@ -4,8 +4,8 @@ import { readFormContent } from '@/components/editor/leaf-form';
 import { useLeafEditor, type LeafEditor } from '@/components/editor/use-leaf-editor';
 import { useUnsavedChangesGuard } from '@/components/editor/use-unsaved-changes-guard';
 import { useAction } from '@/components/feedback/use-action';
-import { leafContentSchema, type LeafContent } from '@/domain/draft';
-import type { Leaf } from '@/domain/leaf';
+import { leafContentSchema, type LeafContent } from '@/domain/leaves/draft';
+import type { Leaf } from '@/domain/leaves/leaf';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { editLeaf } from '@/workflows/leaves/leaf-commands';
 

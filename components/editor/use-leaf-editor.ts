@@ -9,9 +9,9 @@ import {
   leafFormSchema,
   type LeafFormValues,
 } from '@/components/editor/leaf-form';
-import type { Draft } from '@/domain/draft';
-import { isSameValue } from '@/domain/leaf-edit';
-import type { LeafKind } from '@/domain/leaf-fields';
+import type { Draft } from '@/domain/leaves/draft';
+import { isSameValue } from '@/domain/leaves/leaf-edit';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
 
 const BLANK_DRAFT: Draft = {
   kind: 'note',

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { LeafGlyph } from '@/components/ui/leaf-glyph';
 import { RADII, SPACING } from '@/constants/theme';
-import { formatLeafCount } from '@/domain/text-format';
+import { formatLeafCount } from '@/domain/presentation/text-format';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSetting } from '@/hooks/use-setting';
 import { createThemedStyles } from '@/hooks/use-theme';

@@ -7,8 +7,8 @@ import { BranchEnd, BranchSegment } from '@/components/home/branch-segment';
 import { MascotHeader } from '@/components/home/mascot-header';
 import { LeafSectionList } from '@/components/leaf/leaf-section-list';
 import { SPACING } from '@/constants/theme';
-import { getHomeSectionTitle, type SectionRow } from '@/domain/leaf-sections';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { getHomeSectionTitle, type SectionRow } from '@/domain/presentation/leaf-sections';
 import { useSectionRows } from '@/hooks/use-section-rows';
 
 function renderRow({ item }: ListRenderItemInfo<SectionRow>): ReactElement {

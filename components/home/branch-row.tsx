@@ -8,7 +8,7 @@ import { LeafExitAnimation } from '@/components/leaf/leaf-exit-animation';
 import { LEAF_CARD_GAP } from '@/components/leaf/leaf-list';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { SPACING } from '@/constants/theme';
-import { isRowArchived, type SectionRow } from '@/domain/leaf-sections';
+import { isRowArchived, type SectionRow } from '@/domain/presentation/leaf-sections';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 
 /** FlashList gives a cell its index, but not its row. */

@@ -7,7 +7,7 @@ import { BRANCH_WIDTH, BRANCH_X } from '@/components/home/branch-segment';
 import { Mascot, MASCOT_GEOMETRY } from '@/components/mascot/mascot';
 import { AppText } from '@/components/ui/app-text';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/theme';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useAppearance } from '@/hooks/use-appearance';
 import { useHomeHeadline } from '@/hooks/use-home-headline';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';

@@ -1,7 +1,7 @@
 import { ERROR_MESSAGES } from '@/components/feedback/error-messages';
-import { formatDateValue } from '@/domain/date-format';
-import { createDateValue, type TimeContext } from '@/domain/date-value';
-import { formatCount, formatLeafCount, joinTextParts } from '@/domain/text-format';
+import { formatCount, formatLeafCount, joinTextParts } from '@/domain/presentation/text-format';
+import { formatDateValue } from '@/domain/time/date-format';
+import { createDateValue, type TimeContext } from '@/domain/time/date-value';
 import type { AutoImportStatus } from '@/hooks/use-auto-import-status';
 import type { BulkSummary, ImportFailure } from '@/workflows/import/bulk-import';
 import type { SavedLeaf } from '@/workflows/import/save-import';

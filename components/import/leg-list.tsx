@@ -9,9 +9,9 @@ import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { StatusTag } from '@/components/ui/status-tag';
 import { RADII, SPACING } from '@/constants/theme';
-import { formatDateValue } from '@/domain/date-format';
-import { getLeafPeriod } from '@/domain/leaf-period';
-import { joinTextParts } from '@/domain/text-format';
+import { getLeafPeriod } from '@/domain/leaves/leaf-period';
+import { joinTextParts } from '@/domain/presentation/text-format';
+import { formatDateValue } from '@/domain/time/date-format';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { DateSheet } from '@/components/date-picker/date-sheet';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import { NoticeBanner } from '@/components/ui/notice-banner';
-import type { DateValue } from '@/domain/date-value';
+import type { DateValue } from '@/domain/time/date-value';
 import { useCurrentTime } from '@/hooks/use-current-time';
 
 /** The first of these with a value is the date that the others follow. */

@@ -7,7 +7,7 @@ import { listReviewedDrafts } from '@/components/import/reviewed-drafts';
 import { PrimaryButton } from '@/components/ui/primary-button';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
-import { describeDraftSchedule } from '@/domain/schedule-text';
+import { describeDraftSchedule } from '@/domain/presentation/schedule-text';
 import { useCurrentTime } from '@/hooks/use-current-time';
 
 interface ReviewFooterProps {

@@ -1,6 +1,6 @@
 import { readFormContent } from '@/components/editor/leaf-form';
 import type { EditorEntry } from '@/components/editor/use-leaf-editor';
-import { listChangedFields } from '@/domain/leaf-edit';
+import { listChangedFields } from '@/domain/leaves/leaf-edit';
 import type { ReviewedDraft } from '@/workflows/import/save-import';
 
 export function getReviewedDraft({ original, values }: EditorEntry): ReviewedDraft {

@@ -5,7 +5,7 @@ import { ScreenshotImage } from '@/components/import/screenshot-image';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { Sheet } from '@/components/ui/sheet';
 import { RADII } from '@/constants/theme';
-import type { Screenshot } from '@/domain/screenshot';
+import type { Screenshot } from '@/domain/images/screenshot';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 /** A thumbnail that opens the whole screenshot, so that the user can check a value against it. */

@@ -9,8 +9,8 @@ import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
 import { KIND_COLORS } from '@/constants/theme';
-import { getLeafSubtitle } from '@/domain/leaf-subtitle';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { getLeafSubtitle } from '@/domain/presentation/leaf-subtitle';
 import { useCurrentTime } from '@/hooks/use-current-time';
 
 interface SimilarEventSheetProps {

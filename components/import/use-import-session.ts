@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { showToast } from '@/components/ui/toast';
 import { serializeError, type AppErrorCode } from '@/domain/app-error';
-import type { Draft } from '@/domain/draft';
-import type { Screenshot } from '@/domain/screenshot';
+import type { Screenshot } from '@/domain/images/screenshot';
+import type { Draft } from '@/domain/leaves/draft';
 import { useAppDispatch } from '@/hooks/use-app-dispatch';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useWorkflow } from '@/hooks/use-workflow';

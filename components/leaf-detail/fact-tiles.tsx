@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useCopyText } from '@/components/leaf-detail/use-copy-text';
 import { FactTile } from '@/components/ui/fact-tile';
 import { SPACING } from '@/constants/theme';
-import { listLeafFacts } from '@/domain/leaf-facts';
-import type { LeafDetails } from '@/domain/leaf-fields';
+import type { LeafDetails } from '@/domain/leaves/leaf-fields';
+import { listLeafFacts } from '@/domain/presentation/leaf-facts';
 import { useCurrentTime } from '@/hooks/use-current-time';
 
 interface FactTilesProps<Details extends LeafDetails> {

@@ -2,9 +2,9 @@ import { ClockCircleIcon } from '@solar-icons/react-native/bold/clock-circle';
 import type { ReactNode } from 'react';
 
 import { NoticeBanner } from '@/components/ui/notice-banner';
-import type { Leaf } from '@/domain/leaf';
-import { getFreeAccessEndAt } from '@/domain/leaf-access';
-import { formatTimestamp } from '@/domain/relative-time';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { getFreeAccessEndAt } from '@/domain/leaves/leaf-access';
+import { formatTimestamp } from '@/domain/time/relative-time';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 

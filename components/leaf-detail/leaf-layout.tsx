@@ -12,7 +12,7 @@ import { AppText } from '@/components/ui/app-text';
 import { KindBadge } from '@/components/ui/kind-badge';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { CONTENT_COLUMN, getKindTint, SPACING } from '@/constants/theme';
-import type { LeafKind } from '@/domain/leaf-fields';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { createThemedStyles } from '@/hooks/use-theme';
 

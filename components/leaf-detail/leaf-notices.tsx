@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { UncertainFieldCard } from '@/components/leaf-detail/uncertain-field-card';
 import { useRestoreLeaf } from '@/components/leaf/use-restore-leaf';
 import { NoticeBanner } from '@/components/ui/notice-banner';
-import type { Leaf } from '@/domain/leaf';
-import { getLeafPeriod } from '@/domain/leaf-period';
-import { isDateMissing } from '@/domain/leaf-status';
-import { getLeafState } from '@/domain/lifecycle';
-import { describeSchedule } from '@/domain/schedule-text';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { getLeafPeriod } from '@/domain/leaves/leaf-period';
+import { getLeafState } from '@/domain/leaves/lifecycle';
+import { isDateMissing } from '@/domain/presentation/leaf-status';
+import { describeSchedule } from '@/domain/presentation/schedule-text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 

@@ -10,10 +10,10 @@ import { PrimaryButton } from '@/components/ui/primary-button';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
-import { getLeafStatusText } from '@/domain/leaf-status';
-import { getLeafSubtitle } from '@/domain/leaf-subtitle';
-import type { LeafSummary } from '@/domain/leaf-summary';
-import { joinTextParts } from '@/domain/text-format';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { getLeafStatusText } from '@/domain/presentation/leaf-status';
+import { getLeafSubtitle } from '@/domain/presentation/leaf-subtitle';
+import { joinTextParts } from '@/domain/presentation/text-format';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentTime } from '@/hooks/use-current-time';
 

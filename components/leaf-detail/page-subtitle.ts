@@ -1,11 +1,11 @@
 import { KIND_LABELS } from '@/constants/kind-labels';
-import { formatCalendarDay } from '@/domain/date-format';
-import type { TimeContext } from '@/domain/date-value';
-import type { Leaf } from '@/domain/leaf';
-import { getLeafStatusText, isDateMissing } from '@/domain/leaf-status';
-import { getLeafState } from '@/domain/lifecycle';
-import { capitalizeText, joinTextParts } from '@/domain/text-format';
-import { createUnredactedSummary } from '@/domain/unredacted-summary';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { getLeafState } from '@/domain/leaves/lifecycle';
+import { createUnredactedSummary } from '@/domain/leaves/unredacted-summary';
+import { getLeafStatusText, isDateMissing } from '@/domain/presentation/leaf-status';
+import { capitalizeText, joinTextParts } from '@/domain/presentation/text-format';
+import { formatCalendarDay } from '@/domain/time/date-format';
+import type { TimeContext } from '@/domain/time/date-value';
 
 /** Returns "Event · In 10 hours", or "BA 178 · Tue 16 Mar" for a trip. */
 export function getPageSubtitle(leaf: Leaf, time: TimeContext): string {

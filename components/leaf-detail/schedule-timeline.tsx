@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { LeafGlyph } from '@/components/ui/leaf-glyph';
 import { RADII, SPACING } from '@/constants/theme';
-import type { Leaf } from '@/domain/leaf';
-import type { LeafState } from '@/domain/lifecycle';
-import { listScheduleSteps, type ScheduleStep } from '@/domain/schedule-steps';
-import { describeSchedule } from '@/domain/schedule-text';
+import type { Leaf } from '@/domain/leaves/leaf';
+import type { LeafState } from '@/domain/leaves/lifecycle';
+import { listScheduleSteps, type ScheduleStep } from '@/domain/presentation/schedule-steps';
+import { describeSchedule } from '@/domain/presentation/schedule-text';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 

@@ -1,8 +1,8 @@
 import { getDependentInputs } from '@/components/editor/dependent-inputs';
 import type { FieldName } from '@/components/editor/field-codecs';
 import { createFormValues, encodeFields, readFormContent } from '@/components/editor/leaf-form';
-import type { LeafContent, UncertainField } from '@/domain/draft';
-import type { LeafEdit } from '@/domain/leaf-edit';
+import type { LeafContent, UncertainField } from '@/domain/leaves/draft';
+import type { LeafEdit } from '@/domain/leaves/leaf-edit';
 
 export function createConfirmationEdit(original: LeafContent, fieldName: string): LeafEdit {
   const uncertainFields = original.uncertainFields.filter((field) => field.fieldName !== fieldName);

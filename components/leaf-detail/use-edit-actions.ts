@@ -8,7 +8,7 @@ import type { SheetAction } from '@/components/ui/action-sheet';
 import { useConfirmation } from '@/components/ui/confirmation-provider';
 import { showToast } from '@/components/ui/toast';
 import { KIND_COLORS } from '@/constants/theme';
-import type { Leaf } from '@/domain/leaf';
+import type { Leaf } from '@/domain/leaves/leaf';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRequirePro } from '@/hooks/use-require-pro';
 import { useSetting } from '@/hooks/use-setting';

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import type { Screenshot } from '@/domain/screenshot';
+import type { Screenshot } from '@/domain/images/screenshot';
 import type { Size } from '@/domain/tree/geometry';
 import { usePanZoom } from '@/hooks/use-pan-zoom';
 import { useServices } from '@/hooks/use-services';

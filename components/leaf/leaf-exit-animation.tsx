@@ -8,8 +8,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import type { LeafSchedule } from '@/domain/leaf';
-import { getLeafState } from '@/domain/lifecycle';
+import type { LeafSchedule } from '@/domain/leaves/leaf';
+import { getLeafState } from '@/domain/leaves/lifecycle';
 import { EXIT_DURATION_MS } from '@/hooks/use-displayed-leaves';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 

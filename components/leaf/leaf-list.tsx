@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LeafCard } from '@/components/leaf/leaf-card';
 import { SPACING } from '@/constants/theme';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 
 /** By default FlashList anchors the first visible row, which hides a leaf inserted above it. */

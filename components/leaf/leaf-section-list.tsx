@@ -5,7 +5,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { UNANCHORED_SCROLL } from '@/components/leaf/leaf-list';
 import { useTabBarClearance } from '@/components/ui/tab-bar';
 import { CONTENT_COLUMN } from '@/constants/theme';
-import type { SectionRow } from '@/domain/leaf-sections';
+import type { SectionRow } from '@/domain/presentation/leaf-sections';
 
 interface LeafSectionListProps extends FlashListProps<SectionRow> {
   /** The list returns to its top when this changes. */

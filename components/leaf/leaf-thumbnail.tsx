@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { KindBadge } from '@/components/ui/kind-badge';
 import { RADII } from '@/constants/theme';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useServices } from '@/hooks/use-services';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 

@@ -19,8 +19,8 @@ import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { TextField } from '@/components/ui/text-field';
 import { KIND_COLORS, SPACING } from '@/constants/theme';
-import type { LeafOfKind } from '@/domain/leaf';
-import type { Coordinates } from '@/domain/leaf-fields';
+import type { LeafOfKind } from '@/domain/leaves/leaf';
+import type { Coordinates } from '@/domain/leaves/leaf-fields';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 function formatPin(coordinates: Coordinates | null): string {

@@ -1,7 +1,7 @@
 import { useAction } from '@/components/feedback/use-action';
 import { useOpenSettingsAction } from '@/components/feedback/use-open-settings-action';
 import { showToast } from '@/components/ui/toast';
-import type { Coordinates } from '@/domain/leaf-fields';
+import type { Coordinates } from '@/domain/leaves/leaf-fields';
 import { useServices } from '@/hooks/use-services';
 import { useRequestLocationPermissionMutation } from '@/store/api/permission-api';
 

@@ -3,8 +3,8 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import importing from '@/assets/animations/importing.generated.json';
 import idle from '@/assets/animations/idle.generated.json';
+import importing from '@/assets/animations/importing.generated.json';
 import pleased from '@/assets/animations/pleased.generated.json';
 import sleeping from '@/assets/animations/sleeping.generated.json';
 import type { Outfit } from '@/domain/settings';

@@ -8,7 +8,7 @@ import { ExampleQuestions } from '@/components/question/example-questions';
 import { AppText } from '@/components/ui/app-text';
 import { ErrorState } from '@/components/ui/error-state';
 import { LoadingState } from '@/components/ui/loading-state';
-import { formatLeafCount } from '@/domain/text-format';
+import { formatLeafCount } from '@/domain/presentation/text-format';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useAnswerQuestionQuery } from '@/store/api/question-api';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LeafCard } from '@/components/leaf/leaf-card';
 import { LEAF_CARD_GAP } from '@/components/leaf/leaf-list';
 import { SectionHeading } from '@/components/ui/section-heading';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 
 export function CitedLeaves({
   title,

@@ -5,8 +5,8 @@ import { AnswerCard } from '@/components/question/answer-card';
 import { CitedLeaves } from '@/components/question/cited-leaves';
 import { AppText } from '@/components/ui/app-text';
 import { StatusTag } from '@/components/ui/status-tag';
-import type { LeafSummary } from '@/domain/leaf-summary';
-import { getLeafState } from '@/domain/lifecycle';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { getLeafState } from '@/domain/leaves/lifecycle';
 import type { DetailAnswer } from '@/extraction/question/compose-answer';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 

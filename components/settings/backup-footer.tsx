@@ -7,7 +7,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { TextButton } from '@/components/ui/text-button';
 import { showToast } from '@/components/ui/toast';
-import { formatLeafCount } from '@/domain/text-format';
+import { formatLeafCount } from '@/domain/presentation/text-format';
 import { useDisplayOverride } from '@/hooks/use-display-override';
 import { useServices } from '@/hooks/use-services';
 import { useWorkflow } from '@/hooks/use-workflow';

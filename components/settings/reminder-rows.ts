@@ -9,7 +9,7 @@ import { WalkingIcon } from '@solar-icons/react-native/bold/walking';
 
 import type { RowContentProps } from '@/components/ui/row-content';
 import { KIND_COLORS } from '@/constants/theme';
-import type { ReminderType } from '@/domain/reminder';
+import type { ReminderType } from '@/domain/reminders/reminder';
 
 export const REMINDER_ROWS = {
   before: {

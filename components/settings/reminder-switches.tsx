@@ -5,7 +5,7 @@ import { NearbySwitch } from '@/components/settings/nearby-switch';
 import { REMINDER_ROWS } from '@/components/settings/reminder-rows';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SwitchRow } from '@/components/ui/switch-row';
-import type { ReminderType } from '@/domain/reminder';
+import type { ReminderType } from '@/domain/reminders/reminder';
 import { useReminderType } from '@/hooks/use-reminder-type';
 
 function ReminderSwitch({ type }: { type: ReminderType }): ReactNode {

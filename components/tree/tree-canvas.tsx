@@ -9,7 +9,7 @@ import { TreeBranches } from '@/components/tree/tree-branches';
 import { TreeControls } from '@/components/tree/tree-controls';
 import { TreeMascot } from '@/components/tree/tree-mascot';
 import { useTreeCamera } from '@/components/tree/use-tree-camera';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import type { Size } from '@/domain/tree/geometry';
 import type { TreeLayout } from '@/domain/tree/tree-layout';
 

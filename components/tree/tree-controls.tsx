@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
-import { formatCount } from '@/domain/text-format';
+import { formatCount } from '@/domain/presentation/text-format';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useGetArchivedCountQuery } from '@/store/api/archive-api';
 

@@ -5,7 +5,7 @@ import { Mascot, MASCOT_GEOMETRY } from '@/components/mascot/mascot';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { RADII, SPACING } from '@/constants/theme';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import type { TreeScenery } from '@/domain/tree/tree-scenery';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppearance } from '@/hooks/use-appearance';

@@ -12,7 +12,7 @@ import { TreeCanvas } from '@/components/tree/tree-canvas';
 import { TREE_CONTROLS_HEIGHT } from '@/components/tree/tree-controls';
 import { useTabBarClearance } from '@/components/ui/tab-bar';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import type { Size } from '@/domain/tree/geometry';
 import { computeTreeLayout } from '@/domain/tree/tree-layout';
 import { useBranchGroups } from '@/hooks/use-branch-groups';

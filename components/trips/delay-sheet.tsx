@@ -13,10 +13,10 @@ import { SettingsGroup } from '@/components/ui/settings-group';
 import { Sheet } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast';
 import { SPACING } from '@/constants/theme';
-import { MINUTE_MS } from '@/domain/duration';
-import type { LeafOfKind } from '@/domain/leaf';
-import { delayTrip } from '@/domain/trip-delay';
-import { formatDuration } from '@/domain/trip-route';
+import type { LeafOfKind } from '@/domain/leaves/leaf';
+import { MINUTE_MS } from '@/domain/time/duration';
+import { delayTrip } from '@/domain/trips/trip-delay';
+import { formatDuration } from '@/domain/trips/trip-route';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { reportDelay } from '@/workflows/trips/report-delay';
 

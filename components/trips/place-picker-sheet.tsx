@@ -11,7 +11,7 @@ import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { Sheet } from '@/components/ui/sheet';
 import { KIND_COLORS } from '@/constants/theme';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { splitWords } from '@/domain/words';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { useListActiveLeavesQuery } from '@/store/api/leaf-api';

@@ -8,7 +8,7 @@ import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { showToast } from '@/components/ui/toast';
 import { KIND_COLORS } from '@/constants/theme';
-import type { LeafOfKind } from '@/domain/leaf';
+import type { LeafOfKind } from '@/domain/leaves/leaf';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useRequirePro } from '@/hooks/use-require-pro';
 import { useSetting } from '@/hooks/use-setting';

@@ -10,7 +10,7 @@ import { IconBadge } from '@/components/ui/icon-badge';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextPromptSheet } from '@/components/ui/text-prompt-sheet';
 import { getKindTint, KIND_COLORS, RADII, SPACING } from '@/constants/theme';
-import { MAX_TITLE_LENGTH } from '@/domain/draft';
+import { MAX_TITLE_LENGTH } from '@/domain/leaves/draft';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { renameTripGroup, type TripGroupView } from '@/workflows/trips/trip-groups';

@@ -1,6 +1,6 @@
-import { formatCalendarDay } from '@/domain/date-format';
-import type { TimeContext } from '@/domain/date-value';
-import { formatCount } from '@/domain/text-format';
+import { formatCount } from '@/domain/presentation/text-format';
+import { formatCalendarDay } from '@/domain/time/date-format';
+import type { TimeContext } from '@/domain/time/date-value';
 import type { TripGroupView } from '@/workflows/trips/trip-groups';
 
 /** Returns "3 legs and 2 places". */

@@ -4,8 +4,8 @@ import { Line, Svg } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/app-text';
 import { SPACING } from '@/constants/theme';
-import type { LeafFields } from '@/domain/leaf-fields';
-import { describeRoute, type RouteEndpoint } from '@/domain/trip-route';
+import type { LeafFields } from '@/domain/leaves/leaf-fields';
+import { describeRoute, type RouteEndpoint } from '@/domain/trips/trip-route';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useTheme } from '@/hooks/use-theme';
 

@@ -13,7 +13,7 @@ import type { ReactNode } from 'react';
 
 import { IconBadge } from '@/components/ui/icon-badge';
 import { KIND_COLORS } from '@/constants/theme';
-import type { LeafKind } from '@/domain/leaf-fields';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
 
 export const KIND_ICONS: Record<LeafKind, Icon> = {
   event: CalendarIcon,

@@ -10,7 +10,7 @@ import type { ButtonAction } from '@/components/ui/button-props';
 import { useTabBarClearance } from '@/components/ui/tab-bar';
 import { TextButton } from '@/components/ui/text-button';
 import { RADII, SPACING } from '@/constants/theme';
-import { SECOND_MS } from '@/domain/duration';
+import { SECOND_MS } from '@/domain/time/duration';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 const DURATION_MS = 4 * SECOND_MS;

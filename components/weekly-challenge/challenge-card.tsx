@@ -5,9 +5,9 @@ import { MascotHeading } from '@/components/mascot/mascot-heading';
 import { AppText } from '@/components/ui/app-text';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { SPACING } from '@/constants/theme';
-import type { TimeContext } from '@/domain/date-value';
-import { getDayOffset } from '@/domain/relative-time';
-import { getCurrentWeek } from '@/domain/week';
+import type { TimeContext } from '@/domain/time/date-value';
+import { getDayOffset } from '@/domain/time/relative-time';
+import { getCurrentWeek } from '@/domain/time/week';
 import type { WeeklyChallenge } from '@/domain/weekly-challenge';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 

@@ -8,7 +8,7 @@ import { createEmitter, type Emitter } from '@/dev/fakes/emitter';
 import { createFakeClock } from '@/dev/fakes/fake-clock';
 import { FakeMapView } from '@/dev/fakes/fake-map-view';
 import { persistFakes } from '@/dev/fakes/persist-fakes';
-import type { ScreenshotSource } from '@/domain/screenshot';
+import type { ScreenshotSource } from '@/domain/images/screenshot';
 import { createDeviceClock } from '@/services/clock';
 import type { Services } from '@/services/services';
 

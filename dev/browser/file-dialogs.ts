@@ -1,7 +1,7 @@
 import type { BrowserFileStore } from '@/dev/browser/browser-file-store';
 import type { SharedFile } from '@/dev/fakes/fake-documents';
 import type { FakeFileStore } from '@/dev/fakes/fake-file-store';
-import type { ScreenshotSource } from '@/domain/screenshot';
+import type { ScreenshotSource } from '@/domain/images/screenshot';
 
 export async function readFileBytes(file: File): Promise<Uint8Array> {
   return new Uint8Array(await file.arrayBuffer());

@@ -1,6 +1,6 @@
 import type { Word } from 'tesseract.js';
 
-import type { RecognizedLine } from '@/domain/screenshot';
+import type { RecognizedLine } from '@/domain/images/screenshot';
 
 /** A gap wider than this multiple of the text height separates two columns. */
 const MAX_WORD_GAP_RATIO = 1.2;

@@ -1,5 +1,5 @@
 import { createEmitter } from '@/dev/fakes/emitter';
-import type { ScreenshotSource } from '@/domain/screenshot';
+import type { ScreenshotSource } from '@/domain/images/screenshot';
 import type { ExternalRequest, ExternalRequestSource } from '@/services/external-request';
 
 export interface FakeExternalRequests {

@@ -1,4 +1,4 @@
-import type { Coordinates } from '@/domain/leaf-fields';
+import type { Coordinates } from '@/domain/leaves/leaf-fields';
 import type { Geofence, LocationPermission, LocationProvider } from '@/services/location';
 
 /** The lower of the two platforms' limits: iOS monitors 20 regions, and Android 100. */

@@ -1,4 +1,4 @@
-import type { Reminder } from '@/domain/reminder';
+import type { Reminder } from '@/domain/reminders/reminder';
 import type { Clock } from '@/services/clock';
 import type { NotificationPermission, Notifier } from '@/services/notifier';
 

@@ -1,6 +1,6 @@
 import { createEmitter } from '@/dev/fakes/emitter';
 import type { FakeFileStore } from '@/dev/fakes/fake-file-store';
-import type { ScreenshotSource } from '@/domain/screenshot';
+import type { ScreenshotSource } from '@/domain/images/screenshot';
 import type { Clock } from '@/services/clock';
 import type { PhotoAsset, PhotoLibrary, PhotoPermission } from '@/services/photo-library';
 

@@ -1,7 +1,7 @@
 import type { BrowserServices } from '@/dev/browser/create-browser-services';
 import { downloadFile } from '@/dev/browser/file-dialogs';
 import type { ListItem } from '@/dev/panel/controls';
-import type { DateValue } from '@/domain/date-value';
+import type { DateValue } from '@/domain/time/date-value';
 
 export function joinParts(...parts: (string | null)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { FakeClock } from '@/dev/fakes/fake-clock';
 import { ActionButton, Section, Select } from '@/dev/panel/controls';
-import { formatDate } from '@/domain/date-format';
-import { createDateValue, getStartTimestamp } from '@/domain/date-value';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/duration';
+import { formatDate } from '@/domain/time/date-format';
+import { createDateValue, getStartTimestamp } from '@/domain/time/date-value';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/duration';
 
 const STEPS = {
   '−1 day': -DAY_MS,

@@ -5,7 +5,7 @@ import type { PreviewController } from '@/dev/browser/preview-controller';
 import { CallBanner } from '@/dev/panel/call-banner';
 import { DeveloperPanel } from '@/dev/panel/developer-panel';
 import { PhotoPicker } from '@/dev/panel/photo-picker';
-import { createDateValue } from '@/domain/date-value';
+import { createDateValue } from '@/domain/time/date-value';
 
 const REFRESH_INTERVAL_MS = 400;
 

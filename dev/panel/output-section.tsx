@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { BrowserServices } from '@/dev/browser/create-browser-services';
 import { getCallLog, joinParts } from '@/dev/panel/call-log';
 import { ItemList, Section } from '@/dev/panel/controls';
-import { createDateValue } from '@/domain/date-value';
+import { createDateValue } from '@/domain/time/date-value';
 
 export function OutputSection(services: BrowserServices): ReactElement {
   const { clock, externalRequests, notifier } = services;

@@ -4,7 +4,7 @@ import type { BrowserServices, PickerRequest } from '@/dev/browser/create-browse
 import { storeExternalImages } from '@/dev/browser/file-dialogs';
 import { getAssetSource } from '@/dev/fakes/fake-photo-library';
 import { FileButton } from '@/dev/panel/controls';
-import type { ScreenshotSource } from '@/domain/screenshot';
+import type { ScreenshotSource } from '@/domain/images/screenshot';
 
 interface PickerDialogProps {
   services: BrowserServices;

@@ -4,7 +4,7 @@ import 'expo-sqlite/localStorage/install';
 import { createFakeBilling } from '@/dev/fakes/fake-billing';
 import { createFakeClock } from '@/dev/fakes/fake-clock';
 import { persistFakes } from '@/dev/fakes/persist-fakes';
-import { DAY_MS, HOUR_MS } from '@/domain/duration';
+import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import { createDeviceServices } from '@/services/create-device-services';
 import { startApp } from '@/start-app';
 

@@ -1,7 +1,7 @@
 import type { FakeFileStore } from '@/dev/fakes/fake-file-store';
 import type { Sample } from '@/dev/samples/sample';
 import { renderSample } from '@/dev/samples/samples';
-import type { Draft } from '@/domain/draft';
+import type { Draft } from '@/domain/leaves/draft';
 import { prepareImport } from '@/workflows/import/prepare-import';
 import { saveImport } from '@/workflows/import/save-import';
 import type { WorkflowContext } from '@/workflows/workflow-context';

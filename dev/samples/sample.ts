@@ -1,6 +1,6 @@
 import type { Palette, ScreenPainter } from '@/dev/samples/screen-painter';
-import { formatDate } from '@/domain/date-format';
-import { addDays } from '@/domain/date-value';
+import { formatDate } from '@/domain/time/date-format';
+import { addDays } from '@/domain/time/date-value';
 
 export interface SampleContext {
   /** The capture date, YYYY-MM-DD. A sample's dates are relative to it. */

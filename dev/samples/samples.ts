@@ -8,9 +8,9 @@ import { drawSystemBars } from '@/dev/samples/screen-blocks';
 import { loadPainterFonts, ScreenPainter } from '@/dev/samples/screen-painter';
 import { DISCOUNT_EMAIL, PRODUCT_PAGE, SHIPPING_EMAIL } from '@/dev/samples/shopping-samples';
 import { BOARDING_PASS, FLIGHT_CONFIRMATION, GATE_CHANGE } from '@/dev/samples/trip-samples';
-import { createDateValue } from '@/domain/date-value';
-import { MINUTE_MS } from '@/domain/duration';
-import type { Screenshot } from '@/domain/screenshot';
+import type { Screenshot } from '@/domain/images/screenshot';
+import { createDateValue } from '@/domain/time/date-value';
+import { MINUTE_MS } from '@/domain/time/duration';
 import type { Clock } from '@/services/clock';
 
 export const SAMPLES: readonly Sample[] = [

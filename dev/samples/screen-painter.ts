@@ -1,5 +1,5 @@
 import { createCanvasContext, type CanvasContext } from '@/dev/browser/canvas';
-import type { Frame, RecognizedLine } from '@/domain/screenshot';
+import type { Frame, RecognizedLine } from '@/domain/images/screenshot';
 
 /** Layout is in points. */
 export const SCREEN_WIDTH = 390;

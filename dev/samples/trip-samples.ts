@@ -14,7 +14,7 @@ import {
   drawNavigationBar,
   drawRow,
 } from '@/dev/samples/screen-blocks';
-import { addDays, countDaysBetween } from '@/domain/date-value';
+import { addDays, countDaysBetween } from '@/domain/time/date-value';
 
 const BOOKING_REFERENCES = ['K7XR4M', 'T3WN9H', 'P6DA4Y', 'R9FM3K', 'H4CE7W'];
 

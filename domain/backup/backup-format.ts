@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { branchSchema } from '@/domain/branch';
-import { leafSchema } from '@/domain/leaf';
-import { getFilePaths, screenshotSchema } from '@/domain/screenshot';
-import { tripGroupSchema } from '@/domain/trip-group';
+import { branchSchema } from '@/domain/branches/branch';
+import { getFilePaths, screenshotSchema } from '@/domain/images/screenshot';
+import { leafSchema } from '@/domain/leaves/leaf';
+import { tripGroupSchema } from '@/domain/trips/trip-group';
 
 /** A backup is a tar file: the manifest, pages of leaves with their images, then the checksums. */
 export const BACKUP_MANIFEST = { format: 'nableaf-backup', version: 1 } as const;

@@ -3,8 +3,8 @@ import {
   formatTime,
   formatTimeZone,
   hasForeignOffset,
-} from '@/domain/date-format';
-import type { DateValue, TimeContext } from '@/domain/date-value';
+} from '@/domain/time/date-format';
+import type { DateValue, TimeContext } from '@/domain/time/date-value';
 
 /** Returns "Tue 16 Mar, 20:00". Text outside the app is not refreshed, so it never says "Today". */
 export function formatAbsoluteDate(value: DateValue, time: TimeContext): string {

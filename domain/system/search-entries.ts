@@ -1,7 +1,7 @@
-import type { TimeContext } from '@/domain/date-value';
-import type { LeafSummary } from '@/domain/leaf-summary';
-import { compareByUrgency } from '@/domain/lifecycle';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { compareByUrgency } from '@/domain/leaves/lifecycle';
 import { formatAbsoluteDate } from '@/domain/system/absolute-date';
+import type { TimeContext } from '@/domain/time/date-value';
 
 /** The catalogue is kept in UserDefaults and reindexed whole on each change. */
 export const MAX_SEARCH_ENTRY_COUNT = 500;

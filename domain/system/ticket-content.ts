@@ -1,7 +1,7 @@
 import { formatAppLink } from '@/domain/app-link';
-import { formatTime } from '@/domain/date-format';
-import type { LeafFields } from '@/domain/leaf-fields';
-import type { TicketWindow } from '@/domain/ticket-window';
+import type { LeafFields } from '@/domain/leaves/leaf-fields';
+import { formatTime } from '@/domain/time/date-format';
+import type { TicketWindow } from '@/domain/trips/ticket-window';
 
 type TripFields = LeafFields<'trip'>;
 

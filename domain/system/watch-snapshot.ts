@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import type { TimeContext } from '@/domain/date-value';
-import type { LeafSummary } from '@/domain/leaf-summary';
-import { compareByUrgency } from '@/domain/lifecycle';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { compareByUrgency } from '@/domain/leaves/lifecycle';
 import { formatAbsoluteDate } from '@/domain/system/absolute-date';
 import { formatTicketSummary, truncateText } from '@/domain/system/ticket-content';
+import type { TimeContext } from '@/domain/time/date-value';
 
 const MAX_UPCOMING_COUNT = 20;
 const MAX_DETAIL_LENGTH = 80;

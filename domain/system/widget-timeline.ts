@@ -1,9 +1,9 @@
 import { formatAppLink } from '@/domain/app-link';
-import { formatCalendarDay } from '@/domain/date-format';
-import type { TimeContext } from '@/domain/date-value';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { createTicketContent, type TicketContent } from '@/domain/system/ticket-content';
-import { getTicketWindow, type TicketWindow } from '@/domain/ticket-window';
+import { formatCalendarDay } from '@/domain/time/date-format';
+import type { TimeContext } from '@/domain/time/date-value';
+import { getTicketWindow, type TicketWindow } from '@/domain/trips/ticket-window';
 
 const MAX_TRIP_COUNT = 10;
 

@@ -1,5 +1,5 @@
-import { createFields } from '@/domain/leaf-fields';
-import type { LeafFields } from '@/domain/leaf-fields';
+import { createFields } from '@/domain/leaves/leaf-fields';
+import type { LeafFields } from '@/domain/leaves/leaf-fields';
 import { createUncertainField, SCORES, sumSignalWeights } from '@/extraction/extractor';
 import type { ExtractedDraft, Extractor, Signal } from '@/extraction/extractor';
 import {

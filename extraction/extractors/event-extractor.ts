@@ -1,4 +1,6 @@
-import { createFields } from '@/domain/leaf-fields';
+import { createFields } from '@/domain/leaves/leaf-fields';
+import { createUncertainField } from '@/extraction/extractor';
+import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
 import {
   findConversationPlan,
   isConversation,
@@ -11,8 +13,6 @@ import { scoreEvent } from '@/extraction/extractors/event/event-score';
 import { createEventTitle, findEventHeading } from '@/extraction/extractors/event/event-title';
 import { findPagePlan } from '@/extraction/extractors/event/page-plan';
 import { findVenue } from '@/extraction/extractors/event/venue';
-import { createUncertainField } from '@/extraction/extractor';
-import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { parseCoordinates } from '@/extraction/parsers/coordinates-parser';
 

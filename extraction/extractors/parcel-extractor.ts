@@ -1,4 +1,4 @@
-import { createFields } from '@/domain/leaf-fields';
+import { createFields } from '@/domain/leaves/leaf-fields';
 import { createUncertainField, SCORES, sumSignalWeights } from '@/extraction/extractor';
 import type { ExtractedDraft, Extractor, Signal } from '@/extraction/extractor';
 import { createParcelTitle, PARCEL_NOUN } from '@/extraction/extractors/parcel/parcel-title';

@@ -1,6 +1,6 @@
-import { formatDate } from '@/domain/date-format';
-import { createFields } from '@/domain/leaf-fields';
-import type { Coordinates } from '@/domain/leaf-fields';
+import { createFields } from '@/domain/leaves/leaf-fields';
+import type { Coordinates } from '@/domain/leaves/leaf-fields';
+import { formatDate } from '@/domain/time/date-format';
 import { createUncertainField, SCORES, sumSignalWeights } from '@/extraction/extractor';
 import type { ExtractedDraft, Extractor, Signal } from '@/extraction/extractor';
 import { EMPTY_PLAN } from '@/extraction/extractors/event/event-plan';

@@ -1,4 +1,4 @@
-import { createFields } from '@/domain/leaf-fields';
+import { createFields } from '@/domain/leaves/leaf-fields';
 import { createUncertainField, sumSignalWeights } from '@/extraction/extractor';
 import type { ExtractedDraft, Extractor, Signal } from '@/extraction/extractor';
 import { selectCurrentPrice } from '@/extraction/extractors/product/current-price';

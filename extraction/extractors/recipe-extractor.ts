@@ -1,4 +1,4 @@
-import { createFields } from '@/domain/leaf-fields';
+import { createFields } from '@/domain/leaves/leaf-fields';
 import { SCORES } from '@/extraction/extractor';
 import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
 import { readIngredients } from '@/extraction/extractors/recipe/ingredients';

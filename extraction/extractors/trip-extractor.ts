@@ -1,4 +1,4 @@
-import type { LeafFields } from '@/domain/leaf-fields';
+import type { LeafFields } from '@/domain/leaves/leaf-fields';
 import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
 import {
   buildItinerary,

@@ -1,4 +1,4 @@
-import { createDateValue } from '@/domain/date-value';
+import { createDateValue } from '@/domain/time/date-value';
 import type { ExtractionInput } from '@/extraction/extraction-input';
 import { getHeight } from '@/extraction/layout/box';
 import { createMessages, isChatLayout, readChatContent } from '@/extraction/layout/chat';

@@ -1,5 +1,5 @@
-import type { DateValue } from '@/domain/date-value';
-import type { UncertainField } from '@/domain/draft';
+import type { UncertainField } from '@/domain/leaves/draft';
+import type { DateValue } from '@/domain/time/date-value';
 import { findLineAbove, findLineBefore } from '@/extraction/layout/labelled-value';
 import type { DateCandidate, ScreenDocument } from '@/extraction/layout/screen-document';
 import { isNamedForm } from '@/extraction/parsers/dates/date-phrase';

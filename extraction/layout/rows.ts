@@ -1,4 +1,4 @@
-import type { RecognizedLine } from '@/domain/screenshot';
+import type { RecognizedLine } from '@/domain/images/screenshot';
 import type { ExtractionInput } from '@/extraction/extraction-input';
 import { getCenterY, getHeight, getHorizontalOverlap, getWidth } from '@/extraction/layout/box';
 import type { Box } from '@/extraction/layout/screen-document';

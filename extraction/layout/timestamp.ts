@@ -1,4 +1,4 @@
-import { addDays, getWeekday } from '@/domain/date-value';
+import { addDays, getWeekday } from '@/domain/time/date-value';
 import type { TextLine } from '@/extraction/layout/screen-document';
 import { findDateWithSuffix, getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
 import type { DateContext, DatePhrase } from '@/extraction/parsers/dates/date-phrase';

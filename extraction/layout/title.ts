@@ -1,4 +1,4 @@
-import { MAX_TITLE_LENGTH } from '@/domain/draft';
+import { MAX_TITLE_LENGTH } from '@/domain/leaves/draft';
 import { ALIGNMENT_TOLERANCE, getAlignmentOffset, getHeight } from '@/extraction/layout/box';
 import { getCharacterWidth, joinText, measureBodyText } from '@/extraction/layout/rows';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';

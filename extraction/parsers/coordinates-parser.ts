@@ -1,4 +1,4 @@
-import { coordinatesSchema, type Coordinates } from '@/domain/leaf-fields';
+import { coordinatesSchema, type Coordinates } from '@/domain/leaves/leaf-fields';
 import { composePattern } from '@/extraction/parsers/pattern';
 
 const NUMBER = /([-+]?\d{1,3}(?:\.\d{1,20})?)/;

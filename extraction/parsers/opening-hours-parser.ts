@@ -1,4 +1,4 @@
-import type { OpeningInterval } from '@/domain/leaf-fields';
+import type { OpeningInterval } from '@/domain/leaves/leaf-fields';
 import { addHalfDay } from '@/extraction/parsers/dates/clock-time';
 import { repairClockDigits } from '@/extraction/parsers/digit-repair';
 import { composePattern, createGlobalPattern, findMatches } from '@/extraction/parsers/pattern';

@@ -1,8 +1,8 @@
-import type { TimeContext } from '@/domain/date-value';
-import { getFieldLabels, listLeafFacts, type LeafFact } from '@/domain/leaf-facts';
-import type { LeafDetails, LeafFields, LeafKind } from '@/domain/leaf-fields';
+import type { LeafDetails, LeafFields, LeafKind } from '@/domain/leaves/leaf-fields';
 import { getOpeningStatusText } from '@/domain/opening-hours';
-import { describeRoute } from '@/domain/trip-route';
+import { getFieldLabels, listLeafFacts, type LeafFact } from '@/domain/presentation/leaf-facts';
+import type { TimeContext } from '@/domain/time/date-value';
+import { describeRoute } from '@/domain/trips/trip-route';
 import type { Intent } from '@/extraction/question/intents';
 
 /** Facts that are computed from fields. */

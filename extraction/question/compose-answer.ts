@@ -1,8 +1,8 @@
-import { formatCalendarDay } from '@/domain/date-format';
-import type { TimeContext } from '@/domain/date-value';
-import type { Leaf } from '@/domain/leaf';
-import { getLeafState } from '@/domain/lifecycle';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { getLeafState } from '@/domain/leaves/lifecycle';
 import { isOpenNow } from '@/domain/opening-hours';
+import { formatCalendarDay } from '@/domain/time/date-format';
+import type { TimeContext } from '@/domain/time/date-value';
 import { describeLeaf, type LeafDescription } from '@/extraction/question/describe-leaf';
 import type { Question } from '@/extraction/question/parse-question';
 import { isHoursQuestion, listSpecificIntents } from '@/extraction/question/question-scope';

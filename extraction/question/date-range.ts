@@ -1,5 +1,5 @@
-import { addDays, createDateValue, type TimeContext } from '@/domain/date-value';
-import { DAYS_PER_WEEK, getCurrentWeek } from '@/domain/week';
+import { addDays, createDateValue, type TimeContext } from '@/domain/time/date-value';
+import { DAYS_PER_WEEK, getCurrentWeek } from '@/domain/time/week';
 import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
 import { parseNumber } from '@/extraction/parsers/dates/number-words';
 import { parseDates } from '@/extraction/parsers/dates/parse-dates';

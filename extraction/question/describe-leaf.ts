@@ -1,7 +1,7 @@
-import type { TimeContext } from '@/domain/date-value';
-import type { Leaf } from '@/domain/leaf';
-import type { LeafFact } from '@/domain/leaf-facts';
-import type { LeafKind } from '@/domain/leaf-fields';
+import type { Leaf } from '@/domain/leaves/leaf';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
+import type { LeafFact } from '@/domain/presentation/leaf-facts';
+import type { TimeContext } from '@/domain/time/date-value';
 import { hasIntentField, listAnswerFacts } from '@/extraction/question/answer-facts';
 import { findExcerpt, getOpeningLines } from '@/extraction/question/find-excerpt';
 import type { Intent } from '@/extraction/question/intents';

@@ -1,5 +1,5 @@
-import { LEAF_KINDS } from '@/domain/leaf-fields';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import { LEAF_KINDS } from '@/domain/leaves/leaf-fields';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 
 const GENERAL_QUESTIONS = ['What’s next?', 'What’s on this weekend?', 'What’s my seat?'];
 /** A longer question does not fit on one line. */

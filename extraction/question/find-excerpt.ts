@@ -1,4 +1,4 @@
-import type { Leaf } from '@/domain/leaf';
+import type { Leaf } from '@/domain/leaves/leaf';
 import { extractKeywords, findKeywords, type Keyword } from '@/extraction/question/keywords';
 
 const MAX_LINE_COUNT = 500;

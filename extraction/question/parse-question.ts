@@ -1,5 +1,5 @@
-import type { TimeContext } from '@/domain/date-value';
-import type { LeafKind } from '@/domain/leaf-fields';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
+import type { TimeContext } from '@/domain/time/date-value';
 import { splitWords } from '@/domain/words';
 import { createGlobalPattern, createWordPattern } from '@/extraction/parsers/pattern';
 import { findDateRange, type DateRange } from '@/extraction/question/date-range';

@@ -1,4 +1,9 @@
-import { createFields, LEAF_KINDS, type LeafDetails, type LeafKind } from '@/domain/leaf-fields';
+import {
+  createFields,
+  LEAF_KINDS,
+  type LeafDetails,
+  type LeafKind,
+} from '@/domain/leaves/leaf-fields';
 import { hasIntentField } from '@/extraction/question/answer-facts';
 import type { Intent } from '@/extraction/question/intents';
 import type { Question } from '@/extraction/question/parse-question';

@@ -1,9 +1,9 @@
-import type { TimeContext } from '@/domain/date-value';
-import type { Leaf } from '@/domain/leaf';
-import { getLeafPeriod } from '@/domain/leaf-period';
-import { countPeriodDays } from '@/domain/leaf-status';
-import { getFieldsText } from '@/domain/leaf-text';
-import { getLeafState } from '@/domain/lifecycle';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { getLeafPeriod } from '@/domain/leaves/leaf-period';
+import { getFieldsText } from '@/domain/leaves/leaf-text';
+import { getLeafState } from '@/domain/leaves/lifecycle';
+import { countPeriodDays } from '@/domain/presentation/leaf-status';
+import type { TimeContext } from '@/domain/time/date-value';
 import { hasIntentField } from '@/extraction/question/answer-facts';
 import type { DateRange } from '@/extraction/question/date-range';
 import { findKeywords, type Keyword } from '@/extraction/question/keywords';

@@ -1,4 +1,4 @@
-import type { LeafFields, LeafKind } from '@/domain/leaf-fields';
+import type { LeafFields, LeafKind } from '@/domain/leaves/leaf-fields';
 import { createWordPattern } from '@/extraction/parsers/pattern';
 
 /** Words that name a kind of leaf, and that its text need not contain. */

@@ -4,7 +4,7 @@ import { createLiveActivity, widgetsDirectory, type LiveActivityFactory } from '
 import { AppState, Image } from 'react-native';
 
 import { formatAppLink } from '@/domain/app-link';
-import { HOUR_MS } from '@/domain/duration';
+import { HOUR_MS } from '@/domain/time/duration';
 import type { ImportTrigger, TicketActivity } from '@/services/system/system-services';
 import { renderMascotActivity } from '@/widgets/mascot-activity';
 import { renderTicketActivity } from '@/widgets/ticket-activity';

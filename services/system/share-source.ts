@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { addEventListener } from 'expo-linking';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 
-import { DAY_MS } from '@/domain/duration';
+import { DAY_MS } from '@/domain/time/duration';
 import type { ExternalRequest, ExternalRequestSource } from '@/services/external-request';
 import { createQueuedRequestSource } from '@/services/system/queued-request-source';
 

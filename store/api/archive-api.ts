@@ -1,5 +1,5 @@
 import type { ArchiveCursor, ArchivePage } from '@/database/archive-repository';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { createQueryFn } from '@/store/api/create-query-fn';
 import { databaseApi } from '@/store/api/database-api';
 import {

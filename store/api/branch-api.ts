@@ -1,5 +1,5 @@
 import { listBranches } from '@/database/branch-repository';
-import type { Branch } from '@/domain/branch';
+import type { Branch } from '@/domain/branches/branch';
 import type { Money } from '@/domain/money';
 import { createQueryFn } from '@/store/api/create-query-fn';
 import { databaseApi } from '@/store/api/database-api';

@@ -1,4 +1,4 @@
-import type { Coordinates } from '@/domain/leaf-fields';
+import type { Coordinates } from '@/domain/leaves/leaf-fields';
 import { createQueryFn } from '@/store/api/create-query-fn';
 import { deviceApi } from '@/store/api/device-api';
 import { readPosition } from '@/workflows/reminders/position';

@@ -6,7 +6,7 @@ import {
   type ArchiveCursor,
   type ArchivePage,
 } from '@/database/archive-repository';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { requirePro } from '@/workflows/leaves/leaf-authorization';
 import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
 import { getTierContext, type WorkflowContext } from '@/workflows/workflow-context';

@@ -1,5 +1,5 @@
 import { SEARCH_PAGE_SIZE, selectSearchMatches } from '@/database/search-repository';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { requirePro } from '@/workflows/leaves/leaf-authorization';
 import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
 import type { WorkflowContext } from '@/workflows/workflow-context';

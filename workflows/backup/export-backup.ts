@@ -6,7 +6,7 @@ import {
   MANIFEST_NAME,
   PAGE_NAME_PREFIX,
 } from '@/domain/backup/backup-format';
-import { createDateValue } from '@/domain/date-value';
+import { createDateValue } from '@/domain/time/date-value';
 import type { FileWriter } from '@/services/file-store';
 import { createBackupWriter } from '@/workflows/backup/backup-writer';
 import { writeTemporaryFile, type ProgressListener } from '@/workflows/backup/file-streams';

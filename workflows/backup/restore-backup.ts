@@ -8,7 +8,7 @@ import {
   type BackupPage,
   type BackupRecord,
 } from '@/domain/backup/backup-format';
-import { getFilePaths } from '@/domain/screenshot';
+import { getFilePaths } from '@/domain/images/screenshot';
 import {
   readJsonEntry,
   requireEntry,

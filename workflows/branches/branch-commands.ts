@@ -12,7 +12,7 @@ import {
   isCustomBranchId,
   normalizeBranchName,
   type Branch,
-} from '@/domain/branch';
+} from '@/domain/branches/branch';
 import type { SqlConnection } from '@/services/sql-connection';
 import {
   authorizeLeaf,

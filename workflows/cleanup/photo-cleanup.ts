@@ -1,5 +1,5 @@
 import { listImportedAssets, type ImportedAsset } from '@/database/photo-original-repository';
-import { redactLeaf } from '@/domain/leaf-summary';
+import { redactLeaf } from '@/domain/leaves/leaf-summary';
 import { completeCleanup } from '@/workflows/cleanup/complete-cleanup';
 import { requirePhotoAccess } from '@/workflows/import/photo-sources';
 import { requireAuthentication, requirePro } from '@/workflows/leaves/leaf-authorization';

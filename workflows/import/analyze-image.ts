@@ -1,8 +1,8 @@
 import pTimeout from 'p-timeout';
 
-import { SECOND_MS } from '@/domain/duration';
-import { planTiles, translateTileLines, type ImageTile } from '@/domain/image-tiles';
-import type { Screenshot } from '@/domain/screenshot';
+import { planTiles, translateTileLines, type ImageTile } from '@/domain/images/image-tiles';
+import type { Screenshot } from '@/domain/images/screenshot';
+import { SECOND_MS } from '@/domain/time/duration';
 import { deleteTemporaryFiles, reserveTemporaryFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 

@@ -1,5 +1,5 @@
 import { serializeError, type AppErrorCode } from '@/domain/app-error';
-import type { ScreenshotSource } from '@/domain/screenshot';
+import type { ScreenshotSource } from '@/domain/images/screenshot';
 import { importScreenshot, type ImportResult } from '@/workflows/import/import-screenshot';
 import { runBatch } from '@/workflows/import/run-batch';
 import type { WorkflowContext } from '@/workflows/workflow-context';

@@ -1,7 +1,7 @@
 import { listActiveEvents } from '@/database/leaf-repository';
-import type { LeafContent } from '@/domain/draft';
-import { isSimilarEvent } from '@/domain/leaf-match';
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafContent } from '@/domain/leaves/draft';
+import { isSimilarEvent } from '@/domain/leaves/leaf-match';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 

@@ -1,4 +1,4 @@
-import { getFilePaths, type ScreenshotSource } from '@/domain/screenshot';
+import { getFilePaths, type ScreenshotSource } from '@/domain/images/screenshot';
 import { importNewScreenshots } from '@/workflows/import/auto-import';
 import { importInBulk, type BulkProgress, type BulkSummary } from '@/workflows/import/bulk-import';
 import { acquireReviewLock } from '@/workflows/import/import-lock';

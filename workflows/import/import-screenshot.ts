@@ -1,4 +1,4 @@
-import { getFilePaths, type ScreenshotSource } from '@/domain/screenshot';
+import { getFilePaths, type ScreenshotSource } from '@/domain/images/screenshot';
 import { runOutsideReview } from '@/workflows/import/import-lock';
 import {
   isUnreadable,

@@ -1,7 +1,7 @@
 import { imageDimensionsFromData } from 'image-dimensions';
 
 import { AppError } from '@/domain/app-error';
-import { readImageMetadata } from '@/domain/image-metadata';
+import { readImageMetadata } from '@/domain/images/image-metadata';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 const MAX_FILE_BYTES = 50_000_000;

@@ -1,8 +1,8 @@
 import pTimeout from 'p-timeout';
 
 import { AppError } from '@/domain/app-error';
-import { SECOND_MS } from '@/domain/duration';
-import type { ScreenshotSource } from '@/domain/screenshot';
+import type { ScreenshotSource } from '@/domain/images/screenshot';
+import { SECOND_MS } from '@/domain/time/duration';
 import type { PhotoAsset } from '@/services/photo-library';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 

@@ -3,8 +3,8 @@ import {
   findImportedLeafId,
   isScreenshotDismissed,
 } from '@/database/screenshot-repository';
-import type { Draft } from '@/domain/draft';
-import { getFilePaths, type Screenshot, type ScreenshotSource } from '@/domain/screenshot';
+import { getFilePaths, type Screenshot, type ScreenshotSource } from '@/domain/images/screenshot';
+import type { Draft } from '@/domain/leaves/draft';
 import { extractDrafts, extractDraftsAsKind } from '@/extraction/extract-drafts';
 import { analyzeImage } from '@/workflows/import/analyze-image';
 import { inspectImage } from '@/workflows/import/inspect-image';

@@ -1,5 +1,5 @@
 import { AppError, serializeError } from '@/domain/app-error';
-import { getFilePaths, type Screenshot } from '@/domain/screenshot';
+import { getFilePaths, type Screenshot } from '@/domain/images/screenshot';
 import type { ImageInfo } from '@/workflows/import/inspect-image';
 import { settleTasks } from '@/workflows/task-runner';
 import { deleteTemporaryFiles, reserveTemporaryFiles } from '@/workflows/temporary-files';

@@ -1,4 +1,4 @@
-import type { Leaf } from '@/domain/leaf';
+import type { Leaf } from '@/domain/leaves/leaf';
 import { findPhoneNumber } from '@/extraction/parsers/phone-number-parser';
 import type { NewContact } from '@/services/contacts';
 import { authorizeLeaf, requirePro } from '@/workflows/leaves/leaf-authorization';

@@ -1,14 +1,14 @@
+import type { LeafContent } from '@/domain/leaves/draft';
+import type { LeafFields } from '@/domain/leaves/leaf-fields';
+import { getLeafPeriod, type LeafPeriod } from '@/domain/leaves/leaf-period';
+import { DEFAULT_EVENT_DURATION_MS } from '@/domain/leaves/lifecycle';
+import { formatLeafFacts } from '@/domain/presentation/leaf-facts';
 import {
   createDateValue,
   getStartTimestamp,
   type DateValue,
   type TimeContext,
-} from '@/domain/date-value';
-import type { LeafContent } from '@/domain/draft';
-import { formatLeafFacts } from '@/domain/leaf-facts';
-import type { LeafFields } from '@/domain/leaf-fields';
-import { getLeafPeriod, type LeafPeriod } from '@/domain/leaf-period';
-import { DEFAULT_EVENT_DURATION_MS } from '@/domain/lifecycle';
+} from '@/domain/time/date-value';
 import type { CalendarEvent } from '@/services/calendar';
 
 type CalendarDates = Pick<CalendarEvent, 'start' | 'end'>;

@@ -1,8 +1,8 @@
 import { strFromU8 } from 'fflate';
 
 import { listLeafScreenshots } from '@/database/screenshot-repository';
-import { renderLeafHtml } from '@/domain/leaf-html';
-import type { Screenshot } from '@/domain/screenshot';
+import type { Screenshot } from '@/domain/images/screenshot';
+import { renderLeafHtml } from '@/domain/presentation/leaf-html';
 import { splitWords } from '@/domain/words';
 import { authorizeLeaf, requirePro } from '@/workflows/leaves/leaf-authorization';
 import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';

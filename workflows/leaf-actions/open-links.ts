@@ -1,6 +1,6 @@
 import { AppError } from '@/domain/app-error';
-import type { Leaf } from '@/domain/leaf';
-import { isWebUrl } from '@/domain/primary-action';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { isWebUrl } from '@/domain/leaves/primary-action';
 import type { MapsTarget } from '@/services/link-opener';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 

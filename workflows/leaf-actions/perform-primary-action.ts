@@ -1,7 +1,7 @@
 import { insertUserAction } from '@/database/user-action-repository';
-import type { Leaf } from '@/domain/leaf';
-import { getClipboardText } from '@/domain/leaf-facts';
-import type { PrimaryAction } from '@/domain/primary-action';
+import type { Leaf } from '@/domain/leaves/leaf';
+import type { PrimaryAction } from '@/domain/leaves/primary-action';
+import { getClipboardText } from '@/domain/presentation/leaf-facts';
 import type { CalendarResult } from '@/services/calendar';
 import { createCalendarEvent } from '@/workflows/leaf-actions/calendar-event';
 import { openInMaps, openWebUrl } from '@/workflows/leaf-actions/open-links';

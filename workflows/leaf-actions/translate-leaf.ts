@@ -1,8 +1,8 @@
 import pTimeout from 'p-timeout';
 
 import { listLeafScreenshots } from '@/database/screenshot-repository';
-import { MINUTE_MS } from '@/domain/duration';
-import type { Leaf } from '@/domain/leaf';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { MINUTE_MS } from '@/domain/time/duration';
 import { buildDocument } from '@/extraction/layout/build-document';
 import { authorizeLeaf, requirePro } from '@/workflows/leaves/leaf-authorization';
 import type { WorkflowContext } from '@/workflows/workflow-context';

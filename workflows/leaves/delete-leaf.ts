@@ -6,8 +6,8 @@ import {
   listLeafScreenshots,
 } from '@/database/screenshot-repository';
 import { AppError } from '@/domain/app-error';
-import { MINUTE_MS } from '@/domain/duration';
-import { getFilePaths } from '@/domain/screenshot';
+import { getFilePaths } from '@/domain/images/screenshot';
+import { MINUTE_MS } from '@/domain/time/duration';
 import { authorizeLeafOnAnyTier } from '@/workflows/leaves/leaf-authorization';
 import { requireLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';
 import { deleteTemporaryFiles } from '@/workflows/temporary-files';

@@ -1,10 +1,10 @@
 import { AppError } from '@/domain/app-error';
-import type { Leaf } from '@/domain/leaf';
+import type { Leaf } from '@/domain/leaves/leaf';
 import {
   isAuthenticationRequired,
   isUpgradeRequired,
   type AccessContext,
-} from '@/domain/leaf-access';
+} from '@/domain/leaves/leaf-access';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
 import { getTierContext, type WorkflowContext } from '@/workflows/workflow-context';
 

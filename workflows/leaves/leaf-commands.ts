@@ -1,7 +1,7 @@
-import type { Leaf } from '@/domain/leaf';
-import { applyEdit, type LeafEdit } from '@/domain/leaf-edit';
-import { revertLastUpdate } from '@/domain/leaf-merge';
-import { getLeafState } from '@/domain/lifecycle';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { applyEdit, type LeafEdit } from '@/domain/leaves/leaf-edit';
+import { revertLastUpdate } from '@/domain/leaves/leaf-merge';
+import { getLeafState } from '@/domain/leaves/lifecycle';
 import { authorizeLeaf, authorizeLeafOnAnyTier } from '@/workflows/leaves/leaf-authorization';
 import { updateLeaf, type LeafUpdater } from '@/workflows/leaves/write-leaf';
 import type { WorkflowContext } from '@/workflows/workflow-context';

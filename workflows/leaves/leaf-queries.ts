@@ -1,11 +1,11 @@
 import type { Database } from '@/database/database';
 import { listActiveRevisions } from '@/database/leaf-repository';
-import type { Leaf } from '@/domain/leaf';
-import { getLeafAccess, isUpgradeRequired, type LeafAccess } from '@/domain/leaf-access';
-import { redactLeaf, type LeafSummary } from '@/domain/leaf-summary';
-import { compareByUrgency } from '@/domain/lifecycle';
-import type { Screenshot } from '@/domain/screenshot';
 import { listLeafScreenshots } from '@/database/screenshot-repository';
+import type { Screenshot } from '@/domain/images/screenshot';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { getLeafAccess, isUpgradeRequired, type LeafAccess } from '@/domain/leaves/leaf-access';
+import { redactLeaf, type LeafSummary } from '@/domain/leaves/leaf-summary';
+import { compareByUrgency } from '@/domain/leaves/lifecycle';
 import { getAccessContext } from '@/workflows/leaves/leaf-authorization';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
 import { getTierContext, type WorkflowContext } from '@/workflows/workflow-context';

@@ -3,10 +3,10 @@ import { countActiveLeaves, findLeaf, upsertLeaf } from '@/database/leaf-reposit
 import { insertTripGroup } from '@/database/trip-group-repository';
 import { insertUserAction } from '@/database/user-action-repository';
 import { AppError } from '@/domain/app-error';
-import { AUTOMATIC_BRANCH_THRESHOLD, createBuiltInBranch } from '@/domain/branch';
-import { leafSchema, type Leaf } from '@/domain/leaf';
-import type { LeafKind } from '@/domain/leaf-fields';
-import { computeLeafSchedule } from '@/domain/lifecycle';
+import { AUTOMATIC_BRANCH_THRESHOLD, createBuiltInBranch } from '@/domain/branches/branch';
+import { leafSchema, type Leaf } from '@/domain/leaves/leaf';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
+import { computeLeafSchedule } from '@/domain/leaves/lifecycle';
 import type { UserActionType } from '@/domain/user-action';
 import type { SqlConnection } from '@/services/sql-connection';
 import { commitChanges, type WorkflowContext } from '@/workflows/workflow-context';

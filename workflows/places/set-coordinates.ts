@@ -1,7 +1,7 @@
-import type { Leaf } from '@/domain/leaf';
-import type { Coordinates } from '@/domain/leaf-fields';
-import { editLeaf } from '@/workflows/leaves/leaf-commands';
+import type { Leaf } from '@/domain/leaves/leaf';
+import type { Coordinates } from '@/domain/leaves/leaf-fields';
 import { requirePro } from '@/workflows/leaves/leaf-authorization';
+import { editLeaf } from '@/workflows/leaves/leaf-commands';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 

@@ -1,6 +1,5 @@
-import { SECOND_MS } from '@/domain/duration';
-import type { Leaf } from '@/domain/leaf';
-import { createLeafReminder } from '@/domain/leaf-reminders';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { isWebUrl } from '@/domain/leaves/primary-action';
 import type { Money } from '@/domain/money';
 import {
   comparePrices,
@@ -9,8 +8,9 @@ import {
   type PriceCheck,
   type PriceReading,
 } from '@/domain/price-check';
-import { isWebUrl } from '@/domain/primary-action';
+import { createLeafReminder } from '@/domain/reminders/leaf-reminders';
 import { isReminderTypeEnabled } from '@/domain/settings';
+import { SECOND_MS } from '@/domain/time/duration';
 import { readPagePrices } from '@/extraction/store-page/page-prices';
 import { authorizeLeaf, requirePro } from '@/workflows/leaves/leaf-authorization';
 import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';

@@ -1,12 +1,12 @@
 import { findLeaf } from '@/database/leaf-repository';
 import { getDeliveryTimes, upsertDelivery } from '@/database/reminder-repository';
-import { DAY_MS, HOUR_MS } from '@/domain/duration';
-import { createLeafReminder } from '@/domain/leaf-reminders';
-import { redactLeaf, type LeafSummary } from '@/domain/leaf-summary';
-import { getLeafState } from '@/domain/lifecycle';
-import { findNearestPlaces } from '@/domain/nearby-places';
-import type { Reminder } from '@/domain/reminder';
+import { redactLeaf, type LeafSummary } from '@/domain/leaves/leaf-summary';
+import { getLeafState } from '@/domain/leaves/lifecycle';
+import { createLeafReminder } from '@/domain/reminders/leaf-reminders';
+import { findNearestPlaces } from '@/domain/reminders/nearby-places';
+import type { Reminder } from '@/domain/reminders/reminder';
 import { isReminderTypeEnabled } from '@/domain/settings';
+import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import { getTierContext, type WorkflowContext } from '@/workflows/workflow-context';
 
 const GEOFENCE_RADIUS_METERS = 200;

@@ -1,5 +1,5 @@
 import { hasActiveLeafWithCoordinates } from '@/database/reminder-repository';
-import type { Coordinates } from '@/domain/leaf-fields';
+import type { Coordinates } from '@/domain/leaves/leaf-fields';
 import { isReminderTypeEnabled } from '@/domain/settings';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 

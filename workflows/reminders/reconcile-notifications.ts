@@ -1,8 +1,12 @@
 import { deleteDelivery, getDeliveryTimes, upsertDelivery } from '@/database/reminder-repository';
-import { DAY_MS } from '@/domain/duration';
-import type { LeafSummary } from '@/domain/leaf-summary';
-import type { Reminder } from '@/domain/reminder';
-import { isDeliveryRecorded, planReminders, type ReminderPlan } from '@/domain/reminder-plan';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import type { Reminder } from '@/domain/reminders/reminder';
+import {
+  isDeliveryRecorded,
+  planReminders,
+  type ReminderPlan,
+} from '@/domain/reminders/reminder-plan';
+import { DAY_MS } from '@/domain/time/duration';
 import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
 const EMPTY_PLAN: ReminderPlan = { scheduledReminders: [], immediateReminders: [] };

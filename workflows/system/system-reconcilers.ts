@@ -1,10 +1,10 @@
-import type { LeafSummary } from '@/domain/leaf-summary';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { isReminderTypeEnabled } from '@/domain/settings';
 import { createSearchEntries } from '@/domain/system/search-entries';
 import { createTicketContent } from '@/domain/system/ticket-content';
 import { createWatchSnapshot, FREE_TIER_SNAPSHOT } from '@/domain/system/watch-snapshot';
 import { createWidgetTimeline, FREE_TIER_CONTENT } from '@/domain/system/widget-timeline';
-import { findOpenTicketWindows } from '@/domain/ticket-window';
+import { findOpenTicketWindows } from '@/domain/trips/ticket-window';
 import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
 async function reconcileTickets(context: WorkflowContext, leaves: LeafSummary[]): Promise<void> {

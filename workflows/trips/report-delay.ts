@@ -1,4 +1,4 @@
-import { applyReportedDelay } from '@/domain/reported-delay';
+import { applyReportedDelay } from '@/domain/trips/reported-delay';
 import { authorizeLeaf } from '@/workflows/leaves/leaf-authorization';
 import { updateLeaf } from '@/workflows/leaves/write-leaf';
 import type { WorkflowContext } from '@/workflows/workflow-context';

@@ -4,9 +4,9 @@ import {
   listTripGroupLeaves,
   updateTripGroup,
 } from '@/database/trip-group-repository';
-import { getStartTimestamp } from '@/domain/date-value';
-import type { LeafSummary } from '@/domain/leaf-summary';
-import { deriveTripGroupName } from '@/domain/trip-group-name';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { getStartTimestamp } from '@/domain/time/date-value';
+import { deriveTripGroupName } from '@/domain/trips/trip-group-name';
 import { authorizeLeaf, requirePro } from '@/workflows/leaves/leaf-authorization';
 import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
 import { updateLeaf } from '@/workflows/leaves/write-leaf';

@@ -5,8 +5,8 @@ import {
   readFormContent,
   type LeafFormValues,
 } from '@/components/editor/leaf-form';
-import { leafContentSchema } from '@/domain/draft';
-import { LEAF_KINDS } from '@/domain/leaf-fields';
+import { leafContentSchema } from '@/domain/leaves/draft';
+import { LEAF_KINDS } from '@/domain/leaves/leaf-fields';
 import { buildDate, buildDraft, type DraftOptions } from '@/test/leaf-builders';
 
 function readFields(options: DraftOptions, inputs: Partial<LeafFormValues>) {

@@ -1,5 +1,5 @@
-import { HOUR_MS } from '@/domain/duration';
-import type { Reminder } from '@/domain/reminder';
+import type { Reminder } from '@/domain/reminders/reminder';
+import { HOUR_MS } from '@/domain/time/duration';
 import { createTestServices } from '@/test/create-test-services';
 
 function buildReminder(fireAt: number): Reminder {

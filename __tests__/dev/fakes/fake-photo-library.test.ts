@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/domain/duration';
+import { DAY_MS } from '@/domain/time/duration';
 import { createTestServices } from '@/test/create-test-services';
 
 it('lists the asset from addNewestAsset first after the clock is set back', async () => {

@@ -1,6 +1,6 @@
-import { DAY_MS } from '@/domain/duration';
-import { redactLeaf } from '@/domain/leaf-summary';
+import { redactLeaf } from '@/domain/leaves/leaf-summary';
 import { createSearchEntries, MAX_SEARCH_ENTRY_COUNT } from '@/domain/system/search-entries';
+import { DAY_MS } from '@/domain/time/duration';
 import { buildDate, buildLeaf, buildSummary, TEST_TIME } from '@/test/leaf-builders';
 
 function buildEvent(timeZone = TEST_TIME.timeZone) {

@@ -1,8 +1,8 @@
 import assert from 'node:assert';
 
-import type { LeafFields } from '@/domain/leaf-fields';
+import type { LeafFields } from '@/domain/leaves/leaf-fields';
 import { createTicketContent } from '@/domain/system/ticket-content';
-import { getTicketWindow } from '@/domain/ticket-window';
+import { getTicketWindow } from '@/domain/trips/ticket-window';
 import { buildDate, buildSummary } from '@/test/leaf-builders';
 import { SAMPLE_FLIGHT, SAMPLE_TICKET } from '@/test/system-fixtures';
 

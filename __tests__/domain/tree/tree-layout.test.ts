@@ -1,4 +1,4 @@
-import type { BranchGroup } from '@/domain/branch-groups';
+import type { BranchGroup } from '@/domain/branches/branch-groups';
 import { getDistance, type Frame } from '@/domain/tree/geometry';
 import { computeTreeLayout, type LeafNode, type TreeLayout } from '@/domain/tree/tree-layout';
 import { buildSummary } from '@/test/leaf-builders';

@@ -1,4 +1,4 @@
-import { isValidTimeZone } from '@/domain/time-zone';
+import { isValidTimeZone } from '@/domain/time/time-zone';
 import { findAirport, findAirportsByName, listCities } from '@/extraction/airports/airport-table';
 import encodedTable from '@/extraction/airports/airports.generated.json';
 

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
-import { HOUR_MS } from '@/domain/duration';
 import type { TicketContent } from '@/domain/system/ticket-content';
+import { HOUR_MS } from '@/domain/time/duration';
 import { createTicketLiveActivity } from '@/services/system/live-activities';
 import { SAMPLE_TICKET } from '@/test/system-fixtures';
 

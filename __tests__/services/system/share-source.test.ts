@@ -1,7 +1,7 @@
 import type { SharePayload } from 'expo-sharing';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { DAY_MS, HOUR_MS } from '@/domain/duration';
+import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import { createShareSource } from '@/services/system/share-source';
 
 /** File contents by URI. */

@@ -1,6 +1,6 @@
 import type { CustomNotificationOptions } from 'expo-widgets';
 
-import { HOUR_MS } from '@/domain/duration';
+import { HOUR_MS } from '@/domain/time/duration';
 import { createTicketNotification } from '@/services/system/ticket-notification';
 import { SAMPLE_TICKET } from '@/test/system-fixtures';
 

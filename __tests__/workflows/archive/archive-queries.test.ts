@@ -1,5 +1,5 @@
 import { ARCHIVE_PAGE_SIZE } from '@/database/archive-repository';
-import { DAY_MS } from '@/domain/duration';
+import { DAY_MS } from '@/domain/time/duration';
 import { addEvent, addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import {

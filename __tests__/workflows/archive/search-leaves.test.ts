@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { SEARCH_PAGE_SIZE } from '@/database/search-repository';
-import { listSearchSuggestions } from '@/domain/search-suggestions';
+import { listSearchSuggestions } from '@/domain/presentation/search-suggestions';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { buildDate, buildSummary } from '@/test/leaf-builders';

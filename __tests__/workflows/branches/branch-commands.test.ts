@@ -1,6 +1,6 @@
 import { listBranches } from '@/database/branch-repository';
-import { DAY_MS } from '@/domain/duration';
-import type { Leaf } from '@/domain/leaf';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { DAY_MS } from '@/domain/time/duration';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import {

@@ -1,6 +1,6 @@
 import type { FakeAsset } from '@/dev/fakes/fake-photo-library';
-import { MINUTE_MS } from '@/domain/duration';
-import type { Leaf } from '@/domain/leaf';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { MINUTE_MS } from '@/domain/time/duration';
 import { addLeaf } from '@/test/add-leaf';
 import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';

@@ -1,5 +1,5 @@
 import type { AssetOptions } from '@/dev/fakes/fake-photo-library';
-import { DAY_MS, MINUTE_MS } from '@/domain/duration';
+import { DAY_MS, MINUTE_MS } from '@/domain/time/duration';
 import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { addNonImageAsset, listStoredLeaves } from '@/test/import-fixtures';

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/domain/duration';
+import { DAY_MS } from '@/domain/time/duration';
 import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, type TestContext } from '@/test/create-test-context';
 import {

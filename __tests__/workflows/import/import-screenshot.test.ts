@@ -1,5 +1,5 @@
 import { listLeafScreenshots } from '@/database/screenshot-repository';
-import { DAY_MS } from '@/domain/duration';
+import { DAY_MS } from '@/domain/time/duration';
 import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, type TestContext } from '@/test/create-test-context';
 import { listDocumentPaths } from '@/test/stored-data';

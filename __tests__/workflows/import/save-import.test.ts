@@ -1,5 +1,5 @@
 import { listBranches } from '@/database/branch-repository';
-import type { LeafFields } from '@/domain/leaf-fields';
+import type { LeafFields } from '@/domain/leaves/leaf-fields';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, type TestContext } from '@/test/create-test-context';
 import { buildDate } from '@/test/leaf-builders';

@@ -1,4 +1,4 @@
-import { getPrimaryAction } from '@/domain/primary-action';
+import { getPrimaryAction } from '@/domain/leaves/primary-action';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { buildDate, TEST_TIME, type DraftOptions } from '@/test/leaf-builders';

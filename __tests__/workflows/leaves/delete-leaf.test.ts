@@ -1,5 +1,5 @@
 import { findLeaf } from '@/database/leaf-repository';
-import { MINUTE_MS } from '@/domain/duration';
+import { MINUTE_MS } from '@/domain/time/duration';
 import { addLeaf } from '@/test/add-leaf';
 import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, type TestContext } from '@/test/create-test-context';

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@/domain/duration';
+import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import { addLeaf } from '@/test/add-leaf';
 import {
   createTestContext,

@@ -1,8 +1,8 @@
 import { getDeliveryTimes } from '@/database/reminder-repository';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/duration';
-import type { Leaf } from '@/domain/leaf';
-import type { LeafFields } from '@/domain/leaf-fields';
-import type { ReminderType } from '@/domain/reminder';
+import type { Leaf } from '@/domain/leaves/leaf';
+import type { LeafFields } from '@/domain/leaves/leaf-fields';
+import type { ReminderType } from '@/domain/reminders/reminder';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/duration';
 import { addLeaf } from '@/test/add-leaf';
 import {
   createTestContext,

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { DAY_MS } from '@/domain/duration';
+import { DAY_MS } from '@/domain/time/duration';
 import { addScreenshot } from '@/test/add-screenshot';
 import {
   createTestContext,

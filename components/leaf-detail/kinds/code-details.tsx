@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { QrCode } from '@/components/leaf-detail/qr-code';
 import { AppText } from '@/components/ui/app-text';
 import { getKindTint, RADII, SPACING, type TextVariant } from '@/constants/theme';
-import { CODE_TEXT_LABELS } from '@/domain/leaf-facts';
-import type { LeafFields } from '@/domain/leaf-fields';
-import { getQrPayload } from '@/domain/qr-payload';
+import type { LeafFields } from '@/domain/leaves/leaf-fields';
+import { CODE_TEXT_LABELS } from '@/domain/presentation/leaf-facts';
+import { getQrPayload } from '@/domain/presentation/qr-payload';
 
 const MAX_DISPLAY_LENGTH = 12;
 const MAX_TITLE_VARIANT_LENGTH = 40;

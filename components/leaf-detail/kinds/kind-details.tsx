@@ -9,7 +9,7 @@ import { PlaceDetails } from '@/components/leaf-detail/kinds/place-details';
 import { ProductDetails } from '@/components/leaf-detail/kinds/product-details';
 import { RecipeDetails } from '@/components/leaf-detail/kinds/recipe-details';
 import { TripRoute } from '@/components/trips/trip-route';
-import type { Leaf } from '@/domain/leaf';
+import type { Leaf } from '@/domain/leaves/leaf';
 
 export function KindDetails({ leaf }: { leaf: Leaf }): ReactNode {
   switch (leaf.kind) {

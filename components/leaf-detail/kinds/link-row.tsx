@@ -5,8 +5,8 @@ import { CopyableRow } from '@/components/leaf-detail/kinds/copyable-row';
 import { NoticeBanner } from '@/components/ui/notice-banner';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { KIND_COLORS } from '@/constants/theme';
-import type { LeafKind } from '@/domain/leaf-fields';
-import { isWebUrl } from '@/domain/primary-action';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
+import { isWebUrl } from '@/domain/leaves/primary-action';
 import { getHostName } from '@/extraction/parsers/link-parser';
 
 export function LinkRow({ url, kind }: { url: string | null; kind: LeafKind }): ReactNode {

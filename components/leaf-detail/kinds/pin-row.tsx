@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { SettingsRow } from '@/components/ui/settings-row';
 import { KIND_COLORS } from '@/constants/theme';
-import type { LeafOfKind } from '@/domain/leaf';
+import type { LeafOfKind } from '@/domain/leaves/leaf';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSetting } from '@/hooks/use-setting';
 

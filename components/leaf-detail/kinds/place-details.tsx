@@ -11,8 +11,8 @@ import { AppText } from '@/components/ui/app-text';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { KIND_COLORS, SPACING } from '@/constants/theme';
-import type { LeafOfKind } from '@/domain/leaf';
-import type { OpeningInterval } from '@/domain/leaf-fields';
+import type { LeafOfKind } from '@/domain/leaves/leaf';
+import type { OpeningInterval } from '@/domain/leaves/leaf-fields';
 import { formatWeeklyHours, getOpeningStatusText } from '@/domain/opening-hours';
 import { useCurrentTime } from '@/hooks/use-current-time';
 

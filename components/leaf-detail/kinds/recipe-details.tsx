@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { SPACING } from '@/constants/theme';
-import type { LeafFields } from '@/domain/leaf-fields';
+import type { LeafFields } from '@/domain/leaves/leaf-fields';
 
 interface RecipeSectionProps {
   title: string;

@@ -1,7 +1,7 @@
-import { addDays, createDateValue, getStartTimestamp } from '@/domain/date-value';
-import type { DateValue } from '@/domain/date-value';
-import type { UncertainField } from '@/domain/draft';
-import { MINUTE_MS } from '@/domain/duration';
+import type { UncertainField } from '@/domain/leaves/draft';
+import { addDays, createDateValue, getStartTimestamp } from '@/domain/time/date-value';
+import type { DateValue } from '@/domain/time/date-value';
+import { MINUTE_MS } from '@/domain/time/duration';
 import type { DateMention } from '@/extraction/extractors/event/date-role';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import { maskDates } from '@/extraction/extractors/event/masked-text';

@@ -1,4 +1,4 @@
-import { createDateValue } from '@/domain/date-value';
+import { createDateValue } from '@/domain/time/date-value';
 import { SCORES, sumSignalWeights } from '@/extraction/extractor';
 import type { DateMention } from '@/extraction/extractors/event/date-role';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';

@@ -1,3 +1,4 @@
+import type { Signal } from '@/extraction/extractor';
 import { AGREEMENT } from '@/extraction/extractors/event/mention-intent';
 import {
   ACTIVITY,
@@ -5,7 +6,6 @@ import {
   ONLINE_VENUE,
   VENUE_TYPE,
 } from '@/extraction/extractors/event/vocabulary';
-import type { Signal } from '@/extraction/extractor';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 const BOOKING = createWordPattern(`

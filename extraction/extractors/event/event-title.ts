@@ -1,4 +1,4 @@
-import type { DateValue } from '@/domain/date-value';
+import type { DateValue } from '@/domain/time/date-value';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import { maskDates, splitSegments } from '@/extraction/extractors/event/masked-text';
 import { readName } from '@/extraction/extractors/event/venue-phrase';

@@ -1,4 +1,4 @@
-import { getWeekday } from '@/domain/date-value';
+import { getWeekday } from '@/domain/time/date-value';
 import type { DateMention } from '@/extraction/extractors/event/date-role';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import { getMentionIntent, isBareCorrection } from '@/extraction/extractors/event/mention-intent';

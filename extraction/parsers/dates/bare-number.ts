@@ -1,4 +1,4 @@
-import { getWeekday } from '@/domain/date-value';
+import { getWeekday } from '@/domain/time/date-value';
 import {
   ADJACENT,
   CONJUNCTION,

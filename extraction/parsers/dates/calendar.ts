@@ -1,4 +1,4 @@
-import { addDays, getWeekday } from '@/domain/date-value';
+import { addDays, getWeekday } from '@/domain/time/date-value';
 import { getLocaleRegion } from '@/extraction/parsers/locale-region';
 
 /** A date without a year can be this far in the past before it means next year. */

@@ -1,7 +1,7 @@
 import { casual, Chrono, type ParsedResult } from 'chrono-node/en';
 
-import { addDays, createDateValue, getStartTimestamp } from '@/domain/date-value';
-import { DAY_MS, MINUTE_MS } from '@/domain/duration';
+import { addDays, createDateValue, getStartTimestamp } from '@/domain/time/date-value';
+import { DAY_MS, MINUTE_MS } from '@/domain/time/duration';
 import {
   createDate,
   getYear,

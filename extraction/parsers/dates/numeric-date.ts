@@ -1,4 +1,4 @@
-import { countDaysBetween } from '@/domain/date-value';
+import { countDaysBetween } from '@/domain/time/date-value';
 import {
   createDate,
   isMonthFirstLocale,

@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '@/domain/duration';
-import { getUtcOffsetMs, isValidTimeZone } from '@/domain/time-zone';
+import { MINUTE_MS } from '@/domain/time/duration';
+import { getUtcOffsetMs, isValidTimeZone } from '@/domain/time/time-zone';
 import { composePattern } from '@/extraction/parsers/pattern';
 
 /** The phone's zone is taken when a name lists it, and otherwise the first zone. */

@@ -1,4 +1,4 @@
-import { addDays } from '@/domain/date-value';
+import { addDays } from '@/domain/time/date-value';
 import { createDateInMonth } from '@/extraction/parsers/dates/calendar';
 import type { DateContext, TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import {

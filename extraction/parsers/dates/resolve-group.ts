@@ -1,4 +1,4 @@
-import { addDays, getWeekday } from '@/domain/date-value';
+import { addDays, getWeekday } from '@/domain/time/date-value';
 import { findDateWithSuffix, getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
 import {
   applyDayPeriod,

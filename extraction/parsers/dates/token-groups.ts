@@ -1,4 +1,4 @@
-import { addDays, getWeekday } from '@/domain/date-value';
+import { addDays, getWeekday } from '@/domain/time/date-value';
 import { getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
 import { isNamedForm } from '@/extraction/parsers/dates/date-phrase';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';

@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, getWeekday } from '@/domain/date-value';
+import { addDays, countDaysBetween, getWeekday } from '@/domain/time/date-value';
 import { createDateInMonth, getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
 import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
 import {

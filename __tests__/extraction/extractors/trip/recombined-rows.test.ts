@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { getEndTimestamp, getStartTimestamp } from '@/domain/date-value';
-import { FIELD_SCHEMAS } from '@/domain/leaf-fields';
+import { FIELD_SCHEMAS } from '@/domain/leaves/leaf-fields';
+import { getEndTimestamp, getStartTimestamp } from '@/domain/time/date-value';
 import { tripExtractor } from '@/extraction/extractors/trip-extractor';
 import { buildDocument } from '@/extraction/layout/build-document';
 import { loadExtractionFixtures } from '@/test/extraction-fixtures';

@@ -1,4 +1,4 @@
-import { countDaysBetween, getStartTimestamp } from '@/domain/date-value';
+import { countDaysBetween, getStartTimestamp } from '@/domain/time/date-value';
 import { createUncertainField } from '@/extraction/extractor';
 import type { Leg } from '@/extraction/extractors/trip/legs/legs';
 

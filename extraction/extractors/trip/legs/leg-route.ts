@@ -1,4 +1,4 @@
-import type { LeafFields } from '@/domain/leaf-fields';
+import type { LeafFields } from '@/domain/leaves/leaf-fields';
 import { findAirport, findAirportsByName, type Airport } from '@/extraction/airports/airport-table';
 import type { LegOutline } from '@/extraction/extractors/trip/legs/leg-outlines';
 import type { LocationMention } from '@/extraction/extractors/trip/mentions/location-mentions';

@@ -1,6 +1,6 @@
-import { addDays, createDateValue, getStartTimestamp, shiftDate } from '@/domain/date-value';
-import type { DateValue } from '@/domain/date-value';
-import { HOUR_MS } from '@/domain/duration';
+import { addDays, createDateValue, getStartTimestamp, shiftDate } from '@/domain/time/date-value';
+import type { DateValue } from '@/domain/time/date-value';
+import { HOUR_MS } from '@/domain/time/duration';
 import type { LegDates } from '@/extraction/extractors/trip/legs/leg-dates';
 import type { TimePair } from '@/extraction/extractors/trip/legs/time-pairs';
 import type { ScheduleMention } from '@/extraction/extractors/trip/mentions/schedule-mentions';

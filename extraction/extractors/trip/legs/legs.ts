@@ -1,5 +1,5 @@
-import type { UncertainField } from '@/domain/draft';
-import { createFields, type LeafFields } from '@/domain/leaf-fields';
+import type { UncertainField } from '@/domain/leaves/draft';
+import { createFields, type LeafFields } from '@/domain/leaves/leaf-fields';
 import { findLegDates, isReturnLeg } from '@/extraction/extractors/trip/legs/leg-dates';
 import { findLegDetails, findLegIndex } from '@/extraction/extractors/trip/legs/leg-details';
 import { listLegModes } from '@/extraction/extractors/trip/legs/leg-modes';

@@ -1,4 +1,4 @@
-import { countDaysBetween } from '@/domain/date-value';
+import { countDaysBetween } from '@/domain/time/date-value';
 import { listLegTimes } from '@/extraction/extractors/trip/legs/leg-times';
 import { compareMentions, getRowDistance } from '@/extraction/extractors/trip/mentions/mention';
 import type { ScheduleMention } from '@/extraction/extractors/trip/mentions/schedule-mentions';

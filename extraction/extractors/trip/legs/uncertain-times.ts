@@ -1,7 +1,7 @@
-import { getStartTimestamp, shiftDate } from '@/domain/date-value';
-import type { DateValue } from '@/domain/date-value';
-import type { UncertainField } from '@/domain/draft';
-import { HOUR_MS } from '@/domain/duration';
+import type { UncertainField } from '@/domain/leaves/draft';
+import { getStartTimestamp, shiftDate } from '@/domain/time/date-value';
+import type { DateValue } from '@/domain/time/date-value';
+import { HOUR_MS } from '@/domain/time/duration';
 import { createUncertainField } from '@/extraction/extractor';
 import type { LegSchedule, ScheduleSource } from '@/extraction/extractors/trip/legs/leg-schedule';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';

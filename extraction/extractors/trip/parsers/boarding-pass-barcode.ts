@@ -1,6 +1,6 @@
 import { decode } from 'bcbp';
 
-import { countDaysBetween } from '@/domain/date-value';
+import { countDaysBetween } from '@/domain/time/date-value';
 import { formatFlightNumber } from '@/extraction/extractors/trip/parsers/flight-number-parser';
 import { parsePassengerName } from '@/extraction/extractors/trip/parsers/passenger-name';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';

@@ -1,4 +1,4 @@
-import type { LeafFields } from '@/domain/leaf-fields';
+import type { LeafFields } from '@/domain/leaves/leaf-fields';
 import { findAirportsByName } from '@/extraction/airports/airport-table';
 import { findColumnValues } from '@/extraction/extractors/trip/mentions/table-column';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';

@@ -1,4 +1,4 @@
-import type { LeafFields } from '@/domain/leaf-fields';
+import type { LeafFields } from '@/domain/leaves/leaf-fields';
 import { sumSignalWeights, type Signal } from '@/extraction/extractor';
 import { createWordPattern } from '@/extraction/parsers/pattern';
 

@@ -1,4 +1,4 @@
-import { addDays } from '@/domain/date-value';
+import { addDays } from '@/domain/time/date-value';
 import { getPrefix, MAX_MENTION_COUNT } from '@/extraction/extractors/trip/mentions/mention';
 import { findLineAbove } from '@/extraction/layout/labelled-value';
 import type { DateCandidate, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';

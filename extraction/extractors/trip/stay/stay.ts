@@ -1,5 +1,5 @@
-import type { DateValue } from '@/domain/date-value';
-import { createFields } from '@/domain/leaf-fields';
+import { createFields } from '@/domain/leaves/leaf-fields';
+import type { DateValue } from '@/domain/time/date-value';
 import { createUncertainField } from '@/extraction/extractor';
 import type { Leg } from '@/extraction/extractors/trip/legs/legs';
 import {

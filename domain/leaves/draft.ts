@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { leafDetailsSchema } from '@/domain/leaves/leaf-fields';
+import { moneySchema } from '@/domain/money';
+import { dateValueSchema } from '@/domain/time/date-value';
+
+export const MAX_TITLE_LENGTH = 80;
+
+export const uncertainFieldSchema = z.object({
+  /** A key of the leaf's `fields`. */
+  fieldName: z.string(),
+  /** The recognised phrase that the value came from. */
+  sourceText: z.string().nullable(),
+  /** Other plausible values, of the same type as the field. */
+  alternatives: z.array(z.union([dateValueSchema, moneySchema, z.string()])),
+});
+export type UncertainField = z.infer<typeof uncertainFieldSchema>;
+
+export const leafContentSchema = z
+  .object({
+    title: z.string().trim().min(1).max(MAX_TITLE_LENGTH),
+    uncertainFields: z.array(uncertainFieldSchema),
+  })
+  .and(leafDetailsSchema);
+/** The part of a leaf that the user can edit. */
+export type LeafContent = z.infer<typeof leafContentSchema>;
+
+export const draftSchema = leafContentSchema.and(
+  z.object({
+    isSensitive: z.boolean(),
+    /** True when the image itself is shown to travel, such as a boarding pass. */
+    isTicket: z.boolean(),
+  }),
+);
+/** The output of extraction: a leaf that is not saved yet. */
+export type Draft = z.infer<typeof draftSchema>;

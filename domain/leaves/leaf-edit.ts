@@ -1,0 +1,76 @@
+import { leafContentSchema, type LeafContent } from '@/domain/leaves/draft';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { getFieldsText } from '@/domain/leaves/leaf-text';
+import { isSensitiveText } from '@/domain/leaves/sensitive-text';
+
+export interface LeafEdit {
+  /** The content when the form opened. */
+  original: LeafContent;
+  edited: LeafContent;
+}
+
+/** Compares values whose keys are in schema order. */
+export function isSameValue(first: unknown, second: unknown): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
+export function isSensitiveContent(content: LeafContent): boolean {
+  return isSensitiveText(`${content.title}\n${getFieldsText(content)}`);
+}
+
+function flattenContent(content: LeafContent): Record<string, unknown> {
+  const { kind, title, fields } = leafContentSchema.parse(content);
+  return { kind, title, ...fields };
+}
+
+/** Returns the names of the fields that differ, plus "kind" and "title" when they do. */
+export function listChangedFields({ original, edited }: LeafEdit): string[] {
+  const originalValues = flattenContent(original);
+  return Object.entries(flattenContent(edited))
+    .filter(([name, value]) => !isSameValue(value, originalValues[name] ?? null))
+    .map(([name]) => name);
+}
+
+function replaceKind(leaf: Leaf, edited: LeafContent): Leaf {
+  return {
+    ...leaf,
+    ...leafContentSchema.parse(edited),
+    tripGroupId: null,
+    editedFields: [],
+    fieldCapturedAt: {},
+    lastUpdate: null,
+  };
+}
+
+// Only changed values are written, so an update that arrived while the form was open survives.
+function applyChangedFields(leaf: Leaf, edited: LeafContent, changedFields: string[]): Leaf {
+  const changes = Object.entries(edited.fields).filter(([name]) => changedFields.includes(name));
+  return {
+    ...leaf,
+    title: changedFields.includes('title') ? edited.title : leaf.title,
+    fields: { ...leaf.fields, ...Object.fromEntries(changes) },
+    uncertainFields: edited.uncertainFields.filter(
+      ({ fieldName }) => !changedFields.includes(fieldName),
+    ),
+    editedFields: [...new Set([...leaf.editedFields, ...changedFields])],
+  } as Leaf;
+}
+
+/** Returns `leaf` itself when the form is unchanged. */
+export function applyEdit(leaf: Leaf, edit: LeafEdit, now: number): Leaf {
+  const { original, edited } = edit;
+  const changedFields = listChangedFields(edit);
+  if (changedFields.length === 0) {
+    const isUnchanged = isSameValue(original.uncertainFields, edited.uncertainFields);
+    return isUnchanged ? leaf : { ...leaf, uncertainFields: edited.uncertainFields };
+  }
+  const editedLeaf =
+    edited.kind === leaf.kind
+      ? applyChangedFields(leaf, edited, changedFields)
+      : replaceKind(leaf, edited);
+  return {
+    ...editedLeaf,
+    lastOpenedAt: now,
+    isSensitive: leaf.isSensitive || isSensitiveContent(editedLeaf),
+  };
+}

@@ -1,0 +1,61 @@
+import type { LeafDetails, LeafFields } from '@/domain/leaves/leaf-fields';
+import {
+  getEndTimestamp,
+  getStartTimestamp,
+  shiftDate,
+  type DateValue,
+} from '@/domain/time/date-value';
+
+/** The dates that a leaf is about. `end` is null unless the fields give one after `start`. */
+export interface LeafPeriod {
+  start: DateValue;
+  end: DateValue | null;
+}
+
+function endsAfter(end: DateValue, start: DateValue): boolean {
+  return getEndTimestamp(end) > getStartTimestamp(start);
+}
+
+function resolveEventEnd(start: DateValue, end: DateValue | null): DateValue | null {
+  if (end === null || endsAfter(end, start)) return end;
+  if (end.time === null || end.time === start.time) return null;
+  // An end time before the start time means that the event runs past midnight.
+  const sameDayEnd = { ...end, date: start.date };
+  return endsAfter(sameDayEnd, start) ? sameDayEnd : shiftDate(sameDayEnd, 1);
+}
+
+function getTripStart({ departAt, boardingAt, arriveAt }: LeafFields<'trip'>): DateValue | null {
+  if (departAt?.time) return departAt;
+  if (boardingAt?.time) return boardingAt;
+  return departAt ?? boardingAt ?? (arriveAt && { ...arriveAt, time: null });
+}
+
+function getTripPeriod(fields: LeafFields<'trip'>): LeafPeriod | null {
+  const start = getTripStart(fields);
+  if (start === null) return null;
+  const { arriveAt } = fields;
+  return { start, end: arriveAt !== null && endsAfter(arriveAt, start) ? arriveAt : null };
+}
+
+/** Returns null for an undated leaf. */
+export function getLeafPeriod({ kind, fields }: LeafDetails): LeafPeriod | null {
+  switch (kind) {
+    case 'event':
+      return (
+        fields.start && { start: fields.start, end: resolveEventEnd(fields.start, fields.end) }
+      );
+    case 'trip':
+      return getTripPeriod(fields);
+    case 'parcel':
+      return fields.expectedDate && { start: { ...fields.expectedDate, time: null }, end: null };
+    case 'code':
+      return fields.expiresAt && { start: fields.expiresAt, end: null };
+    case 'note':
+    case 'place':
+    case 'product':
+    case 'recipe':
+    case 'article':
+    case 'custom':
+      return null;
+  }
+}

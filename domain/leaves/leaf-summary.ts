@@ -1,0 +1,57 @@
+import type { Leaf, LeafSchedule } from '@/domain/leaves/leaf';
+import { isUpgradeRequired, type TierContext } from '@/domain/leaves/leaf-access';
+import type { LeafDetails } from '@/domain/leaves/leaf-fields';
+import { getLeafPeriod, type LeafPeriod } from '@/domain/leaves/leaf-period';
+
+export const REDACTED_TITLE = 'Private leaf';
+
+type UnredactedKey =
+  | 'id'
+  | 'kind'
+  | 'branchId'
+  | 'tripGroupId'
+  | 'capturedAt'
+  | 'importedAt'
+  | 'lastImportedAt'
+  | 'lastOpenedAt'
+  | 'isSensitive';
+
+/** What lists, notifications and system surfaces may know about a leaf. */
+export interface LeafSummary extends LeafSchedule, Pick<Leaf, UnredactedKey> {
+  title: string;
+  period: LeafPeriod | null;
+  /** Never redacted, so that the leave reminder of a sensitive event is on time. */
+  travelMinutes: number | null;
+  /** Null for a sensitive leaf. Shown blurred when `isUpgradeRequired`. */
+  thumbnailPath: string | null;
+  /** Null for a sensitive leaf and when `isUpgradeRequired`. */
+  details: LeafDetails | null;
+  isUpgradeRequired: boolean;
+  hasUncertainFields: boolean;
+}
+
+export function redactLeaf(leaf: Leaf, tier: TierContext): LeafSummary {
+  const { kind, fields, isSensitive } = leaf;
+  const isFreeAccessExpired = isUpgradeRequired(leaf, tier);
+  return {
+    id: leaf.id,
+    kind,
+    branchId: leaf.branchId,
+    tripGroupId: leaf.tripGroupId,
+    capturedAt: leaf.capturedAt,
+    importedAt: leaf.importedAt,
+    lastImportedAt: leaf.lastImportedAt,
+    lastOpenedAt: leaf.lastOpenedAt,
+    dueAt: leaf.dueAt,
+    archiveAt: leaf.archiveAt,
+    archiveReason: leaf.archiveReason,
+    isSensitive,
+    title: isSensitive ? (leaf.visibleLabel ?? REDACTED_TITLE) : leaf.title,
+    period: getLeafPeriod(leaf),
+    travelMinutes: kind === 'event' ? fields.travelMinutes : null,
+    thumbnailPath: isSensitive ? null : leaf.thumbnailPath,
+    details: isSensitive || isFreeAccessExpired ? null : ({ kind, fields } as LeafDetails),
+    isUpgradeRequired: isFreeAccessExpired,
+    hasUncertainFields: leaf.uncertainFields.length > 0,
+  };
+}

@@ -1,0 +1,36 @@
+import type { LeafFields } from '@/domain/leaves/leaf-fields';
+import { TRIP_WORDING } from '@/domain/presentation/leaf-status';
+
+type TripFields = LeafFields<'trip'>;
+type TripLabels = Partial<Record<keyof TripFields, string>>;
+
+export const EVENT_LABELS = { start: 'Starts', end: 'Ends', venue: 'Where' };
+
+const JOURNEY_LABELS: TripLabels = {
+  originName: 'From',
+  destinationName: 'To',
+  boardingAt: 'Boards',
+  seat: 'Seat',
+  passengerName: 'Passenger',
+};
+
+const MODE_LABELS: Record<TripFields['mode'], TripLabels> = {
+  flight: {
+    ...JOURNEY_LABELS,
+    flightNumber: 'Flight number',
+    originCode: 'From airport',
+    destinationCode: 'To airport',
+    terminal: 'Terminal',
+    gate: 'Gate',
+  },
+  train: { ...JOURNEY_LABELS, gate: 'Platform' },
+  coach: { ...JOURNEY_LABELS, gate: 'Bay' },
+  ferry: { ...JOURNEY_LABELS, terminal: 'Terminal', gate: 'Gate' },
+  stay: { destinationName: 'Where', passengerName: 'Guest' },
+};
+
+/** A field has no label when it does not apply to `mode`. */
+export function getTripLabels(mode: TripFields['mode']): TripLabels {
+  const { start, end } = TRIP_WORDING[mode];
+  return { departAt: start, arriveAt: end, bookingReference: 'Booking', ...MODE_LABELS[mode] };
+}

@@ -1,0 +1,113 @@
+import type { LeafTone } from '@/constants/theme';
+import type { ArchiveReason, LeafSchedule } from '@/domain/leaves/leaf';
+import type { LeafFields, LeafKind } from '@/domain/leaves/leaf-fields';
+import type { LeafPeriod } from '@/domain/leaves/leaf-period';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { getLeafState } from '@/domain/leaves/lifecycle';
+import { capitalizeText, joinTextParts } from '@/domain/presentation/text-format';
+import {
+  countDaysBetween,
+  createDateValue,
+  getEndTimestamp,
+  getStartTimestamp,
+  type TimeContext,
+} from '@/domain/time/date-value';
+import { DAY_MS } from '@/domain/time/duration';
+import { formatCountdown, formatTimeUntil } from '@/domain/time/relative-time';
+
+const UPCOMING_WINDOW_MS = 7 * DAY_MS;
+const EXPIRING_WINDOW_MS = 5 * DAY_MS;
+const DATED_KINDS: readonly LeafKind[] = ['event', 'trip', 'parcel'];
+
+export const TRIP_WORDING = {
+  flight: { start: 'Departs', end: 'Lands', ended: 'Landed', atEnd: 'on landing' },
+  train: { start: 'Departs', end: 'Arrives', ended: 'Arrived', atEnd: 'on arrival' },
+  coach: { start: 'Departs', end: 'Arrives', ended: 'Arrived', atEnd: 'on arrival' },
+  ferry: { start: 'Departs', end: 'Arrives', ended: 'Arrived', atEnd: 'on arrival' },
+  stay: { start: 'Check-in', end: 'Check-out', ended: 'Checked out', atEnd: 'at check-out' },
+} satisfies Record<LeafFields<'trip'>['mode'], Record<string, string>>;
+
+const ARCHIVE_REASON_LABELS: Record<ArchiveReason, string> = {
+  manual: 'You let it fall',
+  eventEnded: 'Event ended',
+  tripEnded: 'Trip ended',
+  parcelDelivered: 'Delivery day passed',
+  codeExpired: 'Code expired',
+  inactive: 'Unopened for 30 days',
+};
+
+type StatusInput = LeafSchedule & Pick<LeafSummary, 'kind' | 'period' | 'details'>;
+
+export function getLeafTone(leaf: LeafSchedule, now: number): LeafTone {
+  const state = getLeafState(leaf, now);
+  if (state !== 'pending') return state === 'due' ? 'due' : 'expiring';
+  const { dueAt, archiveAt } = leaf;
+  if (dueAt !== null) return now >= dueAt - UPCOMING_WINDOW_MS ? 'upcoming' : 'pending';
+  return archiveAt !== null && now >= archiveAt - EXPIRING_WINDOW_MS ? 'expiring' : 'pending';
+}
+
+export function isDateMissing({ kind, period }: Pick<StatusInput, 'kind' | 'period'>): boolean {
+  return period === null && DATED_KINDS.includes(kind);
+}
+
+/** Returns the 1-based calendar day of the period that contains `timestamp`. */
+function getDayNumber({ start }: LeafPeriod, timestamp: number): number {
+  return countDaysBetween(start.date, createDateValue(timestamp, start.timeZone).date) + 1;
+}
+
+/** A timed period of at most 24 hours counts as one day, also when it runs past midnight. */
+export function countPeriodDays(period: LeafPeriod): number {
+  if (period.end === null) return 1;
+  const endAt = getEndTimestamp(period.end);
+  return endAt - getStartTimestamp(period.start) <= DAY_MS ? 1 : getDayNumber(period, endAt - 1);
+}
+
+function getArchiveReasonText({ archiveReason, details, period }: StatusInput): string {
+  if (details?.kind === 'product' && details.fields.isPurchased) return 'You bought it';
+  if (archiveReason === 'tripEnded' && details?.kind === 'trip' && period?.end) {
+    return TRIP_WORDING[details.fields.mode].ended;
+  }
+  return ARCHIVE_REASON_LABELS[archiveReason ?? 'manual'];
+}
+
+function formatArchiveCountdown({ archiveAt, period }: StatusInput, time: TimeContext): string {
+  if (archiveAt === null) return '';
+  if (period?.start.time !== null) return `Falls ${formatTimeUntil(archiveAt, time)}`;
+  // A whole-day leaf is archived at midnight, which belongs to the day that it ends.
+  const lastDay = { ...createDateValue(archiveAt - 1, period.start.timeZone), time: null };
+  return `Falls ${formatCountdown(lastDay, time)}`;
+}
+
+function getUndatedText(leaf: StatusInput, time: TimeContext): string {
+  const isExpiring = getLeafTone(leaf, time.now) === 'expiring';
+  const text = joinTextParts([
+    isDateMissing(leaf) && 'Needs a date',
+    isExpiring && formatArchiveCountdown(leaf, time),
+  ]);
+  return text || 'Fresh';
+}
+
+function getInProgressText(leaf: StatusInput, period: LeafPeriod, time: TimeContext): string {
+  const { details } = leaf;
+  const { start, end } = period;
+  if (details?.kind === 'trip' && end?.time && getEndTimestamp(end) - time.now <= DAY_MS) {
+    return `${TRIP_WORDING[details.fields.mode].end} ${formatCountdown(end, time)}`;
+  }
+  const dayNumber = getDayNumber(period, time.now);
+  const dayCount = countPeriodDays(period);
+  if (dayCount > 1) return `Day ${dayNumber} of ${dayCount}`;
+  // A parcel, and a trip without an arrival, stay active for a while after their day.
+  const isPastItsDay = leaf.kind !== 'event' && end === null && dayNumber > 1;
+  if (isPastItsDay) return formatArchiveCountdown(leaf, time);
+  return start.time === null ? 'Today' : 'Happening now';
+}
+
+/** Returns the state in words: "In 10 hours", "Day 2 of 3", or why the leaf was archived. */
+export function getLeafStatusText(leaf: StatusInput, time: TimeContext): string {
+  const { dueAt, period } = leaf;
+  if (getLeafState(leaf, time.now) === 'archived') return getArchiveReasonText(leaf);
+  if (dueAt === null || period === null) return getUndatedText(leaf, time);
+  if (time.now >= dueAt) return getInProgressText(leaf, period, time);
+  const countdown = formatCountdown(period.start, time);
+  return leaf.kind === 'code' ? `Expires ${countdown}` : capitalizeText(countdown);
+}

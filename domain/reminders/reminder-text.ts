@@ -1,0 +1,57 @@
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { TRIP_WORDING } from '@/domain/presentation/leaf-status';
+import { joinTextParts } from '@/domain/presentation/text-format';
+import { createTicketContent } from '@/domain/system/ticket-content';
+import { getStartTimestamp, type DateValue, type TimeContext } from '@/domain/time/date-value';
+import { formatTimestamp, formatTimestampDay } from '@/domain/time/relative-time';
+import type { TicketWindow } from '@/domain/trips/ticket-window';
+
+// A notification is read some time after it fires, so no body contains a countdown.
+// `fireTime.now` is the reminder's `fireAt`, from which "tomorrow" is counted.
+
+function formatWhen(value: DateValue, fireTime: TimeContext): string {
+  const formatValue = value.time === null ? formatTimestampDay : formatTimestamp;
+  return formatValue(getStartTimestamp(value), fireTime, value.timeZone);
+}
+
+function getStartVerb({ kind, details }: LeafSummary): string {
+  if (kind === 'parcel') return 'Expected';
+  if (details?.kind !== 'trip') return 'Starts';
+  const { mode, departAt, boardingAt } = details.fields;
+  return !departAt?.time && boardingAt?.time ? 'Boards' : TRIP_WORDING[mode].start;
+}
+
+export function formatBeforeBody(
+  leaf: LeafSummary,
+  start: DateValue,
+  fireTime: TimeContext,
+): string {
+  const { details } = leaf;
+  return joinTextParts([
+    `${getStartVerb(leaf)} ${formatWhen(start, fireTime)}`,
+    details?.kind === 'event' && details.fields.venue,
+    details?.kind === 'trip' && details.fields.flightNumber,
+    details?.kind === 'parcel' && details.fields.carrier,
+  ]);
+}
+
+export function formatLeaveBody(
+  start: DateValue,
+  travelMinutes: number,
+  fireTime: TimeContext,
+): string {
+  const when = formatWhen(start, fireTime);
+  return `Time to leave. It starts ${when}, an estimated ${travelMinutes} min away.`;
+}
+
+export function formatTicketBody(window: TicketWindow, locale: string): string {
+  const { schedule, summary } = createTicketContent(window, locale);
+  return joinTextParts([schedule, summary]);
+}
+
+export function formatCodeExpiryBody(expiry: DateValue, fireTime: TimeContext): string {
+  const when = formatWhen(expiry, fireTime);
+  return expiry.time === null
+    ? `The last day to use this code is ${when}.`
+    : `This code expires ${when}.`;
+}

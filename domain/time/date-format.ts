@@ -1,0 +1,119 @@
+import { memoizeFunction } from '@/domain/memoize-function';
+import {
+  addDays,
+  countDaysBetween,
+  createDateValue,
+  getStartTimestamp,
+  type DateValue,
+  type TimeContext,
+} from '@/domain/time/date-value';
+import { getTimeZoneCity, getUtcOffsetMs } from '@/domain/time/time-zone';
+
+const DATE_STYLES = {
+  time: { hour: 'numeric', minute: '2-digit' },
+  weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
+  narrowWeekday: { weekday: 'narrow' },
+  monthAndYear: { month: 'long', year: 'numeric' },
+  dayAndMonth: { day: 'numeric', month: 'long' },
+  shortDate: { weekday: 'short', day: 'numeric', month: 'short' },
+  shortDateAndYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  fullDate: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+type DateStyle = keyof typeof DATE_STYLES;
+
+const RELATIVE_DAY_NAMES: Record<number, string | undefined> = {
+  [-1]: 'Yesterday',
+  0: 'Today',
+  1: 'Tomorrow',
+};
+const EVENING_START_TIME = '18:00';
+const REFERENCE_SUNDAY = '2023-01-01';
+
+/** 0 is Sunday. */
+export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+
+/** Precedes `h12` or `h23` in a locale that overrides its region's default clock. */
+export const HOUR_CYCLE_EXTENSION = '-u-hc-';
+
+function createFormatter(style: DateStyle, locale: string): (localTime: string) => string {
+  const [baseLocale, hourCycle] = locale.split(HOUR_CYCLE_EXTENSION);
+  const formatter = new Intl.DateTimeFormat(baseLocale, {
+    ...DATE_STYLES[style],
+    // On iOS, Hermes resolves `hour12: true` to h11 in a 24-hour region, and prints "0:30 pm".
+    ...(hourCycle === 'h12' && { hourCycle }),
+    // The value is already local, so no zone conversion applies.
+    timeZone: 'UTC',
+  });
+  // Each clock tick formats the same dates again, and Intl is slow on Hermes.
+  return memoizeFunction((localTime) => formatter.format(Date.parse(`${localTime}:00Z`)));
+}
+
+const getLocaleFormatters = memoizeFunction((locale: string) =>
+  memoizeFunction((style: DateStyle) => createFormatter(style, locale)),
+);
+
+function formatLocalTime(localTime: string, style: DateStyle, locale: string): string {
+  const getFormatter = getLocaleFormatters(locale);
+  return getFormatter(style)(localTime);
+}
+
+export function formatDate(date: string, style: DateStyle, locale: string): string {
+  return formatLocalTime(`${date}T00:00`, style, locale);
+}
+
+export function formatWeekday(
+  day: number,
+  locale: string,
+  style: DateStyle = 'shortWeekday',
+): string {
+  return formatDate(addDays(REFERENCE_SUNDAY, day), style, locale);
+}
+
+export function formatTime(time: string, locale: string): string {
+  // On Android, Hermes formats h23 as h24, and prints "24:30".
+  if (locale.endsWith(`${HOUR_CYCLE_EXTENSION}h23`)) return time;
+  return formatLocalTime(`2000-01-01T${time}`, 'time', locale);
+}
+
+/** Returns "New York time". */
+export function formatTimeZone(timeZone: string): string {
+  return `${getTimeZoneCity(timeZone)} time`;
+}
+
+/** True when a clock in the viewer's zone would not read `value.time` at that instant. */
+export function hasForeignOffset(value: DateValue, viewerTimeZone: string): boolean {
+  const timestamp = getStartTimestamp(value);
+  return getUtcOffsetMs(timestamp, value.timeZone) !== getUtcOffsetMs(timestamp, viewerTimeZone);
+}
+
+/** Returns "Tonight", "Tomorrow" and the like, or null where a relative name would be ambiguous. */
+export function getRelativeDayName(value: DateValue, time: TimeContext): string | null {
+  const today = createDateValue(time.now, value.timeZone).date;
+  if (today !== createDateValue(time.now, time.timeZone).date) return null;
+  const dayOffset = countDaysBetween(today, value.date);
+  if (dayOffset === 0 && value.time !== null && value.time >= EVENING_START_TIME) return 'Tonight';
+  return RELATIVE_DAY_NAMES[dayOffset] ?? null;
+}
+
+/** Returns "Tue 16 Mar", with the year when it is not the current one. */
+export function formatCalendarDay(date: string, time: TimeContext): string {
+  const currentYear = createDateValue(time.now, time.timeZone).date.slice(0, 4);
+  const style = date.startsWith(currentYear) ? 'shortDate' : 'shortDateAndYear';
+  return formatDate(date, style, time.locale);
+}
+
+/** Returns "Tomorrow" or "Tue 16 Mar". */
+export function formatDay(value: DateValue, time: TimeContext): string {
+  return getRelativeDayName(value, time) ?? formatCalendarDay(value.date, time);
+}
+
+/** Returns "Tonight, 8:00 PM", followed by the zone when its offset differs from the viewer's. */
+export function formatDateValue(value: DateValue, time: TimeContext): string {
+  const day = formatDay(value, time);
+  if (value.time === null) return day;
+  const text = `${day}, ${formatTime(value.time, time.locale)}`;
+  return hasForeignOffset(value, time.timeZone)
+    ? `${text} ${formatTimeZone(value.timeZone)}`
+    : text;
+}

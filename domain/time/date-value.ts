@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { DAY_MS } from '@/domain/time/duration';
+import { convertLocalTime, getUtcOffsetMs, isValidTimeZone } from '@/domain/time/time-zone';
+
+export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+
+export const dateValueSchema = z.object({
+  /** YYYY-MM-DD in `timeZone`. */
+  date: z.iso.date(),
+  /** HH:mm in `timeZone`, or null for a whole day. */
+  time: timeOfDaySchema.nullable(),
+  timeZone: z.string().refine(isValidTimeZone),
+});
+export type DateValue = z.infer<typeof dateValueSchema>;
+
+/** The viewer's position in time. Pure code receives it instead of reading a clock. */
+export interface TimeContext {
+  now: number;
+  timeZone: string;
+  locale: string;
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+/** Returns 0 for Sunday through 6 for Saturday. */
+export function getWeekday(date: string): number {
+  return new Date(date).getUTCDay();
+}
+
+export function createDateValue(timestamp: number, timeZone: string): DateValue & { time: string } {
+  const localTime = new Date(timestamp + getUtcOffsetMs(timestamp, timeZone)).toISOString();
+  return { date: localTime.slice(0, 10), time: localTime.slice(11, 16), timeZone };
+}
+
+/** Returns the instant of a timed value, or the start of a whole day. */
+export function getStartTimestamp({ date, time, timeZone }: DateValue): number {
+  return convertLocalTime(Date.parse(`${date}T${time ?? '00:00'}:00Z`), timeZone);
+}
+
+/** Returns the instant of a timed value, or the exclusive end of a whole day. */
+export function getEndTimestamp(value: DateValue): number {
+  return getStartTimestamp(value.time === null ? shiftDate(value, 1) : value);
+}
+
+/** Moves the calendar date and keeps the local time. */
+export function shiftDate(value: DateValue, dayCount: number): DateValue {
+  return { ...value, date: addDays(value.date, dayCount) };
+}

@@ -1,0 +1,35 @@
+import type { LeafFields } from '@/domain/leaves/leaf-fields';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { getStartTimestamp } from '@/domain/time/date-value';
+
+type TripFields = LeafFields<'trip'>;
+
+function isRoundTrip(first: TripFields, last: TripFields): boolean {
+  const origins = [first.originCode, first.originName].filter((name) => name !== null);
+  return origins.some((name) => name === last.destinationCode || name === last.destinationName);
+}
+
+function getStopoverMs(leg: TripFields, nextLeg: TripFields): number {
+  const [start, end] = [leg.arriveAt ?? leg.departAt, nextLeg.departAt];
+  return start && end ? getStartTimestamp(end) - getStartTimestamp(start) : 0;
+}
+
+/** Returns the last leg or, for a round trip, the leg before the longest stopover. */
+function findDestinationLeg(legs: TripFields[]): TripFields | undefined {
+  const lastLeg = legs.at(-1);
+  if (lastLeg === undefined || !isRoundTrip(legs[0], lastLeg)) return lastLeg;
+  const stopoversMs = legs.slice(1).map((nextLeg, index) => getStopoverMs(legs[index], nextLeg));
+  return legs.at(stopoversMs.indexOf(Math.max(...stopoversMs)));
+}
+
+/** `legs` are in departure order. A sensitive leg has no details, so it cannot affect the name. */
+export function deriveTripGroupName(legs: readonly LeafSummary[]): string {
+  const visibleLegs = legs.flatMap(({ details }) =>
+    details?.kind === 'trip' ? details.fields : [],
+  );
+  const leg = findDestinationLeg(visibleLegs.filter(({ mode }) => mode !== 'stay'));
+  const destination = leg?.destinationName ?? leg?.destinationCode;
+  if (destination) return `Trip to ${destination}`;
+  const propertyName = visibleLegs.find(({ mode }) => mode === 'stay')?.destinationName;
+  return propertyName ? `Stay at ${propertyName}` : 'Your trip';
+}

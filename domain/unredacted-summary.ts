@@ -1,7 +1,0 @@
-import type { Leaf } from '@/domain/leaf';
-import { redactLeaf, type LeafSummary } from '@/domain/leaf-summary';
-
-/** Lets a screen that was granted the whole leaf call functions that take a summary. */
-export function createUnredactedSummary(leaf: Leaf): LeafSummary {
-  return redactLeaf({ ...leaf, isSensitive: false }, { now: leaf.lastImportedAt, isPro: true });
-}
