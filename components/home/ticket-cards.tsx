@@ -72,6 +72,11 @@ function TicketCard({ content }: { content: TicketContent }): ReactNode {
             </AppText>
           </View>
         ))}
+        {fields.length === 0 && (
+          <AppText variant="caption" style={styles.text}>
+            No seat details yet
+          </AppText>
+        )}
         <View style={styles.action}>
           <TicketIcon size={18} color={KIND_COLORS.trip} />
           <AppText variant="captionStrong" style={styles.actionText}>

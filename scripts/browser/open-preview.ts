@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 
 import type { SampleLeafOptions } from '@/dev/browser/preview-controller';
@@ -19,7 +18,6 @@ export interface PreviewDriver {
   errors: string[];
   pressButton(name: string): Promise<void>;
   addSample(sampleName: string): Promise<void>;
-  addImageFile(filePath: string): Promise<void>;
   addSampleLeaves(options?: SampleLeafOptions): Promise<string[]>;
   grantPro(): Promise<void>;
   /** `time` is an ISO 8601 string with an offset. The clock keeps running from there. */
@@ -71,13 +69,6 @@ export async function openPreview(
     errors,
     pressButton: (name) => page.getByRole('button', { name, exact: true }).click(),
     addSample: (sampleName) => page.evaluate((name) => window.preview.addSample(name), sampleName),
-    async addImageFile(filePath) {
-      const fileBytes = new Uint8Array(await readFile(filePath));
-      await page.evaluate(
-        (bytes) => window.preview.services.photoLibrary.addNewestAsset(bytes),
-        fileBytes,
-      );
-    },
     addSampleLeaves: (options) =>
       page.evaluate((value) => window.preview.addSampleLeaves(value), options),
     async grantPro() {
