@@ -12,7 +12,7 @@ const HOUR_PREPOSITION = createWordPattern(`
   (?:how|what) about, do, still, on for, chance of, ^like, prob(?:s|ably)?, maybe, now, not, instead of,
   (?:mov|push|chang|switch|shift|bump)\\w+ (?:\\w+ ){0,3}to`);
 const TIME_LABEL = createWordPattern('time(?=:), doors(?: open)?, starts?, kick[ -]?off');
-const CUE_BEFORE = composePattern`(?:${HOUR_PREPOSITION}(?: about| like)? |${TIME_LABEL}(?::| is)? |@ ?|^\*)$`;
+const CUE_BEFORE = composePattern`(?:${HOUR_PREPOSITION}(?: about| like)? |${TIME_LABEL}(?::| is)? |\b(?:early|late)[,.] |@ ?|^\*)$`;
 const APPROVAL = createWordPattern(`
   it is, works, then, sharp, instead, suits, as usual, (?:ok|okay|good|work)(?=\\?), would (?:work|suit),
   (?:is|sounds|would be) (?:fine|good|great|perfect|better|easier|ok|too)`);
@@ -24,6 +24,8 @@ const WORD_AFTER_HOUR = createWordPattern(`
   you, yeah, right, lol, because, cos, before, after, this, next, would, should, see, not, too,
   latest, [ecmp][sd]?t`);
 const HOUR_END = composePattern`^(?: ?(?:$|[^a-z\d\s-])| - | ${WORD_AFTER_HOUR})`;
+/** "19.30", "19h30" and "0800". */
+const CLOCK_NOTATION = /[.h]\d|^0\d{3}/i;
 const QUESTION_START = /(?:^|[.,!?] |\b(?:or|ok|so|yes|yeah|yep|actually) )$/i;
 const COUNT_CUE =
   /\b(?:for|of|all|just|only|the|an?|this|that|\w+other|good|big|episode|chapter|season|part|round|game|day|room) $/i;
@@ -95,7 +97,7 @@ function precedesDayPeriod({
 function hasWeakCue({ previous, next, numberText, textBefore, textAfter }: NumberContext): boolean {
   if (isNextToDay(previous) || (CUE_AFTER.test(textAfter) && !COUNT_CUE.test(textBefore)))
     return true;
-  if (numberText.includes('.') && (isNextToDay(next) || isDottedTime(previous, textAfter)))
+  if (CLOCK_NOTATION.test(numberText) && (isNextToDay(next) || isDottedTime(previous, textAfter)))
     return true;
   const isQuarterHour = /\.(?:15|30|45)$/.test(numberText);
   if (
@@ -122,7 +124,7 @@ function isHour(context: NumberContext): boolean {
 export function readHour(number: NumberToken, context: NumberContext): TimeToken | null {
   const { numberText, previous } = context;
   const followsDay = previous?.token.type === 'day' && /^ at $/i.test(previous.gap);
-  const isUnmistakable = followsDay || numberText.includes('.');
+  const isUnmistakable = followsDay || CLOCK_NOTATION.test(numberText);
   // "around 1200" and "from 18" are more often a price and an age.
   const isPlausible = isUnmistakable
     ? number.value <= 23

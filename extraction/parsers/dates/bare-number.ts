@@ -22,7 +22,7 @@ import { createDayOfMonthToken } from '@/extraction/parsers/dates/relative-day';
 import { composePattern, createGlobalPattern, findMatches } from '@/extraction/parsers/pattern';
 
 const NUMBER = createGlobalPattern(
-  composePattern`\b(?<![$£€₹#+/]|\d[.,:])(?:(\d\d?)(?:\.([0-5][05])|(00|15|30|45))?|(${HOUR_WORD}))(?:-?ish|p)?\b(?![%°/+']|[.,:]\d)`,
+  composePattern`\b(?<![$£€₹#+/]|\d[.,:])(?:(\d\d?)(?:(?:\.|(?<=\d\d)h)([0-5][05])|(00|15|30|45))?|(${HOUR_WORD}))(?:-?ish|p)?\b(?![%°/+']|[.,:]\d)`,
 );
 
 export function findNumbers(text: string): NumberToken[] {

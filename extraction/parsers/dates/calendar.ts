@@ -42,6 +42,24 @@ export function getUpcomingWeekday(date: string, weekday: number): string {
   return addDays(date, (weekday - getWeekday(date) + 7) % 7);
 }
 
+export function getMonthEnd(monthStart: string): string {
+  const nextMonthStart = `${addDays(monthStart, 31).slice(0, 7)}-01`;
+  return addDays(nextMonthStart, -1);
+}
+
+/** Returns a day such as the second Monday of the month that starts on `monthStart`. */
+export function getOrdinalWeekday(
+  monthStart: string,
+  ordinal: number | 'last',
+  weekday: number,
+): string {
+  const weekStart =
+    ordinal === 'last'
+      ? addDays(getMonthEnd(monthStart), -6)
+      : addDays(monthStart, 7 * (ordinal - 1));
+  return getUpcomingWeekday(weekStart, weekday);
+}
+
 /** Returns the nearest date from `startDate` in `direction` that ends with `suffix`, such as "-07-23". */
 export function findDateWithSuffix(startDate: string, direction: 1 | -1, suffix: string): string {
   for (let dayCount = 0; dayCount <= MAX_SEARCH_DAYS; dayCount++) {

@@ -15,7 +15,8 @@ import {
   type DateToken,
   type DayToken,
 } from '@/extraction/parsers/dates/date-token';
-import { composePattern } from '@/extraction/parsers/pattern';
+import { ORDINAL_WORD } from '@/extraction/parsers/dates/number-words';
+import { composePattern, createGlobalPattern } from '@/extraction/parsers/pattern';
 
 // Chrono's refiners guess years and meridiems, so only its parsers are used.
 const chrono = new Chrono({ parsers: casual.parsers, refiners: [] });
@@ -30,19 +31,22 @@ const MONTH_AFTER = composePattern`^ ?${MONTH_NAME}\b`;
 const TRAILING_YEAR = /[\s,/-]*(\d+)$/;
 const MODAL_MAY = /^(?:[a-z]+ may|may (?:first|second))$/i;
 const TIME_OFFSET = /^(?:with)?in\b|(?:later|from now)$/i;
+const DATE_FILLER = createGlobalPattern(
+  composePattern` the (?:(?=\d)|(?<!\bin \w+ the )(?=${ORDINAL_WORD}))|(?<=^\d\d?|, \d\d?)\. | '(?=\d\d\b)`,
+);
 const MAX_YEAR_DISTANCE = { twoDigits: 3, fourDigits: 100 };
 
-/** Chrono reads "an hour and a half" as one hour, so the phrase is replaced with one of the same length. */
+/** Chrono reads "an hour and a half" as one hour and lacks "fortnight". The replacements keep every offset. */
 function parseText(text: string): ParsedResult[] {
-  const rewrittenText = text.replace(/\ban hour and a half/gi, '1 hour, 30 minutes');
+  const rewrittenText = text
+    .replace(/\ban hour and a half/gi, '1 hour, 30 minutes')
+    .replace(/\ba fortnight/gi, '    2 weeks');
   return chrono.parse(rewrittenText, new Date(...REFERENCE_FIELDS));
 }
 
 /** Rewrites spellings that chrono does not read, and keeps every offset. */
 function normalizeSpelling(text: string): string {
-  return text.replace(/ the (?=\d)|(?<=^\d\d?|, \d\d?)\. | '(?=\d\d\b)/gi, (match) =>
-    ' '.repeat(match.length),
-  );
+  return text.replace(DATE_FILLER, (match) => ' '.repeat(match.length));
 }
 
 /** Chrono takes any number after a date as its year: "14 March, 20 guests". */

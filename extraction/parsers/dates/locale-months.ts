@@ -3,6 +3,13 @@ const DAY_MONTH_YEAR = /\b(\d\d?)\.? (?:de )?(\p{L}{3,12})\.?(?:(?: de)?( \d{4})
 
 const monthsByLanguage = new Map<string, Map<string, string>>();
 
+/** Returns 1 for "January" or "jan". */
+export function parseMonth(name: string): number {
+  return (
+    ENGLISH_MONTHS.findIndex((month) => name.toLowerCase().startsWith(month.toLowerCase())) + 1
+  );
+}
+
 /** Returns the English name of each month, by its long and its short name in `language`. */
 function getEnglishMonths(language: string): Map<string, string> {
   const months = monthsByLanguage.get(language) ?? new Map<string, string>();

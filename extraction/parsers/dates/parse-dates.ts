@@ -14,11 +14,14 @@ import {
 import type { DateContext, DatePhrase } from '@/extraction/parsers/dates/date-phrase';
 import { normalizeDateSpelling } from '@/extraction/parsers/dates/date-spelling';
 import { getTextAfter, type DateToken } from '@/extraction/parsers/dates/date-token';
+import { findHolidays } from '@/extraction/parsers/dates/holiday';
 import { HOUR_WORD } from '@/extraction/parsers/dates/number-words';
 import { findNumericDates } from '@/extraction/parsers/dates/numeric-date';
+import { findOrdinalDays } from '@/extraction/parsers/dates/ordinal-day';
 import { parsePrintedZone } from '@/extraction/parsers/dates/printed-zone';
 import {
   applyDayOffset,
+  applyNextYear,
   findDayPeriods,
   findDaysOfMonth,
   findRelativeDays,
@@ -53,10 +56,12 @@ const TOKEN_PARSERS: readonly TokenParser[] = [
   { hint: /[\d ][ap]\.? ?m(?:\w{3})?\b/i, findTokens: findMeridiemTimes },
   { hint: /\d:\d/, findTokens: findColonTimes },
   { hint: /clock|hrs|(?:fifteen|twenty|thirty|forty|fifty)\b/i, findTokens: findWordTimes },
+  { hint: /(?:st|nd|rd|th) (?:mon|tue|wed|thu|fri|sat|sun|day)/i, findTokens: findOrdinalDays },
+  { hint: / day| eve\b|easter|good fri|hallow|thanksg|valentine/i, findTokens: findHolidays },
   { hint: composePattern`(?:\b|\d)${MONTH_NAME}(?![a-z])`, findTokens: findMonthNameDates },
   { hint: /\b(?:mon|tue|wed|thu|fri|sat|sun)/i, findTokens: findWeekdays },
   {
-    hint: /\b(?:with)?in .{1,16}(?:min|hour|hr|day|week)| later| from now/i,
+    hint: /\b(?:with)?in .{1,16}(?:min|hour|hr|day|week|fortnight)| later| from now/i,
     findTokens: findTimeOffsets,
   },
   { hint: /\b(?:to[dmn]|tm|2[mn]|yest|this |next |last )/i, findTokens: findRelativeDays },
@@ -92,7 +97,9 @@ function attachZones(tokens: DateToken[], text: string, context: DateContext): D
 function findTokenGroups(text: string, context: DateContext): TokenGroup[] {
   const rawTokens = findTokens(text, context);
   if (rawTokens.length === 0) return [];
-  const tokens = attachZones(rawTokens, text, context).map((token) => applyDayOffset(token, text));
+  const tokens = attachZones(rawTokens, text, context).map((token) =>
+    applyDayOffset(applyNextYear(token, text, context), text),
+  );
   return groupTokens(mergeWeekdays(resolveNumbers(tokens, text, context), text), text);
 }
 

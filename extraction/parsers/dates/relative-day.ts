@@ -1,5 +1,5 @@
 import { addDays } from '@/domain/time/date-value';
-import { createDateInMonth } from '@/extraction/parsers/dates/calendar';
+import { createDateInMonth, getYear } from '@/extraction/parsers/dates/calendar';
 import type { DateContext, TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import {
   createDayToken,
@@ -35,12 +35,15 @@ const RELATIVE_DAY = new RegExp(
 const DAY_PERIOD = createGlobalPattern(
   composePattern`\b(?<!good )(?:in the |at )?(?:early |late )?${PERIOD}\b`,
 );
-const DAY_OFFSET = composePattern`\b(?<!for )(a|\d\d?|${HOUR_WORD}) (day|week)s? (?:from|after) $`;
+const DAY_OFFSET = composePattern`\b(?<!for )(a|the(?= day)|\d\d?|${HOUR_WORD}) (day|week|fortnight)s? (?:from|after|(?<=the day )before) $`;
+/** British English omits "from" in "a week tomorrow". */
+const SHORT_DAY_OFFSET = composePattern`\b(?<!(?:for|once|twice|times) )(a|\d|${HOUR_WORD}) (week|fortnight)s? $`;
+const DAYS_PER_UNIT: Record<string, number> = { day: 1, week: 7, fortnight: 14 };
 const PERIOD_SYNONYMS: Record<string, DayPeriod | undefined> = { arvo: 'afternoon', nite: 'night' };
 
 const DAY_NUMBER = composePattern`(the )?(\d\d?(?:st|nd|rd|th)|${ORDINAL_WORD})|(?<=on )the (\d\d?)`;
 const DAY_OF_MONTH = createGlobalPattern(
-  composePattern`\b${DAY_NUMBER}(?: of (this|next|the) month)?\b`,
+  composePattern`\b${DAY_NUMBER}(?: (?:of )?(this|next|the) month)?\b`,
 );
 /** "the 3rd floor" and "5th Avenue" are not dates, so only these words may follow a day. */
 const WORD_AFTER_DAY = createWordPattern(`
@@ -70,14 +73,27 @@ export function findRelativeDays(text: string, { referenceDate }: DateContext): 
 /** Extends a day over an offset before it: "two weeks from today", "3 days after Friday". */
 export function applyDayOffset(token: DateToken, text: string): DateToken {
   if (token.type !== 'day') return token;
-  const match = DAY_OFFSET.exec(getTextBefore(text, token));
+  const textBefore = getTextBefore(text, token);
+  const match =
+    DAY_OFFSET.exec(textBefore) ??
+    (token.form === 'relative' ? SHORT_DAY_OFFSET.exec(textBefore) : null);
   if (match === null) return token;
-  const dayCount = (parseNumber(match[1]) || 1) * (/week/i.test(match[2]) ? 7 : 1);
+  const dayCount = (parseNumber(match[1]) || 1) * DAYS_PER_UNIT[match[2].toLowerCase()];
   return createDayToken(
     { ...token, index: token.index - match[0].length },
     'relative',
-    addDays(token.date, dayCount),
+    addDays(token.date, /before/i.test(match[0]) ? -dayCount : dayCount),
   );
+}
+
+/** Extends a date without a year over the "next year" after it. */
+export function applyNextYear(token: DateToken, text: string, context: DateContext): DateToken {
+  if (token.type !== 'day' || token.fallbackDates.length === 0) return token;
+  const match = /^,? (?:of )?next year\b/i.exec(getTextAfter(text, token));
+  const year = getYear(context.referenceDate) + 1;
+  const date = [token.date, ...token.fallbackDates].find((reading) => getYear(reading) === year);
+  if (match === null || date === undefined) return token;
+  return { ...token, date, hasYear: true, endIndex: token.endIndex + match[0].length };
 }
 
 export function findDayPeriods(text: string): PeriodToken[] {

@@ -50,9 +50,20 @@ function applyWeekday(day: DayToken, namedDay: DayToken): DayToken {
 /** Merges the two tokens of "Friday 14 March", "14 March (Fri)" or "Tomorrow, 14 March". */
 export function mergeWeekdays(tokens: DateToken[], text: string): DateToken[] {
   const mergedTokens: DateToken[] = [];
-  for (const token of tokens) {
-    const previous = mergedTokens.at(-1);
-    if (previous?.type !== 'day' || token.type !== 'day' || !isSameDay(previous, token, text)) {
+  for (const [index, token] of tokens.entries()) {
+    const [previous, next] = [mergedTokens.at(-1), tokens.at(index + 1)];
+    // In "Fri 4 Jun Mon 7 Jun", the first date has its weekday, so "Mon" starts the second.
+    const startsNextDate =
+      previous !== tokens[index - 1] &&
+      next?.type === 'day' &&
+      token.type === 'day' &&
+      isSameDay(token, next, text);
+    if (
+      previous?.type !== 'day' ||
+      token.type !== 'day' ||
+      !isSameDay(previous, token, text) ||
+      startsNextDate
+    ) {
       mergedTokens.push(token);
       continue;
     }

@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween, getWeekday } from '@/domain/time/date-value';
-import { createDateInMonth, getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
+import { getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
 import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
 import {
   createDayToken,
@@ -17,17 +17,18 @@ const MONDAY = 1;
 export const WEEKDAY_NAME =
   /(?:sun|mon|tues|wednes|thurs|fri|satur)day|sun|mon|tues?|weds?|thu(?:rs?)?|fri|sat/i;
 const PREFIX =
-  /(?:next|this) week(?: on|,)?|a week (?:on|from)|(?:this )?(?:up)?coming|this|next|last|first|second|third|fourth/;
+  /(?:next|this) week(?: on|,)?|a week (?:on|from)|(?:this )?(?:up)?coming|this|next|last/;
 const SUFFIX = /(?:of )?(?:next|this) week|after next|week|in (?:a|one|two|three|\d) weeks?/;
+/** "The first Monday" and "Easter Monday" are not the upcoming Monday. */
+const QUALIFIER = /\b(?:first|second|third|fourth|easter) /;
 const WEEKDAY = createGlobalPattern(
-  composePattern`\b(?:(${PREFIX}) )?(${WEEKDAY_NAME})(?:,? (${SUFFIX}))?\b`,
+  composePattern`\b(?:(${PREFIX}) )?(${WEEKDAY_NAME})(?<!${QUALIFIER}\w+)(?:,? (${SUFFIX}))?\b`,
 );
 
 // "sat", "sun" and "wed" are also ordinary words.
 const HOMONYM = /^(?:sat|sun|wed|mon)$/i;
 const HOMONYM_BEFORE = /(?:\b(?:i|we|he|she|they|the|just|was|full|newly) |[a-z]')$/i;
 const HOMONYM_AFTER = /^[ -](?:down|there|next to|through|nav|cream|dried|exposure|protection)\b/i;
-const MONTH_REFERENCE = /\b(this|next) month\b/i;
 
 function isHomonym(text: string, match: RegExpExecArray): boolean {
   if (!HOMONYM.test(match[0])) return false;
@@ -66,31 +67,19 @@ function listWeekdayReadings(weekday: number, modifier: string, referenceDate: s
     : [upcomingDate];
 }
 
-/** Resolves "the first Monday of next month". */
-function listOrdinalReadings(
-  weekday: number,
-  ordinal: number,
-  text: string,
-  referenceDate: string,
-): string[] {
-  const monthName = MONTH_REFERENCE.exec(text)?.[1].toLowerCase();
-  const weekStart =
-    monthName && createDateInMonth(referenceDate, Number(monthName === 'next'), 7 * ordinal - 6);
-  return weekStart ? [getUpcomingWeekday(weekStart, weekday)] : [];
+/** Returns 0 for "Sunday" or "sun". */
+export function parseWeekday(name: string): number {
+  return WEEKDAY_PREFIXES.indexOf(name.slice(0, 3).toLowerCase());
 }
 
 /** Finds "Fri", "next Friday", "Friday next week" and "a week on Friday". */
 export function findWeekdays(text: string, { referenceDate }: DateContext): DayToken[] {
   return findMatches(text, WEEKDAY)
     .filter((match) => !isHomonym(text, match))
-    .flatMap((match) => {
-      const weekday = WEEKDAY_PREFIXES.indexOf(match[2].slice(0, 3).toLowerCase());
+    .map((match) => {
       const modifier = (match[3] ?? match[1] ?? '').toLowerCase();
-      const ordinal = parseNumber(match[1] ?? '');
-      const [date, ...alternativeDates] =
-        ordinal > 0
-          ? listOrdinalReadings(weekday, ordinal, text, referenceDate)
-          : listWeekdayReadings(weekday, modifier, referenceDate);
-      return date ? [createDayToken(getSpan(match), 'weekday', date, { alternativeDates })] : [];
+      const weekday = parseWeekday(match[2]);
+      const [date, ...alternativeDates] = listWeekdayReadings(weekday, modifier, referenceDate);
+      return createDayToken(getSpan(match), 'weekday', date, { alternativeDates });
     });
 }

@@ -20,6 +20,7 @@ describe('calendar dates', () => {
     'March the 14th',
     'Mar. 14, 2027',
     'March fourteenth',
+    'March the fourteenth',
     '14MAR27',
     '14-Mar-2027',
     "14 Mar '27",
@@ -65,6 +66,13 @@ describe('calendar dates', () => {
     ]);
   });
 
+  it('gives each of two adjacent dates its own weekday', () => {
+    expect(parseText('Fri, Jun 4 Mon, Jun 7')).toMatchObject([
+      { date: '2027-06-04', alternativeDates: [] },
+      { date: '2027-06-07', alternativeDates: [] },
+    ]);
+  });
+
   it('offers the swapped order when only that is in the near future', () => {
     expect(parseText('10/03/2027')).toMatchObject([
       { date: '2027-10-03', alternativeDates: ['2027-03-10'] },
@@ -91,7 +99,11 @@ describe('relative dates', () => {
     ['in 2 weeks', '2027-03-17'],
     ['two weeks from tomorrow', '2027-03-18'],
     ['on the 2nd', '2027-04-02'],
-    ['the first Monday of next month', '2027-04-05'],
+    ['a week tomorrow', '2027-03-11'],
+    ['in a fortnight', '2027-03-17'],
+    ['the 12th next month', '2027-04-12'],
+    ['5 June next year', '2028-06-05'],
+    ['the day before 5 June', '2027-06-04'],
   ])('reads "%s" as %s', (text, date) => {
     expect(parseText(text)).toMatchObject([{ date, alternativeDates: [] }]);
   });
@@ -133,6 +145,7 @@ describe('times', () => {
     'half past seven in the evening',
     'evening 7:30',
     'at 19.30',
+    'at 19h30',
   ])('reads "%s" as 19:30', (text) => {
     expect(parseText(text)).toMatchObject([{ time: '19:30', isMeridiemMissing: false }]);
   });
@@ -153,6 +166,7 @@ describe('times', () => {
   it.each([
     ['noon', '12:00'],
     ['12pm', '12:00'],
+    ['at 0800', '08:00'],
     ['12:15am', '00:15'],
     ['at midnight', '00:00'],
   ])('reads "%s" as %s', (text, time) => {
@@ -235,6 +249,7 @@ describe('text without a date', () => {
     'you may go',
     '31/02/2027',
     '415-555-0142',
+    'call us at 0800 555 0142',
     'Midnight Library',
   ])('finds nothing in "%s"', (text) => {
     expect(parseText(text)).toEqual([]);
