@@ -25,6 +25,8 @@ const NAME_OVER_DAY = composePattern`(?:${WEEKDAY_NAME}|${MONTH_NAME})\n${DAY_NU
 const DAY_OVER_MONTH = composePattern`(?:${WEEKDAY_NAME} )?${DAY_NUMBER}\n${MONTH_NAME}(?: \d{4})?`;
 const SPLIT_DATE = composePattern`^(?:${NAME_OVER_DAY}|${DAY_OVER_MONTH})$`;
 const SENTENCE_END = /[.!?:]$/;
+/** Two times with only a space between them are cells of a table. */
+const TABLE_ROW_END = /:\d\d(?: ?[ap]m)? \d\d?:\d\d(?: ?[ap]m)?$/i;
 const LIST_ITEM_OR_LABEL = /^(?:[•·*▪◦☐□✓-] |\d{1,2}[.)] |[a-z][a-z -]{1,18}: )/i;
 
 // Some recognisers fit the frame to the glyphs, so one font can give different heights.
@@ -70,6 +72,7 @@ function isContinuation(upper: TextLine, lower: TextLine): boolean {
     unwrappedWidth > Math.max(MIN_WRAP_WIDTH, getWidth(lower)) &&
     isSameFont(upper, lower) &&
     !SENTENCE_END.test(upper.text.slice(-1)) &&
+    !TABLE_ROW_END.test(upper.text) &&
     !LIST_ITEM_OR_LABEL.test(lower.text)
   );
 }

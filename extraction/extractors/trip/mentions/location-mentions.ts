@@ -13,6 +13,7 @@ import {
 } from '@/extraction/extractors/trip/parsers/airport-parser';
 import { findProperNames } from '@/extraction/extractors/trip/parsers/station-parser';
 import { findLineAbove, findLineBelow } from '@/extraction/layout/labelled-value';
+import { findLineAtOffset } from '@/extraction/layout/paragraphs';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { maskSpans } from '@/extraction/parsers/dates/token-mask';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
@@ -103,7 +104,10 @@ function findNameAtTime(
   names: LocationMention[],
   time: ScheduleMention,
 ): LocationMention | undefined {
-  const rowNames = names.filter(({ line }) => line.rowIndex === time.line.rowIndex);
+  // A phrase can start with a date on the line above its time.
+  const clockOffset = time.index + Math.max(0, time.text.search(/\d:\d/));
+  const { rowIndex } = findLineAtOffset(time.paragraph, clockOffset);
+  const rowNames = names.filter(({ line }) => line.rowIndex === rowIndex);
   const neighbors = [findLineBelow(document, time.line), findLineAbove(document, time.line)];
   return (
     rowNames.find((name) => compareMentions(name, time) > 0) ??

@@ -4,6 +4,7 @@ import type { Mention } from '@/extraction/extractors/trip/mentions/mention';
 import { findSchedulePhrases } from '@/extraction/extractors/trip/mentions/schedule-phrases';
 import type { SchedulePhrase } from '@/extraction/extractors/trip/mentions/schedule-phrases';
 import {
+  COLUMN_HEADINGS,
   isScheduleLabel,
   listScheduleKeywords,
   parseScheduleRole,
@@ -31,7 +32,7 @@ function getDescription(document: ScreenDocument, mention: Mention, previous?: M
   const isFirst = previous?.paragraph !== mention.paragraph;
   const gapLength = isFirst ? mention.index : Math.max(0, mention.index - previous.endIndex);
   const prefix = mention.prefix.slice(Math.max(0, mention.prefix.length - gapLength));
-  const clause = prefix.replace(SENTENCE_START, '');
+  const clause = prefix.replace(SENTENCE_START, '').replace(COLUMN_HEADINGS, '');
   if (parseScheduleRole(clause) !== null || !isFirst) return clause;
   const trailingLabel = TRAILING_LABEL.exec(mention.suffix)?.[0];
   return `${trailingLabel ?? findLabelText(document, mention.line, isScheduleLabel)} ${clause}`;

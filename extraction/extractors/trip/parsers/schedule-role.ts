@@ -40,6 +40,9 @@ const REVISION = createWordPattern(`
   new(?= dep| arr| time| board|:|$), now, estimated, expected, actual, revised, delayed, rescheduled`);
 const TIMETABLE_VALUE = createWordPattern('scheduled, sched, planned');
 const KEYWORD = createGlobalPattern(composePattern`(${DEPARTURE})|(${ARRIVAL})|${BOARDING}`);
+const COLUMN_KEYWORD = createGlobalPattern(composePattern`${DEADLINE}(?: ${DEADLINE})?|${KEYWORD}`);
+/** The headings of two columns, which describe no single value. A sentence would join them with "and". */
+export const COLUMN_HEADINGS = composePattern`${DEPARTURE}(?: (?!and )[a-z]+){0,6} ${ARRIVAL}`;
 
 /** Returns the role that the last keyword of `text` gives to the value after it. */
 export function parseScheduleRole(text: string): ScheduleRole | null {
@@ -51,7 +54,7 @@ export function parseScheduleRole(text: string): ScheduleRole | null {
 }
 
 export function listScheduleKeywords(text: string): string[] {
-  return findMatches(text, KEYWORD).map(([keyword]) => keyword);
+  return findMatches(text, COLUMN_KEYWORD).map(([keyword]) => keyword);
 }
 
 export function parseScheduleStatus(text: string): ScheduleStatus | null {

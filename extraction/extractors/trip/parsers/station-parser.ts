@@ -1,6 +1,8 @@
 import { formatName } from '@/extraction/extractors/trip/parsers/name-format';
 import { STATE_SUFFIX } from '@/extraction/extractors/trip/parsers/state-time-zone';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
+import { getSpan } from '@/extraction/parsers/dates/date-token';
+import { maskSpans } from '@/extraction/parsers/dates/token-mask';
 import { createWordSet, findMatches } from '@/extraction/parsers/pattern';
 
 interface NameMatch extends TextSpan {
@@ -26,6 +28,7 @@ const WORD = /[A-Za-zÀ-ÖØ-öø-ž][A-Za-zÀ-ÖØ-öø-ž']*\d*/g;
 const NAME_GAP = /^(?:[ -]| & )$/;
 const ABBREVIATED_WORD = /\b(?:st|mt|ft)\. $/i;
 const LABEL_WORD = /^(?:coach|car|carriage|bus|berth|station|gate)(?: [a-z])?$/i;
+const CARRIAGE = /\b(?:coach|car|carriage) (?:[a-z]|\d+)\b/gi;
 /** A word before a plain number or a colon is a label: "Route 2601", "Operator:". */
 const NUMBER_AFTER = /^ \d+(?:$| (?![a-z]{3}\b))|^: \D/i;
 /** In "Boston (South Station)" and "Chicago, IL - Union Station" the city is the name. */
@@ -56,7 +59,8 @@ export function findProperNames(text: string, hasCapitals: boolean): NameMatch[]
     !STOP_WORDS.has(word.toLowerCase()) &&
     !/\d/.test(word) &&
     !(hasCapitals && /^[a-z]/.test(word));
-  return groupWords(text, isNameWord).flatMap((words) => {
+  const maskedText = maskSpans(text, findMatches(text, CARRIAGE).map(getSpan));
+  return groupWords(maskedText, isNameWord).flatMap((words) => {
     const [lastWord] = words.filter(([word]) => !PARTICLES.has(word.toLowerCase())).slice(-1);
     const span = { index: words[0].index, endIndex: lastWord.index + lastWord[0].length };
     const name = text.slice(span.index, span.endIndex);

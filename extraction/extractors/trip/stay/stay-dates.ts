@@ -76,16 +76,21 @@ export function findStayDates(document: ScreenDocument): Record<'checkIn' | 'che
     .filter(({ role }) => role !== 'unrelated');
   const days = dates.filter(({ dateForm }) => isCalendarForm(dateForm));
   const ranges = days.filter(({ endDate }) => endDate !== null);
+  // Two columns can be recognised as one line: "4:00 PM 10:00 AM".
+  const times = dates.filter(({ role, date }) => role === null && date === null);
+  const columnTimes = times.length === 2 && times[0].line === times[1].line ? times : [];
   const starts = [
     ...dates.filter(({ role }) => role === 'checkIn'),
     ...ranges,
     ...days.slice(0, 1),
+    ...columnTimes.slice(0, 1),
   ];
   // Check-out "07:00 - 11:00" ends the stay at 11:00.
   const ends = [
     ...dates.filter(({ role }) => role === 'checkOut'),
     ...ranges,
     ...days.slice(1, 2),
+    ...columnTimes.slice(1),
   ].map((phrase) => ({
     ...phrase,
     date: phrase.endDate ?? phrase.date,
