@@ -10,6 +10,7 @@ import { productExtractor } from '@/extraction/extractors/product-extractor';
 import { recipeExtractor } from '@/extraction/extractors/recipe-extractor';
 import { tripExtractor } from '@/extraction/extractors/trip-extractor';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { isMessageList } from '@/extraction/layout/timestamp';
 
 /** Of two kinds with equal scores, the earlier one wins. */
 export const EXTRACTORS: Record<LeafKind, Extractor> = {
@@ -26,6 +27,8 @@ export const EXTRACTORS: Record<LeafKind, Extractor> = {
 };
 
 export function classifyDocument(document: ScreenDocument): LeafKind {
+  // A preview shows only part of one message among many.
+  if (isMessageList(document)) return 'note';
   const kinds = Object.keys(EXTRACTORS) as LeafKind[];
   const scores = kinds.map((kind) => EXTRACTORS[kind].scoreDocument(document));
   return kinds[scores.indexOf(Math.max(...scores))];

@@ -1,5 +1,5 @@
 import { addDays, getWeekday } from '@/domain/time/date-value';
-import type { TextLine } from '@/extraction/layout/screen-document';
+import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { findDateWithSuffix, getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
 import type { DateContext, DatePhrase } from '@/extraction/parsers/dates/date-phrase';
 import { parseDates } from '@/extraction/parsers/dates/parse-dates';
@@ -9,6 +9,9 @@ const MAX_STRAY_CHARACTERS = 3;
 const MAX_HEADER_ROW_DISTANCE = 2;
 const RECIPIENT = /^to(?:: ?\S| ?me\b)/i;
 const HEADER_LABEL = /^(?:date|sent): ?/i;
+const MESSAGE_LIST_HEADING =
+  /^\W*(?:(?:all )?inbox(?:es)?|primary|focused|messages|chats|search (?:in )?(?:e?mails?|messages))[\W\d]*$/i;
+const MIN_SENDER_COUNT = 3;
 
 interface Timestamp {
   date: string | null;
@@ -36,6 +39,23 @@ export function parseTimestamp(text: string, context: DateContext): Timestamp | 
     return null;
   const date = getPastDate(phrase, context);
   return date !== null && date > context.referenceDate ? null : { date, time: phrase.time };
+}
+
+/** True for an inbox or a list of chats: senders with a timestamp and a preview each, newest first. */
+export function isMessageList({ input, rows, dateContext }: ScreenDocument): boolean {
+  const hasHeading = input.lines.some(({ text }) => MESSAGE_LIST_HEADING.test(text));
+  if (!hasHeading || rows.some(({ text }) => RECIPIENT.test(text))) return false;
+  const entries = rows.flatMap(({ lines }, index) => {
+    const hasPreview = lines.length > 1 && rows[index + 1]?.lines.length === 1;
+    const timestamp = hasPreview && parseTimestamp(lines[lines.length - 1].text, dateContext);
+    if (!timestamp) return [];
+    const sentAt = `${timestamp.date ?? dateContext.referenceDate} ${timestamp.time ?? ''}`;
+    return { sender: lines[lines.length - 2].text, sentAt };
+  });
+  return (
+    new Set(entries.map(({ sender }) => sender)).size >= MIN_SENDER_COUNT &&
+    entries.slice(1).every(({ sentAt }, index) => sentAt <= entries[index].sentAt)
+  );
 }
 
 /** Finds the sent date in an email's header: near the recipient, and labelled or at the right edge. */
