@@ -24,6 +24,9 @@ const CANCELLATION = createWordPattern(`
   no longer (?:on|happening|going), (?:maybe|worries,?) next time`);
 const REPLY_START =
   /^(?:yes|yeah|yep|nope|ok|okay|sure|sounds|that(?:'s| is| works| sounds))\b|^(?:no|great|perfect|correct)[,.!]/i;
+const CHOICE = /^(?:\S+ ){1,3}please\W?$/i;
+/** Has no subject of its own, unlike "work finishes at 6". */
+const END_CLAUSE = /^ ?(?:and )?(?:it )?(?:ends|ending|finish(?:es|ing)|runs|goes)(?: \w+)? $/i;
 const RECONFIRMATION = /\b(?:still|back) on\b(?!.{0,80}\?)/i;
 const CONDITION =
   /\b(?:if|unless|in case|not cancell?ed|be cancell?ed|(?:like|try|prefer) \w* ?another)\b/i;
@@ -33,7 +36,7 @@ export function isConversation({ messages, paragraphs, lines, text }: ScreenDocu
   if (messages.length > 0 || paragraphs.length <= MAX_SHORT_TEXT_PARAGRAPHS) return true;
   const isUniform = paragraphs.every(({ relativeHeight }) => Math.abs(relativeHeight - 1) < 0.2);
   const hasDialogue =
-    lines.some((line) => REPLY_START.test(line.text)) ||
+    lines.some((line) => REPLY_START.test(line.text) || CHOICE.test(line.text)) ||
     (text.includes('?') && /\bi (?:can|want|need|would|was|have)\b/i.test(text));
   if (isUniform && hasDialogue) return true;
   const conversationalCount = paragraphs.filter(isConversational).length;
@@ -77,6 +80,13 @@ function findShiftMinutes(paragraphs: Paragraph[], { time }: EventPlan): number 
   return laterParagraphs.map(({ text }) => parseTimeShiftMinutes(text)).find(Boolean) ?? 0;
 }
 
+/** Reads the end in "starts at 6pm and ends at 8pm on Friday", which can also give the day. */
+function addEnd(plan: EventPlan, mentions: DateMention[]): EventPlan {
+  const end = plan.time && mentions[mentions.indexOf(plan.time) + 1];
+  if (end?.role !== 'end' || !END_CLAUSE.test(end.textBefore)) return plan;
+  return { ...plan, end, day: plan.day ?? (end.date === null ? null : end) };
+}
+
 /** Follows the proposals, refusals and corrections in order, and returns what was agreed last. */
 export function findConversationPlan(
   { paragraphs }: ScreenDocument,
@@ -95,7 +105,7 @@ export function findConversationPlan(
     );
     history = updatePlan(history, mention, response);
   });
-  const { plan } = history;
+  const plan = addEnd(history.plan, mentions);
   return {
     ...plan,
     source: 'conversation',

@@ -6,18 +6,22 @@ import type { DateMention } from '@/extraction/extractors/event/date-role';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import { maskDates } from '@/extraction/extractors/event/masked-text';
 import { guessMeridiem } from '@/extraction/extractors/event/meridiem';
+import { DURATION } from '@/extraction/extractors/event/time-shift';
 import { hasUnreadSchedule, isInNextWeek } from '@/extraction/extractors/event/unread-text';
+import { ANY_ACTIVITY } from '@/extraction/extractors/event/vocabulary';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { parseDurationMinutes } from '@/extraction/parsers/dates/chrono-dates';
 import { addHalfDay } from '@/extraction/parsers/dates/clock-time';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
+import { composePattern } from '@/extraction/parsers/pattern';
 
 const MAX_ALTERNATIVE_COUNT = 3;
 const MAX_DURATION_TEXT_LENGTH = 40;
 
 const DURATION_AFTER = /^ for (.*(?:h(?:ou)?r|min).*)/i;
-const DURATION_BEFORE = /\bfor (.{1,12}(?:h(?:ou)?r|min)\w*) (?:from|starting(?: at)?) $/i;
+/** "two hours from" and "a 30-minute call on". */
+const DURATION_BEFORE = composePattern`(${DURATION}(?: ${DURATION})?) (?:from|starting|${ANY_ACTIVITY}(?: with \w+)?)(?: at| on)? $`;
 
 interface EventSchedule {
   start: DateValue | null;
@@ -45,7 +49,7 @@ function listTimeReadings(
 
 function findDurationMinutes({ day, time }: EventPlan, document: ScreenDocument): number | null {
   const parseValue = (text: string): number | null =>
-    parseDurationMinutes(text.slice(0, MAX_DURATION_TEXT_LENGTH));
+    parseDurationMinutes(text.slice(0, MAX_DURATION_TEXT_LENGTH).replace(/-(?=[a-z])/i, ' '));
   const phrase = [time, day]
     .flatMap((mention) => mention ?? [])
     .map(

@@ -27,7 +27,7 @@ const PAGE_WEIGHTS = {
   list: -45,
   insideProse: -10,
 };
-const CONVERSATION_WEIGHTS = { day: 10, time: 10, dayAndTime: 12, proposal: 6 };
+const CONVERSATION_WEIGHTS = { day: 10, monthName: 4, time: 10, dayAndTime: 12, proposal: 6 };
 
 function isPast({ day }: EventPlan, { input }: ScreenDocument): boolean {
   const lastDate = day?.endDate ?? day?.date;
@@ -112,7 +112,8 @@ function scoreConversation(document: ScreenDocument, plan: EventPlan): number {
   const isComplete = proposals.length === 2 || (day !== null && day.paragraph === time?.paragraph);
   return (
     (day === null || isOnlyToday(plan, document) ? 0 : CONVERSATION_WEIGHTS.day) +
-    (time === null ? 0 : CONVERSATION_WEIGHTS.time) +
+    (day?.dateForm === 'monthName' && time === null ? CONVERSATION_WEIGHTS.monthName : 0) +
+    (time !== null || day?.endDate ? CONVERSATION_WEIGHTS.time : 0) +
     (isComplete ? CONVERSATION_WEIGHTS.dayAndTime : 0) +
     (proposals.length > 0 ? CONVERSATION_WEIGHTS.proposal : 0) +
     sumSignalWeights(CONVERSATION_SIGNALS, document.text)

@@ -37,6 +37,7 @@ const SUBJECT_PREFIX =
   /^(?:(?:re|fwd?|subject|(?:updated )?invitation|reminder|event|title|topic|what|(?:\w+ )?confirm\w+|you're \w+): ?)+/i;
 const NAME_CUE =
   /\b(?:tickets? (?:for|to)|you(?:'re| are) (?:going|invited) to|regist(?:ered|ering|ration) for|called) (?!you)(?=[a-z])/i;
+const TRAILING_PREPOSITION = / (?:on|at|@|for|from)$/i;
 const NAME_LABEL = /^(?:event(?: name)?|title|topic|what|movie|show|service|class): ?(.+)/im;
 const POSSESSIVE = /\b(?!(?:let|it|that|what|how|t?here|who)'s)[a-z]+'s(?: \d\d?(?:st|nd|rd|th))?/;
 const QUALIFIER = composePattern`${POSSESSIVE}|\b(?:team|family|work|pub|dental|hair|surprise|leaving|video)`;
@@ -93,9 +94,12 @@ function readHeadingTitle(document: ScreenDocument, heading: Paragraph): string 
       paragraph === heading && (time !== null || dateForm === 'monthName'),
   );
   const text = hasDate
-    ? (splitSegments(maskDates(document).get(heading) ?? '').at(0) ?? '')
+    ? (splitSegments(maskDates(document).get(heading) ?? '').at(0) ?? '').replace(
+        TRAILING_PREPOSITION,
+        '',
+      )
     : readHeading(document, heading);
-  const title = text.replace(SUBJECT_PREFIX, '').replace(/ (?:on|at|@|for|from)$/i, '');
+  const title = text.replace(SUBJECT_PREFIX, '');
   const occasion = OCCASION.exec(document.text)?.[0].toLowerCase();
   // An invitation's heading is often only the names.
   const needsOccasion = INVITATION.test(document.text) && !ACTIVITY.test(title);

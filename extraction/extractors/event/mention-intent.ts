@@ -19,7 +19,7 @@ const OBJECTION = createWordPattern(`
 export const REFUSAL = composePattern`${INABILITY}(?:\W*$|[,.!]| (?:do|make|come|sorry|that|then|any ?more)\b)|${OBJECTION}|^(?:nah|nope)\W*$`;
 export const AGREEMENT = createWordPattern(`
   yes+, yeah, yep, yup, sure, perfect, works, deal, sounds (?:good|great), i'?m (?:in|down),
-  count me in, see (?:you|ya|u), booked, confirmed`);
+  count me in, see (?:you|ya|u), booked, confirmed, is scheduled`);
 
 /** Accepts a suggestion, but can also accept its refusal. */
 export const ACKNOWLEDGEMENT = createWordPattern('ok, okay, cool, great, fine, done');
@@ -35,7 +35,7 @@ const PAST_TENSE = createWordPattern(`
   was(?! thinking| hoping| wondering| able| made| booked| confirmed), were(?! thinking| able),
   went, slept, sat down, woke, left, did, saw, met, stayed, ended, finished, landed, arrived, came,
   ate, (?:i|we) had, got (?:home|back|in|up), recovering from, thanks for`);
-const PAST_DAY = /\b(?:yesterday|last)\b/i;
+const PAST_DAY = /\b(?:yesterday|last(?! \w+ (?:of|in) ))\b/i;
 const BOOKING_DAY = /\b(?:i|we) (?:booked|bought|got) (?:it|them|the \w+) (?:on )?$/i;
 const PERSONAL_ERRAND = createWordPattern(`
   finish(?:es|ing)?, leav(?:es?|ing), land(?:s|ing)?, wak(?:e|ing),

@@ -29,6 +29,7 @@ const WEIGHTS = {
   perImageWidth: -1,
 };
 const MIN_DECISIVE_MARGIN = 1;
+const MIN_SIMILAR_HEIGHT_RATIO = 0.85;
 const MAX_END_ROW_DISTANCE = 2;
 
 const COUNTDOWN = /^(?:with)?in\b|later$|from now$/i;
@@ -139,6 +140,19 @@ function findEndColumn(
   return endDay?.date && endTime?.time ? { ...endTime, date: endDay.date } : null;
 }
 
+/** True for the second entry of a list: an upcoming day that is printed like `day`. */
+function isOtherEvent(other: DateMention, day: DateMention, context: DateContext): boolean {
+  return (
+    other.role === day.role &&
+    day.endDate === null &&
+    (other.time === null
+      ? other.dateForm === day.dateForm && day.time === null
+      : day.time !== null) &&
+    other.line.relativeHeight > MIN_SIMILAR_HEIGHT_RATIO * day.line.relativeHeight &&
+    !isPastMention(other, context)
+  );
+}
+
 /** Selects the most prominent day of a ticket, email, poster or listing, and the time nearest to it. */
 export function findPagePlan(document: ScreenDocument, allMentions: DateMention[]): EventPlan {
   const mentions = filterPageMentions(document, allMentions);
@@ -162,7 +176,8 @@ export function findPagePlan(document: ScreenDocument, allMentions: DateMention[
     (other) =>
       other.date !== day.date &&
       other.date !== end?.date &&
-      getDayScore(day) - getDayScore(other) < MIN_DECISIVE_MARGIN,
+      (getDayScore(day) - getDayScore(other) < MIN_DECISIVE_MARGIN ||
+        isOtherEvent(other, day, document.dateContext)),
   );
   const competingTimes = otherTimes.filter(
     (other) =>

@@ -9,6 +9,7 @@ import {
 import { ACTIVITY, TABLE_BOOKING } from '@/extraction/extractors/event/vocabulary';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { formatTitle, isProminent } from '@/extraction/layout/title';
+import { findAddress } from '@/extraction/parsers/address-parser';
 
 const MIN_CERTAIN_WEIGHT = 3;
 const MESSAGE_WEIGHTS = { answer: 3, besideDate: 1, latest: 1.5 };
@@ -57,9 +58,14 @@ export function findVenue(
       : listConversationVenues(document, plan)),
   ];
   const best = candidates.sort((first, second) => second.weight - first.weight).at(0);
-  if (best && best.weight >= MIN_CERTAIN_WEIGHT) return { name: best.name, isCertain: true };
   // A table booking is headed by the restaurant's name.
-  if (heading && isProminent(heading) && TABLE_BOOKING.test(document.text)) {
+  const isRestaurant = heading !== null && TABLE_BOOKING.test(document.text);
+  const isAddress = best && /^\d/.test(best.name) && findAddress([best.name]) !== null;
+  if (isRestaurant && isAddress && !ACTIVITY.test(heading.text)) {
+    return { name: `${formatTitle(heading.text)}, ${best.name}`, isCertain: isProminent(heading) };
+  }
+  if (best && best.weight >= MIN_CERTAIN_WEIGHT) return { name: best.name, isCertain: true };
+  if (isRestaurant && isProminent(heading)) {
     return { name: formatTitle(heading.text), isCertain: true };
   }
   return best ? { name: best.name, isCertain: false } : null;

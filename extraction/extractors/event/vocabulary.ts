@@ -30,7 +30,7 @@ const OTHER_ACTIVITY = createWordPattern(`
   (?:master)?class, book club, climbing, bouldering, tennis, padel, pickleball, badminton, squash,
   football, footy, five-a-side, soccer, cricket, basketball, netball, volleyball, massage, tasting,
   parents'? evening, open (?:house|day), tournament, camping, marriage, f[eê]te, (?:yard|garage|bake|jumble) sale,
-  (?:design|sprint|annual) review`);
+  (?:design|sprint|annual) review, retreat, offsite, (?:boot)?camp, (?<=the |book |craft |school )fair`);
 
 export const ACTIVITY = composePattern`${OTHER_ACTIVITY}|${EVENING_ACTIVITY}|${MORNING_ACTIVITY}`;
 
