@@ -71,7 +71,7 @@ const OTHER_DATE_LABEL = createWordPattern(`
 const CARRIER_LABEL =
   /^(?:carrier|courier|(?:delivery|courier) partner)\b|\b(?:shipped|sent) (?:with|via)\b/i;
 const NAME = /[a-z][a-z&-]{1,15}(?: [a-z&-]{1,15}){0,2}/;
-const LEADING_NAME = composePattern`^(${NAME})(?:$|[,.(]| [-·•|])`;
+const LEADING_NAME = composePattern`^(${NAME})(?:$|[,.(]| [-·•|(])`;
 const CARRIER_SUFFIX = createWordPattern('post, express, logistics, couriers?, freight, cargo');
 const CARRIER_LIKE_NAME = composePattern`^${NAME} ${CARRIER_SUFFIX}$`;
 

@@ -150,7 +150,7 @@ function findNameInChat(document: ScreenDocument): string | null {
 
 function findPlaceName(document: ScreenDocument, address: string | null): string | null {
   const isName = ({ text }: Paragraph): boolean =>
-    !NON_NAME_TEXT.test(text) && !address?.includes(text);
+    !NON_NAME_TEXT.test(text) && !(address && (address.includes(text) || text.startsWith(address)));
   const name =
     findLabelledValue(document, { label: /^name(?::|$)/i, parseValue: (text) => text }) ??
     findTitle(document, (paragraph) => hasHeadingSize(paragraph) && isName(paragraph)) ??

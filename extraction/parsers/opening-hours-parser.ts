@@ -77,6 +77,11 @@ const REWRITES = (
     [composePattern`(${WEEKDAY_SET}:?\s${FULL_TIME})\s(?=${FULL_TIME})`, '$1-'],
     [composePattern`\(?(except ${WEEKDAY_SET})\)?(${GAP}${RANGE_LIST})`, '$2 $1'],
     [composePattern`(closed [a-z -]{3,20}),(?= ${WEEKDAY_SET}[: ]{1,3}\d)`, '$1;'],
+    // The times in "10am-8pm, sunday closed" are not Sunday's.
+    [
+      composePattern`(?<=\d|[ap]m)[ ,(]{1,3}(${WEEKDAY_SET}[ :-]{1,3}(?:closed|off))(?=[).]*(?:\n|$))`,
+      '; $1',
+    ],
   ] as const
 ).map(([pattern, replacement]) => ({ pattern: createGlobalPattern(pattern), replacement }));
 

@@ -17,7 +17,8 @@ const EARLIEST_OPENING_MINUTES = 6 * 60;
 const MIN_INFERRED_DURATION_MINUTES = 61;
 
 const NAMED_TIME = /(?:12(?::00)? ?)?(?:noon|midday|midnight)/;
-const CLOCK_TIME = /\d{1,2}(?:[:.h]?\d{2}(?::00)?|h)?/;
+/** Three digits need am or pm, because "555-0142" is a phone number. */
+const CLOCK_TIME = /\d{3}(?= ?[ap]m?\b)|\d{1,2}(?:[:.h]?\d{2}(?::00)?|h)?/;
 const CLOCK_SUFFIX = / ?(?:[ap]\.?m\b\.?|[ap]\b|hrs\b)/;
 const TIME = composePattern`${NAMED_TIME}|${CLOCK_TIME}${CLOCK_SUFFIX}?`;
 /** The lookarounds exclude parts of a price range, a date and a phone number. */

@@ -21,6 +21,7 @@ describe('parseOpeningHours', () => {
     ['Mon-Wed 10-6\nTue closed', [1, 3]],
     ['Closed Mon, Tue-Thu 10am-6pm', [2, 3, 4]],
     ['Mon closed Tue 10-6', [2]],
+    ['Hours: 10am-6pm, Sunday closed', [1, 2, 3, 4, 5, 6]],
     ['Sun-Sat 10-6', [0, 1, 2, 3, 4, 5, 6]],
     ['24/7', [0, 1, 2, 3, 4, 5, 6]],
   ])('reads the days of %j', (text, expectedDays) => {
@@ -29,6 +30,7 @@ describe('parseOpeningHours', () => {
 
   it.each([
     ['8.30 a.m. to 4 p.m.', '08:30-16:00'],
+    ['730am-530pm', '07:30-17:30'],
     ['7a-3p', '07:00-15:00'],
     ['opens 9am closes 5pm', '09:00-17:00'],
     ['Spm-lam', '17:00-01:00'],

@@ -12,8 +12,8 @@ import {
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 /**
- * `doubtful` is a number that may not be money, `former` a price before a reduction, `rate` an
- * instalment or a unit price, and `unrelated` a saving, a delivery cost, a threshold or an extra.
+ * `doubtful` is a number that may not be money, `former` a price before a reduction, `rate` an instalment,
+ * a unit price or a price before tax, and `unrelated` a saving, a delivery cost, a threshold or an extra.
  */
 export type PriceRole = 'current' | 'doubtful' | 'former' | 'rate' | 'unrelated';
 
@@ -58,7 +58,7 @@ const ROLE_RULES: { role: PriceRole; before: RegExp; after: RegExp }[] = [
   {
     role: 'rate',
     before: composePattern`${RATE_LABEL}${LABEL_FILLER}`,
-    after: composePattern`^ ?(?:(?:/ ?|per |an? )${RATE_UNIT}|monthly|p/?m\b|x ?\d)`,
+    after: composePattern`^ ?(?:(?:/ ?|per |an? )${RATE_UNIT}|monthly|p/?m\b|x ?\d|\(?ex\w*\.? (?:vat|gst))`,
   },
   {
     role: 'former',
