@@ -9,6 +9,7 @@ import {
 } from '@/extraction/extractors/event/event-signals';
 import { getMentionIntent } from '@/extraction/extractors/event/mention-intent';
 import { filterPageMentions } from '@/extraction/extractors/event/page-plan';
+import { ANY_ACTIVITY } from '@/extraction/extractors/event/vocabulary';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
 import { isNamedForm } from '@/extraction/parsers/dates/date-phrase';
@@ -27,7 +28,7 @@ const PAGE_WEIGHTS = {
   list: -45,
   insideProse: -10,
 };
-const CONVERSATION_WEIGHTS = { day: 10, monthName: 4, time: 10, dayAndTime: 12, proposal: 6 };
+const CONVERSATION_WEIGHTS = { day: 10, time: 10, wholeDays: 10, dayAndTime: 12, proposal: 6 };
 
 function isPast({ day }: EventPlan, { input }: ScreenDocument): boolean {
   const lastDate = day?.endDate ?? day?.date;
@@ -103,6 +104,12 @@ function scorePage(document: ScreenDocument, plan: EventPlan, mentions: DateMent
   );
 }
 
+/** An activity with a calendar date or a range of days needs no time: "The wedding is on 12 June". */
+function isWholeDayPlan({ day, time }: EventPlan): boolean {
+  if (day === null || time !== null) return false;
+  return (day.dateForm === 'monthName' || day.endDate !== null) && ANY_ACTIVITY.test(day.sentence);
+}
+
 function scoreConversation(document: ScreenDocument, plan: EventPlan): number {
   const { day, time } = plan;
   if ((day === null && time === null) || isPast(plan, document)) return 0;
@@ -112,8 +119,8 @@ function scoreConversation(document: ScreenDocument, plan: EventPlan): number {
   const isComplete = proposals.length === 2 || (day !== null && day.paragraph === time?.paragraph);
   return (
     (day === null || isOnlyToday(plan, document) ? 0 : CONVERSATION_WEIGHTS.day) +
-    (day?.dateForm === 'monthName' && time === null ? CONVERSATION_WEIGHTS.monthName : 0) +
-    (time !== null || day?.endDate ? CONVERSATION_WEIGHTS.time : 0) +
+    (time === null ? 0 : CONVERSATION_WEIGHTS.time) +
+    (isWholeDayPlan(plan) ? CONVERSATION_WEIGHTS.wholeDays : 0) +
     (isComplete ? CONVERSATION_WEIGHTS.dayAndTime : 0) +
     (proposals.length > 0 ? CONVERSATION_WEIGHTS.proposal : 0) +
     sumSignalWeights(CONVERSATION_SIGNALS, document.text)

@@ -13,6 +13,7 @@ import { findAddress } from '@/extraction/parsers/address-parser';
 
 const MIN_CERTAIN_WEIGHT = 3;
 const MESSAGE_WEIGHTS = { answer: 3, besideDate: 1, latest: 1.5 };
+const BOOKED_TABLE = /\b(?:table for|your table|party of|reservation)\b/i;
 
 interface Venue {
   name: string;
@@ -46,6 +47,16 @@ function listConversationVenues(
   });
 }
 
+function isAddress(text: string): boolean {
+  return /^\d/.test(text) && findAddress([text]) !== null;
+}
+
+/** A name below the date is more often the guest's. */
+function isRestaurantName(heading: Paragraph, plan: EventPlan, { text }: ScreenDocument): boolean {
+  const isAboveDate = heading.top < (plan.day?.line.top ?? Infinity);
+  return isAboveDate && BOOKED_TABLE.test(text) && !ACTIVITY.test(heading.text);
+}
+
 export function findVenue(
   document: ScreenDocument,
   plan: EventPlan,
@@ -58,14 +69,12 @@ export function findVenue(
       : listConversationVenues(document, plan)),
   ];
   const best = candidates.sort((first, second) => second.weight - first.weight).at(0);
-  // A table booking is headed by the restaurant's name.
-  const isRestaurant = heading !== null && TABLE_BOOKING.test(document.text);
-  const isAddress = best && /^\d/.test(best.name) && findAddress([best.name]) !== null;
-  if (isRestaurant && isAddress && !ACTIVITY.test(heading.text)) {
+  if (best && heading && isAddress(best.name) && isRestaurantName(heading, plan, document)) {
     return { name: `${formatTitle(heading.text)}, ${best.name}`, isCertain: isProminent(heading) };
   }
   if (best && best.weight >= MIN_CERTAIN_WEIGHT) return { name: best.name, isCertain: true };
-  if (isRestaurant && isProminent(heading)) {
+  // A table booking is headed by the restaurant's name.
+  if (heading && isProminent(heading) && TABLE_BOOKING.test(document.text)) {
     return { name: formatTitle(heading.text), isCertain: true };
   }
   return best ? { name: best.name, isCertain: false } : null;

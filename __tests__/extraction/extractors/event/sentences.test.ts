@@ -41,10 +41,11 @@ describe('an event in a sentence', () => {
     );
   });
 
-  it.each(['The gym is closed April 3-5', 'Rent goes up on March 20'])(
-    'leaves "%s" as a note',
-    (text) => {
-      expect(extractDraft(text).kind).toBe('note');
-    },
-  );
+  it.each([
+    'The gym is closed April 3-5',
+    'Rent goes up on March 20',
+    'Are you around Mon-Wed?\n> yes\nMessage',
+  ])('leaves "%s" as a note', (text) => {
+    expect(extractDraft(text).kind).toBe('note');
+  });
 });

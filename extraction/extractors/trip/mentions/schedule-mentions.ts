@@ -32,7 +32,10 @@ function getDescription(document: ScreenDocument, mention: Mention, previous?: M
   const isFirst = previous?.paragraph !== mention.paragraph;
   const gapLength = isFirst ? mention.index : Math.max(0, mention.index - previous.endIndex);
   const prefix = mention.prefix.slice(Math.max(0, mention.prefix.length - gapLength));
-  const clause = prefix.replace(SENTENCE_START, '').replace(COLUMN_HEADINGS, '');
+  const sentence = prefix.replace(SENTENCE_START, '');
+  // On the value's own line, the same words are a label: "Departed late now arriving 11:05".
+  const isOnOwnLine = COLUMN_HEADINGS.test(mention.line.text);
+  const clause = isOnOwnLine ? sentence : sentence.replace(COLUMN_HEADINGS, '');
   if (parseScheduleRole(clause) !== null || !isFirst) return clause;
   const trailingLabel = TRAILING_LABEL.exec(mention.suffix)?.[0];
   return `${trailingLabel ?? findLabelText(document, mention.line, isScheduleLabel)} ${clause}`;
