@@ -1,9 +1,11 @@
+import { selectLeaves } from '@/database/leaf-repository';
 import { hasRows, selectRecords } from '@/database/select-helpers';
 import {
   registerTemporaryFiles,
   unregisterTemporaryFiles,
 } from '@/database/temporary-file-repository';
 import { getFilePaths, type Screenshot } from '@/domain/images/screenshot';
+import type { Leaf } from '@/domain/leaves/leaf';
 import type { SqlConnection } from '@/services/sql-connection';
 
 /** Two images are the same when either value is equal. Null matches nothing. */
@@ -27,6 +29,16 @@ export async function findImportedLeafId(
     [assetId, contentHash, now],
   );
   return rows.at(0)?.id ?? null;
+}
+
+export function listLeavesByContentHash(
+  connection: SqlConnection,
+  contentHash: string,
+): Promise<Leaf[]> {
+  const clauses = `WHERE id IN (
+    SELECT leaf_id FROM screenshots JOIN leaf_screenshots ON screenshot_id = screenshots.id
+    WHERE content_hash = ?)`;
+  return selectLeaves(connection, clauses, [contentHash]);
 }
 
 /** Returns the screenshots of a leaf, oldest capture first. */

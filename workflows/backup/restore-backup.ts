@@ -1,5 +1,3 @@
-import { insertBranch } from '@/database/branch-repository';
-import { findLeaf } from '@/database/leaf-repository';
 import { attachScreenshot, hasScreenshot } from '@/database/screenshot-repository';
 import { unregisterTemporaryFiles } from '@/database/temporary-file-repository';
 import { insertTripGroup } from '@/database/trip-group-repository';
@@ -9,6 +7,7 @@ import {
   type BackupRecord,
 } from '@/domain/backup/backup-format';
 import { getFilePaths } from '@/domain/images/screenshot';
+import { isRecordPresent, mergeBranches } from '@/workflows/backup/backup-merge';
 import {
   readJsonEntry,
   requireEntry,
@@ -27,7 +26,7 @@ const UNPACK_FRACTION = 0.7;
 
 export interface RestoreSummary {
   addedCount: number;
-  /** Leaves whose id was already present. They keep their current content. */
+  /** Leaves that were already present. They keep their current content. */
   skippedCount: number;
 }
 
@@ -58,16 +57,19 @@ async function restorePage(
 ): Promise<number> {
   const newRecords: BackupRecord[] = [];
   for (const record of page.records) {
-    if ((await findLeaf(context.database, record.leaf.id)) === null) newRecords.push(record);
+    if (!(await isRecordPresent(context.database, record))) newRecords.push(record);
   }
   // An expiring undo must not remove an image between its move and the commit below.
   context.deletedLeaves.clear();
   await moveImagesIntoStore(context, newRecords, entries);
   await context.database.runTransaction(async (transaction) => {
-    for (const branch of page.branches) await insertBranch(transaction, branch);
-    for (const tripGroup of page.tripGroups) await insertTripGroup(transaction, tripGroup);
+    const branchIds = await mergeBranches(transaction, page.branches);
+
     for (const { leaf, screenshots } of newRecords) {
-      await writeLeaf(transaction, leaf, context.services.clock.getTime());
+      const tripGroup = page.tripGroups.find(({ id }) => id === leaf.tripGroupId);
+      if (tripGroup !== undefined) await insertTripGroup(transaction, tripGroup);
+      const branchId = leaf.branchId && (branchIds.get(leaf.branchId) ?? null);
+      await writeLeaf(transaction, { ...leaf, branchId }, context.services.clock.getTime());
       for (const screenshot of screenshots) {
         // On this phone the same asset id can belong to a different photo.
         await attachScreenshot(transaction, leaf.id, { ...screenshot, assetId: null });
