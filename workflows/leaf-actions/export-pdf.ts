@@ -40,7 +40,8 @@ export async function exportPdf(context: WorkflowContext, leafId: string): Promi
   // The share sheet shows the file name above the privacy cover, so it takes the redacted title.
   const [{ title }] = summarizeLeaves(context, [leaf]);
   const fileName = splitWords(title.slice(0, MAX_FILE_NAME_LENGTH)).join('-') || 'leaf';
-  const path = `temporary/${fileName}.pdf`;
+  // `splitWords` decomposes Hangul, which would exceed the file name limit of 255 bytes.
+  const path = `temporary/${fileName.normalize('NFC')}.pdf`;
   // `deleteOrphanFiles` removes it, because an Android app can read it after the share sheet closes.
   await reserveTemporaryFiles(context, [path]);
   await documents.renderPdf(renderLeafHtml(leaf, images, getTimeContext(context)), path);

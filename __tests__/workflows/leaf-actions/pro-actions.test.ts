@@ -55,6 +55,12 @@ describe('an exported PDF', () => {
     expect(context.services.documents.sharedFiles[0].name).toBe('cafe-50-off.pdf');
   });
 
+  test('has a file name within the 255-byte limit for a long Korean title', async () => {
+    await exportHtml({ kind: 'note', title: '한'.repeat(80) });
+
+    expect(context.services.documents.sharedFiles[0].name).toBe(`${'한'.repeat(60)}.pdf`);
+  });
+
   test('is removed with the other temporary files', async () => {
     await exportHtml({ kind: 'note' });
     context.services.clock.advanceTime(2 * DAY_MS);
