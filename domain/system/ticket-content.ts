@@ -1,5 +1,6 @@
 import { formatAppLink } from '@/domain/app-link';
 import type { LeafFields } from '@/domain/leaves/leaf-fields';
+import { getTripLabels } from '@/domain/presentation/field-labels';
 import { formatTime } from '@/domain/time/date-format';
 import type { TicketWindow } from '@/domain/trips/ticket-window';
 
@@ -46,11 +47,11 @@ export function truncateText(text: string, maxLength: number): string {
 
 function listTicketFields({ mode, gate, seat, terminal }: TripFields): TicketField[] {
   return [
-    { label: mode === 'train' ? 'Platform' : 'Gate', value: gate },
+    { label: getTripLabels(mode).gate, value: gate },
     { label: 'Seat', value: seat },
     { label: 'Terminal', value: terminal },
   ].flatMap(({ label, value }) =>
-    value ? { label, value: truncateText(value, MAX_VALUE_LENGTH) } : [],
+    label && value ? { label, value: truncateText(value, MAX_VALUE_LENGTH) } : [],
   );
 }
 

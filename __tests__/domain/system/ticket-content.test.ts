@@ -21,6 +21,10 @@ test('labels the gate of a train as its platform', () => {
   expect(buildContent({ mode: 'train', gate: '4' }).summary).toBe('Platform 4 · Seat 14A');
 });
 
+test('labels the gate of a coach as its bay', () => {
+  expect(buildContent({ mode: 'coach', gate: '4' }).summary).toBe('Bay 4 · Seat 14A');
+});
+
 test('shows the terminal until the gate is known', () => {
   expect(buildContent({ gate: null, terminal: '8' }).summary).toBe('Seat 14A · Terminal 8');
 });
