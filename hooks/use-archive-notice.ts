@@ -19,9 +19,11 @@ export function useArchiveNotice(): [notice: ArchiveNotice | null, dismissNotice
   const { currentData: notice = null } = useGetArchiveNoticeQuery(lastVisitAt ?? skipToken);
 
   // Without a first visit, a restored backup would announce its whole archive.
+  // A visit in the future, from a clock that ran ahead, would suppress every notice until then.
   useEffect(() => {
-    if (lastVisitAt === null) updateSettings({ lastHomeVisitAt: clock.getTime() });
-  }, [lastVisitAt, updateSettings, clock]);
+    const now = clock.getTime();
+    if (lastVisitAt === null || lastVisitAt > now) updateSettings({ lastHomeVisitAt: now });
+  }, [lastVisitAt, isInBackground, updateSettings, clock]);
 
   function dismissNotice(): void {
     if (notice !== null) updateSettings({ lastHomeVisitAt: notice.latestLeaf.archiveAt });

@@ -19,7 +19,18 @@ function callStore<Result>(request: () => Promise<Result>): Promise<Result> {
   });
 }
 
+/** Automatic import is off during a lapse, so a renewal must not import that period. */
+function resetImportCursors(context: WorkflowContext): void {
+  const { isAutoImportEnabled, watchedDirectory } = context.getSettings();
+  const now = context.services.clock.getTime();
+  context.updateSettings({
+    autoImportCursor: isAutoImportEnabled ? now : null,
+    watchedDirectory: watchedDirectory && { ...watchedDirectory, selectedAt: now },
+  });
+}
+
 function setEntitlement(context: WorkflowContext, purchaseType: PurchaseType): void {
+  if (!context.getSettings().isPro) resetImportCursors(context);
   context.updateSettings({ isPro: purchaseType !== 'none', purchaseType });
 }
 

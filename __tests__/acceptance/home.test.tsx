@@ -89,6 +89,18 @@ describe('Home', () => {
     expect(screen.queryByText('2 leaves fell')).toBeNull();
   });
 
+  test('announces an archived leaf after a clock that ran ahead is corrected', async () => {
+    const context = await createProListContext();
+    context.updateSettings({ lastHomeVisitAt: context.services.clock.getTime() + 365 * DAY_MS });
+    await addEvent(context, 'Lunch', '2027-03-10T12:00');
+    await renderApp(context);
+    await findLeafCard('Lunch');
+
+    await restartApp(context, () => context.services.clock.advanceTime(DAY_MS));
+
+    expect(await screen.findByText('1 leaf fell')).toBeVisible();
+  });
+
   test('re-renders on a clock tick only the card whose text changes', async () => {
     const context = await createProListContext();
     await addEvent(context, 'Call', '2027-03-10T10:30');

@@ -1,6 +1,7 @@
-import { leafContentSchema, type LeafContent } from '@/domain/leaves/draft';
+import { leafContentSchema, type LeafContent, type UncertainField } from '@/domain/leaves/draft';
 import type { Leaf } from '@/domain/leaves/leaf';
 import { getFieldsText } from '@/domain/leaves/leaf-text';
+import { markLeafOpened } from '@/domain/leaves/lifecycle';
 import { isSensitiveText } from '@/domain/leaves/sensitive-text';
 
 export interface LeafEdit {
@@ -42,14 +43,23 @@ function replaceKind(leaf: Leaf, edited: LeafContent): Leaf {
   };
 }
 
+function listUnconfirmedFields(leaf: Leaf, { original, edited }: LeafEdit): UncertainField[] {
+  const isUncertain = ({ uncertainFields }: LeafContent, name: string): boolean =>
+    uncertainFields.some(({ fieldName }) => fieldName === name);
+  return leaf.uncertainFields.filter(
+    ({ fieldName }) => isUncertain(edited, fieldName) || !isUncertain(original, fieldName),
+  );
+}
+
 // Only changed values are written, so an update that arrived while the form was open survives.
-function applyChangedFields(leaf: Leaf, edited: LeafContent, changedFields: string[]): Leaf {
+function applyChangedFields(leaf: Leaf, edit: LeafEdit, changedFields: string[]): Leaf {
+  const { edited } = edit;
   const changes = Object.entries(edited.fields).filter(([name]) => changedFields.includes(name));
   return {
     ...leaf,
     title: changedFields.includes('title') ? edited.title : leaf.title,
     fields: { ...leaf.fields, ...Object.fromEntries(changes) },
-    uncertainFields: edited.uncertainFields.filter(
+    uncertainFields: listUnconfirmedFields(leaf, edit).filter(
       ({ fieldName }) => !changedFields.includes(fieldName),
     ),
     editedFields: [...new Set([...leaf.editedFields, ...changedFields])],
@@ -62,15 +72,14 @@ export function applyEdit(leaf: Leaf, edit: LeafEdit, now: number): Leaf {
   const changedFields = listChangedFields(edit);
   if (changedFields.length === 0) {
     const isUnchanged = isSameValue(original.uncertainFields, edited.uncertainFields);
-    return isUnchanged ? leaf : { ...leaf, uncertainFields: edited.uncertainFields };
+    return isUnchanged ? leaf : { ...leaf, uncertainFields: listUnconfirmedFields(leaf, edit) };
   }
   const editedLeaf =
     edited.kind === leaf.kind
-      ? applyChangedFields(leaf, edited, changedFields)
+      ? applyChangedFields(leaf, edit, changedFields)
       : replaceKind(leaf, edited);
   return {
-    ...editedLeaf,
-    lastOpenedAt: now,
+    ...markLeafOpened(editedLeaf, now),
     isSensitive: leaf.isSensitive || isSensitiveContent(editedLeaf),
   };
 }

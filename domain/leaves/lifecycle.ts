@@ -76,6 +76,11 @@ export function getLeafState({ dueAt, archiveAt }: LeafSchedule, now: number): L
   return dueAt !== null && now >= dueAt - DUE_WINDOW_MS ? 'due' : 'pending';
 }
 
+/** Restarts the inactivity timeout. A clock that is set back must not shorten it. */
+export function markLeafOpened(leaf: Leaf, now: number): Leaf {
+  return { ...leaf, lastOpenedAt: Math.max(leaf.lastOpenedAt, now) };
+}
+
 type UrgencyKey = Pick<Leaf, 'dueAt' | 'importedAt' | 'capturedAt'>;
 
 /** Dated leaves by `dueAt`, which puts those in progress first, then undated ones, newest first. */

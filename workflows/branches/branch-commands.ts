@@ -13,6 +13,7 @@ import {
   normalizeBranchName,
   type Branch,
 } from '@/domain/branches/branch';
+import { markLeafOpened } from '@/domain/leaves/lifecycle';
 import type { SqlConnection } from '@/services/sql-connection';
 import {
   authorizeLeaf,
@@ -73,7 +74,7 @@ export async function deleteBranch(context: WorkflowContext, branchId: string): 
     const notesBranch = createBuiltInBranch('note', now);
     if (leaves.length > 0) await insertBranch(transaction, notesBranch);
     for (const leaf of leaves) {
-      await writeLeaf(transaction, { ...leaf, branchId: notesBranch.id, lastOpenedAt: now }, now);
+      await writeLeaf(transaction, markLeafOpened({ ...leaf, branchId: notesBranch.id }, now), now);
     }
     await deleteBranchRow(transaction, branchId);
   });
@@ -87,5 +88,5 @@ export async function moveLeaf(
 ): Promise<void> {
   requirePro(context);
   await authorizeLeaf(context, leafId);
-  await updateLeaf(context, leafId, (leaf, now) => ({ ...leaf, branchId, lastOpenedAt: now }));
+  await updateLeaf(context, leafId, (leaf, now) => markLeafOpened({ ...leaf, branchId }, now));
 }

@@ -1,5 +1,6 @@
 import { findImportedLeafId, isScreenshotDismissed } from '@/database/screenshot-repository';
 import { serializeError, type AppErrorCode } from '@/domain/app-error';
+import { DAY_MS } from '@/domain/time/duration';
 import type { PhotoAsset } from '@/services/photo-library';
 import { isReviewOpen } from '@/workflows/import/import-lock';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
@@ -55,13 +56,26 @@ async function importAssets(context: WorkflowContext, assets: PhotoAsset[]): Pro
   return { pendingAsset, isStorageFull: false };
 }
 
+/** Returns the assets to process, oldest first. */
+async function listNewAssets(
+  { services }: WorkflowContext,
+  cursor: number,
+  now: number,
+): Promise<PhotoAsset[]> {
+  // After the clock is set back, no new capture reaches `cursor`, so the last day is read instead.
+  const isClockSetBack = now < cursor;
+  const capturedSince = isClockSetBack ? now - DAY_MS : cursor;
+  const assets = await services.photoLibrary.listScreenshots({ capturedSince });
+  return assets.filter(({ capturedAt }) => !isClockSetBack || capturedAt <= now).reverse();
+}
+
 /** Imports the screenshots captured since `autoImportCursor`, oldest first. It never prompts. */
 export const importNewScreenshots = coalesceTask(async (context) => {
   const { photoLibrary, clock } = context.services;
   const cursor = getActiveCursor(context);
   if (cursor === null || (await photoLibrary.getPermission()) !== 'granted') return;
   const listedAt = clock.getTime();
-  const assets = (await photoLibrary.listScreenshots({ capturedSince: cursor })).reverse();
+  const assets = await listNewAssets(context, cursor, listedAt);
   const { pendingAsset, isStorageFull } = await runBatch(context, (batch) =>
     importAssets(batch, assets),
   );

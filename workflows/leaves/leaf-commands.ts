@@ -1,7 +1,7 @@
 import type { Leaf } from '@/domain/leaves/leaf';
 import { applyEdit, type LeafEdit } from '@/domain/leaves/leaf-edit';
 import { revertLastUpdate } from '@/domain/leaves/leaf-merge';
-import { getLeafState } from '@/domain/leaves/lifecycle';
+import { getLeafState, markLeafOpened } from '@/domain/leaves/lifecycle';
 import { authorizeLeaf, authorizeLeafOnAnyTier } from '@/workflows/leaves/leaf-authorization';
 import { updateLeaf, type LeafUpdater } from '@/workflows/leaves/write-leaf';
 import type { WorkflowContext } from '@/workflows/workflow-context';
@@ -10,7 +10,7 @@ import type { WorkflowContext } from '@/workflows/workflow-context';
 export async function openLeaf(context: WorkflowContext, leafId: string): Promise<void> {
   await authorizeLeaf(context, leafId);
   await updateLeaf(context, leafId, (leaf, now) =>
-    getLeafState(leaf, now) === 'archived' ? leaf : { ...leaf, lastOpenedAt: now },
+    getLeafState(leaf, now) === 'archived' ? leaf : markLeafOpened(leaf, now),
   );
 }
 
@@ -53,7 +53,7 @@ export async function setLeafPrivacy(
   privacy: Pick<Leaf, 'isSensitive' | 'visibleLabel'>,
 ): Promise<void> {
   await authorizeLeafOnAnyTier(context, leafId);
-  // The leaf is on screen, so it locks at the next background and not under the user's finger.
+  // The leaf is on screen, so it stays unlocked until the app enters the background.
   context.markLeafUnlocked(leafId);
   await updateLeaf(context, leafId, (leaf) => ({ ...leaf, ...privacy }));
 }

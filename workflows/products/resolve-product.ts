@@ -14,7 +14,7 @@ export async function resolveProduct(
   const applyResolution: LeafUpdater = (leaf, now) => {
     if (leaf.kind !== 'product') return leaf;
     const fields = { ...leaf.fields, isPurchased: resolution === 'purchased' };
-    return { ...leaf, fields, manuallyArchivedAt: leaf.manuallyArchivedAt ?? now };
+    return { ...leaf, fields, manuallyArchivedAt: Math.min(leaf.manuallyArchivedAt ?? now, now) };
   };
   await updateLeaf(context, leafId, applyResolution, 'archive');
 }

@@ -4,6 +4,7 @@ import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { addNonImageAsset, listStoredLeaves } from '@/test/import-fixtures';
 import { TEST_TIME } from '@/test/leaf-builders';
+import { purchaseProduct } from '@/workflows/billing';
 import { importNewScreenshots, setAutoImportEnabled } from '@/workflows/import/auto-import';
 import { runImportRequest } from '@/workflows/import/import-request';
 import { discardImport } from '@/workflows/import/prepare-import';
@@ -59,6 +60,30 @@ describe('importNewScreenshots', () => {
       expect(await importAndListTitles()).toEqual([]);
     },
   );
+
+  it('resumes from a renewal, without the screenshots captured during the lapse', async () => {
+    context.updateSettings({ isPro: false, purchaseType: 'none' });
+    addNote('Paint');
+    context.services.clock.advanceTime(DAY_MS);
+    await purchaseProduct(context, 'monthly');
+    addNote('Tiles');
+    expect(await importAndListTitles()).toEqual(['Tiles']);
+  });
+
+  it('continues after a clock that ran ahead is corrected', async () => {
+    context.services.clock.advanceTime(7 * DAY_MS);
+    addNote('Paint');
+    await importNewScreenshots(context);
+    context.services.clock.setTime(TEST_TIME.now);
+    addNote('Tiles');
+    expect(await importAndListTitles()).toEqual(['Paint', 'Tiles']);
+  });
+
+  it('does not import older screenshots while the clock is set back', async () => {
+    addNote('Paint', { capturedAt: TEST_TIME.now - DAY_MS });
+    context.services.clock.advanceTime(-365 * DAY_MS);
+    expect(await importAndListTitles()).toEqual([]);
+  });
 
   it('does not prompt for photo access', async () => {
     context.services.photoLibrary.permission = 'undetermined';

@@ -1,12 +1,13 @@
 import { DAY_MS } from '@/domain/time/duration';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
-import { TEST_TIME } from '@/test/leaf-builders';
+import { buildDate, TEST_TIME } from '@/test/leaf-builders';
 import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
 import { reconcileLock } from '@/workflows/leaves/leaf-authorization';
-import { archiveLeaf, openLeaf, restoreLeaf } from '@/workflows/leaves/leaf-commands';
+import { archiveLeaf, editLeaf, openLeaf, restoreLeaf } from '@/workflows/leaves/leaf-commands';
 import { getLeafView, listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
+import { resolveProduct } from '@/workflows/products/resolve-product';
 
 let context: TestContext;
 beforeEach(async () => {
@@ -31,6 +32,14 @@ describe('openLeaf', () => {
     await openLeaf(context, leafId);
 
     expect(await getArchiveDay(leafId)).toBe(50);
+  });
+
+  it('does not advance the archiving of a note while the clock is set back', async () => {
+    const leafId = await addAgedNote(-365);
+
+    await openLeaf(context, leafId);
+
+    expect(await getArchiveDay(leafId)).toBe(30);
   });
 
   it('does not restore an archived note', async () => {
@@ -99,5 +108,31 @@ describe('a sensitive leaf', () => {
     context.updateSettings({ isPro: false });
 
     expect((await getLeafView(context, leafId)).access).toBe('authenticationRequired');
+  });
+});
+
+describe('editLeaf', () => {
+  it('keeps an uncertain field that an update added while the form was open', async () => {
+    const fields = { flightNumber: 'BA 178', departAt: buildDate('2027-03-12T21:30') };
+    const uncertainFields = [{ fieldName: 'gate', sourceText: null, alternatives: ['831'] }];
+    const original = await addLeaf(context, { kind: 'trip', fields });
+    await addLeaf(context, { kind: 'trip', fields: { ...fields, gate: 'B31' }, uncertainFields });
+
+    await editLeaf(context, original.id, { original, edited: { ...original, title: 'Home' } });
+
+    expect(await requireLeaf(context.database, original.id)).toMatchObject({ uncertainFields });
+  });
+});
+
+describe('resolveProduct', () => {
+  it('archives a product that was resolved while the clock ran ahead', async () => {
+    const { id } = await addLeaf(context, { kind: 'product' });
+    context.services.clock.advanceTime(DAY_MS);
+    await resolveProduct(context, id, 'purchased');
+    context.services.clock.setTime(TEST_TIME.now);
+
+    await resolveProduct(context, id, 'purchased');
+
+    expect(await listActiveSummaries(context)).toEqual([]);
   });
 });
