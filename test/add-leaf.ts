@@ -9,14 +9,14 @@ import { requireLeaf } from '@/workflows/leaves/write-leaf';
 /** Imports a screenshot of `lines` at the clock's time, and saves it as the given draft. */
 export async function addLeaf(
   context: TestContext,
-  options: DraftOptions & { lines?: string[]; capturedAt?: number },
+  options: DraftOptions & { lines?: string[]; capturedAt?: number; targetLeafId?: string },
 ): Promise<Leaf> {
   const draft = buildDraft(options);
-  const { lines = [draft.title], capturedAt } = options;
+  const { lines = [draft.title], capturedAt, targetLeafId } = options;
   const source = addScreenshot(context.services, { lines, capturedAt });
   const preparation = await prepareImport(context, source);
   if (preparation.status !== 'ready') throw new Error(`Import status is ${preparation.status}`);
-  const result = await saveImport(context, preparation.screenshot, [draft]);
+  const result = await saveImport(context, preparation.screenshot, [{ ...draft, targetLeafId }]);
   if (result.status !== 'saved') throw new Error(`Import status is ${result.status}`);
   return requireLeaf(context.database, result.leaves[0].leafId);
 }

@@ -1,10 +1,8 @@
 import type { FieldName } from '@/components/editor/field-codecs';
 import type { LeafFormValues } from '@/components/editor/leaf-form';
 import {
-  countDaysBetween,
   createDateValue,
-  getStartTimestamp,
-  shiftDate,
+  moveWithStart,
   type DateValue,
   type TimeContext,
 } from '@/domain/time/date-value';
@@ -14,24 +12,6 @@ import { getTrackingUrl } from '@/extraction/parsers/tracking-number-parser';
 type InputChanges = Partial<LeafFormValues>;
 type ChangeRule = (previous: LeafFormValues, next: LeafFormValues) => InputChanges;
 type OptionalDate = DateValue | null;
-
-function getLocalTimeMs(value: DateValue): number {
-  return getStartTimestamp({ ...value, timeZone: 'UTC' });
-}
-
-/** Uses local times, so that correcting only the start's zone moves nothing. */
-function moveWithStart(
-  value: OptionalDate,
-  previous: OptionalDate,
-  next: OptionalDate,
-): OptionalDate {
-  if (value === null || previous === null || next === null) return value;
-  if (value.time === null || previous.time === null || next.time === null) {
-    return shiftDate(value, countDaysBetween(previous.date, next.date));
-  }
-  const localTimeMs = getLocalTimeMs(value) + getLocalTimeMs(next) - getLocalTimeMs(previous);
-  return { ...createDateValue(localTimeMs, 'UTC'), timeZone: value.timeZone };
-}
 
 function setTimeZone(value: OptionalDate, timeZone: string): OptionalDate {
   return value && { ...value, timeZone };

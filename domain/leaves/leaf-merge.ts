@@ -1,10 +1,11 @@
+import { isSameName } from '@/domain/leaves/event-match';
 import type { FieldChange, Leaf, MergeableValue } from '@/domain/leaves/leaf';
 import { isSameValue } from '@/domain/leaves/leaf-edit';
 import type { LeafFields, LeafKind } from '@/domain/leaves/leaf-fields';
-import { getStartTimestamp, type DateValue } from '@/domain/time/date-value';
+import { getStartTimestamp, moveWithStart, type DateValue } from '@/domain/time/date-value';
+import { alignFlight } from '@/domain/trips/flight-alignment';
 import { delayTrip } from '@/domain/trips/trip-delay';
 
-type TripFields = LeafFields<'trip'>;
 type FieldValues = Record<string, MergeableValue | null>;
 
 const MERGEABLE_FIELDS: { [Kind in LeafKind]?: (keyof LeafFields<Kind>)[] } = {
@@ -34,50 +35,91 @@ function setFieldValues(leaf: Leaf, entries: [string, MergeableValue | null][]):
   return { ...leaf, fields: { ...leaf.fields, ...Object.fromEntries(entries) } } as Leaf;
 }
 
-/** Ranks a blank below a date alone, and a date alone below every other value. */
-function getPrecision(value: MergeableValue | null): number {
-  if (value === null) return 0;
-  return typeof value === 'object' && value.time === null ? 1 : 2;
+function isDateOnly(value: MergeableValue): boolean {
+  return typeof value === 'object' && value.time === null;
+}
+
+/** True when `leaf` has a certain value that `other` lists as one of its uncertain readings. */
+function resolvesUncertainty(leaf: Leaf, other: Leaf, fieldName: string): boolean {
+  const [uncertainty, otherUncertainty] = [leaf, other].map(({ uncertainFields }) =>
+    uncertainFields.find((field) => field.fieldName === fieldName),
+  );
+  if (uncertainty !== undefined || otherUncertainty === undefined) return false;
+  const readings = [getFieldValue(other, fieldName), ...otherUncertainty.alternatives];
+  return readings.some((reading) => isSameValue(reading, getFieldValue(leaf, fieldName)));
+}
+
+function isRescheduledEvent(existing: Leaf, incoming: Leaf): boolean {
+  if (existing.kind !== 'event' || incoming.kind !== 'event') return false;
+  return existing.fields.start?.date !== incoming.fields.start?.date;
 }
 
 function shouldReplaceField(existing: Leaf, incoming: Leaf, fieldName: string): boolean {
-  if (incoming.editedFields.includes(fieldName)) return getFieldValue(incoming, fieldName) !== null;
+  const value = getFieldValue(incoming, fieldName);
+  const existingValue = getFieldValue(existing, fieldName);
+  if (value === null) return false;
+  if (incoming.editedFields.includes(fieldName)) return true;
   if (existing.editedFields.includes(fieldName)) return false;
-  const precision = getPrecision(getFieldValue(incoming, fieldName));
-  const existingPrecision = getPrecision(getFieldValue(existing, fieldName));
-  if (precision === 0 || precision !== existingPrecision) return precision > existingPrecision;
+  if (existingValue === null || resolvesUncertainty(incoming, existing, fieldName)) return true;
+  if (resolvesUncertainty(existing, incoming, fieldName)) return false;
+  if (isDateOnly(value) !== isDateOnly(existingValue) && !isRescheduledEvent(existing, incoming)) {
+    return isDateOnly(existingValue);
+  }
   return incoming.capturedAt >= (existing.fieldCapturedAt[fieldName] ?? existing.capturedAt);
 }
 
-// Without an airport, extraction assumes the phone's zone. The other screenshot may know the real one.
-function adoptAirportZones(leaf: Leaf, other: Leaf): Leaf {
-  if (leaf.kind !== 'trip' || other.kind !== 'trip') return leaf;
-  const hasOrigin = (fields: TripFields): boolean => !!(fields.originCode ?? fields.originName);
-  const timeZone = (other.fields.departAt ?? other.fields.boardingAt)?.timeZone;
-  if (hasOrigin(leaf.fields) || !hasOrigin(other.fields) || timeZone === undefined) return leaf;
-  const setZone = (value: DateValue | null): DateValue | null => value && { ...value, timeZone };
-  const fieldNames = (['departAt', 'boardingAt'] as const).filter(
-    (name) => !leaf.editedFields.includes(name),
-  );
-  return setFieldValues(
-    leaf,
-    fieldNames.map((name) => [name, setZone(leaf.fields[name])]),
-  );
+// A notice gives only the new start. An unchanged end would archive the leaf at the wrong time.
+function moveDependentDates(leaf: Leaf, other: Leaf): Leaf {
+  const entries: [string, DateValue | null][] = [];
+  if (leaf.kind === 'event' && other.kind === 'event') {
+    entries.push(['end', moveWithStart(leaf.fields.end, leaf.fields.start, other.fields.start)]);
+  }
+  if (leaf.kind === 'trip' && other.kind === 'trip') {
+    const [previous, next] = [leaf.fields.departAt, other.fields.departAt];
+    if (!previous?.time || !next?.time) return leaf;
+    const delayed = delayTrip(leaf.fields, getStartTimestamp(next) - getStartTimestamp(previous));
+    entries.push(['boardingAt', delayed.boardingAt], ['arriveAt', delayed.arriveAt]);
+  }
+  const uneditedEntries = entries.filter(([name]) => !leaf.editedFields.includes(name));
+  return setFieldValues(leaf, uneditedEntries);
 }
 
-// A delay notice gives only the new departure. An unchanged arrival would archive the leaf in flight.
-function applyDepartureDelay(existing: Leaf, incoming: Leaf): Leaf {
-  if (existing.kind !== 'trip' || incoming.kind !== 'trip') return existing;
-  const [previous, next] = [existing.fields.departAt, incoming.fields.departAt];
-  if (!previous?.time || !next?.time) return existing;
-  const delayed = delayTrip(existing.fields, getStartTimestamp(next) - getStartTimestamp(previous));
-  const fieldNames = (['boardingAt', 'arriveAt'] as const).filter(
-    (name) => !existing.editedFields.includes(name),
-  );
-  return setFieldValues(
-    existing,
-    fieldNames.map((name) => [name, delayed[name]]),
-  );
+function mergeFields(existing: Leaf, incoming: Leaf, fieldNames: string[]): Leaf {
+  const replacedNames = fieldNames.filter((name) => shouldReplaceField(existing, incoming, name));
+  const startName = existing.kind === 'trip' ? 'departAt' : 'start';
+  const isStartReplaced = replacedNames.includes(startName);
+  // A start that was only misread, as an edit or a resolved uncertainty implies, moves nothing.
+  const isStartOutdated =
+    !isStartReplaced &&
+    !existing.editedFields.includes(startName) &&
+    !resolvesUncertainty(existing, incoming, startName);
+  const target = isStartReplaced ? moveDependentDates(existing, incoming) : existing;
+  const source = isStartOutdated ? moveDependentDates(incoming, existing) : incoming;
+  return {
+    ...setFieldValues(
+      target,
+      replacedNames.map((name) => [name, getFieldValue(source, name)]),
+    ),
+    uncertainFields: [
+      ...existing.uncertainFields.filter(({ fieldName }) => !replacedNames.includes(fieldName)),
+      ...incoming.uncertainFields.filter(({ fieldName }) => replacedNames.includes(fieldName)),
+    ],
+    fieldCapturedAt: {
+      ...existing.fieldCapturedAt,
+      ...Object.fromEntries(replacedNames.map((name) => [name, incoming.capturedAt])),
+    },
+  };
+}
+
+function alignLeaf(leaf: Leaf, other: Leaf): Leaf {
+  return leaf.kind === 'trip' && other.kind === 'trip' ? alignFlight(leaf, other) : leaf;
+}
+
+function clearStaleCoordinates(previous: Leaf, next: Leaf): Leaf {
+  if (previous.kind !== 'event' || next.kind !== 'event') return next;
+  const { venue } = previous.fields;
+  if (venue === null || isSameName(venue, next.fields.venue)) return next;
+  return { ...next, fields: { ...next.fields, coordinates: null } };
 }
 
 function listChanges(previous: Leaf, next: Leaf, fieldNames: string[]): FieldChange[] {
@@ -93,12 +135,10 @@ function listChanges(previous: Leaf, next: Leaf, fieldNames: string[]): FieldCha
 /** Updates `existing` from another screenshot of the same trip or event. Blanks erase nothing. */
 export function mergeLeaf(existing: Leaf, incoming: Leaf): Leaf {
   const fieldNames: string[] = MERGEABLE_FIELDS[existing.kind] ?? [];
-  const replacedNames = fieldNames.filter((name) => shouldReplaceField(existing, incoming, name));
-  const source = adoptAirportZones(incoming, existing);
-  const target = adoptAirportZones(existing, incoming);
-  const merged = setFieldValues(
-    replacedNames.includes('departAt') ? applyDepartureDelay(target, source) : target,
-    replacedNames.map((name) => [name, getFieldValue(source, name)]),
+  const merged = mergeFields(
+    alignLeaf(existing, incoming),
+    alignLeaf(incoming, existing),
+    fieldNames,
   );
   const changes = listChanges(existing, merged, fieldNames);
   const hasNewRoute = changes.some(
@@ -109,21 +149,13 @@ export function mergeLeaf(existing: Leaf, incoming: Leaf): Leaf {
     (hasNewRoute && !existing.editedFields.includes('title'));
   const { capturedAt, importedAt } = incoming;
   return {
-    ...merged,
+    ...clearStaleCoordinates(existing, merged),
     title: usesIncomingTitle ? incoming.title : existing.title,
     rawText: `${existing.rawText}\n\n${incoming.rawText}`,
     isSensitive: existing.isSensitive || incoming.isSensitive,
     lastImportedAt: importedAt,
     lastOpenedAt: importedAt,
-    uncertainFields: [
-      ...existing.uncertainFields.filter(({ fieldName }) => !replacedNames.includes(fieldName)),
-      ...incoming.uncertainFields.filter(({ fieldName }) => replacedNames.includes(fieldName)),
-    ],
     editedFields: [...new Set([...existing.editedFields, ...incoming.editedFields])],
-    fieldCapturedAt: {
-      ...existing.fieldCapturedAt,
-      ...Object.fromEntries(replacedNames.map((name) => [name, capturedAt])),
-    },
     lastUpdate: changes.length === 0 ? existing.lastUpdate : { capturedAt, changes },
   };
 }
@@ -137,9 +169,13 @@ export function listCurrentChanges(leaf: Leaf): FieldChange[] {
 
 /** The screenshot stays attached, so it is neither lost nor imported again. */
 export function revertLastUpdate(leaf: Leaf): Leaf {
+  const changes = listCurrentChanges(leaf);
   const revertedLeaf = setFieldValues(
     leaf,
-    listCurrentChanges(leaf).map(({ fieldName, previousValue }) => [fieldName, previousValue]),
+    changes.map(({ fieldName, previousValue }) => [fieldName, previousValue]),
   );
-  return { ...revertedLeaf, lastUpdate: null };
+  const uncertainFields = leaf.uncertainFields.filter((field) =>
+    changes.every(({ fieldName }) => fieldName !== field.fieldName),
+  );
+  return { ...revertedLeaf, uncertainFields, lastUpdate: null };
 }

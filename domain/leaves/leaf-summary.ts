@@ -30,6 +30,10 @@ export interface LeafSummary extends LeafSchedule, Pick<Leaf, UnredactedKey> {
   hasUncertainFields: boolean;
 }
 
+export function getRedactedTitle({ isSensitive, visibleLabel, title }: Leaf): string {
+  return isSensitive ? (visibleLabel ?? REDACTED_TITLE) : title;
+}
+
 export function redactLeaf(leaf: Leaf, tier: TierContext): LeafSummary {
   const { kind, fields, isSensitive } = leaf;
   const isFreeAccessExpired = isUpgradeRequired(leaf, tier);
@@ -46,7 +50,7 @@ export function redactLeaf(leaf: Leaf, tier: TierContext): LeafSummary {
     archiveAt: leaf.archiveAt,
     archiveReason: leaf.archiveReason,
     isSensitive,
-    title: isSensitive ? (leaf.visibleLabel ?? REDACTED_TITLE) : leaf.title,
+    title: getRedactedTitle(leaf),
     period: getLeafPeriod(leaf),
     travelMinutes: kind === 'event' ? fields.travelMinutes : null,
     thumbnailPath: isSensitive ? null : leaf.thumbnailPath,

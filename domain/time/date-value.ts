@@ -39,9 +39,14 @@ export function createDateValue(timestamp: number, timeZone: string): DateValue 
   return { date: localTime.slice(0, 10), time: localTime.slice(11, 16), timeZone };
 }
 
+/** Returns the local date and time, encoded as if they were UTC. */
+export function getLocalTimeMs({ date, time }: DateValue): number {
+  return Date.parse(`${date}T${time ?? '00:00'}:00Z`);
+}
+
 /** Returns the instant of a timed value, or the start of a whole day. */
-export function getStartTimestamp({ date, time, timeZone }: DateValue): number {
-  return convertLocalTime(Date.parse(`${date}T${time ?? '00:00'}:00Z`), timeZone);
+export function getStartTimestamp(value: DateValue): number {
+  return convertLocalTime(getLocalTimeMs(value), value.timeZone);
 }
 
 /** Returns the instant of a timed value, or the exclusive end of a whole day. */
@@ -52,4 +57,18 @@ export function getEndTimestamp(value: DateValue): number {
 /** Moves the calendar date and keeps the local time. */
 export function shiftDate(value: DateValue, dayCount: number): DateValue {
   return { ...value, date: addDays(value.date, dayCount) };
+}
+
+/** Moves `value` as far as a start moved. Uses local times, so a change of zone moves nothing. */
+export function moveWithStart(
+  value: DateValue | null,
+  previous: DateValue | null,
+  next: DateValue | null,
+): DateValue | null {
+  if (value === null || previous === null || next === null) return value;
+  if (value.time === null || previous.time === null || next.time === null) {
+    return shiftDate(value, countDaysBetween(previous.date, next.date));
+  }
+  const localTimeMs = getLocalTimeMs(value) + getLocalTimeMs(next) - getLocalTimeMs(previous);
+  return { ...createDateValue(localTimeMs, 'UTC'), timeZone: value.timeZone };
 }

@@ -1,6 +1,6 @@
 import { listActiveEvents } from '@/database/leaf-repository';
 import type { LeafContent } from '@/domain/leaves/draft';
-import { isSimilarEvent } from '@/domain/leaves/leaf-match';
+import { isSimilarEvent } from '@/domain/leaves/event-match';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
 import type { WorkflowContext } from '@/workflows/workflow-context';

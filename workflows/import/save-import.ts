@@ -7,18 +7,19 @@ import { attachScreenshot, findImportedLeafId } from '@/database/screenshot-repo
 import { insertUserAction } from '@/database/user-action-repository';
 import type { Screenshot } from '@/domain/images/screenshot';
 import type { Draft } from '@/domain/leaves/draft';
-import type { Leaf } from '@/domain/leaves/leaf';
+import type { Leaf, LeafOfKind } from '@/domain/leaves/leaf';
 import { createLeaf, type LeafOrigin } from '@/domain/leaves/leaf-creation';
-import { isSameFlight } from '@/domain/leaves/leaf-match';
 import { mergeLeaf } from '@/domain/leaves/leaf-merge';
-import { REDACTED_TITLE } from '@/domain/leaves/leaf-summary';
+import { getRedactedTitle } from '@/domain/leaves/leaf-summary';
 import { computeLeafSchedule, getLeafState } from '@/domain/leaves/lifecycle';
 import { listChangeTexts } from '@/domain/presentation/field-change-text';
 import type { TimeContext } from '@/domain/time/date-value';
+import { findMatchingFlights } from '@/domain/trips/flight-match';
 import { getReadingOrderText } from '@/extraction/extract-drafts';
 import type { SqlConnection } from '@/services/sql-connection';
 import type { DuplicateImport } from '@/workflows/import/prepare-import';
 import { writeLeaf } from '@/workflows/leaves/write-leaf';
+import { mergeTripGroups } from '@/workflows/trips/trip-groups';
 import { commitChanges, getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
 export type ReviewedDraft = Draft & {
@@ -28,7 +29,7 @@ export type ReviewedDraft = Draft & {
   targetLeafId?: string;
 };
 
-/** What saving one draft did. It holds no value of a sensitive leaf. */
+/** What saving a draft did to one leaf. It holds no value of a sensitive leaf. */
 export interface SavedLeaf {
   leafId: string;
   title: string;
@@ -42,7 +43,7 @@ export interface SavedLeaf {
 
 export interface SavedImport {
   status: 'saved';
-  /** One for each draft. */
+  /** One for each leaf that was created or updated. */
   leaves: SavedLeaf[];
 }
 
@@ -50,7 +51,7 @@ function describeSavedLeaf(leaf: Leaf, mergeTarget: Leaf | null, time: TimeConte
   const hasChanges = mergeTarget !== null && leaf.lastUpdate !== mergeTarget.lastUpdate;
   return {
     leafId: leaf.id,
-    title: leaf.isSensitive ? (leaf.visibleLabel ?? REDACTED_TITLE) : leaf.title,
+    title: getRedactedTitle(leaf),
     isUpdate: mergeTarget !== null,
     hasChanges,
     changeTexts: hasChanges && !leaf.isSensitive ? listChangeTexts(leaf, time) : [],
@@ -58,23 +59,25 @@ function describeSavedLeaf(leaf: Leaf, mergeTarget: Leaf | null, time: TimeConte
   };
 }
 
-async function findMergeTarget(
+async function findMergeTargets(
   transaction: SqlConnection,
   leaf: Leaf,
   targetLeafId: string | undefined,
-): Promise<Leaf | null> {
+): Promise<Leaf[]> {
   if (targetLeafId !== undefined) {
     const target = await findLeaf(transaction, targetLeafId);
-    return target?.kind === leaf.kind ? target : null;
+    return target?.kind === leaf.kind ? [target] : [];
   }
-  if (leaf.kind !== 'trip' || leaf.fields.flightNumber === null) return null;
+  if (leaf.kind !== 'trip' || leaf.fields.flightNumber === null) return [];
   const candidates = await listLeavesByFlightNumber(transaction, leaf.fields.flightNumber);
-  return candidates.find((candidate) => isSameFlight(candidate, leaf)) ?? null;
+  return findMatchingFlights(candidates, leaf);
 }
 
-/** Legs join the group of a leg that they update or share a booking with, else start one. */
-async function findTripGroupId(transaction: SqlConnection, leaves: Leaf[]): Promise<string | null> {
-  const legs = leaves.filter((leaf) => leaf.kind === 'trip');
+/** Returns the groups of the updated legs, and of the legs that share a booking with `legs`. */
+async function listRelatedGroupIds(
+  transaction: SqlConnection,
+  legs: LeafOfKind<'trip'>[],
+): Promise<string[]> {
   const relatedLeaves: Leaf[] = [...legs];
   for (const { fields } of legs) {
     if (fields.bookingReference === null) continue;
@@ -82,8 +85,24 @@ async function findTripGroupId(transaction: SqlConnection, leaves: Leaf[]): Prom
       ...(await listLeavesByBookingReference(transaction, fields.bookingReference)),
     );
   }
-  const groupedLeaf = relatedLeaves.find((leaf) => leaf.tripGroupId !== null);
-  return groupedLeaf?.tripGroupId ?? legs.at(0)?.id ?? null;
+  return [...new Set(relatedLeaves.flatMap(({ tripGroupId }) => tripGroupId ?? []))];
+}
+
+/** Writes the leaves of one screenshot, and puts its legs and their related legs in one group. */
+async function writeGroupedLeaves(
+  transaction: SqlConnection,
+  leaves: Leaf[],
+  now: number,
+): Promise<void> {
+  const legs = leaves.filter((leaf) => leaf.kind === 'trip');
+  const groupIds = await listRelatedGroupIds(transaction, legs);
+  for (const leaf of leaves) {
+    const tripGroupId = leaf.kind === 'trip' ? (groupIds.at(0) ?? legs[0].id) : leaf.tripGroupId;
+    await writeLeaf(transaction, { ...leaf, tripGroupId }, now);
+  }
+  for (const sourceId of groupIds.slice(1)) {
+    await mergeTripGroups(transaction, sourceId, groupIds[0], now);
+  }
 }
 
 /** Stores a prepared screenshot and its drafts in one transaction. */
@@ -105,17 +124,17 @@ export function saveImport(
       const id = context.services.createUuid();
       const editedFields = draft.editedFields ?? [];
       const newLeaf = createLeaf(draft, { id, screenshot, rawText, editedFields, now });
-      const target = await findMergeTarget(transaction, newLeaf, draft.targetLeafId);
-      const isUpdate = target !== null && !leaves.some((leaf) => leaf.id === target.id);
-      const leaf = isUpdate ? mergeLeaf(target, newLeaf) : newLeaf;
-      leaves.push(leaf);
-      result.leaves.push(describeSavedLeaf(leaf, isUpdate ? target : null, time));
+      const matches = await findMergeTargets(transaction, newLeaf, draft.targetLeafId);
+      const targets = matches.filter((match) => !leaves.some((leaf) => leaf.id === match.id));
+      for (const target of targets.length > 0 ? targets : [null]) {
+        const leaf = target === null ? newLeaf : mergeLeaf(target, newLeaf);
+        leaves.push(leaf);
+        result.leaves.push(describeSavedLeaf(leaf, target, time));
+      }
     }
 
-    const sharedGroupId = await findTripGroupId(transaction, leaves);
+    await writeGroupedLeaves(transaction, leaves, now);
     for (const leaf of leaves) {
-      const tripGroupId = leaf.tripGroupId ?? (leaf.kind === 'trip' ? sharedGroupId : null);
-      await writeLeaf(transaction, { ...leaf, tripGroupId }, now);
       await attachScreenshot(transaction, leaf.id, screenshot);
       await insertUserAction(transaction, { type: 'import', leaf, performedAt: now });
     }
@@ -136,6 +155,6 @@ export async function previewUpdate(
   const time = getTimeContext(context);
   const { editedFields = [] } = draft;
   const leaf = createLeaf(draft, { id: '', screenshot, rawText: '', editedFields, now: time.now });
-  const target = await findMergeTarget(context.database, leaf, draft.targetLeafId);
-  return target && describeSavedLeaf(mergeLeaf(target, leaf), target, time);
+  const target = (await findMergeTargets(context.database, leaf, draft.targetLeafId)).at(0);
+  return target ? describeSavedLeaf(mergeLeaf(target, leaf), target, time) : null;
 }

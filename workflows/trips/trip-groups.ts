@@ -7,9 +7,10 @@ import {
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getStartTimestamp } from '@/domain/time/date-value';
 import { deriveTripGroupName } from '@/domain/trips/trip-group-name';
+import type { SqlConnection } from '@/services/sql-connection';
 import { authorizeLeaf, requirePro } from '@/workflows/leaves/leaf-authorization';
 import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
-import { updateLeaf } from '@/workflows/leaves/write-leaf';
+import { updateLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';
 import { commitChanges, type WorkflowContext } from '@/workflows/workflow-context';
 
 export interface TripGroupView {
@@ -65,4 +66,19 @@ export async function setPlaceTripGroup(
   requirePro(context);
   await authorizeLeaf(context, leafId);
   await updateLeaf(context, leafId, (leaf) => ({ ...leaf, tripGroupId }));
+}
+
+/** Moves the leaves of `sourceId` to `targetId`, and also its name unless that group has one. */
+export async function mergeTripGroups(
+  transaction: SqlConnection,
+  sourceId: string,
+  targetId: string,
+  now: number,
+): Promise<void> {
+  const source = await findTripGroup(transaction, sourceId);
+  const target = await findTripGroup(transaction, targetId);
+  await updateTripGroup(transaction, { id: targetId, name: target?.name ?? source?.name ?? null });
+  for (const leaf of await listTripGroupLeaves(transaction, sourceId)) {
+    await writeLeaf(transaction, { ...leaf, tripGroupId: targetId }, now);
+  }
 }

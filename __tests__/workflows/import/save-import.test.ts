@@ -1,8 +1,16 @@
 import { listBranches } from '@/database/branch-repository';
 import type { LeafFields } from '@/domain/leaves/leaf-fields';
 import { addLeaf } from '@/test/add-leaf';
-import { createTestContext, type TestContext } from '@/test/create-test-context';
+import { addScreenshot } from '@/test/add-screenshot';
+import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
+import { ITINERARY_LINES, listStoredLeaves } from '@/test/import-fixtures';
 import { buildDate } from '@/test/leaf-builders';
+import { importScreenshot } from '@/workflows/import/import-screenshot';
+import {
+  getTripGroupView,
+  renameTripGroup,
+  setPlaceTripGroup,
+} from '@/workflows/trips/trip-groups';
 
 let context: TestContext;
 beforeEach(async () => {
@@ -40,6 +48,31 @@ describe('saveImport', () => {
     const inbound = await addFlight({ flightNumber: 'BA 179', bookingReference: 'K7Q2ZD' });
 
     expect(inbound.tripGroupId).toBe(outbound.id);
+  });
+
+  it('joins the groups of legs that were imported before their confirmation', async () => {
+    const { id: tripGroupId } = await addFlight({}, true);
+    await addFlight({ flightNumber: 'BA 632', departAt: buildDate('2027-03-13T12:15') }, true);
+
+    await importScreenshot(context, addScreenshot(context.services, { lines: ITINERARY_LINES }));
+
+    expect(await listStoredLeaves(context)).toMatchObject([{ tripGroupId }, { tripGroupId }]);
+  });
+
+  it('keeps the name and places of a group that joins another', async () => {
+    context.updateSettings(PRO_SETTINGS);
+    await addFlight({});
+    const { id } = await addFlight({ flightNumber: 'BA 179', bookingReference: 'K7Q2ZD' });
+    const place = await addLeaf(context, { kind: 'place' });
+    await setPlaceTripGroup(context, place.id, id);
+    await renameTripGroup(context, id, 'Easter');
+
+    const { tripGroupId } = await addFlight({ bookingReference: 'K7Q2ZD' });
+
+    expect(await getTripGroupView(context, tripGroupId!)).toMatchObject({
+      name: 'Easter',
+      places: [{ id: place.id }],
+    });
   });
 
   it('gives unrelated trips their own groups', async () => {
