@@ -39,7 +39,10 @@ export function listBranchLeaves(connection: SqlConnection, branchId: string): P
   return selectLeaves(connection, 'WHERE branch_id = ?', [branchId]);
 }
 
-export function hasSensitiveLeaf(connection: SqlConnection, branchId: string): Promise<boolean> {
+export function hasSensitiveBranchLeaf(
+  connection: SqlConnection,
+  branchId: string,
+): Promise<boolean> {
   return hasRows(connection, 'SELECT 1 FROM leaves WHERE branch_id = ? AND is_sensitive', [
     branchId,
   ]);

@@ -9,7 +9,7 @@ import type { Leaf } from '@/domain/leaves/leaf';
 import type { SqlConnection } from '@/services/sql-connection';
 
 /** Two images are the same when either value is equal. Null matches nothing. */
-export interface ScreenshotIdentity {
+interface ScreenshotIdentity {
   assetId: string | null;
   contentHash: string | null;
 }

@@ -20,7 +20,7 @@ export function comparePrices(pagePrices: Money[], previousPrice: Money | null):
     .map(({ minorUnits }) => minorUnits);
   if (amounts.length === 0) return { status: 'currencyMismatch' };
   const minorUnits = Math.min(Math.max(previousAmount, Math.min(...amounts)), Math.max(...amounts));
-  // Between a cheaper and a dearer variant, the price may have moved either way.
+  // With `previousAmount` between two variants, the direction of the change is unknown.
   if (!amounts.includes(minorUnits)) return { status: 'ambiguous' };
   return { status: 'read', price: { minorUnits, currency }, previousPrice };
 }

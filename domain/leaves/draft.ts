@@ -6,7 +6,7 @@ import { dateValueSchema } from '@/domain/time/date-value';
 
 export const MAX_TITLE_LENGTH = 80;
 
-export const uncertainFieldSchema = z.object({
+const uncertainFieldSchema = z.object({
   /** A key of the leaf's `fields`. */
   fieldName: z.string(),
   /** The recognised phrase that the value came from. */

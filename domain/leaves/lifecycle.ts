@@ -7,7 +7,7 @@ import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 
 export const DUE_WINDOW_MS = DAY_MS;
 export const DEFAULT_EVENT_DURATION_MS = 2 * HOUR_MS;
-export const INACTIVITY_TIMEOUT_MS = 30 * DAY_MS;
+const INACTIVITY_TIMEOUT_MS = 30 * DAY_MS;
 const UNKNOWN_ARRIVAL_TIMEOUT_MS = DAY_MS;
 const PARCEL_RETENTION_DAYS = 2;
 

@@ -43,7 +43,7 @@ function getLeaveText(leaveAt: number, time: TimeContext): string | null {
   return `Leave around ${formatTime(createDateValue(leaveAt, time.timeZone).time, time.locale)}`;
 }
 
-/** `leaveAt` is the estimated time to set off for `leaf`, or null when there is none. */
+/** `leaveAt` is the estimated departure time for `leaf`, or null when there is none. */
 export function getHomeHeadline(
   leaf: LeafSummary | null,
   leaveAt: number | null,

@@ -5,8 +5,7 @@ import { getLeafTone } from '@/domain/presentation/leaf-status';
 import { formatDate } from '@/domain/time/date-format';
 import { createDateValue, type TimeContext } from '@/domain/time/date-value';
 import { getDayOffset } from '@/domain/time/relative-time';
-
-const DAYS_PER_WEEK = 7;
+import { DAYS_PER_WEEK } from '@/domain/time/week';
 
 export type SectionRow =
   | { type: 'heading'; key: string; title: string }

@@ -9,7 +9,7 @@ import type { TicketWindow } from '@/domain/trips/ticket-window';
 // A notification is read some time after it fires, so no body contains a countdown.
 // `fireTime.now` is the reminder's `fireAt`, from which "tomorrow" is counted.
 
-function formatWhen(value: DateValue, fireTime: TimeContext): string {
+function formatDatePhrase(value: DateValue, fireTime: TimeContext): string {
   const formatValue = value.time === null ? formatTimestampDay : formatTimestamp;
   return formatValue(getStartTimestamp(value), fireTime, value.timeZone);
 }
@@ -28,7 +28,7 @@ export function formatBeforeBody(
 ): string {
   const { details } = leaf;
   return joinTextParts([
-    `${getStartVerb(leaf)} ${formatWhen(start, fireTime)}`,
+    `${getStartVerb(leaf)} ${formatDatePhrase(start, fireTime)}`,
     details?.kind === 'event' && details.fields.venue,
     details?.kind === 'trip' && details.fields.flightNumber,
     details?.kind === 'parcel' && details.fields.carrier,
@@ -40,8 +40,8 @@ export function formatLeaveBody(
   travelMinutes: number,
   fireTime: TimeContext,
 ): string {
-  const when = formatWhen(start, fireTime);
-  return `Time to leave. It starts ${when}, an estimated ${travelMinutes} min away.`;
+  const datePhrase = formatDatePhrase(start, fireTime);
+  return `Time to leave. It starts ${datePhrase}, an estimated ${travelMinutes} min away.`;
 }
 
 export function formatTicketBody(window: TicketWindow, locale: string): string {
@@ -50,8 +50,8 @@ export function formatTicketBody(window: TicketWindow, locale: string): string {
 }
 
 export function formatCodeExpiryBody(expiry: DateValue, fireTime: TimeContext): string {
-  const when = formatWhen(expiry, fireTime);
+  const datePhrase = formatDatePhrase(expiry, fireTime);
   return expiry.time === null
-    ? `The last day to use this code is ${when}.`
-    : `This code expires ${when}.`;
+    ? `The last day to use this code is ${datePhrase}.`
+    : `This code expires ${datePhrase}.`;
 }

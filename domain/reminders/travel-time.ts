@@ -32,7 +32,7 @@ export function getTravelMinutes(leaf: LeafSummary, position: Coordinates | null
   return estimatedMinutes ?? travelMinutes ?? DEFAULT_TRAVEL_MINUTES;
 }
 
-/** Returns the estimated time to set off, or null unless `leaf` is an event with a start time. */
+/** Returns the estimated departure time, or null unless `leaf` is an event with a start time. */
 export function getLeaveAt(leaf: LeafSummary, position: Coordinates | null): number | null {
   if (leaf.kind !== 'event' || leaf.dueAt === null || !leaf.period?.start.time) return null;
   return leaf.dueAt - (getTravelMinutes(leaf, position) + LEAVE_MARGIN_MINUTES) * MINUTE_MS;

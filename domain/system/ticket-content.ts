@@ -11,7 +11,7 @@ const MAX_TITLE_LENGTH = 80;
 const MAX_VALUE_LENGTH = 16;
 const SEPARATOR = ' · ';
 
-export const TRIP_SYMBOL_NAMES = {
+const TRIP_SYMBOL_NAMES = {
   flight: 'airplane',
   train: 'tram.fill',
   coach: 'bus.fill',

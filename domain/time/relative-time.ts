@@ -34,7 +34,7 @@ function formatDayOffset(dayOffset: number): string {
   return monthCount >= 2 ? `in ${monthCount} months` : `in ${dayOffset} days`;
 }
 
-/** Returns "in 25 minutes", "in 10 hours" or "in 4 days". Hours round down, so nobody is late. */
+/** Returns "in 25 minutes", "in 10 hours" or "in 4 days". Hours are rounded down. */
 export function formatTimeUntil(timestamp: number, time: TimeContext): string {
   const dayOffset = getDayOffset(timestamp, time);
   if (dayOffset > 1) return formatDayOffset(dayOffset);

@@ -1,6 +1,6 @@
 import {
   deleteBranchRow,
-  hasSensitiveLeaf,
+  hasSensitiveBranchLeaf,
   insertBranch,
   listBranches,
   listBranchLeaves,
@@ -66,7 +66,7 @@ export async function renameBranch(
 export async function deleteBranch(context: WorkflowContext, branchId: string): Promise<void> {
   requirePro(context);
   requireCustomBranchId(branchId);
-  if (await hasSensitiveLeaf(context.database, branchId)) {
+  if (await hasSensitiveBranchLeaf(context.database, branchId)) {
     await requireAuthentication(context, 'Unlock to move private leaves');
   }
   await commitChanges(context, async (transaction, now) => {

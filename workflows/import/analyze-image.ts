@@ -10,7 +10,7 @@ const RECOGNITION_TIMEOUT_MS = 30 * SECOND_MS;
 
 type StoredImage = Pick<Screenshot, 'id' | 'imagePath' | 'width' | 'height'>;
 
-export interface ImageAnalysis extends Pick<Screenshot, 'lines' | 'barcodes'> {
+interface ImageAnalysis extends Pick<Screenshot, 'lines' | 'barcodes'> {
   /** True when text recognition failed or timed out for all or part of the image. */
   hasRecognitionFailed: boolean;
 }

@@ -8,12 +8,12 @@ import type { WorkflowContext } from '@/workflows/workflow-context';
 const THUMBNAIL_WIDTH = 240;
 const MIN_PHONE_ASPECT_RATIO = 1.9;
 const STATUS_BAR_HEIGHT_TO_WIDTH = 0.11;
-// Leaves room for the thumbnail and the database journal.
+// Reserved for the thumbnail and the database journal.
 const RESERVED_BYTES = 5_000_000;
 
 type StoredFiles = Pick<Screenshot, 'id' | 'imagePath' | 'thumbnailPath'>;
 
-export async function requireFreeSpace(context: WorkflowContext, byteCount: number): Promise<void> {
+async function requireFreeSpace(context: WorkflowContext, byteCount: number): Promise<void> {
   const availableBytes = await context.services.fileStore.getAvailableBytes();
   const requiredBytes = byteCount + RESERVED_BYTES;
   if (availableBytes >= requiredBytes) return;
