@@ -41,6 +41,14 @@ export function listLeavesByContentHash(
   return selectLeaves(connection, clauses, [contentHash]);
 }
 
+/** Returns the other leaves that share a screenshot with `leafId`. */
+export function listLinkedLeaves(connection: SqlConnection, leafId: string): Promise<Leaf[]> {
+  const clauses = `WHERE id != ?1 AND id IN (
+    SELECT other.leaf_id FROM leaf_screenshots AS own
+    JOIN leaf_screenshots AS other USING (screenshot_id) WHERE own.leaf_id = ?1)`;
+  return selectLeaves(connection, clauses, [leafId]);
+}
+
 /** Returns the screenshots of a leaf, oldest capture first. */
 export function listLeafScreenshots(
   connection: SqlConnection,

@@ -18,16 +18,23 @@ const DELIVERY_RETENTION_MS = 30 * DAY_MS;
  */
 const submittedContexts = new WeakSet<WorkflowContext>();
 
+/** True when its leaf has since been archived, deleted, renamed or made sensitive. */
+function isReminderStale({ leafId, title }: Reminder, leaves: LeafSummary[]): boolean {
+  return leafId !== null && !leaves.some((leaf) => leaf.id === leafId && leaf.title === title);
+}
+
 async function updateSchedule(
   context: WorkflowContext,
+  leaves: LeafSummary[],
   currentReminders: Reminder[],
   plannedReminders: Reminder[],
 ): Promise<void> {
   const { clock, notifier } = context.services;
   const plannedIds = new Set(plannedReminders.map(({ id }) => id));
-  for (const { id, fireAt } of currentReminders) {
+  for (const reminder of currentReminders.filter(({ id }) => !plannedIds.has(id))) {
     // An inexact alarm fires late, and cancelling it meanwhile would lose the reminder.
-    if (!plannedIds.has(id) && fireAt > clock.getTime()) await notifier.cancelReminder(id);
+    const isOverdue = reminder.fireAt <= clock.getTime();
+    if (!isOverdue || isReminderStale(reminder, leaves)) await notifier.cancelReminder(reminder.id);
   }
 
   const trustedReminders = submittedContexts.has(context) ? currentReminders : [];
@@ -77,7 +84,7 @@ export async function reconcileNotifications(
       ? planReminders({ leaves, settings: context.getSettings(), time, deliveryTimes })
       : EMPTY_PLAN;
 
-  await updateSchedule(context, currentReminders, plan.scheduledReminders);
+  await updateSchedule(context, leaves, currentReminders, plan.scheduledReminders);
   // Recording precedes presenting, so that a failed write cannot repeat a notification.
   await updateDeliveries(context, deliveryTimes, plan, time.now);
   for (const reminder of plan.immediateReminders) await notifier.presentReminder(reminder);

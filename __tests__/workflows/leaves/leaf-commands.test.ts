@@ -1,10 +1,20 @@
 import { DAY_MS } from '@/domain/time/duration';
 import { addLeaf } from '@/test/add-leaf';
+import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
+import { ITINERARY_LINES } from '@/test/import-fixtures';
 import { buildDate, TEST_TIME } from '@/test/leaf-builders';
+import { searchLeaves } from '@/workflows/archive/search-leaves';
+import { importScreenshot } from '@/workflows/import/import-screenshot';
 import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
 import { reconcileLock } from '@/workflows/leaves/leaf-authorization';
-import { archiveLeaf, editLeaf, openLeaf, restoreLeaf } from '@/workflows/leaves/leaf-commands';
+import {
+  archiveLeaf,
+  editLeaf,
+  openLeaf,
+  restoreLeaf,
+  setLeafPrivacy,
+} from '@/workflows/leaves/leaf-commands';
 import { getLeafView, listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
 import { resolveProduct } from '@/workflows/products/resolve-product';
@@ -134,5 +144,16 @@ describe('resolveProduct', () => {
     await resolveProduct(context, id, 'purchased');
 
     expect(await listActiveSummaries(context)).toEqual([]);
+  });
+});
+
+describe('setLeafPrivacy', () => {
+  it('also hides the other legs that show the same screenshot and text', async () => {
+    await importScreenshot(context, addScreenshot(context.services, { lines: ITINERARY_LINES }));
+    const [{ id }] = await listActiveSummaries(context);
+
+    await setLeafPrivacy(context, id, { isSensitive: true, visibleLabel: null });
+
+    expect((await searchLeaves(context, 'K7Q2ZD')).leaves).toEqual([]);
   });
 });

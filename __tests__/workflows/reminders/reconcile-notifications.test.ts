@@ -263,3 +263,24 @@ test('a delivery record is deleted after 30 days', async () => {
 
   expect(await getDeliveryTimes(context.database)).toEqual(new Map());
 });
+
+describe('an inexact alarm that is overdue', () => {
+  const privacy = { isSensitive: true, visibleLabel: null };
+
+  it.each<[string, boolean, (leafId: string) => Promise<void>]>([
+    ['unchanged', false, async () => {}],
+    ['deleted', true, (leafId) => deleteLeaf(context, leafId)],
+    ['made sensitive', true, (leafId) => setLeafPrivacy(context, leafId, privacy)],
+  ])('for a leaf that was %s is cancelled: %s', async (_name, expected, changeLeaf) => {
+    const { notifier } = context.services;
+    const leafId = await addReconciledEvent();
+    const [reminder] = notifier.scheduledReminders;
+    jest.spyOn(notifier, 'listScheduledReminders').mockResolvedValue([reminder]);
+    const cancelSpy = jest.spyOn(notifier, 'cancelReminder');
+    await changeLeaf(leafId);
+
+    await runReconciler(new Date(reminder.fireAt + MINUTE_MS).toISOString());
+
+    expect(cancelSpy).toHaveBeenCalledTimes(expected ? 1 : 0);
+  });
+});
