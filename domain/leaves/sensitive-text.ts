@@ -4,6 +4,7 @@ import { hasLuhnChecksum } from '@/domain/luhn-checksum';
 
 const SECRET_PATTERNS = [
   /pass-?\n?(?:w[o0]rd|phrase)/i,
+  /\b(?:pwd?|passwd) ?[:=]/i,
   /\brecovery[\s-]*(?:key|phrase|code|word)s?\b/i,
   /\b(?:seed|mnemonic)[\s-]*(?:phrase|word)s?\b/i,
   /\bback-?up\s+(?:verification\s+)?(?:code|phrase)s?\b/i,

@@ -43,6 +43,8 @@ describe('isSensitiveText', () => {
 
   it.each([
     'Wi-Fi PASSWORD: otter',
+    'Streaming login\npwd: otter',
+    'PW = otter',
     'your pass-\nword is otter',
     'Save your recovery\nkey',
     'Secret Recovery Phrase',
@@ -61,6 +63,7 @@ describe('isSensitiveText', () => {
     'CH473124829US 12 March 2027',
     'Gas bill\nAccount number 55120934',
     'Call +44 20 7946 0958',
+    'Double room, £240 pw',
     'WIFI:T:nopass;S:Library;P:;;',
   ])('ignores %j', (text) => {
     expect(isSensitiveText(text)).toBe(false);
