@@ -118,27 +118,33 @@ export function saveImport(
     const leafId = await findImportedLeafId(transaction, screenshot, now);
     if (leafId !== null) return { status: 'duplicate', leafId };
 
-    const leaves: Leaf[] = [];
-    const result: SavedImport = { status: 'saved', leaves: [] };
+    const mergedLeaves: Leaf[] = [];
+    const targetsById = new Map<string, Leaf>();
     for (const draft of drafts) {
       const id = context.services.createUuid();
       const editedFields = draft.editedFields ?? [];
       const newLeaf = createLeaf(draft, { id, screenshot, rawText, editedFields, now });
       const matches = await findMergeTargets(transaction, newLeaf, draft.targetLeafId);
-      const targets = matches.filter((match) => !leaves.some((leaf) => leaf.id === match.id));
-      for (const target of targets.length > 0 ? targets : [null]) {
-        const leaf = target === null ? newLeaf : mergeLeaf(target, newLeaf);
-        leaves.push(leaf);
-        result.leaves.push(describeSavedLeaf(leaf, target, time));
+      const targets = matches.filter((match) => !targetsById.has(match.id));
+      if (targets.length === 0) mergedLeaves.push(newLeaf);
+      for (const target of targets) {
+        targetsById.set(target.id, target);
+        mergedLeaves.push(mergeLeaf(target, newLeaf));
       }
     }
+    // These leaves share an image and its text, so one sensitive leaf makes all of them sensitive.
+    const isSensitive = mergedLeaves.some((leaf) => leaf.isSensitive);
+    const leaves = mergedLeaves.map((leaf) => ({ ...leaf, isSensitive }));
 
     await writeGroupedLeaves(transaction, leaves, now);
     for (const leaf of leaves) {
       await attachScreenshot(transaction, leaf.id, screenshot);
       await insertUserAction(transaction, { type: 'import', leaf, performedAt: now });
     }
-    return result;
+    const savedLeaves = leaves.map((leaf) =>
+      describeSavedLeaf(leaf, targetsById.get(leaf.id) ?? null, time),
+    );
+    return { status: 'saved', leaves: savedLeaves };
   });
 }
 

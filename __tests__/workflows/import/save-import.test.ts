@@ -83,6 +83,17 @@ describe('saveImport', () => {
     expect(second.tripGroupId).not.toBe(first.tripGroupId);
   });
 
+  it('marks the other legs sensitive when a confirmation updates a sensitive leg', async () => {
+    const fields = { flightNumber: 'BA 178', departAt: buildDate('2027-03-12T21:30') };
+    await addLeaf(context, { kind: 'trip', fields, isSensitive: true });
+
+    await importScreenshot(context, addScreenshot(context.services, { lines: ITINERARY_LINES }));
+
+    const leaves = await listStoredLeaves(context);
+    expect(leaves.length).toBeGreaterThan(1);
+    expect(leaves.filter(({ isSensitive }) => !isSensitive)).toEqual([]);
+  });
+
   it('never merges events by itself', async () => {
     const fields = { start: buildDate('2027-03-12T20:00'), venue: 'Lupa' };
     const first = await addLeaf(context, { kind: 'event', fields });
