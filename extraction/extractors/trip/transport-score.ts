@@ -8,6 +8,7 @@ import { findTripMentions } from '@/extraction/extractors/trip/mentions/trip-men
 import type { TripMentions } from '@/extraction/extractors/trip/mentions/trip-mentions';
 import { isAirlineDesignator } from '@/extraction/extractors/trip/parsers/airlines';
 import { findBarcodeLegs } from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
+import { RAIL_TICKET } from '@/extraction/extractors/trip/parsers/transport-mode';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { countKeywords } from '@/extraction/layout/word-count';
 import { createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
@@ -35,6 +36,7 @@ const KEYWORD_SIGNALS: readonly Signal[] = [
     ),
     weight: 10,
   },
+  { pattern: RAIL_TICKET, weight: 10 },
   { pattern: OTHER_ACTIVITY, weight: -35 },
 ];
 /** Without a route or one of these, "AC1200" is a model number. */
@@ -101,7 +103,9 @@ function describesJourney(
     return hasStrongKeywords || timeCount >= 2 || (hasTravelWord && timeCount === 1);
   }
   const hasDeparture = schedule.some(({ role }) => role === 'departure' || role === 'boarding');
-  if (routes.length === 0) return mode !== null && hasDeparture && hasStrongKeywords;
+  const isRailTicket = timeCount > 0 && RAIL_TICKET.test(text);
+  if (routes.length === 0)
+    return mode !== null && hasStrongKeywords && (hasDeparture || isRailTicket);
   if (mode === null)
     return hasStrongKeywords && (hasDeparture || /\b(?:airport|pnr)\b/i.test(text));
   return hasStrongKeywords || timeCount > 0;

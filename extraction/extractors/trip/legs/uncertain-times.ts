@@ -1,7 +1,7 @@
 import type { UncertainField } from '@/domain/leaves/draft';
 import { getStartTimestamp, shiftDate } from '@/domain/time/date-value';
 import type { DateValue } from '@/domain/time/date-value';
-import { HOUR_MS } from '@/domain/time/duration';
+import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import { createUncertainField } from '@/extraction/extractor';
 import type { LegSchedule, ScheduleSource } from '@/extraction/extractors/trip/legs/leg-schedule';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
@@ -10,6 +10,8 @@ import { isNamedForm } from '@/extraction/parsers/dates/date-phrase';
 
 /** Few legs take longer, so such an arrival without a printed date can be a misread time. */
 const MAX_PLAUSIBLE_DURATION_MS = 19 * HOUR_MS;
+/** In a longer leg, one of the two printed dates probably belongs to something else. */
+const MAX_DATED_DURATION_MS = 4 * DAY_MS;
 
 function listDepartureAlternatives(
   document: ScreenDocument,
@@ -47,17 +49,18 @@ export function findUncertainTimes(
   const fields: UncertainField[] = [];
   const alternatives = listDepartureAlternatives(document, source, departAt);
   const isRelative = isNamedForm(departureDate?.dateForm);
+  const durationMs =
+    arriveAt && departAt.time ? getStartTimestamp(arriveAt) - getStartTimestamp(departAt) : 0;
   if (
     alternatives.length > 0 ||
+    durationMs > MAX_DATED_DURATION_MS ||
     isUnlabelledLoneTime(source) ||
     (isRelative && document.input.isCaptureTimeEstimated)
   ) {
     const sourceText = (departureDate ?? departure)?.text ?? null;
     fields.push(createUncertainField('departAt', sourceText, alternatives));
   }
-  const durationMs =
-    arriveAt && departAt.time ? getStartTimestamp(arriveAt) - getStartTimestamp(departAt) : 0;
-  if (arrival && !arrivalDate && durationMs > MAX_PLAUSIBLE_DURATION_MS) {
+  if (arrival && durationMs > (arrivalDate ? MAX_DATED_DURATION_MS : MAX_PLAUSIBLE_DURATION_MS)) {
     fields.push(createUncertainField('arriveAt', arrival.text));
   }
   return fields;

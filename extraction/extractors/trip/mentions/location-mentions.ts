@@ -11,7 +11,10 @@ import {
   findAirportNames,
   type Location,
 } from '@/extraction/extractors/trip/parsers/airport-parser';
-import { findProperNames } from '@/extraction/extractors/trip/parsers/station-parser';
+import {
+  findProperNames,
+  findSecondStationIndex,
+} from '@/extraction/extractors/trip/parsers/station-parser';
 import { findLineAbove, findLineBelow } from '@/extraction/layout/labelled-value';
 import { findLineAtOffset } from '@/extraction/layout/paragraphs';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
@@ -126,12 +129,32 @@ export function findCityAirports(name: string, timeZone: string): Airport[] {
   return localAirports.length > 0 ? localAirports : (match?.airports ?? minorAirports);
 }
 
+/** Splits a line that holds only the origin and the destination, without a separator. */
+function splitMergedStations(
+  mention: LocationMention,
+  mentions: LocationMention[],
+): LocationMention[] {
+  const { name, role, index, line } = mention;
+  const isWholeLine = role === null && name.length === line.text.length;
+  const offset = isWholeLine
+    ? findSecondStationIndex(
+        name,
+        mentions.map((other) => other.name),
+      )
+    : null;
+  if (offset === null) return [mention];
+  return [
+    { ...mention, role: 'origin', name: name.slice(0, offset - 1), endIndex: index + offset - 1 },
+    { ...mention, role: 'destination', name: name.slice(offset), index: index + offset },
+  ];
+}
+
 /** Finds names that no table lists, by position: in "A to B", after a label or next to a time. */
 export function findStationMentions(
   document: ScreenDocument,
   schedule: ScheduleMention[],
 ): LocationMention[] {
-  const names = addRoles(
+  const printedNames = addRoles(
     document,
     collectMentions(document, ({ text }) =>
       findProperNames(text.slice(0, MAX_PARAGRAPH_LENGTH), document.hasCapitals).map((match) => ({
@@ -141,6 +164,13 @@ export function findStationMentions(
       })),
     ),
   );
+  const times = schedule.filter((mention) => mention.time !== null);
+  // Where each time has its own line, so has each station.
+  const isTimeline =
+    times.length > 1 && new Set(times.map(({ line }) => line)).size === times.length;
+  const names = isTimeline
+    ? printedNames
+    : printedNames.flatMap((name) => splitMergedStations(name, printedNames));
   const hasBothRoles = ['origin', 'destination'].every((role) =>
     names.some((name) => name.role === role),
   );
@@ -151,7 +181,6 @@ export function findStationMentions(
       isWrittenRoute(names[index - 1], name),
   );
   const timedStations: LocationMention[] = [];
-  const times = schedule.filter((mention) => mention.time !== null);
   for (const time of times.length > 1 ? times : []) {
     const unusedNames = names.filter((name) => !timedStations.includes(name));
     const name = findNameAtTime(document, unusedNames, time);

@@ -42,6 +42,16 @@ function splitRange(phrase: DatePhrase): SchedulePhrase[] {
   return [start, end].filter(({ date, time }) => date !== null || time !== null);
 }
 
+/** True for the second time of "7:50pm / 19:50". */
+function isRepeatedTime(
+  phrase: DatePhrase,
+  previous: DatePhrase | undefined,
+  text: string,
+): boolean {
+  if (phrase.date !== null || phrase.time !== previous?.time) return false;
+  return /^ ?[/(] ?$/.test(text.slice(previous.endIndex, phrase.index));
+}
+
 function groupByParagraph<Item extends { paragraph: Paragraph }>(
   items: Item[],
 ): Map<Paragraph, Item[]> {
@@ -91,6 +101,8 @@ export function findSchedulePhrases(
     ) {
       phrases = parseDates(maskSpans(text, spans), document.dateContext);
     }
-    return [...phrases, ...compactTimes].flatMap(splitRange);
+    return [...phrases, ...compactTimes]
+      .filter((phrase, index, all) => !isRepeatedTime(phrase, all[index - 1], text))
+      .flatMap(splitRange);
   });
 }

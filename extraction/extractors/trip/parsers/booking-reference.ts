@@ -28,7 +28,8 @@ const DIGIT_GROUPS = /\d{3,4}(?: \d{3,4}){1,3}\b/;
 const VALUE = composePattern`^${VALUE_PREFIX}(${DIGIT_GROUPS}|[a-z\d]+(?:[.-][a-z\d]+)*)(?![\w/]|:\d)`;
 const VALUE_LENGTH = { min: 5, max: 20 };
 const SHORT_FLIGHT_NUMBER = /^[a-z]{2}\d{3}$/i;
-const LETTERS_ONLY = /^[a-z]{6,7}$/i;
+/** Many words have eight letters, but almost none has five consecutive consonants. */
+const LETTERS_ONLY = /^(?:[a-z]{6,7}|(?=.*[^aeiouy]{5})[a-z]{8})$/i;
 const DATE = composePattern`^\d\d?-?${MONTH_NAME}-?\d*$|^\d{1,4}[.-]\d\d?(?:[.-]\d{2,4})?$`;
 const WORD_ENDING = createWordPattern('\\w*[aeiou]\\w*(?:ed|ing)');
 /** Words of a reference's length that stand next to its label. */
@@ -37,7 +38,7 @@ const LABEL_WORDS = createWordSet(`
   DEPARTS DETAIL DETAILS ECONOMY FLIGHT FLIGHTS GUESTS HISTORY MANAGE NUMBER OFFICE ONLINE PAYMENT
   PLEASE POLICY PREMIUM RECEIPT RETURN SINGLE STATUS SUMMARY SYSTEM THANKS TICKET TICKETS TRAVEL`);
 
-/** Parses the text after a reference label. Without a digit, it must be six or seven capitals. */
+/** Parses the text after a reference label. Without a digit, it must be six to eight capitals. */
 function parseBookingReference(text: string, hasCapitals: boolean): string | null {
   const value = VALUE.exec(text.slice(0, 60))?.[1] ?? '';
   const reference = value.toUpperCase();

@@ -42,7 +42,7 @@ const TIMETABLE_VALUE = createWordPattern('scheduled, sched, planned');
 const KEYWORD = createGlobalPattern(composePattern`(${DEPARTURE})|(${ARRIVAL})|${BOARDING}`);
 const COLUMN_KEYWORD = createGlobalPattern(composePattern`${DEADLINE}(?: ${DEADLINE})?|${KEYWORD}`);
 /** The headings of two columns, which describe no single value. A sentence would join them with "and". */
-export const COLUMN_HEADINGS = composePattern`${DEPARTURE}(?: (?!and )[a-z]+){0,6} ${ARRIVAL}`;
+export const COLUMN_HEADINGS = composePattern`${DEPARTURE}(?: (?!and )[a-z][a-z/-]*){0,6} ${ARRIVAL}`;
 
 /** Returns the role that the last keyword of `text` gives to the value after it. */
 export function parseScheduleRole(text: string): ScheduleRole | null {

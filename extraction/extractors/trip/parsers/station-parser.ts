@@ -1,3 +1,4 @@
+import { findAirportNames } from '@/extraction/extractors/trip/parsers/airport-parser';
 import { formatName } from '@/extraction/extractors/trip/parsers/name-format';
 import { STATE_SUFFIX } from '@/extraction/extractors/trip/parsers/state-time-zone';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
@@ -34,6 +35,7 @@ const NUMBER_AFTER = /^ \d+(?:$| (?![a-z]{3}\b))|^: \D/i;
 /** In "Boston (South Station)" and "Chicago, IL - Union Station" the city is the name. */
 const NOTE_PREFIX = /\($|, [a-z]{2} - $/i;
 const NAME_LENGTH = { min: 3, max: 45 };
+const STREET_SUFFIX = /^ (?:street|st$|road|rd)\b/i;
 
 function groupWords(text: string, isNameWord: (word: string) => boolean): RegExpExecArray[][] {
   const groups: RegExpExecArray[][] = [];
@@ -71,4 +73,30 @@ export function findProperNames(text: string, hasCapitals: boolean): NameMatch[]
     // A station code such as "NDLS" keeps its capitals.
     return { ...span, name: /^[A-Z]{3}$|^[^AEIOUa-z]{4}$/.test(name) ? name : formatName(name) };
   });
+}
+
+/** Returns the offset of the second city in "London Euston Manchester Piccadilly", else null. */
+function findSecondCityIndex(text: string): number | null {
+  const [first, ...others] = findAirportNames(text).map((city) => ({
+    ...city,
+    regions: city.airports.map(({ timeZone }) => timeZone.split('/')[0]),
+  }));
+  // The second city in "London Victoria" or "London Liverpool Street" is part of one station's name.
+  const second = others
+    .filter(
+      ({ airports, regions, endIndex }) =>
+        regions.some((region) => first.regions.includes(region)) &&
+        !airports.some((airport) => first.airports.includes(airport)) &&
+        !STREET_SUFFIX.test(text.slice(endIndex)),
+    )
+    .at(-1);
+  return second && first.index === 0 ? second.index : null;
+}
+
+/** Returns where the second of two stations starts in `text`. A return leg in `names` has them swapped. */
+export function findSecondStationIndex(text: string, names: string[]): number | null {
+  const space = findMatches(text, / /g).find(({ index }) =>
+    names.includes(`${text.slice(index + 1)} ${text.slice(0, index)}`),
+  );
+  return space ? space.index + 1 : findSecondCityIndex(text);
 }

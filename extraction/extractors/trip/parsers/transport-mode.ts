@@ -1,8 +1,13 @@
 import type { LeafFields } from '@/domain/leaves/leaf-fields';
 import { sumSignalWeights, type Signal } from '@/extraction/extractor';
-import { createWordPattern } from '@/extraction/parsers/pattern';
+import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 export type TransportMode = Exclude<LeafFields<'trip'>['mode'], 'stay'>;
+
+const RAIL_FARE = createWordPattern('(?:advance|anytime)(?: day)? (?:single|return)');
+const CARRIAGE = /\bcoach:?\s(?:[a-z]\d?|\d\d?|seat)\b|\bcar:? \w\w?,?\sseat\b/i;
+/** Wording that a train ticket has and directions to a venue do not. */
+export const RAIL_TICKET = composePattern`${RAIL_FARE}|${CARRIAGE}`;
 
 /** Of two modes with equal weights, the earlier one wins. */
 const MODE_SIGNALS: Record<TransportMode, Signal[]> = {
@@ -27,8 +32,8 @@ const MODE_SIGNALS: Record<TransportMode, Signal[]> = {
       ),
       weight: 1,
     },
-    { pattern: createWordPattern('(?:advance|anytime)(?: day)? (?:single|return)'), weight: 2 },
-    { pattern: /\bcoach:?\s(?:[a-z]\d?|\d\d?|seat)\b|\bcar:? \w\w?,?\sseat\b/i, weight: 2 },
+    { pattern: RAIL_FARE, weight: 2 },
+    { pattern: CARRIAGE, weight: 2 },
   ],
   coach: [
     { pattern: createWordPattern('\\w*bus, greyhound, national express'), weight: 2 },

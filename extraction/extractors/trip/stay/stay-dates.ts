@@ -1,6 +1,6 @@
 import { addDays } from '@/domain/time/date-value';
 import { getPrefix, MAX_MENTION_COUNT } from '@/extraction/extractors/trip/mentions/mention';
-import { findLineAbove } from '@/extraction/layout/labelled-value';
+import { findLineAbove, findLineBelow } from '@/extraction/layout/labelled-value';
 import type { DateCandidate, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
 import { getTextAfter } from '@/extraction/parsers/dates/date-token';
@@ -19,6 +19,7 @@ export interface StayDate {
 }
 
 type StayRole = 'checkIn' | 'checkOut' | 'unrelated';
+type StayMention = DateCandidate & { role: StayRole | null };
 
 export const NIGHT_COUNT = /\b(\d{1,2})[ -]nights?\b/i;
 const CHECK_IN = createWordPattern('check(?:ing)?[ -]?in, arriv(?:al|e|es|ing)');
@@ -57,6 +58,17 @@ function findRole(document: ScreenDocument, date: DateCandidate): StayRole | nul
   return role;
 }
 
+/** Finds the check-in day when each label is under its day, so that no day follows "Check-out". */
+function findCheckInAboveLabel(document: ScreenDocument, days: StayMention[]): StayMention[] {
+  if (days.some(({ role }) => role === 'checkOut')) return [];
+  const rolesBelow = days.map(({ line }) =>
+    parseRole(line.text) ? null : parseRole(findLineBelow(document, line)?.text ?? ''),
+  );
+  return days.filter(
+    (_, index) => rolesBelow[index] === 'checkIn' && rolesBelow[index + 1] === 'checkOut',
+  );
+}
+
 function combineDates(phrases: DateCandidate[]): StayDate {
   const datedPhrases = phrases.filter(({ date }) => date !== null);
   const day = datedPhrases.find(({ dateForm }) => dateForm !== 'weekday') ?? datedPhrases.at(0);
@@ -80,6 +92,7 @@ export function findStayDates(document: ScreenDocument): Record<'checkIn' | 'che
   const times = dates.filter(({ role, date }) => role === null && date === null);
   const columnTimes = times.length === 2 && times[0].line === times[1].line ? times : [];
   const starts = [
+    ...findCheckInAboveLabel(document, days),
     ...dates.filter(({ role }) => role === 'checkIn'),
     ...ranges,
     ...days.slice(0, 1),

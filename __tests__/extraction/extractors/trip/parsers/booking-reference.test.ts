@@ -11,6 +11,8 @@ describe('findBookingReference', () => {
     ['Booking number 512 334 908\nPNR: WX8T2B', 'WX8T2B'],
     ['Confirmation number: 4012.558.771', '4012.558.771'],
     ['Booking reference Class Seat\nX4KP7Q Economy 34A', 'X4KP7Q'],
+    ['Reservation number QGTRBXAL', 'QGTRBXAL'],
+    ['BOOKING OVERVIEW', null],
     ['BOOKING DETAILS', null],
     ['BOOKING UPDATED', null],
     ['Booking confirmation\nThanks for choosing us', null],

@@ -1,4 +1,7 @@
-import { findProperNames } from '@/extraction/extractors/trip/parsers/station-parser';
+import {
+  findProperNames,
+  findSecondStationIndex,
+} from '@/extraction/extractors/trip/parsers/station-parser';
 
 describe('findProperNames', () => {
   it.each([
@@ -15,4 +18,21 @@ describe('findProperNames', () => {
   ])('reads %j as %j', (text, expected) => {
     expect(findProperNames(text, true).map(({ name }) => name)).toEqual(expected);
   });
+});
+
+describe('findSecondStationIndex', () => {
+  it.each([
+    ['Glasgow Central', 'Birmingham New Street'],
+    ['London Liverpool Street', 'Norwich'],
+    ['Brussels Midi', 'London St Pancras'],
+  ])('separates %s from %s by their cities', (origin, destination) => {
+    expect(findSecondStationIndex(`${origin} ${destination}`, [])).toBe(origin.length + 1);
+  });
+
+  it.each(['London Victoria', 'London Liverpool St', 'London Gatwick'])(
+    'does not split %s',
+    (name) => {
+      expect(findSecondStationIndex(name, [])).toBeNull();
+    },
+  );
 });
