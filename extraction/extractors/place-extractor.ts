@@ -73,6 +73,7 @@ const WEIGHTS = {
   upcomingDateTime: -30,
 };
 const MAX_LISTING_KEYWORD_COUNT = 4;
+const PERSONAL_PLAN = /\b(?:i'm|i am|(?:i|we)(?:'ll| will) be) (?:at|in)\b/i;
 
 const PAGE_HEADING = createWordPattern(`
   hours, address, (?:our )?locations?, contact, closed, open, directions, (?:find|visit|about) us,
@@ -111,7 +112,7 @@ function scoreHours(document: ScreenDocument): number {
   if (document.dates.some(({ dateForm }) => isCalendarForm(dateForm))) {
     return WEIGHTS.calendarDate;
   }
-  return dayCount > 0 ? WEIGHTS.singleDayHours : 0;
+  return dayCount > 0 && !PERSONAL_PLAN.test(document.text) ? WEIGHTS.singleDayHours : 0;
 }
 
 function scorePlace(document: ScreenDocument): number {

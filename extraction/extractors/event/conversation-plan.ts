@@ -27,6 +27,7 @@ const REPLY_START =
 const CHOICE = /^(?:\S+ ){1,3}please\W?$/i;
 /** Has no subject of its own, unlike "work finishes at 6". */
 const END_CLAUSE = /^ ?(?:and )?(?:it )?(?:ends|ending|finish(?:es|ing)|runs|goes)(?: \w+)? $/i;
+const ABSENCE = /\b(?:busy|away|working)(?: on)? $/i;
 const RECONFIRMATION = /\b(?:still|back) on\b(?!.{0,80}\?)/i;
 const CONDITION =
   /\b(?:if|unless|in case|not cancell?ed|be cancell?ed|(?:like|try|prefer) \w* ?another)\b/i;
@@ -87,11 +88,20 @@ function addEnd(plan: EventPlan, mentions: DateMention[]): EventPlan {
   return { ...plan, end, day: plan.day ?? (end.date === null ? null : end) };
 }
 
+/** With no proposal to refuse, "I'm away Friday 2-5pm" is an entry for the calendar. */
+function isLoneAbsence(paragraphs: Paragraph[], mentions: DateMention[]): boolean {
+  if (paragraphs.length !== 1 || mentions.length !== 1) return false;
+  const [{ date, endTime, textBefore }] = mentions;
+  return date !== null && endTime !== null && ABSENCE.test(textBefore);
+}
+
 /** Follows the proposals, refusals and corrections in order, and returns what was agreed last. */
 export function findConversationPlan(
   { paragraphs }: ScreenDocument,
   mentions: DateMention[],
 ): EventPlan {
+  if (isLoneAbsence(paragraphs, mentions))
+    return { ...EMPTY_PLAN, source: 'conversation', day: mentions[0], time: mentions[0] };
   const paragraphIndexes = new Map(paragraphs.map((paragraph, index) => [paragraph, index]));
   let history = { plan: EMPTY_PLAN, earlierPlan: EMPTY_PLAN };
   mentions.forEach((mention, index) => {

@@ -28,7 +28,15 @@ const PAGE_WEIGHTS = {
   list: -45,
   insideProse: -10,
 };
-const CONVERSATION_WEIGHTS = { day: 10, time: 10, wholeDays: 10, dayAndTime: 12, proposal: 6 };
+const CONVERSATION_WEIGHTS = {
+  day: 10,
+  time: 10,
+  wholeDays: 10,
+  dayAndTime: 12,
+  proposal: 6,
+  vague: -12,
+};
+const VAGUE_TIME = /\b(?:some ?time|one of these days)\b/i;
 
 function isPast({ day }: EventPlan, { input }: ScreenDocument): boolean {
   const lastDate = day?.endDate ?? day?.date;
@@ -117,11 +125,14 @@ function scoreConversation(document: ScreenDocument, plan: EventPlan): number {
     (mention) => mention && ['decision', 'suggestion'].includes(getMentionIntent(mention)),
   );
   const isComplete = proposals.length === 2 || (day !== null && day.paragraph === time?.paragraph);
+  // "Sometime after 7" has a time in its own sentence.
+  const isVague = VAGUE_TIME.test(document.text) && !VAGUE_TIME.test(time?.sentence ?? '');
   return (
     (day === null || isOnlyToday(plan, document) ? 0 : CONVERSATION_WEIGHTS.day) +
     (time === null ? 0 : CONVERSATION_WEIGHTS.time) +
     (isWholeDayPlan(plan) ? CONVERSATION_WEIGHTS.wholeDays : 0) +
     (isComplete ? CONVERSATION_WEIGHTS.dayAndTime : 0) +
+    (isVague ? CONVERSATION_WEIGHTS.vague : 0) +
     (proposals.length > 0 ? CONVERSATION_WEIGHTS.proposal : 0) +
     sumSignalWeights(CONVERSATION_SIGNALS, document.text)
   );

@@ -27,7 +27,7 @@ const BILLING = createWordPattern(
   'balance, statement, debited, credited, (?:bill|payment|amount) (?:is )?due, renews?, verification code, otp, transaction, maintenance',
 );
 const TRAVEL = createWordPattern(
-  'flights?, boarding, airlines?, depart(?:s|ure), platform \\d+, passengers?, coach [a-z], \\d nights',
+  'flights?, boarding, airlines?, depart(?:s|ure), platform \\d+, passengers?, coach (?:[a-z]|\\d\\d?), \\d nights',
 );
 const TRAVEL_OFFER = createWordPattern(
   `
@@ -81,5 +81,4 @@ export const CONVERSATION_SIGNALS: readonly Signal[] = [
   ...COMMON_SIGNALS,
   { pattern: composePattern`${CASUAL_ACTIVITY}|${MEETING}`, weight: 8 },
   { pattern: AGREEMENT, weight: 6 },
-  { pattern: createWordPattern('some ?time(?! after), one of these days'), weight: -12 },
 ];

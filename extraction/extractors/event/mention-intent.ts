@@ -37,6 +37,7 @@ const PAST_TENSE = createWordPattern(`
   ate, (?:i|we) had, got (?:home|back|in|up), recovering from, thanks for`);
 const PAST_DAY = /\b(?:yesterday|last(?! \w+ (?:of|in) ))\b/i;
 const BOOKING_DAY = /\b(?:i|we) (?:booked|bought|got) (?:it|them|the \w+) (?:on )?$/i;
+const MATCH_RESULT = /\b(?:won|lost) $/i;
 const PERSONAL_ERRAND = createWordPattern(`
   finish(?:es|ing)?, leav(?:es?|ing), land(?:s|ing)?, wak(?:e|ing),
   (?:get|off|at|have|got|from) (?:off|work), shift, working, (?:train|bus|flight|cab|taxi|uber)s?,
@@ -49,14 +50,14 @@ const PLAN_CUE = createWordPattern(`
   (?:mov|push|chang|switch|reschedul|shift|bump)\\w+, now, let'?s, say,
   (?:book|reserv|confirm|start)\\w*, table, tickets?, appointment, event, see (?:you|ya|u), meet,
   works?, it is, then(?=\\W?$), better, suits, (?:can|could|shall) (?:we|you|do),
-  only (?:had|have|has), i meant?, sorry, it'?s at, want, prefer, try`);
+  can (?:offer|(?:seat|fit|take) you), only (?:had|have|has), i meant?, sorry, it'?s at, want, prefer, try`);
 const HEAD_COUNT = createWordPattern(
   'coming, joining, join, bringing, people, of us, plus one, dropped out',
 );
 const TIME_OFFSET = /^in .*min|later$/i;
 const FALLBACK_PLAN = /\bif it(?:'s)? (?:rain|snow|wet)|\b(?:back-?up|otherwise)\b|^then /i;
 const FIRST_PERSON = /\b(?:i|i'm|i'll|i've|im|my)\b/i;
-const OPTION = /^ ?(?:or|(?:or|and) (?:an?|the)|\/) ?$/i;
+export const OPTION = /^ ?(?:or|(?:or|and) (?:an?|the)|\/) ?$/i;
 
 function countLetterRuns(text: string): number {
   return text.match(/[a-z']+/gi)?.length ?? 0;
@@ -76,7 +77,8 @@ export function getMentionIntent(mention: DateMention): MentionIntent {
   if (isBareCorrection(mention) && HEAD_COUNT.test(paragraph.text)) return 'ignored';
   if (REFUSAL_BEFORE.test(textBefore) || REFUSAL_AFTER.test(textAfter)) return 'refusal';
   if (role === 'unrelated' || role === 'end') return 'ignored';
-  if (PAST_DAY.test(text) || BOOKING_DAY.test(textBefore)) return 'ignored';
+  if (PAST_DAY.test(text) || BOOKING_DAY.test(textBefore) || MATCH_RESULT.test(textBefore))
+    return 'ignored';
   const clause = `${textBefore} ${textAfter}`;
   const tenseText =
     countLetterRuns(clause) === 0 && !sentence.endsWith('?') ? paragraph.text : clause;

@@ -1,7 +1,11 @@
 import { getWeekday } from '@/domain/time/date-value';
 import type { DateMention } from '@/extraction/extractors/event/date-role';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
-import { getMentionIntent, isBareCorrection } from '@/extraction/extractors/event/mention-intent';
+import {
+  getMentionIntent,
+  isBareCorrection,
+  OPTION,
+} from '@/extraction/extractors/event/mention-intent';
 import { ANY_ACTIVITY } from '@/extraction/extractors/event/vocabulary';
 import { NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
 
@@ -51,6 +55,15 @@ function applyMention(plan: EventPlan, mention: DateMention): EventPlan {
 
 function addCompetingMention(plan: EventPlan, mention: DateMention): EventPlan {
   return { ...plan, competingMentions: [...plan.competingMentions.slice(-2), mention] };
+}
+
+/** Both options share the time in "Friday or Saturday at 7", and the day in "7 or 8 on Friday". */
+function addOption(plan: EventPlan, mention: DateMention): EventPlan {
+  if (plan.time === null && mention.time !== null)
+    return addCompetingMention({ ...plan, time: mention }, { ...mention, time: null });
+  if (plan.day === null && mention.date !== null)
+    return addCompetingMention({ ...plan, day: mention }, { ...mention, date: null });
+  return addCompetingMention(plan, mention);
 }
 
 /** "Can't do Friday" withdraws Friday, in favour of another option if one was offered. */
@@ -112,6 +125,7 @@ export function updatePlan(
       earlierPlan,
     };
   if (response === 'refused' || mention.role === 'arrival') return history;
+  if (OPTION.test(mention.textBefore)) return { plan: addOption(plan, mention), earlierPlan };
   const isUnanswered = response === 'pending' && mention.sentence.endsWith('?');
   const isSameTopic = !isOtherTopic(plan, mention);
   const isAboutPlan = intent === 'decision' || (intent === 'suggestion' && isSameTopic);

@@ -2,7 +2,8 @@ import { parseDurationMinutes } from '@/extraction/parsers/dates/chrono-dates';
 import { HOUR_WORD } from '@/extraction/parsers/dates/number-words';
 import { composePattern } from '@/extraction/parsers/pattern';
 
-export const DURATION = composePattern`\b(?:half an|an?|${HOUR_WORD}|\d[\d.]{0,3})[ -]?(?:hours?|hrs?|min(?:ute)?s?)\b`;
+const AMOUNT = composePattern`(?:half|a quarter of|three quarters of) an|an?|(?:${HOUR_WORD}|\d[\d.]{0,3})(?: and a half)?`;
+export const DURATION = composePattern`\b${AMOUNT}[ -]?(?:hour and a half|hours?|hrs?|min(?:ute)?s?)\b`;
 const SHIFT_VERB =
   /\b(?:push|mov|bump|delay|bring|mak|start|meet|do)\w*(?: it| things)?(?: back| forward)?(?: by)?/;
 const TIME_SHIFT = composePattern`${SHIFT_VERB} (${DURATION})(?: later| earlier)?`;

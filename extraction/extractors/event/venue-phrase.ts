@@ -42,7 +42,7 @@ const CUES = [
   },
   {
     pattern:
-      /\b(?:thinking|playing|(?:how|what) about|try|prefer|book(?:ed)?|reserve|confirm|let'?s do|go to|going to) /i,
+      /\b(?:thinking|playing|(?:how|what) about|try|prefer|book(?:ed)?|reserve|confirm:?|let'?s do|go to|going to) /i,
     weight: WEIGHTS.weakCue,
   },
   { pattern: /\b(?:in|to(?! \w+ the\b)|at|from|with) /i, weight: 0 },
@@ -60,7 +60,7 @@ const NON_VENUE = createWordPattern(`
   one, reception, front desk, checkout, risk, cost, \\d{1,3}, \\d+-\\d.*, successfully, great,
   cool, perfect, sure, fine, done, sweet, sorry, actually, hi, hey, oh, well, alright, awesome,
   brilliant, nope, reminder, remember, unfortunately, otherwise, anyway, update, deal, amazing,
-  free, busy, open, closed, full`);
+  free, busy, open, closed, full, \\w+ (?:people|guests|adults)`);
 const NON_VENUE_START = createWordPattern(
   'same, following, nice, good, lovely, usual, other, want, wanna, fancy, need, got, free, sound, bit',
 );
@@ -96,6 +96,9 @@ function readCandidate(text: string, cueWeight: number): VenueCandidate | null {
   const address = /^\d+\w? /.test(name) ? findAddress([text.slice(0, 120)]) : null;
   if (address !== null && text.startsWith(address))
     return { name: address, weight: WEIGHTS.address };
+  // A street without a suffix such as "Road" still has its house number.
+  if (cueWeight >= WEIGHTS.atCue && /^\d{2,5} [a-z]+$/i.test(name))
+    return { name, weight: WEIGHTS.address };
   const textAfter = text.slice(name.length);
   const isSuggestion =
     VENUE_END.test(textAfter) || (/ |'s$/i.test(name) && SUGGESTION_END.test(textAfter));

@@ -77,8 +77,10 @@ function startsTimeRange({ next, secondNextToken, textBefore, textAfter }: Numbe
   if (next === null || !formsTimeRange(next, textBefore)) return false;
   if (next.token.type !== 'number') return next.token.type === 'time';
   if (/til/i.test(next.gap)) return true;
+  // "3-1 on Saturday" is a score, so only "3 to 4" can have a preposition before its day.
+  const gap = /^ to \S+ on /i.test(textAfter) ? ' on ' : ' ';
   const precedesDay =
-    secondNextToken?.type === 'day' && secondNextToken.index === next.token.endIndex + 1;
+    secondNextToken?.type === 'day' && secondNextToken.index === next.token.endIndex + gap.length;
   return (precedesDay && !COUNT_CUE.test(textBefore)) || /^-\d\d?p\b/i.test(textAfter);
 }
 
@@ -122,9 +124,10 @@ function isHour(context: NumberContext): boolean {
 
 /** Reads a number without a colon, am or pm as a time when the words around it call for one. */
 export function readHour(number: NumberToken, context: NumberContext): TimeToken | null {
-  const { numberText, previous } = context;
+  const { numberText, previous, next, textBefore } = context;
   const followsDay = previous?.token.type === 'day' && /^ at $/i.test(previous.gap);
-  const isUnmistakable = followsDay || CLOCK_NOTATION.test(numberText);
+  const precedesDay = number.minute !== null && isNextToDay(next) && /\bat $/i.test(textBefore);
+  const isUnmistakable = followsDay || precedesDay || CLOCK_NOTATION.test(numberText);
   // "around 1200" and "from 18" are more often a price and an age.
   const isPlausible = isUnmistakable
     ? number.value <= 23

@@ -15,7 +15,7 @@ import {
   type DateToken,
   type DayToken,
 } from '@/extraction/parsers/dates/date-token';
-import { ORDINAL_WORD } from '@/extraction/parsers/dates/number-words';
+import { HOUR_WORD, ORDINAL_WORD, parseNumber } from '@/extraction/parsers/dates/number-words';
 import { composePattern, createGlobalPattern } from '@/extraction/parsers/pattern';
 
 // Chrono's refiners guess years and meridiems, so only its parsers are used.
@@ -34,12 +34,18 @@ const TIME_OFFSET = /^(?:with)?in\b|(?:later|from now)$/i;
 const DATE_FILLER = createGlobalPattern(
   composePattern` the (?:(?=\d)|(?<!\bin \w+ the )(?=${ORDINAL_WORD}))|(?<=^\d\d?|, \d\d?)\. | '(?=\d\d\b)`,
 );
+const HOURS_AND_A_HALF = createGlobalPattern(
+  composePattern`\b(\d\d?|${HOUR_WORD}) and a half(?= hours)`,
+);
 const MAX_YEAR_DISTANCE = { twoDigits: 3, fourDigits: 100 };
 
-/** Chrono reads "an hour and a half" as one hour and lacks "fortnight". The replacements keep every offset. */
+/** Chrono misreads most fractions of an hour and lacks "fortnight". The replacements keep every offset. */
 function parseText(text: string): ParsedResult[] {
   const rewrittenText = text
     .replace(/\ban hour and a half/gi, '1 hour, 30 minutes')
+    .replace(/\b(?:a )?quarter of an hour/gi, (match) => '15 minutes'.padStart(match.length))
+    .replace(/\bthree.quarters of an hour/gi, (match) => '45 minutes'.padStart(match.length))
+    .replace(HOURS_AND_A_HALF, (match, hours) => `${parseNumber(hours)}.5`.padStart(match.length))
     .replace(/\ba fortnight/gi, '    2 weeks');
   return chrono.parse(rewrittenText, new Date(...REFERENCE_FIELDS));
 }

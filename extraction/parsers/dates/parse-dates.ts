@@ -61,7 +61,7 @@ const TOKEN_PARSERS: readonly TokenParser[] = [
   { hint: composePattern`(?:\b|\d)${MONTH_NAME}(?![a-z])`, findTokens: findMonthNameDates },
   { hint: /\b(?:mon|tue|wed|thu|fri|sat|sun)/i, findTokens: findWeekdays },
   {
-    hint: /\b(?:with)?in .{1,16}(?:min|hour|hr|day|week|fortnight)| later| from now/i,
+    hint: /\b(?:with)?in .{1,21}(?:min|hour|hr|day|week|fortnight)| later| from now/i,
     findTokens: findTimeOffsets,
   },
   { hint: /\b(?:to[dmn]|tm|2[mn]|yest|this |next |last )/i, findTokens: findRelativeDays },

@@ -17,6 +17,11 @@ describe('an event in a sentence', () => {
   it.each([
     'Book a 90-minute call on Friday at 2pm',
     'Book 1 hour 30 minutes starting at 2pm on Friday',
+    'Hold a 90 minute slot on Friday at 2pm',
+    'The tour begins on Friday at 2pm and lasts an hour and a half',
+    "I'm away on Friday 2-3:30pm",
+    "I'm at the library on Friday from 2 to 3:30pm",
+    'Make some time on Friday between 2 and 3:30pm',
     'The class starts at 2pm and ends at 3:30pm on Friday',
   ])('reads the end of "%s"', (text) => {
     expect(extractDraft(text).fields).toMatchObject({
@@ -27,6 +32,23 @@ describe('an event in a sentence', () => {
 
   it("does not take another activity's end", () => {
     expect(extractDraft('Dinner Friday at 7, work finishes at 6').fields.end).toBeNull();
+  });
+
+  it('does not take a travel time as the duration', () => {
+    expect(
+      extractDraft('Dinner is Friday at 7pm and it takes 20 minutes to walk').fields.end,
+    ).toBeNull();
+  });
+
+  it.each([
+    ['Call me in a quarter of an hour', '2027-03-03T12:15-05:00'],
+    ['Call me in three quarters of an hour', '2027-03-03T12:45-05:00'],
+    ['Call me in two and a half hours', '2027-03-03T14:30-05:00'],
+    ['Meeting at 1645 tomorrow', '2027-03-04T16:45-05:00'],
+    ['Drinks Friday 7pm at Lost Lake', '2027-03-05T19:00-05:00'],
+    ['Does 2 to 4 on Friday work?', '2027-03-05T14:00-05:00'],
+  ])('reads the start of "%s"', (text, start) => {
+    expect(extractDraft(text).fields.start).toBe(start);
   });
 
   it('starts a range across twelve in the morning', () => {
@@ -43,6 +65,8 @@ describe('an event in a sentence', () => {
 
   it.each([
     'The gym is closed April 3-5',
+    'We won 3 to 1 on Saturday',
+    "Dinner Friday?\n> I'm working Friday 5-11pm\nMessage",
     'Rent goes up on March 20',
     'Are you around Mon-Wed?\n> yes\nMessage',
   ])('leaves "%s" as a note', (text) => {

@@ -33,6 +33,19 @@ describe('uncertain fields of an event', () => {
   });
 
   it.each([
+    ['Dinner Friday or Saturday at 7?', { date: '2027-03-06', time: '19:00' }],
+    ['Dinner at 7 or 8 on Friday?', { date: '2027-03-05', time: '20:00' }],
+  ])('give both options of "%s" the part that is stated once', (text, alternative) => {
+    expect(getUncertainFields(text)).toMatchObject([{ alternatives: [alternative] }]);
+  });
+
+  it('are empty after a reply chooses one of two days', () => {
+    expect(getUncertainFields('Dinner Friday or Saturday at 7?\n> Friday works\nMessage')).toEqual(
+      [],
+    );
+  });
+
+  it.each([
     'the Thursday before Christmas',
     'a Friday in June',
     'the following Friday',
