@@ -27,7 +27,7 @@ export interface LegSchedule {
 
 /** A screenshot without a date can show a journey that is already under way. */
 const MAX_ELAPSED_MS = 6 * HOUR_MS;
-/** These, like a gate, are shown only on the day of travel. */
+/** These, like a gate or a boarding time, are shown only close to departure. */
 const LIVE_STATUS = createWordPattern(
   'on time, delayed, now boarding, departed, landed, en route, in flight',
 );
@@ -54,7 +54,8 @@ function findEarliestDeparture(document: ScreenDocument, source: ScheduleSource)
     return getStartTimestamp({ date: addDays(arrivalDate.date, -1), time: arrival.time, timeZone });
   }
   if (previousEnd) return getStartTimestamp(previousEnd);
-  const isDayOfTravel = source.hasGate || LIVE_STATUS.test(document.text);
+  const isDayOfTravel =
+    source.hasGate || source.boarding !== null || LIVE_STATUS.test(document.text);
   return isDayOfTravel ? document.input.capturedAt - MAX_ELAPSED_MS : null;
 }
 
