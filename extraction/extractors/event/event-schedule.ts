@@ -21,8 +21,9 @@ const MAX_DURATION_TEXT_LENGTH = 40;
 
 const DURATION_AFTER =
   /^ (?:and )?(?:it )?(?:will )?(?:last(?:s|ing)?(?: for)?|(?:runs? )?for) (.*(?:h(?:ou)?r|min).*)/i;
+const DURATION_SUBJECT = composePattern`slot|block|break|chat|demo|review|${ANY_ACTIVITY}(?: with \w+)?`;
 /** "two hours from" and "a 30-minute call on". */
-const DURATION_BEFORE = composePattern`(${DURATION}(?: ${DURATION})?) (?:from|starting|slot|block|break|chat|demo|review|${ANY_ACTIVITY}(?: with \w+)?)(?: at| on)? $`;
+const DURATION_BEFORE = composePattern`(${DURATION}(?: ${DURATION})?) (?:from|starting|${DURATION_SUBJECT})(?: at| on)? $`;
 
 interface EventSchedule {
   start: DateValue | null;
