@@ -37,6 +37,9 @@ function completeDrafts(drafts: ExtractedDraft[], input: ExtractionInput): Draft
     title: formatTitle(isSensitive ? getSensitiveTitle(draft, text) : draft.title) || DEFAULT_TITLE,
     isSensitive,
     isTicket: draft.isTicket ?? false,
+    suggestions: Object.fromEntries(
+      draft.uncertainFields.map(({ fieldName, alternatives }) => [fieldName, alternatives]),
+    ),
   }));
 }
 

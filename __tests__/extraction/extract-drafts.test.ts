@@ -17,7 +17,8 @@ describe('extractDrafts', () => {
       {
         kind: 'note',
         title: 'Screenshot',
-        fields: { text: '' },
+        fields: { text: '', deadline: null },
+        suggestions: {},
         uncertainFields: [],
         isSensitive: false,
         isTicket: false,

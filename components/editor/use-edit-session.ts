@@ -40,7 +40,9 @@ export function useEditSession(leafId: string): EditSession {
     if (original !== null) return;
     const content = leafContentSchema.parse(leaf);
     setOriginal(content);
-    editor.loadDrafts([{ ...content, isSensitive: leaf.isSensitive, isTicket: false }]);
+    editor.loadDrafts([
+      { ...content, isSensitive: leaf.isSensitive, isTicket: false, suggestions: {} },
+    ]);
   }
 
   return { editor, content: original && edited, isSaving, loadLeaf, saveEdit };

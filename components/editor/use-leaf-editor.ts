@@ -16,10 +16,11 @@ import type { LeafKind } from '@/domain/leaves/leaf-fields';
 const BLANK_DRAFT: Draft = {
   kind: 'note',
   title: '',
-  fields: { text: '' },
+  fields: { text: '', deadline: null },
   uncertainFields: [],
   isSensitive: false,
   isTicket: false,
+  suggestions: {},
 };
 
 export interface EditorEntry {

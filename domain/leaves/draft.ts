@@ -6,13 +6,16 @@ import { dateValueSchema } from '@/domain/time/date-value';
 
 export const MAX_TITLE_LENGTH = 80;
 
+const fieldValueSchema = z.union([dateValueSchema, moneySchema, z.string()]);
+export type FieldValue = z.infer<typeof fieldValueSchema>;
+
 const uncertainFieldSchema = z.object({
   /** A key of the leaf's `fields`. */
   fieldName: z.string(),
   /** The recognised phrase that the value came from. */
   sourceText: z.string().nullable(),
   /** Other plausible values, of the same type as the field. */
-  alternatives: z.array(z.union([dateValueSchema, moneySchema, z.string()])),
+  alternatives: z.array(fieldValueSchema),
 });
 export type UncertainField = z.infer<typeof uncertainFieldSchema>;
 
@@ -28,8 +31,10 @@ export type LeafContent = z.infer<typeof leafContentSchema>;
 export const draftSchema = leafContentSchema.and(
   z.object({
     isSensitive: z.boolean(),
-    /** True when the image itself is shown to travel, such as a boarding pass. */
+    /** True when the image itself is shown for admission, such as a boarding pass. */
     isTicket: z.boolean(),
+    /** By field name or "title", up to three other values from the screenshot, best first. */
+    suggestions: z.record(z.string(), z.array(fieldValueSchema)).default({}),
   }),
 );
 /** The output of extraction: a leaf that is not saved yet. */

@@ -16,8 +16,11 @@ export interface LeafOrigin {
 /** Returns the editable part of a draft. A ticket's image becomes its `ticketImagePath`. */
 export function getDraftContent(draft: Draft, imagePath: string): LeafContent {
   const content = leafContentSchema.parse(draft);
-  if (content.kind !== 'trip' || !draft.isTicket) return content;
-  return { ...content, fields: { ...content.fields, ticketImagePath: imagePath } };
+  if (!draft.isTicket) return content;
+  return leafContentSchema.parse({
+    ...content,
+    fields: { ...content.fields, ticketImagePath: imagePath },
+  });
 }
 
 export function createLeaf(

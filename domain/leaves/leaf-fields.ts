@@ -23,9 +23,11 @@ export const coordinatesSchema = z.object({
 });
 export type Coordinates = z.infer<typeof coordinatesSchema>;
 
+/** 0 is Sunday. */
+const weekdaySchema = z.int().min(0).max(6);
+
 const openingIntervalSchema = z.object({
-  /** 0 is Sunday. */
-  day: z.int().min(0).max(6),
+  day: weekdaySchema,
   open: timeOfDaySchema,
   /** On the next day when it is not after `open`, so 00:00 to 00:00 is 24 hours. */
   close: timeOfDaySchema,
@@ -41,26 +43,41 @@ const textFieldsSchema = z.object({ text: z.string().default('') });
 
 export const FIELD_SCHEMAS = {
   event: z.object({
+    /** For a weekly event, `start` and `end` are those of the first occurrence. */
     start: optionalDate,
     /** For a whole-day range, the last day. */
     end: optionalDate,
+    /** Empty unless the event repeats weekly. */
+    repeatWeekdays: z.array(weekdaySchema).default([]),
+    /** The last day on which an occurrence can start. */
+    repeatUntil: optionalDate,
     venue: optionalText,
+    address: optionalText,
+    /** The link that joins an online event. */
+    meetingUrl: optionalText,
+    ticketImagePath: optionalText,
     coordinates: optionalCoordinates,
     /** The user's travel time, used when the distance to the venue is unknown. */
     travelMinutes: optionalMinutes,
   }),
   trip: z.object({
-    mode: z.enum(['flight', 'train', 'coach', 'ferry', 'stay']).default('flight'),
+    mode: z.enum(['flight', 'train', 'coach', 'ferry', 'stay', 'car']).default('flight'),
     bookingReference: optionalText,
     /** Airline designator, a space, then the number without leading zeros: "BA 178". */
     flightNumber: optionalText,
+    /** The number of a train, coach or ferry: "ICE 512". */
+    serviceNumber: optionalText,
     /** IATA airport codes. */
     originCode: optionalText,
     destinationCode: optionalText,
-    /** City or station. A stay has only `destinationName`. */
+    /** City or station. A stay has only `destinationName`, which is its city. */
     originName: optionalText,
     destinationName: optionalText,
-    /** For a stay, check-in and check-out. */
+    /** The name of a stay's property, or the car hire company. */
+    providerName: optionalText,
+    /** The address of a stay, or of a car's pick-up. */
+    address: optionalText,
+    /** For a stay, check-in and check-out. For a car, pick-up and return. */
     departAt: optionalDate,
     arriveAt: optionalDate,
     boardingAt: optionalDate,
@@ -71,7 +88,7 @@ export const FIELD_SCHEMAS = {
     passengerName: optionalText,
     ticketImagePath: optionalText,
   }),
-  note: textFieldsSchema,
+  note: textFieldsSchema.extend({ deadline: optionalDate }),
   place: z.object({
     address: optionalText,
     phoneNumber: optionalText,
@@ -92,6 +109,7 @@ export const FIELD_SCHEMAS = {
     trackingNumber: optionalText,
     trackingUrl: optionalText,
     expectedDate: optionalDate,
+    isDelivered: z.boolean().default(false),
   }),
   recipe: z.object({
     ingredients: z.array(z.string()).default([]),

@@ -27,6 +27,7 @@ const MODE_LABELS: Record<TripFields['mode'], TripLabels> = {
   coach: { ...JOURNEY_LABELS, gate: 'Bay' },
   ferry: { ...JOURNEY_LABELS, terminal: 'Terminal', gate: 'Gate' },
   stay: { destinationName: 'Where', passengerName: 'Guest' },
+  car: { originName: 'From', destinationName: 'To', passengerName: 'Driver' },
 };
 
 /** A field has no label when it does not apply to `mode`. */

@@ -25,6 +25,7 @@ export const TRIP_WORDING = {
   coach: { start: 'Departs', end: 'Arrives', ended: 'Arrived', atEnd: 'on arrival' },
   ferry: { start: 'Departs', end: 'Arrives', ended: 'Arrived', atEnd: 'on arrival' },
   stay: { start: 'Check-in', end: 'Check-out', ended: 'Checked out', atEnd: 'at check-out' },
+  car: { start: 'Pick-up', end: 'Return', ended: 'Returned', atEnd: 'on return' },
 } satisfies Record<LeafFields<'trip'>['mode'], Record<string, string>>;
 
 const ARCHIVE_REASON_LABELS: Record<ArchiveReason, string> = {

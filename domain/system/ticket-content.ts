@@ -16,6 +16,7 @@ const TRIP_SYMBOL_NAMES = {
   train: 'tram.fill',
   coach: 'bus.fill',
   ferry: 'ferry.fill',
+  car: 'car.fill',
   stay: 'bed.double.fill',
 } as const satisfies Record<TripFields['mode'], string>;
 

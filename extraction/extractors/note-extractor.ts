@@ -1,3 +1,4 @@
+import { leafDetailsSchema } from '@/domain/leaves/leaf-fields';
 import { SCORES } from '@/extraction/extractor';
 import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
 import { findContactName } from '@/extraction/layout/chat';
@@ -24,7 +25,8 @@ function formatText({ paragraphs }: ScreenDocument): string {
 
 function createTextDraft(document: ScreenDocument, kind: 'note' | 'custom'): ExtractedDraft {
   const title = findNoteTitle(document) ?? '';
-  return { kind, title, fields: { text: formatText(document) }, uncertainFields: [] };
+  const details = leafDetailsSchema.parse({ kind, fields: { text: formatText(document) } });
+  return { ...details, title, uncertainFields: [] };
 }
 
 export const noteExtractor: Extractor = {

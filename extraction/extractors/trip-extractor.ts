@@ -20,6 +20,7 @@ const MODE_NAMES: Record<TripFields['mode'], string> = {
   coach: 'Coach',
   ferry: 'Ferry',
   stay: 'Stay',
+  car: 'Car hire',
 };
 const PASS_LINK = /\b(?:view|get|show|download|print|open)(?: your| my)? (?:boarding pass|ticket)/i;
 

@@ -51,6 +51,6 @@ describe('applyEdit', () => {
 
     const { fields } = applyEdit(trip, { original: trip, edited }, EDITED_AT);
 
-    expect(fields).toEqual({ text: 'Gate B22' });
+    expect(fields).toEqual({ text: 'Gate B22', deadline: null });
   });
 });

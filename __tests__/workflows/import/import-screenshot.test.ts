@@ -69,7 +69,7 @@ describe('importScreenshot', () => {
     await importScreenshot(context, addNoteImage());
 
     const [{ details }] = await listActiveSummaries(context);
-    expect(details).toEqual({ kind: 'note', fields: { text: '' } });
+    expect(details).toEqual({ kind: 'note', fields: { text: '', deadline: null } });
   });
 
   it('saves a note when recognition times out', async () => {

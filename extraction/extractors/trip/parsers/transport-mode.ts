@@ -2,7 +2,7 @@ import type { LeafFields } from '@/domain/leaves/leaf-fields';
 import { sumSignalWeights, type Signal } from '@/extraction/extractor';
 import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
-export type TransportMode = Exclude<LeafFields<'trip'>['mode'], 'stay'>;
+export type TransportMode = Exclude<LeafFields<'trip'>['mode'], 'stay' | 'car'>;
 
 const RAIL_FARE = createWordPattern('(?:advance|anytime)(?: day)? (?:single|return)');
 const CARRIAGE = /\bcoach:?\s(?:[a-z]\d?|\d\d?|seat)\b|\bcar:? \w\w?,?\sseat\b/i;
