@@ -2,9 +2,11 @@
 const transformedPackages = [
   '@expo',
   '@gorhom',
+  '@noble',
   '@react-native',
   '@react-navigation',
   '@reduxjs',
+  '@scure',
   '@shopify/flash-list',
   '@solar-icons',
   'dom-serializer',
