@@ -9,10 +9,11 @@ const LAYERS = [
   ['store'],
   ['workflows'],
   ['services', 'database', 'modules', 'widgets'],
+  ['question'],
   ['extraction'],
   ['domain', 'constants'],
 ];
-const PURE_DIRECTORIES = ['workflows', 'database', 'extraction', 'domain'];
+const PURE_DIRECTORIES = ['workflows', 'database', 'question', 'extraction', 'domain'];
 
 function createLayerConfig(directory, layerIndex) {
   const forbiddenDirectories = [...LAYERS.slice(0, layerIndex).flat(), 'dev', 'test', 'scripts'];

@@ -3,7 +3,7 @@ import { selectRecords } from '@/database/select-helpers';
 import type { Leaf } from '@/domain/leaves/leaf';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import { DAY_MS } from '@/domain/time/duration';
-import type { Question } from '@/extraction/question/parse-question';
+import type { Question } from '@/question/parse-question';
 import type { SqlConnection, SqlValue } from '@/services/sql-connection';
 
 const MAX_CANDIDATE_COUNT = 40;

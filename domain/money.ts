@@ -24,6 +24,22 @@ export function createMoney(majorUnits: number, currency: string): Money {
   return { minorUnits: Math.round(majorUnits * 10 ** getCurrencyExponent(currency)), currency };
 }
 
+const AMOUNT_TEXT = /^[.,]?\d[\d '’.,]*$/;
+const MAX_MAJOR_UNITS = 1e12;
+
+/** Reads "1,299.00", "1.299,00", "1 299" and "1,29,999". Returns null for any other text. */
+export function parseAmount(text: string, currency: string): Money | null {
+  if (!AMOUNT_TEXT.test(text)) return null;
+  const groups = text.replace(/[ '’]/g, '').split(/[.,]/);
+  const lastGroup = groups[groups.length - 1];
+  const allowsThreeDecimals = getCurrencyExponent(currency) === 3 || groups[0] === '0';
+  const hasFraction = groups.length > 1 && (lastGroup.length !== 3 || allowsThreeDecimals);
+  const majorUnits = Number(
+    hasFraction ? `${groups.slice(0, -1).join('')}.${lastGroup}` : groups.join(''),
+  );
+  return majorUnits < MAX_MAJOR_UNITS ? createMoney(majorUnits, currency) : null;
+}
+
 export function getMajorUnits({ minorUnits, currency }: Money): number {
   return minorUnits / 10 ** getCurrencyExponent(currency);
 }

@@ -1,10 +1,10 @@
 import { selectCandidates } from '@/database/question-repository';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
-import { composeAnswer, isAnswerComplete, type Answer } from '@/extraction/question/compose-answer';
-import { listExampleCandidates } from '@/extraction/question/example-questions';
-import { parseQuestion } from '@/extraction/question/parse-question';
-import { listCandidateKinds } from '@/extraction/question/question-scope';
-import { rankLeaves } from '@/extraction/question/rank-leaves';
+import { composeAnswer, isAnswerComplete, type Answer } from '@/question/compose-answer';
+import { listExampleCandidates } from '@/question/example-questions';
+import { parseQuestion } from '@/question/parse-question';
+import { listCandidateKinds } from '@/question/question-scope';
+import { rankLeaves } from '@/question/rank-leaves';
 import { requirePro } from '@/workflows/leaves/leaf-authorization';
 import { listActiveSummaries, summarizeLeaves } from '@/workflows/leaves/leaf-queries';
 import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { StatusTag } from '@/components/ui/status-tag';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getLeafState } from '@/domain/leaves/lifecycle';
-import type { DetailAnswer } from '@/extraction/question/compose-answer';
+import type { DetailAnswer } from '@/question/compose-answer';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 
 const MAX_HEADLINE_LENGTH = 48;

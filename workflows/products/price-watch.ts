@@ -11,7 +11,7 @@ import {
 import { createLeafReminder } from '@/domain/reminders/leaf-reminders';
 import { isReminderTypeEnabled } from '@/domain/settings';
 import { SECOND_MS } from '@/domain/time/duration';
-import { readPagePrices } from '@/extraction/store-page/page-prices';
+import { readPagePrices } from '@/domain/price-watch/page-prices';
 import { authorizeLeaf, requirePro } from '@/workflows/leaves/leaf-authorization';
 import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
 import { requireLeaf, updateLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';

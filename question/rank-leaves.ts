@@ -4,10 +4,10 @@ import { getFieldsText } from '@/domain/leaves/leaf-text';
 import { getLeafState } from '@/domain/leaves/lifecycle';
 import { countPeriodDays } from '@/domain/presentation/leaf-status';
 import type { TimeContext } from '@/domain/time/date-value';
-import { hasIntentField } from '@/extraction/question/answer-facts';
-import type { DateRange } from '@/extraction/question/date-range';
-import { findKeywords, type Keyword } from '@/extraction/question/keywords';
-import type { Question } from '@/extraction/question/parse-question';
+import { hasIntentField } from '@/question/answer-facts';
+import type { DateRange } from '@/question/date-range';
+import { findKeywords, type Keyword } from '@/question/keywords';
+import type { Question } from '@/question/parse-question';
 
 type RouteSide = 'origin' | 'destination';
 

@@ -1,4 +1,4 @@
-import { readPagePrices } from '@/extraction/store-page/page-prices';
+import { readPagePrices } from '@/domain/price-watch/page-prices';
 
 const OPEN_GRAPH_HTML =
   '<meta property="og:price:amount" content="80.00"><meta property="og:price:currency" content="USD">';

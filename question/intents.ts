@@ -1,5 +1,4 @@
-import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+import { composePattern, createWordPattern } from '@/domain/pattern';
 
 /** A detail that a question can ask for. */
 export interface Intent {
@@ -15,6 +14,7 @@ export interface Intent {
   isGeneric?: boolean;
 }
 
+const MONTH_NAME = /(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*/;
 const TIME_LINE = /\d:\d\d|\d ?[ap]m\b|\d\/\d|\b(?:mon|tues|wednes|thurs|fri|satur|sun)day\b/;
 const DATE_LINE = composePattern`${TIME_LINE}|\d(?:st|nd|rd|th)? ${MONTH_NAME}\b|\b${MONTH_NAME} \d`;
 const PRICE_LINE = /[$£€¥₹] ?\d|\d ?(?:€|(?:usd|gbp|eur|kr)\b)|\bfree (?:entry|admission)\b/i;

@@ -1,5 +1,5 @@
 import { splitWords } from '@/domain/words';
-import { createWordSet } from '@/extraction/parsers/pattern';
+import { createWordSet } from '@/domain/pattern';
 
 /** The forms of one word of a question, any of which matches. The first is as typed. */
 export type Keyword = string[];

@@ -1,9 +1,6 @@
 import { addDays, createDateValue, type TimeContext } from '@/domain/time/date-value';
 import { DAYS_PER_WEEK, getCurrentWeek } from '@/domain/time/week';
-import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
-import { parseNumber } from '@/extraction/parsers/dates/number-words';
 import { parseDates } from '@/extraction/parsers/dates/parse-dates';
-import { composePattern } from '@/extraction/parsers/pattern';
 
 /** Calendar days, both inclusive. */
 export interface DateRange {
@@ -14,10 +11,16 @@ export interface DateRange {
 }
 
 const NAMED_PERIOD = /\b(?:(this|next|last|the)(?: coming)? (weekend|week|month)|weekend)\b/;
-const NAMED_MONTH = composePattern`\b(?:in|during|for|this) (${MONTH_NAME}(?: \d{4})?)\b(?! \d)`;
-const UPCOMING_PERIOD = /\bnext (\d\d?|two|three|four|few|couple(?: of)?) (day|week)s\b/;
-/** The value of "few" and "couple". */
-const DEFAULT_PERIOD_COUNT = 3;
+const NAMED_MONTH =
+  /\b(?:in|during|for|this) ((?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*(?: \d{4})?)\b(?! \d)/;
+const UPCOMING_PERIOD = /\bnext (\d\d?|two|three|four|few|couple)(?: of)? (day|week)s\b/;
+const COUNT_WORDS: Record<string, number | undefined> = {
+  two: 2,
+  three: 3,
+  four: 4,
+  few: 3,
+  couple: 3,
+};
 const PERIOD_OFFSETS: Record<string, number | undefined> = { last: -1, next: 1 };
 const DAYS_FROM_MONDAY_TO_SATURDAY = 5;
 
@@ -60,7 +63,7 @@ function findUpcomingPeriod(text: string, time: TimeContext): DateRange | null {
   const match = UPCOMING_PERIOD.exec(text);
   if (match === null) return null;
   const [matchedText, countText, unit] = match;
-  const count = /few|couple/.test(countText) ? DEFAULT_PERIOD_COUNT : parseNumber(countText);
+  const count = COUNT_WORDS[countText] ?? Number(countText);
   const startDate = createDateValue(time.now, time.timeZone).date;
   const endDate = addDays(startDate, unit === 'week' ? count * DAYS_PER_WEEK : count);
   return { startDate, endDate, text: matchedText };

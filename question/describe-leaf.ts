@@ -2,12 +2,12 @@ import type { Leaf } from '@/domain/leaves/leaf';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import type { LeafFact } from '@/domain/presentation/leaf-facts';
 import type { TimeContext } from '@/domain/time/date-value';
-import { hasIntentField, listAnswerFacts } from '@/extraction/question/answer-facts';
-import { findExcerpt, getOpeningLines } from '@/extraction/question/find-excerpt';
-import type { Intent } from '@/extraction/question/intents';
-import { findKeywords } from '@/extraction/question/keywords';
-import type { Question } from '@/extraction/question/parse-question';
-import { findNameKeywords } from '@/extraction/question/rank-leaves';
+import { hasIntentField, listAnswerFacts } from '@/question/answer-facts';
+import { findExcerpt, getOpeningLines } from '@/question/find-excerpt';
+import type { Intent } from '@/question/intents';
+import { findKeywords } from '@/question/keywords';
+import type { Question } from '@/question/parse-question';
+import { findNameKeywords } from '@/question/rank-leaves';
 
 export interface LeafDescription {
   facts: LeafFact[];

@@ -3,7 +3,7 @@ import { getOpeningStatusText } from '@/domain/opening-hours';
 import { getFieldLabels, listLeafFacts, type LeafFact } from '@/domain/presentation/leaf-facts';
 import type { TimeContext } from '@/domain/time/date-value';
 import { describeRoute } from '@/domain/trips/trip-route';
-import type { Intent } from '@/extraction/question/intents';
+import type { Intent } from '@/question/intents';
 
 /** Facts that are computed from fields. */
 const DERIVED_FIELD_NAMES: Partial<Record<LeafKind, string[]>> = {

@@ -3,9 +3,9 @@ import { getLeafState } from '@/domain/leaves/lifecycle';
 import { isOpenNow } from '@/domain/opening-hours';
 import { formatCalendarDay } from '@/domain/time/date-format';
 import type { TimeContext } from '@/domain/time/date-value';
-import { describeLeaf, type LeafDescription } from '@/extraction/question/describe-leaf';
-import type { Question } from '@/extraction/question/parse-question';
-import { isHoursQuestion, listSpecificIntents } from '@/extraction/question/question-scope';
+import { describeLeaf, type LeafDescription } from '@/question/describe-leaf';
+import type { Question } from '@/question/parse-question';
+import { isHoursQuestion, listSpecificIntents } from '@/question/question-scope';
 
 const MAX_DETAIL_LEAF_COUNT = 4;
 const MAX_LIST_LEAF_COUNT = 20;

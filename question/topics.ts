@@ -1,5 +1,5 @@
 import type { LeafFields, LeafKind } from '@/domain/leaves/leaf-fields';
-import { createWordPattern } from '@/extraction/parsers/pattern';
+import { createWordPattern } from '@/domain/pattern';
 
 /** Words that name a kind of leaf, and that its text need not contain. */
 export interface Topic {

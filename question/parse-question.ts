@@ -1,11 +1,11 @@
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import type { TimeContext } from '@/domain/time/date-value';
 import { splitWords } from '@/domain/words';
-import { createGlobalPattern, createWordPattern } from '@/extraction/parsers/pattern';
-import { findDateRange, type DateRange } from '@/extraction/question/date-range';
-import { INTENTS, type Intent } from '@/extraction/question/intents';
-import { extractKeywords, type Keyword } from '@/extraction/question/keywords';
-import { TOPICS, type Topic } from '@/extraction/question/topics';
+import { createGlobalPattern, createWordPattern } from '@/domain/pattern';
+import { findDateRange, type DateRange } from '@/question/date-range';
+import { INTENTS, type Intent } from '@/question/intents';
+import { extractKeywords, type Keyword } from '@/question/keywords';
+import { TOPICS, type Topic } from '@/question/topics';
 
 const MAX_QUESTION_LENGTH = 200;
 const UNDATED_KINDS: readonly LeafKind[] = ['recipe', 'article', 'product'];

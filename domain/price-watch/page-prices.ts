@@ -1,8 +1,7 @@
 import { DomUtils, parseDocument } from 'htmlparser2';
 
-import { createMoney, moneySchema, type Money } from '@/domain/money';
-import { parseAmount } from '@/extraction/parsers/money-parser';
-import { listJsonLdPrices, type RawPrice } from '@/extraction/store-page/json-ld-offers';
+import { createMoney, moneySchema, parseAmount, type Money } from '@/domain/money';
+import { listJsonLdPrices, type RawPrice } from '@/domain/price-watch/json-ld-offers';
 
 /** "1.299" is left to `parseAmount`, because stores also use the point to group thousands. */
 const DECIMAL_NUMBER = /^\d+(?:\.(?:\d{1,2}|\d{4,}))?$/;

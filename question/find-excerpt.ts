@@ -1,5 +1,5 @@
 import type { Leaf } from '@/domain/leaves/leaf';
-import { extractKeywords, findKeywords, type Keyword } from '@/extraction/question/keywords';
+import { extractKeywords, findKeywords, type Keyword } from '@/question/keywords';
 
 const MAX_LINE_COUNT = 500;
 const OPENING_LINE_COUNT = 6;

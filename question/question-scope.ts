@@ -4,9 +4,9 @@ import {
   type LeafDetails,
   type LeafKind,
 } from '@/domain/leaves/leaf-fields';
-import { hasIntentField } from '@/extraction/question/answer-facts';
-import type { Intent } from '@/extraction/question/intents';
-import type { Question } from '@/extraction/question/parse-question';
+import { hasIntentField } from '@/question/answer-facts';
+import type { Intent } from '@/question/intents';
+import type { Question } from '@/question/parse-question';
 
 const AGENDA_KINDS: readonly LeafKind[] = ['event', 'trip', 'parcel'];
 
