@@ -1,14 +1,25 @@
 import type { Database } from '@/database/database';
 import { INITIAL_SCHEMA } from '@/database/migrations/001-initial-schema';
+import { upgradeRecords, VERSION_2_SCHEMA } from '@/database/migrations/002-upgrade-records';
 import { AppError } from '@/domain/app-error';
+import type { SqlConnection } from '@/services/sql-connection';
+
+interface Migration {
+  sql: string;
+  /** Runs after `sql`, in the same transaction. */
+  migrateData?(transaction: SqlConnection): Promise<void>;
+}
 
 /** The schema version is the number of applied migrations. Append only: never edit a released one. */
-const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA];
+const MIGRATIONS: readonly Migration[] = [
+  { sql: INITIAL_SCHEMA },
+  { sql: VERSION_2_SCHEMA, migrateData: upgradeRecords },
+];
 
 /** Applies each pending migration in a transaction, so a failure leaves the data unchanged. */
 export async function openDatabase(
   database: Database,
-  migrations: readonly string[] = MIGRATIONS,
+  migrations: readonly Migration[] = MIGRATIONS,
 ): Promise<void> {
   const [{ user_version: version }] = await database.selectRows<{ user_version: number }>(
     'PRAGMA user_version',
@@ -25,7 +36,8 @@ export async function openDatabase(
   `);
   for (let index = version; index < migrations.length; index += 1) {
     await database.runTransaction(async (transaction) => {
-      await transaction.executeScript(migrations[index]);
+      await transaction.executeScript(migrations[index].sql);
+      await migrations[index].migrateData?.(transaction);
       await transaction.executeScript(`PRAGMA user_version = ${index + 1}`);
     });
   }

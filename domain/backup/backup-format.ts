@@ -6,7 +6,7 @@ import { leafSchema } from '@/domain/leaves/leaf';
 import { tripGroupSchema } from '@/domain/trips/trip-group';
 
 /** A backup is a tar file: the manifest, pages of leaves with their images, then the checksums. */
-export const BACKUP_MANIFEST = { format: 'nableaf-backup', version: 1 } as const;
+export const BACKUP_MANIFEST = { format: 'nableaf-backup', version: 2 } as const;
 export const MANIFEST_NAME = 'manifest.json';
 export const CHECKSUMS_NAME = 'checksums.json';
 export const PAGE_NAME_PREFIX = 'leaves-';

@@ -52,12 +52,23 @@ export async function readJsonEntry<Value>(
   }
 }
 
+export async function readBackupVersion(
+  context: WorkflowContext,
+  entries: UnpackedEntries,
+): Promise<number> {
+  const manifest = await readJsonEntry(
+    context,
+    requireEntry(entries, MANIFEST_NAME),
+    manifestSchema,
+  );
+  return manifest.version;
+}
+
 async function requireSupportedVersion(
   context: WorkflowContext,
   entries: UnpackedEntries,
 ): Promise<void> {
-  const entry = requireEntry(entries, MANIFEST_NAME);
-  const { version } = await readJsonEntry(context, entry, manifestSchema);
+  const version = await readBackupVersion(context, entries);
   if (version <= BACKUP_MANIFEST.version) return;
   const message = `version ${version} exceeds the supported version ${BACKUP_MANIFEST.version}`;
   throw new AppError('backupVersionUnsupported', message);

@@ -7,8 +7,10 @@ import {
   type BackupRecord,
 } from '@/domain/backup/backup-format';
 import { getFilePaths } from '@/domain/images/screenshot';
+import { upgradeLeaf } from '@/domain/leaves/leaf-upgrade';
 import { isRecordPresent, mergeBranches } from '@/workflows/backup/backup-merge';
 import {
+  readBackupVersion,
   readJsonEntry,
   requireEntry,
   unpackBackup,
@@ -28,6 +30,11 @@ export interface RestoreSummary {
   addedCount: number;
   /** Leaves that were already present. They keep their current content. */
   skippedCount: number;
+}
+
+function upgradePage(page: BackupPage): BackupPage {
+  const records = page.records.map((record) => ({ ...record, leaf: upgradeLeaf(record.leaf) }));
+  return { ...page, records };
 }
 
 async function moveImagesIntoStore(
@@ -90,8 +97,10 @@ export async function restoreBackup(
   try {
     await unpackBackup(context, uri, entries, (fraction) => onProgress(fraction * UNPACK_FRACTION));
     const pageEntries = await validateBackup(context, entries);
+    const version = await readBackupVersion(context, entries);
     for (const [index, entry] of pageEntries.entries()) {
-      const page = await readJsonEntry(context, entry, backupPageSchema);
+      const storedPage = await readJsonEntry(context, entry, backupPageSchema);
+      const page = version === 1 ? upgradePage(storedPage) : storedPage;
       const addedCount = await restorePage(context, page, entries);
       summary.addedCount += addedCount;
       summary.skippedCount += page.records.length - addedCount;

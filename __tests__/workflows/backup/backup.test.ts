@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
+import { BACKUP_MANIFEST } from '@/domain/backup/backup-format';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { buildDate } from '@/test/leaf-builders';
@@ -12,6 +13,7 @@ import {
 import { restoreBackup } from '@/workflows/backup/restore-backup';
 import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
 import { archiveLeaf } from '@/workflows/leaves/leaf-commands';
+import { requireLeaf } from '@/workflows/leaves/write-leaf';
 
 const EMPTY_DATA = { leaves: [], branches: [], tripGroups: [] };
 
@@ -119,8 +121,24 @@ describe('restoreBackup', () => {
     expect(listDocumentPaths(target)).toEqual([]);
   });
 
+  it.each([
+    [1, { providerName: 'Plaka', destinationName: null }],
+    [2, { providerName: null, destinationName: 'Plaka' }],
+  ])('reads the destinationName of a version %i stay as %j', async (version, expectedFields) => {
+    const fields = { mode: 'stay', destinationName: 'Plaka' } as const;
+    const { id } = await addLeaf(source, { kind: 'trip', fields });
+    const manifest: { version: number } = BACKUP_MANIFEST;
+    const replacedVersion = jest.replaceProperty(manifest, 'version', version);
+    const bytes = await createBackupBytes(source);
+    replacedVersion.restore();
+
+    await restoreBytes(target, bytes);
+
+    expect((await requireLeaf(target.database, id)).fields).toMatchObject(expectedFields);
+  });
+
   it('rejects a newer format version', async () => {
-    const bytes = replaceText(await createBackupBytes(source), '"version":1', '"version":2');
+    const bytes = replaceText(await createBackupBytes(source), '"version":2', '"version":3');
 
     await expect(restoreBytes(target, bytes)).rejects.toMatchObject({
       code: 'backupVersionUnsupported',

@@ -1,0 +1,49 @@
+import type { z } from 'zod';
+
+import { upsertLeaf } from '@/database/leaf-repository';
+import { screenshotSchema } from '@/domain/images/screenshot';
+import { leafSchema } from '@/domain/leaves/leaf';
+import { upgradeLeaf } from '@/domain/leaves/leaf-upgrade';
+import type { SqlConnection } from '@/services/sql-connection';
+
+export const UPGRADE_PAGE_SIZE = 200;
+
+/** The changes to tables and indexes. They run before `upgradeRecords`. */
+export const VERSION_2_SCHEMA = `
+`;
+
+/** Reads `table` in pages. A row that `schema` rejects is skipped, so it stays as it is. */
+async function rewriteRecords<Value>(
+  transaction: SqlConnection,
+  table: 'leaves' | 'screenshots',
+  schema: z.ZodType<Value>,
+  writeRecord: (record: Value) => Promise<void>,
+): Promise<void> {
+  let lastRowId = 0;
+  while (true) {
+    const rows = await transaction.selectRows<{ rowId: number; data: string }>(
+      `SELECT rowid AS rowId, data FROM ${table}
+       WHERE rowid > ? AND json_valid(data) ORDER BY rowid LIMIT ?`,
+      [lastRowId, UPGRADE_PAGE_SIZE],
+    );
+    if (rows.length === 0) return;
+    for (const { rowId, data } of rows) {
+      const result = schema.safeParse(JSON.parse(data));
+      if (result.success) await writeRecord(result.data);
+      lastRowId = rowId;
+    }
+  }
+}
+
+/** Rewrites each record through its current schema. `upsertLeaf` rebuilds the search entry. */
+export async function upgradeRecords(transaction: SqlConnection): Promise<void> {
+  await rewriteRecords(transaction, 'screenshots', screenshotSchema, (screenshot) =>
+    transaction.runStatement('UPDATE screenshots SET data = ? WHERE id = ?', [
+      JSON.stringify(screenshot),
+      screenshot.id,
+    ]),
+  );
+  await rewriteRecords(transaction, 'leaves', leafSchema, (leaf) =>
+    upsertLeaf(transaction, upgradeLeaf(leaf)),
+  );
+}
