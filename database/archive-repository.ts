@@ -54,7 +54,7 @@ export async function findAutoArchivedLeaves(
   const [{ leafCount, data }] = await connection.selectRows<{ leafCount: number; data: string }>(
     `SELECT count(*) AS leafCount, max(archive_at), data FROM leaves
      WHERE archive_at > ? AND archive_at <= ?
-     AND archive_at > last_imported_at AND data ->> 'archiveReason' != 'manual'`,
+     AND archive_at > last_imported_at AND data ->> 'archiveReason' NOT IN ('manual', 'completed')`,
     [startAt, endAt],
   );
   return leafCount === 0 ? null : { leafCount, latestLeaf: JSON.parse(data) as Leaf };

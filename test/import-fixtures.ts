@@ -1,7 +1,8 @@
 import { IS_ACTIVE_SQL, selectLeaves } from '@/database/leaf-repository';
 import type { AssetOptions, AssetSource } from '@/dev/fakes/fake-photo-library';
 import type { Leaf } from '@/domain/leaves/leaf';
-import { compareByUrgency } from '@/domain/leaves/lifecycle';
+import { getLeafPeriod } from '@/domain/leaves/leaf-period';
+import { compareByUrgency } from '@/domain/leaves/urgency';
 import type { TestContext } from '@/test/create-test-context';
 
 export const EVENT_LINES = ['Dinner at Lupa on Friday at 8pm'];
@@ -22,8 +23,10 @@ export const GATE_CHANGE_LINES = ['Gate change', 'Flight BA 178 now departs from
 
 /** Returns the active leaves, most urgent first. */
 export async function listStoredLeaves({ database, services }: TestContext): Promise<Leaf[]> {
-  const leaves = await selectLeaves(database, `WHERE ${IS_ACTIVE_SQL}`, [services.clock.getTime()]);
-  return leaves.sort(compareByUrgency);
+  const now = services.clock.getTime();
+  const getKey = (leaf: Leaf) => ({ ...leaf, period: getLeafPeriod(leaf) });
+  const leaves = await selectLeaves(database, `WHERE ${IS_ACTIVE_SQL}`, [now]);
+  return leaves.sort((first, second) => compareByUrgency(getKey(first), getKey(second), now));
 }
 
 export function addNonImageAsset({ services }: TestContext, options?: AssetOptions): AssetSource {

@@ -1,8 +1,8 @@
 import type { Screenshot } from '@/domain/images/screenshot';
 import { leafContentSchema, type Draft, type LeafContent } from '@/domain/leaves/draft';
-import type { Leaf } from '@/domain/leaves/leaf';
+import { leafSchema, type Leaf } from '@/domain/leaves/leaf';
 import { isSensitiveContent } from '@/domain/leaves/leaf-edit';
-import { computeLeafSchedule } from '@/domain/leaves/lifecycle';
+import { computeLeafSchedule, NO_SCHEDULE } from '@/domain/leaves/lifecycle';
 
 export interface LeafOrigin {
   id: string;
@@ -27,7 +27,8 @@ export function createLeaf(
   draft: Draft,
   { id, screenshot, rawText, editedFields, now }: LeafOrigin,
 ): Leaf {
-  const leaf = {
+  const leaf = leafSchema.parse({
+    ...NO_SCHEDULE,
     ...getDraftContent(draft, screenshot.imagePath),
     id,
     rawText,
@@ -46,6 +47,6 @@ export function createLeaf(
     editedFields,
     fieldCapturedAt: {},
     lastUpdate: null,
-  };
+  });
   return { ...leaf, ...computeLeafSchedule(leaf) };
 }

@@ -5,6 +5,9 @@ import {
   shiftDate,
   type DateValue,
 } from '@/domain/time/date-value';
+import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
+
+export const DEFAULT_EVENT_DURATION_MS = 2 * HOUR_MS;
 
 /** The dates that a leaf is about. `end` is null unless the fields give one after `start`. */
 export interface LeafPeriod {
@@ -37,7 +40,7 @@ function getTripPeriod(fields: LeafFields<'trip'>): LeafPeriod | null {
   return { start, end: arriveAt !== null && endsAfter(arriveAt, start) ? arriveAt : null };
 }
 
-/** Returns null for an undated leaf. */
+/** Returns null for an undated leaf. It ignores repetition: see `resolveOccurrence`. */
 export function getLeafPeriod({ kind, fields }: LeafDetails): LeafPeriod | null {
   switch (kind) {
     case 'event':
@@ -51,6 +54,7 @@ export function getLeafPeriod({ kind, fields }: LeafDetails): LeafPeriod | null 
     case 'code':
       return fields.expiresAt && { start: fields.expiresAt, end: null };
     case 'note':
+      return fields.deadline && { start: fields.deadline, end: null };
     case 'place':
     case 'product':
     case 'recipe':
@@ -58,4 +62,15 @@ export function getLeafPeriod({ kind, fields }: LeafDetails): LeafPeriod | null 
     case 'custom':
       return null;
   }
+}
+
+export function getEventEndAt({ start, end }: LeafPeriod): number {
+  if (end !== null) return getEndTimestamp(end);
+  return getEndTimestamp(start) + (start.time === null ? 0 : DEFAULT_EVENT_DURATION_MS);
+}
+
+/** A timed period of at most 24 hours is one day, also when it runs past midnight. */
+export function isMultiDayPeriod({ start, end }: LeafPeriod): boolean {
+  if (end === null || end.date === start.date) return false;
+  return getEndTimestamp(end) - getStartTimestamp(start) > DAY_MS;
 }

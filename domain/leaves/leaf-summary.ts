@@ -2,6 +2,9 @@ import type { Leaf, LeafSchedule } from '@/domain/leaves/leaf';
 import { isUpgradeRequired, type TierContext } from '@/domain/leaves/leaf-access';
 import type { LeafDetails } from '@/domain/leaves/leaf-fields';
 import { getLeafPeriod, type LeafPeriod } from '@/domain/leaves/leaf-period';
+import { resolveOccurrence } from '@/domain/leaves/lifecycle';
+import { isOnlineEvent } from '@/domain/leaves/online-event';
+import { getRecurrence, type Recurrence } from '@/domain/leaves/recurrence';
 
 export const REDACTED_TITLE = 'Private leaf';
 
@@ -14,12 +17,21 @@ type UnredactedKey =
   | 'importedAt'
   | 'lastImportedAt'
   | 'lastOpenedAt'
+  | 'customReminderAt'
+  | 'isAutoArchiveDisabled'
   | 'isSensitive';
 
-/** What lists, notifications and system surfaces may know about a leaf. */
+/**
+ * What lists, notifications and system surfaces may know about a leaf. For a weekly event, `dueAt`,
+ * `period` and the dates in `details` are those of the current occurrence.
+ */
 export interface LeafSummary extends LeafSchedule, Pick<Leaf, UnredactedKey> {
   title: string;
   period: LeafPeriod | null;
+  recurrence: Recurrence | null;
+  isAddedToCalendar: boolean;
+  /** Never redacted, so that a sensitive online event has no leave reminder. */
+  isOnline: boolean;
   /** Never redacted, so that the leave reminder of a sensitive event is on time. */
   travelMinutes: number | null;
   /** Null for a sensitive leaf. Shown blurred when `isUpgradeRequired`. */
@@ -34,7 +46,8 @@ export function getRedactedTitle({ isSensitive, visibleLabel, title }: Leaf): st
   return isSensitive ? (visibleLabel ?? REDACTED_TITLE) : title;
 }
 
-export function redactLeaf(leaf: Leaf, tier: TierContext): LeafSummary {
+export function redactLeaf(storedLeaf: Leaf, tier: TierContext): LeafSummary {
+  const leaf = resolveOccurrence(storedLeaf, tier.now);
   const { kind, fields, isSensitive } = leaf;
   const isFreeAccessExpired = isUpgradeRequired(leaf, tier);
   return {
@@ -46,12 +59,17 @@ export function redactLeaf(leaf: Leaf, tier: TierContext): LeafSummary {
     importedAt: leaf.importedAt,
     lastImportedAt: leaf.lastImportedAt,
     lastOpenedAt: leaf.lastOpenedAt,
+    customReminderAt: leaf.customReminderAt,
+    isAutoArchiveDisabled: leaf.isAutoArchiveDisabled,
     dueAt: leaf.dueAt,
     archiveAt: leaf.archiveAt,
     archiveReason: leaf.archiveReason,
     isSensitive,
     title: getRedactedTitle(leaf),
     period: getLeafPeriod(leaf),
+    recurrence: getRecurrence(storedLeaf),
+    isAddedToCalendar: leaf.dueAt !== null && leaf.calendarEntryStartAt === storedLeaf.dueAt,
+    isOnline: kind === 'event' && isOnlineEvent(fields),
     travelMinutes: kind === 'event' ? fields.travelMinutes : null,
     thumbnailPath: isSensitive ? null : leaf.thumbnailPath,
     details: isSensitive || isFreeAccessExpired ? null : ({ kind, fields } as LeafDetails),

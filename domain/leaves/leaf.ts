@@ -5,11 +5,22 @@ import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import { dateValueSchema } from '@/domain/time/date-value';
 
 const leafScheduleSchema = z.object({
+  /** A stored weekly event has that of its first occurrence. See `resolveOccurrence`. */
   dueAt: z.number().nullable(),
   /** Null when only the user can archive the leaf. */
   archiveAt: z.number().nullable(),
   archiveReason: z
-    .enum(['manual', 'eventEnded', 'tripEnded', 'parcelDelivered', 'codeExpired', 'inactive'])
+    .enum([
+      'manual',
+      'completed',
+      'cancelled',
+      'outdated',
+      'eventEnded',
+      'tripEnded',
+      'parcelDelivered',
+      'codeExpired',
+      'inactive',
+    ])
     .nullable(),
 });
 export type LeafSchedule = z.infer<typeof leafScheduleSchema>;
@@ -24,6 +35,8 @@ const fieldChangeSchema = z.object({
   value: mergeableValueSchema,
 });
 export type FieldChange = z.infer<typeof fieldChangeSchema>;
+
+const optionalTimestamp = z.number().nullable().default(null);
 
 /** Timestamps are milliseconds since the Unix epoch. */
 const leafMetadataSchema = leafScheduleSchema.extend({
@@ -42,7 +55,19 @@ const leafMetadataSchema = leafScheduleSchema.extend({
   lastImportedAt: z.number(),
   lastOpenedAt: z.number(),
   manuallyArchivedAt: z.number().nullable(),
+  /** When the user marked a deadline as done. */
+  completedAt: optionalTimestamp,
+  /** When a later screenshot cancelled it. */
+  cancelledAt: optionalTimestamp,
+  /** When a bulk import archived it. See `archiveIfOutdated`. */
+  outdatedAt: optionalTimestamp,
   restoredAt: z.number().nullable(),
+  /** When the reminder that the user set fires. */
+  customReminderAt: optionalTimestamp,
+  /** Exempts the leaf from the inactivity timeout. */
+  isAutoArchiveDisabled: z.boolean().default(false),
+  /** The stored `dueAt` that the leaf had when it was added to the calendar. */
+  calendarEntryStartAt: optionalTimestamp,
   /** Detection and the user can set it. Only the user clears it. */
   isSensitive: z.boolean(),
   /** Replaces the title of a sensitive leaf in lists. */

@@ -1,39 +1,54 @@
 import { isCustomBranchId } from '@/domain/branches/branch';
 import type { Leaf, LeafSchedule } from '@/domain/leaves/leaf';
 import type { LeafDetails, LeafKind } from '@/domain/leaves/leaf-fields';
-import { getLeafPeriod } from '@/domain/leaves/leaf-period';
+import { getEventEndAt, getLeafPeriod, type LeafPeriod } from '@/domain/leaves/leaf-period';
+import { getCurrentOccurrence, getLastOccurrence, getRecurrence } from '@/domain/leaves/recurrence';
 import { getEndTimestamp, getStartTimestamp, shiftDate } from '@/domain/time/date-value';
-import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
+import { DAY_MS } from '@/domain/time/duration';
 
 export const DUE_WINDOW_MS = DAY_MS;
-export const DEFAULT_EVENT_DURATION_MS = 2 * HOUR_MS;
 const INACTIVITY_TIMEOUT_MS = 30 * DAY_MS;
 const UNKNOWN_ARRIVAL_TIMEOUT_MS = DAY_MS;
 const PARCEL_RETENTION_DAYS = 2;
 
 /** Without a date, these kinds are archived after the inactivity timeout. Others never are. */
 const INACTIVITY_KINDS: readonly LeafKind[] = ['note', 'event', 'trip', 'parcel'];
-const NO_SCHEDULE: LeafSchedule = { dueAt: null, archiveAt: null, archiveReason: null };
+export const NO_SCHEDULE: LeafSchedule = { dueAt: null, archiveAt: null, archiveReason: null };
+
+/** Each timestamp, when set, archives the leaf at that time whatever its dates are. */
+const ARCHIVE_OVERRIDES = [
+  ['cancelledAt', 'cancelled'],
+  ['completedAt', 'completed'],
+  ['outdatedAt', 'outdated'],
+  ['manuallyArchivedAt', 'manual'],
+] as const;
 
 export type LeafState = 'pending' | 'due' | 'archived';
 
+type OptionalScheduleKey =
+  | (typeof ARCHIVE_OVERRIDES)[number][0]
+  | 'restoredAt'
+  | 'customReminderAt'
+  | 'isAutoArchiveDisabled';
+
 export type ScheduleInput = LeafDetails &
-  Pick<Leaf, 'branchId' | 'lastOpenedAt' | 'manuallyArchivedAt' | 'restoredAt'>;
+  Pick<Leaf, 'branchId' | 'lastOpenedAt'> &
+  Partial<Pick<Leaf, OptionalScheduleKey>>;
 
-type DatedSchedule = LeafSchedule & { archiveAt: number };
+function computeEventSchedule(details: LeafDetails, period: LeafPeriod): LeafSchedule {
+  const recurrence = getRecurrence(details);
+  const dueAt = getStartTimestamp((recurrence?.firstPeriod ?? period).start);
+  const lastPeriod = recurrence === null ? period : getLastOccurrence(recurrence);
+  if (lastPeriod === null) return { ...NO_SCHEDULE, dueAt };
+  return { dueAt, archiveAt: getEventEndAt(lastPeriod), archiveReason: 'eventEnded' };
+}
 
-function computeDatedSchedule(details: LeafDetails): DatedSchedule | null {
-  const period = getLeafPeriod(details);
-  if (period === null) return null;
+function computeDatedSchedule(details: LeafDetails, period: LeafPeriod): LeafSchedule {
+  if (details.kind === 'event') return computeEventSchedule(details, period);
   const { start, end } = period;
   const dueAt = getStartTimestamp(start);
   const endAt = end && getEndTimestamp(end);
 
-  if (details.kind === 'event') {
-    const durationMs = start.time === null ? 0 : DEFAULT_EVENT_DURATION_MS;
-    const archiveAt = endAt ?? getEndTimestamp(start) + durationMs;
-    return { dueAt, archiveAt, archiveReason: 'eventEnded' };
-  }
   if (details.kind === 'trip') {
     // A boarding time is not a departure time, so only its day counts here.
     const departure = details.fields.departAt ?? { ...start, time: null };
@@ -48,27 +63,56 @@ function computeDatedSchedule(details: LeafDetails): DatedSchedule | null {
   return { dueAt: expiresAt, archiveAt: expiresAt, archiveReason: 'codeExpired' };
 }
 
-function computeInactivitySchedule(leaf: ScheduleInput): LeafSchedule {
-  if (isCustomBranchId(leaf.branchId)) return NO_SCHEDULE;
-  const lastActivityAt = Math.max(leaf.lastOpenedAt, leaf.restoredAt ?? leaf.lastOpenedAt);
-  const archiveAt = lastActivityAt + INACTIVITY_TIMEOUT_MS;
-  return { dueAt: null, archiveAt, archiveReason: 'inactive' };
+/** The timeout counts from the latest of an opening, a restore, the reminder and the deadline. */
+function computeInactivitySchedule(leaf: ScheduleInput, dueAt: number | null = null): LeafSchedule {
+  if (leaf.isAutoArchiveDisabled || isCustomBranchId(leaf.branchId)) {
+    return { ...NO_SCHEDULE, dueAt };
+  }
+  const { lastOpenedAt, restoredAt, customReminderAt } = leaf;
+  const startAt = Math.max(lastOpenedAt, restoredAt ?? 0, customReminderAt ?? 0, dueAt ?? 0);
+  return { dueAt, archiveAt: startAt + INACTIVITY_TIMEOUT_MS, archiveReason: 'inactive' };
+}
+
+function isRestoredSince({ restoredAt = null }: ScheduleInput, timestamp: number | null): boolean {
+  return restoredAt !== null && timestamp !== null && timestamp <= restoredAt;
 }
 
 function computeAutomaticSchedule(leaf: ScheduleInput): LeafSchedule {
-  const schedule = computeDatedSchedule(leaf);
-  if (schedule === null) {
+  const period = getLeafPeriod(leaf);
+  if (period === null) {
     return INACTIVITY_KINDS.includes(leaf.kind) ? computeInactivitySchedule(leaf) : NO_SCHEDULE;
   }
-  const isRestoredAfterEnd = leaf.restoredAt !== null && schedule.archiveAt <= leaf.restoredAt;
-  return isRestoredAfterEnd ? computeInactivitySchedule(leaf) : schedule;
+  if (leaf.kind === 'note') {
+    const deadlineAt = getEndTimestamp(period.start);
+    return computeInactivitySchedule(leaf, isRestoredSince(leaf, deadlineAt) ? null : deadlineAt);
+  }
+  const schedule = computeDatedSchedule(leaf, period);
+  return isRestoredSince(leaf, schedule.archiveAt) ? computeInactivitySchedule(leaf) : schedule;
 }
 
 /** Does not read the current time, so the result is stored and stays valid while the app is closed. */
 export function computeLeafSchedule(leaf: ScheduleInput): LeafSchedule {
   const schedule = computeAutomaticSchedule(leaf);
-  if (leaf.manuallyArchivedAt === null) return schedule;
-  return { dueAt: schedule.dueAt, archiveAt: leaf.manuallyArchivedAt, archiveReason: 'manual' };
+  for (const [key, archiveReason] of ARCHIVE_OVERRIDES) {
+    const archiveAt = leaf[key] ?? null;
+    if (archiveAt !== null) return { dueAt: schedule.dueAt, archiveAt, archiveReason };
+  }
+  return schedule;
+}
+
+/**
+ * Returns a weekly event with the `start`, `end` and `dueAt` of its current occurrence, and any
+ * other leaf itself. The result is for display: storing it would drop the earlier occurrences.
+ */
+export function resolveOccurrence<Value extends LeafDetails & LeafSchedule>(
+  leaf: Value,
+  now: number,
+): Value {
+  const recurrence = getRecurrence(leaf);
+  if (recurrence === null) return leaf;
+  const period = getCurrentOccurrence(recurrence, Math.min(now, leaf.archiveAt ?? now));
+  const dueAt = leaf.dueAt === null ? null : getStartTimestamp(period.start);
+  return { ...leaf, fields: { ...leaf.fields, ...period }, dueAt };
 }
 
 export function getLeafState({ dueAt, archiveAt }: LeafSchedule, now: number): LeafState {
@@ -81,13 +125,13 @@ export function markLeafOpened(leaf: Leaf, now: number): Leaf {
   return { ...leaf, lastOpenedAt: Math.max(leaf.lastOpenedAt, now) };
 }
 
-type UrgencyKey = Pick<Leaf, 'dueAt' | 'importedAt' | 'capturedAt'>;
+/** True from a note's deadline until the note is archived. */
+export function isOverdue(leaf: LeafSchedule & Pick<Leaf, 'kind'>, now: number): boolean {
+  if (leaf.kind !== 'note' || leaf.dueAt === null) return false;
+  return now >= leaf.dueAt && getLeafState(leaf, now) !== 'archived';
+}
 
-/** Dated leaves by `dueAt`, which puts those in progress first, then undated ones, newest first. */
-export function compareByUrgency(first: UrgencyKey, second: UrgencyKey): number {
-  if (first.dueAt === second.dueAt) {
-    return second.importedAt - first.importedAt || second.capturedAt - first.capturedAt;
-  }
-  if (first.dueAt === null) return 1;
-  return second.dueAt === null ? -1 : first.dueAt - second.dueAt;
+/** Returns `leaf` to the schedule that its dates give. */
+export function clearArchiveOverrides(leaf: Leaf): Leaf {
+  return { ...leaf, ...Object.fromEntries(ARCHIVE_OVERRIDES.map(([key]) => [key, null])) };
 }

@@ -1,7 +1,7 @@
 import type { LeafTone } from '@/constants/theme';
 import type { ArchiveReason, LeafSchedule } from '@/domain/leaves/leaf';
 import type { LeafFields, LeafKind } from '@/domain/leaves/leaf-fields';
-import type { LeafPeriod } from '@/domain/leaves/leaf-period';
+import { isMultiDayPeriod, type LeafPeriod } from '@/domain/leaves/leaf-period';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getLeafState } from '@/domain/leaves/lifecycle';
 import { capitalizeText, joinTextParts } from '@/domain/presentation/text-format';
@@ -9,7 +9,6 @@ import {
   countDaysBetween,
   createDateValue,
   getEndTimestamp,
-  getStartTimestamp,
   type TimeContext,
 } from '@/domain/time/date-value';
 import { DAY_MS } from '@/domain/time/duration';
@@ -30,6 +29,9 @@ export const TRIP_WORDING = {
 
 const ARCHIVE_REASON_LABELS: Record<ArchiveReason, string> = {
   manual: 'You let it fall',
+  completed: 'Done',
+  cancelled: 'Cancelled',
+  outdated: 'Out of date when caught',
   eventEnded: 'Event ended',
   tripEnded: 'Trip ended',
   parcelDelivered: 'Delivery day passed',
@@ -56,15 +58,14 @@ function getDayNumber({ start }: LeafPeriod, timestamp: number): number {
   return countDaysBetween(start.date, createDateValue(timestamp, start.timeZone).date) + 1;
 }
 
-/** A timed period of at most 24 hours counts as one day, also when it runs past midnight. */
 export function countPeriodDays(period: LeafPeriod): number {
-  if (period.end === null) return 1;
-  const endAt = getEndTimestamp(period.end);
-  return endAt - getStartTimestamp(period.start) <= DAY_MS ? 1 : getDayNumber(period, endAt - 1);
+  if (period.end === null || !isMultiDayPeriod(period)) return 1;
+  return getDayNumber(period, getEndTimestamp(period.end) - 1);
 }
 
 function getArchiveReasonText({ archiveReason, details, period }: StatusInput): string {
   if (details?.kind === 'product' && details.fields.isPurchased) return 'You bought it';
+  if (details?.kind === 'parcel' && details.fields.isDelivered) return 'Delivered';
   if (archiveReason === 'tripEnded' && details?.kind === 'trip' && period?.end) {
     return TRIP_WORDING[details.fields.mode].ended;
   }
@@ -105,10 +106,12 @@ function getInProgressText(leaf: StatusInput, period: LeafPeriod, time: TimeCont
 
 /** Returns the state in words: "In 10 hours", "Day 2 of 3", or why the leaf was archived. */
 export function getLeafStatusText(leaf: StatusInput, time: TimeContext): string {
-  const { dueAt, period } = leaf;
+  const { kind, details, dueAt, period } = leaf;
   if (getLeafState(leaf, time.now) === 'archived') return getArchiveReasonText(leaf);
   if (dueAt === null || period === null) return getUndatedText(leaf, time);
-  if (time.now >= dueAt) return getInProgressText(leaf, period, time);
+  if (details?.kind === 'parcel' && details.fields.isDelivered) return 'Delivered';
+  if (time.now >= dueAt) return kind === 'note' ? 'Overdue' : getInProgressText(leaf, period, time);
   const countdown = formatCountdown(period.start, time);
-  return leaf.kind === 'code' ? `Expires ${countdown}` : capitalizeText(countdown);
+  if (kind === 'note') return `Due ${countdown}`;
+  return kind === 'code' ? `Expires ${countdown}` : capitalizeText(countdown);
 }

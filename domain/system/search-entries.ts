@@ -1,5 +1,5 @@
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
-import { compareByUrgency } from '@/domain/leaves/lifecycle';
+import { sortByUrgency } from '@/domain/leaves/urgency';
 import { formatAbsoluteDate } from '@/domain/system/absolute-date';
 import type { TimeContext } from '@/domain/time/date-value';
 
@@ -19,9 +19,8 @@ export function createSearchEntries(
   time: TimeContext,
 ): SearchEntry[] {
   // One blank title would make expo-app-intents reject the whole catalogue.
-  return leaves
+  return sortByUrgency(leaves, time.now)
     .filter(({ details, title }) => details !== null && title.trim() !== '')
-    .sort(compareByUrgency)
     .slice(0, MAX_SEARCH_ENTRY_COUNT)
     .map(({ id, title, period }) =>
       period ? { id, title, subtitle: formatAbsoluteDate(period.start, time) } : { id, title },

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
-import { compareByUrgency } from '@/domain/leaves/lifecycle';
+import { sortByUrgency } from '@/domain/leaves/urgency';
 import { formatAbsoluteDate } from '@/domain/system/absolute-date';
 import { formatTicketSummary, truncateText } from '@/domain/system/ticket-content';
 import type { TimeContext } from '@/domain/time/date-value';
@@ -83,7 +83,7 @@ export function createWatchSnapshot(
   leaves: readonly LeafSummary[],
   time: TimeContext,
 ): WatchSnapshot {
-  const readableLeaves = leaves.filter(({ details }) => details !== null).sort(compareByUrgency);
+  const readableLeaves = sortByUrgency(leaves, time.now).filter(({ details }) => details !== null);
   return {
     version: 1,
     emptyMessage: 'Nothing coming up.',

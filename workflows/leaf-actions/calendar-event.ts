@@ -1,7 +1,10 @@
 import type { LeafContent } from '@/domain/leaves/draft';
 import type { LeafFields } from '@/domain/leaves/leaf-fields';
-import { getLeafPeriod, type LeafPeriod } from '@/domain/leaves/leaf-period';
-import { DEFAULT_EVENT_DURATION_MS } from '@/domain/leaves/lifecycle';
+import {
+  DEFAULT_EVENT_DURATION_MS,
+  getLeafPeriod,
+  type LeafPeriod,
+} from '@/domain/leaves/leaf-period';
 import { formatLeafFacts } from '@/domain/presentation/leaf-facts';
 import {
   createDateValue,

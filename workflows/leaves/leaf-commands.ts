@@ -2,7 +2,7 @@ import { listLinkedLeaves } from '@/database/screenshot-repository';
 import type { Leaf } from '@/domain/leaves/leaf';
 import { applyEdit, type LeafEdit } from '@/domain/leaves/leaf-edit';
 import { revertLastUpdate } from '@/domain/leaves/leaf-merge';
-import { getLeafState, markLeafOpened } from '@/domain/leaves/lifecycle';
+import { clearArchiveOverrides, getLeafState, markLeafOpened } from '@/domain/leaves/lifecycle';
 import { authorizeLeaf, authorizeLeafOnAnyTier } from '@/workflows/leaves/leaf-authorization';
 import {
   requireLeaf,
@@ -42,7 +42,7 @@ export async function archiveLeaf(context: WorkflowContext, leafId: string): Pro
 export async function restoreLeaf(context: WorkflowContext, leafId: string): Promise<void> {
   await authorizeLeafOnAnyTier(context, leafId);
   await updateLeaf(context, leafId, (leaf, now) => {
-    const restoredLeaf = { ...leaf, manuallyArchivedAt: null, restoredAt: now };
+    const restoredLeaf = { ...clearArchiveOverrides(leaf), restoredAt: now };
     if (restoredLeaf.kind !== 'product') return restoredLeaf;
     return { ...restoredLeaf, fields: { ...restoredLeaf.fields, isPurchased: false } };
   });

@@ -3,9 +3,15 @@ import { listActiveRevisions } from '@/database/leaf-repository';
 import { listLeafScreenshots } from '@/database/screenshot-repository';
 import type { Screenshot } from '@/domain/images/screenshot';
 import type { Leaf } from '@/domain/leaves/leaf';
-import { getLeafAccess, isUpgradeRequired, type LeafAccess } from '@/domain/leaves/leaf-access';
+import {
+  getLeafAccess,
+  isUpgradeRequired,
+  type LeafAccess,
+  type TierContext,
+} from '@/domain/leaves/leaf-access';
 import { redactLeaf, type LeafSummary } from '@/domain/leaves/leaf-summary';
-import { compareByUrgency } from '@/domain/leaves/lifecycle';
+import { getCurrentOccurrence } from '@/domain/leaves/recurrence';
+import { hasUrgencyChange, sortByUrgency } from '@/domain/leaves/urgency';
 import { getAccessContext } from '@/workflows/leaves/leaf-authorization';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
 import { getTierContext, type WorkflowContext } from '@/workflows/workflow-context';
@@ -29,6 +35,14 @@ export function summarizeLeaves(context: WorkflowContext, leaves: Leaf[]): LeafS
 /** The summaries of the previous read by revision. A write never needs to invalidate them. */
 const summaryCaches = new WeakMap<Database, Map<string, LeafSummary>>();
 
+/** Time changes the summary of an unchanged leaf when its free access or an occurrence ends. */
+function isSummaryCurrent(summary: LeafSummary, tier: TierContext): boolean {
+  if (summary.isUpgradeRequired !== isUpgradeRequired(summary, tier)) return false;
+  const { recurrence, period } = summary;
+  if (recurrence === null) return true;
+  return getCurrentOccurrence(recurrence, tier.now).start.date === period?.start.date;
+}
+
 /**
  * Returns the leaves that are not archived, most urgent first. An unchanged leaf gives the same
  * object as before, so it is not parsed again and its row does not render again.
@@ -37,8 +51,7 @@ export async function listActiveSummaries(context: WorkflowContext): Promise<Lea
   const tier = getTierContext(context);
   const knownSummaries = new Map<string, LeafSummary>();
   summaryCaches.get(context.database)?.forEach((summary, revision) => {
-    const hasSameAccess = summary.isUpgradeRequired === isUpgradeRequired(summary, tier);
-    if (hasSameAccess) knownSummaries.set(revision, summary);
+    if (isSummaryCurrent(summary, tier)) knownSummaries.set(revision, summary);
   });
 
   const rows = await listActiveRevisions(context.database, [...knownSummaries.keys()], tier.now);
@@ -47,7 +60,13 @@ export async function listActiveSummaries(context: WorkflowContext): Promise<Lea
     summaries.set(revision, leaf ? redactLeaf(leaf, tier) : knownSummaries.get(revision)!);
   }
   summaryCaches.set(context.database, summaries);
-  return [...summaries.values()].sort(compareByUrgency);
+  return sortByUrgency(summaries.values(), tier.now);
+}
+
+/** True when time reorders the last listed leaves, or ends an occurrence, in (startAt, endAt]. */
+export function hasOrderTransition(database: Database, startAt: number, endAt: number): boolean {
+  const summaries = [...(summaryCaches.get(database)?.values() ?? [])];
+  return summaries.some((summary) => hasUrgencyChange(summary, startAt, endAt));
 }
 
 /** Returns as much of a leaf as the user may see now. It never prompts. */

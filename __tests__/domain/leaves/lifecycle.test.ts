@@ -1,4 +1,4 @@
-import { compareByUrgency, getLeafState } from '@/domain/leaves/lifecycle';
+import { getLeafState } from '@/domain/leaves/lifecycle';
 import { DAY_MS } from '@/domain/time/duration';
 import {
   buildDate,
@@ -211,19 +211,5 @@ describe('manual changes', () => {
     const leaf = buildLeaf({ ...buildEventOptions('2027-03-12T20:00'), restoredAt: now });
 
     expect(leaf.archiveAt).toBe(Date.parse('2027-03-13T03:00Z'));
-  });
-});
-
-describe('compareByUrgency', () => {
-  it('orders in-progress, due and pending leaves before undated ones, newest first', () => {
-    const expectedOrder = [
-      buildLeaf({ ...buildEventOptions('2027-03-09', '2027-03-11'), title: 'in progress' }),
-      buildLeaf({ ...buildEventOptions('2027-03-10T20:00'), title: 'due' }),
-      buildLeaf({ ...buildEventOptions('2027-04-01'), title: 'pending' }),
-      buildLeaf({ kind: 'note', title: 'new' }),
-      buildLeaf({ kind: 'recipe', title: 'old', importedAt: TEST_TIME.now - DAY_MS }),
-    ];
-
-    expect([...expectedOrder].reverse().sort(compareByUrgency)).toEqual(expectedOrder);
   });
 });
