@@ -1,7 +1,6 @@
 // These packages ship ES modules or JSX only, so Jest must transform them.
 const transformedPackages = [
   '@expo',
-  '@gorhom',
   '@noble',
   '@react-native',
   '@react-navigation',
@@ -44,7 +43,6 @@ const createPlatformProject = (platform) => ({
   transformIgnorePatterns,
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
-    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
     // Solar ships .mjs files under the "import" export condition only.
     '^@solar-icons/react-native/(.+/.+)$':
       '<rootDir>/node_modules/@solar-icons/react-native/dist/icons/$1.mjs',

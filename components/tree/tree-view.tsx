@@ -11,6 +11,7 @@ import { QueryGate } from '@/components/feedback/query-gate';
 import { TreeCanvas } from '@/components/tree/tree-canvas';
 import { TREE_CONTROLS_HEIGHT } from '@/components/tree/tree-controls';
 import { useTabBarClearance } from '@/components/ui/tab-bar';
+import { useToastClearance } from '@/components/ui/toast-clearance';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import type { Size } from '@/domain/tree/geometry';
@@ -30,6 +31,7 @@ export function TreeView({ leaves, banners }: TreeViewProps): ReactNode {
   const groupsQuery = useBranchGroups(leaves);
   const windowSize = useWindowDimensions();
   const bottomInset = useTabBarClearance() + TREE_CONTROLS_HEIGHT - SPACING.xs;
+  useToastClearance(bottomInset);
   const [measuredArea, setMeasuredArea] = useState<Size | null>(null);
   const area = measuredArea ?? windowSize;
   const viewport = {

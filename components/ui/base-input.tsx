@@ -1,5 +1,4 @@
-import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import type { ComponentRef, ComponentType, ReactNode, RefAttributes } from 'react';
+import type { ComponentRef, ReactNode, RefAttributes } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING, TEXT_VARIANTS } from '@/constants/theme';
@@ -8,17 +7,12 @@ import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 type InputProps = TextInputProps & RefAttributes<ComponentRef<typeof TextInput>>;
 export type BaseInputProps = Omit<InputProps, 'style'>;
 
-// The library's ref is the native input, but its declaration names the component type.
-const SheetTextInput = BottomSheetTextInput as ComponentType<InputProps>;
-
-/** An input without a frame. A sheet avoids the keyboard only for its own input component. */
+/** An input without a frame. */
 export function BaseInput(inputProps: BaseInputProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
-  const isInsideSheet = useBottomSheetInternal(true) !== null;
-  const Input = isInsideSheet ? SheetTextInput : TextInput;
   return (
-    <Input
+    <TextInput
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}

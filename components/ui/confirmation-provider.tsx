@@ -14,6 +14,7 @@ import { ConfirmationDialog, type ConfirmationOptions } from '@/components/ui/co
 type RequestConfirmation = (options: ConfirmationOptions) => Promise<boolean>;
 
 const ConfirmationContext = createContext<RequestConfirmation | null>(null);
+const CancelConfirmationContext = createContext((): void => {});
 
 /** Returns a function that opens the dialog and resolves to true when the user confirms. */
 export function useConfirmation(): RequestConfirmation {
@@ -22,6 +23,11 @@ export function useConfirmation(): RequestConfirmation {
     throw new Error('useConfirmation requires a ConfirmationProvider ancestor');
   }
   return requestConfirmation;
+}
+
+/** Returns a function that closes an open dialog as its Cancel button does. */
+export function useCancelConfirmation(): () => void {
+  return use(CancelConfirmationContext);
 }
 
 // The dialog is not a native Modal: iOS cannot present a picker while a Modal is being dismissed.
@@ -47,9 +53,11 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactNode
 
   return (
     <ConfirmationContext value={requestConfirmation}>
-      <View aria-hidden={options !== null} collapsable={false} style={styles.content}>
-        {children}
-      </View>
+      <CancelConfirmationContext value={() => handleResult(false)}>
+        <View aria-hidden={options !== null} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+      </CancelConfirmationContext>
       {options && <ConfirmationDialog {...options} onResult={handleResult} />}
     </ConfirmationContext>
   );

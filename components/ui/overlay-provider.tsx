@@ -4,6 +4,7 @@ import { ConfirmationProvider } from '@/components/ui/confirmation-provider';
 import { PrivacyCoverProvider } from '@/components/ui/privacy-cover';
 import { SheetProvider } from '@/components/ui/sheet-provider';
 import { ToastHost } from '@/components/ui/toast';
+import { ToastClearanceProvider } from '@/components/ui/toast-clearance';
 
 /**
  * Hosts, from bottom to top: sheets, the dialog, toasts and the privacy cover. A sheet's content
@@ -12,10 +13,12 @@ import { ToastHost } from '@/components/ui/toast';
 export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <PrivacyCoverProvider>
-      <ConfirmationProvider>
-        <SheetProvider>{children}</SheetProvider>
-      </ConfirmationProvider>
-      <ToastHost />
+      <ToastClearanceProvider>
+        <ConfirmationProvider>
+          <SheetProvider>{children}</SheetProvider>
+        </ConfirmationProvider>
+        <ToastHost />
+      </ToastClearanceProvider>
     </PrivacyCoverProvider>
   );
 }

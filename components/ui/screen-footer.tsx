@@ -1,8 +1,9 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/ui/app-text';
+import { useToastClearance } from '@/components/ui/toast-clearance';
 import { CONTENT_COLUMN, RADII, SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useFontScale } from '@/hooks/use-font-scale';
@@ -19,9 +20,14 @@ export function ScreenFooter({ figure, children }: ScreenFooterProps): ReactNode
   const bottomInset = useBottomInset();
   const styles = useStyles();
   const flexBasis = MIN_ACTION_WIDTH * useFontScale();
+  const [height, setHeight] = useState(0);
+  useToastClearance(height);
   return (
     <KeyboardStickyView offset={{ opened: bottomInset - SPACING.gap }}>
-      <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+      <View
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom: bottomInset }]}
+      >
         {figure && (
           <View accessible style={styles.figure}>
             <AppText variant="caption" color="textSecondary">

@@ -1,4 +1,3 @@
-import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { CloseIcon } from '@solar-icons/react-native/linear/close';
 import {
   useEffect,
@@ -8,42 +7,64 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { Keyboard, TextInput, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, ScrollView, TextInput, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
-import { useIsTopSheet } from '@/components/ui/sheet-provider';
-import { SPACING } from '@/constants/theme';
+import { SheetDragArea } from '@/components/ui/sheet-drag-area';
+import { useToastClearance } from '@/components/ui/toast-clearance';
+import { RADII, SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-/** The distance from the top of the sheet to the focused input, which keeps its label visible. */
-const FOCUSED_INPUT_OFFSET = 96;
+/** The distance from the top of the scroll view to the focused input, which fits its label. */
+const FOCUSED_INPUT_OFFSET = 48;
 
-interface SheetContentProps extends PropsWithChildren {
-  title?: string;
+export interface SheetProps extends PropsWithChildren {
+  /** Called by the Close button, the backdrop, Android's back button and a downward drag. */
   onClose: () => void;
+  title?: string;
   footer?: ReactNode;
-  sheetId: string;
+  /** For content whose height varies while typing. By default the sheet fits its content. */
+  isFullHeight?: boolean;
+  /** Pass false while an accidental drag would interrupt the user. */
+  canDragToClose?: boolean;
+}
+
+interface SheetContentProps extends SheetProps {
+  dragOffset: SharedValue<number>;
+  isActive: boolean;
 }
 
 export function SheetContent({
   title,
   onClose,
   footer,
-  sheetId,
+  canDragToClose = true,
+  dragOffset,
+  isActive,
   children,
 }: SheetContentProps): ReactNode {
   const styles = useStyles();
-  const isTopSheet = useIsTopSheet(sheetId);
   const bottomInset = useBottomInset();
-  const [footerHeight, setFooterHeight] = useState(0);
-  const paddingBottom = (footer ? footerHeight : bottomInset) + SPACING.sm;
-  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<ComponentRef<typeof View>>(null);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isScrollable = contentHeight - viewportHeight >= 1;
+  const paddingBottom = (footer ? 0 : bottomInset) + SPACING.sm;
+  const dragProps = { dragOffset, onClose };
+  useToastClearance(isActive && footer ? footerHeight : 0);
 
-  // The library shrinks a tall sheet above the keyboard, but does not scroll to the focused input.
   useEffect(() => {
+    if (isActive && title !== undefined) AccessibilityInfo.announceForAccessibility(title);
+  }, [isActive, title]);
+
+  // A tall sheet shrinks above the keyboard, which can move the focused input out of view.
+  useEffect(() => {
+    if (!isActive) return;
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
       if (contentRef.current === null) return;
       TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) =>
@@ -51,69 +72,74 @@ export function SheetContent({
       );
     });
     return () => subscription.remove();
-  }, []);
+  }, [isActive]);
 
-  // The sheet takes the height of the scrolling content, so the footer overlays its padding.
   return (
-    <View
-      onAccessibilityEscape={onClose}
-
-      style={[styles.container, !isTopSheet && styles.inactive]}
-    >
-      <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
-        <View
-          ref={contentRef}
-          collapsable={false}
-
-          style={[styles.content, { paddingBottom }]}
+    <>
+      <SheetDragArea {...dragProps} isEnabled={canDragToClose}>
+        <View style={styles.handle} />
+        {title !== undefined && (
+          <View style={styles.header}>
+            <AppText
+              accessibilityRole="header"
+              variant="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+            >
+              {title}
+            </AppText>
+            <IconButton
+              icon={CloseIcon}
+              variant="plain"
+              accessibilityLabel="Close"
+              onPress={() => onClose()}
+            />
+          </View>
+        )}
+      </SheetDragArea>
+      <SheetDragArea {...dragProps} isEnabled={canDragToClose && !isScrollable} style={styles.body}>
+        <ScrollView
+          ref={scrollRef}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
         >
-          {title !== undefined && (
-            <View style={styles.header}>
-              <AppText accessibilityRole="header" variant="heading" numberOfLines={3}>
-                {title}
-              </AppText>
-              <IconButton
-                icon={CloseIcon}
-                variant="plain"
-                accessibilityLabel="Close"
-                onPress={onClose}
-              />
-            </View>
-          )}
-          {children}
-        </View>
-      </BottomSheetScrollView>
+          <View ref={contentRef} collapsable={false} style={[styles.content, { paddingBottom }]}>
+            {children}
+          </View>
+        </ScrollView>
+      </SheetDragArea>
       {footer && (
         <View
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom: bottomInset }]}
         >
           {footer}
         </View>
       )}
-    </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { flex: 1 },
-  // A closing sheet takes no touches, so that a double tap cannot run an action twice.
-  inactive: { pointerEvents: 'none' },
-  content: { gap: SPACING.gap, paddingHorizontal: SPACING.md },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.borderStrong,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginEnd: -SPACING.sm,
-    marginBottom: -SPACING.xs,
+    paddingStart: SPACING.md,
+    paddingEnd: SPACING.sm,
+    paddingBottom: SPACING.sm,
   },
-  footer: {
-    position: 'absolute',
-    bottom: 0,
-    width: '100%',
-    gap: SPACING.xs,
-    paddingTop: SPACING.gap,
-    paddingHorizontal: SPACING.md,
-    backgroundColor: colors.background,
-  },
+  body: { flexGrow: 1, flexShrink: 1 },
+  content: { gap: SPACING.gap, paddingHorizontal: SPACING.md },
+  footer: { gap: SPACING.xs, paddingTop: SPACING.gap, paddingHorizontal: SPACING.md },
 }));

@@ -1,74 +1,120 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import {
   createContext,
   use,
-  useId,
-  useLayoutEffect,
+  useEffect,
+  useMemo,
   useState,
-  type Dispatch,
   type PropsWithChildren,
   type ReactNode,
-  type SetStateAction,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** The ids of the open sheets, from bottom to top, and their setter. */
-const SheetStackContext = createContext<[string[], Dispatch<SetStateAction<string[]>>]>([
-  [],
-  () => {},
-]);
+import type { SheetProps } from '@/components/ui/sheet-content';
+import { SheetFrame } from '@/components/ui/sheet-frame';
 
-/** Hosts sheets, and hides the page from screen readers while one is open. */
+interface SheetEntry {
+  id: string;
+  props: SheetProps;
+  /** The index, in the root stack, of the screen that the sheet covers. */
+  routeIndex: number;
+  /** A suspended sheet is hidden under a later screen, and keeps its state. */
+  status: 'open' | 'suspended' | 'closing';
+}
+
+interface SheetStack {
+  /** Adds the sheet, or updates its props. */
+  showSheet(id: string, props: SheetProps): void;
+  closeSheet(id: string): void;
+  /** Shows the suspended sheets over the current screen. */
+  resumeSheets(): void;
+}
+
+const SheetStackContext = createContext<SheetStack | null>(null);
+const HasOpenSheetContext = createContext(false);
+
+export function useSheetStack(): SheetStack {
+  const sheetStack = use(SheetStackContext);
+  if (sheetStack === null) throw new Error('useSheetStack requires a SheetProvider ancestor');
+  return sheetStack;
+}
+
+export function useHasOpenSheet(): boolean {
+  return use(HasOpenSheetContext);
+}
+
+function removeSheet(sheets: SheetEntry[], id: string): SheetEntry[] {
+  return sheets.filter((sheet) => sheet.id !== id);
+}
+
+function applyRouteIndex(sheet: SheetEntry, routeIndex: number): SheetEntry {
+  if (sheet.status === 'closing') return sheet;
+  if (routeIndex > sheet.routeIndex) return { ...sheet, status: 'suspended' };
+  return { ...sheet, routeIndex, status: 'open' };
+}
+
+/** Renders sheets as plain views over `children`, since a native Modal would cover the toasts. */
 export function SheetProvider({ children }: PropsWithChildren): ReactNode {
-  const [sheetIds, setSheetIds] = useState<string[]>([]);
+  const navigation = use(NavigationContainerRefContext);
+  const [sheets, setSheets] = useState<SheetEntry[]>([]);
+
+  const sheetStack = useMemo((): SheetStack => {
+    const getRouteIndex = (): number => navigation?.getRootState()?.index ?? 0;
+    return {
+      showSheet(id, props) {
+        const routeIndex = getRouteIndex();
+        setSheets((entries) =>
+          entries.some((sheet) => sheet.id === id && sheet.status !== 'closing')
+            ? entries.map((sheet) => (sheet.id === id ? { ...sheet, props } : sheet))
+            : [...removeSheet(entries, id), { id, props, routeIndex, status: 'open' }],
+        );
+      },
+      closeSheet(id) {
+        setSheets((entries) =>
+          entries.map((sheet) => (sheet.id === id ? { ...sheet, status: 'closing' } : sheet)),
+        );
+      },
+      resumeSheets() {
+        const routeIndex = getRouteIndex();
+        setSheets((entries) =>
+          entries.map((sheet) => applyRouteIndex({ ...sheet, routeIndex }, routeIndex)),
+        );
+      },
+    };
+  }, [navigation]);
+
+  useEffect(
+    () =>
+      navigation?.addListener('state', ({ data }) => {
+        const routeIndex = data.state?.index ?? 0;
+        setSheets((entries) => entries.map((sheet) => applyRouteIndex(sheet, routeIndex)));
+      }),
+    [navigation],
+  );
+
+  const topSheet = sheets.filter(({ status }) => status === 'open').at(-1);
+  const hasOpenSheet = topSheet !== undefined;
   return (
-    <SheetStackContext value={[sheetIds, setSheetIds]}>
-      <BottomSheetModalProvider>
-        <View aria-hidden={sheetIds.length > 0} collapsable={false} style={styles.page}>
+    <SheetStackContext value={sheetStack}>
+      <HasOpenSheetContext value={hasOpenSheet}>
+        <View aria-hidden={hasOpenSheet} collapsable={false} style={styles.page}>
           {children}
         </View>
-      </BottomSheetModalProvider>
+        {sheets.map(({ id, props, status }) => (
+          <SheetFrame
+            key={id}
+            sheetProps={props}
+            isVisible={status === 'open'}
+            isActive={id === topSheet?.id}
+            isClosing={status === 'closing'}
+            onClosed={() => setSheets((entries) => removeSheet(entries, id))}
+          />
+        ))}
+      </HasOpenSheetContext>
     </SheetStackContext>
-  );
-}
-
-/** Keeps the calling sheet on the stack while it is mounted, and returns its id. */
-export function useSheetRegistration(): string {
-  const [, setSheetIds] = use(SheetStackContext);
-  const sheetId = useId();
-
-  useLayoutEffect(() => {
-    setSheetIds((ids) => [...ids, sheetId]);
-    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
-  }, [sheetId, setSheetIds]);
-
-  return sheetId;
-}
-
-/** False for a sheet that another covers, and for one that is closing. */
-export function useIsTopSheet(sheetId: string): boolean {
-  const [sheetIds] = use(SheetStackContext);
-  return sheetIds.at(-1) === sheetId;
-}
-
-/** Wraps a sheet and its backdrop, and exposes them to screen readers only while on top. */
-export function SheetContainer({
-  sheetId,
-  children,
-}: PropsWithChildren<{ sheetId: string }>): ReactNode {
-  const isTopSheet = useIsTopSheet(sheetId);
-  return (
-    <View
-      aria-hidden={!isTopSheet}
-      collapsable={false}
-      style={[StyleSheet.absoluteFill, styles.container]}
-    >
-      {children}
-    </View>
   );
 }
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  container: { pointerEvents: 'box-none' },
 });

@@ -5,6 +5,7 @@ import { ScannerIcon } from '@solar-icons/react-native/bold/scanner';
 import { SettingsIcon } from '@solar-icons/react-native/bold/settings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
@@ -13,6 +14,7 @@ import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 const HEIGHT = 52;
+const FADE_HEIGHT = 12;
 
 const TABS = [
   { name: 'Home', label: 'Home', icon: LeafIcon },
@@ -34,6 +36,26 @@ export function useTabBarClearance(): number {
   return useBottomInset() + HEIGHT + SPACING.md;
 }
 
+/** Hides the content that scrolls between and under the pills. */
+function TabBarBackground({ height }: { height: number }): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.background}>
+      <Svg width="100%" height={FADE_HEIGHT}>
+        <Defs>
+          <LinearGradient id="tab-bar-fade" x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={colors.background} stopOpacity={0} />
+            <Stop offset={1} stopColor={colors.background} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height={FADE_HEIGHT} fill="url(#tab-bar-fade)" />
+      </Svg>
+      <View style={{ height, backgroundColor: colors.background }} />
+    </View>
+  );
+}
+
 export function TabBar({
   activeTab,
   onTabPress,
@@ -44,43 +66,47 @@ export function TabBar({
   const styles = useStyles();
   const bottom = useBottomInset();
   return (
-    <View style={[styles.bar, { bottom }]}>
-      <AppPressable
-        accessibilityLabel="Catch"
-        accessibilityHint="Turns your newest screenshot into a leaf"
-        onPress={onImportPress}
-        onLongPress={onImportLongPress}
-        style={[styles.pill, styles.importButton]}
-      >
-        <ScannerIcon size={22} color={colors.onPrimary} />
-        <AppText variant="button" color="onPrimary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          Catch
-        </AppText>
-      </AppPressable>
-      <View accessibilityRole="tablist" style={[styles.pill, styles.tabs]}>
-        {TABS.map(({ name, label, icon: TabIcon }) => {
-          const isActive = name === activeTab;
-          return (
-            <AppPressable
-              key={name}
-              accessibilityRole="tab"
-              accessibilityLabel={label}
-              aria-selected={isActive}
-              onPress={() => onTabPress(name)}
-              style={styles.tab}
-            >
-              <View style={[styles.disc, isActive && styles.activeDisc]}>
-                <TabIcon size={22} color={isActive ? colors.primary : colors.onPrimary} />
-              </View>
-            </AppPressable>
-          );
-        })}
+    <>
+      <TabBarBackground height={bottom + HEIGHT} />
+      <View style={[styles.bar, { bottom }]}>
+        <AppPressable
+          accessibilityLabel="Catch"
+          accessibilityHint="Turns your newest screenshot into a leaf"
+          onPress={onImportPress}
+          onLongPress={onImportLongPress}
+          style={[styles.pill, styles.importButton]}
+        >
+          <ScannerIcon size={22} color={colors.onPrimary} />
+          <AppText variant="button" color="onPrimary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            Catch
+          </AppText>
+        </AppPressable>
+        <View accessibilityRole="tablist" style={[styles.pill, styles.tabs]}>
+          {TABS.map(({ name, label, icon: TabIcon }) => {
+            const isActive = name === activeTab;
+            return (
+              <AppPressable
+                key={name}
+                accessibilityRole="tab"
+                accessibilityLabel={label}
+                aria-selected={isActive}
+                onPress={() => onTabPress(name)}
+                style={styles.tab}
+              >
+                <View style={[styles.disc, isActive && styles.activeDisc]}>
+                  <TabIcon size={22} color={isActive ? colors.primary : colors.onPrimary} />
+                </View>
+              </AppPressable>
+            );
+          })}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  background: { position: 'absolute', bottom: 0, width: '100%' },
   bar: {
     position: 'absolute',
     width: '90%',
@@ -98,7 +124,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     borderRadius: RADII.pill,
     backgroundColor: colors.primary,
-    boxShadow: `0 0 0 3px ${colors.background}`,
   },
   importButton: { gap: SPACING.sm, paddingStart: 14, paddingEnd: SPACING.md },
   tabs: { flexShrink: 1, paddingHorizontal: 2 },

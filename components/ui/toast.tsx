@@ -3,12 +3,14 @@ import { DangerCircleIcon } from '@solar-icons/react-native/bold/danger-circle';
 import { InfoCircleIcon } from '@solar-icons/react-native/bold/info-circle';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { AppText } from '@/components/ui/app-text';
 import type { ButtonAction } from '@/components/ui/button-props';
 import { useTabBarClearance } from '@/components/ui/tab-bar';
 import { TextButton } from '@/components/ui/text-button';
+import { useMaxToastClearance } from '@/components/ui/toast-clearance';
 import { RADII, SPACING } from '@/constants/theme';
 import { SECOND_MS } from '@/domain/time/duration';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
@@ -70,16 +72,25 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const clearance = Math.max(useTabBarClearance(), useMaxToastClearance());
+  // Footers and sheets rise with the keyboard. The library's own avoidance works only on iOS.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  // The library does not move a visible toast when `bottomOffset` changes, so its parent moves.
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={useTabBarClearance() + SPACING.sm}
-    />
+    <View style={[styles.host, { bottom: keyboardHeight + clearance }]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        avoidKeyboard={false}
+        bottomOffset={SPACING.sm}
+      />
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  host: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'box-none' },
   card: {
     width: '92%',
     maxWidth: 450,

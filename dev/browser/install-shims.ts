@@ -1,5 +1,4 @@
 import { setWasmUrl } from '@lottiefiles/dotlottie-react';
-import { TextInput } from 'react-native';
 
 import { bindBackButtonToEscape } from '@/dev/browser/back-button';
 import { cancelDragClicks } from '@/dev/browser/cancel-drag-clicks';
@@ -21,8 +20,4 @@ export function installShims(): void {
   bindViewportToBody();
   bindBackButtonToEscape();
   cancelDragClicks(window);
-  // react-native-web lacks this method, which the bottom sheet's text input calls on blur.
-  Object.assign(TextInput.State, {
-    currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
-  });
 }

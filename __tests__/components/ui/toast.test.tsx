@@ -1,6 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { AppText } from '@/components/ui/app-text';
+import { ScreenFooter } from '@/components/ui/screen-footer';
 import { showToast } from '@/components/ui/toast';
+import { useMaxToastClearance } from '@/components/ui/toast-clearance';
 import { pressControl } from '@/test/render-app';
 import { renderComponent } from '@/test/render-component';
 
@@ -24,5 +27,33 @@ describe('showToast', () => {
     await showUndoToast();
     await pressControl('Undo');
     expect(screen.queryByText('Undo')).toBeNull();
+  });
+});
+
+describe('the toast clearance', () => {
+  function ClearanceText() {
+    return <AppText>Clearance {useMaxToastClearance()}</AppText>;
+  }
+
+  const createPage = (hasFooter: boolean) => (
+    <>
+      <ClearanceText />
+      {hasFooter && <ScreenFooter figure={{ label: 'Total', value: '$5' }} />}
+    </>
+  );
+
+  beforeEach(async () => {
+    await renderComponent(createPage(true));
+    const [footer] = screen.container.queryAll(({ props }) => props.onLayout !== undefined);
+    await fireEvent(footer, 'layout', { nativeEvent: { layout: { height: 140 } } });
+  });
+
+  it('is the height of the footer', () => {
+    expect(screen.getByText('Clearance 140')).toBeOnTheScreen();
+  });
+
+  it('is 0 after the footer unmounts', async () => {
+    await screen.rerender(createPage(false));
+    expect(screen.getByText('Clearance 0')).toBeOnTheScreen();
   });
 });
