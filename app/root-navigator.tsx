@@ -17,6 +17,7 @@ import { PhotoCleanupScreen } from '@/app/screens/photo-cleanup-screen';
 import { PinPlacementScreen } from '@/app/screens/pin-placement-screen';
 import { QuickAccessScreen } from '@/app/screens/quick-access-screen';
 import { RemindersScreen } from '@/app/screens/reminders-screen';
+import { SearchScreen } from '@/app/screens/search-screen';
 import { ShortcutsScreen } from '@/app/screens/shortcuts-screen';
 import { TicketScreen } from '@/app/screens/ticket-screen';
 import { TripGroupScreen } from '@/app/screens/trip-group-screen';
@@ -35,6 +36,7 @@ export function RootNavigator(): ReactNode {
       {hasCompletedOnboarding ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="Leaf" component={LeafScreen} />
           <Stack.Screen name="TripGroup" component={TripGroupScreen} />
           <Stack.Screen name="Branch" component={BranchScreen} />

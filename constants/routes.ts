@@ -23,7 +23,7 @@ export type ProFeature =
 
 export type TabParamList = {
   Home: undefined;
-  Archive: { shouldFocusSearch?: boolean } | undefined;
+  Archive: undefined;
   Question: undefined;
   Settings: undefined;
 };
@@ -31,6 +31,7 @@ export type TabParamList = {
 export type RootParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Search: undefined;
   Leaf: { leafId: string };
   EditLeaf: { leafId: string };
   Image: { leafId: string; screenshotIndex: number };

@@ -1,9 +1,8 @@
+import { deleteSearchEntry, upsertSearchEntry } from '@/database/search-index';
 import { hasRows, selectRecords } from '@/database/select-helpers';
 import type { Leaf } from '@/domain/leaves/leaf';
 import { FREE_ACCESS_DURATION_MS } from '@/domain/leaves/leaf-access';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
-import { getFieldsText } from '@/domain/leaves/leaf-text';
-import { splitWords } from '@/domain/words';
 import type { SqlConnection, SqlValue } from '@/services/sql-connection';
 
 /** Takes the current time as its one parameter. */
@@ -89,13 +88,6 @@ export function hasLeafTransition(
   );
 }
 
-function deleteSearchEntry(transaction: SqlConnection, leafId: string): Promise<void> {
-  return transaction.runStatement(
-    'DELETE FROM leaf_search WHERE rowid = (SELECT row_id FROM leaves WHERE id = ?)',
-    [leafId],
-  );
-}
-
 /** Also updates the search index. Workflows call `writeLeaf`, which derives the schedule first. */
 export async function upsertLeaf(transaction: SqlConnection, leaf: Leaf): Promise<void> {
   await transaction.runStatement(
@@ -103,16 +95,7 @@ export async function upsertLeaf(transaction: SqlConnection, leaf: Leaf): Promis
      ON CONFLICT (id) DO UPDATE SET data = excluded.data, revision = excluded.revision`,
     [leaf.id, JSON.stringify(leaf)],
   );
-  await deleteSearchEntry(transaction, leaf.id);
-  if (leaf.isSensitive) return;
-  // Queries use `splitWords`, which folds more letters than the tokenizer does.
-  const [title, body] = [leaf.title, `${leaf.kind} ${getFieldsText(leaf)} ${leaf.rawText}`].map(
-    (text) => splitWords(text).join(' '),
-  );
-  await transaction.runStatement(
-    'INSERT INTO leaf_search (rowid, title, body) SELECT row_id, ?, ? FROM leaves WHERE id = ?',
-    [title, body, leaf.id],
-  );
+  await upsertSearchEntry(transaction, leaf);
 }
 
 export async function deleteLeafRow(transaction: SqlConnection, leafId: string): Promise<void> {

@@ -22,10 +22,8 @@ function listConditions(question: Question, kinds: readonly LeafKind[]): SqlFrag
   const { topic, range, isTitleOnly } = question;
   const conditions: SqlFragment[] = [
     ['kind IN (SELECT value FROM json_each(?))', JSON.stringify(kinds)],
-    // Sensitive leaves are not in the search index.
-    question.keywords.length > 0
-      ? createMatch(question, isTitleOnly ? 'title' : 'leaf_search')
-      : ['NOT is_sensitive'],
+    createMatch(question, isTitleOnly ? 'title' : 'leaf_search'),
+    ['NOT is_sensitive'],
   ];
   if (range !== null) {
     // A day's margin covers every time zone. Ranking compares the local dates.

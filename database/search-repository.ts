@@ -1,13 +1,11 @@
 import { selectRecords } from '@/database/select-helpers';
 import type { Leaf } from '@/domain/leaves/leaf';
-import { splitWords } from '@/domain/words';
+import type { MatchingLine } from '@/domain/search/matching-line';
+import { createSearchDocument } from '@/domain/search/search-document';
+import type { SearchQuery, SearchTerm } from '@/domain/search/search-query';
 import type { SqlConnection } from '@/services/sql-connection';
 
 export const SEARCH_PAGE_SIZE = 30;
-/** Bounds the cost of a pasted page of text. */
-const MAX_WORD_COUNT = 12;
-/** A word without one, such as the variation selector of an emoji, can match nothing. */
-const TOKEN_CHARACTER = /[\p{L}\p{N}]/u;
 
 // Each group reads only the archive index, in order, and stops when the page is full.
 // LIMIT -1 keeps SQLite from dropping the order of a subquery.
@@ -34,26 +32,79 @@ const SEARCH_SQL = `
     LIMIT ?3 OFFSET ?4
   ) AS page`;
 
-/** A word holds only letters and digits, and the quotes keep AND, OR and NOT from being operators. */
-function createPrefixExpression(word: string): string {
-  // "ba178" must also find "BA 178".
-  const separatedWord = word.match(/\d+|\D+/g)?.join(' ');
-  return separatedWord === word ? `"${word}"*` : `("${word}"* OR "${separatedWord}"*)`;
+// The unary plus makes FTS5 evaluate the expression once, instead of once for each leaf.
+const HIGHLIGHT_SQL = `
+  SELECT (SELECT id FROM leaves WHERE row_id = leaf_search.rowid) AS leafId,
+    highlight(leaf_search, 1, '[', ']') AS body
+  FROM leaf_search WHERE leaf_search MATCH ?
+  AND +rowid IN (SELECT row_id FROM leaves WHERE id IN (SELECT value FROM json_each(?)))`;
+const HIGHLIGHTED_TEXT = /\[[^\]]+/g;
+
+/** The quotes keep AND, OR and NOT from being operators. */
+function createTermExpression({ prefixes, words }: SearchTerm): string {
+  const otherWords = words.filter((word) => !prefixes.some((prefix) => word.startsWith(prefix)));
+  const phrases = [
+    ...prefixes.map((prefix) => `"${prefix}"*`),
+    ...otherWords.map((word) => `"${word}"`),
+  ];
+  return `(${phrases.join(' OR ')})`;
 }
 
-/**
- * Returns the leaves in which each word of `query` starts a word. Active leaves come first, then
- * title matches, then those whose archive time is nearest to `now`.
- */
+/** Returns the FTS5 expression of `query`, in which AND has precedence over OR. */
+export function createMatchExpression(query: SearchQuery): string {
+  return query.map((terms) => terms.map(createTermExpression).join(' AND ')).join(' OR ');
+}
+
+/** Active leaves come first, then title matches, then those whose archive time is nearest to `now`. */
 export async function selectSearchMatches(
   connection: SqlConnection,
-  { query, offset, now }: { query: string; offset: number; now: number },
+  { query, offset, now }: { query: SearchQuery; offset: number; now: number },
 ): Promise<Leaf[]> {
-  const words = [...new Set(splitWords(query))]
-    .filter((word) => TOKEN_CHARACTER.test(word))
-    .slice(0, MAX_WORD_COUNT);
-  if (words.length === 0) return [];
-  const expression = words.map(createPrefixExpression).join(' AND ');
-  const parameters = [expression, now, SEARCH_PAGE_SIZE, offset];
+  if (query.length === 0) return [];
+  const parameters = [createMatchExpression(query), now, SEARCH_PAGE_SIZE, offset];
   return selectRecords<Leaf>(connection, SEARCH_SQL, parameters);
+}
+
+/** Returns the `terms` that at least one leaf has. */
+export async function selectIndexedTerms(
+  connection: SqlConnection,
+  terms: SearchTerm[],
+): Promise<SearchTerm[]> {
+  const rows = await connection.selectRows<{ termIndex: number }>(
+    `SELECT key AS termIndex FROM json_each(?)
+     WHERE EXISTS (SELECT 1 FROM leaf_search WHERE leaf_search MATCH value)`,
+    [JSON.stringify(terms.map(createTermExpression))],
+  );
+  return rows.map(({ termIndex }) => terms[termIndex]);
+}
+
+/** Returns the line with the most matched words. The entry has one line for each of the document. */
+function findMatchingLine(leaf: Leaf, highlightedBody: string): MatchingLine | null {
+  const matchesByLine = highlightedBody
+    .split('\n')
+    .map((line) => (line.includes('[') ? [...new Set(line.match(HIGHLIGHTED_TEXT))] : []));
+  const matches = matchesByLine.reduce((best, other) =>
+    other.length > best.length ? other : best,
+  );
+  if (matches.length === 0) return null;
+  const text = createSearchDocument(leaf).lines.at(matchesByLine.indexOf(matches));
+  return text
+    ? { text, matchedWords: matches.flatMap((match) => match.slice(1).split(' ')) }
+    : null;
+}
+
+/** Returns, by leaf id, the line that `query` matches. It is null when only a title or kind does. */
+export async function selectMatchingLines(
+  connection: SqlConnection,
+  query: SearchQuery,
+  leaves: Leaf[],
+): Promise<Map<string, MatchingLine | null>> {
+  const rows = await connection.selectRows<{ leafId: string; body: string }>(HIGHLIGHT_SQL, [
+    createMatchExpression(query),
+    JSON.stringify(leaves.map(({ id }) => id)),
+  ]);
+  const bodies = new Map(rows.map(({ leafId, body }) => [leafId, body]));
+  return new Map(
+    leaves.map((leaf) => [leaf.id, findMatchingLine(leaf, bodies.get(leaf.id) ?? '')]),
+  );
 }

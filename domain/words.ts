@@ -11,14 +11,20 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 
 const NON_ASCII_CHARACTER = /[^\0-\x7f]/;
 
-/** Returns the words of `text` in lower case and without accents. */
-export function splitWords(text: string): string[] {
+/** Returns `text` in lower case and without accents. */
+export function foldText(text: string): string {
   // Unicode normalisation and property classes are slow on Hermes.
-  if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase().match(/[a-z\d]+/g) ?? [];
-  const normalizedText = text
+  if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
+  return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
     .replace(/[øłđıßæœ]/g, (letter) => LETTER_REPLACEMENTS[letter]);
-  return normalizedText.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+}
+
+/** Returns the words of `text` in lower case and without accents. */
+export function splitWords(text: string): string[] {
+  if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase().match(/[a-z\d]+/g) ?? [];
+  // A mark cannot start a word, which excludes the variation selector of an emoji.
+  return foldText(text).match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [];
 }

@@ -5,7 +5,7 @@ import { UPGRADE_PAGE_SIZE } from '@/database/migrations/002-upgrade-records';
 import { createTestContext, PRO_SETTINGS } from '@/test/create-test-context';
 import { createTestServices } from '@/test/create-test-services';
 import { buildLeaf } from '@/test/leaf-builders';
-import { searchLeaves } from '@/workflows/archive/search-leaves';
+import { searchLeaves } from '@/workflows/search-leaves';
 
 const NOTE = { ...buildLeaf({ kind: 'note', id: 'note', title: 'Paint' }), fields: { text: '' } };
 const INVALID_NOTE = { ...NOTE, id: 'invalid', title: 7 };

@@ -8,8 +8,8 @@ import { createTestContext, PRO_SETTINGS } from '@/test/create-test-context';
 import { createTestServices } from '@/test/create-test-services';
 import { createNodeSqlConnection } from '@/test/node-sql-connection';
 import { addPickedFile, readStoredData } from '@/test/stored-data';
-import { searchLeaves } from '@/workflows/archive/search-leaves';
 import { restoreBackup } from '@/workflows/backup/restore-backup';
+import { searchLeaves } from '@/workflows/search-leaves';
 
 import expectedData from './version-1/expected-data.json';
 import expectedSettings from './version-1/expected-settings.json';

@@ -38,18 +38,8 @@ function ArchiveIllustration(): ReactNode {
   );
 }
 
-export function ArchiveEmptyState({ isSearching }: { isSearching: boolean }): ReactNode {
-  return (
-    <EmptyState
-      illustration={<ArchiveIllustration />}
-      title={isSearching ? 'No leaves match' : 'Nothing on the ground'}
-      message={
-        isSearching
-          ? 'Try any word from the screenshot. Private leaves are never searched.'
-          : 'When a plan is over, its leaf lands here. You can always find it and restore it.'
-      }
-    />
-  );
+export function ArchiveEmptyState(props: { title: string; message: string }): ReactNode {
+  return <EmptyState illustration={<ArchiveIllustration />} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -28,10 +28,6 @@ export function HomeHeader({ hasLeaves }: { hasLeaves: boolean }): ReactNode {
   const requestImport = useRequestImport();
   const isPro = useSetting('isPro');
 
-  function openSearch(): void {
-    navigation.navigate('Tabs', { screen: 'Archive', params: { shouldFocusSearch: isPro } });
-  }
-
   return (
     <TabHeader
       title="Nableaf"
@@ -46,7 +42,11 @@ export function HomeHeader({ hasLeaves }: { hasLeaves: boolean }): ReactNode {
               onPress={() => requestImport({ type: 'picker' })}
             />
           )}
-          <IconButton icon={MagnifierIcon} accessibilityLabel="Search" onPress={openSearch} />
+          <IconButton
+            icon={MagnifierIcon}
+            accessibilityLabel="Search"
+            onPress={() => navigation.navigate('Search')}
+          />
         </>
       }
     />

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LeafThumbnail } from '@/components/leaf/leaf-thumbnail';
+import { MatchingLineText } from '@/components/search/matching-line-text';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { ProTag } from '@/components/ui/pro-tag';
@@ -12,6 +13,7 @@ import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getFreeAccessText } from '@/domain/presentation/free-access-text';
 import { getLeafStatusText, getLeafTone } from '@/domain/presentation/leaf-status';
 import { getLeafSubtitle } from '@/domain/presentation/leaf-subtitle';
+import type { MatchingLine } from '@/domain/search/matching-line';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFontScale } from '@/hooks/use-font-scale';
 import { useSetting } from '@/hooks/use-setting';
@@ -28,6 +30,8 @@ interface LeafCardProps {
   subtitle?: string;
   status?: string;
   tone?: Tone;
+  /** The line that a search matched. */
+  matchingLine?: MatchingLine | null;
   /** Rendered beside the pressable area, so a control here is a separate accessibility element. */
   trailing?: ReactNode;
 }
@@ -38,7 +42,7 @@ function preventTimeWrapping(text: string): string {
 }
 
 export const LeafCard = memo(function LeafCard(props: LeafCardProps): ReactNode {
-  const { leaf, trailing } = props;
+  const { leaf, matchingLine, trailing } = props;
   const navigation = useAppNavigation();
   const { tones } = useTheme();
   const isPro = useSetting('isPro');
@@ -57,7 +61,7 @@ export const LeafCard = memo(function LeafCard(props: LeafCardProps): ReactNode 
       style={[styles.card, { backgroundColor: tones[tone].fill, borderColor: tones[tone].outline }]}
     >
       <AppPressable
-        accessibilityLabel={labels.filter(Boolean).join(', ')}
+        accessibilityLabel={[...labels, matchingLine?.text].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('Leaf', { leafId: leaf.id })}
         style={styles.content}
       >
@@ -66,6 +70,7 @@ export const LeafCard = memo(function LeafCard(props: LeafCardProps): ReactNode 
           <AppText variant="bodyStrong" numberOfLines={2}>
             {leaf.title}
           </AppText>
+          {matchingLine && <MatchingLineText line={matchingLine} />}
           <AppText variant="caption" color="textSecondary" numberOfLines={3}>
             {preventTimeWrapping(subtitle)}
           </AppText>

@@ -10,6 +10,14 @@ export const UPGRADE_PAGE_SIZE = 200;
 
 /** The changes to tables and indexes. They run before `upgradeRecords`. */
 export const VERSION_2_SCHEMA = `
+  -- Its rowid is leaves.row_id. It stores its text, because secure-delete erases nothing from a
+  -- table that uses contentless_delete.
+  DROP TABLE leaf_search;
+  CREATE VIRTUAL TABLE leaf_search USING fts5 (
+    title, body, kind_names,
+    columnsize = 0, prefix = '1 2 3', tokenize = 'unicode61 remove_diacritics 2'
+  );
+  INSERT INTO leaf_search (leaf_search, rank) VALUES ('secure-delete', 1);
 `;
 
 /** Reads `table` in pages. A row that `schema` rejects is skipped, so it stays as it is. */

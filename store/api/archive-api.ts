@@ -9,7 +9,7 @@ import {
   listFreeArchivedSummaries,
   type ArchiveNotice,
 } from '@/workflows/archive/archive-queries';
-import { searchLeaves, type SearchPage } from '@/workflows/archive/search-leaves';
+import { searchLeaves, type SearchCursor, type SearchPage } from '@/workflows/search-leaves';
 
 export const archiveApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -20,10 +20,11 @@ export const archiveApi = databaseApi.injectEndpoints({
       ),
       providesTags: ['Database'],
     }),
-    searchLeaves: build.infiniteQuery<SearchPage, string, number>({
-      infiniteQueryOptions: { initialPageParam: 0, getNextPageParam: (page) => page.nextOffset },
-      queryFn: createQueryFn((context, request: { queryArg: string; pageParam: number }) =>
-        searchLeaves(context, request.queryArg, request.pageParam),
+    searchLeaves: build.infiniteQuery<SearchPage, string, SearchCursor | null>({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
+      queryFn: createQueryFn(
+        (context, request: { queryArg: string; pageParam: SearchCursor | null }) =>
+          searchLeaves(context, request.queryArg, request.pageParam),
       ),
       providesTags: ['Database'],
     }),

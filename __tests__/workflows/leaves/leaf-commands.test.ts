@@ -4,7 +4,6 @@ import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { ITINERARY_LINES } from '@/test/import-fixtures';
 import { buildDate, TEST_TIME } from '@/test/leaf-builders';
-import { searchLeaves } from '@/workflows/archive/search-leaves';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
 import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
 import { reconcileLock } from '@/workflows/leaves/leaf-authorization';
@@ -18,6 +17,7 @@ import {
 import { getLeafView, listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
 import { resolveProduct } from '@/workflows/products/resolve-product';
+import { searchLeaves } from '@/workflows/search-leaves';
 
 let context: TestContext;
 beforeEach(async () => {
