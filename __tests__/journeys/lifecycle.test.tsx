@@ -118,7 +118,7 @@ test('a three-leg booking takes a boarding pass and a gate change, and each leg 
 test('a chat captured on Wednesday and imported on Thursday becomes an event on Friday at 20:00', async () => {
   await setTime('2027-03-11T09:00-05:00');
   await importScreenText(CHAT, Date.parse('2027-03-10T18:00-05:00'));
-  expect(await findLeafCard('Dinner')).toHaveTextContent(/Tomorrow, 8:00 PM/);
+  expect(await findLeafCard('Dinner')).toHaveTextContent(/Fri, Mar 12, 8:00 PM/);
 
   const leaveAt = Date.parse('2027-03-12T19:20-05:00');
   await setTime(leaveAt - 1);

@@ -5,9 +5,8 @@ import { AppText } from '@/components/ui/app-text';
 import { LeafGlyph } from '@/components/ui/leaf-glyph';
 import { RADII, SPACING } from '@/constants/theme';
 import type { Leaf } from '@/domain/leaves/leaf';
-import type { LeafState } from '@/domain/leaves/lifecycle';
+import { getLeafState, type LeafState } from '@/domain/leaves/lifecycle';
 import { listScheduleSteps, type ScheduleStep } from '@/domain/presentation/schedule-steps';
-import { describeSchedule } from '@/domain/presentation/schedule-text';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
@@ -46,8 +45,7 @@ export function ScheduleTimeline({ leaf }: { leaf: Leaf }): ReactNode {
   const styles = useStyles();
   const time = useCurrentTime();
   const steps = listScheduleSteps(leaf, time);
-  const schedule = describeSchedule(leaf, time);
-  const currentIndex = steps.findIndex(({ state }) => state === schedule.state);
+  const currentIndex = steps.findIndex(({ state }) => state === getLeafState(leaf, time.now));
   return (
     <View style={styles.timeline}>
       <TimelineTrack steps={steps} currentIndex={currentIndex} />
@@ -74,11 +72,6 @@ export function ScheduleTimeline({ leaf }: { leaf: Leaf }): ReactNode {
           );
         })}
       </View>
-      {leaf.archiveAt !== null && (
-        <AppText variant="caption" color="textSecondary" style={styles.explanation}>
-          {schedule.text}
-        </AppText>
-      )}
     </View>
   );
 }
@@ -99,5 +92,4 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   labels: { flexDirection: 'row', gap: SPACING.sm },
   label: { flex: 3 },
   middleLabel: { flex: 4 },
-  explanation: { marginTop: SPACING.sm },
 }));

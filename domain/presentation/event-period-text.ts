@@ -5,7 +5,9 @@ import {
   formatDate,
   formatTime,
   formatTimeZone,
+  formatWeekday,
   hasForeignOffset,
+  WEEKDAYS_FROM_MONDAY,
 } from '@/domain/time/date-format';
 import { getStartTimestamp, type TimeContext } from '@/domain/time/date-value';
 import { formatTimestamp } from '@/domain/time/relative-time';
@@ -27,4 +29,13 @@ export function formatEventTimes(period: LeafPeriod, time: TimeContext): string 
   if (!hasForeignOffset(start, time.timeZone)) return text;
   const viewerStart = formatTimestamp(getStartTimestamp(start), time);
   return `${text} ${formatTimeZone(start.timeZone)}\nStarts ${viewerStart} your time`;
+}
+
+/** Returns "Every Tuesday" or "Every Mon, Wed". */
+export function formatRepeatWeekdays(weekdays: readonly number[], locale: string): string {
+  const orderedWeekdays = WEEKDAYS_FROM_MONDAY.filter((weekday) => weekdays.includes(weekday));
+  if (orderedWeekdays.length === WEEKDAYS_FROM_MONDAY.length) return 'Every day';
+  const style = orderedWeekdays.length === 1 ? 'weekday' : 'shortWeekday';
+  const names = orderedWeekdays.map((weekday) => formatWeekday(weekday, locale, style));
+  return `Every ${names.join(', ')}`;
 }

@@ -69,8 +69,9 @@ export function getKeyFigure({ kind, fields }: LeafDetails, time: TimeContext): 
         : { label: 'Reading time', value: `${fields.minutes} min` };
     case 'code':
       return getDayFigure('Expires', fields.expiresAt, time);
-    case 'place':
     case 'note':
+      return getDayFigure('Due', fields.deadline, time);
+    case 'place':
     case 'custom':
       return null;
   }

@@ -4,9 +4,15 @@ import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { formatMoney } from '@/domain/money';
 import { countPeriodDays } from '@/domain/presentation/leaf-status';
 import { formatCount, joinTextParts } from '@/domain/presentation/text-format';
+import { formatAbsoluteDate } from '@/domain/system/absolute-date';
+import { truncateText } from '@/domain/system/ticket-content';
 import { formatCalendarDay, formatDateValue } from '@/domain/time/date-format';
-import type { TimeContext } from '@/domain/time/date-value';
+import { getStartTimestamp, type TimeContext } from '@/domain/time/date-value';
+import { DAY_MS } from '@/domain/time/duration';
 import { formatTimeSince } from '@/domain/time/relative-time';
+
+const MAX_EXCERPT_LENGTH = 60;
+const MAX_EXCERPT_LINE_COUNT = 8;
 
 const CODE_TYPE_LABELS: Record<LeafFields<'code'>['codeType'], string> = {
   discount: 'Discount code',
@@ -14,13 +20,21 @@ const CODE_TYPE_LABELS: Record<LeafFields<'code'>['codeType'], string> = {
   qr: 'QR code',
 };
 
-/** A whole day is never "Tomorrow" here, because the status beside it already says so. */
+/** Says "Tomorrow" only while the status beside it counts hours, and so does not say it too. */
 function formatPeriod(period: LeafPeriod, time: TimeContext): string {
   const { start, end } = period;
   if (end !== null && countPeriodDays(period) > 1) {
     return `${formatCalendarDay(start.date, time)} – ${formatCalendarDay(end.date, time)}`;
   }
-  return start.time === null ? formatCalendarDay(start.date, time) : formatDateValue(start, time);
+  const hasCountdown = start.time !== null && getStartTimestamp(start) - time.now <= DAY_MS;
+  return hasCountdown ? formatDateValue(start, time) : formatAbsoluteDate(start, time);
+}
+
+/** Returns the start of `text` on one line, without the lines that `title` already shows. */
+function formatExcerpt(text: string, title: string): string {
+  const lines = text.split('\n', MAX_EXCERPT_LINE_COUNT).map((line) => line.trim());
+  const excerpt = joinTextParts(lines.filter((line) => !title.includes(line)));
+  return truncateText(excerpt, MAX_EXCERPT_LENGTH);
 }
 
 function formatRecipeSize({ ingredients, steps }: LeafFields<'recipe'>): string {
@@ -30,7 +44,7 @@ function formatRecipeSize({ ingredients, steps }: LeafFields<'recipe'>): string 
   ]);
 }
 
-function getKeyDetail({ kind, fields }: LeafDetails, locale: string): string | null {
+function getKeyDetail({ kind, fields }: LeafDetails, title: string, locale: string): string | null {
   switch (kind) {
     case 'event':
       return fields.start === null ? fields.venue : null;
@@ -52,18 +66,19 @@ function getKeyDetail({ kind, fields }: LeafDetails, locale: string): string | n
       return CODE_TYPE_LABELS[fields.codeType];
     case 'note':
     case 'custom':
-      return null;
+      return formatExcerpt(fields.text, title);
   }
 }
 
 /** Returns "BA 178 · Tomorrow, 8:05 AM", or the import day when there is no detail or date. */
 export function getLeafSubtitle(leaf: LeafSummary, time: TimeContext): string {
-  const { details, period } = leaf;
+  const { details, period, recurrence } = leaf;
   // However long a journey takes, its departure time matters more than its range of days.
   const isJourney = details?.kind === 'trip' && details.fields.mode !== 'stay';
-  const text = joinTextParts([
-    details && getKeyDetail(details, time.locale),
-    period && formatPeriod(isJourney ? { ...period, end: null } : period, time),
-  ]);
+  const detail = details && getKeyDetail(details, leaf.title, time.locale);
+  const date = period && formatPeriod(isJourney ? { ...period, end: null } : period, time);
+  // An excerpt can end in an ellipsis, so it comes last.
+  const parts = leaf.kind === 'note' ? [date, detail] : [detail, date];
+  const text = joinTextParts([...parts, recurrence && 'Weekly']);
   return text || `Caught ${formatTimeSince(leaf.importedAt, time)}`;
 }

@@ -1,7 +1,7 @@
 import type { LeafTone } from '@/constants/theme';
 import type { Leaf } from '@/domain/leaves/leaf';
 import { getLeafPeriod } from '@/domain/leaves/leaf-period';
-import { getLeafState, type LeafState } from '@/domain/leaves/lifecycle';
+import { getLeafState, resolveOccurrence, type LeafState } from '@/domain/leaves/lifecycle';
 import { getLeafStatusText, TRIP_WORDING } from '@/domain/presentation/leaf-status';
 import { formatDueWindowStart, getArchiveCondition } from '@/domain/presentation/schedule-text';
 import { capitalizeText } from '@/domain/presentation/text-format';
@@ -43,15 +43,17 @@ function getDueStep(leaf: Leaf, dueAt: number, time: TimeContext): ScheduleStep 
 function getArchiveCaption(leaf: Leaf, isArchived: boolean, time: TimeContext): string {
   if (leaf.archiveAt === null) return 'When you say so';
   if (leaf.dueAt !== null && !isArchived) return capitalizeText(getArchiveCondition(leaf));
-  return formatDayCaption(formatTimestampDay(leaf.archiveAt - 1, time));
+  const dayCaption = formatDayCaption(formatTimestampDay(leaf.archiveAt - 1, time));
+  return isArchived ? dayCaption : `${dayCaption}, if unopened`;
 }
 
 /** Returns the timeline of a leaf. One that is undated, or was archived early, has no due step. */
-export function listScheduleSteps(leaf: Leaf, time: TimeContext): ScheduleStep[] {
+export function listScheduleSteps(storedLeaf: Leaf, time: TimeContext): ScheduleStep[] {
+  const leaf = resolveOccurrence(storedLeaf, time.now);
   const { dueAt, archiveAt } = leaf;
   const isArchived = getLeafState(leaf, time.now) === 'archived';
   const hasDueStep =
-    dueAt !== null && archiveAt !== null && getLeafState(leaf, archiveAt - 1) === 'due';
+    dueAt !== null && (archiveAt === null || getLeafState(leaf, archiveAt - 1) === 'due');
   const importCaption = formatDayCaption(formatTimestampDay(leaf.importedAt, time));
   return [
     { state: 'pending', tone: 'pending', title: 'Caught', caption: importCaption },

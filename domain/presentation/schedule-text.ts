@@ -1,14 +1,17 @@
 import type { LeafTone } from '@/constants/theme';
-import type { LeafSchedule } from '@/domain/leaves/leaf';
+import type { ArchiveReason, LeafSchedule } from '@/domain/leaves/leaf';
 import type { LeafDetails } from '@/domain/leaves/leaf-fields';
 import { getLeafPeriod } from '@/domain/leaves/leaf-period';
 import {
   computeLeafSchedule,
   DUE_WINDOW_MS,
   getLeafState,
+  isOverdue,
+  resolveOccurrence,
   type LeafState,
   type ScheduleInput,
 } from '@/domain/leaves/lifecycle';
+import { getRecurrence } from '@/domain/leaves/recurrence';
 import { getLeafTone, isDateMissing, TRIP_WORDING } from '@/domain/presentation/leaf-status';
 import { createDateValue, type TimeContext } from '@/domain/time/date-value';
 import { formatTimestamp, formatTimestampDay } from '@/domain/time/relative-time';
@@ -22,6 +25,13 @@ export interface ScheduleDescription {
   reason: string;
 }
 
+const OVERRIDE_REASONS: Partial<Record<ArchiveReason, string>> = {
+  manual: 'You let it fall.',
+  completed: 'You marked it as done.',
+  cancelled: 'It was cancelled.',
+  outdated: 'It was already out of date when it was caught.',
+};
+
 const VERBS = {
   present: { start: 'starts', end: 'ends', expire: 'expires' },
   past: { start: 'started', end: 'ended', expire: 'expired' },
@@ -34,6 +44,8 @@ export function getArchiveCondition(
 ): string {
   const period = getLeafPeriod(details);
   const verbs = VERBS[tense];
+  if (details.kind === 'note') return 'when you mark it as done';
+  if (getRecurrence(details) !== null) return 'after the last one';
   if (details.kind === 'code') return `when it ${verbs.expire}`;
   if (details.kind === 'parcel') return '2 days after delivery';
   if (period?.end?.time) {
@@ -45,6 +57,11 @@ export function getArchiveCondition(
   if (details.kind === 'trip')
     return period?.start.time ? `a day after it ${verbs.start}` : `when the next day ${verbs.end}`;
   return period?.start.time ? `2 hours after it ${verbs.start}` : `when its day ${verbs.end}`;
+}
+
+/** Returns "today" or "Tue 16 Mar". */
+function formatDayName(timestamp: number, time: TimeContext, timeZone?: string): string {
+  return formatTimestampDay(timestamp, time, timeZone).replace(/^on /, '');
 }
 
 function isMidnight(timestamp: number, timeZone: string): boolean {
@@ -64,37 +81,53 @@ function formatArchiveTime(details: LeafDetails, archiveAt: number, time: TimeCo
   const period = getLeafPeriod(details);
   const { timeZone } = period?.end ?? period?.start ?? time;
   if (!isMidnight(archiveAt, timeZone)) return formatTimestamp(archiveAt, time, timeZone);
-  // Midnight belongs to the day that it ends: "on Sunday at midnight", not "on Monday at 12:00 AM".
-  return `${formatTimestampDay(archiveAt - 1, time, timeZone)} at midnight`;
+  // "Sunday at midnight" could be either end of Sunday.
+  return `at the end of ${formatDayName(archiveAt - 1, time, timeZone)}`;
 }
 
 function getDueSentence(details: LeafDetails, schedule: LeafSchedule, time: TimeContext): string {
+  if (isOverdue({ ...schedule, kind: details.kind }, time.now)) return 'Overdue.';
   if (getLeafState(schedule, time.now) === 'due') return 'Ripe now.';
   if (schedule.dueAt !== null) return `Ripens ${formatDueWindowStart(schedule.dueAt, time)}.`;
   const period = getLeafPeriod(details);
   return isDateMissing({ kind: details.kind, period }) ? 'Needs a date.' : '';
 }
 
-function getText(details: LeafDetails, schedule: LeafSchedule, time: TimeContext): string {
-  const { archiveAt, archiveReason } = schedule;
-  if (archiveAt === null) return 'Stays until you let it fall.';
-  const isDated = archiveReason !== 'inactive' && archiveReason !== 'manual';
+function getArchiveSentence(
+  details: LeafDetails,
+  schedule: LeafSchedule,
+  time: TimeContext,
+): string {
+  const { dueAt, archiveAt, archiveReason } = schedule;
+  if (archiveAt === null || archiveReason === null) return 'Stays until you let it fall.';
+  const isDated = archiveReason !== 'inactive' && !(archiveReason in OVERRIDE_REASONS);
   const archiveTime = isDated
     ? formatArchiveTime(details, archiveAt, time)
     : formatTimestampDay(archiveAt, time);
   if (getLeafState(schedule, time.now) === 'archived') return `Fell ${archiveTime}.`;
-  const exception = archiveReason === 'inactive' ? ' unless you open it again' : '';
-  return `${getDueSentence(details, schedule, time)} Falls ${archiveTime}${exception}.`.trimStart();
+  if (archiveReason !== 'inactive') return `Falls ${archiveTime}.`;
+  return dueAt === null
+    ? `Falls ${archiveTime} unless you open it again.`
+    : `Falls ${getArchiveCondition(details)}.`;
+}
+
+function getText(details: LeafDetails, schedule: LeafSchedule, time: TimeContext): string {
+  const archiveSentence = getArchiveSentence(details, schedule, time);
+  if (getLeafState(schedule, time.now) === 'archived') return archiveSentence;
+  return `${getDueSentence(details, schedule, time)} ${archiveSentence}`.trimStart();
 }
 
 function getReason(
   details: LeafDetails,
-  { archiveReason }: LeafSchedule,
+  { dueAt, archiveReason }: LeafSchedule,
   state: LeafState,
 ): string {
-  if (archiveReason === null) return 'It does not ripen or fall by itself.';
-  if (archiveReason === 'manual') return 'You let it fall.';
-  const isInactivity = archiveReason === 'inactive';
+  if (archiveReason === null) {
+    return `It does not ${dueAt === null ? 'ripen or fall' : 'fall'} by itself.`;
+  }
+  const overrideReason = OVERRIDE_REASONS[archiveReason];
+  if (overrideReason !== undefined) return overrideReason;
+  const isInactivity = archiveReason === 'inactive' && (dueAt === null || state === 'archived');
   const tense = state === 'archived' ? 'past' : 'present';
   const condition = isInactivity ? 'after 30 days unopened' : getArchiveCondition(details, tense);
   if (state === 'archived') return `It fell ${condition}.`;
@@ -103,7 +136,7 @@ function getReason(
 
 /** Takes a stored leaf, or one spread with the values of an open form. */
 export function describeSchedule(leaf: ScheduleInput, time: TimeContext): ScheduleDescription {
-  const schedule = computeLeafSchedule(leaf);
+  const schedule = resolveOccurrence({ ...leaf, ...computeLeafSchedule(leaf) }, time.now);
   const state = getLeafState(schedule, time.now);
   return {
     state,
@@ -115,8 +148,7 @@ export function describeSchedule(leaf: ScheduleInput, time: TimeContext): Schedu
 
 /** Describes a draft as if it were saved now. Its state is "archived" when it is already past. */
 export function describeDraftSchedule(draft: LeafDetails, time: TimeContext): ScheduleDescription {
-  const history = { lastOpenedAt: time.now, manuallyArchivedAt: null, restoredAt: null };
-  const description = describeSchedule({ ...draft, ...history, branchId: null }, time);
+  const description = describeSchedule({ ...draft, lastOpenedAt: time.now, branchId: null }, time);
   if (description.state !== 'archived') return description;
   return { ...description, text: 'Falls as soon as you save it.', reason: 'Its date has passed.' };
 }

@@ -1,12 +1,15 @@
 import { z } from 'zod';
 
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { expandOccurrences } from '@/domain/leaves/occurrence-summaries';
 import { sortByUrgency } from '@/domain/leaves/urgency';
 import { formatAbsoluteDate } from '@/domain/system/absolute-date';
 import { formatTicketSummary, truncateText } from '@/domain/system/ticket-content';
 import type { TimeContext } from '@/domain/time/date-value';
 
 const MAX_UPCOMING_COUNT = 20;
+/** Of each weekly event, so that the watch stays right while the phone app is closed. */
+const MAX_OCCURRENCE_COUNT = 8;
 const MAX_DETAIL_LENGTH = 80;
 /** In characters of JSON. WatchConnectivity rejects a large application context. */
 const MAX_RECIPES_LENGTH = 40_000;
@@ -17,7 +20,7 @@ interface WatchLeaf {
   date: string;
   detail: string | null;
   /** The watch hides the row from this timestamp, without waiting for a new snapshot. */
-  archiveAt: number;
+  archiveAt: number | null;
 }
 
 interface WatchRecipe {
@@ -53,7 +56,7 @@ function getDetail({ details }: LeafSummary): string | null {
 
 function createWatchLeaf(leaf: LeafSummary, time: TimeContext): WatchLeaf | null {
   const { id, title, period, dueAt, archiveAt } = leaf;
-  if (period === null || dueAt === null || archiveAt === null) return null;
+  if (period === null || dueAt === null) return null;
   const detail = getDetail(leaf);
   return {
     id,
@@ -62,6 +65,14 @@ function createWatchLeaf(leaf: LeafSummary, time: TimeContext): WatchLeaf | null
     detail: detail ? truncateText(detail, MAX_DETAIL_LENGTH) : null,
     archiveAt,
   };
+}
+
+/** A weekly event has a row for each occurrence. The watch shows the first remaining row of an id. */
+function listWatchLeaves(leaves: readonly LeafSummary[], time: TimeContext): WatchLeaf[] {
+  const occurrences = leaves
+    .slice(0, MAX_UPCOMING_COUNT)
+    .flatMap((leaf) => expandOccurrences(leaf, time.now, MAX_OCCURRENCE_COUNT));
+  return sortByUrgency(occurrences, time.now).flatMap((leaf) => createWatchLeaf(leaf, time) ?? []);
 }
 
 /** A recipe that does not fit is omitted, because one with missing steps cannot be cooked. */
@@ -87,9 +98,7 @@ export function createWatchSnapshot(
   return {
     version: 1,
     emptyMessage: 'Nothing coming up.',
-    upcomingLeaves: readableLeaves
-      .slice(0, MAX_UPCOMING_COUNT)
-      .flatMap((leaf) => createWatchLeaf(leaf, time) ?? []),
+    upcomingLeaves: listWatchLeaves(readableLeaves, time),
     recipes: selectRecipes(readableLeaves),
   };
 }

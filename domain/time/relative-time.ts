@@ -13,7 +13,7 @@ import {
   type DateValue,
   type TimeContext,
 } from '@/domain/time/date-value';
-import { MINUTE_MS } from '@/domain/time/duration';
+import { DAY_MS, MINUTE_MS } from '@/domain/time/duration';
 
 const MINUTES_PER_HOUR = 60;
 const DAYS_PER_MONTH = 30;
@@ -34,10 +34,10 @@ function formatDayOffset(dayOffset: number): string {
   return monthCount >= 2 ? `in ${monthCount} months` : `in ${dayOffset} days`;
 }
 
-/** Returns "in 25 minutes", "in 10 hours" or "in 4 days". Hours are rounded down. */
+/** Returns "in 25 minutes", "in 10 hours", "tomorrow" or "in 4 days". Hours are rounded down. */
 export function formatTimeUntil(timestamp: number, time: TimeContext): string {
   const dayOffset = getDayOffset(timestamp, time);
-  if (dayOffset > 1) return formatDayOffset(dayOffset);
+  if (dayOffset > 1 || timestamp - time.now > DAY_MS) return formatDayOffset(dayOffset);
   const totalMinutes = Math.ceil((timestamp - time.now) / MINUTE_MS);
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
   const minutes = totalMinutes % MINUTES_PER_HOUR;

@@ -42,7 +42,8 @@ type Boundary = [leafName: keyof typeof LEAVES, instant: string, before: string,
 describe('getLeafStatusText', () => {
   test.each<Boundary>([
     ['timedEvent', '2027-01-12T00:00-05:00', 'In 2 months', 'In 59 days'],
-    ['timedEvent', '2027-03-11T00:00-05:00', 'In 2 days', 'In 44 hours'],
+    ['timedEvent', '2027-03-11T00:00-05:00', 'In 2 days', 'Tomorrow'],
+    ['timedEvent', '2027-03-11T20:00-05:00', 'Tomorrow', 'In 24 hours'],
     ['timedEvent', '2027-03-12T10:01-05:00', 'In 10 hours', 'In 9 hours'],
     ['timedEvent', '2027-03-12T17:01-05:00', 'In 3 hours', 'In 2 h 59 min'],
     ['timedEvent', '2027-03-12T19:01-05:00', 'In 1 hour', 'In 59 minutes'],

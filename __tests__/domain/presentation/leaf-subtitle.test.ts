@@ -34,6 +34,16 @@ test.each<[string, LeafOptions]>([
     },
   ],
   ['Wi-Fi', { kind: 'code', fields: { codeType: 'wifi', codeText: 'hunter22' } }],
+  ['Thu, Mar 11, 7:30 PM', { kind: 'event', fields: { start: buildDate('2027-03-11T19:30') } }],
+  [
+    'Tue, Mar 16, 6:00 PM · Weekly',
+    { kind: 'event', fields: { start: buildDate('2027-03-02T18:00'), repeatWeekdays: [2] } },
+  ],
+  ['Milk · Eggs', { kind: 'note', title: 'Shopping', fields: { text: 'Shopping\nMilk\n\nEggs' } }],
+  [
+    'Mon, Mar 15 · $84',
+    { kind: 'note', fields: { text: '$84', deadline: buildDate('2027-03-15') } },
+  ],
   ['Caught today', { kind: 'recipe' }],
   ['Caught 27 days ago', { kind: 'note', importedAt: TEST_TIME.now - 27 * DAY_MS }],
   ['Caught on Sat, Jan 9', { kind: 'note', importedAt: TEST_TIME.now - 60 * DAY_MS }],

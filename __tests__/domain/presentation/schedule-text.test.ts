@@ -12,6 +12,7 @@ import {
 
 const departAt = buildDate('2027-03-11T08:05');
 const arriveAt = buildDate('2027-03-11T19:45', 'Europe/London');
+const weeklyFields = { start: buildDate('2027-03-02T18:00'), repeatWeekdays: [2] };
 
 describe('describeDraftSchedule', () => {
   test.each<[string, DraftOptions, string, string]>([
@@ -30,7 +31,7 @@ describe('describeDraftSchedule', () => {
     [
       'an all-day event',
       buildEventOptions('2027-03-12'),
-      'Ripens tomorrow. Falls on Fri, Mar 12 at midnight.',
+      'Ripens tomorrow. Falls at the end of Fri, Mar 12.',
       'It ripens a day ahead and falls when its day ends.',
     ],
     [
@@ -62,6 +63,24 @@ describe('describeDraftSchedule', () => {
       { kind: 'note' },
       'Falls on Fri, Apr 9 unless you open it again.',
       'It falls after 30 days unopened.',
+    ],
+    [
+      'a deadline',
+      { kind: 'note', fields: { deadline: buildDate('2027-03-18') } },
+      'Ripens on Thu, Mar 18. Falls when you mark it as done.',
+      'It ripens a day ahead and falls when you mark it as done.',
+    ],
+    [
+      'a weekly event that has begun',
+      { kind: 'event', fields: { ...weeklyFields, repeatUntil: buildDate('2027-04-20') } },
+      'Ripens on Mon, Mar 15 at 6:00 PM. Falls on Tue, Apr 20 at 8:00 PM.',
+      'It ripens a day ahead and falls after the last one.',
+    ],
+    [
+      'an endless weekly event',
+      { kind: 'event', fields: weeklyFields },
+      'Ripens on Mon, Mar 15 at 6:00 PM. Stays until you let it fall.',
+      'It does not fall by itself.',
     ],
     [
       'a recipe',
@@ -111,7 +130,10 @@ describe('listScheduleSteps', () => {
   });
 
   test('an undated leaf has no due step', () => {
-    expect(listStepTexts({ kind: 'note' })).toEqual(['Caught: Today', 'Falls: Fri, Apr 9']);
+    expect(listStepTexts({ kind: 'note' })).toEqual([
+      'Caught: Today',
+      'Falls: Fri, Apr 9, if unopened',
+    ]);
   });
 
   test('a leaf archived before it became due has no due step', () => {

@@ -31,6 +31,18 @@ test('omits a past event that was restored', () => {
   expect(createWatchSnapshot([event], TEST_TIME).upcomingLeaves).toEqual([]);
 });
 
+test('lists each coming occurrence of a weekly event until that occurrence ends', () => {
+  const start = buildDate('2027-03-02T18:00');
+  const fields = { start, repeatWeekdays: [2], repeatUntil: buildDate('2027-03-23') };
+
+  const snapshot = createWatchSnapshot([buildSummary({ kind: 'event', fields })], TEST_TIME);
+
+  expect(snapshot.upcomingLeaves.map(({ archiveAt }) => archiveAt)).toEqual([
+    Date.parse('2027-03-16T20:00-04:00'),
+    Date.parse('2027-03-23T20:00-04:00'),
+  ]);
+});
+
 test('lists at most 20 dated leaves', () => {
   expect(createWatchSnapshot(Array(21).fill(FLIGHT), TEST_TIME).upcomingLeaves).toHaveLength(20);
 });
