@@ -41,11 +41,13 @@ export function listLeavesByContentHash(
   return selectLeaves(connection, clauses, [contentHash]);
 }
 
-/** Returns the other leaves that share a screenshot with `leafId`. */
+/** Returns the other leaves that share an image with `leafId`. A restore can store one twice. */
 export function listLinkedLeaves(connection: SqlConnection, leafId: string): Promise<Leaf[]> {
   const clauses = `WHERE id != ?1 AND id IN (
-    SELECT other.leaf_id FROM leaf_screenshots AS own
-    JOIN leaf_screenshots AS other USING (screenshot_id) WHERE own.leaf_id = ?1)`;
+    SELECT leaf_id FROM screenshots JOIN leaf_screenshots ON screenshot_id = screenshots.id
+    WHERE content_hash IN (
+      SELECT content_hash FROM screenshots JOIN leaf_screenshots ON screenshot_id = screenshots.id
+      WHERE leaf_id = ?1))`;
   return selectLeaves(connection, clauses, [leafId]);
 }
 

@@ -13,7 +13,6 @@ import { getReviewedDraft } from '@/components/import/reviewed-drafts';
 import { ScreenshotPreview } from '@/components/import/screenshot-preview';
 import { NoticeBanner } from '@/components/ui/notice-banner';
 import type { Screenshot } from '@/domain/images/screenshot';
-import { isSensitiveContent } from '@/domain/leaves/leaf-edit';
 import { describeDraftSchedule } from '@/domain/presentation/schedule-text';
 import { joinTextParts } from '@/domain/presentation/text-format';
 import { extractDraftsAsKind } from '@/extraction/extract-drafts';
@@ -63,7 +62,7 @@ export function ReviewView({ editor, screenshot }: ReviewViewProps): ReactNode {
         />
       )}
       {isPast && <PastDraftNotice editor={editor} />}
-      {(draft.isSensitive || isSensitiveContent(draft)) && (
+      {draft.isSensitive && (
         <NoticeBanner
           icon={EyeClosedIcon}
           title="This leaf will be private"

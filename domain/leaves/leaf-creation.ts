@@ -1,12 +1,13 @@
 import type { Screenshot } from '@/domain/images/screenshot';
 import { leafContentSchema, type Draft, type LeafContent } from '@/domain/leaves/draft';
 import { leafSchema, type Leaf } from '@/domain/leaves/leaf';
-import { isSensitiveContent } from '@/domain/leaves/leaf-edit';
 import { computeLeafSchedule, NO_SCHEDULE } from '@/domain/leaves/lifecycle';
+import { detectVisibleLabel } from '@/domain/secrets/leaf-privacy';
 
 export interface LeafOrigin {
   id: string;
-  screenshot: Pick<Screenshot, 'imagePath' | 'thumbnailPath' | 'capturedAt'>;
+  screenshot: Pick<Screenshot, 'imagePath' | 'thumbnailPath' | 'capturedAt'> &
+    Partial<Pick<Screenshot, 'barcodes'>>;
   rawText: string;
   /** What the user changed while reviewing the draft. */
   editedFields: string[];
@@ -23,10 +24,12 @@ export function getDraftContent(draft: Draft, imagePath: string): LeafContent {
   });
 }
 
+/** `draft.isSensitive` is final, because the user can choose "Not private" during review. */
 export function createLeaf(
   draft: Draft,
   { id, screenshot, rawText, editedFields, now }: LeafOrigin,
 ): Leaf {
+  const recognizedText = [rawText, ...(screenshot.barcodes ?? [])].join('\n');
   const leaf = leafSchema.parse({
     ...NO_SCHEDULE,
     ...getDraftContent(draft, screenshot.imagePath),
@@ -42,8 +45,8 @@ export function createLeaf(
     lastOpenedAt: now,
     manuallyArchivedAt: null,
     restoredAt: null,
-    isSensitive: draft.isSensitive || isSensitiveContent(draft),
-    visibleLabel: null,
+    isSensitive: draft.isSensitive,
+    visibleLabel: draft.isSensitive ? detectVisibleLabel(draft, recognizedText) : null,
     editedFields,
     fieldCapturedAt: {},
     lastUpdate: null,

@@ -1,8 +1,8 @@
 import { leafContentSchema, type LeafContent, type UncertainField } from '@/domain/leaves/draft';
 import type { Leaf } from '@/domain/leaves/leaf';
-import { getFieldsText } from '@/domain/leaves/leaf-text';
 import { markLeafOpened } from '@/domain/leaves/lifecycle';
-import { isSensitiveText } from '@/domain/leaves/sensitive-text';
+import { refreshVisibleLabel } from '@/domain/secrets/leaf-privacy';
+import { hasNewSecret } from '@/domain/secrets/leaf-secrets';
 
 export interface LeafEdit {
   /** The content when the form opened. */
@@ -13,10 +13,6 @@ export interface LeafEdit {
 /** Compares values whose keys are in schema order. */
 export function isSameValue(first: unknown, second: unknown): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
-}
-
-export function isSensitiveContent(content: LeafContent): boolean {
-  return isSensitiveText(`${content.title}\n${getFieldsText(content)}`);
 }
 
 function flattenContent(content: LeafContent): Record<string, unknown> {
@@ -78,8 +74,6 @@ export function applyEdit(leaf: Leaf, edit: LeafEdit, now: number): Leaf {
     edited.kind === leaf.kind
       ? applyChangedFields(leaf, edit, changedFields)
       : replaceKind(leaf, edited);
-  return {
-    ...markLeafOpened(editedLeaf, now),
-    isSensitive: leaf.isSensitive || isSensitiveContent(editedLeaf),
-  };
+  const isSensitive = leaf.isSensitive || hasNewSecret(editedLeaf, leaf, leaf.rawText);
+  return refreshVisibleLabel({ ...markLeafOpened(editedLeaf, now), isSensitive }, leaf);
 }

@@ -2,6 +2,7 @@ import { isSameName } from '@/domain/leaves/event-match';
 import type { FieldChange, Leaf, MergeableValue } from '@/domain/leaves/leaf';
 import { isSameValue } from '@/domain/leaves/leaf-edit';
 import type { LeafFields, LeafKind } from '@/domain/leaves/leaf-fields';
+import { mergePrivacy } from '@/domain/secrets/leaf-privacy';
 import { getStartTimestamp, moveWithStart, type DateValue } from '@/domain/time/date-value';
 import { alignFlight } from '@/domain/trips/flight-alignment';
 import { delayTrip } from '@/domain/trips/trip-delay';
@@ -152,7 +153,7 @@ export function mergeLeaf(existing: Leaf, incoming: Leaf): Leaf {
     ...clearStaleCoordinates(existing, merged),
     title: usesIncomingTitle ? incoming.title : existing.title,
     rawText: `${existing.rawText}\n\n${incoming.rawText}`,
-    isSensitive: existing.isSensitive || incoming.isSensitive,
+    ...mergePrivacy(existing, incoming),
     lastImportedAt: importedAt,
     lastOpenedAt: importedAt,
     editedFields: [...new Set([...existing.editedFields, ...incoming.editedFields])],

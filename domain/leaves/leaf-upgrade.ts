@@ -1,5 +1,6 @@
 import type { Leaf, LeafOfKind } from '@/domain/leaves/leaf';
 import { computeLeafSchedule } from '@/domain/leaves/lifecycle';
+import { protectStoredLeaf } from '@/domain/secrets/leaf-privacy';
 
 function renameStayField(fieldName: string): string {
   return fieldName === 'destinationName' ? 'providerName' : fieldName;
@@ -30,6 +31,6 @@ function upgradeStay(leaf: LeafOfKind<'trip'>): Leaf {
  */
 export function upgradeLeaf(leaf: Leaf): Leaf {
   const isStay = leaf.kind === 'trip' && leaf.fields.mode === 'stay';
-  const upgradedLeaf = isStay ? upgradeStay(leaf) : leaf;
+  const upgradedLeaf = protectStoredLeaf(isStay ? upgradeStay(leaf) : leaf);
   return { ...upgradedLeaf, ...computeLeafSchedule(upgradedLeaf) };
 }

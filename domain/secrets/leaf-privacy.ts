@@ -2,6 +2,7 @@ import type { Draft, LeafContent } from '@/domain/leaves/draft';
 import type { Leaf } from '@/domain/leaves/leaf';
 import {
   createSecretMatcher,
+  hasOnlyKnownSecrets,
   isIncidentalSecret,
   isScheduledContent,
   listContentTexts,
@@ -91,7 +92,8 @@ export function protectDraft(draft: Draft, recognizedText: string): Draft {
 
 /** Returns a label that holds no secret, or null when the content has no secret to name. */
 export function detectVisibleLabel(content: LeafContent, recognizedText: string): string | null {
-  return assessPrivacy(content, [recognizedText, ...listContentTexts(content)]).visibleLabel;
+  const assessment = assessPrivacy(content, [recognizedText, ...listContentTexts(content)]);
+  return assessment.isSensitive ? assessment.visibleLabel : null;
 }
 
 /** Keeps a detected label in step with the changed `leaf`. A label that the user chose stays. */
@@ -104,13 +106,25 @@ export function refreshVisibleLabel(leaf: Leaf, previous: Leaf): Leaf {
   return isUserChoice ? leaf : { ...leaf, visibleLabel: detectVisibleLabel(leaf, leaf.rawText) };
 }
 
+/** Returns the privacy of `existing` after a later screenshot, `incoming`, is merged into it. */
+export function mergePrivacy(
+  existing: Leaf,
+  incoming: Leaf,
+): Pick<Leaf, 'isSensitive' | 'visibleLabel'> {
+  const becomesSensitive =
+    !existing.isSensitive && incoming.isSensitive && !hasOnlyKnownSecrets(incoming, existing);
+  const { isSensitive, visibleLabel } = becomesSensitive ? incoming : existing;
+  return { isSensitive, visibleLabel };
+}
+
 /** Applies the current detection to a leaf that an earlier version stored. */
 export function protectStoredLeaf(leaf: Leaf): Leaf {
   const assessment = assessPrivacy(leaf, [leaf.rawText, ...listContentTexts(leaf)]);
-  const isTitleEdited = leaf.editedFields.includes('title');
+  // A sensitive leaf already has a safe title.
+  const keepsTitle = leaf.isSensitive || leaf.editedFields.includes('title');
   return {
     ...leaf,
-    title: isTitleEdited ? leaf.title : getSafeTitle(leaf.title, assessment),
+    title: keepsTitle ? leaf.title : getSafeTitle(leaf.title, assessment),
     isSensitive: leaf.isSensitive || assessment.isSensitive,
     visibleLabel: leaf.visibleLabel ?? (assessment.isSensitive ? assessment.visibleLabel : null),
   };

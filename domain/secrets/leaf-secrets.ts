@@ -1,4 +1,5 @@
 import type { LeafContent } from '@/domain/leaves/draft';
+import type { Leaf } from '@/domain/leaves/leaf';
 import type { LeafDetails } from '@/domain/leaves/leaf-fields';
 import { getFieldsText } from '@/domain/leaves/leaf-text';
 import { findSecrets } from '@/domain/secrets/find-secrets';
@@ -73,6 +74,25 @@ export function createSecretMatcher(secrets: SecretValue[]): (text: string) => b
   };
 }
 
+function hasUnknownSecret(secrets: SecretValue[], knownTexts: string[]): boolean {
+  if (secrets.length === 0) return false;
+  const knownTypes = new Set(listSecretValues(knownTexts).map(({ type }) => type));
+  const knownWords = normalizeWords(knownTexts.join('\n'));
+  return secrets.some(
+    ({ type, value }) =>
+      !knownTypes.has(type) || !knownWords.includes(normalizeWords(value).trimEnd()),
+  );
+}
+
+/** True when `incoming` has secrets, and `existing` already has each of them. */
+export function hasOnlyKnownSecrets(incoming: Leaf, existing: Leaf): boolean {
+  const secrets = listSecretValues([incoming.rawText, ...listContentTexts(incoming)]).filter(
+    ({ type }) => !isIncidentalSecret(type, incoming),
+  );
+  const knownTexts = [existing.rawText, ...listContentTexts(existing)];
+  return secrets.length > 0 && !hasUnknownSecret(secrets, knownTexts);
+}
+
 /**
  * True when `edited` has a secret that is in neither `previous` nor `recognizedText`. Only such a
  * secret overrides the user's choice of "Not private".
@@ -87,11 +107,5 @@ export function hasNewSecret(
   const secrets = listSecretValues(changedTexts).filter(
     ({ type }) => !isIncidentalSecret(type, edited),
   );
-  if (secrets.length === 0) return false;
-  const previousTypes = new Set(listSecretValues(previousTexts).map(({ type }) => type));
-  const previousWords = normalizeWords(previousTexts.join('\n'));
-  return secrets.some(
-    ({ type, value }) =>
-      !previousTypes.has(type) || !previousWords.includes(normalizeWords(value).trimEnd()),
-  );
+  return hasUnknownSecret(secrets, previousTexts);
 }

@@ -3,7 +3,7 @@ import {
   listLeavesByBookingReference,
   listLeavesByFlightNumber,
 } from '@/database/leaf-repository';
-import { attachScreenshot, findImportedLeafId } from '@/database/screenshot-repository';
+import { findImportedLeafId } from '@/database/screenshot-repository';
 import { insertUserAction } from '@/database/user-action-repository';
 import type { Screenshot } from '@/domain/images/screenshot';
 import type { Draft } from '@/domain/leaves/draft';
@@ -18,7 +18,7 @@ import { findMatchingFlights } from '@/domain/trips/flight-match';
 import { getReadingOrderText } from '@/extraction/extract-drafts';
 import type { SqlConnection } from '@/services/sql-connection';
 import type { DuplicateImport } from '@/workflows/import/prepare-import';
-import { writeLeaf } from '@/workflows/leaves/write-leaf';
+import { linkScreenshot, writeLeaf } from '@/workflows/leaves/write-leaf';
 import { mergeTripGroups } from '@/workflows/trips/trip-groups';
 import { commitChanges, getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
@@ -138,7 +138,7 @@ export function saveImport(
 
     await writeGroupedLeaves(transaction, leaves, now);
     for (const leaf of leaves) {
-      await attachScreenshot(transaction, leaf.id, screenshot);
+      await linkScreenshot(transaction, leaf.id, screenshot, now);
       await insertUserAction(transaction, { type: 'import', leaf, performedAt: now });
     }
     const savedLeaves = leaves.map((leaf) =>

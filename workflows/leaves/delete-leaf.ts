@@ -1,15 +1,11 @@
 import { hasBranch } from '@/database/branch-repository';
 import { deleteLeafRow } from '@/database/leaf-repository';
-import {
-  attachScreenshot,
-  deleteUnusedScreenshot,
-  listLeafScreenshots,
-} from '@/database/screenshot-repository';
+import { deleteUnusedScreenshot, listLeafScreenshots } from '@/database/screenshot-repository';
 import { AppError } from '@/domain/app-error';
 import { getFilePaths } from '@/domain/images/screenshot';
 import { MINUTE_MS } from '@/domain/time/duration';
 import { authorizeLeafOnAnyTier } from '@/workflows/leaves/leaf-authorization';
-import { requireLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';
+import { linkScreenshot, requireLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';
 import { deleteTemporaryFiles } from '@/workflows/temporary-files';
 import {
   commitChanges,
@@ -48,7 +44,9 @@ export async function undoLeafDeletion(context: WorkflowContext, leafId: string)
       { ...leaf, branchId: isBranchPresent ? leaf.branchId : null },
       now,
     );
-    for (const screenshot of screenshots) await attachScreenshot(transaction, leafId, screenshot);
+    for (const screenshot of screenshots) {
+      await linkScreenshot(transaction, leafId, screenshot, now);
+    }
   });
   context.deletedLeaves.delete(leafId);
 }

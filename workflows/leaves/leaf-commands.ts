@@ -1,16 +1,10 @@
-import { listLinkedLeaves } from '@/database/screenshot-repository';
 import type { Leaf } from '@/domain/leaves/leaf';
 import { applyEdit, type LeafEdit } from '@/domain/leaves/leaf-edit';
 import { revertLastUpdate } from '@/domain/leaves/leaf-merge';
 import { clearArchiveOverrides, getLeafState, markLeafOpened } from '@/domain/leaves/lifecycle';
 import { authorizeLeaf, authorizeLeafOnAnyTier } from '@/workflows/leaves/leaf-authorization';
-import {
-  requireLeaf,
-  updateLeaf,
-  writeLeaf,
-  type LeafUpdater,
-} from '@/workflows/leaves/write-leaf';
-import { commitChanges, type WorkflowContext } from '@/workflows/workflow-context';
+import { updateLeaf, type LeafUpdater } from '@/workflows/leaves/write-leaf';
+import type { WorkflowContext } from '@/workflows/workflow-context';
 
 /** Prompts where needed and renews `lastOpenedAt`. Viewing an archived leaf does not restore it. */
 export async function openLeaf(context: WorkflowContext, leafId: string): Promise<void> {
@@ -61,15 +55,7 @@ export async function setLeafPrivacy(
   await authorizeLeafOnAnyTier(context, leafId);
   // The leaf is on screen, so it stays unlocked until the app enters the background.
   context.markLeafUnlocked(leafId);
-  await commitChanges(context, async (transaction, now) => {
-    const leaf = await requireLeaf(transaction, leafId);
-    await writeLeaf(transaction, { ...leaf, ...privacy }, now);
-    if (leaf.isSensitive || !privacy.isSensitive) return;
-    // These would otherwise show its image and keep its text in the search index.
-    for (const linkedLeaf of await listLinkedLeaves(transaction, leafId)) {
-      await writeLeaf(transaction, { ...linkedLeaf, isSensitive: true }, now);
-    }
-  });
+  await updateLeaf(context, leafId, (leaf) => ({ ...leaf, ...privacy }));
 }
 
 /** Does not check access, because the watch reports this while the app is unattended. */

@@ -1,9 +1,15 @@
 import { hasBranch, insertBranch } from '@/database/branch-repository';
 import { countActiveLeaves, findLeaf, upsertLeaf } from '@/database/leaf-repository';
+import {
+  attachScreenshot,
+  listLeavesByContentHash,
+  listLinkedLeaves,
+} from '@/database/screenshot-repository';
 import { insertTripGroup } from '@/database/trip-group-repository';
 import { insertUserAction } from '@/database/user-action-repository';
 import { AppError } from '@/domain/app-error';
 import { AUTOMATIC_BRANCH_THRESHOLD, createBuiltInBranch } from '@/domain/branches/branch';
+import type { Screenshot } from '@/domain/images/screenshot';
 import { leafSchema, type Leaf } from '@/domain/leaves/leaf';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import { computeLeafSchedule } from '@/domain/leaves/lifecycle';
@@ -29,7 +35,21 @@ async function createAutomaticBranch(
   await insertBranch(transaction, createBuiltInBranch(kind, now));
 }
 
-/** The only way to store a leaf: it validates it and derives its schedule, group and branch. */
+/** A leaf that shares an image with a sensitive leaf would show that image and index its text. */
+async function markLeavesSensitive(
+  transaction: SqlConnection,
+  leaves: Leaf[],
+  now: number,
+): Promise<void> {
+  for (const leaf of leaves) {
+    if (!leaf.isSensitive) await writeLeaf(transaction, { ...leaf, isSensitive: true }, now);
+  }
+}
+
+/**
+ * The only way to store a leaf: it validates it and derives its schedule, group and branch. When
+ * the leaf becomes sensitive, so do the leaves that share an image with it.
+ */
 export async function writeLeaf(
   transaction: SqlConnection,
   leaf: Leaf,
@@ -39,8 +59,24 @@ export async function writeLeaf(
   const tripGroupId = leaf.tripGroupId ?? (leaf.kind === 'trip' ? leaf.id : null);
   if (tripGroupId !== null) await insertTripGroup(transaction, { id: tripGroupId, name: null });
   const validLeaf = leafSchema.parse({ ...leaf, tripGroupId });
+  const becomesSensitive =
+    leaf.isSensitive && (await findLeaf(transaction, leaf.id))?.isSensitive === false;
   await upsertLeaf(transaction, { ...validLeaf, ...computeLeafSchedule(validLeaf) });
   await createAutomaticBranch(transaction, leaf.kind, now);
+  if (!becomesSensitive) return;
+  await markLeavesSensitive(transaction, await listLinkedLeaves(transaction, leaf.id), now);
+}
+
+/** The only way to give a stored leaf a screenshot. If one leaf of the image is sensitive, all are. */
+export async function linkScreenshot(
+  transaction: SqlConnection,
+  leafId: string,
+  screenshot: Screenshot,
+  now: number,
+): Promise<void> {
+  await attachScreenshot(transaction, leafId, screenshot);
+  const leaves = await listLeavesByContentHash(transaction, screenshot.contentHash);
+  if (leaves.some((leaf) => leaf.isSensitive)) await markLeavesSensitive(transaction, leaves, now);
 }
 
 /** Reads, changes and writes a leaf in one transaction. It does not check access. */
