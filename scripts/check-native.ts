@@ -6,6 +6,7 @@ import path from 'node:path';
 import { registerAndroidChecks } from '@/scripts/native-checks/android-checks';
 import { registerAutolinkingChecks } from '@/scripts/native-checks/autolinking-checks';
 import { registerIosChecks } from '@/scripts/native-checks/ios-checks';
+import { registerSyntaxChecks } from '@/scripts/native-checks/syntax-checks';
 
 const PREBUILD_INPUTS = [
   'app.config.ts',
@@ -45,3 +46,4 @@ generateNativeProjects(projectDirectory);
 registerIosChecks(projectDirectory);
 registerAndroidChecks(projectDirectory);
 registerAutolinkingChecks();
+registerSyntaxChecks(projectDirectory);
