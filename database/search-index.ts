@@ -6,12 +6,14 @@ import type { SqlConnection } from '@/services/sql-connection';
 /** Call it after the leaf's row is written. An unchanged entry stays, because erasing one is slow. */
 export function upsertSearchEntry(transaction: SqlConnection, leaf: Leaf): Promise<void> {
   const { title, kindNames, lines } = createSearchDocument(leaf);
+  const body = lines.map(normalizeLine).join('\n');
   return transaction.runStatement(
-    `INSERT OR REPLACE INTO leaf_search (rowid, title, body, kind_names)
-     SELECT row_id, ?1, ?2, ?3 FROM leaves WHERE id = ?4 AND NOT EXISTS (
-       SELECT 1 FROM leaf_search WHERE rowid = row_id AND (title, body, kind_names) = (?1, ?2, ?3)
+    `INSERT OR REPLACE INTO leaf_search (rowid, title, kind_names, display_lines, body)
+     SELECT row_id, ?2, ?3, ?4, ?5 FROM leaves WHERE id = ?1 AND NOT EXISTS (
+       SELECT 1 FROM leaf_search
+       WHERE rowid = row_id AND (title, kind_names, display_lines) = (?2, ?3, ?4)
      )`,
-    [normalizeLine(title), lines.map(normalizeLine).join('\n'), kindNames, leaf.id],
+    [leaf.id, normalizeLine(title), kindNames, lines.join('\n'), body],
   );
 }
 

@@ -1,7 +1,6 @@
 import { selectRecords } from '@/database/select-helpers';
 import type { Leaf } from '@/domain/leaves/leaf';
 import type { MatchingLine } from '@/domain/search/matching-line';
-import { createSearchDocument } from '@/domain/search/search-document';
 import type { SearchQuery, SearchTerm } from '@/domain/search/search-query';
 import type { SqlConnection } from '@/services/sql-connection';
 
@@ -35,10 +34,16 @@ const SEARCH_SQL = `
 // The unary plus makes FTS5 evaluate the expression once, instead of once for each leaf.
 const HIGHLIGHT_SQL = `
   SELECT (SELECT id FROM leaves WHERE row_id = leaf_search.rowid) AS leafId,
-    highlight(leaf_search, 1, '[', ']') AS body
+    highlight(leaf_search, 1, '[', ']') AS highlightedBody, display_lines AS displayLines
   FROM leaf_search WHERE leaf_search MATCH ?
   AND +rowid IN (SELECT row_id FROM leaves WHERE id IN (SELECT value FROM json_each(?)))`;
 const HIGHLIGHTED_TEXT = /\[[^\]]+/g;
+
+interface HighlightRow {
+  leafId: string;
+  highlightedBody: string;
+  displayLines: string;
+}
 
 /** The quotes keep AND, OR and NOT from being operators. */
 function createTermExpression({ prefixes, words }: SearchTerm): string {
@@ -78,8 +83,8 @@ export async function selectIndexedTerms(
   return rows.map(({ termIndex }) => terms[termIndex]);
 }
 
-/** Returns the line with the most matched words. The entry has one line for each of the document. */
-function findMatchingLine(leaf: Leaf, highlightedBody: string): MatchingLine | null {
+/** Returns the line with the most matched words. */
+function findMatchingLine({ highlightedBody, displayLines }: HighlightRow): MatchingLine | null {
   const matchesByLine = highlightedBody
     .split('\n')
     .map((line) => (line.includes('[') ? [...new Set(line.match(HIGHLIGHTED_TEXT))] : []));
@@ -87,10 +92,10 @@ function findMatchingLine(leaf: Leaf, highlightedBody: string): MatchingLine | n
     other.length > best.length ? other : best,
   );
   if (matches.length === 0) return null;
-  const text = createSearchDocument(leaf).lines.at(matchesByLine.indexOf(matches));
-  return text
-    ? { text, matchedWords: matches.flatMap((match) => match.slice(1).split(' ')) }
-    : null;
+  return {
+    text: displayLines.split('\n')[matchesByLine.indexOf(matches)],
+    matchedWords: matches.flatMap((match) => match.slice(1).split(' ')),
+  };
 }
 
 /** Returns, by leaf id, the line that `query` matches. It is null when only a title or kind does. */
@@ -99,12 +104,9 @@ export async function selectMatchingLines(
   query: SearchQuery,
   leaves: Leaf[],
 ): Promise<Map<string, MatchingLine | null>> {
-  const rows = await connection.selectRows<{ leafId: string; body: string }>(HIGHLIGHT_SQL, [
+  const rows = await connection.selectRows<HighlightRow>(HIGHLIGHT_SQL, [
     createMatchExpression(query),
     JSON.stringify(leaves.map(({ id }) => id)),
   ]);
-  const bodies = new Map(rows.map(({ leafId, body }) => [leafId, body]));
-  return new Map(
-    leaves.map((leaf) => [leaf.id, findMatchingLine(leaf, bodies.get(leaf.id) ?? '')]),
-  );
+  return new Map(rows.map((row) => [row.leafId, findMatchingLine(row)]));
 }

@@ -9,7 +9,7 @@ import { createTestContext, type TestContext } from '@/test/create-test-context'
 import { createTestServices } from '@/test/create-test-services';
 import { createNodeSqlConnection } from '@/test/node-sql-connection';
 
-// The leaf's row holds the word in upper case, and only the index holds it in lower case.
+// Only the index holds the word in lower case.
 const WORD = 'XYZZYPLUGH';
 // FTS5 omits the start that a word shares with the word before it.
 const INDEXED_SUFFIX = 'zyplugh';

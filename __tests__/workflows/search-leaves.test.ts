@@ -126,6 +126,17 @@ describe('searchLeaves', () => {
     expect(secondPage.nextCursor).toBeNull();
   });
 
+  test('does not find a trip by the booking PIN in its text', async () => {
+    const lines = ['The Hoxton', 'Confirmation number 4471902', 'PIN code: 7305'];
+    await addLeaf(context, {
+      kind: 'trip',
+      fields: { mode: 'stay', departAt: buildDate('2027-03-17') },
+      lines,
+    });
+    expect(await searchTitles('7305')).toEqual([]);
+    expect(await searchTitles('hoxton')).toHaveLength(1);
+  });
+
   test('requires Pro', async () => {
     context.updateSettings({ isPro: false });
     await expect(searchLeaves(context, 'a')).rejects.toMatchObject({ code: 'upgradeRequired' });

@@ -11,10 +11,10 @@ export const UPGRADE_PAGE_SIZE = 200;
 /** The changes to tables and indexes. They run before `upgradeRecords`. */
 export const VERSION_2_SCHEMA = `
   -- Its rowid is leaves.row_id. It stores its text, because secure-delete erases nothing from a
-  -- table that uses contentless_delete.
+  -- table that uses contentless_delete. body is the normalised form of display_lines, line by line.
   DROP TABLE leaf_search;
   CREATE VIRTUAL TABLE leaf_search USING fts5 (
-    title, body, kind_names,
+    title, body, kind_names, display_lines UNINDEXED,
     columnsize = 0, prefix = '1 2 3', tokenize = 'unicode61 remove_diacritics 2'
   );
   INSERT INTO leaf_search (leaf_search, rank) VALUES ('secure-delete', 1);

@@ -23,11 +23,22 @@ const MODE_LABELS: Record<TripFields['mode'], TripLabels> = {
     terminal: 'Terminal',
     gate: 'Gate',
   },
-  train: { ...JOURNEY_LABELS, gate: 'Platform' },
-  coach: { ...JOURNEY_LABELS, gate: 'Bay' },
-  ferry: { ...JOURNEY_LABELS, terminal: 'Terminal', gate: 'Gate' },
-  stay: { destinationName: 'Where', passengerName: 'Guest' },
-  car: { originName: 'From', destinationName: 'To', passengerName: 'Driver' },
+  train: { ...JOURNEY_LABELS, serviceNumber: 'Train number', gate: 'Platform' },
+  coach: { ...JOURNEY_LABELS, serviceNumber: 'Coach number', gate: 'Bay' },
+  ferry: { ...JOURNEY_LABELS, serviceNumber: 'Ferry number', terminal: 'Terminal', gate: 'Gate' },
+  stay: {
+    providerName: 'Property',
+    destinationName: 'Where',
+    address: 'Address',
+    passengerName: 'Guest',
+  },
+  car: {
+    providerName: 'Company',
+    originName: 'From',
+    destinationName: 'To',
+    address: 'Address',
+    passengerName: 'Driver',
+  },
 };
 
 /** A field has no label when it does not apply to `mode`. */

@@ -19,8 +19,8 @@ type FieldLabels<Kind extends LeafKind> = Partial<Record<keyof LeafFields<Kind>,
 export const CODE_TEXT_LABELS = { discount: 'Discount code', wifi: 'Password', qr: 'QR content' };
 
 const FIELD_LABELS: { [Kind in Exclude<LeafKind, 'trip' | 'code'>]: FieldLabels<Kind> } = {
-  event: EVENT_LABELS,
-  note: { text: 'Text' },
+  event: { ...EVENT_LABELS, address: 'Address', meetingUrl: 'Link' },
+  note: { text: 'Text', deadline: 'Due' },
   place: { address: 'Address', phoneNumber: 'Phone', hours: 'Opening hours' },
   product: { price: 'Price', lastPrice: 'Latest price', storeUrl: 'Store link' },
   parcel: {

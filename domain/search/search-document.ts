@@ -1,7 +1,7 @@
 import type { Leaf } from '@/domain/leaves/leaf';
 import type { LeafDetails, LeafFields, LeafKind } from '@/domain/leaves/leaf-fields';
-import { getFieldsText } from '@/domain/leaves/leaf-text';
 import { createWordSet } from '@/domain/pattern';
+import { getIndexableText } from '@/domain/secrets/indexable-text';
 
 export type LeafSubtype = LeafFields<'trip'>['mode'] | LeafFields<'code'>['codeType'];
 
@@ -41,15 +41,14 @@ export function isKindName(word: string): boolean {
   return KIND_NAME_SET.has(word);
 }
 
-export function getLeafSubtype({ kind, fields }: LeafDetails): LeafSubtype | null {
+function getLeafSubtype({ kind, fields }: LeafDetails): LeafSubtype | null {
   if (kind === 'trip') return fields.mode;
   return kind === 'code' ? fields.codeType : null;
 }
 
 export function createSearchDocument(leaf: Leaf): SearchDocument {
-  const { title, rawText } = leaf;
-  const fieldsText = getFieldsText(leaf);
-  if (leaf.isSensitive) return { title: leaf.visibleLabel ?? '', kindNames: '', lines: [] };
+  const { title, fieldsText, rawText } = getIndexableText(leaf);
+  if (leaf.isSensitive) return { title, kindNames: '', lines: [] };
   const subtype = getLeafSubtype(leaf);
   const lines = new Set(`${rawText}\n${fieldsText}`.split('\n'));
   for (const line of ['', title, subtype ?? '']) lines.delete(line);
