@@ -34,25 +34,29 @@ const SECURITY_CODE_OR_EXPIRY = new RegExp(
 const PAYMENT_WORDS = `visa, mastercard, amex, american express, maestro, discover, unionpay, debit, credit,
   kreditkarte*, bancaire, crédito, débito`;
 const PAYMENT_PHRASE = createPhrasePattern(
-  `${PAYMENT_WORDS}, pay, my card, this card, number card`,
+  `${PAYMENT_WORDS}, pay, my card, this card, the card, number card, use, try, charge, mine`,
 );
 const CARD_CONTEXT = createPhrasePattern(
   `${PAYMENT_WORDS}, card, cardholder, karte*, carte, tarjeta, cartão, carta, kaart*, karta, kort*`,
 );
-const NON_PAYMENT_CARD = createPhrasePattern(
-  'loyalty, library, membership, rewards, clubcard, points',
+const NON_PAYMENT_CONTEXT = createPhrasePattern(
+  'loyalty, library, membership, rewards, clubcard, points, backup codes, receipt, barcode, scan, meter',
 );
+
+/** A line such as "Permit number", whatever it numbers. */
+const OTHER_NUMBER_LABEL =
+  /(?:^|\n)(?!(?:the|my|your|long|full|new|account|cc) )(?![a-z ]*card)(?:[a-z]+ ){1,2}(?:number|no|id)[\s:.#]*$/;
 
 function isCardNumber(text: string, span: Span, digits: string): boolean {
   if (!ISSUED_NUMBER.test(digits) || !hasLuhnChecksum(digits)) return false;
   const context = getTextAround(text, span, CONTEXT_RADIUS);
   if (SECURITY_CODE_OR_EXPIRY.test(context)) return true;
-  const wordsBefore = getTextBefore(text, span.start, CONTEXT_RADIUS)
-    .trimEnd()
-    .split(/[\d\n]/);
+  const textBefore = getTextBefore(text, span.start, CONTEXT_RADIUS);
+  const wordsBefore = textBefore.trimEnd().split(/[\d\n]/);
   if (PAYMENT_PHRASE.test(wordsBefore[wordsBefore.length - 1])) return true;
-  if (hasReferenceLabel(text, span.start) || text[span.start - 1] === '#') return false;
-  if (NON_PAYMENT_CARD.test(context) && !PAYMENT_PHRASE.test(context)) return false;
+  if (hasReferenceLabel(text, span.start) || textBefore.endsWith('#')) return false;
+  if (OTHER_NUMBER_LABEL.test(textBefore)) return false;
+  if (NON_PAYMENT_CONTEXT.test(context) && !PAYMENT_PHRASE.test(context)) return false;
   // One column of four-digit figures in ten passes the Luhn check.
   const isSingleNumber = /^[\d .-]+\n?[\d .-]*$/.test(text.slice(span.start, span.end));
   return isSingleNumber || CARD_CONTEXT.test(context);

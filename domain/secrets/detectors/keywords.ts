@@ -5,7 +5,7 @@ import { COPULA } from '@/domain/secrets/vocabulary/copula';
 
 /** These also count inside a compound or an inflected word, such as "Gastpasswort". */
 const PASSWORD_STEM = new RegExp(
-  String.raw`(?:pass(?:-?\n?(?:w[o0]r[dt]|phrase)|ord)|kennwort|wachtwoord|losenord|adgangskode|salasan)[${LETTERS}]{0,3}`,
+  String.raw`(?:p[a4][s5]{2}(?:-?\n?(?:w[o0]r[dt]|phrase)|ord)|kennwort|wachtwoord|losenord|adgangskode|salasan)[${LETTERS}]{0,3}`,
   'g',
 );
 

@@ -42,6 +42,7 @@ const CREDENTIAL_FORMATS: readonly KnownFormat[] = [
     marker: '',
     pattern: /\b(?:A[KS]IA[A-Z\d]{16}\b|(?:AIza|ya29\.|SG\.|eyJ(?:hbGci|0eXAi))[\w.-]{20,})/g,
   },
+  { type: 'recoveryKey', marker: '-', pattern: /\b\d{6}(?:-\n?\d{6}){7}\b/g }, // BitLocker
   // The machine-readable zone of a passport or an identity card.
   { type: 'passportNumber', marker: '<<', pattern: /^(?=.{0,44}[A-Z\d]<<)[A-Z\d<]{28,46}$/gm },
   // An authenticator app lists each code below its account.
@@ -56,6 +57,7 @@ const CREDENTIAL_FORMATS: readonly KnownFormat[] = [
 const IDENTITY_FORMATS = [
   /(?!000|666)\d{3}-\d\d-\d{4}/, // United States
   /[A-Z]{2} \d\d \d\d \d\d [A-D]/, // United Kingdom
+  /[A-Z][A-Z9]{4}\d[0156]\d[0-3]\d\d[A-Z][A-Z9]\d[A-Z]{2}/, // British driving licence
   /[A-Z]{6}\d\d[A-EHLMPRST]\d\d[A-Z]\d{3}[A-Z]/, // Italy
   /[12] \d\d [01]\d \d[\dAB] \d{3} \d{3} \d\d/, // France
   /\d\d\.[01]\d\.[0-3]\d-\d{3}\.\d\d/, // Belgium

@@ -1,7 +1,6 @@
 import { createPhraseSource, createPhraseTrie, findPhrases } from '@/domain/secrets/phrases';
 import {
   getTextAround,
-  getTextBefore,
   listMatches,
   type ScannedText,
   type TextMatch,
@@ -21,12 +20,11 @@ const LABEL_TRIE = createPhraseTrie(
 );
 
 // Each label reads a bounded window, which keeps detection linear in the text's length.
-const SEARCH_LENGTHS: Record<LabelRule['position'], number> = {
-  adjacent: 120,
-  linked: 200,
-  following: 500,
+const SEARCH_LENGTHS: Record<LabelRule['position'], { before: number; after: number }> = {
+  adjacent: { before: 0, after: 120 },
+  linked: { before: 60, after: 200 },
+  following: { before: 0, after: 500 },
 };
-const PRECEDING_LENGTH = 60;
 const CONTEXT_RADIUS = 200;
 
 const FILLER = createPhraseSource('number, num, no, nr, n, nummer, número, code, now, still, to');
@@ -39,18 +37,23 @@ const ADJACENT_GAP = new RegExp(
 const SENTENCE_GAP = new RegExp(
   String.raw`^(?:(?:[^.!]|\.\S){0,80}${COPULA}(?: now| still)?|[^\n:.!]{0,50}(?::|=| -))[\s:#*"']{1,4}$`,
 );
+/** "PIN is my usual " */
+const LOOSE_SENTENCE_GAP = new RegExp(
+  String.raw`^\s${COPULA}(?:\s(?!(?:at|on|in|near|for|until|to|from|by)\b)[a-z]+){1,3}\s$`,
+);
 /** "604218 is your Fernbank " */
 const REVERSED_GAP = new RegExp(String.raw`^\s(?:${COPULA}|as|als|to|-)\s[^.!?\d]{0,45}$`);
 const LINE_START = /\n[#*]?$/;
 const LINE_END = /^[#*.]?(?: copy| \d\d?:\d\d(?: ?[ap]m)?)? ?(?:\n|$)/;
 /** The rest of a header row, then the capitalised cells before the value. */
-const TABLE_GAP = /^[^\n\d,?!]{0,40}\n(?:[A-Z\d][^\s:]{0,20} ){0,4}$/;
+const TABLE_GAP = /^[\d.]?(?: [A-Z](?:[^\n\d,?!]\d?){0,40})?\n(?:[A-Z\d][^\s:]{0,20} ){0,4}$/;
 const YEAR = /^(?:19|20)\d\d$/;
 
 function isLinkedValue({ text, casedText }: ScannedText, label: Span, match: TextMatch): boolean {
   const gap = text.slice(label.end, match.start);
   if (SENTENCE_GAP.test(gap)) return true;
   if (YEAR.test(match.value)) return false;
+  if (LOOSE_SENTENCE_GAP.test(gap)) return true;
   if (LINE_START.test(gap) && LINE_END.test(text.slice(match.end, match.end + 12))) return true;
   const isCapitalized = casedText[label.start] !== text[label.start];
   const isOnlyCell = gap.startsWith('\n') && (text[label.start - 1] ?? '\n') === '\n';
@@ -65,35 +68,37 @@ function listValues(text: string, { value }: LabelRule, start: number, end: numb
   }));
 }
 
-function findValuesAfter(scannedText: ScannedText, label: Span, rule: LabelRule): Span[] {
+function isValueOfLabel(
+  scannedText: ScannedText,
+  label: Span,
+  { position }: LabelRule,
+  match: TextMatch,
+): boolean {
   const { text } = scannedText;
-  const { position } = rule;
-  return listValues(text, rule, label.end, label.end + SEARCH_LENGTHS[position]).filter((match) => {
-    const gap = text.slice(label.end, match.start);
-    if (ADJACENT_GAP.test(gap)) return true;
-    if (position === 'adjacent' || hasReferenceLabel(gap, gap.length)) return false;
-    return position === 'following' || isLinkedValue(scannedText, label, match);
-  });
+  if (match.start < label.start) return REVERSED_GAP.test(text.slice(match.end, label.start));
+  const gap = text.slice(label.end, match.start);
+  if (ADJACENT_GAP.test(gap)) return true;
+  if (position === 'adjacent') return false;
+  const isInRange = position === 'following' || isLinkedValue(scannedText, label, match);
+  return isInRange && !hasReferenceLabel(gap, gap.length);
 }
 
-function findValuesBefore({ text }: ScannedText, label: Span, rule: LabelRule): Span[] {
-  if (rule.position !== 'linked') return [];
-  const start = label.start - getTextBefore(text, label.start, PRECEDING_LENGTH).length;
-  return listValues(text, rule, start, label.start).filter(({ end }) =>
-    REVERSED_GAP.test(text.slice(end, label.start)),
-  );
+function isContextAccepted(text: string, label: Span, rule: LabelRule): boolean {
+  const context = getTextAround(text, label, CONTEXT_RADIUS);
+  return (rule.requiredContext?.test(context) ?? true) && !rule.excludedContext?.test(context);
 }
 
 function applyRule(scannedText: ScannedText, label: Span, rule: LabelRule): Secret[] {
-  const spans = [
-    ...findValuesBefore(scannedText, label, rule),
-    ...findValuesAfter(scannedText, label, rule),
+  const { text } = scannedText;
+  const { before, after } = SEARCH_LENGTHS[rule.position];
+  const candidates = [
+    ...listValues(text, rule, Math.max(0, label.start - before), label.start),
+    ...listValues(text, rule, label.end, label.end + after),
   ];
-  if (spans.length === 0) return [];
-  const context = getTextAround(scannedText.text, label, CONTEXT_RADIUS);
-  if (rule.requiredContext?.test(context) === false || rule.excludedContext?.test(context))
-    return [];
-  return spans.map(({ start, end }) => ({ type: rule.type, start, end }));
+  if (candidates.length === 0 || !isContextAccepted(text, label, rule)) return [];
+  return candidates
+    .filter((match) => isValueOfLabel(scannedText, label, rule, match))
+    .map(({ start, end }) => ({ type: rule.type, start, end }));
 }
 
 /** Finds the secrets that a `LabelRule` describes. */

@@ -3,6 +3,7 @@ import { wordlist } from '@scure/bip39/wordlists/english.js';
 import { createPhrasePattern } from '@/domain/secrets/phrases';
 import { getTextAround, type ScannedText, type TextMatch } from '@/domain/secrets/scanned-text';
 import type { Secret, Span } from '@/domain/secrets/secret';
+import { splitWords } from '@/domain/words';
 
 const BIP39_WORDS = new Set(wordlist);
 const PHRASE_WORD_COUNT = 12;
@@ -12,6 +13,13 @@ const CONTEXT_RADIUS = 300;
 
 /** Frequent in prose and absent from the word list. */
 const STOP_WORDS = new Set(['the', 'and', 'your', 'with', 'for', 'them', 'these', 'are', 'not']);
+/** In the word list, but several together are a sentence or a shopping list and not a random draw. */
+const EVERYDAY_WORDS = new Set(
+  splitWords(`you they this that there then when what where can will have just all any also very only into
+    over now want need know like come make apple banana bread butter cheese milk egg rice onion garlic
+    tomato potato lemon orange chicken beef fish meat coffee sugar salt pepper oil water juice wine cream
+    bacon bean corn cabbage ginger pumpkin mushroom salad sauce sausage salmon soup cereal cake pizza honey`),
+);
 /** Spaces, commas and item numbers, but not the end of a sentence. */
 const LIST_SEPARATOR = /^[\s\d,|-][\s\d,|.):#•-]{0,20}$/;
 
@@ -23,11 +31,13 @@ const PHRASE_LABEL = createPhrasePattern(`
   herstelzin, fraza odzyskiwania, återställningsfras`);
 const WALLET_CONTEXT = createPhrasePattern(`
   wallet*, seed, mnemonic, recovery, backup, back up, restore, funds, crypto*, bitcoin, btc, ethereum, eth,
-  metamask, ledger, trezor, phantom, exodus, electrum, coinbase, cold storage, never share, not share,
+  metamask, ledger, trezor, phantom, exodus, electrum, coinbase, cold storage, never share, not share, words safe, safe place,
+ 
   portefeuille, billetera, cartera, monedero, carteira, portafoglio, portfel*`);
 /** None of these is in the word list, so a recovery phrase cannot contain one. */
 const WORD_LIST_CONTEXT = createPhrasePattern(`
   spelling*, vocab*, homework, lesson, flashcards, phonics, sight words, word list, word bank, word search,
+  word wall, word* of the, teacher*, classroom, reading, practise, nouns, verbs, adjectives, scrabble, wordle,
   puzzles, daily puzzle, crossword, games, word game, bingo, charades, pictionary, prompts, groups of four, shopping, grocer*,
   to buy, ingredients, packing, toppings, names, ideas, colours, colors, animals, categories, tags`);
 
@@ -71,19 +81,19 @@ function isRecoveryPhrase({ text, casedText }: ScannedText, run: TextMatch[]): b
     /(?:^|\s)\d\d?[.):]?\s?$/.test(text.slice(Math.max(0, start - 5), start)),
   );
   const lowerCaseCount = getMaxMatchCount(run, ({ start }) => casedText[start] === text[start]);
-  const isPlainList = lowerCaseCount === PHRASE_WORD_COUNT;
+  // A keyboard capitalises the first word.
+  const isPlainList = run.length >= PHRASE_WORD_COUNT && lowerCaseCount >= PHRASE_WORD_COUNT - 1;
   if (listedCount < 8 && numberedCount < MIN_WORD_COUNT && !isPlainList) return false;
 
   const context = getTextAround(text, getRunSpan(run), CONTEXT_RADIUS);
   if (PHRASE_LABEL.test(context)) return true;
+  const everydayCount = getMaxMatchCount(run, ({ value }) => EVERYDAY_WORDS.has(value));
+  if (everydayCount >= 5) return false;
+  const isNumbered = numberedCount >= MIN_WORD_COUNT;
+  if (WALLET_CONTEXT.test(context)) return listedCount >= (isNumbered ? 0.7 * numberedCount : 9);
   if (WORD_LIST_CONTEXT.test(context)) return false;
-  if (WALLET_CONTEXT.test(context)) {
-    return (
-      listedCount >= 10 || (numberedCount >= MIN_WORD_COUNT && listedCount >= 0.7 * numberedCount)
-    );
-  }
   const distinctCount = new Set(run.map(({ value }) => value)).size;
-  return listedCount === PHRASE_WORD_COUNT && distinctCount >= 10;
+  return isPlainList && distinctCount >= 10 && listedCount >= (isNumbered ? 11 : 10);
 }
 
 /** Finds a crypto wallet's recovery words, whether plain, numbered or in a grid. */

@@ -3,15 +3,17 @@ import type { LabelRule } from '@/domain/secrets/vocabulary/label-rule';
 
 // These reject a part of a price, date, time, phone number, masked number or street address.
 const NUMBER_START = String.raw`(?<![\w$€£₹+]|[•*x]{2} ?|\d[.,:/-]|[\s+(]\d{1,4}\)? )`;
-const NUMBER_END = String.raw`(?![\w%]|[.,:/-]\d| \d{3}| \d \d| ?[€£]| (?:\w+ ){1,3}(?:st|street|ave|avenue|rd|road|blvd|drive|lane)\b)`;
+const NUMBER_END = String.raw`(?![\w%]|[.,:/-]\d| \d{3,7}\b| \d \d| ?[€£]| (?:\w+ ){1,3}(?:st|street|ave|avenue|rd|road|blvd|drive|lane)\b)`;
 // Recognition can turn the digit 0 into the letter o.
 const DIGITS = String.raw`\d{3,4}[ -]\d{3,4}|\d[\do]{3,7}|\d(?:[ -]\d){3,7}|\d\d(?:[ -]\d\d){1,3}`;
+/** One digit a line, unless they count up like a keypad or a list. */
+const BOXED_DIGITS = String.raw`(?<!\d\n)(?!1\n2\n3)\d(?:\n\d){3,5}(?!\n\d)`;
 
 function createCodePattern(source: string): RegExp {
   return new RegExp(`(?=\\w)${NUMBER_START}(?:${source})${NUMBER_END}`, 'g');
 }
 
-const NUMERIC_CODE = createCodePattern(DIGITS);
+const NUMERIC_CODE = createCodePattern(`${DIGITS}|${BOXED_DIGITS}`);
 const KEYPAD_CODE = createCodePattern(
   String.raw`${DIGITS}|[a-cxyz]?\d{3,6}[a-cxyz]?|\d{1,3}[ab]\d{1,3}`,
 );
@@ -26,19 +28,20 @@ const BOOKING_CONTEXT = createPhrasePattern(`
   driver, courier, parcel, pickup, pick-up point, collection`);
 const POSTAL_CONTEXT = createPhrasePattern(`
   india, postal, post office, deliver to, delivery address, shipping address, road, rd, street, nagar,
-  marg, colony, sector, district, landmark, pradesh, karnataka, maharashtra, tamil nadu, kerala, gujarat,
+  plot, floor, opp, layout, head office, marg, colony, sector, district, landmark, pradesh, karnataka, maharashtra, tamil nadu, kerala, gujarat,
   rajasthan, bengal, telangana, punjab, haryana, bihar, odisha, assam, goa, delhi, mumbai, bengaluru,
   bangalore, chennai, kolkata, hyderabad, pune, ahmedabad, jaipur, lucknow, kochi, noida, gurugram`);
 const SIGN_IN_CONTEXT = createPhrasePattern(`
   verif*, authenti*, autentic*, one-time, two-factor, two-step, to sign in, to log in, to login,
-  signing in, logging in, sign-in attempt, not share, don't share, never share, not give, didn't request,
+  signing in, logging in, signed in, access your account, code expires in, code will expire in, sign-in attempt, not share, don't share, never share, not give, didn't request,
   did not request, confirm your email, confirm your account, confirm your identity, confirm it's you,
   approve, authorise, authorize, anmeld*, nicht weiter*, niemandem, ne le partagez, ne le communiquez,
   connexion, connecter, no lo compartas, no compartas, iniciar sesión, non condivider*, accedere,
   não partilhe, não compartilhe, inloggen, in te loggen, deel deze, logowani*, nie udostępniaj, logga in`);
-const OFFER_CONTEXT = createPhrasePattern(`
-  off, discount, promo*, coupon, voucher, checkout, redeem, collect*, pickup, pick up, locker, rabatt*,
-  gutschein*, réduction, descuento, sconto, desconto, korting*`);
+const OFFER_WORDS = `
+  off, discount, promo*, coupon, voucher, checkout, add to basket, add to cart, redeem, collect*, pickup, pick up, locker, rabatt*,
+  gutschein*, réduction, descuento, sconto, desconto, korting*`;
+const OFFER_CONTEXT = createPhrasePattern(OFFER_WORDS);
 const DOOR_CONTEXT = createPhrasePattern(`
   door, front gate, side gate, the gate, garage, lockbox, lock box, key box, key safe, keypad, padlock,
   haustür, tür, porte, immeuble, portail, puerta, portone, porta, deur, voordeur, drzwi`);
@@ -69,8 +72,10 @@ export const CODE_RULES: readonly LabelRule[] = [
     type: 'pin',
     labels: `card pin, card's pin, debit pin, credit pin, visa pin, amex pin, mastercard pin, atm pin,
       bank pin, banking pin, sim pin, phone pin, upi pin, mpin, pin for your card, pin for my card,
-      pin for the card, my pin, puk, geheimzahl, geheimnummer, karten pin, code confidentiel,
-      número secreto, codice segreto, tunnusluku, personal identification number`,
+      pin for the card, my pin, puk, geheimzahl, geheimnummer, karten pin, code confidentiel, code de ma carte, code de la carte, code carte, clave de la tarjeta,
+     
+      número secreto, codice segreto, tunnusluku, personal identification number,
+ banking security number`,
     value: NUMERIC_CODE,
     position: 'linked',
   },
@@ -83,6 +88,14 @@ export const CODE_RULES: readonly LabelRule[] = [
     excludedContext: createPhrasePattern(
       'my card, new card, debit, atm, banking, sim, phone passcode',
     ),
+  },
+  {
+    type: 'pin',
+    labels: 'pins, pin numbers, pin codes',
+    value: NUMERIC_CODE,
+    position: 'following',
+    requiredContext: createPhrasePattern('visa, mastercard, amex, debit, credit, atm, sim'),
+    excludedContext: OFFER_CONTEXT,
   },
   // India's six-digit postcode is also called a PIN.
   {
@@ -101,7 +114,7 @@ export const CODE_RULES: readonly LabelRule[] = [
   { type: 'passcode', labels: PASSCODE_LABELS, value: ALPHANUMERIC_CODE, position: 'linked' },
   {
     type: 'passcode',
-    labels: `unlock code, lock code, screen lock, alarm code, disarm code, safe code, safe combination,
+    labels: `unlock code, lock code, screen lock, screen time code, voicemail code, alarm code, disarm code, safe code, safe combination,
       lock combination, locker combination, locker combo, entsperrcode, gerätecode, alarmcode, tresorcode,
       code de déverrouillage, code de l'alarme, code alarme, código de desbloqueo, código de la alarma,
       código do alarme, codice di sblocco, codice allarme, kluiscode, larmkod, alarmkode, kod do alarmu`,
@@ -129,9 +142,24 @@ export const CODE_RULES: readonly LabelRule[] = [
   },
   {
     type: 'oneTimeCode',
-    labels: 'authenticator, authy, aegis, freeotp, duo mobile, verification codes, fa codes',
+    labels: `authenticator, authy, aegis, freeotp, duo mobile, verification codes, fa codes,
+ two-step verification, verify it's you, verify your email, verify your identity, verify your account`,
     value: createCodePattern(String.raw`\d{3} ?\d{3}(?= ?\d{0,2}s?(?:\n|$))`),
     position: 'following',
+  },
+  {
+    type: 'oneTimeCode',
+    labels: 'codes, accounts, tokens, google, microsoft, github, amazon, facebook, dropbox, paypal',
+    value: /(?<=\n)\d{3} (?!\d00)\d{3}(?=(?: \d\d?s?)?\n[^€£$]{3,80}\n\d{3} (?!\d00)\d{3}\b)/g,
+    position: 'following',
+  },
+  {
+    type: 'passcode',
+    labels: 'alarm, safe, garage, front door, padlock, bike lock',
+    value: createCodePattern(
+      String.raw`(?<=[:=] | is )(?!0[4-9][0-5][05])(?:${DIGITS})(?! [a-z]{1,2}\b)`,
+    ),
+    position: 'adjacent',
   },
   {
     type: 'doorCode',
@@ -154,9 +182,12 @@ export const CODE_RULES: readonly LabelRule[] = [
     type: 'oneTimeCode',
     labels: `${CODE_LABELS}, confirmation code, activation code, bestätigungscode, code de confirmation,
       código de confirmación, código de confirmação, codice di conferma, bevestigingscode`,
-    value: NUMERIC_CODE,
+    value: ALPHANUMERIC_CODE,
     position: 'linked',
     requiredContext: SIGN_IN_CONTEXT,
+    excludedContext: createPhrasePattern(
+      `${OFFER_WORDS}, reservation, check-in, flight, appointment`,
+    ),
   },
   {
     type: 'oneTimeCode',

@@ -6,6 +6,7 @@ export const HARMLESS_PHRASES = `
   dropped pin, dropped a pin, drop a pin, map pin, location pin, rolling pin, safety pin, enamel pin,
   lapel pin, hair pin, bobby pin, bowling pin, hitch pin, pin badge, pin it, pin to, pin header,
   pin connector, pin verified, verified by pin, pin ok, pin entered, chip and pin, chip pin, no pin, pin debit,
+  game pin, quiz pin,
   boarding pass, day pass, season pass, ski pass, lift pass, bus pass, rail pass, travel pass, parking pass,
   guest pass, game pass, annual pass, monthly pass, weekend pass, festival pass, your pass,
   promo code, promotion code, promotional code, discount code, coupon code, voucher code, offer code,
@@ -30,7 +31,7 @@ const REFERENCE_NOUN = createPhraseSource(`
   bestel*, zending*, zamówieni*, przesyłki, ordernummer, kolli*`);
 const NUMBER_NOUN = createPhraseSource('number, no, nr, num, id, ref, reference, code, nummer, n');
 const PHONE_OR_SUFFIX = createPhraseSource(`
-  call, call us, call us on, call us at, tel, telephone, phone number, helpline, fax, ending, ending in,
+  call, call us, call us on, call us at, tel, telephone, phone, phone number, helpline, fax, ending, ending in,
   ending with, ends in, ends with`);
 
 const REFERENCE_LABEL = new RegExp(

@@ -1,4 +1,4 @@
-import { createPhrasePattern } from '@/domain/secrets/phrases';
+import { createPhrasePattern, createPhraseSource } from '@/domain/secrets/phrases';
 import type { LabelRule } from '@/domain/secrets/vocabulary/label-rule';
 
 /** A long run of characters with a letter and a digit, outside a link. */
@@ -8,7 +8,7 @@ const GROUPED_KEY =
   /\b(?=[a-z -]{0,40}\d)(?:[a-z\d]{4}(?:[\s-]{1,2}[a-z\d]{4}){3,15}|[a-z\d]{5,6}(?:-\n?[a-z\d]{5,6}){3,9})\b/g;
 const KEY = new RegExp(`${GROUPED_KEY.source}|${TOKEN.source}`, 'g');
 const BACKUP_CODE =
-  /(?<![\w/.@+-])(?:(?=[a-z-]{0,10}\d)[a-z\d]{4,8}(?:-[a-z\d]{4,8}){1,7}|\d{4,5} \d{4,5}|(?=[a-z]{0,15}\d)[a-z\d]{6,32}|(?=[a-z]{0,3}\d)[a-z\d]{4} (?=[a-z]{0,3}\d)[a-z\d]{4})(?![\w@])/g;
+  /(?<![\w/.@+-])(?:(?=[a-z-]{0,10}\d)[a-z\d]{4,8}(?:-[a-z\d]{4,8}){1,7}|[a-z]{4,5}-[a-z]{4,5}(?:\s[a-z]{4,5}-[a-z]{4,5}){2,15}|\d{4,5} \d{4,5}|(?=[a-z]{0,15}\d)[a-z\d]{6,32}|(?=[a-z]{0,3}\d)[a-z\d]{4} (?=[a-z]{0,3}\d)[a-z\d]{4})(?![\w@])/g;
 /** A word with letters, and a digit or a symbol. */
 const STRONG_PASSWORD =
   /(?<![^\s:="'])(?=\S{0,30}[a-z]{3})(?=\S{0,30}(?:[a-z][_.-]?\d|[!#$%&*@]\w))[^\s:=]\S{6,63}/g;
@@ -16,17 +16,23 @@ const STRONG_PASSWORD =
 const ASSIGNED_WORD =
   /(?<=[:=]\s{0,2}| - |\b(?:is|ist|est|es|e|este) )[^\s:=]\S{3,63}(?= ?(?:\d\d?:\d\d)?$|, )/gm;
 
-const LOGIN_CONTEXT = createPhrasePattern(`
-  login, log-in, user, username, user id, admin, wifi, wi-fi, wlan, ssid, network, router, hotspot,
-  benutzer*, identifiant, usuario, utilizador, utente, utilizator, gebruiker*, kullanıcı`);
-const AMBIGUOUS_PASSWORD_LABELS = 'pass, pw, p w, clave, parola, parole, parool';
+const LOGIN_LABEL = createPhraseSource(`
+  login, log-in, user, username, user id, email, admin, wifi, wi-fi, wlan, ssid, network, router, hotspot,
+  benutzer*, identifiant, usuario, utilizador, utente, utilizator, gebruiker*, kullanıcı,
+  brugernavn, brukernavn, användarnamn`);
+const AMBIGUOUS_PASSWORD_LABELS = 'pass, pw, p w, clave, parola, parole, parool, κωδικός';
+const PAIRED_PASSWORD_LABELS = `${AMBIGUOUS_PASSWORD_LABELS}, key, kode, parola chiave`;
+/** A user or network name, then the label of its password on the same or the next line. */
+const LOGIN_PAIR = new RegExp(
+  String.raw`${LOGIN_LABEL}:?\n?.{2,50}\n?.{0,12}${createPhraseSource(`${PAIRED_PASSWORD_LABELS}, pwd`)}`,
+);
 const PASSWORD_LABELS = `
   pwd, pword, passwd, psw, pswd, mdp, passcode, pass code, wifi pass, wi-fi pass, wifi pw, wifi key,
   wi-fi key, wifi code, wi-fi code, wireless key, network key, network security key, wpa key, wep key,
   wpa psk, psk, pre-shared key, wlan-schlüssel, netzwerkschlüssel, clé wifi, clé wi-fi, clé wpa,
   clé de sécurité, code wifi, code wi-fi, clave wifi, clave wi-fi, clave del wifi, clave de acceso,
   chiave di rete, chiave wifi, netwerksleutel, security answer, secret answer, memorable word,
-  memorable information`;
+  memorable information, mother's maiden name`;
 
 /** Keys, tokens, backup codes, and the labels of a password that count only with a value. */
 export const KEY_RULES: readonly LabelRule[] = [
@@ -47,10 +53,32 @@ export const KEY_RULES: readonly LabelRule[] = [
   },
   {
     type: 'password',
-    labels: `${AMBIGUOUS_PASSWORD_LABELS}, key`,
+    labels: PAIRED_PASSWORD_LABELS,
     value: new RegExp(`${STRONG_PASSWORD.source}|${ASSIGNED_WORD.source}`, 'gm'),
     position: 'adjacent',
-    requiredContext: LOGIN_CONTEXT,
+    requiredContext: LOGIN_PAIR,
+    excludedContext: createPhrasePattern('monthly, annual, adult, attendee, admission'),
+  },
+  {
+    type: 'password',
+    labels: 'pw, pwd, wifi pw, wifi pass',
+    value: /(?<=^ )\S{6,63}(?=\n|$)/g,
+    position: 'adjacent',
+    requiredContext: LOGIN_PAIR,
+  },
+  {
+    type: 'password',
+    labels: 'p',
+    value: STRONG_PASSWORD,
+    position: 'adjacent',
+    requiredContext: /\b(?:u|un|e|user):/,
+  },
+  {
+    type: 'password',
+    labels: 'login, logins, log in, credentials, zugangsdaten, identifiants',
+    // An unlabelled word below an email address.
+    value: /^(?<=@[\w.-]{4,40}\n)(?=\S{0,30}[a-z]{3})(?=\S{0,30}\d)[^\s@/.]{8,40}$/gm,
+    position: 'following',
   },
   {
     type: 'authenticatorKey',
@@ -63,10 +91,16 @@ export const KEY_RULES: readonly LabelRule[] = [
   },
   { type: 'authenticatorKey', labels: 'setup key, set-up key', value: KEY, position: 'following' },
   {
+    type: 'recoveryKey',
+    labels: 'account recovery, emergency kit, filevault',
+    value: GROUPED_KEY,
+    position: 'following',
+  },
+  {
     type: 'backupCodes',
     labels: `backup code, backup codes, back-up codes, backup verification codes, recovery code,
       recovery codes, emergency codes, scratch codes, one-time codes, single-use codes, rescue code,
-      each code, these codes, wiederherstellungscode, wiederherstellungscodes, ersatzcodes, tan-liste,
+      each code, these codes, once to sign in, wiederherstellungscode, wiederherstellungscodes, ersatzcodes, tan-liste,
       codes de secours, code de secours, codes de récupération, code de récupération, códigos de respaldo,
       códigos de seguridad, códigos de recuperación, código de recuperación, códigos de recuperação,
       código de recuperação, códigos de backup, códigos de reserva, codici di backup, codici di recupero,
@@ -92,6 +126,13 @@ export const KEY_RULES: readonly LabelRule[] = [
       clave de api, clave secreta, chave de api, chave secreta, chiave api, api-sleutel, klucz api`,
     value: KEY,
     position: 'following',
+  },
+  {
+    type: 'apiKey',
+    labels: 'key, token',
+    value: TOKEN,
+    position: 'linked',
+    requiredContext: /\bapi\b/,
   },
   {
     type: 'apiKey',

@@ -5,10 +5,10 @@ const DATE_OR_PRICE = String.raw`(?:\d\d?[ ./-]\d\d?[ ./-](?:19|20)\d\d|\d\d?[./
 /** Letters that are printed apart from the digits, and are not a short word. */
 const SERIES_PREFIX = String.raw`(?!(?:is|ist|est|es|e|er|ar|no|nr|n|to|by|in|on|of|at|for|id) )[a-z]{1,3}[ -]`;
 
-/** Groups of letters and digits with five or more digits in all. */
+/** Groups of letters and digits with five or more digits in all, or a nine-character serial. */
 const DOCUMENT_NUMBER = new RegExp(
-  String.raw`\b(?<![$€£₹+]|[•*x]{2}[ -]?|\d[.,:/-]|\b\d{1,4} )(?!${DATE_OR_PRICE})(?:${SERIES_PREFIX})?` +
-    String.raw`(?=(?:[a-z]{0,6}[ ./-]?\d){5})[a-z]{0,6}\d[a-z\d]{0,20}` +
+  String.raw`\b(?<![$€£₹+]|[a-z]'|[•*x]{2}[ -]?|\d[.,:/-]|\b\d{1,4} )(?!${DATE_OR_PRICE})(?:${SERIES_PREFIX})?` +
+    String.raw`(?=(?:[a-z]{0,6}[ ./-]?\d){5}|[a-z]\d[a-z\d]{7}\b)[a-z]{0,6}\d[a-z\d]{0,20}` +
     String.raw`(?:[ ./-][a-z]{0,2}\d[a-z\d]{0,12}){0,7}(?:[ -][a-z])?\b(?!:\d)`,
   'g',
 );
@@ -20,17 +20,35 @@ const HOLDER_CONTEXT = createPhrasePattern(`
 const INVOICE_CONTEXT = createPhrasePattern(`
   invoice, receipt, total*, vat, nonprofit, donation, rechnung*, impressum, gmbh, facture, factura, fatura,
   fattura, iva, faktura`);
+const BANK_CODE_CONTEXT = createPhrasePattern(
+  'sort code, routing, aba, bsb, ifsc, swift, bic, blz, agência, clearing*, checking, chequing',
+);
 const BANK_CONTEXT = createPhrasePattern(`
-  *bank*, sort, routing, aba, bsb, ifsc, swift, bic, transit, checking, chequing, savings, transfer, wire,
-  payee, beneficiary, blz, überweis*, sparkasse, banque, virement, banco, banca, transferencia, agência,
-  bonifico, przelew*, clearing*`);
+  *bank*, sort, transit, savings, transfer, wire, payee, beneficiary, überweis*, sparkasse, banque,
+  virement, banco, banca, transferencia, bonifico, przelew*`);
+const BILL_CONTEXT = createPhrasePattern(
+  'bill, amount due, electricity, energy, gas, water, broadband, meter, tariff, council tax',
+);
+const ACCOUNT_NUMBER_LABELS = `
+  account number, account no, acct no, kontonummer, kontonr, konto-nr, numéro de compte, número de cuenta,
+  número da conta, numero di conto, rekeningnummer, numer konta, numer rachunku, tilinumero, číslo účtu`;
+const ACCOUNT_LABELS = 'account, acct, acc, a/c, konto, compte, cuenta, conta, conto';
+
+/** A bill also has an account number, and names a bank as a way to pay. */
+function createAccountRules(labels: string, position: LabelRule['position']): LabelRule[] {
+  const rule: LabelRule = { type: 'bankAccount', labels, value: DOCUMENT_NUMBER, position };
+  return [
+    { ...rule, requiredContext: BANK_CODE_CONTEXT },
+    { ...rule, requiredContext: BANK_CONTEXT, excludedContext: BILL_CONTEXT },
+  ];
+}
 
 const PASSPORT_NAMES = `
   passport, reisepass, passeport, pasaporte, passaporte, passaporto, paspoort, paszport, pasaport, паспорт`;
 const IDENTITY_DOCUMENT_NAMES = `
   driver's license, drivers license, driver license, driver's licence, drivers licence, driver licence,
   driving licence, driving license, identity card, identification card, id card, national id,
-  residence permit, resident card, social security, national insurance, personalausweis, führerschein,
+  government of india, residence permit, resident card, social security, national insurance, personalausweis, führerschein,
   aufenthaltstitel, carte d'identité, carte nationale d'identité, permis de conduire, titre de séjour,
   documento nacional de identidad, permiso de conducir, carta d'identità, carta di identità,
   patente di guida, cartão de cidadão, identiteitskaart, rijbewijs, dowód osobisty, prawo jazdy, körkort`;
@@ -48,7 +66,7 @@ export const NUMBER_RULES: readonly LabelRule[] = [
   },
   {
     type: 'identityNumber',
-    labels: `ssn, itin, social security number, social security no, social insurance number,
+    labels: `ssn, itin, my social, your social, social security number, social security no, social insurance number,
       national insurance number, national insurance no, ni number, ni no, nhs number, nhs no,
       medicare number, health card number, pps number, pps no, ppsn, tax file number, tfn, ird number,
       unique taxpayer reference, taxpayer identification number, national id number, identity number,
@@ -71,7 +89,7 @@ export const NUMBER_RULES: readonly LabelRule[] = [
   // These abbreviations are also ordinary words, so the value must have the number's own format.
   {
     type: 'identityNumber',
-    labels: 'dni, nie, sin, ni, nino, cpr, pan, dl, dln, my social',
+    labels: 'dni, nie, sin, ni, nino, cpr, pan, dl, dln',
     value:
       /\b(?:[xyz]?-?\d{1,2}\.?\d{3}\.?\d{3}[ -]?[a-z]|\d{3}[ -]?\d{3}[ -]?\d{3}|\d{3} \d\d \d{4}|\d{6}-\d{4}|[a-z]{2}(?: ?\d\d){3} ?[a-d]|[a-z]{5}\d{4}[a-z]|[a-z]\d{7,12})\b/g,
     position: 'adjacent',
@@ -122,22 +140,8 @@ export const NUMBER_RULES: readonly LabelRule[] = [
     position: 'following',
     requiredContext: HOLDER_CONTEXT,
   },
-  {
-    type: 'bankAccount',
-    labels: `account number, account no, acct no, kontonummer, kontonr, konto-nr, numéro de compte,
-      número de cuenta, número da conta, numero di conto, rekeningnummer, numer konta, numer rachunku,
-      tilinumero, číslo účtu`,
-    value: DOCUMENT_NUMBER,
-    position: 'linked',
-    requiredContext: BANK_CONTEXT,
-  },
-  {
-    type: 'bankAccount',
-    labels: 'account, acct, acc, a/c, konto, compte, cuenta, conta, conto',
-    value: DOCUMENT_NUMBER,
-    position: 'adjacent',
-    requiredContext: BANK_CONTEXT,
-  },
+  ...createAccountRules(ACCOUNT_NUMBER_LABELS, 'linked'),
+  ...createAccountRules(ACCOUNT_LABELS, 'adjacent'),
   {
     type: 'bankAccount',
     labels: 'clabe, cbu, rib, nib',
