@@ -28,6 +28,12 @@ export const leafContentSchema = z
 /** The part of a leaf that the user can edit. */
 export type LeafContent = z.infer<typeof leafContentSchema>;
 
+export const editedContentSchema = leafContentSchema.and(
+  z.object({ editedFields: z.array(z.string()) }),
+);
+/** Content with the names of the fields, or "title", that the user changed. */
+export type EditedContent = z.infer<typeof editedContentSchema>;
+
 export const draftSchema = leafContentSchema.and(
   z.object({
     isSensitive: z.boolean(),
@@ -35,6 +41,8 @@ export const draftSchema = leafContentSchema.and(
     isTicket: z.boolean(),
     /** By field name or "title", up to three other values from the screenshot, best first. */
     suggestions: z.record(z.string(), z.array(fieldValueSchema)).default({}),
+    /** What the user entered under other kinds during review. */
+    otherKindContents: z.array(editedContentSchema).optional(),
   }),
 );
 /** The output of extraction: a leaf that is not saved yet. */

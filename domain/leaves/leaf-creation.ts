@@ -48,6 +48,7 @@ export function createLeaf(
     isSensitive: draft.isSensitive,
     visibleLabel: draft.isSensitive ? detectVisibleLabel(draft, recognizedText) : null,
     editedFields,
+    otherKindContents: draft.otherKindContents,
     fieldCapturedAt: {},
     lastUpdate: null,
   });

@@ -1,4 +1,10 @@
-import { leafContentSchema, type LeafContent, type UncertainField } from '@/domain/leaves/draft';
+import {
+  editedContentSchema,
+  leafContentSchema,
+  type EditedContent,
+  type LeafContent,
+  type UncertainField,
+} from '@/domain/leaves/draft';
 import type { Leaf } from '@/domain/leaves/leaf';
 import { markLeafOpened } from '@/domain/leaves/lifecycle';
 import { refreshVisibleLabel } from '@/domain/secrets/leaf-privacy';
@@ -8,6 +14,8 @@ export interface LeafEdit {
   /** The content when the form opened. */
   original: LeafContent;
   edited: LeafContent;
+  /** What the user entered. It is read only when the kind changes. */
+  kindChange?: Pick<Leaf, 'editedFields' | 'otherKindContents'>;
 }
 
 /** Compares values whose keys are in schema order. */
@@ -28,12 +36,40 @@ export function listChangedFields({ original, edited }: LeafEdit): string[] {
     .map(([name]) => name);
 }
 
-function replaceKind(leaf: Leaf, edited: LeafContent): Leaf {
+/** By field name, the fields that its value was derived from. */
+const SOURCE_FIELDS = { coordinates: ['venue', 'address'], lastPrice: ['price'] };
+
+/** Clears each unchanged value whose source changed, such as the map pin of a replaced venue. */
+export function clearDerivedFields(edit: LeafEdit): LeafContent {
+  const { original, edited } = edit;
+  if (original.kind !== edited.kind) return edited;
+  const changedFields = listChangedFields(edit);
+  const isChanged = (name: string): boolean => changedFields.includes(name);
+  const clearedEntries = Object.entries(SOURCE_FIELDS)
+    .filter(([name, sourceNames]) => !isChanged(name) && sourceNames.some(isChanged))
+    .map(([name]) => [name, null]);
+  const fields = { ...edited.fields, ...Object.fromEntries(clearedEntries) };
+  return leafContentSchema.parse({ ...edited, fields });
+}
+
+/** Returns the most recent content of each kind except the new one. */
+function listOtherKindContents(leaf: Leaf, { edited, kindChange }: LeafEdit): EditedContent[] {
+  const contents = [
+    ...leaf.otherKindContents,
+    editedContentSchema.parse(leaf),
+    ...(kindChange?.otherKindContents ?? []),
+  ];
+  const kinds = [...contents, edited].map(({ kind }) => kind);
+  return contents.filter(({ kind }, index) => kinds.lastIndexOf(kind) === index);
+}
+
+function replaceKind(leaf: Leaf, edit: LeafEdit): Leaf {
   return {
     ...leaf,
-    ...leafContentSchema.parse(edited),
+    ...leafContentSchema.parse(edit.edited),
     tripGroupId: null,
-    editedFields: [],
+    editedFields: edit.kindChange?.editedFields ?? [],
+    otherKindContents: listOtherKindContents(leaf, edit),
     fieldCapturedAt: {},
     lastUpdate: null,
   };
@@ -63,7 +99,8 @@ function applyChangedFields(leaf: Leaf, edit: LeafEdit, changedFields: string[])
 }
 
 /** Returns `leaf` itself when the form is unchanged. */
-export function applyEdit(leaf: Leaf, edit: LeafEdit, now: number): Leaf {
+export function applyEdit(leaf: Leaf, formEdit: LeafEdit, now: number): Leaf {
+  const edit = { ...formEdit, edited: clearDerivedFields(formEdit) };
   const { original, edited } = edit;
   const changedFields = listChangedFields(edit);
   if (changedFields.length === 0) {
@@ -73,7 +110,9 @@ export function applyEdit(leaf: Leaf, edit: LeafEdit, now: number): Leaf {
   const editedLeaf =
     edited.kind === leaf.kind
       ? applyChangedFields(leaf, edit, changedFields)
-      : replaceKind(leaf, edited);
-  const isSensitive = leaf.isSensitive || hasNewSecret(editedLeaf, leaf, leaf.rawText);
+      : replaceKind(leaf, edit);
+  const contents = [editedLeaf, ...(edit.kindChange?.otherKindContents ?? [])];
+  const isSensitive =
+    leaf.isSensitive || contents.some((content) => hasNewSecret(content, leaf, leaf.rawText));
   return refreshVisibleLabel({ ...markLeafOpened(editedLeaf, now), isSensitive }, leaf);
 }

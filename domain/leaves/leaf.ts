@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { leafContentSchema } from '@/domain/leaves/draft';
+import { editedContentSchema, leafContentSchema } from '@/domain/leaves/draft';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import { dateValueSchema } from '@/domain/time/date-value';
 
@@ -74,6 +74,8 @@ const leafMetadataSchema = leafScheduleSchema.extend({
   visibleLabel: z.string().nullable(),
   /** Field names, or "title", that the user changed. Later screenshots do not overwrite them. */
   editedFields: z.array(z.string()),
+  /** Its content under each former kind, oldest first. Returning to a kind restores it. */
+  otherKindContents: z.array(editedContentSchema).default([]),
   /** By field name, the capture time of the screenshot that set it, when not `capturedAt`. */
   fieldCapturedAt: z.record(z.string(), z.number()),
   /** What the most recently merged screenshot changed. */

@@ -53,4 +53,45 @@ describe('applyEdit', () => {
 
     expect(fields).toEqual({ text: 'Gate B22', deadline: null });
   });
+
+  it('keeps the content of the former kind', () => {
+    const editedTrip = applyEdit(trip, seatEdit, EDITED_AT);
+    const edit = { original: editedTrip, edited: buildDraft({ kind: 'note' }) };
+
+    expect(applyEdit(editedTrip, edit, EDITED_AT).otherKindContents).toMatchObject([
+      { kind: 'trip', fields: { seat: '9C' }, editedFields: ['seat'] },
+    ]);
+  });
+
+  it('keeps no former content of the current kind', () => {
+    const note = applyEdit(
+      trip,
+      { original: trip, edited: buildDraft({ kind: 'note' }) },
+      EDITED_AT,
+    );
+
+    const { otherKindContents } = applyEdit(note, { original: note, edited: trip }, EDITED_AT);
+
+    expect(otherKindContents).toMatchObject([{ kind: 'note' }]);
+  });
+});
+
+describe('map pin', () => {
+  const coordinates = { latitude: 40.7, longitude: -74 };
+  const newCoordinates = { latitude: 51.5, longitude: -0.1 };
+
+  it.each([
+    [{ venue: 'Carbone' }, null],
+    [{ address: '181 Thompson St' }, null],
+    [{ venue: 'Carbone', coordinates: newCoordinates }, newCoordinates],
+    [{ travelMinutes: 20 }, coordinates],
+  ])('after the change %j is %j', (changes, expectedCoordinates) => {
+    const fields = { venue: 'Lupa', coordinates };
+    const event = buildLeaf({ kind: 'event', fields });
+    const edited = buildDraft({ kind: 'event', fields: { ...fields, ...changes } });
+
+    expect(applyEdit(event, { original: event, edited }, EDITED_AT).fields).toMatchObject({
+      coordinates: expectedCoordinates,
+    });
+  });
 });
