@@ -105,46 +105,56 @@ async function writeGroupedLeaves(
   }
 }
 
+/** Writes a leaf for each draft. `screenshot` can be new, or stored with other leaves. */
+export async function writeImport(
+  context: WorkflowContext,
+  transaction: SqlConnection,
+  screenshot: Screenshot,
+  drafts: ReviewedDraft[],
+): Promise<SavedImport> {
+  const rawText = getReadingOrderText(screenshot);
+  const time = getTimeContext(context);
+  const { now } = time;
+  const mergedLeaves: Leaf[] = [];
+  const targetsById = new Map<string, Leaf>();
+  for (const draft of drafts) {
+    const id = context.services.createUuid();
+    const editedFields = draft.editedFields ?? [];
+    const newLeaf = createLeaf(draft, { id, screenshot, rawText, editedFields, now });
+    const matches = await findMergeTargets(transaction, newLeaf, draft.targetLeafId);
+    const targets = matches.filter((match) => !targetsById.has(match.id));
+    if (targets.length === 0) mergedLeaves.push(newLeaf);
+    for (const target of targets) {
+      targetsById.set(target.id, target);
+      mergedLeaves.push(mergeLeaf(target, newLeaf));
+    }
+  }
+  // These leaves share an image and its text, so one sensitive leaf makes all of them sensitive.
+  const isSensitive = mergedLeaves.some((leaf) => leaf.isSensitive);
+  const leaves = mergedLeaves.map((leaf) => ({ ...leaf, isSensitive }));
+
+  await writeGroupedLeaves(transaction, leaves, now);
+  for (const leaf of leaves) {
+    await linkScreenshot(transaction, leaf.id, screenshot, now);
+    await insertUserAction(transaction, { type: 'import', leaf, performedAt: now });
+  }
+  const savedLeaves = leaves.map((leaf) =>
+    describeSavedLeaf(leaf, targetsById.get(leaf.id) ?? null, time),
+  );
+  return { status: 'saved', leaves: savedLeaves };
+}
+
 /** Stores a prepared screenshot and its drafts in one transaction. */
 export function saveImport(
   context: WorkflowContext,
   screenshot: Screenshot,
   drafts: ReviewedDraft[],
 ): Promise<SavedImport | DuplicateImport> {
-  const rawText = getReadingOrderText(screenshot);
-  const time = getTimeContext(context);
   return commitChanges(context, async (transaction, now) => {
     // Another import of the same image may have finished since this one was prepared.
     const leafId = await findImportedLeafId(transaction, screenshot, now);
     if (leafId !== null) return { status: 'duplicate', leafId };
-
-    const mergedLeaves: Leaf[] = [];
-    const targetsById = new Map<string, Leaf>();
-    for (const draft of drafts) {
-      const id = context.services.createUuid();
-      const editedFields = draft.editedFields ?? [];
-      const newLeaf = createLeaf(draft, { id, screenshot, rawText, editedFields, now });
-      const matches = await findMergeTargets(transaction, newLeaf, draft.targetLeafId);
-      const targets = matches.filter((match) => !targetsById.has(match.id));
-      if (targets.length === 0) mergedLeaves.push(newLeaf);
-      for (const target of targets) {
-        targetsById.set(target.id, target);
-        mergedLeaves.push(mergeLeaf(target, newLeaf));
-      }
-    }
-    // These leaves share an image and its text, so one sensitive leaf makes all of them sensitive.
-    const isSensitive = mergedLeaves.some((leaf) => leaf.isSensitive);
-    const leaves = mergedLeaves.map((leaf) => ({ ...leaf, isSensitive }));
-
-    await writeGroupedLeaves(transaction, leaves, now);
-    for (const leaf of leaves) {
-      await linkScreenshot(transaction, leaf.id, screenshot, now);
-      await insertUserAction(transaction, { type: 'import', leaf, performedAt: now });
-    }
-    const savedLeaves = leaves.map((leaf) =>
-      describeSavedLeaf(leaf, targetsById.get(leaf.id) ?? null, time),
-    );
-    return { status: 'saved', leaves: savedLeaves };
+    return writeImport(context, transaction, screenshot, drafts);
   });
 }
 
