@@ -19,7 +19,7 @@ export const sessionSlice = createSlice({
       if (action.payload === 'background') state.unlockedLeafIds = [];
     },
     leafUnlocked(state, action: PayloadAction<string>) {
-      state.unlockedLeafIds.push(action.payload);
+      if (state.appStatus !== 'background') state.unlockedLeafIds.push(action.payload);
     },
   },
 });

@@ -18,6 +18,9 @@ export const VERSION_2_SCHEMA = `
     columnsize = 0, prefix = '1 2 3', tokenize = 'unicode61 remove_diacritics 2'
   );
   INSERT INTO leaf_search (leaf_search, rank) VALUES ('secure-delete', 1);
+
+  -- Has one row once sensitive leaves need authentication. Unlike secure storage, it moves with them.
+  CREATE TABLE privacy_lock (id INTEGER PRIMARY KEY CHECK (id = 1));
 `;
 
 /** Reads `table` in pages. A row that `schema` rejects is skipped, so it stays as it is. */

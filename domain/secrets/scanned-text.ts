@@ -1,4 +1,5 @@
 import { memoizeFunction } from '@/domain/memoize-function';
+import { findMatches } from '@/domain/pattern';
 import type { Span } from '@/domain/secrets/secret';
 
 export interface TextMatch extends Span {
@@ -35,11 +36,11 @@ export function foldText(text: string): string {
 
 /** `globalPattern` must not match the empty string. */
 export function listMatches(text: string, globalPattern: RegExp): TextMatch[] {
-  const matches: TextMatch[] = [];
-  for (let match = globalPattern.exec(text); match; match = globalPattern.exec(text)) {
-    matches.push({ value: match[0], start: match.index, end: globalPattern.lastIndex });
-  }
-  return matches;
+  return findMatches(text, globalPattern).map(({ 0: value, index: start }) => ({
+    value,
+    start,
+    end: start + value.length,
+  }));
 }
 
 export function scanText(originalText: string): ScannedText {

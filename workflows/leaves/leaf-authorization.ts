@@ -1,3 +1,6 @@
+import pTimeout from 'p-timeout';
+
+import { hasLockFlag, insertLockFlag } from '@/database/lock-repository';
 import { AppError } from '@/domain/app-error';
 import type { Leaf } from '@/domain/leaves/leaf';
 import {
@@ -8,34 +11,65 @@ import {
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
 import { getTierContext, type WorkflowContext } from '@/workflows/workflow-context';
 
+const FOREGROUND_TIMEOUT_MS = 2000;
+
+async function isLockEnabled(context: WorkflowContext): Promise<boolean> {
+  return (
+    context.getSettings().isPro ||
+    (await hasLockFlag(context.database)) ||
+    context.services.authenticator.isLockEnabled()
+  );
+}
+
 export async function getAccessContext(context: WorkflowContext): Promise<AccessContext> {
-  const isLockEnabled =
-    context.getSettings().isPro || (await context.services.authenticator.isLockEnabled());
   return {
+    isLockEnabled: await isLockEnabled(context),
     ...getTierContext(context),
-    isLockEnabled,
     unlockedLeafIds: context.getUnlockedLeafIds(),
   };
 }
 
-/** Stores the lock flag while the user has Pro, so that the lock stays after a lapse. */
+/** Stores both copies of the lock flag, so that the lock outlasts a lapse or the loss of either. */
 export async function reconcileLock(context: WorkflowContext): Promise<void> {
+  if (!(await isLockEnabled(context))) return;
   const { authenticator } = context.services;
-  if (!context.getSettings().isPro || (await authenticator.isLockEnabled())) return;
-  await authenticator.enableLock();
+  await insertLockFlag(context.database);
+  if (!(await authenticator.isLockEnabled())) await authenticator.enableLock();
 }
 
 export function requirePro(context: WorkflowContext): void {
   if (!context.getSettings().isPro) throw new AppError('upgradeRequired', 'isPro is false');
 }
 
-/** Shows the biometric prompt, and rejects unless it succeeds. */
+/**
+ * Resolves to false unless the app is in the foreground, or returns to it at once. Android's passcode
+ * screen is another activity, whose result arrives just before the app resumes.
+ */
+async function waitForForeground({ services }: WorkflowContext): Promise<boolean> {
+  const { appState, clock } = services;
+  if (appState.getStatus() !== 'background') return true;
+  const startedAt = clock.getTime();
+  let removeListener = (): void => {};
+  const statusChange = new Promise((resolve) => {
+    removeListener = appState.addStatusListener(resolve);
+  });
+  await pTimeout(statusChange, { milliseconds: FOREGROUND_TIMEOUT_MS, message: false });
+  removeListener();
+  // Timers stop in the background, so only the clock shows how long the wait was.
+  const elapsedMs = Math.abs(clock.getTime() - startedAt);
+  return appState.getStatus() !== 'background' && elapsedMs <= FOREGROUND_TIMEOUT_MS;
+}
+
+/** Shows the biometric prompt, and rejects unless it succeeds while the user is in the app. */
 export async function requireAuthentication(
   context: WorkflowContext,
   promptMessage: string,
 ): Promise<void> {
   const result = await context.services.authenticator.authenticateUser(promptMessage);
-  if (result === 'success') return;
+  if (result === 'success') {
+    if (await waitForForeground(context)) return;
+    throw new AppError('authenticationRequired', 'authenticateUser succeeded in the background');
+  }
   const code = result === 'unavailable' ? 'authenticationUnavailable' : 'authenticationRequired';
   throw new AppError(code, `authenticateUser returned "${result}"`);
 }

@@ -1,9 +1,9 @@
 import { wordlist } from '@scure/bip39/wordlists/english.js';
 
+import { createWordSet } from '@/domain/pattern';
 import { createPhrasePattern } from '@/domain/secrets/phrases';
 import { getTextAround, type ScannedText, type TextMatch } from '@/domain/secrets/scanned-text';
 import type { Secret, Span } from '@/domain/secrets/secret';
-import { splitWords } from '@/domain/words';
 
 const BIP39_WORDS = new Set(wordlist);
 const PHRASE_WORD_COUNT = 12;
@@ -12,14 +12,13 @@ const MIN_WORD_COUNT = 6;
 const CONTEXT_RADIUS = 300;
 
 /** Frequent in prose and absent from the word list. */
-const STOP_WORDS = new Set(['the', 'and', 'your', 'with', 'for', 'them', 'these', 'are', 'not']);
+const STOP_WORDS = createWordSet('the and your with for them these are not');
 /** In the word list, but several together are a sentence or a shopping list and not a random draw. */
-const EVERYDAY_WORDS = new Set(
-  splitWords(`you they this that there then when what where can will have just all any also very only into
+const EVERYDAY_WORDS = createWordSet(`
+    you they this that there then when what where can will have just all any also very only into
     over now want need know like come make apple banana bread butter cheese milk egg rice onion garlic
     tomato potato lemon orange chicken beef fish meat coffee sugar salt pepper oil water juice wine cream
-    bacon bean corn cabbage ginger pumpkin mushroom salad sauce sausage salmon soup cereal cake pizza honey`),
-);
+    bacon bean corn cabbage ginger pumpkin mushroom salad sauce sausage salmon soup cereal cake pizza honey`);
 /** Spaces, commas and item numbers, but not the end of a sentence. */
 const LIST_SEPARATOR = /^[\s\d,|-][\s\d,|.):#•-]{0,20}$/;
 
