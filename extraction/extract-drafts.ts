@@ -1,16 +1,27 @@
 import { draftSchema, type Draft } from '@/domain/leaves/draft';
 import { leafDetailsSchema, type LeafKind } from '@/domain/leaves/leaf-fields';
-import { isSensitiveText } from '@/domain/leaves/sensitive-text';
+import { protectDraft } from '@/domain/secrets/leaf-privacy';
 import { getEndTimestamp, getStartTimestamp, type DateValue } from '@/domain/time/date-value';
-import { classifyDocument, EXTRACTORS } from '@/extraction/classifier';
 import type { ExtractionInput } from '@/extraction/extraction-input';
 import type { ExtractedDraft } from '@/extraction/extractor';
+import { EXTRACTORS } from '@/extraction/extractors/extractors';
+import { rankDocumentKinds } from '@/extraction/kind/rank-kinds';
 import { buildDocument } from '@/extraction/layout/build-document';
 import { createTextBoxes, groupRows, joinText } from '@/extraction/layout/rows';
 import { formatTitle } from '@/extraction/layout/title';
-import { getSensitiveTitle } from '@/extraction/sensitive-title';
+import {
+  MAX_SUGGESTION_COUNT,
+  removeDuplicateValues,
+  type DecisionListener,
+} from '@/extraction/ranking/rank-candidates';
 
 const DEFAULT_TITLE = 'Screenshot';
+
+export interface ExtractionListeners {
+  /** Receives an extractor's error, and the result is then a plain draft. Without it, the error is thrown. */
+  onError?: (error: unknown) => void;
+  onDecision?: DecisionListener;
+}
 
 /** Returns all recognised text, interface included, with one row of the image on each line. */
 export function getReadingOrderText(input: ExtractionInput): string {
@@ -19,41 +30,41 @@ export function getReadingOrderText(input: ExtractionInput): string {
     .join('\n');
 }
 
-function isOrdered(start: DateValue | null, end: DateValue | null): boolean {
-  return start === null || end === null || getStartTimestamp(start) <= getEndTimestamp(end);
+function assertOrder(start: DateValue | null, end: DateValue | null): void {
+  if (start !== null && end !== null && getStartTimestamp(start) > getEndTimestamp(end)) {
+    throw new RangeError('expected a draft whose end is not before its start');
+  }
 }
 
-function isValidDraft(draft: Draft): boolean {
-  if (!draftSchema.safeParse(draft).success) return false;
-  if (draft.kind === 'event') return isOrdered(draft.fields.start, draft.fields.end);
-  return draft.kind !== 'trip' || isOrdered(draft.fields.departAt, draft.fields.arriveAt);
+function validateDraft(draft: Draft): Draft {
+  if (draft.kind === 'event') assertOrder(draft.fields.start, draft.fields.end);
+  if (draft.kind === 'trip') assertOrder(draft.fields.departAt, draft.fields.arriveAt);
+  return draftSchema.parse(draft);
+}
+
+/** The alternatives of a doubtful field come before the extractor's other suggestions. */
+function mergeSuggestions({ uncertainFields, suggestions }: ExtractedDraft): Draft['suggestions'] {
+  const valuesByName = { ...suggestions };
+  for (const { fieldName, alternatives } of uncertainFields) {
+    valuesByName[fieldName] = [...alternatives, ...(valuesByName[fieldName] ?? [])];
+  }
+  const entries = Object.entries(valuesByName)
+    .filter(([, values]) => values.length > 0)
+    .map(([name, values]) => [name, removeDuplicateValues(values).slice(0, MAX_SUGGESTION_COUNT)]);
+  return Object.fromEntries(entries);
 }
 
 function completeDrafts(drafts: ExtractedDraft[], input: ExtractionInput): Draft[] {
   const text = [getReadingOrderText(input), ...input.barcodes].join('\n');
-  const isSensitive = isSensitiveText(text);
-  return drafts.map((draft) => ({
-    ...draft,
-    title: formatTitle(isSensitive ? getSensitiveTitle(draft, text) : draft.title) || DEFAULT_TITLE,
-    isSensitive,
-    isTicket: draft.isTicket ?? false,
-    suggestions: Object.fromEntries(
-      draft.uncertainFields.map(({ fieldName, alternatives }) => [fieldName, alternatives]),
-    ),
-  }));
-}
-
-/** Returns null when the extractor fails or gives an invalid result. Without `kind`, classifies. */
-function runExtractor(input: ExtractionInput, kind?: LeafKind): Draft[] | null {
-  try {
-    const document = buildDocument(input);
-    const extractor = EXTRACTORS[kind ?? classifyDocument(document)];
-    const drafts = completeDrafts(extractor.extractDrafts(document), input);
-    return drafts.length > 0 && drafts.every(isValidDraft) ? drafts : null;
-  } catch {
-    // A parser fault must not lose the screenshot, so the caller falls back to a plainer draft.
-    return null;
-  }
+  return drafts
+    .map((draft) => ({
+      ...draft,
+      title: formatTitle(draft.title) || DEFAULT_TITLE,
+      isSensitive: false,
+      isTicket: draft.isTicket ?? false,
+      suggestions: mergeSuggestions(draft),
+    }))
+    .map((draft) => protectDraft(draft, text));
 }
 
 function createFallbackDrafts(input: ExtractionInput, kind: LeafKind): Draft[] {
@@ -61,12 +72,40 @@ function createFallbackDrafts(input: ExtractionInput, kind: LeafKind): Draft[] {
   return completeDrafts([{ ...details, title: DEFAULT_TITLE, uncertainFields: [] }], input);
 }
 
-/** Returns at least one valid draft of `kind`, and never throws. */
-export function extractDraftsAsKind(input: ExtractionInput, kind: LeafKind): Draft[] {
-  return runExtractor(input, kind) ?? createFallbackDrafts(input, kind);
+function runExtractor(
+  input: ExtractionInput,
+  kind: LeafKind | null,
+  { onError, onDecision }: ExtractionListeners,
+): Draft[] {
+  try {
+    const document = buildDocument(input, onDecision);
+    const extractor = EXTRACTORS[kind ?? rankDocumentKinds(document)[0]];
+    return completeDrafts(extractor.extractDrafts(document), input).map(validateDraft);
+  } catch (error) {
+    if (onError === undefined) throw error;
+    onError(error);
+    return createFallbackDrafts(input, kind ?? 'note');
+  }
 }
 
-/** Returns at least one valid draft, and never throws. An invalid result becomes a note. */
-export function extractDrafts(input: ExtractionInput): Draft[] {
-  return runExtractor(input) ?? extractDraftsAsKind(input, 'note');
+/** Returns at least one valid draft of the most likely kind. */
+export function extractDrafts(
+  input: ExtractionInput,
+  listeners: ExtractionListeners = {},
+): Draft[] {
+  return runExtractor(input, null, listeners);
+}
+
+/** Returns at least one valid draft of `kind`. */
+export function extractDraftsAsKind(
+  input: ExtractionInput,
+  kind: LeafKind,
+  listeners: ExtractionListeners = {},
+): Draft[] {
+  return runExtractor(input, kind, listeners);
+}
+
+/** Returns every kind, the most likely first. */
+export function rankKinds(input: ExtractionInput): LeafKind[] {
+  return rankDocumentKinds(buildDocument(input));
 }

@@ -1,4 +1,4 @@
-import type { Draft } from '@/domain/leaves/draft';
+import type { Draft, FieldValue } from '@/domain/leaves/draft';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import { getMajorUnits } from '@/domain/money';
 import { getStartTimestamp, type DateValue } from '@/domain/time/date-value';
@@ -10,6 +10,7 @@ interface SerializedDraft {
   sensitive: boolean;
   uncertainFields: string[];
   fields: Record<string, unknown>;
+  suggestions: Record<string, unknown[]>;
 }
 
 const OUTPUT_FIELD_NAMES: Record<string, string | undefined> = {
@@ -20,7 +21,7 @@ const OUTPUT_FIELD_NAMES: Record<string, string | undefined> = {
   trackingNumber: 'trackingNo',
 };
 
-function getOutputFieldName(fieldName: string): string {
+export function getOutputFieldName(fieldName: string): string {
   return OUTPUT_FIELD_NAMES[fieldName] ?? fieldName;
 }
 
@@ -47,6 +48,11 @@ function getDerivedFields({ kind, fields }: Draft): Record<string, unknown> {
   return {};
 }
 
+function serializeSuggestion(value: FieldValue): string | number {
+  if (typeof value === 'string') return value;
+  return isDateValue(value) ? serializeDateValue(value) : getMajorUnits(value);
+}
+
 /** Converts a draft to the output format of the `extract` command. */
 export function serializeDraft(draft: Draft): SerializedDraft {
   const entries = Object.entries(draft.fields).map(([name, value]) => [
@@ -59,5 +65,11 @@ export function serializeDraft(draft: Draft): SerializedDraft {
     sensitive: draft.isSensitive,
     uncertainFields: draft.uncertainFields.map(({ fieldName }) => getOutputFieldName(fieldName)),
     fields: { ...Object.fromEntries(entries), ...getDerivedFields(draft) },
+    suggestions: Object.fromEntries(
+      Object.entries(draft.suggestions).map(([name, values]) => [
+        getOutputFieldName(name),
+        values.map(serializeSuggestion),
+      ]),
+    ),
   };
 }

@@ -9,6 +9,8 @@ import { createInputFromText } from '@/test/screen-text';
 
 const DINNER_TEXT = 'Dinner Friday at 8pm';
 
+const onError = jest.fn();
+
 afterEach(() => jest.restoreAllMocks());
 
 describe('extractDrafts', () => {
@@ -30,7 +32,7 @@ describe('extractDrafts', () => {
     jest.spyOn(eventExtractor, 'extractDrafts').mockImplementation(() => {
       throw new Error('injected failure');
     });
-    expect(extractDrafts(createInputFromText(DINNER_TEXT))).toMatchObject([
+    expect(extractDrafts(createInputFromText(DINNER_TEXT), { onError })).toMatchObject([
       { kind: 'note', fields: { text: DINNER_TEXT } },
     ]);
   });
@@ -41,12 +43,24 @@ describe('extractDrafts', () => {
     jest
       .spyOn(eventExtractor, 'extractDrafts')
       .mockReturnValue([{ kind: 'event', title: 'Dinner', fields, uncertainFields: [] }]);
-    expect(extractDrafts(createInputFromText(DINNER_TEXT))).toMatchObject([{ kind: 'note' }]);
+    expect(extractDrafts(createInputFromText(DINNER_TEXT), { onError })).toMatchObject([
+      { kind: 'note' },
+    ]);
   });
 
   it('returns a note with the text when the time zone is unknown', () => {
     const input = createInputFromText(DINNER_TEXT, { timeZone: 'Nowhere/Unknown' });
-    expect(extractDrafts(input)).toMatchObject([{ kind: 'note', fields: { text: DINNER_TEXT } }]);
+    expect(extractDrafts(input, { onError })).toMatchObject([
+      { kind: 'note', fields: { text: DINNER_TEXT } },
+    ]);
+  });
+
+  it('passes the error to onError', () => {
+    const listener = jest.fn();
+    extractDrafts(createInputFromText(DINNER_TEXT, { timeZone: 'Nowhere/Unknown' }), {
+      onError: listener,
+    });
+    expect(listener).toHaveBeenCalledWith(expect.any(RangeError));
   });
 
   it.each([

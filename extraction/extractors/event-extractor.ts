@@ -1,20 +1,19 @@
 import { createFields } from '@/domain/leaves/leaf-fields';
-import { createUncertainField } from '@/extraction/extractor';
-import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
+import { createDateValue } from '@/domain/time/date-value';
+import { createUncertainField, type ExtractedDraft, type Extractor } from '@/extraction/extractor';
 import {
   findConversationPlan,
   isConversation,
 } from '@/extraction/extractors/event/conversation-plan';
-import { listDateMentions } from '@/extraction/extractors/event/date-role';
-import type { DateMention } from '@/extraction/extractors/event/date-role';
+import { listDateMentions, type DateMention } from '@/extraction/extractors/event/date-role';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import { resolveEventSchedule } from '@/extraction/extractors/event/event-schedule';
-import { scoreEvent } from '@/extraction/extractors/event/event-score';
 import { createEventTitle, findEventHeading } from '@/extraction/extractors/event/event-title';
 import { findPagePlan } from '@/extraction/extractors/event/page-plan';
 import { findVenue } from '@/extraction/extractors/event/venue';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { parseCoordinates } from '@/extraction/parsers/coordinates-parser';
+import type { Features } from '@/extraction/ranking/rank-candidates';
 
 function findPlan(document: ScreenDocument, mentions: DateMention[]): EventPlan {
   return isConversation(document)
@@ -22,10 +21,17 @@ function findPlan(document: ScreenDocument, mentions: DateMention[]): EventPlan 
     : findPagePlan(document, mentions);
 }
 
-function scoreDocument(document: ScreenDocument): number {
-  if (document.dates.length === 0) return 0;
-  const mentions = listDateMentions(document);
-  return scoreEvent(document, findPlan(document, mentions), mentions);
+function computeKindFeatures(document: ScreenDocument): Features {
+  if (document.dates.length === 0) return {};
+  const { source, day, time, isCancelled } = findPlan(document, listDateMentions(document));
+  const today = createDateValue(document.input.capturedAt, document.input.timeZone).date;
+  const isAgreed = source === 'conversation' && (day?.endDate ?? day?.date ?? today) >= today;
+  return {
+    isCancelled,
+    hasAgreedDay: isAgreed && day !== null,
+    hasAgreedTime: isAgreed && time !== null,
+    hasNoAgreedPlan: source === 'conversation' && (!isAgreed || (day ?? time) === null),
+  };
 }
 
 function extractDrafts(document: ScreenDocument): ExtractedDraft[] {
@@ -45,4 +51,4 @@ function extractDrafts(document: ScreenDocument): ExtractedDraft[] {
   ];
 }
 
-export const eventExtractor: Extractor = { scoreDocument, extractDrafts };
+export const eventExtractor: Extractor = { computeKindFeatures, extractDrafts };

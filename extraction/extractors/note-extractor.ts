@@ -1,5 +1,4 @@
 import { leafDetailsSchema } from '@/domain/leaves/leaf-fields';
-import { SCORES } from '@/extraction/extractor';
 import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
 import { findContactName } from '@/extraction/layout/chat';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
@@ -30,12 +29,10 @@ function createTextDraft(document: ScreenDocument, kind: 'note' | 'custom'): Ext
 }
 
 export const noteExtractor: Extractor = {
-  scoreDocument: () => SCORES.note,
   extractDrafts: (document) => [createTextDraft(document, 'note')],
 };
 
 /** Only the user chooses this kind. */
 export const customExtractor: Extractor = {
-  scoreDocument: () => 0,
   extractDrafts: (document) => [createTextDraft(document, 'custom')],
 };

@@ -1,64 +1,29 @@
 import { createFields } from '@/domain/leaves/leaf-fields';
-import { createUncertainField, SCORES, sumSignalWeights } from '@/extraction/extractor';
-import type { ExtractedDraft, Extractor, Signal } from '@/extraction/extractor';
-import { createParcelTitle, PARCEL_NOUN } from '@/extraction/extractors/parcel/parcel-title';
+import { composePattern, createWordPattern, createWordSet } from '@/domain/pattern';
+import { createUncertainField, type ExtractedDraft, type Extractor } from '@/extraction/extractor';
+import { createParcelTitle } from '@/extraction/extractors/parcel/parcel-title';
 import {
   findDistinctiveNumber,
   findTrackingNumber,
 } from '@/extraction/extractors/parcel/tracking-number';
-import { PLACED_ORDER, PURCHASE_BUTTON } from '@/extraction/extractors/shared-signals';
-import { createDeadlineField, findLabelledDate } from '@/extraction/layout/labelled-date';
-import type { DateField } from '@/extraction/layout/labelled-date';
+import {
+  createDeadlineField,
+  findLabelledDate,
+  type DateField,
+} from '@/extraction/layout/labelled-date';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import { findDocumentLinks } from '@/extraction/layout/page-link';
 import { joinText } from '@/extraction/layout/rows';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { hasHeadingSize } from '@/extraction/layout/title';
 import { countKeywords } from '@/extraction/layout/word-count';
-import { findCarrierNames } from '@/extraction/parsers/carrier-table';
-import type { CarrierName } from '@/extraction/parsers/carrier-table';
-import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
-import { getTrackingUrl } from '@/extraction/parsers/tracking-number-parser';
-import type { TrackingMatch } from '@/extraction/parsers/tracking-number-parser';
+import { findCarrierNames, type CarrierName } from '@/extraction/parsers/carrier-table';
+import { getTrackingUrl, type TrackingMatch } from '@/extraction/parsers/tracking-number-parser';
+import type { Features } from '@/extraction/ranking/rank-candidates';
 
 const PARCEL_KEYWORDS = createWordSet(`
   parcel parcels package packages shipment shipped dispatched despatched tracking track delivery
   courier carrier consignment awb waybill order transit facility sorting locker`);
-
-const PROGRESS = createWordPattern(`
-  shipped, d[ie]spatched, on (?:its|the) way, arriv(?:es?|ing), (?:be|been|was) delivered, is (?:coming|due),
-  ready (?:for|to) (?:collect(?:ion)?|pick ?up)`);
-const STAGE_KEYWORDS = createWordSet('ordered packed shipped dispatched delivered');
-const SIGNALS: Signal[] = [
-  { pattern: composePattern`${PARCEL_NOUN}[^.\n]{0,40}${PROGRESS}|\bdeliver your\b`, weight: 34 },
-  {
-    pattern: composePattern`\btrack (?:your |my |this )?${PARCEL_NOUN}|\b(?:tracking|shipment) ?(?:n[ou]|id|code|ref|#|:)`,
-    weight: 25,
-  },
-  {
-    pattern: createWordPattern(
-      `
-      out for delivery, in transit, label created, delivery attempt(?:ed)?, ready to collect,
-      (?:sorting|distribution|delivery|regional) (?:cent(?:re|er)|facility|office|hub), customs clearance`,
-    ),
-    weight: 25,
-  },
-  {
-    pattern: createWordPattern(
-      '(?:estimated|expected|scheduled) delivery, delivery (?:date|estimate|window), (?:expected|arrives) by, arriving, get it(?= by| \\w+,? \\d)',
-    ),
-    weight: 20,
-  },
-  {
-    pattern: createWordPattern(
-      'parcels?, packages?, shipments?, consignment, courier, awb, waybill',
-    ),
-    weight: 12,
-  },
-  { pattern: PLACED_ORDER, weight: 20 },
-  { pattern: PURCHASE_BUTTON, weight: -40 },
-];
-const WEIGHTS = { perStage: 6, carrier: 15, trackingNumber: 18 };
 
 const FORECAST_LABEL = createWordPattern(`
   arriv(?:es?|ing|al), expect(?:ed)?, estimated?, est, eta, due, (?:re)?scheduled, get it, coming,
@@ -77,21 +42,16 @@ const CARRIER_LIKE_NAME = composePattern`^${NAME} ${CARRIER_SUFFIX}$`;
 
 const TRACKING_LINK = /track|trk/i;
 
-function scoreParcel(document: ScreenDocument): number {
-  const formatScore = findDistinctiveNumber(document) === null ? 0 : SCORES.likely;
+function computeKindFeatures(document: ScreenDocument): Features {
+  const hasDistinctiveTrackingNumber = findDistinctiveNumber(document) !== null;
   if (countKeywords(document, PARCEL_KEYWORDS) === 0 && !/\d{10}/.test(document.text))
-    return formatScore;
-  const textScore = sumSignalWeights(SIGNALS, document.text);
+    return { hasDistinctiveTrackingNumber };
   const carriers = findCarrierNames(document.text);
-  if (textScore < 0 || (textScore === 0 && carriers.length === 0)) return formatScore;
-  const match = findTrackingNumber(document, carriers);
-  // A carrier's name beside a number in its format needs no other wording.
-  if (textScore === 0 && !(match?.carrier && match.isValid)) return formatScore;
-  const valueScore =
-    WEIGHTS.perStage * countKeywords(document, STAGE_KEYWORDS) +
-    (carriers.length > 0 ? WEIGHTS.carrier : 0) +
-    (match === null ? 0 : WEIGHTS.trackingNumber);
-  return Math.min(SCORES.certain, formatScore + textScore + valueScore);
+  return {
+    hasDistinctiveTrackingNumber,
+    hasCarrier: carriers.length > 0,
+    hasTrackingNumber: findTrackingNumber(document, carriers) !== null,
+  };
 }
 
 /** Reads a carrier that is not in the table from its label, its name's ending or "Name · number". */
@@ -161,6 +121,6 @@ function extractParcel(document: ScreenDocument): ExtractedDraft[] {
 }
 
 export const parcelExtractor: Extractor = {
-  scoreDocument: scoreParcel,
+  computeKindFeatures,
   extractDrafts: extractParcel,
 };

@@ -7,10 +7,11 @@ import {
 import { findLegs } from '@/extraction/extractors/trip/legs/legs';
 import { isCancelledWithoutReplacement } from '@/extraction/extractors/trip/legs/replaced-legs';
 import { findStay } from '@/extraction/extractors/trip/stay/stay';
-import { scoreStay } from '@/extraction/extractors/trip/stay/stay-score';
-import { scoreTransport } from '@/extraction/extractors/trip/transport-score';
+import { isStay } from '@/extraction/extractors/trip/stay/stay-detection';
+import { computeTransportFeatures } from '@/extraction/extractors/trip/transport-features';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
+import type { Features } from '@/extraction/ranking/rank-candidates';
 
 type TripFields = LeafFields<'trip'>;
 
@@ -45,9 +46,7 @@ function isTicket({ input, text }: ScreenDocument, fields: TripFields): boolean 
 }
 
 function extractDrafts(document: ScreenDocument): ExtractedDraft[] {
-  const stayScore = scoreStay(document);
-  const isStay = stayScore > 0 && stayScore > scoreTransport(document);
-  const legs = isStay ? [findStay(document)] : buildItinerary(findLegs(document));
+  const legs = isStay(document) ? [findStay(document)] : buildItinerary(findLegs(document));
   return markUncertainFlightNumbers(legs).map(({ fields, uncertainFields }) => ({
     kind: 'trip',
     title: createTitle(fields) ?? findTitle(document) ?? MODE_NAMES[fields.mode],
@@ -57,9 +56,12 @@ function extractDrafts(document: ScreenDocument): ExtractedDraft[] {
   }));
 }
 
-function scoreDocument(document: ScreenDocument): number {
-  if (isCancelledWithoutReplacement(document)) return 0;
-  return Math.max(scoreTransport(document), scoreStay(document));
+function computeKindFeatures(document: ScreenDocument): Features {
+  return {
+    ...computeTransportFeatures(document),
+    hasStayDates: isStay(document),
+    isTripCancelled: isCancelledWithoutReplacement(document),
+  };
 }
 
-export const tripExtractor: Extractor = { scoreDocument, extractDrafts };
+export const tripExtractor: Extractor = { computeKindFeatures, extractDrafts };

@@ -30,6 +30,11 @@ export function getHorizontalOverlap(first: Box, second: Box): number {
   return Math.min(first.right, second.right) - Math.max(first.left, second.left);
 }
 
+/** A negative result is the shared height. */
+export function getVerticalGap(first: Box, second: Box): number {
+  return Math.max(first.top, second.top) - Math.min(first.bottom, second.bottom);
+}
+
 /** Returns how far the boxes are from sharing a left edge, a centre or a right edge. */
 export function getAlignmentOffset(first: Box, second: Box): number {
   return Math.min(

@@ -1,27 +1,34 @@
 import { createDateValue } from '@/domain/time/date-value';
+import { findEntities } from '@/extraction/entities/find-entities';
+import { createLabelIndex } from '@/extraction/entities/labels';
 import type { ExtractionInput } from '@/extraction/extraction-input';
 import { getHeight } from '@/extraction/layout/box';
 import { createMessages, isChatLayout, readChatContent } from '@/extraction/layout/chat';
-import { isRecognitionNoise, removeSystemInterface } from '@/extraction/layout/interface-noise';
+import { markInterfaceText, removeSystemText } from '@/extraction/layout/interface-text';
 import {
+  isRecognitionNoise,
   joinLineFragments,
   normalizeText,
   removeIcons,
   splitMergedCells,
 } from '@/extraction/layout/line-repair';
-import { findLineAtOffset, groupParagraphs } from '@/extraction/layout/paragraphs';
-import { createTextBoxes, groupRows, joinText, measureBodyText } from '@/extraction/layout/rows';
-import type { TextBox } from '@/extraction/layout/rows';
-import type {
-  ChatMessage,
-  DateCandidate,
-  Paragraph,
-  ScreenDocument,
-  TextRow,
-} from '@/extraction/layout/screen-document';
-import { findEmailTimestamp } from '@/extraction/layout/timestamp';
+import { groupParagraphs } from '@/extraction/layout/paragraphs';
+import {
+  createTextBoxes,
+  groupRows,
+  joinText,
+  measureBodyText,
+  type TextBox,
+} from '@/extraction/layout/rows';
+import type { ScreenDocument, ScreenLayout, TextRow } from '@/extraction/layout/screen-document';
+import { applyReferenceDate, findEmailTimestamp } from '@/extraction/layout/timestamp';
+import { FREQUENT_WORDS } from '@/extraction/lexicon/date-words';
 import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
-import { parseDates } from '@/extraction/parsers/dates/parse-dates';
+import type { DecisionListener } from '@/extraction/ranking/rank-candidates';
+
+const FOREIGN_LOCALE = /^(?:de|fr|es|it|pt|nl)\b/;
+/** Names and picture fragments can look like a few foreign words. */
+const MIN_FOREIGN_WORD_LEAD = 3;
 
 function createRows(boxRows: TextBox[][]): TextRow[] {
   const bodyTextHeight = measureBodyText(boxRows.flat(), getHeight);
@@ -37,76 +44,62 @@ function createRows(boxRows: TextBox[][]): TextRow[] {
   }));
 }
 
-function readContentRows(input: ExtractionInput): TextRow[] {
+function readMarkedRows(input: ExtractionInput, context: DateContext): TextBox[][] {
   const boxes = createTextBoxes(input)
     .map((box) => ({ ...box, text: normalizeText(box.text) }))
     .filter((box) => !isRecognitionNoise(box))
     .map(removeIcons);
-  const rows = removeSystemInterface(groupRows(boxes), input.height / input.width).map(
-    joinLineFragments,
-  );
+  return markInterfaceText(groupRows(boxes), input.height / input.width, context);
+}
+
+function createContentRows(markedRows: TextBox[][]): TextRow[] {
+  const rows = removeSystemText(markedRows).map(joinLineFragments);
   return createRows(rows.map((row, index) => splitMergedCells(row, rows[index - 1])));
 }
 
-/** Text from an earlier day is read from the start of that day. */
-function applyReferenceDate(context: DateContext, date: string | null | undefined): DateContext {
-  return !date || date === context.referenceDate
-    ? context
-    : { ...context, referenceDate: date, referenceTime: '00:00' };
+function isForeignText(words: ReadonlySet<string>, locale: string): boolean {
+  const countPresent = (list: string[]): number => list.filter((word) => words.has(word)).length;
+  const lead = countPresent(FREQUENT_WORDS.foreign) - countPresent(FREQUENT_WORDS.english);
+  return lead >= (FOREIGN_LOCALE.test(locale) ? 0 : MIN_FOREIGN_WORD_LEAD);
 }
 
-/** A number that answers "what time" is an hour, as it is in the question "7?". */
-function markTimeAnswer(text: string, previousText: string): string {
-  return /^\d\d?(?:\.\d\d)?$/.test(text) && /\bwhat time\b|^when\b/i.test(previousText)
-    ? `${text}?`
-    : text;
-}
-
-function findDateCandidates(
-  paragraphs: Paragraph[],
-  messages: ChatMessage[],
-  context: DateContext,
-): DateCandidate[] {
-  const sentDates = new Map(messages.map(({ paragraph, sentDate }) => [paragraph, sentDate]));
-  // A chat's header can name a day, as in "Sunday Runners".
-  const sources = messages.length > 0 ? [...sentDates.keys()] : paragraphs;
-  return sources.flatMap((paragraph, index) =>
-    parseDates(
-      markTimeAnswer(paragraph.text, sources[index - 1]?.text ?? ''),
-      applyReferenceDate(context, sentDates.get(paragraph)),
-    ).map((phrase) => ({
-      ...phrase,
-      paragraph,
-      line: findLineAtOffset(paragraph, phrase.index),
-    })),
-  );
-}
-
-export function buildDocument(input: ExtractionInput): ScreenDocument {
+function buildLayout(input: ExtractionInput): ScreenLayout {
   const { timeZone, locale } = input;
-  const capture = createDateValue(input.capturedAt, timeZone);
-  const captureContext = {
-    referenceDate: capture.date,
-    referenceTime: capture.time,
-    timeZone,
-    locale,
-  };
+  const { date: referenceDate, time: referenceTime } = createDateValue(input.capturedAt, timeZone);
+  const captureContext = { referenceDate, referenceTime, timeZone, locale };
 
-  const contentRows = readContentRows(input);
+  const markedRows = readMarkedRows(input, captureContext);
+  const contentRows = createContentRows(markedRows);
   const chat = isChatLayout(contentRows) ? readChatContent(contentRows, captureContext) : null;
   const rows = chat ? createRows(groupRows(chat.lines)) : contentRows;
   const lines = rows.flatMap((row) => row.lines);
-  const paragraphs = groupParagraphs(rows);
-  const messages = chat ? createMessages(paragraphs, chat) : [];
-
-  const emailTimestamp = findEmailTimestamp(lines, captureContext);
-  const dateContext = applyReferenceDate(captureContext, emailTimestamp?.date);
-  const dates = findDateCandidates(paragraphs, messages, dateContext).filter(
-    ({ line }) => line !== emailTimestamp?.line,
-  );
-
+  const paragraphs = groupParagraphs(lines);
   const text = joinText(paragraphs, '\n');
-  const words = new Set(text.toLowerCase().match(/[a-z]+/g));
-  const hasCapitals = /[A-Z]/.test(text);
-  return { input, lines, rows, paragraphs, text, words, hasCapitals, messages, dates, dateContext };
+  const words = new Set(paragraphs.flatMap(({ tokens }) => tokens.map(({ word }) => word)));
+  const emailTimestamp = findEmailTimestamp(lines, captureContext);
+  return {
+    input,
+    lines,
+    rows,
+    paragraphs,
+    text,
+    words,
+    hasCapitals: /[A-Z]/.test(text),
+    messages: chat ? createMessages(paragraphs, chat) : [],
+    interfaceRoles: new Set(markedRows.flat().flatMap(({ interfaceRole }) => interfaceRole ?? [])),
+    emailTimestampLine: emailTimestamp?.line ?? null,
+    dateContext: {
+      ...applyReferenceDate(captureContext, emailTimestamp?.date),
+      isForeignText: isForeignText(words, locale),
+    },
+  };
+}
+
+export function buildDocument(
+  input: ExtractionInput,
+  onDecision?: DecisionListener,
+): ScreenDocument {
+  const layout = buildLayout(input);
+  const labelledLayout = { ...layout, labels: createLabelIndex(layout) };
+  return { ...labelledLayout, ...findEntities(labelledLayout), onDecision };
 }

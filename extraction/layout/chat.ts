@@ -1,3 +1,4 @@
+import { composePattern } from '@/domain/pattern';
 import { getHeight, isCentered } from '@/extraction/layout/box';
 import { BARE_CLOCK, CLOCK, removeJoinedTimestamps } from '@/extraction/layout/joined-timestamps';
 import { measureBodyText } from '@/extraction/layout/rows';
@@ -9,9 +10,9 @@ import type {
   TextRow,
 } from '@/extraction/layout/screen-document';
 import { parseTimestamp } from '@/extraction/layout/timestamp';
+import { CONVERSATIONAL_WORD, MESSAGE_RECEIPT } from '@/extraction/lexicon/interface-words';
 import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
 import { repairClockDigits } from '@/extraction/parsers/digit-repair';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 // Distances are in units of the image width.
 const HEADER_BOTTOM = 0.33;
@@ -21,13 +22,9 @@ const MIN_INFORMAL_SHARE = 0.18;
 const COMPOSER =
   /^\W*(?:imessage|(?:(?:type|write|send) an? |text |rcs |sms |signal )?message(?: [#@]\S+| . (?:sms|rcs))?|aa)\W*$/i;
 const SENTENCE = /\S{2}(?: \S{1,30}){2} \S{2}/;
-const RECEIPT_WORD = createWordPattern('delivered, read, seen, sent, edited, sms');
-const RECEIPT = composePattern`^(?:${CLOCK}\W+)?${RECEIPT_WORD}(?:\W+(?:at )?(?:${CLOCK}|\w+day))?$`;
+const RECEIPT = composePattern`^(?:${CLOCK}\W+)?${MESSAGE_RECEIPT}(?:\W+(?:at )?(?:${CLOCK}|\w+day))?$`;
 const PRESENCE = /^(?:online|typing\W*|last seen .*|active (?:now|.* ago))$/i;
 const CONTACT_NAME = /^(?:\P{L}{0,5} )?(\p{L}[\p{L}.'-]+(?: [\p{L}&.'-]+){0,3})\P{L}{0,3}$/u;
-const CONVERSATIONAL_WORD = createWordPattern(`
-  i, we, u, me, let's, lets, ok, okay, yes, yeah, yep, yup, nah, sure, lol, haha, hey, thanks,
-  sorry, cool, perfect, sounds, see you, wanna, can't, omg, guys, works`);
 
 function isOutgoing({ left, right }: TextLine | Paragraph): boolean {
   return left > OUTGOING_BUBBLE.minLeft && right > OUTGOING_BUBBLE.minRight;

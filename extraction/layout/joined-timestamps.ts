@@ -1,7 +1,7 @@
+import { composePattern } from '@/domain/pattern';
 import type { TextLine } from '@/extraction/layout/screen-document';
-import { NOON_MINUTES } from '@/extraction/parsers/dates/clock-time';
-import { WEEKDAY_NAME } from '@/extraction/parsers/dates/weekday';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+import { WEEKDAY_NAME, WORD_BEFORE_STATED_TIME } from '@/extraction/lexicon/date-words';
+import { NOON_MINUTES, parseClockTime } from '@/extraction/parsers/dates/clock-time';
 
 const MAX_REPLY_MINUTES = 45;
 const MAX_NEIGHBOR_LINES = 8;
@@ -12,15 +12,12 @@ const READ_MARKS = /(?: ?[✓✔√/«»vw]{1,3})?/;
 export const BARE_CLOCK = composePattern`^${CLOCK}${READ_MARKS}$`;
 const TRAILING_CLOCK = composePattern`(?:^| )${CLOCK}${READ_MARKS}$`;
 const SENDER_HEADER = composePattern`^(\S+) (?:today|yesterday) at ${CLOCK}$`;
-const TIME_CUE = createWordPattern(
-  'at, by, for, from, to, till?, until, around, about, it, is, the, do, say, or, meet, starts?, today, tonight, tomorrow',
-);
-const STATED_TIME = composePattern`(?:${TIME_CUE}|\b${WEEKDAY_NAME},?|[@-])${TRAILING_CLOCK}`;
+const STATED_TIME = composePattern`(?:${WORD_BEFORE_STATED_TIME}|\b${WEEKDAY_NAME},?|[@-])${TRAILING_CLOCK}`;
 
 /** Returns the minutes, on the 12-hour clock, of the clock that ends `line`. */
 function parseTrailingClock({ text }: TextLine): number | null {
-  const [hour, minute] = TRAILING_CLOCK.exec(text)?.[0].match(/\d+/g) ?? [];
-  return hour === undefined ? null : (Number(hour) * 60 + Number(minute)) % NOON_MINUTES;
+  const time = parseClockTime(TRAILING_CLOCK.exec(text)?.[0].trim() ?? '');
+  return time && time.minutes % NOON_MINUTES;
 }
 
 /** Two nearby times on the quarter hour can both be proposals. */

@@ -1,7 +1,8 @@
 import type { UncertainField } from '@/domain/leaves/draft';
 import type { DateValue } from '@/domain/time/date-value';
-import { findLineAbove, findLineBefore } from '@/extraction/layout/labelled-value';
-import type { DateCandidate, ScreenDocument } from '@/extraction/layout/screen-document';
+import type { DateEntity } from '@/extraction/entities/find-entities';
+import { findLineAbove, findLineBefore } from '@/extraction/layout/neighbors';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { isNamedForm } from '@/extraction/parsers/dates/date-phrase';
 
 const MAX_LABEL_LENGTH = 60;
@@ -13,7 +14,7 @@ interface DateLabels {
 }
 
 /** Returns the texts that may label `candidate`, nearest first. */
-function listLabelTexts(document: ScreenDocument, candidate: DateCandidate): string[] {
+function listLabelTexts(document: ScreenDocument, candidate: DateEntity): string[] {
   const { line, paragraph, index } = candidate;
   const textAbove = findLineAbove(document, line)?.text ?? '';
   return [
@@ -28,8 +29,8 @@ function listLabelTexts(document: ScreenDocument, candidate: DateCandidate): str
 export function findLabelledDate(
   document: ScreenDocument,
   { label, otherLabel }: DateLabels,
-): DateCandidate | null {
-  const isLabelled = (candidate: DateCandidate): boolean => {
+): DateEntity | null {
+  const isLabelled = (candidate: DateEntity): boolean => {
     const labelText = listLabelTexts(document, candidate).find(
       (text) => label.test(text) || otherLabel.test(text),
     );
@@ -49,7 +50,7 @@ export interface DateField {
 export function createDeadlineField(
   document: ScreenDocument,
   fieldName: string,
-  candidate: DateCandidate | null,
+  candidate: DateEntity | null,
 ): DateField {
   if (!candidate?.date) return { value: null, uncertainFields: [] };
   const value = {

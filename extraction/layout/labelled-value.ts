@@ -1,9 +1,7 @@
-import { getAlignmentOffset, getHeight, getHorizontalOverlap } from '@/extraction/layout/box';
+import { getHeight, getVerticalGap } from '@/extraction/layout/box';
+import { findLineAbove, findLineBelow, findLineBeside } from '@/extraction/layout/neighbors';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 
-const MAX_ROW_DISTANCE = 3;
-const MAX_GAP_IN_LINE_HEIGHTS = 2.5;
-const MAX_COLUMN_COUNT = 12;
 /** A label alone on its line may have an icon or punctuation around it. */
 const MAX_LABEL_PADDING = 2;
 const LEADING_SEPARATOR = /^[\s:#=·•.-]+/;
@@ -21,50 +19,6 @@ export interface LabelQuery<Value> {
   parseValue: (text: string, line: TextLine) => Value | null;
   /** The lines that may hold the label. The default is every line. */
   lines?: readonly TextLine[];
-}
-
-function findVerticalNeighbor(
-  document: ScreenDocument,
-  line: TextLine,
-  direction: 1 | -1,
-): TextLine | null {
-  for (let distance = 1; distance <= MAX_ROW_DISTANCE; distance++) {
-    const cells = document.rows[line.rowIndex + direction * distance]?.lines ?? [];
-    const [neighbor] = cells
-      .slice(0, MAX_COLUMN_COUNT)
-      .filter((cell) => getHorizontalOverlap(cell, line) > 0)
-      .sort((first, second) => getAlignmentOffset(first, line) - getAlignmentOffset(second, line));
-    if (neighbor === undefined) continue;
-    const maxGap = MAX_GAP_IN_LINE_HEIGHTS * Math.max(getHeight(line), getHeight(neighbor));
-    return getVerticalGap(line, neighbor) <= maxGap ? neighbor : null;
-  }
-  return null;
-}
-
-function getVerticalGap(first: TextLine, second: TextLine): number {
-  return Math.max(first.top, second.top) - Math.min(first.bottom, second.bottom);
-}
-
-/** Returns the nearby line under `line` in the same column. */
-export function findLineBelow(document: ScreenDocument, line: TextLine): TextLine | null {
-  return findVerticalNeighbor(document, line, 1);
-}
-
-/** Returns the nearby line over `line` in the same column. */
-export function findLineAbove(document: ScreenDocument, line: TextLine): TextLine | null {
-  return findVerticalNeighbor(document, line, -1);
-}
-
-/** Returns the next cell to the right of `line`. */
-export function findLineBeside(document: ScreenDocument, line: TextLine): TextLine | null {
-  const nextLine = document.lines[line.index + 1];
-  return nextLine?.rowIndex === line.rowIndex ? nextLine : null;
-}
-
-/** Returns the next cell to the left of `line`. */
-export function findLineBefore(document: ScreenDocument, line: TextLine): TextLine | null {
-  const previousLine = document.lines[line.index - 1];
-  return previousLine?.rowIndex === line.rowIndex ? previousLine : null;
 }
 
 /** Returns the lines that can hold the value of a label that stands alone, most likely first. */

@@ -1,9 +1,7 @@
+import { composePattern, createGlobalPattern } from '@/domain/pattern';
 import { getHeight, getHorizontalOverlap, getSizeRatio } from '@/extraction/layout/box';
-import { getCharacterWidth, sliceBox } from '@/extraction/layout/rows';
-import type { TextBox } from '@/extraction/layout/rows';
-import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
-import { WEEKDAY_NAME } from '@/extraction/parsers/dates/weekday';
-import { composePattern, createGlobalPattern } from '@/extraction/parsers/pattern';
+import { getCharacterWidth, sliceBox, type TextBox } from '@/extraction/layout/rows';
+import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
 
 const IRREGULAR_TEXT = /[^ -{]| {2}/;
 /** Recognition reads the pronoun "I" as a bar. */
@@ -29,6 +27,14 @@ const MAX_MERGED_LENGTH = 60;
 const MAX_HEIGHT_IN_CHARACTER_WIDTHS = 2.1;
 const MAX_WORD_GAP_IN_CHARACTER_WIDTHS = 1.1;
 const MAX_FRAGMENT_HEIGHT_RATIO = 1.15;
+
+const MEANINGFUL_CHARACTER = /[a-z\d&$£¥€₹→✈]|\p{L}/iu;
+/** Icons and dots are recognised as a bracket or a bar with at most one character. */
+const ICON_FRAGMENT = /^(?:[[\]{}|\\] ?\w?|\w ?[[\]{}|\\])[[\]{}|\\]?$/;
+
+export function isRecognitionNoise({ text }: TextBox): boolean {
+  return !MEANINGFUL_CHARACTER.test(text) || ICON_FRAGMENT.test(text);
+}
 
 export function normalizeText(text: string): string {
   const spacedText = /\d/.test(text) ? text.replace(TEXT_BEFORE_LOST_SPACE, '$& ') : text;

@@ -1,4 +1,4 @@
-import { findLineBelow } from '@/extraction/layout/labelled-value';
+import { findLineBelow } from '@/extraction/layout/neighbors';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { findLinks, getHostName } from '@/extraction/parsers/link-parser';
 

@@ -5,25 +5,20 @@ import {
   getSizeRatio,
   getWidth,
 } from '@/extraction/layout/box';
+import { groupDateFragments } from '@/extraction/layout/date-fragments';
 import { getCharacterWidth, joinText } from '@/extraction/layout/rows';
-import type { Paragraph, TextLine, TextRow } from '@/extraction/layout/screen-document';
-import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
-import { WEEKDAY_NAME } from '@/extraction/parsers/dates/weekday';
-import { composePattern } from '@/extraction/parsers/pattern';
+import type { Paragraph, TextLine } from '@/extraction/layout/screen-document';
+import { tokenizeText } from '@/extraction/lexicon/lexicon';
 
 /** A line wraps when it and the next word would be at least this wide, in image widths. */
 const MIN_WRAP_WIDTH = 0.58;
-const MAX_GAP_IN_LINE_HEIGHTS = { wrappedText: 0.75, splitDate: 2 };
+const MAX_GAP_IN_LINE_HEIGHTS = 0.85;
 const MAX_SIZE_RATIO = { equal: 1.08, similar: 1.25, withDescenders: 1.45 };
 /** The mean character width of a shorter line depends on its letters more than on its font. */
 const MIN_MEASURABLE_LENGTH = 12;
 /** Limits the search for the line above, which keeps grouping linear. */
-const MAX_LOOKBEHIND_LINES = 4;
+const MAX_LOOKBEHIND_LINES = 5;
 
-const DAY_NUMBER = /\d\d?(?:st|nd|rd|th)?/;
-const NAME_OVER_DAY = composePattern`(?:${WEEKDAY_NAME}|${MONTH_NAME})\n${DAY_NUMBER}`;
-const DAY_OVER_MONTH = composePattern`(?:${WEEKDAY_NAME} )?${DAY_NUMBER}\n${MONTH_NAME}(?: \d{4})?`;
-const SPLIT_DATE = composePattern`^(?:${NAME_OVER_DAY}|${DAY_OVER_MONTH})$`;
 const SENTENCE_END = /[.!?:]$/;
 /** Two times with only a space between them are cells of a table. */
 const TABLE_ROW_END = /:\d\d(?: ?[ap]m)? \d\d?:\d\d(?: ?[ap]m)?$/i;
@@ -48,27 +43,14 @@ function isAligned(upper: TextLine, lower: TextLine): boolean {
   return indent > 0 && indent < 4 * getCharacterWidth(upper) && LIST_ITEM_OR_LABEL.test(upper.text);
 }
 
-/** Posters and calendar badges print the parts of a date on separate lines or in separate columns. */
-function isSplitDate(upper: TextLine, lower: TextLine): boolean {
-  return (
-    upper.text.length + lower.text.length < 24 && SPLIT_DATE.test(`${upper.text}\n${lower.text}`)
-  );
-}
-
 function isContinuation(upper: TextLine, lower: TextLine): boolean {
   const lineHeight = Math.max(getHeight(upper), getHeight(lower));
   const gap = (lower.top - upper.bottom) / lineHeight;
-  if (gap > MAX_GAP_IN_LINE_HEIGHTS.splitDate) return false;
-  if (upper.rowIndex === lower.rowIndex) {
-    const hasMonth = MONTH_NAME.test(upper.text + lower.text);
-    return lower.index === upper.index + 1 && hasMonth && isSplitDate(upper, lower);
-  }
-  if (!isAligned(upper, lower)) return false;
-  if (isSplitDate(upper, lower)) return true;
+  if (gap > MAX_GAP_IN_LINE_HEIGHTS || upper.rowIndex === lower.rowIndex) return false;
   const firstWordLength = `${lower.text} `.indexOf(' ');
   const unwrappedWidth = getWidth(upper) + (firstWordLength + 2) * getCharacterWidth(upper);
   return (
-    gap <= MAX_GAP_IN_LINE_HEIGHTS.wrappedText &&
+    isAligned(upper, lower) &&
     unwrappedWidth > Math.max(MIN_WRAP_WIDTH, getWidth(lower)) &&
     isSameFont(upper, lower) &&
     !SENTENCE_END.test(upper.text.slice(-1)) &&
@@ -79,30 +61,54 @@ function isContinuation(upper: TextLine, lower: TextLine): boolean {
 
 function createParagraph(lines: TextLine[]): Paragraph {
   const { left, top, right, bottom, relativeHeight } = lines[0];
-  const paragraph = { text: joinText(lines, ' '), lines, left, top, right, bottom, relativeHeight };
+  const text = joinText(lines, ' ');
+  const paragraph = {
+    text,
+    tokens: tokenizeText(text),
+    lines,
+    left,
+    top,
+    right,
+    bottom,
+    relativeHeight,
+  };
   for (const line of lines) {
     paragraph.left = Math.min(paragraph.left, line.left);
     paragraph.right = Math.max(paragraph.right, line.right);
-    paragraph.bottom = line.bottom;
+    paragraph.top = Math.min(paragraph.top, line.top);
+    paragraph.bottom = Math.max(paragraph.bottom, line.bottom);
   }
   return paragraph;
 }
 
-/** Joins wrapped lines. A line that ends a sentence also ends its paragraph. */
-export function groupParagraphs(rows: TextRow[]): Paragraph[] {
+/** Joins wrapped lines and the parts of a date. A line that ends a sentence also ends its paragraph. */
+export function groupParagraphs(lines: TextLine[]): Paragraph[] {
+  const dateGroups = groupDateFragments(lines);
+  const dateLines = new Set(dateGroups.flat());
   const groups: TextLine[][] = [];
-  for (const line of rows.flatMap(({ lines }) => lines)) {
+  for (const line of lines) {
+    if (dateLines.has(line)) continue;
     const group = groups
       .slice(-MAX_LOOKBEHIND_LINES)
-      .find((lines) => isContinuation(lines[lines.length - 1], line));
+      .find((groupLines) => isContinuation(groupLines[groupLines.length - 1], line));
     if (group) group.push(line);
     else groups.push([line]);
   }
-  return groups.map(createParagraph);
+  const getFirstIndex = (group: TextLine[]): number => Math.min(...group.map(({ index }) => index));
+  return [...groups, ...dateGroups]
+    .sort((first, second) => getFirstIndex(first) - getFirstIndex(second))
+    .map(createParagraph);
 }
 
-/** Returns the line that holds the character at `offset` in the paragraph's text. */
-export function findLineAtOffset({ lines }: Paragraph, offset: number): TextLine {
-  let endOffset = 0;
-  return lines.find(({ text }) => (endOffset += text.length + 1) > offset) ?? lines[0];
+/** Converts an offset in the paragraph's text to a line and an offset in that line. */
+export function locateOffset(
+  { lines }: Paragraph,
+  offset: number,
+): { line: TextLine; lineOffset: number } {
+  let lineOffset = offset;
+  for (const line of lines) {
+    if (lineOffset <= line.text.length) return { line, lineOffset };
+    lineOffset -= line.text.length + 1;
+  }
+  return { line: lines[0], lineOffset: 0 };
 }

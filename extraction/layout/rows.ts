@@ -1,10 +1,11 @@
 import type { RecognizedLine } from '@/domain/images/screenshot';
 import type { ExtractionInput } from '@/extraction/extraction-input';
 import { getCenterY, getHeight, getHorizontalOverlap, getWidth } from '@/extraction/layout/box';
-import type { Box } from '@/extraction/layout/screen-document';
+import type { Box, InterfaceRole } from '@/extraction/layout/screen-document';
 
 export interface TextBox extends Box {
   text: string;
+  interfaceRole?: InterfaceRole;
 }
 
 const COORDINATE_PRECISION = 1e6;

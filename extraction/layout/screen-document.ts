@@ -1,5 +1,9 @@
+import type { LabelledLayout } from '@/extraction/entities/entity';
+import type { Entities } from '@/extraction/entities/find-entities';
 import type { ExtractionInput } from '@/extraction/extraction-input';
-import type { DateContext, DatePhrase } from '@/extraction/parsers/dates/date-phrase';
+import type { Token } from '@/extraction/lexicon/lexicon';
+import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
+import type { DecisionListener } from '@/extraction/ranking/rank-candidates';
 
 /** Edges in units of the image width, so that no rule depends on the image scale. */
 export interface Box {
@@ -8,6 +12,10 @@ export interface Box {
   right: number;
   bottom: number;
 }
+
+/** Text that an app or the system draws around the content. */
+export type InterfaceRole =
+  'statusBar' | 'lockScreen' | 'navigation' | 'keyboard' | 'account' | 'postAge';
 
 /** One recognised line, which is also one cell of its row. */
 export interface TextLine extends Box {
@@ -19,6 +27,7 @@ export interface TextLine extends Box {
   index: number;
   /** Index in `ScreenDocument.rows`. */
   rowIndex: number;
+  interfaceRole?: InterfaceRole;
 }
 
 /** Lines at the same height, from left to right. */
@@ -27,9 +36,10 @@ export interface TextRow {
   lines: TextLine[];
 }
 
-/** A line and the lines that it wraps onto. Every line is in exactly one paragraph. */
+/** Wrapped lines, or the parts of a stacked date. Every line is in exactly one paragraph. */
 export interface Paragraph extends Box {
   text: string;
+  tokens: Token[];
   lines: TextLine[];
   relativeHeight: number;
 }
@@ -41,28 +51,29 @@ export interface ChatMessage {
   sentDate: string | null;
 }
 
-/** A date phrase with its position. `index` and `endIndex` are offsets in `paragraph.text`. */
-export interface DateCandidate extends DatePhrase {
-  paragraph: Paragraph;
-  /** The line on which the phrase starts. */
-  line: TextLine;
-}
-
-/** A screenshot's content in reading order, without interface noise. Extractors share one. */
-export interface ScreenDocument {
+/** A screenshot's content in reading order, without the system's own text. */
+export interface ScreenLayout {
   input: ExtractionInput;
   lines: TextLine[];
   rows: TextRow[];
   paragraphs: Paragraph[];
   /** The paragraphs, separated by line feeds. */
   text: string;
-  /** The distinct runs of letters in `text`, in lower case. A lookup is cheaper than a search. */
+  /** The distinct token words of `text`. A lookup is cheaper than a search. */
   words: ReadonlySet<string>;
   /** When false, letter case cannot tell a code or a name from a word. */
   hasCapitals: boolean;
   /** Empty unless the screenshot is laid out as a conversation. */
   messages: ChatMessage[];
-  /** Excludes message timestamps, day separators and an email's sent date. */
-  dates: DateCandidate[];
+  /** The roles of all interface text, including that which `lines` omits. */
+  interfaceRoles: ReadonlySet<InterfaceRole>;
+  /** The line with an email's sent date. */
+  emailTimestampLine: TextLine | null;
   dateContext: DateContext;
+}
+
+/** A screenshot's layout and the values in it. The kind decision and the extractors share one. */
+export interface ScreenDocument extends LabelledLayout, Entities {
+  /** Receives the candidates of each decision, for training and `--explain`. */
+  onDecision?: DecisionListener;
 }

@@ -18,6 +18,16 @@ interface Timestamp {
   time: string | null;
 }
 
+/** Text from an earlier day is read from the start of that day. */
+export function applyReferenceDate(
+  context: DateContext,
+  date: string | null | undefined,
+): DateContext {
+  return !date || date === context.referenceDate
+    ? context
+    : { ...context, referenceDate: date, referenceTime: '00:00' };
+}
+
 /** A timestamp is in the past, while `parseDates` looks ahead. */
 function getPastDate(
   { date, dateForm, hasYear }: DatePhrase,

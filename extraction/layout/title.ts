@@ -1,8 +1,8 @@
 import { MAX_TITLE_LENGTH } from '@/domain/leaves/draft';
+import { composePattern, createWordPattern } from '@/domain/pattern';
 import { ALIGNMENT_TOLERANCE, getAlignmentOffset, getHeight } from '@/extraction/layout/box';
 import { getCharacterWidth, joinText, measureBodyText } from '@/extraction/layout/rows';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 /** Large short text is often a logo or a fragment of a picture. */
 const MAX_SIZE = { text: 2.2, shortText: 1.8 };

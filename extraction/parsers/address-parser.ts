@@ -1,33 +1,27 @@
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+import { composePattern } from '@/domain/pattern';
+import {
+  AMBIGUOUS_STREET_TYPE,
+  AUSTRALIAN_STATE,
+  CONTACT_LABEL,
+  LEADING_STREET_TYPE,
+  NON_STREET_WORD,
+  STREET_SUFFIX,
+  STREET_TYPE,
+  UNIT_TYPE,
+  US_STATE,
+} from '@/extraction/lexicon/address-words';
 
-const STREET_TYPE = createWordPattern(`
-  street, st, road, rd, avenue, ave, boulevard, blvd, lane, ln, highway, hwy, parkway, pkwy, broadway,
-  terrace, tce, crescent, cres, parade, pde, esplanade, mews, plaza, marg, salai`);
-/** These are also everyday words, so they need a comma or the end of the line after them. */
-const AMBIGUOUS_STREET_TYPE = createWordPattern(`
-  drive, dr, way, court, ct, place, pl, square, sq, close, circle, cir, circuit, trail, loop, pike,
-  alley, row, walk, hill, grove, gardens, yard, wharf, quay, market, arcade, embankment`);
-const LEADING_STREET_TYPE = createWordPattern(
-  'broadway, jalan, rue, calle, carrer, avenida, rua, piazza',
-);
-const UNIT_TYPE = /\b(?:unit|suite|ste|shop|flat|apt|level|floor|plot|(?:sub)?lot|no)/;
 const FLOOR = /\b(?:ground|first|\d{1,2}(?:st|nd|rd|th)) floor/;
-const US_STATE = createWordPattern(`
-  al, ak, az, ar, ca, co, ct, dc, de, fl, ga, hi, id, il, in, ia, ks, ky, la, me, md, ma, mi, mn, ms, mo,
-  mt, ne, nv, nh, nj, nm, ny, nc, nd, oh, ok, or, pa, pr, ri, sc, sd, tn, tx, ut, vt, va, wa, wv, wi, wy`);
-const AUSTRALIAN_STATE = createWordPattern('nsw, vic, qld, wa, sa, tas, act, nt');
-/** After a number, these show that it is a quantity or a time, as in "5 min drive". */
-const NON_NAME_WORD = createWordPattern(`
-  am, pm, mins?, minutes?, hours?, hrs?, km, mi, miles?, m, ft, people, reviews, at, on, in, to, for, of, and, or`);
 
 const HOUSE_NUMBER = /(?<![\w$£€₹:.,/-])#?\d{1,5}[a-z]?(?:[-/]\d{1,5}[a-z]?)?,?/;
-const NAME_WORD = composePattern`(?!${NON_NAME_WORD})[a-zà-ÿ][a-zà-ÿ'.-]{0,20}|\d{1,3}(?:st|nd|rd|th| feet| ft)`;
+const NAME_WORD = composePattern`(?!${NON_STREET_WORD})[a-zà-ÿ][a-zà-ÿ'.-]{0,20}|\d{1,3}(?:st|nd|rd|th| feet| ft)`;
 const COMPASS_POINT = /\b(?:[ns][ew]?|[ew])\b/;
 const STREET_END = composePattern`${STREET_TYPE}|${AMBIGUOUS_STREET_TYPE}\.?(?: ${COMPASS_POINT})?(?=,|$| #| ${UNIT_TYPE}\b)`;
 /** The order of continental Europe, confirmed by a postcode: "Torstraße 12, 10119 Berlin". */
 const STREET_THEN_NUMBER = /^[a-zß-ÿ][a-zß-ÿ' .-]{4,40} \d{1,3}[a-z]?(?=, \d{4,5} [a-z])/;
-const COMPOUND_STREET =
-  /\b[a-zß-ÿ-]{3,30}(?:stra(?:ß|ss|b)e|str\.|gasse|platz|allee|straat|gracht) \d{1,3}[a-z]?\b/;
+/** "Torstraße 12" and "Rue des Lilas, 2". */
+const TYPED_STREET = composePattern`\b[a-zß-ÿ-]{3,30}${STREET_SUFFIX}|(?:${LEADING_STREET_TYPE}|^via)\.?(?: ${NAME_WORD}){1,4}`;
+const COMPOUND_STREET = composePattern`${TYPED_STREET},? \d{1,4}[a-z]?\b(?![:.]\d)`;
 const NUMBER_THEN_STREET = composePattern`${HOUSE_NUMBER} (?:(?:${NAME_WORD} ){1,4}${STREET_END}|${LEADING_STREET_TYPE}(?: ${NAME_WORD}){0,4})`;
 const STREET = composePattern`${STREET_THEN_NUMBER}|${COMPOUND_STREET}|${NUMBER_THEN_STREET}`;
 const UNIT_PREFIX = composePattern`(?:${UNIT_TYPE}\.? ?(?:no\.? ?)?[a-z]?-?\d{1,5}[a-z]?|${FLOOR})[,/ ]`;
@@ -48,9 +42,6 @@ const POSTCODE = composePattern`(?:${US_POSTCODE}|${UK_POSTCODE}|${AUSTRALIAN_PO
 /** A last line without one of the postcodes above: "Austin, TX", "60622" or "75011 Paris". */
 const LOCALITY_LINE = composePattern`^(?:[a-z .]{3,30}, (?:${US_STATE}|${AUSTRALIAN_STATE})|\d{4,6}(?: ${NAME_WORD}){0,2})$`;
 
-const CONTACT_LABEL = createWordPattern(
-  'open, closed, hours, directions, phone, tel, call, website',
-);
 const NON_ADDRESS_TEXT = composePattern`\d ?[ap]m\b|\d:\d\d|[$£€₹@!?]|\.com\b|${CONTACT_LABEL}`;
 const FIELD_SEPARATOR = / [·•|] /;
 const SENTENCE_END = composePattern`(?<=[a-z]{5})\. |[!?(]| (?:at|on|for|from|and|if|so|but|-|${CONTACT_LABEL})[ :]`;
@@ -84,7 +75,8 @@ function cutAfterLocality(text: string, streetEndIndex: number): string {
   return (text.slice(0, streetEndIndex) + (isLocality ? remainder : '')).replace(/[,. ]{1,3}$/, '');
 }
 
-function readAddress(line: string, followingLines: string[]): string | null {
+/** Returns the street address that starts in `line`. It may continue on `followingLines`. */
+export function readAddress(line: string, followingLines: string[]): string | null {
   const street = STREET.exec(line);
   const unit = UNIT_PREFIX.exec(line);
   if (street === null && unit === null) {

@@ -1,5 +1,5 @@
 import { coordinatesSchema, type Coordinates } from '@/domain/leaves/leaf-fields';
-import { composePattern } from '@/extraction/parsers/pattern';
+import { composePattern } from '@/domain/pattern';
 
 const NUMBER = /([-+]?\d{1,3}(?:\.\d{1,20})?)/;
 const DECIMAL = /([-+]?\d{1,3}\.\d{1,20})/;

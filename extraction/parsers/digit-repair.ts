@@ -1,4 +1,4 @@
-import { composePattern, createGlobalPattern } from '@/extraction/parsers/pattern';
+import { composePattern, createGlobalPattern } from '@/domain/pattern';
 
 const DIGITS_BY_LETTER: Record<string, string> = { o: '0', i: '1', l: '1', s: '5', g: '9' };
 const MISREAD_COLON_TIME = /\b(?=\w{0,2}:?\w?\d)(?!is|so|go)[\doilsg]{1,2}:[\doils]{2}(?=\b|[ap]m)/;

@@ -1,11 +1,11 @@
-import { createMoney, getCurrencyExponent, type Money } from '@/domain/money';
+import { parseAmount, type Money } from '@/domain/money';
+import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
 import { parseCurrencyMarker, type CurrencyMarker } from '@/extraction/parsers/currency-table';
-import { composePattern, createGlobalPattern, findMatches } from '@/extraction/parsers/pattern';
 
 interface MoneyMatch {
   money: Money;
   /** The range of the amount together with its currency marker. */
-  startIndex: number;
+  index: number;
   endIndex: number;
   /** True when the marker may be a unit or a word, as in "6 ft". */
   isAmbiguous: boolean;
@@ -17,7 +17,6 @@ const FRACTION_ONLY_AMOUNT = /(?<=^|[\s$£€])\.\d{2}(?!\d)/;
 const AMOUNT = createGlobalPattern(
   composePattern`${SPACE_GROUPED_AMOUNT}|${PUNCTUATED_AMOUNT}|${FRACTION_ONLY_AMOUNT}`,
 );
-const AMOUNT_TEXT = /^[.,]?\d[\d '’.,]*$/;
 
 const SYMBOL = /[$£¥฿\u20a0-\u20bf]/;
 const WORD = /[^\s\d()*,:;~+-]+?/;
@@ -42,20 +41,6 @@ const PRICE_TAG_REWRITES: [pattern: RegExp, replacement: string][] = [
   [/^([\d ]{1,7}):-$/, '$1 kr'],
 ];
 const MARKER_SEARCH_LENGTH = 12;
-const MAX_MAJOR_UNITS = 1e12;
-
-/** Reads "1,299.00", "1.299,00", "1 299" and "1,29,999". Returns null for any other text. */
-export function parseAmount(text: string, currency: string): Money | null {
-  if (!AMOUNT_TEXT.test(text)) return null;
-  const groups = text.replace(/[ '’]/g, '').split(/[.,]/);
-  const lastGroup = groups[groups.length - 1];
-  const allowsThreeDecimals = getCurrencyExponent(currency) === 3 || groups[0] === '0';
-  const hasFraction = groups.length > 1 && (lastGroup.length !== 3 || allowsThreeDecimals);
-  const majorUnits = Number(
-    hasFraction ? `${groups.slice(0, -1).join('')}.${lastGroup}` : groups.join(''),
-  );
-  return majorUnits < MAX_MAJOR_UNITS ? createMoney(majorUnits, currency) : null;
-}
 
 type MarkerMatch = CurrencyMarker & { length: number };
 
@@ -91,7 +76,7 @@ export function findMoneyMatches(text: string, locale: string): MoneyMatch[] {
     if (!money) continue;
     matches.push({
       money,
-      startIndex: index - (prefix?.length ?? 0),
+      index: index - (prefix?.length ?? 0),
       endIndex: amountEnd + (marker === suffix ? marker.length : 0),
       isAmbiguous: marker.isAmbiguous,
     });
@@ -104,3 +89,5 @@ export function normalizePriceTag(line: string): string {
   const rule = PRICE_TAG_REWRITES.find(([pattern]) => pattern.test(line));
   return rule ? line.replace(...rule) : line;
 }
+
+export { parseAmount };

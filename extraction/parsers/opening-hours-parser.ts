@@ -1,9 +1,8 @@
 import type { OpeningInterval } from '@/domain/leaves/leaf-fields';
+import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
 import { addHalfDay } from '@/extraction/parsers/dates/clock-time';
 import { repairClockDigits } from '@/extraction/parsers/digit-repair';
-import { composePattern, createGlobalPattern, findMatches } from '@/extraction/parsers/pattern';
-import { parseTimeRange, TIME_RANGE } from '@/extraction/parsers/time-range-parser';
-import type { TimeRange } from '@/extraction/parsers/time-range-parser';
+import { parseTimeRange, TIME_RANGE, type TimeRange } from '@/extraction/parsers/time-range-parser';
 import {
   EVERY_WEEKDAY,
   parseWeekdaySet,

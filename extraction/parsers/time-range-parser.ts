@@ -1,9 +1,9 @@
+import { composePattern, createGlobalPattern } from '@/domain/pattern';
 import {
   formatMinutes,
   MINUTES_PER_DAY,
   NOON_MINUTES,
 } from '@/extraction/parsers/dates/clock-time';
-import { composePattern, createGlobalPattern } from '@/extraction/parsers/pattern';
 import { HOURS_RANGE_SEPARATOR } from '@/extraction/parsers/weekday-set-parser';
 
 export interface TimeRange {

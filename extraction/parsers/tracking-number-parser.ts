@@ -1,5 +1,4 @@
-import { getCarrierUrl } from '@/extraction/parsers/carrier-table';
-import type { CarrierName } from '@/extraction/parsers/carrier-table';
+import { getCarrierUrl, type CarrierName } from '@/extraction/parsers/carrier-table';
 import { repairDigits } from '@/extraction/parsers/digit-repair';
 import {
   hasFedExCheckDigit,

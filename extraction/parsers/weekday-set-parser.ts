@@ -1,4 +1,4 @@
-import { composePattern, createGlobalPattern, findMatches } from '@/extraction/parsers/pattern';
+import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
 
 export const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
 const WEEKDAY_PREFIXES = ['su', 'mo', 'tu', 'we', 'th', 'fr', 'sa'];

@@ -1,9 +1,5 @@
-import { createMoney } from '@/domain/money';
-import {
-  findMoneyMatches,
-  normalizePriceTag,
-  parseAmount,
-} from '@/extraction/parsers/money-parser';
+import { createMoney, parseAmount } from '@/domain/money';
+import { findMoneyMatches, normalizePriceTag } from '@/extraction/parsers/money-parser';
 
 const findAmounts = (text: string, locale = 'en-US') =>
   findMoneyMatches(text, locale).map(({ money }) => money);

@@ -1,7 +1,7 @@
+import { composePattern, createWordPattern, createWordSet } from '@/domain/pattern';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { repairDigits } from '@/extraction/parsers/digit-repair';
-import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
 
 const OTHER_CODE_TYPE = createWordPattern(`
   qr, zip, post, postal, area, sort, dress, door, gate, access, entry, source, error, security, verification,

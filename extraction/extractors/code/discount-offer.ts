@@ -1,7 +1,7 @@
+import { composePattern, createWordPattern } from '@/domain/pattern';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
 import { countWords } from '@/extraction/layout/word-count';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 const AMOUNT = /(?:[$£€₹]|\brs\.? ?)\d[\d,.]{0,7}|\b\d{1,3} ?[%€]/;
 const FREE_OFFER = createWordPattern(

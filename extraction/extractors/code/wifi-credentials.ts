@@ -1,7 +1,7 @@
+import { composePattern, createWordPattern, createWordSet } from '@/domain/pattern';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { countKeywords } from '@/extraction/layout/word-count';
-import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
 import { parseWifiPayload, type WifiCredentials } from '@/extraction/parsers/wifi-payload-parser';
 
 // "Wi-Fi" is two runs of letters in `ScreenDocument.words`.

@@ -1,3 +1,4 @@
+import { createWordPattern } from '@/domain/pattern';
 import type { DateMention } from '@/extraction/extractors/event/date-role';
 import { EMPTY_PLAN, type EventPlan } from '@/extraction/extractors/event/event-plan';
 import {
@@ -10,7 +11,6 @@ import { updatePlan, type MentionResponse } from '@/extraction/extractors/event/
 import { parseTimeShiftMinutes } from '@/extraction/extractors/event/time-shift';
 import { isConversational } from '@/extraction/layout/chat';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
-import { createWordPattern } from '@/extraction/parsers/pattern';
 
 const MAX_REPLY_COUNT = 3;
 const MAX_SHORT_TEXT_PARAGRAPHS = 2;

@@ -1,12 +1,13 @@
-import { findLineAbove, findLineBefore } from '@/extraction/layout/labelled-value';
-import type { DateCandidate, ScreenDocument } from '@/extraction/layout/screen-document';
+import { composePattern, createWordPattern } from '@/domain/pattern';
+import type { DateEntity } from '@/extraction/entities/find-entities';
+import { findLineAbove, findLineBefore } from '@/extraction/layout/neighbors';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { getTextAfter } from '@/extraction/parsers/dates/date-token';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 /** What the words around a date say that it is. `arrival` is a time such as "Doors 7pm". */
 export type DateRole = 'start' | 'end' | 'arrival' | 'unrelated' | 'unknown';
 
-export interface DateMention extends DateCandidate {
+export interface DateMention extends DateEntity {
   role: DateRole;
   /** The clause around the phrase, up to any neighbouring phrase. */
   textBefore: string;
@@ -67,7 +68,7 @@ function getLastPart(text: string, separator: RegExp): string {
 }
 
 /** Returns the short text to the left of or above a date that starts its paragraph. */
-function findLabel(document: ScreenDocument, { line, index }: DateCandidate): string {
+function findLabel(document: ScreenDocument, { line, index }: DateEntity): string {
   if (index > 2) return '';
   const labels = [findLineBefore(document, line), findLineAbove(document, line)];
   return (
@@ -81,7 +82,7 @@ function findRole(text: string): DateRole | undefined {
 }
 
 /** "Mon-Sat 9am-6pm" repeats every week. */
-function isWeeklyHours({ dateForm, endDate, endTime, text }: DateCandidate): boolean {
+function isWeeklyHours({ dateForm, endDate, endTime, text }: DateEntity): boolean {
   return (
     dateForm === 'weekday' && endDate !== null && endTime !== null && /^\D+(?:-| to )\D/i.test(text)
   );
@@ -89,7 +90,7 @@ function isWeeklyHours({ dateForm, endDate, endTime, text }: DateCandidate): boo
 
 function findMentionRole(
   document: ScreenDocument,
-  candidate: DateCandidate,
+  candidate: DateEntity,
   textBefore: string,
 ): DateRole {
   if (isWeeklyHours(candidate)) return 'unrelated';
@@ -102,7 +103,7 @@ function findMentionRole(
 
 /** Returns the sentence around `dates[dateIndex]`, and its clause up to the neighbouring dates. */
 function readContext(
-  dates: DateCandidate[],
+  dates: DateEntity[],
   dateIndex: number,
 ): Pick<DateMention, 'textBefore' | 'textAfter' | 'sentence'> {
   const { paragraph, index, endIndex } = dates[dateIndex];

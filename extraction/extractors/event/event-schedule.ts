@@ -1,6 +1,11 @@
 import type { UncertainField } from '@/domain/leaves/draft';
-import { addDays, createDateValue, getStartTimestamp } from '@/domain/time/date-value';
-import type { DateValue } from '@/domain/time/date-value';
+import { composePattern } from '@/domain/pattern';
+import {
+  addDays,
+  createDateValue,
+  getStartTimestamp,
+  type DateValue,
+} from '@/domain/time/date-value';
 import { MINUTE_MS } from '@/domain/time/duration';
 import type { DateMention } from '@/extraction/extractors/event/date-role';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
@@ -11,10 +16,9 @@ import { hasUnreadSchedule, isInNextWeek } from '@/extraction/extractors/event/u
 import { ANY_ACTIVITY } from '@/extraction/extractors/event/vocabulary';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { parseDurationMinutes } from '@/extraction/parsers/dates/chrono-dates';
 import { addHalfDay } from '@/extraction/parsers/dates/clock-time';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
-import { composePattern } from '@/extraction/parsers/pattern';
+import { parseDurationMinutes } from '@/extraction/parsers/dates/duration';
 
 const MAX_ALTERNATIVE_COUNT = 3;
 const MAX_DURATION_TEXT_LENGTH = 40;

@@ -1,3 +1,4 @@
+import { composePattern, createWordPattern } from '@/domain/pattern';
 import type { DateValue } from '@/domain/time/date-value';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import { maskDates, splitSegments } from '@/extraction/extractors/event/masked-text';
@@ -13,7 +14,6 @@ import { findContactName } from '@/extraction/layout/chat';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitleParagraph, isProminent, readHeading } from '@/extraction/layout/title';
 import { findAddress } from '@/extraction/parsers/address-parser';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 const MAX_HEADING_DISTANCE_BELOW_DATE = 0.2;
 const MAX_HEADER_ROW_INDEX = 2;

@@ -1,7 +1,7 @@
+import { composePattern } from '@/domain/pattern';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { formatTitle } from '@/extraction/layout/title';
 import { MASK, maskSpans } from '@/extraction/parsers/dates/token-mask';
-import { composePattern } from '@/extraction/parsers/pattern';
 
 const SEGMENT_SEPARATOR = composePattern`${MASK}+| [·•|] `;
 

@@ -1,6 +1,6 @@
+import { composePattern, createWordPattern } from '@/domain/pattern';
 import type { DateMention } from '@/extraction/extractors/event/date-role';
 import { ACTIVITY } from '@/extraction/extractors/event/vocabulary';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 /**
  * A decision ("make it 8") replaces an earlier day or time. A suggestion ("8?") does so with

@@ -1,3 +1,4 @@
+import { composePattern } from '@/domain/pattern';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import {
   EVENING_ACTIVITY,
@@ -8,7 +9,6 @@ import {
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
 import { getLocaleRegion } from '@/extraction/parsers/locale-region';
-import { composePattern } from '@/extraction/parsers/pattern';
 
 const MAX_CORRECTION_MINUTES = 3 * 60;
 /** Hours in this range are within waking hours as both am and pm. */

@@ -1,11 +1,13 @@
+import { composePattern, createWordPattern } from '@/domain/pattern';
 import type { DateMention, DateRole } from '@/extraction/extractors/event/date-role';
-import { EMPTY_PLAN } from '@/extraction/extractors/event/event-plan';
-import type { EventPlan } from '@/extraction/extractors/event/event-plan';
+import { EMPTY_PLAN, type EventPlan } from '@/extraction/extractors/event/event-plan';
 import { RECOMMENDATION_HEADING } from '@/extraction/extractors/shared-signals';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
-import type { DateContext, DateForm } from '@/extraction/parsers/dates/date-phrase';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+import {
+  isCalendarForm,
+  type DateContext,
+  type DateForm,
+} from '@/extraction/parsers/dates/date-phrase';
 
 const ROLE_WEIGHTS: Record<DateRole, number> = {
   start: 3,

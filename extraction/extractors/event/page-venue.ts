@@ -1,19 +1,14 @@
+import { composePattern, createWordPattern } from '@/domain/pattern';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import { maskDates, splitSegments } from '@/extraction/extractors/event/masked-text';
 import { findContentBottom } from '@/extraction/extractors/event/page-plan';
-import { findVenuePhrases } from '@/extraction/extractors/event/venue-phrase';
-import type { VenueCandidate } from '@/extraction/extractors/event/venue-phrase';
+import { findVenuePhrases, type VenueCandidate } from '@/extraction/extractors/event/venue-phrase';
 import { FUNCTION_WORDS, VENUE_TYPE } from '@/extraction/extractors/event/vocabulary';
-import {
-  findLabelledValue,
-  findLineAbove,
-  findLineBefore,
-  findLineBelow,
-} from '@/extraction/layout/labelled-value';
+import { findLabelledValue } from '@/extraction/layout/labelled-value';
+import { findLineAbove, findLineBefore, findLineBelow } from '@/extraction/layout/neighbors';
 import type { Paragraph, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { formatTitle, isProminent, isReadable } from '@/extraction/layout/title';
 import { findAddress } from '@/extraction/parsers/address-parser';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 const MAX_VENUE_LENGTH = 90;
 const MIN_WEIGHT = 2;

@@ -1,6 +1,6 @@
-import { parseDurationMinutes } from '@/extraction/parsers/dates/chrono-dates';
+import { composePattern } from '@/domain/pattern';
+import { parseDurationMinutes } from '@/extraction/parsers/dates/duration';
 import { HOUR_WORD } from '@/extraction/parsers/dates/number-words';
-import { composePattern } from '@/extraction/parsers/pattern';
 
 const AMOUNT = composePattern`(?:half|a quarter of|three quarters of) an|an?|(?:${HOUR_WORD}|\d[\d.]{0,3})(?: and a half)?`;
 export const DURATION = composePattern`\b${AMOUNT}[ -]?(?:hour and a half|hours?|hrs?|min(?:ute)?s?)\b`;

@@ -1,9 +1,9 @@
+import { composePattern, createWordPattern } from '@/domain/pattern';
 import type { DateMention } from '@/extraction/extractors/event/date-role';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
+import { MONTH_NAME } from '@/extraction/lexicon/date-words';
 import { getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
-import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
 import { isNamedForm, type DateContext } from '@/extraction/parsers/dates/date-phrase';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 const POSSIBLE_HOUR =
   /(?<![$£€₹\d])(?:1[0-2]|\d)(?: [a-z]+)?\?|\n(?:1[0-2]|\d) (?:and|at|if|is|or)\b/;

@@ -1,4 +1,10 @@
 import {
+  composePattern,
+  createGlobalPattern,
+  createWordPattern,
+  findMatches,
+} from '@/domain/pattern';
+import {
   ACTIVITY,
   ANY_ACTIVITY,
   FUNCTION_WORDS,
@@ -7,12 +13,6 @@ import {
 } from '@/extraction/extractors/event/vocabulary';
 import { findAddress } from '@/extraction/parsers/address-parser';
 import { MASK } from '@/extraction/parsers/dates/token-mask';
-import {
-  composePattern,
-  createGlobalPattern,
-  createWordPattern,
-  findMatches,
-} from '@/extraction/parsers/pattern';
 
 export interface VenueCandidate {
   name: string;

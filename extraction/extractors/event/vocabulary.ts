@@ -3,7 +3,7 @@ import {
   createGlobalPattern,
   createWordPattern,
   createWordSet,
-} from '@/extraction/parsers/pattern';
+} from '@/domain/pattern';
 
 export const MORNING_ACTIVITY = createWordPattern(`
   breakfast, brekkie, brunch, coffee, (?:park ?|fun )?run, jog, hike, swim, surf, golf,

@@ -1,9 +1,10 @@
-import { findLabelledValue, findLineAbove } from '@/extraction/layout/labelled-value';
+import { composePattern, createWordPattern } from '@/domain/pattern';
+import { findLabelledValue } from '@/extraction/layout/labelled-value';
+import { findLineAbove } from '@/extraction/layout/neighbors';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
 import { countWords } from '@/extraction/layout/word-count';
 import { findCarrierNames } from '@/extraction/parsers/carrier-table';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 export const PARCEL_NOUN = createWordPattern('parcel, package, order, shipment, delivery, item');
 const NAME = /[a-z][\w&'.-]{0,20}(?: [\w&'.-]{1,20}){0,3}?/;

@@ -1,16 +1,13 @@
 import {
-  findLabelledValue,
-  findLabelledValues,
-  findLineBelow,
-} from '@/extraction/layout/labelled-value';
-import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
-import type { CarrierName } from '@/extraction/parsers/carrier-table';
-import {
   composePattern,
   createGlobalPattern,
   createWordPattern,
   findMatches,
-} from '@/extraction/parsers/pattern';
+} from '@/domain/pattern';
+import { findLabelledValue, findLabelledValues } from '@/extraction/layout/labelled-value';
+import { findLineBelow } from '@/extraction/layout/neighbors';
+import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
+import type { CarrierName } from '@/extraction/parsers/carrier-table';
 import {
   normalizeTrackingNumber,
   parseTrackingNumber,

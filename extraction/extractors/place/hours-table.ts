@@ -1,7 +1,7 @@
-import { findLineBelow } from '@/extraction/layout/labelled-value';
+import { composePattern } from '@/domain/pattern';
+import { findLineBelow } from '@/extraction/layout/neighbors';
 import type { ScreenDocument, TextLine, TextRow } from '@/extraction/layout/screen-document';
-import { WEEKDAY_NAME } from '@/extraction/parsers/dates/weekday';
-import { composePattern } from '@/extraction/parsers/pattern';
+import { WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
 
 const MIN_COLUMN_COUNT = 3;
 const MAX_CELLS_PER_COLUMN = 4;

@@ -1,6 +1,6 @@
+import { composePattern, createWordPattern, createWordSet } from '@/domain/pattern';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { countKeywords } from '@/extraction/layout/word-count';
-import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
 
 const MENU_SECTION = createWordPattern(`
   menu, starters?, appeti[sz]ers, (?:small|large) plates, mains?(?: courses?)?, entr[eé]es, sides,

@@ -1,15 +1,11 @@
-import type { Money } from '@/domain/money';
+import { parseAmount, type Money } from '@/domain/money';
+import { composePattern, createWordPattern } from '@/domain/pattern';
 import { RECOMMENDATION_HEADING } from '@/extraction/extractors/shared-signals';
-import { findLineAbove, findLineBefore } from '@/extraction/layout/labelled-value';
+import { findLineAbove, findLineBefore } from '@/extraction/layout/neighbors';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { getLocaleCurrency } from '@/extraction/parsers/currency-table';
 import { getLocaleRegion } from '@/extraction/parsers/locale-region';
-import {
-  findMoneyMatches,
-  normalizePriceTag,
-  parseAmount,
-} from '@/extraction/parsers/money-parser';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+import { findMoneyMatches, normalizePriceTag } from '@/extraction/parsers/money-parser';
 
 /**
  * `doubtful` is a number that may not be money, `former` a price before a reduction, `rate` an instalment,
@@ -100,7 +96,7 @@ function findLinePrices(document: ScreenDocument, line: TextLine): PriceCandidat
   const text = normalizePriceTag(isIndian ? line.text.replace(MISREAD_RUPEE_SIGN, '₹') : line.text);
   const matches = findMoneyMatches(text, document.input.locale);
   if (matches.length === 0) return findUnmarkedPrice(line, document.input.locale);
-  return matches.map(({ money, startIndex, endIndex, isAmbiguous }) => {
+  return matches.map(({ money, index: startIndex, endIndex, isAmbiguous }) => {
     const textBefore =
       text.substring(startIndex - MAX_CONTEXT_LENGTH, startIndex) ||
       findDetachedLabel(document, line);

@@ -1,11 +1,11 @@
+import { createWordPattern } from '@/domain/pattern';
 import { PURCHASE_BUTTON, RECOMMENDATION_HEADING } from '@/extraction/extractors/shared-signals';
 import { isCentered } from '@/extraction/layout/box';
-import { findLineBeside } from '@/extraction/layout/labelled-value';
+import { findLineBeside } from '@/extraction/layout/neighbors';
 import type { Paragraph, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { findTitleParagraph } from '@/extraction/layout/title';
 import { countWords } from '@/extraction/layout/word-count';
 import { findMoneyMatches } from '@/extraction/parsers/money-parser';
-import { createWordPattern } from '@/extraction/parsers/pattern';
 
 const NON_NAME_TEXT = createWordPattern(`
   \\d+ (?:reviews|ratings|sold), (?:in|out of) stock, free (?:shipping|delivery|returns), \\d+% off,
@@ -26,7 +26,7 @@ export function findProductTitle(document: ScreenDocument, priceLine?: TextLine)
     const price = findMoneyMatches(text, document.input.locale).find(
       ({ isAmbiguous }) => !isAmbiguous,
     );
-    const name = text.slice(0, price?.startIndex).trim();
+    const name = text.slice(0, price?.index).trim();
     if (NON_NAME_TEXT.test(name) || RECOMMENDATION_HEADING.test(name)) return null;
     const precedesPrice =
       lines.some((line) => line === priceLine) && countWords(name) >= MIN_WORD_COUNT_BEFORE_PRICE;

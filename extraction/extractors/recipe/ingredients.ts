@@ -1,3 +1,4 @@
+import { composePattern, createWordPattern } from '@/domain/pattern';
 import {
   findItemSpacing,
   formatItems,
@@ -12,7 +13,6 @@ import {
 } from '@/extraction/extractors/recipe/list-items';
 import { BULLET, QUANTITY } from '@/extraction/extractors/recipe/recipe-vocabulary';
 import type { TextLine } from '@/extraction/layout/screen-document';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 const PREPARATION = createWordPattern(
   'and, or, for, to, into, plus, chopped, sliced, diced, drained, pieces, optional',

@@ -1,8 +1,8 @@
+import { composePattern } from '@/domain/pattern';
 import { BULLET, SUBHEADING } from '@/extraction/extractors/recipe/recipe-vocabulary';
 import { getCenterY, getHeight } from '@/extraction/layout/box';
 import { getCharacterWidth, joinText } from '@/extraction/layout/rows';
 import type { TextLine } from '@/extraction/layout/screen-document';
-import { composePattern } from '@/extraction/parsers/pattern';
 
 export type ContinuationTest = (previous: TextLine, line: TextLine) => boolean;
 

@@ -1,3 +1,4 @@
+import { composePattern } from '@/domain/pattern';
 import {
   BULLET,
   CLOSING_HEADING,
@@ -14,7 +15,6 @@ import { parseAddressBar } from '@/extraction/layout/page-link';
 import { joinText } from '@/extraction/layout/rows';
 import type { ScreenDocument, TextLine, TextRow } from '@/extraction/layout/screen-document';
 import { countWords } from '@/extraction/layout/word-count';
-import { composePattern } from '@/extraction/parsers/pattern';
 
 /** Each line is a merged row, so a quantity or a number in its own cell is included. */
 interface RecipeSections {

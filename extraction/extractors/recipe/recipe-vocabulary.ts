@@ -1,4 +1,4 @@
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+import { composePattern, createWordPattern } from '@/domain/pattern';
 
 /** Recognition reads a bullet or a checkbox as a symbol, or as "o" or "e" before a quantity. */
 export const BULLET = /^(?:[•·*▪■◦○●▢☐□✓✔«»+©®°>-] ?|\[ ?\] ?|[oe0] (?=[\d¼-¾⅐-⅞]))/i;

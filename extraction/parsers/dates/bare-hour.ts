@@ -1,28 +1,22 @@
-import { createTimeToken } from '@/extraction/parsers/dates/clock-time';
+import { composePattern } from '@/domain/pattern';
+import {
+  HOUR_APPROVAL,
+  HOUR_CUE,
+  RESCHEDULING_VERB,
+  TIME_LABEL,
+  WORD_AFTER_HOUR,
+} from '@/extraction/lexicon/date-words';
+import { parseClockTime } from '@/extraction/parsers/dates/clock-time';
 import {
   RANGE_SEPARATOR,
   type DateToken,
   type NumberToken,
   type TimeToken,
 } from '@/extraction/parsers/dates/date-token';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
-const HOUR_PREPOSITION = createWordPattern(`
-  at, around, by, from, till?, until, after, before, between, make (?:it|that), say,
-  (?:how|what) about, do, still, on for, chance of, ^like, prob(?:s|ably)?, maybe, now, not, instead of,
-  (?:mov|push|chang|switch|shift|bump)\\w+ (?:\\w+ ){0,3}to`);
-const TIME_LABEL = createWordPattern('time(?=:), doors(?: open)?, starts?, kick[ -]?off');
-const CUE_BEFORE = composePattern`(?:${HOUR_PREPOSITION}(?: about| like)? |${TIME_LABEL}(?::| is)? |\b(?:early|late)[,.] |@ ?|^\*)$`;
-const APPROVAL = createWordPattern(`
-  it is, works, then, sharp, instead, suits, as usual, (?:ok|okay|good|work)(?=\\?), would (?:work|suit),
-  (?:is|sounds|would be) (?:fine|good|great|perfect|better|easier|ok|too)`);
-const CUE_AFTER = composePattern`^(?:\*| ${APPROVAL})`;
-/** Any other word after a number makes it a count: "at 4 people", "at 12 High Street". */
-const WORD_AFTER_HOUR = createWordPattern(`
-  at, on, in, for, to, till?, until, and, or, but, so, if, then, with, is, it, works?, sharp,
-  instead, please, pls, ok, okay, sounds, suits, though, tho, now, as, outside, near, by, i, we,
-  you, yeah, right, lol, because, cos, before, after, this, next, would, should, see, not, too,
-  latest, [ecmp][sd]?t`);
+const HOUR_PREPOSITION = composePattern`${HOUR_CUE}|^like|${RESCHEDULING_VERB} (?:\w+ ){0,3}to`;
+const CUE_BEFORE = composePattern`(?:${HOUR_PREPOSITION}(?: about| like)? |${TIME_LABEL}(?::| is)? |\b(?:early[,.]|late[,.]|time:) |@ ?|^\*)$`;
+const CUE_AFTER = composePattern`^(?:\*| ${HOUR_APPROVAL})`;
 const HOUR_END = composePattern`^(?: ?(?:$|[^a-z\d\s-])| - | ${WORD_AFTER_HOUR})`;
 /** "19.30", "19h30" and "0800". */
 const CLOCK_NOTATION = /[.h]\d|^0\d{3}/i;
@@ -133,6 +127,6 @@ export function readHour(number: NumberToken, context: NumberContext): TimeToken
     ? number.value <= 23
     : number.value <= 12 && number.minute !== 0;
   if (number.value === 0 || !isPlausible || !isHour(context)) return null;
-  const hourText = numberText.startsWith('0') ? `0${number.value}` : String(number.value);
-  return createTimeToken(number, hourText, number.minute ?? 0, /p$/i.exec(numberText)?.[0]);
+  const time = parseClockTime(numberText);
+  return time && { type: 'time', index: number.index, endIndex: number.endIndex, ...time };
 }

@@ -1,3 +1,4 @@
+import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
 import { getWeekday } from '@/domain/time/date-value';
 import {
   ADJACENT,
@@ -19,26 +20,31 @@ import {
 } from '@/extraction/parsers/dates/date-token';
 import { HOUR_WORD, parseNumber } from '@/extraction/parsers/dates/number-words';
 import { createDayOfMonthToken } from '@/extraction/parsers/dates/relative-day';
-import { composePattern, createGlobalPattern, findMatches } from '@/extraction/parsers/pattern';
 
+const NUMBER_START = /\b(?<![$£€₹#+/]|\d[.,:])/;
+const NUMBER_END = /(?:-?ish|p)?\b(?![%°/+']|[.,:]\d)/;
+const MINUTES = /(?:\.|(?<=\d\d)h)[0-5][05]|00|15|30|45/;
 const NUMBER = createGlobalPattern(
-  composePattern`\b(?<![$£€₹#+/]|\d[.,:])(?:(\d\d?)(?:(?:\.|(?<=\d\d)h)([0-5][05])|(00|15|30|45))?|(${HOUR_WORD}))(?:-?ish|p)?\b(?![%°/+']|[.,:]\d)`,
+  composePattern`${NUMBER_START}(?<value>\d\d?|${HOUR_WORD})(?<minutes>${MINUTES})?${NUMBER_END}`,
 );
 
 export function findNumbers(text: string): NumberToken[] {
   return findMatches(text, NUMBER).map((match) => {
-    const minuteText = match[2] ?? match[3];
-    const minute = minuteText === undefined ? null : Number(minuteText);
-    return { type: 'number', ...getSpan(match), value: parseNumber(match[1] ?? match[4]), minute };
+    const { value = '', minutes } = match.groups ?? {};
+    const minute = minutes === undefined ? null : Number(minutes.slice(-2));
+    return { type: 'number', ...getSpan(match), value: parseNumber(value), minute };
   });
 }
 
 function formsDayRange(neighbor: Neighbor | null): boolean {
   if (neighbor?.token.type !== 'day') return false;
-  return neighbor.token.form === 'monthName' && CONJUNCTION.test(neighbor.gap);
+  const { token, gap } = neighbor;
+  return token.form === 'numeric'
+    ? /^\. ?- ?$/.test(gap)
+    : token.form === 'monthName' && CONJUNCTION.test(gap);
 }
 
-/** Reads the number in "Friday 23", "Fri 7 - Sun 9 May" or "23 & 24 July". */
+/** Reads the number in "Friday 23", "Fri 7 - Sun 9 May", "3 & 10 July" or "7.-9.5.2027". */
 function readDay(
   number: NumberToken,
   { previous, next }: NumberContext,

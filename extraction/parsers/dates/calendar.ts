@@ -1,9 +1,11 @@
-import { addDays, getWeekday } from '@/domain/time/date-value';
+import { addDays, countDaysBetween, getWeekday } from '@/domain/time/date-value';
+import type { DateContext, DatePhrase } from '@/extraction/parsers/dates/date-phrase';
 import { getLocaleRegion } from '@/extraction/parsers/locale-region';
 
 /** A date without a year can be this far in the past before it means next year. */
 export const MAX_PAST_DAYS = 30;
 const MAX_SEARCH_DAYS = 366;
+const MIN_DISTANT_DAYS = 240;
 const MONTH_FIRST_REGIONS = ['US', 'PH', 'PR', 'CA'];
 
 export function isMonthFirstLocale(locale: string): boolean {
@@ -35,6 +37,15 @@ export function listYearReadings(month: number, day: number, referenceDate: stri
     .filter((date) => date !== null);
   const pastDates = dates.filter((date) => date < earliestDate);
   return [...dates.slice(pastDates.length), ...pastDates.reverse()];
+}
+
+/** True for a date without a year that is so far ahead that last year's is as likely. */
+export function isDistantGuess(
+  { date, hasYear, isWeekdayConfirmed }: DatePhrase,
+  { referenceDate }: DateContext,
+): boolean {
+  if (date === null || hasYear || isWeekdayConfirmed) return false;
+  return countDaysBetween(referenceDate, date) >= MIN_DISTANT_DAYS;
 }
 
 /** Returns the first date on or after `date` that falls on `weekday`. */

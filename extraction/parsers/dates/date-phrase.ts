@@ -6,6 +6,8 @@ export interface DateContext {
   referenceTime: string;
   timeZone: string;
   locale: string;
+  /** True when the text is not in English. Its dates are then day-first, on the 24-hour clock. */
+  isForeignText?: boolean;
 }
 
 /** In order: "14 March", "14/03/2027", "the 14th", "Friday", "tomorrow". */
@@ -24,6 +26,8 @@ export interface DatePhrase extends TextSpan {
   date: string | null;
   dateForm: DateForm | null;
   hasYear: boolean;
+  /** True when a printed weekday agrees with the day and month. */
+  isWeekdayConfirmed?: boolean;
   /** Other plausible values of `date`. */
   alternativeDates: string[];
   endDate: string | null;

@@ -1,30 +1,96 @@
-import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
-import { translateMonthNames } from '@/extraction/parsers/dates/locale-months';
+import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
+import {
+  DATE_TRANSLATIONS,
+  FOREIGN_DATE_TRANSLATIONS,
+  MONTH_NAME,
+  WEEKDAY_NAME,
+} from '@/extraction/lexicon/date-words';
+import { findTerms, tokenizeText, type Token } from '@/extraction/lexicon/lexicon';
+import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
+import { getSpan } from '@/extraction/parsers/dates/date-token';
 import { repairClockDigits, repairDigits } from '@/extraction/parsers/digit-repair';
-import { composePattern, createGlobalPattern } from '@/extraction/parsers/pattern';
 
-const DAY = /[123][oils]|[oil]\d/;
-const MISREAD_DAY = composePattern`${DAY}(?=(?:st|nd|rd|th)?\b)(?:(?=(?:\w\w)? ${MONTH_NAME}\b)|(?<=\b(?:${MONTH_NAME}|at) ..))`;
-const MISREAD_YEAR = /2o[\doils]{2}\b/;
-const NUMERIC_DATE = /[\doil]{1,2}[/.][\doil]{1,2}[/.][\do]{2,4}\b/;
+const MIXED_CHARACTERS = /\d[oils]|[oil]\d/i;
+const MIXED_DAY = /(?:[123][oils]|[oil]\d)(?=(?:st|nd|rd|th)?\b)/;
+const BESIDE_MONTH = composePattern`(?=(?:\w\w)?(?: ?- ?\d\d?)? ${MONTH_NAME}\b)|(?<=\b(?:${MONTH_NAME}|at) ..)`;
+const MIXED_YEAR = /2o[\doils]{2}\b/;
+const MIXED_NUMERIC_DATE = /[\doil]{1,2}[/.][\doil]{1,2}[/.][\do]{2,4}\b/;
 const MISREAD_NUMBER = createGlobalPattern(
-  composePattern`\b(?:${MISREAD_DAY}|${MISREAD_YEAR}|${NUMERIC_DATE})`,
+  composePattern`\b(?:${MIXED_DAY}${BESIDE_MONTH}|${MIXED_YEAR}|${MIXED_NUMERIC_DATE})`,
 );
-const DAY_LIST = /\b(\d\d?)((?:, \d\d?){1,5}),? (?:&|and) (\d\d?)\b/gi;
+const WORD_WITH_ZERO = /\b[a-z]*0[a-z0]*/gi;
+const DATE_WORD = composePattern`^(?:${MONTH_NAME}|${WEEKDAY_NAME}|from|to|on)$`;
+/** "20h", "20h30", "21 hs" and "20u30", but not the duration "2h 30min". */
+const FOREIGN_CLOCK =
+  /\b(?<![:.])(?<hour>\d\d?)(?:[:.](?<minute>\d\d))? ?(?:hs|hrs|horas|heures|h|u)(?<suffixMinute>\d\d)?\b(?! ?\d+ ?m)/gi;
 
-function convertDayList(
-  list: string,
-  firstDay: string,
-  middleDays: string,
-  lastDay: string,
-): string {
-  const isConsecutive = Number(lastDay) - Number(firstDay) === middleDays.split(',').length;
-  return isConsecutive ? `${firstDay}-${lastDay}`.padStart(list.length) : list;
+interface Replacement extends TextSpan {
+  text: string;
 }
 
-/** Rewrites "1O May" as "10 May" and "9, 10 & 11" as "9-11". The length of `text` does not change. */
-export function normalizeDateSpelling(text: string, locale: string): string {
-  if (!/\d/.test(text)) return text;
-  const repairedText = repairClockDigits(text).replace(MISREAD_NUMBER, repairDigits);
-  return translateMonthNames(repairedText, locale).replace(DAY_LIST, convertDayList);
+export interface EnglishText {
+  text: string;
+  isTranslated: boolean;
+  /** Converts an offset in `text` to one in the printed text. */
+  getSourceIndex: (index: number) => number;
+}
+
+function repairDateWord(word: string): string {
+  const repairedWord = word.replaceAll('0', 'o');
+  const isDateWord =
+    DATE_WORD.test(repairedWord) || DATE_TRANSLATIONS.children.has(repairedWord.toLowerCase());
+  return isDateWord ? repairedWord : word;
+}
+
+/** Rewrites "1O 0ct" as "10 oct". The length of `text` does not change. */
+export function repairDateCharacters(text: string): string {
+  const clockText = repairClockDigits(text);
+  const wordText = /0[a-z]|[a-z]0/i.test(text)
+    ? clockText.replace(WORD_WITH_ZERO, repairDateWord)
+    : clockText;
+  return MIXED_CHARACTERS.test(text) ? wordText.replace(MISREAD_NUMBER, repairDigits) : wordText;
+}
+
+function listClockReplacements(text: string): Replacement[] {
+  return findMatches(text, FOREIGN_CLOCK).map((match) => {
+    const { hour, minute, suffixMinute } = match.groups ?? {};
+    return { ...getSpan(match), text: `${hour}:${minute ?? suffixMinute ?? '00'}` };
+  });
+}
+
+function getSourceIndex(replacements: Replacement[], index: number): number {
+  let sourceIndex = index;
+  for (const replacement of replacements) {
+    if (sourceIndex <= replacement.index) break;
+    const offsetAfter = sourceIndex - replacement.index - replacement.text.length;
+    sourceIndex = replacement.endIndex + Math.max(0, offsetAfter);
+  }
+  return sourceIndex;
+}
+
+/** Rewrites "sábado 5 de mayo, 20h" as "saturday 5 of may, 20:00", so that one grammar reads every language. */
+export function translateDateWords(
+  printedText: string,
+  printedTokens: readonly Token[],
+  isForeignText: boolean,
+): EnglishText {
+  const text = repairDateCharacters(printedText);
+  const tokens = text === printedText ? printedTokens : tokenizeText(text);
+  const distinctTerms = findTerms(DATE_TRANSLATIONS, tokens);
+  const isTranslated =
+    isForeignText || distinctTerms.some(({ categories }) => DATE_WORD.test(categories[0]));
+  const terms = isTranslated ? findTerms(FOREIGN_DATE_TRANSLATIONS, tokens) : distinctTerms;
+  const replacements: Replacement[] = [
+    ...terms.map((term) => ({ ...term, text: term.categories[0] })),
+    ...(isTranslated ? listClockReplacements(text) : []),
+  ].sort((first, second) => first.index - second.index);
+  return {
+    text: replacements.reduceRight(
+      (result, { index, endIndex, text: word }) =>
+        result.slice(0, index) + word + result.slice(endIndex),
+      text,
+    ),
+    isTranslated,
+    getSourceIndex: (index) => getSourceIndex(replacements, index),
+  };
 }

@@ -9,13 +9,19 @@ export interface DayToken extends TextSpan {
   alternativeDates: string[];
   /** Readings that only a printed weekday can select, most plausible first. */
   fallbackDates: string[];
+  /** The days after the first in a range within one month: 2 for "23-25 July". */
+  extraDayCount: number;
+  isWeekdayConfirmed: boolean;
 }
 
-export interface TimeToken extends TextSpan {
-  type: 'time';
-  /** Since midnight. */
+export interface ClockTime {
+  /** Since midnight. An ambiguous time is as printed, so "7:30" is in the morning. */
   minutes: number;
   notation: 'meridiem' | '24Hour' | 'ambiguous';
+}
+
+export interface TimeToken extends TextSpan, ClockTime {
+  type: 'time';
   /** The IANA zone that is printed after the time. */
   timeZone?: string;
 }
@@ -37,7 +43,7 @@ export interface PeriodToken extends TextSpan {
 
 export type DateToken = DayToken | TimeToken | NumberToken | PeriodToken;
 
-export const RANGE_SEPARATOR = /^,? ?(?:-|→|~|to|'?till?|until|through|thru) ?(?:the )?$/i;
+export const RANGE_SEPARATOR = /^[,.]? ?(?:--?|→|~|to|'?till?|until|through|thru) ?(?:the )?$/i;
 const CONTEXT_LENGTH = 40;
 
 export function getSpan(match: RegExpExecArray): TextSpan {
@@ -62,6 +68,12 @@ export function createDayToken(
   date: string,
   details: Partial<DayToken> = {},
 ): DayToken {
-  const defaults = { hasYear: false, alternativeDates: [], fallbackDates: [] };
+  const defaults = {
+    hasYear: false,
+    alternativeDates: [],
+    fallbackDates: [],
+    extraDayCount: 0,
+    isWeekdayConfirmed: false,
+  };
   return { type: 'day', index, endIndex, form, date, ...defaults, ...details };
 }

@@ -1,4 +1,6 @@
+import { composePattern, findMatches } from '@/domain/pattern';
 import { addDays } from '@/domain/time/date-value';
+import { WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
 import {
   getOrdinalWeekday,
   getUpcomingWeekday,
@@ -11,12 +13,10 @@ import {
   getSpan,
   getTextAfter,
   getTextBefore,
+  type DayToken,
 } from '@/extraction/parsers/dates/date-token';
-import type { DayToken } from '@/extraction/parsers/dates/date-token';
 import { MASK } from '@/extraction/parsers/dates/token-mask';
-import { WEEKDAY_NAME } from '@/extraction/parsers/dates/weekday';
 import { getLocaleRegion } from '@/extraction/parsers/locale-region';
-import { composePattern, findMatches } from '@/extraction/parsers/pattern';
 
 const [SUNDAY, MONDAY, THURSDAY] = [0, 1, 4];
 

@@ -1,11 +1,6 @@
-import { composePattern } from '@/extraction/parsers/pattern';
+import { composePattern } from '@/domain/pattern';
+import { CARDINALS, ORDINALS } from '@/extraction/lexicon/date-words';
 
-const CARDINALS = `one two three four five six seven eight nine ten eleven twelve thirteen fourteen
-  fifteen sixteen seventeen eighteen nineteen twenty`.split(/\s+/);
-const ORDINALS = `first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth
-  thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth`.split(
-  /\s+/,
-);
 const WORD_VALUES = new Map<string, number>([
   ...[CARDINALS, ORDINALS].flatMap((words) =>
     words.map((word, index) => [word, index + 1] as const),

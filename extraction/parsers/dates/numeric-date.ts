@@ -1,4 +1,6 @@
-import { countDaysBetween } from '@/domain/time/date-value';
+import { composePattern, findMatches } from '@/domain/pattern';
+import { countDaysBetween, getWeekday } from '@/domain/time/date-value';
+import { DATE_CUE, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
 import {
   createDate,
   isMonthFirstLocale,
@@ -12,25 +14,24 @@ import {
   getTextBefore,
   type DayToken,
 } from '@/extraction/parsers/dates/date-token';
-import { WEEKDAY_NAME } from '@/extraction/parsers/dates/weekday';
-import { composePattern, createWordPattern, findMatches } from '@/extraction/parsers/pattern';
+import { maskSpans } from '@/extraction/parsers/dates/token-mask';
+import { parseWeekday } from '@/extraction/parsers/dates/weekday';
 
-const YEAR_FIRST_DATE = /\b(20\d\d)([-/.])(\d\d?)\2(\d\d?)(?:T(?=\d)|\b)/gi;
-const YEAR_LAST_DATE = /\b(?<!\d[./:])(\d\d?)([-/.])(\d\d?)\2((?:19|20)?\d\d)\b(?![./:]\d)/g;
-const YEARLESS_DATE = /\b(?<!\d[./:]|[$£€₹])(\d\d?)(\/)(\d\d?)\b(?![./:]\d)/g;
-/** "27.12." needs its closing dot, because "27.12" is a price and "06.03" is a time. */
-const DOTTED_YEARLESS_DATE = /\b(?<!\d[./:]|[$£€₹])(\d\d?)(\.)(\d\d)\.(?=,? \d)/g;
+const YEAR_FIRST_DATE = /\b(?<year>20\d\d)[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)(?:T(?=\d)|\b)/gi;
+const YEAR_LAST_DATE =
+  /\b(?<!\d[./:])(?<first>\d\d?)(?<separator>[-/.|·•]| [/.|·•] )(?<second>\d\d?)\k<separator>(?<year>(?:19|20)?\d\d)\b(?![./:]\d)/g;
+/** With a full year, uneven spaces and separators leave no doubt: "28. 11.2027". */
+const SPACED_DATE =
+  /\b(?<!\d[./:])(?<first>\d\d?) ?[./] ?(?<second>\d\d?)[ ./,-]{1,3}(?<year>20[1-3]\d)\b/g;
+const YEARLESS_DATE =
+  /\b(?<!\d[./:]|[$£€₹])(?<first>\d\d?)[/.](?<second>\d\d?)\b(?![./:]\d| ?[ap]\.?m\b| o'clock)\.?/gi;
 
-// "1/2" and "24/7" are more often a fraction or a score, so a date without a year needs a cue.
-const DATE_CUE = createWordPattern(`
-  on, by, for, from, to, until, till?, thru, through, date, due, ends?, exp, expires?, arriv\\w+,
-  delivery`);
-const CUE_BEFORE = composePattern`(?:${DATE_CUE}|\b${WEEKDAY_NAME}|\d ?[ap]m)[ ,.:(]+$`;
-const PADDED_DATE = /^\d\d\/\d\d$/;
-const TIME_AFTER = /^[ ,@-]+(?:at |from )?\d\d?(?:[:.]\d\d| ?[ap]m|-\d)/i;
+const CUE_BEFORE = composePattern`(?:${DATE_CUE}|\d ?[ap]m)[ ,.:(]+$`;
+const WEEKDAY_BEFORE = composePattern`\b(?<weekday>${WEEKDAY_NAME})[ ,.:(|·•-]+$`;
+const WEEKDAY_AFTER = composePattern`^[ ,(|·•]+(?<weekday>${WEEKDAY_NAME})\b`;
+const TIME_AFTER = /^[ ,@|·•-]+(?:at |from )?\d\d?(?:[:.]\d\d| ?[ap]m|-\d| o'clock)/i;
 const UNIT_AFTER =
   /^ ?(?:cups?|tsp|tbsp|tea|table|inch|hours?|min|of\b|off\b|price|people|stars?)/i;
-
 /** A reading in this range of days from the reference date is a plausible plan. */
 const PLAUSIBLE_DAYS = { min: -7, max: 120 };
 
@@ -51,16 +52,16 @@ function listReadings(
 }
 
 function parseDayAndMonth(match: RegExpExecArray, context: DateContext): DayToken[] {
-  const [first, second] = [Number(match[1]), Number(match[3])];
-  const isMonthFirst = isMonthFirstLocale(context.locale);
-  const [month, day] = isMonthFirst ? [first, second] : [second, first];
-  const localeDates = listReadings(match[4], month, day, context);
-  const swappedDates = day === month ? [] : listReadings(match[4], day, month, context);
+  const { first, second, year } = match.groups ?? {};
+  const isMonthFirst = isMonthFirstLocale(context.locale) && !context.isForeignText;
+  const [month, day] = (isMonthFirst ? [first, second] : [second, first]).map(Number);
+  const localeDates = listReadings(year, month, day, context);
+  const swappedDates = day === month ? [] : listReadings(year, day, month, context);
   const [date, ...otherDates] = [...localeDates.slice(0, 1), ...swappedDates.slice(0, 1)];
   if (date === undefined) return [];
   return [
     createDayToken(getSpan(match), 'numeric', date, {
-      hasYear: match[4] !== undefined,
+      hasYear: year !== undefined,
       alternativeDates: otherDates.filter(
         (other) => isPlausible(other, context) && (other < date || !isPlausible(date, context)),
       ),
@@ -70,26 +71,42 @@ function parseDayAndMonth(match: RegExpExecArray, context: DateContext): DayToke
 }
 
 function parseYearFirstDate(match: RegExpExecArray): DayToken[] {
-  const date = createDate(Number(match[1]), Number(match[3]), Number(match[4]));
+  const { year, month, day } = match.groups ?? {};
+  const date = createDate(Number(year), Number(month), Number(day));
   return date === null ? [] : [createDayToken(getSpan(match), 'numeric', date, { hasYear: true })];
 }
 
-function hasDateCue(text: string, match: RegExpExecArray): boolean {
-  const textAfter = getTextAfter(text, getSpan(match));
+/** "1/2" is more often a fraction, and "10.30" a price or a time, so a date without a year needs a cue. */
+function hasDateCue(text: string, token: DayToken, context: DateContext): boolean {
+  const dateText = text.slice(token.index, token.endIndex);
+  const [textBefore, textAfter] = [getTextBefore(text, token), getTextAfter(text, token)];
   if (UNIT_AFTER.test(textAfter)) return false;
-  if (match.index === 0 && PADDED_DATE.test(match[0])) return true;
-  return CUE_BEFORE.test(getTextBefore(text, getSpan(match))) || TIME_AFTER.test(textAfter);
+  const weekday = (WEEKDAY_BEFORE.exec(textBefore) ?? WEEKDAY_AFTER.exec(textAfter))?.groups
+    ?.weekday;
+  const upcomingDates = [token.date, ...token.fallbackDates].filter((date) =>
+    isPlausible(date, context),
+  );
+  if (dateText.includes('/')) {
+    if (weekday || CUE_BEFORE.test(textBefore) || TIME_AFTER.test(textAfter)) return true;
+    // "2/7" alone is a page counter.
+    const isAlone = dateText === text && /\/(?:1[3-9]|[23]\d)/.test(text);
+    return /^\d\d\/\d\d/.test(textBefore + dateText) || (isAlone && upcomingDates.length > 0);
+  }
+  if (dateText.endsWith('.') && (context.isForeignText || /^,? \d/.test(textAfter))) return true;
+  return (
+    weekday !== undefined &&
+    upcomingDates.some((date) => getWeekday(date) === parseWeekday(weekday))
+  );
 }
 
 /** Finds "2027-03-14", "14/03/27", "14.03.2027" and "on 3/14". The locale orders day and month. */
 export function findNumericDates(text: string, context: DateContext): DayToken[] {
-  const yearlessMatches = [YEARLESS_DATE, DOTTED_YEARLESS_DATE]
-    .flatMap((pattern) => findMatches(text, pattern))
-    .filter((match) => hasDateCue(text, match));
-  return [
-    ...findMatches(text, YEAR_FIRST_DATE).flatMap(parseYearFirstDate),
-    ...[...findMatches(text, YEAR_LAST_DATE), ...yearlessMatches].flatMap((match) =>
-      parseDayAndMonth(match, context),
-    ),
-  ];
+  const tokens = findMatches(text, YEAR_FIRST_DATE).flatMap(parseYearFirstDate);
+  for (const pattern of [YEAR_LAST_DATE, SPACED_DATE, YEARLESS_DATE]) {
+    const foundTokens = findMatches(maskSpans(text, tokens), pattern)
+      .flatMap((match) => parseDayAndMonth(match, context))
+      .filter((token) => token.hasYear || hasDateCue(text, token, context));
+    tokens.push(...foundTokens);
+  }
+  return tokens;
 }

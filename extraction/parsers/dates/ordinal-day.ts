@@ -1,23 +1,21 @@
+import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
+import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
 import {
   createDateInMonth,
   getMonthEnd,
   getOrdinalWeekday,
   getYear,
 } from '@/extraction/parsers/dates/calendar';
-import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
 import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
 import { createDayToken, getSpan, type DayToken } from '@/extraction/parsers/dates/date-token';
-import { parseMonth } from '@/extraction/parsers/dates/locale-months';
+import { parseMonth } from '@/extraction/parsers/dates/month-name-date';
 import { parseNumber } from '@/extraction/parsers/dates/number-words';
-import { MASK } from '@/extraction/parsers/dates/token-mask';
-import { parseWeekday, WEEKDAY_NAME } from '@/extraction/parsers/dates/weekday';
-import { composePattern, createGlobalPattern, findMatches } from '@/extraction/parsers/pattern';
+import { parseWeekday } from '@/extraction/parsers/dates/weekday';
 
 const ORDINAL = /first|second|third|fourth|1st|2nd|3rd|4th|last/;
-const MONTH = composePattern` (?:of|in) (${MONTH_NAME}(?: 20\d\d)?|(?:this|next|the|each|every) month)\b`;
-/** The lookahead skips the times in "the first Monday 1pm to 3pm of next month". */
+const MONTH = composePattern`${MONTH_NAME}(?: 20\d\d)?|(?:this|next|the|each|every) month`;
 const ORDINAL_DAY = createGlobalPattern(
-  composePattern`\b(${ORDINAL}) (?:(${WEEKDAY_NAME})|(?<=last )day)(?:${MONTH}|(?= ${MASK}.{1,20}${MONTH}))`,
+  composePattern`\b(?<ordinal>${ORDINAL}) (?:(?<weekdayName>${WEEKDAY_NAME})|(?<=last )day) (?:of|in) (?<monthText>${MONTH})\b`,
 );
 
 /** Returns the first day of each month that `monthText` can mean, in order. */
@@ -34,8 +32,7 @@ function listMonthStarts(monthText: string, referenceDate: string): string[] {
 /** Finds "the first Monday of April", "the last Friday of the month" and "the last day of May". */
 export function findOrdinalDays(text: string, { referenceDate }: DateContext): DayToken[] {
   return findMatches(text, ORDINAL_DAY).map((match) => {
-    const [, ordinal, weekdayName] = match;
-    const monthText = match[3] ?? match[4];
+    const { ordinal = '', weekdayName, monthText = '' } = match.groups ?? {};
     const dates = listMonthStarts(monthText, referenceDate).map((monthStart) =>
       weekdayName
         ? getOrdinalWeekday(monthStart, parseNumber(ordinal) || 'last', parseWeekday(weekdayName))

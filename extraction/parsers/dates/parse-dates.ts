@@ -1,20 +1,18 @@
+import { composePattern } from '@/domain/pattern';
+import { MONTH_NAME } from '@/extraction/lexicon/date-words';
+import { tokenizeText, type Token } from '@/extraction/lexicon/lexicon';
 import { findNumbers, resolveNumbers } from '@/extraction/parsers/dates/bare-number';
 import {
-  findMonthNameDates,
-  findTimeOffsets,
-  MONTH_NAME,
-} from '@/extraction/parsers/dates/chrono-dates';
-import {
-  findColonTimes,
-  findMeridiemTimes,
+  findClockTimes,
   findNamedTimes,
   findSpokenTimes,
-  findWordTimes,
 } from '@/extraction/parsers/dates/clock-time';
 import type { DateContext, DatePhrase } from '@/extraction/parsers/dates/date-phrase';
-import { normalizeDateSpelling } from '@/extraction/parsers/dates/date-spelling';
+import { translateDateWords } from '@/extraction/parsers/dates/date-spelling';
 import { getTextAfter, type DateToken } from '@/extraction/parsers/dates/date-token';
+import { findTimeOffsets } from '@/extraction/parsers/dates/duration';
 import { findHolidays } from '@/extraction/parsers/dates/holiday';
+import { findMonthNameDates } from '@/extraction/parsers/dates/month-name-date';
 import { HOUR_WORD } from '@/extraction/parsers/dates/number-words';
 import { findNumericDates } from '@/extraction/parsers/dates/numeric-date';
 import { findOrdinalDays } from '@/extraction/parsers/dates/ordinal-day';
@@ -34,7 +32,6 @@ import {
 } from '@/extraction/parsers/dates/token-groups';
 import { maskSpans } from '@/extraction/parsers/dates/token-mask';
 import { findWeekdays } from '@/extraction/parsers/dates/weekday';
-import { composePattern } from '@/extraction/parsers/pattern';
 
 /** No real paragraph is longer, and masking is quadratic in the length. */
 const MAX_TEXT_LENGTH = 2000;
@@ -47,15 +44,13 @@ interface TokenParser {
 
 /** Each parser sees only the text that the parsers before it have not read. */
 const TOKEN_PARSERS: readonly TokenParser[] = [
-  { hint: /\d[-/.]\d/, findTokens: findNumericDates },
+  { hint: /\d ?[-/.|·•] ?\d/, findTokens: findNumericDates },
   {
     hint: /half |quarter | past |(?:min\w*|five|ten|twenty) (?:to|after) /i,
     findTokens: findSpokenTimes,
   },
   { hint: /\b(?:noon|midday|midnight)|12noon/i, findTokens: findNamedTimes },
-  { hint: /[\d ][ap]\.? ?m(?:\w{3})?\b/i, findTokens: findMeridiemTimes },
-  { hint: /\d:\d/, findTokens: findColonTimes },
-  { hint: /clock|hrs|(?:fifteen|twenty|thirty|forty|fifty)\b/i, findTokens: findWordTimes },
+  { hint: /\d ?:|[\d ][ap]\.? ?m(?:\w{3})?\b|clock|hrs|fifteen|ty\b/i, findTokens: findClockTimes },
   { hint: /(?:st|nd|rd|th) (?:mon|tue|wed|thu|fri|sat|sun|day)/i, findTokens: findOrdinalDays },
   { hint: / day| eve\b|easter|good fri|hallow|thanksg|valentine/i, findTokens: findHolidays },
   { hint: composePattern`(?:\b|\d)${MONTH_NAME}(?![a-z])`, findTokens: findMonthNameDates },
@@ -97,16 +92,33 @@ function attachZones(tokens: DateToken[], text: string, context: DateContext): D
 function findTokenGroups(text: string, context: DateContext): TokenGroup[] {
   const rawTokens = findTokens(text, context);
   if (rawTokens.length === 0) return [];
-  const tokens = attachZones(rawTokens, text, context).map((token) =>
+  const clockTokens = context.isForeignText
+    ? rawTokens.map((token) => apply24HourClock(token, text))
+    : rawTokens;
+  const tokens = attachZones(clockTokens, text, context).map((token) =>
     applyDayOffset(applyNextYear(token, text, context), text),
   );
   return groupTokens(mergeWeekdays(resolveNumbers(tokens, text, context), text), text);
 }
 
+/** Other languages print a time with a colon on the 24-hour clock. */
+function apply24HourClock(token: DateToken, text: string): DateToken {
+  const isAmbiguous = token.type === 'time' && token.notation === 'ambiguous';
+  return isAmbiguous && text.slice(token.index, token.endIndex).includes(':')
+    ? { ...token, notation: '24Hour' }
+    : token;
+}
+
 /** Returns the dates, times and ranges in `text`, in order. Dashes must be hyphens. */
-export function parseDates(text: string, context: DateContext): DatePhrase[] {
-  const normalizedText = normalizeDateSpelling(text.slice(0, MAX_TEXT_LENGTH), context.locale);
-  return findTokenGroups(normalizedText, context).map((group) =>
-    resolveGroup(group, text, context),
-  );
+export function parseDates(
+  text: string,
+  context: DateContext,
+  tokens: readonly Token[] = tokenizeText(text),
+): DatePhrase[] {
+  const english = translateDateWords(text, tokens, context.isForeignText ?? false);
+  const textContext = english.isTranslated ? { ...context, isForeignText: true } : context;
+  return findTokenGroups(english.text.slice(0, MAX_TEXT_LENGTH), textContext).map((group) => {
+    const [index, endIndex] = [group.index, group.endIndex].map(english.getSourceIndex);
+    return resolveGroup({ ...group, index, endIndex }, text, context);
+  });
 }

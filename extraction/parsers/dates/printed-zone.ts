@@ -1,6 +1,6 @@
+import { composePattern } from '@/domain/pattern';
 import { MINUTE_MS } from '@/domain/time/duration';
 import { getUtcOffsetMs, isValidTimeZone } from '@/domain/time/time-zone';
-import { composePattern } from '@/extraction/parsers/pattern';
 
 /** The phone's zone is taken when a name lists it, and otherwise the first zone. */
 const ZONES_BY_NAMES: Record<string, string[]> = {

@@ -1,4 +1,6 @@
+import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
 import { addDays } from '@/domain/time/date-value';
+import { WORD_AFTER_DAY } from '@/extraction/lexicon/date-words';
 import { createDateInMonth, getYear } from '@/extraction/parsers/dates/calendar';
 import type { DateContext, TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import {
@@ -13,19 +15,12 @@ import {
 } from '@/extraction/parsers/dates/date-token';
 import { HOUR_WORD, ORDINAL_WORD, parseNumber } from '@/extraction/parsers/dates/number-words';
 import { MASK } from '@/extraction/parsers/dates/token-mask';
-import {
-  composePattern,
-  createGlobalPattern,
-  createWordPattern,
-  findMatches,
-} from '@/extraction/parsers/pattern';
 
-const TOMORROW = /tomm?orr?ow|tmrw?|tmw|tomoz?|2moro|2morrow/;
 const PERIOD = /morning|afternoon|arvo|evening|night|nite/i;
 const RELATIVE_DAYS = [
-  { pattern: composePattern`(?:the )?day after ${TOMORROW}`, dayOffset: 2 },
-  { pattern: composePattern`${TOMORROW}|next (?:morning|evening)`, dayOffset: 1 },
-  { pattern: composePattern`today|tonight|tonite|2nite|this ${PERIOD}`, dayOffset: 0 },
+  { pattern: /(?:the )?day after tomorrow/, dayOffset: 2 },
+  { pattern: /tomorrow|2morr?ow?|next (?:morning|evening)/, dayOffset: 1 },
+  { pattern: composePattern`today|tonight|2nite|this ${PERIOD}`, dayOffset: 0 },
   { pattern: /yesterday|last night/, dayOffset: -1 },
 ];
 const RELATIVE_DAY = new RegExp(
@@ -35,20 +30,16 @@ const RELATIVE_DAY = new RegExp(
 const DAY_PERIOD = createGlobalPattern(
   composePattern`\b(?<!good )(?:in the |at )?(?:early |late )?${PERIOD}\b`,
 );
-const DAY_OFFSET = composePattern`\b(?<!for )(a|the(?= day)|\d\d?|${HOUR_WORD}) (day|week|fortnight)s? (?:from|after|(?<=the day )before) $`;
+const DAY_OFFSET = composePattern`\b(?<!for )(?<count>a|the(?= day)|\d\d?|${HOUR_WORD}) (?<unit>day|week|fortnight)s? (?:from|after|(?<=the day )before) $`;
 /** British English omits "from" in "a week tomorrow". */
-const SHORT_DAY_OFFSET = composePattern`\b(?<!(?:for|once|twice|times) )(a|\d|${HOUR_WORD}) (week|fortnight)s? $`;
+const SHORT_DAY_OFFSET = composePattern`\b(?<!(?:for|once|twice|times) )(?<count>a|\d|${HOUR_WORD}) (?<unit>week|fortnight)s? $`;
 const DAYS_PER_UNIT: Record<string, number> = { day: 1, week: 7, fortnight: 14 };
 const PERIOD_SYNONYMS: Record<string, DayPeriod | undefined> = { arvo: 'afternoon', nite: 'night' };
 
-const DAY_NUMBER = composePattern`(the )?(\d\d?(?:st|nd|rd|th)|${ORDINAL_WORD})|(?<=on )the (\d\d?)`;
+const DAY_NUMBER = composePattern`\d\d?(?:st|nd|rd|th)|${ORDINAL_WORD}|(?<=on the )\d\d?`;
 const DAY_OF_MONTH = createGlobalPattern(
-  composePattern`\b${DAY_NUMBER}(?: (?:of )?(this|next|the) month)?\b`,
+  composePattern`\b(?:the )?(?<day>${DAY_NUMBER})(?: (?:of )?(?<month>this|next|the) month)?\b`,
 );
-/** "the 3rd floor" and "5th Avenue" are not dates, so only these words may follow a day. */
-const WORD_AFTER_DAY = createWordPattern(`
-  at, from, to, till?, until, between, around, in the, for, and, or, is, works?, then, instead,
-  please, if, so, but, with, ok`);
 const DAY_END = composePattern`^(?: ?(?:$|[,.?!@&)-]|${MASK})| ${WORD_AFTER_DAY}| ${PERIOD})`;
 const TOKEN_BEFORE = composePattern`${MASK},? $`;
 const TOKEN_AFTER = composePattern`^(?: at| to|,| ?[&@-])? ?${MASK}`;
@@ -78,7 +69,8 @@ export function applyDayOffset(token: DateToken, text: string): DateToken {
     DAY_OFFSET.exec(textBefore) ??
     (token.form === 'relative' ? SHORT_DAY_OFFSET.exec(textBefore) : null);
   if (match === null) return token;
-  const dayCount = (parseNumber(match[1]) || 1) * DAYS_PER_UNIT[match[2].toLowerCase()];
+  const { count = '', unit = '' } = match.groups ?? {};
+  const dayCount = (parseNumber(count) || 1) * DAYS_PER_UNIT[unit.toLowerCase()];
   return createDayToken(
     { ...token, index: token.index - match[0].length },
     'relative',
@@ -118,7 +110,7 @@ function isDayOfMonth(text: string, match: RegExpExecArray): boolean {
   const textBefore = getTextBefore(text, getSpan(match));
   const textAfter = getTextAfter(text, getSpan(match));
   if (!DAY_END.test(textAfter)) return false;
-  const hasArticleAndDigits = match[1] !== undefined && /\d/.test(match[0]);
+  const hasArticleAndDigits = /^the \d/i.test(match[0]);
   return (
     hasArticleAndDigits ||
     /\bon $/i.test(textBefore) ||
@@ -131,13 +123,14 @@ function isDayOfMonth(text: string, match: RegExpExecArray): boolean {
 export function findDaysOfMonth(text: string, context: DateContext): DayToken[] {
   return findMatches(text, DAY_OF_MONTH)
     .map((match) => {
-      const day = parseNumber(match[2] ?? match[3]);
-      if (match[4] === undefined) {
+      const day = parseNumber(match.groups?.day ?? '');
+      const month = match.groups?.month;
+      if (month === undefined) {
         return isDayOfMonth(text, match)
           ? createDayOfMonthToken(getSpan(match), day, context)
           : null;
       }
-      const date = createDateInMonth(context.referenceDate, Number(/next/i.test(match[4])), day);
+      const date = createDateInMonth(context.referenceDate, Number(/next/i.test(month)), day);
       return date === null ? null : createDayToken(getSpan(match), 'dayOfMonth', date);
     })
     .filter((token) => token !== null);

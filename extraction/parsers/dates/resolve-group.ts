@@ -7,8 +7,12 @@ import {
   NOON_MINUTES,
   parseMinutes,
 } from '@/extraction/parsers/dates/clock-time';
-import { isCalendarForm, isNamedForm } from '@/extraction/parsers/dates/date-phrase';
-import type { DateContext, DatePhrase } from '@/extraction/parsers/dates/date-phrase';
+import {
+  isCalendarForm,
+  isNamedForm,
+  type DateContext,
+  type DatePhrase,
+} from '@/extraction/parsers/dates/date-phrase';
 import type { DayToken } from '@/extraction/parsers/dates/date-token';
 import type { TokenGroup } from '@/extraction/parsers/dates/token-groups';
 
@@ -17,7 +21,7 @@ const MAX_ELAPSED_MINUTES = 120;
 
 type ResolvedDays = Pick<
   DatePhrase,
-  'date' | 'dateForm' | 'hasYear' | 'alternativeDates' | 'endDate'
+  'date' | 'dateForm' | 'hasYear' | 'isWeekdayConfirmed' | 'alternativeDates' | 'endDate'
 >;
 type ResolvedTimes = Pick<DatePhrase, 'time' | 'endTime' | 'isMeridiemMissing'>;
 
@@ -34,14 +38,23 @@ function isPartialDate({ form, hasYear }: DayToken): boolean {
 function resolveDays([start, end]: (DayToken | undefined)[]): ResolvedDays {
   if (!start)
     return { date: null, dateForm: null, hasYear: false, alternativeDates: [], endDate: null };
-  const { date, form: dateForm, hasYear, alternativeDates } = start;
-  const startDay = { date, dateForm, hasYear, alternativeDates };
-  if (!end) return { ...startDay, endDate: null };
+  const {
+    date,
+    form: dateForm,
+    hasYear,
+    isWeekdayConfirmed,
+    alternativeDates,
+    extraDayCount,
+  } = start;
+  const startDay = { date, dateForm, hasYear, isWeekdayConfirmed, alternativeDates };
+  if (!end)
+    return { ...startDay, endDate: extraDayCount > 0 ? addDays(date, extraDayCount) : null };
   if (end.form === 'weekday')
     return { ...startDay, endDate: getUpcomingWeekday(date, getWeekday(end.date)) };
   if (isPartialDate(start) && isCalendarForm(end.form)) {
     const startDate = findDateWithSuffix(end.date, -1, getPrintedSuffix(start));
     return {
+      ...startDay,
       date: startDate,
       dateForm: end.form,
       hasYear: end.hasYear,

@@ -1,19 +1,17 @@
+import { composePattern } from '@/domain/pattern';
 import { addDays, getWeekday } from '@/domain/time/date-value';
+import { CONNECTING_WORD, RESCHEDULING_VERB } from '@/extraction/lexicon/date-words';
 import { getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
-import { isNamedForm } from '@/extraction/parsers/dates/date-phrase';
-import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
+import { isNamedForm, type TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import {
   getTextBefore,
   getTextBetween,
   RANGE_SEPARATOR,
+  type DateToken,
+  type DayPeriod,
+  type DayToken,
+  type TimeToken,
 } from '@/extraction/parsers/dates/date-token';
-import type {
-  DateToken,
-  DayPeriod,
-  DayToken,
-  TimeToken,
-} from '@/extraction/parsers/dates/date-token';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 /** The tokens of one phrase. A second day or time is the end of a range. */
 export interface TokenGroup extends TextSpan {
@@ -24,13 +22,10 @@ export interface TokenGroup extends TextSpan {
 
 const MAX_GAP_LENGTH = 24;
 /** Includes the characters that a bullet is misread as. */
-const PUNCTUATION = /[ ,:·•|@()«»*+/⋅∙-]*/;
-const CONNECTING_WORD = createWordPattern(
-  'at, on, of, from, for, by, around, about, between, the, starting, starts, ish, sharp, before, after',
-);
+const PUNCTUATION = /(?:[ ,:·•|@()«»*+/⋅∙★-]|(?<= )[.Il](?= ))*/;
 const CONNECTOR = composePattern`^${PUNCTUATION}(?:${CONNECTING_WORD}${PUNCTUATION}){0,2}$`;
-const SAME_DAY_GAP = /^\.?[ ,·•«»+⋅∙|(-]*(?:the )?$/i;
-const RESCHEDULING = /\b(?:mov|chang|reschedul|push|switch|postpon|shift)\w+ (?:\w+ ){0,3}from $/i;
+const SAME_DAY_GAP = /^\.?[ ,·•«»+⋅∙|/*★(-]*(?:the )?$/i;
+const RESCHEDULING = composePattern`${RESCHEDULING_VERB} (?:\w+ ){0,3}from $`;
 
 /** Selects the reading of `day` that falls on the weekday of `namedDay`, or marks the conflict. */
 function applyWeekday(day: DayToken, namedDay: DayToken): DayToken {
@@ -41,7 +36,12 @@ function applyWeekday(day: DayToken, namedDay: DayToken): DayToken {
   if (date !== undefined) {
     // A weekday that selects an earlier year can be a misprint.
     const isDoubtful = day.form === 'monthName' && date < day.date;
-    return { ...day, date, alternativeDates: isDoubtful ? [day.date] : [] };
+    return {
+      ...day,
+      date,
+      alternativeDates: isDoubtful ? [day.date] : [],
+      isWeekdayConfirmed: true,
+    };
   }
   if (namedDay.form === 'relative') return day;
   return { ...day, alternativeDates: [getUpcomingWeekday(addDays(day.date, -3), weekday)] };
@@ -99,6 +99,8 @@ function canJoin(group: TokenGroup, token: DateToken, text: string): boolean {
     token.type === 'day' ? [group.days, group.times] : [group.times, group.days];
   if (sameTypeTokens.length !== 1) return sameTypeTokens.length === 0 && CONNECTOR.test(gap);
   if (continuesRange(group, gap, text)) return true;
+  // Romance languages use one word for "at" and "to": "de 19h à 22h".
+  if (gap === ' at ' && sameTypeTokens[0].endIndex === group.endIndex) return true;
   if (token.type === 'day' && /^ ?(?:&|and) ?$/i.test(gap)) {
     return addDays(token.date, -1).slice(8) === group.days[0].date.slice(8);
   }

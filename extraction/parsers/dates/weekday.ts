@@ -1,4 +1,11 @@
+import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
 import { addDays, countDaysBetween, getWeekday } from '@/domain/time/date-value';
+import {
+  WEEKDAY_NAME,
+  WEEKDAY_PREFIXES,
+  WORD_AFTER_WEEKDAY_HOMONYM,
+  WORD_BEFORE_WEEKDAY_HOMONYM,
+} from '@/extraction/lexicon/date-words';
 import { getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
 import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
 import {
@@ -9,26 +16,22 @@ import {
   type DayToken,
 } from '@/extraction/parsers/dates/date-token';
 import { parseNumber } from '@/extraction/parsers/dates/number-words';
-import { composePattern, createGlobalPattern, findMatches } from '@/extraction/parsers/pattern';
 
-const WEEKDAY_PREFIXES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 const MONDAY = 1;
 
-export const WEEKDAY_NAME =
-  /(?:sun|mon|tues|wednes|thurs|fri|satur)day|sun|mon|tues?|weds?|thu(?:rs?)?|fri|sat/i;
 const PREFIX =
   /(?:next|this) week(?: on|,)?|a week (?:on|from)|(?:this )?(?:up)?coming|this|next|last/;
 const SUFFIX = /(?:of )?(?:next|this) week|after next|week|in (?:a|one|two|three|\d) weeks?/;
 /** "The first Monday" and "Easter Monday" are not the upcoming Monday. */
 const QUALIFIER = /\b(?:first|second|third|fourth|easter) /;
 const WEEKDAY = createGlobalPattern(
-  composePattern`\b(?:(${PREFIX}) )?(${WEEKDAY_NAME})(?<!${QUALIFIER}\w+)(?:,? (${SUFFIX}))?\b`,
+  composePattern`\b(?:(?<prefix>${PREFIX}) )?(?<name>${WEEKDAY_NAME})(?<!${QUALIFIER}\w+)(?:,? (?<suffix>${SUFFIX}))?\b`,
 );
 
 // "sat", "sun" and "wed" are also ordinary words.
 const HOMONYM = /^(?:sat|sun|wed|mon)$/i;
-const HOMONYM_BEFORE = /(?:\b(?:i|we|he|she|they|the|just|was|full|newly) |[a-z]')$/i;
-const HOMONYM_AFTER = /^[ -](?:down|there|next to|through|nav|cream|dried|exposure|protection)\b/i;
+const HOMONYM_BEFORE = composePattern`(?:${WORD_BEFORE_WEEKDAY_HOMONYM} |[a-z]')$`;
+const HOMONYM_AFTER = composePattern`^[ -]${WORD_AFTER_WEEKDAY_HOMONYM}`;
 
 function isHomonym(text: string, match: RegExpExecArray): boolean {
   if (!HOMONYM.test(match[0])) return false;
@@ -77,8 +80,9 @@ export function findWeekdays(text: string, { referenceDate }: DateContext): DayT
   return findMatches(text, WEEKDAY)
     .filter((match) => !isHomonym(text, match))
     .map((match) => {
-      const modifier = (match[3] ?? match[1] ?? '').toLowerCase();
-      const weekday = parseWeekday(match[2]);
+      const { prefix, name = '', suffix } = match.groups ?? {};
+      const modifier = (suffix ?? prefix ?? '').toLowerCase();
+      const weekday = parseWeekday(name);
       const [date, ...alternativeDates] = listWeekdayReadings(weekday, modifier, referenceDate);
       return createDayToken(getSpan(match), 'weekday', date, { alternativeDates });
     });

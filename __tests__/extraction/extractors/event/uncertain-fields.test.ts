@@ -1,8 +1,9 @@
-import { extractDrafts } from '@/extraction/extract-drafts';
+import { extractDraftsAsKind } from '@/extraction/extract-drafts';
 import { createInputFromText } from '@/test/screen-text';
 
 function getUncertainFields(text: string, isCaptureTimeEstimated = false) {
-  return extractDrafts(createInputFromText(text, { isCaptureTimeEstimated }))[0].uncertainFields;
+  return extractDraftsAsKind(createInputFromText(text, { isCaptureTimeEstimated }), 'event')[0]
+    .uncertainFields;
 }
 
 describe('uncertain fields of an event', () => {

@@ -1,6 +1,5 @@
 import type { LegOutline } from '@/extraction/extractors/trip/legs/leg-outlines';
-import { getRowDistance } from '@/extraction/extractors/trip/mentions/mention';
-import type { Mention } from '@/extraction/extractors/trip/mentions/mention';
+import { getRowDistance, type Mention } from '@/extraction/extractors/trip/mentions/mention';
 import type { ScheduleMention } from '@/extraction/extractors/trip/mentions/schedule-mentions';
 import { getCenterY } from '@/extraction/layout/box';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';

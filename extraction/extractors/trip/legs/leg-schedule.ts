@@ -1,12 +1,17 @@
-import { addDays, createDateValue, getStartTimestamp, shiftDate } from '@/domain/time/date-value';
-import type { DateValue } from '@/domain/time/date-value';
+import { createWordPattern } from '@/domain/pattern';
+import {
+  addDays,
+  createDateValue,
+  getStartTimestamp,
+  shiftDate,
+  type DateValue,
+} from '@/domain/time/date-value';
 import { HOUR_MS } from '@/domain/time/duration';
 import type { LegDates } from '@/extraction/extractors/trip/legs/leg-dates';
 import type { TimePair } from '@/extraction/extractors/trip/legs/time-pairs';
 import type { ScheduleMention } from '@/extraction/extractors/trip/mentions/schedule-mentions';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { addHalfDay, NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
-import { createWordPattern } from '@/extraction/parsers/pattern';
 
 /** What is known about the times of one leg. */
 export interface ScheduleSource extends TimePair, LegDates {

@@ -1,7 +1,7 @@
+import { composePattern, createWordPattern } from '@/domain/pattern';
 import { listRowIndexes, type LegOutline } from '@/extraction/extractors/trip/legs/leg-outlines';
 import { findFlightMentions } from '@/extraction/extractors/trip/mentions/flight-mentions';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 const FORMER = /previous|original|old|cancell?ed/;
 const SECTION_HEADING = composePattern`^(?:your )?(?:new|updated|revised|(${FORMER})) (?:flight|itinerary|schedule|journey|booking)`;

@@ -1,6 +1,5 @@
 import type { UncertainField } from '@/domain/leaves/draft';
-import { getStartTimestamp, shiftDate } from '@/domain/time/date-value';
-import type { DateValue } from '@/domain/time/date-value';
+import { getStartTimestamp, shiftDate, type DateValue } from '@/domain/time/date-value';
 import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import { createUncertainField } from '@/extraction/extractor';
 import type { LegSchedule, ScheduleSource } from '@/extraction/extractors/trip/legs/leg-schedule';

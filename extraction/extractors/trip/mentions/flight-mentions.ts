@@ -1,3 +1,4 @@
+import { composePattern, createWordPattern } from '@/domain/pattern';
 import {
   collectMentions,
   findLabelText,
@@ -14,7 +15,6 @@ import {
 } from '@/extraction/extractors/trip/parsers/flight-number-parser';
 import { findLabelledValues } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 export type FlightMention = FlightNumberMatch & Mention;
 

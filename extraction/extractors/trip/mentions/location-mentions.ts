@@ -1,3 +1,4 @@
+import { composePattern, createWordPattern } from '@/domain/pattern';
 import { findAirportsByName, type Airport } from '@/extraction/airports/airport-table';
 import {
   collectMentions,
@@ -15,11 +16,10 @@ import {
   findProperNames,
   findSecondStationIndex,
 } from '@/extraction/extractors/trip/parsers/station-parser';
-import { findLineAbove, findLineBelow } from '@/extraction/layout/labelled-value';
-import { findLineAtOffset } from '@/extraction/layout/paragraphs';
+import { findLineAbove, findLineBelow } from '@/extraction/layout/neighbors';
+import { locateOffset } from '@/extraction/layout/paragraphs';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { maskSpans } from '@/extraction/parsers/dates/token-mask';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 export interface LocationMention extends Location, Mention {
   role: 'origin' | 'destination' | null;
@@ -109,7 +109,7 @@ function findNameAtTime(
 ): LocationMention | undefined {
   // A phrase can start with a date on the line above its time.
   const clockOffset = time.index + Math.max(0, time.text.search(/\d:\d/));
-  const { rowIndex } = findLineAtOffset(time.paragraph, clockOffset);
+  const { rowIndex } = locateOffset(time.paragraph, clockOffset).line;
   const rowNames = names.filter(({ line }) => line.rowIndex === rowIndex);
   const neighbors = [findLineBelow(document, time.line), findLineAbove(document, time.line)];
   return (

@@ -1,7 +1,7 @@
 import { getColumnHeading } from '@/extraction/extractors/trip/mentions/table-column';
 import { getHeight } from '@/extraction/layout/box';
-import { findLineAbove, findLineBefore, findLineBelow } from '@/extraction/layout/labelled-value';
-import { findLineAtOffset } from '@/extraction/layout/paragraphs';
+import { findLineAbove, findLineBefore, findLineBelow } from '@/extraction/layout/neighbors';
+import { locateOffset } from '@/extraction/layout/paragraphs';
 import type { Paragraph, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
 
@@ -25,7 +25,7 @@ function createMention(paragraph: Paragraph, { index, endIndex }: TextSpan): Men
     paragraph,
     index,
     endIndex,
-    line: findLineAtOffset(paragraph, index),
+    line: locateOffset(paragraph, index).line,
     prefix: getPrefix(paragraph.text, index),
     suffix: paragraph.text.slice(endIndex, endIndex + CONTEXT_LENGTH),
   };

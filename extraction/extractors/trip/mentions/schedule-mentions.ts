@@ -1,20 +1,19 @@
 import type { FlightMention } from '@/extraction/extractors/trip/mentions/flight-mentions';
-import { findLabelText } from '@/extraction/extractors/trip/mentions/mention';
-import type { Mention } from '@/extraction/extractors/trip/mentions/mention';
-import { findSchedulePhrases } from '@/extraction/extractors/trip/mentions/schedule-phrases';
-import type { SchedulePhrase } from '@/extraction/extractors/trip/mentions/schedule-phrases';
+import { findLabelText, type Mention } from '@/extraction/extractors/trip/mentions/mention';
+import {
+  findSchedulePhrases,
+  type SchedulePhrase,
+} from '@/extraction/extractors/trip/mentions/schedule-phrases';
 import {
   COLUMN_HEADINGS,
   isScheduleLabel,
   listScheduleKeywords,
   parseScheduleRole,
   parseScheduleStatus,
+  type ScheduleRole,
+  type ScheduleStatus,
 } from '@/extraction/extractors/trip/parsers/schedule-role';
-import type {
-  ScheduleRole,
-  ScheduleStatus,
-} from '@/extraction/extractors/trip/parsers/schedule-role';
-import { findLineAbove } from '@/extraction/layout/labelled-value';
+import { findLineAbove } from '@/extraction/layout/neighbors';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 
 type PhraseMention = SchedulePhrase & Mention;

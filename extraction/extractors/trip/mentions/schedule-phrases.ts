@@ -1,15 +1,18 @@
+import { findMatches } from '@/domain/pattern';
 import type { FlightMention } from '@/extraction/extractors/trip/mentions/flight-mentions';
-import { collectMentions, findLabelText } from '@/extraction/extractors/trip/mentions/mention';
-import type { Mention } from '@/extraction/extractors/trip/mentions/mention';
+import {
+  collectMentions,
+  findLabelText,
+  type Mention,
+} from '@/extraction/extractors/trip/mentions/mention';
 import { findCompactTimes } from '@/extraction/extractors/trip/parsers/compact-time';
 import { isScheduleLabel } from '@/extraction/extractors/trip/parsers/schedule-role';
-import { findLineBelow, findLineBeside } from '@/extraction/layout/labelled-value';
+import { findLineBelow, findLineBeside } from '@/extraction/layout/neighbors';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import type { DatePhrase, TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
 import { parseDates } from '@/extraction/parsers/dates/parse-dates';
 import { maskSpans } from '@/extraction/parsers/dates/token-mask';
-import { findMatches } from '@/extraction/parsers/pattern';
 
 /** One date, time or both. A range is two phrases. */
 export type SchedulePhrase = DatePhrase & { isRangeEnd: boolean };

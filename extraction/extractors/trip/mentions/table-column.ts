@@ -1,7 +1,7 @@
 import { getHorizontalOverlap } from '@/extraction/layout/box';
-import { findLineBelow } from '@/extraction/layout/labelled-value';
 import type { LabelledValue, LabelQuery } from '@/extraction/layout/labelled-value';
 import { CELL_SEPARATOR } from '@/extraction/layout/line-repair';
+import { findLineBelow } from '@/extraction/layout/neighbors';
 import { sliceBox } from '@/extraction/layout/rows';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { countWords } from '@/extraction/layout/word-count';

@@ -1,4 +1,4 @@
-import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
+import { composePattern, createWordPattern, createWordSet } from '@/domain/pattern';
 
 /** IATA designators of scheduled passenger airlines, and the ICAO ones that tickets print. */
 const AIRLINE_DESIGNATORS = createWordSet(`

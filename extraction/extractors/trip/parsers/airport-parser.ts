@@ -1,3 +1,4 @@
+import { createWordSet, findMatches } from '@/domain/pattern';
 import {
   findAirport,
   findAirportsByName,
@@ -7,7 +8,6 @@ import {
 } from '@/extraction/airports/airport-table';
 import { getPrefix } from '@/extraction/extractors/trip/mentions/mention';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
-import { createWordSet, findMatches } from '@/extraction/parsers/pattern';
 
 /** An origin or a destination, as far as the text identifies it. */
 export interface Location {

@@ -1,10 +1,10 @@
 import type { LeafFields } from '@/domain/leaves/leaf-fields';
+import { composePattern, createWordPattern, createWordSet } from '@/domain/pattern';
 import { findAirportsByName } from '@/extraction/airports/airport-table';
 import { findColumnValues } from '@/extraction/extractors/trip/mentions/table-column';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
-import { composePattern, createWordPattern, createWordSet } from '@/extraction/parsers/pattern';
+import { MONTH_NAME } from '@/extraction/lexicon/date-words';
 
 const NOUN = /(?:reference|ref|code|number|no|id)\b\.?(?: (?:number|no|code)\b)?|#/;
 const PNR = /\bpnr\b(?: ?(?:number|no)\b)?\)?/;

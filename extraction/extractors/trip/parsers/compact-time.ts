@@ -1,8 +1,8 @@
+import { composePattern, findMatches } from '@/domain/pattern';
 import { getPrefix } from '@/extraction/extractors/trip/mentions/mention';
-import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
+import { MONTH_NAME } from '@/extraction/lexicon/date-words';
 import type { DatePhrase } from '@/extraction/parsers/dates/date-phrase';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
-import { composePattern, findMatches } from '@/extraction/parsers/pattern';
 
 interface CompactTimeContext {
   hasFlightNumber: boolean;

@@ -1,5 +1,5 @@
+import { composePattern } from '@/domain/pattern';
 import { repairDigits } from '@/extraction/parsers/digit-repair';
-import { composePattern } from '@/extraction/parsers/pattern';
 
 export type DetailName = 'gate' | 'seat' | 'terminal';
 

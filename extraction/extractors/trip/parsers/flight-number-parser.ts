@@ -1,21 +1,20 @@
-import { getPrefix } from '@/extraction/extractors/trip/mentions/mention';
-import {
-  AIRLINE_NAME,
-  findAirlineDesignator,
-  isAirlineDesignator,
-} from '@/extraction/extractors/trip/parsers/airlines';
-import { MONTH_NAME } from '@/extraction/parsers/dates/chrono-dates';
-import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
-import { getSpan } from '@/extraction/parsers/dates/date-token';
-import { WEEKDAY_NAME } from '@/extraction/parsers/dates/weekday';
-import { repairDigits } from '@/extraction/parsers/digit-repair';
 import {
   composePattern,
   createGlobalPattern,
   createWordPattern,
   createWordSet,
   findMatches,
-} from '@/extraction/parsers/pattern';
+} from '@/domain/pattern';
+import { getPrefix } from '@/extraction/extractors/trip/mentions/mention';
+import {
+  AIRLINE_NAME,
+  findAirlineDesignator,
+  isAirlineDesignator,
+} from '@/extraction/extractors/trip/parsers/airlines';
+import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
+import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
+import { getSpan } from '@/extraction/parsers/dates/date-token';
+import { repairDigits } from '@/extraction/parsers/digit-repair';
 
 export interface FlightNumberMatch extends TextSpan {
   flightNumber: string;

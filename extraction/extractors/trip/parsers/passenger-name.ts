@@ -1,7 +1,7 @@
+import { createWordPattern } from '@/domain/pattern';
 import { formatName } from '@/extraction/extractors/trip/parsers/name-format';
 import { findLabelledValue } from '@/extraction/layout/labelled-value';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { createWordPattern } from '@/extraction/parsers/pattern';
 
 const LABEL = /^(?:\d\. )?(?:(?:passenger|travell?er|guest)(?:s|\(s\))?(?: name)?|name)(?![a-z])/i;
 const NAME = /^\p{L}[\p{L}'.-]*(?:(?: ?\/ ?|,? )\p{L}[\p{L}'.-]*){1,4}$/u;

@@ -3,7 +3,7 @@ import {
   createGlobalPattern,
   createWordPattern,
   findMatches,
-} from '@/extraction/parsers/pattern';
+} from '@/domain/pattern';
 
 /** What a date or time means for the trip. A deadline or a booking date is `unrelated`. */
 export type ScheduleRole = 'departure' | 'arrival' | 'boarding' | 'unrelated';

@@ -1,10 +1,10 @@
+import { createWordSet, findMatches } from '@/domain/pattern';
 import { findAirportNames } from '@/extraction/extractors/trip/parsers/airport-parser';
 import { formatName } from '@/extraction/extractors/trip/parsers/name-format';
 import { STATE_SUFFIX } from '@/extraction/extractors/trip/parsers/state-time-zone';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
 import { maskSpans } from '@/extraction/parsers/dates/token-mask';
-import { createWordSet, findMatches } from '@/extraction/parsers/pattern';
 
 interface NameMatch extends TextSpan {
   name: string;

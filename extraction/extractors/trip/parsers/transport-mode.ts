@@ -1,6 +1,5 @@
 import type { LeafFields } from '@/domain/leaves/leaf-fields';
-import { sumSignalWeights, type Signal } from '@/extraction/extractor';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
+import { composePattern, createWordPattern } from '@/domain/pattern';
 
 export type TransportMode = Exclude<LeafFields<'trip'>['mode'], 'stay' | 'car'>;
 
@@ -10,7 +9,7 @@ const CARRIAGE = /\bcoach:?\s(?:[a-z]\d?|\d\d?|seat)\b|\bcar:? \w\w?,?\sseat\b/i
 export const RAIL_TICKET = composePattern`${RAIL_FARE}|${CARRIAGE}`;
 
 /** Of two modes with equal weights, the earlier one wins. */
-const MODE_SIGNALS: Record<TransportMode, Signal[]> = {
+const MODE_SIGNALS: Record<TransportMode, { pattern: RegExp; weight: number }[]> = {
   flight: [
     { pattern: createWordPattern('flights?, flt'), weight: 2 },
     { pattern: createWordPattern('air ?lines?, airways, boarding (?:pass|time)'), weight: 1 },
@@ -56,8 +55,10 @@ export function detectTransportMode(text: string, hasFlightNumber: boolean): Tra
   const modes = Object.keys(MODE_SIGNALS) as TransportMode[];
   const weights = modes.map(
     (mode) =>
-      sumSignalWeights(MODE_SIGNALS[mode], text) +
-      (mode === 'flight' && hasFlightNumber ? FLIGHT_NUMBER_WEIGHT : 0),
+      MODE_SIGNALS[mode].reduce(
+        (sum, { pattern, weight }) => sum + (pattern.test(text) ? weight : 0),
+        0,
+      ) + (mode === 'flight' && hasFlightNumber ? FLIGHT_NUMBER_WEIGHT : 0),
   );
   const maxWeight = Math.max(...weights);
   return maxWeight === 0 ? null : modes[weights.indexOf(maxWeight)];

@@ -1,7 +1,7 @@
+import { composePattern, createWordPattern } from '@/domain/pattern';
 import { formatName } from '@/extraction/extractors/trip/parsers/name-format';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTitle } from '@/extraction/layout/title';
-import { composePattern, createWordPattern } from '@/extraction/parsers/pattern';
 
 const MAX_NAME_LENGTH = 60;
 const NAME_END = /(?= (?:is|has|was|from|for|on)\b| - |[,!(\n]|\.(?:\s|$)|$)/;

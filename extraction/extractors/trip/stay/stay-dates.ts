@@ -1,15 +1,16 @@
-import { addDays } from '@/domain/time/date-value';
-import { getPrefix, MAX_MENTION_COUNT } from '@/extraction/extractors/trip/mentions/mention';
-import { findLineAbove, findLineBelow } from '@/extraction/layout/labelled-value';
-import type { DateCandidate, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
-import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
-import { getTextAfter } from '@/extraction/parsers/dates/date-token';
 import {
   composePattern,
   createGlobalPattern,
   createWordPattern,
   findMatches,
-} from '@/extraction/parsers/pattern';
+} from '@/domain/pattern';
+import { addDays } from '@/domain/time/date-value';
+import type { DateEntity } from '@/extraction/entities/find-entities';
+import { getPrefix, MAX_MENTION_COUNT } from '@/extraction/extractors/trip/mentions/mention';
+import { findLineAbove, findLineBelow } from '@/extraction/layout/neighbors';
+import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
+import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
+import { getTextAfter } from '@/extraction/parsers/dates/date-token';
 
 export interface StayDate {
   date: string | null;
@@ -19,7 +20,7 @@ export interface StayDate {
 }
 
 type StayRole = 'checkIn' | 'checkOut' | 'unrelated';
-type StayMention = DateCandidate & { role: StayRole | null };
+type StayMention = DateEntity & { role: StayRole | null };
 
 export const NIGHT_COUNT = /\b(\d{1,2})[ -]nights?\b/i;
 const CHECK_IN = createWordPattern('check(?:ing)?[ -]?in, arriv(?:al|e|es|ing)');
@@ -44,7 +45,7 @@ function findRowLabelRole({ rows }: ScreenDocument, line: TextLine): StayRole | 
 }
 
 /** Looks for a keyword in the date's line, then left of it, then up its column. */
-function findRole(document: ScreenDocument, date: DateCandidate): StayRole | null {
+function findRole(document: ScreenDocument, date: DateEntity): StayRole | null {
   let line: TextLine | null = date.line;
   const { paragraph, index } = date;
   let role =
@@ -69,7 +70,7 @@ function findCheckInAboveLabel(document: ScreenDocument, days: StayMention[]): S
   );
 }
 
-function combineDates(phrases: DateCandidate[]): StayDate {
+function combineDates(phrases: DateEntity[]): StayDate {
   const datedPhrases = phrases.filter(({ date }) => date !== null);
   const day = datedPhrases.find(({ dateForm }) => dateForm !== 'weekday') ?? datedPhrases.at(0);
   return {

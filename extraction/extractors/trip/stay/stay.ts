@@ -5,14 +5,13 @@ import type { Leg } from '@/extraction/extractors/trip/legs/legs';
 import {
   findAirportMentions,
   findCityAirports,
+  type LocationMention,
 } from '@/extraction/extractors/trip/mentions/location-mentions';
-import type { LocationMention } from '@/extraction/extractors/trip/mentions/location-mentions';
 import { findBookingReference } from '@/extraction/extractors/trip/parsers/booking-reference';
 import { findPassengerName } from '@/extraction/extractors/trip/parsers/passenger-name';
 import { parseStateTimeZone } from '@/extraction/extractors/trip/parsers/state-time-zone';
 import { findPropertyName } from '@/extraction/extractors/trip/stay/property-name';
-import { findStayDates } from '@/extraction/extractors/trip/stay/stay-dates';
-import type { StayDate } from '@/extraction/extractors/trip/stay/stay-dates';
+import { findStayDates, type StayDate } from '@/extraction/extractors/trip/stay/stay-dates';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 
 const STATE_AND_ZIP_CODE = /, [a-z]{2} \d{5}\b/i;

@@ -1,0 +1,149 @@
+import type { DateEntity } from '@/extraction/entities/find-entities';
+import { hasLabel } from '@/extraction/entities/labels';
+import { getHeight } from '@/extraction/layout/box';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { isMessageList } from '@/extraction/layout/timestamp';
+import { hasHeadingSize } from '@/extraction/layout/title';
+import type { LabelRole } from '@/extraction/lexicon/labels';
+import { findTerms } from '@/extraction/lexicon/lexicon';
+import { TOPICS, type Topic } from '@/extraction/lexicon/topics';
+import { isDistantGuess } from '@/extraction/parsers/dates/calendar';
+import { isCalendarForm, isNamedForm } from '@/extraction/parsers/dates/date-phrase';
+import type { Features } from '@/extraction/ranking/rank-candidates';
+
+const MIN_PROMINENT_HEIGHT = 1.15;
+/** In units of the image width. Body text on a phone is about 0.035. */
+const MIN_DISPLAY_HEIGHT = 0.06;
+const MAX_FEW_WORD_COUNT = 8;
+const MIN_MANY_AMOUNT_COUNT = 5;
+const MIN_LIST_LENGTH = 3;
+const MIN_HEADLINE_WORD_COUNT = 4;
+const MIN_PROSE_WORD_COUNT = 12;
+const LINES_PER_PARAGRAPH = 3;
+
+const RATING = /\b[1-5][.,]\d\b[^\n\d]{0,12}\(\d|★/;
+const DISCOUNT = /\d ?% ?(?:off|discount|cashback)|[$£€₹]\d+ off\b/i;
+const BYLINE =
+  /(?:^|[·•|] )(?:written |words |story )?by:? (?!the |an? |\w+ing )[a-z.'-]+ [a-z.'-]+/im;
+
+/** The second occurrence of something is weaker evidence than the first: 1, 1.6, 2, 2.3. */
+export function dampCount(count: number): number {
+  return Math.log2(1 + count);
+}
+
+function countDistinct<Item>(items: Item[], getKey: (item: Item) => unknown): number {
+  return dampCount(new Set(items.map(getKey)).size);
+}
+
+/** Counts the distinct phrases of each topic. */
+function computeTopicFeatures({ paragraphs }: ScreenDocument): Features<Topic> {
+  const phrasesByTopic = new Map<Topic, Set<string>>();
+  for (const { text, tokens } of paragraphs) {
+    for (const { categories, index, endIndex } of findTerms(TOPICS, tokens)) {
+      const phrase = text.slice(index, endIndex).toLowerCase();
+      for (const topic of categories) {
+        phrasesByTopic.set(topic, (phrasesByTopic.get(topic) ?? new Set<string>()).add(phrase));
+      }
+    }
+  }
+  return Object.fromEntries(
+    [...phrasesByTopic].map(([topic, { size }]) => [topic, dampCount(size)]),
+  );
+}
+
+function computeDateFeatures({ dates, dateContext }: ScreenDocument): Features {
+  const { referenceDate } = dateContext;
+  const getLastDate = ({ date, endDate }: DateEntity): string => endDate ?? date ?? '';
+  const times = dates.filter(({ time }) => time !== null);
+  const calendarDates = dates.filter(({ dateForm }) => isCalendarForm(dateForm));
+  const namedDays = dates.filter(({ dateForm }) => isNamedForm(dateForm));
+  const pastDates = calendarDates.filter(
+    (date) => getLastDate(date) < referenceDate || isDistantGuess(date, dateContext),
+  );
+  const upcomingDates = calendarDates.filter(
+    (date) =>
+      getLastDate(date) > referenceDate &&
+      !pastDates.includes(date) &&
+      !hasLabel(date, 'deadline', 'expiry', 'record', 'delivery', 'onSale'),
+  );
+  const hasDateWithLabel = (...roles: LabelRole[]): boolean =>
+    dates.some((date) => hasLabel(date, ...roles));
+  return {
+    hasUpcomingDate: upcomingDates.length > 0,
+    hasOneUpcomingDay: new Set(upcomingDates.map(getLastDate)).size === 1 && pastDates.length === 0,
+    hasUpcomingDateAndTime: upcomingDates.length > 0 && times.length > 0,
+    hasProminentDate: upcomingDates.some(({ line }) => line.relativeHeight >= MIN_PROMINENT_HEIGHT),
+    hasConfirmedWeekday: upcomingDates.some(({ isWeekdayConfirmed }) => isWeekdayConfirmed),
+    hasNamedDayAndTime: times.some(({ dateForm, endDate }) => isNamedForm(dateForm) && !endDate),
+    hasTimeRange: times.some(({ endTime }) => endTime !== null),
+    hasTodaysDate: calendarDates.some(({ date }) => date === referenceDate),
+    hasOnlyPastDates: pastDates.length > 0 && pastDates.length === calendarDates.length,
+    hasNoFutureDay: !dates.some(
+      (date) => getLastDate(date) >= referenceDate && !pastDates.includes(date),
+    ),
+    hasManyNamedDays: new Set(namedDays.map(({ date }) => date)).size >= MIN_LIST_LENGTH,
+    hasManyTimes: times.length > upcomingDates.length + MIN_LIST_LENGTH,
+    pastDateCount: countDistinct(pastDates, getLastDate),
+    timeCount: countDistinct(times, ({ time }) => time),
+    hasDeadline: upcomingDates.length === 0 && hasDateWithLabel('deadline', 'onSale'),
+    hasExpiryDate: hasDateWithLabel('expiry'),
+    hasDeliveryDate: hasDateWithLabel('delivery'),
+    hasTravelDate: hasDateWithLabel('departure', 'boarding', 'checkOut'),
+  };
+}
+
+function computeValueFeatures(document: ScreenDocument): Features {
+  const { text, input, airports } = document;
+  const ratingCount = document.rows.filter((row) => RATING.test(row.text)).length;
+  const amounts = document.amounts.filter(({ isAmbiguous }) => !isAmbiguous);
+  return {
+    hasAmount: amounts.length > 0,
+    hasProminentAmount: amounts.some(({ line }) => line.relativeHeight >= MIN_PROMINENT_HEIGHT),
+    hasManyAmounts: amounts.length >= MIN_MANY_AMOUNT_COUNT,
+    hasAddress: document.addresses.some((address) => !hasLabel(address, 'otherAddress')),
+    hasPhoneNumber: document.phoneNumbers.length > 0,
+    hasLink: document.links.length > 0,
+    hasReference: document.codes.some((code) => hasLabel(code, 'reference')),
+    hasBarcode: input.barcodes.length > 0,
+    hasRating: ratingCount > 0,
+    hasManyRatings: ratingCount >= MIN_LIST_LENGTH,
+    hasDiscount: DISCOUNT.test(text),
+    hasByline: BYLINE.test(text),
+    airportCount: countDistinct(airports, ({ name }) => name),
+  };
+}
+
+function computeLayoutFeatures(document: ScreenDocument): Features {
+  const { lines, paragraphs, interfaceRoles, words } = document;
+  const proseLines = paragraphs.flatMap((paragraph) =>
+    paragraph.tokens.length >= MIN_PROSE_WORD_COUNT ? paragraph.lines : [],
+  );
+  const hasDisplayType = lines.some(
+    (line) => getHeight(line) >= MIN_DISPLAY_HEIGHT && line.text.length > 4,
+  );
+  return {
+    isChat: document.messages.length > 0,
+    isMessageList: isMessageList(document),
+    isLockScreen: interfaceRoles.has('lockScreen'),
+    isSocialPost: interfaceRoles.has('account'),
+    hasPostAge: interfaceRoles.has('postAge'),
+    isPoster: hasDisplayType && !interfaceRoles.has('statusBar'),
+    hasFewWords: words.size <= MAX_FEW_WORD_COUNT,
+    hasHeadline: paragraphs.some(
+      (paragraph) =>
+        hasHeadingSize(paragraph) && paragraph.tokens.length >= MIN_HEADLINE_WORD_COUNT,
+    ),
+    proseLineCount: dampCount(proseLines.length / LINES_PER_PARAGRAPH),
+  };
+}
+
+/** Returns the evidence for the kind that needs no extractor's own parsers. */
+export function computeDocumentFeatures(document: ScreenDocument): Features {
+  return {
+    bias: true,
+    ...computeTopicFeatures(document),
+    ...computeDateFeatures(document),
+    ...computeValueFeatures(document),
+    ...computeLayoutFeatures(document),
+  };
+}

@@ -1,0 +1,139 @@
+/**
+ * A phrase list is comma-separated and in lower case, without accents. Within a phrase,
+ * "cart/bag" is either word, "ticket(s)" has an optional ending, and "#" is any number.
+ */
+import { findMatches } from '@/domain/pattern';
+import { splitWords } from '@/domain/words';
+import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
+
+const ANY_NUMBER = '#';
+const NON_ASCII_CHARACTER = /[^\0-\x7f]/;
+const ASCII_TOKEN = /[a-z]+(?:'[a-z]+)?|\d+/g;
+const UNICODE_TOKEN = /[\p{L}\p{M}]+(?:'\p{L}+)?|\d+/gu;
+
+/** A run of letters or a run of digits. */
+export interface Token extends TextSpan {
+  /** In lower case and without accents. */
+  word: string;
+}
+
+/** An occurrence of a phrase, with every category that lists it. */
+export interface Term<Category extends string> extends TextSpan {
+  categories: Category[];
+}
+
+/** A trie of phrases, by word. */
+export interface Lexicon<Category extends string> {
+  categories: Category[];
+  children: Map<string, Lexicon<Category>>;
+}
+
+export function tokenizeText(text: string): Token[] {
+  // Unicode normalisation and property classes are slow on Hermes.
+  const isAscii = !NON_ASCII_CHARACTER.test(text);
+  const matches = isAscii
+    ? findMatches(text.toLowerCase(), ASCII_TOKEN)
+    : findMatches(text, UNICODE_TOKEN);
+  return matches.map((match) => ({
+    word: isAscii ? match[0] : splitWords(match[0]).join("'"),
+    index: match.index,
+    endIndex: match.index + match[0].length,
+  }));
+}
+
+export function isNumberToken({ word }: Token): boolean {
+  return word[0] <= '9';
+}
+
+function expandWord(word: string): string[] {
+  return word.split('/').flatMap((form) => {
+    const [stem, ending] = form.split(/[()]/);
+    return ending === undefined ? [stem] : [stem, stem + ending];
+  });
+}
+
+/** Returns, for each phrase, the possible forms of each of its words. */
+function parsePhrases(phrases: string): string[][][] {
+  return phrases.split(',').map((phrase) => phrase.trim().split(/\s+/).map(expandWord));
+}
+
+function listWordSequences([forms, ...rest]: string[][]): string[][] {
+  if (forms === undefined) return [[]];
+  return listWordSequences(rest).flatMap((words) => forms.map((form) => [form, ...words]));
+}
+
+function addPhrase<Category extends string>(
+  lexicon: Lexicon<Category>,
+  words: string[],
+  category: Category,
+): void {
+  let node = lexicon;
+  for (const word of words) {
+    const child = node.children.get(word) ?? { categories: [], children: new Map() };
+    node.children.set(word, child);
+    node = child;
+  }
+  if (!node.categories.includes(category)) node.categories.push(category);
+}
+
+export function createLexicon<Category extends string>(
+  phrasesByCategory: Record<Category, string>,
+): Lexicon<Category> {
+  const lexicon: Lexicon<Category> = { categories: [], children: new Map() };
+  for (const category of Object.keys(phrasesByCategory) as Category[]) {
+    for (const words of parsePhrases(phrasesByCategory[category]).flatMap(listWordSequences)) {
+      addPhrase(lexicon, words, category);
+      // Recognition can drop the spaces of a phrase: "AddtoCart".
+      if (words.length > 1) addPhrase(lexicon, [words.join('')], category);
+    }
+  }
+  return lexicon;
+}
+
+function findLongestTerm<Category extends string>(
+  lexicon: Lexicon<Category>,
+  tokens: readonly Token[],
+  startIndex: number,
+): Term<Category> | null {
+  let term: Term<Category> | null = null;
+  let node: Lexicon<Category> | undefined = lexicon;
+  for (let index = startIndex; node !== undefined && index < tokens.length; index++) {
+    const token = tokens[index];
+    node = node.children.get(isNumberToken(token) ? ANY_NUMBER : token.word);
+    if (!node?.categories.length) continue;
+    const { categories } = node;
+    term = { categories, index: tokens[startIndex].index, endIndex: token.endIndex };
+  }
+  return term;
+}
+
+/** Returns the phrases of `lexicon` in `tokens`, in order. Of overlapping phrases, the first and longest wins. */
+export function findTerms<Category extends string>(
+  lexicon: Lexicon<Category>,
+  tokens: readonly Token[],
+): Term<Category>[] {
+  const terms: Term<Category>[] = [];
+  let endIndex = 0;
+  for (let index = 0; index < tokens.length; index++) {
+    const term = tokens[index].index < endIndex ? null : findLongestTerm(lexicon, tokens, index);
+    if (term === null) continue;
+    terms.push(term);
+    endIndex = term.endIndex;
+  }
+  return terms;
+}
+
+export function findCategories<Category extends string>(
+  lexicon: Lexicon<Category>,
+  tokens: readonly Token[],
+): Set<Category> {
+  return new Set(findTerms(lexicon, tokens).flatMap(({ categories }) => categories));
+}
+
+/** Returns a pattern that matches any of `phrases` as whole words, for use inside a larger pattern. */
+export function createPhrasePattern(phrases: string): RegExp {
+  const sources = parsePhrases(phrases).map((phrase) =>
+    phrase.map((forms) => `(?:${forms.join('|').replace(ANY_NUMBER, '\\d+')})`).join('[ -]'),
+  );
+  return new RegExp(`\\b(?:${sources.join('|')})\\b`, 'i');
+}

@@ -1,0 +1,20 @@
+/** The rows of the label table for orders, offers and bills. */
+export const ORDER_LABELS = {
+  deadline: `deadline, due, due date/back/by, last date, no later than, closing date, closes,
+    pay/paid/return(ed)/submit(ted)/renew/cancel/apply/respond/reply/register/complete/confirm by/before,
+    book/order/enter/know by/before, sign up by/before, rsvp, r s v p, early bird, preorder, pre order,
+    cancellation(s)/cancel/refund(s) until/before/by, renews, trial ends,
+    application(s)/entries/registration(s)/booking(s)/submissions/sale(s) close(s)/end(s)`,
+  onSale: 'on sale, pre sale, general sale, sale(s) start(s)/open(s)/begin(s), be/are/is available',
+  expiry: `expire(s), expired, expiring, expiry, expiry/expiration date, expiration, exp, valid, validity,
+    valid until/till/through/thru/to, use(d)/redeem(ed) by/before, offer/sale end(s), gultig bis`,
+  delivery: `delivery, delivery date/time, deliver(ed), delivering, expected, estimated, arrive(s),
+    arriving, arrival, eta, get it, coming`,
+  orderNumber: 'order, order number/no/id, invoice number/no, account number/no, transaction id',
+  trackingNumber: `tracking, tracking/shipment/parcel/consignment number/no/id/code/ref/reference, awb,
+    waybill, sendungsnummer`,
+  discountCode: 'code, coupon, voucher, promo, promo/coupon/voucher/discount/claim/referral code',
+  phoneNumber: 'phone, tel, telephone, call, mobile, whatsapp',
+  price: 'price, now, sale/our/deal price, prix, preis, precio, prezzo',
+  total: 'total, subtotal, amount, amount due, balance',
+};

@@ -1,0 +1,90 @@
+import type { Features } from '@/extraction/ranking/rank-candidates';
+
+const STEP_COUNT = 150;
+const LEARNING_RATE = 0.3;
+/** The pull towards the prior. It is stronger for a feature that has none, which is mostly noise. */
+const REGULARIZATION = { withPrior: 1.5, withoutPrior: 8 };
+
+export interface Example {
+  weight: number;
+  candidates: { features: Features; isCorrect: boolean }[];
+}
+
+interface SparseCandidate {
+  indexes: number[];
+  values: number[];
+  isCorrect: boolean;
+}
+
+/** Adds the gradient of minus the log of the total probability of the correct candidates. */
+function addGradient(
+  gradient: number[],
+  weights: number[],
+  candidates: SparseCandidate[],
+  exampleWeight: number,
+): void {
+  const scores = candidates.map(({ indexes, values }) =>
+    indexes.reduce((sum, featureIndex, index) => sum + weights[featureIndex] * values[index], 0),
+  );
+  const maxScore = Math.max(...scores);
+  const odds = scores.map((score) => Math.exp(score - maxScore));
+  const totalOdds = odds.reduce((sum, value) => sum + value, 0);
+  const correctOdds = odds.reduce(
+    (sum, value, index) => sum + (candidates[index].isCorrect ? value : 0),
+    0,
+  );
+  candidates.forEach(({ indexes, values, isCorrect }, candidateIndex) => {
+    const target = isCorrect ? odds[candidateIndex] / correctOdds : 0;
+    const error = exampleWeight * (odds[candidateIndex] / totalOdds - target);
+    for (let index = 0; index < indexes.length; index++) {
+      gradient[indexes[index]] += error * values[index];
+    }
+  });
+}
+
+/**
+ * Fits a multinomial logistic regression by full-batch AdaGrad, which is deterministic.
+ * Each weight is pulled towards its prior, and keeps the sign of a prior that is not 0.
+ */
+export function fitWeights(
+  examples: Example[],
+  priorsByName: Record<string, number>,
+): Record<string, number> {
+  const indexesByName = new Map(Object.keys(priorsByName).map((name, index) => [name, index]));
+  const getFeatureIndex = (name: string): number => {
+    const index = indexesByName.get(name) ?? indexesByName.size;
+    indexesByName.set(name, index);
+    return index;
+  };
+  const sparseExamples = examples
+    .filter(({ candidates }) => candidates.some(({ isCorrect }) => isCorrect))
+    .map(({ weight, candidates }) => ({
+      weight,
+      candidates: candidates.map(({ features, isCorrect }) => {
+        const names = Object.keys(features).filter((name) => features[name]);
+        const values = names.map((name) => Number(features[name]));
+        return { indexes: names.map(getFeatureIndex), values, isCorrect };
+      }),
+    }));
+
+  const names = [...indexesByName.keys()];
+  const priors = names.map((name) => priorsByName[name] ?? 0);
+  const strengths = names.map(
+    (name) => REGULARIZATION[name in priorsByName ? 'withPrior' : 'withoutPrior'],
+  );
+  const weights = [...priors];
+  const squaredGradientSums = names.map(() => 1);
+  for (let step = 0; step < STEP_COUNT; step++) {
+    const gradient = weights.map((weight, index) => strengths[index] * (weight - priors[index]));
+    for (const { candidates, weight } of sparseExamples) {
+      addGradient(gradient, weights, candidates, weight);
+    }
+    gradient.forEach((slope, index) => {
+      squaredGradientSums[index] += slope ** 2;
+      const weight =
+        weights[index] - (LEARNING_RATE * slope) / Math.sqrt(squaredGradientSums[index]);
+      weights[index] = weight * priors[index] < 0 ? 0 : weight;
+    });
+  }
+  return Object.fromEntries(names.map((name, index) => [name, Number(weights[index].toFixed(2))]));
+}
