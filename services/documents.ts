@@ -3,6 +3,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import { moveIntoStore } from '@/services/file-store';
+import { adoptPickedFile } from '@/services/picker-copies';
 import { runStorageWrite } from '@/services/storage-write';
 
 export interface Documents {
@@ -21,6 +22,9 @@ export function createDeviceDocuments(): Documents {
       await moveIntoStore(uri, destinationPath);
     },
     shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
-    pickFile: async () => (await File.pickFileAsync({ mimeTypes: ['*/*'] })).result?.uri ?? null,
+    async pickFile() {
+      const { result } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
+      return result && adoptPickedFile(result);
+    },
   };
 }

@@ -1,5 +1,6 @@
 import { File, FileMode, Paths } from 'expo-file-system';
 
+import { deleteAllPickerCopies, deletePickerCopy } from '@/services/picker-copies';
 import { runStorageWrite } from '@/services/storage-write';
 
 export interface FileWriter {
@@ -25,6 +26,9 @@ export interface FileStore {
   openWriter(path: string): Promise<FileWriter>;
   /** Does nothing when the file does not exist. */
   deleteFile(path: string): Promise<void>;
+  /** Deletes the copy that a system picker made. Does nothing when `uri` is the user's own file. */
+  deletePickerCopy(uri: string): Promise<void>;
+  deleteAllPickerCopies(): Promise<void>;
 }
 
 function getFile(path: string): File {
@@ -90,5 +94,7 @@ export function createDeviceFileStore(): FileStore {
       const file = getFile(path);
       if (file.exists) file.delete();
     },
+    deletePickerCopy,
+    deleteAllPickerCopies,
   };
 }

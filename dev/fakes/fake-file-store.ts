@@ -4,6 +4,7 @@ import type { Clock } from '@/services/clock';
 import type { FileStore, FileWriter } from '@/services/file-store';
 
 const DOCUMENTS_URI = 'file:///documents/';
+export const PICKER_CACHE_URI = 'file:///cache/picker/';
 export const DEFAULT_AVAILABLE_BYTES = 32 * 1024 ** 3;
 
 export interface FakeFile {
@@ -102,6 +103,12 @@ export function createFakeFileStore(clock: Clock): FakeFileStore {
     },
     openWriter,
     deleteFile: async (path) => fileStore.removeFile(getUri(path)),
+    async deletePickerCopy(uri) {
+      if (uri.startsWith(PICKER_CACHE_URI)) fileStore.removeFile(uri);
+    },
+    async deleteAllPickerCopies() {
+      await Promise.all([...files.keys()].map(fileStore.deletePickerCopy));
+    },
   };
   return fileStore;
 }

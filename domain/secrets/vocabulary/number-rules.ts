@@ -3,11 +3,11 @@ import type { LabelRule } from '@/domain/secrets/vocabulary/label-rule';
 
 const DATE_OR_PRICE = String.raw`(?:\d\d?[ ./-]\d\d?[ ./-](?:19|20)\d\d|\d\d?[./]\d\d?[./]\d\d|(?:19|20)\d\d(?:[./-]\d\d){1,2}|20\d\d[/-]20\d\d|\d{1,6}[.,]\d\d)(?![ .-]?\d)`;
 /** Letters that are printed apart from the digits, and are not a short word. */
-const SERIES_PREFIX = String.raw`(?!(?:is|ist|est|es|e|er|ar|no|nr|n|to|by|in|on|of|at|for|id) )[a-z]{1,3}[ -]`;
+const SERIES_PREFIX = String.raw`(?!(?:is|es|e|er|ar|no|nr|n|to|by|in|on|of|at|id) )[a-z]{1,2}[ -]`;
 
 /** Groups of letters and digits with five or more digits in all, or a nine-character serial. */
 const DOCUMENT_NUMBER = new RegExp(
-  String.raw`\b(?<![$€£₹+]|[a-z]'|[•*x]{2}[ -]?|\d[.,:/-]|\b\d{1,4} )(?!${DATE_OR_PRICE})(?:${SERIES_PREFIX})?` +
+  String.raw`\b(?<![$€£₹+]|[a-z]'|[•*x]{2}[ -]?|\d[.,:/-]|\b\d{1,4} )(?:${SERIES_PREFIX})?(?!${DATE_OR_PRICE})` +
     String.raw`(?=(?:[a-z]{0,6}[ ./-]?\d){5}|[a-z]\d[a-z\d]{7}\b)[a-z]{0,6}\d[a-z\d]{0,20}` +
     String.raw`(?:[ ./-][a-z]{0,2}\d[a-z\d]{0,12}){0,7}(?:[ -][a-z])?\b(?!:\d)`,
   'g',
