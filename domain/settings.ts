@@ -24,6 +24,8 @@ export interface Settings {
   hasCompletedOnboarding: boolean;
   isPro: boolean;
   purchaseType: PurchaseType;
+  /** When a purchase started to await approval or payment. */
+  pendingPurchaseAt: number | null;
   isAutoImportEnabled: boolean;
   /** Automatic import has processed every screenshot captured before this timestamp. */
   autoImportCursor: number | null;
@@ -50,6 +52,7 @@ export const DEFAULT_SETTINGS: Settings = {
   hasCompletedOnboarding: false,
   isPro: false,
   purchaseType: 'none',
+  pendingPurchaseAt: null,
   isAutoImportEnabled: false,
   autoImportCursor: null,
   isAutoImportOutOfStorage: false,

@@ -1,34 +1,52 @@
 import { ShieldCheckIcon } from '@solar-icons/react-native/bold/shield-check';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import appConfig from '@/app.json';
-import { ABOUT_SECTIONS } from '@/components/settings/about-sections';
+import { useAction } from '@/components/feedback/use-action';
+import { Credits } from '@/components/settings/credits';
 import { AppText } from '@/components/ui/app-text';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
-import { SettingsGroup } from '@/components/ui/settings-group';
-import { SettingsRow } from '@/components/ui/settings-row';
+import { SecondaryButton } from '@/components/ui/secondary-button';
+import { SectionHeading } from '@/components/ui/section-heading';
+import { getPrivacyPolicy } from '@/constants/privacy-policy';
 import type { RootScreenProps } from '@/constants/routes';
+import { SPACING } from '@/constants/theme';
+import { useServices } from '@/hooks/use-services';
 
 export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactNode {
+  const { linkOpener } = useServices();
+  const [openUrl] = useAction((url: string) => linkOpener.openUrl(url));
+  const { summary, sections, publicUrl, contactEmail } = getPrivacyPolicy();
   return (
-    <ScrollScreen header={<ScreenHeader title="Privacy and credits" onBack={navigation.goBack} />}>
-      <EmptyState
-        icon={ShieldCheckIcon}
-        title="Your leaves are yours"
-        message="Nableaf has no account, no server and no analytics. We never see what you catch."
-      />
-      {ABOUT_SECTIONS.map(({ title, rows }) => (
-        <SettingsGroup key={title} title={title}>
-          {rows.map((row) => (
-            <SettingsRow key={row.label} {...row} />
+    <ScrollScreen header={<ScreenHeader title="Privacy policy" onBack={navigation.goBack} />}>
+      <EmptyState icon={ShieldCheckIcon} title="Your leaves are yours" message={summary} />
+      {sections.map(({ title, paragraphs }) => (
+        <View key={title} style={styles.section}>
+          <SectionHeading title={title} />
+          {paragraphs.map((paragraph) => (
+            <AppText key={paragraph} selectable variant="detail" color="textSecondary">
+              {paragraph}
+            </AppText>
           ))}
-        </SettingsGroup>
+        </View>
       ))}
+      {contactEmail !== null && (
+        <SecondaryButton label="Email us" onPress={() => openUrl(`mailto:${contactEmail}`)} />
+      )}
+      {publicUrl !== null && (
+        <SecondaryButton label="Read this policy online" onPress={() => openUrl(publicUrl)} />
+      )}
+      <Credits />
       <AppText variant="caption" color="textSecondary" align="center">
         Nableaf {appConfig.expo.version}
       </AppText>
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+});

@@ -12,6 +12,7 @@ import type { Leaf } from '@/domain/leaves/leaf';
 import { getClipboardText } from '@/domain/presentation/leaf-facts';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useRequirePro } from '@/hooks/use-require-pro';
+import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-setting';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { addContact } from '@/workflows/leaf-actions/add-contact';
@@ -25,6 +26,7 @@ export function useContentActions(
   openSheet: (name: 'translation') => void,
 ): SheetAction[] {
   const time = useCurrentTime();
+  const { translator } = useServices();
   const isPro = useSetting('isPro');
   const requirePro = useRequirePro();
   const copyText = useCopyText();
@@ -34,8 +36,13 @@ export function useContentActions(
     if (await runAddContact(leaf.id)) showToast({ message: 'Added to your contacts' });
   });
 
+  const translateAction = {
+    label: 'Translate',
+    icon: GlobalIcon,
+    onPress: () => openSheet('translation'),
+  };
   const proActions = [
-    { label: 'Translate', icon: GlobalIcon, onPress: () => openSheet('translation') },
+    ...(translator.isSupported ? [translateAction] : []),
     { label: 'Add to contacts', icon: UserPlusIcon, onPress: startAddContact },
     { label: 'Export PDF', icon: FileTextIcon, onPress: () => startExport(leaf.id) },
   ];

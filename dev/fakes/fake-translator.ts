@@ -8,6 +8,7 @@ export interface FakeTranslator extends Translator {
 /** Returns the text unchanged after a language tag: "[en] Bonjour". */
 export function createFakeTranslator(): FakeTranslator {
   const translator: FakeTranslator = {
+    isSupported: true,
     isUnavailable: false,
     requests: [],
     async translateText(text, targetLanguage) {
