@@ -1,31 +1,46 @@
 import type { Leaf } from '@/domain/leaves/leaf';
-import { getLeafState } from '@/domain/leaves/lifecycle';
+import { getLeafPeriod } from '@/domain/leaves/leaf-period';
 import { isOpenNow } from '@/domain/opening-hours';
+import { joinTextParts } from '@/domain/presentation/text-format';
 import { formatCalendarDay } from '@/domain/time/date-format';
 import type { TimeContext } from '@/domain/time/date-value';
+import { hasIntentField, type AnswerContext } from '@/question/answer-facts';
 import { describeLeaf, type LeafDescription } from '@/question/describe-leaf';
+import { isPastLeaf } from '@/question/leaf-timing';
 import type { Question } from '@/question/parse-question';
 import { isHoursQuestion, listSpecificIntents } from '@/question/question-scope';
+import { rankLeaves, type RankedLeaves } from '@/question/rank-leaves';
 
-const MAX_DETAIL_LEAF_COUNT = 4;
-const MAX_LIST_LEAF_COUNT = 20;
+export const MAX_ANSWER_LEAF_COUNT = 20;
 
 /** The first of `leaves` is the source. The others are further matches. */
 export type DetailAnswer<Item> = { type: 'detail'; leaves: Item[] } & LeafDescription;
 
+/** Several leaves fit equally, the answer may be in a sensitive leaf, or only the words match. */
+export type UncertaintyReason = 'ambiguous' | 'sensitive' | 'unanswered';
+
 export type Answer<Item> =
   | DetailAnswer<Item>
   | { type: 'list'; leaves: Item[]; label: string; isTruncated: boolean }
+  | { type: 'uncertain'; leaves: Item[]; reason: UncertaintyReason }
   | { type: 'none'; leaves: Item[] };
 
 export function isAnswerComplete(answer: Answer<unknown>): boolean {
   return answer.type === 'detail' ? answer.missingDetails.length === 0 : answer.type === 'list';
 }
 
-function createListAnswer(label: string, leaves: Leaf[]): Answer<Leaf> {
-  if (leaves.length === 0) return { type: 'none', leaves };
-  const isTruncated = leaves.length > MAX_LIST_LEAF_COUNT;
-  return { type: 'list', leaves: leaves.slice(0, MAX_LIST_LEAF_COUNT), label, isTruncated };
+function createListAnswer(label: string, leaves: Leaf[]): Answer<Leaf> | null {
+  if (leaves.length === 0) return null;
+  return { type: 'list', leaves, label, isTruncated: leaves.length > MAX_ANSWER_LEAF_COUNT };
+}
+
+function getListLabel({ range, window, order }: Question, time: TimeContext): string {
+  if (range === null)
+    return order ? { next: 'Coming up', previous: 'In the past' }[order] : 'On your tree';
+  const days = [...new Set([range.startDate, range.endDate])].map((date) =>
+    formatCalendarDay(date, time),
+  );
+  return joinTextParts([days.join(' – '), window?.text]);
 }
 
 function isListQuestion(question: Question): boolean {
@@ -41,35 +56,58 @@ function isOpenPlacesQuestion(question: Question): boolean {
   );
 }
 
-/** `leaves` are the ranked matches of `question`. */
-export function composeAnswer(question: Question, leaves: Leaf[], time: TimeContext): Answer<Leaf> {
-  const { range, order } = question;
-  const activeLeaves = leaves.filter((leaf) => getLeafState(leaf, time.now) !== 'archived');
+/** Returns the leaves that `question` could equally mean. "My flight" is the next one, but "my parcel" is any. */
+function listAlternatives(
+  { leaves, bestLeaves }: RankedLeaves,
+  question: Question,
+  now: number,
+): Leaf[] {
+  const [leaf] = leaves;
+  if (question.isPlural) return leaves;
+  if (getLeafPeriod(leaf) === null) return bestLeaves;
+  if (question.order !== null) return [leaf];
+  if (isPastLeaf(leaf, now)) {
+    const upcomingLeaves = leaves.filter(
+      (other) => other.dueAt !== null && !isPastLeaf(other, now),
+    );
+    return [...upcomingLeaves, ...bestLeaves];
+  }
+  const hasPluralKeyword = question.keywords.some(([word]) => /[^s]s$/.test(word));
+  return (leaf.kind === 'event' || leaf.kind === 'trip') && !hasPluralKeyword ? [leaf] : bestLeaves;
+}
+
+/** Returns null when none of `candidates` answers `question`. */
+export function composeAnswer(
+  question: Question,
+  candidates: Leaf[],
+  context: AnswerContext,
+): Answer<Leaf> | null {
+  const rankedLeaves = rankLeaves(candidates, question, context);
+  const { leaves } = rankedLeaves;
+  if (leaves.length === 0) return null;
   if (isOpenPlacesQuestion(question)) {
-    const openPlaces = activeLeaves.filter(
-      (leaf) => leaf.kind === 'place' && isOpenNow(leaf.fields.hours, time),
+    const openPlaces = leaves.filter(
+      (leaf) => leaf.kind === 'place' && isOpenNow(leaf.fields.hours, context),
     );
     return createListAnswer('Open now', openPlaces);
   }
-
-  const matches = order === 'next' ? activeLeaves : leaves;
-  if (matches.length === 0) return { type: 'none', leaves: [] };
-  if (isListQuestion(question) && (matches.length > 1 || question.intents.length === 0)) {
-    if (range !== null) {
-      const days = [...new Set([range.startDate, range.endDate])];
-      return createListAnswer(
-        days.map((date) => formatCalendarDay(date, time)).join(' – '),
-        matches,
-      );
-    }
-    const hasActiveAnswer = activeLeaves.length > 0 && order !== 'previous';
-    return hasActiveAnswer
-      ? createListAnswer(order === 'next' ? 'Coming up' : 'On your tree', activeLeaves)
-      : createListAnswer(
-          'On the ground',
-          matches.filter((leaf) => !activeLeaves.includes(leaf)),
-        );
+  if (isListQuestion(question) && (leaves.length > 1 || question.intents.length === 0)) {
+    return createListAnswer(getListLabel(question, context), leaves);
   }
-  const description = describeLeaf(matches[0], question, time);
-  return { type: 'detail', leaves: matches.slice(0, MAX_DETAIL_LEAF_COUNT), ...description };
+  const alternatives = listAlternatives(rankedLeaves, question, context.now);
+  if (alternatives.length > 1)
+    return { type: 'uncertain', leaves: alternatives, reason: 'ambiguous' };
+  const description = describeLeaf(leaves[0], question, context);
+  if (description === null) return null;
+  // A leaf whose kind cannot have the detail is probably not the one of several that was meant.
+  const hasField = listSpecificIntents(question).every((intent) =>
+    hasIntentField(leaves[0], intent),
+  );
+  const hasOtherKinds = leaves.some(({ kind }) => kind !== leaves[0].kind);
+  if (description.missingDetails.length > 0 && !hasField && hasOtherKinds) return null;
+  // The status right now says nothing about another time.
+  const facts = description.facts.filter(
+    ({ fieldName }) => question.range === null || fieldName !== 'openingStatus',
+  );
+  return { type: 'detail', leaves, ...description, facts };
 }

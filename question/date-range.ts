@@ -22,6 +22,9 @@ const COUNT_WORDS: Record<string, number | undefined> = {
   couple: 3,
 };
 const PERIOD_OFFSETS: Record<string, number | undefined> = { last: -1, next: 1 };
+const PAST_TENSE = /\b(?:did|was|were|happened)\b/;
+const WEEKLY_DAYS = /^(?:on |the |this )?(?:[a-z]+day|weekend)$/;
+const MONTHS_PER_YEAR = 12;
 const DAYS_FROM_MONDAY_TO_SATURDAY = 5;
 
 function createMonthRange(date: string, monthOffset: number, text: string): DateRange {
@@ -69,12 +72,26 @@ function findUpcomingPeriod(text: string, time: TimeContext): DateRange | null {
   return { startDate, endDate, text: matchedText };
 }
 
+/** Returns the latest "Saturday" or "April" that has begun, where the date parser gives the next one. */
+function moveToPast(range: DateRange, today: string): DateRange {
+  const { startDate, endDate, text } = range;
+  if (startDate <= today) return range;
+  if (NAMED_MONTH.test(text)) return createMonthRange(startDate, -MONTHS_PER_YEAR, text);
+  if (!WEEKLY_DAYS.test(text)) return range;
+  return {
+    startDate: addDays(startDate, -DAYS_PER_WEEK),
+    endDate: addDays(endDate, -DAYS_PER_WEEK),
+    text,
+  };
+}
+
 /** Finds "in April", "on Friday" or "this weekend" in lower-case `text`. */
 export function findDateRange(text: string, time: TimeContext): DateRange | null {
-  return (
+  const range =
     findNamedMonth(text, time) ??
     findUpcomingPeriod(text, time) ??
     findParsedDays(text, time) ??
-    findNamedPeriod(text, time)
-  );
+    findNamedPeriod(text, time);
+  if (range === null || !PAST_TENSE.test(text)) return range;
+  return moveToPast(range, createDateValue(time.now, time.timeZone).date);
 }

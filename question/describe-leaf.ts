@@ -1,32 +1,35 @@
 import type { Leaf } from '@/domain/leaves/leaf';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import type { LeafFact } from '@/domain/presentation/leaf-facts';
-import type { TimeContext } from '@/domain/time/date-value';
-import { hasIntentField, listAnswerFacts } from '@/question/answer-facts';
-import { findExcerpt, getOpeningLines } from '@/question/find-excerpt';
+import { hasIntentField, listAnswerFacts, type AnswerContext } from '@/question/answer-facts';
+import { findExcerpt, listBodyLines } from '@/question/find-excerpt';
 import type { Intent } from '@/question/intents';
-import { findKeywords } from '@/question/keywords';
+import { createKeyword, getPrecedingWord, type Keyword } from '@/question/keywords';
 import type { Question } from '@/question/parse-question';
-import { findNameKeywords } from '@/question/rank-leaves';
+import { findNameKeywords, getRequestedSide } from '@/question/rank-leaves';
 
 export interface LeafDescription {
   facts: LeafFact[];
-  /** A line of the leaf's own text. */
-  excerpt: string | null;
+  /** Lines of the leaf's own text. */
+  excerptLines: string[];
   /** The `detailName` of each requested detail that the leaf lacks. */
   missingDetails: string[];
 }
 
-const QUANTITY_QUESTION = /\bhow (?:much|many)\b(?! minutes| hours)/;
+/** Captures "flour" in "how much flour". */
+const COUNTED_NOUN = /\bhow (?:much|many) (\S+)/;
+/** An overview of a leaf does not answer these. */
+const SPECIFIC_QUESTION =
+  /\b(?:who|whose|why|how)\b|^(?:is|are|was|has|did|does|will|can) (?!there|you)/;
 
 /** These answer a question that names a leaf and no detail. */
 const DEFAULT_FIELD_NAMES: Record<LeafKind, string[]> = {
-  event: ['start', 'venue'],
-  trip: ['departAt', 'flightNumber'],
-  note: [],
+  event: ['start', 'repeats', 'venue'],
+  trip: ['departAt', 'flightNumber', 'serviceNumber'],
+  note: ['deadline'],
   place: ['address', 'openingStatus', 'phoneNumber'],
   product: ['lastPrice', 'price'],
-  parcel: ['expectedDate', 'carrier', 'trackingNumber'],
+  parcel: ['deliveryStatus', 'expectedDate', 'carrier', 'trackingNumber'],
   recipe: ['ingredients'],
   article: ['minutes', 'url'],
   code: ['codeText', 'networkName', 'expiresAt'],
@@ -44,45 +47,84 @@ function selectIntents(leaf: Leaf, { intents }: Question): Intent[] {
     : intents.filter(({ isGeneric }) => isGeneric);
 }
 
-function selectExcerpt(
-  leaf: Leaf,
-  { keywords, text }: Question,
-  textIntents: Intent[],
-): string | null {
-  const nameKeywords = findNameKeywords(leaf, keywords);
-  const textKeywords = keywords.filter((keyword) => !nameKeywords.includes(keyword));
-  if (leaf.kind === 'recipe' && textKeywords.length === 0 && QUANTITY_QUESTION.test(text)) {
-    // The ingredient is also in the title, as butter is in "Lemon butter pasta".
-    const { ingredients } = leaf.fields;
-    return ingredients.filter((line) => findKeywords(line, keywords).length > 0).join('\n') || null;
-  }
-  const patterns = textIntents.map((intent) => intent.linePattern ?? intent.pattern);
-  return findExcerpt(leaf, textKeywords, patterns);
+/** True when a keyword that is only in the text says which leaf is meant, as in "dinner with Sam". */
+function isQualifier(keyword: Keyword, leaf: Leaf, question: Question): boolean {
+  if (leaf.kind === 'trip' && getRequestedSide(question, keyword)) return false;
+  const { text, topic } = question;
+  const prepositions = topic === null ? ['with', 'from'] : ['with', 'from', 'for', 'about'];
+  if (prepositions.includes(getPrecedingWord(text, keyword))) return true;
+  // "Amazon" qualifies in "my Amazon order", and "breakfast" does not in "breakfast at the hotel".
+  return topic !== null && text.slice(0, text.search(topic.pattern)).endsWith(`${keyword[0]} `);
 }
 
-/** Every value comes from a field or a line of `leaf`. */
-export function describeLeaf(leaf: Leaf, question: Question, time: TimeContext): LeafDescription {
-  const intents = selectIntents(leaf, question);
-  // An empty field is not looked up in the text, where another leg's value could match.
-  const textIntents = intents.filter((intent) => !hasIntentField(leaf, intent));
-  const excerpt = selectExcerpt(leaf, question, textIntents);
-  if (excerpt === null && 'text' in leaf.fields && intents.every(({ isGeneric }) => isGeneric)) {
-    // Free text can state a date or location in a form that no `linePattern` matches.
-    return {
-      facts: [],
-      excerpt: getOpeningLines(leaf.fields.text, leaf.title),
-      missingDetails: [],
-    };
+function quoteLines(excerptLines: string[]): LeafDescription | null {
+  return excerptLines.length === 0 ? null : { facts: [], excerptLines, missingDetails: [] };
+}
+
+function describeIntent(leaf: Leaf, intent: Intent, context: AnswerContext): LeafDescription {
+  const { fieldNames, relatedFieldNames = [], linePattern = intent.pattern } = intent;
+  const facts = listAnswerFacts(leaf, [...fieldNames, ...relatedFieldNames], context);
+  if (facts.some(({ fieldName }) => fieldNames.includes(fieldName))) {
+    return { facts, excerptLines: [], missingDetails: [] };
   }
-  const isOverview = intents.length === 0 && (excerpt === null || question.topic !== null);
-  const fieldNames = isOverview
-    ? DEFAULT_FIELD_NAMES[leaf.kind]
-    : intents.flatMap((intent) => intent.fieldNames);
-  const facts = listAnswerFacts(leaf, fieldNames, time);
-  const missingIntents = intents.filter((intent) =>
-    textIntents.includes(intent)
-      ? excerpt === null
-      : !facts.some(({ fieldName }) => intent.fieldNames.includes(fieldName)),
-  );
-  return { facts, excerpt, missingDetails: missingIntents.map(({ detailName }) => detailName) };
+  // An empty field is not looked up in recognised text, where another leg's value could match.
+  const isInText = 'text' in leaf.fields || !hasIntentField(leaf, intent);
+  const excerptLines = isInText ? findExcerpt(leaf, [], [linePattern]) : [];
+  return {
+    facts,
+    excerptLines,
+    missingDetails: excerptLines.length > 0 ? [] : [intent.detailName],
+  };
+}
+
+function describeIntents(leaf: Leaf, intents: Intent[], context: AnswerContext): LeafDescription {
+  const descriptions = intents.map((intent) => describeIntent(leaf, intent, context));
+  const facts = descriptions.flatMap((description) => description.facts);
+  return {
+    facts: [...new Map(facts.map((fact) => [fact.label, fact])).values()],
+    excerptLines: [...new Set(descriptions.flatMap(({ excerptLines }) => excerptLines))],
+    missingDetails: descriptions.flatMap(({ missingDetails }) => missingDetails),
+  };
+}
+
+function describeOverview(
+  leaf: Leaf,
+  qualifiers: Keyword[],
+  context: AnswerContext,
+): LeafDescription {
+  const facts = listAnswerFacts(leaf, DEFAULT_FIELD_NAMES[leaf.kind], context);
+  const excerptLines =
+    'text' in leaf.fields
+      ? listBodyLines(leaf.fields.text, leaf.title)
+      : [...new Set(qualifiers.flatMap((keyword) => findExcerpt(leaf, [keyword], [])))];
+  return { facts, excerptLines, missingDetails: [] };
+}
+
+/** Every value comes from a field or a line of `leaf`. Returns null when none surely answers. */
+export function describeLeaf(
+  leaf: Leaf,
+  question: Question,
+  context: AnswerContext,
+): LeafDescription | null {
+  const intents = selectIntents(leaf, question);
+  const countedNoun = intents.length === 0 && COUNTED_NOUN.exec(question.text)?.[1];
+  if (countedNoun) return quoteLines(findExcerpt(leaf, [createKeyword(countedNoun)], [/\p{N}/u]));
+
+  const nameKeywords = findNameKeywords(leaf, question.keywords);
+  const textKeywords = question.keywords.filter((keyword) => !nameKeywords.includes(keyword));
+  if (!textKeywords.every((keyword) => isQualifier(keyword, leaf, question))) {
+    // The question is about something that the leaf only mentions, so its fields do not answer.
+    const patterns = intents.map((intent) => intent.linePattern ?? intent.pattern);
+    return question.order === 'next' ? null : quoteLines(findExcerpt(leaf, textKeywords, patterns));
+  }
+  if (intents.length === 0) {
+    return SPECIFIC_QUESTION.test(question.text)
+      ? null
+      : describeOverview(leaf, textKeywords, context);
+  }
+  const description = describeIntents(leaf, intents, context);
+  // Free text can state a date or location in a form that no `linePattern` matches.
+  const needsWholeText =
+    'text' in leaf.fields && description.missingDetails.length > 0 && intents[0].isGeneric;
+  return needsWholeText ? describeOverview(leaf, [], context) : description;
 }

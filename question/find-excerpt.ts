@@ -1,51 +1,69 @@
 import type { Leaf } from '@/domain/leaves/leaf';
+import { getIndexableText } from '@/domain/secrets/indexable-text';
 import { extractKeywords, findKeywords, type Keyword } from '@/question/keywords';
 
 const MAX_LINE_COUNT = 500;
-const OPENING_LINE_COUNT = 6;
+const LETTERS = /\p{L}{3}/u;
+/** A code or an amount, as opposed to an item of a list. */
+const SINGLE_VALUE = /^\S*\d\S*$/;
 
 /** Prefers the fields, which hold the user's edits and no interface text. */
-function listLineGroups(leaf: Leaf): string[][] {
-  if ('text' in leaf.fields) return [leaf.fields.text.split('\n')];
-  const recognizedLines = leaf.rawText.split('\n');
-  if (leaf.kind !== 'recipe') return [recognizedLines];
-  return [[...leaf.fields.ingredients, ...leaf.fields.steps], recognizedLines];
+function listTexts(leaf: Leaf): string[] {
+  if ('text' in leaf.fields) return [leaf.fields.text];
+  const { rawText } = getIndexableText(leaf);
+  if (leaf.kind !== 'recipe') return [rawText];
+  return [leaf.fields.ingredients.join('\n'), leaf.fields.steps.join('\n'), rawText];
 }
 
-function findBestLine(lines: string[], keywords: Keyword[], patterns: RegExp[]): string | null {
-  const scores = lines.map(
-    (line) =>
-      findKeywords(line, keywords).length +
-      Number(patterns.some((pattern) => pattern.test(line))) / 2,
-  );
-  const bestScore = Math.max(0, ...scores);
-  if (bestScore < (keywords.length > 0 ? 1 : 0.5)) return null;
-  const index = scores.indexOf(bestScore);
-  return lines.slice(index, isLabel(lines[index], keywords) ? index + 2 : index + 1).join('\n');
+function splitLines(text: string): string[] {
+  return text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean);
 }
 
-/** The value of a label such as "Door code" is on the line after it. */
+/** The value of a label such as "Door code" is on the lines after it. */
 function isLabel(line: string, keywords: Keyword[]): boolean {
   if (line.endsWith(':')) return true;
-  return (
-    !/\d/.test(line) &&
-    extractKeywords(line).length <= Math.max(1, findKeywords(line, keywords).length)
+  return !/\d/.test(line) && extractKeywords(line).length <= keywords.length;
+}
+
+/** Returns the line at `index` with the label before it, or with the value or list after it. */
+function getPassage(leaf: Leaf, lines: string[], index: number, keywords: Keyword[]): string[] {
+  const line = lines[index];
+  if (!LETTERS.test(line)) return lines.slice(Math.max(0, index - 1), index + 1);
+  if (!isLabel(line, keywords)) return [line];
+  const followingLines = lines.slice(index + 1);
+  const isList = 'text' in leaf.fields && !SINGLE_VALUE.test(followingLines.at(0) ?? '');
+  const endIndex = followingLines.findIndex(
+    (other, offset) => offset > 0 && (!isList || other.endsWith(':')),
   );
+  return [line, ...(endIndex === -1 ? followingLines : followingLines.slice(0, endIndex))];
 }
 
-/** Returns the line with the most `keywords`. `patterns` break ties, or decide without keywords. */
-export function findExcerpt(leaf: Leaf, keywords: Keyword[], patterns: RegExp[]): string | null {
-  for (const group of listLineGroups(leaf)) {
-    const lines = group.slice(0, MAX_LINE_COUNT).map((line) => line.trim());
-    const excerpt = findBestLine(lines.filter(Boolean), keywords, patterns);
-    if (excerpt !== null) return excerpt;
+/**
+ * Returns every passage that has all `keywords` on one line and matches all `patterns`. Choosing one
+ * of several could quote the previous balance of a bill as its amount.
+ */
+export function findExcerpt(leaf: Leaf, keywords: Keyword[], patterns: RegExp[]): string[] {
+  const matchesPatterns = (text: string): boolean =>
+    patterns.every((pattern) => pattern.test(text));
+  const isMatch = (line: string): boolean =>
+    keywords.length > 0
+      ? findKeywords(line, keywords).length === keywords.length
+      : matchesPatterns(line);
+  for (const text of listTexts(leaf)) {
+    const lines = splitLines(text).slice(0, MAX_LINE_COUNT);
+    const passages = lines
+      .flatMap((line, index) => (isMatch(line) ? [getPassage(leaf, lines, index, keywords)] : []))
+      .filter((passage) => matchesPatterns(passage.join('\n')));
+    if (passages.length > 0) return [...new Set(passages.flat())];
   }
-  return null;
+  return [];
 }
 
-/** Returns the first lines of a note, without the one that repeats `title` unless it is alone. */
-export function getOpeningLines(text: string, title: string): string | null {
-  const lines = text.split('\n').map((line) => line.trim());
-  const bodyLines = lines.filter((line) => line !== '' && line !== title);
-  return bodyLines.slice(0, OPENING_LINE_COUNT).join('\n') || text.trim() || null;
+/** Returns the lines of a note, without the one that repeats `title` unless it is alone. */
+export function listBodyLines(text: string, title: string): string[] {
+  const lines = splitLines(text);
+  return lines.length > 1 ? lines.filter((line) => line !== title) : lines;
 }

@@ -1,5 +1,6 @@
-import { splitWords } from '@/domain/words';
 import { createWordSet } from '@/domain/pattern';
+import { listWordForms, normalizeLine, separateDigits } from '@/domain/search/word-variants';
+import { splitWords } from '@/domain/words';
 
 /** The forms of one word of a question, any of which matches. The first is as typed. */
 export type Keyword = string[];
@@ -9,7 +10,7 @@ const MAX_KEYWORD_COUNT = 12;
 
 /** Words that shape a question and do not identify a leaf. */
 const STOP_WORDS = createWordSet(`
-  what when where which who why how much many long time times date dates day
+  what when where which who why how much many long time times date dates day days
   i me my mine we us our you your it its they them their there here this that these those one
   a an the any some all anything anywhere something everything thing things stuff else
   am is are was were be been do does did doing have has had having got get gets getting
@@ -17,44 +18,23 @@ const STOP_WORDS = createWordSet(`
   to of for in into on at from by with about and or as up out off until till if so
   r u ur im ive pls plz hey hi thanks
   please tell show find give list remind know say says said again still exactly now right currently
-  next last previous upcoming coming come comes soon due happening happen
+  first next last previous upcoming coming come comes soon due happening happen
   planned plans booked schedule scheduled agenda calendar diary
   go goes going start starts starting begin begins leave leaves leaving depart departs departing departure
-  buy bought take takes use make saved save caught leaf screenshot screenshots details info name called number
+  buy bought pay owe want wanted see seeing yet take takes use make saved save catch caught leaf screenshot screenshots details info name called number
   price prices cost costs address location venue open opens close closes`);
 
 /** A leaf titled "Dentist" answers "dentist appointment", so these count only on their own. */
 const OPTIONAL_WORDS = createWordSet(`
-  appointment appointments booking reservation ticket tickets colour color size kind type back`);
+  appointment appointments booking reservation ticket tickets kind type back class lesson`);
 
-/** Each gives a possible base form. A form that is no word matches nothing, so it is harmless. */
-const BASE_FORM_RULES: [suffix: RegExp, replacement: string][] = [
-  [/(.{3,})s$/, '$1'],
-  [/(.{2,}(?:[sxzo]|[cs]h))es$/, '$1'],
-  [/(.{2,})ies$/, '$1y'],
-  [/(.{3,})(?:ed|ing)$/, '$1'],
-  [/(.{3,})(?:ed|ing)$/, '$1e'],
-];
-
-function listInflections(base: string): string[] {
-  const plural = /(?:[sxzo]|[cs]h)$/.test(base) ? `${base}es` : base.replace(/y$/, 'ies');
-  // A shorter base gives forms of other words: "car" and "caring".
-  const verbForms =
-    base.length > 3 ? ['ed', 'ing'].map((suffix) => base.replace(/e?$/, suffix)) : [];
-  return [base, `${base}s`, plural, ...verbForms];
-}
-
-function createKeyword(word: string): Keyword {
-  const bases = [word, ...BASE_FORM_RULES.map((rule) => word.replace(...rule))];
+export function createKeyword(word: string): Keyword {
   // "ba178" must also match "BA 178".
-  const separatedWord = word.match(/\d+|\D+/g)?.join(' ') ?? word;
-  return [...new Set([...bases.flatMap(listInflections), separatedWord])];
+  return [...new Set([...listWordForms(word), separateDigits(word)])];
 }
 
 export function extractKeywords(text: string): Keyword[] {
-  const words = splitWords(text).filter(
-    (word) => !STOP_WORDS.has(word) && /[\p{L}\p{N}]/u.test(word),
-  );
+  const words = splitWords(text).filter((word) => !STOP_WORDS.has(word));
   const specificWords = words.filter((word) => !OPTIONAL_WORDS.has(word));
   const uniqueWords = [...new Set(specificWords.length > 0 ? specificWords : words)];
   return uniqueWords.slice(0, MAX_KEYWORD_COUNT).map(createKeyword);
@@ -63,6 +43,12 @@ export function extractKeywords(text: string): Keyword[] {
 /** Returns the `keywords` that `text` contains as whole words. */
 export function findKeywords(text: string, keywords: Keyword[]): Keyword[] {
   if (keywords.length === 0) return [];
-  const paddedText = ` ${splitWords(text).join(' ')} `;
+  const paddedText = ` ${normalizeLine(text)} `;
   return keywords.filter((forms) => forms.some((form) => paddedText.includes(` ${form} `)));
+}
+
+/** Returns the word before `keyword` in `text`, which has one space between words, ignoring "the" and "my". */
+export function getPrecedingWord(text: string, [word]: Keyword): string {
+  const words = text.split(' ').filter((other) => other !== 'the' && other !== 'my');
+  return words[words.indexOf(word) - 1] ?? '';
 }

@@ -1,13 +1,19 @@
 import type { Leaf } from '@/domain/leaves/leaf';
 import { getLeafPeriod } from '@/domain/leaves/leaf-period';
 import { getFieldsText } from '@/domain/leaves/leaf-text';
-import { getLeafState } from '@/domain/leaves/lifecycle';
-import { countPeriodDays } from '@/domain/presentation/leaf-status';
-import type { TimeContext } from '@/domain/time/date-value';
+import { getEndTimestamp, type TimeContext } from '@/domain/time/date-value';
 import { hasIntentField } from '@/question/answer-facts';
-import type { DateRange } from '@/question/date-range';
-import { findKeywords, type Keyword } from '@/question/keywords';
+import type { Intent } from '@/question/intents';
+import { extractKeywords, findKeywords, getPrecedingWord, type Keyword } from '@/question/keywords';
+import { findOccurrence, isArchivedEarly, isPastLeaf } from '@/question/leaf-timing';
 import type { Question } from '@/question/parse-question';
+
+export interface RankedLeaves {
+  /** Best first. */
+  leaves: Leaf[];
+  /** The first leaves, which differ only in how soon they are. */
+  bestLeaves: Leaf[];
+}
 
 type RouteSide = 'origin' | 'destination';
 
@@ -15,6 +21,7 @@ const SIDES_BY_PREPOSITION = new Map<string, RouteSide>([
   ['from', 'origin'],
   ['leave', 'origin'],
   ['to', 'destination'],
+  ['for', 'destination'],
   ['in', 'destination'],
   ['into', 'destination'],
 ]);
@@ -28,16 +35,6 @@ export function findNameKeywords(leaf: Leaf, keywords: Keyword[]): Keyword[] {
   );
 }
 
-function isInRange(leaf: Leaf, { startDate, endDate }: DateRange): boolean {
-  const period = getLeafPeriod(leaf);
-  const isCancelled = leaf.dueAt !== null && (leaf.manuallyArchivedAt ?? Infinity) < leaf.dueAt;
-  if (period === null || isCancelled) return false;
-  // An evening event that ends after midnight is not on the next day. An overnight flight is.
-  const isMultiDay = leaf.kind === 'trip' || countPeriodDays(period) > 1;
-  const lastDay = isMultiDay ? (period.end ?? period.start) : period.start;
-  return period.start.date <= endDate && lastDay.date >= startDate;
-}
-
 function findRouteKeywords(leaf: Leaf, keywords: Keyword[]): Record<RouteSide, Keyword[]> {
   if (leaf.kind !== 'trip') return { origin: [], destination: [] };
   const { originName, originCode, destinationName, destinationCode } = leaf.fields;
@@ -47,9 +44,8 @@ function findRouteKeywords(leaf: Leaf, keywords: Keyword[]): Record<RouteSide, K
   };
 }
 
-function getRequestedSide({ text }: Question, [word]: Keyword): RouteSide | undefined {
-  const words = text.split(' ');
-  return SIDES_BY_PREPOSITION.get(words[words.indexOf(word) - 1]);
+export function getRequestedSide({ text }: Question, keyword: Keyword): RouteSide | undefined {
+  return SIDES_BY_PREPOSITION.get(getPrecedingWord(text, keyword));
 }
 
 /** Legs share the text of their confirmation, so only the route tells which one is "to London". */
@@ -82,35 +78,72 @@ function isReturnLeg(leaf: Leaf, leaves: Leaf[]): boolean {
   );
 }
 
-function isEligible(leaf: Leaf, question: Question): boolean {
-  const { range, keywords, intents } = question;
-  if (range !== null && leaf.kind !== 'place' && !isInRange(leaf, range)) return false;
-  if (keywords.length > 0) return true;
+function matchesTense(leaf: Leaf, { order, range, keywords }: Question, now: number): boolean {
+  if (range !== null) return true;
+  const isPast = isPastLeaf(leaf, now);
+  if (order === 'previous')
+    return getLeafPeriod(leaf) === null || (isPast && !isArchivedEarly(leaf));
+  // A past leaf answers a question in the present tense only when the question names it.
+  return !isPast || (order === null && keywords.length > 0);
+}
+
+function isEligible(leaf: Leaf, question: Question, now: number): boolean {
+  const { keywords, intents, topic } = question;
+  if (!matchesTense(leaf, question, now) || topic?.isMatch?.(leaf, now) === false) return false;
+  if (keywords.length > 0 || topic !== null) return true;
+  if (leaf.kind === 'note' && leaf.fields.deadline === null) return false;
   // Without keywords or a topic, only the requested details say which leaf is meant.
   return intents.every((intent) => intent.isGeneric || hasIntentField(leaf, intent));
 }
 
 /** Each criterion outweighs all later ones together. */
-function scoreLeaf(leaf: Leaf, { keywords, intents, order }: Question, now: number): number {
-  const isArchived = getLeafState(leaf, now) === 'archived';
+function scoreLeaf(leaf: Leaf, { keywords, intents, order, range }: Question, now: number): number {
   const nameKeywordCount = findNameKeywords(leaf, keywords).length;
+  const isDated = getLeafPeriod(leaf) !== null;
+  // Every note has a deadline field, and few have a deadline.
+  const hasField = (intent: Intent): boolean =>
+    hasIntentField(leaf, intent) && (leaf.kind !== 'note' || isDated);
   const criteria = [
     nameKeywordCount === keywords.length,
     nameKeywordCount > 0,
-    isArchived === (order === 'previous' && leaf.dueAt !== null),
-    intents.some((intent) => !intent.isGeneric && hasIntentField(leaf, intent)),
-    intents.some((intent) => hasIntentField(leaf, intent)),
-    order === 'next' && leaf.dueAt !== null && leaf.dueAt > now,
+    isPastLeaf(leaf, now) === (order === 'previous' && isDated),
+    intents.some((intent) => !intent.isGeneric && hasField(intent)),
+    findKeywords(leaf.title, keywords).length === keywords.length,
+    intents.some(hasField),
+    leaf.kind === 'place' && extractKeywords(leaf.title).length === keywords.length,
+    order === 'next' && range === null && leaf.dueAt !== null && leaf.dueAt > now,
   ];
   return criteria.reduce((score, isMet) => 2 * score + Number(isMet), 0);
 }
 
-/** Returns the leaves that fit `question`, best first. Equal ones keep their order. */
-export function rankLeaves(leaves: Leaf[], question: Question, { now }: TimeContext): Leaf[] {
-  return filterByRoute(leaves, question)
-    .filter((leaf) => isEligible(leaf, question))
-    .filter((leaf) => !question.isReturnTrip || isReturnLeg(leaf, leaves))
-    .map((leaf) => ({ leaf, score: scoreLeaf(leaf, question, now) }))
-    .sort((first, second) => second.score - first.score)
-    .map(({ leaf }) => leaf);
+/** Sorts current leaves by their start, past ones latest first, and undated ones last. */
+function getTimeOrder(leaf: Leaf, now: number): number {
+  const period = getLeafPeriod(leaf);
+  if (period === null) return Number.MAX_SAFE_INTEGER;
+  // A check-in without a time comes after the flight of the same day.
+  const startAt = getEndTimestamp(period.start);
+  return isPastLeaf(leaf, now) ? -startAt : startAt;
+}
+
+/** Returns the `candidates` that fit `question`. A weekly event has the dates of one occurrence. */
+export function rankLeaves(
+  candidates: Leaf[],
+  question: Question,
+  time: TimeContext,
+): RankedLeaves {
+  const { now } = time;
+  const entries = filterByRoute(candidates, question)
+    .flatMap((leaf) => findOccurrence(leaf, question, time) ?? [])
+    .filter((leaf) => isEligible(leaf, question, now))
+    .filter((leaf) => !question.isReturnTrip || isReturnLeg(leaf, candidates))
+    .map((leaf) => ({
+      leaf,
+      score: scoreLeaf(leaf, question, now),
+      timeOrder: getTimeOrder(leaf, now),
+    }))
+    .sort((first, second) => second.score - first.score || first.timeOrder - second.timeOrder);
+  return {
+    leaves: entries.map(({ leaf }) => leaf),
+    bestLeaves: entries.filter(({ score }) => score === entries[0].score).map(({ leaf }) => leaf),
+  };
 }

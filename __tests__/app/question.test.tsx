@@ -16,6 +16,14 @@ describe('question screen', () => {
     expect(screen.getByRole('button', { name: /^New York to London/ })).toBeOnTheScreen();
   });
 
+  it('says that it is not sure, and shows the matching leaves', async () => {
+    await enterText('Ask your leaves', 'when is the festval?');
+    await fireEvent(screen.getByLabelText('Ask your leaves'), 'submitEditing');
+
+    expect(await screen.findByText('Not sure')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Harbour Lights Festival/ })).toBeOnTheScreen();
+  });
+
   it('shows the empty state for a typed question without a match', async () => {
     await enterText('Ask your leaves', 'when is my flight to Paris?');
     await fireEvent(screen.getByLabelText('Ask your leaves'), 'submitEditing');

@@ -19,7 +19,8 @@ describe('answerQuestion', () => {
     if (answer.type !== 'detail') throw new Error(`answer.type is "${answer.type}"`);
     // Some ICU versions put a narrow no-break space before "PM".
     const values = answer.facts.map(({ value }) => value.replace(/\u202f/g, ' '));
-    return { ...answer, title: answer.leaves[0].title, values };
+    const excerpt = answer.excerptLines.join('\n') || null;
+    return { ...answer, title: answer.leaves[0].title, values, excerpt };
   }
 
   it.each([
@@ -120,16 +121,26 @@ describe('answerQuestion', () => {
   });
 
   it.each([
-    'when is my flight to paris',
     'when is my flight to new york',
     'when is the flight back',
     'when is my train',
-    'which platform',
     'when is dinner on friday',
+    'who is coming to dinner',
+    'when is the festval',
+    '"boots" (title:*',
+  ])('only shows matching leaves for "%s"', async (question) => {
+    expect(await answerQuestion(context, question)).toMatchObject({
+      type: 'uncertain',
+      reason: 'unanswered',
+    });
+  });
+
+  it.each([
+    'when is my flight to paris',
+    'which platform',
     "what's on today",
     'what time is it',
     '???',
-    '"boots" NOT (title:*',
   ])('matches no leaf for "%s"', async (question) => {
     expect(await answerQuestion(context, question)).toEqual(NO_ANSWER);
   });

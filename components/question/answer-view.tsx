@@ -10,7 +10,20 @@ import { ErrorState } from '@/components/ui/error-state';
 import { LoadingState } from '@/components/ui/loading-state';
 import { formatLeafCount } from '@/domain/presentation/text-format';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import type { UncertaintyReason } from '@/question/compose-answer';
 import { useAnswerQuestionQuery } from '@/store/api/question-api';
+
+const UNCERTAINTY_TEXTS: Record<UncertaintyReason, { subject: string; message: string }> = {
+  ambiguous: {
+    subject: 'More than one leaf fits',
+    message: 'Open the one you mean, or ask again with its name.',
+  },
+  sensitive: {
+    subject: 'That may be in a private leaf',
+    message: 'Ask doesn’t read private leaves. Open it to see.',
+  },
+  unanswered: { subject: 'Not sure', message: 'No leaf clearly answers that. These come closest.' },
+};
 
 interface AnswerViewProps {
   question: string;
@@ -29,9 +42,20 @@ export function AnswerView({ question, onExampleSelect }: AnswerViewProps): Reac
         <MascotHeading
           pose="sleeping"
           title="No leaves match"
-          message="Try another day or other words. Private leaves are never searched."
+          message="Try another day or other words. A private leaf is found only by its label."
         />
         <ExampleQuestions onSelect={onExampleSelect} />
+      </>
+    );
+  }
+  if (answer.type === 'uncertain') {
+    const { subject, message } = UNCERTAINTY_TEXTS[answer.reason];
+    return (
+      <>
+        <AnswerCard subject={subject}>
+          <AppText>{message}</AppText>
+        </AnswerCard>
+        <CitedLeaves leaves={answer.leaves} />
       </>
     );
   }

@@ -7,10 +7,14 @@ import { AppText } from '@/components/ui/app-text';
 import { StatusTag } from '@/components/ui/status-tag';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getLeafState } from '@/domain/leaves/lifecycle';
-import type { DetailAnswer } from '@/question/compose-answer';
+import { getLeafStatusText } from '@/domain/presentation/leaf-status';
+import { formatCount } from '@/domain/presentation/text-format';
 import { useTimeSelector } from '@/hooks/use-time-selector';
+import type { DetailAnswer } from '@/question/compose-answer';
 
 const MAX_HEADLINE_LENGTH = 48;
+const MAX_EXCERPT_LINE_COUNT = 25;
+const MAX_OTHER_LEAF_COUNT = 3;
 
 function AnswerValue({
   label,
@@ -36,26 +40,33 @@ function AnswerValue({
 }
 
 export function DetailAnswerView({ answer }: { answer: DetailAnswer<LeafSummary> }): ReactNode {
-  const { facts, excerpt, missingDetails } = answer;
-  const [source, ...otherLeaves] = answer.leaves;
-  const isArchived = useTimeSelector(({ now }) => getLeafState(source, now) === 'archived');
+  const { facts, excerptLines, missingDetails } = answer;
+  const [source, ...otherLeaves] = answer.leaves.slice(0, 1 + MAX_OTHER_LEAF_COUNT);
+  const archiveReasonText = useTimeSelector((time) =>
+    getLeafState(source, time.now) === 'archived' ? getLeafStatusText(source, time) : null,
+  );
+  const excerpt = excerptLines.slice(0, MAX_EXCERPT_LINE_COUNT).join('\n');
+  const omittedLineCount = excerptLines.length - MAX_EXCERPT_LINE_COUNT;
   const values =
-    excerpt === null ? facts : [...facts, { label: 'The leaf says', value: `“${excerpt}”` }];
+    excerpt === '' ? facts : [...facts, { label: 'The leaf says', value: `“${excerpt}”` }];
   return (
     <>
       <AnswerCard subject={source.title}>
         {values.map(({ label, value }, index) => (
           <AnswerValue key={label} label={label} value={value} isFirst={index === 0} />
         ))}
+        {omittedLineCount > 0 && (
+          <AppText color="textSecondary">{`Open the leaf for ${formatCount(omittedLineCount, 'more line')}.`}</AppText>
+        )}
         {missingDetails.length > 0 && (
           <AppText>{`This leaf doesn’t have ${missingDetails.join(' or ')}.`}</AppText>
         )}
         {values.length + missingDetails.length === 0 && (
           <AppText>Open this leaf to see its screenshot.</AppText>
         )}
-        {isArchived && (
+        {archiveReasonText !== null && (
           <View style={styles.tag}>
-            <StatusTag label="This leaf has fallen" tone="expiring" />
+            <StatusTag label={`Fallen · ${archiveReasonText}`} tone="expiring" />
           </View>
         )}
       </AnswerCard>
