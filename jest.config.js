@@ -38,7 +38,7 @@ const createPlatformProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/fail-on-output.ts', '<rootDir>/test/setup.ts'],
   transform: { '\\.mjs$': getTransformer(platform) },
   transformIgnorePatterns,
   moduleNameMapper: {
@@ -53,6 +53,7 @@ const createPlatformProject = (platform) => ({
 const nodeProject = {
   displayName: 'node',
   testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/fail-on-output.ts'],
   transform: { '\\.m?[jt]sx?$': getTransformer('ios') },
   transformIgnorePatterns,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },

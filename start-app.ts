@@ -11,10 +11,10 @@ import { createAppStore } from '@/store/create-app-store';
 /** Call this at the entry point's module scope: a background launch mounts no component. */
 export function startApp(services: Services): void {
   // StartupGate hides the splash screen.
-  void preventAutoHideAsync();
+  void services.logger.logRejection('keepSplashScreen', preventAutoHideAsync());
 
   const store = createAppStore(services);
-  registerBackgroundTasks({
+  registerBackgroundTasks(services.logger, {
     onPeriodicRun: () => store.dispatch(runBackgroundTasks()),
     onGeofenceEntry: (leafId) => store.dispatch(handleGeofenceEntry(leafId)),
   });

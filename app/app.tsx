@@ -19,7 +19,7 @@ interface AppProps {
 
 export function App({ services, store }: AppProps): ReactNode {
   return (
-    <RootErrorBoundary>
+    <RootErrorBoundary logger={services.logger}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <KeyboardProvider>

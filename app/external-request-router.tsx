@@ -20,7 +20,7 @@ function isFromShortcut(request: ExternalRequest): boolean {
 
 /** Routes links, notification taps and shared images. Each screen applies its own access gate. */
 export function ExternalRequestRouter(): null {
-  const { externalRequestSources } = useServices();
+  const { externalRequestSources, logger } = useServices();
   const navigation = useAppNavigation();
   const requestImport = useRequestImport();
   const isPro = useSetting('isPro');
@@ -75,8 +75,8 @@ export function ExternalRequestRouter(): null {
   });
 
   useEffect(
-    () => startSubscriptions(externalRequestSources, (request) => handleRequest(request)),
-    [externalRequestSources],
+    () => startSubscriptions(logger, externalRequestSources, (request) => handleRequest(request)),
+    [externalRequestSources, logger],
   );
 
   return null;

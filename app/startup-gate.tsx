@@ -6,6 +6,7 @@ import { ERROR_MESSAGES, type ErrorMessage } from '@/components/feedback/error-m
 import { ErrorState } from '@/components/ui/error-state';
 import { Screen } from '@/components/ui/screen';
 import { FONT_SOURCES } from '@/constants/fonts';
+import { useServices } from '@/hooks/use-services';
 import { useInitializeStorageQuery } from '@/store/api/startup-api';
 
 function getStartupErrorMessage(code: string | undefined): ErrorMessage {
@@ -18,6 +19,7 @@ function getStartupErrorMessage(code: string | undefined): ErrorMessage {
 
 /** Keeps the splash screen up until the fonts, the settings and the database are ready. */
 export function StartupGate({ children }: PropsWithChildren): ReactNode {
+  const { logger } = useServices();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const { isSuccess, error, refetch } = useInitializeStorageQuery();
   const isSettled = (areFontsLoaded || fontError !== null) && (isSuccess || error !== undefined);
@@ -25,6 +27,10 @@ export function StartupGate({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     if (isSettled) SplashScreen.hide();
   }, [isSettled]);
+
+  useEffect(() => {
+    if (fontError !== null) logger.logError('loadFonts', fontError);
+  }, [fontError, logger]);
 
   if (!isSettled) return null;
   if (isSuccess) return children;

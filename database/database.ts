@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import type { Logger } from '@/services/logger';
 import type { SqlConnection } from '@/services/sql-connection';
 
 export interface Database extends SqlConnection {
@@ -8,7 +9,7 @@ export interface Database extends SqlConnection {
 }
 
 /** Serialises access, because a statement on a shared connection joins any open transaction. */
-export function createDatabase(connection: SqlConnection): Database {
+export function createDatabase(connection: SqlConnection, logger: Logger): Database {
   const mutex = new Mutex();
   return {
     executeScript: (sql) => mutex.runExclusive(() => connection.executeScript(sql)),
@@ -25,7 +26,7 @@ export function createDatabase(connection: SqlConnection): Database {
           return result;
         } catch (error) {
           // After SQLITE_FULL the transaction is already rolled back, and ROLLBACK itself fails.
-          await connection.executeScript('ROLLBACK').catch(() => undefined);
+          await logger.logRejection('rollBackTransaction', connection.executeScript('ROLLBACK'));
           throw error;
         }
       }),

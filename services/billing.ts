@@ -1,5 +1,6 @@
 import type { PurchaseType } from '@/domain/settings';
 import { getBillingModule, type StoreProductType, type StorePurchase } from '@/modules/billing';
+import type { Logger } from '@/services/logger';
 
 export type ProductId = Exclude<PurchaseType, 'none'>;
 
@@ -36,12 +37,14 @@ async function getProduct(productId: ProductId): Promise<BillingProduct> {
 }
 
 /** Google refunds a purchase that is not finished within three days, so every query retries. */
-async function queryAndFinishPurchases(): Promise<StorePurchase[]> {
+async function queryAndFinishPurchases(logger: Logger): Promise<StorePurchase[]> {
   const purchases = await getBillingModule().getPurchases();
-  await Promise.allSettled(
+  await Promise.all(
     purchases
       .filter(({ state, isFinished }) => !isFinished && (state === 'active' || state === 'ended'))
-      .map(({ token }) => getBillingModule().finishPurchase(token)),
+      .map(({ token }) =>
+        logger.logRejection('finishPurchase', getBillingModule().finishPurchase(token)),
+      ),
   );
   return purchases;
 }
@@ -51,8 +54,8 @@ function hasActivePurchase(purchases: StorePurchase[], productId: ProductId): bo
   return purchases.some((purchase) => purchase.productId === id && purchase.state === 'active');
 }
 
-async function getEntitlement(): Promise<PurchaseType> {
-  const purchases = await queryAndFinishPurchases();
+async function getEntitlement(logger: Logger): Promise<PurchaseType> {
+  const purchases = await queryAndFinishPurchases(logger);
   if (hasActivePurchase(purchases, 'lifetime')) return 'lifetime';
   if (hasActivePurchase(purchases, 'monthly')) return 'monthly';
   // A wrong device clock can fail verification, so this is not a definite "none".
@@ -63,23 +66,25 @@ async function getEntitlement(): Promise<PurchaseType> {
   return 'none';
 }
 
-async function purchaseProduct(productId: ProductId): Promise<PurchaseResult> {
+async function purchaseProduct(logger: Logger, productId: ProductId): Promise<PurchaseResult> {
   const { id, type } = STORE_PRODUCTS[productId];
   const result = await getBillingModule().purchaseProduct(id, type);
   if (result === 'cancelled' || result === 'pending') return result;
   // Google also reports `completed` and `alreadyOwned` for a purchase that awaits payment.
-  return hasActivePurchase(await queryAndFinishPurchases(), productId) ? 'purchased' : 'pending';
+  return hasActivePurchase(await queryAndFinishPurchases(logger), productId)
+    ? 'purchased'
+    : 'pending';
 }
 
-export function createDeviceBilling(): Billing {
+export function createDeviceBilling(logger: Logger): Billing {
   return {
     getProducts: () => Promise.all(PRODUCT_IDS.map(getProduct)),
-    purchaseProduct,
+    purchaseProduct: (productId) => purchaseProduct(logger, productId),
     async restorePurchases() {
       await getBillingModule().syncPurchases();
-      return getEntitlement();
+      return getEntitlement(logger);
     },
-    getEntitlement,
+    getEntitlement: () => getEntitlement(logger),
     addPurchaseListener(listener) {
       const subscription = getBillingModule().addListener('onPurchasesChange', listener);
       return () => subscription.remove();

@@ -17,6 +17,7 @@ import { createDeviceImageAnalyzer } from '@/services/image-analyzer';
 import { createDeviceImageProcessor } from '@/services/image-processor';
 import { createDeviceLinkOpener } from '@/services/link-opener';
 import { createDeviceLocation } from '@/services/location';
+import { createLogger, type LoggedErrorListener } from '@/services/logger';
 import { createDeviceMapView } from '@/services/map-view';
 import { createDeviceNetwork } from '@/services/network';
 import { createNotificationTapSource } from '@/services/notification-tap-source';
@@ -30,39 +31,42 @@ import { createDeviceStoreReview } from '@/services/store-review';
 import { createDeviceSystem, createSystemRequestSources } from '@/services/system/device-system';
 import { createDeviceTranslator } from '@/services/translator';
 
-export function createDeviceServices(): Services {
-  excludeDataFromBackup().catch(console.error);
+export function createDeviceServices(onErrorLogged?: LoggedErrorListener): Services {
+  const clock = createDeviceClock();
+  const logger = createLogger(AsyncStorage, clock, onErrorLogged);
+  void logger.logRejection('excludeDataFromBackup', excludeDataFromBackup());
 
   const mapboxToken = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
   return {
     appState: createDeviceAppState(),
     authenticator: createDeviceAuthenticator(),
-    billing: createDeviceBilling(),
+    billing: createDeviceBilling(logger),
     calendar: createDeviceCalendar(),
     clipboard: createDeviceClipboard(),
-    clock: createDeviceClock(),
+    clock,
     contacts: createDeviceContacts(),
-    display: createDeviceDisplay(),
+    display: createDeviceDisplay(logger),
     documents: createDeviceDocuments(),
     externalRequestSources: [
       createLinkSource(),
       createNotificationTapSource(),
-      ...createSystemRequestSources(),
+      ...createSystemRequestSources(logger),
     ],
     fileStore: createDeviceFileStore(),
     imageAnalyzer: createDeviceImageAnalyzer(),
     imageProcessor: createDeviceImageProcessor(),
     linkOpener: createDeviceLinkOpener(),
-    location: createDeviceLocation(),
+    location: createDeviceLocation(logger),
+    logger,
     network: createDeviceNetwork(),
-    notifier: createDeviceNotifier(),
-    photoLibrary: createDevicePhotoLibrary(),
+    notifier: createDeviceNotifier(logger),
+    photoLibrary: createDevicePhotoLibrary(logger),
     settingsStorage: AsyncStorage,
-    speechRecognizer: createDeviceSpeechRecognizer(),
-    speechSynthesizer: createDeviceSpeechSynthesizer(),
+    speechRecognizer: createDeviceSpeechRecognizer(logger),
+    speechSynthesizer: createDeviceSpeechSynthesizer(logger),
     sqlConnection: createDeviceSqlConnection(),
     storeReview: createDeviceStoreReview(),
-    system: createDeviceSystem(),
+    system: createDeviceSystem(logger),
     translator: createDeviceTranslator(),
     MapView: mapboxToken ? createDeviceMapView(mapboxToken) : null,
     createUuid: randomUUID,

@@ -4,6 +4,8 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
+import type { Logger } from '@/services/logger';
+
 /** Each method returns a function that reverts it. */
 export interface Display {
   keepScreenAwake(): () => void;
@@ -12,21 +14,21 @@ export interface Display {
   preventScreenCapture(): () => void;
 }
 
-function keepScreenAwake(): () => void {
+function keepScreenAwake(logger: Logger): () => void {
   const tag = randomUUID();
-  activateKeepAwakeAsync(tag).catch(console.warn);
+  void logger.logRejection('activateKeepAwake', activateKeepAwakeAsync(tag));
   return () => {
-    deactivateKeepAwake(tag).catch(console.warn);
+    void logger.logRejection('deactivateKeepAwake', deactivateKeepAwake(tag));
   };
 }
 
-function preventScreenCapture(): () => void {
+function preventScreenCapture(logger: Logger): () => void {
   // iOS becomes inactive before it captures the thumbnail, so the privacy cover is sufficient.
   if (Platform.OS !== 'android') return () => {};
   const tag = randomUUID();
-  preventScreenCaptureAsync(tag).catch(console.warn);
+  void logger.logRejection('preventScreenCapture', preventScreenCaptureAsync(tag));
   return () => {
-    allowScreenCaptureAsync(tag).catch(console.warn);
+    void logger.logRejection('allowScreenCapture', allowScreenCaptureAsync(tag));
   };
 }
 
@@ -44,20 +46,20 @@ async function maximizeBrightnessUntil(revertRequest: Promise<void>): Promise<vo
   await restoreBrightness(previousBrightness);
 }
 
-export function createDeviceDisplay(): Display {
+export function createDeviceDisplay(logger: Logger): Display {
   // Overrides run in sequence, so that none reads another's maximum as the value to restore.
-  let brightnessQueue = Promise.resolve();
+  let brightnessQueue: Promise<unknown> = Promise.resolve();
   return {
-    keepScreenAwake,
-    preventScreenCapture,
+    keepScreenAwake: () => keepScreenAwake(logger),
+    preventScreenCapture: () => preventScreenCapture(logger),
     maximizeBrightness() {
       let requestRevert: () => void;
       const revertRequest = new Promise<void>((resolve) => {
         requestRevert = resolve;
       });
-      brightnessQueue = brightnessQueue
-        .then(() => maximizeBrightnessUntil(revertRequest))
-        .catch(console.warn);
+      brightnessQueue = brightnessQueue.then(() =>
+        logger.logRejection('maximizeBrightness', maximizeBrightnessUntil(revertRequest)),
+      );
       return () => requestRevert();
     },
   };

@@ -8,6 +8,7 @@ import { Asset } from 'expo-media-library';
 import { Platform } from 'react-native';
 
 import type { ScreenshotSource } from '@/domain/images/screenshot';
+import type { Logger } from '@/services/logger';
 import { runStorageWrite } from '@/services/storage-write';
 
 const PICKER_OPTIONS: ImagePickerOptions = {
@@ -38,6 +39,7 @@ function parseExifTime(exif: ImagePickerAsset['exif']): number | null {
 }
 
 async function createSource(
+  logger: Logger,
   image: ImagePickerAsset,
   canReadLibrary: boolean,
 ): Promise<ScreenshotSource> {
@@ -45,13 +47,18 @@ async function createSource(
   // The picker also offers assets that the library does not return, such as hidden ones.
   const creationTime =
     assetId !== null && canReadLibrary
-      ? await new Asset(assetId).getCreationTime().catch(() => null)
+      ? await logger.logRejection('getCreationTime', new Asset(assetId).getCreationTime())
       : null;
   return { uri: image.uri, assetId, capturedAt: creationTime ?? parseExifTime(image.exif) };
 }
 
-export async function pickImages(access: { canReadLibrary: boolean }): Promise<ScreenshotSource[]> {
+export async function pickImages(
+  logger: Logger,
+  access: { canReadLibrary: boolean },
+): Promise<ScreenshotSource[]> {
   // The picker copies each image to the cache directory.
   const { assets } = await runStorageWrite(() => launchImageLibraryAsync(PICKER_OPTIONS));
-  return Promise.all((assets ?? []).map((image) => createSource(image, access.canReadLibrary)));
+  return Promise.all(
+    (assets ?? []).map((image) => createSource(logger, image, access.canReadLibrary)),
+  );
 }

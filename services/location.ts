@@ -5,6 +5,7 @@ import pTimeout from 'p-timeout';
 import type { Coordinates } from '@/domain/leaves/leaf-fields';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/duration';
 import { GEOFENCE_TASK_NAME } from '@/services/background-tasks';
+import type { Logger } from '@/services/logger';
 
 /** `background` includes `foreground`. */
 export type LocationPermission = 'undetermined' | 'denied' | 'foreground' | 'background';
@@ -50,10 +51,13 @@ async function readPosition(): Promise<Coordinates> {
   return { latitude: coords.latitude, longitude: coords.longitude };
 }
 
-async function getPosition(): Promise<Coordinates | null> {
+async function getPosition(logger: Logger): Promise<Coordinates | null> {
   if (!(await Location.getForegroundPermissionsAsync()).granted) return null;
   // `readPosition` rejects when location services are switched off.
-  return pTimeout(readPosition(), { milliseconds: POSITION_TIMEOUT_MS }).catch(() => null);
+  return logger.logRejection(
+    'readPosition',
+    pTimeout(readPosition(), { milliseconds: POSITION_TIMEOUT_MS }),
+  );
 }
 
 async function setGeofences(geofences: Geofence[]): Promise<void> {
@@ -71,6 +75,6 @@ async function setGeofences(geofences: Geofence[]): Promise<void> {
   }
 }
 
-export function createDeviceLocation(): LocationProvider {
-  return { getPermission, requestPermission, getPosition, setGeofences };
+export function createDeviceLocation(logger: Logger): LocationProvider {
+  return { getPermission, requestPermission, getPosition: () => getPosition(logger), setGeofences };
 }

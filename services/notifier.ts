@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { REMINDER_TYPES, type Reminder, type ReminderType } from '@/domain/reminders/reminder';
 import { SECOND_MS } from '@/domain/time/duration';
+import type { Logger } from '@/services/logger';
 
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 
@@ -52,14 +53,15 @@ async function getPermission(): Promise<NotificationPermission> {
     : 'denied';
 }
 
-async function requestPermission(): Promise<NotificationPermission> {
+async function requestPermission(logger: Logger): Promise<NotificationPermission> {
   // Android shows its prompt only once a channel exists.
   await Promise.all(REMINDER_TYPES.map(createChannel));
   await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'true');
   try {
     return (await Notifications.requestPermissionsAsync()).status;
-  } catch {
+  } catch (error) {
     // A refusal on a Mac rejects.
+    logger.logError('requestNotificationPermission', error);
     return 'denied';
   }
 }
@@ -86,10 +88,10 @@ async function listScheduledReminders(): Promise<Reminder[]> {
     .map((reminderJson): Reminder => JSON.parse(reminderJson));
 }
 
-export function createDeviceNotifier(): Notifier {
+export function createDeviceNotifier(logger: Logger): Notifier {
   return {
     getPermission,
-    requestPermission,
+    requestPermission: () => requestPermission(logger),
     listScheduledReminders,
     scheduleReminder: (reminder) =>
       submitReminder(reminder, {

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { AppError, serializeError } from '@/domain/app-error';
 import type { ScreenshotSource } from '@/domain/images/screenshot';
 import { pickImages } from '@/services/image-picker';
+import type { Logger } from '@/services/logger';
 import { listScreenshots } from '@/services/screenshot-query';
 
 export type PhotoPermission = 'undetermined' | 'granted' | 'limited' | 'denied';
@@ -69,7 +70,7 @@ async function deleteAssets(assetIds: string[]): Promise<boolean> {
   }
 }
 
-export function createDevicePhotoLibrary(): PhotoLibrary {
+export function createDevicePhotoLibrary(logger: Logger): PhotoLibrary {
   return {
     getPermission,
     requestPermission: async () =>
@@ -78,7 +79,8 @@ export function createDevicePhotoLibrary(): PhotoLibrary {
     isAssetInCloud: async (assetId) =>
       Platform.OS === 'ios' && new MediaLibrary.Asset(assetId).getIsInCloud(),
     getAssetUri: async (assetId) => new MediaLibrary.Asset(assetId).getUri(),
-    pickImages: async () => pickImages({ canReadLibrary: (await getPermission()) === 'granted' }),
+    pickImages: async () =>
+      pickImages(logger, { canReadLibrary: (await getPermission()) === 'granted' }),
     saveImage,
     deleteAssets,
     addChangeListener(listener) {

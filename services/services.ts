@@ -16,6 +16,7 @@ import type { ImageAnalyzer } from '@/services/image-analyzer';
 import type { ImageProcessor } from '@/services/image-processor';
 import type { LinkOpener } from '@/services/link-opener';
 import type { LocationProvider } from '@/services/location';
+import type { Logger } from '@/services/logger';
 import type { MapViewProps } from '@/services/map-view';
 import type { Network } from '@/services/network';
 import type { Notifier } from '@/services/notifier';
@@ -44,6 +45,7 @@ export interface Services {
   imageProcessor: ImageProcessor;
   linkOpener: LinkOpener;
   location: LocationProvider;
+  logger: Logger;
   network: Network;
   notifier: Notifier;
   photoLibrary: PhotoLibrary;

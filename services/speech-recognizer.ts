@@ -6,6 +6,7 @@ import {
 } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
+import type { Logger } from '@/services/logger';
 import { createTranscriptTracker } from '@/services/transcript-tracker';
 
 /** `unsupported` means that the device cannot recognise speech without a server. */
@@ -50,7 +51,7 @@ async function findOnDeviceLocale(): Promise<string | null> {
   return Platform.OS === 'ios' ? null : (englishLocales[0] ?? null);
 }
 
-function startListening(listener: (transcript: string) => void): () => void {
+function startListening(logger: Logger, listener: (transcript: string) => void): () => void {
   const tracker = createTranscriptTracker();
   let isStopped = false;
 
@@ -72,10 +73,13 @@ function startListening(listener: (transcript: string) => void): () => void {
     }),
     // The system ends a session after silence or an interruption.
     recognition.addListener('end', () => {
-      setTimeout(() => startSession().catch(console.warn), RESTART_DELAY_MS);
+      setTimeout(
+        () => logger.logRejection('startSpeechRecognition', startSession()),
+        RESTART_DELAY_MS,
+      );
     }),
   ];
-  startSession().catch(console.warn);
+  void logger.logRejection('startSpeechRecognition', startSession());
 
   return () => {
     isStopped = true;
@@ -84,12 +88,13 @@ function startListening(listener: (transcript: string) => void): () => void {
   };
 }
 
-export function createDeviceSpeechRecognizer(): SpeechRecognizer {
+export function createDeviceSpeechRecognizer(logger: Logger): SpeechRecognizer {
   return {
     async requestAccess() {
-      if ((await findOnDeviceLocale().catch(() => null)) === null) return 'unsupported';
+      const locale = await logger.logRejection('findOnDeviceLocale', findOnDeviceLocale());
+      if (locale === null) return 'unsupported';
       return (await recognition.requestMicrophonePermissionsAsync()).granted ? 'granted' : 'denied';
     },
-    startListening,
+    startListening: (listener) => startListening(logger, listener),
   };
 }

@@ -2,6 +2,7 @@ import * as Speech from 'expo-speech';
 import pTimeout from 'p-timeout';
 
 import { SECOND_MS } from '@/domain/time/duration';
+import type { Logger } from '@/services/logger';
 
 export interface SpeechSynthesizer {
   /** Interrupts the current utterance. Resolves when this one ends, is stopped or fails. */
@@ -16,18 +17,18 @@ const BASE_TIMEOUT_MS = 5 * SECOND_MS;
 const TIMEOUT_PER_CHARACTER_MS = 200;
 
 function speakChunk(text: string): Promise<void> {
-  return new Promise((resolve) => {
+  return new Promise((resolve, reject) => {
     Speech.speak(text, {
       // The app's default audio session on iOS is muted in silent mode.
       useApplicationAudioSession: false,
       onDone: resolve,
       onStopped: resolve,
-      onError: () => resolve(),
+      onError: reject,
     });
   });
 }
 
-export function createDeviceSpeechSynthesizer(): SpeechSynthesizer {
+export function createDeviceSpeechSynthesizer(logger: Logger): SpeechSynthesizer {
   let resolveInterruption: (() => void) | undefined;
 
   function stopSpeaking(): Promise<void> {
@@ -37,11 +38,14 @@ export function createDeviceSpeechSynthesizer(): SpeechSynthesizer {
 
   async function speakText(text: string): Promise<void> {
     // Native calls run in order. Awaiting this one would let a later stop precede the utterance.
-    stopSpeaking().catch(console.warn);
+    void logger.logRejection('stopSpeaking', stopSpeaking());
     const interruption = new Promise<void>((resolve) => {
       resolveInterruption = resolve;
     });
-    const completion = Promise.all((text.match(TEXT_CHUNK) ?? []).map(speakChunk));
+    const chunks = text.match(TEXT_CHUNK) ?? [];
+    const completion = Promise.all(
+      chunks.map((chunk) => logger.logRejection('speakText', speakChunk(chunk))),
+    );
     await pTimeout(Promise.race([completion, interruption]), {
       milliseconds: BASE_TIMEOUT_MS + text.length * TIMEOUT_PER_CHARACTER_MS,
       fallback: () => undefined,

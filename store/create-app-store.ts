@@ -19,7 +19,7 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export function createAppStore(services: Services): AppStore {
   const context: WorkflowContext = {
     services,
-    database: createDatabase(services.sqlConnection),
+    database: createDatabase(services.sqlConnection, services.logger),
     deletedLeaves: new Map(),
     getSettings: () => store.getState().settings,
     updateSettings: (changes) => store.dispatch(settingsUpdated(changes)),

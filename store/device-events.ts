@@ -7,7 +7,6 @@ import { appStatusChanged } from '@/store/session-slice';
 import { timeUpdated } from '@/store/time-slice';
 import { finalizeExpiredDeletions } from '@/workflows/leaves/delete-leaf';
 import { refreshInputs, subscribeToInputs } from '@/workflows/refresh-inputs';
-import { settleTasks } from '@/workflows/task-runner';
 import { getTimeContext } from '@/workflows/workflow-context';
 
 function handleClockTick(): AppThunk<Promise<void>> {
@@ -37,9 +36,11 @@ function handleAppStatus(status: AppStatus): AppThunk<Promise<void>> {
 /** Call this once storage is initialised. Returns a function that removes the listeners. */
 export function subscribeToDevice(): AppThunk<() => void> {
   return (dispatch, _getState, { context }) => {
-    const { appState, clock } = context.services;
+    const { appState, clock, logger } = context.services;
     const removers = [
-      clock.addTickListener(() => void settleTasks([dispatch(handleClockTick())])),
+      clock.addTickListener(
+        () => void logger.logRejection('handleClockTick', dispatch(handleClockTick())),
+      ),
       appState.addStatusListener((status) => void dispatch(handleAppStatus(status))),
       subscribeToInputs(context),
     ];

@@ -7,7 +7,6 @@ import type { AppDispatch, RootState } from '@/store/root-reducer';
 import { settingsUpdated } from '@/store/settings-slice';
 import { timeUpdated } from '@/store/time-slice';
 import { reconcileOutputs } from '@/workflows/reconcile-outputs';
-import { settleTasks } from '@/workflows/task-runner';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 const selectStorageStatus = startupApi.endpoints.initializeStorage.select();
@@ -25,7 +24,8 @@ export function createListeners(context: WorkflowContext): Middleware {
       requestLocationPermission.matchFulfilled,
     ),
     effect: async (_action, { getState }) => {
-      if (selectStorageStatus(getState()).isSuccess) await settleTasks([reconcileOutputs(context)]);
+      if (selectStorageStatus(getState()).isSuccess)
+        await context.services.logger.logRejection('reconcileOutputs', reconcileOutputs(context));
     },
   });
 

@@ -20,7 +20,7 @@ export async function createTestContext(
   services.billing.entitlement = settings.purchaseType;
   const context: TestContext = {
     services,
-    database: createDatabase(services.sqlConnection),
+    database: createDatabase(services.sqlConnection, services.logger),
     deletedLeaves: new Map(),
     getSettings: () => settings,
     updateSettings: (changes) => (settings = { ...settings, ...changes }),

@@ -8,6 +8,7 @@ import type { Services } from '@/services/services';
 import { TEST_TIME } from '@/test/leaf-builders';
 import { createNodeSqlConnection } from '@/test/node-sql-connection';
 import { createRecordedImageAnalyzer, createRecordedImageProcessor } from '@/test/recorded-image';
+import { createTestLogger } from '@/test/test-logger';
 
 export type TestServices = Omit<Services, keyof Fakes> & Fakes;
 
@@ -28,6 +29,7 @@ export function createTestServices(): TestServices {
   return {
     ...fakes,
     imageProcessor: createRecordedImageProcessor(fileStore),
+    logger: createTestLogger(fakes.settingsStorage, clock),
     sqlConnection: createNodeSqlConnection(),
     MapView: null,
     createUuid: () => randomUUID(),

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@/domain/time/duration';
 import { restartContext, type TestContext } from '@/test/create-test-context';
+import { takeLoggedErrors } from '@/test/test-logger';
 
 /** `error` fails one call. `crash` also fails every later one, as if the process had ended. */
 export const FAILURE_MODES = ['error', 'crash'] as const;
@@ -48,9 +49,9 @@ export async function runWithFailure(
     const service = services[serviceName as keyof typeof INJECTED_METHODS];
     methodNames.forEach((methodName) => injectFailure(service, methodName));
   }
-  const warningSpy = jest.spyOn(console, 'warn').mockImplementation();
   await Promise.allSettled([operation()]);
-  warningSpy.mockRestore();
+  // An injected failure may be logged.
+  takeLoggedErrors();
   isEnabled = false;
   // SQLite rolls back the open transaction of a process that ended. Without one this rejects.
   if (mode === 'crash') await services.sqlConnection.executeScript('ROLLBACK').catch(() => {});

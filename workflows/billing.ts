@@ -69,7 +69,9 @@ export function restorePurchases(context: WorkflowContext): Promise<PurchaseType
 
 /** An unreachable or slow store is normal offline, and leaves the stored entitlement as it is. */
 export async function refreshEntitlement(context: WorkflowContext): Promise<void> {
-  await syncEntitlement(context, () => context.services.billing.getEntitlement()).catch(() => null);
+  const { billing, logger } = context.services;
+  const synchronization = syncEntitlement(context, () => billing.getEntitlement());
+  await logger.logRejection('refreshEntitlement', synchronization);
 }
 
 export function subscribeToPurchases(context: WorkflowContext): () => void {

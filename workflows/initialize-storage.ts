@@ -1,9 +1,8 @@
 import { openDatabase } from '@/database/open-database';
-import { settleTasks } from '@/workflows/task-runner';
 import { deleteOrphanFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 export async function initializeStorage(context: WorkflowContext): Promise<void> {
   await openDatabase(context.database);
-  await settleTasks([deleteOrphanFiles(context)]);
+  await context.services.logger.logRejection('deleteOrphanFiles', deleteOrphanFiles(context));
 }

@@ -4,7 +4,7 @@ import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 import { reconcileGeofences } from '@/workflows/reminders/nearby-reminders';
 import { reconcileNotifications } from '@/workflows/reminders/reconcile-notifications';
 import { SYSTEM_RECONCILERS } from '@/workflows/system/system-reconcilers';
-import { coalesceTask, settleTasks } from '@/workflows/task-runner';
+import { coalesceTask } from '@/workflows/task-runner';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 /** Makes one thing outside the app match the leaves and settings. It must be idempotent. */
@@ -20,5 +20,9 @@ const RECONCILERS: Reconciler[] = [
 /** Runs after each change to data or settings, on each clock tick and on foreground. */
 export const reconcileOutputs = coalesceTask(async (context) => {
   const activeLeaves = await listActiveSummaries(context);
-  await settleTasks(RECONCILERS.map(async (reconcile) => reconcile(context, activeLeaves)));
+  await Promise.all(
+    RECONCILERS.map((reconcile) =>
+      context.services.logger.logRejection('reconcileOutput', reconcile(context, activeLeaves)),
+    ),
+  );
 });

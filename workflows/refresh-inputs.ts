@@ -6,16 +6,8 @@ import {
   subscribeToWatchedDirectory,
 } from '@/workflows/system/directory-import';
 import { subscribeToWatchReports } from '@/workflows/system/watch-reports';
-import { settleTasks, startSubscriptions } from '@/workflows/task-runner';
+import { startSubscriptions } from '@/workflows/task-runner';
 import type { WorkflowContext } from '@/workflows/workflow-context';
-
-/** Each reads one thing that may have changed outside the app. */
-const REFRESH_TASKS: ((context: WorkflowContext) => Promise<void>)[] = [
-  importNewScreenshots,
-  refreshEntitlement,
-  refreshPosition,
-  scanWatchedDirectory,
-];
 
 /** Each listens while the app runs, and returns a function that stops it. */
 const SUBSCRIPTIONS: ((context: WorkflowContext) => () => void)[] = [
@@ -24,11 +16,17 @@ const SUBSCRIPTIONS: ((context: WorkflowContext) => () => void)[] = [
   subscribeToWatchReports,
 ];
 
-/** Runs at launch, on foreground and in the periodic background task. */
-export function refreshInputs(context: WorkflowContext): Promise<void> {
-  return settleTasks(REFRESH_TASKS.map(async (refresh) => refresh(context)));
+/** Reads what may have changed outside the app: at launch, on foreground and periodically. */
+export async function refreshInputs(context: WorkflowContext): Promise<void> {
+  const { logger } = context.services;
+  await Promise.all([
+    logger.logRejection('importNewScreenshots', importNewScreenshots(context)),
+    refreshEntitlement(context),
+    logger.logRejection('refreshPosition', refreshPosition(context)),
+    logger.logRejection('scanWatchedDirectory', scanWatchedDirectory(context)),
+  ]);
 }
 
 export function subscribeToInputs(context: WorkflowContext): () => void {
-  return startSubscriptions(SUBSCRIPTIONS, context);
+  return startSubscriptions(context.services.logger, SUBSCRIPTIONS, context);
 }

@@ -1,6 +1,5 @@
 import { countAllUserActions } from '@/database/user-action-repository';
 import { DAY_MS } from '@/domain/time/duration';
-import { settleTasks } from '@/workflows/task-runner';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 const MIN_ACTION_COUNT = 8;
@@ -19,6 +18,6 @@ async function requestReview(context: WorkflowContext): Promise<void> {
 }
 
 /** Call this after a completed action. It never rejects, so it cannot fail that action. */
-export function requestReviewIfDue(context: WorkflowContext): Promise<void> {
-  return settleTasks([requestReview(context)]);
+export async function requestReviewIfDue(context: WorkflowContext): Promise<void> {
+  await context.services.logger.logRejection('requestReview', requestReview(context));
 }

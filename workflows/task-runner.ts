@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import type { Logger } from '@/services/logger';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 type Task = (context: WorkflowContext) => Promise<void>;
@@ -23,15 +24,9 @@ export function coalesceTask(task: Task): Task {
   };
 }
 
-/** Waits for unattended work. A failure is logged and does not affect the other promises. */
-export async function settleTasks(promises: Promise<unknown>[]): Promise<void> {
-  for (const result of await Promise.allSettled(promises)) {
-    if (result.status === 'rejected') console.warn('Unattended task failed:', result.reason);
-  }
-}
-
 /** Starts each subscription, logging one that throws. Returns a function that stops them all. */
 export function startSubscriptions<Argument>(
+  logger: Logger,
   subscriptions: readonly ((argument: Argument) => () => void)[],
   argument: Argument,
 ): () => void {
@@ -39,7 +34,7 @@ export function startSubscriptions<Argument>(
     try {
       return subscribe(argument);
     } catch (error) {
-      console.warn('Subscription failed to start:', error);
+      logger.logError('startSubscription', error);
       return [];
     }
   });

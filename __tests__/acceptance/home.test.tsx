@@ -10,6 +10,7 @@ import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create
 import { buildDate } from '@/test/leaf-builders';
 import { findLeafCard, listLeafCardTitles, queryLeafCard } from '@/test/leaf-card-queries';
 import { enterText, pressControl, renderApp, restartApp } from '@/test/render-app';
+import { takeLoggedOperations } from '@/test/test-logger';
 import { setAutoImportEnabled } from '@/workflows/import/auto-import';
 
 function createProListContext(): Promise<TestContext> {
@@ -193,6 +194,7 @@ describe('the automatic import notice', () => {
     await act(() => appState.setStatus('active'));
     await findLeafCard('Paint');
     expect(screen.queryByText('Auto-catch is paused')).toBeNull();
+    expect(takeLoggedOperations()).toEqual(['importAsset']);
   });
 });
 

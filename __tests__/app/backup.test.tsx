@@ -5,6 +5,7 @@ import { createTestContext, type TestContext } from '@/test/create-test-context'
 import { findLeafCard } from '@/test/leaf-card-queries';
 import { pressControl, renderApp } from '@/test/render-app';
 import { addPickedFile, createBackupBytes } from '@/test/stored-data';
+import { takeLoggedOperations } from '@/test/test-logger';
 
 describe('backup screen on the free tier', () => {
   let context: TestContext;
@@ -64,5 +65,6 @@ describe('backup screen on the free tier', () => {
     await restoreFile(new TextEncoder().encode('Shopping list'));
 
     expect(await screen.findByText(/That backup can’t be read/)).toBeOnTheScreen();
+    expect(takeLoggedOperations()).toEqual(['runAction']);
   });
 });

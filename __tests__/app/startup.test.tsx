@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestContext } from '@/test/create-test-context';
 import { pressControl, renderApp } from '@/test/render-app';
+import { takeLoggedOperations } from '@/test/test-logger';
 
 describe('start-up', () => {
   it('shows the tab bar once storage is open', async () => {
@@ -20,6 +21,7 @@ describe('start-up', () => {
     expect(await context.database.selectRows('PRAGMA user_version')).toEqual([
       { user_version: 99 },
     ]);
+    expect(takeLoggedOperations()).toEqual(['runQuery']);
   });
 
   it('opens on retry after the database failed to open', async () => {
@@ -33,5 +35,6 @@ describe('start-up', () => {
     await pressControl('Try again');
 
     expect(await screen.findByRole('button', { name: 'Catch' })).toBeVisible();
+    expect(takeLoggedOperations()).toEqual(['runQuery']);
   });
 });

@@ -1,6 +1,7 @@
 import { createDatabase } from '@/database/database';
 import { openDatabase } from '@/database/open-database';
 import { createNodeSqlConnection } from '@/test/node-sql-connection';
+import { createTestLogger } from '@/test/test-logger';
 
 const FIRST_MIGRATION = {
   sql: "CREATE TABLE items (name TEXT); INSERT INTO items VALUES ('first');",
@@ -8,7 +9,7 @@ const FIRST_MIGRATION = {
 const SECOND_MIGRATION = { sql: "INSERT INTO items VALUES ('second');" };
 
 async function createVersionOneDatabase() {
-  const database = createDatabase(createNodeSqlConnection());
+  const database = createDatabase(createNodeSqlConnection(), createTestLogger());
   await openDatabase(database, [FIRST_MIGRATION]);
   return database;
 }

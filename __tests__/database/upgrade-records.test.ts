@@ -13,7 +13,7 @@ const INVALID_NOTE = { ...NOTE, id: 'invalid', title: 7 };
 /** Stores `records` in a version 1 database, without search entries, and opens it. */
 async function upgradeDatabase(records: { id: string }[], table = 'leaves') {
   const services = createTestServices();
-  const database = createDatabase(services.sqlConnection);
+  const database = createDatabase(services.sqlConnection, services.logger);
   await database.executeScript(`${INITIAL_SCHEMA} PRAGMA user_version = 1;`);
   for (const record of records) {
     const sql = `INSERT INTO ${table} (id, data) VALUES (?, ?)`;

@@ -157,7 +157,7 @@ describe.each(FAILURE_MODES)('after an injected %s at any step', (mode) => {
       const services = createTestServices();
       const failure = { mode, failingIndex: outcomes.length };
       hasFailed = await runWithFailure({ services }, failure, () =>
-        openDatabase(createDatabase(services.sqlConnection)),
+        openDatabase(createDatabase(services.sqlConnection, services.logger)),
       );
       const context = await createTestContext({}, services);
       await addFlight(context, 'B22');

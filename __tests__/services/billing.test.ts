@@ -1,5 +1,6 @@
 import type { StorePurchase } from '@/modules/billing';
 import { createDeviceBilling } from '@/services/billing';
+import { createTestLogger, takeLoggedOperations } from '@/test/test-logger';
 
 const mockStore = {
   getPurchases: jest.fn(),
@@ -16,13 +17,16 @@ const MONTHLY: StorePurchase = {
   isFinished: false,
 };
 const LIFETIME: StorePurchase = { ...MONTHLY, productId: 'nableaf.pro.lifetime' };
-const billing = createDeviceBilling();
+const billing = createDeviceBilling(createTestLogger());
 
 function setPurchases(...purchases: StorePurchase[]) {
   mockStore.getPurchases.mockResolvedValue(purchases);
 }
 
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.resetAllMocks();
+  mockStore.finishPurchase.mockResolvedValue(undefined);
+});
 
 describe('getEntitlement', () => {
   it.each<[string, string, StorePurchase[]]>([
@@ -58,6 +62,7 @@ describe('getEntitlement', () => {
     setPurchases(LIFETIME);
     mockStore.finishPurchase.mockRejectedValue(new Error('Network error'));
     expect(await billing.getEntitlement()).toBe('lifetime');
+    expect(takeLoggedOperations()).toEqual(['finishPurchase']);
   });
 });
 

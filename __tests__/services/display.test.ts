@@ -1,6 +1,7 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { createDeviceDisplay } from '@/services/display';
+import { createTestLogger } from '@/test/test-logger';
 
 let mockBrightness: number;
 jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
@@ -19,13 +20,13 @@ beforeEach(() => {
 });
 
 it('holds full brightness while the override is not reverted', async () => {
-  createDeviceDisplay().maximizeBrightness();
+  createDeviceDisplay(createTestLogger()).maximizeBrightness();
   await flushPromises();
   expect(mockBrightness).toBe(1);
 });
 
 it('restores the original brightness after overlapping overrides', async () => {
-  const display = createDeviceDisplay();
+  const display = createDeviceDisplay(createTestLogger());
   const revertFirst = display.maximizeBrightness();
   await flushPromises();
   const revertSecond = display.maximizeBrightness();

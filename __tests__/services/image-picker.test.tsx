@@ -2,6 +2,7 @@ import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picke
 import { Platform } from 'react-native';
 
 import { pickImages } from '@/services/image-picker';
+import { createTestLogger, takeLoggedOperations } from '@/test/test-logger';
 
 const mockGetCreationTime = jest.fn();
 jest.mock('expo-media-library', () => ({
@@ -18,7 +19,7 @@ const EXIF_LOCAL_TIME = new Date(2027, 2, 10, 18, 5, 9).getTime();
 async function pickImage(image: Partial<ImagePickerAsset>) {
   const assets = [{ uri: 'file:///cache/1.png', width: 1, height: 1, ...image }];
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
-  return (await pickImages({ canReadLibrary: true }))[0];
+  return (await pickImages(createTestLogger(), { canReadLibrary: true }))[0];
 }
 
 beforeEach(() => mockGetCreationTime.mockResolvedValue(1234));
@@ -38,6 +39,7 @@ it("prefers the photo library's creation time to EXIF", async () => {
 it('reads EXIF in the device zone when the photo library does not return the asset', async () => {
   mockGetCreationTime.mockRejectedValue(new Error('Asset not found'));
   expect((await pickImage({ assetId: '42', exif: EXIF })).capturedAt).toBe(EXIF_LOCAL_TIME);
+  expect(takeLoggedOperations()).toEqual(['getCreationTime']);
 });
 
 it('applies the EXIF offset', async () => {

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import type { Reminder } from '@/domain/reminders/reminder';
 import { createDeviceNotifier } from '@/services/notifier';
+import { createTestLogger } from '@/test/test-logger';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -29,7 +30,7 @@ const REMINDER: Reminder = {
   url: 'nableaf://cleanup',
 };
 const library = jest.mocked(Notifications);
-const notifier = createDeviceNotifier();
+const notifier = createDeviceNotifier(createTestLogger());
 
 beforeEach(async () => {
   jest.clearAllMocks();

@@ -3,6 +3,7 @@ import { EventEmitter } from 'node:events';
 import { Platform } from 'react-native';
 
 import { createDeviceSpeechRecognizer } from '@/services/speech-recognizer';
+import { createTestLogger } from '@/test/test-logger';
 
 const mockEvents = new EventEmitter();
 const mockDevice = { languageTag: 'en-GB', isSupported: true };
@@ -24,7 +25,7 @@ jest.mock('expo-speech-recognition', () => ({
 jest.useFakeTimers();
 
 const { start } = jest.mocked(ExpoSpeechRecognitionModule);
-const recognizer = createDeviceSpeechRecognizer();
+const recognizer = createDeviceSpeechRecognizer(createTestLogger());
 const listener = jest.fn();
 
 async function startListening() {

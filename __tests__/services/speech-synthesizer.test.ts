@@ -1,11 +1,12 @@
 import { speak } from 'expo-speech';
 
 import { createDeviceSpeechSynthesizer } from '@/services/speech-synthesizer';
+import { createTestLogger } from '@/test/test-logger';
 
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: async () => undefined }));
 jest.useFakeTimers();
 
-const synthesizer = createDeviceSpeechSynthesizer();
+const synthesizer = createDeviceSpeechSynthesizer(createTestLogger());
 
 beforeEach(() => jest.resetAllMocks());
 

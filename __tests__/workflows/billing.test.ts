@@ -1,5 +1,6 @@
 import type { PurchaseType, Settings } from '@/domain/settings';
 import { createTestContext } from '@/test/create-test-context';
+import { takeLoggedOperations } from '@/test/test-logger';
 import {
   purchaseProduct,
   refreshEntitlement,
@@ -90,6 +91,7 @@ describe('refreshEntitlement', () => {
       await Promise.all([refreshEntitlement(context), jest.advanceTimersByTimeAsync(15_000)]);
 
       expect(context.getSettings()).toMatchObject(MONTHLY);
+      expect(takeLoggedOperations()).toEqual(['refreshEntitlement']);
     },
   );
 

@@ -2,6 +2,7 @@ import { insertUserAction } from '@/database/user-action-repository';
 import { DAY_MS } from '@/domain/time/duration';
 import { createTestContext } from '@/test/create-test-context';
 import { TEST_TIME } from '@/test/leaf-builders';
+import { takeLoggedOperations } from '@/test/test-logger';
 import { requestReviewIfDue } from '@/workflows/review-prompt';
 
 async function createContextWithActions(actionCount = 8) {
@@ -50,12 +51,11 @@ test('no review is requested in the background', async () => {
 });
 
 test('a failed request does not fail the caller', async () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
   const context = await createContextWithActions();
   jest
     .spyOn(context.services.storeReview, 'requestReview')
     .mockRejectedValue(new Error('No scene'));
 
   await expect(requestReviewIfDue(context)).resolves.toBeUndefined();
-  warn.mockRestore();
+  expect(takeLoggedOperations()).toEqual(['requestReview']);
 });

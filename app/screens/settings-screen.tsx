@@ -7,6 +7,7 @@ import { MapConsentRow } from '@/components/map/map-consent-row';
 import { FeatureRow } from '@/components/settings/feature-row';
 import { ProStatusCard } from '@/components/settings/pro-status-card';
 import { PurchasesSection } from '@/components/settings/purchases-section';
+import { ShareLogRow } from '@/components/settings/share-log-row';
 import { SystemSection } from '@/components/settings/system-section';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { SettingsGroup } from '@/components/ui/settings-group';
@@ -51,6 +52,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => navigation.navigate('Backup')}
         />
         {hasMapConsent && <MapConsentRow />}
+        <ShareLogRow />
         <SettingsRow
           label="Privacy and credits"
           icon={ShieldCheckIcon}

@@ -16,7 +16,7 @@ export interface CookSession {
 
 /** Call it outside `LeafGate`, so that a relock neither loses the step nor prompts again. */
 export function useCookSession(): CookSession {
-  const { speechRecognizer } = useServices();
+  const { logger, speechRecognizer } = useServices();
   const [position, setPosition] = useState<CookPosition>({ stepIndex: 0, commandCount: 0 });
   const [isMuted, setIsMuted] = useState(false);
   const [voiceAccess, setVoiceAccess] = useState<RecognitionAccess | null>(null);
@@ -24,8 +24,10 @@ export function useCookSession(): CookSession {
     setPosition((current) => applyCookCommand(current, command, stepCount));
   }, []);
   const requestVoiceAccess = useCallback(() => {
-    speechRecognizer.requestAccess().then(setVoiceAccess, () => setVoiceAccess('unsupported'));
-  }, [speechRecognizer]);
+    void logger
+      .logRejection('requestVoiceAccess', speechRecognizer.requestAccess())
+      .then((access) => setVoiceAccess(access ?? 'unsupported'));
+  }, [logger, speechRecognizer]);
   const toggleMute = (): void => setIsMuted(!isMuted);
   return { position, isMuted, voiceAccess, runCommand, toggleMute, requestVoiceAccess };
 }

@@ -15,7 +15,7 @@ export function useVoiceControl(
   stepCount: number,
 ): boolean {
   const { position, voiceAccess, runCommand, requestVoiceAccess } = session;
-  const { speechRecognizer, speechSynthesizer } = useServices();
+  const { logger, speechRecognizer, speechSynthesizer } = useServices();
   const isVisible = useIsScreenVisible();
   const [isListening, setIsListening] = useState(false);
 
@@ -40,12 +40,12 @@ export function useVoiceControl(
       setIsListening(true);
     }
 
-    speakThenListen().catch(console.warn);
+    void logger.logRejection('speakThenListen', speakThenListen());
     return () => {
       isCancelled = true;
       stopListening?.();
       setIsListening(false);
-      speechSynthesizer.stopSpeaking().catch(console.warn);
+      void logger.logRejection('stopSpeaking', speechSynthesizer.stopSpeaking());
     };
   }, [
     isVisible,
@@ -54,6 +54,7 @@ export function useVoiceControl(
     utterance,
     stepCount,
     runCommand,
+    logger,
     speechRecognizer,
     speechSynthesizer,
   ]);

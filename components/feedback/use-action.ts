@@ -4,6 +4,7 @@ import { ERROR_MESSAGES } from '@/components/feedback/error-messages';
 import { showToast } from '@/components/ui/toast';
 import { serializeError } from '@/domain/app-error';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useServices } from '@/hooks/use-services';
 
 type Action<Arguments extends unknown[]> = [
   startAction: (...parameters: Arguments) => void,
@@ -15,6 +16,7 @@ export function useAction<Arguments extends unknown[]>(
   task: (...parameters: Arguments) => Promise<unknown>,
 ): Action<Arguments> {
   const navigation = useAppNavigation();
+  const { logger } = useServices();
   const [isRunning, setIsRunning] = useState(false);
   // A second press can arrive before the state above has rendered.
   const isRunningRef = useRef(false);
@@ -24,7 +26,7 @@ export function useAction<Arguments extends unknown[]>(
     // The user cancelled the prompt, or has already seen the system's own failure message.
     if (code === 'authenticationRequired') return;
     if (code === 'upgradeRequired') return navigation.navigate('Paywall');
-    if (code === 'unexpected') console.warn('Action failed:', error);
+    logger.logError('runAction', error);
     const { title, message } = ERROR_MESSAGES[code];
     showToast({ type: 'error', message: `${title}. ${message}` });
   }

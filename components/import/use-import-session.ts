@@ -6,6 +6,7 @@ import type { Screenshot } from '@/domain/images/screenshot';
 import type { Draft } from '@/domain/leaves/draft';
 import { useAppDispatch } from '@/hooks/use-app-dispatch';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useServices } from '@/hooks/use-services';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { importFinished, type QueuedImport } from '@/store/import-queue-slice';
 import type { BulkSummary } from '@/workflows/import/bulk-import';
@@ -43,6 +44,7 @@ export function useImportSession(
 ): ImportSession {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const { logger } = useServices();
   const runRequest = useWorkflow(runImportRequest);
   const [state, setState] = useState<ImportState>({ stage: 'starting' });
   const [attemptIndex, setAttemptIndex] = useState(0);
@@ -89,7 +91,7 @@ export function useImportSession(
 
   const handleFailure = useEffectEvent((error: unknown): void => {
     const { code } = serializeError(error);
-    if (code === 'unexpected') console.warn('Import request failed:', error);
+    logger.logError('runImportRequest', error);
     setState({ stage: 'failed', code });
   });
 

@@ -14,8 +14,9 @@ const QUIET_ZONE = 4;
 function encodeModules(payload: string): boolean[][] | null {
   try {
     return encode(payload, { border: QUIET_ZONE, boostEcc: true }).data;
-  } catch {
-    return null;
+  } catch (error) {
+    if (error instanceof RangeError || error instanceof URIError) return null;
+    throw error;
   }
 }
 

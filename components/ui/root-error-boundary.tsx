@@ -3,17 +3,26 @@ import { Pressable, ScrollView, StyleSheet, Text } from 'react-native';
 
 import { LIGHT_THEME, RADII, SPACING } from '@/constants/theme';
 import { serializeError } from '@/domain/app-error';
+import type { Logger } from '@/services/logger';
+
+interface RootErrorBoundaryProps extends PropsWithChildren {
+  logger: Logger;
+}
 
 interface RootErrorBoundaryState {
   errorMessage: string | null;
 }
 
 /** Uses no context, custom font or shared component, because any of them may be what failed. */
-export class RootErrorBoundary extends Component<PropsWithChildren, RootErrorBoundaryState> {
+export class RootErrorBoundary extends Component<RootErrorBoundaryProps, RootErrorBoundaryState> {
   state: RootErrorBoundaryState = { errorMessage: null };
 
   static getDerivedStateFromError(error: unknown): RootErrorBoundaryState {
     return { errorMessage: serializeError(error).message };
+  }
+
+  componentDidCatch(error: unknown): void {
+    this.props.logger.logError('renderApp', error);
   }
 
   render(): ReactNode {

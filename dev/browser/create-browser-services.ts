@@ -10,6 +10,7 @@ import { FakeMapView } from '@/dev/fakes/fake-map-view';
 import { persistFakes } from '@/dev/fakes/persist-fakes';
 import type { ScreenshotSource } from '@/domain/images/screenshot';
 import { createDeviceClock } from '@/services/clock';
+import { createLogger } from '@/services/logger';
 import type { Services } from '@/services/services';
 
 /** The other fakes only record calls, or hold what the app rebuilds at launch. */
@@ -65,6 +66,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     ...fakes,
     fileStore,
     imageProcessor: createBrowserImageProcessor(fileStore),
+    logger: createLogger(fakes.settingsStorage, clock, console.warn),
     pickerRequests,
     sqlConnection,
     MapView: FakeMapView,

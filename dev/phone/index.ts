@@ -8,7 +8,7 @@ import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import { createDeviceServices } from '@/services/create-device-services';
 import { startApp } from '@/start-app';
 
-const deviceServices = createDeviceServices();
+const deviceServices = createDeviceServices(console.warn);
 const billing = createFakeBilling();
 const clock = createFakeClock(deviceServices.clock);
 persistFakes({ billing, clock }, ['billing', 'clock']);

@@ -29,8 +29,9 @@ function createFormatter(timeZone: string): Intl.DateTimeFormat | null {
       hour: 'numeric',
       minute: 'numeric',
     });
-  } catch {
-    return null;
+  } catch (error) {
+    if (error instanceof RangeError) return null;
+    throw error;
   }
 }
 

@@ -8,6 +8,7 @@ import {
 
 import { formatShortcutLink } from '@/domain/app-link';
 import type { ExternalRequest, ExternalRequestSource } from '@/services/external-request';
+import type { Logger } from '@/services/logger';
 import { createQueuedRequestSource } from '@/services/system/queued-request-source';
 import type { SystemSearch } from '@/services/system/system-services';
 
@@ -38,8 +39,11 @@ async function takeRequests(): Promise<ExternalRequest[]> {
   return invocations.flatMap((invocation) => convertInvocation(invocation) ?? []);
 }
 
-export function createAppIntentSource(): ExternalRequestSource {
-  return createQueuedRequestSource({ takeRequests, addChangeListener: addAppIntentListener });
+export function createAppIntentSource(logger: Logger): ExternalRequestSource {
+  return createQueuedRequestSource(logger, {
+    takeRequests,
+    addChangeListener: addAppIntentListener,
+  });
 }
 
 export function createSpotlightSearch(): SystemSearch {

@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 
 import { APP_ICONS } from '@/domain/settings';
 import type { ExternalRequestSource } from '@/services/external-request';
+import type { Logger } from '@/services/logger';
 import { createAppIntentSource, createSpotlightSearch } from '@/services/system/app-intents';
 import { createDirectoryWatcher } from '@/services/system/directory-watcher';
 import {
@@ -30,7 +31,7 @@ const appIcon: AppIconSwitcher = {
   },
 };
 
-export function createDeviceSystem(): SystemServices {
+export function createDeviceSystem(logger: Logger): SystemServices {
   // A Mac runs the iPad app and reports itself as one.
   const isTablet = Platform.OS === 'ios' && Platform.isPad;
   const iosVersion = Number.parseInt(String(Platform.Version), 10);
@@ -42,12 +43,12 @@ export function createDeviceSystem(): SystemServices {
     search: iosVersion >= MIN_SPOTLIGHT_IOS_VERSION ? createSpotlightSearch() : null,
     ticketActivity: isTablet ? null : createTicketLiveActivity(),
     ticketWidget: createTicketWidget(),
-    watch: isTablet ? null : createWatchConnection(),
+    watch: isTablet ? null : createWatchConnection(logger),
     hasAppIntents: true,
     hasHardwareTriggers: !isTablet,
   };
 }
 
-export function createSystemRequestSources(): ExternalRequestSource[] {
-  return [createAppIntentSource(), createShareSource()];
+export function createSystemRequestSources(logger: Logger): ExternalRequestSource[] {
+  return [createAppIntentSource(logger), createShareSource(logger)];
 }

@@ -1,11 +1,12 @@
 import type { ExternalRequestSource } from '@/services/external-request';
+import type { Logger } from '@/services/logger';
 import { createLauncherShortcuts } from '@/services/system/launcher-shortcuts';
 import { createShareSource } from '@/services/system/share-source';
 import type { SystemServices } from '@/services/system/system-services';
 import { createTicketNotification } from '@/services/system/ticket-notification';
 
 /** The Android surfaces. iOS resolves device-system.ios.ts instead. */
-export function createDeviceSystem(): SystemServices {
+export function createDeviceSystem(_logger: Logger): SystemServices {
   return {
     ...createLauncherShortcuts(),
     // Switching icons disables MainActivity, which receives links, shares and shortcuts.
@@ -20,6 +21,6 @@ export function createDeviceSystem(): SystemServices {
   };
 }
 
-export function createSystemRequestSources(): ExternalRequestSource[] {
-  return [createShareSource()];
+export function createSystemRequestSources(logger: Logger): ExternalRequestSource[] {
+  return [createShareSource(logger)];
 }

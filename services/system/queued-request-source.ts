@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { ExternalRequest, ExternalRequestSource } from '@/services/external-request';
+import type { Logger } from '@/services/logger';
 
 interface RequestQueue {
   /** Removes the pending requests from native storage and returns them. */
@@ -9,7 +10,10 @@ interface RequestQueue {
 }
 
 /** Drains `queue` on subscription, which covers a cold start, and after each change. */
-export function createQueuedRequestSource(queue: RequestQueue): ExternalRequestSource {
+export function createQueuedRequestSource(
+  logger: Logger,
+  queue: RequestQueue,
+): ExternalRequestSource {
   const mutex = new Mutex();
   // Holds requests for the next listener when this one is removed during `takeRequests`.
   const undeliveredRequests: ExternalRequest[] = [];
@@ -23,9 +27,7 @@ export function createQueuedRequestSource(queue: RequestQueue): ExternalRequestS
     }
 
     function drainQueue(): void {
-      mutex
-        .runExclusive(deliverRequests)
-        .catch((error: unknown) => console.warn('Failed to read external requests', error));
+      void logger.logRejection('readExternalRequests', mutex.runExclusive(deliverRequests));
     }
 
     const subscription = queue.addChangeListener(drainQueue);

@@ -5,6 +5,7 @@ import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 
 import { DAY_MS } from '@/domain/time/duration';
 import type { ExternalRequest, ExternalRequestSource } from '@/services/external-request';
+import type { Logger } from '@/services/logger';
 import { createQueuedRequestSource } from '@/services/system/queued-request-source';
 
 /** ImportImageIntent.swift also writes here. A file's name starts with its arrival timestamp. */
@@ -17,17 +18,18 @@ function deleteExpiredImages(inbox: Directory): void {
 }
 
 /** Returns `uri` itself when the copy fails, so that the import reports the error to the user. */
-async function copyImage(uri: string, inbox: Directory): Promise<string> {
+async function copyImage(logger: Logger, uri: string, inbox: Directory): Promise<string> {
   const copy = new File(inbox, `${Date.now()}-${randomUUID()}`);
   try {
     await new File(uri).copy(copy);
     return copy.uri;
-  } catch {
+  } catch (error) {
+    logger.logError('copySharedImage', error);
     return uri;
   }
 }
 
-async function takeRequests(): Promise<ExternalRequest[]> {
+async function takeRequests(logger: Logger): Promise<ExternalRequest[]> {
   const inbox = new Directory(Paths.cache, INBOX_DIRECTORY_NAME);
   inbox.create({ idempotent: true });
   deleteExpiredImages(inbox);
@@ -35,7 +37,7 @@ async function takeRequests(): Promise<ExternalRequest[]> {
   const payloads = getSharedPayloads();
   if (payloads.length === 0) return [];
   const images = payloads.filter(({ shareType }) => shareType === 'image');
-  const uris = await Promise.all(images.map(({ value }) => copyImage(value, inbox)));
+  const uris = await Promise.all(images.map(({ value }) => copyImage(logger, value, inbox)));
   // This also deletes the shared files, so they are copied first.
   clearSharedPayloads();
   const sources = uris.map((uri) => ({ uri, assetId: null, capturedAt: null }));
@@ -43,9 +45,9 @@ async function takeRequests(): Promise<ExternalRequest[]> {
 }
 
 /** expo-sharing stores the payloads and then opens nableaf://expo-sharing. */
-export function createShareSource(): ExternalRequestSource {
-  return createQueuedRequestSource({
-    takeRequests,
+export function createShareSource(logger: Logger): ExternalRequestSource {
+  return createQueuedRequestSource(logger, {
+    takeRequests: () => takeRequests(logger),
     addChangeListener: (listener) => addEventListener('url', listener),
   });
 }

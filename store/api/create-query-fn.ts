@@ -20,6 +20,7 @@ export function createQueryFn<Result, Argument = void>(
       // Immer visits every nested value of an object that is not frozen.
       return { data: Object.freeze(await workflow(context, argument)) };
     } catch (error) {
+      context.services.logger.logError('runQuery', error);
       return { error: serializeError(error) };
     }
   };

@@ -11,7 +11,6 @@ import type { FileWriter } from '@/services/file-store';
 import { createBackupWriter } from '@/workflows/backup/backup-writer';
 import { writeTemporaryFile, type ProgressListener } from '@/workflows/backup/file-streams';
 import { getAccessContext, requireAuthentication } from '@/workflows/leaves/leaf-authorization';
-import { settleTasks } from '@/workflows/task-runner';
 import { deleteTemporaryFiles } from '@/workflows/temporary-files';
 import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
@@ -58,7 +57,10 @@ export async function exportBackup(
   try {
     await writeTemporaryFile(context, path, (writer) => writeBackup(context, writer, onProgress));
   } catch (error) {
-    await settleTasks([deleteTemporaryFiles(context, [path])]);
+    await context.services.logger.logRejection(
+      'deleteTemporaryFiles',
+      deleteTemporaryFiles(context, [path]),
+    );
     throw error;
   }
   // The file stays until orphan removal, because the receiving app may read it after this resolves.

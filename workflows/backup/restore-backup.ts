@@ -19,7 +19,6 @@ import {
 } from '@/workflows/backup/backup-reader';
 import type { ProgressListener } from '@/workflows/backup/file-streams';
 import { writeLeaf } from '@/workflows/leaves/write-leaf';
-import { settleTasks } from '@/workflows/task-runner';
 import { deleteTemporaryFiles, reserveTemporaryFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
@@ -110,6 +109,9 @@ export async function restoreBackup(
   } finally {
     context.notifyDataChanged();
     const temporaryPaths = [...entries.values()].map(({ path }) => path);
-    await settleTasks([deleteTemporaryFiles(context, temporaryPaths)]);
+    await context.services.logger.logRejection(
+      'deleteTemporaryFiles',
+      deleteTemporaryFiles(context, temporaryPaths),
+    );
   }
 }

@@ -49,7 +49,10 @@ async function verifyOriginal(
   asset: ImportedAsset,
 ): Promise<VerifiedOriginal | null> {
   // A missing or unreadable file rejects.
-  const byteCount = await verifyFiles(context, asset).catch(() => null);
+  const byteCount = await context.services.logger.logRejection(
+    'verifyOriginal',
+    verifyFiles(context, asset),
+  );
   if (byteCount === null) return null;
   const leaf = await requireLeaf(context.database, asset.leafId);
   const { title, isSensitive } = redactLeaf(leaf, getTierContext(context));

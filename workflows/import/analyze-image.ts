@@ -16,17 +16,14 @@ interface ImageAnalysis extends Pick<Screenshot, 'lines' | 'barcodes'> {
 }
 
 async function analyzeFile({ services }: WorkflowContext, path: string): Promise<ImageAnalysis> {
-  const uri = services.fileStore.getUri(path);
+  const { fileStore, imageAnalyzer, logger } = services;
+  const uri = fileStore.getUri(path);
   const options = { milliseconds: RECOGNITION_TIMEOUT_MS };
-  const [lines, barcodes] = await Promise.allSettled([
-    pTimeout(services.imageAnalyzer.recognizeText(uri), options),
-    pTimeout(services.imageAnalyzer.detectBarcodes(uri), options),
+  const [lines, barcodes] = await Promise.all([
+    logger.logRejection('recognizeText', pTimeout(imageAnalyzer.recognizeText(uri), options)),
+    logger.logRejection('detectBarcodes', pTimeout(imageAnalyzer.detectBarcodes(uri), options)),
   ]);
-  return {
-    lines: lines.status === 'fulfilled' ? lines.value : [],
-    barcodes: barcodes.status === 'fulfilled' ? barcodes.value : [],
-    hasRecognitionFailed: lines.status === 'rejected',
-  };
+  return { lines: lines ?? [], barcodes: barcodes ?? [], hasRecognitionFailed: lines === null };
 }
 
 async function analyzeTile(
@@ -34,7 +31,7 @@ async function analyzeTile(
   image: StoredImage,
   tile: ImageTile,
 ): Promise<ImageAnalysis> {
-  const { fileStore, imageProcessor } = context.services;
+  const { fileStore, imageProcessor, logger } = context.services;
   const tilePath = `temporary/${image.id}-${tile.crop.top}.jpg`;
   const options = { crop: tile.crop, width: image.width };
   await reserveTemporaryFiles(context, [tilePath]);
@@ -42,7 +39,8 @@ async function analyzeTile(
     await imageProcessor.renderImage(fileStore.getUri(image.imagePath), tilePath, options);
     const analysis = await analyzeFile(context, tilePath);
     return { ...analysis, lines: translateTileLines(tile, analysis.lines) };
-  } catch {
+  } catch (error) {
+    logger.logError('analyzeTile', error);
     return { lines: [], barcodes: [], hasRecognitionFailed: true };
   } finally {
     await deleteTemporaryFiles(context, [tilePath]);

@@ -6,7 +6,7 @@ import { isReviewOpen } from '@/workflows/import/import-lock';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
 import { resolveAsset } from '@/workflows/import/photo-sources';
 import { runBatch } from '@/workflows/import/run-batch';
-import { coalesceTask, settleTasks } from '@/workflows/task-runner';
+import { coalesceTask } from '@/workflows/task-runner';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 /** These describe the file itself, so a retry would fail in the same way. */
@@ -47,9 +47,9 @@ async function importAssets(context: WorkflowContext, assets: PhotoAsset[]): Pro
     try {
       await importAsset(context, asset);
     } catch (error) {
+      context.services.logger.logError('importAsset', error);
       const { code } = serializeError(error);
       if (!PERMANENT_ERROR_CODES.includes(code)) pendingAsset ??= asset;
-      if (code === 'unexpected') console.warn(`Import of assetId "${asset.id}" failed:`, error);
       if (code === 'storageFull') return { pendingAsset, isStorageFull: true };
     }
   }
@@ -91,7 +91,11 @@ export const importNewScreenshots = coalesceTask(async (context) => {
 
 /** Imports now and after each library change. On iOS this prompts unless access is decided. */
 export function subscribeToPhotoLibrary(context: WorkflowContext): () => void {
-  const startImport = (): void => void settleTasks([importNewScreenshots(context)]);
+  const startImport = (): void =>
+    void context.services.logger.logRejection(
+      'importNewScreenshots',
+      importNewScreenshots(context),
+    );
   startImport();
   return context.services.photoLibrary.addChangeListener(startImport);
 }

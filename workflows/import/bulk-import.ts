@@ -84,6 +84,7 @@ async function importSources(
       });
       recordResult(summary, result);
     } catch (error) {
+      context.services.logger.logError('importInBulk', error);
       const { code } = serializeError(error);
       if (code === 'storageFull') return { ...summary, isStorageFull: true };
       summary.failures.push({ code, sourceIndex, capturedAt: source.capturedAt });

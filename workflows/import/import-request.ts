@@ -10,7 +10,6 @@ import {
   type ImportProgress,
 } from '@/workflows/import/prepare-import';
 import { saveImport } from '@/workflows/import/save-import';
-import { settleTasks } from '@/workflows/task-runner';
 import { deleteTemporaryFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
@@ -30,8 +29,12 @@ interface RequestOptions {
   onProgress?(progress: RequestProgress): void;
 }
 
-function runAfterAbort(signal: AbortSignal, task: () => Promise<void>): void {
-  const startTask = (): void => void settleTasks([task()]);
+function runAfterAbort(
+  { services }: WorkflowContext,
+  signal: AbortSignal,
+  task: () => Promise<void>,
+): void {
+  const startTask = (): void => void services.logger.logRejection('closeImportRequest', task());
   if (signal.aborted) startTask();
   else signal.addEventListener('abort', startTask);
 }
@@ -64,7 +67,7 @@ async function prepareReview(
     if (result.status === 'duplicate') return result;
     return { status: 'savedAsNote', leafId: result.leaves[0].leafId };
   } finally {
-    runAfterAbort(signal, () => deleteTemporaryFiles(context, getFilePaths(screenshot)));
+    runAfterAbort(context, signal, () => deleteTemporaryFiles(context, getFilePaths(screenshot)));
   }
 }
 
@@ -75,7 +78,7 @@ export async function runImportRequest(
   options: RequestOptions,
 ): Promise<RequestOutcome> {
   const releaseLock = await acquireReviewLock(context);
-  runAfterAbort(options.signal, () => {
+  runAfterAbort(context, options.signal, () => {
     releaseLock();
     return importNewScreenshots(context);
   });

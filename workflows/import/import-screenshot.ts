@@ -8,7 +8,6 @@ import {
   type PendingImport,
 } from '@/workflows/import/prepare-import';
 import { saveImport, type SavedImport } from '@/workflows/import/save-import';
-import { settleTasks } from '@/workflows/task-runner';
 import { deleteTemporaryFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
@@ -29,7 +28,10 @@ async function prepareAndSaveImport(
     return { ...result, isUnreadable: isUnreadable(preparation) };
   } finally {
     // This removes the copy only when no leaf claimed it.
-    await settleTasks([deleteTemporaryFiles(context, getFilePaths(screenshot))]);
+    await context.services.logger.logRejection(
+      'deleteTemporaryFiles',
+      deleteTemporaryFiles(context, getFilePaths(screenshot)),
+    );
   }
 }
 

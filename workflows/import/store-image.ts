@@ -1,7 +1,6 @@
 import { AppError, serializeError } from '@/domain/app-error';
 import { getFilePaths, type Screenshot } from '@/domain/images/screenshot';
 import type { ImageInfo } from '@/workflows/import/inspect-image';
-import { settleTasks } from '@/workflows/task-runner';
 import { deleteTemporaryFiles, reserveTemporaryFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
@@ -58,7 +57,10 @@ export async function storeImage(
     await renderThumbnail(context, files, image);
     return files;
   } catch (error) {
-    await settleTasks([deleteTemporaryFiles(context, getFilePaths(files))]);
+    await context.services.logger.logRejection(
+      'deleteTemporaryFiles',
+      deleteTemporaryFiles(context, getFilePaths(files)),
+    );
     throw error;
   }
 }

@@ -8,7 +8,6 @@ import { openInMaps, openWebUrl } from '@/workflows/leaf-actions/open-links';
 import { authorizeLeaf } from '@/workflows/leaves/leaf-authorization';
 import { checkWatchedPrice } from '@/workflows/products/price-watch';
 import { requestReviewIfDue } from '@/workflows/review-prompt';
-import { settleTasks } from '@/workflows/task-runner';
 import { commitChanges, getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
 interface PrimaryActionResult {
@@ -49,11 +48,12 @@ export async function performPrimaryAction(
   // The request can take seconds, and a notification reports its result.
   void checkWatchedPrice(context, leaf);
   // A full device must not keep a ticket from opening.
-  await settleTasks([
+  await context.services.logger.logRejection(
+    'insertUserAction',
     commitChanges(context, (transaction, performedAt) =>
       insertUserAction(transaction, { type: 'primaryAction', leaf, performedAt }),
     ),
-  ]);
+  );
   // The other actions leave the screen, where a prompt would interrupt them.
   if (action.type === 'calendar' || action.type === 'copy') await requestReviewIfDue(context);
   return result;

@@ -15,7 +15,6 @@ import { readPagePrices } from '@/domain/price-watch/page-prices';
 import { authorizeLeaf, requirePro } from '@/workflows/leaves/leaf-authorization';
 import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
 import { requireLeaf, updateLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';
-import { settleTasks } from '@/workflows/task-runner';
 import { commitChanges, type WorkflowContext } from '@/workflows/workflow-context';
 
 const PAGE_LIMITS = { timeoutMs: 10 * SECOND_MS, maxBytes: 2_000_000 };
@@ -55,17 +54,17 @@ async function notifyPriceDrop(
 }
 
 async function refreshPrice(context: WorkflowContext, leaf: Leaf): Promise<PriceCheck> {
-  const { network } = context.services;
+  const { logger, network } = context.services;
   if (leaf.kind !== 'product') throw new TypeError(`kind is "${leaf.kind}", expected "product"`);
   const { storeUrl: url, isPriceWatched } = leaf.fields;
   if (url === null || !isWebUrl(url)) return { status: 'unreadable' };
   if (!(await network.isOnline())) return { status: 'offline' };
 
-  const html = await network.fetchPage({ url, ...PAGE_LIMITS }).catch(() => null);
+  const html = await logger.logRejection('fetchPage', network.fetchPage({ url, ...PAGE_LIMITS }));
   if (html === null) return { status: (await network.isOnline()) ? 'unreadable' : 'offline' };
   const check = await savePrice(context, leaf.id, url, readPagePrices(html));
   if (isPriceWatched && check.status === 'read' && isPriceDrop(check)) {
-    await settleTasks([notifyPriceDrop(context, leaf.id, check)]);
+    await logger.logRejection('notifyPriceDrop', notifyPriceDrop(context, leaf.id, check));
   }
   return check;
 }
@@ -79,7 +78,8 @@ export async function checkPrice(context: WorkflowContext, leafId: string): Prom
 /** Does nothing unless the already authorised `leaf` is a watched product. It never rejects. */
 export async function checkWatchedPrice(context: WorkflowContext, leaf: Leaf): Promise<void> {
   const isWatched = leaf.kind === 'product' && leaf.fields.isPriceWatched;
-  if (isWatched && context.getSettings().isPro) await settleTasks([refreshPrice(context, leaf)]);
+  if (isWatched && context.getSettings().isPro)
+    await context.services.logger.logRejection('refreshPrice', refreshPrice(context, leaf));
 }
 
 export async function setPriceWatched(

@@ -1,6 +1,6 @@
 import type { DirectoryFile } from '@/services/system/system-services';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
-import { coalesceTask, settleTasks } from '@/workflows/task-runner';
+import { coalesceTask } from '@/workflows/task-runner';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 /** A file counts as fully written when its size and modification time last this long. */
@@ -53,7 +53,7 @@ export const scanWatchedDirectory = coalesceTask(async (context) => {
     const newFiles = files.filter((file) => !attemptedVersions.has(getFileVersion(file)));
     if (newFiles.length === 0) return;
     for (const file of await selectUnchangedFiles(context, newFiles)) {
-      await settleTasks([importFile(file)]);
+      await context.services.logger.logRejection('importWatchedFile', importFile(file));
     }
   }
 });
@@ -62,7 +62,11 @@ export function subscribeToWatchedDirectory(context: WorkflowContext): () => voi
   const { directoryWatcher } = context.services.system;
   if (directoryWatcher === null) return () => {};
   return directoryWatcher.addChangeListener(
-    () => void settleTasks([scanWatchedDirectory(context)]),
+    () =>
+      void context.services.logger.logRejection(
+        'scanWatchedDirectory',
+        scanWatchedDirectory(context),
+      ),
   );
 }
 

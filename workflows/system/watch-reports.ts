@@ -1,5 +1,4 @@
 import { markRecipeMade } from '@/workflows/leaves/leaf-commands';
-import { settleTasks } from '@/workflows/task-runner';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 /** Counts each "Made it" report from the watch once. */
@@ -10,6 +9,6 @@ export function subscribeToWatchReports(context: WorkflowContext): () => void {
   return watch.addReportListener(({ reportId, leafId }) => {
     if (handledReportIds.has(reportId)) return;
     handledReportIds.add(reportId);
-    void settleTasks([markRecipeMade(context, leafId)]);
+    void context.services.logger.logRejection('markRecipeMade', markRecipeMade(context, leafId));
   });
 }

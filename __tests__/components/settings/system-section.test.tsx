@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { pressControl, renderApp } from '@/test/render-app';
+import { takeLoggedOperations } from '@/test/test-logger';
 
 const ANDROID_OVERRIDES = {
   appIcon: null,
@@ -56,7 +57,6 @@ test('a chosen directory is watched until the user stops it', async () => {
 });
 
 test('an unreadable directory is reported in its row', async () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
   const watchedDirectory = { name: 'Desktop', bookmark: 'file:///desktop/', selectedAt: 0 };
   const context = await createTestContext({ ...PRO_SETTINGS, watchedDirectory });
   context.services.system.directoryWatcher.isDirectoryMissing = true;
@@ -64,7 +64,7 @@ test('an unreadable directory is reported in its row', async () => {
   await openSettings(context);
 
   expect(await screen.findByText(/can’t open this folder/)).toBeOnTheScreen();
-  warn.mockRestore();
+  expect(takeLoggedOperations()).toEqual(expect.arrayContaining(['scanWatchedDirectory']));
 });
 
 test('controls are hidden for surfaces that the device lacks', async () => {

@@ -3,6 +3,7 @@ import { Text } from 'react-native';
 
 import { RootErrorBoundary } from '@/components/ui/root-error-boundary';
 import { pressControl } from '@/test/render-app';
+import { createTestLogger, takeLoggedOperations } from '@/test/test-logger';
 
 async function renderFailingChild() {
   // React logs every error that a boundary catches.
@@ -11,10 +12,11 @@ async function renderFailingChild() {
     throw new Error('Render failed');
   });
   await render(
-    <RootErrorBoundary>
+    <RootErrorBoundary logger={createTestLogger()}>
       <Child />
     </RootErrorBoundary>,
   );
+  expect(takeLoggedOperations()).toEqual(['renderApp']);
   return Child;
 }
 

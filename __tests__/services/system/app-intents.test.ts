@@ -3,6 +3,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import type { ExternalRequest } from '@/services/external-request';
 import { createAppIntentSource } from '@/services/system/app-intents';
+import { createTestLogger } from '@/test/test-logger';
 
 const mockInvocations = new Map<string, AppIntentInvocation>();
 
@@ -18,7 +19,7 @@ function dispatchIntent(name: string, params: Record<string, string> = {}): void
 
 async function collectLaunchRequests(): Promise<ExternalRequest[]> {
   const requests: ExternalRequest[] = [];
-  createAppIntentSource()((request) => requests.push(request));
+  createAppIntentSource(createTestLogger())((request) => requests.push(request));
   await flushPromises();
   return requests;
 }

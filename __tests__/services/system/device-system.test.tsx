@@ -1,13 +1,16 @@
 import { Platform } from 'react-native';
 
 import { createDeviceSystem } from '@/services/system/device-system';
+import { createTestLogger } from '@/test/test-logger';
 
 jest.mock('expo-alternate-app-icons', () => ({ supportsAlternateIcons: true }));
 jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-widgets', () => ({}));
 
 function listSupportedSurfaces(): string[] {
-  return Object.entries(createDeviceSystem()).flatMap(([name, surface]) => (surface ? name : []));
+  return Object.entries(createDeviceSystem(createTestLogger())).flatMap(([name, surface]) =>
+    surface ? name : [],
+  );
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -3,6 +3,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 import { createEmitter } from '@/dev/fakes/emitter';
 import type { ExternalRequest } from '@/services/external-request';
 import { createQueuedRequestSource } from '@/services/system/queued-request-source';
+import { createTestLogger, takeLoggedOperations } from '@/test/test-logger';
 
 const REQUEST: ExternalRequest = { type: 'link', url: 'nableaf://import' };
 
@@ -14,7 +15,7 @@ function createQueue(pendingRequests: ExternalRequest[]) {
     pendingRequests.splice(0, requests.length);
     return requests;
   });
-  const subscribe = createQueuedRequestSource({
+  const subscribe = createQueuedRequestSource(createTestLogger(), {
     takeRequests,
     addChangeListener: (listener) => ({ remove: changes.addListener(listener) }),
   });
@@ -46,7 +47,6 @@ test('passes a request to the next listener when the first is removed during the
 });
 
 test('keeps listening after a failed read', async () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const { subscribe, takeRequests, emitChange } = createQueue([REQUEST]);
   takeRequests.mockRejectedValueOnce(new Error('Storage is unavailable'));
   const listener = jest.fn();
@@ -55,6 +55,6 @@ test('keeps listening after a failed read', async () => {
   emitChange();
   await flushPromises();
 
-  expect(warn).toHaveBeenCalledTimes(1);
   expect(listener.mock.calls).toEqual([[REQUEST]]);
+  expect(takeLoggedOperations()).toEqual(['readExternalRequests']);
 });

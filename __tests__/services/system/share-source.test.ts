@@ -3,6 +3,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import { createShareSource } from '@/services/system/share-source';
+import { createTestLogger, takeLoggedOperations } from '@/test/test-logger';
 
 /** File contents by URI. */
 const mockFiles = new Map<string, string>();
@@ -44,7 +45,7 @@ function shareImage(uri: string, content: string): void {
 
 async function collectSharedUris(): Promise<string[]> {
   const uris: string[] = [];
-  createShareSource()((request) => {
+  createShareSource(createTestLogger())((request) => {
     if (request.type === 'images') uris.push(...request.sources.map(({ uri }) => uri));
   });
   await flushPromises();
@@ -73,6 +74,7 @@ test('reports an unreadable image by its original URI', async () => {
   mockPayloads.push({ shareType: 'image', value: 'shared/missing' });
 
   expect(await collectSharedUris()).toEqual(['shared/missing']);
+  expect(takeLoggedOperations()).toEqual(['copySharedImage']);
 });
 
 test('ignores a shared web address', async () => {

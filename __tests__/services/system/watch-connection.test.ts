@@ -1,6 +1,7 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { createWatchConnection } from '@/services/system/watch-connection';
+import { createTestLogger } from '@/test/test-logger';
 
 const REPORT = { reportId: 'report-1', leafId: 'leaf-1' };
 const mockModule = { takeReports: jest.fn(), addListener: jest.fn() };
@@ -10,7 +11,7 @@ jest.mock('@/modules/watch-session', () => ({ getWatchSessionModule: () => mockM
 async function subscribeToReports(storedPayloads: object[]): Promise<jest.Mock> {
   const listener = jest.fn();
   mockModule.takeReports.mockResolvedValueOnce(storedPayloads);
-  createWatchConnection().addReportListener(listener);
+  createWatchConnection(createTestLogger()).addReportListener(listener);
   await flushPromises();
   return listener;
 }

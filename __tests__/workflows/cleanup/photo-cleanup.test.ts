@@ -5,6 +5,7 @@ import { addLeaf } from '@/test/add-leaf';
 import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { buildDate, TEST_TIME } from '@/test/leaf-builders';
+import { takeLoggedOperations } from '@/test/test-logger';
 import {
   deleteOriginals,
   findDeletableOriginals,
@@ -30,14 +31,19 @@ function getCopyUri(): string {
   return context.services.fileStore.getUri(leaf.imagePath);
 }
 
-const VERIFICATION_FAILURES: [description: string, causeFailure: () => unknown][] = [
-  ['was edited', () => context.services.fileStore.writeFile(asset.uri, Uint8Array.of(1))],
-  ['is only in the cloud', () => (asset.isInCloud = true)],
+const VERIFICATION_FAILURES: [
+  description: string,
+  causeFailure: () => unknown,
+  loggedOperations: string[],
+][] = [
+  ['was edited', () => context.services.fileStore.writeFile(asset.uri, Uint8Array.of(1)), []],
+  ['is only in the cloud', () => (asset.isInCloud = true), []],
   [
     'has a damaged copy',
     () => context.services.fileStore.writeFile(getCopyUri(), Uint8Array.of(1)),
+    [],
   ],
-  ['has no copy', () => context.services.fileStore.removeFile(getCopyUri())],
+  ['has no copy', () => context.services.fileStore.removeFile(getCopyUri()), ['verifyOriginal']],
 ];
 
 beforeEach(async () => {
@@ -64,13 +70,14 @@ describe('findDeletableOriginals', () => {
 
   it.each(VERIFICATION_FAILURES)(
     'skips an original that %s',
-    async (_description, causeFailure) => {
+    async (_description, causeFailure, loggedOperations) => {
       causeFailure();
 
       expect(await findDeletableOriginals(context)).toMatchObject({
         originals: [],
         unverifiedCount: 1,
       });
+      expect(takeLoggedOperations()).toEqual(loggedOperations);
     },
   );
 
@@ -149,12 +156,13 @@ describe('deleteOriginals', () => {
 
   it.each(VERIFICATION_FAILURES)(
     'keeps an offered original that %s by then',
-    async (_description, causeFailure) => {
+    async (_description, causeFailure, loggedOperations) => {
       await findDeletableOriginals(context);
       causeFailure();
       await deleteOriginals(context, [asset.id]);
 
       expect(context.services.photoLibrary.assets).toEqual([asset]);
+      expect(takeLoggedOperations()).toEqual(loggedOperations);
     },
   );
 

@@ -4,6 +4,7 @@ import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { addNonImageAsset, listStoredLeaves } from '@/test/import-fixtures';
 import { TEST_TIME } from '@/test/leaf-builders';
+import { takeLoggedOperations } from '@/test/test-logger';
 import { purchaseProduct } from '@/workflows/billing';
 import { importNewScreenshots, setAutoImportEnabled } from '@/workflows/import/auto-import';
 import { runImportRequest } from '@/workflows/import/import-request';
@@ -99,6 +100,7 @@ describe('importNewScreenshots', () => {
 
     context.services.photoLibrary.downloadResult = 'downloaded';
     expect(await importAndListTitles()).toEqual(['Paint', 'Tiles']);
+    expect(takeLoggedOperations()).toEqual(['importAsset']);
   });
 
   it('moves the cursor past a file that can never be imported', async () => {
@@ -106,6 +108,7 @@ describe('importNewScreenshots', () => {
     const { capturedAt } = addNote('Tiles');
     await importNewScreenshots(context);
     expect(context.getSettings().autoImportCursor).toBe(capturedAt);
+    expect(takeLoggedOperations()).toEqual(['importAsset']);
   });
 
   it('does not skip later screenshots after one dated in the future', async () => {

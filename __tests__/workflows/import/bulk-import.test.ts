@@ -9,6 +9,7 @@ import {
   listStoredLeaves,
 } from '@/test/import-fixtures';
 import { TEST_TIME } from '@/test/leaf-builders';
+import { takeLoggedOperations } from '@/test/test-logger';
 import { importInBulk } from '@/workflows/import/bulk-import';
 
 let context: TestContext;
@@ -50,6 +51,7 @@ describe('importInBulk', () => {
       createdCount: 3,
       failures: [{ code: 'unsupportedFile', sourceIndex: 3 }],
     });
+    expect(takeLoggedOperations()).toEqual(['importInBulk']);
   });
 
   it('stops when storage is full', async () => {
@@ -60,6 +62,7 @@ describe('importInBulk', () => {
       remainingCount: 3,
       failures: [],
     });
+    expect(takeLoggedOperations()).toEqual(['importInBulk']);
   });
 
   it('merges an undated gate change with the older confirmation of its flight', async () => {
@@ -86,6 +89,7 @@ describe('importInBulk', () => {
     context.services.imageAnalyzer.recognitionResult = 'failed';
 
     expect(await importInBulk(context, addNotes())).toMatchObject({ unreadableCount: 3 });
+    expect(takeLoggedOperations()).toEqual(['recognizeText']);
   });
 
   it('reports a data change once for the whole batch', async () => {

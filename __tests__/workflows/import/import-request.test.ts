@@ -4,6 +4,7 @@ import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext } from '@/test/create-test-context';
 import { EVENT_LINES, listStoredLeaves } from '@/test/import-fixtures';
 import { listDocumentPaths } from '@/test/stored-data';
+import { takeLoggedOperations } from '@/test/test-logger';
 import { runImportRequest } from '@/workflows/import/import-request';
 
 describe('runImportRequest', () => {
@@ -21,6 +22,9 @@ describe('runImportRequest', () => {
 
       expect(await listStoredLeaves(context)).toEqual([]);
       expect(listDocumentPaths(context)).toEqual([]);
+      expect(takeLoggedOperations()).toEqual(
+        recognitionResult === 'failed' ? ['recognizeText'] : [],
+      );
     },
   );
 

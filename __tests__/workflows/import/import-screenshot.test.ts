@@ -3,6 +3,7 @@ import { DAY_MS } from '@/domain/time/duration';
 import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, type TestContext } from '@/test/create-test-context';
 import { listDocumentPaths } from '@/test/stored-data';
+import { takeLoggedOperations } from '@/test/test-logger';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
 import {
   discardImport,
@@ -70,6 +71,7 @@ describe('importScreenshot', () => {
 
     const [{ details }] = await listActiveSummaries(context);
     expect(details).toEqual({ kind: 'note', fields: { text: '', deadline: null } });
+    expect(takeLoggedOperations()).toEqual(result === 'failed' ? ['recognizeText'] : []);
   });
 
   it('saves a note when recognition times out', async () => {
@@ -80,6 +82,7 @@ describe('importScreenshot', () => {
     await importScreenshot(context, addNoteImage(), { onProgress }).finally(jest.useRealTimers);
 
     expect(await listActiveSummaries(context)).toMatchObject([{ kind: 'note' }]);
+    expect(takeLoggedOperations()).toEqual(['recognizeText']);
   });
 
   it('reads each line of a scrolling screenshot once', async () => {

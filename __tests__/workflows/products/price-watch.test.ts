@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { createMoney } from '@/domain/money';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
+import { takeLoggedOperations } from '@/test/test-logger';
 import { performPrimaryAction } from '@/workflows/leaf-actions/perform-primary-action';
 import { setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
@@ -62,20 +63,24 @@ describe('checkPrice', () => {
   });
 
   it.each([
-    ['offline', () => (context.services.network.isOffline = true)],
-    ['unreadable', () => (context.services.network.htmlByUrl = {})],
-    ['unreadable', () => (context.services.network.htmlByUrl[STORE_URL] = '<p>Sold out</p>')],
-    ['currencyMismatch', () => setStorePrices([50], 'EUR')],
-    ['ambiguous', () => setStorePrices([50, 150])],
-  ])('keeps the last price when the status is %s', async (status, causeFailure) => {
-    setStorePrices([90]);
-    await checkPrice(context, leafId);
-    causeFailure();
+    ['offline', () => (context.services.network.isOffline = true), []],
+    ['unreadable', () => (context.services.network.htmlByUrl = {}), ['fetchPage']],
+    ['unreadable', () => (context.services.network.htmlByUrl[STORE_URL] = '<p>Sold out</p>'), []],
+    ['currencyMismatch', () => setStorePrices([50], 'EUR'), []],
+    ['ambiguous', () => setStorePrices([50, 150]), []],
+  ])(
+    'keeps the last price when the status is %s',
+    async (status, causeFailure, loggedOperations) => {
+      setStorePrices([90]);
+      await checkPrice(context, leafId);
+      causeFailure();
 
-    expect(await checkPrice(context, leafId)).toEqual({ status });
-    const { fields } = await requireLeaf(context.database, leafId);
-    expect(fields).toMatchObject({ lastPrice: createMoney(90, 'USD') });
-  });
+      expect(await checkPrice(context, leafId)).toEqual({ status });
+      const { fields } = await requireLeaf(context.database, leafId);
+      expect(fields).toMatchObject({ lastPrice: createMoney(90, 'USD') });
+      expect(takeLoggedOperations()).toEqual(loggedOperations);
+    },
+  );
 
   it('does not notify when the reminder type is disabled', async () => {
     context.updateSettings({ disabledReminderTypes: ['priceDrop'] });

@@ -10,6 +10,7 @@ import {
   restartContext,
   type TestContext,
 } from '@/test/create-test-context';
+import { takeLoggedOperations } from '@/test/test-logger';
 import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 import { scanWatchedDirectory } from '@/workflows/system/directory-import';
@@ -125,15 +126,14 @@ test('ignores a file that predates the selection of the directory', async () => 
 });
 
 test('imports the other files when one is not an image', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
   writeFile('a-corrupt.png', Buffer.from('not an image'));
   writeFile('b-valid.png');
 
   expect(await scanDirectory()).toHaveLength(1);
+  expect(takeLoggedOperations()).toEqual(['importWatchedFile']);
 });
 
 test('retries a file once storage is available', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
   writeFile('first.png');
   context.services.fileStore.availableBytes = 0;
   expect(await scanDirectory()).toEqual([]);
@@ -141,6 +141,7 @@ test('retries a file once storage is available', async () => {
   context.services.fileStore.availableBytes = Infinity;
 
   expect(await scanDirectory()).toHaveLength(1);
+  expect(takeLoggedOperations()).toEqual(['importWatchedFile']);
 });
 
 test('imports nothing after a lapse', async () => {

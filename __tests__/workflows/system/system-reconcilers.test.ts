@@ -1,6 +1,7 @@
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS } from '@/test/create-test-context';
 import { SAMPLE_FLIGHT, TICKET_END_AT, TICKET_START_AT } from '@/test/system-fixtures';
+import { takeLoggedOperations } from '@/test/test-logger';
 import { archiveLeaf, setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
 import { reconcileOutputs } from '@/workflows/reconcile-outputs';
 import { chooseWatchedDirectory } from '@/workflows/system/directory-import';
@@ -125,7 +126,6 @@ test('the app icon is not changed in the background', async () => {
 });
 
 test('a failing surface does not stop the others', async () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const { context, system } = await setUpFlight();
   system.ticketActivity.setTickets = () => {
     throw new Error('Live Activities are disabled');
@@ -134,9 +134,9 @@ test('a failing surface does not stop the others', async () => {
   await addLeaf(context, { kind: 'recipe', fields: { steps: ['Chop.'] } });
   await reconcileOutputs(context);
 
-  expect(warn).toHaveBeenCalledTimes(1);
   expect(system.search.entries).toHaveLength(2);
   expect(system.watch.snapshot?.recipes).toHaveLength(1);
+  expect(takeLoggedOperations()).toEqual(['reconcileOutput']);
 });
 
 test.each(['ticketActivity', 'ticketWidget', 'search', 'watch'] as const)(
