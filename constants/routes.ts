@@ -32,7 +32,11 @@ export type RootParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Search: undefined;
-  Leaf: { leafId: string };
+  Leaf: {
+    leafId: string;
+    /** Offers the legs or dates of that screenshot of the leaf that have no leaf of their own. */
+    draftOffer?: { contentHash: string | null };
+  };
   EditLeaf: { leafId: string };
   Image: { leafId: string; screenshotIndex: number };
   Ticket: { leafId: string };
