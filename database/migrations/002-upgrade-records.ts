@@ -19,6 +19,11 @@ export const VERSION_2_SCHEMA = `
   );
   INSERT INTO leaf_search (leaf_search, rank) VALUES ('secure-delete', 1);
 
+  -- Has one row from the deletion of a leaf until the next VACUUM.
+  CREATE TABLE pending_vacuum (id INTEGER PRIMARY KEY CHECK (id = 1));
+  CREATE TRIGGER request_vacuum AFTER DELETE ON leaves
+  BEGIN INSERT OR IGNORE INTO pending_vacuum (id) VALUES (1); END;
+
   -- Has one row once sensitive leaves need authentication. Unlike secure storage, it moves with them.
   CREATE TABLE privacy_lock (id INTEGER PRIMARY KEY CHECK (id = 1));
 `;

@@ -15,6 +15,8 @@ export const ENTRY_NAME_PATTERN = /^(images\/|thumbnails\/)?[\w-]+\.\w+$/;
 export const manifestSchema = z.object({
   format: z.literal(BACKUP_MANIFEST.format),
   version: z.int().positive(),
+  /** Whether sensitive leaves needed authentication. Version 1 did not record it. */
+  isLockEnabled: z.boolean().nullable().default(null),
 });
 
 /** The SHA-256 digest of every other entry, by name. */
