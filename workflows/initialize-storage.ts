@@ -3,6 +3,8 @@ import { deleteOrphanFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 export async function initializeStorage(context: WorkflowContext): Promise<void> {
+  const { fileStore, logger } = context.services;
   await openDatabase(context.database);
-  await context.services.logger.logRejection('deleteOrphanFiles', deleteOrphanFiles(context));
+  await logger.logRejection('deleteAllPickerCopies', fileStore.deleteAllPickerCopies());
+  await logger.logRejection('deleteOrphanFiles', deleteOrphanFiles(context));
 }

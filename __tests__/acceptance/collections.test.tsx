@@ -170,20 +170,20 @@ describe('codes', () => {
 
   it('hides a sensitive code when authentication is cancelled', async () => {
     context.services.authenticator.authenticationResult = 'cancelled';
-    await pressControl('Unlock Private leaf');
+    await pressControl('Unlock Wi-Fi password');
     await waitFor(() => expect(context.services.authenticator.promptMessages).toHaveLength(1));
     expect(screen.queryByText('otter-42')).toBeNull();
   });
 
   it('covers an unlocked code while the app is inactive', async () => {
-    await pressControl('Unlock Private leaf');
+    await pressControl('Unlock Wi-Fi password');
     await screen.findByText('otter-42');
     await act(() => context.services.appState.setStatus('inactive'));
     expect(screen.queryByText('otter-42')).toBeNull();
   });
 
   it('hides an unlocked code in the background', async () => {
-    await pressControl('Unlock Private leaf');
+    await pressControl('Unlock Wi-Fi password');
     await screen.findByText('otter-42');
     await act(() => context.services.appState.setStatus('background'));
     expect(screen.queryByText('otter-42', { includeHiddenElements: true })).toBeNull();

@@ -52,23 +52,18 @@ export async function readJsonEntry<Value>(
   }
 }
 
-export async function readBackupVersion(
+export async function readManifest(
   context: WorkflowContext,
   entries: UnpackedEntries,
-): Promise<number> {
-  const manifest = await readJsonEntry(
-    context,
-    requireEntry(entries, MANIFEST_NAME),
-    manifestSchema,
-  );
-  return manifest.version;
+): Promise<z.infer<typeof manifestSchema>> {
+  return readJsonEntry(context, requireEntry(entries, MANIFEST_NAME), manifestSchema);
 }
 
 async function requireSupportedVersion(
   context: WorkflowContext,
   entries: UnpackedEntries,
 ): Promise<void> {
-  const version = await readBackupVersion(context, entries);
+  const { version } = await readManifest(context, entries);
   if (version <= BACKUP_MANIFEST.version) return;
   const message = `version ${version} exceeds the supported version ${BACKUP_MANIFEST.version}`;
   throw new AppError('backupVersionUnsupported', message);

@@ -22,7 +22,8 @@ async function writeBackup(
   const { database } = context;
   const writer = createBackupWriter(context, fileWriter);
   const totalCount = await countLeaves(database);
-  await writer.addJson(MANIFEST_NAME, BACKUP_MANIFEST);
+  const { isLockEnabled } = await getAccessContext(context);
+  await writer.addJson(MANIFEST_NAME, { ...BACKUP_MANIFEST, isLockEnabled });
   let writtenCount = 0;
   let lastLeafId = '';
   while (true) {

@@ -1,4 +1,5 @@
-import { attachScreenshot, hasScreenshot } from '@/database/screenshot-repository';
+import { insertLockFlag } from '@/database/lock-repository';
+import { hasScreenshot } from '@/database/screenshot-repository';
 import { unregisterTemporaryFiles } from '@/database/temporary-file-repository';
 import { insertTripGroup } from '@/database/trip-group-repository';
 import {
@@ -10,7 +11,7 @@ import { getFilePaths } from '@/domain/images/screenshot';
 import { upgradeLeaf } from '@/domain/leaves/leaf-upgrade';
 import { isRecordPresent, mergeBranches } from '@/workflows/backup/backup-merge';
 import {
-  readBackupVersion,
+  readManifest,
   readJsonEntry,
   requireEntry,
   unpackBackup,
@@ -18,7 +19,7 @@ import {
   type UnpackedEntries,
 } from '@/workflows/backup/backup-reader';
 import type { ProgressListener } from '@/workflows/backup/file-streams';
-import { writeLeaf } from '@/workflows/leaves/write-leaf';
+import { linkScreenshot, writeLeaf } from '@/workflows/leaves/write-leaf';
 import { deleteTemporaryFiles, reserveTemporaryFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
@@ -70,15 +71,16 @@ async function restorePage(
   await moveImagesIntoStore(context, newRecords, entries);
   await context.database.runTransaction(async (transaction) => {
     const branchIds = await mergeBranches(transaction, page.branches);
+    const now = context.services.clock.getTime();
 
     for (const { leaf, screenshots } of newRecords) {
       const tripGroup = page.tripGroups.find(({ id }) => id === leaf.tripGroupId);
       if (tripGroup !== undefined) await insertTripGroup(transaction, tripGroup);
       const branchId = leaf.branchId && (branchIds.get(leaf.branchId) ?? null);
-      await writeLeaf(transaction, { ...leaf, branchId }, context.services.clock.getTime());
+      await writeLeaf(transaction, { ...leaf, branchId }, now);
       for (const screenshot of screenshots) {
         // On this phone the same asset id can belong to a different photo.
-        await attachScreenshot(transaction, leaf.id, { ...screenshot, assetId: null });
+        await linkScreenshot(transaction, leaf.id, { ...screenshot, assetId: null }, now);
       }
     }
   });
@@ -96,9 +98,13 @@ export async function restoreBackup(
   try {
     await unpackBackup(context, uri, entries, (fraction) => onProgress(fraction * UNPACK_FRACTION));
     const pageEntries = await validateBackup(context, entries);
-    const version = await readBackupVersion(context, entries);
+    const { version, isLockEnabled } = await readManifest(context, entries);
     for (const [index, entry] of pageEntries.entries()) {
       const storedPage = await readJsonEntry(context, entry, backupPageSchema);
+      // Version 1 did not record the lock, so its sensitive leaves are taken to have had it.
+      if (isLockEnabled ?? storedPage.records.some(({ leaf }) => leaf.isSensitive)) {
+        await insertLockFlag(context.database);
+      }
       const page = version === 1 ? upgradePage(storedPage) : storedPage;
       const addedCount = await restorePage(context, page, entries);
       summary.addedCount += addedCount;
@@ -109,7 +115,9 @@ export async function restoreBackup(
   } finally {
     context.notifyDataChanged();
     const temporaryPaths = [...entries.values()].map(({ path }) => path);
-    await context.services.logger.logRejection(
+    const { fileStore, logger } = context.services;
+    await logger.logRejection('deletePickerCopy', fileStore.deletePickerCopy(uri));
+    await logger.logRejection(
       'deleteTemporaryFiles',
       deleteTemporaryFiles(context, temporaryPaths),
     );
