@@ -1,8 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
-import { DateSheet } from '@/components/date-picker/date-sheet';
+import {
+  DateSheet,
+  type DateSheetPage,
+  type DateSheetState,
+} from '@/components/date-picker/date-sheet';
 import type { FieldProps } from '@/components/ui/field-frame';
 import { PressableField } from '@/components/ui/pressable-field';
+import { TextButton } from '@/components/ui/text-button';
 import { formatDateValue } from '@/domain/time/date-format';
 import { type DateValue, type TimeContext } from '@/domain/time/date-value';
 
@@ -14,6 +19,8 @@ interface DateFieldProps extends FieldProps {
   isDateOnly?: boolean;
   /** The picker's initial value while `value` is null. */
   defaultValue: DateValue;
+  placeholder?: string;
+  renderSuggestions?: (sheet: DateSheetState) => ReactNode;
 }
 
 export function DateField({
@@ -22,12 +29,16 @@ export function DateField({
   time,
   isDateOnly = false,
   defaultValue,
+  placeholder = 'Choose a date',
+  trailing,
+  renderSuggestions,
   ...fieldProps
 }: DateFieldProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
+  const [openPage, setOpenPage] = useState<DateSheetPage | null>(null);
+  const canAddTime = !isDateOnly && value?.time === null;
 
   function submitValue(nextValue: DateValue | null): void {
-    setIsOpen(false);
+    setOpenPage(null);
     onChange(nextValue);
   }
 
@@ -36,17 +47,31 @@ export function DateField({
       <PressableField
         {...fieldProps}
         value={value && formatDateValue(value, time)}
-        placeholder="Choose a date"
-        onPress={() => setIsOpen(true)}
+        placeholder={placeholder}
+        trailing={
+          <>
+            {canAddTime && (
+              <TextButton
+                label="Add time"
+                accessibilityLabel={`Add time: ${fieldProps.label}`}
+                onPress={() => setOpenPage('time')}
+              />
+            )}
+            {trailing}
+          </>
+        }
+        onPress={() => setOpenPage('date')}
       />
-      {isOpen && (
+      {openPage !== null && (
         <DateSheet
           title={fieldProps.label}
           initialValue={value ?? defaultValue}
           time={time}
           isDateOnly={isDateOnly}
+          initialPage={openPage}
+          renderSuggestions={renderSuggestions}
           onSubmit={submitValue}
-          onClose={() => setIsOpen(false)}
+          onClose={() => setOpenPage(null)}
         />
       )}
     </>

@@ -20,11 +20,22 @@ import { getTimeZoneCity } from '@/domain/time/time-zone';
 
 const DEFAULT_TIME = '12:00';
 
+export interface DateSheetState {
+  /** The value that Done would submit. */
+  value: DateValue;
+  closeSheet(): void;
+}
+
+export type DateSheetPage = 'date' | 'time';
+
 interface DateSheetProps {
   title: string;
   initialValue: DateValue;
   time: TimeContext;
   isDateOnly: boolean;
+  /** Opening on the time gives a whole day a time. */
+  initialPage?: DateSheetPage;
+  renderSuggestions?: (sheet: DateSheetState) => ReactNode;
   onSubmit: (value: DateValue | null) => void;
   onClose: () => void;
 }
@@ -34,16 +45,23 @@ export function DateSheet({
   initialValue,
   time,
   isDateOnly,
+  initialPage = 'date',
+  renderSuggestions,
   onSubmit,
   onClose,
 }: DateSheetProps): ReactNode {
   const [date, setDate] = useState(initialValue.date);
   const [timeOfDay, setTimeOfDay] = useState(initialValue.time ?? DEFAULT_TIME);
-  const [isAllDay, setIsAllDay] = useState(initialValue.time === null);
+  const [isAllDay, setIsAllDay] = useState(initialValue.time === null && initialPage === 'date');
   const [timeZone, setTimeZone] = useState(initialValue.timeZone);
-  const [page, setPage] = useState<'date' | 'time'>('date');
+  const [page, setPage] = useState(initialPage);
   const [isTimeZoneSheetOpen, setIsTimeZoneSheetOpen] = useState(false);
   const draft = { date, time: isAllDay ? null : timeOfDay, timeZone };
+
+  function selectPage(nextPage: DateSheetPage): void {
+    setPage(nextPage);
+    if (nextPage === 'time') setIsAllDay(false);
+  }
 
   function selectTimeZone(nextTimeZone: string): void {
     setTimeZone(nextTimeZone);
@@ -87,15 +105,16 @@ export function DateSheet({
   return (
     <>
       <Sheet isOpen title={title} onClose={onClose} footer={footer}>
+        {renderSuggestions?.({ value: draft, closeSheet: onClose })}
         {!isDateOnly && (
           <SegmentedControl
             accessibilityLabel="Date or time"
             options={[
               { value: 'date', label: formatCalendarDay(date, time) },
-              { value: 'time', label: isAllDay ? 'All day' : formatTime(timeOfDay, time.locale) },
+              { value: 'time', label: isAllDay ? 'Add time' : formatTime(timeOfDay, time.locale) },
             ]}
             value={page}
-            onChange={setPage}
+            onChange={selectPage}
           />
         )}
         <View style={styles.page}>{page === 'date' ? datePage : timePage}</View>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { searchCities } from '@/components/date-picker/time-zone-search';
+import { searchTimeZones } from '@/components/date-picker/time-zone-search';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SearchField } from '@/components/ui/search-field';
 import { SettingsGroup } from '@/components/ui/settings-group';
@@ -21,12 +21,15 @@ function formatUtcOffset(value: DateValue): string {
 
 export function TimeZoneList({ value, viewerTimeZone, onSelect }: TimeZoneListProps): ReactNode {
   const [query, setQuery] = useState('');
-  const cities = searchCities(query, [value.timeZone, viewerTimeZone]);
+  const cities = searchTimeZones(query, [value.timeZone, viewerTimeZone], value.date);
   return (
     <>
-      <SearchField placeholder="Search for a city" value={query} onChangeText={setQuery} />
+      <SearchField placeholder="City or time zone" value={query} onChangeText={setQuery} />
       {cities.length === 0 ? (
-        <EmptyState title="No cities match" message="Try the nearest city with an airport." />
+        <EmptyState
+          title="No time zones match"
+          message="Try a nearby city, or a name such as Pacific or CET."
+        />
       ) : (
         <SettingsGroup>
           {cities.map(({ name, timeZone }) => (

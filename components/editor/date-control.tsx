@@ -2,31 +2,39 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { DateField } from '@/components/date-picker/date-field';
-import { getDefaultDate } from '@/components/editor/dependent-inputs';
-import type { FieldNameOf } from '@/components/editor/field-codecs';
+import type { DateEditorField } from '@/components/editor/editor-fields';
+import { FIELD_LOOKUPS } from '@/components/editor/leaf-form';
+import { DateSuggestions } from '@/components/editor/date-suggestions';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
-import type { FieldProps } from '@/components/ui/field-frame';
-import type { DateValue } from '@/domain/time/date-value';
+import { getDefaultDate } from '@/domain/editing/dependent-fields';
+import type { Screenshot } from '@/domain/images/screenshot';
 import { useCurrentTime } from '@/hooks/use-current-time';
 
-interface DateControlProps extends Omit<FieldProps, 'error'> {
+interface DateControlProps {
   editor: LeafEditor;
-  name: FieldNameOf<DateValue | null>;
-  isDateOnly: boolean;
+  field: DateEditorField;
+  screenshots: Screenshot[];
+  trailing: ReactNode;
 }
 
-export function DateControl({ editor, name, ...fieldProps }: DateControlProps): ReactNode {
+export function DateControl({ trailing, ...sourceProps }: DateControlProps): ReactNode {
+  const { editor, field } = sourceProps;
+  const { name } = field;
   const time = useCurrentTime();
   const { fieldState } = useController({ control: editor.control, name });
   const { values } = editor.selectedEntry;
   return (
     <DateField
-      {...fieldProps}
+      label={field.label}
+      placeholder={field.placeholder}
+      trailing={trailing}
+      isDateOnly={field.type === 'date'}
       value={values[name]}
-      defaultValue={getDefaultDate(values, name, time)}
+      defaultValue={getDefaultDate(name, values, time, FIELD_LOOKUPS)}
       time={time}
       error={fieldState.error?.message}
-      onChange={(value) => editor.setInput(name, value)}
+      onChange={(value) => editor.setInputs({ [name]: value })}
+      renderSuggestions={(sheet) => <DateSuggestions {...sourceProps} sheet={sheet} />}
     />
   );
 }

@@ -4,12 +4,22 @@ import { EVENT_LABELS, getTripLabels } from '@/domain/presentation/field-labels'
 import type { DateValue } from '@/domain/time/date-value';
 
 export type TextInputType =
-  'name' | 'multiline' | 'uppercase' | 'verbatim' | 'airport' | 'link' | 'phone' | 'integer';
+  | 'title'
+  | 'name'
+  | 'multiline'
+  | 'uppercase'
+  | 'verbatim'
+  | 'airport'
+  | 'link'
+  | 'phone'
+  | 'integer';
 
 type FieldControl =
-  | { name: FieldNameOf<string>; type: TextInputType }
+  | { name: FieldNameOf<string> | 'title'; type: TextInputType }
   | { name: FieldNameOf<DateValue | null>; type: 'dateTime' | 'date' }
   | { name: 'mode' | 'codeType'; type: 'choice' }
+  | { name: 'isDelivered'; type: 'switch' }
+  | { name: 'repeatWeekdays'; type: 'weekdays' }
   | { name: 'price'; type: 'price' }
   | { name: 'hours'; type: 'hours' };
 
@@ -22,12 +32,18 @@ interface FieldOptions {
 }
 
 export type EditorField = FieldControl & FieldOptions & { label: string };
+export type DateEditorField = Extract<EditorField, { type: 'dateTime' | 'date' }>;
+
+export function isDateField(field: EditorField): field is DateEditorField {
+  return field.type === 'dateTime' || field.type === 'date';
+}
 
 /** The values that decide which fields a form has. */
-interface FormVariant extends Pick<FieldInputs, 'mode' | 'codeType'> {
+interface FormVariant extends Pick<FieldInputs, 'mode' | 'codeType' | 'repeatWeekdays'> {
   kind: LeafKind;
 }
 
+const TITLE_FIELD: EditorField = { name: 'title', type: 'title', label: 'Title' };
 const TEXT_FIELD: EditorField = { name: 'text', type: 'multiline', label: 'Text' };
 
 const COORDINATES_FIELD: EditorField = {
@@ -42,11 +58,18 @@ const FIELDS_BY_KIND: Record<Exclude<LeafKind, 'trip' | 'code'>, EditorField[]> 
   event: [
     { name: 'start', type: 'dateTime', label: EVENT_LABELS.start },
     { name: 'end', type: 'dateTime', label: EVENT_LABELS.end, isMinor: true },
+    { name: 'repeatWeekdays', type: 'weekdays', label: 'Repeats weekly', isMinor: true },
+    { name: 'repeatUntil', type: 'date', label: 'Until', placeholder: 'No last day' },
     { name: 'venue', type: 'name', label: EVENT_LABELS.venue },
+    { name: 'address', type: 'name', label: 'Address', isMinor: true },
+    { name: 'meetingUrl', type: 'link', label: 'Meeting link', isMinor: true },
     { name: 'travelMinutes', type: 'integer', label: 'Travel time in minutes', isMinor: true },
     COORDINATES_FIELD,
   ],
-  note: [TEXT_FIELD],
+  note: [
+    { name: 'deadline', type: 'dateTime', label: 'Due', placeholder: 'No deadline' },
+    TEXT_FIELD,
+  ],
   place: [
     { name: 'address', type: 'name', label: 'Address' },
     { name: 'phoneNumber', type: 'phone', label: 'Phone', isMinor: true },
@@ -62,6 +85,7 @@ const FIELDS_BY_KIND: Record<Exclude<LeafKind, 'trip' | 'code'>, EditorField[]> 
     { name: 'carrier', type: 'name', label: 'Carrier' },
     { name: 'trackingNumber', type: 'uppercase', label: 'Tracking number' },
     { name: 'trackingUrl', type: 'link', label: 'Tracking link' },
+    { name: 'isDelivered', type: 'switch', label: 'Delivered' },
   ],
   recipe: [
     { name: 'ingredients', type: 'multiline', label: 'Ingredients', placeholder: 'One per line' },
@@ -76,13 +100,16 @@ const FIELDS_BY_KIND: Record<Exclude<LeafKind, 'trip' | 'code'>, EditorField[]> 
 
 const TRIP_FIELDS: (FieldControl & FieldOptions)[] = [
   { name: 'mode', type: 'choice' },
+  { name: 'providerName', type: 'name' },
   { name: 'originName', type: 'name', width: 'twoThirds' },
   { name: 'originCode', type: 'airport', width: 'third' },
   { name: 'destinationName', type: 'name', width: 'twoThirds' },
   { name: 'destinationCode', type: 'airport', width: 'third' },
+  { name: 'address', type: 'name' },
   { name: 'departAt', type: 'dateTime' },
   { name: 'arriveAt', type: 'dateTime' },
   { name: 'flightNumber', type: 'uppercase', width: 'half' },
+  { name: 'serviceNumber', type: 'uppercase', width: 'half' },
   { name: 'bookingReference', type: 'uppercase', width: 'half' },
   { name: 'boardingAt', type: 'dateTime', isMinor: true },
   { name: 'terminal', type: 'uppercase', width: 'third', isMinor: true },
@@ -114,12 +141,20 @@ function listTripFields(mode: FormVariant['mode']): EditorField[] {
   });
 }
 
-/** Returns a form's fields in display order. */
-export function listEditorFields({ kind, mode, codeType }: FormVariant): EditorField[] {
+function listKindFields({ kind, mode, codeType, repeatWeekdays }: FormVariant): EditorField[] {
   if (kind === 'trip') return listTripFields(mode);
-  if (kind !== 'code') return FIELDS_BY_KIND[kind];
-  return [
-    { name: 'codeType', type: 'choice', label: 'Type of code' },
-    ...FIELDS_BY_CODE_TYPE[codeType],
-  ];
+  if (kind === 'code') {
+    return [
+      { name: 'codeType', type: 'choice', label: 'Type of code' },
+      ...FIELDS_BY_CODE_TYPE[codeType],
+    ];
+  }
+  return FIELDS_BY_KIND[kind].filter(
+    ({ name }) => name !== 'repeatUntil' || repeatWeekdays.length > 0,
+  );
+}
+
+/** Returns a form's fields in display order. */
+export function listEditorFields(variant: FormVariant): EditorField[] {
+  return [TITLE_FIELD, ...listKindFields(variant)];
 }

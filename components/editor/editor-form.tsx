@@ -3,74 +3,87 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listEditorFields, type EditorField } from '@/components/editor/editor-fields';
-import { FieldAlternatives } from '@/components/editor/field-alternatives';
 import { FieldControl } from '@/components/editor/field-control';
-import { encodeFields, isBlankInput, readFormContent } from '@/components/editor/leaf-form';
-import { TextControl } from '@/components/editor/text-control';
+import { isBlankInput, readFormContent } from '@/components/editor/leaf-form';
+import { SuggestionChips } from '@/components/editor/suggestion-chips';
+import { UncertaintyNote } from '@/components/editor/uncertainty-note';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
-import { StatusTag } from '@/components/ui/status-tag';
+import { AppText } from '@/components/ui/app-text';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
+import type { Screenshot } from '@/domain/images/screenshot';
+import type { LeafContent, UncertainField } from '@/domain/leaves/draft';
 import { useFontScale } from '@/hooks/use-font-scale';
 
-/** Scales with the text, so that fields that share a row wrap before their labels do. */
-const MIN_FIELD_WIDTH = 76;
+/** Scales with the text, so that fields that share a row wrap before their values are cut off. */
+const MIN_FIELD_WIDTH = 92;
 
 interface EditorFormProps {
   editor: LeafEditor;
+  /** The images that "Pick from screenshot" shows. */
+  screenshots: Screenshot[];
   /** Puts empty minor fields behind "More details". */
   isCompact?: boolean;
   /** Offers "Looks right" beside each uncertain value. */
   canConfirmFields: boolean;
 }
 
-export function EditorForm({
+function hasCoordinates({ fields }: LeafContent): boolean {
+  return 'coordinates' in fields && fields.coordinates !== null;
+}
+
+function FormFields({
   editor,
+  screenshots,
   isCompact = false,
   canConfirmFields,
 }: EditorFormProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(!isCompact);
   const minWidth = MIN_FIELD_WIDTH * useFontScale();
   const { original, values } = editor.selectedEntry;
-  const { uncertainFields: unconfirmedFields } = readFormContent(original, values);
-  const initialInputs = encodeFields(original.fields);
+  const content = readFormContent(original, values);
   const fields = listEditorFields(values);
+
+  // A field that has had a value stays visible, so it does not disappear while its text is replaced.
+  const [filledNames, setFilledNames] = useState<string[]>([]);
+  const newlyFilledNames = fields
+    .map(({ name }) => name)
+    .filter((name) => !filledNames.includes(name) && !isBlankInput(values, name));
+  if (newlyFilledNames.length > 0) setFilledNames([...filledNames, ...newlyFilledNames]);
   const visibleFields = fields.filter(
-    ({ name, isMinor }) => isExpanded || !isMinor || !isBlankInput(initialInputs, name),
+    ({ name, isMinor }) => isExpanded || !isMinor || filledNames.includes(name),
   );
+  const isPinRemoved =
+    values.coordinates !== '' && hasCoordinates(original) && !hasCoordinates(content);
 
   function renderField(field: EditorField): ReactNode {
-    const uncertainField = original.uncertainFields.find(
-      ({ fieldName }) => fieldName === field.name,
-    );
-    const isUnconfirmed = unconfirmedFields.some(({ fieldName }) => fieldName === field.name);
-    // The tag and the alternatives need a whole row.
-    const width = uncertainField === undefined ? field.width : undefined;
+    const hasName = ({ fieldName }: UncertainField): boolean => fieldName === field.name;
+    const uncertainField = content.uncertainFields.find(hasName);
+    // The note needs a whole row, which the field keeps after it is confirmed.
+    const width = original.uncertainFields.some(hasName) ? undefined : field.width;
     return (
       <View key={field.name} style={[styles.field, width && styles[width], { minWidth }]}>
-        <FieldControl
-          editor={editor}
-          field={field}
-          trailing={isUnconfirmed && <StatusTag label="Check this" />}
-        />
+        <FieldControl editor={editor} field={field} screenshots={screenshots} />
         {uncertainField && (
-          <FieldAlternatives
+          <UncertaintyNote
             editor={editor}
-            name={field.name}
             uncertainField={uncertainField}
-            canConfirm={canConfirmFields && isUnconfirmed}
+            input={values[field.name]}
+            canConfirm={canConfirmFields}
           />
         )}
+        {field.name === 'coordinates' && isPinRemoved && (
+          <AppText variant="caption" color="textSecondary">
+            The place has changed, so saving removes this pin.
+          </AppText>
+        )}
+        <SuggestionChips editor={editor} field={field} />
       </View>
     );
   }
 
   return (
-    // The key registers the controls again after the form is reset.
-    <View key={`${original.kind} ${editor.selectedIndex}`} style={styles.form}>
-      <View style={styles.field}>
-        <TextControl editor={editor} name="title" type="title" label="Title" />
-      </View>
+    <View style={styles.form}>
       {visibleFields.map(renderField)}
       {visibleFields.length < fields.length && (
         <View style={styles.field}>
@@ -84,6 +97,12 @@ export function EditorForm({
       )}
     </View>
   );
+}
+
+export function EditorForm(props: EditorFormProps): ReactNode {
+  const { selectedEntry, selectedIndex } = props.editor;
+  // The key registers the controls again after the form is reset.
+  return <FormFields key={`${selectedEntry.original.kind} ${selectedIndex}`} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,12 +5,10 @@ import { listEditorFields } from '@/components/editor/editor-fields';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import { AppText } from '@/components/ui/app-text';
 
-const TITLE_FIELD = { name: 'title', label: 'Title' } as const;
-
 /** Names the invalid fields beside the save button, because they may be scrolled out of view. */
 export function ErrorSummary({ editor }: { editor: LeafEditor }): ReactNode {
   const { errors } = useFormState({ control: editor.control });
-  const labels = [TITLE_FIELD, ...listEditorFields(editor.selectedEntry.values)]
+  const labels = listEditorFields(editor.selectedEntry.values)
     .filter(({ name }) => errors[name] !== undefined)
     .map(({ label }) => label);
   if (labels.length === 0) return null;

@@ -92,7 +92,10 @@ const airportCode = createTextCodec(parseCodeInput, 'Use three letters, such as 
 export const FIELD_CODECS = {
   start: date,
   end: date,
+  repeatWeekdays: FIELD_SCHEMAS.event.shape.repeatWeekdays.unwrap(),
+  repeatUntil: date,
   venue: text,
+  meetingUrl: link,
   travelMinutes: minutes,
   coordinates: createTextCodec(
     parseCoordinates,
@@ -102,6 +105,8 @@ export const FIELD_CODECS = {
   mode: FIELD_SCHEMAS.trip.shape.mode.unwrap(),
   bookingReference: text,
   flightNumber: createTextCodec(parseFlightNumberInput, 'Enter a flight, such as BA 178.'),
+  serviceNumber: text,
+  providerName: text,
   originCode: airportCode,
   destinationCode: airportCode,
   originName: text,
@@ -114,6 +119,7 @@ export const FIELD_CODECS = {
   seat: text,
   passengerName: text,
   text: z.string(),
+  deadline: date,
   address: text,
   phoneNumber: text,
   hours: z.codec(z.custom<HoursGroup[]>(), FIELD_SCHEMAS.place.shape.hours.unwrap(), {
@@ -129,6 +135,7 @@ export const FIELD_CODECS = {
   trackingNumber: text,
   trackingUrl: link,
   expectedDate: date,
+  isDelivered: z.boolean(),
   ingredients: lines,
   steps: lines,
   url: link,

@@ -14,12 +14,13 @@ import { WEEKDAYS_FROM_MONDAY } from '@/domain/time/date-format';
 interface HoursControlProps {
   label: string;
   editor: LeafEditor;
+  trailing: ReactNode;
 }
 
-export function HoursControl({ label, editor }: HoursControlProps): ReactNode {
+export function HoursControl({ label, editor, trailing }: HoursControlProps): ReactNode {
   const { fieldState } = useController({ control: editor.control, name: 'hours' });
   const groups = editor.selectedEntry.values.hours;
-  const setGroups = (nextGroups: HoursGroup[]): void => editor.setInput('hours', nextGroups);
+  const setGroups = (nextGroups: HoursGroup[]): void => editor.setInputs({ hours: nextGroups });
 
   function addGroup(): void {
     const days = WEEKDAYS_FROM_MONDAY.filter(
@@ -42,12 +43,21 @@ export function HoursControl({ label, editor }: HoursControlProps): ReactNode {
           />
         ))}
       </View>
-      <TextButton label="Add hours" icon={AddCircleIcon} onPress={addGroup} style={styles.button} />
+      <View style={styles.actions}>
+        <TextButton label="Add hours" icon={AddCircleIcon} onPress={addGroup} />
+        {trailing}
+      </View>
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
   groups: { gap: SPACING.md },
-  button: { alignSelf: 'flex-start', marginStart: -SPACING.sm, marginVertical: -SPACING.xs },
+  actions: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingEnd: 15,
+    marginStart: -SPACING.sm,
+    marginVertical: -SPACING.xs,
+  },
 });

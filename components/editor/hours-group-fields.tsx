@@ -2,12 +2,11 @@ import { TrashBinMinimalisticIcon } from '@solar-icons/react-native/linear/trash
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PickerCell } from '@/components/date-picker/picker-cell';
 import { TimeField } from '@/components/date-picker/time-field';
+import { WeekdayPicker } from '@/components/date-picker/weekday-picker';
 import type { HoursGroup } from '@/components/editor/field-codecs';
 import { IconButton } from '@/components/ui/icon-button';
 import { SPACING } from '@/constants/theme';
-import { formatWeekday, WEEKDAYS_FROM_MONDAY } from '@/domain/time/date-format';
 import { useCurrentTime } from '@/hooks/use-current-time';
 
 interface HoursGroupFieldsProps {
@@ -18,11 +17,6 @@ interface HoursGroupFieldsProps {
 
 export function HoursGroupFields({ group, onChange, onRemove }: HoursGroupFieldsProps): ReactNode {
   const { locale } = useCurrentTime();
-
-  function toggleDay(day: number): void {
-    const otherDays = group.days.filter((other) => other !== day);
-    onChange({ ...group, days: group.days.includes(day) ? otherDays : [...otherDays, day].sort() });
-  }
 
   return (
     <View style={styles.group}>
@@ -50,18 +44,11 @@ export function HoursGroupFields({ group, onChange, onRemove }: HoursGroupFields
           onPress={onRemove}
         />
       </View>
-      <View style={styles.days}>
-        {WEEKDAYS_FROM_MONDAY.map((day) => (
-          <View key={day} style={styles.day}>
-            <PickerCell
-              label={formatWeekday(day, locale, 'narrowWeekday')}
-              accessibilityLabel={formatWeekday(day, locale, 'weekday')}
-              isSelected={group.days.includes(day)}
-              onPress={() => toggleDay(day)}
-            />
-          </View>
-        ))}
-      </View>
+      <WeekdayPicker
+        value={group.days}
+        locale={locale}
+        onChange={(days) => onChange({ ...group, days })}
+      />
     </View>
   );
 }
@@ -70,6 +57,4 @@ const styles = StyleSheet.create({
   group: { gap: SPACING.xs },
   times: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   time: { flex: 1 },
-  days: { flexDirection: 'row' },
-  day: { flex: 1, alignItems: 'center' },
 });

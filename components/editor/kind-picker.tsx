@@ -4,16 +4,19 @@ import { Chip } from '@/components/ui/chip';
 import { ChipRow } from '@/components/ui/chip-row';
 import { KindBadge } from '@/components/ui/kind-badge';
 import { KIND_LABELS } from '@/constants/kind-labels';
-import { LEAF_KINDS, type LeafKind } from '@/domain/leaves/leaf-fields';
+import type { Screenshot } from '@/domain/images/screenshot';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
+import { rankKinds } from '@/extraction/extract-drafts';
 
 interface KindPickerProps {
   value: LeafKind;
+  screenshot: Screenshot;
   onChange: (kind: LeafKind) => void;
 }
 
-export function KindPicker({ value, onChange }: KindPickerProps): ReactNode {
+export function KindPicker({ value, screenshot, onChange }: KindPickerProps): ReactNode {
   // The initial kind comes first, so that it is visible without scrolling.
-  const [kinds] = useState(() => [...new Set([value, ...LEAF_KINDS])]);
+  const [kinds] = useState(() => [...new Set([value, ...rankKinds(screenshot)])]);
   return (
     <ChipRow>
       {kinds.map((kind) => (

@@ -1,21 +1,21 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { EditorForm } from '@/components/editor/editor-form';
 import { ErrorSummary } from '@/components/editor/error-summary';
 import { KindPicker } from '@/components/editor/kind-picker';
 import { ScheduleNote } from '@/components/editor/schedule-note';
 import type { EditSession } from '@/components/editor/use-edit-session';
+import { ScreenshotPreview } from '@/components/import/screenshot-preview';
 import { PrimaryButton } from '@/components/ui/primary-button';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
-import type { Draft } from '@/domain/leaves/draft';
-import { getDraftContent } from '@/domain/leaves/leaf-creation';
-import type { LeafKind } from '@/domain/leaves/leaf-fields';
+import { MIN_TOUCH_SIZE, RADII } from '@/constants/theme';
 import { describeSchedule } from '@/domain/presentation/schedule-text';
-import { extractDraftsAsKind } from '@/extraction/extract-drafts';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { createThemedStyles } from '@/hooks/use-theme';
 import type { GrantedLeafView } from '@/workflows/leaves/leaf-queries';
 
 interface LeafEditPageProps {
@@ -23,27 +23,37 @@ interface LeafEditPageProps {
   session: EditSession;
 }
 
-/** Reads the leaf's first screenshot again as `kind`. A title that the user wrote is kept. */
-function extractLeafAsKind({ leaf, screenshots }: GrantedLeafView, kind: LeafKind): Draft {
-  const screenshot = screenshots.find(({ imagePath }) => imagePath === leaf.imagePath);
-  const [draft] = extractDraftsAsKind(screenshot ?? screenshots[0], kind);
-  const { title } = leaf.editedFields.includes('title') ? leaf : draft;
-  return { ...draft, ...getDraftContent(draft, leaf.imagePath), title };
-}
-
 export function LeafEditPage({ view, session }: LeafEditPageProps): ReactNode {
   const navigation = useAppNavigation();
+  const styles = useStyles();
   const time = useCurrentTime();
   const { editor, content } = session;
+  const { leaf } = view;
+  // The screenshot that created the leaf comes first. A later import can add an older one.
+  const screenshots = [
+    ...view.screenshots.filter(({ imagePath }) => imagePath === leaf.imagePath),
+    ...view.screenshots.filter(({ imagePath }) => imagePath !== leaf.imagePath),
+  ];
 
-  const loadLeaf = useEffectEvent(() => session.loadLeaf(view.leaf));
+  const loadLeaf = useEffectEvent(() => session.loadLeaf(leaf, screenshots));
   // A layout effect would reset the form before the parent's `useWatch` has subscribed.
   useEffect(() => loadLeaf(), []);
 
   if (content === null) return null;
   return (
     <ScrollScreen
-      header={<ScreenHeader isModal title="Edit leaf" onBack={() => navigation.goBack()} />}
+      header={
+        <ScreenHeader
+          isModal
+          title="Edit leaf"
+          onBack={() => navigation.goBack()}
+          trailing={
+            <View style={styles.thumbnail}>
+              <ScreenshotPreview screenshots={screenshots} />
+            </View>
+          }
+        />
+      }
       footer={
         <ScreenFooter>
           <ErrorSummary editor={editor} />
@@ -57,10 +67,22 @@ export function LeafEditPage({ view, session }: LeafEditPageProps): ReactNode {
     >
       <KindPicker
         value={content.kind}
-        onChange={(kind) => editor.selectKind(kind, () => [extractLeafAsKind(view, kind)])}
+        screenshot={screenshots[0]}
+        onChange={(kind) => session.selectKind(kind, screenshots[0])}
       />
-      <EditorForm editor={editor} canConfirmFields />
-      <ScheduleNote schedule={describeSchedule({ ...view.leaf, ...content }, time)} />
+      <EditorForm editor={editor} screenshots={screenshots} canConfirmFields />
+      <ScheduleNote schedule={describeSchedule({ ...leaf, ...content }, time)} />
     </ScrollScreen>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  thumbnail: {
+    width: MIN_TOUCH_SIZE + 2,
+    height: MIN_TOUCH_SIZE + 2,
+    overflow: 'hidden',
+    borderRadius: RADII.sm,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+  },
+}));

@@ -1,11 +1,18 @@
 import { z } from 'zod';
 
-import { listEditorFields } from '@/components/editor/editor-fields';
+import { listEditorFields, type EditorField } from '@/components/editor/editor-fields';
 import { FIELD_CODECS, type FieldInputs, type FieldName } from '@/components/editor/field-codecs';
+import { findDateError } from '@/domain/editing/date-validation';
+import { getDependentChanges, type FieldLookups } from '@/domain/editing/dependent-fields';
+import type { FieldValues } from '@/domain/editing/kind-change';
 import { MAX_TITLE_LENGTH, type LeafContent } from '@/domain/leaves/draft';
-import { isSameValue } from '@/domain/leaves/leaf-edit';
+import { clearDerivedFields, isSameValue } from '@/domain/leaves/leaf-edit';
 import { createFields, LEAF_KINDS, leafDetailsSchema } from '@/domain/leaves/leaf-fields';
-import { getEndTimestamp, getStartTimestamp, type DateValue } from '@/domain/time/date-value';
+import { getLeafPeriod } from '@/domain/leaves/leaf-period';
+import { findAirport } from '@/extraction/airports/airport-table';
+import { getTrackingUrl } from '@/extraction/parsers/tracking-number-parser';
+
+export const FIELD_LOOKUPS: FieldLookups = { findAirport, getTrackingUrl };
 
 const FIELD_NAMES = Object.keys(FIELD_CODECS) as FieldName[];
 const DEFAULT_FIELDS = Object.assign({}, ...LEAF_KINDS.map((kind) => createFields(kind)));
@@ -19,10 +26,6 @@ export function encodeFields(fields: object): FieldInputs {
 
 const BLANK_INPUTS = encodeFields({});
 
-function endsAfterStart(start: DateValue | null, end: DateValue | null): boolean {
-  return start === null || end === null || getEndTimestamp(end) > getStartTimestamp(start);
-}
-
 /** One flat form serves every kind. `listEditorFields` selects the inputs that apply. */
 export const leafFormSchema = fieldsSchema
   .extend({
@@ -35,32 +38,41 @@ export const leafFormSchema = fieldsSchema
     /** Uncertain fields that the user accepted unchanged. */
     confirmedFields: z.array(z.string()),
   })
-  .refine(({ start, end }) => end === null || start !== null, {
-    path: ['start'],
-    error: 'Choose a start, or clear the end.',
-  })
-  // An earlier time on the start date means that the event runs past midnight.
-  .refine(({ start, end }) => start?.date === end?.date || endsAfterStart(start, end), {
-    path: ['end'],
-    error: 'It can’t end before it starts.',
-  })
-  .superRefine(({ mode, departAt, arriveAt }, context) => {
-    if (endsAfterStart(departAt, arriveAt)) return;
-    const message =
-      mode === 'stay'
-        ? 'Check-out must be after check-in.'
-        : 'Arrival must be after departure. Check the day and the time zone.';
-    context.addIssue({ code: 'custom', path: ['arriveAt'], message });
+  .superRefine((values, context) => {
+    const error = findDateError(values);
+    if (error)
+      context.addIssue({ code: 'custom', path: [error.fieldName], message: error.message });
   });
 
 export type LeafFormValues = z.input<typeof leafFormSchema>;
 
-export function createFormValues({ kind, title, fields }: LeafContent): LeafFormValues {
-  return { ...encodeFields(fields), kind, title, confirmedFields: [] };
+export function createFormValues(content: LeafContent): LeafFormValues {
+  const { kind, title, fields } = content;
+  // A stored end time before the start time means the next day, which the form must show.
+  const resolvedEnd = kind === 'event' &&
+    fields.start && { end: getLeafPeriod(content)?.end ?? null };
+  return { ...encodeFields({ ...fields, ...resolvedEnd }), kind, title, confirmedFields: [] };
 }
 
-export function isBlankInput(inputs: FieldInputs, name: FieldName): boolean {
-  return isSameValue(inputs[name], BLANK_INPUTS[name]);
+export function isBlankInput(values: LeafFormValues, name: EditorField['name']): boolean {
+  return name !== 'title' && isSameValue(values[name], BLANK_INPUTS[name]);
+}
+
+/** Returns the inputs for only the fields in `fieldValues`. */
+export function encodeFieldValues(fieldValues: FieldValues): Partial<LeafFormValues> {
+  const inputs: FieldValues = { ...encodeFields(fieldValues), title: fieldValues.title };
+  return Object.fromEntries(Object.keys(fieldValues).map((name) => [name, inputs[name]]));
+}
+
+/** Sets `inputs` in their order, each with the changes that depend on it. */
+export function applyInputs(
+  values: LeafFormValues,
+  inputs: Partial<LeafFormValues>,
+): LeafFormValues {
+  return Object.entries(inputs).reduce((previous, [name, input]) => {
+    const next = { ...previous, [name]: input };
+    return { ...next, ...getDependentChanges(name, previous, next, FIELD_LOOKUPS) };
+  }, values);
 }
 
 /** Blanks the inputs that do not apply, such as the flight number of a trip changed to a train. */
@@ -84,13 +96,12 @@ function decodeChangedInputs(original: LeafContent, values: LeafFormValues): obj
 /** Applies a form to the content that it opened with. An invalid input changes nothing. */
 export function readFormContent(original: LeafContent, values: LeafFormValues): LeafContent {
   const changes = decodeChangedInputs(original, values);
-  // A corrected price replaces the result of the last price check.
-  const fields = { ...original.fields, ...changes, ...('price' in changes && { lastPrice: null }) };
-  return {
-    ...leafDetailsSchema.parse({ kind: original.kind, fields }),
-    title: values.title.trim() || original.title,
+  const edited = {
+    ...leafDetailsSchema.parse({ kind: original.kind, fields: { ...original.fields, ...changes } }),
+    title: values.title.trim().slice(0, MAX_TITLE_LENGTH) || original.title,
     uncertainFields: original.uncertainFields.filter(
       ({ fieldName }) => !(fieldName in changes) && !values.confirmedFields.includes(fieldName),
     ),
   };
+  return clearDerivedFields({ original, edited });
 }

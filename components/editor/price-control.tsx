@@ -29,7 +29,7 @@ export function PriceControl({ editor, ...fieldProps }: PriceControlProps): Reac
           value={value.amount}
           error={error?.message}
           onChangeText={(amount) =>
-            editor.setInput('price', { amount, currency: value.currency || localeCurrency })
+            editor.setInputs({ price: { amount, currency: value.currency || localeCurrency } })
           }
           onBlur={onBlur}
         />
@@ -42,7 +42,7 @@ export function PriceControl({ editor, ...fieldProps }: PriceControlProps): Reac
           maxLength={3}
           placeholder={localeCurrency}
           value={value.currency}
-          onChangeText={(currency) => editor.setInput('price', { ...value, currency })}
+          onChangeText={(currency) => editor.setInputs({ price: { ...value, currency } })}
           onBlur={onBlur}
         />
       </View>

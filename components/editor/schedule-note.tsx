@@ -10,12 +10,9 @@ export function ScheduleNote({ schedule }: { schedule: ScheduleDescription }): R
   return (
     <View accessible style={styles.note}>
       <LeafGlyph tone={schedule.tone} size={20} />
-      <View style={styles.text}>
-        <AppText variant="caption">{schedule.text}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {schedule.reason}
-        </AppText>
-      </View>
+      <AppText variant="caption" color="textSecondary" style={styles.text}>
+        {schedule.text}
+      </AppText>
     </View>
   );
 }

@@ -19,12 +19,12 @@ const INPUT_PROPS = {
   link: { autoCapitalize: 'none', autoCorrect: false, inputMode: 'url', placeholder: 'https://' },
   phone: { inputMode: 'tel' },
   integer: { inputMode: 'numeric' },
-} satisfies Record<TextInputType | 'title', TextInputProps>;
+} satisfies Record<TextInputType, TextInputProps>;
 
 interface TextControlProps extends Omit<FieldProps, 'error'> {
   editor: LeafEditor;
   name: FieldNameOf<string> | 'title';
-  type: keyof typeof INPUT_PROPS;
+  type: TextInputType;
   placeholder?: string;
 }
 
@@ -40,7 +40,7 @@ export function TextControl({ editor, name, type, ...fieldProps }: TextControlPr
       ref={ref}
       value={value}
       error={error?.message}
-      onChangeText={(text) => editor.setInput(name, text)}
+      onChangeText={(text) => editor.setInputs({ [name]: text })}
       onBlur={onBlur}
     />
   );

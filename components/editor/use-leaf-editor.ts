@@ -2,49 +2,62 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch, type Control, type Resolver } from 'react-hook-form';
 
-import { getDependentInputs } from '@/components/editor/dependent-inputs';
 import {
+  copyEdits,
+  createEntries,
+  isEntryChanged,
+  isEntryValid,
+  type EditorDraft,
+  type EditorEntry,
+} from '@/components/editor/editor-entry';
+import {
+  applyInputs,
   clearUnusedInputs,
-  createFormValues,
   leafFormSchema,
   type LeafFormValues,
 } from '@/components/editor/leaf-form';
+import { removePastEvents } from '@/domain/editing/draft-list';
 import type { Draft } from '@/domain/leaves/draft';
-import { isSameValue } from '@/domain/leaves/leaf-edit';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
+import { useServices } from '@/hooks/use-services';
 
-const BLANK_DRAFT: Draft = {
-  kind: 'note',
-  title: '',
-  fields: { text: '', deadline: null },
+/** Fills the form until `loadDrafts` is called. It is never shown. */
+const INITIAL_DRAFT: Draft = {
+  kind: 'custom',
+  title: 'Screenshot',
+  fields: { text: '' },
   uncertainFields: [],
   isSensitive: false,
   isTicket: false,
   suggestions: {},
 };
 
-export interface EditorEntry {
-  original: Draft;
-  values: LeafFormValues;
-  isIncluded: boolean;
+/** The entries of one kind. */
+interface EntryGroup {
+  /** One for each leg or listed event. The form holds the selected one. */
+  entries: EditorEntry[];
+  selectedIndex: number;
 }
 
-export interface LeafEditor {
+export interface LeafEditor extends EntryGroup {
   control: Control<LeafFormValues>;
-  /** One for each leg. The form holds the selected one, and the other included ones are valid. */
-  entries: EditorEntry[];
   selectedEntry: EditorEntry;
-  selectedIndex: number;
-  /** True when an input differs from its extracted value, under any kind. */
+  /** Whether a checklist shows the form of the selected entry. */
+  isEntryExpanded: boolean;
+  /** The selected entry of each other kind, the most recently shown last. */
+  otherKindEntries: EditorEntry[];
+  /** True when an input differs from its initial value, under any kind. */
   hasChanges: boolean;
-  loadDrafts(drafts: Draft[]): void;
-  setInput<Name extends keyof LeafFormValues>(name: Name, value: LeafFormValues[Name]): void;
+  loadDrafts(drafts: EditorDraft[], otherKindDrafts?: EditorDraft[]): void;
+  /** Also changes the inputs that depend on `inputs`. */
+  setInputs(inputs: Partial<LeafFormValues>): void;
   /** Calls `extractDrafts` the first time. Returning to a kind restores its inputs. */
   selectKind(kind: LeafKind, extractDrafts: () => Draft[]): void;
   /** Also includes the entry. */
-  selectEntry(index: number): Promise<void>;
-  excludeEntry(index: number): void;
-  /** Shows the errors and resolves to false when an input is invalid. */
+  expandEntry(index: number): void;
+  collapseEntry(): void;
+  setIncluded(indexes: number[], isIncluded: boolean): void;
+  /** Shows the errors of the first invalid included entry, and then resolves to false. */
   validateForm(): Promise<boolean>;
 }
 
@@ -52,82 +65,104 @@ const validateValues = zodResolver(leafFormSchema, undefined, { raw: true });
 const resolver: Resolver<LeafFormValues> = (values, ...options) =>
   validateValues(clearUnusedInputs(values), ...options);
 
-function createEntry(original: Draft): EditorEntry {
-  return { original, values: createFormValues(original), isIncluded: true };
+function createGroup(drafts: EditorDraft[]): EntryGroup {
+  return { entries: createEntries(drafts), selectedIndex: 0 };
 }
 
-function isEntryChanged({ original, values }: EditorEntry): boolean {
-  return !isSameValue(values, createFormValues(original));
+function getSelectedEntry({ entries, selectedIndex }: EntryGroup): EditorEntry {
+  return entries[selectedIndex];
+}
+
+function updateSelectedEntry(group: EntryGroup, changes: Partial<EditorEntry>): EntryGroup {
+  const entries = group.entries.map((entry, index) =>
+    index === group.selectedIndex ? { ...entry, ...changes } : entry,
+  );
+  return { ...group, entries };
 }
 
 export function useLeafEditor(): LeafEditor {
-  const [storedEntries, setStoredEntries] = useState(() => [createEntry(BLANK_DRAFT)]);
-  const [selectedIndex, setSelectedIndex] = useState(0);
-  const [otherKindEntries, setOtherKindEntries] = useState<EditorEntry[]>([]);
-  const form = useForm({ defaultValues: storedEntries[0].values, resolver, mode: 'onBlur' });
+  const { clock } = useServices();
+  const [storedGroup, setStoredGroup] = useState(() => createGroup([INITIAL_DRAFT]));
+  const [otherGroups, setOtherGroups] = useState<EntryGroup[]>([]);
+  const [isEntryExpanded, setIsEntryExpanded] = useState(false);
+  const form = useForm({ defaultValues: storedGroup.entries[0].values, resolver, mode: 'onBlur' });
   const values = useWatch({ control: form.control }) as LeafFormValues;
-  const selectedEntry = { ...storedEntries[selectedIndex], values };
-  const entries = storedEntries.map((entry, index) =>
-    index === selectedIndex ? selectedEntry : entry,
-  );
+  const group = updateSelectedEntry(storedGroup, { values });
+  const { entries, selectedIndex } = group;
 
-  function showEntry(nextEntries: EditorEntry[], index: number): void {
-    setStoredEntries(nextEntries);
-    setSelectedIndex(index);
-    form.reset(nextEntries[index].values);
+  function showGroup(nextGroup: EntryGroup, isExpanded: boolean): void {
+    setStoredGroup(nextGroup);
+    setIsEntryExpanded(isExpanded);
+    form.reset(getSelectedEntry(nextGroup).values);
   }
 
-  /** Prefers an invalid entry, so that saving validates it. */
-  function showIncludedEntry(nextEntries: EditorEntry[]): void {
-    const includedEntries = nextEntries.filter(({ isIncluded }) => isIncluded);
-    const invalidEntry = includedEntries.find(
-      (entry) => !leafFormSchema.safeParse(clearUnusedInputs(entry.values)).success,
-    );
-    showEntry(nextEntries, nextEntries.indexOf(invalidEntry ?? includedEntries[0]));
-  }
+  const loadDrafts: LeafEditor['loadDrafts'] = (drafts, otherKindDrafts = []) => {
+    setOtherGroups(otherKindDrafts.map((draft) => createGroup([draft])));
+    showGroup(createGroup(removePastEvents(drafts, clock.getTime())), false);
+  };
 
-  function setIncluded(entryIndex: number, isIncluded: boolean): EditorEntry[] {
-    return entries.map((entry, index) => (index === entryIndex ? { ...entry, isIncluded } : entry));
-  }
-
-  const setInput: LeafEditor['setInput'] = (name, value) => {
-    const changes = { ...getDependentInputs(form.getValues(), name, value), [name]: value };
-    for (const changedName of Object.keys(changes) as (keyof LeafFormValues)[]) {
-      form.setValue(changedName, changes[changedName] ?? null);
-    }
+  const setInputs: LeafEditor['setInputs'] = (inputs) => {
+    const previous = form.getValues();
+    const next = applyInputs(previous, inputs);
+    const names = Object.keys(next) as (keyof LeafFormValues)[];
+    const changedNames = names.filter((name) => next[name] !== previous[name]);
+    for (const name of changedNames) form.setValue(name, next[name]);
     // Partly typed text is not an error until the input loses focus.
-    if (typeof value !== 'string' || form.getFieldState(name).invalid) void form.trigger();
+    const shouldValidate = (name: keyof LeafFormValues): boolean =>
+      typeof next[name] !== 'string' || form.getFieldState(name).invalid;
+    if (changedNames.some(shouldValidate)) void form.trigger();
   };
 
   const selectKind: LeafEditor['selectKind'] = (kind, extractDrafts) => {
     if (kind === values.kind) return;
-    const hasKind = (entry: EditorEntry): boolean => entry.original.kind === kind;
-    const [firstEntry, ...laterEntries] = otherKindEntries.some(hasKind)
-      ? otherKindEntries.filter(hasKind)
-      : extractDrafts().map(createEntry);
-    const { title } = values.title === selectedEntry.original.title ? firstEntry.values : values;
-    setOtherKindEntries([...otherKindEntries.filter((entry) => !hasKind(entry)), ...entries]);
-    showIncludedEntry([
-      { ...firstEntry, values: { ...firstEntry.values, title } },
-      ...laterEntries,
-    ]);
+    const groups = [...otherGroups, group];
+    const index = groups.findIndex((other) => getSelectedEntry(other).original.kind === kind);
+    const target = groups[index] ?? createGroup(removePastEvents(extractDrafts(), clock.getTime()));
+    // A restored group already has the edits of the groups that were shown before it.
+    const sources = groups.slice(index + 1).map(getSelectedEntry);
+    const entry = getSelectedEntry(target);
+    setOtherGroups(groups.filter((other) => other !== target));
+    showGroup(
+      entry.isIncluded ? updateSelectedEntry(target, sources.reduce(copyEdits, entry)) : target,
+      false,
+    );
   };
 
-  const validateForm = (): Promise<boolean> => form.trigger(undefined, { shouldFocus: true });
+  const expandEntry: LeafEditor['expandEntry'] = (index) =>
+    showGroup(updateSelectedEntry({ entries, selectedIndex: index }, { isIncluded: true }), true);
+
+  const setIncluded: LeafEditor['setIncluded'] = (indexes, isIncluded) => {
+    const nextEntries = entries.map((entry, index) =>
+      indexes.includes(index) ? { ...entry, isIncluded } : entry,
+    );
+    showGroup(
+      { entries: nextEntries, selectedIndex },
+      isEntryExpanded && nextEntries[selectedIndex].isIncluded,
+    );
+  };
+
+  const validateForm: LeafEditor['validateForm'] = async () => {
+    const invalidIndex = entries.findIndex((entry) => entry.isIncluded && !isEntryValid(entry));
+    if (invalidIndex === -1) return true;
+    if (invalidIndex === selectedIndex) setIsEntryExpanded(true);
+    else expandEntry(invalidIndex);
+    await form.trigger(undefined, { shouldFocus: true });
+    return false;
+  };
 
   return {
+    ...group,
     control: form.control,
-    entries,
-    selectedEntry,
-    selectedIndex,
-    hasChanges: [...entries, ...otherKindEntries].some(isEntryChanged),
-    loadDrafts: (drafts) => showEntry(drafts.map(createEntry), 0),
-    setInput,
+    selectedEntry: getSelectedEntry(group),
+    isEntryExpanded,
+    otherKindEntries: otherGroups.map(getSelectedEntry),
+    hasChanges: [group, ...otherGroups].some((other) => other.entries.some(isEntryChanged)),
+    loadDrafts,
+    setInputs,
     selectKind,
-    selectEntry: async (index) => {
-      if (await validateForm()) showEntry(setIncluded(index, true), index);
-    },
-    excludeEntry: (index) => showIncludedEntry(setIncluded(index, false)),
+    expandEntry,
+    collapseEntry: () => setIsEntryExpanded(false),
+    setIncluded,
     validateForm,
   };
 }

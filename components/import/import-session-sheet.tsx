@@ -4,28 +4,48 @@ import { useLeafEditor } from '@/components/editor/use-leaf-editor';
 import { BulkSummaryView } from '@/components/import/bulk-summary-view';
 import { ImportFailureView } from '@/components/import/import-failure-view';
 import { ImportProgressView } from '@/components/import/import-progress-view';
+import { PrivacyNotice } from '@/components/import/privacy-notice';
 import { ReviewFooter } from '@/components/import/review-footer';
 import { ReviewView } from '@/components/import/review-view';
-import { SimilarEventSheet } from '@/components/import/similar-event-sheet';
 import { useImportSession } from '@/components/import/use-import-session';
 import { useReviewActions } from '@/components/import/use-review-actions';
 import { PrimaryButton } from '@/components/ui/primary-button';
 import { Sheet } from '@/components/ui/sheet';
+import type { Screenshot } from '@/domain/images/screenshot';
+import { useWorkflow } from '@/hooks/use-workflow';
 import type { QueuedImport } from '@/store/import-queue-slice';
+import { discardImport } from '@/workflows/import/prepare-import';
+import { saveImport, type ReviewedDraft, type SavedLeaf } from '@/workflows/import/save-import';
 
 /** Every stage renders in the same sheet, which resizes instead of closing and opening again. */
 export function ImportSessionSheet({ request }: { request: QueuedImport }): ReactNode {
   const editor = useLeafEditor();
   const session = useImportSession(request, editor.loadDrafts);
-  const review = useReviewActions(editor, session);
+  const review = useReviewActions(editor, session.closeSession);
+  const storeImport = useWorkflow(saveImport);
+  const dismissImport = useWorkflow(discardImport);
   const { state } = session;
   const isBulkRunning = state.stage === 'bulk';
-  const handleClose = isBulkRunning ? session.stopBulkImport : review.closeReview;
+  const handleClose = isBulkRunning ? session.stopBulkImport : () => review.closeReview();
+
+  async function storeDrafts(
+    screenshot: Screenshot,
+    drafts: ReviewedDraft[],
+  ): Promise<SavedLeaf[]> {
+    const result = await storeImport(screenshot, drafts);
+    if (result.status === 'saved') return result.leaves;
+    session.openDuplicate(result.leafId);
+    return [];
+  }
 
   function renderContent(): ReactNode {
     switch (state.stage) {
       case 'review':
-        return <ReviewView editor={editor} screenshot={state.screenshot} />;
+        return (
+          <ReviewView editor={editor} screenshot={state.screenshot}>
+            <PrivacyNotice privacy={review.privacy} screenshot={state.screenshot} />
+          </ReviewView>
+        );
       case 'summary':
         return <BulkSummaryView summary={state.summary} />;
       case 'failed':
@@ -46,29 +66,20 @@ export function ImportSessionSheet({ request }: { request: QueuedImport }): Reac
       <ReviewFooter
         editor={editor}
         isSaving={review.isSaving}
-        onSave={() => review.saveDrafts(state.screenshot)}
-        onDiscard={() => review.discardDrafts(state.screenshot)}
+        onSave={() => review.saveDrafts((drafts) => storeDrafts(state.screenshot, drafts))}
+        onDiscard={() => review.closeReview(() => dismissImport(state.screenshot))}
       />
     );
   }
 
   return (
-    <>
-      <Sheet
-        isOpen={state.stage !== 'starting'}
-        canDragToClose={!isBulkRunning && !editor.hasChanges && !review.isSaving}
-        footer={renderFooter()}
-        onClose={handleClose}
-      >
-        {renderContent()}
-      </Sheet>
-      {state.stage === 'review' && review.similarEvent && (
-        <SimilarEventSheet
-          event={review.similarEvent}
-          onChoose={(choice) => review.saveDrafts(state.screenshot, choice)}
-          onClose={review.dismissSimilarEvent}
-        />
-      )}
-    </>
+    <Sheet
+      isOpen={state.stage !== 'starting'}
+      canDragToClose={!isBulkRunning && !editor.hasChanges && !review.isSaving}
+      footer={renderFooter()}
+      onClose={handleClose}
+    >
+      {renderContent()}
+    </Sheet>
   );
 }

@@ -2,32 +2,34 @@ import { HistoryIcon } from '@solar-icons/react-native/bold/history';
 import { useState, type ReactNode } from 'react';
 
 import { DateSheet } from '@/components/date-picker/date-sheet';
+import { DateSuggestions } from '@/components/editor/date-suggestions';
+import { isDateField, listEditorFields } from '@/components/editor/editor-fields';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import { NoticeBanner } from '@/components/ui/notice-banner';
+import type { Screenshot } from '@/domain/images/screenshot';
 import type { DateValue } from '@/domain/time/date-value';
 import { useCurrentTime } from '@/hooks/use-current-time';
 
-/** The first of these with a value is the date that the others follow. */
-const DATE_FIELD_NAMES = [
-  'start',
-  'departAt',
-  'boardingAt',
-  'arriveAt',
-  'expectedDate',
-  'expiresAt',
-] as const;
+interface PastDraftNoticeProps {
+  editor: LeafEditor;
+  screenshots: Screenshot[];
+}
 
-export function PastDraftNotice({ editor }: { editor: LeafEditor }): ReactNode {
+export function PastDraftNotice({ editor, screenshots }: PastDraftNoticeProps): ReactNode {
   const time = useCurrentTime();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { values } = editor.selectedEntry;
-  const name = DATE_FIELD_NAMES.find((fieldName) => values[fieldName] !== null) ?? 'start';
-  const value = values[name];
+  // The other dates move with the first one that has a value.
+  const field = listEditorFields(values)
+    .filter(isDateField)
+    .find(({ name }) => values[name] !== null);
+  const value = field && values[field.name];
+  if (!field || !value) return null;
 
-  function submitDate(nextValue: DateValue | null): void {
+  const submitDate = (nextValue: DateValue | null): void => {
     setIsPickerOpen(false);
-    editor.setInput(name, nextValue);
-  }
+    editor.setInputs({ [field.name]: nextValue });
+  };
 
   return (
     <>
@@ -38,12 +40,20 @@ export function PastDraftNotice({ editor }: { editor: LeafEditor }): ReactNode {
         message="It would fall straight to the ground."
         action={{ label: 'Change date', onPress: () => setIsPickerOpen(true) }}
       />
-      {isPickerOpen && value !== null && (
+      {isPickerOpen && (
         <DateSheet
           title="Change date"
           initialValue={value}
           time={time}
-          isDateOnly={name === 'expectedDate'}
+          isDateOnly={field.type === 'date'}
+          renderSuggestions={(sheet) => (
+            <DateSuggestions
+              editor={editor}
+              field={field}
+              screenshots={screenshots}
+              sheet={sheet}
+            />
+          )}
           onSubmit={submitDate}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -13,6 +13,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 interface ReviewFooterProps {
   editor: LeafEditor;
   isSaving: boolean;
+  discardLabel?: string;
   onSave: () => void;
   onDiscard: () => void;
 }
@@ -20,25 +21,29 @@ interface ReviewFooterProps {
 export function ReviewFooter({
   editor,
   isSaving,
+  discardLabel = 'Discard',
   onSave,
   onDiscard,
 }: ReviewFooterProps): ReactNode {
   const time = useCurrentTime();
-  const drafts = listReviewedDrafts(editor.entries);
-  const saveLabel = drafts.length === 1 ? 'Save leaf' : `Save ${drafts.length} leaves`;
-  const isPast = drafts.every((draft) => describeDraftSchedule(draft, time).state === 'archived');
+  const drafts = listReviewedDrafts(editor);
+  const saveLabel = drafts.length > 1 ? `Save ${drafts.length} leaves` : 'Save leaf';
+  const isPast =
+    drafts.length > 0 &&
+    drafts.every((draft) => describeDraftSchedule(draft, time).state === 'archived');
   return (
     <>
       <ErrorSummary editor={editor} />
       <View style={styles.footer}>
         <TextButton
-          label="Discard"
+          label={discardLabel}
           color="textSecondary"
           onPress={onDiscard}
           style={styles.discardButton}
         />
         <PrimaryButton
           label={isPast ? 'Save anyway' : saveLabel}
+          isDisabled={drafts.length === 0}
           isLoading={isSaving}
           onPress={onSave}
           style={styles.saveButton}

@@ -1,76 +1,85 @@
-import { EyeClosedIcon } from '@solar-icons/react-native/bold/eye-closed';
-import { RefreshCircleIcon } from '@solar-icons/react-native/bold/refresh-circle';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { EditorForm } from '@/components/editor/editor-form';
 import { KindPicker } from '@/components/editor/kind-picker';
 import { ScheduleNote } from '@/components/editor/schedule-note';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
+import { DraftChecklist } from '@/components/import/draft-checklist';
 import { ImportIllustration } from '@/components/import/import-illustration';
-import { LegList } from '@/components/import/leg-list';
 import { PastDraftNotice } from '@/components/import/past-draft-notice';
 import { getReviewedDraft } from '@/components/import/reviewed-drafts';
 import { ScreenshotPreview } from '@/components/import/screenshot-preview';
-import { NoticeBanner } from '@/components/ui/notice-banner';
+import { SPACING } from '@/constants/theme';
 import type { Screenshot } from '@/domain/images/screenshot';
 import { describeDraftSchedule } from '@/domain/presentation/schedule-text';
-import { joinTextParts } from '@/domain/presentation/text-format';
-import { extractDraftsAsKind } from '@/extraction/extract-drafts';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { usePreviewUpdateQuery } from '@/store/api/import-api';
-import type { ReviewedDraft, SavedLeaf } from '@/workflows/import/save-import';
+import { useWorkflow } from '@/hooks/use-workflow';
+import { readDrafts } from '@/workflows/import/read-drafts';
 
-interface ReviewViewProps {
+interface ReviewProps {
   editor: LeafEditor;
   screenshot: Screenshot;
 }
 
-function useTripUpdate(
-  draft: ReviewedDraft,
-  { imagePath, thumbnailPath, capturedAt }: Screenshot,
-): SavedLeaf | null {
-  const isTrip = draft.kind === 'trip';
-  const screenshot = { imagePath, thumbnailPath, capturedAt };
-  const { data = null } = usePreviewUpdateQuery({ draft, screenshot }, { skip: !isTrip });
-  return isTrip ? data : null;
+interface EntryDetailsProps extends ReviewProps {
+  index: number;
+  isExpanded: boolean;
 }
 
-export function ReviewView({ editor, screenshot }: ReviewViewProps): ReactNode {
-  const draft = getReviewedDraft(editor.selectedEntry);
+function EntryDetails({ editor, screenshot, index, isExpanded }: EntryDetailsProps): ReactNode {
+  const draft = getReviewedDraft(editor.entries[index]);
   const schedule = describeDraftSchedule(draft, useCurrentTime());
-  const update = useTripUpdate(draft, screenshot);
   const isPast = schedule.state === 'archived';
-  const hasSeveralLegs = editor.entries.length > 1;
+  return (
+    isExpanded && (
+      <View style={styles.details}>
+        {isPast && <PastDraftNotice editor={editor} screenshots={[screenshot]} />}
+        <EditorForm
+          editor={editor}
+          screenshots={[screenshot]}
+          isCompact
+          canConfirmFields={editor.entries.length > 1}
+        />
+        {!isPast && <ScheduleNote schedule={schedule} />}
+      </View>
+    )
+  );
+}
+
+/** `children` are notices about the whole screenshot. */
+export function ReviewView({
+  canChangeKind = true,
+  children,
+  ...reviewProps
+}: PropsWithChildren<ReviewProps & { canChangeKind?: boolean }>): ReactNode {
+  const { editor, screenshot } = reviewProps;
+  const extractDrafts = useWorkflow(readDrafts);
+  const renderDetails = (index: number, isExpanded: boolean): ReactNode => (
+    <EntryDetails {...reviewProps} index={index} isExpanded={isExpanded} />
+  );
   return (
     <>
       <ImportIllustration shouldLoop={false}>
-        <ScreenshotPreview screenshot={screenshot} />
+        <ScreenshotPreview screenshots={[screenshot]} />
       </ImportIllustration>
-      <KindPicker
-        value={draft.kind}
-        onChange={(kind) => editor.selectKind(kind, () => extractDraftsAsKind(screenshot, kind))}
-      />
-      {hasSeveralLegs && <LegList editor={editor} />}
-      {update && (
-        <NoticeBanner
-          tone="pending"
-          icon={RefreshCircleIcon}
-          title={`Updates ${update.title}`}
-          message={
-            joinTextParts(update.changeTexts) || 'This screenshot joins the leaf you already have.'
-          }
+      {canChangeKind && (
+        <KindPicker
+          value={editor.selectedEntry.original.kind}
+          screenshot={screenshot}
+          onChange={(kind) => editor.selectKind(kind, () => extractDrafts(screenshot, kind))}
         />
       )}
-      {isPast && <PastDraftNotice editor={editor} />}
-      {draft.isSensitive && (
-        <NoticeBanner
-          icon={EyeClosedIcon}
-          title="This leaf will be private"
-          message="Its picture and text stay out of lists, search and alerts."
-        />
+      {children}
+      {editor.entries.length > 1 ? (
+        <DraftChecklist editor={editor} renderDetails={renderDetails} />
+      ) : (
+        renderDetails(0, true)
       )}
-      <EditorForm editor={editor} isCompact canConfirmFields={hasSeveralLegs} />
-      {update === null && !isPast && <ScheduleNote schedule={schedule} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { gap: SPACING.gap },
+});

@@ -2,9 +2,11 @@ import { ArchiveMinimalisticIcon } from '@solar-icons/react-native/bold/archive-
 import { CalendarAddIcon } from '@solar-icons/react-native/bold/calendar-add';
 import type { ReactNode } from 'react';
 
+import { EventListNotice } from '@/components/leaf-detail/event-list-notice';
 import { UncertainFieldCard } from '@/components/leaf-detail/uncertain-field-card';
 import { useRestoreLeaf } from '@/components/leaf/use-restore-leaf';
 import { NoticeBanner } from '@/components/ui/notice-banner';
+import { EVENT_LIST_FIELD } from '@/domain/editing/draft-list';
 import type { Leaf } from '@/domain/leaves/leaf';
 import { getLeafPeriod } from '@/domain/leaves/leaf-period';
 import { getLeafState } from '@/domain/leaves/lifecycle';
@@ -54,9 +56,13 @@ export function LeafNotices({ leaf }: { leaf: Leaf }): ReactNode {
     <>
       {isArchived && <ArchivedNotice leaf={leaf} />}
       {needsDate && <MissingDateNotice leaf={leaf} />}
-      {leaf.uncertainFields.map((field) => (
-        <UncertainFieldCard key={field.fieldName} leaf={leaf} field={field} />
-      ))}
+      {leaf.uncertainFields.map((field) =>
+        field.fieldName === EVENT_LIST_FIELD ? (
+          <EventListNotice key={field.fieldName} leaf={leaf} field={field} />
+        ) : (
+          <UncertainFieldCard key={field.fieldName} leaf={leaf} field={field} />
+        ),
+      )}
     </>
   );
 }

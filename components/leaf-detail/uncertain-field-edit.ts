@@ -1,6 +1,9 @@
-import { getDependentInputs } from '@/components/editor/dependent-inputs';
-import type { FieldName } from '@/components/editor/field-codecs';
-import { createFormValues, encodeFields, readFormContent } from '@/components/editor/leaf-form';
+import {
+  applyInputs,
+  createFormValues,
+  encodeFieldValues,
+  readFormContent,
+} from '@/components/editor/leaf-form';
 import type { LeafContent, UncertainField } from '@/domain/leaves/draft';
 import type { LeafEdit } from '@/domain/leaves/leaf-edit';
 
@@ -15,9 +18,9 @@ export function createAlternativeEdit(
   fieldName: string,
   alternative: UncertainField['alternatives'][number],
 ): LeafEdit {
-  const name = fieldName as FieldName;
-  const values = createFormValues(original);
-  const input = encodeFields({ [name]: alternative })[name];
-  const changes = { ...getDependentInputs(values, name, input), [name]: input };
-  return { original, edited: readFormContent(original, { ...values, ...changes }) };
+  const values = applyInputs(
+    createFormValues(original),
+    encodeFieldValues({ [fieldName]: alternative }),
+  );
+  return { original, edited: readFormContent(original, values) };
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
@@ -22,18 +23,20 @@ export function PressableField({
   const styles = useFieldStyles();
   return (
     <FieldFrame label={label} error={error}>
-      <AppPressable
-        accessibilityLabel={label}
-        accessibilityHint={error}
-        aria-valuetext={value ?? placeholder}
-        onPress={onPress}
-        style={[styles.box, error !== undefined && styles.invalid]}
-      >
-        <AppText color={value === null ? 'textSecondary' : 'text'} style={styles.value}>
-          {value ?? placeholder}
-        </AppText>
+      <View style={[styles.box, error !== undefined && styles.invalid]}>
+        <AppPressable
+          accessibilityLabel={label}
+          accessibilityHint={error}
+          aria-valuetext={value ?? placeholder}
+          onPress={onPress}
+          style={styles.value}
+        >
+          <AppText color={value === null ? 'textSecondary' : 'text'}>
+            {value ?? placeholder}
+          </AppText>
+        </AppPressable>
         {trailing}
-      </AppPressable>
+      </View>
     </FieldFrame>
   );
 }

@@ -86,8 +86,7 @@ describe('DateField', () => {
 
   it('adds a time to a whole-day value', async () => {
     const onChange = await openPicker({ value: { ...VALUE, time: null } });
-    await pressControl('All day', 'radio');
-    await pressControl('All day', 'switch');
+    await pressControl('Add time', 'radio');
     await pressControl('Hour 7');
     await pressControl('Done');
     expect(onChange).toHaveBeenCalledWith({ ...VALUE, time: '19:00' });
@@ -97,7 +96,7 @@ describe('DateField', () => {
     const onChange = await openPicker();
     await pressControl(/8:00/, 'radio');
     await pressControl(/Time zone/);
-    await fireEvent.changeText(await screen.findByLabelText('Search for a city'), 'lisb');
+    await fireEvent.changeText(await screen.findByLabelText('City or time zone'), 'lisb');
     await pressControl(/Lisbon/);
     await pressControl('Done');
     expect(onChange).toHaveBeenCalledWith({ ...VALUE, timeZone: 'Europe/Lisbon' });

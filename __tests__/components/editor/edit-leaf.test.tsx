@@ -19,6 +19,10 @@ async function openEditor(options: Parameters<typeof addLeaf>[1]) {
   const { id } = await addLeaf(context, options);
   context.services.externalRequests.openLink(`nableaf://leaf/${id}`);
   await renderApp(context);
+  await reopenEditor();
+}
+
+async function reopenEditor() {
   await pressControl(/^More/);
   await pressControl(/^Edit/);
   await screen.findByLabelText('Title');
@@ -57,6 +61,45 @@ describe('EditLeafScreen', () => {
     expect(await submitEditor()).toMatchObject([
       { kind: 'event', fields: { start: buildDate('2027-03-12T20:00') } },
     ]);
+  });
+
+  it('restores typed text after the kind was changed, saved and changed back', async () => {
+    await openEditor({ kind: 'note', lines: EVENT_LINES });
+    await enterText('Text', 'Bring the voucher');
+    await pressControl('Event');
+    await submitEditor();
+    await reopenEditor();
+    await pressControl('Note');
+    expect(await submitEditor()).toMatchObject([{ fields: { text: 'Bring the voucher' } }]);
+  });
+
+  it('suggests the value that the stored lines give', async () => {
+    await openEditor({ kind: 'event', fields: { venue: 'Carbone' }, lines: EVENT_LINES });
+    await pressControl('Lupa');
+    expect(await submitEditor()).toMatchObject([{ fields: { venue: 'Lupa' } }]);
+  });
+
+  it('adds a time to an all-day event', async () => {
+    await openEditor({ kind: 'event', fields: { start: buildDate('2027-03-12') } });
+    await pressControl('Add time: Starts');
+    await pressControl('Hour 7');
+    await pressControl('Done');
+    expect(await submitEditor()).toMatchObject([{ fields: { start: { time: '19:00' } } }]);
+  });
+
+  it('repeats an event on its own weekday and the chosen ones', async () => {
+    await openEditor(UNCERTAIN_EVENT);
+    await pressControl('Repeats weekly', 'switch');
+    await pressControl('Monday');
+    expect(await submitEditor()).toMatchObject([{ fields: { repeatWeekdays: [1, 5] } }]);
+  });
+
+  it('gives a note a deadline', async () => {
+    await openEditor({ kind: 'note' });
+    await pressControl('Due');
+    await pressControl('Tomorrow');
+    await pressControl('Done');
+    expect(await submitEditor()).toMatchObject([{ fields: { deadline: buildDate('2027-03-11') } }]);
   });
 
   it('stores opening hours for the selected days', async () => {
@@ -101,5 +144,55 @@ describe('EditLeafScreen', () => {
     await act(async () => context.services.appState.setStatus('active'));
     await pressControl(/^Unlock/);
     expect(await screen.findByDisplayValue('hunter2')).toBeOnTheScreen();
+  });
+});
+
+describe('Pick from screenshot', () => {
+  const lines = [
+    'The Lantern',
+    'Orchestra',
+    'Doors 6:30pm',
+    'Support 7pm, headline 9pm',
+    'Venue: Corn Exchange',
+  ];
+
+  beforeEach(() => openEditor({ ...UNCERTAIN_EVENT, lines }));
+
+  it('fills a field with one press on a line', async () => {
+    await pressControl('Pick from screenshot: Where');
+    await pressControl('Venue: Corn Exchange');
+    expect(await submitEditor()).toMatchObject([{ fields: { venue: 'Corn Exchange' } }]);
+  });
+
+  it('joins wrapped lines', async () => {
+    await pressControl('Pick from screenshot: Title');
+    await pressControl('Join lines');
+    await pressControl('The Lantern');
+    await pressControl('Orchestra');
+    await pressControl('Use these lines');
+    expect(await submitEditor()).toMatchObject([{ title: 'The Lantern Orchestra' }]);
+  });
+
+  it('keeps the day chosen in the date sheet for a line with only a time', async () => {
+    await pressControl('Starts');
+    await pressControl('Tomorrow');
+    await pressControl('Pick from screenshot');
+    await pressControl('Doors 6:30pm');
+    expect(await submitEditor()).toMatchObject([
+      { fields: { start: buildDate('2027-03-11T18:30') } },
+    ]);
+  });
+
+  it('asks which value when a line has several', async () => {
+    await pressControl('Pick from screenshot: Starts');
+    await pressControl('Support 7pm, headline 9pm');
+    await pressControl(/9:00\sPM$/);
+    expect(await submitEditor()).toMatchObject([{ fields: { start: { time: '21:00' } } }]);
+  });
+
+  it('says when a line has no value of that type', async () => {
+    await pressControl('Pick from screenshot: Starts');
+    await pressControl('Orchestra');
+    expect(screen.getByText('No date or time in “Orchestra”. Try another line.')).toBeOnTheScreen();
   });
 });

@@ -100,9 +100,29 @@ describe('dates', () => {
     expect(listInvalidFields({ kind: 'trip' }, inputs)).toEqual([]);
   });
 
-  it('accepts an event that runs past midnight', () => {
-    const inputs = { start: buildDate('2027-03-12T22:00'), end: buildDate('2027-03-12T02:00') };
-    expect(listInvalidFields({ kind: 'event' }, inputs)).toEqual([]);
+  it('refuses an end time before the start time on the same day', () => {
+    const inputs = { start: buildDate('2027-03-12T20:00'), end: buildDate('2027-03-12T19:00') };
+    expect(listInvalidFields({ kind: 'event' }, inputs)).toEqual(['end']);
+  });
+
+  it('shows a stored end that runs past midnight on the next day', () => {
+    const fields = { start: buildDate('2027-03-12T22:00'), end: buildDate('2027-03-12T02:00') };
+    expect(createFormValues(buildDraft({ kind: 'event', fields })).end).toEqual(
+      buildDate('2027-03-13T02:00'),
+    );
+  });
+
+  it('refuses a weekly event without a start', () => {
+    expect(listInvalidFields({ kind: 'event' }, { repeatWeekdays: [2] })).toEqual(['start']);
+  });
+
+  it('refuses a weekly event whose last day is before its first occurrence', () => {
+    const inputs = {
+      start: buildDate('2027-03-12T18:00'),
+      repeatWeekdays: [2],
+      repeatUntil: buildDate('2027-03-15'),
+    };
+    expect(listInvalidFields({ kind: 'event' }, inputs)).toEqual(['repeatUntil']);
   });
 
   it('refuses an event that ends on an earlier day', () => {

@@ -1,10 +1,22 @@
-import { getDefaultDate, getDependentInputs } from '@/components/editor/dependent-inputs';
-import { createFormValues } from '@/components/editor/leaf-form';
+import { createFormValues, FIELD_LOOKUPS } from '@/components/editor/leaf-form';
+import {
+  getDefaultDate,
+  getDependentChanges,
+  type DependentFields,
+} from '@/domain/editing/dependent-fields';
 import { getTrackingUrl } from '@/extraction/parsers/tracking-number-parser';
 import { buildDate, buildDraft, TEST_TIME, type DraftOptions } from '@/test/leaf-builders';
 
 function buildValues(options: DraftOptions) {
   return createFormValues(buildDraft(options));
+}
+
+function changeField<Name extends keyof DependentFields>(
+  values: DependentFields,
+  name: Name,
+  value: DependentFields[Name],
+) {
+  return getDependentChanges(name, values, { ...values, [name]: value }, FIELD_LOOKUPS);
 }
 
 const EVENT = buildValues({
@@ -30,25 +42,23 @@ describe('start date', () => {
     ['2027-03-19T20:00', '2027-03-19T22:00'],
     ['2027-03-15', '2027-03-15T22:00'],
   ])('moved to %s moves the end to %s', (start, expectedEnd) => {
-    expect(getDependentInputs(EVENT, 'start', buildDate(start)).end).toEqual(
-      buildDate(expectedEnd),
-    );
+    expect(changeField(EVENT, 'start', buildDate(start)).end).toEqual(buildDate(expectedEnd));
   });
 
   it('passes a new zone to the end', () => {
-    const { end } = getDependentInputs(EVENT, 'start', buildDate('2027-03-12T20:00', 'Asia/Tokyo'));
+    const { end } = changeField(EVENT, 'start', buildDate('2027-03-12T20:00', 'Asia/Tokyo'));
     expect(end).toEqual(buildDate('2027-03-12T22:00', 'Asia/Tokyo'));
   });
 
   it('moves the boarding and arrival of a flight', () => {
-    expect(getDependentInputs(FLIGHT, 'departAt', buildDate('2027-03-12T22:30'))).toEqual({
+    expect(changeField(FLIGHT, 'departAt', buildDate('2027-03-12T22:30'))).toEqual({
       boardingAt: buildDate('2027-03-12T21:50'),
       arriveAt: buildDate('2027-03-13T10:35', 'Europe/London'),
     });
   });
 
   it('moves the check-out day of a stay but not its time', () => {
-    const { arriveAt } = getDependentInputs(
+    const { arriveAt } = changeField(
       { ...FLIGHT, mode: 'stay' },
       'departAt',
       buildDate('2027-03-13T15:00'),
@@ -57,9 +67,40 @@ describe('start date', () => {
   });
 });
 
+describe('end on the start date', () => {
+  it.each([
+    ['01:00', '2027-03-13T01:00'],
+    ['23:00', '2027-03-12T23:00'],
+    ['19:00', '2027-03-12T19:00'],
+  ])('at %s resolves to %s', (time, expectedEnd) => {
+    expect(changeField(EVENT, 'end', buildDate(`2027-03-12T${time}`)).end).toEqual(
+      buildDate(expectedEnd),
+    );
+  });
+});
+
+describe('weekly event', () => {
+  it('moves its only weekday with the start', () => {
+    const changes = changeField(
+      { ...EVENT, repeatWeekdays: [5] },
+      'start',
+      buildDate('2027-03-16T20:00'),
+    );
+    expect(changes.repeatWeekdays).toEqual([2]);
+  });
+
+  it('takes a distant end as the last day of the series', () => {
+    const longEvent = { ...EVENT, end: buildDate('2027-04-23T22:00') };
+    expect(changeField(longEvent, 'repeatWeekdays', [5])).toEqual({
+      end: buildDate('2027-03-12T22:00'),
+      repeatUntil: buildDate('2027-04-23'),
+    });
+  });
+});
+
 describe('airport code', () => {
   it('sets the origin city and the zone of departure and boarding', () => {
-    expect(getDependentInputs(FLIGHT, 'originCode', 'lax')).toEqual({
+    expect(changeField(FLIGHT, 'originCode', 'lax')).toEqual({
       title: 'Los Angeles to London',
       originName: 'Los Angeles',
       departAt: buildDate('2027-03-12T21:30', 'America/Los_Angeles'),
@@ -68,18 +109,20 @@ describe('airport code', () => {
   });
 
   it('sets the destination city and the arrival zone, and keeps a custom title', () => {
-    expect(getDependentInputs({ ...FLIGHT, title: 'Holiday' }, 'destinationCode', 'ATH')).toEqual({
+    expect(changeField({ ...FLIGHT, title: 'Holiday' }, 'destinationCode', 'ATH')).toEqual({
       destinationName: 'Athens',
       arriveAt: buildDate('2027-03-13T09:35', 'Europe/Athens'),
     });
   });
 
   it('changes nothing while it is incomplete', () => {
-    expect(getDependentInputs(FLIGHT, 'originCode', 'LA')).toEqual({});
+    expect(changeField(FLIGHT, 'originCode', 'LA')).toEqual({});
   });
 
   it('gives the arrival picker its zone', () => {
-    expect(getDefaultDate(FLIGHT, 'arriveAt', TEST_TIME).timeZone).toBe('Europe/London');
+    expect(getDefaultDate('arriveAt', FLIGHT, TEST_TIME, FIELD_LOOKUPS).timeZone).toBe(
+      'Europe/London',
+    );
   });
 });
 
@@ -89,7 +132,7 @@ describe('tracking link', () => {
   it('follows the tracking number', () => {
     const trackingUrl = getTrackingUrl(fields.carrier, fields.trackingNumber);
     const values = buildValues({ kind: 'parcel', fields: { ...fields, trackingUrl } });
-    expect(getDependentInputs(values, 'trackingNumber', '1Z12345E0205271688').trackingUrl).toMatch(
+    expect(changeField(values, 'trackingNumber', '1Z12345E0205271688').trackingUrl).toMatch(
       /ups\.com.*1Z12345E0205271688/,
     );
   });
@@ -99,6 +142,6 @@ describe('tracking link', () => {
       kind: 'parcel',
       fields: { ...fields, trackingUrl: 'https://example.com/order' },
     });
-    expect(getDependentInputs(values, 'carrier', 'DHL')).toEqual({});
+    expect(changeField(values, 'carrier', 'DHL')).toEqual({});
   });
 });

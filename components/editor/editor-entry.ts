@@ -1,0 +1,53 @@
+import {
+  applyInputs,
+  clearUnusedInputs,
+  createFormValues,
+  encodeFieldValues,
+  leafFormSchema,
+  readFormContent,
+  type LeafFormValues,
+} from '@/components/editor/leaf-form';
+import { isEventList } from '@/domain/editing/draft-list';
+import { mapEditedValues } from '@/domain/editing/kind-change';
+import type { Draft, EditedContent } from '@/domain/leaves/draft';
+import { isSameValue, listChangedFields } from '@/domain/leaves/leaf-edit';
+
+/** The draft of a saved leaf also names the fields that the user changed earlier. */
+export type EditorDraft = Draft & Partial<Pick<EditedContent, 'editedFields'>>;
+
+/** One draft and its inputs. */
+export interface EditorEntry {
+  original: EditorDraft;
+  values: LeafFormValues;
+  isIncluded: boolean;
+}
+
+/** Legs start included. The rows of an event list do not, because most are usually irrelevant. */
+export function createEntries(drafts: EditorDraft[]): EditorEntry[] {
+  const isIncluded = !isEventList(drafts);
+  return drafts.map((original) => ({ original, values: createFormValues(original), isIncluded }));
+}
+
+export function isEntryChanged({ original, values }: EditorEntry): boolean {
+  return !isSameValue(values, createFormValues(original));
+}
+
+export function isEntryValid({ values }: EditorEntry): boolean {
+  return leafFormSchema.safeParse(clearUnusedInputs(values)).success;
+}
+
+export function getEditedContent({ original, values }: EditorEntry): EditedContent {
+  const edited = readFormContent(original, values);
+  const names = [...(original.editedFields ?? []), ...listChangedFields({ original, edited })];
+  return { ...edited, editedFields: [...new Set(names)] };
+}
+
+export function listEditedContents(entries: EditorEntry[]): EditedContent[] {
+  return entries.map(getEditedContent).filter(({ editedFields }) => editedFields.length > 0);
+}
+
+/** Copies what the user entered in `source` to the matching inputs of `target`. */
+export function copyEdits(target: EditorEntry, source: EditorEntry): EditorEntry {
+  const fieldValues = mapEditedValues(getEditedContent(source), getEditedContent(target));
+  return { ...target, values: applyInputs(target.values, encodeFieldValues(fieldValues)) };
+}

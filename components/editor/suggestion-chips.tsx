@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import type { EditorField } from '@/components/editor/editor-fields';
+import { encodeFieldValues } from '@/components/editor/leaf-form';
+import type { LeafEditor } from '@/components/editor/use-leaf-editor';
+import { AppPressable } from '@/components/ui/app-pressable';
+import { AppText } from '@/components/ui/app-text';
+import { RADII, SPACING } from '@/constants/theme';
+import {
+  formatSuggestion,
+  listCandidateValues,
+  MAX_SHOWN_SUGGESTION_COUNT,
+} from '@/domain/editing/suggestions';
+import { isSameValue } from '@/domain/leaves/leaf-edit';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+interface SuggestionChipsProps {
+  editor: LeafEditor;
+  field: EditorField;
+  leading?: ReactNode;
+  onApplied?: () => void;
+}
+
+/** One row of other values for `field`. Once the value changes, the initial one is among them. */
+export function SuggestionChips({
+  editor,
+  field,
+  leading,
+  onApplied,
+}: SuggestionChipsProps): ReactNode {
+  const time = useCurrentTime();
+  const styles = useStyles();
+  const { original, values } = editor.selectedEntry;
+  const { name, type, label } = field;
+  if (type === 'multiline' || type === 'choice') return null;
+  const options = listCandidateValues(original, name)
+    .map((value) => ({ value, inputs: encodeFieldValues({ [name]: value }) }))
+    .filter(({ inputs }) => !isSameValue(inputs[name], values[name]))
+    .slice(0, MAX_SHOWN_SUGGESTION_COUNT);
+  if (options.length === 0 && leading === undefined) return null;
+
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.content}
+    >
+      {leading}
+      {options.map(({ value, inputs }, index) => (
+        <AppPressable
+          key={index}
+          accessibilityHint={`Use for ${label}`}
+          onPress={() => {
+            editor.setInputs(inputs);
+            onApplied?.();
+          }}
+          style={styles.target}
+        >
+          <View style={styles.chip}>
+            <AppText variant="caption" align="center" numberOfLines={1}>
+              {formatSuggestion(value, values[name], time)}
+            </AppText>
+          </View>
+        </AppPressable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The touch targets are taller than the chips, and extend into the gaps around the row.
+  row: { flexGrow: 0, marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
+  content: { gap: 6 },
+  target: { justifyContent: 'center', maxWidth: 260 },
+  chip: {
+    paddingVertical: 5,
+    paddingHorizontal: 10,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+}));
