@@ -1,3 +1,6 @@
+import pTimeout from 'p-timeout';
+
+import { MINUTE_MS } from '@/domain/time/duration';
 import { startupApi } from '@/store/api/startup-api';
 import type { AppThunk } from '@/store/root-reducer';
 import { reconcileOutputs } from '@/workflows/reconcile-outputs';
@@ -6,14 +9,24 @@ import { presentNearbyReminder } from '@/workflows/reminders/nearby-reminders';
 import { refreshPosition } from '@/workflows/reminders/position';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
+/** A stalled input must not keep the outputs from being reconciled. */
+export const HEADLESS_TASK_TIMEOUT_MS = 3 * MINUTE_MS;
+
 /** The system may start the process for a task alone, and suspends it when the promise settles. */
 function runHeadlessTask(
   task: (context: WorkflowContext) => Promise<void>,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { context }) => {
-    await dispatch(startupApi.endpoints.initializeStorage.initiate()).unwrap();
-    await task(context);
-    await reconcileOutputs(context);
+  return async (dispatch, _getState, { context, flushSettings }) => {
+    const { logger } = context.services;
+    try {
+      await dispatch(startupApi.endpoints.initializeStorage.initiate()).unwrap();
+      const completion = pTimeout(task(context), { milliseconds: HEADLESS_TASK_TIMEOUT_MS });
+      await logger.logRejection('runHeadlessTask', completion);
+      await logger.logRejection('reconcileOutputs', reconcileOutputs(context));
+    } finally {
+      await flushSettings();
+      await logger.flushEntries();
+    }
   };
 }
 

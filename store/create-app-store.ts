@@ -1,16 +1,17 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
-import { persistStore } from 'redux-persist';
 
 import { createDatabase } from '@/database/database';
 import type { Services } from '@/services/services';
 import { databaseApi } from '@/store/api/database-api';
 import { deviceApi } from '@/store/api/device-api';
+import { dataChanged } from '@/store/data-changed';
 import { createListeners } from '@/store/listeners';
 import { createRootReducer, type AppDispatch, type RootState } from '@/store/root-reducer';
 import { leafUnlocked } from '@/store/session-slice';
+import { createSettingsPersistence } from '@/store/settings-persistence';
 import { settingsUpdated } from '@/store/settings-slice';
 import type { ThunkExtra } from '@/store/thunk-extra';
-import { timeUpdated } from '@/store/time-slice';
+import { createProcessState } from '@/workflows/process-state';
 import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
@@ -20,20 +21,27 @@ export function createAppStore(services: Services): AppStore {
   const context: WorkflowContext = {
     services,
     database: createDatabase(services.sqlConnection, services.logger),
+    state: createProcessState(),
     deletedLeaves: new Map(),
     getSettings: () => store.getState().settings,
     updateSettings: (changes) => store.dispatch(settingsUpdated(changes)),
     getUnlockedLeafIds: () => store.getState().session.unlockedLeafIds,
     markLeafUnlocked: (leafId) => store.dispatch(leafUnlocked(leafId)),
-    notifyDataChanged: () => {
-      store.dispatch(databaseApi.util.invalidateTags(['Database']));
-      store.dispatch(timeUpdated(getTimeContext(context)));
-    },
+    notifyDataChanged: () => store.dispatch(dataChanged(getTimeContext(context))),
   };
-  const extraArgument: ThunkExtra = { context, waitForSettings: () => rehydration };
+  const {
+    reducer: settingsReducer,
+    loadSettings,
+    flushSettings,
+  } = createSettingsPersistence(services);
+  const extraArgument: ThunkExtra = {
+    context,
+    waitForSettings: () => loadSettings(store),
+    flushSettings,
+  };
 
   const store: AppStore = configureStore({
-    reducer: createRootReducer(services.settingsStorage),
+    reducer: createRootReducer(settingsReducer),
     preloadedState: { time: getTimeContext(context) },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
@@ -45,6 +53,5 @@ export function createAppStore(services: Services): AppStore {
         .prepend(createListeners(context))
         .concat(databaseApi.middleware, deviceApi.middleware),
   });
-  const rehydration = new Promise<void>((resolve) => persistStore(store, null, resolve));
   return store;
 }

@@ -6,6 +6,7 @@ import type { AppThunk } from '@/store/root-reducer';
 import { appStatusChanged } from '@/store/session-slice';
 import { timeUpdated } from '@/store/time-slice';
 import { finalizeExpiredDeletions } from '@/workflows/leaves/delete-leaf';
+import { hasOrderTransition } from '@/workflows/leaves/leaf-queries';
 import { refreshInputs, subscribeToInputs } from '@/workflows/refresh-inputs';
 import { getTimeContext } from '@/workflows/workflow-context';
 
@@ -17,6 +18,7 @@ function handleClockTick(): AppThunk<Promise<void>> {
     const isCacheStale =
       time.now < previousTime.now ||
       time.timeZone !== previousTime.timeZone ||
+      hasOrderTransition(context, previousTime.now, time.now) ||
       (await hasLeafTransition(context.database, previousTime.now, time.now));
     if (isCacheStale) dispatch(databaseApi.util.invalidateTags(['Database']));
     await finalizeExpiredDeletions(context);
@@ -24,9 +26,10 @@ function handleClockTick(): AppThunk<Promise<void>> {
 }
 
 function handleAppStatus(status: AppStatus): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { context }) => {
+  return async (dispatch, _getState, { context, flushSettings }) => {
     dispatch(appStatusChanged(status));
-    if (status !== 'active') return;
+    // Timers stop in the background, where the system may end the process.
+    if (status !== 'active') return flushSettings();
     context.notifyDataChanged();
     dispatch(deviceApi.util.invalidateTags(['Device']));
     await refreshInputs(context);

@@ -3,6 +3,7 @@ import { createListenerMiddleware, isAnyOf, type Middleware } from '@reduxjs/too
 import { databaseApi } from '@/store/api/database-api';
 import { permissionApi } from '@/store/api/permission-api';
 import { startupApi } from '@/store/api/startup-api';
+import { dataChanged } from '@/store/data-changed';
 import type { AppDispatch, RootState } from '@/store/root-reducer';
 import { settingsUpdated } from '@/store/settings-slice';
 import { timeUpdated } from '@/store/time-slice';
@@ -16,8 +17,18 @@ export function createListeners(context: WorkflowContext): Middleware {
   const { requestNotificationPermission, requestLocationPermission } = permissionApi.endpoints;
 
   startListening({
-    // Each write, clock tick and foreground dispatches `timeUpdated`.
+    predicate: (action, state, previous) =>
+      dataChanged.match(action) ||
+      // Cached summaries are redacted for the tier that fetched them.
+      state.settings.isPro !== previous.settings.isPro,
+    effect: (_action, { dispatch }) => {
+      dispatch(databaseApi.util.invalidateTags(['Database']));
+    },
+  });
+
+  startListening({
     matcher: isAnyOf(
+      dataChanged,
       timeUpdated,
       settingsUpdated,
       requestNotificationPermission.matchFulfilled,
@@ -26,14 +37,6 @@ export function createListeners(context: WorkflowContext): Middleware {
     effect: async (_action, { getState }) => {
       if (selectStorageStatus(getState()).isSuccess)
         await context.services.logger.logRejection('reconcileOutputs', reconcileOutputs(context));
-    },
-  });
-
-  startListening({
-    // Cached summaries are redacted for the tier that fetched them.
-    predicate: (_action, state, previous) => state.settings.isPro !== previous.settings.isPro,
-    effect: (_action, { dispatch }) => {
-      dispatch(databaseApi.util.invalidateTags(['Database']));
     },
   });
 

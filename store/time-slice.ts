@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { TimeContext } from '@/domain/time/date-value';
+import { dataChanged } from '@/store/data-changed';
 
 // `createAppStore` replaces this with the clock's reading before anything renders.
 const initialState: TimeContext = { now: 0, timeZone: 'UTC', locale: 'en' };
@@ -12,6 +13,7 @@ export const timeSlice = createSlice({
   reducers: {
     timeUpdated: (_state, action: PayloadAction<TimeContext>) => action.payload,
   },
+  extraReducers: (builder) => builder.addCase(dataChanged, (_state, action) => action.payload),
 });
 
 export const { timeUpdated } = timeSlice.actions;

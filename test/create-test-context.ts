@@ -2,6 +2,7 @@ import { createDatabase } from '@/database/database';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { createTestServices, type TestServices } from '@/test/create-test-services';
 import { initializeStorage } from '@/workflows/initialize-storage';
+import { createProcessState } from '@/workflows/process-state';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 export interface TestContext extends WorkflowContext {
@@ -21,6 +22,7 @@ export async function createTestContext(
   const context: TestContext = {
     services,
     database: createDatabase(services.sqlConnection, services.logger),
+    state: createProcessState(),
     deletedLeaves: new Map(),
     getSettings: () => settings,
     updateSettings: (changes) => (settings = { ...settings, ...changes }),

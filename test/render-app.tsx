@@ -5,6 +5,8 @@ import { createAppStore, type AppStore } from '@/store/create-app-store';
 import type { TestContext } from '@/test/create-test-context';
 import { createTestStore } from '@/test/create-test-store';
 
+let launchedStore: AppStore | null = null;
+
 export async function waitForQueries(store: AppStore): Promise<void> {
   await waitFor(() => {
     const queries = Object.values(store.getState().databaseApi.queries);
@@ -15,6 +17,7 @@ export async function waitForQueries(store: AppStore): Promise<void> {
 }
 
 async function launchApp(context: TestContext, store: AppStore): Promise<AppStore> {
+  launchedStore = store;
   await render(<App services={context.services} store={store} />);
   await screen.findAllByRole('button');
   await waitForQueries(store);
@@ -31,9 +34,8 @@ export async function restartApp(
   context: TestContext,
   whileClosed?: () => unknown,
 ): Promise<AppStore> {
-  // redux-persist writes one key for each timer callback.
-  await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
   await screen.unmount();
+  await launchedStore?.dispatch((_dispatch, _getState, extra) => extra.flushSettings());
   await whileClosed?.();
   return launchApp(context, createAppStore(context.services));
 }

@@ -5,23 +5,29 @@ import type { WorkflowContext } from '@/workflows/workflow-context';
 
 type Task = (context: WorkflowContext) => Promise<void>;
 
-interface TaskQueue {
-  mutex: Mutex;
-  queuedRun: Promise<void> | null;
+/** Runs the tasks of a queue one at a time. A new task replaces one that has not started. */
+export function enqueueTask(
+  { state }: WorkflowContext,
+  queueName: string,
+  task: () => Promise<void>,
+): Promise<void> {
+  const queue = state.taskQueuesByName.get(queueName) ?? {
+    mutex: new Mutex(),
+    nextTask: task,
+    nextRun: null,
+  };
+  state.taskQueuesByName.set(queueName, queue);
+  queue.nextTask = task;
+  queue.nextRun ??= queue.mutex.runExclusive(() => {
+    queue.nextRun = null;
+    return queue.nextTask();
+  });
+  return queue.nextRun;
 }
 
 /** Runs `task` one call at a time. Calls that arrive during a run share one further run. */
-export function coalesceTask(task: Task): Task {
-  const queues = new WeakMap<WorkflowContext, TaskQueue>();
-  return (context) => {
-    const queue = queues.get(context) ?? { mutex: new Mutex(), queuedRun: null };
-    queues.set(context, queue);
-    queue.queuedRun ??= queue.mutex.runExclusive(() => {
-      queue.queuedRun = null;
-      return task(context);
-    });
-    return queue.queuedRun;
-  };
+export function coalesceTask(queueName: string, task: Task): Task {
+  return (context) => enqueueTask(context, queueName, () => task(context));
 }
 
 /** Starts each subscription, logging one that throws. Returns a function that stops them all. */

@@ -6,6 +6,7 @@ import type { Settings } from '@/domain/settings';
 import type { TimeContext } from '@/domain/time/date-value';
 import type { Services } from '@/services/services';
 import type { SqlConnection } from '@/services/sql-connection';
+import type { ProcessState } from '@/workflows/process-state';
 
 export interface DeletedLeaf {
   leaf: Leaf;
@@ -17,6 +18,7 @@ export interface DeletedLeaf {
 export interface WorkflowContext {
   services: Services;
   database: Database;
+  state: ProcessState;
   /** Deletions that can still be undone, by leaf id. */
   deletedLeaves: Map<string, DeletedLeaf>;
   getSettings(): Settings;

@@ -1,17 +1,17 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { showToast } from '@/components/ui/toast';
-import { serializeError, type AppErrorCode } from '@/domain/app-error';
+import type { AppErrorCode } from '@/domain/app-error';
 import type { Screenshot } from '@/domain/images/screenshot';
 import type { Draft } from '@/domain/leaves/draft';
 import { useAppDispatch } from '@/hooks/use-app-dispatch';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useServices } from '@/hooks/use-services';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { importFinished, type QueuedImport } from '@/store/import-queue-slice';
 import type { BulkSummary } from '@/workflows/import/bulk-import';
 import {
-  runImportRequest,
+  startImportRequest,
+  type ImportRequestHandle,
   type RequestOutcome,
   type RequestProgress,
 } from '@/workflows/import/import-request';
@@ -44,11 +44,10 @@ export function useImportSession(
 ): ImportSession {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { logger } = useServices();
-  const runRequest = useWorkflow(runImportRequest);
+  const startRequest = useWorkflow(startImportRequest);
   const [state, setState] = useState<ImportState>({ stage: 'starting' });
   const [attemptIndex, setAttemptIndex] = useState(0);
-  const controllerRef = useRef<AbortController>(null);
+  const handleRef = useRef<ImportRequestHandle>(null);
 
   function closeSession(): void {
     dispatch(importFinished(request.id));
@@ -74,6 +73,8 @@ export function useImportSession(
         return setState({ stage: 'summary', summary: outcome.summary });
       case 'duplicate':
         return openDuplicate(outcome.leafId);
+      case 'failed':
+        return setState({ stage: 'failed', code: outcome.code });
       case 'dismissed':
         return closeSession();
       case 'savedAsNote':
@@ -89,24 +90,16 @@ export function useImportSession(
     }
   });
 
-  const handleFailure = useEffectEvent((error: unknown): void => {
-    const { code } = serializeError(error);
-    logger.logError('runImportRequest', error);
-    setState({ stage: 'failed', code });
-  });
-
   useEffect(() => {
-    const controller = new AbortController();
-    controllerRef.current = controller;
-    let isMounted = true;
-    runRequest(request, { signal: controller.signal, onProgress: setState })
-      .then((outcome) => isMounted && handleOutcome(outcome))
-      .catch((error: unknown) => isMounted && handleFailure(error));
+    let isOpen = true;
+    const handle = startRequest(request, (progress) => isOpen && setState(progress));
+    handleRef.current = handle;
+    void handle.outcome.then((outcome) => isOpen && handleOutcome(outcome));
     return () => {
-      isMounted = false;
-      controller.abort();
+      isOpen = false;
+      void handle.closeRequest();
     };
-  }, [request, attemptIndex, runRequest]);
+  }, [request, attemptIndex, startRequest]);
 
   useEffect(() => {
     const openSheet = (): void =>
@@ -115,6 +108,6 @@ export function useImportSession(
     return () => clearTimeout(timer);
   }, [state.stage]);
 
-  const stopBulkImport = (): void => controllerRef.current?.abort();
+  const stopBulkImport = (): void => handleRef.current?.cancelImport();
   return { state, closeSession, openDuplicate, retryRequest, stopBulkImport };
 }

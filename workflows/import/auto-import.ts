@@ -70,7 +70,7 @@ async function listNewAssets(
 }
 
 /** Imports the screenshots captured since `autoImportCursor`, oldest first. It never prompts. */
-export const importNewScreenshots = coalesceTask(async (context) => {
+export const importNewScreenshots = coalesceTask('importNewScreenshots', async (context) => {
   const { photoLibrary, clock } = context.services;
   const cursor = getActiveCursor(context);
   if (cursor === null || (await photoLibrary.getPermission()) !== 'granted') return;

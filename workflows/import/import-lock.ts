@@ -1,28 +1,11 @@
-import { Mutex } from 'async-mutex';
-
-import type { Database } from '@/database/database';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
-interface ImportLock {
-  mutex: Mutex;
-  reviewCount: number;
-}
-
-// The key is the database, because a batch runs on a copy of the context.
-const locks = new WeakMap<Database, ImportLock>();
-
-function getLock({ database }: WorkflowContext): ImportLock {
-  const lock = locks.get(database) ?? { mutex: new Mutex(), reviewCount: 0 };
-  locks.set(database, lock);
-  return lock;
-}
-
 /**
- * Waits for the automatic import in progress and blocks later ones, which would turn the reviewed
- * screenshot into a duplicate and drop the user's edits. Returns a function that releases the lock.
+ * Keeps automatic imports from saving, which would turn the reviewed screenshot into a duplicate
+ * and drop the user's edits. Returns a function that releases the lock.
  */
-export async function acquireReviewLock(context: WorkflowContext): Promise<() => void> {
-  const lock = getLock(context);
+export async function acquireReviewLock({ state }: WorkflowContext): Promise<() => void> {
+  const lock = state.importLock;
   lock.reviewCount += 1;
   const releaseMutex = await lock.mutex.acquire();
   return () => {
@@ -31,13 +14,14 @@ export async function acquireReviewLock(context: WorkflowContext): Promise<() =>
   };
 }
 
-export function isReviewOpen(context: WorkflowContext): boolean {
-  return getLock(context).reviewCount > 0;
+export function isReviewOpen({ state }: WorkflowContext): boolean {
+  return state.importLock.reviewCount > 0;
 }
 
+/** A review waits for `task`, so it must make no file or recognition call, which can stall. */
 export function runOutsideReview<Result>(
-  context: WorkflowContext,
+  { state }: WorkflowContext,
   task: () => Promise<Result>,
 ): Promise<Result> {
-  return getLock(context).mutex.runExclusive(task);
+  return state.importLock.mutex.runExclusive(task);
 }

@@ -1,4 +1,5 @@
-import { getFilePaths, type ScreenshotSource } from '@/domain/images/screenshot';
+import { serializeError, type AppErrorCode } from '@/domain/app-error';
+import { getFilePaths, type Screenshot, type ScreenshotSource } from '@/domain/images/screenshot';
 import { importNewScreenshots } from '@/workflows/import/auto-import';
 import { importInBulk, type BulkProgress, type BulkSummary } from '@/workflows/import/bulk-import';
 import { acquireReviewLock } from '@/workflows/import/import-lock';
@@ -21,22 +22,22 @@ export type RequestProgress = ImportProgress | BulkProgress;
 export type RequestOutcome =
   | ImportPreparation
   | { status: 'savedAsNote'; leafId: string }
-  | { status: 'bulkFinished'; summary: BulkSummary };
+  | { status: 'bulkFinished'; summary: BulkSummary }
+  | { status: 'failed'; code: AppErrorCode };
 
-interface RequestOptions {
-  /** The caller must abort this when the request ends, which releases its lock and unsaved files. */
-  signal: AbortSignal;
-  onProgress?(progress: RequestProgress): void;
+export interface ImportRequestHandle {
+  /** Never rejects. */
+  outcome: Promise<RequestOutcome>;
+  /** Stops a bulk import after the screenshot in progress. */
+  cancelImport(): void;
+  /** Call this once. It cancels the import, resumes automatic import and removes unsaved files. */
+  closeRequest(): Promise<void>;
 }
 
-function runAfterAbort(
-  { services }: WorkflowContext,
-  signal: AbortSignal,
-  task: () => Promise<void>,
-): void {
-  const startTask = (): void => void services.logger.logRejection('closeImportRequest', task());
-  if (signal.aborted) startTask();
-  else signal.addEventListener('abort', startTask);
+interface RequestOptions {
+  /** Aborted when the user cancels. */
+  signal: AbortSignal;
+  onProgress?(progress: RequestProgress): void;
 }
 
 async function listSources(
@@ -53,6 +54,11 @@ async function listSources(
   }
 }
 
+async function deleteUnsavedFiles(context: WorkflowContext, screenshot: Screenshot): Promise<void> {
+  const deletion = deleteTemporaryFiles(context, getFilePaths(screenshot));
+  await context.services.logger.logRejection('deleteTemporaryFiles', deletion);
+}
+
 async function prepareReview(
   context: WorkflowContext,
   source: ScreenshotSource,
@@ -60,30 +66,56 @@ async function prepareReview(
 ): Promise<RequestOutcome> {
   const preparation = await prepareImport(context, source, { onProgress });
   if (preparation.status !== 'ready') return preparation;
+  if (signal.aborted || !isUnreadable(preparation)) return preparation;
   const { screenshot, drafts } = preparation;
   try {
-    if (signal.aborted || !isUnreadable(preparation)) return preparation;
     const result = await saveImport(context, screenshot, drafts);
     if (result.status === 'duplicate') return result;
     return { status: 'savedAsNote', leafId: result.leaves[0].leafId };
   } finally {
-    runAfterAbort(context, signal, () => deleteTemporaryFiles(context, getFilePaths(screenshot)));
+    await deleteUnsavedFiles(context, screenshot);
   }
 }
 
-/** Prepares one image for review, or imports several in bulk. Automatic import waits meanwhile. */
-export async function runImportRequest(
+async function runImportRequest(
   context: WorkflowContext,
   request: ImportRequest,
   options: RequestOptions,
 ): Promise<RequestOutcome> {
-  const releaseLock = await acquireReviewLock(context);
-  runAfterAbort(context, options.signal, () => {
-    releaseLock();
-    return importNewScreenshots(context);
-  });
   const sources = options.signal.aborted ? [] : await listSources(context, request);
   if (sources.length === 0 || options.signal.aborted) return { status: 'dismissed' };
   if (sources.length === 1) return prepareReview(context, sources[0], options);
   return { status: 'bulkFinished', summary: await importInBulk(context, sources, options) };
+}
+
+/**
+ * Prepares one image for review, or imports several in bulk. Automatic import waits until the
+ * request is closed.
+ */
+export function startImportRequest(
+  context: WorkflowContext,
+  request: ImportRequest,
+  onProgress?: RequestOptions['onProgress'],
+): ImportRequestHandle {
+  const { logger } = context.services;
+  const controller = new AbortController();
+  const lock = acquireReviewLock(context);
+  const outcome = lock
+    .then(() => runImportRequest(context, request, { signal: controller.signal, onProgress }))
+    .catch((error: unknown): RequestOutcome => {
+      logger.logError('runImportRequest', error);
+      return { status: 'failed', code: serializeError(error).code };
+    });
+
+  async function closeRequest(): Promise<void> {
+    controller.abort();
+    // The lock is released first, because `outcome` may be waiting for a stalled call.
+    const releaseLock = await lock;
+    releaseLock();
+    void logger.logRejection('importNewScreenshots', importNewScreenshots(context));
+    const result = await outcome;
+    if (result.status === 'ready') await deleteUnsavedFiles(context, result.screenshot);
+  }
+
+  return { outcome, cancelImport: () => controller.abort(), closeRequest };
 }

@@ -1,4 +1,8 @@
+import pTimeout from 'p-timeout';
+
+import { isScreenshotDismissed } from '@/database/screenshot-repository';
 import { getFilePaths, type ScreenshotSource } from '@/domain/images/screenshot';
+import { MINUTE_MS } from '@/domain/time/duration';
 import { runOutsideReview } from '@/workflows/import/import-lock';
 import {
   isUnreadable,
@@ -11,36 +15,47 @@ import { saveImport, type SavedImport } from '@/workflows/import/save-import';
 import { deleteTemporaryFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
+/** Bounds the time for which a stalled file call delays the next automatic import. */
+export const AUTOMATIC_IMPORT_TIMEOUT_MS = 2 * MINUTE_MS;
+
 export type ImportResult =
   (SavedImport & { isUnreadable: boolean }) | Exclude<ImportPreparation, PendingImport>;
 
-async function prepareAndSaveImport(
+async function saveWithoutReview(
   context: WorkflowContext,
-  source: ScreenshotSource,
-  options?: ImportOptions,
+  preparation: PendingImport,
 ): Promise<ImportResult> {
-  const preparation = await prepareImport(context, source, options);
-  if (preparation.status !== 'ready') return preparation;
-  const { screenshot, drafts } = preparation;
-  try {
-    const result = await saveImport(context, screenshot, drafts);
-    if (result.status !== 'saved') return result;
-    return { ...result, isUnreadable: isUnreadable(preparation) };
-  } finally {
-    // This removes the copy only when no leaf claimed it.
-    await context.services.logger.logRejection(
-      'deleteTemporaryFiles',
-      deleteTemporaryFiles(context, getFilePaths(screenshot)),
-    );
-  }
+  const result = await saveImport(context, preparation.screenshot, preparation.drafts);
+  if (result.status !== 'saved') return result;
+  return { ...result, isUnreadable: isUnreadable(preparation) };
+}
+
+/** Waits for an open review, in which the user may save or discard the same screenshot. */
+function saveAutomatically(
+  context: WorkflowContext,
+  preparation: PendingImport,
+): Promise<ImportResult> {
+  return runOutsideReview(context, async () => {
+    const isDismissed = await isScreenshotDismissed(context.database, preparation.screenshot);
+    return isDismissed ? { status: 'dismissed' } : saveWithoutReview(context, preparation);
+  });
 }
 
 /** Imports an image without review. */
-export function importScreenshot(
+export async function importScreenshot(
   context: WorkflowContext,
   source: ScreenshotSource,
-  options?: ImportOptions,
+  options: ImportOptions = {},
 ): Promise<ImportResult> {
-  const runImport = (): Promise<ImportResult> => prepareAndSaveImport(context, source, options);
-  return options?.isAutomatic ? runOutsideReview(context, runImport) : runImport();
+  const milliseconds = options.isAutomatic ? AUTOMATIC_IMPORT_TIMEOUT_MS : Infinity;
+  const preparation = await pTimeout(prepareImport(context, source, options), { milliseconds });
+  if (preparation.status !== 'ready') return preparation;
+  try {
+    const savePreparation = options.isAutomatic ? saveAutomatically : saveWithoutReview;
+    return await savePreparation(context, preparation);
+  } finally {
+    // This removes the copy only when no leaf claimed it.
+    const deletion = deleteTemporaryFiles(context, getFilePaths(preparation.screenshot));
+    await context.services.logger.logRejection('deleteTemporaryFiles', deletion);
+  }
 }

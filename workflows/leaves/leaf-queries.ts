@@ -1,4 +1,3 @@
-import type { Database } from '@/database/database';
 import { listActiveRevisions } from '@/database/leaf-repository';
 import { listLeafScreenshots } from '@/database/screenshot-repository';
 import type { Screenshot } from '@/domain/images/screenshot';
@@ -32,9 +31,6 @@ export function summarizeLeaves(context: WorkflowContext, leaves: Leaf[]): LeafS
   return leaves.map((leaf) => redactLeaf(leaf, tier));
 }
 
-/** The summaries of the previous read by revision. A write never needs to invalidate them. */
-const summaryCaches = new WeakMap<Database, Map<string, LeafSummary>>();
-
 /** Time changes the summary of an unchanged leaf when its free access or an occurrence ends. */
 function isSummaryCurrent(summary: LeafSummary, tier: TierContext): boolean {
   if (summary.isUpgradeRequired !== isUpgradeRequired(summary, tier)) return false;
@@ -50,7 +46,7 @@ function isSummaryCurrent(summary: LeafSummary, tier: TierContext): boolean {
 export async function listActiveSummaries(context: WorkflowContext): Promise<LeafSummary[]> {
   const tier = getTierContext(context);
   const knownSummaries = new Map<string, LeafSummary>();
-  summaryCaches.get(context.database)?.forEach((summary, revision) => {
+  context.state.summariesByRevision.forEach((summary, revision) => {
     if (isSummaryCurrent(summary, tier)) knownSummaries.set(revision, summary);
   });
 
@@ -59,13 +55,17 @@ export async function listActiveSummaries(context: WorkflowContext): Promise<Lea
   for (const { revision, leaf } of rows) {
     summaries.set(revision, leaf ? redactLeaf(leaf, tier) : knownSummaries.get(revision)!);
   }
-  summaryCaches.set(context.database, summaries);
+  context.state.summariesByRevision = summaries;
   return sortByUrgency(summaries.values(), tier.now);
 }
 
 /** True when time reorders the last listed leaves, or ends an occurrence, in (startAt, endAt]. */
-export function hasOrderTransition(database: Database, startAt: number, endAt: number): boolean {
-  const summaries = [...(summaryCaches.get(database)?.values() ?? [])];
+export function hasOrderTransition(
+  { state }: WorkflowContext,
+  startAt: number,
+  endAt: number,
+): boolean {
+  const summaries = [...state.summariesByRevision.values()];
   return summaries.some((summary) => hasUrgencyChange(summary, startAt, endAt));
 }
 

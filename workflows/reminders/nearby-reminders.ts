@@ -15,9 +15,6 @@ const COOLDOWN_MS = 7 * DAY_MS;
 /** "I'm here now" registers a geofence around the user, who needs no reminder of it. */
 const RECENTLY_OPENED_MS = HOUR_MS;
 
-/** The JSON of the geofences that this process registered last. */
-const registeredGeofences = new WeakMap<WorkflowContext, string>();
-
 async function canPresentNearbyReminders(context: WorkflowContext): Promise<boolean> {
   const { location, notifier } = context.services;
   return (
@@ -38,9 +35,10 @@ export async function reconcileGeofences(
     // A move that only reorders the same places must not register them again.
     .sort((first, second) => (first.leafId < second.leafId ? -1 : 1));
   const geofencesJson = JSON.stringify(geofences);
-  if (registeredGeofences.get(context) === geofencesJson) return;
+  if (context.state.registeredGeofencesJson === geofencesJson) return;
+  context.state.registeredGeofencesJson = null;
   await context.services.location.setGeofences(geofences);
-  registeredGeofences.set(context, geofencesJson);
+  context.state.registeredGeofencesJson = geofencesJson;
 }
 
 /** Returns false when the reminder's previous cooldown has not ended. */

@@ -1,3 +1,5 @@
+import pTimeout from 'p-timeout';
+
 import { deleteDelivery, getDeliveryTimes, upsertDelivery } from '@/database/reminder-repository';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import type { Reminder } from '@/domain/reminders/reminder';
@@ -6,44 +8,59 @@ import {
   planReminders,
   type ReminderPlan,
 } from '@/domain/reminders/reminder-plan';
-import { DAY_MS } from '@/domain/time/duration';
+import { DAY_MS, SECOND_MS } from '@/domain/time/duration';
 import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
 const EMPTY_PLAN: ReminderPlan = { scheduledReminders: [], immediateReminders: [] };
 const DELIVERY_RETENTION_MS = 30 * DAY_MS;
-
-/**
- * A force stop or a revoked exact alarm permission clears Android's alarms, but not the list of
- * scheduled reminders. A process therefore trusts that list only after it has submitted a plan.
- */
-const submittedContexts = new WeakSet<WorkflowContext>();
+/** Shorter than the reconciler's timeout, so a run cannot resume with outdated leaves. */
+const READ_TIMEOUT_MS = 8 * SECOND_MS;
 
 /** True when its leaf has since been archived, deleted, renamed or made sensitive. */
 function isReminderStale({ leafId, title }: Reminder, leaves: LeafSummary[]): boolean {
   return leafId !== null && !leaves.some((leaf) => leaf.id === leafId && leaf.title === title);
 }
 
-async function updateSchedule(
+async function scheduleReminder(context: WorkflowContext, reminder: Reminder): Promise<void> {
+  const { database, services, state } = context;
+  try {
+    await services.notifier.scheduleReminder(reminder);
+    state.submittedReminderIds.add(reminder.id);
+  } catch (error) {
+    services.logger.logError('scheduleReminder', error);
+    // It must not count as delivered, nor stay scheduled with its previous time and title.
+    await services.notifier.cancelReminder(reminder.id);
+    await deleteDelivery(database, reminder.id);
+  }
+}
+
+/** Returns one call for each reminder to cancel or schedule. */
+function startScheduleUpdates(
   context: WorkflowContext,
   leaves: LeafSummary[],
   currentReminders: Reminder[],
   plannedReminders: Reminder[],
-): Promise<void> {
+): Promise<void>[] {
   const { clock, notifier } = context.services;
+  const now = clock.getTime();
   const plannedIds = new Set(plannedReminders.map(({ id }) => id));
-  for (const reminder of currentReminders.filter(({ id }) => !plannedIds.has(id))) {
+  const cancellations = currentReminders
+    .filter(({ id }) => !plannedIds.has(id))
     // An inexact alarm fires late, and cancelling it meanwhile would lose the reminder.
-    const isOverdue = reminder.fireAt <= clock.getTime();
-    if (!isOverdue || isReminderStale(reminder, leaves)) await notifier.cancelReminder(reminder.id);
-  }
+    .filter((reminder) => reminder.fireAt > now || isReminderStale(reminder, leaves))
+    .map(({ id }) => notifier.cancelReminder(id));
 
-  const trustedReminders = submittedContexts.has(context) ? currentReminders : [];
-  const trustedJson = new Set(trustedReminders.map((reminder) => JSON.stringify(reminder)));
-  for (const reminder of plannedReminders) {
-    const isChanged = !trustedJson.has(JSON.stringify(reminder));
-    if (isChanged && reminder.fireAt > clock.getTime()) await notifier.scheduleReminder(reminder);
-  }
-  submittedContexts.add(context);
+  // A force stop or a revoked exact alarm permission clears Android's alarms, but not the list of
+  // scheduled reminders. A process therefore trusts only the entries that it submitted.
+  const trustedJson = new Set(
+    currentReminders
+      .filter(({ id }) => context.state.submittedReminderIds.has(id))
+      .map((reminder) => JSON.stringify(reminder)),
+  );
+  const submissions = plannedReminders
+    .filter((reminder) => reminder.fireAt > now && !trustedJson.has(JSON.stringify(reminder)))
+    .map((reminder) => scheduleReminder(context, reminder));
+  return [...cancellations, ...submissions];
 }
 
 async function updateDeliveries(
@@ -67,32 +84,52 @@ async function updateDeliveries(
   });
 }
 
+async function presentReminders(
+  { services }: WorkflowContext,
+  reminders: Reminder[],
+): Promise<void> {
+  const { logger, notifier } = services;
+  await Promise.all(
+    reminders.map((reminder) =>
+      logger.logRejection('presentReminder', notifier.presentReminder(reminder)),
+    ),
+  );
+}
+
 /** Applies the difference between the scheduled and the planned reminders. It never prompts. */
 export async function reconcileNotifications(
   context: WorkflowContext,
   leaves: LeafSummary[],
 ): Promise<void> {
-  const { notifier } = context.services;
-  const [permission, currentReminders, deliveryTimes] = await Promise.all([
+  const { logger, notifier } = context.services;
+  const reads = Promise.all([
     notifier.getPermission(),
     notifier.listScheduledReminders(),
     getDeliveryTimes(context.database),
   ]);
+  const [permission, currentReminders, deliveryTimes] = await pTimeout(reads, {
+    milliseconds: READ_TIMEOUT_MS,
+  });
   const time = getTimeContext(context);
   const plan =
     permission === 'granted'
       ? planReminders({ leaves, settings: context.getSettings(), time, deliveryTimes })
       : EMPTY_PLAN;
 
-  await updateSchedule(context, leaves, currentReminders, plan.scheduledReminders);
-  // Recording precedes presenting, so that a failed write cannot repeat a notification.
-  await updateDeliveries(context, deliveryTimes, plan, time.now);
-  for (const reminder of plan.immediateReminders) await notifier.presentReminder(reminder);
+  // The calls run concurrently, so one that is rejected or stalls affects no other reminder.
+  const updates = startScheduleUpdates(context, leaves, currentReminders, plan.scheduledReminders);
+  await Promise.all([
+    ...updates.map((update) => logger.logRejection('updateReminder', update)),
+    // Recording precedes presenting, so that a failed write cannot repeat a notification.
+    updateDeliveries(context, deliveryTimes, plan, time.now).then(() =>
+      presentReminders(context, plan.immediateReminders),
+    ),
+  ]);
 }
 
 /** An alarm stays inexact until it is scheduled again, so the whole plan is resubmitted. */
 export async function requestExactAlarms(context: WorkflowContext): Promise<void> {
   await context.services.notifier.requestExactAlarmPermission();
-  submittedContexts.delete(context);
+  context.state.submittedReminderIds.clear();
   context.notifyDataChanged();
 }

@@ -8,9 +8,6 @@ const WRITE_SETTLE_DELAY_MS = 1000;
 // macOS writes a screenshot under a name that starts with a dot, then renames it.
 const IMAGE_NAME_PATTERN = /^[^.].*\.(png|jpe?g|heic|heif|webp)$/i;
 
-/** Avoids hashing a file on each scan. After a restart, the content hash prevents a duplicate. */
-const importedVersionsByContext = new WeakMap<WorkflowContext, Set<string>>();
-
 function getFileVersion({ uri, size, modifiedAt }: DirectoryFile): string {
   return `${size} ${modifiedAt} ${uri}`;
 }
@@ -36,16 +33,15 @@ async function selectUnchangedFiles(
 }
 
 /** Imports each new image once it is fully written. The next scan retries a failed import. */
-export const scanWatchedDirectory = coalesceTask(async (context) => {
-  const importedVersions = importedVersionsByContext.get(context) ?? new Set<string>();
-  importedVersionsByContext.set(context, importedVersions);
-  const attemptedVersions = new Set(importedVersions);
+export const scanWatchedDirectory = coalesceTask('scanWatchedDirectory', async (context) => {
+  const { importedFileVersions } = context.state;
+  const attemptedVersions = new Set(importedFileVersions);
 
   async function importFile(file: DirectoryFile): Promise<void> {
     attemptedVersions.add(getFileVersion(file));
     const source = { uri: file.uri, assetId: null, capturedAt: file.modifiedAt };
     await importScreenshot(context, source, { isAutomatic: true });
-    importedVersions.add(getFileVersion(file));
+    importedFileVersions.add(getFileVersion(file));
   }
 
   while (true) {

@@ -63,7 +63,7 @@ async function reconcileWatchedDirectory(context: WorkflowContext): Promise<void
 }
 
 /** One reconciler for each surface, so that a failure in one affects no other. */
-export const SYSTEM_RECONCILERS = [
+export const SYSTEM_RECONCILERS = {
   reconcileTickets,
   reconcileWidget,
   reconcileSearch,
@@ -72,4 +72,4 @@ export const SYSTEM_RECONCILERS = [
   reconcileLauncherShortcut,
   reconcileAppIcon,
   reconcileWatchedDirectory,
-];
+};

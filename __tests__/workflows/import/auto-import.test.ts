@@ -4,10 +4,12 @@ import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { addNonImageAsset, listStoredLeaves } from '@/test/import-fixtures';
 import { TEST_TIME } from '@/test/leaf-builders';
+import { stallNextCall } from '@/test/stall-next-call';
 import { takeLoggedOperations } from '@/test/test-logger';
 import { purchaseProduct } from '@/workflows/billing';
 import { importNewScreenshots, setAutoImportEnabled } from '@/workflows/import/auto-import';
-import { runImportRequest } from '@/workflows/import/import-request';
+import { startImportRequest } from '@/workflows/import/import-request';
+import { AUTOMATIC_IMPORT_TIMEOUT_MS } from '@/workflows/import/import-screenshot';
 import { discardImport } from '@/workflows/import/prepare-import';
 import { saveImport } from '@/workflows/import/save-import';
 import { refreshInputs } from '@/workflows/refresh-inputs';
@@ -30,14 +32,10 @@ async function importAndListTitles() {
 }
 
 async function openReview() {
-  const controller = new AbortController();
-  const outcome = await runImportRequest(
-    context,
-    { type: 'latest' },
-    { signal: controller.signal },
-  );
+  const request = startImportRequest(context, { type: 'latest' });
+  const outcome = await request.outcome;
   if (outcome.status !== 'ready') throw new Error(`Import status is ${outcome.status}`);
-  return { ...outcome, closeReview: () => controller.abort() };
+  return { ...outcome, closeReview: request.closeRequest };
 }
 
 describe('importNewScreenshots', () => {
@@ -125,13 +123,13 @@ describe('importNewScreenshots and an open review', () => {
     const { screenshot, drafts, closeReview } = await openReview();
     await importNewScreenshots(context);
     await saveImport(context, screenshot, [{ ...drafts[0], title: 'Hall paint' }]);
-    closeReview();
+    await closeReview();
     expect(await importAndListTitles()).toEqual(['Hall paint']);
   });
 
   it('imports a screenshot whose review was closed', async () => {
     addNote('Paint');
-    (await openReview()).closeReview();
+    await (await openReview()).closeReview();
     expect(await importAndListTitles()).toEqual(['Paint']);
   });
 
@@ -139,7 +137,50 @@ describe('importNewScreenshots and an open review', () => {
     addNote('Paint');
     const { screenshot, closeReview } = await openReview();
     await discardImport(context, screenshot);
-    closeReview();
+    await closeReview();
     expect(await importAndListTitles()).toEqual([]);
   });
+});
+
+describe('an automatic import with a stalled file call', () => {
+  let resumeCall: () => void;
+
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    addNote('Paint');
+    resumeCall = stallNextCall(context.services.fileStore, 'getFileSize');
+    void importNewScreenshots(context);
+    await jest.advanceTimersByTimeAsync(0);
+  });
+  afterEach(() => jest.useRealTimers());
+
+  it('does not block a review', async () => {
+    expect((await openReview()).drafts).toMatchObject([{ title: 'Paint' }]);
+  });
+
+  it('keeps the edits of a review when it resumes', async () => {
+    const { screenshot, drafts, closeReview } = await openReview();
+    resumeCall();
+    await saveImport(context, screenshot, [{ ...drafts[0], title: 'Hall paint' }]);
+    await closeReview();
+    expect(await importAndListTitles()).toEqual(['Hall paint']);
+  });
+
+  it('is retried after its timeout', async () => {
+    await jest.advanceTimersByTimeAsync(AUTOMATIC_IMPORT_TIMEOUT_MS);
+    expect(await importAndListTitles()).toEqual(['Paint']);
+    expect(takeLoggedOperations()).toEqual(['importAsset']);
+  });
+});
+
+test('an automatic import skips a screenshot that was discarded during its recognition', async () => {
+  addNote('Paint');
+  jest.spyOn(context.services.imageAnalyzer, 'detectBarcodes').mockImplementationOnce(async () => {
+    const { screenshot, closeReview } = await openReview();
+    await discardImport(context, screenshot);
+    await closeReview();
+    return [];
+  });
+
+  expect(await importAndListTitles()).toEqual([]);
 });

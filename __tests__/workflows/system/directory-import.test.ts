@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -53,7 +54,10 @@ beforeEach(async () => {
     selectedAt: fs.statSync(directory).mtimeMs - DAY_MS,
   };
   context = await createTestContext({ ...PRO_SETTINGS, watchedDirectory });
-  context.services.system.directoryWatcher.listFiles = listFiles;
+  const { fileStore, system } = context.services;
+  system.directoryWatcher.listFiles = listFiles;
+  // The fake's own digest waits for a worker thread, which fake timers would overtake.
+  fileStore.computeHash = async (uri) => hash('sha256', fileStore.readFile(uri));
 });
 
 afterEach(() => {

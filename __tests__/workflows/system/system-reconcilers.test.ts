@@ -136,7 +136,7 @@ test('a failing surface does not stop the others', async () => {
 
   expect(system.search.entries).toHaveLength(2);
   expect(system.watch.snapshot?.recipes).toHaveLength(1);
-  expect(takeLoggedOperations()).toEqual(['reconcileOutput']);
+  expect(takeLoggedOperations()).toEqual(['reconcileTickets']);
 });
 
 test.each(['ticketActivity', 'ticketWidget', 'search', 'watch'] as const)(
