@@ -18,6 +18,7 @@ export type EditorDraft = Draft & Partial<Pick<EditedContent, 'editedFields'>>;
 /** One draft and its inputs. */
 export interface EditorEntry {
   original: EditorDraft;
+  initialValues: LeafFormValues;
   values: LeafFormValues;
   isIncluded: boolean;
 }
@@ -25,20 +26,28 @@ export interface EditorEntry {
 /** Legs start included. The rows of an event list do not, because most are usually irrelevant. */
 export function createEntries(drafts: EditorDraft[]): EditorEntry[] {
   const isIncluded = !isEventList(drafts);
-  return drafts.map((original) => ({ original, values: createFormValues(original), isIncluded }));
+  return drafts.map((original) => {
+    const values = createFormValues(original);
+    return { original, initialValues: values, values, isIncluded };
+  });
 }
 
-export function isEntryChanged({ original, values }: EditorEntry): boolean {
-  return !isSameValue(values, createFormValues(original));
+export function isEntryChanged({ initialValues, values }: EditorEntry): boolean {
+  return values !== initialValues && !isSameValue(values, initialValues);
 }
 
 export function isEntryValid({ values }: EditorEntry): boolean {
   return leafFormSchema.safeParse(clearUnusedInputs(values)).success;
 }
 
-export function getEditedContent({ original, values }: EditorEntry): EditedContent {
+export function getEditedContent(entry: EditorEntry): EditedContent {
+  const { original, values } = entry;
+  const { kind, title, fields, uncertainFields, editedFields = [] } = original;
+  // Each keystroke renders every row of a checklist, so an unchanged form is not decoded.
+  if (!isEntryChanged(entry))
+    return { kind, title, fields, uncertainFields, editedFields } as EditedContent;
   const edited = readFormContent(original, values);
-  const names = [...(original.editedFields ?? []), ...listChangedFields({ original, edited })];
+  const names = [...editedFields, ...listChangedFields({ original, edited })];
   return { ...edited, editedFields: [...new Set(names)] };
 }
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { listEditorFields, type EditorField } from '@/components/editor/editor-fields';
 import { FieldControl } from '@/components/editor/field-control';
 import { isBlankInput, readFormContent } from '@/components/editor/leaf-form';
+import { LinePickerHint } from '@/components/editor/line-picker/line-picker-button';
 import { SuggestionChips } from '@/components/editor/suggestion-chips';
 import { UncertaintyNote } from '@/components/editor/uncertainty-note';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
@@ -95,6 +96,9 @@ function FormFields({
           />
         </View>
       )}
+      <View style={styles.field}>
+        <LinePickerHint screenshots={screenshots} />
+      </View>
     </View>
   );
 }

@@ -20,7 +20,7 @@ const DEFAULT_FIELDS = Object.assign({}, ...LEAF_KINDS.map((kind) => createField
 const fieldsSchema = z.object(FIELD_CODECS);
 
 /** Returns the inputs for `fields`, and a blank input for every other field. */
-export function encodeFields(fields: object): FieldInputs {
+function encodeFields(fields: object): FieldInputs {
   return fieldsSchema.encode({ ...DEFAULT_FIELDS, ...fields });
 }
 
@@ -60,8 +60,10 @@ export function isBlankInput(values: LeafFormValues, name: EditorField['name']):
 
 /** Returns the inputs for only the fields in `fieldValues`. */
 export function encodeFieldValues(fieldValues: FieldValues): Partial<LeafFormValues> {
-  const inputs: FieldValues = { ...encodeFields(fieldValues), title: fieldValues.title };
-  return Object.fromEntries(Object.keys(fieldValues).map((name) => [name, inputs[name]]));
+  const codecs: Record<string, z.ZodType> = { ...FIELD_CODECS, title: z.string() };
+  return Object.fromEntries(
+    Object.entries(fieldValues).map(([name, value]) => [name, codecs[name].encode(value)]),
+  );
 }
 
 /** Sets `inputs` in their order, each with the changes that depend on it. */

@@ -4,8 +4,7 @@ import { PenIcon } from '@solar-icons/react-native/linear/pen';
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { EditorEntry } from '@/components/editor/editor-entry';
-import { readFormContent } from '@/components/editor/leaf-form';
+import { getEditedContent, type EditorEntry } from '@/components/editor/editor-entry';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
@@ -35,8 +34,8 @@ export function DraftChecklist({ editor, renderDetails }: DraftChecklistProps): 
   const noun = selectedEntry.original.kind === 'trip' ? 'leg' : 'date';
 
   function renderRow(entry: EditorEntry, index: number): ReactNode {
-    const { original, values, isIncluded } = entry;
-    const content = readFormContent(original, values);
+    const { values, isIncluded } = entry;
+    const content = getEditedContent(entry);
     const start = getLeafPeriod(content)?.start;
     const subtitle = joinTextParts([
       start ? formatDateValue(start, time) : 'Needs a date',

@@ -11,6 +11,7 @@ import type { Screenshot } from '@/domain/images/screenshot';
 import type { Draft } from '@/domain/leaves/draft';
 import type { Leaf } from '@/domain/leaves/leaf';
 import { isAuthenticationRequired } from '@/domain/leaves/leaf-access';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import type { SqlConnection } from '@/services/sql-connection';
 import { readDrafts } from '@/workflows/import/read-drafts';
 import { writeImport, type ReviewedDraft, type SavedLeaf } from '@/workflows/import/save-import';
@@ -49,6 +50,12 @@ async function findScreenshot(
   return screenshots.find((screenshot) => screenshot.contentHash === contentHash) ?? screenshots[0];
 }
 
+/** Prefers the leaf's kind to the detected one, since the user may have corrected it. */
+function getListKind(leaf: Leaf): LeafKind | undefined {
+  if (leaf.kind === 'event' || isEventListNote(leaf)) return 'event';
+  return leaf.kind === 'trip' ? 'trip' : undefined;
+}
+
 /** Returns null when every leg or date has a leaf, and while the leaf is locked. It never prompts. */
 export async function findUnsavedDrafts(
   context: WorkflowContext,
@@ -61,9 +68,7 @@ export async function findUnsavedDrafts(
 
   const screenshot = await findScreenshot(database, query);
   const leaves = await listLeavesByContentHash(database, screenshot.contentHash);
-  // The user may have corrected the detected kind.
-  const kind = leaf.kind === 'event' || leaf.kind === 'trip' ? leaf.kind : undefined;
-  const allDrafts = readDrafts(context, screenshot, kind);
+  const allDrafts = readDrafts(context, screenshot, getListKind(leaf));
   const drafts = listUnsavedDrafts(allDrafts, leaves, accessContext.now).map((draft) => ({
     ...draft,
     isSensitive: leaf.isSensitive,

@@ -60,8 +60,8 @@ const styles = StyleSheet.create({
   target: { minWidth: 0, minHeight: 0 },
   highlight: {
     flex: 1,
-    marginHorizontal: -3,
-    marginVertical: -1.5,
+    marginHorizontal: -4,
+    marginVertical: -2.5,
     pointerEvents: 'none',
     borderRadius: 4,
     borderWidth: 1,

@@ -6,7 +6,8 @@ import { isDateField, type EditorField } from '@/components/editor/editor-fields
 import { encodeFieldValues, FIELD_LOOKUPS } from '@/components/editor/leaf-form';
 import { LinePickerSheet } from '@/components/editor/line-picker/line-picker-sheet';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
-import { IconButton } from '@/components/ui/icon-button';
+import { AppPressable } from '@/components/ui/app-pressable';
+import { AppText } from '@/components/ui/app-text';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
 import { getDefaultDate } from '@/domain/editing/dependent-fields';
@@ -14,6 +15,9 @@ import type { FieldValues } from '@/domain/editing/kind-change';
 import type { Screenshot } from '@/domain/images/screenshot';
 import type { DateValue } from '@/domain/time/date-value';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useTheme } from '@/hooks/use-theme';
+
+const ICON_SIZE = 20;
 
 interface LinePickerButtonProps {
   editor: LeafEditor;
@@ -26,6 +30,24 @@ interface LinePickerButtonProps {
   onApplied?: () => void;
 }
 
+function hasLines(screenshots: Screenshot[]): boolean {
+  return screenshots.some(({ lines }) => lines.length > 0);
+}
+
+/** Explains the icon in the fields. A screen reader has the label of each button instead. */
+export function LinePickerHint({ screenshots }: { screenshots: Screenshot[] }): ReactNode {
+  const { colors } = useTheme();
+  if (!hasLines(screenshots)) return null;
+  return (
+    <View aria-hidden style={styles.hint}>
+      <ScannerIcon size={ICON_SIZE} color={colors.textSecondary} />
+      <AppText variant="caption" color="textSecondary" style={styles.hintText}>
+        Tap this in any field to pick from the screenshot.
+      </AppText>
+    </View>
+  );
+}
+
 /** "Pick from screenshot": fills `field` from the recognised lines that the user taps. */
 export function LinePickerButton({
   editor,
@@ -36,9 +58,10 @@ export function LinePickerButton({
   onApplied,
 }: LinePickerButtonProps): ReactNode {
   const time = useCurrentTime();
+  const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const { values } = editor.selectedEntry;
-  if (screenshots.every(({ lines }) => lines.length === 0)) return null;
+  if (!hasLines(screenshots)) return null;
 
   function getBaseDate(): DateValue {
     const fieldValue = isDateField(field) ? values[field.name] : null;
@@ -59,19 +82,19 @@ export function LinePickerButton({
     onApplied?.();
   }
 
-  const buttonProps = { icon: ScannerIcon, onPress: () => setIsOpen(true) };
+  const openPicker = (): void => setIsOpen(true);
   return (
     <>
       {variant === 'text' ? (
-        <TextButton {...buttonProps} label="Pick from screenshot" />
+        <TextButton icon={ScannerIcon} onPress={openPicker} label="Pick from screenshot" />
       ) : (
-        <View style={styles.icon}>
-          <IconButton
-            {...buttonProps}
-            variant="plain"
-            accessibilityLabel={`Pick from screenshot: ${field.label}`}
-          />
-        </View>
+        <AppPressable
+          accessibilityLabel={`Pick from screenshot: ${field.label}`}
+          onPress={openPicker}
+          style={styles.icon}
+        >
+          <ScannerIcon size={ICON_SIZE} color={colors.textSecondary} />
+        </AppPressable>
       )}
       {isOpen && (
         <LinePickerSheet
@@ -88,5 +111,12 @@ export function LinePickerButton({
 
 const styles = StyleSheet.create({
   // Cancels the field's padding and gap, which leaves a narrow field room for its value.
-  icon: { marginStart: -SPACING.sm, marginEnd: -14 },
+  icon: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginStart: -SPACING.sm,
+    marginEnd: -14,
+  },
+  hint: { flexDirection: 'row', gap: SPACING.sm },
+  hintText: { flex: 1 },
 });
