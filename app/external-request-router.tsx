@@ -5,6 +5,7 @@ import { useCancelConfirmation } from '@/components/ui/confirmation-provider';
 import { useHasOpenSheet, useSheetStack } from '@/components/ui/sheet-provider';
 import type { RootParamList } from '@/constants/routes';
 import { isShortcutLink, parseAppLink, type AppLink } from '@/domain/app-link';
+import type { NotificationAction } from '@/domain/reminders/reminder';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppSelector } from '@/hooks/use-app-selector';
 import { useRequestImport } from '@/hooks/use-request-import';
@@ -45,7 +46,7 @@ export function ExternalRequestRouter(): null {
     requestImport(request);
   }
 
-  function openLink(link: AppLink): void {
+  function openLink(link: AppLink, notificationAction?: NotificationAction): void {
     switch (link.target) {
       case 'home':
         // This link only opens the app. Popping a screen would discard the draft in its sheet.
@@ -58,8 +59,9 @@ export function ExternalRequestRouter(): null {
       case 'challenge':
         return openScreen('WeeklyChallenge');
       case 'leaf':
-        return openScreen('Leaf', { leafId: link.leafId });
+        return openScreen('Leaf', { leafId: link.leafId, notificationAction });
       case 'ticket':
+        if (notificationAction) return openLink({ ...link, target: 'leaf' }, notificationAction);
         return openScreen('Ticket', { leafId: link.leafId });
     }
   }
@@ -71,7 +73,7 @@ export function ExternalRequestRouter(): null {
     }
     if (request.type === 'images') return openImport(request);
     const link = parseAppLink(request.url);
-    if (link !== null) openLink(link);
+    if (link !== null) openLink(link, request.notificationAction);
   });
 
   useEffect(

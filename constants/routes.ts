@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { NotificationAction } from '@/domain/reminders/reminder';
+
 /** Selects the paywall's headline. */
 export type ProFeature =
   | 'leafAccess'
@@ -34,6 +36,7 @@ export type RootParamList = {
   Search: undefined;
   Leaf: {
     leafId: string;
+    notificationAction?: NotificationAction;
     /** Offers the legs or dates of that screenshot of the leaf that have no leaf of their own. */
     draftOffer?: { contentHash: string | null };
   };

@@ -1,7 +1,7 @@
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getLeafState } from '@/domain/leaves/lifecycle';
-import { getPrimaryAction, type PrimaryAction } from '@/domain/leaves/primary-action';
+import { getPrimaryAction, type LeafAction } from '@/domain/leaves/primary-action';
 import { DAY_MS } from '@/domain/time/duration';
 import { DAYS_PER_WEEK, type Week } from '@/domain/time/week';
 import type { UserActionType } from '@/domain/user-action';
@@ -14,7 +14,7 @@ export interface ChallengeDefinition {
   /** Null counts every kind, and needs no existing leaf. */
   leafKind: LeafKind | null;
   /** The primary action that a leaf must offer, which it does only with the fields for it. */
-  primaryActionType?: PrimaryAction['type'];
+  primaryActionType?: LeafAction['type'];
   targetCount: number;
 }
 
@@ -90,7 +90,7 @@ export function listChallengeLeaves(
     if (leaf.details === null || leaf.kind !== leafKind) return false;
     if (getLeafState(leaf, now) === 'archived') return false;
     if (primaryActionType === undefined) return true;
-    return getPrimaryAction({ ...leaf, ...leaf.details }, now).type === primaryActionType;
+    return getPrimaryAction(leaf, now)?.type === primaryActionType;
   });
 }
 

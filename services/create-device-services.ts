@@ -49,7 +49,7 @@ export function createDeviceServices(onErrorLogged?: LoggedErrorListener): Servi
     documents: createDeviceDocuments(),
     externalRequestSources: [
       createLinkSource(),
-      createNotificationTapSource(),
+      createNotificationTapSource(logger),
       ...createSystemRequestSources(logger),
     ],
     fileStore: createDeviceFileStore(),

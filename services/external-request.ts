@@ -1,10 +1,16 @@
 import * as Linking from 'expo-linking';
 
 import type { ScreenshotSource } from '@/domain/images/screenshot';
+import type { NotificationAction } from '@/domain/reminders/reminder';
 
 /** A request from outside the app: a link, a notification tap, a shortcut or shared images. */
 export type ExternalRequest =
-  | { type: 'link'; url: string }
+  | {
+      type: 'link';
+      url: string;
+      /** The pressed button. It is not part of `url`, which any app or web page can open. */
+      notificationAction?: NotificationAction;
+    }
   | {
       type: 'images';
       sources: ScreenshotSource[];

@@ -1,17 +1,13 @@
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
-import type { Coordinates } from '@/domain/leaves/leaf-fields';
-
-export interface MapsTarget {
-  /** An address or a name, as plain text. */
-  query: string;
-  coordinates: Coordinates | null;
-}
+import type { MapsTarget } from '@/domain/leaves/maps-target';
 
 export interface LinkOpener {
   openUrl(url: string): Promise<void>;
   openMaps(target: MapsTarget): Promise<void>;
+  /** Opens the results for `query`, which is plain text, in the browser. */
+  openWebSearch(query: string): Promise<void>;
   /** Opens this app's page in the system settings. */
   openSystemSettings(): Promise<void>;
   /** Opens the store's subscription management page. */
@@ -24,6 +20,7 @@ const APP_STORE_SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscription
 const PLAY_STORE_SUBSCRIPTIONS_URL = 'https://play.google.com/store/account/subscriptions';
 const APP_STORE_TERMS_URL = 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/';
 const PLAY_STORE_TERMS_URL = 'https://play.google.com/about/play-terms/';
+const WEB_SEARCH_URL = 'https://duckduckgo.com/';
 // Half of a truncated emoji, on which `encodeURIComponent` throws.
 const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
 
@@ -52,6 +49,7 @@ export function createDeviceLinkOpener(): LinkOpener {
   return {
     openUrl,
     openMaps: (target) => openUrl(formatMapsUrl(target)),
+    openWebSearch: (query) => openUrl(`${WEB_SEARCH_URL}?q=${encodeQuery(query)}`),
     openSystemSettings: Linking.openSettings,
     openSubscriptionSettings: () =>
       openUrl(Platform.OS === 'ios' ? APP_STORE_SUBSCRIPTIONS_URL : PLAY_STORE_SUBSCRIPTIONS_URL),

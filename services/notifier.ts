@@ -2,7 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { REMINDER_TYPES, type Reminder, type ReminderType } from '@/domain/reminders/reminder';
+import {
+  REMINDER_TYPES,
+  type NotificationAction,
+  type Reminder,
+  type ReminderType,
+} from '@/domain/reminders/reminder';
 import { SECOND_MS } from '@/domain/time/duration';
 import type { Logger } from '@/services/logger';
 
@@ -18,6 +23,9 @@ export interface Notifier {
   /** Shows the reminder now and ignores `fireAt`. */
   presentReminder(reminder: Reminder): Promise<void>;
   cancelReminder(reminderId: string): Promise<void>;
+  /** Returns the delivered reminders that the system still shows. */
+  listPresentedReminders(): Promise<Reminder[]>;
+  dismissReminder(reminderId: string): Promise<void>;
   /** False on Android 12 and later until the user allows exact alarms. Always true on iOS. */
   canScheduleExactAlarms(): Promise<boolean>;
   requestExactAlarmPermission(): Promise<void>;
@@ -33,11 +41,38 @@ const CHANNELS: Record<ReminderType, Notifications.NotificationChannelInput> = {
   leave: { name: 'Time to leave', importance: HIGH },
   ticket: { name: 'Day-of tickets', importance: HIGH },
   codeExpiry: { name: 'Codes about to expire', importance: DEFAULT },
+  deadline: { name: 'Deadlines', importance: HIGH },
+  custom: { name: 'Reminders you set', importance: HIGH },
   priceDrop: { name: 'Price drops', importance: DEFAULT },
   nearby: { name: 'Places nearby', importance: DEFAULT },
   cleanup: { name: 'Sunday tidy', importance: DEFAULT },
   weeklyChallenge: { name: 'Weekly dare', importance: DEFAULT },
 };
+
+const BUTTON_TITLES: Record<NotificationAction, string> = {
+  snooze: 'Snooze',
+  complete: 'Done',
+  maps: 'Directions',
+  join: 'Join',
+};
+
+/** Registers the buttons of a leaf's reminder, and returns the content that selects them. */
+async function createCategory({
+  leafId,
+  actionType,
+}: Reminder): Promise<Notifications.NotificationContentInput> {
+  if (leafId === null) return {};
+  const identifiers: NotificationAction[] = actionType ? [actionType, 'snooze'] : ['snooze'];
+  const actions = identifiers.map((identifier) => ({
+    identifier,
+    buttonTitle: BUTTON_TITLES[identifier],
+    // iOS drops a background action when the app is not running.
+    options: { opensAppToForeground: true },
+  }));
+  const [categoryIdentifier] = identifiers;
+  await Notifications.setNotificationCategoryAsync(categoryIdentifier, actions);
+  return { categoryIdentifier };
+}
 
 async function createChannel(type: ReminderType): Promise<void> {
   if (Platform.OS !== 'android') return;
@@ -72,16 +107,16 @@ async function submitReminder(
 ): Promise<void> {
   const { id, type, title, body, url } = reminder;
   await createChannel(type);
+  // iOS returns a date trigger as an interval, so the reminder is read back from `data`.
+  const data = { url, reminderJson: JSON.stringify(reminder) };
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    // iOS returns a date trigger as an interval, so the reminder is read back from `data`.
-    content: { title, body, sound: true, data: { url, reminderJson: JSON.stringify(reminder) } },
+    content: { title, body, sound: true, data, ...(await createCategory(reminder)) },
     trigger,
   });
 }
 
-async function listScheduledReminders(): Promise<Reminder[]> {
-  const requests = await Notifications.getAllScheduledNotificationsAsync();
+function parseReminders(requests: Notifications.NotificationRequest[]): Reminder[] {
   return requests
     .map(({ content }) => content.data?.reminderJson)
     .filter((reminderJson) => typeof reminderJson === 'string')
@@ -92,7 +127,8 @@ export function createDeviceNotifier(logger: Logger): Notifier {
   return {
     getPermission,
     requestPermission: () => requestPermission(logger),
-    listScheduledReminders,
+    listScheduledReminders: async () =>
+      parseReminders(await Notifications.getAllScheduledNotificationsAsync()),
     scheduleReminder: (reminder) =>
       submitReminder(reminder, {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
@@ -101,6 +137,11 @@ export function createDeviceNotifier(logger: Logger): Notifier {
       }),
     presentReminder: (reminder) => submitReminder(reminder, { channelId: reminder.type }),
     cancelReminder: Notifications.cancelScheduledNotificationAsync,
+    async listPresentedReminders() {
+      const notifications = await Notifications.getPresentedNotificationsAsync();
+      return parseReminders(notifications.map(({ request }) => request));
+    },
+    dismissReminder: Notifications.dismissNotificationAsync,
     canScheduleExactAlarms: async () =>
       (await Notifications.getExactAlarmPermissionsAsync()).granted,
     async requestExactAlarmPermission() {

@@ -5,7 +5,15 @@ import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import type { DraftOptions } from '@/test/leaf-builders';
 
 const DRAFT_KINDS = ['event', 'trip', 'note', 'parcel', 'code', 'recipe'] as const;
-const LEAF_COMMAND_TYPES = ['open', 'archive', 'restore', 'delete', 'deleteAndUndo'] as const;
+const LEAF_COMMAND_TYPES = [
+  'open',
+  'archive',
+  'complete',
+  'keep',
+  'restore',
+  'delete',
+  'deleteAndUndo',
+] as const;
 const TIME_ZONES = [
   'America/New_York',
   'Europe/London',
@@ -20,12 +28,15 @@ interface DraftTemplate {
   startOffsetHours: number | null;
   durationHours: number | null;
   isDateOnly: boolean;
+  repeatWeekdays: number[];
+  repeatDayCount: number | null;
   timeZone: string;
 }
 
 /** `index` selects one of the existing leaves, modulo their count. */
 export type LeafCommand =
   | { type: (typeof LEAF_COMMAND_TYPES)[number]; index: number }
+  | { type: 'remind'; index: number; delayHours: number }
   | { type: 'edit'; index: number; template: DraftTemplate };
 
 export type LifecycleCommand =
@@ -37,10 +48,12 @@ export type LifecycleCommand =
 
 const timeZone = fc.constantFrom(...TIME_ZONES);
 const template = fc.record<DraftTemplate>({
-  kind: fc.oneof(fc.constantFrom('event', 'trip'), fc.constantFrom(...DRAFT_KINDS)),
+  kind: fc.oneof(fc.constantFrom('event', 'trip', 'note'), fc.constantFrom(...DRAFT_KINDS)),
   startOffsetHours: fc.option(fc.integer({ min: -30, max: 150 })),
   durationHours: fc.option(fc.integer({ min: -3, max: 72 }), { freq: 2 }),
   isDateOnly: fc.constantFrom(false, false, true),
+  repeatWeekdays: fc.subarray([0, 1, 2, 3, 4, 5, 6], { maxLength: 2 }),
+  repeatDayCount: fc.option(fc.integer({ min: -1, max: 40 }), { freq: 3 }),
   timeZone,
 });
 
@@ -64,6 +77,7 @@ export const commandSequenceArbitrary: fc.Arbitrary<LifecycleCommand[]> = fc.arr
     { weight: 4, arbitrary: clockCommand },
     { weight: 4, arbitrary: leafCommand },
     fc.record({ type: fc.constant('edit'), index: fc.nat(), template }),
+    fc.record({ type: fc.constant('remind'), index: fc.nat(), delayHours: fc.nat(1200) }),
     fc.record({ type: fc.constant('setTimeZone'), timeZone }),
     fc.record({ type: fc.constant('restart') }),
   ),
@@ -71,7 +85,8 @@ export const commandSequenceArbitrary: fc.Arbitrary<LifecycleCommand[]> = fc.arr
 );
 
 export function createDraftOptions(draftTemplate: DraftTemplate, now: number): DraftOptions {
-  const { kind, startOffsetHours, durationHours, isDateOnly } = draftTemplate;
+  const { kind, startOffsetHours, durationHours, isDateOnly, repeatWeekdays, repeatDayCount } =
+    draftTemplate;
 
   function createDate(hoursAfterStart: number | null): DateValue | null {
     if (startOffsetHours === null || hoursAfterStart === null) return null;
@@ -81,9 +96,12 @@ export function createDraftOptions(draftTemplate: DraftTemplate, now: number): D
   }
 
   const [start, end] = [createDate(0), createDate(durationHours)];
+  const repeatUntil = createDate(repeatDayCount && repeatDayCount * 24);
   switch (kind) {
     case 'event':
-      return { kind, fields: { start, end } };
+      return { kind, fields: { start, end, repeatWeekdays, repeatUntil } };
+    case 'note':
+      return { kind, fields: { deadline: start } };
     case 'trip':
       return { kind, fields: { departAt: start, arriveAt: end } };
     case 'parcel':

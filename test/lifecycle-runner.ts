@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@/domain/time/duration';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestServices } from '@/test/create-test-services';
 import { launchHeadlessApp, waitForIdle, type HeadlessApp } from '@/test/headless-app';
@@ -9,6 +10,11 @@ import {
 } from '@/test/lifecycle-commands';
 import { deleteLeaf, undoLeafDeletion } from '@/workflows/leaves/delete-leaf';
 import { archiveLeaf, editLeaf, openLeaf, restoreLeaf } from '@/workflows/leaves/leaf-commands';
+import {
+  completeLeaf,
+  setAutoArchiveDisabled,
+  setCustomReminder,
+} from '@/workflows/leaves/schedule-commands';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
 
 export interface RunState {
@@ -32,6 +38,14 @@ async function runLeafCommand(state: RunState, command: LeafCommand): Promise<vo
       return openLeaf(context, leafId);
     case 'archive':
       return archiveLeaf(context, leafId);
+    case 'complete':
+      return completeLeaf(context, leafId);
+    case 'keep':
+      return setAutoArchiveDisabled(context, leafId, true);
+    case 'remind': {
+      const fireAt = context.services.clock.getTime() + command.delayHours * HOUR_MS;
+      return setCustomReminder(context, leafId, fireAt);
+    }
     case 'restore':
       return restoreLeaf(context, leafId);
     case 'delete':

@@ -49,7 +49,7 @@ test('an unknown calendar result is not reported as added', async () => {
   context.services.calendar.formResult = 'unknown';
   await renderLeaf(EVENT);
   await pressControl('Add to calendar');
-  await screen.findByRole('button', { name: 'Add to calendar', busy: false });
+  await screen.findByRole('button', { name: 'Copy details', busy: false });
 
   expect(context.services.calendar.presentedEvents).toHaveLength(1);
   expect(screen.queryByText('Added to your calendar')).toBeNull();

@@ -5,7 +5,8 @@ import { createDeviceCalendar, type CalendarEvent } from '@/services/calendar';
 const mockOpenEditor = jest.fn();
 jest.mock('expo-calendar/legacy', () => ({
   CalendarDialogResultActions: { done: 'done', saved: 'saved' },
-  createEventInCalendarAsync: (event: unknown) => mockOpenEditor(event),
+  Frequency: { WEEKLY: 'weekly' },
+  createEventInCalendarAsync: (...parameters: unknown[]) => mockOpenEditor(...parameters),
   requestCalendarPermissionsAsync: async () => ({ granted: false }),
 }));
 
@@ -13,6 +14,7 @@ const ALL_DAY_EVENT: CalendarEvent = {
   title: 'Festival',
   start: { date: '2027-03-12', time: null, timeZone: 'Asia/Tokyo' },
   end: { date: '2027-03-14', time: null, timeZone: 'Asia/Tokyo' },
+  recurrence: null,
   location: null,
   notes: null,
 };
@@ -25,7 +27,7 @@ function setPlatform(platform: 'ios' | 'android', version: string | number) {
 
 beforeEach(() => {
   setPlatform('ios', '18.0');
-  mockOpenEditor.mockResolvedValue({ action: 'saved' });
+  mockOpenEditor.mockReset().mockResolvedValue({ action: 'saved' });
 });
 
 it('gives iOS whole days in the device zone, with an inclusive end', async () => {
@@ -77,4 +79,35 @@ it.each([
 it('requires calendar permission on iOS 16', async () => {
   setPlatform('ios', '16.7');
   expect(await calendar.presentEventForm(ALL_DAY_EVENT)).toBe('denied');
+});
+
+describe('an event on Fridays and Mondays', () => {
+  const event: CalendarEvent = {
+    ...ALL_DAY_EVENT,
+    start: { date: '2027-03-12', time: '18:00', timeZone: 'America/New_York' },
+    end: { date: '2027-03-12', time: '20:00', timeZone: 'America/New_York' },
+    recurrence: { weekdays: [1, 5], lastDate: '2027-04-19' },
+  };
+
+  it('is one rule on iOS', async () => {
+    await calendar.presentEventForm(event);
+
+    expect(mockOpenEditor.mock.calls.map(([form]) => form.recurrenceRule)).toEqual([
+      {
+        frequency: 'weekly',
+        daysOfTheWeek: [{ dayOfTheWeek: 2 }, { dayOfTheWeek: 6 }],
+        endDate: new Date('2027-04-19T18:00-04:00'),
+      },
+    ]);
+  });
+
+  it('is one form after another on Android, at the same local time', async () => {
+    setPlatform('android', 34);
+    await calendar.presentEventForm(event);
+
+    expect(mockOpenEditor.mock.calls).toMatchObject([
+      [{ startDate: new Date('2027-03-12T18:00-05:00') }, { startNewActivityTask: false }],
+      [{ startDate: new Date('2027-03-15T18:00-04:00') }, { startNewActivityTask: true }],
+    ]);
+  });
 });

@@ -1,10 +1,12 @@
 import * as Notifications from 'expo-notifications';
 
 import { createNotificationTapSource } from '@/services/notification-tap-source';
+import { createTestLogger } from '@/test/test-logger';
 
 jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(async () => {}),
   getLastNotificationResponse: jest.fn(),
 }));
 
@@ -32,7 +34,7 @@ describe('a launch from a notification', () => {
 
   beforeEach(() => {
     library.getLastNotificationResponse.mockReturnValue(createTap(NOW));
-    createNotificationTapSource()(listener);
+    createNotificationTapSource(createTestLogger())(listener);
   });
 
   it('reports the link of the tapped notification', () => {
@@ -42,6 +44,15 @@ describe('a launch from a notification', () => {
   it('ignores the same tap when it also arrives as an event', () => {
     emitTap(NOW);
     expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports a pressed button, and dismisses its notification', () => {
+    const response = { ...createTap(NOW + 1), actionIdentifier: 'snooze' };
+
+    library.addNotificationResponseReceivedListener.mock.calls[0][0](response);
+
+    expect(listener.mock.lastCall[0].notificationAction).toBe('snooze');
+    expect(library.dismissNotificationAsync.mock.calls).toEqual([[REMINDER.id]]);
   });
 
   it('reports a tap on a later delivery of the same reminder', () => {

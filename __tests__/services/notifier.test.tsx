@@ -16,6 +16,7 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: async () => ({ status: 'denied', canAskAgain: true }),
   requestPermissionsAsync: async () => ({ status: 'denied', canAskAgain: true }),
   scheduleNotificationAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
 }));
 
@@ -65,6 +66,15 @@ describe('scheduling', () => {
     await notifier.scheduleReminder(REMINDER);
     const channelIds = library.setNotificationChannelAsync.mock.calls.map(([id]) => id);
     expect(channelIds).toEqual(Platform.select({ ios: [], android: ['cleanup'] }));
+  });
+
+  it('gives the reminder of a leaf its action and a snooze, which open the app', async () => {
+    const { content } = await getScheduledRequest({ ...REMINDER, leafId: 'a', actionType: 'maps' });
+    const options = { opensAppToForeground: true };
+    expect(library.setNotificationCategoryAsync).toHaveBeenCalledWith(content.categoryIdentifier, [
+      { identifier: 'maps', buttonTitle: 'Directions', options },
+      { identifier: 'snooze', buttonTitle: 'Snooze', options },
+    ]);
   });
 
   it('delays an imminent reminder by two seconds', async () => {

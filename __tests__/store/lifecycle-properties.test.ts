@@ -4,6 +4,7 @@ import { selectLeaves } from '@/database/leaf-repository';
 import { getDeliveryTimes } from '@/database/reminder-repository';
 import { getLeafState } from '@/domain/leaves/lifecycle';
 import { planReminders } from '@/domain/reminders/reminder-plan';
+import { createDateValue } from '@/domain/time/date-value';
 import { commandSequenceArbitrary, type LifecycleCommand } from '@/test/lifecycle-commands';
 import { runCommands, type RunState } from '@/test/lifecycle-runner';
 import { getArchivePage } from '@/workflows/archive/archive-queries';
@@ -76,6 +77,23 @@ test('the scheduled notifications equal the planned ones', () =>
       deliveryTimes: await getDeliveryTimes(context.database),
     });
     expect(reminders).toEqual(sortById(plan.scheduledReminders));
+  }));
+
+test('inactivity does not archive a kept leaf, or one whose reminder is ahead', () =>
+  assertInvariant(async (state) => {
+    const { now } = getTimeContext(state.app.context);
+    const exemptLeaves = (await getObservableState(state)).archivedLeaves.filter(
+      (leaf) => leaf.isAutoArchiveDisabled || (leaf.customReminderAt ?? 0) > now,
+    );
+    expect(exemptLeaves.map(({ archiveReason }) => archiveReason)).not.toContain('inactive');
+  }));
+
+test('no expiry or deadline reminder is scheduled between 22:00 and 08:00', () =>
+  assertInvariant(async ({ app: { context } }) => {
+    const localTimes = context.services.notifier.scheduledReminders
+      .filter(({ type }) => type === 'codeExpiry' || type === 'deadline')
+      .map(({ fireAt }) => createDateValue(fireAt, getTimeContext(context).timeZone).time);
+    expect(localTimes.filter((time) => time < '08:00' || time >= '22:00')).toEqual([]);
   }));
 
 test('the final state does not depend on how often the app was launched', () =>

@@ -2,12 +2,14 @@ import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { BranchSegment } from '@/components/home/branch-segment';
+import { useDueCardAction } from '@/components/home/due-card-action';
 import { CollapsingView } from '@/components/home/height-transitions';
 import { LeafCard } from '@/components/leaf/leaf-card';
 import { LeafExitAnimation } from '@/components/leaf/leaf-exit-animation';
 import { LEAF_CARD_GAP } from '@/components/leaf/leaf-list';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { SPACING } from '@/constants/theme';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { isRowArchived, type SectionRow } from '@/domain/presentation/leaf-sections';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 
@@ -30,6 +32,10 @@ export function BranchCell({
   );
 }
 
+function BranchCard({ leaf }: { leaf: LeafSummary }): ReactNode {
+  return <LeafCard leaf={leaf} trailing={useDueCardAction(leaf)} />;
+}
+
 export function BranchRow({ row }: { row: SectionRow }): ReactNode {
   const isExiting = use(IsExitingContext);
   const content = (
@@ -38,7 +44,7 @@ export function BranchRow({ row }: { row: SectionRow }): ReactNode {
         <SectionHeading title={row.title} />
       ) : (
         <LeafExitAnimation leaf={row.leaf}>
-          <LeafCard leaf={row.leaf} />
+          <BranchCard leaf={row.leaf} />
         </LeafExitAnimation>
       )}
     </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { DeadlineRows } from '@/components/leaf-detail/deadline-rows';
 import { FreeAccessNotice } from '@/components/leaf-detail/free-access-notice';
 import { ImageButton } from '@/components/leaf-detail/image-button';
 import { KindDetails } from '@/components/leaf-detail/kinds/kind-details';
@@ -8,13 +9,16 @@ import { LeafLayout } from '@/components/leaf-detail/leaf-layout';
 import { LeafMenu } from '@/components/leaf-detail/leaf-menu';
 import { LeafNotices } from '@/components/leaf-detail/leaf-notices';
 import { getPageSubtitle } from '@/components/leaf-detail/page-subtitle';
+import { ScheduleControls } from '@/components/leaf-detail/schedule-controls';
 import { ScheduleTimeline } from '@/components/leaf-detail/schedule-timeline';
 import { usePrimaryAction } from '@/components/leaf-detail/use-primary-action';
 import { TripLinks } from '@/components/trips/trip-links';
 import { PrimaryButton } from '@/components/ui/primary-button';
 import { ScreenFooter } from '@/components/ui/screen-footer';
+import { resolveOccurrence } from '@/domain/leaves/lifecycle';
 import { createUnredactedSummary } from '@/domain/leaves/unredacted-summary';
 import { getKeyFigure } from '@/domain/presentation/key-figure';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useSetting } from '@/hooks/use-setting';
 import type { GrantedLeafView } from '@/workflows/leaves/leaf-queries';
@@ -23,8 +27,11 @@ export function LeafPage({ view }: { view: GrantedLeafView }): ReactNode {
   const { leaf } = view;
   const time = useCurrentTime();
   const isPro = useSetting('isPro');
-  const summary = createUnredactedSummary(leaf);
-  const primaryAction = usePrimaryAction(summary);
+  const navigation = useAppNavigation();
+  const summary = createUnredactedSummary(leaf, time.now);
+  const primaryAction = usePrimaryAction(summary, ({ type }) => {
+    if (type === 'complete') navigation.goBack();
+  });
   return (
     <LeafLayout
       kind={leaf.kind}
@@ -33,17 +40,19 @@ export function LeafPage({ view }: { view: GrantedLeafView }): ReactNode {
       image={<ImageButton view={view} />}
       menu={<LeafMenu view={view} />}
       footer={
-        <ScreenFooter figure={getKeyFigure(leaf, time)}>
+        <ScreenFooter figure={getKeyFigure(resolveOccurrence(leaf, time.now), time)}>
           <PrimaryButton {...primaryAction} />
         </ScreenFooter>
       }
     >
       <LeafNotices leaf={leaf} />
+      {leaf.kind === 'note' && <DeadlineRows leaf={leaf} screenshots={view.screenshots} />}
       <KindDetails leaf={leaf} />
       <LastUpdateNote leaf={leaf} />
       {!isPro && <FreeAccessNotice leaf={leaf} />}
       <ScheduleTimeline leaf={leaf} />
       {leaf.kind === 'trip' && <TripLinks leaf={leaf} />}
+      <ScheduleControls view={view} />
     </LeafLayout>
   );
 }

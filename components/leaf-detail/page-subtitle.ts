@@ -9,7 +9,7 @@ import type { TimeContext } from '@/domain/time/date-value';
 
 /** Returns "Event · In 10 hours", or "BA 178 · Tue 16 Mar" for a trip. */
 export function getPageSubtitle(leaf: Leaf, time: TimeContext): string {
-  const summary = createUnredactedSummary(leaf);
+  const summary = createUnredactedSummary(leaf, time.now);
   const privacyText = leaf.isSensitive && 'Private';
   if (leaf.kind !== 'trip') {
     // A notice gives the status of an archived or undated leaf.

@@ -1,51 +1,51 @@
-import { useAction } from '@/components/feedback/use-action';
-import { useOpenSettingsAction } from '@/components/feedback/use-open-settings-action';
+import { useMemo } from 'react';
+
+import { useActionRunner } from '@/components/leaf-detail/use-action-runner';
+import { ACTION_ICONS } from '@/components/leaf/action-icons';
+import type { SheetAction } from '@/components/ui/action-sheet';
 import type { ButtonAction } from '@/components/ui/button-props';
-import { showToast } from '@/components/ui/toast';
+import { KIND_COLORS } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
-import { getPrimaryAction } from '@/domain/leaves/primary-action';
+import { getPrimaryAction, listLeafActions, type LeafAction } from '@/domain/leaves/primary-action';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useRequirePro } from '@/hooks/use-require-pro';
+import { useAppSelector } from '@/hooks/use-app-selector';
+import { useCurrentTime } from '@/hooks/use-current-time';
 import { useTimeSelector } from '@/hooks/use-time-selector';
-import { useWorkflow } from '@/hooks/use-workflow';
-import type { CalendarResult } from '@/services/calendar';
-import { performPrimaryAction } from '@/workflows/leaf-actions/perform-primary-action';
+import { splitTextLinks } from '@/workflows/leaf-actions/text-links';
+
+function useTextLinkActions({ details }: LeafSummary): LeafAction[] {
+  const locale = useAppSelector((state) => state.time.locale);
+  const text = details?.kind === 'note' ? details.fields.text : '';
+  return useMemo(
+    () => splitTextLinks(text, locale).flatMap(({ action }) => action ?? []),
+    [text, locale],
+  );
+}
 
 /** Returns the props of a button. A leaf whose details are redacted opens instead. */
 export function usePrimaryAction(
   leaf: LeafSummary,
-  onCompleted?: () => void,
+  onCompleted?: (action: LeafAction) => void,
 ): ButtonAction & { isLoading: boolean } {
-  const { id: leafId, details } = leaf;
   const navigation = useAppNavigation();
-  const requirePro = useRequirePro();
-  const performAction = useWorkflow(performPrimaryAction);
-  const action = useTimeSelector(
-    ({ now }) => details && getPrimaryAction({ ...leaf, ...details }, now),
-  );
-  const openSettingsAction = useOpenSettingsAction();
-
-  function reportCalendarResult(result: CalendarResult | undefined): void {
-    if (result === 'saved') showToast({ message: 'Added to your calendar' });
-    if (result !== 'denied') return;
-    showToast({
-      type: 'error',
-      message: 'Allow calendar access to add this.',
-      action: openSettingsAction,
-    });
-  }
-
-  const [onPress, isLoading] = useAction(async () => {
-    if (action === null) return navigation.navigate('Leaf', { leafId });
-    if (action.type === 'cookMode' && !requirePro('cookMode')) return;
-    const { isCompleted, calendarResult } = await performAction(leafId, action);
-    reportCalendarResult(calendarResult);
-    if (action.type === 'copy') showToast({ message: 'Copied' });
-    if (action.type === 'edit') navigation.navigate('EditLeaf', { leafId });
-    if (action.type === 'ticket') navigation.navigate('Ticket', { leafId });
-    if (action.type === 'cookMode') navigation.navigate('CookMode', { leafId });
-    if (isCompleted) onCompleted?.();
-  });
-
+  const textLinkActions = useTextLinkActions(leaf);
+  const action = useTimeSelector(({ now }) => getPrimaryAction(leaf, now, textLinkActions));
+  const [startAction, isLoading] = useActionRunner(leaf.id, onCompleted);
+  const onPress = (): void =>
+    action === null ? navigation.navigate('Leaf', { leafId: leaf.id }) : startAction(action);
   return { label: action?.label ?? 'Open', onPress, isLoading };
+}
+
+/** Returns the menu rows of the actions that are not primary now. The menu has its own "Copy". */
+export function useDisplacedActions(leaf: LeafSummary): SheetAction[] {
+  const { now } = useCurrentTime();
+  const [startAction] = useActionRunner(leaf.id);
+  return listLeafActions(leaf, now, useTextLinkActions(leaf))
+    .filter(({ type }, index) => index > 0 && type !== 'copy')
+    .map((action) => ({
+      label: action.label,
+      icon: ACTION_ICONS[action.type],
+      iconColor: KIND_COLORS[leaf.kind],
+      onPress: () => startAction(action),
+    }));
 }

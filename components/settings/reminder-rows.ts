@@ -1,5 +1,6 @@
 import { BellIcon } from '@solar-icons/react-native/bold/bell';
 import { BroomIcon } from '@solar-icons/react-native/bold/broom';
+import { CalendarMarkIcon } from '@solar-icons/react-native/bold/calendar-mark';
 import { CupStarIcon } from '@solar-icons/react-native/bold/cup-star';
 import { MapPointIcon } from '@solar-icons/react-native/bold/map-point';
 import { TagPriceIcon } from '@solar-icons/react-native/bold/tag-price';
@@ -32,9 +33,15 @@ export const REMINDER_ROWS = {
   },
   codeExpiry: {
     label: 'Codes about to expire',
-    description: 'With 24 hours left',
+    description: 'With a day left, never at night',
     icon: TicketSaleIcon,
     iconColor: KIND_COLORS.code,
+  },
+  deadline: {
+    label: 'Deadlines',
+    description: 'The day before, and again when it’s due. Never at night.',
+    icon: CalendarMarkIcon,
+    iconColor: KIND_COLORS.note,
   },
   priceDrop: {
     label: 'Price drops',
@@ -60,4 +67,4 @@ export const REMINDER_ROWS = {
     icon: CupStarIcon,
     iconColor: KIND_COLORS.recipe,
   },
-} satisfies Record<ReminderType, RowContentProps>;
+} satisfies Record<Exclude<ReminderType, 'custom'>, RowContentProps>;

@@ -5,10 +5,9 @@ import { NearbySwitch } from '@/components/settings/nearby-switch';
 import { REMINDER_ROWS } from '@/components/settings/reminder-rows';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SwitchRow } from '@/components/ui/switch-row';
-import type { ReminderType } from '@/domain/reminders/reminder';
 import { useReminderType } from '@/hooks/use-reminder-type';
 
-function ReminderSwitch({ type }: { type: ReminderType }): ReactNode {
+function ReminderSwitch({ type }: { type: keyof typeof REMINDER_ROWS }): ReactNode {
   const [isEnabled, setIsEnabled] = useReminderType(type);
   return <SwitchRow {...REMINDER_ROWS[type]} value={isEnabled} onValueChange={setIsEnabled} />;
 }
@@ -23,6 +22,7 @@ export function ReminderSwitches(): ReactNode {
         <ReminderSwitch type="ticket" />
       </SettingsGroup>
       <SettingsGroup title="Things you saved">
+        <ReminderSwitch type="deadline" />
         <ReminderSwitch type="codeExpiry" />
         <ReminderSwitch type="priceDrop" />
         <NearbySwitch />

@@ -17,7 +17,7 @@ export function TicketPage({ view: { leaf, screenshots } }: { view: GrantedLeafV
   const paddingBottom = useBottomInset();
   useDisplayOverride('maximizeBrightness');
   useDisplayOverride('keepScreenAwake');
-  const ticketPath = leaf.kind === 'trip' ? leaf.fields.ticketImagePath : null;
+  const ticketPath = 'ticketImagePath' in leaf.fields ? leaf.fields.ticketImagePath : null;
   const screenshot =
     screenshots.find(({ imagePath }) => imagePath === ticketPath) ?? screenshots[0];
 

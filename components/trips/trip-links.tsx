@@ -3,13 +3,16 @@ import { RouteIcon } from '@solar-icons/react-native/bold/route';
 import { TicketIcon } from '@solar-icons/react-native/bold/ticket';
 import { useState, type ReactNode } from 'react';
 
+import { LocationRow } from '@/components/leaf-detail/kinds/location-row';
 import { DelaySheet } from '@/components/trips/delay-sheet';
 import { formatTripGroupSize } from '@/components/trips/trip-group-text';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { KIND_COLORS } from '@/constants/theme';
 import type { LeafOfKind } from '@/domain/leaves/leaf';
+import { getMapsTarget } from '@/domain/leaves/maps-target';
 import { getPrimaryAction } from '@/domain/leaves/primary-action';
+import { createUnredactedSummary } from '@/domain/leaves/unredacted-summary';
 import { capitalizeText } from '@/domain/presentation/text-format';
 import { canReportDelay } from '@/domain/trips/reported-delay';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -42,11 +45,18 @@ export function TripLinks({ leaf }: { leaf: LeafOfKind<'trip'> }): ReactNode {
   const navigation = useAppNavigation();
   const { now } = useCurrentTime();
   const [isDelaySheetOpen, setIsDelaySheetOpen] = useState(false);
-  const hasTicketRow =
-    leaf.fields.ticketImagePath !== null && getPrimaryAction(leaf, now).type !== 'ticket';
+  const primaryAction = getPrimaryAction(createUnredactedSummary(leaf, now), now);
+  const hasTicketRow = leaf.fields.ticketImagePath !== null && primaryAction?.type !== 'ticket';
   return (
     <>
       <SettingsGroup>
+        {getMapsTarget(leaf) !== null && (
+          <LocationRow
+            leafId={leaf.id}
+            name={leaf.fields.providerName}
+            address={leaf.fields.address}
+          />
+        )}
         {hasTicketRow && (
           <SettingsRow
             icon={TicketIcon}

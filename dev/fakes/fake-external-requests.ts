@@ -1,11 +1,12 @@
 import { createEmitter } from '@/dev/fakes/emitter';
 import type { ScreenshotSource } from '@/domain/images/screenshot';
+import type { NotificationAction } from '@/domain/reminders/reminder';
 import type { ExternalRequest, ExternalRequestSource } from '@/services/external-request';
 
 export interface FakeExternalRequests {
   addRequestListener: ExternalRequestSource;
   /** A link, a shortcut or a notification tap. */
-  openLink(url: string): void;
+  openLink(url: string, notificationAction?: NotificationAction): void;
   shareImages(sources: ScreenshotSource[]): void;
 }
 
@@ -25,7 +26,7 @@ export function createFakeExternalRequests(): FakeExternalRequests {
       queuedRequests.splice(0).forEach(sendRequest);
       return removeListener;
     },
-    openLink: (url) => sendRequest({ type: 'link', url }),
+    openLink: (url, notificationAction) => sendRequest({ type: 'link', url, notificationAction }),
     shareImages: (sources) => sendRequest({ type: 'images', sources }),
   };
 }

@@ -1,8 +1,10 @@
-import type { LinkOpener, MapsTarget } from '@/services/link-opener';
+import type { MapsTarget } from '@/domain/leaves/maps-target';
+import type { LinkOpener } from '@/services/link-opener';
 
 export interface FakeLinkOpener extends LinkOpener {
   openedUrls: string[];
   openedMapsTargets: MapsTarget[];
+  searchedQueries: string[];
   openedSettings: ('system' | 'subscription')[];
   hasOpenedTermsOfUse: boolean;
 }
@@ -11,10 +13,12 @@ export function createFakeLinkOpener(): FakeLinkOpener {
   const linkOpener: FakeLinkOpener = {
     openedUrls: [],
     openedMapsTargets: [],
+    searchedQueries: [],
     openedSettings: [],
     hasOpenedTermsOfUse: false,
     openUrl: async (url) => void linkOpener.openedUrls.push(url),
     openMaps: async (target) => void linkOpener.openedMapsTargets.push(target),
+    openWebSearch: async (query) => void linkOpener.searchedQueries.push(query),
     openSystemSettings: async () => void linkOpener.openedSettings.push('system'),
     openSubscriptionSettings: async () => void linkOpener.openedSettings.push('subscription'),
     async openTermsOfUse() {

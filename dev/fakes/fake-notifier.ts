@@ -10,12 +10,16 @@ export interface FakeNotifier extends Notifier {
   /** In order of `fireAt`. */
   scheduledReminders: Reminder[];
   deliveredReminders: Reminder[];
+  /** The delivered reminders that have not been dismissed. */
+  presentedReminders: Reminder[];
 }
 
 /** Delivers a reminder when `clock` passes its `fireAt`, or drops it without permission. */
 export function createFakeNotifier(clock: Clock): FakeNotifier {
   function deliverReminder(reminder: Reminder): void {
-    if (notifier.permission === 'granted') notifier.deliveredReminders.push(reminder);
+    if (notifier.permission !== 'granted') return;
+    notifier.deliveredReminders.push(reminder);
+    notifier.presentedReminders.push(reminder);
   }
 
   function removeReminder(reminderId: string): void {
@@ -36,6 +40,7 @@ export function createFakeNotifier(clock: Clock): FakeNotifier {
     hasExactAlarmPermission: true,
     scheduledReminders: [],
     deliveredReminders: [],
+    presentedReminders: [],
     getPermission: async () => notifier.permission,
     async requestPermission() {
       if (notifier.permission === 'undetermined') notifier.permission = notifier.promptResult;
@@ -55,6 +60,15 @@ export function createFakeNotifier(clock: Clock): FakeNotifier {
     },
     presentReminder: async (reminder) => deliverReminder(reminder),
     cancelReminder: async (reminderId) => removeReminder(reminderId),
+    async listPresentedReminders() {
+      deliverDueReminders();
+      return [...notifier.presentedReminders];
+    },
+    async dismissReminder(reminderId) {
+      notifier.presentedReminders = notifier.presentedReminders.filter(
+        ({ id }) => id !== reminderId,
+      );
+    },
     canScheduleExactAlarms: async () => notifier.hasExactAlarmPermission,
     async requestExactAlarmPermission() {
       notifier.hasExactAlarmPermission = notifier.promptResult === 'granted';

@@ -1,13 +1,19 @@
-import type { LeafSchedule } from '@/domain/leaves/leaf';
-import type { LeafDetails } from '@/domain/leaves/leaf-fields';
-import { getLeafPeriod } from '@/domain/leaves/leaf-period';
-import { getLeafState } from '@/domain/leaves/lifecycle';
+import type { LeafDetails, LeafFields } from '@/domain/leaves/leaf-fields';
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { DUE_WINDOW_MS, getLeafState } from '@/domain/leaves/lifecycle';
+import { getMapsTarget } from '@/domain/leaves/maps-target';
+import { HOUR_MS } from '@/domain/time/duration';
 
-export type PrimaryAction = { label: string } & (
-  | { type: 'calendar' | 'ticket' | 'maps' | 'cookMode' | 'copy' | 'edit' }
-  | { type: 'link'; url: string }
+export type LeafAction = { label: string } & (
+  | { type: 'calendar' | 'ticket' | 'maps' | 'cookMode' | 'copy' | 'edit' | 'complete' }
+  | { type: 'link' | 'join'; url: string }
+  | { type: 'call'; phoneNumber: string }
+  | { type: 'search'; query: string }
 );
 
+export const DIRECTIONS_ACTION: LeafAction = { type: 'maps', label: 'Directions' };
+const TICKET_ACTION: LeafAction = { type: 'ticket', label: 'Show ticket' };
+const COPY_ACTION: LeafAction = { type: 'copy', label: 'Copy' };
 const WEB_URL = /^https?:\/\/[^\s/]\S*$/i;
 
 /** Another scheme could dial a number or start an action in another app. */
@@ -15,47 +21,99 @@ export function isWebUrl(text: string): boolean {
   return WEB_URL.test(text);
 }
 
-function getLinkAction(label: string, url: string | null): PrimaryAction {
-  return url !== null && isWebUrl(url)
-    ? { type: 'link', label, url }
-    : { type: 'edit', label: 'Add link' };
+function listLinkActions(label: string, url: string | null, query: string): LeafAction[] {
+  if (url !== null && isWebUrl(url)) return [{ type: 'link', label, url }];
+  return [
+    { type: 'search', label: 'Search for this', query },
+    { type: 'edit', label: 'Add link' },
+  ];
 }
 
-function getCalendarAction(details: LeafDetails): PrimaryAction {
-  return getLeafPeriod(details) === null
-    ? { type: 'edit', label: 'Add a date' }
-    : { type: 'calendar', label: 'Add to calendar' };
+export function getJoinAction({ meetingUrl: url }: LeafFields<'event'>): LeafAction | null {
+  return url !== null && isWebUrl(url) ? { type: 'join', label: 'Join', url } : null;
 }
 
-export function getPrimaryAction(leaf: LeafDetails & LeafSchedule, now: number): PrimaryAction {
-  switch (leaf.kind) {
-    case 'event':
-      return getCalendarAction(leaf);
-    case 'trip':
-      if (getLeafState(leaf, now) === 'pending') return getCalendarAction(leaf);
-      return {
-        type: 'ticket',
-        label: leaf.fields.mode === 'stay' ? 'Show booking' : 'Show ticket',
-      };
-    case 'place':
-      return { type: 'maps', label: 'Open in maps' };
-    case 'product':
-      return getLinkAction('Open store page', leaf.fields.storeUrl);
-    case 'parcel':
-      return getLinkAction('Track parcel', leaf.fields.trackingUrl);
-    case 'recipe':
-      if (leaf.fields.steps.length === 0) return { type: 'edit', label: 'Add steps' };
-      return { type: 'cookMode', label: 'Start cooking' };
-    case 'article':
-      return getLinkAction('Read', leaf.fields.url);
-    case 'code':
-      return leaf.fields.codeText
-        ? { type: 'copy', label: 'Copy' }
-        : { type: 'edit', label: 'Add code' };
-    case 'note':
-    case 'custom':
-      return leaf.fields.text
-        ? { type: 'copy', label: 'Copy' }
-        : { type: 'edit', label: 'Add text' };
+/** Returns what gets the user to, or into, an event or a trip. */
+function listAttendanceActions(title: string, details: LeafDetails): LeafAction[] {
+  const directionsAction = getMapsTarget({ ...details, title }) && DIRECTIONS_ACTION;
+  let actions: (LeafAction | null)[] = [TICKET_ACTION];
+  if (details.kind === 'event') {
+    const ticketAction = details.fields.ticketImagePath === null ? null : TICKET_ACTION;
+    actions = [ticketAction, getJoinAction(details.fields), directionsAction];
+  } else if (details.kind === 'trip' && ['stay', 'car'].includes(details.fields.mode)) {
+    actions = [directionsAction, { type: 'ticket', label: 'Show booking' }];
   }
+  return actions.filter((action) => action !== null);
+}
+
+/** The calendar comes first until the leaf is added to it, or is within `leadTimeMs` of its start. */
+function listPlanActions(
+  leaf: LeafSummary,
+  details: LeafDetails,
+  leadTimeMs: number,
+  now: number,
+): LeafAction[] {
+  const actions = listAttendanceActions(leaf.title, details);
+  if (leaf.period === null) return [{ type: 'edit', label: 'Add a date' }, ...actions];
+  if (leaf.isAddedToCalendar) {
+    // Android does not report a cancelled form, so the user must be able to retry.
+    const retryAction: LeafAction = { type: 'calendar', label: 'Add to calendar again' };
+    return [...actions, { type: 'copy', label: 'Copy details' }, retryAction];
+  }
+  const calendarAction: LeafAction = { type: 'calendar', label: 'Add to calendar' };
+  const isImminent = now >= (leaf.dueAt ?? now) - leadTimeMs;
+  return isImminent ? [...actions, calendarAction] : [calendarAction, ...actions];
+}
+
+function listTextActions(text: string, textLinkActions: readonly LeafAction[]): LeafAction[] {
+  const firstActions = ['link', 'call'].flatMap(
+    (type) => textLinkActions.find((action) => action.type === type) ?? [],
+  );
+  return [...firstActions, text ? COPY_ACTION : { type: 'edit', label: 'Add text' }];
+}
+
+/**
+ * Returns the actions of `leaf`, the primary one first, or none when its details are redacted.
+ * `textLinkActions` are those of the links and phone numbers in its text.
+ */
+export function listLeafActions(
+  leaf: LeafSummary,
+  now: number,
+  textLinkActions: readonly LeafAction[] = [],
+): LeafAction[] {
+  const { title, details } = leaf;
+  if (details === null) return [];
+  const { kind, fields } = details;
+  switch (kind) {
+    case 'event':
+      return listPlanActions(leaf, details, HOUR_MS, now);
+    case 'trip':
+      return listPlanActions(leaf, details, DUE_WINDOW_MS, now);
+    case 'place':
+      return [{ type: 'maps', label: 'Open in maps' }];
+    case 'product':
+      return listLinkActions('Open store page', fields.storeUrl, title);
+    case 'parcel':
+      return listLinkActions('Track parcel', fields.trackingUrl, fields.trackingNumber ?? title);
+    case 'recipe':
+      if (fields.steps.length === 0) return [{ type: 'edit', label: 'Add steps' }];
+      return [{ type: 'cookMode', label: 'Start cooking' }];
+    case 'article':
+      return listLinkActions('Read', fields.url, title);
+    case 'code':
+      return [fields.codeText ? COPY_ACTION : { type: 'edit', label: 'Add code' }];
+    case 'note': {
+      const actions = listTextActions(fields.text, textLinkActions);
+      const isCompletable = fields.deadline !== null && getLeafState(leaf, now) !== 'archived';
+      return isCompletable ? [{ type: 'complete', label: 'Done' }, ...actions] : actions;
+    }
+    case 'custom':
+      return listTextActions(fields.text, []);
+  }
+}
+
+export function getPrimaryAction(
+  ...parameters: Parameters<typeof listLeafActions>
+): LeafAction | null {
+  return listLeafActions(...parameters).at(0) ?? null;
 }

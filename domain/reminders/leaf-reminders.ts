@@ -1,10 +1,15 @@
 import { formatAppLink } from '@/domain/app-link';
-import type { Coordinates, LeafKind } from '@/domain/leaves/leaf-fields';
+import type { Coordinates } from '@/domain/leaves/leaf-fields';
+import type { LeafPeriod } from '@/domain/leaves/leaf-period';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
-import type { Reminder } from '@/domain/reminders/reminder';
+import { expandOccurrences } from '@/domain/leaves/occurrence-summaries';
+import { listLeafActions } from '@/domain/leaves/primary-action';
+import { findQuietPeriod } from '@/domain/reminders/quiet-hours';
+import { REMINDER_ACTION_TYPES, type Reminder } from '@/domain/reminders/reminder';
 import {
   formatBeforeBody,
-  formatCodeExpiryBody,
+  formatCustomBody,
+  formatExpiryBody,
   formatLeaveBody,
   formatTicketBody,
 } from '@/domain/reminders/reminder-text';
@@ -21,81 +26,170 @@ import { getTicketWindow } from '@/domain/trips/ticket-window';
 const EVENT_LEAD_TIME_MS = HOUR_MS;
 const TRIP_LEAD_TIME_MS = DAY_MS;
 const CODE_EXPIRY_LEAD_TIME_MS = DAY_MS;
-const PREVIOUS_DAY_REMINDER_TIME = '09:00';
+/** How long before the quiet hours a reminder fires when it would have fired inside them. */
+const QUIET_HOURS_LEAD_TIME_MS = HOUR_MS;
+const MORNING_TIME = '09:00';
+/** With two reminders each, this many occurrences fill a plan. */
+const MAX_OCCURRENCE_COUNT = 30;
 
-/** The body is the slow part, so a plan formats it only for the reminders that it selects. */
-export interface ReminderCandidate extends Omit<Reminder, 'body'> {
-  formatBody(): string;
+type DatedSummary = LeafSummary & { dueAt: number; period: LeafPeriod };
+
+/** The text is the slow part, so a plan completes only the candidates that it selects. */
+export interface ReminderCandidate extends Pick<Reminder, 'id' | 'type' | 'fireAt'> {
+  /** Until this timestamp, the reminder is still presented when `fireAt` has passed. */
+  lateUntil: number | null;
+  completeReminder(fireTime: TimeContext): Reminder;
 }
 
-export function completeReminder({ formatBody, ...reminder }: ReminderCandidate): Reminder {
-  return { ...reminder, body: formatBody() };
+interface CandidateOptions extends Pick<Reminder, 'type' | 'fireAt'> {
+  /** An id is delivered once. By default it ends in `dueAt`, so that a new date fires again. */
+  idSuffix?: string;
+  lateUntil?: number | null;
+  formatBody(fireTime: TimeContext): string;
 }
 
-export function createLeafReminder<Content extends Pick<Reminder, 'type' | 'fireAt'>>(
-  { id: leafId, title }: Pick<LeafSummary, 'id' | 'title'>,
-  content: Content,
-): Content & Omit<Reminder, 'body'> {
-  const url = formatAppLink({ target: content.type === 'ticket' ? 'ticket' : 'leaf', leafId });
-  return { id: `${content.type}:${leafId}`, leafId, title, url, ...content };
+function getFingerprint({ title, isSensitive, dueAt }: LeafSummary): string {
+  return JSON.stringify([title, isSensitive, dueAt]);
 }
 
-function getBeforeFireAt(kind: LeafKind, start: DateValue): number {
-  if (start.time === null) {
-    return getStartTimestamp({ ...shiftDate(start, -1), time: PREVIOUS_DAY_REMINDER_TIME });
-  }
-  return getStartTimestamp(start) - (kind === 'trip' ? TRIP_LEAD_TIME_MS : EVENT_LEAD_TIME_MS);
+/** True when its leaf has since been archived, deleted, renamed, moved or made sensitive. */
+export function isReminderStale(
+  { leafId, leafFingerprint }: Reminder,
+  activeLeaves: readonly LeafSummary[],
+  now: number,
+): boolean {
+  if (leafId === null) return false;
+  return !activeLeaves
+    .filter(({ id }) => id === leafId)
+    .flatMap((leaf) => expandOccurrences(leaf, now, MAX_OCCURRENCE_COUNT))
+    .some((occurrence) => getFingerprint(occurrence) === leafFingerprint);
 }
 
-function createBeforeReminder(leaf: LeafSummary, time: TimeContext): ReminderCandidate | null {
-  if (leaf.kind === 'code' || leaf.period === null) return null;
-  const { start } = leaf.period;
-  const fireAt = getBeforeFireAt(leaf.kind, start);
-  const formatBody = (): string => formatBeforeBody(leaf, start, { ...time, now: fireAt });
-  return createLeafReminder(leaf, { type: 'before', fireAt, formatBody });
-}
-
-function createLeaveReminder(
+export function createLeafReminder(
   leaf: LeafSummary,
-  position: Coordinates | null,
-  time: TimeContext,
-): ReminderCandidate | null {
+  content: Pick<Reminder, 'type' | 'fireAt' | 'body'>,
+): Reminder {
+  const { id: leafId, title } = leaf;
+  const actionTypes = listLeafActions(leaf, content.fireAt).map(({ type }) => type);
+  return {
+    id: `${content.type}:${leafId}`,
+    leafId,
+    leafFingerprint: getFingerprint(leaf),
+    title,
+    url: formatAppLink({ target: content.type === 'ticket' ? 'ticket' : 'leaf', leafId }),
+    actionType: REMINDER_ACTION_TYPES.find((type) => actionTypes.includes(type)),
+    ...content,
+  };
+}
+
+function createCandidate(leaf: LeafSummary, options: CandidateOptions): ReminderCandidate {
+  const { type, fireAt, idSuffix = `:${leaf.dueAt}`, lateUntil = null, formatBody } = options;
+  const id = `${type}:${leaf.id}${idSuffix}`;
+  const completeReminder = (fireTime: TimeContext): Reminder => ({
+    ...createLeafReminder(leaf, { type, fireAt: fireTime.now, body: formatBody(fireTime) }),
+    id,
+  });
+  return { id, type, fireAt, lateUntil, completeReminder };
+}
+
+/** Returns 09:00 in the zone of `value`, `dayOffset` days after its date. */
+export function getMorningTimestamp(value: DateValue, dayOffset: number): number {
+  return getStartTimestamp({ ...shiftDate(value, dayOffset), time: MORNING_TIME });
+}
+
+function listBeforeOptions(leaf: DatedSummary): CandidateOptions[] {
+  const { start } = leaf.period;
+  const leadTimeMs = leaf.kind === 'trip' ? TRIP_LEAD_TIME_MS : EVENT_LEAD_TIME_MS;
+  return [
+    {
+      type: 'before',
+      fireAt: start.time === null ? getMorningTimestamp(start, -1) : leaf.dueAt - leadTimeMs,
+      // An online event has no leave reminder that would be presented late in its place.
+      lateUntil: leaf.isOnline ? leaf.dueAt : null,
+      formatBody: (fireTime) => formatBeforeBody(leaf, start, fireTime),
+    },
+  ];
+}
+
+function listLeaveOptions(leaf: DatedSummary, position: Coordinates | null): CandidateOptions[] {
   const fireAt = getLeaveAt(leaf, position);
-  if (fireAt === null || leaf.period === null) return null;
-  const { start } = leaf.period;
-  const fireTime = { ...time, now: Math.max(fireAt, time.now) };
-  const formatBody = (): string =>
-    formatLeaveBody(start, getTravelMinutes(leaf, position), fireTime);
-  const reminder = createLeafReminder(leaf, { type: 'leave', fireAt, formatBody });
-  // An id is delivered once, so a new start time fires again and a new estimate does not.
-  return { ...reminder, id: `${reminder.id}:${leaf.dueAt}` };
+  if (fireAt === null) return [];
+  const formatBody = (fireTime: TimeContext): string =>
+    formatLeaveBody(leaf.period.start, getTravelMinutes(leaf, position), fireTime);
+  return [{ type: 'leave', fireAt, lateUntil: leaf.dueAt, formatBody }];
 }
 
-function createTicketReminder(leaf: LeafSummary, time: TimeContext): ReminderCandidate | null {
+function listTicketOptions(leaf: DatedSummary): CandidateOptions[] {
   const window = getTicketWindow(leaf);
-  if (window === null) return null;
-  const formatBody = (): string => formatTicketBody(window, time.locale);
-  return createLeafReminder(leaf, { type: 'ticket', fireAt: window.startAt, formatBody });
+  if (window === null) return [];
+  const { startAt, endAt } = window;
+  const formatBody = ({ locale }: TimeContext): string => formatTicketBody(window, locale);
+  // Without a suffix, a delay does not repeat the reminder.
+  return [{ type: 'ticket', idSuffix: '', fireAt: startAt, lateUntil: endAt, formatBody }];
 }
 
-function createCodeExpiryReminder(leaf: LeafSummary, time: TimeContext): ReminderCandidate | null {
-  if (leaf.kind !== 'code' || leaf.dueAt === null || leaf.period === null) return null;
-  const fireAt = leaf.dueAt - CODE_EXPIRY_LEAD_TIME_MS;
-  const { start } = leaf.period;
-  const formatBody = (): string => formatCodeExpiryBody(start, { ...time, now: fireAt });
-  return createLeafReminder(leaf, { type: 'codeExpiry', fireAt, formatBody });
+function listExpiryTimes({ kind, dueAt, period: { start } }: DatedSummary): number[] {
+  if (kind === 'code') return [dueAt - CODE_EXPIRY_LEAD_TIME_MS];
+  return start.time === null
+    ? [getMorningTimestamp(start, -1), getMorningTimestamp(start, 0)]
+    : [dueAt - DAY_MS, dueAt - HOUR_MS];
+}
+
+/** For a code's expiry and a note's deadline. Only the last reminder is presented late. */
+function listExpiryOptions(leaf: DatedSummary, timeZone: string): CandidateOptions[] {
+  return listExpiryTimes(leaf).map((fireAt, index, fireTimes) => {
+    const quietPeriod = findQuietPeriod(fireAt, timeZone);
+    return {
+      type: leaf.kind === 'code' ? 'codeExpiry' : 'deadline',
+      idSuffix: `:${leaf.dueAt}:${index}`,
+      fireAt: quietPeriod === null ? fireAt : quietPeriod.startAt - QUIET_HOURS_LEAD_TIME_MS,
+      lateUntil: index === fireTimes.length - 1 ? leaf.dueAt : null,
+      formatBody: (fireTime) => formatExpiryBody(leaf, leaf.period.start, fireTime),
+    };
+  });
+}
+
+function isDated(leaf: LeafSummary): leaf is DatedSummary {
+  return leaf.dueAt !== null && leaf.period !== null;
+}
+
+function listDatedCandidates(
+  leaf: DatedSummary,
+  position: Coordinates | null,
+  timeZone: string,
+): ReminderCandidate[] {
+  const optionList =
+    leaf.kind === 'code' || leaf.kind === 'note'
+      ? listExpiryOptions(leaf, timeZone)
+      : [
+          ...listBeforeOptions(leaf),
+          ...listLeaveOptions(leaf, position),
+          ...listTicketOptions(leaf),
+        ];
+  return optionList.map((options) => createCandidate(leaf, options));
+}
+
+/** It describes the occurrence that is current when it fires. */
+function listCustomCandidates(
+  fireAt: number | null,
+  occurrences: LeafSummary[],
+): ReminderCandidate[] {
+  if (fireAt === null) return [];
+  const leaf = occurrences.find(({ archiveAt }) => archiveAt === null || fireAt < archiveAt);
+  if (leaf === undefined) return [];
+  const formatBody = (fireTime: TimeContext): string => formatCustomBody(leaf, fireTime);
+  return [createCandidate(leaf, { type: 'custom', idSuffix: `:${fireAt}`, fireAt, formatBody })];
 }
 
 /** Returns every timed reminder of `leaf`, past ones and disabled types included. */
 export function listLeafReminders(
   leaf: LeafSummary,
   position: Coordinates | null,
-  time: TimeContext,
+  { now, timeZone }: TimeContext,
 ): ReminderCandidate[] {
-  return [
-    createBeforeReminder(leaf, time),
-    createLeaveReminder(leaf, position, time),
-    createTicketReminder(leaf, time),
-    createCodeExpiryReminder(leaf, time),
-  ].filter((reminder) => reminder !== null);
+  const occurrences = expandOccurrences(leaf, now, MAX_OCCURRENCE_COUNT);
+  return occurrences
+    .filter(isDated)
+    .flatMap((occurrence) => listDatedCandidates(occurrence, position, timeZone))
+    .concat(listCustomCandidates(leaf.customReminderAt, occurrences));
 }

@@ -1,10 +1,7 @@
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getLeafState } from '@/domain/leaves/lifecycle';
-import {
-  completeReminder,
-  listLeafReminders,
-  type ReminderCandidate,
-} from '@/domain/reminders/leaf-reminders';
+import { listLeafReminders, type ReminderCandidate } from '@/domain/reminders/leaf-reminders';
+import { findQuietPeriod } from '@/domain/reminders/quiet-hours';
 import type { Reminder } from '@/domain/reminders/reminder';
 import { planWeeklyReminders } from '@/domain/reminders/weekly-reminders';
 import { isReminderTypeEnabled, type Settings } from '@/domain/settings';
@@ -31,9 +28,20 @@ export interface ReminderPlan {
   immediateReminders: Reminder[];
 }
 
-/** A delay or a new position can move these types into the future again after they have fired. */
-export function isDeliveryRecorded({ type }: Reminder): boolean {
-  return type === 'ticket' || type === 'leave';
+/** A leaf's reminder can be presented late or move into the future, and must still fire once. */
+export function isDeliveryRecorded({ leafId }: Reminder): boolean {
+  return leafId !== null;
+}
+
+/** Returns a past reminder at the earliest time that it may fire, or nothing if that is too late. */
+function rescheduleIfPast(candidate: ReminderCandidate, time: TimeContext): ReminderCandidate[] {
+  const { type, lateUntil } = candidate;
+  if (candidate.fireAt > time.now) return [candidate];
+  if (lateUntil === null) return [];
+  const hasQuietHours = type === 'codeExpiry' || type === 'deadline';
+  const quietPeriod = hasQuietHours ? findQuietPeriod(time.now, time.timeZone) : null;
+  const fireAt = quietPeriod?.endAt ?? time.now;
+  return fireAt < lateUntil ? [{ ...candidate, fireAt }] : [];
 }
 
 export function planReminders({
@@ -49,26 +57,26 @@ export function planReminders({
     return deliveredAt <= now && fireAt - deliveredAt < MIN_REPEAT_INTERVAL_MS;
   }
 
-  /** A longer estimate can move a scheduled leave reminder into the past. It must still fire. */
-  function isPresentedLate({ id, type }: ReminderCandidate): boolean {
-    return type === 'ticket' || (type === 'leave' && deliveryTimes.has(id));
+  function completeCandidate({ fireAt, completeReminder }: ReminderCandidate): Reminder {
+    return completeReminder({ ...time, now: fireAt });
   }
 
   const activeLeaves = leaves.filter((leaf) => getLeafState(leaf, now) !== 'archived');
-  const weeklyReminders = planWeeklyReminders(activeLeaves, settings.lastCleanupAt, time);
-  const reminders = activeLeaves
+  const weeklyCandidates = planWeeklyReminders(activeLeaves, settings.lastCleanupAt, time).map(
+    (reminder) => ({ ...reminder, lateUntil: null, completeReminder: () => reminder }),
+  );
+  const candidates = activeLeaves
     .flatMap((leaf) => listLeafReminders(leaf, settings.lastPosition, time))
-    .concat(weeklyReminders.map((reminder) => ({ ...reminder, formatBody: () => reminder.body })))
+    .concat(weeklyCandidates)
     .filter(({ type }) => isReminderTypeEnabled(settings, type))
-    .filter((reminder) => !isAlreadyDelivered(reminder));
+    .filter((candidate) => !isAlreadyDelivered(candidate))
+    .flatMap((candidate) => rescheduleIfPast(candidate, time));
   return {
-    scheduledReminders: reminders
+    scheduledReminders: candidates
       .filter(({ fireAt }) => fireAt > now)
       .sort((first, second) => first.fireAt - second.fireAt)
       .slice(0, MAX_SCHEDULED_COUNT)
-      .map(completeReminder),
-    immediateReminders: reminders
-      .filter((reminder) => reminder.fireAt <= now && isPresentedLate(reminder))
-      .map((reminder) => completeReminder({ ...reminder, fireAt: now })),
+      .map(completeCandidate),
+    immediateReminders: candidates.filter(({ fireAt }) => fireAt === now).map(completeCandidate),
   };
 }

@@ -1,4 +1,5 @@
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { isOverdue } from '@/domain/leaves/lifecycle';
 import { TRIP_WORDING } from '@/domain/presentation/leaf-status';
 import { joinTextParts } from '@/domain/presentation/text-format';
 import { createTicketContent } from '@/domain/system/ticket-content';
@@ -49,9 +50,25 @@ export function formatTicketBody(window: TicketWindow, locale: string): string {
   return joinTextParts([schedule, summary]);
 }
 
-export function formatCodeExpiryBody(expiry: DateValue, fireTime: TimeContext): string {
+/** For a code's expiry and a note's deadline. */
+export function formatExpiryBody(
+  leaf: LeafSummary,
+  expiry: DateValue,
+  fireTime: TimeContext,
+): string {
   const datePhrase = formatDatePhrase(expiry, fireTime);
+  if (isOverdue(leaf, fireTime.now)) return `Overdue. It was due ${datePhrase}.`;
+  if (leaf.kind === 'note') return `Due ${datePhrase}.`;
   return expiry.time === null
     ? `The last day to use this code is ${datePhrase}.`
     : `This code expires ${datePhrase}.`;
+}
+
+export function formatCustomBody(leaf: LeafSummary, fireTime: TimeContext): string {
+  const { kind, dueAt, period } = leaf;
+  if (dueAt !== null && period !== null) {
+    if (kind === 'code' || kind === 'note') return formatExpiryBody(leaf, period.start, fireTime);
+    if (fireTime.now < dueAt) return formatBeforeBody(leaf, period.start, fireTime);
+  }
+  return 'You asked to be reminded of this.';
 }

@@ -32,8 +32,9 @@ export function getTravelMinutes(leaf: LeafSummary, position: Coordinates | null
   return estimatedMinutes ?? travelMinutes ?? DEFAULT_TRAVEL_MINUTES;
 }
 
-/** Returns the estimated departure time, or null unless `leaf` is an event with a start time. */
+/** Returns the estimated departure time, or null unless `leaf` is a timed event in person. */
 export function getLeaveAt(leaf: LeafSummary, position: Coordinates | null): number | null {
   if (leaf.kind !== 'event' || leaf.dueAt === null || !leaf.period?.start.time) return null;
+  if (leaf.isOnline) return null;
   return leaf.dueAt - (getTravelMinutes(leaf, position) + LEAVE_MARGIN_MINUTES) * MINUTE_MS;
 }

@@ -16,18 +16,23 @@ const CLEANUP_SCHEDULE: WeeklySchedule = { daysAfterMonday: 6, localTime: '10:00
 const CHALLENGE_SCHEDULE: WeeklySchedule = { daysAfterMonday: 0, localTime: '18:00' };
 /** A cleanup at most this long before its reminder withdraws the reminder. */
 const RECENT_CLEANUP_MS = 2 * DAY_MS;
+/** The reminders continue for this many weeks while the app stays closed. */
+const WEEK_COUNT = 4;
 
-function getNextFireAt({ daysAfterMonday, localTime }: WeeklySchedule, time: TimeContext): number {
+function listFireTimes(
+  { daysAfterMonday, localTime }: WeeklySchedule,
+  time: TimeContext,
+): number[] {
   const { startDate } = getCurrentWeek(time);
-  const [currentFireAt, followingFireAt] = [0, DAYS_PER_WEEK].map((dayOffset) => {
-    const date = addDays(startDate, daysAfterMonday + dayOffset);
+  return Array.from({ length: WEEK_COUNT + 1 }, (_, weekIndex) => {
+    const date = addDays(startDate, daysAfterMonday + weekIndex * DAYS_PER_WEEK);
     return getStartTimestamp({ date, time: localTime, timeZone: time.timeZone });
-  });
-  return currentFireAt > time.now ? currentFireAt : followingFireAt;
+  })
+    .filter((fireAt) => fireAt > time.now)
+    .slice(0, WEEK_COUNT);
 }
 
-function createCleanupReminder(leaves: readonly LeafSummary[], time: TimeContext): Reminder {
-  const fireAt = getNextFireAt(CLEANUP_SCHEDULE, time);
+function createCleanupReminder(leaves: readonly LeafSummary[], fireAt: number): Reminder {
   const staleCount = findStaleLeaves(leaves, fireAt).length;
   const task =
     staleCount === 0
@@ -44,8 +49,7 @@ function createCleanupReminder(leaves: readonly LeafSummary[], time: TimeContext
   };
 }
 
-function createChallengeReminder(time: TimeContext): Reminder {
-  const fireAt = getNextFireAt(CHALLENGE_SCHEDULE, time);
+function createChallengeReminder(fireAt: number): Reminder {
   return {
     id: `weeklyChallenge:${fireAt}`,
     type: 'weeklyChallenge',
@@ -57,16 +61,18 @@ function createChallengeReminder(time: TimeContext): Reminder {
   };
 }
 
-/** Plans only the next reminder of each type, and none without active leaves. */
+/** Plans nothing without active leaves. */
 export function planWeeklyReminders(
   activeLeaves: readonly LeafSummary[],
   lastCleanupAt: number | null,
   time: TimeContext,
 ): Reminder[] {
   if (activeLeaves.length === 0) return [];
-  const cleanupReminder = createCleanupReminder(activeLeaves, time);
-  const challengeReminder = createChallengeReminder(time);
-  const isCleanupRecent =
-    lastCleanupAt !== null && cleanupReminder.fireAt - lastCleanupAt <= RECENT_CLEANUP_MS;
-  return isCleanupRecent ? [challengeReminder] : [cleanupReminder, challengeReminder];
+  const cleanupReminders = listFireTimes(CLEANUP_SCHEDULE, time)
+    .filter((fireAt) => lastCleanupAt === null || fireAt - lastCleanupAt > RECENT_CLEANUP_MS)
+    .map((fireAt) => createCleanupReminder(activeLeaves, fireAt));
+  return [
+    ...cleanupReminders,
+    ...listFireTimes(CHALLENGE_SCHEDULE, time).map(createChallengeReminder),
+  ];
 }

@@ -1,10 +1,14 @@
 import type { LeafContent } from '@/domain/leaves/draft';
+import type { Leaf } from '@/domain/leaves/leaf';
 import type { LeafFields } from '@/domain/leaves/leaf-fields';
 import {
   DEFAULT_EVENT_DURATION_MS,
   getLeafPeriod,
   type LeafPeriod,
 } from '@/domain/leaves/leaf-period';
+import { resolveOccurrence } from '@/domain/leaves/lifecycle';
+import { formatLocation } from '@/domain/leaves/maps-target';
+import { getRecurrence } from '@/domain/leaves/recurrence';
 import { formatLeafFacts } from '@/domain/presentation/leaf-facts';
 import {
   createDateValue,
@@ -39,12 +43,20 @@ function getTripLocation(fields: LeafFields<'trip'>): string | null {
   return fields.originCode === null ? fields.originName : `${fields.originCode} Airport`;
 }
 
-export function createCalendarEvent(leaf: LeafContent, time: TimeContext): CalendarEvent {
+/** A weekly event starts at its current occurrence. */
+export function createCalendarEvent(storedLeaf: Leaf, time: TimeContext): CalendarEvent {
+  const leaf = resolveOccurrence(storedLeaf, time.now);
   const period = getLeafPeriod(leaf);
   if (period === null) throw new RangeError(`The leaf of kind "${leaf.kind}" has no date`);
-  const event = { title: leaf.title, ...getCalendarDates(leaf, period) };
+  const event = {
+    title: leaf.title,
+    ...getCalendarDates(leaf, period),
+    recurrence: getRecurrence(leaf),
+    location: formatLocation(leaf),
+  };
   if (leaf.kind === 'trip') {
-    return { ...event, location: getTripLocation(leaf.fields), notes: formatLeafFacts(leaf, time) };
+    const location = event.location ?? getTripLocation(leaf.fields);
+    return { ...event, location, notes: formatLeafFacts(leaf, time) };
   }
-  return { ...event, location: leaf.kind === 'event' ? leaf.fields.venue : null, notes: null };
+  return { ...event, notes: leaf.kind === 'event' ? leaf.fields.meetingUrl : null };
 }

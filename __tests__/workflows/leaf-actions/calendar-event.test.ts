@@ -40,3 +40,41 @@ test.each<[string, LeafOptions, object]>([
 ])('%s', (_title, options, expectedDates) => {
   expect(createCalendarEvent(buildLeaf(options), TEST_TIME)).toMatchObject(expectedDates);
 });
+
+test.each<[string, LeafOptions]>([
+  [
+    'Starbucks, 1500 Broadway',
+    { kind: 'event', fields: { start: START, venue: 'Starbucks', address: '1500 Broadway' } },
+  ],
+  [
+    'Hotel Sol, 4 Rua Nova',
+    {
+      kind: 'trip',
+      fields: { mode: 'stay', departAt: START, providerName: 'Hotel Sol', address: '4 Rua Nova' },
+    },
+  ],
+  [
+    'Hotel Sol, Porto',
+    {
+      kind: 'trip',
+      fields: {
+        mode: 'stay',
+        departAt: START,
+        providerName: 'Hotel Sol',
+        destinationName: 'Porto',
+      },
+    },
+  ],
+])('the location is "%s"', (expected, options) => {
+  expect(createCalendarEvent(buildLeaf(options), TEST_TIME).location).toBe(expected);
+});
+
+test('a weekly event repeats from its current occurrence', () => {
+  const start = buildDate('2027-03-02T18:00');
+  const fields = { start, repeatWeekdays: [2], repeatUntil: buildDate('2027-04-22') };
+
+  expect(createCalendarEvent(buildLeaf({ kind: 'event', fields }), TEST_TIME)).toMatchObject({
+    start: buildDate('2027-03-16T18:00'),
+    recurrence: { weekdays: [2], lastDate: '2027-04-20' },
+  });
+});

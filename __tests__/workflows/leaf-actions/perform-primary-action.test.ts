@@ -1,8 +1,11 @@
 import { getPrimaryAction } from '@/domain/leaves/primary-action';
+import { createUnredactedSummary } from '@/domain/leaves/unredacted-summary';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
-import { buildDate, TEST_TIME, type DraftOptions } from '@/test/leaf-builders';
+import { buildDate, buildDraft, TEST_TIME, type DraftOptions } from '@/test/leaf-builders';
 import { performPrimaryAction } from '@/workflows/leaf-actions/perform-primary-action';
+import { editLeaf } from '@/workflows/leaves/leaf-commands';
+import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 
 const PRODUCT: DraftOptions = {
   kind: 'product',
@@ -16,9 +19,11 @@ beforeEach(async () => {
   context = await createTestContext(PRO_SETTINGS);
 });
 
-async function addLeafAndPerformAction(options: DraftOptions): Promise<void> {
+async function addLeafAndPerformAction(options: DraftOptions) {
   const leaf = await addLeaf(context, options);
-  await performPrimaryAction(context, leaf.id, getPrimaryAction(leaf, TEST_TIME.now));
+  const summary = createUnredactedSummary(leaf, TEST_TIME.now);
+  await performPrimaryAction(context, leaf.id, getPrimaryAction(summary, TEST_TIME.now)!);
+  return leaf;
 }
 
 test.each([
@@ -69,4 +74,52 @@ test('a sensitive code is not copied when the prompt is cancelled', async () => 
     code: 'authenticationRequired',
   });
   expect(context.services.clipboard.copiedTexts).toEqual([]);
+});
+
+test('a product without a link is searched for by its title', async () => {
+  await addLeafAndPerformAction({ kind: 'product', title: 'Trail boots' });
+
+  expect(context.services.linkOpener.searchedQueries).toEqual(['Trail boots']);
+});
+
+test('a call dials only the digits of the number', async () => {
+  const { id } = await addLeaf(context, { kind: 'note' });
+  const phoneNumber = '+44 (0)20 7946-0958';
+
+  await performPrimaryAction(context, id, { type: 'call', label: 'Call', phoneNumber });
+
+  expect(context.services.linkOpener.openedUrls).toEqual(['tel:+442079460958']);
+});
+
+describe('an event that was added to the calendar', () => {
+  const fields = {
+    start: buildDate('2027-03-12T09:00'),
+    venue: 'Starbucks',
+    address: '1500 Broadway',
+  };
+
+  async function getCurrentAction() {
+    const [summary] = await listActiveSummaries(context);
+    return getPrimaryAction(summary, TEST_TIME.now)!;
+  }
+
+  it('opens its venue and address in maps on the second press', async () => {
+    const { id } = await addLeafAndPerformAction({ kind: 'event', fields });
+
+    await performPrimaryAction(context, id, await getCurrentAction());
+
+    expect(context.services.calendar.presentedEvents).toHaveLength(1);
+    expect(context.services.linkOpener.openedMapsTargets).toEqual([
+      { query: 'Starbucks, 1500 Broadway', coordinates: null },
+    ]);
+  });
+
+  it('offers the calendar again after its start changes', async () => {
+    const original = await addLeafAndPerformAction({ kind: 'event', fields });
+    const edited = buildDraft({ kind: 'event', fields: { start: buildDate('2027-03-13T09:00') } });
+
+    await editLeaf(context, original.id, { original, edited });
+
+    expect((await getCurrentAction()).label).toBe('Add to calendar');
+  });
 });

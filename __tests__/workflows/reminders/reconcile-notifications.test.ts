@@ -183,12 +183,13 @@ describe('the leave reminder', () => {
     expect(listFireTimes()).toEqual([]);
   });
 
-  test('is skipped for an event imported after its leave time', async () => {
+  test('is presented once for an event imported after its leave time', async () => {
     context.services.clock.setTime('2027-03-12T19:30-05:00');
 
     await addReconciledEvent();
+    await runReconciler('2027-03-12T19:31-05:00');
 
-    expect(countDeliveries('leave')).toBe(0);
+    expect(countDeliveries('leave')).toBe(1);
   });
 
   test('is scheduled again for a new start time', async () => {

@@ -36,6 +36,6 @@ export function KindDetails({ leaf }: { leaf: Leaf }): ReactNode {
       return <CodeDetails fields={leaf.fields} />;
     case 'note':
     case 'custom':
-      return <NoteDetails text={leaf.fields.text} />;
+      return <NoteDetails leaf={leaf} />;
   }
 }

@@ -1,0 +1,50 @@
+import type { Screenshot } from '@/domain/images/screenshot';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { getLeafPeriod } from '@/domain/leaves/leaf-period';
+import type { MentionedDate } from '@/domain/reminders/reminder-options';
+import { createDateValue, getEndTimestamp, type TimeContext } from '@/domain/time/date-value';
+import { buildDocument } from '@/extraction/layout/build-document';
+import { isCalendarForm, type DatePhrase } from '@/extraction/parsers/dates/date-phrase';
+import { parseDates } from '@/extraction/parsers/dates/parse-dates';
+
+const MAX_DATE_COUNT = 3;
+
+function convertPhrase(phrase: DatePhrase, sourceText: string, timeZone: string): MentionedDate[] {
+  if (phrase.date === null) return [];
+  const time = phrase.isMeridiemMissing ? null : phrase.time;
+  return [
+    { value: { date: phrase.date, time, timeZone: phrase.timeZone ?? timeZone }, sourceText },
+  ];
+}
+
+function listScreenshotDates(screenshot: Screenshot): MentionedDate[] {
+  return buildDocument(screenshot).dates.flatMap((candidate) =>
+    convertPhrase(candidate, candidate.line.text, screenshot.timeZone),
+  );
+}
+
+/** When the text was typed is unknown, so "tomorrow" and "Friday" do not count. */
+function listTypedDates(leaf: Leaf, { now, timeZone, locale }: TimeContext): MentionedDate[] {
+  if (!('text' in leaf.fields) || !leaf.editedFields.includes('text')) return [];
+  const { date: referenceDate, time: referenceTime } = createDateValue(now, timeZone);
+  return leaf.fields.text.split('\n').flatMap((line) =>
+    parseDates(line, { referenceDate, referenceTime, timeZone, locale })
+      .filter(({ dateForm }) => isCalendarForm(dateForm))
+      .flatMap((phrase) => convertPhrase(phrase, line, timeZone)),
+  );
+}
+
+/** Returns the soonest future days in the leaf's text, other than the leaf's own start and end. */
+export function listMentionedDates(
+  leaf: Leaf,
+  screenshots: readonly Screenshot[],
+  time: TimeContext,
+): MentionedDate[] {
+  const period = getLeafPeriod(leaf);
+  const ownDates = [period?.start.date, period?.end?.date];
+  return [...listTypedDates(leaf, time), ...screenshots.flatMap(listScreenshotDates)]
+    .filter(({ value }) => getEndTimestamp(value) > time.now && !ownDates.includes(value.date))
+    .sort((first, second) => Date.parse(first.value.date) - Date.parse(second.value.date))
+    .filter(({ value }, index, dates) => value.date !== dates[index - 1]?.value.date)
+    .slice(0, MAX_DATE_COUNT);
+}
