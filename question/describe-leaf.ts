@@ -1,6 +1,7 @@
 import type { Leaf } from '@/domain/leaves/leaf';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import type { LeafFact } from '@/domain/presentation/leaf-facts';
+import { splitWords } from '@/domain/words';
 import { hasIntentField, listAnswerFacts, type AnswerContext } from '@/question/answer-facts';
 import { findExcerpt, listBodyLines } from '@/question/find-excerpt';
 import type { Intent } from '@/question/intents';
@@ -18,6 +19,7 @@ export interface LeafDescription {
 
 /** Captures "flour" in "how much flour". */
 const COUNTED_NOUN = /\bhow (?:much|many) (\S+)/;
+const CONTACT_DETAIL = /(\S+) (?:address|phone|number)\b/;
 /** An overview of a leaf does not answer these. */
 const SPECIFIC_QUESTION =
   /\b(?:who|whose|why|how)\b|^(?:is|are|was|has|did|does|will|can) (?!there|you)/;
@@ -25,7 +27,7 @@ const SPECIFIC_QUESTION =
 /** These answer a question that names a leaf and no detail. */
 const DEFAULT_FIELD_NAMES: Record<LeafKind, string[]> = {
   event: ['start', 'repeats', 'venue'],
-  trip: ['departAt', 'flightNumber', 'serviceNumber'],
+  trip: ['providerName', 'departAt', 'flightNumber', 'serviceNumber'],
   note: ['deadline'],
   place: ['address', 'openingStatus', 'phoneNumber'],
   product: ['lastPrice', 'price'],
@@ -37,14 +39,20 @@ const DEFAULT_FIELD_NAMES: Record<LeafKind, string[]> = {
 };
 
 /** Drops an intent whose word only names the leaf, as "gate" does in "Golden Gate Bakery". */
-function selectIntents(leaf: Leaf, { intents }: Question): Intent[] {
+function selectIntents(leaf: Leaf, { intents, text }: Question): Intent[] {
   const specificIntents = intents.filter(
     (intent) =>
       !intent.isGeneric && (hasIntentField(leaf, intent) || !intent.pattern.test(leaf.title)),
   );
-  return specificIntents.length > 0
-    ? specificIntents
-    : intents.filter(({ isGeneric }) => isGeneric);
+  // "When do I land" asks only for the arrival time, but "where do I land" asks for the location.
+  if (specificIntents.length > 0 && !text.startsWith('where')) return specificIntents;
+  return [...specificIntents, ...intents.filter(({ isGeneric }) => isGeneric)];
+}
+
+/** True for "Mum's address" and "Lunch with Mum", whose address is the restaurant's. */
+function isAboutCompanion({ title }: Leaf, { text }: Question): boolean {
+  const owner = CONTACT_DETAIL.exec(text)?.[1];
+  return owner !== undefined && splitWords(title).join(' ').includes(`with ${owner}`);
 }
 
 /** True when a keyword that is only in the text says which leaf is meant, as in "dinner with Sam". */
@@ -106,6 +114,7 @@ export function describeLeaf(
   question: Question,
   context: AnswerContext,
 ): LeafDescription | null {
+  if (isAboutCompanion(leaf, question)) return null;
   const intents = selectIntents(leaf, question);
   const countedNoun = intents.length === 0 && COUNTED_NOUN.exec(question.text)?.[1];
   if (countedNoun) return quoteLines(findExcerpt(leaf, [createKeyword(countedNoun)], [/\p{N}/u]));

@@ -53,6 +53,8 @@ const PARAPHRASES: [pattern: RegExp, replacement: string][] = [
   ],
   [/\b(?:(?:i|we) (?:get|come)|am i|are we) (?:back|home)\b/, 'i arrive on the way back'],
   [/\b(?:noon|midday)\b/, '12pm'],
+  [/\bhow long (?:am i|are we) in\b/, 'how long is my stay in'],
+  [/^how much do i owe\W*$/, 'deadlines'],
   [/\btonight\b/, 'this evening'],
   [/\blast night\b/, 'yesterday evening'],
   [/\bwi[ -]?fi(?: network)?(?: (?:passwords?|pass|pw|codes?|key|name|login))?\b/, 'wifi'],

@@ -36,7 +36,7 @@ export function findNameKeywords(leaf: Leaf, keywords: Keyword[]): Keyword[] {
 }
 
 function findRouteKeywords(leaf: Leaf, keywords: Keyword[]): Record<RouteSide, Keyword[]> {
-  if (leaf.kind !== 'trip') return { origin: [], destination: [] };
+  if (leaf.kind !== 'trip' || leaf.fields.mode === 'car') return { origin: [], destination: [] };
   const { originName, originCode, destinationName, destinationCode } = leaf.fields;
   return {
     origin: findKeywords([originName, originCode].join(' '), keywords),

@@ -19,17 +19,18 @@ const DAY_PART =
   /(?:(?<=(?:day|tomorrow|tmrw|\b(?:mon|tues?|wed|thu|thurs|fri|sat|sun)) )|\b(?:this|in the|at) )(morning|lunchtime|afternoon|evening|night)\b/;
 const CLOCK_TIME =
   /\b(at|around|before|after) (\d\d?)(?::(\d\d))?(?: ?([ap])m\b|(?=\W*$| (?:on|to\w+|this|next|\w+day)\b))/;
-/** "At 7" without "am" is in the evening, and "at 8" in the morning. */
-const LATEST_IMPLIED_PM_HOUR = 7;
+/** "At 6" is in the evening, but "at 7" can be either. */
+const LATEST_IMPLIED_PM_HOUR = 6;
 
+/** Returns null when the hour can be in the morning or the evening. */
 function parseHour(
   [, , hourText, minuteText = '0', meridiem]: RegExpExecArray,
   dayPart: string | undefined,
-): number {
+): number | null {
   const hour = Number(hourText) + Number(minuteText) / 60;
   if (meridiem) return (hour % 12) + (meridiem === 'p' ? 12 : 0);
-  const isPm = dayPart ? dayPart !== 'morning' : Number(hourText) <= LATEST_IMPLIED_PM_HOUR;
-  return isPm && hour < 12 ? hour + 12 : hour;
+  if (hour >= 12 || dayPart === 'morning') return hour;
+  return dayPart || Number(hourText) <= LATEST_IMPLIED_PM_HOUR ? hour + 12 : null;
 }
 
 /** Finds "at 3pm", "after 6" or "Saturday morning" in lower-case `text`, and removes all but the day. */
@@ -43,6 +44,8 @@ export function extractTimeWindow(text: string): {
   if (clockMatch !== null) {
     const [matchedText, preposition] = clockMatch;
     const hour = parseHour(clockMatch, dayPart);
+    if (hour === null)
+      return { window: { startHour: 0, endHour: HOURS_PER_DAY, text: '' }, remainingText };
     const startHour = preposition === 'before' ? 0 : hour;
     const endHour = { before: hour, after: HOURS_PER_DAY }[preposition] ?? hour + 1;
     return { window: { startHour, endHour, text: matchedText }, remainingText };

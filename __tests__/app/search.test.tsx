@@ -22,7 +22,7 @@ describe('the search button of Home', () => {
   it('shows the matching line on a result', async () => {
     await enterText('Search all leaves', 'plumbers');
 
-    expect(await screen.findByText('Ask the plumber')).toBeOnTheScreen();
+    expect(await screen.findByText('“Ask the plumber”')).toBeOnTheScreen();
     expect(screen.queryByText(CLOSE_MATCH_NOTICE)).toBeNull();
   });
 

@@ -63,6 +63,16 @@ describe('a leaf that only shares words with the question', () => {
     expect(answer).toMatchObject({ excerptLines: ['Door code is 4412'] });
   });
 
+  it('does not give the venue of a lunch as the address of a guest', async () => {
+    const lunch: LeafOptions = {
+      kind: 'event',
+      title: 'Lunch with Mum',
+      fields: { venue: 'Lupa' },
+    };
+
+    expect((await askQuestion('what’s Mum’s address', [lunch])).type).toBe('uncertain');
+  });
+
   it('does not give the date of a party as the birthday of its sender', async () => {
     const party = { ...buildEvent('Jo’s birthday', '2027-03-27'), rawText: 'Sam\nCome along!' };
 
@@ -137,6 +147,7 @@ describe('past and future', () => {
     ['am I free on Saturday night', []],
     ['anything before noon on Saturday', ['Swim']],
     ['am I busy on Saturday at 2', ['Lunch']],
+    ['anything at 8 on Saturday', ['Swim', 'Lunch']],
     ['what did I do on Saturday', ['Parkrun']],
   ])('answers "%s" with %j', async (question, expectedTitles) => {
     const events = [

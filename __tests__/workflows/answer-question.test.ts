@@ -28,6 +28,7 @@ describe('answerQuestion', () => {
     ['WHENS MY FLIGHT FROM LONDON', 'Fri, Apr 2, 11:00 AM London time'],
     ['how long until my flight', 'Tue, Mar 16, 8:05 AM'],
     ['how long is the flight', '7 h 40 min'],
+    ['how long am i in london', '3 nights'],
     ['when do i land', 'Tue, Mar 16, 7:45 PM London time'],
     ['what time do i get to london', 'Tue, Mar 16, 7:45 PM London time'],
     ['how do i get to the festival', 'Pier 17'],
@@ -57,6 +58,10 @@ describe('answerQuestion', () => {
     ["what's next", 'Thu, Mar 11, 8:00 PM'],
   ])('answers "%s" from a field', async (question, expectedValue) => {
     expect((await getDetailAnswer(question)).values[0]).toBe(expectedValue);
+  });
+
+  it('gives the location for "where do i land"', async () => {
+    expect((await getDetailAnswer('where do i land')).values).toContain('London (LHR)');
   });
 
   it('gives each of several requested details', async () => {

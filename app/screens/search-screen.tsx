@@ -41,7 +41,7 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>): ReactNo
             <EmptyState
               icon={MagnifierIcon}
               title="Find any leaf"
-              message="Type a name, a number or any word from the screenshot. Fallen leaves are searched too."
+              message="Type a name, a number or any word from the screenshot. Fallen leaves count too."
             />
           </ScrollView>
         </SearchResults>
@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   field: { flex: 1 },
-  content: { paddingHorizontal: SPACING.md },
+  content: { gap: SPACING.xl, paddingHorizontal: SPACING.md },
 });

@@ -6,6 +6,7 @@ import { splitMatchingLine, type MatchingLine } from '@/domain/search/matching-l
 export function MatchingLineText({ line }: { line: MatchingLine }): ReactNode {
   return (
     <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+      “
       {splitMatchingLine(line).map(({ text, isMatch }, index) =>
         isMatch ? (
           <AppText key={index} variant="captionStrong">
@@ -15,6 +16,7 @@ export function MatchingLineText({ line }: { line: MatchingLine }): ReactNode {
           text
         ),
       )}
+      ”
     </AppText>
   );
 }

@@ -36,7 +36,7 @@ const MODE_LABELS: Record<TripFields['mode'], TripLabels> = {
     providerName: 'Company',
     originName: 'From',
     destinationName: 'To',
-    address: 'Address',
+    address: 'Pick-up address',
     passengerName: 'Driver',
   },
 };
