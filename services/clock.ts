@@ -2,6 +2,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 
 import { HOUR_CYCLE_EXTENSION } from '@/domain/time/date-format';
 import { MINUTE_MS } from '@/domain/time/duration';
+import { formatFixedTimeZone, isValidTimeZone } from '@/domain/time/time-zone';
 
 export interface Clock {
   /** Milliseconds since the Unix epoch. */
@@ -26,6 +27,12 @@ function addTickListener(listener: () => void): () => void {
   return () => clearTimeout(timer);
 }
 
+function getTimeZone(): string {
+  const { timeZone } = getCalendars()[0];
+  if (timeZone && isValidTimeZone(timeZone)) return timeZone;
+  return formatFixedTimeZone(-new Date().getTimezoneOffset());
+}
+
 function getLocale(): string {
   // The region setting decides the date order, and on iOS it can differ from the language's.
   const { languageCode, regionCode, languageTag } = getLocales()[0];
@@ -38,7 +45,7 @@ function getLocale(): string {
 export function createDeviceClock(): Clock {
   return {
     getTime: () => Date.now(),
-    getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+    getTimeZone,
     getLocale,
     addTickListener,
   };

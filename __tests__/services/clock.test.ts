@@ -25,3 +25,10 @@ it.each([
 it('keeps the region of a locale that has an hour cycle', () => {
   expect(getLocaleRegion(getDeviceLocale('GB', true))).toBe('GB');
 });
+
+it.each([null, 'Etc/Unknown'])('reports the UTC offset when the device zone is %s', (timeZone) => {
+  (getCalendars as jest.Mock).mockReturnValue([{ timeZone }]);
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValueOnce(210);
+
+  expect(createDeviceClock().getTimeZone()).toBe('GMT-03:30');
+});

@@ -45,7 +45,8 @@ function parseScript(script: string): unknown {
   try {
     // Stores often leave raw line breaks inside strings, which JSON forbids.
     return JSON.parse(script.replace(/[\n\r\t]/g, ' '));
-  } catch {
+  } catch (error) {
+    if (!(error instanceof SyntaxError)) throw error;
     return null;
   }
 }

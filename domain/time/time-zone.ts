@@ -13,7 +13,41 @@ const RENAMED_TIME_ZONES: readonly (readonly string[])[] = [
   ['America/Indiana/Indianapolis', 'America/Indianapolis'],
   ['America/Kentucky/Louisville', 'America/Louisville'],
   ['Atlantic/Faroe', 'Atlantic/Faeroe'],
+  ['Africa/Asmara', 'Africa/Asmera'],
+  ['America/Argentina/Catamarca', 'America/Catamarca'],
+  ['America/Argentina/Cordoba', 'America/Cordoba'],
+  ['America/Argentina/Jujuy', 'America/Jujuy'],
+  ['America/Argentina/Mendoza', 'America/Mendoza'],
+  ['America/Atikokan', 'America/Coral_Harbour'],
+  ['Pacific/Chuuk', 'Pacific/Truk'],
+  ['Pacific/Kanton', 'Pacific/Enderbury'],
+  ['Pacific/Pohnpei', 'Pacific/Ponape'],
 ];
+
+/** For each recent or retired zone of the airport table, a zone with the same current rules. */
+const SUBSTITUTE_TIME_ZONES = new Map([
+  ['America/Ciudad_Juarez', 'America/Denver'],
+  ['America/Coyhaique', 'America/Cayenne'],
+  ['America/Fort_Nelson', 'America/Dawson_Creek'],
+  ['America/Montreal', 'America/Toronto'],
+  ['America/Pangnirtung', 'America/Iqaluit'],
+  ['America/Punta_Arenas', 'America/Cayenne'],
+  ['Asia/Atyrau', 'Asia/Aqtobe'],
+  ['Asia/Barnaul', 'Asia/Krasnoyarsk'],
+  ['Asia/Chongqing', 'Asia/Shanghai'],
+  ['Asia/Qostanay', 'Asia/Aqtobe'],
+  ['Asia/Tomsk', 'Asia/Krasnoyarsk'],
+  ['Europe/Astrakhan', 'Europe/Samara'],
+  ['Europe/Kirov', 'Europe/Moscow'],
+  ['Europe/Saratov', 'Europe/Samara'],
+  ['Europe/Ulyanovsk', 'Europe/Samara'],
+  ['Pacific/Johnston', 'Pacific/Honolulu'],
+]);
+
+/** A device whose zone has no name reports an offset, such as "GMT+05:30", which Intl rejects. */
+const FIXED_OFFSET_PATTERN = /^(?:GMT|UTC)?([+-])([01]?\d):?([0-5]\d)?$/;
+const IANA_NAME_PATTERN =
+  /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/[\w/-]+$/;
 
 /** No zone changes its offset twice within the longer interval. */
 const SAMPLE_INTERVALS_MS = [7 * DAY_MS, DAY_MS];
@@ -35,15 +69,36 @@ function createFormatter(timeZone: string): Intl.DateTimeFormat | null {
   }
 }
 
-const getFormatter = memoizeFunction((timeZone: string) => {
-  const names = RENAMED_TIME_ZONES.find((pair) => pair.includes(timeZone)) ?? [timeZone];
-  return names.map(createFormatter).find((candidate) => candidate !== null) ?? null;
+const getFormatter = memoizeFunction(createFormatter);
+
+/** Returns the name under which this device knows the rules of `timeZone`, or null. */
+export const findSupportedTimeZone = memoizeFunction((timeZone: string): string | null => {
+  const alternatives =
+    RENAMED_TIME_ZONES.find((pair) => pair.includes(timeZone)) ??
+    SUBSTITUTE_TIME_ZONES.get(timeZone) ??
+    [];
+  return [timeZone, alternatives].flat().find((name) => getFormatter(name) !== null) ?? null;
 });
+
+function parseFixedOffsetMs(timeZone: string): number | null {
+  const match = FIXED_OFFSET_PATTERN.exec(timeZone);
+  if (match === null) return null;
+  const [, sign, hours, minutes = '0'] = match;
+  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes)) * MINUTE_MS;
+}
+
+/** A zone that is newer than the device's zone data is read as the device's own zone. */
+function computeOffsetWithoutIntl(timestamp: number, timeZone: string): number {
+  const fixedOffsetMs = parseFixedOffsetMs(timeZone);
+  if (fixedOffsetMs !== null) return fixedOffsetMs;
+  if (IANA_NAME_PATTERN.test(timeZone)) return -new Date(timestamp).getTimezoneOffset() * MINUTE_MS;
+  throw new RangeError(`timeZone "${timeZone}" is not an IANA time zone`);
+}
 
 // Hermes lacks `timeZoneName: 'longOffset'`, which date libraries use, so this reads numeric fields.
 function computeUtcOffsetMs(timestamp: number, timeZone: string): number {
-  const formatter = getFormatter(timeZone);
-  if (formatter === null) throw new RangeError(`timeZone "${timeZone}" is not an IANA time zone`);
+  const formatter = getFormatter(findSupportedTimeZone(timeZone) ?? timeZone);
+  if (formatter === null) return computeOffsetWithoutIntl(timestamp, timeZone);
   const numbers = formatter.format(timestamp).match(/\d+/g) ?? [];
   const [month, day, year, hour, minute] = numbers.map(Number);
   const truncatedTimestamp = Math.floor(timestamp / MINUTE_MS) * MINUTE_MS;
@@ -54,8 +109,19 @@ const getOffsetSampler = memoizeFunction((timeZone: string) =>
   memoizeFunction((timestamp: number) => computeUtcOffsetMs(timestamp, timeZone)),
 );
 
+/** True when `getUtcOffsetMs` accepts `timeZone`. A backup can name a zone that this device lacks. */
 export function isValidTimeZone(timeZone: string): boolean {
-  return getFormatter(timeZone) !== null;
+  return (
+    IANA_NAME_PATTERN.test(timeZone) ||
+    FIXED_OFFSET_PATTERN.test(timeZone) ||
+    getFormatter(timeZone) !== null
+  );
+}
+
+/** Returns "GMT+05:30" for 330 minutes. */
+export function formatFixedTimeZone(offsetMinutes: number): string {
+  const time = new Date(Math.abs(offsetMinutes) * MINUTE_MS).toISOString().slice(11, 16);
+  return `GMT${offsetMinutes < 0 ? '-' : '+'}${time}`;
 }
 
 /** Returns local time minus UTC. Intl is slow, so an interval without a transition is read once. */

@@ -12,4 +12,13 @@ describe('getUtcOffsetMs', () => {
     );
     expect(offsetHours).toEqual([hoursBefore, hoursBefore, hoursAfter, hoursAfter]);
   });
+
+  it.each([
+    ['GMT+05:30', 5.5],
+    ['GMT+0530', 5.5],
+    ['GMT-3', -3],
+    ['UTC-09:30', -9.5],
+  ])('reads %s as a fixed offset', (timeZone, expectedHours) => {
+    expect(getUtcOffsetMs(0, timeZone)).toBe(expectedHours * HOUR_MS);
+  });
 });
