@@ -7,7 +7,7 @@ import { ErrorState } from '@/components/ui/error-state';
 import { Screen } from '@/components/ui/screen';
 import { FONT_SOURCES } from '@/constants/fonts';
 import { useServices } from '@/hooks/use-services';
-import { useInitializeStorageQuery } from '@/store/api/startup-api';
+import { useInitializeStorageQuery } from '@/store/api/database-api';
 
 function getStartupErrorMessage(code: string | undefined): ErrorMessage {
   if (code === 'databaseVersionUnsupported' || code === 'storageFull') return ERROR_MESSAGES[code];

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { groupLeavesByBranch, type BranchGroup } from '@/domain/branches/branch-groups';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
-import { useListBranchesQuery } from '@/store/api/branch-api';
+import { useListBranchesQuery } from '@/store/api/leaf-api';
 
 interface BranchGroupsResult {
   /** Undefined until the branches have loaded. */

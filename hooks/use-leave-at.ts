@@ -1,7 +1,7 @@
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getLeaveAt } from '@/domain/reminders/travel-time';
 import { useSetting } from '@/hooks/use-setting';
-import { useGetPositionQuery } from '@/store/api/location-api';
+import { useGetPositionQuery } from '@/store/api/device-api';
 
 /** Returns the time of the leave reminder, or null unless `leaf` is an event with a start time. */
 export function useLeaveAt(leaf: LeafSummary | null): number | null {

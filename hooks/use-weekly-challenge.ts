@@ -1,7 +1,7 @@
 import { getCurrentWeek } from '@/domain/time/week';
 import type { WeeklyChallenge } from '@/domain/weekly-challenge';
 import { useTimeSelector } from '@/hooks/use-time-selector';
-import { useGetWeeklyChallengeQuery } from '@/store/api/weekly-challenge-api';
+import { useGetWeeklyChallengeQuery } from '@/store/api/leaf-api';
 
 export function useWeeklyChallenge(): {
   data?: WeeklyChallenge;

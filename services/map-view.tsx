@@ -1,22 +1,6 @@
 import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
 
-import type { Coordinates } from '@/domain/leaves/leaf-fields';
-
-export interface MapMarker {
-  id: string;
-  label: string;
-  color: string;
-  coordinates: Coordinates;
-}
-
-export interface MapViewProps {
-  markers: MapMarker[];
-  /** Null hides the user dot. */
-  userPosition: Coordinates | null;
-  onMarkerPress(markerId: string): void;
-  onMapPress(coordinates: Coordinates): void;
-  onLoadError(): void;
-}
+import type { MapViewProps } from '@/services/map-view-props';
 
 /** The returned view fills its parent. Mapbox is loaded and initialised at its first render. */
 export function createDeviceMapView(accessToken: string): ComponentType<MapViewProps> {

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import type { Coordinates } from '@/domain/leaves/leaf-fields';
-import type { MapMarker, MapViewProps } from '@/services/map-view';
+import type { MapMarker, MapViewProps } from '@/services/map-view-props';
 
 // The margin gives a single marker a street-level zoom.
 const BOUNDS_MARGIN_DEGREES = 0.004;

@@ -5,20 +5,13 @@ import { AppError, serializeError } from '@/domain/app-error';
 import type { ScreenshotSource } from '@/domain/images/screenshot';
 import { pickImages } from '@/services/image-picker';
 import type { Logger } from '@/services/logger';
-import { listScreenshots } from '@/services/screenshot-query';
+import {
+  listScreenshots,
+  type PhotoAsset,
+  type ScreenshotQuery,
+} from '@/services/screenshot-query';
 
 export type PhotoPermission = 'undetermined' | 'granted' | 'limited' | 'denied';
-
-export interface PhotoAsset {
-  id: string;
-  capturedAt: number;
-}
-
-export interface ScreenshotQuery {
-  /** Inclusive lower bound of the capture time. */
-  capturedSince?: number;
-  limit?: number;
-}
 
 export interface PhotoLibrary {
   getPermission(): Promise<PhotoPermission>;

@@ -8,7 +8,16 @@ import {
 } from 'expo-media-library';
 import { Platform } from 'react-native';
 
-import type { PhotoAsset, ScreenshotQuery } from '@/services/photo-library';
+export interface PhotoAsset {
+  id: string;
+  capturedAt: number;
+}
+
+export interface ScreenshotQuery {
+  /** Inclusive lower bound of the capture time. */
+  capturedSince?: number;
+  limit?: number;
+}
 
 const SCREENSHOT_NAME = /screen[ _-]?(?:shot|capture)/i;
 const FILENAME_SEARCH_LIMIT = 500;

@@ -17,7 +17,7 @@ import type { ImageProcessor } from '@/services/image-processor';
 import type { LinkOpener } from '@/services/link-opener';
 import type { LocationProvider } from '@/services/location';
 import type { Logger } from '@/services/logger';
-import type { MapViewProps } from '@/services/map-view';
+import type { MapViewProps } from '@/services/map-view-props';
 import type { Network } from '@/services/network';
 import type { Notifier } from '@/services/notifier';
 import type { PhotoLibrary } from '@/services/photo-library';

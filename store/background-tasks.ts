@@ -1,7 +1,7 @@
 import pTimeout from 'p-timeout';
 
 import { MINUTE_MS } from '@/domain/time/duration';
-import { startupApi } from '@/store/api/startup-api';
+import { databaseApi } from '@/store/api/database-api';
 import type { AppThunk } from '@/store/root-reducer';
 import { reconcileOutputs } from '@/workflows/reconcile-outputs';
 import { refreshInputs } from '@/workflows/refresh-inputs';
@@ -19,7 +19,7 @@ function runHeadlessTask(
   return async (dispatch, _getState, { context, flushSettings }) => {
     const { logger } = context.services;
     try {
-      await dispatch(startupApi.endpoints.initializeStorage.initiate()).unwrap();
+      await dispatch(databaseApi.endpoints.initializeStorage.initiate()).unwrap();
       const completion = pTimeout(task(context), { milliseconds: HEADLESS_TASK_TIMEOUT_MS });
       await logger.logRejection('runHeadlessTask', completion);
       await logger.logRejection('reconcileOutputs', reconcileOutputs(context));

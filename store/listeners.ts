@@ -2,7 +2,6 @@ import { createListenerMiddleware, isAnyOf, type Middleware } from '@reduxjs/too
 
 import { databaseApi } from '@/store/api/database-api';
 import { permissionApi } from '@/store/api/permission-api';
-import { startupApi } from '@/store/api/startup-api';
 import { dataChanged } from '@/store/data-changed';
 import type { AppDispatch, RootState } from '@/store/root-reducer';
 import { settingsUpdated } from '@/store/settings-slice';
@@ -10,7 +9,7 @@ import { timeUpdated } from '@/store/time-slice';
 import { reconcileOutputs } from '@/workflows/reconcile-outputs';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
-const selectStorageStatus = startupApi.endpoints.initializeStorage.select();
+const selectStorageStatus = databaseApi.endpoints.initializeStorage.select();
 
 export function createListeners(context: WorkflowContext): Middleware {
   const { startListening, middleware } = createListenerMiddleware<RootState, AppDispatch>();

@@ -1,6 +1,6 @@
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { leafApi } from '@/store/api/leaf-api';
-import { startupApi } from '@/store/api/startup-api';
+import { databaseApi } from '@/store/api/database-api';
 import { type AppStore } from '@/store/create-app-store';
 import { subscribeToDevice } from '@/store/device-events';
 import { PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
@@ -25,7 +25,7 @@ export async function launchHeadlessApp(services: TestServices): Promise<Headles
   services.billing.entitlement = 'lifetime';
   const store = await createTestStore(services, PRO_SETTINGS);
   const context = store.dispatch((_dispatch, _getState, extra) => extra.context);
-  await store.dispatch(startupApi.endpoints.initializeStorage.initiate()).unwrap();
+  await store.dispatch(databaseApi.endpoints.initializeStorage.initiate()).unwrap();
   const closeApp = store.dispatch(subscribeToDevice());
   const { initiate, select } = leafApi.endpoints.listActiveLeaves;
   await store.dispatch(initiate());

@@ -1,7 +1,7 @@
 import * as Mapbox from '@rnmapbox/maps';
 import { render } from '@testing-library/react-native';
 
-import type { MapViewProps } from '@/services/map-view';
+import type { MapViewProps } from '@/services/map-view-props';
 import { initializeMapbox, MapboxMap } from '@/services/mapbox-map';
 
 jest.mock('@rnmapbox/maps', () => ({

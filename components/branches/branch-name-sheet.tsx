@@ -7,7 +7,7 @@ import { PrimaryButton } from '@/components/ui/primary-button';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
 import { getBranchNameError, type Branch } from '@/domain/branches/branch';
-import { useListBranchesQuery } from '@/store/api/branch-api';
+import { useListBranchesQuery } from '@/store/api/leaf-api';
 
 interface BranchNameSheetProps {
   /** The branch to rename. Omitted for a new one. */

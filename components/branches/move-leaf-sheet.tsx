@@ -12,7 +12,7 @@ import { showToast } from '@/components/ui/toast';
 import { listMoveTargets } from '@/domain/branches/branch-groups';
 import { useLeafView } from '@/hooks/use-leaf-view';
 import { useWorkflow } from '@/hooks/use-workflow';
-import { useListBranchesQuery } from '@/store/api/branch-api';
+import { useListBranchesQuery } from '@/store/api/leaf-api';
 import { createBranch, moveLeaf } from '@/workflows/branches/branch-commands';
 
 interface MoveLeafSheetProps {

@@ -16,7 +16,7 @@ import { ScreenFooter } from '@/components/ui/screen-footer';
 import { SecondaryButton } from '@/components/ui/secondary-button';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTheme } from '@/hooks/use-theme';
-import { useFindDeletableOriginalsQuery } from '@/store/api/photo-cleanup-api';
+import { useFindDeletableOriginalsQuery } from '@/store/api/device-api';
 
 function QueryFailure({ code, onRetry }: { code?: string; onRetry: () => void }): ReactNode {
   const openSettingsAction = useOpenSettingsAction();

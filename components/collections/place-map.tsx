@@ -12,7 +12,7 @@ import type { TimeContext } from '@/domain/time/date-value';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import type { MapMarker } from '@/services/map-view';
+import type { MapMarker } from '@/services/map-view-props';
 
 interface PlaceMapProps {
   leaves: readonly LeafSummary[];

@@ -4,7 +4,7 @@ import { CollectionSummary } from '@/components/collections/collection-summary';
 import { formatTotals, getVisibleFields, sumProductPrices } from '@/domain/branches/collections';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useTimeSelector } from '@/hooks/use-time-selector';
-import { useGetSavedTotalsQuery } from '@/store/api/branch-api';
+import { useGetSavedTotalsQuery } from '@/store/api/leaf-api';
 
 interface ProductTotalsProps {
   /** All active products. */

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { SecondaryButton } from '@/components/ui/secondary-button';
 import { useTheme } from '@/hooks/use-theme';
-import { useTranslateLeafQuery } from '@/store/api/translation-api';
+import { useTranslateLeafQuery } from '@/store/api/device-api';
 
 export function Translation({ leafId }: { leafId: string }): ReactNode {
   const { colors } = useTheme();

@@ -6,8 +6,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { RADII, SPACING } from '@/constants/theme';
 import { useServices } from '@/hooks/use-services';
 import { createThemedStyles } from '@/hooks/use-theme';
-import type { MapViewProps } from '@/services/map-view';
-import { useGetPositionQuery } from '@/store/api/location-api';
+import type { MapViewProps } from '@/services/map-view-props';
+import { useGetPositionQuery } from '@/store/api/device-api';
 import {
   useGetPermissionsQuery,
   useRequestLocationPermissionMutation,

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useAction } from '@/components/feedback/use-action';
 import { NoticeBanner } from '@/components/ui/notice-banner';
 import { useWorkflow } from '@/hooks/use-workflow';
-import { useCanScheduleExactAlarmsQuery } from '@/store/api/reminder-api';
+import { useCanScheduleExactAlarmsQuery } from '@/store/api/device-api';
 import { requestExactAlarms } from '@/workflows/reminders/reconcile-notifications';
 
 /** Renders only on Android 12 and later, until the user allows exact alarms. */

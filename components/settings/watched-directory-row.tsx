@@ -11,7 +11,7 @@ import { useRequirePro } from '@/hooks/use-require-pro';
 import { useSetting } from '@/hooks/use-setting';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 import { useWorkflow } from '@/hooks/use-workflow';
-import { useCheckDirectoryAccessQuery } from '@/store/api/directory-api';
+import { useCheckDirectoryAccessQuery } from '@/store/api/device-api';
 import { chooseWatchedDirectory } from '@/workflows/system/directory-import';
 
 export function WatchedDirectoryRow(): ReactNode {

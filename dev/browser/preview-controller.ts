@@ -2,7 +2,7 @@ import type { BrowserServices } from '@/dev/browser/create-browser-services';
 import { importSamples } from '@/dev/samples/import-samples';
 import { addSampleToLibrary, getSample, SAMPLES } from '@/dev/samples/samples';
 import type { Settings } from '@/domain/settings';
-import { startupApi } from '@/store/api/startup-api';
+import { databaseApi } from '@/store/api/database-api';
 import type { AppStore } from '@/store/create-app-store';
 import { runWorkflow } from '@/store/run-workflow';
 import { settingsUpdated } from '@/store/settings-slice';
@@ -36,7 +36,7 @@ export function createPreviewController(
   store: AppStore,
 ): PreviewController {
   async function waitForStorage(): Promise<void> {
-    await store.dispatch(startupApi.endpoints.initializeStorage.initiate()).unwrap();
+    await store.dispatch(databaseApi.endpoints.initializeStorage.initiate()).unwrap();
   }
 
   return {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 
-import type { MapViewProps } from '@/services/map-view';
+import type { MapViewProps } from '@/services/map-view-props';
 
 /** Washington Square, New York. */
 const PRESSED_COORDINATES = { latitude: 40.7308, longitude: -73.9973 };

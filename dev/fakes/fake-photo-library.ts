@@ -2,7 +2,8 @@ import { createEmitter } from '@/dev/fakes/emitter';
 import type { FakeFileStore } from '@/dev/fakes/fake-file-store';
 import type { ScreenshotSource } from '@/domain/images/screenshot';
 import type { Clock } from '@/services/clock';
-import type { PhotoAsset, PhotoLibrary, PhotoPermission } from '@/services/photo-library';
+import type { PhotoLibrary, PhotoPermission } from '@/services/photo-library';
+import type { PhotoAsset } from '@/services/screenshot-query';
 
 export interface FakeAsset extends PhotoAsset {
   uri: string;

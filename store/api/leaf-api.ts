@@ -1,12 +1,23 @@
+import { listBranches } from '@/database/branch-repository';
+import type { Branch } from '@/domain/branches/branch';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import type { Money } from '@/domain/money';
+import type { WeeklyChallenge } from '@/domain/weekly-challenge';
 import { createQueryFn } from '@/store/api/create-query-fn';
 import { databaseApi } from '@/store/api/database-api';
 import { getLeafView, listActiveSummaries, type LeafView } from '@/workflows/leaves/leaf-queries';
+import { getSavedTotals } from '@/workflows/products/saved-totals';
+import { getWeeklyChallenge } from '@/workflows/weekly-challenge';
 
 interface LeafViewKey {
   leafId: string;
   /** Only part of the cache key: relocking switches entries, which evicts the unlocked one. */
   isUnlocked: boolean;
+}
+
+interface WeekKey {
+  /** Only part of the cache key, so that a new week refetches. */
+  weekStartDate: string;
 }
 
 export const leafApi = databaseApi.injectEndpoints({
@@ -21,7 +32,25 @@ export const leafApi = databaseApi.injectEndpoints({
       queryFn: createQueryFn((context, { leafId }: LeafViewKey) => getLeafView(context, leafId)),
       providesTags: ['Database'],
     }),
+    listBranches: build.query<Branch[], void>({
+      queryFn: createQueryFn(({ database }) => listBranches(database)),
+      providesTags: ['Database'],
+    }),
+    getSavedTotals: build.query<Money[], void>({
+      queryFn: createQueryFn(getSavedTotals),
+      providesTags: ['Database'],
+    }),
+    getWeeklyChallenge: build.query<WeeklyChallenge, WeekKey>({
+      queryFn: createQueryFn<WeeklyChallenge, WeekKey>(getWeeklyChallenge),
+      providesTags: ['Database'],
+    }),
   }),
 });
 
-export const { useListActiveLeavesQuery, useGetLeafViewQuery } = leafApi;
+export const {
+  useListActiveLeavesQuery,
+  useGetLeafViewQuery,
+  useListBranchesQuery,
+  useGetSavedTotalsQuery,
+  useGetWeeklyChallengeQuery,
+} = leafApi;

@@ -1,7 +1,7 @@
 import { findImportedLeafId, isScreenshotDismissed } from '@/database/screenshot-repository';
 import { serializeError, type AppErrorCode } from '@/domain/app-error';
 import { DAY_MS } from '@/domain/time/duration';
-import type { PhotoAsset } from '@/services/photo-library';
+import type { PhotoAsset } from '@/services/screenshot-query';
 import { isReviewOpen } from '@/workflows/import/import-lock';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
 import { resolveAsset } from '@/workflows/import/photo-sources';

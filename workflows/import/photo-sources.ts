@@ -3,7 +3,7 @@ import pTimeout from 'p-timeout';
 import { AppError } from '@/domain/app-error';
 import type { ScreenshotSource } from '@/domain/images/screenshot';
 import { SECOND_MS } from '@/domain/time/duration';
-import type { PhotoAsset } from '@/services/photo-library';
+import type { PhotoAsset } from '@/services/screenshot-query';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 const CLOUD_DOWNLOAD_TIMEOUT_MS = 15 * SECOND_MS;
