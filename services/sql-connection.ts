@@ -15,11 +15,11 @@ export interface SqlConnection {
 const DATABASE_NAME = 'nableaf.db';
 
 /** Opens the database at the first statement, and again at the next one if that failed. */
-export function createDeviceSqlConnection(): SqlConnection {
+export function createDeviceSqlConnection(databaseName = DATABASE_NAME): SqlConnection {
   let databasePromise: Promise<SQLiteDatabase> | null = null;
 
   function getDatabase(): Promise<SQLiteDatabase> {
-    databasePromise ??= openDatabaseAsync(DATABASE_NAME).catch((error: unknown) => {
+    databasePromise ??= openDatabaseAsync(databaseName).catch((error: unknown) => {
       databasePromise = null;
       throw error;
     });

@@ -4,6 +4,7 @@ import 'expo-sqlite/localStorage/install';
 import { createFakeBilling } from '@/dev/fakes/fake-billing';
 import { createFakeClock } from '@/dev/fakes/fake-clock';
 import { persistFakes } from '@/dev/fakes/persist-fakes';
+import { showDeviceChecks } from '@/dev/phone/show-device-checks';
 import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import { createDeviceServices } from '@/services/create-device-services';
 import { startApp } from '@/start-app';
@@ -14,6 +15,11 @@ const clock = createFakeClock(deviceServices.clock);
 persistFakes({ billing, clock }, ['billing', 'clock']);
 
 void registerDevMenuItems([
+  {
+    name: 'Run device checks',
+    shouldCollapse: true,
+    callback: () => void showDeviceChecks(deviceServices),
+  },
   { name: 'Grant Pro', callback: () => billing.setEntitlement('monthly') },
   { name: 'Revoke Pro', callback: () => billing.setEntitlement('none') },
   ...(['purchased', 'cancelled', 'pending'] as const).map((purchaseResult) => ({
