@@ -1,3 +1,7 @@
+type PlatformName = 'ios' | 'android';
+/** A string applies to both platforms. */
+type Paragraph = string | Partial<Record<PlatformName, string>>;
+
 interface PolicySection {
   title: string;
   paragraphs: string[];
@@ -14,7 +18,7 @@ interface PrivacyPolicy {
 const SUMMARY =
   'Nableaf has no account, no server, no ads and no analytics. We never see what you catch.';
 
-const SECTIONS: PolicySection[] = [
+const SECTIONS: { title: string; paragraphs: Paragraph[] }[] = [
   {
     title: 'What stays on your device',
     paragraphs: [
@@ -39,20 +43,21 @@ const SECTIONS: PolicySection[] = [
       'The map loads only after you agree. Mapbox sees your internet address and the area you look at, and counts the use with an identifier. You can withdraw your agreement in Settings.',
       'Before a translation, your device may download a language from Apple or Google. The text is translated on your device.',
       'Your app store takes the payment for Pro and tells Nableaf whether you have it. We never see your payment details.',
-      'Some Android voices speak through an online service, so cook mode never reads a private leaf aloud. When you open a link, get directions or share something, the other app receives that one item. These services have their own privacy policies.',
-    ],
-  },
-  {
-    title: 'Reading on Android',
-    paragraphs: [
-      'On Android, Google’s ML Kit reads and translates on your device. Your images and text are not sent to Google. ML Kit is built to send Google usage and performance figures, with device details and an installation identifier. Nableaf removes the part that sends them, but Google offers no official switch.',
+      'Some system voices speak through an online service, so cook mode never reads a private leaf aloud. When you open a link, get directions or share something, the other app receives that one item. These services have their own privacy policies.',
+      {
+        android:
+          'On Android, Google’s ML Kit reads and translates on your device. Your images and text are not sent to Google. ML Kit is built to send Google usage and performance figures, with device details and an installation identifier. Nableaf removes the part that sends them, but Google offers no official switch.',
+      },
     ],
   },
   {
     title: 'Backups and a new phone',
     paragraphs: [
-      'Your leaves stay out of cloud backups unless you ask. On iPhone and iPad, Nableaf asks once whether to include them in your device’s backup, and you can change your answer in Settings. If you include them, they are stored wherever that backup is, such as iCloud.',
-      'On Android, leaves are never in a cloud backup. They move to a new phone by direct device-to-device transfer.',
+      {
+        ios: 'On iPhone and iPad, your leaves stay out of cloud backups unless you ask. Nableaf asks once whether to include them in your device’s backup, and you can change your answer in Settings. If you include them, they are stored wherever that backup is, such as iCloud.',
+        android:
+          'On Android, leaves are never in a cloud backup. They move to a new phone by direct device-to-device transfer.',
+      },
       'You can also save a backup file wherever you choose. Private leaves in it are encrypted with your passphrase, which we cannot recover. Anyone who has the file can read the other leaves.',
     ],
   },
@@ -71,8 +76,17 @@ const SECTIONS: PolicySection[] = [
   },
 ];
 
-/** The only copy of the policy. The app shows it, and a script prints it for the public page. */
-export function getPrivacyPolicy(): PrivacyPolicy {
+function selectTexts(paragraph: Paragraph, platforms: PlatformName[]): string[] {
+  if (typeof paragraph === 'string') return [paragraph];
+  return platforms.flatMap((platform) => paragraph[platform] ?? []);
+}
+
+/** The only copy of the policy. The app shows its own platform's text, and the public page both. */
+export function getPrivacyPolicy(platforms: PlatformName[]): PrivacyPolicy {
+  const sections = SECTIONS.map(({ title, paragraphs }) => ({
+    title,
+    paragraphs: paragraphs.flatMap((paragraph) => selectTexts(paragraph, platforms)),
+  }));
   const publicUrl = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL || null;
   const contactEmail = process.env.EXPO_PUBLIC_CONTACT_EMAIL || null;
   const contactSection = {
@@ -82,5 +96,5 @@ export function getPrivacyPolicy(): PrivacyPolicy {
       `Send questions to ${contactEmail ?? 'the contact on Nableaf’s store page'}. We use your message, and any log you attach, only to answer you and fix the problem.`,
     ],
   };
-  return { summary: SUMMARY, sections: [...SECTIONS, contactSection], publicUrl, contactEmail };
+  return { summary: SUMMARY, sections: [...sections, contactSection], publicUrl, contactEmail };
 }

@@ -1,6 +1,6 @@
 import { getPrivacyPolicy } from '@/constants/privacy-policy';
 
-const { summary, sections, contactEmail } = getPrivacyPolicy();
+const { summary, sections, contactEmail } = getPrivacyPolicy(['ios', 'android']);
 if (contactEmail === null) {
   console.error(
     'EXPO_PUBLIC_CONTACT_EMAIL is not set. The stores require a contact in the policy.',

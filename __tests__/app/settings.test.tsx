@@ -137,7 +137,7 @@ test('the chosen outfit and season survive a restart', async () => {
 });
 
 test('the credits name each source that requires attribution', async () => {
-  await openSettingsPage(/^Privacy and credits/);
+  await openSettingsPage(/^Privacy policy and credits/);
 
   for (const credit of [
     /480 Design, CC BY 4.0/,

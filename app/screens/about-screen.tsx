@@ -1,6 +1,6 @@
 import { ShieldCheckIcon } from '@solar-icons/react-native/bold/shield-check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import appConfig from '@/app.json';
 import { useAction } from '@/components/feedback/use-action';
@@ -19,7 +19,8 @@ import { useServices } from '@/hooks/use-services';
 export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactNode {
   const { linkOpener } = useServices();
   const [openUrl] = useAction((url: string) => linkOpener.openUrl(url));
-  const { summary, sections, publicUrl, contactEmail } = getPrivacyPolicy();
+  const platform = Platform.OS === 'android' ? 'android' : 'ios';
+  const { summary, sections, publicUrl, contactEmail } = getPrivacyPolicy([platform]);
   return (
     <ScrollScreen header={<ScreenHeader title="Privacy policy" onBack={navigation.goBack} />}>
       <EmptyState icon={ShieldCheckIcon} title="Your leaves are yours" message={summary} />

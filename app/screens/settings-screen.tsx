@@ -54,7 +54,7 @@ export function SettingsScreen(): ReactNode {
         {hasMapConsent && <MapConsentRow />}
         <ShareLogRow />
         <SettingsRow
-          label="Privacy and credits"
+          label="Privacy policy and credits"
           icon={ShieldCheckIcon}
           onPress={() => navigation.navigate('About')}
         />
