@@ -15,11 +15,12 @@ export type PurchaseResult = 'purchased' | 'cancelled' | 'pending';
 
 /** Each call rejects when the store is unreachable. None has a timeout of its own. */
 export interface Billing {
+  /** Omits a product that the store does not sell. */
   getProducts(): Promise<BillingProduct[]>;
   purchaseProduct(productId: ProductId): Promise<PurchaseResult>;
   /** May ask the user to sign in to the store. */
   restorePurchases(): Promise<PurchaseType>;
-  /** Resolves to `none` only on a definite answer from the store. */
+  /** Offline, the stores answer from a cache that can lack a renewal. */
   getEntitlement(): Promise<PurchaseType>;
   /** Calls `listener` when a purchase completes or is revoked outside `purchaseProduct`. */
   addPurchaseListener(listener: () => void): () => void;
@@ -34,6 +35,15 @@ const STORE_PRODUCTS: Record<ProductId, { id: string; type: StoreProductType }> 
 async function getProduct(productId: ProductId): Promise<BillingProduct> {
   const { id, type } = STORE_PRODUCTS[productId];
   return { id: productId, displayPrice: await getBillingModule().getDisplayPrice(id, type) };
+}
+
+async function getProducts(logger: Logger): Promise<BillingProduct[]> {
+  const results = await Promise.all(
+    PRODUCT_IDS.map((productId) => logger.logRejection('getProduct', getProduct(productId))),
+  );
+  const products = results.filter((product) => product !== null);
+  if (products.length === 0) throw new Error('The store returned no product');
+  return products;
 }
 
 /** Google refunds a purchase that is not finished within three days, so every query retries. */
@@ -78,7 +88,7 @@ async function purchaseProduct(logger: Logger, productId: ProductId): Promise<Pu
 
 export function createDeviceBilling(logger: Logger): Billing {
   return {
-    getProducts: () => Promise.all(PRODUCT_IDS.map(getProduct)),
+    getProducts: () => getProducts(logger),
     purchaseProduct: (productId) => purchaseProduct(logger, productId),
     async restorePurchases() {
       await getBillingModule().syncPurchases();

@@ -1,21 +1,28 @@
-import pTimeout from 'p-timeout';
-
 import { AppError } from '@/domain/app-error';
 import type { PurchaseType } from '@/domain/settings';
 import { SECOND_MS } from '@/domain/time/duration';
 import type { BillingProduct, ProductId, PurchaseResult } from '@/services/billing';
+import { applyActiveTimeout } from '@/workflows/active-timeout';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 const STORE_TIMEOUT_MS = 15 * SECOND_MS;
+const ENTITLEMENT_RANKS: Record<PurchaseType, number> = { none: 0, monthly: 1, lifetime: 2 };
 
-/** The timeout only ends the wait. `request` continues, so a late response still takes effect. */
-function callStore<Result>(request: () => Promise<Result>): Promise<Result> {
+/**
+ * The timeout excludes time in the store's payment or sign-in sheet, when the app is not active.
+ * It only ends the wait: `request` continues, so a late response still takes effect.
+ */
+function callStore<Result>(
+  { services }: WorkflowContext,
+  request: () => Promise<Result>,
+): Promise<Result> {
   const response = request().catch((cause: unknown) => {
     throw new AppError('storeUnavailable', 'The store request failed', { cause });
   });
-  return pTimeout(response, {
-    milliseconds: STORE_TIMEOUT_MS,
-    message: new AppError('storeTimeout', `No store response within ${STORE_TIMEOUT_MS} ms`),
+  return applyActiveTimeout(response, {
+    appState: services.appState,
+    timeoutMs: STORE_TIMEOUT_MS,
+    timeoutError: new AppError('storeTimeout', `No store response within ${STORE_TIMEOUT_MS} ms`),
   });
 }
 
@@ -32,6 +39,7 @@ function resetImportCursors(context: WorkflowContext): void {
 function setEntitlement(context: WorkflowContext, purchaseType: PurchaseType): void {
   if (!context.getSettings().isPro) resetImportCursors(context);
   context.updateSettings({ isPro: purchaseType !== 'none', purchaseType });
+  if (purchaseType !== 'none') context.updateSettings({ pendingPurchaseAt: null });
 }
 
 function syncEntitlement(
@@ -39,8 +47,12 @@ function syncEntitlement(
   queryEntitlement: () => Promise<PurchaseType>,
 ): Promise<PurchaseType> {
   const initialType = context.getSettings().purchaseType;
-  return callStore(async () => {
+  return callStore(context, async () => {
     const purchaseType = await queryEntitlement();
+    const isDowngrade = ENTITLEMENT_RANKS[purchaseType] < ENTITLEMENT_RANKS[initialType];
+    if (isDowngrade && !(await context.services.network.isOnline())) {
+      throw new AppError('offline', `purchaseType "${purchaseType}" cannot be confirmed offline`);
+    }
     // A purchase that completed during the query is newer than its response.
     const isStale = context.getSettings().purchaseType !== initialType;
     if (!isStale && purchaseType !== initialType) setEntitlement(context, purchaseType);
@@ -48,17 +60,20 @@ function syncEntitlement(
   });
 }
 
-export function listProducts({ services }: WorkflowContext): Promise<BillingProduct[]> {
-  return callStore(() => services.billing.getProducts());
+export function listProducts(context: WorkflowContext): Promise<BillingProduct[]> {
+  return callStore(context, () => context.services.billing.getProducts());
 }
 
 export function purchaseProduct(
   context: WorkflowContext,
   productId: ProductId,
 ): Promise<PurchaseResult> {
-  return callStore(async () => {
+  return callStore(context, async () => {
     const result = await context.services.billing.purchaseProduct(productId);
     if (result === 'purchased') setEntitlement(context, productId);
+    if (result === 'pending') {
+      context.updateSettings({ pendingPurchaseAt: context.services.clock.getTime() });
+    }
     return result;
   });
 }

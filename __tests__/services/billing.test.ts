@@ -3,6 +3,7 @@ import { createDeviceBilling } from '@/services/billing';
 import { createTestLogger, takeLoggedOperations } from '@/test/test-logger';
 
 const mockStore = {
+  getDisplayPrice: jest.fn(),
   getPurchases: jest.fn(),
   finishPurchase: jest.fn(),
   purchaseProduct: jest.fn(),
@@ -26,6 +27,21 @@ function setPurchases(...purchases: StorePurchase[]) {
 beforeEach(() => {
   jest.resetAllMocks();
   mockStore.finishPurchase.mockResolvedValue(undefined);
+});
+
+describe('getProducts', () => {
+  it('returns the other product when one is missing', async () => {
+    mockStore.getDisplayPrice.mockRejectedValueOnce(new Error('ProductNotFound'));
+    mockStore.getDisplayPrice.mockResolvedValueOnce('$29.99');
+    expect(await billing.getProducts()).toEqual([{ id: 'lifetime', displayPrice: '$29.99' }]);
+    expect(takeLoggedOperations()).toEqual(['getProduct']);
+  });
+
+  it('rejects when both are missing', async () => {
+    mockStore.getDisplayPrice.mockRejectedValue(new Error('ProductNotFound'));
+    await expect(billing.getProducts()).rejects.toThrow('no product');
+    expect(takeLoggedOperations()).toEqual(['getProduct']);
+  });
 });
 
 describe('getEntitlement', () => {

@@ -61,6 +61,27 @@ describe('purchaseProduct', () => {
     expect(context.getSettings()).toMatchObject(MONTHLY);
   });
 
+  test.each(['inactive', 'background'] as const)(
+    'pauses the timeout while the app status is %s',
+    async (status) => {
+      const context = await createTestContext();
+      const { appState, billing } = context.services;
+      Object.assign(billing, { connection: 'slow', slowResponseMs: 100_000 });
+      const handleError = jest.fn();
+      purchaseProduct(context, 'monthly').catch(handleError);
+
+      await jest.advanceTimersByTimeAsync(5000);
+      appState.setStatus(status);
+      await jest.advanceTimersByTimeAsync(60_000);
+      appState.setStatus('active');
+      await jest.advanceTimersByTimeAsync(9999);
+      expect(handleError).not.toHaveBeenCalled();
+      await jest.advanceTimersByTimeAsync(1);
+
+      expect(handleError).toHaveBeenCalledWith(expect.objectContaining({ code: 'storeTimeout' }));
+    },
+  );
+
   test('grants Pro for a purchase that completes after the timeout', async () => {
     const context = await createTestContext();
     context.services.billing.connection = 'slow';
@@ -81,6 +102,42 @@ describe('refreshEntitlement', () => {
 
     expect(context.getSettings()).toMatchObject(FREE);
   });
+
+  test('does not downgrade offline', async () => {
+    const context = await createTestContext(MONTHLY);
+    context.services.billing.entitlement = 'none';
+    context.services.network.isOffline = true;
+
+    await refreshEntitlement(context);
+
+    expect(context.getSettings()).toMatchObject(MONTHLY);
+    expect(takeLoggedOperations()).toEqual(['refreshEntitlement']);
+  });
+
+  test('upgrades offline', async () => {
+    const context = await createTestContext();
+    context.services.billing.entitlement = 'monthly';
+    context.services.network.isOffline = true;
+
+    await refreshEntitlement(context);
+
+    expect(context.getSettings()).toMatchObject(MONTHLY);
+  });
+
+  test.each([
+    ['none', 1000],
+    ['monthly', null],
+  ] as const)(
+    'with the entitlement %s, leaves pendingPurchaseAt %s',
+    async (entitlement, expected) => {
+      const context = await createTestContext({ pendingPurchaseAt: 1000 });
+      context.services.billing.entitlement = entitlement;
+
+      await refreshEntitlement(context);
+
+      expect(context.getSettings().pendingPurchaseAt).toBe(expected);
+    },
+  );
 
   test.each(['unreachable', 'slow'] as const)(
     'keeps Pro when the store is %s',

@@ -31,7 +31,7 @@ const BENEFITS: { feature: ProFeature; label: string; description: string }[] = 
   {
     feature: 'cookMode',
     label: 'Tools for each leaf',
-    description: 'Cook mode, price watch, translate and PDF',
+    description: 'Cook mode, price watch, contacts and PDF',
   },
   {
     feature: 'biometricLock',

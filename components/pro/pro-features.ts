@@ -99,7 +99,7 @@ export const PRO_FEATURES: Record<ProFeature, ProFeatureContent> = {
     icon: GlobalIcon,
     iconColor: KIND_COLORS.place,
     title: 'Do more with a leaf',
-    message: 'Translate it, add it to your contacts or export it as a PDF.',
+    message: 'Add it to your contacts, export it as a PDF or, if your device can, translate it.',
   },
   cleanup: {
     icon: BroomIcon,

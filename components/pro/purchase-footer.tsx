@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '@/components/feedback/use-action';
+import { PendingPurchaseNotice } from '@/components/pro/pending-purchase-notice';
 import { PRODUCT_TEXT } from '@/components/pro/product-text';
 import { AppText } from '@/components/ui/app-text';
 import { PrimaryButton } from '@/components/ui/primary-button';
@@ -13,31 +14,22 @@ import { purchaseProduct } from '@/workflows/billing';
 
 export function PurchaseFooter({ product }: { product: BillingProduct }): ReactNode {
   const runPurchase = useWorkflow(purchaseProduct);
-  const [isPending, setIsPending] = useState(false);
-  const [startPurchase, isPurchasing] = useAction(async () => {
-    setIsPending(false);
-    setIsPending((await runPurchase(product.id)) === 'pending');
-  });
+  const [startPurchase, isPurchasing] = useAction(() => runPurchase(product.id));
   const { getActionLabel, terms } = PRODUCT_TEXT[product.id];
   const actionLabel = getActionLabel(product.displayPrice);
   return (
     <ScreenFooter>
       <View style={styles.content}>
+        <PendingPurchaseNotice />
         <PrimaryButton
           label={isPurchasing ? 'Waiting for the store' : actionLabel}
           accessibilityLabel={actionLabel}
           isLoading={isPurchasing}
           onPress={startPurchase}
         />
-        {isPending ? (
-          <AppText accessibilityRole="alert" variant="captionStrong" tone="due" align="center">
-            Waiting for approval or payment.
-          </AppText>
-        ) : (
-          <AppText variant="caption" color="textSecondary" align="center">
-            {terms}
-          </AppText>
-        )}
+        <AppText variant="caption" color="textSecondary" align="center">
+          {terms}
+        </AppText>
       </View>
     </ScreenFooter>
   );

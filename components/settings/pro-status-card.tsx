@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Mascot, MASCOT_GEOMETRY } from '@/components/mascot/mascot';
+import { PendingPurchaseNotice } from '@/components/pro/pending-purchase-notice';
 import { AppText } from '@/components/ui/app-text';
 import { PrimaryButton } from '@/components/ui/primary-button';
 import { LEAF_CORNERS, RADII, SPACING } from '@/constants/theme';
@@ -41,6 +42,7 @@ export function ProStatusCard(): ReactNode {
           </AppText>
         </View>
       </View>
+      <PendingPurchaseNotice />
       {!isPro && (
         <PrimaryButton label="Get Nableaf Pro" onPress={() => navigation.navigate('Paywall')} />
       )}

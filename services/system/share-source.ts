@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { addEventListener } from 'expo-linking';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
+import { AppState } from 'react-native';
 
 import { DAY_MS } from '@/domain/time/duration';
 import type { ExternalRequest, ExternalRequestSource } from '@/services/external-request';
@@ -44,10 +45,20 @@ async function takeRequests(logger: Logger): Promise<ExternalRequest[]> {
   return sources.length > 0 ? [{ type: 'images', sources }] : [];
 }
 
-/** expo-sharing stores the payloads and then opens nableaf://expo-sharing. */
+/** expo-sharing stores the payloads and then opens a link to the app, which iOS may refuse. */
+function addChangeListener(listener: () => void): { remove(): void } {
+  const subscriptions = [
+    addEventListener('url', listener),
+    AppState.addEventListener('change', (status) => {
+      if (status === 'active') listener();
+    }),
+  ];
+  return { remove: () => subscriptions.forEach((subscription) => subscription.remove()) };
+}
+
 export function createShareSource(logger: Logger): ExternalRequestSource {
   return createQueuedRequestSource(logger, {
     takeRequests: () => takeRequests(logger),
-    addChangeListener: (listener) => addEventListener('url', listener),
+    addChangeListener,
   });
 }

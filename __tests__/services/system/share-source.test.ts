@@ -1,5 +1,6 @@
 import type { SharePayload } from 'expo-sharing';
 import { setImmediate as flushPromises } from 'node:timers/promises';
+import { AppState } from 'react-native';
 
 import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import { createShareSource } from '@/services/system/share-source';
@@ -11,6 +12,7 @@ const mockPayloads: SharePayload[] = [];
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('expo-linking', () => ({ addEventListener: () => ({ remove: () => {} }) }));
+jest.mock('react-native', () => ({ AppState: { addEventListener: jest.fn() } }));
 jest.mock('expo-sharing', () => ({
   getSharedPayloads: () => [...mockPayloads],
   clearSharedPayloads: () => mockPayloads.splice(0).forEach(({ value }) => mockFiles.delete(value)),
@@ -61,6 +63,16 @@ test('reports copies that outlive the shared files', async () => {
   const uris = await collectSharedUris();
 
   expect(uris.map((uri) => mockFiles.get(uri))).toEqual(['first image', 'second image']);
+});
+
+test('reads a share on foreground when no link arrived', async () => {
+  const uris = await collectSharedUris();
+  shareImage('shared/first', 'first image');
+
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+  await flushPromises();
+
+  expect(uris.map((uri) => mockFiles.get(uri))).toEqual(['first image']);
 });
 
 test('does not report a share again at the next launch', async () => {
