@@ -81,6 +81,8 @@ export function ToastHost(): ReactNode {
     <View style={[styles.host, { bottom: keyboardHeight + clearance }]}>
       <Toast
         config={TOAST_CONFIG}
+        // The default type mounts a transparent toast, which would take the tab bar's touches.
+        type="app"
         position="bottom"
         avoidKeyboard={false}
         bottomOffset={SPACING.sm}

@@ -1,5 +1,4 @@
 import {
-  assertEqual,
   CHECK_PATHS,
   writeChunks,
   type CheckContext,

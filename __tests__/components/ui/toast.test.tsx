@@ -16,6 +16,11 @@ async function showUndoToast() {
   return onPress;
 }
 
+test('no transparent toast is mounted before the first one is shown', async () => {
+  await renderComponent(<></>);
+  expect(screen.getByTestId('toastAnimatedContainer')).toBeEmptyElement();
+});
+
 describe('showToast', () => {
   it('runs the action when it is pressed', async () => {
     const onPress = await showUndoToast();
