@@ -5,6 +5,7 @@ import { deviceApi } from '@/store/api/device-api';
 import type { AppThunk } from '@/store/root-reducer';
 import { appStatusChanged } from '@/store/session-slice';
 import { timeUpdated } from '@/store/time-slice';
+import { eraseDeletedData } from '@/workflows/erase-deleted-data';
 import { finalizeExpiredDeletions } from '@/workflows/leaves/delete-leaf';
 import { hasOrderTransition } from '@/workflows/leaves/leaf-queries';
 import { refreshInputs, subscribeToInputs } from '@/workflows/refresh-inputs';
@@ -28,6 +29,9 @@ function handleClockTick(): AppThunk<Promise<void>> {
 function handleAppStatus(status: AppStatus): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { context, flushSettings }) => {
     dispatch(appStatusChanged(status));
+    if (status === 'background') {
+      void context.services.logger.logRejection('eraseDeletedData', eraseDeletedData(context));
+    }
     // Timers stop in the background, where the system may end the process.
     if (status !== 'active') return flushSettings();
     context.notifyDataChanged();

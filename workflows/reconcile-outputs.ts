@@ -2,6 +2,7 @@ import pTimeout from 'p-timeout';
 
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { SECOND_MS } from '@/domain/time/duration';
+import { eraseDeletedData } from '@/workflows/erase-deleted-data';
 import { reconcileLock } from '@/workflows/leaves/leaf-authorization';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 import { reconcileGeofences } from '@/workflows/reminders/nearby-reminders';
@@ -20,6 +21,7 @@ const RECONCILERS = {
   reconcileNotifications,
   reconcileGeofences,
   ...SYSTEM_RECONCILERS,
+  eraseDeletedData,
 } satisfies Record<string, Reconciler>;
 type ReconcilerName = keyof typeof RECONCILERS;
 

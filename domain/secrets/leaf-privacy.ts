@@ -65,8 +65,9 @@ function assessPrivacy(content: LeafContent, texts: string[]): PrivacyAssessment
 
   const { type } = mainSecret ?? secrets[0];
   const isWifiPassword = type === 'password' && texts.some((text) => WIFI_NAME.test(text));
+  const isPlaceholderTitle = content.title.toLowerCase() === content.kind;
   const visibleLabel =
-    hasDate(content) && isSafeTitle(content.title)
+    hasDate(content) && !isPlaceholderTitle && isSafeTitle(content.title)
       ? content.title
       : (getNetworkLabel(content) ?? (isWifiPassword ? 'Wi-Fi password' : SECRET_LABELS[type]));
   return { isSensitive, visibleLabel, isSafeTitle };

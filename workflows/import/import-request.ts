@@ -59,6 +59,18 @@ async function deleteUnsavedFiles(context: WorkflowContext, screenshot: Screensh
   await context.services.logger.logRejection('deleteTemporaryFiles', deletion);
 }
 
+async function deletePickerCopies(
+  { services }: WorkflowContext,
+  sources: ScreenshotSource[],
+): Promise<void> {
+  for (const { uri } of sources) {
+    await services.logger.logRejection(
+      'deletePickerCopy',
+      services.fileStore.deletePickerCopy(uri),
+    );
+  }
+}
+
 async function prepareReview(
   context: WorkflowContext,
   source: ScreenshotSource,
@@ -83,9 +95,13 @@ async function runImportRequest(
   options: RequestOptions,
 ): Promise<RequestOutcome> {
   const sources = options.signal.aborted ? [] : await listSources(context, request);
-  if (sources.length === 0 || options.signal.aborted) return { status: 'dismissed' };
-  if (sources.length === 1) return prepareReview(context, sources[0], options);
-  return { status: 'bulkFinished', summary: await importInBulk(context, sources, options) };
+  try {
+    if (sources.length === 0 || options.signal.aborted) return { status: 'dismissed' };
+    if (sources.length === 1) return await prepareReview(context, sources[0], options);
+    return { status: 'bulkFinished', summary: await importInBulk(context, sources, options) };
+  } finally {
+    if (request.type === 'picker') await deletePickerCopies(context, sources);
+  }
 }
 
 /**
