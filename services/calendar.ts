@@ -17,6 +17,7 @@ import {
   shiftDate,
   type DateValue,
 } from '@/domain/time/date-value';
+import { findSupportedTimeZone } from '@/domain/time/time-zone';
 import { DAYS_PER_WEEK } from '@/domain/time/week';
 
 export interface CalendarEvent {
@@ -46,7 +47,8 @@ function convertEventDates({ start, end }: Pick<CalendarEvent, 'start' | 'end'>)
       allDay: false,
       startDate: new Date(getStartTimestamp(start)),
       endDate: new Date(getStartTimestamp(end)),
-      timeZone: start.timeZone,
+      // iOS rejects a zone that it lacks. Without one, the event keeps its instants.
+      timeZone: findSupportedTimeZone(start.timeZone) ?? undefined,
     };
   }
   if (Platform.OS === 'ios') {

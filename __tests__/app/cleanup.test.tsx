@@ -9,7 +9,7 @@ import { MAX_BATCH_SIZE } from '@/workflows/cleanup/photo-cleanup';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 
 async function waitForDoubleTapInterval(): Promise<void> {
-  await act(() => new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS)));
+  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS));
 }
 
 async function pressFooterControl(name: string): Promise<void> {
@@ -29,8 +29,10 @@ describe('cleanup', () => {
     context.services.clock.advanceTime(14 * DAY_MS);
     await renderApp(context);
     await pressControl('Tidy, 3 stale leaves');
+    jest.useFakeTimers();
     await pressControl('Start tidying');
   });
+  afterEach(() => jest.useRealTimers());
 
   it('applies each decision, then deletes the selected originals', async () => {
     const now = context.services.clock.getTime();
@@ -45,7 +47,9 @@ describe('cleanup', () => {
       { title: 'Shelves', lastOpenedAt: now },
     ]);
 
-    await pressFooterControl('Clear out photos');
+    await waitForDoubleTapInterval();
+    jest.useRealTimers();
+    await pressControl('Clear out photos');
     await pressControl('Shelves', 'checkbox');
     await pressControl('Delete originals');
     await screen.findByText('0 of 1 selected');
@@ -61,12 +65,10 @@ describe('cleanup', () => {
 
   it('archives only one leaf on a double tap', async () => {
     await waitForDoubleTapInterval();
-    jest.useFakeTimers();
     await pressControl('Drop');
     await screen.findByText('2 of 3');
     await pressControl('Drop');
-    await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS));
-    jest.useRealTimers();
+    await waitForDoubleTapInterval();
 
     expect(await listActiveSummaries(context)).toHaveLength(2);
   });

@@ -111,3 +111,14 @@ describe('an event on Fridays and Mondays', () => {
     ]);
   });
 });
+
+it('omits a time zone that the device lacks, and keeps the instant', async () => {
+  const start = { date: '2027-03-12', time: '20:00', timeZone: 'GMT+05:30' };
+
+  await calendar.presentEventForm({ ...ALL_DAY_EVENT, start, end: start });
+
+  expect(mockOpenEditor.mock.lastCall[0]).toMatchObject({
+    startDate: new Date('2027-03-12T20:00+05:30'),
+    timeZone: undefined,
+  });
+});
