@@ -1,5 +1,5 @@
 import { CalendarMarkIcon } from '@solar-icons/react-native/bold/calendar-mark';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import { useAction } from '@/components/feedback/use-action';
 import { SettingsGroup } from '@/components/ui/settings-group';
@@ -25,12 +25,12 @@ interface DeadlineRowsProps {
 /** Shows the deadline. Without one, offers each future date of the note's text as the deadline. */
 export function DeadlineRows({ leaf, screenshots }: DeadlineRowsProps): ReactNode {
   const navigation = useAppNavigation();
-  // Parsing the screenshots again on each clock tick would be wasted work.
-  const [time] = useState(useCurrentTime());
+  const time = useCurrentTime();
+  const listDates = useWorkflow(listMentionedDates);
   const { deadline } = leaf.fields;
   const mentionedDates = useMemo(
-    () => (deadline === null ? listMentionedDates(leaf, screenshots, time) : []),
-    [deadline, leaf, screenshots, time],
+    () => (deadline === null ? listDates(leaf, screenshots) : []),
+    [deadline, leaf, listDates, screenshots],
   );
   const runEdit = useWorkflow(editLeaf);
   const [setDeadline] = useAction((value: DateValue) => {

@@ -14,12 +14,13 @@ import { useTimeSelector } from '@/hooks/use-time-selector';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { saveOriginalImages } from '@/workflows/leaf-actions/save-original-images';
 import { deleteLeaf, undoLeafDeletion } from '@/workflows/leaves/delete-leaf';
-import { archiveLeaf, restoreLeaf } from '@/workflows/leaves/leaf-commands';
+import { archiveLeaf } from '@/workflows/leaves/leaf-commands';
+import { undoLeafArchival } from '@/workflows/leaves/schedule-commands';
 
 /** Returns the actions that stay available after free access has ended. */
 export function useAnyTierActions(leaf: LeafSummary): SheetAction[] {
   const isArchived = useTimeSelector(({ now }) => getLeafState(leaf, now) === 'archived');
-  const startArchive = useLeafRemoval(archiveLeaf, restoreLeaf, 'The leaf fell to the ground');
+  const startArchive = useLeafRemoval(archiveLeaf, undoLeafArchival, 'The leaf fell to the ground');
   const startDelete = useLeafRemoval(deleteLeaf, undoLeafDeletion, 'Leaf deleted');
   const saveImages = useWorkflow(saveOriginalImages);
   const [startSave] = useAction(async () => {

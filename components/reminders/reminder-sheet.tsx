@@ -10,6 +10,7 @@ import { findReminderError, listReminderOptions } from '@/domain/reminders/remin
 import { formatAbsoluteDate } from '@/domain/system/absolute-date';
 import { createDateValue, getStartTimestamp, type DateValue } from '@/domain/time/date-value';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useWorkflow } from '@/hooks/use-workflow';
 import type { GrantedLeafView } from '@/workflows/leaves/leaf-queries';
 import { listMentionedDates } from '@/workflows/reminders/mentioned-dates';
 
@@ -27,11 +28,12 @@ export function ReminderSheet({
   const time = useCurrentTime();
   const { now, timeZone } = time;
   const setReminder = useCustomReminder(leaf.id);
+  const listDates = useWorkflow(listMentionedDates);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const pendingFireAt = (leaf.customReminderAt ?? now) > now ? leaf.customReminderAt : null;
 
   function listActions(): SheetAction[] {
-    const mentionedDates = listMentionedDates(leaf, screenshots, time);
+    const mentionedDates = listDates(leaf, screenshots);
     const options = listReminderOptions(resolveOccurrence(leaf, now), mentionedDates, time);
     const removeAction = {
       label: 'Remove reminder',

@@ -27,14 +27,20 @@ export function getCallLog(services: BrowserServices): Record<string, ListItem[]
       text: `Download ${file.name}`,
       onPress: () => downloadFile(services.fileStore, file),
     })),
-    Calendar: calendar.presentedEvents.map(({ title, start, end, location }) => ({
-      text: joinParts(title, `${formatDateValue(start)} to ${formatDateValue(end)}`, location),
+    Calendar: calendar.presentedEvents.map(({ title, start, end, recurrence, location }) => ({
+      text: joinParts(
+        title,
+        `${formatDateValue(start)} to ${formatDateValue(end)}`,
+        recurrence && 'weekly',
+        location,
+      ),
     })),
     Contacts: createItems(
       contacts.presentedContacts.map((contact) => joinParts(...Object.values(contact))),
     ),
     Maps: createItems(linkOpener.openedMapsTargets.map(({ query }) => query)),
     Browser: createItems(linkOpener.openedUrls),
+    'Web search': createItems(linkOpener.searchedQueries),
     'Settings app': createItems(linkOpener.openedSettings),
     Clipboard: createItems(services.clipboard.copiedTexts),
     Biometrics: createItems(services.authenticator.promptMessages),

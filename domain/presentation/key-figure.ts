@@ -69,9 +69,8 @@ export function getKeyFigure({ kind, fields }: LeafDetails, time: TimeContext): 
         : { label: 'Reading time', value: `${fields.minutes} min` };
     case 'code':
       return getDayFigure('Expires', fields.expiresAt, time);
-    case 'note':
-      return getDayFigure('Due', fields.deadline, time);
     case 'place':
+    case 'note':
     case 'custom':
       return null;
   }

@@ -11,7 +11,7 @@ import { getStartTimestamp, type TimeContext } from '@/domain/time/date-value';
 import { DAY_MS } from '@/domain/time/duration';
 import { formatTimeSince } from '@/domain/time/relative-time';
 
-const MAX_EXCERPT_LENGTH = 60;
+const MAX_EXCERPT_LENGTH = 40;
 const MAX_EXCERPT_LINE_COUNT = 8;
 
 const CODE_TYPE_LABELS: Record<LeafFields<'code'>['codeType'], string> = {

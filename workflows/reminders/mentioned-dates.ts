@@ -6,6 +6,7 @@ import { createDateValue, getEndTimestamp, type TimeContext } from '@/domain/tim
 import { buildDocument } from '@/extraction/layout/build-document';
 import { isCalendarForm, type DatePhrase } from '@/extraction/parsers/dates/date-phrase';
 import { parseDates } from '@/extraction/parsers/dates/parse-dates';
+import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
 const MAX_DATE_COUNT = 3;
 
@@ -34,16 +35,34 @@ function listTypedDates(leaf: Leaf, { now, timeZone, locale }: TimeContext): Men
   );
 }
 
-/** Returns the soonest future days in the leaf's text, other than the leaf's own start and end. */
-export function listMentionedDates(
+function parseLeafDates(
+  context: WorkflowContext,
   leaf: Leaf,
   screenshots: readonly Screenshot[],
-  time: TimeContext,
 ): MentionedDate[] {
+  try {
+    return [
+      ...listTypedDates(leaf, getTimeContext(context)),
+      ...screenshots.flatMap(listScreenshotDates),
+    ];
+  } catch (error) {
+    // Import saves a screenshot that breaks a parser as a note, which must still open.
+    context.services.logger.logError('parseLeafDates', error);
+    return [];
+  }
+}
+
+/** Returns the soonest future days in the leaf's text, other than the leaf's own start and end. */
+export function listMentionedDates(
+  context: WorkflowContext,
+  leaf: Leaf,
+  screenshots: readonly Screenshot[],
+): MentionedDate[] {
+  const now = context.services.clock.getTime();
   const period = getLeafPeriod(leaf);
   const ownDates = [period?.start.date, period?.end?.date];
-  return [...listTypedDates(leaf, time), ...screenshots.flatMap(listScreenshotDates)]
-    .filter(({ value }) => getEndTimestamp(value) > time.now && !ownDates.includes(value.date))
+  return parseLeafDates(context, leaf, screenshots)
+    .filter(({ value }) => getEndTimestamp(value) > now && !ownDates.includes(value.date))
     .sort((first, second) => Date.parse(first.value.date) - Date.parse(second.value.date))
     .filter(({ value }, index, dates) => value.date !== dates[index - 1]?.value.date)
     .slice(0, MAX_DATE_COUNT);

@@ -2,6 +2,7 @@ import pTimeout from 'p-timeout';
 
 import { deleteDelivery, getDeliveryTimes, upsertDelivery } from '@/database/reminder-repository';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { isReminderStale } from '@/domain/reminders/leaf-reminders';
 import type { Reminder } from '@/domain/reminders/reminder';
 import {
   isDeliveryRecorded,
@@ -15,11 +16,6 @@ const EMPTY_PLAN: ReminderPlan = { scheduledReminders: [], immediateReminders: [
 const DELIVERY_RETENTION_MS = 30 * DAY_MS;
 /** Shorter than the reconciler's timeout, so a run cannot resume with outdated leaves. */
 const READ_TIMEOUT_MS = 8 * SECOND_MS;
-
-/** True when its leaf has since been archived, deleted, renamed or made sensitive. */
-function isReminderStale({ leafId, title }: Reminder, leaves: LeafSummary[]): boolean {
-  return leafId !== null && !leaves.some((leaf) => leaf.id === leafId && leaf.title === title);
-}
 
 async function scheduleReminder(context: WorkflowContext, reminder: Reminder): Promise<void> {
   const { database, services, state } = context;
@@ -47,7 +43,7 @@ function startScheduleUpdates(
   const cancellations = currentReminders
     .filter(({ id }) => !plannedIds.has(id))
     // An inexact alarm fires late, and cancelling it meanwhile would lose the reminder.
-    .filter((reminder) => reminder.fireAt > now || isReminderStale(reminder, leaves))
+    .filter((reminder) => reminder.fireAt > now || isReminderStale(reminder, leaves, now))
     .map(({ id }) => notifier.cancelReminder(id));
 
   // A force stop or a revoked exact alarm permission clears Android's alarms, but not the list of
@@ -96,7 +92,7 @@ async function presentReminders(
   );
 }
 
-/** Applies the difference between the scheduled and the planned reminders. It never prompts. */
+/** Makes the scheduled reminders equal the plan, and dismisses stale ones. It never prompts. */
 export async function reconcileNotifications(
   context: WorkflowContext,
   leaves: LeafSummary[],
@@ -105,9 +101,10 @@ export async function reconcileNotifications(
   const reads = Promise.all([
     notifier.getPermission(),
     notifier.listScheduledReminders(),
+    notifier.listPresentedReminders(),
     getDeliveryTimes(context.database),
   ]);
-  const [permission, currentReminders, deliveryTimes] = await pTimeout(reads, {
+  const [permission, currentReminders, presentedReminders, deliveryTimes] = await pTimeout(reads, {
     milliseconds: READ_TIMEOUT_MS,
   });
   const time = getTimeContext(context);
@@ -118,7 +115,11 @@ export async function reconcileNotifications(
 
   // The calls run concurrently, so one that is rejected or stalls affects no other reminder.
   const updates = startScheduleUpdates(context, leaves, currentReminders, plan.scheduledReminders);
+  const dismissals = presentedReminders
+    .filter((reminder) => isReminderStale(reminder, leaves, time.now))
+    .map(({ id }) => logger.logRejection('dismissReminder', notifier.dismissReminder(id)));
   await Promise.all([
+    ...dismissals,
     ...updates.map((update) => logger.logRejection('updateReminder', update)),
     // Recording precedes presenting, so that a failed write cannot repeat a notification.
     updateDeliveries(context, deliveryTimes, plan, time.now).then(() =>

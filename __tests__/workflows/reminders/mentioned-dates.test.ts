@@ -1,7 +1,7 @@
 import { listLeafScreenshots } from '@/database/screenshot-repository';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext } from '@/test/create-test-context';
-import { buildDate, buildEventOptions, buildLeaf, TEST_TIME } from '@/test/leaf-builders';
+import { buildDate, buildEventOptions, buildLeaf } from '@/test/leaf-builders';
 import { listMentionedDates } from '@/workflows/reminders/mentioned-dates';
 
 it('lists the future dates of a screenshot, without the date of its leaf', async () => {
@@ -14,16 +14,16 @@ it('lists the future dates of a screenshot, without the date of its leaf', async
   const leaf = await addLeaf(context, { ...buildEventOptions('2027-03-27T19:00'), lines });
   const screenshots = await listLeafScreenshots(context.database, leaf.id);
 
-  expect(listMentionedDates(leaf, screenshots, TEST_TIME)).toEqual([
+  expect(listMentionedDates(context, leaf, screenshots)).toEqual([
     { value: buildDate('2027-03-20'), sourceText: 'RSVP by March 20.' },
   ]);
 });
 
-it('lists the calendar dates that the user typed', () => {
+it('lists the calendar dates that the user typed', async () => {
   const fields = { text: 'Ask Sam tomorrow\nRenew by April 2' };
   const leaf = buildLeaf({ kind: 'note', fields, editedFields: ['text'] });
 
-  expect(listMentionedDates(leaf, [], TEST_TIME)).toEqual([
+  expect(listMentionedDates(await createTestContext(), leaf, [])).toEqual([
     { value: buildDate('2027-04-02'), sourceText: 'Renew by April 2' },
   ]);
 });
