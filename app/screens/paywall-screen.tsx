@@ -15,7 +15,7 @@ import { TextButton } from '@/components/ui/text-button';
 import type { RootScreenProps } from '@/constants/routes';
 import { useSetting } from '@/hooks/use-setting';
 import type { ProductId } from '@/services/billing';
-import { useListProductsQuery } from '@/store/api/billing-api';
+import { useListProductsQuery } from '@/store/api/device-api';
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactNode {
   const purchaseType = useSetting('purchaseType');

@@ -2,7 +2,9 @@ import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
 import type { SerializedAppError } from '@/domain/app-error';
 import type { Coordinates } from '@/domain/leaves/leaf-fields';
+import type { BillingProduct } from '@/services/billing';
 import { createQueryFn } from '@/store/api/create-query-fn';
+import { listProducts } from '@/workflows/billing';
 import { findDeletableOriginals, type OriginalBatch } from '@/workflows/cleanup/photo-cleanup';
 import { translateLeaf } from '@/workflows/leaf-actions/translate-leaf';
 import { readPosition } from '@/workflows/reminders/position';
@@ -42,6 +44,8 @@ export const deviceApi = createApi({
       // The result can be the text of a sensitive leaf.
       keepUnusedDataFor: 0,
     }),
+    // No tag: closing the store's payment sheet is a foreground, which must not reload the prices.
+    listProducts: build.query<BillingProduct[], void>({ queryFn: createQueryFn(listProducts) }),
   }),
 });
 
@@ -51,4 +55,5 @@ export const {
   useFindDeletableOriginalsQuery,
   useCanScheduleExactAlarmsQuery,
   useTranslateLeafQuery,
+  useListProductsQuery,
 } = deviceApi;
