@@ -9,6 +9,7 @@ export function Credits(): ReactNode {
       <SettingsRow label="Icons" description="Solar icons by 480 Design, CC BY 4.0" />
       <SettingsRow label="Typeface" description="IBM Plex Sans, SIL Open Font License 1.1" />
       <SettingsRow label="Airports" description="Adapted from Open Travel Data, CC BY" />
+      <SettingsRow label="Cities" description="Adapted from city-timezones, MIT License" />
       <SettingsRow label="Maps" description="© Mapbox, © OpenStreetMap contributors" />
     </SettingsGroup>
   );
