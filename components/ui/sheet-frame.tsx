@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, {
@@ -64,7 +64,8 @@ export function SheetFrame({
     );
   }, [isShown, isClosing, slideOffset, windowHeight]);
 
-  useEffect(() => Keyboard.dismiss(), [isVisible]);
+  // A layout effect runs before an `autoFocus` input in the content takes the focus.
+  useLayoutEffect(() => Keyboard.dismiss(), [isVisible]);
   useBackHandler(onClose, isActive);
   const hasToastSpace = !isKeyboardVisible && windowHeight - topInset - height >= MIN_TOAST_SPACE;
   useToastClearance(isActive && hasToastSpace ? height : 0);
