@@ -2,7 +2,9 @@ import fc from 'fast-check';
 
 import { selectLeaves } from '@/database/leaf-repository';
 import { getDeliveryTimes } from '@/database/reminder-repository';
+import { redactLeaf } from '@/domain/leaves/leaf-summary';
 import { getLeafState } from '@/domain/leaves/lifecycle';
+import { sortByUrgency } from '@/domain/leaves/urgency';
 import { planReminders } from '@/domain/reminders/reminder-plan';
 import { createDateValue } from '@/domain/time/date-value';
 import { commandSequenceArbitrary, type LifecycleCommand } from '@/test/lifecycle-commands';
@@ -79,6 +81,16 @@ test('the scheduled notifications equal the planned ones', () =>
     expect(reminders).toEqual(sortById(plan.scheduledReminders));
   }));
 
+test('the cached summaries on Home equal new ones, and are in order of urgency', () =>
+  assertInvariant(async ({ app }) => {
+    const { now } = getTimeContext(app.context);
+    const summaries = (await selectLeaves(app.context.database, '', []))
+      .map((leaf) => redactLeaf(leaf, { now, isPro: true }))
+      .filter((summary) => getLeafState(summary, now) !== 'archived');
+    expect(sortById(app.getHomeLeaves())).toEqual(sortById(summaries));
+    expect(app.getHomeLeaves()).toEqual(sortByUrgency(app.getHomeLeaves(), now));
+  }));
+
 test('inactivity does not archive a kept leaf, or one whose reminder is ahead', () =>
   assertInvariant(async (state) => {
     const { now } = getTimeContext(state.app.context);
@@ -94,6 +106,15 @@ test('no expiry or deadline reminder is scheduled between 22:00 and 08:00', () =
       .filter(({ type }) => type === 'codeExpiry' || type === 'deadline')
       .map(({ fireAt }) => createDateValue(fireAt, getTimeContext(context).timeZone).time);
     expect(localTimes.filter((time) => time < '08:00' || time >= '22:00')).toEqual([]);
+  }));
+
+test('no notification stays presented for a leaf that has left Home', () =>
+  assertInvariant(async ({ app }) => {
+    const homeIds = app.getHomeLeaves().map(({ id }) => id);
+    const { presentedReminders } = app.context.services.notifier;
+    expect(presentedReminders.filter(({ leafId }) => leafId && !homeIds.includes(leafId))).toEqual(
+      [],
+    );
   }));
 
 test('the final state does not depend on how often the app was launched', () =>

@@ -19,9 +19,11 @@ function convertPhrase(phrase: DatePhrase, sourceText: string, timeZone: string)
 }
 
 function listScreenshotDates(screenshot: Screenshot): MentionedDate[] {
-  return buildDocument(screenshot).dates.flatMap((candidate) =>
-    convertPhrase(candidate, candidate.line.text, screenshot.timeZone),
-  );
+  const { dates, dateContext } = buildDocument(screenshot);
+  // The day of the capture, without a time, is a heading or a receipt's date rather than a plan.
+  return dates
+    .filter(({ date, time }) => date !== dateContext.referenceDate || time !== null)
+    .flatMap((candidate) => convertPhrase(candidate, candidate.line.text, screenshot.timeZone));
 }
 
 /** When the text was typed is unknown, so "tomorrow" and "Friday" do not count. */

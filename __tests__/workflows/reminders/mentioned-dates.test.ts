@@ -8,6 +8,7 @@ it('lists the future dates of a screenshot, without the date of its leaf', async
   const context = await createTestContext();
   const lines = [
     'Invited on March 1, 2027.',
+    'Printed on March 10, 2027.',
     'The party is on March 27 at 7pm.',
     'RSVP by March 20.',
   ];
