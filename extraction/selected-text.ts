@@ -7,6 +7,7 @@ import type { ExtractionInput } from '@/extraction/extraction-input';
 import { findFlightNumbers } from '@/extraction/extractors/trip/parsers/flight-number-parser';
 import { buildDocument } from '@/extraction/layout/build-document';
 import { normalizeText } from '@/extraction/layout/line-repair';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { applyReferenceDate } from '@/extraction/layout/timestamp';
 import { formatTitle } from '@/extraction/layout/title';
 import { parseCoordinates } from '@/extraction/parsers/coordinates-parser';
@@ -35,6 +36,7 @@ const LIST_MARKER = /^(?:[-•*·]|\d{1,2}[.)]) +/;
 const CODE_WORD = /[a-z\d]+(?:-[a-z\d]+)*/gi;
 const GROUPED_NUMBER = /\b[a-z]*\d[a-z\d]*(?: [a-z]*\d[a-z\d]*)*/gi;
 const SERVICE_NUMBER = /\b[A-Z]{1,4} ?\d{1,5}\b(?!:)/g;
+const TIME_AFTER_NOON = /\b(?:1[3-9]|2[0-3]):[0-5]\d\b/;
 const END_FIELDS = ['end', 'arriveAt', 'repeatUntil', 'deadline', 'expiresAt', 'expectedDate'];
 const DATE_FIELDS = ['start', 'departAt', 'boardingAt', ...END_FIELDS];
 const DATE_ONLY_FIELDS = ['repeatUntil', 'expectedDate'];
@@ -111,8 +113,10 @@ function assignParser(fieldNames: string[], parser: ValueParser): Record<string,
 }
 
 /** A relative date in a chat is resolved against the day of its own message. */
-function getDateContext({ input, lines: [{ frame }] }: TextSelection): DateContext {
-  const { dateContext, messages } = buildDocument(input);
+function getDateContext(
+  { input, dateContext, messages }: ScreenDocument,
+  { frame }: RecognizedLine,
+): DateContext {
   const centerY = (frame.top + frame.height / 2) / input.width;
   const message = messages.find(
     ({ paragraph }) => paragraph.top <= centerY && centerY <= paragraph.bottom,
@@ -159,9 +163,12 @@ function parseDateOptions(
   text: string,
   selection: TextSelection,
 ): FieldValues[] {
-  return combinePhrases(parseDates(text, getDateContext(selection)))
+  const document = buildDocument(selection.input);
+  // The participants of a chat can use different clocks.
+  const has24HourClock = document.messages.length === 0 && TIME_AFTER_NOON.test(document.text);
+  return combinePhrases(parseDates(text, getDateContext(document, selection.lines[0])))
     .filter(({ date }) => date !== null || !DATE_ONLY_FIELDS.includes(fieldName))
-    .flatMap(expandMeridiem)
+    .flatMap((phrase) => (has24HourClock ? phrase : expandMeridiem(phrase)))
     .map((phrase) => createDateValues(fieldName, phrase, selection.baseDate));
 }
 

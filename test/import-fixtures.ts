@@ -7,6 +7,15 @@ import type { TestContext } from '@/test/create-test-context';
 
 export const EVENT_LINES = ['Dinner at Lupa on Friday at 8pm'];
 
+/** The first date is before the test time. */
+export const EVENT_LIST_LINES = [
+  'Upcoming events',
+  'Sat 6 March, 3pm: Quiz night',
+  'Sat 13 March, 3pm: Spring concert',
+  'Sat 20 March, 11am: Book fair',
+  'Tue 30 March, 6pm: Parents evening',
+];
+
 export const ITINERARY_LINES = [
   'Booking reference K7Q2ZD',
   'Flight BA 178',

@@ -33,6 +33,7 @@ describe('parseSelectedText', () => {
     ['start', 'Saturday 20 March\nDoors open 6:30pm', ['2027-03-20T18:30']],
     ['start', 'Doors 7pm · Show 8:15pm', ['2027-04-02T19:00', '2027-04-02T20:15']],
     ['start', 'Meet at 7:30', ['2027-04-02T07:30', '2027-04-02T19:30']],
+    ['departAt', 'Departs 10:15, arrives 18:00', ['2027-04-02T10:15', '2027-04-02T18:00']],
     ['end', '7–11pm', ['2027-04-02T23:00']],
     ['deadline', 'Pay by 15 March', ['2027-03-15T20:00']],
     ['repeatUntil', 'March 16 – April 20', ['2027-04-20']],

@@ -20,7 +20,7 @@ const CHOICE_OPTIONS = {
     { value: 'coach', label: 'Coach' },
     { value: 'ferry', label: 'Ferry' },
     { value: 'stay', label: 'Stay' },
-    { value: 'car', label: 'Car hire' },
+    { value: 'car', label: 'Car' },
   ],
   codeType: [
     { value: 'discount', label: 'Discount' },

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 
 import type { EditorField } from '@/components/editor/editor-fields';
 import { encodeFieldValues } from '@/components/editor/leaf-form';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
+import { ChipRow } from '@/components/ui/chip-row';
 import { RADII, SPACING } from '@/constants/theme';
 import {
   formatSuggestion,
@@ -43,39 +43,34 @@ export function SuggestionChips({
   if (options.length === 0 && leading === undefined) return null;
 
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.content}
-    >
-      {leading}
-      {options.map(({ value, inputs }, index) => (
-        <AppPressable
-          key={index}
-          accessibilityHint={`Use for ${label}`}
-          onPress={() => {
-            editor.setInputs(inputs);
-            onApplied?.();
-          }}
-          style={styles.target}
-        >
-          <View style={styles.chip}>
-            <AppText variant="caption" align="center" numberOfLines={1}>
-              {formatSuggestion(value, values[name], time)}
-            </AppText>
-          </View>
-        </AppPressable>
-      ))}
-    </ScrollView>
+    <View style={styles.row}>
+      <ChipRow isInset>
+        {leading}
+        {options.map(({ value, inputs }, index) => (
+          <AppPressable
+            key={index}
+            accessibilityHint={`Use for ${label}`}
+            onPress={() => {
+              editor.setInputs(inputs);
+              onApplied?.();
+            }}
+            style={styles.target}
+          >
+            <View style={styles.chip}>
+              <AppText variant="caption" align="center" numberOfLines={1}>
+                {formatSuggestion(value, values[name], time)}
+              </AppText>
+            </View>
+          </AppPressable>
+        ))}
+      </ChipRow>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   // The touch targets are taller than the chips, and extend into the gaps around the row.
-  row: { flexGrow: 0, marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
-  content: { gap: 6 },
+  row: { marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
   target: { justifyContent: 'center', maxWidth: 260 },
   chip: {
     paddingVertical: 5,

@@ -30,7 +30,7 @@ type ImportState =
 export interface ImportSession {
   state: ImportState;
   closeSession(): void;
-  /** Closes the session and opens the leaf that already holds the screenshot. */
+  /** Closes the session and opens the leaf that has the screenshot, which offers its unsaved drafts. */
   openDuplicate(leafId: string): void;
   retryRequest(): void;
   /** The summary follows once the screenshot in progress is saved. */
@@ -55,7 +55,7 @@ export function useImportSession(
 
   function openDuplicate(leafId: string): void {
     closeSession();
-    navigation.navigate('Leaf', { leafId });
+    navigation.navigate('Leaf', { leafId, draftOffer: { contentHash: null } });
     showToast({ type: 'info', message: 'You’ve already caught this one.' });
   }
 

@@ -4,15 +4,21 @@ import { ScrollView } from 'react-native-gesture-handler';
 
 import { SPACING } from '@/constants/theme';
 
-/** Scrolls horizontally through the page gutter. Gesture Handler's view also scrolls in a sheet. */
-export function ChipRow({ children }: PropsWithChildren): ReactNode {
+interface ChipRowProps extends PropsWithChildren {
+  /** Stays within the parent's width. By default the row extends through the page gutter. */
+  isInset?: boolean;
+}
+
+/** Scrolls horizontally. Gesture Handler's view also scrolls in a sheet. */
+export function ChipRow({ isInset = false, children }: ChipRowProps): ReactNode {
+  const gutter = isInset ? 0 : SPACING.md;
   return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.content}
+      style={[styles.row, { marginHorizontal: -gutter }]}
+      contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
     >
       {children}
     </ScrollView>
@@ -20,6 +26,6 @@ export function ChipRow({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.md },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  row: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: SPACING.sm },
 });

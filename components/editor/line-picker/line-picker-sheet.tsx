@@ -112,7 +112,7 @@ export function LinePickerSheet({
       isFieldValue(value) && (
         <Chip
           key={index}
-          label={formatSuggestion(value, null, time)}
+          label={formatSuggestion(value, baseDate, time)}
           onPress={() => onSelect(option)}
         />
       )
