@@ -11,7 +11,7 @@ const IBAN_PATTERNS = [
 const MIN_IBAN_DIGIT_RATIO = 0.45;
 /** An IBAN that is cut off after its label, a British sort code and account, or a Polish account. */
 const OTHER_ACCOUNT =
-  /\b(?:iban\b[\s:]{0,4}[a-z]{2} ?\d{2}[\d ]{0,36}|\d\d-\d\d-\d\d[\s,/|•·]{1,3}\d{8}\b|(?<!\d )\d\d(?: \d{4}){6}\b(?! \d))/g;
+  /\b(?:iban\b[\s:]{0,4}[a-z]{2} ?\d{2}[\d ]{0,36}|\d\d-\d\d-\d\d[\s,/|•·]{1,3}(?:ac[a-z .:]{1,14})?\d{8}\b|(?<!\d )\d\d(?: \d{4}){6}\b(?! \d))/g;
 
 /** Ignores the checksum and allows one lost character, because recognition can break both. */
 function startsWithIban(candidate: string): boolean {

@@ -34,28 +34,37 @@ const SECURITY_CODE_OR_EXPIRY = new RegExp(
 const PAYMENT_WORDS = `visa, mastercard, amex, american express, maestro, discover, unionpay, debit, credit,
   kreditkarte*, bancaire, crédito, débito`;
 const PAYMENT_PHRASE = createPhrasePattern(
-  `${PAYMENT_WORDS}, pay, my card, this card, the card, number card, use, try, charge, mine`,
+  `${PAYMENT_WORDS}, pay, my card, this card, the card, number card`,
 );
 const CARD_CONTEXT = createPhrasePattern(
-  `${PAYMENT_WORDS}, card, cardholder, karte*, carte, tarjeta, cartão, carta, kaart*, karta, kort*`,
+  `${PAYMENT_WORDS}, card, cardholder, wallet, karte*, carte, tarjeta, cartão, carta, kaart*, karta, kort*`,
 );
-const NON_PAYMENT_CONTEXT = createPhrasePattern(
-  'loyalty, library, membership, rewards, clubcard, points, backup codes, receipt, barcode, scan, meter',
-);
+const NON_PAYMENT_CONTEXT = createPhrasePattern(`
+  loyalty, library, membership, rewards, clubcard, points, transit, backup codes, receipt, barcode, scan,
+  meter, admission, admit`);
 
+/** As in "use this for the ticket", where "ticket" does not label the number. */
+const PURPOSE_PHRASE = createPhrasePattern('use, try, charge, mine, for the, for my, for our');
+const REFERENCE_WORD = createPhrasePattern('track*, ref, reference, serial, order number, id');
 /** A line such as "Permit number", whatever it numbers. */
 const OTHER_NUMBER_LABEL =
-  /(?:^|\n)(?!(?:the|my|your|long|full|new|account|cc) )(?![a-z ]*card)(?:[a-z]+ ){1,2}(?:number|no|id)[\s:.#]*$/;
+  /(?:^|\n)(?!(?:the|my|your|long|full|new|account|cc) )(?![a-z ]*card)(?:[a-z]+ ){1,2}(?:number|no|id)[\s:.#]*$|#$/;
+
+function hasPaymentLabel(textBefore: string): boolean {
+  const words =
+    textBefore
+      .trimEnd()
+      .split(/[\d\n]/)
+      .at(-1) ?? '';
+  return PAYMENT_PHRASE.test(words) || (PURPOSE_PHRASE.test(words) && !REFERENCE_WORD.test(words));
+}
 
 function isCardNumber(text: string, span: Span, digits: string): boolean {
   if (!ISSUED_NUMBER.test(digits) || !hasLuhnChecksum(digits)) return false;
   const context = getTextAround(text, span, CONTEXT_RADIUS);
-  if (SECURITY_CODE_OR_EXPIRY.test(context)) return true;
   const textBefore = getTextBefore(text, span.start, CONTEXT_RADIUS);
-  const wordsBefore = textBefore.trimEnd().split(/[\d\n]/);
-  if (PAYMENT_PHRASE.test(wordsBefore[wordsBefore.length - 1])) return true;
-  if (hasReferenceLabel(text, span.start) || textBefore.endsWith('#')) return false;
-  if (OTHER_NUMBER_LABEL.test(textBefore)) return false;
+  if (SECURITY_CODE_OR_EXPIRY.test(context) || hasPaymentLabel(textBefore)) return true;
+  if (hasReferenceLabel(text, span.start) || OTHER_NUMBER_LABEL.test(textBefore)) return false;
   if (NON_PAYMENT_CONTEXT.test(context) && !PAYMENT_PHRASE.test(context)) return false;
   // One column of four-digit figures in ten passes the Luhn check.
   const isSingleNumber = /^[\d .-]+\n?[\d .-]*$/.test(text.slice(span.start, span.end));

@@ -20,6 +20,7 @@ const CREDENTIAL_FORMATS: readonly KnownFormat[] = [
     pattern:
       /(?<=@[\w.-]{1,40}\.[a-z]{2,8}(?: [/|] |:))(?=\S{0,30}[a-z])(?=\S{0,30}\d)[^\s/@.]{8,40}$/gm,
   },
+  { type: 'password', marker: 'admin /', pattern: /(?<=\badmin \/ )(?=\S{0,30}\d)\S{6,40}$/gm },
   {
     type: 'privateKey',
     marker: 'PRIVATE KEY',

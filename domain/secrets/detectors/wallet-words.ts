@@ -31,6 +31,7 @@ const PHRASE_LABEL = createPhrasePattern(`
 const WALLET_CONTEXT = createPhrasePattern(`
   wallet*, seed, mnemonic, recovery, backup, back up, restore, funds, crypto*, bitcoin, btc, ethereum, eth,
   metamask, ledger, trezor, phantom, exodus, electrum, coinbase, cold storage, never share, not share, words safe, safe place,
+  keep * safe, anyone with, anyone who has,
  
   portefeuille, billetera, cartera, monedero, carteira, portafoglio, portfel*`);
 /** None of these is in the word list, so a recovery phrase cannot contain one. */
@@ -38,7 +39,7 @@ const WORD_LIST_CONTEXT = createPhrasePattern(`
   spelling*, vocab*, homework, lesson, flashcards, phonics, sight words, word list, word bank, word search,
   word wall, word* of the, teacher*, classroom, reading, practise, nouns, verbs, adjectives, scrabble, wordle,
   puzzles, daily puzzle, crossword, games, word game, bingo, charades, pictionary, prompts, groups of four, shopping, grocer*,
-  to buy, ingredients, packing, toppings, names, ideas, colours, colors, animals, categories, tags`);
+  to buy, ingredients, packing, toppings, names, ideas, colours, colors, animals, categories, tags, scavenger`);
 
 function isListWord({ value }: TextMatch): boolean {
   return value.length >= 3 && value.length <= 9 && !STOP_WORDS.has(value);
@@ -92,7 +93,7 @@ function isRecoveryPhrase({ text, casedText }: ScannedText, run: TextMatch[]): b
   if (WALLET_CONTEXT.test(context)) return listedCount >= (isNumbered ? 0.7 * numberedCount : 9);
   if (WORD_LIST_CONTEXT.test(context)) return false;
   const distinctCount = new Set(run.map(({ value }) => value)).size;
-  return isPlainList && distinctCount >= 10 && listedCount >= (isNumbered ? 11 : 10);
+  return isPlainList && distinctCount >= 10 && listedCount >= (isNumbered ? PHRASE_WORD_COUNT : 10);
 }
 
 /** Finds a crypto wallet's recovery words, whether plain, numbered or in a grid. */

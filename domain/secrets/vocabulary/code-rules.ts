@@ -3,7 +3,7 @@ import type { LabelRule } from '@/domain/secrets/vocabulary/label-rule';
 
 // These reject a part of a price, date, time, phone number, masked number or street address.
 const NUMBER_START = String.raw`(?<![\w$€£₹+]|[•*x]{2} ?|\d[.,:/-]|[\s+(]\d{1,4}\)? )`;
-const NUMBER_END = String.raw`(?![\w%]|[.,:/-]\d| \d{3,7}\b| \d \d| ?[€£]| (?:\w+ ){1,3}(?:st|street|ave|avenue|rd|road|blvd|drive|lane)\b)`;
+const NUMBER_END = String.raw`(?![\w%]|[.,:/-]\d| \d{3,7}\b| \d \d| ?[€£]| (?:ft|m|km|mi|yds)\b| (?:\w+ ){1,3}(?:st|street|ave|avenue|rd|road|blvd|drive|lane)\b)`;
 // Recognition can turn the digit 0 into the letter o.
 const DIGITS = String.raw`\d{3,4}[ -]\d{3,4}|\d[\do]{3,7}|\d(?:[ -]\d){3,7}|\d\d(?:[ -]\d\d){1,3}`;
 /** One digit a line, unless they count up like a keypad or a list. */
@@ -39,7 +39,7 @@ const SIGN_IN_CONTEXT = createPhrasePattern(`
   connexion, connecter, no lo compartas, no compartas, iniciar sesión, non condivider*, accedere,
   não partilhe, não compartilhe, inloggen, in te loggen, deel deze, logowani*, nie udostępniaj, logga in`);
 const OFFER_WORDS = `
-  off, discount, promo*, coupon, voucher, checkout, add to basket, add to cart, redeem, collect*, pickup, pick up, locker, rabatt*,
+  off, a free, discount, promo*, coupon, voucher, checkout, add to basket, add to cart, redeem, collect*, pickup, pick up, locker, rabatt*,
   gutschein*, réduction, descuento, sconto, desconto, korting*`;
 const OFFER_CONTEXT = createPhrasePattern(OFFER_WORDS);
 const DOOR_CONTEXT = createPhrasePattern(`
@@ -75,7 +75,7 @@ export const CODE_RULES: readonly LabelRule[] = [
       pin for the card, my pin, puk, geheimzahl, geheimnummer, karten pin, code confidentiel, code de ma carte, code de la carte, code carte, clave de la tarjeta,
      
       número secreto, codice segreto, tunnusluku, personal identification number,
- banking security number`,
+      banking security number`,
     value: NUMERIC_CODE,
     position: 'linked',
   },
@@ -114,7 +114,8 @@ export const CODE_RULES: readonly LabelRule[] = [
   { type: 'passcode', labels: PASSCODE_LABELS, value: ALPHANUMERIC_CODE, position: 'linked' },
   {
     type: 'passcode',
-    labels: `unlock code, lock code, screen lock, screen time code, voicemail code, alarm code, disarm code, safe code, safe combination,
+    labels: `unlock code, lock code, screen lock, screen time code, voicemail code, ipad code, iphone code,
+      tablet code, laptop code, alarm code, disarm code, safe code, safe combination,
       lock combination, locker combination, locker combo, entsperrcode, gerätecode, alarmcode, tresorcode,
       code de déverrouillage, code de l'alarme, code alarme, código de desbloqueo, código de la alarma,
       código do alarme, codice di sblocco, codice allarme, kluiscode, larmkod, alarmkode, kod do alarmu`,
@@ -143,7 +144,7 @@ export const CODE_RULES: readonly LabelRule[] = [
   {
     type: 'oneTimeCode',
     labels: `authenticator, authy, aegis, freeotp, duo mobile, verification codes, fa codes,
- two-step verification, verify it's you, verify your email, verify your identity, verify your account`,
+      two-step verification, verify it's you, verify your email, verify your identity, verify your account`,
     value: createCodePattern(String.raw`\d{3} ?\d{3}(?= ?\d{0,2}s?(?:\n|$))`),
     position: 'following',
   },
@@ -188,6 +189,13 @@ export const CODE_RULES: readonly LabelRule[] = [
     excludedContext: createPhrasePattern(
       `${OFFER_WORDS}, reservation, check-in, flight, appointment`,
     ),
+  },
+  {
+    type: 'oneTimeCode',
+    labels: 'bestätigungscode, bevestigingscode',
+    value: NUMERIC_CODE,
+    position: 'linked',
+    excludedContext: BOOKING_CONTEXT,
   },
   {
     type: 'oneTimeCode',

@@ -57,7 +57,9 @@ export const KEY_RULES: readonly LabelRule[] = [
     value: new RegExp(`${STRONG_PASSWORD.source}|${ASSIGNED_WORD.source}`, 'gm'),
     position: 'adjacent',
     requiredContext: LOGIN_PAIR,
-    excludedContext: createPhrasePattern('monthly, annual, adult, attendee, admission'),
+    excludedContext: createPhrasePattern(
+      'monthly, annual, adult, attendee, admission, weekend, season',
+    ),
   },
   {
     type: 'password',
