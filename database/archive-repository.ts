@@ -44,7 +44,7 @@ export async function countArchivedLeaves(connection: SqlConnection, now: number
   return leafCount;
 }
 
-/** Finds the leaves that were active until time archived them in the interval (startAt, endAt]. */
+/** Finds the leaves that time or a cancellation archived in the interval (startAt, endAt]. */
 export async function findAutoArchivedLeaves(
   connection: SqlConnection,
   startAt: number,
@@ -54,7 +54,8 @@ export async function findAutoArchivedLeaves(
   const [{ leafCount, data }] = await connection.selectRows<{ leafCount: number; data: string }>(
     `SELECT count(*) AS leafCount, max(archive_at), data FROM leaves
      WHERE archive_at > ? AND archive_at <= ?
-     AND archive_at > last_imported_at AND data ->> 'archiveReason' NOT IN ('manual', 'completed')`,
+     AND (archive_at > last_imported_at OR data ->> 'archiveReason' = 'cancelled')
+     AND data ->> 'archiveReason' NOT IN ('manual', 'completed')`,
     [startAt, endAt],
   );
   return leafCount === 0 ? null : { leafCount, latestLeaf: JSON.parse(data) as Leaf };

@@ -39,18 +39,6 @@ export async function listActiveRevisions(
   }));
 }
 
-export function listActiveEvents(connection: SqlConnection, now: number): Promise<Leaf[]> {
-  return selectLeaves(connection, `WHERE kind = 'event' AND ${IS_ACTIVE_SQL}`, [now]);
-}
-
-export function listLeavesByFlightNumber(
-  connection: SqlConnection,
-  flightNumber: string,
-): Promise<Leaf[]> {
-  const clauses = `WHERE flight_number = upper(replace(?, ' ', ''))`;
-  return selectLeaves(connection, clauses, [flightNumber]);
-}
-
 export function listLeavesByBookingReference(
   connection: SqlConnection,
   bookingReference: string,

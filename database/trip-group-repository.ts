@@ -3,6 +3,8 @@ import type { Leaf } from '@/domain/leaves/leaf';
 import type { TripGroup } from '@/domain/trips/trip-group';
 import type { SqlConnection } from '@/services/sql-connection';
 
+const MAX_LISTED_GROUPS = 20;
+
 /** Does nothing when a group with that id exists. */
 export function insertTripGroup(connection: SqlConnection, group: TripGroup): Promise<void> {
   const sql = 'INSERT OR IGNORE INTO trip_groups (id, name) VALUES (?, ?)';
@@ -30,15 +32,24 @@ export function listTripGroupLeaves(
   return selectLeaves(connection, 'WHERE trip_group_id = ?', [tripGroupId]);
 }
 
-/** Returns the groups that have an active leg, soonest first. */
+/** Returns the next groups that have an active leg, soonest first. */
 export async function listActiveTripGroupIds(
   connection: SqlConnection,
   now: number,
 ): Promise<string[]> {
   const rows = await connection.selectRows<{ id: string }>(
     `SELECT trip_group_id AS id FROM leaves WHERE kind = 'trip' AND ${IS_ACTIVE_SQL}
-     GROUP BY trip_group_id ORDER BY min(due_at) NULLS LAST`,
-    [now],
+     GROUP BY trip_group_id ORDER BY min(due_at) NULLS LAST LIMIT ?`,
+    [now, MAX_LISTED_GROUPS],
   );
   return rows.map(({ id }) => id);
+}
+
+/** Returns the trips that start in the interval, earliest first. Includes archived ones. */
+export function listTripsBetween(
+  connection: SqlConnection,
+  { startAt, endAt }: { startAt: number; endAt: number },
+): Promise<Leaf[]> {
+  const clauses = `WHERE kind = 'trip' AND archive_at >= ?1 AND due_at BETWEEN ?1 AND ?2 ORDER BY due_at`;
+  return selectLeaves(connection, clauses, [startAt, endAt]);
 }

@@ -9,6 +9,7 @@ import { rankDocumentKinds } from '@/extraction/kind/rank-kinds';
 import { buildDocument } from '@/extraction/layout/build-document';
 import { createTextBoxes, groupRows, joinText } from '@/extraction/layout/rows';
 import { formatTitle } from '@/extraction/layout/title';
+import { attachNotices } from '@/extraction/notices/attach-notices';
 import {
   MAX_SUGGESTION_COUNT,
   removeDuplicateValues,
@@ -80,7 +81,8 @@ function runExtractor(
   try {
     const document = buildDocument(input, onDecision);
     const extractor = EXTRACTORS[kind ?? rankDocumentKinds(document)[0]];
-    return completeDrafts(extractor.extractDrafts(document), input).map(validateDraft);
+    const drafts = attachNotices(document, extractor.extractDrafts(document));
+    return completeDrafts(drafts, input).map(validateDraft);
   } catch (error) {
     if (onError === undefined) throw error;
     onError(error);

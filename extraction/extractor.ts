@@ -3,7 +3,8 @@ import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import type { Features } from '@/extraction/ranking/rank-candidates';
 
 /** `extractDrafts` sets `isSensitive`, and trims and shortens the title. */
-export type ExtractedDraft = LeafContent & Partial<Pick<Draft, 'isTicket' | 'suggestions'>>;
+export type ExtractedDraft = LeafContent &
+  Partial<Pick<Draft, 'isTicket' | 'suggestions' | 'notice' | 'sentAt'>>;
 
 export interface Extractor {
   /** Returns the evidence for the kind decision that needs this kind's own parsers. It runs on every screenshot. */

@@ -9,10 +9,15 @@ import { requireLeaf } from '@/workflows/leaves/write-leaf';
 /** Imports a screenshot of `lines` at the clock's time, and saves it as the given draft. */
 export async function addLeaf(
   context: TestContext,
-  options: DraftOptions & { lines?: string[]; capturedAt?: number; targetLeafId?: string },
+  options: DraftOptions & { lines?: string[]; capturedAt?: number; targetLeafId?: string | null },
 ): Promise<Leaf> {
   const draft = buildDraft(options);
-  const { lines = [draft.title], capturedAt, targetLeafId } = options;
+  // Test leaves share a default title, so only trips are matched unless a test names a target.
+  const {
+    lines = [draft.title],
+    capturedAt,
+    targetLeafId = draft.kind === 'trip' ? undefined : null,
+  } = options;
   const source = addScreenshot(context.services, { lines, capturedAt });
   const preparation = await prepareImport(context, source);
   if (preparation.status !== 'ready') throw new Error(`Import status is ${preparation.status}`);

@@ -22,11 +22,13 @@ export function ArchiveNoticeBanner({ notice, onDismiss }: ArchiveNoticeBannerPr
   const navigation = useAppNavigation();
   const styles = useStyles();
   const { leafCount, latestLeaf } = notice;
-  const title = `${formatLeafCount(leafCount)} fell`;
-  const message =
-    leafCount === 1 ? latestLeaf.title : `${latestLeaf.title} and ${leafCount - 1} more`;
+  const isCancelled = latestLeaf.archiveReason === 'cancelled';
+  const otherCount = leafCount - 1;
+  const title = isCancelled ? 'Cancelled' : `${formatLeafCount(leafCount)} fell`;
+  const otherText = isCancelled ? `. ${otherCount} more fell too` : ` and ${otherCount} more`;
+  const message = latestLeaf.title + (otherCount > 0 ? otherText : '');
   // The archive needs Pro, but a leaf inside its free access period does not.
-  const shouldOpenLeaf = !useSetting('isPro') && !latestLeaf.isUpgradeRequired;
+  const shouldOpenLeaf = (!useSetting('isPro') || isCancelled) && !latestLeaf.isUpgradeRequired;
 
   function handlePress(): void {
     if (shouldOpenLeaf) navigation.navigate('Leaf', { leafId: latestLeaf.id });

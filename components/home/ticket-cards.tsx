@@ -7,8 +7,12 @@ import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { FIXED_COLORS, KIND_COLORS, RADII, SPACING } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
-import { createTicketContent, type TicketContent } from '@/domain/system/ticket-content';
-import { findOpenTicketWindows, getTicketWindow } from '@/domain/trips/ticket-window';
+import { createTicketContent } from '@/domain/system/ticket-content';
+import {
+  findOpenTicketWindows,
+  getTicketWindow,
+  type TicketWindow,
+} from '@/domain/trips/ticket-window';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { useTimeSelector } from '@/hooks/use-time-selector';
@@ -35,12 +39,15 @@ function TicketDivider(): ReactNode {
   );
 }
 
-function TicketCard({ content }: { content: TicketContent }): ReactNode {
+function TicketCard({ window }: { window: TicketWindow }): ReactNode {
   const navigation = useAppNavigation();
   const styles = useStyles();
-  const { leafId, title, schedule, fields } = content;
+  const locale = useTimeSelector((time) => time.locale);
+  const { leafId, title, schedule, fields } = createTicketContent(window, locale);
+  const { passengerName } = window.fields;
   const labels = [
     `Ticket for ${title}`,
+    passengerName,
     schedule,
     ...fields.map(({ label, value }) => `${label} ${value}`),
   ];
@@ -54,6 +61,11 @@ function TicketCard({ content }: { content: TicketContent }): ReactNode {
         <AppText variant="bodyStrong" numberOfLines={2} style={styles.text}>
           {title}
         </AppText>
+        {passengerName !== null && (
+          <AppText variant="captionStrong" numberOfLines={1} style={styles.text}>
+            {passengerName}
+          </AppText>
+        )}
         {schedule !== '' && (
           <AppText variant="caption" style={styles.text}>
             {schedule}
@@ -90,16 +102,13 @@ function TicketCard({ content }: { content: TicketContent }): ReactNode {
 
 /** One card for each trip whose ticket window is open. */
 export function TicketCards({ leaves }: { leaves: readonly LeafSummary[] }): ReactNode {
-  const locale = useTimeSelector((time) => time.locale);
   // A window is a new object on each tick, so the selector returns the leaves, which are stable.
   const trips = useTimeSelector(({ now }) =>
     findOpenTicketWindows(leaves, now).map(({ leaf }) => leaf),
   );
   return trips
     .flatMap((leaf) => getTicketWindow(leaf) ?? [])
-    .map((window) => (
-      <TicketCard key={window.leaf.id} content={createTicketContent(window, locale)} />
-    ));
+    .map((window) => <TicketCard key={window.leaf.id} window={window} />);
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -37,7 +37,7 @@ function formatUpdates(leaves: SavedLeaf[]): string {
 /** Returns "Leaf saved", "3 leaves saved" or "Gate B22 → B31". */
 export function formatSaveResult(leaves: SavedLeaf[]): string {
   const creations = formatCreations(leaves.filter(({ isUpdate }) => !isUpdate));
-  const updates = formatUpdates(leaves.filter(({ hasChanges }) => hasChanges));
+  const updates = formatUpdates(leaves.filter(({ changeTexts }) => changeTexts.length > 0));
   return joinTextParts([creations, updates]) || `Screenshot added to ${leaves[0].title}`;
 }
 

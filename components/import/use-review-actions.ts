@@ -7,7 +7,7 @@ import { useReviewPrivacy, type ReviewPrivacy } from '@/components/import/use-re
 import { showToast } from '@/components/ui/toast';
 import { useWorkflow } from '@/hooks/use-workflow';
 import type { ReviewedDraft, SavedLeaf } from '@/workflows/import/save-import';
-import { undoLeafUpdate } from '@/workflows/leaves/leaf-commands';
+import { undoUpdate } from '@/workflows/updates/undo-update';
 
 export interface ReviewActions {
   isSaving: boolean;
@@ -20,20 +20,19 @@ export interface ReviewActions {
 
 export function useReviewActions(editor: LeafEditor, onClose: () => void): ReviewActions {
   const confirmDiscard = useDiscardConfirmation();
-  const undoUpdate = useWorkflow(undoLeafUpdate);
+  const runUndo = useWorkflow(undoUpdate);
   const privacy = useReviewPrivacy(editor);
 
-  const [undoUpdates] = useAction(async (leaves: SavedLeaf[]) => {
-    for (const { leafId } of leaves) await undoUpdate(leafId);
+  const [startUndo] = useAction(async (imagePath: string) => {
+    await runUndo(imagePath);
     showToast({ message: 'Update undone' });
   });
 
   function reportSave(leaves: SavedLeaf[]): void {
-    const changedLeaves = leaves.filter(({ hasChanges }) => hasChanges);
-    const undoAction = { label: 'Undo', onPress: () => undoUpdates(changedLeaves) };
+    const imagePath = leaves.find(({ isUpdate }) => isUpdate)?.undoImagePath;
     showToast({
       message: formatSaveResult(leaves),
-      action: changedLeaves.length > 0 ? undoAction : undefined,
+      action: imagePath ? { label: 'Undo', onPress: () => startUndo(imagePath) } : undefined,
     });
   }
 

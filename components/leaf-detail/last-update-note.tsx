@@ -9,29 +9,35 @@ import type { Leaf } from '@/domain/leaves/leaf';
 import { listChangeTexts } from '@/domain/presentation/field-change-text';
 import { joinTextParts } from '@/domain/presentation/text-format';
 import { formatTimestamp } from '@/domain/time/relative-time';
+import { findLastUpdate, revertUpdate } from '@/domain/updates/apply-update';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useWorkflow } from '@/hooks/use-workflow';
-import { undoLeafUpdate } from '@/workflows/leaves/leaf-commands';
+import { undoUpdate } from '@/workflows/updates/undo-update';
 
 export function LastUpdateNote({ leaf }: { leaf: Leaf }): ReactNode {
   const time = useCurrentTime();
-  const [startUndo] = useAction(useWorkflow(undoLeafUpdate));
-  const changeTexts = listChangeTexts(leaf, time);
-  if (leaf.lastUpdate === null || changeTexts.length === 0) return null;
+  const [startUndo] = useAction(useWorkflow(undoUpdate));
+  const update = findLastUpdate(leaf);
+  if (update === null) return null;
+  const changeTexts = listChangeTexts(revertUpdate(leaf, update.imagePath, time.now), leaf, time);
+  // Another passenger's screenshot is worth a note only when it changed this leaf.
+  if (changeTexts.length === 0 && update.fieldNames !== null) return null;
 
   return (
     <View style={styles.note}>
       <View accessible style={styles.text}>
-        <AppText variant="captionStrong">{joinTextParts(changeTexts)}</AppText>
+        <AppText variant="captionStrong">
+          {joinTextParts(changeTexts) || 'Another screenshot added'}
+        </AppText>
         <AppText
           variant="caption"
           color="textSecondary"
-        >{`From a screenshot taken ${formatTimestamp(leaf.lastUpdate.capturedAt, time)}`}</AppText>
+        >{`From a screenshot taken ${formatTimestamp(update.statedAt, time)}`}</AppText>
       </View>
       <TextButton
         label="Undo"
         accessibilityLabel="Undo this update"
-        onPress={() => startUndo(leaf.id)}
+        onPress={() => startUndo(update.imagePath)}
         style={styles.button}
       />
     </View>

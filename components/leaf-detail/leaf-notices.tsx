@@ -6,6 +6,7 @@ import { EventListNotice } from '@/components/leaf-detail/event-list-notice';
 import { UncertainFieldCard } from '@/components/leaf-detail/uncertain-field-card';
 import { useRestoreLeaf } from '@/components/leaf/use-restore-leaf';
 import { NoticeBanner } from '@/components/ui/notice-banner';
+import { UpdateQuestions } from '@/components/updates/update-questions';
 import { EVENT_LIST_FIELD } from '@/domain/editing/draft-list';
 import type { Leaf } from '@/domain/leaves/leaf';
 import { getLeafPeriod } from '@/domain/leaves/leaf-period';
@@ -55,6 +56,7 @@ export function LeafNotices({ leaf }: { leaf: Leaf }): ReactNode {
   return (
     <>
       {isArchived && <ArchivedNotice leaf={leaf} />}
+      {leaf.similarLeafIds.length > 0 && <UpdateQuestions leafId={leaf.id} />}
       {needsDate && <MissingDateNotice leaf={leaf} />}
       {leaf.uncertainFields.map((field) =>
         field.fieldName === EVENT_LIST_FIELD ? (

@@ -2,8 +2,7 @@ import type { z } from 'zod';
 
 import { upsertLeaf } from '@/database/leaf-repository';
 import { screenshotSchema } from '@/domain/images/screenshot';
-import { leafSchema } from '@/domain/leaves/leaf';
-import { upgradeLeaf } from '@/domain/leaves/leaf-upgrade';
+import { upgradeLeaf, version1LeafSchema } from '@/domain/leaves/leaf-upgrade';
 import type { SqlConnection } from '@/services/sql-connection';
 
 export const UPGRADE_PAGE_SIZE = 200;
@@ -26,6 +25,11 @@ export const VERSION_2_SCHEMA = `
 
   -- Has one row once sensitive leaves need authentication. Unlike secure storage, it moves with them.
   CREATE TABLE privacy_lock (id INTEGER PRIMARY KEY CHECK (id = 1));
+
+  -- These find the leaves and screenshots that a new screenshot can update or continue.
+  CREATE INDEX leaves_with_revisions ON leaves (archive_at)
+    WHERE json_array_length(data, '$.revisions') > 0;
+  CREATE INDEX screenshots_by_capture_time ON screenshots (captured_at);
 `;
 
 /** Reads `table` in pages. A row that `schema` rejects is skipped, so it stays as it is. */
@@ -59,7 +63,7 @@ export async function upgradeRecords(transaction: SqlConnection): Promise<void> 
       screenshot.id,
     ]),
   );
-  await rewriteRecords(transaction, 'leaves', leafSchema, (leaf) =>
+  await rewriteRecords(transaction, 'leaves', version1LeafSchema, (leaf) =>
     upsertLeaf(transaction, upgradeLeaf(leaf)),
   );
 }

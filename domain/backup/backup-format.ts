@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { branchSchema } from '@/domain/branches/branch';
 import { getFilePaths, screenshotSchema } from '@/domain/images/screenshot';
-import { leafSchema } from '@/domain/leaves/leaf';
+import { version1LeafSchema } from '@/domain/leaves/leaf-upgrade';
 import { tripGroupSchema } from '@/domain/trips/trip-group';
 
 /** A backup is a tar file: the manifest, pages of leaves with their images, then the checksums. */
@@ -28,7 +28,7 @@ const backupScreenshotSchema = screenshotSchema.refine((screenshot) =>
 );
 
 const backupRecordSchema = z
-  .object({ leaf: leafSchema, screenshots: z.array(backupScreenshotSchema) })
+  .object({ leaf: version1LeafSchema, screenshots: z.array(backupScreenshotSchema) })
   .refine(({ leaf, screenshots }) =>
     getFilePaths(leaf).every((path) => screenshots.flatMap(getFilePaths).includes(path)),
   );

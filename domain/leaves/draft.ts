@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { leafDetailsSchema } from '@/domain/leaves/leaf-fields';
 import { moneySchema } from '@/domain/money';
 import { dateValueSchema } from '@/domain/time/date-value';
+import { noticeSchema } from '@/domain/updates/notice';
 
 export const MAX_TITLE_LENGTH = 80;
 
@@ -41,6 +42,12 @@ export const draftSchema = leafContentSchema.and(
     isTicket: z.boolean(),
     /** By field name or "title", up to three other values from the screenshot, best first. */
     suggestions: z.record(z.string(), z.array(fieldValueSchema)).default({}),
+    /** What the screenshot states about an earlier plan, such as a delay. */
+    notice: noticeSchema.optional(),
+    /** The end of the day on which the captured message was sent, when that is an earlier day. */
+    sentAt: z.number().optional(),
+    /** The stored screenshots that this one continues. The draft was read from all of them. */
+    continuedImagePaths: z.array(z.string()).optional(),
     /** What the user entered under other kinds during review. */
     otherKindContents: z.array(editedContentSchema).optional(),
   }),

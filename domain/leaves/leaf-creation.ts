@@ -3,6 +3,9 @@ import { leafContentSchema, type Draft, type LeafContent } from '@/domain/leaves
 import { leafSchema, type Leaf } from '@/domain/leaves/leaf';
 import { computeLeafSchedule, NO_SCHEDULE } from '@/domain/leaves/lifecycle';
 import { detectVisibleLabel } from '@/domain/secrets/leaf-privacy';
+import { isCancellation } from '@/domain/updates/notice';
+import { PLAN_KINDS } from '@/domain/updates/plan-fields';
+import { createRevision, type Revision } from '@/domain/updates/revision';
 
 export interface LeafOrigin {
   id: string;
@@ -24,11 +27,34 @@ export function getDraftContent(draft: Draft, imagePath: string): LeafContent {
   });
 }
 
+function createRevisions(draft: Draft, { screenshot, editedFields, now }: LeafOrigin): Revision[] {
+  const { notice, sentAt, continuedImagePaths } = draft;
+  if (!notice && !sentAt && !continuedImagePaths && editedFields.length === 0) return [];
+  const { imagePath, capturedAt: statedAt } = screenshot;
+  const content = getDraftContent(draft, imagePath);
+  const capture = createRevision({
+    imagePath,
+    statedAt,
+    sentAt,
+    content,
+    notice,
+    continuedImagePaths,
+  });
+  if (editedFields.length === 0) return [capture];
+  return [
+    capture,
+    createRevision({ isEdit: true, imagePath, statedAt: now, content, fieldNames: editedFields }),
+  ];
+}
+
+/** A cancellation that was read as a note stays active, because it is not the plan itself. */
+export function isCancelledDraft({ kind, notice }: Draft): boolean {
+  return PLAN_KINDS.includes(kind) && !!notice && isCancellation(notice);
+}
+
 /** `draft.isSensitive` is final, because the user can choose "Not private" during review. */
-export function createLeaf(
-  draft: Draft,
-  { id, screenshot, rawText, editedFields, now }: LeafOrigin,
-): Leaf {
+export function createLeaf(draft: Draft, origin: LeafOrigin): Leaf {
+  const { id, screenshot, rawText, editedFields, now } = origin;
   const recognizedText = [rawText, ...(screenshot.barcodes ?? [])].join('\n');
   const leaf = leafSchema.parse({
     ...NO_SCHEDULE,
@@ -49,8 +75,8 @@ export function createLeaf(
     visibleLabel: draft.isSensitive ? detectVisibleLabel(draft, recognizedText) : null,
     editedFields,
     otherKindContents: draft.otherKindContents,
-    fieldCapturedAt: {},
-    lastUpdate: null,
+    revisions: createRevisions(draft, origin),
+    cancelledAt: isCancelledDraft(draft) ? Math.min(screenshot.capturedAt, now) : null,
   });
   return { ...leaf, ...computeLeafSchedule(leaf) };
 }

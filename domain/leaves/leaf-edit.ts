@@ -70,8 +70,7 @@ function replaceKind(leaf: Leaf, edit: LeafEdit): Leaf {
     tripGroupId: null,
     editedFields: edit.kindChange?.editedFields ?? [],
     otherKindContents: listOtherKindContents(leaf, edit),
-    fieldCapturedAt: {},
-    lastUpdate: null,
+    revisions: [],
   };
 }
 

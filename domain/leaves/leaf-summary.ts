@@ -19,6 +19,8 @@ type UnredactedKey =
   | 'lastOpenedAt'
   | 'customReminderAt'
   | 'isAutoArchiveDisabled'
+  | 'similarLeafIds'
+  | 'ticketOpenedAt'
   | 'isSensitive';
 
 /**
@@ -39,6 +41,7 @@ export interface LeafSummary extends LeafSchedule, Pick<Leaf, UnredactedKey> {
   /** Null for a sensitive leaf and when `isUpgradeRequired`. */
   details: LeafDetails | null;
   isUpgradeRequired: boolean;
+  /** True when it has something to check: a doubtful value, or a leaf that may be the same plan. */
   hasUncertainFields: boolean;
 }
 
@@ -61,6 +64,8 @@ export function redactLeaf(storedLeaf: Leaf, tier: TierContext): LeafSummary {
     lastOpenedAt: leaf.lastOpenedAt,
     customReminderAt: leaf.customReminderAt,
     isAutoArchiveDisabled: leaf.isAutoArchiveDisabled,
+    similarLeafIds: leaf.similarLeafIds,
+    ticketOpenedAt: leaf.ticketOpenedAt,
     dueAt: leaf.dueAt,
     archiveAt: leaf.archiveAt,
     archiveReason: leaf.archiveReason,
@@ -74,6 +79,6 @@ export function redactLeaf(storedLeaf: Leaf, tier: TierContext): LeafSummary {
     thumbnailPath: isSensitive ? null : leaf.thumbnailPath,
     details: isSensitive || isFreeAccessExpired ? null : ({ kind, fields } as LeafDetails),
     isUpgradeRequired: isFreeAccessExpired,
-    hasUncertainFields: leaf.uncertainFields.length > 0,
+    hasUncertainFields: leaf.uncertainFields.length + leaf.similarLeafIds.length > 0,
   };
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { editedContentSchema, leafContentSchema } from '@/domain/leaves/draft';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
-import { dateValueSchema } from '@/domain/time/date-value';
+import { revisionSchema } from '@/domain/updates/revision';
 
 const leafScheduleSchema = z.object({
   /** A stored weekly event has that of its first occurrence. See `resolveOccurrence`. */
@@ -25,16 +25,6 @@ const leafScheduleSchema = z.object({
 });
 export type LeafSchedule = z.infer<typeof leafScheduleSchema>;
 export type ArchiveReason = NonNullable<LeafSchedule['archiveReason']>;
-
-const mergeableValueSchema = z.union([dateValueSchema, z.string()]);
-export type MergeableValue = z.infer<typeof mergeableValueSchema>;
-
-const fieldChangeSchema = z.object({
-  fieldName: z.string(),
-  previousValue: mergeableValueSchema.nullable(),
-  value: mergeableValueSchema,
-});
-export type FieldChange = z.infer<typeof fieldChangeSchema>;
 
 const optionalTimestamp = z.number().nullable().default(null);
 
@@ -72,14 +62,16 @@ const leafMetadataSchema = leafScheduleSchema.extend({
   isSensitive: z.boolean(),
   /** Replaces the title of a sensitive leaf in lists. */
   visibleLabel: z.string().nullable(),
-  /** Field names, or "title", that the user changed. Later screenshots do not overwrite them. */
+  /** Field names, or "title", that the user changed. */
   editedFields: z.array(z.string()),
   /** Its content under each former kind, oldest first. Returning to a kind restores it. */
   otherKindContents: z.array(editedContentSchema).default([]),
-  /** By field name, the capture time of the screenshot that set it, when not `capturedAt`. */
-  fieldCapturedAt: z.record(z.string(), z.number()),
-  /** What the most recently merged screenshot changed. */
-  lastUpdate: z.object({ capturedAt: z.number(), changes: z.array(fieldChangeSchema) }).nullable(),
+  /** Each screenshot and edit that made its content, in the order received. See `listRevisions`. */
+  revisions: z.array(revisionSchema).default([]),
+  /** Leaves that may be the same plan, until the user answers. Each of them lists this one too. */
+  similarLeafIds: z.array(z.string()).default([]),
+  /** The start of a ticket window that was open when the trip was delayed. */
+  ticketOpenedAt: optionalTimestamp,
 });
 
 export const leafSchema = leafContentSchema.and(leafMetadataSchema);

@@ -1,8 +1,9 @@
-import type { FieldChange, Leaf, MergeableValue } from '@/domain/leaves/leaf';
-import { listCurrentChanges } from '@/domain/leaves/leaf-merge';
-import { EVENT_LABELS, getTripLabels } from '@/domain/presentation/field-labels';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { listChangedFields } from '@/domain/leaves/leaf-edit';
+import { getFieldLabels } from '@/domain/presentation/leaf-facts';
 import { formatDateValue, formatTime } from '@/domain/time/date-format';
-import type { DateValue, TimeContext } from '@/domain/time/date-value';
+import { dateValueSchema, type DateValue, type TimeContext } from '@/domain/time/date-value';
+import { getFieldValue, PLAN_KINDS } from '@/domain/updates/plan-fields';
 
 /** Gives only the time when `other` has the same day and zone, and a time too. */
 export function formatDateDifference(
@@ -16,41 +17,55 @@ export function formatDateDifference(
     : formatDateValue(value, time);
 }
 
-function formatValue(
-  value: MergeableValue,
-  other: MergeableValue | null,
-  time: TimeContext,
-): string {
+type ChangedValue = string | DateValue;
+
+/** The values that matter most to a traveller come first. */
+const LEADING_FIELDS = ['gate', 'seat', 'terminal', 'departAt', 'boardingAt', 'arriveAt'];
+
+function getChangedValue(leaf: Leaf, fieldName: string): ChangedValue | null {
+  const value = getFieldValue(leaf, fieldName);
+  return typeof value === 'string' ? value : (dateValueSchema.safeParse(value).data ?? null);
+}
+
+function formatValue(value: ChangedValue, other: ChangedValue | null, time: TimeContext): string {
   if (typeof value === 'string') return value;
   return formatDateDifference(value, typeof other === 'string' ? null : other, time);
 }
 
-/** An added date omits its day when that is the day of `departure`. */
-function formatChange(
-  { previousValue, value }: FieldChange,
-  departure: DateValue | null,
-  time: TimeContext,
-): string {
-  if (previousValue === null) return formatValue(value, departure, time);
-  return `${formatValue(previousValue, value, time)} → ${formatValue(value, previousValue, time)}`;
+function listStatusTexts(previous: Leaf, leaf: Leaf): string[] {
+  if (previous.cancelledAt === null && leaf.cancelledAt !== null) return ['Cancelled'];
+  if (previous.cancelledAt !== null && leaf.cancelledAt === null) return ['No longer cancelled'];
+  const isDelivered = getFieldValue(leaf, 'isDelivered') && !getFieldValue(previous, 'isDelivered');
+  return isDelivered ? ['Delivered'] : [];
 }
 
 /**
- * Describes the last update: replaced values ("Gate B22 → B31"), then added ones ("Seat 22A").
- * The result is not redacted.
+ * Describes an update: a new status, replaced values ("Gate B22 → B31"), then added ones
+ * ("Seat 22A"). The result is not redacted.
  */
-export function listChangeTexts(leaf: Leaf, time: TimeContext): string[] {
-  const labels: Partial<Record<string, string>> =
-    leaf.kind === 'trip' ? getTripLabels(leaf.fields.mode) : EVENT_LABELS;
-  const departure = leaf.kind === 'trip' ? leaf.fields.departAt : null;
-  const changes = listCurrentChanges(leaf);
-  const replacements = changes.filter(({ previousValue }) => previousValue !== null);
-  const additions = changes.filter(({ previousValue }) => previousValue === null);
-  return [...replacements, ...additions].flatMap((change) => {
-    if (change.fieldName === 'ticketImagePath') {
-      return change.previousValue === null ? 'Ticket added' : 'New ticket';
-    }
-    const label = labels[change.fieldName];
-    return label === undefined ? [] : `${label} ${formatChange(change, departure, time)}`;
-  });
+export function listChangeTexts(previous: Leaf, leaf: Leaf, time: TimeContext): string[] {
+  if (!PLAN_KINDS.includes(leaf.kind)) return [];
+  const labels: Partial<Record<string, string>> = {
+    ...getFieldLabels(leaf),
+    trackingUrl: undefined,
+  };
+  const changedNames = listChangedFields({ original: previous, edited: leaf });
+  const names = [...new Set([...LEADING_FIELDS, ...changedNames])].filter((name) =>
+    changedNames.includes(name),
+  );
+  const isAdded = (name: string): boolean => getChangedValue(previous, name) === null;
+
+  function formatChange(name: string): string[] {
+    const [previousValue, value] = [getChangedValue(previous, name), getChangedValue(leaf, name)];
+    if (name === 'ticketImagePath') return [previousValue === null ? 'Ticket added' : 'New ticket'];
+    if (labels[name] === undefined || value === null) return [];
+    // An added time omits its day when that is the day of departure.
+    const text = formatValue(value, previousValue ?? getChangedValue(previous, 'departAt'), time);
+    const previousText =
+      previousValue === null ? '' : `${formatValue(previousValue, value, time)} → `;
+    return [`${labels[name]} ${previousText}${text}`];
+  }
+
+  const orderedNames = [...names.filter((name) => !isAdded(name)), ...names.filter(isAdded)];
+  return [...listStatusTexts(previous, leaf), ...orderedNames.flatMap(formatChange)];
 }

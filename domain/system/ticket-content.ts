@@ -75,11 +75,9 @@ export function formatTicketSummary(fields: TripFields): string {
 
 export function createTicketContent(window: TicketWindow, locale: string): TicketContent {
   const { leaf, fields, endAt } = window;
-  const { flightNumber } = fields;
+  const number = fields.flightNumber ?? fields.serviceNumber;
   const title =
-    flightNumber && !leaf.title.includes(flightNumber)
-      ? flightNumber + SEPARATOR + leaf.title
-      : leaf.title;
+    number && !leaf.title.includes(number) ? number + SEPARATOR + leaf.title : leaf.title;
   return {
     leafId: leaf.id,
     url: formatAppLink({ target: 'ticket', leafId: leaf.id }),

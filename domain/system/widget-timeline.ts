@@ -1,9 +1,10 @@
 import { formatAppLink } from '@/domain/app-link';
+import { isSameValue } from '@/domain/leaves/leaf-edit';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { createTicketContent, type TicketContent } from '@/domain/system/ticket-content';
 import { formatCalendarDay } from '@/domain/time/date-format';
 import type { TimeContext } from '@/domain/time/date-value';
-import { getTicketWindow, type TicketWindow } from '@/domain/trips/ticket-window';
+import { getTicketWindow, sortOpenWindows, type TicketWindow } from '@/domain/trips/ticket-window';
 
 const MAX_TRIP_COUNT = 10;
 
@@ -33,7 +34,8 @@ export const FREE_TIER_CONTENT: WidgetContent = {
 };
 
 function createWidgetContent(windows: TicketWindow[], time: TimeContext): WidgetContent {
-  const window = windows.find(({ endAt }) => time.now < endAt);
+  const window =
+    sortOpenWindows(windows, time.now).at(0) ?? windows.find(({ endAt }) => time.now < endAt);
   if (!window?.leaf.period) return NO_TRIP_CONTENT;
   const ticket = createTicketContent(window, time.locale);
   const common = { title: ticket.title, symbolName: ticket.symbolName, caption: ticket.schedule };
@@ -45,7 +47,7 @@ function createWidgetContent(windows: TicketWindow[], time: TimeContext): Widget
   };
 }
 
-/** Returns an entry for `time.now` and one for each later start or end of a ticket window. */
+/** Returns an entry for `time.now` and one for each later change of the content. */
 export function createWidgetTimeline(
   leaves: readonly LeafSummary[],
   time: TimeContext,
@@ -55,11 +57,12 @@ export function createWidgetTimeline(
     .sort((first, second) => first.startAt - second.startAt)
     .slice(0, MAX_TRIP_COUNT);
   const boundaries = windows
-    .flatMap(({ startAt, endAt }) => [startAt, endAt])
+    .flatMap(({ startAt, departureAt, endAt }) => [startAt, departureAt, endAt])
     .filter((timestamp) => timestamp > time.now)
     .sort((first, second) => first - second);
-  return [time.now, ...new Set(boundaries)].map((startAt) => ({
+  const entries = [time.now, ...boundaries].map((startAt) => ({
     startAt,
     content: createWidgetContent(windows, { ...time, now: startAt }),
   }));
+  return entries.filter(({ content }, index) => !isSameValue(content, entries[index - 1]?.content));
 }

@@ -1,6 +1,9 @@
 import type { LeafFields } from '@/domain/leaves/leaf-fields';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getStartTimestamp } from '@/domain/time/date-value';
+import { isJourney } from '@/domain/trips/trip-mode';
+
+export const DEFAULT_TRIP_GROUP_NAME = 'Your trip';
 
 type TripFields = LeafFields<'trip'>;
 
@@ -22,14 +25,14 @@ function findDestinationLeg(legs: TripFields[]): TripFields | undefined {
   return legs.at(stopoversMs.indexOf(Math.max(...stopoversMs)));
 }
 
-/** `legs` are in departure order. A sensitive leg has no details, so it cannot affect the name. */
-export function deriveTripGroupName(legs: readonly LeafSummary[]): string {
-  const visibleLegs = legs.flatMap(({ details }) =>
-    details?.kind === 'trip' ? details.fields : [],
-  );
-  const leg = findDestinationLeg(visibleLegs.filter(({ mode }) => mode !== 'stay'));
-  const destination = leg?.destinationName ?? leg?.destinationCode;
+/** `leaves` are in timeline order. A sensitive leg has no details, so it cannot affect the name. */
+export function deriveTripGroupName(leaves: readonly LeafSummary[]): string {
+  const legs = leaves.flatMap(({ details }) => (details?.kind === 'trip' ? details.fields : []));
+  // A train that joins the flights is an excursion, or the way to the airport.
+  const flights = legs.filter(({ mode }) => mode === 'flight');
+  const leg = findDestinationLeg(flights.length > 0 ? flights : legs.filter(isJourney));
+  const stay = legs.find(({ mode }) => mode === 'stay');
+  const destination = leg?.destinationName ?? leg?.destinationCode ?? stay?.destinationName;
   if (destination) return `Trip to ${destination}`;
-  const propertyName = visibleLegs.find(({ mode }) => mode === 'stay')?.destinationName;
-  return propertyName ? `Stay at ${propertyName}` : 'Your trip';
+  return stay?.providerName ? `Stay at ${stay.providerName}` : DEFAULT_TRIP_GROUP_NAME;
 }

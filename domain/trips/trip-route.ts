@@ -13,6 +13,7 @@ import {
   type TimeContext,
 } from '@/domain/time/date-value';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/duration';
+import { isJourney } from '@/domain/trips/trip-mode';
 
 type TripFields = LeafFields<'trip'>;
 
@@ -40,9 +41,9 @@ export function formatDuration(durationMs: number): string {
 
 function getDuration({ mode, departAt, arriveAt }: TripFields): string | null {
   if (departAt === null || arriveAt === null) return null;
-  if (mode === 'stay') {
-    const nightCount = countDaysBetween(departAt.date, arriveAt.date);
-    return nightCount > 0 ? formatCount(nightCount, 'night') : null;
+  if (!isJourney({ mode })) {
+    const dayCount = countDaysBetween(departAt.date, arriveAt.date);
+    return dayCount > 0 ? formatCount(dayCount, mode === 'stay' ? 'night' : 'day') : null;
   }
   if (departAt.time === null || arriveAt.time === null) return null;
   const durationMs = getStartTimestamp(arriveAt) - getStartTimestamp(departAt);
@@ -55,7 +56,11 @@ function formatDayOffset(departAt: DateValue | null, value: DateValue): string {
   return dayOffset > 0 ? ` +${dayOffset}` : ` −${-dayOffset}`;
 }
 
-function getStayEndpoint(label: string, value: DateValue | null, time: TimeContext): RouteEndpoint {
+function getRentalEndpoint(
+  label: string,
+  value: DateValue | null,
+  time: TimeContext,
+): RouteEndpoint {
   return {
     title: value === null ? 'No date' : formatCalendarDay(value.date, time),
     isAirportCode: false,
@@ -90,10 +95,11 @@ function getJourneyEndpoint(
 
 export function describeRoute(fields: TripFields, time: TimeContext): TripRoute {
   const duration = getDuration(fields);
-  if (fields.mode === 'stay') {
+  if (!isJourney(fields)) {
+    const isStay = fields.mode === 'stay';
     return {
-      origin: getStayEndpoint('Check-in', fields.departAt, time),
-      destination: getStayEndpoint('Check-out', fields.arriveAt, time),
+      origin: getRentalEndpoint(isStay ? 'Check-in' : 'Pick-up', fields.departAt, time),
+      destination: getRentalEndpoint(isStay ? 'Check-out' : 'Return', fields.arriveAt, time),
       duration,
     };
   }

@@ -12,6 +12,7 @@ import {
   type PendingImport,
 } from '@/workflows/import/prepare-import';
 import { saveImport, type SavedImport } from '@/workflows/import/save-import';
+import { selectUnreviewedDrafts } from '@/workflows/import/unsaved-drafts';
 import { deleteTemporaryFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
@@ -25,7 +26,9 @@ async function saveWithoutReview(
   context: WorkflowContext,
   preparation: PendingImport,
 ): Promise<ImportResult> {
-  const result = await saveImport(context, preparation.screenshot, preparation.drafts);
+  const { screenshot } = preparation;
+  const drafts = selectUnreviewedDrafts(context, screenshot, preparation.drafts);
+  const result = await saveImport(context, screenshot, drafts, { isReviewed: false });
   if (result.status !== 'saved') return result;
   return { ...result, isUnreadable: isUnreadable(preparation) };
 }

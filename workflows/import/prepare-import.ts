@@ -5,11 +5,12 @@ import {
 } from '@/database/screenshot-repository';
 import { getFilePaths, type Screenshot, type ScreenshotSource } from '@/domain/images/screenshot';
 import type { Draft } from '@/domain/leaves/draft';
-import { extractDrafts, extractDraftsAsKind } from '@/extraction/extract-drafts';
 import { analyzeImage } from '@/workflows/import/analyze-image';
 import { inspectImage } from '@/workflows/import/inspect-image';
+import { readDrafts } from '@/workflows/import/read-drafts';
 import { storeImage } from '@/workflows/import/store-image';
 import { deleteTemporaryFiles } from '@/workflows/temporary-files';
+import { readWithSavedLeaves } from '@/workflows/updates/read-with-saved-leaves';
 import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
 export interface PendingImport {
@@ -23,6 +24,7 @@ export interface PendingImport {
 export interface DuplicateImport {
   status: 'duplicate';
   leafId: string;
+  contentHash: string;
 }
 
 export type ImportPreparation = PendingImport | DuplicateImport | { status: 'dismissed' };
@@ -50,7 +52,7 @@ export async function prepareImport(
   const contentHash = await services.fileStore.computeHash(source.uri);
   const identity = { assetId: source.assetId, contentHash };
   const leafId = await findImportedLeafId(database, identity, now);
-  if (leafId !== null) return { status: 'duplicate', leafId };
+  if (leafId !== null) return { status: 'duplicate', leafId, contentHash };
   if (isAutomatic && (await isScreenshotDismissed(database, identity))) {
     return { status: 'dismissed' };
   }
@@ -73,8 +75,8 @@ export async function prepareImport(
     locale,
   };
   const drafts = hasRecognitionFailed
-    ? extractDraftsAsKind(screenshot, 'note')
-    : extractDrafts(screenshot);
+    ? readDrafts(context, screenshot, 'note')
+    : await readWithSavedLeaves(database, screenshot, (part) => readDrafts(context, part));
   return { status: 'ready', screenshot, drafts, hasRecognitionFailed };
 }
 

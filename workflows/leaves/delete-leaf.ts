@@ -7,6 +7,8 @@ import { MINUTE_MS } from '@/domain/time/duration';
 import { authorizeLeafOnAnyTier } from '@/workflows/leaves/leaf-authorization';
 import { linkScreenshot, requireLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';
 import { deleteTemporaryFiles } from '@/workflows/temporary-files';
+import { keepTripGroupName } from '@/workflows/trips/trip-groups';
+import { closeQuestions } from '@/workflows/updates/update-questions';
 import {
   commitChanges,
   type DeletedLeaf,
@@ -21,10 +23,12 @@ export async function deleteLeaf(context: WorkflowContext, leafId: string): Prom
   const deletedLeaf = await commitChanges(context, async (transaction, now) => {
     const leaf = await requireLeaf(transaction, leafId);
     const screenshots = await listLeafScreenshots(transaction, leafId);
+    await keepTripGroupName(context, transaction, leaf);
+    await closeQuestions(transaction, leaf, now);
     await deleteLeafRow(transaction, leafId);
     for (const screenshot of screenshots)
       await deleteUnusedScreenshot(transaction, screenshot, now);
-    return { leaf, screenshots, deletedAt: now };
+    return { leaf: { ...leaf, similarLeafIds: [] }, screenshots, deletedAt: now };
   });
   context.deletedLeaves.set(leafId, deletedLeaf);
 }

@@ -1,6 +1,5 @@
 import type { Leaf } from '@/domain/leaves/leaf';
 import { applyEdit, type LeafEdit } from '@/domain/leaves/leaf-edit';
-import { revertLastUpdate } from '@/domain/leaves/leaf-merge';
 import { clearArchiveOverrides, getLeafState, markLeafOpened } from '@/domain/leaves/lifecycle';
 import { authorizeLeaf, authorizeLeafOnAnyTier } from '@/workflows/leaves/leaf-authorization';
 import { updateLeaf, type LeafUpdater } from '@/workflows/leaves/write-leaf';
@@ -40,11 +39,6 @@ export async function restoreLeaf(context: WorkflowContext, leafId: string): Pro
     if (restoredLeaf.kind !== 'product') return restoredLeaf;
     return { ...restoredLeaf, fields: { ...restoredLeaf.fields, isPurchased: false } };
   });
-}
-
-export async function undoLeafUpdate(context: WorkflowContext, leafId: string): Promise<void> {
-  await authorizeLeaf(context, leafId);
-  await updateLeaf(context, leafId, revertLastUpdate);
 }
 
 export async function setLeafPrivacy(

@@ -6,6 +6,7 @@ import {
   listLinkedLeaves,
 } from '@/database/screenshot-repository';
 import { insertTripGroup } from '@/database/trip-group-repository';
+import { listUpdateCandidates } from '@/database/update-repository';
 import { insertUserAction } from '@/database/user-action-repository';
 import { AppError } from '@/domain/app-error';
 import { AUTOMATIC_BRANCH_THRESHOLD, createBuiltInBranch } from '@/domain/branches/branch';
@@ -13,6 +14,8 @@ import type { Screenshot } from '@/domain/images/screenshot';
 import { leafSchema, type Leaf } from '@/domain/leaves/leaf';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import { computeLeafSchedule } from '@/domain/leaves/lifecycle';
+import { recordEdit } from '@/domain/updates/apply-update';
+import { shareEdit } from '@/domain/updates/plan-update';
 import type { UserActionType } from '@/domain/user-action';
 import type { SqlConnection } from '@/services/sql-connection';
 import { commitChanges, type WorkflowContext } from '@/workflows/workflow-context';
@@ -79,6 +82,19 @@ export async function linkScreenshot(
   if (leaves.some((leaf) => leaf.isSensitive)) await markLeavesSensitive(transaction, leaves, now);
 }
 
+async function updateFellowPassengers(
+  transaction: SqlConnection,
+  previous: Leaf,
+  edited: Leaf,
+  now: number,
+): Promise<void> {
+  if (edited.kind !== 'trip' || edited.revisions === previous.revisions) return;
+  const candidates = await listUpdateCandidates(transaction, previous);
+  for (const leaf of shareEdit(candidates, previous, edited, now)) {
+    await writeLeaf(transaction, leaf, now);
+  }
+}
+
 /** Reads, changes and writes a leaf in one transaction. It does not check access. */
 export function updateLeaf(
   context: WorkflowContext,
@@ -88,9 +104,10 @@ export function updateLeaf(
 ): Promise<void> {
   return commitChanges(context, async (transaction, now) => {
     const leaf = await requireLeaf(transaction, leafId);
-    const updatedLeaf = update(leaf, now);
+    const updatedLeaf = recordEdit(leaf, update(leaf, now), now);
     if (updatedLeaf === leaf) return;
     await writeLeaf(transaction, updatedLeaf, now);
+    await updateFellowPassengers(transaction, leaf, updatedLeaf, now);
     if (actionType === undefined) return;
     await insertUserAction(transaction, { type: actionType, leaf, performedAt: now });
   });

@@ -4,40 +4,39 @@ import {
   listTripGroupLeaves,
   updateTripGroup,
 } from '@/database/trip-group-repository';
+import type { Leaf } from '@/domain/leaves/leaf';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
-import { getStartTimestamp } from '@/domain/time/date-value';
-import { deriveTripGroupName } from '@/domain/trips/trip-group-name';
+import { deriveTripGroupName, DEFAULT_TRIP_GROUP_NAME } from '@/domain/trips/trip-group-name';
+import { sortTimeline } from '@/domain/trips/trip-timeline';
 import type { SqlConnection } from '@/services/sql-connection';
 import { authorizeLeaf, requirePro } from '@/workflows/leaves/leaf-authorization';
 import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
-import { updateLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';
+import { requireLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';
 import { commitChanges, type WorkflowContext } from '@/workflows/workflow-context';
 
 export interface TripGroupView {
   id: string;
-  /** The user's name for it, or else a derived one. */
+  /** Its stored name, or else a derived one. */
   name: string;
-  /** In departure order. Both lists include archived leaves. */
-  legs: LeafSummary[];
-  places: LeafSummary[];
+  /** In timeline order, then the undated ones. Includes archived leaves. */
+  leaves: LeafSummary[];
 }
 
-// `dueAt` would misplace a leg that was restored after its arrival.
-function getStartAt({ period }: LeafSummary): number {
-  return period === null ? Number.MAX_SAFE_INTEGER : getStartTimestamp(period.start);
+async function readTripGroup(
+  context: WorkflowContext,
+  connection: SqlConnection,
+  id: string,
+): Promise<TripGroupView> {
+  const group = await findTripGroup(connection, id);
+  const leaves = sortTimeline(summarizeLeaves(context, await listTripGroupLeaves(connection, id)));
+  return { id, name: group?.name ?? deriveTripGroupName(leaves), leaves };
 }
 
-export async function getTripGroupView(
+export function getTripGroupView(
   context: WorkflowContext,
   tripGroupId: string,
 ): Promise<TripGroupView> {
-  const group = await findTripGroup(context.database, tripGroupId);
-  const leaves = summarizeLeaves(context, await listTripGroupLeaves(context.database, tripGroupId));
-  const legs = leaves
-    .filter(({ kind }) => kind === 'trip')
-    .sort((first, second) => getStartAt(first) - getStartAt(second));
-  const places = leaves.filter(({ kind }) => kind === 'place');
-  return { id: tripGroupId, name: group?.name ?? deriveTripGroupName(legs), legs, places };
+  return readTripGroup(context, context.database, tripGroupId);
 }
 
 export async function listActiveTripGroups(context: WorkflowContext): Promise<TripGroupView[]> {
@@ -57,28 +56,33 @@ export async function renameTripGroup(
   );
 }
 
-/** A null `tripGroupId` removes the place from its group. */
-export async function setPlaceTripGroup(
+/** Stores the name of the group that `leaf` is about to leave, if that would change it. */
+export async function keepTripGroupName(
+  context: WorkflowContext,
+  transaction: SqlConnection,
+  leaf: Leaf,
+): Promise<void> {
+  if (leaf.kind !== 'trip' || leaf.tripGroupId === null) return;
+  const { id, name, leaves } = await readTripGroup(context, transaction, leaf.tripGroupId);
+  const remainingLeaves = leaves.filter((other) => other.id !== leaf.id);
+  if (remainingLeaves.length === 0 || name === DEFAULT_TRIP_GROUP_NAME) return;
+  if (name !== deriveTripGroupName(remainingLeaves))
+    await updateTripGroup(transaction, { id, name });
+}
+
+/** A null `tripGroupId` removes the leaf from its group. A trip then starts a group of its own. */
+export async function setLeafTripGroup(
   context: WorkflowContext,
   leafId: string,
   tripGroupId: string | null,
 ): Promise<void> {
   requirePro(context);
   await authorizeLeaf(context, leafId);
-  await updateLeaf(context, leafId, (leaf) => ({ ...leaf, tripGroupId }));
-}
-
-/** Moves the leaves of `sourceId` to `targetId`, and also its name unless that group has one. */
-export async function mergeTripGroups(
-  transaction: SqlConnection,
-  sourceId: string,
-  targetId: string,
-  now: number,
-): Promise<void> {
-  const source = await findTripGroup(transaction, sourceId);
-  const target = await findTripGroup(transaction, targetId);
-  await updateTripGroup(transaction, { id: targetId, name: target?.name ?? source?.name ?? null });
-  for (const leaf of await listTripGroupLeaves(transaction, sourceId)) {
-    await writeLeaf(transaction, { ...leaf, tripGroupId: targetId }, now);
-  }
+  await commitChanges(context, async (transaction, now) => {
+    const leaf = await requireLeaf(transaction, leafId);
+    if (leaf.tripGroupId === tripGroupId) return;
+    await keepTripGroupName(context, transaction, leaf);
+    const ownGroupId = leaf.kind === 'trip' ? context.services.createUuid() : null;
+    await writeLeaf(transaction, { ...leaf, tripGroupId: tripGroupId ?? ownGroupId }, now);
+  });
 }

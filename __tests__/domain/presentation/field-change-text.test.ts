@@ -1,16 +1,14 @@
 import type { LeafFields } from '@/domain/leaves/leaf-fields';
-import { mergeLeaf } from '@/domain/leaves/leaf-merge';
 import { listChangeTexts } from '@/domain/presentation/field-change-text';
+import { applyUpdate } from '@/domain/updates/apply-update';
 import { buildDate, buildLeaf, TEST_TIME } from '@/test/leaf-builders';
 
 type TripFields = Partial<LeafFields<'trip'>>;
 
 function describeUpdate(existing: TripFields, incoming: TripFields) {
-  const leaf = mergeLeaf(
-    buildLeaf({ kind: 'trip', fields: existing }),
-    buildLeaf({ kind: 'trip', fields: incoming }),
-  );
-  return listChangeTexts(leaf, { ...TEST_TIME, locale: 'en-GB' });
+  const previous = buildLeaf({ kind: 'trip', fields: existing });
+  const leaf = applyUpdate(previous, buildLeaf({ kind: 'trip', fields: incoming }), TEST_TIME.now);
+  return listChangeTexts(previous, leaf, { ...TEST_TIME, locale: 'en-GB' });
 }
 
 describe('listChangeTexts', () => {

@@ -1,4 +1,5 @@
 import { createWidgetTimeline } from '@/domain/system/widget-timeline';
+import { HOUR_MS } from '@/domain/time/duration';
 import { buildDate, buildSummary, TEST_TIME } from '@/test/leaf-builders';
 import { SAMPLE_FLIGHT, TICKET_END_AT, TICKET_START_AT } from '@/test/system-fixtures';
 
@@ -26,13 +27,15 @@ test('starts with the gate at the first instant of the ticket window', () => {
   ]);
 });
 
-test('switches to a connecting flight only when the first one arrives', () => {
+test('switches to a connecting flight when its window opens, once the first one has left', () => {
   const departAt = buildDate('2027-03-11T09:00', 'Europe/London');
   const connection = buildSummary({ kind: 'trip', fields: { departAt, gate: 'A3' } });
 
   const entries = listHeadlines([connection, FLIGHT]);
 
-  expect(entries.find(([, headline]) => headline === 'Gate A3')?.[0]).toBe(TICKET_END_AT);
+  expect(entries.find(([, headline]) => headline === 'Gate A3')?.[0]).toBe(
+    connection.dueAt! - 4 * HOUR_MS,
+  );
 });
 
 test('ignores a stay', () => {

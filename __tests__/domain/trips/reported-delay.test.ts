@@ -1,7 +1,7 @@
 import type { LeafOfKind } from '@/domain/leaves/leaf';
-import { mergeLeaf } from '@/domain/leaves/leaf-merge';
 import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import { applyReportedDelay, canReportDelay } from '@/domain/trips/reported-delay';
+import { applyUpdate } from '@/domain/updates/apply-update';
 import { buildDate, buildLeaf, TEST_TIME } from '@/test/leaf-builders';
 
 const REPORTED_AT = TEST_TIME.now + DAY_MS;
@@ -33,7 +33,7 @@ test.each([
       fields: { departAt: buildDate('2027-03-12T23:00') },
     });
 
-    expect(mergeLeaf(DELAYED_FLIGHT, update).fields).toMatchObject({
+    expect(applyUpdate(DELAYED_FLIGHT, update, capturedAt).fields).toMatchObject({
       departAt: { time: expectedTime },
     });
   },

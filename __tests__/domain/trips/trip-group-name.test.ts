@@ -30,7 +30,7 @@ test('a round trip is named after its longest stopover', () => {
 test('a stay alone is named after its property', () => {
   const stay = buildSummary({
     kind: 'trip',
-    fields: { mode: 'stay', destinationName: 'Hotel Plaka' },
+    fields: { mode: 'stay', providerName: 'Hotel Plaka' },
   });
 
   expect(deriveTripGroupName([stay])).toBe('Stay at Hotel Plaka');

@@ -1,15 +1,17 @@
-import { addLeaf } from '@/test/add-leaf';
+import { addEvent, addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { buildDate } from '@/test/leaf-builders';
+import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
 import {
   getTripGroupView,
   listActiveTripGroups,
   renameTripGroup,
-  setPlaceTripGroup,
+  setLeafTripGroup,
 } from '@/workflows/trips/trip-groups';
 
 let context: TestContext;
 let tripGroupId: string;
+let outboundId: string;
 
 async function addLeg(originName: string, destinationName: string, date: string): Promise<string> {
   const fields = {
@@ -21,17 +23,20 @@ async function addLeg(originName: string, destinationName: string, date: string)
   return (await addLeaf(context, { kind: 'trip', title: `To ${destinationName}`, fields })).id;
 }
 
+async function listTitles(): Promise<string[]> {
+  return (await getTripGroupView(context, tripGroupId)).leaves.map(({ title }) => title);
+}
+
 beforeEach(async () => {
   context = await createTestContext(PRO_SETTINGS);
   tripGroupId = await addLeg('Athens', 'London', '2027-03-20');
-  await addLeg('London', 'Athens', '2027-03-12');
+  outboundId = await addLeg('London', 'Athens', '2027-03-12');
 });
 
 test('legs are in departure order and include archived ones', async () => {
   context.services.clock.setTime('2027-03-18T12:00:00Z');
-  const { legs } = await getTripGroupView(context, tripGroupId);
 
-  expect(legs.map(({ title }) => title)).toEqual(['To Athens', 'To London']);
+  expect(await listTitles()).toEqual(['To Athens', 'To London']);
 });
 
 test('a group is listed only while it has an active leg', async () => {
@@ -54,25 +59,49 @@ test('a blank name restores the derived one', async () => {
   expect((await getTripGroupView(context, tripGroupId)).name).toBe('Trip to Athens');
 });
 
-test('an added place is listed in its group', async () => {
-  const place = await addLeaf(context, { kind: 'place' });
-  await setPlaceTripGroup(context, place.id, tripGroupId);
-  expect((await getTripGroupView(context, tripGroupId)).places).toMatchObject([{ id: place.id }]);
+test('an added event is on the timeline between the legs', async () => {
+  const event = await addEvent(context, 'Dinner', '2027-03-14T20:00');
+
+  await setLeafTripGroup(context, event.id, tripGroupId);
+
+  expect(await listTitles()).toEqual(['To Athens', 'Dinner', 'To London']);
+});
+
+test('a stay follows the journey of its check-in day', async () => {
+  const fields = { mode: 'stay', departAt: buildDate('2027-03-12') } as const;
+  const stay = await addLeaf(context, { kind: 'trip', title: 'Hotel', fields });
+
+  await setLeafTripGroup(context, stay.id, tripGroupId);
+
+  expect(await listTitles()).toEqual(['To Athens', 'Hotel', 'To London']);
 });
 
 test('a removed place is not listed in its group', async () => {
   const place = await addLeaf(context, { kind: 'place' });
-  await setPlaceTripGroup(context, place.id, tripGroupId);
-  await setPlaceTripGroup(context, place.id, null);
+  await setLeafTripGroup(context, place.id, tripGroupId);
 
-  expect((await getTripGroupView(context, tripGroupId)).places).toEqual([]);
+  await setLeafTripGroup(context, place.id, null);
+
+  expect(await listTitles()).toEqual(['To Athens', 'To London']);
+});
+
+test('the leg that started a group can leave it', async () => {
+  await setLeafTripGroup(context, tripGroupId, null);
+
+  expect(await listTitles()).toEqual(['To Athens']);
+});
+
+test('the group keeps its name when the outbound leg is deleted', async () => {
+  await deleteLeaf(context, outboundId);
+
+  expect((await getTripGroupView(context, tripGroupId)).name).toBe('Trip to Athens');
 });
 
 test('adding a place is rejected on the free tier', async () => {
   const place = await addLeaf(context, { kind: 'place' });
   context.updateSettings({ isPro: false });
 
-  await expect(setPlaceTripGroup(context, place.id, tripGroupId)).rejects.toMatchObject({
+  await expect(setLeafTripGroup(context, place.id, tripGroupId)).rejects.toMatchObject({
     code: 'upgradeRequired',
   });
 });

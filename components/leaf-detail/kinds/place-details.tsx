@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CopyableRow } from '@/components/leaf-detail/kinds/copyable-row';
 import { PinRow } from '@/components/leaf-detail/kinds/pin-row';
-import { PlaceTripRow } from '@/components/trips/place-trip-row';
+import { TripGroupRows } from '@/components/trips/trip-group-rows';
 import { AppText } from '@/components/ui/app-text';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
@@ -62,8 +62,8 @@ export function PlaceDetails({ leaf }: { leaf: LeafOfKind<'place'> }): ReactNode
       </SettingsGroup>
       <SettingsGroup>
         <PinRow leaf={leaf} />
-        <PlaceTripRow leaf={leaf} />
       </SettingsGroup>
+      <TripGroupRows leaf={leaf} />
     </>
   );
 }

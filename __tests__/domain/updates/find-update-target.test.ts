@@ -1,17 +1,25 @@
 import type { Leaf } from '@/domain/leaves/leaf';
 import type { LeafFields } from '@/domain/leaves/leaf-fields';
-import { findMatchingFlights } from '@/domain/trips/flight-match';
+import { findUpdateTarget } from '@/domain/updates/find-update-target';
 import { buildDate, buildLeaf } from '@/test/leaf-builders';
 
+const flightNumber = 'BA 178';
+
 function isSameFlight(existing: Leaf, incoming: Leaf) {
-  return incoming.kind === 'trip' && findMatchingFlights([existing], incoming).length === 1;
+  return findUpdateTarget([existing], incoming, 'certain') !== null;
 }
 
-describe('findMatchingFlights', () => {
+describe('findUpdateTarget for one flight number', () => {
   const departAt = buildDate('2027-03-12T21:30');
   const existing = buildLeaf({
     kind: 'trip',
-    fields: { departAt, originCode: 'JFK', destinationCode: 'LHR', passengerName: 'José A Smith' },
+    fields: {
+      flightNumber,
+      departAt,
+      originCode: 'JFK',
+      destinationCode: 'LHR',
+      passengerName: 'José A Smith',
+    },
   });
 
   it.each<[string, Partial<LeafFields<'trip'>>, boolean]>([
@@ -27,14 +35,20 @@ describe('findMatchingFlights', () => {
       false,
     ],
   ])('compares %s', (_name, fields, expected) => {
-    expect(isSameFlight(existing, buildLeaf({ kind: 'trip', fields }))).toBe(expected);
+    expect(
+      isSameFlight(existing, buildLeaf({ kind: 'trip', fields: { flightNumber, ...fields } })),
+    ).toBe(expected);
   });
 
   it.each([
     ['2027-03-13T00:00Z', true],
     ['2027-03-10T00:00Z', false],
   ])('compares an undated notice by its capture time %s', (captureTime, expected) => {
-    const notice = buildLeaf({ kind: 'trip', capturedAt: Date.parse(captureTime) });
+    const notice = buildLeaf({
+      kind: 'trip',
+      fields: { flightNumber },
+      capturedAt: Date.parse(captureTime),
+    });
 
     expect(isSameFlight(existing, notice)).toBe(expected);
   });
@@ -42,7 +56,7 @@ describe('findMatchingFlights', () => {
   it('matches a notice whose date was assumed from a capture on the evening before', () => {
     const notice = buildLeaf({
       kind: 'trip',
-      fields: { departAt: buildDate('2027-03-11') },
+      fields: { flightNumber, departAt: buildDate('2027-03-11') },
       uncertainFields: [{ fieldName: 'departAt', sourceText: null, alternatives: [] }],
       capturedAt: Date.parse('2027-03-12T03:00Z'),
     });

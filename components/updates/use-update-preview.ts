@@ -1,0 +1,11 @@
+import type { Screenshot } from '@/domain/images/screenshot';
+import { usePreviewUpdateQuery } from '@/store/api/update-api';
+import type { ReviewedDraft } from '@/workflows/import/save-import';
+import type { UpdatePreview } from '@/workflows/updates/preview-update';
+
+const NO_UPDATE: UpdatePreview = { update: null, matches: [], affectedLeaves: [] };
+
+/** Keeps the previous result while the user types, so that the sheet does not jump. */
+export function useUpdatePreview(draft: ReviewedDraft, screenshot: Screenshot): UpdatePreview {
+  return usePreviewUpdateQuery({ draft, screenshot }).data ?? NO_UPDATE;
+}

@@ -1,0 +1,83 @@
+import { selectLeaves } from '@/database/leaf-repository';
+import { selectRecords } from '@/database/select-helpers';
+import type { Screenshot } from '@/domain/images/screenshot';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { DAY_MS } from '@/domain/time/duration';
+import { getCandidateScope } from '@/domain/updates/candidate-scope';
+import { MAX_CONTINUATION_GAP_MS } from '@/domain/updates/continuation';
+import type { SqlConnection } from '@/services/sql-connection';
+
+/** Must equal the condition of the index `leaves_with_revisions`. */
+const HAS_REVISIONS_SQL = `json_array_length(data, '$.revisions') > 0`;
+const MAX_NEIGHBOR_COUNT = 6;
+
+/**
+ * Returns the leaves that can be about the same plan as `leaf`: those of its booking, those near
+ * its date, and those with revisions, whose date may once have been near it.
+ */
+export function listUpdateCandidates(connection: SqlConnection, leaf: Leaf): Promise<Leaf[]> {
+  const { kinds, startAt, endAt } = getCandidateScope(leaf);
+  if (kinds.length === 0) return Promise.resolve([]);
+  const clauses = `WHERE id != ?1 AND row_id IN (
+    SELECT row_id FROM leaves WHERE booking_reference = upper(?2)
+    UNION ALL
+    SELECT row_id FROM leaves WHERE kind IN (SELECT value FROM json_each(?3))
+      AND (archive_at IS NULL OR archive_at > ?4 OR due_at > ?4) AND (due_at IS NULL OR due_at < ?5)
+    UNION ALL
+    SELECT row_id FROM leaves INDEXED BY leaves_with_revisions
+    WHERE ${HAS_REVISIONS_SQL} AND archive_at > ?6)`;
+  const bookingReference = leaf.kind === 'trip' ? leaf.fields.bookingReference : null;
+  return selectLeaves(connection, clauses, [
+    leaf.id,
+    bookingReference,
+    JSON.stringify(kinds),
+    startAt,
+    endAt,
+    leaf.capturedAt - DAY_MS,
+  ]);
+}
+
+/** Returns the leaves that have a stored revision from the screenshot at `imagePath`. */
+export function listRevisedLeaves(connection: SqlConnection, imagePath: string): Promise<Leaf[]> {
+  const clauses = `INDEXED BY leaves_with_revisions WHERE ${HAS_REVISIONS_SQL}
+    AND EXISTS (SELECT 1 FROM json_each(data, '$.revisions') WHERE value ->> 'imagePath' = ?)`;
+  return selectLeaves(connection, clauses, [imagePath]);
+}
+
+/** Returns the screenshots that were captured just before or after `capturedAt`, nearest first. */
+export function listNeighboringScreenshots(
+  connection: SqlConnection,
+  capturedAt: number,
+): Promise<Screenshot[]> {
+  return selectRecords<Screenshot>(
+    connection,
+    `SELECT data FROM screenshots WHERE rowid IN (
+       SELECT rowid FROM screenshots WHERE captured_at BETWEEN ?1 - ?2 AND ?1 + ?2
+       ORDER BY abs(captured_at - ?1), rowid DESC LIMIT ?3)
+     ORDER BY abs(captured_at - ?1)`,
+    [capturedAt, MAX_CONTINUATION_GAP_MS, MAX_NEIGHBOR_COUNT],
+  );
+}
+
+/** Returns the leaves of the screenshots at `imagePaths`, which were captured near `capturedAt`. */
+export function listContinuedLeaves(
+  connection: SqlConnection,
+  imagePaths: string[],
+  capturedAt: number,
+): Promise<Leaf[]> {
+  const clauses = `WHERE id IN (
+    SELECT leaf_id FROM screenshots JOIN leaf_screenshots ON screenshot_id = screenshots.id
+    WHERE captured_at BETWEEN ?1 - ?2 AND ?1 + ?2
+    AND screenshots.data ->> 'imagePath' IN (SELECT value FROM json_each(?3)))
+    ORDER BY row_id`;
+  return selectLeaves(connection, clauses, [capturedAt, DAY_MS, JSON.stringify(imagePaths)]);
+}
+
+export function detachScreenshot(
+  transaction: SqlConnection,
+  leafId: string,
+  screenshotId: string,
+): Promise<void> {
+  const sql = 'DELETE FROM leaf_screenshots WHERE leaf_id = ? AND screenshot_id = ?';
+  return transaction.runStatement(sql, [leafId, screenshotId]);
+}

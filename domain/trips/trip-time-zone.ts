@@ -1,0 +1,44 @@
+import type { Draft } from '@/domain/leaves/draft';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { hasForeignOffset } from '@/domain/time/date-format';
+import { getStartTimestamp } from '@/domain/time/date-value';
+import { DAY_MS } from '@/domain/time/duration';
+import { getDateFieldName, getFieldValue, getPlanDate } from '@/domain/updates/plan-fields';
+
+/** A traveller with no saved return is taken to be away for this long. */
+const MAX_ABSENCE_MS = 14 * DAY_MS;
+
+/** Returns when a trip must start to affect the zone of `draft`, or null when none can. */
+export function getZoneSearchInterval(
+  draft: Draft,
+  phoneTimeZone: string,
+): { startAt: number; endAt: number } | null {
+  const start = getPlanDate(draft, 'start');
+  const hasAirport = getFieldValue(draft, 'originCode') !== null;
+  if (!start?.time || start.timeZone !== phoneTimeZone || hasAirport || draft.notice) return null;
+  const endAt = getStartTimestamp(start) - 1;
+  return { startAt: endAt - MAX_ABSENCE_MS, endAt };
+}
+
+/** Offers the start in the zone where the last of `trips`, which are in start order, ends. */
+export function flagTripTimeZone(draft: Draft, trips: readonly Leaf[]): Draft {
+  const lastTrip = trips.filter(({ cancelledAt }) => cancelledAt === null).at(-1);
+  const timeZone = lastTrip && getPlanDate(lastTrip, 'end')?.timeZone;
+  const [fieldName, start] = [getDateFieldName(draft, 'start'), getPlanDate(draft, 'start')];
+  if (!timeZone || !fieldName || !start || !hasForeignOffset(start, timeZone)) return draft;
+
+  const alternative = { ...start, timeZone };
+  const earlier = draft.uncertainFields.find((field) => field.fieldName === fieldName);
+  const alternatives = [alternative, ...(earlier?.alternatives ?? [])];
+  return {
+    ...draft,
+    uncertainFields: [
+      ...draft.uncertainFields.filter((field) => field !== earlier),
+      { fieldName, sourceText: earlier?.sourceText ?? null, alternatives },
+    ],
+    suggestions: {
+      ...draft.suggestions,
+      [fieldName]: [alternative, ...(draft.suggestions[fieldName] ?? []).slice(0, 2)],
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import type { Leaf } from '@/domain/leaves/leaf';
+import { getLeafPeriod } from '@/domain/leaves/leaf-period';
+import { findMatches } from '@/domain/pattern';
+import type { DateValue } from '@/domain/time/date-value';
+import { MINUTE_MS } from '@/domain/time/duration';
+import { listRevisions } from '@/domain/updates/apply-update';
+import { isSameIdentifier } from '@/domain/updates/notice';
+import { listPlanIdentifiers } from '@/domain/updates/plan-fields';
+
+/** Screenshots that are taken together are more often of two plans than of one that changed. */
+const CAPTURE_SESSION_MS = 10 * MINUTE_MS;
+const LABELLED_REFERENCE =
+  /\b(?:order|booking|confirmation|conf|reservation|reference|ref)\b(?: (?:number|no|id|code|ref\w*|is))*[\s:#.]+((?=[a-z-]*\d)[a-z\d][a-z\d-]{3,}[a-z\d])(?![\w:/])/gi;
+
+/**
+ * - `certain`: an identifier decides, so every import applies it.
+ * - `likely`: the import sheet suggests it, and an import without review leaves a question.
+ * - `possible`: the import sheet offers it, but suggests keeping both.
+ */
+export const CONFIDENCES = ['certain', 'likely', 'possible'] as const;
+export type Confidence = (typeof CONFIDENCES)[number];
+
+export interface Match {
+  confidence: Confidence;
+  /** Ranks the matches of one confidence. */
+  score: number;
+}
+
+/** 1 when two plans agree on a value, -1 when they conflict, and 0 when either lacks it. */
+export type Agreement = 1 | 0 | -1;
+
+export function compareLists<First, Second>(
+  first: readonly First[],
+  second: readonly Second[],
+  isSame: (first: First, second: Second) => boolean,
+): Agreement {
+  if (first.length === 0 || second.length === 0) return 0;
+  return first.some((value) => second.some((other) => isSame(value, other))) ? 1 : -1;
+}
+
+export function compareTexts(
+  first: string | null,
+  second: string | null,
+  isSame: (first: string, second: string) => boolean = Object.is,
+): Agreement {
+  return compareLists(first ? [first] : [], second ? [second] : [], isSame);
+}
+
+/** Returns the leaf, and what each screenshot of the plan itself said before any change. */
+function listVersions(leaf: Leaf): Leaf['revisions'][number]['content'][] {
+  const plans = listRevisions(leaf).filter(({ notice }) => notice?.isRestatement ?? true);
+  return [leaf, ...plans.map(({ content }) => content)];
+}
+
+/** Returns every start that the plan has had. */
+export function listKnownStarts(leaf: Leaf): DateValue[] {
+  return listVersions(leaf).flatMap((version) => getLeafPeriod(version)?.start ?? []);
+}
+
+/** Returns its flight, train or tracking numbers. A codeshare has two. */
+export function listIdentifiers(leaf: Leaf): string[] {
+  const noticeValues = leaf.revisions.flatMap(({ notice }) => notice?.identifier ?? []);
+  return [...listVersions(leaf).flatMap(listPlanIdentifiers), ...noticeValues];
+}
+
+export function compareIdentifiers(first: Leaf, second: Leaf): Agreement {
+  return compareLists(listIdentifiers(first), listIdentifiers(second), isSameIdentifier);
+}
+
+function listReferences(leaf: Leaf): string[] {
+  const printed = findMatches(leaf.rawText, LABELLED_REFERENCE).map((match) => match[1]);
+  const stored = leaf.kind === 'trip' ? leaf.fields.bookingReference : null;
+  return [...printed, ...(stored ? [stored] : [])].map((reference) => reference.toUpperCase());
+}
+
+/** Compares booking and order numbers. One that the other leaf prints without a label agrees too. */
+export function compareReferences(first: Leaf, second: Leaf): Agreement {
+  const [references, otherReferences] = [first, second].map(listReferences);
+  const isPrinted = (values: string[], { rawText }: Leaf): boolean =>
+    values.some((value) => rawText.toUpperCase().includes(value));
+  if (isPrinted(references, second) || isPrinted(otherReferences, first)) return 1;
+  return compareLists(references, otherReferences, Object.is);
+}
+
+export function isCapturedTogether(first: Leaf, second: Leaf): boolean {
+  return Math.abs(first.capturedAt - second.capturedAt) < CAPTURE_SESSION_MS;
+}

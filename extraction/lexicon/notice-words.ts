@@ -1,0 +1,124 @@
+/** How airlines, railways, hotels, carriers, venues and friends word a change. See `lexicon.ts` for the format. */
+import type { NoticeTopic, TimeRole } from '@/domain/updates/notice';
+
+export const TOPIC_WORDS: Record<NoticeTopic, string> = {
+  flight: 'flight(s), flt, airline(s), airways, gate, aircraft, plane, flug, vol, vuelo, volo',
+  train: 'train(s), rail, railway, platform, amtrak, eurostar, trainline, zug, tren, treno',
+  coach: 'coach, bus, flixbus, megabus, greyhound',
+  ferry: 'ferry, ferries, sailing, crossing',
+  stay: 'stay, hotel, check in, check out, checkout, nights, property, host, apartment, room',
+  car: 'car, vehicle, rental, hire',
+  parcel: 'parcel(s), package(s), shipment, delivery, deliver, delivered, order, item(s), courier',
+  event: `event, appointment, appt, reservation, booking, table, show, concert, dinner, lunch, class,
+    meeting, party, ticket(s), performance, session, drinks, brunch`,
+};
+
+export const CANCELLATION_WORDS = `cancelled, canceled, cancelling, canceling, called off,
+  call it/this/that/tonight off, calling it/this/that off, calling off, is/are off, dinner's/it's/tonight's off,
+  have/had/has/having/got/going to cancel, gotta/must/let's/lets/gonna cancel, i/we need to cancel,
+  cancellation confirmed/confirmation/notice/number/complete/successful, confirm(s) the/your cancellation,
+  cancellation of your, cancellation is/was confirmed/complete/successful, flight/train/event cancellation,
+  not/isn't/longer happening/operating/running, not/isn't/longer going ahead, not/longer taking place,
+  not/won't/longer be happening/operating/running/sailing, not/won't/longer be going/taking ahead/place,
+  will not run/operate/sail, won't run/operate/sail, not/won't/longer go/take ahead/place, rain check,
+  raincheck, rained off/out, scrapped, postponed, storniert, abgesagt, annule(e), cancelado/cancelada,
+  annullato/annullata, cancellato/cancellata, geannuleerd, fallt aus`;
+
+/** These contain a word of another list, but state nothing about this plan. */
+export const NEUTRAL_PHRASES = `not/isn't/wasn't/never cancelled/canceled/delayed/changed/moved/postponed/delivered,
+  not/hasn't/haven't/never been cancelled/canceled/delayed/changed/moved/postponed/delivered,
+  can/cannot/can't/not/must/automatically be cancelled/canceled/changed/moved/rescheduled/amended/modified,
+  cancelled/canceled/changed/rescheduled within/less/more/after/before/without/free/up/later/or,
+  cancelled/canceled/postponed/rescheduled/delayed events/bookings/flights/orders/appointments/trains/shows,
+  now open/available/boarding/ready/closed, open/book/buy/pay/right/for/just now, check in now,
+  new york/orleans/delhi/jersey/haven/street/year/year's/zealand/mexico/message/patient,
+  last updated, stay/keep updated, you updated, is/are off to/on/work/sick, no change(s)/delay(s)`;
+
+/** What follows one of these in its sentence is a policy, a warning or an instruction. */
+export const CONDITION_WORDS = `if, unless, in case, in the event, should you/your/the/this/we/it, whether,
+  may/might be/have/need/cause/change/cancel/move/get/experience/affect/not, could be/cause/get/affect,
+  subject to, risk of, possible, possibly, potential, otherwise, policy, to avoid, reserve(s) the right,
+  to change/reschedule/amend/modify or, to cancel or, or your, or it will, expect delays, likely to be`;
+export const POLITE_CONDITIONS = 'ok/okay/alright/mind/cool/fine/what/wondering/better/easier if';
+
+export const REINSTATEMENT_WORDS = `reinstated, back on, no longer cancelled/canceled, uncancelled,
+  going/go/goes ahead after all, on after all`;
+
+export const MOVE_WORDS = `moved, moving, changed, changing, rescheduled, rescheduling, rearranged, retimed,
+  postponed, pushed, pushing, bumped, shifted, switched, switching, brought forward, put back, amended,
+  modified, revised, updated, extended, shortened, adjusted, relocated, reassigned, upgraded, exchanged,
+  gate/platform/track/seat/terminal/time/date/schedule/venue/location/room/bay change/alteration/update,
+  change of/to/in, new gate/platform/track/seat/terminal/venue/location/address/room/time(s)/date(s),
+  new departure/arrival/boarding/start/delivery/estimated/expected/scheduled/check/checkout/return/pick/pickup/drop/kick/eta,
+  new appointment/reservation/booking time/date/is, is/are/will/it's/we're/you're/now's now, instead,
+  now depart(s)/departing/leave(s)/leaving/arrive(s)/arriving/start(s)/starting/begins/expected/due/boards/scheduled/estimated/at/on`;
+
+/** In a conversation, these ask for a change. On a page they are buttons and small print. */
+export const REQUEST_WORDS = `move, push, bump, shift, switch, swap, change, reschedule, postpone, rearrange,
+  bring it/dinner/lunch forward, make it/that, earlier, later`;
+
+export const DELAY_WORDS = `delayed, delay, running late, behind schedule, minutes/mins/min/hour(s) late,
+  estimated departure, estimated/expected to depart/leave, verspatet, verspatung, retarde, retrasado, ritardo`;
+
+export const REBOOKING_WORDS = `rebooked, re booked, reaccommodated, moved/booked/put/confirmed/transferred you,
+  you have/are been/now moved/booked/confirmed/transferred, you've/you're been/now moved/booked/confirmed/transferred,
+  your new flight(s)/train/itinerary/journey, new/replacement/updated/revised itinerary,
+  new/replacement flight(s)/train`;
+
+/** A message that changes nothing, but belongs with the plan that it names. */
+export const STATUS_WORDS = `on time, on schedule, now boarding, boarding has/is, final call, has landed/departed,
+  check in is open/now, check in now/opens, time to check in, still on/happening/going/good, as planned/scheduled,
+  may/might/could be delayed/cancelled/canceled/affected/disrupted/postponed, not cancelled/canceled,
+  running late, delivery attempt(ed), tried/attempted/unable to deliver, missed you, ready for collection/pickup,
+  will depart/leave/board from, departs/leaves/departing/boarding/boards from gate/platform/track`;
+
+export const DELIVERY_WORDS = `was/been/were/successfully/just/we/we've/have/has delivered,
+  parcel/package/order/item/shipment delivered, parcel/package/order/shipment has arrived,
+  delivered today/yesterday/on/at/your`;
+export const OUT_FOR_DELIVERY_WORDS = `is/it's/now/are out for delivery, out for delivery today/your`;
+
+export const WHOLE_BOOKING_WORDS = 'booking, trip, reservation, itinerary, flights, tickets, order';
+
+export const VALUE_CUES = {
+  /** The value that follows is the plan's former one. */
+  former: `was, were, originally, original, previous, previously, old, former, formerly, instead of,
+    rather than, not, no longer, can't/cannot/cant do/make, replaces`,
+  /** The value that follows is the plan's, unless `current` precedes. */
+  scheduled: 'scheduled, planned',
+  current: `now, new, revised, updated, estimated, expected, exp, est, eta, etd, actual, rebooked,
+    make it/that, how/what about, can/could/shall we/you do/say/meet, let's/lets do/say/meet/try/go,
+    try again, reattempt, redeliver(y), next attempt`,
+  /** The value that follows is not a date of the plan. */
+  unrelated: `close(s), closing, open(s), doors, sent, posted, as of, since, refund(s), refunded, valid,
+    booked/ordered/placed/shipped/cancelled/canceled/issued/changed/updated on, order/booking/cancellation/ship date,
+    updated at, next train/flight/service/bus/update/available, bag drop, before, rsvp, sale, expires,
+    reply/respond/confirm/us/know/there/gate by, call, please arrive/be, work, working, busy, stuck, away`,
+};
+
+export const ROLE_WORDS: Record<TimeRole, string> = {
+  start:
+    'start(s), starting, begin(s), kick off, kickoff, check in, checking in, pick up, pickup, show',
+  end: 'end(s), ending, finish(es), check out, checking out, checkout, return, drop off, dropoff, due back, extended',
+  departure: 'depart(s), departing, departure, dep, etd, leave(s), leaving, take(s) off, sail(s)',
+  arrival:
+    'arrive(s), arriving, arrival, arr, land(s), landing, deliver, delivery, delivered, redelivery',
+  boarding: 'boarding, board(s)',
+};
+
+export const DETAIL_LABELS = {
+  gate: 'gate, platform, plat, track, bay, stand, gleis, voie',
+  seat: 'seat(s)',
+  terminal: 'terminal',
+};
+
+export const VENUE_LABELS = 'venue, location, room, address, restaurant, place';
+
+export const FORMAL_WORDS = `your appointment/appt/reservation/booking/table/order/parcel/package/delivery/stay/rental,
+  your flight/train/coach/bus/ferry/ticket(s), reply stop/yes/y/c, we apologise/apologize/regret`;
+
+export const REFUSAL_WORDS = `no, nope, nah, can't, cant, cannot, doesn't/won't/not work, too late/early,
+  afraid not, rather not, fully booked, no good`;
+export const ACCEPTANCE_WORDS = `no problem/worries/prob(s)/stress, can't wait, yes, yeah, yep, sure, ok, okay,
+  fine, works, perfect, great, good, deal, done`;
+export const WITHDRAWAL_WORDS = `never mind, nevermind, nvm, scratch/ignore that, keep it/to/the, let's/lets keep,
+  stick with/to, leave it as/at, as planned, original plan/time`;

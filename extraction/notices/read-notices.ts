@@ -1,0 +1,139 @@
+import { createGlobalPattern, findMatches } from '@/domain/pattern';
+import {
+  createNotice,
+  isCancellation,
+  type Notice,
+  type NoticeTopic,
+} from '@/domain/updates/notice';
+import { PLAN_KINDS } from '@/domain/updates/plan-fields';
+import { splitWords } from '@/domain/words';
+import type { ExtractedDraft } from '@/extraction/extractor';
+import { findContactName } from '@/extraction/layout/chat';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { ACTIVITIES } from '@/extraction/lexicon/event-words';
+import { createLexicon, createPhrasePattern, findCategories } from '@/extraction/lexicon/lexicon';
+import { FORMAL_WORDS, TOPIC_WORDS, WHOLE_BOOKING_WORDS } from '@/extraction/lexicon/notice-words';
+import { CANCELLATION, DELAY, hasCueWord, REBOOKING, STATUS } from '@/extraction/notices/cues';
+import {
+  announcesChange,
+  readChanges,
+  type ReadingContext,
+} from '@/extraction/notices/read-changes';
+import { listSentences, type Sentence } from '@/extraction/notices/sentences';
+import { groupSubjects, hasJourneyTopic, type Subject } from '@/extraction/notices/subjects';
+
+const TOPIC_LEXICON = createLexicon(TOPIC_WORDS);
+const ACTIVITY = createGlobalPattern(createPhrasePattern(ACTIVITIES));
+/** Any kind of plan can be called one of these. */
+const GENERIC_ACTIVITY = /^(?:appointment|appt|meeting)$/;
+const WHOLE_BOOKING = createPhrasePattern(WHOLE_BOOKING_WORDS);
+const FORMER_SERVICE =
+  /^(?:your )?(?:original|previous|old) (?:flight|train|itinerary)|\b(?:from|instead of|replaces)(?: flight| train)? \w{2,3} ?\d+\W*$/i;
+const SINGLE_LEG = /\b(?:flight|train|outbound|return|leg)\b/i;
+const FORMAL_WORDING = createPhrasePattern(FORMAL_WORDS);
+const CLAUSE_BOUNDARY = /, | so | but | because | - /i;
+
+function listTopics({ paragraphs }: ScreenDocument, draft: ExtractedDraft): NoticeTopic[] {
+  const topics = new Set(
+    paragraphs.flatMap(({ tokens }) => [...findCategories(TOPIC_LEXICON, tokens)]),
+  );
+  if (draft.kind === 'trip') topics.add(draft.fields.mode);
+  if (draft.kind === 'event' || draft.kind === 'parcel') topics.add(draft.kind);
+  return [...topics];
+}
+
+/** A company's thread has numbers or formal wording, and at most a reply such as "YES". */
+function isConversation({ messages, text }: ScreenDocument, subjects: Subject[]): boolean {
+  if (messages.length === 0 || subjects[0].identifier !== null) return false;
+  return !FORMAL_WORDING.test(text);
+}
+
+/** Returns the activities that the clauses with a change name, not those that give its reason. */
+function listActivities(sentences: Sentence[], isConversation: boolean): string[] {
+  return sentences
+    .flatMap((sentence) =>
+      sentence.text.split(CLAUSE_BOUNDARY).map((text) => ({ ...sentence, text })),
+    )
+    .filter((clause) => isConversation && announcesChange(clause, isConversation))
+    .flatMap(({ text }) => findMatches(text, ACTIVITY).map(([word]) => splitWords(word).join(' ')))
+    .filter((activity) => !GENERIC_ACTIVITY.test(activity));
+}
+
+function readNotice(
+  document: ScreenDocument,
+  draft: ExtractedDraft,
+  { identifier, sentences }: Subject,
+  context: ReadingContext,
+): Notice | null {
+  const hasPhrase = (pattern: RegExp): boolean => sentences.some(({ text }) => pattern.test(text));
+  const isAnnounced = sentences.some((sentence) =>
+    announcesChange(sentence, context.isConversation),
+  );
+  // A page with a plan on it is read as that plan, unless it announces a change.
+  const { isPlanPage } = context;
+  const hasStatus = !isPlanPage && sentences.some(({ printedText }) => STATUS.test(printedText));
+  if (!isAnnounced && !hasStatus) return null;
+
+  const stated = readChanges(sentences, context);
+  const isRestated = isAnnounced && !context.isConversation && stated.changes.length === 0;
+  const reading =
+    isRestated && !isPlanPage ? readChanges(sentences, { ...context, isRestated }) : stated;
+  const hasWholePlan = isPlanPage && (isRestated || draft.isTicket || draft.kind === 'parcel');
+  return createNotice({
+    ...reading,
+    identifier,
+    topics: context.topics,
+    isDelay: hasPhrase(DELAY),
+    isRestatement: !isCancellation(reading) && (hasWholePlan || hasPhrase(REBOOKING)),
+    isWholeBooking: sentences.some(
+      ({ text }) => CANCELLATION.test(text) && WHOLE_BOOKING.test(text) && !SINGLE_LEG.test(text),
+    ),
+    activities: listActivities(sentences, context.isConversation),
+    correspondent: findContactName(document),
+    timeZone: document.input.timeZone,
+  });
+}
+
+/** Returns what the screenshot states about each plan that it names. `draft` is its first draft. */
+export function readNotices(document: ScreenDocument, draft: ExtractedDraft): Notice[] {
+  if (!hasCueWord(document)) return [];
+  const sentences = listSentences(document);
+  const topics = listTopics(document, draft);
+  const subjects = groupSubjects(sentences, topics);
+  if (subjects[0].identifier && !topics.includes('parcel') && !hasJourneyTopic(topics))
+    topics.push('flight');
+  const context: ReadingContext = {
+    topics,
+    isConversation: isConversation(document, subjects),
+    isParcel:
+      draft.kind === 'parcel' ||
+      (topics.includes('parcel') &&
+        /parcel|package|deliver|shipment/i.test(document.text) &&
+        !topics.includes('flight')),
+    isPlanPage: PLAN_KINDS.includes(draft.kind) && document.messages.length === 0,
+    isRestated: false,
+  };
+  const notices = subjects.map((subject) => readNotice(document, draft, subject, context));
+
+  const isReplaced = (subject: Subject, index: number): boolean =>
+    isCancellation(notices[index] ?? { changes: [] }) ||
+    subject.sentences.some(({ text }) => FORMER_SERVICE.test(text));
+  const replaced = subjects.find(isReplaced);
+  const replacementIndex = subjects.findIndex(
+    (subject, index) =>
+      !isReplaced(subject, index) &&
+      subject.sentences.some(({ text }) => REBOOKING.test(text) || text.startsWith(' to ')),
+  );
+  if (!replaced?.identifier || replacementIndex === -1)
+    return notices.filter((notice) => notice !== null);
+  const { identifier, sentences: newSentences } = subjects[replacementIndex];
+  const replacement =
+    notices[replacementIndex] ??
+    createNotice({
+      ...readChanges(newSentences, context),
+      identifier,
+      topics,
+      timeZone: document.input.timeZone,
+    });
+  return [{ ...replacement, isRestatement: true, replacedIdentifier: replaced.identifier }];
+}

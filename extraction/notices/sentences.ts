@@ -1,0 +1,93 @@
+import { createGlobalPattern } from '@/domain/pattern';
+import { findLineAbove, findLineBefore } from '@/extraction/layout/neighbors';
+import type { ChatMessage, Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
+import { applyReferenceDate } from '@/extraction/layout/timestamp';
+import { createPhrasePattern } from '@/extraction/lexicon/lexicon';
+import {
+  CONDITION_WORDS,
+  NEUTRAL_PHRASES,
+  POLITE_CONDITIONS,
+} from '@/extraction/lexicon/notice-words';
+import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
+
+const MAX_LABEL_LENGTH = 30;
+const SENTENCE_BOUNDARY =
+  /(?<=[.!?;])(?<!\b(?:[ap]\.m|dr|mr|mrs|ms|st|no|approx|est|dep|arr|jan|feb|mar|apr|aug|sept?|oct|nov|dec)\.) /i;
+const UNFINISHED_TEXT =
+  /(?:,|\b(?:to|at|on|for|from|by|until|is|has|been|be|now|the|your|and|of|was|will))$/i;
+const CONDITION = createPhrasePattern(CONDITION_WORDS);
+const IGNORED_PHRASE = createGlobalPattern(
+  createPhrasePattern(`${NEUTRAL_PHRASES}, ${POLITE_CONDITIONS}`),
+);
+/** The tabs of a list of bookings: "Upcoming", "Past", "Cancelled". */
+const TAB_LABEL = /^(?:upcoming|active|past|completed|all)$/i;
+
+export interface Sentence {
+  /** What it states: without conditions and neutral phrases. A table cell starts with its label. */
+  text: string;
+  printedText: string;
+  /** True for a table cell that has a label. */
+  isCell: boolean;
+  side: ChatMessage['side'] | null;
+  dateContext: DateContext;
+}
+
+function findLabelText(document: ScreenDocument, { lines: [line] }: Paragraph): string | null {
+  const label = [findLineBefore(document, line), findLineAbove(document, line)].find(
+    (neighbor) =>
+      neighbor && neighbor.text.length <= MAX_LABEL_LENGTH && !/[\d.!?]/.test(neighbor.text),
+  );
+  return label?.text ?? null;
+}
+
+function removeConditions(text: string): string {
+  const statedText = text.replace(IGNORED_PHRASE, '~');
+  const conditionIndex = statedText.search(CONDITION);
+  if (conditionIndex === -1) return statedText;
+  // "It will be cancelled if you do not pay" depends on its condition too.
+  return statedText.slice(0, conditionIndex).replace(/\b(?:will|would) be cancel.*/i, '');
+}
+
+/** Joins the paragraphs that a short line or a change of font has split within a sentence. */
+function listPassages(document: ScreenDocument): { paragraph: Paragraph; text: string }[] {
+  const { messages, paragraphs, rows, emailTimestampLine } = document;
+  const passages: { paragraph: Paragraph; text: string }[] = [];
+  for (const paragraph of messages.length > 0
+    ? messages.map((message) => message.paragraph)
+    : paragraphs) {
+    const [line] = paragraph.lines;
+    if (
+      line === emailTimestampLine ||
+      rows[line.rowIndex].lines.some(({ text }) => TAB_LABEL.test(text))
+    )
+      continue;
+    const previous = passages.at(-1);
+    const isLowerCase =
+      messages.length === 0 && document.hasCapitals && /^(?:[a-z]|[AP]M\b)/.test(paragraph.text);
+    const isContinuation =
+      previous !== undefined &&
+      Math.abs(previous.paragraph.left - paragraph.left) < 0.05 &&
+      (UNFINISHED_TEXT.test(previous.text) || (isLowerCase && !/[.!?]$/.test(previous.text)));
+    if (isContinuation) previous.text += ` ${paragraph.text}`;
+    else passages.push({ paragraph, text: paragraph.text });
+  }
+  return passages;
+}
+
+/** Returns the sentences and table cells of `document` in reading order, without timestamps. */
+export function listSentences(document: ScreenDocument): Sentence[] {
+  return listPassages(document).flatMap(({ paragraph, text }) => {
+    const message = document.messages.find((candidate) => candidate.paragraph === paragraph);
+    const isValue = !message && paragraph.lines.length <= 2 && !/[a-z]{2}[.!?]$/.test(text);
+    const label = isValue ? findLabelText(document, paragraph) : null;
+    const texts =
+      label === null ? text.split(SENTENCE_BOUNDARY) : [`${label.replace(/:$/, '')}: ${text}`];
+    return texts.map((printedText) => ({
+      text: removeConditions(printedText),
+      printedText,
+      isCell: label !== null,
+      side: message?.side ?? null,
+      dateContext: applyReferenceDate(document.dateContext, message?.sentDate),
+    }));
+  });
+}

@@ -1,0 +1,125 @@
+import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
+import type { PartialDate, TimeRole } from '@/domain/updates/notice';
+import { createLexicon, findTerms, tokenizeText, type Lexicon } from '@/extraction/lexicon/lexicon';
+import { ROLE_WORDS, VALUE_CUES } from '@/extraction/lexicon/notice-words';
+import { DELAY, MOVE, REBOOKING, REQUEST } from '@/extraction/notices/cues';
+import type { Sentence } from '@/extraction/notices/sentences';
+import type { DatePhrase, TextSpan } from '@/extraction/parsers/dates/date-phrase';
+import { getSpan } from '@/extraction/parsers/dates/date-token';
+import { DURATION } from '@/extraction/parsers/dates/duration';
+import { parseDates } from '@/extraction/parsers/dates/parse-dates';
+import { maskSpans } from '@/extraction/parsers/dates/token-mask';
+
+const CUE_LEXICON = createLexicon(VALUE_CUES);
+const ROLE_LEXICON = createLexicon(ROLE_WORDS);
+
+const CHANGE_VERB = composePattern`${MOVE}|${DELAY}|${REQUEST}|${REBOOKING}`;
+const ARROW = /→|[-=]>|»/;
+const DIRECTION = composePattern`(?:\b(?:to|until|till?|(?<=(?:resched|rearrang|rebook)\w+ (?:\w+ ){0,3})for)|${ARROW})(?: (?:the|an?|about|around|approx\w*|this|start at|depart at))*:? ?$`;
+/** These would otherwise be read as a range or as a date. */
+const NON_DATE = createGlobalPattern(
+  composePattern`${DURATION}|\b(?:next|following) week\b(?<!day next week)|${ARROW}`,
+);
+const RANGE_SEPARATOR = /\bto\b/gi;
+const BARE_HOUR =
+  /(?<=\b(?:to|till?|until|from|at|it|that|do|say|about|now|of|not) |^)(1[0-2]|[1-9])(?:[.]?([0-5][05]))?(?:ish)?(?= ?[?!,]|\.?$| (?:instead|to|then|not|tonight|works|ok|is|if|please|now|rather)\b)/gi;
+const REFUSED_SUFFIX =
+  /^ (?:is|was)? ?(?:no good|doesn't|won't|isn't|not |too |out\b|off\b|cancel)/i;
+
+/** A date in a notice. `age` is null when its sentence does not say whether it is the old or the new one. */
+export interface StatedDate extends PartialDate, TextSpan {
+  timeZone: string | null;
+  age: 'former' | 'current' | null;
+  role: TimeRole | null;
+}
+
+type DateValueSpan = Omit<StatedDate, 'age' | 'role'> & { isRangeEnd?: boolean };
+
+function listCategories<Category extends string>(
+  lexicon: Lexicon<Category>,
+  text: string,
+): Category[] {
+  return findTerms(lexicon, tokenizeText(text)).map(({ categories }) => categories[0]);
+}
+
+export function findLastRole(text: string): TimeRole | null {
+  return listCategories(ROLE_LEXICON, text).at(-1) ?? null;
+}
+
+function splitRange(phrase: DatePhrase): DateValueSpan[] {
+  const { index, endIndex, date, time, endDate, endTime, timeZone, isMeridiemMissing } = phrase;
+  const isWeekday = phrase.dateForm === 'weekday' && !/this|next/i.test(phrase.text);
+  const start = { index, endIndex, date, time, timeZone, isWeekday, isMeridiemMissing };
+  if (endDate === null && endTime === null) return [start];
+  return [start, { ...start, index: endIndex, date: endDate, time: endTime, isRangeEnd: true }];
+}
+
+function findValues({ text, side, dateContext }: Sentence): DateValueSpan[] {
+  const isFromOldToNew =
+    CHANGE_VERB.test(text) && /\bfrom\b/i.test(text) && !/\bnow\b.*\bfrom\b/i.test(text);
+  const hiddenMatches = [
+    ...findMatches(text, NON_DATE),
+    ...(isFromOldToNew ? findMatches(text, RANGE_SEPARATOR) : []),
+  ];
+  const phrases = parseDates(maskSpans(text, hiddenMatches.map(getSpan)), dateContext);
+  const canHaveBareHour =
+    side !== null &&
+    !/gate|platform|track|seat|terminal|bay|stand|people|guests|party size/i.test(text);
+  const hours = (canHaveBareHour ? findMatches(maskSpans(text, phrases), BARE_HOUR) : []).map(
+    (match) => ({
+      ...getSpan(match),
+      date: null,
+      time: `${match[1].padStart(2, '0')}:${match[2] ?? '00'}`,
+      timeZone: null,
+      isWeekday: false,
+      isMeridiemMissing: true,
+    }),
+  );
+  return [...phrases.flatMap(splitRange), ...hours].sort(
+    (first, second) => first.index - second.index,
+  );
+}
+
+/** `gap` is the text since the previous date of the sentence. */
+function readAge(prefix: string, gap: string, suffix: string): StatedDate['age'] | 'unrelated' {
+  const cues = listCategories(CUE_LEXICON, gap);
+  const lastCue = cues.at(-1);
+  const clause = prefix.slice(prefix.lastIndexOf(', ') + 1);
+  const isUnrelated =
+    lastCue === 'unrelated' && listCategories(CUE_LEXICON, clause).includes('unrelated');
+  if (DIRECTION.test(gap) && (CHANGE_VERB.test(isUnrelated ? clause : prefix) || ARROW.test(gap)))
+    return 'current';
+  if (/\bfrom (?:the )?$/i.test(gap) && CHANGE_VERB.test(prefix) && lastCue !== 'current')
+    return 'former';
+  if (/^,? (?:instead|rather than|now[.!]?$|not \d)/i.test(suffix) && lastCue !== 'former')
+    return 'current';
+  if (isUnrelated) return 'unrelated';
+  if (REFUSED_SUFFIX.test(suffix)) return 'former';
+  if (lastCue === 'scheduled') return cues.includes('current') ? 'current' : null;
+  return lastCue === 'former' || lastCue === 'current' ? lastCue : null;
+}
+
+/** Returns the plan's dates in `sentence`, each with what the words before it say about it. */
+export function findStatedDates(sentence: Sentence): StatedDate[] {
+  const { text } = sentence;
+  const dates: StatedDate[] = [];
+  let gapIndex = 0;
+  let previous: Pick<StatedDate, 'role'> & { age: ReturnType<typeof readAge> } = {
+    age: null,
+    role: null,
+  };
+  for (const { isRangeEnd, ...value } of findValues(sentence)) {
+    const gap = text.slice(gapIndex, value.index);
+    const ownAge = isRangeEnd
+      ? null
+      : readAge(text.slice(0, value.index), gap, text.slice(value.endIndex));
+    previous = {
+      age: ownAge ?? previous.age,
+      role: isRangeEnd ? 'end' : (findLastRole(gap) ?? previous.role),
+    };
+    if (previous.age !== 'unrelated')
+      dates.push({ ...value, age: previous.age, role: previous.role });
+    gapIndex = value.endIndex;
+  }
+  return dates;
+}

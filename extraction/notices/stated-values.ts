@@ -1,0 +1,91 @@
+import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
+import type { NoticeChange } from '@/domain/updates/notice';
+import {
+  createLexicon,
+  createPhrasePattern,
+  findTerms,
+  tokenizeText,
+} from '@/extraction/lexicon/lexicon';
+import { DETAIL_LABELS, VENUE_LABELS } from '@/extraction/lexicon/notice-words';
+import { findLastRole } from '@/extraction/notices/stated-dates';
+import { findAddress } from '@/extraction/parsers/address-parser';
+import { MINUTES_PER_DAY } from '@/extraction/parsers/dates/clock-time';
+import { DURATION, parseDurationMinutes } from '@/extraction/parsers/dates/duration';
+
+const DETAIL_LEXICON = createLexicon(DETAIL_LABELS);
+const DETAIL_LABEL = createPhrasePattern(Object.values(DETAIL_LABELS).join(', '));
+const DETAIL_VALUE = createGlobalPattern(
+  composePattern`(?<=(?:${DETAIL_LABEL}|\b(?:to|now|is|be|in|number|change|assignment|use)|→|[-=]>):? )(?:[a-z]{0,2}\d{1,3}[a-z]?|[b-hj-z]|a(?=[.,]|$))\b(?![:/']|\.\d| (?:min|hour|hr|[ap]m\b))`,
+);
+const FORMER_DETAIL = composePattern`\b(?:was|not|instead of|rather than|previous(?:ly)?|old|original(?:ly)?|(?<= to .*)from):? (?:${DETAIL_LABEL}:? )?$`;
+
+const APPROXIMATION =
+  /(?: (?:by|for|of|about|around|approx\w*\.?|roughly|up to|at least|an estimated|another|a further))*:?/;
+const SHIFT_VERB = /\b(?:push|mov|bump|shift|bring|brought|put|postpon)\w*(?: \w+){0,4}?/;
+const DELAY_SHIFT = composePattern`\bdelay(?:ed)?(?: is| has increased to| now)*${APPROXIMATION} (${DURATION})|(${DURATION}) delay`;
+const LATE_SHIFT = composePattern`(${DURATION}) (?:late|behind|early)\b`;
+const MOVE_SHIFT = composePattern`(${DURATION}) (?:later|earlier)|${SHIFT_VERB}${APPROXIMATION} (${DURATION})`;
+const EARLIER = /earl(?:y|ier)|forward|\bup (?!to)/i;
+const WEEK_SHIFT = /\b(?:to|until|time|do|for)(?: the)? (?:next|following) week\b/i;
+const EXTENSION =
+  /\bextended (?:\w+ ){0,3}?(?:by|for) (\w+) (?:more |extra |additional )?(?:night|day)|\b(\w+) (?:more|extra|additional) (?:night|day)/i;
+
+const NAME =
+  /(?:the )?(?:[A-Z\d][\wÀ-ž'&-]*)(?: (?:(?:of|the|and|&|de|la|on) )?[A-Z\d][\wÀ-ž'&-]*){0,5}/;
+const LEADING_NAME = new RegExp(`^${NAME.source}`);
+const VENUE_LABEL = createPhrasePattern(VENUE_LABELS);
+const VENUE_CUE = createGlobalPattern(
+  composePattern`\bnew ${VENUE_LABEL}(?: is| will be)?:? |\b(?:mov|chang|switch|relocat)\w+\b.{0,60}?\bto |\bnow (?:be |being )?(?:held |(?:take|takes|taking) place |meeting )?(?:at|in) |${VENUE_LABEL} is now |\b(?:at|to|do|booked|try|about|it's|doing) (?=[^,.]{2,40} instead\b)`,
+);
+
+/** Finds the new gate, seat and terminal. `text` has its dates and flight numbers masked. */
+export function findDetailChanges(text: string): NoticeChange[] {
+  const labels = findTerms(DETAIL_LEXICON, tokenizeText(text));
+  return findMatches(text, DETAIL_VALUE).flatMap((match): NoticeChange[] => {
+    const prefix = text.slice(0, match.index);
+    const fieldName = labels.filter(({ index }) => index < match.index).at(-1)?.categories[0];
+    if (!fieldName || findLastRole(prefix) === 'arrival') return [];
+    const isFormer =
+      FORMER_DETAIL.test(prefix) && !/\b(?:depart|leav|board)\w* from \w* ?$/i.test(prefix);
+    return isFormer ? [] : [{ type: 'text', fieldName, value: match[0].toUpperCase() }];
+  });
+}
+
+/** Finds "delayed by 2 hours", "an hour earlier" and "one more night". Only a journey can run late. */
+export function findShift(text: string, isJourney: boolean): NoticeChange[] {
+  const extension = EXTENSION.exec(text);
+  const extraMinutes = extension && parseDurationMinutes(`${extension[1] ?? extension[2]} days`);
+  if (extraMinutes) return [{ type: 'shift', role: 'end', minutes: extraMinutes }];
+  if (WEEK_SHIFT.test(text))
+    return [{ type: 'shift', role: 'start', minutes: 7 * MINUTES_PER_DAY }];
+
+  const match =
+    DELAY_SHIFT.exec(text) ?? (isJourney ? LATE_SHIFT.exec(text) : null) ?? MOVE_SHIFT.exec(text);
+  const minutes = match && parseDurationMinutes(match[1] ?? match[2]);
+  if (!match || !minutes) return [];
+  const isArrival = isJourney && findLastRole(text.slice(0, match.index)) === 'arrival';
+  const isAdditional = /\b(?:another|further|additional)\b/i.test(text);
+  return [
+    {
+      type: 'shift',
+      role: isArrival ? 'end' : 'start',
+      minutes: EARLIER.test(match[0]) ? -minutes : minutes,
+      isAdditional,
+    },
+  ];
+}
+
+/** Finds a new venue and its address. `text` has its dates masked. */
+export function findVenueChanges(text: string): NoticeChange[] {
+  for (const match of findMatches(text, VENUE_CUE).reverse()) {
+    const rest = text.slice(match.index + match[0].length);
+    const name = LEADING_NAME.exec(rest)?.[0];
+    if (name === undefined || !/[A-Z][a-zA-Z]/.test(name)) continue;
+    const address = findAddress([rest.slice(name.length).replace(/^\W+(?:at )?|\.$/g, '')]);
+    const venue: NoticeChange = { type: 'text', fieldName: 'venue', value: name };
+    return address === null
+      ? [venue]
+      : [venue, { type: 'text', fieldName: 'address', value: address }];
+  }
+  return [];
+}

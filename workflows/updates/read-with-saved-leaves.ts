@@ -1,0 +1,64 @@
+import { listTripsBetween } from '@/database/trip-group-repository';
+import { listNeighboringScreenshots } from '@/database/update-repository';
+import type { Screenshot } from '@/domain/images/screenshot';
+import type { Draft } from '@/domain/leaves/draft';
+import { flagTripTimeZone, getZoneSearchInterval } from '@/domain/trips/trip-time-zone';
+import {
+  concatenateScreenshots,
+  hasIdentityConflict,
+  isContinuation,
+} from '@/domain/updates/continuation';
+import type { SqlConnection } from '@/services/sql-connection';
+
+/** Returns the stored screenshots that continue `screenshot` on one side, nearest first. */
+async function listAdjoiningParts(
+  connection: SqlConnection,
+  screenshot: Screenshot,
+  isAdjoining: (part: Screenshot, neighbor: Screenshot) => boolean,
+): Promise<Screenshot[]> {
+  const parts = [screenshot];
+  // The loop also visits the parts that it appends.
+  for (const part of parts) {
+    const neighbors = await listNeighboringScreenshots(connection, part.capturedAt);
+    const next = neighbors.find(
+      (neighbor) => parts.every(({ id }) => id !== neighbor.id) && isAdjoining(part, neighbor),
+    );
+    if (next !== undefined) parts.push(next);
+  }
+  return parts.slice(1);
+}
+
+async function readContinuedDrafts(
+  connection: SqlConnection,
+  screenshot: Screenshot,
+  readDrafts: (screenshot: Screenshot) => Draft[],
+): Promise<Draft[]> {
+  const partsAbove = await listAdjoiningParts(connection, screenshot, (part, neighbor) =>
+    isContinuation(neighbor, part),
+  );
+  const partsBelow = await listAdjoiningParts(connection, screenshot, isContinuation);
+  const parts = [...partsAbove.reverse(), screenshot, ...partsBelow];
+  if (parts.length === 1 || hasIdentityConflict(parts.map(readDrafts)))
+    return readDrafts(screenshot);
+  const continuedImagePaths = [...partsAbove, ...partsBelow].map(({ imagePath }) => imagePath);
+  return readDrafts(concatenateScreenshots(parts)).map((draft) => ({
+    ...draft,
+    continuedImagePaths,
+  }));
+}
+
+/** Reads `screenshot` with the stored ones that it continues, and checks its zone against saved trips. */
+export async function readWithSavedLeaves(
+  connection: SqlConnection,
+  screenshot: Screenshot,
+  readDrafts: (screenshot: Screenshot) => Draft[],
+): Promise<Draft[]> {
+  const drafts: Draft[] = [];
+  for (const draft of await readContinuedDrafts(connection, screenshot, readDrafts)) {
+    const interval = getZoneSearchInterval(draft, screenshot.timeZone);
+    drafts.push(
+      interval ? flagTripTimeZone(draft, await listTripsBetween(connection, interval)) : draft,
+    );
+  }
+  return drafts;
+}
