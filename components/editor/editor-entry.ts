@@ -21,6 +21,8 @@ export interface EditorEntry {
   initialValues: LeafFormValues;
   values: LeafFormValues;
   isIncluded: boolean;
+  /** The leaf that the user chose to update, or null for "Keep both". */
+  targetLeafId?: string | null;
 }
 
 /** Legs start included. The rows of an event list do not, because most are usually irrelevant. */

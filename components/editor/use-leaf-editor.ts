@@ -57,6 +57,7 @@ export interface LeafEditor extends EntryGroup {
   expandEntry(index: number): void;
   collapseEntry(): void;
   setIncluded(indexes: number[], isIncluded: boolean): void;
+  setTargetLeaf(index: number, targetLeafId: string | null): void;
   /** Shows the errors of the first invalid included entry, and then resolves to false. */
   validateForm(): Promise<boolean>;
 }
@@ -73,9 +74,13 @@ function getSelectedEntry({ entries, selectedIndex }: EntryGroup): EditorEntry {
   return entries[selectedIndex];
 }
 
-function updateSelectedEntry(group: EntryGroup, changes: Partial<EditorEntry>): EntryGroup {
+function updateEntries(
+  group: EntryGroup,
+  changes: Partial<EditorEntry>,
+  indexes = [group.selectedIndex],
+): EntryGroup {
   const entries = group.entries.map((entry, index) =>
-    index === group.selectedIndex ? { ...entry, ...changes } : entry,
+    indexes.includes(index) ? { ...entry, ...changes } : entry,
   );
   return { ...group, entries };
 }
@@ -87,7 +92,7 @@ export function useLeafEditor(): LeafEditor {
   const [isEntryExpanded, setIsEntryExpanded] = useState(false);
   const form = useForm({ defaultValues: storedGroup.entries[0].values, resolver, mode: 'onBlur' });
   const values = useWatch({ control: form.control }) as LeafFormValues;
-  const group = updateSelectedEntry(storedGroup, { values });
+  const group = updateEntries(storedGroup, { values });
   const { entries, selectedIndex } = group;
 
   function showGroup(nextGroup: EntryGroup, isExpanded: boolean): void {
@@ -123,22 +128,18 @@ export function useLeafEditor(): LeafEditor {
     const entry = getSelectedEntry(target);
     setOtherGroups(groups.filter((other) => other !== target));
     showGroup(
-      entry.isIncluded ? updateSelectedEntry(target, sources.reduce(copyEdits, entry)) : target,
+      entry.isIncluded ? updateEntries(target, sources.reduce(copyEdits, entry)) : target,
       false,
     );
   };
 
   const expandEntry: LeafEditor['expandEntry'] = (index) =>
-    showGroup(updateSelectedEntry({ entries, selectedIndex: index }, { isIncluded: true }), true);
+    showGroup(updateEntries({ entries, selectedIndex: index }, { isIncluded: true }), true);
 
   const setIncluded: LeafEditor['setIncluded'] = (indexes, isIncluded) => {
-    const nextEntries = entries.map((entry, index) =>
-      indexes.includes(index) ? { ...entry, isIncluded } : entry,
-    );
-    showGroup(
-      { entries: nextEntries, selectedIndex },
-      isEntryExpanded && nextEntries[selectedIndex].isIncluded,
-    );
+    const nextGroup = updateEntries(group, { isIncluded }, indexes);
+    setStoredGroup(nextGroup);
+    if (!getSelectedEntry(nextGroup).isIncluded) setIsEntryExpanded(false);
   };
 
   const validateForm: LeafEditor['validateForm'] = async () => {
@@ -163,6 +164,8 @@ export function useLeafEditor(): LeafEditor {
     expandEntry,
     collapseEntry: () => setIsEntryExpanded(false),
     setIncluded,
+    setTargetLeaf: (index, targetLeafId) =>
+      setStoredGroup(updateEntries(group, { targetLeafId }, [index])),
     validateForm,
   };
 }

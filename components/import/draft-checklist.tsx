@@ -21,7 +21,7 @@ import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 interface DraftChecklistProps {
   editor: LeafEditor;
   /** Renders below the row of each included entry. */
-  renderDetails: (index: number, isExpanded: boolean) => ReactNode;
+  renderDetails: (index: number) => ReactNode;
 }
 
 /** The legs or events of one screenshot. Each ticked row becomes a leaf. */
@@ -73,7 +73,7 @@ export function DraftChecklist({ editor, renderDetails }: DraftChecklistProps): 
             onPress={() => (isExpanded ? editor.collapseEntry() : editor.expandEntry(index))}
           />
         </View>
-        {isIncluded && renderDetails(index, isExpanded)}
+        {isIncluded && renderDetails(index)}
       </Fragment>
     );
   }

@@ -65,6 +65,7 @@ export function ImportSessionSheet({ request }: { request: QueuedImport }): Reac
     return (
       <ReviewFooter
         editor={editor}
+        screenshot={state.screenshot}
         isSaving={review.isSaving}
         onSave={() => review.saveDrafts((drafts) => storeDrafts(state.screenshot, drafts))}
         onDiscard={() => review.closeReview(() => dismissImport(state.screenshot))}

@@ -3,15 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { ErrorSummary } from '@/components/editor/error-summary';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
-import { listReviewedDrafts } from '@/components/import/reviewed-drafts';
+import { getReviewedDraft, listReviewedDrafts } from '@/components/import/reviewed-drafts';
 import { PrimaryButton } from '@/components/ui/primary-button';
 import { TextButton } from '@/components/ui/text-button';
+import { useUpdatePreview } from '@/components/updates/use-update-preview';
 import { SPACING } from '@/constants/theme';
+import type { Screenshot } from '@/domain/images/screenshot';
 import { describeDraftSchedule } from '@/domain/presentation/schedule-text';
 import { useCurrentTime } from '@/hooks/use-current-time';
 
 interface ReviewFooterProps {
   editor: LeafEditor;
+  screenshot: Screenshot;
   isSaving: boolean;
   discardLabel?: string;
   onSave: () => void;
@@ -20,6 +23,7 @@ interface ReviewFooterProps {
 
 export function ReviewFooter({
   editor,
+  screenshot,
   isSaving,
   discardLabel = 'Discard',
   onSave,
@@ -27,10 +31,16 @@ export function ReviewFooter({
 }: ReviewFooterProps): ReactNode {
   const time = useCurrentTime();
   const drafts = listReviewedDrafts(editor);
+  const includedEntry = editor.entries.find(({ isIncluded }) => isIncluded);
   const saveLabel = drafts.length > 1 ? `Save ${drafts.length} leaves` : 'Save leaf';
   const isPast =
     drafts.length > 0 &&
     drafts.every((draft) => describeDraftSchedule(draft, time).state === 'archived');
+  const { update } = useUpdatePreview(
+    getReviewedDraft(includedEntry ?? editor.selectedEntry),
+    screenshot,
+  );
+  const creationLabel = isPast ? 'Save anyway' : saveLabel;
   return (
     <>
       <ErrorSummary editor={editor} />
@@ -42,7 +52,7 @@ export function ReviewFooter({
           style={styles.discardButton}
         />
         <PrimaryButton
-          label={isPast ? 'Save anyway' : saveLabel}
+          label={drafts.length === 1 && update !== null ? 'Update leaf' : creationLabel}
           isDisabled={drafts.length === 0}
           isLoading={isSaving}
           onPress={onSave}

@@ -1,3 +1,4 @@
+import { PenIcon } from '@solar-icons/react-native/linear/pen';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,8 +11,12 @@ import { ImportIllustration } from '@/components/import/import-illustration';
 import { PastDraftNotice } from '@/components/import/past-draft-notice';
 import { getReviewedDraft } from '@/components/import/reviewed-drafts';
 import { ScreenshotPreview } from '@/components/import/screenshot-preview';
+import { TextButton } from '@/components/ui/text-button';
+import { UpdateChoice } from '@/components/updates/update-choice';
+import { useUpdatePreview } from '@/components/updates/use-update-preview';
 import { SPACING } from '@/constants/theme';
 import type { Screenshot } from '@/domain/images/screenshot';
+import { isCancelledDraft } from '@/domain/leaves/leaf-creation';
 import { describeDraftSchedule } from '@/domain/presentation/schedule-text';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useWorkflow } from '@/hooks/use-workflow';
@@ -24,26 +29,46 @@ interface ReviewProps {
 
 interface EntryDetailsProps extends ReviewProps {
   index: number;
-  isExpanded: boolean;
 }
 
-function EntryDetails({ editor, screenshot, index, isExpanded }: EntryDetailsProps): ReactNode {
+function EntryDetails({ editor, screenshot, index }: EntryDetailsProps): ReactNode {
   const draft = getReviewedDraft(editor.entries[index]);
   const schedule = describeDraftSchedule(draft, useCurrentTime());
+  // An update has the schedule of the leaf that it changes, not that of its own draft.
+  const isNewLeaf = useUpdatePreview(draft, screenshot).update === null;
   const isPast = schedule.state === 'archived';
+  const isOnlyEntry = editor.entries.length === 1;
+  // The fields of a notice such as a delay are a partial plan, and `UpdateChoice` shows its effect.
+  const isNotice = !isNewLeaf && draft.notice !== undefined;
+  const isExpanded =
+    (isOnlyEntry && !isNotice) || (editor.isEntryExpanded && index === editor.selectedIndex);
   return (
-    isExpanded && (
-      <View style={styles.details}>
-        {isPast && <PastDraftNotice editor={editor} screenshots={[screenshot]} />}
-        <EditorForm
-          editor={editor}
-          screenshots={[screenshot]}
-          isCompact
-          canConfirmFields={editor.entries.length > 1}
+    <>
+      <UpdateChoice
+        draft={draft}
+        screenshot={screenshot}
+        onChange={(targetLeafId) => editor.setTargetLeaf(index, targetLeafId)}
+      />
+      {isOnlyEntry && !isExpanded && (
+        <TextButton
+          label="Correct the details"
+          icon={PenIcon}
+          onPress={() => editor.expandEntry(index)}
         />
-        {!isPast && <ScheduleNote schedule={schedule} />}
-      </View>
-    )
+      )}
+      {isExpanded && (
+        <View style={styles.details}>
+          {isNewLeaf && isPast && <PastDraftNotice editor={editor} screenshots={[screenshot]} />}
+          <EditorForm
+            editor={editor}
+            screenshots={[screenshot]}
+            isCompact
+            canConfirmFields={!isOnlyEntry}
+          />
+          {isNewLeaf && !isPast && !isCancelledDraft(draft) && <ScheduleNote schedule={schedule} />}
+        </View>
+      )}
+    </>
   );
 }
 
@@ -55,8 +80,8 @@ export function ReviewView({
 }: PropsWithChildren<ReviewProps & { canChangeKind?: boolean }>): ReactNode {
   const { editor, screenshot } = reviewProps;
   const extractDrafts = useWorkflow(readDrafts);
-  const renderDetails = (index: number, isExpanded: boolean): ReactNode => (
-    <EntryDetails {...reviewProps} index={index} isExpanded={isExpanded} />
+  const renderDetails = (index: number): ReactNode => (
+    <EntryDetails {...reviewProps} index={index} />
   );
   return (
     <>
@@ -74,7 +99,7 @@ export function ReviewView({
       {editor.entries.length > 1 ? (
         <DraftChecklist editor={editor} renderDetails={renderDetails} />
       ) : (
-        renderDetails(0, true)
+        renderDetails(0)
       )}
     </>
   );

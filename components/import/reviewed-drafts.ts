@@ -7,7 +7,7 @@ import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import type { ReviewedDraft } from '@/workflows/import/save-import';
 
 export function getReviewedDraft(entry: EditorEntry): ReviewedDraft {
-  return { ...entry.original, ...getEditedContent(entry) };
+  return { ...entry.original, ...getEditedContent(entry), targetLeafId: entry.targetLeafId };
 }
 
 /** Saving confirms the uncertain fields of a single draft. A checklist may not have shown them. */

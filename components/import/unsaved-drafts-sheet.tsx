@@ -63,6 +63,7 @@ export function UnsavedDraftsSheet({ onClose, ...query }: UnsavedDraftsSheetProp
       footer={
         <ReviewFooter
           editor={editor}
+          screenshot={offer.screenshot}
           isSaving={review.isSaving}
           discardLabel="Not now"
           onSave={() => review.saveDrafts(storeDrafts)}

@@ -110,6 +110,19 @@ describe('review', () => {
     expect(screen.getByLabelText('Address')).toHaveDisplayValue('170 Thompson St');
   });
 
+  it('saves a leaf as sensitive when a secret is typed', async () => {
+    await openReview(['Paint the hall']);
+    await enterText('Text', 'Card number 4111 1111 1111 1111');
+    expect(await saveReview()).toMatchObject([{ isSensitive: true }]);
+  });
+
+  it('saves a leaf as sensitive when a secret was typed under another kind', async () => {
+    await openReview(['Paint the hall']);
+    await enterText('Text', 'Card number 4111 1111 1111 1111');
+    await pressControl('Place');
+    expect(await saveReview()).toMatchObject([{ isSensitive: true }]);
+  });
+
   it('shows a notice for a sensitive draft', async () => {
     await openReview(['Card number 4111 1111 1111 1111']);
     expect(screen.getByText('This leaf will be private')).toBeOnTheScreen();
@@ -180,17 +193,41 @@ describe('past draft', () => {
   });
 });
 
+describe('similar event', () => {
+  it.each([
+    [/^Update Dinner/, 'Update leaf', ['20:00']],
+    [/^Keep both/, 'Save leaf', ['19:30', '20:00']],
+  ])('%s, then "%s", gives the start times %j', async (choice, buttonLabel, expectedTimes) => {
+    const fields = { start: buildDate('2027-03-12T19:30') };
+    await addLeaf(context, { kind: 'event', title: 'Dinner at Lupa', fields });
+    await openReview(EVENT_LINES);
+    await pressControl(choice);
+    expect(await saveReview(buttonLabel)).toMatchObject(
+      expectedTimes.map((time) => ({ fields: { start: { time } } })),
+    );
+  });
+});
+
 describe('trip update', () => {
   const fields = { flightNumber: 'BA 178', departAt: buildDate('2027-03-10T21:30'), gate: 'B22' };
 
   it('shows the change and reverts it on undo', async () => {
     await addLeaf(context, { kind: 'trip', fields });
     await openReview(GATE_CHANGE_LINES);
-    await saveReview();
+    await saveReview('Update leaf');
     expect(screen.getByText(/^Gate B22 → B31/)).toBeOnTheScreen();
     await pressControl('Undo');
     await screen.findByText('Update undone');
     expect(await listStoredLeaves(context)).toMatchObject([{ fields: { gate: 'B22' } }]);
+  });
+
+  it('shows no value of a sensitive leaf before or after saving', async () => {
+    await addLeaf(context, { kind: 'trip', fields, isSensitive: true });
+    await openReview(GATE_CHANGE_LINES);
+    await screen.findByText('Update Private leaf');
+    expect(screen.queryByText(/B22/)).toBeNull();
+    await saveReview('Update leaf');
+    expect(screen.queryByText(/B22|B31/)).toBeNull();
   });
 });
 
