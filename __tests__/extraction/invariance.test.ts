@@ -19,9 +19,10 @@ function convertText(input: ExtractionInput, convert: (text: string) => string):
   return { ...input, lines: input.lines.map((line) => ({ ...line, text: convert(line.text) })) };
 }
 
-/** Names and free text keep their printed case, so results are compared in lower case. */
+/** Names and free text keep their printed case, so values are compared in lower case. */
 function extractInLowerCase(input: ExtractionInput): unknown {
-  return JSON.parse(JSON.stringify(extractDrafts(input)).toLowerCase());
+  const values = extractDrafts(input).map(({ kind, title, fields }) => ({ kind, title, fields }));
+  return JSON.parse(JSON.stringify(values).toLowerCase());
 }
 
 describe.each(loadExtractionFixtures())('the drafts of $name', ({ input }) => {

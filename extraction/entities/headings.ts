@@ -21,20 +21,23 @@ import type { Features } from '@/extraction/ranking/rank-candidates';
 
 /** A long page has its title among the largest of its paragraphs. */
 const MAX_HEADING_COUNT = 40;
-const MAX_STACK_SIZE_RATIO = { body: 1.15, display: 1.6 };
+const MAX_STACK_SIZE_RATIO = { body: 1.15, display: 2 };
+const MAX_SMALL_PRINT_SIZE = 0.85;
 const MIN_DISPLAY_SIZE = 1.2;
-const MAX_FRAGMENT_LENGTH = 4;
+const MIN_HEADING_LENGTH = 4;
 
 const CONTROLS = createLexicon({ control: CONTROL_LABELS });
 const PRONOUNCEABLE_WORD = /^(?=.*[aeiouy])(?!.*(?:(.)\1\1|[^aeiouy]{5})).{3,}$|[^\0-\u024f]/;
 const STRAY_SYMBOL = /[©¢¥§=~_\\[\]{}<>«»]|^\(/;
 const LINK_OR_EMAIL = /^\S*(?:[/@]|\.[a-z]{2,})\S*$|https?:|www\.|\.com\b(?!\))/i;
+const HANDLE_LIKE_WORD = /^[\w.]{10,}$/;
 const OPEN_ENDING = /(?:[:&+-]|\b(?:the|an?|of|for|and|with|in|to|from))$/i;
 
 /** The features that every title decision shares. A decision adds those of its own kind. */
 export const HEADING_PRIORS = {
-  sizeOverBody: 1.5,
-  sizeOfLargest: 2,
+  sizeOverBody: 2,
+  sizeOfLargest: 3,
+  isSmallPrint: -1,
   distanceFromTop: -0.7,
   wordShare: 2,
   hasSeveralWords: 0.6,
@@ -42,7 +45,7 @@ export const HEADING_PRIORS = {
   isPartOfStack: -2,
   isFragment: -2,
   isControl: -4,
-  isInterface: -2,
+  isInterface: -3,
   isLink: -3,
   isLabel: -2,
   isSentence: -0.8,
@@ -146,7 +149,7 @@ export function listHeadings(document: ScreenDocument): Heading[] {
   const stackedParagraphs = new Set(stacks.flat());
   const largestSize = Math.max(
     1,
-    ...[...nameSizes].map(([{ text }, size]) => (text.length > MAX_FRAGMENT_LENGTH ? size : 0)),
+    ...[...nameSizes].map(([{ text }, size]) => (text.length >= MIN_HEADING_LENGTH ? size : 0)),
   );
   const paragraphCounts = countParagraphsByWord(document.paragraphs);
 
@@ -157,7 +160,8 @@ export function listHeadings(document: ScreenDocument): Heading[] {
     const tokens = paragraphs.length === 1 ? first.tokens : tokenizeText(text);
     const size = Math.max(...paragraphs.map((paragraph) => sizes.get(paragraph) ?? 1));
     const features = {
-      sizeOverBody: Math.min(1, Math.log(size)),
+      sizeOverBody: Math.min(1.5, Math.log(size)),
+      isSmallPrint: size < MAX_SMALL_PRINT_SIZE,
       sizeOfLargest: Math.min(1, size / largestSize),
       distanceFromTop: Math.min(2, first.top),
       wordShare: measureWordShare(text, tokens),
@@ -167,9 +171,11 @@ export function listHeadings(document: ScreenDocument): Heading[] {
           word.length > 3 && !FUNCTION_WORDS.has(word) && (paragraphCounts.get(word) ?? 0) > 1,
       ),
       isPartOfStack: paragraphs.length === 1 && stackedParagraphs.has(first),
-      isFragment: text.length <= MAX_FRAGMENT_LENGTH,
+      isFragment: text.length < MIN_HEADING_LENGTH,
       isControl: isControlText(tokens),
-      isInterface: first.lines[0].interfaceRole !== undefined,
+      isInterface:
+        first.lines[0].interfaceRole !== undefined ||
+        (size < MIN_DISPLAY_SIZE && HANDLE_LIKE_WORD.test(text)),
       isLink: LINK_OR_EMAIL.test(text),
       isLabel: text.endsWith(':'),
       isSentence: /[.?]$|[a-z]{3}[.!?] /i.test(text),

@@ -7,7 +7,8 @@ import { findTerms, isNumberToken, type Term } from '@/extraction/lexicon/lexico
 const MAX_LABEL_WORD_COUNT = 4;
 /** The words other than fillers between a label and its value: 2 in "RSVP to Ana Ruiz by 4 May". */
 const MAX_WORD_DISTANCE = 3;
-const CLAUSE_BREAK = /[!?;·•|]|[a-z]{4}\. |, | - .*\w|\b(?:but|so)\b/i;
+const SENTENCE_END = /[a-z]{4}[.!?]$/i;
+const CLAUSE_BREAK = /[!?;·•|]|[a-z]{4}(?<!approx)\.  |, | - .*\w|\b(?:but|so)\b/i;
 
 export interface Label {
   roles: LabelRole[];
@@ -33,7 +34,7 @@ function countWordsBetween({ tokens }: Paragraph, index: number, endIndex: numbe
 /** Returns the roles of a paragraph that is a label without a value, or that ends with one. */
 function getOpenRoles(paragraph: Paragraph, terms: Term<LabelRole>[]): LabelRole[] {
   const lastTerm = terms.at(-1);
-  if (lastTerm === undefined) return [];
+  if (lastTerm === undefined || SENTENCE_END.test(paragraph.text)) return [];
   const { text, tokens } = paragraph;
   const isShort = tokens.length <= MAX_LABEL_WORD_COUNT && !tokens.slice(1).some(isNumberToken);
   const isOpen = countWordsBetween(paragraph, lastTerm.endIndex, text.length) === 0;

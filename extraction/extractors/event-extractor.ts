@@ -1,19 +1,45 @@
 import { createFields } from '@/domain/leaves/leaf-fields';
+import { composePattern } from '@/domain/pattern';
+import { findTimeZoneInText } from '@/domain/time/city-search';
 import { createDateValue } from '@/domain/time/date-value';
+import { findNames } from '@/extraction/entities/names';
 import { createUncertainField, type ExtractedDraft, type Extractor } from '@/extraction/extractor';
+import { parseCalendarBarcode } from '@/extraction/extractors/event/calendar-barcode';
 import {
   findConversationPlan,
   isConversation,
 } from '@/extraction/extractors/event/conversation-plan';
 import { listDateMentions, type DateMention } from '@/extraction/extractors/event/date-role';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
+import { splitEventRows } from '@/extraction/extractors/event/event-rows';
 import { resolveEventSchedule } from '@/extraction/extractors/event/event-schedule';
-import { createEventTitle, findEventHeading } from '@/extraction/extractors/event/event-title';
+import { rankTitles } from '@/extraction/extractors/event/event-title';
+import { findEventWords } from '@/extraction/extractors/event/event-words';
 import { findPagePlan } from '@/extraction/extractors/event/page-plan';
-import { findVenue } from '@/extraction/extractors/event/venue';
-import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { rankAddresses, rankVenues } from '@/extraction/extractors/event/venue';
+import { findRepeatWeekdays, findWeeklyFields } from '@/extraction/extractors/event/weekly-rule';
+import { selectRegion } from '@/extraction/layout/document-region';
+import { findDocumentLinks } from '@/extraction/layout/page-link';
+import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
+import {
+  ANY_ACTIVITY,
+  CANCELLATION_STATEMENT,
+  CONDITION,
+} from '@/extraction/lexicon/conversation-words';
+import { MEETING_HOSTS, OTHER_EVENTS_HEADING } from '@/extraction/lexicon/event-words';
 import { parseCoordinates } from '@/extraction/parsers/coordinates-parser';
+import { findLinks, getHostName } from '@/extraction/parsers/link-parser';
 import type { Features } from '@/extraction/ranking/rank-candidates';
+
+const CANCELLATION_NOTICE = composePattern`^\W*cancell?ed\W*$|${CANCELLATION_STATEMENT}`;
+
+/** Leaves out a closing section that advertises other events. */
+function selectOwnContent(document: ScreenDocument): ScreenDocument {
+  const heading = document.lines.find(
+    ({ text, index }) => index > 1 && text.search(OTHER_EVENTS_HEADING) === 0,
+  );
+  return heading ? selectRegion(document, -Infinity, heading.top) : document;
+}
 
 function findPlan(document: ScreenDocument, mentions: DateMention[]): EventPlan {
   return isConversation(document)
@@ -21,34 +47,128 @@ function findPlan(document: ScreenDocument, mentions: DateMention[]): EventPlan 
     : findPagePlan(document, mentions);
 }
 
-function computeKindFeatures(document: ScreenDocument): Features {
-  if (document.dates.length === 0) return {};
-  const { source, day, time, isCancelled } = findPlan(document, listDateMentions(document));
-  const today = createDateValue(document.input.capturedAt, document.input.timeZone).date;
-  const isAgreed = source === 'conversation' && (day?.endDate ?? day?.date ?? today) >= today;
+function listCalendarDrafts({ input }: ScreenDocument): ExtractedDraft[] {
+  return input.barcodes.flatMap((payload) => parseCalendarBarcode(payload, input.timeZone) ?? []);
+}
+
+function findMeetingUrl(document: ScreenDocument): string | null {
+  const isMeetingLink = (url: string): boolean =>
+    /\w\/\w/.test(url) && MEETING_HOSTS.some((host) => `.${getHostName(url)}`.endsWith(`.${host}`));
+  return document.links.length > 0
+    ? (findDocumentLinks(document).find(isMeetingLink) ?? null)
+    : null;
+}
+
+/** A poster's barcode is a link. A ticket's barcode is not always decoded, so its wording also counts. */
+function isTicket({ input, paragraphs }: ScreenDocument): boolean {
+  if (input.barcodes.some((payload) => findLinks(payload).length === 0)) return true;
+  const words = findEventWords(...paragraphs);
+  return words.has('seating') && (input.barcodes.length > 0 || words.has('scanning'));
+}
+
+function createDraft(
+  document: ScreenDocument,
+  mentions: DateMention[],
+  plan: EventPlan,
+): ExtractedDraft & { kind: 'event' } {
+  const names = findNames(document);
+  const rankings = {
+    venue: rankVenues(document, plan, names),
+    address: rankAddresses(document, plan),
+  };
+  const [venue, address] = [
+    rankings.venue.best?.value ?? null,
+    rankings.address.best?.value ?? null,
+  ];
+  const localPlan = {
+    ...plan,
+    localTimeZone: findTimeZoneInText(address ?? venue ?? '', document.input.timeZone),
+  };
+  const schedule = resolveEventSchedule(document, mentions, localPlan);
+  const weeklyFields = findWeeklyFields(document, mentions, localPlan);
+  const titles = rankTitles(document, { plan, names, venue, start: schedule.start });
+  const fields = createFields('event', {
+    start: schedule.start,
+    end: schedule.end,
+    ...weeklyFields,
+    venue,
+    address,
+    meetingUrl: findMeetingUrl(document),
+    coordinates: parseCoordinates([document.text, ...document.input.barcodes].join('\n')),
+  });
+  const isVenueUncertain = venue !== null && rankings.venue.isUncertain;
   return {
-    isCancelled,
-    hasAgreedDay: isAgreed && day !== null,
-    hasAgreedTime: isAgreed && time !== null,
-    hasNoAgreedPlan: source === 'conversation' && (!isAgreed || (day ?? time) === null),
+    kind: 'event',
+    title: titles.best?.value ?? '',
+    fields,
+    isTicket: isTicket(document),
+    uncertainFields: [
+      ...(weeklyFields ? [] : schedule.uncertainFields),
+      ...(isVenueUncertain
+        ? [createUncertainField('venue', venue, rankings.venue.suggestions)]
+        : []),
+    ],
+    suggestions: {
+      ...schedule.suggestions,
+      title: titles.suggestions,
+      venue: rankings.venue.suggestions,
+      address: rankings.address.suggestions,
+    },
   };
 }
 
-function extractDrafts(document: ScreenDocument): ExtractedDraft[] {
-  const plan = findPlan(document, listDateMentions(document));
-  const { start, end, uncertainFields } = resolveEventSchedule(plan, document);
-  const heading = plan.source === 'page' ? findEventHeading(document, plan) : null;
-  const { name: venue = null, isCertain = true } = findVenue(document, plan, heading) ?? {};
-  if (!isCertain) uncertainFields.push(createUncertainField('venue', venue));
-  const coordinates = parseCoordinates([document.text, ...document.input.barcodes].join('\n'));
-  return [
-    {
-      kind: 'event',
-      title: createEventTitle(document, { plan, heading, venue, start }),
-      fields: createFields('event', { start, end, venue, coordinates }),
-      uncertainFields,
-    },
-  ];
+function extractDrafts(wholeDocument: ScreenDocument): ExtractedDraft[] {
+  const calendarDrafts = listCalendarDrafts(wholeDocument);
+  if (calendarDrafts.length > 0) return calendarDrafts;
+  const document = selectOwnContent(wholeDocument);
+  const mentions = listDateMentions(document);
+  const plan = findPlan(document, mentions);
+  const rows =
+    findRepeatWeekdays(document).length > 0 ? [] : splitEventRows(document, mentions, plan);
+  if (rows.length === 0) return [createDraft(document, mentions, plan)];
+
+  // Rows that have only a date are performances of the event that the whole page names.
+  const page = rows.some((row) => findNames(row).length === 0)
+    ? createDraft(document, mentions, plan)
+    : null;
+  return rows
+    .map((row) => {
+      const rowMentions = listDateMentions(row);
+      const draft = createDraft(row, rowMentions, findPagePlan(row, rowMentions));
+      const { start, end } = draft.fields;
+      return page ? { ...draft, title: page.title, fields: { ...page.fields, start, end } } : draft;
+    })
+    .sort((first, second) =>
+      (first.fields.start?.date ?? '').localeCompare(second.fields.start?.date ?? ''),
+    );
+}
+
+function computeConversationFeatures(document: ScreenDocument): Features {
+  const { day, time, isCancelled } = findConversationPlan(document, listDateMentions(document));
+  const today = createDateValue(document.input.capturedAt, document.input.timeZone).date;
+  const isUpcoming = (day?.endDate ?? day?.date ?? today) >= today;
+  return {
+    isCancelled,
+    hasAgreedDay: isUpcoming && day !== null,
+    hasAgreedTime: isUpcoming && time !== null,
+    hasNoAgreedPlan: !isUpcoming || (day ?? time) === null,
+    hasDayWithoutPlan:
+      time === null && day !== null && (day.date === today || !ANY_ACTIVITY.test(document.text)),
+  };
+}
+
+function computeKindFeatures(document: ScreenDocument): Features {
+  if (listCalendarDrafts(document).length > 0) return { hasCalendarBarcode: true };
+  if (document.dates.length === 0) return {};
+  const isNotice = ({ text }: Paragraph): boolean =>
+    CANCELLATION_NOTICE.test(text) && !CONDITION.test(text);
+  return {
+    isWeeklyPlan:
+      document.dates.some(({ time }) => time !== null) && findRepeatWeekdays(document).length > 0,
+    ...(isConversation(document)
+      ? computeConversationFeatures(document)
+      : { isCancelled: document.paragraphs.some(isNotice) }),
+  };
 }
 
 export const eventExtractor: Extractor = { computeKindFeatures, extractDrafts };

@@ -1,7 +1,7 @@
 import type { DateEntity } from '@/extraction/entities/find-entities';
 import { hasLabel } from '@/extraction/entities/labels';
 import { getHeight } from '@/extraction/layout/box';
-import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { isMessageList } from '@/extraction/layout/timestamp';
 import { hasHeadingSize } from '@/extraction/layout/title';
 import type { LabelRole } from '@/extraction/lexicon/labels';
@@ -14,6 +14,9 @@ import type { Features } from '@/extraction/ranking/rank-candidates';
 const MIN_PROMINENT_HEIGHT = 1.15;
 /** In units of the image width. Body text on a phone is about 0.035. */
 const MIN_DISPLAY_HEIGHT = 0.06;
+const PROMINENCE = { heading: 2, prose: 0.6 };
+const TYPICAL_WORD_COUNT = 40;
+const MAX_COUNT_SCALE = 1.5;
 const MAX_FEW_WORD_COUNT = 8;
 const MIN_MANY_AMOUNT_COUNT = 5;
 const MIN_LIST_LENGTH = 3;
@@ -23,6 +26,7 @@ const LINES_PER_PARAGRAPH = 3;
 
 const RATING = /\b[1-5][.,]\d\b[^\n\d]{0,12}\(\d|★/;
 const DISCOUNT = /\d ?% ?(?:off|discount|cashback)|[$£€₹]\d+ off\b/i;
+const TEMPERATURE = /\b\d\d? ?°/;
 const BYLINE =
   /(?:^|[·•|] )(?:written |words |story )?by:? (?!the |an? |\w+ing )[a-z.'-]+ [a-z.'-]+/im;
 
@@ -35,26 +39,35 @@ function countDistinct<Item>(items: Item[], getKey: (item: Item) => unknown): nu
   return dampCount(new Set(items.map(getKey)).size);
 }
 
-/** Counts the distinct phrases of each topic. */
-function computeTopicFeatures({ paragraphs }: ScreenDocument): Features<Topic> {
-  const phrasesByTopic = new Map<Topic, Set<string>>();
-  for (const { text, tokens } of paragraphs) {
-    for (const { categories, index, endIndex } of findTerms(TOPICS, tokens)) {
-      const phrase = text.slice(index, endIndex).toLowerCase();
-      for (const topic of categories) {
-        phrasesByTopic.set(topic, (phrasesByTopic.get(topic) ?? new Set<string>()).add(phrase));
-      }
+/** A phrase says more about the screenshot in a heading than in the middle of a long paragraph. */
+function getProminence(paragraph: Paragraph): number {
+  if (hasHeadingSize(paragraph)) return PROMINENCE.heading;
+  return paragraph.tokens.length >= MIN_PROSE_WORD_COUNT ? PROMINENCE.prose : 1;
+}
+
+/** Counts the distinct phrases of each topic. A long text has more of every topic, so its counts are scaled down. */
+function computeTopicFeatures({ paragraphs, words }: ScreenDocument): Features<Topic> {
+  const seenPhrases = new Set<string>();
+  const counts = new Map<Topic, number>();
+  for (const paragraph of paragraphs) {
+    for (const { categories, index, endIndex } of findTerms(TOPICS, paragraph.tokens)) {
+      const phrase = paragraph.text.slice(index, endIndex).toLowerCase();
+      if (seenPhrases.has(phrase)) continue;
+      seenPhrases.add(phrase);
+      for (const topic of categories)
+        counts.set(topic, (counts.get(topic) ?? 0) + getProminence(paragraph));
     }
   }
-  return Object.fromEntries(
-    [...phrasesByTopic].map(([topic, { size }]) => [topic, dampCount(size)]),
-  );
+  const scale = Math.min(MAX_COUNT_SCALE, Math.sqrt(TYPICAL_WORD_COUNT / words.size));
+  return Object.fromEntries([...counts].map(([topic, count]) => [topic, dampCount(scale * count)]));
 }
 
 function computeDateFeatures({ dates, dateContext }: ScreenDocument): Features {
   const { referenceDate } = dateContext;
   const getLastDate = ({ date, endDate }: DateEntity): string => endDate ?? date ?? '';
-  const times = dates.filter(({ time }) => time !== null);
+  const times = dates.filter(
+    (date) => date.time !== null && !hasLabel(date, 'record', 'openingHours'),
+  );
   const calendarDates = dates.filter(({ dateForm }) => isCalendarForm(dateForm));
   const namedDays = dates.filter(({ dateForm }) => isNamedForm(dateForm));
   const pastDates = calendarDates.filter(
@@ -107,6 +120,7 @@ function computeValueFeatures(document: ScreenDocument): Features {
     hasBarcode: input.barcodes.length > 0,
     hasRating: ratingCount > 0,
     hasManyRatings: ratingCount >= MIN_LIST_LENGTH,
+    hasTemperature: TEMPERATURE.test(text),
     hasDiscount: DISCOUNT.test(text),
     hasByline: BYLINE.test(text),
     airportCount: countDistinct(airports, ({ name }) => name),

@@ -35,6 +35,14 @@ export function getVerticalGap(first: Box, second: Box): number {
   return Math.max(first.top, second.top) - Math.min(first.bottom, second.bottom);
 }
 
+/** Returns the shortest distance between the edges of two boxes, or 0 when they overlap. */
+export function getDistance(first: Box, second: Box): number {
+  return Math.hypot(
+    Math.max(0, getVerticalGap(first, second)),
+    Math.min(0, getHorizontalOverlap(first, second)),
+  );
+}
+
 /** Returns how far the boxes are from sharing a left edge, a centre or a right edge. */
 export function getAlignmentOffset(first: Box, second: Box): number {
   return Math.min(

@@ -13,7 +13,7 @@ const COLUMN_GAP_RATIO = 2;
 /** A calendar grid has more. The limit keeps the search for neighbours cheap. */
 const MAX_FRAGMENT_COUNT = 120;
 
-const DAY = /\d\d?(?:st|nd|rd|th)?/;
+const DAY = /[\doil]?\d(?:st|nd|rd|th)?/;
 const DAYS = composePattern`${DAY}(?: ?[-&] ?${DAY})?`;
 const YEAR = /20[23]\d/;
 const WEEKDAY_PREFIX = composePattern`(?:${WEEKDAY_NAME}[., ]+)?`;

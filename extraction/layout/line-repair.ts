@@ -12,7 +12,7 @@ const MISREAD_PRONOUN =
 const WORD_BEFORE_NUMBER = composePattern`(?:\b(?:${WEEKDAY_NAME}|on|to|from|until)|at(?<![a-z]at))(?=\d\d?(?::\d\d| ?[ap]m\b|(?:\w\w)? ?${MONTH_NAME}))`;
 const NUMBER_BEFORE_WORD = composePattern`\b\d{1,4}(?=(?:at|on|to|${WEEKDAY_NAME})(?: |\d\d?:))|\d,(?=\d\d?(?::\d\d| ?[ap]m\b))`;
 const TEXT_BEFORE_LOST_SPACE = createGlobalPattern(
-  composePattern`${WORD_BEFORE_NUMBER}|${NUMBER_BEFORE_WORD}| at(?=(?:1[0-2]|\d)\b)`,
+  composePattern`${WORD_BEFORE_NUMBER}|${NUMBER_BEFORE_WORD}|\d ?[ap]m(?=to ?\d)|(?<=[ap]m)to(?=\d)| at(?=(?:1[0-2]|\d)\b)`,
 );
 
 /** What recognition returns for a pin, a clock, a chevron or the edge of a button. */

@@ -1,3 +1,4 @@
+import { composePattern } from '@/domain/pattern';
 import {
   ALIGNMENT_TOLERANCE,
   getCenterX,
@@ -8,6 +9,7 @@ import {
 import { groupDateFragments } from '@/extraction/layout/date-fragments';
 import { getCharacterWidth, joinText } from '@/extraction/layout/rows';
 import type { Paragraph, TextLine } from '@/extraction/layout/screen-document';
+import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
 import { tokenizeText } from '@/extraction/lexicon/lexicon';
 
 /** A line wraps when it and the next word would be at least this wide, in image widths. */
@@ -19,6 +21,7 @@ const MIN_MEASURABLE_LENGTH = 12;
 /** Limits the search for the line above, which keeps grouping linear. */
 const MAX_LOOKBEHIND_LINES = 5;
 
+const DATED_ROW = composePattern`^(?:${WEEKDAY_NAME},? )?(?:${MONTH_NAME}\.? \d|\d\w{0,3} ${MONTH_NAME}\b|\d\d?/\d)`;
 const SENTENCE_END = /[.!?:]$/;
 /** Two times with only a space between them are cells of a table. */
 const TABLE_ROW_END = /:\d\d(?: ?[ap]m)? \d\d?:\d\d(?: ?[ap]m)?$/i;
@@ -90,7 +93,11 @@ export function groupParagraphs(lines: TextLine[]): Paragraph[] {
     if (dateLines.has(line)) continue;
     const group = groups
       .slice(-MAX_LOOKBEHIND_LINES)
-      .find((groupLines) => isContinuation(groupLines[groupLines.length - 1], line));
+      .find(
+        (groupLines) =>
+          isContinuation(groupLines[groupLines.length - 1], line) &&
+          !(DATED_ROW.test(line.text) && DATED_ROW.test(groupLines[0].text)),
+      );
     if (group) group.push(line);
     else groups.push([line]);
   }

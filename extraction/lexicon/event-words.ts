@@ -1,3 +1,5 @@
+import { createLexicon, createPhrasePattern } from '@/extraction/lexicon/lexicon';
+
 export const MORNING_ACTIVITIES = `breakfast, brekkie, brunch, coffee, run, park/fun run, jog, hike, swim,
   surf, golf, farmers market, marathon, yoga, pilates, appointment, appt, check up, dentist, consultation,
   eye/blood/driving test, vaccination, physio, haircut, interview, meeting, stand up, exam, viewing,
@@ -45,3 +47,70 @@ export const VENUE_TYPES = `hall, theatre(s), theater(s), cinema(s), cineplex, p
 
 export const ONLINE_VENUES = `zoom, google meet, microsoft/ms teams, webex, facetime, skype, discord,
   online event, virtual event, youtube/facebook/instagram live`;
+
+export const EVENT_WORDS = createLexicon({
+  activity: ACTIVITIES,
+  casualActivity: CASUAL_ACTIVITIES,
+  morning: `${MORNING_ACTIVITIES}, morning, sunrise, before work`,
+  evening: `${EVENING_ACTIVITIES}, tonight, night, evening, after work, doors, pub, pizza, tacos, tapas,
+    sushi, curry`,
+  greeting: 'good morning/evening/night, last night, hi, hello, hey, dear',
+  dawn: 'sunrise, dawn, early start',
+  venueType: VENUE_TYPES,
+  onlineVenue: `${ONLINE_VENUES}, online`,
+  tableBooking: 'a table, table for/at, your table, reservation, party of',
+  calendarEntry:
+    'all day, alert, repeat(s), does not repeat, no reminder, new/edit/delete event, invitees',
+  /** Wording of a confirmation or an invitation, which any event can have. */
+  boilerplate: `confirmed, confirmation, complete(d), successful(ly), reminder, thank(s), you're, you've,
+    you are, see you, your ticket(s)/order/booking/reservation/appointment/table/visit/event/seat/spot,
+    upcoming, save the date, join us, invite(s) you, together with, booking id/ref/details/summary,
+    order number/details/summary, order #, table for, party of, admit one, general admission, e ticket,
+    all day, updated, rescheduled, scheduled, sold out, coming soon, don't miss, all welcome, link in bio,
+    eventbrite, ticketmaster, opentable, resy, live nation, bookmyshow, partiful, evite, whatsapp, instagram,
+    facebook`,
+  /** Words of a line about admission, people or actions. */
+  detail: `ticket(s), tix, free, entry, admission, price, total, paid, adv, vip, seat(s), row/section #,
+    doors, rsvp, register, registration, order, book, buy, reserve, bring, dress code, attire, required,
+    recommended, ages, guest(s), people, going, interested, attending, members, followers, likes, comments,
+    spots, tables, left, available, view all/more/details/on, add, share, scan, visit, contact, email, info, details, map(s), directions,
+    duration, min(s), minutes, hours, repeat(s), alert, calendar, description, prizes, refreshments,
+    food, drinks, live music, standard/daylight time, tba, tbc, tbd, join, get, start(s), end(s)`,
+  performer: `hosted/organised/organized/presented/sponsored by, featuring, feat, ft, dj(s), dr, prof, rev,
+    special guest(s), vs, professor, society, association, department`,
+  presenter: 'presents, present, presenta, presente, prasentiert',
+  seating:
+    'seat(s), row, sec, section, admit one, general admission, ticket holder/id/number/no, e ticket',
+  scanning: 'show/scan/present this, scan at, at the entrance, add to apple/google wallet',
+});
+
+/** Words that introduce a name. */
+export const NAME_CUES = createLexicon({
+  at: 'at, outside, venue/location/place/name/restaurant/theatre/theater/salon/cinema is, is called, named, en, im, au, presso',
+  in: 'in, inside, on',
+  choice: `thinking, playing, how/what about, try, prefer, book(ed), booking, reserve, confirm, confirming,
+    let's do, go/going to, visit, visiting, with, appointment with/for, reservation for`,
+  title: `ticket(s) for/to, you're going/invited to, you are going/invited to, called, titled, call it,
+    registered/registering/registration for`,
+});
+
+export const OTHER_EVENTS_HEADING = createPhrasePattern(`
+  you may/might like, you may/might also like, more like this, more events/from, people also viewed,
+  similar/related/other/recommended/suggested/nearby/past events/shows/visits`);
+export const SUBJECT_PREFIX_WORD = createPhrasePattern(`
+  re, fw(d), subject, invitation, updated invitation, reminder, event, event name, title, topic, what,
+  confirmed, confirmation, booking confirmed/confirmation, you're registered/invited/going/in`);
+export const ACTIVITY_QUALIFIER = createPhrasePattern(
+  'team, family, work, pub, dental, hair, surprise, leaving, video',
+);
+export const MEETING_HOSTS = [
+  'zoom.us',
+  'meet.google.com',
+  'teams.microsoft.com',
+  'teams.live.com',
+  'webex.com',
+  'meet.jit.si',
+  'whereby.com',
+  'facetime.apple.com',
+  'gotomeeting.com',
+];

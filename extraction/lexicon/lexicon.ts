@@ -132,8 +132,10 @@ export function findCategories<Category extends string>(
 
 /** Returns a pattern that matches any of `phrases` as whole words, for use inside a larger pattern. */
 export function createPhrasePattern(phrases: string): RegExp {
-  const sources = parsePhrases(phrases).map((phrase) =>
-    phrase.map((forms) => `(?:${forms.join('|').replace(ANY_NUMBER, '\\d+')})`).join('[ -]'),
-  );
+  const sources = parsePhrases(phrases)
+    .sort((first, second) => second.length - first.length)
+    .map((phrase) =>
+      phrase.map((forms) => `(?:${forms.join('|').replace(ANY_NUMBER, '\\d+')})`).join('[ -]'),
+    );
   return new RegExp(`\\b(?:${sources.join('|')})\\b`, 'i');
 }

@@ -103,7 +103,8 @@ const PHRASES_BY_TOPIC = {
   readingTime: '# min(s)/minute(s) read, # min(s)/minute(s) to read, read/reading time, # words',
   social: `likes, views, reposts, retweets, replies, followers, following, follow, comments, for you,
     subscribe, subscriptions, shorts, upvote, trending`,
-  correspondence: 'dear, hi, hello, to me, unsubscribe, reply all, kind/best regards, sincerely',
+  correspondence:
+    'happy birthday/anniversary, dear, hi, hello, to me, unsubscribe, reply all, kind/best regards, sincerely',
   results: `# results/products/items/events, results for, sort, sort(ed) by, filter(s), see/view all,
     did you mean, people also ask, categories, unread, popular, recommended, featured`,
   weather: `weather, humidity, forecast, feels like, uv, precipitation, cloudy, sunny, wind, pressure,

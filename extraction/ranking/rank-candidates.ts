@@ -4,6 +4,9 @@ export const MAX_SUGGESTION_COUNT = 3;
 /** A best value whose probability leads the next by less than this is marked "Check this". */
 const MIN_CERTAIN_MARGIN = 0.4;
 
+/** A value is suggested only at these odds or better against leaving the field empty. */
+const MIN_SUGGESTION_ODDS = 0.05;
+
 /** True counts as 1. False and absent features count as 0. */
 export type Features<Name extends string = string> = { [Key in Name]?: number | boolean };
 
@@ -11,6 +14,10 @@ export interface Candidate<Name extends string = string> {
   /** Null for the candidate that leaves the field empty. */
   value: FieldValue | null;
   features: Features<Name>;
+}
+
+export interface TextCandidate extends Candidate {
+  value: string | null;
 }
 
 export interface Decision<Name extends string = string> {
@@ -43,7 +50,7 @@ export function getWeight({ weights, priors }: Decision, featureName: string): n
   return weights[featureName] ?? priors[featureName] ?? 0;
 }
 
-function scoreFeatures(decision: Decision, features: Features): number {
+export function scoreFeatures(decision: Decision, features: Features): number {
   let score = 0;
   for (const name in features) {
     const value = features[name];
@@ -87,10 +94,14 @@ export function rankCandidates<Name extends string, Item extends Candidate<NoInf
   );
 
   const [best, ...others] = ranked;
+  const noneProbability = ranked.find(({ value }) => value === null)?.probability ?? 0;
   return {
     candidates: ranked,
     best: best === undefined || best.value === null ? null : best,
-    suggestions: others.flatMap(({ value }) => value ?? []).slice(0, MAX_SUGGESTION_COUNT),
+    suggestions: others
+      .filter(({ probability }) => probability >= MIN_SUGGESTION_ODDS * noneProbability)
+      .flatMap(({ value }) => value ?? [])
+      .slice(0, MAX_SUGGESTION_COUNT),
     isUncertain: others.length > 0 && best.probability - others[0].probability < MIN_CERTAIN_MARGIN,
   };
 }

@@ -1,4 +1,4 @@
-import type { Features } from '@/extraction/ranking/rank-candidates';
+import type { Candidate } from '@/extraction/ranking/rank-candidates';
 
 const STEP_COUNT = 150;
 const LEARNING_RATE = 0.3;
@@ -7,7 +7,7 @@ const REGULARIZATION = { withPrior: 1.5, withoutPrior: 8 };
 
 export interface Example {
   weight: number;
-  candidates: { features: Features; isCorrect: boolean }[];
+  candidates: (Candidate & { isCorrect: boolean })[];
 }
 
 interface SparseCandidate {

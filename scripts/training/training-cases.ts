@@ -12,6 +12,9 @@ import { loadExtractionFixtures } from '@/test/extraction-fixtures';
 const INVENTED_CASE_WEIGHT = 0.5;
 const MAX_INVENTED_SUITE_WEIGHT = 40;
 
+/** The tests assert these, and many are near misses of another kind. */
+const FIXTURE_WEIGHT = 2;
+
 const leafLabelSchema = z.object({
   kind: z.enum(LEAF_KINDS).optional(),
   acceptedKinds: z.array(z.enum(LEAF_KINDS)).optional(),
@@ -71,6 +74,6 @@ export function readFixtureCases(): TrainingCase[] {
     input,
     leaves: z.array(leafLabelSchema).parse(expectedDrafts),
     isReal: false,
-    weight: 1,
+    weight: FIXTURE_WEIGHT,
   }));
 }

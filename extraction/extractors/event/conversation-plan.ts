@@ -1,40 +1,44 @@
-import { createWordPattern } from '@/domain/pattern';
+import { composePattern } from '@/domain/pattern';
 import type { DateMention } from '@/extraction/extractors/event/date-role';
 import { EMPTY_PLAN, type EventPlan } from '@/extraction/extractors/event/event-plan';
-import {
-  ACKNOWLEDGEMENT,
-  AGREEMENT,
-  getMentionIntent,
-  REFUSAL,
-} from '@/extraction/extractors/event/mention-intent';
+import { getMentionIntent, REFUSAL } from '@/extraction/extractors/event/mention-intent';
 import { updatePlan, type MentionResponse } from '@/extraction/extractors/event/plan-update';
 import { parseTimeShiftMinutes } from '@/extraction/extractors/event/time-shift';
 import { isConversational } from '@/extraction/layout/chat';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
+import {
+  ACKNOWLEDGEMENT,
+  AGREEMENT,
+  CANCELLATION,
+  CONDITION,
+  REPLY_OPENING,
+} from '@/extraction/lexicon/conversation-words';
 
 const MAX_REPLY_COUNT = 3;
 const MAX_SHORT_TEXT_PARAGRAPHS = 2;
 const MIN_CONVERSATIONAL_SHARE = 0.4;
 
-const CANCELLATION = createWordPattern(`
-  cancell?ed, cancell?ing, (?:have|had|need|got|going) to (?:cancel|bail|pass|postpone|reschedule),
-  gotta (?:cancel|bail), let'?s (?:cancel|skip|postpone|reschedule|leave it),
-  call(?:ed|ing)? (?:\\w+ )?off, (?:is|it's|are|\\w+'s) off(?! \\w), rain ?check, rained (?:out|off),
-  (?:another|some other) (?:time|day|night|week), postponed, not happening,
-  no longer (?:on|happening|going), (?:maybe|worries,?) next time`);
-const REPLY_START =
-  /^(?:yes|yeah|yep|nope|ok|okay|sure|sounds|that(?:'s| is| works| sounds))\b|^(?:no|great|perfect|correct)[,.!]/i;
+const REPLY_START = composePattern`^${REPLY_OPENING}|^(?:no|great|perfect|correct)[,.!]`;
 const CHOICE = /^(?:\S+ ){1,3}please\W?$/i;
 /** Has no subject of its own, unlike "work finishes at 6". */
 const END_CLAUSE = /^ ?(?:and )?(?:it )?(?:ends|ending|finish(?:es|ing)|runs|goes)(?: \w+)? $/i;
 const ABSENCE = /\b(?:busy|away|working)(?: on)? $/i;
+const CALLED_OFF = /(?: is| are|'s) off\b(?! \w)/i;
 const RECONFIRMATION = /\b(?:still|back) on\b(?!.{0,80}\?)/i;
-const CONDITION =
-  /\b(?:if|unless|in case|not cancell?ed|be cancell?ed|(?:like|try|prefer) \w* ?another)\b/i;
 
 /** True for a chat, a transcript without bubbles, or a sentence or two on their own. */
-export function isConversation({ messages, paragraphs, lines, text }: ScreenDocument): boolean {
-  if (messages.length > 0 || paragraphs.length <= MAX_SHORT_TEXT_PARAGRAPHS) return true;
+export function isConversation({
+  messages,
+  paragraphs,
+  lines,
+  text,
+  dates,
+}: ScreenDocument): boolean {
+  if (messages.length > 0) return true;
+  // A date on a line of its own belongs to a page, such as a title over a date.
+  const hasDateLine = dates.some((date) => date.date !== null && date.text === date.paragraph.text);
+  if (paragraphs.length <= MAX_SHORT_TEXT_PARAGRAPHS)
+    return paragraphs.length === 1 || !hasDateLine;
   const isUniform = paragraphs.every(({ relativeHeight }) => Math.abs(relativeHeight - 1) < 0.2);
   const hasDialogue =
     lines.some((line) => REPLY_START.test(line.text) || CHOICE.test(line.text)) ||
@@ -71,7 +75,9 @@ function listClosingTexts(paragraphs: Paragraph[], { day, time }: EventPlan): st
 }
 
 function isCalledOff(texts: string[]): boolean {
-  const hasCancellation = texts.some((text) => CANCELLATION.test(text) && !CONDITION.test(text));
+  const hasCancellation = texts.some(
+    (text) => (CANCELLATION.test(text) || CALLED_OFF.test(text)) && !CONDITION.test(text),
+  );
   return hasCancellation && !texts.some((text) => RECONFIRMATION.test(text));
 }
 

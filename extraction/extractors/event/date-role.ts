@@ -1,11 +1,10 @@
-import { composePattern, createWordPattern } from '@/domain/pattern';
 import type { DateEntity } from '@/extraction/entities/find-entities';
-import { findLineAbove, findLineBefore } from '@/extraction/layout/neighbors';
+import { hasDirectLabel, hasLabel } from '@/extraction/entities/labels';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { getTextAfter } from '@/extraction/parsers/dates/date-token';
 
-/** What the words around a date say that it is. `arrival` is a time such as "Doors 7pm". */
-export type DateRole = 'start' | 'end' | 'arrival' | 'unrelated' | 'unknown';
+/** What its label says that a date is. `entry` is a time such as "Doors 7pm". */
+export type DateRole = 'start' | 'end' | 'entry' | 'unrelated' | 'unknown';
 
 export interface DateMention extends DateEntity {
   role: DateRole;
@@ -17,69 +16,12 @@ export interface DateMention extends DateEntity {
 }
 
 const MAX_CONTEXT_LENGTH = 160;
-const MAX_LABEL_LENGTH = 32;
 const SENTENCE_BREAK = /(?<!\b(?:dr|mr|mrs|ms|st|approx))\. |[!?;]/i;
 const CLAUSE_BREAK = /,| - |[·•|]|\b(?:but|so)\b/i;
-
-const DEADLINE = createWordPattern(`
-  (?:rsvp|r\\.s\\.v\\.p|reply|respond|regist\\w+|book|order|pay|apply|enter|sign up|know|confirm|submit)\\b.{0,30} (?:by|before|until),
-  (?:cancel|refund|change|resched)\\w*\\b.{0,40} (?:by|before|until|after), deadline, due, renews?,
-  expir\\w+, valid(?! on| for), early bird.{0,20}, rain date, pick-? ?up, (?:be|are|is) available,
-  deliver(?:y|ed), get it, (?:on|pre)-? ?sales?(?: \\w+)?,
-  (?:sales?|offers?|entries|registrations?|bookings?) (?:ends?|closes?|starts?)`);
-const RECORD_DATE = createWordPattern(`
-  (?:order|purchase|booking|issue|payment|transaction|invoice) (?:date|time|date (?:&|and) time),
-  (?:order )?placed, ordered, purchased, issued, paid, posted, announced, said, reported, published,
-  (?:next|last) \\w*(?:update|sync|backup|payment).{0,20}, updated, edited, modified, created,
-  sent, received, printed, joined, since, born, dob, date of birth, as of, last seen`);
-const OPENING_TIME = createWordPattern(`
-  (?:opening|office|business) hours, box office.{0,12}, open (?:until|till?|daily),
-  (?:are|we're) open, clos(?:es?|ed|ing), shuts?, reopens?, last entry, curfew, sunrise, sunset`);
-const FORMER_TIME = createWordPattern(`
-  instead of, rather than, not, originally(?: \\w+)?, previously, (?:previous|original|old)(?: \\w+|(?=:)),
-  was(?: scheduled)?, (?:mov|chang|reschedul|push|switch|postpon|shift)\\w+ (?:\\w+ ){0,3}from`);
-const ARRIVAL = createWordPattern(`
-  (?:doors?|gates?|check-? ?in|registration)(?: opens?| starts?| begins?)?, arriv\\w+, entry,
-  reporting, get there, be there`);
-const END = createWordPattern('ends?, ending, finish\\w*, until, till?, carriages');
-const START = createWordPattern(`
-  starts?, starting, begins?, show, showtime, kick[ -]?off, tip[ -]?off, first pitch, curtain,
-  on stage, ceremony, when, date, time, now, new \\w+,
-  (?:moved|rescheduled|changed|postponed) (?:to|until), scheduled`);
-const LABEL_END =
-  /(?: (?:date|time|is))?[ :.-]*(?:\b(?:on|at|by|from|for|around|about|approx\w*)[ :.]*|@ ?)?$/;
-
-/** The first matching rule applies. */
-const ROLE_RULES: readonly { role: DateRole; pattern: RegExp }[] = [
-  {
-    role: 'unrelated',
-    pattern: composePattern`(?:${DEADLINE}|${RECORD_DATE}|${OPENING_TIME}|${FORMER_TIME})${LABEL_END}|^\W*(?:rsvp|booked on)\W*$`,
-  },
-  { role: 'arrival', pattern: composePattern`${ARRIVAL}${LABEL_END}` },
-  { role: 'start', pattern: /\bpostponed (?:until|till?) $/i },
-  { role: 'end', pattern: composePattern`${END}${LABEL_END}` },
-  { role: 'start', pattern: composePattern`${START}${LABEL_END}` },
-];
+/** "Booked for Friday" gives the day of the event, unlike "booked on Friday". */
+const OCCASION_CUE = /\b(?:valid on|(?:valid|booked)(?: it)? (?:for|at|the)) $/i;
 /** Follows the first time in "6pm doors" and in "6pm for 6.30pm". */
-const TRAILING_ARRIVAL_LABEL = composePattern`^ ${ARRIVAL}(?:$| ?[,/|·•])|^ for (?:an? )?\d\d?(?:[:.]\d\d| ?[ap]m)`;
-
-function getLastPart(text: string, separator: RegExp): string {
-  return text.split(separator).at(-1) ?? '';
-}
-
-/** Returns the short text to the left of or above a date that starts its paragraph. */
-function findLabel(document: ScreenDocument, { line, index }: DateEntity): string {
-  if (index > 2) return '';
-  const labels = [findLineBefore(document, line), findLineAbove(document, line)];
-  return (
-    labels.find((label) => label && label.text.length <= MAX_LABEL_LENGTH && !/\d/.test(label.text))
-      ?.text ?? ''
-  );
-}
-
-function findRole(text: string): DateRole | undefined {
-  return ROLE_RULES.find(({ pattern }) => pattern.test(text))?.role;
-}
+const TRAILING_ENTRY_LABEL = /^ doors(?:$| ?[,/|·•])|^ for (?:an? )?\d\d?(?:[:.]\d\d| ?[ap]m)/i;
 
 /** "Mon-Sat 9am-6pm" repeats every week. */
 function isWeeklyHours({ dateForm, endDate, endTime, text }: DateEntity): boolean {
@@ -88,17 +30,21 @@ function isWeeklyHours({ dateForm, endDate, endTime, text }: DateEntity): boolea
   );
 }
 
-function findMentionRole(
-  document: ScreenDocument,
-  candidate: DateEntity,
-  textBefore: string,
-): DateRole {
-  if (isWeeklyHours(candidate)) return 'unrelated';
-  const inlineRole = findRole(textBefore);
-  if (inlineRole !== undefined) return inlineRole;
-  if (TRAILING_ARRIVAL_LABEL.test(getTextAfter(candidate.paragraph.text, candidate)))
-    return 'arrival';
-  return findRole(document.messages.length > 0 ? '' : findLabel(document, candidate)) ?? 'unknown';
+function getDateRole(date: DateEntity, textBefore: string): DateRole {
+  const isDeadline = date.date !== null && /\b(?:by|before) $/i.test(textBefore);
+  const isUnrelated =
+    hasLabel(date, 'onSale', 'openingHours') ||
+    (hasDirectLabel(date, 'deadline', 'record', 'former', 'expiry') &&
+      !OCCASION_CUE.test(textBefore));
+  if (isDeadline || isUnrelated || isWeeklyHours(date)) return 'unrelated';
+  const hasTrailingLabel = TRAILING_ENTRY_LABEL.test(getTextAfter(date.paragraph.text, date));
+  if (hasDirectLabel(date, 'entry') || hasTrailingLabel) return 'entry';
+  if (hasDirectLabel(date, 'end')) return 'end';
+  return hasDirectLabel(date, 'start') ? 'start' : 'unknown';
+}
+
+function getLastPart(text: string, separator: RegExp): string {
+  return text.split(separator).at(-1) ?? '';
 }
 
 /** Returns the sentence around `dates[dateIndex]`, and its clause up to the neighbouring dates. */
@@ -122,10 +68,9 @@ function readContext(
   };
 }
 
-export function listDateMentions(document: ScreenDocument): DateMention[] {
-  return document.dates.map((candidate, dateIndex) => {
-    const context = readContext(document.dates, dateIndex);
-    const role = findMentionRole(document, candidate, context.textBefore);
-    return { ...candidate, ...context, role };
+export function listDateMentions({ dates }: ScreenDocument): DateMention[] {
+  return dates.map((date, dateIndex) => {
+    const context = readContext(dates, dateIndex);
+    return { ...date, ...context, role: getDateRole(date, context.textBefore) };
   });
 }

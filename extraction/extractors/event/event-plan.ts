@@ -14,6 +14,8 @@ export interface EventPlan {
   /** A later change by an amount of time: 60 for "push it an hour". */
   shiftMinutes: number;
   isCancelled: boolean;
+  /** The zone of the printed address, for times that have no printed zone. */
+  localTimeZone?: string | null;
 }
 
 export const EMPTY_PLAN: EventPlan = {

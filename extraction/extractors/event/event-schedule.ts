@@ -1,98 +1,26 @@
-import type { UncertainField } from '@/domain/leaves/draft';
-import { composePattern } from '@/domain/pattern';
+import type { Draft } from '@/domain/leaves/draft';
 import {
   addDays,
-  createDateValue,
+  countDaysBetween,
   getStartTimestamp,
+  shiftDate,
   type DateValue,
 } from '@/domain/time/date-value';
-import { MINUTE_MS } from '@/domain/time/duration';
+import { createUncertainField } from '@/extraction/extractor';
 import type { DateMention } from '@/extraction/extractors/event/date-role';
+import { resolvePeriod } from '@/extraction/extractors/event/event-period';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
-import { maskDates } from '@/extraction/extractors/event/masked-text';
-import { guessMeridiem } from '@/extraction/extractors/event/meridiem';
-import { DURATION } from '@/extraction/extractors/event/time-shift';
-import { hasUnreadSchedule, isInNextWeek } from '@/extraction/extractors/event/unread-text';
-import { ANY_ACTIVITY } from '@/extraction/extractors/event/vocabulary';
-import { findLabelledValue } from '@/extraction/layout/labelled-value';
+import { listTimeReadings } from '@/extraction/extractors/event/meridiem';
+import { hasUnreadSchedule } from '@/extraction/extractors/event/unread-text';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { addHalfDay } from '@/extraction/parsers/dates/clock-time';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
-import { parseDurationMinutes } from '@/extraction/parsers/dates/duration';
+import { MAX_SUGGESTION_COUNT, removeDuplicateValues } from '@/extraction/ranking/rank-candidates';
 
-const MAX_ALTERNATIVE_COUNT = 3;
-const MAX_DURATION_TEXT_LENGTH = 40;
+const MAX_SUGGESTED_MENTION_COUNT = 12;
 
-const DURATION_AFTER =
-  /^ (?:and )?(?:it )?(?:will )?(?:last(?:s|ing)?(?: for)?|(?:runs? )?for) (.*(?:h(?:ou)?r|min).*)/i;
-const DURATION_SUBJECT = composePattern`slot|block|break|chat|demo|review|${ANY_ACTIVITY}(?: with \w+)?`;
-/** "two hours from" and "a 30-minute call on". */
-const DURATION_BEFORE = composePattern`(${DURATION}(?: ${DURATION})?) (?:from|starting|${DURATION_SUBJECT})(?: at| on)? $`;
-
-interface EventSchedule {
+interface EventSchedule extends Pick<Draft, 'uncertainFields' | 'suggestions'> {
   start: DateValue | null;
   end: DateValue | null;
-  uncertainFields: UncertainField[];
-}
-
-function addMinutes(value: DateValue, minutes: number): DateValue {
-  if (minutes === 0 || value.time === null) return value;
-  return createDateValue(getStartTimestamp(value) + minutes * MINUTE_MS, value.timeZone);
-}
-
-/** Returns the time of `mention`, followed by its other reading when am or pm is a guess. */
-function listTimeReadings(
-  mention: DateMention | null,
-  plan: EventPlan,
-  document: ScreenDocument,
-): string[] {
-  if (!mention?.time) return [];
-  if (!mention.isMeridiemMissing) return [mention.time];
-  const { isAfternoon, isCertain } = guessMeridiem(mention.time, plan, document);
-  const time = isAfternoon === mention.time >= '12:00' ? mention.time : addHalfDay(mention.time);
-  return isCertain ? [time] : [time, addHalfDay(time)];
-}
-
-function findDurationMinutes({ day, time }: EventPlan, document: ScreenDocument): number | null {
-  const parseValue = (text: string): number | null =>
-    parseDurationMinutes(text.slice(0, MAX_DURATION_TEXT_LENGTH).replace(/-(?=[a-z])/i, ' '));
-  const phrase = [time, day]
-    .flatMap((mention) => mention ?? [])
-    .map(
-      ({ textBefore, textAfter }) =>
-        (DURATION_AFTER.exec(textAfter) ?? DURATION_BEFORE.exec(textBefore))?.[1],
-    )
-    .find(Boolean);
-  return phrase
-    ? parseValue(phrase)
-    : findLabelledValue(document, { label: /^duration\b/i, parseValue });
-}
-
-function getEndTime({ time, end }: EventPlan, startTime: string): string | null {
-  if (time?.endTime) return time.time === startTime ? time.endTime : addHalfDay(time.endTime);
-  if (!end?.time) return null;
-  const isSameHalfDay =
-    end.isMeridiemMissing && end.time < startTime && addHalfDay(end.time) > startTime;
-  return isSameHalfDay ? addHalfDay(end.time) : end.time;
-}
-
-function resolveEnd(plan: EventPlan, start: DateValue, document: ScreenDocument): DateValue | null {
-  const lastDate = plan.day?.endDate ?? plan.end?.date ?? start.date;
-  const time = start.time === null ? null : getEndTime(plan, start.time);
-  if (lastDate > start.date) return { ...start, date: lastDate, time };
-  if (start.time === null || time === start.time) return null;
-  if (time !== null)
-    return { ...start, date: addDays(start.date, Number(time < start.time)), time };
-  const durationMinutes = findDurationMinutes(plan, document);
-  return durationMinutes === null ? null : addMinutes(start, durationMinutes);
-}
-
-/** A time without a day is on the day that its message was sent. */
-function getDefaultDate({ time }: EventPlan, { messages, dateContext }: ScreenDocument): string {
-  return (
-    messages.find(({ paragraph }) => paragraph === time?.paragraph)?.sentDate ??
-    dateContext.referenceDate
-  );
 }
 
 function listAlternativeDates({ day, source }: EventPlan, date: string): string[] {
@@ -103,46 +31,59 @@ function listAlternativeDates({ day, source }: EventPlan, date: string): string[
   return isWeekUnknown ? [...dates, addDays(date, 7)] : dates;
 }
 
-function listAlternatives(
-  plan: EventPlan,
-  start: DateValue,
-  document: ScreenDocument,
-): DateValue[] {
-  const readings = [
-    start,
-    ...listAlternativeDates(plan, start.date).map((date) => ({ ...start, date })),
-    ...plan.competingMentions.map((mention) => ({
-      ...start,
-      date: mention.date ?? start.date,
-      time: listTimeReadings(mention, plan, document).at(0) ?? start.time,
-    })),
-    ...listTimeReadings(plan.time, plan, document).map((time) => ({ ...start, time })),
-  ];
-  const distinctReadings = new Map(readings.map((value) => [`${value.date} ${value.time}`, value]));
-  return [...distinctReadings.values()].slice(1, 1 + MAX_ALTERNATIVE_COUNT);
+function isStartDoubtful(plan: EventPlan, document: ScreenDocument): boolean {
+  const isRelative = !isCalendarForm(plan.day?.dateForm);
+  // The words that qualify a day, such as "next", are read only in English.
+  const isContextUnknown =
+    document.input.isCaptureTimeEstimated || document.dateContext.isForeignText === true;
+  return hasUnreadSchedule(plan, document) || (isRelative && isContextUnknown);
 }
 
-/** Converts the mentions of a plan to a start and an end, and reports a doubtful start. */
-export function resolveEventSchedule(plan: EventPlan, document: ScreenDocument): EventSchedule {
-  const { day, time, shiftMinutes } = plan;
-  if (day === null && time === null) return { start: null, end: null, uncertainFields: [] };
-  const maskedText = [...maskDates(document).values()].join('\n');
-  const date = day?.date ?? getDefaultDate(plan, document);
-  const start = {
-    date: addDays(date, isInNextWeek(plan, maskedText, document.dateContext) ? 7 : 0),
-    time: listTimeReadings(time, plan, document).at(0) ?? null,
-    timeZone: time?.timeZone ?? plan.end?.timeZone ?? document.input.timeZone,
-  };
-  const end = resolveEnd(plan, start, document);
-  const alternatives = shiftMinutes === 0 ? listAlternatives(plan, start, document) : [start];
-  const isUncertain =
-    alternatives.length > 0 ||
-    hasUnreadSchedule(plan, maskedText) ||
-    (document.input.isCaptureTimeEstimated && !isCalendarForm(day?.dateForm));
+/** Returns a plan's start and end, their other readings, and any doubt about the start. */
+export function resolveEventSchedule(
+  document: ScreenDocument,
+  mentions: DateMention[],
+  plan: EventPlan,
+): EventSchedule {
+  const { day, time } = plan;
+  if (day === null && time === null)
+    return { start: null, end: null, uncertainFields: [], suggestions: {} };
+  const { start, end } = resolvePeriod(plan, document);
+  const applyMention = (mention: DateMention): DateValue => ({
+    ...start,
+    date: mention.date ?? start.date,
+    time: listTimeReadings(mention, plan, document).at(0) ?? start.time,
+  });
+  const listOthers = (value: DateValue, readings: DateValue[]): DateValue[] =>
+    removeDuplicateValues([value, ...readings]).slice(1, 1 + MAX_SUGGESTION_COUNT);
+
+  const alternatives = listOthers(start, [
+    ...listAlternativeDates(plan, start.date).map((date) => ({ ...start, date })),
+    ...plan.competingMentions.map(applyMention),
+    ...listTimeReadings(time, plan, document).map((reading) => ({ ...start, time: reading })),
+  ]);
+  const otherValues = mentions
+    .slice(0, MAX_SUGGESTED_MENTION_COUNT)
+    .filter(({ role }) => role !== 'unrelated')
+    .map(applyMention);
+  const laterValues = otherValues.filter(
+    (value) => getStartTimestamp(value) > getStartTimestamp(start),
+  );
+  const otherEnds = alternatives.flatMap(({ date }) =>
+    end && date !== start.date ? shiftDate(end, countDaysBetween(start.date, date)) : [],
+  );
   const sourceText = [...new Set([day?.text, time?.text])].filter(Boolean).join(' … ');
+  const isUncertain = alternatives.length > 0 || isStartDoubtful(plan, document);
   return {
-    start: addMinutes(start, shiftMinutes),
-    end: end && addMinutes(end, shiftMinutes),
-    uncertainFields: isUncertain ? [{ fieldName: 'start', sourceText, alternatives }] : [],
+    start,
+    end,
+    uncertainFields: [
+      ...(isUncertain ? [createUncertainField('start', sourceText, alternatives)] : []),
+      ...(otherEnds.length > 0 ? [createUncertainField('end', sourceText, otherEnds)] : []),
+    ],
+    suggestions: {
+      start: listOthers(start, otherValues),
+      end: listOthers(end ?? start, laterValues),
+    },
   };
 }

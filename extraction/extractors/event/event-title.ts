@@ -1,160 +1,198 @@
-import { composePattern, createWordPattern } from '@/domain/pattern';
+import { composePattern } from '@/domain/pattern';
 import type { DateValue } from '@/domain/time/date-value';
+import { createEntity } from '@/extraction/entities/entity';
+import { HEADING_PRIORS, listHeadings, type Heading } from '@/extraction/entities/headings';
+import { hasDirectLabel } from '@/extraction/entities/labels';
+import type { NameEntity } from '@/extraction/entities/names';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
-import { maskDates, splitSegments } from '@/extraction/extractors/event/masked-text';
-import { readName } from '@/extraction/extractors/event/venue-phrase';
 import {
-  ACTIVITY,
-  CASUAL_ACTIVITY,
-  ONLINE_VENUE,
+  findEventWords,
+  hasActivityWord,
   removeOtherCommitments,
-  TABLE_BOOKING,
-} from '@/extraction/extractors/event/vocabulary';
+} from '@/extraction/extractors/event/event-words';
+import { getDistance } from '@/extraction/layout/box';
 import { findContactName } from '@/extraction/layout/chat';
-import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
-import { findTitleParagraph, isProminent, readHeading } from '@/extraction/layout/title';
-import { findAddress } from '@/extraction/parsers/address-parser';
+import { findLineAbove } from '@/extraction/layout/neighbors';
+import { joinText } from '@/extraction/layout/rows';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { formatTitle } from '@/extraction/layout/title';
+import { ACTIVITY, ANY_ACTIVITY } from '@/extraction/lexicon/conversation-words';
+import { ACTIVITY_QUALIFIER, SUBJECT_PREFIX_WORD } from '@/extraction/lexicon/event-words';
+import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
+import { tokenizeText } from '@/extraction/lexicon/lexicon';
+import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
+import { MASK, maskSpans } from '@/extraction/parsers/dates/token-mask';
+import {
+  rankCandidates,
+  type Ranking,
+  type TextCandidate,
+} from '@/extraction/ranking/rank-candidates';
+import weights from '@/extraction/weights/event/title.generated.json';
 
-const MAX_HEADING_DISTANCE_BELOW_DATE = 0.2;
-const MAX_HEADER_ROW_INDEX = 2;
 const MEALS_BY_START_TIME = [
   { from: '16:30', name: 'Dinner' },
   { from: '11:30', name: 'Lunch' },
   { from: '00:00', name: 'Breakfast' },
 ];
-
-const BOILERPLATE = createWordPattern(`
-  confirm(?:ed|ation), completed?, successful\\w*, reminder, thanks?,
-  you(?:'re| are) (?:invited|going|in|all set|registered|booked|scheduled), you'?ve, see you,
-  your (?:\\w+ )?(?:tickets?|order|booking|reservation|appointment|table|visit|event), upcoming,
-  save the date, join us, invites? you, together with,
-  (?:booking|reservation|appointment|order) (?:details|summary|id), table for, party of, admit one,
-  general admission, [em]-?ticket, presents$, all-day, tickets(?=!?$),
-  ^(?:appointment|booking|reservation|event|ticket)s?$`);
-const GREETING_OR_FIELD =
-  /^(?:hi|hello|hey|dear|please|to|from|we|date|time|when|where|venue|location|doors)\b/i;
-const SUBJECT_PREFIX =
-  /^(?:(?:re|fwd?|subject|(?:updated )?invitation|reminder|event|title|topic|what|(?:\w+ )?confirm\w+|you're \w+): ?)+/i;
-const NAME_CUE =
-  /\b(?:tickets? (?:for|to)|you(?:'re| are) (?:going|invited) to|regist(?:ered|ering|ration) for|called) (?!you)(?=[a-z])/i;
-const TRAILING_PREPOSITION = / (?:on|at|@|for|from)$/i;
-const NAME_LABEL = /^(?:event(?: name)?|title|topic|what|movie|show|service|class): ?(.+)/im;
-const POSSESSIVE = /\b(?!(?:let|it|that|what|how|t?here|who)'s)[a-z]+'s(?: \d\d?(?:st|nd|rd|th))?/;
-const QUALIFIER = composePattern`${POSSESSIVE}|\b(?:team|family|work|pub|dental|hair|surprise|leaving|video)`;
-const OCCASION = createWordPattern('wedding, birthday, baby shower, engagement, anniversary');
-const INVITATION = createWordPattern('invit\\w+, rsvp, save the date, join us');
-const ACTIVITY_PHRASE = composePattern`(?:${QUALIFIER} )?${ACTIVITY}(?: ${ACTIVITY}| night\b)?(?! of \d)`;
 const FULL_WORDS: Record<string, string> = { bbq: 'BBQ', appt: 'appointment', bday: 'birthday' };
-const ABBREVIATION = /\b(?:bbq|appt|bday)\b/;
 
-/** Returns the heading that names the event, which is not a confirmation sentence or a field. */
-export function findEventHeading(document: ScreenDocument, { day }: EventPlan): Paragraph | null {
-  const isName = ({ text }: Paragraph): boolean => {
-    const name = text.replace(SUBJECT_PREFIX, '');
-    return !BOILERPLATE.test(name) && !GREETING_OR_FIELD.test(name) && findAddress([name]) === null;
-  };
-  // Headings further below the date belong to other sections, except on a pass, whose header holds the date.
-  const isDateInHeader =
-    day !== null && day.line.left > 0.5 && day.line.rowIndex <= MAX_HEADER_ROW_INDEX;
-  const maxTop =
-    day === null || isDateInHeader ? Infinity : day.line.bottom + MAX_HEADING_DISTANCE_BELOW_DATE;
-  return (
-    findTitleParagraph(document, (paragraph) => paragraph.top < maxTop && isName(paragraph)) ??
-    findTitleParagraph(document, isName)
-  );
-}
+const MIN_ACCOUNT_LENGTH = 10;
 
-function findActivity(
-  document: ScreenDocument,
-  { day, time }: EventPlan,
-  start: DateValue | null,
-): string | null {
-  const text = removeOtherCommitments(
-    [day?.paragraph.text, time?.paragraph.text, document.text].join('\n'),
-  );
-  const meal = TABLE_BOOKING.test(document.text)
-    ? MEALS_BY_START_TIME.find(({ from }) => (start?.time ?? '') >= from)
-    : undefined;
-  return ACTIVITY_PHRASE.exec(text)?.[0] ?? meal?.name ?? CASUAL_ACTIVITY.exec(text)?.[0] ?? null;
-}
+const SUBJECT_PREFIX = composePattern`^(?:${SUBJECT_PREFIX_WORD}: ?)+`;
+const TRAILING_PREPOSITION = / (?:on|at|@|for|from|is)$/i;
+const DANGLING_WORD = /^(?:at|with|by|for|to|and|of)\b|\b(?:of|the|and|with|by|for|to)$/i;
+const POSSESSIVE =
+  /\b(?!(?:let|it|that|what|how|t?here|who|time)'s)[a-z]+'s(?: \d\d?(?:st|nd|rd|th))?/;
+const ACTIVITY_PHRASE = composePattern`(?:(?:${POSSESSIVE}|${ACTIVITY_QUALIFIER}) )?${ACTIVITY}(?: ${ACTIVITY}| night\b)?(?! of \d)`;
 
-/** Reads the name in "Event: Spring Gala" or "Your tickets for Spring Gala". */
-function findStatedName(document: ScreenDocument): string | null {
-  const text = [...maskDates(document).values()].join('\n');
-  const cue = NAME_CUE.exec(text);
-  const name =
-    splitSegments(NAME_LABEL.exec(text)?.[1] ?? '').at(0) ??
-    (cue && readName(text.slice(cue.index + cue[0].length)));
-  return name && !/^the (?:event|show|movie|game)$/i.test(name) ? name : null;
-}
-
-function readHeadingTitle(document: ScreenDocument, heading: Paragraph): string {
-  const hasDate = document.dates.some(
-    ({ paragraph, dateForm, time }) =>
-      paragraph === heading && (time !== null || dateForm === 'monthName'),
-  );
-  const text = hasDate
-    ? (splitSegments(maskDates(document).get(heading) ?? '').at(0) ?? '').replace(
-        TRAILING_PREPOSITION,
-        '',
-      )
-    : readHeading(document, heading);
-  const title = text.replace(SUBJECT_PREFIX, '');
-  const occasion = OCCASION.exec(document.text)?.[0].toLowerCase();
-  // An invitation's heading is often only the names.
-  const needsOccasion = INVITATION.test(document.text) && !ACTIVITY.test(title);
-  return occasion && needsOccasion ? `${occasion}: ${title}` : title;
-}
-
-function capitalizeFirstLetter(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-function composeTitle(
-  activity: string | null,
-  venue: string | null,
-  contactName: string | null,
-): string | null {
-  if (activity === null && venue === null) return contactName && `Plans with ${contactName}`;
-  const name = (activity ?? 'event')
-    .toLowerCase()
-    .replace(ABBREVIATION, (word) => FULL_WORDS[word]);
-  if (venue !== null)
-    return `${name} ${ONLINE_VENUE.test(venue) ? 'on' : 'at'} ${venue.split(',')[0]}`;
-  return contactName === null ? name : `${name} with ${contactName}`;
-}
+const TITLE_DECISION = {
+  name: 'event/title',
+  fieldName: 'title',
+  weights,
+  priors: {
+    ...HEADING_PRIORS,
+    hasActivity: 1.2,
+    isBoilerplate: -3.5,
+    hasDetailWord: -1,
+    startsWithNumber: -1.5,
+    hasPerformerWord: -0.7,
+    hasVenueType: -0.7,
+    isVenue: -3,
+    endsWithPresents: -2.5,
+    followsPresents: 1,
+    isCaption: 1,
+    isUnfinished: -1,
+    hasTitleLabel: 4,
+    hasOtherLabel: -2.5,
+    functionWordShare: -1.5,
+    precedesDate: 0.7,
+    distanceBelowDate: -1.5,
+    isStatedName: 7,
+    isDescription: 4.5,
+    describesBooking: 2.5,
+  },
+};
 
 interface TitleParts {
   plan: EventPlan;
-  heading: Paragraph | null;
+  names: NameEntity[];
   venue: string | null;
   start: DateValue | null;
 }
 
-/** A heading in body type is a name when it is a phrase above the date, and not a sender's name. */
-function isEventName(heading: Paragraph, { day }: EventPlan, { text }: ScreenDocument): boolean {
-  const isPhrase = heading.text.includes(' ') && !/[.!]$/.test(heading.text);
-  const isBookingNotice =
-    BOILERPLATE.test(text) && (ACTIVITY.test(text) || TABLE_BOOKING.test(text));
-  const isSenderName = isBookingNotice && !ACTIVITY.test(heading.text);
-  return isPhrase && !isSenderName && heading.top < (day?.line.top ?? Infinity);
+function findActivity(document: ScreenDocument, { plan, start }: TitleParts): string | null {
+  const text = removeOtherCommitments(
+    [plan.day?.paragraph.text, plan.time?.paragraph.text, document.text].join('\n'),
+  );
+  const words = findEventWords(...document.paragraphs);
+  const meal = MEALS_BY_START_TIME.find(({ from }) => (start?.time ?? '') >= from)?.name;
+  return (
+    ACTIVITY_PHRASE.exec(text)?.[0] ??
+    (words.has('tableBooking') ? meal : null) ??
+    (words.has('casualActivity') ? ANY_ACTIVITY.exec(text)?.[0] : null) ??
+    null
+  );
 }
 
-function findPrintedName(
+/** Returns a title such as "Dinner at Lupa", for an event without a printed name. */
+function describeEvent(document: ScreenDocument, parts: TitleParts): string {
+  const { venue } = parts;
+  const activity = findActivity(document, parts);
+  const contactName = findContactName(document);
+  const name = (activity ?? 'event')
+    .toLowerCase()
+    .replace(/\b(?:bbq|appt|bday)\b/, (word) => FULL_WORDS[word]);
+  const title = name.charAt(0).toUpperCase() + name.slice(1);
+  if (venue !== null) {
+    const isOnline = findEventWords({ tokens: tokenizeText(venue) }).has('onlineVenue');
+    return `${title} ${isOnline ? 'on' : 'at'} ${venue.split(',')[0]}`;
+  }
+  return contactName === null ? title : `${activity ? title : 'Plans'} with ${contactName}`;
+}
+
+/** Returns the longest part of a heading between its dates, without a prefix such as "Reminder:". */
+function removeDates({ dates }: ScreenDocument, { value, paragraphs }: Heading): string {
+  const spans = dates.filter(
+    ({ paragraph, time, dateForm }) =>
+      paragraph === paragraphs[0] && (time !== null || isCalendarForm(dateForm)),
+  );
+  const parts =
+    spans.length === 0 ? [value] : maskSpans(joinText(paragraphs, ' '), spans).split(MASK);
+  const text = parts.map(formatTitle).find((part) => /[a-z]{3}/i.test(part)) ?? '';
+  return text.replace(SUBJECT_PREFIX, '').replace(TRAILING_PREPOSITION, '');
+}
+
+/** Returns the first sentence of a post's caption, which starts with the account's name. */
+function readCaption({ lines }: ScreenDocument, { value }: Heading): string | null {
+  const [firstWord, ...words] = value.split(' ');
+  const isAccount = lines.some(
+    ({ text, interfaceRole }) =>
+      (interfaceRole === 'account' || !text.includes(' ')) && text.split(' ')[0] === firstWord,
+  );
+  return isAccount && firstWord.length >= MIN_ACCOUNT_LENGTH && words.length > 0
+    ? words.join(' ').split('. ')[0]
+    : null;
+}
+
+function createHeadingCandidate(
   document: ScreenDocument,
-  { plan, heading, venue }: TitleParts,
-): string | null {
-  if (heading === null || venue?.startsWith(heading.text)) return findStatedName(document);
-  const headingTitle = readHeadingTitle(document, heading);
-  if (isProminent(heading)) return headingTitle;
-  return findStatedName(document) ?? (isEventName(heading, plan, document) ? headingTitle : null);
+  heading: Heading,
+  { plan, venue }: TitleParts,
+): TextCandidate {
+  const caption = readCaption(document, heading);
+  const value = caption ?? removeDates(document, heading);
+  const tokens = tokenizeText(value);
+  const words = findEventWords({ tokens });
+  const [first] = heading.paragraphs;
+  const entity = createEntity(document, first, {
+    index: Math.max(0, first.text.indexOf(value)),
+    endIndex: first.text.length,
+  });
+  const isPresenter = (line: { text: string } | null): boolean =>
+    /\bpresents?\W*$/i.test(line?.text ?? '');
+  const distanceBelowDate = first.top - (plan.day?.paragraph.top ?? Infinity);
+  const last = heading.paragraphs[heading.paragraphs.length - 1];
+  const features = {
+    ...heading.features,
+    hasActivity: hasActivityWord(words),
+    isBoilerplate:
+      words.has('boilerplate') || words.has('greeting') || /^(?:to|from):|^to me\b/i.test(value),
+    hasDetailWord: words.has('detail'),
+    startsWithNumber: /^\d[\d,.]* /.test(value),
+    hasPerformerWord: words.has('performer'),
+    hasVenueType: words.has('venueType'),
+    isVenue: venue !== null && (venue.includes(value) || value.startsWith(venue)),
+    isCaption: caption !== null,
+    endsWithPresents: isPresenter(last),
+    isUnfinished: DANGLING_WORD.test(value),
+    followsPresents: isPresenter(findLineAbove(document, first.lines[0])),
+    hasTitleLabel: hasDirectLabel(entity, 'title'),
+    hasOtherLabel: hasDirectLabel(entity, 'person', 'category', 'venue', 'address'),
+    functionWordShare:
+      tokens.filter(({ word }) => FUNCTION_WORDS.has(word)).length / (tokens.length || 1),
+    precedesDate:
+      plan.day !== null && distanceBelowDate <= 0 && getDistance(last, plan.day.paragraph) < 0.15,
+    distanceBelowDate: Math.max(0, Math.min(1, distanceBelowDate)),
+  };
+  return { value, features };
 }
 
-/** Returns the event's printed name, or else a description such as "Dinner at Lupa". */
-export function createEventTitle(document: ScreenDocument, parts: TitleParts): string {
-  const { plan, venue, start } = parts;
-  const title =
-    findPrintedName(document, parts) ||
-    composeTitle(findActivity(document, plan, start), venue, findContactName(document));
-  return capitalizeFirstLetter(title ?? 'Event');
+/** Ranks the printed headings, the name in "Your tickets for …", and a description. */
+export function rankTitles(document: ScreenDocument, parts: TitleParts): Ranking<TextCandidate> {
+  const headings = parts.plan.source === 'page' ? listHeadings(document) : [];
+  const words = findEventWords(...document.paragraphs);
+  const describesBooking =
+    parts.venue !== null && (words.has('tableBooking') || document.words.has('appointment'));
+  return rankCandidates(document, TITLE_DECISION, [
+    ...headings
+      .map((heading) => createHeadingCandidate(document, heading, parts))
+      .filter(({ value }) => value !== ''),
+    ...parts.names
+      .filter(
+        ({ cues, text }) =>
+          cues.includes('title') && text !== parts.venue && !/^(?:\d|the \w+$)/i.test(text),
+      )
+      .map(({ text }) => ({ value: text, features: { isStatedName: true } })),
+    { value: describeEvent(document, parts), features: { isDescription: true, describesBooking } },
+  ]);
 }

@@ -1,20 +1,14 @@
-import { composePattern } from '@/domain/pattern';
+import type { DateMention } from '@/extraction/extractors/event/date-role';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
-import {
-  EVENING_ACTIVITY,
-  MORNING_ACTIVITY,
-  removeOtherCommitments,
-  TABLE_BOOKING,
-} from '@/extraction/extractors/event/vocabulary';
+import { findEventWords, removeOtherCommitments } from '@/extraction/extractors/event/event-words';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
+import { tokenizeText } from '@/extraction/lexicon/lexicon';
+import { addHalfDay, NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
 import { getLocaleRegion } from '@/extraction/parsers/locale-region';
 
 const MAX_CORRECTION_MINUTES = 3 * 60;
 /** Hours in this range are within waking hours as both am and pm. */
 const AMBIGUOUS_HOURS = { min: 6, max: 10 };
-const MORNING_CUE = composePattern`${MORNING_ACTIVITY}|\b(?<!good )(?:morning(?![,!])|sunrise|before work)\b`;
-const EVENING_CUE = composePattern`${EVENING_ACTIVITY}|\b(?<!good |last )(?:tonight|night|evening|after work|doors|pub|pizza|tacos|tapas|sushi|curry)\b`;
 
 interface MeridiemGuess {
   isAfternoon: boolean;
@@ -22,17 +16,26 @@ interface MeridiemGuess {
 }
 
 function readCue(text: string): MeridiemGuess | null {
-  const [isMorning, isEvening] = [MORNING_CUE.test(text), EVENING_CUE.test(text)];
+  const words = findEventWords({ tokens: tokenizeText(text) });
+  const [isMorning, isEvening] = [words.has('morning'), words.has('evening')];
   return isMorning === isEvening ? null : { isAfternoon: isEvening, isCertain: true };
 }
 
 /** The words nearest to the time decide. A table booking without a meal's name is a dinner. */
-function findCue({ day, time }: EventPlan, { text }: ScreenDocument): MeridiemGuess | null {
+function findCue(
+  { day, time }: EventPlan,
+  { text, paragraphs }: ScreenDocument,
+): MeridiemGuess | null {
   const cue =
     readCue(time ? `${time.textBefore} ${time.textAfter}` : '') ??
     readCue(removeOtherCommitments(day?.paragraph.text ?? '')) ??
     readCue(removeOtherCommitments(text));
-  return cue ?? (TABLE_BOOKING.test(text) ? { isAfternoon: true, isCertain: true } : null);
+  return (
+    cue ??
+    (findEventWords(...paragraphs).has('tableBooking')
+      ? { isAfternoon: true, isCertain: true }
+      : null)
+  );
 }
 
 /** "6:30" after "5:30pm" is in the same part of the day. */
@@ -53,7 +56,7 @@ function guessFromContext(
 ): MeridiemGuess {
   const hour = Math.floor(morningMinutes / 60);
   if (hour < AMBIGUOUS_HOURS.min) {
-    const isDawn = hour >= 4 && /\b(?:sunrise|dawn|early start)\b/i.test(document.text);
+    const isDawn = hour >= 4 && findEventWords(...document.paragraphs).has('dawn');
     return { isAfternoon: !isDawn, isCertain: !isDawn };
   }
   const { referenceDate, referenceTime, locale } = document.dateContext;
@@ -75,15 +78,18 @@ function guessFromContext(
   return { isAfternoon, isCertain: !isSocialPlan && hour === 10 };
 }
 
-/** Chooses am or pm for a `printedTime` that has neither. */
-export function guessMeridiem(
-  printedTime: string,
+/** Returns the time of `mention`, followed by its other reading when am or pm is a guess. */
+export function listTimeReadings(
+  mention: DateMention | null,
   plan: EventPlan,
   document: ScreenDocument,
-): MeridiemGuess {
-  const morningMinutes = parseMinutes(printedTime) % NOON_MINUTES;
-  return (
+): string[] {
+  if (!mention?.time) return [];
+  if (!mention.isMeridiemMissing) return [mention.time];
+  const morningMinutes = parseMinutes(mention.time) % NOON_MINUTES;
+  const { isAfternoon, isCertain } =
     readCorrection(morningMinutes, plan.previousTime) ??
-    guessFromContext(morningMinutes, plan, document)
-  );
+    guessFromContext(morningMinutes, plan, document);
+  const time = isAfternoon === mention.time >= '12:00' ? mention.time : addHalfDay(mention.time);
+  return isCertain ? [time] : [time, addHalfDay(time)];
 }

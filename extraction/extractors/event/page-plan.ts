@@ -1,199 +1,247 @@
-import { composePattern, createWordPattern } from '@/domain/pattern';
-import type { DateMention, DateRole } from '@/extraction/extractors/event/date-role';
+import { countDaysBetween, getWeekday } from '@/domain/time/date-value';
+import type { DateMention } from '@/extraction/extractors/event/date-role';
+import { resolvePeriod } from '@/extraction/extractors/event/event-period';
 import { EMPTY_PLAN, type EventPlan } from '@/extraction/extractors/event/event-plan';
-import { RECOMMENDATION_HEADING } from '@/extraction/extractors/shared-signals';
+import { findEventWords } from '@/extraction/extractors/event/event-words';
+import { listTimeReadings } from '@/extraction/extractors/event/meridiem';
+import { getDistance, getVerticalGap } from '@/extraction/layout/box';
+import { findLineBefore } from '@/extraction/layout/neighbors';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { isDistantGuess } from '@/extraction/parsers/dates/calendar';
+import { isCalendarForm, type DateContext } from '@/extraction/parsers/dates/date-phrase';
 import {
-  isCalendarForm,
-  type DateContext,
-  type DateForm,
-} from '@/extraction/parsers/dates/date-phrase';
+  NONE_CANDIDATE,
+  rankCandidates,
+  type Candidate,
+  type Ranking,
+} from '@/extraction/ranking/rank-candidates';
+import dayWeights from '@/extraction/weights/event/day.generated.json';
+import endWeights from '@/extraction/weights/event/end.generated.json';
+import timeWeights from '@/extraction/weights/event/time.generated.json';
 
-const ROLE_WEIGHTS: Record<DateRole, number> = {
-  start: 3,
-  unknown: 0,
-  arrival: -4,
-  end: -8,
-  unrelated: -Infinity,
-};
-const FORM_WEIGHTS: Record<DateForm, number> = {
-  monthName: 4,
-  numeric: 3.5,
-  dayOfMonth: 2,
-  relative: 1,
-  weekday: 0.5,
-};
-const WEIGHTS = {
-  hasTime: 1.5,
-  hasEndDate: 2.5,
-  isPast: -5,
-  perRelativeHeight: 1.5,
-  perImageWidth: -1,
-};
-const MIN_DECISIVE_MARGIN = 1;
-const MIN_SIMILAR_HEIGHT_RATIO = 0.85;
-const MAX_END_ROW_DISTANCE = 2;
-
+/** In units of the image width. */
+const MAX_NEIGHBOR_DISTANCE = 0.08;
+const MIN_PROSE_LINE_COUNT = 3;
+/** The times beside such a range are opening hours. */
+const MIN_LONG_RUN_DAYS = 14;
 const COUNTDOWN = /^(?:with)?in\b|later$|from now$/i;
-const CANCELLATION = createWordPattern(`
-  (?:been|was|is|event|booking|reservation|appointment) (?:cancell?ed|called off), (?<=^|\\n)cancell?ed, (?<!be |if )cancell?ed(?=\\n),
-  (?:not|won't|no longer)(?: be)? (?:go(?:ing)? ahead|tak(?:e|ing) place), (?:decided|decision|had) to cancel, postponed indefinitely`);
-const CANCELLATION_NOTICE = composePattern`${CANCELLATION}(?<!\bif .{0,70})`;
 
-/** Returns the top edge of a section that advertises other events. */
-export function findContentBottom({ lines }: ScreenDocument): number {
-  return (
-    lines.find(({ text, index }) => index > 1 && text.search(RECOMMENDATION_HEADING) === 0)?.top ??
-    Infinity
-  );
+const DAY_DECISION = {
+  name: 'event/day',
+  fieldName: 'start',
+  weights: dayWeights,
+  priors: {
+    hasMonthName: 3.5,
+    isNumeric: 3,
+    isDayOfMonth: 1.5,
+    hasConfirmedWeekday: 1,
+    hasTime: 1.5,
+    isNearTime: 1,
+    isRange: 1.5,
+    isPast: -3.5,
+    isDistant: -2,
+    hasStartLabel: 1.5,
+    hasEndLabel: -3,
+    hasUnrelatedLabel: -5,
+    isCountdown: -3,
+    isInProse: -0.7,
+    size: 1.2,
+    distanceFromTop: -0.5,
+    isFirst: 0.7,
+  },
+};
+const TIME_DECISION = {
+  name: 'event/time',
+  fieldName: 'start',
+  weights: timeWeights,
+  priors: {
+    isNone: -3.5,
+    isNoneForLongRun: 3,
+    isInDayPhrase: 2,
+    distanceFromDay: -2.5,
+    isAboveDay: -0.7,
+    hasStartLabel: 2,
+    hasEntryLabel: -3,
+    hasEndLabel: -5,
+    hasUnrelatedLabel: -6,
+    isRange: 1,
+    isBareNumber: -2,
+    isOddMinute: -1.5,
+    isMeridiemMissing: -0.7,
+    size: 1,
+    isFirst: 1.2,
+  },
+};
+const END_DECISION = {
+  name: 'event/end',
+  fieldName: 'end',
+  weights: endWeights,
+  priors: {
+    isNone: 3,
+    hasEndLabel: 5,
+    followsRangeSeparator: 4,
+    isNextPhrase: 1,
+    isBesideStart: 3,
+    repeatsStartDay: 3,
+    isInCalendarEntry: 3,
+    hasOtherLabel: -4,
+    distanceFromStart: -2,
+  },
+};
+
+type MentionRanking = Ranking<Candidate & { mention: DateMention | null }>;
+
+function isPastMention(mention: DateMention, { referenceDate }: DateContext): boolean {
+  return (mention.endDate ?? mention.date ?? referenceDate) < referenceDate;
 }
 
-/** Returns the mentions that can be the start or end of the page's own event. */
-export function filterPageMentions(
+function measureSize({ line }: DateMention): number {
+  return Math.max(-1, Math.min(1, Math.log(line.relativeHeight)));
+}
+
+function rankDays(document: ScreenDocument, mentions: DateMention[]): MentionRanking {
+  const times = mentions.filter(({ date, time }) => date === null && time !== null);
+  const candidates = mentions
+    .filter(({ date }) => date !== null)
+    .map((mention, index) => ({
+      mention,
+      value: mention.date,
+      features: {
+        hasMonthName: mention.dateForm === 'monthName',
+        isNumeric: mention.dateForm === 'numeric',
+        isDayOfMonth: mention.dateForm === 'dayOfMonth',
+        hasConfirmedWeekday: mention.isWeekdayConfirmed,
+        hasTime: mention.time !== null,
+        isNearTime:
+          mention.time === null &&
+          times.some(({ line }) => getDistance(line, mention.paragraph) < MAX_NEIGHBOR_DISTANCE),
+        isRange: mention.endDate !== null && isCalendarForm(mention.dateForm),
+        isPast: isPastMention(mention, document.dateContext),
+        isDistant: isDistantGuess(mention, document.dateContext),
+        hasStartLabel: mention.role === 'start',
+        hasEndLabel: mention.role === 'end',
+        hasUnrelatedLabel: mention.role === 'unrelated',
+        isCountdown: COUNTDOWN.test(mention.text),
+        isInProse: mention.paragraph.lines.length >= MIN_PROSE_LINE_COUNT && mention.index > 0,
+        size: measureSize(mention),
+        distanceFromTop: Math.min(2, mention.line.top),
+        isFirst: index === 0,
+      },
+    }));
+  return rankCandidates(document, DAY_DECISION, candidates);
+}
+
+/** "Tuesday, 4pm" with "14 December" is that day's time, not the upcoming Tuesday's. */
+function canBeOnDay({ date, dateForm, line }: DateMention, day: DateMention): boolean {
+  if (date === null || date === day.date) return true;
+  if (dateForm !== 'weekday' || day.date === null) return false;
+  const isAdjacent =
+    day.endDate === null && getDistance(line, day.paragraph) < MAX_NEIGHBOR_DISTANCE;
+  return isAdjacent || getWeekday(date) === getWeekday(day.date);
+}
+
+function rankTimes(
   document: ScreenDocument,
   mentions: DateMention[],
-): DateMention[] {
-  const contentBottom = findContentBottom(document);
-  return mentions.filter(
-    ({ role, line, text }) =>
-      role !== 'unrelated' && line.top < contentBottom && !COUNTDOWN.test(text),
+  day: DateMention | null,
+): MentionRanking {
+  const candidates = mentions
+    .filter((mention) => mention.time !== null && (day === null || canBeOnDay(mention, day)))
+    .map((mention, index) => ({
+      mention,
+      value: listTimeReadings(mention, { ...EMPTY_PLAN, day, time: mention }, document)[0],
+      features: {
+        isInDayPhrase: mention.date === day?.date,
+        distanceFromDay: day ? Math.min(1, getDistance(mention.line, day.paragraph)) : 0,
+        isAboveDay: day !== null && mention.line.bottom < day.paragraph.top,
+        hasStartLabel: mention.role === 'start',
+        hasEntryLabel: mention.role === 'entry',
+        hasEndLabel: mention.role === 'end',
+        hasUnrelatedLabel: mention.role === 'unrelated' && mention !== day,
+        isRange: mention.endTime !== null,
+        isBareNumber: /^(?:\d+|[a-z]+)$/i.test(mention.text) && mention.isMeridiemMissing,
+        isOddMinute: !/[059]$/.test(mention.time ?? ''),
+        isMeridiemMissing: mention.isMeridiemMissing,
+        size: measureSize(mention),
+        isFirst: index === 0,
+      },
+    }));
+  const dayCount = day?.date && day.endDate ? countDaysBetween(day.date, day.endDate) : 0;
+  const features = { isNone: true, isNoneForLongRun: dayCount >= MIN_LONG_RUN_DAYS };
+  return rankCandidates(document, TIME_DECISION, [
+    ...candidates,
+    { mention: null, value: null, features },
+  ]);
+}
+
+/** Gives a day the time that is printed in a cell beside or under it. */
+function attachTime(day: DateMention, mentions: DateMention[]): DateMention {
+  const time = mentions.find(
+    ({ date, line }) =>
+      date === null &&
+      line.index >= day.line.index &&
+      (line.rowIndex === day.line.rowIndex || getDistance(line, day.line) < MAX_NEIGHBOR_DISTANCE),
   );
+  return day.time !== null || !time
+    ? day
+    : { ...day, time: time.time, isMeridiemMissing: time.isMeridiemMissing };
 }
 
-function isPastMention(
-  { date, endDate, time, endTime }: DateMention,
-  { referenceDate, referenceTime }: DateContext,
-): boolean {
-  return `${endDate ?? date} ${endTime ?? time ?? '24:00'}` <= `${referenceDate} ${referenceTime}`;
-}
-
-function scoreDay(mention: DateMention, context: DateContext): number {
-  const { role, date, dateForm, time, endDate, line } = mention;
-  if (date === null || dateForm === null) return -Infinity;
-  return (
-    ROLE_WEIGHTS[role] / 2 +
-    FORM_WEIGHTS[dateForm] +
-    (time === null ? 0 : WEIGHTS.hasTime) +
-    (endDate === null || dateForm === 'weekday' ? 0 : WEIGHTS.hasEndDate) +
-    (isPastMention(mention, context) ? WEIGHTS.isPast : 0) +
-    WEIGHTS.perRelativeHeight * line.relativeHeight +
-    WEIGHTS.perImageWidth * line.top
-  );
-}
-
-function scoreTime({ role, line }: DateMention, day: DateMention): number {
-  const distance = line.top - day.line.top;
-  // A time is more often printed below its date than above it.
-  return ROLE_WEIGHTS[role] + WEIGHTS.perImageWidth * (distance < 0 ? -8 : 4) * distance;
-}
-
-/** "Tuesday, 4pm" under "14 December" is that day's time, not the upcoming Tuesday's. */
-function canBeOnDay(mention: DateMention, day: DateMention): boolean {
-  if (mention === day || mention.date === null) return true;
-  const isAdjacent = day.paragraph.lines.some(
-    ({ rowIndex }) => Math.abs(mention.line.rowIndex - rowIndex) <= 1,
-  );
-  const isAdjacentWeekday =
-    isAdjacent && mention.dateForm === 'weekday' && isCalendarForm(day.dateForm);
-  return day.endDate === null && (mention.date === day.date || isAdjacentWeekday);
-}
-
-function rankMentions(
+/** Ranks the ends that are printed apart from the start: "Ends 11pm", or a calendar entry's second row. */
+function rankEnds(
+  document: ScreenDocument,
   mentions: DateMention[],
-  getScore: (mention: DateMention) => number,
-): DateMention[] {
-  return [...mentions].sort((first, second) => getScore(second) - getScore(first));
+  plan: EventPlan,
+): MentionRanking {
+  const start = plan.time ?? plan.day;
+  const isComplete = start === null || start.endTime !== null || Boolean(plan.day?.endDate);
+  const firstIndex = mentions.findIndex((mention) => mention === plan.day || mention === plan.time);
+  const laterMentions = isComplete
+    ? []
+    : mentions.slice(firstIndex).filter((mention) => mention !== plan.day && mention !== plan.time);
+  const isCalendarEntry =
+    laterMentions.filter(({ date }) => date !== null).length === 1 &&
+    findEventWords(...document.paragraphs).has('calendarEntry');
+  const candidates = laterMentions.flatMap((printedMention, index) => {
+    const mention = attachTime(printedMention, laterMentions);
+    const { end } = resolvePeriod({ ...plan, end: mention }, document);
+    if (start === null || end === null) return [];
+    const { role, line, paragraph, textBefore, date } = mention;
+    const isAlone = !/\w{3}/.test(textBefore);
+    const gap = `${start.paragraph.text.slice(start.endIndex)} ${paragraph.text.slice(0, mention.index)}`;
+    const features = {
+      hasEndLabel: role === 'end',
+      followsRangeSeparator:
+        /^ *(?:-|to:?) *$/i.test(gap) || /^to:?$/i.test(findLineBefore(document, line)?.text ?? ''),
+      isNextPhrase: index === 0,
+      isBesideStart:
+        isAlone &&
+        (date === null ? start : plan.day)?.paragraph.lines.at(-1)?.rowIndex === line.rowIndex,
+      repeatsStartDay: isAlone && date === plan.day?.date,
+      isInCalendarEntry: isAlone && index === 0 && isCalendarEntry,
+      hasOtherLabel: role === 'unrelated' || role === 'entry' || start.role === 'entry',
+      distanceFromStart: Math.min(1, Math.max(0, getVerticalGap(line, start.line))),
+    };
+    return { mention, value: end, features };
+  });
+  return rankCandidates(document, END_DECISION, [
+    ...candidates,
+    { ...NONE_CANDIDATE, mention: null },
+  ]);
 }
 
-/** Finds "Ends 11pm", or the second row of a calendar entry's start and end. */
-function findEnd(
-  mentions: DateMention[],
-  day: DateMention,
-  time: DateMention | null,
-): DateMention | null {
-  const startIndex = Math.max(mentions.indexOf(day), time ? mentions.indexOf(time) : 0);
-  const start = mentions[startIndex];
-  const laterMentions = mentions.slice(startIndex + 1);
-  const end = laterMentions.find(({ role }) => role === 'end') ?? laterMentions.at(0);
-  if (end === undefined) return null;
-  const rowMentions = laterMentions.filter(({ line }) => line.rowIndex === end.line.rowIndex);
-  const merged = { ...end, time: rowMentions.find((mention) => mention.time)?.time ?? null };
-  if (end.role === 'end') return end.time === null ? merged : end;
-  const isStacked =
-    end.date !== null &&
-    end.line.rowIndex - start.line.rowIndex <= MAX_END_ROW_DISTANCE &&
-    end.paragraph.text.length - end.text.length <= 'to: '.length &&
-    rowMentions.length === laterMentions.length &&
-    (merged.time === null) === (time === null);
-  return isStacked ? merged : null;
-}
-
-/** Finds the end in a calendar entry with two columns, each a day over a time. */
-function findEndColumn(
-  mentions: DateMention[],
-  day: DateMention,
-  time: DateMention | null,
-): DateMention | null {
-  const [endDay, endTime] = [day, time].map((start) =>
-    mentions.find(
-      ({ line }) => line.rowIndex === start?.line.rowIndex && line.index > start.line.index,
-    ),
-  );
-  return endDay?.date && endTime?.time ? { ...endTime, date: endDay.date } : null;
-}
-
-/** True for the second entry of a list: an upcoming day that is printed like `day`. */
-function isOtherEvent(other: DateMention, day: DateMention, context: DateContext): boolean {
-  return (
-    other.role === day.role &&
-    day.endDate === null &&
-    (other.time === null
-      ? other.dateForm === day.dateForm && day.time === null
-      : day.time !== null) &&
-    other.line.relativeHeight > MIN_SIMILAR_HEIGHT_RATIO * day.line.relativeHeight &&
-    !isPastMention(other, context)
-  );
-}
-
-/** Selects the most prominent day of a ticket, email, poster or listing, and the time nearest to it. */
-export function findPagePlan(document: ScreenDocument, allMentions: DateMention[]): EventPlan {
-  const mentions = filterPageMentions(document, allMentions);
-  const getDayScore = (mention: DateMention): number => scoreDay(mention, document.dateContext);
-  const [day, ...otherDays] = rankMentions(
-    mentions.filter(({ date }) => date !== null),
-    getDayScore,
-  );
-  if (day === undefined) return EMPTY_PLAN;
-  const timeMentions = mentions.filter(
-    (mention) => mention.time !== null && mention.role !== 'end' && canBeOnDay(mention, day),
-  );
-  const [time = null, ...otherTimes] = rankMentions(timeMentions, (mention) =>
-    scoreTime(mention, day),
-  );
-  const end =
-    time?.endTime || day.endDate
-      ? null
-      : (findEndColumn(mentions, day, time) ?? findEnd(mentions, day, time));
-  const competingDays = otherDays.filter(
-    (other) =>
-      other.date !== day.date &&
-      other.date !== end?.date &&
-      (getDayScore(day) - getDayScore(other) < MIN_DECISIVE_MARGIN ||
-        isOtherEvent(other, day, document.dateContext)),
-  );
-  const competingTimes = otherTimes.filter(
-    (other) =>
-      other.line.rowIndex !== end?.line.rowIndex &&
-      other.role === time?.role &&
-      time !== day &&
-      time.endTime === null,
-  );
-  return {
-    ...EMPTY_PLAN,
-    day,
-    time,
-    end,
-    competingMentions: [...competingDays.slice(0, 2), ...competingTimes.slice(0, 1)],
-    isCancelled: CANCELLATION_NOTICE.test(document.text),
-  };
+/** Chooses the day of a ticket, email, poster or listing, then its time, then its end. */
+export function findPagePlan(document: ScreenDocument, mentions: DateMention[]): EventPlan {
+  const days = rankDays(document, mentions);
+  const day = days.best?.mention ?? null;
+  const times = rankTimes(document, mentions, day);
+  const plan = { ...EMPTY_PLAN, day, time: times.best?.mention ?? null };
+  const end = rankEnds(document, mentions, plan).best?.mention ?? null;
+  const isTimeList =
+    times.candidates.filter(({ mention }) => mention?.role === 'unknown' && mention.date === null)
+      .length > 2 && !plan.time?.endTime;
+  const competingMentions = [days, { ...times, isUncertain: times.isUncertain || isTimeList }]
+    .flatMap(({ isUncertain, candidates }) => (isUncertain && candidates[1].mention) || [])
+    .filter(({ line }) => line.rowIndex !== end?.line.rowIndex);
+  return { ...plan, end, competingMentions };
 }

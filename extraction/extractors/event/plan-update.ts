@@ -6,7 +6,7 @@ import {
   isBareCorrection,
   OPTION,
 } from '@/extraction/extractors/event/mention-intent';
-import { ANY_ACTIVITY } from '@/extraction/extractors/event/vocabulary';
+import { ANY_ACTIVITY } from '@/extraction/lexicon/conversation-words';
 import { NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
 
 /** How the next messages answer a mention. It is `pending` in the last message. */
@@ -118,13 +118,13 @@ export function updatePlan(
   if (intent === 'ignored' || (plan.time === null && isBareCorrection(mention))) return history;
   if (intent === 'refusal')
     return { plan: withdrawMention(plan, mention, earlierPlan), earlierPlan };
-  const isChange = changesPlan(plan, mention) && !plan.isCancelled && plan.time?.role !== 'arrival';
+  const isChange = changesPlan(plan, mention) && !plan.isCancelled && plan.time?.role !== 'entry';
   if (!isChange)
     return {
       plan: { ...applyMention(plan, mention), isCancelled: response === 'refused' },
       earlierPlan,
     };
-  if (response === 'refused' || mention.role === 'arrival') return history;
+  if (response === 'refused' || mention.role === 'entry') return history;
   if (OPTION.test(mention.textBefore)) return { plan: addOption(plan, mention), earlierPlan };
   const isUnanswered = response === 'pending' && mention.sentence.endsWith('?');
   const isSameTopic = !isOtherTopic(plan, mention);

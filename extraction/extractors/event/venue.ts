@@ -1,81 +1,127 @@
+import { hasLabel } from '@/extraction/entities/labels';
+import { findNames, type NameEntity } from '@/extraction/entities/names';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
-import { maskDates } from '@/extraction/extractors/event/masked-text';
-import { listLabelledVenues, listPageVenues } from '@/extraction/extractors/event/page-venue';
+import { findEventWords } from '@/extraction/extractors/event/event-words';
 import {
-  findVenuePhrases,
-  readName,
-  type VenueCandidate,
-} from '@/extraction/extractors/event/venue-phrase';
-import { ACTIVITY, TABLE_BOOKING } from '@/extraction/extractors/event/vocabulary';
-import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
-import { formatTitle, isProminent } from '@/extraction/layout/title';
-import { findAddress } from '@/extraction/parsers/address-parser';
+  computeContextFeatures,
+  computeConversationFeatures,
+  computePageFeatures,
+  computeWordingFeatures,
+  measureDateDistance,
+  VENUE_PRIORS,
+} from '@/extraction/extractors/event/venue-features';
+import { getHeight, getSizeRatio, getVerticalGap } from '@/extraction/layout/box';
+import { findLineAbove } from '@/extraction/layout/neighbors';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { EVENT_WORDS } from '@/extraction/lexicon/event-words';
+import { findTerms } from '@/extraction/lexicon/lexicon';
+import {
+  NONE_CANDIDATE,
+  rankCandidates,
+  type Ranking,
+  type TextCandidate,
+} from '@/extraction/ranking/rank-candidates';
+import addressWeights from '@/extraction/weights/event/address.generated.json';
+import venueWeights from '@/extraction/weights/event/venue.generated.json';
 
-const MIN_CERTAIN_WEIGHT = 3;
-const MESSAGE_WEIGHTS = { answer: 3, besideDate: 1, latest: 1.5 };
-const BOOKED_TABLE = /\b(?:table for|your table|party of|reservation)\b/i;
+const MAX_WRAPPED_SIZE_RATIO = 1.15;
 
-interface Venue {
-  name: string;
-  isCertain: boolean;
-}
+const VENUE_DECISION = {
+  name: 'event/venue',
+  fieldName: 'venue',
+  weights: venueWeights,
+  priors: VENUE_PRIORS,
+};
+const ADDRESS_DECISION = {
+  name: 'event/address',
+  fieldName: 'address',
+  weights: addressWeights,
+  priors: {
+    isNone: -2,
+    hasAddressLabel: 2,
+    hasOtherLabel: -5,
+    distanceFromDate: -1.5,
+    hasNumber: 1,
+  },
+};
 
-/** Reads a name that is the whole first clause of a message: "Dishoom?". */
-function readAnswer(text: string): string | null {
-  const name = readName(text);
-  return name.length > 2 && name.length >= text.split(',', 1)[0].length - 2 && !ACTIVITY.test(name)
-    ? name
-    : null;
-}
-
-function listConversationVenues(
+/** Returns the name that wraps onto the line of `name`: "Harbor Performing" over "Arts Center". */
+function findWrappedName(
   document: ScreenDocument,
-  { day, time }: EventPlan,
-): VenueCandidate[] {
-  return [...maskDates(document)].flatMap(([paragraph, text], index, entries) => {
-    const isAfterQuestion = index > 0 && /\bwhere\b/i.test(entries[index - 1][1]);
-    const answer = isAfterQuestion && paragraph.relativeHeight > 0.9 ? readAnswer(text) : null;
-    const names = answer === null ? [] : [{ name: answer, weight: MESSAGE_WEIGHTS.answer }];
-    const isBesideDate = paragraph === day?.paragraph || paragraph === time?.paragraph;
-    const bonus =
-      (MESSAGE_WEIGHTS.latest * index) / entries.length +
-      (isBesideDate ? MESSAGE_WEIGHTS.besideDate : 0);
-    return [...names, ...findVenuePhrases(text)].map(({ name, weight }) => ({
-      name,
-      weight: weight + bonus,
-    }));
-  });
+  name: NameEntity,
+  names: NameEntity[],
+): string | null {
+  const { line, text, tokens } = name;
+  const isTail = text.length >= line.text.length - 1 && tokens.length <= 2;
+  const above =
+    isTail && findEventWords(name).has('venueType') ? findLineAbove(document, line) : null;
+  const head = names.find((other) => other.line === above && other.text === above.text);
+  if (head === undefined || getVerticalGap(head.line, line) > getHeight(line)) return null;
+  const isSameSize = getSizeRatio(getHeight(head.line), getHeight(line)) < MAX_WRAPPED_SIZE_RATIO;
+  return (isSameSize || tokens.length === 1) && name.label === null ? `${head.text} ${text}` : null;
 }
 
-function isAddress(text: string): boolean {
-  return /^\d/.test(text) && findAddress([text]) !== null;
+/** Returns "Zoom" for "Join Zoom Meeting". */
+function findOnlineVenue({ tokens, paragraph }: NameEntity): string | undefined {
+  const term = findTerms(EVENT_WORDS, tokens).find(({ categories }) =>
+    categories.includes('onlineVenue'),
+  );
+  return term && paragraph.text.slice(term.index, term.endIndex);
 }
 
-/** A name below the date is more often the guest's. */
-function isRestaurantName(heading: Paragraph, plan: EventPlan, { text }: ScreenDocument): boolean {
-  const isAboveDate = heading.top < (plan.day?.line.top ?? Infinity);
-  return isAboveDate && BOOKED_TABLE.test(text) && !ACTIVITY.test(heading.text);
+export function rankVenues(
+  document: ScreenDocument,
+  plan: EventPlan,
+  names: NameEntity[],
+): Ranking<TextCandidate> {
+  const isTableBooking = findEventWords(...document.paragraphs).has('tableBooking');
+  const [largestName] = names
+    .filter((name) => name.text.length > 3 && !findEventWords(name.paragraph).has('boilerplate'))
+    .sort(
+      (first, second) =>
+        Math.round(20 * second.line.relativeHeight) - Math.round(20 * first.line.relativeHeight),
+    );
+  const candidates = names.map((name) => ({
+    value: findOnlineVenue(name) ?? findWrappedName(document, name, names) ?? name.text,
+    features: {
+      ...computeWordingFeatures(name),
+      ...computeContextFeatures(document, name),
+      ...(plan.source === 'page'
+        ? computePageFeatures(document, name, plan, largestName, isTableBooking)
+        : computeConversationFeatures(document, name, plan)),
+    },
+  }));
+  const none = {
+    value: null,
+    features: {
+      isNone: true,
+      isNoneInConversation: plan.source === 'conversation',
+      isNoneBesideAddress:
+        document.addresses.length > 0 &&
+        !candidates.some(({ features }) => features.precedesAddress && !features.hasDetailWord),
+    },
+  };
+  return rankCandidates(document, VENUE_DECISION, [...candidates, none]);
+}
+
+export function rankAddresses(document: ScreenDocument, plan: EventPlan): Ranking<TextCandidate> {
+  const candidates = document.addresses.map((entity) => ({
+    value: entity.address,
+    features: {
+      hasAddressLabel: hasLabel(entity, 'venue', 'address'),
+      hasOtherLabel: hasLabel(entity, 'otherAddress'),
+      distanceFromDate: measureDateDistance(entity, plan),
+      hasNumber: /\d/.test(entity.address),
+    },
+  }));
+  return rankCandidates(document, ADDRESS_DECISION, [...candidates, NONE_CANDIDATE]);
 }
 
 export function findVenue(
   document: ScreenDocument,
   plan: EventPlan,
-  heading: Paragraph | null,
-): Venue | null {
-  const candidates = [
-    ...listLabelledVenues(document),
-    ...(plan.source === 'page'
-      ? listPageVenues(document, plan, heading)
-      : listConversationVenues(document, plan)),
-  ];
-  const best = candidates.sort((first, second) => second.weight - first.weight).at(0);
-  if (best && heading && isAddress(best.name) && isRestaurantName(heading, plan, document)) {
-    return { name: `${formatTitle(heading.text)}, ${best.name}`, isCertain: isProminent(heading) };
-  }
-  if (best && best.weight >= MIN_CERTAIN_WEIGHT) return { name: best.name, isCertain: true };
-  // A table booking is headed by the restaurant's name.
-  if (heading && isProminent(heading) && TABLE_BOOKING.test(document.text)) {
-    return { name: formatTitle(heading.text), isCertain: true };
-  }
-  return best ? { name: best.name, isCertain: false } : null;
+  _heading: null,
+): { name: string } | null {
+  const name = rankVenues(document, plan, findNames(document)).best?.value;
+  return name ? { name } : null;
 }

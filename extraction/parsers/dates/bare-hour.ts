@@ -19,7 +19,7 @@ const CUE_BEFORE = composePattern`(?:${HOUR_PREPOSITION}(?: about| like)? |${TIM
 const CUE_AFTER = composePattern`^(?:\*| ${HOUR_APPROVAL})`;
 const HOUR_END = composePattern`^(?: ?(?:$|[^a-z\d\s-])| - | ${WORD_AFTER_HOUR})`;
 /** "19.30", "19h30" and "0800". */
-const CLOCK_NOTATION = /[.h]\d|^0\d{3}/i;
+const CLOCK_NOTATION = /\.\d|\dh|^0\d{3}/i;
 const QUESTION_START = /(?:^|[.,!?] |\b(?:or|ok|so|yes|yeah|yep|actually) )$/i;
 const COUNT_CUE =
   /\b(?:for|of|all|just|only|the|an?|this|that|\w+other|good|big|episode|chapter|season|part|round|game|day|room) $/i;
@@ -93,8 +93,7 @@ function precedesDayPeriod({
 function hasWeakCue({ previous, next, numberText, textBefore, textAfter }: NumberContext): boolean {
   if (isNextToDay(previous) || (CUE_AFTER.test(textAfter) && !COUNT_CUE.test(textBefore)))
     return true;
-  if (CLOCK_NOTATION.test(numberText) && (isNextToDay(next) || isDottedTime(previous, textAfter)))
-    return true;
+  if (CLOCK_NOTATION.test(numberText) && isNextToDay(next)) return true;
   const isQuarterHour = /\.(?:15|30|45)$/.test(numberText);
   if (
     isQuarterHour &&
@@ -108,6 +107,7 @@ function hasWeakCue({ previous, next, numberText, textBefore, textAfter }: Numbe
 function isHour(context: NumberContext): boolean {
   const { previous, next, numberText, textBefore, textAfter } = context;
   if (startsTimeRange(context)) return true;
+  if (CLOCK_NOTATION.test(numberText) && isDottedTime(previous, textAfter)) return true;
   const precedesNumber = next?.token.type === 'number' && formsTimeRange(next, textBefore);
   if (!precedesNumber && !isNextToDay(next) && !HOUR_END.test(textAfter)) return false;
   if (/ish$/i.test(numberText) || CUE_BEFORE.test(textBefore) || precedesDayPeriod(context))

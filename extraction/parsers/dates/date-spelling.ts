@@ -77,8 +77,9 @@ export function translateDateWords(
   const text = repairDateCharacters(printedText);
   const tokens = text === printedText ? printedTokens : tokenizeText(text);
   const distinctTerms = findTerms(DATE_TRANSLATIONS, tokens);
+  // English has its own spellings of "tonight" and "tomorrow".
   const isTranslated =
-    isForeignText || distinctTerms.some(({ categories }) => DATE_WORD.test(categories[0]));
+    isForeignText || distinctTerms.some(({ categories }) => !categories[0].startsWith('to'));
   const terms = isTranslated ? findTerms(FOREIGN_DATE_TRANSLATIONS, tokens) : distinctTerms;
   const replacements: Replacement[] = [
     ...terms.map((term) => ({ ...term, text: term.categories[0] })),

@@ -51,9 +51,21 @@ function listReadings(
   return date === null ? [] : [date];
 }
 
+/** Dots and a full year are the European spelling, unless only the month-first reading is plausible. */
+function isEuropeanDate(match: RegExpExecArray, context: DateContext): boolean {
+  if (context.isForeignText) return true;
+  if (!/^\d\d\.\d\d\.\d{4}$/.test(match[0])) return false;
+  const [first, second, year] = match[0].split('.').map(Number);
+  const [isDayFirstPlausible, isMonthFirstPlausible] = [
+    createDate(year, second, first),
+    createDate(year, first, second),
+  ].map((date) => date !== null && isPlausible(date, context));
+  return isDayFirstPlausible || !isMonthFirstPlausible;
+}
+
 function parseDayAndMonth(match: RegExpExecArray, context: DateContext): DayToken[] {
   const { first, second, year } = match.groups ?? {};
-  const isMonthFirst = isMonthFirstLocale(context.locale) && !context.isForeignText;
+  const isMonthFirst = isMonthFirstLocale(context.locale) && !isEuropeanDate(match, context);
   const [month, day] = (isMonthFirst ? [first, second] : [second, first]).map(Number);
   const localeDates = listReadings(year, month, day, context);
   const swappedDates = day === month ? [] : listReadings(year, day, month, context);
@@ -92,7 +104,11 @@ function hasDateCue(text: string, token: DayToken, context: DateContext): boolea
     const isAlone = dateText === text && /\/(?:1[3-9]|[23]\d)/.test(text);
     return /^\d\d\/\d\d/.test(textBefore + dateText) || (isAlone && upcomingDates.length > 0);
   }
-  if (dateText.endsWith('.') && (context.isForeignText || /^,? \d/.test(textAfter))) return true;
+  if (
+    dateText.endsWith('.') &&
+    (context.isForeignText || /^,? \d/.test(textAfter) || /^\d\d\.\d\d\.$/.test(text))
+  )
+    return true;
   return (
     weekday !== undefined &&
     upcomingDates.some((date) => getWeekday(date) === parseWeekday(weekday))

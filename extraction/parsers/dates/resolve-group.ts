@@ -49,8 +49,11 @@ function resolveDays([start, end]: (DayToken | undefined)[]): ResolvedDays {
   const startDay = { date, dateForm, hasYear, isWeekdayConfirmed, alternativeDates };
   if (!end)
     return { ...startDay, endDate: extraDayCount > 0 ? addDays(date, extraDayCount) : null };
-  if (end.form === 'weekday')
-    return { ...startDay, endDate: getUpcomingWeekday(date, getWeekday(end.date)) };
+  if (end.form === 'weekday') {
+    const endDate = getUpcomingWeekday(date, getWeekday(end.date));
+    // "10 April - Sat" names one day.
+    return { ...startDay, endDate: endDate === date ? null : endDate };
+  }
   if (isPartialDate(start) && isCalendarForm(end.form)) {
     const startDate = findDateWithSuffix(end.date, -1, getPrintedSuffix(start));
     return {

@@ -34,8 +34,8 @@ function applyWeekday(day: DayToken, namedDay: DayToken): DayToken {
     namedDay.form === 'weekday' ? getWeekday(reading) === weekday : reading === namedDay.date,
   );
   if (date !== undefined) {
-    // A weekday that selects an earlier year can be a misprint.
-    const isDoubtful = day.form === 'monthName' && date < day.date;
+    // A weekday that selects another year can be a misprint, or stand beside a misread day.
+    const isDoubtful = day.form === 'monthName' && date !== day.date;
     return {
       ...day,
       date,

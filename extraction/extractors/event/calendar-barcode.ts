@@ -1,0 +1,63 @@
+import { createFields } from '@/domain/leaves/leaf-fields';
+import {
+  createDateValue,
+  getStartTimestamp,
+  shiftDate,
+  type DateValue,
+} from '@/domain/time/date-value';
+import { isValidTimeZone } from '@/domain/time/time-zone';
+import type { ExtractedDraft } from '@/extraction/extractor';
+import { createDate } from '@/extraction/parsers/dates/calendar';
+
+const PROPERTY = /^(?<name>[A-Z]+)(?<parameters>;[^:]*)?:(?<value>.*)$/i;
+const DATE_TIME =
+  /^(?<year>\d{4})(?<month>\d\d)(?<day>\d\d)(?:T(?<hour>[01]\d|2[0-3])(?<minute>[0-5]\d)\d*(?<utc>Z)?)?$/i;
+
+interface Property {
+  parameters?: string;
+  value?: string;
+}
+
+function parseProperties(payload: string): Map<string, Property> {
+  const event = /BEGIN:VEVENT(?<body>[^]*?)END:VEVENT/i.exec(payload)?.groups?.body ?? '';
+  // A line that starts with a space continues the previous one.
+  const lines = event.replace(/\r?\n[ \t]/g, '').split(/\r?\n/);
+  const properties = lines
+    .map((line) => PROPERTY.exec(line.trim())?.groups)
+    .filter((groups) => groups !== undefined);
+  return new Map(properties.map((property) => [property.name.toUpperCase(), property]));
+}
+
+function parseText({ value = '' }: Property = {}): string | null {
+  return value.replace(/\\n/gi, ' ').replace(/\\(.)/g, '$1').trim() || null;
+}
+
+function parseDateTime(
+  { value = '', parameters = '' }: Property = {},
+  phoneZone: string,
+): DateValue | null {
+  const { year, month, day, hour, minute, utc } = DATE_TIME.exec(value)?.groups ?? {};
+  const date = createDate(Number(year), Number(month), Number(day));
+  if (date === null) return null;
+  const time = hour === undefined ? null : `${hour}:${minute}`;
+  if (utc) return createDateValue(getStartTimestamp({ date, time, timeZone: 'UTC' }), phoneZone);
+  const zone = /TZID="?(?<zone>[^;"]+)/i.exec(parameters)?.groups?.zone;
+  return { date, time, timeZone: zone && isValidTimeZone(zone) ? zone : phoneZone };
+}
+
+/** Reads the iCalendar event that an "Add to calendar" QR code holds. */
+export function parseCalendarBarcode(payload: string, phoneZone: string): ExtractedDraft | null {
+  const properties = parseProperties(payload);
+  const start = parseDateTime(properties.get('DTSTART'), phoneZone);
+  if (start === null) return null;
+  const printedEnd = parseDateTime(properties.get('DTEND'), phoneZone);
+  // The end of a whole-day event is the day after its last.
+  const end = printedEnd?.time === null ? shiftDate(printedEnd, -1) : printedEnd;
+  const fields = createFields('event', {
+    start,
+    end: end && getStartTimestamp(end) > getStartTimestamp(start) ? end : null,
+    venue: parseText(properties.get('LOCATION')),
+  });
+  const title = parseText(properties.get('SUMMARY')) ?? 'Event';
+  return { kind: 'event', title, fields, uncertainFields: [] };
+}

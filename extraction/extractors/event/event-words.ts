@@ -1,0 +1,24 @@
+import { composePattern, createGlobalPattern } from '@/domain/pattern';
+import { ANY_ACTIVITY, COMMITMENT_CUE } from '@/extraction/lexicon/conversation-words';
+import { EVENT_WORDS } from '@/extraction/lexicon/event-words';
+import { findTerms, type Token } from '@/extraction/lexicon/lexicon';
+
+export type EventWord = (typeof EVENT_WORDS.categories)[number];
+
+const OTHER_COMMITMENT = createGlobalPattern(
+  composePattern`${COMMITMENT_CUE} ${ANY_ACTIVITY}|\b\w+(?= (?:un)?till? \d)`,
+);
+
+/** Removes the activities that a plan must fit around: "I have yoga until 6", "after lunch". */
+export function removeOtherCommitments(text: string): string {
+  return text.replace(OTHER_COMMITMENT, '');
+}
+
+export function findEventWords(...items: { tokens: readonly Token[] }[]): Set<EventWord> {
+  const terms = items.flatMap(({ tokens }) => findTerms(EVENT_WORDS, tokens));
+  return new Set(terms.flatMap(({ categories }) => categories));
+}
+
+export function hasActivityWord(words: Set<EventWord>): boolean {
+  return words.has('activity') || words.has('casualActivity') || words.has('evening');
+}

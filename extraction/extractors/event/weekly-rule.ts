@@ -1,0 +1,82 @@
+import { createFields, type LeafFields } from '@/domain/leaves/leaf-fields';
+import { getCurrentOccurrence, getRecurrence } from '@/domain/leaves/recurrence';
+import { composePattern } from '@/domain/pattern';
+import { addDays, getWeekday } from '@/domain/time/date-value';
+import { DAYS_PER_WEEK } from '@/domain/time/week';
+import type { DateMention } from '@/extraction/extractors/event/date-role';
+import { resolvePeriod } from '@/extraction/extractors/event/event-period';
+import type { EventPlan } from '@/extraction/extractors/event/event-plan';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
+import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
+import { getSpan, getTextAfter } from '@/extraction/parsers/dates/date-token';
+import { parseWeekdaySet } from '@/extraction/parsers/weekday-set-parser';
+
+const DAY = composePattern`${WEEKDAY_NAME}s?\b`;
+const DAY_LIST = composePattern`${DAY}(?:(?:,? and | ?[,&/+-] ?| to )${DAY})*|weekdays?\b`;
+/** "First Fridays" is monthly, and "closed Mondays" is no plan. */
+const OTHER_QUALIFIER =
+  /\b(?:first|second|third|fourth|last|\d\w\w|other|alternate|closed|except|open)(?: on)? /;
+const WEEKLY_DAYS = composePattern`(?<cue>\b(?:every|each|weekly on|every week on) )(?<days>${DAY_LIST})|\b(?<!${OTHER_QUALIFIER})(?=[a-z]{3,6}days\b)(?<pluralDays>${DAY_LIST})`;
+const WEEKLY = /\b(?:repeats? weekly|every week)\b|^weekly$/im;
+const WEEK_COUNT = /\b(?<count>\d\d?)[ -]weeks?\b(?! ago| before)/i;
+
+type WeeklyFields = Pick<LeafFields<'event'>, 'start' | 'end' | 'repeatWeekdays' | 'repeatUntil'>;
+
+/** Reads "every Mon & Wed" or "Tuesdays 6pm". Returns no weekday for a single event. */
+export function findRepeatWeekdays({ text, dates }: ScreenDocument): number[] {
+  if (!/days\b|every|each|weekly/i.test(text)) return [];
+  const match = WEEKLY_DAYS.exec(text);
+  const calendarDates = dates.filter(({ dateForm }) => isCalendarForm(dateForm));
+  if (match === null) {
+    const date = dates.find((phrase) => phrase.date !== null)?.date;
+    return date && WEEKLY.test(text) ? [getWeekday(date)] : [];
+  }
+  const { days, pluralDays } = match.groups ?? {};
+  // "Jazz Fridays" with one date is the name of a series.
+  const isSeriesName =
+    days === undefined &&
+    calendarDates.length === 1 &&
+    calendarDates[0].endDate === null &&
+    !/^[ ,·•|@-]*(?:at |from |starting )?(?:\d|noon)/i.test(getTextAfter(text, getSpan(match)));
+  return isSeriesName ? [] : parseWeekdaySet((days ?? pluralDays).toLowerCase()).sort();
+}
+
+function findLastDate(
+  { text }: ScreenDocument,
+  dates: DateMention[],
+  first?: DateMention,
+): string | null {
+  const printedDate = first?.endDate ?? dates.find(({ role }) => role === 'end')?.date;
+  const weekCount = Number(WEEK_COUNT.exec(text)?.groups?.count);
+  return (
+    printedDate ??
+    (first?.date && weekCount ? addDays(first.date, DAYS_PER_WEEK * weekCount - 1) : null)
+  );
+}
+
+/** Returns the next occurrence of a weekly plan with its rule, or null for a single event. */
+export function findWeeklyFields(
+  document: ScreenDocument,
+  mentions: DateMention[],
+  plan: EventPlan,
+): WeeklyFields | null {
+  const repeatWeekdays = findRepeatWeekdays(document);
+  if (repeatWeekdays.length === 0) return null;
+  const relevantMentions = mentions.filter(({ role }) => role !== 'unrelated');
+  const dates = relevantMentions.filter(({ dateForm }) => isCalendarForm(dateForm));
+  const first = dates.find(({ role }) => role !== 'end');
+  const time = plan.time ?? relevantMentions.find((mention) => mention.time !== null) ?? null;
+  const date = first?.date ?? document.dateContext.referenceDate;
+  const period = resolvePeriod({ ...plan, day: null, time, end: null }, document, date);
+  const lastDate = findLastDate(document, dates, first);
+  const repeatUntil = lastDate === null ? null : { ...period.start, date: lastDate, time: null };
+  const fields = createFields('event', { ...period, repeatWeekdays, repeatUntil });
+  const recurrence = getRecurrence({ kind: 'event', fields });
+  if (recurrence === null) return null;
+  return {
+    ...getCurrentOccurrence(recurrence, document.input.capturedAt),
+    repeatWeekdays,
+    repeatUntil,
+  };
+}
