@@ -43,6 +43,7 @@ const SECTIONS: { title: string; paragraphs: Paragraph[] }[] = [
       'The map loads only after you agree. Mapbox sees your internet address and the area you look at, and counts the use with an identifier. You can withdraw your agreement in Settings.',
       'Before a translation, your device may download a language from Apple or Google. The text is translated on your device.',
       'Your app store takes the payment for Pro and tells Nableaf whether you have it. We never see your payment details.',
+      '“Search for this” opens DuckDuckGo in your browser, which receives the leaf’s title.',
       'Some system voices speak through an online service, so cook mode never reads a private leaf aloud. When you open a link, get directions or share something, the other app receives that one item. These services have their own privacy policies.',
       {
         android:
