@@ -45,14 +45,16 @@ function FormFields({
   const content = readFormContent(original, values);
   const fields = listEditorFields(values);
 
-  // A field that has had a value stays visible, so it does not disappear while its text is replaced.
-  const [filledNames, setFilledNames] = useState<string[]>([]);
+  // A field that was uncertain or has had a value stays visible, also while its text is replaced.
+  const [shownNames, setShownNames] = useState(() =>
+    original.uncertainFields.map(({ fieldName }) => fieldName),
+  );
   const newlyFilledNames = fields
     .map(({ name }) => name)
-    .filter((name) => !filledNames.includes(name) && !isBlankInput(values, name));
-  if (newlyFilledNames.length > 0) setFilledNames([...filledNames, ...newlyFilledNames]);
+    .filter((name) => !shownNames.includes(name) && !isBlankInput(values, name));
+  if (newlyFilledNames.length > 0) setShownNames([...shownNames, ...newlyFilledNames]);
   const visibleFields = fields.filter(
-    ({ name, isMinor }) => isExpanded || !isMinor || filledNames.includes(name),
+    ({ name, isMinor }) => isExpanded || !isMinor || shownNames.includes(name),
   );
   const isPinRemoved =
     values.coordinates !== '' && hasCoordinates(original) && !hasCoordinates(content);

@@ -24,7 +24,7 @@ export function PrivacyNotice({
       <NoticeBanner
         icon={EyeClosedIcon}
         title="This leaf will be private"
-        message="Its picture and text stay out of lists, search and alerts."
+        message="Lists, search and alerts show only a label."
         action={canOverride ? action : undefined}
       />
     );

@@ -5,6 +5,7 @@ import { useAction } from '@/components/feedback/use-action';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { KIND_COLORS } from '@/constants/theme';
+import { isEventListNote } from '@/domain/editing/draft-list';
 import type { Screenshot } from '@/domain/images/screenshot';
 import type { LeafOfKind } from '@/domain/leaves/leaf';
 import { formatAbsoluteDate } from '@/domain/system/absolute-date';
@@ -29,7 +30,7 @@ export function DeadlineRows({ leaf, screenshots }: DeadlineRowsProps): ReactNod
   const listDates = useWorkflow(listMentionedDates);
   const { deadline } = leaf.fields;
   const mentionedDates = useMemo(
-    () => (deadline === null ? listDates(leaf, screenshots) : []),
+    () => (deadline === null && !isEventListNote(leaf) ? listDates(leaf, screenshots) : []),
     [deadline, leaf, listDates, screenshots],
   );
   const runEdit = useWorkflow(editLeaf);

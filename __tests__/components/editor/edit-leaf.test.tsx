@@ -135,6 +135,13 @@ describe('EditLeafScreen', () => {
     expect(await submitEditor('Discard changes')).toMatchObject([{ title: 'Paint' }]);
   });
 
+  it('covers a typed secret while the app is inactive', async () => {
+    await openEditor({ kind: 'note' });
+    await enterText('Text', 'Card number 4111 1111 1111 1111');
+    await act(async () => context.services.appState.setStatus('inactive'));
+    expect(screen.queryByLabelText('Text')).toBeNull();
+  });
+
   it('hides typed text while a sensitive leaf is locked, then restores it', async () => {
     await openEditor({ kind: 'note', isSensitive: true });
     await enterText('Text', 'hunter2');
