@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { CookPage } from '@/components/cook/cook-page';
-import { useCookSession } from '@/components/cook/use-cook-session';
+import { CookPage } from '@/components/cook-mode/cook-page';
+import { useCookSession } from '@/components/cook-mode/use-cook-session';
 import { LeafGate } from '@/components/leaf-detail/leaf-gate';
 import { ProScreenGate } from '@/components/pro/pro-screen-gate';
 import type { RootScreenProps } from '@/constants/routes';

@@ -10,7 +10,7 @@ import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { AUTOMATIC_BRANCH_THRESHOLD } from '@/domain/branches/branch';
 import { createKindGroup, type BranchGroup } from '@/domain/branches/branch-groups';
-import { COLLECTION_KINDS } from '@/domain/branches/collections';
+import { COLLECTION_KINDS } from '@/domain/collections';
 import { formatLeafCount } from '@/domain/presentation/text-format';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { BranchOverview } from '@/hooks/use-branch-overview';

@@ -4,7 +4,7 @@ import type { CollectionProps } from '@/components/collections/collection-props'
 import { CollectionSummary } from '@/components/collections/collection-summary';
 import { LeafCard } from '@/components/leaf/leaf-card';
 import { LeafList } from '@/components/leaf/leaf-list';
-import { getReadingMinutes, sortByReadingTime } from '@/domain/branches/collections';
+import { getReadingMinutes, sortByReadingTime } from '@/domain/collections';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 
 function renderLeaf(leaf: LeafSummary): ReactElement {

@@ -10,7 +10,7 @@ import { useCopyText } from '@/components/leaf-detail/use-copy-text';
 import { CardAction } from '@/components/leaf/card-action';
 import { LeafCard } from '@/components/leaf/leaf-card';
 import { LeafList } from '@/components/leaf/leaf-list';
-import { getVisibleFields } from '@/domain/branches/collections';
+import { getVisibleFields } from '@/domain/collections';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { openLeaf } from '@/workflows/leaves/leaf-commands';

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 
 import { CardAction } from '@/components/leaf/card-action';
 import { LeafCard } from '@/components/leaf/leaf-card';
-import { getVisibleFields } from '@/domain/branches/collections';
+import { getVisibleFields } from '@/domain/collections';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getOpeningStatusText, isOpenNow } from '@/domain/opening-hours';
 import { useAppNavigation } from '@/hooks/use-app-navigation';

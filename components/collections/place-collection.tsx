@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { NoticeBanner } from '@/components/ui/notice-banner';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SPACING } from '@/constants/theme';
-import { getVisibleFields } from '@/domain/branches/collections';
+import { getVisibleFields } from '@/domain/collections';
 import { isOpenNow } from '@/domain/opening-hours';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MapPanel } from '@/components/map/map-panel';
 import { AppText } from '@/components/ui/app-text';
 import { KIND_COLORS, SPACING } from '@/constants/theme';
-import { getVisibleFields } from '@/domain/branches/collections';
+import { getVisibleFields } from '@/domain/collections';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { isOpenNow } from '@/domain/opening-hours';
 import { formatCount, joinTextParts } from '@/domain/presentation/text-format';

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 
 import { CardAction } from '@/components/leaf/card-action';
 import { LeafCard } from '@/components/leaf/leaf-card';
-import { formatProductPrice, getVisibleFields } from '@/domain/branches/collections';
+import { formatProductPrice, getVisibleFields } from '@/domain/collections';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { formatTimeSince } from '@/domain/time/relative-time';
 import { useTimeSelector } from '@/hooks/use-time-selector';

@@ -13,7 +13,7 @@ import { KIND_COLORS } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { restoreLeaf } from '@/workflows/leaves/leaf-commands';
-import { resolveProduct, type ProductResolution } from '@/workflows/products/resolve-product';
+import { resolveProduct, type ProductResolution } from '@/workflows/collections/resolve-product';
 
 interface ProductListProps extends CollectionProps {
   /** The total also counts the products among these that are on other branches. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { CollectionSummary } from '@/components/collections/collection-summary';
-import { formatTotals, getVisibleFields, sumProductPrices } from '@/domain/branches/collections';
+import { formatTotals, getVisibleFields, sumProductPrices } from '@/domain/collections';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 import { useGetSavedTotalsQuery } from '@/store/api/leaf-api';

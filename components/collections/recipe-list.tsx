@@ -3,14 +3,14 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { CollectionProps } from '@/components/collections/collection-props';
 import { CollectionSummary } from '@/components/collections/collection-summary';
-import { useRecordRecipeMade } from '@/components/cook/use-record-recipe-made';
+import { useRecordRecipeMade } from '@/components/cook-mode/use-record-recipe-made';
 import { useAction } from '@/components/feedback/use-action';
 import { CardAction } from '@/components/leaf/card-action';
 import { LeafCard } from '@/components/leaf/leaf-card';
 import { LeafList } from '@/components/leaf/leaf-list';
 import { useConfirmation } from '@/components/ui/confirmation-provider';
 import { KIND_ICONS } from '@/components/ui/kind-badge';
-import { formatMadeCount, getMadeCount } from '@/domain/branches/collections';
+import { formatMadeCount, getMadeCount } from '@/domain/collections';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 
 export function RecipeList({ leaves, empty }: CollectionProps): ReactNode {

@@ -15,7 +15,7 @@ import { useRequirePro } from '@/hooks/use-require-pro';
 import { useSetting } from '@/hooks/use-setting';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 import { useWorkflow } from '@/hooks/use-workflow';
-import { checkPrice, setPriceWatched } from '@/workflows/products/price-watch';
+import { checkPrice, setPriceWatched } from '@/workflows/price-watch';
 
 /** Renders nothing for a product without a store link. */
 export function PriceWatchPanel({ leaf }: { leaf: LeafOfKind<'product'> }): ReactNode {

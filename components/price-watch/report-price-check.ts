@@ -4,7 +4,7 @@ import {
   isPriceDrop,
   type PriceCheck,
   type PriceFailure,
-} from '@/domain/price-check';
+} from '@/domain/price-watch/price-check';
 
 const FAILURE_MESSAGES: Record<PriceFailure, string> = {
   offline: 'You’re offline. Connect and check again.',

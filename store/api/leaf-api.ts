@@ -6,7 +6,7 @@ import type { WeeklyChallenge } from '@/domain/weekly-challenge';
 import { createQueryFn } from '@/store/api/create-query-fn';
 import { databaseApi } from '@/store/api/database-api';
 import { getLeafView, listActiveSummaries, type LeafView } from '@/workflows/leaves/leaf-queries';
-import { getSavedTotals } from '@/workflows/products/saved-totals';
+import { getSavedTotals } from '@/workflows/collections/saved-totals';
 import { getWeeklyChallenge } from '@/workflows/weekly-challenge';
 
 interface LeafViewKey {

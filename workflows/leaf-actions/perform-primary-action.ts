@@ -13,7 +13,7 @@ import {
 import { authorizeLeaf } from '@/workflows/leaves/leaf-authorization';
 import { completeLeaf } from '@/workflows/leaves/schedule-commands';
 import { requireLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';
-import { checkWatchedPrice } from '@/workflows/products/price-watch';
+import { checkWatchedPrice } from '@/workflows/price-watch';
 import { requestReviewIfDue } from '@/workflows/review-prompt';
 import { commitChanges, getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 

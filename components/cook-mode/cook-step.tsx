@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { IngredientsButton } from '@/components/cook/ingredients-button';
+import { IngredientsButton } from '@/components/cook-mode/ingredients-button';
 import { AppText } from '@/components/ui/app-text';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';

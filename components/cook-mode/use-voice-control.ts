@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import type { CookSession } from '@/components/cook/use-cook-session';
-import { parseCookCommand } from '@/domain/cook-commands';
+import type { CookSession } from '@/components/cook-mode/use-cook-session';
+import { parseCookCommand } from '@/domain/cook-mode';
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import { useServices } from '@/hooks/use-services';
 

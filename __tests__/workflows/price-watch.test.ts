@@ -7,7 +7,7 @@ import { takeLoggedOperations } from '@/test/test-logger';
 import { performPrimaryAction } from '@/workflows/leaf-actions/perform-primary-action';
 import { setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
-import { checkPrice, setPriceWatched } from '@/workflows/products/price-watch';
+import { checkPrice, setPriceWatched } from '@/workflows/price-watch';
 
 const STORE_URL = 'https://shop.example.com/boots';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useRecordRecipeMade } from '@/components/cook/use-record-recipe-made';
+import { useRecordRecipeMade } from '@/components/cook-mode/use-record-recipe-made';
 import { useAction } from '@/components/feedback/use-action';
 import { MascotScene } from '@/components/mascot/mascot-scene';
 import { EmptyState } from '@/components/ui/empty-state';

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import { applyCookCommand, type CookCommand, type CookPosition } from '@/domain/cook-commands';
+import { applyCookCommand, type CookCommand, type CookPosition } from '@/domain/cook-mode';
 import { useServices } from '@/hooks/use-services';
 import type { RecognitionAccess } from '@/services/speech-recognizer';
 

@@ -7,7 +7,7 @@ import {
   isPriceDrop,
   type PriceCheck,
   type PriceReading,
-} from '@/domain/price-check';
+} from '@/domain/price-watch/price-check';
 import { createLeafReminder } from '@/domain/reminders/leaf-reminders';
 import { isReminderTypeEnabled } from '@/domain/settings';
 import { SECOND_MS } from '@/domain/time/duration';

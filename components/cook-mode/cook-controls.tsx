@@ -5,7 +5,7 @@ import { PrimaryButton } from '@/components/ui/primary-button';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { SecondaryButton } from '@/components/ui/secondary-button';
 import { SPACING } from '@/constants/theme';
-import type { CookCommand } from '@/domain/cook-commands';
+import type { CookCommand } from '@/domain/cook-mode';
 
 interface CookControlsProps {
   stepIndex: number;

@@ -1,4 +1,4 @@
-import { applyCookCommand, parseCookCommand } from '@/domain/cook-commands';
+import { applyCookCommand, parseCookCommand } from '@/domain/cook-mode';
 
 describe('parseCookCommand', () => {
   it.each([

@@ -3,7 +3,7 @@ import {
   formatTotals,
   sortByReadingTime,
   sumProductPrices,
-} from '@/domain/branches/collections';
+} from '@/domain/collections';
 import { createFields } from '@/domain/leaves/leaf-fields';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { createMoney } from '@/domain/money';

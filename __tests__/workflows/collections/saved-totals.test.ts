@@ -3,8 +3,8 @@ import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { archiveLeaf, restoreLeaf } from '@/workflows/leaves/leaf-commands';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
-import { resolveProduct } from '@/workflows/products/resolve-product';
-import { getSavedTotals } from '@/workflows/products/saved-totals';
+import { resolveProduct } from '@/workflows/collections/resolve-product';
+import { getSavedTotals } from '@/workflows/collections/saved-totals';
 
 let context: TestContext;
 
