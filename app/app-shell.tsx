@@ -11,7 +11,9 @@ import { useSetting } from '@/hooks/use-setting';
 import { useTheme } from '@/hooks/use-theme';
 import { subscribeToDevice } from '@/store/device-events';
 
-export function AppShell(): ReactNode {
+const BACKUP_STATE = { routes: [{ name: 'Tabs' }, { name: 'Backup' }] };
+
+export function AppShell({ startsAtBackup = false }: { startsAtBackup?: boolean }): ReactNode {
   const dispatch = useAppDispatch();
   const { colors, isDark } = useTheme();
   const hasCompletedOnboarding = useSetting('hasCompletedOnboarding');
@@ -25,6 +27,7 @@ export function AppShell(): ReactNode {
 
   return (
     <NavigationContainer
+      initialState={startsAtBackup ? BACKUP_STATE : undefined}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
       onReady={() => setIsNavigationReady(true)}

@@ -26,7 +26,7 @@ export function App({ services, store }: AppProps): ReactNode {
             <ServicesContext value={services}>
               <Provider store={store}>
                 <StartupGate>
-                  <AppShell />
+                  {(isDatabaseReplaced) => <AppShell startsAtBackup={isDatabaseReplaced} />}
                 </StartupGate>
               </Provider>
             </ServicesContext>

@@ -1,4 +1,4 @@
-import { selectLeaves } from '@/database/leaf-repository';
+import { parseLeafRow, parseLeafRows, selectLeaves } from '@/database/leaf-repository';
 import type { Leaf } from '@/domain/leaves/leaf';
 import { FREE_ACCESS_DURATION_MS } from '@/domain/leaves/leaf-access';
 import type { SqlConnection } from '@/services/sql-connection';
@@ -31,7 +31,7 @@ export async function selectArchivePage(
   );
   const lastRow = rows.at(ARCHIVE_PAGE_SIZE - 1);
   return {
-    leaves: rows.map((row) => JSON.parse(row.data) as Leaf),
+    leaves: parseLeafRows(rows),
     nextCursor: lastRow ? { archiveAt: lastRow.archiveAt, rowId: lastRow.rowId } : null,
   };
 }
@@ -58,7 +58,8 @@ export async function findAutoArchivedLeaves(
      AND data ->> 'archiveReason' NOT IN ('manual', 'completed')`,
     [startAt, endAt],
   );
-  return leafCount === 0 ? null : { leafCount, latestLeaf: JSON.parse(data) as Leaf };
+  const latestLeaf = leafCount === 0 ? null : parseLeafRow(data);
+  return latestLeaf && { leafCount, latestLeaf };
 }
 
 /** Returns the archived leaves that the free tier can still open, most recently archived first. */

@@ -1,8 +1,10 @@
 import { listBranches } from '@/database/branch-repository';
 import { selectLeaves } from '@/database/leaf-repository';
 import { listLeafScreenshots } from '@/database/screenshot-repository';
+import { selectRecords } from '@/database/select-helpers';
 import { findTripGroup } from '@/database/trip-group-repository';
 import type { BackupPage } from '@/domain/backup/backup-format';
+import type { Screenshot } from '@/domain/images/screenshot';
 import type { SqlConnection } from '@/services/sql-connection';
 
 const PAGE_SIZE = 100;
@@ -28,4 +30,12 @@ export async function readBackupPage(
     if (tripGroup) page.tripGroups.push(tripGroup);
   }
   return page;
+}
+
+export function listScreenshotsByContentHash(
+  connection: SqlConnection,
+  contentHashes: string[],
+): Promise<Screenshot[]> {
+  const sql = 'SELECT data FROM screenshots WHERE content_hash IN (SELECT value FROM json_each(?))';
+  return selectRecords<Screenshot>(connection, sql, [JSON.stringify(contentHashes)]);
 }

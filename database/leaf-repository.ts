@@ -1,20 +1,33 @@
 import { deleteSearchEntry, upsertSearchEntry } from '@/database/search-index';
-import { hasRows, selectRecords } from '@/database/select-helpers';
-import type { Leaf } from '@/domain/leaves/leaf';
+import { hasRows } from '@/database/select-helpers';
+import { leafSchema, type Leaf } from '@/domain/leaves/leaf';
 import { FREE_ACCESS_DURATION_MS } from '@/domain/leaves/leaf-access';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
+import { parseJson } from '@/domain/parse-json';
 import type { SqlConnection, SqlValue } from '@/services/sql-connection';
 
 /** Takes the current time as its one parameter. */
 export const IS_ACTIVE_SQL = '(archive_at IS NULL OR archive_at > ?)';
 
+/** Returns null for an invalid row. Every read omits such a row, and an export reports it. */
+export function parseLeafRow(data: string): Leaf | null {
+  return parseJson(data, leafSchema);
+}
+
+/** Returns the valid leaves among `rows`. */
+export function parseLeafRows(rows: { data: string }[]): Leaf[] {
+  return rows.flatMap(({ data }) => parseLeafRow(data) ?? []);
+}
+
 /** `clauses` is the constant SQL after FROM. Values belong in `parameters`. */
-export function selectLeaves(
+export async function selectLeaves(
   connection: SqlConnection,
   clauses: string,
   parameters: SqlValue[],
 ): Promise<Leaf[]> {
-  return selectRecords<Leaf>(connection, `SELECT data FROM leaves ${clauses}`, parameters);
+  return parseLeafRows(
+    await connection.selectRows(`SELECT data FROM leaves ${clauses}`, parameters),
+  );
 }
 
 export async function findLeaf(connection: SqlConnection, leafId: string): Promise<Leaf | null> {
@@ -33,10 +46,9 @@ export async function listActiveRevisions(
      FROM leaves WHERE ${IS_ACTIVE_SQL}`,
     [JSON.stringify(knownRevisions), now],
   );
-  return rows.map(({ revision, data }) => ({
-    revision,
-    leaf: data === null ? null : (JSON.parse(data) as Leaf),
-  }));
+  return rows
+    .map(({ revision, data }) => ({ revision, leaf: data === null ? null : parseLeafRow(data) }))
+    .filter(({ leaf }, index) => leaf !== null || rows[index].data === null);
 }
 
 export function listLeavesByBookingReference(

@@ -1,4 +1,5 @@
 import { IS_ACTIVE_SQL } from '@/database/leaf-repository';
+import { hasRows } from '@/database/select-helpers';
 import type { Screenshot } from '@/domain/images/screenshot';
 import type { SqlConnection } from '@/services/sql-connection';
 
@@ -36,4 +37,41 @@ export function listImportedAssets(
      ORDER BY assets.key`,
     [JSON.stringify(assetIds), now],
   );
+}
+
+export function hasScreenshotWithoutAsset(connection: SqlConnection): Promise<boolean> {
+  return hasRows(connection, 'SELECT 1 FROM screenshots WHERE asset_id IS NULL', []);
+}
+
+/** Returns those of `assetIds` that no screenshot refers to. */
+export async function filterUnlinkedAssetIds(
+  connection: SqlConnection,
+  assetIds: string[],
+): Promise<string[]> {
+  const rows = await connection.selectRows<{ assetId: string }>(
+    `SELECT value AS assetId FROM json_each(?)
+     WHERE NOT EXISTS (SELECT 1 FROM screenshots WHERE asset_id = value)`,
+    [JSON.stringify(assetIds)],
+  );
+  return rows.map(({ assetId }) => assetId);
+}
+
+/** Gives each asset id to one screenshot that has its hash and no asset id. */
+export function linkAssets(
+  connection: SqlConnection,
+  assetIdsByHash: Record<string, string>,
+): Promise<void> {
+  return connection.runStatement(
+    `UPDATE screenshots SET data = json_set(data, '$.assetId', assets.value)
+     FROM json_each(?) AS assets WHERE screenshots.rowid = (
+       SELECT rowid FROM screenshots WHERE content_hash = assets.key AND +asset_id IS NULL)`,
+    [JSON.stringify(assetIdsByHash)],
+  );
+}
+
+export function clearAssetIds(connection: SqlConnection): Promise<void> {
+  return connection.executeScript(`
+    UPDATE screenshots SET data = json_set(data, '$.assetId', NULL) WHERE asset_id IS NOT NULL;
+    UPDATE dismissed_screenshots SET asset_id = NULL WHERE asset_id IS NOT NULL;
+  `);
 }

@@ -1,6 +1,5 @@
-import { IS_ACTIVE_SQL, selectLeaves } from '@/database/leaf-repository';
+import { IS_ACTIVE_SQL, parseLeafRows, selectLeaves } from '@/database/leaf-repository';
 import { createMatchExpression } from '@/database/search-repository';
-import { selectRecords } from '@/database/select-helpers';
 import type { Leaf } from '@/domain/leaves/leaf';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import type { SearchTerm } from '@/domain/search/search-query';
@@ -70,10 +69,9 @@ export async function selectCandidates(
 ): Promise<Leaf[]> {
   const titleMatch = createMatch(question, 'title');
 
-  function selectGroup(stateCondition: SqlFragment, order: SqlFragment): Promise<Leaf[]> {
+  async function selectGroup(stateCondition: SqlFragment, order: SqlFragment): Promise<Leaf[]> {
     const conditions = [stateCondition, ...listConditions(question, kinds)];
-    return selectRecords<Leaf>(
-      connection,
+    const rows = await connection.selectRows<{ data: string }>(
       `SELECT (SELECT data FROM leaves WHERE row_id = page.row_id) AS data FROM (
          SELECT row_id FROM leaves INDEXED BY leaves_by_kind
          WHERE ${conditions.map(([sql]) => sql).join(' AND ')}
@@ -81,6 +79,7 @@ export async function selectCandidates(
        ) AS page`,
       [...conditions, titleMatch, order].flatMap(([, ...parameters]) => parameters),
     );
+    return parseLeafRows(rows);
   }
 
   // Overdue notes and late parcels would otherwise displace the upcoming leaves.

@@ -1,4 +1,4 @@
-import { selectRecords } from '@/database/select-helpers';
+import { parseLeafRows } from '@/database/leaf-repository';
 import type { Leaf } from '@/domain/leaves/leaf';
 import type { MatchingLine } from '@/domain/search/matching-line';
 import type { SearchQuery, SearchTerm } from '@/domain/search/search-query';
@@ -64,10 +64,11 @@ export function createMatchExpression(query: SearchQuery): string {
 export async function selectSearchMatches(
   connection: SqlConnection,
   { query, offset, now }: { query: SearchQuery; offset: number; now: number },
-): Promise<Leaf[]> {
-  if (query.length === 0) return [];
+): Promise<{ leaves: Leaf[]; isPageFull: boolean }> {
+  if (query.length === 0) return { leaves: [], isPageFull: false };
   const parameters = [createMatchExpression(query), now, SEARCH_PAGE_SIZE, offset];
-  return selectRecords<Leaf>(connection, SEARCH_SQL, parameters);
+  const rows = await connection.selectRows<{ data: string }>(SEARCH_SQL, parameters);
+  return { leaves: parseLeafRows(rows), isPageFull: rows.length === SEARCH_PAGE_SIZE };
 }
 
 /** Returns the `terms` that at least one leaf has. */

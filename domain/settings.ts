@@ -39,6 +39,8 @@ export interface Settings {
   lastHomeVisitAt: number | null;
   lastCleanupAt: number | null;
   lastReviewPromptAt: number | null;
+  /** Whether iOS backs the leaves up. Null until the user has answered. */
+  isDeviceBackupEnabled: boolean | null;
   hasMapConsent: boolean;
   isMascotActivityEnabled: boolean;
   isSystemSearchEnabled: boolean;
@@ -63,6 +65,7 @@ export const DEFAULT_SETTINGS: Settings = {
   lastHomeVisitAt: null,
   lastCleanupAt: null,
   lastReviewPromptAt: null,
+  isDeviceBackupEnabled: null,
   hasMapConsent: false,
   isMascotActivityEnabled: false,
   isSystemSearchEnabled: true,

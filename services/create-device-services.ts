@@ -3,12 +3,13 @@ import { randomUUID } from 'expo-crypto';
 
 import { createDeviceAppState } from '@/services/app-state';
 import { createDeviceAuthenticator } from '@/services/authenticator';
-import { excludeDataFromBackup } from '@/services/backup-exclusion';
 import { createDeviceBilling } from '@/services/billing';
 import { createDeviceCalendar } from '@/services/calendar';
+import { createDeviceCipher } from '@/services/cipher';
 import { createDeviceClipboard } from '@/services/clipboard';
 import { createDeviceClock } from '@/services/clock';
 import { createDeviceContacts } from '@/services/contacts';
+import { createDeviceBackup } from '@/services/device-backup';
 import { createDeviceDisplay } from '@/services/display';
 import { createDeviceDocuments } from '@/services/documents';
 import { createLinkSource } from '@/services/external-request';
@@ -34,8 +35,6 @@ import { createDeviceTranslator } from '@/services/translator';
 export function createDeviceServices(onErrorLogged?: LoggedErrorListener): Services {
   const clock = createDeviceClock();
   const logger = createLogger(AsyncStorage, clock, onErrorLogged);
-  void logger.logRejection('excludeDataFromBackup', excludeDataFromBackup());
-
   const mapboxToken = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
   return {
     appState: createDeviceAppState(),
@@ -45,6 +44,7 @@ export function createDeviceServices(onErrorLogged?: LoggedErrorListener): Servi
     clipboard: createDeviceClipboard(),
     clock,
     contacts: createDeviceContacts(),
+    deviceBackup: createDeviceBackup(logger),
     display: createDeviceDisplay(logger),
     documents: createDeviceDocuments(),
     externalRequestSources: [
@@ -69,6 +69,7 @@ export function createDeviceServices(onErrorLogged?: LoggedErrorListener): Servi
     system: createDeviceSystem(logger),
     translator: createDeviceTranslator(),
     MapView: mapboxToken ? createDeviceMapView(mapboxToken) : null,
+    createCipher: createDeviceCipher,
     createUuid: randomUUID,
   };
 }

@@ -5,9 +5,11 @@ import type { AppStateMonitor } from '@/services/app-state';
 import type { Authenticator } from '@/services/authenticator';
 import type { Billing } from '@/services/billing';
 import type { Calendar } from '@/services/calendar';
+import type { Cipher } from '@/services/cipher';
 import type { Clipboard } from '@/services/clipboard';
 import type { Clock } from '@/services/clock';
 import type { Contacts } from '@/services/contacts';
+import type { DeviceBackup } from '@/services/device-backup';
 import type { Display } from '@/services/display';
 import type { Documents } from '@/services/documents';
 import type { ExternalRequestSource } from '@/services/external-request';
@@ -23,7 +25,7 @@ import type { Notifier } from '@/services/notifier';
 import type { PhotoLibrary } from '@/services/photo-library';
 import type { SpeechRecognizer } from '@/services/speech-recognizer';
 import type { SpeechSynthesizer } from '@/services/speech-synthesizer';
-import type { SqlConnection } from '@/services/sql-connection';
+import type { SqlFileConnection } from '@/services/sql-connection';
 import type { StoreReview } from '@/services/store-review';
 import type { SystemServices } from '@/services/system/system-services';
 import type { Translator } from '@/services/translator';
@@ -37,6 +39,8 @@ export interface Services {
   clipboard: Clipboard;
   clock: Clock;
   contacts: Contacts;
+  /** Null where the user has no choice to make. */
+  deviceBackup: DeviceBackup | null;
   display: Display;
   documents: Documents;
   externalRequestSources: ExternalRequestSource[];
@@ -52,11 +56,12 @@ export interface Services {
   settingsStorage: Storage;
   speechRecognizer: SpeechRecognizer;
   speechSynthesizer: SpeechSynthesizer;
-  sqlConnection: SqlConnection;
+  sqlConnection: SqlFileConnection;
   storeReview: StoreReview;
   system: SystemServices;
   translator: Translator;
   /** Null when the build has no map token. */
   MapView: ComponentType<MapViewProps> | null;
+  createCipher(keyBytes: Uint8Array): Promise<Cipher>;
   createUuid(): string;
 }

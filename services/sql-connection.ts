@@ -1,3 +1,4 @@
+import { Directory, Paths } from 'expo-file-system';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import { runStorageWrite } from '@/services/storage-write';
@@ -12,10 +13,17 @@ export interface SqlConnection {
   selectRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
 }
 
+export interface SqlFileConnection extends SqlConnection {
+  /** Closes the database and keeps its files under another name. The next statement starts anew. */
+  quarantineDatabase(): Promise<void>;
+}
+
 const DATABASE_NAME = 'nableaf.db';
+/** expo-sqlite's directory, below the documents directory on both platforms. */
+const DIRECTORY_NAME = 'SQLite';
 
 /** Opens the database at the first statement, and again at the next one if that failed. */
-export function createDeviceSqlConnection(databaseName = DATABASE_NAME): SqlConnection {
+export function createDeviceSqlConnection(databaseName = DATABASE_NAME): SqlFileConnection {
   let databasePromise: Promise<SQLiteDatabase> | null = null;
 
   function getDatabase(): Promise<SQLiteDatabase> {
@@ -32,5 +40,11 @@ export function createDeviceSqlConnection(databaseName = DATABASE_NAME): SqlConn
       await runStorageWrite(async () => (await getDatabase()).runAsync(sql, parameters));
     },
     selectRows: async (sql, parameters = []) => (await getDatabase()).getAllAsync(sql, parameters),
+    async quarantineDatabase() {
+      await (await databasePromise)?.closeAsync();
+      databasePromise = null;
+      // One rename keeps the database and its write-ahead log together.
+      new Directory(Paths.document, DIRECTORY_NAME).rename(`damaged-database-${Date.now()}`);
+    },
   };
 }

@@ -1,10 +1,32 @@
 import { openDatabase } from '@/database/open-database';
+import { clearAssetIds } from '@/database/photo-original-repository';
+import { AppError, serializeError } from '@/domain/app-error';
 import { deleteOrphanFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 export async function initializeStorage(context: WorkflowContext): Promise<void> {
   const { fileStore, logger } = context.services;
-  await openDatabase(context.database);
+  try {
+    await openDatabase(context.database);
+  } catch (cause) {
+    if (serializeError(cause).code !== 'unexpected') throw cause;
+    throw new AppError('databaseUnreadable', 'openDatabase failed', { cause });
+  }
+  // Leaves move to a new phone without the settings. There, an asset id can mean another photo.
+  if (!context.getSettings().hasCompletedOnboarding) {
+    await logger.logRejection('clearAssetIds', clearAssetIds(context.database));
+  }
   await logger.logRejection('deleteAllPickerCopies', fileStore.deleteAllPickerCopies());
   await logger.logRejection('deleteOrphanFiles', deleteOrphanFiles(context));
+}
+
+/**
+ * Keeps an unreadable database under another name and starts an empty one. Its images stay too,
+ * because orphan removal deletes only the files that the current database lists.
+ */
+export async function replaceDatabase(context: WorkflowContext): Promise<void> {
+  await context.services.sqlConnection.quarantineDatabase();
+  await openDatabase(context.database);
+  context.deletedLeaves.clear();
+  context.notifyDataChanged();
 }

@@ -13,6 +13,10 @@ export interface TaskQueue {
 export interface ProcessState {
   taskQueuesByName: Map<string, TaskQueue>;
   importLock: { mutex: Mutex; reviewCount: number };
+  /** Held by an export or restore, each of which deletes the files of earlier ones. */
+  backupMutex: Mutex;
+  /** By asset id, the hash of each photo that photo cleanup has compared. */
+  assetHashes: Map<string, string>;
   /** The active leaves of the previous read. A write never needs to invalidate them. */
   summariesByRevision: Map<string, LeafSummary>;
   /** The input of the reconcilers. Each `reconcileOutputs` replaces the array. */
@@ -29,6 +33,8 @@ export function createProcessState(): ProcessState {
   return {
     taskQueuesByName: new Map(),
     importLock: { mutex: new Mutex(), reviewCount: 0 },
+    backupMutex: new Mutex(),
+    assetHashes: new Map(),
     summariesByRevision: new Map(),
     leavesToReconcile: [],
     submittedReminderIds: new Set(),

@@ -2,6 +2,7 @@ import pTimeout from 'p-timeout';
 
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { SECOND_MS } from '@/domain/time/duration';
+import { reconcileDeviceBackup } from '@/workflows/backup/device-backup';
 import { eraseDeletedData } from '@/workflows/erase-deleted-data';
 import { reconcileLock } from '@/workflows/leaves/leaf-authorization';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
@@ -18,6 +19,7 @@ type Reconciler = (context: WorkflowContext, activeLeaves: LeafSummary[]) => Pro
 
 const RECONCILERS = {
   reconcileLock,
+  reconcileDeviceBackup,
   reconcileNotifications,
   reconcileGeofences,
   ...SYSTEM_RECONCILERS,

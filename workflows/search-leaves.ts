@@ -53,7 +53,11 @@ async function readPage(
 ): Promise<SearchPage> {
   const { query, offset, isCloseMatch } = cursor;
   const now = context.services.clock.getTime();
-  const leaves = await selectSearchMatches(context.database, { query, offset, now });
+  const { leaves, isPageFull } = await selectSearchMatches(context.database, {
+    query,
+    offset,
+    now,
+  });
   if (leaves.length === 0) return { text, leaves: [], isCloseMatch, nextCursor: null };
   const lines = await selectMatchingLines(context.database, query, leaves);
   return {
@@ -63,8 +67,7 @@ async function readPage(
       matchingLine: lines.get(leaf.id) ?? null,
     })),
     isCloseMatch,
-    nextCursor:
-      leaves.length === SEARCH_PAGE_SIZE ? { ...cursor, offset: offset + SEARCH_PAGE_SIZE } : null,
+    nextCursor: isPageFull ? { ...cursor, offset: offset + SEARCH_PAGE_SIZE } : null,
   };
 }
 

@@ -71,5 +71,9 @@ export const ERROR_MESSAGES: Record<AppErrorCode, ErrorMessage> = {
     title: 'Your leaves need a newer Nableaf',
     message: 'Update the app to open them. They have not been changed.',
   },
+  databaseUnreadable: {
+    title: 'Your leaves didn’t open',
+    message: 'They are still on this device and have not been changed. Try again, or restart it.',
+  },
   unexpected: { title: 'That didn’t work', message: 'Nothing was lost. Please try again.' },
 };

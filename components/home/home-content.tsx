@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { DeviceBackupPrompt } from '@/components/backup/device-backup-prompt';
 import { BranchChipRow } from '@/components/branches/branch-chip-row';
 import { WeeklyLinks } from '@/components/cleanup/weekly-links';
 import { ArchiveNoticeBanner } from '@/components/home/archive-notice-banner';
@@ -39,6 +40,7 @@ export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
       <ScrollScreen hasTabBar isFullWidth header={<HomeHeader hasLeaves={false} />}>
         <View style={CONTENT_COLUMN}>
           <AutoImportNotice />
+          <DeviceBackupPrompt />
           {noticeBanner}
           {!isPro && <FreeArchivedLeaves />}
         </View>
@@ -52,6 +54,7 @@ export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
     <>
       {isPro && <TicketCards leaves={leaves} />}
       <AutoImportNotice />
+      <DeviceBackupPrompt />
       {isTreeView ? noticeBanner : <ExpandingView>{noticeBanner}</ExpandingView>}
       {isTreeView && !hasTicket && weeklyLinks}
       {isPro && !isTreeView && <BranchChipRow leaves={leaves} />}

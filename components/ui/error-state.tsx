@@ -1,6 +1,7 @@
 import { DangerTriangleIcon } from '@solar-icons/react-native/bold/danger-triangle';
 import type { ReactNode } from 'react';
 
+import type { ButtonAction } from '@/components/ui/button-props';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconBadge } from '@/components/ui/icon-badge';
 import { useTheme } from '@/hooks/use-theme';
@@ -9,12 +10,14 @@ interface ErrorStateProps {
   title?: string;
   message?: string;
   onRetry: () => void;
+  secondaryAction?: ButtonAction;
 }
 
 export function ErrorState({
   title = 'That didn’t load',
   message = 'Try again in a moment.',
   onRetry,
+  secondaryAction,
 }: ErrorStateProps): ReactNode {
   const { tones } = useTheme();
   return (
@@ -23,6 +26,7 @@ export function ErrorState({
       message={message}
       illustration={<IconBadge icon={DangerTriangleIcon} color={tones.due.outline} size={80} />}
       action={{ label: 'Try again', onPress: onRetry }}
+      secondaryAction={secondaryAction}
     />
   );
 }

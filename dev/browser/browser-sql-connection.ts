@@ -1,7 +1,7 @@
 import type { Database, Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { get, set } from 'idb-keyval';
 
-import type { SqlConnection, SqlValue } from '@/services/sql-connection';
+import type { SqlFileConnection, SqlValue } from '@/services/sql-connection';
 
 // Metro cannot bundle this module, so the browser loads it.
 const SQLITE_MODULE_URL = '/vendor/index.mjs';
@@ -20,10 +20,10 @@ async function openDatabase({ capi, oo1, wasm }: Sqlite3Static): Promise<Databas
 }
 
 /** Opens an in-memory SQLite database with FTS5, and copies it to IndexedDB after each commit. */
-export async function openBrowserSqlConnection(): Promise<SqlConnection> {
+export async function openBrowserSqlConnection(): Promise<SqlFileConnection> {
   const { default: initializeSqlite } = await import(/* @metro-ignore */ SQLITE_MODULE_URL);
   const sqlite: Sqlite3Static = await initializeSqlite();
-  const database = await openDatabase(sqlite);
+  let database = await openDatabase(sqlite);
 
   async function executeSql(sql: string, parameters: SqlValue[] = []): Promise<void> {
     database.exec({ sql, bind: parameters });
@@ -38,5 +38,10 @@ export async function openBrowserSqlConnection(): Promise<SqlConnection> {
       database
         .exec({ sql, bind: parameters, rowMode: 'object', returnValue: 'resultRows' })
         .map((row) => ({ ...row }) as Row),
+    async quarantineDatabase() {
+      await set(`damaged-${SNAPSHOT_KEY}`, await get(SNAPSHOT_KEY));
+      database.close();
+      database = new sqlite.oo1.DB();
+    },
   };
 }

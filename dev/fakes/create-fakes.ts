@@ -5,6 +5,7 @@ import { createFakeCalendar, type FakeCalendar } from '@/dev/fakes/fake-calendar
 import { createFakeClipboard, type FakeClipboard } from '@/dev/fakes/fake-clipboard';
 import type { FakeClock } from '@/dev/fakes/fake-clock';
 import { createFakeContacts, type FakeContacts } from '@/dev/fakes/fake-contacts';
+import { createFakeDeviceBackup, type FakeDeviceBackup } from '@/dev/fakes/fake-device-backup';
 import { createFakeDisplay, type FakeDisplay } from '@/dev/fakes/fake-display';
 import { createFakeDocuments, type FakeDocuments } from '@/dev/fakes/fake-documents';
 import {
@@ -33,6 +34,7 @@ import {
 import { createFakeStoreReview, type FakeStoreReview } from '@/dev/fakes/fake-store-review';
 import { createFakeTranslator, type FakeTranslator } from '@/dev/fakes/fake-translator';
 import { createFakeSystem, type FakeSystem } from '@/dev/fakes/system/fake-system';
+import { createWebCipher } from '@/dev/fakes/web-cipher';
 import type { ExternalRequestSource } from '@/services/external-request';
 import type { ImageAnalyzer } from '@/services/image-analyzer';
 
@@ -45,6 +47,8 @@ export interface Fakes {
   clipboard: FakeClipboard;
   clock: FakeClock;
   contacts: FakeContacts;
+  createCipher: typeof createWebCipher;
+  deviceBackup: FakeDeviceBackup | null;
   display: FakeDisplay;
   documents: FakeDocuments;
   externalRequests: FakeExternalRequests;
@@ -79,6 +83,8 @@ export function createFakes(
     clipboard: createFakeClipboard(),
     clock,
     contacts: createFakeContacts(),
+    createCipher: createWebCipher,
+    deviceBackup: createFakeDeviceBackup(),
     display: createFakeDisplay(),
     documents: createFakeDocuments(fileStore),
     externalRequests,

@@ -37,6 +37,17 @@ const EXPECTED_REMOVED_PERMISSIONS = [
   'WRITE_SETTINGS',
   'com.google.android.c2dm.permission.RECEIVE',
 ];
+const BACKUP_DOMAINS = [
+  'root',
+  'file',
+  'database',
+  'sharedpref',
+  'device_root',
+  'device_file',
+  'device_database',
+  'device_sharedpref',
+  'external',
+];
 
 function listPermissions({ manifest }: AndroidManifest, mergeRule: 'merge' | 'remove'): string[] {
   return (manifest['uses-permission'] ?? [])
@@ -66,8 +77,39 @@ export function registerAndroidChecks(projectDirectory: string): void {
     assert.deepEqual(listPermissions(await readManifest(), 'remove'), EXPECTED_REMOVED_PERMISSIONS);
   });
 
-  test('Android: cloud backup is off', async () => {
-    assert.equal(getMainApplicationOrThrow(await readManifest()).$['android:allowBackup'], 'false');
+  /** Returns the rules inside the element `sectionName` of an XML resource. */
+  function listBackupRules(fileName: string, sectionName: string): string[] {
+    const xml = readFileSync(path.join(path.dirname(manifestPath), 'res', fileName), 'utf8');
+    const [, section] = xml.split(new RegExp(`</?${sectionName}>`));
+    return section.trim().split('\n');
+  }
+
+  test("Android: backup follows the app's own rules", async () => {
+    assert.partialDeepStrictEqual(getMainApplicationOrThrow(await readManifest()).$, {
+      'android:allowBackup': 'true',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+      'android:fullBackupContent': '@xml/backup_rules',
+    });
+  });
+
+  test('Android: a cloud backup excludes every domain', () => {
+    const expected = BACKUP_DOMAINS.map((domain) => `<exclude domain="${domain}" path="." />`);
+    assert.deepEqual(listBackupRules('xml/data_extraction_rules.xml', 'cloud-backup'), expected);
+    assert.deepEqual(listBackupRules('xml/backup_rules.xml', 'full-backup-content'), expected);
+  });
+
+  test('Android: only a device transfer includes the database and images', () => {
+    const rules = ['SQLite', 'images', 'thumbnails'].map(
+      (name) => `<include domain="file" path="${name}"`,
+    );
+    assert.deepEqual(
+      listBackupRules('xml/data_extraction_rules.xml', 'device-transfer'),
+      rules.map((rule) => `${rule} />`),
+    );
+    assert.deepEqual(
+      listBackupRules('xml-v28/backup_rules.xml', 'full-backup-content'),
+      rules.map((rule) => `${rule} requireFlags="deviceToDeviceTransfer" />`),
+    );
   });
 
   test('Android: the metrics backend of ML Kit is removed', async () => {
