@@ -12,12 +12,14 @@ import { getPageSubtitle } from '@/components/leaf-detail/page-subtitle';
 import { ScheduleControls } from '@/components/leaf-detail/schedule-controls';
 import { ScheduleTimeline } from '@/components/leaf-detail/schedule-timeline';
 import { usePrimaryAction } from '@/components/leaf-detail/use-primary-action';
+import { TripGroupRows } from '@/components/trips/trip-group-rows';
 import { TripLinks } from '@/components/trips/trip-links';
 import { PrimaryButton } from '@/components/ui/primary-button';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { resolveOccurrence } from '@/domain/leaves/lifecycle';
 import { createUnredactedSummary } from '@/domain/leaves/unredacted-summary';
 import { getKeyFigure } from '@/domain/presentation/key-figure';
+import { TRIP_GROUP_KINDS } from '@/domain/trips/trip-group';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useSetting } from '@/hooks/use-setting';
@@ -52,6 +54,7 @@ export function LeafPage({ view }: { view: GrantedLeafView }): ReactNode {
       {!isPro && <FreeAccessNotice leaf={leaf} />}
       <ScheduleTimeline leaf={leaf} />
       {leaf.kind === 'trip' && <TripLinks leaf={leaf} />}
+      {TRIP_GROUP_KINDS.includes(leaf.kind) && <TripGroupRows leaf={leaf} />}
       <ScheduleControls view={view} />
     </LeafLayout>
   );

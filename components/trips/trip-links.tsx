@@ -1,11 +1,9 @@
 import { ClockCircleIcon } from '@solar-icons/react-native/bold/clock-circle';
-import { RouteIcon } from '@solar-icons/react-native/bold/route';
 import { TicketIcon } from '@solar-icons/react-native/bold/ticket';
 import { useState, type ReactNode } from 'react';
 
 import { LocationRow } from '@/components/leaf-detail/kinds/location-row';
 import { DelaySheet } from '@/components/trips/delay-sheet';
-import { formatTripGroupSize } from '@/components/trips/trip-group-text';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { KIND_COLORS } from '@/constants/theme';
@@ -17,29 +15,6 @@ import { capitalizeText } from '@/domain/presentation/text-format';
 import { canReportDelay } from '@/domain/trips/reported-delay';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { useRequirePro } from '@/hooks/use-require-pro';
-import { useSetting } from '@/hooks/use-setting';
-import { useGetTripGroupQuery } from '@/store/api/trip-group-api';
-
-function TripGroupRow({ tripGroupId }: { tripGroupId: string }): ReactNode {
-  const navigation = useAppNavigation();
-  const isPro = useSetting('isPro');
-  const requirePro = useRequirePro();
-  const { data: group } = useGetTripGroupQuery(tripGroupId);
-  return (
-    <SettingsRow
-      icon={RouteIcon}
-      iconColor={KIND_COLORS.trip}
-      label={group?.name ?? 'This trip’s twig'}
-      description={group && `Twig with ${formatTripGroupSize(group)}`}
-      hasProTag={!isPro}
-      onPress={() => {
-        if (requirePro('tripGroups'))
-          navigation.navigate('TripGroup', { tripGroupId }, { pop: true });
-      }}
-    />
-  );
-}
 
 export function TripLinks({ leaf }: { leaf: LeafOfKind<'trip'> }): ReactNode {
   const navigation = useAppNavigation();
@@ -73,7 +48,6 @@ export function TripLinks({ leaf }: { leaf: LeafOfKind<'trip'> }): ReactNode {
             onPress={() => setIsDelaySheetOpen(true)}
           />
         )}
-        {leaf.tripGroupId !== null && <TripGroupRow tripGroupId={leaf.tripGroupId} />}
       </SettingsGroup>
       {isDelaySheetOpen && <DelaySheet leaf={leaf} onClose={() => setIsDelaySheetOpen(false)} />}
     </>

@@ -1,4 +1,5 @@
 import type { LeafDetails, LeafFields } from '@/domain/leaves/leaf-fields';
+import type { LocatedDate } from '@/domain/time/date-format';
 import {
   getEndTimestamp,
   getStartTimestamp,
@@ -11,8 +12,13 @@ export const DEFAULT_EVENT_DURATION_MS = 2 * HOUR_MS;
 
 /** The dates that a leaf is about. `end` is null unless the fields give one after `start`. */
 export interface LeafPeriod {
-  start: DateValue;
-  end: DateValue | null;
+  start: LocatedDate;
+  end: LocatedDate | null;
+}
+
+function locateDate(value: DateValue, ...placeNames: (string | null)[]): LocatedDate {
+  const locationText = placeNames.find((name) => name !== null);
+  return locationText ? { ...value, locationText } : value;
 }
 
 function endsAfter(end: DateValue, start: DateValue): boolean {
@@ -36,8 +42,12 @@ function getTripStart({ departAt, boardingAt, arriveAt }: LeafFields<'trip'>): D
 function getTripPeriod(fields: LeafFields<'trip'>): LeafPeriod | null {
   const start = getTripStart(fields);
   if (start === null) return null;
-  const { arriveAt } = fields;
-  return { start, end: arriveAt !== null && endsAfter(arriveAt, start) ? arriveAt : null };
+  const { arriveAt, originName, destinationName, address, mode } = fields;
+  const hasEnd = arriveAt !== null && endsAfter(arriveAt, start);
+  return {
+    start: locateDate(start, mode === 'stay' ? destinationName : originName, address),
+    end: hasEnd ? locateDate(arriveAt, destinationName, address) : null,
+  };
 }
 
 /** Returns null for an undated leaf. It ignores repetition: see `resolveOccurrence`. */
@@ -45,7 +55,10 @@ export function getLeafPeriod({ kind, fields }: LeafDetails): LeafPeriod | null 
   switch (kind) {
     case 'event':
       return (
-        fields.start && { start: fields.start, end: resolveEventEnd(fields.start, fields.end) }
+        fields.start && {
+          start: locateDate(fields.start, fields.address, fields.venue),
+          end: resolveEventEnd(fields.start, fields.end),
+        }
       );
     case 'trip':
       return getTripPeriod(fields);

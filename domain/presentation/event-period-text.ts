@@ -28,7 +28,7 @@ export function formatEventTimes(period: LeafPeriod, time: TimeContext): string 
   const text = end?.time ? `${startText} – ${formatTime(end.time, time.locale)}` : startText;
   if (!hasForeignOffset(start, time.timeZone)) return text;
   const viewerStart = formatTimestamp(getStartTimestamp(start), time);
-  return `${text} ${formatTimeZone(start.timeZone)}\nStarts ${viewerStart} your time`;
+  return `${text} ${formatTimeZone(start)}\nStarts ${viewerStart} your time`;
 }
 
 /** Returns "Every Tuesday" or "Every Mon, Wed". */

@@ -29,7 +29,7 @@ function getDayFigure(label: string, value: DateValue | null, time: TimeContext)
 function getEventFigure(start: DateValue | null, time: TimeContext): KeyFigure | null {
   if (!start?.time) return getDateFigure('Starts', start, time);
   const label = hasForeignOffset(start, time.timeZone)
-    ? formatTimeZone(start.timeZone)
+    ? formatTimeZone(start)
     : formatDay(start, time);
   return getDateFigure(label, start, time);
 }

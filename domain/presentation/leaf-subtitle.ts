@@ -10,6 +10,7 @@ import { formatCalendarDay, formatDateValue } from '@/domain/time/date-format';
 import { getStartTimestamp, type TimeContext } from '@/domain/time/date-value';
 import { DAY_MS } from '@/domain/time/duration';
 import { formatTimeSince } from '@/domain/time/relative-time';
+import { isJourney } from '@/domain/trips/trip-mode';
 
 const MAX_EXCERPT_LENGTH = 40;
 const MAX_EXCERPT_LINE_COUNT = 8;
@@ -49,7 +50,7 @@ function getKeyDetail({ kind, fields }: LeafDetails, title: string, locale: stri
     case 'event':
       return fields.start === null ? fields.venue : null;
     case 'trip':
-      return fields.flightNumber;
+      return fields.flightNumber ?? fields.serviceNumber;
     case 'place':
       return fields.address;
     case 'product': {
@@ -74,11 +75,12 @@ function getKeyDetail({ kind, fields }: LeafDetails, title: string, locale: stri
 export function getLeafSubtitle(leaf: LeafSummary, time: TimeContext): string {
   const { details, period, recurrence } = leaf;
   // However long a journey takes, its departure time matters more than its range of days.
-  const isJourney = details?.kind === 'trip' && details.fields.mode !== 'stay';
+  const journey = details?.kind === 'trip' && isJourney(details.fields) ? details.fields : null;
+  const ticketHolder = journey?.ticketImagePath ? journey.passengerName : null;
   const detail = details && getKeyDetail(details, leaf.title, time.locale);
-  const date = period && formatPeriod(isJourney ? { ...period, end: null } : period, time);
+  const date = period && formatPeriod(journey ? { ...period, end: null } : period, time);
   // An excerpt can end in an ellipsis, so it comes last.
   const parts = leaf.kind === 'note' ? [date, detail] : [detail, date];
-  const text = joinTextParts([...parts, recurrence && 'Weekly']);
+  const text = joinTextParts([...parts, ticketHolder, recurrence && 'Weekly']);
   return text || `Caught ${formatTimeSince(leaf.importedAt, time)}`;
 }

@@ -85,8 +85,14 @@ export function createLeafReminder(
 function createCandidate(leaf: LeafSummary, options: CandidateOptions): ReminderCandidate {
   const { type, fireAt, idSuffix = `:${leaf.dueAt}`, lateUntil = null, formatBody } = options;
   const id = `${type}:${leaf.id}${idSuffix}`;
+  // Until the user answers, either of two similar leaves can be the outdated one.
+  const warning = leaf.similarLeafIds.length > 0 ? 'This plan may have changed. ' : '';
   const completeReminder = (fireTime: TimeContext): Reminder => ({
-    ...createLeafReminder(leaf, { type, fireAt: fireTime.now, body: formatBody(fireTime) }),
+    ...createLeafReminder(leaf, {
+      type,
+      fireAt: fireTime.now,
+      body: warning + formatBody(fireTime),
+    }),
     id,
   });
   return { id, type, fireAt, lateUntil, completeReminder };

@@ -10,6 +10,6 @@ import type { DateValue, TimeContext } from '@/domain/time/date-value';
 export function formatAbsoluteDate(value: DateValue, time: TimeContext): string {
   const day = formatCalendarDay(value.date, time);
   if (value.time === null) return day;
-  const zone = hasForeignOffset(value, time.timeZone) ? ` ${formatTimeZone(value.timeZone)}` : '';
+  const zone = hasForeignOffset(value, time.timeZone) ? ` ${formatTimeZone(value)}` : '';
   return `${day}, ${formatTime(value.time, time.locale)}${zone}`;
 }

@@ -6,6 +6,7 @@ import { sortByUrgency } from '@/domain/leaves/urgency';
 import { formatAbsoluteDate } from '@/domain/system/absolute-date';
 import { formatTicketSummary, truncateText } from '@/domain/system/ticket-content';
 import type { TimeContext } from '@/domain/time/date-value';
+import { getHandoverAt } from '@/domain/trips/ticket-window';
 
 const MAX_UPCOMING_COUNT = 20;
 /** Of each weekly event, so that the watch stays right while the phone app is closed. */
@@ -72,7 +73,9 @@ function listWatchLeaves(leaves: readonly LeafSummary[], time: TimeContext): Wat
   const occurrences = leaves
     .slice(0, MAX_UPCOMING_COUNT)
     .flatMap((leaf) => expandOccurrences(leaf, time.now, MAX_OCCURRENCE_COUNT));
-  return sortByUrgency(occurrences, time.now).flatMap((leaf) => createWatchLeaf(leaf, time) ?? []);
+  return sortByUrgency(occurrences, time.now)
+    .map((leaf) => ({ ...leaf, archiveAt: getHandoverAt(leaf, occurrences) ?? leaf.archiveAt }))
+    .flatMap((leaf) => createWatchLeaf(leaf, time) ?? []);
 }
 
 /** A recipe that does not fit is omitted, because one with missing steps cannot be cooked. */

@@ -1,4 +1,5 @@
 import { memoizeFunction } from '@/domain/memoize-function';
+import { findZoneCity } from '@/domain/time/city-search';
 import {
   addDays,
   countDaysBetween,
@@ -76,9 +77,15 @@ export function formatTime(time: string, locale: string): string {
   return formatLocalTime(`2000-01-01T${time}`, 'time', locale);
 }
 
-/** Returns "New York time". */
-export function formatTimeZone(timeZone: string): string {
-  return `${getTimeZoneCity(timeZone)} time`;
+/** A date with the names of the place where it applies, for naming its zone. */
+export interface LocatedDate extends DateValue {
+  locationText?: string;
+}
+
+/** Returns "Austin time" for a date in Austin, and otherwise names the zone's own city. */
+export function formatTimeZone({ timeZone, locationText }: LocatedDate): string {
+  const cityName = locationText ? findZoneCity(locationText, timeZone) : null;
+  return `${cityName ?? getTimeZoneCity(timeZone)} time`;
 }
 
 /** True when a clock in the viewer's zone would not read `value.time` at that instant. */
@@ -113,7 +120,5 @@ export function formatDateValue(value: DateValue, time: TimeContext): string {
   const day = formatDay(value, time);
   if (value.time === null) return day;
   const text = `${day}, ${formatTime(value.time, time.locale)}`;
-  return hasForeignOffset(value, time.timeZone)
-    ? `${text} ${formatTimeZone(value.timeZone)}`
-    : text;
+  return hasForeignOffset(value, time.timeZone) ? `${text} ${formatTimeZone(value)}` : text;
 }

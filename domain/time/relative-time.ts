@@ -75,7 +75,7 @@ export function formatTimestamp(
 ): string {
   const value = createDateValue(timestamp, timeZone);
   const text = `${formatDayPhrase(value, time)} at ${formatTime(value.time, time.locale)}`;
-  return hasForeignOffset(value, time.timeZone) ? `${text} ${formatTimeZone(timeZone)}` : text;
+  return hasForeignOffset(value, time.timeZone) ? `${text} ${formatTimeZone(value)}` : text;
 }
 
 /** Returns "today", "27 days ago" or, after two months, "on Tue 16 Mar". */

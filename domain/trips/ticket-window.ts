@@ -62,3 +62,14 @@ export function findOpenTicketWindows(leaves: readonly LeafSummary[], now: numbe
     now,
   );
 }
+
+/** Returns when a later leg takes the place of `leaf` on a surface that shows one at a time. */
+export function getHandoverAt(leaf: LeafSummary, leaves: readonly LeafSummary[]): number | null {
+  const window = getTicketWindow(leaf);
+  if (window === null) return null;
+  const laterStarts = leaves
+    .flatMap((other) => getTicketWindow(other) ?? [])
+    .filter(({ departureAt }) => departureAt > window.departureAt)
+    .map(({ startAt }) => Math.max(startAt, window.departureAt));
+  return Math.min(window.endAt, ...laterStarts);
+}

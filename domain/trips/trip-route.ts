@@ -89,7 +89,7 @@ function getJourneyEndpoint(
   return {
     ...location,
     time: formatTime(value.time, time.locale) + formatDayOffset(departAt, value),
-    caption: hasForeignZone ? formatTimeZone(value.timeZone) : code && name,
+    caption: hasForeignZone ? formatTimeZone({ ...value, locationText: name ?? '' }) : code && name,
   };
 }
 

@@ -11,24 +11,17 @@ import {
   findReplacingNotice,
   isNoticeOnly,
   listUpdateMatches,
+  type UpdateMatch,
 } from '@/domain/updates/find-update-target';
 import { compareReferences } from '@/domain/updates/matching/match';
 import { matchPlans } from '@/domain/updates/matching/plan-match';
 import { createNotice, isCancellation } from '@/domain/updates/notice';
-import type { Revision } from '@/domain/updates/revision';
+import { getFieldValue } from '@/domain/updates/plan-fields';
+import { createRevision, type Revision } from '@/domain/updates/revision';
 
+const ROUTE_FIELDS = ['originCode', 'originName', 'destinationCode', 'destinationName'];
 /** What the passengers of one departure have in common. */
-const SHARED_FIELDS = [
-  'originCode',
-  'originName',
-  'destinationCode',
-  'destinationName',
-  'departAt',
-  'boardingAt',
-  'arriveAt',
-  'terminal',
-  'gate',
-];
+const SHARED_FIELDS = [...ROUTE_FIELDS, 'departAt', 'boardingAt', 'arriveAt', 'terminal', 'gate'];
 
 export interface UpdatePlan {
   /** The leaf that holds the screenshot: the updated target, or the new leaf. */
@@ -107,6 +100,38 @@ function inheritRevisions(incoming: Leaf, fellow: Leaf | undefined, now: number)
   return setRevisions(incoming, [...inherited, ...listRevisions(incoming)], now);
 }
 
+/** Returns the notices that were imported before their plan, and match it as well as `target` does. */
+function listOtherNotices(matches: UpdateMatch[], target: Leaf): Leaf[] {
+  const isLikely = matches.some(
+    ({ leaf, confidence }) => leaf.id === target.id && confidence === 'likely',
+  );
+  return matches
+    .filter(({ confidence }) => confidence === 'certain' || (isLikely && confidence === 'likely'))
+    .map(({ leaf }) => leaf)
+    .filter(
+      (leaf) =>
+        leaf.id !== target.id &&
+        isNoticeOnly(leaf) &&
+        getFieldValue(leaf, 'ticketImagePath') === null,
+    );
+}
+
+/** A rebooking that names only the new service keeps the route and booking of the leg that it replaces. */
+function inheritRoute(incoming: Leaf, replaced: Leaf | undefined, now: number): Leaf {
+  if (incoming.kind !== 'trip' || replaced?.kind !== 'trip' || replaced.isSensitive)
+    return incoming;
+  const hasRoute = (incoming.fields.originCode ?? incoming.fields.originName) !== null;
+  const fieldNames = [...(hasRoute ? [] : ROUTE_FIELDS), 'bookingReference'].filter(
+    (name) => getFieldValue(incoming, name) === null,
+  );
+  const { imagePath, capturedAt: statedAt } = incoming;
+  return addRevisions(
+    incoming,
+    [createRevision({ imagePath, statedAt, content: replaced, fieldNames })],
+    now,
+  );
+}
+
 /** Returns every change that storing `incoming` makes. A null `target` keeps it as its own leaf. */
 export function planUpdate(
   candidates: readonly Leaf[],
@@ -114,27 +139,21 @@ export function planUpdate(
   target: Leaf | null,
   now: number,
 ): UpdatePlan {
-  const matches = listUpdateMatches(candidates, incoming).filter(
-    ({ leaf }) => leaf.id !== target?.id,
-  );
-  const absorbedLeaves = matches
-    .filter(
-      ({ leaf, confidence }) =>
-        target !== null &&
-        confidence === 'certain' &&
-        isNoticeOnly(leaf) &&
-        !isNoticeOnly(incoming),
-    )
-    .map(({ leaf }) => leaf);
+  const matches = listUpdateMatches(candidates, incoming);
+  const absorbedLeaves =
+    target === null || isNoticeOnly(incoming) ? [] : listOtherNotices(matches, target);
   // "Keep both" must leave the matching leaves as they are.
   const excludedLeaves =
     target === null ? matches.map(({ leaf }) => leaf) : [target, ...absorbedLeaves];
   const others = candidates.filter(({ id }) => excludedLeaves.every((leaf) => leaf.id !== id));
   const fellows = findFellowPassengers(others, target ?? incoming);
 
+  const replacedLeg = others.find(
+    (other) => findReplacingNotice(incoming, other)?.notice.isRestatement,
+  );
   const mergedLeaf =
     target === null
-      ? inheritRevisions(incoming, fellows.at(0), now)
+      ? inheritRoute(inheritRevisions(incoming, fellows.at(0), now), replacedLeg, now)
       : [...absorbedLeaves, incoming].reduce(
           (leaf, source) => applyUpdate(leaf, source, now),
           target,

@@ -13,7 +13,7 @@ export const TOPIC_WORDS: Record<NoticeTopic, string> = {
     meeting, party, ticket(s), performance, session, drinks, brunch`,
 };
 
-export const CANCELLATION_WORDS = `cancelled, canceled, cancelling, canceling, called off,
+export const CANCELLATION_WORDS = `cancelled, canceled, am/are/is/i'm/we're/they're cancelling/canceling, called off,
   call it/this/that/tonight off, calling it/this/that off, calling off, is/are off, dinner's/it's/tonight's off,
   have/had/has/having/got/going to cancel, gotta/must/let's/lets/gonna cancel, i/we need to cancel,
   cancellation confirmed/confirmation/notice/number/complete/successful, confirm(s) the/your cancellation,
@@ -32,7 +32,7 @@ export const NEUTRAL_PHRASES = `not/isn't/wasn't/never cancelled/canceled/delaye
   cancelled/canceled/postponed/rescheduled/delayed events/bookings/flights/orders/appointments/trains/shows,
   now open/available/boarding/ready/closed, open/book/buy/pay/right/for/just now, check in now,
   new york/orleans/delhi/jersey/haven/street/year/year's/zealand/mexico/message/patient,
-  last updated, stay/keep updated, you updated, is/are off to/on/work/sick, no change(s)/delay(s)`;
+  last updated, make/making changes to, due/be/get/come/i'm/we're/fly/coming back on, stay/keep updated, you updated, is/are off to/on/work/sick, no change(s)/delay(s)`;
 
 /** What follows one of these in its sentence is a policy, a warning or an instruction. */
 export const CONDITION_WORDS = `if, unless, in case, in the event, should you/your/the/this/we/it, whether,
@@ -44,20 +44,32 @@ export const POLITE_CONDITIONS = 'ok/okay/alright/mind/cool/fine/what/wondering/
 export const REINSTATEMENT_WORDS = `reinstated, back on, no longer cancelled/canceled, uncancelled,
   going/go/goes ahead after all, on after all`;
 
-export const MOVE_WORDS = `moved, moving, changed, changing, rescheduled, rescheduling, rearranged, retimed,
-  postponed, pushed, pushing, bumped, shifted, switched, switching, brought forward, put back, amended,
-  modified, revised, updated, extended, shortened, adjusted, relocated, reassigned, upgraded, exchanged,
+export const ON_SCHEDULE_WORDS =
+  'back/now on schedule/time, no longer delayed, back to its/the original/scheduled time';
+
+/** Alone, these are common on pages that state no change: "Updated 2 hours ago". */
+const MOVE_VERBS =
+  'moved/changed/updated/amended/modified/revised/extended/shortened/adjusted/upgraded/exchanged/pushed/bumped/shifted/switched/swapped/moving/changing/pushing/switching';
+
+export const MOVE_WORDS = `rescheduled, rescheduling, rearranged, retimed, postponed, relocated, reassigned,
+  brought forward, put back, ${MOVE_VERBS} to/from/until/back/up/it/our/your/the,
+  been/has/have/was/were/is/are/got/being/we/we've/we're/i/i've/they/they've/successfully ${MOVE_VERBS},
+  booking/reservation/appointment/event/flight/trip/itinerary/ticket/stay/rental/delivery ${MOVE_VERBS},
+  time/date(s)/gate/platform/seat/terminal/venue/location ${MOVE_VERBS},
+  updated/revised/amended invitation/booking/reservation/departure/delivery/time/date/event,
   gate/platform/track/seat/terminal/time/date/schedule/venue/location/room/bay change/alteration/update,
+  flight/booking/trip/itinerary/ticket change, changes to your,
   change of/to/in, new gate/platform/track/seat/terminal/venue/location/address/room/time(s)/date(s),
   new departure/arrival/boarding/start/delivery/estimated/expected/scheduled/check/checkout/return/pick/pickup/drop/kick/eta,
-  new appointment/reservation/booking time/date/is, is/are/will/it's/we're/you're/now's now, instead,
-  now depart(s)/departing/leave(s)/leaving/arrive(s)/arriving/start(s)/starting/begins/expected/due/boards/scheduled/estimated/at/on`;
+  new appointment/reservation/booking time/date/is, is/are/will/it's/we're/you're now, instead of,
+  now depart(s)/departing/leave(s)/leaving/arrive(s)/arriving/start(s)/starting/begins/expected/due/boards/scheduled/estimated/at/kicks/sails`;
 
 /** In a conversation, these ask for a change. On a page they are buttons and small print. */
-export const REQUEST_WORDS = `move, push, bump, shift, switch, swap, change, reschedule, postpone, rearrange,
-  bring it/dinner/lunch forward, make it/that, earlier, later`;
+export const REQUEST_WORDS = `we/i/you/to/let's/lets/gotta/could/can/maybe/just/please/pls move/push/bump/shift/switch/swap/change,
+  move/push/bump/shift/switch/change it/to/back/dinner/lunch/our, reschedule, postpone, rearrange, instead, now #, # now, pm/am now, not #,
+  bring it/dinner/lunch forward, make it/that, hour(s)/min(s)/minutes/bit/day/week/do earlier/later`;
 
-export const DELAY_WORDS = `delayed, delay, running late, behind schedule, minutes/mins/min/hour(s) late,
+export const DELAY_WORDS = `delayed, a/flight/train/delivery/min/minute/hour/estimated delay, delay of/to/is/has, running late, behind schedule, minutes/mins/min/hour(s) late,
   estimated departure, estimated/expected to depart/leave, verspatet, verspatung, retarde, retrasado, ritardo`;
 
 export const REBOOKING_WORDS = `rebooked, re booked, reaccommodated, moved/booked/put/confirmed/transferred you,
@@ -73,8 +85,8 @@ export const STATUS_WORDS = `on time, on schedule, now boarding, boarding has/is
   will depart/leave/board from, departs/leaves/departing/boarding/boards from gate/platform/track`;
 
 export const DELIVERY_WORDS = `was/been/were/successfully/just/we/we've/have/has delivered,
-  parcel/package/order/item/shipment delivered, parcel/package/order/shipment has arrived,
-  delivered today/yesterday/on/at/your`;
+  parcel/package/order/item/shipment/# delivered, parcel/package/order/shipment has arrived,
+  delivered today/yesterday/on/at/to/your, we/we've left your parcel/package`;
 export const OUT_FOR_DELIVERY_WORDS = `is/it's/now/are out for delivery, out for delivery today/your`;
 
 export const WHOLE_BOOKING_WORDS = 'booking, trip, reservation, itinerary, flights, tickets, order';
@@ -85,13 +97,13 @@ export const VALUE_CUES = {
     rather than, not, no longer, can't/cannot/cant do/make, replaces`,
   /** The value that follows is the plan's, unless `current` precedes. */
   scheduled: 'scheduled, planned',
-  current: `now, new, revised, updated, estimated, expected, exp, est, eta, etd, actual, rebooked,
+  current: `now, new, revised, updated departure/arrival/delivery/time/date, estimated, expected, exp, est, eta, etd, actual, rebooked,
     make it/that, how/what about, can/could/shall we/you do/say/meet, let's/lets do/say/meet/try/go,
     try again, reattempt, redeliver(y), next attempt`,
   /** The value that follows is not a date of the plan. */
   unrelated: `close(s), closing, open(s), doors, sent, posted, as of, since, refund(s), refunded, valid,
     booked/ordered/placed/shipped/cancelled/canceled/issued/changed/updated on, order/booking/cancellation/ship date,
-    updated at, next train/flight/service/bus/update/available, bag drop, before, rsvp, sale, expires,
+    updated, next train/flight/service/bus/update/available, bag drop, before, rsvp, sale, expires,
     reply/respond/confirm/us/know/there/gate by, call, please arrive/be, work, working, busy, stuck, away`,
 };
 
@@ -115,6 +127,8 @@ export const VENUE_LABELS = 'venue, location, room, address, restaurant, place';
 
 export const FORMAL_WORDS = `your appointment/appt/reservation/booking/table/order/parcel/package/delivery/stay/rental,
   your flight/train/coach/bus/ferry/ticket(s), reply stop/yes/y/c, we apologise/apologize/regret`;
+
+export const ASIDE_WORDS = `btw, by the way, also, anyway, i'm, i am, i have, i've got, my`;
 
 export const REFUSAL_WORDS = `no, nope, nah, can't, cant, cannot, doesn't/won't/not work, too late/early,
   afraid not, rather not, fully booked, no good`;

@@ -6,6 +6,8 @@ import { getPlanDate, listPlanIdentifiers, PLAN_KINDS } from '@/domain/updates/p
 import type { ExtractedDraft } from '@/extraction/extractor';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { readNotices } from '@/extraction/notices/read-notices';
+import { hasJourneyTopic } from '@/extraction/notices/subjects';
+import { getTrackingUrl } from '@/extraction/parsers/tracking-number-parser';
 
 function hasIdentifier(draft: ExtractedDraft, identifier: string | null): boolean {
   return listPlanIdentifiers(draft).some(
@@ -13,8 +15,15 @@ function hasIdentifier(draft: ExtractedDraft, identifier: string | null): boolea
   );
 }
 
-/** Creates the leg that a rebooking names, for a screenshot that was not read as that leg. */
-function createReplacementDraft({ identifier, topics }: Notice): ExtractedDraft {
+/** Creates the leg or parcel that a notice names, when extraction read another one or none. */
+function createNamedDraft({ identifier, topics }: Notice): ExtractedDraft {
+  if (!hasJourneyTopic(topics)) {
+    const fields = createFields('parcel', {
+      trackingNumber: identifier,
+      trackingUrl: getTrackingUrl(null, identifier),
+    });
+    return { kind: 'parcel', title: 'Parcel', fields, uncertainFields: [] };
+  }
   const isTrain = topics.includes('train');
   const fields = createFields(
     'trip',
@@ -28,15 +37,22 @@ function createReplacementDraft({ identifier, topics }: Notice): ExtractedDraft 
   };
 }
 
-function replaceRebookedLegs(drafts: ExtractedDraft[], [notice]: Notice[]): ExtractedDraft[] {
+/** Drops a leg that `notice` replaces, and adds a new leg, or a thread's newest plan, that has no draft. */
+function listCurrentDrafts(
+  drafts: ExtractedDraft[],
+  notice: Notice,
+  isThread: boolean,
+): ExtractedDraft[] {
+  const { identifier, replacedIdentifier } = notice;
+  if (identifier === null) return drafts;
+  const remaining = drafts.filter((draft) => !hasIdentifier(draft, replacedIdentifier));
+  if (remaining.some((draft) => hasIdentifier(draft, identifier))) return remaining;
+  const otherPlans = remaining.filter((draft) => listPlanIdentifiers(draft).length > 0);
   const isRebooking =
-    notice.replacedIdentifier !== null ||
-    (notice.isRestatement && notice.identifier !== null && !PLAN_KINDS.includes(drafts[0].kind));
-  if (!isRebooking) return drafts;
-  const legs = drafts.filter((draft) => !hasIdentifier(draft, notice.replacedIdentifier));
-  return legs.some((draft) => hasIdentifier(draft, notice.identifier))
-    ? legs
-    : [createReplacementDraft(notice)];
+    replacedIdentifier !== null || (notice.isRestatement && !PLAN_KINDS.includes(drafts[0].kind));
+  return isRebooking || (isThread && otherPlans.length > 0)
+    ? [...otherPlans, createNamedDraft(notice)]
+    : drafts;
 }
 
 function selectNotice(
@@ -44,23 +60,21 @@ function selectNotice(
   notices: Notice[],
   draftCount: number,
 ): Notice | undefined {
-  const [firstNotice] = notices;
-  if (draftCount === 1) {
-    return (
-      notices.find((notice) => notice.isWholeBooking && isCancellation(notice)) ?? notices.at(-1)
-    );
-  }
-  const ownNotice = notices.find(({ identifier }) => hasIdentifier(draft, identifier));
-  if (ownNotice !== undefined || draft.kind !== 'trip') return ownNotice;
-  // The heading of an itinerary is about each of its legs.
-  const isCancelled = firstNotice.isWholeBooking && isCancellation(firstNotice);
-  if (!isCancelled && !firstNotice.isRestatement) return undefined;
   const identifier = listPlanIdentifiers(draft).at(0) ?? null;
+  const ownNotice = notices.find((notice) => hasIdentifier(draft, notice.identifier));
+  const cancellation = notices.find((notice) => notice.isWholeBooking && isCancellation(notice));
+  if (ownNotice !== undefined) return ownNotice;
+  if (draftCount === 1 && (identifier === null || notices[0].identifier === null)) {
+    return cancellation ?? notices.at(-1);
+  }
+  // The heading of an itinerary is about each of its legs.
+  const heading = cancellation ?? notices.find(({ isRestatement }) => isRestatement);
+  if (heading === undefined || draft.kind !== 'trip') return undefined;
   return {
-    ...firstNotice,
+    ...heading,
     identifier,
     subjectDates: [],
-    changes: isCancelled ? [{ type: 'cancellation' }] : [],
+    changes: cancellation ? [{ type: 'cancellation' }] : [],
   };
 }
 
@@ -90,10 +104,12 @@ export function attachNotices(
 ): ExtractedDraft[] {
   const notices = readNotices(document, drafts[0]);
   const sentAt = findSentAt(document);
-  const currentDrafts = notices.length === 0 ? drafts : replaceRebookedLegs(drafts, notices);
+  const newest = notices.at(-1);
+  const currentDrafts = newest
+    ? listCurrentDrafts(drafts, newest, document.messages.length > 0)
+    : drafts;
   return currentDrafts.map((draft) => {
-    const notice =
-      notices.length === 0 ? undefined : selectNotice(draft, notices, currentDrafts.length);
+    const notice = newest && selectNotice(draft, notices, currentDrafts.length);
     const result = notice ? applyOwnNotice(draft, notice, document.input.capturedAt) : draft;
     return sentAt && (notice || PLAN_KINDS.includes(draft.kind)) ? { ...result, sentAt } : result;
   });

@@ -5,20 +5,24 @@ import * as words from '@/extraction/lexicon/notice-words';
 
 export const CANCELLATION = createPhrasePattern(words.CANCELLATION_WORDS);
 export const REINSTATEMENT = createPhrasePattern(words.REINSTATEMENT_WORDS);
+export const ON_SCHEDULE = createPhrasePattern(words.ON_SCHEDULE_WORDS);
 export const MOVE = createPhrasePattern(words.MOVE_WORDS);
 export const REQUEST = createPhrasePattern(words.REQUEST_WORDS);
 export const DELAY = createPhrasePattern(words.DELAY_WORDS);
 export const REBOOKING = createPhrasePattern(words.REBOOKING_WORDS);
 export const STATUS = createPhrasePattern(words.STATUS_WORDS);
-export const DELIVERY = createPhrasePattern(words.DELIVERY_WORDS);
-export const OUT_FOR_DELIVERY = createPhrasePattern(words.OUT_FOR_DELIVERY_WORDS);
+/** A carrier's text can also list it after the number: "1234, Delivered, Front door". */
+export const DELIVERY = composePattern`(?<!\b(?:be|being|get|it) )${createPhrasePattern(words.DELIVERY_WORDS)}|\d{6}[,:] delivered`;
+const OUT_FOR_DELIVERY = createPhrasePattern(words.OUT_FOR_DELIVERY_WORDS);
 
-export const CHANGE = composePattern`${CANCELLATION}|${REINSTATEMENT}|${MOVE}|${DELAY}|${REBOOKING}|${DELIVERY}|${OUT_FOR_DELIVERY}`;
+export const CHANGE = composePattern`${CANCELLATION}|${REINSTATEMENT}|${ON_SCHEDULE}|${MOVE}|${DELAY}|${REBOOKING}`;
+export const PARCEL_STATUS = composePattern`${DELIVERY}|${OUT_FOR_DELIVERY}`;
 
 const CUE_LEXICON = createLexicon({
   statement: [
     words.CANCELLATION_WORDS,
     words.REINSTATEMENT_WORDS,
+    words.ON_SCHEDULE_WORDS,
     words.MOVE_WORDS,
     words.DELAY_WORDS,
     words.REBOOKING_WORDS,

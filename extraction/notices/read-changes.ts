@@ -8,6 +8,7 @@ import {
 import { createPhrasePattern } from '@/extraction/lexicon/lexicon';
 import {
   ACCEPTANCE_WORDS,
+  ASIDE_WORDS,
   REFUSAL_WORDS,
   WITHDRAWAL_WORDS,
 } from '@/extraction/lexicon/notice-words';
@@ -15,7 +16,8 @@ import {
   CANCELLATION,
   CHANGE,
   DELIVERY,
-  OUT_FOR_DELIVERY,
+  ON_SCHEDULE,
+  PARCEL_STATUS,
   REBOOKING,
   REINSTATEMENT,
   REQUEST,
@@ -29,6 +31,8 @@ import { maskSpans } from '@/extraction/parsers/dates/token-mask';
 const REFUSAL = createPhrasePattern(REFUSAL_WORDS);
 const ACCEPTANCE = createPhrasePattern(ACCEPTANCE_WORDS);
 const WITHDRAWAL = createPhrasePattern(WITHDRAWAL_WORDS);
+const ASIDE = createPhrasePattern(ASIDE_WORDS);
+const MAX_FOLLOW_UP_WORDS = 7;
 const FUTURE_STATEMENT = /\bwill\b|'ll\b|\bsee you\b/i;
 
 export interface ReadingContext {
@@ -52,8 +56,23 @@ interface Reading extends Pick<Notice, 'changes' | 'subjectDates'> {
   role: TimeRole | null;
 }
 
-export function announcesChange({ text }: Sentence, isConversation: boolean): boolean {
-  return CHANGE.test(text) || (isConversation && REQUEST.test(text));
+export function announcesChange(
+  { text }: Sentence,
+  { isConversation, isParcel }: ReadingContext,
+): boolean {
+  return (
+    CHANGE.test(text) ||
+    (isConversation && REQUEST.test(text)) ||
+    (isParcel && PARCEL_STATUS.test(text))
+  );
+}
+
+/** After a request for a change, a short message or a question gives its time. A longer one is an aside. */
+function isFollowUp({ text }: Sentence, reading: Reading): boolean {
+  if (ASIDE.test(text)) return false;
+  const isShort = text.split(' ').length <= MAX_FOLLOW_UP_WORDS;
+  const hasNewTime = reading.changes.some(({ type }) => type === 'time');
+  return text.includes('?') ? isShort || !hasNewTime : isShort && !isCancellation(reading);
 }
 
 function isNewDate(
@@ -70,11 +89,11 @@ function isNewDate(
   if (CANCELLATION.test(sentence.text)) return false;
   if (reading.isRebooked || REBOOKING.test(prefix))
     return !context.isPlanPage || REBOOKING.test(prefix);
-  if (context.isConversation)
-    return reading.isChangeAnnounced && (!isCancellation(reading) || sentence.text.includes('?'));
+  if (context.isConversation) return reading.isChangeAnnounced && isFollowUp(sentence, reading);
   if (isCancellation(reading)) return false;
-  if (context.isRestated) return reading.isChangeAnnounced || CHANGE.test(prefix);
-  return reading.isChangeAnnounced && FUTURE_STATEMENT.test(prefix) && date.role !== null;
+  const isAnnounced = reading.isChangeAnnounced || CHANGE.test(prefix);
+  if (context.isRestated) return isAnnounced;
+  return isAnnounced && FUTURE_STATEMENT.test(prefix) && date.role !== null;
 }
 
 function createTimeChange(
@@ -88,11 +107,12 @@ function findStatusChanges(
   { text, dateContext }: Sentence,
   { isParcel }: ReadingContext,
 ): NoticeChange[] {
+  if (ON_SCHEDULE.test(text)) return [{ type: 'shift', role: 'start', minutes: 0 }];
   if (REINSTATEMENT.test(text)) return [{ type: 'reinstatement' }];
   // "Is it cancelled?" only asks, but "Rain check?" cancels.
   const isQuestion = text.endsWith('?') && /^(?:is|was|has|are|did)\b|cancell?ed\?$/i.test(text);
   if (CANCELLATION.test(text) && !isQuestion) return [{ type: 'cancellation' }];
-  if (!isParcel || !(DELIVERY.test(text) || OUT_FOR_DELIVERY.test(text))) return [];
+  if (!isParcel || !PARCEL_STATUS.test(text)) return [];
   const sentDay = {
     date: dateContext.referenceDate,
     time: null,
@@ -111,7 +131,7 @@ function readSentence(
   context: ReadingContext,
 ): Pick<Notice, 'changes' | 'subjectDates'> {
   const { text, isCell } = sentence;
-  const hasCue = announcesChange(sentence, context.isConversation);
+  const hasCue = announcesChange(sentence, context);
   const dates = findStatedDates(sentence);
   const newDates = dates.filter((date) => isNewDate(date, sentence, reading, context));
   const identifiers = findIdentifiers(text, context.topics);
@@ -172,8 +192,7 @@ function addSentence(previous: Reading, sentence: Sentence, context: ReadingCont
       proposed.length > 0
         ? { side, changes: [...(reading.proposal?.changes ?? []), ...proposed] }
         : reading.proposal,
-    isChangeAnnounced:
-      reading.isChangeAnnounced || announcesChange(sentence, context.isConversation),
+    isChangeAnnounced: reading.isChangeAnnounced || announcesChange(sentence, context),
     isRebooked: reading.isRebooked || REBOOKING.test(text),
     role: findLastRole(text) ?? reading.role,
   };

@@ -1,3 +1,4 @@
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import { createGlobalPattern, findMatches } from '@/domain/pattern';
 import {
   createNotice,
@@ -22,6 +23,7 @@ import {
 import { listSentences, type Sentence } from '@/extraction/notices/sentences';
 import { groupSubjects, hasJourneyTopic, type Subject } from '@/extraction/notices/subjects';
 
+const NON_NOTICE_KINDS: readonly LeafKind[] = ['product', 'recipe', 'article', 'custom'];
 const TOPIC_LEXICON = createLexicon(TOPIC_WORDS);
 const ACTIVITY = createGlobalPattern(createPhrasePattern(ACTIVITIES));
 /** Any kind of plan can be called one of these. */
@@ -49,12 +51,12 @@ function isConversation({ messages, text }: ScreenDocument, subjects: Subject[])
 }
 
 /** Returns the activities that the clauses with a change name, not those that give its reason. */
-function listActivities(sentences: Sentence[], isConversation: boolean): string[] {
+function listActivities(sentences: Sentence[], context: ReadingContext): string[] {
   return sentences
     .flatMap((sentence) =>
       sentence.text.split(CLAUSE_BOUNDARY).map((text) => ({ ...sentence, text })),
     )
-    .filter((clause) => isConversation && announcesChange(clause, isConversation))
+    .filter((clause) => context.isConversation && announcesChange(clause, context))
     .flatMap(({ text }) => findMatches(text, ACTIVITY).map(([word]) => splitWords(word).join(' ')))
     .filter((activity) => !GENERIC_ACTIVITY.test(activity));
 }
@@ -66,9 +68,7 @@ function readNotice(
   context: ReadingContext,
 ): Notice | null {
   const hasPhrase = (pattern: RegExp): boolean => sentences.some(({ text }) => pattern.test(text));
-  const isAnnounced = sentences.some((sentence) =>
-    announcesChange(sentence, context.isConversation),
-  );
+  const isAnnounced = sentences.some((sentence) => announcesChange(sentence, context));
   // A page with a plan on it is read as that plan, unless it announces a change.
   const { isPlanPage } = context;
   const hasStatus = !isPlanPage && sentences.some(({ printedText }) => STATUS.test(printedText));
@@ -88,7 +88,7 @@ function readNotice(
     isWholeBooking: sentences.some(
       ({ text }) => CANCELLATION.test(text) && WHOLE_BOOKING.test(text) && !SINGLE_LEG.test(text),
     ),
-    activities: listActivities(sentences, context.isConversation),
+    activities: listActivities(sentences, context),
     correspondent: findContactName(document),
     timeZone: document.input.timeZone,
   });
@@ -96,7 +96,7 @@ function readNotice(
 
 /** Returns what the screenshot states about each plan that it names. `draft` is its first draft. */
 export function readNotices(document: ScreenDocument, draft: ExtractedDraft): Notice[] {
-  if (!hasCueWord(document)) return [];
+  if (NON_NOTICE_KINDS.includes(draft.kind) || !hasCueWord(document)) return [];
   const sentences = listSentences(document);
   const topics = listTopics(document, draft);
   const subjects = groupSubjects(sentences, topics);

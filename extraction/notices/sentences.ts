@@ -35,7 +35,7 @@ export interface Sentence {
 function findLabelText(document: ScreenDocument, { lines: [line] }: Paragraph): string | null {
   const label = [findLineBefore(document, line), findLineAbove(document, line)].find(
     (neighbor) =>
-      neighbor && neighbor.text.length <= MAX_LABEL_LENGTH && !/[\d.!?]/.test(neighbor.text),
+      neighbor && neighbor.text.length <= MAX_LABEL_LENGTH && !/[\d.!?]|: /.test(neighbor.text),
   );
   return label?.text ?? null;
 }

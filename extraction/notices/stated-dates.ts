@@ -20,6 +20,7 @@ const DIRECTION = composePattern`(?:\b(?:to|until|till?|(?<=(?:resched|rearrang|
 const NON_DATE = createGlobalPattern(
   composePattern`${DURATION}|\b(?:next|following) week\b(?<!day next week)|${ARROW}`,
 );
+const CLAUSE_BREAK = /,| but | and | so /i;
 const RANGE_SEPARATOR = /\bto\b/gi;
 const BARE_HOUR =
   /(?<=\b(?:to|till?|until|from|at|it|that|do|say|about|now|of|not) |^)(1[0-2]|[1-9])(?:[.]?([0-5][05]))?(?:ish)?(?= ?[?!,]|\.?$| (?:instead|to|then|not|tonight|works|ok|is|if|please|now|rather)\b)/gi;
@@ -114,7 +115,7 @@ export function findStatedDates(sentence: Sentence): StatedDate[] {
       ? null
       : readAge(text.slice(0, value.index), gap, text.slice(value.endIndex));
     previous = {
-      age: ownAge ?? previous.age,
+      age: ownAge ?? (previous.age !== 'current' && CLAUSE_BREAK.test(gap) ? null : previous.age),
       role: isRangeEnd ? 'end' : (findLastRole(gap) ?? previous.role),
     };
     if (previous.age !== 'unrelated')

@@ -17,7 +17,7 @@ const DETAIL_LABEL = createPhrasePattern(Object.values(DETAIL_LABELS).join(', ')
 const DETAIL_VALUE = createGlobalPattern(
   composePattern`(?<=(?:${DETAIL_LABEL}|\b(?:to|now|is|be|in|number|change|assignment|use)|→|[-=]>):? )(?:[a-z]{0,2}\d{1,3}[a-z]?|[b-hj-z]|a(?=[.,]|$))\b(?![:/']|\.\d| (?:min|hour|hr|[ap]m\b))`,
 );
-const FORMER_DETAIL = composePattern`\b(?:was|not|instead of|rather than|previous(?:ly)?|old|original(?:ly)?|(?<= to .*)from):? (?:${DETAIL_LABEL}:? )?$`;
+const FORMER_DETAIL = composePattern`\b(?:was|not|instead of|rather than|previous(?:ly)?|old|original(?:ly)?|(?<=\d[a-z]?,? )from):? (?:${DETAIL_LABEL}:? )?$`;
 
 const APPROXIMATION =
   /(?: (?:by|for|of|about|around|approx\w*\.?|roughly|up to|at least|an estimated|another|a further))*:?/;
@@ -45,8 +45,7 @@ export function findDetailChanges(text: string): NoticeChange[] {
     const prefix = text.slice(0, match.index);
     const fieldName = labels.filter(({ index }) => index < match.index).at(-1)?.categories[0];
     if (!fieldName || findLastRole(prefix) === 'arrival') return [];
-    const isFormer =
-      FORMER_DETAIL.test(prefix) && !/\b(?:depart|leav|board)\w* from \w* ?$/i.test(prefix);
+    const isFormer = FORMER_DETAIL.test(prefix);
     return isFormer ? [] : [{ type: 'text', fieldName, value: match[0].toUpperCase() }];
   });
 }

@@ -3,6 +3,7 @@ import { deleteUnusedScreenshot, listLeafScreenshots } from '@/database/screensh
 import { detachScreenshot, listRevisedLeaves } from '@/database/update-repository';
 import type { Leaf } from '@/domain/leaves/leaf';
 import { revertUpdate } from '@/domain/updates/apply-update';
+import { isNoticeOnly } from '@/domain/updates/find-update-target';
 import { getReadingOrderText } from '@/extraction/extract-drafts';
 import type { SqlConnection } from '@/services/sql-connection';
 import { authorizeLeafOnAnyTier } from '@/workflows/leaves/leaf-authorization';
@@ -11,9 +12,10 @@ import { closeQuestions } from '@/workflows/updates/update-questions';
 import { commitChanges, type WorkflowContext } from '@/workflows/workflow-context';
 
 /** True for the leg that a rebooking added, while nothing else is known about it. */
-function isOnlyFromNotice({ revisions }: Leaf, imagePath: string): boolean {
-  return revisions.every(
-    (revision) => revision.imagePath === imagePath && revision.notice !== null,
+function isOnlyFromNotice(leaf: Leaf, imagePath: string): boolean {
+  return (
+    isNoticeOnly(leaf) &&
+    leaf.revisions.every((revision) => revision.imagePath === imagePath && !revision.isEdit)
   );
 }
 

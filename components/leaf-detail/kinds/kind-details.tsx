@@ -19,7 +19,10 @@ export function KindDetails({ leaf }: { leaf: Leaf }): ReactNode {
       return (
         <>
           <TripRoute fields={leaf.fields} />
-          <FactTiles leaf={leaf} fieldNames={['gate', 'seat', 'bookingReference', 'terminal']} />
+          <FactTiles
+            leaf={leaf}
+            fieldNames={['gate', 'seat', 'bookingReference', 'terminal', 'passengerName']}
+          />
         </>
       );
     case 'place':

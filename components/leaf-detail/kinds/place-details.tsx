@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { CopyableRow } from '@/components/leaf-detail/kinds/copyable-row';
 import { PinRow } from '@/components/leaf-detail/kinds/pin-row';
-import { TripGroupRows } from '@/components/trips/trip-group-rows';
 import { AppText } from '@/components/ui/app-text';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
@@ -63,7 +62,6 @@ export function PlaceDetails({ leaf }: { leaf: LeafOfKind<'place'> }): ReactNode
       <SettingsGroup>
         <PinRow leaf={leaf} />
       </SettingsGroup>
-      <TripGroupRows leaf={leaf} />
     </>
   );
 }

@@ -84,7 +84,12 @@ function collectEvidence(source: NoticeSource, plan: Leaf): NoticeEvidence {
       isSameIdentifier,
     ),
     reference: compareReferences(source.leaf, plan),
-    topic: compareLists(topics, [topic], Object.is),
+    // The words for an event, such as "booking", are used of every kind of plan.
+    topic: compareLists(
+      topics.filter((name) => name !== 'event' || topic === 'event'),
+      [topic],
+      Object.is,
+    ),
     day: compareDates(source, plan, 'date'),
     time: compareDates(source, plan, 'time'),
   };
