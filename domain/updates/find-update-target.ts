@@ -55,8 +55,21 @@ function matchNotices(leaf: Leaf, plan: Leaf): Match | null {
 /** Compares two leaves as departures or events, whoever they are for. */
 function matchLeaves(first: Leaf, second: Leaf): Match | null {
   const [older, newer] = first.capturedAt <= second.capturedAt ? [first, second] : [second, first];
-  if (isNoticeOnly(newer)) return matchNotices(newer, older);
-  return (isNoticeOnly(older) ? matchNotices(older, newer) : null) ?? matchPlans(older, newer);
+  const [notice, plan] = isNoticeOnly(newer) ? [newer, older] : [older, newer];
+  // A notice is compared as a plan too when it is the older one, or when it repeats the same start.
+  const arePlans =
+    notice === older ||
+    (older.dueAt !== null && older.dueAt === newer.dueAt && newer.cancelledAt === null);
+  const matches = [
+    isNoticeOnly(notice) ? matchNotices(notice, plan) : null,
+    arePlans ? matchPlans(older, newer) : null,
+  ];
+  return (
+    matches
+      .filter((match) => match !== null)
+      .sort(compareMatches)
+      .at(0) ?? null
+  );
 }
 
 function isForAnotherPassenger(first: Leaf, second: Leaf): boolean {

@@ -81,9 +81,14 @@ export function shareEdit(
 }
 
 /** Cancels `plan` when a notice of `other` rebooks it or cancels its whole booking. */
-function cancelIfReplaced(plan: Leaf, other: Leaf, now: number): Leaf {
+export function cancelIfReplaced(plan: Leaf, other: Leaf, now: number): Leaf {
   const source = plan.cancelledAt === null ? findReplacingNotice(other, plan) : null;
-  if (source === null) return plan;
+  if (
+    source === null ||
+    plan.revisions.some(({ imagePath }) => imagePath === source.revision.imagePath)
+  ) {
+    return plan;
+  }
   const revision = {
     ...source.revision,
     content: removePersonalFields(plan, plan),
@@ -165,6 +170,5 @@ export function planUpdate(
         : cancelIfReplaced(other, incoming, now),
     )
     .filter((leaf) => !others.includes(leaf));
-  const leaf = others.reduce((plan, other) => cancelIfReplaced(plan, other, now), mergedLeaf);
-  return { leaf, affectedLeaves, absorbedLeaves };
+  return { leaf: mergedLeaf, affectedLeaves, absorbedLeaves };
 }

@@ -32,13 +32,14 @@ export const NEUTRAL_PHRASES = `not/isn't/wasn't/never cancelled/canceled/delaye
   cancelled/canceled/postponed/rescheduled/delayed events/bookings/flights/orders/appointments/trains/shows,
   now open/available/boarding/ready/closed, open/book/buy/pay/right/for/just now, check in now,
   new york/orleans/delhi/jersey/haven/street/year/year's/zealand/mexico/message/patient,
-  last updated, make/making changes to, due/be/get/come/i'm/we're/fly/coming back on, stay/keep updated, you updated, is/are off to/on/work/sick, no change(s)/delay(s)`;
+  last updated, i'm/i/he's/she's/he/she moving/moved to/house/out/in, make/making changes to, due/be/get/come/i'm/we're/fly/coming back on, stay/keep updated, you updated, is/are off to/on/work/sick, no change(s)/delay(s)`;
 
 /** What follows one of these in its sentence is a policy, a warning or an instruction. */
 export const CONDITION_WORDS = `if, unless, in case, in the event, should you/your/the/this/we/it, whether,
   may/might be/have/need/cause/change/cancel/move/get/experience/affect/not, could be/cause/get/affect,
   subject to, risk of, possible, possibly, potential, otherwise, policy, to avoid, reserve(s) the right,
-  to change/reschedule/amend/modify or, to cancel or, or your, or it will, expect delays, likely to be`;
+  to change/reschedule/amend/modify or, to cancel or, or your, or it will, expect delays,
+  some/many/several/other/more trains/flights/services/sailings/events/classes/deliveries/orders, likely to be`;
 export const POLITE_CONDITIONS = 'ok/okay/alright/mind/cool/fine/what/wondering/better/easier if';
 
 export const REINSTATEMENT_WORDS = `reinstated, back on, no longer cancelled/canceled, uncancelled,
@@ -61,12 +62,21 @@ export const MOVE_WORDS = `rescheduled, rescheduling, rearranged, retimed, postp
   flight/booking/trip/itinerary/ticket change, changes to your,
   change of/to/in, new gate/platform/track/seat/terminal/venue/location/address/room/time(s)/date(s),
   new departure/arrival/boarding/start/delivery/estimated/expected/scheduled/check/checkout/return/pick/pickup/drop/kick/eta,
-  new appointment/reservation/booking time/date/is, is/are/will/it's/we're/you're now, instead of,
+  new appointment/reservation/booking time/date/is, is/are/will/it's/we're/you're/we'll/it'll/you'll now, later/earlier than planned/scheduled/expected/advertised, instead of,
   now depart(s)/departing/leave(s)/leaving/arrive(s)/arriving/start(s)/starting/begins/expected/due/boards/scheduled/estimated/at/kicks/sails`;
+
+/** In a conversation, the dates beside one of these are proposed in place of the plan's. */
+export const PROPOSAL_WORDS = `instead, actually, how/what about, can/could/shall we/you do/say, let's/lets do/say,
+  be/is/works/work/suits better/easier, change of plan(s), new plan`;
+
+/** These cancel a plan between two people, unless another time follows. */
+export const DECLINE_WORDS = `can't/cant/cannot/won't/longer make/come, not/won't be able to make, not going to make, not gonna make,
+  let's/lets/to/gonna skip, to/gonna/gotta bail, pull/drop out, not coming`;
 
 /** In a conversation, these ask for a change. On a page they are buttons and small print. */
 export const REQUEST_WORDS = `we/i/you/to/let's/lets/gotta/could/can/maybe/just/please/pls move/push/bump/shift/switch/swap/change,
-  move/push/bump/shift/switch/change it/to/back/dinner/lunch/our, reschedule, postpone, rearrange, instead, now #, # now, pm/am now, not #,
+  move/push/bump/shift/switch/change it/to/back/dinner/lunch/our, reschedule, postpone, rearrange, ${PROPOSAL_WORDS}, ${DECLINE_WORDS}, can't/cant/cannot do,
+  moved, moving, pushed, pushing, changed, switched, switching, now #, # now, pm/am now, not #,
   bring it/dinner/lunch forward, make it/that, hour(s)/min(s)/minutes/bit/day/week/do earlier/later`;
 
 export const DELAY_WORDS = `delayed, a/flight/train/delivery/min/minute/hour/estimated delay, delay of/to/is/has, running late, behind schedule, minutes/mins/min/hour(s) late,
@@ -86,7 +96,8 @@ export const STATUS_WORDS = `on time, on schedule, now boarding, boarding has/is
 
 export const DELIVERY_WORDS = `was/been/were/successfully/just/we/we've/have/has delivered,
   parcel/package/order/item/shipment/# delivered, parcel/package/order/shipment has arrived,
-  delivered today/yesterday/on/at/to/your, we/we've left your parcel/package`;
+  delivered today/yesterday/on/at/to/your, we/we've left your parcel/package,
+  parcel/package/it was left/handed`;
 export const OUT_FOR_DELIVERY_WORDS = `is/it's/now/are out for delivery, out for delivery today/your`;
 
 export const WHOLE_BOOKING_WORDS = 'booking, trip, reservation, itinerary, flights, tickets, order';
@@ -99,7 +110,7 @@ export const VALUE_CUES = {
   scheduled: 'scheduled, planned',
   current: `now, new, revised, updated departure/arrival/delivery/time/date, estimated, expected, exp, est, eta, etd, actual, rebooked,
     make it/that, how/what about, can/could/shall we/you do/say/meet, let's/lets do/say/meet/try/go,
-    try again, reattempt, redeliver(y), next attempt`,
+    will/to be played/held, will take place, try again, reattempt, redeliver(y), next attempt`,
   /** The value that follows is not a date of the plan. */
   unrelated: `close(s), closing, open(s), doors, sent, posted, as of, since, refund(s), refunded, valid,
     booked/ordered/placed/shipped/cancelled/canceled/issued/changed/updated on, order/booking/cancellation/ship date,

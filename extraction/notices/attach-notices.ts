@@ -37,7 +37,7 @@ function createNamedDraft({ identifier, topics }: Notice): ExtractedDraft {
   };
 }
 
-/** Drops a leg that `notice` replaces, and adds a new leg, or a thread's newest plan, that has no draft. */
+/** Drops a leg that `notice` replaces, and adds a new leg, or another plan of a thread, that has no draft. */
 function listCurrentDrafts(
   drafts: ExtractedDraft[],
   notice: Notice,
@@ -105,9 +105,12 @@ export function attachNotices(
   const notices = readNotices(document, drafts[0]);
   const sentAt = findSentAt(document);
   const newest = notices.at(-1);
-  const currentDrafts = newest
-    ? listCurrentDrafts(drafts, newest, document.messages.length > 0)
-    : drafts;
+  const currentDrafts = notices
+    .filter((notice) => notice === newest || (notice.changes.length > 0 && !isCancellation(notice)))
+    .reduce(
+      (current, notice) => listCurrentDrafts(current, notice, document.messages.length > 0),
+      drafts,
+    );
   return currentDrafts.map((draft) => {
     const notice = newest && selectNotice(draft, notices, currentDrafts.length);
     const result = notice ? applyOwnNotice(draft, notice, document.input.capturedAt) : draft;

@@ -8,6 +8,7 @@ export const REINSTATEMENT = createPhrasePattern(words.REINSTATEMENT_WORDS);
 export const ON_SCHEDULE = createPhrasePattern(words.ON_SCHEDULE_WORDS);
 export const MOVE = createPhrasePattern(words.MOVE_WORDS);
 export const REQUEST = createPhrasePattern(words.REQUEST_WORDS);
+export const DECLINE = createPhrasePattern(words.DECLINE_WORDS);
 export const DELAY = createPhrasePattern(words.DELAY_WORDS);
 export const REBOOKING = createPhrasePattern(words.REBOOKING_WORDS);
 export const STATUS = createPhrasePattern(words.STATUS_WORDS);

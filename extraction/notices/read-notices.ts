@@ -1,5 +1,6 @@
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import { createGlobalPattern, findMatches } from '@/domain/pattern';
+import { countDaysBetween } from '@/domain/time/date-value';
 import {
   createNotice,
   isCancellation,
@@ -15,11 +16,8 @@ import { ACTIVITIES } from '@/extraction/lexicon/event-words';
 import { createLexicon, createPhrasePattern, findCategories } from '@/extraction/lexicon/lexicon';
 import { FORMAL_WORDS, TOPIC_WORDS, WHOLE_BOOKING_WORDS } from '@/extraction/lexicon/notice-words';
 import { CANCELLATION, DELAY, hasCueWord, REBOOKING, STATUS } from '@/extraction/notices/cues';
-import {
-  announcesChange,
-  readChanges,
-  type ReadingContext,
-} from '@/extraction/notices/read-changes';
+import { readChanges } from '@/extraction/notices/read-changes';
+import { announcesChange, type ReadingContext } from '@/extraction/notices/reading';
 import { listSentences, type Sentence } from '@/extraction/notices/sentences';
 import { groupSubjects, hasJourneyTopic, type Subject } from '@/extraction/notices/subjects';
 
@@ -39,7 +37,10 @@ function listTopics({ paragraphs }: ScreenDocument, draft: ExtractedDraft): Noti
   const topics = new Set(
     paragraphs.flatMap(({ tokens }) => [...findCategories(TOPIC_LEXICON, tokens)]),
   );
-  if (draft.kind === 'trip') topics.add(draft.fields.mode);
+  // "flight" is also the mode of a trip whose mode was not found.
+  if (draft.kind === 'trip' && (draft.fields.mode !== 'flight' || draft.fields.originCode)) {
+    topics.add(draft.fields.mode);
+  }
   if (draft.kind === 'event' || draft.kind === 'parcel') topics.add(draft.kind);
   return [...topics];
 }
@@ -50,13 +51,24 @@ function isConversation({ messages, text }: ScreenDocument, subjects: Subject[])
   return !FORMAL_WORDING.test(text);
 }
 
-/** Returns the activities that the clauses with a change name, not those that give its reason. */
+/** A thread also shows messages about earlier plans. Those of the last two days are about this one. */
+function removeOldMessages(sentences: Sentence[]): Sentence[] {
+  const lastDate = sentences.at(-1)?.dateContext.referenceDate;
+  return sentences.filter(
+    ({ dateContext }) => lastDate && countDaysBetween(dateContext.referenceDate, lastDate) <= 1,
+  );
+}
+
+/** Returns the activities that a change or a question names, not those that give its reason. */
 function listActivities(sentences: Sentence[], context: ReadingContext): string[] {
   return sentences
     .flatMap((sentence) =>
       sentence.text.split(CLAUSE_BOUNDARY).map((text) => ({ ...sentence, text })),
     )
-    .filter((clause) => context.isConversation && announcesChange(clause, context))
+    .filter(
+      (clause) =>
+        context.isConversation && (announcesChange(clause, context) || clause.text.includes('?')),
+    )
     .flatMap(({ text }) => findMatches(text, ACTIVITY).map(([word]) => splitWords(word).join(' ')))
     .filter((activity) => !GENERIC_ACTIVITY.test(activity));
 }
@@ -97,7 +109,7 @@ function readNotice(
 /** Returns what the screenshot states about each plan that it names. `draft` is its first draft. */
 export function readNotices(document: ScreenDocument, draft: ExtractedDraft): Notice[] {
   if (NON_NOTICE_KINDS.includes(draft.kind) || !hasCueWord(document)) return [];
-  const sentences = listSentences(document);
+  const sentences = removeOldMessages(listSentences(document));
   const topics = listTopics(document, draft);
   const subjects = groupSubjects(sentences, topics);
   if (subjects[0].identifier && !topics.includes('parcel') && !hasJourneyTopic(topics))
@@ -111,6 +123,7 @@ export function readNotices(document: ScreenDocument, draft: ExtractedDraft): No
         /parcel|package|deliver|shipment/i.test(document.text) &&
         !topics.includes('flight')),
     isPlanPage: PLAN_KINDS.includes(draft.kind) && document.messages.length === 0,
+    eventStart: draft.kind === 'event' ? draft.fields.start : null,
     isRestated: false,
   };
   const notices = subjects.map((subject) => readNotice(document, draft, subject, context));

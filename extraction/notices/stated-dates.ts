@@ -92,7 +92,10 @@ function readAge(prefix: string, gap: string, suffix: string): StatedDate['age']
     return 'current';
   if (/\bfrom (?:the )?$/i.test(gap) && CHANGE_VERB.test(prefix) && lastCue !== 'current')
     return 'former';
-  if (/^,? (?:instead|rather than|now[.!]?$|not \d)/i.test(suffix) && lastCue !== 'former')
+  if (
+    /^,? (?:instead|rather than|now(?=[.!,]|$| not)|not \d)/i.test(suffix) &&
+    lastCue !== 'former'
+  )
     return 'current';
   if (isUnrelated) return 'unrelated';
   if (REFUSED_SUFFIX.test(suffix)) return 'former';

@@ -51,27 +51,27 @@ export function findDetailChanges(text: string): NoticeChange[] {
 }
 
 /** Finds "delayed by 2 hours", "an hour earlier" and "one more night". Only a journey can run late. */
-export function findShift(text: string, isJourney: boolean): NoticeChange[] {
+export function findShift(
+  text: string,
+  isJourney: boolean,
+): Extract<NoticeChange, { type: 'shift' }> | null {
   const extension = EXTENSION.exec(text);
   const extraMinutes = extension && parseDurationMinutes(`${extension[1] ?? extension[2]} days`);
-  if (extraMinutes) return [{ type: 'shift', role: 'end', minutes: extraMinutes }];
-  if (WEEK_SHIFT.test(text))
-    return [{ type: 'shift', role: 'start', minutes: 7 * MINUTES_PER_DAY }];
+  if (extraMinutes) return { type: 'shift', role: 'end', minutes: extraMinutes };
+  if (WEEK_SHIFT.test(text)) return { type: 'shift', role: 'start', minutes: 7 * MINUTES_PER_DAY };
 
   const match =
     DELAY_SHIFT.exec(text) ?? (isJourney ? LATE_SHIFT.exec(text) : null) ?? MOVE_SHIFT.exec(text);
   const minutes = match && parseDurationMinutes(match[1] ?? match[2]);
-  if (!match || !minutes) return [];
+  if (!match || !minutes) return null;
   const isArrival = isJourney && findLastRole(text.slice(0, match.index)) === 'arrival';
   const isAdditional = /\b(?:another|further|additional)\b/i.test(text);
-  return [
-    {
-      type: 'shift',
-      role: isArrival ? 'end' : 'start',
-      minutes: EARLIER.test(match[0]) ? -minutes : minutes,
-      isAdditional,
-    },
-  ];
+  return {
+    type: 'shift',
+    role: isArrival ? 'end' : 'start',
+    minutes: EARLIER.test(match[0]) ? -minutes : minutes,
+    isAdditional,
+  };
 }
 
 /** Finds a new venue and its address. `text` has its dates masked. */

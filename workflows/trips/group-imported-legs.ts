@@ -10,7 +10,7 @@ import type { SqlConnection } from '@/services/sql-connection';
 import { requireLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';
 
 /** Moves the leaves of `sourceId` to `targetId`, and also its name unless that group has one. */
-async function mergeTripGroups(
+export async function mergeTripGroups(
   transaction: SqlConnection,
   sourceId: string,
   targetId: string,

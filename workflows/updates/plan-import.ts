@@ -9,7 +9,7 @@ import {
   type UpdateMatch,
 } from '@/domain/updates/find-update-target';
 import { compareIdentifiers } from '@/domain/updates/matching/match';
-import { planUpdate, type UpdatePlan } from '@/domain/updates/plan-update';
+import { cancelIfReplaced, planUpdate, type UpdatePlan } from '@/domain/updates/plan-update';
 import type { SqlConnection } from '@/services/sql-connection';
 
 export type ReviewedDraft = Draft & {
@@ -104,8 +104,11 @@ export async function planImport(
     : chooseTarget(matches, draft, options.isReviewed);
   const isOpenQuestion =
     target === null && draft.targetLeafId === undefined && matches.at(0)?.confidence === 'likely';
+  const plan = planUpdate(candidates, leaf, target, now);
   return {
-    ...planUpdate(candidates, leaf, target, now),
+    ...plan,
+    // The rebooking or cancellation of a leg can be imported before the leg.
+    leaf: storedLeaves.reduce((result, other) => cancelIfReplaced(result, other, now), plan.leaf),
     target,
     matches: matches.map((match) => match.leaf),
     similarLeaf: isOpenQuestion ? matches[0].leaf : null,

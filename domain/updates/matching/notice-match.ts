@@ -223,7 +223,11 @@ export function matchNotice(source: NoticeSource, plan: Leaf): Match | null {
   if (isOverBefore(plan, statedAt, GRACE_PERIODS_MS[plan.kind])) return null;
   // Without an identifier or its date, a notice cannot be about a plan that was captured later.
   const { identifier, reference, day } = evidence;
-  if (statedAt < plan.capturedAt && Math.max(identifier, reference, day) <= 0) return null;
+  if (
+    (source.revision.sentAt ?? statedAt) < plan.capturedAt &&
+    Math.max(identifier, reference, day) <= 0
+  )
+    return null;
   if (plan.kind === 'trip') return matchTrip(source, plan, evidence);
   return plan.kind === 'event'
     ? matchEvent(source, plan, evidence)

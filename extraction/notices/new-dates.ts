@@ -1,0 +1,63 @@
+import { listTimeReadings } from '@/domain/updates/apply-notice';
+import { isCancellation } from '@/domain/updates/notice';
+import { createPhrasePattern } from '@/extraction/lexicon/lexicon';
+import { ASIDE_WORDS, PROPOSAL_WORDS } from '@/extraction/lexicon/notice-words';
+import { CANCELLATION, CHANGE, DECLINE, DELIVERY, REBOOKING } from '@/extraction/notices/cues';
+import type { Reading, ReadingContext } from '@/extraction/notices/reading';
+import type { Sentence } from '@/extraction/notices/sentences';
+import type { StatedDate } from '@/extraction/notices/stated-dates';
+
+const ASIDE = createPhrasePattern(ASIDE_WORDS);
+const PROPOSAL = createPhrasePattern(PROPOSAL_WORDS);
+const MAX_FOLLOW_UP_WORDS = 7;
+const FUTURE_STATEMENT = /\bwill\b|'ll\b|\bsee you\b/i;
+const FAILED_DELIVERY = /tried|attempted|unable|n't|\bnot\b/i;
+const NEW_BOOKING = /\b(?:booked|confirmed)(?: you)?(?: in)? (?:for|on)\b/i;
+
+/** After a request for a change, a short message or a question gives its time. A longer one is an aside. */
+function isProposedDate(
+  date: StatedDate,
+  { text }: Sentence,
+  reading: Reading,
+  { eventStart }: ReadingContext,
+): boolean {
+  const clauses = [
+    text
+      .slice(0, date.index)
+      .split(/,| but /)
+      .at(-1),
+    text.slice(date.index).split(/,| but /)[0],
+  ];
+  if (CANCELLATION.test(clauses.join('')) || DECLINE.test(clauses.join(''))) return false;
+  const isAgreedStart = !!eventStart?.time && listTimeReadings(date).includes(eventStart.time);
+  if (reading.isChangeAnnounced && isAgreedStart) return true;
+  if (ASIDE.test(clauses.join(''))) return false;
+  if (PROPOSAL.test(text)) return true;
+  if (!reading.isChangeAnnounced && !CANCELLATION.test(text) && !DECLINE.test(text)) return false;
+  const isShort = text.split(' ').length <= MAX_FOLLOW_UP_WORDS;
+  const hasNewTime = reading.changes.some(({ type }) => type === 'time');
+  return text.includes('?') ? isShort || !hasNewTime : isShort && !isCancellation(reading);
+}
+
+/** Decides whether a date is a new value, also when no word beside it says so. */
+export function isNewDate(
+  date: StatedDate,
+  sentence: Sentence,
+  reading: Reading,
+  context: ReadingContext,
+): boolean {
+  const { text } = sentence;
+  const prefix = text.slice(0, date.index);
+  if (context.isParcel && DELIVERY.test(text)) return true;
+  if (date.age !== null) return date.age === 'current';
+  if (context.isParcel) return date.role === 'arrival' && !FAILED_DELIVERY.test(prefix);
+  if (context.isConversation) return isProposedDate(date, sentence, reading, context);
+  if (REBOOKING.test(prefix)) return true;
+  if (CANCELLATION.test(text)) return false;
+  if (reading.isRebooked) return !context.isPlanPage;
+  if (isCancellation(reading)) return sentence.side !== null && NEW_BOOKING.test(prefix);
+  const isAnnounced = reading.isChangeAnnounced || CHANGE.test(prefix);
+  return (
+    isAnnounced && (context.isRestated || (FUTURE_STATEMENT.test(prefix) && date.role !== null))
+  );
+}
