@@ -5,6 +5,10 @@ import { formatMoney, type Money } from '@/domain/money';
 /** The kinds whose branch has its own view, which can be opened before the branch exists. */
 export const COLLECTION_KINDS = ['recipe', 'place', 'product', 'article'] as const;
 
+export function isCollectionKind(value: string): boolean {
+  return COLLECTION_KINDS.some((kind) => kind === value);
+}
+
 /** Returns null for a leaf of another kind, and for one whose details are redacted. */
 export function getVisibleFields<Kind extends LeafKind>(
   { details }: LeafSummary,
@@ -31,11 +35,17 @@ export function sortByReadingTime(leaves: readonly LeafSummary[]): LeafSummary[]
   return [...leaves].sort((first, second) => getKey(first) - getKey(second));
 }
 
+/** Returns the price that the totals count: the imported one, else the checked one. */
+export function getCountedPrice(leaf: LeafSummary): Money | null {
+  const fields = getVisibleFields(leaf, 'product');
+  return fields && (fields.price ?? fields.lastPrice);
+}
+
 /** Returns one total for each currency, in order of currency code. */
 export function sumProductPrices(leaves: readonly LeafSummary[]): Money[] {
   const totals = new Map<string, number>();
   for (const leaf of leaves) {
-    const price = getVisibleFields(leaf, 'product')?.price;
+    const price = getCountedPrice(leaf);
     if (price) totals.set(price.currency, (totals.get(price.currency) ?? 0) + price.minorUnits);
   }
   return Array.from(totals, ([currency, minorUnits]) => ({ currency, minorUnits })).sort(
@@ -58,7 +68,7 @@ export function formatProductPrice(
   { price, lastPrice }: LeafFields<'product'>,
   locale: string,
 ): string {
-  if (price === null) return 'No price';
+  if (price === null) return lastPrice === null ? 'No price' : formatMoney(lastPrice, locale);
   const text = formatMoney(price, locale);
   const hasChanged = lastPrice !== null && lastPrice.minorUnits !== price.minorUnits;
   return hasChanged ? `${text} · now ${formatMoney(lastPrice, locale)}` : text;

@@ -1,6 +1,5 @@
 import type { Leaf } from '@/domain/leaves/leaf';
 import { isWebUrl } from '@/domain/leaves/primary-action';
-import type { Money } from '@/domain/money';
 import {
   comparePrices,
   formatPriceChange,
@@ -8,10 +7,11 @@ import {
   type PriceCheck,
   type PriceReading,
 } from '@/domain/price-watch/price-check';
+import { isHomePageUrl, listMatchingProducts } from '@/domain/price-watch/product-match';
+import { parseStorePage, type StorePage } from '@/domain/price-watch/store-page';
 import { createLeafReminder } from '@/domain/reminders/leaf-reminders';
 import { isReminderTypeEnabled } from '@/domain/settings';
 import { SECOND_MS } from '@/domain/time/duration';
-import { readPagePrices } from '@/domain/price-watch/page-prices';
 import { authorizeLeaf, requirePro } from '@/workflows/leaves/leaf-authorization';
 import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
 import { requireLeaf, updateLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';
@@ -24,11 +24,12 @@ function savePrice(
   context: WorkflowContext,
   leafId: string,
   url: string,
-  pagePrices: Money[],
+  page: StorePage,
 ): Promise<PriceCheck> {
   return commitChanges(context, async (transaction, now): Promise<PriceCheck> => {
     const leaf = await requireLeaf(transaction, leafId);
     if (leaf.kind !== 'product' || leaf.fields.storeUrl !== url) return { status: 'unreadable' };
+    const pagePrices = listMatchingProducts(page, leaf).flatMap(({ prices }) => prices);
     const check = comparePrices(pagePrices, leaf.fields.lastPrice ?? leaf.fields.price);
     if (check.status !== 'read') return check;
     const fields = { ...leaf.fields, lastPrice: check.price };
@@ -58,11 +59,14 @@ async function refreshPrice(context: WorkflowContext, leaf: Leaf): Promise<Price
   if (leaf.kind !== 'product') throw new TypeError(`kind is "${leaf.kind}", expected "product"`);
   const { storeUrl: url, isPriceWatched } = leaf.fields;
   if (url === null || !isWebUrl(url)) return { status: 'unreadable' };
+  if (isHomePageUrl(url)) return { status: 'productNotFound' };
   if (!(await network.isOnline())) return { status: 'offline' };
 
   const html = await logger.logRejection('fetchPage', network.fetchPage({ url, ...PAGE_LIMITS }));
   if (html === null) return { status: (await network.isOnline()) ? 'unreadable' : 'offline' };
-  const check = await savePrice(context, leaf.id, url, readPagePrices(html));
+  const page = parseStorePage(html);
+  if (page.products.length === 0) return { status: 'unreadable' };
+  const check = await savePrice(context, leaf.id, url, page);
   if (isPriceWatched && check.status === 'read' && isPriceDrop(check)) {
     await logger.logRejection('notifyPriceDrop', notifyPriceDrop(context, leaf.id, check));
   }

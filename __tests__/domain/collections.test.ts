@@ -23,6 +23,13 @@ describe('sumProductPrices', () => {
     expect(formatTotals(sumProductPrices(leaves), null, 'en-US')).toBe('€15 + $0.30');
   });
 
+  it('counts the checked price of a product without an imported one', () => {
+    const lastPrice = createMoney(15, 'USD');
+    expect(sumProductPrices([buildSummary({ kind: 'product', fields: { lastPrice } })])).toEqual([
+      lastPrice,
+    ]);
+  });
+
   it('omits a sensitive product', () => {
     expect(sumProductPrices([buildProduct(20, 'USD', true)])).toEqual([]);
   });
@@ -33,6 +40,11 @@ describe('sumProductPrices', () => {
 });
 
 describe('formatProductPrice', () => {
+  it('shows the checked price of a product without an imported one', () => {
+    const fields = createFields('product', { lastPrice: createMoney(15, 'USD') });
+    expect(formatProductPrice(fields, 'en-US')).toBe('$15');
+  });
+
   it('appends a price that has changed', () => {
     const fields = createFields('product', {
       price: createMoney(20, 'USD'),

@@ -1,11 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 
+import type { LeafOfKind } from '@/domain/leaves/leaf';
 import { createMoney } from '@/domain/money';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { takeLoggedOperations } from '@/test/test-logger';
 import { performPrimaryAction } from '@/workflows/leaf-actions/perform-primary-action';
-import { setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
+import { editLeaf, setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
 import { checkPrice, setPriceWatched } from '@/workflows/price-watch';
 
@@ -14,8 +15,12 @@ const STORE_URL = 'https://shop.example.com/boots';
 let context: TestContext;
 let leafId: string;
 
-function setStorePrices(prices: number[], priceCurrency = 'USD'): void {
-  const product = { '@type': 'Product', offers: prices.map((price) => ({ price, priceCurrency })) };
+function setStorePrices(prices: number[], priceCurrency = 'USD', name = 'Boots'): void {
+  const product = {
+    '@type': 'Product',
+    name,
+    offers: prices.map((price) => ({ price, priceCurrency })),
+  };
   const html = `<script type="application/ld+json">${JSON.stringify(product)}</script>`;
   context.services.network.htmlByUrl[STORE_URL] = html;
 }
@@ -67,6 +72,7 @@ describe('checkPrice', () => {
     ['unreadable', () => (context.services.network.htmlByUrl = {}), ['fetchPage']],
     ['unreadable', () => (context.services.network.htmlByUrl[STORE_URL] = '<p>Sold out</p>'), []],
     ['currencyMismatch', () => setStorePrices([50], 'EUR'), []],
+    ['productNotFound', () => setStorePrices([12], 'USD', 'Wool Socks'), []],
     ['ambiguous', () => setStorePrices([50, 150]), []],
   ])(
     'keeps the last price when the status is %s',
@@ -81,6 +87,24 @@ describe('checkPrice', () => {
       expect(takeLoggedOperations()).toEqual(loggedOperations);
     },
   );
+
+  it('sends no request for a link to a home page', async () => {
+    const fields = { storeUrl: 'https://shop.example.com' };
+    const { id } = await addLeaf(context, { kind: 'product', title: 'Coat', fields });
+
+    expect(await checkPrice(context, id)).toEqual({ status: 'productNotFound' });
+    expect(context.services.network.requestedUrls).toEqual([]);
+  });
+
+  it('discards the checked price when the link is edited', async () => {
+    setStorePrices([80]);
+    await checkPrice(context, leafId);
+    const original = (await requireLeaf(context.database, leafId)) as LeafOfKind<'product'>;
+    const fields = { ...original.fields, storeUrl: 'https://other.example.com/boots' };
+    await editLeaf(context, leafId, { original, edited: { ...original, fields } });
+
+    expect((await requireLeaf(context.database, leafId)).fields).toMatchObject({ lastPrice: null });
+  });
 
   it('does not notify when the reminder type is disabled', async () => {
     context.updateSettings({ disabledReminderTypes: ['priceDrop'] });

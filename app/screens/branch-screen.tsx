@@ -21,9 +21,7 @@ export function BranchScreen({ navigation, route }: RootScreenProps<'Branch'>): 
       header={<ScreenHeader title={group?.name} trailing={menu} onBack={navigation.goBack} />}
     >
       <ProGate feature="tree">
-        <QueryGate query={query}>
-          {({ leaves }) => group && <BranchContent group={group} activeLeaves={leaves} />}
-        </QueryGate>
+        <QueryGate query={query}>{() => group && <BranchContent group={group} />}</QueryGate>
       </ProGate>
     </Screen>
   );

@@ -8,14 +8,8 @@ import { ProductList } from '@/components/collections/product-list';
 import { RecipeList } from '@/components/collections/recipe-list';
 import { LeafList } from '@/components/leaf/leaf-list';
 import type { BranchGroup } from '@/domain/branches/branch-groups';
-import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 
-interface BranchContentProps {
-  group: BranchGroup;
-  activeLeaves: readonly LeafSummary[];
-}
-
-export function BranchContent({ group, activeLeaves }: BranchContentProps): ReactNode {
+export function BranchContent({ group }: { group: BranchGroup }): ReactNode {
   const listProps = { leaves: group.leaves, empty: <BranchEmptyState branch={group} /> };
   switch (group.kind) {
     case 'recipe':
@@ -23,7 +17,7 @@ export function BranchContent({ group, activeLeaves }: BranchContentProps): Reac
     case 'place':
       return <PlaceCollection {...listProps} />;
     case 'product':
-      return <ProductList {...listProps} activeLeaves={activeLeaves} />;
+      return <ProductList {...listProps} />;
     case 'article':
       return <ArticleList {...listProps} />;
     case 'code':

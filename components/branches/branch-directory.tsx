@@ -10,7 +10,7 @@ import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { AUTOMATIC_BRANCH_THRESHOLD } from '@/domain/branches/branch';
 import { createKindGroup, type BranchGroup } from '@/domain/branches/branch-groups';
-import { COLLECTION_KINDS } from '@/domain/collections';
+import { COLLECTION_KINDS, isCollectionKind } from '@/domain/collections';
 import { formatLeafCount } from '@/domain/presentation/text-format';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { BranchOverview } from '@/hooks/use-branch-overview';
@@ -44,9 +44,7 @@ export function BranchDirectory({ leaves, groups }: BranchOverview): ReactNode {
   const navigation = useAppNavigation();
   const [isNamingBranch, setIsNamingBranch] = useState(false);
   const runCreateBranch = useWorkflow(createBranch);
-  const otherGroups = groups.filter(
-    ({ id, isCustom }) => !isCustom && !COLLECTION_KINDS.some((kind) => kind === id),
-  );
+  const otherGroups = groups.filter(({ id, isCustom }) => !isCustom && !isCollectionKind(id));
   return (
     <>
       <SettingsGroup title="Collections">

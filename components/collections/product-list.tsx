@@ -15,12 +15,7 @@ import { useWorkflow } from '@/hooks/use-workflow';
 import { restoreLeaf } from '@/workflows/leaves/leaf-commands';
 import { resolveProduct, type ProductResolution } from '@/workflows/collections/resolve-product';
 
-interface ProductListProps extends CollectionProps {
-  /** The total also counts the products among these that are on other branches. */
-  activeLeaves: readonly LeafSummary[];
-}
-
-export function ProductList({ leaves, empty, activeLeaves }: ProductListProps): ReactNode {
+export function ProductList({ leaves, empty }: CollectionProps): ReactNode {
   const [selectedLeaf, setSelectedLeaf] = useState<LeafSummary | null>(null);
   const runResolveProduct = useWorkflow(resolveProduct);
   const [startRestore] = useAction(useWorkflow(restoreLeaf));
@@ -49,13 +44,11 @@ export function ProductList({ leaves, empty, activeLeaves }: ProductListProps): 
     ];
   }
 
-  const products = activeLeaves.filter((leaf) => leaf.kind === 'product');
-  const header = <ProductTotals products={products} listedCount={leaves.length} />;
   return (
     <>
       <LeafList
         leaves={leaves}
-        header={header}
+        header={<ProductTotals products={leaves} />}
         empty={empty}
         renderLeaf={(leaf) => <ProductCard leaf={leaf} onResolve={setSelectedLeaf} />}
       />

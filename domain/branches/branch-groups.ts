@@ -4,6 +4,7 @@ import {
   MAIN_BRANCH_NAME,
   type Branch,
 } from '@/domain/branches/branch';
+import { isCollectionKind } from '@/domain/collections';
 import { LEAF_KINDS, type LeafKind } from '@/domain/leaves/leaf-fields';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 
@@ -42,14 +43,20 @@ export function groupLeavesByBranch(
   return groups.filter((group) => group.isCustom || group.leaves.length > 0);
 }
 
-/** Returns the group of a built-in branch, also before that branch exists. */
+/**
+ * Returns the group of a built-in branch, also before that branch exists. A collection also holds
+ * the leaves of its kind that are on other branches.
+ */
 export function createKindGroup(kind: LeafKind, leaves: readonly LeafSummary[]): BranchGroup {
+  const isCollection = isCollectionKind(kind);
   return {
     id: kind,
     name: BUILT_IN_BRANCH_NAMES[kind],
     kind,
     isCustom: false,
-    leaves: leaves.filter((leaf) => getAssignedBranchId(leaf) === kind),
+    leaves: leaves.filter(
+      (leaf) => getAssignedBranchId(leaf) === kind || (isCollection && leaf.kind === kind),
+    ),
   };
 }
 

@@ -37,7 +37,7 @@ export function listChangedFields({ original, edited }: LeafEdit): string[] {
 }
 
 /** By field name, the fields that its value was derived from. */
-const SOURCE_FIELDS = { coordinates: ['venue', 'address'], lastPrice: ['price'] };
+const SOURCE_FIELDS = { coordinates: ['venue', 'address'], lastPrice: ['price', 'storeUrl'] };
 
 /** Clears each unchanged value whose source changed, such as the map pin of a replaced venue. */
 export function clearDerivedFields(edit: LeafEdit): LeafContent {

@@ -4,6 +4,11 @@ export interface RawPrice {
   currency: unknown;
 }
 
+export interface RawProduct {
+  name: unknown;
+  prices: RawPrice[];
+}
+
 type JsonNode = Record<string, unknown>;
 
 const PRODUCT_TYPE = /\b(?:Product|ProductGroup|IndividualProduct|Book)\b/;
@@ -51,7 +56,10 @@ function parseScript(script: string): unknown {
   }
 }
 
-/** Returns the prices of the products in `script`, or none when it is not valid JSON. */
-export function listJsonLdPrices(script: string): RawPrice[] {
-  return listProducts(parseScript(script)).flatMap(listProductPrices);
+/** Returns the products in `script`, or none when it is not valid JSON. */
+export function listJsonLdProducts(script: string): RawProduct[] {
+  return listProducts(parseScript(script)).map((product) => ({
+    name: product.name,
+    prices: listProductPrices(product),
+  }));
 }

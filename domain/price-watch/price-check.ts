@@ -8,18 +8,20 @@ export interface PriceReading {
   previousPrice: Money | null;
 }
 
-export type PriceFailure = 'offline' | 'unreadable' | 'currencyMismatch' | 'ambiguous';
+export type PriceFailure =
+  'offline' | 'unreadable' | 'productNotFound' | 'currencyMismatch' | 'ambiguous';
 export type PriceCheck = PriceReading | { status: PriceFailure };
 
 /** A page lists a price for each variant, so this takes the one nearest to `previousPrice`. */
 export function comparePrices(pagePrices: Money[], previousPrice: Money | null): PriceCheck {
-  if (pagePrices.length === 0) return { status: 'unreadable' };
+  if (pagePrices.length === 0) return { status: 'productNotFound' };
   const { currency, minorUnits: previousAmount } = previousPrice ?? pagePrices[0];
   const amounts = pagePrices
     .filter((price) => price.currency === currency)
-    .map(({ minorUnits }) => minorUnits);
+    .map(({ minorUnits }) => minorUnits)
+    .sort((first, second) => first - second);
   if (amounts.length === 0) return { status: 'currencyMismatch' };
-  const minorUnits = Math.min(Math.max(previousAmount, Math.min(...amounts)), Math.max(...amounts));
+  const minorUnits = Math.min(Math.max(previousAmount, amounts[0]), amounts[amounts.length - 1]);
   // With `previousAmount` between two variants, the direction of the change is unknown.
   if (!amounts.includes(minorUnits)) return { status: 'ambiguous' };
   return { status: 'read', price: { minorUnits, currency }, previousPrice };

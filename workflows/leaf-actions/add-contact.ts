@@ -11,7 +11,8 @@ function createContact(leaf: Leaf, locale: string): NewContact {
   const place = leaf.kind === 'place' ? leaf.fields : null;
   return {
     name: leaf.title,
-    phoneNumber: place?.phoneNumber ?? findPhoneNumber(text, locale),
+    // A place's empty field has no fallback, because the user may have cleared it.
+    phoneNumber: place === null ? findPhoneNumber(text, locale) : place.phoneNumber,
     email: EMAIL_ADDRESS.exec(text)?.[0] ?? null,
     address: place?.address ?? null,
   };

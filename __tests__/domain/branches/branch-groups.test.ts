@@ -4,6 +4,7 @@ import {
   groupLeavesByBranch,
   listMoveTargets,
 } from '@/domain/branches/branch-groups';
+import { COLLECTION_KINDS } from '@/domain/collections';
 import { buildSummary } from '@/test/leaf-builders';
 
 const CUSTOM_BRANCH: Branch = { id: 'documents', name: 'My documents', kind: null, createdAt: 0 };
@@ -34,6 +35,16 @@ describe('groupLeavesByBranch', () => {
 });
 
 describe('findBranchGroup', () => {
+  it.each(COLLECTION_KINDS)('keeps a leaf on a custom branch in the %s collection', (kind) => {
+    const leaf = { ...buildSummary({ kind }), branchId: CUSTOM_BRANCH.id };
+    expect(findBranchGroup(kind, [leaf], [])?.leaves).toEqual([leaf]);
+  });
+
+  it('omits a note on a custom branch from the note branch', () => {
+    const leaf = { ...buildSummary({ kind: 'note' }), branchId: CUSTOM_BRANCH.id };
+    expect(findBranchGroup('note', [leaf], [])?.leaves).toEqual([]);
+  });
+
   it('returns a collection before its automatic branch exists', () => {
     expect(findBranchGroup('recipe', [recipe], [])?.leaves).toEqual([recipe]);
   });

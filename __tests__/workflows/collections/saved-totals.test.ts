@@ -51,3 +51,10 @@ it('omits a product without a price', async () => {
   await resolveProduct(context, (await addLeaf(context, { kind: 'product' })).id, 'declined');
   expect(await getSavedTotals(context)).toEqual([]);
 });
+
+it('counts the checked price of a product without an imported one', async () => {
+  const lastPrice = createMoney(15, 'USD');
+  const { id } = await addLeaf(context, { kind: 'product', fields: { lastPrice } });
+  await resolveProduct(context, id, 'declined');
+  expect(await getSavedTotals(context)).toEqual([lastPrice]);
+});

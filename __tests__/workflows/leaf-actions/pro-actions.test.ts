@@ -80,6 +80,16 @@ test('a contact takes the phone number and email address from a note', async () 
   ]);
 });
 
+test.each<DraftOptions>([
+  { kind: 'place', fields: { phoneNumber: null } },
+  { kind: 'note', fields: { text: 'Ask for Sam' } },
+])('a contact omits a number that was removed from a $kind', async (draft) => {
+  const { id } = await addLeaf(context, { ...draft, lines: ['Call (212) 982-5089'] });
+  await addContact(context, id);
+
+  expect(context.services.contacts.presentedContacts).toMatchObject([{ phoneNumber: null }]);
+});
+
 test('recognised text is translated to the language of the locale', async () => {
   await translateLeaf(context, (await addLeaf(context, { kind: 'place', lines: ['Ouvert'] })).id);
 

@@ -1,4 +1,5 @@
-import { readPagePrices } from '@/domain/price-watch/page-prices';
+import type { Money } from '@/domain/money';
+import { parseStorePage } from '@/domain/price-watch/store-page';
 
 const OPEN_GRAPH_HTML =
   '<meta property="og:price:amount" content="80.00"><meta property="og:price:currency" content="USD">';
@@ -11,7 +12,11 @@ function buildProduct(offer: object): object {
   return { '@type': 'Product', offers: { priceCurrency: 'USD', ...offer } };
 }
 
-describe('readPagePrices', () => {
+function readFirstPrices(html: string): Money[] {
+  return parseStorePage(html).products.at(0)?.prices ?? [];
+}
+
+describe('parseStorePage', () => {
   it.each([
     ['a JSON-LD offer', buildScript(buildProduct({ price: 80 }))],
     [
@@ -43,7 +48,7 @@ describe('readPagePrices', () => {
       '<meta itemprop="priceCurrency" content="usd"><p itemprop="price">&#36;<b>80</b>.00</p><p itemprop="price">$5</p>',
     ],
   ])('reads %s', (_description, html) => {
-    expect(readPagePrices(html)).toEqual([{ minorUnits: 8000, currency: 'USD' }]);
+    expect(readFirstPrices(html)).toEqual([{ minorUnits: 8000, currency: 'USD' }]);
   });
 
   it.each(['1299', '1,299.00', '1.299,00', '1.299', '1\u00a0299,00 €', '1299.0000'])(
@@ -51,14 +56,26 @@ describe('readPagePrices', () => {
     (price) => {
       const html = buildScript(buildProduct({ price, priceCurrency: 'EUR' }));
 
-      expect(readPagePrices(html)).toEqual([{ minorUnits: 129900, currency: 'EUR' }]);
+      expect(readFirstPrices(html)).toEqual([{ minorUnits: 129900, currency: 'EUR' }]);
     },
   );
+
+  // A pattern with quadratic backtracking would not finish on these.
+  it.each([
+    ['an attribute that repeats "price"', `<p name="${'price'.repeat(200_000)}!">`],
+    ['spaces after an attribute name', `<p name${' '.repeat(1_000_000)}>`],
+    ['unclosed script tags', '<script '.repeat(100_000)],
+    ['unclosed title tags', '<title '.repeat(100_000)],
+  ])('reads a price after a megabyte of %s', (_description, markup) => {
+    expect(readFirstPrices(markup + OPEN_GRAPH_HTML)).toEqual([
+      { minorUnits: 8000, currency: 'USD' },
+    ]);
+  });
 
   it('prefers JSON-LD to Open Graph', () => {
     const html = OPEN_GRAPH_HTML + buildScript(buildProduct({ price: 70 }));
 
-    expect(readPagePrices(html)).toEqual([{ minorUnits: 7000, currency: 'USD' }]);
+    expect(readFirstPrices(html)).toEqual([{ minorUnits: 7000, currency: 'USD' }]);
   });
 
   it.each([
@@ -76,6 +93,6 @@ describe('readPagePrices', () => {
     ],
     ['a truncated script', buildScript(buildProduct({ price: 800 })).slice(0, -12)],
   ])('ignores %s', (_description, html) => {
-    expect(readPagePrices(html)).toEqual([]);
+    expect(readFirstPrices(html)).toEqual([]);
   });
 });
