@@ -9,7 +9,7 @@ const SEARCH_RADII_MS: Partial<Record<LeafKind, number>> = {
   trip: 3 * DAY_MS,
   parcel: 30 * DAY_MS,
 };
-const NOTICE_LOOKBEHIND_MS = 7 * DAY_MS;
+const NOTICE_LOOKBEHIND_MS = 30 * DAY_MS;
 const NOTICE_LOOKAHEAD_MS = 366 * DAY_MS;
 
 interface CandidateScope {

@@ -38,7 +38,10 @@ function shareRevisions(revisions: readonly Revision[], source: Leaf, leaf: Leaf
   return revisions
     .filter(({ notice }) => {
       if (!isOtherBooking || notice === null) return true;
-      return !notice.isRestatement && !(isCancellation(notice) && notice.identifier === null);
+      return (
+        !notice.isRestatement &&
+        !(isCancellation(notice) && (notice.identifier === null || notice.isWholeBooking))
+      );
     })
     .map((revision) => ({
       ...revision,

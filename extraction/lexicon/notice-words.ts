@@ -62,16 +62,21 @@ export const MOVE_WORDS = `rescheduled, rescheduling, rearranged, retimed, postp
   flight/booking/trip/itinerary/ticket change, changes to your,
   change of/to/in, new gate/platform/track/seat/terminal/venue/location/address/room/time(s)/date(s),
   new departure/arrival/boarding/start/delivery/estimated/expected/scheduled/check/checkout/return/pick/pickup/drop/kick/eta,
-  new appointment/reservation/booking time/date/is, is/are/will/it's/we're/you're/we'll/it'll/you'll now, later/earlier than planned/scheduled/expected/advertised, instead of,
+  new appointment/reservation/booking time/date/is, is/are/will/it's/we're/you're/we'll/it'll/you'll now, rather than, correction, wrong time/date,
+  later/earlier than planned/scheduled/expected/advertised, instead of,
   now depart(s)/departing/leave(s)/leaving/arrive(s)/arriving/start(s)/starting/begins/expected/due/boards/scheduled/estimated/at/kicks/sails`;
 
+/** These can also start a new plan. */
+export const SUGGESTION_WORDS = `actually, how/what about, can/could/shall we/you do/say, let's/lets do/say`;
+
 /** In a conversation, the dates beside one of these are proposed in place of the plan's. */
-export const PROPOSAL_WORDS = `instead, actually, how/what about, can/could/shall we/you do/say, let's/lets do/say,
+export const PROPOSAL_WORDS = `${SUGGESTION_WORDS}, instead,
   be/is/works/work/suits better/easier, change of plan(s), new plan`;
 
 /** These cancel a plan between two people, unless another time follows. */
 export const DECLINE_WORDS = `can't/cant/cannot/won't/longer make/come, not/won't be able to make, not going to make, not gonna make,
-  let's/lets/to/gonna skip, to/gonna/gotta bail, pull/drop out, not coming`;
+  let's/lets/to/gonna skip, to/gonna/gotta bail, pull/drop out, not coming,
+  no class/practice/training/run/lesson/game/rehearsal/session/meeting today/tonight/tomorrow/this/on`;
 
 /** In a conversation, these ask for a change. On a page they are buttons and small print. */
 export const REQUEST_WORDS = `we/i/you/to/let's/lets/gotta/could/can/maybe/just/please/pls move/push/bump/shift/switch/swap/change,
@@ -79,8 +84,8 @@ export const REQUEST_WORDS = `we/i/you/to/let's/lets/gotta/could/can/maybe/just/
   moved, moving, pushed, pushing, changed, switched, switching, now #, # now, pm/am now, not #,
   bring it/dinner/lunch forward, make it/that, hour(s)/min(s)/minutes/bit/day/week/do earlier/later`;
 
-export const DELAY_WORDS = `delayed, a/flight/train/delivery/min/minute/hour/estimated delay, delay of/to/is/has, running late, behind schedule, minutes/mins/min/hour(s) late,
-  estimated departure, estimated/expected to depart/leave, verspatet, verspatung, retarde, retrasado, ritardo`;
+export const DELAY_WORDS = `delayed, a/flight/train/delivery/min/minute/hour/estimated delay, delay of/to/is/has/on/notice/notification/alert, running late, behind schedule, minutes/mins/min/hour(s) late,
+  estimated/expected departure, estimated/expected to depart/leave, verspatet, verspatung, retarde, retrasado, ritardo`;
 
 export const REBOOKING_WORDS = `rebooked, re booked, reaccommodated, moved/booked/put/confirmed/transferred you,
   you have/are been/now moved/booked/confirmed/transferred, you've/you're been/now moved/booked/confirmed/transferred,

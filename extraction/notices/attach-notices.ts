@@ -48,6 +48,9 @@ function listCurrentDrafts(
   const remaining = drafts.filter((draft) => !hasIdentifier(draft, replacedIdentifier));
   if (remaining.some((draft) => hasIdentifier(draft, identifier))) return remaining;
   const otherPlans = remaining.filter((draft) => listPlanIdentifiers(draft).length > 0);
+  // The other flights that a cancellation names are only on offer.
+  if (!isThread && isCancellation(notice) && otherPlans.length > 0)
+    return [createNamedDraft(notice)];
   const isRebooking =
     replacedIdentifier !== null || (notice.isRestatement && !PLAN_KINDS.includes(drafts[0].kind));
   return isRebooking || (isThread && otherPlans.length > 0)

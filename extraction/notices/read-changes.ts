@@ -81,17 +81,22 @@ function readSentence(
   const isShifted =
     shift !== null && (statedDates.length === 0 || Math.abs(shift.minutes) < MINUTES_PER_DAY);
   const newDates = isShifted ? [] : statedDates;
+  const isNewPlan = context.isConversation && !hasCue && newDates.length > 0;
   const defaultRole = (isCell ? reading.role : null) ?? 'start';
   const isReplacement = identifiers.length > 0 && (reading.isRebooked || REBOOKING.test(text));
   const changes: NoticeChange[] = [
     ...(isReplacement && isCancellation(reading) ? [{ type: 'reinstatement' } as const] : []),
-    ...findStatusChanges(sentence, context),
+    ...(reading.changes.some(({ type }) => type === 'delivery')
+      ? []
+      : findStatusChanges(sentence, context)),
     ...(isShifted ? [shift] : []),
     ...newDates.map((date) => createTimeChange(date, date.role ?? defaultRole)),
     ...(isJourney && (hasCue || (!context.isPlanPage && reading.role !== 'arrival'))
       ? findDetailChanges(maskedText)
       : []),
-    ...(hasCue && (context.isConversation || !isJourney) ? findVenueChanges(maskedText) : []),
+    ...((hasCue || isNewPlan) && (context.isConversation || !isJourney)
+      ? findVenueChanges(maskedText, isNewPlan)
+      : []),
   ];
   const isInvitation = context.isConversation && !reading.isChangeAnnounced && text.includes('?');
   const isAboutPlan = hasCue || isInvitation || (sentence.side === null && isCancellation(reading));

@@ -1,5 +1,4 @@
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
-import { createGlobalPattern, findMatches } from '@/domain/pattern';
 import { countDaysBetween } from '@/domain/time/date-value';
 import {
   createNotice,
@@ -8,13 +7,12 @@ import {
   type NoticeTopic,
 } from '@/domain/updates/notice';
 import { PLAN_KINDS } from '@/domain/updates/plan-fields';
-import { splitWords } from '@/domain/words';
 import type { ExtractedDraft } from '@/extraction/extractor';
 import { findContactName } from '@/extraction/layout/chat';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { ACTIVITIES } from '@/extraction/lexicon/event-words';
 import { createLexicon, createPhrasePattern, findCategories } from '@/extraction/lexicon/lexicon';
-import { FORMAL_WORDS, TOPIC_WORDS, WHOLE_BOOKING_WORDS } from '@/extraction/lexicon/notice-words';
+import { TOPIC_WORDS, WHOLE_BOOKING_WORDS } from '@/extraction/lexicon/notice-words';
+import { isConversation, isNewSuggestion, listActivities } from '@/extraction/notices/conversation';
 import { CANCELLATION, DELAY, hasCueWord, REBOOKING, STATUS } from '@/extraction/notices/cues';
 import { readChanges } from '@/extraction/notices/read-changes';
 import { announcesChange, type ReadingContext } from '@/extraction/notices/reading';
@@ -23,15 +21,10 @@ import { groupSubjects, hasJourneyTopic, type Subject } from '@/extraction/notic
 
 const NON_NOTICE_KINDS: readonly LeafKind[] = ['product', 'recipe', 'article', 'custom'];
 const TOPIC_LEXICON = createLexicon(TOPIC_WORDS);
-const ACTIVITY = createGlobalPattern(createPhrasePattern(ACTIVITIES));
-/** Any kind of plan can be called one of these. */
-const GENERIC_ACTIVITY = /^(?:appointment|appt|meeting)$/;
 const WHOLE_BOOKING = createPhrasePattern(WHOLE_BOOKING_WORDS);
 const FORMER_SERVICE =
   /^(?:your )?(?:original|previous|old) (?:flight|train|itinerary)|\b(?:from|instead of|replaces)(?: flight| train)? \w{2,3} ?\d+\W*$/i;
 const SINGLE_LEG = /\b(?:flight|train|outbound|return|leg)\b/i;
-const FORMAL_WORDING = createPhrasePattern(FORMAL_WORDS);
-const CLAUSE_BOUNDARY = /, | so | but | because | - /i;
 
 function listTopics({ paragraphs }: ScreenDocument, draft: ExtractedDraft): NoticeTopic[] {
   const topics = new Set(
@@ -45,32 +38,12 @@ function listTopics({ paragraphs }: ScreenDocument, draft: ExtractedDraft): Noti
   return [...topics];
 }
 
-/** A company's thread has numbers or formal wording, and at most a reply such as "YES". */
-function isConversation({ messages, text }: ScreenDocument, subjects: Subject[]): boolean {
-  if (messages.length === 0 || subjects[0].identifier !== null) return false;
-  return !FORMAL_WORDING.test(text);
-}
-
 /** A thread also shows messages about earlier plans. Those of the last two days are about this one. */
 function removeOldMessages(sentences: Sentence[]): Sentence[] {
   const lastDate = sentences.at(-1)?.dateContext.referenceDate;
   return sentences.filter(
     ({ dateContext }) => lastDate && countDaysBetween(dateContext.referenceDate, lastDate) <= 1,
   );
-}
-
-/** Returns the activities that a change or a question names, not those that give its reason. */
-function listActivities(sentences: Sentence[], context: ReadingContext): string[] {
-  return sentences
-    .flatMap((sentence) =>
-      sentence.text.split(CLAUSE_BOUNDARY).map((text) => ({ ...sentence, text })),
-    )
-    .filter(
-      (clause) =>
-        context.isConversation && (announcesChange(clause, context) || clause.text.includes('?')),
-    )
-    .flatMap(({ text }) => findMatches(text, ACTIVITY).map(([word]) => splitWords(word).join(' ')))
-    .filter((activity) => !GENERIC_ACTIVITY.test(activity));
 }
 
 function readNotice(
@@ -87,6 +60,7 @@ function readNotice(
   if (!isAnnounced && !hasStatus) return null;
 
   const stated = readChanges(sentences, context);
+  if (isNewSuggestion(sentences, stated, context)) return null;
   const isRestated = isAnnounced && !context.isConversation && stated.changes.length === 0;
   const reading =
     isRestated && !isPlanPage ? readChanges(sentences, { ...context, isRestated }) : stated;
@@ -116,7 +90,7 @@ export function readNotices(document: ScreenDocument, draft: ExtractedDraft): No
     topics.push('flight');
   const context: ReadingContext = {
     topics,
-    isConversation: isConversation(document, subjects),
+    isConversation: subjects[0].identifier === null && isConversation(document),
     isParcel:
       draft.kind === 'parcel' ||
       (topics.includes('parcel') &&

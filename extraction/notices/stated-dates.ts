@@ -2,7 +2,7 @@ import { composePattern, createGlobalPattern, findMatches } from '@/domain/patte
 import type { PartialDate, TimeRole } from '@/domain/updates/notice';
 import { createLexicon, findTerms, tokenizeText, type Lexicon } from '@/extraction/lexicon/lexicon';
 import { ROLE_WORDS, VALUE_CUES } from '@/extraction/lexicon/notice-words';
-import { DELAY, MOVE, REBOOKING, REQUEST } from '@/extraction/notices/cues';
+import { DELAY, DETAIL_LABEL, MOVE, REBOOKING, REQUEST } from '@/extraction/notices/cues';
 import type { Sentence } from '@/extraction/notices/sentences';
 import type { DatePhrase, TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
@@ -18,8 +18,9 @@ const ARROW = /→|[-=]>|»/;
 const DIRECTION = composePattern`(?:\b(?:to|until|till?|(?<=(?:resched|rearrang|rebook)\w+ (?:\w+ ){0,3})for)|${ARROW})(?: (?:the|an?|about|around|approx\w*|this|start at|depart at))*:? ?$`;
 /** These would otherwise be read as a range or as a date. */
 const NON_DATE = createGlobalPattern(
-  composePattern`${DURATION}|\b(?:next|following) week\b(?<!day next week)|${ARROW}`,
+  composePattern`${DETAIL_LABEL} \d+\b|${DURATION}|\b(?:next|following) week\b(?<!day next week)|${ARROW}`,
 );
+const HEAD_COUNT = /people|guests|party size/i;
 const CLAUSE_BREAK = /,| but | and | so /i;
 const RANGE_SEPARATOR = /\bto\b/gi;
 const BARE_HOUR =
@@ -63,9 +64,7 @@ function findValues({ text, side, dateContext }: Sentence): DateValueSpan[] {
     ...(isFromOldToNew ? findMatches(text, RANGE_SEPARATOR) : []),
   ];
   const phrases = parseDates(maskSpans(text, hiddenMatches.map(getSpan)), dateContext);
-  const canHaveBareHour =
-    side !== null &&
-    !/gate|platform|track|seat|terminal|bay|stand|people|guests|party size/i.test(text);
+  const canHaveBareHour = side !== null && !DETAIL_LABEL.test(text) && !HEAD_COUNT.test(text);
   const hours = (canHaveBareHour ? findMatches(maskSpans(text, phrases), BARE_HOUR) : []).map(
     (match) => ({
       ...getSpan(match),

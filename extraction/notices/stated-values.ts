@@ -7,13 +7,13 @@ import {
   tokenizeText,
 } from '@/extraction/lexicon/lexicon';
 import { DETAIL_LABELS, VENUE_LABELS } from '@/extraction/lexicon/notice-words';
+import { DETAIL_LABEL } from '@/extraction/notices/cues';
 import { findLastRole } from '@/extraction/notices/stated-dates';
 import { findAddress } from '@/extraction/parsers/address-parser';
 import { MINUTES_PER_DAY } from '@/extraction/parsers/dates/clock-time';
 import { DURATION, parseDurationMinutes } from '@/extraction/parsers/dates/duration';
 
 const DETAIL_LEXICON = createLexicon(DETAIL_LABELS);
-const DETAIL_LABEL = createPhrasePattern(Object.values(DETAIL_LABELS).join(', '));
 const DETAIL_VALUE = createGlobalPattern(
   composePattern`(?<=(?:${DETAIL_LABEL}|\b(?:to|now|is|be|in|number|change|assignment|use)|→|[-=]>):? )(?:[a-z]{0,2}\d{1,3}[a-z]?|[b-hj-z]|a(?=[.,]|$))\b(?![:/']|\.\d| (?:min|hour|hr|[ap]m\b))`,
 );
@@ -74,9 +74,9 @@ export function findShift(
   };
 }
 
-/** Finds a new venue and its address. `text` has its dates masked. */
-export function findVenueChanges(text: string): NoticeChange[] {
-  for (const match of findMatches(text, VENUE_CUE).reverse()) {
+/** Finds a new venue and its address. `text` has its dates masked. In a new plan, "at" is enough. */
+export function findVenueChanges(text: string, isNewPlan: boolean): NoticeChange[] {
+  for (const match of findMatches(text, isNewPlan ? /\bat /gi : VENUE_CUE).reverse()) {
     const rest = text.slice(match.index + match[0].length);
     const name = LEADING_NAME.exec(rest)?.[0];
     if (name === undefined || !/[A-Z][a-zA-Z]/.test(name)) continue;

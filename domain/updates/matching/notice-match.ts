@@ -190,18 +190,18 @@ function matchEvent(
   const activity = compareLists(notice.activities, [planText], (word, text) =>
     text.includes(` ${word}`),
   );
-  const venue = compareTexts(
-    getFieldValue(revision.content, 'venue') as string | null,
-    plan.fields.venue,
-    isSameName,
-  );
+  const statedVenue = getFieldValue(revision.content, 'venue') as string | null;
+  const venue = compareTexts(statedVenue, plan.fields.venue, isSameName);
   const isRelocation = notice.isRestatement || notice.changes.some(({ type }) => type === 'text');
+  const isVenueDoubtful =
+    revision.content.uncertainFields.some(({ fieldName }) => fieldName === 'venue') ||
+    isSameName(statedVenue, notice.correspondent);
   const isAnotherPlan =
     day < 0 ||
     time < 0 ||
     reference < 0 ||
     (activity < 0 && time <= 0 && !(hasVenue && day > 0)) ||
-    (venue < 0 && !hasVenue && !isRelocation);
+    (venue < 0 && !hasVenue && !isRelocation && !isVenueDoubtful);
   // A notice is usually about one occurrence, so it must not move or cancel the whole series.
   const isWeekly = plan.fields.repeatWeekdays.length > 0;
   const isLikely = score >= MIN_LIKELY_EVENT_SCORE && !isAnotherPlan && !isWeekly;

@@ -119,7 +119,7 @@ export function hasParallelTitles(first: Leaf, second: Leaf): boolean {
   const [words, otherWords] = [splitWords(first.title), splitWords(second.title)];
   const differences = words.filter((word, index) => word !== otherWords[index]);
   const isParallel =
-    words.length > 1 && words.length === otherWords.length && differences.length === 1;
+    words[0] === otherWords[0] && words.length === otherWords.length && differences.length === 1;
   return isParallel && !splitWords(second.rawText).includes(differences[0]);
 }
 
