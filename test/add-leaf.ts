@@ -12,11 +12,11 @@ export async function addLeaf(
   options: DraftOptions & { lines?: string[]; capturedAt?: number; targetLeafId?: string | null },
 ): Promise<Leaf> {
   const draft = buildDraft(options);
-  // Test leaves share a default title, so only trips are matched unless a test names a target.
+  // Test events share a default title, so they are kept apart unless a test names a target.
   const {
     lines = [draft.title],
     capturedAt,
-    targetLeafId = draft.kind === 'trip' ? undefined : null,
+    targetLeafId = draft.kind === 'event' ? null : undefined,
   } = options;
   const source = addScreenshot(context.services, { lines, capturedAt });
   const preparation = await prepareImport(context, source);

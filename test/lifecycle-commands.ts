@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { createDateValue, type DateValue } from '@/domain/time/date-value';
 import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
+import type { NoticeChange } from '@/domain/updates/notice';
 import type { DraftOptions } from '@/test/leaf-builders';
 
 const DRAFT_KINDS = ['event', 'trip', 'note', 'parcel', 'code', 'recipe'] as const;
@@ -13,6 +14,7 @@ const LEAF_COMMAND_TYPES = [
   'restore',
   'delete',
   'deleteAndUndo',
+  'undoUpdate',
 ] as const;
 const TIME_ZONES = [
   'America/New_York',
@@ -37,7 +39,8 @@ interface DraftTemplate {
 export type LeafCommand =
   | { type: (typeof LEAF_COMMAND_TYPES)[number]; index: number }
   | { type: 'remind'; index: number; delayHours: number }
-  | { type: 'edit'; index: number; template: DraftTemplate };
+  | { type: 'notice'; index: number; change: NoticeChange }
+  | { type: 'edit' | 'update'; index: number; template: DraftTemplate };
 
 export type LifecycleCommand =
   | LeafCommand
@@ -63,6 +66,20 @@ const durationMs = fc.oneof(
   fc.constantFrom(-1, 1, HOUR_MS, DAY_MS, 4 * DAY_MS, 20 * DAY_MS, 30 * DAY_MS),
 );
 
+export const noticeChangeArbitrary: fc.Arbitrary<NoticeChange> = fc.oneof(
+  fc.record({ type: fc.constantFrom('cancellation', 'cancellation', 'reinstatement', 'delivery') }),
+  fc.record({
+    type: fc.constant('shift'),
+    role: fc.constant('start'),
+    minutes: fc.integer({ min: 1, max: 3000 }),
+  }),
+  fc.record({
+    type: fc.constant('text'),
+    fieldName: fc.constant('gate'),
+    value: fc.constantFrom('A1', 'B2'),
+  }),
+);
+
 const importCommand = fc.record({ type: fc.constant('import'), template });
 const clockCommand = fc.record({
   type: fc.constant('advanceTime'),
@@ -76,7 +93,18 @@ export const commandSequenceArbitrary: fc.Arbitrary<LifecycleCommand[]> = fc.arr
     { weight: 4, arbitrary: importCommand },
     { weight: 4, arbitrary: clockCommand },
     { weight: 4, arbitrary: leafCommand },
-    fc.record({ type: fc.constant('edit'), index: fc.nat(), template }),
+    {
+      weight: 2,
+      arbitrary: fc.record({ type: fc.constantFrom('edit', 'update'), index: fc.nat(), template }),
+    },
+    {
+      weight: 2,
+      arbitrary: fc.record({
+        type: fc.constant('notice'),
+        index: fc.nat(),
+        change: noticeChangeArbitrary,
+      }),
+    },
     fc.record({ type: fc.constant('remind'), index: fc.nat(), delayHours: fc.nat(1200) }),
     fc.record({ type: fc.constant('setTimeZone'), timeZone }),
     fc.record({ type: fc.constant('restart') }),

@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@/domain/time/duration';
+import { findLastUpdate } from '@/domain/updates/apply-update';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestServices } from '@/test/create-test-services';
 import { launchHeadlessApp, waitForIdle, type HeadlessApp } from '@/test/headless-app';
@@ -8,6 +9,7 @@ import {
   type LeafCommand,
   type LifecycleCommand,
 } from '@/test/lifecycle-commands';
+import { addNotice } from '@/test/update-builders';
 import { deleteLeaf, undoLeafDeletion } from '@/workflows/leaves/delete-leaf';
 import { archiveLeaf, editLeaf, openLeaf, restoreLeaf } from '@/workflows/leaves/leaf-commands';
 import {
@@ -16,6 +18,7 @@ import {
   setCustomReminder,
 } from '@/workflows/leaves/schedule-commands';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
+import { undoUpdate } from '@/workflows/updates/undo-update';
 
 export interface RunState {
   app: HeadlessApp;
@@ -54,6 +57,19 @@ async function runLeafCommand(state: RunState, command: LeafCommand): Promise<vo
     case 'deleteAndUndo':
       await deleteLeaf(context, leafId);
       return undoLeafDeletion(context, leafId);
+    case 'notice':
+      return addNotice(context, { changes: [command.change] }, leafId);
+    case 'update': {
+      const { kind } = await requireLeaf(context.database, leafId);
+      const options = createDraftOptions(command.template, context.services.clock.getTime());
+      if (options.kind === kind) await addLeaf(context, { ...options, targetLeafId: leafId });
+      return;
+    }
+    case 'undoUpdate': {
+      const update = findLastUpdate(await requireLeaf(context.database, leafId));
+      if (update !== null) await undoUpdate(context, update.imagePath);
+      return;
+    }
     case 'edit': {
       const original = await requireLeaf(context.database, leafId);
       const options = createDraftOptions(command.template, context.services.clock.getTime());

@@ -129,7 +129,7 @@ export const ROLE_WORDS: Record<TimeRole, string> = {
   end: 'end(s), ending, finish(es), check out, checking out, checkout, return, drop off, dropoff, due back, extended',
   departure: 'depart(s), departing, departure, dep, etd, leave(s), leaving, take(s) off, sail(s)',
   arrival:
-    'arrive(s), arriving, arrival, arr, land(s), landing, deliver, delivery, delivered, redelivery',
+    'arrive(s), arriving, arrival, arr, eta, land(s), landing, deliver, delivery, delivered, redelivery',
   boarding: 'boarding, board(s)',
 };
 

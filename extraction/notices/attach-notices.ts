@@ -1,4 +1,5 @@
 import { createFields } from '@/domain/leaves/leaf-fields';
+import { getLeafPeriod } from '@/domain/leaves/leaf-period';
 import { getEndTimestamp } from '@/domain/time/date-value';
 import { applyNotice } from '@/domain/updates/apply-notice';
 import { isCancellation, isSameIdentifier, type Notice } from '@/domain/updates/notice';
@@ -85,11 +86,15 @@ function selectNotice(
 function applyOwnNotice(draft: ExtractedDraft, notice: Notice, statedAt: number): ExtractedDraft {
   if (draft.kind !== 'trip' && draft.kind !== 'parcel') return { ...draft, notice };
   const start = getPlanDate(draft, 'start');
+  // A status card prints times that already include its delay, so only a sentence's time is shifted.
   const isScheduledTime = notice.subjectDates.some(
-    ({ time }) => time !== null && time === start?.time,
+    ({ time, isExplicit }) => isExplicit && time !== null && time === start?.time,
   );
   const scheduledStart = isScheduledTime && notice.isDelay ? start : null;
   const content = applyNotice(draft, { notice, statedAt, scheduledStart });
+  const endsBeforeStart =
+    getPlanDate(content, 'end') !== null && content.kind === 'trip' && !getLeafPeriod(content)?.end;
+  if (endsBeforeStart) return { ...draft, notice };
   return { ...draft, ...content, uncertainFields: draft.uncertainFields, notice };
 }
 

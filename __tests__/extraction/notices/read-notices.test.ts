@@ -1,0 +1,85 @@
+import type { NoticeChange } from '@/domain/updates/notice';
+import { extractDrafts } from '@/extraction/extract-drafts';
+import { buildChat, createScreenInput } from '@/test/update-builders';
+
+function formatChange(change: NoticeChange): string {
+  if (change.type === 'time')
+    return [change.role, change.date?.slice(5), change.time].filter(Boolean).join(' ');
+  if (change.type === 'shift') return `${change.role} by ${change.minutes}`;
+  return change.type === 'text' ? `${change.fieldName} ${change.value}` : change.type;
+}
+
+/** The messages are captured on Wednesday 3 March 2027. */
+function readChanges(...messages: string[]): string[] {
+  const draft = extractDrafts(createScreenInput(buildChat('Sender', ...messages))).at(-1);
+  return draft?.notice?.changes.map(formatChange) ?? [];
+}
+
+describe('a company’s message', () => {
+  it.each([
+    ['KL 1008 now departs at 18:40.', ['departure 18:40']],
+    ['KL 1008 is running 45 minutes late.', ['start by 45']],
+    ['KL 1008 is back on schedule.', ['start by 0']],
+    ['KL 1008 will now depart at 17:05 instead of 19:40.', ['departure 17:05']],
+    ['KL 1008 is now expected to land at 21:10 at gate D4.', ['arrival 21:10']],
+    ['Gate change for KL 1008: now gate D7 (was D4).', ['gate D7']],
+    ['Your seat on KL 1008 has changed from 9C to 14F.', ['seat 14F']],
+    ['Your train now leaves from platform 8 instead of platform 7.', ['gate 8']],
+    ['Your stay has been extended by two nights.', ['end by 2880']],
+    ['Your appointment has moved from March 9 to March 16.', ['start 03-16']],
+    ['Your booking has moved to Elm Hall.', ['venue Elm Hall']],
+    ['Your parcel was delivered.', ['arrival 03-03', 'delivery']],
+    ["We tried to deliver your parcel. We'll try again tomorrow.", ['start 03-04']],
+    ['Your flight will not operate.', ['cancellation']],
+    ['Your ticket is cancelled. A refund is due by March 20.', ['cancellation']],
+  ])('"%s" states %j', (message, expectedChanges) => {
+    expect(readChanges(message)).toEqual(expectedChanges);
+  });
+
+  it.each([
+    'KL 1008 may be delayed or cancelled.',
+    'If your booking is cancelled, one night is charged.',
+    'Your booking will be cancelled unless you pay today.',
+    'Your ticket cannot be cancelled.',
+    'Some trains have been cancelled today.',
+    'Your parcel could not be delivered.',
+  ])('"%s" changes nothing', (message) => {
+    expect(readChanges(message)).toEqual([]);
+  });
+
+  it('does not read the timestamp above it as a value', () => {
+    expect(readChanges('^ ~ Today 11:40 AM', 'KL 1008 now departs from gate D7.')).toEqual([
+      'gate D7',
+    ]);
+  });
+
+  it('ignores the cancellation of an earlier plan further up the thread', () => {
+    const messages = [
+      '^ ~ Feb 8 at 9:00 AM',
+      'Your appointment was cancelled.',
+      '^ ~ Today 9:00 AM',
+      'Your appointment is on March 9 at 10:20 AM.',
+    ];
+
+    expect(readChanges(...messages)).toEqual([]);
+  });
+});
+
+describe('a conversation', () => {
+  it.each([
+    ['an accepted proposal', ['can we make it 8?', '> sure'], ['start 08:00']],
+    ['a refused proposal', ['can we move it to Sunday?', "> sorry, I can't"], []],
+    ['an unanswered proposal', ['can we move it to Sunday?'], []],
+    [
+      'a counter-proposal',
+      ['can we move it to 6?', '> 6 is too early, 6:30?', 'ok then'],
+      ['start 06:30'],
+    ],
+    ['a withdrawn change', ["let's make it 9", '> ok', 'never mind'], []],
+    ['a shift', ['could we do an hour earlier tomorrow?', '> yes'], ['start by -60']],
+    ['a question about a cancellation', ['is it cancelled?', '> no'], []],
+    ['a new suggestion', ['How about tennis on Sunday at 4pm?', '> yes'], []],
+  ])('reads %s', (_name, messages, expectedChanges) => {
+    expect(readChanges(...messages)).toEqual(expectedChanges);
+  });
+});

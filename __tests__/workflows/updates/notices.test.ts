@@ -1,0 +1,243 @@
+import { findOpenTicketWindows } from '@/domain/trips/ticket-window';
+import { HOUR_MS } from '@/domain/time/duration';
+import { addLeaf } from '@/test/add-leaf';
+import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
+import { buildDate, TEST_TIME, type DraftOptions } from '@/test/leaf-builders';
+import { buildChat, importScreen, listAllLeaves } from '@/test/update-builders';
+import { getArchiveNotice } from '@/workflows/archive/archive-queries';
+import { restoreLeaf } from '@/workflows/leaves/leaf-commands';
+import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
+import { reportDelay } from '@/workflows/trips/report-delay';
+import { undoUpdate } from '@/workflows/updates/undo-update';
+
+const BOOKED_AT = TEST_TIME.now - 48 * HOUR_MS;
+const FLIGHT_FIELDS = {
+  flightNumber: 'KL 642',
+  bookingReference: 'P4QW7N',
+  originCode: 'JFK',
+  destinationCode: 'AMS',
+  departAt: buildDate('2027-03-10T13:00'),
+  arriveAt: buildDate('2027-03-11T02:00', 'Europe/Amsterdam'),
+};
+const CANCELLATION = 'Your flight KL 642 has been cancelled.';
+const REBOOKING = 'KL 642 is cancelled and you are rebooked on KL 644 at 5:30 PM today.';
+
+let context: TestContext;
+beforeEach(async () => {
+  context = await createTestContext(PRO_SETTINGS);
+});
+
+function addFlight(fields = {}) {
+  return addLeaf(context, {
+    kind: 'trip',
+    fields: { ...FLIGHT_FIELDS, ...fields },
+    isTicket: true,
+    capturedAt: BOOKED_AT,
+  });
+}
+
+function importMessage(message: string) {
+  context.services.clock.advanceTime(1);
+  return importScreen(context, buildChat('Alerts', message), { isReviewed: false });
+}
+
+describe.each<[string, DraftOptions, string, object]>([
+  [
+    'flight',
+    { kind: 'trip', fields: FLIGHT_FIELDS },
+    'KL 642 is delayed by 1 hour.',
+    { departAt: { time: '14:00' }, arriveAt: { time: '03:00' } },
+  ],
+  [
+    'train',
+    {
+      kind: 'trip',
+      fields: { mode: 'train', serviceNumber: '95', departAt: buildDate('2027-03-10T13:00') },
+    },
+    'Train 95 now departs from track 6.',
+    { gate: '6' },
+  ],
+  [
+    'stay',
+    {
+      kind: 'trip',
+      fields: {
+        mode: 'stay',
+        bookingReference: '7741900',
+        departAt: buildDate('2027-03-12'),
+        arriveAt: buildDate('2027-03-14'),
+      },
+    },
+    'Your stay 7741900 has been extended until March 16.',
+    { departAt: { date: '2027-03-12' }, arriveAt: { date: '2027-03-16' } },
+  ],
+  [
+    'car',
+    {
+      kind: 'trip',
+      fields: {
+        mode: 'car',
+        bookingReference: 'R55120',
+        departAt: buildDate('2027-03-12T09:00'),
+        arriveAt: buildDate('2027-03-14T09:00'),
+      },
+    },
+    'Your rental R55120: pick-up is now at 11:30 AM.',
+    { departAt: { time: '11:30' }, arriveAt: { time: '09:00' } },
+  ],
+  [
+    'parcel',
+    {
+      kind: 'parcel',
+      fields: { trackingNumber: '1ZA45F120398765432', expectedDate: buildDate('2027-03-12') },
+    },
+    'Your parcel 1ZA45F120398765432 was delivered.',
+    { expectedDate: { date: '2027-03-10' }, isDelivered: true },
+  ],
+])('a notice about a %s', (_name, plan, message, expectedFields) => {
+  it('updates its leaf', async () => {
+    await addLeaf(context, { ...plan, capturedAt: BOOKED_AT });
+
+    await importMessage(message);
+
+    expect(await listAllLeaves(context)).toMatchObject([{ fields: expectedFields }]);
+  });
+
+  it('has the same effect when it is imported first', async () => {
+    await importMessage(message);
+
+    await addLeaf(context, { ...plan, capturedAt: BOOKED_AT });
+
+    expect(await listAllLeaves(context)).toMatchObject([{ fields: expectedFields }]);
+  });
+});
+
+describe('a delay', () => {
+  it('counts from the schedule, not from an earlier delay', async () => {
+    await addFlight();
+    await importMessage('KL 642 is delayed by 1 hour.');
+
+    await importMessage('KL 642 is delayed by 3 hours.');
+
+    expect(await listAllLeaves(context)).toMatchObject([
+      { fields: { departAt: { time: '16:00' } } },
+    ]);
+  });
+
+  it('does not close an open ticket window', async () => {
+    await addFlight();
+
+    await importMessage('KL 642 is delayed by 6 hours.');
+
+    expect(findOpenTicketWindows(await listActiveSummaries(context), TEST_TIME.now)).toHaveLength(
+      1,
+    );
+  });
+
+  it('does not reach the same flight a week later', async () => {
+    const { id, fields } = await addFlight({
+      departAt: buildDate('2027-03-17T13:00'),
+      arriveAt: null,
+    });
+
+    await importMessage('KL 642 is delayed by 1 hour.');
+
+    expect(await listAllLeaves(context)).toContainEqual(expect.objectContaining({ id, fields }));
+  });
+});
+
+describe('a cancellation', () => {
+  it('archives the leaf, and Home says so', async () => {
+    const { id } = await addFlight();
+
+    await importMessage(CANCELLATION);
+
+    expect(await getArchiveNotice(context, BOOKED_AT)).toMatchObject({
+      latestLeaf: { id, archiveReason: 'cancelled' },
+    });
+  });
+
+  it('does not return with a later notice once the user has restored the leaf', async () => {
+    const { id } = await addFlight();
+    await importMessage(CANCELLATION);
+    await restoreLeaf(context, id);
+
+    await importMessage('KL 642 now departs from gate D7.');
+
+    expect(await listAllLeaves(context)).toMatchObject([{ cancelledAt: null }]);
+  });
+
+  it('of a booking archives each of its legs', async () => {
+    await addFlight();
+    await addFlight({
+      flightNumber: 'KL 641',
+      departAt: buildDate('2027-03-18T13:00'),
+      arriveAt: null,
+    });
+
+    await importMessage('Your booking P4QW7N has been cancelled.');
+
+    expect(await listActiveSummaries(context)).toEqual([]);
+  });
+});
+
+describe('a rebooking', () => {
+  it('cancels the old leg and adds the new one on its route', async () => {
+    const { tripGroupId } = await addFlight();
+
+    await importMessage(REBOOKING);
+
+    expect(await listAllLeaves(context)).toMatchObject([
+      { archiveReason: 'cancelled' },
+      {
+        tripGroupId,
+        cancelledAt: null,
+        fields: { flightNumber: 'KL 644', destinationCode: 'AMS', departAt: { time: '17:30' } },
+      },
+    ]);
+  });
+
+  it('is undone as a whole', async () => {
+    const { id, fields, rawText } = await addFlight();
+
+    await undoUpdate(context, await importMessage(REBOOKING));
+
+    expect(await listAllLeaves(context)).toMatchObject([
+      { id, fields, rawText, cancelledAt: null },
+    ]);
+  });
+});
+
+describe('a fellow passenger', () => {
+  beforeEach(async () => {
+    await addFlight({ passengerName: 'Ivo Brandt', seat: '8A' });
+  });
+
+  it('gets the arrival that their pass lacks', async () => {
+    const { fields } = await addFlight({
+      passengerName: 'Lena Brandt',
+      seat: '8B',
+      arriveAt: null,
+    });
+
+    expect(fields).toMatchObject({ seat: '8B', arriveAt: FLIGHT_FIELDS.arriveAt });
+  });
+
+  it('without a readable name does not replace the first ticket', async () => {
+    await addFlight({ seat: '8B' });
+
+    expect(await listAllLeaves(context)).toMatchObject([
+      { fields: { seat: '8A' } },
+      { fields: { seat: '8B' } },
+    ]);
+  });
+
+  it('shares a delay that the user reports', async () => {
+    const { id } = await addFlight({ passengerName: 'Lena Brandt', seat: '8B' });
+
+    await reportDelay(context, id, HOUR_MS);
+
+    const expectedLeaf = { fields: { departAt: { time: '14:00' } } };
+    expect(await listAllLeaves(context)).toMatchObject([expectedLeaf, expectedLeaf]);
+  });
+});
