@@ -11,9 +11,17 @@ export function insertUserAction(
   );
 }
 
-export async function countAllUserActions(connection: SqlConnection): Promise<number> {
+export function deleteArchiveActions(connection: SqlConnection, leafId: string): Promise<void> {
+  return connection.runStatement(
+    `DELETE FROM user_actions WHERE type = 'archive' AND leaf_id = ?`,
+    [leafId],
+  );
+}
+
+/** Opening the weekly challenge completes nothing, so it is not counted. */
+export async function countCompletedActions(connection: SqlConnection): Promise<number> {
   const [{ actionCount }] = await connection.selectRows<{ actionCount: number }>(
-    'SELECT count(*) AS actionCount FROM user_actions',
+    `SELECT count(*) AS actionCount FROM user_actions WHERE type != 'challengeStart'`,
     [],
   );
   return actionCount;

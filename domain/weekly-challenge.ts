@@ -1,9 +1,9 @@
+import { isCustomBranchId } from '@/domain/branches/branch';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getLeafState } from '@/domain/leaves/lifecycle';
 import { getPrimaryAction, type LeafAction } from '@/domain/leaves/primary-action';
-import { DAY_MS } from '@/domain/time/duration';
-import { DAYS_PER_WEEK, type Week } from '@/domain/time/week';
+import type { Week } from '@/domain/time/week';
 import type { UserActionType } from '@/domain/user-action';
 
 export interface ChallengeDefinition {
@@ -11,7 +11,7 @@ export interface ChallengeDefinition {
   /** Tells the user what counts. */
   instruction: string;
   actionType: UserActionType;
-  /** Null counts every kind, and needs no existing leaf. */
+  /** Null counts every kind. */
   leafKind: LeafKind | null;
   /** The primary action that a leaf must offer, which it does only with the fields for it. */
   primaryActionType?: LeafAction['type'];
@@ -72,6 +72,13 @@ export const CHALLENGES = {
     leafKind: null,
     targetCount: 3,
   },
+  importPlace: {
+    title: 'Catch a place to try',
+    instruction: 'Screenshot a café, a shop or a sight, then tap Catch.',
+    actionType: 'import',
+    leafKind: 'place',
+    targetCount: 1,
+  },
 } satisfies Record<string, ChallengeDefinition>;
 export type ChallengeType = keyof typeof CHALLENGES;
 
@@ -81,26 +88,44 @@ export interface WeeklyChallenge extends ChallengeDefinition {
   isCompleted: boolean;
 }
 
+/** True for a note that the user has filed, marked to keep or scheduled. */
+function isRetainedNote(leaf: LeafSummary): boolean {
+  const { kind, branchId, isAutoArchiveDisabled, dueAt, customReminderAt } = leaf;
+  const isScheduled = dueAt !== null || customReminderAt !== null;
+  return kind === 'note' && (isCustomBranchId(branchId) || isAutoArchiveDisabled || isScheduled);
+}
+
+/** Returns the existing leaves that the user can complete the challenge with. */
 export function listChallengeLeaves(
-  { leafKind, primaryActionType }: ChallengeDefinition,
+  { actionType, leafKind, primaryActionType }: ChallengeDefinition,
   leaves: readonly LeafSummary[],
   now: number,
 ): LeafSummary[] {
+  if (actionType === 'import') return [];
   return leaves.filter((leaf) => {
     if (leaf.details === null || leaf.kind !== leafKind) return false;
-    if (getLeafState(leaf, now) === 'archived') return false;
+    if (getLeafState(leaf, now) === 'archived' || isRetainedNote(leaf)) return false;
     if (primaryActionType === undefined) return true;
     return getPrimaryAction(leaf, now)?.type === primaryActionType;
   });
 }
 
-/** Rotates, by week, through the challenges that `leaves` keep possible until `week` ends. */
-export function selectChallengeType(leaves: readonly LeafSummary[], week: Week): ChallengeType {
-  const possibleTypes = (Object.keys(CHALLENGES) as ChallengeType[]).filter((type) => {
-    const challenge = CHALLENGES[type];
-    return listChallengeLeaves(challenge, leaves, week.endAt - 1).length >= challenge.targetCount;
-  });
-  if (possibleTypes.length === 0) return 'importLeaves';
-  const weekIndex = Math.floor(Date.parse(week.startDate) / (DAYS_PER_WEEK * DAY_MS));
-  return possibleTypes[weekIndex % possibleTypes.length];
+/**
+ * Returns the next type after `previousType` that `leaves` keep possible until `week` ends, or else
+ * an import challenge. It never returns `previousType`.
+ */
+export function selectChallengeType(
+  leaves: readonly LeafSummary[],
+  week: Week,
+  previousType: ChallengeType | null,
+): ChallengeType {
+  const types = Object.keys(CHALLENGES) as ChallengeType[];
+  const startIndex = previousType === null ? 0 : types.indexOf(previousType) + 1;
+  const possibleType = [...types.slice(startIndex), ...types.slice(0, startIndex)]
+    .filter((type) => type !== previousType)
+    .find((type) => {
+      const challenge = CHALLENGES[type];
+      return listChallengeLeaves(challenge, leaves, week.endAt - 1).length >= challenge.targetCount;
+    });
+  return possibleType ?? (previousType === 'importLeaves' ? 'importPlace' : 'importLeaves');
 }

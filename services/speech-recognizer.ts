@@ -15,13 +15,15 @@ export type RecognitionAccess = 'granted' | 'denied' | 'unsupported';
 export interface SpeechRecognizer {
   requestAccess(): Promise<RecognitionAccess>;
   /**
-   * Reports newly heard words once, in lower case, until the returned function is called. One
-   * sentence can arrive in several calls.
+   * Reports each utterance once, whole and in lower case, when the speaker pauses. The returned
+   * function stops listening.
    */
   startListening(listener: (transcript: string) => void): () => void;
 }
 
 const RESTART_DELAY_MS = 500;
+/** An utterance ends when its transcript has not changed for this long. */
+const UTTERANCE_TIMEOUT_MS = 800;
 const PERMANENT_ERRORS: ExpoSpeechRecognitionErrorCode[] = [
   'not-allowed',
   'service-not-allowed',
@@ -54,25 +56,45 @@ async function findOnDeviceLocale(): Promise<string | null> {
 function startListening(logger: Logger, listener: (transcript: string) => void): () => void {
   const tracker = createTranscriptTracker();
   let isStopped = false;
+  let transcript = '';
+  let utteranceTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function reportUtterance(): void {
+    const newWords = tracker.extractNewWords(transcript);
+    if (newWords.length > 0) listener(newWords.join(' '));
+  }
+
+  function updateTranscript(nextTranscript: string): void {
+    // An empty result must not discard words that have not been reported.
+    if (nextTranscript === transcript || nextTranscript === '') return;
+    transcript = nextTranscript;
+    clearTimeout(utteranceTimer);
+    utteranceTimer = setTimeout(reportUtterance, UTTERANCE_TIMEOUT_MS);
+  }
+
+  function finishTranscript(): void {
+    reportUtterance();
+    transcript = '';
+    tracker.resetTranscript();
+  }
 
   async function startSession(): Promise<void> {
     const [locale, state] = await Promise.all([findOnDeviceLocale(), recognition.getStateAsync()]);
     if (isStopped || locale === null || state !== 'inactive') return;
-    tracker.resetTranscript();
     recognition.start({ ...RECOGNITION_OPTIONS, lang: locale });
   }
 
   const subscriptions = [
     recognition.addListener('result', ({ results, isFinal }) => {
-      const newWords = tracker.extractNewWords(results[0]?.transcript ?? '');
-      if (isFinal) tracker.resetTranscript();
-      if (newWords.length > 0) listener(newWords.join(' '));
+      updateTranscript(results[0]?.transcript ?? '');
+      if (isFinal) finishTranscript();
     }),
     recognition.addListener('error', ({ error }) => {
       if (PERMANENT_ERRORS.includes(error)) isStopped = true;
     }),
     // The system ends a session after silence or an interruption.
     recognition.addListener('end', () => {
+      finishTranscript();
       setTimeout(
         () => logger.logRejection('startSpeechRecognition', startSession()),
         RESTART_DELAY_MS,
@@ -83,6 +105,7 @@ function startListening(logger: Logger, listener: (transcript: string) => void):
 
   return () => {
     isStopped = true;
+    clearTimeout(utteranceTimer);
     subscriptions.forEach((subscription) => subscription.remove());
     recognition.abort();
   };

@@ -1,4 +1,4 @@
-import { countAllUserActions } from '@/database/user-action-repository';
+import { countCompletedActions } from '@/database/user-action-repository';
 import { DAY_MS } from '@/domain/time/duration';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
@@ -7,7 +7,7 @@ const PROMPT_INTERVAL_MS = 120 * DAY_MS;
 
 async function requestReview(context: WorkflowContext): Promise<void> {
   const { appState, clock, storeReview } = context.services;
-  if ((await countAllUserActions(context.database)) < MIN_ACTION_COUNT) return;
+  if ((await countCompletedActions(context.database)) < MIN_ACTION_COUNT) return;
   const now = clock.getTime();
   const { lastReviewPromptAt } = context.getSettings();
   if (lastReviewPromptAt !== null && now - lastReviewPromptAt < PROMPT_INTERVAL_MS) return;

@@ -138,6 +138,13 @@ describe('places', () => {
     await expectSavedPin({ latitude: 51.5074, longitude: -0.1278 });
   });
 
+  it('says that nearby reminders are off for a new pin', async () => {
+    await openCollection(/^Places/);
+    await pressControl('Pin Night Owl');
+    await pressControl('I’m here now');
+    expect(await screen.findByText(/^Nearby nudges are off/)).toBeOnTheScreen();
+  });
+
   it('saves the current position', async () => {
     await openCollection(/^Places/);
     await pressControl('Pin Night Owl');

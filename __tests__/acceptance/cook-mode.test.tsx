@@ -39,6 +39,16 @@ it('acceptance 6: two "next" commands read step 3, and confirming increments mad
   expect((await requireLeaf(context.database, leafId)).fields).toMatchObject({ madeCount: 1 });
 });
 
+it.each([
+  ['yes', 1],
+  ['no', 0],
+])('closes on the spoken answer "%s" with a madeCount of %i', async (answer, madeCount) => {
+  const leafId = await startCookMode();
+  for (const transcript of ['next', 'next', 'next', answer]) await speakCommand(transcript);
+  await screen.findByRole('button', { name: 'Start cooking' });
+  expect((await requireLeaf(context.database, leafId)).fields).toMatchObject({ madeCount });
+});
+
 it('reads a step again on "repeat"', async () => {
   await startCookMode();
   await speakCommand('repeat');

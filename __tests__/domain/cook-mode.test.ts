@@ -1,4 +1,4 @@
-import { applyCookCommand, parseCookCommand } from '@/domain/cook-mode';
+import { applyCookCommand, parseCompletionAnswer, parseCookCommand } from '@/domain/cook-mode';
 
 describe('parseCookCommand', () => {
   it.each([
@@ -7,9 +7,27 @@ describe('parseCookCommand', () => {
     ['can you repeat that', 'repeat'],
     ['next no back', 'back'],
     ['the background is noisy', null],
+    ['OK, next step', 'next'],
+    ['I will be back in a minute', null],
+    ['see you next week', null],
     ['constructor', null],
   ])('reads "%s" as %s', (transcript, expected) => {
     expect(parseCookCommand(transcript)).toBe(expected);
+  });
+});
+
+describe('parseCompletionAnswer', () => {
+  it.each([
+    ['Yes', 'yes'],
+    ['yeah, I made it', 'yes'],
+    ['No thanks', 'no'],
+    ['not this time', 'no'],
+    ['I didn’t make it', 'no'],
+    ['I did not', 'no'],
+    ['you made a mess', null],
+    ['there is no salt', null],
+  ])('reads "%s" as %s', (transcript, expected) => {
+    expect(parseCompletionAnswer(transcript)).toBe(expected);
   });
 });
 

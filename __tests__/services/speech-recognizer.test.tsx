@@ -65,6 +65,24 @@ it('reports a word once for each utterance', async () => {
   expect(listener.mock.calls).toEqual([['next'], ['next']]);
 });
 
+it('reports interim results as one utterance after a pause', async () => {
+  await startListening();
+  for (const transcript of ['Back', 'Back in a', 'Back in a minute']) {
+    mockEvents.emit('result', { isFinal: false, results: [{ transcript }] });
+    await jest.advanceTimersByTimeAsync(400);
+  }
+  await jest.runAllTimersAsync();
+  expect(listener.mock.calls).toEqual([['back in a minute']]);
+});
+
+it('discards an unfinished utterance when listening stops', async () => {
+  const stopListening = await startListening();
+  mockEvents.emit('result', { isFinal: false, results: [{ transcript: 'Next' }] });
+  stopListening();
+  await jest.runAllTimersAsync();
+  expect(listener).not.toHaveBeenCalled();
+});
+
 it.each([
   ['restarts', 'no-speech', 2],
   ['does not restart', 'not-allowed', 1],

@@ -8,6 +8,7 @@ import { PrimaryButton } from '@/components/ui/primary-button';
 import { Sheet } from '@/components/ui/sheet';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useLeafView } from '@/hooks/use-leaf-view';
+import { isBinaryCode } from '@/workflows/leaf-actions/qr-payload';
 
 /** Reads the leaf itself, because a closing sheet keeps its last props on screen after a relock. */
 function CodeSheetContent({ leaf }: { leaf: LeafSummary }): ReactNode {
@@ -19,8 +20,10 @@ function CodeSheetContent({ leaf }: { leaf: LeafSummary }): ReactNode {
   const { codeText } = fields;
   return (
     <>
-      <CodeDetails fields={fields} />
-      {codeText !== null && <PrimaryButton label="Copy" onPress={() => copyText(codeText)} />}
+      <CodeDetails leaf={view.leaf} />
+      {codeText !== null && !isBinaryCode(fields) && (
+        <PrimaryButton label="Copy" onPress={() => copyText(codeText)} />
+      )}
     </>
   );
 }

@@ -1,29 +1,23 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useRecordRecipeMade } from '@/components/cook-mode/use-record-recipe-made';
-import { useAction } from '@/components/feedback/use-action';
 import { MascotScene } from '@/components/mascot/mascot-scene';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { TextButton } from '@/components/ui/text-button';
+import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppearance } from '@/hooks/use-appearance';
 
-export function CookCompletion({
-  leafId,
-  onBack,
-}: {
-  leafId: string;
+interface CookCompletionProps {
+  voiceStatus: ReactNode;
+  onConfirm: () => void;
   onBack: () => void;
-}): ReactNode {
+}
+
+export function CookCompletion({ voiceStatus, onConfirm, onBack }: CookCompletionProps): ReactNode {
   const navigation = useAppNavigation();
   const { season } = useAppearance();
-  const recordRecipeMade = useRecordRecipeMade();
-  const [confirmRecipeMade] = useAction(async () => {
-    await recordRecipeMade(leafId);
-    navigation.goBack();
-  });
   // Neither answer is where "Finish" was, so a double tap on it cannot answer the question.
   return (
     <>
@@ -32,9 +26,10 @@ export function CookCompletion({
           illustration={<MascotScene outfit="chefHat" season={season} pose="pleased" />}
           title="Made it?"
           message="Your cookbook keeps count."
-          action={{ label: 'Yes, I made it', onPress: confirmRecipeMade }}
+          action={{ label: 'Yes, I made it', onPress: onConfirm }}
           secondaryAction={{ label: 'Not this time', onPress: navigation.goBack }}
         />
+        <View style={styles.voiceStatus}>{voiceStatus}</View>
       </ScrollView>
       <ScreenFooter>
         <TextButton label="Back to the last step" onPress={onBack} />
@@ -45,4 +40,5 @@ export function CookCompletion({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  voiceStatus: { paddingBottom: SPACING.md, paddingHorizontal: SPACING.lg },
 });

@@ -1,7 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { CookSession } from '@/components/cook-mode/use-cook-session';
-import { parseCookCommand } from '@/domain/cook-mode';
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import { useServices } from '@/hooks/use-services';
 
@@ -12,12 +11,13 @@ import { useServices } from '@/hooks/use-services';
 export function useVoiceControl(
   session: CookSession,
   utterance: string | null,
-  stepCount: number,
+  onTranscript: (transcript: string) => void,
 ): boolean {
-  const { position, voiceAccess, runCommand, requestVoiceAccess } = session;
+  const { position, voiceAccess, requestVoiceAccess } = session;
   const { logger, speechRecognizer, speechSynthesizer } = useServices();
   const isVisible = useIsScreenVisible();
   const [isListening, setIsListening] = useState(false);
+  const handleTranscript = useEffectEvent(onTranscript);
 
   useEffect(() => {
     if (voiceAccess === null) requestVoiceAccess();
@@ -28,15 +28,10 @@ export function useVoiceControl(
     let isCancelled = false;
     let stopListening: (() => void) | undefined;
 
-    function handleTranscript(transcript: string): void {
-      const command = parseCookCommand(transcript);
-      if (command !== null) runCommand(command, stepCount);
-    }
-
     async function speakThenListen(): Promise<void> {
       if (utterance !== null) await speechSynthesizer.speakText(utterance);
       if (isCancelled || voiceAccess !== 'granted') return;
-      stopListening = speechRecognizer.startListening(handleTranscript);
+      stopListening = speechRecognizer.startListening((transcript) => handleTranscript(transcript));
       setIsListening(true);
     }
 
@@ -47,17 +42,7 @@ export function useVoiceControl(
       setIsListening(false);
       void logger.logRejection('stopSpeaking', speechSynthesizer.stopSpeaking());
     };
-  }, [
-    isVisible,
-    voiceAccess,
-    position,
-    utterance,
-    stepCount,
-    runCommand,
-    logger,
-    speechRecognizer,
-    speechSynthesizer,
-  ]);
+  }, [isVisible, voiceAccess, position, utterance, logger, speechRecognizer, speechSynthesizer]);
 
   return isListening;
 }

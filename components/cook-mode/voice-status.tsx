@@ -13,9 +13,11 @@ import type { RecognitionAccess } from '@/services/speech-recognizer';
 interface VoiceStatusProps {
   access: RecognitionAccess | null;
   isListening: boolean;
+  /** Shown while listening. */
+  prompt: string;
 }
 
-export function VoiceStatus({ access, isListening }: VoiceStatusProps): ReactNode {
+export function VoiceStatus({ access, isListening, prompt }: VoiceStatusProps): ReactNode {
   const { tones } = useTheme();
   const openSettingsAction = useOpenSettingsAction();
   if (access === null) return null;
@@ -38,7 +40,7 @@ export function VoiceStatus({ access, isListening }: VoiceStatusProps): ReactNod
     <View accessible style={[styles.status, { backgroundColor: tones[tone].fill }]}>
       <StatusIcon size={18} color={tones[tone].text} />
       <AppText variant="label" tone={tone}>
-        {isListening ? 'Say “next”, “back” or “repeat”' : 'Reading aloud'}
+        {isListening ? prompt : 'Reading aloud'}
       </AppText>
     </View>
   );

@@ -8,6 +8,7 @@ import { MapPanel } from '@/components/map/map-panel';
 import { useCurrentPosition } from '@/components/map/use-current-position';
 import { useMapVisibility } from '@/components/map/use-map-visibility';
 import { usePinDraft } from '@/components/map/use-pin-draft';
+import { ReminderOffNotice } from '@/components/reminders/reminder-off-notice';
 import { AppText } from '@/components/ui/app-text';
 import { KindBadge } from '@/components/ui/kind-badge';
 import { NoticeBanner } from '@/components/ui/notice-banner';
@@ -22,6 +23,12 @@ import { KIND_COLORS, SPACING } from '@/constants/theme';
 import type { LeafOfKind } from '@/domain/leaves/leaf';
 import type { Coordinates } from '@/domain/leaves/leaf-fields';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+
+/** By leaf kind, the reminder that uses the pin. */
+const REMINDER_NOTICES = {
+  place: { type: 'nearby', message: 'Nearby nudges are off, so you won’t get one at this pin.' },
+  event: { type: 'leave', message: 'Time to leave alerts are off, so you won’t get one for this.' },
+} as const;
 
 function formatPin(coordinates: Coordinates | null): string {
   if (coordinates === null) return 'Not set';
@@ -118,6 +125,7 @@ export function PinEditor({ leaf }: { leaf: LeafOfKind<'place' | 'event'> }): Re
         error={draft.linkError}
         onChangeText={draft.changeLinkText}
       />
+      {coordinates !== null && <ReminderOffNotice {...REMINDER_NOTICES[leaf.kind]} />}
     </ScrollScreen>
   );
 }

@@ -8,17 +8,18 @@ import { PrimaryButton } from '@/components/ui/primary-button';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { ChallengeCard } from '@/components/weekly-challenge/challenge-card';
 import { SPACING } from '@/constants/theme';
+import { getCurrentWeek } from '@/domain/time/week';
 import { listChallengeLeaves, type WeeklyChallenge } from '@/domain/weekly-challenge';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useRequestImport } from '@/hooks/use-request-import';
-import { useWeeklyChallenge } from '@/hooks/use-weekly-challenge';
-import { useListActiveLeavesQuery } from '@/store/api/leaf-api';
+import { useListActiveLeavesQuery, useStartWeeklyChallengeQuery } from '@/store/api/leaf-api';
 
-function ImportPrompt({ leafKind }: Pick<WeeklyChallenge, 'leafKind'>): ReactNode {
+function ImportPrompt({ challenge }: { challenge: WeeklyChallenge }): ReactNode {
+  const { actionType, leafKind } = challenge;
   const requestImport = useRequestImport();
   return (
     <>
-      {leafKind !== null && (
+      {actionType !== 'import' && (
         <NoticeBanner message={`No ${leafKind} is left for this dare. Catch one to carry on.`} />
       )}
       <PrimaryButton label="Catch a screenshot" onPress={() => requestImport({ type: 'latest' })} />
@@ -27,12 +28,14 @@ function ImportPrompt({ leafKind }: Pick<WeeklyChallenge, 'leafKind'>): ReactNod
 }
 
 export function ChallengeContent(): ReactNode {
-  const { now } = useCurrentTime();
-  const challengeQuery = useWeeklyChallenge();
+  const time = useCurrentTime();
+  const challengeQuery = useStartWeeklyChallengeQuery({
+    weekStartDate: getCurrentWeek(time).startDate,
+  });
   const { data: activeLeaves } = useListActiveLeavesQuery();
 
   function renderChallenge(challenge: WeeklyChallenge): ReactNode {
-    const leaves = listChallengeLeaves(challenge, activeLeaves ?? [], now);
+    const leaves = listChallengeLeaves(challenge, activeLeaves ?? [], time.now);
     const isImportRequired =
       activeLeaves !== undefined && leaves.length === 0 && !challenge.isCompleted;
     const header = (
@@ -41,7 +44,7 @@ export function ChallengeContent(): ReactNode {
         {leaves.length > 0 && (
           <SectionHeading title={challenge.isCompleted ? 'Fancy another?' : 'Leaves that count'} />
         )}
-        {isImportRequired && <ImportPrompt leafKind={challenge.leafKind} />}
+        {isImportRequired && <ImportPrompt challenge={challenge} />}
       </View>
     );
     return <LeafList leaves={leaves} header={header} />;

@@ -7,7 +7,7 @@ import { createQueryFn } from '@/store/api/create-query-fn';
 import { databaseApi } from '@/store/api/database-api';
 import { getLeafView, listActiveSummaries, type LeafView } from '@/workflows/leaves/leaf-queries';
 import { getSavedTotals } from '@/workflows/collections/saved-totals';
-import { getWeeklyChallenge } from '@/workflows/weekly-challenge';
+import { getWeeklyChallenge, startWeeklyChallenge } from '@/workflows/weekly-challenge';
 
 interface LeafViewKey {
   leafId: string;
@@ -40,8 +40,13 @@ export const leafApi = databaseApi.injectEndpoints({
       queryFn: createQueryFn(getSavedTotals),
       providesTags: ['Database'],
     }),
-    getWeeklyChallenge: build.query<WeeklyChallenge, WeekKey>({
-      queryFn: createQueryFn<WeeklyChallenge, WeekKey>(getWeeklyChallenge),
+    getWeeklyChallenge: build.query<WeeklyChallenge | null, WeekKey>({
+      queryFn: createQueryFn<WeeklyChallenge | null, WeekKey>(getWeeklyChallenge),
+      providesTags: ['Database'],
+    }),
+    // A query, because it is idempotent and must refetch the progress after each write.
+    startWeeklyChallenge: build.query<WeeklyChallenge, WeekKey>({
+      queryFn: createQueryFn<WeeklyChallenge, WeekKey>(startWeeklyChallenge),
       providesTags: ['Database'],
     }),
   }),
@@ -53,4 +58,5 @@ export const {
   useListBranchesQuery,
   useGetSavedTotalsQuery,
   useGetWeeklyChallengeQuery,
+  useStartWeeklyChallengeQuery,
 } = leafApi;

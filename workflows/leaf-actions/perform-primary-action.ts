@@ -57,8 +57,9 @@ function recordAction(context: WorkflowContext, leaf: Leaf, { type }: LeafAction
         performedAt,
       );
     }
-    // The weekly challenge counts an event's record as a calendar entry, and an article's as read.
-    if (leaf.kind === 'event' ? type !== 'calendar' : type === 'search') return;
+    // The weekly challenge counts an event's record as a new entry, and an article's as read.
+    const isNewCalendarEntry = type === 'calendar' && leaf.calendarEntryStartAt !== leaf.dueAt;
+    if (leaf.kind === 'event' ? !isNewCalendarEntry : type === 'search') return;
     await insertUserAction(transaction, { type: 'primaryAction', leaf, performedAt });
   });
 }

@@ -7,7 +7,7 @@ import {
 } from '@/database/screenshot-repository';
 import { insertTripGroup } from '@/database/trip-group-repository';
 import { listUpdateCandidates } from '@/database/update-repository';
-import { insertUserAction } from '@/database/user-action-repository';
+import { deleteArchiveActions, insertUserAction } from '@/database/user-action-repository';
 import { AppError } from '@/domain/app-error';
 import { AUTOMATIC_BRANCH_THRESHOLD, createBuiltInBranch } from '@/domain/branches/branch';
 import type { Screenshot } from '@/domain/images/screenshot';
@@ -108,6 +108,9 @@ export function updateLeaf(
     if (updatedLeaf === leaf) return;
     await writeLeaf(transaction, updatedLeaf, now);
     await updateFellowPassengers(transaction, leaf, updatedLeaf, now);
+    const isArchiveUndone =
+      leaf.manuallyArchivedAt !== null && updatedLeaf.manuallyArchivedAt === null;
+    if (isArchiveUndone) await deleteArchiveActions(transaction, leafId);
     if (actionType === undefined) return;
     await insertUserAction(transaction, { type: actionType, leaf, performedAt: now });
   });

@@ -3,10 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { QrCode } from '@/components/leaf-detail/qr-code';
 import { AppText } from '@/components/ui/app-text';
+import { TextButton } from '@/components/ui/text-button';
 import { getKindTint, RADII, SPACING, type TextVariant } from '@/constants/theme';
+import type { LeafOfKind } from '@/domain/leaves/leaf';
 import type { LeafFields } from '@/domain/leaves/leaf-fields';
 import { CODE_TEXT_LABELS } from '@/domain/presentation/leaf-facts';
-import { getQrPayload } from '@/domain/presentation/qr-payload';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useLeafView } from '@/hooks/use-leaf-view';
+import { getQrPayload, isBinaryCode } from '@/workflows/leaf-actions/qr-payload';
 
 const MAX_DISPLAY_LENGTH = 12;
 const MAX_TITLE_VARIANT_LENGTH = 40;
@@ -16,21 +20,45 @@ function getCodeVariant({ length }: string): TextVariant {
   return length <= MAX_TITLE_VARIANT_LENGTH ? 'title' : 'bodyStrong';
 }
 
-export function CodeDetails({ fields }: { fields: LeafFields<'code'> }): ReactNode {
+function CodeText({ fields }: { fields: LeafFields<'code'> }): ReactNode {
   const { codeType, codeText, networkName } = fields;
-  const payload = getQrPayload(fields);
+  if (isBinaryCode(fields))
+    return <AppText align="center">Scan this code from its screenshot.</AppText>;
   const label = CODE_TEXT_LABELS[codeType];
   return (
+    <View accessible>
+      <AppText variant="caption" color="textSecondary" align="center">
+        {networkName === null ? label : `${label} for ${networkName}`}
+      </AppText>
+      <AppText selectable variant={getCodeVariant(codeText ?? '')} align="center">
+        {codeText ?? 'None'}
+      </AppText>
+    </View>
+  );
+}
+
+export function CodeDetails({ leaf }: { leaf: LeafOfKind<'code'> }): ReactNode {
+  const navigation = useAppNavigation();
+  const { view } = useLeafView(leaf.id);
+  if (view?.access !== 'granted') return null;
+  const { fields } = leaf;
+  const payload = getQrPayload(fields, view.screenshots);
+  const barcodeIndex = view.screenshots
+    .map(({ barcodes }) => barcodes.length > 0)
+    .lastIndexOf(true);
+  // The symbology is not stored, and a scanner that expects Aztec or PDF417 can reject a QR code.
+  const hasOriginalCode = barcodeIndex !== -1 || fields.codeType === 'qr';
+  const screenshotIndex = Math.max(barcodeIndex, 0);
+  return (
     <View style={styles.card}>
-      <View accessible>
-        <AppText variant="caption" color="textSecondary" align="center">
-          {networkName === null ? label : `${label} for ${networkName}`}
-        </AppText>
-        <AppText selectable variant={getCodeVariant(codeText ?? '')} align="center">
-          {codeText ?? 'None'}
-        </AppText>
-      </View>
+      <CodeText fields={fields} />
       {payload !== null && <QrCode payload={payload} />}
+      {hasOriginalCode && (
+        <TextButton
+          label="Show the original code"
+          onPress={() => navigation.navigate('Image', { leafId: leaf.id, screenshotIndex })}
+        />
+      )}
     </View>
   );
 }

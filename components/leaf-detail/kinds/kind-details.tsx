@@ -36,7 +36,7 @@ export function KindDetails({ leaf }: { leaf: Leaf }): ReactNode {
     case 'article':
       return <LinkRow url={leaf.fields.url} kind={leaf.kind} />;
     case 'code':
-      return <CodeDetails fields={leaf.fields} />;
+      return <CodeDetails leaf={leaf} />;
     case 'note':
     case 'custom':
       return <NoteDetails leaf={leaf} />;
