@@ -13,6 +13,8 @@ import { createInputFromText } from '@/test/screen-text';
 
 const FIXTURE_DIRECTORY = path.join(process.cwd(), '__tests__/extraction/fixtures');
 
+const KIND_EXAMPLE_DIRECTORY = path.join(process.cwd(), '__tests__/extraction/kind-examples');
+
 interface ExtractionFixture {
   name: string;
   input: ExtractionInput;
@@ -34,6 +36,21 @@ export function loadExtractionFixtures(): ExtractionFixture[] {
         expectedDrafts: drafts.map((draft) => ({ kind: path.dirname(name), ...draft })),
       };
     });
+}
+
+/** Reads the screens that are labelled only with a kind: <kind>.txt holds them between "---" lines. */
+export function loadKindExamples(): ExtractionFixture[] {
+  return readdirSync(KIND_EXAMPLE_DIRECTORY).flatMap((fileName) => {
+    const kind = path.basename(fileName, '.txt');
+    const texts = readFileSync(path.join(KIND_EXAMPLE_DIRECTORY, fileName), 'utf8').split(
+      '\n---\n',
+    );
+    return texts.map((text, index) => ({
+      name: `${kind} example ${index + 1}`,
+      input: createInputFromText(text),
+      expectedDrafts: [{ kind }],
+    }));
+  });
 }
 
 /** Writes dates as "2027-03-05T20:00-05:00" or "2027-03-05", and uncertain fields as their names. */

@@ -12,8 +12,8 @@ import { formatTitle } from '@/extraction/layout/title';
 import { CONTROL_LABELS, FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
 import {
   createLexicon,
-  findTerms,
   isNumberToken,
+  removeTerms,
   tokenizeText,
   type Token,
 } from '@/extraction/lexicon/lexicon';
@@ -72,10 +72,8 @@ export function measureWordShare(text: string, tokens: readonly Token[]): number
 
 /** True for text such as "Event details" or "Get tickets", which has only an interface's words. */
 export function isControlText(tokens: readonly Token[]): boolean {
-  const terms = findTerms(CONTROLS, tokens);
-  const isControlWord = ({ index, word }: Token): boolean =>
-    word.length === 1 || terms.some((term) => term.index <= index && index < term.endIndex);
-  return terms.length > 0 && tokens.every(isControlWord);
+  const otherTokens = removeTerms(CONTROLS, tokens);
+  return otherTokens.length < tokens.length && otherTokens.every(({ word }) => word.length === 1);
 }
 
 /** Returns 1 for body text. An icon in a line's frame adds height, but does not widen its characters. */
@@ -120,8 +118,12 @@ function countParagraphsByWord(paragraphs: Paragraph[]): Map<string, number> {
   return counts;
 }
 
+/** A word such as "Tomorrow" within a longer text can be part of a name. */
 function measureDateShare({ dates }: ScreenDocument, paragraph: Paragraph): number {
-  const phrases = dates.filter((date) => date.paragraph === paragraph);
+  const phrases = dates.filter(
+    (date) =>
+      date.paragraph === paragraph && (/\d/.test(date.text) || date.text === paragraph.text),
+  );
   return joinText(phrases, '').length / paragraph.text.length;
 }
 

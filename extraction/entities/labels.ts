@@ -2,13 +2,19 @@ import { getHeight, getVerticalGap } from '@/extraction/layout/box';
 import { findLineAbove, findLineBelow, findLineBeside } from '@/extraction/layout/neighbors';
 import type { Paragraph, ScreenLayout, TextLine } from '@/extraction/layout/screen-document';
 import { LABEL_FILLERS, LABELS, NAME_ROLES, type LabelRole } from '@/extraction/lexicon/labels';
-import { findTerms, isNumberToken, type Term } from '@/extraction/lexicon/lexicon';
+import {
+  findTerms,
+  isNumberToken,
+  removeTerms,
+  tokenizeText,
+  type Term,
+} from '@/extraction/lexicon/lexicon';
 
 const MAX_LABEL_WORD_COUNT = 4;
 /** The words other than fillers between a label and its value: 2 in "RSVP to Ana Ruiz by 4 May". */
 const MAX_WORD_DISTANCE = 3;
 const SENTENCE_END = /[a-z]{4}[.!?]$/i;
-const CLAUSE_BREAK = /[!?;·•|]|[a-z]{4}(?<!approx)\.  |, | - .*\w|\b(?:but|so)\b/i;
+const CLAUSE_BREAK = /[!?;·•|]|[a-z]{4}(?<!approx)\. |, | - .*\w|\b(?:but|so)\b/i;
 
 export interface Label {
   roles: LabelRole[];
@@ -47,11 +53,15 @@ function getOpenRoles(paragraph: Paragraph, terms: Term<LabelRole>[]): LabelRole
     : roles;
 }
 
+function isLabelAlone({ text }: TextLine): boolean {
+  return removeTerms(LABELS, tokenizeText(text)).every(({ word }) => LABEL_FILLERS.has(word));
+}
+
 /** A caption is clearly nearer to the line over it than to the line under it. */
 function isCaption(label: TextLine, above: TextLine, below: TextLine | null): boolean {
   const gapBelow = below === null ? Infinity : getVerticalGap(label, below);
   const gapAbove = getVerticalGap(label, above);
-  return gapAbove < getHeight(label) && gapAbove + getHeight(label) / 2 < gapBelow;
+  return gapAbove < 1.5 * getHeight(label) && gapAbove + getHeight(label) / 2 < gapBelow;
 }
 
 export function createLabelIndex(layout: ScreenLayout): LabelIndex {
@@ -73,7 +83,7 @@ export function createLabelIndex(layout: ScreenLayout): LabelIndex {
     };
     const [above, below] = [findLineAbove(layout, line), findLineBelow(layout, line)];
     const beside = findLineBeside(layout, line);
-    if (beside !== null && !rolesByLabelLine.has(beside)) addLabel(beside, 'before');
+    if (beside !== null && !isLabelAlone(beside)) addLabel(beside, 'before');
     if (above !== null && !labelsByLine.has(above) && isCaption(line, above, below)) {
       addLabel(above, 'below');
     } else {

@@ -4,7 +4,7 @@ import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-docum
 import { NON_NAME_WORDS } from '@/extraction/lexicon/conversation-words';
 import { NAME_CUES } from '@/extraction/lexicon/event-words';
 import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
-import { findTerms, isNumberToken, type Token } from '@/extraction/lexicon/lexicon';
+import { findTerms, isNumberToken, removeTerms, type Token } from '@/extraction/lexicon/lexicon';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import { MASK, maskSpans } from '@/extraction/parsers/dates/token-mask';
 
@@ -53,11 +53,8 @@ function splitPhrases({ text, tokens }: Paragraph, entities: TextSpan[]): Token[
 }
 
 /** Returns the runs of a phrase between its commas, function words and cues. */
-function splitRuns(text: string, phrase: Token[], cues: TextSpan[]): Token[][] {
-  const nameTokens = phrase.filter(
-    ({ word, index }) =>
-      !FUNCTION_WORDS.has(word) && !cues.some((cue) => cue.index <= index && index < cue.endIndex),
-  );
+function splitRuns(text: string, phrase: Token[]): Token[][] {
+  const nameTokens = removeTerms(NAME_CUES, phrase).filter(({ word }) => !FUNCTION_WORDS.has(word));
   return splitTokens(nameTokens, (token, previous) =>
     /[,\w]/.test(text.slice(previous.endIndex, token.index)),
   );
@@ -114,7 +111,7 @@ export function findNames(document: ScreenDocument): NameEntity[] {
     };
     const entities = otherEntities.filter((entity) => entity.paragraph === paragraph);
     return splitPhrases(paragraph, entities).flatMap((phrase) => {
-      const runs = splitRuns(text, phrase, cueTerms).filter(({ length }) => length < phrase.length);
+      const runs = splitRuns(text, phrase).filter(({ length }) => length < phrase.length);
       return [phrase, ...runs].flatMap((group) => {
         const tokens = trimTokens(group);
         return canBeName(tokens) ? createName(tokens, group === phrase) : [];

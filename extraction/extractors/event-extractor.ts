@@ -151,6 +151,7 @@ function computeConversationFeatures(document: ScreenDocument): Features {
     isCancelled,
     hasAgreedDay: isUpcoming && day !== null,
     hasAgreedTime: isUpcoming && time !== null,
+    isTimedSentence: document.paragraphs.length === 1 && isUpcoming && time !== null,
     hasNoAgreedPlan: !isUpcoming || (day ?? time) === null,
     hasDayWithoutPlan:
       time === null && day !== null && (day.date === today || !ANY_ACTIVITY.test(document.text)),

@@ -1,9 +1,10 @@
 import type { DateEntity } from '@/extraction/entities/find-entities';
 import { hasLabel } from '@/extraction/entities/labels';
 import { getHeight } from '@/extraction/layout/box';
-import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
+import type { Paragraph, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { isMessageList } from '@/extraction/layout/timestamp';
 import { hasHeadingSize } from '@/extraction/layout/title';
+import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
 import type { LabelRole } from '@/extraction/lexicon/labels';
 import { findTerms } from '@/extraction/lexicon/lexicon';
 import { TOPICS, type Topic } from '@/extraction/lexicon/topics';
@@ -22,6 +23,9 @@ const MIN_MANY_AMOUNT_COUNT = 5;
 const MIN_LIST_LENGTH = 3;
 const MIN_HEADLINE_WORD_COUNT = 4;
 const MIN_PROSE_WORD_COUNT = 12;
+const MIN_PROSE_LINE_WORD_COUNT = 6;
+const MIN_WORD_LENGTH = 4;
+const MIN_DISPLAY_LINE_COUNT = 2;
 const LINES_PER_PARAGRAPH = 3;
 
 const RATING = /\b[1-5][.,]\d\b[^\n\d]{0,12}\(\d|★/;
@@ -77,7 +81,7 @@ function computeDateFeatures({ dates, dateContext }: ScreenDocument): Features {
     (date) =>
       getLastDate(date) > referenceDate &&
       !pastDates.includes(date) &&
-      !hasLabel(date, 'deadline', 'expiry', 'record', 'delivery', 'onSale'),
+      !hasLabel(date, 'deadline', 'expiry', 'record', 'delivery', 'onSale', 'openingHours'),
   );
   const hasDateWithLabel = (...roles: LabelRole[]): boolean =>
     dates.some((date) => hasLabel(date, ...roles));
@@ -94,6 +98,7 @@ function computeDateFeatures({ dates, dateContext }: ScreenDocument): Features {
     hasNoFutureDay: !dates.some(
       (date) => getLastDate(date) >= referenceDate && !pastDates.includes(date),
     ),
+    hasNoDate: dates.length === 0,
     hasManyNamedDays: new Set(namedDays.map(({ date }) => date)).size >= MIN_LIST_LENGTH,
     hasManyTimes: times.length > upcomingDates.length + MIN_LIST_LENGTH,
     pastDateCount: countDistinct(pastDates, getLastDate),
@@ -112,6 +117,8 @@ function computeValueFeatures(document: ScreenDocument): Features {
   return {
     hasAmount: amounts.length > 0,
     hasProminentAmount: amounts.some(({ line }) => line.relativeHeight >= MIN_PROMINENT_HEIGHT),
+    hasOnePrice: amounts.length > 0 && new Set(amounts.map(({ line }) => line.rowIndex)).size <= 2,
+    hasNoDateOrCode: document.dates.length + document.codes.length === 0,
     hasManyAmounts: amounts.length >= MIN_MANY_AMOUNT_COUNT,
     hasAddress: document.addresses.some((address) => !hasLabel(address, 'otherAddress')),
     hasPhoneNumber: document.phoneNumbers.length > 0,
@@ -127,35 +134,59 @@ function computeValueFeatures(document: ScreenDocument): Features {
   };
 }
 
+function isProseLine({ text }: TextLine): boolean {
+  const words = text.toLowerCase().split(' ');
+  return (
+    words.length >= MIN_PROSE_LINE_WORD_COUNT &&
+    words.some((word) => word === 'the' || FUNCTION_WORDS.has(word))
+  );
+}
+
+/** The rows of a list repeat lines that differ only in their numbers. */
+function countRepeatedShapes(lines: TextLine[]): number {
+  const counts = new Map<string, number>();
+  for (const { text } of lines) {
+    const shape = text.toLowerCase().replace(/\d[\d.,]*/g, '#');
+    if (text.length >= MIN_WORD_LENGTH && shape !== '#')
+      counts.set(shape, (counts.get(shape) ?? 0) + 1);
+  }
+  return [...counts.values()].filter((count) => count >= MIN_LIST_LENGTH).length;
+}
+
 function computeLayoutFeatures(document: ScreenDocument): Features {
-  const { lines, paragraphs, interfaceRoles, words } = document;
-  const proseLines = paragraphs.flatMap((paragraph) =>
-    paragraph.tokens.length >= MIN_PROSE_WORD_COUNT ? paragraph.lines : [],
+  const { lines, paragraphs, interfaceRoles, words, dates, dateContext } = document;
+  const wordLines = lines.filter(({ text }) => text.length >= MIN_WORD_LENGTH);
+  const proseLineCount = lines.filter(isProseLine).length;
+  const displayLineCount = wordLines.filter((line) => getHeight(line) >= MIN_DISPLAY_HEIGHT).length;
+  const headline = paragraphs.find(
+    (paragraph) => hasHeadingSize(paragraph) && paragraph.tokens.length >= MIN_HEADLINE_WORD_COUNT,
   );
-  const hasDisplayType = lines.some(
-    (line) => getHeight(line) >= MIN_DISPLAY_HEIGHT && line.text.length > 4,
-  );
+  const isDateline = ({ date, dateForm }: DateEntity): boolean =>
+    dateForm === 'monthName' && (date ?? '') <= dateContext.referenceDate;
   return {
     isChat: document.messages.length > 0,
     isMessageList: isMessageList(document),
     isLockScreen: interfaceRoles.has('lockScreen'),
     isSocialPost: interfaceRoles.has('account'),
-    hasPostAge: interfaceRoles.has('postAge'),
-    isPoster: hasDisplayType && !interfaceRoles.has('statusBar'),
+    isPoster: displayLineCount >= MIN_DISPLAY_LINE_COUNT && !interfaceRoles.has('statusBar'),
     hasFewWords: words.size <= MAX_FEW_WORD_COUNT,
-    hasHeadline: paragraphs.some(
-      (paragraph) =>
-        hasHeadingSize(paragraph) && paragraph.tokens.length >= MIN_HEADLINE_WORD_COUNT,
-    ),
-    proseLineCount: dampCount(proseLines.length / LINES_PER_PARAGRAPH),
+    addressesReader: words.has('your') || words.has('you'),
+    hasHeadline: headline !== undefined,
+    hasDateline:
+      headline !== undefined && (dates.some(isDateline) || interfaceRoles.has('postAge')),
+    proseLineCount: dampCount(proseLineCount / LINES_PER_PARAGRAPH),
+    proseShare: proseLineCount >= LINES_PER_PARAGRAPH && proseLineCount / wordLines.length,
+    repeatedShapeCount: dampCount(countRepeatedShapes(lines)),
   };
 }
 
 /** Returns the evidence for the kind that needs no extractor's own parsers. */
 export function computeDocumentFeatures(document: ScreenDocument): Features {
+  const topics = computeTopicFeatures(document);
   return {
     bias: true,
-    ...computeTopicFeatures(document),
+    ...topics,
+    hasNoIngredient: !topics.ingredient,
     ...computeDateFeatures(document),
     ...computeValueFeatures(document),
     ...computeLayoutFeatures(document),

@@ -9,7 +9,7 @@ export const AMBIGUOUS_STREET_TYPE = createPhrasePattern(`
   row, walk, hill, grove, gardens, yard, wharf, quay, market, arcade, embankment`);
 /** These precede the street's name. */
 export const LEADING_STREET_TYPE = createPhrasePattern(`
-  broadway, avenue, ave, boulevard, jalan, rue, quai, chemin, calle, carrer, avenida, avda, av, paseo,
+  broadway, avenue, ave, boulevard, jalan, rue, quai, chemin, calle, carrer, avenida, avda, av, paseo, camino, el camino,
   passeig, rua, piazza, viale, corso`);
 /** These end a street's name without a space. Recognition often reads "ß" as "B". */
 export const STREET_SUFFIX =

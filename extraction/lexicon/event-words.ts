@@ -77,7 +77,7 @@ export const EVENT_WORDS = createLexicon({
     duration, min(s), minutes, hours, repeat(s), alert, calendar, description, prizes, refreshments,
     food, drinks, live music, standard/daylight time, tba, tbc, tbd, join, get, start(s), end(s)`,
   performer: `hosted/organised/organized/presented/sponsored by, featuring, feat, ft, dj(s), dr, prof, rev,
-    special guest(s), vs, professor, society, association, department`,
+    special guest(s), v, vs, professor, society, association, department`,
   presenter: 'presents, present, presenta, presente, prasentiert',
   seating:
     'seat(s), row, sec, section, admit one, general admission, ticket holder/id/number/no, e ticket',

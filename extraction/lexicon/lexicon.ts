@@ -123,6 +123,14 @@ export function findTerms<Category extends string>(
   return terms;
 }
 
+/** Returns the tokens that are in no phrase of `lexicon`. */
+export function removeTerms(lexicon: Lexicon<string>, tokens: readonly Token[]): Token[] {
+  const terms = findTerms(lexicon, tokens);
+  return tokens.filter(
+    ({ index }) => !terms.some((term) => term.index <= index && index < term.endIndex),
+  );
+}
+
 export function findCategories<Category extends string>(
   lexicon: Lexicon<Category>,
   tokens: readonly Token[],

@@ -20,7 +20,7 @@ const STREET_END = composePattern`${STREET_TYPE}|${AMBIGUOUS_STREET_TYPE}\.?(?: 
 /** The order of continental Europe, confirmed by a postcode: "Torstraße 12, 10119 Berlin". */
 const STREET_THEN_NUMBER = /^[a-zß-ÿ][a-zß-ÿ' .-]{4,40} \d{1,3}[a-z]?(?=, \d{4,5} [a-z])/;
 /** "Torstraße 12" and "Rue des Lilas, 2". */
-const TYPED_STREET = composePattern`\b[a-zß-ÿ-]{3,30}${STREET_SUFFIX}|(?:${LEADING_STREET_TYPE}|^via)\.?(?: ${NAME_WORD}){1,4}`;
+const TYPED_STREET = composePattern`\b[a-zß-ÿ-]{3,30}${STREET_SUFFIX}|^(?:${NAME_WORD} ){1,3}${STREET_TYPE}(?=, \d+$)|(?:${LEADING_STREET_TYPE}|^via)\.?(?: ${NAME_WORD}){1,4}`;
 const COMPOUND_STREET = composePattern`${TYPED_STREET},? \d{1,4}[a-z]?\b(?![:.]\d)`;
 const NUMBER_THEN_STREET = composePattern`${HOUSE_NUMBER} (?:(?:${NAME_WORD} ){1,4}${STREET_END}|${LEADING_STREET_TYPE}(?: ${NAME_WORD}){0,4})`;
 const STREET = composePattern`${STREET_THEN_NUMBER}|${COMPOUND_STREET}|${NUMBER_THEN_STREET}`;

@@ -3,7 +3,7 @@ import type { Candidate } from '@/extraction/ranking/rank-candidates';
 const STEP_COUNT = 150;
 const LEARNING_RATE = 0.3;
 /** The pull towards the prior. It is stronger for a feature that has none, which is mostly noise. */
-const REGULARIZATION = { withPrior: 1.5, withoutPrior: 8 };
+const REGULARIZATION = { withPrior: 2, withoutPrior: 5 };
 
 export interface Example {
   weight: number;

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { LEAF_KINDS } from '@/domain/leaves/leaf-fields';
 import type { ExtractionInput } from '@/extraction/extraction-input';
 import { extractionInputSchema } from '@/scripts/extraction-input-schema';
-import { loadExtractionFixtures } from '@/test/extraction-fixtures';
+import { loadExtractionFixtures, loadKindExamples } from '@/test/extraction-fixtures';
 
 /** Invented screens are easier than real ones, and a large suite of them repeats a few templates. */
 const INVENTED_CASE_WEIGHT = 0.5;
@@ -57,6 +57,8 @@ export function readSuiteCases(suitePath: string): TrainingCase[] {
   const inventedWeight = Math.min(INVENTED_CASE_WEIGHT, MAX_INVENTED_SUITE_WEIGHT / lines.length);
   return lines.map((line) => {
     const { id, text, image, expected, ...input } = caseSchema.parse(JSON.parse(line));
+    // Only an event has a start.
+    if ('start' in expected.fields) expected.kind ??= 'event';
     const isReal = image !== undefined;
     return {
       id,
@@ -69,11 +71,15 @@ export function readSuiteCases(suitePath: string): TrainingCase[] {
 }
 
 export function readFixtureCases(): TrainingCase[] {
-  return loadExtractionFixtures().map(({ name, input, expectedDrafts }) => ({
+  const fixtures = [
+    ...loadExtractionFixtures().map((fixture) => ({ ...fixture, weight: FIXTURE_WEIGHT })),
+    ...loadKindExamples().map((example) => ({ ...example, weight: 1 })),
+  ];
+  return fixtures.map(({ name, input, expectedDrafts, weight }) => ({
     id: name,
     input,
     leaves: z.array(leafLabelSchema).parse(expectedDrafts),
     isReal: false,
-    weight: FIXTURE_WEIGHT,
+    weight,
   }));
 }

@@ -11,6 +11,7 @@ import {
   AGREEMENT,
   CANCELLATION,
   CONDITION,
+  PAST_TENSE,
   REPLY_OPENING,
 } from '@/extraction/lexicon/conversation-words';
 
@@ -22,7 +23,6 @@ const REPLY_START = composePattern`^${REPLY_OPENING}|^(?:no|great|perfect|correc
 const CHOICE = /^(?:\S+ ){1,3}please\W?$/i;
 /** Has no subject of its own, unlike "work finishes at 6". */
 const END_CLAUSE = /^ ?(?:and )?(?:it )?(?:ends|ending|finish(?:es|ing)|runs|goes)(?: \w+)? $/i;
-const ABSENCE = /\b(?:busy|away|working)(?: on)? $/i;
 const CALLED_OFF = /(?: is| are|'s) off\b(?! \w)/i;
 const RECONFIRMATION = /\b(?:still|back) on\b(?!.{0,80}\?)/i;
 
@@ -95,10 +95,15 @@ function addEnd(plan: EventPlan, mentions: DateMention[]): EventPlan {
 }
 
 /** With no proposal to refuse, "I'm away Friday 2-5pm" is an entry for the calendar. */
-function isLoneAbsence(paragraphs: Paragraph[], mentions: DateMention[]): boolean {
+function isLoneStatement(paragraphs: Paragraph[], mentions: DateMention[]): boolean {
   if (paragraphs.length !== 1 || mentions.length !== 1) return false;
-  const [{ date, endTime, textBefore }] = mentions;
-  return date !== null && endTime !== null && ABSENCE.test(textBefore);
+  const [{ date, time, endTime, role, textBefore }] = mentions;
+  return (
+    date !== null &&
+    time !== null &&
+    (endTime !== null || role === 'end') &&
+    !PAST_TENSE.test(textBefore)
+  );
 }
 
 /** Follows the proposals, refusals and corrections in order, and returns what was agreed last. */
@@ -106,7 +111,7 @@ export function findConversationPlan(
   { paragraphs }: ScreenDocument,
   mentions: DateMention[],
 ): EventPlan {
-  if (isLoneAbsence(paragraphs, mentions))
+  if (isLoneStatement(paragraphs, mentions))
     return { ...EMPTY_PLAN, source: 'conversation', day: mentions[0], time: mentions[0] };
   const paragraphIndexes = new Map(paragraphs.map((paragraph, index) => [paragraph, index]));
   let history = { plan: EMPTY_PLAN, earlierPlan: EMPTY_PLAN };

@@ -80,9 +80,11 @@ interface TitleParts {
   start: DateValue | null;
 }
 
-function findActivity(document: ScreenDocument, { plan, start }: TitleParts): string | null {
+function findActivity(document: ScreenDocument, { plan, start, venue }: TitleParts): string | null {
   const text = removeOtherCommitments(
-    [plan.day?.paragraph.text, plan.time?.paragraph.text, document.text].join('\n'),
+    [plan.day?.paragraph.text, plan.time?.paragraph.text, document.text]
+      .join('\n')
+      .replaceAll(venue ?? '', ''),
   );
   const words = findEventWords(...document.paragraphs);
   const meal = MEALS_BY_START_TIME.find(({ from }) => (start?.time ?? '') >= from)?.name;

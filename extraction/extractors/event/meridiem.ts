@@ -73,8 +73,8 @@ function guessFromContext(
   // A run or a meeting at 6 or 7 is as likely to be after work.
   if (cue !== null) return { ...cue, isCertain: cue.isAfternoon || hour >= 8 };
   const isEveningHour = isSocialPlan ? morningMinutes <= AMBIGUOUS_HOURS.max * 60 : hour < 9;
-  // The evening reading of "9 to 1" would run past midnight.
-  const isAfternoon = isEveningHour && (plan.time?.endTime ?? '') < '12:00';
+  // The evening reading of "9 to 1" would end too late.
+  const isAfternoon = isEveningHour && (plan.time?.endTime ?? '') < (hour < 9 ? '12:00' : '10:00');
   return { isAfternoon, isCertain: !isSocialPlan && hour === 10 };
 }
 

@@ -194,11 +194,11 @@ function rankEnds(
   plan: EventPlan,
 ): MentionRanking {
   const start = plan.time ?? plan.day;
-  const isComplete = start === null || start.endTime !== null || Boolean(plan.day?.endDate);
+
   const firstIndex = mentions.findIndex((mention) => mention === plan.day || mention === plan.time);
-  const laterMentions = isComplete
-    ? []
-    : mentions.slice(firstIndex).filter((mention) => mention !== plan.day && mention !== plan.time);
+  const laterMentions = mentions
+    .slice(firstIndex)
+    .filter((mention) => mention !== plan.day && mention !== plan.time);
   const isCalendarEntry =
     laterMentions.filter(({ date }) => date !== null).length === 1 &&
     findEventWords(...document.paragraphs).has('calendarEntry');
@@ -236,7 +236,8 @@ export function findPagePlan(document: ScreenDocument, mentions: DateMention[]):
   const day = days.best?.mention ?? null;
   const times = rankTimes(document, mentions, day);
   const plan = { ...EMPTY_PLAN, day, time: times.best?.mention ?? null };
-  const end = rankEnds(document, mentions, plan).best?.mention ?? null;
+  const isRange = Boolean(day?.endDate ?? plan.time?.endTime);
+  const end = isRange ? null : (rankEnds(document, mentions, plan).best?.mention ?? null);
   const isTimeList =
     times.candidates.filter(({ mention }) => mention?.role === 'unknown' && mention.date === null)
       .length > 2 && !plan.time?.endTime;

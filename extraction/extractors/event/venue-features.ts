@@ -18,21 +18,24 @@ import type { Features } from '@/extraction/ranking/rank-candidates';
 
 /** In units of the image width. */
 const MAX_NEIGHBOR_DISTANCE = 0.1;
+/** Such text is usually a label on a map, or part of a logo. */
+const MAX_SMALL_PRINT_HEIGHT = 0.7;
 const MAX_NAME_WORD_COUNT = 6;
 const ROOM_NUMBER = /[a-z] [a-z]?\d[\d.-]{0,4}[a-z]?$/i;
 const TOWN_AND_STATE = composePattern`^[a-z .]+, ?${US_STATE}$`;
 const DATE_PART = composePattern`\b20\d\d\b|^(?:${MONTH_NAME}|${WEEKDAY_NAME}s?)$`;
 
-export const VENUE_PRIORS = {
+const SHARED_PRIORS = {
   isNone: 4,
   isNoneBesideAddress: 2,
-  isNoneInConversation: 1,
+
   // Wording.
   hasVenueType: 2,
   endsWithVenueType: 1,
   isOnlyVenueType: -2,
   isOnline: 4,
   startsWithThe: 0.7,
+  hasInnerArticle: -1,
   hasRoomNumber: 1.2,
   hasLocality: 0.7,
   isCity: -2.5,
@@ -57,24 +60,34 @@ export const VENUE_PRIORS = {
   isWholePhrase: 0.7,
   isInterface: -2,
   precedesAddress: 3,
+  precedesCity: 1.2,
   isInAddress: -1,
   isRepeated: 0.3,
-  // Position on a page.
+};
+export const PAGE_VENUE_PRIORS = {
+  ...SHARED_PRIORS,
   followsDate: 2,
   precedesDate: 0.5,
   distanceFromDate: -1.5,
   isAlignedWithDate: 0.3,
   isLargestText: -2,
+  isSmallPrint: -1.5,
+  isOnlyText: -3,
   headsTableBooking: 5,
-  // Position in a conversation.
+};
+export const CONVERSATION_VENUE_PRIORS = {
+  ...SHARED_PRIORS,
   isInPlanMessage: 0.7,
   recency: 0.7,
   answersWhere: 3,
   isProposal: 2,
+  precedesLocation: 0.7,
   isCommonNoun: -2,
 };
 
-type VenueFeatures = Features<keyof typeof VENUE_PRIORS>;
+type VenueFeatures = Features<
+  keyof typeof PAGE_VENUE_PRIORS | keyof typeof CONVERSATION_VENUE_PRIORS
+>;
 
 function listPlanParagraphs({ day, time, end }: EventPlan): Paragraph[] {
   return [day, time, end].flatMap((mention) => mention?.paragraph ?? []);
@@ -113,6 +126,9 @@ export function computeWordingFeatures({
     endsWithVenueType,
     isOnlyVenueType,
     isOnline: words.has('onlineVenue'),
+    hasInnerArticle: tokens.some(
+      ({ word }, index) => word === 'the' && index > 0 && tokens[index - 1].word !== 'of',
+    ),
     startsWithThe: tokens[0].word === 'the',
     hasRoomNumber: ROOM_NUMBER.test(text),
     hasLocality: text.includes(','),
@@ -125,8 +141,7 @@ export function computeWordingFeatures({
     hasDatePart: DATE_PART.test(text),
     isControl: isControlText(tokens),
     startsWithNumber: isNumberToken(tokens[0]),
-    functionWordCount: tokens.filter(({ word }) => word.length > 1 && FUNCTION_WORDS.has(word))
-      .length,
+    functionWordCount: tokens.filter(({ word }) => word !== 'a' && FUNCTION_WORDS.has(word)).length,
     extraWordCount: Math.max(0, tokens.length - MAX_NAME_WORD_COUNT),
     isSingleWord: tokens.length === 1,
     isFragment: tokens.every(({ word }) => word.length <= 3),
@@ -158,6 +173,8 @@ export function computeContextFeatures(document: ScreenDocument, name: NameEntit
           address.index === 0 &&
           /\d/.test(address.text.split(',')[0]),
     ),
+    precedesCity:
+      isWholePhrase && lineBelow !== null && isCityName(lineBelow.text.split(', ').at(-1) ?? ''),
     isInAddress: document.addresses.some(({ address }) => address.includes(name.text, 1)),
     isRepeated: document.text.toLowerCase().split(name.text.toLowerCase()).length > 2,
   };
@@ -187,9 +204,14 @@ export function computePageFeatures(
       ),
     precedesDate: isNeighbor(findLineBelow(document, line)),
     distanceFromDate: measureDateDistance(name, plan),
+    isSmallPrint: line.relativeHeight < MAX_SMALL_PRINT_HEIGHT,
     isAlignedWithDate: neighbors.some(
       (date) => getAlignmentOffset(line, date) < ALIGNMENT_TOLERANCE,
     ),
+    isOnlyText:
+      document.paragraphs.every(
+        (other) => other === paragraph || document.dates.some(({ text }) => text === other.text),
+      ) && !name.cues.includes('at'),
     isLargestText: paragraph === largestName?.paragraph,
     headsTableBooking: isLargestText && isTableBooking && !hasActivityWord(findEventWords(name)),
   };
@@ -205,8 +227,13 @@ export function computeConversationFeatures(
   return {
     isInPlanMessage: listPlanParagraphs(plan).includes(paragraph),
     recency: paragraphIndex / paragraphs.length,
-    answersWhere: name.index === 0 && /\bwhere\b/i.test(paragraphs[paragraphIndex - 1]?.text ?? ''),
-    isCommonNoun: /^the \w+$/i.test(name.text) && findEventWords(name).has('venueType'),
+    answersWhere:
+      (name.index === 0 || name.cues.length > 0) &&
+      /\bwhere\b/i.test(paragraphs[paragraphIndex - 1]?.text ?? ''),
+    isCommonNoun:
+      /\b(?:the|an?|good|nice|great) \w+$/i.test(name.text) &&
+      findEventWords(name).has('venueType'),
+    precedesLocation: /^ (?:in|located|on|for|at) /i.test(paragraph.text.slice(endIndex)),
     isProposal: isWholePhrase && paragraph.text[endIndex] === '?',
   };
 }

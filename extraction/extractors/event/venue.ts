@@ -7,8 +7,9 @@ import {
   computeConversationFeatures,
   computePageFeatures,
   computeWordingFeatures,
+  CONVERSATION_VENUE_PRIORS,
   measureDateDistance,
-  VENUE_PRIORS,
+  PAGE_VENUE_PRIORS,
 } from '@/extraction/extractors/event/venue-features';
 import { getHeight, getSizeRatio, getVerticalGap } from '@/extraction/layout/box';
 import { findLineAbove } from '@/extraction/layout/neighbors';
@@ -18,19 +19,29 @@ import { findTerms } from '@/extraction/lexicon/lexicon';
 import {
   NONE_CANDIDATE,
   rankCandidates,
+  type Decision,
   type Ranking,
   type TextCandidate,
 } from '@/extraction/ranking/rank-candidates';
 import addressWeights from '@/extraction/weights/event/address.generated.json';
+import conversationVenueWeights from '@/extraction/weights/event/conversation-venue.generated.json';
 import venueWeights from '@/extraction/weights/event/venue.generated.json';
 
 const MAX_WRAPPED_SIZE_RATIO = 1.15;
 
-const VENUE_DECISION = {
-  name: 'event/venue',
-  fieldName: 'venue',
-  weights: venueWeights,
-  priors: VENUE_PRIORS,
+const VENUE_DECISIONS: Record<EventPlan['source'], Decision> = {
+  page: {
+    name: 'event/venue',
+    fieldName: 'venue',
+    weights: venueWeights,
+    priors: PAGE_VENUE_PRIORS,
+  },
+  conversation: {
+    name: 'event/conversation-venue',
+    fieldName: 'venue',
+    weights: conversationVenueWeights,
+    priors: CONVERSATION_VENUE_PRIORS,
+  },
 };
 const ADDRESS_DECISION = {
   name: 'event/address',
@@ -95,13 +106,13 @@ export function rankVenues(
     value: null,
     features: {
       isNone: true,
-      isNoneInConversation: plan.source === 'conversation',
+
       isNoneBesideAddress:
         document.addresses.length > 0 &&
         !candidates.some(({ features }) => features.precedesAddress && !features.hasDetailWord),
     },
   };
-  return rankCandidates(document, VENUE_DECISION, [...candidates, none]);
+  return rankCandidates(document, VENUE_DECISIONS[plan.source], [...candidates, none]);
 }
 
 export function rankAddresses(document: ScreenDocument, plan: EventPlan): Ranking<TextCandidate> {

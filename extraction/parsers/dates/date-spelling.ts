@@ -18,7 +18,7 @@ const MIXED_NUMERIC_DATE = /[\doil]{1,2}[/.][\doil]{1,2}[/.][\do]{2,4}\b/;
 const MISREAD_NUMBER = createGlobalPattern(
   composePattern`\b(?:${MIXED_DAY}${BESIDE_MONTH}|${MIXED_YEAR}|${MIXED_NUMERIC_DATE})`,
 );
-const WORD_WITH_ZERO = /\b[a-z]*0[a-z0]*/gi;
+const WORD_WITH_ZERO = /[a-z]*0(?:0?[a-z])+(?:0\b)?|[a-z]{3,}0\b/gi;
 const DATE_WORD = composePattern`^(?:${MONTH_NAME}|${WEEKDAY_NAME}|from|to|on)$`;
 /** "20h", "20h30", "21 hs" and "20u30", but not the duration "2h 30min". */
 const FOREIGN_CLOCK =

@@ -65,6 +65,7 @@ describe('an event in a sentence', () => {
 
   it.each([
     'The gym is closed April 3-5',
+    'Rent goes up on March 20',
     'We won 3 to 1 on Saturday',
     'Are you around Mon-Wed?\n> yes\nMessage',
   ])('leaves "%s" as a note', (text) => {
