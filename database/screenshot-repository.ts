@@ -1,4 +1,4 @@
-import { selectLeaves } from '@/database/leaf-repository';
+import { parseLeafRows, selectLeaves } from '@/database/leaf-repository';
 import { hasRows, selectRecords } from '@/database/select-helpers';
 import {
   registerTemporaryFiles,
@@ -20,15 +20,15 @@ export async function findImportedLeafId(
   { assetId, contentHash }: ScreenshotIdentity,
   now: number,
 ): Promise<string | null> {
-  const rows = await connection.selectRows<{ id: string }>(
-    `SELECT leaves.id FROM screenshots
+  const rows = await connection.selectRows<{ data: string }>(
+    `SELECT leaves.data FROM screenshots
      JOIN leaf_screenshots ON screenshot_id = screenshots.id
      JOIN leaves ON leaves.id = leaf_id
      WHERE asset_id = ? OR content_hash = ?
      ORDER BY archive_at <= ?, due_at LIMIT 1`,
     [assetId, contentHash, now],
   );
-  return rows.at(0)?.id ?? null;
+  return parseLeafRows(rows).at(0)?.id ?? null;
 }
 
 export function listLeavesByContentHash(
@@ -81,6 +81,11 @@ export async function attachScreenshot(
   );
 }
 
+export function updateScreenshot(connection: SqlConnection, screenshot: Screenshot): Promise<void> {
+  const sql = 'UPDATE screenshots SET data = ? WHERE id = ?';
+  return connection.runStatement(sql, [JSON.stringify(screenshot), screenshot.id]);
+}
+
 /** Deletes and dismisses the screenshot unless a leaf refers to it. Its files become temporary. */
 export async function deleteUnusedScreenshot(
   transaction: SqlConnection,
@@ -96,7 +101,7 @@ export async function deleteUnusedScreenshot(
 
 export function dismissScreenshot(
   connection: SqlConnection,
-  { assetId, contentHash }: Screenshot,
+  { assetId, contentHash }: Pick<Screenshot, 'assetId' | 'contentHash'>,
 ): Promise<void> {
   return connection.runStatement(
     'INSERT INTO dismissed_screenshots (content_hash, asset_id) VALUES (?, ?)',

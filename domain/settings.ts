@@ -27,10 +27,14 @@ export interface Settings {
   /** When a purchase started to await approval or payment. */
   pendingPurchaseAt: number | null;
   isAutoImportEnabled: boolean;
-  /** Automatic import has processed every screenshot captured before this timestamp. */
+  /** Automatic import skips the screenshots captured before this timestamp. */
   autoImportCursor: number | null;
+  /** True once the ids of the screenshots from before `autoImportCursor` are in the database. */
+  hasAutoImportBaseline: boolean;
   /** True when full storage stopped the last run, which may have been in the background. */
   isAutoImportOutOfStorage: boolean;
+  /** Why the bulk import does not continue by itself. */
+  bulkImportStopReason: 'user' | 'storageFull' | 'accessMissing' | null;
   disabledReminderTypes: ReminderType[];
   /** Reminders are planned from this, so that scheduling never waits for a location fix. */
   lastPosition: Coordinates | null;
@@ -57,7 +61,9 @@ export const DEFAULT_SETTINGS: Settings = {
   pendingPurchaseAt: null,
   isAutoImportEnabled: false,
   autoImportCursor: null,
+  hasAutoImportBaseline: false,
   isAutoImportOutOfStorage: false,
+  bulkImportStopReason: null,
   // Nearby reminders need background location, so the user opts in.
   disabledReminderTypes: ['nearby'],
   lastPosition: null,

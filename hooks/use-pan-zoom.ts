@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import {
   usePanGesture,
   usePinchGesture,
@@ -24,8 +24,8 @@ const DOUBLE_TAP_MAX_DISTANCE = 24;
 interface PanZoomOptions {
   minScale?: number;
   initialScale?: number;
-  /** The edge of content taller than the viewport that is visible at first. */
-  initialEdge?: 'top' | 'bottom';
+  /** The content coordinate that is as near to the viewport's centre as possible at first. */
+  initialY?: number;
   isDoubleTapEnabled?: boolean;
 }
 
@@ -55,22 +55,26 @@ interface Axis {
   centerCoordinate(contentCoordinate: number, scale: number): void;
 }
 
-/** The translation on one axis. It starts at the leading edge, or with `sign` -1 the trailing one. */
+/** The translation on one axis. It starts centred on `initialCoordinate`, within its bounds. */
 function useAxis(
   contentLength: number,
   viewportLength: number,
   initialScale: number,
-  sign = 1,
+  initialCoordinate = 0,
 ): Axis {
-  const initialOffset = sign * getMaxOffset(contentLength * initialScale, viewportLength);
-  const offset = useSharedValue(initialOffset);
-
   function getBounds(scale: number): [number, number] {
     'worklet';
     const maxOffset = getMaxOffset(contentLength * scale, viewportLength);
     return [-maxOffset, maxOffset];
   }
 
+  function getCenteringOffset(contentCoordinate: number, scale: number): number {
+    const [min, max] = getBounds(scale);
+    return clamp((contentLength / 2 - contentCoordinate) * scale, min, max);
+  }
+
+  const initialOffset = getCenteringOffset(initialCoordinate, initialScale);
+  const offset = useSharedValue(initialOffset);
   return {
     offset,
     initialOffset,
@@ -90,45 +94,33 @@ function useAxis(
       const nextOffset = clamp(origin + ((offset.get() - origin) * nextScale) / scale, min, max);
       offset.set(isAnimated ? withTiming(nextOffset) : nextOffset);
     },
-    centerCoordinate: (contentCoordinate, scale) => {
-      const [min, max] = getBounds(scale);
-      offset.set(withTiming(clamp((contentLength / 2 - contentCoordinate) * scale, min, max)));
-    },
+    centerCoordinate: (contentCoordinate, scale) =>
+      offset.set(withTiming(getCenteringOffset(contentCoordinate, scale))),
   };
 }
 
-/** Pinch, pan and double-tap zoom. Unless magnified, the view resets when a size changes. */
+/** Pinch, pan and double-tap zoom. A change of size resets the view, but a zoom lasts until the width changes. */
 export function usePanZoom(content: Size, viewport: Size, options: PanZoomOptions = {}): PanZoom {
-  const {
-    minScale = 1,
-    initialScale = 1,
-    initialEdge = 'top',
-    isDoubleTapEnabled = true,
-  } = options;
+  const { minScale = 1, initialScale = 1, initialY = 0, isDoubleTapEnabled = true } = options;
   const scale = useSharedValue(initialScale);
   const xAxis = useAxis(content.width, viewport.width, initialScale);
-  const yAxis = useAxis(
-    content.height,
-    viewport.height,
-    initialScale,
-    initialEdge === 'top' ? 1 : -1,
-  );
+  const yAxis = useAxis(content.height, viewport.height, initialScale, initialY);
 
-  const sizeKey = [content.width, content.height, viewport.width, viewport.height].join();
-  useLayoutEffect(() => {
-    if (scale.get() > 1) return;
-    scale.set(initialScale);
-    xAxis.offset.set(xAxis.initialOffset);
-    yAxis.offset.set(yAxis.initialOffset);
-  }, [
-    sizeKey,
-    scale,
-    initialScale,
-    xAxis.offset,
-    xAxis.initialOffset,
-    yAxis.offset,
-    yAxis.initialOffset,
-  ]);
+  const previousWidthRef = useRef(viewport.width);
+  const handleResize = useEffectEvent((): void => {
+    const keepsZoom = scale.get() > 1 && viewport.width === previousWidthRef.current;
+    previousWidthRef.current = viewport.width;
+    if (!keepsZoom) scale.set(initialScale);
+    for (const axis of [xAxis, yAxis]) {
+      // A move of 0 returns the content to within its new bounds.
+      if (keepsZoom) axis.moveBy(0, scale.get());
+      else axis.offset.set(axis.initialOffset);
+    }
+  });
+  useLayoutEffect(
+    () => handleResize(),
+    [content.width, content.height, viewport.width, viewport.height],
+  );
 
   function focusPoint({ x, y }: Point, nextScale: number): void {
     xAxis.centerCoordinate(x, nextScale);

@@ -14,12 +14,10 @@ import { runStorageWrite } from '@/services/storage-write';
 const PICKER_OPTIONS: ImagePickerOptions = {
   mediaTypes: ['images'],
   allowsMultipleSelection: true,
-  exif: true,
   // Any other quality or representation re-encodes the file, which changes its hash.
   quality: 1,
   preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
 };
-const EXIF_DATE_TIME = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)$/;
 const ANDROID_10_API_LEVEL = 29;
 
 /** Converts the picker's id to the form that expo-media-library gives the same asset. */
@@ -27,15 +25,6 @@ function formatAssetId(pickerAssetId: string): string {
   if (Platform.OS === 'ios') return `ph://${pickerAssetId}`;
   const volume = Platform.Version === ANDROID_10_API_LEVEL ? 'external_primary' : 'external';
   return `content://media/${volume}/images/media/${pickerAssetId}`;
-}
-
-/** Without an offset tag, the time is read in the device's zone. */
-function parseExifTime(exif: ImagePickerAsset['exif']): number | null {
-  const match = EXIF_DATE_TIME.exec(exif?.DateTimeOriginal ?? exif?.DateTime ?? '');
-  if (match === null) return null;
-  const [, year, month, day, time] = match;
-  const timestamp = Date.parse(`${year}-${month}-${day}T${time}${exif?.OffsetTimeOriginal ?? ''}`);
-  return Number.isNaN(timestamp) ? null : timestamp;
 }
 
 async function createSource(
@@ -49,7 +38,7 @@ async function createSource(
     assetId !== null && canReadLibrary
       ? await logger.logRejection('getCreationTime', new Asset(assetId).getCreationTime())
       : null;
-  return { uri: image.uri, assetId, capturedAt: creationTime ?? parseExifTime(image.exif) };
+  return { uri: image.uri, assetId, capturedAt: creationTime, fileName: image.fileName };
 }
 
 export async function pickImages(

@@ -19,7 +19,7 @@ const INJECTED_METHODS = {
     'openWriter',
     'deleteFile',
   ],
-  imageProcessor: ['renderImage'],
+  imageProcessor: ['measureImage', 'renderImage'],
   photoLibrary: ['listScreenshots', 'getAssetUri', 'deleteAssets'],
 };
 

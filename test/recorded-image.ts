@@ -76,6 +76,10 @@ export function createRecordedImageAnalyzer(fileStore: FakeFileStore): ImageAnal
 
 export function createRecordedImageProcessor(fileStore: FakeFileStore): ImageProcessor {
   return {
+    async measureImage(uri) {
+      const { width, height } = decodeRecordedImage(fileStore.readFile(uri));
+      return { width, height };
+    },
     async renderImage(sourceUri, destinationPath, options) {
       const image = decodeRecordedImage(fileStore.readFile(sourceUri));
       fileStore.writeDocument(destinationPath, encodeRecordedImage(cropImage(image, options)));

@@ -32,6 +32,7 @@ function resetImportCursors(context: WorkflowContext): void {
   const now = context.services.clock.getTime();
   context.updateSettings({
     autoImportCursor: isAutoImportEnabled ? now : null,
+    hasAutoImportBaseline: false,
     watchedDirectory: watchedDirectory && { ...watchedDirectory, selectedAt: now },
   });
 }

@@ -1,5 +1,6 @@
 import { refreshEntitlement, subscribeToPurchases } from '@/workflows/billing';
 import { importNewScreenshots } from '@/workflows/import/auto-import';
+import { retryFailedRecognitions } from '@/workflows/import/retry-recognition';
 import { refreshPosition } from '@/workflows/reminders/position';
 import {
   scanWatchedDirectory,
@@ -21,6 +22,7 @@ export async function refreshInputs(context: WorkflowContext): Promise<void> {
   const { logger } = context.services;
   await Promise.all([
     logger.logRejection('importNewScreenshots', importNewScreenshots(context)),
+    logger.logRejection('retryFailedRecognitions', retryFailedRecognitions(context)),
     refreshEntitlement(context),
     logger.logRejection('refreshPosition', refreshPosition(context)),
     logger.logRejection('scanWatchedDirectory', scanWatchedDirectory(context)),

@@ -32,16 +32,23 @@ describe('the tree', () => {
     expect(screen.queryByText('Recipes')).toBeNull();
   });
 
-  it('zooms to a pressed leaf, which a second press opens', async () => {
+  it('opens a leaf of a small tree by its title', async () => {
     await addLeaf(context, { kind: 'note', title: 'Paint', fields: { text: 'Sage green' } });
     await renderApp(context);
-    await fireEvent.press(await screen.findByTestId('tree-leaf', { includeHiddenElements: true }));
     await pressControl('Paint, Fresh');
     expect(await screen.findByText('Sage green')).toBeOnTheScreen();
   });
 
+  it('zooms to a pressed leaf of a large tree', async () => {
+    await addRecipes(20);
+    await renderApp(context);
+    const [leaf] = await screen.findAllByTestId('tree-leaf', { includeHiddenElements: true });
+    await fireEvent.press(leaf);
+    expect(await screen.findByText('Soup 0')).toBeOnTheScreen();
+  });
+
   it('returns from a zoom to the whole tree', async () => {
-    await addRecipes(1);
+    await addRecipes(20);
     await renderApp(context);
     await pressControl('Zoom in');
     await screen.findByText('Soup 0');

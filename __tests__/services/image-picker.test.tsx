@@ -13,9 +13,6 @@ jest.mock('expo-image-picker', () => ({
   UIImagePickerPreferredAssetRepresentationMode: {},
 }));
 
-const EXIF = { DateTimeOriginal: '2027:03:10 18:05:09' };
-const EXIF_LOCAL_TIME = new Date(2027, 2, 10, 18, 5, 9).getTime();
-
 async function pickImage(image: Partial<ImagePickerAsset>) {
   const assets = [{ uri: 'file:///cache/1.png', width: 1, height: 1, ...image }];
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
@@ -32,24 +29,16 @@ it("converts the picker's id to the photo library's form", async () => {
   expect((await pickImage({ assetId: '42' })).assetId).toBe(expected);
 });
 
-it("prefers the photo library's creation time to EXIF", async () => {
-  expect((await pickImage({ assetId: '42', exif: EXIF })).capturedAt).toBe(1234);
+it("returns the photo library's creation time", async () => {
+  expect((await pickImage({ assetId: '42' })).capturedAt).toBe(1234);
 });
 
-it('reads EXIF in the device zone when the photo library does not return the asset', async () => {
+it('returns no capture time when the photo library does not return the asset', async () => {
   mockGetCreationTime.mockRejectedValue(new Error('Asset not found'));
-  expect((await pickImage({ assetId: '42', exif: EXIF })).capturedAt).toBe(EXIF_LOCAL_TIME);
+  expect((await pickImage({ assetId: '42' })).capturedAt).toBeNull();
   expect(takeLoggedOperations()).toEqual(['getCreationTime']);
 });
 
-it('applies the EXIF offset', async () => {
-  const { capturedAt } = await pickImage({ exif: { ...EXIF, OffsetTimeOriginal: '+05:30' } });
-  expect(capturedAt).toBe(Date.parse('2027-03-10T12:35:09Z'));
+it('returns the original file name', async () => {
+  expect((await pickImage({ fileName: 'IMG_1.png' })).fileName).toBe('IMG_1.png');
 });
-
-it.each([null, { DateTimeOriginal: '0000:00:00 00:00:00' }])(
-  'returns no capture time for the EXIF data %j',
-  async (exif) => {
-    expect((await pickImage({ exif })).capturedAt).toBeNull();
-  },
-);

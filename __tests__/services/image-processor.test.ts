@@ -2,6 +2,8 @@ import { moveIntoStore } from '@/services/file-store';
 import { createDeviceImageProcessor } from '@/services/image-processor';
 
 const mockImage = {
+  width: 30,
+  height: 60,
   saveAsync: jest.fn(async () => ({ uri: 'file:///cache/1.jpg' })),
   release: jest.fn(),
 };
@@ -47,4 +49,10 @@ it.each([
   nativeCall.mockRejectedValueOnce(new Error('Native failure'));
   await expect(renderThumbnail()).rejects.toThrow('Native failure');
   expect(release).toHaveBeenCalledTimes(1);
+});
+
+it('measures the decoded bitmap and releases it', async () => {
+  const size = await createDeviceImageProcessor().measureImage('file:///1.png');
+  expect(size).toEqual({ width: 30, height: 60 });
+  expect(mockImage.release).toHaveBeenCalledTimes(1);
 });

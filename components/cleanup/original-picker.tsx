@@ -3,11 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CleanupPage } from '@/components/cleanup/cleanup-page';
 import { OriginalTile } from '@/components/cleanup/original-tile';
-import {
-  formatByteCount,
-  formatDeletionResult,
-  formatExclusions,
-} from '@/components/cleanup/photo-cleanup-text';
+import { formatDeletionResult, formatExclusions } from '@/components/cleanup/photo-cleanup-text';
 import { useAction } from '@/components/feedback/use-action';
 import { AppText } from '@/components/ui/app-text';
 import { NoticeBanner } from '@/components/ui/notice-banner';
@@ -16,7 +12,7 @@ import { ScreenFooter } from '@/components/ui/screen-footer';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { showToast } from '@/components/ui/toast';
 import { SPACING } from '@/constants/theme';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { formatByteCount } from '@/domain/presentation/text-format';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { deleteOriginals, type OriginalBatch } from '@/workflows/cleanup/photo-cleanup';
@@ -33,7 +29,6 @@ export function OriginalPicker({
   onLibraryChange,
 }: OriginalPickerProps): ReactNode {
   const { originals, unverifiedCount } = batch;
-  const navigation = useAppNavigation();
   const locale = useTimeSelector((time) => time.locale);
   const runDeletion = useWorkflow(deleteOriginals);
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
@@ -70,8 +65,7 @@ export function OriginalPicker({
       <NoticeBanner
         tone="due"
         title="The leaf becomes the only copy"
-        message="Nableaf holds an exact copy of each of these. Leaves aren’t part of your device’s cloud backup."
-        action={{ label: 'Back up first', onPress: () => navigation.navigate('Backup') }}
+        message="Nableaf holds an exact copy of each of these."
       />
       <View>
         <SectionHeading

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { showRetryToast } from '@/components/leaf-detail/recognition-notice';
 import { showToast } from '@/components/ui/toast';
 import type { AppErrorCode } from '@/domain/app-error';
 import type { Screenshot } from '@/domain/images/screenshot';
@@ -15,6 +16,7 @@ import {
   type RequestOutcome,
   type RequestProgress,
 } from '@/workflows/import/import-request';
+import type { DuplicateImport } from '@/workflows/import/prepare-import';
 
 /** A duplicate is found within this time, so the sheet does not open only to close again. */
 const OPEN_DELAY_MS = 300;
@@ -53,9 +55,13 @@ export function useImportSession(
     dispatch(importFinished(request.id));
   }
 
-  function openDuplicate(leafId: string): void {
+  function openDuplicate(leafId: string, duplicate?: DuplicateImport): void {
     closeSession();
-    navigation.navigate('Leaf', { leafId, draftOffer: { contentHash: null } });
+    navigation.navigate('Leaf', {
+      leafId,
+      draftOffer: { contentHash: duplicate?.contentHash ?? null },
+    });
+    if (duplicate?.retry) return showRetryToast(duplicate.retry);
     showToast({ type: 'info', message: 'You’ve already caught this one.' });
   }
 
@@ -72,7 +78,7 @@ export function useImportSession(
       case 'bulkFinished':
         return setState({ stage: 'summary', summary: outcome.summary });
       case 'duplicate':
-        return openDuplicate(outcome.leafId);
+        return openDuplicate(outcome.leafId, outcome);
       case 'failed':
         return setState({ stage: 'failed', code: outcome.code });
       case 'dismissed':

@@ -3,6 +3,7 @@ import { CalendarAddIcon } from '@solar-icons/react-native/bold/calendar-add';
 import type { ReactNode } from 'react';
 
 import { EventListNotice } from '@/components/leaf-detail/event-list-notice';
+import { RecognitionNotice } from '@/components/leaf-detail/recognition-notice';
 import { UncertainFieldCard } from '@/components/leaf-detail/uncertain-field-card';
 import { useRestoreLeaf } from '@/components/leaf/use-restore-leaf';
 import { NoticeBanner } from '@/components/ui/notice-banner';
@@ -56,6 +57,7 @@ export function LeafNotices({ leaf }: { leaf: Leaf }): ReactNode {
   return (
     <>
       {isArchived && <ArchivedNotice leaf={leaf} />}
+      {leaf.recognitionFailureCount > 0 && <RecognitionNotice leafId={leaf.id} />}
       {leaf.similarLeafIds.length > 0 && <UpdateQuestions leafId={leaf.id} />}
       {needsDate && <MissingDateNotice leaf={leaf} />}
       {leaf.uncertainFields.map((field) =>

@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { BranchChip } from '@/components/branches/branch-chip';
-import { TreeLeaf } from '@/components/tree/tree-leaf';
+import { AdjacentTitle, TreeLeaf } from '@/components/tree/tree-leaf';
 import { TreeShape } from '@/components/tree/tree-shape';
 import type { TreeCamera } from '@/components/tree/use-tree-camera';
 import { AppPressable } from '@/components/ui/app-pressable';
-import type { TreeLayout } from '@/domain/tree/tree-layout';
+import { AppText } from '@/components/ui/app-text';
+import { RADII } from '@/constants/theme';
+import type { TreeLayout } from '@/domain/tree/tree-nodes';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppearance } from '@/hooks/use-appearance';
 import { useTheme } from '@/hooks/use-theme';
@@ -20,7 +22,7 @@ interface TreeBranchesProps {
   camera: TreeCamera;
 }
 
-/** Draws three layers, so that no branch covers another's leaves or label. */
+/** Draws in layers, so that no branch covers another's leaves or label. */
 export function TreeBranches({
   layout: { branches, metrics },
   camera,
@@ -68,6 +70,30 @@ export function TreeBranches({
       />
     )),
   );
+  const titleLayer = branches
+    .flatMap(({ leaves }) => leaves)
+    .map(
+      ({ leaf, title }) =>
+        title && (
+          <AdjacentTitle key={leaf.id} leaf={leaf} slot={title} leafSize={metrics.leafSize} />
+        ),
+    );
+  const overflowLayer = branches.map(
+    ({ key, overflow }) =>
+      overflow && (
+        <View
+          key={key}
+          aria-hidden
+          style={[styles.overflowSlot, { left: overflow.x, top: overflow.y }]}
+        >
+          <Animated.View style={[styles.overflow, labelStyle, { backgroundColor: colors.primary }]}>
+            <AppText variant="captionStrong" color="onPrimary" allowFontScaling={false}>
+              +{overflow.leafCount}
+            </AppText>
+          </Animated.View>
+        </View>
+      ),
+  );
   const labelLayer = branches.map(
     ({ key, group, label }) =>
       label && (
@@ -82,6 +108,8 @@ export function TreeBranches({
     <>
       {shapeLayer}
       {leafLayer}
+      {!isDetailed && titleLayer}
+      {overflowLayer}
       {labelLayer}
     </>
   );
@@ -91,6 +119,15 @@ const styles = StyleSheet.create({
   connector: { position: 'absolute', opacity: 0.45 },
   offshootTip: { position: 'absolute', borderRadius: '50%' },
   branchTarget: { position: 'absolute' },
+  overflowSlot: {
+    position: 'absolute',
+    width: 80,
+    marginLeft: -40,
+    marginTop: -10,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  overflow: { paddingVertical: 1, paddingHorizontal: 6, borderRadius: RADII.pill },
   labelSlot: { position: 'absolute', justifyContent: 'center', pointerEvents: 'box-none' },
   left: { alignItems: 'flex-start' },
   right: { alignItems: 'flex-end' },

@@ -9,24 +9,33 @@ import { TreeBranches } from '@/components/tree/tree-branches';
 import { TreeControls } from '@/components/tree/tree-controls';
 import { TreeMascot } from '@/components/tree/tree-mascot';
 import { useTreeCamera } from '@/components/tree/use-tree-camera';
+import type { BranchGroup } from '@/domain/branches/branch-groups';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { getLeafState } from '@/domain/leaves/lifecycle';
 import type { Size } from '@/domain/tree/geometry';
-import type { TreeLayout } from '@/domain/tree/tree-layout';
+import { computeTreeLayout } from '@/domain/tree/tree-layout';
+import { useTimeSelector } from '@/hooks/use-time-selector';
 
 interface TreeCanvasProps {
   leaves: readonly LeafSummary[];
-  layout: TreeLayout;
+  groups: readonly BranchGroup[];
   viewport: Size;
 }
 
-export function TreeCanvas({ leaves, layout, viewport }: TreeCanvasProps): ReactNode {
-  const { width, height } = layout.metrics;
-  const camera = useTreeCamera(layout.metrics, viewport);
+/** A group's leaves are in order of urgency, so its first decides. */
+function hasDueLeaf({ leaves }: BranchGroup, now: number): boolean {
+  return leaves.length > 0 && getLeafState(leaves[0], now) === 'due';
+}
 
-  function zoomToMostUrgentLeaf(): void {
-    const nodes = layout.branches.flatMap((branch) => branch.leaves);
-    camera.zoomIn(nodes.find(({ leaf }) => leaf === leaves[0]) ?? nodes[0]);
-  }
+export function TreeCanvas({ leaves, groups, viewport }: TreeCanvasProps): ReactNode {
+  const dueGroupIds = useTimeSelector(({ now }) =>
+    groups.filter((group) => hasDueLeaf(group, now)).map(({ id }) => id),
+  );
+  const layout = computeTreeLayout(groups, viewport, dueGroupIds);
+  const { width, height } = layout.metrics;
+  const nodes = layout.branches.flatMap((branch) => branch.leaves);
+  const mostUrgentNode = nodes.find(({ leaf }) => leaf === leaves[0]) ?? nodes[0];
+  const camera = useTreeCamera(layout.metrics, viewport, mostUrgentNode.y);
 
   return (
     <GestureDetector gesture={camera.gesture}>
@@ -41,7 +50,7 @@ export function TreeCanvas({ leaves, layout, viewport }: TreeCanvasProps): React
         {camera.zoomLevel !== 'whole' && <TopEdgeFade />}
         <TreeControls
           isWholeTreeVisible={camera.zoomLevel === 'whole'}
-          onZoomIn={zoomToMostUrgentLeaf}
+          onZoomIn={() => camera.zoomIn(mostUrgentNode)}
           onZoomOut={camera.zoomOut}
         />
       </View>

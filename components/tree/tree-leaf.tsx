@@ -9,24 +9,30 @@ import { LeafGlyph } from '@/components/ui/leaf-glyph';
 import { RADII, SPACING } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getLeafStatusText, getLeafTone } from '@/domain/presentation/leaf-status';
-import type { LeafNode } from '@/domain/tree/tree-layout';
+import type { LabelSlot } from '@/domain/tree/branch-slots';
+import type { LeafNode } from '@/domain/tree/tree-nodes';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 
 /** Fits between two adjacent leaves at `DETAIL_SCALE`. */
 const TITLE_WIDTH = 86;
+/** Two lines at this scale fit one row of a small tree. */
+const MAX_TITLE_FONT_SCALE = 1.25;
+
+function useLeafLink(leaf: LeafSummary): { accessibilityLabel: string; onPress: () => void } {
+  const navigation = useAppNavigation();
+  const status = useTimeSelector((time) => getLeafStatusText(leaf, time));
+  return {
+    accessibilityLabel: `${leaf.title}, ${status}`,
+    onPress: () => navigation.navigate('Leaf', { leafId: leaf.id }),
+  };
+}
 
 function LeafTitle({ leaf }: { leaf: LeafSummary }): ReactNode {
   const styles = useStyles();
-  const navigation = useAppNavigation();
-  const status = useTimeSelector((time) => getLeafStatusText(leaf, time));
   return (
-    <AppPressable
-      accessibilityLabel={`${leaf.title}, ${status}`}
-      onPress={() => navigation.navigate('Leaf', { leafId: leaf.id })}
-      style={styles.titleTarget}
-    >
+    <AppPressable {...useLeafLink(leaf)} style={styles.titleTarget}>
       <View style={styles.titleBox}>
         <AppText
           variant="label"
@@ -38,6 +44,39 @@ function LeafTitle({ leaf }: { leaf: LeafSummary }): ReactNode {
           {leaf.title}
         </AppText>
       </View>
+    </AppPressable>
+  );
+}
+
+/** The title beside a leaf of a small tree. Its target also covers the leaf, which is `leafSize` wide. */
+export function AdjacentTitle({
+  leaf,
+  slot,
+  leafSize,
+}: {
+  leaf: LeafSummary;
+  slot: LabelSlot;
+  leafSize: number;
+}): ReactNode {
+  const styles = useStyles();
+  const { frame, alignment } = slot;
+  const extension =
+    alignment === 'left'
+      ? { left: frame.left - leafSize, paddingLeft: leafSize + SPACING.xs }
+      : { paddingRight: leafSize + SPACING.xs };
+  return (
+    <AppPressable
+      {...useLeafLink(leaf)}
+      style={[styles.adjacentTarget, frame, extension, { width: frame.width + leafSize }]}
+    >
+      <AppText
+        variant="label"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        style={[styles.adjacentTitle, { textAlign: alignment }]}
+      >
+        {leaf.title}
+      </AppText>
     </AppPressable>
   );
 }
@@ -107,5 +146,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
+  adjacentTarget: { position: 'absolute', justifyContent: 'center' },
+  adjacentTitle: { lineHeight: 17 },
   title: { fontSize: 12, lineHeight: 15 },
 }));

@@ -15,7 +15,6 @@ import { useToastClearance } from '@/components/ui/toast-clearance';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import type { Size } from '@/domain/tree/geometry';
-import { computeTreeLayout } from '@/domain/tree/tree-layout';
 import { useBranchGroups } from '@/hooks/use-branch-groups';
 
 const MIN_VIEWPORT_HEIGHT = 120;
@@ -58,13 +57,7 @@ export function TreeView({ leaves, banners }: TreeViewProps): ReactNode {
         style={[styles.area, measuredArea === null && styles.unmeasured]}
       >
         <QueryGate query={groupsQuery}>
-          {(groups) => (
-            <TreeCanvas
-              leaves={leaves}
-              layout={computeTreeLayout(groups, viewport)}
-              viewport={viewport}
-            />
-          )}
+          {(groups) => <TreeCanvas leaves={leaves} groups={groups} viewport={viewport} />}
         </QueryGate>
       </View>
     </>

@@ -27,12 +27,12 @@ function getZoomLevel(scale: number, minScale: number): ZoomLevel {
 }
 
 /** Gestures stay on the UI thread. React renders only when the zoom level changes. */
-export function useTreeCamera(metrics: TreeMetrics, viewport: Size): TreeCamera {
+export function useTreeCamera(metrics: TreeMetrics, viewport: Size, initialY: number): TreeCamera {
   const { width, height, minScale, initialScale } = metrics;
   const { focusPoint, scale, ...panZoom } = usePanZoom(metrics, viewport, {
     minScale,
     initialScale,
-    initialEdge: 'bottom',
+    initialY,
     isDoubleTapEnabled: false,
   });
   const [zoomLevel, setZoomLevel] = useState(getZoomLevel(initialScale, minScale));

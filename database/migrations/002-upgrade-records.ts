@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { upsertLeaf } from '@/database/leaf-repository';
+import { updateScreenshot } from '@/database/screenshot-repository';
 import { screenshotSchema } from '@/domain/images/screenshot';
 import { upgradeLeaf, version1LeafSchema } from '@/domain/leaves/leaf-upgrade';
 import type { SqlConnection } from '@/services/sql-connection';
@@ -30,6 +31,27 @@ export const VERSION_2_SCHEMA = `
   CREATE INDEX leaves_with_revisions ON leaves (archive_at)
     WHERE json_array_length(data, '$.revisions') > 0;
   CREATE INDEX screenshots_by_capture_time ON screenshots (captured_at);
+
+  CREATE INDEX leaves_awaiting_recognition ON leaves (id)
+    WHERE data ->> 'recognitionFailureCount' = 1;
+
+  -- Assets from before automatic import was enabled, and those that it can never import.
+  CREATE TABLE auto_import_exclusions (asset_id TEXT PRIMARY KEY) WITHOUT ROWID;
+
+  -- The images of the current bulk import. uri is null for an asset of the photo library.
+  CREATE TABLE bulk_import_items (
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    asset_id TEXT UNIQUE,
+    uri TEXT,
+    file_name TEXT,
+    captured_at INTEGER,
+    attempt_count INTEGER NOT NULL DEFAULT 0,
+    -- Null while pending, then 'saved', 'duplicate' or an error code.
+    outcome TEXT,
+    -- A JSON array of the leaves that it created.
+    leaf_ids TEXT NOT NULL DEFAULT '[]'
+  );
+  CREATE INDEX bulk_import_items_by_outcome ON bulk_import_items (outcome, captured_at);
 `;
 
 /** Reads `table` in pages. A row that `schema` rejects is skipped, so it stays as it is. */
@@ -58,10 +80,7 @@ async function rewriteRecords<Value>(
 /** Rewrites each record through its current schema. `upsertLeaf` rebuilds the search entry. */
 export async function upgradeRecords(transaction: SqlConnection): Promise<void> {
   await rewriteRecords(transaction, 'screenshots', screenshotSchema, (screenshot) =>
-    transaction.runStatement('UPDATE screenshots SET data = ? WHERE id = ?', [
-      JSON.stringify(screenshot),
-      screenshot.id,
-    ]),
+    updateScreenshot(transaction, screenshot),
   );
   await rewriteRecords(transaction, 'leaves', version1LeafSchema, (leaf) =>
     upsertLeaf(transaction, upgradeLeaf(leaf)),

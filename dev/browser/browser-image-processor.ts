@@ -4,6 +4,12 @@ import type { ImageProcessor } from '@/services/image-processor';
 
 export function createBrowserImageProcessor(fileStore: FakeFileStore): ImageProcessor {
   return {
+    async measureImage(uri) {
+      const image = await decodeImage(fileStore.readFile(uri));
+      const { width, height } = image;
+      image.close();
+      return { width, height };
+    },
     async renderImage(sourceUri, destinationPath, { crop, width }) {
       const image = await decodeImage(fileStore.readFile(sourceUri));
       const height = (crop.height * width) / crop.width;

@@ -8,6 +8,7 @@ const frameSchema = z.object({
 });
 /** A rectangle in image pixels, with the origin at the top left. */
 export type Frame = z.infer<typeof frameSchema>;
+export type ImageSize = Pick<Frame, 'width' | 'height'>;
 
 const recognizedLineSchema = z.object({ text: z.string(), frame: frameSchema });
 export type RecognizedLine = z.infer<typeof recognizedLineSchema>;
@@ -18,6 +19,8 @@ export interface ScreenshotSource {
   /** The photo library's id, when the image came from there. */
   assetId: string | null;
   capturedAt: number | null;
+  /** The name that the file had before a picker or the share sheet copied it. */
+  fileName?: string | null;
 }
 
 export const screenshotSchema = z.object({

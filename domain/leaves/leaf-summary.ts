@@ -41,8 +41,10 @@ export interface LeafSummary extends LeafSchedule, Pick<Leaf, UnredactedKey> {
   /** Null for a sensitive leaf and when `isUpgradeRequired`. */
   details: LeafDetails | null;
   isUpgradeRequired: boolean;
-  /** True when it has something to check: a doubtful value, or a leaf that may be the same plan. */
+  /** True for a doubtful value, a failed recognition, or a leaf that may be the same plan. */
   hasUncertainFields: boolean;
+  /** True for a plain note that nobody has looked at. Home shows only the count of these. */
+  isUnreviewedNote: boolean;
 }
 
 export function getRedactedTitle({ isSensitive, visibleLabel, title }: Leaf): string {
@@ -53,6 +55,9 @@ export function redactLeaf(storedLeaf: Leaf, tier: TierContext): LeafSummary {
   const leaf = resolveOccurrence(storedLeaf, tier.now);
   const { kind, fields, isSensitive } = leaf;
   const isFreeAccessExpired = isUpgradeRequired(leaf, tier);
+  const hasUncertainFields =
+    leaf.uncertainFields.length + leaf.similarLeafIds.length + leaf.recognitionFailureCount > 0;
+  const isUndatedNote = kind === 'note' && fields.deadline === null;
   return {
     id: leaf.id,
     kind,
@@ -79,6 +84,7 @@ export function redactLeaf(storedLeaf: Leaf, tier: TierContext): LeafSummary {
     thumbnailPath: isSensitive ? null : leaf.thumbnailPath,
     details: isSensitive || isFreeAccessExpired ? null : ({ kind, fields } as LeafDetails),
     isUpgradeRequired: isFreeAccessExpired,
-    hasUncertainFields: leaf.uncertainFields.length + leaf.similarLeafIds.length > 0,
+    hasUncertainFields,
+    isUnreviewedNote: !leaf.isReviewed && isUndatedNote && !isSensitive && !hasUncertainFields,
   };
 }

@@ -95,5 +95,8 @@ function createRevisions(
 export function upgradeLeaf(storedLeaf: Version1Leaf): Leaf {
   const version1Leaf = upgradeStay(storedLeaf);
   const leaf = protectStoredLeaf(leafSchema.parse(version1Leaf));
-  return { ...leaf, ...computeLeafSchedule(leaf), revisions: createRevisions(leaf, version1Leaf) };
+  // Version 1 stored a failed recognition as a note without text.
+  const recognitionFailureCount = leaf.kind === 'note' && leaf.rawText === '' ? 1 : 0;
+  const revisions = createRevisions(leaf, version1Leaf);
+  return { ...leaf, ...computeLeafSchedule(leaf), recognitionFailureCount, revisions };
 }

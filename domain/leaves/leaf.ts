@@ -56,6 +56,10 @@ const leafMetadataSchema = leafScheduleSchema.extend({
   customReminderAt: optionalTimestamp,
   /** Exempts the leaf from the inactivity timeout. */
   isAutoArchiveDisabled: z.boolean().default(false),
+  /** False from an automatic or bulk import until the user opens or keeps the leaf. */
+  isReviewed: z.boolean().default(true),
+  /** How often text recognition has failed on its image. A success resets it to 0. */
+  recognitionFailureCount: z.number().default(0),
   /** The stored `dueAt` that the leaf had when it was added to the calendar. */
   calendarEntryStartAt: optionalTimestamp,
   /** Detection and the user can set it. Only the user clears it. */

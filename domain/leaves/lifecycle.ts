@@ -122,7 +122,7 @@ export function getLeafState({ dueAt, archiveAt }: LeafSchedule, now: number): L
 
 /** Restarts the inactivity timeout. A clock that is set back must not shorten it. */
 export function markLeafOpened(leaf: Leaf, now: number): Leaf {
-  return { ...leaf, lastOpenedAt: Math.max(leaf.lastOpenedAt, now) };
+  return { ...leaf, isReviewed: true, lastOpenedAt: Math.max(leaf.lastOpenedAt, now) };
 }
 
 /** True from a note's deadline until the note is archived. */

@@ -15,3 +15,10 @@ export function capitalizeText(text: string): string {
 export function joinTextParts(parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Returns "640 KB", "12.5 MB" or "4.8 GB". */
+export function formatByteCount(byteCount: number, locale: string): string {
+  if (byteCount < 1e6) return `${Math.ceil(byteCount / 1e3)} KB`;
+  const [value, unit] = byteCount < 1e9 ? [byteCount / 1e6, 'MB'] : [byteCount / 1e9, 'GB'];
+  return `${value.toLocaleString(locale, { maximumFractionDigits: 1 })} ${unit}`;
+}

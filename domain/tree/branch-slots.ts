@@ -26,7 +26,7 @@ interface BranchSlot {
 }
 
 /** The label is aligned to `anchorX`, and can extend as far as `limitX`. */
-function createLabelSlot(anchorX: number, limitX: number, centerY: number): LabelSlot {
+export function createLabelSlot(anchorX: number, limitX: number, centerY: number): LabelSlot {
   const left = Math.min(anchorX, limitX);
   const width = Math.abs(limitX - anchorX);
   return {
@@ -41,7 +41,7 @@ export function getMaxBranchSpan({ width, isWide, leafSize, rowCount }: TreeMetr
   return Math.min(availableSpan, 130 + 85 * rowCount, MAX_BRANCH_SPAN);
 }
 
-function createApexSlot(metrics: TreeMetrics): BranchSlot {
+export function createApexSlot(metrics: TreeMetrics): BranchSlot {
   const { width, isWide, apexTop, rowsTop, rowHeight, leafSize } = metrics;
   const x = width / 2;
   const start = { x, y: rowsTop + rowHeight * 0.42 + (isWide ? WIDE_START_OFFSET / 2 : 0) };

@@ -48,7 +48,7 @@ export function getDistance(start: Point, end: Point): number {
 }
 
 /** Returns the point and the tangent's angle at `parameter`, from 0 at the start to 1 at the end. */
-function evaluateCurve(curve: Curve, parameter: number): Point & { angle: number } {
+export function evaluateCurve(curve: Curve, parameter: number): Point & { angle: number } {
   const first = interpolatePoint(curve.start, curve.control, parameter);
   const second = interpolatePoint(curve.control, curve.end, parameter);
   const { x, y } = interpolatePoint(first, second, parameter);

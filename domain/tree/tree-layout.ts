@@ -1,21 +1,27 @@
 import type { BranchGroup } from '@/domain/branches/branch-groups';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
-import { createBranchSlots, type LabelSlot } from '@/domain/tree/branch-slots';
+import { createBranchSlots } from '@/domain/tree/branch-slots';
 import {
   clampValue,
   createTaperedShape,
+  evaluateCurve,
   getBoundingFrame,
   getDistance,
   movePoint,
   sampleCurve,
   type Curve,
-  type Frame,
   type Point,
-  type Shape,
   type Size,
 } from '@/domain/tree/geometry';
-import { computeTreeMetrics, type TreeMetrics } from '@/domain/tree/tree-metrics';
-import { createTreeScenery, TRUNK_TOP_WIDTH, type TreeScenery } from '@/domain/tree/tree-scenery';
+import { computeSmallTreeLayout, isSmallTree } from '@/domain/tree/small-tree-layout';
+import { computeTreeMetrics } from '@/domain/tree/tree-metrics';
+import {
+  BRANCH_TIP_WIDTH,
+  type BranchNode,
+  type Offshoot,
+  type TreeLayout,
+} from '@/domain/tree/tree-nodes';
+import { createTreeScenery, TRUNK_TOP_WIDTH } from '@/domain/tree/tree-scenery';
 
 const MAX_LEAVES_PER_SLOT = 16;
 /** The outer fraction of a branch that has leaves. */
@@ -25,38 +31,10 @@ const MIN_LEAF_SPACING = 15;
 /** Anchors without a leaf get an offshoot, so that a sparse branch is more than a line. */
 const MIN_ANCHOR_COUNT = 4;
 const LEAF_ANGLE = 52;
-const BRANCH_TIP_WIDTH = 3.5;
+/** The curve parameter of the overflow count, between the trunk and the foliage. */
+const OVERFLOW_PARAMETER = 0.22;
 /** A first group with more leaves than this makes a tree of at least five slots instead of three. */
-const SMALL_TREE_LEAF_COUNT = 9;
-
-/** `x` and `y` are the centre of the leaf. */
-export interface LeafNode extends Point {
-  leaf: LeafSummary;
-  rotation: number;
-}
-
-interface Offshoot {
-  shape: Shape;
-  /** A dot in the season's foliage colour. */
-  tip: Frame;
-}
-
-interface BranchNode {
-  key: string;
-  group: BranchGroup;
-  shape: Shape;
-  offshoots: Offshoot[];
-  /** Null on the additional slots of a group that has several. */
-  label: LabelSlot | null;
-  /** The most urgent leaf is first, at the tip. */
-  leaves: LeafNode[];
-}
-
-export interface TreeLayout {
-  metrics: TreeMetrics;
-  scenery: TreeScenery;
-  branches: BranchNode[];
-}
+const THREE_SLOT_LEAF_COUNT = 9;
 
 interface SlotContent {
   group: BranchGroup;
@@ -66,7 +44,7 @@ interface SlotContent {
 
 /** Gives each group a slot. The first group also fills the slots that a small tree would lack. */
 function assignSlots([firstGroup, ...otherGroups]: readonly BranchGroup[]): SlotContent[] {
-  const minSlotCount = firstGroup.leaves.length > SMALL_TREE_LEAF_COUNT ? 5 : 3;
+  const minSlotCount = firstGroup.leaves.length > THREE_SLOT_LEAF_COUNT ? 5 : 3;
   const partCount = Math.max(1, minSlotCount - otherGroups.length);
   const firstLeaves = firstGroup.leaves.slice(0, partCount * MAX_LEAVES_PER_SLOT);
   const parts = Array.from({ length: partCount }, (_, partIndex) => ({
@@ -117,8 +95,12 @@ function createFoliage(
   };
 }
 
-/** `groups` must not be empty. The cost depends on the number of groups, not of leaves. */
-export function computeTreeLayout(groups: readonly BranchGroup[], viewport: Size): TreeLayout {
+function countUndrawnLeaves(group: BranchGroup, branches: BranchNode[]): number {
+  const drawnLeaves = branches.flatMap((branch) => (branch.group === group ? branch.leaves : []));
+  return group.leaves.length - drawnLeaves.length;
+}
+
+function computeLargeTreeLayout(groups: readonly BranchGroup[], viewport: Size): TreeLayout {
   const contents = assignSlots(groups);
   const metrics = computeTreeMetrics(Math.floor(contents.length / 2), viewport);
   const slots = createBranchSlots(metrics, contents.length);
@@ -131,8 +113,31 @@ export function computeTreeLayout(groups: readonly BranchGroup[], viewport: Size
       group,
       shape: createTaperedShape(curve, startWidth, BRANCH_TIP_WIDTH),
       label: partIndex === 0 ? label : null,
+      overflow: null,
       ...createFoliage(leaves, curve, metrics.leafSize),
     };
   });
+  for (const [index, branch] of branches.entries()) {
+    const leafCount = countUndrawnLeaves(branch.group, branches);
+    if (branch.label === null || leafCount === 0) continue;
+    branch.overflow = { ...evaluateCurve(slots[index].curve, OVERFLOW_PARAMETER), leafCount };
+  }
   return { metrics, scenery: createTreeScenery(metrics, slots[0].curve.start), branches };
+}
+
+/**
+ * `groups` must not be empty. In a tree that is taller than `viewport`, those of `dueGroupIds` move
+ * to the top, so that they are visible together. The cost does not depend on the number of leaves.
+ */
+export function computeTreeLayout(
+  groups: readonly BranchGroup[],
+  viewport: Size,
+  dueGroupIds: readonly string[] = [],
+): TreeLayout {
+  if (isSmallTree(groups)) return computeSmallTreeLayout(groups, viewport);
+  const layout = computeLargeTreeLayout(groups, viewport);
+  if (layout.metrics.initialScale === layout.metrics.minScale) return layout;
+  const dueGroups = groups.filter(({ id }) => dueGroupIds.includes(id));
+  const otherGroups = groups.filter((group) => !dueGroups.includes(group));
+  return computeLargeTreeLayout([...dueGroups, ...otherGroups], viewport);
 }

@@ -6,13 +6,25 @@ const MIN_LAYOUT_WIDTH = 370;
 /** Labels are hard to read below this scale, so a taller tree starts partly off screen. */
 const MIN_INITIAL_SCALE = 0.72;
 const TALL_TREE_SCALE = 0.85;
-const MIN_APEX_HEIGHT = 84;
 const MAX_APEX_HEIGHT = 170;
 const APEX_TO_ROW_RATIO = 0.85;
-const MAX_ROW_HEIGHT = 190;
 
-const NARROW_PRESET = { minRowHeight: 104, baseHeight: 120, leafRatio: 0.25, minLeafSize: 30 };
-const WIDE_PRESET = { minRowHeight: 66, baseHeight: 190, leafRatio: 0.36, minLeafSize: 36 };
+const NARROW_PRESET = {
+  minApexHeight: 84,
+  minRowHeight: 104,
+  maxRowHeight: 190,
+  leafRatio: 0.25,
+  minLeafSize: 30,
+};
+const WIDE_PRESET = { ...NARROW_PRESET, minRowHeight: 66, leafRatio: 0.36, minLeafSize: 36 };
+/** A row holds one titled leaf on each side. */
+const TITLED_PRESET = {
+  minApexHeight: 56,
+  minRowHeight: 44,
+  maxRowHeight: 84,
+  leafRatio: 0.5,
+  minLeafSize: 34,
+};
 const MAX_LEAF_SIZE = 54;
 
 /** From the top: the apex, rows of two branches, then the base with the mascot and the ground. */
@@ -29,18 +41,25 @@ export interface TreeMetrics extends Size {
   leafSize: number;
 }
 
-export function computeTreeMetrics(rowCount: number, viewport: Size): TreeMetrics {
+export function computeTreeMetrics(
+  rowCount: number,
+  viewport: Size,
+  { hasTitles = false } = {},
+): TreeMetrics {
   const isWide = viewport.width >= WIDE_VIEWPORT_WIDTH;
-  const { minRowHeight, baseHeight, leafRatio, minLeafSize } = isWide ? WIDE_PRESET : NARROW_PRESET;
-  const minHeight = MIN_APEX_HEIGHT + rowCount * minRowHeight + baseHeight;
+  const untitledPreset = isWide ? WIDE_PRESET : NARROW_PRESET;
+  const preset = hasTitles ? TITLED_PRESET : untitledPreset;
+  const { minApexHeight, minRowHeight, maxRowHeight, leafRatio, minLeafSize } = preset;
+  const baseHeight = isWide ? 190 : 120;
+  const minHeight = minApexHeight + rowCount * minRowHeight + baseHeight;
   const minScale = Math.min(1, viewport.height / minHeight, viewport.width / MIN_LAYOUT_WIDTH);
   const initialScale = minScale >= MIN_INITIAL_SCALE ? minScale : TALL_TREE_SCALE;
   const height = Math.max(viewport.height / initialScale, minHeight);
 
   const rowsBottom = height - baseHeight;
   const proportionalApexHeight = (rowsBottom * APEX_TO_ROW_RATIO) / (rowCount + APEX_TO_ROW_RATIO);
-  const apexHeight = clampValue(proportionalApexHeight, MIN_APEX_HEIGHT, MAX_APEX_HEIGHT);
-  const rowHeight = Math.min((rowsBottom - apexHeight) / rowCount, MAX_ROW_HEIGHT);
+  const apexHeight = clampValue(proportionalApexHeight, minApexHeight, MAX_APEX_HEIGHT);
+  const rowHeight = Math.min((rowsBottom - apexHeight) / rowCount, maxRowHeight);
   const rowsTop = rowsBottom - rowCount * rowHeight;
   return {
     width: viewport.width / initialScale,

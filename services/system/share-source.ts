@@ -41,7 +41,10 @@ async function takeRequests(logger: Logger): Promise<ExternalRequest[]> {
   const uris = await Promise.all(images.map(({ value }) => copyImage(logger, value, inbox)));
   // This also deletes the shared files, so they are copied first.
   clearSharedPayloads();
-  const sources = uris.map((uri) => ({ uri, assetId: null, capturedAt: null }));
+  const sources = uris.map((uri, index) => {
+    const fileName = Paths.basename(images[index].value);
+    return { uri, assetId: null, capturedAt: null, fileName };
+  });
   return sources.length > 0 ? [{ type: 'images', sources }] : [];
 }
 

@@ -1,21 +1,13 @@
-import { findImportedLeafId, isScreenshotDismissed } from '@/database/screenshot-repository';
-import { serializeError, type AppErrorCode } from '@/domain/app-error';
-import { DAY_MS } from '@/domain/time/duration';
+import { excludeFromAutoImport, filterAutoImportAssetIds } from '@/database/asset-repository';
+import { serializeError } from '@/domain/app-error';
 import type { PhotoAsset } from '@/services/screenshot-query';
 import { isReviewOpen } from '@/workflows/import/import-lock';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
-import { resolveAsset } from '@/workflows/import/photo-sources';
+import { isPermanentImportError } from '@/workflows/import/inspect-image';
+import { getAssetIds, resolveAsset } from '@/workflows/import/photo-sources';
 import { runBatch } from '@/workflows/import/run-batch';
 import { coalesceTask } from '@/workflows/task-runner';
 import type { WorkflowContext } from '@/workflows/workflow-context';
-
-/** These describe the file itself, so a retry would fail in the same way. */
-const PERMANENT_ERROR_CODES: readonly AppErrorCode[] = [
-  'fileTooLarge',
-  'imageTooLarge',
-  'unsupportedFile',
-  'corruptImage',
-];
 
 /** Returns null while automatic import is off. */
 function getActiveCursor(context: WorkflowContext): number | null {
@@ -23,69 +15,66 @@ function getActiveCursor(context: WorkflowContext): number | null {
   return isPro && isAutoImportEnabled ? autoImportCursor : null;
 }
 
-// The id is checked first, so that a known asset is neither downloaded nor hashed again.
-async function importAsset(context: WorkflowContext, asset: PhotoAsset): Promise<void> {
-  const { database, services } = context;
-  const identity = { assetId: asset.id, contentHash: null };
-  if ((await findImportedLeafId(database, identity, services.clock.getTime())) !== null) return;
-  if (await isScreenshotDismissed(database, identity)) return;
-  await importScreenshot(context, await resolveAsset(context, asset), { isAutomatic: true });
+/** Excludes the screenshots from before `cursor` by id, which no change of the clock affects. */
+async function recordBaseline(context: WorkflowContext, cursor: number): Promise<void> {
+  const assets = await context.services.photoLibrary.listScreenshots({});
+  const now = context.services.clock.getTime();
+  // A capture time in the future comes from a clock that was ahead earlier.
+  const oldAssets = assets.filter(({ capturedAt }) => capturedAt < cursor || capturedAt > now);
+  await excludeFromAutoImport(context.database, getAssetIds(oldAssets));
+  if (getActiveCursor(context) === cursor) context.updateSettings({ hasAutoImportBaseline: true });
 }
 
-interface RunResult {
-  /** The first asset that a later run must process, or null when none remains. */
-  pendingAsset: PhotoAsset | null;
-  isStorageFull: boolean;
+/**
+ * Returns the assets to import, oldest first. Ids tell which arrived after the baseline. Capture
+ * times only reject an old screenshot that arrives late, such as one from another device.
+ */
+async function listPendingAssets(context: WorkflowContext, cursor: number): Promise<PhotoAsset[]> {
+  const assets = await context.services.photoLibrary.listScreenshots({});
+  const arrivedIds = await filterAutoImportAssetIds(context.database, getAssetIds(assets));
+  const now = context.services.clock.getTime();
+  const isClockSetBack = now < cursor;
+  const isPending = ({ capturedAt }: PhotoAsset): boolean =>
+    capturedAt >= cursor || (isClockSetBack && capturedAt <= now);
+
+  const arrivedAssets = assets.filter(({ id }) => arrivedIds.has(id));
+  const oldAssets = arrivedAssets.filter((asset) => !isPending(asset));
+  if (oldAssets.length > 0) await excludeFromAutoImport(context.database, getAssetIds(oldAssets));
+
+  const pendingAssets = arrivedAssets.filter(isPending).reverse();
+  if (isClockSetBack && getActiveCursor(context) === cursor) {
+    const oldestCaptureAt = pendingAssets.at(0)?.capturedAt ?? now;
+    context.updateSettings({ autoImportCursor: Math.min(oldestCaptureAt, now) });
+  }
+  return pendingAssets;
 }
 
-async function importAssets(context: WorkflowContext, assets: PhotoAsset[]): Promise<RunResult> {
-  let pendingAsset: PhotoAsset | null = null;
+/** Resolves to true when full storage stopped it. An asset that is left stays pending. */
+async function importAssets(context: WorkflowContext, assets: PhotoAsset[]): Promise<boolean> {
   for (const asset of assets) {
-    if (getActiveCursor(context) === null || isReviewOpen(context)) {
-      return { pendingAsset: pendingAsset ?? asset, isStorageFull: false };
-    }
+    if (getActiveCursor(context) === null || isReviewOpen(context)) break;
     try {
-      await importAsset(context, asset);
+      await importScreenshot(context, await resolveAsset(context, asset), { isAutomatic: true });
     } catch (error) {
       context.services.logger.logError('importAsset', error);
       const { code } = serializeError(error);
-      if (!PERMANENT_ERROR_CODES.includes(code)) pendingAsset ??= asset;
-      if (code === 'storageFull') return { pendingAsset, isStorageFull: true };
+      if (code === 'storageFull') return true;
+      if (isPermanentImportError(code)) await excludeFromAutoImport(context.database, [asset.id]);
     }
   }
-  return { pendingAsset, isStorageFull: false };
+  return false;
 }
 
-/** Returns the assets to process, oldest first. */
-async function listNewAssets(
-  { services }: WorkflowContext,
-  cursor: number,
-  now: number,
-): Promise<PhotoAsset[]> {
-  // After the clock is set back, no new capture reaches `cursor`, so the last day is read instead.
-  const isClockSetBack = now < cursor;
-  const capturedSince = isClockSetBack ? now - DAY_MS : cursor;
-  const assets = await services.photoLibrary.listScreenshots({ capturedSince });
-  return assets.filter(({ capturedAt }) => !isClockSetBack || capturedAt <= now).reverse();
-}
-
-/** Imports the screenshots captured since `autoImportCursor`, oldest first. It never prompts. */
+/** Imports each screenshot taken since automatic import was enabled. It never prompts. */
 export const importNewScreenshots = coalesceTask('importNewScreenshots', async (context) => {
-  const { photoLibrary, clock } = context.services;
   const cursor = getActiveCursor(context);
-  if (cursor === null || (await photoLibrary.getPermission()) !== 'granted') return;
-  const listedAt = clock.getTime();
-  const assets = await listNewAssets(context, cursor, listedAt);
-  const { pendingAsset, isStorageFull } = await runBatch(context, (batch) =>
-    importAssets(batch, assets),
-  );
+  if (cursor === null) return;
+  if ((await context.services.photoLibrary.getPermission()) !== 'granted') return;
+  if (!context.getSettings().hasAutoImportBaseline) await recordBaseline(context, cursor);
+  const assets = await listPendingAssets(context, cursor);
+  const isStorageFull = await runBatch(context, (batch) => importAssets(batch, assets));
   if (isStorageFull !== context.getSettings().isAutoImportOutOfStorage) {
     context.updateSettings({ isAutoImportOutOfStorage: isStorageFull });
-  }
-  // A capture time in the future must not move the cursor past screenshots yet to be taken.
-  const nextCursor = Math.min((pendingAsset ?? assets.at(-1))?.capturedAt ?? cursor, listedAt);
-  if (nextCursor > cursor && getActiveCursor(context) === cursor) {
-    context.updateSettings({ autoImportCursor: nextCursor });
   }
 });
 
@@ -100,8 +89,12 @@ export function subscribeToPhotoLibrary(context: WorkflowContext): () => void {
   return context.services.photoLibrary.addChangeListener(startImport);
 }
 
-/** Screenshots captured before automatic import is enabled are not imported. */
-export function setAutoImportEnabled(context: WorkflowContext, isEnabled: boolean): void {
-  const autoImportCursor = isEnabled ? context.services.clock.getTime() : null;
-  context.updateSettings({ isAutoImportEnabled: isEnabled, autoImportCursor });
+/** Enabling requires photo access. The screenshots that exist at that time are never imported. */
+export async function setAutoImportEnabled(
+  context: WorkflowContext,
+  isAutoImportEnabled: boolean,
+): Promise<void> {
+  const autoImportCursor = isAutoImportEnabled ? context.services.clock.getTime() : null;
+  context.updateSettings({ isAutoImportEnabled, autoImportCursor, hasAutoImportBaseline: false });
+  if (autoImportCursor !== null) await recordBaseline(context, autoImportCursor);
 }

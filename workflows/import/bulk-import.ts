@@ -47,7 +47,6 @@ function recordResult(summary: BulkSummary, result: ImportResult): void {
   summary.createdCount += createdLeaves.length;
   summary.archivedCount += createdLeaves.filter(({ isArchived }) => isArchived).length;
   summary.updateCount += result.leaves.length - createdLeaves.length;
-  if (result.isUnreadable) summary.unreadableCount += 1;
 }
 
 async function importSources(

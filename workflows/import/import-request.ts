@@ -3,6 +3,7 @@ import { getFilePaths, type Screenshot, type ScreenshotSource } from '@/domain/i
 import { importNewScreenshots } from '@/workflows/import/auto-import';
 import { importInBulk, type BulkProgress, type BulkSummary } from '@/workflows/import/bulk-import';
 import { acquireReviewLock } from '@/workflows/import/import-lock';
+import { saveWithoutReview } from '@/workflows/import/import-screenshot';
 import { findLatestScreenshot } from '@/workflows/import/photo-sources';
 import {
   isUnreadable,
@@ -10,7 +11,6 @@ import {
   type ImportPreparation,
   type ImportProgress,
 } from '@/workflows/import/prepare-import';
-import { saveImport } from '@/workflows/import/save-import';
 import { deleteTemporaryFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
@@ -79,13 +79,12 @@ async function prepareReview(
   const preparation = await prepareImport(context, source, { onProgress });
   if (preparation.status !== 'ready') return preparation;
   if (signal.aborted || !isUnreadable(preparation)) return preparation;
-  const { screenshot, drafts } = preparation;
   try {
-    const result = await saveImport(context, screenshot, drafts);
+    const result = await saveWithoutReview(context, preparation);
     if (result.status === 'duplicate') return result;
     return { status: 'savedAsNote', leafId: result.leaves[0].leafId };
   } finally {
-    await deleteUnsavedFiles(context, screenshot);
+    await deleteUnsavedFiles(context, preparation.screenshot);
   }
 }
 

@@ -2,11 +2,12 @@ import pTimeout from 'p-timeout';
 
 import { isScreenshotDismissed } from '@/database/screenshot-repository';
 import { getFilePaths, type ScreenshotSource } from '@/domain/images/screenshot';
+import { archiveIfOutdated } from '@/domain/leaves/outdated-import';
 import { MINUTE_MS } from '@/domain/time/duration';
 import { runOutsideReview } from '@/workflows/import/import-lock';
 import {
-  isUnreadable,
   prepareImport,
+  type DuplicateImport,
   type ImportOptions,
   type ImportPreparation,
   type PendingImport,
@@ -16,31 +17,42 @@ import { selectUnreviewedDrafts } from '@/workflows/import/unsaved-drafts';
 import { deleteTemporaryFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
-/** Bounds the time for which a stalled file call delays the next automatic import. */
+/** Bounds the time for which a stalled file call delays the next automatic or bulk import. */
 export const AUTOMATIC_IMPORT_TIMEOUT_MS = 2 * MINUTE_MS;
 
-export type ImportResult =
-  (SavedImport & { isUnreadable: boolean }) | Exclude<ImportPreparation, PendingImport>;
+export type ImportResult = SavedImport | Exclude<ImportPreparation, PendingImport>;
 
-async function saveWithoutReview(
+interface UnreviewedImportOptions extends ImportOptions {
+  /** Archives a new leaf that is outdated. */
+  isBulk?: boolean;
+}
+
+export function saveWithoutReview(
   context: WorkflowContext,
-  preparation: PendingImport,
-): Promise<ImportResult> {
-  const { screenshot } = preparation;
-  const drafts = selectUnreviewedDrafts(context, screenshot, preparation.drafts);
-  const result = await saveImport(context, screenshot, drafts, { isReviewed: false });
-  if (result.status !== 'saved') return result;
-  return { ...result, isUnreadable: isUnreadable(preparation) };
+  { screenshot, drafts, hasRecognitionFailed }: PendingImport,
+  { isAutomatic, isBulk }: UnreviewedImportOptions = {},
+): Promise<SavedImport | DuplicateImport> {
+  return saveImport(context, screenshot, selectUnreviewedDrafts(context, screenshot, drafts), {
+    isReviewed: false,
+    adjustNewLeaf: (leaf) => ({
+      ...(isBulk ? archiveIfOutdated(leaf) : leaf),
+      isReviewed: !isAutomatic && !isBulk,
+      recognitionFailureCount: hasRecognitionFailed ? 1 : 0,
+    }),
+  });
 }
 
 /** Waits for an open review, in which the user may save or discard the same screenshot. */
-function saveAutomatically(
+function saveInBackground(
   context: WorkflowContext,
   preparation: PendingImport,
+  options: UnreviewedImportOptions,
 ): Promise<ImportResult> {
   return runOutsideReview(context, async () => {
-    const isDismissed = await isScreenshotDismissed(context.database, preparation.screenshot);
-    return isDismissed ? { status: 'dismissed' } : saveWithoutReview(context, preparation);
+    const isDismissed =
+      options.isAutomatic &&
+      (await isScreenshotDismissed(context.database, preparation.screenshot));
+    return isDismissed ? { status: 'dismissed' } : saveWithoutReview(context, preparation, options);
   });
 }
 
@@ -48,14 +60,15 @@ function saveAutomatically(
 export async function importScreenshot(
   context: WorkflowContext,
   source: ScreenshotSource,
-  options: ImportOptions = {},
+  options: UnreviewedImportOptions = {},
 ): Promise<ImportResult> {
-  const milliseconds = options.isAutomatic ? AUTOMATIC_IMPORT_TIMEOUT_MS : Infinity;
+  const isInBackground = options.isAutomatic || options.isBulk;
+  const milliseconds = isInBackground ? AUTOMATIC_IMPORT_TIMEOUT_MS : Infinity;
   const preparation = await pTimeout(prepareImport(context, source, options), { milliseconds });
   if (preparation.status !== 'ready') return preparation;
   try {
-    const savePreparation = options.isAutomatic ? saveAutomatically : saveWithoutReview;
-    return await savePreparation(context, preparation);
+    const savePreparation = isInBackground ? saveInBackground : saveWithoutReview;
+    return await savePreparation(context, preparation, options);
   } finally {
     // This removes the copy only when no leaf claimed it.
     const deletion = deleteTemporaryFiles(context, getFilePaths(preparation.screenshot));

@@ -1,7 +1,7 @@
 import { imageDimensionsFromData } from 'image-dimensions';
 
-import { AppError } from '@/domain/app-error';
-import { readImageMetadata } from '@/domain/images/image-metadata';
+import { AppError, type AppErrorCode } from '@/domain/app-error';
+import { readOriginalTime } from '@/domain/images/image-metadata';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 const MAX_FILE_BYTES = 50_000_000;
@@ -10,12 +10,15 @@ const MAX_PIXEL_COUNT = 100_000_000;
 const HEADER_BYTES = 1_000_000;
 
 export interface ImageInfo {
-  width: number;
-  height: number;
   extension: string;
   byteCount: number;
-  /** The creation time in the file's EXIF or XMP metadata. */
-  capturedAt: number | null;
+  /** The result of `readOriginalTime`. */
+  originalTime: string | null;
+}
+
+/** True when `code` describes the file itself, so that a retry would fail in the same way. */
+export function isPermanentImportError(code: AppErrorCode): boolean {
+  return ['fileTooLarge', 'imageTooLarge', 'unsupportedFile', 'corruptImage'].includes(code);
 }
 
 /** Reads only the header, so an unusable file is refused before anything decodes or copies it. */
@@ -36,7 +39,11 @@ export async function inspectImage({ services }: WorkflowContext, uri: string): 
   if (pixelCount > MAX_PIXEL_COUNT) {
     throw new AppError('imageTooLarge', `pixelCount ${pixelCount} exceeds ${MAX_PIXEL_COUNT}`);
   }
-  const { capturedAt, isTransposed } = readImageMetadata(header, services.clock.getTimeZone());
-  const size = isTransposed ? { width: height, height: width } : { width, height };
-  return { ...size, extension: type, byteCount, capturedAt };
+  const image = { extension: type, byteCount };
+  try {
+    return { ...image, originalTime: readOriginalTime(header) };
+  } catch (error) {
+    services.logger.logError('readOriginalTime', error);
+    return { ...image, originalTime: null };
+  }
 }

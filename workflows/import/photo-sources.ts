@@ -18,6 +18,10 @@ export async function requirePhotoAccess({ services }: WorkflowContext): Promise
   throw new AppError(code, `Photo permission is "${permission}"`);
 }
 
+export function getAssetIds(assets: readonly PhotoAsset[]): string[] {
+  return assets.map(({ id }) => id);
+}
+
 export async function resolveAsset(
   { services }: WorkflowContext,
   { id, capturedAt }: PhotoAsset,

@@ -1,14 +1,19 @@
+import { linkAsset } from '@/database/asset-repository';
 import {
   dismissScreenshot,
   findImportedLeafId,
   isScreenshotDismissed,
 } from '@/database/screenshot-repository';
+import { resolveCaptureTime } from '@/domain/images/capture-time';
 import { getFilePaths, type Screenshot, type ScreenshotSource } from '@/domain/images/screenshot';
 import type { Draft } from '@/domain/leaves/draft';
 import { analyzeImage } from '@/workflows/import/analyze-image';
 import { inspectImage } from '@/workflows/import/inspect-image';
 import { readDrafts } from '@/workflows/import/read-drafts';
+import { repairImage } from '@/workflows/import/repair-image';
+import { retryRecognition, type RecognitionRetry } from '@/workflows/import/retry-recognition';
 import { storeImage } from '@/workflows/import/store-image';
+import { requireLeaf } from '@/workflows/leaves/write-leaf';
 import { deleteTemporaryFiles } from '@/workflows/temporary-files';
 import { readWithSavedLeaves } from '@/workflows/updates/read-with-saved-leaves';
 import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
@@ -25,6 +30,8 @@ export interface DuplicateImport {
   status: 'duplicate';
   leafId: string;
   contentHash: string;
+  /** Present when its recognition had failed, and this import tried it again. */
+  retry?: RecognitionRetry;
 }
 
 export type ImportPreparation = PendingImport | DuplicateImport | { status: 'dismissed' };
@@ -40,39 +47,61 @@ export interface ImportOptions {
   onProgress?(progress: ImportProgress): void;
 }
 
+async function handleDuplicate(
+  context: WorkflowContext,
+  duplicate: DuplicateImport,
+  { uri, assetId }: ScreenshotSource,
+  { isAutomatic, onProgress }: ImportOptions,
+): Promise<DuplicateImport> {
+  const { database } = context;
+  await repairImage(context, uri, duplicate.contentHash);
+  if (assetId !== null) {
+    await database.runTransaction((transaction) =>
+      linkAsset(transaction, duplicate.contentHash, assetId),
+    );
+  }
+  const leaf = await requireLeaf(database, duplicate.leafId);
+  if (isAutomatic || leaf.recognitionFailureCount === 0) return duplicate;
+  if (!leaf.isSensitive) onProgress?.({ stage: 'recognizing', imagePath: leaf.imagePath });
+  const retry = await retryRecognition(context, leaf.id);
+  return { ...duplicate, leafId: retry.leafId, retry };
+}
+
 /** Copies and reads an image. Nothing is a leaf until `saveImport`. */
 export async function prepareImport(
   context: WorkflowContext,
   source: ScreenshotSource,
-  { isAutomatic = false, onProgress }: ImportOptions = {},
+  options: ImportOptions = {},
 ): Promise<ImportPreparation> {
+  const { isAutomatic, onProgress } = options;
   const { database, services } = context;
-  const { now, timeZone, locale } = getTimeContext(context);
+  const time = getTimeContext(context);
   const image = await inspectImage(context, source.uri);
   const contentHash = await services.fileStore.computeHash(source.uri);
   const identity = { assetId: source.assetId, contentHash };
-  const leafId = await findImportedLeafId(database, identity, now);
-  if (leafId !== null) return { status: 'duplicate', leafId, contentHash };
+  const leafId = await findImportedLeafId(database, identity, time.now);
+  if (leafId !== null) {
+    return handleDuplicate(context, { status: 'duplicate', leafId, contentHash }, source, options);
+  }
   if (isAutomatic && (await isScreenshotDismissed(database, identity))) {
+    // A match by hash alone would leave the asset listed as new.
+    if (source.assetId !== null) await dismissScreenshot(database, identity);
     return { status: 'dismissed' };
   }
 
-  const files = await storeImage(context, source.uri, image);
-  const storedImage = { ...files, width: image.width, height: image.height };
-  onProgress?.({ stage: 'recognizing', imagePath: files.imagePath });
+  const storedImage = await storeImage(context, source.uri, image);
+  onProgress?.({ stage: 'recognizing', imagePath: storedImage.imagePath });
   const { lines, barcodes, hasRecognitionFailed } = await analyzeImage(context, storedImage);
 
-  onProgress?.({ stage: 'classifying', imagePath: files.imagePath });
-  const capturedAt = source.capturedAt ?? image.capturedAt;
+  onProgress?.({ stage: 'classifying', imagePath: storedImage.imagePath });
   const screenshot: Screenshot = {
     ...storedImage,
     ...identity,
+    ...resolveCaptureTime(source, image.originalTime, time),
     lines,
     barcodes,
-    capturedAt: capturedAt ?? now,
-    isCaptureTimeEstimated: capturedAt === null,
-    timeZone,
-    locale,
+    timeZone: time.timeZone,
+    locale: time.locale,
   };
   const drafts = hasRecognitionFailed
     ? readDrafts(context, screenshot, 'note')

@@ -41,6 +41,8 @@ export interface SavedImport {
 interface SaveOptions {
   /** False for automatic and bulk import, which leave a doubtful match as a question. */
   isReviewed?: boolean;
+  /** Changes the leaf that a draft becomes when it updates no other. */
+  adjustNewLeaf?(leaf: Leaf, draftIndex: number): Leaf;
 }
 
 export function describeSavedLeaf(leaf: Leaf, previous: Leaf | null, time: TimeContext): SavedLeaf {
@@ -79,7 +81,7 @@ export async function writeImport(
   transaction: SqlConnection,
   screenshot: Screenshot,
   drafts: ReviewedDraft[],
-  { isReviewed = true }: SaveOptions = {},
+  { isReviewed = true, adjustNewLeaf = (leaf) => leaf }: SaveOptions = {},
 ): Promise<SavedImport> {
   const incomingLeaves = createIncomingLeaves(context, screenshot, drafts);
   const time = getTimeContext(context);
@@ -96,7 +98,7 @@ export async function writeImport(
     };
     const { leaf, affectedLeaves, absorbedLeaves, similarLeaf } = await planImport(
       transaction,
-      incoming,
+      { ...incoming, leaf: adjustNewLeaf(incoming.leaf, index) },
       options,
     );
     for (const changedLeaf of [leaf, ...affectedLeaves]) {

@@ -1,5 +1,11 @@
 import { AppError, serializeError } from '@/domain/app-error';
-import { getFilePaths, type Screenshot } from '@/domain/images/screenshot';
+import {
+  getFilePaths,
+  type Frame,
+  type ImageSize,
+  type Screenshot,
+} from '@/domain/images/screenshot';
+import { requireFreeSpace } from '@/workflows/free-space';
 import type { ImageInfo } from '@/workflows/import/inspect-image';
 import { deleteTemporaryFiles, reserveTemporaryFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
@@ -7,34 +13,33 @@ import type { WorkflowContext } from '@/workflows/workflow-context';
 const THUMBNAIL_WIDTH = 240;
 const MIN_PHONE_ASPECT_RATIO = 1.9;
 const STATUS_BAR_HEIGHT_TO_WIDTH = 0.11;
-// Reserved for the thumbnail and the database journal.
-const RESERVED_BYTES = 5_000_000;
 
 type StoredFiles = Pick<Screenshot, 'id' | 'imagePath' | 'thumbnailPath'>;
 
-async function requireFreeSpace(context: WorkflowContext, byteCount: number): Promise<void> {
-  const availableBytes = await context.services.fileStore.getAvailableBytes();
-  const requiredBytes = byteCount + RESERVED_BYTES;
-  if (availableBytes >= requiredBytes) return;
-  throw new AppError('storageFull', `availableBytes ${availableBytes} is below ${requiredBytes}`);
+function getThumbnailCrop({ width, height }: ImageSize): Frame {
+  const side = Math.min(width, height);
+  const isFullScreen = height >= width * MIN_PHONE_ASPECT_RATIO;
+  const top = isFullScreen ? Math.round(width * STATUS_BAR_HEIGHT_TO_WIDTH) : 0;
+  return { left: 0, top, width: side, height: side };
 }
 
-// This is the first full decode, so it also detects a damaged file before recognition sees it.
+/**
+ * Returns the size of the decoded image, which rotation and cropping make differ from its header's.
+ * This is the first decode, so it also detects a damaged file before recognition sees it.
+ */
 async function renderThumbnail(
   { services }: WorkflowContext,
   { imagePath, thumbnailPath }: StoredFiles,
-  image: ImageInfo,
-): Promise<void> {
-  const side = Math.min(image.width, image.height);
-  const isFullScreen = image.height >= image.width * MIN_PHONE_ASPECT_RATIO;
-  const top = isFullScreen ? Math.round(image.width * STATUS_BAR_HEIGHT_TO_WIDTH) : 0;
-  const options = { crop: { left: 0, top, width: side, height: side }, width: THUMBNAIL_WIDTH };
+): Promise<ImageSize> {
   try {
     const imageUri = services.fileStore.getUri(imagePath);
+    const size = await services.imageProcessor.measureImage(imageUri);
+    const options = { crop: getThumbnailCrop(size), width: THUMBNAIL_WIDTH };
     await services.imageProcessor.renderImage(imageUri, thumbnailPath, options);
+    return size;
   } catch (cause) {
     const code = serializeError(cause).code === 'storageFull' ? 'storageFull' : 'corruptImage';
-    throw new AppError(code, `renderImage failed for imagePath "${imagePath}"`, { cause });
+    throw new AppError(code, `Rendering failed for imagePath "${imagePath}"`, { cause });
   }
 }
 
@@ -43,7 +48,7 @@ export async function storeImage(
   context: WorkflowContext,
   sourceUri: string,
   image: ImageInfo,
-): Promise<StoredFiles> {
+): Promise<StoredFiles & ImageSize> {
   await requireFreeSpace(context, image.byteCount);
   const id = context.services.createUuid();
   const files = {
@@ -54,8 +59,7 @@ export async function storeImage(
   await reserveTemporaryFiles(context, getFilePaths(files));
   try {
     await context.services.fileStore.copyFile(sourceUri, files.imagePath);
-    await renderThumbnail(context, files, image);
-    return files;
+    return { ...files, ...(await renderThumbnail(context, files)) };
   } catch (error) {
     await context.services.logger.logRejection(
       'deleteTemporaryFiles',

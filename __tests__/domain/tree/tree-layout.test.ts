@@ -1,6 +1,7 @@
 import type { BranchGroup } from '@/domain/branches/branch-groups';
 import { getDistance, type Frame } from '@/domain/tree/geometry';
-import { computeTreeLayout, type LeafNode, type TreeLayout } from '@/domain/tree/tree-layout';
+import { computeTreeLayout } from '@/domain/tree/tree-layout';
+import type { LeafNode, TreeLayout } from '@/domain/tree/tree-nodes';
 import { buildSummary } from '@/test/leaf-builders';
 
 const PHONE = { width: 390, height: 595 };
@@ -85,7 +86,48 @@ describe.each(VIEWPORTS)('with 1 to 20 branches in a $width x $height viewport',
   });
 });
 
+describe.each(VIEWPORTS)('a small tree in a $width x $height viewport', (viewport) => {
+  const SIZES = [
+    [1, 1],
+    [1, 14],
+    [2, 7],
+    [3, 5],
+    [6, 2],
+  ];
+
+  it.each(SIZES)('titles every leaf of %i branches of %i', (groupCount, leafCount) => {
+    const nodes = listLeafNodes(computeTreeLayout(buildGroups(groupCount, leafCount), viewport));
+    expect(nodes.filter(({ title }) => title)).toHaveLength(groupCount * leafCount);
+  });
+
+  it.each(SIZES)('keeps the titles and labels of %i branches of %i apart', (...size) => {
+    const layout = computeTreeLayout(buildGroups(size[0], size[1]), viewport);
+    const titleFrames = listLeafNodes(layout).flatMap(({ title }) => title?.frame ?? []);
+    // A frame is a touch target, whose outer 4 points hold no text.
+    const textFrames = [...titleFrames, ...listLabelFrames(layout)].map((frame) => ({
+      ...frame,
+      top: frame.top + 4,
+      height: frame.height - 8,
+    }));
+    expect(listPairs(textFrames).filter(hasOverlap)).toEqual([]);
+  });
+});
+
 describe('computeTreeLayout', () => {
+  it('counts the leaves that a branch does not draw', () => {
+    expect(computeTreeLayout(buildGroups(9, 500), TABLET).branches[5].overflow?.leafCount).toBe(
+      484,
+    );
+  });
+
+  it.each([
+    [20, '2'],
+    [3, '0'],
+  ])('with %i branches, of which "2" has a due leaf, puts "%s" at the top', (count, expected) => {
+    const { branches } = computeTreeLayout(buildGroups(count, 9), PHONE, ['2']);
+    expect(branches[0].group.id).toBe(expected);
+  });
+
   it.each([1, 5, 30])('draws all %i leaves of a single branch', (leafCount) => {
     expect(listLeafNodes(computeTreeLayout(buildGroups(1, leafCount), PHONE))).toHaveLength(
       leafCount,

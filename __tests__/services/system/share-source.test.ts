@@ -37,7 +37,11 @@ jest.mock('expo-file-system', () => {
     list: () =>
       [...mockFiles.keys()].filter((uri) => uri.startsWith('inbox/')).map((uri) => createFile(uri)),
   });
-  return { File: jest.fn(createFile), Directory: jest.fn(createInbox), Paths: {} };
+  return {
+    File: jest.fn(createFile),
+    Directory: jest.fn(createInbox),
+    Paths: { basename: (uri: string) => uri.split('/').at(-1) },
+  };
 });
 
 function shareImage(uri: string, content: string): void {

@@ -12,13 +12,14 @@ import { startImportRequest } from '@/workflows/import/import-request';
 import { AUTOMATIC_IMPORT_TIMEOUT_MS } from '@/workflows/import/import-screenshot';
 import { discardImport } from '@/workflows/import/prepare-import';
 import { saveImport } from '@/workflows/import/save-import';
+import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
 import { refreshInputs } from '@/workflows/refresh-inputs';
 
 let context: TestContext;
 
 beforeEach(async () => {
   context = await createTestContext(PRO_SETTINGS);
-  setAutoImportEnabled(context, true);
+  await setAutoImportEnabled(context, true);
 });
 
 function addNote(text: string, options?: AssetOptions) {
@@ -101,12 +102,37 @@ describe('importNewScreenshots', () => {
     expect(takeLoggedOperations()).toEqual(['importAsset']);
   });
 
-  it('moves the cursor past a file that can never be imported', async () => {
+  it('does not retry a file that can never be imported', async () => {
     addNonImageAsset(context);
-    const { capturedAt } = addNote('Tiles');
     await importNewScreenshots(context);
-    expect(context.getSettings().autoImportCursor).toBe(capturedAt);
     expect(takeLoggedOperations()).toEqual(['importAsset']);
+
+    await importNewScreenshots(context);
+    expect(takeLoggedOperations()).toEqual([]);
+  });
+
+  it('imports a screenshot that reaches the library after a newer one', async () => {
+    addNote('Tiles');
+    await importNewScreenshots(context);
+    addNote('Paint', { capturedAt: TEST_TIME.now + 1 });
+    expect(await importAndListTitles()).toEqual(['Paint', 'Tiles']);
+  });
+
+  it('does not bring back a deleted screenshot', async () => {
+    addNote('Paint');
+    await importNewScreenshots(context);
+    await deleteLeaf(context, (await listStoredLeaves(context))[0].id);
+    expect(await importAndListTitles()).toEqual([]);
+  });
+
+  it('continues from the cursor of version 1 settings', async () => {
+    addNote('Paint');
+    const autoImportCursor = addNote('Tiles').capturedAt;
+    context = await createTestContext(
+      { ...PRO_SETTINGS, isAutoImportEnabled: true, autoImportCursor },
+      context.services,
+    );
+    expect(await importAndListTitles()).toEqual(['Tiles']);
   });
 
   it('does not skip later screenshots after one dated in the future', async () => {
@@ -114,6 +140,45 @@ describe('importNewScreenshots', () => {
     await importNewScreenshots(context);
     addNote('Tiles');
     expect(await importAndListTitles()).toEqual(['Paint', 'Tiles']);
+  });
+});
+
+describe('importNewScreenshots with a screenshot from before it was enabled', () => {
+  beforeEach(async () => {
+    addNote('Paint');
+    context.services.clock.advanceTime(5 * MINUTE_MS);
+    await setAutoImportEnabled(context, true);
+  });
+
+  it.each([-2 * MINUTE_MS, -7 * DAY_MS, 7 * DAY_MS])(
+    'imports only the later screenshots after the clock moves by %i ms',
+    async (offsetMs) => {
+      context.services.clock.advanceTime(offsetMs);
+      addNote('Tiles');
+      expect(await importAndListTitles()).toEqual(['Tiles']);
+    },
+  );
+
+  it('imports a screenshot taken days before the first run after a clock correction', async () => {
+    context.services.clock.advanceTime(-7 * DAY_MS);
+    addNote('Tiles');
+    context.services.clock.advanceTime(3 * DAY_MS);
+    expect(await importAndListTitles()).toEqual(['Tiles']);
+  });
+
+  it('imports a screenshot taken while the clock was behind once it has caught up', async () => {
+    context.services.clock.advanceTime(-DAY_MS);
+    await importNewScreenshots(context);
+    addNote('Tiles');
+    context.services.clock.advanceTime(2 * DAY_MS);
+    expect(await importAndListTitles()).toEqual(['Tiles']);
+  });
+
+  it('skips an earlier screenshot that is dated in the future', async () => {
+    addNote('Grout', { capturedAt: TEST_TIME.now + DAY_MS });
+    await setAutoImportEnabled(context, true);
+    context.services.clock.advanceTime(2 * DAY_MS);
+    expect(await importAndListTitles()).toEqual([]);
   });
 });
 
