@@ -1,13 +1,42 @@
 import { listBranches } from '@/database/branch-repository';
-import { selectLeaves } from '@/database/leaf-repository';
-import { listLeafScreenshots } from '@/database/screenshot-repository';
 import { selectRecords } from '@/database/select-helpers';
 import { findTripGroup } from '@/database/trip-group-repository';
-import type { BackupPage } from '@/domain/backup/backup-format';
+import { backupRecordSchema, type BackupPage } from '@/domain/backup/backup-format';
+import type { Branch } from '@/domain/branches/branch';
 import type { Screenshot } from '@/domain/images/screenshot';
+import { parseJson } from '@/domain/parse-json';
 import type { SqlConnection } from '@/services/sql-connection';
 
 const PAGE_SIZE = 100;
+
+// A leaf that shares an image with a sensitive one is encrypted too, because it holds that image.
+const RECORDS_SQL = `
+  SELECT id, data AS leafJson,
+    (SELECT group_concat(screenshots.data, ',' ORDER BY captured_at, leaf_screenshots.rowid)
+     FROM leaf_screenshots JOIN screenshots ON screenshots.id = screenshot_id
+     WHERE leaf_id = leaves.id) AS screenshotsJson,
+    EXISTS (
+      SELECT 1 FROM leaf_screenshots AS link
+      JOIN screenshots AS image ON image.id = link.screenshot_id
+      JOIN screenshots AS copy ON copy.content_hash = image.content_hash
+      JOIN leaf_screenshots AS copy_link ON copy_link.screenshot_id = copy.id
+      JOIN leaves AS holder ON holder.id = copy_link.leaf_id
+      WHERE link.leaf_id = leaves.id AND holder.is_sensitive) AS hasSensitiveImage
+  FROM leaves WHERE id > ? ORDER BY id LIMIT ${PAGE_SIZE}`;
+
+interface RecordRow {
+  id: string;
+  leafJson: string;
+  screenshotsJson: string | null;
+  hasSensitiveImage: number;
+}
+
+interface BackupBatch {
+  plainPage: BackupPage;
+  sensitivePage: BackupPage;
+  /** Includes the invalid rows, which are in neither page. Empty after the last leaf. */
+  leafIds: string[];
+}
 
 export async function countLeaves(connection: SqlConnection): Promise<number> {
   const sql = 'SELECT count(*) AS leafCount FROM leaves';
@@ -15,21 +44,58 @@ export async function countLeaves(connection: SqlConnection): Promise<number> {
   return leafCount;
 }
 
-/** Returns the next leaves in id order. The page after the last leaf has no records. */
-export async function readBackupPage(
+export async function listLeafIds(connection: SqlConnection): Promise<string[]> {
+  const rows = await connection.selectRows<{ id: string }>('SELECT id FROM leaves');
+  return rows.map(({ id }) => id);
+}
+
+/** Returns the size of the records as a backup holds them, and the paths of their files. */
+export async function measureRecords(
+  connection: SqlConnection,
+): Promise<{ byteCount: number; paths: string[] }> {
+  const [{ byteCount }] = await connection.selectRows<{ byteCount: number }>(
+    `SELECT (SELECT total(octet_length(data)) FROM leaves) + total(octet_length(data)) AS byteCount
+     FROM screenshots JOIN leaf_screenshots ON screenshot_id = id`,
+  );
+  const rows = await connection.selectRows<{ path: string }>(
+    `SELECT value AS path FROM screenshots, json_each(data)
+     WHERE json_valid(data) AND key IN ('imagePath', 'thumbnailPath') AND type = 'text'`,
+  );
+  return { byteCount, paths: rows.map(({ path }) => path) };
+}
+
+/** Omits a branch whose leaves are all sensitive, because its name describes them. */
+export async function listPlainBranches(connection: SqlConnection): Promise<Branch[]> {
+  const rows = await connection.selectRows<{ id: string }>(
+    `SELECT branch_id AS id FROM leaves WHERE branch_id IS NOT NULL
+     GROUP BY branch_id HAVING min(is_sensitive)`,
+  );
+  const branches = await listBranches(connection);
+  return branches.filter((branch) => !rows.some(({ id }) => id === branch.id));
+}
+
+/** Returns the next leaves in id order. */
+export async function readBackupBatch(
   transaction: SqlConnection,
   afterLeafId: string,
-): Promise<BackupPage> {
-  const clauses = 'WHERE id > ? ORDER BY id LIMIT ?';
-  const leaves = await selectLeaves(transaction, clauses, [afterLeafId, PAGE_SIZE]);
+): Promise<BackupBatch> {
+  const rows = await transaction.selectRows<RecordRow>(RECORDS_SQL, [afterLeafId]);
   const branches = await listBranches(transaction);
-  const page: BackupPage = { branches, tripGroups: [], records: [] };
-  for (const leaf of leaves) {
-    page.records.push({ leaf, screenshots: await listLeafScreenshots(transaction, leaf.id) });
-    const tripGroup = leaf.tripGroupId && (await findTripGroup(transaction, leaf.tripGroupId));
+  const plainPage: BackupPage = { branches: [], tripGroups: [], records: [] };
+  const sensitivePage: BackupPage = { branches: [], tripGroups: [], records: [] };
+  for (const { leafJson, screenshotsJson, hasSensitiveImage } of rows) {
+    const json = `{"leaf":${leafJson},"screenshots":[${screenshotsJson ?? ''}]}`;
+    const record = parseJson(json, backupRecordSchema);
+    if (record === null) continue;
+    const { isSensitive, branchId, tripGroupId } = record.leaf;
+    const page = isSensitive || hasSensitiveImage ? sensitivePage : plainPage;
+    page.records.push(record);
+    const branch = branches.find(({ id }) => id === branchId);
+    if (branch && !page.branches.includes(branch)) page.branches.push(branch);
+    const tripGroup = tripGroupId && (await findTripGroup(transaction, tripGroupId));
     if (tripGroup) page.tripGroups.push(tripGroup);
   }
-  return page;
+  return { plainPage, sensitivePage, leafIds: rows.map(({ id }) => id) };
 }
 
 export function listScreenshotsByContentHash(

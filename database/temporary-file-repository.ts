@@ -45,3 +45,10 @@ export function listTemporaryFilesBefore(
 ): Promise<string[]> {
   return selectPaths(connection, 'registered_at < ?', timestamp);
 }
+
+export function listTemporaryFilesWithPrefix(
+  connection: SqlConnection,
+  prefix: string,
+): Promise<string[]> {
+  return selectPaths(connection, 'instr(path, ?) = 1', prefix);
+}

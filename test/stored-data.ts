@@ -3,7 +3,11 @@ import { selectLeaves } from '@/database/leaf-repository';
 import { listLeafScreenshots } from '@/database/screenshot-repository';
 import { getFilePaths } from '@/domain/images/screenshot';
 import type { TestContext } from '@/test/create-test-context';
-import { exportBackup } from '@/workflows/backup/export-backup';
+import { unlockBackup } from '@/workflows/backup/backup-encryption';
+import { exportBackup, isPassphraseRequired } from '@/workflows/backup/export-backup';
+import { pickBackup, restoreBackup, type RestoreSummary } from '@/workflows/backup/restore-backup';
+
+export const TEST_PASSPHRASE = 'otter lantern café';
 
 /** Reads every leaf with the hashes of its files. Rejects when one of those files is missing. */
 export async function readLeavesWithHashes({ database, services: { fileStore } }: TestContext) {
@@ -35,7 +39,8 @@ export function listDocumentPaths({ services: { fileStore } }: TestContext): str
 }
 
 export async function createBackupBytes(context: TestContext): Promise<Uint8Array> {
-  await exportBackup(context, () => {});
+  const passphrase = (await isPassphraseRequired(context)) ? TEST_PASSPHRASE : null;
+  await exportBackup(context, () => {}, passphrase);
   const { documents, fileStore } = context.services;
   return fileStore.readFile(documents.sharedFiles[documents.sharedFiles.length - 1].uri);
 }
@@ -46,4 +51,15 @@ export function addPickedFile({ services }: TestContext, bytes: Uint8Array): str
   services.fileStore.writeFile(uri, bytes);
   services.documents.pickerSelection = uri;
   return uri;
+}
+
+/** Restores every leaf, the encrypted ones too. */
+export async function restoreBytes(
+  context: TestContext,
+  bytes: Uint8Array,
+): Promise<RestoreSummary> {
+  const uri = addPickedFile(context, bytes);
+  const encryption = (await pickBackup(context))?.encryption;
+  const cipher = encryption ? await unlockBackup(context, encryption, TEST_PASSPHRASE) : null;
+  return restoreBackup(context, uri, () => {}, cipher);
 }

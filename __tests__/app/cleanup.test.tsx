@@ -50,6 +50,7 @@ describe('cleanup', () => {
     await waitForDoubleTapInterval();
     jest.useRealTimers();
     await pressControl('Clear out photos');
+    await pressControl('Continue without a backup');
     await pressControl('Shelves', 'checkbox');
     await pressControl('Delete originals');
     await screen.findByText('0 of 1 selected');
@@ -61,6 +62,16 @@ describe('cleanup', () => {
     await pressControl('Undo drop');
 
     expect(await screen.findByText('1 of 3')).toBeOnTheScreen();
+  });
+
+  it('returns the last archived leaf to the queue from the summary', async () => {
+    for (const position of ['1 of 3', '2 of 3', '3 of 3']) {
+      await screen.findByText(position);
+      await pressFooterControl('Drop');
+    }
+    await pressControl('Undo last drop');
+
+    expect(await screen.findByText('3 of 3')).toBeOnTheScreen();
   });
 
   it('archives only one leaf on a double tap', async () => {
@@ -83,12 +94,28 @@ describe('cleanup', () => {
 });
 
 describe('photo cleanup', () => {
+  it.each([
+    [null, 'Back up first?'],
+    [false, 'Back up first?'],
+    [true, '1 of 1 selected'],
+  ])('when isDeviceBackupEnabled is %s, starts at "%s"', async (isDeviceBackupEnabled, text) => {
+    const context = await createTestContext({ ...PRO_SETTINGS, isDeviceBackupEnabled });
+    await addLeaf(context, { kind: 'note' });
+    await renderApp(context);
+    await pressControl(/^Tidy/);
+
+    await pressControl('Clear out photos');
+
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  });
+
   it('shows the older originals after a full batch', async () => {
     const context = await createTestContext(PRO_SETTINGS);
     for (let index = 0; index <= MAX_BATCH_SIZE; index++) await addLeaf(context, { kind: 'note' });
     await renderApp(context);
     await pressControl(/^Tidy/);
     await pressControl('Clear out photos');
+    await pressControl('Continue without a backup');
 
     await pressControl('Show older screenshots');
 

@@ -24,6 +24,19 @@ describe('start-up', () => {
     expect(takeLoggedOperations()).toEqual(['runQuery']);
   });
 
+  it('opens the backup screen after an unreadable database is quarantined', async () => {
+    const context = await createTestContext();
+    // The first migration then fails on its own tables.
+    await context.database.executeScript('PRAGMA user_version = 0');
+    await renderApp(context);
+
+    await pressControl('Set aside and restore');
+    await pressControl('Set aside');
+
+    expect(await screen.findByRole('button', { name: 'Restore a backup' })).toBeVisible();
+    expect(takeLoggedOperations()).toEqual(['runQuery']);
+  });
+
   it('opens on retry after the database failed to open', async () => {
     const context = await createTestContext();
     const selectRows = jest.spyOn(context.services.sqlConnection, 'selectRows');

@@ -3,12 +3,17 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { createDeviceSqlConnection } from '@/services/sql-connection';
 
 const mockDatabase = {
+  closeAsync: jest.fn(),
   execAsync: jest.fn(),
   runAsync: jest.fn(),
   getAllAsync: async () => [{ value: 1 }],
 };
+const mockRename = jest.fn();
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(async () => mockDatabase) }));
-jest.mock('expo-file-system', () => ({ Paths: { availableDiskSpace: 1e9 } }));
+jest.mock('expo-file-system', () => ({
+  Directory: jest.fn(() => ({ rename: mockRename })),
+  Paths: { availableDiskSpace: 1e9 },
+}));
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -23,6 +28,16 @@ it('opens the database again after a failed attempt', async () => {
   jest.mocked(openDatabaseAsync).mockRejectedValueOnce(new Error('unable to open'));
   await expect(connection.selectRows('SELECT 1')).rejects.toThrow('unable to open');
   expect(await connection.selectRows('SELECT 1')).toEqual([{ value: 1 }]);
+});
+
+it('closes a quarantined database, renames its directory and opens a new one', async () => {
+  const connection = createDeviceSqlConnection();
+  await connection.selectRows('SELECT 1');
+  await connection.quarantineDatabase();
+  await connection.selectRows('SELECT 1');
+  expect(mockDatabase.closeAsync).toHaveBeenCalledTimes(1);
+  expect(mockRename).toHaveBeenCalledWith(expect.stringMatching(/^damaged-database-\d+$/));
+  expect(openDatabaseAsync).toHaveBeenCalledTimes(2);
 });
 
 it.each([

@@ -1,9 +1,13 @@
-import { LockKeyholeUnlockedIcon } from '@solar-icons/react-native/bold/lock-keyhole-unlocked';
+import { LockKeyholeIcon } from '@solar-icons/react-native/bold/lock-keyhole';
 import { RestartIcon } from '@solar-icons/react-native/bold/restart';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
+import { BackupFooter } from '@/components/backup/backup-footer';
+import type { BackupResult } from '@/components/backup/backup-text';
+import { NewPhoneSection } from '@/components/backup/new-phone-section';
 import { MascotHeading } from '@/components/mascot/mascot-heading';
-import { BackupFooter } from '@/components/settings/backup-footer';
+import { NoticeBanner } from '@/components/ui/notice-banner';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { SettingsGroup } from '@/components/ui/settings-group';
@@ -12,25 +16,37 @@ import type { RootScreenProps } from '@/constants/routes';
 import { KIND_COLORS } from '@/constants/theme';
 
 export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNode {
+  const [result, setResult] = useState<BackupResult | null>(null);
+
+  function showResult({ title, warnings }: BackupResult): void {
+    setResult({ title, warnings });
+    if (warnings.length > 0) AccessibilityInfo.announceForAccessibility(`${title}. ${warnings[0]}`);
+  }
+
   return (
     <ScrollScreen
       header={<ScreenHeader title="Backup" onBack={navigation.goBack} />}
-      footer={<BackupFooter />}
+      footer={<BackupFooter onResult={showResult} />}
     >
-      <MascotHeading
-        title="Keep a copy"
-        message="Your leaves are only on this device, and not in its cloud backup."
-      />
-      <SettingsGroup>
+      {result !== null && result.warnings.length > 0 ? (
+        <NoticeBanner tone="due" title={result.title} message={result.warnings.join(' ')} />
+      ) : (
+        <MascotHeading
+          title="Keep a copy"
+          message="Nableaf has no server, so we hold none for you."
+        />
+      )}
+      <NewPhoneSection />
+      <SettingsGroup title="A backup file">
         <SettingsRow
-          label="The file isn’t encrypted"
-          description="It holds your private leaves too, so keep it safe"
-          icon={LockKeyholeUnlockedIcon}
+          label="Private leaves are encrypted"
+          description="Anyone who has the file can read the others"
+          icon={LockKeyholeIcon}
           iconColor={KIND_COLORS.recipe}
         />
         <SettingsRow
           label="Restoring deletes nothing"
-          description="It adds the leaves and images that are missing"
+          description="It adds missing leaves and repairs images"
           icon={RestartIcon}
           iconColor={KIND_COLORS.place}
         />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { BackupOffer } from '@/components/cleanup/backup-offer';
 import { PhotoCleanupContent } from '@/components/cleanup/photo-cleanup-content';
 import { ProGate } from '@/components/pro/pro-gate';
 import { Screen } from '@/components/ui/screen';
@@ -10,7 +11,9 @@ export function PhotoCleanupScreen({ navigation }: RootScreenProps<'PhotoCleanup
   return (
     <Screen header={<ScreenHeader title="Clear out photos" onBack={navigation.goBack} />}>
       <ProGate feature="cleanup">
-        <PhotoCleanupContent />
+        <BackupOffer>
+          <PhotoCleanupContent />
+        </BackupOffer>
       </ProGate>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { CleanupIntroduction } from '@/components/cleanup/cleanup-introduction';
 import { CleanupReview } from '@/components/cleanup/cleanup-review';
 import { CleanupSummary } from '@/components/cleanup/cleanup-summary';
+import { useAction } from '@/components/feedback/use-action';
 import {
   createCleanupSession,
   listUndecidedLeaves,
@@ -11,12 +12,17 @@ import {
 } from '@/domain/cleanup';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useServices } from '@/hooks/use-services';
+import { useWorkflow } from '@/hooks/use-workflow';
+import { restoreLeaf } from '@/workflows/leaves/leaf-commands';
 
 export function CleanupFlow({ activeLeaves }: { activeLeaves: LeafSummary[] }): ReactNode {
   const { clock } = useServices();
   const [session, setSession] = useState<CleanupSession | null>(null);
+  const [archivedLeafId, setArchivedLeafId] = useState<string | null>(null);
+  const runRestore = useWorkflow(restoreLeaf);
 
   function setDecision(leafId: string, decision: CleanupDecision | undefined): void {
+    setArchivedLeafId(decision === 'archived' ? leafId : null);
     setSession(
       (current) =>
         current && {
@@ -26,6 +32,12 @@ export function CleanupFlow({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
     );
   }
 
+  const [undoArchive] = useAction(async (leafId: string) => {
+    await runRestore(leafId);
+    setDecision(leafId, undefined);
+  });
+  const onUndo = archivedLeafId === null ? null : (): void => undoArchive(archivedLeafId);
+
   if (session === null) {
     const startSession = (): void =>
       setSession(createCleanupSession(activeLeaves, clock.getTime()));
@@ -33,7 +45,7 @@ export function CleanupFlow({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
   }
   const leaves = listUndecidedLeaves(session, activeLeaves);
   if (session.isStopped || leaves.length === 0) {
-    return <CleanupSummary session={session} remainingCount={leaves.length} />;
+    return <CleanupSummary session={session} remainingCount={leaves.length} onUndo={onUndo} />;
   }
   return (
     <CleanupReview
@@ -41,6 +53,7 @@ export function CleanupFlow({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
       leaf={leaves[0]}
       remainingCount={leaves.length}
       onDecision={setDecision}
+      onUndo={onUndo}
       onStop={() => setSession({ ...session, isStopped: true })}
     />
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CleanupPage } from '@/components/cleanup/cleanup-page';
@@ -6,7 +6,6 @@ import { CleanupTimer } from '@/components/cleanup/cleanup-timer';
 import { DecisionFooter } from '@/components/cleanup/decision-footer';
 import { DoubleTapGuard } from '@/components/cleanup/double-tap-guard';
 import { LeafPreview } from '@/components/cleanup/leaf-preview';
-import { useAction } from '@/components/feedback/use-action';
 import { LeafCard } from '@/components/leaf/leaf-card';
 import { AppText } from '@/components/ui/app-text';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -16,16 +15,15 @@ import type { CleanupDecision, CleanupSession } from '@/domain/cleanup';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { formatTimeSince } from '@/domain/time/relative-time';
 import { useTimeSelector } from '@/hooks/use-time-selector';
-import { useWorkflow } from '@/hooks/use-workflow';
-import { restoreLeaf } from '@/workflows/leaves/leaf-commands';
 
 interface CleanupReviewProps {
   session: CleanupSession;
   leaf: LeafSummary;
   /** Includes `leaf`. */
   remainingCount: number;
-  /** An undefined `decision` returns the leaf to the queue. */
-  onDecision: (leafId: string, decision: CleanupDecision | undefined) => void;
+  onDecision: (leafId: string, decision: CleanupDecision) => void;
+  /** Null unless the latest decision archived a leaf. */
+  onUndo: (() => void) | null;
   onStop: () => void;
 }
 
@@ -34,29 +32,18 @@ export function CleanupReview({
   leaf,
   remainingCount,
   onDecision,
+  onUndo,
   onStop,
 }: CleanupReviewProps): ReactNode {
-  const [archivedLeafId, setArchivedLeafId] = useState<string | null>(null);
   const status = useTimeSelector(
     (time) => `Last opened ${formatTimeSince(leaf.lastOpenedAt, time)}`,
   );
-  const runRestore = useWorkflow(restoreLeaf);
   const leafCount = session.leafIds.length;
   const decidedCount = leafCount - remainingCount;
 
-  function recordDecision(leafId: string, decision: CleanupDecision | undefined): void {
-    setArchivedLeafId(decision === 'archived' ? leafId : null);
-    onDecision(leafId, decision);
-  }
-
-  const [undoArchive] = useAction(async (leafId: string) => {
-    await runRestore(leafId);
-    recordDecision(leafId, undefined);
-  });
-
   const footer = (
     <DoubleTapGuard key={leaf.id}>
-      <DecisionFooter leaf={leaf} onDecision={(decision) => recordDecision(leaf.id, decision)} />
+      <DecisionFooter leaf={leaf} onDecision={(decision) => onDecision(leaf.id, decision)} />
     </DoubleTapGuard>
   );
   return (
@@ -65,12 +52,8 @@ export function CleanupReview({
         <View style={styles.row}>
           <CleanupTimer endAt={session.endAt} />
           <View style={styles.spacer} />
-          {archivedLeafId !== null && (
-            <TextButton
-              label="Undo"
-              accessibilityLabel="Undo drop"
-              onPress={() => undoArchive(archivedLeafId)}
-            />
+          {onUndo !== null && (
+            <TextButton label="Undo" accessibilityLabel="Undo drop" onPress={onUndo} />
           )}
           <TextButton label="Finish" onPress={onStop} />
         </View>

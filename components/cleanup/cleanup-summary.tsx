@@ -19,9 +19,15 @@ import { completeCleanup } from '@/workflows/cleanup/complete-cleanup';
 interface CleanupSummaryProps {
   session: CleanupSession;
   remainingCount: number;
+  /** Null unless the latest decision archived a leaf. */
+  onUndo: (() => void) | null;
 }
 
-export function CleanupSummary({ session, remainingCount }: CleanupSummaryProps): ReactNode {
+export function CleanupSummary({
+  session,
+  remainingCount,
+  onUndo,
+}: CleanupSummaryProps): ReactNode {
   const navigation = useAppNavigation();
   const recordCompletion = useWorkflow(completeCleanup);
   const archivedCount = countDecisions(session, 'archived');
@@ -55,6 +61,7 @@ export function CleanupSummary({ session, remainingCount }: CleanupSummaryProps)
         <FactTile label="Dropped" value={String(archivedCount)} />
         <FactTile label="Acted on" value={String(countDecisions(session, 'acted'))} />
       </View>
+      {onUndo !== null && <TextButton label="Undo last drop" onPress={onUndo} />}
       {archivedCount > 0 && (
         <AppText variant="caption" color="textSecondary" align="center">
           You can restore dropped leaves from the ground.

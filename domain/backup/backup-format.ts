@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { branchSchema } from '@/domain/branches/branch';
-import { getFilePaths, screenshotSchema } from '@/domain/images/screenshot';
+import { getFilePaths, screenshotSchema, type Screenshot } from '@/domain/images/screenshot';
 import { version1LeafSchema } from '@/domain/leaves/leaf-upgrade';
 import { tripGroupSchema } from '@/domain/trips/trip-group';
 
@@ -9,25 +9,39 @@ import { tripGroupSchema } from '@/domain/trips/trip-group';
 export const BACKUP_MANIFEST = { format: 'nableaf-backup', version: 2 } as const;
 export const MANIFEST_NAME = 'manifest.json';
 export const CHECKSUMS_NAME = 'checksums.json';
-export const PAGE_NAME_PREFIX = 'leaves-';
-export const ENTRY_NAME_PATTERN = /^(images\/|thumbnails\/)?[\w-]+\.\w+$/;
+/** The entries whose names start with this are encrypted. */
+export const ENCRYPTED_PREFIX = 'private/';
+export const PAGE_NAME_PATTERN = /^(private\/)?leaves-\d+\.json$/;
+export const ENTRY_NAME_PATTERN = /^(private\/)?(images\/|thumbnails\/)?[\w-]+\.\w+$/;
+
+const encryptionSchema = z.object({
+  salt: z.string(),
+  /** Derived with the key, so that a wrong passphrase is told apart from a damaged file. */
+  verifier: z.string(),
+});
+export type Encryption = z.infer<typeof encryptionSchema>;
 
 export const manifestSchema = z.object({
   format: z.literal(BACKUP_MANIFEST.format),
   version: z.int().positive(),
   /** Whether sensitive leaves needed authentication. Version 1 did not record it. */
   isLockEnabled: z.boolean().nullable().default(null),
+  /** Null when no entry is encrypted. */
+  encryption: encryptionSchema.nullable().default(null),
 });
+export type Manifest = z.infer<typeof manifestSchema>;
 
-/** The SHA-256 digest of every other entry, by name. */
-export const checksumsSchema = z.record(z.string(), z.string());
+/** The SHA-256 digest of every other entry, by name. An encrypted one has its own tags instead. */
+export const checksumsSchema = z.record(z.string(), z.string().nullable());
 
 // Files named after their screenshot cannot overwrite those of another one.
 const backupScreenshotSchema = screenshotSchema.refine((screenshot) =>
-  getFilePaths(screenshot).every((path) => path.includes(`/${screenshot.id}.`)),
+  getFilePaths(screenshot).every(
+    (path) => ENTRY_NAME_PATTERN.test(path) && path.includes(`/${screenshot.id}.`),
+  ),
 );
 
-const backupRecordSchema = z
+export const backupRecordSchema = z
   .object({ leaf: version1LeafSchema, screenshots: z.array(backupScreenshotSchema) })
   .refine(({ leaf, screenshots }) =>
     getFilePaths(leaf).every((path) => screenshots.flatMap(getFilePaths).includes(path)),
@@ -38,10 +52,18 @@ export type BackupRecord = z.infer<typeof backupRecordSchema>;
 export const backupPageSchema = z.object({
   branches: z.array(branchSchema),
   tripGroups: z.array(tripGroupSchema),
-  records: z.array(backupRecordSchema),
+  /** An invalid record reads as null, so that the others can be restored. */
+  records: z.array(backupRecordSchema.nullable().catch(null)),
 });
-export type BackupPage = z.infer<typeof backupPageSchema>;
+export interface BackupPage extends z.infer<typeof backupPageSchema> {
+  records: BackupRecord[];
+}
 
-export function listPageFiles({ records }: BackupPage): string[] {
-  return records.flatMap(({ screenshots }) => screenshots.flatMap(getFilePaths));
+export function isEncryptedEntry(name: string): boolean {
+  return name.startsWith(ENCRYPTED_PREFIX);
+}
+
+export function listPageScreenshots({ records }: BackupPage): Screenshot[] {
+  const screenshots = records.flatMap((record) => record.screenshots);
+  return [...new Map(screenshots.map((screenshot) => [screenshot.id, screenshot])).values()];
 }

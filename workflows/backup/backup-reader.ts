@@ -7,128 +7,193 @@ import {
   CHECKSUMS_NAME,
   checksumsSchema,
   ENTRY_NAME_PATTERN,
-  listPageFiles,
+  isEncryptedEntry,
   MANIFEST_NAME,
   manifestSchema,
-  PAGE_NAME_PREFIX,
+  PAGE_NAME_PATTERN,
+  type BackupPage,
+  type Manifest,
 } from '@/domain/backup/backup-format';
 import { decodeTarHeader, getPaddingLength, TAR_BLOCK_BYTES } from '@/domain/backup/tar-header';
+import { upgradeLeaf } from '@/domain/leaves/leaf-upgrade';
+import { parseJson } from '@/domain/parse-json';
+import type { Cipher } from '@/services/cipher';
+import { createDecryptor } from '@/workflows/backup/backup-encryption';
 import {
+  CHUNK_BYTES,
   copyByteRange,
+  readByteRange,
+  WORK_FILE_PREFIX,
   writeReservedFile,
+  type ByteRange,
   type ProgressListener,
 } from '@/workflows/backup/file-streams';
+import { requireFreeSpace } from '@/workflows/free-space';
 import { reserveTemporaryFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
-const PATHS_PER_RESERVATION = 100;
+/** A record takes this many times its JSON size in the database, with its indexes. */
+const DATABASE_SIZE_FACTOR = 3;
 
-interface UnpackedEntry {
+interface PackedEntry extends ByteRange {
+  name: string;
+}
+
+export interface UnpackedEntry {
   /** A temporary file. */
   path: string;
-  byteCount: number;
+  /** The SHA-256 digest of that file. */
   checksum: string;
 }
 
 /** By entry name. */
 export type UnpackedEntries = Map<string, UnpackedEntry>;
 
-export function requireEntry(entries: UnpackedEntries, name: string): UnpackedEntry {
+async function readJson<Value>(
+  context: WorkflowContext,
+  range: ByteRange,
+  schema: z.ZodType<Value>,
+): Promise<Value> {
+  const value = parseJson(new TextDecoder().decode(await readByteRange(context, range)), schema);
+  if (value === null) throw new AppError('backupCorrupt', `The JSON in "${range.uri}" is invalid`);
+  return value;
+}
+
+async function getFileRange({ services }: WorkflowContext, uri: string): Promise<ByteRange> {
+  return { uri, offset: 0, byteCount: (await services.fileStore.getFileSize(uri)) ?? 0 };
+}
+
+async function readJsonEntry<Value>(
+  context: WorkflowContext,
+  { path }: UnpackedEntry,
+  schema: z.ZodType<Value>,
+): Promise<Value> {
+  const range = await getFileRange(context, context.services.fileStore.getUri(path));
+  return readJson(context, range, schema);
+}
+
+function requireEntry(entries: UnpackedEntries, name: string): UnpackedEntry {
   const entry = entries.get(name);
   if (entry === undefined) throw new AppError('backupCorrupt', `Entry "${name}" is missing`);
   return entry;
 }
 
-export async function readJsonEntry<Value>(
-  { services }: WorkflowContext,
-  { path, byteCount }: UnpackedEntry,
-  schema: z.ZodType<Value>,
-): Promise<Value> {
-  const bytes = await services.fileStore.readBytes(services.fileStore.getUri(path), 0, byteCount);
-  try {
-    return schema.parse(JSON.parse(new TextDecoder().decode(bytes)));
-  } catch (cause) {
-    throw new AppError('backupCorrupt', `The entry at path "${path}" is invalid`, { cause });
+/** Returns null at the end of the archive. */
+async function readHeader(
+  context: WorkflowContext,
+  { uri, byteCount: fileSize }: ByteRange,
+  headerOffset: number,
+): Promise<PackedEntry | null> {
+  const offset = headerOffset + TAR_BLOCK_BYTES;
+  if (offset > fileSize) return null;
+  const range = { uri, offset: headerOffset, byteCount: TAR_BLOCK_BYTES };
+  const header = decodeTarHeader(await readByteRange(context, range));
+  if (header === null) return null;
+  if (!ENTRY_NAME_PATTERN.test(header.name) || offset + header.byteCount > fileSize) {
+    throw new AppError('backupCorrupt', `The header at offset ${headerOffset} is invalid`);
   }
+  return { ...header, uri, offset };
 }
 
-export async function readManifest(
-  context: WorkflowContext,
-  entries: UnpackedEntries,
-): Promise<z.infer<typeof manifestSchema>> {
-  return readJsonEntry(context, requireEntry(entries, MANIFEST_NAME), manifestSchema);
-}
-
-async function requireSupportedVersion(
-  context: WorkflowContext,
-  entries: UnpackedEntries,
-): Promise<void> {
-  const { version } = await readManifest(context, entries);
-  if (version <= BACKUP_MANIFEST.version) return;
-  const message = `version ${version} exceeds the supported version ${BACKUP_MANIFEST.version}`;
+/** Reads only the start of the file. Rejects unless it is a backup of a supported version. */
+export async function readManifest(context: WorkflowContext, uri: string): Promise<Manifest> {
+  const entry = await readHeader(context, await getFileRange(context, uri), 0);
+  if (entry?.name !== MANIFEST_NAME || entry.byteCount > CHUNK_BYTES) {
+    throw new AppError('backupCorrupt', `The first entry is not a valid "${MANIFEST_NAME}"`);
+  }
+  const manifest = await readJson(context, entry, manifestSchema);
+  if (manifest.version <= BACKUP_MANIFEST.version) return manifest;
+  const message = `version ${manifest.version} exceeds the supported version ${BACKUP_MANIFEST.version}`;
   throw new AppError('backupVersionUnsupported', message);
 }
 
-/** Each commit waits for the disk, so one serves many entries. Orphan removal drops unused paths. */
-async function reservePathBatch(context: WorkflowContext): Promise<string[]> {
-  const prefix = `temporary/${context.services.createUuid()}`;
-  const paths = Array.from({ length: PATHS_PER_RESERVATION }, (_, index) => `${prefix}-${index}`);
-  await reserveTemporaryFiles(context, paths);
-  return paths;
+async function listPackedEntries(context: WorkflowContext, uri: string): Promise<PackedEntry[]> {
+  const file = await getFileRange(context, uri);
+  const entries: PackedEntry[] = [];
+  let entry = await readHeader(context, file, 0);
+  while (entry !== null) {
+    entries.push(entry);
+    const nextOffset: number = entry.offset + entry.byteCount + getPaddingLength(entry.byteCount);
+    entry = await readHeader(context, file, nextOffset);
+  }
+  return entries;
 }
 
-/** Fills `entries` as it goes, so that the caller can remove their files after a failure too. */
+function estimateRestoredSize(entries: PackedEntry[]): number {
+  return entries.reduce(
+    (total, { name, byteCount }) =>
+      total + byteCount * (PAGE_NAME_PATTERN.test(name) ? 1 + DATABASE_SIZE_FACTOR : 1),
+    0,
+  );
+}
+
+/** Copies each entry to a work file. Without `cipher`, it skips the encrypted ones. */
 export async function unpackBackup(
   context: WorkflowContext,
   uri: string,
-  entries: UnpackedEntries,
+  cipher: Cipher | null,
   onProgress: ProgressListener,
-): Promise<void> {
+): Promise<UnpackedEntries> {
   const { fileStore } = context.services;
-  const fileSize = (await fileStore.getFileSize(uri)) ?? 0;
-  let headerOffset = 0;
-  let reservedPaths: string[] = [];
-  while (headerOffset < fileSize) {
-    const header = decodeTarHeader(await fileStore.readBytes(uri, headerOffset, TAR_BLOCK_BYTES));
-    if (header === null) return;
-    const { name, byteCount } = header;
-    const range = { uri, offset: headerOffset + TAR_BLOCK_BYTES, byteCount };
-    if (
-      !ENTRY_NAME_PATTERN.test(name) ||
-      entries.has(name) ||
-      range.offset + byteCount > fileSize
-    ) {
-      throw new AppError('backupCorrupt', `The header at offset ${headerOffset} is invalid`);
-    }
-    const pathIndex = entries.size % PATHS_PER_RESERVATION;
-    if (pathIndex === 0) reservedPaths = await reservePathBatch(context);
-    const entry = { path: reservedPaths[pathIndex], byteCount, checksum: '' };
-    entries.set(name, entry);
-    await writeReservedFile(context, entry.path, (writer) => copyByteRange(context, range, writer));
-    entry.checksum = await fileStore.computeHash(fileStore.getUri(entry.path));
-    if (headerOffset === 0) await requireSupportedVersion(context, entries);
-    headerOffset = range.offset + byteCount + getPaddingLength(byteCount);
-    onProgress(headerOffset / fileSize);
+  const packedEntries = (await listPackedEntries(context, uri)).filter(
+    ({ name }) => cipher !== null || !isEncryptedEntry(name),
+  );
+  await requireFreeSpace(context, estimateRestoredSize(packedEntries));
+  const paths = packedEntries.map((_entry, index) => `${WORK_FILE_PREFIX}entry-${index}`);
+  await reserveTemporaryFiles(context, paths);
+
+  const entries: UnpackedEntries = new Map();
+  for (const [index, { name, ...range }] of packedEntries.entries()) {
+    const path = paths[index];
+    const decryptor = cipher && isEncryptedEntry(name) ? createDecryptor(cipher, name) : undefined;
+    await writeReservedFile(context, path, (writer) =>
+      copyByteRange(context, range, writer, decryptor),
+    );
+    entries.set(name, { path, checksum: await fileStore.computeHash(fileStore.getUri(path)) });
+    onProgress((index + 1) / packedEntries.length);
   }
+  return entries;
 }
 
-/** Checks every checksum, record and image reference. Returns the entries that are pages. */
-export async function validateBackup(
+/** Checks that every entry is present and intact. Returns the names of the pages. */
+export async function verifyEntries(
   context: WorkflowContext,
   entries: UnpackedEntries,
-): Promise<UnpackedEntry[]> {
-  const checksumsEntry = requireEntry(entries, CHECKSUMS_NAME);
-  const checksums = await readJsonEntry(context, checksumsEntry, checksumsSchema);
-  const pageEntries: UnpackedEntry[] = [];
-  for (const [name, checksum] of Object.entries(checksums)) {
-    const entry = requireEntry(entries, name);
-    if (entry.checksum !== checksum) {
-      throw new AppError('backupCorrupt', `Entry "${name}" does not match checksum ${checksum}`);
-    }
-    if (!name.startsWith(PAGE_NAME_PREFIX)) continue;
-    const page = await readJsonEntry(context, entry, backupPageSchema);
-    for (const path of listPageFiles(page)) requireEntry(entries, path);
-    pageEntries.push(entry);
+  isDecrypted: boolean,
+): Promise<string[]> {
+  const checksums = await readJsonEntry(
+    context,
+    requireEntry(entries, CHECKSUMS_NAME),
+    checksumsSchema,
+  );
+  const names = Object.keys(checksums).filter((name) => isDecrypted || !isEncryptedEntry(name));
+  for (const name of names) {
+    const { checksum } = requireEntry(entries, name);
+    if (isEncryptedEntry(name) || checksum === checksums[name]) continue;
+    throw new AppError(
+      'backupCorrupt',
+      `Entry "${name}" does not match checksum ${checksums[name]}`,
+    );
   }
-  return pageEntries;
+  return names.filter((name) => PAGE_NAME_PATTERN.test(name));
+}
+
+/** Returns the valid records of a page in the current format. */
+export async function readPage(
+  context: WorkflowContext,
+  entries: UnpackedEntries,
+  name: string,
+  version: number,
+): Promise<BackupPage & { invalidCount: number; hadSensitiveLeaf: boolean }> {
+  const page = await readJsonEntry(context, requireEntry(entries, name), backupPageSchema);
+  const records = page.records.filter((record) => record !== null);
+  return {
+    ...page,
+    records:
+      version === 1
+        ? records.map((record) => ({ ...record, leaf: upgradeLeaf(record.leaf) }))
+        : records,
+    invalidCount: page.records.length - records.length,
+    hadSensitiveLeaf: records.some(({ leaf }) => leaf.isSensitive),
+  };
 }

@@ -1,50 +1,72 @@
-import { CHECKSUMS_NAME } from '@/domain/backup/backup-format';
+import { CHECKSUMS_NAME, isEncryptedEntry } from '@/domain/backup/backup-format';
 import { encodeTarHeader, getPaddingLength, TAR_BLOCK_BYTES } from '@/domain/backup/tar-header';
+import type { Cipher } from '@/services/cipher';
 import type { FileWriter } from '@/services/file-store';
-import { copyByteRange, writeTemporaryFile } from '@/workflows/backup/file-streams';
+import { createEncryptor, getEncryptedSize } from '@/workflows/backup/backup-encryption';
+import {
+  copyByteRange,
+  WORK_FILE_PREFIX,
+  writeTemporaryFile,
+  type ChunkTransform,
+} from '@/workflows/backup/file-streams';
 import { deleteTemporaryFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
-interface BackupWriter {
-  /** Adds a file of the file store under its own path, once. */
-  addFile(path: string): Promise<void>;
+/** An entry's name decides whether it is encrypted. */
+export interface BackupWriter {
+  /** Adds the file at `path` once. Returns its hash, or null when it is missing or empty. */
+  addFile(name: string, path: string): Promise<string | null>;
   addJson(name: string, value: unknown): Promise<void>;
   /** Adds the checksums and the end marker. */
   finishBackup(): Promise<void>;
 }
 
-export function createBackupWriter(context: WorkflowContext, writer: FileWriter): BackupWriter {
+export function createBackupWriter(
+  context: WorkflowContext,
+  writer: FileWriter,
+  cipher: Cipher | null,
+): BackupWriter {
   const { fileStore } = context.services;
-  const checksums: Record<string, string> = {};
+  const hashesByName: Record<string, string> = {};
 
-  async function addEntry(name: string, path: string): Promise<void> {
-    if (name in checksums) return;
+  function getEncryptor(name: string): ChunkTransform | undefined {
+    if (!isEncryptedEntry(name)) return undefined;
+    if (cipher === null) throw new Error(`Entry "${name}" requires a passphrase`);
+    return createEncryptor(cipher, name);
+  }
+
+  async function addFile(name: string, path: string): Promise<string | null> {
+    if (name in hashesByName) return hashesByName[name];
     const uri = fileStore.getUri(path);
-    const byteCount = await fileStore.getFileSize(uri);
-    // One missing image must not prevent a backup of its leaf and of all the others.
-    if (byteCount === null) return addBytes(name, new Uint8Array());
-    checksums[name] = await fileStore.computeHash(uri);
+    const fileSize = await fileStore.getFileSize(uri);
+    if (!fileSize) return null;
+    hashesByName[name] = await fileStore.computeHash(uri);
+    const encryptor = getEncryptor(name);
+    const byteCount = encryptor ? getEncryptedSize(fileSize) : fileSize;
     await writer.writeBytes(encodeTarHeader({ name, byteCount }));
-    await copyByteRange(context, { uri, offset: 0, byteCount }, writer);
+    await copyByteRange(context, { uri, offset: 0, byteCount: fileSize }, writer, encryptor);
     await writer.writeBytes(new Uint8Array(getPaddingLength(byteCount)));
+    return hashesByName[name];
   }
 
   // The bytes pass through a file because the file store hashes files natively.
-  async function addBytes(name: string, bytes: Uint8Array): Promise<void> {
-    const path = `temporary/${context.services.createUuid()}`;
+  async function addJson(name: string, value: unknown): Promise<void> {
+    const bytes = new TextEncoder().encode(JSON.stringify(value));
+    const path = `${WORK_FILE_PREFIX}entry`;
     await writeTemporaryFile(context, path, (entryWriter) => entryWriter.writeBytes(bytes));
-    await addEntry(name, path);
+    await addFile(name, path);
     await deleteTemporaryFiles(context, [path]);
   }
 
-  function addJson(name: string, value: unknown): Promise<void> {
-    return addBytes(name, new TextEncoder().encode(JSON.stringify(value)));
-  }
-
   async function finishBackup(): Promise<void> {
-    await addJson(CHECKSUMS_NAME, checksums);
+    // The hash of an encrypted entry would confirm a guess of its content.
+    const checksums = Object.entries(hashesByName).map(([name, hash]) => [
+      name,
+      isEncryptedEntry(name) ? null : hash,
+    ]);
+    await addJson(CHECKSUMS_NAME, Object.fromEntries(checksums));
     await writer.writeBytes(new Uint8Array(2 * TAR_BLOCK_BYTES));
   }
 
-  return { addFile: (path) => addEntry(path, path), addJson, finishBackup };
+  return { addFile, addJson, finishBackup };
 }

@@ -1,26 +1,22 @@
 import { insertLockFlag } from '@/database/lock-repository';
-import { hasScreenshot } from '@/database/screenshot-repository';
-import { unregisterTemporaryFiles } from '@/database/temporary-file-repository';
-import { insertTripGroup } from '@/database/trip-group-repository';
 import {
-  backupPageSchema,
+  ENCRYPTED_PREFIX,
+  isEncryptedEntry,
+  listPageScreenshots,
   type BackupPage,
-  type BackupRecord,
+  type Encryption,
 } from '@/domain/backup/backup-format';
-import { getFilePaths } from '@/domain/images/screenshot';
-import { upgradeLeaf } from '@/domain/leaves/leaf-upgrade';
-import { isRecordPresent, mergeBranches } from '@/workflows/backup/backup-merge';
+import type { Cipher } from '@/services/cipher';
 import {
   readManifest,
-  readJsonEntry,
-  requireEntry,
+  readPage,
   unpackBackup,
-  validateBackup,
-  type UnpackedEntries,
+  verifyEntries,
 } from '@/workflows/backup/backup-reader';
-import type { ProgressListener } from '@/workflows/backup/file-streams';
-import { linkScreenshot, writeLeaf } from '@/workflows/leaves/write-leaf';
-import { deleteTemporaryFiles, reserveTemporaryFiles } from '@/workflows/temporary-files';
+import { deleteWorkFiles, type ProgressListener } from '@/workflows/backup/file-streams';
+import { matchCopies, type BackupLeaf } from '@/workflows/backup/match-copies';
+import { placeImages, repairFromBackup, type EntryLookup } from '@/workflows/backup/restore-images';
+import { restoreRows, type RestorePlan } from '@/workflows/backup/restore-rows';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 /** The part of the progress bar that unpacking fills. */
@@ -28,98 +24,129 @@ const UNPACK_FRACTION = 0.7;
 
 export interface RestoreSummary {
   addedCount: number;
-  /** Leaves that were already present. They keep their current content. */
-  skippedCount: number;
+  /** Stored leaves that took content or privacy from their copy in the backup. */
+  updatedCount: number;
+  unchangedCount: number;
+  /** Records that are left out because they are invalid. */
+  invalidCount: number;
+  repairedImageCount: number;
+  /** Images that are intact neither on this phone nor in the backup. */
+  damagedImageCount: number;
 }
 
-function upgradePage(page: BackupPage): BackupPage {
-  const records = page.records.map((record) => ({ ...record, leaf: upgradeLeaf(record.leaf) }));
-  return { ...page, records };
+export interface PickedBackup {
+  uri: string;
+  encryption: Encryption | null;
 }
 
-async function moveImagesIntoStore(
-  context: WorkflowContext,
-  records: BackupRecord[],
-  entries: UnpackedEntries,
-): Promise<void> {
-  const paths = new Set<string>();
-  for (const screenshot of records.flatMap(({ screenshots }) => screenshots)) {
-    if (await hasScreenshot(context.database, screenshot.id)) continue;
-    getFilePaths(screenshot).forEach((path) => paths.add(path));
-  }
-  await reserveTemporaryFiles(context, [...paths]);
-  for (const path of paths) {
-    await context.services.fileStore.moveFile(requireEntry(entries, path).path, path);
-  }
-  // Otherwise the final cleanup would look for each moved file.
-  const sourcePaths = [...paths].map((path) => requireEntry(entries, path).path);
-  await unregisterTemporaryFiles(context.database, sourcePaths);
+async function planRestore(context: WorkflowContext, leaves: BackupLeaf[]): Promise<RestorePlan> {
+  const storedIds = await matchCopies(context.database, leaves);
+  return {
+    leafIdsByBackupId: new Map(leaves.map(({ leaf: { id } }) => [id, storedIds.get(id) ?? id])),
+    tripGroupIds: new Set(leaves.map(({ leaf }) => leaf.tripGroupId)),
+  };
 }
 
-/** Returns the number of added leaves. */
+/** Adds the results to `summary`. */
 async function restorePage(
   context: WorkflowContext,
   page: BackupPage,
-  entries: UnpackedEntries,
-): Promise<number> {
-  const newRecords: BackupRecord[] = [];
-  for (const record of page.records) {
-    if (!(await isRecordPresent(context.database, record))) newRecords.push(record);
+  { plan, findEntry }: { plan: RestorePlan; findEntry: EntryLookup },
+  summary: RestoreSummary,
+): Promise<void> {
+  const images = await placeImages(context, listPageScreenshots(page), findEntry);
+  const outcomes = await context.database.runTransaction((transaction) =>
+    restoreRows(transaction, { ...page, images }, plan, context.services.clock.getTime()),
+  );
+  for (const outcome of outcomes) summary[`${outcome}Count`] += 1;
+  for (const image of images) {
+    const outcome = await repairFromBackup(context, image, findEntry);
+    if (outcome !== 'intact') summary[`${outcome}ImageCount`] += 1;
   }
-  // An expiring undo must not remove an image between its move and the commit below.
-  context.deletedLeaves.clear();
-  await moveImagesIntoStore(context, newRecords, entries);
-  await context.database.runTransaction(async (transaction) => {
-    const branchIds = await mergeBranches(transaction, page.branches);
-    const now = context.services.clock.getTime();
-
-    for (const { leaf, screenshots } of newRecords) {
-      const tripGroup = page.tripGroups.find(({ id }) => id === leaf.tripGroupId);
-      if (tripGroup !== undefined) await insertTripGroup(transaction, tripGroup);
-      const branchId = leaf.branchId && (branchIds.get(leaf.branchId) ?? null);
-      await writeLeaf(transaction, { ...leaf, branchId }, now);
-      for (const screenshot of screenshots) {
-        // On this phone the same asset id can belong to a different photo.
-        await linkScreenshot(transaction, leaf.id, { ...screenshot, assetId: null }, now);
-      }
-    }
-  });
-  return newRecords.length;
 }
 
-/** Validates the whole file first, then adds the leaves that are missing. It deletes nothing. */
-export async function restoreBackup(
+async function restoreFile(
   context: WorkflowContext,
   uri: string,
   onProgress: ProgressListener,
+  cipher: Cipher | null,
 ): Promise<RestoreSummary> {
-  const entries: UnpackedEntries = new Map();
-  const summary = { addedCount: 0, skippedCount: 0 };
-  try {
-    await unpackBackup(context, uri, entries, (fraction) => onProgress(fraction * UNPACK_FRACTION));
-    const pageEntries = await validateBackup(context, entries);
-    const { version, isLockEnabled } = await readManifest(context, entries);
-    for (const [index, entry] of pageEntries.entries()) {
-      const storedPage = await readJsonEntry(context, entry, backupPageSchema);
-      // Version 1 did not record the lock, so its sensitive leaves are taken to have had it.
-      if (isLockEnabled ?? storedPage.records.some(({ leaf }) => leaf.isSensitive)) {
-        await insertLockFlag(context.database);
-      }
-      const page = version === 1 ? upgradePage(storedPage) : storedPage;
-      const addedCount = await restorePage(context, page, entries);
-      summary.addedCount += addedCount;
-      summary.skippedCount += page.records.length - addedCount;
-      onProgress(UNPACK_FRACTION + ((1 - UNPACK_FRACTION) * (index + 1)) / pageEntries.length);
+  const { version, isLockEnabled } = await readManifest(context, uri);
+  await deleteWorkFiles(context);
+  const entries = await unpackBackup(context, uri, cipher, (fraction) =>
+    onProgress(fraction * UNPACK_FRACTION),
+  );
+  const pageNames = await verifyEntries(context, entries, cipher !== null);
+
+  // Only the leaves are kept from this pass, because all recognised lines would fill the memory.
+  const leaves: BackupLeaf[] = [];
+  let hadSensitiveLeaf = false;
+  for (const name of pageNames) {
+    const page = await readPage(context, entries, name, version);
+    hadSensitiveLeaf ||= page.hadSensitiveLeaf;
+    for (const { leaf, screenshots } of page.records) {
+      leaves.push({ leaf, contentHashes: screenshots.map(({ contentHash }) => contentHash) });
     }
-    return summary;
-  } finally {
-    context.notifyDataChanged();
-    const temporaryPaths = [...entries.values()].map(({ path }) => path);
-    const { fileStore, logger } = context.services;
-    await logger.logRejection('deletePickerCopy', fileStore.deletePickerCopy(uri));
-    await logger.logRejection(
-      'deleteTemporaryFiles',
-      deleteTemporaryFiles(context, temporaryPaths),
-    );
   }
+  const plan = await planRestore(context, leaves);
+  // Version 1 did not record the lock, so its sensitive leaves are taken to have had it.
+  if (isLockEnabled ?? hadSensitiveLeaf) await insertLockFlag(context.database);
+
+  const summary: RestoreSummary = {
+    addedCount: 0,
+    updatedCount: 0,
+    unchangedCount: 0,
+    invalidCount: 0,
+    repairedImageCount: 0,
+    damagedImageCount: 0,
+  };
+  for (const [index, name] of pageNames.entries()) {
+    const page = await readPage(context, entries, name, version);
+    const prefix = isEncryptedEntry(name) ? ENCRYPTED_PREFIX : '';
+    const findEntry: EntryLookup = (path) => entries.get(prefix + path);
+    await restorePage(context, page, { plan, findEntry }, summary);
+    summary.invalidCount += page.invalidCount;
+    onProgress(UNPACK_FRACTION + ((1 - UNPACK_FRACTION) * (index + 1)) / pageNames.length);
+  }
+  return summary;
+}
+
+export async function discardPickedBackup(
+  { services }: WorkflowContext,
+  uri: string,
+): Promise<void> {
+  await services.logger.logRejection('deletePickerCopy', services.fileStore.deletePickerCopy(uri));
+}
+
+/** Returns null when the picker is cancelled. Pass the URI to `restoreBackup` or `discardPickedBackup`. */
+export async function pickBackup(context: WorkflowContext): Promise<PickedBackup | null> {
+  const uri = await context.services.documents.pickFile();
+  if (uri === null) return null;
+  try {
+    return { uri, encryption: (await readManifest(context, uri)).encryption };
+  } catch (error) {
+    await discardPickedBackup(context, uri);
+    throw error;
+  }
+}
+
+/**
+ * Validates the whole file first, then adds or merges its leaves. It deletes nothing. Without
+ * `cipher`, which `unlockBackup` gives, it leaves out the encrypted ones.
+ */
+export function restoreBackup(
+  context: WorkflowContext,
+  uri: string,
+  onProgress: ProgressListener,
+  cipher: Cipher | null = null,
+): Promise<RestoreSummary> {
+  return context.state.backupMutex.runExclusive(async () => {
+    try {
+      return await restoreFile(context, uri, onProgress, cipher);
+    } finally {
+      context.notifyDataChanged();
+      await discardPickedBackup(context, uri);
+      await context.services.logger.logRejection('deleteWorkFiles', deleteWorkFiles(context));
+    }
+  });
 }

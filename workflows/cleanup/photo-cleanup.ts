@@ -1,15 +1,18 @@
+import { findLeaf } from '@/database/leaf-repository';
 import { listImportedAssets, type ImportedAsset } from '@/database/photo-original-repository';
 import { redactLeaf } from '@/domain/leaves/leaf-summary';
 import { completeCleanup } from '@/workflows/cleanup/complete-cleanup';
+import { linkOriginals } from '@/workflows/cleanup/link-originals';
 import { requirePhotoAccess } from '@/workflows/import/photo-sources';
 import { requireAuthentication, requirePro } from '@/workflows/leaves/leaf-authorization';
-import { requireLeaf } from '@/workflows/leaves/write-leaf';
 import { getTierContext, type WorkflowContext } from '@/workflows/workflow-context';
 
 export const MAX_BATCH_SIZE = 60;
 const ASSETS_PER_QUERY = 200;
 /** Bounds the search in a library whose originals are mostly in the cloud. */
 const MAX_UNVERIFIED_COUNT = 500;
+/** Bounds the search in a library whose screenshots are mostly not imported. */
+const MAX_HASHED_COUNT = 1000;
 
 /** A photo library asset that is byte-identical to the app's copy. */
 export interface VerifiedOriginal {
@@ -31,9 +34,9 @@ export interface OriginalBatch {
 }
 
 /** Returns the original's size, or null unless it and the copy both have the stored hash. */
-async function verifyFiles(
+export async function verifyFiles(
   { services }: WorkflowContext,
-  asset: ImportedAsset,
+  asset: Pick<ImportedAsset, 'assetId' | 'imagePath' | 'contentHash'>,
 ): Promise<number | null> {
   const { fileStore, photoLibrary } = services;
   if (await photoLibrary.isAssetInCloud(asset.assetId)) return null;
@@ -54,7 +57,8 @@ async function verifyOriginal(
     verifyFiles(context, asset),
   );
   if (byteCount === null) return null;
-  const leaf = await requireLeaf(context.database, asset.leafId);
+  const leaf = await findLeaf(context.database, asset.leafId);
+  if (leaf === null) return null;
   const { title, isSensitive } = redactLeaf(leaf, getTierContext(context));
   const thumbnailPath = isSensitive ? null : asset.thumbnailPath;
   return { assetId: asset.assetId, byteCount, title, isSensitive, thumbnailPath };
@@ -63,8 +67,11 @@ async function verifyOriginal(
 async function verifyBatch(context: WorkflowContext, assetIds: string[]): Promise<OriginalBatch> {
   const now = context.services.clock.getTime();
   const batch: OriginalBatch = { originals: [], unverifiedCount: 0, nextCursor: null };
+  let hashedCount = 0;
   for (let offset = 0; offset < assetIds.length; offset += ASSETS_PER_QUERY) {
+    if (hashedCount >= MAX_HASHED_COUNT) return { ...batch, nextCursor: assetIds[offset - 1] };
     const queriedIds = assetIds.slice(offset, offset + ASSETS_PER_QUERY);
+    hashedCount += await linkOriginals(context, queriedIds);
     for (const asset of await listImportedAssets(context.database, queriedIds, now)) {
       const isFull = batch.originals.length === MAX_BATCH_SIZE;
       if (isFull || batch.unverifiedCount === MAX_UNVERIFIED_COUNT) return batch;

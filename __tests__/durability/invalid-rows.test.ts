@@ -1,0 +1,102 @@
+import { listLeafScreenshots } from '@/database/screenshot-repository';
+import { BACKUP_MANIFEST, MANIFEST_NAME } from '@/domain/backup/backup-format';
+import type { Leaf } from '@/domain/leaves/leaf';
+import { addEvent } from '@/test/add-leaf';
+import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
+import { createBackupBytes, restoreBytes } from '@/test/stored-data';
+import { createBackupWriter } from '@/workflows/backup/backup-writer';
+import { exportBackup } from '@/workflows/backup/export-backup';
+import { writeTemporaryFile } from '@/workflows/backup/file-streams';
+import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
+import { requireLeaf } from '@/workflows/leaves/write-leaf';
+import { reconcileOutputs } from '@/workflows/reconcile-outputs';
+import { searchLeaves } from '@/workflows/search-leaves';
+
+let context: TestContext;
+let validLeaf: Leaf;
+
+beforeEach(async () => {
+  context = await createTestContext(PRO_SETTINGS);
+  validLeaf = await addEvent(context, 'Dinner with Ana', '2027-03-12T19:30');
+});
+
+describe.each([
+  `json_remove(data, '$.fields')`,
+  `json_set(data, '$.kind', 'unknown')`,
+  `json_set(data, '$.fields.start.date', 'soon')`,
+])('beside a row that became %s', (expression) => {
+  let invalidLeaf: Leaf;
+  let earlierBackup: Uint8Array;
+
+  beforeEach(async () => {
+    invalidLeaf = await addEvent(context, 'Dinner with Tom', '2027-03-13T19:30');
+    earlierBackup = await createBackupBytes(context);
+    await context.database.runStatement(`UPDATE leaves SET data = ${expression} WHERE id = ?`, [
+      invalidLeaf.id,
+    ]);
+  });
+
+  it('Home lists the other leaf', async () => {
+    expect(await listActiveSummaries(context)).toMatchObject([{ id: validLeaf.id }]);
+  });
+
+  it('the other leaf has its reminder', async () => {
+    const scheduleReminder = jest.spyOn(context.services.notifier, 'scheduleReminder');
+
+    await reconcileOutputs(context);
+
+    expect(JSON.stringify(scheduleReminder.mock.calls)).toContain(validLeaf.title);
+  });
+
+  it('search finds the other leaf', async () => {
+    expect((await searchLeaves(context, 'dinner')).leaves).toMatchObject([{ id: validLeaf.id }]);
+  });
+
+  it('an export reports the row', async () => {
+    expect(await exportBackup(context, () => {}, null)).toMatchObject({ invalidCount: 1 });
+  });
+
+  it('a backup restores the other leaf', async () => {
+    const summary = await restoreBytes(await createTestContext(), await createBackupBytes(context));
+
+    expect(summary.addedCount).toBe(1);
+  });
+
+  it('the row stays as it is through reconciliation, export and restore', async () => {
+    const selectRows = () => context.database.selectRows('SELECT data FROM leaves');
+    const expectedRows = await selectRows();
+
+    await reconcileOutputs(context);
+    await restoreBytes(context, await createBackupBytes(context));
+
+    expect(await selectRows()).toEqual(expectedRows);
+  });
+
+  it('an earlier backup repairs the row', async () => {
+    await restoreBytes(context, earlierBackup);
+
+    expect(await requireLeaf(context.database, invalidLeaf.id)).toEqual(invalidLeaf);
+  });
+});
+
+it('restores the valid records of a page that also has an invalid one', async () => {
+  const { fileStore } = context.services;
+  const screenshots = await listLeafScreenshots(context.database, validLeaf.id);
+  const records = [
+    { leaf: { id: 'invalid' }, screenshots },
+    { leaf: validLeaf, screenshots },
+  ];
+  await writeTemporaryFile(context, 'backup.tar', async (fileWriter) => {
+    const writer = createBackupWriter(context, fileWriter, null);
+    await writer.addJson(MANIFEST_NAME, BACKUP_MANIFEST);
+    await writer.addJson('leaves-0.json', { branches: [], tripGroups: [], records });
+    await writer.finishBackup();
+  });
+
+  const summary = await restoreBytes(
+    await createTestContext(),
+    fileStore.readFile(fileStore.getUri('backup.tar')),
+  );
+
+  expect(summary).toMatchObject({ addedCount: 1, invalidCount: 1 });
+});
