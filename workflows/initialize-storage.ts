@@ -9,7 +9,7 @@ export async function initializeStorage(context: WorkflowContext): Promise<void>
   try {
     await openDatabase(context.database);
   } catch (cause) {
-    if (serializeError(cause).code !== 'unexpected') throw cause;
+    if (cause instanceof AppError || serializeError(cause).code === 'storageFull') throw cause;
     throw new AppError('databaseUnreadable', 'openDatabase failed', { cause });
   }
   // Leaves move to a new phone without the settings. There, an asset id can mean another photo.
