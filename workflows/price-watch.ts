@@ -62,9 +62,9 @@ async function refreshPrice(context: WorkflowContext, leaf: Leaf): Promise<Price
   if (isHomePageUrl(url)) return { status: 'productNotFound' };
   if (!(await network.isOnline())) return { status: 'offline' };
 
-  const html = await logger.logRejection('fetchPage', network.fetchPage({ url, ...PAGE_LIMITS }));
-  if (html === null) return { status: (await network.isOnline()) ? 'unreadable' : 'offline' };
-  const page = parseStorePage(html);
+  const pagePromise = network.fetchPage({ url, ...PAGE_LIMITS }).then(parseStorePage);
+  const page = await logger.logRejection('fetchPage', pagePromise);
+  if (page === null) return { status: (await network.isOnline()) ? 'unreadable' : 'offline' };
   if (page.products.length === 0) return { status: 'unreadable' };
   const check = await savePrice(context, leaf.id, url, page);
   if (isPriceWatched && check.status === 'read' && isPriceDrop(check)) {

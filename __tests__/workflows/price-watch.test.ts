@@ -88,6 +88,15 @@ describe('checkPrice', () => {
     },
   );
 
+  it('reports JSON-LD that is nested too deeply as unreadable', async () => {
+    const json = `${'{"@graph":'.repeat(100_000)}1${'}'.repeat(100_000)}`;
+    context.services.network.htmlByUrl[STORE_URL] =
+      `<script type="application/ld+json">${json}</script>`;
+
+    expect(await checkPrice(context, leafId)).toEqual({ status: 'unreadable' });
+    expect(takeLoggedOperations()).toEqual(['fetchPage']);
+  });
+
   it('sends no request for a link to a home page', async () => {
     const fields = { storeUrl: 'https://shop.example.com' };
     const { id } = await addLeaf(context, { kind: 'product', title: 'Coat', fields });
