@@ -1,6 +1,6 @@
 // Fits the weights of each extraction decision on labelled suites and the project's fixtures.
 // Usage: npm run train -- [--decision NAME_PREFIX] [--failures] SUITE.jsonl...
-import { createHash } from 'node:crypto';
+
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
@@ -15,13 +15,14 @@ import {
 import { fitWeights } from '@/scripts/training/fit-weights';
 import { isLabelMatch, listAcceptedValues } from '@/scripts/training/match-label';
 import {
+  createDegradedCopies,
+  getSeededFraction,
   readFixtureCases,
   readSuiteCases,
   type TrainingCase,
 } from '@/scripts/training/training-cases';
 
 const FOLD_COUNT = 5;
-const FOLD_SEED = 'nableaf';
 /** A fitted weight without a prior is omitted below this size. */
 const MIN_WEIGHT = 0.05;
 
@@ -48,13 +49,15 @@ function collectExamples(cases: TrainingCase[]): Map<Decision, CaseExample[]> {
       examplesByDecision.set(decision, examples);
     });
     const [likeliestKind] = rankDocumentKinds(document);
+    // A degraded copy keeps its kind, but can have lost the labelled values.
+    if (trainingCase.origin === 'degraded') continue;
     EXTRACTORS[leaves[0].kind ?? likeliestKind].extractDrafts(document);
   }
   return examplesByDecision;
 }
 
 function getFold({ id }: CaseExample): number {
-  return createHash('sha256').update(`${FOLD_SEED} ${id}`).digest().readUInt32BE() % FOLD_COUNT;
+  return Math.floor(FOLD_COUNT * getSeededFraction(id));
 }
 
 /** Ranks each example with weights that were fitted without its fold. */
@@ -109,12 +112,19 @@ const { values: options, positionals: suitePaths } = parseArgs({
 if (suitePaths.length === 0) throw new RangeError('expected at least one SUITE.jsonl argument');
 
 const cases = [...suitePaths.flatMap(readSuiteCases), ...readFixtureCases()];
-for (const [decision, examples] of collectExamples(cases)) {
+for (const [decision, examples] of collectExamples([
+  ...cases,
+  ...cases.flatMap(createDegradedCopies),
+])) {
   if (!decision.name.startsWith(options.decision)) continue;
   const rankedExamples = crossValidate(decision, examples);
   console.log(`${decision.name}, cross-validated`);
-  console.log(`  real: ${formatAccuracy(rankedExamples.filter(({ isReal }) => isReal))}`);
-  console.log(`  invented: ${formatAccuracy(rankedExamples.filter(({ isReal }) => !isReal))}`);
-  if (options.failures) printFailures(rankedExamples);
+  console.log(
+    `  real: ${formatAccuracy(rankedExamples.filter(({ origin }) => origin === 'real'))}`,
+  );
+  console.log(
+    `  invented: ${formatAccuracy(rankedExamples.filter(({ origin }) => origin === 'invented'))}`,
+  );
+  if (options.failures) printFailures(rankedExamples.filter(({ origin }) => origin !== 'degraded'));
   writeWeights(decision, examples);
 }

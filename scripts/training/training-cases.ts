@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -14,6 +15,10 @@ const MAX_INVENTED_SUITE_WEIGHT = 40;
 
 /** The tests assert these, and many are near misses of another kind. */
 const FIXTURE_WEIGHT = 2;
+
+const SEED = 'nableaf';
+const DEGRADED_COPY_COUNT = 2;
+const LOST_LINE_SHARE = 0.25;
 
 const leafLabelSchema = z.object({
   kind: z.enum(LEAF_KINDS).optional(),
@@ -36,7 +41,7 @@ export interface TrainingCase {
   id: string;
   input: ExtractionInput;
   leaves: LeafLabel[];
-  isReal: boolean;
+  origin: 'real' | 'degraded' | 'invented';
   weight: number;
 }
 
@@ -64,7 +69,7 @@ export function readSuiteCases(suitePath: string): TrainingCase[] {
       id,
       input: extractionInputSchema.parse({ ...layOutText(text ?? ''), ...input }),
       leaves: [expected, ...expected.otherLeaves],
-      isReal,
+      origin: isReal ? 'real' : 'invented',
       weight: isReal ? 1 : inventedWeight,
     };
   });
@@ -79,7 +84,29 @@ export function readFixtureCases(): TrainingCase[] {
     id: name,
     input,
     leaves: z.array(leafLabelSchema).parse(expectedDrafts),
-    isReal: false,
+    origin: 'invented',
     weight,
   }));
+}
+
+/** Returns a number from 0 up to 1 that depends only on `key`. */
+export function getSeededFraction(key: string): number {
+  return createHash('sha256').update(`${SEED} ${key}`).digest().readUInt32BE() / 2 ** 32;
+}
+
+/** Imitates a recogniser that loses lines, so that no weight relies on one line being read. */
+export function createDegradedCopies(trainingCase: TrainingCase): TrainingCase[] {
+  const { input, origin, weight } = trainingCase;
+  if (origin !== 'real') return [];
+  return Array.from({ length: DEGRADED_COPY_COUNT }, (_, copyIndex) => {
+    const lines = input.lines.filter(
+      ({ text }) => getSeededFraction(`${copyIndex} ${trainingCase.id} ${text}`) >= LOST_LINE_SHARE,
+    );
+    return {
+      ...trainingCase,
+      input: { ...input, lines },
+      origin: 'degraded',
+      weight: weight / DEGRADED_COPY_COUNT,
+    };
+  });
 }
