@@ -25,6 +25,8 @@ export function createMoney(majorUnits: number, currency: string): Money {
 }
 
 const AMOUNT_TEXT = /^[.,]?\d[\d '’.,]*$/;
+/** The last separator of "0.125", "1299.000" and "1,299.000" cannot group thousands. */
+const NON_GROUPING_TEXT = /^(?:0?|\d{4,})[.,]\d{3}$|,\d+\.\d+$|\.\d+,\d+$/;
 const MAX_MAJOR_UNITS = 1e12;
 
 /** Reads "1,299.00", "1.299,00", "1 299" and "1,29,999". Returns null for any other text. */
@@ -32,7 +34,7 @@ export function parseAmount(text: string, currency: string): Money | null {
   if (!AMOUNT_TEXT.test(text)) return null;
   const groups = text.replace(/[ '’]/g, '').split(/[.,]/);
   const lastGroup = groups[groups.length - 1];
-  const allowsThreeDecimals = getCurrencyExponent(currency) === 3 || groups[0] === '0';
+  const allowsThreeDecimals = getCurrencyExponent(currency) === 3 || NON_GROUPING_TEXT.test(text);
   const hasFraction = groups.length > 1 && (lastGroup.length !== 3 || allowsThreeDecimals);
   const majorUnits = Number(
     hasFraction ? `${groups.slice(0, -1).join('')}.${lastGroup}` : groups.join(''),

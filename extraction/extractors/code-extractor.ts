@@ -1,129 +1,97 @@
 import { createFields, type LeafFields } from '@/domain/leaves/leaf-fields';
-import { createWordPattern, createWordSet } from '@/domain/pattern';
-import type { DateEntity } from '@/extraction/entities/find-entities';
-import { createUncertainField, type ExtractedDraft, type Extractor } from '@/extraction/extractor';
+import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
 import {
-  findLabelledCode,
-  findUnlabelledCode,
-  suggestCodeCorrection,
-} from '@/extraction/extractors/code/discount-code';
-import {
-  createDiscountTitle,
-  DISCOUNT_OFFER,
-  findOfferDigits,
-} from '@/extraction/extractors/code/discount-offer';
+  findOffer,
+  rankBarcodeTitles,
+  rankDiscountTitles,
+} from '@/extraction/extractors/code/code-title';
+import { rankDiscountCodes } from '@/extraction/extractors/code/discount-code';
+import { rankExpiryDates } from '@/extraction/extractors/code/expiry';
 import { findWifiCredentials } from '@/extraction/extractors/code/wifi-credentials';
-import {
-  createDeadlineField,
-  findLabelledDate,
-  type DateField,
-} from '@/extraction/layout/labelled-date';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { findTitle } from '@/extraction/layout/title';
-import { countKeywords } from '@/extraction/layout/word-count';
-import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
+import { DISCOUNT_HINTS, SCAN_INSTRUCTION } from '@/extraction/lexicon/code-words';
 import { findLinks, getHostName } from '@/extraction/parsers/link-parser';
-import type { Features } from '@/extraction/ranking/rank-candidates';
+import type { WifiCredentials } from '@/extraction/parsers/wifi-payload-parser';
+import type { Features, Ranking } from '@/extraction/ranking/rank-candidates';
+import {
+  createReviewHints,
+  createUnscoredRanking,
+  type FieldCandidate,
+} from '@/extraction/ranking/review-hints';
 
-interface CodeDetails extends Pick<ExtractedDraft, 'title' | 'uncertainFields'> {
+interface CodeDetails {
   fields: Partial<LeafFields<'code'>>;
+  title: Ranking<FieldCandidate<string>>;
+  codeText: Ranking<FieldCandidate<string>>;
 }
 
-const DISCOUNT_KEYWORDS = createWordSet(
-  'code promocode coupon voucher promo discount off offer checkout gift',
-);
-const EXPIRY_LABEL = createWordPattern(`
-  expir\\w+, exp, valid(?:ity)?, ends?, ending, until, till?, through, thru,
-  (?:used?|redeem(?:ed)?|order|book)(?: it)? (?:by|before), last day`);
-const OTHER_DATE_LABEL = createWordPattern(
-  'starts?, issued, sent, received, purchased, made before',
-);
-/** Shows that the image has a barcode when none was decoded. */
-const SCAN_INSTRUCTION = /\b(?:scan|show) (?:this|my) (?:qr|bar)|\bscan this code|^my qr\b/im;
-
 function computeKindFeatures(document: ScreenDocument): Features {
-  const hasKeyword = countKeywords(document, DISCOUNT_KEYWORDS) > 0;
-  const hasLabelledCode = hasKeyword && findLabelledCode(document) !== null;
+  const hasHint = DISCOUNT_HINTS.some((word) => document.words.has(word));
+  const code = hasHint
+    ? rankDiscountCodes({ ...document, onDecision: undefined }, null).best
+    : null;
+  const hasLabelledCode = code?.features.hasInlineLabel || code?.features.hasCellLabel;
   return {
     hasWifiCredentials: findWifiCredentials(document) !== null,
     hasLabelledCode,
-    hasUnlabelledCode: hasKeyword && !hasLabelledCode && findUnlabelledCode(document) !== null,
+    hasUnlabelledCode: code !== null && !hasLabelledCode,
   };
 }
 
-function readWifiCode(document: ScreenDocument): CodeDetails | null {
-  const credentials = findWifiCredentials(document);
-  if (credentials === null) return null;
-  const { networkName, password } = credentials;
+function describeWifi({ networkName, password }: WifiCredentials): CodeDetails {
   return {
-    title: networkName === null ? 'Wi-Fi password' : `${networkName} Wi-Fi`,
-    fields: { codeType: 'wifi', codeText: password, networkName },
-    uncertainFields: [],
+    fields: { codeType: 'wifi', networkName },
+    title: createUnscoredRanking(
+      networkName === null ? 'Wi-Fi password' : `${networkName} Wi-Fi`,
+      [],
+    ),
+    codeText: createUnscoredRanking(password, []),
   };
 }
 
-function readBarcode(document: ScreenDocument): CodeDetails | null {
-  if (document.input.barcodes.length === 0 && !SCAN_INSTRUCTION.test(document.text)) return null;
-  const printedCode = findLabelledCode(document) ?? findUnlabelledCode(document);
-  if (printedCode !== null && DISCOUNT_OFFER.test(document.text)) return null;
-  const [payload = null] = document.input.barcodes;
-  const [link] = findLinks(payload ?? '');
-  const name = findTitle(document, ({ text }) => !/\b(?:scan|qr)\b/i.test(text));
+function describeBarcode(document: ScreenDocument, codeText: CodeDetails['codeText']): CodeDetails {
+  const titles = rankBarcodeTitles(document);
+  const [link] = findLinks(codeText.best?.value ?? '');
+  const defaultTitle = link === undefined ? 'QR code' : `QR code for ${getHostName(link)}`;
   return {
-    title: name ?? (link === undefined ? 'QR code' : `QR code for ${getHostName(link)}`),
-    fields: { codeType: 'qr', codeText: payload },
-    uncertainFields: [],
+    fields: { codeType: 'qr' },
+    title: titles.best ? titles : createUnscoredRanking(defaultTitle, []),
+    codeText,
   };
 }
 
-function readDiscountCode(document: ScreenDocument): CodeDetails {
-  const printedCode = findLabelledCode(document) ?? findUnlabelledCode(document);
-  const amount = findOfferDigits(document.text);
-  const correction = printedCode && amount ? suggestCodeCorrection(printedCode, amount) : null;
-  return {
-    title: createDiscountTitle(document, printedCode),
-    fields: {
-      codeType: 'discount',
-      codeText: printedCode ?? document.input.barcodes[0] ?? null,
-    },
-    uncertainFields:
-      printedCode && correction
-        ? [createUncertainField('codeText', printedCode, [correction])]
-        : [],
-  };
-}
-
-/** True for "5-7 March" and "Friday only". */
-function isOfferPeriod({ paragraph, endIndex, endDate, dateForm }: DateEntity): boolean {
-  return (
-    (endDate !== null && isCalendarForm(dateForm)) ||
-    /^ only\b/i.test(paragraph.text.slice(endIndex))
+/** A barcode is the code, unless an offer comes with a printed one. */
+function readCode(document: ScreenDocument): CodeDetails {
+  const { barcodes } = document.input;
+  const offer = findOffer(document);
+  const printedCodes = rankDiscountCodes(document, offer?.text ?? null);
+  const printedCode = printedCodes.best?.value ?? null;
+  const hasBarcode = barcodes.length > 0 || SCAN_INSTRUCTION.test(document.text);
+  const payloads = createUnscoredRanking(
+    barcodes[0] ?? null,
+    [...barcodes, printedCode ?? []].flat(),
   );
-}
-
-function findExpiry(document: ScreenDocument): DateField {
-  const candidate =
-    findLabelledDate(document, {
-      label: EXPIRY_LABEL,
-      otherLabel: OTHER_DATE_LABEL,
-    }) ??
-    document.dates.find(isOfferPeriod) ??
-    null;
-  // "Ends midnight Sunday" lasts through Sunday, as a date alone does.
-  const deadline = candidate?.time === '00:00' ? { ...candidate, time: null } : candidate;
-  return createDeadlineField(document, 'expiresAt', deadline);
+  if (hasBarcode && offer === null) return describeBarcode(document, payloads);
+  const title = rankDiscountTitles(document, offer, printedCode);
+  return hasBarcode && printedCode === null
+    ? { fields: { codeType: 'qr' }, title, codeText: payloads }
+    : { fields: { codeType: 'discount' }, title, codeText: printedCodes };
 }
 
 function extractCode(document: ScreenDocument): ExtractedDraft[] {
-  const { title, fields, uncertainFields } =
-    readWifiCode(document) ?? readBarcode(document) ?? readDiscountCode(document);
-  const expiry = findExpiry(document);
+  const credentials = findWifiCredentials(document);
+  const { fields, title, codeText } = credentials ? describeWifi(credentials) : readCode(document);
+  const expiresAt = rankExpiryDates(document);
   return [
     {
       kind: 'code',
-      title,
-      fields: createFields('code', { ...fields, expiresAt: expiry.value }),
-      uncertainFields: [...uncertainFields, ...expiry.uncertainFields],
+      title: title.best?.value ?? '',
+      fields: createFields('code', {
+        ...fields,
+        codeText: codeText.best?.value,
+        expiresAt: expiresAt.best?.value,
+      }),
+      ...createReviewHints({ title, codeText, expiresAt }),
     },
   ];
 }

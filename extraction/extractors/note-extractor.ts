@@ -1,17 +1,10 @@
-import { leafDetailsSchema } from '@/domain/leaves/leaf-fields';
+import { createFields } from '@/domain/leaves/leaf-fields';
 import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
-import { findContactName } from '@/extraction/layout/chat';
+import { rankDeadlines } from '@/extraction/extractors/note/deadline';
+import { listNoteTitles } from '@/extraction/extractors/note/note-title';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { findTitle } from '@/extraction/layout/title';
-import { countWords } from '@/extraction/layout/word-count';
-
-function findNoteTitle(document: ScreenDocument): string | null {
-  const contactName = findContactName(document);
-  if (contactName !== null) return `Chat with ${contactName}`;
-  // In a group, a sender's name comes before the first message.
-  const firstMessage = document.messages.find(({ paragraph }) => countWords(paragraph.text) > 2);
-  return firstMessage?.paragraph.text ?? findTitle(document);
-}
+import type { Features } from '@/extraction/ranking/rank-candidates';
+import { createReviewHints } from '@/extraction/ranking/review-hints';
 
 /** Keeps the cells of a row on one line, so that values stay in the order of their labels. */
 function formatText({ paragraphs }: ScreenDocument): string {
@@ -22,17 +15,42 @@ function formatText({ paragraphs }: ScreenDocument): string {
   return parts.join('').trimStart();
 }
 
-function createTextDraft(document: ScreenDocument, kind: 'note' | 'custom'): ExtractedDraft {
-  const title = findNoteTitle(document) ?? '';
-  const details = leafDetailsSchema.parse({ kind, fields: { text: formatText(document) } });
-  return { ...details, title, uncertainFields: [] };
+/** An invitation also has a deadline, but its event comes after it. */
+function computeKindFeatures(document: ScreenDocument): Features {
+  const deadline = rankDeadlines({ ...document, onDecision: undefined }).best?.value;
+  if (!deadline) return {};
+  const hasLaterDate = document.dates.some(({ date }) => date !== null && date > deadline.date);
+  return { hasDeadline: !hasLaterDate, hasDateAfterDeadline: hasLaterDate };
 }
 
-export const noteExtractor: Extractor = {
-  extractDrafts: (document) => [createTextDraft(document, 'note')],
-};
+function extractNote(document: ScreenDocument): ExtractedDraft[] {
+  const [title = '', ...otherTitles] = listNoteTitles(document);
+  const ranking = rankDeadlines(document);
+  const deadline = ranking.best?.value ?? null;
+  // Any date that is still ahead is offered, however unlikely it is.
+  const otherDates = ranking.candidates.flatMap(({ value, features }) =>
+    value === null || value === deadline || features.isPast || features.isTimeAlone ? [] : value,
+  );
+  return [
+    {
+      kind: 'note',
+      title,
+      fields: createFields('note', { text: formatText(document), deadline }),
+      uncertainFields: createReviewHints({ deadline: ranking }).uncertainFields,
+      suggestions: { title: otherTitles, deadline: otherDates },
+    },
+  ];
+}
+
+function extractCustom(document: ScreenDocument): ExtractedDraft[] {
+  const [title = '', ...otherTitles] = listNoteTitles(document);
+  const fields = createFields('custom', { text: formatText(document) });
+  return [
+    { kind: 'custom', title, fields, uncertainFields: [], suggestions: { title: otherTitles } },
+  ];
+}
+
+export const noteExtractor: Extractor = { computeKindFeatures, extractDrafts: extractNote };
 
 /** Only the user chooses this kind. */
-export const customExtractor: Extractor = {
-  extractDrafts: (document) => [createTextDraft(document, 'custom')],
-};
+export const customExtractor: Extractor = { extractDrafts: extractCustom };

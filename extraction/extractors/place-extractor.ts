@@ -1,107 +1,72 @@
 import { createFields, type Coordinates } from '@/domain/leaves/leaf-fields';
-import { composePattern, createWordPattern } from '@/domain/pattern';
-import { formatDate } from '@/domain/time/date-format';
+import { getWeekday } from '@/domain/time/date-value';
+import { listCategories } from '@/extraction/entities/term-context';
 import { createUncertainField, type ExtractedDraft, type Extractor } from '@/extraction/extractor';
-import { EMPTY_PLAN } from '@/extraction/extractors/event/event-plan';
-import { findVenue } from '@/extraction/extractors/event/venue';
+import { rankAddresses } from '@/extraction/extractors/place/address';
 import { readHoursText } from '@/extraction/extractors/place/hours-table';
-import { isMenu, MENU_HEADING } from '@/extraction/extractors/place/menu';
-import { findLabelledValue } from '@/extraction/layout/labelled-value';
-import { findLineAbove } from '@/extraction/layout/neighbors';
+import { rankPlaceTitles } from '@/extraction/extractors/place/place-title';
 import { findDocumentLinks } from '@/extraction/layout/page-link';
-import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
-import { findTitle, hasHeadingSize } from '@/extraction/layout/title';
-import { findAddress } from '@/extraction/parsers/address-parser';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { WEEKDAY_PREFIXES } from '@/extraction/lexicon/date-words';
+import { MENU_WORDS } from '@/extraction/lexicon/place-words';
 import { parseCoordinates } from '@/extraction/parsers/coordinates-parser';
 import { parseOpeningHours, type OpeningHours } from '@/extraction/parsers/opening-hours-parser';
-import { findPhoneNumber } from '@/extraction/parsers/phone-number-parser';
 import type { Features } from '@/extraction/ranking/rank-candidates';
+import { createReviewHints, createUnscoredRanking } from '@/extraction/ranking/review-hints';
 
-const OPENING_STATUS = createWordPattern(`
-  open(?:ing)? (?:now|hours|times|until|daily|24), (?:closes|opens) (?:at |soon|tomorrow|\\d+\\w*), closed now,
-  (?:business|store|trading) hours, timings, by appointment`);
-
-const PAGE_HEADING = createWordPattern(`
-  hours, address, (?:our )?locations?, contact, closed, open, directions, (?:find|visit|about) us,
-  liked by, when we, plan your visit, (?:restaurant|place|store|business) (?:details?|info)`);
-const NON_NAME_TEXT = composePattern`${MENU_HEADING}|${OPENING_STATUS}|^${PAGE_HEADING}|\d ?[ap]m\b|\d:\d\d|\?$`;
-const NAME_BEFORE_ADDRESS =
-  /(?:^|called |try )(?!it's)((?:[\w'&]+ ){0,2}[\w'&]+)(?:,| -| at| on) $/i;
-const NAME_AFFIX = /^(?:visit|welcome to) | (?:- )?menu$/i;
+const TIME_RANGE_HINT =
+  /(?:\d[hap]?|[ap]\.?m\.?|noon) ?(?:-|to|till?|until|bis|à) ?(?:\d|noon|mid)|hours/i;
+const COORDINATES_HINT = /\d\.\d{4}|°.*[ns]/i;
+const TRAILING_PRICE = /(?:[a-z)][ .]{1,12}|[$£€₹] ?)\d{1,4}(?:[.,]\d{1,2})?(?: ?€|\/-)?$/i;
+const MIN_MENU_ITEM_COUNT = 3;
 
 function findHours(document: ScreenDocument): OpeningHours {
-  const getWeekdayName = (): string =>
-    formatDate(document.dateContext.referenceDate, 'weekday', 'en');
-  return parseOpeningHours(readHoursText(document).replace(/^today\b/gim, getWeekdayName));
-}
-
-function findPlaceAddress(document: ScreenDocument): string | null {
-  const parseValue = (text: string): string | null =>
-    /[a-z],|\d [a-z]|[a-z] \d/i.test(text) ? text : null;
-  return (
-    findAddress(document.lines.map(({ text }) => text)) ??
-    findLabelledValue(document, { label: /^address(?::|$)/i, parseValue })
-  );
+  const weekdayName = WEEKDAY_PREFIXES[getWeekday(document.dateContext.referenceDate)];
+  return parseOpeningHours(readHoursText(document).replace(/^today\b/gim, weekdayName));
 }
 
 function findCoordinates(document: ScreenDocument): Coordinates | null {
-  return parseCoordinates(
-    [...document.input.barcodes, ...findDocumentLinks(document), document.text].join('\n'),
-  );
+  const { input, text } = document;
+  if (input.barcodes.length === 0 && !COORDINATES_HINT.test(text)) return null;
+  return parseCoordinates([...input.barcodes, ...findDocumentLinks(document), text].join('\n'));
+}
+
+function isMenu({ rows, paragraphs }: ScreenDocument): boolean {
+  const pricedRows = rows.filter(({ text }) => /[\d€-]$/.test(text) && TRAILING_PRICE.test(text));
+  if (pricedRows.length < MIN_MENU_ITEM_COUNT) return false;
+  const categories = listCategories(paragraphs, MENU_WORDS);
+  const isAboutFood = categories.includes('section') || categories.length >= MIN_MENU_ITEM_COUNT;
+  return isAboutFood && !categories.includes('otherList');
 }
 
 function computeKindFeatures(document: ScreenDocument): Features {
-  const { intervals, isEveryDayAssumed } = findHours(document);
+  const hours = TIME_RANGE_HINT.test(document.text) ? findHours(document) : null;
   return {
-    hasWeeklyHours: new Set(intervals.map(({ day }) => day)).size > 1 && !isEveryDayAssumed,
+    hasWeeklyHours:
+      new Set(hours?.intervals.map(({ day }) => day)).size > 1 && !hours?.isEveryDayAssumed,
     hasCoordinates: findCoordinates(document) !== null,
     isMenu: isMenu(document),
   };
 }
 
-/** Reads "Kinka" from "Kinka, 218 Bedford Ave", or in a chat from the line above the address. */
-function findNameBeforeAddress(document: ScreenDocument, address: string | null): string | null {
-  if (address === null) return null;
-  const line = document.lines.find(({ text }) => text.includes(address));
-  if (line === undefined) return null;
-  const [textBefore] = line.text.split(address, 1);
-  if (textBefore !== '') return NAME_BEFORE_ADDRESS.exec(textBefore)?.[1] ?? null;
-  return document.messages.length > 0 ? (findLineAbove(document, line)?.text ?? null) : null;
-}
-
-/** Reads "Kinka" from the message "dinner at Kinka?". */
-function findNameInChat(document: ScreenDocument): string | null {
-  if (document.messages.length === 0) return null;
-  return findVenue(document, { ...EMPTY_PLAN, source: 'conversation' }, null)?.name ?? null;
-}
-
-function findPlaceName(document: ScreenDocument, address: string | null): string | null {
-  const isName = ({ text }: Paragraph): boolean =>
-    !NON_NAME_TEXT.test(text) && !(address && (address.includes(text) || text.startsWith(address)));
-  const name =
-    findLabelledValue(document, { label: /^name(?::|$)/i, parseValue: (text) => text }) ??
-    findTitle(document, (paragraph) => hasHeadingSize(paragraph) && isName(paragraph)) ??
-    findNameBeforeAddress(document, address) ??
-    findNameInChat(document) ??
-    findTitle(document, isName);
-  return name?.replace(NAME_AFFIX, '') ?? null;
-}
-
 function extractPlace(document: ScreenDocument): ExtractedDraft[] {
-  const address = findPlaceAddress(document);
-  const { intervals, isEveryDayAssumed } = findHours(document);
+  const address = rankAddresses(document);
+  const title = rankPlaceTitles(document, address.best);
+  const phoneNumbers = document.phoneNumbers.map(({ text }) => text);
+  const phoneNumber = createUnscoredRanking(phoneNumbers[0] ?? null, phoneNumbers);
+  const { intervals, isEveryDayAssumed, hasUnreadTimes } = findHours(document);
+  const fields = createFields('place', {
+    address: address.best?.value,
+    phoneNumber: phoneNumber.best?.value,
+    hours: intervals,
+    coordinates: findCoordinates(document),
+  });
+  const hints = createReviewHints({ title, address, phoneNumber });
+  if (isEveryDayAssumed || (hasUnreadTimes && intervals.length > 0)) {
+    hints.uncertainFields.push(createUncertainField('hours', null));
+  }
   return [
-    {
-      kind: 'place',
-      title: findPlaceName(document, address) ?? address ?? 'Place',
-      fields: createFields('place', {
-        address,
-        phoneNumber: findPhoneNumber(document.text, document.input.locale),
-        hours: intervals,
-        coordinates: findCoordinates(document),
-      }),
-      uncertainFields: isEveryDayAssumed ? [createUncertainField('hours', null)] : [],
-    },
+    { kind: 'place', title: title.best?.value ?? fields.address ?? 'Place', fields, ...hints },
   ];
 }
 

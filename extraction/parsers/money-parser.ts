@@ -1,6 +1,8 @@
 import { parseAmount, type Money } from '@/domain/money';
 import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
+import { FACTORS_BY_SCALE_WORD } from '@/extraction/lexicon/money-words';
 import { parseCurrencyMarker, type CurrencyMarker } from '@/extraction/parsers/currency-table';
+import { getSpan } from '@/extraction/parsers/dates/date-token';
 
 interface MoneyMatch {
   money: Money;
@@ -14,12 +16,17 @@ interface MoneyMatch {
 const SPACE_GROUPED_AMOUNT = /\d{1,3}(?:[ '’]\d{3}(?![\d%+])){1,3}(?:[.,]\d{1,2})?/;
 const PUNCTUATED_AMOUNT = /\d+(?:[.,]\d+){0,5}/;
 const FRACTION_ONLY_AMOUNT = /(?<=^|[\s$£€])\.\d{2}(?!\d)/;
+const SCALE_WORD = new RegExp([...FACTORS_BY_SCALE_WORD.keys()].join('|'));
+/** In "$20 M" the letter is a size, while in "$1.2 M" it is a scale. */
+const SCALE = composePattern`(?: (?![lmb]\b)|(?<=\.\d|₹ ?[\d.]{1,5}) )?${SCALE_WORD}(?![a-zà-ž\d&-])(?:\.(?= ))?`;
+/** In "₹8 - 12 lakh" the word applies to both numbers. */
+const RANGE_SCALE = composePattern`(?<!\d{3})(?= ?- ?\D{0,4}[\d.]+(?<rangeScale>${SCALE}))`;
 const AMOUNT = createGlobalPattern(
-  composePattern`${SPACE_GROUPED_AMOUNT}|${PUNCTUATED_AMOUNT}|${FRACTION_ONLY_AMOUNT}`,
+  composePattern`(?<number>${SPACE_GROUPED_AMOUNT}|${PUNCTUATED_AMOUNT}|${FRACTION_ONLY_AMOUNT})(?:(?<scale>${SCALE})|${RANGE_SCALE}|)`,
 );
 
 const SYMBOL = /[$£¥฿\u20a0-\u20bf]/;
-const WORD = /[^\s\d()*,:;~+-]+?/;
+const WORD = /[^\s\d（()*,:;~+-]+?/;
 /** Longest form first: "US $", then "Rs.", then a symbol that touches other text. */
 const PREFIX_MARKERS = [
   /\b([a-z]{2,3} \$) ?$/i,
@@ -27,19 +34,36 @@ const PREFIX_MARKERS = [
   composePattern`(${SYMBOL}) ?$`,
 ];
 const SUFFIX_MARKERS = [
-  composePattern`^(?:[.,] ?-{1,2})? ?(${WORD})\.?(?=$|[\s()*,;/!?+-])`,
+  composePattern`^(?:[.,] ?-{1,2})? ?(${WORD})\.?(?=$|[\s（()*,;/!?+-])`,
   composePattern`^ ?(${SYMBOL})(?!\d)`,
 ];
 /** In "Size 10 $ 25" the symbol belongs to the second number. */
 const NEXT_AMOUNT = /^ [$£₹] ?\d/;
-/** Price-tag spellings: "$24 99", "24€99", "24, 99 €", "99p" and "249:-". */
+/** The spellings of price tags, each with its plain form. "{1}" is the first group. */
 const PRICE_TAG_REWRITES: [pattern: RegExp, replacement: string][] = [
-  [/^([$£€] ?[\d,]{1,7})\.? (\d{2})$/, '$1.$2'],
-  [/^([\d .]{1,7}?) ?€ ?(\d{2})$|\b(\d{1,6})€(\d{2})\b(?![.,]\d)/, '$1$3,$2$4 €'],
-  [/^([\d.]{1,7}), (\d{2})(?= ?\D{1,4}$)/, '$1,$2'],
-  [/^(\d{2})p$/i, '£0.$1'],
-  [/^([\d ]{1,7}):-$/, '$1 kr'],
+  // "$24 99", "$24. 99", "$24 .99" and "£24·99"
+  [
+    /([a-z]{0,2}[$£€]) ?(\d+(?:,\d{3})?)(?:[.,]? | \. ?|·)(\d\d)[p¢]?(?=$| ?[$£€(/]| (?:each|ea|was|list)\b)/gi,
+    '{1}{2}.{3}',
+  ],
+  // "$24⁹⁹" and "24⁹⁹ €"
+  [
+    /((?:[a-z]{0,2}[$£€] ?)?)(\d[\d.,]{0,9}?)[.,]? ?([⁰¹²³⁴-⁹]{2})((?: ?[^\s\d]{1,3})?)/gi,
+    '{1}{2}.{3}{4}',
+  ],
+  // "24€99" and "24 euros 99"
+  [
+    /(?<![\d.,€] ?)(\d{1,3}(?:[ .]?\d{3})?) ?(?:€ ?(?=\d\d$)|€|euros? (?=\d\d$))(\d\d)\b(?![.,]\d| ?[€%])/gi,
+    '{1},{2} €',
+  ],
+  // "24, 99 €", "24'99 €" and "24 99 €"
+  [/(?<![\d.,])([\d.]{1,7})(?:, | ,|'|(?<=^[\d.]+) )(\d\d) ?(€|zł|kč|kr|lei)/gi, '{1},{2} {3}'],
+  [/(\d+) dollars?(?: and)? (\d\d) cents/gi, '$ {1}.{2}'],
+  [/(?<![\w.:-]|\d )(\d\d)p(?=$| each)(?<!1[0-2]p)/gi, '£0.{1}'],
+  [/(?<![\w.]|(?:\d|dollars?|and) )(\d\d) ?(?:¢|cents\b)/gi, '$0.{1}'],
+  [/(?<![\d.,])(\d{1,3}(?: ?\d{3})?):-/g, '{1} kr'],
 ];
+const PRICE_TAG_HINT = /[$£€¢⁰¹²³⁴-⁹]|\d(?:p|:-|[ ,']+\d| euro| cents)/i;
 const MARKER_SEARCH_LENGTH = 12;
 
 type MarkerMatch = CurrencyMarker & { length: number };
@@ -60,10 +84,16 @@ function selectMarker(prefix: MarkerMatch | null, suffix: MarkerMatch | null): M
   return isPrefixVague && !suffix.isShared && !suffix.isAmbiguous ? suffix : prefix;
 }
 
-/** Finds each amount that has a currency symbol, code or name. `locale` resolves "$" and "kr". */
-export function findMoneyMatches(text: string, locale: string): MoneyMatch[] {
+function parseScaledAmount(number: string, scaleWord: string, currency: string): Money | null {
+  const factor = FACTORS_BY_SCALE_WORD.get(scaleWord.toLowerCase().replace(/[ .]/g, '')) ?? 1;
+  const majorUnits = factor * Number(number.replace(/,(?=\d{3})| /g, '').replace(',', '.'));
+  return parseAmount(majorUnits.toFixed(0), currency);
+}
+
+function findMarkedAmounts(text: string, locale: string): MoneyMatch[] {
   const matches: MoneyMatch[] = [];
-  for (const { 0: amount, index } of findMatches(text, AMOUNT)) {
+  for (const { 0: amount, index, groups = {} } of findMatches(text, AMOUNT)) {
+    const { number, rangeScale, scale = rangeScale } = groups;
     const amountEnd = index + amount.length;
     const searchStart = Math.max(matches.at(-1)?.endIndex ?? 0, index - MARKER_SEARCH_LENGTH);
     const followingText = text.slice(amountEnd, amountEnd + MARKER_SEARCH_LENGTH);
@@ -72,22 +102,38 @@ export function findMoneyMatches(text: string, locale: string): MoneyMatch[] {
       ? null
       : findMarker(followingText, SUFFIX_MARKERS, locale);
     const marker = selectMarker(prefix, suffix);
-    const money = marker && parseAmount(amount, marker.currency);
-    if (!money) continue;
-    matches.push({
-      money,
-      index: index - (prefix?.length ?? 0),
-      endIndex: amountEnd + (marker === suffix ? marker.length : 0),
-      isAmbiguous: marker.isAmbiguous,
-    });
+    if (marker === null) continue;
+    const { currency, isAmbiguous } = marker;
+    const money = scale
+      ? parseScaledAmount(number, scale, currency)
+      : parseAmount(number, currency);
+    const endIndex = amountEnd + (marker === suffix ? marker.length : 0);
+    if (money) matches.push({ money, index: index - (prefix?.length ?? 0), endIndex, isAmbiguous });
   }
   return matches;
 }
 
-/** Rewrites a line that holds only a price tag into a form that `findMoneyMatches` reads. */
-export function normalizePriceTag(line: string): string {
-  const rule = PRICE_TAG_REWRITES.find(([pattern]) => pattern.test(line));
-  return rule ? line.replace(...rule) : line;
+function findPriceTags(text: string, locale: string): MoneyMatch[] {
+  return PRICE_TAG_REWRITES.flatMap(([pattern, replacement]) =>
+    findMatches(text, pattern).flatMap((match) => {
+      const plainText = replacement.replace(/\{(\d)\}/g, (_, group) =>
+        match[group].normalize('NFKC'),
+      );
+      return findMarkedAmounts(plainText, locale).map((amount) => ({
+        ...amount,
+        ...getSpan(match),
+      }));
+    }),
+  );
+}
+
+/** Finds each amount that has a currency symbol, code or name. `locale` resolves "$" and "kr". */
+export function findMoneyMatches(text: string, locale: string): MoneyMatch[] {
+  const tags = PRICE_TAG_HINT.test(text) ? findPriceTags(text, locale) : [];
+  const amounts = findMarkedAmounts(text, locale).filter(
+    ({ index, endIndex }) => !tags.some((tag) => tag.index < endIndex && index < tag.endIndex),
+  );
+  return [...tags, ...amounts].sort((first, second) => first.index - second.index);
 }
 
 export { parseAmount };

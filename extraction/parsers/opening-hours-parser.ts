@@ -1,120 +1,49 @@
 import type { OpeningInterval } from '@/domain/leaves/leaf-fields';
-import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
-import { addHalfDay } from '@/extraction/parsers/dates/clock-time';
+import { composePattern, createGlobalPattern } from '@/domain/pattern';
+import { WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
+import { CLOCK_TIME } from '@/extraction/parsers/dates/clock-time';
 import { repairClockDigits } from '@/extraction/parsers/digit-repair';
-import { parseTimeRange, TIME_RANGE, type TimeRange } from '@/extraction/parsers/time-range-parser';
-import {
-  EVERY_WEEKDAY,
-  parseWeekdaySet,
-  WEEKDAY_SET,
-} from '@/extraction/parsers/weekday-set-parser';
+import { findHoursParts, type HoursPart } from '@/extraction/parsers/hours/hours-parts';
+import { hasTimes, pairParts, splitBreaks } from '@/extraction/parsers/hours/hours-rules';
+import type { TimeRange } from '@/extraction/parsers/hours/time-range';
 
 export interface OpeningHours {
   intervals: OpeningInterval[];
   /** True when the text gives times without days, which may be the hours of one day only. */
   isEveryDayAssumed: boolean;
+  /** True when the text has times that fit no day, such as those of a second season. */
+  hasUnreadTimes: boolean;
 }
 
-/** A rule without ranges closes its days. */
-interface Rule {
-  days: number[];
-  ranges: TimeRange[];
-}
+const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
+const MAX_LINE_LENGTH = 300;
+/** Times without days are opening hours only near one of these. */
+const HOURS_LABEL = /\b(?:hours|open|opening times|timings?)\b\D{0,20}\d|^24 ?(?:[/x] ?7|hours)$/m;
 
-const ALL_DAY = /24 ?(?:hours|hrs?|h)\b|24 ?[/x] ?7\b|open all day/;
-const ALL_DAY_RANGE: TimeRange = { open: '00:00', close: '00:00' };
-const HOLIDAY = /(?:and |& )?(?:(?:public |bank )?holidays|ph)|\([a-z '.]{1,30}\)/;
-const MEAL = /breakfast|brunch|lunch|dinner|morning|evening/;
-/** "12-14 High Street" and "23-25 July" have the shape of "9-17". */
-const NUMBER_RANGE = composePattern`\d{1,2} ?- ?\d{1,2} (?!${WEEKDAY_SET}|and|closed|noon|mid|hrs)[a-z]{3}`;
-const RANGE = composePattern`(?!${NUMBER_RANGE})${TIME_RANGE}|${ALL_DAY}`;
-const SHIFT_SEPARATOR = composePattern`[\s,;&/|·•+]{1,3}(?:and )?(?:(?:${MEAL}|${HOLIDAY}):?\s)?`;
-const RANGE_LIST = composePattern`${RANGE}(?:${SHIFT_SEPARATOR}${RANGE}){0,3}`;
-const FILLER = composePattern`from|open|hours|only|on|${HOLIDAY}|${MEAL}|\d{1,2}/\d{1,2}\b`;
-const GAP = composePattern`[\s.:,|·•=–—-]{0,40}(?:${FILLER}[\s.:,–—-]{0,3}){0,3}\(?`;
+const OPEN_ENDED_TIMES = composePattern`${WEEKDAY_NAME}s? (?:until|till?) \d|[\dm] ?(?:-|to|till?|until) ?(?:late|close|dusk|sunset)\b`;
 
-const DAYS_THEN_RANGES = createGlobalPattern(
-  composePattern`(${WEEKDAY_SET})${GAP}(${RANGE_LIST}|closed|off\b)`,
-);
-const RANGES_THEN_DAYS = createGlobalPattern(
-  composePattern`(${RANGE_LIST}|closed)[ ,:(–—-]{1,3}(?:on |from )?(${WEEKDAY_SET})`,
-);
-const RANGES_ABOVE_DAYS = createGlobalPattern(
-  composePattern`(${RANGE_LIST}|closed)\n(${WEEKDAY_SET})(?=\n|$)`,
-);
-const CLOSED_DAYS = createGlobalPattern(
-  composePattern`(?:closed|except):? (?:on |every )?(${WEEKDAY_SET})`,
-);
-const RANGES_WITHOUT_DAYS = composePattern`\b(?:hours|open|opening times|timings?)\b\D{0,20}?(${RANGE_LIST})|(?<=^|\n)${ALL_DAY}(?=\n|$)`;
-const RANGE_PATTERN = createGlobalPattern(composePattern`(${TIME_RANGE})|${ALL_DAY}`);
-const BREAK_LABEL = /closed(?: daily)?(?: for lunch)?|lunch (?:break|closure)/;
-const BREAK = createGlobalPattern(
-  composePattern`${BREAK_LABEL}:? (?:from |between )?(${TIME_RANGE})`,
-);
-const MAX_BREAK_COUNT = 7;
-const DAY_SETS = createGlobalPattern(WEEKDAY_SET);
-const DAYS_AFTER_BREAK = composePattern`^,? (?:on )?(${WEEKDAY_SET})`;
-const FULL_TIME = /\b\d{1,2}(?::\d{2}(?: ?[ap]m)?| ?[ap]m)\b/;
-
-/** A cheap test that every text with hours passes. */
-const HOURS_HINT = composePattern`${TIME_RANGE}|${ALL_DAY}|${FULL_TIME}[\s,-]+(?:\d|and|close)`;
-
-/** Brings other spellings into the form that the patterns above read. ";" ends a rule. */
+/** Brings other spellings into the plain form, with one statement on each line. */
 const REWRITES = (
   [
-    [composePattern`happy hours?\D{0,40}${TIME_RANGE}`, ';'],
     // "5pmtue" has lost its space.
-    [/(\d(?:[ap]m)?)(?=mon|tue|wed|thu|fri|sat|sun)/, '$1 '],
-    // Separates the initials in "mwf" and "tth".
-    [/(m|t[uh]?|w|f)(?=(?:t[uh]?|w|f|s[au]){1,6}:? \d)(?<=\b(?:m|t[uh]?|w|f){1,5})/, '$1/'],
-    [/\bs ?[-/&] ?s(?=:? \d)/, 'sat-sun'],
+    [composePattern`(\d[ap]m)(?=${WEEKDAY_NAME})`, '$1 '],
     [
-      composePattern`(?:between|opens?(?: at)?:?) (${FULL_TIME})[ ,-]+(?:(?:and )?closes?(?: at)?:?|and)(?= \d)`,
+      composePattern`(?:between|opens?(?: at)?:?) (${CLOCK_TIME}|\d\d?|noon)[\s,-]+(?:(?:and )?closes?(?: at)?:?|and|&)(?= \d)`,
       '$1 -',
     ],
     // Recognition drops a dash that has its own table cell.
-    [composePattern`(${WEEKDAY_SET}:?\s${FULL_TIME})\s(?=${FULL_TIME})`, '$1-'],
-    [composePattern`\(?(except ${WEEKDAY_SET})\)?(${GAP}${RANGE_LIST})`, '$2 $1'],
-    [composePattern`(closed [a-z -]{3,20}),(?= ${WEEKDAY_SET}[: ]{1,3}\d)`, '$1;'],
-    // The times in "10am-8pm, sunday closed" are not Sunday's.
+    [composePattern`(${WEEKDAY_NAME}:?\s${CLOCK_TIME})\s(?=${CLOCK_TIME})`, '$1-'],
+    [/^(happy hours?|closed for lunch|lunch break):?\n/m, '$1 '],
+    // Each comma here ends a statement: "closed mon, tue-fri 9-5" and "9-5 mon-fri, sat 10-2".
     [
-      composePattern`(?<=\d|[ap]m)[ ,(]{1,3}(${WEEKDAY_SET}[ :-]{1,3}(?:closed|off))(?=[).]*(?:\n|$))`,
-      '; $1',
+      composePattern`((?:^|\n)(?:closed|\d[\d:apm -]{2,16}) [a-z -]{3,20}),(?= ${WEEKDAY_NAME}[a-z -]{0,16}:? (?:\d|closed))`,
+      '$1\n',
     ],
+    // A holiday's name or a date can follow a day.
+    [composePattern`(${WEEKDAY_NAME}) (?:\((?!clo|exc)[a-z '.]{1,30}\)|\d\d?/\d\d?\b)`, '$1'],
+    [/;/, '\n'],
   ] as const
 ).map(([pattern, replacement]) => ({ pattern: createGlobalPattern(pattern), replacement }));
-
-function parseRanges(text: string): TimeRange[] {
-  return findMatches(text, RANGE_PATTERN).flatMap(([, timeRange]) =>
-    timeRange === undefined ? ALL_DAY_RANGE : (parseTimeRange(timeRange) ?? []),
-  );
-}
-
-/** Rewrites "9-5 mon-fri" as "mon-fri 9-5" when the line's first days follow a time. */
-function moveDaysFirst(line: string): string {
-  const dayIndex = line.search(WEEKDAY_SET);
-  if (dayIndex <= 0) return line;
-  const rangeIndex = line.search(RANGES_THEN_DAYS);
-  return rangeIndex >= 0 && rangeIndex < dayIndex ? line.replace(RANGES_THEN_DAYS, '$2 $1') : line;
-}
-
-/** Moves each line of days above its times, when more of them pair up in that direction. */
-function moveDaysUp(text: string): string {
-  const isInverted =
-    findMatches(text, RANGES_ABOVE_DAYS).length > findMatches(text, DAYS_THEN_RANGES).length;
-  return isInverted ? text.replace(RANGES_ABOVE_DAYS, '$2\n$1') : text;
-}
-
-function findRules(text: string): Rule[] {
-  const rules = findMatches(text, DAYS_THEN_RANGES).map(([, days, ranges]) => ({
-    days: parseWeekdaySet(days),
-    ranges: parseRanges(ranges),
-  }));
-  const closedRules = findMatches(text.replace(DAYS_THEN_RANGES, ';'), CLOSED_DAYS).map(
-    ([, days]) => ({ days: parseWeekdaySet(days), ranges: [] }),
-  );
-  return [...rules, ...closedRules];
-}
 
 function getEnd({ open, close }: TimeRange): string {
   return close > open ? close : '24:00';
@@ -125,8 +54,9 @@ function isOverlapping(first: TimeRange, second: TimeRange): boolean {
 }
 
 /** The rule with fewer days wins a conflict, so "Wed 9-6" overrides "Mon-Fri 9-5". */
-function resolveDay(day: number, rules: Rule[]): OpeningInterval[] {
+function resolveDay(day: number, rules: HoursPart[]): OpeningInterval[] {
   const dayRules = rules
+    .map(({ days = EVERY_WEEKDAY, ranges = [] }) => ({ days, ranges }))
     .filter(({ days }) => days.includes(day))
     .sort((first, second) => first.days.length - second.days.length);
   if (dayRules[0]?.ranges.length === 0) return [];
@@ -138,64 +68,49 @@ function resolveDay(day: number, rules: Rule[]): OpeningInterval[] {
   return intervals.sort((first, second) => (first.open < second.open ? -1 : 1));
 }
 
-/** A break applies to the days before it on its line, else to those after it, else to every day. */
-function findBreaks(text: string): Rule[] {
-  return findMatches(text, BREAK)
-    .slice(0, MAX_BREAK_COUNT)
-    .map((match) => {
-      const textBefore = text.slice(text.lastIndexOf('\n', match.index) + 1, match.index);
-      const textAfter = text.slice(match.index + match[0].length);
-      const days =
-        findMatches(textBefore, DAY_SETS).at(-1)?.[0] ?? DAYS_AFTER_BREAK.exec(textAfter)?.[1];
-      return {
-        days: days === undefined ? EVERY_WEEKDAY : parseWeekdaySet(days),
-        ranges: parseRanges(match[1]).map(moveToDaytime),
-      };
-    });
-}
-
-/** "1-2" in a break means the afternoon. */
-function moveToDaytime({ open, close }: TimeRange): TimeRange {
-  const moveTime = (time: string): string => (time < '07:00' ? addHalfDay(time) : time);
-  return { open: moveTime(open), close: moveTime(close) };
-}
-
-function splitAtBreak(interval: OpeningInterval, breaks: Rule[]): OpeningInterval[] {
+function splitAtBreak(interval: OpeningInterval, breaks: HoursPart[]): OpeningInterval[] {
   const range = breaks
-    .flatMap(({ days, ranges }) => (days.includes(interval.day) ? ranges : []))
-    .find(({ open, close }) => interval.open < open && open < close && close < getEnd(interval));
-  return range
-    ? [
-        { ...interval, close: range.open },
-        { ...interval, open: range.close },
-      ]
-    : [interval];
+    .flatMap(({ days = EVERY_WEEKDAY, ranges = [] }) => (days.includes(interval.day) ? ranges : []))
+    .find(({ open, close }) => interval.open < open && close < getEnd(interval));
+  if (range === undefined) return [interval];
+  return [
+    { ...interval, close: range.open },
+    ...splitAtBreak({ ...interval, open: range.close }, breaks),
+  ];
+}
+
+function listDays(parts: HoursPart[]): number[] | undefined {
+  const days = parts.flatMap((part) => part.days ?? []);
+  return days.length > 0 ? days : undefined;
 }
 
 /** Reads weekly hours from text that has one row of the screen on each line. */
 export function parseOpeningHours(text: string): OpeningHours {
-  const lowerCaseText = repairClockDigits(text).toLowerCase();
-  if (!HOURS_HINT.test(lowerCaseText)) return { intervals: [], isEveryDayAssumed: false };
-  const rewrittenText = REWRITES.reduce(
+  const plainText = REWRITES.reduce(
     (result, { pattern, replacement }) => result.replace(pattern, replacement),
-    lowerCaseText,
+    repairClockDigits(text).toLowerCase(),
   );
-  const breaks = findBreaks(rewrittenText);
-  const normalizedText = rewrittenText
-    .replace(BREAK, ';')
+  const lines = plainText
     .split('\n')
-    .map(moveDaysFirst)
-    .join('\n');
-  const rules = findRules(moveDaysUp(normalizedText));
-  const hasOpenDay = rules.some(({ ranges }) => ranges.length > 0);
-  const dailyRanges = hasOpenDay
-    ? []
-    : parseRanges(RANGES_WITHOUT_DAYS.exec(normalizedText)?.[0] ?? '');
-  if (dailyRanges.length > 0) rules.push({ days: EVERY_WEEKDAY, ranges: dailyRanges });
+    .map((line) => splitBreaks(findHoursParts(line.slice(0, MAX_LINE_LENGTH))));
+  const parts = pairParts(lines.flatMap(({ rules }) => rules));
+  // A break without days applies to those listed above it.
+  const breaks = lines.flatMap((line, index) =>
+    line.breaks.map(({ days, ranges }) => ({
+      ranges,
+      days: days ?? listDays(lines.slice(0, index).flatMap(({ rules }) => rules)),
+    })),
+  );
+  const rules = parts.filter(({ days, ranges }) => days && ranges);
+  const dailyRules =
+    rules.some(hasTimes) || !HOURS_LABEL.test(plainText) ? [] : parts.filter(hasTimes).slice(0, 1);
+  const intervals = EVERY_WEEKDAY.flatMap((day) => resolveDay(day, [...rules, ...dailyRules]));
+  const isRead = ({ open, close }: TimeRange): boolean =>
+    intervals.some((interval) => interval.open === open && interval.close === close);
   return {
-    intervals: EVERY_WEEKDAY.flatMap((day) => resolveDay(day, rules)).flatMap((interval) =>
-      splitAtBreak(interval, breaks),
-    ),
-    isEveryDayAssumed: dailyRanges.some((range) => range !== ALL_DAY_RANGE),
+    intervals: intervals.flatMap((interval) => splitAtBreak(interval, breaks)),
+    isEveryDayAssumed: dailyRules.length > 0 && intervals.some(({ open, close }) => open !== close),
+    hasUnreadTimes:
+      OPEN_ENDED_TIMES.test(plainText) || !parts.flatMap(({ ranges = [] }) => ranges).every(isRead),
   };
 }

@@ -31,3 +31,15 @@ export function hasFedExCheckDigit(digits: string): boolean {
 export function hasModulo7CheckDigit(digits: string): boolean {
   return Number(digits.slice(0, -1)) % 7 === Number(digits.at(-1));
 }
+
+/** The number follows "420" and a ZIP code of five or nine digits. */
+export function hasRoutedUspsCheckDigit(digits: string): boolean {
+  return [8, 12].some((index) => digits[index] === '9' && hasGs1CheckDigit(digits.slice(index)));
+}
+
+/** ISO 7064 MOD 37,36. */
+export function hasIso7064CheckCharacter(text: string): boolean {
+  const addCharacter = (sum: number, character: string): number =>
+    (((2 * sum) % 37) + parseInt(character, 36)) % 36 || 36;
+  return [...text].reduce(addCharacter, 18) === 1;
+}

@@ -3,7 +3,9 @@ import { repairDigits } from '@/extraction/parsers/digit-repair';
 import {
   hasFedExCheckDigit,
   hasGs1CheckDigit,
+  hasIso7064CheckCharacter,
   hasModulo7CheckDigit,
+  hasRoutedUspsCheckDigit,
   hasS10CheckDigit,
   hasUpsCheckDigit,
 } from '@/extraction/parsers/tracking-check-digits';
@@ -14,17 +16,30 @@ type TrackingFormat = [
   hasCheckDigit?: (trackingNumber: string) => boolean,
 ];
 
+// prettier-ignore
+const POSTS_BY_COUNTRY: Record<string, CarrierName> = {
+  US: 'USPS', GB: 'Royal Mail', AU: 'Australia Post', IN: 'India Post', CA: 'Canada Post', IE: 'An Post',
+  NZ: 'NZ Post', DE: 'Deutsche Post', FR: 'La Poste', NL: 'PostNL', BE: 'bpost', CH: 'Swiss Post',
+  ES: 'Correos', IT: 'Poste Italiane', BR: 'Correios', CN: 'China Post', JP: 'Japan Post', SG: 'SingPost',
+};
+
 /** Formats that identify a parcel and its carrier without any other text. */
 const DISTINCTIVE_FORMATS: TrackingFormat[] = [
   ['UPS', /^1Z[A-Z\d]{8}\d{8}$/, hasUpsCheckDigit],
   ['USPS', /^9[1-5]\d{20}(?:\d{4})?$/, hasGs1CheckDigit],
-  ['USPS', /^[A-Z]{2}\d{9}US$/, hasS10CheckDigit],
-  ['Royal Mail', /^[A-Z]{2}\d{9}GB$/, hasS10CheckDigit],
-  ['Australia Post', /^[A-Z]{2}\d{9}AU$/, hasS10CheckDigit],
-  ['India Post', /^[A-Z]{2}\d{9}IN$/, hasS10CheckDigit],
-  ['Canada Post', /^[A-Z]{2}\d{9}CA$/, hasS10CheckDigit],
-  ['An Post', /^[A-Z]{2}\d{9}IE$/, hasS10CheckDigit],
-  ['NZ Post', /^[A-Z]{2}\d{9}NZ$/, hasS10CheckDigit],
+  // A label's barcode starts with 420 and the destination's ZIP code.
+  ['USPS', /^420(?:\d{5}|\d{9})9[1-5]\d{20}(?:\d{4})?$|^420\d{25}$/, hasRoutedUspsCheckDigit],
+  ['FedEx', /^96\d{20}$/, (digits) => hasGs1CheckDigit(digits.slice(-15))],
+  ['FedEx', /^(?:96|1\d)\d{32}$/, (digits) => hasFedExCheckDigit(digits.slice(-12))],
+  ['FedEx', /^3\d{31}$/, (digits) => hasFedExCheckDigit(digits.slice(-16, -4))],
+  ['FedEx', /^6129\d{16}$/, (digits) => hasGs1CheckDigit(`92${digits}`)],
+  ['DPD', /^00\d{25}[A-Z\d]$/, hasIso7064CheckCharacter],
+  ['DHL', /^0034\d{16}$/, hasGs1CheckDigit],
+  ...Object.entries(POSTS_BY_COUNTRY).map(([country, carrier]): TrackingFormat => [
+    carrier,
+    new RegExp(`^[A-Z]{2}\\d{9}${country}$`),
+    hasS10CheckDigit,
+  ]),
   [null, /^[A-Z]{2}\d{9}[A-WYZ][A-Z]$/, hasS10CheckDigit],
   ['Amazon', /^TB[ACM]\d{12}$/],
   ['LaserShip', /^1LS\d{12}$|^1LS\d{13}-1$|^1LSC[XY][A-Z\d]{10}$/],
@@ -35,17 +50,20 @@ const DISTINCTIVE_FORMATS: TrackingFormat[] = [
   ['DHL', /^(?:JJD|JVGL)\d{10,20}$|^GM\d{16,18}$/],
   ['YunExpress', /^YT\d{16}$/],
   ['Ekart', /^FMP[CP]\d{10}$/],
+  ['OnTrac', /^[CD]1\d{13}$/, (number) => hasUpsCheckDigit(`1Z${number}`)],
+  ['UPS', /^1Z[A-Z\d]{8,22}$/, () => false],
 ];
 
 /** Formats that other identifiers share, so they count only when the text names the carrier. */
 const GENERIC_FORMATS: TrackingFormat[] = [
   ['FedEx', /^\d{12}$/, hasFedExCheckDigit],
-  ['FedEx', /^\d{15}$|^\d{20,34}$/],
+  ['FedEx', /^\d{15}$/, hasGs1CheckDigit],
+  ['FedEx', /^\d{18,34}$/],
   ['DHL', /^\d{10,11}$/, hasModulo7CheckDigit],
   ['DHL', /^00\d{18}$/, hasGs1CheckDigit],
   ['USPS', /^\d{20}$/, hasGs1CheckDigit],
-  ['USPS', /^420\d{27,31}$/],
-  ['UPS', /^[A-Z]\d{10}$/],
+  ['USPS', /^420\d{25,31}$/],
+  ['UPS', /^[A-Z]\d{10}$|^\d{9}$|^\d{12}$|^\d{18}$/],
   ['OnTrac', /^[CD]\d{14}$/],
   ['Canada Post', /^\d{16}$/, hasGs1CheckDigit],
   ['Purolator', /^\d{12}$|^[A-Z]{3}\d{9}$/],
@@ -54,6 +72,9 @@ const GENERIC_FORMATS: TrackingFormat[] = [
   ['Delhivery', /^\d{13,14}$/],
   ['Blue Dart', /^\d{11}$/],
 ];
+
+/** The tables list every format of these carriers, so any other number is misread or not theirs. */
+export const FULLY_LISTED_CARRIERS: readonly CarrierName[] = ['UPS', 'USPS', 'FedEx'];
 
 const MAX_VARIANT_COUNT = 64;
 
@@ -78,7 +99,7 @@ function listVariants(text: string): string[] {
 }
 
 export function normalizeTrackingNumber(text: string): string {
-  return text.replace(/\s/g, '').toUpperCase();
+  return text.replace(/[\s()]/g, '').toUpperCase();
 }
 
 /** Matches `text` against the distinctive formats and those of `namedCarriers`. */
@@ -90,7 +111,7 @@ export function parseTrackingNumber(
     ...GENERIC_FORMATS.filter(([carrier]) => carrier !== null && namedCarriers.includes(carrier)),
     ...DISTINCTIVE_FORMATS,
   ];
-  const printedNumber = normalizeTrackingNumber(text);
+  const printedNumber = normalizeTrackingNumber(text).replace(/-(?!1$)/g, '');
   const matches = listVariants(printedNumber).flatMap((trackingNumber) =>
     formats
       .filter(([, pattern]) => pattern.test(trackingNumber))
@@ -104,6 +125,13 @@ export function parseTrackingNumber(
     matches.find(({ isValid }) => isValid) ??
     matches.find(({ trackingNumber }) => trackingNumber === printedNumber) ??
     null
+  );
+}
+
+/** Returns the carriers that have a format whose check digit `trackingNumber` passes, possibly by chance. */
+export function listPossibleCarriers(trackingNumber: string): CarrierName[] {
+  return GENERIC_FORMATS.flatMap(([carrier, pattern, hasCheckDigit]) =>
+    carrier && pattern.test(trackingNumber) && hasCheckDigit?.(trackingNumber) ? carrier : [],
   );
 }
 

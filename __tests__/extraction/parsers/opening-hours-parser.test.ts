@@ -72,6 +72,35 @@ describe('parseOpeningHours', () => {
     },
   );
 
+  it.each([
+    ['Mi - Sa 10:00 - 18:00 Uhr', [3, 4, 5, 6]],
+    ['Du mardi au jeudi de 10h à 18h', [2, 3, 4]],
+    ['Lunes a miércoles: 10:00 a 18:00', [1, 2, 3]],
+    ['Ven - Dom 10:00-18:00', [0, 5, 6]],
+    ['Segunda a quarta-feira das 10h às 18h', [1, 2, 3]],
+    ['wo t/m vr 10.00 - 18.00 uur', [3, 4, 5]],
+  ])('reads the days of %j in another language', (text, expectedDays) => {
+    expect(listDays(text)).toEqual(expectedDays);
+  });
+
+  it('reads no day from a range whose first day is in an unsupported language', () => {
+    expect(listDays('Ti - Fr 10-18')).toEqual([]);
+  });
+
+  it.each([
+    'Mon 9-5 (closed 12-1)',
+    'Mon 9-5 except 12-1pm',
+    'Mon 9-5\nBreak 12:00-13:00',
+    'Mon 9-5\nWe close for lunch between 12 and 1pm',
+    'Mon 9-5\nClosed Mondays noon-1pm',
+  ])('splits the day at the break in %j', (text) => {
+    expect(listIntervals(text)).toEqual(['1 09:00-12:00', '1 13:00-17:00']);
+  });
+
+  it('reports times that it could not assign to a day', () => {
+    expect(parseOpeningHours('Summer\nDaily 9-8\nWinter\nDaily 10-4').hasUnreadTimes).toBe(true);
+  });
+
   it('lets a single day override a range of days', () => {
     expect(listIntervals('Thu 9-8\nThu-Fri 9-5')).toEqual(['4 09:00-20:00', '5 09:00-17:00']);
   });

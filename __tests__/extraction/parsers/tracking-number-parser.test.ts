@@ -6,7 +6,8 @@ describe('parseTrackingNumber', () => {
     ['9400 1118 9922 3197 4284 97', 'USPS'],
     ['ab473124829gb', 'Royal Mail'],
     ['EE473124829IN', 'India Post'],
-    ['RR473124829DE', null],
+    ['RR473124829DE', 'Deutsche Post'],
+    ['RR473124829PT', null],
     ['TBA309912847561', 'Amazon'],
   ])('identifies %j by its format alone', (text, carrier) => {
     expect(parseTrackingNumber(text, [])).toMatchObject({ carrier, isValid: true });

@@ -1,60 +1,126 @@
-import { composePattern, createWordPattern, createWordSet } from '@/domain/pattern';
-import { findLabelledValue } from '@/extraction/layout/labelled-value';
-import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
+import { composePattern, findMatches } from '@/domain/pattern';
+import { collectEntities, isOverlapping, type Entity } from '@/extraction/entities/entity';
+import { hasDirectLabel } from '@/extraction/entities/labels';
+import { findTermContext } from '@/extraction/entities/term-context';
+import { findLineAbove, findLineBelow } from '@/extraction/layout/neighbors';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { CODE_CONTEXT_WORDS, COPY_BUTTON, NON_CODE_WORD } from '@/extraction/lexicon/code-words';
+import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
+import { getSpan } from '@/extraction/parsers/dates/date-token';
 import { repairDigits } from '@/extraction/parsers/digit-repair';
+import { NONE_CANDIDATE, rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
+import type { FieldCandidate } from '@/extraction/ranking/review-hints';
+import weights from '@/extraction/weights/code/code-text.generated.json';
 
-const OTHER_CODE_TYPE = createWordPattern(`
-  qr, zip, post, postal, area, sort, dress, door, gate, access, entry, source, error, security, verification,
-  confirmation, booking, tracking, login, one-time, product, item, pin`);
-const CODE_NOUN = createWordPattern('(?:promo)?code, (?:coupon|voucher|promo)(?! code)');
-const CODE_LABEL = composePattern`${CODE_NOUN}(?<!${OTHER_CODE_TYPE} code)(?: is\b| below\b)?(?: at (?:the )?checkout)?`;
-const USAGE_SENTENCE =
-  /\b(?:use|enter|apply|quote) (\S{4,24}) (?:at (?:the )?checkout|for|to get|to save|and get)\b/i;
-const LEADING_CODE = /^["'[(]?([a-z\d][a-z\d_-]{2,22}[a-z\d])(?:$|["'\])!,;]|\.(?!\w)| )/i;
-const LETTERS_AND_DIGITS = /^(?=.*\d)(?=(?:.*[a-z]){3})[a-z\d-]{5,24}$/i;
-const BUTTON_SUFFIX = / (?:tap to )?(?:copy|apply)(?: code)?$/i;
-/** Words that follow "code" in a sentence or label a button beside it. */
-const NON_CODE_WORDS = createWordSet(`
-  above after applied applies apply available before below cannot checkout code codes copied copy coupon
-  coupons details discount does during ends enter expired expires expiry from gets gives here inside into
-  just must needed offer offers once online only redeem required reveal save sent share shop terms that
-  this today until used valid voucher wallet when which will with within works worth your`);
+/** A gift card's groups of four, or one word. */
+const CODE_SHAPE =
+  /(?<![\w'@./-])(?:(?=[a-z]{0,3}\d)\w{4}(?: (?=[a-z]{0,3}\d)\w{4}){2,4}(?: \d{1,3})?|[a-z\d][\w-]{2,30}[a-z\d])(?![\w@/%]|['.,]\w)/gi;
+const LETTERS_AND_DIGITS = /^(?=.*\d)(?=(?:.*[a-z]){2}).{5,}/i;
+const COMMON_WORD = composePattern`^${NON_CODE_WORD}$`;
+const CODE_MENTION = /\b(?:code|coupon|voucher)\b/i;
+const MAX_CANDIDATE_COUNT = 400;
 
-function parseCode(text: string): string | null {
-  const code = LEADING_CODE.exec(text)?.[1];
-  return code === undefined || NON_CODE_WORDS.has(code.toLowerCase()) ? null : code;
+const priors = {
+  hasInlineLabel: 4,
+  hasCellLabel: 2.5,
+  hasOtherLabel: -5,
+  followsInstruction: 1.5,
+  precedesPurpose: 2,
+  isBelowMention: 1.2,
+  isByCopyButton: 2,
+  isAlone: 1.5,
+  hasLettersAndDigits: 3,
+  isUpperCase: 0.7,
+  endsWithOffer: 1.5,
+  isRepeatedInSentence: -1.5,
+  isNone: 3.8,
+};
+const DECISION = { name: 'code/code-text', fieldName: 'codeText', priors, weights };
+
+export type CodeCandidate = FieldCandidate<string, keyof typeof priors> & { entity?: Entity };
+
+function createCandidate(
+  document: ScreenDocument,
+  entity: Entity,
+  offerDigits: string,
+): CodeCandidate {
+  const { text, line, label, paragraph, endIndex } = entity;
+  const { previous, next } = findTermContext(document, CODE_CONTEXT_WORDS, entity);
+  const hasCodeLabel = hasDirectLabel(entity, 'discountCode');
+  const isAlone = !/\w\w/.test(line.text.replace(text, '').replace(COPY_BUTTON, ''));
+  // "SAVES0" beside "50% off" is probably "SAVE50".
+  const ending = text.slice(-offerDigits.length);
+  const endsWithOffer = repairDigits(ending) === offerDigits;
+  const isMisread = endsWithOffer && ending !== offerDigits;
+  const isTruncated = /^-?(?:\.\.|…)/.test(paragraph.text.slice(endIndex));
+  const features = {
+    hasInlineLabel: hasCodeLabel && label?.position === 'inline',
+    hasCellLabel: hasCodeLabel && label?.position !== 'inline' && isAlone,
+    hasOtherLabel: hasDirectLabel(
+      entity,
+      'otherCode',
+      'orderNumber',
+      'trackingNumber',
+      'reference',
+    ),
+    followsInstruction: previous.includes('instruction'),
+    precedesPurpose: next.includes('purpose'),
+    isBelowMention: isAlone && CODE_MENTION.test(findLineAbove(document, line)?.text ?? ''),
+    isByCopyButton:
+      isAlone &&
+      COPY_BUTTON.test(
+        `${document.rows[line.rowIndex].text} ${findLineBelow(document, line)?.text}`,
+      ),
+    isAlone,
+    hasLettersAndDigits: LETTERS_AND_DIGITS.test(text),
+    isUpperCase: !/[a-z]/.test(text) && /[a-z]/.test(document.text),
+    endsWithOffer: endsWithOffer && text !== ending,
+    isRepeatedInSentence: !hasCodeLabel && document.text.split(text).length > 2,
+  };
+  const alternatives = isMisread ? [text.slice(0, -ending.length) + offerDigits] : [];
+  return {
+    value: text,
+    entity,
+    sourceText: text,
+    isDoubtful: isMisread || isTruncated,
+    alternatives,
+    features,
+  };
 }
 
-/** On another line than its label, a code stands alone or has both letters and digits. */
-function parseLabelledCode(text: string, line: TextLine): string | null {
-  const code = parseCode(text);
-  if (code === null || text !== line.text) return code;
-  return LETTERS_AND_DIGITS.test(code) || !text.replace(BUTTON_SUFFIX, '').includes(' ')
-    ? code
-    : null;
-}
-
-export function findLabelledCode(document: ScreenDocument): string | null {
-  return (
-    findLabelledValue(document, { label: CODE_LABEL, parseValue: parseLabelledCode }) ??
-    parseCode(USAGE_SENTENCE.exec(document.text)?.[1] ?? '')
-  );
-}
-
-/** Returns a line that holds only letters and digits, else one word below a mention of a code. */
-export function findUnlabelledCode(document: ScreenDocument): string | null {
-  const texts = document.lines.map(({ text }) => text.replace(BUTTON_SUFFIX, ''));
-  const isWordAfterLabel = (text: string, index: number): boolean =>
-    parseCode(text) === text && CODE_LABEL.test(texts[index - 1] ?? '');
-  return (
-    texts.find((text) => LETTERS_AND_DIGITS.test(text)) ?? texts.find(isWordAfterLabel) ?? null
-  );
-}
-
-/** Returns "SAVE50" for `code` "SAVES0" and `amount` "50", or null when nothing looks misread. */
-export function suggestCodeCorrection(code: string, amount: string): string | null {
-  const ending = code.slice(-amount.length);
-  return ending !== amount && repairDigits(ending) === amount
-    ? code.slice(0, -amount.length) + amount
-    : null;
+/** `offer` is the text of the discount, such as "20% off". */
+export function rankDiscountCodes(
+  document: ScreenDocument,
+  offer: string | null,
+): Ranking<CodeCandidate> {
+  const offerDigits = offer?.replace(/\D/g, '') ?? '';
+  const otherValues = [
+    ...document.dates,
+    ...document.links,
+    ...document.amounts.filter(({ isAmbiguous }) => !isAmbiguous),
+  ];
+  const candidates = collectEntities(document, ({ text }) =>
+    findMatches(text, CODE_SHAPE)
+      .filter(([word]) => !FUNCTION_WORDS.has(word.toLowerCase()) && !COMMON_WORD.test(word))
+      .map(getSpan),
+  )
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .filter(
+      (entity) =>
+        !otherValues.some(
+          (other) => isOverlapping(other, entity) && other.text.length > entity.text.length,
+        ),
+    )
+    .map((entity) => createCandidate(document, entity, offerDigits))
+    .filter(
+      ({ features }) =>
+        features.hasInlineLabel ||
+        features.followsInstruction ||
+        features.isAlone ||
+        features.hasLettersAndDigits,
+    );
+  return rankCandidates<keyof typeof priors, CodeCandidate>(document, DECISION, [
+    ...candidates,
+    NONE_CANDIDATE,
+  ]);
 }

@@ -1,49 +1,72 @@
-import { createWordPattern } from '@/domain/pattern';
-import { PURCHASE_BUTTON, RECOMMENDATION_HEADING } from '@/extraction/extractors/shared-signals';
-import { isCentered } from '@/extraction/layout/box';
-import { findLineBeside } from '@/extraction/layout/neighbors';
-import type { Paragraph, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
-import { findTitleParagraph } from '@/extraction/layout/title';
-import { countWords } from '@/extraction/layout/word-count';
-import { findMoneyMatches } from '@/extraction/parsers/money-parser';
+import type { Entity } from '@/extraction/entities/entity';
+import {
+  listTitles,
+  measureNearnessAbove,
+  TITLE_PRIORS,
+  type TitleCandidate,
+} from '@/extraction/entities/titles';
+import { getVerticalGap, isCentered } from '@/extraction/layout/box';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { formatTitle } from '@/extraction/layout/title';
+import { PRODUCT_TITLE_WORDS } from '@/extraction/lexicon/product-words';
+import { rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
+import type { FieldCandidate } from '@/extraction/ranking/review-hints';
+import weights from '@/extraction/weights/product/title.generated.json';
 
-const NON_NAME_TEXT = createWordPattern(`
-  \\d+ (?:reviews|ratings|sold), (?:in|out of) stock, free (?:shipping|delivery|returns), \\d+% off,
-  (?:select|choose) (?:a )?(?:size|colou?r), ^(?:size|colou?r)(?=:), visit the, sold by, limited time,
-  best ?seller, qty, inclusive of, search, price, add to, (?:buy|shop) (?:it )?now`);
-/** How far a product's name can be from its price, in image widths. */
-const MAX_DISTANCE = { above: 0.4, below: 0.2 };
+// Distances are in image widths.
+const MAX_PRICE_GAP = { above: 0.5, adjacent: 0.06 };
 const MAX_HEADER_TOP = 0.4;
-const MIN_WORD_COUNT_BEFORE_PRICE = 3;
+const MIN_NAME_LENGTH = 10;
+const MIN_SUBTITLE_SIZE_RATIO = 1.15;
 
-function isShopLogo(paragraph: Paragraph): boolean {
-  return paragraph.top < MAX_HEADER_TOP && isCentered(paragraph) && !paragraph.text.includes(' ');
+const priors = {
+  ...TITLE_PRIORS,
+  distanceFromTop: -1,
+  isSentence: -2,
+  hasAmount: -4,
+  relativeLength: 1,
+  sizeOverBody: 3,
+  hasNameWord: 0.8,
+  nearnessToCaption: 1.5,
+  nearnessToPrice: 2,
+  isNextToPrice: 1,
+  isUnderLargerName: -1.5,
+  isShopLogo: -2,
+};
+const DECISION = { name: 'product/title', fieldName: 'title', priors, weights };
+
+function isSubtitle(title: TitleCandidate, upper: TitleCandidate): boolean {
+  const [paragraph] = title.paragraphs;
+  return (
+    Boolean(upper.features.hasSeveralWords && !upper.features.hasNonNameWord) &&
+    upper.paragraphs[0].relativeHeight > MIN_SUBTITLE_SIZE_RATIO * paragraph.relativeHeight &&
+    measureNearnessAbove(upper, [paragraph], MAX_PRICE_GAP.adjacent) > 0
+  );
 }
 
-/** A shop's name is often the largest text, so text near the price comes first. */
-export function findProductTitle(document: ScreenDocument, priceLine?: TextLine): string | null {
-  const readName = ({ text, lines }: Paragraph): string | null => {
-    const price = findMoneyMatches(text, document.input.locale).find(
-      ({ isAmbiguous }) => !isAmbiguous,
-    );
-    const name = text.slice(0, price?.index).trim();
-    if (NON_NAME_TEXT.test(name) || RECOMMENDATION_HEADING.test(name)) return null;
-    const precedesPrice =
-      lines.some((line) => line === priceLine) && countWords(name) >= MIN_WORD_COUNT_BEFORE_PRICE;
-    return price === undefined || precedesPrice ? name : null;
-  };
-  const isName = (paragraph: Paragraph): boolean =>
-    !isShopLogo(paragraph) && readName(paragraph) !== null;
-  // A price beside the purchase button is in a bottom bar, at any distance from the name.
-  const isInBottomBar =
-    priceLine && PURCHASE_BUTTON.test(findLineBeside(document, priceLine)?.text ?? '');
-  const isNearPrice = ({ top, bottom }: Paragraph): boolean =>
-    priceLine !== undefined &&
-    !isInBottomBar &&
-    priceLine.top - bottom < MAX_DISTANCE.above &&
-    top - priceLine.bottom < MAX_DISTANCE.below;
-  const paragraph =
-    findTitleParagraph(document, (candidate) => isNearPrice(candidate) && isName(candidate)) ??
-    findTitleParagraph(document, isName);
-  return paragraph && readName(paragraph);
+export function rankProductTitles(
+  document: ScreenDocument,
+  price?: Entity,
+): Ranking<FieldCandidate<string>> {
+  const titles = listTitles(document, PRODUCT_TITLE_WORDS);
+  const candidates = titles.map((title) => {
+    const { value, paragraphs } = title;
+    const [first] = paragraphs;
+    const endsWithPrice = price?.paragraph === first && price.index >= MIN_NAME_LENGTH;
+    const features = {
+      ...title.features,
+      hasAmount: title.features.hasAmount && !endsWithPrice,
+      nearnessToPrice: measureNearnessAbove(title, price ? [price.line] : [], MAX_PRICE_GAP.above),
+      isNextToPrice: paragraphs.some(
+        (paragraph) => price && getVerticalGap(paragraph, price.line) < MAX_PRICE_GAP.adjacent,
+      ),
+      isUnderLargerName: titles.some((other) => isSubtitle(title, other)),
+      isShopLogo: first.top < MAX_HEADER_TOP && isCentered(first) && !value.includes(' '),
+    };
+    return {
+      value: endsWithPrice ? formatTitle(first.text.slice(0, price.index)) : value,
+      features,
+    };
+  });
+  return rankCandidates(document, DECISION, candidates);
 }

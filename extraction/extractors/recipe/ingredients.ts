@@ -1,4 +1,4 @@
-import { composePattern, createWordPattern } from '@/domain/pattern';
+import { composePattern } from '@/domain/pattern';
 import {
   findItemSpacing,
   formatItems,
@@ -8,19 +8,34 @@ import {
   isBulleted,
   isFullLine,
   removeSubheadings,
+  SHORT_NAME,
   UNFINISHED_PHRASE,
   type ContinuationTest,
 } from '@/extraction/extractors/recipe/list-items';
-import { BULLET, QUANTITY } from '@/extraction/extractors/recipe/recipe-vocabulary';
+import { BULLET, QUANTITY } from '@/extraction/extractors/recipe/recipe-patterns';
 import type { TextLine } from '@/extraction/layout/screen-document';
+import { COMPONENT, PREPARATION, STAPLE } from '@/extraction/lexicon/recipe-words';
 
-const PREPARATION = createWordPattern(
-  'and, or, for, to, into, plus, chopped, sliced, diced, drained, pieces, optional',
-);
 const TRAILING_PHRASE = composePattern`^(?:\(|${PREPARATION}|\w{3,}ed$)`;
 const QUANTITY_AFTER_COMMA = /, \d/;
-/** Recognition reads "250g" as "2509", which no recipe has as a count. */
-const MISREAD_GRAMS = /^(\d{1,3}[05])9 (?!g\b|ml\b|grams)/i;
+const COMPONENT_NAME = composePattern`${COMPONENT}(?: \(.*\))?\W*$`;
+
+/**
+ * A name such as "Lemon glaze" has no quantity, while the item under it has one. When the list
+ * starts with such a name, the list is in groups, and later names need no known last word.
+ */
+function removeGroupNames(items: string[]): string[] {
+  const isName = (index: number): boolean =>
+    SHORT_NAME.test(items[index]) &&
+    !QUANTITY.test(items[index]) &&
+    !STAPLE.test(items[index]) &&
+    /[\d¼-¾⅐-⅞]/.test(items[index + 1] ?? '');
+  const names = items.filter((_, index) => isName(index));
+  const isGrouped = names[0] === items[0] && names.length > 1;
+  return items.filter(
+    (item, index) => !(isName(index) && (isGrouped || COMPONENT_NAME.test(item))),
+  );
+}
 
 export function readIngredients(sectionLines: TextLine[]): string[] {
   const lines = removeSubheadings(sectionLines);
@@ -38,7 +53,6 @@ export function readIngredients(sectionLines: TextLine[]): string[] {
   };
   const items = formatItems(groupItems(lines, isContinuation), BULLET);
   const isInlineList = items.length === 1 && QUANTITY_AFTER_COMMA.test(items[0]);
-  return (isInlineList ? items[0].split(', ') : items).map((item) =>
-    item.replace(MISREAD_GRAMS, '$1g '),
-  );
+  if (isInlineList) return items[0].split(', ');
+  return hasBullets ? items : removeGroupNames(items);
 }

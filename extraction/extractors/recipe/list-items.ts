@@ -1,5 +1,5 @@
 import { composePattern } from '@/domain/pattern';
-import { BULLET, SUBHEADING } from '@/extraction/extractors/recipe/recipe-vocabulary';
+import { BULLET, SUBHEADING } from '@/extraction/extractors/recipe/recipe-patterns';
 import { getCenterY, getHeight } from '@/extraction/layout/box';
 import { getCharacterWidth, joinText } from '@/extraction/layout/rows';
 import type { TextLine } from '@/extraction/layout/screen-document';
@@ -13,12 +13,12 @@ const MAX_GAP_IN_LINE_HEIGHTS = 1.3;
 const MIN_WRAP_EDGE = 0.86;
 const MAX_INDENT = 0.01;
 const MAX_GLYPH_ASPECT = 0.7;
-const MIN_SUBHEADING_SIZE_RATIO = 1.1;
+const MIN_SUBHEADING_SIZE_RATIO = 1.2;
 
 export const SENTENCE_END = /[.!?][)"]?$/;
 export const UNFINISHED_PHRASE =
   /(?:[,&/-]|\([^)]{0,80}|\b(?:and|or|of|for|to|into|in|with|plus|about|[a-z]{3,9}ly))$/i;
-const SHORT_NAME = /^[a-z]+(?: [a-z&]+){0,2}$/i;
+export const SHORT_NAME = /^[a-zà-ÿ][a-zà-ÿ-]+(?: [a-zà-ÿ&]+){0,3}(?: \([a-z ]+\))?[^\w.,]{0,4}$/i;
 const LIST_MARKER = composePattern`${BULLET}|^\d[.)] `;
 const LETTERS = /\p{L}{2}/u;
 

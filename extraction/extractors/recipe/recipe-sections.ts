@@ -1,20 +1,19 @@
-import { composePattern } from '@/domain/pattern';
+import { foldText } from '@/domain/words';
 import {
   BULLET,
   CLOSING_HEADING,
-  COOKING_VERB,
   INGREDIENTS_HEADING,
+  INSTRUCTION,
   INTERFACE_TEXT,
   MEASURED_INGREDIENT,
   QUANTITY,
   STEP_NUMBER,
   STEPS_HEADING,
-} from '@/extraction/extractors/recipe/recipe-vocabulary';
+} from '@/extraction/extractors/recipe/recipe-patterns';
 import { getWidth } from '@/extraction/layout/box';
 import { parseAddressBar } from '@/extraction/layout/page-link';
 import { joinText } from '@/extraction/layout/rows';
 import type { ScreenDocument, TextLine, TextRow } from '@/extraction/layout/screen-document';
-import { countWords } from '@/extraction/layout/word-count';
 
 /** Each line is a merged row, so a quantity or a number in its own cell is included. */
 interface RecipeSections {
@@ -25,11 +24,9 @@ interface RecipeSections {
 const ADVERTISEMENT = /^(?:advertisement|sponsored|ad)$/i;
 const INLINE_HEADING = /^(ingredients|method|directions|instructions): (.{8,})$/i;
 const EXPLICIT_STEP = /^step ?\d/i;
-const INSTRUCTION = composePattern`^(?:(?:in an?|meanwhile|first|then|once|when|using)\b|(?!brown )${COOKING_VERB} (?!of\b))`;
-const MIN_INSTRUCTION_WORD_COUNT = 4;
 
 function isHeading(row: TextRow, heading: RegExp): boolean {
-  return row.lines.some(({ text }) => heading.test(text) && !text.endsWith('.'));
+  return row.lines.some(({ text }) => heading.test(foldText(text)) && !text.endsWith('.'));
 }
 
 function hasBothHeadings(row: TextRow): boolean {
@@ -49,11 +46,10 @@ function isListItem({ text }: TextRow): boolean {
   return BULLET.test(text) || QUANTITY.test(text);
 }
 
-export function isInstruction({ text }: TextRow): boolean {
+function isInstruction({ text }: TextRow): boolean {
   if (EXPLICIT_STEP.test(text)) return true;
   const sentence = text.replace(BULLET, '').replace(STEP_NUMBER, '');
-  const isSentence = countWords(sentence) >= MIN_INSTRUCTION_WORD_COUNT || sentence.endsWith('.');
-  return isSentence && INSTRUCTION.test(sentence) && !MEASURED_INGREDIENT.test(text);
+  return INSTRUCTION.test(sentence) && !MEASURED_INGREDIENT.test(text);
 }
 
 function mergeCells({ text, lines }: TextRow): TextLine {
@@ -110,13 +106,15 @@ function findStepsStart(rows: TextRow[], ingredientsStart: number): number {
   return rows.findIndex((row, index) => index >= ingredientsStart && isInstruction(row));
 }
 
-function readSection(rows: TextRow[], startIndex: number): TextLine[] {
+/** A section can repeat its own heading: "Ingredients for the sauce". */
+function readSection(rows: TextRow[], startIndex: number, ownHeading: RegExp): TextLine[] {
   if (startIndex === -1) return [];
 
   const headings = [INGREDIENTS_HEADING, STEPS_HEADING, CLOSING_HEADING];
-  return takeUntil(rows.slice(startIndex), (row) =>
-    headings.some((heading) => isHeading(row, heading)),
-  ).map(mergeCells);
+  const sectionRows = rows.slice(startIndex).filter((row) => !isHeading(row, ownHeading));
+  return takeUntil(sectionRows, (row) => headings.some((heading) => isHeading(row, heading))).map(
+    mergeCells,
+  );
 }
 
 export function findRecipeSections(document: ScreenDocument): RecipeSections {
@@ -129,7 +127,8 @@ export function findRecipeSections(document: ScreenDocument): RecipeSections {
     ingredientLines: readSection(
       stepsStart === -1 ? rows : rows.slice(0, stepsStart),
       ingredientsStart,
+      INGREDIENTS_HEADING,
     ),
-    stepLines: readSection(rows, stepsStart),
+    stepLines: readSection(rows, stepsStart, STEPS_HEADING),
   };
 }

@@ -11,15 +11,12 @@ import {
   SENTENCE_END,
   type ContinuationTest,
 } from '@/extraction/extractors/recipe/list-items';
-import {
-  BULLET,
-  COOKING_VERB,
-  STEP_NUMBER,
-} from '@/extraction/extractors/recipe/recipe-vocabulary';
+import { BULLET, STEP_NUMBER } from '@/extraction/extractors/recipe/recipe-patterns';
 import type { TextLine } from '@/extraction/layout/screen-document';
-import { countWords } from '@/extraction/layout/word-count';
+import { COOKING_VERB } from '@/extraction/lexicon/recipe-words';
 
 const MIN_STEP_WORD_COUNT = 4;
+const INLINE_STEP_NUMBER = /(?<=[a-z]{3}[.!]) \d[.)] (?=[a-z])/i;
 
 /** Returns the lines whose numbers count upwards, which excludes a wrapped "5 minutes". */
 function findNumberedLines(lines: TextLine[]): Set<TextLine> {
@@ -51,12 +48,14 @@ function readNumberedSteps(lines: TextLine[], numberedLines: Set<TextLine>): str
     return isAdjacent(previous, line);
   };
   const items = groupItems(lines, isContinuation).filter(([line]) => numberedLines.has(line));
-  return formatItems(items, STEP_NUMBER);
+  return formatItems(items, STEP_NUMBER).flatMap((step) => step.split(INLINE_STEP_NUMBER));
 }
 
 /** False for a name, a reply or a button below the last step. */
 function isStepText(text: string): boolean {
-  return text.endsWith('.') || countWords(text) >= MIN_STEP_WORD_COUNT || COOKING_VERB.test(text);
+  return (
+    text.endsWith('.') || text.split(' ').length >= MIN_STEP_WORD_COUNT || COOKING_VERB.test(text)
+  );
 }
 
 function readUnnumberedSteps(lines: TextLine[]): string[] {

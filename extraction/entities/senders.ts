@@ -1,0 +1,107 @@
+import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
+import { isControlText, measureWordShare } from '@/extraction/entities/headings';
+import { findContactName } from '@/extraction/layout/chat';
+import { findLineAbove } from '@/extraction/layout/neighbors';
+import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
+import { formatTitle } from '@/extraction/layout/title';
+import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
+import { findTerms, tokenizeText } from '@/extraction/lexicon/lexicon';
+import {
+  NON_SENDER_WORDS,
+  WORD_AFTER_SENDER,
+  WORD_BEFORE_SENDER,
+} from '@/extraction/lexicon/sender-words';
+import type { Features } from '@/extraction/ranking/rank-candidates';
+
+const MAX_LINE_COUNT = 80;
+const MAX_COUNTED_REPEATS = 2;
+const NAME = /[a-zà-ÿ][\wà-ÿ&'+.-]{1,20}(?: [\wà-ÿ&'+.-]{1,20}){0,3}?/;
+const NAME_END = composePattern`$|[,!(]|\. | (?:is|has|was|will|should|arrives|to|on|for|with|by|via|-|${WORD_AFTER_SENDER})(?!\w)`;
+const CUED_NAME = createGlobalPattern(
+  composePattern`${WORD_BEFORE_SENDER}:? (${NAME})(?=${NAME_END})|\byour (${NAME}) ${WORD_AFTER_SENDER}`,
+);
+/** "Pizza Yard", "Pizza Yard <hi@example.com>" and "Pizza Yard: your table is ready". */
+const LEADING_NAME = composePattern`^(${NAME})(?:$| <| ${WORD_AFTER_SENDER}$|(: (?:\S+ ){3}))`;
+const RECIPIENT = /^to(?::| ?me\b)/i;
+
+export const SENDER_PRIORS = {
+  isInHeader: 4,
+  startsMessage: 1.5,
+  hasCue: 2,
+  repeatCount: 1.2,
+  distanceFromTop: -1.5,
+  size: 1,
+  wordShare: 2,
+  hasDigit: -1,
+};
+
+export interface Sender {
+  name: string;
+  line: TextLine;
+  features: Features<keyof typeof SENDER_PRIORS>;
+}
+
+function canBeSender(name: string): boolean {
+  const tokens = tokenizeText(name);
+  return (
+    tokens.some(({ word }) => word.length > 2) &&
+    !tokens.some(
+      ({ word }) => FUNCTION_WORDS.has(word) && name.toLowerCase().split(' ').includes(word),
+    ) &&
+    !isControlText(tokens) &&
+    findTerms(NON_SENDER_WORDS, tokens).length === 0
+  );
+}
+
+function listLeadingNames(document: ScreenDocument): Sender[] {
+  const recipientLine = document.lines.find(({ text }) => RECIPIENT.test(text));
+  const headerLine = recipientLine && findLineAbove(document, recipientLine);
+  const contactName = findContactName(document);
+  const valueLines = [...document.dates, ...document.addresses]
+    .filter(({ index }) => index === 0)
+    .map(({ line }) => line);
+  return document.lines.slice(0, MAX_LINE_COUNT).flatMap((line) => {
+    const [, name, message] = LEADING_NAME.exec(line.text) ?? [];
+    if (name === undefined || valueLines.includes(line)) return [];
+    const features = {
+      isInHeader: line === headerLine || name === contactName,
+      startsMessage: message !== undefined,
+      hasCue: document.lines[line.index - 1]?.text.replace(WORD_BEFORE_SENDER, '').length <= 1,
+    };
+    return { name, line, features };
+  });
+}
+
+function listCuedNames({ paragraphs }: ScreenDocument): Sender[] {
+  return paragraphs.slice(0, MAX_LINE_COUNT).flatMap(({ text, lines: [line] }) =>
+    findMatches(text, CUED_NAME).map((match) => ({
+      name: match[1] ?? match[2],
+      line,
+      features: { hasCue: true },
+    })),
+  );
+}
+
+/** Returns the candidates for the business or person that a notice, an order or an offer is from. */
+export function listSenders(document: ScreenDocument): Sender[] {
+  const compactText = (text: string): string => text.toLowerCase().replaceAll(' ', '');
+  const documentText = compactText(document.text);
+  return [...listLeadingNames(document), ...listCuedNames(document)]
+    .map((sender) => ({ ...sender, name: formatTitle(sender.name) }))
+    .filter(({ name }) => canBeSender(name))
+    .map(({ name, line, features }) => ({
+      name,
+      line,
+      features: {
+        ...features,
+        repeatCount: Math.min(
+          MAX_COUNTED_REPEATS,
+          documentText.split(compactText(name)).length - 2,
+        ),
+        distanceFromTop: Math.min(1, line.top - document.lines[0].top),
+        size: Math.min(0.5, Math.log(line.relativeHeight)),
+        wordShare: measureWordShare(name, tokenizeText(name)),
+        hasDigit: /\d/.test(name),
+      },
+    }));
+}

@@ -1,0 +1,60 @@
+import type { Entity } from '@/extraction/entities/entity';
+import { findLineAbove, findLineBefore } from '@/extraction/layout/neighbors';
+import type { Paragraph, ScreenLayout } from '@/extraction/layout/screen-document';
+import { LABEL_FILLERS } from '@/extraction/lexicon/labels';
+import { findTerms, tokenizeText, type Lexicon } from '@/extraction/lexicon/lexicon';
+
+const MAX_CONTEXT_LENGTH = 120;
+const SENTENCE_BREAK = /(?<=[a-z]{4}|\d)\.(?: |$)|[!?;·•|]/i;
+const ALPHANUMERIC = /[a-z\d]/i;
+
+/** The categories of the phrases around a value, within its sentence. */
+export interface TermContext<Category> {
+  before: Category[];
+  after: Category[];
+  /** Those of the phrase that ends directly before the value, apart from words such as "is". */
+  previous: Category[];
+  /** Those of the phrase that starts directly after the value. */
+  next: Category[];
+}
+
+/** The sentence of a value that starts its paragraph begins in the neighbouring cell. */
+function getLeadingText(layout: ScreenLayout, { paragraph, index }: Entity): string {
+  const [line] = paragraph.lines;
+  if (index > 0) return paragraph.text.substring(index - MAX_CONTEXT_LENGTH, index);
+  return (findLineBefore(layout, line) ?? findLineAbove(layout, line))?.text ?? '';
+}
+
+export function findTermContext<Category extends string>(
+  layout: ScreenLayout,
+  lexicon: Lexicon<Category>,
+  entity: Entity,
+): TermContext<Category> {
+  const { paragraph, endIndex } = entity;
+  const textBefore = getLeadingText(layout, entity).split(SENTENCE_BREAK).at(-1) ?? '';
+  const [textAfter] = paragraph.text
+    .slice(endIndex, endIndex + MAX_CONTEXT_LENGTH)
+    .replace(/^\. .*/, '')
+    .split(SENTENCE_BREAK);
+  const tokensBefore = tokenizeText(textBefore);
+  const lastWord = tokensBefore.filter(({ word }) => !LABEL_FILLERS.has(word)).at(-1);
+  const termsBefore = findTerms(lexicon, tokensBefore);
+  const termsAfter = findTerms(lexicon, tokenizeText(textAfter));
+  const [before, after, previous, next] = [
+    termsBefore,
+    termsAfter,
+    termsBefore.filter((term) => term.endIndex >= (lastWord?.endIndex ?? 0)),
+    termsAfter.filter((term) => !ALPHANUMERIC.test(textAfter.slice(0, term.index))),
+  ].map((terms) => terms.flatMap(({ categories }) => categories));
+  return { before, after, previous, next };
+}
+
+/** Returns the category of each phrase of `lexicon` in `paragraphs`, in reading order. */
+export function listCategories<Category extends string>(
+  paragraphs: readonly Paragraph[],
+  lexicon: Lexicon<Category>,
+): Category[] {
+  return paragraphs
+    .flatMap(({ tokens }) => findTerms(lexicon, tokens))
+    .flatMap(({ categories }) => categories);
+}

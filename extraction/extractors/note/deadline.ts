@@ -1,0 +1,89 @@
+import { composePattern } from '@/domain/pattern';
+import type { DateValue } from '@/domain/time/date-value';
+import { hasLabel } from '@/extraction/entities/labels';
+import { LAST_DAY_PRIORS, listLastDays, type LastDay } from '@/extraction/entities/last-days';
+import { findTermContext, listCategories } from '@/extraction/entities/term-context';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { isMessageList } from '@/extraction/layout/timestamp';
+import { DEADLINE_WORDS, SETTLED_BADGE, STATUS_WORDS } from '@/extraction/lexicon/note-words';
+import { rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
+import type { FieldCandidate } from '@/extraction/ranking/review-hints';
+import weights from '@/extraction/weights/note/deadline.generated.json';
+
+const BADGE_ALONE = composePattern`^\W*${SETTLED_BADGE}\W*$`;
+const ZERO_BALANCE = /\b(?:balance|(?:amount|total) due)(?: due)?:?\s\D{0,3}0[.,]00/i;
+
+const priors = {
+  ...LAST_DAY_PRIORS,
+  isPast: -5,
+  isOverdue: 5,
+  hasDeadlineLabel: 4.5,
+  hasOnSaleLabel: 3,
+  hasExpiryLabel: 3,
+  followsEndingWord: 3.5,
+  precedesEndingWord: 1.5,
+  followsLimitWord: 1.5,
+  isLimitOfTask: 5,
+  isPromise: -3,
+  isOpening: -2,
+  isNone: 3.5,
+  isAboutObligation: -1.5,
+  isSettled: 11,
+  hasSettledBadge: 10,
+  hasZeroBalance: 4,
+  isOutstanding: -1.5,
+  isReceipt: 5,
+  isSystemScreen: 10,
+};
+const DECISION = { name: 'note/deadline', fieldName: 'deadline', priors, weights };
+
+type DeadlineCandidate = FieldCandidate<DateValue, keyof typeof priors>;
+
+function createCandidate(
+  document: ScreenDocument,
+  day: LastDay,
+  isOverdue: boolean,
+): DeadlineCandidate {
+  const { entity, features } = day;
+  const { before, after, previous, next } = findTermContext(document, DEADLINE_WORDS, entity);
+  const isLimit = features.isCounted || previous.includes('limit') || next.includes('limit');
+  return {
+    ...day,
+    features: {
+      ...features,
+      isOverdue: isOverdue && features.isPast,
+      hasDeadlineLabel: hasLabel(entity, 'deadline'),
+      hasOnSaleLabel: hasLabel(entity, 'onSale'),
+      hasExpiryLabel: hasLabel(entity, 'expiry'),
+      // In "must be received by 4 May", "received" labels no past event.
+      hasRecordLabel: features.hasRecordLabel && !isLimit,
+      followsEndingWord: before.includes('ending'),
+      precedesEndingWord: after.includes('ending'),
+      followsLimitWord: previous.includes('limit'),
+      isLimitOfTask: isLimit && [...before, ...after].includes('task'),
+      isPromise: before.filter((category) => category !== 'limit').at(-1) === 'promise',
+      isOpening: before.includes('opening') && !hasLabel(entity, 'onSale', 'deadline'),
+    },
+  };
+}
+
+export function rankDeadlines(document: ScreenDocument): Ranking<DeadlineCandidate> {
+  const days = listLastDays(document);
+  const statuses = days.length === 0 ? [] : listCategories(document.paragraphs, STATUS_WORDS);
+  const isOutstanding = statuses.includes('outstanding') || statuses.includes('overdue');
+  const features = {
+    isNone: true,
+    isAboutObligation: statuses.includes('obligation'),
+    isOutstanding,
+    isSettled:
+      statuses.find((status) => status === 'settled' || status === 'outstanding') === 'settled',
+    isReceipt: !isOutstanding && statuses.includes('receipt'),
+    hasSettledBadge: !isOutstanding && document.lines.some(({ text }) => BADGE_ALONE.test(text)),
+    hasZeroBalance: ZERO_BALANCE.test(document.text),
+    isSystemScreen: document.interfaceRoles.has('lockScreen') || isMessageList(document),
+  };
+  return rankCandidates(document, DECISION, [
+    ...days.map((day) => createCandidate(document, day, statuses.includes('overdue'))),
+    { value: null, features },
+  ]);
+}

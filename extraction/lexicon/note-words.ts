@@ -1,0 +1,67 @@
+import { createLexicon, createPhrasePattern } from '@/extraction/lexicon/lexicon';
+
+/** The words of the sentence around a date. */
+export const DEADLINE_WORDS = createLexicon({
+  limit: `by, before, until, til(l), through, thru, prior to, by/before/until the/this/next, later than,
+    by eod/cob, end of day, close of business, at the latest, bis, bis zum, spatestens, avant le, jusqu'au,
+    antes del, hasta el, entro il, ate, uiterlijk`,
+  task: `pay, payable, be paid, if paid, settle, transfer, return(s), returned, send, sent back, submit(ted),
+    renew, cancel, sign(ed), complete(d), fill, upload, file, apply, enrol(l), register, respond, reply,
+    confirm, verify, update, accept, claim, book, order, choose, vote, appeal, finish, bring, provide,
+    collect, collection, pick up, pickup, drop off, pick/drop it/them up/off, hand/turn in,
+    hand/turn it/them in, back, ship, post, mail, hold, held, move, need(s), needed, must, required, remember,
+    don't forget, make sure, let us/me know, you have, to avoid, parking, parked, zahlen, uberweisen,
+    payer, regler, pagar, pagare, betalen, betaal`,
+  ending: `due, deadline, overdue, expire(s), expiring, expiry, expiration, end(s), ending, close(s), closing,
+    lapse(s), run(s) out, renew(s), renewal, last day/date/chance, be charged/billed/debited/taken/collected,
+    be suspended/deleted/disconnected/cancelled/canceled, first charge/payment, billing starts, on sale,
+    presale, pre/general/public sale`,
+  opening: 'open, are/is/we open, hours, opens, available from, unlocks, start(s), began, begin(s)',
+  promise: `refund(ed), credited, processed, receive, appear, hear, get back to, be in touch, allow,
+    we'll/will reply/respond/contact/email/review, business/working days`,
+});
+
+/** The words anywhere on the screen that tell whether anything remains to be done. */
+export const STATUS_WORDS = createLexicon({
+  settled: `paid in full, fully paid, is/been/was paid/settled/submitted/returned/renewed/refunded/collected,
+    status paid/complete(d)/submitted/returned, payment successful/complete(d)/confirmed/confirmation,
+    you/thanks for your payment, you/thanks for paying/renewing/submitting/returning/completing,
+    received your payment/application/return/form/submission, successfully paid/submitted/renewed,
+    graded, turned/handed in, nothing more/else to do/pay, nothing to pay, no further action,
+    no action/payment needed/required/due/is, refund/return complete(d)/issued/processed, refund/return is complete,
+    application/submission/return received/submitted, item(s)/book(s) returned,
+    session/parking/trial ended, subscription/trial/membership cancelled/canceled, was/been picked up, you paid,
+    has ended, now closed`,
+  outstanding: `pay now/early/online/bill/invoice/card/balance, pay my/your, make a payment, amount/payment/total due,
+    minimum payment, unpaid, outstanding, not paid/submitted/graded/returned, not been/yet paid/submitted,
+    please pay/return/submit/renew/sign/complete/send, renew now/online, action needed/required,
+    late fee(s), reminder, to avoid, extend, start a return, cancel anytime, unless you cancel`,
+  obligation: `bill, invoice, next payment, instalment, installment, rent, tax, fine, penalty, citation, parking,
+    trial, subscription, renew, renewal, return(s), assignment, homework, application(s), form, enrollment,
+    enrolment, deadline, due, library, pickup, locker, presale`,
+  overdue: 'overdue, past due, was due, missed payment, final notice/reminder',
+  receipt: 'receipt, change due, cashier, served by, for shopping, auth code, cash tendered',
+});
+
+/** Alone in a cell, these are the status of a bill or a task. */
+export const SETTLED_BADGE = createPhrasePattern(
+  'paid, settled, submitted, completed, returned, refunded',
+);
+
+/** What a notice is about. With its sender, it makes a title: "Con Edison bill". */
+export const NOTICE_SUBJECT = createPhrasePattern(`
+  electricity/electric/energy/gas/water/phone/mobile/internet/broadband/medical/tax bill,
+  credit card bill/statement/payment, free trial, bill, invoice, statement, receipt, refund, return, trial,
+  subscription, membership, renewal, registration, prescription, application, appointment, policy, lease,
+  rent, permit, licence, license, passport, payment, order, loan, premium, assignment`);
+
+/** A heading with one of these could come from any sender. */
+export const GENERIC_HEADING_WORD = createPhrasePattern(`
+  your, you, we, thanks, thank, reminder, courtesy, action needed/required, important, current, new, tax invoice,
+  is ready/due/available, due, overdue, ending, expiring`);
+
+export const NOTE_TITLE_WORDS = createLexicon({
+  name: 'list, notes, ideas, bill, invoice, notice, receipt, essay, assignment, homework, summary',
+  nonName: 'hi, hello, dear, to me, unsubscribe, swipe up, total, subtotal, sign out',
+  caption: 'inbox, edited, due',
+});
