@@ -24,6 +24,8 @@ const MAX_NEIGHBOR_DISTANCE = 0.08;
 const MIN_PROSE_LINE_COUNT = 3;
 /** The times beside such a range are opening hours. */
 const MIN_LONG_RUN_DAYS = 14;
+/** Each candidate's am or pm can need a search of the whole text, so a long page has limits. */
+const MAX_CANDIDATE_COUNT = { times: 30, ends: 8 };
 const COUNTDOWN = /^(?:with)?in\b|later$|from now$/i;
 
 const DAY_DECISION = {
@@ -147,6 +149,7 @@ function rankTimes(
 ): MentionRanking {
   const candidates = mentions
     .filter((mention) => mention.time !== null && (day === null || canBeOnDay(mention, day)))
+    .slice(0, MAX_CANDIDATE_COUNT.times)
     .map((mention, index) => ({
       mention,
       value: listTimeReadings(mention, { ...EMPTY_PLAN, day, time: mention }, document)[0],
@@ -202,28 +205,31 @@ function rankEnds(
   const isCalendarEntry =
     laterMentions.filter(({ date }) => date !== null).length === 1 &&
     findEventWords(...document.paragraphs).has('calendarEntry');
-  const candidates = laterMentions.flatMap((printedMention, index) => {
-    const mention = attachTime(printedMention, laterMentions);
-    const { end } = resolvePeriod({ ...plan, end: mention }, document);
-    if (start === null || end === null) return [];
-    const { role, line, paragraph, textBefore, date } = mention;
-    const isAlone = !/\w{3}/.test(textBefore);
-    const gap = `${start.paragraph.text.slice(start.endIndex)} ${paragraph.text.slice(0, mention.index)}`;
-    const features = {
-      hasEndLabel: role === 'end',
-      followsRangeSeparator:
-        /^ *(?:-|to:?) *$/i.test(gap) || /^to:?$/i.test(findLineBefore(document, line)?.text ?? ''),
-      isNextPhrase: index === 0,
-      isBesideStart:
-        isAlone &&
-        (date === null ? start : plan.day)?.paragraph.lines.at(-1)?.rowIndex === line.rowIndex,
-      repeatsStartDay: isAlone && date === plan.day?.date,
-      isInCalendarEntry: isAlone && index === 0 && isCalendarEntry,
-      hasOtherLabel: role === 'unrelated' || role === 'entry' || start.role === 'entry',
-      distanceFromStart: Math.min(1, Math.max(0, getVerticalGap(line, start.line))),
-    };
-    return { mention, value: end, features };
-  });
+  const candidates = laterMentions
+    .slice(0, MAX_CANDIDATE_COUNT.ends)
+    .flatMap((printedMention, index) => {
+      const mention = attachTime(printedMention, laterMentions);
+      const { end } = resolvePeriod({ ...plan, end: mention }, document);
+      if (start === null || end === null) return [];
+      const { role, line, paragraph, textBefore, date } = mention;
+      const isAlone = !/\w{3}/.test(textBefore);
+      const gap = `${start.paragraph.text.slice(start.endIndex)} ${paragraph.text.slice(0, mention.index)}`;
+      const features = {
+        hasEndLabel: role === 'end',
+        followsRangeSeparator:
+          /^ *(?:-|to:?) *$/i.test(gap) ||
+          /^to:?$/i.test(findLineBefore(document, line)?.text ?? ''),
+        isNextPhrase: index === 0,
+        isBesideStart:
+          isAlone &&
+          (date === null ? start : plan.day)?.paragraph.lines.at(-1)?.rowIndex === line.rowIndex,
+        repeatsStartDay: isAlone && date === plan.day?.date,
+        isInCalendarEntry: isAlone && index === 0 && isCalendarEntry,
+        hasOtherLabel: role === 'unrelated' || role === 'entry' || start.role === 'entry',
+        distanceFromStart: Math.min(1, Math.max(0, getVerticalGap(line, start.line))),
+      };
+      return { mention, value: end, features };
+    });
   return rankCandidates(document, END_DECISION, [
     ...candidates,
     { ...NONE_CANDIDATE, mention: null },
