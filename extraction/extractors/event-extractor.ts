@@ -3,7 +3,7 @@ import { composePattern } from '@/domain/pattern';
 import { findTimeZoneInText } from '@/domain/time/city-search';
 import { createDateValue } from '@/domain/time/date-value';
 import { findNames } from '@/extraction/entities/names';
-import { createUncertainField, type ExtractedDraft, type Extractor } from '@/extraction/extractor';
+import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
 import { parseCalendarBarcode } from '@/extraction/extractors/event/calendar-barcode';
 import {
   findConversationPlan,
@@ -30,6 +30,7 @@ import { MEETING_HOSTS, OTHER_EVENTS_HEADING } from '@/extraction/lexicon/event-
 import { parseCoordinates } from '@/extraction/parsers/coordinates-parser';
 import { findLinks, getHostName } from '@/extraction/parsers/link-parser';
 import type { Features } from '@/extraction/ranking/rank-candidates';
+import { createReviewHints } from '@/extraction/ranking/review-hints';
 
 const CANCELLATION_NOTICE = composePattern`^\W*cancell?ed\W*$|${CANCELLATION_STATEMENT}`;
 
@@ -96,24 +97,14 @@ function createDraft(
     meetingUrl: findMeetingUrl(document),
     coordinates: parseCoordinates([document.text, ...document.input.barcodes].join('\n')),
   });
-  const isVenueUncertain = venue !== null && rankings.venue.isUncertain;
+  const hints = createReviewHints({ ...rankings, title: titles });
   return {
     kind: 'event',
     title: titles.best?.value ?? '',
     fields,
     isTicket: isTicket(document),
-    uncertainFields: [
-      ...(weeklyFields ? [] : schedule.uncertainFields),
-      ...(isVenueUncertain
-        ? [createUncertainField('venue', venue, rankings.venue.suggestions)]
-        : []),
-    ],
-    suggestions: {
-      ...schedule.suggestions,
-      title: titles.suggestions,
-      venue: rankings.venue.suggestions,
-      address: rankings.address.suggestions,
-    },
+    uncertainFields: [...(weeklyFields ? [] : schedule.uncertainFields), ...hints.uncertainFields],
+    suggestions: { ...schedule.suggestions, ...hints.suggestions },
   };
 }
 

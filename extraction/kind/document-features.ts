@@ -103,7 +103,6 @@ function computeDateFeatures({ dates, dateContext }: ScreenDocument): Features {
     hasManyTimes: times.length > upcomingDates.length + MIN_LIST_LENGTH,
     pastDateCount: countDistinct(pastDates, getLastDate),
     timeCount: countDistinct(times, ({ time }) => time),
-    hasDeadline: upcomingDates.length === 0 && hasDateWithLabel('deadline', 'onSale'),
     hasExpiryDate: hasDateWithLabel('expiry'),
     hasDeliveryDate: hasDateWithLabel('delivery'),
     hasTravelDate: hasDateWithLabel('departure', 'boarding', 'checkOut'),

@@ -62,7 +62,9 @@ const PHRASES_BY_TOPIC = {
     refund(ed), bank, iban`,
   obligation: `bill, amount/payment due, due, due date, overdue, minimum payment, autopay, renew(s), renewal,
     free trial, trial, subscription, deadline, submit, submitted, assignment, application(s), penalty, fine,
-    your return, return by/label/window, action needed/required, parking, permission, on sale, instalment`,
+    your return, return by/label/window, action needed/required, parking, permission, on sale, instalment,
+    eligible through, start a return, pick up by, due back, citation, please sign, review and sign, enrollment,
+    rent`,
   shipment: `parcel(s), package(s), shipment(s), consignment, courier, carrier, awb, waybill, tracking,
     track, track your/my order/package/parcel/delivery, track order/package/parcel, tracking number/id/code,
     sendung, paket, colis, paquete, envio, pacco, spedizione, encomenda, pakket`,
@@ -72,8 +74,9 @@ const PHRASES_BY_TOPIC = {
     deliver your, warehouse, sorting/distribution centre/center/facility, customs, shipping update/confirmation/status`,
   order:
     'your order, order confirmed/placed/status/number/id/no/details, order #, ordered, delivery',
-  offer: `coupon(s), voucher(s), promo, promo code, discount, offer(s), off, cashback, redeem, gift card,
-    egift, referral, reward(s), bonus, at checkout, scratch, claim, avail, save #, free shipping`,
+  offer: `coupon(s), voucher(s), promo, promo code, discount, offer(s), off, cashback, redeem, gift card/certificate/voucher,
+    store credit, e gift, redemption,
+     referral, reward(s), bonus, at checkout, scratch, claim, avail, save #, free shipping`,
   codeUse: `code, use/with/enter/apply/claim/invite code, use/enter the code, your code, copy, copy code,
     tap to copy, how to redeem, redeem now, terms and conditions`,
   expiry:

@@ -22,11 +22,8 @@ import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
 import { tokenizeText } from '@/extraction/lexicon/lexicon';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
 import { MASK, maskSpans } from '@/extraction/parsers/dates/token-mask';
-import {
-  rankCandidates,
-  type Ranking,
-  type TextCandidate,
-} from '@/extraction/ranking/rank-candidates';
+import { rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
+import type { FieldCandidate } from '@/extraction/ranking/review-hints';
 import weights from '@/extraction/weights/event/title.generated.json';
 
 const MEALS_BY_START_TIME = [
@@ -140,7 +137,7 @@ function createHeadingCandidate(
   document: ScreenDocument,
   heading: Heading,
   { plan, venue }: TitleParts,
-): TextCandidate {
+): FieldCandidate<string> {
   const caption = readCaption(document, heading);
   const value = caption ?? removeDates(document, heading);
   const tokens = tokenizeText(value);
@@ -180,7 +177,10 @@ function createHeadingCandidate(
 }
 
 /** Ranks the printed headings, the name in "Your tickets for …", and a description. */
-export function rankTitles(document: ScreenDocument, parts: TitleParts): Ranking<TextCandidate> {
+export function rankTitles(
+  document: ScreenDocument,
+  parts: TitleParts,
+): Ranking<FieldCandidate<string>> {
   const headings = parts.plan.source === 'page' ? listHeadings(document) : [];
   const words = findEventWords(...document.paragraphs);
   const describesBooking =

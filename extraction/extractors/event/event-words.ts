@@ -1,7 +1,7 @@
 import { composePattern, createGlobalPattern } from '@/domain/pattern';
 import { ANY_ACTIVITY, COMMITMENT_CUE } from '@/extraction/lexicon/conversation-words';
 import { EVENT_WORDS } from '@/extraction/lexicon/event-words';
-import { findTerms, type Token } from '@/extraction/lexicon/lexicon';
+import { findCategories, type Token } from '@/extraction/lexicon/lexicon';
 
 export type EventWord = (typeof EVENT_WORDS.categories)[number];
 
@@ -15,8 +15,7 @@ export function removeOtherCommitments(text: string): string {
 }
 
 export function findEventWords(...items: { tokens: readonly Token[] }[]): Set<EventWord> {
-  const terms = items.flatMap(({ tokens }) => findTerms(EVENT_WORDS, tokens));
-  return new Set(terms.flatMap(({ categories }) => categories));
+  return new Set(items.flatMap(({ tokens }) => [...findCategories(EVENT_WORDS, tokens)]));
 }
 
 export function hasActivityWord(words: Set<EventWord>): boolean {

@@ -1,5 +1,5 @@
 import { hasLabel } from '@/extraction/entities/labels';
-import { findNames, type NameEntity } from '@/extraction/entities/names';
+import type { NameEntity } from '@/extraction/entities/names';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import { findEventWords } from '@/extraction/extractors/event/event-words';
 import {
@@ -21,8 +21,8 @@ import {
   rankCandidates,
   type Decision,
   type Ranking,
-  type TextCandidate,
 } from '@/extraction/ranking/rank-candidates';
+import type { FieldCandidate } from '@/extraction/ranking/review-hints';
 import addressWeights from '@/extraction/weights/event/address.generated.json';
 import conversationVenueWeights from '@/extraction/weights/event/conversation-venue.generated.json';
 import venueWeights from '@/extraction/weights/event/venue.generated.json';
@@ -84,7 +84,7 @@ export function rankVenues(
   document: ScreenDocument,
   plan: EventPlan,
   names: NameEntity[],
-): Ranking<TextCandidate> {
+): Ranking<FieldCandidate<string>> {
   const isTableBooking = findEventWords(...document.paragraphs).has('tableBooking');
   const [largestName] = names
     .filter((name) => name.text.length > 3 && !findEventWords(name.paragraph).has('boilerplate'))
@@ -94,6 +94,7 @@ export function rankVenues(
     );
   const candidates = names.map((name) => ({
     value: findOnlineVenue(name) ?? findWrappedName(document, name, names) ?? name.text,
+    sourceText: name.line.text,
     features: {
       ...computeWordingFeatures(name),
       ...computeContextFeatures(document, name),
@@ -115,7 +116,10 @@ export function rankVenues(
   return rankCandidates(document, VENUE_DECISIONS[plan.source], [...candidates, none]);
 }
 
-export function rankAddresses(document: ScreenDocument, plan: EventPlan): Ranking<TextCandidate> {
+export function rankAddresses(
+  document: ScreenDocument,
+  plan: EventPlan,
+): Ranking<FieldCandidate<string>> {
   const candidates = document.addresses.map((entity) => ({
     value: entity.address,
     features: {
@@ -126,13 +130,4 @@ export function rankAddresses(document: ScreenDocument, plan: EventPlan): Rankin
     },
   }));
   return rankCandidates(document, ADDRESS_DECISION, [...candidates, NONE_CANDIDATE]);
-}
-
-export function findVenue(
-  document: ScreenDocument,
-  plan: EventPlan,
-  _heading: null,
-): { name: string } | null {
-  const name = rankVenues(document, plan, findNames(document)).best?.value;
-  return name ? { name } : null;
 }
