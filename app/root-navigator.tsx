@@ -6,11 +6,14 @@ import { AppearanceScreen } from '@/app/screens/appearance-screen';
 import { BackupScreen } from '@/app/screens/backup-screen';
 import { BranchScreen } from '@/app/screens/branch-screen';
 import { BranchesScreen } from '@/app/screens/branches-screen';
+import { BulkImportScreen } from '@/app/screens/bulk-import-screen';
 import { CleanupScreen } from '@/app/screens/cleanup-screen';
 import { CookModeScreen } from '@/app/screens/cook-mode-screen';
 import { EditLeafScreen } from '@/app/screens/edit-leaf-screen';
+import { FilteredLeavesScreen } from '@/app/screens/filtered-leaves-screen';
 import { ImageScreen } from '@/app/screens/image-screen';
 import { LeafScreen } from '@/app/screens/leaf-screen';
+import { NewScreenshotsScreen } from '@/app/screens/new-screenshots-screen';
 import { OnboardingScreen } from '@/app/screens/onboarding-screen';
 import { PaywallScreen } from '@/app/screens/paywall-screen';
 import { PhotoCleanupScreen } from '@/app/screens/photo-cleanup-screen';
@@ -21,6 +24,7 @@ import { SearchScreen } from '@/app/screens/search-screen';
 import { ShortcutsScreen } from '@/app/screens/shortcuts-screen';
 import { TicketScreen } from '@/app/screens/ticket-screen';
 import { TripGroupScreen } from '@/app/screens/trip-group-screen';
+import { UnreviewedLeavesScreen } from '@/app/screens/unreviewed-leaves-screen';
 import { WeeklyChallengeScreen } from '@/app/screens/weekly-challenge-screen';
 import { TabNavigator } from '@/app/tab-navigator';
 import type { RootParamList } from '@/constants/routes';
@@ -41,6 +45,10 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="TripGroup" component={TripGroupScreen} />
           <Stack.Screen name="Branch" component={BranchScreen} />
           <Stack.Screen name="Branches" component={BranchesScreen} />
+          <Stack.Screen name="NewScreenshots" component={NewScreenshotsScreen} />
+          <Stack.Screen name="BulkImport" component={BulkImportScreen} />
+          <Stack.Screen name="UnreviewedLeaves" component={UnreviewedLeavesScreen} />
+          <Stack.Screen name="FilteredLeaves" component={FilteredLeavesScreen} />
           <Stack.Screen name="QuickAccess" component={QuickAccessScreen} />
           <Stack.Screen name="Cleanup" component={CleanupScreen} />
           <Stack.Screen name="PhotoCleanup" component={PhotoCleanupScreen} />

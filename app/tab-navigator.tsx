@@ -11,7 +11,7 @@ import { useRequestImport } from '@/hooks/use-request-import';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-function ConnectedTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+function ConnectedTabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
   const requestImport = useRequestImport();
   const activeRoute = state.routes[state.index];
 
@@ -21,6 +21,8 @@ function ConnectedTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
     navigation.emit({ type: 'tabPress', target: activeRoute.key, canPreventDefault: true });
   }
 
+  // Screens use this option only to hide the bar.
+  if (descriptors[activeRoute.key].options.tabBarStyle) return null;
   return (
     <TabBar
       activeTab={activeRoute.name}

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { LeafFilterName } from '@/domain/leaves/leaf-filters';
 import type { NotificationAction } from '@/domain/reminders/reminder';
 
 /** Selects the paywall's headline. */
@@ -48,6 +49,11 @@ export type RootParamList = {
   TripGroup: { tripGroupId: string };
   Branch: { branchId: string };
   Branches: undefined;
+  NewScreenshots: undefined;
+  BulkImport: undefined;
+  UnreviewedLeaves: undefined;
+  /** `leafIds` narrows the filter to those leaves. */
+  FilteredLeaves: { filterName: Exclude<LeafFilterName, 'unreviewed'>; leafIds?: string[] };
   QuickAccess: undefined;
   Cleanup: undefined;
   PhotoCleanup: undefined;

@@ -1,4 +1,4 @@
-import { deleteSearchEntry, upsertSearchEntry } from '@/database/search-index';
+import { deleteSearchEntries, upsertSearchEntry } from '@/database/search-index';
 import { hasRows } from '@/database/select-helpers';
 import { leafSchema, type Leaf } from '@/domain/leaves/leaf';
 import { FREE_ACCESS_DURATION_MS } from '@/domain/leaves/leaf-access';
@@ -8,6 +8,7 @@ import type { SqlConnection, SqlValue } from '@/services/sql-connection';
 
 /** Takes the current time as its one parameter. */
 export const IS_ACTIVE_SQL = '(archive_at IS NULL OR archive_at > ?)';
+const ID_IN_LIST_SQL = 'id IN (SELECT value FROM json_each(?))';
 
 /** Returns null for an invalid row. Every read omits such a row, and an export reports it. */
 export function parseLeafRow(data: string): Leaf | null {
@@ -70,6 +71,15 @@ export async function countActiveLeaves(
   return leafCount;
 }
 
+export function listLeavesById(
+  connection: SqlConnection,
+  leafIds: string[],
+  { isSensitiveOnly = false } = {},
+): Promise<Leaf[]> {
+  const clauses = `WHERE ${ID_IN_LIST_SQL} AND is_sensitive >= ?`;
+  return selectLeaves(connection, clauses, [JSON.stringify(leafIds), Number(isSensitiveOnly)]);
+}
+
 export function hasSensitiveLeaf(connection: SqlConnection): Promise<boolean> {
   return hasRows(connection, 'SELECT 1 FROM leaves WHERE is_sensitive', []);
 }
@@ -98,7 +108,13 @@ export async function upsertLeaf(transaction: SqlConnection, leaf: Leaf): Promis
   await upsertSearchEntry(transaction, leaf);
 }
 
-export async function deleteLeafRow(transaction: SqlConnection, leafId: string): Promise<void> {
-  await deleteSearchEntry(transaction, leafId);
-  await transaction.runStatement('DELETE FROM leaves WHERE id = ?', [leafId]);
+export async function deleteLeafRows(transaction: SqlConnection, leafIds: string[]): Promise<void> {
+  await deleteSearchEntries(transaction, leafIds);
+  await transaction.runStatement(`DELETE FROM leaves WHERE ${ID_IN_LIST_SQL}`, [
+    JSON.stringify(leafIds),
+  ]);
+}
+
+export function deleteLeafRow(transaction: SqlConnection, leafId: string): Promise<void> {
+  return deleteLeafRows(transaction, [leafId]);
 }

@@ -64,6 +64,39 @@ export function listLeafScreenshots(
   );
 }
 
+/** Returns the screenshots of each of `leafIds`, in the order in which they were linked. */
+export async function listScreenshotsByLeafId(
+  connection: SqlConnection,
+  leafIds: string[],
+): Promise<Map<string, Screenshot[]>> {
+  const rows = await connection.selectRows<{ leafId: string; data: string }>(
+    `SELECT leaf_id AS leafId, data FROM screenshots JOIN leaf_screenshots ON screenshot_id = id
+     WHERE leaf_id IN (SELECT value FROM json_each(?)) ORDER BY leaf_screenshots.rowid`,
+    [JSON.stringify(leafIds)],
+  );
+  const screenshotsByLeafId = new Map(leafIds.map((leafId) => [leafId, [] as Screenshot[]]));
+  for (const { leafId, data } of rows) screenshotsByLeafId.get(leafId)?.push(JSON.parse(data));
+  return screenshotsByLeafId;
+}
+
+export type StoredImage = Pick<Screenshot, 'assetId' | 'contentHash' | 'imagePath'>;
+
+/** Returns the images of `leafIds` that no other leaf has. */
+export function listExclusiveImages(
+  connection: SqlConnection,
+  leafIds: string[],
+): Promise<StoredImage[]> {
+  return connection.selectRows<StoredImage>(
+    `WITH selection AS (SELECT value FROM json_each(?))
+     SELECT asset_id AS assetId, content_hash AS contentHash, data ->> 'imagePath' AS imagePath
+     FROM screenshots
+     WHERE id IN (SELECT screenshot_id FROM leaf_screenshots WHERE leaf_id IN selection)
+     AND NOT EXISTS (
+       SELECT 1 FROM leaf_screenshots WHERE screenshot_id = id AND leaf_id NOT IN selection)`,
+    [JSON.stringify(leafIds)],
+  );
+}
+
 /** Inserts the screenshot if it is new, which makes its files permanent, and links it. */
 export async function attachScreenshot(
   transaction: SqlConnection,
@@ -86,17 +119,33 @@ export function updateScreenshot(connection: SqlConnection, screenshot: Screensh
   return connection.runStatement(sql, [JSON.stringify(screenshot), screenshot.id]);
 }
 
-/** Deletes and dismisses the screenshot unless a leaf refers to it. Its files become temporary. */
-export async function deleteUnusedScreenshot(
+/** Deletes and dismisses each of `screenshots` that no leaf refers to. Its files become temporary. */
+export async function deleteUnusedScreenshots(
+  transaction: SqlConnection,
+  screenshots: Screenshot[],
+  now: number,
+): Promise<void> {
+  const clauses = `FROM screenshots WHERE id IN (SELECT value FROM json_each(?))
+    AND NOT EXISTS (SELECT 1 FROM leaf_screenshots WHERE screenshot_id = screenshots.id)`;
+  const parameters = [JSON.stringify(screenshots.map(({ id }) => id))];
+  const rows = await transaction.selectRows<{ id: string }>(`SELECT id ${clauses}`, parameters);
+  await transaction.runStatement(
+    `INSERT INTO dismissed_screenshots (content_hash, asset_id)
+     SELECT content_hash, asset_id ${clauses}`,
+    parameters,
+  );
+  await transaction.runStatement(`DELETE ${clauses}`, parameters);
+  const deletedIds = new Set(rows.map(({ id }) => id));
+  const paths = screenshots.filter(({ id }) => deletedIds.has(id)).flatMap(getFilePaths);
+  await registerTemporaryFiles(transaction, paths, now);
+}
+
+export function deleteUnusedScreenshot(
   transaction: SqlConnection,
   screenshot: Screenshot,
   now: number,
 ): Promise<void> {
-  const linksSql = 'SELECT 1 FROM leaf_screenshots WHERE screenshot_id = ?';
-  if (await hasRows(transaction, linksSql, [screenshot.id])) return;
-  await transaction.runStatement('DELETE FROM screenshots WHERE id = ?', [screenshot.id]);
-  await dismissScreenshot(transaction, screenshot);
-  await registerTemporaryFiles(transaction, getFilePaths(screenshot), now);
+  return deleteUnusedScreenshots(transaction, [screenshot], now);
 }
 
 export function dismissScreenshot(

@@ -11,10 +11,13 @@ export function insertUserAction(
   );
 }
 
-export function deleteArchiveActions(connection: SqlConnection, leafId: string): Promise<void> {
+export function deleteArchiveActions(
+  connection: SqlConnection,
+  ...leafIds: string[]
+): Promise<void> {
   return connection.runStatement(
-    `DELETE FROM user_actions WHERE type = 'archive' AND leaf_id = ?`,
-    [leafId],
+    `DELETE FROM user_actions WHERE type = 'archive' AND leaf_id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(leafIds)],
   );
 }
 

@@ -1,10 +1,11 @@
 import type { BranchGroup } from '@/domain/branches/branch-groups';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useBranchGroups } from '@/hooks/use-branch-groups';
+import { useListedLeaves } from '@/hooks/use-listed-leaves';
 import { useListActiveLeavesQuery } from '@/store/api/leaf-api';
 
 export interface BranchOverview {
-  /** All active leaves. */
+  /** The active leaves, without the unreviewed notes. */
   leaves: LeafSummary[];
   groups: BranchGroup[];
 }
@@ -17,8 +18,9 @@ interface BranchOverviewResult {
 }
 
 export function useBranchOverview(): BranchOverviewResult {
-  const { data: leaves, ...leavesQuery } = useListActiveLeavesQuery();
-  const { data: groups, ...groupsQuery } = useBranchGroups(leaves ?? []);
+  const { data: activeLeaves, ...leavesQuery } = useListActiveLeavesQuery();
+  const leaves = useListedLeaves(activeLeaves);
+  const { data: groups, ...groupsQuery } = useBranchGroups(leaves);
   const { isError, refetch } = leavesQuery.isError ? leavesQuery : groupsQuery;
-  return { data: leaves && groups && { leaves, groups }, isError, refetch };
+  return { data: activeLeaves && groups && { leaves, groups }, isError, refetch };
 }

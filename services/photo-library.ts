@@ -21,6 +21,8 @@ export interface PhotoLibrary {
   isAssetInCloud(assetId: string): Promise<boolean>;
   /** Returns a file URI. For an asset in the cloud this downloads it, with no timeout. */
   getAssetUri(assetId: string): Promise<string>;
+  /** Returns a URI for display only, from which the system serves a small version. */
+  getPreviewUri(assetId: string): string;
   /** Opens the system's multiple-selection picker. Returns no sources when it is cancelled. */
   pickImages(): Promise<ScreenshotSource[]>;
   saveImage(uri: string): Promise<void>;
@@ -72,6 +74,8 @@ export function createDevicePhotoLibrary(logger: Logger): PhotoLibrary {
     isAssetInCloud: async (assetId) =>
       Platform.OS === 'ios' && new MediaLibrary.Asset(assetId).getIsInCloud(),
     getAssetUri: async (assetId) => new MediaLibrary.Asset(assetId).getUri(),
+    // An id is a ph:// or content:// URI, and expo-image loads both.
+    getPreviewUri: (assetId) => assetId,
     pickImages: async () =>
       pickImages(logger, { canReadLibrary: (await getPermission()) === 'granted' }),
     saveImage,

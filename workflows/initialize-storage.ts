@@ -1,11 +1,18 @@
+import { listPendingUris } from '@/database/bulk-import-repository';
 import { openDatabase } from '@/database/open-database';
 import { clearAssetIds } from '@/database/photo-original-repository';
 import { AppError, serializeError } from '@/domain/app-error';
 import { deleteOrphanFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
+/** An unfinished bulk import still needs its copies, and deletes each after its turn. */
+async function deleteUnusedPickerCopies({ database, services }: WorkflowContext): Promise<void> {
+  if ((await listPendingUris(database)).length === 0)
+    await services.fileStore.deleteAllPickerCopies();
+}
+
 export async function initializeStorage(context: WorkflowContext): Promise<void> {
-  const { fileStore, logger } = context.services;
+  const { logger } = context.services;
   try {
     await openDatabase(context.database);
   } catch (cause) {
@@ -16,7 +23,7 @@ export async function initializeStorage(context: WorkflowContext): Promise<void>
   if (!context.getSettings().hasCompletedOnboarding) {
     await logger.logRejection('clearAssetIds', clearAssetIds(context.database));
   }
-  await logger.logRejection('deleteAllPickerCopies', fileStore.deleteAllPickerCopies());
+  await logger.logRejection('deleteAllPickerCopies', deleteUnusedPickerCopies(context));
   await logger.logRejection('deleteOrphanFiles', deleteOrphanFiles(context));
 }
 

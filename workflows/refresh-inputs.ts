@@ -1,5 +1,6 @@
 import { refreshEntitlement, subscribeToPurchases } from '@/workflows/billing';
 import { importNewScreenshots } from '@/workflows/import/auto-import';
+import { runBulkImport } from '@/workflows/import/bulk-import';
 import { retryFailedRecognitions } from '@/workflows/import/retry-recognition';
 import { refreshPosition } from '@/workflows/reminders/position';
 import {
@@ -23,6 +24,7 @@ export async function refreshInputs(context: WorkflowContext): Promise<void> {
   await Promise.all([
     logger.logRejection('importNewScreenshots', importNewScreenshots(context)),
     logger.logRejection('retryFailedRecognitions', retryFailedRecognitions(context)),
+    logger.logRejection('runBulkImport', runBulkImport(context)),
     refreshEntitlement(context),
     logger.logRejection('refreshPosition', refreshPosition(context)),
     logger.logRejection('scanWatchedDirectory', scanWatchedDirectory(context)),

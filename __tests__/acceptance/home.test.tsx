@@ -172,7 +172,7 @@ describe('the automatic import notice', () => {
   beforeEach(async () => {
     context = await createProListContext();
     context.services.photoLibrary.permission = 'granted';
-    setAutoImportEnabled(context, true);
+    await setAutoImportEnabled(context, true);
     addScreenshot(context.services, { lines: ['Paint'] });
   });
 
@@ -192,7 +192,7 @@ describe('the automatic import notice', () => {
     await act(() => appState.setStatus('background'));
     fileStore.availableBytes = DEFAULT_AVAILABLE_BYTES;
     await act(() => appState.setStatus('active'));
-    await findLeafCard('Paint');
+    await screen.findByText('1 other screenshot');
     expect(screen.queryByText('Auto-catch is paused')).toBeNull();
     expect(takeLoggedOperations()).toEqual(['importAsset']);
   });

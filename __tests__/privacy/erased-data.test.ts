@@ -2,11 +2,12 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { MAX_IN_PLACE_ERASURE_COUNT } from '@/database/search-index';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestServices } from '@/test/create-test-services';
 import { launchHeadlessApp, waitForIdle, type HeadlessApp } from '@/test/headless-app';
 import { createNodeSqlConnection } from '@/test/node-sql-connection';
-import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
+import { deleteLeaf, deleteLeaves } from '@/workflows/leaves/delete-leaf';
 import { setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
 
 // The leaf holds the word in upper case, and the search index in lower case.
@@ -43,6 +44,18 @@ describe('the database file and its write-ahead log', () => {
 
   it('hold no word of a deleted leaf', async () => {
     await deleteLeaf(app.context, leafId);
+
+    expect(await hasStoredText(/zyplugh/i)).toBe(false);
+  });
+
+  it('hold no word of a leaf that was deleted with many others', async () => {
+    const leafIds = [leafId];
+    while (leafIds.length <= MAX_IN_PLACE_ERASURE_COUNT) {
+      leafIds.push((await addLeaf(app.context, { kind: 'note' })).id);
+    }
+    await addLeaf(app.context, { kind: 'note', title: 'Remaining note' });
+
+    await deleteLeaves(app.context, leafIds);
 
     expect(await hasStoredText(/zyplugh/i)).toBe(false);
   });

@@ -3,6 +3,7 @@ import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, restartContext, type TestContext } from '@/test/create-test-context';
 import { createBackupBytes } from '@/test/stored-data';
 import { restoreBackup } from '@/workflows/backup/restore-backup';
+import { runBulkImport } from '@/workflows/import/bulk-import';
 import { startImportRequest } from '@/workflows/import/import-request';
 
 const COPY_URI = `${PICKER_CACHE_URI}copy`;
@@ -28,6 +29,25 @@ describe("a picker's copy", () => {
     expect(outcome.status).toBe('ready');
     expect(hasCopy()).toBe(false);
   });
+
+  it.each([1, 2])(
+    'is deleted once it has been imported as one of %i shared images',
+    async (count) => {
+      const { fileStore } = context.services;
+      const [source, other] = ['Paint', 'Tiles'].map((line) =>
+        addScreenshot(context.services, { lines: [line] }),
+      );
+      fileStore.writeFile(COPY_URI, fileStore.readFile(source.uri));
+      const sources = [{ ...source, uri: COPY_URI }, other].slice(0, count);
+
+      const request = startImportRequest(context, { type: 'images', sources });
+      await request.outcome;
+      await request.closeRequest();
+      await runBulkImport(context);
+
+      expect(hasCopy()).toBe(false);
+    },
+  );
 
   it('is deleted after a restore', async () => {
     context.services.fileStore.writeFile(COPY_URI, await createBackupBytes(context));

@@ -62,6 +62,7 @@ async function readAllScreens(app: Awaited<ReturnType<typeof renderWithSecrets>>
     tripGroupId: app.tripId,
     branchId: 'main',
     screenshotIndex: 0,
+    filterName: 'undated',
   };
   const routes = [
     ...TAB_NAMES.map((tabName) => ({ name: 'Tabs', params: { screen: tabName } })),

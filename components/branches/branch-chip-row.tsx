@@ -10,13 +10,20 @@ import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useBranchGroups } from '@/hooks/use-branch-groups';
 
+interface BranchChipRowProps {
+  leaves: readonly LeafSummary[];
+  /** Chips that precede the branches. */
+  leading: ReactNode;
+}
+
 /** Links from Home's list view to the branches. */
-export function BranchChipRow({ leaves }: { leaves: readonly LeafSummary[] }): ReactNode {
+export function BranchChipRow({ leaves, leading }: BranchChipRowProps): ReactNode {
   const navigation = useAppNavigation();
   const { data: groups = [] } = useBranchGroups(leaves);
   return (
     <View style={styles.container}>
       <ChipRow>
+        {leading}
         <Chip label="All branches" onPress={() => navigation.navigate('Branches')} />
         {groups.map(
           (group) => group.id !== MAIN_BRANCH_ID && <BranchChip key={group.id} group={group} />,

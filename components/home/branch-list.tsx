@@ -11,8 +11,8 @@ import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getHomeSectionTitle, type SectionRow } from '@/domain/presentation/leaf-sections';
 import { useSectionRows } from '@/hooks/use-section-rows';
 
-function renderRow({ item }: ListRenderItemInfo<SectionRow>): ReactElement {
-  return <BranchRow row={item} />;
+function renderRow({ item, index }: ListRenderItemInfo<SectionRow>): ReactElement {
+  return <BranchRow row={item} isFirst={index === 0} />;
 }
 
 interface BranchListProps {

@@ -7,6 +7,7 @@ import { CollapsingView } from '@/components/home/height-transitions';
 import { LeafCard } from '@/components/leaf/leaf-card';
 import { LeafExitAnimation } from '@/components/leaf/leaf-exit-animation';
 import { LEAF_CARD_GAP } from '@/components/leaf/leaf-list';
+import { SelectableHeading } from '@/components/selection/selectable-heading';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { SPACING } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
@@ -36,12 +37,13 @@ function BranchCard({ leaf }: { leaf: LeafSummary }): ReactNode {
   return <LeafCard leaf={leaf} trailing={useDueCardAction(leaf)} />;
 }
 
-export function BranchRow({ row }: { row: SectionRow }): ReactNode {
+export function BranchRow({ row, isFirst }: { row: SectionRow; isFirst: boolean }): ReactNode {
   const isExiting = use(IsExitingContext);
+  const Heading = isFirst ? SelectableHeading : SectionHeading;
   const content = (
     <View style={styles[row.type]}>
       {row.type === 'heading' ? (
-        <SectionHeading title={row.title} />
+        <Heading title={row.title} />
       ) : (
         <LeafExitAnimation leaf={row.leaf}>
           <BranchCard leaf={row.leaf} />

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { G, Path, Svg } from 'react-native-svg';
 
+import { useBulkStatus } from '@/components/bulk-import/use-bulk-status';
+import { useNewScreenshots } from '@/components/bulk-import/use-new-screenshots';
 import { Mascot, MASCOT_GEOMETRY } from '@/components/mascot/mascot';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SPACING } from '@/constants/theme';
@@ -10,8 +12,8 @@ import { useRequestImport } from '@/hooks/use-request-import';
 import { useTheme } from '@/hooks/use-theme';
 
 const MASCOT_WIDTH = 236;
-/** In a shorter window the illustration shrinks, so that the link stays above the tab bar. */
-const FULL_SCALE_WINDOW_HEIGHT = 800;
+/** In a shorter window the illustration shrinks, so that the actions stay above the tab bar. */
+const FULL_SCALE_WINDOW_HEIGHT = 900;
 
 function BranchIllustration(): ReactNode {
   const { colors } = useTheme();
@@ -43,11 +45,19 @@ function BranchIllustration(): ReactNode {
 
 export function EmptyBranch(): ReactNode {
   const requestImport = useRequestImport();
+  const { data: newAssets = [], hasFullAccess } = useNewScreenshots();
+  // Without access, the request asks for it or explains how to grant it.
+  const canImportRecent = useBulkStatus() === 'none' && (!hasFullAccess || newAssets.length > 0);
+  const recentAction = {
+    label: 'Catch recent screenshots',
+    onPress: () => requestImport({ type: 'recent' }),
+  };
   return (
     <EmptyState
       illustration={<BranchIllustration />}
       title={'Take a screenshot,\nthen tap Catch'}
       message="Plans, flights and notes become leaves. They are read on this device."
+      action={canImportRecent ? recentAction : undefined}
       secondaryAction={{
         label: 'Choose older screenshots',
         onPress: () => requestImport({ type: 'picker' }),

@@ -10,6 +10,8 @@ import { EmptyBranch } from '@/components/home/empty-branch';
 import { FreeArchivedLeaves } from '@/components/home/free-archived-leaves';
 import { ExpandingView } from '@/components/home/height-transitions';
 import { HomeHeader } from '@/components/home/home-header';
+import { NextRows } from '@/components/home/next-rows';
+import { StatusRows } from '@/components/home/status-rows';
 import { TicketCards } from '@/components/home/ticket-cards';
 import { AutoImportNotice } from '@/components/import/auto-import-notice';
 import { TreeView } from '@/components/tree/tree-view';
@@ -17,17 +19,15 @@ import { Screen } from '@/components/ui/screen';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { CONTENT_COLUMN } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
-import { findOpenTicketWindows } from '@/domain/trips/ticket-window';
 import { useArchiveNotice } from '@/hooks/use-archive-notice';
 import { useDisplayedLeaves } from '@/hooks/use-displayed-leaves';
+import { useListedLeaves } from '@/hooks/use-listed-leaves';
 import { useSetting } from '@/hooks/use-setting';
-import { useTimeSelector } from '@/hooks/use-time-selector';
 
 export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): ReactNode {
   const isPro = useSetting('isPro');
   const isTreeView = useSetting('homeView') === 'tree' && isPro;
-  const leaves = useDisplayedLeaves(activeLeaves);
-  const hasTicket = useTimeSelector(({ now }) => findOpenTicketWindows(leaves, now).length > 0);
+  const leaves = useDisplayedLeaves(useListedLeaves(activeLeaves));
   const [notice, dismissNotice] = useArchiveNotice();
   // The notice waits for the exit animation, which it would otherwise push down the screen.
   const isNoticeShown = notice !== null && !leaves.some(({ id }) => id === notice.latestLeaf.id);
@@ -42,6 +42,7 @@ export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
           <AutoImportNotice />
           <DeviceBackupPrompt />
           {noticeBanner}
+          <StatusRows activeLeaves={activeLeaves} />
           {!isPro && <FreeArchivedLeaves />}
         </View>
         <EmptyBranch />
@@ -49,15 +50,15 @@ export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
     );
   }
 
-  const weeklyLinks = <WeeklyLinks leaves={leaves} />;
   const banners = (
     <>
       {isPro && <TicketCards leaves={leaves} />}
+      {isTreeView && <NextRows leaves={leaves} />}
+      <StatusRows activeLeaves={activeLeaves} />
       <AutoImportNotice />
       <DeviceBackupPrompt />
       {isTreeView ? noticeBanner : <ExpandingView>{noticeBanner}</ExpandingView>}
-      {isTreeView && !hasTicket && weeklyLinks}
-      {isPro && !isTreeView && <BranchChipRow leaves={leaves} />}
+      {isPro && !isTreeView && <BranchChipRow leaves={leaves} leading={<WeeklyLinks />} />}
     </>
   );
   return (
@@ -65,11 +66,7 @@ export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
       {isTreeView ? (
         <TreeView leaves={leaves} banners={banners} />
       ) : (
-        <BranchList
-          leaves={leaves}
-          banners={banners}
-          footer={isPro ? weeklyLinks : <FreeArchivedLeaves />}
-        />
+        <BranchList leaves={leaves} banners={banners} footer={!isPro && <FreeArchivedLeaves />} />
       )}
     </Screen>
   );

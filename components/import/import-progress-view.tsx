@@ -7,8 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
-import { useDisplayOverride } from '@/hooks/use-display-override';
-import type { RequestProgress } from '@/workflows/import/import-request';
+import type { ImportProgress } from '@/workflows/import/prepare-import';
 
 const STEPS = {
   locating: { label: 'Fetching your screenshot…', fraction: 0.1 },
@@ -18,24 +17,13 @@ const STEPS = {
 
 interface ImportProgressViewProps {
   /** Null until the image has been found and copied. */
-  progress: RequestProgress | null;
+  progress: ImportProgress | null;
   onCancel: () => void;
-}
-
-function getStep(progress: RequestProgress | null): { label: string; fraction: number } {
-  if (progress?.stage !== 'bulk') return STEPS[progress?.stage ?? 'locating'];
-  const { processedCount, totalCount } = progress;
-  return {
-    label: `Catching ${processedCount + 1} of ${totalCount}`,
-    fraction: processedCount / totalCount,
-  };
 }
 
 export function ImportProgressView({ progress, onCancel }: ImportProgressViewProps): ReactNode {
   const [isCancelling, setIsCancelling] = useState(false);
-  const { label, fraction } = getStep(progress);
-  // Locking the screen would suspend a long bulk import.
-  useDisplayOverride('keepScreenAwake');
+  const { label, fraction } = STEPS[progress?.stage ?? 'locating'];
 
   function handleCancel(): void {
     setIsCancelling(true);
@@ -57,7 +45,7 @@ export function ImportProgressView({ progress, onCancel }: ImportProgressViewPro
         </AppText>
       </View>
       <TextButton
-        label={progress?.stage === 'bulk' ? 'Stop' : 'Cancel'}
+        label="Cancel"
         color="textSecondary"
         isLoading={isCancelling}
         onPress={handleCancel}

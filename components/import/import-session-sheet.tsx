@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { useLeafEditor } from '@/components/editor/use-leaf-editor';
-import { BulkSummaryView } from '@/components/import/bulk-summary-view';
 import { ImportFailureView } from '@/components/import/import-failure-view';
 import { ImportProgressView } from '@/components/import/import-progress-view';
 import { PrivacyNotice } from '@/components/import/privacy-notice';
@@ -9,7 +8,6 @@ import { ReviewFooter } from '@/components/import/review-footer';
 import { ReviewView } from '@/components/import/review-view';
 import { useImportSession } from '@/components/import/use-import-session';
 import { useReviewActions } from '@/components/import/use-review-actions';
-import { PrimaryButton } from '@/components/ui/primary-button';
 import { Sheet } from '@/components/ui/sheet';
 import type { Screenshot } from '@/domain/images/screenshot';
 import { useWorkflow } from '@/hooks/use-workflow';
@@ -25,8 +23,7 @@ export function ImportSessionSheet({ request }: { request: QueuedImport }): Reac
   const storeImport = useWorkflow(saveImport);
   const dismissImport = useWorkflow(discardImport);
   const { state } = session;
-  const isBulkRunning = state.stage === 'bulk';
-  const handleClose = isBulkRunning ? session.stopBulkImport : () => review.closeReview();
+  const handleClose = (): void => review.closeReview();
 
   async function storeDrafts(
     screenshot: Screenshot,
@@ -46,8 +43,6 @@ export function ImportSessionSheet({ request }: { request: QueuedImport }): Reac
             <PrivacyNotice privacy={review.privacy} screenshot={state.screenshot} />
           </ReviewView>
         );
-      case 'summary':
-        return <BulkSummaryView summary={state.summary} />;
       case 'failed':
         return <ImportFailureView code={state.code} session={session} />;
       case 'starting':
@@ -59,8 +54,6 @@ export function ImportSessionSheet({ request }: { request: QueuedImport }): Reac
   }
 
   function renderFooter(): ReactNode {
-    if (state.stage === 'summary')
-      return <PrimaryButton label="Done" onPress={session.closeSession} />;
     if (state.stage !== 'review') return null;
     return (
       <ReviewFooter
@@ -76,7 +69,7 @@ export function ImportSessionSheet({ request }: { request: QueuedImport }): Reac
   return (
     <Sheet
       isOpen={state.stage !== 'starting'}
-      canDragToClose={!isBulkRunning && !editor.hasChanges && !review.isSaving}
+      canDragToClose={!editor.hasChanges && !review.isSaving}
       footer={renderFooter()}
       onClose={handleClose}
     >

@@ -1,9 +1,9 @@
 import { ERROR_MESSAGES } from '@/components/feedback/error-messages';
-import { formatCount, formatLeafCount, joinTextParts } from '@/domain/presentation/text-format';
+import type { BulkFailure } from '@/database/bulk-import-repository';
+import { formatLeafCount, joinTextParts } from '@/domain/presentation/text-format';
 import { formatDateValue } from '@/domain/time/date-format';
 import { createDateValue, type TimeContext } from '@/domain/time/date-value';
 import type { AutoImportStatus } from '@/hooks/use-auto-import-status';
-import type { BulkSummary, ImportFailure } from '@/workflows/import/bulk-import';
 import type { SavedLeaf } from '@/workflows/import/save-import';
 
 const MAX_LISTED_ITEMS = 3;
@@ -41,33 +41,14 @@ export function formatSaveResult(leaves: SavedLeaf[]): string {
   return joinTextParts([creations, updates]) || `Screenshot added to ${leaves[0].title}`;
 }
 
-export function formatSummaryTitle({ createdCount }: BulkSummary): string {
-  return createdCount === 0 ? 'No new leaves' : formatCount(createdCount, 'new leaf', 'new leaves');
-}
-
-export function listSummaryCounts(summary: BulkSummary): { label: string; count: number }[] {
-  return [
-    {
-      label: 'On your branch',
-      count: summary.createdCount - summary.archivedCount - summary.unreadableCount,
-    },
-    { label: 'Already over, so on the ground', count: summary.archivedCount },
-    { label: 'Unreadable, so saved as notes', count: summary.unreadableCount },
-    { label: 'Added to a trip', count: summary.updateCount },
-    { label: 'Already caught', count: summary.duplicateCount },
-    { label: 'Not caught yet', count: summary.remainingCount },
-  ].filter(({ count }) => count > 0);
-}
-
-// The picker's file names are random, so an image is named by its capture time or position.
-function formatFailedSource({ sourceIndex, capturedAt }: ImportFailure, time: TimeContext): string {
-  if (capturedAt === null) return `Image ${sourceIndex + 1}`;
+function formatFailedSource({ capturedAt, fileName }: BulkFailure, time: TimeContext): string {
+  if (capturedAt === null) return fileName ?? 'One image';
   return formatDateValue(createDateValue(capturedAt, time.timeZone), time);
 }
 
 /** Returns one notice for each cause, which names the images that it affected. */
 export function listFailureNotices(
-  failures: ImportFailure[],
+  failures: BulkFailure[],
   time: TimeContext,
 ): { title: string; message: string }[] {
   return [...new Set(failures.map(({ code }) => code))].map((code) => {

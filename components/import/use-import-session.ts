@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useNewScreenshots } from '@/components/bulk-import/use-new-screenshots';
 import { showRetryToast } from '@/components/leaf-detail/recognition-notice';
 import { showToast } from '@/components/ui/toast';
 import type { AppErrorCode } from '@/domain/app-error';
@@ -9,14 +10,8 @@ import { useAppDispatch } from '@/hooks/use-app-dispatch';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { importFinished, type QueuedImport } from '@/store/import-queue-slice';
-import type { BulkSummary } from '@/workflows/import/bulk-import';
-import {
-  startImportRequest,
-  type ImportRequestHandle,
-  type RequestOutcome,
-  type RequestProgress,
-} from '@/workflows/import/import-request';
-import type { DuplicateImport } from '@/workflows/import/prepare-import';
+import { startImportRequest, type RequestOutcome } from '@/workflows/import/import-request';
+import type { DuplicateImport, ImportProgress } from '@/workflows/import/prepare-import';
 
 /** A duplicate is found within this time, so the sheet does not open only to close again. */
 const OPEN_DELAY_MS = 300;
@@ -24,9 +19,8 @@ const OPEN_DELAY_MS = 300;
 type ImportState =
   | { stage: 'starting' }
   | { stage: 'locating' }
-  | RequestProgress
+  | ImportProgress
   | { stage: 'review'; screenshot: Screenshot }
-  | { stage: 'summary'; summary: BulkSummary }
   | { stage: 'failed'; code: AppErrorCode };
 
 export interface ImportSession {
@@ -35,8 +29,6 @@ export interface ImportSession {
   /** Closes the session and opens the leaf that has the screenshot, which offers its unsaved drafts. */
   openDuplicate(leafId: string): void;
   retryRequest(): void;
-  /** The summary follows once the screenshot in progress is saved. */
-  stopBulkImport(): void;
 }
 
 /** Runs `request` while the calling component is mounted. */
@@ -49,7 +41,7 @@ export function useImportSession(
   const startRequest = useWorkflow(startImportRequest);
   const [state, setState] = useState<ImportState>({ stage: 'starting' });
   const [attemptIndex, setAttemptIndex] = useState(0);
-  const handleRef = useRef<ImportRequestHandle>(null);
+  const newCount = useNewScreenshots().data?.length ?? 0;
 
   function closeSession(): void {
     dispatch(importFinished(request.id));
@@ -62,7 +54,15 @@ export function useImportSession(
       draftOffer: { contentHash: duplicate?.contentHash ?? null },
     });
     if (duplicate?.retry) return showRetryToast(duplicate.retry);
-    showToast({ type: 'info', message: 'You’ve already caught this one.' });
+    const gridAction = {
+      label: `See ${newCount} new`,
+      onPress: () => navigation.navigate('NewScreenshots'),
+    };
+    showToast({
+      type: 'info',
+      message: 'You’ve already caught this one.',
+      action: newCount > 0 ? gridAction : undefined,
+    });
   }
 
   function retryRequest(): void {
@@ -75,8 +75,9 @@ export function useImportSession(
       case 'ready':
         onDraftsReady(outcome.drafts);
         return setState({ stage: 'review', screenshot: outcome.screenshot });
-      case 'bulkFinished':
-        return setState({ stage: 'summary', summary: outcome.summary });
+      case 'bulkStarted':
+        closeSession();
+        return navigation.navigate('BulkImport');
       case 'duplicate':
         return openDuplicate(outcome.leafId, outcome);
       case 'failed':
@@ -99,7 +100,6 @@ export function useImportSession(
   useEffect(() => {
     let isOpen = true;
     const handle = startRequest(request, (progress) => isOpen && setState(progress));
-    handleRef.current = handle;
     void handle.outcome.then((outcome) => isOpen && handleOutcome(outcome));
     return () => {
       isOpen = false;
@@ -114,6 +114,5 @@ export function useImportSession(
     return () => clearTimeout(timer);
   }, [state.stage]);
 
-  const stopBulkImport = (): void => handleRef.current?.cancelImport();
-  return { state, closeSession, openDuplicate, retryRequest, stopBulkImport };
+  return { state, closeSession, openDuplicate, retryRequest };
 }

@@ -4,16 +4,17 @@ import { TrashBinMinimalisticIcon } from '@solar-icons/react-native/bold/trash-b
 
 import { useAction } from '@/components/feedback/use-action';
 import { useLeafRemoval } from '@/components/leaf-detail/use-leaf-removal';
+import { useLeafDeletion } from '@/components/selection/use-leaf-deletion';
 import type { SheetAction } from '@/components/ui/action-sheet';
 import { showToast } from '@/components/ui/toast';
 import { KIND_COLORS } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getLeafState } from '@/domain/leaves/lifecycle';
 import { formatCount } from '@/domain/presentation/text-format';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { saveOriginalImages } from '@/workflows/leaf-actions/save-original-images';
-import { deleteLeaf, undoLeafDeletion } from '@/workflows/leaves/delete-leaf';
 import { archiveLeaf } from '@/workflows/leaves/leaf-commands';
 import { undoLeafArchival } from '@/workflows/leaves/schedule-commands';
 
@@ -21,7 +22,11 @@ import { undoLeafArchival } from '@/workflows/leaves/schedule-commands';
 export function useAnyTierActions(leaf: LeafSummary): SheetAction[] {
   const isArchived = useTimeSelector(({ now }) => getLeafState(leaf, now) === 'archived');
   const startArchive = useLeafRemoval(archiveLeaf, undoLeafArchival, 'The leaf fell to the ground');
-  const startDelete = useLeafRemoval(deleteLeaf, undoLeafDeletion, 'Leaf deleted');
+  const navigation = useAppNavigation();
+  const requestDeletion = useLeafDeletion();
+  const [startDelete] = useAction(async () => {
+    if (await requestDeletion([leaf.id])) navigation.goBack();
+  });
   const saveImages = useWorkflow(saveOriginalImages);
   const [startSave] = useAction(async () => {
     const imageCount = await saveImages(leaf.id);
@@ -46,7 +51,7 @@ export function useAnyTierActions(leaf: LeafSummary): SheetAction[] {
       label: 'Delete',
       icon: TrashBinMinimalisticIcon,
       isDestructive: true,
-      onPress: () => startDelete(leaf.id),
+      onPress: startDelete,
     },
   ];
 }

@@ -1,8 +1,11 @@
-import { memo, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LeafThumbnail } from '@/components/leaf/leaf-thumbnail';
 import { MatchingLineText } from '@/components/search/matching-line-text';
+import { SelectionContext } from '@/components/selection/selection-context';
+import { SelectionMark } from '@/components/selection/selection-mark';
+import { SwipeToArchive } from '@/components/selection/swipe-to-archive';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { ProTag } from '@/components/ui/pro-tag';
@@ -10,6 +13,7 @@ import { StatusTag } from '@/components/ui/status-tag';
 import { KIND_LABELS } from '@/constants/kind-labels';
 import { LEAF_CORNERS, RADII, SPACING, type Tone } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { getLeafState } from '@/domain/leaves/lifecycle';
 import { getFreeAccessText } from '@/domain/presentation/free-access-text';
 import { getLeafStatusText, getLeafTone } from '@/domain/presentation/leaf-status';
 import { getLeafSubtitle } from '@/domain/presentation/leaf-subtitle';
@@ -21,6 +25,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 
 const UNCERTAIN_LABEL = 'Check this';
+const SELECTION_ACTIONS = [{ name: 'select', label: 'Select' }];
 /** Larger text needs the width of the thumbnail. */
 const MAX_THUMBNAIL_FONT_SCALE = 1.6;
 
@@ -47,22 +52,33 @@ export const LeafCard = memo(function LeafCard(props: LeafCardProps): ReactNode 
   const { tones } = useTheme();
   const isPro = useSetting('isPro');
   const hasThumbnail = useFontScale() <= MAX_THUMBNAIL_FONT_SCALE;
-  const { tone, subtitle, status, accessText } = useTimeSelector((time) => ({
+  const { tone, subtitle, status, accessText, isArchived } = useTimeSelector((time) => ({
     tone: props.tone ?? getLeafTone(leaf, time.now),
     subtitle: props.subtitle ?? getLeafSubtitle(leaf, time),
     status: props.status ?? getLeafStatusText(leaf, time),
     accessText: isPro ? null : getFreeAccessText(leaf, time),
+    isArchived: getLeafState(leaf, time.now) === 'archived',
   }));
+  const selection = use(SelectionContext);
+  const isSelecting = selection !== null && selection.isActive;
+  const isSelected = isSelecting && selection.selectedIds.has(leaf.id);
+  const toggleSelection = (): void => selection?.toggleId(leaf.id);
+  const openLeaf = (): void => navigation.navigate('Leaf', { leafId: leaf.id });
   const uncertainLabel = leaf.hasUncertainFields && UNCERTAIN_LABEL;
   const labels = [leaf.title, KIND_LABELS[leaf.kind], subtitle, status, uncertainLabel, accessText];
 
-  return (
+  const card = (
     <View
       style={[styles.card, { backgroundColor: tones[tone].fill, borderColor: tones[tone].outline }]}
     >
       <AppPressable
         accessibilityLabel={[...labels, matchingLine?.text].filter(Boolean).join(', ')}
-        onPress={() => navigation.navigate('Leaf', { leafId: leaf.id })}
+        accessibilityRole={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelecting ? isSelected : undefined}
+        accessibilityActions={selection ? SELECTION_ACTIONS : undefined}
+        onAccessibilityAction={toggleSelection}
+        onPress={isSelecting ? toggleSelection : openLeaf}
+        onLongPress={selection ? toggleSelection : undefined}
         style={styles.content}
       >
         {hasThumbnail && <LeafThumbnail leaf={leaf} />}
@@ -91,9 +107,16 @@ export const LeafCard = memo(function LeafCard(props: LeafCardProps): ReactNode 
             </AppText>
           )}
         </View>
+        {isSelecting && <SelectionMark isSelected={isSelected} />}
       </AppPressable>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {trailing && !isSelecting && <View style={styles.trailing}>{trailing}</View>}
     </View>
+  );
+  if (selection === null) return card;
+  return (
+    <SwipeToArchive leafId={leaf.id} isEnabled={!isArchived && !isSelecting}>
+      {card}
+    </SwipeToArchive>
   );
 });
 

@@ -3,8 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LeafCard } from '@/components/leaf/leaf-card';
+import { SelectableHeading } from '@/components/selection/selectable-heading';
+import { SelectableLeaves } from '@/components/selection/selectable-leaves';
 import { SPACING } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { formatLeafCount } from '@/domain/presentation/text-format';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 
 /** By default FlashList anchors the first visible row, which hides a leaf inserted above it. */
@@ -29,17 +32,27 @@ export function LeafList<Item extends LeafSummary>({
 }: LeafListProps<Item>): ReactNode {
   const paddingBottom = useBottomInset();
   return (
-    <FlashList
-      data={leaves}
-      keyExtractor={(leaf) => leaf.id}
-      renderItem={({ item }) => <View style={styles.row}>{renderLeaf(item)}</View>}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={empty}
-      maintainVisibleContentPosition={UNANCHORED_SCROLL}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: SPACING.md, paddingBottom }}
-    />
+    <SelectableLeaves leaves={leaves}>
+      <FlashList
+        data={leaves}
+        keyExtractor={(leaf) => leaf.id}
+        renderItem={({ item }) => <View style={styles.row}>{renderLeaf(item)}</View>}
+        ListHeaderComponent={
+          <>
+            {header && <View style={styles.header}>{header}</View>}
+            {leaves.length > 1 && (
+              <View style={styles.row}>
+                <SelectableHeading title={formatLeafCount(leaves.length)} />
+              </View>
+            )}
+          </>
+        }
+        ListEmptyComponent={empty}
+        maintainVisibleContentPosition={UNANCHORED_SCROLL}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: SPACING.md, paddingBottom }}
+      />
+    </SelectableLeaves>
   );
 }
 

@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useRef, type ReactNode } from 'react';
 
 import { UNANCHORED_SCROLL } from '@/components/leaf/leaf-list';
+import { SelectableLeaves } from '@/components/selection/selectable-leaves';
 import { useTabBarClearance } from '@/components/ui/tab-bar';
 import { CONTENT_COLUMN } from '@/constants/theme';
 import type { SectionRow } from '@/domain/presentation/leaf-sections';
@@ -23,15 +24,18 @@ export function LeafSectionList({
   const listRef = useRef<FlashListRef<SectionRow>>(null);
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
+  const leaves = (listProps.data ?? []).filter((row) => row.type === 'leaf').map((row) => row.leaf);
 
   return (
-    <FlashList
-      ref={listRef}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
-      maintainVisibleContentPosition={UNANCHORED_SCROLL}
-      contentContainerStyle={{ ...CONTENT_COLUMN, paddingHorizontal, paddingBottom }}
-      {...listProps}
-    />
+    <SelectableLeaves leaves={leaves}>
+      <FlashList
+        ref={listRef}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        maintainVisibleContentPosition={UNANCHORED_SCROLL}
+        contentContainerStyle={{ ...CONTENT_COLUMN, paddingHorizontal, paddingBottom }}
+        {...listProps}
+      />
+    </SelectableLeaves>
   );
 }

@@ -12,30 +12,40 @@ import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 const LOCKED_BLUR_RADIUS = 8;
 
-export function LeafThumbnail({ leaf }: { leaf: LeafSummary }): ReactNode {
+/** Fills a parent that centres its children. It is blurred or absent when the leaf is locked. */
+export function LeafImage({ leaf }: { leaf: LeafSummary }): ReactNode {
   const { fileStore } = useServices();
   const { colors } = useTheme();
   const styles = useStyles();
   const { thumbnailPath, isUpgradeRequired } = leaf;
   const AccessIcon = isUpgradeRequired ? LockKeyholeIcon : EyeClosedIcon;
   return (
+    <>
+      {thumbnailPath !== null && (
+        <Image
+          source={{ uri: fileStore.getUri(thumbnailPath) }}
+          recyclingKey={`${thumbnailPath} ${isUpgradeRequired}`}
+          cachePolicy="memory"
+          contentPosition="left"
+          blurRadius={isUpgradeRequired ? LOCKED_BLUR_RADIUS : 0}
+          style={[StyleSheet.absoluteFill, isUpgradeRequired && styles.lockedImage]}
+        />
+      )}
+      {(thumbnailPath === null || isUpgradeRequired) && (
+        <View style={styles.icon}>
+          <AccessIcon size={18} color={colors.textSecondary} />
+        </View>
+      )}
+    </>
+  );
+}
+
+export function LeafThumbnail({ leaf }: { leaf: LeafSummary }): ReactNode {
+  const styles = useStyles();
+  return (
     <View aria-hidden style={styles.container}>
       <View style={styles.frame}>
-        {thumbnailPath !== null && (
-          <Image
-            source={{ uri: fileStore.getUri(thumbnailPath) }}
-            recyclingKey={`${thumbnailPath} ${isUpgradeRequired}`}
-            cachePolicy="memory"
-            contentPosition="left"
-            blurRadius={isUpgradeRequired ? LOCKED_BLUR_RADIUS : 0}
-            style={[StyleSheet.absoluteFill, isUpgradeRequired && styles.lockedImage]}
-          />
-        )}
-        {(thumbnailPath === null || isUpgradeRequired) && (
-          <View style={styles.icon}>
-            <AccessIcon size={18} color={colors.textSecondary} />
-          </View>
-        )}
+        <LeafImage leaf={leaf} />
       </View>
       <View style={styles.badge}>
         <KindBadge kind={leaf.kind} size={26} />

@@ -44,7 +44,11 @@ export function TreeCanvas({ leaves, groups, viewport }: TreeCanvasProps): React
           <Animated.View style={[{ width, height }, camera.contentStyle]}>
             <TreeBackground scenery={layout.scenery} />
             <TreeBranches layout={layout} camera={camera} />
-            <TreeMascot leaves={leaves} scenery={layout.scenery} />
+            <TreeMascot
+              leaves={leaves}
+              scenery={layout.scenery}
+              hasHeadline={camera.zoomLevel === 'whole'}
+            />
           </Animated.View>
         </View>
         {camera.zoomLevel !== 'whole' && <TopEdgeFade />}

@@ -2,8 +2,9 @@ import { BranchingPathsUpIcon } from '@solar-icons/react-native/linear/branching
 import { MagnifierZoomInIcon } from '@solar-icons/react-native/linear/magnifier-zoom-in';
 import { MinimizeIcon } from '@solar-icons/react-native/linear/minimize';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { WeeklyLinks } from '@/components/cleanup/weekly-links';
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
@@ -12,6 +13,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useGetArchivedCountQuery } from '@/store/api/archive-api';
 
 export const TREE_CONTROLS_HEIGHT = MIN_TOUCH_SIZE;
+const MAX_LINK_FONT_SCALE = 1.3;
 
 interface TreeControlsProps {
   isWholeTreeVisible: boolean;
@@ -19,7 +21,7 @@ interface TreeControlsProps {
   onZoomOut: () => void;
 }
 
-/** Stays above the tab bar while the tree moves. */
+/** These stay in place while the tree moves. */
 export function TreeControls({
   isWholeTreeVisible,
   onZoomIn,
@@ -28,24 +30,40 @@ export function TreeControls({
   const navigation = useAppNavigation();
   const { data: archivedCount } = useGetArchivedCountQuery();
   return (
-    <View style={styles.controls}>
-      <IconButton
-        icon={BranchingPathsUpIcon}
-        accessibilityLabel="All branches"
-        onPress={() => navigation.navigate('Branches')}
-      />
-      <Chip
-        label="The ground"
-        count={archivedCount}
-        accessibilityLabel={`The ground, ${formatCount(archivedCount ?? 0, 'fallen leaf', 'fallen leaves')}`}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Archive' })}
-      />
-      {isWholeTreeVisible ? (
-        <IconButton icon={MagnifierZoomInIcon} accessibilityLabel="Zoom in" onPress={onZoomIn} />
-      ) : (
-        <IconButton icon={MinimizeIcon} accessibilityLabel="Show whole tree" onPress={onZoomOut} />
-      )}
-    </View>
+    <>
+      <View style={styles.controls}>
+        <IconButton
+          icon={BranchingPathsUpIcon}
+          accessibilityLabel="All branches"
+          onPress={() => navigation.navigate('Branches')}
+        />
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.links}
+        >
+          <WeeklyLinks maxFontScale={MAX_LINK_FONT_SCALE} />
+          <Chip
+            label="The ground"
+            count={archivedCount}
+            maxFontScale={MAX_LINK_FONT_SCALE}
+            accessibilityLabel={`The ground, ${formatCount(archivedCount ?? 0, 'fallen leaf', 'fallen leaves')}`}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Archive' })}
+          />
+        </ScrollView>
+      </View>
+      <View style={styles.zoom}>
+        {isWholeTreeVisible ? (
+          <IconButton icon={MagnifierZoomInIcon} accessibilityLabel="Zoom in" onPress={onZoomIn} />
+        ) : (
+          <IconButton
+            icon={MinimizeIcon}
+            accessibilityLabel="Show whole tree"
+            onPress={onZoomOut}
+          />
+        )}
+      </View>
+    </>
   );
 }
 
@@ -54,8 +72,10 @@ const styles = StyleSheet.create({
     height: TREE_CONTROLS_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: SPACING.md,
+    gap: SPACING.sm,
+    paddingStart: SPACING.md,
     pointerEvents: 'box-none',
   },
+  links: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.sm, paddingEnd: SPACING.md },
+  zoom: { position: 'absolute', top: SPACING.xs, start: SPACING.md },
 });

@@ -18,10 +18,12 @@ const MAX_HEADLINE_FONT_SCALE = 1.3;
 interface TreeMascotProps {
   leaves: readonly LeafSummary[];
   scenery: TreeScenery;
+  /** False while the base of the tree can move under the controls. */
+  hasHeadline: boolean;
 }
 
 /** The mascot and the headline that says what is next. */
-export function TreeMascot({ leaves, scenery }: TreeMascotProps): ReactNode {
+export function TreeMascot({ leaves, scenery, hasHeadline }: TreeMascotProps): ReactNode {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { outfit } = useAppearance();
@@ -34,25 +36,27 @@ export function TreeMascot({ leaves, scenery }: TreeMascotProps): ReactNode {
       >
         <Mascot width={width} outfit={outfit} pose={leaf === null ? 'sleeping' : 'idle'} />
       </View>
-      <View style={[styles.headline, scenery.headline]}>
-        <AppPressable
-          accessibilityRole={leaf === null ? 'text' : 'button'}
-          isDisabled={leaf === null}
-          onPress={() => leaf && navigation.navigate('Leaf', { leafId: leaf.id })}
-          style={styles.bubble}
-        >
-          <AppText
-            variant="caption"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+      {hasHeadline && (
+        <View style={[styles.headline, scenery.headline]}>
+          <AppPressable
+            accessibilityRole={leaf === null ? 'text' : 'button'}
+            isDisabled={leaf === null}
+            onPress={() => leaf && navigation.navigate('Leaf', { leafId: leaf.id })}
+            style={styles.bubble}
           >
-            {subject}
-          </AppText>
-          <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}>
-            {status}
-          </AppText>
-        </AppPressable>
-      </View>
+            <AppText
+              variant="caption"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+            >
+              {subject}
+            </AppText>
+            <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}>
+              {status}
+            </AppText>
+          </AppPressable>
+        </View>
+      )}
     </>
   );
 }

@@ -51,6 +51,8 @@ export async function createBrowserServices(): Promise<BrowserServices> {
   const saveFakes = persistFakes(fakes, PERSISTED_FAKES);
   window.addEventListener('pagehide', saveFakes);
 
+  const { getPreviewUri } = fakes.photoLibrary;
+  fakes.photoLibrary.getPreviewUri = (assetId) => fileStore.getObjectUrl(getPreviewUri(assetId));
   const pickerRequests = createEmitter<PickerRequest>();
   fakes.photoLibrary.pickImages = () =>
     new Promise((resolve) => pickerRequests.emitEvent({ resolve }));

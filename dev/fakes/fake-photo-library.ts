@@ -39,6 +39,10 @@ export interface FakePhotoLibrary extends PhotoLibrary {
   addNewestAsset(bytes: Uint8Array): void;
 }
 
+function getFileUri(assetId: string): string {
+  return `file:///photos/${assetId}.png`;
+}
+
 export function getAssetSource({ id, uri, capturedAt }: FakeAsset): AssetSource {
   return { uri, assetId: id, capturedAt };
 }
@@ -77,7 +81,7 @@ export function createFakePhotoLibrary(clock: Clock, fileStore: FakeFileStore): 
     addAsset(bytes, { capturedAt = clock.getTime(), isInCloud = false } = {}) {
       library.lastAssetNumber += 1;
       const id = `asset-${library.lastAssetNumber}`;
-      const asset = { id, uri: `file:///photos/${id}.png`, capturedAt, isInCloud };
+      const asset = { id, uri: getFileUri(id), capturedAt, isInCloud };
       fileStore.writeFile(asset.uri, bytes);
       library.assets.unshift(asset);
       library.assets.sort((first, second) => second.capturedAt - first.capturedAt);
@@ -105,6 +109,7 @@ export function createFakePhotoLibrary(clock: Clock, fileStore: FakeFileStore): 
       if (asset.isInCloud) await downloadAsset(asset);
       return asset.uri;
     },
+    getPreviewUri: getFileUri,
     pickImages: async () => [...library.pickerSelection],
     saveImage: async (uri) => void library.savedImageUris.push(uri),
     async deleteAssets(assetIds) {

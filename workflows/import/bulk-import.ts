@@ -1,103 +1,119 @@
-import { serializeError, type AppErrorCode } from '@/domain/app-error';
+import {
+  completeBulkItem,
+  deleteBulkItems,
+  findNextBulkItem,
+  insertBulkItems,
+  listPendingUris,
+  updateAttemptCount,
+  type BulkItem,
+  type BulkSource,
+} from '@/database/bulk-import-repository';
+import { AppError, serializeError, type AppErrorCode } from '@/domain/app-error';
 import type { ScreenshotSource } from '@/domain/images/screenshot';
-import { importScreenshot, type ImportResult } from '@/workflows/import/import-screenshot';
+import type { Settings } from '@/domain/settings';
+import { importScreenshot } from '@/workflows/import/import-screenshot';
+import { deleteSourceCopies, resolveAsset } from '@/workflows/import/photo-sources';
 import { runBatch } from '@/workflows/import/run-batch';
-import type { WorkflowContext } from '@/workflows/workflow-context';
+import { coalesceTask } from '@/workflows/task-runner';
+import { commitChanges, type WorkflowContext } from '@/workflows/workflow-context';
 
-export interface BulkProgress {
-  stage: 'bulk';
-  processedCount: number;
-  totalCount: number;
-  /** The most recent image that was copied. */
-  imagePath: string | null;
+/** An image that ended the process this often is skipped, so that it cannot end every launch. */
+export const MAX_ATTEMPT_COUNT = 3;
+
+/** Every later item would fail in the same way, so these errors stop the import. */
+const STOP_REASONS: Partial<Record<AppErrorCode, Settings['bulkImportStopReason']>> = {
+  storageFull: 'storageFull',
+  photoAccessDenied: 'accessMissing',
+};
+
+function isStopped(context: WorkflowContext): boolean {
+  return context.getSettings().bulkImportStopReason !== null;
 }
 
-export interface ImportFailure {
-  code: AppErrorCode;
-  /** The index in the user's selection. */
-  sourceIndex: number;
-  capturedAt: number | null;
-}
-
-export interface BulkSummary {
-  /** New leaves, including those in `archivedCount` and `unreadableCount`. */
-  createdCount: number;
-  archivedCount: number;
-  unreadableCount: number;
-  updateCount: number;
-  duplicateCount: number;
-  failures: ImportFailure[];
-  /** Screenshots left after a cancellation or when storage filled up. */
-  remainingCount: number;
-  isStorageFull: boolean;
-}
-
-interface BulkOptions {
-  /** Stops the batch after the screenshot in progress. */
-  signal?: AbortSignal;
-  onProgress?(progress: BulkProgress): void;
-}
-
-function recordResult(summary: BulkSummary, result: ImportResult): void {
-  if (result.status !== 'saved') {
-    summary.duplicateCount += 1;
-    return;
+async function resolveItem(context: WorkflowContext, item: BulkItem): Promise<ScreenshotSource> {
+  const { uri, assetId, capturedAt, attemptCount } = item;
+  if (attemptCount >= MAX_ATTEMPT_COUNT) {
+    throw new AppError('unexpected', `attemptCount is ${attemptCount} for item ${item.id}`);
   }
-  const createdLeaves = result.leaves.filter(({ isUpdate }) => !isUpdate);
-  summary.createdCount += createdLeaves.length;
-  summary.archivedCount += createdLeaves.filter(({ isArchived }) => isArchived).length;
-  summary.updateCount += result.leaves.length - createdLeaves.length;
+  if (uri !== null) return { ...item, uri };
+  if (assetId === null || capturedAt === null) {
+    throw new AppError('fileNotFound', `Item ${item.id} has neither a uri nor an asset`);
+  }
+  const permission = await context.services.photoLibrary.getPermission();
+  if (permission !== 'granted') {
+    throw new AppError('photoAccessDenied', `Photo permission is "${permission}"`);
+  }
+  return resolveAsset(context, { id: assetId, capturedAt });
 }
 
-async function importSources(
-  context: WorkflowContext,
-  sources: ScreenshotSource[],
-  { signal, onProgress }: BulkOptions,
-): Promise<BulkSummary> {
-  const totalCount = sources.length;
-  const summary: BulkSummary = {
-    createdCount: 0,
-    archivedCount: 0,
-    unreadableCount: 0,
-    updateCount: 0,
-    duplicateCount: 0,
-    failures: [],
-    remainingCount: totalCount,
-    isStorageFull: false,
-  };
-  let progress: BulkProgress = { stage: 'bulk', processedCount: 0, totalCount, imagePath: null };
-  function reportProgress(changes: Partial<BulkProgress>): void {
-    progress = { ...progress, ...changes };
-    onProgress?.(progress);
-  }
+async function importItem(context: WorkflowContext, item: BulkItem): Promise<void> {
+  const source = await resolveItem(context, item);
+  const result = await importScreenshot(context, source, { isBulk: true });
+  if (result.status !== 'saved') return completeBulkItem(context.database, item.id, 'duplicate');
+  const leafIds = result.leaves.filter(({ isUpdate }) => !isUpdate).map(({ leafId }) => leafId);
+  return completeBulkItem(context.database, item.id, 'saved', leafIds);
+}
 
-  const newestFirst = [...sources.entries()].sort(
-    ([, first], [, second]) => (second.capturedAt ?? 0) - (first.capturedAt ?? 0),
-  );
-  for (const [sourceIndex, source] of newestFirst) {
-    if (signal?.aborted) break;
-    reportProgress({ processedCount: totalCount - summary.remainingCount });
-    try {
-      const result = await importScreenshot(context, source, {
-        onProgress: ({ imagePath }) => reportProgress({ imagePath }),
-      });
-      recordResult(summary, result);
-    } catch (error) {
-      context.services.logger.logError('importInBulk', error);
-      const { code } = serializeError(error);
-      if (code === 'storageFull') return { ...summary, isStorageFull: true };
-      summary.failures.push({ code, sourceIndex, capturedAt: source.capturedAt });
+async function processItem(context: WorkflowContext, item: BulkItem): Promise<void> {
+  const { database, services } = context;
+  try {
+    await updateAttemptCount(database, item.id, item.attemptCount + 1);
+    await importItem(context, item);
+  } catch (error) {
+    services.logger.logError('importBulkItem', error);
+    const { code } = serializeError(error);
+    const bulkImportStopReason = STOP_REASONS[code];
+    if (bulkImportStopReason !== undefined) {
+      context.updateSettings({ bulkImportStopReason });
+      return updateAttemptCount(database, item.id, item.attemptCount);
     }
-    summary.remainingCount -= 1;
+    await completeBulkItem(database, item.id, code);
   }
-  return summary;
+  if (item.uri !== null) await deleteSourceCopies(context, [item.uri]);
+  context.notifyDataChanged();
 }
 
-/** Imports without review, newest first. Only full storage or `signal` ends the batch early. */
-export function importInBulk(
+/** Imports the queue, newest first, until it is empty or stopped. It never prompts. */
+export const runBulkImport = coalesceTask('runBulkImport', (context) =>
+  runBatch(context, async (batchContext) => {
+    while (!isStopped(context)) {
+      const item = await findNextBulkItem(context.database);
+      if (item === null) return;
+      await processItem(batchContext, item);
+    }
+  }),
+);
+
+/** Returns at once. `runBulkImport` does the work. */
+export function resumeBulkImport(context: WorkflowContext): void {
+  context.updateSettings({ bulkImportStopReason: null });
+  void context.services.logger.logRejection('runBulkImport', runBulkImport(context));
+}
+
+/** Takes effect after the screenshot in progress, and lasts across a restart. */
+export function stopBulkImport(context: WorkflowContext): void {
+  context.updateSettings({ bulkImportStopReason: 'user' });
+}
+
+/**
+ * Adds `sources` to a running import, or replaces a finished or stopped one. The remaining assets
+ * of a stopped import are still listed as new, so only its files stay in the queue.
+ */
+export async function startBulkImport(
   context: WorkflowContext,
-  sources: ScreenshotSource[],
-  options: BulkOptions = {},
-): Promise<BulkSummary> {
-  return runBatch(context, (batchContext) => importSources(batchContext, sources, options));
+  sources: BulkSource[],
+): Promise<void> {
+  await commitChanges(context, async (transaction) => {
+    const isRunning = !isStopped(context) && (await findNextBulkItem(transaction)) !== null;
+    if (!isRunning) await deleteBulkItems(transaction, { keepsPendingFiles: true });
+    await insertBulkItems(transaction, sources);
+  });
+  resumeBulkImport(context);
+}
+
+/** Forgets the results and the remaining items. The leaves stay. */
+export async function closeBulkImport(context: WorkflowContext): Promise<void> {
+  const uris = await listPendingUris(context.database);
+  await commitChanges(context, (transaction) => deleteBulkItems(transaction));
+  await deleteSourceCopies(context, uris);
 }

@@ -1,10 +1,21 @@
-import { serializeError, type AppErrorCode } from '@/domain/app-error';
+import { AppError, serializeError, type AppErrorCode } from '@/domain/app-error';
 import { getFilePaths, type Screenshot, type ScreenshotSource } from '@/domain/images/screenshot';
+import type { PhotoAsset } from '@/services/screenshot-query';
 import { importNewScreenshots } from '@/workflows/import/auto-import';
-import { importInBulk, type BulkProgress, type BulkSummary } from '@/workflows/import/bulk-import';
+import { startBulkImport } from '@/workflows/import/bulk-import';
 import { acquireReviewLock } from '@/workflows/import/import-lock';
 import { saveWithoutReview } from '@/workflows/import/import-screenshot';
-import { findLatestScreenshot } from '@/workflows/import/photo-sources';
+import {
+  filterNewScreenshots,
+  listLibraryScreenshots,
+  RECENT_IMPORT_COUNT,
+} from '@/workflows/import/new-screenshots';
+import {
+  deleteSourceCopies,
+  findLatestScreenshot,
+  requirePhotoAccess,
+  resolveAsset,
+} from '@/workflows/import/photo-sources';
 import {
   isUnreadable,
   prepareImport,
@@ -15,21 +26,21 @@ import { deleteTemporaryFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 export type ImportRequest =
-  { type: 'latest' } | { type: 'picker' } | { type: 'images'; sources: ScreenshotSource[] };
-
-export type RequestProgress = ImportProgress | BulkProgress;
+  | { type: 'latest' }
+  | { type: 'recent' }
+  | { type: 'assets'; assets: PhotoAsset[] }
+  | { type: 'picker' }
+  | { type: 'images'; sources: ScreenshotSource[] };
 
 export type RequestOutcome =
   | ImportPreparation
   | { status: 'savedAsNote'; leafId: string }
-  | { status: 'bulkFinished'; summary: BulkSummary }
+  | { status: 'bulkStarted' }
   | { status: 'failed'; code: AppErrorCode };
 
 export interface ImportRequestHandle {
   /** Never rejects. */
   outcome: Promise<RequestOutcome>;
-  /** Stops a bulk import after the screenshot in progress. */
-  cancelImport(): void;
   /** Call this once. It cancels the import, resumes automatic import and removes unsaved files. */
   closeRequest(): Promise<void>;
 }
@@ -37,38 +48,19 @@ export interface ImportRequestHandle {
 interface RequestOptions {
   /** Aborted when the user cancels. */
   signal: AbortSignal;
-  onProgress?(progress: RequestProgress): void;
+  onProgress?(progress: ImportProgress): void;
 }
 
-async function listSources(
-  context: WorkflowContext,
-  request: ImportRequest,
-): Promise<ScreenshotSource[]> {
-  switch (request.type) {
-    case 'latest':
-      return [await findLatestScreenshot(context)];
-    case 'picker':
-      return context.services.photoLibrary.pickImages();
-    case 'images':
-      return request.sources;
-  }
+async function listRecentScreenshots(context: WorkflowContext): Promise<PhotoAsset[]> {
+  await requirePhotoAccess(context);
+  const assets = await filterNewScreenshots(context, await listLibraryScreenshots(context));
+  if (assets.length === 0) throw new AppError('noScreenshots', 'The library has 0 new screenshots');
+  return assets.slice(0, RECENT_IMPORT_COUNT);
 }
 
 async function deleteUnsavedFiles(context: WorkflowContext, screenshot: Screenshot): Promise<void> {
   const deletion = deleteTemporaryFiles(context, getFilePaths(screenshot));
   await context.services.logger.logRejection('deleteTemporaryFiles', deletion);
-}
-
-async function deletePickerCopies(
-  { services }: WorkflowContext,
-  sources: ScreenshotSource[],
-): Promise<void> {
-  for (const { uri } of sources) {
-    await services.logger.logRejection(
-      'deletePickerCopy',
-      services.fileStore.deletePickerCopy(uri),
-    );
-  }
 }
 
 async function prepareReview(
@@ -88,23 +80,57 @@ async function prepareReview(
   }
 }
 
+async function importAssets(
+  context: WorkflowContext,
+  assets: PhotoAsset[],
+  options: RequestOptions,
+): Promise<RequestOutcome> {
+  if (assets.length === 1)
+    return prepareReview(context, await resolveAsset(context, assets[0]), options);
+  const sources = assets.map(({ id, capturedAt }) => ({ uri: null, assetId: id, capturedAt }));
+  await startBulkImport(context, sources);
+  return { status: 'bulkStarted' };
+}
+
+async function importFiles(
+  context: WorkflowContext,
+  sources: ScreenshotSource[],
+  options: RequestOptions,
+): Promise<RequestOutcome> {
+  if (sources.length > 1 && !options.signal.aborted) {
+    await startBulkImport(context, sources);
+    return { status: 'bulkStarted' };
+  }
+  const isDismissed = sources.length === 0 || options.signal.aborted;
+  const outcome = isDismissed ? null : await prepareReview(context, sources[0], options);
+  // After a failure the copy stays, so that the request can be retried.
+  const uris = sources.map(({ uri }) => uri);
+  await deleteSourceCopies(context, uris);
+  return outcome ?? { status: 'dismissed' };
+}
+
 async function runImportRequest(
   context: WorkflowContext,
   request: ImportRequest,
   options: RequestOptions,
 ): Promise<RequestOutcome> {
-  const sources = options.signal.aborted ? [] : await listSources(context, request);
-  try {
-    if (sources.length === 0 || options.signal.aborted) return { status: 'dismissed' };
-    if (sources.length === 1) return await prepareReview(context, sources[0], options);
-    return { status: 'bulkFinished', summary: await importInBulk(context, sources, options) };
-  } finally {
-    if (request.type === 'picker') await deletePickerCopies(context, sources);
+  if (options.signal.aborted) return { status: 'dismissed' };
+  switch (request.type) {
+    case 'latest':
+      return prepareReview(context, await findLatestScreenshot(context), options);
+    case 'recent':
+      return importAssets(context, await listRecentScreenshots(context), options);
+    case 'assets':
+      return importAssets(context, request.assets, options);
+    case 'picker':
+      return importFiles(context, await context.services.photoLibrary.pickImages(), options);
+    case 'images':
+      return importFiles(context, request.sources, options);
   }
 }
 
 /**
- * Prepares one image for review, or imports several in bulk. Automatic import waits until the
+ * Prepares one image for review, or queues several for bulk import. Other imports wait until the
  * request is closed.
  */
 export function startImportRequest(
@@ -132,5 +158,5 @@ export function startImportRequest(
     if (result.status === 'ready') await deleteUnsavedFiles(context, result.screenshot);
   }
 
-  return { outcome, cancelImport: () => controller.abort(), closeRequest };
+  return { outcome, closeRequest };
 }

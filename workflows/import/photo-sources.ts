@@ -43,3 +43,13 @@ export async function findLatestScreenshot(context: WorkflowContext): Promise<Sc
   if (assets.length === 0) throw new AppError('noScreenshots', 'listScreenshots returned 0 assets');
   return resolveAsset(context, assets[0]);
 }
+
+/** Deletes the copies that a picker or the share sheet made. The user's own files are not touched. */
+export async function deleteSourceCopies(
+  { services }: WorkflowContext,
+  uris: string[],
+): Promise<void> {
+  const { fileStore, logger } = services;
+  for (const uri of uris)
+    await logger.logRejection('deletePickerCopy', fileStore.deletePickerCopy(uri));
+}

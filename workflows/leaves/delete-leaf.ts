@@ -1,11 +1,10 @@
-import { hasBranch } from '@/database/branch-repository';
-import { deleteLeafRow } from '@/database/leaf-repository';
-import { deleteUnusedScreenshot, listLeafScreenshots } from '@/database/screenshot-repository';
+import { deleteLeafRows, listLeavesById } from '@/database/leaf-repository';
+import { deleteUnusedScreenshots, listScreenshotsByLeafId } from '@/database/screenshot-repository';
 import { AppError } from '@/domain/app-error';
 import { getFilePaths } from '@/domain/images/screenshot';
 import { MINUTE_MS } from '@/domain/time/duration';
-import { authorizeLeafOnAnyTier } from '@/workflows/leaves/leaf-authorization';
-import { linkScreenshot, requireLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';
+import { authorizeLeavesOnAnyTier } from '@/workflows/leaves/leaf-authorization';
+import { detachFromDeletedBranch, linkScreenshot, writeLeaf } from '@/workflows/leaves/write-leaf';
 import { deleteTemporaryFiles } from '@/workflows/temporary-files';
 import { keepTripGroupName } from '@/workflows/trips/trip-groups';
 import { closeQuestions } from '@/workflows/updates/update-questions';
@@ -17,42 +16,55 @@ import {
 
 const UNDO_TIMEOUT_MS = MINUTE_MS;
 
-/** Removes the rows at once. The files stay until undo has expired. */
-export async function deleteLeaf(context: WorkflowContext, leafId: string): Promise<void> {
-  await authorizeLeafOnAnyTier(context, leafId);
-  const deletedLeaf = await commitChanges(context, async (transaction, now) => {
-    const leaf = await requireLeaf(transaction, leafId);
-    const screenshots = await listLeafScreenshots(transaction, leafId);
-    await keepTripGroupName(context, transaction, leaf);
-    await closeQuestions(transaction, leaf, now);
-    await deleteLeafRow(transaction, leafId);
-    for (const screenshot of screenshots)
-      await deleteUnusedScreenshot(transaction, screenshot, now);
-    return { leaf: { ...leaf, similarLeafIds: [] }, screenshots, deletedAt: now };
+/** Removes the rows at once, in one transaction. The files stay until undo has expired. */
+export async function deleteLeaves(context: WorkflowContext, leafIds: string[]): Promise<void> {
+  await authorizeLeavesOnAnyTier(context, leafIds);
+  const deletedLeaves = await commitChanges(context, async (transaction, now) => {
+    const leaves = await listLeavesById(transaction, leafIds);
+    const screenshotsByLeafId = await listScreenshotsByLeafId(transaction, leafIds);
+    for (const leaf of leaves) {
+      await keepTripGroupName(context, transaction, leaf);
+      await closeQuestions(transaction, leaf, now);
+    }
+    await deleteLeafRows(transaction, leafIds);
+    await deleteUnusedScreenshots(transaction, [...screenshotsByLeafId.values()].flat(), now);
+    return leaves.map((leaf) => ({
+      leaf: { ...leaf, similarLeafIds: [] },
+      screenshots: screenshotsByLeafId.get(leaf.id) ?? [],
+      deletedAt: now,
+    }));
   });
-  context.deletedLeaves.set(leafId, deletedLeaf);
+  for (const deletedLeaf of deletedLeaves)
+    context.deletedLeaves.set(deletedLeaf.leaf.id, deletedLeaf);
 }
 
-export async function undoLeafDeletion(context: WorkflowContext, leafId: string): Promise<void> {
-  const deletedLeaf = context.deletedLeaves.get(leafId);
-  if (deletedLeaf === undefined) {
-    throw new AppError('leafNotFound', `Undo has expired for leafId "${leafId}"`);
-  }
+function requireDeletedLeaf({ deletedLeaves }: WorkflowContext, leafId: string): DeletedLeaf {
+  const deletedLeaf = deletedLeaves.get(leafId);
+  if (deletedLeaf !== undefined) return deletedLeaf;
+  throw new AppError('leafNotFound', `Undo has expired for leafId "${leafId}"`);
+}
+
+export async function undoDeletion(context: WorkflowContext, leafIds: string[]): Promise<void> {
+  const deletedLeaves = leafIds.map((leafId) => requireDeletedLeaf(context, leafId));
   // Renewing the deadline keeps a clock tick from removing the files during the transaction.
-  deletedLeaf.deletedAt = context.services.clock.getTime();
-  const { leaf, screenshots } = deletedLeaf;
+  for (const deletedLeaf of deletedLeaves) deletedLeaf.deletedAt = context.services.clock.getTime();
   await commitChanges(context, async (transaction, now) => {
-    const isBranchPresent = leaf.branchId !== null && (await hasBranch(transaction, leaf.branchId));
-    await writeLeaf(
-      transaction,
-      { ...leaf, branchId: isBranchPresent ? leaf.branchId : null },
-      now,
-    );
-    for (const screenshot of screenshots) {
-      await linkScreenshot(transaction, leafId, screenshot, now);
+    for (const { leaf, screenshots } of deletedLeaves) {
+      await writeLeaf(transaction, await detachFromDeletedBranch(transaction, leaf), now);
+      for (const screenshot of screenshots) {
+        await linkScreenshot(transaction, leaf.id, screenshot, now);
+      }
     }
   });
-  context.deletedLeaves.delete(leafId);
+  for (const leafId of leafIds) context.deletedLeaves.delete(leafId);
+}
+
+export function deleteLeaf(context: WorkflowContext, leafId: string): Promise<void> {
+  return deleteLeaves(context, [leafId]);
+}
+
+export function undoLeafDeletion(context: WorkflowContext, leafId: string): Promise<void> {
+  return undoDeletion(context, [leafId]);
 }
 
 function listFilePaths(deletedLeaves: Iterable<DeletedLeaf>): string[] {

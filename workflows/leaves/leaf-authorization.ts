@@ -1,5 +1,6 @@
 import pTimeout from 'p-timeout';
 
+import { listLeavesById } from '@/database/leaf-repository';
 import { hasLockFlag, insertLockFlag } from '@/database/lock-repository';
 import { AppError } from '@/domain/app-error';
 import type { Leaf } from '@/domain/leaves/leaf';
@@ -74,10 +75,14 @@ export async function requireAuthentication(
   throw new AppError(code, `authenticateUser returned "${result}"`);
 }
 
-async function unlockLeaf(context: WorkflowContext, leaf: Leaf): Promise<void> {
-  if (!isAuthenticationRequired(leaf, await getAccessContext(context))) return;
-  await requireAuthentication(context, 'Unlock this private leaf');
-  context.markLeafUnlocked(leaf.id);
+/** Shows one prompt for all of `leaves` that are locked. */
+async function unlockLeaves(context: WorkflowContext, leaves: Leaf[]): Promise<void> {
+  const accessContext = await getAccessContext(context);
+  const lockedLeaves = leaves.filter((leaf) => isAuthenticationRequired(leaf, accessContext));
+  if (lockedLeaves.length === 0) return;
+  const subject = lockedLeaves.length === 1 ? 'this private leaf' : 'these private leaves';
+  await requireAuthentication(context, `Unlock ${subject}`);
+  for (const { id } of lockedLeaves) context.markLeafUnlocked(id);
 }
 
 /** Returns the whole leaf if the tier allows it, after the biometric prompt where one is due. */
@@ -86,7 +91,7 @@ export async function authorizeLeaf(context: WorkflowContext, leafId: string): P
   if (isUpgradeRequired(leaf, getTierContext(context))) {
     throw new AppError('upgradeRequired', `Free access to leafId "${leafId}" has ended`);
   }
-  await unlockLeaf(context, leaf);
+  await unlockLeaves(context, [leaf]);
   return leaf;
 }
 
@@ -96,6 +101,14 @@ export async function authorizeLeafOnAnyTier(
   leafId: string,
 ): Promise<Leaf> {
   const leaf = await requireLeaf(context.database, leafId);
-  await unlockLeaf(context, leaf);
+  await unlockLeaves(context, [leaf]);
   return leaf;
+}
+
+export async function authorizeLeavesOnAnyTier(
+  context: WorkflowContext,
+  leafIds: string[],
+): Promise<void> {
+  const leaves = await listLeavesById(context.database, leafIds, { isSensitiveOnly: true });
+  await unlockLeaves(context, leaves);
 }

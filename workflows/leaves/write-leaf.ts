@@ -28,6 +28,15 @@ export async function requireLeaf(connection: SqlConnection, leafId: string): Pr
   return leaf;
 }
 
+/** For an undo, whose copy of the leaf can name a branch that has been deleted since. */
+export async function detachFromDeletedBranch(
+  connection: SqlConnection,
+  leaf: Leaf,
+): Promise<Leaf> {
+  if (leaf.branchId === null || (await hasBranch(connection, leaf.branchId))) return leaf;
+  return { ...leaf, branchId: null };
+}
+
 async function createAutomaticBranch(
   transaction: SqlConnection,
   kind: LeafKind,

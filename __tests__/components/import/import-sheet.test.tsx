@@ -251,9 +251,9 @@ describe('import without review', () => {
     await renderApp(context);
     await act(async () => context.services.externalRequests.shareImages(sources));
     await waitForHomeList();
-    expect(screen.getByText('1 new leaf')).toBeOnTheScreen();
-    expect(screen.getByText('That isn’t an image Nableaf can read')).toBeOnTheScreen();
-    expect(takeLoggedOperations()).toEqual(['importInBulk']);
+    expect(await screen.findByText('1 screenshot caught')).toBeOnTheScreen();
+    expect(await screen.findByText('That isn’t an image Nableaf can read')).toBeOnTheScreen();
+    expect(takeLoggedOperations()).toEqual(['importBulkItem']);
   });
 
   it('imports on a library change once automatic import is switched on', async () => {

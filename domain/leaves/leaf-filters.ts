@@ -1,0 +1,17 @@
+import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+
+function isDeliveredParcel({ details }: LeafSummary): boolean {
+  return details?.kind === 'parcel' && details.fields.isDelivered;
+}
+
+/** The subsets of the active leaves that Home and the findings of a bulk import link to. */
+export const LEAF_FILTERS = {
+  upcoming: (leaf) => leaf.dueAt !== null && !isDeliveredParcel(leaf),
+  uncertain: (leaf) => leaf.hasUncertainFields,
+  undated: (leaf) =>
+    (leaf.dueAt === null || isDeliveredParcel(leaf)) &&
+    !leaf.isUnreviewedNote &&
+    !leaf.hasUncertainFields,
+  unreviewed: (leaf) => leaf.isUnreviewedNote,
+} satisfies Record<string, (leaf: LeafSummary) => boolean>;
+export type LeafFilterName = keyof typeof LEAF_FILTERS;

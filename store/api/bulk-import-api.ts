@@ -1,0 +1,56 @@
+import {
+  selectBulkProgress,
+  selectBulkResults,
+  type BulkProgress,
+  type BulkResults,
+} from '@/database/bulk-import-repository';
+import type { PhotoAsset } from '@/services/screenshot-query';
+import { createQueryFn } from '@/store/api/create-query-fn';
+import { databaseApi } from '@/store/api/database-api';
+import { deviceApi } from '@/store/api/device-api';
+import { filterNewScreenshots, listLibraryScreenshots } from '@/workflows/import/new-screenshots';
+
+interface LibrarySnapshot {
+  /** Stands for `assets` in a cache key. */
+  id: string;
+  assets: PhotoAsset[];
+}
+
+// The library is listed apart from the database, so that a write does not list it again.
+const libraryApi = deviceApi.injectEndpoints({
+  endpoints: (build) => ({
+    getLibrarySnapshot: build.query<LibrarySnapshot, void>({
+      queryFn: createQueryFn(async (context) => ({
+        id: context.services.createUuid(),
+        assets: await listLibraryScreenshots(context),
+      })),
+      structuralSharing: false,
+      providesTags: ['Device'],
+    }),
+  }),
+});
+
+const bulkImportApi = databaseApi.injectEndpoints({
+  endpoints: (build) => ({
+    listNewScreenshots: build.query<PhotoAsset[], LibrarySnapshot>({
+      queryFn: createQueryFn((context, { assets }: LibrarySnapshot) =>
+        filterNewScreenshots(context, assets),
+      ),
+      serializeQueryArgs: ({ queryArgs }) => ({ id: queryArgs.id }),
+      structuralSharing: false,
+      providesTags: ['Database'],
+    }),
+    getBulkProgress: build.query<BulkProgress, void>({
+      queryFn: createQueryFn(({ database }) => selectBulkProgress(database)),
+      providesTags: ['Database'],
+    }),
+    getBulkResults: build.query<BulkResults, void>({
+      queryFn: createQueryFn(({ database }) => selectBulkResults(database)),
+      providesTags: ['Database'],
+    }),
+  }),
+});
+
+export const { useGetLibrarySnapshotQuery } = libraryApi;
+export const { useListNewScreenshotsQuery, useGetBulkProgressQuery, useGetBulkResultsQuery } =
+  bulkImportApi;
