@@ -94,11 +94,11 @@ test('a place is added to a trip group from the group’s screen', async () => {
   await addLeaf(context, { kind: 'place', title: 'Borough Market' });
   await renderLeaf(DUE_FLIGHT);
   await pressControl(/^Trip to London/);
-  await pressControl('Add places');
-  await pressControl('Borough Market');
+  await pressControl('Add or remove leaves');
+  await pressControl(/^Borough Market/);
   await pressControl('Done');
 
-  expect(await screen.findByLabelText('Remove Borough Market from this trip')).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Borough Market, Place/)).toBeOnTheScreen();
 });
 
 test('a link to a sensitive leaf does not inherit the access of the open one', async () => {

@@ -87,7 +87,7 @@ export function TripGroupRows({ leaf }: { leaf: Leaf }): ReactNode {
         {actions.length > (offeredGroup ? 1 : 0) && (
           <SettingsRow
             icon={TransferHorizontalIcon}
-            label={isMember ? 'Move or remove' : 'Add to a trip'}
+            label={isMember ? 'Move or remove' : `Add to ${offeredGroup ? 'another' : 'a'} trip`}
             {...getRowProps(() => setIsOpen(true))}
           />
         )}

@@ -1,4 +1,5 @@
 import type { LeafDetails, LeafFields } from '@/domain/leaves/leaf-fields';
+import { getLeafPeriod } from '@/domain/leaves/leaf-period';
 import { formatMoney } from '@/domain/money';
 import { TRIP_WORDING } from '@/domain/presentation/leaf-status';
 import { formatCount } from '@/domain/presentation/text-format';
@@ -49,7 +50,7 @@ function getTripFigure(fields: LeafFields<'trip'>, time: TimeContext): KeyFigure
 export function getKeyFigure({ kind, fields }: LeafDetails, time: TimeContext): KeyFigure | null {
   switch (kind) {
     case 'event':
-      return getEventFigure(fields.start, time);
+      return getEventFigure(getLeafPeriod({ kind, fields })?.start ?? null, time);
     case 'trip':
       return getTripFigure(fields, time);
     case 'product': {

@@ -79,8 +79,9 @@ export function formatDueWindowStart(dueAt: number, time: TimeContext): string {
 /** Uses the zone of the leaf's own dates, so the time equals the arrival printed on the ticket. */
 function formatArchiveTime(details: LeafDetails, archiveAt: number, time: TimeContext): string {
   const period = getLeafPeriod(details);
-  const { timeZone } = period?.end ?? period?.start ?? time;
-  if (!isMidnight(archiveAt, timeZone)) return formatTimestamp(archiveAt, time, timeZone);
+  const zone = period?.end ?? period?.start ?? time;
+  const { timeZone } = zone;
+  if (!isMidnight(archiveAt, timeZone)) return formatTimestamp(archiveAt, time, zone);
   // "Sunday at midnight" could be either end of Sunday.
   return `at the end of ${formatDayName(archiveAt - 1, time, timeZone)}`;
 }

@@ -11,8 +11,10 @@ import type { TicketWindow } from '@/domain/trips/ticket-window';
 // `fireTime.now` is the reminder's `fireAt`, from which "tomorrow" is counted.
 
 function formatDatePhrase(value: DateValue, fireTime: TimeContext): string {
-  const formatValue = value.time === null ? formatTimestampDay : formatTimestamp;
-  return formatValue(getStartTimestamp(value), fireTime, value.timeZone);
+  const timestamp = getStartTimestamp(value);
+  return value.time === null
+    ? formatTimestampDay(timestamp, fireTime, value.timeZone)
+    : formatTimestamp(timestamp, fireTime, value);
 }
 
 function getStartVerb({ kind, details }: LeafSummary): string {

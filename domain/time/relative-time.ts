@@ -5,6 +5,7 @@ import {
   formatTimeZone,
   getRelativeDayName,
   hasForeignOffset,
+  type LocatedDate,
 } from '@/domain/time/date-format';
 import {
   countDaysBetween,
@@ -71,9 +72,9 @@ export function formatTimestampDay(
 export function formatTimestamp(
   timestamp: number,
   time: TimeContext,
-  timeZone = time.timeZone,
+  { timeZone, locationText }: Pick<LocatedDate, 'timeZone' | 'locationText'> = time,
 ): string {
-  const value = createDateValue(timestamp, timeZone);
+  const value = { ...createDateValue(timestamp, timeZone), locationText };
   const text = `${formatDayPhrase(value, time)} at ${formatTime(value.time, time.locale)}`;
   return hasForeignOffset(value, time.timeZone) ? `${text} ${formatTimeZone(value)}` : text;
 }

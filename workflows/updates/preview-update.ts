@@ -42,7 +42,9 @@ export async function previewUpdate(
     excludedIds,
     isLastDraft: draft.kind !== 'trip',
   });
-  const choices = matches.slice(0, MAX_MATCH_COUNT);
+  const choices = matches
+    .filter(({ id }) => affectedLeaves.every((other) => other.id !== id))
+    .slice(0, MAX_MATCH_COUNT);
   // An edit in the sheet can stop the chosen leaf from matching.
   if (target !== null && choices.every(({ id }) => id !== target.id)) choices.push(target);
   const changes = await Promise.all(
