@@ -74,7 +74,7 @@ function readPrintedDay(document: ScreenDocument, entity: DateEntity): LastDay {
     entity,
     sourceText: entity.text,
     alternatives: entity.alternativeDates.map((date) => ({ ...value, date })),
-    isDoubtful: entity.alternativeDates.length > 0 || (isRelative && input.isCaptureTimeEstimated),
+    isDoubtful: isRelative && input.isCaptureTimeEstimated,
     features: {
       isPast: value.date < dateContext.referenceDate,
       isDistantGuess: isDistantGuess(entity, dateContext),

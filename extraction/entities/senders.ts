@@ -26,6 +26,7 @@ const RECIPIENT = /^to(?::| ?me\b)/i;
 
 export const SENDER_PRIORS = {
   isInHeader: 4,
+  isFirstLine: 1.5,
   startsMessage: 1.5,
   hasCue: 2,
   repeatCount: 1.2,
@@ -65,6 +66,7 @@ function listLeadingNames(document: ScreenDocument): Sender[] {
     if (name === undefined || valueLines.includes(line)) return [];
     const features = {
       isInHeader: line === headerLine || name === contactName,
+      isFirstLine: line.index === 0,
       startsMessage: message !== undefined,
       hasCue: document.lines[line.index - 1]?.text.replace(WORD_BEFORE_SENDER, '').length <= 1,
     };
@@ -84,10 +86,9 @@ function listCuedNames({ paragraphs }: ScreenDocument): Sender[] {
 
 /** Returns the candidates for the business or person that a notice, an order or an offer is from. */
 export function listSenders(document: ScreenDocument): Sender[] {
-  const compactText = (text: string): string => text.toLowerCase().replaceAll(' ', '');
-  const documentText = compactText(document.text);
+  const documentText = document.text.toLowerCase();
   return [...listLeadingNames(document), ...listCuedNames(document)]
-    .map((sender) => ({ ...sender, name: formatTitle(sender.name) }))
+    .map((sender) => ({ ...sender, name: formatTitle(sender.name.replace(/&$/, '')) }))
     .filter(({ name }) => canBeSender(name))
     .map(({ name, line, features }) => ({
       name,
@@ -96,7 +97,7 @@ export function listSenders(document: ScreenDocument): Sender[] {
         ...features,
         repeatCount: Math.min(
           MAX_COUNTED_REPEATS,
-          documentText.split(compactText(name)).length - 2,
+          documentText.split(name.toLowerCase()).length - 2,
         ),
         distanceFromTop: Math.min(1, line.top - document.lines[0].top),
         size: Math.min(0.5, Math.log(line.relativeHeight)),

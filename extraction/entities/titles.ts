@@ -1,12 +1,24 @@
 import { HEADING_PRIORS, listHeadings, type Heading } from '@/extraction/entities/headings';
 import { listCategories } from '@/extraction/entities/term-context';
-import { ALIGNMENT_TOLERANCE, getAlignmentOffset, getCenterY } from '@/extraction/layout/box';
-import type { Box, ScreenDocument } from '@/extraction/layout/screen-document';
+import {
+  ALIGNMENT_TOLERANCE,
+  getAlignmentOffset,
+  getCenterY,
+  getHeight,
+  getSizeRatio,
+  getVerticalGap,
+  getWidth,
+} from '@/extraction/layout/box';
+import { findLineAbove } from '@/extraction/layout/neighbors';
+import { getCharacterWidth } from '@/extraction/layout/rows';
+import type { Box, Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import type { Lexicon } from '@/extraction/lexicon/lexicon';
 import type { Features } from '@/extraction/ranking/rank-candidates';
 
-/** In image widths. */
+// Distances are in image widths.
 const MAX_CAPTION_GAP = 0.25;
+const MIN_WRAPPED_WIDTH = 0.55;
+const MAX_SAME_FONT_RATIO = 1.12;
 const MAX_COUNTED_WORDS = 6;
 
 /** `name` words occur in a kind's titles, `nonName` words never do, and `caption` words follow them. */
@@ -22,6 +34,8 @@ export const TITLE_PRIORS = {
   hasAmount: -2,
   nearnessToCaption: 2,
   isAligned: 1,
+  continuesText: -1.5,
+  isAfterCaption: -0.7,
 };
 
 export interface TitleCandidate extends Heading {
@@ -37,6 +51,17 @@ export function measureNearnessAbove(
   const { bottom } = paragraphs[paragraphs.length - 1];
   const gaps = boxes.filter((box) => getCenterY(box) > bottom).map(({ top }) => top - bottom);
   return 1 - Math.max(0, Math.min(maxGap, ...gaps)) / maxGap;
+}
+
+/** Uneven frames can split a paragraph, and its later lines then look like headings. */
+function continuesText(document: ScreenDocument, { lines: [line] }: Paragraph): boolean {
+  const above = findLineAbove(document, line);
+  return (
+    above !== null &&
+    getWidth(above) > MIN_WRAPPED_WIDTH &&
+    getVerticalGap(above, line) < getHeight(line) / 2 &&
+    getSizeRatio(getCharacterWidth(above), getCharacterWidth(line)) < MAX_SAME_FONT_RATIO
+  );
 }
 
 /** Returns the headings, with the features that come from a kind's `words`. */
@@ -59,6 +84,8 @@ export function listTitles(document: ScreenDocument, words: TitleWords): TitleCa
         (amount) => !amount.isAmbiguous && paragraphs.includes(amount.paragraph),
       ),
       nearnessToCaption: measureNearnessAbove(heading, captions, MAX_CAPTION_GAP),
+      continuesText: continuesText(document, paragraphs[0]),
+      isAfterCaption: captions.some(({ bottom }) => bottom < paragraphs[0].top),
       // Text inside a picture or a map lines up with nothing.
       isAligned: document.paragraphs.some(
         (other) =>

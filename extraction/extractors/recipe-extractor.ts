@@ -22,6 +22,7 @@ const priors = {
   hasNameWord: 2.5,
   isSentence: -3,
   isInLists: -5,
+  isListItem: -4,
   isInstruction: -3,
   sizeOverBody: 2,
   nearnessToCaption: 1.5,
@@ -44,6 +45,7 @@ function rankRecipeTitles(
       value,
       features: {
         ...features,
+        isListItem: /^\d+[.)]/.test(value) || MEASURED_INGREDIENT.test(value),
         isInLists: paragraphs[0].top >= listTop,
         isInstruction:
           paragraphs[0].text.endsWith('.') ||

@@ -6,13 +6,14 @@ const PLACE_TYPES = `restaurant, ristorante, restaurante, cafe, caffe, coffee, e
   library, park, garden(s), beach, lake, falls, trail, temple, church, cathedral, mosque, castle, palace, fort,
   tower, bridge, market, mall, shop, store, salon(s), spa, studio, gym, clinic, hospital, pharmacy, zoo,
   centre, center, station, university`;
-const CUISINES = `italian, french, mexican, chinese, japanese, korean, thai, vietnamese, indian, asian, greek,
-  american, mediterranean, seafood, fast food, tourist attraction, landmark`;
+const DESCRIPTIONS = `italian, french, mexican, chinese, japanese, korean, thai, vietnamese, indian, asian, greek,
+  american, mediterranean, seafood, fast food, tourist attraction, landmark, hair, nail, beauty, cocktail,
+  wine, ice cream, grocery, art, shopping, gas, business, historical, breakfast, brunch, pizza, sushi, tea`;
 const MENU_SECTIONS = `starter(s), appetisers, appetizers, small/large plates, mains, main course(s), entrees,
   sides, dessert(s), puddings, drinks, beverages, cocktails, antipasti, primi, secondi, dolci, salads, soups,
   sandwiches, curries, snacks, specials, dinner/lunch/brunch/breakfast/our/food/view menu`;
 
-export const PLACE_CATEGORY = createPhrasePattern(`${PLACE_TYPES}, ${CUISINES}`);
+export const PLACE_CATEGORY = createPhrasePattern(`${PLACE_TYPES}, ${DESCRIPTIONS}`);
 
 export const PLACE_TITLE_WORDS = createLexicon({
   name: PLACE_TYPES,
@@ -20,7 +21,7 @@ export const PLACE_TITLE_WORDS = createLexicon({
     contact, directions, find/visit/about us, liked by, plan your visit, search, # reviews/ratings, # min/km/mi,
     restaurant/place/store/business detail(s)/info, edit place, route, nearby, google, you, we're, am, pm,
     offnungszeiten, horaires, horario, orari`,
-  caption: `${PLACE_TYPES}, ${CUISINES}, review(s), rating(s), directions, open, closed, # km/mi/min`,
+  caption: `${PLACE_TYPES}, ${DESCRIPTIONS}, review(s), rating(s), directions, open, closed, # km/mi/min`,
 });
 
 export const MENU_WORDS = createLexicon({

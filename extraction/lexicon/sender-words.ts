@@ -21,5 +21,6 @@ export const NON_SENDER_WORDS = createLexicon({
     expiry, copy, apply, redeem, avail, claim, terms, conditions, active, sponsored, gift/egift card, credit, certificate, first,
     new, latest, monthly, annual, current, recent, entire, select(ed), online, website, app, bill, invoice,
     statement, payment, amount, balance, total, due, date, account(s), subscription(s), trial, reminder,
-    notice, refund, return, receipt, pay, paid, inbox, unsubscribe, text message, yesterday, lte, # g`,
+    notice, refund, return, receipt, pay, paid, tax, method, email, alerts, purchase, anywhere, home, us,
+    inbox, unsubscribe, text message, yesterday, lte, # g`,
 });

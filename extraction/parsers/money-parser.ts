@@ -43,7 +43,7 @@ const NEXT_AMOUNT = /^ [$£₹] ?\d/;
 const PRICE_TAG_REWRITES: [pattern: RegExp, replacement: string][] = [
   // "$24 99", "$24. 99", "$24 .99" and "£24·99"
   [
-    /([a-z]{0,2}[$£€]) ?(\d+(?:,\d{3})?)(?:[.,]? | \. ?|·)(\d\d)[p¢]?(?=$| ?[$£€(/]| (?:each|ea|was|list)\b)/gi,
+    /([a-z]{0,2}[$£€]) ?(\d+(?:,\d{3})?)(?:[.,]? | \. ?|·|(?<=,\d{3}))(\d\d)[p¢]?(?=$| ?[$£€(/]| (?:each|ea|was|list)\b)/gi,
     '{1}{2}.{3}',
   ],
   // "$24⁹⁹" and "24⁹⁹ €"

@@ -11,7 +11,7 @@ export interface FieldCandidate<
   sourceText?: string;
   /** True for a value that needs "Check this" even when it has no rival. */
   isDoubtful?: boolean;
-  /** Other readings of `sourceText`. */
+  /** Other readings of `sourceText`, which also make the value doubtful. */
   alternatives?: Value[];
 }
 
@@ -20,7 +20,8 @@ function listUncertainFields(
   ranking: Ranking<FieldCandidate>,
 ): UncertainField[] {
   const { best, isUncertain, suggestions } = ranking;
-  if (best === null || fieldName === 'title' || !(isUncertain || best.isDoubtful)) return [];
+  const isDoubtful = isUncertain || best?.isDoubtful || Boolean(best?.alternatives?.length);
+  if (best === null || fieldName === 'title' || !isDoubtful) return [];
   const alternatives = [...(best.alternatives ?? []), ...suggestions.slice(0, Number(isUncertain))];
   return [createUncertainField(fieldName, best.sourceText ?? null, alternatives)];
 }

@@ -1,8 +1,9 @@
-import { composePattern } from '@/domain/pattern';
+import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
 import { listSenders, SENDER_PRIORS } from '@/extraction/entities/senders';
 import { listTitles, TITLE_PRIORS } from '@/extraction/entities/titles';
 import { getVerticalGap } from '@/extraction/layout/box';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
+import { hasHeadingSize } from '@/extraction/layout/title';
 import {
   BARCODE_TITLE_WORDS,
   FREE_OFFER,
@@ -15,7 +16,12 @@ import barcodeWeights from '@/extraction/weights/code/barcode-title.generated.js
 import discountWeights from '@/extraction/weights/code/discount-title.generated.json';
 
 const AMOUNT = /(?:[$£€₹]|\brs\.? ?|\b)\d[\d,.]{0,7}(?: ?[%€])?/;
-const OFFER = composePattern`${AMOUNT}\s?${OFFER_NOUN}|${FREE_OFFER}|${OFFER_VERB} (?=\S\S)(?<saving>${AMOUNT})(?![\d,.%]*\s?${OFFER_NOUN})`;
+/** "Save $10" and "get 200 on your order", but not "get 12 months". */
+const SAVING = composePattern`${OFFER_VERB} (?=\S\S)(?<saving>${AMOUNT})(?=$|[\n*!.,](?!\d)| (?:on|at|with|when|today)\b)(?!\s${OFFER_NOUN})`;
+const GIFT = /^(?:free|get|buy|you won) .{8,40}$/gim;
+const OFFER = createGlobalPattern(
+  composePattern`${AMOUNT}\s?${OFFER_NOUN}|${FREE_OFFER}|${SAVING}`,
+);
 const TERMS_HEADING = /^(?:terms|t&c|how to (?:redeem|use))/im;
 /** In image widths. */
 const MAX_OFFER_GAP = 0.3;
@@ -39,16 +45,19 @@ export interface Offer {
   paragraph: Paragraph;
 }
 
-/** Returns the first offer above the small print. */
+/** Returns the most prominent offer above the small print. */
 export function findOffer({ text, paragraphs }: ScreenDocument): Offer | null {
-  const match = OFFER.exec(text.split(TERMS_HEADING, 1)[0]);
-  if (match === null) return null;
-  const saving = match.groups?.saving?.replace(/[,.]$/, '');
-  const phrase = saving === undefined ? match[0].replace('\n', ' ') : `${saving} off`;
-  return {
-    text: phrase[0].toUpperCase() + phrase.slice(1).toLowerCase(),
-    paragraph: paragraphs[text.slice(0, match.index).split('\n').length - 1],
-  };
+  const [mainText] = text.split(TERMS_HEADING, 1);
+  const discounts = findMatches(mainText, OFFER);
+  const offers = (discounts.length > 0 ? discounts : findMatches(mainText, GIFT)).map((match) => {
+    const phrase = match.groups?.saving?.replace(/[,.]?$/, ' off') ?? match[0].replace('\n', ' ');
+    return {
+      text:
+        phrase[0].toUpperCase() + (discounts.length > 0 ? phrase.toLowerCase() : phrase).slice(1),
+      paragraph: paragraphs[text.slice(0, match.index).split('\n').length - 1],
+    };
+  });
+  return offers.find(({ paragraph }) => hasHeadingSize(paragraph)) ?? offers[0] ?? null;
 }
 
 /** Ranks "20% off from Petal Post" for each possible merchant, and "20% off code". */
@@ -63,7 +72,11 @@ export function rankDiscountTitles(
     .map(({ name, line, features }) => {
       const gap = offer === null ? Infinity : Math.max(0, getVerticalGap(line, offer.paragraph));
       const nearnessToOffer = Math.max(0, 1 - gap / MAX_OFFER_GAP);
-      return { value: `${offerText} from ${name}`, features: { ...features, nearnessToOffer } };
+      const isNamed = offerText.toLowerCase().includes(name.toLowerCase());
+      return {
+        value: isNamed ? offerText : `${offerText} from ${name}`,
+        features: { ...features, nearnessToOffer },
+      };
     });
   return rankCandidates(document, DISCOUNT_DECISION, [
     ...candidates,

@@ -33,7 +33,8 @@ const priors = {
   isUpperCase: 0.7,
   endsWithOffer: 1.5,
   isRepeatedInSentence: -1.5,
-  isNone: 3.8,
+  distanceFromCenter: -2,
+  isNone: 3.4,
 };
 const DECISION = { name: 'code/code-text', fieldName: 'codeText', priors, weights };
 
@@ -72,6 +73,8 @@ function createCandidate(
         `${document.rows[line.rowIndex].text} ${findLineBelow(document, line)?.text}`,
       ),
     isAlone,
+    // In a list of vouchers, those at the edges are cut off.
+    distanceFromCenter: Math.abs((line.top * document.input.width) / document.input.height - 0.5),
     hasLettersAndDigits: LETTERS_AND_DIGITS.test(text),
     isUpperCase: !/[a-z]/.test(text) && /[a-z]/.test(document.text),
     endsWithOffer: endsWithOffer && text !== ending,
@@ -82,7 +85,7 @@ function createCandidate(
     value: text,
     entity,
     sourceText: text,
-    isDoubtful: isMisread || isTruncated,
+    isDoubtful: isTruncated,
     alternatives,
     features,
   };

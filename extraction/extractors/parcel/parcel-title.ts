@@ -15,7 +15,7 @@ const DETAIL_LINE = composePattern`^${ITEM_DETAIL}|\bqty`;
 const LEADING_COUNT = /^\d ?[x×] (?=[a-z]{3})/i;
 const NON_ITEM_TEXT = composePattern`${DETAIL_LINE}|[:#]|\d{6}|^\W*\d|^items?\b`;
 
-const priors = { ...SENDER_PRIORS, isItem: 9, isCarrierOnly: 2 };
+const priors = { ...SENDER_PRIORS, hasCue: 3, isItem: 9, isCarrierOnly: 3 };
 const DECISION = { name: 'parcel/title', fieldName: 'title', priors, weights };
 
 function findItemName(document: ScreenDocument): string | null {
@@ -39,7 +39,10 @@ export function rankParcelTitles(
 ): Ranking<FieldCandidate<string>> {
   const itemName = findItemName(document);
   const senders = listSenders(document).filter(
-    ({ name }) => name !== carrier && findCarrierNames(tokenizeText(name)).length === 0,
+    ({ name, features }) =>
+      (features.hasCue || features.isInHeader || features.isFirstLine) &&
+      !carrier?.includes(name) &&
+      findCarrierNames(tokenizeText(name)).length === 0,
   );
   return rankCandidates(document, DECISION, [
     ...(itemName ? [{ value: itemName, features: { isItem: true } }] : []),

@@ -3,6 +3,7 @@ import { findMatches } from '@/domain/pattern';
 import { collectEntities, isOverlapping, type Entity } from '@/extraction/entities/entity';
 import { findTermContext, listCategories } from '@/extraction/entities/term-context';
 import { getHorizontalOverlap, getVerticalGap } from '@/extraction/layout/box';
+import { findLineBeside } from '@/extraction/layout/neighbors';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import {
   PRODUCT_PAGE_WORDS,
@@ -24,9 +25,11 @@ const MAX_AMOUNT_COUNT = 40;
 // Distances are in image widths.
 const MAX_PAIR_GAP = { horizontal: 0.2, vertical: 0.05 };
 const MAX_BUTTON_GAP = 0.02;
+const MAX_CENTS_GAP = 0.02;
+const WHOLE_AMOUNT = /^[$£€] ?[\d,]+(?<!,\d\d)$/;
 /** Recognition drops a currency symbol, or reads it as another sign. */
 const UNMARKED_NUMBER =
-  /(?<=^| )[^\w\s(#+-]?(?<amount>[1-9][\d,]{1,8}(?:\.\d\d)?|\d[.,]\d\d)(?=$| (?![a-z]{4}|(?:[gm]l?|gb)\b))/gi;
+  /(?<=^| )(?:[^\w\s(#+-]|[a-z](?=\d+[.,]\d\d))?(?<amount>[1-9][\d,]{1,8}(?:\.\d\d)?|\d[.,]\d\d)(?=$| (?![a-z]{4}|(?:[gm]l?|gb)\b))/gi;
 
 const priors = {
   sizeOfLargest: 4,
@@ -48,7 +51,12 @@ const priors = {
 const DECISION = { name: 'product/price', fieldName: 'price', priors, weights };
 
 type PriceFeature = keyof typeof priors;
-type Amount = Entity & { money: Money; isAmbiguous?: boolean; isUnmarked?: boolean };
+type Amount = Entity & {
+  money: Money;
+  isAmbiguous?: boolean;
+  isUnmarked?: boolean;
+  alternatives?: Money[];
+};
 export type PriceCandidate = FieldCandidate<Money, PriceFeature> & { amount?: Amount };
 
 function findUnmarkedAmounts(document: ScreenDocument): Amount[] {
@@ -60,6 +68,25 @@ function findUnmarkedAmounts(document: ScreenDocument): Amount[] {
       return money ? { ...getSpan(match), money, isUnmarked: true } : [];
     }),
   ).filter((amount) => !otherValues.some((other) => isOverlapping(other, amount)));
+}
+
+/** Raised cents are recognised as a cell of their own, or joined to the units: "$2499" under "was $29.99". */
+function restoreCents(document: ScreenDocument, amount: Amount): Amount {
+  const { text, line, money } = amount;
+  if (!WHOLE_AMOUNT.test(text)) return amount;
+  const beside = line.text.endsWith(text) ? findLineBeside(document, line) : null;
+  if (beside && /^\d\d$/.test(beside.text) && beside.left - line.right < MAX_CENTS_GAP) {
+    return { ...amount, money: { ...money, minorUnits: money.minorUnits + Number(beside.text) } };
+  }
+  const minorUnits = money.minorUnits / 100;
+  const isFormerPrice = (other: Amount): boolean =>
+    findTermContext(document, WORDS_BEFORE_PRICE, other).previous.includes('former') &&
+    other.money.minorUnits < money.minorUnits / 10;
+  const hasLostPoint = /\d{4}/.test(text) && document.amounts.some(isFormerPrice);
+
+  return hasLostPoint
+    ? { ...amount, money: { ...money, minorUnits }, alternatives: [money] }
+    : amount;
 }
 
 function computeWordFeatures(document: ScreenDocument, amount: Amount): Features<PriceFeature> {
@@ -107,6 +134,7 @@ export function rankPrices(document: ScreenDocument): Ranking<PriceCandidate> {
   const amounts = allAmounts
     .filter(({ money }) => money.minorUnits > 0)
     .slice(0, MAX_AMOUNT_COUNT)
+    .map((amount) => restoreCents(document, amount))
     .map((amount) => ({ ...amount, features: computeWordFeatures(document, amount) }));
   const prices = amounts.filter(
     ({ features }) =>
@@ -120,6 +148,7 @@ export function rankPrices(document: ScreenDocument): Ranking<PriceCandidate> {
     amount,
     value: amount.money,
     sourceText: amount.line.text,
+    alternatives: amount.alternatives,
     isDoubtful:
       !prices.includes(amount) || amount.isUnmarked || Boolean(amount.features.isLabelledFormer),
     features: {

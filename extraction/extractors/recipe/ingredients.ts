@@ -11,9 +11,9 @@ import {
   SHORT_NAME,
   UNFINISHED_PHRASE,
   type ContinuationTest,
+  type ListLine,
 } from '@/extraction/extractors/recipe/list-items';
 import { BULLET, QUANTITY } from '@/extraction/extractors/recipe/recipe-patterns';
-import type { TextLine } from '@/extraction/layout/screen-document';
 import { COMPONENT, PREPARATION, STAPLE } from '@/extraction/lexicon/recipe-words';
 
 const TRAILING_PHRASE = composePattern`^(?:\(|${PREPARATION}|\w{3,}ed$)`;
@@ -37,7 +37,7 @@ function removeGroupNames(items: string[]): string[] {
   );
 }
 
-export function readIngredients(sectionLines: TextLine[]): string[] {
+export function readIngredients(sectionLines: ListLine[]): string[] {
   const lines = removeSubheadings(sectionLines);
   const hasBullets = isBulleted(lines);
   const itemSpacing = findItemSpacing(lines);

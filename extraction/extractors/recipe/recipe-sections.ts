@@ -1,4 +1,5 @@
 import { foldText } from '@/domain/words';
+import type { ListLine } from '@/extraction/extractors/recipe/list-items';
 import {
   BULLET,
   CLOSING_HEADING,
@@ -15,12 +16,14 @@ import { parseAddressBar } from '@/extraction/layout/page-link';
 import { joinText } from '@/extraction/layout/rows';
 import type { ScreenDocument, TextLine, TextRow } from '@/extraction/layout/screen-document';
 
-/** Each line is a merged row, so a quantity or a number in its own cell is included. */
 interface RecipeSections {
-  ingredientLines: TextLine[];
-  stepLines: TextLine[];
+  ingredientLines: ListLine[];
+  stepLines: ListLine[];
 }
 
+/** In image widths. */
+const PAGE_WRAP_EDGE = 0.86;
+const MIN_PROSE_LENGTH = 28;
 const ADVERTISEMENT = /^(?:advertisement|sponsored|ad)$/i;
 const INLINE_HEADING = /^(ingredients|method|directions|instructions): (.{8,})$/i;
 const EXPLICIT_STEP = /^step ?\d/i;
@@ -107,14 +110,21 @@ function findStepsStart(rows: TextRow[], ingredientsStart: number): number {
 }
 
 /** A section can repeat its own heading: "Ingredients for the sauce". */
-function readSection(rows: TextRow[], startIndex: number, ownHeading: RegExp): TextLine[] {
+function readSection(rows: TextRow[], startIndex: number, ownHeading: RegExp): ListLine[] {
   if (startIndex === -1) return [];
 
   const headings = [INGREDIENTS_HEADING, STEPS_HEADING, CLOSING_HEADING];
   const sectionRows = rows.slice(startIndex).filter((row) => !isHeading(row, ownHeading));
-  return takeUntil(sectionRows, (row) => headings.some((heading) => isHeading(row, heading))).map(
-    mergeCells,
-  );
+  const lines = takeUntil(sectionRows, (row) =>
+    headings.some((heading) => isHeading(row, heading)),
+  ).map(mergeCells);
+  // A framed screenshot or a card has a narrower column than a full page.
+  const proseEdges = lines
+    .filter(({ text }) => text.length > MIN_PROSE_LENGTH)
+    .map(({ right }) => right);
+  const wrapEdge =
+    proseEdges.length < 3 ? PAGE_WRAP_EDGE : Math.min(PAGE_WRAP_EDGE, Math.max(...proseEdges));
+  return lines.map((line) => ({ ...line, wrapEdge }));
 }
 
 export function findRecipeSections(document: ScreenDocument): RecipeSections {

@@ -10,17 +10,17 @@ import {
   removeSubheadings,
   SENTENCE_END,
   type ContinuationTest,
+  type ListLine,
 } from '@/extraction/extractors/recipe/list-items';
-import { BULLET, STEP_NUMBER } from '@/extraction/extractors/recipe/recipe-patterns';
-import type { TextLine } from '@/extraction/layout/screen-document';
+import { BULLET, INSTRUCTION, STEP_NUMBER } from '@/extraction/extractors/recipe/recipe-patterns';
 import { COOKING_VERB } from '@/extraction/lexicon/recipe-words';
 
 const MIN_STEP_WORD_COUNT = 4;
 const INLINE_STEP_NUMBER = /(?<=[a-z]{3}[.!]) \d[.)] (?=[a-z])/i;
 
 /** Returns the lines whose numbers count upwards, which excludes a wrapped "5 minutes". */
-function findNumberedLines(lines: TextLine[]): Set<TextLine> {
-  const numberedLines = new Set<TextLine>();
+function findNumberedLines(lines: ListLine[]): Set<ListLine> {
+  const numberedLines = new Set<ListLine>();
   let previousNumber: number | null = null;
   let firstStyle: string | null = null;
   for (const [index, line] of lines.entries()) {
@@ -41,16 +41,6 @@ function findNumberedLines(lines: TextLine[]): Set<TextLine> {
   return numberedLines;
 }
 
-function readNumberedSteps(lines: TextLine[], numberedLines: Set<TextLine>): string[] {
-  const isContinuation: ContinuationTest = (previous, line) => {
-    if (numberedLines.has(line)) return false;
-    if (numberedLines.has(previous) && previous.text.replace(STEP_NUMBER, '') === '') return true;
-    return isAdjacent(previous, line);
-  };
-  const items = groupItems(lines, isContinuation).filter(([line]) => numberedLines.has(line));
-  return formatItems(items, STEP_NUMBER).flatMap((step) => step.split(INLINE_STEP_NUMBER));
-}
-
 /** False for a name, a reply or a button below the last step. */
 function isStepText(text: string): boolean {
   return (
@@ -58,7 +48,24 @@ function isStepText(text: string): boolean {
   );
 }
 
-function readUnnumberedSteps(lines: TextLine[]): string[] {
+/** A number in a badge is often not recognised, so a wide gap also starts a step. */
+function readNumberedSteps(lines: ListLine[], numberedLines: Set<ListLine>): string[] {
+  const numbers = [...numberedLines].map(({ text }) => parseInt(text.replace(/^\D+/, ''), 10));
+  const hasLostNumbers =
+    numbers.length === 1 || numbers.some((number, index) => number > numbers[index - 1] + 1);
+  const itemSpacing = (hasLostNumbers && findItemSpacing(lines)) || Infinity;
+  const isContinuation: ContinuationTest = (previous, line) => {
+    if (numberedLines.has(line)) return false;
+    if (numberedLines.has(previous) && previous.text.replace(STEP_NUMBER, '') === '') return true;
+    return isAdjacent(previous, line) && getLineSpacing(previous, line) < itemSpacing;
+  };
+  const items = groupItems(lines, isContinuation).filter(
+    ([line]) => numberedLines.has(line) || INSTRUCTION.test(line.text),
+  );
+  return formatItems(items, STEP_NUMBER).flatMap((step) => step.split(INLINE_STEP_NUMBER));
+}
+
+function readUnnumberedSteps(lines: ListLine[]): string[] {
   const hasBullets = isBulleted(lines);
   const itemSpacing = findItemSpacing(lines) ?? Infinity;
   const isContinuation: ContinuationTest = (previous, line) => {
@@ -72,7 +79,7 @@ function readUnnumberedSteps(lines: TextLine[]): string[] {
   return formatItems(groupItems(lines, isContinuation), BULLET).filter(isStepText);
 }
 
-export function readSteps(sectionLines: TextLine[]): string[] {
+export function readSteps(sectionLines: ListLine[]): string[] {
   const lines = removeSubheadings(sectionLines);
   const numberedLines = findNumberedLines(lines);
   const isNumbered = numberedLines.size > 1 || numberedLines.has(lines[0]);
