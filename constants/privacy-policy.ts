@@ -55,9 +55,9 @@ const SECTIONS: { title: string; paragraphs: Paragraph[] }[] = [
     title: 'Backups and a new phone',
     paragraphs: [
       {
-        ios: 'On iPhone and iPad, your leaves stay out of cloud backups unless you ask. Nableaf asks once whether to include them in your device’s backup, and you can change your answer in Settings. If you include them, they are stored wherever that backup is, such as iCloud.',
+        ios: 'On iPhone and iPad, your leaves stay out of cloud backups unless you ask. Nableaf asks once whether to include them in your device’s backup, and you can change your answer in Settings. If you include them, private leaves too are stored wherever that backup is, such as iCloud. If you do not, they reach a new device only through a backup file.',
         android:
-          'On Android, leaves are never in a cloud backup. They move to a new phone by direct device-to-device transfer.',
+          'On Android, leaves are never in a cloud backup. From Android 9 on, they move to a new phone by direct device-to-device transfer, private leaves too. If your phone is lost or reset, only a backup file brings them back.',
       },
       'You can also save a backup file wherever you choose. Private leaves in it are encrypted with your passphrase, which we cannot recover. Anyone who has the file can read the other leaves.',
     ],

@@ -73,5 +73,7 @@ export function clearAssetIds(connection: SqlConnection): Promise<void> {
   return connection.executeScript(`
     UPDATE screenshots SET data = json_set(data, '$.assetId', NULL) WHERE asset_id IS NOT NULL;
     UPDATE dismissed_screenshots SET asset_id = NULL WHERE asset_id IS NOT NULL;
+    DELETE FROM auto_import_exclusions;
+    DELETE FROM bulk_import_items;
   `);
 }

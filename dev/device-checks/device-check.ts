@@ -11,6 +11,7 @@ export const CHECK_PATHS = {
 export interface CheckContext extends Pick<
   Services,
   | 'clock'
+  | 'createCipher'
   | 'fileStore'
   | 'imageAnalyzer'
   | 'imageProcessor'

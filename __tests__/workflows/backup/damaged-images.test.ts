@@ -3,6 +3,7 @@ import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, type TestContext } from '@/test/create-test-context';
 import { createBackupBytes, readStoredData, restoreBytes } from '@/test/stored-data';
 import { exportBackup } from '@/workflows/backup/export-backup';
+import { importScreenshot } from '@/workflows/import/import-screenshot';
 
 let context: TestContext;
 let leaf: Leaf;
@@ -44,6 +45,14 @@ describe.each([
 
   it('is repaired by a restore', async () => {
     expect(await restoreBytes(context, intactBackup)).toMatchObject({ repairedImageCount: 1 });
+    expect(await readStoredData(context)).toEqual(intactData);
+  });
+
+  it('is repaired by a new import of its screenshot', async () => {
+    const [{ id, uri, capturedAt }] = context.services.photoLibrary.assets;
+
+    await importScreenshot(context, { assetId: id, uri, capturedAt });
+
     expect(await readStoredData(context)).toEqual(intactData);
   });
 
