@@ -30,8 +30,13 @@ export function updateBranchName(
   return connection.runStatement('UPDATE branches SET name = ? WHERE id = ?', [name, branchId]);
 }
 
-export function deleteBranchRow(connection: SqlConnection, branchId: string): Promise<void> {
-  return connection.runStatement('DELETE FROM branches WHERE id = ?', [branchId]);
+export async function deleteBranchRow(connection: SqlConnection, branchId: string): Promise<void> {
+  // The caller has moved the valid leaves. An invalid row would fail the foreign key.
+  await connection.runStatement(
+    `UPDATE leaves SET data = json_set(data, '$.branchId', NULL) WHERE branch_id = ?`,
+    [branchId],
+  );
+  await connection.runStatement('DELETE FROM branches WHERE id = ?', [branchId]);
 }
 
 /** Returns the leaves whose `branchId` is set to it, including archived ones. */

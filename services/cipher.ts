@@ -12,7 +12,11 @@ export async function createDeviceCipher(keyBytes: Uint8Array): Promise<Cipher> 
   return {
     encryptBytes: async (plaintext, additionalData) =>
       (await aesEncryptAsync(plaintext, key, { additionalData })).combined(),
-    decryptBytes: async (sealedBytes, additionalData) =>
-      aesDecryptAsync(AESSealedData.fromCombined(sealedBytes), key, { additionalData }),
+    async decryptBytes(sealedBytes, additionalData) {
+      const sealedData = AESSealedData.fromCombined(sealedBytes);
+      const bytes = await aesDecryptAsync(sealedData, key, { additionalData });
+      // Android returns a buffer of `Cipher.getOutputSize`, which is only an upper bound.
+      return bytes.slice(0, sealedBytes.length - sealedData.ivSize - sealedData.tagSize);
+    },
   };
 }

@@ -1,3 +1,4 @@
+import { hasBranch } from '@/database/branch-repository';
 import { listLeafScreenshots } from '@/database/screenshot-repository';
 import { BACKUP_MANIFEST, MANIFEST_NAME } from '@/domain/backup/backup-format';
 import type { Leaf } from '@/domain/leaves/leaf';
@@ -7,6 +8,7 @@ import { createBackupBytes, restoreBytes } from '@/test/stored-data';
 import { createBackupWriter } from '@/workflows/backup/backup-writer';
 import { exportBackup } from '@/workflows/backup/export-backup';
 import { writeTemporaryFile } from '@/workflows/backup/file-streams';
+import { createBranch, deleteBranch, moveLeaf } from '@/workflows/branches/branch-commands';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
 import { reconcileOutputs } from '@/workflows/reconcile-outputs';
@@ -77,6 +79,16 @@ describe.each([
 
     expect(await requireLeaf(context.database, invalidLeaf.id)).toEqual(invalidLeaf);
   });
+});
+
+it('deletes a branch that has an invalid row', async () => {
+  const branch = await createBranch(context, 'Friends');
+  await moveLeaf(context, validLeaf.id, branch.id);
+  await context.database.runStatement(`UPDATE leaves SET data = json_remove(data, '$.fields')`);
+
+  await deleteBranch(context, branch.id);
+
+  expect(await hasBranch(context.database, branch.id)).toBe(false);
 });
 
 it('restores the valid records of a page that also has an invalid one', async () => {

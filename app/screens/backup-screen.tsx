@@ -31,10 +31,7 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNo
       {result !== null && result.warnings.length > 0 ? (
         <NoticeBanner tone="due" title={result.title} message={result.warnings.join(' ')} />
       ) : (
-        <MascotHeading
-          title="Keep a copy"
-          message="Nableaf has no server, so we hold none for you."
-        />
+        <MascotHeading title="Keep a copy" message="Nableaf has no server to keep one on." />
       )}
       <NewPhoneSection />
       <SettingsGroup title="A backup file">
