@@ -49,7 +49,10 @@ describe('runDeviceChecks', () => {
     jest.useFakeTimers();
     services.fileStore.computeHash = () => new Promise(() => {});
     const [failures] = await Promise.all([listFailures(), jest.runAllTimersAsync()]);
-    expect(failures).toMatchObject([{ failureMessage: expect.stringContaining('timed out') }]);
+    expect(failures).toContainEqual({
+      name: 'Files: the hash is SHA-256',
+      failureMessage: expect.stringContaining('timed out'),
+    });
   });
 });
 
