@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '@/components/feedback/use-action';
 import { AppText } from '@/components/ui/app-text';
+import { useConfirmation } from '@/components/ui/confirmation-provider';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
 import type { Leaf } from '@/domain/leaves/leaf';
@@ -16,7 +17,20 @@ import { undoUpdate } from '@/workflows/updates/undo-update';
 
 export function LastUpdateNote({ leaf }: { leaf: Leaf }): ReactNode {
   const time = useCurrentTime();
-  const [startUndo] = useAction(useWorkflow(undoUpdate));
+  const requestConfirmation = useConfirmation();
+  const runUndo = useWorkflow(undoUpdate);
+  // After a photo clean-up, the leaf can hold the only copy of the screenshot.
+  const [startUndo] = useAction(async (imagePath: string) => {
+    const isConfirmed = await requestConfirmation({
+      title: 'Undo this update?',
+      message:
+        'Its changes and Nableaf’s copy of that screenshot are removed. Your photos aren’t touched.',
+      confirmLabel: 'Undo update',
+      cancelLabel: 'Keep it',
+      isDestructive: true,
+    });
+    if (isConfirmed) await runUndo(imagePath);
+  });
   const update = findLastUpdate(leaf);
   if (update === null) return null;
   const changeTexts = listChangeTexts(revertUpdate(leaf, update.imagePath, time.now), leaf, time);

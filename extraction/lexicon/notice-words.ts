@@ -14,7 +14,7 @@ export const TOPIC_WORDS: Record<NoticeTopic, string> = {
 };
 
 export const CANCELLATION_WORDS = `cancelled, canceled, am/are/is/i'm/we're/they're cancelling/canceling, called off,
-  call it/this/that/tonight off, calling it/this/that off, calling off, is/are off, dinner's/it's/tonight's off,
+  call off, call it/this/that/tonight off, calling it/this/that off, calling off, is/are off, dinner's/it's/tonight's off,
   have/had/has/having/got/going to cancel, gotta/must/let's/lets/gonna cancel, i/we need to cancel,
   cancellation confirmed/confirmation/notice/number/complete/successful, confirm(s) the/your cancellation,
   cancellation of your, cancellation is/was confirmed/complete/successful, flight/train/event cancellation,
@@ -35,7 +35,8 @@ export const NEUTRAL_PHRASES = `not/isn't/wasn't/never cancelled/canceled/delaye
   last updated, i'm/i/he's/she's/he/she moving/moved to/house/out/in, make/making changes to, due/be/get/come/i'm/we're/fly/coming back on, stay/keep updated, you updated, is/are off to/on/work/sick, no change(s)/delay(s)`;
 
 /** What follows one of these in its sentence is a policy, a warning or an instruction. */
-export const CONDITION_WORDS = `if, unless, in case, in the event, should you/your/the/this/we/it, whether,
+export const CONDITION_WORDS = `if, unless, in case, in the event, should you/your/the/this, whether,
+  once/when/after/until it/it's/your/they, once/when the/we, as soon as,
   may/might be/have/need/cause/change/cancel/move/get/experience/affect/not, could be/cause/get/affect,
   subject to, risk of, possible, possibly, potential, otherwise, policy, to avoid, reserve(s) the right,
   to change/reschedule/amend/modify or, to cancel or, or your, or it will, expect delays,
@@ -62,16 +63,18 @@ export const MOVE_WORDS = `rescheduled, rescheduling, rearranged, retimed, postp
   flight/booking/trip/itinerary/ticket change, changes to your,
   change of/to/in, new gate/platform/track/seat/terminal/venue/location/address/room/time(s)/date(s),
   new departure/arrival/boarding/start/delivery/estimated/expected/scheduled/check/checkout/return/pick/pickup/drop/kick/eta,
-  new appointment/reservation/booking time/date/is, is/are/will/it's/we're/you're/we'll/it'll/you'll now, rather than, correction, wrong time/date,
+  new appointment/reservation/booking time/date/is, is/are/will/it's/we're/you're/we'll/it'll/you'll now, rather than, correction, redelivery, early check in, late check out, late checkout,
+  land/arrive/arriving/leave/leaving/depart/start/starting/day/days early/earlier/late/later, wrong time/date,
   later/earlier than planned/scheduled/expected/advertised, instead of,
   now depart(s)/departing/leave(s)/leaving/arrive(s)/arriving/start(s)/starting/begins/expected/due/boards/scheduled/estimated/at/kicks/sails`;
 
 /** These can also start a new plan. */
-export const SUGGESTION_WORDS = `actually, how/what about, can/could/shall we/you do/say, let's/lets do/say`;
+export const SUGGESTION_WORDS = `actually, how/what about, can/could/shall we/you do/say, let's/lets do/say,
+  we could/can do, any chance, would/does it work`;
 
 /** In a conversation, the dates beside one of these are proposed in place of the plan's. */
 export const PROPOSAL_WORDS = `${SUGGESTION_WORDS}, instead,
-  be/is/works/work/suits better/easier, change of plan(s), new plan`;
+  be/is/works/work/suits better/easier, has/have/had to be, change of plan(s), new plan`;
 
 /** These cancel a plan between two people, unless another time follows. */
 export const DECLINE_WORDS = `can't/cant/cannot/won't/longer make/come, not/won't be able to make, not going to make, not gonna make,
@@ -97,7 +100,7 @@ export const STATUS_WORDS = `on time, on schedule, now boarding, boarding has/is
   check in is open/now, check in now/opens, time to check in, still on/happening/going/good, as planned/scheduled,
   may/might/could be delayed/cancelled/canceled/affected/disrupted/postponed, not cancelled/canceled,
   running late, delivery attempt(ed), tried/attempted/unable to deliver, missed you, ready for collection/pickup,
-  will depart/leave/board from, departs/leaves/departing/boarding/boards from gate/platform/track`;
+  will depart/leave/board/land/arrive, departs/leaves/departing/boarding/boards from gate/platform/track`;
 
 export const DELIVERY_WORDS = `was/been/were/successfully/just/we/we've/have/has delivered,
   parcel/package/order/item/shipment/# delivered, parcel/package/order/shipment has arrived,

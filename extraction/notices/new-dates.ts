@@ -11,6 +11,7 @@ const ASIDE = createPhrasePattern(ASIDE_WORDS);
 const PROPOSAL = createPhrasePattern(PROPOSAL_WORDS);
 const MAX_FOLLOW_UP_WORDS = 7;
 const FUTURE_STATEMENT = /\bwill\b|'ll\b|\bsee you\b/i;
+const STATED_TIME = /\b(?:is|it's|be|starts?|starting|meet|meeting)(?: at)? $/i;
 const FAILED_DELIVERY = /tried|attempted|unable|n't|\bnot\b/i;
 const NEW_BOOKING = /\b(?:booked|confirmed)(?: you)?(?: in)? (?:for|on)\b/i;
 
@@ -32,7 +33,12 @@ function isProposedDate(
   const isAgreedStart = !!eventStart?.time && listTimeReadings(date).includes(eventStart.time);
   if (reading.isChangeAnnounced && isAgreedStart) return true;
   if (ASIDE.test(clauses.join(''))) return false;
-  if (PROPOSAL.test(text)) return true;
+  if (
+    PROPOSAL.test(text) ||
+    (date.time !== null && STATED_TIME.test(text.slice(0, date.index)) && CHANGE.test(text))
+  ) {
+    return true;
+  }
   if (!reading.isChangeAnnounced && !CANCELLATION.test(text) && !DECLINE.test(text)) return false;
   const isShort = text.split(' ').length <= MAX_FOLLOW_UP_WORDS;
   const hasNewTime = reading.changes.some(({ type }) => type === 'time');
@@ -56,8 +62,6 @@ export function isNewDate(
   if (CANCELLATION.test(text)) return false;
   if (reading.isRebooked) return !context.isPlanPage;
   if (isCancellation(reading)) return sentence.side !== null && NEW_BOOKING.test(prefix);
-  const isAnnounced = reading.isChangeAnnounced || CHANGE.test(prefix);
-  return (
-    isAnnounced && (context.isRestated || (FUTURE_STATEMENT.test(prefix) && date.role !== null))
-  );
+  if (FUTURE_STATEMENT.test(prefix) && date.role !== null) return true;
+  return context.isRestated && (reading.isChangeAnnounced || CHANGE.test(prefix));
 }

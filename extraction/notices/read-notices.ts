@@ -1,4 +1,5 @@
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
+import { getLeafPeriod } from '@/domain/leaves/leaf-period';
 import { countDaysBetween } from '@/domain/time/date-value';
 import {
   createNotice,
@@ -88,15 +89,20 @@ export function readNotices(document: ScreenDocument, draft: ExtractedDraft): No
   const subjects = groupSubjects(sentences, topics);
   if (subjects[0].identifier && !topics.includes('parcel') && !hasJourneyTopic(topics))
     topics.push('flight');
+  const isBetweenPeople = subjects[0].identifier === null && isConversation(document);
+  if (isBetweenPeople && !topics.includes('event')) topics.push('event');
   const context: ReadingContext = {
     topics,
-    isConversation: subjects[0].identifier === null && isConversation(document),
+    isConversation: isBetweenPeople,
     isParcel:
       draft.kind === 'parcel' ||
       (topics.includes('parcel') &&
         /parcel|package|deliver|shipment/i.test(document.text) &&
         !topics.includes('flight')),
-    isPlanPage: PLAN_KINDS.includes(draft.kind) && document.messages.length === 0,
+    isPlanPage:
+      getLeafPeriod(draft) !== null &&
+      PLAN_KINDS.includes(draft.kind) &&
+      document.messages.length === 0,
     eventStart: draft.kind === 'event' ? draft.fields.start : null,
     isRestated: false,
   };

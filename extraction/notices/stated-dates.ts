@@ -92,7 +92,7 @@ function readAge(prefix: string, gap: string, suffix: string): StatedDate['age']
   if (/\bfrom (?:the )?$/i.test(gap) && CHANGE_VERB.test(prefix) && lastCue !== 'current')
     return 'former';
   if (
-    /^,? (?:instead|rather than|now(?=[.!,]|$| not)|not \d)/i.test(suffix) &&
+    /^,? (?:instead|rather than|now(?=[.!,]|$| not| btw| by the)|not \d)/i.test(suffix) &&
     lastCue !== 'former'
   )
     return 'current';

@@ -15,7 +15,7 @@ import { DURATION, parseDurationMinutes } from '@/extraction/parsers/dates/durat
 
 const DETAIL_LEXICON = createLexicon(DETAIL_LABELS);
 const DETAIL_VALUE = createGlobalPattern(
-  composePattern`(?<=(?:${DETAIL_LABEL}|\b(?:to|now|is|be|in|number|change|assignment|use)|→|[-=]>):? )(?:[a-z]{0,2}\d{1,3}[a-z]?|[b-hj-z]|a(?=[.,]|$))\b(?![:/']|\.\d| (?:min|hour|hr|[ap]m\b))`,
+  composePattern`(?<=(?:${DETAIL_LABEL}|\b(?:to|now|is|be|in|number|change|assignment|use)|→|[-=]>)[:,]? )(?:[a-z]{0,2}\d{1,3}[a-z]?|[b-hj-z]|a(?=[.,]|$))\b(?![:/']|\.\d| (?:min|hour|hr|[ap]m\b))`,
 );
 const FORMER_DETAIL = composePattern`\b(?:was|not|instead of|rather than|previous(?:ly)?|old|original(?:ly)?|(?<=\d[a-z]?,? )from):? (?:${DETAIL_LABEL}:? )?$`;
 

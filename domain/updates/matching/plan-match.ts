@@ -17,7 +17,12 @@ import {
   type Match,
 } from '@/domain/updates/matching/match';
 import { isDateAssumed } from '@/domain/updates/merge-content';
-import { computeMentionShare, isSameName, listNameWords } from '@/domain/updates/names';
+import {
+  computeMentionShare,
+  isSameName,
+  isShorterForm,
+  listNameWords,
+} from '@/domain/updates/names';
 import { splitWords } from '@/domain/words';
 
 type Trip = LeafOfKind<'trip'>;
@@ -115,7 +120,7 @@ export function isVenueMentioned({ fields }: Event, { rawText }: Leaf): boolean 
 }
 
 /** True for "Checkup for Mia" and "Checkup for Oscar", which differ only in whom they are for. */
-export function hasParallelTitles(first: Leaf, second: Leaf): boolean {
+function hasParallelTitles(first: Leaf, second: Leaf): boolean {
   const [words, otherWords] = [splitWords(first.title), splitWords(second.title)];
   const differences = words.filter((word, index) => word !== otherWords[index]);
   const isParallel =
@@ -136,8 +141,15 @@ function matchEvents(first: Event, second: Event, evidence: PlanEvidence): Confi
   if (time > 0 && (venue > 0 ? titleShare > 0 || canHaveChanged : titleShare >= 0.5)) {
     return venue < 0 || (reference < 0 && !isSameTitle) ? 'possible' : 'likely';
   }
+  // Two showings that are both named after their venue are not one that moved.
+  const canBeRetimed =
+    canHaveChanged &&
+    [first, second].every(
+      ({ title, fields }) =>
+        !isShorterForm(title, fields.venue) && (venue > 0 || listNameWords(title).length > 1),
+    );
   if (!isSameTitle) return venue > 0 && day > 0 ? 'possible' : null;
-  if (day > 0 && venue >= 0 && reference >= 0 && (time === 0 || (venue > 0 && canHaveChanged))) {
+  if (day > 0 && venue >= 0 && reference >= 0 && (time === 0 || canBeRetimed)) {
     return 'likely';
   }
   if (reference > 0 && canHaveChanged) return 'likely';
