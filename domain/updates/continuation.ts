@@ -78,7 +78,7 @@ function findOverlap(
       const isLong = repeatedLength >= MIN_REPEATED_LENGTH;
       const isOverlap =
         skippedCount + trailingCount === 0
-          ? isLong || headerCount > 0
+          ? isLong || count >= 2 || headerCount > 0
           : isLong &&
             count >= 2 &&
             trailingCount <= MAX_SKIPPED_LINES &&

@@ -92,6 +92,15 @@ function scorePassenger(leaf: Leaf, incoming: Leaf): number {
   return computeMentionShare(splitWords(`${passengerName ?? ''} ${storedSeat ?? ''}`), words);
 }
 
+/** True when two events of one day fit equally well, so that suggesting either would be a guess. */
+function isAmbiguous([best, next]: UpdateMatch[]): boolean {
+  if (next === undefined || compareMatches(best, next) !== 0) return false;
+  const [day, otherDay] = [best, next].map(({ leaf }) =>
+    leaf.kind === 'event' && !isNoticeOnly(leaf) ? leaf.fields.start?.date : undefined,
+  );
+  return day !== undefined && day === otherDay;
+}
+
 /**
  * Returns the leaves that can be the same plan as `incoming`, the best first. A sensitive leaf is
  * matched only by an identifier, because a suggestion would reveal its content.
@@ -100,7 +109,7 @@ export function listUpdateMatches(candidates: readonly Leaf[], incoming: Leaf): 
   const expectedAt = incoming.capturedAt + NOTICE_LEAD_TIME_MS;
   const getDistanceMs = ({ leaf }: UpdateMatch): number =>
     Math.abs((leaf.dueAt ?? leaf.capturedAt) - expectedAt);
-  return candidates
+  const matches = candidates
     .flatMap((leaf) => {
       const match = matchLeaves(leaf, incoming);
       return match === null || isForAnotherPassenger(leaf, incoming) ? [] : { ...match, leaf };
@@ -112,6 +121,9 @@ export function listUpdateMatches(candidates: readonly Leaf[], incoming: Leaf): 
         scorePassenger(second.leaf, incoming) - scorePassenger(first.leaf, incoming) ||
         getDistanceMs(first) - getDistanceMs(second),
     );
+  return isAmbiguous(matches)
+    ? matches.map((match) => ({ ...match, confidence: 'possible' }))
+    : matches;
 }
 
 /** Returns the leaf that `incoming` updates, or null when no match reaches `minConfidence`. */

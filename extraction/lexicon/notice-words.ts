@@ -13,7 +13,15 @@ export const TOPIC_WORDS: Record<NoticeTopic, string> = {
     meeting, party, ticket(s), performance, session, drinks, brunch`,
 };
 
-export const CANCELLATION_WORDS = `cancelled, canceled, am/are/is/i'm/we're/they're cancelling/canceling, called off,
+/** "Cancelled" states a fact only after one of `before`, before one of `after`, or at the end of a clause. */
+export const CANCELLED_CONTEXT = {
+  before: `been, is, was, are, were, got, being, has, have, had, will be, to be, i, we, they, you,
+    i've, we've, they've, you've, it's`,
+  after: `due, by, because, owing, for, as, your, the, this, our, it, today, tonight, tomorrow,
+    event, flight, train, booking, reservation, appointment, order`,
+};
+
+export const CANCELLATION_WORDS = `am/are/is/i'm/we're/they're cancelling/canceling, called off,
   call off, call it/this/that/tonight off, calling it/this/that off, calling off, is/are off, dinner's/it's/tonight's off,
   have/had/has/having/got/going to cancel, gotta/must/let's/lets/gonna cancel, i/we need to cancel,
   cancellation confirmed/confirmation/notice/number/complete/successful, confirm(s) the/your cancellation,
@@ -27,7 +35,8 @@ export const CANCELLATION_WORDS = `cancelled, canceled, am/are/is/i'm/we're/they
 /** These contain a word of another list, but state nothing about this plan. */
 export const NEUTRAL_PHRASES = `not/isn't/wasn't/never cancelled/canceled/delayed/changed/moved/postponed/delivered,
   not/hasn't/haven't/never been cancelled/canceled/delayed/changed/moved/postponed/delivered,
-  can/cannot/can't/not/must/automatically be cancelled/canceled/changed/moved/rescheduled/amended/modified,
+  that/which is/are cancelled/canceled/changed/rescheduled, has arrived at/in,
+  appointments/bookings/reservations/orders/tickets/classes cancelled/canceled/changed/rescheduled,
   cancelled/canceled/changed/rescheduled within/less/more/after/before/without/free/up/later/or,
   cancelled/canceled/postponed/rescheduled/delayed events/bookings/flights/orders/appointments/trains/shows,
   now open/available/boarding/ready/closed, open/book/buy/pay/right/for/just now, check in now,
@@ -38,6 +47,7 @@ export const NEUTRAL_PHRASES = `not/isn't/wasn't/never cancelled/canceled/delaye
 export const CONDITION_WORDS = `if, unless, in case, in the event, should you/your/the/this, whether,
   once/when/after/until it/it's/your/they, once/when the/we, as soon as,
   may/might be/have/need/cause/change/cancel/move/get/experience/affect/not, could be/cause/get/affect,
+  can/cannot/can't/must/only/also/automatically be cancelled/canceled/changed/moved/rescheduled/amended/modified/exchanged/refunded,
   subject to, risk of, possible, possibly, potential, otherwise, policy, to avoid, reserve(s) the right,
   to change/reschedule/amend/modify or, to cancel or, or your, or it will, expect delays,
   some/many/several/other/more trains/flights/services/sailings/events/classes/deliveries/orders, likely to be`;
@@ -84,7 +94,7 @@ export const DECLINE_WORDS = `can't/cant/cannot/won't/longer make/come, not/won'
 /** In a conversation, these ask for a change. On a page they are buttons and small print. */
 export const REQUEST_WORDS = `we/i/you/to/let's/lets/gotta/could/can/maybe/just/please/pls move/push/bump/shift/switch/swap/change,
   move/push/bump/shift/switch/change it/to/back/dinner/lunch/our, reschedule, postpone, rearrange, ${PROPOSAL_WORDS}, ${DECLINE_WORDS}, can't/cant/cannot do,
-  moved, moving, pushed, pushing, changed, switched, switching, now #, # now, pm/am now, not #,
+  moved, moving, pushed, pushing, changed, switched, switching, now #, not #, back to #,
   bring it/dinner/lunch forward, make it/that, hour(s)/min(s)/minutes/bit/day/week/do earlier/later`;
 
 export const DELAY_WORDS = `delayed, a/flight/train/delivery/min/minute/hour/estimated delay, delay of/to/is/has/on/notice/notification/alert, running late, behind schedule, minutes/mins/min/hour(s) late,
@@ -99,12 +109,13 @@ export const REBOOKING_WORDS = `rebooked, re booked, reaccommodated, moved/booke
 export const STATUS_WORDS = `on time, on schedule, now boarding, boarding has/is, final call, has landed/departed,
   check in is open/now, check in now/opens, time to check in, still on/happening/going/good, as planned/scheduled,
   may/might/could be delayed/cancelled/canceled/affected/disrupted/postponed, not cancelled/canceled,
+  might/may have/need to cancel/move/reschedule, gate/platform/track #, your gate/platform,
   running late, delivery attempt(ed), tried/attempted/unable to deliver, missed you, ready for collection/pickup,
   will depart/leave/board/land/arrive, departs/leaves/departing/boarding/boards from gate/platform/track`;
 
 export const DELIVERY_WORDS = `was/been/were/successfully/just/we/we've/have/has delivered,
   parcel/package/order/item/shipment/# delivered, parcel/package/order/shipment has arrived,
-  delivered today/yesterday/on/at/to/your, we/we've left your parcel/package,
+  delivered today/yesterday, we/we've left your parcel/package,
   parcel/package/it was left/handed`;
 export const OUT_FOR_DELIVERY_WORDS = `is/it's/now/are out for delivery, out for delivery today/your`;
 
@@ -117,7 +128,7 @@ export const VALUE_CUES = {
   /** The value that follows is the plan's, unless `current` precedes. */
   scheduled: 'scheduled, planned',
   current: `now, new, revised, updated departure/arrival/delivery/time/date, estimated, expected, exp, est, eta, etd, actual, rebooked,
-    make it/that, how/what about, can/could/shall we/you do/say/meet, let's/lets do/say/meet/try/go,
+    make it/that/dinner/lunch/brunch/drinks/coffee, back to, how/what about, can/could/shall we/you do/say/meet, let's/lets do/say/meet/try/go,
     will/to be played/held, will take place, try again, reattempt, redeliver(y), next attempt`,
   /** The value that follows is not a date of the plan. */
   unrelated: `close(s), closing, open(s), doors, sent, posted, as of, since, refund(s), refunded, valid,

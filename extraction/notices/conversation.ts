@@ -2,13 +2,13 @@ import { createGlobalPattern, findMatches } from '@/domain/pattern';
 import type { Notice } from '@/domain/updates/notice';
 import { splitWords } from '@/domain/words';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { ACTIVITIES } from '@/extraction/lexicon/event-words';
 import { createPhrasePattern } from '@/extraction/lexicon/lexicon';
 import { FORMAL_WORDS, SUGGESTION_WORDS } from '@/extraction/lexicon/notice-words';
+import { ACTIVITY } from '@/extraction/notices/cues';
 import { announcesChange, type ReadingContext } from '@/extraction/notices/reading';
 import type { Sentence } from '@/extraction/notices/sentences';
 
-const ACTIVITY = createGlobalPattern(createPhrasePattern(ACTIVITIES));
+const ACTIVITIES = createGlobalPattern(ACTIVITY);
 /** Any kind of plan can be called one of these. */
 const GENERIC_ACTIVITY = /^(?:appointment|appt|meeting)$/;
 const FORMAL_WORDING = createPhrasePattern(FORMAL_WORDS);
@@ -16,7 +16,7 @@ const SUGGESTION = createGlobalPattern(createPhrasePattern(SUGGESTION_WORDS));
 const CLAUSE_BOUNDARY = /, | so | but | because | - /i;
 /** "My shift got cancelled" and "I cancelled the subscription" say what they are about. */
 const CANCELLED_THING =
-  /\b(?:my|his|her|their) (\w+) (?:\w+ ){1,2}cancel|\bcancell?ed (?:the |my |his |her )?(?!it\b|on\b|and\b|due|because|sorry|again|though|for\b|but\b|th|to|\w+day)(\w{3,})/i;
+  /\b(?:my|his|her|their) (\w+) (?:\w+ ){1,2}cancel|\bcancell?ed (?:the |my |his |her )?(?!our\b|table|reserv|book|it\b|on\b|and\b|due|because|sorry|again|though|for\b|but\b|th|to|\w+day)(\w{3,})/i;
 /** A reply to a company is a word or two: "YES". */
 const MIN_REPLY_WORD_COUNT = 3;
 
@@ -29,7 +29,7 @@ export function isConversation({ messages, text }: ScreenDocument): boolean {
 }
 
 function findActivities({ text }: Sentence): string[] {
-  const activities = findMatches(text, ACTIVITY).map(([words]) => splitWords(words).join(' '));
+  const activities = findMatches(text, ACTIVITIES).map(([words]) => splitWords(words).join(' '));
   return activities.filter((activity) => !GENERIC_ACTIVITY.test(activity));
 }
 

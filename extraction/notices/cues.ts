@@ -1,13 +1,27 @@
 import { composePattern } from '@/domain/pattern';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { createLexicon, createPhrasePattern, findCategories } from '@/extraction/lexicon/lexicon';
+import { ACTIVITIES } from '@/extraction/lexicon/event-words';
+import {
+  createLexicon,
+  createPhrasePattern,
+  findCategories,
+  tokenizeText,
+} from '@/extraction/lexicon/lexicon';
 import * as words from '@/extraction/lexicon/notice-words';
 
-export const CANCELLATION = createPhrasePattern(words.CANCELLATION_WORDS);
+export const ACTIVITY = createPhrasePattern(ACTIVITIES);
+
+const { before, after } = words.CANCELLED_CONTEXT;
+const CANCELLED = composePattern`${createPhrasePattern(before)} (?:\w+ly |now |just )?cancell?ed\b|\bcancell?ed(?: ${createPhrasePattern(after)}| ?[^\w ]|$)`;
+const ACTIVITY_IS_OFF = composePattern`${ACTIVITY}'s off\b`;
+/** "Make dinner 8" and "it's on Sunday now". */
+const INFORMAL_REQUEST = composePattern`\bmake ${ACTIVITY} (?:\d|\w+day)|(?:\d|[ap]m|day|tomorrow) now\b`;
+
+export const CANCELLATION = composePattern`${CANCELLED}|${ACTIVITY_IS_OFF}|${createPhrasePattern(words.CANCELLATION_WORDS)}`;
 export const REINSTATEMENT = createPhrasePattern(words.REINSTATEMENT_WORDS);
 export const ON_SCHEDULE = createPhrasePattern(words.ON_SCHEDULE_WORDS);
 export const MOVE = createPhrasePattern(words.MOVE_WORDS);
-export const REQUEST = createPhrasePattern(words.REQUEST_WORDS);
+export const REQUEST = composePattern`${createPhrasePattern(words.REQUEST_WORDS)}|${INFORMAL_REQUEST}`;
 export const DECLINE = createPhrasePattern(words.DECLINE_WORDS);
 export const DELAY = createPhrasePattern(words.DELAY_WORDS);
 export const REBOOKING = createPhrasePattern(words.REBOOKING_WORDS);
@@ -23,6 +37,7 @@ export const PARCEL_STATUS = composePattern`${DELIVERY}|${OUT_FOR_DELIVERY}`;
 
 const CUE_LEXICON = createLexicon({
   statement: [
+    'cancelled, canceled',
     words.CANCELLATION_WORDS,
     words.REINSTATEMENT_WORDS,
     words.ON_SCHEDULE_WORDS,
@@ -33,13 +48,11 @@ const CUE_LEXICON = createLexicon({
     words.DELIVERY_WORDS,
     words.OUT_FOR_DELIVERY_WORDS,
   ].join(', '),
-  request: words.REQUEST_WORDS,
+  request: `${words.REQUEST_WORDS}, make, now, off`,
 });
 
 /** A cheap test that every notice passes. */
-export function hasCueWord({ paragraphs, messages }: ScreenDocument): boolean {
-  return paragraphs.some(({ tokens }) => {
-    const categories = findCategories(CUE_LEXICON, tokens);
-    return categories.has('statement') || (messages.length > 0 && categories.has('request'));
-  });
+export function hasCueWord({ text, messages }: ScreenDocument): boolean {
+  const categories = findCategories(CUE_LEXICON, tokenizeText(text));
+  return categories.has('statement') || (messages.length > 0 && categories.has('request'));
 }

@@ -20,7 +20,7 @@ function isProposedDate(
   date: StatedDate,
   { text }: Sentence,
   reading: Reading,
-  { eventStart }: ReadingContext,
+  { eventStart, isRestated }: ReadingContext,
 ): boolean {
   const clauses = [
     text
@@ -35,7 +35,9 @@ function isProposedDate(
   if (ASIDE.test(clauses.join(''))) return false;
   if (
     PROPOSAL.test(text) ||
-    (date.time !== null && STATED_TIME.test(text.slice(0, date.index)) && CHANGE.test(text))
+    (date.time !== null &&
+      (isRestated || STATED_TIME.test(text.slice(0, date.index))) &&
+      CHANGE.test(text))
   ) {
     return true;
   }

@@ -48,7 +48,7 @@ function findStatusChanges(
   // "Is it cancelled?" only asks, but "Rain check?" cancels.
   const isQuestion = text.endsWith('?') && /^(?:is|was|has|are|did)\b|cancell?ed\?$/i.test(text);
   // In a group, the plan that the others agreed on goes ahead without the one who declines.
-  const isDeclined = isConversation && eventStart === null && DECLINE.test(text);
+  const isDeclined = isConversation && !eventStart?.time && DECLINE.test(text);
   if ((CANCELLATION.test(text) && !isQuestion) || isDeclined) return [{ type: 'cancellation' }];
   if (!isParcel || !PARCEL_STATUS.test(text)) return [];
   const sentDay = {
@@ -91,7 +91,7 @@ function readSentence(
       : findStatusChanges(sentence, context)),
     ...(isShifted ? [shift] : []),
     ...newDates.map((date) => createTimeChange(date, date.role ?? defaultRole)),
-    ...(isJourney && (hasCue || (!context.isPlanPage && reading.role !== 'arrival'))
+    ...(hasCue || (!context.isPlanPage && reading.role !== 'arrival')
       ? findDetailChanges(maskedText)
       : []),
     ...((hasCue || isNewPlan) && (context.isConversation || !isJourney)

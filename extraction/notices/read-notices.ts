@@ -25,7 +25,7 @@ const TOPIC_LEXICON = createLexicon(TOPIC_WORDS);
 const WHOLE_BOOKING = createPhrasePattern(WHOLE_BOOKING_WORDS);
 const FORMER_SERVICE =
   /^(?:your )?(?:original|previous|old) (?:flight|train|itinerary)|\b(?:from|instead of|replaces)(?: flight| train)? \w{2,3} ?\d+\W*$/i;
-const SINGLE_LEG = /\b(?:flight|train|outbound|return|leg)\b/i;
+const SINGLE_LEG = /\b(?:flight|train|outbound|return|leg|hotel|stay|room|car|rental)\b/i;
 
 function listTopics({ paragraphs }: ScreenDocument, draft: ExtractedDraft): NoticeTopic[] {
   const topics = new Set(
@@ -62,7 +62,7 @@ function readNotice(
 
   const stated = readChanges(sentences, context);
   if (isNewSuggestion(sentences, stated, context)) return null;
-  const isRestated = isAnnounced && !context.isConversation && stated.changes.length === 0;
+  const isRestated = isAnnounced && stated.changes.length === 0;
   const reading =
     isRestated && !isPlanPage ? readChanges(sentences, { ...context, isRestated }) : stated;
   const hasWholePlan = isPlanPage && (isRestated || draft.isTicket || draft.kind === 'parcel');
@@ -86,7 +86,11 @@ export function readNotices(document: ScreenDocument, draft: ExtractedDraft): No
   if (NON_NOTICE_KINDS.includes(draft.kind) || !hasCueWord(document)) return [];
   const sentences = removeOldMessages(listSentences(document));
   const topics = listTopics(document, draft);
-  const subjects = groupSubjects(sentences, topics);
+  // A name such as "PS 12" has the form of a flight number.
+  const hasNoNumbers = draft.kind === 'event' && topics.every((topic) => topic === 'event');
+  const subjects = hasNoNumbers
+    ? [{ identifier: null, sentences }]
+    : groupSubjects(sentences, topics);
   if (subjects[0].identifier && !topics.includes('parcel') && !hasJourneyTopic(topics))
     topics.push('flight');
   const isBetweenPeople = subjects[0].identifier === null && isConversation(document);

@@ -1,4 +1,5 @@
 import { createGlobalPattern } from '@/domain/pattern';
+import { getHeight } from '@/extraction/layout/box';
 import { findLineAbove, findLineBefore } from '@/extraction/layout/neighbors';
 import type { ChatMessage, Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { applyReferenceDate } from '@/extraction/layout/timestamp';
@@ -62,8 +63,11 @@ function listPassages(document: ScreenDocument): { paragraph: Paragraph; text: s
     )
       continue;
     const previous = passages.at(-1);
+    const isInSameBubble =
+      messages.length === 0 ||
+      paragraph.top - (previous?.paragraph.bottom ?? 0) < getHeight(line) / 2;
     const isLowerCase =
-      messages.length === 0 && document.hasCapitals && /^(?:[a-z]|[AP]M\b)/.test(paragraph.text);
+      isInSameBubble && document.hasCapitals && /^(?:[a-z]|[AP]M\b)/.test(paragraph.text);
     const isContinuation =
       previous !== undefined &&
       Math.abs(previous.paragraph.left - paragraph.left) < 0.05 &&

@@ -35,7 +35,7 @@ const NAME =
 const LEADING_NAME = new RegExp(`^${NAME.source}`);
 const VENUE_LABEL = createPhrasePattern(VENUE_LABELS);
 const VENUE_CUE = createGlobalPattern(
-  composePattern`\bnew ${VENUE_LABEL}(?: is| will be)?:? |\b(?:mov|chang|switch|relocat)\w+\b.{0,60}?\bto |\bnow (?:be |being )?(?:held |(?:take|takes|taking) place |meeting )?(?:at|in) |${VENUE_LABEL} is now |\b(?:at|to|do|booked|try|about|it's|doing) (?=[^,.]{2,40} instead\b)`,
+  composePattern`\bnew ${VENUE_LABEL}(?: is| will be)?:? |\b(?:mov|chang|switch|relocat)\w+\b.{0,60}?\bto |\bnow (?:be |being )?(?:held |(?:take|takes|taking) place |meeting )?(?:at|in) |${VENUE_LABEL}(?: is now|\b.{0,40} is at) |\b(?:at|to|do|booked|try|about|it's|doing) (?=[^,.]{2,40} instead\b)`,
 );
 
 /** Finds the new gate, seat and terminal. `text` has its dates and flight numbers masked. */

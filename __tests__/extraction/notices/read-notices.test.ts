@@ -41,6 +41,9 @@ describe('a company’s message', () => {
     'If your booking is cancelled, one night is charged.',
     'Your booking will be cancelled unless you pay today.',
     'Your ticket cannot be cancelled.',
+    'Your booking can be amended or cancelled until noon.',
+    'Your appointment is soon. Visits cancelled with no notice are charged.',
+    'Your parcel is on its way. We will write once it has been delivered.',
     'Some trains have been cancelled today.',
     'Your parcel could not be delivered.',
   ])('"%s" changes nothing', (message) => {

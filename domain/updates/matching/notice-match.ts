@@ -192,7 +192,9 @@ function matchEvent(
   );
   const statedVenue = getFieldValue(revision.content, 'venue') as string | null;
   const venue = compareTexts(statedVenue, plan.fields.venue, isSameName);
-  const isRelocation = notice.isRestatement || notice.changes.some(({ type }) => type === 'text');
+  const isRelocation =
+    notice.isRestatement ||
+    notice.changes.some((change) => change.type === 'text' && change.fieldName === 'venue');
   const isVenueDoubtful =
     revision.content.uncertainFields.some(({ fieldName }) => fieldName === 'venue') ||
     isSameName(statedVenue, notice.correspondent);
