@@ -1,6 +1,6 @@
 import type { Entity } from '@/extraction/entities/entity';
-import { findLineAbove, findLineBefore } from '@/extraction/layout/neighbors';
-import type { Paragraph, ScreenLayout } from '@/extraction/layout/screen-document';
+import { findLineAbove, findLineBefore, findLineBeside } from '@/extraction/layout/neighbors';
+import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { LABEL_FILLERS } from '@/extraction/lexicon/labels';
 import { findTerms, tokenizeText, type Lexicon } from '@/extraction/lexicon/lexicon';
 
@@ -19,23 +19,32 @@ export interface TermContext<Category> {
 }
 
 /** The sentence of a value that starts its paragraph begins in the neighbouring cell. */
-function getLeadingText(layout: ScreenLayout, { paragraph, index }: Entity): string {
+function getLeadingText(document: ScreenDocument, { paragraph, index }: Entity): string {
   const [line] = paragraph.lines;
   if (index > 0) return paragraph.text.substring(index - MAX_CONTEXT_LENGTH, index);
-  return (findLineBefore(layout, line) ?? findLineAbove(layout, line))?.text ?? '';
+  const neighbor = findLineBefore(document, line) ?? findLineAbove(document, line);
+  const hasOwnDate = document.dates.some(
+    (date) => date.line === neighbor && neighbor.text.endsWith(date.text),
+  );
+  return neighbor === null || hasOwnDate ? '' : neighbor.text;
+}
+
+function getTrailingText(
+  document: ScreenDocument,
+  { paragraph, endIndex, line, text }: Entity,
+): string {
+  const isFirstCell = text === line.text && findLineBefore(document, line) === null;
+  if (isFirstCell) return findLineBeside(document, line)?.text ?? '';
+  return paragraph.text.slice(endIndex, endIndex + MAX_CONTEXT_LENGTH).replace(/^\. .*/, '');
 }
 
 export function findTermContext<Category extends string>(
-  layout: ScreenLayout,
+  document: ScreenDocument,
   lexicon: Lexicon<Category>,
   entity: Entity,
 ): TermContext<Category> {
-  const { paragraph, endIndex } = entity;
-  const textBefore = getLeadingText(layout, entity).split(SENTENCE_BREAK).at(-1) ?? '';
-  const [textAfter] = paragraph.text
-    .slice(endIndex, endIndex + MAX_CONTEXT_LENGTH)
-    .replace(/^\. .*/, '')
-    .split(SENTENCE_BREAK);
+  const textBefore = getLeadingText(document, entity).split(SENTENCE_BREAK).at(-1) ?? '';
+  const [textAfter] = getTrailingText(document, entity).split(SENTENCE_BREAK);
   const tokensBefore = tokenizeText(textBefore);
   const lastWord = tokensBefore.filter(({ word }) => !LABEL_FILLERS.has(word)).at(-1);
   const termsBefore = findTerms(lexicon, tokensBefore);

@@ -5,13 +5,15 @@ import {
   getAlignmentOffset,
   getCenterY,
   getHeight,
+  getHorizontalOverlap,
   getSizeRatio,
   getVerticalGap,
   getWidth,
 } from '@/extraction/layout/box';
 import { findLineAbove } from '@/extraction/layout/neighbors';
-import { getCharacterWidth } from '@/extraction/layout/rows';
+import { getCharacterWidth, joinText } from '@/extraction/layout/rows';
 import type { Box, Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
+import { formatTitle } from '@/extraction/layout/title';
 import type { Lexicon } from '@/extraction/lexicon/lexicon';
 import type { Features } from '@/extraction/ranking/rank-candidates';
 
@@ -19,6 +21,7 @@ import type { Features } from '@/extraction/ranking/rank-candidates';
 const MAX_CAPTION_GAP = 0.25;
 const MIN_WRAPPED_WIDTH = 0.55;
 const MAX_SAME_FONT_RATIO = 1.12;
+const MIN_LARGE_HEIGHT = 1.4;
 const MAX_COUNTED_WORDS = 6;
 
 /** `name` words occur in a kind's titles, `nonName` words never do, and `caption` words follow them. */
@@ -64,6 +67,20 @@ function continuesText(document: ScreenDocument, { lines: [line] }: Paragraph): 
   );
 }
 
+/** The wide spaces of large type can split a heading into cells. */
+function joinRow({ rows }: ScreenDocument, { value, paragraphs }: Heading): string {
+  const [line, ...otherLines] = paragraphs.flatMap(({ lines }) => lines);
+  const cells = rows[line.rowIndex].lines.filter(
+    (cell) =>
+      cell.relativeHeight > MIN_LARGE_HEIGHT &&
+      cell.text.length > 2 &&
+      getHorizontalOverlap(cell, line) > -getHeight(line),
+  );
+  return cells.length > 1 && cells.includes(line) && otherLines.length === 0
+    ? formatTitle(joinText(cells, ' '))
+    : value;
+}
+
 /** Returns the headings, with the features that come from a kind's `words`. */
 export function listTitles(document: ScreenDocument, words: TitleWords): TitleCandidate[] {
   const categories = new Map(
@@ -94,6 +111,6 @@ export function listTitles(document: ScreenDocument, words: TitleWords): TitleCa
           getAlignmentOffset(other, paragraphs[0]) < ALIGNMENT_TOLERANCE,
       ),
     };
-    return { ...heading, features };
+    return { ...heading, value: joinRow(document, heading), features };
   });
 }

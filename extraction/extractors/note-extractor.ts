@@ -17,10 +17,15 @@ function formatText({ paragraphs }: ScreenDocument): string {
 
 /** An invitation also has a deadline, but its event comes after it. */
 function computeKindFeatures(document: ScreenDocument): Features {
-  const deadline = rankDeadlines({ ...document, onDecision: undefined }).best?.value;
+  const { best } = rankDeadlines({ ...document, onDecision: undefined });
+  const deadline = best?.value;
   if (!deadline) return {};
   const hasLaterDate = document.dates.some(({ date }) => date !== null && date > deadline.date);
-  return { hasDeadline: !hasLaterDate, hasDateAfterDeadline: hasLaterDate };
+  return {
+    hasDeadline: !hasLaterDate,
+    hasTaskDeadline: !hasLaterDate && !best.features.hasExpiryLabel,
+    hasDateAfterDeadline: hasLaterDate,
+  };
 }
 
 function extractNote(document: ScreenDocument): ExtractedDraft[] {

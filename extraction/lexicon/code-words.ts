@@ -26,7 +26,7 @@ export const OFFER_NOUN = createPhrasePattern(`
   de reduction/descuento/desconto, di sconto`);
 export const OFFER_VERB = createPhrasePattern('save, extra, take, flat, get, won, up to, upto');
 export const FREE_OFFER = createPhrasePattern(
-  'free shipping/delivery, buy #/one/two get #/one free, buy #/one/two get #/one, half price',
+  'free shipping/delivery, buy #/one/two get #/one free, buy #/one/two get #/one, half price, 2 for 1, 3 for 2',
 );
 
 export const BARCODE_TITLE_WORDS = createLexicon({

@@ -16,7 +16,8 @@ export const DEADLINE_WORDS = createLexicon({
     lapse(s), run(s) out, renews, will/auto/automatically renew, renewal,
     last day/date/chance, be charged/billed/debited/taken/collected,
     be suspended/deleted/disconnected/cancelled/canceled, first charge/payment, billing starts, on sale,
-    presale, pre/general/public sale`,
+    presale, pre/general/public sale, we'll/will take/collect/charge/debit, autopay, direct debit,
+    registration/enrollment/enrolment/booking/signup opens, tickets available`,
   opening: 'open, are/is/we open, hours, opens, available from, unlocks, start(s), began, begin(s)',
   promise: `refund(ed), credited, processed, receive, appear, hear, get back to, be in touch, allow,
     we'll/will reply/respond/contact/email/review, business/working days`,
@@ -44,9 +45,9 @@ export const STATUS_WORDS = createLexicon({
   receipt: 'receipt, change due, cashier, served by, for shopping, auth code, cash tendered',
 });
 
-/** Alone in a cell, these are the status of a bill or a task. */
+/** Alone in a cell or at the end of a heading, these are the status of a bill or a task. */
 export const SETTLED_BADGE = createPhrasePattern(
-  'paid, settled, submitted, completed, returned, refunded',
+  'paid, settled, submitted, complete(d), returned, refunded, renewed, received, collected',
 );
 
 /** What a notice is about. With its sender, it makes a title: "Con Edison bill". */

@@ -1,9 +1,10 @@
 import { createLexicon, createPhrasePattern } from '@/extraction/lexicon/lexicon';
 
 const INGREDIENTS_TITLES = `ingredient(s), ingredient(s)/shopping list, you/you'll need, you will need,
-  what you/you'll need, what you will need, zutaten, ingredientes, ingredienti, ingredienten`;
+  what you/you'll need, what you will need, what i used, zutaten, ingredientes, ingredienti, ingredienten`;
 const STEPS_TITLES = `instruction(s), directions, method, steps, cooking instructions/directions/method/steps,
-  preparation, procedure, step by step, what to do, zubereitung, etapes, preparacion, instrucciones,
+  preparation, procedure, step by step, what to do, how to, how to cook/prepare, to make, process,
+  recipe steps/instructions, zubereitung, etapes, preparacion, instrucciones,
   elaboracion, preparazione, procedimento, modo de preparo, bereiding, bereidingswijze`;
 const CLOSING_TITLES = `note(s), tip(s), recipe/cook's/chef's note(s)/tip(s), nutrition, reviews, comments,
   nutrition(al) facts/info/information, equipment, video, tags, storage, variations, substitutions,

@@ -32,7 +32,10 @@ const REWRITES = (
       '$1 -',
     ],
     // Recognition drops a dash that has its own table cell.
-    [composePattern`(${WEEKDAY_NAME}:?\s${CLOCK_TIME})\s(?=${CLOCK_TIME})`, '$1-'],
+    [
+      composePattern`((?:${WEEKDAY_NAME}|days?|ends?|daily):?\s${CLOCK_TIME})\s(?=${CLOCK_TIME})`,
+      '$1-',
+    ],
     [/^(happy hours?|closed for lunch|lunch break):?\n/m, '$1 '],
     // Each comma here ends a statement: "closed mon, tue-fri 9-5" and "9-5 mon-fri, sat 10-2".
     [

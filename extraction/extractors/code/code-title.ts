@@ -15,7 +15,7 @@ import type { FieldCandidate } from '@/extraction/ranking/review-hints';
 import barcodeWeights from '@/extraction/weights/code/barcode-title.generated.json';
 import discountWeights from '@/extraction/weights/code/discount-title.generated.json';
 
-const AMOUNT = /(?:[$£€₹]|\brs\.? ?|\b)\d[\d,.]{0,7}(?: ?[%€])?/;
+const AMOUNT = /(?:[$£€₹₱¥]|\brs\.? ?|\b[a-z]{0,2})\d[\d,.]{0,7}(?: ?[%€])?/;
 /** "Save $10" and "get 200 on your order", but not "get 12 months". */
 const SAVING = composePattern`${OFFER_VERB} (?=\S\S)(?<saving>${AMOUNT})(?=$|[\n*!.,](?!\d)| (?:on|at|with|when|today)\b)(?!\s${OFFER_NOUN})`;
 const GIFT = /^(?:free|get|buy|you won) .{8,40}$/gim;

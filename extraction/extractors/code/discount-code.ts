@@ -16,6 +16,7 @@ import weights from '@/extraction/weights/code/code-text.generated.json';
 const CODE_SHAPE =
   /(?<![\w'@./-])(?:(?=[a-z]{0,3}\d)\w{4}(?: (?=[a-z]{0,3}\d)\w{4}){2,4}(?: \d{1,3})?|[a-z\d][\w-]{2,30}[a-z\d])(?![\w@/%]|['.,]\w)/gi;
 const LETTERS_AND_DIGITS = /^(?=.*\d)(?=(?:.*[a-z]){2}).{5,}/i;
+const WORD_WITH_ZERO = /^(?=.*[aeiou])(?!.*[^aeiouy\d]{4})[a-z]+0[a-z]+\d{0,4}$/i;
 const COMMON_WORD = composePattern`^${NON_CODE_WORD}$`;
 const CODE_MENTION = /\b(?:code|coupon|voucher)\b/i;
 const MAX_CANDIDATE_COUNT = 400;
@@ -40,6 +41,16 @@ const DECISION = { name: 'code/code-text', fieldName: 'codeText', priors, weight
 
 export type CodeCandidate = FieldCandidate<string, keyof typeof priors> & { entity?: Entity };
 
+/** Reads "W0RDS0" beside "50% off" as "WORD50". A code of random characters is left as it is. */
+function repairCode(text: string, offerDigits: string): string {
+  const ending = text.slice(-offerDigits.length);
+  const code =
+    repairDigits(ending) === offerDigits && /\d/.test(ending)
+      ? text.slice(0, -ending.length) + offerDigits
+      : text;
+  return WORD_WITH_ZERO.test(code) ? code.replace('0', /[a-z]/.test(code) ? 'o' : 'O') : code;
+}
+
 function createCandidate(
   document: ScreenDocument,
   entity: Entity,
@@ -49,10 +60,7 @@ function createCandidate(
   const { previous, next } = findTermContext(document, CODE_CONTEXT_WORDS, entity);
   const hasCodeLabel = hasDirectLabel(entity, 'discountCode');
   const isAlone = !/\w\w/.test(line.text.replace(text, '').replace(COPY_BUTTON, ''));
-  // "SAVES0" beside "50% off" is probably "SAVE50".
-  const ending = text.slice(-offerDigits.length);
-  const endsWithOffer = repairDigits(ending) === offerDigits;
-  const isMisread = endsWithOffer && ending !== offerDigits;
+  const value = repairCode(text, offerDigits);
   const isTruncated = /^-?(?:\.\.|…)/.test(paragraph.text.slice(endIndex));
   const features = {
     hasInlineLabel: hasCodeLabel && label?.position === 'inline',
@@ -75,20 +83,13 @@ function createCandidate(
     isAlone,
     // In a list of vouchers, those at the edges are cut off.
     distanceFromCenter: Math.abs((line.top * document.input.width) / document.input.height - 0.5),
-    hasLettersAndDigits: LETTERS_AND_DIGITS.test(text),
+    hasLettersAndDigits: LETTERS_AND_DIGITS.test(value),
     isUpperCase: !/[a-z]/.test(text) && /[a-z]/.test(document.text),
-    endsWithOffer: endsWithOffer && text !== ending,
+    endsWithOffer: offerDigits !== '' && value !== offerDigits && value.endsWith(offerDigits),
     isRepeatedInSentence: !hasCodeLabel && document.text.split(text).length > 2,
   };
-  const alternatives = isMisread ? [text.slice(0, -ending.length) + offerDigits] : [];
-  return {
-    value: text,
-    entity,
-    sourceText: text,
-    isDoubtful: isTruncated,
-    alternatives,
-    features,
-  };
+  const alternatives = value === text ? [] : [text];
+  return { value, entity, sourceText: text, isDoubtful: isTruncated, alternatives, features };
 }
 
 /** `offer` is the text of the discount, such as "20% off". */

@@ -3,14 +3,15 @@ import type { DateValue } from '@/domain/time/date-value';
 import { hasLabel } from '@/extraction/entities/labels';
 import { LAST_DAY_PRIORS, listLastDays, type LastDay } from '@/extraction/entities/last-days';
 import { findTermContext, listCategories } from '@/extraction/entities/term-context';
-import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { isMessageList } from '@/extraction/layout/timestamp';
+import { hasHeadingSize } from '@/extraction/layout/title';
 import { DEADLINE_WORDS, SETTLED_BADGE, STATUS_WORDS } from '@/extraction/lexicon/note-words';
 import { rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
 import type { FieldCandidate } from '@/extraction/ranking/review-hints';
 import weights from '@/extraction/weights/note/deadline.generated.json';
 
-const BADGE_ALONE = composePattern`^\W*${SETTLED_BADGE}\W*$`;
+const TRAILING_BADGE = composePattern`(?<!\b(?:not|be|to|request) )${SETTLED_BADGE}\W*$`;
 const ZERO_BALANCE = /\b(?:balance|(?:amount|total) due)(?: due)?:?\s\D{0,3}0[.,]00/i;
 
 const priors = {
@@ -21,7 +22,7 @@ const priors = {
   hasOnSaleLabel: 3,
   hasExpiryLabel: 3,
   followsEndingWord: 3.5,
-  precedesEndingWord: 1.5,
+  precedesEndingWord: 2.5,
   followsLimitWord: 1.5,
   isLimitOfTask: 5,
   isToday: -2,
@@ -39,6 +40,13 @@ const priors = {
 const DECISION = { name: 'note/deadline', fieldName: 'deadline', priors, weights };
 
 type DeadlineCandidate = FieldCandidate<DateValue, keyof typeof priors>;
+
+function isSettledBadge(paragraph: Paragraph): boolean {
+  return (
+    (paragraph.tokens.length === 1 || hasHeadingSize(paragraph)) &&
+    TRAILING_BADGE.test(paragraph.text)
+  );
+}
 
 function createCandidate(
   document: ScreenDocument,
@@ -59,7 +67,7 @@ function createCandidate(
       // In "must be received by 4 May", "received" labels no past event.
       hasRecordLabel: features.hasRecordLabel && !isLimit,
       followsEndingWord: before.includes('ending'),
-      precedesEndingWord: after.includes('ending'),
+      precedesEndingWord: !before.includes('ending') && after.includes('ending'),
       followsLimitWord: previous.includes('limit'),
       isLimitOfTask: isLimit && [...before, ...after].includes('task'),
       isToday: day.value.date === document.dateContext.referenceDate && day.value.time === null,
@@ -80,7 +88,7 @@ export function rankDeadlines(document: ScreenDocument): Ranking<DeadlineCandida
     isSettled:
       statuses.find((status) => status === 'settled' || status === 'outstanding') === 'settled',
     isReceipt: !isOutstanding && statuses.includes('receipt'),
-    hasSettledBadge: !isOutstanding && document.lines.some(({ text }) => BADGE_ALONE.test(text)),
+    hasSettledBadge: !isOutstanding && document.paragraphs.some(isSettledBadge),
     hasZeroBalance: ZERO_BALANCE.test(document.text),
     isSystemScreen: document.interfaceRoles.has('lockScreen') || isMessageList(document),
   };

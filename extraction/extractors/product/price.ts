@@ -60,11 +60,15 @@ type Amount = Entity & {
 export type PriceCandidate = FieldCandidate<Money, PriceFeature> & { amount?: Amount };
 
 function findUnmarkedAmounts(document: ScreenDocument): Amount[] {
-  const currency = getLocaleCurrency(document.input.locale);
+  const { locale } = document.input;
   const otherValues = [...document.amounts, ...document.dates, ...document.phoneNumbers];
   return collectEntities(document, ({ text }) =>
     findMatches(text, UNMARKED_NUMBER).flatMap((match) => {
-      const money = parseAmount(match.groups?.amount ?? '', currency);
+      const hasForeignComma = locale.startsWith('en') && /,\d\d$/.test(match[0]);
+      const money = parseAmount(
+        match.groups?.amount ?? '',
+        hasForeignComma ? 'EUR' : getLocaleCurrency(locale),
+      );
       return money ? { ...getSpan(match), money, isUnmarked: true } : [];
     }),
   ).filter((amount) => !otherValues.some((other) => isOverlapping(other, amount)));

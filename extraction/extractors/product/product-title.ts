@@ -22,6 +22,7 @@ const MIN_SUBTITLE_SIZE_RATIO = 1.15;
 const priors = {
   ...TITLE_PRIORS,
   distanceFromTop: -1,
+  hasSeveralWords: 1.5,
   isSentence: -2,
   hasAmount: -4,
   relativeLength: 1,

@@ -26,7 +26,7 @@ const PAGE_WRAP_EDGE = 0.86;
 const MIN_PROSE_LENGTH = 28;
 const ADVERTISEMENT = /^(?:advertisement|sponsored|ad)$/i;
 const INLINE_HEADING = /^(ingredients|method|directions|instructions): (.{8,})$/i;
-const EXPLICIT_STEP = /^step ?\d/i;
+const EXPLICIT_STEP = /^(?:step ?\d|1[.)] (?:[a-z]+,? ){4})/i;
 
 function isHeading(row: TextRow, heading: RegExp): boolean {
   return row.lines.some(({ text }) => heading.test(foldText(text)) && !text.endsWith('.'));
@@ -37,11 +37,14 @@ function hasBothHeadings(row: TextRow): boolean {
 }
 
 function isContent(row: TextRow, previousRow?: TextRow): boolean {
-  // Both headings on one row are tabs, which do not tell which list is shown.
-  if (hasBothHeadings(row) || ADVERTISEMENT.test(row.text)) return false;
+  if (ADVERTISEMENT.test(row.text)) return false;
   if (isHeading(row, INGREDIENTS_HEADING) || isHeading(row, STEPS_HEADING)) return true;
   const isAdvertised =
-    ADVERTISEMENT.test(previousRow?.text ?? '') && !isListItem(row) && !isInstruction(row);
+    ADVERTISEMENT.test(previousRow?.text ?? '') &&
+    !BULLET.test(row.text) &&
+    !MEASURED_INGREDIENT.test(row.text) &&
+    !/^\d[.)]/.test(row.text) &&
+    !isInstruction(row);
   return !isAdvertised && !INTERFACE_TEXT.test(row.text) && parseAddressBar(row.text) === null;
 }
 
@@ -77,6 +80,16 @@ function stackColumns(rows: TextRow[]): TextRow[] {
       .map((lines) => ({ text: joinText(lines, ' '), lines }));
   const rightColumn = selectColumn(true);
   return rightColumn.some(isInstruction) ? [...selectColumn(false), ...rightColumn] : rows;
+}
+
+/** Both headings on one row are tabs, so the rows below tell which list is shown. */
+function resolveTabs(row: TextRow, index: number, rows: TextRow[]): TextRow[] {
+  if (!hasBothHeadings(row)) return [row];
+  const nextRows = rows.slice(index + 1, index + 4);
+  const showsIngredients =
+    nextRows.some(({ text }) => MEASURED_INGREDIENT.test(text)) && !nextRows.some(isInstruction);
+  const lines = row.lines.filter(({ text }) => INGREDIENTS_HEADING.test(text));
+  return showsIngredients ? lines.map((line) => ({ text: line.text, lines: [line] })) : [];
 }
 
 /** Splits "Method: Mash the beans." into a heading and its first line. */
@@ -129,6 +142,7 @@ function readSection(rows: TextRow[], startIndex: number, ownHeading: RegExp): L
 
 export function findRecipeSections(document: ScreenDocument): RecipeSections {
   const rows = stackColumns(document.rows)
+    .flatMap(resolveTabs)
     .flatMap(splitInlineHeading)
     .filter((row, index, allRows) => isContent(row, allRows[index - 1]));
   const ingredientsStart = findIngredientsStart(rows);
