@@ -1,4 +1,4 @@
-import { createWordSet } from '@/domain/pattern';
+import { createWordSet, findMatches } from '@/domain/pattern';
 import {
   findAreaCodes,
   findCitiesByName,
@@ -16,6 +16,8 @@ const MIN_POPULATION_SHARE = { nearby: 0.03, elsewhere: 0.2 };
 const MIN_ZONE_SHARE = { region: 0.5, country: 0.85 };
 
 const COMPONENT_SEPARATOR = /[,;:\n()·•|]| - | in (?!\d)|\b\d\S*/i;
+/** Only after a comma is "AT" or "AM" the code of a country. */
+const ABBREVIATION = /, ?([a-z]{2,3})(?= ?(?:[,()\n-]|$)| \d{4})/g;
 /** Each group is the abbreviation of a state or province. */
 const POSTCODES = {
   US: /(?:, ?(?=[a-z])|\b(?=[A-Z]{2}))([A-Za-z]{2}),? \d{5}\b/,
@@ -82,8 +84,10 @@ function findAddressAreas(text: string, components: string[][]): string[] {
     const areaCode = codes.find((code) => code.startsWith(country));
     if (areaCode !== undefined) return [areaCode];
   }
+  const abbreviations = findMatches(text.toLowerCase(), ABBREVIATION).map((match) => match[1]);
   const [last = [], previous = []] = components
-    .filter((words, index) => index > 0 || (components.length === 1 && words[0].length > 3))
+    .filter((words, index) => index > 0 || components.length === 1)
+    .filter((words) => words.join('').length > 3 || abbreviations.includes(words[0]))
     .filter((words) => components.length > 2 || !AMBIGUOUS_NAMES.has(words.join('')))
     .map(findAreaCodes)
     .filter((codes) => codes.length > 0)
@@ -104,9 +108,15 @@ export function selectCity(cities: readonly City[], nearbyTimeZone?: string): Ci
   return nearbyCity ?? (new Set(timeZones).size === 1 ? sortedCities[0] : null);
 }
 
-/** Returns the cities that the first city name in `name` can mean: "Leeds" in "Park Plaza Leeds". */
+/** Returns the cities that the largest city's name in `name` can mean: "Leeds" in "Park Plaza Leeds". */
 export function findCitiesInName(name: string): City[] {
-  return splitComponents(name).flatMap(findNames).at(0)?.cities ?? [];
+  const getPopulation = ({ cities }: NameMatch): number =>
+    Math.max(...cities.map(({ population }) => population));
+  const matches = splitComponents(name).flatMap(findNames);
+  return (
+    matches.sort((first, second) => getPopulation(second) - getPopulation(first)).at(0)?.cities ??
+    []
+  );
 }
 
 /** A name without an area must be a whole component, or a large city that ends a longer name. */

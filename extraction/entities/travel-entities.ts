@@ -5,7 +5,7 @@ import {
 } from '@/extraction/extractors/trip/parsers/airport-parser';
 
 export interface TravelEntities {
-  /** Airports that are printed as IATA codes. */
+  /** Text in the form and position of an IATA airport code. */
   airports: (Entity & Location)[];
 }
 

@@ -1,19 +1,28 @@
-import type { LeafFields } from '@/domain/leaves/leaf-fields';
-import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
+import type { FieldValue } from '@/domain/leaves/draft';
+import { createFields } from '@/domain/leaves/leaf-fields';
+import { getStartTimestamp } from '@/domain/time/date-value';
+import { HEADING_PRIORS, listHeadings } from '@/extraction/entities/headings';
+import { hasLabel } from '@/extraction/entities/labels';
+import { createUncertainField, type ExtractedDraft, type Extractor } from '@/extraction/extractor';
 import {
-  buildItinerary,
-  markUncertainFlightNumbers,
-} from '@/extraction/extractors/trip/legs/itinerary';
-import { findLegs } from '@/extraction/extractors/trip/legs/legs';
-import { isCancelledWithoutReplacement } from '@/extraction/extractors/trip/legs/replaced-legs';
-import { findStay } from '@/extraction/extractors/trip/stay/stay';
-import { isStay } from '@/extraction/extractors/trip/stay/stay-detection';
-import { computeTransportFeatures } from '@/extraction/extractors/trip/transport-features';
+  chooseValue,
+  type Choice,
+  type TripChoices,
+  type TripFields,
+} from '@/extraction/extractors/trip/choice';
+import { findLegOutlines } from '@/extraction/extractors/trip/leg-outlines';
+import { chooseLegs } from '@/extraction/extractors/trip/legs';
+import { findBarcodeLegs } from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
+import { findFlightCandidates } from '@/extraction/extractors/trip/parsers/flight-number-parser';
+import { selectStayDays } from '@/extraction/extractors/trip/stay-dates';
+import { chooseStays } from '@/extraction/extractors/trip/stays';
+import {
+  buildTripDocument,
+  createModeWordCounter,
+} from '@/extraction/extractors/trip/trip-document';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { findTitle } from '@/extraction/layout/title';
+import { OVERNIGHT } from '@/extraction/lexicon/trip/trip-words';
 import type { Features } from '@/extraction/ranking/rank-candidates';
-
-type TripFields = LeafFields<'trip'>;
 
 const MODE_NAMES: Record<TripFields['mode'], string> = {
   flight: 'Flight',
@@ -23,44 +32,126 @@ const MODE_NAMES: Record<TripFields['mode'], string> = {
   stay: 'Stay',
   car: 'Car hire',
 };
+const TITLE_DECISION = {
+  name: 'trip/title',
+  fieldName: 'title',
+  priors: HEADING_PRIORS,
+  weights: {},
+};
 const PASS_LINK = /\b(?:view|get|show|download|print|open)(?: your| my)? (?:boarding pass|ticket)/i;
+const CANCELLATION =
+  /\b(?:was|has been) cancell?ed(?<!\b(?:if|in case|when)\b[^.]{0,80})|^(?:\w+:? )?cancell?ed$/im;
+const REPLACEMENT =
+  /\b(?:rebooked|(?:moved|booked) you|(?<!a )(?:new|replacement|updated) (?:flight|train|itinerary|departure)|upcoming)\b/i;
+
+function isRental({ mode }: Pick<TripFields, 'mode'>): boolean {
+  return mode === 'stay' || mode === 'car';
+}
 
 function createTitle(fields: TripFields): string | null {
-  const { mode, flightNumber } = fields;
+  const { mode, providerName } = fields;
+  const modeName = MODE_NAMES[mode];
   const origin = fields.originName ?? fields.originCode;
   const destination = fields.destinationName ?? fields.destinationCode;
-  if (mode === 'stay') return destination && `Stay at ${destination}`;
-  if (destination !== null) return `${origin ?? MODE_NAMES[mode]} to ${destination}`;
-  if (flightNumber !== null) return `Flight ${flightNumber}`;
-  if (origin !== null) return `${MODE_NAMES[mode]} from ${origin}`;
-  return fields.bookingReference && `${MODE_NAMES[mode]} booking`;
+  const number = fields.flightNumber ?? fields.serviceNumber;
+  if (providerName) return mode === 'stay' ? `Stay at ${providerName}` : `${providerName} car hire`;
+  if (isRental(fields)) return destination && `${modeName} in ${destination}`;
+  if (destination !== null) return `${origin ?? modeName} to ${destination}`;
+  if (number !== null) return `${modeName} ${number}`;
+  if (origin !== null) return `${modeName} from ${origin}`;
+  return fields.bookingReference && `${modeName} booking`;
 }
 
 /** A barcode is not always decoded, so the fields of a boarding pass also count. */
 function isTicket({ input, text }: ScreenDocument, fields: TripFields): boolean {
-  if (fields.mode === 'stay') return false;
+  if (isRental(fields)) return false;
   if (input.barcodes.some((payload) => !/^https?:/i.test(payload))) return true;
   if (fields.seat === null) return false;
   const hasPassFields = fields.boardingAt !== null && fields.passengerName !== null;
   return input.barcodes.length > 0 || (hasPassFields && !PASS_LINK.test(text));
 }
 
-function extractDrafts(document: ScreenDocument): ExtractedDraft[] {
-  const legs = isStay(document) ? [findStay(document)] : buildItinerary(findLegs(document));
-  return markUncertainFlightNumbers(legs).map(({ fields, uncertainFields }) => ({
+function createDraft(document: ScreenDocument, choices: TripChoices): ExtractedDraft {
+  const entries = Object.entries<Choice<FieldValue> | undefined>(choices).flatMap(
+    ([name, choice]) => (choice ? { name, ...choice } : []),
+  );
+  const fields = createFields(
+    'trip',
+    Object.fromEntries(entries.map(({ name, value }) => [name, value])),
+  );
+  const title =
+    createTitle(fields) ?? chooseValue({}, TITLE_DECISION, listHeadings(document)).value;
+  return {
     kind: 'trip',
-    title: createTitle(fields) ?? findTitle(document) ?? MODE_NAMES[fields.mode],
+    title: title ?? MODE_NAMES[fields.mode],
     fields,
-    uncertainFields,
+    uncertainFields: entries
+      .filter(({ value, isUncertain }) => value !== null && isUncertain)
+      .map(({ name, sourceText = null, suggestions }) =>
+        createUncertainField(name, sourceText, suggestions.slice(0, 1)),
+      ),
+    suggestions: Object.fromEntries(entries.map(({ name, suggestions }) => [name, suggestions])),
     isTicket: isTicket(document, fields),
-  }));
+  };
 }
 
-function computeKindFeatures(document: ScreenDocument): Features {
+function extractDrafts(screenDocument: ScreenDocument): ExtractedDraft[] {
+  const document = buildTripDocument(screenDocument);
+  const legs = isRental(document) ? chooseStays(document) : chooseLegs(document);
+  const getStart = ({ departAt }: TripChoices): number =>
+    departAt?.value ? getStartTimestamp(departAt.value) : 0;
+  // Without a time for every leg, the printed order is the better evidence.
+  if (isRental(document) || legs.every(({ departAt }) => departAt?.value?.time)) {
+    legs.sort((first, second) => getStart(first) - getStart(second));
+  }
+  return legs.map((choices) => createDraft(document, choices));
+}
+
+/** A screenshot that fails this cheap test is not parsed as a trip. */
+function hasTripEvidence({ paragraphs, airports, dates }: ScreenDocument): boolean {
+  const countWords = createModeWordCounter(paragraphs);
+  return (
+    airports.length > 1 ||
+    (['flight', 'train', 'coach', 'ferry'] as const).some((mode) => countWords(mode) > 0) ||
+    (dates.length > 0 && countWords('stay') + countWords('car') > 1) ||
+    dates.some((date) => hasLabel(date, 'departure', 'checkIn')) ||
+    paragraphs.flatMap(findFlightCandidates).some(({ isCertain }) => isCertain)
+  );
+}
+
+function computeKindFeatures(screenDocument: ScreenDocument): Features {
+  if (findBarcodeLegs(screenDocument).length > 0) return { hasBoardingPass: true };
+  const { text } = screenDocument;
+  const isTripCancelled = CANCELLATION.test(text) && !REPLACEMENT.test(text);
+  if (!hasTripEvidence(screenDocument)) return { isTripCancelled };
+  const document = buildTripDocument({ ...screenDocument, onDecision: undefined });
+  if (isRental(document))
+    return {
+      isTripCancelled,
+      hasStayDates:
+        (document.mode === 'car' || OVERNIGHT.test(text)) &&
+        !!selectStayDays(document)[0].selected?.end,
+    };
+  const outlines = findLegOutlines(document);
+  const routes = outlines.flatMap(({ route }) => route.selected ?? []);
+  const hasCodeRoute = routes.some(({ features }) => features.codeCount === 2);
+  const hasRoute = routes.some(
+    ({ features }) =>
+      features.isWritten ||
+      features.mirrorsTimes ||
+      features.roleCount === 2 ||
+      features.knownCount === 2,
+  );
+  const hasRepeatedRoute = new Set(routes.map(({ value }) => value)).size < routes.length;
   return {
-    ...computeTransportFeatures(document),
-    hasStayDates: isStay(document),
-    isTripCancelled: isCancelledWithoutReplacement(document),
+    isTripCancelled: isTripCancelled && document.flightNumbers.length <= 1,
+    hasFlightNumber:
+      document.flightNumbers.length > 0 || (hasCodeRoute && !!outlines[0].flight.selected),
+    hasCodeRoute,
+    hasNamedRoute: hasRoute && !hasCodeRoute,
+    // A timetable offers one route at several times.
+    hasAlternativeDepartures:
+      hasRepeatedRoute || outlines.some(({ startRows }) => startRows.length > 2),
   };
 }
 

@@ -31,6 +31,7 @@ describe('findTimeZoneInText', () => {
     'Apollo Theatre, Victoria',
     'Main Street, United States',
     'Cambridge',
+    'Room 4, 10:30 AM',
     '',
   ])('finds no zone in %j', (text) => {
     expect(findTimeZoneInText(text)).toBeNull();

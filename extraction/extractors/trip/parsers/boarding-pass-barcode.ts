@@ -2,7 +2,7 @@ import { decode } from 'bcbp';
 
 import { countDaysBetween } from '@/domain/time/date-value';
 import { formatFlightNumber } from '@/extraction/extractors/trip/parsers/flight-number-parser';
-import { parsePassengerName } from '@/extraction/extractors/trip/parsers/passenger-name';
+import { parsePassengerName } from '@/extraction/extractors/trip/parsers/name-parser';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { getYear, MAX_PAST_DAYS } from '@/extraction/parsers/dates/calendar';
 

@@ -2,6 +2,7 @@ import {
   findAirportCodes,
   findAirportNames,
 } from '@/extraction/extractors/trip/parsers/airport-parser';
+import { tokenizeText } from '@/extraction/lexicon/lexicon';
 
 describe('findAirportCodes', () => {
   it.each([
@@ -14,7 +15,7 @@ describe('findAirportCodes', () => {
     ['Departs 06:30 IST', []],
     ['BREEZE', []],
   ])('reads %j as %j', (text, expected) => {
-    expect(findAirportCodes(text).map(({ airports }) => airports[0].code)).toEqual(expected);
+    expect(findAirportCodes(text).map(({ code }) => code)).toEqual(expected);
   });
 });
 
@@ -26,6 +27,8 @@ describe('findAirportNames', () => {
     ['Santiago de Compostela', ['Santiago de Compostela']],
     ['Have a nice flight', []],
   ])('reads %j as %j', (text, expected) => {
-    expect(findAirportNames(text).map(({ name }) => name)).toEqual(expected);
+    expect(findAirportNames({ text, tokens: tokenizeText(text) }).map(({ name }) => name)).toEqual(
+      expected,
+    );
   });
 });

@@ -1,0 +1,96 @@
+import { extractDraftsAsKind } from '@/extraction/extract-drafts';
+import { summarizeDraft } from '@/test/extraction-fixtures';
+import { createInputFromText } from '@/test/screen-text';
+
+const FLIGHT = 'Flight BA 178, JFK to LHR, 12 March';
+
+function extractTrip(text: string) {
+  return summarizeDraft(extractDraftsAsKind(createInputFromText(text), 'trip')[0]);
+}
+
+describe('bookingReference', () => {
+  it.each([
+    ['Booking ref: X4KP7Q', 'X4KP7Q'],
+    ['confirmation # hjklmn', 'HJKLMN'],
+    ['Your confirmation number is\nABXYZQ', 'ABXYZQ'],
+    ['Record locator | > QWPZLM', 'QWPZLM'],
+    ['Booking number 512 334 908\nPNR: WX8T2B', 'WX8T2B'],
+    ['Confirmation number: 4012.558.771', '4012.558.771'],
+    ['Booking reference Class Seat\nX4KP7Q Economy 34A', 'X4KP7Q'],
+    ['Reservation number QGTRBXAL', 'QGTRBXAL'],
+    ['BOOKING OVERVIEW', null],
+    ['BOOKING DETAILS', null],
+    ['BOOKING UPDATED', null],
+    ['Booking confirmation\nThanks for choosing us', null],
+    ['Booking 12.03.2027', null],
+    ['Booking confirmation\nBA178', null],
+    ['Your booking\nLONDON', null],
+    ['Ticket number 125-1234567890', null],
+  ])('reads %j as %s', (text, expected) => {
+    expect(extractTrip(text).fields.bookingReference).toBe(expected);
+  });
+
+  it("suggests the agency's number beside the airline's reference", () => {
+    const { suggestions } = extractTrip(`${FLIGHT}\nBooking number 512334908\nPNR: WX8T2B`);
+
+    expect(suggestions.bookingReference).toEqual(['512334908']);
+  });
+});
+
+describe('labelled details', () => {
+  it.each([
+    ['gate', 'b22', 'B22'],
+    ['gate', 'A 7', 'A7'],
+    ['gate', '42B, boarding soon', '42B'],
+    ['gate', 'closes 20:10', null],
+    ['gate', '20:10', null],
+    ['gate', 'N/A', null],
+    ['gate', '30 minutes before', null],
+    ['seat', '07F', '7F'],
+    ['seat', '17 C', '17C'],
+    ['seat', 'l2A', '12A'],
+    ['seat', '3OC', '30C'],
+    ['seat', '31A, 31B', '31A'],
+    ['seat', 'not selected', null],
+    ['seat', '12 Mar', null],
+    ['terminal', 'T5', '5'],
+    ['terminal', '2E', '2E'],
+    ['terminal', 'B, Gate 4', 'B'],
+    ['terminal', 'NORTH', 'North'],
+    ['terminal', 'N/A', null],
+    ['terminal', 'information', null],
+  ])('reads the %s %j as %s', (name, text, expected) => {
+    expect(extractTrip(`${FLIGHT}\n\n${name} ${text}`).fields[name]).toBe(expected);
+  });
+
+  it("suggests the second passenger's seat", () => {
+    expect(extractTrip(`${FLIGHT}\nSeats 31A, 31B`).suggestions.seat).toEqual(['31B']);
+  });
+});
+
+describe('departAt', () => {
+  it.each([
+    'Boarding ends',
+    'Departure gate closes at',
+    'Arrive at the airport by',
+    'Original departure time:',
+    'Departs in',
+    'Updated at',
+  ])('takes no time from %j', (label) => {
+    expect(extractTrip(`${FLIGHT}\n\n${label} 19:45`).fields.departAt).toBe('2027-03-12');
+  });
+
+  it('suggests the day of capture for a leg that prints no day', () => {
+    const { suggestions } = extractTrip('BA 178\nJFK 21:30 | > LHR 09:35');
+
+    expect(suggestions.departAt[0]).toMatchObject({ date: '2027-03-03', time: '21:30' });
+  });
+});
+
+describe('originCode', () => {
+  it("suggests a city's airports when the screenshot names none of them", () => {
+    const { suggestions } = extractTrip('Flight JL 41, Tokyo to Helsinki, 12 March');
+
+    expect(suggestions.originCode).toEqual(['HND', 'NRT']);
+  });
+});

@@ -1,0 +1,95 @@
+import { findAirportsByName } from '@/extraction/airports/airport-table';
+import { collectEntities, isOverlapping, type Entity } from '@/extraction/entities/entity';
+import { hasDirectLabel } from '@/extraction/entities/labels';
+import { findContext, type LabelledDocument } from '@/extraction/extractors/trip/context';
+import {
+  findAirportNames,
+  type Location,
+} from '@/extraction/extractors/trip/parsers/airport-parser';
+import { findProperNames } from '@/extraction/extractors/trip/parsers/name-parser';
+import { getRowOffset, sortEntities } from '@/extraction/extractors/trip/position';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { getTextAfter, getTextBetween } from '@/extraction/parsers/dates/date-token';
+
+export type LocationEntity = Entity & Location & { role?: string };
+
+const MAX_REFINEMENT_ROW_DISTANCE = 2;
+const NON_ENDPOINT_SUFFIX = /^ (?:air(?:lines|ways)?|(?:local )?time|layover)\b/i;
+/** An arrow or "to", after an optional state, station or terminal. */
+const ROUTE_SEPARATOR =
+  /^\)?(?:, [a-z]{2}(?: - [\w .]+)?)?(?: ?\([\w .]+\)| ?, terminal \w+)? ?(?:to|nach|naar|para|[aà]|[-~=>»›+→➔➝✈]{1,2}) ?\(?$/i;
+const CODE_INTRODUCTION = /^(?!.*\bto\b)[a-z ,./']*\($/i;
+
+/** True for "London" and "LHR", or for two occurrences of one station. */
+export function isSameLocation(first: Location, second: Location): boolean {
+  const hasSameAirport = first.airports.some((airport) => second.airports.includes(airport));
+  return hasSameAirport || first.name.toLowerCase() === second.name.toLowerCase();
+}
+
+function hasGap(pattern: RegExp, first?: Entity, second?: Entity): boolean {
+  if (!first || first.paragraph !== second?.paragraph) return false;
+  return pattern.test(getTextBetween(first.paragraph.text, first, second));
+}
+
+/** True for the two ends of "Leeds to York" or "JFK → LHR". */
+export function isWrittenRoute(origin?: Entity, destination?: Entity): boolean {
+  return hasGap(ROUTE_SEPARATOR, origin, destination);
+}
+
+function addRoles(document: ScreenDocument, locations: LocationEntity[]): LocationEntity[] {
+  return sortEntities(locations).flatMap((location) => {
+    const [role] = findContext(document, location, 1);
+    const isOtherName =
+      role === 'nonEndpoint' ||
+      NON_ENDPOINT_SUFFIX.test(getTextAfter(location.paragraph.text, location)) ||
+      (location.code === null && hasDirectLabel(location, 'passenger'));
+    return isOtherName ? [] : { ...location, role };
+  });
+}
+
+function findNames(document: LabelledDocument): LocationEntity[] {
+  return collectEntities(document, (paragraph) => findProperNames(paragraph, document.hasCapitals))
+    .filter((name) => !document.labelEntities.some(({ text }) => text === name.text))
+    .map((name) => ({ ...name, airports: [], code: null }));
+}
+
+/** Narrows "London" to the airport that the nearest "Heathrow" or "LHR" names. */
+function findRefinement(locations: LocationEntity[], index: number): Location | undefined {
+  const [location, next] = [locations[index], locations.at(index + 1)];
+  if (location.code !== null) return;
+  // In "Birmingham (BHM)" the code decides, although a larger city has the same name.
+  if (next?.code && hasGap(CODE_INTRODUCTION, location, next)) return next;
+  const getDistance = (other: Entity): number => Math.abs(getRowOffset(other, location));
+  const others = [...locations.slice(index), ...locations.slice(0, index)]
+    .filter(({ code, airports }) => code !== null || airports.length < location.airports.length)
+    .filter((other) => isSameLocation(location, other))
+    .sort((first, second) => getDistance(first) - getDistance(second));
+  const isOneAirport = others.every(({ airports }) => airports[0] === others[0].airports[0]);
+  return others.find((other) => isOneAirport || getDistance(other) <= MAX_REFINEMENT_ROW_DISTANCE);
+}
+
+/** Finds airport codes, the names of major airports, and other names that can be a small airport's town. */
+export function findAirportLocations(document: LabelledDocument): LocationEntity[] {
+  const towns = findNames(document).flatMap((name, index, names) => {
+    const airports = findAirportsByName(name.name, 'minor');
+    const isInRoute =
+      isWrittenRoute(names[index - 1], name) || isWrittenRoute(name, names[index + 1]);
+    return airports.length > 0 || (isInRoute && name.paragraph.lines.length === 1)
+      ? { ...name, airports }
+      : [];
+  });
+  const locations = [
+    ...collectEntities(document, findAirportNames),
+    ...document.airports,
+    ...towns,
+  ].filter((location, _, all) => all.find((other) => isOverlapping(other, location)) === location);
+  return addRoles(document, locations).map((location, index, all) => {
+    const { name, airports } = findRefinement(all, index) ?? location;
+    return { ...location, name, airports };
+  });
+}
+
+/** No table lists every station, stop and port, so any proper name is a candidate. */
+export function findStationLocations(document: LabelledDocument): LocationEntity[] {
+  return addRoles(document, findNames(document));
+}

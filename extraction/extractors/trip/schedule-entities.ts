@@ -1,0 +1,213 @@
+import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
+import {
+  collectEntities,
+  createEntity,
+  isOverlapping,
+  type Entity,
+} from '@/extraction/entities/entity';
+import type { DateEntity } from '@/extraction/entities/find-entities';
+import { hasDirectLabel } from '@/extraction/entities/labels';
+import type { Choice } from '@/extraction/extractors/trip/choice';
+import {
+  findColumnRoles,
+  hasInlineLabel,
+  type LabelEntity,
+  type LabelledDocument,
+} from '@/extraction/extractors/trip/context';
+import {
+  compareEntities,
+  getRowOffset,
+  listOnRow,
+  sortEntities,
+} from '@/extraction/extractors/trip/position';
+import { getHeight, getVerticalGap } from '@/extraction/layout/box';
+import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
+import type { LabelRole } from '@/extraction/lexicon/labels';
+import { CLOCK_TIME } from '@/extraction/parsers/dates/clock-time';
+import { isNamedForm, type DatePhrase } from '@/extraction/parsers/dates/date-phrase';
+import { getSpan } from '@/extraction/parsers/dates/date-token';
+import { parseDates } from '@/extraction/parsers/dates/parse-dates';
+import { maskSpans } from '@/extraction/parsers/dates/token-mask';
+import { repairClockDigits } from '@/extraction/parsers/digit-repair';
+
+/** The label roles of each role that a day or a time can have. The first match decides. */
+const LABELS_BY_ROLE = {
+  boarding: ['boarding'],
+  checkIn: ['checkIn'],
+  checkOut: ['checkOut'],
+  departure: ['departure'],
+  arrival: ['arrival'],
+  return: ['return'],
+  unrelated: ['cutoff', 'travelTime', 'issueDate', 'record', 'expiry', 'deadline', 'openingHours'],
+} satisfies Record<string, LabelRole[]>;
+
+export type ScheduleRole = keyof typeof LABELS_BY_ROLE;
+
+/** One day or one time. A phrase such as "12 Mar, 21:30 - 09:35" has several. */
+export interface ScheduleEntity extends Entity {
+  /** YYYY-MM-DD or HH:mm. */
+  value: string;
+  phrase: DateEntity;
+  isRangeEnd: boolean;
+  /** The role that its own label gives. */
+  role?: ScheduleRole;
+  /** The role of the last label since the previous day or time, which is weaker evidence. */
+  sectionRole?: ScheduleRole;
+}
+
+export type Schedule = Record<'days' | 'times', ScheduleEntity[]>;
+
+/** On a ticket a number alone is a count or a code, never an hour. */
+const CLOCK = createGlobalPattern(
+  composePattern`${CLOCK_TIME}|\d\d?(?:[.hu]\d\d(?!\.?\d)| uhr)|^\d{4}\b(?![-/.])|noon|midnight`,
+);
+/** "2130", "21.30" and "21h30", which can also be a year, a price and a duration. */
+const TIME_WITHOUT_COLON =
+  /\b(?<![$£€₹] ?|\d[:.,/]|\b\w{2,3}-)(?:[01]\d|2[0-3])[.h]?[0-5]\d\b(?![:.,/]\d|-\d\d\b| ?(?:€|min|[ap]?m\b))/gi;
+const COMPACT_RANGE = /\b\d{4}-\d{4}\b/;
+const COMPACT_DATE = /\b[0-3]\d[adfjmnos0]\w[a-z](?:\d\d)?\b/i;
+const LABELLED_NUMBER = /\b(?:terminal|gate|seat|platform|coach|car|zone):? \d+\b(?![:./]\d)/gi;
+
+/** Digits alone are a time after a label, or in a reservation system's "BA 178 12MAR JFKLHR 2130". */
+function isTime({ dates }: ScreenDocument, number: Entity, hasFlight: boolean): boolean {
+  const { text } = number.paragraph;
+  const day = dates.find((phrase) => phrase.date && isOverlapping(phrase, number));
+  if (day && (day.index === number.index || day.date?.startsWith(number.text))) return false;
+  if (/\D/.test(number.text)) return !dates.some((phrase) => /\d:\d\d/.test(phrase.text));
+  const isLabelled = hasDirectLabel(number, 'departure', 'arrival', 'boarding');
+  if (isLabelled && (number.label?.position === 'inline' || text === number.text)) return true;
+  const isCompact = COMPACT_RANGE.test(text) || COMPACT_DATE.test(text.slice(0, number.index));
+  return hasFlight && isCompact && !/\d:\d\d/.test(text);
+}
+
+/** Returns the dates and times of `paragraph`, read with the conventions of tickets. */
+function readPhrases(
+  document: ScreenDocument,
+  paragraph: Paragraph,
+  flights: Entity[],
+): DatePhrase[] {
+  const { text } = paragraph;
+  const phrases = document.dates.filter((date) => date.paragraph === paragraph);
+  if (!/\d/.test(text)) return phrases;
+  const ownFlights = flights.filter((flight) => flight.paragraph === paragraph);
+  const times = findMatches(maskSpans(text, ownFlights), TIME_WITHOUT_COLON)
+    .map((match) => createEntity(document, paragraph, getSpan(match)))
+    .filter((number) => isTime(document, number, ownFlights.length > 0))
+    .flatMap((number) => {
+      const clockText = `${number.text.slice(0, 2)}:${number.text.slice(-2)}`;
+      return parseDates(clockText, document.dateContext).map((time) => ({ ...time, ...number }));
+    });
+  // "QF 12 - 14 May" and "Terminal 2 - 10 Jun" are not ranges of days.
+  const spans = [...ownFlights, ...times, ...findMatches(text, LABELLED_NUMBER).map(getSpan)];
+  const maskedText = maskSpans(text, spans);
+  const isMisread = phrases.some((phrase) => !maskedText.includes(phrase.text));
+  return [...(isMisread ? parseDates(maskedText, document.dateContext) : phrases), ...times];
+}
+
+function listDays(phrase: DateEntity): ScheduleEntity[] {
+  return [phrase.date, phrase.endDate].flatMap((value, index) =>
+    value === null ? [] : { ...phrase, phrase, value, isRangeEnd: index === 1 },
+  );
+}
+
+function listTimes(document: ScreenDocument, phrase: DateEntity): ScheduleEntity[] {
+  const clocks = findMatches(repairClockDigits(phrase.text), CLOCK).map(getSpan);
+  return [phrase.time, phrase.endTime].flatMap((value, index) => {
+    const clock = clocks.at(-index);
+    if (value === null || clock === undefined) return [];
+    const span = { index: phrase.index + clock.index, endIndex: phrase.index + clock.endIndex };
+    const entity = createEntity(document, phrase.paragraph, span);
+    return { ...entity, phrase, value, isRangeEnd: index === 1 };
+  });
+}
+
+/** Two columns can be out of line by a row, and the left one is still read first. */
+function orderColumns(times: ScheduleEntity[]): ScheduleEntity[] {
+  const orderedTimes: ScheduleEntity[] = [];
+  for (const [index, time] of times.entries()) {
+    const [line, previous] = [time.line, times[Math.max(0, index - 1)].line];
+    const isLeft =
+      line.right < previous.left && getVerticalGap(line, previous) < getHeight(line) / 2;
+    orderedTimes.splice(index - Number(isLeft && listOnRow(times, time).length === 1), 0, time);
+  }
+  return orderedTimes;
+}
+
+function getRole(labelRoles: readonly LabelRole[] = []): ScheduleRole | undefined {
+  const roles = Object.keys(LABELS_BY_ROLE) as ScheduleRole[];
+  return roles.find((role) => LABELS_BY_ROLE[role].some((name) => labelRoles.includes(name)));
+}
+
+function addRoles(document: LabelledDocument, entities: ScheduleEntity[]): ScheduleEntity[] {
+  const labels = document.labelEntities.filter(({ categories }) => getRole(categories));
+
+  /** Pairs a row's values with a row of as many headings: "Boards Departs" with "9:10 9:50". */
+  function findTableHeading(entity: ScheduleEntity): LabelEntity | undefined {
+    const row = listOnRow(entities, entity);
+    const last = labels.filter((term) => term.isHeading && getRowOffset(term, entity) < 0).at(-1);
+    if (!last || row.length === 1 || listOnRow(labels, last).length !== row.length) return;
+    const previous = entities[entities.indexOf(row[0]) - 1];
+    const isHeadingUsed = row.length === 2 && previous && getRowOffset(previous, last) > 0;
+    return isHeadingUsed ? undefined : listOnRow(labels, last)[row.indexOf(entity)];
+  }
+
+  function findRole(entity: ScheduleEntity): ScheduleRole | undefined {
+    const { label, paragraph, index, endIndex, date } = entity.phrase;
+    const role = getRole(label?.roles);
+    const isNear = role !== 'unrelated' || label?.wordDistance === 0;
+    if (role && isNear && hasInlineLabel(document, entity.phrase)) return role;
+    // Beside a time alone, "Paid" is a badge.
+    if (date === null && label?.roles.includes('record')) return;
+    if (label?.position === 'below') return role;
+    const suffix = paragraph.text.slice(endIndex + 1);
+    const trailingLabel = labels.find(
+      (term) => term.paragraph === paragraph && term.text === suffix,
+    );
+    return (
+      getRole((trailingLabel ?? findTableHeading(entity))?.categories) ??
+      getRole(findColumnRoles(document, entity.phrase)) ??
+      (label?.position === 'before' || index === 0 ? role : undefined)
+    );
+  }
+
+  const sections = labels.filter(
+    ({ line, text, categories }) =>
+      line.text.startsWith(text) && getRole(categories) !== 'unrelated',
+  );
+  return entities.map((entity, index) => {
+    const section = sections.filter((term) => compareEntities(term, entity) < 0).at(-1);
+    const isFirst = section && (index === 0 || compareEntities(entities[index - 1], section) < 0);
+    const sectionRole = isFirst ? getRole(section.categories) : undefined;
+    return { ...entity, role: findRole(entity), sectionRole };
+  });
+}
+
+export function findSchedule(document: LabelledDocument, flights: Entity[]): Schedule {
+  const phrases = collectEntities(document, (paragraph) =>
+    readPhrases(document, paragraph, flights),
+  );
+  const times = sortEntities(phrases.flatMap((phrase) => listTimes(document, phrase)));
+  return {
+    days: addRoles(document, sortEntities(phrases.flatMap(listDays))),
+    times: addRoles(document, orderColumns(times)),
+  };
+}
+
+/** True when `day` and `time` are printed as one value: "12 Mar, 21:30". */
+export function isSameValue(day: ScheduleEntity, time: ScheduleEntity): boolean {
+  return day.phrase === time.phrase && day.isRangeEnd === time.isRangeEnd;
+}
+
+/** Marks a printed day that has two readings, or that depends on an estimated capture time. */
+export function addOtherReadings({ days, input }: ScreenDocument & Schedule, day: Choice): Choice {
+  const phrases = days.map(({ phrase }) => phrase).filter(({ date }) => date === day.value);
+  if (phrases.length === 0) return day;
+  const isAmbiguous = phrases.every(({ alternativeDates }) => alternativeDates.length > 0);
+  const isRelative = phrases.every(({ dateForm }) => isNamedForm(dateForm));
+  return {
+    value: day.value,
+    suggestions: [...(isAmbiguous ? phrases[0].alternativeDates : []), ...day.suggestions],
+    isUncertain: day.isUncertain || isAmbiguous || (isRelative && !!input.isCaptureTimeEstimated),
+    sourceText: phrases[0].text,
+  };
+}

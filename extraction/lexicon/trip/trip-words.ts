@@ -1,0 +1,68 @@
+import { createLexicon, createPhrasePattern } from '@/extraction/lexicon/lexicon';
+
+const TRAIN_TYPES = `ice, ic, ec, re, rb, rj, rjx, nj, tgv, tgv inoui/lyria, ouigo, ter, intercity, intercites,
+  ave, avlo, alvia, iryo, frecciarossa, frecciargento, regionale, italo, acela, nightjet, flixtrain, nozomi`;
+const CAR_HIRE_COMPANIES = `hertz, avis, europcar, sixt, enterprise, alamo, thrifty, goldcar, turo, zipcar,
+  localiza, centauro, green motion`;
+const PROPERTY_TYPES = `hotel(s), inn, resort, hostel, motel, lodge, suites, apartment(s), villa(s), cottage(s),
+  loft, guest house, b b, chalet(s), ryokan, riad, campsite, bungalow, homestay, aparthotel, pousada, albergo`;
+const HOTEL_BRANDS = `marriott, hilton, hyatt, sheraton, westin, novotel, ibis, mercure, radisson, travelodge,
+  courtyard, intercontinental, best western, four seasons, ritz, crowne plaza, sofitel, wyndham, melia`;
+
+export const TRAIN_TYPE = createPhrasePattern(TRAIN_TYPES);
+export const CAR_HIRE_COMPANY = createPhrasePattern(
+  `${CAR_HIRE_COMPANIES}, budget, national car, dollar rent`,
+);
+export const PROPERTY_WORD = createPhrasePattern(
+  `${PROPERTY_TYPES}, ${HOTEL_BRANDS}, cabin(s), studio, flat, residency, residence, palace, house, retreat`,
+);
+export const BOOKING_WORD = createPhrasePattern(`
+  confirmed, confirmation, booking(s), booked, reservation(s), check in/out, checkout, you, your, you're,
+  thank(s), trip(s), guest(s), night(s), total, details, itinerary, receipt, reference, hosted, airbnb, expedia, agoda,
+  vrbo, dear, hi, hello`);
+/** A conference at a hotel has dates and a check-in too, but none of these. */
+export const OVERNIGHT = createPhrasePattern(`
+  check out, checkout, night(s), stay, reservation(s), booking(s), hotels, abreise, nuit(s), noche(s), notti,
+  noite(s), nachten`);
+export const LIVE_STATUS = createPhrasePattern(
+  'on time, delayed, now boarding, departed, landed, en route, in flight, in air',
+);
+export const HONORIFIC = createPhrasePattern(
+  'mr, mrs, ms, miss, mstr, mx, dr, herr, frau, mme, sr, sra',
+);
+
+/** Evidence for each mode. The words of `decisive` count twice. */
+export const MODE_WORDS = createLexicon({
+  flight: `flight(s), flt, airline(s), air lines, airways, boarding pass, aircraft, airbus, boeing, flug, abflug,
+    vol, vuelo, volo, voo(s), vlucht`,
+  train: `train(s), trn, rail, railway(s), railcard, amtrak, eurostar, trainline, irctc, rajdhani, shatabdi, lner, sncf, renfe,
+    trenitalia, bahn, obb, sbb, shinkansen, ice/ic/ec/rjx/ter/ave #, tgv, frecciarossa, italo, intercity, hbf,
+    gare, jn, platform, plat/track #, carriage, berth, off peak, advance/anytime single/return, coach #,
+    coach a/b/c/d/e/f/s/seat, car #/a/b/c/d/e seat, zug, gleis, gl #, wagen, voiture #, tren, coche #, treno,
+    binario, carrozza, comboio, trein, spoor`,
+  coach: `bus, buses, flixbus, megabus, redbus, greyhound, national express, coach station/stop/ticket/to/from,
+    your/by coach, boarding/dropping point, seater, autobus, autocar, onibus, fernbus, alsa`,
+  ferry: 'ferry, ferries, sailing, vessel, foot passenger(s), cruise, fahre, traghetto, veerboot',
+  stay: `${PROPERTY_TYPES}, ${HOTEL_BRANDS}, stay, check out, night(s), room(s), guest(s), host(ed), airbnb, property,
+    nachte, zimmer, unterkunft, nuit(s), chambre, sejour, noche(s), habitacion, notti, soggiorno, noite(s),
+    quarto, estadia, nachten, kamer, verblijf`,
+  car: `${CAR_HIRE_COMPANIES}, car hire/rental, hire/rental car, rent a car, or similar, rental(s), vehicle,
+    mileage, drop off, mietwagen, oder ahnlich, location de voiture, ou similaire, alquiler, o similar,
+    noleggio, aluguer, huurauto`,
+  decisive: `ferry, flight(s), train(s), bus, check out, car hire/rental, hire/rental car, or similar, amtrak,
+    eurostar, flixbus, greyhound, national express`,
+});
+
+/** What the words just before a value say about it. They are too common to be labels on other screens. */
+export const CONTEXT_WORDS = createLexicon({
+  origin: `from, frm, origin, source, leaves, depart(s), departure, departing, dep, boarding point/station/at,
+    departure station/airport, von, ab, desde, origen, origem, partenza`,
+  destination: `to, upto, into, destination, arrive(s), arrival, arriving, arr, lands/arrives/arriving in/at,
+    drop/dropping point, arrival station/airport, nach, vers, destino, para, arrivo, naar`,
+  nonEndpoint: `via, layover, stopover, stop(s)/layover/stopover/change/connection/transfer/planes in/at, air, dear,
+    hi, hello, mr, mrs, ms, miss, hotel(s)/weather/car(s)/registered in`,
+  revised: 'new, now, estimated, expected, actual, revised, delayed, rescheduled',
+  timetable: 'scheduled, sched, planned',
+  former: `instead of, original, originally, previous, previously, old,
+    changed/moved/delayed/rescheduled/retimed from`,
+});
