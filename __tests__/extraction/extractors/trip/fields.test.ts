@@ -94,3 +94,26 @@ describe('originCode', () => {
     expect(suggestions.originCode).toEqual(['HND', 'NRT']);
   });
 });
+
+describe('a list of stays', () => {
+  it('gives each stay its own name, days and zone', () => {
+    const input = createInputFromText(`## Harbour Inn
+      2 Apr 2027 - 5 Apr 2027
+      14 Dock Street, Halifax, NS B3H 2Y9
+
+      ## Summit Lodge
+      5 Apr 2027 - 9 Apr 2027
+      301 Bear Street, Banff, AB T1L 1A4`);
+
+    expect(extractDraftsAsKind(input, 'trip').map(({ fields }) => fields)).toMatchObject([
+      {
+        providerName: 'Harbour Inn',
+        departAt: { date: '2027-04-02', timeZone: 'America/Halifax' },
+      },
+      {
+        providerName: 'Summit Lodge',
+        departAt: { date: '2027-04-05', timeZone: 'America/Edmonton' },
+      },
+    ]);
+  });
+});
