@@ -31,8 +31,9 @@ type ShiftChange = Extract<NoticeChange, { type: 'shift' }>;
 export interface NoticeContext {
   notice: Notice;
   statedAt: number;
-  /** The start before any delay. Null leaves the notice's shifts unapplied. */
+  /** The dates before any delay or extension. Null leaves the notice's shifts unapplied. */
   scheduledStart: DateValue | null;
+  scheduledEnd: DateValue | null;
 }
 
 /** Returns the times that a printed time can mean. */
@@ -67,13 +68,14 @@ function resolveJourneyDay(
 ): DateValue {
   const timestamp = getStartTimestamp(value);
   const advanceMs = getStartTimestamp(scheduled) - timestamp;
-  if (value.date !== scheduled.date || advanceMs <= MAX_EARLY_DEPARTURE_MS) {
-    const isDayOpen =
-      change.date === null && change.role !== 'start' && change.role !== 'departure';
-    return isDayOpen && !notice.isDelay
-      ? findNearest([value, shiftDate(value, -1)], scheduled)
-      : value;
+  const isDeparture = change.role === 'start' || change.role === 'departure';
+  if (!isDeparture && change.date === null && !notice.isDelay) {
+    return findNearest(
+      [-1, 0, 1].map((dayCount) => shiftDate(value, dayCount)),
+      scheduled,
+    );
   }
+  if (value.date !== scheduled.date || advanceMs <= MAX_EARLY_DEPARTURE_MS) return value;
   const isNextDay = timestamp < statedAt - MAX_EARLY_DEPARTURE_MS || notice.isDelay;
   return isNextDay ? shiftDate(value, 1) : value;
 }
@@ -107,12 +109,10 @@ function resolveTime(content: LeafContent, change: TimeChange, context: NoticeCo
 function resolveShift(
   content: LeafContent,
   { role, minutes, isAdditional }: ShiftChange,
-  { scheduledStart }: NoticeContext,
+  { scheduledStart, scheduledEnd }: NoticeContext,
 ): DateValue | null {
-  const base =
-    scheduledStart && (role === 'end' || isAdditional)
-      ? getPlanDate(content, role)
-      : scheduledStart;
+  const scheduled = role === 'end' ? scheduledEnd : scheduledStart;
+  const base = scheduled && isAdditional ? getPlanDate(content, role) : scheduled;
   const shiftMs = minutes * MINUTE_MS;
   if (base === null) return null;
   if (shiftMs % DAY_MS === 0) return shiftDate(base, shiftMs / DAY_MS);

@@ -8,13 +8,11 @@ import {
   type Confidence,
   type Match,
 } from '@/domain/updates/matching/match';
-import {
-  isRebookedFrom,
-  matchNotice,
-  type NoticeSource,
-} from '@/domain/updates/matching/notice-match';
+import type { NoticeSource } from '@/domain/updates/matching/notice-evidence';
+import { matchNotice } from '@/domain/updates/matching/notice-match';
 import { isSamePassenger } from '@/domain/updates/matching/passenger-match';
 import { matchPlans } from '@/domain/updates/matching/plan-match';
+import { isRebookedFrom } from '@/domain/updates/matching/rebooking-match';
 import { computeMentionShare } from '@/domain/updates/names';
 import { isCancellation } from '@/domain/updates/notice';
 import { sortRevisions } from '@/domain/updates/revision';
@@ -28,6 +26,7 @@ export interface UpdateMatch extends Match {
 }
 
 function listNoticeSources(leaf: Leaf): NoticeSource[] {
+  if (leaf.revisions.length === 0) return [];
   return sortRevisions(leaf.revisions).flatMap((revision) =>
     revision.notice && revision.fieldNames === null
       ? { leaf, revision, notice: revision.notice }
@@ -92,13 +91,17 @@ function scorePassenger(leaf: Leaf, incoming: Leaf): number {
   return computeMentionShare(splitWords(`${passengerName ?? ''} ${storedSeat ?? ''}`), words);
 }
 
-/** True when two events of one day fit equally well, so that suggesting either would be a guess. */
+/** True when two parcels, or two events of one day, fit equally well, so that either is a guess. */
 function isAmbiguous([best, next]: UpdateMatch[]): boolean {
   if (next === undefined || compareMatches(best, next) !== 0) return false;
-  const [day, otherDay] = [best, next].map(({ leaf }) =>
-    leaf.kind === 'event' && !isNoticeOnly(leaf) ? leaf.fields.start?.date : undefined,
+  const [leaf, other] = [best.leaf, next.leaf];
+  if (isNoticeOnly(leaf) || isNoticeOnly(other)) return false;
+  if (leaf.kind === 'parcel') return best.confidence === 'likely';
+  return (
+    leaf.kind === 'event' &&
+    other.kind === 'event' &&
+    leaf.fields.start?.date === other.fields.start?.date
   );
-  return day !== undefined && day === otherDay;
 }
 
 /**

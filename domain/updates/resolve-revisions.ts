@@ -26,8 +26,9 @@ const IDENTITY_FIELDS = [
 export interface ResolvedPlan {
   content: LeafContent;
   isCancelled: boolean;
-  /** The start before any delay. */
+  /** The dates before any delay or extension. */
   scheduledStart: DateValue | null;
+  scheduledEnd: DateValue | null;
 }
 
 function listStatedFields({ content, fieldNames }: Revision): string[] {
@@ -76,6 +77,7 @@ function applyNoticeRevision(plan: ResolvedPlan, revision: Revision, notice: Not
     notice: { ...notice, changes },
     statedAt: revision.statedAt,
     scheduledStart: plan.scheduledStart,
+    scheduledEnd: plan.scheduledEnd,
   });
   const changedNames = changes.map((change) => {
     if (change.type === 'text') return change.fieldName;
@@ -104,16 +106,22 @@ function applyRevision(plan: ResolvedPlan, revision: Revision, isPrimary: boolea
     getPlanDate(value, 'start'),
   );
   const hasMoved = start?.date !== previousStart?.date || start?.time !== previousStart?.time;
-  const wasOnSchedule = isSameLocalTime(previousStart, plan.scheduledStart);
+  const wasOnSchedule =
+    previousStart?.date === plan.scheduledStart?.date &&
+    previousStart?.time === plan.scheduledStart?.time;
+  // A thread is often captured again, so a shift must give the same result the second time.
+  const isRelative =
+    notice !== null && (notice.isDelay || notice.changes.some(({ type }) => type === 'shift'));
   const isReinstated =
     notice !== null && (hasMoved || notice.changes.some(({ type }) => type === 'reinstatement'));
   const isNewSchedule = plan.scheduledStart
-    ? !notice?.isDelay && (hasMoved || wasOnSchedule)
+    ? !isRelative && (hasMoved || wasOnSchedule)
     : isPrimary || hasMoved;
   return {
     content,
     isCancelled: (notice !== null && isCancellation(notice)) || (plan.isCancelled && !isReinstated),
     scheduledStart: isNewSchedule ? start : plan.scheduledStart,
+    scheduledEnd: isNewSchedule ? getPlanDate(content, 'end') : plan.scheduledEnd,
   };
 }
 
@@ -138,7 +146,7 @@ export function resolveRevisions(revisions: readonly Revision[]): ResolvedPlan {
   const primary = findPrimaryRevision(sortedRevisions);
   const plan = sortedRevisions.reduce<ResolvedPlan>(
     (current, revision) => applyRevision(current, revision, revision === primary),
-    { content: primary.content, isCancelled: false, scheduledStart: null },
+    { content: primary.content, isCancelled: false, scheduledStart: null, scheduledEnd: null },
   );
   return { ...plan, content: leafContentSchema.parse(plan.content) };
 }

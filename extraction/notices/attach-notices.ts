@@ -91,7 +91,7 @@ function applyOwnNotice(draft: ExtractedDraft, notice: Notice, statedAt: number)
     ({ time, isExplicit }) => isExplicit && time !== null && time === start?.time,
   );
   const scheduledStart = isScheduledTime && notice.isDelay ? start : null;
-  const content = applyNotice(draft, { notice, statedAt, scheduledStart });
+  const content = applyNotice(draft, { notice, statedAt, scheduledStart, scheduledEnd: null });
   const endsBeforeStart =
     getPlanDate(content, 'end') !== null && content.kind === 'trip' && !getLeafPeriod(content)?.end;
   if (endsBeforeStart) return { ...draft, notice };

@@ -112,6 +112,21 @@ describe.each<[string, DraftOptions, string, object]>([
   });
 });
 
+test('an extension that is captured twice counts once', async () => {
+  const dates = { departAt: buildDate('2027-03-12'), arriveAt: buildDate('2027-03-14') };
+  await addLeaf(context, {
+    kind: 'trip',
+    fields: { mode: 'stay', bookingReference: '7741900', ...dates },
+  });
+  await importMessage('Your stay 7741900 has been extended by one night.');
+
+  await importMessage('Your stay 7741900 has been extended by one night.');
+
+  expect(await listAllLeaves(context)).toMatchObject([
+    { fields: { arriveAt: { date: '2027-03-15' } } },
+  ]);
+});
+
 describe('a delay', () => {
   it('counts from the schedule, not from an earlier delay', async () => {
     await addFlight();

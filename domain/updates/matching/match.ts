@@ -6,6 +6,7 @@ import { MINUTE_MS } from '@/domain/time/duration';
 import { listRevisions } from '@/domain/updates/apply-update';
 import { isSameIdentifier } from '@/domain/updates/notice';
 import { listPlanIdentifiers } from '@/domain/updates/plan-fields';
+import { splitWords } from '@/domain/words';
 
 /** Screenshots that are taken together are more often of two plans than of one that changed. */
 const CAPTURE_SESSION_MS = 10 * MINUTE_MS;
@@ -46,6 +47,21 @@ export function compareTexts(
   return compareLists(first ? [first] : [], second ? [second] : [], isSame);
 }
 
+/** A new screenshot is compared with every candidate, so what is derived from a leaf is kept with it. */
+function memoizeByLeaf<Result>(computeResult: (leaf: Leaf) => Result): (leaf: Leaf) => Result {
+  const results = new WeakMap<Leaf, Result>();
+  return (leaf) => {
+    const result = results.get(leaf) ?? computeResult(leaf);
+    results.set(leaf, result);
+    return result;
+  };
+}
+
+/** Returns the words of its title and recognised text. */
+export const listTextWords = memoizeByLeaf(({ title, rawText }) =>
+  splitWords(`${title} ${rawText}`),
+);
+
 /** Returns the leaf, and what each screenshot of the plan itself said before any change. */
 function listVersions(leaf: Leaf): Leaf['revisions'][number]['content'][] {
   const plans = listRevisions(leaf).filter(({ notice }) => notice?.isRestatement ?? true);
@@ -67,11 +83,11 @@ export function compareIdentifiers(first: Leaf, second: Leaf): Agreement {
   return compareLists(listIdentifiers(first), listIdentifiers(second), isSameIdentifier);
 }
 
-function listReferences(leaf: Leaf): string[] {
+const listReferences = memoizeByLeaf((leaf) => {
   const printed = findMatches(leaf.rawText, LABELLED_REFERENCE).map((match) => match[1]);
   const stored = leaf.kind === 'trip' ? leaf.fields.bookingReference : null;
   return [...printed, ...(stored ? [stored] : [])].map((reference) => reference.toUpperCase());
-}
+});
 
 /** Compares booking and order numbers. One that the other leaf prints without a label agrees too. */
 export function compareReferences(first: Leaf, second: Leaf): Agreement {

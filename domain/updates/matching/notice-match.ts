@@ -1,36 +1,35 @@
 import type { Leaf, LeafOfKind } from '@/domain/leaves/leaf';
-import { getLeafPeriod } from '@/domain/leaves/leaf-period';
-import { clearArchiveOverrides, computeLeafSchedule } from '@/domain/leaves/lifecycle';
-import { getStartTimestamp, getWeekday, type DateValue } from '@/domain/time/date-value';
 import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import { isJourney } from '@/domain/trips/trip-mode';
-import { isSameLocalTime, listTimeReadings } from '@/domain/updates/apply-notice';
 import {
   compareLists,
-  compareReferences,
   compareTexts,
   listIdentifiers,
-  listKnownStarts,
+  listTextWords,
   type Agreement,
   type Confidence,
   type Match,
 } from '@/domain/updates/matching/match';
+import {
+  collectEvidence,
+  compareIdentifier,
+  isOverBefore,
+  type NoticeEvidence,
+  type NoticeSource,
+} from '@/domain/updates/matching/notice-evidence';
 import {
   compareEndpoints,
   computeTitleShare,
   isVenueMentioned,
 } from '@/domain/updates/matching/plan-match';
 import { computeMentionShare, isSameName, listNameWords } from '@/domain/updates/names';
-import { isSameIdentifier, type Notice, type PartialDate } from '@/domain/updates/notice';
 import { getFieldValue } from '@/domain/updates/plan-fields';
-import type { Revision } from '@/domain/updates/revision';
 import { splitWords } from '@/domain/words';
 
 type Trip = LeafOfKind<'trip'>;
 
 /** Gates, platforms and delays are announced within this time of a departure. */
 const NEAR_DEPARTURE_MS = 30 * HOUR_MS;
-const MAX_REBOOKING_DISTANCE_MS = 3 * DAY_MS;
 /** How long after a leaf's `archiveAt` a notice can still be about it. */
 const GRACE_PERIODS_MS = { event: HOUR_MS, trip: 6 * HOUR_MS, parcel: 7 * DAY_MS };
 /** A chat's header, or an email's sender, is within this many rows of the top. */
@@ -38,65 +37,11 @@ const HEADER_ROW_COUNT = 4;
 const EVENT_WEIGHTS = { title: 2, longTitle: 3, venue: 3, correspondent: 3, day: 1.5, time: 1 };
 const MIN_LIKELY_EVENT_SCORE = 3;
 
-/** A notice, with the leaf that was read from its screenshot. */
-export interface NoticeSource {
-  leaf: Leaf;
-  revision: Revision;
-  notice: Notice;
-}
-
-interface NoticeEvidence {
-  identifier: Agreement;
-  reference: Agreement;
-  topic: Agreement;
-  day: Agreement;
-  time: Agreement;
-}
-
-function isSameDay({ date, isWeekday }: PartialDate, value: DateValue): boolean {
-  if (date === null) return false;
-  return date === value.date || (isWeekday && getWeekday(date) === getWeekday(value.date));
-}
-
-function isSameTime(subject: PartialDate, { time }: DateValue): boolean {
-  return time !== null && listTimeReadings(subject).includes(time);
-}
-
-/** Any printed date can agree with the plan, but only an explicit one can conflict with it. */
-function compareDates({ notice }: NoticeSource, plan: Leaf, key: 'date' | 'time'): Agreement {
-  const end = plan.kind === 'trip' && isJourney(plan.fields) ? null : getLeafPeriod(plan)?.end;
-  const values = [...listKnownStarts(plan), ...(end ? [end] : [])].filter((value) => value[key]);
-  const subjects = notice.subjectDates.filter((subject) => subject[key] !== null);
-  const newDates = notice.changes.filter((change) => change.type === 'time');
-  const explicitDates = subjects.filter(({ isExplicit }) => isExplicit);
-  const isSame = key === 'date' ? isSameDay : isSameTime;
-  const isMentioned = compareLists([...subjects, ...newDates], values, isSame) > 0;
-  return compareLists(explicitDates, values, isSame) || (isMentioned ? 1 : 0);
-}
-
-function collectEvidence(source: NoticeSource, plan: Leaf): NoticeEvidence {
-  const { identifier, topics } = source.notice;
-  const topic = plan.kind === 'trip' ? plan.fields.mode : plan.kind;
-  return {
-    identifier: compareLists(
-      identifier ? [identifier] : [],
-      listIdentifiers(plan),
-      isSameIdentifier,
-    ),
-    reference: compareReferences(source.leaf, plan),
-    // The words for an event, such as "booking", are used of every kind of plan.
-    topic: compareLists(
-      topics.filter((name) => name !== 'event' || topic === 'event'),
-      [topic],
-      Object.is,
-    ),
-    day: compareDates(source, plan, 'date'),
-    time: compareDates(source, plan, 'time'),
-  };
-}
-
 function isFromCorrespondent({ notice }: NoticeSource, text: string): boolean {
-  return computeMentionShare(listNameWords(notice.correspondent), splitWords(text)) === 1;
+  return (
+    notice.correspondent !== null &&
+    computeMentionShare(listNameWords(notice.correspondent), splitWords(text)) === 1
+  );
 }
 
 /** "To Leeds" agrees with a journey to Leeds, and conflicts with the journey back. */
@@ -122,6 +67,7 @@ function compareRoutes({ leaf, revision }: NoticeSource, { fields }: Trip): Agre
 function matchTrip(source: NoticeSource, plan: Trip, evidence: NoticeEvidence): Match | null {
   const { notice, revision } = source;
   const { identifier, reference, topic, day, time } = evidence;
+  if (identifier === 0 && topic < 0) return null;
   const route = compareRoutes(source, plan);
   const isNear = (plan.dueAt ?? revision.statedAt) - revision.statedAt < NEAR_DEPARTURE_MS;
   const isCurrent = day > 0 || isNear;
@@ -131,7 +77,7 @@ function matchTrip(source: NoticeSource, plan: Trip, evidence: NoticeEvidence): 
       notice.changes.some((change) => change.type !== 'text' || change.fieldName !== 'gate'));
 
   function assessEvidence(): Confidence | null {
-    if (identifier < 0 || (identifier === 0 && (topic < 0 || route < 0))) return null;
+    if (identifier === 0 && route < 0) return null;
     if (reference > 0) return day >= 0 || !isJourney(plan.fields) ? 'certain' : 'possible';
     // Another booking shares the departure's gate and delay, but not its changes or cancellation.
     if (day < 0 || (reference < 0 && (identifier === 0 || isAdvanceNotice))) return null;
@@ -150,9 +96,9 @@ function matchTrip(source: NoticeSource, plan: Trip, evidence: NoticeEvidence): 
 }
 
 function matchParcel(source: NoticeSource, plan: Leaf, evidence: NoticeEvidence): Match | null {
-  const { identifier, reference, topic, day } = evidence;
-  if (identifier < 0 || reference < 0 || (reference === 0 && topic <= 0)) return null;
-  const words = splitWords(source.leaf.rawText);
+  const { reference, topic, day } = evidence;
+  if (reference < 0 || (reference === 0 && topic <= 0)) return null;
+  const words = listTextWords(source.leaf);
   const carrierWords = listNameWords(getFieldValue(plan, 'carrier') as string | null);
   const hasNumberEnding = listIdentifiers(plan).some((number) =>
     words.some((word) => word.length >= 4 && number.toLowerCase().endsWith(word)),
@@ -183,10 +129,12 @@ function matchEvent(
     Number(hasVenue) * EVENT_WEIGHTS.venue +
     Number(isFromCorrespondent(source, header)) * EVENT_WEIGHTS.correspondent;
   const score = nameScore + day * EVENT_WEIGHTS.day + time * EVENT_WEIGHTS.time;
-  if (reference > 0 && day >= 0) return { confidence: 'certain', score };
+  // A notice is usually about one occurrence, so it must not move or cancel the whole series.
+  const isWeekly = plan.fields.repeatWeekdays.length > 0;
+  if (reference > 0 && day >= 0 && !isWeekly) return { confidence: 'certain', score };
   if (nameScore === 0 || (topic < 0 && titleShare < 1 && !hasVenue)) return null;
 
-  const planText = ` ${splitWords(`${plan.title} ${plan.rawText}`).join(' ')} `;
+  const planText = ` ${listTextWords(plan).join(' ')} `;
   const activity = compareLists(notice.activities, [planText], (word, text) =>
     text.includes(` ${word}`),
   );
@@ -204,69 +152,27 @@ function matchEvent(
     reference < 0 ||
     (activity < 0 && time <= 0 && !(hasVenue && day > 0)) ||
     (venue < 0 && !hasVenue && !isRelocation && !isVenueDoubtful);
-  // A notice is usually about one occurrence, so it must not move or cancel the whole series.
-  const isWeekly = plan.fields.repeatWeekdays.length > 0;
   const isLikely = score >= MIN_LIKELY_EVENT_SCORE && !isAnotherPlan && !isWeekly;
   return score > 0 ? { confidence: isLikely ? 'likely' : 'possible', score } : null;
 }
 
-function isOverBefore(plan: Leaf, statedAt: number, gracePeriodMs: number): boolean {
-  const { archiveAt } = computeLeafSchedule(clearArchiveOverrides(plan));
-  return archiveAt !== null && archiveAt + gracePeriodMs < statedAt;
-}
-
 /** Returns how well the notice of `source` fits `plan`. */
 export function matchNotice(source: NoticeSource, plan: Leaf): Match | null {
-  const { statedAt } = source.revision;
-  const evidence = collectEvidence(source, plan);
-  const isParcel = plan.kind === 'parcel' || source.notice.topics.includes('parcel');
-  if (isParcel && evidence.identifier > 0) return { confidence: 'certain', score: 0 };
+  const { notice, revision } = source;
+  const identifier = compareIdentifier(notice.identifier, plan);
+  const isParcel =
+    plan.kind === 'parcel' || (plan.kind === 'note' && notice.topics.includes('parcel'));
+  if (isParcel && identifier > 0) return { confidence: 'certain', score: 0 };
   if (plan.kind !== 'event' && plan.kind !== 'trip' && plan.kind !== 'parcel') return null;
-  if (isOverBefore(plan, statedAt, GRACE_PERIODS_MS[plan.kind])) return null;
-  // Without an identifier or its date, a notice cannot be about a plan that was captured later.
-  const { identifier, reference, day } = evidence;
-  if (
-    (source.revision.sentAt ?? statedAt) < plan.capturedAt &&
-    Math.max(identifier, reference, day) <= 0
-  )
+  if (identifier < 0 || isOverBefore(plan, revision.statedAt - GRACE_PERIODS_MS[plan.kind])) {
     return null;
+  }
+  const evidence = collectEvidence(source, plan);
+  // Without an identifier or its date, a notice cannot be about a plan that was captured later.
+  const isOlder = (revision.sentAt ?? revision.statedAt) < plan.capturedAt;
+  if (isOlder && Math.max(identifier, evidence.reference, evidence.day) <= 0) return null;
   if (plan.kind === 'trip') return matchTrip(source, plan, evidence);
   return plan.kind === 'event'
     ? matchEvent(source, plan, evidence)
     : matchParcel(source, plan, evidence);
-}
-
-/** True when the notice of `source` rebooks the traveller from `plan` to another service. */
-export function isRebookedFrom(source: NoticeSource, plan: Leaf): boolean {
-  const { notice, revision } = source;
-  const { content, statedAt } = revision;
-  const start = getLeafPeriod(content)?.start;
-  if (plan.kind !== 'trip' || content.kind !== 'trip' || plan.dueAt === null) return false;
-  if (isOverBefore(plan, statedAt, 0) || collectEvidence(source, plan).identifier >= 0)
-    return false;
-  const reference = compareReferences(source.leaf, plan);
-  const distanceMs = Math.abs((start ? getStartTimestamp(start) : statedAt) - plan.dueAt);
-  const isNear = distanceMs < MAX_REBOOKING_DISTANCE_MS;
-  const { replacedIdentifier } = notice;
-  if (
-    compareLists(
-      replacedIdentifier ? [replacedIdentifier] : [],
-      listIdentifiers(plan),
-      isSameIdentifier,
-    ) > 0
-  ) {
-    return reference > 0 || isNear;
-  }
-  // The same time under another number is a codeshare.
-  if (
-    !notice.isRestatement ||
-    statedAt < plan.capturedAt ||
-    isSameLocalTime(start ?? null, plan.fields.departAt)
-  )
-    return false;
-  const sharedEndpointCount = (['origin', 'destination'] as const).filter(
-    (side) => compareEndpoints(plan.fields, content.fields, side) > 0,
-  ).length;
-  if (sharedEndpointCount === 2) return reference > 0 || (reference === 0 && isNear);
-  return sharedEndpointCount === 1 && reference >= 0 && isNear;
 }

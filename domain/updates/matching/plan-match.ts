@@ -12,6 +12,7 @@ import {
   compareTexts,
   isCapturedTogether,
   listKnownStarts,
+  listTextWords,
   type Agreement,
   type Confidence,
   type Match,
@@ -111,12 +112,12 @@ export function computeTitleShare(leaf: Leaf, other: Leaf): number {
   const carrierWords = leaf.kind === 'parcel' ? listNameWords(leaf.fields.carrier) : [];
   const titleWords = listNameWords(leaf.title).filter((word) => !carrierWords.includes(word));
   const ownWords = titleWords.filter((word) => !venueWords.includes(word));
-  const textWords = splitWords(`${other.title} ${other.rawText}`);
+  const textWords = listTextWords(other);
   return computeMentionShare(ownWords.length > 0 ? ownWords : titleWords, textWords);
 }
 
-export function isVenueMentioned({ fields }: Event, { rawText }: Leaf): boolean {
-  return computeMentionShare(listNameWords(fields.venue).slice(0, 2), splitWords(rawText)) === 1;
+export function isVenueMentioned({ fields }: Event, other: Leaf): boolean {
+  return computeMentionShare(listNameWords(fields.venue).slice(0, 2), listTextWords(other)) === 1;
 }
 
 /** True for "Checkup for Mia" and "Checkup for Oscar", which differ only in whom they are for. */
@@ -125,7 +126,7 @@ function hasParallelTitles(first: Leaf, second: Leaf): boolean {
   const differences = words.filter((word, index) => word !== otherWords[index]);
   const isParallel =
     words[0] === otherWords[0] && words.length === otherWords.length && differences.length === 1;
-  return isParallel && !splitWords(second.rawText).includes(differences[0]);
+  return isParallel && !listTextWords(second).includes(differences[0]);
 }
 
 function matchEvents(first: Event, second: Event, evidence: PlanEvidence): Confidence | null {

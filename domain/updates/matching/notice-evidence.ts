@@ -1,0 +1,81 @@
+import type { Leaf } from '@/domain/leaves/leaf';
+import { getLeafPeriod } from '@/domain/leaves/leaf-period';
+import { clearArchiveOverrides, computeLeafSchedule } from '@/domain/leaves/lifecycle';
+import { getWeekday, type DateValue } from '@/domain/time/date-value';
+import { isJourney } from '@/domain/trips/trip-mode';
+import { listTimeReadings } from '@/domain/updates/apply-notice';
+import {
+  compareLists,
+  compareReferences,
+  listIdentifiers,
+  listKnownStarts,
+  type Agreement,
+} from '@/domain/updates/matching/match';
+import { isSameIdentifier, type Notice, type PartialDate } from '@/domain/updates/notice';
+import type { Revision } from '@/domain/updates/revision';
+
+/** A notice, with the leaf that was read from its screenshot. */
+export interface NoticeSource {
+  leaf: Leaf;
+  revision: Revision;
+  notice: Notice;
+}
+
+export interface NoticeEvidence {
+  identifier: Agreement;
+  reference: Agreement;
+  topic: Agreement;
+  day: Agreement;
+  time: Agreement;
+}
+
+function isSameDay({ date, isWeekday }: PartialDate, value: DateValue): boolean {
+  if (date === null) return false;
+  return date === value.date || (isWeekday && getWeekday(date) === getWeekday(value.date));
+}
+
+function isSameTime(subject: PartialDate, { time }: DateValue): boolean {
+  return time !== null && listTimeReadings(subject).includes(time);
+}
+
+/** Any printed date can agree with the plan, but only an explicit one can conflict with it. */
+function compareDates({ notice }: NoticeSource, plan: Leaf, key: 'date' | 'time'): Agreement {
+  const end = plan.kind === 'trip' && isJourney(plan.fields) ? null : getLeafPeriod(plan)?.end;
+  const values = [...listKnownStarts(plan), ...(end ? [end] : [])].filter((value) => value[key]);
+  const subjects = notice.subjectDates.filter((subject) => subject[key] !== null);
+  const newDates = notice.changes.filter((change) => change.type === 'time');
+  const explicitDates = subjects.filter(({ isExplicit }) => isExplicit);
+  const isSame = key === 'date' ? isSameDay : isSameTime;
+  const isMentioned = compareLists([...subjects, ...newDates], values, isSame) > 0;
+  return compareLists(explicitDates, values, isSame) || (isMentioned ? 1 : 0);
+}
+
+export function compareIdentifier(identifier: string | null, plan: Leaf): Agreement {
+  return identifier === null
+    ? 0
+    : compareLists([identifier], listIdentifiers(plan), isSameIdentifier);
+}
+
+export function collectEvidence(source: NoticeSource, plan: Leaf): NoticeEvidence {
+  const { identifier, topics } = source.notice;
+  const topic = plan.kind === 'trip' ? plan.fields.mode : plan.kind;
+  return {
+    identifier: compareIdentifier(identifier, plan),
+    reference: compareReferences(source.leaf, plan),
+    // The words for an event, such as "booking", are used of every kind of plan.
+    topic: compareLists(
+      topics.filter((name) => name !== 'event' || topic === 'event'),
+      [topic],
+      Object.is,
+    ),
+    day: compareDates(source, plan, 'date'),
+    time: compareDates(source, plan, 'time'),
+  };
+}
+
+/** Judges by the plan's dates, whether or not it was cancelled or archived by hand. */
+export function isOverBefore(plan: Leaf, timestamp: number): boolean {
+  if (plan.dueAt === null || plan.dueAt >= timestamp) return false;
+  const { archiveAt } = computeLeafSchedule(clearArchiveOverrides(plan));
+  return archiveAt !== null && archiveAt < timestamp;
+}
