@@ -44,7 +44,10 @@ export function listRevisedLeaves(connection: SqlConnection, imagePath: string):
   return selectLeaves(connection, clauses, [imagePath]);
 }
 
-/** Returns the screenshots that were captured just before or after `capturedAt`, nearest first. */
+/**
+ * Returns the screenshots that were captured just before or after `capturedAt`, nearest first. It
+ * omits those of sensitive leaves, whose text the import sheet would show without authentication.
+ */
 export function listNeighboringScreenshots(
   connection: SqlConnection,
   capturedAt: number,
@@ -53,6 +56,9 @@ export function listNeighboringScreenshots(
     connection,
     `SELECT data FROM screenshots WHERE rowid IN (
        SELECT rowid FROM screenshots WHERE captured_at BETWEEN ?1 - ?2 AND ?1 + ?2
+       AND NOT EXISTS (
+         SELECT 1 FROM leaf_screenshots JOIN leaves ON leaves.id = leaf_id
+         WHERE screenshot_id = screenshots.id AND is_sensitive)
        ORDER BY abs(captured_at - ?1), rowid DESC LIMIT ?3)
      ORDER BY abs(captured_at - ?1)`,
     [capturedAt, MAX_CONTINUATION_GAP_MS, MAX_NEIGHBOR_COUNT],

@@ -1,5 +1,6 @@
 import { leafContentSchema } from '@/domain/leaves/draft';
 import type { Leaf } from '@/domain/leaves/leaf';
+import type { DateValue } from '@/domain/time/date-value';
 import {
   addRevisions,
   applyUpdate,
@@ -15,9 +16,9 @@ import {
 } from '@/domain/updates/find-update-target';
 import { compareReferences } from '@/domain/updates/matching/match';
 import { matchPlans } from '@/domain/updates/matching/plan-match';
-import { createNotice, isCancellation } from '@/domain/updates/notice';
-import { getFieldValue } from '@/domain/updates/plan-fields';
-import { createRevision, type Revision } from '@/domain/updates/revision';
+import { createNotice, isCancellation, type Notice } from '@/domain/updates/notice';
+import { getFieldValue, setFieldValues } from '@/domain/updates/plan-fields';
+import type { Revision } from '@/domain/updates/revision';
 
 const ROUTE_FIELDS = ['originCode', 'originName', 'destinationCode', 'destinationName'];
 /** What the passengers of one departure have in common. */
@@ -46,8 +47,16 @@ function shareRevisions(revisions: readonly Revision[], source: Leaf, leaf: Leaf
     .map((revision) => ({
       ...revision,
       content: removePersonalFields(revision.content, leaf),
+      notice: revision.notice && removePersonalChanges(revision.notice),
       fieldNames: SHARED_FIELDS.filter((name) => revision.fieldNames?.includes(name) ?? true),
     }));
+}
+
+function removePersonalChanges({ changes, isDelay, isRestatement, timeZone }: Notice): Notice {
+  const sharedChanges = changes.filter(
+    (change) => change.type !== 'text' || SHARED_FIELDS.includes(change.fieldName),
+  );
+  return createNotice({ changes: sharedChanges, isDelay, isRestatement, timeZone });
 }
 
 // The other leaf can be sensitive, so nothing else of it may be stored on `leaf`.
@@ -128,16 +137,20 @@ function listOtherNotices(matches: UpdateMatch[], target: Leaf): Leaf[] {
 function inheritRoute(incoming: Leaf, replaced: Leaf | undefined, now: number): Leaf {
   if (incoming.kind !== 'trip' || replaced?.kind !== 'trip' || replaced.isSensitive)
     return incoming;
-  const hasRoute = (incoming.fields.originCode ?? incoming.fields.originName) !== null;
-  const fieldNames = [...(hasRoute ? [] : ROUTE_FIELDS), 'bookingReference'].filter(
-    (name) => getFieldValue(incoming, name) === null,
-  );
-  const { imagePath, capturedAt: statedAt } = incoming;
-  return addRevisions(
-    incoming,
-    [createRevision({ imagePath, statedAt, content: replaced, fieldNames })],
-    now,
-  );
+  const { fields } = incoming;
+  const old = replaced.fields;
+  const hasRoute = (fields.originCode ?? fields.originName) !== null;
+  const moveToZone = (value: DateValue | null, other: DateValue | null): DateValue | null =>
+    value && { ...value, timeZone: (other ?? value).timeZone };
+  const route = {
+    ...Object.fromEntries(ROUTE_FIELDS.map((name) => [name, getFieldValue(replaced, name)])),
+    departAt: moveToZone(fields.departAt, old.departAt),
+    arriveAt: moveToZone(fields.arriveAt, old.arriveAt),
+  };
+  const bookingReference = fields.bookingReference ?? old.bookingReference;
+  const [revision, ...edits] = listRevisions(incoming);
+  const content = setFieldValues(revision.content, { ...(!hasRoute && route), bookingReference });
+  return setRevisions(incoming, [{ ...revision, content }, ...edits], now);
 }
 
 /** Returns every change that storing `incoming` makes. A null `target` keeps it as its own leaf. */
@@ -161,7 +174,7 @@ export function planUpdate(
   );
   const mergedLeaf =
     target === null
-      ? inheritRoute(inheritRevisions(incoming, fellows.at(0), now), replacedLeg, now)
+      ? inheritRevisions(inheritRoute(incoming, replacedLeg, now), fellows.at(0), now)
       : [...absorbedLeaves, incoming].reduce(
           (leaf, source) => applyUpdate(leaf, source, now),
           target,

@@ -70,22 +70,20 @@ function applyPlanRevision(
 /** The rest of the draft counts only when the notice prints the whole plan, as it now is. */
 function applyNoticeRevision(plan: ResolvedPlan, revision: Revision, notice: Notice): LeafContent {
   const names = listStatedFields(revision);
-  const changes = notice.changes.filter(
-    (change) => change.type !== 'text' || (revision.fieldNames?.includes(change.fieldName) ?? true),
-  );
   const content = applyNotice(plan.content, {
-    notice: { ...notice, changes },
+    notice,
     statedAt: revision.statedAt,
     scheduledStart: plan.scheduledStart,
     scheduledEnd: plan.scheduledEnd,
   });
-  const changedNames = changes.map((change) => {
+  const changedNames = notice.changes.map((change) => {
     if (change.type === 'text') return change.fieldName;
     return 'role' in change ? getDateFieldName(content, change.role) : null;
   });
   const hasWholePlan =
     notice.isRestatement ||
-    (notice.correspondent === null &&
+    (revision.fieldNames === null &&
+      notice.correspondent === null &&
       changedNames.includes(getDateFieldName(content, 'start')) &&
       isSameLocalTime(getPlanDate(revision.content, 'start'), getPlanDate(content, 'start')));
   const isMerged = (name: string): boolean =>

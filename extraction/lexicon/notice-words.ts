@@ -149,7 +149,7 @@ export const ROLE_WORDS: Record<TimeRole, string> = {
 
 export const DETAIL_LABELS = {
   gate: 'gate, platform, plat, track, bay, stand, gleis, voie',
-  seat: 'seat(s)',
+  seat: 'seat(s), seated, reseated',
   terminal: 'terminal',
 };
 
@@ -157,6 +157,10 @@ export const VENUE_LABELS = 'venue, location, room, address, restaurant, place';
 
 export const FORMAL_WORDS = `your appointment/appt/reservation/booking/table/order/parcel/package/delivery/stay/rental,
   your flight/train/coach/bus/ferry/ticket(s), reply stop/yes/y/c, we apologise/apologize/regret`;
+
+/** These show that a plan has more people than the one who declines. */
+export const GROUP_WORDS =
+  'sorry/hi/hey all, everyone, guys, folks, miss you, without me, go ahead, have fun';
 
 export const ASIDE_WORDS = `btw, by the way, also, anyway, i'm, i am, i have, i've got, my`;
 

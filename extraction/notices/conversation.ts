@@ -21,11 +21,15 @@ const CANCELLED_THING =
 const MIN_REPLY_WORD_COUNT = 3;
 
 /** True for a chat between people, who propose and refuse. A company's messages only announce. */
-export function isConversation({ messages, text }: ScreenDocument): boolean {
+export function isConversation(
+  { messages, text }: ScreenDocument,
+  isAboutJourney: boolean,
+): boolean {
   const hasReply = messages.some(
     ({ side, paragraph }) => side === 'outgoing' && paragraph.tokens.length >= MIN_REPLY_WORD_COUNT,
   );
-  return hasReply || (messages.length > 0 && !FORMAL_WORDING.test(text));
+  const isAlert = isAboutJourney && messages.every(({ side }) => side === 'incoming');
+  return hasReply || (messages.length > 0 && !isAlert && !FORMAL_WORDING.test(text));
 }
 
 function findActivities({ text }: Sentence): string[] {

@@ -41,14 +41,13 @@ function createTimeChange(
 
 function findStatusChanges(
   { text, dateContext }: Sentence,
-  { isParcel, isConversation, eventStart }: ReadingContext,
+  { isParcel, canDeclineCancel }: ReadingContext,
 ): NoticeChange[] {
   if (ON_SCHEDULE.test(text)) return [{ type: 'shift', role: 'start', minutes: 0 }];
   if (REINSTATEMENT.test(text)) return [{ type: 'reinstatement' }];
   // "Is it cancelled?" only asks, but "Rain check?" cancels.
   const isQuestion = text.endsWith('?') && /^(?:is|was|has|are|did)\b|cancell?ed\?$/i.test(text);
-  // In a group, the plan that the others agreed on goes ahead without the one who declines.
-  const isDeclined = isConversation && !eventStart?.time && DECLINE.test(text);
+  const isDeclined = canDeclineCancel && DECLINE.test(text);
   if ((CANCELLATION.test(text) && !isQuestion) || isDeclined) return [{ type: 'cancellation' }];
   if (!isParcel || !PARCEL_STATUS.test(text)) return [];
   const sentDay = {

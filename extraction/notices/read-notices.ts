@@ -12,7 +12,7 @@ import type { ExtractedDraft } from '@/extraction/extractor';
 import { findContactName } from '@/extraction/layout/chat';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { createLexicon, createPhrasePattern, findCategories } from '@/extraction/lexicon/lexicon';
-import { TOPIC_WORDS, WHOLE_BOOKING_WORDS } from '@/extraction/lexicon/notice-words';
+import { GROUP_WORDS, TOPIC_WORDS, WHOLE_BOOKING_WORDS } from '@/extraction/lexicon/notice-words';
 import { isConversation, isNewSuggestion, listActivities } from '@/extraction/notices/conversation';
 import { CANCELLATION, DELAY, hasCueWord, REBOOKING, STATUS } from '@/extraction/notices/cues';
 import { readChanges } from '@/extraction/notices/read-changes';
@@ -25,9 +25,12 @@ const TOPIC_LEXICON = createLexicon(TOPIC_WORDS);
 const WHOLE_BOOKING = createPhrasePattern(WHOLE_BOOKING_WORDS);
 const FORMER_SERVICE =
   /^(?:your )?(?:original|previous|old) (?:flight|train|itinerary)|\b(?:from|instead of|replaces)(?: flight| train)? \w{2,3} ?\d+\W*$/i;
+const GROUP = createPhrasePattern(GROUP_WORDS);
+/** "The 08:15 to York" is a train, without the word. */
+const TIMED_SERVICE = /\bthe \d\d:\d\d (?:\w+ ){0,4}to \D/i;
 const SINGLE_LEG = /\b(?:flight|train|outbound|return|leg|hotel|stay|room|car|rental)\b/i;
 
-function listTopics({ paragraphs }: ScreenDocument, draft: ExtractedDraft): NoticeTopic[] {
+function listTopics({ paragraphs, text }: ScreenDocument, draft: ExtractedDraft): NoticeTopic[] {
   const topics = new Set(
     paragraphs.flatMap(({ tokens }) => [...findCategories(TOPIC_LEXICON, tokens)]),
   );
@@ -36,6 +39,7 @@ function listTopics({ paragraphs }: ScreenDocument, draft: ExtractedDraft): Noti
     topics.add(draft.fields.mode);
   }
   if (draft.kind === 'event' || draft.kind === 'parcel') topics.add(draft.kind);
+  if (TIMED_SERVICE.test(text)) topics.add('train');
   return [...topics];
 }
 
@@ -93,8 +97,10 @@ export function readNotices(document: ScreenDocument, draft: ExtractedDraft): No
     : groupSubjects(sentences, topics);
   if (subjects[0].identifier && !topics.includes('parcel') && !hasJourneyTopic(topics))
     topics.push('flight');
-  const isBetweenPeople = subjects[0].identifier === null && isConversation(document);
+  const isBetweenPeople =
+    subjects[0].identifier === null && isConversation(document, hasJourneyTopic(topics));
   if (isBetweenPeople && !topics.includes('event')) topics.push('event');
+  const eventStart = draft.kind === 'event' ? draft.fields.start : null;
   const context: ReadingContext = {
     topics,
     isConversation: isBetweenPeople,
@@ -107,7 +113,8 @@ export function readNotices(document: ScreenDocument, draft: ExtractedDraft): No
       getLeafPeriod(draft) !== null &&
       PLAN_KINDS.includes(draft.kind) &&
       document.messages.length === 0,
-    eventStart: draft.kind === 'event' ? draft.fields.start : null,
+    eventStart,
+    canDeclineCancel: isBetweenPeople && !eventStart?.time && !GROUP.test(document.text),
     isRestated: false,
   };
   const notices = subjects.map((subject) => readNotice(document, draft, subject, context));

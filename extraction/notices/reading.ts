@@ -7,6 +7,8 @@ export interface ReadingContext {
   topics: NoticeTopic[];
   /** True between people, who propose and refuse. False for a company's messages. */
   isConversation: boolean;
+  /** False when the plan goes ahead without someone who declines: in a group, or once a time is agreed. */
+  canDeclineCancel: boolean;
   isParcel: boolean;
   /** The start of the event that extraction found in the screenshot, if any. */
   eventStart: DateValue | null;

@@ -33,7 +33,7 @@ const EXTENSION =
   /\bextended (?:\w+ ){0,3}?(?:by|for) (\w+) (?:more |extra |additional )?(?:night|day)|\b(\w+) (?:more|extra|additional) (?:night|day)/i;
 
 const NAME =
-  /(?:the )?(?:[A-Z\d][\wÀ-ž'&-]*)(?: (?:(?:of|the|and|&|de|la|on) )?[A-Z\d][\wÀ-ž'&-]*){0,5}/;
+  /(?:the )?(?:St\. )?(?:[A-Z\d][\wÀ-ž'&-]*)(?: (?:(?:of|the|and|&|de|la|on) )?[A-Z\d][\wÀ-ž'&-]*){0,5}/;
 const LEADING_NAME = new RegExp(`^${NAME.source}`);
 const VENUE_LABEL = createPhrasePattern(VENUE_LABELS);
 const VENUE_CUE = createGlobalPattern(

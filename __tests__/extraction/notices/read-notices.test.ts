@@ -81,6 +81,7 @@ describe('a conversation', () => {
     ['a withdrawn change', ["let's make it 9", '> ok', 'never mind'], []],
     ['a shift', ['could we do an hour earlier tomorrow?', '> yes'], ['start by -60']],
     ['a question about a cancellation', ['is it cancelled?', '> no'], []],
+    ['one of a group who declines', ["sorry all, I can't make it", '> shame'], []],
     ['a new suggestion', ['How about tennis on Sunday at 4pm?', '> yes'], []],
   ])('reads %s', (_name, messages, expectedChanges) => {
     expect(readChanges(...messages)).toEqual(expectedChanges);

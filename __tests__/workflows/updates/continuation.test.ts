@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@/domain/time/duration';
 import { createTestContext, type TestContext } from '@/test/create-test-context';
 import { TEST_TIME } from '@/test/leaf-builders';
 import { importScreen, listAllLeaves } from '@/test/update-builders';
+import { setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
 import { undoUpdate } from '@/workflows/updates/undo-update';
 
 const ROWS = [
@@ -45,6 +46,16 @@ test('a part captured more than two minutes later is another leaf', async () => 
   await importPart(1, 2 * MINUTE_MS + 1);
 
   expect(await listAllLeaves(context)).toHaveLength(2);
+});
+
+test('a private leaf is not continued, so its text reaches no new leaf', async () => {
+  await importPart(0);
+  const [{ id }] = await listAllLeaves(context);
+  await setLeafPrivacy(context, id, { isSensitive: true, visibleLabel: null });
+
+  await importPart(1);
+
+  expect(JSON.stringify((await listAllLeaves(context))[1])).not.toContain('Barley Risotto');
 });
 
 test('undo returns the leaf to its first part', async () => {

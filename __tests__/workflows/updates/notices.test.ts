@@ -247,6 +247,16 @@ describe('a fellow passenger', () => {
     ]);
   });
 
+  it('does not store the other’s change of seat', async () => {
+    await addFlight({ passengerName: 'Lena Brandt', seat: '8B' });
+
+    await importMessage('Your seat on KL 642 has changed from 8B to 31K.');
+
+    expect(
+      (await listAllLeaves(context)).map((leaf) => JSON.stringify(leaf).includes('31K')),
+    ).toEqual([false, true]);
+  });
+
   it('shares a delay that the user reports', async () => {
     const { id } = await addFlight({ passengerName: 'Lena Brandt', seat: '8B' });
 
