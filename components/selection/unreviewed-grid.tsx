@@ -61,7 +61,7 @@ export function UnreviewedGrid({ leaves, onDone }: UnreviewedGridProps): ReactNo
         items={leaves}
         header={
           <AppText variant="detail" color="textSecondary">
-            These hold no plan, and fall by themselves after 30 days. Tap a title to open one.
+            No plan was found in these, so they fall after 30 days. Tap a title to open one.
           </AppText>
         }
         renderItem={(leaf) => <LeafTile leaf={leaf} selection={selection} />}

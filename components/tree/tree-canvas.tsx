@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { TopEdgeFade } from '@/components/tree/top-edge-fade';
+import { EdgeFades } from '@/components/tree/edge-fades';
 import { TreeBackground } from '@/components/tree/tree-background';
 import { TreeBranches } from '@/components/tree/tree-branches';
 import { TreeControls } from '@/components/tree/tree-controls';
@@ -51,7 +51,7 @@ export function TreeCanvas({ leaves, groups, viewport }: TreeCanvasProps): React
             />
           </Animated.View>
         </View>
-        {camera.zoomLevel !== 'whole' && <TopEdgeFade />}
+        {camera.zoomLevel !== 'whole' && <EdgeFades viewportHeight={viewport.height} />}
         <TreeControls
           isWholeTreeVisible={camera.zoomLevel === 'whole'}
           onZoomIn={() => camera.zoomIn(mostUrgentNode)}

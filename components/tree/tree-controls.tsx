@@ -30,40 +30,32 @@ export function TreeControls({
   const navigation = useAppNavigation();
   const { data: archivedCount } = useGetArchivedCountQuery();
   return (
-    <>
-      <View style={styles.controls}>
-        <IconButton
-          icon={BranchingPathsUpIcon}
-          accessibilityLabel="All branches"
-          onPress={() => navigation.navigate('Branches')}
+    <View style={styles.controls}>
+      <IconButton
+        icon={BranchingPathsUpIcon}
+        accessibilityLabel="All branches"
+        onPress={() => navigation.navigate('Branches')}
+      />
+      {isWholeTreeVisible ? (
+        <IconButton icon={MagnifierZoomInIcon} accessibilityLabel="Zoom in" onPress={onZoomIn} />
+      ) : (
+        <IconButton icon={MinimizeIcon} accessibilityLabel="Show whole tree" onPress={onZoomOut} />
+      )}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.links}
+      >
+        <WeeklyLinks maxFontScale={MAX_LINK_FONT_SCALE} />
+        <Chip
+          label="The ground"
+          count={archivedCount}
+          maxFontScale={MAX_LINK_FONT_SCALE}
+          accessibilityLabel={`The ground, ${formatCount(archivedCount ?? 0, 'fallen leaf', 'fallen leaves')}`}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Archive' })}
         />
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.links}
-        >
-          <WeeklyLinks maxFontScale={MAX_LINK_FONT_SCALE} />
-          <Chip
-            label="The ground"
-            count={archivedCount}
-            maxFontScale={MAX_LINK_FONT_SCALE}
-            accessibilityLabel={`The ground, ${formatCount(archivedCount ?? 0, 'fallen leaf', 'fallen leaves')}`}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Archive' })}
-          />
-        </ScrollView>
-      </View>
-      <View style={styles.zoom}>
-        {isWholeTreeVisible ? (
-          <IconButton icon={MagnifierZoomInIcon} accessibilityLabel="Zoom in" onPress={onZoomIn} />
-        ) : (
-          <IconButton
-            icon={MinimizeIcon}
-            accessibilityLabel="Show whole tree"
-            onPress={onZoomOut}
-          />
-        )}
-      </View>
-    </>
+      </ScrollView>
+    </View>
   );
 }
 
@@ -72,10 +64,9 @@ const styles = StyleSheet.create({
     height: TREE_CONTROLS_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     paddingStart: SPACING.md,
     pointerEvents: 'box-none',
   },
-  links: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.sm, paddingEnd: SPACING.md },
-  zoom: { position: 'absolute', top: SPACING.xs, start: SPACING.md },
+  links: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.xs, paddingEnd: SPACING.md },
 });

@@ -12,7 +12,7 @@ import { TreeCanvas } from '@/components/tree/tree-canvas';
 import { TREE_CONTROLS_HEIGHT } from '@/components/tree/tree-controls';
 import { useTabBarClearance } from '@/components/ui/tab-bar';
 import { useToastClearance } from '@/components/ui/toast-clearance';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
+import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import type { Size } from '@/domain/tree/geometry';
 import { useBranchGroups } from '@/hooks/use-branch-groups';
@@ -66,7 +66,7 @@ export function TreeView({ leaves, banners }: TreeViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   // Several tickets, or large text, scroll here instead of pushing the tree under the tab bar.
-  banners: { flexGrow: 0, maxWidth: MAX_CONTENT_WIDTH, maxHeight: '42%' },
+  banners: { ...CONTENT_COLUMN, flexGrow: 0, maxHeight: '42%' },
   bannerContent: { paddingHorizontal: SPACING.md },
   area: { flex: 1, overflow: 'hidden' },
   unmeasured: { opacity: 0 },

@@ -61,10 +61,10 @@ export function listFindings(leaves: readonly LeafSummary[]): Finding[] {
   }
 
   return [
+    createFinding('uncertain', formatUncertainCount),
     ...groupUpcomingLeaves(leaves).map((group) =>
       createFinding('upcoming', () => `${group.text} coming up`, group.leaves),
     ),
-    createFinding('uncertain', formatUncertainCount),
     createFinding('undated', (count) => `${count} for any time`),
     createFinding('unreviewed', formatUnreviewedCount),
   ].filter(({ leafIds }) => leafIds.length > 0);

@@ -32,7 +32,7 @@ const MIN_LEAF_SPACING = 15;
 const MIN_ANCHOR_COUNT = 4;
 const LEAF_ANGLE = 52;
 /** The curve parameter of the overflow count, between the trunk and the foliage. */
-const OVERFLOW_PARAMETER = 0.22;
+const OVERFLOW_PARAMETER = 0.27;
 /** A first group with more leaves than this makes a tree of at least five slots instead of three. */
 const THREE_SLOT_LEAF_COUNT = 9;
 

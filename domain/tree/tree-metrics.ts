@@ -50,7 +50,7 @@ export function computeTreeMetrics(
   const untitledPreset = isWide ? WIDE_PRESET : NARROW_PRESET;
   const preset = hasTitles ? TITLED_PRESET : untitledPreset;
   const { minApexHeight, minRowHeight, maxRowHeight, leafRatio, minLeafSize } = preset;
-  const baseHeight = isWide ? 190 : 120;
+  const baseHeight = isWide && !hasTitles ? 190 : 120;
   const minHeight = minApexHeight + rowCount * minRowHeight + baseHeight;
   const minScale = Math.min(1, viewport.height / minHeight, viewport.width / MIN_LAYOUT_WIDTH);
   const initialScale = minScale >= MIN_INITIAL_SCALE ? minScale : TALL_TREE_SCALE;
