@@ -10,7 +10,7 @@ import {
   type LifecycleCommand,
 } from '@/test/lifecycle-commands';
 import { addNotice } from '@/test/update-builders';
-import { deleteLeaf, undoLeafDeletion } from '@/workflows/leaves/delete-leaf';
+import { deleteLeaves, undoDeletion } from '@/workflows/leaves/delete-leaf';
 import { archiveLeaf, editLeaf, openLeaf, restoreLeaf } from '@/workflows/leaves/leaf-commands';
 import {
   completeLeaf,
@@ -53,10 +53,10 @@ async function runLeafCommand(state: RunState, command: LeafCommand): Promise<vo
       return restoreLeaf(context, leafId);
     case 'delete':
       state.expectedLeafIds = state.expectedLeafIds.filter((id) => id !== leafId);
-      return deleteLeaf(context, leafId);
+      return deleteLeaves(context, [leafId]);
     case 'deleteAndUndo':
-      await deleteLeaf(context, leafId);
-      return undoLeafDeletion(context, leafId);
+      await deleteLeaves(context, [leafId]);
+      return undoDeletion(context, [leafId]);
     case 'notice':
       return addNotice(context, { changes: [command.change] }, leafId);
     case 'update': {

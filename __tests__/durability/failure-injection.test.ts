@@ -16,9 +16,9 @@ import { restoreBackup } from '@/workflows/backup/restore-backup';
 import { deleteOriginals } from '@/workflows/cleanup/photo-cleanup';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
 import {
-  deleteLeaf,
+  deleteLeaves,
   finalizeExpiredDeletions,
-  undoLeafDeletion,
+  undoDeletion,
 } from '@/workflows/leaves/delete-leaf';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 
@@ -86,7 +86,7 @@ describe.each(FAILURE_MODES)('after an injected %s at any step', (mode) => {
       mode,
       createContextWithFlight,
       async (context) => {
-        await deleteLeaf(context, (await listActiveSummaries(context))[0].id);
+        await deleteLeaves(context, [(await listActiveSummaries(context))[0].id]);
         context.services.clock.advanceTime(60_000);
         await finalizeExpiredDeletions(context);
       },
@@ -101,8 +101,8 @@ describe.each(FAILURE_MODES)('after an injected %s at any step', (mode) => {
       createContextWithFlight,
       async (context) => {
         const [{ id }] = await listActiveSummaries(context);
-        await deleteLeaf(context, id);
-        await undoLeafDeletion(context, id);
+        await deleteLeaves(context, [id]);
+        await undoDeletion(context, [id]);
       },
     );
 

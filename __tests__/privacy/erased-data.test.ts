@@ -7,7 +7,7 @@ import { addLeaf } from '@/test/add-leaf';
 import { createTestServices } from '@/test/create-test-services';
 import { launchHeadlessApp, waitForIdle, type HeadlessApp } from '@/test/headless-app';
 import { createNodeSqlConnection } from '@/test/node-sql-connection';
-import { deleteLeaf, deleteLeaves } from '@/workflows/leaves/delete-leaf';
+import { deleteLeaves } from '@/workflows/leaves/delete-leaf';
 import { setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
 
 // The leaf holds the word in upper case, and the search index in lower case.
@@ -43,7 +43,7 @@ describe('the database file and its write-ahead log', () => {
   });
 
   it('hold no word of a deleted leaf', async () => {
-    await deleteLeaf(app.context, leafId);
+    await deleteLeaves(app.context, [leafId]);
 
     expect(await hasStoredText(/zyplugh/i)).toBe(false);
   });
@@ -71,7 +71,7 @@ describe('the database file and its write-ahead log', () => {
     ['active', false],
   ] as const)('after a deletion, with the app %s, are vacuumed: %s', async (status, expected) => {
     const { database, services } = app.context;
-    await deleteLeaf(app.context, leafId);
+    await deleteLeaves(app.context, [leafId]);
     await waitForIdle();
 
     services.appState.setStatus(status);

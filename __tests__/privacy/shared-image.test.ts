@@ -5,7 +5,7 @@ import { addPickedFile, createBackupBytes } from '@/test/stored-data';
 import { restoreBackup } from '@/workflows/backup/restore-backup';
 import { prepareImport, type PendingImport } from '@/workflows/import/prepare-import';
 import { saveImport, type SavedImport } from '@/workflows/import/save-import';
-import { deleteLeaf, undoLeafDeletion } from '@/workflows/leaves/delete-leaf';
+import { deleteLeaves, undoDeletion } from '@/workflows/leaves/delete-leaf';
 import { editLeaf, openLeaf, setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
 
@@ -38,7 +38,7 @@ describe('the return leg on the same screenshot as the outbound leg', () => {
   it('is sensitive when restored from a backup that predates the choice', async () => {
     const uri = addPickedFile(context, await createBackupBytes(context));
     await setSensitive(outboundId, true);
-    await deleteLeaf(context, returnId);
+    await deleteLeaves(context, [returnId]);
 
     await restoreBackup(context, uri, () => {});
 
@@ -46,10 +46,10 @@ describe('the return leg on the same screenshot as the outbound leg', () => {
   });
 
   it('is sensitive when its earlier deletion is undone', async () => {
-    await deleteLeaf(context, returnId);
+    await deleteLeaves(context, [returnId]);
     await setSensitive(outboundId, true);
 
-    await undoLeafDeletion(context, returnId);
+    await undoDeletion(context, [returnId]);
 
     expect(await isReturnSensitive()).toBe(true);
   });

@@ -6,7 +6,7 @@ import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create
 import { buildDate, type DraftOptions } from '@/test/leaf-builders';
 import { resolveProduct } from '@/workflows/collections/resolve-product';
 import { performPrimaryAction } from '@/workflows/leaf-actions/perform-primary-action';
-import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
+import { deleteLeaves } from '@/workflows/leaves/delete-leaf';
 import { archiveLeaf, markRecipeMade, restoreLeaf } from '@/workflows/leaves/leaf-commands';
 import { getWeeklyChallenge, startWeeklyChallenge } from '@/workflows/weekly-challenge';
 
@@ -123,7 +123,7 @@ describe('startWeeklyChallenge', () => {
     });
 
     it('does not count it once the product is deleted', async () => {
-      await deleteLeaf(context, leafId);
+      await deleteLeaves(context, [leafId]);
 
       expect((await startWeeklyChallenge(context)).completedCount).toBe(0);
     });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAction } from '@/components/feedback/use-action';
+import { useContentProtection } from '@/components/leaf-detail/use-content-protection';
 import { SelectionGrid } from '@/components/selection/selection-grid';
 import { SelectionHeading } from '@/components/selection/selection-heading';
 import { SelectionTile } from '@/components/selection/selection-tile';
@@ -78,6 +79,8 @@ export function NewScreenshotGrid({ assets }: { assets: PhotoAsset[] }): ReactNo
   const requestImport = useRequestImport();
   const confirmSpace = useSpaceConfirmation();
   const runDismissal = useWorkflow(dismissAssets);
+  // These images have not been read, so any of them can hold a secret.
+  useContentProtection(true);
   const selection = useSelection();
   const selectedAssets = assets.filter(({ id }) => selection.selectedIds.has(id));
   const hasSelection = selectedAssets.length > 0;

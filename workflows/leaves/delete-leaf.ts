@@ -63,10 +63,6 @@ export function deleteLeaf(context: WorkflowContext, leafId: string): Promise<vo
   return deleteLeaves(context, [leafId]);
 }
 
-export function undoLeafDeletion(context: WorkflowContext, leafId: string): Promise<void> {
-  return undoDeletion(context, [leafId]);
-}
-
 function listFilePaths(deletedLeaves: Iterable<DeletedLeaf>): string[] {
   return [...deletedLeaves].flatMap(({ screenshots }) => screenshots.flatMap(getFilePaths));
 }

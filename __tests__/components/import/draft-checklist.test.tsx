@@ -6,7 +6,7 @@ import { createTestContext, type TestContext } from '@/test/create-test-context'
 import { EVENT_LIST_LINES, ITINERARY_LINES, listStoredLeaves } from '@/test/import-fixtures';
 import { pressControl, renderApp, waitForQueries } from '@/test/render-app';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
-import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
+import { deleteLeaves } from '@/workflows/leaves/delete-leaf';
 
 let context: TestContext;
 let store: AppStore;
@@ -60,7 +60,7 @@ describe('DraftChecklist', () => {
 
   it('offers a deleted leg when its screenshot is imported again', async () => {
     const [firstLeg, secondLeg] = await importLines(ITINERARY_LINES);
-    await deleteLeaf(context, firstLeg.id);
+    await deleteLeaves(context, [firstLeg.id]);
     await importLatestScreenshot();
     expect(await saveReview()).toMatchObject([{ title: firstLeg.title }, { id: secondLeg.id }]);
   });

@@ -10,7 +10,7 @@ import {
   readStoredData,
   restoreBytes,
 } from '@/test/stored-data';
-import { deleteLeaf, undoLeafDeletion } from '@/workflows/leaves/delete-leaf';
+import { deleteLeaves, undoDeletion } from '@/workflows/leaves/delete-leaf';
 import { archiveLeaf } from '@/workflows/leaves/leaf-commands';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
 
@@ -114,10 +114,10 @@ describe('restoreBackup', () => {
 
   it('keeps the undo of an unrelated deletion', async () => {
     const leaf = await addLeaf(target, { kind: 'note' });
-    await deleteLeaf(target, leaf.id);
+    await deleteLeaves(target, [leaf.id]);
     await restoreBytes(target, await createBackupBytes(source));
 
-    await undoLeafDeletion(target, leaf.id);
+    await undoDeletion(target, [leaf.id]);
 
     expect(await requireLeaf(target.database, leaf.id)).toEqual(leaf);
   });
@@ -141,7 +141,7 @@ describe('restoreBackup', () => {
 
   it('adds a leaf that was deleted after the backup', async () => {
     const bytes = await createBackupBytes(source);
-    await deleteLeaf(source, noteId);
+    await deleteLeaves(source, [noteId]);
 
     expect(await restoreBytes(source, bytes)).toMatchObject({ addedCount: 1, unchangedCount: 3 });
   });

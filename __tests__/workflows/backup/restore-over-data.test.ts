@@ -21,7 +21,7 @@ import {
 } from '@/test/stored-data';
 import { createBranch, moveLeaf } from '@/workflows/branches/branch-commands';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
-import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
+import { deleteLeaves } from '@/workflows/leaves/delete-leaf';
 import { editLeaf } from '@/workflows/leaves/leaf-commands';
 import { updateLeaf } from '@/workflows/leaves/write-leaf';
 import { renameTripGroup, setLeafTripGroup } from '@/workflows/trips/trip-groups';
@@ -163,8 +163,8 @@ describe('a screenshot that both phones imported', () => {
 
   it('gives both legs when each phone deleted another one', async () => {
     await importOnBothPhones(ITINERARY_LINES);
-    await deleteLeaf(source, (await listStoredLeaves(source))[0].id);
-    await deleteLeaf(target, (await listStoredLeaves(target))[1].id);
+    await deleteLeaves(source, [(await listStoredLeaves(source))[0].id]);
+    await deleteLeaves(target, [(await listStoredLeaves(target))[1].id]);
 
     expect(await restoreToTarget()).toHaveLength(2);
   });

@@ -12,7 +12,7 @@ import { startImportRequest } from '@/workflows/import/import-request';
 import { AUTOMATIC_IMPORT_TIMEOUT_MS } from '@/workflows/import/import-screenshot';
 import { discardImport } from '@/workflows/import/prepare-import';
 import { saveImport } from '@/workflows/import/save-import';
-import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
+import { deleteLeaves } from '@/workflows/leaves/delete-leaf';
 import { refreshInputs } from '@/workflows/refresh-inputs';
 
 let context: TestContext;
@@ -121,7 +121,7 @@ describe('importNewScreenshots', () => {
   it('does not bring back a deleted screenshot', async () => {
     addNote('Paint');
     await importNewScreenshots(context);
-    await deleteLeaf(context, (await listStoredLeaves(context))[0].id);
+    await deleteLeaves(context, [(await listStoredLeaves(context))[0].id]);
     expect(await importAndListTitles()).toEqual([]);
   });
 

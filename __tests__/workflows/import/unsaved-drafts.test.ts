@@ -9,7 +9,7 @@ import {
 } from '@/test/import-fixtures';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
 import { findUnsavedDrafts, saveAdditionalLeaves } from '@/workflows/import/unsaved-drafts';
-import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
+import { deleteLeaves } from '@/workflows/leaves/delete-leaf';
 import { editLeaf } from '@/workflows/leaves/leaf-commands';
 import { updateLeaf } from '@/workflows/leaves/write-leaf';
 
@@ -92,7 +92,7 @@ describe('stored screenshot', () => {
 
   it('returns a deleted leg to its trip group without a booking reference', async () => {
     const [firstLeg, secondLeg] = await importLines(ITINERARY_LINES.slice(1));
-    await deleteLeaf(context, firstLeg.id);
+    await deleteLeaves(context, [firstLeg.id]);
     expect(await saveFirstOfferedDraft(secondLeg)).toMatchObject([
       { fields: firstLeg.fields, tripGroupId: secondLeg.tripGroupId },
       { id: secondLeg.id },

@@ -7,9 +7,9 @@ import { buildDraft } from '@/test/leaf-builders';
 import { prepareImport, type PendingImport } from '@/workflows/import/prepare-import';
 import { saveImport, type SavedImport } from '@/workflows/import/save-import';
 import {
-  deleteLeaf,
+  deleteLeaves,
   finalizeExpiredDeletions,
-  undoLeafDeletion,
+  undoDeletion,
 } from '@/workflows/leaves/delete-leaf';
 
 let context: TestContext;
@@ -33,12 +33,12 @@ async function addTwoLegs() {
   return { imagePath: screenshot.imagePath, leafIds: leaves.map(({ leafId }) => leafId) };
 }
 
-describe('deleteLeaf', () => {
+describe('deleteLeaves', () => {
   it('restores the whole leaf and keeps its image after undo', async () => {
     const leaf = await addLeaf(context, { kind: 'note' });
-    await deleteLeaf(context, leaf.id);
+    await deleteLeaves(context, [leaf.id]);
 
-    await undoLeafDeletion(context, leaf.id);
+    await undoDeletion(context, [leaf.id]);
     await expireUndo();
 
     expect(await findLeaf(context.database, leaf.id)).toEqual(leaf);
@@ -48,14 +48,14 @@ describe('deleteLeaf', () => {
   it('removes the files once undo has expired', async () => {
     const leaf = await addLeaf(context, { kind: 'note' });
 
-    await deleteLeaf(context, leaf.id);
+    await deleteLeaves(context, [leaf.id]);
     await expireUndo();
 
     expect([leaf.imagePath, leaf.thumbnailPath].filter(hasFile)).toEqual([]);
   });
 
   it('keeps the original in the photo library', async () => {
-    await deleteLeaf(context, (await addLeaf(context, { kind: 'note' })).id);
+    await deleteLeaves(context, [(await addLeaf(context, { kind: 'note' })).id]);
     await expireUndo();
 
     expect(await context.services.photoLibrary.listScreenshots({})).toHaveLength(1);
@@ -64,7 +64,7 @@ describe('deleteLeaf', () => {
   it('keeps an image that another leg uses', async () => {
     const { imagePath, leafIds } = await addTwoLegs();
 
-    await deleteLeaf(context, leafIds[0]);
+    await deleteLeaves(context, [leafIds[0]]);
     await expireUndo();
 
     expect(hasFile(imagePath)).toBe(true);
@@ -72,10 +72,10 @@ describe('deleteLeaf', () => {
 
   it('keeps an image that a later deletion can still restore', async () => {
     const { imagePath, leafIds } = await addTwoLegs();
-    await deleteLeaf(context, leafIds[0]);
+    await deleteLeaves(context, [leafIds[0]]);
     context.services.clock.advanceTime(MINUTE_MS);
 
-    await deleteLeaf(context, leafIds[1]);
+    await deleteLeaves(context, [leafIds[1]]);
     await finalizeExpiredDeletions(context);
 
     expect(hasFile(imagePath)).toBe(true);

@@ -5,7 +5,7 @@ import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create
 import { ITINERARY_LINES } from '@/test/import-fixtures';
 import { buildDate, TEST_TIME } from '@/test/leaf-builders';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
-import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
+import { deleteLeaves } from '@/workflows/leaves/delete-leaf';
 import { reconcileLock } from '@/workflows/leaves/leaf-authorization';
 import {
   archiveLeaf,
@@ -99,17 +99,18 @@ describe('archiveLeaf and restoreLeaf', () => {
 });
 
 describe('a sensitive leaf', () => {
-  it.each([archiveLeaf, restoreLeaf, deleteLeaf])(
-    'requires authentication for %p',
-    async (command) => {
-      const leafId = await addAgedNote(0, true);
-      context.services.authenticator.authenticationResult = 'failed';
+  it.each([
+    archiveLeaf,
+    restoreLeaf,
+    (target: TestContext, leafId: string) => deleteLeaves(target, [leafId]),
+  ])('requires authentication for %p', async (command) => {
+    const leafId = await addAgedNote(0, true);
+    context.services.authenticator.authenticationResult = 'failed';
 
-      await expect(command(context, leafId)).rejects.toMatchObject({
-        code: 'authenticationRequired',
-      });
-    },
-  );
+    await expect(command(context, leafId)).rejects.toMatchObject({
+      code: 'authenticationRequired',
+    });
+  });
 
   it('stays locked after Pro lapses', async () => {
     const leafId = await addAgedNote(0, true);

@@ -7,7 +7,7 @@ import {
   type TestContext,
 } from '@/test/create-test-context';
 import { buildSummary } from '@/test/leaf-builders';
-import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
+import { deleteLeaves } from '@/workflows/leaves/delete-leaf';
 import { archiveLeaf } from '@/workflows/leaves/leaf-commands';
 import { presentNearbyReminder, reconcileGeofences } from '@/workflows/reminders/nearby-reminders';
 
@@ -146,7 +146,7 @@ describe('presentNearbyReminder', () => {
   test.each<[string, (leafId: string) => unknown]>([
     ...DISABLING_CHANGES,
     ['the place is archived', (leafId) => archiveLeaf(context, leafId)],
-    ['the place is deleted', (leafId) => deleteLeaf(context, leafId)],
+    ['the place is deleted', (leafId) => deleteLeaves(context, [leafId])],
   ])('presents nothing when %s', async (_description, applyChange) => {
     const leafId = await addPlace();
     await applyChange(leafId);

@@ -2,7 +2,7 @@ import type { Leaf } from '@/domain/leaves/leaf';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS } from '@/test/create-test-context';
 import { buildDate, TEST_TIME } from '@/test/leaf-builders';
-import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
+import { deleteLeaves } from '@/workflows/leaves/delete-leaf';
 import { openLeaf } from '@/workflows/leaves/leaf-commands';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 import { updateLeaf } from '@/workflows/leaves/write-leaf';
@@ -19,7 +19,7 @@ function createChange(values: object): LeafChange {
 
 test.each<[string, number, LeafChange]>([
   ['opened', 1, openLeaf],
-  ['deleted', 0, deleteLeaf],
+  ['deleted', 0, (target: TestContext, leafId: string) => deleteLeaves(target, [leafId])],
   [
     'made sensitive under its own title',
     0,

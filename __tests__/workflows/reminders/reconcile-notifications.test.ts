@@ -11,7 +11,7 @@ import {
   type TestContext,
 } from '@/test/create-test-context';
 import { buildDate } from '@/test/leaf-builders';
-import { deleteLeaf, undoLeafDeletion } from '@/workflows/leaves/delete-leaf';
+import { deleteLeaves, undoDeletion } from '@/workflows/leaves/delete-leaf';
 import { archiveLeaf, setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 import { updateLeaf } from '@/workflows/leaves/write-leaf';
@@ -91,7 +91,7 @@ describe('the schedule', () => {
 
   test.each<[string, (leafId: string) => unknown]>([
     ['archiving', (leafId) => archiveLeaf(context, leafId)],
-    ['deletion', (leafId) => deleteLeaf(context, leafId)],
+    ['deletion', (leafId) => deleteLeaves(context, [leafId])],
     ['removing the date', (leafId) => editFields(leafId, { start: null })],
     ['disabling the types', () => setDisabledTypes(['before', 'leave'])],
     ['a lapse', () => context.updateSettings({ isPro: false })],
@@ -234,10 +234,10 @@ describe('the ticket reminder is delivered once', () => {
 
   test('when a deletion is undone', async () => {
     const leafId = await addReconciledTrip('2027-03-10T12:00');
-    await deleteLeaf(context, leafId);
+    await deleteLeaves(context, [leafId]);
     await runReconciler();
 
-    await undoLeafDeletion(context, leafId);
+    await undoDeletion(context, [leafId]);
     await runReconciler();
 
     expect(countDeliveries('ticket')).toBe(1);
@@ -270,7 +270,7 @@ describe('an inexact alarm that is overdue', () => {
 
   it.each<[string, boolean, (leafId: string) => Promise<void>]>([
     ['unchanged', false, async () => {}],
-    ['deleted', true, (leafId) => deleteLeaf(context, leafId)],
+    ['deleted', true, (leafId) => deleteLeaves(context, [leafId])],
     ['made sensitive', true, (leafId) => setLeafPrivacy(context, leafId, privacy)],
   ])('for a leaf that was %s is cancelled: %s', async (_name, expected, changeLeaf) => {
     const { notifier } = context.services;

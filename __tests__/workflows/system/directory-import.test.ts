@@ -12,7 +12,7 @@ import {
   type TestContext,
 } from '@/test/create-test-context';
 import { takeLoggedOperations } from '@/test/test-logger';
-import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
+import { deleteLeaves } from '@/workflows/leaves/delete-leaf';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 import { scanWatchedDirectory } from '@/workflows/system/directory-import';
 
@@ -96,7 +96,7 @@ test('does not import the file of a deleted leaf after a restart', async () => {
   writeFile('first.png');
   const [leaf] = await scanDirectory();
 
-  await deleteLeaf(context, leaf.id);
+  await deleteLeaves(context, [leaf.id]);
   context = await restartContext(context);
 
   expect(await scanDirectory()).toEqual([]);
