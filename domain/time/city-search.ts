@@ -28,7 +28,7 @@ const POSTCODES = {
 /** After a city's name, these make it a street's or a building's: "Paris Street". */
 const NAME_SUFFIXES = createWordSet(`
   street st road rd avenue ave boulevard blvd lane ln drive dr way square sq place pl court terrace
-  highway hwy circus gardens house room hall suite strasse str`);
+  highway hwy circus gardens house room hall suite inn strasse str`);
 /** Before a city's name, these do the same: "Via Roma", "Hotel Bristol". */
 const NAME_PREFIXES = createWordSet(`
   via viale corso piazza rue avenue calle avenida rua plaza de di du del of the hotel cafe little new`);

@@ -14,11 +14,13 @@ import { findLegOutlines } from '@/extraction/extractors/trip/leg-outlines';
 import { chooseLegs } from '@/extraction/extractors/trip/legs';
 import { findBarcodeLegs } from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
 import { findFlightCandidates } from '@/extraction/extractors/trip/parsers/flight-number-parser';
+import { stackCards } from '@/extraction/extractors/trip/side-by-side';
 import { selectStayDays } from '@/extraction/extractors/trip/stay-dates';
 import { chooseStays } from '@/extraction/extractors/trip/stays';
 import {
   buildTripDocument,
   createModeWordCounter,
+  MODES,
 } from '@/extraction/extractors/trip/trip-document';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { OVERNIGHT } from '@/extraction/lexicon/trip/trip-words';
@@ -96,7 +98,7 @@ function createDraft(document: ScreenDocument, choices: TripChoices): ExtractedD
 }
 
 function extractDrafts(screenDocument: ScreenDocument): ExtractedDraft[] {
-  const document = buildTripDocument(screenDocument);
+  const document = stackCards(buildTripDocument(screenDocument));
   const legs = isRental(document) ? chooseStays(document) : chooseLegs(document);
   const getStart = ({ departAt }: TripChoices): number =>
     departAt?.value ? getStartTimestamp(departAt.value) : 0;
@@ -109,11 +111,13 @@ function extractDrafts(screenDocument: ScreenDocument): ExtractedDraft[] {
 
 /** A screenshot that fails this cheap test is not parsed as a trip. */
 function hasTripEvidence({ paragraphs, airports, dates }: ScreenDocument): boolean {
-  const countWords = createModeWordCounter(paragraphs);
+  const hasModeWords = (): boolean => {
+    const countWords = createModeWordCounter(paragraphs);
+    return MODES.some((mode) => countWords(mode) > 1);
+  };
   return (
     airports.length > 1 ||
-    (['flight', 'train', 'coach', 'ferry'] as const).some((mode) => countWords(mode) > 0) ||
-    (dates.length > 0 && countWords('stay') + countWords('car') > 1) ||
+    (dates.length > 0 && hasModeWords()) ||
     dates.some((date) => hasLabel(date, 'departure', 'checkIn')) ||
     paragraphs.flatMap(findFlightCandidates).some(({ isCertain }) => isCertain)
   );

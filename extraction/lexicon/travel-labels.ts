@@ -40,7 +40,7 @@ export const TRAVEL_LABELS = {
   flight: 'flight, flt, flight/flt number/no/code, flug, flugnummer, vol, vuelo, volo, voo, vlucht',
   vehicle: `train, bus, train/bus/service number/no, route, line, zug, zugnummer, tren, treno, trein, comboio,
     linie, ligne, linea`,
-  gate: `gate, platform, plat, platf, track, bay, stand, gate/platform number/no, dep/departure/boarding gate,
+  gate: `gate, platform, pl, plat, platf, track, bay, stand, gate/platform number/no, dep/departure/boarding gate,
     flugsteig, gleis, gl, porte, voie, puerta, anden, binario, uscita, portao, spoor`,
   seat: `seat(s), berth, seat/berth number(s)/no/s, sitz, sitzplatz, platz, siege, place assise, voiture # place,
     asiento, plaza, posto, assento(s), poltrona, stoel, zitplaats`,

@@ -34,7 +34,7 @@ const REFERENCE_DECISION = {
     followsIssuer: 3,
     isLocator: 1.5,
     isWordLike: -1.5,
-    isShort: -2.5,
+    isShort: -3.5,
     isFlightNumber: -6,
     isLaterValue: -1,
   },
@@ -51,6 +51,7 @@ const REFERENCE =
   /\b(?<![@$£€₹+]|\d[:,])(?:\d{3,4}(?: \d{3,4}){1,3}\b|[a-z\d]+(?:-[a-z\d]+|\.\d{3,})*)(?![\w@']|[:,.]\d|\.[a-z]{3}\b)/gi;
 /** "#83312907", "AMADEUS: K2M9QD" and "DL/GH7TY2". */
 const ISSUER_PREFIX = /(?:#|\b(?:amadeus|sabre|galileo|airline):|: ?[a-z\d]{2}\/) ?$/i;
+const UNLABELLED_FORM = /^(?=.{5}).*\d|^(?=.{6}$).*[^aeiouy]{4}/i;
 const WORD_ENDING = /[aeiou].*(?:ed|ing|ion)$/i;
 const GREETING = /^(?:dear|hello|hi),? /i;
 const NAME_FORM = composePattern`^${HONORIFIC}|^[a-z-]+\/[a-z ]+$`;
@@ -62,7 +63,11 @@ function isReferenceForm(
   { 0: text, input, index }: RegExpExecArray,
 ): boolean {
   if (/\d/.test(text)) return text.length >= 3 && text.length <= 24;
-  if (!/^[a-z]{5,10}$/i.test(text) || (hasCapitals && text !== text.toUpperCase())) return false;
+  if (
+    !/^[a-z]{5,8}$|^(?=.*[^aeiouy]{5})[a-z]{9,10}$/i.test(text) ||
+    (hasCapitals && text !== text.toUpperCase())
+  )
+    return false;
   const isWord = isTicketWord(text.toLowerCase()) || WORD_ENDING.test(text);
   const isInSentence =
     /^ [a-z]/i.test(input.slice(index + text.length)) && !/[:#] ?$/.test(input.slice(0, index));
@@ -110,7 +115,9 @@ export function chooseBookingReferences(document: TripDocument, startRows: numbe
   )
     .filter(
       (entity) =>
-        entity.label !== null || (entity.text.length > 4 && /\d|[^aeiou]{3}/i.test(entity.text)),
+        hasLabel(entity, ...REFERENCE_ROLES) ||
+        UNLABELLED_FORM.test(entity.text) ||
+        /[:/] ?$/.test(getTextBefore(entity.paragraph.text, entity)),
     )
     .filter(
       (entity) =>

@@ -15,8 +15,8 @@ export type LegAnchors = Entity[];
 const MAX_SUGGESTION_SCORE_GAP = 4;
 
 export const POSITION_PRIORS = {
-  rowsAbove: -1,
-  rowsBelow: -1.2,
+  legDistance: -1.1,
+  isBelow: -0.3,
   isBeyondOtherLeg: -3,
   headsNextLeg: -2.5,
   isRegular: 1.5,
@@ -42,8 +42,8 @@ export function computePositionFeatures(
       (other) => getRowOffset(other, anchor) === getRowOffset(entity, legs[legIndex][0]),
     );
   return {
-    rowsAbove: Math.log1p(Math.max(0, -offset)),
-    rowsBelow: Math.log1p(Math.max(0, offset)),
+    legDistance: Math.log1p(Math.abs(offset)),
+    isBelow: offset > 0,
     isBeyondOtherLeg: neighbor && getLegOffset(entity, neighbor) * offset >= 0,
     // An itinerary prints every leg in the same way.
     headsNextLeg: offset > 0 && getLegOffset(entities.at(-1) ?? entity, legs[legs.length - 1]) <= 0,

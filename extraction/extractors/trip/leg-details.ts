@@ -32,7 +32,7 @@ const PRIORS = {
   isOnlyTypicalCell: 3,
   isQuantity: -4,
   isNewValue: 3,
-  isLaterValue: -2,
+  isLaterValue: -3,
   isAtDestination: -4,
 };
 
@@ -58,7 +58,7 @@ const FIELDS: DetailField[] = [
     form: createForm(
       composePattern`[a-z]{1,2}-?\d{1,3}[a-z]?|[a-hj-z] \d{1,3}|\d{1,3}(?:[a-g]\d?)?|${LETTER}`,
     ),
-    typicalForm: /^[a-h]\d\d?$/i,
+    typicalForm: /^[a-hj-n]\d\d?$/i,
     formatValue: formatCode,
   },
   {

@@ -16,6 +16,7 @@ import {
 import {
   compareEntities,
   getRowOffset,
+  isLeftColumn,
   listOnRow,
   listPairs,
   measureDistance,
@@ -56,7 +57,7 @@ const FLIGHT_PRIORS = {
 };
 const ROUTE_PRIORS = {
   ...POSITION_PRIORS,
-  rowsBelow: -0.7,
+  isBelow: 0,
   isNone: -3,
   isOneEnd: -3.5,
   codeCount: 0.6,
@@ -159,12 +160,24 @@ function computePairFeatures(
     );
   return {
     isWritten: isWrittenRoute(first, second),
-    isSameRow: getRowOffset(first, second) === 0 || first.paragraph === second.paragraph,
+    isSameRow:
+      first.paragraph === second.paragraph ||
+      isLeftColumn(first, second) ||
+      isLeftColumn(second, first),
     isMixedForm: !first.code !== !second.code,
     rowDistance: measureDistance(first, [second]),
     sizeDifference: Math.abs(measureSize(first) - measureSize(second)),
     skippedCount: skipped.length,
   };
+}
+
+/** True for "to York from Leeds", and for a right-hand column that is a little higher than the left. */
+function isReversed(first: LocationEntity, second?: LocationEntity): boolean {
+  if (second && isLeftColumn(second, first)) return true;
+  return (
+    first.role === 'destination' &&
+    (!second || (second.role === 'origin' && first.paragraph === second.paragraph))
+  );
 }
 
 /** Lists each pair of nearby, different locations, and each location that is alone after "from" or "to". */
@@ -183,10 +196,7 @@ function listRoutes({ locations, mode }: TripDocument): Route[] {
   ].sort(([first], [second]) => compareEntities(first, second));
   return groups.map((ends) => {
     const [first, second] = [ends[0], ends.at(1)];
-    const isReversed =
-      first.role === 'destination' &&
-      (!second || (second.role === 'origin' && first.paragraph === second.paragraph));
-    const [origin, destination] = isReversed ? [second, first] : [first, second];
+    const [origin, destination] = isReversed(first, second) ? [second, first] : [first, second];
     const features = {
       ...(second ? computePairFeatures(locations, ends) : { isOneEnd: true }),
       // A coach's stops are streets, so a heading such as "Leeds to York" names its route better.
@@ -279,7 +289,7 @@ export function selectDay(
       hasOtherLabel:
         day.role && !['departure', 'boarding', legIndex > 0 && 'return'].includes(day.role),
       isNamedDay: !isCalendarForm(day.phrase.dateForm),
-      isInRange: day.phrase.endDate !== null,
+      isInRange: day.phrase.endDate !== null || listOnRow(days, day).length > 2,
       isLongPast: countDaysBetween(day.value, dateContext.referenceDate) > MAX_PAST_DAYS,
     };
     return { value: day.value, features, day };

@@ -77,6 +77,9 @@ function chooseDay(document: TripDocument, source: ScheduleSource): Choice {
 
 function chooseDepartureTime({ times }: TripDocument, source: ScheduleSource): Choice {
   const choice = choosePart(source.times, ({ start }) => start?.value);
+  choice.suggestions.push(
+    ...times.map(({ value }) => value).filter((time) => time !== choice.value),
+  );
   const { start } = source.times.selected ?? {};
   if (!start) return choice;
   // Timetables pad a 24-hour time with a zero, so "7:30" can be in the evening.
@@ -127,13 +130,17 @@ function chooseArrival(
 ): Choice<DateValue> | undefined {
   const { destinationTimeZone: timeZone, times } = source;
   const { start, end } = times.selected ?? {};
-  if (!end) return;
+  const time = choosePart(times, (pair) => pair.end?.value);
+  const findArrival = (clock: string): DateValue =>
+    findNextOccurrence(clock, timeZone, getStartTimestamp(departAt));
+  if (!end)
+    return { value: null, suggestions: time.suggestions.map(findArrival), isUncertain: false };
   const getDurationMs = (value: DateValue): number =>
     getStartTimestamp(value) - getStartTimestamp(departAt);
   // After a departure at "11:15am", "2:40" is on the 12-hour clock too.
   const isAmbiguous = end.phrase.isMeridiemMissing && /m$/i.test(start?.text ?? '');
   const [next] = (isAmbiguous ? [end.value, addHalfDay(end.value)] : [end.value])
-    .map((time) => findNextOccurrence(time, timeZone, getStartTimestamp(departAt)))
+    .map(findArrival)
     .sort((first, second) => getDurationMs(first) - getDurationMs(second));
   const date = findArrivalDate(document, source, departAt);
   // A printed arrival outranks the zone of a location, which can be misread.
@@ -153,8 +160,7 @@ function chooseArrival(
     isUncertain: isTooLong || value.timeZone !== timeZone,
     sourceText: end.phrase.text,
   };
-  const time = { ...choosePart(times, (pair) => pair.end?.value), value: value.time };
-  return combineDayAndTime(day, time, value.timeZone);
+  return combineDayAndTime(day, { ...time, value: value.time }, value.timeZone);
 }
 
 /** Boarding at 23:40 for 00:20 is on the day before, and "5:10" for 17:45 is in the afternoon. */

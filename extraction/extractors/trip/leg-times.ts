@@ -44,6 +44,7 @@ const PRIORS = {
 
   hasOneDate: -1.5,
   spansDays: -4,
+  isTooShort: -4,
 };
 export const TIMES_DECISION = {
   name: 'trip/times',
@@ -52,6 +53,7 @@ export const TIMES_DECISION = {
   weights,
 };
 
+const MIN_LEG_MINUTES = 10;
 const MAX_PAIR_DISTANCE = 4;
 /** How far under the best pair's score another can be: without and with other evidence for its leg. */
 const MAX_SCORE_GAP = { alone: 2, supported: 8 };
@@ -141,6 +143,11 @@ function computePairFeatures(
     sizeDifference: Math.abs(measureSize(start) - measureSize(end)),
     splitsRange: start.phrase !== end.phrase && !!(start.phrase.endTime ?? end.phrase.endTime),
     skippedCount: times.indexOf(end) - times.indexOf(start) - 1,
+    // A live time is printed under or beside the timetable's.
+    isTooShort:
+      isSameColumn(start, end) &&
+      rowDistance <= 2 &&
+      Math.abs(parseMinutes(end.value) - parseMinutes(start.value)) < MIN_LEG_MINUTES,
     hasOneDate: !startDate !== !endDate && start.paragraph !== end.paragraph,
     spansDays: !!startDate && !!endDate && Math.abs(countDaysBetween(startDate, endDate) - 1) > 2,
   };

@@ -49,7 +49,13 @@ function addRoles(document: ScreenDocument, locations: LocationEntity[]): Locati
 
 function findNames(document: LabelledDocument): LocationEntity[] {
   return collectEntities(document, (paragraph) => findProperNames(paragraph, document.hasCapitals))
-    .filter((name) => !document.labelEntities.some(({ text }) => text === name.text))
+    .filter(
+      (name) =>
+        !document.labelEntities.some(
+          (term) => isOverlapping(term, name) && term.text.includes(name.text),
+        ),
+    )
+    .filter((name) => !hasDirectLabel(name, 'bookingNumber', 'carrierReference'))
     .map((name) => ({ ...name, airports: [], code: null }));
 }
 

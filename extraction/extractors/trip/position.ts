@@ -1,5 +1,5 @@
 import type { Entity } from '@/extraction/entities/entity';
-import { getAlignmentOffset } from '@/extraction/layout/box';
+import { getAlignmentOffset, getHeight, getVerticalGap } from '@/extraction/layout/box';
 
 /** More than any itinerary has of one type. The limit keeps ranking fast on any input. */
 const MAX_ENTITY_COUNT = 100;
@@ -32,6 +32,11 @@ export function measureDistance(entity: Entity, others: readonly Entity[]): numb
 export function isSameColumn(first: Entity, second: Entity): boolean {
   const offset = getAlignmentOffset(first.line, second.line);
   return first.line !== second.line && offset < MAX_COLUMN_OFFSET;
+}
+
+/** True when `entity` is to the left of `other`. Two columns can be out of line by a row. */
+export function isLeftColumn({ line }: Entity, other: Entity): boolean {
+  return line.right < other.line.left && getVerticalGap(line, other.line) < getHeight(line) / 2;
 }
 
 /** Returns 0 for body text, up to 1 for larger text and down to -1 for smaller text. */

@@ -17,15 +17,15 @@ import {
 import {
   compareEntities,
   getRowOffset,
+  isLeftColumn,
   listOnRow,
   sortEntities,
 } from '@/extraction/extractors/trip/position';
-import { getHeight, getVerticalGap } from '@/extraction/layout/box';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import type { LabelRole } from '@/extraction/lexicon/labels';
 import { CLOCK_TIME } from '@/extraction/parsers/dates/clock-time';
 import { isNamedForm, type DatePhrase } from '@/extraction/parsers/dates/date-phrase';
-import { getSpan } from '@/extraction/parsers/dates/date-token';
+import { getSpan, getTextAfter } from '@/extraction/parsers/dates/date-token';
 import { parseDates } from '@/extraction/parsers/dates/parse-dates';
 import { maskSpans } from '@/extraction/parsers/dates/token-mask';
 import { repairClockDigits } from '@/extraction/parsers/digit-repair';
@@ -63,17 +63,18 @@ const CLOCK = createGlobalPattern(
 );
 /** "2130", "21.30" and "21h30", which can also be a year, a price and a duration. */
 const TIME_WITHOUT_COLON =
-  /\b(?<![$£€₹] ?|\d[:.,/]|\b\w{2,3}-)(?:[01]\d|2[0-3])[.h]?[0-5]\d\b(?![:.,/]\d|-\d\d\b| ?(?:€|min|[ap]?m\b))/gi;
+  /\b(?<![$£€₹] ?|\d[:.,/]|\b\w{2,3}-)(?:[01]\d|2[0-3])[.h]?[0-5]\d(?=h?\b)(?![:.,/]\d|-\d\d\b| ?(?:€|min|[ap]?m\b))/gi;
 const COMPACT_RANGE = /\b\d{4}-\d{4}\b/;
 const COMPACT_DATE = /\b[0-3]\d[adfjmnos0]\w[a-z](?:\d\d)?\b/i;
 const LABELLED_NUMBER = /\b(?:terminal|gate|seat|platform|coach|car|zone):? \d+\b(?![:./]\d)/gi;
 
-/** Digits alone are a time after a label, or in a reservation system's "BA 178 12MAR JFKLHR 2130". */
+/** Digits alone are a time before "H", after a label, or in a reservation system's "BA 178 12MAR JFKLHR 2130". */
 function isTime({ dates }: ScreenDocument, number: Entity, hasFlight: boolean): boolean {
   const { text } = number.paragraph;
   const day = dates.find((phrase) => phrase.date && isOverlapping(phrase, number));
   if (day && (day.index === number.index || day.date?.startsWith(number.text))) return false;
   if (/\D/.test(number.text)) return !dates.some((phrase) => /\d:\d\d/.test(phrase.text));
+  if (/^h\b/i.test(getTextAfter(text, number))) return true;
   const isLabelled = hasDirectLabel(number, 'departure', 'arrival', 'boarding');
   if (isLabelled && (number.label?.position === 'inline' || text === number.text)) return true;
   const isCompact = COMPACT_RANGE.test(text) || COMPACT_DATE.test(text.slice(0, number.index));
@@ -125,9 +126,7 @@ function listTimes(document: ScreenDocument, phrase: DateEntity): ScheduleEntity
 function orderColumns(times: ScheduleEntity[]): ScheduleEntity[] {
   const orderedTimes: ScheduleEntity[] = [];
   for (const [index, time] of times.entries()) {
-    const [line, previous] = [time.line, times[Math.max(0, index - 1)].line];
-    const isLeft =
-      line.right < previous.left && getVerticalGap(line, previous) < getHeight(line) / 2;
+    const isLeft = index > 0 && isLeftColumn(time, times[index - 1]);
     orderedTimes.splice(index - Number(isLeft && listOnRow(times, time).length === 1), 0, time);
   }
   return orderedTimes;

@@ -1,3 +1,4 @@
+import { findMatches } from '@/domain/pattern';
 import {
   addDays,
   countDaysBetween,
@@ -43,7 +44,7 @@ const DAYS_DECISION = {
   fieldName: 'departAt|arriveAt',
   weights: dayWeights,
   priors: {
-    isOneDay: -3,
+    isOneDay: -5,
     isRange: 1.5,
     isSameRow: 1.5,
     rowDistance: -0.7,
@@ -73,10 +74,14 @@ const TIME_DECISION = {
 
 const MAX_PAIR_DISTANCE = 4;
 /** In a list of bookings, each stay has at least this share of the best one's probability. */
-const MIN_PROBABILITY_SHARE = 0.4;
-const NIGHT_COUNT = /\b(\d\d?)[ -](?:nights?|n[äa]chte?n?|nuits?|noches?|nott[ei]|noites?)\b/i;
+const MIN_PROBABILITY_SHARE = 0.1;
+const NIGHT_COUNT = /\b(\d\d?)[ -](?:nights?|n[äa]chte?n?|nuits?|noches?|nott[ei]|noites?)\b/gi;
 /** A guest arrives at the start of a stay, and departs at its end. */
 const ROLES_BY_END = { start: ['checkIn', 'arrival'], end: ['checkOut', 'departure', 'return'] };
+
+function listNightCounts(text: string): number[] {
+  return findMatches(text, NIGHT_COUNT).map((match) => Number(match[1]));
+}
 
 function isRoleOf(end: StayEnd, role?: ScheduleRole): boolean {
   return role !== undefined && ROLES_BY_END[end].includes(role);
@@ -99,7 +104,7 @@ function createCandidate(
     sectionLabelCount: countLabels('sectionRole'),
     wrongLabelCount: Math.max(0, labelledDays.length - countLabels('role')),
     matchesNightCount:
-      end && countDaysBetween(start.value, end.value) === Number(NIGHT_COUNT.exec(text)?.[1]),
+      end && listNightCounts(text).includes(countDaysBetween(start.value, end.value)),
     isPast: start.value < dateContext.referenceDate,
   };
   return { value: `${start.value}|${end?.value ?? ''}`, features, start, end };
@@ -122,7 +127,11 @@ export function selectStayDays(document: TripDocument): Selection<StayDays>[] {
     ({ probability }) => probability >= MIN_PROBABILITY_SHARE * best.probability,
   )) {
     const isLabelled = stay.features.isRange || stay.features.labelCount === 2;
-    if (isLabelled && stays.every((other) => isBefore(stay, other) || isBefore(other, stay)))
+    if (
+      isLabelled &&
+      !stay.features.isPast &&
+      stays.every((other) => isBefore(stay, other) || isBefore(other, stay))
+    )
       stays.push(stay);
   }
   return stays.map((selected) => ({
@@ -166,7 +175,7 @@ export function chooseStayDates(
   stay: Selection<StayDays>,
   timeZone: string,
 ): TripChoices {
-  const nightCount = Number(NIGHT_COUNT.exec(document.text)?.[1]);
+  const [nightCount] = listNightCounts(document.text);
   const [departAt, arriveAt] = (['start', 'end'] as const).map((end) => {
     const [day, firstDate] = [stay.selected?.[end], stay.selected?.start?.value];
     const date = choosePart(stay, (days) => days[end]?.value);

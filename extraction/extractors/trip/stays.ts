@@ -137,7 +137,7 @@ function locateStay(
     if (textTimeZone)
       return findCityInText(text, timeZone) ?? { name: null, timeZone: textTimeZone };
   }
-  const names = [name, ...texts.filter((text) => /\bairport\b/i.test(text))];
+  const names = [name, texts.find((text) => /\bairport\b/i.test(text))];
   return selectCity(findCitiesInName(names.join()), timeZone) ?? { name: null, timeZone };
 }
 

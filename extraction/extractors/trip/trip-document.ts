@@ -38,13 +38,13 @@ export interface TripDocument extends LabelledDocument, Schedule {
   locations: LocationEntity[];
 }
 
-const MODES: readonly Mode[] = ['flight', 'train', 'coach', 'ferry', 'stay', 'car'];
+export const MODES: readonly Mode[] = ['flight', 'train', 'coach', 'ferry', 'stay', 'car'];
 const PRIORS = {
   wordCount: 2,
-  flightCount: 2.2,
+  flightCount: 3.2,
   hasAirportPair: 2,
   hasEndDate: 1,
-  hasCheckOutTime: 3,
+  hasCheckOutTime: 4.5,
 };
 const MODE_DECISION = { name: 'trip/mode', fieldName: 'mode', priors: PRIORS, weights };
 

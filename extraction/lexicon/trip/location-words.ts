@@ -31,7 +31,8 @@ export const TICKET_WORDS = createWordSet(`
   jan feb mar apr jun jul aug sep sept oct nov dec january february march april june july august september
   october november december
   ab abfahrt ankunft gl gleis nach von zug wagen arrivee voie voiture vers salida llegada origen destino
-  coche tren partenza arrivo binario carrozza treno partida chegada para vertrek aankomst spoor naar`);
+  coche tren partenza arrivo binario carrozza treno partida chegada para vertrek aankomst spoor naar
+  trein reis uw met`);
 
 /** These can occur inside a name, as in "Newcastle upon Tyne", but not at either end. */
 export const NAME_PARTICLES = createWordSet('on upon de del la le du di da do en am u van');

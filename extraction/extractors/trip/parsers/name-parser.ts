@@ -14,7 +14,7 @@ const PERSON_NAME = /^\p{L}[\p{L}'.-]*(?:(?: ?\/ ?|,? )\p{L}[\p{L}'.-]*){1,4}$/u
 /** Reservation systems join the title to the given name: "TOMMR". */
 const TITLE = createGlobalPattern(composePattern`${HONORIFIC}\.?|mrs?$`);
 const NAME_NOTE = / ?(?:\(.*|\.{2,}|…|[,!])$/;
-const NAME_GAP = /^(?:[ /-]| & )$/;
+const NAME_GAP = /^(?:[ /()-]| & )$/;
 /** In "Boston (South Station)" and "Chicago, IL - Union Station" the city is the name. */
 const NOTE_PREFIX = /\($|^[^,]+, [a-z]{2} - $/i;
 const CARRIAGE = /^(?:coach|car) (?:\d|[a-z]\b)/i;
