@@ -4,7 +4,6 @@ import { collectEntities, isOverlapping, type Entity } from '@/extraction/entiti
 import type { DateEntity } from '@/extraction/entities/find-entities';
 import { hasLabel } from '@/extraction/entities/labels';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { isDistantGuess } from '@/extraction/parsers/dates/calendar';
 import { addHalfDay } from '@/extraction/parsers/dates/clock-time';
 import { isCalendarForm, isNamedForm } from '@/extraction/parsers/dates/date-phrase';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
@@ -21,7 +20,6 @@ const PERIOD_START_CUE = /^net|(?:from|after)$/i;
 /** The features that the deadline, expiry and delivery decisions share. */
 export const LAST_DAY_PRIORS = {
   isPast: -2,
-  isDistantGuess: -1,
   isTimeAlone: -2,
   isOnlyUpcomingDate: 1,
   endsRange: 1.3,
@@ -77,7 +75,6 @@ function readPrintedDay(document: ScreenDocument, entity: DateEntity): LastDay {
     isDoubtful: isRelative && input.isCaptureTimeEstimated,
     features: {
       isPast: value.date < dateContext.referenceDate,
-      isDistantGuess: isDistantGuess(entity, dateContext),
       isTimeAlone: entity.date === null,
       isOnlyUpcomingDate: upcomingDates.length === 1 && upcomingDates[0] === entity,
       endsRange: entity.endDate !== null && isCalendarForm(entity.dateForm),

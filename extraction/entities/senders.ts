@@ -1,8 +1,9 @@
 import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
 import { isControlText, measureWordShare } from '@/extraction/entities/headings';
+import { getVerticalGap } from '@/extraction/layout/box';
 import { findContactName } from '@/extraction/layout/chat';
 import { findLineAbove } from '@/extraction/layout/neighbors';
-import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
+import type { Box, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { formatTitle } from '@/extraction/layout/title';
 import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
 import { findTerms, tokenizeText } from '@/extraction/lexicon/lexicon';
@@ -11,10 +12,12 @@ import {
   WORD_AFTER_SENDER,
   WORD_BEFORE_SENDER,
 } from '@/extraction/lexicon/sender-words';
-import type { Features } from '@/extraction/ranking/rank-candidates';
+import { rankCandidates, type Features } from '@/extraction/ranking/rank-candidates';
+import weights from '@/extraction/weights/sender.generated.json';
 
 const MAX_LINE_COUNT = 80;
-const MAX_COUNTED_REPEATS = 2;
+/** In image widths. */
+const MAX_ANCHOR_GAP = 0.3;
 const NAME = /[a-zà-ÿ][\wà-ÿ&'+.-]{1,20}(?: [\wà-ÿ&'+.-]{1,20}){0,3}?/;
 const NAME_END = composePattern`$|[,!(]|\. | (?:is|has|was|will|should|arrives|to|on|for|with|by|via|-|${WORD_AFTER_SENDER})(?!\w)`;
 const CUED_NAME = createGlobalPattern(
@@ -24,7 +27,7 @@ const CUED_NAME = createGlobalPattern(
 const LEADING_NAME = composePattern`^(${NAME})(?:$| <| ${WORD_AFTER_SENDER}$|(: (?:\S+ ){3}))`;
 const RECIPIENT = /^to(?::| ?me\b)/i;
 
-export const SENDER_PRIORS = {
+const priors = {
   isInHeader: 4,
   isFirstLine: 1.5,
   startsMessage: 1.5,
@@ -33,13 +36,15 @@ export const SENDER_PRIORS = {
   distanceFromTop: -1.5,
   size: 1,
   wordShare: 2,
-  hasDigit: -1,
+  nearnessToAnchor: 2,
+  hasNoSender: 2.5,
 };
+const DECISION = { name: 'sender', fieldName: 'title', priors, weights };
 
-export interface Sender {
+interface Sender {
   name: string;
   line: TextLine;
-  features: Features<keyof typeof SENDER_PRIORS>;
+  features: Features<keyof typeof priors>;
 }
 
 function canBeSender(name: string): boolean {
@@ -84,25 +89,32 @@ function listCuedNames({ paragraphs }: ScreenDocument): Sender[] {
   );
 }
 
-/** Returns the candidates for the business or person that a notice, an order or an offer is from. */
-export function listSenders(document: ScreenDocument): Sender[] {
+/**
+ * Ranks the possible senders of a notice, an order or an offer, and returns their titles with
+ * `plainTitle`, the best first. `createTitle` returns null to exclude a sender.
+ */
+export function rankSenderTitles(
+  document: ScreenDocument,
+  plainTitle: string,
+  createTitle: (sender: Sender) => string | null,
+  anchor?: Box,
+): string[] {
   const documentText = document.text.toLowerCase();
-  return [...listLeadingNames(document), ...listCuedNames(document)]
-    .map((sender) => ({ ...sender, name: formatTitle(sender.name.replace(/&$/, '')) }))
-    .filter(({ name }) => canBeSender(name))
-    .map(({ name, line, features }) => ({
-      name,
-      line,
-      features: {
-        ...features,
-        repeatCount: Math.min(
-          MAX_COUNTED_REPEATS,
-          documentText.split(name.toLowerCase()).length - 2,
-        ),
-        distanceFromTop: Math.min(1, line.top - document.lines[0].top),
-        size: Math.min(0.5, Math.log(line.relativeHeight)),
-        wordShare: measureWordShare(name, tokenizeText(name)),
-        hasDigit: /\d/.test(name),
-      },
-    }));
+  const senders = [...listLeadingNames(document), ...listCuedNames(document)];
+  const candidates = senders.flatMap(({ line, ...sender }) => {
+    const name = formatTitle(sender.name.replace(/&$/, ''));
+    const value = canBeSender(name) ? createTitle({ ...sender, line, name }) : null;
+    const features = {
+      ...sender.features,
+      repeatCount: Math.min(2, documentText.split(name.toLowerCase()).length - 2),
+      distanceFromTop: Math.min(1, line.top - document.lines[0].top),
+      size: Math.min(0.5, Math.log(line.relativeHeight)),
+      wordShare: measureWordShare(name, tokenizeText(name)),
+      nearnessToAnchor: anchor && Math.max(0, 1 - getVerticalGap(line, anchor) / MAX_ANCHOR_GAP),
+    };
+    return value === null ? [] : { value, features };
+  });
+  const plainCandidate = { value: plainTitle, features: { hasNoSender: true } };
+  const ranking = rankCandidates(document, DECISION, [...candidates, plainCandidate]);
+  return ranking.candidates.map(({ value }) => value);
 }

@@ -1,116 +1,93 @@
 import { HEADING_PRIORS, listHeadings, type Heading } from '@/extraction/entities/headings';
 import { listCategories } from '@/extraction/entities/term-context';
-import {
-  ALIGNMENT_TOLERANCE,
-  getAlignmentOffset,
-  getCenterY,
-  getHeight,
-  getHorizontalOverlap,
-  getSizeRatio,
-  getVerticalGap,
-  getWidth,
-} from '@/extraction/layout/box';
-import { findLineAbove } from '@/extraction/layout/neighbors';
-import { getCharacterWidth, joinText } from '@/extraction/layout/rows';
-import type { Box, Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
+import { getAlignmentOffset, getCenterY, getVerticalGap } from '@/extraction/layout/box';
+import type { Box, ScreenDocument } from '@/extraction/layout/screen-document';
 import { formatTitle } from '@/extraction/layout/title';
-import type { Lexicon } from '@/extraction/lexicon/lexicon';
-import type { Features } from '@/extraction/ranking/rank-candidates';
+import { removeTerms, type Lexicon } from '@/extraction/lexicon/lexicon';
+import { rankCandidates } from '@/extraction/ranking/rank-candidates';
+import weights from '@/extraction/weights/title.generated.json';
 
-// Distances are in image widths.
-const MAX_CAPTION_GAP = 0.25;
-const MIN_WRAPPED_WIDTH = 0.55;
-const MAX_SAME_FONT_RATIO = 1.12;
-const MIN_LARGE_HEIGHT = 1.4;
+/** In image widths. */
+const MAX_GAP = { anchor: 0.5, caption: 0.25, neighbor: 0.06, alignment: 0.015 };
 const MAX_COUNTED_WORDS = 6;
+const MIN_NAME_LENGTH = 10;
 
-/** `name` words occur in a kind's titles, `nonName` words never do, and `caption` words follow them. */
-export type TitleWords = Lexicon<'name' | 'nonName' | 'caption'>;
-
-export const TITLE_PRIORS = {
+const priors = {
   ...HEADING_PRIORS,
-  sizeOverBody: 1,
+  sizeOverBody: 2.5,
   sizeOfLargest: 2,
-  relativeLength: 0,
+  distanceFromTop: -1.2,
+  hasSeveralWords: 1,
+  isSentence: -2,
+  headlineLength: 3.5,
+  startsWithSectionName: -3.5,
   hasNameWord: 1.5,
   hasNonNameWord: -3.5,
-  hasAmount: -2,
-  nearnessToCaption: 2,
+  isCaption: -3,
+  hasAmount: -3,
+  isUnlikely: -5,
   isAligned: 1,
-  continuesText: -1.5,
-  isAfterCaption: -0.7,
+  nearnessToCaption: 1.5,
+  nearnessToAnchor: 1.5,
+  isNextToAnchor: 1,
 };
+const DECISION = { name: 'title', fieldName: 'title', priors, weights };
 
-export interface TitleCandidate extends Heading {
-  features: Features<keyof typeof TITLE_PRIORS>;
+interface TitleOptions {
+  /** `name` words occur in a kind's titles, `nonName` words never do, and `caption` words follow them. */
+  words: Lexicon<'name' | 'nonName' | 'caption'>;
+  /** The values that follow a title, such as a price or an address. */
+  anchors?: Box[];
+  isHeadline?: boolean;
+  isUnlikely?: (heading: Heading) => boolean;
 }
 
-/** Returns 1 when one of `boxes` is directly below `heading`, falling to 0 at `maxGap`. */
-export function measureNearnessAbove(
-  { paragraphs }: Heading,
-  boxes: Box[],
-  maxGap: number,
-): number {
-  const { bottom } = paragraphs[paragraphs.length - 1];
+/** Returns 1 when one of `boxes` is directly below `box`, falling to 0 at `maxGap`. */
+function measureNearness({ bottom }: Box, boxes: Box[], maxGap: number): number {
   const gaps = boxes.filter((box) => getCenterY(box) > bottom).map(({ top }) => top - bottom);
   return 1 - Math.max(0, Math.min(maxGap, ...gaps)) / maxGap;
 }
 
-/** Uneven frames can split a paragraph, and its later lines then look like headings. */
-function continuesText(document: ScreenDocument, { lines: [line] }: Paragraph): boolean {
-  const above = findLineAbove(document, line);
-  return (
-    above !== null &&
-    getWidth(above) > MIN_WRAPPED_WIDTH &&
-    getVerticalGap(above, line) < getHeight(line) / 2 &&
-    getSizeRatio(getCharacterWidth(above), getCharacterWidth(line)) < MAX_SAME_FONT_RATIO
-  );
-}
-
-/** The wide spaces of large type can split a heading into cells. */
-function joinRow({ rows }: ScreenDocument, { value, paragraphs }: Heading): string {
-  const [line, ...otherLines] = paragraphs.flatMap(({ lines }) => lines);
-  const cells = rows[line.rowIndex].lines.filter(
-    (cell) =>
-      cell.relativeHeight > MIN_LARGE_HEIGHT &&
-      cell.text.length > 2 &&
-      getHorizontalOverlap(cell, line) > -getHeight(line),
-  );
-  return cells.length > 1 && cells.includes(line) && otherLines.length === 0
-    ? formatTitle(joinText(cells, ' '))
-    : value;
-}
-
-/** Returns the headings, with the features that come from a kind's `words`. */
-export function listTitles(document: ScreenDocument, words: TitleWords): TitleCandidate[] {
-  const categories = new Map(
-    document.paragraphs.map((paragraph) => [paragraph, listCategories([paragraph], words)]),
-  );
+/** Returns the possible titles of a page, the best first. */
+export function rankTitles(document: ScreenDocument, options: TitleOptions): string[] {
+  const { words, anchors = [], isHeadline, isUnlikely } = options;
   const captions = document.paragraphs.filter((paragraph) =>
-    categories.get(paragraph)?.includes('caption'),
+    listCategories([paragraph], words).includes('caption'),
   );
-  return listHeadings(document).map((heading) => {
+  const phrases = document.paragraphs.filter(({ tokens }) => tokens.length > 1);
+  const prices = document.amounts.filter(({ isAmbiguous }) => !isAmbiguous && !isHeadline);
+  const candidates = listHeadings(document).map((heading) => {
     const { paragraphs, value } = heading;
-    const ownCategories = paragraphs.flatMap((paragraph) => categories.get(paragraph) ?? []);
+    const [first, last] = [paragraphs[0], paragraphs[paragraphs.length - 1]];
+    const categories = listCategories(paragraphs, words);
+    const price = prices.find(({ paragraph }) => paragraphs.includes(paragraph));
+    const endsWithPrice =
+      price?.paragraph === first && anchors.includes(price.line) && price.index >= MIN_NAME_LENGTH;
+    const wordCount = value.match(/[^\s\d]{3,}/g)?.length ?? 0;
     const features = {
       ...heading.features,
-      relativeLength: Math.min(1, (value.match(/[^\s\d]{3,}/g)?.length ?? 0) / MAX_COUNTED_WORDS),
-      hasNameWord: ownCategories.includes('name'),
-      hasNonNameWord: ownCategories.includes('nonName'),
-      hasAmount: document.amounts.some(
-        (amount) => !amount.isAmbiguous && paragraphs.includes(amount.paragraph),
-      ),
-      nearnessToCaption: measureNearnessAbove(heading, captions, MAX_CAPTION_GAP),
-      continuesText: continuesText(document, paragraphs[0]),
-      isAfterCaption: captions.some(({ bottom }) => bottom < paragraphs[0].top),
+      headlineLength: isHeadline && Math.min(1, wordCount / MAX_COUNTED_WORDS),
+      startsWithSectionName: isHeadline && first.tokens.length === 1 && last.tokens.length > 3,
+      isControl: heading.features.isControl && !categories.includes('name'),
+      hasNameWord: categories.includes('name'),
+      hasNonNameWord: categories.includes('nonName'),
+      isCaption:
+        /[·•]/.test(value) ||
+        (captions.includes(first) && !removeTerms(words, first.tokens).length),
+      hasAmount: price !== undefined && !endsWithPrice,
+      isUnlikely: isUnlikely?.(heading),
       // Text inside a picture or a map lines up with nothing.
-      isAligned: document.paragraphs.some(
-        (other) =>
-          other.tokens.length > 1 &&
-          !paragraphs.includes(other) &&
-          getAlignmentOffset(other, paragraphs[0]) < ALIGNMENT_TOLERANCE,
+      isAligned: phrases.some(
+        (other) => other !== first && getAlignmentOffset(other, first) < MAX_GAP.alignment,
       ),
+      nearnessToCaption: measureNearness(last, captions, MAX_GAP.caption),
+      nearnessToAnchor: measureNearness(last, anchors, MAX_GAP.anchor),
+      isNextToAnchor: anchors.some((anchor) => getVerticalGap(last, anchor) < MAX_GAP.neighbor),
     };
-    return { ...heading, value: joinRow(document, heading), features };
+    return {
+      value: endsWithPrice ? formatTitle(first.text.slice(0, price.index)) : value,
+      features,
+    };
   });
+  return rankCandidates(document, DECISION, candidates).candidates.map(({ value }) => value);
 }

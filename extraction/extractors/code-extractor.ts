@@ -1,28 +1,20 @@
 import { createFields, type LeafFields } from '@/domain/leaves/leaf-fields';
+import { rankTitles } from '@/extraction/entities/titles';
 import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
-import {
-  findOffer,
-  rankBarcodeTitles,
-  rankDiscountTitles,
-} from '@/extraction/extractors/code/code-title';
+import { findOffer, listDiscountTitles } from '@/extraction/extractors/code/code-title';
 import { rankDiscountCodes } from '@/extraction/extractors/code/discount-code';
 import { rankExpiryDates } from '@/extraction/extractors/code/expiry';
 import { findWifiCredentials } from '@/extraction/extractors/code/wifi-credentials';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { DISCOUNT_HINTS, SCAN_INSTRUCTION } from '@/extraction/lexicon/code-words';
+import { BARCODE_WORDS, DISCOUNT_HINTS, SCAN_INSTRUCTION } from '@/extraction/lexicon/code-words';
 import { findLinks, getHostName } from '@/extraction/parsers/link-parser';
-import type { WifiCredentials } from '@/extraction/parsers/wifi-payload-parser';
 import type { Features, Ranking } from '@/extraction/ranking/rank-candidates';
-import {
-  createReviewHints,
-  createUnscoredRanking,
-  type FieldCandidate,
-} from '@/extraction/ranking/review-hints';
+import { createReviewHints, type FieldCandidate } from '@/extraction/ranking/review-hints';
 
 interface CodeDetails {
   fields: Partial<LeafFields<'code'>>;
-  title: Ranking<FieldCandidate<string>>;
-  codeText: Ranking<FieldCandidate<string>>;
+  titles: string[];
+  codes: Ranking<FieldCandidate> | string[];
 }
 
 function computeKindFeatures(document: ScreenDocument): Features {
@@ -38,62 +30,44 @@ function computeKindFeatures(document: ScreenDocument): Features {
   };
 }
 
-function describeWifi({ networkName, password }: WifiCredentials): CodeDetails {
-  return {
-    fields: { codeType: 'wifi', networkName },
-    title: createUnscoredRanking(
-      networkName === null ? 'Wi-Fi password' : `${networkName} Wi-Fi`,
-      [],
-    ),
-    codeText: createUnscoredRanking(password, []),
-  };
+function readWifi(document: ScreenDocument): CodeDetails | null {
+  const credentials = findWifiCredentials(document);
+  if (credentials === null) return null;
+  const { networkName, password: codeText } = credentials;
+  const title = networkName === null ? 'Wi-Fi password' : `${networkName} Wi-Fi`;
+  return { fields: { codeType: 'wifi', codeText, networkName }, titles: [title], codes: [] };
 }
 
-function describeBarcode(document: ScreenDocument, codeText: CodeDetails['codeText']): CodeDetails {
-  const titles = rankBarcodeTitles(document);
-  const [link] = findLinks(codeText.best?.value ?? '');
-  const defaultTitle = link === undefined ? 'QR code' : `QR code for ${getHostName(link)}`;
-  return {
-    fields: { codeType: 'qr' },
-    title: titles.best ? titles : createUnscoredRanking(defaultTitle, []),
-    codeText,
-  };
+function listBarcodeTitles(document: ScreenDocument): string[] {
+  const [link] = findLinks(document.input.barcodes[0] ?? '');
+  const names = rankTitles(document, { words: BARCODE_WORDS }).filter(
+    (name) => !/scan|qr/i.test(name),
+  );
+  return [...names, link === undefined ? 'QR code' : `QR code for ${getHostName(link)}`];
 }
 
 /** A barcode is the code, unless an offer comes with a printed one. */
 function readCode(document: ScreenDocument): CodeDetails {
   const { barcodes } = document.input;
   const offer = findOffer(document);
-  const printedCodes = rankDiscountCodes(document, offer?.text ?? null);
-  const printedCode = printedCodes.best?.value ?? null;
+  const codes = rankDiscountCodes(document, offer?.text ?? null);
+  const codeText = codes.best?.value;
   const hasBarcode = barcodes.length > 0 || SCAN_INSTRUCTION.test(document.text);
-  const payloads = createUnscoredRanking(
-    barcodes[0] ?? null,
-    [...barcodes, printedCode ?? []].flat(),
-  );
-  if (hasBarcode && offer === null) return describeBarcode(document, payloads);
-  const title = rankDiscountTitles(document, offer, printedCode);
-  return hasBarcode && printedCode === null
-    ? { fields: { codeType: 'qr' }, title, codeText: payloads }
-    : { fields: { codeType: 'discount' }, title, codeText: printedCodes };
+  const titles =
+    hasBarcode && !offer
+      ? listBarcodeTitles(document)
+      : listDiscountTitles(document, offer, codeText);
+  return hasBarcode && !(offer && codeText)
+    ? { fields: { codeType: 'qr', codeText: barcodes[0] }, titles, codes: barcodes }
+    : { fields: { codeType: 'discount', codeText }, titles, codes };
 }
 
 function extractCode(document: ScreenDocument): ExtractedDraft[] {
-  const credentials = findWifiCredentials(document);
-  const { fields, title, codeText } = credentials ? describeWifi(credentials) : readCode(document);
+  const { titles, codes, ...details } = readWifi(document) ?? readCode(document);
   const expiresAt = rankExpiryDates(document);
-  return [
-    {
-      kind: 'code',
-      title: title.best?.value ?? '',
-      fields: createFields('code', {
-        ...fields,
-        codeText: codeText.best?.value,
-        expiresAt: expiresAt.best?.value,
-      }),
-      ...createReviewHints({ title, codeText, expiresAt }),
-    },
-  ];
+  const fields = createFields('code', { ...details.fields, expiresAt: expiresAt.best?.value });
+  const hints = createReviewHints({ title: titles, codeText: codes, expiresAt });
+  return [{ kind: 'code', title: titles[0], fields, ...hints }];
 }
 
 export const codeExtractor: Extractor = { computeKindFeatures, extractDrafts: extractCode };

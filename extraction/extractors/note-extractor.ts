@@ -29,30 +29,22 @@ function computeKindFeatures(document: ScreenDocument): Features {
 }
 
 function extractNote(document: ScreenDocument): ExtractedDraft[] {
-  const [title = '', ...otherTitles] = listNoteTitles(document);
+  const titles = listNoteTitles(document);
   const ranking = rankDeadlines(document);
-  const deadline = ranking.best?.value ?? null;
+  const deadline = ranking.best?.value;
   // Any date that is still ahead is offered, however unlikely it is.
-  const otherDates = ranking.candidates.flatMap(({ value, features }) =>
+  const suggestions = ranking.candidates.flatMap(({ value, features }) =>
     value === null || value === deadline || features.isPast || features.isTimeAlone ? [] : value,
   );
-  return [
-    {
-      kind: 'note',
-      title,
-      fields: createFields('note', { text: formatText(document), deadline }),
-      uncertainFields: createReviewHints({ deadline: ranking }).uncertainFields,
-      suggestions: { title: otherTitles, deadline: otherDates },
-    },
-  ];
+  const fields = createFields('note', { text: formatText(document), deadline });
+  const hints = createReviewHints({ title: titles, deadline: { ...ranking, suggestions } });
+  return [{ kind: 'note', title: titles[0], fields, ...hints }];
 }
 
 function extractCustom(document: ScreenDocument): ExtractedDraft[] {
-  const [title = '', ...otherTitles] = listNoteTitles(document);
+  const titles = listNoteTitles(document);
   const fields = createFields('custom', { text: formatText(document) });
-  return [
-    { kind: 'custom', title, fields, uncertainFields: [], suggestions: { title: otherTitles } },
-  ];
+  return [{ kind: 'custom', title: titles[0], fields, ...createReviewHints({ title: titles }) }];
 }
 
 export const noteExtractor: Extractor = { computeKindFeatures, extractDrafts: extractNote };

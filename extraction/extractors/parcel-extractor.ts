@@ -2,7 +2,7 @@ import { createFields } from '@/domain/leaves/leaf-fields';
 import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
 import { listNamedCarriers, rankCarriers } from '@/extraction/extractors/parcel/carrier';
 import { readDelivery } from '@/extraction/extractors/parcel/delivery';
-import { rankParcelTitles } from '@/extraction/extractors/parcel/parcel-title';
+import { listParcelTitles } from '@/extraction/extractors/parcel/parcel-title';
 import { rankTrackingNumbers } from '@/extraction/extractors/parcel/tracking-number';
 import { findDocumentLinks } from '@/extraction/layout/page-link';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
@@ -35,7 +35,7 @@ function extractParcel(document: ScreenDocument): ExtractedDraft[] {
   const { ranking: dates, isDelivered } = readDelivery(document);
   const trackingNumber = numbers.best?.value ?? null;
   const carrier = carriers.best?.value ?? null;
-  const titles = rankParcelTitles(document, carrier);
+  const titles = listParcelTitles(document, carrier);
   // The carrier's own page comes first: a printed link may be misread, or part of a scam message.
   const trackingUrl =
     getTrackingUrl(carrier, trackingNumber) ??
@@ -46,7 +46,7 @@ function extractParcel(document: ScreenDocument): ExtractedDraft[] {
   return [
     {
       kind: 'parcel',
-      title: titles.best?.value ?? '',
+      title: titles[0],
       fields: createFields('parcel', {
         carrier,
         trackingNumber,

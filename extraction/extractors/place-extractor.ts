@@ -4,18 +4,19 @@ import { listCategories } from '@/extraction/entities/term-context';
 import { createUncertainField, type ExtractedDraft, type Extractor } from '@/extraction/extractor';
 import { rankAddresses } from '@/extraction/extractors/place/address';
 import { readHoursText } from '@/extraction/extractors/place/hours-table';
-import { rankPlaceTitles } from '@/extraction/extractors/place/place-title';
+import { listPlaceNames } from '@/extraction/extractors/place/place-title';
 import { findDocumentLinks } from '@/extraction/layout/page-link';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { WEEKDAY_PREFIXES } from '@/extraction/lexicon/date-words';
 import { MENU_WORDS } from '@/extraction/lexicon/place-words';
 import { parseCoordinates } from '@/extraction/parsers/coordinates-parser';
+import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
 import { parseOpeningHours, type OpeningHours } from '@/extraction/parsers/opening-hours-parser';
 import type { Features } from '@/extraction/ranking/rank-candidates';
-import { createReviewHints, createUnscoredRanking } from '@/extraction/ranking/review-hints';
+import { createReviewHints } from '@/extraction/ranking/review-hints';
 
 const TIME_RANGE_HINT =
-  /(?:\d[hap]?|[ap]\.?m\.?|noon) ?(?:-|to|till?|until|bis|à) ?(?:\d|noon|mid)|hours/i;
+  /(?:\d[hap]?|[ap]\.?m\.?|noon) ?(?:-|to|till?|until|bis|à) ?(?:\d|noon|mid)|ing hours|24 hours/i;
 const COORDINATES_HINT = /\d\.\d{4}|°.*[ns]/i;
 const TRAILING_PRICE = /(?:[a-z)][ .]{1,12}|[$£€₹] ?)\d{1,4}(?:[.,]\d{1,2})?(?: ?€|\/-)?$/i;
 const MIN_MENU_ITEM_COUNT = 3;
@@ -40,7 +41,9 @@ function isMenu({ rows, paragraphs }: ScreenDocument): boolean {
 }
 
 function computeKindFeatures(document: ScreenDocument): Features {
-  const hours = TIME_RANGE_HINT.test(document.text) ? findHours(document) : null;
+  // An event has one day and its times, so it needs no parsing here.
+  const hasSeveralDays = document.dates.length !== 1 || !isCalendarForm(document.dates[0].dateForm);
+  const hours = hasSeveralDays && TIME_RANGE_HINT.test(document.text) ? findHours(document) : null;
   return {
     hasWeeklyHours:
       new Set(hours?.intervals.map(({ day }) => day)).size > 1 && !hours?.isEveryDayAssumed,
@@ -51,23 +54,20 @@ function computeKindFeatures(document: ScreenDocument): Features {
 
 function extractPlace(document: ScreenDocument): ExtractedDraft[] {
   const address = rankAddresses(document);
-  const title = rankPlaceTitles(document, address.best);
+  const titles = listPlaceNames(document, address.best);
   const phoneNumbers = document.phoneNumbers.map(({ text }) => text);
-  const phoneNumber = createUnscoredRanking(phoneNumbers[0] ?? null, phoneNumbers);
   const { intervals, isEveryDayAssumed, hasUnreadTimes } = findHours(document);
   const fields = createFields('place', {
     address: address.best?.value,
-    phoneNumber: phoneNumber.best?.value,
+    phoneNumber: phoneNumbers[0],
     hours: intervals,
     coordinates: findCoordinates(document),
   });
-  const hints = createReviewHints({ title, address, phoneNumber });
+  const hints = createReviewHints({ title: titles, address, phoneNumber: phoneNumbers });
   if (isEveryDayAssumed || (hasUnreadTimes && intervals.length > 0)) {
     hints.uncertainFields.push(createUncertainField('hours', null));
   }
-  return [
-    { kind: 'place', title: title.best?.value ?? fields.address ?? 'Place', fields, ...hints },
-  ];
+  return [{ kind: 'place', title: titles[0], fields, ...hints }];
 }
 
 export const placeExtractor: Extractor = { computeKindFeatures, extractDrafts: extractPlace };

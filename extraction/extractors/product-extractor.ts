@@ -1,11 +1,12 @@
 import { createFields } from '@/domain/leaves/leaf-fields';
+import { rankTitles } from '@/extraction/entities/titles';
 import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
 import { rankPrices } from '@/extraction/extractors/product/price';
-import { rankProductTitles } from '@/extraction/extractors/product/product-title';
-import { findDocumentLinks, findPageLink } from '@/extraction/layout/page-link';
+import { listPageLinks } from '@/extraction/layout/page-link';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { PRODUCT_TITLE_WORDS } from '@/extraction/lexicon/product-words';
 import type { Features } from '@/extraction/ranking/rank-candidates';
-import { createReviewHints, createUnscoredRanking } from '@/extraction/ranking/review-hints';
+import { createReviewHints } from '@/extraction/ranking/review-hints';
 
 /** A price and the one that it replaces. */
 const MAX_PRICE_COUNT = 2;
@@ -20,16 +21,12 @@ function computeKindFeatures({ amounts, rows }: ScreenDocument): Features {
 
 function extractProduct(document: ScreenDocument): ExtractedDraft[] {
   const price = rankPrices(document);
-  const title = rankProductTitles(document, price.best?.amount);
-  const storeUrl = createUnscoredRanking(findPageLink(document), findDocumentLinks(document));
-  return [
-    {
-      kind: 'product',
-      title: title.best?.value ?? 'Product',
-      fields: createFields('product', { price: price.best?.value, storeUrl: storeUrl.best?.value }),
-      ...createReviewHints({ title, price, storeUrl }),
-    },
-  ];
+  const anchors = price.best?.amount ? [price.best.amount.line] : [];
+  const titles = rankTitles(document, { words: PRODUCT_TITLE_WORDS, anchors });
+  const urls = listPageLinks(document);
+  const fields = createFields('product', { price: price.best?.value, storeUrl: urls[0] });
+  const hints = createReviewHints({ title: titles, price, storeUrl: urls });
+  return [{ kind: 'product', title: titles[0] ?? 'Product', fields, ...hints }];
 }
 
 export const productExtractor: Extractor = { computeKindFeatures, extractDrafts: extractProduct };

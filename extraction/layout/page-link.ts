@@ -38,11 +38,8 @@ export function parseAddressBar(text: string): string | null {
   return isAddressBar ? (findLinks(text)[0] ?? null) : null;
 }
 
-/** Returns the first link to a page, else the site in a browser's address bar. */
-export function findPageLink(document: ScreenDocument): string | null {
-  return (
-    findDocumentLinks(document).find(hasPath) ??
-    document.lines.map(({ text }) => parseAddressBar(text)).find((url) => url !== null) ??
-    null
-  );
+/** Returns the links to pages, then the site in a browser's address bar. */
+export function listPageLinks(document: ScreenDocument): string[] {
+  const sites = document.lines.flatMap(({ text }) => parseAddressBar(text) ?? []);
+  return [...findDocumentLinks(document).filter(hasPath), ...sites];
 }

@@ -22,14 +22,14 @@ export const SCAN_INSTRUCTION = createPhrasePattern(
 );
 
 export const OFFER_NOUN = createPhrasePattern(`
-  off, discount, cashback, cash back, bonus, credit, voucher, gift/egift card, to spend, rabatt, korting,
+  off, discount, cashback, cash back, back, bonus, credit, voucher, gift/egift card, to spend, rabatt, korting,
   de reduction/descuento/desconto, di sconto`);
 export const OFFER_VERB = createPhrasePattern('save, extra, take, flat, get, won, up to, upto');
 export const FREE_OFFER = createPhrasePattern(
   'free shipping/delivery, buy #/one/two get #/one free, buy #/one/two get #/one, half price, 2 for 1, 3 for 2',
 );
 
-export const BARCODE_TITLE_WORDS = createLexicon({
+export const BARCODE_WORDS = createLexicon({
   name: 'card, membership, club, rewards, pass, gym',
   nonName: 'scan, qr, barcode, member since, valid, expires',
   caption: 'scan, member',

@@ -58,12 +58,12 @@ export const NOTICE_SUBJECT = createPhrasePattern(`
   rent, permit, licence, license, passport, payment, order, loan, premium, assignment`);
 
 /** A heading with one of these could come from any sender. */
-export const GENERIC_HEADING_WORD = createPhrasePattern(`
+export const GENERIC_WORD = createPhrasePattern(`
   your, you, we, thanks, thank, reminder, courtesy, action needed/required, important, current, new, tax invoice,
   is ready/due/available, due, overdue, ending, expiring`);
 
 export const NOTE_TITLE_WORDS = createLexicon({
-  name: 'list, notes, ideas, bill, invoice, notice, receipt, essay, assignment, homework, summary',
+  name: 'list, notes, ideas, bill, invoice, notice, receipt, essay, assignment, homework, summary, chats, settings',
   nonName: 'hi, hello, dear, to me, unsubscribe, swipe up, total, subtotal, sign out',
   caption: 'inbox, edited, due',
 });

@@ -39,6 +39,5 @@ export const ORDER_LABELS = {
   password: `password, passcode, passphrase, pass, pw, pwd, password's, network/security/wireless/wifi/wpa key,
     wi fi key, wpa # key, passwort, mot de passe, contrasena, senha, wachtwoord`,
   phoneNumber: 'phone, tel, telephone, call, call us, mobile, whatsapp',
-
   total: 'total, subtotal, amount, amount due, balance',
 };

@@ -46,9 +46,10 @@ export const PRODUCT_TITLE_WORDS = createLexicon({
     pro, max, mini, ultra, nike, adidas, puma, samsung, sony, apple, # gb/tb/ml/inch/mm/cm/oz`,
   nonName: `${PURCHASE_BUTTONS}, # reviews/ratings/sold/orders, in/out of stock, in stock, sold out/by, bought in,
     free shipping/delivery/returns, # off, select, choose, size guide/chart, colour(s), color(s), visit the,
-    limited time, best seller, qty, quantity, inclusive of, search, price, add to, swipe, tap, learn more,
+    limited time, flash sale(s), time/items left, official store, on delivery,
+    best seller, qty, quantity, inclusive of, search, price, add to, swipe, tap, learn more,
     more about, condition(s), specifications, notify me, find in/your store, write a review, payments, you,
     your, chat, inquiry, availability, similar, also like, category, uk/us/eu #`,
-  caption:
-    '# review(s)/rating(s)/sold, sku, sold by, brand, select size/color/colour, in stock, condition',
+  caption: `# review(s)/rating(s)/sold, sku, sold by, brand, select size/color/colour, in stock, condition,
+    men's/women's running/road/trail/training/basketball/shoes/clothing, flash sale(s), time left`,
 });

@@ -1,6 +1,13 @@
 import type { FieldValue, UncertainField } from '@/domain/leaves/draft';
 import { createUncertainField, type ExtractedDraft } from '@/extraction/extractor';
-import type { Candidate, Ranking } from '@/extraction/ranking/rank-candidates';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import {
+  NONE_CANDIDATE,
+  rankCandidates,
+  type Candidate,
+  type Decision,
+  type Ranking,
+} from '@/extraction/ranking/rank-candidates';
 
 export interface FieldCandidate<
   Value extends FieldValue = FieldValue,
@@ -15,6 +22,19 @@ export interface FieldCandidate<
   alternatives?: Value[];
 }
 
+/** Ranks `candidates` against leaving the field empty. */
+export function rankField<Name extends string, Item extends Candidate<NoInfer<Name>>>(
+  document: ScreenDocument,
+  decision: Decision<Name | 'isNone'>,
+  candidates: Item[],
+): Ranking<Item> {
+  // The empty candidate never becomes `best`, so it needs no other property of `Item`.
+  return rankCandidates<string, Candidate>(document, decision, [
+    ...candidates,
+    NONE_CANDIDATE,
+  ]) as Ranking<Item>;
+}
+
 function listUncertainFields(
   fieldName: string,
   ranking: Ranking<FieldCandidate>,
@@ -26,26 +46,21 @@ function listUncertainFields(
   return [createUncertainField(fieldName, best.sourceText ?? null, alternatives)];
 }
 
-/** Returns a draft's suggestions and "Check this" marks. The keys are field names or "title". */
+/**
+ * Returns a draft's suggestions and "Check this" marks. The keys are field names or "title".
+ * An array holds a certain value and then its suggestions.
+ */
 export function createReviewHints(
-  rankingsByName: Record<string, Ranking<FieldCandidate>>,
+  rankingsByName: Record<string, Ranking<FieldCandidate> | string[]>,
 ): Required<Pick<ExtractedDraft, 'uncertainFields' | 'suggestions'>> {
-  const entries = Object.entries(rankingsByName);
-  return {
-    uncertainFields: entries.flatMap(([name, ranking]) => listUncertainFields(name, ranking)),
-    suggestions: Object.fromEntries(entries.map(([name, ranking]) => [name, ranking.suggestions])),
-  };
-}
-
-/** For a field that needs no decision: `value` is certain, and the rest of `values` are suggestions. */
-export function createUnscoredRanking(
-  value: string | null,
-  values: string[],
-): Ranking<FieldCandidate<string>> {
-  return {
-    candidates: [],
-    best: value === null ? null : { value, features: {} },
-    suggestions: values.filter((other) => other !== value),
-    isUncertain: false,
-  };
+  const uncertainFields: UncertainField[] = [];
+  const suggestions: Record<string, FieldValue[]> = {};
+  for (const [name, ranking] of Object.entries(rankingsByName)) {
+    const isList = Array.isArray(ranking);
+    suggestions[name] = isList
+      ? ranking.filter((text) => text !== ranking[0])
+      : ranking.suggestions;
+    if (!isList) uncertainFields.push(...listUncertainFields(name, ranking));
+  }
+  return { uncertainFields, suggestions };
 }

@@ -8,8 +8,8 @@ import { CODE_CONTEXT_WORDS, COPY_BUTTON, NON_CODE_WORD } from '@/extraction/lex
 import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
 import { repairDigits } from '@/extraction/parsers/digit-repair';
-import { NONE_CANDIDATE, rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
-import type { FieldCandidate } from '@/extraction/ranking/review-hints';
+import type { Ranking } from '@/extraction/ranking/rank-candidates';
+import { rankField, type FieldCandidate } from '@/extraction/ranking/review-hints';
 import weights from '@/extraction/weights/code/code-text.generated.json';
 
 /** A gift card's groups of four, or one word. */
@@ -123,8 +123,5 @@ export function rankDiscountCodes(
         features.isAlone ||
         features.hasLettersAndDigits,
     );
-  return rankCandidates<keyof typeof priors, CodeCandidate>(document, DECISION, [
-    ...candidates,
-    NONE_CANDIDATE,
-  ]);
+  return rankField(document, DECISION, candidates);
 }

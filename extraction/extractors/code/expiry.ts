@@ -4,8 +4,8 @@ import { LAST_DAY_PRIORS, listLastDays } from '@/extraction/entities/last-days';
 import { findTermContext } from '@/extraction/entities/term-context';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { EXPIRY_WORDS } from '@/extraction/lexicon/code-words';
-import { NONE_CANDIDATE, rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
-import type { FieldCandidate } from '@/extraction/ranking/review-hints';
+import type { Ranking } from '@/extraction/ranking/rank-candidates';
+import { rankField, type FieldCandidate } from '@/extraction/ranking/review-hints';
 import weights from '@/extraction/weights/code/expiry.generated.json';
 
 const priors = {
@@ -32,5 +32,5 @@ export function rankExpiryDates(document: ScreenDocument): Ranking<FieldCandidat
     };
     return { ...day, features };
   });
-  return rankCandidates(document, DECISION, [...candidates, NONE_CANDIDATE]);
+  return rankField(document, DECISION, candidates);
 }

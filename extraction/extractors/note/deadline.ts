@@ -79,7 +79,8 @@ function createCandidate(
 
 export function rankDeadlines(document: ScreenDocument): Ranking<DeadlineCandidate> {
   const days = listLastDays(document);
-  const statuses = days.length === 0 ? [] : listCategories(document.paragraphs, STATUS_WORDS);
+  if (days.length === 0) return rankCandidates(document, DECISION, []);
+  const statuses = listCategories(document.paragraphs, STATUS_WORDS);
   const isOutstanding = statuses.includes('outstanding') || statuses.includes('overdue');
   const features = {
     isNone: true,

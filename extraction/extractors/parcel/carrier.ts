@@ -6,8 +6,8 @@ import { tokenizeText } from '@/extraction/lexicon/lexicon';
 import { CARRIER_SUFFIX, NON_CARRIER_WORD } from '@/extraction/lexicon/parcel-words';
 import { findCarrierNames, type CarrierName } from '@/extraction/parsers/carrier-table';
 import { listPossibleCarriers } from '@/extraction/parsers/tracking-number-parser';
-import { NONE_CANDIDATE, rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
-import type { FieldCandidate } from '@/extraction/ranking/review-hints';
+import type { Ranking } from '@/extraction/ranking/rank-candidates';
+import { rankField, type FieldCandidate } from '@/extraction/ranking/review-hints';
 import weights from '@/extraction/weights/parcel/carrier.generated.json';
 
 const NAME = /\d?[a-z][a-z&-]{1,15}(?: [a-z&][a-z&-]{0,15}){0,2}/;
@@ -48,7 +48,7 @@ export function rankCarriers(
 ): Ranking<CarrierCandidate> {
   const isNumberLine = (text: string): boolean =>
     number?.sourceText !== undefined && text.endsWith(number.sourceText);
-  return rankCandidates<keyof typeof priors, CarrierCandidate>(document, DECISION, [
+  return rankField(document, DECISION, [
     ...namedCarriers.map((value) => ({
       value,
       features: {
@@ -69,6 +69,5 @@ export function rankCarriers(
     ...document.lines
       .filter(({ text }) => CARRIER_SUFFIX.test(text) || isNumberLine(text))
       .flatMap(({ text }) => readLeadingName(text, { precedesNumber: isNumberLine(text) })),
-    NONE_CANDIDATE,
   ]);
 }

@@ -4,8 +4,8 @@ import { LAST_DAY_PRIORS, listLastDays, type LastDay } from '@/extraction/entiti
 import { findTermContext, listCategories } from '@/extraction/entities/term-context';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { PARCEL_STATUS_WORDS } from '@/extraction/lexicon/parcel-words';
-import { NONE_CANDIDATE, rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
-import type { FieldCandidate } from '@/extraction/ranking/review-hints';
+import type { Ranking } from '@/extraction/ranking/rank-candidates';
+import { rankField, type FieldCandidate } from '@/extraction/ranking/review-hints';
 import weights from '@/extraction/weights/parcel/expected-date.generated.json';
 
 const WEEKDAY_ALONE = /^(?:mon|tues|wednes|thurs|fri|satur|sun)day(?:$| at)/i;
@@ -79,7 +79,7 @@ export function readDelivery(document: ScreenDocument): {
 } {
   const { referenceDate: date, timeZone } = document.dateContext;
   const status = findStatus(document);
-  const today = {
+  const today: DeliveryCandidate = {
     value: { date, time: null, timeZone },
     isDoubtful: true,
     features: { isImpliedToday: true },
@@ -88,10 +88,9 @@ export function readDelivery(document: ScreenDocument): {
     .map((day) => (status === 'delivered' ? moveWeekdayToPast(day, date) : day))
     .filter(({ value }) => status !== 'delivered' || value.date <= date)
     .map((day) => createCandidate(document, day));
-  const ranking = rankCandidates<keyof typeof priors, DeliveryCandidate>(document, DECISION, [
+  const ranking = rankField(document, DECISION, [
     ...candidates,
     ...(status === 'inTransit' ? [] : [today]),
-    NONE_CANDIDATE,
   ]);
   return {
     ranking,

@@ -1,5 +1,5 @@
 import { composePattern } from '@/domain/pattern';
-import { listSenders, SENDER_PRIORS } from '@/extraction/entities/senders';
+import { rankSenderTitles } from '@/extraction/entities/senders';
 import { listCategories } from '@/extraction/entities/term-context';
 import { findLineBelow } from '@/extraction/layout/neighbors';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
@@ -7,16 +7,10 @@ import { formatTitle } from '@/extraction/layout/title';
 import { tokenizeText } from '@/extraction/lexicon/lexicon';
 import { ITEM_DETAIL, PARCEL_STATUS_WORDS } from '@/extraction/lexicon/parcel-words';
 import { findCarrierNames } from '@/extraction/parsers/carrier-table';
-import { rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
-import type { FieldCandidate } from '@/extraction/ranking/review-hints';
-import weights from '@/extraction/weights/parcel/title.generated.json';
 
 const DETAIL_LINE = composePattern`^${ITEM_DETAIL}|\bqty`;
 const LEADING_COUNT = /^\d ?[x×] (?=[a-z]{3})/i;
 const NON_ITEM_TEXT = composePattern`${DETAIL_LINE}|[:#]|\d{6}|^\W*\d|^items?\b`;
-
-const priors = { ...SENDER_PRIORS, hasCue: 3, isItem: 9, isCarrierOnly: 3 };
-const DECISION = { name: 'parcel/title', fieldName: 'title', priors, weights };
 
 function findItemName(document: ScreenDocument): string | null {
   const item = document.paragraphs.find((paragraph) => {
@@ -33,20 +27,12 @@ function findItemName(document: ScreenDocument): string | null {
 }
 
 /** Names a parcel by its content, its sender or its carrier. */
-export function rankParcelTitles(
-  document: ScreenDocument,
-  carrier: string | null,
-): Ranking<FieldCandidate<string>> {
-  const itemName = findItemName(document);
-  const senders = listSenders(document).filter(
-    ({ name, features }) =>
-      (features.hasCue || features.isInHeader || features.isFirstLine) &&
-      !carrier?.includes(name) &&
-      findCarrierNames(tokenizeText(name)).length === 0,
-  );
-  return rankCandidates(document, DECISION, [
-    ...(itemName ? [{ value: itemName, features: { isItem: true } }] : []),
-    ...senders.map(({ name, features }) => ({ value: `Parcel from ${name}`, features })),
-    { value: carrier === null ? 'Parcel' : `${carrier} parcel`, features: { isCarrierOnly: true } },
-  ]);
+export function listParcelTitles(document: ScreenDocument, carrier: string | null): string[] {
+  const plainTitle = carrier === null ? 'Parcel' : `${carrier} parcel`;
+  const titles = rankSenderTitles(document, plainTitle, ({ name, features }) => {
+    const isCarrier = carrier?.includes(name) || findCarrierNames(tokenizeText(name)).length > 0;
+    const isStated = features.hasCue || features.isInHeader || features.isFirstLine;
+    return isStated && !isCarrier ? `Parcel from ${name}` : null;
+  });
+  return [findItemName(document) ?? [], titles].flat();
 }

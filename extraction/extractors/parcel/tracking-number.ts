@@ -12,8 +12,8 @@ import {
   normalizeTrackingNumber,
   parseTrackingNumber,
 } from '@/extraction/parsers/tracking-number-parser';
-import { NONE_CANDIDATE, rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
-import type { FieldCandidate } from '@/extraction/ranking/review-hints';
+import type { Ranking } from '@/extraction/ranking/rank-candidates';
+import { rankField, type FieldCandidate } from '@/extraction/ranking/review-hints';
 import weights from '@/extraction/weights/parcel/tracking-number.generated.json';
 
 const LENGTH = { min: 6, usual: 10, max: 40 };
@@ -118,9 +118,8 @@ export function rankTrackingNumbers(
     .filter(({ length }) => length <= LENGTH.max)
     .map((text) => parseCandidate(text, carriers))
     .filter(({ features }) => features.hasValidFormat);
-  return rankCandidates<keyof typeof priors, TrackingCandidate>(document, DECISION, [
+  return rankField(document, DECISION, [
     ...verifiedNumbers,
     ...listPrintedNumbers(document, entities, carriers),
-    NONE_CANDIDATE,
   ]);
 }

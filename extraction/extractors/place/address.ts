@@ -2,8 +2,8 @@ import { findLabelledTexts } from '@/extraction/entities/entity';
 import { hasLabel } from '@/extraction/entities/labels';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { STREET_TYPE } from '@/extraction/lexicon/address-words';
-import { NONE_CANDIDATE, rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
-import type { FieldCandidate } from '@/extraction/ranking/review-hints';
+import type { Ranking } from '@/extraction/ranking/rank-candidates';
+import { rankField, type FieldCandidate } from '@/extraction/ranking/review-hints';
 import weights from '@/extraction/weights/place/address.generated.json';
 
 /** "Shibuya, Tokyo" and "Storgatan, 4": an address in a format that the entity pass lacks. */
@@ -50,7 +50,7 @@ export function rankAddresses(document: ScreenDocument): Ranking<AddressCandidat
     !addresses.some(
       ({ address }) => address.includes(text) || text.startsWith(address.split(',')[0]),
     );
-  return rankCandidates<keyof typeof priors, AddressCandidate>(document, DECISION, [
+  return rankField(document, DECISION, [
     ...fullAddresses.map((entity, index) =>
       createCandidate(entity.address, entity.line, {
         isParsedAddress: true,
@@ -70,6 +70,5 @@ export function rankAddresses(document: ScreenDocument): Ranking<AddressCandidat
           !valueParagraphs.includes(paragraph),
       )
       .map(({ text, lines }) => createCandidate(text, lines[0], {})),
-    NONE_CANDIDATE,
   ]);
 }

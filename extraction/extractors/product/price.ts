@@ -12,13 +12,8 @@ import {
 } from '@/extraction/lexicon/product-words';
 import { getLocaleCurrency } from '@/extraction/parsers/currency-table';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
-import {
-  NONE_CANDIDATE,
-  rankCandidates,
-  type Features,
-  type Ranking,
-} from '@/extraction/ranking/rank-candidates';
-import type { FieldCandidate } from '@/extraction/ranking/review-hints';
+import type { Features, Ranking } from '@/extraction/ranking/rank-candidates';
+import { rankField, type FieldCandidate } from '@/extraction/ranking/review-hints';
 import weights from '@/extraction/weights/product/price.generated.json';
 
 const MAX_AMOUNT_COUNT = 40;
@@ -38,7 +33,6 @@ const priors = {
   isLabelledFormer: -3.5,
   isRate: -3.5,
   isUnrelated: -5,
-  hasUnrelatedWordAbove: -1.5,
   isHigherOfPair: -3,
   isAfterRecommendations: -3,
   isBesideButton: 1.5,
@@ -97,6 +91,7 @@ function computeWordFeatures(document: ScreenDocument, amount: Amount): Features
   const { previous } = findTermContext(document, WORDS_BEFORE_PRICE, amount);
   const { next } = findTermContext(document, WORDS_AFTER_PRICE, amount);
   const { paragraph, index, line, text, isAmbiguous, isUnmarked } = amount;
+  // A word above a price, such as "Save", is usually a button.
   const startsRow = index === 0 && document.rows[line.rowIndex].lines[0] === line;
   const isSigned = /^[-+] ?$/.test(paragraph.text.slice(0, index));
   return {
@@ -105,7 +100,6 @@ function computeWordFeatures(document: ScreenDocument, amount: Amount): Features
     isRate: previous.includes('instalment') || next.includes('rate'),
     isUnrelated:
       isSigned || next.includes('unrelated') || (!startsRow && previous.includes('unrelated')),
-    hasUnrelatedWordAbove: startsRow && previous.includes('unrelated'),
     isInSentence: line.text.replace(/[^a-z]/gi, '').length > (isUnmarked ? 5 : 24),
     isAmbiguous,
     isUnmarked,
@@ -166,8 +160,5 @@ export function rankPrices(document: ScreenDocument): Ranking<PriceCandidate> {
       ),
     },
   }));
-  return rankCandidates<PriceFeature, PriceCandidate>(document, DECISION, [
-    ...candidates,
-    NONE_CANDIDATE,
-  ]);
+  return rankField(document, DECISION, candidates);
 }

@@ -13,10 +13,11 @@ import {
   type ContinuationTest,
   type ListLine,
 } from '@/extraction/extractors/recipe/list-items';
-import { BULLET, QUANTITY } from '@/extraction/extractors/recipe/recipe-patterns';
+import { BULLET, QUANTITY, SUBHEADING } from '@/extraction/extractors/recipe/recipe-patterns';
 import { COMPONENT, PREPARATION, STAPLE } from '@/extraction/lexicon/recipe-words';
 
 const TRAILING_PHRASE = composePattern`^(?:\(|${PREPARATION}|\w{3,}ed$)`;
+const MAX_SPACING_RATIO = 1.3;
 const QUANTITY_AFTER_COMMA = /, \d/;
 const COMPONENT_NAME = composePattern`${COMPONENT}(?: \(.*\))?\W*$`;
 
@@ -37,8 +38,21 @@ function removeGroupNames(items: string[]): string[] {
   );
 }
 
+/** After the last quantity, a gap wider than any in the list starts an advertisement or a caption. */
+function removeTrailingText(lines: ListLine[]): ListLine[] {
+  const spacings = lines.map((line, index) => getLineSpacing(lines[index - 1] ?? line, line));
+  const lastIndex = lines
+    .map(({ text }) => QUANTITY.test(text) || BULLET.test(text))
+    .lastIndexOf(true);
+  const maxSpacing = MAX_SPACING_RATIO * Math.max(...spacings.slice(0, lastIndex + 1));
+  const endIndex = lines.findIndex(
+    ({ text }, index) => spacings[index] > maxSpacing && !SUBHEADING.test(text),
+  );
+  return lastIndex < 2 || endIndex === -1 ? lines : lines.slice(0, endIndex);
+}
+
 export function readIngredients(sectionLines: ListLine[]): string[] {
-  const lines = removeSubheadings(sectionLines);
+  const lines = removeSubheadings(removeTrailingText(sectionLines));
   const hasBullets = isBulleted(lines);
   const itemSpacing = findItemSpacing(lines);
   const isContinuation: ContinuationTest = (previous, line) => {

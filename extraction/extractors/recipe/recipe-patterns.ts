@@ -24,7 +24,7 @@ export const MEASURED_INGREDIENT = composePattern`^\W{0,3}[\d¼-¾⅐-⅞][\d¼-
 /** Captures the number of "1.", "2)", "Step 3" or "4 Stir". */
 export const STEP_NUMBER =
   /^(?:step ?(\d{1,2})(?: of \d+|\/\d+)?\b[.:) -]*|\(?(\d{1,2})(?:[.):](?!\d) ?| (?:- )?(?=[a-z])|$))/i;
-export const INSTRUCTION = composePattern`^(?=(?:\S+ ){3}|.*\.$)(?:${STEP_OPENING}|(?!brown )${COOKING_VERB} (?!of\b))`;
+export const INSTRUCTION = composePattern`^(?=(?:\S+ ){3}|.*\.$)(?:${STEP_OPENING}|(?!brown )${COOKING_VERB} (?!of\b)|[a-z ]+, ${COOKING_VERB}.*${COOKING_VERB})`;
 
 const HEADING_DETAILS =
   /(?: ?\(.{1,30}\)| (?:for|fur|pour|para|per|voor) .{1,20}| \W?\d.{0,20}| (?:serves|makes) .{1,12})?\W{0,4}$/;
@@ -33,8 +33,9 @@ export const STEPS_HEADING = composePattern`^\W{0,4}(?!preparation:? \d)(?:${STE
 export const CLOSING_HEADING = composePattern`^\W{0,4}${CLOSING_TITLE}${HEADING_DETAILS}`;
 
 const SUMMARY =
-  /^\W{0,3}(?:(?:serves|makes|servings?|yields?|(?:prep|cook|total)(?: time)?)[: -]+\d[^.]*$|(?:for |\d+ ?m\w* )?\d+ (?:servings?|people|items|likes|comments)\b|#[a-z])/;
+  /^\W{0,3}(?:(?:serves|makes|servings?|yields?|(?:prep|cook|total)(?: time)?)[: -]+\d[^.]*$|(?:for |\d+ ?m\w* )?\d+ (?:servings?|people|items|likes|comments)\b|[#@][a-z])/;
 /** Buttons and summary lines, which belong to neither list. */
 export const INTERFACE_TEXT = composePattern`^\W{0,3}${RECIPE_CONTROL}(?! (?:a|the) )|^(?:\W{0,3}(?:${RECIPE_BUTTON}|[\d./]{1,3}x)){1,5}(?!\.$)\W{0,3}$|${SUMMARY}`;
 export const SUBHEADING =
   /^\W{0,3}(?:for (?!frying|greasing|dusting|brushing)[a-z &-]{3,30}|garnish(?:es)?|toppings?|to (?:serve|garnish|finish|decorate|assemble)|(?:to )?make the \w+(?: \w+)?|[a-z][a-z &()-]{2,30}:)[^\w.]{0,3}$/i;
+export const NON_TITLE_TEXT = composePattern`${INGREDIENTS_HEADING}|^${STEPS_TITLE}$|${CLOSING_HEADING}|${INTERFACE_TEXT}|${MEASURED_INGREDIENT}|^\d+[.)]|\buntil\b|${INSTRUCTION}(?:the|an?) `;
