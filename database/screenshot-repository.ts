@@ -140,14 +140,6 @@ export async function deleteUnusedScreenshots(
   await registerTemporaryFiles(transaction, paths, now);
 }
 
-export function deleteUnusedScreenshot(
-  transaction: SqlConnection,
-  screenshot: Screenshot,
-  now: number,
-): Promise<void> {
-  return deleteUnusedScreenshots(transaction, [screenshot], now);
-}
-
 export function dismissScreenshot(
   connection: SqlConnection,
   { assetId, contentHash }: Pick<Screenshot, 'assetId' | 'contentHash'>,

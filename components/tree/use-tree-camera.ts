@@ -38,8 +38,8 @@ export function useTreeCamera(metrics: TreeMetrics, viewport: Size, initialY: nu
   const [zoomLevel, setZoomLevel] = useState(getZoomLevel(initialScale, minScale));
   useAnimatedReaction(
     () => getZoomLevel(scale.get(), minScale),
-    (level) => {
-      if (level !== zoomLevel) scheduleOnRN(setZoomLevel, level);
+    (level, previousLevel) => {
+      if (level !== (previousLevel ?? zoomLevel)) scheduleOnRN(setZoomLevel, level);
     },
   );
   return {

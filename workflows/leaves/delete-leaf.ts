@@ -59,10 +59,6 @@ export async function undoDeletion(context: WorkflowContext, leafIds: string[]):
   for (const leafId of leafIds) context.deletedLeaves.delete(leafId);
 }
 
-export function deleteLeaf(context: WorkflowContext, leafId: string): Promise<void> {
-  return deleteLeaves(context, [leafId]);
-}
-
 function listFilePaths(deletedLeaves: Iterable<DeletedLeaf>): string[] {
   return [...deletedLeaves].flatMap(({ screenshots }) => screenshots.flatMap(getFilePaths));
 }

@@ -1,5 +1,5 @@
 import { deleteLeafRow } from '@/database/leaf-repository';
-import { deleteUnusedScreenshot, listLeafScreenshots } from '@/database/screenshot-repository';
+import { deleteUnusedScreenshots, listLeafScreenshots } from '@/database/screenshot-repository';
 import { detachScreenshot, listRevisedLeaves } from '@/database/update-repository';
 import type { Leaf } from '@/domain/leaves/leaf';
 import { revertUpdate } from '@/domain/updates/apply-update';
@@ -39,7 +39,7 @@ async function removeScreenshot(
       now,
     );
   }
-  if (screenshot) await deleteUnusedScreenshot(transaction, screenshot, now);
+  if (screenshot) await deleteUnusedScreenshots(transaction, [screenshot], now);
 }
 
 /**

@@ -1,7 +1,7 @@
 import { addEvent, addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { buildDate } from '@/test/leaf-builders';
-import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
+import { deleteLeaves } from '@/workflows/leaves/delete-leaf';
 import {
   getTripGroupView,
   listActiveTripGroups,
@@ -92,7 +92,7 @@ test('the leg that started a group can leave it', async () => {
 });
 
 test('the group keeps its name when the outbound leg is deleted', async () => {
-  await deleteLeaf(context, outboundId);
+  await deleteLeaves(context, [outboundId]);
 
   expect((await getTripGroupView(context, tripGroupId)).name).toBe('Trip to Athens');
 });

@@ -2,7 +2,7 @@ import { HOUR_MS } from '@/domain/time/duration';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { buildDate } from '@/test/leaf-builders';
 import { buildChat, importScreen, listAllLeaves } from '@/test/update-builders';
-import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
+import { deleteLeaves } from '@/workflows/leaves/delete-leaf';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 import { keepBothLeaves, mergeSimilarLeaves } from '@/workflows/updates/update-questions';
 
@@ -71,7 +71,7 @@ describe('an import without review', () => {
   });
 
   it('asks no more when the other leaf is deleted', async () => {
-    await deleteLeaf(context, leafIds[1]);
+    await deleteLeaves(context, [leafIds[1]]);
 
     expect(await listCheckFlags()).toEqual([false]);
   });
