@@ -152,8 +152,11 @@ function computeConversationFeatures(document: ScreenDocument): Features {
 function computeKindFeatures(document: ScreenDocument): Features {
   if (listCalendarDrafts(document).length > 0) return { hasCalendarBarcode: true };
   if (document.dates.length === 0) return {};
-  const isNotice = ({ text }: Paragraph): boolean =>
-    CANCELLATION_NOTICE.test(text) && !CONDITION.test(text);
+  // In a row of three or more cells, "Cancelled" is a tab.
+  const isNotice = ({ text, lines }: Paragraph): boolean =>
+    document.rows[lines[0].rowIndex].lines.length < 3 &&
+    CANCELLATION_NOTICE.test(text) &&
+    !CONDITION.test(text);
   return {
     isWeeklyPlan:
       document.dates.some(({ time }) => time !== null) && findRepeatWeekdays(document).length > 0,

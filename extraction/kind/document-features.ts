@@ -81,7 +81,7 @@ function computeDateFeatures({ dates, dateContext }: ScreenDocument): Features {
     (date) =>
       getLastDate(date) > referenceDate &&
       !pastDates.includes(date) &&
-      !hasLabel(date, 'deadline', 'expiry', 'record', 'delivery', 'onSale', 'openingHours'),
+      !hasLabel(date, 'deadline', 'expiry', 'record', 'delivery', 'onSale', 'openingHours', 'end'),
   );
   const hasDateWithLabel = (...roles: LabelRole[]): boolean =>
     dates.some((date) => hasLabel(date, ...roles));
@@ -92,7 +92,9 @@ function computeDateFeatures({ dates, dateContext }: ScreenDocument): Features {
     hasProminentDate: upcomingDates.some(({ line }) => line.relativeHeight >= MIN_PROMINENT_HEIGHT),
     hasConfirmedWeekday: upcomingDates.some(({ isWeekdayConfirmed }) => isWeekdayConfirmed),
     hasNamedDayAndTime: times.some(({ dateForm, endDate }) => isNamedForm(dateForm) && !endDate),
-    hasTimeRange: times.some(({ endTime }) => endTime !== null),
+    hasTimeRange: times.some(
+      ({ endTime, endDate, dateForm }) => endTime !== null && !(endDate && dateForm === 'weekday'),
+    ),
     hasTodaysDate: calendarDates.some(({ date }) => date === referenceDate),
     hasOnlyPastDates: pastDates.length > 0 && pastDates.length === calendarDates.length,
     hasNoFutureDay: !dates.some(
@@ -122,6 +124,9 @@ function computeValueFeatures(document: ScreenDocument): Features {
     hasAddress: document.addresses.some((address) => !hasLabel(address, 'otherAddress')),
     hasPhoneNumber: document.phoneNumbers.length > 0,
     hasLink: document.links.length > 0,
+    hasPricedLink: document.links.some(({ line }) =>
+      amounts.some((amount) => Math.abs(amount.line.rowIndex - line.rowIndex) === 1),
+    ),
     hasReference: document.codes.some((code) => hasLabel(code, 'reference')),
     hasBarcode: input.barcodes.length > 0,
     hasRating: ratingCount > 0,

@@ -41,7 +41,7 @@ function isSentence({ text }: TextLine): boolean {
 /** A "Message" button among others is not a message field. */
 function isComposer({ lines }: TextRow): boolean {
   const labels = lines.filter(({ text }) => text.length > 3 || COMPOSER.test(text));
-  return labels.length === 1 && labels[0].left < 0.4 && COMPOSER.test(labels[0].text);
+  return labels.length === 1 && labels[0].left < 0.42 && COMPOSER.test(labels[0].text);
 }
 
 /** True for informal text in bubbles on both sides, or for a message field below any text. */
@@ -95,7 +95,10 @@ export function readChatContent(rows: TextRow[], context: DateContext): ChatCont
     if (date) separators.push({ top: line.top, date });
     else if (!isControl) bubbleLines.push({ ...line, text: repairClockDigits(line.text) });
   }
-  const messageHeight = measureBodyText(allLines.filter(isSentence), (line) => line.relativeHeight);
+  const sentences = allLines.filter(isSentence);
+  const messageLines =
+    sentences.length > 0 ? sentences : bubbleLines.filter(({ text }) => !BARE_CLOCK.test(text));
+  const messageHeight = measureBodyText(messageLines, (line) => line.relativeHeight);
   const lines = removeJoinedTimestamps(bubbleLines).filter(
     (line) => !isMessageTimestamp(line, rows[line.rowIndex], messageHeight),
   );

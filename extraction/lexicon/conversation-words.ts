@@ -74,7 +74,6 @@ export const NON_NAME_WORDS: ReadonlySet<string> = new Set(
   times moment end latest earliest door weekend week day same address event date one great cool perfect
   sure fine done sweet sorry actually oh well alright awesome brilliant nope reminder remember
   unfortunately otherwise anyway deal amazing busy open closed full nice good lovely usual other want wanna
-  fancy need got go make bit love ugh hm better easier problem successfully meet works take takes place`.split(
-    /\s+/,
-  ),
+  fancy need got go make bit love ugh hm better easier problem successfully meet works take takes place
+  onwards daily prompt`.split(/\s+/),
 );

@@ -13,6 +13,18 @@ export const ORDINALS = `first second third fourth fifth sixth seventh eighth ni
   twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth
   twentieth`.split(/\s+/);
 
+/** Every English date phrase without a digit has one of these words. */
+export const DATE_HINT_WORDS: ReadonlySet<string> = new Set([
+  ...CARDINALS,
+  ...ORDINALS,
+  ...WEEKDAY_PREFIXES,
+  ...`sunday monday tuesday tues wednesday weds thursday thur thurs friday saturday today tonight tomorrow
+  yesterday morning afternoon arvo evening night nite noon noonish midday midnight hour hours minute
+  minutes day days week weeks fortnight thirtieth eve halloween thanksgiving valentine's valentines`.split(
+    /\s+/,
+  ),
+]);
+
 /** By English word, the German, French, Spanish, Italian, Portuguese and Dutch words that English text lacks. */
 const DISTINCT_WORDS = {
   january: 'januar, janner, janvier, janv, enero, ene, gennaio, janeiro, januari',

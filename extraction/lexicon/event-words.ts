@@ -21,7 +21,7 @@ export const OTHER_ACTIVITIES = `wedding, birthday, bday, anniversary, baby/brid
   yard/garage/bake/jumble/plant sale, design/sprint/annual review, camp, bootcamp, fair, carnival,
   parade, celebration, showcase, book/album launch, grand opening, gathering, rally, networking, panel,
   info session, town hall, championship(s), competition, contest, pop up, night/christmas/flea market,
-  bash, jam, cleanup, orientation, vigil, banquet, auction, bingo, feria`;
+  bash, jam, cleanup, orientation, vigil, banquet, auction, bingo, feria, blood/food drive`;
 
 export const ACTIVITIES = `${MORNING_ACTIVITIES}, ${EVENING_ACTIVITIES}, ${OTHER_ACTIVITIES}`;
 
@@ -70,7 +70,7 @@ export const EVENT_WORDS = createLexicon({
     eventbrite, ticketmaster, opentable, resy, live nation, bookmyshow, partiful, evite, whatsapp, instagram,
     facebook`,
   /** Words of a line about admission, people or actions. */
-  detail: `ticket(s), tix, free, entry, admission, price, total, paid, adv, vip, seat(s), row/section #,
+  detail: `ticket(s), tix, free, entry, admission, price, fee, paid, adv, vip, seat(s), row/section #,
     doors, rsvp, register, registration, order, book, buy, reserve, bring, dress code, attire, required,
     recommended, ages, guest(s), people, going, interested, attending, members, followers, likes, comments,
     spots, tables, left, available, view all/more/details/on, add, share, scan, visit, contact, email, info, details, map(s), directions,
@@ -100,6 +100,9 @@ export const OTHER_EVENTS_HEADING = createPhrasePattern(`
 export const SUBJECT_PREFIX_WORD = createPhrasePattern(`
   re, fw(d), subject, invitation, updated invitation, reminder, event, event name, title, topic, what,
   confirmed, confirmation, booking confirmed/confirmation, you're registered/invited/going/in`);
+export const ANNOUNCEMENT_VERB = createPhrasePattern(
+  'is, are, returns, opens, starts, takes place, kicks off, comes to, will be/take',
+);
 export const ACTIVITY_QUALIFIER = createPhrasePattern(
   'team, family, work, pub, dental, hair, surprise, leaving, video',
 );

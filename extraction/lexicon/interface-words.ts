@@ -29,7 +29,8 @@ export const CONTROL_LABELS = `${NAVIGATION_LABELS}, ${TAB_LABELS}, detail(s), o
   see/view/show/read all/more/less, add to calendar/cart/bag/basket/wallet/list, add to apple/google wallet,
   buy/book/shop/order/apply/join now, get/buy/book/find/my/your/available ticket(s)/seat(s),
   order, product, booking, reservation, appointment, recipe(s), manage, modify, change, download, track,
-  preview, my, your, the, this, and, to, of, on`;
+  preview, find, refund, policy, terms, faq, highlights, gallery, organizer, organiser, attendees, lineup,
+  my, your, the, this, and, to, of, on`;
 
 /** These end a name in running text, where capital letters cannot be relied on. */
 export const FUNCTION_WORDS: ReadonlySet<string> = new Set(

@@ -22,8 +22,8 @@ const PHRASES_BY_ROLE = {
     last seen/update/sync/backup/payment, submitted, shipped, dispatched, despatched`,
   former: `instead of, rather than, not, originally, originally scheduled, previously, was, was scheduled,
     previous/original/old date/time, previous, moved/changed/rescheduled/pushed/postponed from, rain date`,
-  openingHours: `opening/office/business/store/museum hours, opening times, box office, open until/till/daily,
-    are/we're open, closed, closing, shut(s), reopen(s), last entry, curfew, sunrise, sunset`,
+  openingHours: `opening/business/store/museum hours, opening times, box office, open until/till/daily,
+    are/we're open, closed, closing, shut(s), reopen(s), last entry, curfew`,
   venue: `venue, venue name, location, where, place, meeting point, cinema, theatre, theater, restaurant,
     clinic, room, ort, wo, lieu, lugar, donde, luogo, dove, locatie, waar`,
   address: 'address, find us, adresse, direccion, indirizzo, endereco, adres',
@@ -32,7 +32,8 @@ const PHRASES_BY_ROLE = {
   title: 'event, event name/title, title, topic, subject, what, name, movie, film, service, class',
   person: `hosted/organised/organized/presented/performed/curated/sponsored/created/powered by, host(s),
     organiser(s), organizer(s), speaker(s), featuring, feat, ft, special guest(s), guest(s), attendee(s),
-    staff, tutor, instructor, provider, passenger(s), passenger/guest name, ticket holder, contact, dj(s)`,
+    staff, tutor, instructor, provider, passenger(s), passenger/guest name, ticket holder, contact,
+    name, dj(s)`,
   category:
     'category, categories, genre(s), tags, track, type, status, priority, dress code, ticket type',
 };

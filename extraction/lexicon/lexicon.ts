@@ -15,6 +15,8 @@ const UNICODE_TOKEN = /[\p{L}\p{M}]+(?:'\p{L}+)?|\d+/gu;
 export interface Token extends TextSpan {
   /** In lower case and without accents. */
   word: string;
+  /** The word as a lexicon lists it, so "#" for a number. */
+  key: string;
 }
 
 /** An occurrence of a phrase, with every category that lists it. */
@@ -34,15 +36,14 @@ export function tokenizeText(text: string): Token[] {
   const matches = isAscii
     ? findMatches(text.toLowerCase(), ASCII_TOKEN)
     : findMatches(text, UNICODE_TOKEN);
-  return matches.map((match) => ({
-    word: isAscii ? match[0] : splitWords(match[0]).join("'"),
-    index: match.index,
-    endIndex: match.index + match[0].length,
-  }));
+  return matches.map(({ 0: text, index }) => {
+    const word = isAscii ? text : splitWords(text).join("'");
+    return { word, key: word[0] <= '9' ? ANY_NUMBER : word, index, endIndex: index + text.length };
+  });
 }
 
-export function isNumberToken({ word }: Token): boolean {
-  return word[0] <= '9';
+export function isNumberToken({ key }: Token): boolean {
+  return key === ANY_NUMBER;
 }
 
 function expandWord(word: string): string[] {
@@ -99,7 +100,7 @@ function findLongestTerm<Category extends string>(
   let node: Lexicon<Category> | undefined = lexicon;
   for (let index = startIndex; node !== undefined && index < tokens.length; index++) {
     const token = tokens[index];
-    node = node.children.get(isNumberToken(token) ? ANY_NUMBER : token.word);
+    node = node.children.get(token.key);
     if (!node?.categories.length) continue;
     const { categories } = node;
     term = { categories, index: tokens[startIndex].index, endIndex: token.endIndex };
@@ -115,7 +116,8 @@ export function findTerms<Category extends string>(
   const terms: Term<Category>[] = [];
   let endIndex = 0;
   for (let index = 0; index < tokens.length; index++) {
-    const term = tokens[index].index < endIndex ? null : findLongestTerm(lexicon, tokens, index);
+    if (tokens[index].index < endIndex || !lexicon.children.has(tokens[index].key)) continue;
+    const term = findLongestTerm(lexicon, tokens, index);
     if (term === null) continue;
     terms.push(term);
     endIndex = term.endIndex;

@@ -31,7 +31,7 @@ function isWeeklyHours({ dateForm, endDate, endTime, text }: DateEntity): boolea
 }
 
 function getDateRole(date: DateEntity, textBefore: string): DateRole {
-  const isDeadline = date.date !== null && /\b(?:by|before) $/i.test(textBefore);
+  const isDeadline = (date.date === null ? /\bbefore $/i : /\b(?:by|before) $/i).test(textBefore);
   const isUnrelated =
     hasLabel(date, 'onSale', 'openingHours') ||
     (hasDirectLabel(date, 'deadline', 'record', 'former', 'expiry') &&

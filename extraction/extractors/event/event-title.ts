@@ -11,16 +11,21 @@ import {
   removeOtherCommitments,
 } from '@/extraction/extractors/event/event-words';
 import { getDistance } from '@/extraction/layout/box';
-import { findContactName } from '@/extraction/layout/chat';
+import { findContactName, isConversational } from '@/extraction/layout/chat';
 import { findLineAbove } from '@/extraction/layout/neighbors';
 import { joinText } from '@/extraction/layout/rows';
-import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { formatTitle } from '@/extraction/layout/title';
+import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
+import { formatTitle, hasHeadingSize } from '@/extraction/layout/title';
 import { ACTIVITY, ANY_ACTIVITY } from '@/extraction/lexicon/conversation-words';
-import { ACTIVITY_QUALIFIER, SUBJECT_PREFIX_WORD } from '@/extraction/lexicon/event-words';
+import {
+  ACTIVITY_QUALIFIER,
+  ANNOUNCEMENT_VERB,
+  SUBJECT_PREFIX_WORD,
+} from '@/extraction/lexicon/event-words';
 import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
 import { tokenizeText } from '@/extraction/lexicon/lexicon';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
+import { getTextAfter } from '@/extraction/parsers/dates/date-token';
 import { MASK, maskSpans } from '@/extraction/parsers/dates/token-mask';
 import { rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
 import type { FieldCandidate } from '@/extraction/ranking/review-hints';
@@ -38,6 +43,7 @@ const MIN_ACCOUNT_LENGTH = 10;
 const SUBJECT_PREFIX = composePattern`^(?:${SUBJECT_PREFIX_WORD}: ?)+`;
 const TRAILING_PREPOSITION = / (?:on|at|@|for|from|is)$/i;
 const DANGLING_WORD = /^(?:at|with|by|for|to|and|of)\b|\b(?:of|the|and|with|by|for|to)$/i;
+const VERB_AFTER_SUBJECT = composePattern`^\W? ${ANNOUNCEMENT_VERB}`;
 const POSSESSIVE =
   /\b(?!(?:let|it|that|what|how|t?here|who|time)'s)[a-z]+'s(?: \d\d?(?:st|nd|rd|th))?/;
 const ACTIVITY_PHRASE = composePattern`(?:(?:${POSSESSIVE}|${ACTIVITY_QUALIFIER}) )?${ACTIVITY}(?: ${ACTIVITY}| night\b)?(?! of \d)`;
@@ -58,6 +64,10 @@ const TITLE_DECISION = {
     endsWithPresents: -2.5,
     followsPresents: 1,
     isCaption: 1,
+    isPhrase: 4,
+    isSubject: 3,
+    namesActivity: 2,
+    isLargest: 1.5,
     isUnfinished: -1,
     hasTitleLabel: 4,
     hasOtherLabel: -2.5,
@@ -67,6 +77,7 @@ const TITLE_DECISION = {
     isStatedName: 7,
     isDescription: 4.5,
     describesBooking: 2.5,
+    describesPlainText: 2,
   },
 };
 
@@ -162,6 +173,7 @@ function createHeadingCandidate(
     hasVenueType: words.has('venueType'),
     isVenue: venue !== null && (venue.includes(value) || value.startsWith(venue)),
     isCaption: caption !== null,
+    isLargest: heading.features.sizeOfLargest === 1 && Number(heading.features.sizeOverBody) > 0.2,
     endsWithPresents: isPresenter(last),
     isUnfinished: DANGLING_WORD.test(value),
     followsPresents: isPresenter(findLineAbove(document, first.lines[0])),
@@ -176,25 +188,61 @@ function createHeadingCandidate(
   return { value, features };
 }
 
-/** Ranks the printed headings, the name in "Your tickets for …", and a description. */
+/** Finds the event's name within a sentence: "Your tickets for …", or "… returns on Friday". */
+function listPhraseCandidates(
+  name: NameEntity,
+  { plan, venue }: TitleParts,
+): FieldCandidate<string>[] {
+  const { text, tokens, cues, paragraph, isWholePhrase } = name;
+  if (text === venue || /^(?:\d|the \w+$)/i.test(text)) return [];
+  if (cues.includes('title')) return [{ value: text, features: { isStatedName: true } }];
+  if (isWholePhrase || tokens.length < 2 || plan.source === 'conversation') return [];
+  const isSubject = VERB_AFTER_SUBJECT.test(getTextAfter(paragraph.text, name));
+  const namesActivity = findEventWords(name).has('activity');
+  return isSubject || namesActivity
+    ? [{ value: text, features: { isPhrase: true, isSubject, namesActivity } }]
+    : [];
+}
+
+/** A forwarded announcement has its name on the line over its date. */
+function listAnnouncementHeadings(
+  document: ScreenDocument,
+  { plan: { day } }: TitleParts,
+): Heading[] {
+  if (day?.index !== 0 || !isCalendarForm(day.dateForm)) return [];
+  const lineAbove = findLineAbove(document, day.line);
+  const isName = ({ lines, tokens, text }: Paragraph): boolean =>
+    lines[0] === lineAbove &&
+    tokens.length > 1 &&
+    !isConversational({ text }) &&
+    !tokens.some(({ word }) => FUNCTION_WORDS.has(word));
+  return listHeadings(document).filter(({ paragraphs }) => paragraphs.every(isName));
+}
+
+/** Ranks the printed headings, the names in sentences, and a description. */
 export function rankTitles(
   document: ScreenDocument,
   parts: TitleParts,
 ): Ranking<FieldCandidate<string>> {
-  const headings = parts.plan.source === 'page' ? listHeadings(document) : [];
+  const headings =
+    parts.plan.source === 'page'
+      ? listHeadings(document)
+      : listAnnouncementHeadings(document, parts);
   const words = findEventWords(...document.paragraphs);
   const describesBooking =
     parts.venue !== null && (words.has('tableBooking') || document.words.has('appointment'));
+  const describesPlainText =
+    parts.plan.day !== null &&
+    parts.plan.day.index > 0 &&
+    !document.paragraphs.some(hasHeadingSize);
   return rankCandidates(document, TITLE_DECISION, [
     ...headings
       .map((heading) => createHeadingCandidate(document, heading, parts))
       .filter(({ value }) => value !== ''),
-    ...parts.names
-      .filter(
-        ({ cues, text }) =>
-          cues.includes('title') && text !== parts.venue && !/^(?:\d|the \w+$)/i.test(text),
-      )
-      .map(({ text }) => ({ value: text, features: { isStatedName: true } })),
-    { value: describeEvent(document, parts), features: { isDescription: true, describesBooking } },
+    ...parts.names.flatMap((name) => listPhraseCandidates(name, parts)),
+    {
+      value: describeEvent(document, parts),
+      features: { isDescription: true, describesBooking, describesPlainText },
+    },
   ]);
 }

@@ -45,6 +45,7 @@ const DAY_DECISION = {
     hasStartLabel: 1.5,
     hasEndLabel: -3,
     hasUnrelatedLabel: -5,
+    hasEntryLabel: -1.5,
     isCountdown: -3,
     isInProse: -0.7,
     size: 1.2,
@@ -123,6 +124,7 @@ function rankDays(document: ScreenDocument, mentions: DateMention[]): MentionRan
         hasStartLabel: mention.role === 'start',
         hasEndLabel: mention.role === 'end',
         hasUnrelatedLabel: mention.role === 'unrelated',
+        hasEntryLabel: mention.role === 'entry',
         isCountdown: COUNTDOWN.test(mention.text),
         isInProse: mention.paragraph.lines.length >= MIN_PROSE_LINE_COUNT && mention.index > 0,
         size: measureSize(mention),
@@ -241,7 +243,12 @@ export function findPagePlan(document: ScreenDocument, mentions: DateMention[]):
   const days = rankDays(document, mentions);
   const day = days.best?.mention ?? null;
   const times = rankTimes(document, mentions, day);
-  const plan = { ...EMPTY_PLAN, day, time: times.best?.mention ?? null };
+  const start = times.best?.mention ?? null;
+  const range = mentions.find(
+    (mention) =>
+      mention.time === start?.time && mention.endTime !== null && mention.role !== 'unrelated',
+  );
+  const plan = { ...EMPTY_PLAN, day, time: start?.endTime ? start : (range ?? start) };
   const isRange = Boolean(day?.endDate ?? plan.time?.endTime);
   const end = isRange ? null : (rankEnds(document, mentions, plan).best?.mention ?? null);
   const isTimeList =

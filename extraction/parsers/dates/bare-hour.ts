@@ -7,6 +7,7 @@ import {
   WORD_AFTER_HOUR,
 } from '@/extraction/lexicon/date-words';
 import { parseClockTime } from '@/extraction/parsers/dates/clock-time';
+import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
 import {
   RANGE_SEPARATOR,
   type DateToken,
@@ -58,6 +59,14 @@ function isNextToDay(neighbor: Neighbor | null): boolean {
   );
 }
 
+function isCalendarDay(neighbor: Neighbor | null): boolean {
+  return (
+    neighbor?.token.type === 'day' &&
+    isCalendarForm(neighbor.token.form) &&
+    !/\w/.test(neighbor.gap)
+  );
+}
+
 /** True for "14 March · 19.30" and "19.30-21.00", which would otherwise read as prices. */
 function isDottedTime(previous: Neighbor | null, textAfter: string): boolean {
   return (
@@ -67,10 +76,16 @@ function isDottedTime(previous: Neighbor | null, textAfter: string): boolean {
 }
 
 /** "7-9pm", "9am-11", "11 till 3" and "3 to 4 tomorrow". */
-function startsTimeRange({ next, secondNextToken, textBefore, textAfter }: NumberContext): boolean {
+function startsTimeRange({
+  previous,
+  next,
+  secondNextToken,
+  textBefore,
+  textAfter,
+}: NumberContext): boolean {
   if (next === null || !formsTimeRange(next, textBefore)) return false;
   if (next.token.type !== 'number') return next.token.type === 'time';
-  if (/til/i.test(next.gap)) return true;
+  if (/til/i.test(next.gap) || (isCalendarDay(previous) && /^-\d\d?$/.test(textAfter))) return true;
   // "3-1 on Saturday" is a score, so only "3 to 4" can have a preposition before its day.
   const gap = /^ to \S+ on /i.test(textAfter) ? ' on ' : ' ';
   const precedesDay =
@@ -100,13 +115,15 @@ function hasWeakCue({ previous, next, numberText, textBefore, textAfter }: Numbe
     (/\b(?:for|it's|is|an?|the) $/i.test(textBefore) || /^\?|^ (?:start|ok)/i.test(textAfter))
   )
     return true;
-  const precedesDay = isNextToDay(next) && next?.token.type === 'day';
+  // Before a full date, a digit is a misread calendar icon.
+  const precedesDay = isNextToDay(next) && next?.token.type === 'day' && !/\d/.test(textAfter);
   return QUESTION_START.test(textBefore) && (precedesDay || /^(?:\?| at )/i.test(textAfter));
 }
 
 function isHour(context: NumberContext): boolean {
   const { previous, next, numberText, textBefore, textAfter } = context;
-  if (startsTimeRange(context)) return true;
+  if (startsTimeRange(context) || /^\d\dh\d\d$/i.test(textBefore + numberText + textAfter))
+    return true;
   if (CLOCK_NOTATION.test(numberText) && isDottedTime(previous, textAfter)) return true;
   const precedesNumber = next?.token.type === 'number' && formsTimeRange(next, textBefore);
   if (!precedesNumber && !isNextToDay(next) && !HOUR_END.test(textAfter)) return false;

@@ -1,6 +1,6 @@
 import { composePattern } from '@/domain/pattern';
-import { MONTH_NAME } from '@/extraction/lexicon/date-words';
-import { tokenizeText, type Token } from '@/extraction/lexicon/lexicon';
+import { DATE_HINT_WORDS, MONTH_NAME } from '@/extraction/lexicon/date-words';
+import { isNumberToken, tokenizeText, type Token } from '@/extraction/lexicon/lexicon';
 import { findNumbers, resolveNumbers } from '@/extraction/parsers/dates/bare-number';
 import {
   findClockTimes,
@@ -116,6 +116,8 @@ export function parseDates(
   tokens: readonly Token[] = tokenizeText(text),
 ): DatePhrase[] {
   const english = translateDateWords(text, tokens, context.isForeignText ?? false);
+  const hasHint = tokens.some((token) => isNumberToken(token) || DATE_HINT_WORDS.has(token.word));
+  if (!hasHint && english.text === text) return [];
   const textContext = english.isTranslated ? { ...context, isForeignText: true } : context;
   return findTokenGroups(english.text.slice(0, MAX_TEXT_LENGTH), textContext).map((group) => {
     const [index, endIndex] = [group.index, group.endIndex].map(english.getSourceIndex);
