@@ -1,3 +1,4 @@
+import { addDays } from '@/domain/time/date-value';
 import type { DateEntity } from '@/extraction/entities/find-entities';
 import { hasLabel } from '@/extraction/entities/labels';
 import { getHeight } from '@/extraction/layout/box';
@@ -101,6 +102,9 @@ function computeDateFeatures({ dates, dateContext }: ScreenDocument): Features {
       (date) => getLastDate(date) >= referenceDate && !pastDates.includes(date),
     ),
     hasNoDate: dates.length === 0,
+    listsNextDays: [1, 2, 3].every((offset) =>
+      dates.some(({ date }) => date === addDays(referenceDate, offset)),
+    ),
     hasManyNamedDays: new Set(namedDays.map(({ date }) => date)).size >= MIN_LIST_LENGTH,
     hasManyTimes: times.length > upcomingDates.length + MIN_LIST_LENGTH,
     pastDateCount: countDistinct(pastDates, getLastDate),
@@ -151,7 +155,7 @@ function countRepeatedShapes(lines: TextLine[]): number {
   const counts = new Map<string, number>();
   for (const { text } of lines) {
     const shape = text.toLowerCase().replace(/\d[\d.,]*/g, '#');
-    if (text.length >= MIN_WORD_LENGTH && shape !== '#')
+    if (text.length >= MIN_WORD_LENGTH && /[a-z]/.test(shape))
       counts.set(shape, (counts.get(shape) ?? 0) + 1);
   }
   return [...counts.values()].filter((count) => count >= MIN_LIST_LENGTH).length;

@@ -61,6 +61,8 @@ export function isChatLayout(rows: TextRow[]): boolean {
 /** A time alone is a message when a timestamp follows it, or when it has the size of message text. */
 function isMessageTimestamp(line: TextLine, row: TextRow, messageHeight: number): boolean {
   if (!BARE_CLOCK.test(line.text)) return false;
+  // Nobody proposes 6:22.
+  if (/:\d[1-46-9]/.test(line.text)) return true;
   if (row.lines.length > 1)
     return line.index > row.lines[0].index || !BARE_CLOCK.test(row.lines[1].text);
   return isCentered(line) || line.relativeHeight < 0.9 * messageHeight;

@@ -1,18 +1,18 @@
 import { createLexicon, createPhrasePattern } from '@/extraction/lexicon/lexicon';
 
-export const MORNING_ACTIVITIES = `breakfast, brekkie, brunch, coffee, run, park/fun run, jog, hike, swim,
+const MORNING_ACTIVITIES = `breakfast, brekkie, brunch, coffee, run, park/fun run, jog, hike, swim,
   surf, golf, farmers market, marathon, yoga, pilates, appointment, appt, check up, dentist, consultation,
   eye/blood/driving test, vaccination, physio, haircut, interview, meeting, stand up, exam, viewing,
   inspection, conference, summit, workshop(s), seminar, lecture(s), funeral, graduation, puja, pooja,
   symposium, convention, congress, worship, assessment`;
 
-export const EVENING_ACTIVITIES = `dinner, supper, drinks, cocktails, pint(s), beer(s), happy hour, party,
+const EVENING_ACTIVITIES = `dinner, supper, drinks, cocktails, pint(s), beer(s), happy hour, party,
   housewarming, movie(s), film, gig, concert(s), comedy, karaoke, quiz, trivia, poker, bowling,
   board/video games, musical, opera, ballet, screening, premiere, gala, fireworks, sleepover, sangeet,
   date/game(s)/movie/quiz/trivia/comedy/poker/karaoke/club/ladies/paint/opening night, open mic, rave,
   disco, cabaret, prom, mixer, soiree, afterparty, konzert, concierto, concerto, fiesta, festa`;
 
-export const OTHER_ACTIVITIES = `wedding, birthday, bday, anniversary, baby/bridal shower, engagement,
+const OTHER_ACTIVITIES = `wedding, birthday, bday, anniversary, baby/bridal shower, engagement,
   christening, reunion, lunch, luncheon, picnic, bbq, barbecue, cookout, potluck, festival, fest, webinar,
   meet up, hackathon, expo, exhibition, fundraiser, ceremony, reception, rehearsal, recital, lesson(s),
   class, masterclass, book club, climbing, bouldering, tennis, padel, pickleball, badminton, squash,

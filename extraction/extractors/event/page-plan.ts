@@ -94,8 +94,15 @@ const END_DECISION = {
 
 type MentionRanking = Ranking<Candidate & { mention: DateMention | null }>;
 
-function isPastMention(mention: DateMention, { referenceDate }: DateContext): boolean {
-  return (mention.endDate ?? mention.date ?? referenceDate) < referenceDate;
+function isPastMention(
+  mention: DateMention,
+  { referenceDate, referenceTime }: DateContext,
+): boolean {
+  const lastTime = mention.isMeridiemMissing ? null : (mention.endTime ?? mention.time);
+  return (
+    `${mention.endDate ?? mention.date} ${lastTime ?? '24:00'}` <
+    `${referenceDate} ${referenceTime}`
+  );
 }
 
 function measureSize({ line }: DateMention): number {
@@ -253,7 +260,7 @@ export function findPagePlan(document: ScreenDocument, mentions: DateMention[]):
   const end = isRange ? null : (rankEnds(document, mentions, plan).best?.mention ?? null);
   const isTimeList =
     times.candidates.filter(({ mention }) => mention?.role === 'unknown' && mention.date === null)
-      .length > 2 && !plan.time?.endTime;
+      .length > 1 && !plan.time?.endTime;
   const competingMentions = [days, { ...times, isUncertain: times.isUncertain || isTimeList }]
     .flatMap(({ isUncertain, candidates }) => (isUncertain && candidates[1].mention) || [])
     .filter(({ line }) => line.rowIndex !== end?.line.rowIndex);

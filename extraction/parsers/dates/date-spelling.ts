@@ -43,7 +43,7 @@ function repairDateWord(word: string): string {
 }
 
 /** Rewrites "1O 0ct" as "10 oct". The length of `text` does not change. */
-export function repairDateCharacters(text: string): string {
+function repairDateCharacters(text: string): string {
   const clockText = repairClockDigits(text);
   const wordText = /0[a-z]|[a-z]0/i.test(text)
     ? clockText.replace(WORD_WITH_ZERO, repairDateWord)
