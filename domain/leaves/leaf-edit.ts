@@ -8,7 +8,7 @@ import {
 import type { Leaf } from '@/domain/leaves/leaf';
 import { markLeafOpened } from '@/domain/leaves/lifecycle';
 import { refreshVisibleLabel } from '@/domain/secrets/leaf-privacy';
-import { hasNewSecret } from '@/domain/secrets/leaf-secrets';
+import { hasExposedSecret, hasNewSecret } from '@/domain/secrets/leaf-secrets';
 
 export interface LeafEdit {
   /** The content when the form opened. */
@@ -112,6 +112,8 @@ export function applyEdit(leaf: Leaf, formEdit: LeafEdit, now: number): Leaf {
       : replaceKind(leaf, edit);
   const contents = [editedLeaf, ...(edit.kindChange?.otherKindContents ?? [])];
   const isSensitive =
-    leaf.isSensitive || contents.some((content) => hasNewSecret(content, leaf, leaf.rawText));
+    leaf.isSensitive ||
+    hasExposedSecret(editedLeaf, leaf) ||
+    contents.some((content) => hasNewSecret(content, leaf, leaf.rawText));
   return refreshVisibleLabel({ ...markLeafOpened(editedLeaf, now), isSensitive }, leaf);
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_TITLE_LENGTH } from '@/domain/leaves/draft';
 import { leafSchema, type Leaf } from '@/domain/leaves/leaf';
 import { isSameValue } from '@/domain/leaves/leaf-edit';
 import { computeLeafSchedule } from '@/domain/leaves/lifecycle';
@@ -25,6 +26,16 @@ export const version1LeafSchema = leafSchema.and(
 );
 type Version1Leaf = z.infer<typeof version1LeafSchema>;
 
+/** Version 1 gave a plan one of these titles when its screenshot also had a secret. */
+const SECRET_TITLES = [
+  'Wi-Fi password',
+  'Recovery key',
+  'Password',
+  'Bank details',
+  'Card details',
+  'Private details',
+];
+
 function renameStayField(fieldName: string): string {
   return fieldName === 'destinationName' ? 'providerName' : fieldName;
 }
@@ -47,6 +58,20 @@ function upgradeStay(leaf: Version1Leaf): Version1Leaf {
     ),
     lastUpdate: lastUpdate && { ...lastUpdate, changes: lastUpdate.changes.map(renameStayEntry) },
   };
+}
+
+function derivePlanTitle({ kind, fields }: Leaf): string | null {
+  if (kind === 'event') return fields.venue && `Event at ${fields.venue}`;
+  if (kind === 'parcel') return fields.carrier && `${fields.carrier} parcel`;
+  if (kind !== 'trip') return null;
+  if (fields.mode === 'stay') return fields.providerName && `Stay at ${fields.providerName}`;
+  const destination = fields.destinationName ?? fields.destinationCode;
+  return destination ? `Trip to ${destination}` : fields.flightNumber;
+}
+
+function upgradeTitle(leaf: Version1Leaf): Version1Leaf {
+  if (!SECRET_TITLES.includes(leaf.title) || leaf.editedFields.includes('title')) return leaf;
+  return { ...leaf, title: derivePlanTitle(leaf)?.trim().slice(0, MAX_TITLE_LENGTH) || leaf.title };
 }
 
 /** Gives each value the age that it had, and keeps the last update undoable. */
@@ -93,7 +118,7 @@ function createRevisions(
 
 /** Converts a leaf from a version 1 database or backup. Each new field already has its default. */
 export function upgradeLeaf(storedLeaf: Version1Leaf): Leaf {
-  const version1Leaf = upgradeStay(storedLeaf);
+  const version1Leaf = upgradeTitle(upgradeStay(storedLeaf));
   const leaf = protectStoredLeaf(leafSchema.parse(version1Leaf));
   // Version 1 stored a failed recognition as a note without text.
   const recognitionFailureCount = leaf.kind === 'note' && leaf.rawText === '' ? 1 : 0;

@@ -114,8 +114,16 @@ export function mergePrivacy(
 ): Pick<Leaf, 'isSensitive' | 'visibleLabel'> {
   const becomesSensitive =
     !existing.isSensitive && incoming.isSensitive && !hasOnlyKnownSecrets(incoming, existing);
-  const { isSensitive, visibleLabel } = becomesSensitive ? incoming : existing;
-  return { isSensitive, visibleLabel };
+  if (!becomesSensitive) {
+    return { isSensitive: existing.isSensitive, visibleLabel: existing.visibleLabel };
+  }
+  // A detected label must name the plan, which a later message about it often does not.
+  const { rawText, visibleLabel } = incoming;
+  const merged = { ...existing, isSensitive: true, rawText, visibleLabel };
+  return {
+    isSensitive: true,
+    visibleLabel: refreshVisibleLabel(merged, incoming).visibleLabel ?? visibleLabel,
+  };
 }
 
 /** Applies the current detection to a leaf that an earlier version stored. */

@@ -37,7 +37,8 @@ export function isScheduledContent(details: LeafDetails): boolean {
 export function isIncidentalSecret(type: SecretType, details: LeafDetails): boolean {
   if (type === 'doorCode') return isScheduledContent(details);
   if (type === 'passportNumber' || type === 'identityNumber') return isIdentifiedTrip(details);
-  return type === 'bookingPin';
+  // Lists and Ask quote the text of a note.
+  return type === 'bookingPin' && !('text' in details.fields);
 }
 
 /** Scans each text alone, so that the start of one is not read as the value of the one before. */
@@ -108,4 +109,11 @@ export function hasNewSecret(
     ({ type }) => !isIncidentalSecret(type, edited),
   );
   return hasUnknownSecret(secrets, previousTexts);
+}
+
+/** True when a secret that was incidental to `previous` is not to `edited`, as after a change of kind. */
+export function hasExposedSecret(edited: LeafContent, previous: Leaf): boolean {
+  return listSecretValues([previous.rawText, ...listContentTexts(edited)]).some(
+    ({ type }) => isIncidentalSecret(type, previous) && !isIncidentalSecret(type, edited),
+  );
 }

@@ -44,6 +44,10 @@ describe('protectDraft', () => {
     },
   );
 
+  it("hides a note that has a booking's PIN", () => {
+    expect(protectDraft(buildDraft({ kind: 'note' }), BOOKING_TEXT).isSensitive).toBe(true);
+  });
+
   it('hides a passport number on a trip that has no details', () => {
     const draft = buildDraft({ kind: 'trip' });
 
@@ -88,6 +92,31 @@ describe('editing a sensitive leaf', () => {
 
   it.each(['Away', null])('keeps the label %j that the user chose', (visibleLabel) => {
     expect(editLeaf(buildStay(visibleLabel), { title: 'Easter' })).toMatchObject({ visibleLabel });
+  });
+});
+
+describe.each([BOOKING_TEXT, 'Passport no. 533401872', 'Door code 9042'])(
+  'a trip with the incidental secret %j',
+  (rawText) => {
+    const leaf = buildLeaf({ ...STAY, rawText });
+
+    it('becomes sensitive when it is changed to a note', () => {
+      expect(editLeaf(leaf, { kind: 'note', fields: { text: rawText } }).isSensitive).toBe(true);
+    });
+
+    it('stays visible when its title changes', () => {
+      expect(editLeaf(leaf, { title: 'Easter' }).isSensitive).toBe(false);
+    });
+  },
+);
+
+describe('mergePrivacy', () => {
+  it('labels a plan by its own title when a later screenshot adds a secret', () => {
+    const rawText = 'Wi-Fi password: otter2291';
+    const visibleLabel = 'Wi-Fi password';
+    const incoming = buildLeaf({ kind: 'note', rawText, isSensitive: true, visibleLabel });
+
+    expect(mergePrivacy(buildLeaf(STAY), incoming).visibleLabel).toBe('Lake cabin');
   });
 });
 
@@ -149,6 +178,36 @@ describe('upgradeLeaf', () => {
       isSensitive: true,
       title: 'ID number',
       visibleLabel: 'ID number',
+    });
+  });
+
+  describe('for a stay that version 1 titled after its secret', () => {
+    const upgradeStay = (destinationName: string, editedFields: string[] = []) =>
+      upgradeLeaf(
+        buildLeaf({
+          kind: 'trip',
+          title: 'Wi-Fi password',
+          fields: { ...STAY.fields, destinationName },
+          rawText: WIFI_TEXT,
+          isSensitive: true,
+          visibleLabel: null,
+          editedFields,
+        }),
+      );
+
+    it('titles and labels it after its property', () => {
+      expect(upgradeStay('Lake cabin')).toMatchObject({
+        title: 'Stay at Lake cabin',
+        visibleLabel: 'Stay at Lake cabin',
+      });
+    });
+
+    it('keeps a property name that holds the secret out of the label', () => {
+      expect(upgradeStay('otter2291').visibleLabel).toBe('Wi-Fi password');
+    });
+
+    it('keeps that title when the user typed it', () => {
+      expect(upgradeStay('Lake cabin', ['title']).title).toBe('Wi-Fi password');
     });
   });
 

@@ -20,9 +20,9 @@ const NUMBER_PATTERNS = [
 ];
 const DIGIT_GROUP = /\b(?<!\d[/.,:])\d{4,6}\b(?![/.,:]\d)/g;
 const PRINTED_GROUPING = /^(?:\d{4} \d{4} \d{4} \d{4}|3\d{3} \d{6} \d{4,5})\b/;
-/** The first digits and lengths that issuers use. This rejects IMEIs, ISBNs and timestamps. */
+/** The first digits and lengths that issuers use. This rejects IMEIs, ISBNs, years and timestamps. */
 const ISSUED_NUMBER =
-  /^(?:[4-6]\d{12}|3[0689]\d{12}|(?:1\d|3[47])\d{13}|(?:[2-6]\d|8[12]|97)\d{14}|[3-6]\d{16,18})$/;
+  /^(?:[4-6]\d{12}|3[0689]\d{12}|(?:1\d|3[47])\d{13}|(?:2[2-7]|[3-6]\d|8[12]|97)\d{14}|[3-6]\d{16,18})$/;
 
 const CONTEXT_RADIUS = 80;
 const MAX_STACKED_LENGTH = 120;

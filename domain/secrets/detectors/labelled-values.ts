@@ -29,9 +29,9 @@ const CONTEXT_RADIUS = 200;
 
 const FILLER = createPhraseSource('number, num, no, nr, n, nummer, número, code, now, still, to');
 const PUNCTUATION = String.raw`[\s:=#.°>"'()-]{0,6}`;
-/** "PIN: ", "PIN number is ", "PUK1 " */
+/** "PIN: ", "PIN number is " */
 const ADJACENT_GAP = new RegExp(
-  String.raw`^(?:\d\b)?${PUNCTUATION}(?:(?:${COPULA}|${FILLER})${PUNCTUATION}){0,3}\*?$`,
+  String.raw`^${PUNCTUATION}(?:(?:${COPULA}|${FILLER})${PUNCTUATION}){0,3}\*?$`,
 );
 /** "PIN for the blue card is ", "PIN (blue card): " */
 const SENTENCE_GAP = new RegExp(
@@ -47,6 +47,8 @@ const LINE_START = /\n[#*]?$/;
 const LINE_END = /^[#*.]?(?: copy| \d\d?:\d\d(?: ?[ap]m)?)? ?(?:\n|$)/;
 /** The rest of a header row, then the capitalised cells before the value. */
 const TABLE_GAP = /^[\d.]?(?: [A-Z](?:[^\n\d,?!]\d?){0,40})?\n(?:[A-Z\d][^\s:]{0,20} ){0,4}$/;
+/** The number in a label such as "PIN 1" or "PUK2". */
+const LABEL_NUMBER = /^(?:\d\b| [12](?=[\s:]{1,2}\d{4}))/;
 const YEAR = /^(?:19|20)\d\d$/;
 
 function isLinkedValue({ text, casedText }: ScannedText, label: Span, match: TextMatch): boolean {
@@ -103,8 +105,10 @@ function applyRule(scannedText: ScannedText, label: Span, rule: LabelRule): Secr
 
 /** Finds the secrets that a `LabelRule` describes. */
 export function findLabelledValues(scannedText: ScannedText): Secret[] {
-  return findPhrases(scannedText.words, LABEL_TRIE).flatMap((label) => {
-    for (const rule of label.values) {
+  return findPhrases(scannedText.words, LABEL_TRIE).flatMap(({ start, end, values: rules }) => {
+    const labelNumber = LABEL_NUMBER.exec(scannedText.text.slice(end, end + 8))?.[0] ?? '';
+    const label = { start, end: end + labelNumber.length };
+    for (const rule of rules) {
       const secrets = rule === null ? [] : applyRule(scannedText, label, rule);
       if (secrets.length > 0) return secrets;
     }

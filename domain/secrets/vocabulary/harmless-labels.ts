@@ -4,9 +4,9 @@ import { getTextBefore } from '@/domain/secrets/scanned-text';
 /** Phrases that contain a secret's label and mean something else. */
 export const HARMLESS_PHRASES = `
   dropped pin, dropped a pin, drop a pin, map pin, location pin, rolling pin, safety pin, enamel pin,
-  lapel pin, hair pin, bobby pin, bowling pin, hitch pin, pin badge, pin it, pin to, pin header,
+  lapel pin, hair pin, bobby pin, bowling pin, hitch pin, pin badge, pin header,
   pin connector, pin verified, verified by pin, pin ok, pin entered, chip and pin, chip pin, no pin, pin debit,
-  game pin, quiz pin,
+  game pin, quiz pin, pin to top, pin to board, pin to profile, pin to home, pin to start, pin to taskbar,
   boarding pass, day pass, season pass, ski pass, lift pass, bus pass, rail pass, travel pass, parking pass,
   guest pass, game pass, annual pass, monthly pass, weekend pass, festival pass, your pass,
   promo code, promotion code, promotional code, discount code, coupon code, voucher code, offer code,
