@@ -1,7 +1,10 @@
+import { z } from 'zod';
+
 import { listBranches } from '@/database/branch-repository';
 import { selectRecords } from '@/database/select-helpers';
 import { findTripGroup } from '@/database/trip-group-repository';
 import { backupRecordSchema, type BackupPage } from '@/domain/backup/backup-format';
+import { recoverRecord } from '@/domain/backup/recover-record';
 import type { Branch } from '@/domain/branches/branch';
 import type { Screenshot } from '@/domain/images/screenshot';
 import { parseJson } from '@/domain/parse-json';
@@ -34,8 +37,9 @@ interface RecordRow {
 interface BackupBatch {
   plainPage: BackupPage;
   sensitivePage: BackupPage;
-  /** Includes the invalid rows, which are in neither page. Empty after the last leaf. */
+  /** Includes the unrecoverable rows, which are in neither page. Empty after the last leaf. */
   leafIds: string[];
+  recoveredCount: number;
 }
 
 export async function countLeaves(connection: SqlConnection): Promise<number> {
@@ -83,10 +87,14 @@ export async function readBackupBatch(
   const branches = await listBranches(transaction);
   const plainPage: BackupPage = { branches: [], tripGroups: [], records: [] };
   const sensitivePage: BackupPage = { branches: [], tripGroups: [], records: [] };
+  let recoveredCount = 0;
   for (const { leafJson, screenshotsJson, hasSensitiveImage } of rows) {
     const json = `{"leaf":${leafJson},"screenshots":[${screenshotsJson ?? ''}]}`;
-    const record = parseJson(json, backupRecordSchema);
+    const value = parseJson(json, z.unknown());
+    const validRecord = backupRecordSchema.safeParse(value).data;
+    const record = validRecord ?? recoverRecord(value);
     if (record === null) continue;
+    if (validRecord === undefined) recoveredCount += 1;
     const { isSensitive, branchId, tripGroupId } = record.leaf;
     const page = isSensitive || hasSensitiveImage ? sensitivePage : plainPage;
     page.records.push(record);
@@ -95,7 +103,7 @@ export async function readBackupBatch(
     const tripGroup = tripGroupId && (await findTripGroup(transaction, tripGroupId));
     if (tripGroup) page.tripGroups.push(tripGroup);
   }
-  return { plainPage, sensitivePage, leafIds: rows.map(({ id }) => id) };
+  return { plainPage, sensitivePage, leafIds: rows.map(({ id }) => id), recoveredCount };
 }
 
 export function listScreenshotsByContentHash(

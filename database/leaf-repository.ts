@@ -10,7 +10,7 @@ import type { SqlConnection, SqlValue } from '@/services/sql-connection';
 export const IS_ACTIVE_SQL = '(archive_at IS NULL OR archive_at > ?)';
 const ID_IN_LIST_SQL = 'id IN (SELECT value FROM json_each(?))';
 
-/** Returns null for an invalid row. Every read omits such a row, and an export reports it. */
+/** Returns null for an invalid row. Every read omits such a row, and an export recovers it. */
 export function parseLeafRow(data: string): Leaf | null {
   return parseJson(data, leafSchema);
 }
@@ -80,8 +80,9 @@ export function listLeavesById(
   return selectLeaves(connection, clauses, [JSON.stringify(leafIds), Number(isSensitiveOnly)]);
 }
 
+/** An invalid row that has lost its flag counts as sensitive. */
 export function hasSensitiveLeaf(connection: SqlConnection): Promise<boolean> {
-  return hasRows(connection, 'SELECT 1 FROM leaves WHERE is_sensitive', []);
+  return hasRows(connection, 'SELECT 1 FROM leaves WHERE is_sensitive IS NOT 0', []);
 }
 
 /** True when a leaf is archived, or its free access ends, in the interval (startAt, endAt]. */

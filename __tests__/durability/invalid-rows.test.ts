@@ -55,21 +55,32 @@ describe.each([
   });
 
   it('an export reports the row', async () => {
-    expect(await exportBackup(context, () => {}, null)).toMatchObject({ invalidCount: 1 });
+    expect(await exportBackup(context, () => {}, null)).toMatchObject({
+      recoveredCount: 1,
+      invalidCount: 0,
+    });
   });
 
-  it('a backup restores the other leaf', async () => {
+  it('a backup restores both leaves', async () => {
     const summary = await restoreBytes(await createTestContext(), await createBackupBytes(context));
 
-    expect(summary.addedCount).toBe(1);
+    expect(summary).toMatchObject({ addedCount: 2, damagedImageCount: 0 });
   });
 
-  it('the row stays as it is through reconciliation, export and restore', async () => {
+  it('a new backup brings the leaf back with its title and image', async () => {
+    const { id, title, imagePath } = invalidLeaf;
+
+    await restoreBytes(context, await createBackupBytes(context));
+
+    expect(await requireLeaf(context.database, id)).toMatchObject({ title, imagePath });
+  });
+
+  it('the row stays as it is through reconciliation and export', async () => {
     const selectRows = () => context.database.selectRows('SELECT data FROM leaves');
     const expectedRows = await selectRows();
 
     await reconcileOutputs(context);
-    await restoreBytes(context, await createBackupBytes(context));
+    await createBackupBytes(context);
 
     expect(await selectRows()).toEqual(expectedRows);
   });
@@ -78,6 +89,30 @@ describe.each([
     await restoreBytes(context, earlierBackup);
 
     expect(await requireLeaf(context.database, invalidLeaf.id)).toEqual(invalidLeaf);
+  });
+});
+
+describe('a recovered leaf', () => {
+  async function restoreDamagedLeaf(table: string, expression: string): Promise<Leaf> {
+    await context.database.runStatement(`UPDATE ${table} SET data = ${expression}`);
+    const newContext = await createTestContext();
+    await restoreBytes(newContext, await createBackupBytes(context));
+    return requireLeaf(newContext.database, validLeaf.id);
+  }
+
+  it.each([
+    ['leaves', `json_set(data, '$.fields.venue', 7)`],
+    ['leaves', `json_set(data, '$.revisions', json('[7]'))`],
+    ['leaves', `json_set(data, '$.imagePath', 'images/other.png')`],
+    ['screenshots', `json_set(data, '$.lines', 7)`],
+  ])('keeps every valid value when a row of %s became %s', async (table, expression) => {
+    expect(await restoreDamagedLeaf(table, expression)).toEqual(validLeaf);
+  });
+
+  it('is sensitive when its flag was lost', async () => {
+    const leaf = await restoreDamagedLeaf('leaves', `json_remove(data, '$.isSensitive')`);
+
+    expect(leaf.isSensitive).toBe(true);
   });
 });
 
@@ -91,11 +126,12 @@ it('deletes a branch that has an invalid row', async () => {
   expect(await hasBranch(context.database, branch.id)).toBe(false);
 });
 
-it('restores the valid records of a page that also has an invalid one', async () => {
+it('restores the valid and recoverable records of a page that also has an unrecoverable one', async () => {
   const { fileStore } = context.services;
   const screenshots = await listLeafScreenshots(context.database, validLeaf.id);
   const records = [
-    { leaf: { id: 'invalid' }, screenshots },
+    { leaf: { id: 'unrecoverable' }, screenshots: [] },
+    { leaf: { id: 'recoverable', isSensitive: false }, screenshots },
     { leaf: validLeaf, screenshots },
   ];
   await writeTemporaryFile(context, 'backup.tar', async (fileWriter) => {
@@ -110,5 +146,5 @@ it('restores the valid records of a page that also has an invalid one', async ()
     fileStore.readFile(fileStore.getUri('backup.tar')),
   );
 
-  expect(summary).toMatchObject({ addedCount: 1, invalidCount: 1 });
+  expect(summary).toMatchObject({ addedCount: 2, invalidCount: 1 });
 });

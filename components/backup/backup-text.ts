@@ -15,8 +15,15 @@ function listInvalidWarnings(invalidCount: number): string[] {
   return [`${formatCount(invalidCount, 'damaged leaf was', 'damaged leaves were')} left out.`];
 }
 
-export function describeExport({ damagedLeafTitles, invalidCount }: ExportSummary): BackupResult {
+export function describeExport(summary: ExportSummary): BackupResult {
+  const { damagedLeafTitles, invalidCount, recoveredCount } = summary;
   const warnings = listInvalidWarnings(invalidCount);
+  if (recoveredCount > 0) {
+    const subject = formatCount(recoveredCount, 'damaged leaf was', 'damaged leaves were');
+    warnings.push(
+      `${subject} saved without the details that couldn’t be read. Restoring this backup brings back the rest.`,
+    );
+  }
   if (damagedLeafTitles.length > 0) {
     const subject = formatCount(damagedLeafTitles.length, 'leaf has', 'leaves have');
     const titles = damagedLeafTitles.slice(0, MAX_TITLE_COUNT).map((title) => `“${title}”`);

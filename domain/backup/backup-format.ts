@@ -52,8 +52,8 @@ export type BackupRecord = z.infer<typeof backupRecordSchema>;
 export const backupPageSchema = z.object({
   branches: z.array(branchSchema),
   tripGroups: z.array(tripGroupSchema),
-  /** An invalid record reads as null, so that the others can be restored. */
-  records: z.array(backupRecordSchema.nullable().catch(null)),
+  /** Each is validated on its own, so that an invalid one does not affect the others. */
+  records: z.array(z.unknown()),
 });
 export interface BackupPage extends z.infer<typeof backupPageSchema> {
   records: BackupRecord[];

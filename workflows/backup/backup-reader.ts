@@ -4,6 +4,7 @@ import { AppError } from '@/domain/app-error';
 import {
   BACKUP_MANIFEST,
   backupPageSchema,
+  backupRecordSchema,
   CHECKSUMS_NAME,
   checksumsSchema,
   ENTRY_NAME_PATTERN,
@@ -14,6 +15,7 @@ import {
   type BackupPage,
   type Manifest,
 } from '@/domain/backup/backup-format';
+import { recoverRecord } from '@/domain/backup/recover-record';
 import { decodeTarHeader, getPaddingLength, TAR_BLOCK_BYTES } from '@/domain/backup/tar-header';
 import { upgradeLeaf } from '@/domain/leaves/leaf-upgrade';
 import { parseJson } from '@/domain/parse-json';
@@ -178,7 +180,7 @@ export async function verifyEntries(
   return names.filter((name) => PAGE_NAME_PATTERN.test(name));
 }
 
-/** Returns the valid records of a page in the current format. */
+/** Returns the valid and recovered records of a page in the current format. */
 export async function readPage(
   context: WorkflowContext,
   entries: UnpackedEntries,
@@ -186,7 +188,9 @@ export async function readPage(
   version: number,
 ): Promise<BackupPage & { invalidCount: number; hadSensitiveLeaf: boolean }> {
   const page = await readJsonEntry(context, requireEntry(entries, name), backupPageSchema);
-  const records = page.records.filter((record) => record !== null);
+  const records = page.records.flatMap(
+    (record) => backupRecordSchema.safeParse(record).data ?? recoverRecord(record) ?? [],
+  );
   return {
     ...page,
     records:

@@ -32,7 +32,9 @@ const ENTRY_OVERHEAD_BYTES = 3 * TAR_BLOCK_BYTES;
 export interface ExportSummary {
   /** The redacted titles of the leaves that have a missing or damaged image. */
   damagedLeafTitles: string[];
-  /** Rows that are left out because they are invalid. */
+  /** Invalid rows that are included without their invalid values. */
+  recoveredCount: number;
+  /** Invalid rows that are left out because they cannot be recovered. */
   invalidCount: number;
 }
 
@@ -61,19 +63,20 @@ async function writePages(
   writer: BackupWriter,
   onProgress: ProgressListener,
 ): Promise<ExportSummary> {
-  const summary: ExportSummary = { damagedLeafTitles: [], invalidCount: 0 };
+  const summary: ExportSummary = { damagedLeafTitles: [], recoveredCount: 0, invalidCount: 0 };
   const totalCount = await countLeaves(database);
   let leafIndex = 0;
   let lastLeafId = '';
   while (true) {
-    const { plainPage, sensitivePage, leafIds } = await database.runTransaction((transaction) =>
-      readBackupBatch(transaction, lastLeafId),
+    const { plainPage, sensitivePage, leafIds, recoveredCount } = await database.runTransaction(
+      (transaction) => readBackupBatch(transaction, lastLeafId),
     );
     if (leafIds.length === 0) break;
     summary.damagedLeafTitles.push(
       ...(await writePage(writer, plainPage, '', leafIndex)),
       ...(await writePage(writer, sensitivePage, ENCRYPTED_PREFIX, leafIndex)),
     );
+    summary.recoveredCount += recoveredCount;
     summary.invalidCount +=
       leafIds.length - plainPage.records.length - sensitivePage.records.length;
     leafIndex += leafIds.length;
