@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ImportIllustration } from '@/components/import/import-illustration';
 import { ScreenshotImage } from '@/components/import/screenshot-image';
+import { useContentProtection } from '@/components/leaf-detail/use-content-protection';
 import { AppText } from '@/components/ui/app-text';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { TextButton } from '@/components/ui/text-button';
@@ -24,6 +25,8 @@ interface ImportProgressViewProps {
 export function ImportProgressView({ progress, onCancel }: ImportProgressViewProps): ReactNode {
   const [isCancelling, setIsCancelling] = useState(false);
   const { label, fraction } = STEPS[progress?.stage ?? 'locating'];
+  // Until its text has been read, any image may hold a secret.
+  useContentProtection(progress !== null);
 
   function handleCancel(): void {
     setIsCancelling(true);

@@ -1,5 +1,7 @@
+import type { Leaf } from '@/domain/leaves/leaf';
 import type { LeafFields } from '@/domain/leaves/leaf-fields';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { getFieldsText } from '@/domain/leaves/leaf-text';
 import { getStartTimestamp } from '@/domain/time/date-value';
 import { isJourney } from '@/domain/trips/trip-mode';
 
@@ -35,4 +37,11 @@ export function deriveTripGroupName(leaves: readonly LeafSummary[]): string {
   const destination = leg?.destinationName ?? leg?.destinationCode ?? stay?.destinationName;
   if (destination) return `Trip to ${destination}`;
   return stay?.providerName ? `Stay at ${stay.providerName}` : DEFAULT_TRIP_GROUP_NAME;
+}
+
+/** True when `name` has a form that `deriveTripGroupName` gives, and `leaf` mentions its location. */
+export function isNameDerivedFrom(name: string, leaf: Leaf): boolean {
+  const location = /^(?:Trip to|Stay at) (.+)$/.exec(name)?.[1];
+  const text = `${leaf.rawText}\n${getFieldsText(leaf)}`;
+  return location !== undefined && text.toLowerCase().includes(location.toLowerCase());
 }

@@ -5,7 +5,7 @@ import {
   listLeavesByContentHash,
   listLinkedLeaves,
 } from '@/database/screenshot-repository';
-import { insertTripGroup } from '@/database/trip-group-repository';
+import { findTripGroup, insertTripGroup, updateTripGroup } from '@/database/trip-group-repository';
 import { listUpdateCandidates } from '@/database/update-repository';
 import { deleteArchiveActions, insertUserAction } from '@/database/user-action-repository';
 import { AppError } from '@/domain/app-error';
@@ -14,6 +14,7 @@ import type { Screenshot } from '@/domain/images/screenshot';
 import { leafSchema, type Leaf } from '@/domain/leaves/leaf';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import { computeLeafSchedule } from '@/domain/leaves/lifecycle';
+import { isNameDerivedFrom } from '@/domain/trips/trip-group-name';
 import { recordEdit } from '@/domain/updates/apply-update';
 import { shareEdit } from '@/domain/updates/plan-update';
 import type { UserActionType } from '@/domain/user-action';
@@ -58,6 +59,15 @@ async function markLeavesSensitive(
   }
 }
 
+/** A group stores its derived name when a leg leaves it, and that name can quote `leaf`. */
+async function clearRevealingGroupName(transaction: SqlConnection, leaf: Leaf): Promise<void> {
+  const group =
+    leaf.tripGroupId === null ? null : await findTripGroup(transaction, leaf.tripGroupId);
+  if (group?.name && isNameDerivedFrom(group.name, leaf)) {
+    await updateTripGroup(transaction, { ...group, name: null });
+  }
+}
+
 /**
  * The only way to store a leaf: it validates it and derives its schedule, group and branch. When
  * the leaf becomes sensitive, so do the leaves that share an image with it.
@@ -76,6 +86,7 @@ export async function writeLeaf(
   await upsertLeaf(transaction, { ...validLeaf, ...computeLeafSchedule(validLeaf) });
   await createAutomaticBranch(transaction, leaf.kind, now);
   if (!becomesSensitive) return;
+  await clearRevealingGroupName(transaction, validLeaf);
   await markLeavesSensitive(transaction, await listLinkedLeaves(transaction, leaf.id), now);
 }
 
