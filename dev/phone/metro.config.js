@@ -1,8 +1,11 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
+const releaseConfig = require('../../metro.config');
+
 const config = getDefaultConfig(__dirname);
 // The app's source is outside this project root.
 config.watchFolders = [path.resolve(__dirname, '../..')];
+config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 
 module.exports = config;

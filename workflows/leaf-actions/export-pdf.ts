@@ -1,5 +1,3 @@
-import { strFromU8 } from 'fflate';
-
 import { listLeafScreenshots } from '@/database/screenshot-repository';
 import type { Screenshot } from '@/domain/images/screenshot';
 import { renderLeafHtml } from '@/domain/presentation/leaf-html';
@@ -11,6 +9,16 @@ import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-conte
 
 const MAX_IMAGE_WIDTH = 1080;
 const MAX_FILE_NAME_LENGTH = 60;
+/** A call takes a limited number of arguments. */
+const ENCODING_CHUNK_BYTES = 8192;
+
+function encodeBase64(bytes: Uint8Array): string {
+  let binaryText = '';
+  for (let offset = 0; offset < bytes.length; offset += ENCODING_CHUNK_BYTES) {
+    binaryText += String.fromCharCode(...bytes.subarray(offset, offset + ENCODING_CHUNK_BYTES));
+  }
+  return btoa(binaryText);
+}
 
 /** Returns a JPEG in base64. The original may be too large, or in a format that cannot print. */
 async function encodeImage(context: WorkflowContext, screenshot: Screenshot): Promise<string> {
@@ -25,8 +33,7 @@ async function encodeImage(context: WorkflowContext, screenshot: Screenshot): Pr
   });
   const bytes = await fileStore.readBytes(uri, 0, (await fileStore.getFileSize(uri)) ?? 0);
   await deleteTemporaryFiles(context, [path]);
-  const isLatin1 = true;
-  return btoa(strFromU8(bytes, isLatin1));
+  return encodeBase64(bytes);
 }
 
 export async function exportPdf(context: WorkflowContext, leafId: string): Promise<void> {
