@@ -36,20 +36,21 @@ export async function findLeaf(connection: SqlConnection, leafId: string): Promi
   return leaves.at(0) ?? null;
 }
 
-/** Returns the revision of each active leaf. `leaf` is null for one of `knownRevisions`. */
-export async function listActiveRevisions(
+/** Returns the valid active leaves: all of them, or those among `leafIds`. */
+export async function listActiveRows(
   connection: SqlConnection,
-  knownRevisions: string[],
   now: number,
-): Promise<{ revision: string; leaf: Leaf | null }[]> {
-  const rows = await connection.selectRows<{ revision: string; data: string | null }>(
-    `SELECT revision, iif(revision IN (SELECT value FROM json_each(?)), NULL, data) AS data
-     FROM leaves WHERE ${IS_ACTIVE_SQL}`,
-    [JSON.stringify(knownRevisions), now],
+  leafIds?: string[],
+): Promise<{ rowId: number; leaf: Leaf }[]> {
+  const rows = await connection.selectRows<{ rowId: number; data: string }>(
+    `SELECT row_id AS rowId, data FROM leaves
+     WHERE ${IS_ACTIVE_SQL} ${leafIds ? `AND ${ID_IN_LIST_SQL}` : ''}`,
+    leafIds ? [now, JSON.stringify(leafIds)] : [now],
   );
-  return rows
-    .map(({ revision, data }) => ({ revision, leaf: data === null ? null : parseLeafRow(data) }))
-    .filter(({ leaf }, index) => leaf !== null || rows[index].data === null);
+  return rows.flatMap(({ rowId, data }) => {
+    const leaf = parseLeafRow(data);
+    return leaf === null ? [] : { rowId, leaf };
+  });
 }
 
 export function listLeavesByBookingReference(
@@ -85,17 +86,16 @@ export function hasSensitiveLeaf(connection: SqlConnection): Promise<boolean> {
   return hasRows(connection, 'SELECT 1 FROM leaves WHERE is_sensitive IS NOT 0', []);
 }
 
-/** True when a leaf is archived, or its free access ends, in the interval (startAt, endAt]. */
-export function hasLeafTransition(
+/** True when the free access of a leaf, archived or not, ends in the interval (startAt, endAt]. */
+export function hasFreeAccessEnded(
   connection: SqlConnection,
   startAt: number,
   endAt: number,
 ): Promise<boolean> {
   return hasRows(
     connection,
-    `SELECT 1 FROM leaves
-     WHERE (archive_at > ? AND archive_at <= ?) OR (last_imported_at > ? AND last_imported_at <= ?)`,
-    [startAt, endAt, startAt - FREE_ACCESS_DURATION_MS, endAt - FREE_ACCESS_DURATION_MS],
+    'SELECT 1 FROM leaves WHERE last_imported_at > ? AND last_imported_at <= ?',
+    [startAt - FREE_ACCESS_DURATION_MS, endAt - FREE_ACCESS_DURATION_MS],
   );
 }
 
@@ -103,7 +103,7 @@ export function hasLeafTransition(
 export async function upsertLeaf(transaction: SqlConnection, leaf: Leaf): Promise<void> {
   await transaction.runStatement(
     `INSERT INTO leaves (id, data) VALUES (?, ?)
-     ON CONFLICT (id) DO UPDATE SET data = excluded.data, revision = excluded.revision`,
+     ON CONFLICT (id) DO UPDATE SET data = excluded.data`,
     [leaf.id, JSON.stringify(leaf)],
   );
   await upsertSearchEntry(transaction, leaf);

@@ -1,4 +1,5 @@
 import type { Database } from '@/database/database';
+import { startLeafChangeLog } from '@/database/leaf-changes';
 import { INITIAL_SCHEMA } from '@/database/migrations/001-initial-schema';
 import { upgradeRecords, VERSION_2_SCHEMA } from '@/database/migrations/002-upgrade-records';
 import { AppError } from '@/domain/app-error';
@@ -17,9 +18,9 @@ const MIGRATIONS: readonly Migration[] = [
 ];
 
 /** Applies each pending migration in a transaction, so a failure leaves the data unchanged. */
-export async function openDatabase(
+export async function migrateDatabase(
   database: Database,
-  migrations: readonly Migration[] = MIGRATIONS,
+  migrations: readonly Migration[],
 ): Promise<void> {
   const [{ user_version: version }] = await database.selectRows<{ user_version: number }>(
     'PRAGMA user_version',
@@ -41,4 +42,9 @@ export async function openDatabase(
       await transaction.executeScript(`PRAGMA user_version = ${index + 1}`);
     });
   }
+}
+
+export async function openDatabase(database: Database): Promise<void> {
+  await migrateDatabase(database, MIGRATIONS);
+  await startLeafChangeLog(database);
 }

@@ -15,16 +15,22 @@ export interface CleanupSession {
   isStopped: boolean;
 }
 
-/** Returns the active, undated leaves that are unopened for 14 days, least recently opened first. */
+/** Returns the active, undated leaves that are unopened for 14 days. */
 export function findStaleLeaves(leaves: readonly LeafSummary[], now: number): LeafSummary[] {
-  return leaves
-    .filter((leaf) => leaf.dueAt === null && now - leaf.lastOpenedAt >= STALE_TIMEOUT_MS)
-    .filter((leaf) => getLeafState(leaf, now) !== 'archived')
-    .sort((first, second) => first.lastOpenedAt - second.lastOpenedAt);
+  const maxOpenedAt = now - STALE_TIMEOUT_MS;
+  return leaves.filter(
+    (leaf) =>
+      leaf.dueAt === null &&
+      leaf.lastOpenedAt <= maxOpenedAt &&
+      getLeafState(leaf, now) !== 'archived',
+  );
 }
 
+/** Starts with the least recently opened leaf. */
 export function createCleanupSession(leaves: readonly LeafSummary[], now: number): CleanupSession {
-  const leafIds = findStaleLeaves(leaves, now).map(({ id }) => id);
+  const leafIds = findStaleLeaves(leaves, now)
+    .sort((first, second) => first.lastOpenedAt - second.lastOpenedAt)
+    .map(({ id }) => id);
   return { endAt: now + CLEANUP_DURATION_MS, leafIds, decisionsByLeafId: {}, isStopped: false };
 }
 

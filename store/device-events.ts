@@ -1,27 +1,32 @@
-import { hasLeafTransition } from '@/database/leaf-repository';
+import { hasFreeAccessEnded } from '@/database/leaf-repository';
 import type { AppStatus } from '@/services/app-state';
-import { databaseApi } from '@/store/api/database-api';
 import { deviceApi } from '@/store/api/device-api';
+import { leafApi } from '@/store/api/leaf-api';
 import type { AppThunk } from '@/store/root-reducer';
 import { appStatusChanged } from '@/store/session-slice';
 import { timeUpdated } from '@/store/time-slice';
 import { eraseDeletedData } from '@/workflows/erase-deleted-data';
 import { finalizeExpiredDeletions } from '@/workflows/leaves/delete-leaf';
-import { hasOrderTransition } from '@/workflows/leaves/leaf-queries';
+import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
+import { reconcileOutputs } from '@/workflows/reconcile-outputs';
 import { refreshInputs, subscribeToInputs } from '@/workflows/refresh-inputs';
 import { getTimeContext } from '@/workflows/workflow-context';
+
+const selectActiveLeaves = leafApi.endpoints.listActiveLeaves.select();
 
 function handleClockTick(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { context }) => {
     const previousTime = getState().time;
     const time = getTimeContext(context);
     dispatch(timeUpdated(time));
-    const isCacheStale =
+    const hasDataChanged =
       time.now < previousTime.now ||
       time.timeZone !== previousTime.timeZone ||
-      hasOrderTransition(context, previousTime.now, time.now) ||
-      (await hasLeafTransition(context.database, previousTime.now, time.now));
-    if (isCacheStale) dispatch(databaseApi.util.invalidateTags(['Database']));
+      time.locale !== previousTime.locale ||
+      (await listActiveSummaries(context)) !== selectActiveLeaves(getState()).data ||
+      (await hasFreeAccessEnded(context.database, previousTime.now, time.now));
+    if (hasDataChanged) context.notifyDataChanged();
+    else if (time.now >= context.state.nextReconcileAt) await reconcileOutputs(context);
     await finalizeExpiredDeletions(context);
   };
 }

@@ -5,7 +5,6 @@ import { permissionApi } from '@/store/api/permission-api';
 import { dataChanged } from '@/store/data-changed';
 import type { AppDispatch, RootState } from '@/store/root-reducer';
 import { settingsUpdated } from '@/store/settings-slice';
-import { timeUpdated } from '@/store/time-slice';
 import { reconcileOutputs } from '@/workflows/reconcile-outputs';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
@@ -28,7 +27,6 @@ export function createListeners(context: WorkflowContext): Middleware {
   startListening({
     matcher: isAnyOf(
       dataChanged,
-      timeUpdated,
       settingsUpdated,
       requestNotificationPermission.matchFulfilled,
       requestLocationPermission.matchFulfilled,

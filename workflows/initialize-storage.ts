@@ -2,6 +2,7 @@ import { listPendingUris } from '@/database/bulk-import-repository';
 import { openDatabase } from '@/database/open-database';
 import { clearAssetIds } from '@/database/photo-original-repository';
 import { AppError, serializeError } from '@/domain/app-error';
+import { UNREAD_ACTIVE_LEAVES } from '@/workflows/process-state';
 import { deleteOrphanFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
@@ -34,6 +35,7 @@ export async function initializeStorage(context: WorkflowContext): Promise<void>
 export async function replaceDatabase(context: WorkflowContext): Promise<void> {
   await context.services.sqlConnection.quarantineDatabase();
   await openDatabase(context.database);
+  context.state.activeLeaves = UNREAD_ACTIVE_LEAVES;
   context.deletedLeaves.clear();
   context.notifyDataChanged();
 }

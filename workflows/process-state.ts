@@ -9,6 +9,38 @@ export interface TaskQueue {
   nextRun: Promise<void> | null;
 }
 
+export interface ActiveLeafEntry {
+  /** Orders the leaves of equal urgency. */
+  rowId: number;
+  summary: LeafSummary;
+  /** When time next changes the leaf. */
+  expiresAt: number;
+}
+
+/** The result of the last `refreshActiveLeaves`. */
+interface ActiveLeaves {
+  /** Most urgent first. */
+  entries: ActiveLeafEntry[];
+  /** Those of `entries`. The array is replaced only when a leaf changes. */
+  summaries: LeafSummary[];
+  /** How many rows of the change log are applied. */
+  changeCount: number;
+  /** The tier that the summaries are redacted for. Null before the first read. */
+  isPro: boolean | null;
+  readAt: number;
+  /** The earliest `expiresAt` of `entries`. */
+  expiresAt: number;
+}
+
+export const UNREAD_ACTIVE_LEAVES: ActiveLeaves = {
+  entries: [],
+  summaries: [],
+  changeCount: 0,
+  isPro: null,
+  readAt: 0,
+  expiresAt: 0,
+};
+
 /** What workflows keep in memory between calls. A restart resets it. */
 export interface ProcessState {
   taskQueuesByName: Map<string, TaskQueue>;
@@ -17,14 +49,17 @@ export interface ProcessState {
   backupMutex: Mutex;
   /** By asset id, the hash of each photo that photo cleanup has compared. */
   assetHashes: Map<string, string>;
-  /** The active leaves of the previous read. A write never needs to invalidate them. */
-  summariesByRevision: Map<string, LeafSummary>;
-  /** The input of the reconcilers. Each `reconcileOutputs` replaces the array. */
-  leavesToReconcile: LeafSummary[];
+  activeLeaves: ActiveLeaves;
+  /** How often `reconcileOutputs` has run. */
+  reconcileCount: number;
+  /** The outputs stay correct until this timestamp, unless the leaves or settings change. */
+  nextReconcileAt: number;
   /** The reminders that the system has accepted from this process. */
   submittedReminderIds: Set<string>;
   /** Null while it is unknown which geofences the system monitors. */
   registeredGeofencesJson: string | null;
+  /** Null while it is unknown which leaves the system search has. */
+  systemSearchInputJson: string | null;
   /** Files of the watched directory that need not be hashed again. */
   importedFileVersions: Set<string>;
 }
@@ -35,10 +70,17 @@ export function createProcessState(): ProcessState {
     importLock: { mutex: new Mutex(), reviewCount: 0 },
     backupMutex: new Mutex(),
     assetHashes: new Map(),
-    summariesByRevision: new Map(),
-    leavesToReconcile: [],
+    activeLeaves: UNREAD_ACTIVE_LEAVES,
+    reconcileCount: 0,
+    nextReconcileAt: 0,
     submittedReminderIds: new Set(),
     registeredGeofencesJson: null,
+    systemSearchInputJson: null,
     importedFileVersions: new Set(),
   };
+}
+
+/** Makes the first clock tick from `timestamp` on reconcile the outputs. The default is the next tick. */
+export function scheduleReconcile(state: ProcessState, timestamp = 0): void {
+  state.nextReconcileAt = Math.min(state.nextReconcileAt, timestamp);
 }

@@ -1,11 +1,12 @@
 import pTimeout from 'p-timeout';
 
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
-import { SECOND_MS } from '@/domain/time/duration';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time/duration';
 import { reconcileDeviceBackup } from '@/workflows/backup/device-backup';
 import { eraseDeletedData } from '@/workflows/erase-deleted-data';
+import { refreshActiveLeaves } from '@/workflows/leaves/active-leaves';
 import { reconcileLock } from '@/workflows/leaves/leaf-authorization';
-import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
+import { scheduleReconcile } from '@/workflows/process-state';
 import { reconcileGeofences } from '@/workflows/reminders/nearby-reminders';
 import { reconcileNotifications } from '@/workflows/reminders/reconcile-notifications';
 import { SYSTEM_RECONCILERS } from '@/workflows/system/system-reconcilers';
@@ -13,8 +14,13 @@ import { enqueueTask } from '@/workflows/task-runner';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 export const RECONCILER_TIMEOUT_MS = 10 * SECOND_MS;
+/** Live Activities expire, and date texts omit the current year, without a change to any leaf. */
+export const MAX_RECONCILE_INTERVAL_MS = 15 * MINUTE_MS;
 
-/** Makes one thing outside the app match the leaves and settings. It must be idempotent. */
+/**
+ * Makes one thing outside the app match the leaves and settings. It must be idempotent.
+ * `activeLeaves` is in order of urgency, so most reconcilers read only its start.
+ */
 type Reconciler = (context: WorkflowContext, activeLeaves: LeafSummary[]) => Promise<void>;
 
 const RECONCILERS = {
@@ -29,15 +35,20 @@ type ReconcilerName = keyof typeof RECONCILERS;
 
 async function runReconciler(context: WorkflowContext, name: ReconcilerName): Promise<void> {
   const { services, state } = context;
-  const leaves = state.leavesToReconcile;
-  const completion = services.logger.logRejection(name, RECONCILERS[name](context, leaves));
+  const { activeLeaves, reconcileCount } = state;
+  function handleFailure(error: unknown): void {
+    services.logger.logError(name, error);
+    scheduleReconcile(state);
+  }
+
+  const completion = RECONCILERS[name](context, activeLeaves.summaries).catch(handleFailure);
   try {
     await pTimeout(completion, { milliseconds: RECONCILER_TIMEOUT_MS });
   } catch (timeoutError) {
-    services.logger.logError(name, timeoutError);
+    handleFailure(timeoutError);
     // A device call cannot be cancelled. If it ends late, it may overwrite a newer run's output.
     void completion.then(() => {
-      if (state.leavesToReconcile !== leaves) void enqueueReconciler(context, name);
+      if (state.reconcileCount !== reconcileCount) void enqueueReconciler(context, name);
     });
   }
 }
@@ -47,13 +58,14 @@ function enqueueReconciler(context: WorkflowContext, name: ReconcilerName): Prom
 }
 
 /**
- * Runs after each change to data or settings, on each clock tick and on foreground. Each
+ * Runs after each change to data or settings, on foreground and at `state.nextReconcileAt`. Each
  * reconciler has its own queue and timeout, so one that fails or stalls delays no other.
  */
 export async function reconcileOutputs(context: WorkflowContext): Promise<void> {
-  await enqueueTask(context, 'readLeavesToReconcile', async () => {
-    context.state.leavesToReconcile = await listActiveSummaries(context);
-  });
+  const { services, state } = context;
+  await refreshActiveLeaves(context);
+  state.reconcileCount += 1;
+  state.nextReconcileAt = services.clock.getTime() + MAX_RECONCILE_INTERVAL_MS;
   const names = Object.keys(RECONCILERS) as ReconcilerName[];
   await Promise.all(names.map((name) => enqueueReconciler(context, name)));
 }

@@ -1,5 +1,5 @@
 import { createDatabase } from '@/database/database';
-import { openDatabase } from '@/database/open-database';
+import { migrateDatabase } from '@/database/open-database';
 import { createNodeSqlConnection } from '@/test/node-sql-connection';
 import { createTestLogger } from '@/test/test-logger';
 
@@ -10,15 +10,15 @@ const SECOND_MIGRATION = { sql: "INSERT INTO items VALUES ('second');" };
 
 async function createVersionOneDatabase() {
   const database = createDatabase(createNodeSqlConnection(), createTestLogger());
-  await openDatabase(database, [FIRST_MIGRATION]);
+  await migrateDatabase(database, [FIRST_MIGRATION]);
   return database;
 }
 
-describe('openDatabase', () => {
+describe('migrateDatabase', () => {
   it('applies only the pending migrations', async () => {
     const database = await createVersionOneDatabase();
 
-    await openDatabase(database, [FIRST_MIGRATION, SECOND_MIGRATION]);
+    await migrateDatabase(database, [FIRST_MIGRATION, SECOND_MIGRATION]);
 
     expect(await database.selectRows('SELECT name FROM items')).toEqual([
       { name: 'first' },
@@ -29,7 +29,7 @@ describe('openDatabase', () => {
   it('keeps the data and version unchanged when a migration fails', async () => {
     const database = await createVersionOneDatabase();
 
-    const opening = openDatabase(database, [
+    const opening = migrateDatabase(database, [
       FIRST_MIGRATION,
       { sql: `${SECOND_MIGRATION.sql} INVALID SQL;` },
     ]);
@@ -43,7 +43,10 @@ describe('openDatabase', () => {
     const database = await createVersionOneDatabase();
     const migrateData = () => Promise.reject(new Error('migrateData failed'));
 
-    const opening = openDatabase(database, [FIRST_MIGRATION, { ...SECOND_MIGRATION, migrateData }]);
+    const opening = migrateDatabase(database, [
+      FIRST_MIGRATION,
+      { ...SECOND_MIGRATION, migrateData },
+    ]);
 
     await expect(opening).rejects.toThrow('migrateData failed');
     expect(await database.selectRows('SELECT name FROM items')).toEqual([{ name: 'first' }]);

@@ -24,12 +24,15 @@ describe('findStaleLeaves', () => {
       findStaleLeaves([buildSummary({ kind: 'event', fields, lastOpenedAt: STALE_TIME })], now),
     ).toEqual([]);
   });
+});
 
-  it('puts the least recently opened leaf first', () => {
-    const olderLeaf = { ...staleLeaf, lastOpenedAt: STALE_TIME - 1 };
+test('a session starts with the least recently opened leaf', () => {
+  const olderLeaf = { ...staleLeaf, id: 'older', lastOpenedAt: STALE_TIME - 1 };
 
-    expect(findStaleLeaves([staleLeaf, olderLeaf], now)).toEqual([olderLeaf, staleLeaf]);
-  });
+  expect(createCleanupSession([staleLeaf, olderLeaf], now).leafIds).toEqual([
+    'older',
+    staleLeaf.id,
+  ]);
 });
 
 describe('listUndecidedLeaves', () => {

@@ -5,6 +5,7 @@ import { getDeliveryTimes } from '@/database/reminder-repository';
 import { redactLeaf } from '@/domain/leaves/leaf-summary';
 import { getLeafState } from '@/domain/leaves/lifecycle';
 import { sortByUrgency } from '@/domain/leaves/urgency';
+import { getEarliestFireAt, listLeafReminders } from '@/domain/reminders/leaf-reminders';
 import { planReminders } from '@/domain/reminders/reminder-plan';
 import { createDateValue } from '@/domain/time/date-value';
 import { commandSequenceArbitrary, type LifecycleCommand } from '@/test/lifecycle-commands';
@@ -79,6 +80,18 @@ test('the scheduled notifications equal the planned ones', () =>
       deliveryTimes: await getDeliveryTimes(context.database),
     });
     expect(reminders).toEqual(sortById(plan.scheduledReminders));
+  }));
+
+test('no reminder of a leaf precedes the bound by which a plan skips the leaf', () =>
+  assertInvariant(async ({ app }) => {
+    const earlyReminders = app
+      .getHomeLeaves()
+      .flatMap((leaf) =>
+        listLeafReminders(leaf, null, getTimeContext(app.context)).filter(
+          ({ fireAt }) => fireAt < getEarliestFireAt(leaf),
+        ),
+      );
+    expect(earlyReminders).toEqual([]);
   }));
 
 test('the cached summaries on Home equal new ones, and are in order of urgency', () =>

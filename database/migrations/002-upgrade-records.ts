@@ -28,7 +28,7 @@ export const VERSION_2_SCHEMA = `
   CREATE TABLE privacy_lock (id INTEGER PRIMARY KEY CHECK (id = 1));
 
   -- These find the leaves and screenshots that a new screenshot can update or continue.
-  CREATE INDEX leaves_with_revisions ON leaves (archive_at)
+  CREATE INDEX leaves_with_revisions ON leaves (archive_at, due_at, is_sensitive)
     WHERE json_array_length(data, '$.revisions') > 0;
   CREATE INDEX screenshots_by_capture_time ON screenshots (captured_at);
 

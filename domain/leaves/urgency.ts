@@ -1,9 +1,11 @@
-import { isMultiDayPeriod } from '@/domain/leaves/leaf-period';
+import { getFreeAccessEndAt } from '@/domain/leaves/leaf-access';
+import { getEventEndAt, isMultiDayPeriod } from '@/domain/leaves/leaf-period';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { DUE_WINDOW_MS } from '@/domain/leaves/lifecycle';
-import { getCurrentOccurrence } from '@/domain/leaves/recurrence';
 import { DAY_MS } from '@/domain/time/duration';
+import { getTicketWindow } from '@/domain/trips/ticket-window';
 
+const LONG_RUNNING_MS = DAY_MS;
 /** Lower ranks sort first. */
 const RANKS = { inProgress: 0, due: 1, longRunning: 2, overdue: 3, pending: 4, undated: 5 };
 
@@ -13,7 +15,7 @@ function getUrgencyRank({ kind, period, dueAt }: UrgencyKey, now: number): numbe
   if (dueAt === null || period === null) return RANKS.undated;
   if (now < dueAt) return now < dueAt - DUE_WINDOW_MS ? RANKS.pending : RANKS.due;
   if (kind === 'note') return RANKS.overdue;
-  if (now - dueAt >= DAY_MS || isMultiDayPeriod(period)) return RANKS.longRunning;
+  if (now - dueAt >= LONG_RUNNING_MS || isMultiDayPeriod(period)) return RANKS.longRunning;
   return period.start.time === null ? RANKS.due : RANKS.inProgress;
 }
 
@@ -31,11 +33,16 @@ export function sortByUrgency<Key extends UrgencyKey>(leaves: Iterable<Key>, now
   return [...leaves].sort((first, second) => compareByUrgency(first, second, now));
 }
 
-/** True when `leaf` has another rank or another occurrence at `endAt` than at `startAt`. */
-export function hasUrgencyChange(leaf: LeafSummary, startAt: number, endAt: number): boolean {
-  if (getUrgencyRank(leaf, startAt) !== getUrgencyRank(leaf, endAt)) return true;
-  const { recurrence } = leaf;
-  if (recurrence === null) return false;
-  const [previous, current] = [startAt, endAt].map((now) => getCurrentOccurrence(recurrence, now));
-  return previous.start.date !== current.start.date;
+/**
+ * Returns the first timestamp after `now` at which time can change the rank, state, occurrence,
+ * free access or ticket of `leaf`, or Infinity.
+ */
+export function getNextTransitionAt(leaf: LeafSummary, now: number): number {
+  const { dueAt, archiveAt, period, recurrence } = leaf;
+  const window = getTicketWindow(leaf);
+  const timestamps = [archiveAt ?? Infinity, getFreeAccessEndAt(leaf)];
+  if (dueAt !== null) timestamps.push(dueAt - DUE_WINDOW_MS, dueAt, dueAt + LONG_RUNNING_MS);
+  if (recurrence !== null && period !== null) timestamps.push(getEventEndAt(period));
+  if (window !== null) timestamps.push(window.startAt, window.departureAt);
+  return Math.min(...timestamps.filter((timestamp) => timestamp > now));
 }

@@ -20,7 +20,8 @@ import {
   type DateValue,
   type TimeContext,
 } from '@/domain/time/date-value';
-import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/duration';
+import { DAYS_PER_WEEK } from '@/domain/time/week';
 import { getTicketWindow } from '@/domain/trips/ticket-window';
 
 const EVENT_LEAD_TIME_MS = HOUR_MS;
@@ -28,6 +29,8 @@ const TRIP_LEAD_TIME_MS = DAY_MS;
 const CODE_EXPIRY_LEAD_TIME_MS = DAY_MS;
 /** How long before the quiet hours a reminder fires when it would have fired inside them. */
 const QUIET_HOURS_LEAD_TIME_MS = HOUR_MS;
+/** Exceeds every lead time before `dueAt`, apart from a travel time that the user set. */
+const MAX_LEAD_TIME_MS = 52 * HOUR_MS;
 const MORNING_TIME = '09:00';
 /** With two reminders each, this many occurrences fill a plan. */
 const MAX_OCCURRENCE_COUNT = 30;
@@ -59,10 +62,9 @@ export function isReminderStale(
   now: number,
 ): boolean {
   if (leafId === null) return false;
-  return !activeLeaves
-    .filter(({ id }) => id === leafId)
-    .flatMap((leaf) => expandOccurrences(leaf, now, MAX_OCCURRENCE_COUNT))
-    .some((occurrence) => getFingerprint(occurrence) === leafFingerprint);
+  const leaf = activeLeaves.find(({ id }) => id === leafId);
+  const occurrences = leaf ? expandOccurrences(leaf, now, MAX_OCCURRENCE_COUNT) : [];
+  return !occurrences.some((occurrence) => getFingerprint(occurrence) === leafFingerprint);
 }
 
 export function createLeafReminder(
@@ -187,13 +189,30 @@ function listCustomCandidates(
   return [createCandidate(leaf, { type: 'custom', idSuffix: `:${fireAt}`, fireAt, formatBody })];
 }
 
-/** Returns every timed reminder of `leaf`, past ones and disabled types included. */
+/** Returns a lower bound on `fireAt` in `listLeafReminders`, which is far slower to call. */
+export function getEarliestFireAt({ dueAt, travelMinutes, customReminderAt }: LeafSummary): number {
+  const leadTimeMs = MAX_LEAD_TIME_MS + (travelMinutes ?? 0) * MINUTE_MS;
+  return Math.min((dueAt ?? Infinity) - leadTimeMs, customReminderAt ?? Infinity);
+}
+
+/** Returns a number of occurrences that includes each one with a reminder before `cutoffAt`. */
+function getOccurrenceCount(leaf: LeafSummary, cutoffAt: number): number {
+  if (leaf.recurrence === null) return 1;
+  const weekCount = Math.ceil((cutoffAt - getEarliestFireAt(leaf)) / (DAYS_PER_WEEK * DAY_MS)) + 1;
+  return Math.min(weekCount * leaf.recurrence.weekdays.length, MAX_OCCURRENCE_COUNT);
+}
+
+/**
+ * Returns the timed reminders of `leaf`, past ones and disabled types included. It may omit those
+ * from `cutoffAt` on.
+ */
 export function listLeafReminders(
   leaf: LeafSummary,
   position: Coordinates | null,
   { now, timeZone }: TimeContext,
+  cutoffAt = Infinity,
 ): ReminderCandidate[] {
-  const occurrences = expandOccurrences(leaf, now, MAX_OCCURRENCE_COUNT);
+  const occurrences = expandOccurrences(leaf, now, getOccurrenceCount(leaf, cutoffAt));
   return occurrences
     .filter(isDated)
     .flatMap((occurrence) => listDatedCandidates(occurrence, position, timeZone))

@@ -1,10 +1,15 @@
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getLeafState } from '@/domain/leaves/lifecycle';
-import { listLeafReminders, type ReminderCandidate } from '@/domain/reminders/leaf-reminders';
+import {
+  getEarliestFireAt,
+  listLeafReminders,
+  type ReminderCandidate,
+} from '@/domain/reminders/leaf-reminders';
 import { findQuietPeriod } from '@/domain/reminders/quiet-hours';
 import type { Reminder } from '@/domain/reminders/reminder';
 import { planWeeklyReminders } from '@/domain/reminders/weekly-reminders';
 import { isReminderTypeEnabled, type Settings } from '@/domain/settings';
+import { insertSorted } from '@/domain/sorted-array';
 import type { TimeContext } from '@/domain/time/date-value';
 import { HOUR_MS } from '@/domain/time/duration';
 
@@ -14,6 +19,7 @@ const MAX_SCHEDULED_COUNT = 60;
 const MIN_REPEAT_INTERVAL_MS = 12 * HOUR_MS;
 
 interface ReminderPlanInput {
+  /** The active leaves. In order of urgency, the first few fill the plan and the rest are skipped. */
   leaves: readonly LeafSummary[];
   settings: Settings;
   time: TimeContext;
@@ -33,15 +39,18 @@ export function isDeliveryRecorded({ leafId }: Reminder): boolean {
   return leafId !== null;
 }
 
-/** Returns a past reminder at the earliest time that it may fire, or nothing if that is too late. */
-function rescheduleIfPast(candidate: ReminderCandidate, time: TimeContext): ReminderCandidate[] {
+/** Returns a past reminder at the earliest time that it may fire, or null if that is too late. */
+function rescheduleIfPast(
+  candidate: ReminderCandidate,
+  time: TimeContext,
+): ReminderCandidate | null {
   const { type, lateUntil } = candidate;
-  if (candidate.fireAt > time.now) return [candidate];
-  if (lateUntil === null) return [];
+  if (candidate.fireAt > time.now) return candidate;
+  if (lateUntil === null) return null;
   const hasQuietHours = type === 'codeExpiry' || type === 'deadline';
   const quietPeriod = hasQuietHours ? findQuietPeriod(time.now, time.timeZone) : null;
   const fireAt = quietPeriod?.endAt ?? time.now;
-  return fireAt < lateUntil ? [{ ...candidate, fireAt }] : [];
+  return fireAt < lateUntil ? { ...candidate, fireAt } : null;
 }
 
 export function planReminders({
@@ -61,22 +70,29 @@ export function planReminders({
     return completeReminder({ ...time, now: fireAt });
   }
 
-  const activeLeaves = leaves.filter((leaf) => getLeafState(leaf, now) !== 'archived');
-  const weeklyCandidates = planWeeklyReminders(activeLeaves, settings.lastCleanupAt, time).map(
-    (reminder) => ({ ...reminder, lateUntil: null, completeReminder: () => reminder }),
-  );
-  const candidates = activeLeaves
-    .flatMap((leaf) => listLeafReminders(leaf, settings.lastPosition, time))
-    .concat(weeklyCandidates)
-    .filter(({ type }) => isReminderTypeEnabled(settings, type))
-    .filter((candidate) => !isAlreadyDelivered(candidate))
-    .flatMap((candidate) => rescheduleIfPast(candidate, time));
+  const immediateCandidates: ReminderCandidate[] = [];
+  const futureCandidates: ReminderCandidate[] = [];
+  /** A candidate from this timestamp on cannot be among the soonest. */
+  let cutoffAt = Infinity;
+
+  function addCandidate(planned: ReminderCandidate): void {
+    if (!isReminderTypeEnabled(settings, planned.type) || isAlreadyDelivered(planned)) return;
+    const candidate = rescheduleIfPast(planned, time);
+    if (candidate === null) return;
+    if (candidate.fireAt === now) immediateCandidates.push(candidate);
+    else insertSorted(futureCandidates, candidate, (first, second) => first.fireAt - second.fireAt);
+    cutoffAt = futureCandidates.at(MAX_SCHEDULED_COUNT - 1)?.fireAt ?? Infinity;
+  }
+
+  for (const leaf of leaves) {
+    if (getEarliestFireAt(leaf) >= cutoffAt || getLeafState(leaf, now) === 'archived') continue;
+    listLeafReminders(leaf, settings.lastPosition, time, cutoffAt).forEach(addCandidate);
+  }
+  for (const reminder of planWeeklyReminders(leaves, settings.lastCleanupAt, time)) {
+    addCandidate({ ...reminder, lateUntil: null, completeReminder: () => reminder });
+  }
   return {
-    scheduledReminders: candidates
-      .filter(({ fireAt }) => fireAt > now)
-      .sort((first, second) => first.fireAt - second.fireAt)
-      .slice(0, MAX_SCHEDULED_COUNT)
-      .map(completeCandidate),
-    immediateReminders: candidates.filter(({ fireAt }) => fireAt === now).map(completeCandidate),
+    scheduledReminders: futureCandidates.slice(0, MAX_SCHEDULED_COUNT).map(completeCandidate),
+    immediateReminders: immediateCandidates.map(completeCandidate),
   };
 }

@@ -68,9 +68,10 @@ export function planWeeklyReminders(
   time: TimeContext,
 ): Reminder[] {
   if (activeLeaves.length === 0) return [];
+  const undatedLeaves = activeLeaves.filter(({ dueAt }) => dueAt === null);
   const cleanupReminders = listFireTimes(CLEANUP_SCHEDULE, time)
     .filter((fireAt) => lastCleanupAt === null || fireAt - lastCleanupAt > RECENT_CLEANUP_MS)
-    .map((fireAt) => createCleanupReminder(activeLeaves, fireAt));
+    .map((fireAt) => createCleanupReminder(undatedLeaves, fireAt));
   return [
     ...cleanupReminders,
     ...listFireTimes(CHALLENGE_SCHEDULE, time).map(createChallengeReminder),

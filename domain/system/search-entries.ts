@@ -1,7 +1,7 @@
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
-import { sortByUrgency } from '@/domain/leaves/urgency';
+import { findFirstMatches } from '@/domain/sorted-array';
 import { formatAbsoluteDate } from '@/domain/system/absolute-date';
-import type { TimeContext } from '@/domain/time/date-value';
+import type { DateValue, TimeContext } from '@/domain/time/date-value';
 
 /** The catalogue is kept in UserDefaults and reindexed whole on each change. */
 export const MAX_SEARCH_ENTRY_COUNT = 500;
@@ -13,16 +13,21 @@ export interface SearchEntry {
   subtitle?: string;
 }
 
-/** Returns the most urgent leaves that are neither sensitive nor past their free access. */
-export function createSearchEntries(
-  leaves: readonly LeafSummary[],
-  time: TimeContext,
-): SearchEntry[] {
+type SearchableLeaf = Pick<LeafSummary, 'id' | 'title'> & { start?: DateValue };
+
+/** Returns the first `leaves` that are neither sensitive nor past their free access. */
+export function selectSearchableLeaves(leaves: readonly LeafSummary[]): SearchableLeaf[] {
   // One blank title would make expo-app-intents reject the whole catalogue.
-  return sortByUrgency(leaves, time.now)
-    .filter(({ details, title }) => details !== null && title.trim() !== '')
-    .slice(0, MAX_SEARCH_ENTRY_COUNT)
-    .map(({ id, title, period }) =>
-      period ? { id, title, subtitle: formatAbsoluteDate(period.start, time) } : { id, title },
-    );
+  const isSearchable = ({ details, title }: LeafSummary): boolean =>
+    details !== null && title.trim() !== '';
+  return findFirstMatches(leaves, MAX_SEARCH_ENTRY_COUNT, isSearchable).map(
+    ({ id, title, period }) => ({ id, title, start: period?.start }),
+  );
+}
+
+export function createSearchEntry(
+  { id, title, start }: SearchableLeaf,
+  time: TimeContext,
+): SearchEntry {
+  return start ? { id, title, subtitle: formatAbsoluteDate(start, time) } : { id, title };
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { expandOccurrences } from '@/domain/leaves/occurrence-summaries';
 import { sortByUrgency } from '@/domain/leaves/urgency';
+import { findFirstMatches } from '@/domain/sorted-array';
 import { formatAbsoluteDate } from '@/domain/system/absolute-date';
 import { formatTicketSummary, truncateText } from '@/domain/system/ticket-content';
 import type { TimeContext } from '@/domain/time/date-value';
@@ -70,9 +71,14 @@ function createWatchLeaf(leaf: LeafSummary, time: TimeContext): WatchLeaf | null
 
 /** A weekly event has a row for each occurrence. The watch shows the first remaining row of an id. */
 function listWatchLeaves(leaves: readonly LeafSummary[], time: TimeContext): WatchLeaf[] {
-  const occurrences = leaves
-    .slice(0, MAX_UPCOMING_COUNT)
-    .flatMap((leaf) => expandOccurrences(leaf, time.now, MAX_OCCURRENCE_COUNT));
+  const readableLeaves = findFirstMatches(
+    leaves,
+    MAX_UPCOMING_COUNT,
+    (leaf) => leaf.details !== null,
+  );
+  const occurrences = readableLeaves.flatMap((leaf) =>
+    expandOccurrences(leaf, time.now, MAX_OCCURRENCE_COUNT),
+  );
   return sortByUrgency(occurrences, time.now)
     .map((leaf) => ({ ...leaf, archiveAt: getHandoverAt(leaf, occurrences) ?? leaf.archiveAt }))
     .flatMap((leaf) => createWatchLeaf(leaf, time) ?? []);
@@ -82,7 +88,7 @@ function listWatchLeaves(leaves: readonly LeafSummary[], time: TimeContext): Wat
 function selectRecipes(leaves: readonly LeafSummary[]): WatchRecipe[] {
   const recipes: WatchRecipe[] = [];
   let remainingLength = MAX_RECIPES_LENGTH;
-  for (const { id, title, details } of leaves) {
+  for (const { id, title, details } of leaves.filter(({ kind }) => kind === 'recipe')) {
     if (details?.kind !== 'recipe' || details.fields.steps.length === 0) continue;
     const recipe = { id, title, steps: details.fields.steps };
     const { length } = JSON.stringify(recipe);
@@ -93,15 +99,15 @@ function selectRecipes(leaves: readonly LeafSummary[]): WatchRecipe[] {
   return recipes;
 }
 
+/** `leaves` is in order of urgency. */
 export function createWatchSnapshot(
   leaves: readonly LeafSummary[],
   time: TimeContext,
 ): WatchSnapshot {
-  const readableLeaves = sortByUrgency(leaves, time.now).filter(({ details }) => details !== null);
   return {
     version: 1,
     emptyMessage: 'Nothing coming up.',
-    upcomingLeaves: listWatchLeaves(readableLeaves, time),
-    recipes: selectRecipes(readableLeaves),
+    upcomingLeaves: listWatchLeaves(leaves, time),
+    recipes: selectRecipes(leaves),
   };
 }

@@ -1,6 +1,7 @@
 import { formatAppLink } from '@/domain/app-link';
 import { isSameValue } from '@/domain/leaves/leaf-edit';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { findFirstMatches } from '@/domain/sorted-array';
 import { createTicketContent, type TicketContent } from '@/domain/system/ticket-content';
 import { formatCalendarDay } from '@/domain/time/date-format';
 import type { TimeContext } from '@/domain/time/date-value';
@@ -47,15 +48,14 @@ function createWidgetContent(windows: TicketWindow[], time: TimeContext): Widget
   };
 }
 
-/** Returns an entry for `time.now` and one for each later change of the content. */
+/** Returns an entry for `time.now` and one for each later change. `leaves` is in order of urgency. */
 export function createWidgetTimeline(
   leaves: readonly LeafSummary[],
   time: TimeContext,
 ): WidgetEntry[] {
-  const windows = leaves
+  const windows = findFirstMatches(leaves, MAX_TRIP_COUNT, (leaf) => getTicketWindow(leaf) !== null)
     .flatMap((leaf) => getTicketWindow(leaf) ?? [])
-    .sort((first, second) => first.startAt - second.startAt)
-    .slice(0, MAX_TRIP_COUNT);
+    .sort((first, second) => first.startAt - second.startAt);
   const boundaries = windows
     .flatMap(({ startAt, departureAt, endAt }) => [startAt, departureAt, endAt])
     .filter((timestamp) => timestamp > time.now)

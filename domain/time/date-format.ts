@@ -90,6 +90,7 @@ export function formatTimeZone({ timeZone, locationText }: LocatedDate): string 
 
 /** True when a clock in the viewer's zone would not read `value.time` at that instant. */
 export function hasForeignOffset(value: DateValue, viewerTimeZone: string): boolean {
+  if (value.timeZone === viewerTimeZone) return false;
   const timestamp = getStartTimestamp(value);
   return getUtcOffsetMs(timestamp, value.timeZone) !== getUtcOffsetMs(timestamp, viewerTimeZone);
 }
@@ -105,8 +106,8 @@ export function getRelativeDayName(value: DateValue, time: TimeContext): string 
 
 /** Returns "Tue 16 Mar", with the year when it is not the current one. */
 export function formatCalendarDay(date: string, time: TimeContext): string {
-  const currentYear = createDateValue(time.now, time.timeZone).date.slice(0, 4);
-  const style = date.startsWith(currentYear) ? 'shortDate' : 'shortDateAndYear';
+  const currentYear = new Date(time.now + getUtcOffsetMs(time.now, time.timeZone)).getUTCFullYear();
+  const style = date.startsWith(String(currentYear)) ? 'shortDate' : 'shortDateAndYear';
   return formatDate(date, style, time.locale);
 }
 

@@ -10,6 +10,7 @@ import {
   type ReminderPlan,
 } from '@/domain/reminders/reminder-plan';
 import { DAY_MS, SECOND_MS } from '@/domain/time/duration';
+import { scheduleReconcile } from '@/workflows/process-state';
 import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
 const EMPTY_PLAN: ReminderPlan = { scheduledReminders: [], immediateReminders: [] };
@@ -24,6 +25,7 @@ async function scheduleReminder(context: WorkflowContext, reminder: Reminder): P
     state.submittedReminderIds.add(reminder.id);
   } catch (error) {
     services.logger.logError('scheduleReminder', error);
+    scheduleReconcile(state);
     // It must not count as delivered, nor stay scheduled with its previous time and title.
     await services.notifier.cancelReminder(reminder.id);
     await deleteDelivery(database, reminder.id);
@@ -112,13 +114,15 @@ export async function reconcileNotifications(
     permission === 'granted'
       ? planReminders({ leaves, settings: context.getSettings(), time, deliveryTimes })
       : EMPTY_PLAN;
+  // Each delivery makes room for a later reminder.
+  scheduleReconcile(context.state, plan.scheduledReminders.at(0)?.fireAt ?? Infinity);
 
   // The calls run concurrently, so one that is rejected or stalls affects no other reminder.
   const updates = startScheduleUpdates(context, leaves, currentReminders, plan.scheduledReminders);
   const dismissals = presentedReminders
     .filter((reminder) => isReminderStale(reminder, leaves, time.now))
     .map(({ id }) => logger.logRejection('dismissReminder', notifier.dismissReminder(id)));
-  await Promise.all([
+  const results = await Promise.all([
     ...dismissals,
     ...updates.map((update) => logger.logRejection('updateReminder', update)),
     // Recording precedes presenting, so that a failed write cannot repeat a notification.
@@ -126,6 +130,8 @@ export async function reconcileNotifications(
       presentReminders(context, plan.immediateReminders),
     ),
   ]);
+  const hasFailedCall = results.includes(null);
+  if (hasFailedCall) scheduleReconcile(context.state);
 }
 
 /** An alarm stays inexact until it is scheduled again, so the whole plan is resubmitted. */

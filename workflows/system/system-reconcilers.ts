@@ -1,16 +1,22 @@
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { getEarliestFireAt } from '@/domain/reminders/leaf-reminders';
 import { isReminderTypeEnabled } from '@/domain/settings';
-import { createSearchEntries } from '@/domain/system/search-entries';
+import { createSearchEntry, selectSearchableLeaves } from '@/domain/system/search-entries';
 import { createTicketContent } from '@/domain/system/ticket-content';
 import { createWatchSnapshot, FREE_TIER_SNAPSHOT } from '@/domain/system/watch-snapshot';
 import { createWidgetTimeline, FREE_TIER_CONTENT } from '@/domain/system/widget-timeline';
+import { createDateValue } from '@/domain/time/date-value';
 import { findOpenTicketWindows } from '@/domain/trips/ticket-window';
 import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
 async function reconcileTickets(context: WorkflowContext, leaves: LeafSummary[]): Promise<void> {
   const { now, locale } = getTimeContext(context);
   const isEnabled = isReminderTypeEnabled(context.getSettings(), 'ticket');
-  const windows = isEnabled ? findOpenTicketWindows(leaves, now) : [];
+  // A window starts when its reminder fires.
+  const nearLeaves = leaves.filter(
+    (leaf) => leaf.kind === 'trip' && getEarliestFireAt(leaf) <= now,
+  );
+  const windows = isEnabled ? findOpenTicketWindows(nearLeaves, now) : [];
   await context.services.system.ticketActivity?.setTickets(
     windows.map((window) => createTicketContent(window, locale)),
   );
@@ -26,10 +32,18 @@ async function reconcileWidget(context: WorkflowContext, leaves: LeafSummary[]):
 }
 
 async function reconcileSearch(context: WorkflowContext, leaves: LeafSummary[]): Promise<void> {
+  const { services, state } = context;
   const { isPro, isSystemSearchEnabled } = context.getSettings();
-  await context.services.system.search?.setEntries(
-    isPro && isSystemSearchEnabled ? createSearchEntries(leaves, getTimeContext(context)) : [],
+  const searchableLeaves = isPro && isSystemSearchEnabled ? selectSearchableLeaves(leaves) : [];
+  const time = getTimeContext(context);
+  const { date } = createDateValue(time.now, time.timeZone);
+  const inputJson = JSON.stringify([searchableLeaves, date, time.timeZone, time.locale]);
+  if (state.systemSearchInputJson === inputJson) return;
+  state.systemSearchInputJson = null;
+  await services.system.search?.setEntries(
+    searchableLeaves.map((leaf) => createSearchEntry(leaf, time)),
   );
+  state.systemSearchInputJson = inputJson;
 }
 
 async function reconcileWatch(context: WorkflowContext, leaves: LeafSummary[]): Promise<void> {

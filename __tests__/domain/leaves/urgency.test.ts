@@ -1,4 +1,4 @@
-import { hasUrgencyChange, sortByUrgency } from '@/domain/leaves/urgency';
+import { getNextTransitionAt, sortByUrgency } from '@/domain/leaves/urgency';
 import { DAY_MS } from '@/domain/time/duration';
 import { buildDate, buildEventOptions, buildSummary, TEST_TIME } from '@/test/leaf-builders';
 
@@ -24,9 +24,11 @@ it.each([
   ['starts', '2027-03-11T23:00:00Z', true],
   ['is running', '2027-03-12T00:00:00Z', false],
   ['ends', '2027-03-12T01:00:00Z', true],
-])('hasUrgencyChange when an occurrence %s', (_name, instant, expected) => {
+])('getNextTransitionAt when an occurrence %s', (_name, instant, expected) => {
   const fields = { start: buildDate('2027-03-04T18:00'), repeatWeekdays: [4] };
   const now = Date.parse(instant);
 
-  expect(hasUrgencyChange(buildSummary({ kind: 'event', fields }), now - 1, now)).toBe(expected);
+  const transitionAt = getNextTransitionAt(buildSummary({ kind: 'event', fields }), now - 1);
+
+  expect(transitionAt === now).toBe(expected);
 });

@@ -87,6 +87,40 @@ test('only the soonest 60 reminders are scheduled, in order', () => {
   );
 });
 
+test.each([
+  [
+    'a reminder that the user set',
+    buildSummary({ kind: 'recipe', customReminderAt: TEST_TIME.now + HOUR_MS }),
+  ],
+  [
+    'a travel time of days',
+    buildSummary({
+      kind: 'event',
+      fields: { start: buildDate('2027-03-16T20:00'), travelMinutes: 5 * 24 * 60 },
+    }),
+  ],
+])('a full plan still takes a less urgent leaf with %s', (_description, leaf) => {
+  const events = Array.from({ length: 40 }, (_, index) => ({ ...EVENT, id: `event-${index}` }));
+
+  const { scheduledReminders } = createPlan([...events, leaf]);
+
+  expect(scheduledReminders[0].leafId).toBe(leaf.id);
+});
+
+test('two weekly events share a full plan equally', () => {
+  const leaves = ['first', 'second'].map((id) =>
+    buildSummary({
+      kind: 'event',
+      id,
+      fields: { start: buildDate('2027-03-12T20:00'), repeatWeekdays: [1, 5] },
+    }),
+  );
+
+  const { scheduledReminders } = createPlan(leaves);
+
+  expect(scheduledReminders.filter(({ leafId }) => leafId === 'second')).toHaveLength(30);
+});
+
 describe('the ticket reminder', () => {
   test.each([
     ['is scheduled 1 ms before the window', WINDOW_START_AT - 1, ['ticket'], []],

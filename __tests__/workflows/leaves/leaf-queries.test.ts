@@ -1,7 +1,8 @@
+import { deleteLeafRow } from '@/database/leaf-repository';
 import { DAY_MS } from '@/domain/time/duration';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
-import { setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
+import { openLeaf, setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 
 describe('a repeated read of the active leaves', () => {
@@ -22,6 +23,31 @@ describe('a repeated read of the active leaves', () => {
     const summary = await readSummary();
     await addLeaf(context, { kind: 'recipe' });
     expect(await readSummary()).toBe(summary);
+  });
+
+  it('returns the same array when nothing has changed', async () => {
+    expect(await listActiveSummaries(context)).toBe(await listActiveSummaries(context));
+  });
+
+  it('keeps the order of equally urgent leaves when one is opened', async () => {
+    const secondLeaf = await addLeaf(context, { kind: 'recipe' });
+    await readSummary();
+    await openLeaf(context, leafId);
+    expect(await listActiveSummaries(context)).toMatchObject([
+      { id: leafId },
+      { id: secondLeaf.id },
+    ]);
+  });
+
+  it('shows a write that follows a rolled back one', async () => {
+    const failure = context.database.runTransaction(async (transaction) => {
+      await deleteLeafRow(transaction, leafId);
+      throw new Error('Injected failure');
+    });
+    await expect(failure).rejects.toThrow('Injected failure');
+    await readSummary();
+    await addLeaf(context, { kind: 'recipe' });
+    expect(await listActiveSummaries(context)).toHaveLength(2);
   });
 
   it('redacts a leaf that became sensitive', async () => {
