@@ -24,7 +24,9 @@ export function getCandidateScope({ kind, dueAt, capturedAt, revisions }: Leaf):
   if (notice) {
     const isParcel = notice.topics.includes('parcel');
     const kinds = PLAN_KINDS.filter(
-      (name) => (name !== 'parcel' || isParcel) && (name !== 'event' || notice.identifier === null),
+      (name) =>
+        (name !== 'parcel' || isParcel) &&
+        (name !== 'event' || notice.identifier === null || notice.topics.includes('event')),
     );
     const startAt = capturedAt - (isParcel ? PARCEL_RADIUS_MS : DAY_MS);
     return { kinds, startAt, endAt: capturedAt + NOTICE_LOOKAHEAD_MS };

@@ -63,6 +63,12 @@ export const ON_SCHEDULE_WORDS =
 const MOVE_VERBS =
   'moved/changed/updated/amended/modified/revised/extended/shortened/adjusted/upgraded/exchanged/pushed/bumped/shifted/switched/swapped/moving/changing/pushing/switching';
 
+/** These announce a change only together with a new value: "Tickets are now on sale" does not. */
+export const WEAK_MOVE_WORDS = `is/are/will/it's/we're/you're/we'll/it'll/you'll now, rather than, correction, redelivery, early check in, late check out, late checkout,
+  land/arrive/arriving/leave/leaving/depart/start/starting/day/days early/earlier/late/later, wrong time/date,
+  later/earlier than planned/scheduled/expected/advertised, instead of,
+  now depart(s)/departing/leave(s)/leaving/arrive(s)/arriving/start(s)/starting/begins/expected/due/boards/scheduled/estimated/at/kicks/sails`;
+
 export const MOVE_WORDS = `rescheduled, rescheduling, rearranged, retimed, postponed, relocated, reassigned,
   brought forward, put back, ${MOVE_VERBS} to/from/until/back/up/it/our/your/the,
   been/has/have/was/were/is/are/got/being/we/we've/we're/i/i've/they/they've/successfully ${MOVE_VERBS},
@@ -73,10 +79,7 @@ export const MOVE_WORDS = `rescheduled, rescheduling, rearranged, retimed, postp
   flight/booking/trip/itinerary/ticket change, changes to your,
   change of/to/in, new gate/platform/track/seat/terminal/venue/location/address/room/time(s)/date(s),
   new departure/arrival/boarding/start/delivery/estimated/expected/scheduled/check/checkout/return/pick/pickup/drop/kick/eta,
-  new appointment/reservation/booking time/date/is, is/are/will/it's/we're/you're/we'll/it'll/you'll now, rather than, correction, redelivery, early check in, late check out, late checkout,
-  land/arrive/arriving/leave/leaving/depart/start/starting/day/days early/earlier/late/later, wrong time/date,
-  later/earlier than planned/scheduled/expected/advertised, instead of,
-  now depart(s)/departing/leave(s)/leaving/arrive(s)/arriving/start(s)/starting/begins/expected/due/boards/scheduled/estimated/at/kicks/sails`;
+  new appointment/reservation/booking time/date/is, ${WEAK_MOVE_WORDS}`;
 
 /** These can also start a new plan. */
 export const SUGGESTION_WORDS = `actually, how/what about, can/could/shall we/you do/say, let's/lets do/say,
@@ -135,6 +138,14 @@ export const VALUE_CUES = {
     booked/ordered/placed/shipped/cancelled/canceled/issued/changed/updated on, order/booking/cancellation/ship date,
     updated, next train/flight/service/bus/update/available, bag drop, before, rsvp, sale, expires,
     reply/respond/confirm/us/know/there/gate by, call, please arrive/be, work, working, busy, stuck, away`,
+};
+
+const SECTION_NOUNS =
+  'itinerary/flight(s)/train/journey/schedule/details/booking/reservation/appointment/stay';
+/** The headings of a page that prints the plan twice. */
+export const SECTION_HEADINGS = {
+  former: `previous/original/old ${SECTION_NOUNS}`,
+  current: `new/updated/revised ${SECTION_NOUNS}`,
 };
 
 export const ROLE_WORDS: Record<TimeRole, string> = {

@@ -38,6 +38,21 @@ function createNamedDraft({ identifier, topics }: Notice): ExtractedDraft {
   };
 }
 
+/** The old and the new date of one event can be read as a list of two. */
+function removeFormerEvent(
+  drafts: ExtractedDraft[],
+  { changes, subjectDates }: Notice,
+): ExtractedDraft[] {
+  if (drafts.length !== 2 || !changes.some(({ type }) => type === 'time')) return drafts;
+  const isFormer = ({ kind, fields }: ExtractedDraft): boolean =>
+    kind === 'event' &&
+    subjectDates.some(
+      ({ date, time, isExplicit }) =>
+        isExplicit && date === fields.start?.date && time === fields.start.time,
+    );
+  return drafts.every(isFormer) ? drafts : drafts.filter((draft) => !isFormer(draft));
+}
+
 /** Drops a leg that `notice` replaces, and adds a new leg, or another plan of a thread, that has no draft. */
 function listCurrentDrafts(
   drafts: ExtractedDraft[],
@@ -45,7 +60,7 @@ function listCurrentDrafts(
   isThread: boolean,
 ): ExtractedDraft[] {
   const { identifier, replacedIdentifier } = notice;
-  if (identifier === null) return drafts;
+  if (identifier === null) return removeFormerEvent(drafts, notice);
   const remaining = drafts.filter((draft) => !hasIdentifier(draft, replacedIdentifier));
   if (remaining.some((draft) => hasIdentifier(draft, identifier))) return remaining;
   const otherPlans = remaining.filter((draft) => listPlanIdentifiers(draft).length > 0);

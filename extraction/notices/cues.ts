@@ -30,6 +30,7 @@ export const STATUS = createPhrasePattern(words.STATUS_WORDS);
 export const DELIVERY = composePattern`(?<!\b(?:be|being|get|it) )${createPhrasePattern(words.DELIVERY_WORDS)}|\d{6}[,:] delivered`;
 const OUT_FOR_DELIVERY = createPhrasePattern(words.OUT_FOR_DELIVERY_WORDS);
 
+export const ARROW = /→|[-=]>|»/;
 export const DETAIL_LABEL = createPhrasePattern(Object.values(words.DETAIL_LABELS).join(', '));
 
 export const CHANGE = composePattern`${CANCELLATION}|${REINSTATEMENT}|${ON_SCHEDULE}|${MOVE}|${DELAY}|${REBOOKING}`;

@@ -58,6 +58,7 @@ export function isNewDate(
   const prefix = text.slice(0, date.index);
   if (context.isParcel && DELIVERY.test(text)) return true;
   if (date.age !== null) return date.age === 'current';
+  if (reading.section !== null) return reading.section === 'current';
   if (context.isParcel) return date.role === 'arrival' && !FAILED_DELIVERY.test(prefix);
   if (context.isConversation) return isProposedDate(date, sentence, reading, context);
   if (REBOOKING.test(prefix)) return true;

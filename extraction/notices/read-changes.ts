@@ -1,3 +1,4 @@
+import { composePattern } from '@/domain/pattern';
 import {
   isCancellation,
   type Notice,
@@ -8,9 +9,11 @@ import { createPhrasePattern } from '@/extraction/lexicon/lexicon';
 import {
   ACCEPTANCE_WORDS,
   REFUSAL_WORDS,
+  SECTION_HEADINGS,
   WITHDRAWAL_WORDS,
 } from '@/extraction/lexicon/notice-words';
 import {
+  ARROW,
   CANCELLATION,
   DECLINE,
   DELIVERY,
@@ -30,6 +33,8 @@ import { maskSpans } from '@/extraction/parsers/dates/token-mask';
 
 const REFUSAL = createPhrasePattern(REFUSAL_WORDS);
 const ACCEPTANCE = createPhrasePattern(ACCEPTANCE_WORDS);
+const FORMER_SECTION = composePattern`^(?:your )?${createPhrasePattern(SECTION_HEADINGS.former)}`;
+const CURRENT_SECTION = composePattern`^(?:your )?${createPhrasePattern(SECTION_HEADINGS.current)}`;
 const WITHDRAWAL = createPhrasePattern(WITHDRAWAL_WORDS);
 
 function createTimeChange(
@@ -81,7 +86,17 @@ function readSentence(
     shift !== null && (statedDates.length === 0 || Math.abs(shift.minutes) < MINUTES_PER_DAY);
   const newDates = isShifted ? [] : statedDates;
   const isNewPlan = context.isConversation && !hasCue && newDates.length > 0;
-  const defaultRole = (isCell ? reading.role : null) ?? 'start';
+  const timeCount = reading.changes.filter(
+    (change) => change.type === 'time' && change.time,
+  ).length;
+  // In a section's table, the first time without a label is the start and the second is the end.
+  const getDefaultRole = ({ time }: StatedDate, index: number): TimeRole => {
+    if (reading.section === null) return (isCell ? reading.role : null) ?? 'start';
+    return time !== null &&
+      timeCount + newDates.slice(0, index).filter((date) => date.time).length > 0
+      ? 'end'
+      : 'start';
+  };
   const isReplacement = identifiers.length > 0 && (reading.isRebooked || REBOOKING.test(text));
   const changes: NoticeChange[] = [
     ...(isReplacement && isCancellation(reading) ? [{ type: 'reinstatement' } as const] : []),
@@ -89,8 +104,10 @@ function readSentence(
       ? []
       : findStatusChanges(sentence, context)),
     ...(isShifted ? [shift] : []),
-    ...newDates.map((date) => createTimeChange(date, date.role ?? defaultRole)),
-    ...(hasCue || (!context.isPlanPage && reading.role !== 'arrival')
+    ...newDates.map((date, index) =>
+      createTimeChange(date, date.role ?? getDefaultRole(date, index)),
+    ),
+    ...(hasCue || ARROW.test(text) || (!context.isPlanPage && reading.role !== 'arrival')
       ? findDetailChanges(maskedText)
       : []),
     ...((hasCue || isNewPlan) && (context.isConversation || !isJourney)
@@ -98,7 +115,11 @@ function readSentence(
       : []),
   ];
   const isInvitation = context.isConversation && !reading.isChangeAnnounced && text.includes('?');
-  const isAboutPlan = hasCue || isInvitation || (sentence.side === null && isCancellation(reading));
+  const isAboutPlan =
+    hasCue ||
+    isInvitation ||
+    reading.section === 'former' ||
+    (sentence.side === null && isCancellation(reading));
   const subjectDates = dates
     .filter((date) => !newDates.includes(date))
     .map((date) => ({
@@ -141,8 +162,16 @@ function addSentence(previous: Reading, sentence: Sentence, context: ReadingCont
         : reading.proposal,
     isChangeAnnounced: reading.isChangeAnnounced || announcesChange(sentence, context),
     isRebooked: reading.isRebooked || REBOOKING.test(text),
+    section: reading.section,
     role: findLastRole(text) ?? reading.role,
   };
+}
+
+/** A section is a table, so running text ends it. */
+function findSection({ text }: Sentence, { section }: Reading): Reading['section'] {
+  if (FORMER_SECTION.test(text)) return 'former';
+  if (CURRENT_SECTION.test(text)) return 'current';
+  return text.endsWith('.') ? null : section;
 }
 
 /** Reads what `sentences` state about one plan. A proposal that nobody answered changes nothing. */
@@ -150,14 +179,21 @@ export function readChanges(
   sentences: Sentence[],
   context: ReadingContext,
 ): Pick<Notice, 'changes' | 'subjectDates'> {
+  const hasSections = sentences.some(({ text }) => FORMER_SECTION.test(text));
   const { changes, subjectDates } = sentences.reduce<Reading>(
-    (reading, sentence) => addSentence(reading, sentence, context),
+    (reading, sentence) =>
+      addSentence(
+        { ...reading, section: hasSections ? findSection(sentence, reading) : null },
+        sentence,
+        context,
+      ),
     {
       changes: [],
       subjectDates: [],
       proposal: null,
       isChangeAnnounced: false,
       isRebooked: false,
+      section: null,
       role: null,
     },
   );

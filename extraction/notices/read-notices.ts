@@ -1,5 +1,6 @@
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import { getLeafPeriod } from '@/domain/leaves/leaf-period';
+import { createGlobalPattern } from '@/domain/pattern';
 import { countDaysBetween } from '@/domain/time/date-value';
 import {
   createNotice,
@@ -12,7 +13,12 @@ import type { ExtractedDraft } from '@/extraction/extractor';
 import { findContactName } from '@/extraction/layout/chat';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { createLexicon, createPhrasePattern, findCategories } from '@/extraction/lexicon/lexicon';
-import { GROUP_WORDS, TOPIC_WORDS, WHOLE_BOOKING_WORDS } from '@/extraction/lexicon/notice-words';
+import {
+  GROUP_WORDS,
+  TOPIC_WORDS,
+  WEAK_MOVE_WORDS,
+  WHOLE_BOOKING_WORDS,
+} from '@/extraction/lexicon/notice-words';
 import { isConversation, isNewSuggestion, listActivities } from '@/extraction/notices/conversation';
 import { CANCELLATION, DELAY, hasCueWord, REBOOKING, STATUS } from '@/extraction/notices/cues';
 import { readChanges } from '@/extraction/notices/read-changes';
@@ -25,6 +31,7 @@ const TOPIC_LEXICON = createLexicon(TOPIC_WORDS);
 const WHOLE_BOOKING = createPhrasePattern(WHOLE_BOOKING_WORDS);
 const FORMER_SERVICE =
   /^(?:your )?(?:original|previous|old) (?:flight|train|itinerary)|\b(?:from|instead of|replaces)(?: flight| train)? \w{2,3} ?\d+\W*$/i;
+const WEAK_MOVE = createGlobalPattern(createPhrasePattern(WEAK_MOVE_WORDS));
 const GROUP = createPhrasePattern(GROUP_WORDS);
 /** "The 08:15 to York" is a train, without the word. */
 const TIMED_SERVICE = /\bthe \d\d:\d\d (?:\w+ ){0,4}to \D/i;
@@ -67,6 +74,10 @@ function readNotice(
   const stated = readChanges(sentences, context);
   if (isNewSuggestion(sentences, stated, context)) return null;
   const isRestated = isAnnounced && stated.changes.length === 0;
+  const hasOnlyWeakCues = !sentences.some((sentence) =>
+    announcesChange({ ...sentence, text: sentence.text.replace(WEAK_MOVE, '') }, context),
+  );
+  if (isRestated && isPlanPage && hasOnlyWeakCues) return null;
   const reading =
     isRestated && !isPlanPage ? readChanges(sentences, { ...context, isRestated }) : stated;
   const hasWholePlan = isPlanPage && (isRestated || draft.isTicket || draft.kind === 'parcel');

@@ -24,6 +24,8 @@ export interface Reading extends Pick<Notice, 'changes' | 'subjectDates'> {
   proposal: { changes: NoticeChange[]; side: Sentence['side'] } | null;
   isChangeAnnounced: boolean;
   isRebooked: boolean;
+  /** The section that the sentence is in, on a page that prints the plan as it was and as it is. */
+  section: 'former' | 'current' | null;
   /** The last role that a heading or label named. */
   role: TimeRole | null;
 }

@@ -2,7 +2,7 @@ import { composePattern, createGlobalPattern, findMatches } from '@/domain/patte
 import type { PartialDate, TimeRole } from '@/domain/updates/notice';
 import { createLexicon, findTerms, tokenizeText, type Lexicon } from '@/extraction/lexicon/lexicon';
 import { ROLE_WORDS, VALUE_CUES } from '@/extraction/lexicon/notice-words';
-import { DELAY, DETAIL_LABEL, MOVE, REBOOKING, REQUEST } from '@/extraction/notices/cues';
+import { ARROW, DELAY, DETAIL_LABEL, MOVE, REBOOKING, REQUEST } from '@/extraction/notices/cues';
 import type { Sentence } from '@/extraction/notices/sentences';
 import type { DatePhrase, TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
@@ -14,7 +14,6 @@ const CUE_LEXICON = createLexicon(VALUE_CUES);
 const ROLE_LEXICON = createLexicon(ROLE_WORDS);
 
 const CHANGE_VERB = composePattern`${MOVE}|${DELAY}|${REQUEST}|${REBOOKING}`;
-const ARROW = /→|[-=]>|»/;
 const DIRECTION = composePattern`(?:\b(?:to|until|till?|(?<=(?:resched|rearrang|rebook)\w+ (?:\w+ ){0,3})for)|${ARROW})(?: (?:the|an?|about|around|approx\w*|this|start at|depart at))*:? ?$`;
 /** These would otherwise be read as a range or as a date. */
 const NON_DATE = createGlobalPattern(

@@ -68,6 +68,22 @@ describe('a company’s message', () => {
   });
 });
 
+test('a page that prints the plan twice states the times of its new section', () => {
+  const rows = [
+    '# Your flight KL 1008 has changed',
+    '## New schedule',
+    'Departs | > 14:50',
+    'Arrives | > 17:15',
+    '## Previous schedule',
+    'Departs | > 16:10',
+    'Arrives | > 18:35',
+  ];
+
+  const [{ notice }] = extractDrafts(createScreenInput(rows.join('\n')));
+
+  expect(notice?.changes.map(formatChange)).toEqual(['departure 14:50', 'arrival 17:15']);
+});
+
 describe('a conversation', () => {
   it.each([
     ['an accepted proposal', ['can we make it 8?', '> sure'], ['start 08:00']],

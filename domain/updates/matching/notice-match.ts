@@ -150,6 +150,7 @@ function matchEvent(
     day < 0 ||
     time < 0 ||
     reference < 0 ||
+    (notice.isRestatement && titleShare < 0.5 && time <= 0) ||
     (activity < 0 && time <= 0 && !(hasVenue && day > 0)) ||
     (venue < 0 && !hasVenue && !isRelocation && !isVenueDoubtful);
   const isLikely = score >= MIN_LIKELY_EVENT_SCORE && !isAnotherPlan && !isWeekly;
