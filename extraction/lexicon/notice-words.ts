@@ -64,7 +64,8 @@ const MOVE_VERBS =
   'moved/changed/updated/amended/modified/revised/extended/shortened/adjusted/upgraded/exchanged/pushed/bumped/shifted/switched/swapped/moving/changing/pushing/switching';
 
 /** These announce a change only together with a new value: "Tickets are now on sale" does not. */
-export const WEAK_MOVE_WORDS = `is/are/will/it's/we're/you're/we'll/it'll/you'll now, rather than, correction, redelivery, early check in, late check out, late checkout,
+export const WEAK_MOVE_WORDS = `is/are/will/it's/we're/you're/we'll/it'll/you'll now, rather than,
+  correction, redelivery, early check in, late check out, late checkout,
   land/arrive/arriving/leave/leaving/depart/start/starting/day/days early/earlier/late/later, wrong time/date,
   later/earlier than planned/scheduled/expected/advertised, instead of,
   now depart(s)/departing/leave(s)/leaving/arrive(s)/arriving/start(s)/starting/begins/expected/due/boards/scheduled/estimated/at/kicks/sails`;

@@ -2,7 +2,12 @@ import { createFields } from '@/domain/leaves/leaf-fields';
 import { getLeafPeriod } from '@/domain/leaves/leaf-period';
 import { getEndTimestamp } from '@/domain/time/date-value';
 import { applyNotice } from '@/domain/updates/apply-notice';
-import { isCancellation, isSameIdentifier, type Notice } from '@/domain/updates/notice';
+import {
+  isCancellation,
+  isSameIdentifier,
+  type Notice,
+  type NoticeChange,
+} from '@/domain/updates/notice';
 import { getPlanDate, listPlanIdentifiers, PLAN_KINDS } from '@/domain/updates/plan-fields';
 import type { ExtractedDraft } from '@/extraction/extractor';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
@@ -97,6 +102,22 @@ function selectNotice(
   };
 }
 
+/** On a status card with columns, the extractor knows better which new time is the arrival, and its day. */
+function alignWithDraft(notice: Notice, draft: ExtractedDraft): Notice {
+  const [start, end] = [getPlanDate(draft, 'start'), getPlanDate(draft, 'end')];
+  if (draft.kind !== 'trip' || !start?.time || !end?.time) return notice;
+  // The old and the new departure can also have been read as a departure and an arrival.
+  if (notice.subjectDates.some(({ time, isExplicit }) => isExplicit && time === start.time)) {
+    return notice;
+  }
+  const changes = notice.changes.map((change): NoticeChange =>
+    change.type === 'time' && change.time === end.time && end.time !== start.time
+      ? { ...change, role: 'end', date: change.date && end.date }
+      : change,
+  );
+  return { ...notice, changes };
+}
+
 /** Corrects a trip or parcel that was read from a thread or a notice, in case it is saved on its own. */
 function applyOwnNotice(draft: ExtractedDraft, notice: Notice, statedAt: number): ExtractedDraft {
   if (draft.kind !== 'trip' && draft.kind !== 'parcel') return { ...draft, notice };
@@ -136,7 +157,9 @@ export function attachNotices(
     );
   return currentDrafts.map((draft) => {
     const notice = newest && selectNotice(draft, notices, currentDrafts.length);
-    const result = notice ? applyOwnNotice(draft, notice, document.input.capturedAt) : draft;
+    const result = notice
+      ? applyOwnNotice(draft, alignWithDraft(notice, draft), document.input.capturedAt)
+      : draft;
     return sentAt && (notice || PLAN_KINDS.includes(draft.kind)) ? { ...result, sentAt } : result;
   });
 }
