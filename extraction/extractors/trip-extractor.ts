@@ -1,6 +1,6 @@
 import type { FieldValue } from '@/domain/leaves/draft';
 import { createFields } from '@/domain/leaves/leaf-fields';
-import { getStartTimestamp } from '@/domain/time/date-value';
+import { getEndTimestamp } from '@/domain/time/date-value';
 import { HEADING_PRIORS, listHeadings } from '@/extraction/entities/headings';
 import { hasLabel } from '@/extraction/entities/labels';
 import { createUncertainField, type ExtractedDraft, type Extractor } from '@/extraction/extractor';
@@ -16,7 +16,7 @@ import { findBarcodeLegs } from '@/extraction/extractors/trip/parsers/boarding-p
 import { findFlightCandidates } from '@/extraction/extractors/trip/parsers/flight-number-parser';
 import { stackCards } from '@/extraction/extractors/trip/side-by-side';
 import { selectStayDays } from '@/extraction/extractors/trip/stay-dates';
-import { chooseStays } from '@/extraction/extractors/trip/stays';
+import { chooseIncludedStays, chooseStays } from '@/extraction/extractors/trip/stays';
 import {
   buildTripDocument,
   createModeWordCounter,
@@ -99,11 +99,13 @@ function createDraft(document: ScreenDocument, choices: TripChoices): ExtractedD
 
 function extractDrafts(screenDocument: ScreenDocument): ExtractedDraft[] {
   const document = stackCards(buildTripDocument(screenDocument));
-  const legs = isRental(document) ? chooseStays(document) : chooseLegs(document);
+  const legs = isRental(document)
+    ? chooseStays(document)
+    : [...chooseLegs(document), ...chooseIncludedStays(document)];
   const getStart = ({ departAt }: TripChoices): number =>
-    departAt?.value ? getStartTimestamp(departAt.value) : 0;
+    departAt?.value ? getEndTimestamp(departAt.value) : 0;
   // Without a time for every leg, the printed order is the better evidence.
-  if (isRental(document) || legs.every(({ departAt }) => departAt?.value?.time)) {
+  if (legs.every(({ departAt, mode }) => departAt?.value?.time || mode?.value === 'stay')) {
     legs.sort((first, second) => getStart(first) - getStart(second));
   }
   return legs.map((choices) => createDraft(document, choices));

@@ -23,7 +23,8 @@ export type LabelledDocument = ScreenDocument & { labelEntities: LabelEntity[] }
 const MAX_LABEL_ROW_DISTANCE = 2;
 const MAX_WORDS_PER_HEADING = 3;
 const VALUE = /\d(?!\))|: ?\w+$/;
-const CONTEXT_CELL = /^\D{1,30}$/;
+/** "WAS" alone is a station's code. */
+const CONTEXT_CELL = /^(?!was$)\D{1,30}$/i;
 
 /** The features that every labelled field shares. */
 export const LABEL_PRIORS = {

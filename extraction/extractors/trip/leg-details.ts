@@ -1,5 +1,6 @@
 import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
 import { collectEntities, isOverlapping, type Entity } from '@/extraction/entities/entity';
+import { hasLabel } from '@/extraction/entities/labels';
 import { chooseValue, type Choice, type TripChoices } from '@/extraction/extractors/trip/choice';
 import { computeLabelFeatures, LABEL_PRIORS } from '@/extraction/extractors/trip/context';
 import { findOwningLeg, type LegOutline } from '@/extraction/extractors/trip/leg-outlines';
@@ -41,7 +42,9 @@ const NEW_VALUE_PREFIX = /(?:\bto|\bnow|→) (?:gate )?$/i;
 const LETTER = /(?<!n\/)(?!n\/a)[a-z](?:\/[a-z])?(?= ?[,·•|)]|$| gate)/;
 
 function createForm(pattern: RegExp): RegExp {
-  return createGlobalPattern(composePattern`(?<![\w'$£€₹+]|\d[:.,-])${pattern}${NUMBER_END}(?!')`);
+  return createGlobalPattern(
+    composePattern`(?<![\w'$£€₹+]|\d[:.,]|\w-)${pattern}${NUMBER_END}(?!')`,
+  );
 }
 
 function formatCode(text: string): string {
@@ -102,7 +105,8 @@ function isAtDestination({ rows }: TripDocument, { route }: LegOutline, entity: 
   if (entity.label?.position !== 'inline' || origin.paragraph === destination.paragraph)
     return false;
   const { lines, text } = rows[entity.line.rowIndex];
-  if (getRowOffset(origin, destination) === 0) return lines.length === 1 && entity.line.left > 0.5;
+  if (getRowOffset(origin, destination) === 0)
+    return entity.line.left > 0.45 && (lines.length === 1 || hasLabel(entity, 'terminal'));
   return getRowOffset(entity, destination) <= 2 && !/seat|board|gate/i.test(text);
 }
 

@@ -68,7 +68,7 @@ const ROUTE_PRIORS = {
   wrongRoleCount: -2.5,
   size: 1,
   isWritten: 1,
-  isWrittenOverland: 2,
+  isWrittenOverland: 2.5,
   isSameRow: 2,
   isMixedForm: -1,
   rowDistance: -0.5,
@@ -109,6 +109,7 @@ const DECISIONS = {
   },
   day: { name: 'trip/day', fieldName: 'departAt', priors: DAY_PRIORS, weights: dayWeights },
 };
+const OTHER_CODE_ROLES = ['reference', 'ticketNumber', 'gate', 'seat', 'otherTravelValue'] as const;
 const MAX_PAIR_DISTANCE = 5;
 
 export function selectFlights(
@@ -129,14 +130,7 @@ export function selectFlights(
       isWholeLine: text === line.text,
       hasTypicalForm: !isCertain && /^[a-z]{2}\W*\d{3}/i.test(text),
       hasFlightLabel: hasDirectLabel(flight, 'flight'),
-      hasOtherLabel: hasDirectLabel(
-        flight,
-        'reference',
-        'ticketNumber',
-        'gate',
-        'seat',
-        'otherTravelValue',
-      ),
+      hasOtherLabel: hasDirectLabel(flight, ...OTHER_CODE_ROLES),
       isInOrder: flightNumbers.length === legs.length && flightNumbers[legIndex] === value,
     };
     return { value, features, flight };
@@ -181,7 +175,7 @@ function isReversed(first: LocationEntity, second?: LocationEntity): boolean {
 }
 
 /** Lists each pair of nearby, different locations, and each location that is alone after "from" or "to". */
-function listRoutes({ locations, mode }: TripDocument): Route[] {
+function listRoutes({ locations, mode }: TripDocument, legCount: number): Route[] {
   const known = locations.filter(({ airports, name }) =>
     mode === 'flight' ? airports[0]?.isMajor : findCitiesInName(name).length > 0,
   );
@@ -199,8 +193,8 @@ function listRoutes({ locations, mode }: TripDocument): Route[] {
     const [origin, destination] = isReversed(first, second) ? [second, first] : [first, second];
     const features = {
       ...(second ? computePairFeatures(locations, ends) : { isOneEnd: true }),
-      // A coach's stops are streets, so a heading such as "Leeds to York" names its route better.
-      isWrittenOverland: mode !== 'flight' && mode !== 'train' && isWrittenRoute(first, second),
+      // Stops are often streets, and a train shows its terminus, so "Leeds to York" is better evidence.
+      isWrittenOverland: mode !== 'flight' && legCount === 1 && isWrittenRoute(first, second),
       codeCount: ends.filter(({ code }) => code).length,
       knownCount: ends.filter((end) => known.includes(end)).length,
       unknownCount: ends.filter((end) => !known.includes(end) && !(end.code && end.airports[0]))
@@ -241,7 +235,7 @@ export function selectRoutes(
   flights: Selection<FlightCandidate>[],
 ): Selection<Route>[] {
   const { locations } = document;
-  const routes = listRoutes(document);
+  const routes = listRoutes(document, legs.length);
   const candidatesByLeg = legs.map((anchors, legIndex) => {
     const positions = new Map<unknown, Features>(
       locations.map((end) => [end, computePositionFeatures(legs, legIndex, end, locations)]),
@@ -264,27 +258,23 @@ export function selectDay(
 ): Selection<DayCandidate> {
   const { days, times, dateContext } = document;
   const [departure, arrival] = legs[legIndex];
+  const arrivalOffset = arrival ? getRowOffset(arrival, departure) : 0;
   const departures = legs.map((anchors) => anchors.slice(0, 1));
   const legDays = days.filter(
     ({ role, phrase }) => role !== 'unrelated' && isCalendarForm(phrase.dateForm),
   );
   const candidates = days.map((day): DayCandidate => {
     const time = times.find((item) => isSameValue(day, item) && item.role !== 'boarding');
-    const arrivalOffset = arrival ? getRowOffset(arrival, departure) : 0;
+    const earlierDays = legDays.filter((other) => compareEntities(other, day) < 0);
     const features = {
       ...computePositionFeatures(departures, legIndex, day, legDays),
       isWithDeparture: time && time === departure,
       isWithOtherTime: time && time !== departure,
       isSameRow: listOnRow(departures[legIndex], day).length,
       // The arrival's day is as far from the departure's as the two times are.
-      isSecondOfPair: days
-        .slice(0, days.indexOf(day))
-        .some(
-          (other) =>
-            legDays.includes(other) &&
-            !other.phrase.endDate &&
-            getRowOffset(day, other) === arrivalOffset,
-        ),
+      isSecondOfPair: earlierDays.some(
+        (other) => !other.phrase.endDate && getRowOffset(day, other) === arrivalOffset,
+      ),
       hasDateLabel: day.role === 'departure' || (!day.role && hasLabel(day, 'start')),
       hasOtherLabel:
         day.role && !['departure', 'boarding', legIndex > 0 && 'return'].includes(day.role),

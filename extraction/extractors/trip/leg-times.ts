@@ -14,7 +14,9 @@ import {
 } from '@/extraction/extractors/trip/position';
 import type { ScheduleEntity } from '@/extraction/extractors/trip/schedule-entities';
 import type { TripDocument } from '@/extraction/extractors/trip/trip-document';
+import { isCentered } from '@/extraction/layout/box';
 import { parseMinutes } from '@/extraction/parsers/dates/clock-time';
+import { isNamedForm } from '@/extraction/parsers/dates/date-phrase';
 import { getTextBefore } from '@/extraction/parsers/dates/date-token';
 import { scoreFeatures, type Candidate } from '@/extraction/ranking/rank-candidates';
 import weights from '@/extraction/weights/trip/times.generated.json';
@@ -79,6 +81,14 @@ const isRepetition: ExclusionRule = (document, times, index) => {
 const isTimestamp: ExclusionRule = ({ flights, locations, days, dateContext }, times, index) => {
   const [time, { date }] = [times[index], times[index].phrase];
   if (index > 0 || listOnRow(times, time).length > 1) return false;
+  const isWholeLine = time.phrase.text === time.line.text;
+  if (
+    isWholeLine &&
+    isNamedForm(time.phrase.dateForm) &&
+    isCentered(time.line) &&
+    time.line.rowIndex <= 2
+  )
+    return true;
   if (date !== null && times.length === 1) {
     return days.some(
       (day) => day.value !== date && day.label && listOnRow(flights, day).length > 0,
@@ -87,7 +97,7 @@ const isTimestamp: ExclusionRule = ({ flights, locations, days, dateContext }, t
   const isOverRoute = locations.every(
     (end) => !end.airports[0]?.isMajor || getRowOffset(end, time) > 1,
   );
-  const isFirstRow = time.line.rowIndex === 0 && date === null && time.text === time.line.text;
+  const isFirstRow = time.line.rowIndex === 0 && date === null && isWholeLine;
   return (
     isOverRoute &&
     (isFirstRow || (time.value === dateContext.referenceTime && time.line.rowIndex <= 2))

@@ -9,6 +9,8 @@ import {
 import { findProperNames } from '@/extraction/extractors/trip/parsers/name-parser';
 import { getRowOffset, sortEntities } from '@/extraction/extractors/trip/position';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { findTerms, tokenizeText } from '@/extraction/lexicon/lexicon';
+import { MODE_WORDS } from '@/extraction/lexicon/trip/trip-words';
 import { getTextAfter, getTextBetween } from '@/extraction/parsers/dates/date-token';
 
 export type LocationEntity = Entity & Location & { role?: string };
@@ -97,5 +99,12 @@ export function findAirportLocations(document: LabelledDocument): LocationEntity
 
 /** No table lists every station, stop and port, so any proper name is a candidate. */
 export function findStationLocations(document: LabelledDocument): LocationEntity[] {
-  return addRoles(document, findNames(document));
+  const isOperator = ({ text }: Entity): boolean =>
+    findTerms(MODE_WORDS, tokenizeText(text)).some(
+      ({ index, endIndex }) => endIndex - index === text.length,
+    );
+  return addRoles(
+    document,
+    findNames(document).filter((name) => !isOperator(name)),
+  );
 }

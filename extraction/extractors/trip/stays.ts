@@ -27,6 +27,7 @@ import type { TripDocument } from '@/extraction/extractors/trip/trip-document';
 import {
   BOOKING_WORD,
   CAR_HIRE_COMPANY,
+  OVERNIGHT,
   PROPERTY_WORD,
 } from '@/extraction/lexicon/trip/trip-words';
 import { NONE_CANDIDATE } from '@/extraction/ranking/rank-candidates';
@@ -46,7 +47,7 @@ const PROPERTY_DECISION = {
     hasProviderLabel: 4,
     hasOtherLabel: -3,
     isOverDetails: 2,
-    hasNumber: -2,
+    hasValue: -2,
     dateDistance: -0.5,
   },
 };
@@ -63,6 +64,9 @@ const ADDRESS_DECISION = {
   },
 };
 
+const MAX_STAY_ROW_DISTANCE = 3;
+/** "★★★★" and ", 7 nights". */
+const NAME_SUFFIX = /[ ★]+$|,? \d+ nights?\b.*/i;
 const NAME_END = /(?= (?:is|has|was|from|for|on)\b| - | ?[,!(]|\.(?: |$)|$)/;
 const NAME_IN_SENTENCE = [
   composePattern`\b(?:stay(?:ing)?|booking|reservation|booked|room|nights?)(?: is confirmed)? at (\D.{2,60}?)${NAME_END}`,
@@ -78,7 +82,8 @@ function choosePropertyName(document: TripDocument, days: Entity[]): Choice {
     .map((name) => ({ value: formatName(name), features: { isInSentence: true } }));
   const headingCandidates = listHeadings(document)
     .filter(({ value }) => !document.labelEntities.some(({ text }) => text === value))
-    .map(({ value, paragraphs: [paragraph], features }) => {
+    .map(({ value: text, paragraphs: [paragraph], features }) => {
+      const value = text.replace(NAME_SUFFIX, '');
       const entity = createEntity(document, paragraph, { index: 0, endIndex: value.length });
       const ownFeatures = {
         hasPropertyWord: PROPERTY_WORD.test(value) && !/^(?:hotel|villa|apartment)s?$/i.test(value),
@@ -88,10 +93,13 @@ function choosePropertyName(document: TripDocument, days: Entity[]): Choice {
         isOverDetails: [...document.addresses, ...days].some(
           (other) => getRowOffset(other, entity) === 1,
         ),
-        hasNumber: /\d/.test(value),
+        hasValue: /[\d:]/.test(value),
         dateDistance: measureDistance(entity, days),
       };
-      return { value: formatName(value), features: { ...features, ...ownFeatures } };
+      return {
+        value: formatName(value),
+        features: { ...features, ...ownFeatures },
+      };
     });
   return chooseValue(document, PROPERTY_DECISION, [
     ...sentenceCandidates,
@@ -139,6 +147,23 @@ function locateStay(
   }
   const names = [name, texts.find((text) => /\bairport\b/i.test(text))];
   return selectCity(findCitiesInName(names.join()), timeZone) ?? { name: null, timeZone };
+}
+
+/** A package holiday or an itinerary has a labelled check-in and check-out as well as its legs. */
+export function chooseIncludedStays(document: TripDocument): TripChoices[] {
+  const [days, times] = [document.days, document.times].map((entities) =>
+    entities.filter(({ role }) => role === 'checkIn' || role === 'checkOut'),
+  );
+  const hasStay =
+    document.flightNumbers.length > 0 &&
+    days.at(0)?.role === 'checkIn' &&
+    days.at(-1)?.role === 'checkOut' &&
+    OVERNIGHT.test(document.text);
+  if (!hasStay) return [];
+  const paragraphs = document.paragraphs.filter(
+    ({ lines }) => Math.abs(lines[0].rowIndex - days[0].line.rowIndex - 1) <= MAX_STAY_ROW_DISTANCE,
+  );
+  return chooseStays({ ...document, paragraphs, days, times, mode: 'stay', onDecision: undefined });
 }
 
 /** Returns at least one stay or car hire. Each runs from `departAt` to `arriveAt`. */

@@ -21,7 +21,7 @@ export const TICKET_WORDS = createWordSet(`
   back bag baggage bags berth boarding boards book booking bookings business calendar cancel carriage change
   changes check child class click code confirmation date delayed dep depart departing departs departure
   destination detail details direct direction doj download dropping due duration economy eticket expected
-  fare first flight flights frm gate go going guest guests history hr hrs inbound info information itinerary
+  fare first flight flights frm gate go going guest guests history host hr hrs inbound info information itinerary
   journey leaves manage min mins name need night nights non number office online operated operator origin outbound outward
   overview pass passenger passengers pay payment peak plat platform pm pnr policy premium price prior ready
   receipt ref reference reservation reserved return route sailing scan scheduled seat seats service share show
@@ -32,7 +32,7 @@ export const TICKET_WORDS = createWordSet(`
   october november december
   ab abfahrt ankunft gl gleis nach von zug wagen arrivee voie voiture vers salida llegada origen destino
   coche tren partenza arrivo binario carrozza treno partida chegada para vertrek aankomst spoor naar
-  trein reis uw met`);
+  bagagem trein reis uw met`);
 
 /** These can occur inside a name, as in "Newcastle upon Tyne", but not at either end. */
 export const NAME_PARTICLES = createWordSet('on upon de del la le du di da do en am u van');

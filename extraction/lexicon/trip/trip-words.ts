@@ -19,7 +19,7 @@ export const PROPERTY_WORD = createPhrasePattern(
 export const BOOKING_WORD = createPhrasePattern(`
   confirmed, confirmation, booking(s), booked, reservation(s), check in/out, checkout, you, your, you're,
   thank(s), trip(s), guest(s), night(s), total, details, itinerary, receipt, reference, hosted, airbnb, expedia, agoda,
-  vrbo, dear, hi, hello`);
+  vrbo, getting there, directions, things to know, rules, policy, room, app, dear, hi, hello`);
 /** A conference at a hotel has dates and a check-in too, but none of these. */
 export const OVERNIGHT = createPhrasePattern(`
   check out, checkout, night(s), stay, reservation(s), booking(s), hotels, abreise, nuit(s), noche(s), notti,
@@ -35,7 +35,8 @@ export const HONORIFIC = createPhrasePattern(
 export const MODE_WORDS = createLexicon({
   flight: `flight(s), flt, airline(s), air lines, airways, boarding pass, aircraft, airbus, boeing, flug, abflug,
     vol, vuelo, volo, voo(s), vlucht`,
-  train: `train(s), trn, rail, railway(s), railcard, amtrak, eurostar, trainline, irctc, rajdhani, shatabdi, lner, sncf, renfe,
+  train: `train(s), trn, rail, railway(s), railcard, amtrak, eurostar, trainline, irctc, rajdhani, shatabdi,
+    brightline, gwr, avanti, lner, sncf, renfe,
     trenitalia, bahn, obb, sbb, shinkansen, ice/ic/ec/rjx/ter/ave #, tgv, frecciarossa, italo, intercity, hbf,
     gare, jn, platform, plat/track #, carriage, berth, off peak, advance/anytime single/return, coach #,
     coach a/b/c/d/e/f/s/seat, car #/a/b/c/d/e seat, zug, gleis, gl #, wagen, voiture #, tren, coche #, treno,
@@ -47,7 +48,7 @@ export const MODE_WORDS = createLexicon({
     nachte, zimmer, unterkunft, nuit(s), chambre, sejour, noche(s), habitacion, notti, soggiorno, noite(s),
     quarto, estadia, nachten, kamer, verblijf`,
   car: `${CAR_HIRE_COMPANIES}, car hire/rental, hire/rental car, rent a car, or similar, rental(s), vehicle,
-    mileage, drop off, mietwagen, oder ahnlich, location de voiture, ou similaire, alquiler, o similar,
+    mileage, drop off, pickup return, mietwagen, oder ahnlich, location de voiture, ou similaire, alquiler, o similar,
     noleggio, aluguer, huurauto`,
   decisive: `ferry, flight(s), train(s), bus, check out, car hire/rental, hire/rental car, or similar, amtrak,
     eurostar, flixbus, greyhound, national express`,
@@ -63,6 +64,6 @@ export const CONTEXT_WORDS = createLexicon({
     hi, hello, mr, mrs, ms, miss, hotel(s)/weather/car(s)/registered in`,
   revised: 'new, now, estimated, expected, actual, revised, delayed, rescheduled',
   timetable: 'scheduled, sched, planned',
-  former: `instead of, original, originally, previous, previously, old,
+  former: `was, instead of, original, originally, previous, previously, old,
     changed/moved/delayed/rescheduled/retimed from`,
 });

@@ -38,7 +38,8 @@ export function formatName(name: string): string {
 /** Returns "Ann Lee" for "LEE/ANN MS", "Lee, Ann" and "Ms Ann Lee (Adult)". */
 export function parsePassengerName(printedText: string): string | null {
   const text = printedText.replace(NAME_NOTE, '');
-  if (text.length > NAME_LENGTH.max || !PERSON_NAME.test(text)) return null;
+  if (text.length > NAME_LENGTH.max || !PERSON_NAME.test(text) || !/\p{L}{3}/u.test(text))
+    return null;
   if (splitWords(text).some((word) => word.length > 1 && word !== 'will' && isTicketWord(word)))
     return null;
   const parts = text.split(/[/,]/).map((part) => part.replace(TITLE, '').trim());
