@@ -50,6 +50,13 @@ function findNearest(values: DateValue[], target: DateValue): DateValue {
   return [...values].sort((first, second) => getDistanceMs(first) - getDistanceMs(second))[0];
 }
 
+/** Returns the first instant after `start` that has the time and zone of `value`. */
+function findFirstAfter(value: DateValue, start: DateValue): DateValue {
+  const startAt = getStartTimestamp(start);
+  const sameDayValue = { ...value, date: createDateValue(startAt, value.timeZone).date };
+  return getStartTimestamp(sameDayValue) > startAt ? sameDayValue : shiftDate(sameDayValue, 1);
+}
+
 /** "Friday", said of a plan in a later week, is the Friday nearest to that plan. */
 function resolveDay(change: TimeChange, current: DateValue, statedAt: number): string {
   if (change.date === null) return current.date;
@@ -99,11 +106,11 @@ function resolveTime(content: LeafContent, change: TimeChange, context: NoticeCo
   const timeZone = change.timeZone ?? current.timeZone;
   const readings = listTimeReadings(change).map((time) => ({ ...day, time, timeZone }));
   const value = findNearest(readings, { ...day, time: day.time ?? start?.time ?? '15:00' });
-  if (previous?.time)
-    return isTravel ? resolveJourneyDay(value, scheduled, change, context) : value;
   const isEnd = getDateFieldName(content, change.role) === getDateFieldName(content, 'end');
-  const isBeforeStart = start !== undefined && getStartTimestamp(value) < getStartTimestamp(start);
-  return isEnd && isBeforeStart ? shiftDate(value, 1) : value;
+  if (isEnd && start?.time && change.date === null && (isTravel || previous === null)) {
+    return findFirstAfter(value, start);
+  }
+  return isTravel && previous?.time ? resolveJourneyDay(value, scheduled, change, context) : value;
 }
 
 function resolveShift(

@@ -12,6 +12,7 @@ const PROPOSAL = createPhrasePattern(PROPOSAL_WORDS);
 const MAX_FOLLOW_UP_WORDS = 7;
 const FUTURE_STATEMENT = /\bwill\b|'ll\b|\bsee you\b/i;
 const STATED_TIME = /\b(?:is|it's|be|starts?|starting|meet|meeting)(?: at)? $/i;
+const DUE = /\bdue\b(?! to)/i;
 const FAILED_DELIVERY = /tried|attempted|unable|n't|\bnot\b/i;
 const NEW_BOOKING = /\b(?:booked|confirmed)(?: you)?(?: in)? (?:for|on)\b/i;
 
@@ -59,7 +60,8 @@ export function isNewDate(
   if (context.isParcel && DELIVERY.test(text)) return true;
   if (date.age !== null) return date.age === 'current';
   if (reading.section !== null) return reading.section === 'current';
-  if (context.isParcel) return date.role === 'arrival' && !FAILED_DELIVERY.test(prefix);
+  if (context.isParcel)
+    return (date.role === 'arrival' || DUE.test(prefix)) && !FAILED_DELIVERY.test(prefix);
   if (context.isConversation) return isProposedDate(date, sentence, reading, context);
   if (REBOOKING.test(prefix)) return true;
   if (CANCELLATION.test(text)) return false;

@@ -153,8 +153,19 @@ function addSentence(previous: Reading, sentence: Sentence, context: ReadingCont
   const { changes, subjectDates } = readSentence(sentence, reading, context);
   const isProposal = context.isConversation && sentence.printedText.includes('?');
   const proposed = changes.filter(({ type }) => isProposal && type !== 'cancellation');
+  // A delivery above a parcel that is still to come was that of an earlier parcel.
+  const isStillExpected =
+    context.isParcel &&
+    changes.some(
+      (change) =>
+        change.type === 'time' && (change.date ?? '') > sentence.dateContext.referenceDate,
+    ) &&
+    !sentence.isCell;
+  const earlierChanges = reading.changes.filter(
+    ({ type }) => type !== 'delivery' || !isStillExpected,
+  );
   return {
-    changes: [...reading.changes, ...changes.filter((change) => !proposed.includes(change))],
+    changes: [...earlierChanges, ...changes.filter((change) => !proposed.includes(change))],
     subjectDates: [...reading.subjectDates, ...subjectDates],
     proposal:
       proposed.length > 0
