@@ -7,10 +7,15 @@ import {
   parseMinutesInput,
 } from '@/components/editor/input-parsers';
 import { FIELD_SCHEMAS, type OpeningInterval } from '@/domain/leaves/leaf-fields';
-import { getCurrencyExponent, getMajorUnits, moneySchema, type Money } from '@/domain/money';
+import {
+  getCurrencyExponent,
+  getMajorUnits,
+  moneySchema,
+  type Money,
+  parseAmount,
+} from '@/domain/money';
 import { dateValueSchema } from '@/domain/time/date-value';
 import { parseCoordinates } from '@/extraction/parsers/coordinates-parser';
-import { parseAmount } from '@/extraction/parsers/money-parser';
 
 const AMOUNT = /^[.,]?\d[\d.,' ]{0,14}$/;
 

@@ -20,6 +20,7 @@ const priors = {
   hasSeveralWords: 1,
   isSentence: -2,
   headlineLength: 3.5,
+  headlineSize: 3,
   startsWithSectionName: -3.5,
   hasNameWord: 1.5,
   hasNonNameWord: -3.5,
@@ -67,6 +68,7 @@ export function rankTitles(document: ScreenDocument, options: TitleOptions): str
     const features = {
       ...heading.features,
       headlineLength: isHeadline && Math.min(1, wordCount / MAX_COUNTED_WORDS),
+      headlineSize: isHeadline && Math.min(0.5, Number(heading.features.sizeOverBody)),
       startsWithSectionName: isHeadline && first.tokens.length === 1 && last.tokens.length > 3,
       isControl: heading.features.isControl && !categories.includes('name'),
       hasNameWord: categories.includes('name'),

@@ -15,6 +15,7 @@ interface CodeDetails {
   fields: Partial<LeafFields<'code'>>;
   titles: string[];
   codes: Ranking<FieldCandidate> | string[];
+  networkNames?: string[];
 }
 
 function computeKindFeatures(document: ScreenDocument): Features {
@@ -33,9 +34,11 @@ function computeKindFeatures(document: ScreenDocument): Features {
 function readWifi(document: ScreenDocument): CodeDetails | null {
   const credentials = findWifiCredentials(document);
   if (credentials === null) return null;
-  const { networkName, password: codeText } = credentials;
+  const { networkNames, passwords } = credentials;
+  const [networkName = null] = networkNames;
   const title = networkName === null ? 'Wi-Fi password' : `${networkName} Wi-Fi`;
-  return { fields: { codeType: 'wifi', codeText, networkName }, titles: [title], codes: [] };
+  const fields = { codeType: 'wifi', codeText: passwords[0], networkName } as const;
+  return { fields, titles: [title], codes: passwords, networkNames };
 }
 
 function listBarcodeTitles(document: ScreenDocument): string[] {
@@ -63,10 +66,15 @@ function readCode(document: ScreenDocument): CodeDetails {
 }
 
 function extractCode(document: ScreenDocument): ExtractedDraft[] {
-  const { titles, codes, ...details } = readWifi(document) ?? readCode(document);
+  const { titles, codes, networkNames = [], ...details } = readWifi(document) ?? readCode(document);
   const expiresAt = rankExpiryDates(document);
   const fields = createFields('code', { ...details.fields, expiresAt: expiresAt.best?.value });
-  const hints = createReviewHints({ title: titles, codeText: codes, expiresAt });
+  const hints = createReviewHints({
+    title: titles,
+    codeText: codes,
+    networkName: networkNames,
+    expiresAt,
+  });
   return [{ kind: 'code', title: titles[0], fields, ...hints }];
 }
 

@@ -42,8 +42,8 @@ function isMenu({ rows, paragraphs }: ScreenDocument): boolean {
 
 function computeKindFeatures(document: ScreenDocument): Features {
   // An event has one day and its times, so it needs no parsing here.
-  const hasSeveralDays = document.dates.length !== 1 || !isCalendarForm(document.dates[0].dateForm);
-  const hours = hasSeveralDays && TIME_RANGE_HINT.test(document.text) ? findHours(document) : null;
+  const isOneDate = document.dates.length === 1 && isCalendarForm(document.dates[0].dateForm);
+  const hours = !isOneDate && TIME_RANGE_HINT.test(document.text) ? findHours(document) : null;
   return {
     hasWeeklyHours:
       new Set(hours?.intervals.map(({ day }) => day)).size > 1 && !hours?.isEveryDayAssumed,

@@ -50,7 +50,7 @@ export const SETTLED_BADGE = createPhrasePattern(
   'paid, settled, submitted, complete(d), returned, refunded, renewed, received, collected',
 );
 
-/** What a notice is about. With its sender, it makes a title: "Con Edison bill". */
+/** What a notice is about. With its sender, it makes a title: "Northgate Gas bill". */
 export const NOTICE_SUBJECT = createPhrasePattern(`
   electricity/electric/energy/gas/water/phone/mobile/internet/broadband/medical/tax bill,
   credit card bill/statement/payment, free trial, bill, invoice, statement, receipt, refund, return, trial,

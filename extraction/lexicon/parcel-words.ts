@@ -35,6 +35,6 @@ export const NON_CARRIER_WORD = createPhrasePattern(`
 export const ITEM_DETAIL = createPhrasePattern('qty, quantity, size, colour, color, sku, sold by');
 
 /** Beside a number, these are words and not its prefix or suffix. */
-export const SHORT_WORD = createPhrasePattern(`
-  a, i, is, no, nr, id, by, to, on, at, in, of, or, as, it, we, if, am, pm, via, for, ref, the, and, has, was,
-  you, our, out, see, get, awb, qty, sku, ups, dhl, dpd, gls, tnt`);
+export const SHORT_WORD = createPhrasePattern(
+  'i, is, no, nr, id, by, to, on, at, in, of, or, as, it, we, if, am, pm',
+);

@@ -18,6 +18,7 @@ export const NON_SENDER_WORDS = createLexicon({
     placed, packed, processing, confirmation, item(s), qty, logo, header, good/great news, hello, dear, thank,
     welcome, congratulations, congrats, hurray, woohoo, yay, code(s), coupon(s), voucher(s), promo, offer(s),
     sale, deal(s), discount, cashback, reward(s), scratch, free, save, get, flat, upto, extra, valid, expire(s),
+    expired, used, limited,
     expiry, copy, apply, redeem, avail, claim, terms, conditions, active, sponsored, gift/egift card, credit, certificate, first,
     new, latest, monthly, annual, current, recent, entire, select(ed), online, website, app, bill, invoice,
     statement, payment, amount, balance, total, due, date, account(s), subscription(s), trial, reminder,

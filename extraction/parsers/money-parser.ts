@@ -135,5 +135,3 @@ export function findMoneyMatches(text: string, locale: string): MoneyMatch[] {
   );
   return [...tags, ...amounts].sort((first, second) => first.index - second.index);
 }
-
-export { parseAmount };

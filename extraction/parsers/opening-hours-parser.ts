@@ -82,6 +82,10 @@ function splitAtBreak(interval: OpeningInterval, breaks: HoursPart[]): OpeningIn
   ];
 }
 
+function countRules(parts: HoursPart[]): number {
+  return parts.filter(({ days, ranges }) => days && ranges).length;
+}
+
 function listDays(parts: HoursPart[]): number[] | undefined {
   const days = parts.flatMap((part) => part.days ?? []);
   return days.length > 0 ? days : undefined;
@@ -96,7 +100,10 @@ export function parseOpeningHours(text: string): OpeningHours {
   const lines = plainText
     .split('\n')
     .map((line) => splitBreaks(findHoursParts(line.slice(0, MAX_LINE_LENGTH))));
-  const parts = pairParts(lines.flatMap(({ rules }) => rules));
+  // Days pair with the times on their own line, unless the text wraps between them.
+  const byLine = pairParts(lines.flatMap(({ rules }) => pairParts(rules)));
+  const asProse = pairParts(lines.flatMap(({ rules }) => rules));
+  const parts = countRules(asProse) > countRules(byLine) ? asProse : byLine;
   // A break without days applies to those listed above it.
   const breaks = lines.flatMap((line, index) =>
     line.breaks.map(({ days, ranges }) => ({

@@ -1,4 +1,4 @@
-export interface WifiCredentials {
+interface WifiCredentials {
   networkName: string | null;
   /** Null for an open network. */
   password: string | null;

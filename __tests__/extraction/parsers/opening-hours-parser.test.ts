@@ -101,6 +101,10 @@ describe('parseOpeningHours', () => {
     expect(parseOpeningHours('Summer\nDaily 9-8\nWinter\nDaily 10-4').hasUnreadTimes).toBe(true);
   });
 
+  it('reads a sentence that wraps between the days and their times', () => {
+    expect(listIntervals('Fri\n9-5, Sat\n10-2')).toEqual(['5 09:00-17:00', '6 10:00-14:00']);
+  });
+
   it('lets a single day override a range of days', () => {
     expect(listIntervals('Thu 9-8\nThu-Fri 9-5')).toEqual(['4 09:00-20:00', '5 09:00-17:00']);
   });

@@ -9,7 +9,7 @@ const AMOUNT = /(?:[$£€₹₱¥]|\brs\.? ?|\b[a-z]{0,2})\d[\d,.]{0,7}(?: ?[%�
 const SAVING = composePattern`${OFFER_VERB} (?=\S\S)(?<saving>${AMOUNT})(?=$|[\n*!.,](?!\d)| (?:on|at|with|when|today)\b)(?!\s${OFFER_NOUN})`;
 const GIFT = /^(?:(?:a |your )?free|get|buy|you won) .{8,40}$/gim;
 const OFFER = createGlobalPattern(
-  composePattern`${AMOUNT}\s?${OFFER_NOUN}|${FREE_OFFER}|${SAVING}`,
+  composePattern`${AMOUNT}\s?${OFFER_NOUN}|${FREE_OFFER}|${SAVING}|(?<=\n)\d\d%(?=\n)`,
 );
 const TERMS_HEADING = /^(?:terms|t&c|how to (?:redeem|use))/im;
 

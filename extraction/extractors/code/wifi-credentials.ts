@@ -3,7 +3,7 @@ import { findLabelledTexts, type Entity } from '@/extraction/entities/entity';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { WIFI_FORM_WORD } from '@/extraction/lexicon/code-words';
 import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
-import { parseWifiPayload, type WifiCredentials } from '@/extraction/parsers/wifi-payload-parser';
+import { parseWifiPayload } from '@/extraction/parsers/wifi-payload-parser';
 
 const WIFI_HINT = /\b(?:wi-?fi|ssid|wlan|wireless|hotspot|network)\b/i;
 const PASSWORD_QUESTION = /\bwi-?fi(?: pass| pw| code|\?)/i;
@@ -55,32 +55,37 @@ function listPasswordReplies({ messages }: ScreenDocument): string[] {
     : texts.slice(questionIndex).filter((text) => PASSWORD_REPLY.test(text));
 }
 
-/** Reads a Wi-Fi QR code, else a printed password with its network name. */
-export function findWifiCredentials(document: ScreenDocument): WifiCredentials | null {
+/** Reads a Wi-Fi QR code, else the printed passwords and network names, the most likely first. */
+export function findWifiCredentials(
+  document: ScreenDocument,
+): { passwords: string[]; networkNames: string[] } | null {
   const { input, lines, text } = document;
   const isAboutWifi = WIFI_HINT.test(text);
   // A scanner app shows the payload as text.
   const payloads = [...input.barcodes, ...(isAboutWifi ? lines.map((line) => line.text) : [])];
-  const payloadCredentials = payloads.map(parseWifiPayload).find(Boolean) ?? null;
-  if (payloadCredentials || !isAboutWifi) return payloadCredentials;
+  const payload = payloads.map(parseWifiPayload).find(Boolean);
+  if (payload) {
+    const { password, networkName } = payload;
+    return {
+      passwords: password ? [password] : [],
+      networkNames: networkName ? [networkName] : [],
+    };
+  }
+  if (!isAboutWifi) return null;
 
-  const pair = NAME_AND_PASSWORD.exec(text)?.groups;
-  const passwords = findLabelledTexts(document, 'password').map(getValueText).map(parsePassword);
-  const password =
-    [...passwords, ...listPasswordReplies(document)].find(
-      (value) => PASSWORD_SHAPE.test(value) && isValue(value),
-    ) ?? pair?.password;
-  if (password === undefined) return null;
+  const passwords = [
+    ...findLabelledTexts(document, 'password').map(getValueText).map(parsePassword),
+    ...listPasswordReplies(document),
+    NAME_AND_PASSWORD.exec(text)?.groups?.password ?? '',
+  ].filter((password) => PASSWORD_SHAPE.test(password) && isValue(password));
   // "Wi-Fi" is also a card's heading, so a more specific label comes first.
-  const labelledName = [
+  const labelledNames = [
     ...findLabelledTexts(document, 'networkName'),
     ...findLabelledTexts(document, 'wifi'),
-  ]
-    .map(getValueText)
-    .map(parseNetworkName)
-    .find((name) => NETWORK_NAME_SHAPE.test(name) && isValue(name) && name !== password);
-  return {
-    password,
-    networkName: QUOTED_NETWORK_NAME.exec(text)?.groups?.name ?? labelledName ?? null,
-  };
+  ];
+  const networkNames = [
+    QUOTED_NETWORK_NAME.exec(text)?.groups?.name ?? '',
+    ...labelledNames.map(getValueText).map(parseNetworkName),
+  ].filter((name) => NETWORK_NAME_SHAPE.test(name) && isValue(name) && name !== passwords[0]);
+  return passwords.length > 0 ? { passwords, networkNames } : null;
 }

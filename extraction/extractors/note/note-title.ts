@@ -5,7 +5,7 @@ import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { formatTitle } from '@/extraction/layout/title';
 import { GENERIC_WORD, NOTE_TITLE_WORDS, NOTICE_SUBJECT } from '@/extraction/lexicon/note-words';
 
-/** Returns titles such as "Con Edison bill" for a notice whose `heading` could come from anyone. */
+/** Returns titles such as "Northgate Gas bill" for a notice whose `heading` could come from anyone. */
 function listNoticeTitles(document: ScreenDocument, heading = ''): string[] {
   if (!GENERIC_WORD.test(heading) && /[a-z]{4}/i.test(heading.replace(NOTICE_SUBJECT, '')))
     return [];

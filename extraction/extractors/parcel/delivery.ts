@@ -78,22 +78,20 @@ export function readDelivery(document: ScreenDocument): {
   isDelivered: boolean;
 } {
   const { referenceDate: date, timeZone } = document.dateContext;
-  const status = findStatus(document);
-  const today: DeliveryCandidate = {
-    value: { date, time: null, timeZone },
-    isDoubtful: true,
-    features: { isImpliedToday: true },
-  };
+  const statedStatus = findStatus(document);
   const candidates = listLastDays(document)
-    .map((day) => (status === 'delivered' ? moveWeekdayToPast(day, date) : day))
-    .filter(({ value }) => status !== 'delivered' || value.date <= date)
+    .map((day) => (statedStatus === 'delivered' ? moveWeekdayToPast(day, date) : day))
     .map((day) => createCandidate(document, day));
-  const ranking = rankField(document, DECISION, [
-    ...candidates,
-    ...(status === 'inTransit' ? [] : [today]),
-  ]);
-  return {
-    ranking,
-    isDelivered: status === 'delivered' || Boolean(ranking.best?.features.isDayDelivered),
-  };
+  // A thread of messages also holds the status of an earlier parcel.
+  const isAwaited = candidates.some(
+    ({ value, features }) => features.followsForecast && value && value.date > date,
+  );
+  const status = isAwaited ? 'inTransit' : statedStatus;
+  if (status !== 'inTransit') {
+    const value = { date, time: null, timeZone };
+    candidates.push({ value, isDoubtful: true, features: { isImpliedToday: true } });
+  }
+  const ranking = rankField(document, DECISION, candidates);
+  const isDelivered = status === 'delivered' || Boolean(ranking.best?.features.isDayDelivered);
+  return { ranking, isDelivered };
 }

@@ -20,25 +20,29 @@ const LENGTH = { min: 6, usual: 10, max: 40 };
 const MAX_CANDIDATE_COUNT = 30;
 /** A group has a digit, and is no part of a time, a date or a decimal. */
 const GROUP = /(?:[a-z]{1,4}-)?[a-z]{0,8}\d[a-z\d]{0,40}(?:-[a-z\d]{1,10}){0,6}\b(?![:/.,]\d)/;
-const LETTERS = composePattern`(?!${SHORT_WORD})[a-z]{1,3}\b`;
-const GROUPS = composePattern`${GROUP}(?: (?:${LETTERS} )?${GROUP}){0,11}`;
+const LETTERS = composePattern`(?!${SHORT_WORD})[a-z]{1,4}\b`;
+const GROUPS = composePattern`${GROUP}(?: (?:(?=\w\w? )${LETTERS} )?${GROUP}){0,11}`;
 /** A number can be one group, several, several with letters around them, spaced characters or GS1 fields. */
 const NUMBER_PATTERNS = [
   composePattern`\b${GROUP}`,
   composePattern`\b${GROUPS}`,
-  composePattern`\b(?:${LETTERS} )?${GROUPS}(?: ${LETTERS})?`,
+  composePattern`\b(?:(?:[a-z] ){2,3}|${LETTERS} )?${GROUPS}`,
+  composePattern`\b(?:(?:[a-z] ){2}|(?=\w\w? )${LETTERS} )?${GROUPS}(?: [a-z] [a-z]\b| ${LETTERS})`,
   /\b\w(?: \w\b){7,40}|\((?:420|00|9\d)\)[\d ()]{18,44}\d/,
 ].map(createGlobalPattern);
+
+/** A whole word at either end, or a group after one that is long enough by itself. */
+const NEIGHBOR = /^[a-z]{3,} | [a-z]{3,}$|\w{10} /i;
 
 const priors = {
   hasValidFormat: 7,
   hasFormatWithoutCheckDigit: 2.5,
   hasTrackingLabel: 5,
   hasOtherLabel: -5,
-  isOtherValue: -3,
+  isOtherValue: -4,
   isShort: -3,
   isPartOfLongerNumber: -1.5,
-  extendsLongGroup: -3,
+  includesNeighbor: -3,
   readingOrder: -0.5,
   isNone: -2,
 };
@@ -90,17 +94,24 @@ function listPrintedNumbers(
     const features = {
       ...candidate.features,
       hasTrackingLabel: hasLabel(entity, 'trackingNumber'),
-      hasOtherLabel: hasDirectLabel(entity, 'orderNumber', 'phoneNumber'),
+      hasOtherLabel: hasDirectLabel(entity, 'orderNumber', 'phoneNumber', 'otherAddress'),
       isOtherValue:
-        !/^\w{10,}$/.test(text) && otherValues.some((other) => isOverlapping(other, entity)),
+        !candidate.carrier &&
+        !/^\w{10,}$/.test(text) &&
+        otherValues.some(
+          (other) => other.text.length >= text.length && isOverlapping(other, entity),
+        ),
       isPartOfLongerNumber: entities.some(
-        (other) => other.text.length > text.length && isOverlapping(other, entity),
+        (other) =>
+          other.text.length > text.length &&
+          !NEIGHBOR.test(other.text) &&
+          isOverlapping(other, entity),
       ),
-      extendsLongGroup:
-        !candidate.features.hasValidFormat && text.includes(' ') && /\w{10}/.test(text),
+      includesNeighbor: candidate.carrier === undefined && NEIGHBOR.test(text),
       readingOrder: paragraphs.indexOf(entity.paragraph) / paragraphs.length,
     };
-    return { ...candidate, features };
+    const isGuess = !features.hasValidFormat && !features.hasTrackingLabel;
+    return { ...candidate, features, isDoubtful: candidate.isDoubtful || isGuess };
   });
 }
 

@@ -76,7 +76,10 @@ function readUnnumberedSteps(lines: ListLine[]): string[] {
       return itemSpacing !== Infinity && isFullLine(previous, line);
     return isUnfinished(previous, line);
   };
-  return formatItems(groupItems(lines, isContinuation), BULLET).filter(isStepText);
+  const items = groupItems(lines, isContinuation).filter(
+    ([{ text }]) => !hasBullets || BULLET.test(text) || INSTRUCTION.test(text),
+  );
+  return formatItems(items, BULLET).filter(isStepText);
 }
 
 export function readSteps(sectionLines: ListLine[]): string[] {

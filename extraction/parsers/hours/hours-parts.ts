@@ -82,19 +82,20 @@ function joinDays(line: string, parts: LocatedPart[]): LocatedPart[] {
 function isSingleDayPlausible(
   line: string,
   { index, endIndex }: LocatedPart,
-  next?: LocatedPart,
+  neighbors: LocatedPart[],
 ): boolean {
   const word = line.slice(index, endIndex);
   if (word.length > MAX_ABBREVIATION_LENGTH || ENGLISH_DAY.test(word)) return true;
-  return (
-    next?.ranges !== undefined &&
-    !/(?:^| )[^\d\s]{1,3} ?- ?$|^[\d.,]+ ?$/.test(line.slice(0, index))
-  );
+  const hasTimes = neighbors.length === 1 || neighbors.some(({ ranges }) => ranges);
+  return hasTimes && !/(?:^| )[^\d\s]{1,3} ?- ?$|^[\d.,]+ ?$/.test(line.slice(0, index));
 }
 
 /** Splits one lower-case line into its days, times, keywords and other text. */
 export function findHoursParts(line: string): HoursPart[] {
   return joinDays(line, findAllParts(line)).map((part, index, parts) =>
-    part.days?.length === 1 && !isSingleDayPlausible(line, part, parts[index + 1]) ? {} : part,
+    part.days?.length === 1 &&
+    !isSingleDayPlausible(line, part, parts.slice(Math.max(0, index - 1), index + 2))
+      ? {}
+      : part,
   );
 }

@@ -82,5 +82,5 @@ export function splitBreaks(parts: HoursPart[]): { rules: HoursPart[]; breaks: H
     ranges: group.find(hasTimes)?.ranges?.map(moveToDaytime),
   }));
   const rest = ownParts.filter((part) => part.keyword !== 'lunch' && !groups.flat().includes(part));
-  return { rules: pairParts(rest), breaks };
+  return { rules: rest, breaks };
 }
