@@ -56,6 +56,12 @@ describe('a company’s message', () => {
     ]);
   });
 
+  it('ignores a delivery above a parcel that is still to come', () => {
+    expect(readChanges('Your parcel was delivered.', 'Your parcel is due tomorrow.')).not.toContain(
+      'delivery',
+    );
+  });
+
   it('ignores the cancellation of an earlier plan further up the thread', () => {
     const messages = [
       '^ ~ Feb 8 at 9:00 AM',
