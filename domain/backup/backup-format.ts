@@ -63,6 +63,10 @@ export function isEncryptedEntry(name: string): boolean {
   return name.startsWith(ENCRYPTED_PREFIX);
 }
 
+export function isImageEntry(name: string): boolean {
+  return /^(private\/)?(images|thumbnails)\//.test(name);
+}
+
 export function listPageScreenshots({ records }: BackupPage): Screenshot[] {
   const screenshots = records.flatMap((record) => record.screenshots);
   return [...new Map(screenshots.map((screenshot) => [screenshot.id, screenshot])).values()];

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { AppError } from '@/domain/app-error';
+import { AppError, serializeError } from '@/domain/app-error';
 import {
   BACKUP_MANIFEST,
   backupPageSchema,
@@ -9,6 +9,7 @@ import {
   checksumsSchema,
   ENTRY_NAME_PATTERN,
   isEncryptedEntry,
+  isImageEntry,
   MANIFEST_NAME,
   manifestSchema,
   PAGE_NAME_PATTERN,
@@ -129,6 +130,26 @@ function estimateRestoredSize(entries: PackedEntry[]): number {
   );
 }
 
+/** Returns null for an image that fails decryption. */
+async function unpackEntry(
+  context: WorkflowContext,
+  { name, ...range }: PackedEntry,
+  path: string,
+  cipher: Cipher | null,
+): Promise<UnpackedEntry | null> {
+  const { fileStore } = context.services;
+  const decryptor = cipher && isEncryptedEntry(name) ? createDecryptor(cipher, name) : undefined;
+  try {
+    await writeReservedFile(context, path, (writer) =>
+      copyByteRange(context, range, writer, decryptor),
+    );
+  } catch (error) {
+    if (isImageEntry(name) && serializeError(error).code === 'backupCorrupt') return null;
+    throw error;
+  }
+  return { path, checksum: await fileStore.computeHash(fileStore.getUri(path)) };
+}
+
 /** Copies each entry to a work file. Without `cipher`, it skips the encrypted ones. */
 export async function unpackBackup(
   context: WorkflowContext,
@@ -136,7 +157,6 @@ export async function unpackBackup(
   cipher: Cipher | null,
   onProgress: ProgressListener,
 ): Promise<UnpackedEntries> {
-  const { fileStore } = context.services;
   const packedEntries = (await listPackedEntries(context, uri)).filter(
     ({ name }) => cipher !== null || !isEncryptedEntry(name),
   );
@@ -145,19 +165,18 @@ export async function unpackBackup(
   await reserveTemporaryFiles(context, paths);
 
   const entries: UnpackedEntries = new Map();
-  for (const [index, { name, ...range }] of packedEntries.entries()) {
-    const path = paths[index];
-    const decryptor = cipher && isEncryptedEntry(name) ? createDecryptor(cipher, name) : undefined;
-    await writeReservedFile(context, path, (writer) =>
-      copyByteRange(context, range, writer, decryptor),
-    );
-    entries.set(name, { path, checksum: await fileStore.computeHash(fileStore.getUri(path)) });
+  for (const [index, packedEntry] of packedEntries.entries()) {
+    const entry = await unpackEntry(context, packedEntry, paths[index], cipher);
+    if (entry !== null) entries.set(packedEntry.name, entry);
     onProgress((index + 1) / packedEntries.length);
   }
   return entries;
 }
 
-/** Checks that every entry is present and intact. Returns the names of the pages. */
+/**
+ * Removes each damaged image from `entries`, so that it is restored as a missing one. Rejects when
+ * another entry is missing or damaged. Returns the names of the pages.
+ */
 export async function verifyEntries(
   context: WorkflowContext,
   entries: UnpackedEntries,
@@ -170,12 +189,15 @@ export async function verifyEntries(
   );
   const names = Object.keys(checksums).filter((name) => isDecrypted || !isEncryptedEntry(name));
   for (const name of names) {
-    const { checksum } = requireEntry(entries, name);
-    if (isEncryptedEntry(name) || checksum === checksums[name]) continue;
-    throw new AppError(
-      'backupCorrupt',
-      `Entry "${name}" does not match checksum ${checksums[name]}`,
-    );
+    const entry = entries.get(name);
+    if (entry && (isEncryptedEntry(name) || entry.checksum === checksums[name])) continue;
+    if (!isImageEntry(name)) {
+      throw new AppError(
+        'backupCorrupt',
+        `Entry "${name}" is missing or does not match its checksum`,
+      );
+    }
+    entries.delete(name);
   }
   return names.filter((name) => PAGE_NAME_PATTERN.test(name));
 }

@@ -146,12 +146,20 @@ describe('restoreBackup', () => {
     expect(await restoreBytes(source, bytes)).toMatchObject({ addedCount: 1, unchangedCount: 3 });
   });
 
+  it('restores every leaf, and reports the image, when one image in the file was changed', async () => {
+    const bytes = replaceText(await createBackupBytes(source), 'IHDR', 'XXXX');
+
+    expect(await restoreBytes(target, bytes)).toMatchObject({
+      addedCount: 4,
+      damagedImageCount: 1,
+    });
+  });
+
   it.each<[string, (bytes: Uint8Array) => Uint8Array]>([
     ['an empty file', () => new Uint8Array()],
     ['a file of another type', () => Buffer.alloc(2000, 'text')],
     ['a truncated file', (bytes) => bytes.slice(0, bytes.length / 2)],
     ['a changed title', (bytes) => replaceText(bytes, 'paint', 'point')],
-    ['a changed image', (bytes) => replaceText(bytes, 'IHDR', 'XXXX')],
     [
       'an entry outside the backup directories',
       (bytes) => replaceText(bytes, 'leaves-0.json', '../../ab.json'),

@@ -36,6 +36,13 @@ beforeEach(async () => {
   await renameTripGroup(source, leaf.id, 'Honeymoon');
 });
 
+/** Flips one bit of the first entry whose name starts with `namePrefix`. */
+async function createAlteredBackup(namePrefix: string): Promise<Buffer> {
+  const file = Buffer.from(await createBackupBytes(source));
+  file[file.indexOf(namePrefix) + 540] ^= 1;
+  return file;
+}
+
 async function unlockWith(passphrase: string) {
   const { encryption } = await readManifest(
     target,
@@ -100,9 +107,14 @@ describe('a backup with a sensitive leaf', () => {
     expect(await readStoredData(target)).toEqual(await readStoredData(source));
   });
 
-  it('changes nothing when an encrypted byte was altered', async () => {
-    const file = Buffer.from(await createBackupBytes(source));
-    file[file.indexOf('private/images/') + 540] ^= 1;
+  it('restores every leaf, and reports the image, when an encrypted image was altered', async () => {
+    const file = await createAlteredBackup('private/images/');
+
+    expect(await restoreBytes(target, file)).toMatchObject({ addedCount: 2, damagedImageCount: 1 });
+  });
+
+  it('changes nothing when an encrypted page was altered', async () => {
+    const file = await createAlteredBackup('private/leaves-');
 
     await expect(restoreBytes(target, file)).rejects.toMatchObject({ code: 'backupCorrupt' });
     expect(await listStoredLeaves(target)).toEqual([]);

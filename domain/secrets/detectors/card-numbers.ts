@@ -44,7 +44,9 @@ const NON_PAYMENT_CONTEXT = createPhrasePattern(`
   meter, admission, admit`);
 
 /** As in "use this for the ticket", where "ticket" does not label the number. */
-const PURPOSE_PHRASE = createPhrasePattern('use, try, charge, mine, for the, for my, for our');
+const PURPOSE_PHRASE = createPhrasePattern(`
+  use, try, charge, mine, for the, for my, for our, für die, für das, für den, pour la, pour le,
+  para el, para la, para o, para a, per il, per la, per l, voor de, voor het`);
 const REFERENCE_WORD = createPhrasePattern('track*, ref, reference, serial, order number, id');
 /** A line such as "Permit number", whatever it numbers. */
 const OTHER_NUMBER_LABEL =
