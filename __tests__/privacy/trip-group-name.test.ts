@@ -3,7 +3,7 @@ import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { ITINERARY_LINES, listStoredLeaves } from '@/test/import-fixtures';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
-import { deleteLeaf } from '@/workflows/leaves/delete-leaf';
+import { deleteLeaves } from '@/workflows/leaves/delete-leaf';
 import { setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
 import { listActiveTripGroups, renameTripGroup } from '@/workflows/trips/trip-groups';
 
@@ -21,7 +21,7 @@ describe('the group of a leg that becomes sensitive', () => {
     setLeafPrivacy(context, legs[0].id, { isSensitive: true, visibleLabel: null });
 
   it('loses the derived name that it kept when the other leg was deleted', async () => {
-    await deleteLeaf(context, legs[1].id);
+    await deleteLeaves(context, [legs[1].id]);
 
     await markFirstLegSensitive();
 
