@@ -159,8 +159,8 @@ export function planUpdate(
   incoming: Leaf,
   target: Leaf | null,
   now: number,
+  matches: UpdateMatch[] = listUpdateMatches(candidates, incoming),
 ): UpdatePlan {
-  const matches = listUpdateMatches(candidates, incoming);
   const absorbedLeaves =
     target === null || isNoticeOnly(incoming) ? [] : listOtherNotices(matches, target);
   // "Keep both" must leave the matching leaves as they are.

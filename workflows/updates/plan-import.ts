@@ -104,7 +104,7 @@ export async function planImport(
     : chooseTarget(matches, draft, options.isReviewed);
   const isOpenQuestion =
     target === null && draft.targetLeafId === undefined && matches.at(0)?.confidence === 'likely';
-  const plan = planUpdate(candidates, leaf, target, now);
+  const plan = planUpdate(candidates, leaf, target, now, matches);
   return {
     ...plan,
     // The rebooking or cancellation of a leg can be imported before the leg.
