@@ -56,8 +56,8 @@ function collectExamples(cases: TrainingCase[]): Map<Decision, CaseExample[]> {
   return examplesByDecision;
 }
 
-function getFold({ id }: CaseExample): number {
-  return Math.floor(FOLD_COUNT * getSeededFraction(id));
+function getFold({ foldKey }: CaseExample): number {
+  return Math.floor(FOLD_COUNT * getSeededFraction(foldKey));
 }
 
 /** Ranks each example with weights that were fitted without its fold. */

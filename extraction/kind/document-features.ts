@@ -29,7 +29,7 @@ const MIN_WORD_LENGTH = 4;
 const MIN_DISPLAY_LINE_COUNT = 2;
 const LINES_PER_PARAGRAPH = 3;
 
-const RATING = /\b[1-5][.,]\d\b[^\n\d]{0,12}\(\d|★/;
+const RATING = /\b[1-5][.,]\d\b[^\n\d]{0,12}\(\d|★ ?(?:★|[1-5][.,]\d\b)|\b[1-5][.,]\d ?★/;
 const DISCOUNT = /\d ?% ?(?:off|discount|cashback)|[$£€₹]\d+ off\b/i;
 const TEMPERATURE = /\b\d\d? ?°/;
 const BYLINE =
@@ -133,6 +133,10 @@ function computeValueFeatures(document: ScreenDocument): Features {
     ),
     hasReference: document.codes.some((code) => hasLabel(code, 'reference')),
     hasBarcode: input.barcodes.length > 0,
+    isMostlyBarcode:
+      input.barcodes.length > 0 &&
+      document.dates.length === 0 &&
+      document.words.size < TYPICAL_WORD_COUNT,
     hasRating: ratingCount > 0,
     hasManyRatings: ratingCount >= MIN_LIST_LENGTH,
     hasTemperature: TEMPERATURE.test(text),

@@ -3,6 +3,8 @@ import { getHeight, getHorizontalOverlap, getSizeRatio } from '@/extraction/layo
 import { getCharacterWidth, sliceBox, type TextBox } from '@/extraction/layout/rows';
 import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
 
+/** Recognition reads "ß" as "B". */
+const MISREAD_STREET = /traBB?e/g;
 const IRREGULAR_TEXT = /[^ -{]| {2}/;
 /** Recognition reads the pronoun "I" as a bar. */
 const MISREAD_PRONOUN =
@@ -37,7 +39,9 @@ export function isRecognitionNoise({ text }: TextBox): boolean {
 }
 
 export function normalizeText(text: string): string {
-  const spacedText = /\d/.test(text) ? text.replace(TEXT_BEFORE_LOST_SPACE, '$& ') : text;
+  const spacedText = /\d/.test(text)
+    ? text.replace(TEXT_BEFORE_LOST_SPACE, '$& ').replace(MISREAD_STREET, 'traße')
+    : text;
   if (!IRREGULAR_TEXT.test(text)) return spacedText.trim();
   return spacedText
     .normalize('NFC')

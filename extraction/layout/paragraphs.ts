@@ -22,6 +22,7 @@ const MIN_MEASURABLE_LENGTH = 12;
 const MAX_LOOKBEHIND_LINES = 5;
 
 const DATED_ROW = composePattern`^(?:${WEEKDAY_NAME},? )?(?:${MONTH_NAME}\.? \d|\d\w{0,3} ${MONTH_NAME}\b|\d\d?/\d)`;
+const OPEN_SENTENCE = / (?:the|an?|at|on|in|of|to|from|by|and)$/i;
 const SENTENCE_END = /[.!?:]$/;
 /** Two times with only a space between them are cells of a table. */
 const TABLE_ROW_END = /:\d\d(?: ?[ap]m)? \d\d?:\d\d(?: ?[ap]m)?$/i;
@@ -37,6 +38,14 @@ function isSameFont(upper: TextLine, lower: TextLine): boolean {
   // Another font size changes the width as much as the height.
   const isOnlyHeightDifferent = heightRatio > MAX_SIZE_RATIO.equal * widthRatio;
   return isOnlyHeightDifferent && widthRatio < MAX_SIZE_RATIO[isShort ? 'similar' : 'equal'];
+}
+
+/** Allows for the height that ascenders and descenders add to one of the lines. */
+function isUnfinishedSentence(upper: TextLine, lower: TextLine): boolean {
+  return (
+    OPEN_SENTENCE.test(upper.text) &&
+    getSizeRatio(getHeight(upper), getHeight(lower)) < MAX_SIZE_RATIO.withDescenders
+  );
 }
 
 function isAligned(upper: TextLine, lower: TextLine): boolean {
@@ -55,7 +64,7 @@ function isContinuation(upper: TextLine, lower: TextLine): boolean {
   return (
     isAligned(upper, lower) &&
     unwrappedWidth > Math.max(MIN_WRAP_WIDTH, getWidth(lower)) &&
-    isSameFont(upper, lower) &&
+    (isSameFont(upper, lower) || isUnfinishedSentence(upper, lower)) &&
     !SENTENCE_END.test(upper.text.slice(-1)) &&
     !TABLE_ROW_END.test(upper.text) &&
     !LIST_ITEM_OR_LABEL.test(lower.text)

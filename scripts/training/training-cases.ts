@@ -33,12 +33,15 @@ const caseSchema = z.looseObject({
   id: z.string(),
   text: z.string().optional(),
   image: z.string().optional(),
+  /** The repository, a colon, then the path. */
+  source: z.string().optional(),
   expected: leafLabelSchema.extend({ otherLeaves: z.array(leafLabelSchema).default([]) }),
 });
 
 export interface TrainingCase {
-  /** Recordings of one image by different recognisers share an id. */
   id: string;
+  /** Cases that resemble each other share this: all recordings of the images from one source. */
+  foldKey: string;
   input: ExtractionInput;
   leaves: LeafLabel[];
   origin: 'real' | 'degraded' | 'invented';
@@ -61,12 +64,13 @@ export function readSuiteCases(suitePath: string): TrainingCase[] {
   const lines = readFileSync(suitePath, 'utf8').split('\n').filter(Boolean);
   const inventedWeight = Math.min(INVENTED_CASE_WEIGHT, MAX_INVENTED_SUITE_WEIGHT / lines.length);
   return lines.map((line) => {
-    const { id, text, image, expected, ...input } = caseSchema.parse(JSON.parse(line));
+    const { id, text, image, source, expected, ...input } = caseSchema.parse(JSON.parse(line));
     // Only an event has a start.
     if ('start' in expected.fields) expected.kind ??= 'event';
     const isReal = image !== undefined;
     return {
       id,
+      foldKey: (isReal && source?.split(':')[0]) || id,
       input: extractionInputSchema.parse({ ...layOutText(text ?? ''), ...input }),
       leaves: [expected, ...expected.otherLeaves],
       origin: isReal ? 'real' : 'invented',
@@ -82,6 +86,7 @@ export function readFixtureCases(): TrainingCase[] {
   ];
   return fixtures.map(({ name, input, expectedDrafts, weight }) => ({
     id: name,
+    foldKey: name,
     input,
     leaves: z.array(leafLabelSchema).parse(expectedDrafts),
     origin: 'invented',

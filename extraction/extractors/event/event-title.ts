@@ -139,7 +139,7 @@ function readCaption({ lines }: ScreenDocument, { value }: Heading): string | nu
     ({ text, interfaceRole }) =>
       (interfaceRole === 'account' || !text.includes(' ')) && text.split(' ')[0] === firstWord,
   );
-  return isAccount && firstWord.length >= MIN_ACCOUNT_LENGTH && words.length > 0
+  return isAccount && firstWord.length >= MIN_ACCOUNT_LENGTH && words.join('').length > 3
     ? words.join(' ').split('. ')[0]
     : null;
 }

@@ -16,7 +16,7 @@ import {
 } from '@/extraction/parsers/dates/date-token';
 
 const HOUR_PREPOSITION = composePattern`${HOUR_CUE}|^like|${RESCHEDULING_VERB} (?:\w+ ){0,3}to`;
-const CUE_BEFORE = composePattern`(?:${HOUR_PREPOSITION}(?: about| like)? |${TIME_LABEL}(?::| is)? |\b(?:early[,.]|late[,.]|time:) |@ ?|^\*)$`;
+const CUE_BEFORE = composePattern`(?:${HOUR_PREPOSITION}(?: about| like)? |${TIME_LABEL}(?::| is)? |\b(?:early[,.]|late[,.]|time:) |^time |@ ?|^\*)$`;
 const CUE_AFTER = composePattern`^(?:\*| ${HOUR_APPROVAL})`;
 const HOUR_END = composePattern`^(?: ?(?:$|[^a-z\d\s-])| - | ${WORD_AFTER_HOUR})`;
 /** "19.30", "19h30" and "0800". */
@@ -90,7 +90,7 @@ function startsTimeRange({
   const gap = /^ to \S+ on /i.test(textAfter) ? ' on ' : ' ';
   const precedesDay =
     secondNextToken?.type === 'day' && secondNextToken.index === next.token.endIndex + gap.length;
-  return (precedesDay && !COUNT_CUE.test(textBefore)) || /^-\d\d?p\b/i.test(textAfter);
+  return (precedesDay && !COUNT_CUE.test(textBefore)) || /^-\d\d?[ap]\b/i.test(textAfter);
 }
 
 /** "8 in the morning" and "10 tonight". */

@@ -11,14 +11,15 @@ import { getSpan } from '@/extraction/parsers/dates/date-token';
 import { repairClockDigits, repairDigits } from '@/extraction/parsers/digit-repair';
 
 const MIXED_CHARACTERS = /\d[oils]|[oil]\d/i;
-const MIXED_DAY = /(?:[123][oils]|[oil]\d)(?=(?:st|nd|rd|th)?\b)/;
+const MIXED_DAY = /(?:[123][oils]|[oil]\d|ii)(?=(?:st|nd|rd|th)?\b)/;
 const BESIDE_MONTH = composePattern`(?=(?:\w\w)?(?: ?- ?\d\d?)? ${MONTH_NAME}\b)|(?<=\b(?:${MONTH_NAME}|at) ..)`;
 const MIXED_YEAR = /2o[\doils]{2}\b/;
 const MIXED_NUMERIC_DATE = /[\doil]{1,2}[/.][\doil]{1,2}[/.][\do]{2,4}\b/;
 const MISREAD_NUMBER = createGlobalPattern(
   composePattern`\b(?:${MIXED_DAY}${BESIDE_MONTH}|${MIXED_YEAR}|${MIXED_NUMERIC_DATE})`,
 );
-const WORD_WITH_ZERO = /[a-z]*0(?:0?[a-z])+(?:0\b)?|[a-z]{3,}0\b/gi;
+/** Starts at a letter or at the zero of "0ct", so that the day of "10N0V" stays a number. */
+const WORD_WITH_ZERO = /(?:[a-z]+0|0(?=[ck]t|n\b))(?:0?[a-z])*(?:0\b)?/gi;
 const DATE_WORD = composePattern`^(?:${MONTH_NAME}|${WEEKDAY_NAME}|from|to|on)$`;
 /** "20h", "20h30", "21 hs" and "20u30", but not the duration "2h 30min". */
 const FOREIGN_CLOCK =

@@ -101,7 +101,7 @@ function hasDateCue(text: string, token: DayToken, context: DateContext): boolea
   if (dateText.includes('/')) {
     if (weekday || CUE_BEFORE.test(textBefore) || TIME_AFTER.test(textAfter)) return true;
     // "2/7" alone is a page counter.
-    const isAlone = dateText === text && /\/(?:1[3-9]|[23]\d)/.test(text);
+    const isAlone = dateText === text && /1[3-9]|[23]\d/.test(text);
     return /^\d\d\/\d\d/.test(textBefore + dateText) || (isAlone && upcomingDates.length > 0);
   }
   if (

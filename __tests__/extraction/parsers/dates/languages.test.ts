@@ -38,6 +38,7 @@ describe('parseDates on an English phone', () => {
     ['May. 9, 2027', '2027-05-09'],
     ['SAT 10.04', '2027-04-10'],
     ['12 0CT0BER', '2027-10-12'],
+    ['10N0V', '2027-11-10'],
     ['April10,2027', '2027-04-10'],
   ])('reads "%s" as %s', (text, date) => {
     expect(parseDates(text, CONTEXT)).toMatchObject([{ date }]);
