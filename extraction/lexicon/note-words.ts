@@ -5,21 +5,24 @@ export const DEADLINE_WORDS = createLexicon({
   limit: `by, before, until, til(l), through, thru, prior to, by/before/until the/this/next, later than,
     by eod/cob, end of day, close of business, at the latest, bis, bis zum, spatestens, avant le, jusqu'au,
     antes del, hasta el, entro il, ate, uiterlijk`,
-  task: `pay, payable, be paid, if paid, settle, transfer, return(s), returned, send, sent back, submit(ted),
+  strictLimit: 'by, before, later than, prior to, by/before the/this/next',
+  task: `please, pls, can/could you, pay, payable, be paid, if paid, settle, transfer, return(s), returned, send, sent back, submit(ted),
     renew, cancel, sign(ed), complete(d), fill, upload, file, apply, enrol(l), register, respond, reply,
     confirm, verify, update, accept, claim, book, order, choose, vote, appeal, finish, bring, provide,
     collect, collection, pick up, pickup, drop off, pick/drop it/them up/off, hand/turn in,
     hand/turn it/them in, back, ship, post, mail, hold, held, move, need(s), needed, must, required, remember,
     don't forget, make sure, let us/me know, you have, to avoid, parking, parked, zahlen, uberweisen,
     payer, regler, pagar, pagare, betalen, betaal`,
-  ending: `due, deadline, overdue, expire(s), expiring, expiry, expiration, end(s), ending, close(s), closing,
+  ending: `due, deadline, overdue, expire(s), expiring, expiry, expiration, end(s), ending, closes, will close,
+    closing, hand/turn in on, is/are/remains open until,
     lapse(s), run(s) out, renews, will/auto/automatically renew, renewal,
     last day/date/chance, be charged/billed/debited/taken/collected,
     be suspended/deleted/disconnected/cancelled/canceled, first charge/payment, billing starts, on sale,
     presale, pre/general/public sale, we'll/will take/collect/charge/debit, autopay, direct debit,
     registration/enrollment/enrolment/booking/signup opens, tickets available`,
   opening: 'open, are/is/we open, hours, opens, available from, unlocks, start(s), began, begin(s)',
-  promise: `refund(ed), credited, processed, receive, appear, hear, get back to, be in touch, allow,
+  promise: `arrive(s), arriving, delivery, deliver(ed), get it, ships, dispatched, ready, expected, estimated,
+    posted, announced, refund(ed), credited, processed, receive, appear, hear, get back to, be in touch, allow,
     we'll/will reply/respond/contact/email/review, business/working days`,
 });
 
@@ -36,19 +39,20 @@ export const STATUS_WORDS = createLexicon({
     has ended, now closed`,
   outstanding: `pay now/early/online/bill/invoice/card/balance, pay my/your, make a payment, amount/payment/total due,
     minimum payment, unpaid, outstanding, not paid/submitted/graded/returned, not been/yet paid/submitted,
-    please pay/return/submit/renew/sign/complete/send, renew now/online, action needed/required,
+    please pay/return/submit/renew/sign/complete/send/pick/collect/drop, ready for/to, balance/new/now due,
+    renew now/online, action needed/required,
     late fee(s), reminder, to avoid, extend, start a return, cancel anytime, unless you cancel`,
   obligation: `bill, invoice, next payment, instalment, installment, rent, tax, fine, penalty, citation, parking,
     trial, subscription, renew, renewal, return(s), assignment, homework, application(s), form, enrollment,
-    enrolment, deadline, due, library, pickup, locker, presale`,
+    enrolment, deadline, due, library, pickup, locker, presale, survey, worksheet`,
   overdue: 'overdue, past due, was due, missed payment, final notice/reminder',
   receipt: 'receipt, change due, cashier, served by, for shopping, auth code, cash tendered',
 });
 
-/** Alone in a cell or at the end of a heading, these are the status of a bill or a task. */
-export const SETTLED_BADGE = createPhrasePattern(
-  'paid, settled, submitted, complete(d), returned, refunded, renewed, received, collected',
-);
+/** Alone in a cell or before a date, these are the status of a bill or a task. */
+export const SETTLED_BADGE = createPhrasePattern('paid, settled, submitted, returned, refunded');
+/** These are also a status at the end of a heading. */
+export const SETTLED_HEADING = createPhrasePattern('complete(d), renewed, received, collected');
 
 /** What a notice is about. With its sender, it makes a title: "Northgate Gas bill". */
 export const NOTICE_SUBJECT = createPhrasePattern(`

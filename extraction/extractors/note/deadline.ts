@@ -6,33 +6,42 @@ import { findTermContext, listCategories } from '@/extraction/entities/term-cont
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { isMessageList } from '@/extraction/layout/timestamp';
 import { hasHeadingSize } from '@/extraction/layout/title';
-import { DEADLINE_WORDS, SETTLED_BADGE, STATUS_WORDS } from '@/extraction/lexicon/note-words';
+import { MONTH_NAME } from '@/extraction/lexicon/date-words';
+import {
+  DEADLINE_WORDS,
+  SETTLED_BADGE,
+  SETTLED_HEADING,
+  STATUS_WORDS,
+} from '@/extraction/lexicon/note-words';
 import { rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
 import type { FieldCandidate } from '@/extraction/ranking/review-hints';
 import weights from '@/extraction/weights/note/deadline.generated.json';
 
-const TRAILING_BADGE = composePattern`(?<!\b(?:not|be|to|request) )${SETTLED_BADGE}\W*$`;
-const ZERO_BALANCE = /\b(?:balance|(?:amount|total) due)(?: due)?:?\s\D{0,3}0[.,]00/i;
+const TRAILING_BADGE = composePattern`(?<!\b(?:not|be|to|request) )(?:${SETTLED_BADGE}|${SETTLED_HEADING})\W*$`;
+const LEADING_BADGE = composePattern`^\W*${SETTLED_BADGE}(?:\W*$|:? (?:on |\d|${MONTH_NAME}))`;
+const ZERO_BALANCE =
+  /(?:\b(?:amount|total|balance) due|\n(?:current |new )?balance):?\s\D{0,3}0[.,]00/i;
 
 const priors = {
   ...LAST_DAY_PRIORS,
-  isPast: -5,
-  isOverdue: 5,
+  isPast: -7,
+  isOverdue: 7,
   hasDeadlineLabel: 4.5,
   hasOnSaleLabel: 3,
   hasExpiryLabel: 3,
   followsEndingWord: 3.5,
   precedesEndingWord: 2.5,
   followsLimitWord: 1.5,
-  isLimitOfTask: 5,
+  isLimitingDay: 2.2,
+  isLimitOfTask: 4,
   isToday: -2,
-  isPromise: -3,
+  isPromise: -5,
   isOpening: -2,
   isNone: 3.5,
   isAboutObligation: -1.5,
   isSettled: 11,
   hasSettledBadge: 10,
-  hasZeroBalance: 4,
+  hasZeroBalance: 12,
   isOutstanding: -1.5,
   isReceipt: 5,
   isSystemScreen: 10,
@@ -42,10 +51,8 @@ const DECISION = { name: 'note/deadline', fieldName: 'deadline', priors, weights
 type DeadlineCandidate = FieldCandidate<DateValue, keyof typeof priors>;
 
 function isSettledBadge(paragraph: Paragraph): boolean {
-  return (
-    (paragraph.tokens.length === 1 || hasHeadingSize(paragraph)) &&
-    TRAILING_BADGE.test(paragraph.text)
-  );
+  const { text } = paragraph;
+  return LEADING_BADGE.test(text) || (hasHeadingSize(paragraph) && TRAILING_BADGE.test(text));
 }
 
 function createCandidate(
@@ -69,10 +76,14 @@ function createCandidate(
       followsEndingWord: before.includes('ending'),
       precedesEndingWord: !before.includes('ending') && after.includes('ending'),
       followsLimitWord: previous.includes('limit'),
+      isLimitingDay: previous.includes('strictLimit') && !features.isTimeAlone,
       isLimitOfTask: isLimit && [...before, ...after].includes('task'),
       isToday: day.value.date === document.dateContext.referenceDate && day.value.time === null,
-      isPromise: before.filter((category) => category !== 'limit').at(-1) === 'promise',
-      isOpening: before.includes('opening') && !hasLabel(entity, 'onSale', 'deadline'),
+      isPromise: before.filter((category) => !/limit/i.test(category)).at(-1) === 'promise',
+      isOpening:
+        before.includes('opening') &&
+        !features.isOnlyUpcomingDate &&
+        !hasLabel(entity, 'onSale', 'deadline'),
     },
   };
 }
@@ -82,6 +93,7 @@ export function rankDeadlines(document: ScreenDocument): Ranking<DeadlineCandida
   if (days.length === 0) return rankCandidates(document, DECISION, []);
   const statuses = listCategories(document.paragraphs, STATUS_WORDS);
   const isOutstanding = statuses.includes('outstanding') || statuses.includes('overdue');
+  const hasBadge = document.paragraphs.some(isSettledBadge);
   const features = {
     isNone: true,
     isAboutObligation: statuses.includes('obligation'),
@@ -89,12 +101,13 @@ export function rankDeadlines(document: ScreenDocument): Ranking<DeadlineCandida
     isSettled:
       statuses.find((status) => status === 'settled' || status === 'outstanding') === 'settled',
     isReceipt: !isOutstanding && statuses.includes('receipt'),
-    hasSettledBadge: !isOutstanding && document.paragraphs.some(isSettledBadge),
+    hasSettledBadge: !isOutstanding && hasBadge,
     hasZeroBalance: ZERO_BALANCE.test(document.text),
     isSystemScreen: document.interfaceRoles.has('lockScreen') || isMessageList(document),
   };
-  return rankCandidates(document, DECISION, [
-    ...days.map((day) => createCandidate(document, day, statuses.includes('overdue'))),
-    { value: null, features },
-  ]);
+  const mayBeSettled = hasBadge || statuses.includes('settled');
+  const candidates = days
+    .map((day) => ({ ...day, isDoubtful: day.isDoubtful || mayBeSettled }))
+    .map((day) => createCandidate(document, day, statuses.includes('overdue')));
+  return rankCandidates(document, DECISION, [...candidates, { value: null, features }]);
 }
