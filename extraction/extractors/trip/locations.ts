@@ -16,6 +16,7 @@ import { getTextAfter, getTextBetween } from '@/extraction/parsers/dates/date-to
 export type LocationEntity = Entity & Location & { role?: string };
 
 const MAX_REFINEMENT_ROW_DISTANCE = 2;
+const MAX_HEADER_ROW_INDEX = 5;
 const NON_ENDPOINT_SUFFIX = /^ (?:air(?:lines|ways)?|(?:local )?time|layover)\b/i;
 /** An arrow or "to", after an optional state, station or terminal. */
 const ROUTE_SEPARATOR =
@@ -38,11 +39,22 @@ export function isWrittenRoute(origin?: Entity, destination?: Entity): boolean {
   return hasGap(ROUTE_SEPARATOR, origin, destination);
 }
 
+/** True in an email's "From:" or "To:" line. A ticket has both lines, and no subject or address. */
+function isInEmailHeader({ text }: ScreenDocument, { line }: Entity): boolean {
+  if (!/^(?:from|to):/i.test(line.text)) return false;
+  const hasOrigin = /\b(?:from|origin)\b ?:|^from$/im.test(text);
+  return (
+    line.text.includes('@') ||
+    (line.rowIndex <= MAX_HEADER_ROW_INDEX && (!hasOrigin || /^subject:|^from:.*@/im.test(text)))
+  );
+}
+
 function addRoles(document: ScreenDocument, locations: LocationEntity[]): LocationEntity[] {
   return sortEntities(locations).flatMap((location) => {
     const [role] = findContext(document, location, 1);
     const isOtherName =
       role === 'nonEndpoint' ||
+      (location.code === null && isInEmailHeader(document, location)) ||
       NON_ENDPOINT_SUFFIX.test(getTextAfter(location.paragraph.text, location)) ||
       (location.code === null && hasDirectLabel(location, 'passenger'));
     return isOtherName ? [] : { ...location, role };

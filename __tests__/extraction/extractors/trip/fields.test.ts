@@ -117,3 +117,14 @@ describe('a list of stays', () => {
     ]);
   });
 });
+
+describe('destinationName', () => {
+  it.each([
+    'Coast Rail\nTo: Robin Ashby',
+    'From: Coast Rail\nTo: Robin Ashby\nSubject: Your train',
+  ])('takes no station from the email header %j', (header) => {
+    const { fields } = extractTrip(`${header}\n\nYour train departs on 12 March at 10:30.`);
+
+    expect(fields).toMatchObject({ originName: null, destinationName: null });
+  });
+});
