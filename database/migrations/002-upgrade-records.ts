@@ -1,15 +1,16 @@
-import type { z } from 'zod';
-
 import { upsertLeaf } from '@/database/leaf-repository';
-import { updateScreenshot } from '@/database/screenshot-repository';
-import { screenshotSchema } from '@/domain/images/screenshot';
 import { upgradeLeaf, version1LeafSchema } from '@/domain/leaves/leaf-upgrade';
+import { parseJson } from '@/domain/parse-json';
 import type { SqlConnection } from '@/services/sql-connection';
 
 export const UPGRADE_PAGE_SIZE = 200;
 
 /** The changes to tables and indexes. They run before `upgradeRecords`. */
 export const VERSION_2_SCHEMA = `
+  DROP INDEX leaves_by_archive_time;
+  ALTER TABLE leaves DROP COLUMN revision;
+  CREATE INDEX leaves_by_archive_time ON leaves (archive_at, row_id);
+
   -- Its rowid is leaves.row_id. It stores its text, because secure-delete erases nothing from a
   -- table that uses contentless_delete. body is the normalised form of display_lines, line by line.
   DROP TABLE leaf_search;
@@ -54,35 +55,23 @@ export const VERSION_2_SCHEMA = `
   CREATE INDEX bulk_import_items_by_outcome ON bulk_import_items (outcome, captured_at);
 `;
 
-/** Reads `table` in pages. A row that `schema` rejects is skipped, so it stays as it is. */
-async function rewriteRecords<Value>(
-  transaction: SqlConnection,
-  table: 'leaves' | 'screenshots',
-  schema: z.ZodType<Value>,
-  writeRecord: (record: Value) => Promise<void>,
-): Promise<void> {
+/**
+ * Rewrites each leaf through its current schema, in pages. `upsertLeaf` rebuilds the search entry.
+ * A row that the schema rejects stays as it is.
+ */
+export async function upgradeRecords(transaction: SqlConnection): Promise<void> {
   let lastRowId = 0;
   while (true) {
     const rows = await transaction.selectRows<{ rowId: number; data: string }>(
-      `SELECT rowid AS rowId, data FROM ${table}
-       WHERE rowid > ? AND json_valid(data) ORDER BY rowid LIMIT ?`,
+      `SELECT row_id AS rowId, data FROM leaves
+       WHERE row_id > ? ORDER BY row_id LIMIT ?`,
       [lastRowId, UPGRADE_PAGE_SIZE],
     );
     if (rows.length === 0) return;
     for (const { rowId, data } of rows) {
-      const result = schema.safeParse(JSON.parse(data));
-      if (result.success) await writeRecord(result.data);
+      const leaf = parseJson(data, version1LeafSchema);
+      if (leaf !== null) await upsertLeaf(transaction, upgradeLeaf(leaf));
       lastRowId = rowId;
     }
   }
-}
-
-/** Rewrites each record through its current schema. `upsertLeaf` rebuilds the search entry. */
-export async function upgradeRecords(transaction: SqlConnection): Promise<void> {
-  await rewriteRecords(transaction, 'screenshots', screenshotSchema, (screenshot) =>
-    updateScreenshot(transaction, screenshot),
-  );
-  await rewriteRecords(transaction, 'leaves', version1LeafSchema, (leaf) =>
-    upsertLeaf(transaction, upgradeLeaf(leaf)),
-  );
 }
