@@ -1,7 +1,9 @@
 import { selectLeaves } from '@/database/leaf-repository';
 import { selectRecords } from '@/database/select-helpers';
+import { rankBySharedWords } from '@/database/shared-words';
 import type { Screenshot } from '@/domain/images/screenshot';
 import type { Leaf } from '@/domain/leaves/leaf';
+import { getFieldsText } from '@/domain/leaves/leaf-text';
 import { DAY_MS } from '@/domain/time/duration';
 import { getCandidateScope } from '@/domain/updates/candidate-scope';
 import { MAX_CONTINUATION_GAP_MS } from '@/domain/updates/continuation';
@@ -10,31 +12,72 @@ import type { SqlConnection } from '@/services/sql-connection';
 /** Must equal the condition of the index `leaves_with_revisions`. */
 const HAS_REVISIONS_SQL = `json_array_length(data, '$.revisions') > 0`;
 const MAX_NEIGHBOR_COUNT = 6;
+/** Comparing two leaves is slow. Of more rows than this, only the most relevant are candidates. */
+export const MAX_CANDIDATE_COUNT = 20;
+const NEAREST_CANDIDATE_COUNT = 4;
+const SIMILAR_CANDIDATE_COUNT = 10;
+
+interface ScopeRow {
+  rowId: number;
+  isSensitive: number;
+}
 
 /**
- * Returns the leaves that can be about the same plan as `leaf`: those of its booking, those near
- * its date, and those with revisions, whose date may once have been near it.
+ * Returns the rows near the date of `leaf`, and those with revisions, whose date may once have been
+ * near it. The nearest is first. It reads only indexes.
  */
-export function listUpdateCandidates(connection: SqlConnection, leaf: Leaf): Promise<Leaf[]> {
+async function listScopeRows(connection: SqlConnection, leaf: Leaf): Promise<ScopeRow[]> {
   const { kinds, startAt, endAt } = getCandidateScope(leaf);
-  if (kinds.length === 0) return Promise.resolve([]);
-  const clauses = `WHERE id != ?1 AND row_id IN (
-    SELECT row_id FROM leaves WHERE booking_reference = upper(?2)
-    UNION ALL
-    SELECT row_id FROM leaves WHERE kind IN (SELECT value FROM json_each(?3))
-      AND (archive_at IS NULL OR archive_at > ?4 OR due_at > ?4) AND (due_at IS NULL OR due_at < ?5)
-    UNION ALL
-    SELECT row_id FROM leaves INDEXED BY leaves_with_revisions
-    WHERE ${HAS_REVISIONS_SQL} AND archive_at > ?6)`;
+  if (kinds.length === 0) return [];
+  return connection.selectRows<ScopeRow>(
+    `SELECT row_id AS rowId, is_sensitive AS isSensitive FROM (
+       SELECT row_id, due_at, is_sensitive FROM leaves WHERE kind IN (SELECT value FROM json_each(?1))
+       AND (archive_at IS NULL OR archive_at > ?2 OR due_at > ?2) AND (due_at IS NULL OR due_at < ?3)
+       UNION
+       SELECT row_id, due_at, is_sensitive FROM leaves INDEXED BY leaves_with_revisions
+       WHERE ${HAS_REVISIONS_SQL} AND archive_at > ?4)
+     ORDER BY abs(due_at - ?5) NULLS LAST`,
+    [
+      JSON.stringify(kinds),
+      startAt,
+      endAt,
+      leaf.capturedAt - DAY_MS,
+      leaf.dueAt ?? leaf.capturedAt,
+    ],
+  );
+}
+
+/** Selects the nearest `rows`, and those that share the rarest words with `leaf`. */
+async function selectCandidateRowIds(
+  connection: SqlConnection,
+  leaf: Leaf,
+  rows: ScopeRow[],
+): Promise<number[]> {
+  const rowIds = rows.map(({ rowId }) => rowId);
+  if (rowIds.length <= MAX_CANDIDATE_COUNT) return rowIds;
+  // A notice can name its plan anywhere in its text.
+  const text = leaf.revisions.at(0)?.notice ? leaf.rawText : getFieldsText(leaf);
+  const similarIds = await rankBySharedWords(connection, rowIds, `${leaf.title}\n${text}`);
+  return [
+    ...rowIds.slice(0, NEAREST_CANDIDATE_COUNT),
+    ...similarIds.slice(0, SIMILAR_CANDIDATE_COUNT),
+    // The search index lacks the words of a sensitive leaf.
+    ...rows.filter(({ isSensitive }) => isSensitive).map(({ rowId }) => rowId),
+  ];
+}
+
+/** Returns the leaves that can be about the same plan as `leaf`, including all of its booking. */
+export async function listUpdateCandidates(connection: SqlConnection, leaf: Leaf): Promise<Leaf[]> {
+  const rowIds = await selectCandidateRowIds(
+    connection,
+    leaf,
+    await listScopeRows(connection, leaf),
+  );
   const bookingReference = leaf.kind === 'trip' ? leaf.fields.bookingReference : null;
-  return selectLeaves(connection, clauses, [
-    leaf.id,
-    bookingReference,
-    JSON.stringify(kinds),
-    startAt,
-    endAt,
-    leaf.capturedAt - DAY_MS,
-  ]);
+  const clauses = `WHERE id != ? AND row_id IN (
+    SELECT row_id FROM leaves WHERE booking_reference = upper(?)
+    UNION ALL SELECT value FROM json_each(?))`;
+  return selectLeaves(connection, clauses, [leaf.id, bookingReference, JSON.stringify(rowIds)]);
 }
 
 /** Returns the leaves that have a stored revision from the screenshot at `imagePath`. */

@@ -88,7 +88,7 @@ export function planReminders({
     if (getEarliestFireAt(leaf) >= cutoffAt || getLeafState(leaf, now) === 'archived') continue;
     listLeafReminders(leaf, settings.lastPosition, time, cutoffAt).forEach(addCandidate);
   }
-  for (const reminder of planWeeklyReminders(leaves, settings.lastCleanupAt, time)) {
+  for (const reminder of planWeeklyReminders(leaves, settings.lastCleanupAt, time, cutoffAt)) {
     addCandidate({ ...reminder, lateUntil: null, completeReminder: () => reminder });
   }
   return {

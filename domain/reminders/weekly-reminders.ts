@@ -61,17 +61,18 @@ function createChallengeReminder(fireAt: number): Reminder {
   };
 }
 
-/** Plans nothing without active leaves. */
+/** Plans nothing without active leaves. It may omit the reminders from `cutoffAt` on. */
 export function planWeeklyReminders(
   activeLeaves: readonly LeafSummary[],
   lastCleanupAt: number | null,
   time: TimeContext,
+  cutoffAt = Infinity,
 ): Reminder[] {
   if (activeLeaves.length === 0) return [];
-  const undatedLeaves = activeLeaves.filter(({ dueAt }) => dueAt === null);
   const cleanupReminders = listFireTimes(CLEANUP_SCHEDULE, time)
+    .filter((fireAt) => fireAt < cutoffAt)
     .filter((fireAt) => lastCleanupAt === null || fireAt - lastCleanupAt > RECENT_CLEANUP_MS)
-    .map((fireAt) => createCleanupReminder(undatedLeaves, fireAt));
+    .map((fireAt) => createCleanupReminder(activeLeaves, fireAt));
   return [
     ...cleanupReminders,
     ...listFireTimes(CHALLENGE_SCHEDULE, time).map(createChallengeReminder),

@@ -2,7 +2,7 @@ import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS } from '@/test/create-test-context';
 import { SAMPLE_FLIGHT, TICKET_END_AT, TICKET_START_AT } from '@/test/system-fixtures';
 import { takeLoggedOperations } from '@/test/test-logger';
-import { archiveLeaf, setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
+import { archiveLeaf, openLeaf, setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
 import { reconcileOutputs } from '@/workflows/reconcile-outputs';
 import { chooseWatchedDirectory } from '@/workflows/system/directory-import';
 
@@ -164,3 +164,24 @@ test.each(['ticketActivity', 'ticketWidget', 'search', 'watch'] as const)(
     expect(JSON.stringify(surface)).not.toContain(SECRET);
   },
 );
+
+describe('the entries of the system search', () => {
+  test('are not submitted again when a leaf is opened', async () => {
+    const { context, flight, system } = await setUpFlight();
+    const setEntries = jest.spyOn(system.search, 'setEntries');
+
+    await openLeaf(context, flight.id);
+    await reconcileOutputs(context);
+
+    expect(setEntries).not.toHaveBeenCalled();
+  });
+
+  test('name the zone of a leaf after the device changes zone', async () => {
+    const { context, system } = await setUpFlight();
+
+    context.services.clock.setTimeZone('America/Chicago');
+    await reconcileOutputs(context);
+
+    expect(system.search.entries[0].subtitle).toContain('New York time');
+  });
+});
