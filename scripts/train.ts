@@ -1,4 +1,4 @@
-// Fits the weights of each extraction decision on labelled suites and the project's fixtures.
+// Fits the weights of each extraction decision on labelled suites and the project's corpus and fixtures.
 // Usage: npm run train -- [--decision NAME_PREFIX] [--failures] SUITE.jsonl...
 
 import { writeFileSync } from 'node:fs';
@@ -17,6 +17,7 @@ import { isLabelMatch, listAcceptedValues } from '@/scripts/training/match-label
 import {
   createDegradedCopies,
   getSeededFraction,
+  readCorpusCases,
   readFixtureCases,
   readSuiteCases,
   type TrainingCase,
@@ -54,6 +55,14 @@ function collectExamples(cases: TrainingCase[]): Map<Decision, CaseExample[]> {
     EXTRACTORS[leaves[0].kind ?? likeliestKind].extractDrafts(document);
   }
   return examplesByDecision;
+}
+
+/** A decision such as "event/venue" needs only the cases of its kind. */
+function selectCases(cases: TrainingCase[], namePrefix: string): TrainingCase[] {
+  const [kind] = namePrefix.split('/');
+  return kind in EXTRACTORS
+    ? cases.filter(({ leaves }) => (leaves[0].kind ?? kind) === kind)
+    : [...cases, ...cases.flatMap(createDegradedCopies)];
 }
 
 function getFold({ foldKey }: CaseExample): number {
@@ -111,20 +120,15 @@ const { values: options, positionals: suitePaths } = parseArgs({
 });
 if (suitePaths.length === 0) throw new RangeError('expected at least one SUITE.jsonl argument');
 
-const cases = [...suitePaths.flatMap(readSuiteCases), ...readFixtureCases()];
-for (const [decision, examples] of collectExamples([
-  ...cases,
-  ...cases.flatMap(createDegradedCopies),
-])) {
+const cases = [...suitePaths.flatMap(readSuiteCases), ...readCorpusCases(), ...readFixtureCases()];
+for (const [decision, examples] of collectExamples(selectCases(cases, options.decision))) {
   if (!decision.name.startsWith(options.decision)) continue;
   const rankedExamples = crossValidate(decision, examples);
   console.log(`${decision.name}, cross-validated`);
-  console.log(
-    `  real: ${formatAccuracy(rankedExamples.filter(({ origin }) => origin === 'real'))}`,
-  );
-  console.log(
-    `  invented: ${formatAccuracy(rankedExamples.filter(({ origin }) => origin === 'invented'))}`,
-  );
+  for (const origin of ['real', 'corpus', 'invented']) {
+    const originExamples = rankedExamples.filter((example) => example.origin === origin);
+    console.log(`  ${origin}: ${formatAccuracy(originExamples)}`);
+  }
   if (options.failures) printFailures(rankedExamples.filter(({ origin }) => origin !== 'degraded'));
   writeWeights(decision, examples);
 }

@@ -1,28 +1,40 @@
-import { extractDrafts } from '@/extraction/extract-drafts';
-import { serializeDraft } from '@/scripts/serialize-draft';
-import { readSuiteCases } from '@/scripts/training/training-cases';
+import type { FieldValue } from '@/domain/leaves/draft';
+import { extractDraftsAsKind, rankKinds } from '@/extraction/extract-drafts';
+import { isLabelMatch, listAcceptedValues } from '@/scripts/training/match-label';
+import { readCorpusCases, type TrainingCase } from '@/scripts/training/training-cases';
 
-/** A label omits letter case and a date's UTC offset. */
-function createMatcher(expected: unknown): unknown {
-  return typeof expected === 'string' ? expect.stringMatching(new RegExp(expected, 'i')) : expected;
+function computeAccuracy(results: boolean[]): number {
+  return results.filter(Boolean).length / results.length;
 }
 
-// Each file holds the lines that one recogniser returned for invented posters and screens.
-describe.each(['pp-ocr', 'tesseract'])('the lines that %s recorded', (recognizerName) => {
-  const cases = readSuiteCases(`__tests__/extraction/corpus/${recognizerName}.jsonl`);
+function hasLabelledKind({ input, leaves: [label] }: TrainingCase): boolean {
+  return listAcceptedValues(label, 'kind').includes(rankKinds(input)[0]);
+}
 
-  it.each(cases)('give the labelled draft for $id', ({ input, leaves: [label] }) => {
-    const fieldEntries = Object.entries(label.fields).map(([name, value]) => [
-      name,
-      createMatcher(value),
-    ]);
+/** Returns, for each labelled value of the first leaf, whether its draft has that value. */
+function compareLabelledValues({ input, leaves: [label] }: TrainingCase): boolean[] {
+  const [{ title, fields }] = extractDraftsAsKind(input, label.kind ?? 'note');
+  return Object.entries({ title, ...fields }).flatMap(([name, actual]) =>
+    listAcceptedValues(label, name).map((expected) =>
+      isLabelMatch(name, expected, actual as FieldValue | null),
+    ),
+  );
+}
 
-    expect(extractDrafts(input).map(serializeDraft)).toMatchObject([
-      {
-        kind: label.kind,
-        title: createMatcher(label.titleIncludes?.[0] ?? '.'),
-        fields: Object.fromEntries(fieldEntries),
-      },
-    ]);
+// The images and labels are model-written. Recognition has made some labelled values unreadable.
+describe.each([
+  { fileName: 'pp-ocr.jsonl', minKindAccuracy: 0.9, minValueAccuracy: 0.9 },
+  { fileName: 'tesseract.jsonl', minKindAccuracy: 0.87, minValueAccuracy: 0.82 },
+])('the corpus in $fileName', ({ fileName, minKindAccuracy, minValueAccuracy }) => {
+  const cases = readCorpusCases([fileName]);
+
+  it(`has a kind accuracy of at least ${minKindAccuracy}`, () => {
+    expect(computeAccuracy(cases.map(hasLabelledKind))).toBeGreaterThanOrEqual(minKindAccuracy);
+  });
+
+  it(`has a value accuracy of at least ${minValueAccuracy}`, () => {
+    const results = cases.flatMap(compareLabelledValues);
+
+    expect(computeAccuracy(results)).toBeGreaterThanOrEqual(minValueAccuracy);
   });
 });

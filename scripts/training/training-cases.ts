@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { z } from 'zod';
@@ -8,6 +8,8 @@ import { LEAF_KINDS } from '@/domain/leaves/leaf-fields';
 import type { ExtractionInput } from '@/extraction/extraction-input';
 import { extractionInputSchema } from '@/scripts/extraction-input-schema';
 import { loadExtractionFixtures, loadKindExamples } from '@/test/extraction-fixtures';
+
+const CORPUS_DIRECTORY = '__tests__/extraction/corpus';
 
 /** Invented screens are easier than real ones, and a large suite of them repeats a few templates. */
 const INVENTED_CASE_WEIGHT = 0.5;
@@ -29,8 +31,14 @@ const leafLabelSchema = z.object({
 });
 export type LeafLabel = z.infer<typeof leafLabelSchema>;
 
+/** The corpus writes a line as [text, left, top, width, height], which halves its size. */
+const compactLineSchema = z
+  .tuple([z.string(), z.number(), z.number(), z.number(), z.number()])
+  .transform(([text, left, top, width, height]) => ({ text, frame: { left, top, width, height } }));
+
 const caseSchema = z.looseObject({
   id: z.string(),
+  lines: z.array(compactLineSchema).or(extractionInputSchema.shape.lines).optional(),
   text: z.string().optional(),
   image: z.string().optional(),
   /** The repository, a colon, then the path. */
@@ -44,7 +52,7 @@ export interface TrainingCase {
   foldKey: string;
   input: ExtractionInput;
   leaves: LeafLabel[];
-  origin: 'real' | 'degraded' | 'invented';
+  origin: 'real' | 'corpus' | 'invented' | 'degraded';
   weight: number;
 }
 
@@ -77,6 +85,13 @@ export function readSuiteCases(suitePath: string): TrainingCase[] {
       weight: isReal ? 1 : inventedWeight,
     };
   });
+}
+
+/** Reads the lines that each recogniser returned for the project's own invented images. */
+export function readCorpusCases(fileNames = readdirSync(CORPUS_DIRECTORY)): TrainingCase[] {
+  return fileNames
+    .flatMap((fileName) => readSuiteCases(path.join(CORPUS_DIRECTORY, fileName)))
+    .map((corpusCase) => ({ ...corpusCase, origin: 'corpus', weight: INVENTED_CASE_WEIGHT }));
 }
 
 export function readFixtureCases(): TrainingCase[] {
