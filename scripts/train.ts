@@ -40,10 +40,13 @@ function collectExamples(cases: TrainingCase[]): Map<Decision, CaseExample[]> {
       const { fieldName } = decision;
       const acceptedValues = leaves.flatMap((leaf) => listAcceptedValues(leaf, fieldName));
       if (acceptedValues.length === 0) return;
+      const isAccepted = (value: Candidate['value']): boolean =>
+        acceptedValues.some((expected) => isLabelMatch(fieldName, expected, value));
+      const isNoneCorrect = decision.isCheck && !candidates.some(({ value }) => isAccepted(value));
       const labelledCandidates = candidates.map(({ value, features }) => ({
         value,
         features,
-        isCorrect: acceptedValues.some((expected) => isLabelMatch(fieldName, expected, value)),
+        isCorrect: (value === null && isNoneCorrect) || isAccepted(value),
       }));
       const examples = examplesByDecision.get(decision) ?? [];
       examples.push({ ...trainingCase, candidates: labelledCandidates });

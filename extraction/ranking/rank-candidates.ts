@@ -25,6 +25,8 @@ export interface Decision<Name extends string = string> {
   name: string;
   /** The labelled value that training compares candidates with: a field name, "title" or "kind". */
   fieldName: string;
+  /** True when the empty candidate stands for any value that is not a candidate. */
+  isCheck?: boolean;
   /** The expected weight of each feature. Fitting starts from it and keeps its sign. */
   priors: Record<Name, number>;
   /** The fitted weights. A feature that is not fitted yet has its prior. */
