@@ -99,10 +99,10 @@ export function listNeighboringScreenshots(
     connection,
     `SELECT data FROM screenshots WHERE rowid IN (
        SELECT rowid FROM screenshots WHERE captured_at BETWEEN ?1 - ?2 AND ?1 + ?2
-       AND NOT EXISTS (
-         SELECT 1 FROM leaf_screenshots JOIN leaves ON leaves.id = leaf_id
-         WHERE screenshot_id = screenshots.id AND is_sensitive)
        ORDER BY abs(captured_at - ?1), rowid DESC LIMIT ?3)
+     AND NOT EXISTS (
+       SELECT 1 FROM leaf_screenshots JOIN leaves ON leaves.id = leaf_id
+       WHERE screenshot_id = screenshots.id AND is_sensitive)
      ORDER BY abs(captured_at - ?1)`,
     [capturedAt, MAX_CONTINUATION_GAP_MS, MAX_NEIGHBOR_COUNT],
   );

@@ -57,10 +57,13 @@ export function sortOpenWindows(windows: readonly TicketWindow[], now: number): 
 
 /** Returns the windows that contain `now`, with the next leg to depart first. */
 export function findOpenTicketWindows(leaves: readonly LeafSummary[], now: number): TicketWindow[] {
-  return sortOpenWindows(
-    leaves.flatMap((leaf) => getTicketWindow(leaf) ?? []),
-    now,
-  );
+  const startedWindows = leaves
+    .filter(
+      ({ dueAt, ticketOpenedAt }) =>
+        dueAt !== null && getWindowStartAt(dueAt, ticketOpenedAt) <= now,
+    )
+    .flatMap((leaf) => getTicketWindow(leaf) ?? []);
+  return sortOpenWindows(startedWindows, now);
 }
 
 /** Returns when a later leg takes the place of `leaf` on a surface that shows one at a time. */

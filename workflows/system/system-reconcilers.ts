@@ -1,5 +1,4 @@
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
-import { getEarliestFireAt } from '@/domain/reminders/leaf-reminders';
 import { isReminderTypeEnabled } from '@/domain/settings';
 import { createSearchEntry, selectSearchableLeaves } from '@/domain/system/search-entries';
 import { createTicketContent } from '@/domain/system/ticket-content';
@@ -12,11 +11,7 @@ import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-conte
 async function reconcileTickets(context: WorkflowContext, leaves: LeafSummary[]): Promise<void> {
   const { now, locale } = getTimeContext(context);
   const isEnabled = isReminderTypeEnabled(context.getSettings(), 'ticket');
-  // A window starts when its reminder fires.
-  const nearLeaves = leaves.filter(
-    (leaf) => leaf.kind === 'trip' && getEarliestFireAt(leaf) <= now,
-  );
-  const windows = isEnabled ? findOpenTicketWindows(nearLeaves, now) : [];
+  const windows = isEnabled ? findOpenTicketWindows(leaves, now) : [];
   await context.services.system.ticketActivity?.setTickets(
     windows.map((window) => createTicketContent(window, locale)),
   );
