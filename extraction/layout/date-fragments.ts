@@ -20,10 +20,11 @@ const WEEKDAY_PREFIX = composePattern`(?:${WEEKDAY_NAME}[., ]+)?`;
 const SHAPES = {
   weekday: WEEKDAY_NAME,
   day: composePattern`${WEEKDAY_PREFIX}${DAYS}`,
-  month: composePattern`${WEEKDAY_PREFIX}${MONTH_NAME}(?:[., ]*${YEAR})?`,
+  month: composePattern`${WEEKDAY_PREFIX}${MONTH_NAME}(?:[., ]*(?:${YEAR}|'\d\d))?`,
   dayAndMonth: composePattern`${WEEKDAY_PREFIX}(?:${DAYS} ?${MONTH_NAME}|${MONTH_NAME}\.? ?${DAYS})`,
   year: YEAR,
-  clock: /\d\d?[:.]\d\d/,
+  clock: /\d\d?:\d\d/,
+  numberPair: /\d\d?[./]\d\d?/,
   meridiem: /[ap]\.?m/,
 };
 type Shape = keyof typeof SHAPES;
@@ -73,7 +74,9 @@ export function groupDateFragments(lines: TextLine[]): TextLine[][] {
   }
 
   function completeFragment(line: TextLine, shape: Shape | undefined): TextLine[] {
-    if (shape === 'meridiem') return [...takeNeighbor([line], 'clock', 'day'), line];
+    if (shape === 'meridiem') return [...takeNeighbor([line], 'clock', 'numberPair', 'day'), line];
+    if (shape === 'numberPair' && !/[.](?:00|30)/.test(line.text))
+      return [...takeNeighbor([line], 'weekday'), line];
     if (shape !== 'month' && shape !== 'dayAndMonth') return [];
     const days = shape === 'month' ? takeNeighbor([line], 'day') : [];
     if (shape === 'month' && days.length === 0) return [];
@@ -86,7 +89,12 @@ export function groupDateFragments(lines: TextLine[]): TextLine[][] {
     ];
   }
 
-  return [...unusedFragments]
-    .map(([line, shape]) => completeFragment(line, shape))
-    .filter((group) => group.length > 1);
+  const groups: TextLine[][] = [];
+  for (const [line, shape] of unusedFragments) {
+    const group = completeFragment(line, shape);
+    if (group.length < 2) continue;
+    unusedFragments.delete(line);
+    groups.push(group);
+  }
+  return groups;
 }

@@ -8,7 +8,7 @@ import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
 import { parseDates } from '@/extraction/parsers/dates/parse-dates';
 
 // Distances are in units of the image width.
-const STATUS_BAR_BOTTOM = { plain: 0.095, framed: 0.16 };
+const STATUS_BAR_BOTTOM = { plain: 0.095, framed: 0.16, inWindow: 0.24 };
 const NAVIGATION_BAR_BOTTOM = 0.3;
 const MAX_BUTTON_HEIGHT = 0.07;
 const MAX_STATUS_TEXT_HEIGHT = 0.045;
@@ -40,11 +40,12 @@ const SYSTEM_ROLES: readonly InterfaceRole[] = [
 // A cropped image can start with real content, so position alone is not enough.
 function isStatusBar(row: TextBox[], imageHeight: number): boolean {
   const centerY = getCenterY(row[0]);
-  if (centerY > STATUS_BAR_BOTTOM.framed) return false;
+  if (centerY > STATUS_BAR_BOTTOM.inWindow) return false;
   const text = joinText(row, ' ');
   const wordCount = text.match(LONG_WORD)?.length ?? 0;
   const hasIndicator = row.some((box) => STATUS_INDICATOR.test(box.text));
   if (hasIndicator && CLOCK.test(text)) return wordCount <= 3;
+  if (centerY > STATUS_BAR_BOTTOM.framed) return false;
   if (imageHeight < MIN_PHONE_ASPECT_RATIO) return hasIndicator && wordCount === 0;
   const clocks = row.filter((box) => CLOCK_ALONE.test(box.text));
   if (clocks.length === 1 && getHeight(clocks[0]) < MAX_STATUS_TEXT_HEIGHT) return wordCount <= 1;

@@ -10,12 +10,14 @@ import { groupDateFragments } from '@/extraction/layout/date-fragments';
 import { getCharacterWidth, joinText } from '@/extraction/layout/rows';
 import type { Paragraph, TextLine } from '@/extraction/layout/screen-document';
 import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
+import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
 import { tokenizeText } from '@/extraction/lexicon/lexicon';
 
 /** A line wraps when it and the next word would be at least this wide, in image widths. */
 const MIN_WRAP_WIDTH = 0.58;
+const MIN_CLAUSE_WORD_COUNT = 7;
 const MAX_GAP_IN_LINE_HEIGHTS = 0.85;
-const MAX_SIZE_RATIO = { equal: 1.08, similar: 1.25, withDescenders: 1.45 };
+const MAX_SIZE_RATIO = { equal: 1.08, running: 1.13, similar: 1.25, withDescenders: 1.45 };
 /** The mean character width of a shorter line depends on its letters more than on its font. */
 const MIN_MEASURABLE_LENGTH = 12;
 /** Limits the search for the line above, which keeps grouping linear. */
@@ -40,10 +42,16 @@ function isSameFont(upper: TextLine, lower: TextLine): boolean {
   return isOnlyHeightDifferent && widthRatio < MAX_SIZE_RATIO[isShort ? 'similar' : 'equal'];
 }
 
-/** Allows for the height that ascenders and descenders add to one of the lines. */
-function isUnfinishedSentence(upper: TextLine, lower: TextLine): boolean {
+/** Running text wraps in a column of any width, and its ascenders and descenders vary its height. */
+function isRunningText(upper: TextLine, lower: TextLine): boolean {
+  const words = upper.text.toLowerCase().split(' ');
+  const isLongClause =
+    words.length >= MIN_CLAUSE_WORD_COUNT &&
+    words.filter((word) => FUNCTION_WORDS.has(word)).length > 1 &&
+    !/\d/.test(upper.text) &&
+    getSizeRatio(getCharacterWidth(upper), getCharacterWidth(lower)) < MAX_SIZE_RATIO.running;
   return (
-    OPEN_SENTENCE.test(upper.text) &&
+    (isLongClause || (words.length > 3 && OPEN_SENTENCE.test(upper.text))) &&
     getSizeRatio(getHeight(upper), getHeight(lower)) < MAX_SIZE_RATIO.withDescenders
   );
 }
@@ -63,8 +71,9 @@ function isContinuation(upper: TextLine, lower: TextLine): boolean {
   const unwrappedWidth = getWidth(upper) + (firstWordLength + 2) * getCharacterWidth(upper);
   return (
     isAligned(upper, lower) &&
-    unwrappedWidth > Math.max(MIN_WRAP_WIDTH, getWidth(lower)) &&
-    (isSameFont(upper, lower) || isUnfinishedSentence(upper, lower)) &&
+    unwrappedWidth > getWidth(lower) &&
+    ((unwrappedWidth > MIN_WRAP_WIDTH && isSameFont(upper, lower)) ||
+      isRunningText(upper, lower)) &&
     !SENTENCE_END.test(upper.text.slice(-1)) &&
     !TABLE_ROW_END.test(upper.text) &&
     !LIST_ITEM_OR_LABEL.test(lower.text)

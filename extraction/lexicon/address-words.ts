@@ -1,7 +1,7 @@
 import { createPhrasePattern } from '@/extraction/lexicon/lexicon';
 
 export const STREET_TYPE = createPhrasePattern(`
-  street, st, road, rd, avenue, ave, boulevard, blvd, lane, ln, highway, hwy, parkway, pkwy, broadway,
+  street, st, str, road, rd, avenue, ave, boulevard, blvd, lane, ln, highway, hwy, parkway, pkwy, broadway,
   terrace, tce, crescent, cres, parade, pde, esplanade, mews, plaza, marg, salai`);
 /** These are also everyday words, so they need a comma or the end of the line after them. */
 export const AMBIGUOUS_STREET_TYPE = createPhrasePattern(`

@@ -7,6 +7,11 @@ export const WEEKDAY_NAME =
 export const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 export const WEEKDAY_PREFIXES = 'sun mon tue wed thu fri sat'.split(' ');
 
+/** No other common word or name differs from one of these in a single character. */
+export const LONG_DATE_NAMES =
+  `january february september october november december tuesday wednesday
+  thursday saturday`.split(/\s+/);
+
 export const CARDINALS = `one two three four five six seven eight nine ten eleven twelve thirteen
   fourteen fifteen sixteen seventeen eighteen nineteen twenty`.split(/\s+/);
 export const ORDINALS = `first second third fourth fifth sixth seventh eighth ninth tenth eleventh

@@ -13,7 +13,7 @@ import {
 
 const FLOOR = /\b(?:ground|first|\d{1,2}(?:st|nd|rd|th)) floor/;
 
-const HOUSE_NUMBER = /(?<![\w$£€₹:.,/-])#?\d{1,5}[a-z]?(?:[-/]\d{1,5}[a-z]?)?,?/;
+const HOUSE_NUMBER = /(?<![\w$£€₹:.,/-])#?\d[\do]{0,4}[a-z]?(?:[-/]\d{1,5}[a-z]?)?,?/;
 const NAME_WORD = composePattern`(?!${NON_STREET_WORD})[a-zà-ÿ][a-zà-ÿ'.-]{0,20}|\d{1,3}(?:st|nd|rd|th| feet| ft)`;
 const COMPASS_POINT = /\b(?:[ns][ew]?|[ew])\b/;
 const STREET_END = composePattern`${STREET_TYPE}|${AMBIGUOUS_STREET_TYPE}\.?(?: ${COMPASS_POINT})?(?=,|$| #| ${UNIT_TYPE}\b)`;
@@ -22,8 +22,9 @@ const STREET_THEN_NUMBER = /^[a-zß-ÿ][a-zß-ÿ' .-]{4,40} \d{1,3}[a-z]?(?=, \d
 /** "Torstraße 12" and "Rue des Lilas, 2". */
 const TYPED_STREET = composePattern`\b[a-zß-ÿ-]{3,30}${STREET_SUFFIX}|^(?:${NAME_WORD} ){1,3}${STREET_TYPE}(?=, \d+$)|(?:${LEADING_STREET_TYPE}|^via)\.?(?: ${NAME_WORD}){1,4}`;
 const COMPOUND_STREET = composePattern`${TYPED_STREET},? \d{1,4}[a-z]?\b(?![:.]\d)`;
-const NUMBER_THEN_STREET = composePattern`${HOUSE_NUMBER} (?:(?:${NAME_WORD} ){1,4}${STREET_END}|${LEADING_STREET_TYPE}(?: ${NAME_WORD}){0,4})`;
+const NUMBER_THEN_STREET = composePattern`${HOUSE_NUMBER} (?:(?:${NAME_WORD} ){1,4}${STREET_END}|${LEADING_STREET_TYPE}(?: ${NAME_WORD}){0,4}|[nsew]\.? [a-z]{4,20}(?=,|$))`;
 const STREET = composePattern`${STREET_THEN_NUMBER}|${COMPOUND_STREET}|${NUMBER_THEN_STREET}`;
+const WRAPPED_STREET = composePattern`^${HOUSE_NUMBER}(?: ${NAME_WORD}){1,3}\n${STREET_TYPE}\.?(?:,|$)`;
 const UNIT_PREFIX = composePattern`(?:${UNIT_TYPE}\.? ?(?:no\.? ?)?[a-z]?-?\d{1,5}[a-z]?|${FLOOR})[,/ ]`;
 /** Starts that need a postcode to confirm them: "Mill Road", "4 Kingsway" or a list of localities. */
 const UNNUMBERED_STREET = composePattern`(?:${NAME_WORD},? ){1,5}${STREET_END}\.?(?:,|$)`;
@@ -77,10 +78,13 @@ function cutAfterLocality(text: string, streetEndIndex: number): string {
 
 /** Returns the street address that starts in `line`. It may continue on `followingLines`. */
 export function readAddress(line: string, followingLines: string[]): string | null {
+  const [nextLine = '', ...laterLines] = followingLines;
+  if (WRAPPED_STREET.test(`${line}\n${nextLine}`))
+    return readAddress(`${line} ${nextLine}`, laterLines);
   const street = STREET.exec(line);
   const unit = UNIT_PREFIX.exec(line);
   if (street === null && unit === null) {
-    if (STREET.test(followingLines[0] ?? '')) return null;
+    if (STREET.test(nextLine)) return null;
     if (POSSIBLE_START.test(line)) return completeAddress(line, followingLines);
     return line.includes(',') ? completeAddress(line, []) : null;
   }
@@ -90,7 +94,7 @@ export function readAddress(line: string, followingLines: string[]): string | nu
   if (address !== null) return address;
   if (street === null)
     return LOCALITY_LIST.test(text) && !NON_ADDRESS_TEXT.test(text) ? text : null;
-  const wrappedText = text.endsWith(',') ? `${text} ${followingLines[0] ?? ''}` : text;
+  const wrappedText = text.endsWith(',') ? `${text} ${nextLine}` : text;
   return cutAfterLocality(wrappedText, street.index + street[0].length - startIndex);
 }
 

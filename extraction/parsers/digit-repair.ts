@@ -1,6 +1,6 @@
 import { composePattern, createGlobalPattern } from '@/domain/pattern';
 
-const DIGITS_BY_LETTER: Record<string, string> = { o: '0', i: '1', l: '1', s: '5', g: '9' };
+const DIGITS_BY_LETTER: Record<string, string> = { o: '0', i: '1', l: '1', s: '5', g: '9', z: '2' };
 const MISREAD_COLON_TIME = /\b(?=\w{0,2}:?\w?\d)(?!is|so|go)[\doilsg]{1,2}:[\doils]{2}(?=\b|[ap]m)/;
 /** "Sam" is a name unless it is part of a range. */
 const MISREAD_HOUR =
@@ -9,7 +9,7 @@ const MISREAD_CLOCK = createGlobalPattern(composePattern`${MISREAD_COLON_TIME}|$
 
 /** Replaces the letters that recognition confuses with digits. `text` must be a numeric format. */
 export function repairDigits(text: string): string {
-  return text.replace(/[oilsg]/gi, (letter) => DIGITS_BY_LETTER[letter.toLowerCase()]);
+  return text.replace(/[oilsgz]/gi, (letter) => DIGITS_BY_LETTER[letter.toLowerCase()]);
 }
 
 /** Rewrites "7:3O" as "7:30" and "Spm" as "5pm". The length of `text` does not change. */

@@ -94,7 +94,7 @@ function addEnd(plan: EventPlan, mentions: DateMention[]): EventPlan {
   return { ...plan, end, day: plan.day ?? (end.date === null ? null : end) };
 }
 
-/** With no proposal to refuse, "I'm away Friday 2-5pm" is an entry for the calendar. */
+/** With no proposal to refuse, "I'm away Friday 2-5pm" is an entry for the calendar, unlike "I'm busy". */
 function isLoneStatement(paragraphs: Paragraph[], mentions: DateMention[]): boolean {
   if (paragraphs.length !== 1 || mentions.length !== 1) return false;
   const [{ date, time, endTime, role, textBefore }] = mentions;
@@ -111,8 +111,12 @@ export function findConversationPlan(
   { paragraphs }: ScreenDocument,
   mentions: DateMention[],
 ): EventPlan {
-  if (isLoneStatement(paragraphs, mentions))
-    return { ...EMPTY_PLAN, source: 'conversation', day: mentions[0], time: mentions[0] };
+  if (isLoneStatement(paragraphs, mentions)) {
+    const [mention] = mentions;
+    const isCancelled =
+      getMentionIntent(mention) === 'refusal' && !/\baway\b/i.test(mention.textBefore);
+    return { ...EMPTY_PLAN, source: 'conversation', day: mention, time: mention, isCancelled };
+  }
   const paragraphIndexes = new Map(paragraphs.map((paragraph, index) => [paragraph, index]));
   let history = { plan: EMPTY_PLAN, earlierPlan: EMPTY_PLAN };
   mentions.forEach((mention, index) => {

@@ -23,7 +23,7 @@ type MentionIntent = 'decision' | 'suggestion' | 'remark' | 'aside' | 'refusal' 
 
 const MAX_SHORT_CLAUSE_WORDS = 2;
 
-const INABILITY = composePattern`${INABILITY_VERB}(?! wait| believe| miss)`;
+const INABILITY = composePattern`${INABILITY_VERB}(?! wait| believe| miss| (?:make it|attend|come)\?)`;
 export const REFUSAL = composePattern`${INABILITY}(?:\W*$|[,.!]| (?:do|make|come|sorry|that|then|any ?more)\b)|${OBJECTION}|^(?:nah|nope)\W*$`;
 
 const DECLINE = composePattern`${INABILITY}(?: (?:do|make|come|manage|book)(?: \w+){0,2})?`;

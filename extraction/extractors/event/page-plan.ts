@@ -5,7 +5,7 @@ import { EMPTY_PLAN, type EventPlan } from '@/extraction/extractors/event/event-
 import { findEventWords } from '@/extraction/extractors/event/event-words';
 import { listTimeReadings } from '@/extraction/extractors/event/meridiem';
 import { getDistance, getVerticalGap } from '@/extraction/layout/box';
-import { findLineBefore } from '@/extraction/layout/neighbors';
+import { findLineAbove, findLineBefore } from '@/extraction/layout/neighbors';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { isDistantGuess } from '@/extraction/parsers/dates/calendar';
 import { isCalendarForm, type DateContext } from '@/extraction/parsers/dates/date-phrase';
@@ -48,6 +48,10 @@ const DAY_DECISION = {
     hasEntryLabel: -1.5,
     isCountdown: -3,
     isInProse: -0.7,
+    hasOtherLabel: -1.5,
+    isTimestamp: -2.5,
+    isTodayAlone: -1,
+    paragraphShare: 1,
     size: 1.2,
     distanceFromTop: -0.5,
     isFirst: 0.7,
@@ -70,6 +74,9 @@ const TIME_DECISION = {
     isRange: 1,
     isBareNumber: -2,
     isOddMinute: -1.5,
+    isBeforeDawn: -1.5,
+    isDefaultTime: -5,
+    hasOtherLabel: -1,
     isMeridiemMissing: -0.7,
     size: 1,
     isFirst: 1.2,
@@ -105,6 +112,15 @@ function isPastMention(
   );
 }
 
+function isOddMinute({ time }: DateMention): boolean {
+  return /[^059]$/.test(time ?? '');
+}
+
+/** True for "Kit collection: 4 May". The label of a start is a common one. */
+function hasOtherLabel({ role, textBefore }: DateMention): boolean {
+  return role === 'unknown' && /[a-z] ?: ?$/i.test(textBefore);
+}
+
 function measureSize({ line }: DateMention): number {
   return Math.max(-1, Math.min(1, Math.log(line.relativeHeight)));
 }
@@ -133,6 +149,10 @@ function rankDays(document: ScreenDocument, mentions: DateMention[]): MentionRan
         hasUnrelatedLabel: mention.role === 'unrelated',
         hasEntryLabel: mention.role === 'entry',
         isCountdown: COUNTDOWN.test(mention.text),
+        hasOtherLabel: hasOtherLabel(mention),
+        isTimestamp: isOddMinute(mention) || mention.line.interfaceRole !== undefined,
+        isTodayAlone: mention.date === document.dateContext.referenceDate && mention.time === null,
+        paragraphShare: mention.text.length / mention.paragraph.text.length,
         isInProse: mention.paragraph.lines.length >= MIN_PROSE_LINE_COUNT && mention.index > 0,
         size: measureSize(mention),
         distanceFromTop: Math.min(2, mention.line.top),
@@ -172,7 +192,10 @@ function rankTimes(
         hasUnrelatedLabel: mention.role === 'unrelated' && mention !== day,
         isRange: mention.endTime !== null,
         isBareNumber: /^(?:\d+|[a-z]+)$/i.test(mention.text) && mention.isMeridiemMissing,
-        isOddMinute: !/[059]$/.test(mention.time ?? ''),
+        isOddMinute: isOddMinute(mention),
+        isBeforeDawn: !mention.isMeridiemMissing && (mention.time ?? '') < '05:00',
+        isDefaultTime: mention.text.includes('00:00:00'),
+        hasOtherLabel: hasOtherLabel(mention) && mention !== day,
         isMeridiemMissing: mention.isMeridiemMissing,
         size: measureSize(mention),
         isFirst: index === 0,
@@ -222,16 +245,17 @@ function rankEnds(
       if (start === null || end === null) return [];
       const { role, line, paragraph, textBefore, date } = mention;
       const isAlone = !/\w{3}/.test(textBefore);
-      const gap = `${start.paragraph.text.slice(start.endIndex)} ${paragraph.text.slice(0, mention.index)}`;
+      const rangeStart = (date === null ? null : plan.day) ?? start;
+      const gap = `${rangeStart.paragraph.text.slice(rangeStart.endIndex)}  ${paragraph.text.slice(0, mention.index)}`;
       const features = {
         hasEndLabel: role === 'end',
         followsRangeSeparator:
-          /^ *(?:-|to:?) *$/i.test(gap) ||
-          /^to:?$/i.test(findLineBefore(document, line)?.text ?? ''),
+          /^ *(?:-|to:?) *(?:\S )?$/i.test(gap) ||
+          [findLineBefore, findLineAbove].some((findLine) =>
+            /^to:?$/i.test(findLine(document, line)?.text ?? ''),
+          ),
         isNextPhrase: index === 0,
-        isBesideStart:
-          isAlone &&
-          (date === null ? start : plan.day)?.paragraph.lines.at(-1)?.rowIndex === line.rowIndex,
+        isBesideStart: isAlone && rangeStart.paragraph.lines.at(-1)?.rowIndex === line.rowIndex,
         repeatsStartDay: isAlone && date === plan.day?.date,
         isInCalendarEntry: isAlone && index === 0 && isCalendarEntry,
         hasOtherLabel: role === 'unrelated' || role === 'entry' || start.role === 'entry',

@@ -16,8 +16,8 @@ const DAY = composePattern`${WEEKDAY_NAME}s?\b`;
 const DAY_LIST = composePattern`${DAY}(?:(?:,? and | ?[,&/+-] ?| to )${DAY})*|weekdays?\b`;
 /** "First Fridays" is monthly, and "closed Mondays" is no plan. */
 const OTHER_QUALIFIER =
-  /\b(?:first|second|third|fourth|last|\d\w\w|other|alternate|closed|except|open)(?: on)? /;
-const WEEKLY_DAYS = composePattern`(?<cue>\b(?:every|each|weekly on|every week on) )(?<days>${DAY_LIST})|\b(?<!${OTHER_QUALIFIER})(?=[a-z]{3,6}days\b)(?<pluralDays>${DAY_LIST})`;
+  /\b(?:first|second|third|fourth|last|\d\w\w|other|alternate|closed|except|open|no \w+)(?: on)? /;
+const WEEKLY_DAYS = composePattern`(?<cue>\b(?:every|each|weekly on|every week on) )(?<days>${DAY_LIST})|\b(?<!${OTHER_QUALIFIER})(?=[a-z]{3,6}day(?:s| \w+ings| nights)\b|[^\n]{3,30} weekly\b)(?<pluralDays>${DAY_LIST})`;
 const WEEKLY = /\b(?:repeats? weekly|every week)\b|^weekly$/im;
 const WEEK_COUNT = /\b(?<count>\d\d?)[ -]weeks?\b(?! ago| before)/i;
 
@@ -25,7 +25,7 @@ type WeeklyFields = Pick<LeafFields<'event'>, 'start' | 'end' | 'repeatWeekdays'
 
 /** Reads "every Mon & Wed" or "Tuesdays 6pm". Returns no weekday for a single event. */
 export function findRepeatWeekdays({ text, dates }: ScreenDocument): number[] {
-  if (!/days\b|every|each|weekly/i.test(text)) return [];
+  if (!/day(?: \w+)?s\b|every|each|weekly/i.test(text)) return [];
   const match = WEEKLY_DAYS.exec(text);
   const calendarDates = dates.filter(({ dateForm }) => isCalendarForm(dateForm));
   if (match === null) {
@@ -38,7 +38,9 @@ export function findRepeatWeekdays({ text, dates }: ScreenDocument): number[] {
     days === undefined &&
     calendarDates.length === 1 &&
     calendarDates[0].endDate === null &&
-    !/^[ ,·•|@-]*(?:at |from |starting )?(?:\d|noon)/i.test(getTextAfter(text, getSpan(match)));
+    !/^(?: \w+s)?[ ,·•|@-]*(?:at |from |starting )?(?:\d|noon)/i.test(
+      getTextAfter(text, getSpan(match)),
+    );
   return isSeriesName ? [] : parseWeekdaySet((days ?? pluralDays).toLowerCase()).sort();
 }
 

@@ -22,7 +22,8 @@ import { HOUR_WORD, parseNumber } from '@/extraction/parsers/dates/number-words'
 import { createDayOfMonthToken } from '@/extraction/parsers/dates/relative-day';
 
 const NUMBER_START = /\b(?<![$£€₹#+/]|\d[.,:])/;
-const NUMBER_END = /(?:-?ish|p|(?<=p-\d\d?)a|(?<=1[3-9]|2[0-3])h)?\b(?![%°/+']|[.,:]\d)/;
+const NUMBER_END =
+  /(?:-?ish|p|(?<=p-\d\d?)a|a(?=-\d\d?p)|(?<=1[3-9]|2[0-3])h)?\b(?![%°/+']|[.,:]\d)/;
 const MINUTES = /(?:\.|(?<=\d\d)h)[0-5][05]|00|15|30|45/;
 const NUMBER = createGlobalPattern(
   composePattern`${NUMBER_START}(?<value>\d\d?|${HOUR_WORD})(?<minutes>${MINUTES})?${NUMBER_END}`,

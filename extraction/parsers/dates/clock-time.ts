@@ -18,7 +18,7 @@ const MERIDIEM = / ?[ap](?:\. ?| )m\b\.?| ?[ap]m(?=\b|(?:[bceimp][sd]t|gmt|utc)\
 const O_CLOCK = / ?o['" ]?clock/;
 /** A space after the colon needs round minutes, since "Day 1: 20 guests" has one too. */
 const COLON_MINUTES = / ?:[0-5]\d(?::\d\d)?| ?: (?:00|15|30|45)(?= ?[ap]m\b| ?-)/;
-const OTHER_MINUTES = composePattern`[.;]?[0-5]\d| (?:00|15|30|45)|[ -]${MINUTE_WORD}`;
+const OTHER_MINUTES = composePattern`[.;]?[0-5]\d|\.? (?:00|15|30|45)|:[05]|[ -]${MINUTE_WORD}`;
 const MERIDIEM_TIME = composePattern`${HOUR}(?:${COLON_MINUTES}|${OTHER_MINUTES})?(?:${O_CLOCK}${MERIDIEM}?|${MERIDIEM})`;
 const COLON_TIME = composePattern`\d\d?${COLON_MINUTES}(?:[ap]| ?(?:hrs|h))?\b`;
 /** A time that needs no context: "19:30", "7pm", "7.30 p.m.", "seven o'clock". */
@@ -37,7 +37,7 @@ const SPOKEN_TIME = createGlobalPattern(
 );
 const NAMED_TIME = /\b(?:12(?::00)? ?)?(?:noon|midday|midnight)(?:-?ish)?\b/gi;
 const MIDNIGHT_CUE = /(?:^|\b(?:at|by|to|till?|until|from|before|around)|-) ?$/i;
-const CLOCK_PARTS = composePattern`^(?<hour>\d\d??|${HOUR_WORD})(?:[ :.;h-]{0,3}(?<minute>[0-5]\d|${MINUTE_WORD})(?::\d\d)?)?(?![\d:]|\.\d)${O_CLOCK}? ?(?<meridiem>[ap](?=\.? ?m|\b))?`;
+const CLOCK_PARTS = composePattern`^(?<hour>\d\d??|${HOUR_WORD})(?:[ :.;h-]{0,3}(?<minute>[0-5]\d|(?<=:)[05]|${MINUTE_WORD})(?::\d\d)?)?(?![\d:]|\.\d)${O_CLOCK}? ?(?<meridiem>[ap](?=\.? ?m|\b))?`;
 
 export function parseMinutes(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));

@@ -1,17 +1,19 @@
 import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
 import {
+  DATE_HINT_WORDS,
   DATE_TRANSLATIONS,
   FOREIGN_DATE_TRANSLATIONS,
+  LONG_DATE_NAMES,
   MONTH_NAME,
-  WEEKDAY_NAME,
 } from '@/extraction/lexicon/date-words';
-import { findTerms, tokenizeText, type Token } from '@/extraction/lexicon/lexicon';
+import { findTerms, isNumberToken, tokenizeText, type Token } from '@/extraction/lexicon/lexicon';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
 import { repairClockDigits, repairDigits } from '@/extraction/parsers/digit-repair';
 
-const MIXED_CHARACTERS = /\d[oils]|[oil]\d/i;
-const MIXED_DAY = /(?:[123][oils]|[oil]\d|ii)(?=(?:st|nd|rd|th)?\b)/;
+const MIN_MISSPELT_LENGTH = 6;
+const MIXED_CHARACTERS = /\d[oilsz]|[oilz]\d|\b[il][oil](?:th)?\b/i;
+const MIXED_DAY = /(?:[123][oilsz]|[oilz]\d|ii|[il][oil](?=th))(?=(?:st|nd|rd|th)?\b)/;
 const BESIDE_MONTH = composePattern`(?=(?:\w\w)?(?: ?- ?\d\d?)? ${MONTH_NAME}\b)|(?<=\b(?:${MONTH_NAME}|at) ..)`;
 const MIXED_YEAR = /2o[\doils]{2}\b/;
 const MIXED_NUMERIC_DATE = /[\doil]{1,2}[/.][\doil]{1,2}[/.][\do]{2,4}\b/;
@@ -19,8 +21,11 @@ const MISREAD_NUMBER = createGlobalPattern(
   composePattern`\b(?:${MIXED_DAY}${BESIDE_MONTH}|${MIXED_YEAR}|${MIXED_NUMERIC_DATE})`,
 );
 /** Starts at a letter or at the zero of "0ct", so that the day of "10N0V" stays a number. */
-const WORD_WITH_ZERO = /(?:[a-z]+0|0(?=[ck]t|n\b))(?:0?[a-z])*(?:0\b)?/gi;
-const DATE_WORD = composePattern`^(?:${MONTH_NAME}|${WEEKDAY_NAME}|from|to|on)$`;
+const MIXED_WORD = /(?:[a-z]+[01\]]|0(?=[ck]t|n\b))(?:0*[a-z])*(?:0\b)?/gi;
+const DATE_WORD = composePattern`^(?:${MONTH_NAME}|from|to|on)$`;
+const MONTH = composePattern`\b${MONTH_NAME}\b`;
+/** Recognition reads a superscript "th" as a symbol. */
+const SUPERSCRIPT = /(?<=(?:^|[ -])\d\d?)t?[™"*]/g;
 /** "20h", "20h30", "21 hs" and "20u30", but not the duration "2h 30min". */
 const FOREIGN_CLOCK =
   /\b(?<![:.])(?<hour>\d\d?)(?:[:.](?<minute>\d\d))? ?(?:hs|hrs|horas|heures|h|u)(?<suffixMinute>\d\d)?\b(?! ?\d+ ?m)/gi;
@@ -36,20 +41,48 @@ export interface EnglishText {
   getSourceIndex: (index: number) => number;
 }
 
+function listDeletions(word: string): string[] {
+  return [word, ...[...word].map((_, index) => word.slice(0, index) + word.slice(index + 1))];
+}
+
+/** Words that differ in one character share a deletion. */
+const NAMES_BY_DELETION = new Map(
+  LONG_DATE_NAMES.flatMap((name) => listDeletions(name).map((key) => [key, name] as const)),
+);
+
 function repairDateWord(word: string): string {
-  const repairedWord = word.replaceAll('0', 'o');
+  const repairedWord = word.toLowerCase().replaceAll('0', 'o').replace(/[1\]]/, 'l');
   const isDateWord =
-    DATE_WORD.test(repairedWord) || DATE_TRANSLATIONS.children.has(repairedWord.toLowerCase());
+    DATE_WORD.test(repairedWord) ||
+    DATE_HINT_WORDS.has(repairedWord) ||
+    DATE_TRANSLATIONS.children.has(repairedWord);
   return isDateWord ? repairedWord : word;
 }
 
 /** Rewrites "1O 0ct" as "10 oct". The length of `text` does not change. */
 function repairDateCharacters(text: string): string {
   const clockText = repairClockDigits(text);
-  const wordText = /0[a-z]|[a-z]0/i.test(text)
-    ? clockText.replace(WORD_WITH_ZERO, repairDateWord)
+  const wordText = /0[a-z]|[a-z][01\]]/i.test(text)
+    ? clockText.replace(MIXED_WORD, repairDateWord)
     : clockText;
   return MIXED_CHARACTERS.test(text) ? wordText.replace(MISREAD_NUMBER, repairDigits) : wordText;
+}
+
+/** Repairs the suffix of "27™", and a long name with one wrong character that is alone or beside a number. */
+function listSpellingReplacements(text: string, tokens: readonly Token[]): Replacement[] {
+  const names = tokens.flatMap((token, index) => {
+    const { word } = token;
+    if (word.length < MIN_MISSPELT_LENGTH || FOREIGN_DATE_TRANSLATIONS.children.has(word))
+      return [];
+    const neighbors = tokens.slice(Math.max(0, index - 2), index + 3);
+    if (tokens.length > 1 && !neighbors.some(isNumberToken)) return [];
+    const name = listDeletions(word)
+      .map((key) => NAMES_BY_DELETION.get(key))
+      .find(Boolean);
+    return name === undefined || word.startsWith(name) ? [] : { ...token, text: name };
+  });
+  const suffixes = /[™"*]/.test(text) && MONTH.test(text) ? findMatches(text, SUPERSCRIPT) : [];
+  return [...names, ...suffixes.map((match) => ({ ...getSpan(match), text: 'th' }))];
 }
 
 function listClockReplacements(text: string): Replacement[] {
@@ -84,6 +117,7 @@ export function translateDateWords(
   const terms = isTranslated ? findTerms(FOREIGN_DATE_TRANSLATIONS, tokens) : distinctTerms;
   const replacements: Replacement[] = [
     ...terms.map((term) => ({ ...term, text: term.categories[0] })),
+    ...listSpellingReplacements(text, tokens),
     ...(isTranslated ? listClockReplacements(text) : []),
   ].sort((first, second) => first.index - second.index);
   return {

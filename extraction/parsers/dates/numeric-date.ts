@@ -19,7 +19,7 @@ import { parseWeekday } from '@/extraction/parsers/dates/weekday';
 
 const YEAR_FIRST_DATE = /\b(?<year>20\d\d)[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)(?:T(?=\d)|\b)/gi;
 const YEAR_LAST_DATE =
-  /\b(?<!\d[./:])(?<first>\d\d?)(?<separator>[-/.|·•]| [/.|·•] )(?<second>\d\d?)\k<separator>(?<year>(?:19|20)?\d\d)\b(?![./:]\d)/g;
+  /\b(?<!\d[./:])(?<first>\d\d?)(?<separator>[-/._|·•]| [/.|·•] )(?<second>\d\d?)\k<separator>(?<year>(?:19|20)?\d\d)\b(?![./:]\d)/g;
 /** With a full year, uneven spaces and separators leave no doubt: "28. 11.2027". */
 const SPACED_DATE =
   /\b(?<!\d[./:])(?<first>\d\d?) ?[./] ?(?<second>\d\d?)[ ./,-]{1,3}(?<year>20[1-3]\d)\b/g;
@@ -30,6 +30,7 @@ const CUE_BEFORE = composePattern`(?:${DATE_CUE}|\d ?[ap]m)[ ,.:(]+$`;
 const WEEKDAY_BEFORE = composePattern`\b(?<weekday>${WEEKDAY_NAME})[ ,.:(|·•-]+$`;
 const WEEKDAY_AFTER = composePattern`^[ ,(|·•]+(?<weekday>${WEEKDAY_NAME})\b`;
 const TIME_AFTER = /^[ ,@|·•-]+(?:at |from )?\d\d?(?:[:.]\d\d| ?[ap]m|-\d| o'clock)/i;
+const RANGE_END_AFTER = /^ ?- ?\d\d?[./]\d\d?[./]\d\d/;
 const UNIT_AFTER =
   /^ ?(?:cups?|tsp|tbsp|tea|table|inch|hours?|min|of\b|off\b|price|people|stars?)/i;
 /** A reading in this range of days from the reference date is a plausible plan. */
@@ -93,6 +94,7 @@ function hasDateCue(text: string, token: DayToken, context: DateContext): boolea
   const dateText = text.slice(token.index, token.endIndex);
   const [textBefore, textAfter] = [getTextBefore(text, token), getTextAfter(text, token)];
   if (UNIT_AFTER.test(textAfter)) return false;
+  if (RANGE_END_AFTER.test(textAfter)) return true;
   const weekday = (WEEKDAY_BEFORE.exec(textBefore) ?? WEEKDAY_AFTER.exec(textAfter))?.groups
     ?.weekday;
   const upcomingDates = [token.date, ...token.fallbackDates].filter((date) =>

@@ -19,7 +19,7 @@ import { findOrdinalDays } from '@/extraction/parsers/dates/ordinal-day';
 import { parsePrintedZone } from '@/extraction/parsers/dates/printed-zone';
 import {
   applyDayOffset,
-  applyNextYear,
+  applyDetachedYear,
   findDayPeriods,
   findDaysOfMonth,
   findRelativeDays,
@@ -44,7 +44,7 @@ interface TokenParser {
 
 /** Each parser sees only the text that the parsers before it have not read. */
 const TOKEN_PARSERS: readonly TokenParser[] = [
-  { hint: /\d ?[-/.|·•] ?\d/, findTokens: findNumericDates },
+  { hint: /\d ?[-/._|·•] ?\d/, findTokens: findNumericDates },
   {
     hint: /half |quarter | past |(?:min\w*|five|ten|twenty) (?:to|after) /i,
     findTokens: findSpokenTimes,
@@ -96,7 +96,7 @@ function findTokenGroups(text: string, context: DateContext): TokenGroup[] {
     ? rawTokens.map((token) => apply24HourClock(token, text))
     : rawTokens;
   const tokens = attachZones(clockTokens, text, context).map((token) =>
-    applyDayOffset(applyNextYear(token, text, context), text),
+    applyDayOffset(applyDetachedYear(token, text, context), text),
   );
   return groupTokens(mergeWeekdays(resolveNumbers(tokens, text, context), text), text);
 }

@@ -1,8 +1,12 @@
 import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
 import { addDays } from '@/domain/time/date-value';
 import { WORD_AFTER_DAY } from '@/extraction/lexicon/date-words';
-import { createDateInMonth, getYear } from '@/extraction/parsers/dates/calendar';
-import type { DateContext, TextSpan } from '@/extraction/parsers/dates/date-phrase';
+import { createDate, createDateInMonth, getYear } from '@/extraction/parsers/dates/calendar';
+import {
+  isCalendarForm,
+  type DateContext,
+  type TextSpan,
+} from '@/extraction/parsers/dates/date-phrase';
 import {
   createDayToken,
   getSpan,
@@ -33,6 +37,7 @@ const DAY_PERIOD = createGlobalPattern(
 const DAY_OFFSET = composePattern`\b(?<!for )(?<count>a|the(?= day)|\d\d?|${HOUR_WORD}) (?<unit>day|week|fortnight)s? (?:from|after|(?<=the day )before) $`;
 /** British English omits "from" in "a week tomorrow". */
 const SHORT_DAY_OFFSET = composePattern`\b(?<!(?:for|once|twice|times) )(?<count>a|\d|${HOUR_WORD}) (?<unit>week|fortnight)s? $`;
+const YEAR_BEFORE = /\bin (20\d\d)\b[^.!?]*$/i;
 const DAYS_PER_UNIT: Record<string, number> = { day: 1, week: 7, fortnight: 14 };
 const PERIOD_SYNONYMS: Record<string, DayPeriod | undefined> = { arvo: 'afternoon', nite: 'night' };
 
@@ -78,14 +83,15 @@ export function applyDayOffset(token: DateToken, text: string): DateToken {
   );
 }
 
-/** Extends a date without a year over the "next year" after it. */
-export function applyNextYear(token: DateToken, text: string, context: DateContext): DateToken {
-  if (token.type !== 'day' || token.fallbackDates.length === 0) return token;
-  const match = /^,? (?:of )?next year\b/i.exec(getTextAfter(text, token));
-  const year = getYear(context.referenceDate) + 1;
-  const date = [token.date, ...token.fallbackDates].find((reading) => getYear(reading) === year);
-  if (match === null || date === undefined) return token;
-  return { ...token, date, hasYear: true, endIndex: token.endIndex + match[0].length };
+/** Gives a date without a year that of "next year" after it, or of "in 2029" before it. */
+export function applyDetachedYear(token: DateToken, text: string, context: DateContext): DateToken {
+  if (token.type !== 'day' || token.hasYear || !isCalendarForm(token.form)) return token;
+  const nextYear = getYear(context.referenceDate) + 1;
+  const [suffix = ''] = /^,? (?:of )?next year\b/i.exec(getTextAfter(text, token)) ?? [];
+  const year = suffix ? nextYear : Number(YEAR_BEFORE.exec(getTextBefore(text, token))?.[1]);
+  const [, month, day] = token.date.split('-').map(Number);
+  const date = year >= nextYear ? createDate(year, month, day) : null;
+  return date ? { ...token, date, hasYear: true, endIndex: token.endIndex + suffix.length } : token;
 }
 
 export function findDayPeriods(text: string): PeriodToken[] {
