@@ -12,7 +12,6 @@ import type { Screenshot } from '@/domain/images/screenshot';
 import { isCancelledDraft } from '@/domain/leaves/leaf-creation';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getLeafSubtitle } from '@/domain/presentation/leaf-subtitle';
-import { joinTextParts } from '@/domain/presentation/text-format';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import type { ReviewedDraft } from '@/workflows/import/save-import';
 
@@ -30,16 +29,19 @@ export function UpdateChoice({ draft, screenshot, onChange }: UpdateChoiceProps)
   const time = useCurrentTime();
   const { update, matches, affectedLeaves } = useUpdatePreview(draft, screenshot);
 
+  function describeChanges(leaf: LeafSummary, changeTexts: string[]): string {
+    return [getLeafSubtitle(leaf, time), ...changeTexts.slice(0, MAX_LISTED_CHANGES)].join('\n');
+  }
+
   function renderMatch(leaf: LeafSummary): ReactNode {
     const isSelected = leaf.id === update?.leafId;
-    const changeTexts = isSelected ? update.changeTexts.slice(0, MAX_LISTED_CHANGES) : [];
     return (
       <SettingsRow
         key={leaf.id}
         icon={RefreshCircleIcon}
         iconColor={KIND_COLORS[leaf.kind]}
         label={`Update ${leaf.title}`}
-        description={[getLeafSubtitle(leaf, time), ...changeTexts].join('\n')}
+        description={describeChanges(leaf, isSelected ? update.changeTexts : [])}
         isSelected={isSelected}
         onPress={() => onChange(leaf.id)}
       />
@@ -60,13 +62,13 @@ export function UpdateChoice({ draft, screenshot, onChange }: UpdateChoiceProps)
           />
         </SettingsGroup>
       )}
-      {affectedLeaves.map(({ leafId, title, changeTexts }) => (
+      {affectedLeaves.map(({ leaf, changeTexts }) => (
         <NoticeBanner
-          key={leafId}
+          key={leaf.id}
           tone="pending"
           icon={RefreshCircleIcon}
-          title={`Also changes ${title}`}
-          message={joinTextParts(changeTexts)}
+          title={`Also changes ${leaf.title}`}
+          message={describeChanges(leaf, changeTexts)}
         />
       ))}
       {update === null && isCancelledDraft(draft) && (

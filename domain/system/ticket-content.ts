@@ -1,6 +1,7 @@
 import { formatAppLink } from '@/domain/app-link';
 import type { LeafFields } from '@/domain/leaves/leaf-fields';
 import { getTripLabels } from '@/domain/presentation/field-labels';
+import { joinTextParts } from '@/domain/presentation/text-format';
 import { formatTime } from '@/domain/time/date-format';
 import type { TicketWindow } from '@/domain/trips/ticket-window';
 
@@ -25,7 +26,7 @@ interface TicketField {
   value: string;
 }
 
-/** Readable on a locked phone, so it omits the booking reference and the passenger's name. */
+/** Readable on a locked phone, so it omits the booking reference and the passenger's surname. */
 export interface TicketContent {
   leafId: string;
   url: string;
@@ -73,11 +74,30 @@ export function formatTicketSummary(fields: TripFields): string {
     .join(SEPARATOR);
 }
 
-export function createTicketContent(window: TicketWindow, locale: string): TicketContent {
+/** Returns the passenger's first name when `windows` has another ticket for the same departure. */
+function findHolderName(
+  window: TicketWindow,
+  windows: readonly TicketWindow[],
+): string | undefined {
+  const isShared = windows.some(
+    ({ leaf, departureAt }) => leaf.id !== window.leaf.id && departureAt === window.departureAt,
+  );
+  return isShared ? window.fields.passengerName?.split(' ')[0] : undefined;
+}
+
+/** `windows` holds the tickets that the same surface can show, which this one must differ from. */
+export function createTicketContent(
+  window: TicketWindow,
+  locale: string,
+  windows: readonly TicketWindow[] = [],
+): TicketContent {
   const { leaf, fields, endAt } = window;
   const number = fields.flightNumber ?? fields.serviceNumber;
-  const title =
-    number && !leaf.title.includes(number) ? number + SEPARATOR + leaf.title : leaf.title;
+  const title = joinTextParts([
+    findHolderName(window, windows),
+    number !== null && !leaf.title.includes(number) && number,
+    leaf.title,
+  ]);
   return {
     leafId: leaf.id,
     url: formatAppLink({ target: 'ticket', leafId: leaf.id }),

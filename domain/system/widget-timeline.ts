@@ -38,7 +38,7 @@ function createWidgetContent(windows: TicketWindow[], time: TimeContext): Widget
   const window =
     sortOpenWindows(windows, time.now).at(0) ?? windows.find(({ endAt }) => time.now < endAt);
   if (!window?.leaf.period) return NO_TRIP_CONTENT;
-  const ticket = createTicketContent(window, time.locale);
+  const ticket = createTicketContent(window, time.locale, windows);
   const common = { title: ticket.title, symbolName: ticket.symbolName, caption: ticket.schedule };
   if (time.now >= window.startAt) return { ...common, url: ticket.url, headline: ticket.summary };
   return {

@@ -59,8 +59,8 @@ export const noticeSchema = z.object({
   /** The flight or train number that a rebooking replaces. */
   replacedIdentifier: optionalText,
   topics: z.array(topicSchema).default([]),
-  /** What it calls the plan: "dinner", "checkup". */
-  activities: z.array(z.string()).default([]),
+  /** What it cancels or moves: "dinner", "insurance", or a topic. Empty when that can be any plan. */
+  changedNouns: z.array(z.string()).default([]),
   /** The name in a chat's header. */
   correspondent: optionalText,
   /** The phone's zone, for a plan that has no date to take a zone from. */

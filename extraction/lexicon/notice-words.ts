@@ -7,11 +7,18 @@ export const TOPIC_WORDS: Record<NoticeTopic, string> = {
   coach: 'coach, bus, flixbus, megabus, greyhound',
   ferry: 'ferry, ferries, sailing, crossing',
   stay: 'stay, hotel, check in, check out, checkout, nights, property, host, apartment, room',
-  car: 'car, vehicle, rental, hire',
+  car: 'car, vehicle, rental, hire, pick up, pickup, drop off',
   parcel: 'parcel(s), package(s), shipment, delivery, deliver, delivered, order, item(s), courier',
   event: `event, appointment, appt, reservation, booking, table, show, concert, dinner, lunch, class,
-    meeting, party, ticket(s), performance, session, drinks, brunch`,
+    meeting, party, ticket(s), performance, session, drinks, brunch, game, match, practice, lesson`,
 };
+
+/** Any plan, or a part of one, can be called one of these. The last few only start a sentence. */
+export const PLAN_WORDS = `this, that, they, you, there, which, one, all, everything, something, plan(s), booking(s),
+  reservation(s), appointment, appt, meeting, visit, event, trip, journey, itinerary, service, order, ticket(s),
+  table, details, status, schedule, time(s), date(s), start, departure, arrival, boarding, check, checkout,
+  pickup, return, out, off, gate, platform, track, terminal, seat(s), venue, location, address, place, restaurant,
+  room, change(s), delay, update, tonight, tomorrow, morning, evening, night, week, weekend, sorry, hey, just`;
 
 /** "Cancelled" states a fact only after one of `before`, before one of `after`, or at the end of a clause. */
 export const CANCELLED_CONTEXT = {
@@ -48,7 +55,7 @@ export const CONDITION_WORDS = `if, unless, in case, in the event, should you/yo
   once/when/after/until it/it's/your/they, once/when the/we, as soon as,
   may/might be/have/need/cause/change/cancel/move/get/experience/affect/not, could be/cause/get/affect,
   can/cannot/can't/must/only/also/automatically be cancelled/canceled/changed/moved/rescheduled/amended/modified/exchanged/refunded,
-  subject to, risk of, possible, possibly, potential, otherwise, policy, to avoid, reserve(s) the right,
+  free cancellation, you can change/switch/move/rebook, subject to, risk of, possible, possibly, potential, otherwise, policy, to avoid, reserve(s) the right,
   to change/reschedule/amend/modify or, to cancel or, or your, or it will, expect delays,
   some/many/several/other/more trains/flights/services/sailings/events/classes/deliveries/orders, likely to be`;
 export const POLITE_CONDITIONS = 'ok/okay/alright/mind/cool/fine/what/wondering/better/easier if';
@@ -68,7 +75,7 @@ export const WEAK_MOVE_WORDS = `is/are/will/it's/we're/you're/we'll/it'll/you'll
   correction, redelivery, early check in, late check out, late checkout,
   land/arrive/arriving/leave/leaving/depart/start/starting/day/days early/earlier/late/later, wrong time/date,
   later/earlier than planned/scheduled/expected/advertised, instead of,
-  now depart(s)/departing/leave(s)/leaving/arrive(s)/arriving/start(s)/starting/begins/expected/due/boards/scheduled/estimated/at/kicks/sails`;
+  now depart(s)/departing/leave(s)/leaving/arrive(s)/arriving/start(s)/starting/begins/ends/expected/due/boards/scheduled/estimated/at/kicks/sails`;
 
 export const MOVE_WORDS = `rescheduled, rescheduling, rearranged, retimed, postponed, relocated, reassigned,
   brought forward, put back, ${MOVE_VERBS} to/from/until/back/up/it/our/your/the,

@@ -10,6 +10,7 @@ import {
 import * as words from '@/extraction/lexicon/notice-words';
 
 export const ACTIVITY = createPhrasePattern(ACTIVITIES);
+export const TOPIC_LEXICON = createLexicon(words.TOPIC_WORDS);
 
 const { before, after } = words.CANCELLED_CONTEXT;
 const CANCELLED = composePattern`${createPhrasePattern(before)} (?:\w+ly |now |just )?cancell?ed\b|\bcancell?ed(?: ${createPhrasePattern(after)}| ?[^\w ]|$)`;

@@ -12,6 +12,7 @@ const PROPOSAL = createPhrasePattern(PROPOSAL_WORDS);
 const MAX_FOLLOW_UP_WORDS = 7;
 const FUTURE_STATEMENT = /\bwill\b|'ll\b|\bsee you\b/i;
 const STATED_TIME = /\b(?:is|it's|be|starts?|starting|meet|meeting)(?: at)? $/i;
+const ARRIVAL = /^arriv(?:es|ing)\b/i;
 const DUE = /\bdue\b(?! to)/i;
 const FAILED_DELIVERY = /tried|attempted|unable|n't|\bnot\b/i;
 const NEW_BOOKING = /\b(?:booked|confirmed)(?: you)?(?: in)? (?:for|on)\b/i;
@@ -67,6 +68,7 @@ export function isNewDate(
   if (CANCELLATION.test(text)) return false;
   if (reading.isRebooked) return !context.isPlanPage;
   if (isCancellation(reading)) return sentence.side !== null && NEW_BOOKING.test(prefix);
+  if (sentence.side !== null && reading.isChangeAnnounced && ARRIVAL.test(prefix)) return true;
   if (FUTURE_STATEMENT.test(prefix) && date.role !== null) return true;
   return context.isRestated && (reading.isChangeAnnounced || CHANGE.test(prefix));
 }

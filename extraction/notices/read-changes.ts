@@ -73,7 +73,7 @@ function readSentence(
   context: ReadingContext,
 ): Pick<Notice, 'changes' | 'subjectDates'> {
   const { text, isCell } = sentence;
-  const hasCue = announcesChange(sentence, context);
+  const hasCue = announcesChange(text, context);
   const dates = findStatedDates(sentence);
   const identifiers = findIdentifiers(text, context.topics);
   const maskedText = maskSpans(text, [...dates, ...identifiers]);
@@ -116,7 +116,7 @@ function readSentence(
   ];
   const isInvitation = context.isConversation && !reading.isChangeAnnounced && text.includes('?');
   const isAboutPlan =
-    hasCue ||
+    (hasCue && (changes.length > 0 || !isCell)) ||
     isInvitation ||
     reading.section === 'former' ||
     (sentence.side === null && isCancellation(reading));
@@ -171,7 +171,7 @@ function addSentence(previous: Reading, sentence: Sentence, context: ReadingCont
       proposed.length > 0
         ? { side, changes: [...(reading.proposal?.changes ?? []), ...proposed] }
         : reading.proposal,
-    isChangeAnnounced: reading.isChangeAnnounced || announcesChange(sentence, context),
+    isChangeAnnounced: reading.isChangeAnnounced || announcesChange(text, context),
     isRebooked: reading.isRebooked || REBOOKING.test(text),
     section: reading.section,
     role: findLastRole(text) ?? reading.role,

@@ -12,22 +12,29 @@ import { PLAN_KINDS } from '@/domain/updates/plan-fields';
 import type { ExtractedDraft } from '@/extraction/extractor';
 import { findContactName } from '@/extraction/layout/chat';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { createLexicon, createPhrasePattern, findCategories } from '@/extraction/lexicon/lexicon';
+import { createPhrasePattern, findCategories } from '@/extraction/lexicon/lexicon';
 import {
   GROUP_WORDS,
   TOPIC_WORDS,
   WEAK_MOVE_WORDS,
   WHOLE_BOOKING_WORDS,
 } from '@/extraction/lexicon/notice-words';
-import { isConversation, isNewSuggestion, listActivities } from '@/extraction/notices/conversation';
-import { CANCELLATION, DELAY, hasCueWord, REBOOKING, STATUS } from '@/extraction/notices/cues';
+import { listChangedNouns } from '@/extraction/notices/changed-nouns';
+import { isConversation, isNewSuggestion } from '@/extraction/notices/conversation';
+import {
+  CANCELLATION,
+  DELAY,
+  hasCueWord,
+  REBOOKING,
+  STATUS,
+  TOPIC_LEXICON,
+} from '@/extraction/notices/cues';
 import { readChanges } from '@/extraction/notices/read-changes';
 import { announcesChange, type ReadingContext } from '@/extraction/notices/reading';
 import { listSentences, type Sentence } from '@/extraction/notices/sentences';
 import { groupSubjects, hasJourneyTopic, type Subject } from '@/extraction/notices/subjects';
 
 const NON_NOTICE_KINDS: readonly LeafKind[] = ['product', 'recipe', 'article', 'custom'];
-const TOPIC_LEXICON = createLexicon(TOPIC_WORDS);
 const WHOLE_BOOKING = createPhrasePattern(WHOLE_BOOKING_WORDS);
 const FORMER_SERVICE =
   /^(?:your )?(?:original|previous|old) (?:flight|train|itinerary)|\b(?:from|instead of|replaces)(?: flight| train)? \w{2,3} ?\d+\W*$/i;
@@ -65,7 +72,7 @@ function readNotice(
   context: ReadingContext,
 ): Notice | null {
   const hasPhrase = (pattern: RegExp): boolean => sentences.some(({ text }) => pattern.test(text));
-  const isAnnounced = sentences.some((sentence) => announcesChange(sentence, context));
+  const isAnnounced = sentences.some(({ text }) => announcesChange(text, context));
   // A page with a plan on it is read as that plan, unless it announces a change.
   const { isPlanPage } = context;
   const hasStatus = !isPlanPage && sentences.some(({ printedText }) => STATUS.test(printedText));
@@ -74,23 +81,27 @@ function readNotice(
   const stated = readChanges(sentences, context);
   if (isNewSuggestion(sentences, stated, context)) return null;
   const isRestated = isAnnounced && stated.changes.length === 0;
-  const hasOnlyWeakCues = !sentences.some((sentence) =>
-    announcesChange({ ...sentence, text: sentence.text.replace(WEAK_MOVE, '') }, context),
+  const hasOnlyWeakCues = !sentences.some(({ text }) =>
+    announcesChange(text.replace(WEAK_MOVE, ''), context),
   );
   if (isRestated && isPlanPage && hasOnlyWeakCues) return null;
   const reading =
     isRestated && !isPlanPage ? readChanges(sentences, { ...context, isRestated }) : stated;
   const hasWholePlan = isPlanPage && (isRestated || draft.isTicket || draft.kind === 'parcel');
+  const changedNouns = listChangedNouns(sentences, context);
+  const isRebooking = !context.isConversation && hasPhrase(REBOOKING);
   return createNotice({
     ...reading,
     identifier,
     topics: context.topics,
     isDelay: hasPhrase(DELAY),
-    isRestatement: !isCancellation(reading) && (hasWholePlan || hasPhrase(REBOOKING)),
-    isWholeBooking: sentences.some(
-      ({ text }) => CANCELLATION.test(text) && WHOLE_BOOKING.test(text) && !SINGLE_LEG.test(text),
-    ),
-    activities: listActivities(sentences, context),
+    isRestatement: !isCancellation(reading) && (hasWholePlan || isRebooking),
+    isWholeBooking:
+      changedNouns.every((noun) => noun in TOPIC_WORDS) &&
+      sentences.some(
+        ({ text }) => CANCELLATION.test(text) && WHOLE_BOOKING.test(text) && !SINGLE_LEG.test(text),
+      ),
+    changedNouns,
     correspondent: findContactName(document),
     timeZone: document.input.timeZone,
   });

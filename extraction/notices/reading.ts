@@ -31,7 +31,7 @@ export interface Reading extends Pick<Notice, 'changes' | 'subjectDates'> {
 }
 
 export function announcesChange(
-  { text }: Sentence,
+  text: string,
   { isConversation, isParcel }: ReadingContext,
 ): boolean {
   return (

@@ -13,7 +13,7 @@ import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
 
 const MAX_LABEL_LENGTH = 30;
 const SENTENCE_BOUNDARY =
-  /(?<=[.!?;])(?<!\b(?:[ap]\.m|dr|mr|mrs|ms|st|no|approx|est|dep|arr|jan|feb|mar|apr|aug|sept?|oct|nov|dec)\.) /i;
+  /(?<=[.!?;])(?<!\b(?:[ap]\.m|dr|mr|mrs|ms|st|no|approx|est|dep|arr|jan|feb|mar|apr|aug|sept?|oct|nov|dec)\.) |(?<=cancell?ed),? (?=(?:and|so|but) (?:we|you)\b)/i;
 const UNFINISHED_TEXT =
   /(?:,|\b(?:to|at|on|for|from|by|until|is|has|been|be|now|the|your|and|of|was|will))$/i;
 const CONDITION = createPhrasePattern(CONDITION_WORDS);
@@ -34,10 +34,9 @@ export interface Sentence {
 }
 
 function findLabelText(document: ScreenDocument, { lines: [line] }: Paragraph): string | null {
-  const label = [findLineBefore(document, line), findLineAbove(document, line)].find(
-    (neighbor) =>
-      neighbor && neighbor.text.length <= MAX_LABEL_LENGTH && !/[\d.!?]|: /.test(neighbor.text),
-  );
+  const label = [findLineBefore(document, line), findLineAbove(document, line)]
+    .flatMap((neighbor) => document.paragraphs.filter(({ lines }) => lines.at(-1) === neighbor))
+    .find(({ text }) => text.length <= MAX_LABEL_LENGTH && !/[\d.!?]|: /.test(text));
   return label?.text ?? null;
 }
 
@@ -75,7 +74,8 @@ function listPassages(document: ScreenDocument): { paragraph: Paragraph; text: s
     if (isContinuation) previous.text += ` ${paragraph.text}`;
     else passages.push({ paragraph, text: paragraph.text });
   }
-  return passages;
+  // The lock screen lists the newest notification first.
+  return document.interfaceRoles.has('lockScreen') ? passages.reverse() : passages;
 }
 
 /** Returns the sentences and table cells of `document` in reading order, without timestamps. */

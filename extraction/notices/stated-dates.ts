@@ -14,14 +14,14 @@ const CUE_LEXICON = createLexicon(VALUE_CUES);
 const ROLE_LEXICON = createLexicon(ROLE_WORDS);
 
 const CHANGE_VERB = composePattern`${MOVE}|${DELAY}|${REQUEST}|${REBOOKING}`;
-const DIRECTION = composePattern`(?:\b(?:to|until|till?|(?<=(?:resched|rearrang|rebook)\w+ (?:\w+ ){0,3})for)|${ARROW})(?: (?:the|an?|about|around|approx\w*|this|start at|depart at))*:? ?$`;
+const DIRECTION = composePattern`(?:\b(?:to|until|till?|so|(?<=(?:resched|rearrang|rebook)\w+ (?:\w+ ){0,3})for)|${ARROW})(?: (?:the|an?|about|around|approx\w*|this|start at|depart at))*:? ?$`;
 /** These would otherwise be read as a range or as a date. */
 const NON_DATE = createGlobalPattern(
   composePattern`${DETAIL_LABEL} \d+\b|${DURATION}|\b(?:next|following) week\b(?<!day next week)|${ARROW}`,
 );
 const HEAD_COUNT = /people|guests|party size/i;
 const CLAUSE_BREAK = /,| but | and | so /i;
-const RANGE_SEPARATOR = /\bto\b/gi;
+const RANGE_SEPARATOR = / (?=to\b)/gi;
 const BARE_HOUR =
   /(?<=\b(?:to|till?|until|from|at|it|that|do|say|about|now|of|not) |^)(1[0-2]|[1-9])(?:[.]?([0-5][05]))?(?:ish)?(?= ?[?!,]|\.?$| (?:instead|to|then|not|tonight|works|ok|is|if|please|now|rather)\b)/gi;
 const REFUSED_SUFFIX =

@@ -24,7 +24,7 @@ const UNIT_HINT = /min|hour|hr|\d ?[hm]\b|\bdays?\b|\bnight|week/i;
 const APPROXIMATION =
   /(?: (?:by|for|of|about|around|approx\w*\.?|roughly|up to|at least|an estimated|another|a further))*:?/;
 const SHIFT_VERB = /\b(?:push|mov|bump|shift|bring|brought|put|postpon)\w*(?: \w+){0,4}?/;
-const DELAY_SHIFT = composePattern`\bdelay(?:ed)?(?: is| has increased to| now)*${APPROXIMATION} (${DURATION})|(${DURATION}) delay`;
+const DELAY_SHIFT = composePattern`\bdelay(?:ed)?(?: is| has increased to| now|(?: \w+){1,2}(?= by))*${APPROXIMATION} (${DURATION})|(${DURATION}) delay`;
 const LATE_SHIFT = composePattern`(${DURATION}) (?:late|behind|early)\b`;
 const MOVE_SHIFT = composePattern`(${DURATION}) (?:later|earlier)|${SHIFT_VERB}${APPROXIMATION} (${DURATION})`;
 const EARLIER = /earl(?:y|ier)|forward|\bup (?!to)/i;

@@ -13,7 +13,7 @@ async function reconcileTickets(context: WorkflowContext, leaves: LeafSummary[])
   const isEnabled = isReminderTypeEnabled(context.getSettings(), 'ticket');
   const windows = isEnabled ? findOpenTicketWindows(leaves, now) : [];
   await context.services.system.ticketActivity?.setTickets(
-    windows.map((window) => createTicketContent(window, locale)),
+    windows.map((window) => createTicketContent(window, locale, windows)),
   );
 }
 

@@ -24,7 +24,7 @@ export interface UpdatePreview {
   /** The leaves that the user can choose between, the best first. */
   matches: LeafSummary[];
   /** The other leaves that saving changes: fellow passengers and rebooked legs. */
-  affectedLeaves: SavedLeaf[];
+  affectedLeaves: { leaf: LeafSummary; changeTexts: string[] }[];
 }
 
 /** Returns what saving `draft` would do to the stored leaves. */
@@ -48,9 +48,10 @@ export async function previewUpdate(
   // An edit in the sheet can stop the chosen leaf from matching.
   if (target !== null && choices.every(({ id }) => id !== target.id)) choices.push(target);
   const changes = await Promise.all(
-    affectedLeaves.map(async (other) =>
-      describeSavedLeaf(other, await findLeaf(database, other.id), time),
-    ),
+    affectedLeaves.map(async (other) => ({
+      leaf: summarizeLeaves(context, [other])[0],
+      changeTexts: describeSavedLeaf(other, await findLeaf(database, other.id), time).changeTexts,
+    })),
   );
   return {
     update: target && describeSavedLeaf(leaf, target, time),

@@ -30,6 +30,10 @@ describe('a company’s message', () => {
     ['Your booking has moved to Elm Hall.', ['venue Elm Hall']],
     ['Your parcel was delivered.', ['arrival 03-03', 'delivery']],
     ["We tried to deliver your parcel. We'll try again tomorrow.", ['start 03-04']],
+    ['KL 1008 now departs at 18:40. Arrives 20:05.', ['departure 18:40', 'arrival 20:05']],
+    ['Your stay now ends on March 9.', ['end 03-09']],
+    ['Your parcel was rescheduled from 03/05 to 03/08.', ['start 03-08']],
+    ['Snow has delayed your parcel by two days.', ['start by 2880']],
     ['Your flight will not operate.', ['cancellation']],
     ['Your ticket is cancelled. A refund is due by March 20.', ['cancellation']],
   ])('"%s" states %j', (message, expectedChanges) => {
@@ -90,6 +94,20 @@ test('a page that prints the plan twice states the times of its new section', ()
   expect(notice?.changes.map(formatChange)).toEqual(['departure 14:50', 'arrival 17:15']);
 });
 
+test('the top notification of a lock screen is the newest', () => {
+  const input = createScreenInput(
+    'KL 1008 now departs from gate D9.\n\nKL 1008 now departs from gate D4.',
+  );
+  const clockLines = [
+    { text: 'Wednesday, March 3', frame: { left: 230, top: 100, width: 320, height: 36 } },
+    { text: '12:00', frame: { left: 220, top: 140, width: 340, height: 130 } },
+  ];
+
+  const [{ notice }] = extractDrafts({ ...input, lines: [...clockLines, ...input.lines] });
+
+  expect(notice?.changes.map(formatChange)).toEqual(['gate D4', 'gate D9']);
+});
+
 describe('a conversation', () => {
   it.each([
     ['an accepted proposal', ['can we make it 8?', '> sure'], ['start 08:00']],
@@ -102,6 +120,7 @@ describe('a conversation', () => {
     ],
     ['a withdrawn change', ["let's make it 9", '> ok', 'never mind'], []],
     ['a shift', ['could we do an hour earlier tomorrow?', '> yes'], ['start by -60']],
+    ['a shift with its result', ['an hour later, so 8:30. ok?', '> yes'], ['start 08:30']],
     ['a question about a cancellation', ['is it cancelled?', '> no'], []],
     ['one of a group who declines', ["sorry all, I can't make it", '> shame'], []],
     ['a new suggestion', ['How about tennis on Sunday at 4pm?', '> yes'], []],

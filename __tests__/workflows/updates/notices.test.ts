@@ -7,6 +7,7 @@ import { buildChat, importScreen, listAllLeaves } from '@/test/update-builders';
 import { getArchiveNotice } from '@/workflows/archive/archive-queries';
 import { restoreLeaf } from '@/workflows/leaves/leaf-commands';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
+import { SYSTEM_RECONCILERS } from '@/workflows/system/system-reconcilers';
 import { reportDelay } from '@/workflows/trips/report-delay';
 import { undoUpdate } from '@/workflows/updates/undo-update';
 
@@ -212,6 +213,18 @@ describe('a rebooking', () => {
     ]);
   });
 
+  it('finds the old leg by its booking and route when only the new one has a number', async () => {
+    await addFlight();
+
+    await importMessage(
+      'P4QW7N: your flight to AMS was cancelled, so we moved you to KL 644 at 5:30 PM.',
+    );
+
+    expect(await listActiveSummaries(context)).toMatchObject([
+      { details: { fields: { flightNumber: 'KL 644' } } },
+    ]);
+  });
+
   it('is undone as a whole', async () => {
     const { id, fields, rawText } = await addFlight();
 
@@ -255,6 +268,15 @@ describe('a fellow passenger', () => {
     expect(
       (await listAllLeaves(context)).map((leaf) => JSON.stringify(leaf).includes('31K')),
     ).toEqual([false, true]);
+  });
+
+  it('is named on the lock-screen ticket', async () => {
+    await addFlight({ passengerName: 'Lena Brandt', seat: '8B' });
+
+    await SYSTEM_RECONCILERS.reconcileTickets(context, await listActiveSummaries(context));
+
+    const { tickets } = context.services.system.ticketActivity;
+    expect(tickets.map(({ title }) => title.split(' · ')[0]).sort()).toEqual(['Ivo', 'Lena']);
   });
 
   it('shares a delay that the user reports', async () => {

@@ -1,4 +1,4 @@
-import type { Leaf } from '@/domain/leaves/leaf';
+import type { Leaf, LeafOfKind } from '@/domain/leaves/leaf';
 import { getLeafPeriod } from '@/domain/leaves/leaf-period';
 import { clearArchiveOverrides, computeLeafSchedule } from '@/domain/leaves/lifecycle';
 import { getWeekday, type DateValue } from '@/domain/time/date-value';
@@ -9,10 +9,14 @@ import {
   compareReferences,
   listIdentifiers,
   listKnownStarts,
+  listTextWords,
   type Agreement,
 } from '@/domain/updates/matching/match';
+import { compareEndpoints } from '@/domain/updates/matching/plan-match';
+import { computeMentionShare, listNameWords } from '@/domain/updates/names';
 import { isSameIdentifier, type Notice, type PartialDate } from '@/domain/updates/notice';
 import type { Revision } from '@/domain/updates/revision';
+import { splitWords } from '@/domain/words';
 
 /** A notice, with the leaf that was read from its screenshot. */
 export interface NoticeSource {
@@ -25,6 +29,8 @@ export interface NoticeEvidence {
   identifier: Agreement;
   reference: Agreement;
   topic: Agreement;
+  /** Whether what the notice cancels or moves is this plan, and not its parking or insurance. */
+  noun: Agreement;
   day: Agreement;
   time: Agreement;
 }
@@ -56,6 +62,38 @@ export function compareIdentifier(identifier: string | null, plan: Leaf): Agreem
     : compareLists([identifier], listIdentifiers(plan), isSameIdentifier);
 }
 
+/** "To Leeds" agrees with a journey to Leeds, and conflicts with the journey back. */
+export function compareRoutes(
+  { leaf, revision }: NoticeSource,
+  { fields }: LeafOfKind<'trip'>,
+): Agreement {
+  const words = splitWords(leaf.rawText);
+  if (!isJourney(fields)) {
+    return computeMentionShare(listNameWords(fields.providerName).slice(0, 2), words) === 1 ? 1 : 0;
+  }
+  const text = ` ${words.join(' ')} `;
+  const isMentioned = (preposition: string, side: 'origin' | 'destination'): boolean =>
+    [fields[`${side}Code`], fields[`${side}Name`]]
+      .flatMap((name) => listNameWords(name).slice(0, 1))
+      .some((word) => text.includes(` ${preposition} ${word} `));
+  const isForward =
+    isMentioned('to', 'destination') ||
+    isMentioned('from', 'origin') ||
+    isMentioned('departing', 'origin');
+  const isBackward = isMentioned('to', 'origin') || isMentioned('from', 'destination');
+  if (isForward !== isBackward) return isForward ? 1 : -1;
+  const { content } = revision;
+  if (content.kind !== 'trip') return 0;
+  const origin = compareEndpoints(fields, content.fields, 'origin');
+  return Math.sign(origin + compareEndpoints(fields, content.fields, 'destination')) as Agreement;
+}
+
+function compareNouns({ changedNouns }: Notice, plan: Leaf, topic: string): Agreement {
+  // A trip's own text also lists its bags, meals and payment.
+  const planWords = plan.kind === 'trip' ? splitWords(plan.title) : listTextWords(plan);
+  return compareLists(changedNouns, [topic, ...planWords], (noun, word) => word.startsWith(noun));
+}
+
 export function collectEvidence(source: NoticeSource, plan: Leaf): NoticeEvidence {
   const { identifier, topics } = source.notice;
   const topic = plan.kind === 'trip' ? plan.fields.mode : plan.kind;
@@ -68,6 +106,7 @@ export function collectEvidence(source: NoticeSource, plan: Leaf): NoticeEvidenc
       [topic],
       Object.is,
     ),
+    noun: compareNouns(source.notice, plan, topic),
     day: compareDates(source, plan, 'date'),
     time: compareDates(source, plan, 'time'),
   };

@@ -2,26 +2,21 @@ import type { Leaf, LeafOfKind } from '@/domain/leaves/leaf';
 import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import { isJourney } from '@/domain/trips/trip-mode';
 import {
-  compareLists,
   compareTexts,
   listIdentifiers,
   listTextWords,
-  type Agreement,
   type Confidence,
   type Match,
 } from '@/domain/updates/matching/match';
 import {
   collectEvidence,
   compareIdentifier,
+  compareRoutes,
   isOverBefore,
   type NoticeEvidence,
   type NoticeSource,
 } from '@/domain/updates/matching/notice-evidence';
-import {
-  compareEndpoints,
-  computeTitleShare,
-  isVenueMentioned,
-} from '@/domain/updates/matching/plan-match';
+import { computeTitleShare, isVenueMentioned } from '@/domain/updates/matching/plan-match';
 import { computeMentionShare, isSameName, listNameWords } from '@/domain/updates/names';
 import { getFieldValue } from '@/domain/updates/plan-fields';
 import { splitWords } from '@/domain/words';
@@ -36,32 +31,13 @@ const GRACE_PERIODS_MS = { event: HOUR_MS, trip: 6 * HOUR_MS, parcel: 7 * DAY_MS
 const HEADER_ROW_COUNT = 4;
 const EVENT_WEIGHTS = { title: 2, longTitle: 3, venue: 3, correspondent: 3, day: 1.5, time: 1 };
 const MIN_LIKELY_EVENT_SCORE = 3;
+const SENDER = /\bfrom (\S+)/;
 
 function isFromCorrespondent({ notice }: NoticeSource, text: string): boolean {
   return (
     notice.correspondent !== null &&
     computeMentionShare(listNameWords(notice.correspondent), splitWords(text)) === 1
   );
-}
-
-/** "To Leeds" agrees with a journey to Leeds, and conflicts with the journey back. */
-function compareRoutes({ leaf, revision }: NoticeSource, { fields }: Trip): Agreement {
-  const words = splitWords(leaf.rawText);
-  if (!isJourney(fields)) {
-    return computeMentionShare(listNameWords(fields.providerName).slice(0, 2), words) === 1 ? 1 : 0;
-  }
-  const text = ` ${words.join(' ')} `;
-  const isMentioned = (preposition: string, side: 'origin' | 'destination'): boolean =>
-    [fields[`${side}Code`], fields[`${side}Name`]]
-      .flatMap((name) => listNameWords(name).slice(0, 1))
-      .some((word) => text.includes(` ${preposition} ${word} `));
-  const isForward = isMentioned('to', 'destination') || isMentioned('from', 'origin');
-  const isBackward = isMentioned('to', 'origin') || isMentioned('from', 'destination');
-  if (isForward !== isBackward) return isForward ? 1 : -1;
-  const { content } = revision;
-  if (content.kind !== 'trip') return 0;
-  const origin = compareEndpoints(fields, content.fields, 'origin');
-  return Math.sign(origin + compareEndpoints(fields, content.fields, 'destination')) as Agreement;
 }
 
 function matchTrip(source: NoticeSource, plan: Trip, evidence: NoticeEvidence): Match | null {
@@ -110,7 +86,9 @@ function matchParcel(source: NoticeSource, plan: Leaf, evidence: NoticeEvidence)
       Number(isFromCorrespondent(source, plan.rawText)),
     ) +
     day / 2;
-  return { confidence: score >= 1 ? 'likely' : 'possible', score };
+  const sender = SENDER.exec(source.leaf.title)?.[1] ?? null;
+  const hasOtherSender = listNameWords(sender).some((word) => !listTextWords(plan).includes(word));
+  return { confidence: score >= (hasOtherSender ? 2 : 1) ? 'likely' : 'possible', score };
 }
 
 function matchEvent(
@@ -134,10 +112,6 @@ function matchEvent(
   if (reference > 0 && day >= 0 && !isWeekly) return { confidence: 'certain', score };
   if (nameScore === 0 || (topic < 0 && titleShare < 1 && !hasVenue)) return null;
 
-  const planText = ` ${listTextWords(plan).join(' ')} `;
-  const activity = compareLists(notice.activities, [planText], (word, text) =>
-    text.includes(` ${word}`),
-  );
   const statedVenue = getFieldValue(revision.content, 'venue') as string | null;
   const venue = compareTexts(statedVenue, plan.fields.venue, isSameName);
   const isRelocation =
@@ -150,11 +124,17 @@ function matchEvent(
     day < 0 ||
     time < 0 ||
     reference < 0 ||
+    (notice.correspondent !== null && nameScore <= EVENT_WEIGHTS.title && time <= 0) ||
     (notice.isRestatement && titleShare < 0.5 && time <= 0) ||
-    (activity < 0 && time <= 0 && !(hasVenue && day > 0)) ||
     (venue < 0 && !hasVenue && !isRelocation && !isVenueDoubtful);
   const isLikely = score >= MIN_LIKELY_EVENT_SCORE && !isAnotherPlan && !isWeekly;
   return score > 0 ? { confidence: isLikely ? 'likely' : 'possible', score } : null;
+}
+
+function matchByKind(source: NoticeSource, plan: Leaf, evidence: NoticeEvidence): Match | null {
+  if (plan.kind === 'trip') return matchTrip(source, plan, evidence);
+  if (plan.kind === 'event') return matchEvent(source, plan, evidence);
+  return matchParcel(source, plan, evidence);
 }
 
 /** Returns how well the notice of `source` fits `plan`. */
@@ -172,8 +152,7 @@ export function matchNotice(source: NoticeSource, plan: Leaf): Match | null {
   // Without an identifier or its date, a notice cannot be about a plan that was captured later.
   const isOlder = (revision.sentAt ?? revision.statedAt) < plan.capturedAt;
   if (isOlder && Math.max(identifier, evidence.reference, evidence.day) <= 0) return null;
-  if (plan.kind === 'trip') return matchTrip(source, plan, evidence);
-  return plan.kind === 'event'
-    ? matchEvent(source, plan, evidence)
-    : matchParcel(source, plan, evidence);
+  const match = matchByKind(source, plan, evidence);
+  const changesAnotherThing = evidence.noun < 0 && notice.changes.length > 0;
+  return match && changesAnotherThing ? { ...match, confidence: 'possible' } : match;
 }

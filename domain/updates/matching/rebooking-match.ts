@@ -6,6 +6,7 @@ import { isSameLocalTime } from '@/domain/updates/apply-notice';
 import { compareReferences } from '@/domain/updates/matching/match';
 import {
   compareIdentifier,
+  compareRoutes,
   isOverBefore,
   type NoticeSource,
 } from '@/domain/updates/matching/notice-evidence';
@@ -14,7 +15,8 @@ import { compareEndpoints } from '@/domain/updates/matching/plan-match';
 const MAX_REBOOKING_DISTANCE_MS = 3 * DAY_MS;
 
 /** True when the notice of `source` rebooks the traveller from `plan` to another service. */
-export function isRebookedFrom({ leaf, notice, revision }: NoticeSource, plan: Leaf): boolean {
+export function isRebookedFrom(source: NoticeSource, plan: Leaf): boolean {
+  const { leaf, notice, revision } = source;
   const { content, statedAt } = revision;
   if (!notice.isRestatement || plan.kind !== 'trip' || content.kind !== 'trip') return false;
   if (compareIdentifier(notice.identifier, plan) >= 0) return false;
@@ -31,5 +33,6 @@ export function isRebookedFrom({ leaf, notice, revision }: NoticeSource, plan: L
   const sharedEndpoints = (['origin', 'destination'] as const).filter(
     (side) => compareEndpoints(plan.fields, content.fields, side) > 0,
   );
-  return reference > 0 && sharedEndpoints.length >= (isNear ? 1 : 2);
+  const isOnRoute = sharedEndpoints.length > 0 || compareRoutes(source, plan) > 0;
+  return reference > 0 && (isNear ? isOnRoute : sharedEndpoints.length === 2);
 }
