@@ -57,8 +57,11 @@ function getLastTime({ time, endTime, isMeridiemMissing }: DateEntity): string |
 function readPrintedDay(document: ScreenDocument, entity: DateEntity): LastDay {
   const { dateContext, input } = document;
   const timePhrase = findTimePhrase(document, entity);
+  // The date parser reads "Monday at midnight" as the start of Tuesday, or else of Monday.
+  const readings = [entity.date ?? [], entity.alternativeDates].flat();
+  const [date, ...otherDates] = entity.time === '00:00' ? readings.sort().slice(0, 1) : readings;
   const value = {
-    date: entity.endDate ?? entity.date ?? dateContext.referenceDate,
+    date: entity.endDate ?? date ?? dateContext.referenceDate,
     time: getLastTime(timePhrase),
     timeZone: timePhrase.timeZone ?? input.timeZone,
   };
@@ -71,7 +74,7 @@ function readPrintedDay(document: ScreenDocument, entity: DateEntity): LastDay {
     value,
     entity,
     sourceText: entity.text,
-    alternatives: entity.alternativeDates.map((date) => ({ ...value, date })),
+    alternatives: otherDates.map((otherDate) => ({ ...value, date: otherDate })),
     isDoubtful: isRelative && input.isCaptureTimeEstimated,
     features: {
       isPast: value.date < dateContext.referenceDate,

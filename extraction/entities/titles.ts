@@ -12,6 +12,9 @@ const MAX_GAP = { anchor: 0.5, caption: 0.25, neighbor: 0.06, alignment: 0.015 }
 const MAX_COUNTED_WORDS = 6;
 const MIN_NAME_LENGTH = 10;
 
+/** "Cafe · Italian" and "Brand: Northloom". */
+const CAPTION_SHAPE = /[·•]|^\w+: \S+$/;
+
 const priors = {
   ...HEADING_PRIORS,
   sizeOverBody: 2.5,
@@ -26,7 +29,6 @@ const priors = {
   hasNonNameWord: -3.5,
   isCaption: -3,
   hasAmount: -3,
-  isUnlikely: -5,
   isAligned: 1,
   nearnessToCaption: 1.5,
   nearnessToAnchor: 1.5,
@@ -40,7 +42,7 @@ interface TitleOptions {
   /** The values that follow a title, such as a price or an address. */
   anchors?: Box[];
   isHeadline?: boolean;
-  isUnlikely?: (heading: Heading) => boolean;
+  isExcluded?: (heading: Heading) => boolean;
 }
 
 /** Returns 1 when one of `boxes` is directly below `box`, falling to 0 at `maxGap`. */
@@ -51,13 +53,14 @@ function measureNearness({ bottom }: Box, boxes: Box[], maxGap: number): number 
 
 /** Returns the possible titles of a page, the best first. */
 export function rankTitles(document: ScreenDocument, options: TitleOptions): string[] {
-  const { words, anchors = [], isHeadline, isUnlikely } = options;
+  const { words, anchors = [], isHeadline, isExcluded } = options;
   const captions = document.paragraphs.filter((paragraph) =>
     listCategories([paragraph], words).includes('caption'),
   );
   const phrases = document.paragraphs.filter(({ tokens }) => tokens.length > 1);
   const prices = document.amounts.filter(({ isAmbiguous }) => !isAmbiguous && !isHeadline);
-  const candidates = listHeadings(document).map((heading) => {
+  const headings = listHeadings(document).filter((heading) => !isExcluded?.(heading));
+  const candidates = headings.map((heading) => {
     const { paragraphs, value } = heading;
     const [first, last] = [paragraphs[0], paragraphs[paragraphs.length - 1]];
     const categories = listCategories(paragraphs, words);
@@ -71,13 +74,13 @@ export function rankTitles(document: ScreenDocument, options: TitleOptions): str
       headlineSize: isHeadline && Math.min(0.5, Number(heading.features.sizeOverBody)),
       startsWithSectionName: isHeadline && first.tokens.length === 1 && last.tokens.length > 3,
       isControl: heading.features.isControl && !categories.includes('name'),
+      isSentence: isHeadline ? last.text.endsWith('.') : heading.features.isSentence,
       hasNameWord: categories.includes('name'),
       hasNonNameWord: categories.includes('nonName'),
       isCaption:
-        /[·•]/.test(value) ||
+        CAPTION_SHAPE.test(value) ||
         (captions.includes(first) && !removeTerms(words, first.tokens).length),
       hasAmount: price !== undefined && !endsWithPrice,
-      isUnlikely: isUnlikely?.(heading),
       // Text inside a picture or a map lines up with nothing.
       isAligned: phrases.some(
         (other) => other !== first && getAlignmentOffset(other, first) < MAX_GAP.alignment,

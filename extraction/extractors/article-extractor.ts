@@ -16,7 +16,7 @@ const READING_TIME_PATTERNS = [
   composePattern`(?<duration>${DURATION})\.? ?${WORDS_AFTER_READING_TIME}`,
   composePattern`${WORDS_BEFORE_READING_TIME}[:\s·•-]{1,3}(?:about |~)?(?<duration>${DURATION})(?! ago)`,
   // The time can follow the author or the site without a label: "example.com · 4 min".
-  composePattern`(?:[·•|] ?|[a-z] - |\.[a-z]{2,4}(?: \W |\n))(?=\d+ ?min)(?<duration>${DURATION})(?! ago)`,
+  composePattern`(?:[·•|] ?|\n(?=\d+ min ?[·•])|[a-z] - |\.[a-z]{2,4}(?: \W |\n))(?=\d+ ?min)(?<duration>${DURATION})(?! ago)`,
 ];
 const WORD_TOTAL = /\b(\d{1,2},\d{3}|\d{3,5}) words\b/i;
 const WORDS_PER_MINUTE = 230;

@@ -3,10 +3,9 @@ import { getWeekday } from '@/domain/time/date-value';
 import { listCategories } from '@/extraction/entities/term-context';
 import { createUncertainField, type ExtractedDraft, type Extractor } from '@/extraction/extractor';
 import { rankAddresses } from '@/extraction/extractors/place/address';
-import { readHoursText } from '@/extraction/extractors/place/hours-table';
 import { listPlaceNames } from '@/extraction/extractors/place/place-title';
 import { findDocumentLinks } from '@/extraction/layout/page-link';
-import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import type { ScreenDocument, TextRow } from '@/extraction/layout/screen-document';
 import { WEEKDAY_PREFIXES } from '@/extraction/lexicon/date-words';
 import { MENU_WORDS } from '@/extraction/lexicon/place-words';
 import { parseCoordinates } from '@/extraction/parsers/coordinates-parser';
@@ -17,13 +16,25 @@ import { createReviewHints } from '@/extraction/ranking/review-hints';
 
 const TIME_RANGE_HINT =
   /(?:\d[hap]?|[ap]\.?m\.?|noon) ?(?:-|to|till?|until|bis|à) ?(?:\d|noon|mid)|ing hours|24 hours/i;
+const WEEKDAY_ROW = /^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z.]* ?){3,7}$/i;
 const COORDINATES_HINT = /\d\.\d{4}|°.*[ns]/i;
 const TRAILING_PRICE = /(?:[a-z)][ .]{1,12}|[$£€₹] ?)\d{1,4}(?:[.,]\d{1,2})?(?: ?€|\/-)?$/i;
 const MIN_MENU_ITEM_COUNT = 3;
 
+/** Returns a row's text. Under a row of weekdays, each cell gets the day above it. */
+function formatRow({ text, lines }: TextRow, index: number, rows: TextRow[]): string {
+  const isHeader = (row?: TextRow): boolean =>
+    row !== undefined && row.lines.length > 2 && WEEKDAY_ROW.test(row.text);
+  if (!isHeader(rows[index - 1])) return isHeader(rows[index]) ? '' : text;
+  return lines
+    .map((cell, column) => `${rows[index - 1].lines[column]?.text} ${cell.text}`)
+    .join(';');
+}
+
 function findHours(document: ScreenDocument): OpeningHours {
   const weekdayName = WEEKDAY_PREFIXES[getWeekday(document.dateContext.referenceDate)];
-  return parseOpeningHours(readHoursText(document).replace(/^today\b/gim, weekdayName));
+  const text = document.rows.map(formatRow).join('\n');
+  return parseOpeningHours(text.replace(/^today\b/gim, weekdayName));
 }
 
 function findCoordinates(document: ScreenDocument): Coordinates | null {

@@ -1,13 +1,12 @@
 import { createFields } from '@/domain/leaves/leaf-fields';
 import { rankTitles } from '@/extraction/entities/titles';
 import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
-import { readIngredients } from '@/extraction/extractors/recipe/ingredients';
+import { readIngredients, readSteps } from '@/extraction/extractors/recipe/list-items';
 import {
   MEASURED_INGREDIENT,
   NON_TITLE_TEXT,
 } from '@/extraction/extractors/recipe/recipe-patterns';
 import { findRecipeSections } from '@/extraction/extractors/recipe/recipe-sections';
-import { readSteps } from '@/extraction/extractors/recipe/steps';
 import { dampCount } from '@/extraction/kind/document-features';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { RECIPE_TITLE_WORDS } from '@/extraction/lexicon/recipe-words';
@@ -20,15 +19,16 @@ function computeKindFeatures(document: ScreenDocument): Features {
 }
 
 function extractRecipe(document: ScreenDocument): ExtractedDraft[] {
-  const { ingredientLines, stepLines } = findRecipeSections(document);
-  const listTop = Math.min(...[...ingredientLines, ...stepLines].map(({ top }) => top));
-  const ingredients = readIngredients(ingredientLines);
+  const { ingredients, steps } = findRecipeSections(document);
+  const listTop = Math.min(...[...ingredients, ...steps].map(({ top }) => top));
   // A page that is scrolled to its lists shows no title.
   const titles = rankTitles(document, {
     words: RECIPE_TITLE_WORDS,
-    isUnlikely: ({ paragraphs }) => paragraphs[0].top >= listTop,
-  }).filter((title) => !NON_TITLE_TEXT.test(title) && !ingredients.includes(title));
-  const fields = createFields('recipe', { ingredients, steps: readSteps(stepLines) });
+    isExcluded: ({ value, paragraphs }) =>
+      paragraphs[0].top >= listTop || NON_TITLE_TEXT.test(value),
+  });
+  const lists = { ingredients: readIngredients(ingredients), steps: readSteps(steps) };
+  const fields = createFields('recipe', lists);
   const hints = createReviewHints({ title: titles });
   return [{ kind: 'recipe', title: titles[0] ?? 'Recipe', fields, ...hints }];
 }

@@ -24,7 +24,9 @@ export const SCAN_INSTRUCTION = createPhrasePattern(
 export const OFFER_NOUN = createPhrasePattern(`
   off, discount, cashback, cash back, back, bonus, credit, voucher, gift/egift card, to spend, rabatt, korting,
   de reduction/descuento/desconto, di sconto`);
-export const OFFER_VERB = createPhrasePattern('save, extra, take, flat, get, won, up to, upto');
+export const OFFER_VERB = createPhrasePattern(
+  'save, extra, take, have, enjoy, flat, get, won, up to, upto',
+);
 export const FREE_OFFER = createPhrasePattern(
   'free shipping/delivery, buy #/one/two get #/one free, buy #/one/two get #/one, half price, 2 for 1, 3 for 2',
 );
@@ -39,14 +41,6 @@ export const BARCODE_WORDS = createLexicon({
 export const WIFI_FORM_WORD = createPhrasePattern(`
   password, network, name, wifi, wi fi, security, show, hide, copy, share, cancel, connect(ed), join, required,
   enter, incorrect, forgot, printed, written, advanced, settings, auto join, details, access`);
-
-export const EXPIRY_WORDS = createLexicon({
-  ending: `expire(s), expired, expiring, expiry, expiration, exp, valid, validity, end(s), ending, until, til(l),
-    through, thru, by, before, last day, bis, jusqu'au, hasta, fino, ate, tot`,
-  starting:
-    'start(s), starting, valid/available from, issued, sent, received, earned, purchased, made before',
-  only: 'only',
-});
 
 /** A screen with a discount code has one of these. */
 export const DISCOUNT_HINTS =

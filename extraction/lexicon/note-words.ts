@@ -13,7 +13,7 @@ export const DEADLINE_WORDS = createLexicon({
     hand/turn it/them in, back, ship, post, mail, hold, held, move, need(s), needed, must, required, remember,
     don't forget, make sure, let us/me know, you have, to avoid, parking, parked, zahlen, uberweisen,
     payer, regler, pagar, pagare, betalen, betaal`,
-  ending: `due, deadline, overdue, expire(s), expiring, expiry, expiration, end(s), ending, closes, will close,
+  ending: `valid, due, deadline, overdue, expire(s), expiring, expiry, expiration, end(s), ending, closes, will close,
     closing, hand/turn in on, is/are/remains open until,
     lapse(s), run(s) out, renews, will/auto/automatically renew, renewal,
     last day/date/chance, be charged/billed/debited/taken/collected,

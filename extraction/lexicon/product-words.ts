@@ -49,7 +49,7 @@ export const PRODUCT_TITLE_WORDS = createLexicon({
     limited time, flash sale(s), time/items left, official store, on delivery,
     best seller, qty, quantity, inclusive of, search, price, add to, swipe, tap, learn more,
     more about, condition(s), specifications, notify me, find in/your store, write a review, payments, you,
-    your, chat, inquiry, availability, similar, also like, category, uk/us/eu #`,
+    your, chat, inquiry, availability, similar, also like, category, listing, uk/us/eu #`,
   caption: `# review(s)/rating(s)/sold, sku, sold by, brand, select size/color/colour, in stock, condition,
     men's/women's running/road/trail/training/basketball/shoes/clothing, flash sale(s), time left`,
 });

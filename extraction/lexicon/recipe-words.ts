@@ -1,6 +1,6 @@
 import { createLexicon, createPhrasePattern } from '@/extraction/lexicon/lexicon';
 
-const INGREDIENTS_TITLES = `ingredient(s), ingredient(s)/shopping list, you/you'll need, you will need,
+const INGREDIENTS_TITLES = `ingredient(s), ingredient(s)/shopping list, shopping, you/you'll need, you will need,
   what you/you'll need, what you will need, what i used, zutaten, ingredientes, ingredienti, ingredienten`;
 const STEPS_TITLES = `instruction(s), directions, method, steps, cooking instructions/directions/method/steps,
   preparation, procedure, step by step, what to do, how to, how to cook/prepare, to make, process,
@@ -16,7 +16,11 @@ export const CLOSING_TITLE = createPhrasePattern(CLOSING_TITLES);
 
 export const UNITS = `cup(s), tbsp(s), tbs, tsp(s), tablespoon(s), teaspoon(s), ml, litre(s), liter(s), g, gm,
   gram(s), kg, oz, ounce(s), lb(s), pound(s), clove(s), can(s), tin(s), stick(s), slice(s), sprig(s), egg(s),
-  onion(s), pinch, handful, bunch, large, medium`;
+  onion(s), pinch, handful, bunch, large, medium, c, t, gms, nos, piece(s)`;
+/** After a number at the start of a line, these show that a sentence has wrapped. */
+export const STEP_UNIT = createPhrasePattern(
+  'min(s), minute(s), sec(s), seconds, hour(s), hr(s), day(s), to, or, more, cm, mm, inch(es), times, equal, x',
+);
 export const NUTRIENT = createPhrasePattern(
   'protein, fat(s), carb(s), carbohydrate(s), fibre, fiber, sugars, saturates, weight, size',
 );
@@ -55,7 +59,7 @@ export const RECIPE_CONTROL = createPhrasePattern(`
   original recipe, i made it/this, did you make, tried this recipe`);
 export const RECIPE_BUTTON = createPhrasePattern(`
   save, print, pin, rate, share, metric, imperial, us, next, back, previous, more, reply, edit, delete, home,
-  featured, favorites, favourites, search, recipes, profile, settings`);
+  source, youtube, featured, favorites, favourites, search, recipes, profile, settings`);
 
 export const RECIPE_TITLE_WORDS = createLexicon({
   name: `soup, stew, curry, chilli, chili, salad, pasta, spaghetti, lasagna, lasagne, noodles, ramen, risotto, rice,

@@ -1,6 +1,6 @@
 import type { OpeningInterval } from '@/domain/leaves/leaf-fields';
 import { composePattern, createGlobalPattern } from '@/domain/pattern';
-import { WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
+import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
 import { CLOCK_TIME } from '@/extraction/parsers/dates/clock-time';
 import { repairClockDigits } from '@/extraction/parsers/digit-repair';
 import { findHoursParts, type HoursPart } from '@/extraction/parsers/hours/hours-parts';
@@ -44,6 +44,11 @@ const REWRITES = (
     ],
     // A holiday's name or a date can follow a day.
     [composePattern`(${WEEKDAY_NAME}) (?:\((?!clo|exc)[a-z '.]{1,30}\)|\d\d?/\d\d?\b)`, '$1'],
+    // "Closed Monday 5 June" is about one date.
+    [
+      composePattern`${WEEKDAY_NAME},? (?:\d\d?\w{0,2} ${MONTH_NAME}\b|${MONTH_NAME} \d\d?(?![\d:.-]))`,
+      'date',
+    ],
     [/;/, '\n'],
   ] as const
 ).map(([pattern, replacement]) => ({ pattern: createGlobalPattern(pattern), replacement }));

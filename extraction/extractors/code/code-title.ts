@@ -9,7 +9,7 @@ const AMOUNT = /(?:[$£€₹₱¥]|\brs\.? ?|\b[a-z]{0,2})\d[\d,.]{0,7}(?: ?[%�
 const SAVING = composePattern`${OFFER_VERB} (?=\S\S)(?<saving>${AMOUNT})(?=$|[\n*!.,](?!\d)| (?:on|at|with|when|today)\b)(?!\s${OFFER_NOUN})`;
 const GIFT = /^(?:(?:a |your )?free|get|buy|you won) .{8,40}$/gim;
 const OFFER = createGlobalPattern(
-  composePattern`${AMOUNT}\s?${OFFER_NOUN}|${FREE_OFFER}|${SAVING}|(?<=\n)\d\d%(?=\n)`,
+  composePattern`${AMOUNT}\s?${OFFER_NOUN}|${FREE_OFFER}|${SAVING}|(?<=\n)(?:\d\d%|(?:[$£€₹]|rm)[\d.]+)(?=\n)`,
 );
 const TERMS_HEADING = /^(?:terms|t&c|how to (?:redeem|use))/im;
 
@@ -40,7 +40,8 @@ export function listDiscountTitles(
   offer: Offer | null,
   code?: string | null,
 ): string[] {
-  const offerText = offer?.text ?? 'Discount';
+  const noun = /gift card|voucher/i.exec(document.text)?.[0].toLowerCase() ?? 'off';
+  const offerText = offer?.text.replace(/^\S*[\d%]$/, `$& ${noun}`) ?? 'Discount';
   const createTitle = ({ name }: { name: string }): string | null => {
     if (offerText.toLowerCase().includes(name.toLowerCase())) return offerText;
     return name === code ? null : `${offerText} from ${name}`;

@@ -14,7 +14,8 @@ import {
   STATUS_WORDS,
 } from '@/extraction/lexicon/note-words';
 import { rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
-import type { FieldCandidate } from '@/extraction/ranking/review-hints';
+import { rankField, type FieldCandidate } from '@/extraction/ranking/review-hints';
+import expiryWeights from '@/extraction/weights/code/expiry.generated.json';
 import weights from '@/extraction/weights/note/deadline.generated.json';
 
 const TRAILING_BADGE = composePattern`(?<!\b(?:not|be|to|request) )(?:${SETTLED_BADGE}|${SETTLED_HEADING})\W*$`;
@@ -27,7 +28,6 @@ const priors = {
   isPast: -7,
   isOverdue: 7,
   hasDeadlineLabel: 4.5,
-  hasOnSaleLabel: 3,
   hasExpiryLabel: 3,
   followsEndingWord: 3.5,
   precedesEndingWord: 2.5,
@@ -47,6 +47,21 @@ const priors = {
   isSystemScreen: 10,
 };
 const DECISION = { name: 'note/deadline', fieldName: 'deadline', priors, weights };
+
+const EXPIRY_DECISION = {
+  name: 'code/expiry',
+  fieldName: 'expiresAt',
+  priors: {
+    ...priors,
+    isPast: -2,
+    isOnlyUpcomingDate: 2.2,
+    endsRange: 2,
+    isToday: 0,
+    isPromise: -1,
+    isNone: 1.5,
+  },
+  weights: expiryWeights,
+};
 
 type DeadlineCandidate = FieldCandidate<DateValue, keyof typeof priors>;
 
@@ -68,8 +83,7 @@ function createCandidate(
     features: {
       ...features,
       isOverdue: isOverdue && features.isPast,
-      hasDeadlineLabel: hasLabel(entity, 'deadline'),
-      hasOnSaleLabel: hasLabel(entity, 'onSale'),
+      hasDeadlineLabel: hasLabel(entity, 'deadline', 'onSale'),
       hasExpiryLabel: hasLabel(entity, 'expiry'),
       // In "must be received by 4 May", "received" labels no past event.
       hasRecordLabel: features.hasRecordLabel && !isLimit,
@@ -86,6 +100,12 @@ function createCandidate(
         !hasLabel(entity, 'onSale', 'deadline'),
     },
   };
+}
+
+/** An offer's end is worded like a deadline, and an offer rarely has another date. */
+export function rankExpiryDates(document: ScreenDocument): Ranking<DeadlineCandidate> {
+  const candidates = listLastDays(document).map((day) => createCandidate(document, day, false));
+  return rankField(document, EXPIRY_DECISION, candidates);
 }
 
 export function rankDeadlines(document: ScreenDocument): Ranking<DeadlineCandidate> {

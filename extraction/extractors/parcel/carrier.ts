@@ -33,7 +33,7 @@ export function listNamedCarriers({ paragraphs }: ScreenDocument): CarrierName[]
 }
 
 function readLeadingName(text: string, features: CarrierCandidate['features']): CarrierCandidate[] {
-  const name = LEADING_NAME.exec(text)?.[0] ?? '';
+  const name = LEADING_NAME.exec(text)?.[0].replace(/ (?:standard|ground|economy).*/i, '') ?? '';
   const [knownName] = findCarrierNames(tokenizeText(name));
   if (knownName) return [{ value: knownName, features: { ...features, isKnownName: true } }];
   if (name.length < 3 || NON_CARRIER_WORD.test(name) || name.replace(CARRIER_SUFFIX, '') === '')
@@ -46,28 +46,21 @@ export function rankCarriers(
   namedCarriers: CarrierName[],
   number: TrackingCandidate | null,
 ): Ranking<CarrierCandidate> {
-  const isNumberLine = (text: string): boolean =>
-    number?.sourceText !== undefined && text.endsWith(number.sourceText);
-  return rankField(document, DECISION, [
-    ...namedCarriers.map((value) => ({
-      value,
-      features: {
-        isKnownName: true,
-        isShop: value === 'Amazon',
-        ownsFormat: value === number?.carrier,
-      },
-    })),
-    ...(number?.carrier ? [{ value: number.carrier, features: { ownsFormat: true } }] : []),
-    ...listPossibleCarriers(number?.value ?? '').map((value) => ({
-      value,
-      isDoubtful: true,
-      features: { passesCheckDigit: true },
-    })),
-    ...findLabelledTexts(document, 'carrier').flatMap(({ text }) =>
-      readLeadingName(text, { hasCarrierLabel: true }),
-    ),
-    ...document.lines
-      .filter(({ text }) => CARRIER_SUFFIX.test(text) || isNumberLine(text))
-      .flatMap(({ text }) => readLeadingName(text, { precedesNumber: isNumberLine(text) })),
-  ]);
+  const candidates: CarrierCandidate[] = namedCarriers.map((value) => ({
+    value,
+    features: { isKnownName: true, isShop: value === 'Amazon' },
+  }));
+  if (number?.carrier) candidates.push({ value: number.carrier, features: { ownsFormat: true } });
+  for (const value of listPossibleCarriers(number?.value ?? '')) {
+    candidates.push({ value, isDoubtful: true, features: { passesCheckDigit: true } });
+  }
+  for (const { text } of findLabelledTexts(document, 'carrier')) {
+    candidates.push(...readLeadingName(text, { hasCarrierLabel: true }));
+  }
+  for (const { text } of document.lines) {
+    const precedesNumber = number?.sourceText !== undefined && text.endsWith(number.sourceText);
+    if (precedesNumber || CARRIER_SUFFIX.test(text))
+      candidates.push(...readLeadingName(text, { precedesNumber }));
+  }
+  return rankField(document, DECISION, candidates);
 }

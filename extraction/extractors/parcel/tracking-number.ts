@@ -16,7 +16,8 @@ import type { Ranking } from '@/extraction/ranking/rank-candidates';
 import { rankField, type FieldCandidate } from '@/extraction/ranking/review-hints';
 import weights from '@/extraction/weights/parcel/tracking-number.generated.json';
 
-const LENGTH = { min: 6, usual: 10, max: 40 };
+const PLAUSIBLE_LENGTH = /^.{6,40}$/;
+const MIN_USUAL_LENGTH = 10;
 const MAX_CANDIDATE_COUNT = 30;
 /** A group has a digit, and is no part of a time, a date or a decimal. */
 const GROUP = /(?:[a-z]{1,4}-)?[a-z]{0,8}\d[a-z\d]{0,40}(?:-[a-z\d]{1,10}){0,6}\b(?![:/.,]\d)/;
@@ -27,23 +28,23 @@ const NUMBER_PATTERNS = [
   composePattern`\b${GROUP}`,
   composePattern`\b${GROUPS}`,
   composePattern`\b(?:(?:[a-z] ){2,3}|${LETTERS} )?${GROUPS}`,
-  composePattern`\b(?:(?:[a-z] ){2}|(?=\w\w? )${LETTERS} )?${GROUPS}(?: [a-z] [a-z]\b| ${LETTERS})`,
+  composePattern`\b(?:(?:[a-z] ){2}|(?=\w\w? )${LETTERS} )?${GROUPS}(?: [a-z] [a-z]\b| (?=\w\w?\b)${LETTERS})`,
   /\b\w(?: \w\b){7,40}|\((?:420|00|9\d)\)[\d ()]{18,44}\d/,
 ].map(createGlobalPattern);
 
-/** A whole word at either end, or a group after one that is long enough by itself. */
-const NEIGHBOR = /^[a-z]{3,} | [a-z]{3,}$|\w{10} /i;
+/** A whole word at the start, or a group after one that is long enough by itself. */
+const NEIGHBOR = /^[a-z]{3,} |\w{10} /i;
 
 const priors = {
   hasValidFormat: 7,
   hasFormatWithoutCheckDigit: 2.5,
   hasTrackingLabel: 5,
+  hasReferenceLabel: 1.5,
   hasOtherLabel: -5,
   isOtherValue: -4,
   isShort: -3,
   isPartOfLongerNumber: -1.5,
   includesNeighbor: -3,
-  readingOrder: -0.5,
   isNone: -2,
 };
 const DECISION = { name: 'parcel/tracking-number', fieldName: 'trackingNumber', priors, weights };
@@ -54,12 +55,9 @@ export interface TrackingCandidate extends FieldCandidate<string, keyof typeof p
 }
 
 function findNumberSpans({ text }: Paragraph): TextSpan[] {
-  if (!/\d ?\d ?\d/.test(text)) return [];
+  if (!/\d\w? ?\d/.test(text)) return [];
   const matches = NUMBER_PATTERNS.flatMap((pattern) => findMatches(text, pattern)).filter(
-    ([number]) => {
-      const { length } = normalizeTrackingNumber(number);
-      return length >= LENGTH.min && length <= LENGTH.max;
-    },
+    ([number]) => PLAUSIBLE_LENGTH.test(normalizeTrackingNumber(number)),
   );
   return [...new Map(matches.map((match) => [match[0], getSpan(match)])).values()];
 }
@@ -75,7 +73,7 @@ function parseCandidate(text: string, carriers: CarrierName[]): TrackingCandidat
     features: {
       hasValidFormat: match?.isValid,
       hasFormatWithoutCheckDigit: match?.isValid === false,
-      isShort: value.replaceAll('-', '').length < LENGTH.usual,
+      isShort: value.replaceAll('-', '').length < MIN_USUAL_LENGTH,
     },
   };
 }
@@ -87,28 +85,19 @@ function listPrintedNumbers(
 ): TrackingCandidate[] {
   const { dates, amounts, addresses, phoneNumbers } = document;
   const otherValues = [...dates, ...amounts, ...addresses, ...phoneNumbers];
-  const paragraphs = [...new Set(entities.map(({ paragraph }) => paragraph))];
   return entities.map((entity) => {
     const { text } = entity;
     const candidate = parseCandidate(text, carriers);
+    const covers = (other: Entity): boolean =>
+      other !== entity && other.text.length >= text.length && isOverlapping(other, entity);
     const features = {
       ...candidate.features,
       hasTrackingLabel: hasLabel(entity, 'trackingNumber'),
+      hasReferenceLabel: carriers.length > 0 && hasLabel(entity, 'reference'),
       hasOtherLabel: hasDirectLabel(entity, 'orderNumber', 'phoneNumber', 'otherAddress'),
-      isOtherValue:
-        !candidate.carrier &&
-        !/^\w{10,}$/.test(text) &&
-        otherValues.some(
-          (other) => other.text.length >= text.length && isOverlapping(other, entity),
-        ),
-      isPartOfLongerNumber: entities.some(
-        (other) =>
-          other.text.length > text.length &&
-          !NEIGHBOR.test(other.text) &&
-          isOverlapping(other, entity),
-      ),
+      isOtherValue: !candidate.carrier && !/^\w{10,}$/.test(text) && otherValues.some(covers),
+      isPartOfLongerNumber: entities.some((other) => covers(other) && !NEIGHBOR.test(other.text)),
       includesNeighbor: candidate.carrier === undefined && NEIGHBOR.test(text),
-      readingOrder: paragraphs.indexOf(entity.paragraph) / paragraphs.length,
     };
     const isGuess = !features.hasValidFormat && !features.hasTrackingLabel;
     return { ...candidate, features, isDoubtful: candidate.isDoubtful || isGuess };
@@ -126,7 +115,7 @@ export function rankTrackingNumbers(
     return /^\w*\d\w*$/.test(textBelow) ? text + textBelow : [];
   });
   const verifiedNumbers = [...document.input.barcodes, ...wrappedTexts]
-    .filter(({ length }) => length <= LENGTH.max)
+    .filter((text) => PLAUSIBLE_LENGTH.test(text))
     .map((text) => parseCandidate(text, carriers))
     .filter(({ features }) => features.hasValidFormat);
   return rankField(document, DECISION, [

@@ -34,7 +34,7 @@ export function listPlaceNames(
     anchors: document.lines
       .filter((line) => line === address?.line || RATING.test(line.text))
       .slice(0, 1),
-    isUnlikely: ({ value }) => address?.value?.includes(value) ?? false,
+    isExcluded: ({ value }) => address?.value?.includes(value) ?? false,
   }).map((heading) => heading.replace(NAME_AFFIX, ''));
   return [
     ...labelledNames,

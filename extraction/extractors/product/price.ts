@@ -20,8 +20,6 @@ const MAX_AMOUNT_COUNT = 40;
 // Distances are in image widths.
 const MAX_PAIR_GAP = { horizontal: 0.2, vertical: 0.05 };
 const MAX_BUTTON_GAP = 0.02;
-const MAX_CENTS_GAP = 0.02;
-const WHOLE_AMOUNT = /^[$£€] ?[\d,]+(?<!,\d\d)$/;
 /** Recognition drops a currency symbol, or reads it as another sign. */
 const UNMARKED_NUMBER =
   /(?<=^| )(?:[^\w\s(#+-]|[a-z](?=\d+[.,]\d\d))?(?<amount>[1-9][\d,]{1,8}(?:\.\d\d)?|\d[.,]\d\d)(?=$| (?![a-z]{4}|(?:[gm]l?|gb)\b))/gi;
@@ -54,37 +52,32 @@ type Amount = Entity & {
 export type PriceCandidate = FieldCandidate<Money, PriceFeature> & { amount?: Amount };
 
 function findUnmarkedAmounts(document: ScreenDocument): Amount[] {
-  const { locale } = document.input;
-  const otherValues = [...document.amounts, ...document.dates, ...document.phoneNumbers];
+  const { amounts, dates, phoneNumbers, input } = document;
+  const printed = amounts.find(({ isAmbiguous, text }) => !isAmbiguous || /^\D\D \d/.test(text))
+    ?.money.currency;
   return collectEntities(document, ({ text }) =>
     findMatches(text, UNMARKED_NUMBER).flatMap((match) => {
-      const hasForeignComma = locale.startsWith('en') && /,\d\d$/.test(match[0]);
-      const money = parseAmount(
-        match.groups?.amount ?? '',
-        hasForeignComma ? 'EUR' : getLocaleCurrency(locale),
-      );
+      const hasForeignComma = input.locale.startsWith('en') && /,\d\d$/.test(match[0]);
+      const currency = printed ?? (hasForeignComma ? 'EUR' : getLocaleCurrency(input.locale));
+      const money = parseAmount(match.groups?.amount ?? '', currency);
       return money ? { ...getSpan(match), money, isUnmarked: true } : [];
     }),
-  ).filter((amount) => !otherValues.some((other) => isOverlapping(other, amount)));
+  ).filter(
+    (amount) =>
+      ![...amounts, ...dates, ...phoneNumbers].some((other) => isOverlapping(other, amount)),
+  );
 }
 
-/** Raised cents are recognised as a cell of their own, or joined to the units: "$2499" under "was $29.99". */
+/** Raised cents can be joined to the units: "$2499" under "was $29.99". */
 function restoreCents(document: ScreenDocument, amount: Amount): Amount {
-  const { text, line, money } = amount;
-  if (!WHOLE_AMOUNT.test(text)) return amount;
-  const beside = line.text.endsWith(text) ? findLineBeside(document, line) : null;
-  if (beside && /^\d\d$/.test(beside.text) && beside.left - line.right < MAX_CENTS_GAP) {
-    return { ...amount, money: { ...money, minorUnits: money.minorUnits + Number(beside.text) } };
-  }
-  const minorUnits = money.minorUnits / 100;
-  const isFormerPrice = (other: Amount): boolean =>
-    findTermContext(document, WORDS_BEFORE_PRICE, other).previous.includes('former') &&
-    other.money.minorUnits < money.minorUnits / 10;
-  const hasLostPoint = /\d{4}/.test(text) && document.amounts.some(isFormerPrice);
-
-  return hasLostPoint
-    ? { ...amount, money: { ...money, minorUnits }, alternatives: [money] }
-    : amount;
+  const { text, money } = amount;
+  const showsScale = (other: Amount): boolean =>
+    other.money.minorUnits === money.minorUnits / 100 ||
+    (other.money.minorUnits < money.minorUnits / 10 &&
+      findTermContext(document, WORDS_BEFORE_PRICE, other).previous.includes('former'));
+  if (!/^\D{1,3}\d{3,}$/.test(text) || !document.amounts.some(showsScale)) return amount;
+  const restored = { ...money, minorUnits: money.minorUnits / 100 };
+  return { ...amount, money: restored, alternatives: [money] };
 }
 
 function computeWordFeatures(document: ScreenDocument, amount: Amount): Features<PriceFeature> {
@@ -151,7 +144,7 @@ export function rankPrices(document: ScreenDocument): Ranking<PriceCandidate> {
       !prices.includes(amount) || amount.isUnmarked || Boolean(amount.features.isLabelledFormer),
     features: {
       ...amount.features,
-      sizeOfLargest: Math.min(1, amount.line.relativeHeight / largestHeight),
+      sizeOfLargest: Math.min(1.5, amount.line.relativeHeight / largestHeight),
       isFirst: amount === prices[0],
       isHigherOfPair: isHigherOfPair(amount, prices),
       isAfterRecommendations: heading !== undefined && amount.line.top > heading.top,

@@ -1,158 +1,88 @@
 import { foldText } from '@/domain/words';
-import type { ListLine } from '@/extraction/extractors/recipe/list-items';
-import {
-  BULLET,
-  CLOSING_HEADING,
-  INGREDIENTS_HEADING,
-  INSTRUCTION,
-  INTERFACE_TEXT,
-  MEASURED_INGREDIENT,
-  QUANTITY,
-  STEP_NUMBER,
-  STEPS_HEADING,
-} from '@/extraction/extractors/recipe/recipe-patterns';
-import { getWidth } from '@/extraction/layout/box';
+import * as patterns from '@/extraction/extractors/recipe/recipe-patterns';
 import { parseAddressBar } from '@/extraction/layout/page-link';
 import { joinText } from '@/extraction/layout/rows';
-import type { ScreenDocument, TextLine, TextRow } from '@/extraction/layout/screen-document';
+import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 
-interface RecipeSections {
-  ingredientLines: ListLine[];
-  stepLines: ListLine[];
-}
+type Section = 'ingredients' | 'steps' | 'notes';
+/** A heading's role is the section that it starts. */
+type Role = Section | 'tabs' | 'interface' | 'ingredient' | 'instruction' | 'text';
 
-/** In image widths. */
-const PAGE_WRAP_EDGE = 0.86;
-const MIN_PROSE_LENGTH = 28;
-const ADVERTISEMENT = /^(?:advertisement|sponsored|ad)$/i;
-const INLINE_HEADING = /^(ingredients|method|directions|instructions): (.{8,})$/i;
-const EXPLICIT_STEP = /^(?:step ?\d|1[.)] (?:[a-z]+,? ){4})/i;
-
-function isHeading(row: TextRow, heading: RegExp): boolean {
-  return row.lines.some(({ text }) => heading.test(foldText(text)) && !text.endsWith('.'));
-}
-
-function hasBothHeadings(row: TextRow): boolean {
-  return isHeading(row, INGREDIENTS_HEADING) && isHeading(row, STEPS_HEADING);
-}
-
-function isContent(row: TextRow, previousRow?: TextRow): boolean {
-  if (ADVERTISEMENT.test(row.text)) return false;
-  if (isHeading(row, INGREDIENTS_HEADING) || isHeading(row, STEPS_HEADING)) return true;
-  const isAdvertised =
-    ADVERTISEMENT.test(previousRow?.text ?? '') &&
-    !BULLET.test(row.text) &&
-    !MEASURED_INGREDIENT.test(row.text) &&
-    !/^\d[.)]/.test(row.text) &&
-    !isInstruction(row);
-  return !isAdvertised && !INTERFACE_TEXT.test(row.text) && parseAddressBar(row.text) === null;
-}
-
-function isListItem({ text }: TextRow): boolean {
-  return BULLET.test(text) || QUANTITY.test(text);
-}
-
-function isInstruction({ text }: TextRow): boolean {
-  if (EXPLICIT_STEP.test(text)) return true;
-  const sentence = text.replace(BULLET, '').replace(STEP_NUMBER, '');
-  return INSTRUCTION.test(sentence) && !MEASURED_INGREDIENT.test(text);
-}
-
-function mergeCells({ text, lines }: TextRow): TextLine {
-  const widestLine = lines.reduce((widest, line) =>
-    getWidth(line) > getWidth(widest) ? line : widest,
-  );
-  return { ...widestLine, text, left: lines[0].left, right: lines[lines.length - 1].right };
+function getRole(cells: TextLine[]): Role {
+  const text = joinText(cells, ' ');
+  const hasHeading = (heading: RegExp): boolean =>
+    cells.some((cell) => heading.test(foldText(cell.text)));
+  const hasSteps = hasHeading(patterns.STEPS_HEADING);
+  if (hasHeading(patterns.INGREDIENTS_HEADING)) return hasSteps ? 'tabs' : 'ingredients';
+  if (hasSteps) return 'steps';
+  if (hasHeading(patterns.CLOSING_HEADING)) return 'notes';
+  if (patterns.INTERFACE_TEXT.test(text) || parseAddressBar(text) !== null) return 'interface';
+  if (patterns.MEASURED_INGREDIENT.test(text)) return 'ingredient';
+  const sentence = text.replace(patterns.BULLET, '').replace(patterns.STEP_NUMBER, '');
+  return patterns.FIRST_STEP.test(text) || patterns.INSTRUCTION.test(sentence)
+    ? 'instruction'
+    : 'text';
 }
 
 /** Puts the ingredients above the steps when a wide page prints them side by side. */
-function stackColumns(rows: TextRow[]): TextRow[] {
-  const headingsIndex = rows.findIndex(hasBothHeadings);
-  if (headingsIndex === -1) return rows;
-  const [leftHeading, rightHeading] = rows[headingsIndex].lines;
-  const isInRightColumn = ({ left }: TextLine): boolean =>
-    left > (leftHeading.right + rightHeading.left) / 2;
-  const selectColumn = (isRight: boolean): TextRow[] =>
-    rows
-      .slice(headingsIndex)
-      .map(({ lines }) => lines.filter((line) => isInRightColumn(line) === isRight))
-      .filter((lines) => lines.length > 0)
-      .map((lines) => ({ text: joinText(lines, ' '), lines }));
-  const rightColumn = selectColumn(true);
-  return rightColumn.some(isInstruction) ? [...selectColumn(false), ...rightColumn] : rows;
-}
-
-/** Both headings on one row are tabs, so the rows below tell which list is shown. */
-function resolveTabs(row: TextRow, index: number, rows: TextRow[]): TextRow[] {
-  if (!hasBothHeadings(row)) return [row];
-  const nextRows = rows.slice(index + 1, index + 4);
-  const showsIngredients =
-    nextRows.some(({ text }) => MEASURED_INGREDIENT.test(text)) && !nextRows.some(isInstruction);
-  const lines = row.lines.filter(({ text }) => INGREDIENTS_HEADING.test(text));
-  return showsIngredients ? lines.map((line) => ({ text: line.text, lines: [line] })) : [];
-}
-
-/** Splits "Method: Mash the beans." into a heading and its first line. */
-function splitInlineHeading(row: TextRow): TextRow[] {
-  const parts = INLINE_HEADING.exec(row.text)?.slice(1);
-  return parts?.map((text) => ({ text, lines: [{ ...mergeCells(row), text }] })) ?? [row];
-}
-
-function takeUntil(rows: TextRow[], isEnd: (row: TextRow) => boolean): TextRow[] {
-  const endIndex = rows.findIndex(isEnd);
-  return endIndex === -1 ? rows : rows.slice(0, endIndex);
-}
-
-/** Without a heading, the list starts at the run of items that holds the first measured one. */
-function findIngredientsStart(rows: TextRow[]): number {
-  const headingIndex = rows.findIndex((row) => isHeading(row, INGREDIENTS_HEADING));
-  if (headingIndex !== -1) return headingIndex + 1;
-  const leadingRows = takeUntil(rows, (row) => isHeading(row, STEPS_HEADING) || isInstruction(row));
-  let index = leadingRows.findIndex(({ text }) => MEASURED_INGREDIENT.test(text));
-  while (index > 0 && isListItem(rows[index - 1])) index--;
-  return index;
-}
-
-function findStepsStart(rows: TextRow[], ingredientsStart: number): number {
-  // A title such as "How to make dal" also reads as a heading, so the search starts at the ingredients.
-  const headingIndex = rows.findIndex(
-    (row, index) => index >= ingredientsStart && isHeading(row, STEPS_HEADING),
+function stackColumns(rows: TextLine[][]): TextLine[][] {
+  const index = rows.findIndex((row) => row.length > 1 && getRole(row) === 'tabs');
+  if (index === -1) return rows;
+  const boundary = (rows[index][0].right + rows[index][1].left) / 2;
+  const [leftColumn, rightColumn] = [false, true].map((isRight) =>
+    rows.slice(index).map((row) => row.filter(({ left }) => left > boundary === isRight)),
   );
-  if (headingIndex !== -1) return headingIndex + 1;
-  return rows.findIndex((row, index) => index >= ingredientsStart && isInstruction(row));
+  const hasSteps = rightColumn.map(getRole).includes('instruction');
+  return hasSteps ? [...leftColumn, ...rightColumn].filter(({ length }) => length > 0) : rows;
 }
 
-/** A section can repeat its own heading: "Ingredients for the sauce". */
-function readSection(rows: TextRow[], startIndex: number, ownHeading: RegExp): ListLine[] {
-  if (startIndex === -1) return [];
-
-  const headings = [INGREDIENTS_HEADING, STEPS_HEADING, CLOSING_HEADING];
-  const sectionRows = rows.slice(startIndex).filter((row) => !isHeading(row, ownHeading));
-  const lines = takeUntil(sectionRows, (row) =>
-    headings.some((heading) => isHeading(row, heading)),
-  ).map(mergeCells);
-  // A framed screenshot or a card has a narrower column than a full page.
-  const proseEdges = lines
-    .filter(({ text }) => text.length > MIN_PROSE_LENGTH)
-    .map(({ right }) => right);
-  const wrapEdge =
-    proseEdges.length < 3 ? PAGE_WRAP_EDGE : Math.min(PAGE_WRAP_EDGE, Math.max(...proseEdges));
-  return lines.map((line) => ({ ...line, wrapEdge }));
+/** Splits a row of several ingredients, and "Method: Mash the beans." */
+function splitRow(cells: TextLine[]): TextLine[][] {
+  if (
+    cells.filter(({ text }) => /^\S{1,5} [a-z\d]/i.test(text) && /^[\dl] |^\d\//.test(text))
+      .length > 1
+  ) {
+    return cells.map((cell) => [cell]);
+  }
+  const parts = patterns.INLINE_HEADING.exec(cells[0].text)?.slice(1);
+  return parts?.map((text) => [{ ...cells[0], text }]) ?? [cells];
 }
 
-export function findRecipeSections(document: ScreenDocument): RecipeSections {
-  const rows = stackColumns(document.rows)
-    .flatMap(resolveTabs)
-    .flatMap(splitInlineHeading)
-    .filter((row, index, allRows) => isContent(row, allRows[index - 1]));
-  const ingredientsStart = findIngredientsStart(rows);
-  const stepsStart = findStepsStart(rows, ingredientsStart);
-  return {
-    ingredientLines: readSection(
-      stepsStart === -1 ? rows : rows.slice(0, stepsStart),
-      ingredientsStart,
-      INGREDIENTS_HEADING,
-    ),
-    stepLines: readSection(rows, stepsStart, STEPS_HEADING),
-  };
+/** Each returned line is a whole row, so a quantity or a number in its own cell is included. */
+export function findRecipeSections(document: ScreenDocument): Record<Section, TextLine[]> {
+  const rows = stackColumns(document.rows.map(({ lines }) => lines)).flatMap(splitRow);
+  const roles = rows.map(getRole);
+  const sections: Record<Section, TextLine[]> = { ingredients: [], steps: [], notes: [] };
+  let section: Section | null = null;
+  for (const [index, cells] of rows.entries()) {
+    const [role, ...laterRoles] = roles.slice(index);
+    const text = joinText(cells, ' ');
+    if (role === 'ingredients' || role === 'steps' || role === 'notes') {
+      // A title such as "How to make dal" also reads as a heading.
+      if (role !== 'steps' || !laterRoles.includes('ingredients')) section = role;
+      continue;
+    }
+    // Without a heading, a list starts at its first item.
+    const isItem = role === 'tabs' || patterns.LIST_ITEM.test(text);
+    const startsIngredients =
+      role === 'ingredient' || (isItem && laterRoles.slice(0, 2).includes('ingredient'));
+    const hasLines = sections.ingredients.length + sections.steps.length > 0;
+    if (!laterRoles.includes('ingredients') && section !== 'notes') {
+      if (role === 'instruction' && !laterRoles.includes('steps')) section = 'steps';
+      else if (startsIngredients && !hasLines) section = 'ingredients';
+    }
+    const isAdvertised =
+      role === 'text' &&
+      patterns.ADVERTISEMENT.test(rows[index - 1]?.[0].text) &&
+      !patterns.LIST_MARKER.test(text);
+    if (section === null || role === 'tabs' || role === 'interface' || isAdvertised) continue;
+    const [longest] = [...cells].sort((first, second) => second.text.length - first.text.length);
+    sections[section].push({
+      ...longest,
+      text,
+      left: cells[0].left,
+      right: cells[cells.length - 1].right,
+    });
+  }
+  return sections;
 }
