@@ -24,13 +24,12 @@ const CUED_NAME = createGlobalPattern(
   composePattern`${WORD_BEFORE_SENDER}:? (${NAME})(?=${NAME_END})|\byour (${NAME}) ${WORD_AFTER_SENDER}`,
 );
 /** "Pizza Yard", "Pizza Yard <hi@example.com>" and "Pizza Yard: your table is ready". */
-const LEADING_NAME = composePattern`^(${NAME})(?:$| <| ${WORD_AFTER_SENDER}$|(: (?:\S+ ){3}))`;
+const LEADING_NAME = composePattern`^(${NAME})(?:$| <| ${WORD_AFTER_SENDER}$|: (?:\S+ ){3})`;
 const RECIPIENT = /^to(?::| ?me\b)/i;
 
 const priors = {
   isInHeader: 4,
   isFirstLine: 1.5,
-  startsMessage: 1.5,
   hasCue: 2,
   repeatCount: 1.2,
   distanceFromTop: -1.5,
@@ -49,30 +48,21 @@ interface Sender {
 
 function canBeSender(name: string): boolean {
   const tokens = tokenizeText(name);
-  return (
-    tokens.some(({ word }) => word.length > 2) &&
-    !tokens.some(
-      ({ word }) => FUNCTION_WORDS.has(word) && name.toLowerCase().split(' ').includes(word),
-    ) &&
-    !isControlText(tokens) &&
-    findTerms(NON_SENDER_WORDS, tokens).length === 0
-  );
+  const hasFunctionWord = name.split(' ').some((word) => FUNCTION_WORDS.has(word.toLowerCase()));
+  if (name.length < 3 || hasFunctionWord || isControlText(tokens)) return false;
+  return findTerms(NON_SENDER_WORDS, tokens).length === 0;
 }
 
 function listLeadingNames(document: ScreenDocument): Sender[] {
   const recipientLine = document.lines.find(({ text }) => RECIPIENT.test(text));
   const headerLine = recipientLine && findLineAbove(document, recipientLine);
   const contactName = findContactName(document);
-  const valueLines = [...document.dates, ...document.addresses]
-    .filter(({ index }) => index === 0)
-    .map(({ line }) => line);
   return document.lines.slice(0, MAX_LINE_COUNT).flatMap((line) => {
-    const [, name, message] = LEADING_NAME.exec(line.text) ?? [];
-    if (name === undefined || valueLines.includes(line)) return [];
+    const [, name] = LEADING_NAME.exec(line.text) ?? [];
+    if (name === undefined || document.dates.some((date) => date.line === line)) return [];
     const features = {
       isInHeader: line === headerLine || name === contactName,
       isFirstLine: line.index === 0,
-      startsMessage: message !== undefined,
       hasCue: document.lines[line.index - 1]?.text.replace(WORD_BEFORE_SENDER, '').length <= 1,
     };
     return { name, line, features };

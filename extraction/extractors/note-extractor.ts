@@ -6,6 +6,9 @@ import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import type { Features } from '@/extraction/ranking/rank-candidates';
 import { createReviewHints } from '@/extraction/ranking/review-hints';
 
+/** A date that is only the best guess for a note is no evidence that the screenshot is one. */
+const MAX_NONE_PROBABILITY = 0.2;
+
 /** Keeps the cells of a row on one line, so that values stay in the order of their labels. */
 function formatText({ paragraphs }: ScreenDocument): string {
   const parts = paragraphs.map(({ text, lines }, index) => {
@@ -17,9 +20,10 @@ function formatText({ paragraphs }: ScreenDocument): string {
 
 /** An invitation also has a deadline, but its event comes after it. */
 function computeKindFeatures(document: ScreenDocument): Features {
-  const { best } = rankDeadlines({ ...document, onDecision: undefined });
+  const { best, candidates } = rankDeadlines({ ...document, onDecision: undefined });
   const deadline = best?.value;
-  if (!deadline) return {};
+  const none = candidates.find(({ value }) => value === null);
+  if (!deadline || (none?.probability ?? 0) > MAX_NONE_PROBABILITY) return {};
   const hasLaterDate = document.dates.some(({ date }) => date !== null && date > deadline.date);
   return {
     hasDeadline: !hasLaterDate,

@@ -10,17 +10,16 @@ export const DEADLINE_WORDS = createLexicon({
     renew, cancel, sign(ed), complete(d), fill, upload, file, apply, enrol(l), register, respond, reply,
     confirm, verify, update, accept, claim, book, order, choose, vote, appeal, finish, bring, provide,
     collect, collection, pick up, pickup, drop off, pick/drop it/them up/off, hand/turn in,
-    hand/turn it/them in, back, ship, post, mail, hold, held, move, need(s), needed, must, required, remember,
+    hand/turn it/them in, back, ship, post, mail, hold, held, keep, move, need(s), needed, must, required, remember,
     don't forget, make sure, let us/me know, you have, to avoid, parking, parked, zahlen, uberweisen,
     payer, regler, pagar, pagare, betalen, betaal`,
   ending: `valid, due, deadline, overdue, expire(s), expiring, expiry, expiration, end(s), ending, closes, will close,
     closing, hand/turn in on, is/are/remains open until,
     lapse(s), run(s) out, renews, will/auto/automatically renew, renewal,
     last day/date/chance, be charged/billed/debited/taken/collected,
-    be suspended/deleted/disconnected/cancelled/canceled, first charge/payment, billing starts, on sale,
+    be suspended/deleted/disconnected/cancelled/canceled, first/next charge/payment, billing starts, on sale,
     presale, pre/general/public sale, we'll/will take/collect/charge/debit, autopay, direct debit,
-    registration/enrollment/enrolment/booking/signup opens, tickets available`,
-  opening: 'open, are/is/we open, hours, opens, available from, unlocks, start(s), began, begin(s)',
+    registration/enrollment/enrolment/booking/signup opens, entries open, tickets available`,
   promise: `arrive(s), arriving, delivery, deliver(ed), get it, ships, dispatched, ready, expected, estimated,
     posted, announced, refund(ed), credited, processed, receive, appear, hear, get back to, be in touch, allow,
     we'll/will reply/respond/contact/email/review, business/working days`,
@@ -35,8 +34,9 @@ export const STATUS_WORDS = createLexicon({
     graded, turned/handed in, nothing more/else to do/pay, nothing to pay, no further action,
     no action/payment needed/required/due/is, refund/return complete(d)/issued/processed, refund/return is complete,
     application/submission/return received/submitted, item(s)/book(s) returned,
-    session/parking/trial ended, subscription/trial/membership cancelled/canceled, was/been picked up, you paid,
-    has ended, now closed`,
+    session/parking/trial ended, subscription/trial/membership cancelled/canceled, was/been/order picked up, you paid,
+    has ended, now closed,
+    no/longer/don't/not need to, were due`,
   outstanding: `pay now/early/online/bill/invoice/card/balance, pay my/your, make a payment, amount/payment/total due,
     minimum payment, unpaid, outstanding, not paid/submitted/graded/returned, not been/yet paid/submitted,
     please pay/return/submit/renew/sign/complete/send/pick/collect/drop, ready for/to, balance/new/now due,
@@ -52,7 +52,9 @@ export const STATUS_WORDS = createLexicon({
 /** Alone in a cell or before a date, these are the status of a bill or a task. */
 export const SETTLED_BADGE = createPhrasePattern('paid, settled, submitted, returned, refunded');
 /** These are also a status at the end of a heading. */
-export const SETTLED_HEADING = createPhrasePattern('complete(d), renewed, received, collected');
+export const SETTLED_HEADING = createPhrasePattern(
+  'complete(d), renewed, received, collected, cancelled, canceled',
+);
 
 /** What a notice is about. With its sender, it makes a title: "Northgate Gas bill". */
 export const NOTICE_SUBJECT = createPhrasePattern(`

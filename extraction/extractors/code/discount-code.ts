@@ -23,7 +23,6 @@ const MAX_CANDIDATE_COUNT = 100;
 const priors = {
   hasInlineLabel: 4,
   hasCellLabel: 2.5,
-  hasOtherLabel: -5,
   followsInstruction: 1.5,
   precedesPurpose: 2,
   isByCopyButton: 2,
@@ -31,7 +30,6 @@ const priors = {
   hasLettersAndDigits: 3,
   isUpperCase: 1.5,
   isFirstRow: -2,
-  endsWithOffer: 1.5,
   isNone: 3,
 };
 const DECISION = { name: 'code/code-text', fieldName: 'codeText', priors, weights };
@@ -63,7 +61,6 @@ function createCandidate(
   const features = {
     hasInlineLabel: hasCodeLabel && label?.position === 'inline',
     hasCellLabel: hasCodeLabel && label?.position !== 'inline' && isAlone,
-    hasOtherLabel: hasDirectLabel(entity, 'otherCode', 'orderNumber', 'reference'),
     followsInstruction: previous.includes('instruction'),
     precedesPurpose: next.includes('purpose'),
     isByCopyButton: isAlone && nearbyRows.some((row) => COPY_BUTTON.test(row.text)),
@@ -71,7 +68,6 @@ function createCandidate(
     isAlone,
     hasLettersAndDigits: LETTERS_AND_DIGITS.test(value),
     isUpperCase: !/[a-z]/.test(text) && /[a-z]/.test(document.text),
-    endsWithOffer: offerDigits !== '' && value !== offerDigits && value.endsWith(offerDigits),
   };
   const alternatives = value === text ? [] : [text];
   return { value, sourceText: text, isDoubtful: isTruncated, alternatives, features };

@@ -23,8 +23,10 @@ const LEADING_BADGE = composePattern`^\W*${SETTLED_BADGE}(?:\W*$|:? (?:on |\d|${
 const ZERO_BALANCE =
   /(?:\b(?:amount|total|balance) due|\n(?:current |new )?balance):?\s\D{0,3}0[.,]00/i;
 
-const priors = {
+const DATE_PRIORS = {
   ...LAST_DAY_PRIORS,
+  isOnlyUpcomingDate: 1.6,
+  endsRange: 0,
   isPast: -7,
   isOverdue: 7,
   hasDeadlineLabel: 4.5,
@@ -36,12 +38,14 @@ const priors = {
   isLimitOfTask: 4,
   isToday: -2,
   isPromise: -5,
-  isOpening: -2,
+};
+const priors = {
+  ...DATE_PRIORS,
   isNone: 3.5,
   isAboutObligation: -1.5,
-  isSettled: 11,
-  hasSettledBadge: 10,
-  hasZeroBalance: 12,
+  isSettled: 12,
+  hasSettledBadge: 12,
+  hasZeroBalance: 13,
   isOutstanding: -1.5,
   isReceipt: 5,
   isSystemScreen: 10,
@@ -51,15 +55,7 @@ const DECISION = { name: 'note/deadline', fieldName: 'deadline', priors, weights
 const EXPIRY_DECISION = {
   name: 'code/expiry',
   fieldName: 'expiresAt',
-  priors: {
-    ...priors,
-    isPast: -2,
-    isOnlyUpcomingDate: 2.2,
-    endsRange: 2,
-    isToday: 0,
-    isPromise: -1,
-    isNone: 1.5,
-  },
+  priors: { ...DATE_PRIORS, isPast: -2, endsRange: 2, isToday: 0, isPromise: -1, isNone: 1.5 },
   weights: expiryWeights,
 };
 
@@ -94,10 +90,6 @@ function createCandidate(
       isLimitOfTask: isLimit && [...before, ...after].includes('task'),
       isToday: day.value.date === document.dateContext.referenceDate && day.value.time === null,
       isPromise: before.filter((category) => !/limit/i.test(category)).at(-1) === 'promise',
-      isOpening:
-        before.includes('opening') &&
-        !features.isOnlyUpcomingDate &&
-        !hasLabel(entity, 'onSale', 'deadline'),
     },
   };
 }
@@ -125,7 +117,8 @@ export function rankDeadlines(document: ScreenDocument): Ranking<DeadlineCandida
     hasZeroBalance: ZERO_BALANCE.test(document.text),
     isSystemScreen: document.interfaceRoles.has('lockScreen') || isMessageList(document),
   };
-  const mayBeSettled = hasBadge || statuses.includes('settled');
+  // A conversation mentions deadlines that are over as freely as those that are not.
+  const mayBeSettled = hasBadge || statuses.includes('settled') || document.messages.length > 1;
   const candidates = days
     .map((day) => ({ ...day, isDoubtful: day.isDoubtful || mayBeSettled }))
     .map((day) => createCandidate(document, day, statuses.includes('overdue')));

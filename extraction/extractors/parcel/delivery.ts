@@ -1,5 +1,4 @@
 import { shiftDate, type DateValue } from '@/domain/time/date-value';
-import { hasLabel } from '@/extraction/entities/labels';
 import { LAST_DAY_PRIORS, listLastDays, type LastDay } from '@/extraction/entities/last-days';
 import { findTermContext, listCategories } from '@/extraction/entities/term-context';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
@@ -18,9 +17,7 @@ const priors = {
   isCounted: -5,
   isCountdown: 0,
   isOnlyUpcomingDate: 2.5,
-  hasDeliveryLabel: 1.5,
   followsForecast: 4,
-  followsOutForDelivery: 2.5,
   followsOtherStatus: -3,
   isDayDelivered: 8,
   isImpliedToday: 2.5,
@@ -63,9 +60,7 @@ function createCandidate(document: ScreenDocument, day: LastDay): DeliveryCandid
     alternatives: day.alternatives?.map(removeTime),
     features: {
       ...day.features,
-      hasDeliveryLabel: hasLabel(day.entity, 'delivery'),
-      followsForecast: status === 'forecast',
-      followsOutForDelivery: status === 'outForDelivery' || status === 'outForDeliveryStage',
+      followsForecast: status === 'forecast' || status === 'outForDelivery',
       followsOtherStatus: status === 'earlierStage' || status === 'unrelated',
       isDayDelivered: followsDelivered && day.value.date <= referenceDate,
     },

@@ -37,9 +37,7 @@ const NEIGHBOR = /^[a-z]{3,} |\w{10} /i;
 
 const priors = {
   hasValidFormat: 7,
-  hasFormatWithoutCheckDigit: 2.5,
   hasTrackingLabel: 5,
-  hasReferenceLabel: 1.5,
   hasOtherLabel: -5,
   isOtherValue: -4,
   isShort: -3,
@@ -72,7 +70,6 @@ function parseCandidate(text: string, carriers: CarrierName[]): TrackingCandidat
     isDoubtful: match ? !match.isValid : FULLY_LISTED_CARRIERS.includes(carriers[0]),
     features: {
       hasValidFormat: match?.isValid,
-      hasFormatWithoutCheckDigit: match?.isValid === false,
       isShort: value.replaceAll('-', '').length < MIN_USUAL_LENGTH,
     },
   };
@@ -93,7 +90,6 @@ function listPrintedNumbers(
     const features = {
       ...candidate.features,
       hasTrackingLabel: hasLabel(entity, 'trackingNumber'),
-      hasReferenceLabel: carriers.length > 0 && hasLabel(entity, 'reference'),
       hasOtherLabel: hasDirectLabel(entity, 'orderNumber', 'phoneNumber', 'otherAddress'),
       isOtherValue: !candidate.carrier && !/^\w{10,}$/.test(text) && otherValues.some(covers),
       isPartOfLongerNumber: entities.some((other) => covers(other) && !NEIGHBOR.test(other.text)),

@@ -1,5 +1,4 @@
 import { composePattern } from '@/domain/pattern';
-import { findLabelledTexts } from '@/extraction/entities/entity';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { STREET_TYPE } from '@/extraction/lexicon/address-words';
 import type { Ranking } from '@/extraction/ranking/rank-candidates';
@@ -12,7 +11,6 @@ const STREET = composePattern`^\d{1,5},? [a-z]{2}|[a-z]{4}\.?,? \d{1,4}[a-z]?(?:
 
 const priors = {
   isParsedAddress: 5,
-  hasAddressLabel: 3,
   hasStreet: 2.5,
   isPartial: -4,
   readingOrder: -1.5,
@@ -34,7 +32,6 @@ export function rankAddresses(document: ScreenDocument): Ranking<AddressCandidat
       readingOrder: Math.log2(1 + index),
     },
   }));
-  const labelledLines = findLabelledTexts(document, 'address').map(({ line }) => line);
   const unparsed = document.lines
     .filter(
       (line) => SHORT_LIST.test(line.text) && !document.dates.some((date) => date.line === line),
@@ -44,7 +41,6 @@ export function rankAddresses(document: ScreenDocument): Ranking<AddressCandidat
       line,
       isDoubtful: true,
       features: {
-        hasAddressLabel: labelledLines.includes(line),
         hasStreet: STREET.test(line.text),
       },
     }));

@@ -3,7 +3,6 @@ import { findMatches } from '@/domain/pattern';
 import { collectEntities, isOverlapping, type Entity } from '@/extraction/entities/entity';
 import { findTermContext, listCategories } from '@/extraction/entities/term-context';
 import { getHorizontalOverlap, getVerticalGap } from '@/extraction/layout/box';
-import { findLineBeside } from '@/extraction/layout/neighbors';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import {
   PRODUCT_PAGE_WORDS,
@@ -34,7 +33,6 @@ const priors = {
   isHigherOfPair: -3,
   isAfterRecommendations: -3,
   isBesideButton: 1.5,
-  isInSentence: -1.5,
   isAmbiguous: -3.5,
   isUnmarked: -4,
   isPlainInteger: -3,
@@ -93,7 +91,6 @@ function computeWordFeatures(document: ScreenDocument, amount: Amount): Features
     isRate: previous.includes('instalment') || next.includes('rate'),
     isUnrelated:
       isSigned || next.includes('unrelated') || (!startsRow && previous.includes('unrelated')),
-    isInSentence: line.text.replace(/[^a-z]/gi, '').length > (isUnmarked ? 5 : 24),
     isAmbiguous,
     isUnmarked,
     isPlainInteger: /^\d+$/.test(text),
