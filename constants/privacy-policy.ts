@@ -23,7 +23,7 @@ const SECTIONS: { title: string; paragraphs: Paragraph[] }[] = [
     title: 'What stays on your device',
     paragraphs: [
       'Nableaf keeps a copy of each screenshot you catch, the text in it, your leaves and your settings in its own storage on your device. Reading, search, Ask and reminders all run there. We do not collect, sell or share any of it.',
-      'The text and image of a private leaf are left out of lists, search, notifications, widgets and your watch.',
+      'Details of your leaves can appear in your device’s search, in notifications, on the lock screen and on your watch. The text and image of a private leaf never appear there, or in Nableaf’s own lists and search.',
     ],
   },
   {
@@ -39,11 +39,11 @@ const SECTIONS: { title: string; paragraphs: Paragraph[] }[] = [
   {
     title: 'When Nableaf goes online',
     paragraphs: [
-      'To check a price, Nableaf loads the product’s page without cookies. That shop sees a visit from your internet address.',
+      'When you check a price, or open the store page of a product that you watch, Nableaf loads that page without cookies. That shop sees a visit from your internet address.',
       'The map loads only after you agree. Mapbox sees your internet address and the area you look at, and counts the use with an identifier. You can withdraw your agreement in Settings.',
       'Before a translation, your device may download a language from Apple or Google. The text is translated on your device.',
       'Your app store takes the payment for Pro and tells Nableaf whether you have it. We never see your payment details.',
-      '“Search for this” opens DuckDuckGo in your browser, which receives the leaf’s title.',
+      '“Search for this” opens DuckDuckGo in your browser, which receives the leaf’s title, or a parcel’s tracking number.',
       'Some system voices speak through an online service, so cook mode never reads a private leaf aloud. When you open a link, get directions or share something, the other app receives that one item. These services have their own privacy policies.',
       {
         android:
