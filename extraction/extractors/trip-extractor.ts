@@ -12,6 +12,7 @@ import {
 } from '@/extraction/extractors/trip/choice';
 import { findLegOutlines } from '@/extraction/extractors/trip/leg-outlines';
 import { chooseLegs } from '@/extraction/extractors/trip/legs';
+import { isWrittenRoute } from '@/extraction/extractors/trip/locations';
 import { findBarcodeLegs } from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
 import { findFlightCandidates } from '@/extraction/extractors/trip/parsers/flight-number-parser';
 import { stackCards } from '@/extraction/extractors/trip/side-by-side';
@@ -142,8 +143,8 @@ function computeKindFeatures(screenDocument: ScreenDocument): Features {
   const routes = outlines.flatMap(({ route }) => route.selected ?? []);
   const hasCodeRoute = routes.some(({ features }) => features.codeCount === 2);
   const hasRoute = routes.some(
-    ({ features }) =>
-      features.isWritten ||
+    ({ features, origin, destination }) =>
+      isWrittenRoute(origin, destination) ||
       features.mirrorsTimes ||
       features.roleCount === 2 ||
       features.knownCount === 2,

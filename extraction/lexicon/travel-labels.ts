@@ -6,7 +6,8 @@ const BOOKING_NUMBER = `booking/reservation/confirmation/conf/res code/number/no
   codigo/numero de/da reserva/confirmacion/confirmacao, numero/reference/code de reservation/confirmation/dossier,
   dossier, dossier voyage, codice/numero prenotazione, codice/numero di prenotazione/conferma,
   boekingsnummer, boekingscode, reserveringsnummer, bevestigingsnummer`;
-const TICKET_NUMBER = `ticket, eticket, etkt, ticket/eticket number/no/id/code, number of e ticket`;
+const TICKET_NUMBER = `ticket, eticket, etkt, ticket/eticket number/no/id/code, transaction/receipt number/no,
+  number of e ticket`;
 
 /** The rows of the label table for journeys and stays. */
 export const TRAVEL_LABELS = {
@@ -26,9 +27,10 @@ export const TRAVEL_LABELS = {
     'return, returning, return date/time, retour, vuelta, ritorno, volta, ruckflug, ruckfahrt',
   cutoff: `gate(s)/boarding/door(s)/counter/desk close(s)/closing/closure, boarding end(s), bag/baggage drop,
     bag/baggage drop off/ends/closes/opens, check in opens/closes/ends/deadline/until, last/latest check in,
-    at the latest, at/to the airport/gate/station/port, free cancellation, cancellation policy,
+    at the latest, reporting, reporting time, at/to the airport/gate/station/port, free cancellation, cancellation policy,
     annahmeschluss, cierre de puerta(s), chiusura gate, fermeture, fin de l'embarquement, gate sluit`,
-  issueDate: 'date/time of issue/booking/change/purchase, data de emissao, buchungsdatum',
+  issueDate:
+    'date/time of issue/booking/change/purchase, booked date, data de emissao, buchungsdatum',
   travelTime: `duration, layover, stopover, flying/travel/journey/connection/total time,
     boarding/boards/departs/departure/departing/arrives/lands/landing in, dauer, duree, duracion, durata,
     duracao, reistijd`,
@@ -54,5 +56,6 @@ export const TRAVEL_LABELS = {
   /** Their values look like a seat, a gate or a reference. */
   otherTravelValue: `boarding group/zone, group, grp, zone, seq, sequence, class, cabin, coach,
     carriage, wagen, voiture, carrozza, arrival/arr gate/terminal, arrived/arrives at gate, belt, baggage, bag(s),
-    aircraft, pin, passport, flyer/membership/member/loyalty number/no, frequent flyer, fare, fare basis`,
+    aircraft, pin, passport, flyer/membership/member/loyalty number/no, frequent flyer, fare, fare basis,
+    payment/transaction/bank/upi ref/reference`,
 };

@@ -28,11 +28,12 @@ const REFERENCE_DECISION = {
     ...LABEL_PRIORS,
     isNone: 3.4,
     hasCarrierLabel: 3,
-    hasNumberLabel: 1,
-    hasTicketLabel: -2.5,
-    isFlightTicketNumber: -4,
+    hasNumberLabel: 2,
+    hasTicketLabel: -2,
+    isFlightTicketNumber: -7,
     followsIssuer: 3,
     isLocator: 1.5,
+    isUnlabelledCode: 3.5,
     isWordLike: -1.5,
     isShort: -3.5,
     isFlightNumber: -6,
@@ -50,8 +51,9 @@ const REFERENCE_ROLES = ['reference', 'ticketNumber', 'orderNumber'] as const;
 const REFERENCE =
   /\b(?<![@$£€₹+]|\d[:,])(?:\d{3,4}(?: \d{3,4}){1,3}\b|[a-z\d]+(?:-[a-z\d]+|\.\d{3,})*)(?![\w@']|[:,.]\d|\.[a-z]{3}\b)/gi;
 /** "#83312907", "AMADEUS: K2M9QD" and "DL/GH7TY2". */
-const ISSUER_PREFIX = /(?:#|\b(?:amadeus|sabre|galileo|airline):|: ?[a-z\d]{2}\/) ?$/i;
-const UNLABELLED_FORM = /^(?=.{5}).*\d|^(?=.{6}$).*[^aeiouy]{4}/i;
+const ISSUER_PREFIX = /(?:[#:]|: ?[a-z\d]{2}\/) ?$/i;
+const UNLABELLED_FORM = /^(?=.{4}).*\d|^(?=.{6}$).*[^aeiouy]{4}/i;
+const CODE_FORM = /^[a-z]{2,4}-\d{5,}$|^(?=\w{6,8}$)(?=[a-z]).*\d[a-z]/i;
 const WORD_ENDING = /[aeiou].*(?:ed|ing|ion)$/i;
 const GREETING = /^(?:dear|hello|hi),? /i;
 const NAME_FORM = composePattern`^${HONORIFIC}|^[a-z-]+\/[a-z ]+$`;
@@ -62,7 +64,7 @@ function isReferenceForm(
   { hasCapitals }: TripDocument,
   { 0: text, input, index }: RegExpExecArray,
 ): boolean {
-  if (/\d/.test(text)) return text.length >= 3 && text.length <= 24;
+  if (/\d/.test(text)) return text.length >= 2 && text.length <= 24;
   if (
     !/^[a-z]{5,8}$|^(?=.*[^aeiouy]{5})[a-z]{9,10}$/i.test(text) ||
     (hasCapitals && text !== text.toUpperCase())
@@ -88,13 +90,17 @@ function computeReferenceFeatures(
   return {
     ...computeLabelFeatures(document, entity, ...REFERENCE_ROLES),
     hasCarrierLabel: hasLabel(entity, 'carrierReference'),
-    hasNumberLabel: hasLabel(entity, 'bookingNumber'),
+    hasNumberLabel: hasLabel(entity, 'bookingNumber', 'ticketNumber'),
     hasTicketLabel,
     isFlightTicketNumber:
       hasTicketLabel && document.mode === 'flight' && /^[\d -]{10,}$/.test(text),
     followsIssuer: ISSUER_PREFIX.test(getTextBefore(paragraph.text, entity)),
     isLocator: !isWordLike && /^(?=.*[a-z])\w{6}$/i.test(text),
     isWordLike: isWordLike && (text.length === 6 ? 1 : 3),
+    isUnlabelledCode:
+      !entity.label &&
+      CODE_FORM.test(text) &&
+      !document.flights.some((flight) => isOverlapping(flight, entity)),
     isShort: text.length < 5,
     isFlightNumber: document.flights.some(
       (flight) => flight.isCertain && isOverlapping(flight, entity),

@@ -30,9 +30,9 @@ const CONTEXT_CELL = /^(?!was$)\D{1,30}$/i;
 export const LABEL_PRIORS = {
   isAfterLabel: 6,
   isUnderLabel: 5.5,
-  isOverLabel: 2,
+  isOverLabel: 4.2,
   isNearLabel: 2.5,
-  hasOtherLabel: -3,
+  hasOtherLabel: -4.5,
 };
 
 export function findLabelEntities(document: ScreenDocument): LabelEntity[] {
@@ -88,6 +88,8 @@ export function computeLabelFeatures(
     return { isAfterLabel: isDirect, isNearLabel: isDirect, hasOtherLabel: !isDirect };
   }
   const rolesAbove = label?.position === 'below' ? label.roles : findColumnRoles(document, entity);
+  // The label of a time over a code is the caption of the row above it.
+  const isCaptionAbove = rolesAbove.includes('departure') || rolesAbove.includes('arrival');
   const isAfterLabel = isDirect && label?.position === 'before' && entity.index <= 2;
   const term = document.labelEntities
     .filter((item) => hasRole(item.categories) && compareEntities(item, entity) < 0)
@@ -98,7 +100,7 @@ export function computeLabelFeatures(
     isOverLabel: hasRole(findColumnRoles(document, entity, findLineBelow)),
     isNearLabel: term && getRowOffset(entity, term) <= MAX_LABEL_ROW_DISTANCE,
     hasOtherLabel:
-      (rolesAbove.length > 0 && !hasRole(rolesAbove)) ||
+      (rolesAbove.length > 0 && !hasRole(rolesAbove) && !isCaptionAbove) ||
       (label?.position === 'before' && !isDirect),
   };
 }

@@ -31,7 +31,7 @@ const PRIORS = {
   isNone: 4,
   hasTypicalForm: 2,
   isOnlyTypicalCell: 3,
-  isQuantity: -4,
+
   isNewValue: 3,
   isLaterValue: -3,
   isAtDestination: -4,
@@ -43,7 +43,7 @@ const LETTER = /(?<!n\/)(?!n\/a)[a-z](?:\/[a-z])?(?= ?[,·•|)]|$| gate)/;
 
 function createForm(pattern: RegExp): RegExp {
   return createGlobalPattern(
-    composePattern`(?<![\w'$£€₹+]|\d[:.,]|\w-)${pattern}${NUMBER_END}(?!')`,
+    composePattern`(?<![\w'$£€₹+]|\d[:.,]|\b\w{1,3}-)${pattern}${NUMBER_END}(?!')`,
   );
 }
 
@@ -89,7 +89,7 @@ const FIELDS: DetailField[] = [
   {
     name: 'trip/service',
     fieldName: 'serviceNumber',
-    priors: { ...PRIORS, hasTypicalForm: 8, isQuantity: -0.5 },
+    priors: { ...PRIORS, hasTypicalForm: 8 },
     weights: serviceWeights,
     role: 'vehicle',
     form: createForm(composePattern`(?:${TRAIN_TYPE} |[a-z]{1,3})?\d{1,5}`),
@@ -130,15 +130,13 @@ function chooseDetail(
     .filter((entity) => findOwningLeg(document, outlines, entity) === outline);
   let hasLabelledValue = false;
   const candidates = sortEntities(entities).map((entity) => {
-    const { paragraph, line, text, label } = entity;
+    const { paragraph, line, text } = entity;
     const hasTypicalForm = typicalForm.test(text);
     const features = {
       ...computeLabelFeatures(document, entity, role),
       hasTypicalForm,
       isOnlyTypicalCell:
         hasTypicalForm && text === line.text && labels.length === 0 && flights.length > 0,
-      isQuantity:
-        label?.position !== 'inline' && /^\d+ [a-z]{3}/i.test(paragraph.text.slice(entity.index)),
       isNewValue: hasTypicalForm && NEW_VALUE_PREFIX.test(getTextBefore(paragraph.text, entity)),
       isLaterValue: hasLabelledValue,
       isAtDestination:

@@ -1,5 +1,5 @@
 import { findCitiesInName } from '@/domain/time/city-search';
-import { countDaysBetween } from '@/domain/time/date-value';
+import type { Entity } from '@/extraction/entities/entity';
 import { hasDirectLabel, hasLabel } from '@/extraction/entities/labels';
 import type { Selection } from '@/extraction/extractors/trip/choice';
 import {
@@ -24,7 +24,6 @@ import {
 } from '@/extraction/extractors/trip/position';
 import { isSameValue, type ScheduleEntity } from '@/extraction/extractors/trip/schedule-entities';
 import type { Flight, TripDocument } from '@/extraction/extractors/trip/trip-document';
-import { MAX_PAST_DAYS } from '@/extraction/parsers/dates/calendar';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
 import {
   NONE_CANDIDATE,
@@ -47,11 +46,12 @@ export interface Route extends Candidate<keyof typeof ROUTE_PRIORS> {
 const FLIGHT_PRIORS = {
   ...POSITION_PRIORS,
   isNone: -0.5,
-  isCertain: 6,
+  isCertain: 7.5,
   isWholeLine: 2,
   hasTypicalForm: 2.5,
   hasFlightLabel: 2,
   hasOtherLabel: -2.5,
+
   isInOrder: 2,
   hasOtherOrigin: -3.5,
 };
@@ -67,12 +67,13 @@ const ROUTE_PRIORS = {
   roleCount: 1.2,
   wrongRoleCount: -2.5,
   size: 1,
-  isWritten: 1,
+
   isWrittenOverland: 2.5,
   isSameRow: 2,
   isMixedForm: -1,
   rowDistance: -0.5,
   sizeDifference: -2,
+
   skippedCount: -1,
   mirrorsTimes: 2.5,
   arrivalDistance: -1,
@@ -92,7 +93,7 @@ const DAY_PRIORS = {
   hasOtherLabel: -4,
   isNamedDay: -2.5,
   isInRange: -1,
-  isLongPast: -2.5,
+  isPast: -2,
 };
 const DECISIONS = {
   flight: {
@@ -142,18 +143,8 @@ export function selectFlights(
   return assignCandidates<FlightCandidate>(document, DECISIONS.flight, candidatesByLeg);
 }
 
-function computePairFeatures(
-  locations: LocationEntity[],
-  ends: LocationEntity[],
-): Route['features'] {
-  const [first, second] = ends;
-  const skipped = locations
-    .slice(locations.indexOf(first), locations.indexOf(second))
-    .filter(
-      (other) => other.airports.length > 0 && !ends.some((end) => isSameLocation(end, other)),
-    );
+function computePairFeatures(first: LocationEntity, second: LocationEntity): Route['features'] {
   return {
-    isWritten: isWrittenRoute(first, second),
     isSameRow:
       first.paragraph === second.paragraph ||
       isLeftColumn(first, second) ||
@@ -161,7 +152,6 @@ function computePairFeatures(
     isMixedForm: !first.code !== !second.code,
     rowDistance: measureDistance(first, [second]),
     sizeDifference: Math.abs(measureSize(first) - measureSize(second)),
-    skippedCount: skipped.length,
   };
 }
 
@@ -190,11 +180,16 @@ function listRoutes({ locations, mode }: TripDocument, legCount: number): Route[
   ].sort(([first], [second]) => compareEntities(first, second));
   return groups.map((ends) => {
     const [first, second] = [ends[0], ends.at(1)];
+    const isSkipped = (other: Entity): boolean =>
+      compareEntities(first, other) < 0 && compareEntities(other, second ?? first) < 0;
     const [origin, destination] = isReversed(first, second) ? [second, first] : [first, second];
     const features = {
-      ...(second ? computePairFeatures(locations, ends) : { isOneEnd: true }),
+      ...(second ? computePairFeatures(first, second) : { isOneEnd: true }),
       // Stops are often streets, and a train shows its terminus, so "Leeds to York" is better evidence.
       isWrittenOverland: mode !== 'flight' && legCount === 1 && isWrittenRoute(first, second),
+      skippedCount: known.filter(
+        (other) => isSkipped(other) && !ends.some((end) => isSameLocation(end, other)),
+      ).length,
       codeCount: ends.filter(({ code }) => code).length,
       knownCount: ends.filter((end) => known.includes(end)).length,
       unknownCount: ends.filter((end) => !known.includes(end) && !(end.code && end.airports[0]))
@@ -225,7 +220,10 @@ function computeLegFeatures(
       getRowOffset(origin, start) === getRowOffset(destination, end) &&
       (origin.line === destination.line) === (start.line === end.line),
     arrivalDistance: end && measureDistance(destination, [end]),
-    isWithFlight: flight?.line === origin.line && origin.paragraph === destination.paragraph,
+    isWithFlight:
+      flight?.line === origin.line &&
+      origin.role !== 'destination' &&
+      origin.paragraph === destination.paragraph,
   };
 }
 
@@ -280,7 +278,7 @@ export function selectDay(
         day.role && !['departure', 'boarding', legIndex > 0 && 'return'].includes(day.role),
       isNamedDay: !isCalendarForm(day.phrase.dateForm),
       isInRange: day.phrase.endDate !== null || listOnRow(days, day).length > 2,
-      isLongPast: countDaysBetween(day.value, dateContext.referenceDate) > MAX_PAST_DAYS,
+      isPast: day.value < dateContext.referenceDate,
     };
     return { value: day.value, features, day };
   });

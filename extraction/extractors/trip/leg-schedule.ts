@@ -151,7 +151,8 @@ function chooseArrival(
       ]
     : [];
   const value = printedValues.find((printed) => getDurationMs(printed) > 0) ?? next;
-  if (getDurationMs(value) === 0) return;
+  // A time that is dated before the departure is that of the booking.
+  if (getDurationMs(value) === 0 || (date && date < addDays(departAt.date, -1))) return;
   const isTooLong =
     getDurationMs(value) > MAX_DURATION_MS[value === next && start ? 'undated' : 'dated'];
   const day = {
@@ -180,5 +181,7 @@ export function chooseSchedule(document: TripDocument, source: ScheduleSource): 
   const departAt = combineDayAndTime(day, chooseDepartureTime(document, source), originTimeZone);
   if (departAt.value === null) return { departAt };
   const boardingAt = boarding && createChoice(resolveBoarding(boarding, departAt.value));
-  return { departAt, boardingAt, arriveAt: chooseArrival(document, source, departAt.value) };
+  const arriveAt = chooseArrival(document, source, departAt.value);
+  if (arriveAt && day.isUncertain) arriveAt.isUncertain = true;
+  return { departAt, boardingAt, arriveAt };
 }

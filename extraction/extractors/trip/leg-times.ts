@@ -12,7 +12,10 @@ import {
   measureDistance,
   measureSize,
 } from '@/extraction/extractors/trip/position';
-import type { ScheduleEntity } from '@/extraction/extractors/trip/schedule-entities';
+import {
+  MAX_CLOCK_ROW_INDEX,
+  type ScheduleEntity,
+} from '@/extraction/extractors/trip/schedule-entities';
 import type { TripDocument } from '@/extraction/extractors/trip/trip-document';
 import { isCentered } from '@/extraction/layout/box';
 import { parseMinutes } from '@/extraction/parsers/dates/clock-time';
@@ -30,8 +33,8 @@ export interface TimePair extends Candidate<keyof typeof PRIORS> {
 const PRIORS = {
   isOneTime: -3.5,
   labelCount: 2,
-  wrongLabelCount: -5,
-  sectionLabelBalance: 0.7,
+  hasWrongLabel: -5,
+
   hasUnknownLabel: -3,
   size: 1,
   locationDistance: -0.7,
@@ -41,11 +44,11 @@ const PRIORS = {
   splitsRow: -2,
   rowDistance: -0.2,
   sizeDifference: -2,
-  splitsRange: -4,
+
   skippedCount: -1.5,
 
   hasOneDate: -1.5,
-  spansDays: -4,
+  spansDays: -7,
   isTooShort: -4,
 };
 export const TIMES_DECISION = {
@@ -55,10 +58,11 @@ export const TIMES_DECISION = {
   weights,
 };
 
+const MAX_DELAY_MINUTES = 120;
 const MIN_LEG_MINUTES = 10;
 const MAX_PAIR_DISTANCE = 4;
 /** How far under the best pair's score another can be: without and with other evidence for its leg. */
-const MAX_SCORE_GAP = { alone: 2, supported: 8 };
+const MAX_SCORE_GAP = { alone: 3, supported: 8 };
 const LEG_ROLES = ['departure', 'arrival', 'return'];
 
 /** A coach has a pick-up and a drop-off. */
@@ -86,7 +90,7 @@ const isTimestamp: ExclusionRule = ({ flights, locations, days, dateContext }, t
     isWholeLine &&
     isNamedForm(time.phrase.dateForm) &&
     isCentered(time.line) &&
-    time.line.rowIndex <= 2
+    time.line.rowIndex <= MAX_CLOCK_ROW_INDEX
   )
     return true;
   if (date !== null && times.length === 1) {
@@ -100,7 +104,8 @@ const isTimestamp: ExclusionRule = ({ flights, locations, days, dateContext }, t
   const isFirstRow = time.line.rowIndex === 0 && date === null && isWholeLine;
   return (
     isOverRoute &&
-    (isFirstRow || (time.value === dateContext.referenceTime && time.line.rowIndex <= 2))
+    (isFirstRow ||
+      (time.value === dateContext.referenceTime && time.line.rowIndex <= MAX_CLOCK_ROW_INDEX))
   );
 };
 
@@ -143,6 +148,7 @@ function computePairFeatures(
   end: ScheduleEntity,
 ): TimePair['features'] {
   const [startDate, endDate] = [start.phrase.date, end.phrase.date];
+  const minutes = parseMinutes(end.value) - parseMinutes(start.value);
   const rowDistance = Math.abs(getRowOffset(end, start));
   return {
     isSameRow: rowDistance === 0 && !end.isRangeEnd,
@@ -151,15 +157,21 @@ function computePairFeatures(
       (rowDistance > 0 && listOnRow(times, end).length > 1),
     rowDistance,
     sizeDifference: Math.abs(measureSize(start) - measureSize(end)),
-    splitsRange: start.phrase !== end.phrase && !!(start.phrase.endTime ?? end.phrase.endTime),
     skippedCount: times.indexOf(end) - times.indexOf(start) - 1,
     // A live time is printed under or beside the timetable's.
     isTooShort:
       isSameColumn(start, end) &&
+      end.text === end.line.text &&
       rowDistance <= 2 &&
-      Math.abs(parseMinutes(end.value) - parseMinutes(start.value)) < MIN_LEG_MINUTES,
+      minutes > -MAX_DELAY_MINUTES &&
+      minutes < MIN_LEG_MINUTES,
     hasOneDate: !startDate !== !endDate && start.paragraph !== end.paragraph,
-    spansDays: !!startDate && !!endDate && Math.abs(countDaysBetween(startDate, endDate) - 1) > 2,
+    spansDays:
+      !end.role &&
+      rowDistance > 0 &&
+      !!startDate &&
+      !!endDate &&
+      Math.abs(countDaysBetween(startDate, endDate) - 1) > 2,
   };
 }
 
@@ -177,26 +189,24 @@ function measureRouteDistance(locations: LocationEntity[], times: ScheduleEntity
 
 function listCandidates({ flights, locations }: TripDocument, times: ScheduleEntity[]): TimePair[] {
   const certainFlights = flights.filter(({ isCertain }) => isCertain);
+  const tripParagraphs = [...flights, ...locations].map(({ paragraph }) => paragraph);
+  const hasUnknownLabel = ({ role, phrase, paragraph }: ScheduleEntity): boolean =>
+    !(role || hasLabel(phrase, 'start') || tripParagraphs.includes(paragraph)) &&
+    /[a-z]{3}\W*$/i.test(getTextBefore(paragraph.text, phrase));
   const pairs = [
     ...listPairs(times, MAX_PAIR_DISTANCE),
     ...times.map((time) => (time.role === 'arrival' ? [undefined, time] : [time])),
   ];
   return pairs.map(([start, end]) => {
     const ends = listEnds({ start, end });
-    const [{ role, phrase, paragraph }] = ends;
+
     const getMean = (measure: (time: ScheduleEntity) => number): number =>
       ends.reduce((sum, time) => sum + measure(time), 0) / ends.length;
-    const countRoles = (key: 'role' | 'sectionRole', [departure, arrival] = [start, end]): number =>
-      Number(departure?.[key] === 'departure' && !departure.isRangeEnd) +
-      Number(arrival?.[key] === 'arrival');
-    const isAfterWord = /[a-z]{3}\W*$/i.test(getTextBefore(paragraph.text, phrase));
-    const isWithTrip = [...flights, ...locations].some((entity) => entity.paragraph === paragraph);
     const features = {
       ...(start && end ? computePairFeatures(times, start, end) : { isOneTime: true }),
-      labelCount: countRoles('role'),
-      wrongLabelCount: countRoles('role', [end, start]),
-      sectionLabelBalance: countRoles('sectionRole') - countRoles('sectionRole', [end, start]),
-      hasUnknownLabel: !role && isAfterWord && !isWithTrip && !hasLabel(phrase, 'start'),
+      labelCount: Number(start?.role === 'departure') + Number(end?.role === 'arrival'),
+      hasWrongLabel: start?.role === 'arrival' || (end?.role === 'departure' && !end.isRangeEnd),
+      hasUnknownLabel: ends.some(hasUnknownLabel),
       size: getMean(measureSize),
       locationDistance: getMean((time) => measureDistance(time, locations)),
       routeDistance: measureRouteDistance(locations, ends),
@@ -234,15 +244,6 @@ export function selectLegTimes(document: TripDocument): Selection<TimePair>[] {
   const candidates = listCandidates(document, times);
   const pairs = findBestPairs(times, candidates);
   const ranked = [...pairs].sort((first, second) => scorePair(second) - scorePair(first));
-  const isLikeBest = (pair: TimePair, name: 'start' | 'end'): boolean => {
-    const [time, bestTime] = [pair[name], ranked[0][name]];
-    return (
-      !!time &&
-      !!bestTime &&
-      isSameColumn(time, bestTime) &&
-      time.isRangeEnd === bestTime.isRangeEnd
-    );
-  };
   const isShared = (pair: TimePair, name: 'start' | 'end'): boolean =>
     pairs.some(
       (other) =>
@@ -250,9 +251,9 @@ export function selectLegTimes(document: TripDocument): Selection<TimePair>[] {
     );
   const supportedPairs = pairs.filter(
     (pair) =>
-      scorePair(ranked[0]) - scorePair(pair) < MAX_SCORE_GAP.alone ||
-      ranked.indexOf(pair) < document.flightNumbers.length ||
-      (isLikeBest(pair, 'start') && isLikeBest(pair, 'end')),
+      (scorePair(ranked[0]) - scorePair(pair) < MAX_SCORE_GAP.alone &&
+        (pair.end || pair.start?.role === ranked[0].start?.role)) ||
+      ranked.indexOf(pair) < document.flightNumbers.length,
   );
   // The summary of a journey has the departure of one leg and the arrival of another.
   const legs = supportedPairs.filter((pair) => !(isShared(pair, 'start') && isShared(pair, 'end')));

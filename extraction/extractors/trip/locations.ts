@@ -11,13 +11,12 @@ import { getRowOffset, sortEntities } from '@/extraction/extractors/trip/positio
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTerms, tokenizeText } from '@/extraction/lexicon/lexicon';
 import { MODE_WORDS } from '@/extraction/lexicon/trip/trip-words';
-import { getTextAfter, getTextBetween } from '@/extraction/parsers/dates/date-token';
+import { getTextBetween } from '@/extraction/parsers/dates/date-token';
 
 export type LocationEntity = Entity & Location & { role?: string };
 
 const MAX_REFINEMENT_ROW_DISTANCE = 2;
 const MAX_HEADER_ROW_INDEX = 5;
-const NON_ENDPOINT_SUFFIX = /^ (?:air(?:lines|ways)?|(?:local )?time|layover)\b/i;
 /** An arrow or "to", after an optional state, station or terminal. */
 const ROUTE_SEPARATOR =
   /^\)?(?:, [a-z]{2}(?: - [\w .]+)?)?(?: ?\([\w .]+\)| ?, terminal \w+)? ?(?:to|nach|naar|para|[aà]|[-~=>»›+→➔➝✈]{1,2}) ?\(?$/i;
@@ -55,7 +54,6 @@ function addRoles(document: ScreenDocument, locations: LocationEntity[]): Locati
     const isOtherName =
       role === 'nonEndpoint' ||
       (location.code === null && isInEmailHeader(document, location)) ||
-      NON_ENDPOINT_SUFFIX.test(getTextAfter(location.paragraph.text, location)) ||
       (location.code === null && hasDirectLabel(location, 'passenger'));
     return isOtherName ? [] : { ...location, role };
   });

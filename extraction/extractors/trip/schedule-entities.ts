@@ -1,4 +1,5 @@
 import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
+import { addDays } from '@/domain/time/date-value';
 import {
   collectEntities,
   createEntity,
@@ -15,7 +16,6 @@ import {
   type LabelledDocument,
 } from '@/extraction/extractors/trip/context';
 import {
-  compareEntities,
   getRowOffset,
   isLeftColumn,
   listOnRow,
@@ -51,19 +51,19 @@ export interface ScheduleEntity extends Entity {
   isRangeEnd: boolean;
   /** The role that its own label gives. */
   role?: ScheduleRole;
-  /** The role of the last label since the previous day or time, which is weaker evidence. */
-  sectionRole?: ScheduleRole;
 }
 
 export type Schedule = Record<'days' | 'times', ScheduleEntity[]>;
 
 /** On a ticket a number alone is a count or a code, never an hour. */
 const CLOCK = createGlobalPattern(
-  composePattern`${CLOCK_TIME}|\d\d?(?:[.hu]\d\d(?!\.?\d)| uhr)|^\d{4}\b(?![-/.])|noon|midnight`,
+  composePattern`${CLOCK_TIME}|\d\d?(?:[.hu]\d\d(?!\.?\d)| uhr)|^\d{3,4}[ap]?\b(?![-/.])|noon|midnight`,
 );
-/** "2130", "21.30" and "21h30", which can also be a year, a price and a duration. */
+/** "2130", "21.30", "21h30" and "930P", which can also be a year, a price, a duration and a code. */
 const TIME_WITHOUT_COLON =
-  /\b(?<![$£€₹] ?|\d[:.,/]|\b\w{2,3}-)(?:[01]\d|2[0-3])[.h]?[0-5]\d(?=h?\b)(?![:.,/]\d|-\d\d\b| ?(?:€|min|[ap]?m\b))/gi;
+  /\b(?<![$£€₹] ?|\d[:.,/]|\b\w{2,3}-)(?:(?:[01]\d|2[0-3])[.h]?[0-5]\d(?=h?\b)|(?:1[0-2]|[1-9])[0-5]\d[ap]\b)(?![:.,/]\d|-\d\d\b| ?(?:€|min|[ap]?m\b))/gi;
+/** In a framed or cropped image, the clock of the status bar can be in these first rows. */
+export const MAX_CLOCK_ROW_INDEX = 2;
 const COMPACT_RANGE = /\b\d{4}-\d{4}\b/;
 const COMPACT_DATE = /\b[0-3]\d[adfjmnos0]\w[a-z](?:\d\d)?\b/i;
 const LABELLED_NUMBER = /\b(?:terminal|gate|seat|platform|coach|car|zone):? \d+\b(?![:./]\d)/gi;
@@ -73,8 +73,11 @@ function isTime({ dates }: ScreenDocument, number: Entity, hasFlight: boolean): 
   const { text } = number.paragraph;
   const day = dates.find((phrase) => phrase.date && isOverlapping(phrase, number));
   if (day && (day.index === number.index || day.date?.startsWith(number.text))) return false;
-  if (/\D/.test(number.text)) return !dates.some((phrase) => /\d:\d\d/.test(phrase.text));
-  if (/^h\b/i.test(getTextAfter(text, number))) return true;
+  if (/\D/.test(number.text))
+    return !dates.some(
+      ({ text: date, line }) => line.rowIndex > MAX_CLOCK_ROW_INDEX && /\d:\d\d/.test(date),
+    );
+  if (/^(?:h|-\d{4} ?h(?:rs)?)\b/i.test(getTextAfter(text, number))) return true;
   const isLabelled = hasDirectLabel(number, 'departure', 'arrival', 'boarding');
   if (isLabelled && (number.label?.position === 'inline' || text === number.text)) return true;
   const isCompact = COMPACT_RANGE.test(text) || COMPACT_DATE.test(text.slice(0, number.index));
@@ -95,7 +98,7 @@ function readPhrases(
     .map((match) => createEntity(document, paragraph, getSpan(match)))
     .filter((number) => isTime(document, number, ownFlights.length > 0))
     .flatMap((number) => {
-      const clockText = `${number.text.slice(0, 2)}:${number.text.slice(-2)}`;
+      const clockText = number.text.replace(/[.h]?(\d\d[ap]?)$/i, ':$1');
       return parseDates(clockText, document.dateContext).map((time) => ({ ...time, ...number }));
     });
   // "QF 12 - 14 May" and "Terminal 2 - 10 Jun" are not ranges of days.
@@ -151,34 +154,22 @@ function addRoles(document: LabelledDocument, entities: ScheduleEntity[]): Sched
   }
 
   function findRole(entity: ScheduleEntity): ScheduleRole | undefined {
-    const { label, paragraph, index, endIndex, date } = entity.phrase;
+    const { label, index, date } = entity.phrase;
     const role = getRole(label?.roles);
     const isNear = role !== 'unrelated' || label?.wordDistance === 0;
     if (role && isNear && hasInlineLabel(document, entity.phrase)) return role;
     // Beside a time alone, "Paid" is a badge.
     if (date === null && label?.roles.includes('record')) return;
     if (label?.position === 'below') return role;
-    const suffix = paragraph.text.slice(endIndex + 1);
-    const trailingLabel = labels.find(
-      (term) => term.paragraph === paragraph && term.text === suffix,
-    );
+    const columnRole = getRole(findColumnRoles(document, entity.phrase));
     return (
-      getRole((trailingLabel ?? findTableHeading(entity))?.categories) ??
-      getRole(findColumnRoles(document, entity.phrase)) ??
+      getRole(findTableHeading(entity)?.categories) ??
+      (columnRole === 'unrelated' && !label ? undefined : columnRole) ??
       (label?.position === 'before' || index === 0 ? role : undefined)
     );
   }
 
-  const sections = labels.filter(
-    ({ line, text, categories }) =>
-      line.text.startsWith(text) && getRole(categories) !== 'unrelated',
-  );
-  return entities.map((entity, index) => {
-    const section = sections.filter((term) => compareEntities(term, entity) < 0).at(-1);
-    const isFirst = section && (index === 0 || compareEntities(entities[index - 1], section) < 0);
-    const sectionRole = isFirst ? getRole(section.categories) : undefined;
-    return { ...entity, role: findRole(entity), sectionRole };
-  });
+  return entities.map((entity) => ({ ...entity, role: findRole(entity) }));
 }
 
 export function findSchedule(document: LabelledDocument, flights: Entity[]): Schedule {
@@ -197,16 +188,21 @@ export function isSameValue(day: ScheduleEntity, time: ScheduleEntity): boolean 
   return day.phrase === time.phrase && day.isRangeEnd === time.isRangeEnd;
 }
 
-/** Marks a printed day that has two readings, or that depends on an estimated capture time. */
-export function addOtherReadings({ days, input }: ScreenDocument & Schedule, day: Choice): Choice {
+/** Marks a printed day that has two readings, that is past, or that depends on an estimated capture time. */
+export function addOtherReadings(
+  { days, input, dateContext }: ScreenDocument & Schedule,
+  day: Choice,
+): Choice {
   const phrases = days.map(({ phrase }) => phrase).filter(({ date }) => date === day.value);
   if (phrases.length === 0) return day;
   const isAmbiguous = phrases.every(({ alternativeDates }) => alternativeDates.length > 0);
+  const isPast = (day.value ?? '') < addDays(dateContext.referenceDate, -1);
   const isRelative = phrases.every(({ dateForm }) => isNamedForm(dateForm));
   return {
     value: day.value,
     suggestions: [...(isAmbiguous ? phrases[0].alternativeDates : []), ...day.suggestions],
-    isUncertain: day.isUncertain || isAmbiguous || (isRelative && !!input.isCaptureTimeEstimated),
+    isUncertain:
+      day.isUncertain || isAmbiguous || isPast || (isRelative && !!input.isCaptureTimeEstimated),
     sourceText: phrases[0].text,
   };
 }

@@ -1,4 +1,3 @@
-import { findMatches } from '@/domain/pattern';
 import {
   addDays,
   countDaysBetween,
@@ -27,7 +26,7 @@ import {
   type ScheduleRole,
 } from '@/extraction/extractors/trip/schedule-entities';
 import type { TripDocument } from '@/extraction/extractors/trip/trip-document';
-import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
+import { isNamedForm } from '@/extraction/parsers/dates/date-phrase';
 import {
   NONE_CANDIDATE,
   rankCandidates,
@@ -49,9 +48,9 @@ const DAYS_DECISION = {
     isSameRow: 1.5,
     rowDistance: -0.7,
     labelCount: 2,
-    sectionLabelCount: 0.7,
+
     wrongLabelCount: -3,
-    matchesNightCount: 2,
+
     isPast: -1.5,
   },
 };
@@ -64,7 +63,7 @@ const TIME_DECISION = {
     isWithDay: 4,
     isWithOtherDay: -3,
     hasLabel: 4,
-    hasSectionLabel: 1.5,
+
     hasWrongLabel: -4,
     isUnderDay: 2.5,
     isInnerRangeEnd: -3,
@@ -75,36 +74,28 @@ const TIME_DECISION = {
 const MAX_PAIR_DISTANCE = 4;
 /** In a list of bookings, each stay has at least this share of the best one's probability. */
 const MIN_PROBABILITY_SHARE = 0.1;
-const NIGHT_COUNT = /\b(\d\d?)[ -](?:nights?|n[äa]chte?n?|nuits?|noches?|nott[ei]|noites?)\b/gi;
+const NIGHT_COUNT = /\b(\d\d?)[ -](?:nights?|n[äa]chte?n?|nuits?|noches?|nott[ei]|noites?)\b/i;
 /** A guest arrives at the start of a stay, and departs at its end. */
 const ROLES_BY_END = { start: ['checkIn', 'arrival'], end: ['checkOut', 'departure', 'return'] };
-
-function listNightCounts(text: string): number[] {
-  return findMatches(text, NIGHT_COUNT).map((match) => Number(match[1]));
-}
 
 function isRoleOf(end: StayEnd, role?: ScheduleRole): boolean {
   return role !== undefined && ROLES_BY_END[end].includes(role);
 }
 
 function createCandidate(
-  { text, dateContext }: TripDocument,
+  { dateContext }: TripDocument,
   start: ScheduleEntity,
   end?: ScheduleEntity,
 ): StayDays {
-  const countLabels = (key: 'role' | 'sectionRole'): number =>
-    Number(isRoleOf('start', start[key])) + Number(isRoleOf('end', end?.[key]));
+  const labelCount = Number(isRoleOf('start', start.role)) + Number(isRoleOf('end', end?.role));
   const labelledDays = [start, end].filter((day) => day?.role && !day.isRangeEnd);
   const features = {
     isOneDay: !end,
     isRange: start.phrase === end?.phrase,
     isSameRow: end && getRowOffset(start, end) === 0,
     rowDistance: end && measureDistance(start, [end]),
-    labelCount: countLabels('role'),
-    sectionLabelCount: countLabels('sectionRole'),
-    wrongLabelCount: Math.max(0, labelledDays.length - countLabels('role')),
-    matchesNightCount:
-      end && listNightCounts(text).includes(countDaysBetween(start.value, end.value)),
+    labelCount,
+    wrongLabelCount: Math.max(0, labelledDays.length - labelCount),
     isPast: start.value < dateContext.referenceDate,
   };
   return { value: `${start.value}|${end?.value ?? ''}`, features, start, end };
@@ -113,7 +104,9 @@ function createCandidate(
 /** Selects the first and last day of each stay. Without any day, the one selection is empty. */
 export function selectStayDays(document: TripDocument): Selection<StayDays>[] {
   // "Friday" counts only when no calendar date is printed.
-  const calendarDays = document.days.filter(({ phrase }) => isCalendarForm(phrase.dateForm));
+  const calendarDays = document.days.filter(
+    ({ phrase, role }) => !isNamedForm(phrase.dateForm) && role !== 'unrelated',
+  );
   const days = calendarDays.length > 0 ? calendarDays : document.days;
   const minDayCount = document.mode === 'car' ? 0 : 1;
   const candidates = [...listPairs(days, MAX_PAIR_DISTANCE), ...days.map((day) => [day])]
@@ -155,7 +148,7 @@ function chooseTime(document: TripDocument, end: StayEnd, day?: ScheduleEntity):
       isWithDay,
       isWithOtherDay: !isWithDay && phrase.date !== null && phrase.date !== day?.value,
       hasLabel: isRoleOf(end, role),
-      hasSectionLabel: isRoleOf(end, time.sectionRole),
+
       hasWrongLabel: role && !isRoleOf(end, role) && !isWithDay,
       isUnderDay: isInColumn && rowOffset >= 0 && rowOffset <= 2,
       // Check-in "14:00 - 22:00" starts the stay at 14:00, and check-out "07:00 - 11:00" ends it at 11:00.
@@ -175,7 +168,7 @@ export function chooseStayDates(
   stay: Selection<StayDays>,
   timeZone: string,
 ): TripChoices {
-  const [nightCount] = listNightCounts(document.text);
+  const nightCount = Number(NIGHT_COUNT.exec(document.text)?.[1]);
   const [departAt, arriveAt] = (['start', 'end'] as const).map((end) => {
     const [day, firstDate] = [stay.selected?.[end], stay.selected?.start?.value];
     const date = choosePart(stay, (days) => days[end]?.value);

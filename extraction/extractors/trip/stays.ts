@@ -44,7 +44,7 @@ const PROPERTY_DECISION = {
     isInSentence: 10,
     hasPropertyWord: 3,
     hasBookingWord: -6,
-    hasProviderLabel: 4,
+
     hasOtherLabel: -3,
     isOverDetails: 2,
     hasValue: -2,
@@ -60,7 +60,6 @@ const ADDRESS_DECISION = {
     hasAddressLabel: 2.5,
     hasOtherLabel: -5,
     dateDistance: -1,
-    isOverDates: -1,
   },
 };
 
@@ -88,7 +87,7 @@ function choosePropertyName(document: TripDocument, days: Entity[]): Choice {
       const ownFeatures = {
         hasPropertyWord: PROPERTY_WORD.test(value) && !/^(?:hotel|villa|apartment)s?$/i.test(value),
         hasBookingWord: BOOKING_WORD.test(value),
-        hasProviderLabel: hasLabel(entity, 'provider'),
+
         hasOtherLabel: hasLabel(entity, 'passenger', 'venue', 'reference'),
         isOverDetails: [...document.addresses, ...days].some(
           (other) => getRowOffset(other, entity) === 1,
@@ -126,7 +125,6 @@ function chooseAddress(document: TripDocument, days: Entity[]): Choice {
         hasAddressLabel: hasLabel(entity, 'address', 'venue', 'checkIn'),
         hasOtherLabel: hasLabel(entity, 'otherAddress'),
         dateDistance: measureDistance(entity, days),
-        isOverDates: days.some((day) => getRowOffset(entity, day) < 0),
       },
     }),
   );
@@ -141,7 +139,7 @@ function locateStay(
 ): { name: string | null; timeZone: string } {
   const texts = paragraphs.map(({ text }) => DESTINATION_PHRASE.exec(text)?.[1] ?? text);
   for (const text of [address ?? '', ...texts]) {
-    const textTimeZone = findTimeZoneInText(text, timeZone);
+    const textTimeZone = text.length > 3 && findTimeZoneInText(text, timeZone);
     if (textTimeZone)
       return findCityInText(text, timeZone) ?? { name: null, timeZone: textTimeZone };
   }

@@ -1,5 +1,5 @@
 import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
-import { collectEntities, type Entity } from '@/extraction/entities/entity';
+import { collectEntities, isOverlapping, type Entity } from '@/extraction/entities/entity';
 import { hasDirectLabel, hasLabel } from '@/extraction/entities/labels';
 import type { TripFields } from '@/extraction/extractors/trip/choice';
 import { findLabelEntities, type LabelledDocument } from '@/extraction/extractors/trip/context';
@@ -42,15 +42,15 @@ export const MODES: readonly Mode[] = ['flight', 'train', 'coach', 'ferry', 'sta
 const PRIORS = {
   wordCount: 2,
   flightCount: 3.2,
-  hasAirportPair: 2,
-  hasEndDate: 1,
+
+  hasDepartureFirst: 3,
   hasCheckOutTime: 4.5,
 };
 const MODE_DECISION = { name: 'trip/mode', fieldName: 'mode', priors: PRIORS, weights };
 
 const CODESHARE_PREFIX = /\b(?:(?:operated|marketed|sold) (?:by|as)|codeshare)\b[^.\d]*$/i;
 /** "Flight 1" and "Flight 2" are headings in an itinerary. */
-const BARE_NUMBER = createGlobalPattern(composePattern`(?<![\w:./-])\d{2,4}${NUMBER_END}`);
+const BARE_NUMBER = createGlobalPattern(composePattern`(?<![\w./-]|\d:)\d{2,4}${NUMBER_END}`);
 
 /** Reads "Flight 2231" with the designator of the airline that the screenshot names. */
 function findBareNumbers(document: ScreenDocument): Flight[] {
@@ -71,7 +71,12 @@ function findBareNumbers(document: ScreenDocument): Flight[] {
 function isTicketedFlight(flight: Flight): boolean {
   const { text, line, paragraph, index, label, isCertain } = flight;
   if (hasDirectLabel(flight, 'flight')) return isCertain || text === line.text;
-  if (label?.position === 'inline' && hasDirectLabel(flight, 'gate', 'reference')) return false;
+  if (
+    label?.position === 'inline' &&
+    hasDirectLabel(flight, 'gate', 'reference') &&
+    !text.includes(' ')
+  )
+    return false;
   return (
     isCertain &&
     !CODESHARE_PREFIX.test(line.text.slice(0, locateOffset(paragraph, index).lineOffset))
@@ -81,6 +86,7 @@ function isTicketedFlight(flight: Flight): boolean {
 function findFlights(document: ScreenDocument): Flight[] {
   const flights = collectEntities(document, findFlightCandidates)
     .map((flight) => ({ ...flight, isCertain: isTicketedFlight(flight) }))
+    .filter((flight) => !document.addresses.some((address) => isOverlapping(address, flight)))
     .filter(({ isCertain, text }) => isCertain || /..\d\d$/.test(text));
   const hasCertainFlight = flights.some(({ isCertain }) => isCertain);
   return sortEntities(hasCertainFlight ? flights : [...flights, ...findBareNumbers(document)]);
@@ -99,15 +105,18 @@ export function createModeWordCounter(paragraphs: Paragraph[]): (mode: Mode) => 
 function chooseMode(document: ScreenDocument, flightCount: number): Mode {
   if (findBarcodeLegs(document).length > 0) return 'flight';
   const countWords = createModeWordCounter(document.paragraphs);
-  const majorCodes = document.airports.filter(({ airports }) => airports[0]?.isMajor);
+  const firstDate = document.dates.find((date) =>
+    hasLabel(date, 'departure', 'arrival', 'checkIn'),
+  );
   const endDates = document.dates.filter((date) => hasLabel(date, 'checkOut'));
   const candidates = MODES.map((mode) => ({
     value: mode,
     features: {
       wordCount: Math.log2(1 + countWords(mode)),
       flightCount: mode === 'flight' && Math.log2(1 + flightCount),
-      hasAirportPair: mode === 'flight' && majorCodes.length > 1,
-      hasEndDate: (mode === 'stay' || mode === 'car') && endDates.length > 0,
+
+      hasDepartureFirst:
+        mode !== 'stay' && mode !== 'car' && !!firstDate && hasLabel(firstDate, 'departure'),
       hasCheckOutTime: mode === 'stay' && countWords(mode) > 1 && endDates.some(({ time }) => time),
     },
   }));

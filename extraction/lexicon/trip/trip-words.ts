@@ -25,7 +25,7 @@ export const OVERNIGHT = createPhrasePattern(`
   check out, checkout, night(s), stay, reservation(s), booking(s), hotels, abreise, nuit(s), noche(s), notti,
   noite(s), nachten`);
 export const LIVE_STATUS = createPhrasePattern(
-  'on time, delayed, now boarding, departed, landed, en route, in flight, in air',
+  'on time, delayed, now boarding, departed, landed, en route, in flight, in air, estimated, actual',
 );
 export const HONORIFIC = createPhrasePattern(
   'mr, mrs, ms, miss, mstr, mx, dr, herr, frau, mme, sr, sra',
@@ -36,7 +36,7 @@ export const MODE_WORDS = createLexicon({
   flight: `flight(s), flt, airline(s), air lines, airways, boarding pass, aircraft, airbus, boeing, flug, abflug,
     vol, vuelo, volo, voo(s), vlucht`,
   train: `train(s), trn, rail, railway(s), railcard, amtrak, eurostar, trainline, irctc, rajdhani, shatabdi,
-    brightline, gwr, avanti, lner, sncf, renfe,
+    terminus, second class, brightline, gwr, avanti, lner, sncf, renfe,
     trenitalia, bahn, obb, sbb, shinkansen, ice/ic/ec/rjx/ter/ave #, tgv, frecciarossa, italo, intercity, hbf,
     gare, jn, platform, plat/track #, carriage, berth, off peak, advance/anytime single/return, coach #,
     coach a/b/c/d/e/f/s/seat, car #/a/b/c/d/e seat, zug, gleis, gl #, wagen, voiture #, tren, coche #, treno,
@@ -44,7 +44,8 @@ export const MODE_WORDS = createLexicon({
   coach: `bus, buses, flixbus, megabus, redbus, greyhound, national express, coach station/stop/ticket/to/from,
     your/by coach, boarding/dropping point, seater, autobus, autocar, onibus, fernbus, alsa`,
   ferry: 'ferry, ferries, sailing, vessel, foot passenger(s), cruise, fahre, traghetto, veerboot',
-  stay: `${PROPERTY_TYPES}, ${HOTEL_BRANDS}, stay, check out, night(s), room(s), guest(s), host(ed), airbnb, property,
+  stay: `${PROPERTY_TYPES}, ${HOTEL_BRANDS}, stay(ing), bed(s), check out,
+    night(s), room(s), guest(s), host(ed), airbnb, property,
     nachte, zimmer, unterkunft, nuit(s), chambre, sejour, noche(s), habitacion, notti, soggiorno, noite(s),
     quarto, estadia, nachten, kamer, verblijf`,
   car: `${CAR_HIRE_COMPANIES}, car hire/rental, hire/rental car, rent a car, or similar, rental(s), vehicle,

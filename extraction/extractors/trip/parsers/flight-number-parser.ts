@@ -20,7 +20,7 @@ export interface FlightNumberMatch extends TextSpan {
 
 const UNIT = /[ap]m|kg|km|h|hrs?|hours?|min(?:ute)?s?|days?|miles|points|tier|of/;
 /** Excludes the start of a time, date, price or quantity. */
-export const NUMBER_END = composePattern`\b(?![:.,/]\d|%| (?:${UNIT}|${MONTH_NAME})\b(?! \d\d?\b(?!:)))`;
+export const NUMBER_END = composePattern`\b(?![:.,/]\d|%|\.? (?:${UNIT}|${MONTH_NAME})\b(?! \d\d?\b(?!:)))`;
 const FLIGHT_NUMBER = createGlobalPattern(
   composePattern`\b(?<designator>[a-z]{2,3}?|[a-z]\d|\d[a-z])(?<separator> ?- ?| )?(?<digits>o?\d[\do]{0,3})${NUMBER_END}`,
 );
