@@ -1,7 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import { AboutScreen } from '@/app/screens/about-screen';
 import { AppearanceScreen } from '@/app/screens/appearance-screen';
 import { BackupScreen } from '@/app/screens/backup-screen';
 import { BranchScreen } from '@/app/screens/branch-screen';
@@ -18,6 +17,7 @@ import { OnboardingScreen } from '@/app/screens/onboarding-screen';
 import { PaywallScreen } from '@/app/screens/paywall-screen';
 import { PhotoCleanupScreen } from '@/app/screens/photo-cleanup-screen';
 import { PinPlacementScreen } from '@/app/screens/pin-placement-screen';
+import { PrivacyPolicyScreen } from '@/app/screens/privacy-policy-screen';
 import { QuickAccessScreen } from '@/app/screens/quick-access-screen';
 import { RemindersScreen } from '@/app/screens/reminders-screen';
 import { SearchScreen } from '@/app/screens/search-screen';
@@ -57,7 +57,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="Appearance" component={AppearanceScreen} />
           <Stack.Screen name="Shortcuts" component={ShortcutsScreen} />
           <Stack.Screen name="Backup" component={BackupScreen} />
-          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="PrivacyPolicy" component={PrivacyPolicyScreen} />
           {/* A native modal presentation would cover sheets and toasts on iOS. */}
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
             <Stack.Screen name="EditLeaf" component={EditLeafScreen} />

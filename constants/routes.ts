@@ -63,7 +63,7 @@ export type RootParamList = {
   Appearance: undefined;
   Shortcuts: undefined;
   Backup: undefined;
-  About: undefined;
+  PrivacyPolicy: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<

@@ -23,8 +23,8 @@ const RECORDS_SQL = `
       JOIN screenshots AS image ON image.id = link.screenshot_id
       JOIN screenshots AS copy ON copy.content_hash = image.content_hash
       JOIN leaf_screenshots AS copy_link ON copy_link.screenshot_id = copy.id
-      JOIN leaves AS holder ON holder.id = copy_link.leaf_id
-      WHERE link.leaf_id = leaves.id AND holder.is_sensitive) AS hasSensitiveImage
+      JOIN leaves AS linked_leaf ON linked_leaf.id = copy_link.leaf_id
+      WHERE link.leaf_id = leaves.id AND linked_leaf.is_sensitive) AS hasSensitiveImage
   FROM leaves WHERE id > ? ORDER BY id LIMIT ${PAGE_SIZE}`;
 
 interface RecordRow {

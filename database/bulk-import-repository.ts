@@ -3,7 +3,7 @@ import type { ScreenshotSource } from '@/domain/images/screenshot';
 import type { SqlConnection } from '@/services/sql-connection';
 
 export interface BulkSource extends Omit<ScreenshotSource, 'uri'> {
-  /** Null for an asset of the photo library, whose file is requested when its turn comes. */
+  /** Null for an asset of the photo library, whose file is requested when it is dequeued. */
   uri: string | null;
 }
 

@@ -54,13 +54,13 @@ function listEventFacts(leaf: LeafOfKind<'event'>, context: AnswerContext): Opti
   ];
 }
 
-function formatLocation(name: string | null, code: string | null): string | null {
+function formatEndpoint(name: string | null, code: string | null): string | null {
   return name && code ? `${name} (${code})` : (name ?? code);
 }
 
 function listTripFacts(fields: LeafFields<'trip'>, time: TimeContext): OptionalFact[] {
-  const origin = formatLocation(fields.originName, fields.originCode);
-  const destination = formatLocation(fields.destinationName, fields.destinationCode);
+  const origin = formatEndpoint(fields.originName, fields.originCode);
+  const destination = formatEndpoint(fields.destinationName, fields.destinationCode);
   return [
     { fieldName: 'route', label: 'From', value: origin },
     { fieldName: 'route', label: fields.mode === 'stay' ? 'Where' : 'To', value: destination },

@@ -105,7 +105,7 @@ export function composeAnswer(
   );
   const hasOtherKinds = leaves.some(({ kind }) => kind !== leaves[0].kind);
   if (description.missingDetails.length > 0 && !hasField && hasOtherKinds) return null;
-  // The status right now says nothing about another time.
+  // `openingStatus` applies only to the current time, not to `question.range`.
   const facts = description.facts.filter(
     ({ fieldName }) => question.range === null || fieldName !== 'openingStatus',
   );

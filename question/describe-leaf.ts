@@ -108,7 +108,7 @@ function describeOverview(
   return { facts, excerptLines, missingDetails: [] };
 }
 
-/** Every value comes from a field or a line of `leaf`. Returns null when none surely answers. */
+/** Every value comes from a field or a line of `leaf`. Returns null when the answer is uncertain. */
 export function describeLeaf(
   leaf: Leaf,
   question: Question,

@@ -8,7 +8,7 @@ export type Keyword = string[];
 /** Bounds the cost of a pasted page of text. */
 const MAX_KEYWORD_COUNT = 12;
 
-/** Words that shape a question and do not identify a leaf. */
+/** Words that are common in questions and do not identify a leaf. */
 const STOP_WORDS = createWordSet(`
   what when where which who why how much many long time times date dates day days
   i me my mine we us our you your it its they them their there here this that these those one

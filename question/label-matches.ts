@@ -4,8 +4,8 @@ import { isAnswerComplete, type Answer } from '@/question/compose-answer';
 import { findKeywords, type Keyword } from '@/question/keywords';
 
 /**
- * Adds the sensitive leaves whose visible label matches. They are never read, so `answer` stands
- * only when it is complete and current, and no active one has all `keywords` in its label.
+ * Adds the sensitive leaves whose visible label matches. Their content is not read, so `answer` is
+ * returned only when it is complete and current, and no active one has all `keywords`.
  */
 export function addLabelMatches(
   answer: Answer<Leaf> | null,

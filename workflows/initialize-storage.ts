@@ -6,7 +6,7 @@ import { UNREAD_ACTIVE_LEAVES } from '@/workflows/process-state';
 import { deleteOrphanFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
-/** An unfinished bulk import still needs its copies, and deletes each after its turn. */
+/** An unfinished bulk import still needs its copies, and deletes each after importing it. */
 async function deleteUnusedPickerCopies({ database, services }: WorkflowContext): Promise<void> {
   if ((await listPendingUris(database)).length === 0)
     await services.fileStore.deleteAllPickerCopies();

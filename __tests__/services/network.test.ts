@@ -13,17 +13,17 @@ function setResponseBody(source: UnderlyingDefaultSource<Uint8Array>) {
   mockFetch.mockResolvedValue(new Response(new ReadableStream(source)));
 }
 
-function setEndlessResponseBody() {
+function setInfiniteResponseBody() {
   setResponseBody({ pull: (controller) => controller.enqueue(Buffer.from('abcd')) });
 }
 
 it('truncates the body at maxBytes', async () => {
-  setEndlessResponseBody();
+  setInfiniteResponseBody();
   expect(await fetchPage(REQUEST)).toBe('abcdabcdab');
 });
 
 it('aborts the download of a truncated body', async () => {
-  setEndlessResponseBody();
+  setInfiniteResponseBody();
   await fetchPage(REQUEST);
   expect(mockFetch.mock.lastCall?.[1].signal.aborted).toBe(true);
 });

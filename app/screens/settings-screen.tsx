@@ -56,7 +56,7 @@ export function SettingsScreen(): ReactNode {
         <SettingsRow
           label="Privacy policy and credits"
           icon={ShieldCheckIcon}
-          onPress={() => navigation.navigate('About')}
+          onPress={() => navigation.navigate('PrivacyPolicy')}
         />
       </SettingsGroup>
     </ScrollScreen>

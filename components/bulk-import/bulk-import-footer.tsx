@@ -12,7 +12,7 @@ import { useSetting } from '@/hooks/use-setting';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { closeBulkImport, resumeBulkImport, stopBulkImport } from '@/workflows/import/bulk-import';
 
-const REMEDIES = {
+const STOP_MESSAGES = {
   user: null,
   storageFull: 'This device is full. Free up some space, then carry on.',
   accessMissing: 'Allow full access to photos in Settings, then carry on.',
@@ -20,7 +20,7 @@ const REMEDIES = {
 
 export function BulkImportFooter({ status }: { status: BulkStatus }): ReactNode {
   const navigation = useAppNavigation();
-  const remedy = REMEDIES[useSetting('bulkImportStopReason') ?? 'user'];
+  const stopMessage = STOP_MESSAGES[useSetting('bulkImportStopReason') ?? 'user'];
   const stopImport = useWorkflow(stopBulkImport);
   const resumeImport = useWorkflow(resumeBulkImport);
   const closeImport = useWorkflow(closeBulkImport);
@@ -40,9 +40,9 @@ export function BulkImportFooter({ status }: { status: BulkStatus }): ReactNode 
     case 'stopped':
       return (
         <ScreenFooter>
-          {remedy !== null && (
+          {stopMessage !== null && (
             <AppText accessibilityRole="alert" variant="detail" color="danger">
-              {remedy}
+              {stopMessage}
             </AppText>
           )}
           <BulkProgress isRunning={false} />

@@ -2,7 +2,7 @@ import { MagicWand3Icon } from '@solar-icons/react-native/bold/magic-wand-3';
 import type { ReactNode } from 'react';
 
 import { useAction } from '@/components/feedback/use-action';
-import { AUTO_IMPORT_REMEDIES } from '@/components/import/import-text';
+import { AUTO_IMPORT_PAUSE_MESSAGES } from '@/components/import/import-text';
 import { useConfirmation } from '@/components/ui/confirmation-provider';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useAutoImportStatus } from '@/hooks/use-auto-import-status';
@@ -21,7 +21,7 @@ export function AutoImportRow(): ReactNode {
   const requirePro = useRequirePro();
   const requestConfirmation = useConfirmation();
   const setEnabled = useWorkflow(setAutoImportEnabled);
-  const remedy = AUTO_IMPORT_REMEDIES[status];
+  const pauseMessage = AUTO_IMPORT_PAUSE_MESSAGES[status];
 
   const [handleValueChange] = useAction(async (shouldEnable: boolean) => {
     if (!shouldEnable) return setEnabled(false);
@@ -39,7 +39,9 @@ export function AutoImportRow(): ReactNode {
   return (
     <SwitchRow
       label="Auto-catch"
-      description={remedy ? `Paused. ${remedy}` : 'New screenshots become leaves by themselves'}
+      description={
+        pauseMessage ? `Paused. ${pauseMessage}` : 'New screenshots become leaves by themselves'
+      }
       icon={MagicWand3Icon}
       hasProTag={!isPro}
       value={status !== 'disabled'}

@@ -9,7 +9,7 @@ import type { SavedLeaf } from '@/workflows/import/save-import';
 const MAX_LISTED_ITEMS = 3;
 
 /** What the user must do to resume automatic import. */
-export const AUTO_IMPORT_REMEDIES: Partial<Record<AutoImportStatus, string>> = {
+export const AUTO_IMPORT_PAUSE_MESSAGES: Partial<Record<AutoImportStatus, string>> = {
   accessMissing: 'Allow full access to photos and it will catch up.',
   storageFull: 'Free up some space and it will catch up.',
 };

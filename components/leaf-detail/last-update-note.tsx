@@ -34,7 +34,7 @@ export function LastUpdateNote({ leaf }: { leaf: Leaf }): ReactNode {
   const update = findLastUpdate(leaf);
   if (update === null) return null;
   const changeTexts = listChangeTexts(revertUpdate(leaf, update.imagePath, time.now), leaf, time);
-  // Another passenger's screenshot is worth a note only when it changed this leaf.
+  // Another passenger's screenshot is reported only when it changed this leaf.
   if (changeTexts.length === 0 && update.fieldNames !== null) return null;
 
   return (

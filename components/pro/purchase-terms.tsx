@@ -18,7 +18,7 @@ export function PurchaseTerms(): ReactNode {
         cancel it in the store at least 24 hours before it ends. If Pro ends, no leaf is deleted.
       </AppText>
       <View style={styles.links}>
-        <TextButton label="Privacy policy" onPress={() => navigation.navigate('About')} />
+        <TextButton label="Privacy policy" onPress={() => navigation.navigate('PrivacyPolicy')} />
         <TextButton label="Terms of Use" onPress={openTermsOfUse} />
       </View>
     </View>

@@ -8,7 +8,7 @@ function getLocalTime(isoTime: string, timeZone: string): string {
   return createDateValue(Date.parse(isoTime), timeZone).time;
 }
 
-/** Hermes takes zones and formats from the operating system, so Node cannot vouch for these. */
+/** Hermes takes zones and formats from the operating system, so a Node test does not cover these. */
 export const TIME_CHECKS: DeviceChecks = {
   'the device zone has the offset of the system clock': ({ clock }) => {
     const now = clock.getTime();

@@ -7,7 +7,7 @@ import { findUpdateTarget } from '@/domain/updates/find-update-target';
 import { setFieldValues } from '@/domain/updates/plan-fields';
 import type { Revision } from '@/domain/updates/revision';
 
-/** Each import stores its image under a new path, so that is no difference. */
+/** Each import stores its image under a new path, so `ticketImagePath` is not compared. */
 function listDifferences(leaf: Leaf, other: Leaf): string[] {
   const names = listChangedFields({ original: other, edited: leaf });
   return names.filter((name) => name !== 'ticketImagePath');
@@ -35,13 +35,13 @@ function isOtherPlan(leaf: Leaf, other: Leaf): boolean {
   return hasSeveralPlans && leaf.title !== other.title && leaf.dueAt !== other.dueAt;
 }
 
-type CopyTest = (leaf: Leaf, other: Leaf, isOnlyPair: boolean) => boolean;
+type CopyPredicate = (leaf: Leaf, other: Leaf, isOnlyPair: boolean) => boolean;
 
 /**
- * The tests of whether two leaves of one image are copies, strictest first. `isOnlyPair` is true
+ * The predicates for whether two leaves of one image are copies, strictest first. `isOnlyPair` is true
  * when that image has no other unmatched leaf on either side.
  */
-export const COPY_TESTS: readonly CopyTest[] = [
+export const COPY_PREDICATES: readonly CopyPredicate[] = [
   (leaf, other) => listDifferences(leaf, other).length === 0,
   (leaf, other) => findUpdateTarget([other], leaf, 'certain') !== null,
   differsOnlyByEdits,
@@ -79,7 +79,7 @@ function addMissingRevisions(leaf: Leaf, source: Leaf, now: number): Leaf {
   );
 }
 
-/** Like `addMissingRevisions`, but the edits of `leaf` also outrank a later screenshot. */
+/** Like `addMissingRevisions`, but the edits of `leaf` also take precedence over a later screenshot. */
 function mergeKeepingEdits(leaf: Leaf, source: Leaf, now: number): Leaf {
   const merged = addMissingRevisions(leaf, source, now);
   if (merged === leaf) return leaf;
@@ -93,14 +93,14 @@ function mergeKeepingEdits(leaf: Leaf, source: Leaf, now: number): Leaf {
 }
 
 /** Returns null when both were edited and neither descends from the other. */
-function mergeContent(stored: Leaf, restored: Leaf, now: number): Leaf | null {
+function mergeCopyContent(stored: Leaf, restored: Leaf, now: number): Leaf | null {
   if (listOwnEdits(restored, stored).length === 0) return mergeKeepingEdits(stored, restored, now);
   if (listOwnEdits(stored, restored).length === 0) return mergeKeepingEdits(restored, stored, now);
   return stored.id === restored.id ? addMissingRevisions(stored, restored, now) : null;
 }
 
 /** A leaf that was imported again lacks what the user chose for its copy in the backup. */
-function inheritChoices(leaf: Leaf, restored: Leaf): Leaf {
+function inheritUserState(leaf: Leaf, restored: Leaf): Leaf {
   const canBeGrouped = TRIP_GROUP_KINDS.includes(leaf.kind);
   return {
     ...leaf,
@@ -123,7 +123,7 @@ function inheritPrivacy(leaf: Leaf, other: Leaf): Leaf {
  * both when each has its own edits. The screenshots of `restored` belong to the last one.
  */
 export function mergeCopies(stored: Leaf, restored: Leaf, now: number): Leaf[] {
-  const content = mergeContent(stored, restored, now);
+  const content = mergeCopyContent(stored, restored, now);
   if (content === null) return [inheritPrivacy(stored, restored), inheritPrivacy(restored, stored)];
   const merged: Leaf = {
     ...inheritPrivacy(stored, restored),
@@ -136,5 +136,5 @@ export function mergeCopies(stored: Leaf, restored: Leaf, now: number): Leaf[] {
     otherKindContents: content.otherKindContents,
     revisions: content.revisions,
   };
-  return [stored.id === restored.id ? merged : inheritChoices(merged, restored)];
+  return [stored.id === restored.id ? merged : inheritUserState(merged, restored)];
 }

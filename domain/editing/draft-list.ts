@@ -27,7 +27,7 @@ export function removePastEvents(drafts: Draft[], now: number): Draft[] {
   return activeDrafts.length > 0 ? activeDrafts : drafts;
 }
 
-/** Returns the one draft that stands for `events` when nobody reviews them. */
+/** Returns `note`, marked with the starts of `events`, for an import without review. */
 export function collapseEventList(events: Draft[], note: Draft, now: number): Draft {
   const starts = listActiveDrafts(events, now).flatMap(
     (event) => getLeafPeriod(event)?.start ?? [],
@@ -50,7 +50,7 @@ function listValueKeys({ title, fields }: LeafContent): string[] {
   });
 }
 
-/** Returns the draft with the most values in common with `content`, or null when none has any. */
+/** Returns the draft with the most values in common with `content`, or null if none shares one. */
 export function findSourceDraft(content: LeafContent, drafts: Draft[]): Draft | null {
   const keys = new Set(listValueKeys(content));
   const matchCounts = drafts.map(

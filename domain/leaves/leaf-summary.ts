@@ -41,9 +41,9 @@ export interface LeafSummary extends LeafSchedule, Pick<Leaf, UnredactedKey> {
   /** Null for a sensitive leaf and when `isUpgradeRequired`. */
   details: LeafDetails | null;
   isUpgradeRequired: boolean;
-  /** True for a doubtful value, a failed recognition, or a leaf that may be the same plan. */
+  /** True for an uncertain field, a failed recognition, or a leaf that may be the same plan. */
   hasUncertainFields: boolean;
-  /** True for a plain note that nobody has looked at. Home shows only the count of these. */
+  /** True for a plain note with `isReviewed` false. Home shows only the count of these. */
   isUnreviewedNote: boolean;
 }
 

@@ -7,7 +7,7 @@ const GROUPED_NUMBER = /\b\d+(?:(?:[-\s,.'’]|\) ?)\d+){1,7}/g;
 const DECIMAL_FRACTION = /(\d)[.,](\d\d?)\D*$/;
 const LETTERS_AND_NUMBER = /\b(?:[a-z]+\d+|\d+[a-z]+)\b/g;
 
-/** Each gives a possible base form. A form that is no word matches nothing, so it is harmless. */
+/** Each gives a possible base form. A form that is not a word matches no index entry. */
 const BASE_FORM_RULES: [suffix: RegExp, replacement: string][] = [
   [/^(.{3,})s$/, '$1'],
   [/^(.{2,}(?:[sxzo]|[cs]h))es$/, '$1'],

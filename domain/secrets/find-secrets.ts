@@ -1,6 +1,6 @@
 import { findBankAccounts } from '@/domain/secrets/detectors/bank-accounts';
 import { findCardNumbers } from '@/domain/secrets/detectors/card-numbers';
-import { findKeywords } from '@/domain/secrets/detectors/keywords';
+import { findSecretKeywords } from '@/domain/secrets/detectors/keywords';
 import { findKnownFormats } from '@/domain/secrets/detectors/known-formats';
 import { findLabelledValues } from '@/domain/secrets/detectors/labelled-values';
 import { findWalletWords } from '@/domain/secrets/detectors/wallet-words';
@@ -13,7 +13,7 @@ const DETECTORS = [
   findCardNumbers,
   findKnownFormats,
   findLabelledValues,
-  findKeywords,
+  findSecretKeywords,
 ];
 
 /** Returns the secrets in `text`, those of the most specific detector first. Spans can overlap. */

@@ -1,4 +1,4 @@
-import { foldText, LETTERS, WORD, type TextMatch } from '@/domain/secrets/scanned-text';
+import { foldCharacters, LETTERS, WORD, type TextMatch } from '@/domain/secrets/scanned-text';
 import type { Span } from '@/domain/secrets/secret';
 
 // A phrase list is a string of comma-separated, lower-case phrases. Accents are ignored, and
@@ -8,7 +8,7 @@ const MAX_SEPARATOR_LENGTH = 3;
 const SEPARATOR = new RegExp(`[^${LETTERS}*]+`, 'g');
 
 function splitPhrases(phraseList: string): string[] {
-  return foldText(phraseList).trim().split(/,\s*/);
+  return foldCharacters(phraseList).trim().split(/,\s*/);
 }
 
 /** Returns a pattern source for any whole phrase of `phraseList`. `*` stands for any letters. */

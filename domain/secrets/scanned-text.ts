@@ -30,7 +30,7 @@ const foldCharacter = memoizeFunction((character: string): string => {
 });
 
 /** Replaces each European letter, punctuation mark or full-width form with one plain character. */
-export function foldText(text: string): string {
+export function foldCharacters(text: string): string {
   return text.replace(/[\r\xa0-\u052f\u2000-\u2212\u3000\uff01-\uff5e]/g, foldCharacter);
 }
 
@@ -44,7 +44,7 @@ export function listMatches(text: string, globalPattern: RegExp): TextMatch[] {
 }
 
 export function scanText(originalText: string): ScannedText {
-  const casedText = foldText(originalText);
+  const casedText = foldCharacters(originalText);
   const text = casedText.toLowerCase().replace(/ς/g, 'σ');
   return { casedText, text, words: listMatches(text, WORD) };
 }

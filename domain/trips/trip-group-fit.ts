@@ -6,9 +6,9 @@ import { getFieldValue } from '@/domain/updates/plan-fields';
 import { splitWords } from '@/domain/words';
 
 const LOCATION_FIELDS = ['venue', 'address', 'originName', 'destinationName', 'providerName'];
-/** How long a trip is taken to last when its return is not saved. */
+/** The assumed duration of a trip that has no return leg. */
 const OPEN_TRIP_DAYS = 14;
-/** "Leeds" stands for "Leeds City Station", but "New" does not stand for "New York". */
+/** "Leeds" identifies "Leeds City Station", but "New" does not identify "New York". */
 const MIN_CITY_WORD_LENGTH = 4;
 
 /** Where and when a group's trip takes place. */
@@ -39,13 +39,13 @@ export function getTripExtent(leaves: readonly LeafSummary[]): TripExtent | null
   if (dates.length === 0) return null;
   const trips = legs.flatMap(({ details }) => (details?.kind === 'trip' ? details.fields : []));
   const outbound = trips.find(isJourney);
-  const homeName = getCityName(outbound?.originName ?? null);
+  const originName = getCityName(outbound?.originName ?? null);
   const destinationNames = trips.map(({ destinationName }) => getCityName(destinationName));
-  const isOpenEnded = trips.every(isJourney) && !destinationNames.includes(homeName);
+  const isOpenEnded = trips.every(isJourney) && !destinationNames.includes(originName);
   return {
     firstDate: addDays(dates[0], -1),
     lastDate: addDays(dates[dates.length - 1], isOpenEnded ? OPEN_TRIP_DAYS : 0),
-    cityNames: destinationNames.filter((name) => name !== '' && name !== homeName),
+    cityNames: destinationNames.filter((name) => name !== '' && name !== originName),
     timeZones: trips
       .filter(isJourney)
       .flatMap(({ arriveAt }) => arriveAt?.timeZone ?? [])

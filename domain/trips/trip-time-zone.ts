@@ -5,8 +5,8 @@ import { getStartTimestamp } from '@/domain/time/date-value';
 import { DAY_MS } from '@/domain/time/duration';
 import { getDateFieldName, getFieldValue, getPlanDate } from '@/domain/updates/plan-fields';
 
-/** A traveller with no saved return is taken to be away for this long. */
-const MAX_ABSENCE_MS = 14 * DAY_MS;
+/** The assumed duration of a trip that has no return leg. */
+const OPEN_TRIP_DURATION_MS = 14 * DAY_MS;
 
 /** Returns when a trip must start to affect the zone of `draft`, or null when none can. */
 export function getZoneSearchInterval(
@@ -17,7 +17,7 @@ export function getZoneSearchInterval(
   const hasAirport = getFieldValue(draft, 'originCode') !== null;
   if (!start?.time || start.timeZone !== phoneTimeZone || hasAirport || draft.notice) return null;
   const endAt = getStartTimestamp(start) - 1;
-  return { startAt: endAt - MAX_ABSENCE_MS, endAt };
+  return { startAt: endAt - OPEN_TRIP_DURATION_MS, endAt };
 }
 
 /** Offers the start in the zone where the last of `trips`, which are in start order, ends. */

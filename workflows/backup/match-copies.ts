@@ -1,7 +1,7 @@
 import { listLeafIds } from '@/database/backup-repository';
 import { listLeavesByContentHash } from '@/database/screenshot-repository';
 import { listUpdateCandidates } from '@/database/update-repository';
-import { COPY_TESTS } from '@/domain/backup/leaf-copies';
+import { COPY_PREDICATES } from '@/domain/backup/leaf-copies';
 import type { Leaf } from '@/domain/leaves/leaf';
 import { findUpdateTarget } from '@/domain/updates/find-update-target';
 import type { SqlConnection } from '@/services/sql-connection';
@@ -23,7 +23,7 @@ function addMatch(matching: Matching, backupId: string, storedId: string): void 
 
 /** Pairs the leaves that one image has in the backup with those that it has on this phone. */
 function matchImageLeaves(matching: Matching, backupLeaves: Leaf[], storedLeaves: Leaf[]): void {
-  for (const isCopy of COPY_TESTS) {
+  for (const isCopy of COPY_PREDICATES) {
     const leaves = backupLeaves.filter(({ id }) => !matching.storedIdsByBackupId.has(id));
     for (const leaf of leaves) {
       const candidates = storedLeaves.filter(({ id }) => matching.unmatchedStoredIds.has(id));

@@ -15,7 +15,7 @@ import {
 } from '@/workflows/backup/backup-reader';
 import { deleteWorkFiles, type ProgressListener } from '@/workflows/backup/file-streams';
 import { matchCopies, type BackupLeaf } from '@/workflows/backup/match-copies';
-import { placeImages, repairFromBackup, type EntryLookup } from '@/workflows/backup/restore-images';
+import { stageImages, repairFromBackup, type EntryLookup } from '@/workflows/backup/restore-images';
 import { restoreRows, type RestorePlan } from '@/workflows/backup/restore-rows';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
@@ -54,7 +54,7 @@ async function restorePage(
   { plan, findEntry }: { plan: RestorePlan; findEntry: EntryLookup },
   summary: RestoreSummary,
 ): Promise<void> {
-  const images = await placeImages(context, listPageScreenshots(page), findEntry);
+  const images = await stageImages(context, listPageScreenshots(page), findEntry);
   const outcomes = await context.database.runTransaction((transaction) =>
     restoreRows(transaction, { ...page, images }, plan, context.services.clock.getTime()),
   );

@@ -9,7 +9,7 @@ import type { WorkflowContext } from '@/workflows/workflow-context';
 /** Returns undefined for a file that was missing at export. */
 export type EntryLookup = (path: string) => UnpackedEntry | undefined;
 
-export interface PlacedImage {
+export interface StagedImage {
   backupScreenshot: Screenshot;
   /** The row to link: a stored one with the same hash, or else a new one. */
   screenshot: Screenshot;
@@ -49,11 +49,11 @@ async function moveFiles(
 }
 
 /** Moves the files of each image that is new to this phone. They are temporary until linked. */
-export async function placeImages(
+export async function stageImages(
   context: WorkflowContext,
   backupScreenshots: Screenshot[],
   findEntry: EntryLookup,
-): Promise<PlacedImage[]> {
+): Promise<StagedImage[]> {
   renewRelatedUndo(context, backupScreenshots.flatMap(getFilePaths));
   const hashes = backupScreenshots.map(({ contentHash }) => contentHash);
   const storedScreenshots = await listScreenshotsByContentHash(context.database, hashes);
@@ -73,7 +73,7 @@ export async function placeImages(
 /** Repairs a linked image from the backup where that is needed and possible. */
 export async function repairFromBackup(
   context: WorkflowContext,
-  { backupScreenshot, screenshot, isNew }: PlacedImage,
+  { backupScreenshot, screenshot, isNew }: StagedImage,
   findEntry: EntryLookup,
 ): Promise<'intact' | 'repaired' | 'damaged'> {
   const { fileStore, logger } = context.services;

@@ -7,7 +7,7 @@ import type { Branch } from '@/domain/branches/branch';
 import type { Leaf } from '@/domain/leaves/leaf';
 import { isSameValue, listChangedFields } from '@/domain/leaves/leaf-edit';
 import type { SqlConnection } from '@/services/sql-connection';
-import type { PlacedImage } from '@/workflows/backup/restore-images';
+import type { StagedImage } from '@/workflows/backup/restore-images';
 import { linkScreenshot, writeLeaf } from '@/workflows/leaves/write-leaf';
 import { mergeTripGroups } from '@/workflows/trips/group-imported-legs';
 
@@ -36,7 +36,7 @@ async function mergeBranches(
   return storedIds;
 }
 
-function mapFilePaths(images: PlacedImage[]): Map<string, string> {
+function mapFilePaths(images: StagedImage[]): Map<string, string> {
   const paths = new Map<string, string>();
   for (const { backupScreenshot, screenshot } of images) {
     if (backupScreenshot.id === screenshot.id) continue;
@@ -76,7 +76,7 @@ async function restoreLeafRow(
 /** Adds each leaf of `page`, or merges it with its stored copy. */
 export async function restoreRows(
   transaction: SqlConnection,
-  page: BackupPage & { images: PlacedImage[] },
+  page: BackupPage & { images: StagedImage[] },
   plan: RestorePlan,
   now: number,
 ): Promise<LeafOutcome[]> {

@@ -84,7 +84,7 @@ export const runBulkImport = coalesceTask('runBulkImport', (context) =>
   }),
 );
 
-/** Returns at once. `runBulkImport` does the work. */
+/** Starts `runBulkImport` without awaiting it. */
 export function resumeBulkImport(context: WorkflowContext): void {
   context.updateSettings({ bulkImportStopReason: null });
   void context.services.logger.logRejection('runBulkImport', runBulkImport(context));
@@ -111,7 +111,7 @@ export async function startBulkImport(
   resumeBulkImport(context);
 }
 
-/** Forgets the results and the remaining items. The leaves stay. */
+/** Deletes the results and the pending items, but no leaf. */
 export async function closeBulkImport(context: WorkflowContext): Promise<void> {
   const uris = await listPendingUris(context.database);
   await commitChanges(context, (transaction) => deleteBulkItems(transaction));

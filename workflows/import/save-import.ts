@@ -39,7 +39,7 @@ export interface SavedImport {
 }
 
 interface SaveOptions {
-  /** False for automatic and bulk import, which leave a doubtful match as a question. */
+  /** False for automatic and bulk import, which store a `likely` match in `similarLeafIds`. */
   isReviewed?: boolean;
   /** Changes the leaf that a draft becomes when it updates no other. */
   adjustNewLeaf?(leaf: Leaf, draftIndex: number): Leaf;
@@ -86,14 +86,14 @@ export async function writeImport(
   const incomingLeaves = createIncomingLeaves(context, screenshot, drafts);
   const time = getTimeContext(context);
   const { now } = time;
-  const holders = await listLeavesByContentHash(transaction, screenshot.contentHash);
-  const holderIds = new Set(holders.map(({ id }) => id));
+  const linkedLeaves = await listLeavesByContentHash(transaction, screenshot.contentHash);
+  const linkedLeafIds = new Set(linkedLeaves.map(({ id }) => id));
   const previousLeaves = new Map<string, Leaf | null>();
 
   for (const [index, incoming] of incomingLeaves.entries()) {
     const options = {
       isReviewed,
-      excludedIds: holderIds,
+      excludedIds: linkedLeafIds,
       isLastDraft: index === drafts.length - 1,
     };
     const { leaf, affectedLeaves, absorbedLeaves, similarLeaf } = await planImport(
@@ -113,19 +113,19 @@ export async function writeImport(
     if (similarLeaf !== null) await openQuestion(transaction, [leaf.id, similarLeaf.id], now);
     await linkScreenshot(transaction, leaf.id, screenshot, now);
     await insertUserAction(transaction, { type: 'import', leaf, performedAt: now });
-    holderIds.add(leaf.id);
+    linkedLeafIds.add(leaf.id);
   }
 
   await groupImportedLegs(
     transaction,
-    [...new Set([...holderIds, ...previousLeaves.keys()])],
+    [...new Set([...linkedLeafIds, ...previousLeaves.keys()])],
     previousLeaves,
     now,
   );
   const leaves: SavedLeaf[] = [];
   for (const [leafId, previous] of previousLeaves) {
     const savedLeaf = describeSavedLeaf(await requireLeaf(transaction, leafId), previous, time);
-    if (holderIds.has(leafId) || savedLeaf.changeTexts.length > 0) leaves.push(savedLeaf);
+    if (linkedLeafIds.has(leafId) || savedLeaf.changeTexts.length > 0) leaves.push(savedLeaf);
   }
   return { status: 'saved', leaves };
 }

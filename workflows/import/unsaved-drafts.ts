@@ -31,7 +31,7 @@ export interface UnsavedDrafts {
   drafts: Draft[];
 }
 
-/** Returns what to save when nobody reviews `drafts`: an event list becomes one marked note. */
+/** Returns what to save when `drafts` skip the review: an event list becomes one marked note. */
 export function selectUnreviewedDrafts(
   context: WorkflowContext,
   screenshot: Screenshot,
@@ -76,7 +76,7 @@ export async function findUnsavedDrafts(
   return drafts.length === 0 ? null : { screenshot, drafts };
 }
 
-/** True for a note that only stood for its event list, and holds nothing of the user's. */
+/** True for an event list note that the user has not edited, moved, kept or scheduled. */
 function isReplaceableNote(leaf: Leaf): boolean {
   const { editedFields, dueAt, customReminderAt, branchId, isAutoArchiveDisabled } = leaf;
   return (
@@ -86,7 +86,7 @@ function isReplaceableNote(leaf: Leaf): boolean {
   );
 }
 
-/** Adds leaves to a stored screenshot. They replace the note that stood for them, unless it was changed. */
+/** Adds leaves to a stored screenshot. They replace its event list note, unless that was changed. */
 export async function saveAdditionalLeaves(
   context: WorkflowContext,
   query: StoredScreenshotQuery,

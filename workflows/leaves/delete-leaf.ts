@@ -6,7 +6,7 @@ import { MINUTE_MS } from '@/domain/time/duration';
 import { authorizeLeavesOnAnyTier } from '@/workflows/leaves/leaf-authorization';
 import { detachFromDeletedBranch, linkScreenshot, writeLeaf } from '@/workflows/leaves/write-leaf';
 import { deleteTemporaryFiles } from '@/workflows/temporary-files';
-import { keepTripGroupName } from '@/workflows/trips/trip-groups';
+import { persistTripGroupName } from '@/workflows/trips/trip-groups';
 import { closeQuestions } from '@/workflows/updates/update-questions';
 import {
   commitChanges,
@@ -23,7 +23,7 @@ export async function deleteLeaves(context: WorkflowContext, leafIds: string[]):
     const leaves = await listLeavesById(transaction, leafIds);
     const screenshotsByLeafId = await listScreenshotsByLeafId(transaction, leafIds);
     for (const leaf of leaves) {
-      await keepTripGroupName(context, transaction, leaf);
+      await persistTripGroupName(context, transaction, leaf);
       await closeQuestions(transaction, leaf, now);
     }
     await deleteLeafRows(transaction, leafIds);

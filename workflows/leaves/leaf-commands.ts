@@ -31,7 +31,7 @@ export async function archiveLeaf(context: WorkflowContext, leafId: string): Pro
   await updateLeaf(context, leafId, markArchived, 'archive');
 }
 
-/** Works on any tier, because it also undoes `archiveLeaf`. */
+/** Works on any tier, because it also undoes `resolveProduct`. */
 export async function restoreLeaf(context: WorkflowContext, leafId: string): Promise<void> {
   await authorizeLeafOnAnyTier(context, leafId);
   await updateLeaf(context, leafId, (leaf, now) => {

@@ -60,7 +60,7 @@ async function markLeavesSensitive(
 }
 
 /** A group stores its derived name when a leg leaves it, and that name can quote `leaf`. */
-async function clearRevealingGroupName(transaction: SqlConnection, leaf: Leaf): Promise<void> {
+async function clearDerivedGroupName(transaction: SqlConnection, leaf: Leaf): Promise<void> {
   const group =
     leaf.tripGroupId === null ? null : await findTripGroup(transaction, leaf.tripGroupId);
   if (group?.name && isNameDerivedFrom(group.name, leaf)) {
@@ -86,7 +86,7 @@ export async function writeLeaf(
   await upsertLeaf(transaction, { ...validLeaf, ...computeLeafSchedule(validLeaf) });
   await createAutomaticBranch(transaction, leaf.kind, now);
   if (!becomesSensitive) return;
-  await clearRevealingGroupName(transaction, validLeaf);
+  await clearDerivedGroupName(transaction, validLeaf);
   await markLeavesSensitive(transaction, await listLinkedLeaves(transaction, leaf.id), now);
 }
 

@@ -57,7 +57,7 @@ export async function renameTripGroup(
 }
 
 /** Stores the name of the group that `leaf` is about to leave, if that would change it. */
-export async function keepTripGroupName(
+export async function persistTripGroupName(
   context: WorkflowContext,
   transaction: SqlConnection,
   leaf: Leaf,
@@ -81,7 +81,7 @@ export async function setLeafTripGroup(
   await commitChanges(context, async (transaction, now) => {
     const leaf = await requireLeaf(transaction, leafId);
     if (leaf.tripGroupId === tripGroupId) return;
-    await keepTripGroupName(context, transaction, leaf);
+    await persistTripGroupName(context, transaction, leaf);
     const ownGroupId = leaf.kind === 'trip' ? context.services.createUuid() : null;
     await writeLeaf(transaction, { ...leaf, tripGroupId: tripGroupId ?? ownGroupId }, now);
   });

@@ -109,7 +109,7 @@ describe('a bulk import', () => {
   it.each<[string, DraftOptions]>([
     ['a passed deadline', { kind: 'note', fields: { deadline: buildDate('2027-03-01') } }],
     [
-      'an old endless weekly event',
+      'an old weekly event without a last date',
       { kind: 'event', fields: { start: buildDate('2026-11-02T18:00'), repeatWeekdays: [1] } },
     ],
   ])('archives %s at once', async (_name, options) => {

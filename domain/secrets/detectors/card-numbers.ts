@@ -8,7 +8,7 @@ import {
   type TextMatch,
 } from '@/domain/secrets/scanned-text';
 import type { Secret, Span } from '@/domain/secrets/secret';
-import { hasReferenceLabel } from '@/domain/secrets/vocabulary/harmless-labels';
+import { hasReferenceLabel } from '@/domain/secrets/vocabulary/non-secret-labels';
 
 const NUMBER_PATTERNS = [
   // A whole run of digits, with any grouping. No card starts with a group of 9 to 11 digits.

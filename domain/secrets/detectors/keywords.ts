@@ -59,7 +59,7 @@ function findValue(text: string, keywordEnd: number): Span {
 }
 
 /** Finds the words for "password" and "recovery key", which count even without a value. */
-export function findKeywords({ text, words }: ScannedText): Secret[] {
+export function findSecretKeywords({ text, words }: ScannedText): Secret[] {
   const stems = listMatches(text, PASSWORD_STEM).map(({ end }): Secret => ({
     type: 'password',
     ...findValue(text, end),

@@ -1,6 +1,6 @@
 import { listMatches, type ScannedText } from '@/domain/secrets/scanned-text';
 import type { Secret, SecretType } from '@/domain/secrets/secret';
-import { hasReferenceLabel } from '@/domain/secrets/vocabulary/harmless-labels';
+import { hasReferenceLabel } from '@/domain/secrets/vocabulary/non-secret-labels';
 
 interface KnownFormat {
   type: SecretType;

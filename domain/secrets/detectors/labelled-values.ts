@@ -8,15 +8,18 @@ import {
 import type { Secret, Span } from '@/domain/secrets/secret';
 import { CODE_RULES } from '@/domain/secrets/vocabulary/code-rules';
 import { COPULA } from '@/domain/secrets/vocabulary/copula';
-import { HARMLESS_PHRASES, hasReferenceLabel } from '@/domain/secrets/vocabulary/harmless-labels';
+import {
+  NON_SECRET_PHRASES,
+  hasReferenceLabel,
+} from '@/domain/secrets/vocabulary/non-secret-labels';
 import { KEY_RULES } from '@/domain/secrets/vocabulary/key-rules';
 import type { LabelRule } from '@/domain/secrets/vocabulary/label-rule';
 import { NUMBER_RULES } from '@/domain/secrets/vocabulary/number-rules';
 
-// A harmless phrase has no rule. As the longer match, it hides the label that it contains.
+// A non-secret phrase has a null rule. As the longer match, it overrides the label inside it.
 const LABEL_TRIE = createPhraseTrie(
   [...NUMBER_RULES, ...CODE_RULES, ...KEY_RULES, null],
-  (rule) => rule?.labels ?? HARMLESS_PHRASES,
+  (rule) => rule?.labels ?? NON_SECRET_PHRASES,
 );
 
 // Each label reads a bounded window, which keeps detection linear in the text's length.

@@ -14,7 +14,7 @@ const CONTEXT_RADIUS = 300;
 /** Frequent in prose and absent from the word list. */
 const STOP_WORDS = createWordSet('the and your with for them these are not');
 /** In the word list, but several together are a sentence or a shopping list and not a random draw. */
-const EVERYDAY_WORDS = createWordSet(`
+const COMMON_WORDS = createWordSet(`
     you they this that there then when what where can will have just all any also very only into
     over now want need know like come make apple banana bread butter cheese milk egg rice onion garlic
     tomato potato lemon orange chicken beef fish meat coffee sugar salt pepper oil water juice wine cream
@@ -87,8 +87,8 @@ function isRecoveryPhrase({ text, casedText }: ScannedText, run: TextMatch[]): b
 
   const context = getTextAround(text, getRunSpan(run), CONTEXT_RADIUS);
   if (PHRASE_LABEL.test(context)) return true;
-  const everydayCount = getMaxMatchCount(run, ({ value }) => EVERYDAY_WORDS.has(value));
-  if (everydayCount >= 5) return false;
+  const commonWordCount = getMaxMatchCount(run, ({ value }) => COMMON_WORDS.has(value));
+  if (commonWordCount >= 5) return false;
   const isNumbered = numberedCount >= MIN_WORD_COUNT;
   if (WALLET_CONTEXT.test(context)) return listedCount >= (isNumbered ? 0.7 * numberedCount : 9);
   if (WORD_LIST_CONTEXT.test(context)) return false;

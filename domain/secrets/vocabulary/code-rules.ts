@@ -178,7 +178,7 @@ export const CODE_RULES: readonly LabelRule[] = [
     value: NUMERIC_CODE,
     position: 'adjacent',
   },
-  // The word "code" alone says little, so the text around it decides.
+  // The label "code" is ambiguous, so `requiredContext` selects the type.
   {
     type: 'oneTimeCode',
     labels: `${CODE_LABELS}, confirmation code, activation code, bestätigungscode, code de confirmation,

@@ -16,7 +16,7 @@ import type { RootScreenProps } from '@/constants/routes';
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/hooks/use-services';
 
-export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactNode {
+export function PrivacyPolicyScreen({ navigation }: RootScreenProps<'PrivacyPolicy'>): ReactNode {
   const { linkOpener } = useServices();
   const [openUrl] = useAction((url: string) => linkOpener.openUrl(url));
   const platform = Platform.OS === 'android' ? 'android' : 'ios';

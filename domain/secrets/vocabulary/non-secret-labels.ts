@@ -2,7 +2,7 @@ import { createPhraseSource } from '@/domain/secrets/phrases';
 import { getTextBefore } from '@/domain/secrets/scanned-text';
 
 /** Phrases that contain a secret's label and mean something else. */
-export const HARMLESS_PHRASES = `
+export const NON_SECRET_PHRASES = `
   dropped pin, dropped a pin, drop a pin, map pin, location pin, rolling pin, safety pin, enamel pin,
   lapel pin, hair pin, bobby pin, bowling pin, hitch pin, pin badge, pin header,
   pin connector, pin verified, verified by pin, pin ok, pin entered, chip and pin, chip pin, no pin, pin debit,
