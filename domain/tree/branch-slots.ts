@@ -1,7 +1,7 @@
 import type { Curve, Frame } from '@/domain/tree/geometry';
 import type { TreeMetrics } from '@/domain/tree/tree-metrics';
 
-const LABEL_HEIGHT = 44;
+export const LABEL_HEIGHT = 44;
 const LABEL_WIDTH = 168;
 const MAX_BRANCH_SPAN = 420;
 /** Repeats down the tree, so that its two sides are not mirror images. */
@@ -26,11 +26,16 @@ interface BranchSlot {
 }
 
 /** The label is aligned to `anchorX`, and can extend as far as `limitX`. */
-export function createLabelSlot(anchorX: number, limitX: number, centerY: number): LabelSlot {
+export function createLabelSlot(
+  anchorX: number,
+  limitX: number,
+  centerY: number,
+  height = LABEL_HEIGHT,
+): LabelSlot {
   const left = Math.min(anchorX, limitX);
   const width = Math.abs(limitX - anchorX);
   return {
-    frame: { left, top: centerY - LABEL_HEIGHT / 2, width, height: LABEL_HEIGHT },
+    frame: { left, top: centerY - height / 2, width, height },
     alignment: anchorX < limitX ? 'left' : 'right',
   };
 }

@@ -1,6 +1,6 @@
 import type { BranchGroup } from '@/domain/branches/branch-groups';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
-import { createApexSlot, createLabelSlot } from '@/domain/tree/branch-slots';
+import { createApexSlot, createLabelSlot, LABEL_HEIGHT } from '@/domain/tree/branch-slots';
 import {
   createTaperedShape,
   evaluateCurve,
@@ -72,7 +72,9 @@ function createLeafNode(
 ): LeafNode {
   const side = Math.sign(rotation);
   const { x, y } = movePoint(stem, rotation, metrics.leafSize * 0.48);
-  const title = createLabelSlot(x + (side * metrics.leafSize) / 2, getEdgeX(metrics, side), y);
+  const titleX = x + (side * metrics.leafSize) / 2;
+  const titleHeight = LABEL_HEIGHT / metrics.initialScale;
+  const title = createLabelSlot(titleX, getEdgeX(metrics, side), y, titleHeight);
   return { leaf, x, y, rotation, title };
 }
 

@@ -51,9 +51,18 @@ export function computeTreeMetrics(
   const preset = hasTitles ? TITLED_PRESET : untitledPreset;
   const { minApexHeight, minRowHeight, maxRowHeight, leafRatio, minLeafSize } = preset;
   const baseHeight = isWide && !hasTitles ? 190 : 120;
-  const minHeight = minApexHeight + rowCount * minRowHeight + baseHeight;
-  const minScale = Math.min(1, viewport.height / minHeight, viewport.width / MIN_LAYOUT_WIDTH);
-  const initialScale = minScale >= MIN_INITIAL_SCALE ? minScale : TALL_TREE_SCALE;
+  const fixedHeight = minApexHeight + baseHeight;
+  const rowsHeight = rowCount * minRowHeight;
+  const widthScale = Math.min(1, viewport.width / MIN_LAYOUT_WIDTH);
+  // A titled row is a touch target, so it keeps its height on screen while the rest is scaled.
+  const heightScale = hasTitles
+    ? (viewport.height - rowsHeight) / fixedHeight
+    : viewport.height / (fixedHeight + rowsHeight);
+  const fitScale = Math.min(widthScale, heightScale);
+  const isTall = fitScale < MIN_INITIAL_SCALE;
+  const initialScale = isTall ? TALL_TREE_SCALE : fitScale;
+  const minHeight = fixedHeight + (hasTitles ? rowsHeight / initialScale : rowsHeight);
+  const minScale = isTall ? Math.min(widthScale, viewport.height / minHeight) : fitScale;
   const height = Math.max(viewport.height / initialScale, minHeight);
 
   const rowsBottom = height - baseHeight;

@@ -100,6 +100,13 @@ describe.each(VIEWPORTS)('a small tree in a $width x $height viewport', (viewpor
     expect(nodes.filter(({ title }) => title)).toHaveLength(groupCount * leafCount);
   });
 
+  it.each(SIZES)('gives each title of %i branches of %i a 44-point target on screen', (...size) => {
+    const layout = computeTreeLayout(buildGroups(size[0], size[1]), viewport);
+    const { rowHeight, initialScale } = layout.metrics;
+    const titleHeights = listLeafNodes(layout).map(({ title }) => title?.frame.height ?? 0);
+    expect(Math.min(rowHeight, ...titleHeights) * initialScale).toBeCloseTo(44);
+  });
+
   it.each(SIZES)('keeps the titles and labels of %i branches of %i apart', (...size) => {
     const layout = computeTreeLayout(buildGroups(size[0], size[1]), viewport);
     const titleFrames = listLeafNodes(layout).flatMap(({ title }) => title?.frame ?? []);
