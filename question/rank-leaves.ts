@@ -99,10 +99,13 @@ function isEligible(leaf: Leaf, question: Question, now: number): boolean {
 /** Each criterion outweighs all later ones together. */
 function scoreLeaf(leaf: Leaf, { keywords, intents, order, range }: Question, now: number): number {
   const nameKeywordCount = findNameKeywords(leaf, keywords).length;
-  const isDated = getLeafPeriod(leaf) !== null;
+  const period = getLeafPeriod(leaf);
+  const isDated = period !== null;
   // Every note has a deadline field, and few have a deadline.
   const hasField = (intent: Intent): boolean =>
     hasIntentField(leaf, intent) && (leaf.kind !== 'note' || isDated);
+  const isAhead = leaf.dueAt !== null && leaf.dueAt > now;
+  const needsLeaveTime = intents.some(({ fieldNames }) => fieldNames.includes('leaveAt'));
   const criteria = [
     nameKeywordCount === keywords.length,
     nameKeywordCount > 0,
@@ -111,7 +114,8 @@ function scoreLeaf(leaf: Leaf, { keywords, intents, order, range }: Question, no
     findKeywords(leaf.title, keywords).length === keywords.length,
     intents.some(hasField),
     leaf.kind === 'place' && extractKeywords(leaf.title).length === keywords.length,
-    order === 'next' && range === null && leaf.dueAt !== null && leaf.dueAt > now,
+    order === 'next' && range === null && isAhead,
+    needsLeaveTime && isAhead && Boolean(period?.start.time),
   ];
   return criteria.reduce((score, isMet) => 2 * score + Number(isMet), 0);
 }

@@ -179,6 +179,15 @@ describe('the time to leave', () => {
     ]);
   });
 
+  it.each(['2027-03-10T09:00', '2027-03-11'])(
+    'skips an event at %s, which has begun or has no time',
+    async (start) => {
+      const answer = await askQuestion('when should I leave', [buildEvent('Fair', start), LUNCH]);
+
+      expect(answer.values[0]).toBe('Sat, Mar 13, 12:20 PM');
+    },
+  );
+
   it('is unknown for a flight', async () => {
     const answer = await askQuestion('when do I need to leave for the airport', [
       { kind: 'trip', fields: { departAt: buildDate('2027-03-16T08:05') } },
