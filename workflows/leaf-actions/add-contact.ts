@@ -7,8 +7,13 @@ import type { WorkflowContext } from '@/workflows/workflow-context';
 const EMAIL_ADDRESS = /[\w.+-]{1,64}@(?:[a-z\d-]{1,63}\.){1,4}[a-z]{2,}/i;
 
 function createContact(leaf: Leaf, locale: string): NewContact {
-  const text = 'text' in leaf.fields ? leaf.fields.text : leaf.rawText;
-  const place = leaf.kind === 'place' ? leaf.fields : null;
+  // A kind that shows no number uses what the user left in the last kind that did.
+  const { kind, fields } =
+    [...leaf.otherKindContents, leaf]
+      .filter((content) => content.kind === 'place' || 'text' in content.fields)
+      .at(-1) ?? leaf;
+  const text = 'text' in fields ? fields.text : leaf.rawText;
+  const place = kind === 'place' ? fields : null;
   return {
     name: leaf.title,
     // A place's empty field has no fallback, because the user may have cleared it.

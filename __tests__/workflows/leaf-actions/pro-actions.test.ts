@@ -1,10 +1,11 @@
 import { DAY_MS } from '@/domain/time/duration';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
-import type { DraftOptions } from '@/test/leaf-builders';
+import { buildDraft, type DraftOptions } from '@/test/leaf-builders';
 import { addContact } from '@/workflows/leaf-actions/add-contact';
 import { exportPdf } from '@/workflows/leaf-actions/export-pdf';
 import { translateLeaf } from '@/workflows/leaf-actions/translate-leaf';
+import { editLeaf } from '@/workflows/leaves/leaf-commands';
 import { deleteOrphanFiles } from '@/workflows/temporary-files';
 
 let context: TestContext;
@@ -80,14 +81,20 @@ test('a contact takes the phone number and email address from a note', async () 
   ]);
 });
 
-test.each<DraftOptions>([
+describe.each<DraftOptions>([
   { kind: 'place', fields: { phoneNumber: null } },
   { kind: 'note', fields: { text: 'Ask for Sam' } },
-])('a contact omits a number that was removed from a $kind', async (draft) => {
-  const { id } = await addLeaf(context, { ...draft, lines: ['Call (212) 982-5089'] });
-  await addContact(context, id);
+])('a contact omits a number that was removed from a $kind', (draft) => {
+  test.each([draft.kind, 'event'] as const)('when its kind is then %s', async (kind) => {
+    const leaf = await addLeaf(context, { ...draft, lines: ['Call (212) 982-5089'] });
+    await editLeaf(context, leaf.id, {
+      original: leaf,
+      edited: kind === 'event' ? buildDraft({ kind }) : leaf,
+    });
+    await addContact(context, leaf.id);
 
-  expect(context.services.contacts.presentedContacts).toMatchObject([{ phoneNumber: null }]);
+    expect(context.services.contacts.presentedContacts).toMatchObject([{ phoneNumber: null }]);
+  });
 });
 
 test('recognised text is translated to the language of the locale', async () => {
