@@ -1,5 +1,6 @@
 import { excludeFromAutoImport, filterAutoImportAssetIds } from '@/database/asset-repository';
 import { serializeError } from '@/domain/app-error';
+import { DAY_MS } from '@/domain/time/duration';
 import type { PhotoAsset } from '@/services/screenshot-query';
 import { isReviewOpen } from '@/workflows/import/import-lock';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
@@ -8,6 +9,9 @@ import { getAssetIds, resolveAsset } from '@/workflows/import/photo-sources';
 import { runBatch } from '@/workflows/import/run-batch';
 import { coalesceTask } from '@/workflows/task-runner';
 import type { WorkflowContext } from '@/workflows/workflow-context';
+
+/** The time of a clock change is unknown. It is assumed to be at most this long before a run. */
+const MAX_CLOCK_CHANGE_AGE_MS = 7 * DAY_MS;
 
 /** Returns null while automatic import is off. */
 function getActiveCursor(context: WorkflowContext): number | null {
@@ -35,7 +39,8 @@ async function listPendingAssets(context: WorkflowContext, cursor: number): Prom
   const now = context.services.clock.getTime();
   const isClockSetBack = now < cursor;
   const isPending = ({ capturedAt }: PhotoAsset): boolean =>
-    capturedAt >= cursor || (isClockSetBack && capturedAt <= now);
+    capturedAt >= cursor ||
+    (isClockSetBack && capturedAt <= now && capturedAt >= now - MAX_CLOCK_CHANGE_AGE_MS);
 
   const arrivedAssets = assets.filter(({ id }) => arrivedIds.has(id));
   const oldAssets = arrivedAssets.filter((asset) => !isPending(asset));

@@ -174,6 +174,12 @@ describe('importNewScreenshots with a screenshot from before it was enabled', ()
     expect(await importAndListTitles()).toEqual(['Tiles']);
   });
 
+  it('skips an old screenshot that arrives while the clock is set back', async () => {
+    context.services.clock.advanceTime(-DAY_MS);
+    addNote('Grout', { capturedAt: TEST_TIME.now - 30 * DAY_MS });
+    expect(await importAndListTitles()).toEqual([]);
+  });
+
   it('skips an earlier screenshot that is dated in the future', async () => {
     addNote('Grout', { capturedAt: TEST_TIME.now + DAY_MS });
     await setAutoImportEnabled(context, true);
