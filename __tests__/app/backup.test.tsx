@@ -141,7 +141,7 @@ describe('backup screen on the free tier', () => {
 });
 
 describe('the device backup prompt', () => {
-  const PROMPT = 'Include leaves in your iPhone backup?';
+  const PROMPT = 'Back up your leaves?';
 
   async function renderHome(context: TestContext, leafCount: number): Promise<void> {
     for (let index = 0; index < leafCount; index += 1)
@@ -154,6 +154,7 @@ describe('the device backup prompt', () => {
     const context = await createTestContext();
     await renderHome(context, 20);
 
+    await pressControl(PROMPT);
     await pressControl('Include them');
 
     await waitFor(() => expect(context.services.deviceBackup?.areLeavesIncluded).toBe(true));

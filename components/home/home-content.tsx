@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { DeviceBackupPrompt } from '@/components/backup/device-backup-prompt';
 import { BranchChipRow } from '@/components/branches/branch-chip-row';
 import { WeeklyLinks } from '@/components/cleanup/weekly-links';
 import { ArchiveNoticeBanner } from '@/components/home/archive-notice-banner';
@@ -40,7 +39,6 @@ export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
       <ScrollScreen hasTabBar isFullWidth header={<HomeHeader hasLeaves={false} />}>
         <View style={CONTENT_COLUMN}>
           <AutoImportNotice />
-          <DeviceBackupPrompt />
           {noticeBanner}
           <StatusRows activeLeaves={activeLeaves} />
           {!isPro && <FreeArchivedLeaves />}
@@ -56,7 +54,6 @@ export function HomeContent({ activeLeaves }: { activeLeaves: LeafSummary[] }): 
       {isTreeView && <NextRows leaves={leaves} />}
       <StatusRows activeLeaves={activeLeaves} />
       <AutoImportNotice />
-      <DeviceBackupPrompt />
       {isTreeView ? noticeBanner : <ExpandingView>{noticeBanner}</ExpandingView>}
       {isPro && !isTreeView && <BranchChipRow leaves={leaves} leading={<WeeklyLinks />} />}
     </>

@@ -1,50 +1,17 @@
-import { AltArrowRightIcon } from '@solar-icons/react-native/linear/alt-arrow-right';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { DeviceBackupPrompt } from '@/components/backup/device-backup-prompt';
 import { BulkProgress } from '@/components/bulk-import/bulk-progress';
 import { useBulkStatus } from '@/components/bulk-import/use-bulk-status';
 import { useNewScreenshots } from '@/components/bulk-import/use-new-screenshots';
-import { AppPressable } from '@/components/ui/app-pressable';
-import { AppText } from '@/components/ui/app-text';
-import { RADII, SPACING, type Tone } from '@/constants/theme';
+import { StatusRow } from '@/components/home/status-row';
+import { SPACING } from '@/constants/theme';
 import { LEAF_FILTERS } from '@/domain/leaves/leaf-filters';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { formatUncertainCount, formatUnreviewedCount } from '@/domain/presentation/import-findings';
 import { formatCount } from '@/domain/presentation/text-format';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { createThemedStyles, useTheme } from '@/hooks/use-theme';
-
-interface StatusRowProps extends PropsWithChildren {
-  /** Shown unless there are `children`, which take a whole line. */
-  label?: string;
-  tone?: Tone;
-  onPress: () => void;
-}
-
-function StatusRow({ label, tone, onPress, children }: StatusRowProps): ReactNode {
-  const { colors, tones } = useTheme();
-  const styles = useStyles();
-  return (
-    <AppPressable
-      onPress={onPress}
-      style={[
-        styles.row,
-        tone && { backgroundColor: tones[tone].fill },
-        children !== undefined && styles.wholeLine,
-      ]}
-    >
-      <View style={styles.content}>
-        {children ?? (
-          <AppText variant="label" tone={tone}>
-            {label}
-          </AppText>
-        )}
-      </View>
-      <AltArrowRightIcon size={16} color={tone ? tones[tone].text : colors.textSecondary} />
-    </AppPressable>
-  );
-}
 
 /** An unfinished bulk import replaces the count of new screenshots, which it is reducing. */
 function ImportRows(): ReactNode {
@@ -78,7 +45,6 @@ function ImportRows(): ReactNode {
 /** What waits for the user. Short rows share a line, so that the leaves stay in view. */
 export function StatusRows({ activeLeaves }: { activeLeaves: readonly LeafSummary[] }): ReactNode {
   const navigation = useAppNavigation();
-  const styles = useStyles();
   const uncertainCount = activeLeaves.filter(LEAF_FILTERS.uncertain).length;
   const unreviewedCount = activeLeaves.filter(LEAF_FILTERS.unreviewed).length;
   return (
@@ -97,24 +63,11 @@ export function StatusRows({ activeLeaves }: { activeLeaves: readonly LeafSummar
         />
       )}
       <ImportRows />
+      <DeviceBackupPrompt />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   rows: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  row: {
-    flexGrow: 1,
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    marginBottom: SPACING.sm,
-    padding: SPACING.sm,
-    paddingStart: SPACING.gap,
-    borderRadius: RADII.md,
-    backgroundColor: colors.surfaceStrong,
-  },
-  wholeLine: { width: '100%', gap: SPACING.gap },
-  content: { flexGrow: 1, flexShrink: 1 },
-}));
+});
