@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/app-text';
 import { KindBadge } from '@/components/ui/kind-badge';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { useToastClearance } from '@/components/ui/toast-clearance';
 import { CONTENT_COLUMN, getKindTint, SPACING } from '@/constants/theme';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -35,6 +36,8 @@ export function LeafLayout(props: LeafLayoutProps): ReactNode {
   const navigation = useAppNavigation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  // Buttons fill the lower part of the page, so toasts go to the top, over the image.
+  useToastClearance(Infinity);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const headerFadeStyle = useAnimatedStyle(() => ({

@@ -2,8 +2,9 @@ import { CheckCircleIcon } from '@solar-icons/react-native/bold/check-circle';
 import { DangerCircleIcon } from '@solar-icons/react-native/bold/danger-circle';
 import { InfoCircleIcon } from '@solar-icons/react-native/bold/info-circle';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { AppText } from '@/components/ui/app-text';
@@ -17,6 +18,8 @@ import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 const DURATION_MS = 4 * SECOND_MS;
 const DURATION_WITH_ACTION_MS = 8 * SECOND_MS;
+/** Leaves room for a screen's header and a toast of three lines. */
+const MIN_HOST_HEIGHT = 148;
 const ICONS = { success: CheckCircleIcon, info: InfoCircleIcon, error: DangerCircleIcon };
 
 interface ToastOptions {
@@ -76,9 +79,13 @@ export function ToastHost(): ReactNode {
   const clearance = Math.max(useTabBarClearance(), useMaxToastClearance());
   // Footers and sheets rise with the keyboard. The library's own avoidance works only on iOS.
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const maxBottom = useWindowDimensions().height - useSafeAreaInsets().top - MIN_HOST_HEIGHT;
   // The library does not move a visible toast when `bottomOffset` changes, so its parent moves.
   return (
-    <View style={[styles.host, { bottom: keyboardHeight + clearance }]}>
+    <View
+      testID="toast-host"
+      style={[styles.host, { bottom: Math.min(keyboardHeight + clearance, maxBottom) }]}
+    >
       <Toast
         config={TOAST_CONFIG}
         // The default type mounts a transparent toast, which would take the tab bar's touches.

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { showToast } from '@/components/ui/toast';
-import { useMaxToastClearance } from '@/components/ui/toast-clearance';
+import { useMaxToastClearance, useToastClearance } from '@/components/ui/toast-clearance';
 import { pressControl } from '@/test/render-app';
 import { renderComponent } from '@/test/render-component';
 
@@ -61,4 +62,14 @@ describe('the toast clearance', () => {
     await screen.rerender(createPage(false));
     expect(screen.getByText('Clearance 0')).toBeOnTheScreen();
   });
+});
+
+test('a clearance above the height of the window leaves the toast in view', async () => {
+  function FullPage() {
+    useToastClearance(Infinity);
+    return null;
+  }
+  await renderComponent(<FullPage />);
+  const { bottom } = StyleSheet.flatten(screen.getByTestId('toast-host').props.style);
+  expect(bottom).toBeLessThan(Dimensions.get('window').height - 100);
 });
