@@ -15,6 +15,8 @@ export interface ArchivePage<Item> {
   nextCursor: ArchiveCursor | null;
 }
 
+export type LeafReference = Pick<Leaf, 'id' | 'isSensitive'>;
+
 export const ARCHIVE_PAGE_SIZE = 40;
 
 /** Returns the leaves after `cursor`, most recently archived first. Null selects the first page. */
@@ -42,6 +44,17 @@ export async function countArchivedLeaves(connection: SqlConnection, now: number
     [now],
   );
   return leafCount;
+}
+
+export async function selectArchivedReferences(
+  connection: SqlConnection,
+  now: number,
+): Promise<LeafReference[]> {
+  const rows = await connection.selectRows<{ id: string; isSensitive: number }>(
+    'SELECT id, is_sensitive AS isSensitive FROM leaves WHERE archive_at <= ?',
+    [now],
+  );
+  return rows.map(({ id, isSensitive }) => ({ id, isSensitive: isSensitive === 1 }));
 }
 
 /** Finds the leaves that time or a cancellation archived in the interval (startAt, endAt]. */

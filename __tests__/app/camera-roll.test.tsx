@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { HOUR_MS } from '@/domain/time/duration';
+import { ARCHIVE_PAGE_SIZE } from '@/database/archive-repository';
+import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import { addEvent, addLeaf } from '@/test/add-leaf';
 import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
@@ -149,6 +150,21 @@ describe.each(['list', 'tree'] as const)('Home in the %s view', (homeView) => {
     expect(await screen.findByRole('header', { name: 'Dinner at Lupa' })).toBeOnTheScreen();
     expect(takeLoggedOperations()).toEqual(['recognizeText']);
   });
+});
+
+test('"Select all" in the archive includes the leaves that are not loaded', async () => {
+  const leafCount = 3 * ARCHIVE_PAGE_SIZE;
+  for (let index = 0; index < leafCount; index += 1) await addLeaf(context, { kind: 'note' });
+  context.services.clock.advanceTime(31 * DAY_MS);
+  await renderApp(context);
+  await pressControl('The ground', 'tab');
+  await fireEvent((await screen.findAllByText('Unopened for 30 days'))[0], 'longPress');
+  await screen.findByText(`1 of ${leafCount} selected`);
+  await pressControl('Select all');
+  await pressControl(/^Delete/);
+  await pressControl(/^Delete from Nableaf/);
+  await screen.findByText(`${leafCount} leaves deleted`);
+  expect(await listStoredLeaves(context)).toEqual([]);
 });
 
 test('the tree view lists the next three leaves with their times', async () => {

@@ -24,6 +24,7 @@ export function ArchiveList({ onSuggestionSelect }: ArchiveListProps): ReactNode
   if (isError) return <ErrorState onRetry={refetch} />;
   return (
     <LeafSectionList
+      isArchive
       data={rows}
       paddingHorizontal={SPACING.md}
       renderItem={({ item: row }) => <ArchiveRow row={row} />}

@@ -12,12 +12,14 @@ interface LeafSectionListProps extends FlashListProps<SectionRow> {
   /** The list returns to its top when this changes. */
   scrollResetKey?: string | null;
   paddingHorizontal?: number;
+  isArchive?: boolean;
 }
 
 /** The list of a tab: section headings and leaves in a centred column, clear of the tab bar. */
 export function LeafSectionList({
   scrollResetKey,
   paddingHorizontal,
+  isArchive,
   ...listProps
 }: LeafSectionListProps): ReactNode {
   const paddingBottom = useTabBarClearance();
@@ -27,7 +29,7 @@ export function LeafSectionList({
   const leaves = (listProps.data ?? []).filter((row) => row.type === 'leaf').map((row) => row.leaf);
 
   return (
-    <SelectableLeaves leaves={leaves}>
+    <SelectableLeaves leaves={leaves} isArchive={isArchive}>
       <FlashList
         ref={listRef}
         keyExtractor={(row) => row.key}

@@ -15,6 +15,7 @@ import type { Selection } from '@/components/selection/use-selection';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { SPACING } from '@/constants/theme';
+import type { LeafReference } from '@/database/archive-repository';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getLeafState } from '@/domain/leaves/lifecycle';
 import { formatLeafCount } from '@/domain/presentation/text-format';
@@ -26,6 +27,8 @@ import type { BatchChange } from '@/workflows/leaves/batch-commands';
 
 interface LeafSelectionFooterProps {
   leaves: readonly LeafSummary[];
+  /** In a paged list, this also holds the leaves that are not loaded. */
+  allLeaves?: readonly LeafReference[];
   selection: Selection;
   onClose?: () => void;
 }
@@ -33,6 +36,7 @@ interface LeafSelectionFooterProps {
 /** The count of the selected leaves and their actions. "Select all" skips sensitive leaves. */
 export function LeafSelectionFooter({
   leaves,
+  allLeaves = leaves,
   selection,
   onClose,
 }: LeafSelectionFooterProps): ReactNode {
@@ -43,7 +47,7 @@ export function LeafSelectionFooter({
   const requestDeletion = useLeafDeletion();
   const [sheetName, setSheetName] = useState<'move' | 'delete' | null>(null);
   const selectedLeaves = leaves.filter(({ id }) => selection.selectedIds.has(id));
-  const leafIds = selectedLeaves.map(({ id }) => id);
+  const leafIds = allLeaves.map(({ id }) => id).filter((id) => selection.selectedIds.has(id));
   const leafTitle = formatLeafCount(leafIds.length);
   const hasActiveLeaf = useTimeSelector(({ now }) =>
     selectedLeaves.some((leaf) => getLeafState(leaf, now) !== 'archived'),
@@ -66,8 +70,8 @@ export function LeafSelectionFooter({
       <SelectionHeading
         selection={selection}
         selectedCount={leafIds.length}
-        totalCount={leaves.length}
-        selectableIds={leaves.filter(({ isSensitive }) => !isSensitive).map(({ id }) => id)}
+        totalCount={allLeaves.length}
+        selectableIds={allLeaves.filter(({ isSensitive }) => !isSensitive).map(({ id }) => id)}
         onClose={onClose}
       />
       <View style={styles.actions}>

@@ -1,4 +1,4 @@
-import type { ArchiveCursor, ArchivePage } from '@/database/archive-repository';
+import type { ArchiveCursor, ArchivePage, LeafReference } from '@/database/archive-repository';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { createQueryFn } from '@/store/api/create-query-fn';
 import { databaseApi } from '@/store/api/database-api';
@@ -6,6 +6,7 @@ import {
   getArchivedCount,
   getArchiveNotice,
   getArchivePage,
+  listArchivedReferences,
   listFreeArchivedSummaries,
   type ArchiveNotice,
 } from '@/workflows/archive/archive-queries';
@@ -36,6 +37,10 @@ export const archiveApi = databaseApi.injectEndpoints({
       queryFn: createQueryFn(getArchivedCount),
       providesTags: ['Database'],
     }),
+    listArchivedReferences: build.query<LeafReference[], void>({
+      queryFn: createQueryFn(listArchivedReferences),
+      providesTags: ['Database'],
+    }),
     listFreeArchivedLeaves: build.query<LeafSummary[], void>({
       queryFn: createQueryFn(listFreeArchivedSummaries),
       providesTags: ['Database'],
@@ -48,5 +53,6 @@ export const {
   useSearchLeavesInfiniteQuery,
   useGetArchiveNoticeQuery,
   useGetArchivedCountQuery,
+  useListArchivedReferencesQuery,
   useListFreeArchivedLeavesQuery,
 } = archiveApi;

@@ -2,9 +2,11 @@ import {
   countArchivedLeaves,
   findAutoArchivedLeaves,
   listArchivedLeavesWithFreeAccess,
+  selectArchivedReferences,
   selectArchivePage,
   type ArchiveCursor,
   type ArchivePage,
+  type LeafReference,
 } from '@/database/archive-repository';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { requirePro } from '@/workflows/leaves/leaf-authorization';
@@ -27,6 +29,13 @@ export async function getArchivePage(
 
 export function getArchivedCount({ database, services }: WorkflowContext): Promise<number> {
   return countArchivedLeaves(database, services.clock.getTime());
+}
+
+export function listArchivedReferences({
+  database,
+  services,
+}: WorkflowContext): Promise<LeafReference[]> {
+  return selectArchivedReferences(database, services.clock.getTime());
 }
 
 /** Returns the archived leaves that Home lists on the free tier. Pro has the archive instead. */
