@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import type { Reminder } from '@/domain/reminders/reminder';
 import { DAY_MS } from '@/domain/time/duration';
 import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
@@ -50,6 +51,29 @@ const NOTE = `
   Setting Plaster on the walls
   Slipper Satin on the woodwork`;
 
+const BILL = `
+  # Brightline Energy
+
+  Statement date | > Mar 1, 2027
+  ## Amount due | > ## $86.40
+  Due date | > Mar 15, 2027`;
+
+const NEWSLETTER = `
+  # Maple Grove Elementary
+  March newsletter
+
+  ## Dates to remember
+  Fri, March 5 - Picture Day
+  Thu, March 11 - PTA meeting, 6:30 PM
+  March 15-19 - Book Fair
+  Thu, March 25 - Spring Concert, 7:00 PM`;
+
+const WEEKLY_CLASS = `
+  # Beginners Pottery
+  Thursdays 6–8pm, March 4 – April 22
+  Clay Corner Studio
+  41 Mill Street, Brooklyn, NY 11201`;
+
 let context: TestContext;
 
 beforeEach(async () => {
@@ -61,15 +85,30 @@ function setTime(time: number | string): Promise<void> {
   return act(async () => context.services.clock.setTime(time));
 }
 
-async function importScreenText(
+async function openReview(
   text: string,
   capturedAt = context.services.clock.getTime(),
 ): Promise<void> {
   const { lines, width, height } = createInputFromText(text);
   await act(async () => addScreenshot(context.services, { lines, width, height, capturedAt }));
   await pressControl('Catch');
+}
+
+async function saveReview(): Promise<void> {
   await pressControl(/^Save /);
   await waitFor(() => expect(screen.queryByRole('button', { name: /^Save / })).toBeNull());
+}
+
+async function importScreenText(text: string, capturedAt?: number): Promise<void> {
+  await openReview(text, capturedAt);
+  await saveReview();
+}
+
+function listReminderTimes(type: Reminder['type']): number[] {
+  const { scheduledReminders } = context.services.notifier;
+  return scheduledReminders
+    .filter((reminder) => reminder.type === type)
+    .map(({ fireAt }) => fireAt);
 }
 
 function expectCardTitles(expectedTitles: string[]): Promise<void> {
@@ -153,4 +192,59 @@ test('a note opened on day 20 is archived on day 50, is found by search, and sta
   await restartApp(context, () => context.services.clock.advanceTime(DAY_MS));
   expect(await findLeafCard(title)).toHaveTextContent(/Fresh/);
   await expectArchivedAt(title, TEST_TIME.now + 80 * DAY_MS, /Falls in 1 minute/);
+});
+
+test('a bill has two reminders, becomes overdue, and is archived by "Done"', async () => {
+  const title = 'Brightline Energy';
+  await importScreenText(BILL);
+  expect(await findLeafCard(title)).toHaveTextContent(/\$86\.40 · Mon, Mar 15/);
+  await waitFor(() =>
+    expect(listReminderTimes('deadline')).toEqual(
+      ['2027-03-14T09:00-04:00', '2027-03-15T09:00-04:00'].map(Date.parse),
+    ),
+  );
+
+  await setTime('2027-03-15T23:59-04:00');
+  expect(await findLeafCard(title)).toHaveTextContent(/Due today/);
+  await setTime('2027-03-16T00:00-04:00');
+  expect(await findLeafCard(title)).toHaveTextContent(/Overdue/);
+
+  await pressControl(/^Done/);
+  await pressControl('The ground', 'tab');
+  expect(await findLeafCard(title)).toHaveTextContent(/Done/);
+});
+
+test('a newsletter gives one leaf for each selected date, and each is archived at its own end', async () => {
+  await openReview(NEWSLETTER);
+  await screen.findByText('3 dates found');
+  await pressControl(/^PTA meeting/, 'checkbox');
+  await pressControl(/^Book Fair.*Mar 15 – Fri, Mar 19/, 'checkbox');
+  await saveReview();
+  await expectCardTitles(['PTA meeting', 'Book Fair']);
+
+  await expectArchivedAt('PTA meeting', '2027-03-11T20:30-05:00', /Happening now/);
+  await expectArchivedAt('Book Fair', '2027-03-20T00:00-04:00', /Day 5 of 5/);
+  await pressControl('The ground', 'tab');
+  await expectCardTitles(['Book Fair', 'PTA meeting']);
+});
+
+test('a weekly class keeps its local time across a clock change and a restart, and is archived after its last occurrence', async () => {
+  const title = 'Beginners Pottery';
+  await importScreenText(WEEKLY_CLASS);
+  await waitFor(() => expect(listReminderTimes('before')).toHaveLength(7));
+  expect(listReminderTimes('before').slice(0, 2)).toEqual(
+    ['2027-03-11T17:00-05:00', '2027-03-18T17:00-04:00'].map(Date.parse),
+  );
+
+  await setTime('2027-03-11T19:59-05:00');
+  expect(await findLeafCard(title)).toHaveTextContent(/Happening now/);
+  await setTime('2027-03-11T20:00-05:00');
+  await screen.findByText('Thu, Mar 18, 6:00 PM · Weekly');
+
+  await restartApp(context, () => context.services.clock.setTime('2027-04-15T09:00-04:00'));
+  expect(await findLeafCard(title)).toHaveTextContent(/Tonight, 6:00 PM.*In 9 hours/);
+
+  await expectArchivedAt(title, '2027-04-22T20:00-04:00', /Happening now/);
+  await pressControl('The ground', 'tab');
+  expect(await findLeafCard(title)).toHaveTextContent(/Tonight, 6:00 PM.*Event ended/);
 });

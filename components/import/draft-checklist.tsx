@@ -13,8 +13,8 @@ import { StatusTag } from '@/components/ui/status-tag';
 import { TextButton } from '@/components/ui/text-button';
 import { RADII, SPACING } from '@/constants/theme';
 import { getLeafPeriod } from '@/domain/leaves/leaf-period';
+import { formatPeriod } from '@/domain/presentation/leaf-subtitle';
 import { formatCount, joinTextParts } from '@/domain/presentation/text-format';
-import { formatDateValue } from '@/domain/time/date-format';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
@@ -36,9 +36,11 @@ export function DraftChecklist({ editor, renderDetails }: DraftChecklistProps): 
   function renderRow(entry: EditorEntry, index: number): ReactNode {
     const { values, isIncluded } = entry;
     const content = getEditedContent(entry);
-    const start = getLeafPeriod(content)?.start;
+    const period = getLeafPeriod(content);
+    // An overnight leg shows its departure time instead of two days.
+    const end = content.kind === 'trip' ? null : (period?.end ?? null);
     const subtitle = joinTextParts([
-      start ? formatDateValue(start, time) : 'Needs a date',
+      period ? formatPeriod({ ...period, end }, time) : 'Needs a date',
       values.flightNumber || values.serviceNumber || values.venue,
     ]);
     const isExpanded = editor.isEntryExpanded && index === editor.selectedIndex;

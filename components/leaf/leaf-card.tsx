@@ -1,5 +1,5 @@
 import { memo, use, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LeafThumbnail } from '@/components/leaf/leaf-thumbnail';
 import { MatchingLineText } from '@/components/search/matching-line-text';
@@ -28,6 +28,8 @@ const UNCERTAIN_LABEL = 'Check this';
 const SELECTION_ACTIONS = [{ name: 'select', label: 'Select' }];
 /** Larger text needs the width of the thumbnail. */
 const MAX_THUMBNAIL_FONT_SCALE = 1.6;
+/** In a narrower window, a card has no room for both its thumbnail and a trailing control. */
+const MIN_FULL_CARD_WINDOW_WIDTH = 350;
 
 interface LeafCardProps {
   leaf: LeafSummary;
@@ -51,7 +53,8 @@ export const LeafCard = memo(function LeafCard(props: LeafCardProps): ReactNode 
   const navigation = useAppNavigation();
   const { tones } = useTheme();
   const isPro = useSetting('isPro');
-  const hasThumbnail = useFontScale() <= MAX_THUMBNAIL_FONT_SCALE;
+  const isNarrow = useWindowDimensions().width < MIN_FULL_CARD_WINDOW_WIDTH;
+  const hasThumbnail = useFontScale() <= MAX_THUMBNAIL_FONT_SCALE && !(isNarrow && trailing);
   const { tone, subtitle, status, accessText, isArchived } = useTimeSelector((time) => ({
     tone: props.tone ?? getLeafTone(leaf, time.now),
     subtitle: props.subtitle ?? getLeafSubtitle(leaf, time),

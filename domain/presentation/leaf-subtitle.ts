@@ -12,8 +12,10 @@ import { DAY_MS } from '@/domain/time/duration';
 import { formatTimeSince } from '@/domain/time/relative-time';
 import { isJourney } from '@/domain/trips/trip-mode';
 
-const MAX_EXCERPT_LENGTH = 40;
+const MAX_EXCERPT_LENGTH = 32;
 const MAX_EXCERPT_LINE_COUNT = 8;
+const BULLET = /^[-•*] /;
+const AMOUNT = /[A-Z]{0,3}[$€£₹¥]\d(?:[\d.,]*\d)?/g;
 
 const CODE_TYPE_LABELS: Record<LeafFields<'code'>['codeType'], string> = {
   discount: 'Discount code',
@@ -22,7 +24,7 @@ const CODE_TYPE_LABELS: Record<LeafFields<'code'>['codeType'], string> = {
 };
 
 /** Says "Tomorrow" only while the status beside it counts hours, and so does not say it too. */
-function formatPeriod(period: LeafPeriod, time: TimeContext): string {
+export function formatPeriod(period: LeafPeriod, time: TimeContext): string {
   const { start, end } = period;
   if (end !== null && countPeriodDays(period) > 1) {
     return `${formatCalendarDay(start.date, time)} – ${formatCalendarDay(end.date, time)}`;
@@ -33,9 +35,17 @@ function formatPeriod(period: LeafPeriod, time: TimeContext): string {
 
 /** Returns the start of `text` on one line, without the lines that `title` already shows. */
 function formatExcerpt(text: string, title: string): string {
-  const lines = text.split('\n', MAX_EXCERPT_LINE_COUNT).map((line) => line.trim());
+  const lines = text
+    .split('\n', MAX_EXCERPT_LINE_COUNT)
+    .map((line) => line.trim().replace(BULLET, ''));
   const excerpt = joinTextParts(lines.filter((line) => !title.includes(line)));
   return truncateText(excerpt, MAX_EXCERPT_LENGTH);
+}
+
+/** Returns the amount of money in `text`, or null when it has none or several. */
+function findOnlyAmount(text: string): string | null {
+  const amounts = [...new Set(text.match(AMOUNT))];
+  return amounts.length === 1 ? amounts[0] : null;
 }
 
 function formatRecipeSize({ ingredients, steps }: LeafFields<'recipe'>): string {
@@ -66,6 +76,7 @@ function getKeyDetail({ kind, fields }: LeafDetails, title: string, locale: stri
     case 'code':
       return CODE_TYPE_LABELS[fields.codeType];
     case 'note':
+      return fields.deadline ? findOnlyAmount(fields.text) : formatExcerpt(fields.text, title);
     case 'custom':
       return formatExcerpt(fields.text, title);
   }
@@ -79,8 +90,6 @@ export function getLeafSubtitle(leaf: LeafSummary, time: TimeContext): string {
   const ticketHolder = journey?.ticketImagePath ? journey.passengerName : null;
   const detail = details && getKeyDetail(details, leaf.title, time.locale);
   const date = period && formatPeriod(journey ? { ...period, end: null } : period, time);
-  // An excerpt can end in an ellipsis, so it comes last.
-  const parts = leaf.kind === 'note' ? [date, detail] : [detail, date];
-  const text = joinTextParts([...parts, ticketHolder, recurrence && 'Weekly']);
+  const text = joinTextParts([detail, date, ticketHolder, recurrence && 'Weekly']);
   return text || `Caught ${formatTimeSince(leaf.importedAt, time)}`;
 }

@@ -21,13 +21,20 @@ function formatDayCaption(phrase: string): string {
   return capitalizeText(phrase.replace(/^on /, ''));
 }
 
+/** Returns null for a kind whose status has its own verb, as in "Due in 2 hours". */
+function getStartVerb({ kind, fields }: Leaf): string | null {
+  if (kind === 'event') return 'Starts';
+  if (kind !== 'trip') return null;
+  const { mode, departAt, boardingAt } = fields;
+  return boardingAt?.time && !departAt?.time ? 'Boards' : TRIP_WORDING[mode].start;
+}
+
 function getDueCaption(leaf: Leaf, dueAt: number, time: TimeContext): string {
   const period = getLeafPeriod(leaf);
-  if (leaf.kind !== 'trip' || period === null || time.now >= dueAt) {
+  const verb = getStartVerb(leaf);
+  if (verb === null || period === null || time.now >= dueAt) {
     return getLeafStatusText({ ...leaf, period, details: leaf }, time);
   }
-  const { mode, departAt, boardingAt } = leaf.fields;
-  const verb = boardingAt?.time && !departAt?.time ? 'Boards' : TRIP_WORDING[mode].start;
   return `${verb} ${formatCountdown(period.start, time)}`;
 }
 

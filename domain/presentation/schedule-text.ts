@@ -70,10 +70,9 @@ function isMidnight(timestamp: number, timeZone: string): boolean {
 
 /** Returns when a leaf becomes due: "tomorrow at 8:00 PM", or only the day for a whole day. */
 export function formatDueWindowStart(dueAt: number, time: TimeContext): string {
-  const startAt = dueAt - DUE_WINDOW_MS;
-  return isMidnight(startAt, time.timeZone)
-    ? formatTimestampDay(startAt, time)
-    : formatTimestamp(startAt, time);
+  return isMidnight(dueAt, time.timeZone)
+    ? formatTimestampDay(dueAt - 1, time)
+    : formatTimestamp(dueAt - DUE_WINDOW_MS, time);
 }
 
 /** Uses the zone of the leaf's own dates, so the time equals the arrival printed on the ticket. */

@@ -39,10 +39,17 @@ test.each<[string, LeafOptions]>([
     'Tue, Mar 16, 6:00 PM · Weekly',
     { kind: 'event', fields: { start: buildDate('2027-03-02T18:00'), repeatWeekdays: [2] } },
   ],
-  ['Milk · Eggs', { kind: 'note', title: 'Shopping', fields: { text: 'Shopping\nMilk\n\nEggs' } }],
   [
-    'Mon, Mar 15 · $84',
-    { kind: 'note', fields: { text: '$84', deadline: buildDate('2027-03-15') } },
+    'Milk · Eggs',
+    { kind: 'note', title: 'Shopping', fields: { text: 'Shopping\n- Milk\n\nEggs' } },
+  ],
+  [
+    'Mon, Mar 15',
+    { kind: 'note', fields: { text: 'Paid $90, owed $84', deadline: buildDate('2027-03-15') } },
+  ],
+  [
+    '$84.20 · Mon, Mar 15',
+    { kind: 'note', fields: { text: 'You owe $84.20.', deadline: buildDate('2027-03-15') } },
   ],
   ['Caught today', { kind: 'recipe' }],
   ['Caught 27 days ago', { kind: 'note', importedAt: TEST_TIME.now - 27 * DAY_MS }],

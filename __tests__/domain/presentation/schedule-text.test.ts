@@ -129,6 +129,16 @@ describe('listScheduleSteps', () => {
     );
   });
 
+  test('a due event counts down to its start', () => {
+    expect(listStepTexts(buildEventOptions('2027-03-10T20:00'))).toContain(
+      'Ripe now: Starts in 10 hours',
+    );
+  });
+
+  test('an all-day event just after a clock change becomes due on a day, not at a time', () => {
+    expect(listStepTexts(buildEventOptions('2027-03-15'))).toContain('Ripens: Sun, Mar 14');
+  });
+
   test('an undated leaf has no due step', () => {
     expect(listStepTexts({ kind: 'note' })).toEqual([
       'Caught: Today',
