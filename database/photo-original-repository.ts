@@ -43,6 +43,15 @@ export function hasScreenshotWithoutAsset(connection: SqlConnection): Promise<bo
   return hasRows(connection, 'SELECT 1 FROM screenshots WHERE asset_id IS NULL', []);
 }
 
+export function hasSensitiveScreenshotWithoutAsset(connection: SqlConnection): Promise<boolean> {
+  return hasRows(
+    connection,
+    `SELECT 1 FROM screenshots
+     WHERE asset_id IS NULL AND EXISTS (SELECT 1 FROM ${LINKED_LEAVES_SQL} AND is_sensitive)`,
+    [],
+  );
+}
+
 /** Returns those of `assetIds` that no screenshot refers to. */
 export async function filterUnlinkedAssetIds(
   connection: SqlConnection,

@@ -2,15 +2,18 @@ import TextRecognition from '@react-native-ml-kit/text-recognition';
 import { scanFromURLAsync } from 'expo-camera';
 import { Platform } from 'react-native';
 
-import type { RecognizedLine } from '@/domain/images/screenshot';
+import type { DetectedBarcode, RecognizedLine } from '@/domain/images/screenshot';
 import { getImageAnalysisModule } from '@/modules/image-analysis';
 
 export interface ImageAnalyzer {
   /** Returns lines in no particular order, with frames in the image's pixels. */
   recognizeText(uri: string): Promise<RecognizedLine[]>;
-  /** Returns the payload of each QR, Aztec, PDF417 and Data Matrix code. */
-  detectBarcodes(uri: string): Promise<string[]>;
+  /** Returns each QR, Aztec, PDF417 and Data Matrix code. */
+  detectBarcodes(uri: string): Promise<DetectedBarcode[]>;
 }
+
+/** ML Kit's `Barcode.FORMAT_QR_CODE`. `scanFromURLAsync` returns that number, despite its type. */
+const ML_KIT_QR_FORMAT = 256;
 
 const visionAnalyzer: ImageAnalyzer = {
   async recognizeText(uri) {
@@ -38,7 +41,12 @@ const mlKitAnalyzer: ImageAnalyzer = {
   async detectBarcodes(uri) {
     const barcodes = await scanFromURLAsync(uri, ['qr', 'aztec', 'pdf417', 'datamatrix']);
     // `data` is ML Kit's display value, which drops the structure of a payload such as "WIFI:".
-    return barcodes.map(({ raw, data }) => raw ?? data).filter(Boolean);
+    return barcodes
+      .map(({ raw, data, type }) => ({
+        payload: raw ?? data,
+        isQrCode: Number(type) === ML_KIT_QR_FORMAT,
+      }))
+      .filter(({ payload }) => payload);
   },
 };
 

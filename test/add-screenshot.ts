@@ -16,6 +16,7 @@ interface ScreenshotOptions extends AssetOptions {
   /** Strings are laid out in one left-aligned column. */
   lines: RecognizedLine[] | string[];
   barcodes?: string[];
+  nonQrBarcodes?: string[];
   width?: number;
   /** Defaults to a phone's height, or more when the lines need it. */
   height?: number;
@@ -29,7 +30,7 @@ function layOutLine(text: string, index: number, imageWidth: number): Recognized
 
 /** Adds a recorded image to the photo library. Each call gives a different content hash. */
 export function addScreenshot(services: TestServices, options: ScreenshotOptions): AssetSource {
-  const { barcodes = [], width = DEFAULT_WIDTH } = options;
+  const { barcodes = [], nonQrBarcodes, width = DEFAULT_WIDTH } = options;
   const lines = options.lines.map((line, index) =>
     typeof line === 'string' ? layOutLine(line, index, width) : line,
   );
@@ -37,6 +38,7 @@ export function addScreenshot(services: TestServices, options: ScreenshotOptions
   const height =
     options.height ??
     (contentHeight > DEFAULT_HEIGHT ? contentHeight + VERTICAL_MARGIN : DEFAULT_HEIGHT);
-  const bytes = encodeRecordedImage({ id: services.createUuid(), width, height, lines, barcodes });
+  const id = services.createUuid();
+  const bytes = encodeRecordedImage({ id, width, height, lines, barcodes, nonQrBarcodes });
   return services.photoLibrary.addAsset(bytes, options);
 }

@@ -19,6 +19,8 @@ interface RecordedImage {
   height: number;
   lines: RecognizedLine[];
   barcodes: string[];
+  /** Those of `barcodes` that have another symbology. */
+  nonQrBarcodes?: string[];
 }
 
 export function encodeRecordedImage(image: RecordedImage): Uint8Array {
@@ -70,7 +72,10 @@ function cropImage(image: RecordedImage, { crop, width }: RenderOptions): Record
 export function createRecordedImageAnalyzer(fileStore: FakeFileStore): ImageAnalyzer {
   return {
     recognizeText: async (uri) => decodeRecordedImage(fileStore.readFile(uri)).lines,
-    detectBarcodes: async (uri) => decodeRecordedImage(fileStore.readFile(uri)).barcodes,
+    async detectBarcodes(uri) {
+      const { barcodes, nonQrBarcodes = [] } = decodeRecordedImage(fileStore.readFile(uri));
+      return barcodes.map((payload) => ({ payload, isQrCode: !nonQrBarcodes.includes(payload) }));
+    },
   };
 }
 

@@ -48,5 +48,19 @@ it("returns a barcode's raw payload instead of ML Kit's display value", async ()
   const barcode = { data: 'Cafe secret', raw: 'WIFI:S:Cafe;P:secret;;' };
   jest.mocked(scanFromURLAsync).mockResolvedValue([barcode as BarcodeScanningResult]);
 
-  expect(await createAnalyzer('android').detectBarcodes(URI)).toEqual([barcode.raw]);
+  expect(await createAnalyzer('android').detectBarcodes(URI)).toMatchObject([
+    { payload: barcode.raw },
+  ]);
+});
+
+it.each([
+  [256, true],
+  [4096, false],
+])("reads ML Kit's format %i as isQrCode %s", async (type, isQrCode) => {
+  const barcode: unknown = { data: 'A1', type };
+  jest.mocked(scanFromURLAsync).mockResolvedValue([barcode as BarcodeScanningResult]);
+
+  expect(await createAnalyzer('android').detectBarcodes(URI)).toEqual([
+    { payload: 'A1', isQrCode },
+  ]);
 });

@@ -22,6 +22,7 @@ import { useServices } from '@/hooks/use-services';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 import { useWorkflow } from '@/hooks/use-workflow';
 import type { PhotoAsset } from '@/services/screenshot-query';
+import { useCanPreviewAssetQuery } from '@/store/api/bulk-import-api';
 import {
   dismissAssets,
   estimateImportBytes,
@@ -34,6 +35,7 @@ const TILE_ASPECT_RATIO = 0.66;
 
 function AssetTile({ asset, selection }: { asset: PhotoAsset; selection: Selection }): ReactNode {
   const { photoLibrary } = useServices();
+  const { currentData: canPreview } = useCanPreviewAssetQuery(asset.id);
   const dateText = useTimeSelector((time) =>
     formatDateValue(createDateValue(asset.capturedAt, time.timeZone), time),
   );
@@ -44,13 +46,15 @@ function AssetTile({ asset, selection }: { asset: PhotoAsset; selection: Selecti
       isSelected={selection.selectedIds.has(asset.id)}
       onPress={() => selection.toggleId(asset.id)}
     >
-      <Image
-        source={{ uri: photoLibrary.getPreviewUri(asset.id) }}
-        recyclingKey={asset.id}
-        cachePolicy="memory"
-        contentPosition="top"
-        style={StyleSheet.absoluteFill}
-      />
+      {canPreview && (
+        <Image
+          source={{ uri: photoLibrary.getPreviewUri(asset.id) }}
+          recyclingKey={asset.id}
+          cachePolicy="memory"
+          contentPosition="top"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </SelectionTile>
   );
 }

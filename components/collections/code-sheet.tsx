@@ -6,9 +6,9 @@ import { useCopyText } from '@/components/leaf-detail/use-copy-text';
 import { LoadingState } from '@/components/ui/loading-state';
 import { PrimaryButton } from '@/components/ui/primary-button';
 import { Sheet } from '@/components/ui/sheet';
+import { isBinaryCode } from '@/domain/leaves/binary-code';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useLeafView } from '@/hooks/use-leaf-view';
-import { isBinaryCode } from '@/workflows/leaf-actions/qr-payload';
 
 /** Reads the leaf itself, because a closing sheet keeps its last props on screen after a relock. */
 function CodeSheetContent({ leaf }: { leaf: LeafSummary }): ReactNode {

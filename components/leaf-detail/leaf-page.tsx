@@ -34,6 +34,8 @@ export function LeafPage({ view }: { view: GrantedLeafView }): ReactNode {
   const primaryAction = usePrimaryAction(summary, ({ type }) => {
     if (type === 'complete') navigation.goBack();
   });
+  const isCancelled = leaf.archiveReason === 'cancelled';
+  const keyFigure = isCancelled ? null : getKeyFigure(resolveOccurrence(leaf, time.now), time);
   return (
     <LeafLayout
       kind={leaf.kind}
@@ -42,7 +44,7 @@ export function LeafPage({ view }: { view: GrantedLeafView }): ReactNode {
       image={<ImageButton view={view} />}
       menu={<LeafMenu view={view} />}
       footer={
-        <ScreenFooter figure={getKeyFigure(resolveOccurrence(leaf, time.now), time)}>
+        <ScreenFooter figure={keyFigure}>
           <PrimaryButton {...primaryAction} />
         </ScreenFooter>
       }

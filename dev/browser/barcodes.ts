@@ -1,13 +1,15 @@
 import { prepareZXingModule, readBarcodes, writeBarcode } from 'zxing-wasm/full';
 
+import type { DetectedBarcode } from '@/domain/images/screenshot';
+
 prepareZXingModule({ overrides: { locateFile: (fileName: string) => `/vendor/${fileName}` } });
 
-export async function decodeBarcodes(pixels: ImageData): Promise<string[]> {
+export async function decodeBarcodes(pixels: ImageData): Promise<DetectedBarcode[]> {
   const results = await readBarcodes(pixels, {
     formats: ['QRCode', 'Aztec', 'PDF417', 'DataMatrix'],
     textMode: 'Plain',
   });
-  return results.map(({ text }) => text);
+  return results.map(({ text, format }) => ({ payload: text, isQrCode: format === 'QRCode' }));
 }
 
 /** Returns an image with one pixel for each module, and no quiet zone. */

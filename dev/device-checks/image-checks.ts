@@ -24,6 +24,7 @@ export const SAMPLE_IMAGE = {
   height: 1400,
   lines: [TITLE_LINE, GATE_LINE],
   barcodes: Object.values(PAYLOADS),
+  nonQrBarcodes: [PAYLOADS.aztec, PAYLOADS.pdf417],
 };
 
 async function writeSampleImage({ fileStore, loadSampleImage }: CheckContext): Promise<string> {
@@ -41,9 +42,12 @@ function assertLine(lines: RecognizedLine[], expected: RecognizedLine): void {
 }
 
 async function assertBarcode(context: CheckContext, payload: string): Promise<void> {
-  const payloads = await context.imageAnalyzer.detectBarcodes(await writeSampleImage(context));
-  if (!payloads.includes(payload))
-    throw new Error(`Expected "${payload}" in ${JSON.stringify(payloads)}`);
+  const isQrCode = payload === PAYLOADS.qr;
+  const barcodes = await context.imageAnalyzer.detectBarcodes(await writeSampleImage(context));
+  if (!barcodes.some((barcode) => barcode.payload === payload && barcode.isQrCode === isQrCode))
+    throw new Error(
+      `Expected ${JSON.stringify({ payload, isQrCode })} in ${JSON.stringify(barcodes)}`,
+    );
 }
 
 export const IMAGE_CHECKS: DeviceChecks = {

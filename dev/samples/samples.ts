@@ -8,7 +8,7 @@ import { drawSystemBars } from '@/dev/samples/screen-blocks';
 import { loadPainterFonts, ScreenPainter } from '@/dev/samples/screen-painter';
 import { DISCOUNT_EMAIL, PRODUCT_PAGE, SHIPPING_EMAIL } from '@/dev/samples/shopping-samples';
 import { BOARDING_PASS, FLIGHT_CONFIRMATION, GATE_CHANGE } from '@/dev/samples/trip-samples';
-import type { Screenshot } from '@/domain/images/screenshot';
+import type { DetectedBarcode, Screenshot } from '@/domain/images/screenshot';
 import { createDateValue } from '@/domain/time/date-value';
 import { MINUTE_MS } from '@/domain/time/duration';
 import type { Clock } from '@/services/clock';
@@ -31,7 +31,8 @@ export const SAMPLES: readonly Sample[] = [
 ];
 
 /** `lines` and `barcodes` are as they were drawn, without recognition. */
-interface RenderedSample extends Pick<Screenshot, 'lines' | 'barcodes' | 'capturedAt'> {
+interface RenderedSample extends Pick<Screenshot, 'lines' | 'capturedAt'> {
+  barcodes: DetectedBarcode[];
   bytes: Uint8Array;
 }
 

@@ -127,7 +127,7 @@ export function drawBarcode(
   const { top } = painter;
   const size = BARCODE_SIZE + 2 * BARCODE_QUIET_ZONE;
   const left = (SCREEN_WIDTH - size) / 2;
-  painter.barcodes.push(payload);
+  painter.barcodes.push({ payload, isQrCode: format === 'QRCode' });
   painter.drawBox({ left, top, width: size, height: size }, '#FFFFFF', 8);
   painter.addOperation(async (context) => {
     const image = await encodeBarcode(payload, format);

@@ -1,5 +1,5 @@
 import { createCanvasContext, type CanvasContext } from '@/dev/browser/canvas';
-import type { Frame, RecognizedLine } from '@/domain/images/screenshot';
+import type { Frame, DetectedBarcode, RecognizedLine } from '@/domain/images/screenshot';
 
 /** Layout is in points. */
 export const SCREEN_WIDTH = 390;
@@ -45,7 +45,7 @@ export async function loadPainterFonts(): Promise<void> {
 /** Lays a phone screen out from top to bottom, and records the text and barcodes that it draws. */
 export class ScreenPainter {
   readonly lines: RecognizedLine[] = [];
-  readonly barcodes: string[] = [];
+  readonly barcodes: DetectedBarcode[] = [];
   /** Where the next block starts. */
   top = 0;
   margin = 20;

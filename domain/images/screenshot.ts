@@ -13,6 +13,11 @@ export type ImageSize = Pick<Frame, 'width' | 'height'>;
 const recognizedLineSchema = z.object({ text: z.string(), frame: frameSchema });
 export type RecognizedLine = z.infer<typeof recognizedLineSchema>;
 
+export interface DetectedBarcode {
+  payload: string;
+  isQrCode: boolean;
+}
+
 /** An image outside the app, before import. */
 export interface ScreenshotSource {
   uri: string;
@@ -35,6 +40,8 @@ export const screenshotSchema = z.object({
   lines: z.array(recognizedLineSchema),
   /** Decoded barcode payloads. */
   barcodes: z.array(z.string()),
+  /** True when one of `barcodes` is an Aztec, PDF417 or Data Matrix code. Absent when unknown. */
+  hasNonQrBarcode: z.boolean().optional(),
   capturedAt: z.number(),
   /** True when the source had no capture time, so `capturedAt` is the import time. */
   isCaptureTimeEstimated: z.boolean(),

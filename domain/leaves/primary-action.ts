@@ -1,3 +1,4 @@
+import { isBinaryCode } from '@/domain/leaves/binary-code';
 import type { LeafDetails, LeafFields } from '@/domain/leaves/leaf-fields';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { DUE_WINDOW_MS, getLeafState } from '@/domain/leaves/lifecycle';
@@ -14,6 +15,7 @@ export type LeafAction = { label: string } & (
 export const DIRECTIONS_ACTION: LeafAction = { type: 'maps', label: 'Directions' };
 const TICKET_ACTION: LeafAction = { type: 'ticket', label: 'Show ticket' };
 const COPY_ACTION: LeafAction = { type: 'copy', label: 'Copy' };
+const COPY_DETAILS_ACTION: LeafAction = { type: 'copy', label: 'Copy details' };
 const WEB_URL = /^https?:\/\/[^\s/]\S*$/i;
 
 /** Another scheme could dial a number or start an action in another app. */
@@ -53,12 +55,13 @@ function listPlanActions(
   leadTimeMs: number,
   now: number,
 ): LeafAction[] {
+  if (leaf.archiveReason === 'cancelled') return [COPY_DETAILS_ACTION];
   const actions = listAttendanceActions(leaf.title, details);
   if (leaf.period === null) return [{ type: 'edit', label: 'Add a date' }, ...actions];
   if (leaf.isAddedToCalendar) {
     // Android does not report a cancelled form, so the user must be able to retry.
     const retryAction: LeafAction = { type: 'calendar', label: 'Add to calendar again' };
-    return [...actions, { type: 'copy', label: 'Copy details' }, retryAction];
+    return [...actions, COPY_DETAILS_ACTION, retryAction];
   }
   const calendarAction: LeafAction = { type: 'calendar', label: 'Add to calendar' };
   const isImminent = now >= (leaf.dueAt ?? now) - leadTimeMs;
@@ -101,6 +104,7 @@ export function listLeafActions(
     case 'article':
       return listLinkActions('Read', fields.url, title);
     case 'code':
+      if (isBinaryCode(fields)) return [{ type: 'ticket', label: 'Show code' }];
       return [fields.codeText ? COPY_ACTION : { type: 'edit', label: 'Add code' }];
     case 'note': {
       const actions = listTextActions(fields.text, textLinkActions);

@@ -8,7 +8,11 @@ import type { PhotoAsset } from '@/services/screenshot-query';
 import { createQueryFn } from '@/store/api/create-query-fn';
 import { databaseApi } from '@/store/api/database-api';
 import { deviceApi } from '@/store/api/device-api';
-import { filterNewScreenshots, listLibraryScreenshots } from '@/workflows/import/new-screenshots';
+import {
+  canPreviewAsset,
+  filterNewScreenshots,
+  listLibraryScreenshots,
+} from '@/workflows/import/new-screenshots';
 
 interface LibrarySnapshot {
   /** Stands for `assets` in a cache key. */
@@ -27,6 +31,7 @@ const libraryApi = deviceApi.injectEndpoints({
       structuralSharing: false,
       providesTags: ['Device'],
     }),
+    canPreviewAsset: build.query<boolean, string>({ queryFn: createQueryFn(canPreviewAsset) }),
   }),
 });
 
@@ -51,6 +56,6 @@ const bulkImportApi = databaseApi.injectEndpoints({
   }),
 });
 
-export const { useGetLibrarySnapshotQuery } = libraryApi;
+export const { useGetLibrarySnapshotQuery, useCanPreviewAssetQuery } = libraryApi;
 export const { useListNewScreenshotsQuery, useGetBulkProgressQuery, useGetBulkResultsQuery } =
   bulkImportApi;

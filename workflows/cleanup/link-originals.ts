@@ -3,13 +3,8 @@ import {
   hasScreenshotWithoutAsset,
   linkAssets,
 } from '@/database/photo-original-repository';
+import { hashLocalAsset } from '@/workflows/import/photo-sources';
 import type { WorkflowContext } from '@/workflows/workflow-context';
-
-async function hashAsset({ services }: WorkflowContext, assetId: string): Promise<string | null> {
-  const { fileStore, photoLibrary } = services;
-  if (await photoLibrary.isAssetInCloud(assetId)) return null;
-  return fileStore.computeHash(await photoLibrary.getAssetUri(assetId));
-}
 
 /**
  * Finds among `assetIds`, by hash, the originals of restored, picked and shared screenshots, which
@@ -24,7 +19,7 @@ export async function linkOriginals(context: WorkflowContext, assetIds: string[]
   for (const assetId of unlinkedIds) {
     const hash =
       state.assetHashes.get(assetId) ??
-      (await services.logger.logRejection('hashAsset', hashAsset(context, assetId)));
+      (await services.logger.logRejection('hashAsset', hashLocalAsset(context, assetId)));
     if (hash === null) continue;
     state.assetHashes.set(assetId, hash);
     assetIdsByHash[hash] = assetId;

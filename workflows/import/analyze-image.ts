@@ -10,7 +10,7 @@ const RECOGNITION_TIMEOUT_MS = 30 * SECOND_MS;
 
 type StoredImage = Pick<Screenshot, 'id' | 'imagePath' | 'width' | 'height'>;
 
-interface ImageAnalysis extends Pick<Screenshot, 'lines' | 'barcodes'> {
+interface ImageAnalysis extends Pick<Screenshot, 'lines' | 'barcodes' | 'hasNonQrBarcode'> {
   /** True when text recognition failed or timed out for all or part of the image. */
   hasRecognitionFailed: boolean;
 }
@@ -23,7 +23,12 @@ async function analyzeFile({ services }: WorkflowContext, path: string): Promise
     logger.logRejection('recognizeText', pTimeout(imageAnalyzer.recognizeText(uri), options)),
     logger.logRejection('detectBarcodes', pTimeout(imageAnalyzer.detectBarcodes(uri), options)),
   ]);
-  return { lines: lines ?? [], barcodes: barcodes ?? [], hasRecognitionFailed: lines === null };
+  return {
+    lines: lines ?? [],
+    barcodes: barcodes?.map(({ payload }) => payload) ?? [],
+    hasNonQrBarcode: barcodes?.some(({ isQrCode }) => !isQrCode) ?? false,
+    hasRecognitionFailed: lines === null,
+  };
 }
 
 async function analyzeTile(
@@ -41,7 +46,7 @@ async function analyzeTile(
     return { ...analysis, lines: translateTileLines(tile, analysis.lines) };
   } catch (error) {
     logger.logError('analyzeTile', error);
-    return { lines: [], barcodes: [], hasRecognitionFailed: true };
+    return { lines: [], barcodes: [], hasNonQrBarcode: false, hasRecognitionFailed: true };
   } finally {
     await deleteTemporaryFiles(context, [tilePath]);
   }
@@ -63,6 +68,7 @@ export async function analyzeImage(
   return {
     lines: analyses.flatMap((analysis) => analysis.lines),
     barcodes: [...new Set(analyses.flatMap((analysis) => analysis.barcodes))],
+    hasNonQrBarcode: analyses.some((analysis) => analysis.hasNonQrBarcode),
     hasRecognitionFailed: analyses.some((analysis) => analysis.hasRecognitionFailed),
   };
 }

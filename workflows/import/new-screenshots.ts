@@ -3,7 +3,9 @@ import {
   filterNewAssetIds,
   insertAssetDismissals,
 } from '@/database/asset-repository';
+import { hasSensitiveScreenshotWithoutAsset } from '@/database/photo-original-repository';
 import type { PhotoAsset } from '@/services/screenshot-query';
+import { linkOriginals } from '@/workflows/cleanup/link-originals';
 import { getAssetIds } from '@/workflows/import/photo-sources';
 import { commitChanges, type WorkflowContext } from '@/workflows/workflow-context';
 
@@ -30,6 +32,18 @@ export async function filterNewScreenshots(
   return assets.filter(({ id }) => newIds.has(id));
 }
 
+/**
+ * Returns false when `assetId` turns out to be the original of a leaf. A sensitive leaf has no asset
+ * id after a restore, or when it was shared without photo access.
+ */
+export async function canPreviewAsset(context: WorkflowContext, assetId: string): Promise<boolean> {
+  if (!(await hasSensitiveScreenshotWithoutAsset(context.database))) return true;
+  await linkOriginals(context, [assetId]);
+  const isNew = (await filterNewAssetIds(context.database, [assetId])).has(assetId);
+  if (!isNew) context.notifyDataChanged();
+  return isNew;
+}
+
 export function dismissAssets(context: WorkflowContext, assetIds: string[]): Promise<void> {
   return commitChanges(context, (transaction) => insertAssetDismissals(transaction, assetIds));
 }
@@ -38,7 +52,7 @@ export function undoAssetDismissal(context: WorkflowContext, assetIds: string[])
   return commitChanges(context, (transaction) => deleteAssetDismissals(transaction, assetIds));
 }
 
-async function getLocalFileSize(
+export async function getLocalFileSize(
   { services }: WorkflowContext,
   assetId: string,
 ): Promise<number | null> {

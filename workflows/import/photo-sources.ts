@@ -37,6 +37,16 @@ export async function resolveAsset(
   }
 }
 
+/** Returns null for an asset that is only in the cloud. */
+export async function hashLocalAsset(
+  { services }: WorkflowContext,
+  assetId: string,
+): Promise<string | null> {
+  const { fileStore, photoLibrary } = services;
+  if (await photoLibrary.isAssetInCloud(assetId)) return null;
+  return fileStore.computeHash(await photoLibrary.getAssetUri(assetId));
+}
+
 export async function findLatestScreenshot(context: WorkflowContext): Promise<ScreenshotSource> {
   await requirePhotoAccess(context);
   const assets = await context.services.photoLibrary.listScreenshots({ limit: 1 });

@@ -8,6 +8,7 @@ import { resolveCaptureTime } from '@/domain/images/capture-time';
 import { getFilePaths, type Screenshot, type ScreenshotSource } from '@/domain/images/screenshot';
 import type { Draft } from '@/domain/leaves/draft';
 import { analyzeImage } from '@/workflows/import/analyze-image';
+import { findOriginal } from '@/workflows/import/find-original';
 import { inspectImage } from '@/workflows/import/inspect-image';
 import { readDrafts } from '@/workflows/import/read-drafts';
 import { repairImage } from '@/workflows/import/repair-image';
@@ -91,15 +92,20 @@ export async function prepareImport(
 
   const storedImage = await storeImage(context, source.uri, image);
   onProgress?.({ stage: 'recognizing', imagePath: storedImage.imagePath });
-  const { lines, barcodes, hasRecognitionFailed } = await analyzeImage(context, storedImage);
+  const { hasRecognitionFailed, ...analysis } = await analyzeImage(context, storedImage);
 
   onProgress?.({ stage: 'classifying', imagePath: storedImage.imagePath });
+  const { capturedAt } = resolveCaptureTime(source, image.originalTime, time);
+  const original =
+    source.assetId === null
+      ? await findOriginal(context, { uri: source.uri, contentHash, capturedAt })
+      : source;
   const screenshot: Screenshot = {
     ...storedImage,
-    ...identity,
-    ...resolveCaptureTime(source, image.originalTime, time),
-    lines,
-    barcodes,
+    ...analysis,
+    ...resolveCaptureTime(original ?? source, image.originalTime, time),
+    assetId: original?.assetId ?? null,
+    contentHash,
     timeZone: time.timeZone,
     locale: time.locale,
   };

@@ -1,4 +1,5 @@
 import type { Screenshot } from '@/domain/images/screenshot';
+import { isBinaryCode } from '@/domain/leaves/binary-code';
 import type { LeafFields } from '@/domain/leaves/leaf-fields';
 import { createWordPattern } from '@/domain/pattern';
 import { parseWifiPayload } from '@/extraction/parsers/wifi-payload-parser';
@@ -6,18 +7,11 @@ import { parseWifiPayload } from '@/extraction/parsers/wifi-payload-parser';
 type CodeFields = LeafFields<'code'>;
 type ScreenshotContent = Pick<Screenshot, 'barcodes' | 'lines'>;
 
-/** A control character other than white space, or the replacement for an undecodable byte. */
-const BINARY_CHARACTER = /[^\t\n\r -~\u00a0-\ufffc]/;
 const WIFI_PREFIX = 'WIFI:';
 const WIFI_FIELD = /(?:\\.|[^\\;])+/g;
 const CREDENTIAL_FIELD = /^(?:[SP]:|T:(?:nopass)?$)/i;
 const SECURITY_FIELD = /^T:/i;
 const NON_DEFAULT_NETWORK = createWordPattern('wep, enterprise, 802\\.1x, p?eap, hidden');
-
-/** A decoder returns binary data as text, from which the bytes cannot be recovered. */
-export function isBinaryCode({ codeText }: CodeFields): boolean {
-  return codeText !== null && BINARY_CHARACTER.test(codeText);
-}
 
 function escapeWifiValue(value: string): string {
   return value.replace(/[\\;,:"]/g, '\\$&');

@@ -14,6 +14,7 @@ function getLabel(options: LeafOptions, now = TEST_TIME.now) {
 test.each<[string, LeafOptions]>([
   ['Add to calendar', { kind: 'event', fields: { start } }],
   ['Copy details', { kind: 'event', fields: { start }, calendarEntryStartAt: START_AT }],
+  ['Copy details', { kind: 'trip', fields: { departAt: start }, cancelledAt: TEST_TIME.now }],
   ['Add a date', { kind: 'event' }],
   ['Open in maps', { kind: 'place' }],
   ['Open store page', { kind: 'product', fields: { storeUrl: WEB_URL } }],

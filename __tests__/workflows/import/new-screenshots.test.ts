@@ -2,6 +2,7 @@ import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, type TestContext } from '@/test/create-test-context';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
 import {
+  canPreviewAsset,
   dismissAssets,
   estimateImportBytes,
   filterNewScreenshots,
@@ -16,6 +17,8 @@ beforeEach(async () => {
 });
 
 const addNote = () => addScreenshot(context.services, { lines: ['Paint'] });
+const importSharedImage = (uri: string) =>
+  importScreenshot(context, { uri, assetId: null, capturedAt: null });
 const listNewScreenshots = async () =>
   filterNewScreenshots(context, await listLibraryScreenshots(context));
 
@@ -44,10 +47,38 @@ describe('the new screenshots', () => {
     expect(await listNewScreenshots()).toEqual([]);
   });
 
+  it('omit the original of a shared image', async () => {
+    const { uri } = addNote();
+    const { assetId } = addNote();
+    await importSharedImage(uri);
+    expect(await listNewScreenshots()).toMatchObject([{ id: assetId }]);
+  });
+
   it('are none without photo access', async () => {
     addNote();
     context.services.photoLibrary.permission = 'denied';
     expect(await listNewScreenshots()).toEqual([]);
+  });
+});
+
+describe('after a secret was shared without photo access', () => {
+  let secretAssetId: string;
+
+  beforeEach(async () => {
+    const { uri, assetId } = addScreenshot(context.services, { lines: ['Password: otter-42!'] });
+    secretAssetId = assetId;
+    context.services.photoLibrary.permission = 'denied';
+    await importSharedImage(uri);
+    context.services.photoLibrary.permission = 'granted';
+  });
+
+  it('its original has no preview, and is then no longer new', async () => {
+    expect(await canPreviewAsset(context, secretAssetId)).toBe(false);
+    expect(await listNewScreenshots()).toEqual([]);
+  });
+
+  it('another screenshot has a preview', async () => {
+    expect(await canPreviewAsset(context, addNote().assetId)).toBe(true);
   });
 });
 

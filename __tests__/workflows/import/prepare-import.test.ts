@@ -20,6 +20,7 @@ describe('prepareImport', () => {
     const context = await createTestContext();
     const { uri } = addScreenshot(context.services, { lines: ['Dinner at Lupa tomorrow at 8pm'] });
     const fileName = 'Screenshot_20270309-182000.png';
+    context.services.photoLibrary.permission = 'denied';
 
     const result = await prepareImport(context, { uri, assetId: null, capturedAt: null, fileName });
 

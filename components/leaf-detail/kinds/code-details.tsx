@@ -5,12 +5,13 @@ import { QrCode } from '@/components/leaf-detail/qr-code';
 import { AppText } from '@/components/ui/app-text';
 import { TextButton } from '@/components/ui/text-button';
 import { getKindTint, RADII, SPACING, type TextVariant } from '@/constants/theme';
+import { isBinaryCode } from '@/domain/leaves/binary-code';
 import type { LeafOfKind } from '@/domain/leaves/leaf';
 import type { LeafFields } from '@/domain/leaves/leaf-fields';
 import { CODE_TEXT_LABELS } from '@/domain/presentation/leaf-facts';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useLeafView } from '@/hooks/use-leaf-view';
-import { getQrPayload, isBinaryCode } from '@/workflows/leaf-actions/qr-payload';
+import { getQrPayload } from '@/workflows/leaf-actions/qr-payload';
 
 const MAX_DISPLAY_LENGTH = 12;
 const MAX_TITLE_VARIANT_LENGTH = 40;
@@ -42,11 +43,13 @@ export function CodeDetails({ leaf }: { leaf: LeafOfKind<'code'> }): ReactNode {
   const { view } = useLeafView(leaf.id);
   if (view?.access !== 'granted') return null;
   const { fields } = leaf;
-  const payload = getQrPayload(fields, view.screenshots);
+  // A scanner that expects Aztec or PDF417 can reject the same payload as a QR code.
+  const canRedraw =
+    fields.codeType === 'wifi' || !view.screenshots.some(({ hasNonQrBarcode }) => hasNonQrBarcode);
+  const payload = canRedraw ? getQrPayload(fields, view.screenshots) : null;
   const barcodeIndex = view.screenshots
     .map(({ barcodes }) => barcodes.length > 0)
     .lastIndexOf(true);
-  // The symbology is not stored, and a scanner that expects Aztec or PDF417 can reject a QR code.
   const hasOriginalCode = barcodeIndex !== -1 || fields.codeType === 'qr';
   const screenshotIndex = Math.max(barcodeIndex, 0);
   return (
