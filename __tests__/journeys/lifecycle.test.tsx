@@ -53,10 +53,13 @@ const NOTE = `
 
 const BILL = `
   # Brightline Energy
+  Your March bill is ready
 
+  ~ Account number | > ~ 4410 2287
   Statement date | > Mar 1, 2027
   ## Amount due | > ## $86.40
-  Due date | > Mar 15, 2027`;
+  Due date | > Mar 15, 2027
+  Pay at brightline.example.com/pay`;
 
 const NEWSLETTER = `
   # Maple Grove Elementary
