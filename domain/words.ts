@@ -28,3 +28,8 @@ export function splitWords(text: string): string[] {
   // A mark cannot start a word, which excludes the variation selector of an emoji.
   return foldText(text).match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [];
 }
+
+/** Returns the result of `splitWords`, separated by single spaces. */
+export function normalizeWords(text: string): string {
+  return splitWords(text).join(' ');
+}

@@ -1,7 +1,7 @@
 import type { Leaf } from '@/domain/leaves/leaf';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import type { LeafFact } from '@/domain/presentation/leaf-facts';
-import { splitWords } from '@/domain/words';
+import { normalizeWords } from '@/domain/words';
 import { hasIntentField, listAnswerFacts, type AnswerContext } from '@/question/answer-facts';
 import { findExcerpt, listBodyLines } from '@/question/find-excerpt';
 import type { Intent } from '@/question/intents';
@@ -52,7 +52,7 @@ function selectIntents(leaf: Leaf, { intents, text }: Question): Intent[] {
 /** True for "Mum's address" and "Lunch with Mum", whose address is the restaurant's. */
 function isAboutCompanion({ title }: Leaf, { text }: Question): boolean {
   const owner = CONTACT_DETAIL.exec(text)?.[1];
-  return owner !== undefined && splitWords(title).join(' ').includes(`with ${owner}`);
+  return owner !== undefined && normalizeWords(title).includes(`with ${owner}`);
 }
 
 /** True when a keyword that is only in the text says which leaf is meant, as in "dinner with Sam". */

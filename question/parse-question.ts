@@ -1,7 +1,7 @@
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import { createGlobalPattern, createWordPattern } from '@/domain/pattern';
 import type { TimeContext } from '@/domain/time/date-value';
-import { splitWords } from '@/domain/words';
+import { normalizeWords } from '@/domain/words';
 import { findDateRange, type DateRange } from '@/question/date-range';
 import { INTENTS, type Intent } from '@/question/intents';
 import { extractKeywords, type Keyword } from '@/question/keywords';
@@ -74,10 +74,6 @@ const PLURAL = createWordPattern(`
 
 function removeMatches(text: string, pattern: RegExp): string {
   return text.replace(createGlobalPattern(pattern), ' ');
-}
-
-function normalizeWords(text: string): string {
-  return splitWords(text).join(' ');
 }
 
 function findIntents(text: string): { intents: Intent[]; remainingText: string } {

@@ -4,6 +4,7 @@ import {
   registerTemporaryFiles,
   unregisterTemporaryFiles,
 } from '@/database/temporary-file-repository';
+import { getFilePaths, type Screenshot } from '@/domain/images/screenshot';
 import { DAY_MS } from '@/domain/time/duration';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
@@ -23,6 +24,15 @@ export async function deleteTemporaryFiles(
   if (temporaryPaths.length === 0) return;
   for (const path of temporaryPaths) await services.fileStore.deleteFile(path);
   await unregisterTemporaryFiles(database, temporaryPaths);
+}
+
+/** Deletes the files of `screenshot` unless it was saved. It logs a failure, and never rejects. */
+export async function deleteUnsavedFiles(
+  context: WorkflowContext,
+  screenshot: Pick<Screenshot, 'imagePath' | 'thumbnailPath'>,
+): Promise<void> {
+  const deletion = deleteTemporaryFiles(context, getFilePaths(screenshot));
+  await context.services.logger.logRejection('deleteTemporaryFiles', deletion);
 }
 
 /** Runs at start-up only, when no import or undo can still need an old file. */

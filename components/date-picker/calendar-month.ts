@@ -1,7 +1,6 @@
 import { addDays, countDaysBetween, getWeekday } from '@/domain/time/date-value';
+import { DAYS_PER_WEEK } from '@/domain/time/week';
 import { getLocaleRegion } from '@/extraction/parsers/locale-region';
-
-const DAYS_PER_WEEK = 7;
 
 // Hermes has no Intl.Locale, so these lists stand in for its week data. Other regions use Monday.
 const SUNDAY_FIRST_REGIONS =

@@ -14,7 +14,7 @@ import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getLeafSubtitle } from '@/domain/presentation/leaf-subtitle';
 import { TRIP_GROUP_KINDS } from '@/domain/trips/trip-group';
 import { getLocationText } from '@/domain/trips/trip-group-fit';
-import { splitWords } from '@/domain/words';
+import { normalizeWords, splitWords } from '@/domain/words';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { useListActiveLeavesQuery } from '@/store/api/leaf-api';
@@ -27,7 +27,7 @@ function filterLeaves(leaves: LeafSummary[], query: string): LeafSummary[] {
   const queryWords = splitWords(query);
   if (queryWords.length === 0) return leaves;
   return leaves.filter((leaf) => {
-    const text = splitWords(getLocationText(leaf)).join(' ');
+    const text = normalizeWords(getLocationText(leaf));
     return queryWords.every((word) => text.includes(word));
   });
 }

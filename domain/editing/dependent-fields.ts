@@ -10,8 +10,8 @@ import {
   type TimeContext,
 } from '@/domain/time/date-value';
 import { HOUR_MS } from '@/domain/time/duration';
+import { DAYS_PER_WEEK } from '@/domain/time/week';
 
-const DAYS_PER_WEEK = 7;
 /** A longer overnight event is more likely a wrong AM or PM, so its end stays invalid. */
 const MAX_OVERNIGHT_DURATION_MS = 12 * HOUR_MS;
 

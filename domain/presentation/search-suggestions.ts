@@ -1,6 +1,6 @@
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
-import { splitWords } from '@/domain/words';
+import { normalizeWords } from '@/domain/words';
 
 const MAX_SUGGESTION_COUNT = 8;
 const MAX_WORD_COUNT = 3;
@@ -30,7 +30,7 @@ export function listSearchSuggestions(leaves: readonly LeafSummary[]): SearchSug
   for (const { title, kind, isSensitive } of leaves) {
     const query = isSensitive ? undefined : findKeyPhrase(title);
     if (query === undefined) continue;
-    const key = splitWords(query).join(' ');
+    const key = normalizeWords(query);
     if (!suggestions.has(key)) suggestions.set(key, { query, kind });
     if (suggestions.size === MAX_SUGGESTION_COUNT) break;
   }

@@ -1,3 +1,7 @@
+import { z } from 'zod';
+
+import { parseJson } from '@/domain/parse-json';
+
 /** A price as a page states it, before validation. */
 export interface RawPrice {
   amount: unknown;
@@ -46,19 +50,11 @@ function listProductPrices(product: JsonNode): RawPrice[] {
     .flatMap((offer) => listOfferPrices(offer));
 }
 
-function parseScript(script: string): unknown {
-  try {
-    // Stores often leave raw line breaks inside strings, which JSON forbids.
-    return JSON.parse(script.replace(/[\n\r\t]/g, ' '));
-  } catch (error) {
-    if (!(error instanceof SyntaxError)) throw error;
-    return null;
-  }
-}
-
 /** Returns the products in `script`, or none when it is not valid JSON. */
 export function listJsonLdProducts(script: string): RawProduct[] {
-  return listProducts(parseScript(script)).map((product) => ({
+  // Stores often leave raw line breaks inside strings, which JSON forbids.
+  const value = parseJson(script.replace(/[\n\r\t]/g, ' '), z.unknown());
+  return listProducts(value).map((product) => ({
     name: product.name,
     prices: listProductPrices(product),
   }));

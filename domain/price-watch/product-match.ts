@@ -1,6 +1,6 @@
 import type { Leaf } from '@/domain/leaves/leaf';
 import type { PageProduct, StorePage } from '@/domain/price-watch/store-page';
-import { splitWords } from '@/domain/words';
+import { normalizeWords, splitWords } from '@/domain/words';
 
 type LeafText = Pick<Leaf, 'title' | 'rawText'>;
 
@@ -32,9 +32,9 @@ function isSimilarName(name: string, { title, rawText }: LeafText): boolean {
 
 /** Names on one page resemble each other, so a similar name alone does not identify a product. */
 function matchAmongSeveral({ title, products }: StorePage, leaf: LeafText): PageProduct[] {
-  const normalizedTitle = splitWords(leaf.title).join(' ');
+  const normalizedTitle = normalizeWords(leaf.title);
   const exactMatches = products.filter(
-    ({ name }) => name !== '' && splitWords(name).join(' ') === normalizedTitle,
+    ({ name }) => name !== '' && normalizeWords(name) === normalizedTitle,
   );
   if (exactMatches.length > 0) return exactMatches;
   // A product's own page is titled after it, and lists it before the related products.

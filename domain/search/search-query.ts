@@ -1,5 +1,5 @@
 import { joinWords, listWordForms, separateDigits } from '@/domain/search/word-variants';
-import { splitWords } from '@/domain/words';
+import { normalizeWords, splitWords } from '@/domain/words';
 
 /** These bound the cost of a pasted page of text. */
 const MAX_QUERY_LENGTH = 200;
@@ -18,7 +18,7 @@ export type SearchQuery = SearchTerm[][];
 
 function createTerm(text: string): SearchTerm {
   const word = joinWords(text);
-  const prefixes = new Set([word, splitWords(text).join(' '), separateDigits(word)]);
+  const prefixes = new Set([word, normalizeWords(text), separateDigits(word)]);
   return { prefixes: [...prefixes], words: listWordForms(word) };
 }
 

@@ -4,7 +4,7 @@ import type { LeafDetails } from '@/domain/leaves/leaf-fields';
 import { getFieldsText } from '@/domain/leaves/leaf-text';
 import { findSecrets } from '@/domain/secrets/find-secrets';
 import type { SecretType } from '@/domain/secrets/secret';
-import { splitWords } from '@/domain/words';
+import { normalizeWords } from '@/domain/words';
 
 /** After a keyword without a clear value, any word within this length could be the value. */
 const UNCLEAR_VALUE_LENGTH = 60;
@@ -16,8 +16,8 @@ export interface SecretValue {
   followingText: string;
 }
 
-function normalizeWords(text: string): string {
-  return ` ${splitWords(text).join(' ')} `;
+function padWords(text: string): string {
+  return ` ${normalizeWords(text)} `;
 }
 
 function isIdentifiedTrip({ kind, fields }: LeafDetails): boolean {
@@ -65,12 +65,12 @@ export function createSecretMatcher(secrets: SecretValue[]): (text: string) => b
     (value || followingText)
       .split(/\s+/)
       .filter((part, index) => index === 0 || /\S{4}|\d{3}/.test(part))
-      .map(normalizeWords)
+      .map(padWords)
       .filter((part) => part.trim() !== ''),
   );
   const distinctParts = [...new Set(parts)];
   return (text) => {
-    const words = normalizeWords(text);
+    const words = padWords(text);
     return distinctParts.some((part) => words.includes(part));
   };
 }
@@ -78,10 +78,9 @@ export function createSecretMatcher(secrets: SecretValue[]): (text: string) => b
 function hasUnknownSecret(secrets: SecretValue[], knownTexts: string[]): boolean {
   if (secrets.length === 0) return false;
   const knownTypes = new Set(listSecretValues(knownTexts).map(({ type }) => type));
-  const knownWords = normalizeWords(knownTexts.join('\n'));
+  const knownWords = padWords(knownTexts.join('\n'));
   return secrets.some(
-    ({ type, value }) =>
-      !knownTypes.has(type) || !knownWords.includes(normalizeWords(value).trimEnd()),
+    ({ type, value }) => !knownTypes.has(type) || !knownWords.includes(padWords(value).trimEnd()),
   );
 }
 

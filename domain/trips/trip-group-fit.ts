@@ -3,11 +3,11 @@ import { addDays } from '@/domain/time/date-value';
 import { isJourney } from '@/domain/trips/trip-mode';
 import { listNameWords } from '@/domain/updates/names';
 import { getFieldValue } from '@/domain/updates/plan-fields';
-import { splitWords } from '@/domain/words';
+import { normalizeWords } from '@/domain/words';
 
 const LOCATION_FIELDS = ['venue', 'address', 'originName', 'destinationName', 'providerName'];
 /** The assumed duration of a trip that has no return leg. */
-const OPEN_TRIP_DAYS = 14;
+export const OPEN_TRIP_DAYS = 14;
 /** "Leeds" identifies "Leeds City Station", but "New" does not identify "New York". */
 const MIN_CITY_WORD_LENGTH = 4;
 
@@ -66,6 +66,6 @@ export function isWithinTrip(leaf: LeafSummary, extent: TripExtent | null): bool
   const start = leaf.period?.start;
   if (start && (start.date < extent.firstDate || start.date > extent.lastDate)) return false;
   if (start && extent.timeZones.includes(start.timeZone)) return true;
-  const text = ` ${splitWords(getLocationText(leaf)).join(' ')} `;
+  const text = ` ${normalizeWords(getLocationText(leaf))} `;
   return extent.cityNames.some((name) => text.includes(` ${name} `));
 }

@@ -3,10 +3,8 @@ import type { Leaf } from '@/domain/leaves/leaf';
 import { hasForeignOffset } from '@/domain/time/date-format';
 import { getStartTimestamp } from '@/domain/time/date-value';
 import { DAY_MS } from '@/domain/time/duration';
+import { OPEN_TRIP_DAYS } from '@/domain/trips/trip-group-fit';
 import { getDateFieldName, getFieldValue, getPlanDate } from '@/domain/updates/plan-fields';
-
-/** The assumed duration of a trip that has no return leg. */
-const OPEN_TRIP_DURATION_MS = 14 * DAY_MS;
 
 /** Returns when a trip must start to affect the zone of `draft`, or null when none can. */
 export function getZoneSearchInterval(
@@ -17,7 +15,7 @@ export function getZoneSearchInterval(
   const hasAirport = getFieldValue(draft, 'originCode') !== null;
   if (!start?.time || start.timeZone !== phoneTimeZone || hasAirport || draft.notice) return null;
   const endAt = getStartTimestamp(start) - 1;
-  return { startAt: endAt - OPEN_TRIP_DURATION_MS, endAt };
+  return { startAt: endAt - OPEN_TRIP_DAYS * DAY_MS, endAt };
 }
 
 /** Offers the start in the zone where the last of `trips`, which are in start order, ends. */

@@ -1,5 +1,5 @@
 import { AppError, serializeError, type AppErrorCode } from '@/domain/app-error';
-import { getFilePaths, type Screenshot, type ScreenshotSource } from '@/domain/images/screenshot';
+import type { ScreenshotSource } from '@/domain/images/screenshot';
 import type { PhotoAsset } from '@/services/screenshot-query';
 import { importNewScreenshots } from '@/workflows/import/auto-import';
 import { startBulkImport } from '@/workflows/import/bulk-import';
@@ -22,7 +22,7 @@ import {
   type ImportPreparation,
   type ImportProgress,
 } from '@/workflows/import/prepare-import';
-import { deleteTemporaryFiles } from '@/workflows/temporary-files';
+import { deleteUnsavedFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 export type ImportRequest =
@@ -56,11 +56,6 @@ async function listRecentScreenshots(context: WorkflowContext): Promise<PhotoAss
   const assets = await filterNewScreenshots(context, await listLibraryScreenshots(context));
   if (assets.length === 0) throw new AppError('noScreenshots', 'The library has 0 new screenshots');
   return assets.slice(0, RECENT_IMPORT_COUNT);
-}
-
-async function deleteUnsavedFiles(context: WorkflowContext, screenshot: Screenshot): Promise<void> {
-  const deletion = deleteTemporaryFiles(context, getFilePaths(screenshot));
-  await context.services.logger.logRejection('deleteTemporaryFiles', deletion);
 }
 
 async function prepareReview(

@@ -1,7 +1,7 @@
 import pTimeout from 'p-timeout';
 
 import { isScreenshotDismissed } from '@/database/screenshot-repository';
-import { getFilePaths, type ScreenshotSource } from '@/domain/images/screenshot';
+import type { ScreenshotSource } from '@/domain/images/screenshot';
 import { archiveIfOutdated } from '@/domain/leaves/outdated-import';
 import { MINUTE_MS } from '@/domain/time/duration';
 import { runOutsideReview } from '@/workflows/import/import-lock';
@@ -14,7 +14,7 @@ import {
 } from '@/workflows/import/prepare-import';
 import { saveImport, type SavedImport } from '@/workflows/import/save-import';
 import { selectUnreviewedDrafts } from '@/workflows/import/unsaved-drafts';
-import { deleteTemporaryFiles } from '@/workflows/temporary-files';
+import { deleteUnsavedFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 /** Bounds the time for which a stalled file call delays the next automatic or bulk import. */
@@ -70,8 +70,6 @@ export async function importScreenshot(
     const savePreparation = isInBackground ? saveInBackground : saveWithoutReview;
     return await savePreparation(context, preparation, options);
   } finally {
-    // This removes the copy only when no leaf claimed it.
-    const deletion = deleteTemporaryFiles(context, getFilePaths(preparation.screenshot));
-    await context.services.logger.logRejection('deleteTemporaryFiles', deletion);
+    await deleteUnsavedFiles(context, preparation.screenshot);
   }
 }

@@ -7,7 +7,7 @@ import {
 } from '@/domain/images/screenshot';
 import { requireFreeSpace } from '@/workflows/free-space';
 import type { ImageInfo } from '@/workflows/import/inspect-image';
-import { deleteTemporaryFiles, reserveTemporaryFiles } from '@/workflows/temporary-files';
+import { deleteUnsavedFiles, reserveTemporaryFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 const THUMBNAIL_WIDTH = 240;
@@ -61,10 +61,7 @@ export async function storeImage(
     await context.services.fileStore.copyFile(sourceUri, files.imagePath);
     return { ...files, ...(await renderThumbnail(context, files)) };
   } catch (error) {
-    await context.services.logger.logRejection(
-      'deleteTemporaryFiles',
-      deleteTemporaryFiles(context, getFilePaths(files)),
-    );
+    await deleteUnsavedFiles(context, files);
     throw error;
   }
 }
