@@ -157,7 +157,3 @@ export function isScreenshotDismissed(
   const sql = 'SELECT 1 FROM dismissed_screenshots WHERE asset_id = ? OR content_hash = ?';
   return hasRows(connection, sql, [assetId, contentHash]);
 }
-
-export function hasScreenshot(connection: SqlConnection, screenshotId: string): Promise<boolean> {
-  return hasRows(connection, 'SELECT 1 FROM screenshots WHERE id = ?', [screenshotId]);
-}

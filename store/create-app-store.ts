@@ -22,7 +22,6 @@ export function createAppStore(services: Services): AppStore {
     services,
     database: createDatabase(services.sqlConnection, services.logger),
     state: createProcessState(),
-    deletedLeaves: new Map(),
     getSettings: () => store.getState().settings,
     updateSettings: (changes) => store.dispatch(settingsUpdated(changes)),
     getUnlockedLeafIds: () => store.getState().session.unlockedLeafIds,

@@ -23,7 +23,6 @@ export async function createTestContext(
     services,
     database: createDatabase(services.sqlConnection, services.logger),
     state: createProcessState(),
-    deletedLeaves: new Map(),
     getSettings: () => settings,
     updateSettings: (changes) => (settings = { ...settings, ...changes }),
     getUnlockedLeafIds: () => unlockedLeafIds,

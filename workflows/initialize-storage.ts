@@ -36,6 +36,6 @@ export async function replaceDatabase(context: WorkflowContext): Promise<void> {
   await context.services.sqlConnection.quarantineDatabase();
   await openDatabase(context.database);
   context.state.activeLeaves = UNREAD_ACTIVE_LEAVES;
-  context.deletedLeaves.clear();
+  context.state.deletedLeaves.clear();
   context.notifyDataChanged();
 }

@@ -1,5 +1,7 @@
 import { Mutex } from 'async-mutex';
 
+import type { Screenshot } from '@/domain/images/screenshot';
+import type { Leaf } from '@/domain/leaves/leaf';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 
 export interface TaskQueue {
@@ -7,6 +9,12 @@ export interface TaskQueue {
   nextTask(): Promise<void>;
   /** The run of `nextTask`, which its callers share. Null once it has started. */
   nextRun: Promise<void> | null;
+}
+
+export interface DeletedLeaf {
+  leaf: Leaf;
+  screenshots: Screenshot[];
+  deletedAt: number;
 }
 
 export interface ActiveLeafEntry {
@@ -50,6 +58,8 @@ export interface ProcessState {
   /** By asset id, the hash of each photo that photo cleanup has compared. */
   assetHashes: Map<string, string>;
   activeLeaves: ActiveLeaves;
+  /** Deletions that can still be undone, by leaf id. */
+  deletedLeaves: Map<string, DeletedLeaf>;
   /** How often `reconcileOutputs` has run. */
   reconcileCount: number;
   /** The outputs stay correct until this timestamp, unless the leaves or settings change. */
@@ -71,6 +81,7 @@ export function createProcessState(): ProcessState {
     backupMutex: new Mutex(),
     assetHashes: new Map(),
     activeLeaves: UNREAD_ACTIVE_LEAVES,
+    deletedLeaves: new Map(),
     reconcileCount: 0,
     nextReconcileAt: 0,
     submittedReminderIds: new Set(),

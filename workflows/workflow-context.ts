@@ -1,6 +1,4 @@
 import type { Database } from '@/database/database';
-import type { Screenshot } from '@/domain/images/screenshot';
-import type { Leaf } from '@/domain/leaves/leaf';
 import type { TierContext } from '@/domain/leaves/leaf-access';
 import type { Settings } from '@/domain/settings';
 import type { TimeContext } from '@/domain/time/date-value';
@@ -8,19 +6,11 @@ import type { Services } from '@/services/services';
 import type { SqlConnection } from '@/services/sql-connection';
 import type { ProcessState } from '@/workflows/process-state';
 
-export interface DeletedLeaf {
-  leaf: Leaf;
-  screenshots: Screenshot[];
-  deletedAt: number;
-}
-
 /** The first argument of every workflow. The store creates one for the life of the process. */
 export interface WorkflowContext {
   services: Services;
   database: Database;
   state: ProcessState;
-  /** Deletions that can still be undone, by leaf id. */
-  deletedLeaves: Map<string, DeletedLeaf>;
   getSettings(): Settings;
   updateSettings(changes: Partial<Settings>): void;
   getUnlockedLeafIds(): readonly string[];

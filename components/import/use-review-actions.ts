@@ -9,7 +9,7 @@ import { useWorkflow } from '@/hooks/use-workflow';
 import type { ReviewedDraft, SavedLeaf } from '@/workflows/import/save-import';
 import { undoUpdate } from '@/workflows/updates/undo-update';
 
-export interface ReviewActions {
+interface ReviewActions {
   isSaving: boolean;
   privacy: ReviewPrivacy;
   /** Validates the form, calls `storeDrafts`, closes the review and reports the saved leaves. */

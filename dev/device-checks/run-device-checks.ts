@@ -21,7 +21,7 @@ interface CheckGroup {
   removeOutputs?(context: CheckContext): Promise<unknown>;
 }
 
-export interface CheckResult {
+interface CheckResult {
   name: string;
   /** Null when the check passed. */
   failureMessage: string | null;

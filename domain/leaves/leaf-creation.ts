@@ -7,7 +7,7 @@ import { isCancellation } from '@/domain/updates/notice';
 import { PLAN_KINDS } from '@/domain/updates/plan-fields';
 import { createRevision, type Revision } from '@/domain/updates/revision';
 
-export interface LeafOrigin {
+interface LeafOrigin {
   id: string;
   screenshot: Pick<Screenshot, 'imagePath' | 'thumbnailPath' | 'capturedAt'> &
     Partial<Pick<Screenshot, 'barcodes'>>;

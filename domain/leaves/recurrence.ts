@@ -46,7 +46,7 @@ export function getLastOccurrence({ firstPeriod, lastDate }: Recurrence): LeafPe
 }
 
 /** Returns the first occurrence that starts on or after `date`, or null when none does. */
-export function findOccurrenceFrom(recurrence: Recurrence, date: string): LeafPeriod | null {
+function findOccurrenceFrom(recurrence: Recurrence, date: string): LeafPeriod | null {
   const { firstPeriod, weekdays, lastDate } = recurrence;
   if (date <= firstPeriod.start.date) return firstPeriod;
   if (lastDate !== null && date > lastDate) return null;

@@ -3,7 +3,7 @@ import { createDateValue, getStartTimestamp, shiftDate } from '@/domain/time/dat
 const START_TIME = '22:00';
 const END_TIME = '08:00';
 
-export interface QuietPeriod {
+interface QuietPeriod {
   startAt: number;
   /** Exclusive. */
   endAt: number;

@@ -16,7 +16,7 @@ export interface MentionedDate {
   sourceText: string;
 }
 
-export interface ReminderOption {
+interface ReminderOption {
   label: string;
   fireAt: number;
 }

@@ -30,7 +30,7 @@ const KIND_NAMES: Record<LeafKind | LeafSubtype, string> = {
 const KIND_NAME_SET = createWordSet(Object.values(KIND_NAMES).join(' '));
 
 /** The text by which a leaf can be found. A sensitive leaf has only its visible label as `title`. */
-export interface SearchDocument {
+interface SearchDocument {
   title: string;
   kindNames: string;
   /** The distinct lines of the recognised text and of the fields, without the title. */

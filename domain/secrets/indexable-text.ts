@@ -6,7 +6,7 @@ import {
   listSecretValues,
 } from '@/domain/secrets/leaf-secrets';
 
-export interface IndexableText {
+interface IndexableText {
   title: string;
   fieldsText: string;
   rawText: string;

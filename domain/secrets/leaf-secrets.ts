@@ -9,7 +9,7 @@ import { normalizeWords } from '@/domain/words';
 /** After a keyword without a clear value, any word within this length could be the value. */
 const UNCLEAR_VALUE_LENGTH = 60;
 
-export interface SecretValue {
+interface SecretValue {
   type: SecretType;
   /** Empty when a keyword has no clear value. */
   value: string;

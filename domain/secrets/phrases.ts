@@ -26,12 +26,12 @@ export function createPhrasePattern(phraseList: string): RegExp {
 }
 
 /** A trie of words. Unlike a pattern's, its search time does not grow with the phrase count. */
-export interface PhraseTrie<Value> {
+interface PhraseTrie<Value> {
   values: Value[];
   children: Map<string, PhraseTrie<Value>>;
 }
 
-export interface PhraseMatch<Value> extends Span {
+interface PhraseMatch<Value> extends Span {
   /** The values whose lists have this phrase, in insertion order. */
   values: Value[];
 }

@@ -12,7 +12,7 @@ export const OPEN_TRIP_DAYS = 14;
 const MIN_CITY_WORD_LENGTH = 4;
 
 /** Where and when a group's trip takes place. */
-export interface TripExtent {
+interface TripExtent {
   firstDate: string;
   lastDate: string;
   /** In lower case. The place where the trip starts is not among them. */

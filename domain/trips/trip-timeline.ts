@@ -2,7 +2,7 @@ import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getStartTimestamp } from '@/domain/time/date-value';
 import { isJourney } from '@/domain/trips/trip-mode';
 
-export interface TimelineDay {
+interface TimelineDay {
   /** The local date on which its leaves start. Null for the undated ones. */
   date: string | null;
   leaves: LeafSummary[];

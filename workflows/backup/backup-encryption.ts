@@ -8,7 +8,7 @@ import type { WorkflowContext } from '@/workflows/workflow-context';
 /** The nonce and the tag. */
 const CHUNK_OVERHEAD_BYTES = 12 + 16;
 
-export interface BackupKey {
+interface BackupKey {
   cipher: Cipher;
   encryption: Encryption;
 }

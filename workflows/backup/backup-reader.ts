@@ -50,7 +50,7 @@ export interface UnpackedEntry {
 }
 
 /** By entry name. */
-export type UnpackedEntries = Map<string, UnpackedEntry>;
+type UnpackedEntries = Map<string, UnpackedEntry>;
 
 async function readJson<Value>(
   context: WorkflowContext,

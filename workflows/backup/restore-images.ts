@@ -17,8 +17,8 @@ export interface StagedImage {
 }
 
 /** Keeps an expiring undo from deleting a file between its move and the commit that claims it. */
-function renewRelatedUndo({ deletedLeaves, services }: WorkflowContext, paths: string[]): void {
-  for (const deletedLeaf of deletedLeaves.values()) {
+function renewRelatedUndo({ services, state }: WorkflowContext, paths: string[]): void {
+  for (const deletedLeaf of state.deletedLeaves.values()) {
     const isRelated = deletedLeaf.screenshots.some(({ imagePath }) => paths.includes(imagePath));
     if (isRelated) deletedLeaf.deletedAt = services.clock.getTime();
   }

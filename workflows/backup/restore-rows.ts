@@ -17,7 +17,7 @@ export interface RestorePlan {
   tripGroupIds: ReadonlySet<string | null>;
 }
 
-export type LeafOutcome = 'added' | 'updated' | 'unchanged';
+type LeafOutcome = 'added' | 'updated' | 'unchanged';
 
 /** Inserts each branch whose id and name are both new. Returns the stored ids by backup id. */
 async function mergeBranches(

@@ -38,7 +38,7 @@ export type RequestOutcome =
   | { status: 'bulkStarted' }
   | { status: 'failed'; code: AppErrorCode };
 
-export interface ImportRequestHandle {
+interface ImportRequestHandle {
   /** Never rejects. */
   outcome: Promise<RequestOutcome>;
   /** Call this once. It cancels the import, resumes automatic import and removes unsaved files. */

@@ -20,7 +20,7 @@ import type { WorkflowContext } from '@/workflows/workflow-context';
 /** Bounds the time for which a stalled file call delays the next automatic or bulk import. */
 export const AUTOMATIC_IMPORT_TIMEOUT_MS = 2 * MINUTE_MS;
 
-export type ImportResult = SavedImport | Exclude<ImportPreparation, PendingImport>;
+type ImportResult = SavedImport | Exclude<ImportPreparation, PendingImport>;
 
 interface UnreviewedImportOptions extends ImportOptions {
   /** Archives a new leaf that is outdated. */

@@ -5,14 +5,11 @@ import { getFilePaths } from '@/domain/images/screenshot';
 import { MINUTE_MS } from '@/domain/time/duration';
 import { authorizeLeavesOnAnyTier } from '@/workflows/leaves/leaf-authorization';
 import { detachFromDeletedBranch, linkScreenshot, writeLeaf } from '@/workflows/leaves/write-leaf';
+import type { DeletedLeaf } from '@/workflows/process-state';
 import { deleteTemporaryFiles } from '@/workflows/temporary-files';
 import { persistTripGroupName } from '@/workflows/trips/trip-groups';
 import { closeQuestions } from '@/workflows/updates/update-questions';
-import {
-  commitChanges,
-  type DeletedLeaf,
-  type WorkflowContext,
-} from '@/workflows/workflow-context';
+import { commitChanges, type WorkflowContext } from '@/workflows/workflow-context';
 
 const UNDO_TIMEOUT_MS = MINUTE_MS;
 
@@ -35,11 +32,11 @@ export async function deleteLeaves(context: WorkflowContext, leafIds: string[]):
     }));
   });
   for (const deletedLeaf of deletedLeaves)
-    context.deletedLeaves.set(deletedLeaf.leaf.id, deletedLeaf);
+    context.state.deletedLeaves.set(deletedLeaf.leaf.id, deletedLeaf);
 }
 
-function requireDeletedLeaf({ deletedLeaves }: WorkflowContext, leafId: string): DeletedLeaf {
-  const deletedLeaf = deletedLeaves.get(leafId);
+function requireDeletedLeaf({ state }: WorkflowContext, leafId: string): DeletedLeaf {
+  const deletedLeaf = state.deletedLeaves.get(leafId);
   if (deletedLeaf !== undefined) return deletedLeaf;
   throw new AppError('leafNotFound', `Undo has expired for leafId "${leafId}"`);
 }
@@ -56,7 +53,7 @@ export async function undoDeletion(context: WorkflowContext, leafIds: string[]):
       }
     }
   });
-  for (const leafId of leafIds) context.deletedLeaves.delete(leafId);
+  for (const leafId of leafIds) context.state.deletedLeaves.delete(leafId);
 }
 
 function listFilePaths(deletedLeaves: Iterable<DeletedLeaf>): string[] {
@@ -64,8 +61,8 @@ function listFilePaths(deletedLeaves: Iterable<DeletedLeaf>): string[] {
 }
 
 export function finalizeExpiredDeletions(context: WorkflowContext): Promise<void> {
-  const { deletedLeaves, services } = context;
-  const cutoffAt = services.clock.getTime() - UNDO_TIMEOUT_MS;
+  const { deletedLeaves } = context.state;
+  const cutoffAt = context.services.clock.getTime() - UNDO_TIMEOUT_MS;
   const expiredLeaves = [...deletedLeaves.values()].filter(
     ({ deletedAt }) => deletedAt <= cutoffAt,
   );
