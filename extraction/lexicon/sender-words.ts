@@ -23,5 +23,6 @@ export const NON_SENDER_WORDS = createLexicon({
     new, latest, monthly, annual, current, recent, entire, select(ed), online, website, app, bill, invoice,
     statement, payment, amount, balance, total, due, date, account(s), subscription(s), trial, reminder,
     notice, refund, return, receipt, pay, paid, tax, method, email, alerts, purchase, anywhere, home, us,
-    inbox, unsubscribe, text message, yesterday, lte, # g`,
+    inbox, unsubscribe, text message, yesterday, lte, # g,
+    january, february, march, april, june, july, august, september, october, november, december, final`,
 });

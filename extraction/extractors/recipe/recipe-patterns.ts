@@ -4,7 +4,7 @@ import * as words from '@/extraction/lexicon/recipe-words';
 
 /** Recognition reads a bullet or a checkbox as any symbol, or as "o" or "e" before a quantity. */
 export const BULLET = /^(?:\[ ?\] ?|[^\w\s("'$£€#★☆¼-¾⅐-⅞À-ɏ]{1,3} ?|[oe0] (?=[\d¼-¾⅐-⅞]))/iu;
-export const QUANTITY = /^(?:[\d¼-¾⅐-⅞]|(?:an?|one|two|three|four|half|pinch|handful|dash) )/i;
+export const QUANTITY = /^(?:[\d¼-¾⅐-⅞]|(?:an?|l|one|two|three|four|half|pinch|handful|dash) )/i;
 
 /** A unit can touch its number: "200g". */
 const UNIT = new RegExp(createPhrasePattern(words.UNITS).source.replace('\\b', ''));

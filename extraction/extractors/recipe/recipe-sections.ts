@@ -64,8 +64,10 @@ export function findRecipeSections(document: ScreenDocument): Record<Section, Te
     }
     // Without a heading, a list starts at its first item.
     const isItem = role === 'tabs' || patterns.LIST_ITEM.test(text);
+    const isItemNext = role === 'tabs' || patterns.LIST_ITEM.test(rows[index + 1]?.[0].text);
     const startsIngredients =
-      role === 'ingredient' || (isItem && laterRoles.slice(0, 2).includes('ingredient'));
+      role === 'ingredient' ||
+      (isItem && laterRoles.slice(0, isItemNext ? 2 : 1).includes('ingredient'));
     const hasLines = sections.ingredients.length + sections.steps.length > 0;
     if (!laterRoles.includes('ingredients') && section !== 'notes') {
       if (role === 'instruction' && !laterRoles.includes('steps')) section = 'steps';
