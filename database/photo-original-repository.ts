@@ -9,7 +9,7 @@ export interface ImportedAsset extends Pick<
   'contentHash' | 'imagePath' | 'thumbnailPath'
 > {
   assetId: string;
-  /** One of its leaves: a sensitive one if it has any. */
+  /** One of its leaves: a sensitive one, if there is one. */
   leafId: string;
 }
 

@@ -7,7 +7,7 @@ import { showToast } from '@/components/ui/toast';
 import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-setting';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
-import { useIsDeviceBackupPromptDueQuery } from '@/store/api/backup-api';
+import { useIsDeviceBackupPromptDueQuery } from '@/store/api/leaf-api';
 
 /** Stays on Home until it is answered, and is then never shown again. */
 export function DeviceBackupPrompt(): ReactNode {

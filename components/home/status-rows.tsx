@@ -42,7 +42,7 @@ function ImportRows(): ReactNode {
   );
 }
 
-/** What waits for the user. Short rows share a line, so that the leaves stay in view. */
+/** Links to uncertain leaves, unreviewed notes and imports. Short rows share a line. */
 export function StatusRows({ activeLeaves }: { activeLeaves: readonly LeafSummary[] }): ReactNode {
   const navigation = useAppNavigation();
   const uncertainCount = activeLeaves.filter(LEAF_FILTERS.uncertain).length;

@@ -15,7 +15,7 @@ import {
 } from '@/workflows/import/new-screenshots';
 
 interface LibrarySnapshot {
-  /** Stands for `assets` in a cache key. */
+  /** Replaces `assets` in a cache key. */
   id: string;
   assets: PhotoAsset[];
 }

@@ -5,6 +5,7 @@ import type { Money } from '@/domain/money';
 import type { WeeklyChallenge } from '@/domain/weekly-challenge';
 import { createQueryFn } from '@/store/api/create-query-fn';
 import { databaseApi } from '@/store/api/database-api';
+import { isDeviceBackupPromptDue } from '@/workflows/backup/device-backup';
 import { getLeafView, listActiveSummaries, type LeafView } from '@/workflows/leaves/leaf-queries';
 import { getSavedTotals } from '@/workflows/collections/saved-totals';
 import { getWeeklyChallenge, startWeeklyChallenge } from '@/workflows/weekly-challenge';
@@ -40,6 +41,10 @@ export const leafApi = databaseApi.injectEndpoints({
       queryFn: createQueryFn(getSavedTotals),
       providesTags: ['Database'],
     }),
+    isDeviceBackupPromptDue: build.query<boolean, void>({
+      queryFn: createQueryFn(isDeviceBackupPromptDue),
+      providesTags: ['Database'],
+    }),
     getWeeklyChallenge: build.query<WeeklyChallenge | null, WeekKey>({
       queryFn: createQueryFn<WeeklyChallenge | null, WeekKey>(getWeeklyChallenge),
       providesTags: ['Database'],
@@ -57,6 +62,7 @@ export const {
   useGetLeafViewQuery,
   useListBranchesQuery,
   useGetSavedTotalsQuery,
+  useIsDeviceBackupPromptDueQuery,
   useGetWeeklyChallengeQuery,
   useStartWeeklyChallengeQuery,
 } = leafApi;

@@ -54,7 +54,7 @@ async function listPendingAssets(context: WorkflowContext, cursor: number): Prom
   return pendingAssets;
 }
 
-/** Resolves to true when full storage stopped it. An asset that is left stays pending. */
+/** Resolves to true when full storage stopped it. An unprocessed asset stays pending. */
 async function importAssets(context: WorkflowContext, assets: PhotoAsset[]): Promise<boolean> {
   for (const asset of assets) {
     if (getActiveCursor(context) === null || isReviewOpen(context)) break;
