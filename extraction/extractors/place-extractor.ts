@@ -4,7 +4,9 @@ import { listCategories } from '@/extraction/entities/term-context';
 import { createUncertainField, type ExtractedDraft, type Extractor } from '@/extraction/extractor';
 import { rankAddresses } from '@/extraction/extractors/place/address';
 import { listPlaceNames } from '@/extraction/extractors/place/place-title';
+import { getHorizontalOverlap } from '@/extraction/layout/box';
 import { findDocumentLinks } from '@/extraction/layout/page-link';
+import { joinText } from '@/extraction/layout/rows';
 import type { ScreenDocument, TextRow } from '@/extraction/layout/screen-document';
 import { WEEKDAY_PREFIXES } from '@/extraction/lexicon/date-words';
 import { MENU_WORDS } from '@/extraction/lexicon/place-words';
@@ -21,20 +23,25 @@ const COORDINATES_HINT = /\d\.\d{4}|°.*[ns]/i;
 const TRAILING_PRICE = /(?:[a-z)][ .]{1,12}|[$£€₹] ?)\d{1,4}(?:[.,]\d{1,2})?(?: ?€|\/-)?$/i;
 const MIN_MENU_ITEM_COUNT = 3;
 
-/** Returns a row's text. Under a row of weekdays, each cell gets the day above it. */
-function formatRow({ text, lines }: TextRow, index: number, rows: TextRow[]): string {
-  const isHeader = (row?: TextRow): boolean =>
-    row !== undefined && row.lines.length > 2 && WEEKDAY_ROW.test(row.text);
-  if (!isHeader(rows[index - 1])) return isHeader(rows[index]) ? '' : text;
-  return lines
-    .map((cell, column) => `${rows[index - 1].lines[column]?.text} ${cell.text}`)
-    .join(';');
+/** Returns the text of the rows, with a table that has one column a day turned into one row a day. */
+function readHoursText(rows: TextRow[]): string {
+  const texts = rows.map(({ text }) => text);
+  const index = rows.findIndex(({ text, lines }) => lines.length > 2 && WEEKDAY_ROW.test(text));
+  if (index === -1) return texts.join('\n');
+  // The opening and closing times can be in separate rows.
+  const timeRows = rows.slice(index + 1, index + (/-|to/i.test(texts[index + 1] ?? '') ? 2 : 3));
+  const cells = timeRows.flatMap(({ lines }) => lines);
+  const columns = rows[index].lines.map((day) => {
+    const times = cells.filter((cell) => getHorizontalOverlap(cell, day) > 0);
+    return `${day.text} ${joinText(times, '-')}`;
+  });
+  texts.splice(index, 1 + timeRows.length, ...columns);
+  return texts.join('\n');
 }
 
 function findHours(document: ScreenDocument): OpeningHours {
   const weekdayName = WEEKDAY_PREFIXES[getWeekday(document.dateContext.referenceDate)];
-  const text = document.rows.map(formatRow).join('\n');
-  return parseOpeningHours(text.replace(/^today\b/gim, weekdayName));
+  return parseOpeningHours(readHoursText(document.rows).replace(/^today\b/gim, weekdayName));
 }
 
 function findCoordinates(document: ScreenDocument): Coordinates | null {

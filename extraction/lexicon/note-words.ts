@@ -70,6 +70,7 @@ export const GENERIC_WORD = createPhrasePattern(`
 
 export const NOTE_TITLE_WORDS = createLexicon({
   name: 'list, notes, ideas, bill, invoice, notice, receipt, essay, assignment, homework, summary, chats, settings',
-  nonName: 'hi, hello, dear, to me, unsubscribe, swipe up, total, subtotal, sign out',
-  caption: 'inbox, edited, due',
+  nonName:
+    'hi, hello, dear, to me, unsubscribe, swipe up, total, subtotal, sign out, statement/due/issue/bill/invoice date, amount',
+  caption: 'inbox, edited',
 });

@@ -16,6 +16,7 @@ import { rankField, type FieldCandidate } from '@/extraction/ranking/review-hint
 import weights from '@/extraction/weights/product/price.generated.json';
 
 const MAX_AMOUNT_COUNT = 40;
+const MIN_RIVAL_SIZE = 0.9;
 // Distances are in image widths.
 const MAX_PAIR_GAP = { horizontal: 0.2, vertical: 0.05 };
 const MAX_BUTTON_GAP = 0.02;
@@ -150,5 +151,14 @@ export function rankPrices(document: ScreenDocument): Ranking<PriceCandidate> {
       ),
     },
   }));
-  return rankField(document, DECISION, candidates);
+  const ranking = rankField(document, DECISION, candidates);
+  // Only its position tells the price of one variant from that of another.
+  const rivals = ranking.candidates.filter(
+    ({ isDoubtful, features }) =>
+      !isDoubtful &&
+      features.sizeOfLargest > MIN_RIVAL_SIZE &&
+      !features.isHigherOfPair &&
+      !features.isAfterRecommendations,
+  );
+  return { ...ranking, isUncertain: ranking.isUncertain || rivals.length > 1 };
 }
