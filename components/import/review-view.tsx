@@ -80,6 +80,10 @@ export function ReviewView({
 }: PropsWithChildren<ReviewProps & { canChangeKind?: boolean }>): ReactNode {
   const { editor, screenshot } = reviewProps;
   const extractDrafts = useWorkflow(readDrafts);
+  const draft = getReviewedDraft(editor.selectedEntry);
+  const { update } = useUpdatePreview(draft, screenshot);
+  // The leaf that a notice updates keeps its kind, whatever the notice was read as.
+  const isKindFixed = update !== null && draft.notice !== undefined && !editor.isEntryExpanded;
   const renderDetails = (index: number): ReactNode => (
     <EntryDetails {...reviewProps} index={index} />
   );
@@ -88,7 +92,7 @@ export function ReviewView({
       <ImportIllustration shouldLoop={false}>
         <ScreenshotPreview screenshots={[screenshot]} />
       </ImportIllustration>
-      {canChangeKind && (
+      {canChangeKind && !isKindFixed && (
         <KindPicker
           value={editor.selectedEntry.original.kind}
           screenshot={screenshot}

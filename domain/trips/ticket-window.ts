@@ -46,7 +46,10 @@ export function getTicketWindow(leaf: LeafSummary): TicketWindow | null {
 
 /** Orders the open windows: the next leg to depart, then the legs that have left, latest first. */
 export function sortOpenWindows(windows: readonly TicketWindow[], now: number): TicketWindow[] {
-  const openWindows = windows.filter(({ startAt, endAt }) => startAt <= now && now < endAt);
+  // Of two passengers on one departure, the one who was imported first is usually the user.
+  const openWindows = windows
+    .filter(({ startAt, endAt }) => startAt <= now && now < endAt)
+    .sort((first, second) => first.leaf.importedAt - second.leaf.importedAt);
   const upcoming = openWindows.filter(({ departureAt }) => now < departureAt);
   const departed = openWindows.filter(({ departureAt }) => now >= departureAt);
   return [

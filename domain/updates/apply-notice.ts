@@ -11,6 +11,7 @@ import {
   type DateValue,
 } from '@/domain/time/date-value';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/duration';
+import { DAYS_PER_WEEK } from '@/domain/time/week';
 import { isJourney } from '@/domain/trips/trip-mode';
 import { setPlanText } from '@/domain/updates/merge-content';
 import type { Notice, NoticeChange, PartialDate } from '@/domain/updates/notice';
@@ -21,7 +22,6 @@ import {
   setPlanDate,
 } from '@/domain/updates/plan-fields';
 
-const DAYS_PER_WEEK = 7;
 /** A delayed time that is earlier than the schedule by more than this is on the next day. */
 const MAX_EARLY_DEPARTURE_MS = HOUR_MS;
 
@@ -37,7 +37,7 @@ export interface NoticeContext {
 }
 
 /** Returns the times that a printed time can mean. */
-export function listTimeReadings({ time, isMeridiemMissing }: PartialDate): string[] {
+export function listPossibleTimes({ time, isMeridiemMissing }: PartialDate): string[] {
   if (time === null) return [];
   if (!isMeridiemMissing) return [time];
   const otherHour = (Number(time.slice(0, 2)) + 12) % 24;
@@ -104,8 +104,8 @@ function resolveTime(content: LeafContent, change: TimeChange, context: NoticeCo
   if (change.time === null) return day;
 
   const timeZone = change.timeZone ?? current.timeZone;
-  const readings = listTimeReadings(change).map((time) => ({ ...day, time, timeZone }));
-  const value = findNearest(readings, { ...day, time: day.time ?? start?.time ?? '15:00' });
+  const candidates = listPossibleTimes(change).map((time) => ({ ...day, time, timeZone }));
+  const value = findNearest(candidates, { ...day, time: day.time ?? start?.time ?? '15:00' });
   const isEnd = getDateFieldName(content, change.role) === getDateFieldName(content, 'end');
   if (isEnd && start?.time && change.date === null && (isTravel || previous === null)) {
     return findFirstAfter(value, start);

@@ -80,11 +80,11 @@ function mergeDate(
   const value = shiftDate(getFieldValue(source, fieldName) as DateValue, dayOffset);
   const previous = getFieldValue(content, fieldName) as DateValue | null;
   if (previous === null) return setPlanDate(content, fieldName, value);
-  const readings = [value, ...(findUncertainty(source, fieldName)?.alternatives ?? [])];
-  const isRepeated = (readings as DateValue[]).some((reading) =>
-    reading.time === null
-      ? reading.date === previous.date
-      : previous.time !== null && getStartTimestamp(reading) === getStartTimestamp(previous),
+  const candidates = [value, ...(findUncertainty(source, fieldName)?.alternatives ?? [])];
+  const isRepeated = (candidates as DateValue[]).some((candidate) =>
+    candidate.time === null
+      ? candidate.date === previous.date
+      : previous.time !== null && getStartTimestamp(candidate) === getStartTimestamp(previous),
   );
   if (isRepeated) {
     const isConfirmed = value.time === previous.time && !findUncertainty(source, fieldName);
@@ -93,8 +93,13 @@ function mergeDate(
   const hasBetterZone = ZONE_SOURCE_FIELDS.some(
     (name) => getFieldValue(source, name) !== null && getFieldValue(content, name) === null,
   );
-  const { date, time } = value;
-  return setPlanDate(content, fieldName, hasBetterZone ? value : { ...previous, date, time });
+  // A timetable and a hotel's hours hold on another day, while an event's time may not.
+  const time = value.time ?? (content.kind === 'trip' ? previous.time : null);
+  return setPlanDate(
+    content,
+    fieldName,
+    hasBetterZone ? value : { ...previous, date: value.date, time },
+  );
 }
 
 function isBlank(value: unknown): boolean {
@@ -119,8 +124,8 @@ export function mergeContent(
     const value = getFieldValue(source, name);
     if (dateNames.includes(name)) return mergeDate(current, source, name, dayOffset);
     if (typeof value !== 'string') return setFieldValues(current, { [name]: value });
-    const isDoubtful = findUncertainty(source, name) && getFieldValue(current, name) !== null;
-    return isDoubtful ? current : setPlanText(current, name, value);
+    const isUncertain = findUncertainty(source, name) && getFieldValue(current, name) !== null;
+    return isUncertain ? current : setPlanText(current, name, value);
   }
 
   const hasKnownDay = isDateAssumed(revision) && getLeafPeriod(content) !== null;

@@ -83,10 +83,10 @@ export function shareEdit(
     .slice(-1)
     .filter(({ fieldNames }) => fieldNames?.some((name) => SHARED_FIELDS.includes(name)));
   // An edit that moves the leaf to another day or service is about this passenger alone.
-  const hasLeft =
+  const isOtherDeparture =
     !edits.at(0)?.notice?.isDelay &&
     matchPlans(previous, { ...edited, revisions: [] })?.confidence !== 'certain';
-  if (edits.length === 0 || hasLeft) return [];
+  if (edits.length === 0 || isOtherDeparture) return [];
   return findFellowPassengers(candidates, previous).map((leaf) =>
     addRevisions(leaf, shareRevisions(edits, previous, leaf), now),
   );
@@ -138,16 +138,16 @@ function inheritRoute(incoming: Leaf, replaced: Leaf | undefined, now: number): 
   if (incoming.kind !== 'trip' || replaced?.kind !== 'trip' || replaced.isSensitive)
     return incoming;
   const { fields } = incoming;
-  const old = replaced.fields;
+  const replacedFields = replaced.fields;
   const hasRoute = (fields.originCode ?? fields.originName) !== null;
   const moveToZone = (value: DateValue | null, other: DateValue | null): DateValue | null =>
     value && { ...value, timeZone: (other ?? value).timeZone };
   const route = {
     ...Object.fromEntries(ROUTE_FIELDS.map((name) => [name, getFieldValue(replaced, name)])),
-    departAt: moveToZone(fields.departAt, old.departAt),
-    arriveAt: moveToZone(fields.arriveAt, old.arriveAt),
+    departAt: moveToZone(fields.departAt, replacedFields.departAt),
+    arriveAt: moveToZone(fields.arriveAt, replacedFields.arriveAt),
   };
-  const bookingReference = fields.bookingReference ?? old.bookingReference;
+  const bookingReference = fields.bookingReference ?? replacedFields.bookingReference;
   const [revision, ...edits] = listRevisions(incoming);
   const content = setFieldValues(revision.content, { ...(!hasRoute && route), bookingReference });
   return setRevisions(incoming, [{ ...revision, content }, ...edits], now);

@@ -10,15 +10,18 @@ export const TOPIC_WORDS: Record<NoticeTopic, string> = {
   car: 'car, vehicle, rental, hire, pick up, pickup, drop off',
   parcel: 'parcel(s), package(s), shipment, delivery, deliver, delivered, order, item(s), courier',
   event: `event, appointment, appt, reservation, booking, table, show, concert, dinner, lunch, class,
-    meeting, party, ticket(s), performance, session, drinks, brunch, game, match, practice, lesson`,
+    meeting, party, ticket(s), performance, session, drinks, brunch, practice`,
 };
 
-/** Any plan, or a part of one, can be called one of these. The last few only start a sentence. */
-export const PLAN_WORDS = `this, that, they, you, there, which, one, all, everything, something, plan(s), booking(s),
-  reservation(s), appointment, appt, meeting, visit, event, trip, journey, itinerary, service, order, ticket(s),
-  table, details, status, schedule, time(s), date(s), start, departure, arrival, boarding, check, checkout,
-  pickup, return, out, off, gate, platform, track, terminal, seat(s), venue, location, address, place, restaurant,
-  room, change(s), delay, update, tonight, tomorrow, morning, evening, night, week, weekend, sorry, hey, just`;
+/** A friend can call any plan, or a part of one, by one of these. The last few only start a sentence. */
+export const PLAN_WORDS = `this, that, they, you, there, which, one, all, everything, something, thing, plan(s),
+  booking, reservation, appointment, appt, meeting, event, table, time, date, start, venue, location, address,
+  place, restaurant, room, tonight, tomorrow, morning, evening, night, week, weekend, sorry, hey, just`;
+
+/** A company cancels or moves these without the plan that they go with. */
+export const EXTRA_WORDS = `bag(s), baggage, luggage, suitcase, meal(s), breakfast, insurance, upgrade, lounge,
+  parking, taxi, shuttle, transfer, spa, payment, refund, request, alert(s), subscription, listing,
+  afterparty, act, inbound aircraft, one item`;
 
 /** "Cancelled" states a fact only after one of `before`, before one of `after`, or at the end of a clause. */
 export const CANCELLED_CONTEXT = {
@@ -31,8 +34,9 @@ export const CANCELLED_CONTEXT = {
 export const CANCELLATION_WORDS = `am/are/is/i'm/we're/they're cancelling/canceling, called off,
   call off, call it/this/that/tonight off, calling it/this/that off, calling off, is/are off, dinner's/it's/tonight's off,
   have/had/has/having/got/going to cancel, gotta/must/let's/lets/gonna cancel, i/we need to cancel,
+  need to cancel today/tonight/tomorrow/our, announce(s) the cancellation,
   cancellation confirmed/confirmation/notice/number/complete/successful, confirm(s) the/your cancellation,
-  cancellation of your, cancellation is/was confirmed/complete/successful, flight/train/event cancellation,
+  cancellation of your/flight/train, cancellation is/was confirmed/complete/successful, flight/train/event cancellation,
   not/isn't/longer happening/operating/running, not/isn't/longer going ahead, not/longer taking place,
   not/won't/longer be happening/operating/running/sailing, not/won't/longer be going/taking ahead/place,
   will not run/operate/sail, won't run/operate/sail, not/won't/longer go/take ahead/place, rain check,
@@ -48,6 +52,7 @@ export const NEUTRAL_PHRASES = `not/isn't/wasn't/never cancelled/canceled/delaye
   cancelled/canceled/postponed/rescheduled/delayed events/bookings/flights/orders/appointments/trains/shows,
   now open/available/boarding/ready/closed, open/book/buy/pay/right/for/just now, check in now,
   new york/orleans/delhi/jersey/haven/street/year/year's/zealand/mexico/message/patient,
+  choose/book/select/find/or/for a new/replacement flight/train, choose/book/select/find new flight(s)/train,
   last updated, i'm/i/he's/she's/he/she moving/moved to/house/out/in, make/making changes to, due/be/get/come/i'm/we're/fly/coming back on, stay/keep updated, you updated, is/are off to/on/work/sick, no change(s)/delay(s)`;
 
 /** What follows one of these in its sentence is a policy, a warning or an instruction. */
@@ -72,7 +77,7 @@ const MOVE_VERBS =
 
 /** These announce a change only together with a new value: "Tickets are now on sale" does not. */
 export const WEAK_MOVE_WORDS = `is/are/will/it's/we're/you're/we'll/it'll/you'll now, rather than,
-  correction, redelivery, early check in, late check out, late checkout,
+  previously #, correction, redelivery, early check in, late check out, late checkout,
   land/arrive/arriving/leave/leaving/depart/start/starting/day/days early/earlier/late/later, wrong time/date,
   later/earlier than planned/scheduled/expected/advertised, instead of,
   now depart(s)/departing/leave(s)/leaving/arrive(s)/arriving/start(s)/starting/begins/ends/expected/due/boards/scheduled/estimated/at/kicks/sails`;
@@ -136,8 +141,6 @@ export const VALUE_CUES = {
   /** The value that follows is the plan's former one. */
   former: `was, were, originally, original, previous, previously, old, former, formerly, instead of,
     rather than, not, no longer, can't/cannot/cant do/make, replaces`,
-  /** The value that follows is the plan's, unless `current` precedes. */
-  scheduled: 'scheduled, planned',
   current: `now, new, revised, updated departure/arrival/delivery/time/date, estimated, expected, exp, est, eta, etd, actual, rebooked,
     make it/that/dinner/lunch/brunch/drinks/coffee, back to, how/what about, can/could/shall we/you do/say/meet, let's/lets do/say/meet/try/go,
     will/to be played/held, will take place, try again, reattempt, redeliver(y), next attempt`,
@@ -159,7 +162,7 @@ export const SECTION_HEADINGS = {
 export const ROLE_WORDS: Record<TimeRole, string> = {
   start:
     'start(s), starting, begin(s), kick off, kickoff, check in, checking in, pick up, pickup, show',
-  end: 'end(s), ending, finish(es), check out, checking out, checkout, return, drop off, dropoff, due back, extended',
+  end: 'end(s), ending, finish(es), check out, checking out, checkout, return, drop off, dropoff, due back, extended, run(s) until',
   departure: 'depart(s), departing, departure, dep, etd, leave(s), leaving, take(s) off, sail(s)',
   arrival:
     'arrive(s), arriving, arrival, arr, eta, land(s), landing, deliver, delivery, delivered, redelivery',
@@ -175,7 +178,7 @@ export const DETAIL_LABELS = {
 export const VENUE_LABELS = 'venue, location, room, address, restaurant, place';
 
 export const FORMAL_WORDS = `your appointment/appt/reservation/booking/table/order/parcel/package/delivery/stay/rental,
-  your flight/train/coach/bus/ferry/ticket(s), reply stop/yes/y/c, we apologise/apologize/regret`;
+  your flight/train/coach/bus/ferry/ticket(s), booking/confirmation #, reply stop/yes/y/c, we apologise/apologize/regret`;
 
 /** These show that a plan has more people than the one who declines. */
 export const GROUP_WORDS =

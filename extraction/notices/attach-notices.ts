@@ -1,5 +1,4 @@
 import { createFields } from '@/domain/leaves/leaf-fields';
-import { getLeafPeriod } from '@/domain/leaves/leaf-period';
 import { getEndTimestamp } from '@/domain/time/date-value';
 import { applyNotice } from '@/domain/updates/apply-notice';
 import {
@@ -13,7 +12,6 @@ import type { ExtractedDraft } from '@/extraction/extractor';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { readNotices } from '@/extraction/notices/read-notices';
 import { hasJourneyTopic } from '@/extraction/notices/subjects';
-import { getTrackingUrl } from '@/extraction/parsers/tracking-number-parser';
 
 function hasIdentifier(draft: ExtractedDraft, identifier: string | null): boolean {
   return listPlanIdentifiers(draft).some(
@@ -21,15 +19,8 @@ function hasIdentifier(draft: ExtractedDraft, identifier: string | null): boolea
   );
 }
 
-/** Creates the leg or parcel that a notice names, when extraction read another one or none. */
+/** Creates the leg that a notice names, when extraction read another one or none. */
 function createNamedDraft({ identifier, topics }: Notice): ExtractedDraft {
-  if (!hasJourneyTopic(topics)) {
-    const fields = createFields('parcel', {
-      trackingNumber: identifier,
-      trackingUrl: getTrackingUrl(null, identifier),
-    });
-    return { kind: 'parcel', title: 'Parcel', fields, uncertainFields: [] };
-  }
   const isTrain = topics.includes('train');
   const fields = createFields(
     'trip',
@@ -58,7 +49,7 @@ function removeFormerEvent(
   return drafts.every(isFormer) ? drafts : drafts.filter((draft) => !isFormer(draft));
 }
 
-/** Drops a leg that `notice` replaces, and adds a new leg, or another plan of a thread, that has no draft. */
+/** Drops a leg that `notice` replaces, and adds a new leg, or another leg of a thread, that has no draft. */
 function listCurrentDrafts(
   drafts: ExtractedDraft[],
   notice: Notice,
@@ -66,6 +57,7 @@ function listCurrentDrafts(
 ): ExtractedDraft[] {
   const { identifier, replacedIdentifier } = notice;
   if (identifier === null) return removeFormerEvent(drafts, notice);
+  if (!hasJourneyTopic(notice.topics)) return drafts;
   const remaining = drafts.filter((draft) => !hasIdentifier(draft, replacedIdentifier));
   if (remaining.some((draft) => hasIdentifier(draft, identifier))) return remaining;
   const otherPlans = remaining.filter((draft) => listPlanIdentifiers(draft).length > 0);
@@ -121,16 +113,12 @@ function alignWithDraft(notice: Notice, draft: ExtractedDraft): Notice {
 /** Corrects a trip or parcel that was read from a thread or a notice, in case it is saved on its own. */
 function applyOwnNotice(draft: ExtractedDraft, notice: Notice, statedAt: number): ExtractedDraft {
   if (draft.kind !== 'trip' && draft.kind !== 'parcel') return { ...draft, notice };
-  const start = getPlanDate(draft, 'start');
-  // A status card prints times that already include its delay, so only a sentence's time is shifted.
-  const isScheduledTime = notice.subjectDates.some(
-    ({ time, isExplicit }) => isExplicit && time !== null && time === start?.time,
-  );
-  const scheduledStart = isScheduledTime && notice.isDelay ? start : null;
-  const content = applyNotice(draft, { notice, statedAt, scheduledStart, scheduledEnd: null });
-  const endsBeforeStart =
-    getPlanDate(content, 'end') !== null && content.kind === 'trip' && !getLeafPeriod(content)?.end;
-  if (endsBeforeStart) return { ...draft, notice };
+  const content = applyNotice(draft, {
+    notice,
+    statedAt,
+    scheduledStart: null,
+    scheduledEnd: null,
+  });
   return { ...draft, ...content, uncertainFields: draft.uncertainFields, notice };
 }
 

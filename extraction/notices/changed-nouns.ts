@@ -1,8 +1,8 @@
 import { composePattern } from '@/domain/pattern';
 import { splitWords } from '@/domain/words';
-import { createPhrasePattern, findCategories, tokenizeText } from '@/extraction/lexicon/lexicon';
-import { PLAN_WORDS } from '@/extraction/lexicon/notice-words';
-import { ACTIVITY, TOPIC_LEXICON } from '@/extraction/notices/cues';
+import { createPhrasePattern } from '@/extraction/lexicon/lexicon';
+import { EXTRA_WORDS, PLAN_WORDS } from '@/extraction/lexicon/notice-words';
+import { ACTIVITY } from '@/extraction/notices/cues';
 import { announcesChange, type ReadingContext } from '@/extraction/notices/reading';
 import type { Sentence } from '@/extraction/notices/sentences';
 
@@ -18,22 +18,22 @@ const OBJECT = composePattern`(?:${VERB} ${DETERMINER}|(?<!(?:${AUXILIARY}|been|
 const SUBJECT = composePattern`^(.+?) (?:${AUXILIARY}|${VERB}(?: to\b|\W*$))`;
 /** Everything before the subject itself: "We regret to tell you your". */
 const LEAD_IN = composePattern`^.*(?<!${PREPOSITION} )${DETERMINER}`;
-/** Everything after the noun: a "parking reservation for flight 12" is parking. */
-const QUALIFIER = composePattern`(?:${PREPOSITION}|(?<=(?:parking|lounge|spa|taxi) )(?:booking|reservation)|(?<=\w )(?:today|tonight|tomorrow)\b).*`;
-const BOOKING_CODE = /\b[A-Z]{6}\b/;
+/** Everything after the noun: "parking for flight 12". */
+const QUALIFIER = composePattern`(?:${PREPOSITION}|(?<=\w )(?:today|tonight|tomorrow)\b).*`;
+const EXTRA = createPhrasePattern(EXTRA_WORDS);
+/** Also a number, a weekday, an adverb or a short pronoun. */
 const PLAN_WORD = composePattern`\d|day$|ly$|^.?.$|${createPhrasePattern(PLAN_WORDS)}`;
 
 /** Returns the noun that `clause` changes, or null when it can stand for any plan: "it", "booking". */
 function findChangedNoun(clause: string, { isConversation }: ReadingContext): string | null {
-  const phrase = OBJECT.exec(clause)?.[1] ?? SUBJECT.exec(clause)?.[1].replace(LEAD_IN, '') ?? '';
-  const activity = isConversation ? ACTIVITY.exec(clause)?.[0] : undefined;
-  const noun = splitWords(activity ?? phrase.replace(QUALIFIER, '').replace(BOOKING_CODE, '')).at(
-    -1,
-  );
-  if (noun === undefined || PLAN_WORD.test(noun)) return null;
-  // A company's "show" or "bus" is the one that it sold, while a friend's can be any.
-  const [topic] = isConversation ? [] : findCategories(TOPIC_LEXICON, tokenizeText(noun));
-  return topic ?? noun;
+  const words = OBJECT.exec(clause)?.[1] ?? SUBJECT.exec(clause)?.[1].replace(LEAD_IN, '') ?? '';
+  const phrase = words.replace(QUALIFIER, '');
+  const extra = EXTRA.exec(phrase)?.[0];
+  if (extra !== undefined) return extra.toLowerCase();
+  // A company has many names for what it sold, while a friend writes about many other things.
+  if (!isConversation || /\byour\b/i.test(clause)) return ACTIVITY.test(phrase) ? 'event' : null;
+  const noun = splitWords(ACTIVITY.exec(clause)?.[0] ?? phrase).at(-1);
+  return noun === undefined || PLAN_WORD.test(noun) ? null : noun;
 }
 
 /** Returns what `sentences` cancel or move, or nothing when one of them can mean any plan. */

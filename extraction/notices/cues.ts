@@ -10,7 +10,6 @@ import {
 import * as words from '@/extraction/lexicon/notice-words';
 
 export const ACTIVITY = createPhrasePattern(ACTIVITIES);
-export const TOPIC_LEXICON = createLexicon(words.TOPIC_WORDS);
 
 const { before, after } = words.CANCELLED_CONTEXT;
 const CANCELLED = composePattern`${createPhrasePattern(before)} (?:\w+ly |now |just )?cancell?ed\b|\bcancell?ed(?: ${createPhrasePattern(after)}| ?[^\w ]|$)`;
@@ -25,7 +24,8 @@ export const MOVE = createPhrasePattern(words.MOVE_WORDS);
 export const REQUEST = composePattern`${createPhrasePattern(words.REQUEST_WORDS)}|${INFORMAL_REQUEST}`;
 export const DECLINE = createPhrasePattern(words.DECLINE_WORDS);
 export const DELAY = createPhrasePattern(words.DELAY_WORDS);
-export const REBOOKING = createPhrasePattern(words.REBOOKING_WORDS);
+/** Also matches the second clause of "changed from BA 1 to BA 2", as `groupSubjects` splits it. */
+export const REBOOKING = composePattern`${createPhrasePattern(words.REBOOKING_WORDS)}|^ to `;
 export const STATUS = createPhrasePattern(words.STATUS_WORDS);
 /** A carrier's text can also list it after the number: "1234, Delivered, Front door". */
 export const DELIVERY = composePattern`(?<!\b(?:be|being|get|it) )${createPhrasePattern(words.DELIVERY_WORDS)}|\d{6}[,:] delivered`;

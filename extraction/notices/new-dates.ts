@@ -1,4 +1,3 @@
-import { listTimeReadings } from '@/domain/updates/apply-notice';
 import { isCancellation } from '@/domain/updates/notice';
 import { createPhrasePattern } from '@/extraction/lexicon/lexicon';
 import { ASIDE_WORDS, PROPOSAL_WORDS } from '@/extraction/lexicon/notice-words';
@@ -11,39 +10,25 @@ const ASIDE = createPhrasePattern(ASIDE_WORDS);
 const PROPOSAL = createPhrasePattern(PROPOSAL_WORDS);
 const MAX_FOLLOW_UP_WORDS = 7;
 const FUTURE_STATEMENT = /\bwill\b|'ll\b|\bsee you\b/i;
+const CLAUSE_BOUNDARY = /,| but /;
 const STATED_TIME = /\b(?:is|it's|be|starts?|starting|meet|meeting)(?: at)? $/i;
 const ARRIVAL = /^arriv(?:es|ing)\b/i;
 const DUE = /\bdue\b(?! to)/i;
 const FAILED_DELIVERY = /tried|attempted|unable|n't|\bnot\b/i;
-const NEW_BOOKING = /\b(?:booked|confirmed)(?: you)?(?: in)? (?:for|on)\b/i;
 
 /** After a request for a change, a short message or a question gives its time. A longer one is an aside. */
 function isProposedDate(
   date: StatedDate,
   { text }: Sentence,
   reading: Reading,
-  { eventStart, isRestated }: ReadingContext,
+  { isRestated }: ReadingContext,
 ): boolean {
-  const clauses = [
-    text
-      .slice(0, date.index)
-      .split(/,| but /)
-      .at(-1),
-    text.slice(date.index).split(/,| but /)[0],
-  ];
-  if (CANCELLATION.test(clauses.join('')) || DECLINE.test(clauses.join(''))) return false;
-  const isAgreedStart = !!eventStart?.time && listTimeReadings(date).includes(eventStart.time);
-  if (reading.isChangeAnnounced && isAgreedStart) return true;
-  if (ASIDE.test(clauses.join(''))) return false;
-  if (
-    PROPOSAL.test(text) ||
-    (date.time !== null &&
-      (isRestated || STATED_TIME.test(text.slice(0, date.index))) &&
-      CHANGE.test(text))
-  ) {
-    return true;
-  }
-  if (!reading.isChangeAnnounced && !CANCELLATION.test(text) && !DECLINE.test(text)) return false;
+  const [prefix, rest] = [text.slice(0, date.index), text.slice(date.index)];
+  const clause = `${prefix.split(CLAUSE_BOUNDARY).at(-1)}${rest.split(CLAUSE_BOUNDARY)[0]}`;
+  if ([CANCELLATION, DECLINE, ASIDE].some((cue) => cue.test(clause))) return false;
+  const isStatedTime = date.time !== null && (isRestated || STATED_TIME.test(prefix));
+  if (PROPOSAL.test(text) || (isStatedTime && CHANGE.test(text))) return true;
+  if (!reading.isChangeAnnounced && !DECLINE.test(text)) return false;
   const isShort = text.split(' ').length <= MAX_FOLLOW_UP_WORDS;
   const hasNewTime = reading.changes.some(({ type }) => type === 'time');
   return text.includes('?') ? isShort || !hasNewTime : isShort && !isCancellation(reading);
@@ -65,9 +50,7 @@ export function isNewDate(
     return (date.role === 'arrival' || DUE.test(prefix)) && !FAILED_DELIVERY.test(prefix);
   if (context.isConversation) return isProposedDate(date, sentence, reading, context);
   if (REBOOKING.test(prefix)) return true;
-  if (CANCELLATION.test(text)) return false;
-  if (reading.isRebooked) return !context.isPlanPage;
-  if (isCancellation(reading)) return sentence.side !== null && NEW_BOOKING.test(prefix);
+  if (CANCELLATION.test(text) || isCancellation(reading)) return false;
   if (sentence.side !== null && reading.isChangeAnnounced && ARRIVAL.test(prefix)) return true;
   if (FUTURE_STATEMENT.test(prefix) && date.role !== null) return true;
   return context.isRestated && (reading.isChangeAnnounced || CHANGE.test(prefix));

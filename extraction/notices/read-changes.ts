@@ -37,11 +37,24 @@ const FORMER_SECTION = composePattern`^(?:your )?${createPhrasePattern(SECTION_H
 const CURRENT_SECTION = composePattern`^(?:your )?${createPhrasePattern(SECTION_HEADINGS.current)}`;
 const WITHDRAWAL = createPhrasePattern(WITHDRAWAL_WORDS);
 
-function createTimeChange(
-  { date, time, timeZone, isWeekday, isMeridiemMissing }: StatedDate,
-  role: TimeRole,
-): NoticeChange {
-  return { type: 'time', role, date, time, timeZone, isWeekday, isMeridiemMissing };
+function createTimeChanges(
+  dates: StatedDate[],
+  { isCell }: Sentence,
+  reading: Reading,
+): NoticeChange[] {
+  const hasEarlierTime = reading.changes.some((change) => change.type === 'time' && change.time);
+
+  // In a section's table, the first time without a label is the start and the second is the end.
+  function getDefaultRole(index: number): TimeRole {
+    if (reading.section === null) return (isCell ? reading.role : null) ?? 'start';
+    const followsTime = hasEarlierTime || dates.slice(0, index).some(({ time }) => time !== null);
+    return dates[index].time !== null && followsTime ? 'end' : 'start';
+  }
+
+  return dates.map(({ date, time, timeZone, isWeekday, isMeridiemMissing, role }, index) => {
+    const value = { date, time, timeZone, isWeekday, isMeridiemMissing };
+    return { type: 'time', role: role ?? getDefaultRole(index), ...value };
+  });
 }
 
 function findStatusChanges(
@@ -86,27 +99,14 @@ function readSentence(
     shift !== null && (statedDates.length === 0 || Math.abs(shift.minutes) < MINUTES_PER_DAY);
   const newDates = isShifted ? [] : statedDates;
   const isNewPlan = context.isConversation && !hasCue && newDates.length > 0;
-  const timeCount = reading.changes.filter(
-    (change) => change.type === 'time' && change.time,
-  ).length;
-  // In a section's table, the first time without a label is the start and the second is the end.
-  const getDefaultRole = ({ time }: StatedDate, index: number): TimeRole => {
-    if (reading.section === null) return (isCell ? reading.role : null) ?? 'start';
-    return time !== null &&
-      timeCount + newDates.slice(0, index).filter((date) => date.time).length > 0
-      ? 'end'
-      : 'start';
-  };
-  const isReplacement = identifiers.length > 0 && (reading.isRebooked || REBOOKING.test(text));
+  const isReplacement = identifiers.length > 0 && REBOOKING.test(text);
   const changes: NoticeChange[] = [
     ...(isReplacement && isCancellation(reading) ? [{ type: 'reinstatement' } as const] : []),
     ...(reading.changes.some(({ type }) => type === 'delivery')
       ? []
       : findStatusChanges(sentence, context)),
     ...(isShifted ? [shift] : []),
-    ...newDates.map((date, index) =>
-      createTimeChange(date, date.role ?? getDefaultRole(date, index)),
-    ),
+    ...createTimeChanges(newDates, sentence, reading),
     ...(hasCue || ARROW.test(text) || (!context.isPlanPage && reading.role !== 'arrival')
       ? findDetailChanges(maskedText)
       : []),
@@ -172,7 +172,6 @@ function addSentence(previous: Reading, sentence: Sentence, context: ReadingCont
         ? { side, changes: [...(reading.proposal?.changes ?? []), ...proposed] }
         : reading.proposal,
     isChangeAnnounced: reading.isChangeAnnounced || announcesChange(text, context),
-    isRebooked: reading.isRebooked || REBOOKING.test(text),
     section: reading.section,
     role: findLastRole(text) ?? reading.role,
   };
@@ -203,7 +202,6 @@ export function readChanges(
       subjectDates: [],
       proposal: null,
       isChangeAnnounced: false,
-      isRebooked: false,
       section: null,
       role: null,
     },

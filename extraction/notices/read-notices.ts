@@ -12,7 +12,7 @@ import { PLAN_KINDS } from '@/domain/updates/plan-fields';
 import type { ExtractedDraft } from '@/extraction/extractor';
 import { findContactName } from '@/extraction/layout/chat';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { createPhrasePattern, findCategories } from '@/extraction/lexicon/lexicon';
+import { createLexicon, createPhrasePattern, findCategories } from '@/extraction/lexicon/lexicon';
 import {
   GROUP_WORDS,
   TOPIC_WORDS,
@@ -21,20 +21,14 @@ import {
 } from '@/extraction/lexicon/notice-words';
 import { listChangedNouns } from '@/extraction/notices/changed-nouns';
 import { isConversation, isNewSuggestion } from '@/extraction/notices/conversation';
-import {
-  CANCELLATION,
-  DELAY,
-  hasCueWord,
-  REBOOKING,
-  STATUS,
-  TOPIC_LEXICON,
-} from '@/extraction/notices/cues';
+import { CANCELLATION, DELAY, hasCueWord, REBOOKING, STATUS } from '@/extraction/notices/cues';
 import { readChanges } from '@/extraction/notices/read-changes';
 import { announcesChange, type ReadingContext } from '@/extraction/notices/reading';
 import { listSentences, type Sentence } from '@/extraction/notices/sentences';
 import { groupSubjects, hasJourneyTopic, type Subject } from '@/extraction/notices/subjects';
 
 const NON_NOTICE_KINDS: readonly LeafKind[] = ['product', 'recipe', 'article', 'custom'];
+const TOPIC_LEXICON = createLexicon(TOPIC_WORDS);
 const WHOLE_BOOKING = createPhrasePattern(WHOLE_BOOKING_WORDS);
 const FORMER_SERVICE =
   /^(?:your )?(?:original|previous|old) (?:flight|train|itinerary)|\b(?:from|instead of|replaces)(?: flight| train)? \w{2,3} ?\d+\W*$/i;
@@ -42,6 +36,7 @@ const WEAK_MOVE = createGlobalPattern(createPhrasePattern(WEAK_MOVE_WORDS));
 const GROUP = createPhrasePattern(GROUP_WORDS);
 /** "The 08:15 to York" is a train, without the word. */
 const TIMED_SERVICE = /\bthe \d\d:\d\d (?:\w+ ){0,4}to \D/i;
+const UNSPACED_FLIGHT_NUMBER = /\b[A-Z]{2}\d{3,4}\b/;
 const SINGLE_LEG = /\b(?:flight|train|outbound|return|leg|hotel|stay|room|car|rental)\b/i;
 
 function listTopics({ paragraphs, text }: ScreenDocument, draft: ExtractedDraft): NoticeTopic[] {
@@ -97,7 +92,7 @@ function readNotice(
     isDelay: hasPhrase(DELAY),
     isRestatement: !isCancellation(reading) && (hasWholePlan || isRebooking),
     isWholeBooking:
-      changedNouns.every((noun) => noun in TOPIC_WORDS) &&
+      changedNouns.length === 0 &&
       sentences.some(
         ({ text }) => CANCELLATION.test(text) && WHOLE_BOOKING.test(text) && !SINGLE_LEG.test(text),
       ),
@@ -107,13 +102,32 @@ function readNotice(
   });
 }
 
+/** Returns the notice of a new flight or train that replaces another of `subjects`. */
+function findRebooking(subjects: Subject[], notices: (Notice | null)[]): Notice | null {
+  const isReplaced = ({ sentences }: Subject, index: number): boolean =>
+    isCancellation(notices[index] ?? { changes: [] }) ||
+    sentences.some(({ text }) => FORMER_SERVICE.test(text));
+  const replacedIdentifier = subjects.find(isReplaced)?.identifier;
+  const replacementIndex = subjects.findIndex(
+    (subject, index) =>
+      !isReplaced(subject, index) && subject.sentences.some(({ text }) => REBOOKING.test(text)),
+  );
+  const replacement = notices[replacementIndex];
+  return replacedIdentifier && replacement
+    ? { ...replacement, isRestatement: true, replacedIdentifier }
+    : null;
+}
+
 /** Returns what the screenshot states about each plan that it names. `draft` is its first draft. */
 export function readNotices(document: ScreenDocument, draft: ExtractedDraft): Notice[] {
   if (NON_NOTICE_KINDS.includes(draft.kind) || !hasCueWord(document)) return [];
   const sentences = removeOldMessages(listSentences(document));
   const topics = listTopics(document, draft);
   // A name such as "PS 12" has the form of a flight number.
-  const hasNoNumbers = draft.kind === 'event' && topics.every((topic) => topic === 'event');
+  const hasNoNumbers =
+    draft.kind === 'event' &&
+    topics.every((topic) => topic === 'event') &&
+    !UNSPACED_FLIGHT_NUMBER.test(document.text);
   const subjects = hasNoNumbers
     ? [{ identifier: null, sentences }]
     : groupSubjects(sentences, topics);
@@ -122,7 +136,7 @@ export function readNotices(document: ScreenDocument, draft: ExtractedDraft): No
   const isBetweenPeople =
     subjects[0].identifier === null && isConversation(document, hasJourneyTopic(topics));
   if (isBetweenPeople && !topics.includes('event')) topics.push('event');
-  const eventStart = draft.kind === 'event' ? draft.fields.start : null;
+  const hasAgreedTime = draft.kind === 'event' && !!draft.fields.start?.time;
   const context: ReadingContext = {
     topics,
     isConversation: isBetweenPeople,
@@ -135,31 +149,10 @@ export function readNotices(document: ScreenDocument, draft: ExtractedDraft): No
       getLeafPeriod(draft) !== null &&
       PLAN_KINDS.includes(draft.kind) &&
       document.messages.length === 0,
-    eventStart,
-    canDeclineCancel: isBetweenPeople && !eventStart?.time && !GROUP.test(document.text),
+    canDeclineCancel: isBetweenPeople && !hasAgreedTime && !GROUP.test(document.text),
     isRestated: false,
   };
   const notices = subjects.map((subject) => readNotice(document, draft, subject, context));
-
-  const isReplaced = (subject: Subject, index: number): boolean =>
-    isCancellation(notices[index] ?? { changes: [] }) ||
-    subject.sentences.some(({ text }) => FORMER_SERVICE.test(text));
-  const replaced = subjects.find(isReplaced);
-  const replacementIndex = subjects.findIndex(
-    (subject, index) =>
-      !isReplaced(subject, index) &&
-      subject.sentences.some(({ text }) => REBOOKING.test(text) || text.startsWith(' to ')),
-  );
-  if (!replaced?.identifier || replacementIndex === -1)
-    return notices.filter((notice) => notice !== null);
-  const { identifier, sentences: newSentences } = subjects[replacementIndex];
-  const replacement =
-    notices[replacementIndex] ??
-    createNotice({
-      ...readChanges(newSentences, context),
-      identifier,
-      topics,
-      timeZone: document.input.timeZone,
-    });
-  return [{ ...replacement, isRestatement: true, replacedIdentifier: replaced.identifier }];
+  const rebooking = findRebooking(subjects, notices);
+  return rebooking ? [rebooking] : notices.filter((notice) => notice !== null);
 }

@@ -1,4 +1,3 @@
-import type { DateValue } from '@/domain/time/date-value';
 import type { Notice, NoticeChange, NoticeTopic, TimeRole } from '@/domain/updates/notice';
 import { CHANGE, PARCEL_STATUS, REQUEST } from '@/extraction/notices/cues';
 import type { Sentence } from '@/extraction/notices/sentences';
@@ -10,8 +9,6 @@ export interface ReadingContext {
   /** False when the plan goes ahead without someone who declines: in a group, or once a time is agreed. */
   canDeclineCancel: boolean;
   isParcel: boolean;
-  /** The start of the event that extraction found in the screenshot, if any. */
-  eventStart: DateValue | null;
   /** True for an email or page that was read as a plan. Its extractor reads its tables better. */
   isPlanPage: boolean;
   /** Takes the dates after an announcement of a change as the new ones, even without a cue. */
@@ -23,7 +20,6 @@ export interface Reading extends Pick<Notice, 'changes' | 'subjectDates'> {
   /** The changes that a question asked for, until the other side answers. */
   proposal: { changes: NoticeChange[]; side: Sentence['side'] } | null;
   isChangeAnnounced: boolean;
-  isRebooked: boolean;
   /** The section that the sentence is in, on a page that prints the plan as it was and as it is. */
   section: 'former' | 'current' | null;
   /** The last role that a heading or label named. */

@@ -1,4 +1,4 @@
-import { createGlobalPattern } from '@/domain/pattern';
+import { composePattern, createGlobalPattern } from '@/domain/pattern';
 import { getHeight } from '@/extraction/layout/box';
 import { findLineAbove, findLineBefore } from '@/extraction/layout/neighbors';
 import type { ChatMessage, Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
@@ -17,8 +17,10 @@ const SENTENCE_BOUNDARY =
 const UNFINISHED_TEXT =
   /(?:,|\b(?:to|at|on|for|from|by|until|is|has|been|be|now|the|your|and|of|was|will))$/i;
 const CONDITION = createPhrasePattern(CONDITION_WORDS);
+/** "Cancelled free of charge" is a policy, but "was cancelled free of charge" is a fact. */
+const PAST_PASSIVE = /\b(?:was|been) (?=\w+ed\b)/;
 const IGNORED_PHRASE = createGlobalPattern(
-  createPhrasePattern(`${NEUTRAL_PHRASES}, ${POLITE_CONDITIONS}`),
+  composePattern`(?<!${PAST_PASSIVE})${createPhrasePattern(NEUTRAL_PHRASES)}|${createPhrasePattern(POLITE_CONDITIONS)}`,
 );
 /** The tabs of a list of bookings: "Upcoming", "Past", "Cancelled". */
 const TAB_LABEL = /^(?:upcoming|active|past|completed|all)$/i;

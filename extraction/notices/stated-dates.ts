@@ -24,6 +24,8 @@ const CLAUSE_BREAK = /,| but | and | so /i;
 const RANGE_SEPARATOR = / (?=to\b)/gi;
 const BARE_HOUR =
   /(?<=\b(?:to|till?|until|from|at|it|that|do|say|about|now|of|not) |^)(1[0-2]|[1-9])(?:[.]?([0-5][05]))?(?:ish)?(?= ?[?!,]|\.?$| (?:instead|to|then|not|tonight|works|ok|is|if|please|now|rather)\b)/gi;
+const FORMER_PREFIX = /\bfrom (?:the )?$/i;
+const CURRENT_SUFFIX = /^,? (?:instead|rather than|now(?=[.!,]|$| not| btw| by the)|not \d)/i;
 const REFUSED_SUFFIX =
   /^ (?:is|was)? ?(?:no good|doesn't|won't|isn't|not |too |out\b|off\b|cancel)/i;
 
@@ -81,24 +83,14 @@ function findValues({ text, side, dateContext }: Sentence): DateValueSpan[] {
 
 /** `gap` is the text since the previous date of the sentence. */
 function readAge(prefix: string, gap: string, suffix: string): StatedDate['age'] | 'unrelated' {
-  const cues = listCategories(CUE_LEXICON, gap);
-  const lastCue = cues.at(-1);
+  const lastCue = listCategories(CUE_LEXICON, gap).at(-1) ?? null;
+  // In "we changed it, refunds run until May 3", the verb is not that of the date's clause.
   const clause = prefix.slice(prefix.lastIndexOf(', ') + 1);
-  const isUnrelated =
-    lastCue === 'unrelated' && listCategories(CUE_LEXICON, clause).includes('unrelated');
-  if (DIRECTION.test(gap) && (CHANGE_VERB.test(isUnrelated ? clause : prefix) || ARROW.test(gap)))
-    return 'current';
-  if (/\bfrom (?:the )?$/i.test(gap) && CHANGE_VERB.test(prefix) && lastCue !== 'current')
-    return 'former';
-  if (
-    /^,? (?:instead|rather than|now(?=[.!,]|$| not| btw| by the)|not \d)/i.test(suffix) &&
-    lastCue !== 'former'
-  )
-    return 'current';
-  if (isUnrelated) return 'unrelated';
-  if (REFUSED_SUFFIX.test(suffix)) return 'former';
-  if (lastCue === 'scheduled') return cues.includes('current') ? 'current' : null;
-  return lastCue === 'former' || lastCue === 'current' ? lastCue : null;
+  const hasChangeVerb = CHANGE_VERB.test(lastCue === 'unrelated' ? clause : prefix);
+  if (DIRECTION.test(gap) && (hasChangeVerb || ARROW.test(gap))) return 'current';
+  if (FORMER_PREFIX.test(gap) && hasChangeVerb && lastCue !== 'current') return 'former';
+  if (CURRENT_SUFFIX.test(suffix) && lastCue !== 'former') return 'current';
+  return lastCue !== 'unrelated' && REFUSED_SUFFIX.test(suffix) ? 'former' : lastCue;
 }
 
 /** Returns the plan's dates in `sentence`, each with what the words before it say about it. */
@@ -112,9 +104,7 @@ export function findStatedDates(sentence: Sentence): StatedDate[] {
   };
   for (const { isRangeEnd, ...value } of findValues(sentence)) {
     const gap = text.slice(gapIndex, value.index);
-    const ownAge = isRangeEnd
-      ? null
-      : readAge(text.slice(0, value.index), gap, text.slice(value.endIndex));
+    const ownAge = readAge(text.slice(0, value.index), gap, text.slice(value.endIndex));
     previous = {
       age: ownAge ?? (previous.age !== 'current' && CLAUSE_BREAK.test(gap) ? null : previous.age),
       role: isRangeEnd ? 'end' : (findLastRole(gap) ?? previous.role),

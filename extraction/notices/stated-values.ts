@@ -19,8 +19,6 @@ const DETAIL_VALUE = createGlobalPattern(
 );
 const FORMER_DETAIL = composePattern`\b(?:was|not|instead of|rather than|previous(?:ly)?|old|original(?:ly)?|(?<=\d[a-z]?,? )from):? (?:${DETAIL_LABEL}:? )?$`;
 
-/** A cheap test that every text with a shift passes. */
-const UNIT_HINT = /min|hour|hr|\d ?[hm]\b|\bdays?\b|\bnight|week/i;
 const APPROXIMATION =
   /(?: (?:by|for|of|about|around|approx\w*\.?|roughly|up to|at least|an estimated|another|a further))*:?/;
 const SHIFT_VERB = /\b(?:push|mov|bump|shift|bring|brought|put|postpon)\w*(?: \w+){0,4}?/;
@@ -57,7 +55,6 @@ export function findShift(
   text: string,
   isJourney: boolean,
 ): Extract<NoticeChange, { type: 'shift' }> | null {
-  if (!UNIT_HINT.test(text)) return null;
   const extension = EXTENSION.exec(text);
   const extraMinutes = extension && parseDurationMinutes(`${extension[1] ?? extension[2]} days`);
   if (extraMinutes) return { type: 'shift', role: 'end', minutes: extraMinutes };

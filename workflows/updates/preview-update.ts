@@ -35,8 +35,8 @@ export async function previewUpdate(
   const { database } = context;
   const time = getTimeContext(context);
   const [incoming] = createIncomingLeaves(context, screenshot, [draft]);
-  const holders = await listLeavesByContentHash(database, screenshot.contentHash);
-  const excludedIds = new Set(holders.map(({ id }) => id));
+  const linkedLeaves = await listLeavesByContentHash(database, screenshot.contentHash);
+  const excludedIds = new Set(linkedLeaves.map(({ id }) => id));
   const { leaf, target, matches, affectedLeaves } = await planImport(database, incoming, {
     isReviewed: true,
     excludedIds,

@@ -113,6 +113,28 @@ describe.each<[string, DraftOptions, string, object]>([
   });
 });
 
+test('a new check-out day without a time keeps the time', async () => {
+  const fields = {
+    mode: 'stay',
+    bookingReference: '7741900',
+    departAt: buildDate('2027-03-12'),
+  } as const;
+  await addLeaf(context, {
+    kind: 'trip',
+    fields: { ...fields, arriveAt: buildDate('2027-03-14T11:00') },
+    capturedAt: BOOKED_AT,
+  });
+
+  await addLeaf(context, {
+    kind: 'trip',
+    fields: { ...fields, arriveAt: buildDate('2027-03-15') },
+  });
+
+  expect(await listAllLeaves(context)).toMatchObject([
+    { fields: { arriveAt: { date: '2027-03-15', time: '11:00' } } },
+  ]);
+});
+
 test('an extension that is captured twice counts once', async () => {
   const dates = { departAt: buildDate('2027-03-12'), arriveAt: buildDate('2027-03-14') };
   await addLeaf(context, {
@@ -213,12 +235,10 @@ describe('a rebooking', () => {
     ]);
   });
 
-  it('finds the old leg by its booking and route when only the new one has a number', async () => {
+  it('finds the old leg by its airline and route when only the new one has a number', async () => {
     await addFlight();
 
-    await importMessage(
-      'P4QW7N: your flight to AMS was cancelled, so we moved you to KL 644 at 5:30 PM.',
-    );
+    await importMessage('Your flight to AMS was cancelled, so we moved you to KL 644 at 5:30 PM.');
 
     expect(await listActiveSummaries(context)).toMatchObject([
       { details: { fields: { flightNumber: 'KL 644' } } },
@@ -270,13 +290,14 @@ describe('a fellow passenger', () => {
     ).toEqual([false, true]);
   });
 
-  it('is named on the lock-screen ticket', async () => {
+  it('has the second lock-screen ticket, under their first name', async () => {
+    context.services.clock.advanceTime(1);
     await addFlight({ passengerName: 'Lena Brandt', seat: '8B' });
 
     await SYSTEM_RECONCILERS.reconcileTickets(context, await listActiveSummaries(context));
 
     const { tickets } = context.services.system.ticketActivity;
-    expect(tickets.map(({ title }) => title.split(' · ')[0]).sort()).toEqual(['Ivo', 'Lena']);
+    expect(tickets.map(({ title }) => title.split(' · ')[0])).toEqual(['Ivo', 'Lena']);
   });
 
   it('shares a delay that the user reports', async () => {

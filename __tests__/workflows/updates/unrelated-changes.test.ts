@@ -49,6 +49,8 @@ test.each([
 test.each([
   'Due to fog your flight KL 642 has been cancelled.',
   'We regret to tell you that KL 642 is cancelled.',
+  'Your connection KL 642 was cancelled. Choose a new flight to replace KL 642.',
+  'Snow has forced the cancellation of flight KL 642.',
   'The airline has cancelled your flight KL 642.',
 ])('"%s" cancels the flight', async (message) => {
   const { after } = await importBoth(FLIGHT, buildChat('Alerts', message));

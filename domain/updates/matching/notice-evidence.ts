@@ -3,7 +3,7 @@ import { getLeafPeriod } from '@/domain/leaves/leaf-period';
 import { clearArchiveOverrides, computeLeafSchedule } from '@/domain/leaves/lifecycle';
 import { getWeekday, type DateValue } from '@/domain/time/date-value';
 import { isJourney } from '@/domain/trips/trip-mode';
-import { listTimeReadings } from '@/domain/updates/apply-notice';
+import { listPossibleTimes } from '@/domain/updates/apply-notice';
 import {
   compareLists,
   compareReferences,
@@ -41,7 +41,7 @@ function isSameDay({ date, isWeekday }: PartialDate, value: DateValue): boolean 
 }
 
 function isSameTime(subject: PartialDate, { time }: DateValue): boolean {
-  return time !== null && listTimeReadings(subject).includes(time);
+  return time !== null && listPossibleTimes(subject).includes(time);
 }
 
 /** Any printed date can agree with the plan, but only an explicit one can conflict with it. */
@@ -113,7 +113,7 @@ export function collectEvidence(source: NoticeSource, plan: Leaf): NoticeEvidenc
 }
 
 /** Judges by the plan's dates, whether or not it was cancelled or archived by hand. */
-export function isOverBefore(plan: Leaf, timestamp: number): boolean {
+export function hasEndedBefore(plan: Leaf, timestamp: number): boolean {
   if (plan.dueAt === null || plan.dueAt >= timestamp) return false;
   const { archiveAt } = computeLeafSchedule(clearArchiveOverrides(plan));
   return archiveAt !== null && archiveAt < timestamp;

@@ -12,12 +12,17 @@ import {
   collectEvidence,
   compareIdentifier,
   compareRoutes,
-  isOverBefore,
+  hasEndedBefore,
   type NoticeEvidence,
   type NoticeSource,
 } from '@/domain/updates/matching/notice-evidence';
 import { computeTitleShare, isVenueMentioned } from '@/domain/updates/matching/plan-match';
-import { computeMentionShare, isSameName, listNameWords } from '@/domain/updates/names';
+import {
+  computeMentionShare,
+  isSameName,
+  isShorterForm,
+  listNameWords,
+} from '@/domain/updates/names';
 import { getFieldValue } from '@/domain/updates/plan-fields';
 import { splitWords } from '@/domain/words';
 
@@ -61,9 +66,9 @@ function matchTrip(source: NoticeSource, plan: Trip, evidence: NoticeEvidence): 
     if (identifier > 0) return isAdvanceNotice ? 'likely' : 'possible';
     if (time < 0 && isJourney(plan.fields)) return null;
     const isFromProvider = isFromCorrespondent(source, plan.rawText);
-    const clueCount = route + Math.max(time, 0) + topic + day + Number(isFromProvider);
+    const agreementCount = route + Math.max(time, 0) + topic + day + Number(isFromProvider);
     const isNamed = route > 0 || time > 0 || isFromProvider;
-    if (isNamed && clueCount >= 2 && (isCurrent || isAdvanceNotice)) return 'likely';
+    if (isNamed && agreementCount >= 2 && (isCurrent || isAdvanceNotice)) return 'likely';
     return isCurrent && topic + route > 0 ? 'possible' : null;
   }
 
@@ -117,16 +122,17 @@ function matchEvent(
   const isRelocation =
     notice.isRestatement ||
     notice.changes.some((change) => change.type === 'text' && change.fieldName === 'venue');
-  const isVenueDoubtful =
+  const isVenueUncertain =
     revision.content.uncertainFields.some(({ fieldName }) => fieldName === 'venue') ||
-    isSameName(statedVenue, notice.correspondent);
+    isSameName(statedVenue, notice.correspondent) ||
+    isShorterForm(statedVenue, plan.rawText);
   const isAnotherPlan =
     day < 0 ||
     time < 0 ||
     reference < 0 ||
     (notice.correspondent !== null && nameScore <= EVENT_WEIGHTS.title && time <= 0) ||
     (notice.isRestatement && titleShare < 0.5 && time <= 0) ||
-    (venue < 0 && !hasVenue && !isRelocation && !isVenueDoubtful);
+    (venue < 0 && !hasVenue && !isRelocation && !isVenueUncertain);
   const isLikely = score >= MIN_LIKELY_EVENT_SCORE && !isAnotherPlan && !isWeekly;
   return score > 0 ? { confidence: isLikely ? 'likely' : 'possible', score } : null;
 }
@@ -145,7 +151,7 @@ export function matchNotice(source: NoticeSource, plan: Leaf): Match | null {
     plan.kind === 'parcel' || (plan.kind === 'note' && notice.topics.includes('parcel'));
   if (isParcel && identifier > 0) return { confidence: 'certain', score: 0 };
   if (plan.kind !== 'event' && plan.kind !== 'trip' && plan.kind !== 'parcel') return null;
-  if (identifier < 0 || isOverBefore(plan, revision.statedAt - GRACE_PERIODS_MS[plan.kind])) {
+  if (identifier < 0 || hasEndedBefore(plan, revision.statedAt - GRACE_PERIODS_MS[plan.kind])) {
     return null;
   }
   const evidence = collectEvidence(source, plan);
@@ -153,6 +159,6 @@ export function matchNotice(source: NoticeSource, plan: Leaf): Match | null {
   const isOlder = (revision.sentAt ?? revision.statedAt) < plan.capturedAt;
   if (isOlder && Math.max(identifier, evidence.reference, evidence.day) <= 0) return null;
   const match = matchByKind(source, plan, evidence);
-  const changesAnotherThing = evidence.noun < 0 && notice.changes.length > 0;
-  return match && changesAnotherThing ? { ...match, confidence: 'possible' } : match;
+  const isUnrelatedChange = evidence.noun < 0 && notice.changes.length > 0;
+  return match && isUnrelatedChange ? { ...match, confidence: 'possible' } : match;
 }

@@ -7,7 +7,7 @@ import { compareReferences } from '@/domain/updates/matching/match';
 import {
   compareIdentifier,
   compareRoutes,
-  isOverBefore,
+  hasEndedBefore,
   type NoticeSource,
 } from '@/domain/updates/matching/notice-evidence';
 import { compareEndpoints } from '@/domain/updates/matching/plan-match';
@@ -20,7 +20,7 @@ export function isRebookedFrom(source: NoticeSource, plan: Leaf): boolean {
   const { content, statedAt } = revision;
   if (!notice.isRestatement || plan.kind !== 'trip' || content.kind !== 'trip') return false;
   if (compareIdentifier(notice.identifier, plan) >= 0) return false;
-  if (plan.dueAt === null || isOverBefore(plan, statedAt)) return false;
+  if (plan.dueAt === null || hasEndedBefore(plan, statedAt)) return false;
 
   const start = getLeafPeriod(content)?.start ?? null;
   const reference = compareReferences(leaf, plan);
@@ -34,5 +34,8 @@ export function isRebookedFrom(source: NoticeSource, plan: Leaf): boolean {
     (side) => compareEndpoints(plan.fields, content.fields, side) > 0,
   );
   const isOnRoute = sharedEndpoints.length > 0 || compareRoutes(source, plan) > 0;
-  return reference > 0 && (isNear ? isOnRoute : sharedEndpoints.length === 2);
+  if (reference > 0) return isNear ? isOnRoute : sharedEndpoints.length === 2;
+  const isSameAirline = notice.identifier?.slice(0, 2) === plan.fields.flightNumber?.slice(0, 2);
+  const hasCancellation = notice.changes.some(({ type }) => type === 'cancellation');
+  return reference === 0 && isNear && isOnRoute && isSameAirline && hasCancellation;
 }
