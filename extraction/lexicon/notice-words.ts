@@ -77,7 +77,7 @@ const MOVE_VERBS =
 
 /** These announce a change only together with a new value: "Tickets are now on sale" does not. */
 export const WEAK_MOVE_WORDS = `is/are/will/it's/we're/you're/we'll/it'll/you'll now, rather than,
-  previously #, correction, redelivery, early check in, late check out, late checkout,
+  previously #, correction, redelivery, reattempt, early check in, late check out, late checkout,
   land/arrive/arriving/leave/leaving/depart/start/starting/day/days early/earlier/late/later, wrong time/date,
   later/earlier than planned/scheduled/expected/advertised, instead of,
   now depart(s)/departing/leave(s)/leaving/arrive(s)/arriving/start(s)/starting/begins/ends/expected/due/boards/scheduled/estimated/at/kicks/sails`;
