@@ -77,6 +77,8 @@ const WEEKLY_CLASS = `
   Clay Corner Studio
   41 Mill Street, Brooklyn, NY 11201`;
 
+const SAVE_BUTTON_NAME = /^(?:Save |Update leaf$)/;
+
 let context: TestContext;
 
 beforeEach(async () => {
@@ -98,8 +100,8 @@ async function openReview(
 }
 
 async function saveReview(): Promise<void> {
-  await pressControl(/^Save /);
-  await waitFor(() => expect(screen.queryByRole('button', { name: /^Save / })).toBeNull());
+  await pressControl(SAVE_BUTTON_NAME);
+  await waitFor(() => expect(screen.queryByRole('button', { name: SAVE_BUTTON_NAME })).toBeNull());
 }
 
 async function importScreenText(text: string, capturedAt?: number): Promise<void> {
