@@ -53,3 +53,11 @@ export function listTripsBetween(
   const clauses = `WHERE kind = 'trip' AND archive_at >= ?1 AND due_at BETWEEN ?1 AND ?2 ORDER BY due_at`;
   return selectLeaves(connection, clauses, [startAt, endAt]);
 }
+
+/** A group's name can quote a deleted leaf. Call this only when no deletion can be undone. */
+export function deleteEmptyTripGroups(connection: SqlConnection): Promise<void> {
+  return connection.runStatement(
+    `DELETE FROM trip_groups
+     WHERE NOT EXISTS (SELECT 1 FROM leaves WHERE trip_group_id = trip_groups.id)`,
+  );
+}

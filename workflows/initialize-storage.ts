@@ -1,6 +1,7 @@
 import { listPendingUris } from '@/database/bulk-import-repository';
 import { openDatabase } from '@/database/open-database';
 import { clearAssetIds } from '@/database/photo-original-repository';
+import { deleteEmptyTripGroups } from '@/database/trip-group-repository';
 import { AppError, serializeError } from '@/domain/app-error';
 import { UNREAD_ACTIVE_LEAVES } from '@/workflows/process-state';
 import { deleteOrphanFiles } from '@/workflows/temporary-files';
@@ -26,6 +27,7 @@ export async function initializeStorage(context: WorkflowContext): Promise<void>
   }
   await logger.logRejection('deleteAllPickerCopies', deleteUnusedPickerCopies(context));
   await logger.logRejection('deleteOrphanFiles', deleteOrphanFiles(context));
+  await logger.logRejection('deleteEmptyTripGroups', deleteEmptyTripGroups(context.database));
 }
 
 /**
