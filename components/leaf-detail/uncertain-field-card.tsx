@@ -9,6 +9,7 @@ import {
 import { Chip } from '@/components/ui/chip';
 import type { UncertainField } from '@/domain/leaves/draft';
 import type { Leaf } from '@/domain/leaves/leaf';
+import { MODE_NAMES } from '@/domain/presentation/field-labels';
 import { formatFieldValue, listLeafFacts } from '@/domain/presentation/leaf-facts';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentTime } from '@/hooks/use-current-time';
@@ -25,7 +26,10 @@ export function UncertainFieldCard({ leaf, field }: UncertainFieldCardProps): Re
   const navigation = useAppNavigation();
   const time = useCurrentTime();
   const [saveEdit] = useAction(useWorkflow(editLeaf));
-  const fact = listLeafFacts(leaf, time).find((candidate) => candidate.fieldName === fieldName);
+  const fact =
+    leaf.kind === 'trip' && fieldName === 'mode'
+      ? { label: 'Type of trip', value: MODE_NAMES[leaf.fields.mode] }
+      : listLeafFacts(leaf, time).find((candidate) => candidate.fieldName === fieldName);
   const caption = [
     sourceText && `From “${sourceText}”.`,
     alternatives.length > 0 && 'It could also be:',

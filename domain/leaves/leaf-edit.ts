@@ -67,7 +67,8 @@ function replaceKind(leaf: Leaf, edit: LeafEdit): Leaf {
   return {
     ...leaf,
     ...leafContentSchema.parse(edit.edited),
-    tripGroupId: null,
+    // Only a trip has a group of its own, which it rejoins when it becomes a trip again.
+    tripGroupId: leaf.tripGroupId === leaf.id ? null : leaf.tripGroupId,
     editedFields: edit.kindChange?.editedFields ?? [],
     otherKindContents: listOtherKindContents(leaf, edit),
     revisions: [],

@@ -6,6 +6,15 @@ type TripLabels = Partial<Record<keyof TripFields, string>>;
 
 export const EVENT_LABELS = { start: 'Starts', end: 'Ends', venue: 'Where' };
 
+export const MODE_NAMES: Record<TripFields['mode'], string> = {
+  flight: 'Flight',
+  train: 'Train',
+  coach: 'Coach',
+  ferry: 'Ferry',
+  stay: 'Stay',
+  car: 'Car hire',
+};
+
 const JOURNEY_LABELS: TripLabels = {
   originName: 'From',
   destinationName: 'To',

@@ -1,5 +1,6 @@
 import type { FieldValue } from '@/domain/leaves/draft';
 import { createFields } from '@/domain/leaves/leaf-fields';
+import { MODE_NAMES } from '@/domain/presentation/field-labels';
 import { getEndTimestamp } from '@/domain/time/date-value';
 import { HEADING_PRIORS, listHeadings } from '@/extraction/entities/headings';
 import { hasLabel } from '@/extraction/entities/labels';
@@ -27,14 +28,6 @@ import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { OVERNIGHT } from '@/extraction/lexicon/trip/trip-words';
 import type { Features } from '@/extraction/ranking/rank-candidates';
 
-const MODE_NAMES: Record<TripFields['mode'], string> = {
-  flight: 'Flight',
-  train: 'Train',
-  coach: 'Coach',
-  ferry: 'Ferry',
-  stay: 'Stay',
-  car: 'Car hire',
-};
 const TITLE_DECISION = {
   name: 'trip/title',
   fieldName: 'title',

@@ -6,6 +6,7 @@ import {
 } from '@/database/trip-group-repository';
 import type { Leaf } from '@/domain/leaves/leaf';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import { TRIP_GROUP_KINDS } from '@/domain/trips/trip-group';
 import { deriveTripGroupName, DEFAULT_TRIP_GROUP_NAME } from '@/domain/trips/trip-group-name';
 import { sortTimeline } from '@/domain/trips/trip-timeline';
 import type { SqlConnection } from '@/services/sql-connection';
@@ -28,7 +29,11 @@ async function readTripGroup(
   id: string,
 ): Promise<TripGroupView> {
   const group = await findTripGroup(connection, id);
-  const leaves = sortTimeline(summarizeLeaves(context, await listTripGroupLeaves(connection, id)));
+  // A leaf keeps its group id under any kind, so that changing the kind back restores it.
+  const members = (await listTripGroupLeaves(connection, id)).filter(({ kind }) =>
+    TRIP_GROUP_KINDS.includes(kind),
+  );
+  const leaves = sortTimeline(summarizeLeaves(context, members));
   return { id, name: group?.name ?? deriveTripGroupName(leaves), leaves };
 }
 

@@ -1,7 +1,11 @@
+import type { Leaf } from '@/domain/leaves/leaf';
+import { createFields } from '@/domain/leaves/leaf-fields';
 import { addEvent, addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { buildDate } from '@/test/leaf-builders';
 import { deleteLeaves } from '@/workflows/leaves/delete-leaf';
+import { editLeaf } from '@/workflows/leaves/leaf-commands';
+import { requireLeaf } from '@/workflows/leaves/write-leaf';
 import {
   getTripGroupView,
   listActiveTripGroups,
@@ -103,5 +107,28 @@ test('adding a place is rejected on the free tier', async () => {
 
   await expect(setLeafTripGroup(context, place.id, tripGroupId)).rejects.toMatchObject({
     code: 'upgradeRequired',
+  });
+});
+
+describe('a change of kind', () => {
+  async function changeToNote(leafId: string): Promise<{ trip: Leaf; note: Leaf }> {
+    const trip = await requireLeaf(context.database, leafId);
+    const note: Leaf = { ...trip, kind: 'note', fields: createFields('note', {}) };
+    await editLeaf(context, leafId, { original: trip, edited: note });
+    return { trip, note };
+  }
+
+  test('removes a leg that becomes a note from the timeline', async () => {
+    await changeToNote(outboundId);
+
+    expect(await listTitles()).toEqual(['To London']);
+  });
+
+  test.each(['first', 'second'])('restores the %s leg when it is reversed', async (leg) => {
+    const { trip, note } = await changeToNote(leg === 'first' ? tripGroupId : outboundId);
+
+    await editLeaf(context, trip.id, { original: note, edited: trip });
+
+    expect(await listTitles()).toEqual(['To Athens', 'To London']);
   });
 });

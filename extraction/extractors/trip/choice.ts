@@ -30,8 +30,11 @@ export interface Selection<Item extends Candidate> {
   candidates: readonly Item[];
 }
 
-export function createChoice<Value extends FieldValue>(value: Value | null): Choice<Value> {
-  return { value, suggestions: [], isUncertain: false };
+export function createChoice<Value extends FieldValue>(
+  value: Value | null,
+  isUncertain = false,
+): Choice<Value> {
+  return { value, suggestions: [], isUncertain };
 }
 
 export function chooseValue(

@@ -31,7 +31,6 @@ const PRIORS = {
   isNone: 4,
   hasTypicalForm: 2,
   isOnlyTypicalCell: 3,
-
   isNewValue: 3,
   isLaterValue: -3,
   isAtDestination: -4,

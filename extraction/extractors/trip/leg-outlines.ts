@@ -105,6 +105,10 @@ function hasTwoParts({ times, flight, route }: LegOutline): boolean {
   return [times.selected?.start, flight.selected, hasRoute].filter(Boolean).length >= 2;
 }
 
+function hasFullSchedule({ times, day }: LegOutline): boolean {
+  return listEnds(times.selected).length === 2 && day.selected !== null;
+}
+
 /** Groups the entities into at least one leg, in reading order, and merges a summary with its details. */
 export function findLegOutlines(document: TripDocument): LegOutline[] {
   const timePairs = selectLegTimes(document);
@@ -123,9 +127,8 @@ export function findLegOutlines(document: TripDocument): LegOutline[] {
     if (sameIndex === -1) outlines.push(outline);
     else outlines[sameIndex] = mergeOutlines(outlines[sameIndex], outline);
   }
-  return outlines.some(hasTwoParts)
-    ? outlines.filter(hasTwoParts)
-    : [outlines.reduce(mergeOutlines)];
+  const isLeg = [hasTwoParts, hasFullSchedule].find((predicate) => outlines.some(predicate));
+  return isLeg ? outlines.filter(isLeg) : [outlines.reduce(mergeOutlines)];
 }
 
 /** Returns the leg whose flight is named on the row of `entity`, else the leg that starts above it. */

@@ -51,7 +51,6 @@ const FLIGHT_PRIORS = {
   hasTypicalForm: 2.5,
   hasFlightLabel: 2,
   hasOtherLabel: -2.5,
-
   isInOrder: 2,
   hasOtherOrigin: -3.5,
 };
@@ -67,13 +66,12 @@ const ROUTE_PRIORS = {
   roleCount: 1.2,
   wrongRoleCount: -2.5,
   size: 1,
-
+  isWritten: 1,
   isWrittenOverland: 2.5,
   isSameRow: 2,
   isMixedForm: -1,
   rowDistance: -0.5,
   sizeDifference: -2,
-
   skippedCount: -1,
   mirrorsTimes: 2.5,
   arrivalDistance: -1,
@@ -164,11 +162,27 @@ function isReversed(first: LocationEntity, second?: LocationEntity): boolean {
   );
 }
 
+/** True for "KEF" in "BOS - KEF - OSL", but not in "BOS - KEF - BOS". */
+function isStopover(locations: LocationEntity[], index: number): boolean {
+  const [previous, stop, next] = [-1, 0, 1].map((offset) => locations[index + offset]);
+  const isInChain = isWrittenRoute(previous, stop) && isWrittenRoute(stop, next);
+  return isInChain && new Set([null, previous.code, stop.code, next.code]).size === 4;
+}
+
 /** Lists each pair of nearby, different locations, and each location that is alone after "from" or "to". */
-function listRoutes({ locations, mode }: TripDocument, legCount: number): Route[] {
+function listRoutes(document: TripDocument, legCount: number): Route[] {
+  const { mode, times } = document;
+  const locations = document.locations.filter(
+    (_, index, all) => legCount > 1 || !isStopover(all, index),
+  );
   const known = locations.filter(({ airports, name }) =>
     mode === 'flight' ? airports[0]?.isMajor : findCitiesInName(name).length > 0,
   );
+  const writtenCount = locations.filter((end, index) =>
+    isWrittenRoute(end, locations[index + 1]),
+  ).length;
+  // One leg passes through the stops that have a time of their own.
+  const untimed = known.filter((stop) => legCount > 1 || listOnRow(times, stop).length === 0);
   const names = locations.map(({ name }) => name);
   const groups = [
     ...listPairs(locations, MAX_PAIR_DISTANCE).filter(
@@ -185,9 +199,10 @@ function listRoutes({ locations, mode }: TripDocument, legCount: number): Route[
     const [origin, destination] = isReversed(first, second) ? [second, first] : [first, second];
     const features = {
       ...(second ? computePairFeatures(first, second) : { isOneEnd: true }),
+      isWritten: writtenCount >= legCount && isWrittenRoute(first, second),
       // Stops are often streets, and a train shows its terminus, so "Leeds to York" is better evidence.
       isWrittenOverland: mode !== 'flight' && legCount === 1 && isWrittenRoute(first, second),
-      skippedCount: known.filter(
+      skippedCount: untimed.filter(
         (other) => isSkipped(other) && !ends.some((end) => isSameLocation(end, other)),
       ).length,
       codeCount: ends.filter(({ code }) => code).length,

@@ -2,7 +2,11 @@ import { countDaysBetween } from '@/domain/time/date-value';
 import { hasLabel } from '@/extraction/entities/labels';
 import type { Selection } from '@/extraction/extractors/trip/choice';
 import { findContext } from '@/extraction/extractors/trip/context';
-import { isSameLocation, type LocationEntity } from '@/extraction/extractors/trip/locations';
+import {
+  isSameLocation,
+  isWrittenRoute,
+  type LocationEntity,
+} from '@/extraction/extractors/trip/locations';
 import {
   compareEntities,
   getRowOffset,
@@ -34,7 +38,6 @@ const PRIORS = {
   isOneTime: -3.5,
   labelCount: 2,
   hasWrongLabel: -5,
-
   hasUnknownLabel: -3,
   size: 1,
   locationDistance: -0.7,
@@ -42,11 +45,8 @@ const PRIORS = {
   flightDistance: -0.5,
   isSameRow: 1.5,
   splitsRow: -2,
-  rowDistance: -0.2,
   sizeDifference: -2,
-
   skippedCount: -1.5,
-
   hasOneDate: -1.5,
   spansDays: -7,
   isTooShort: -4,
@@ -122,6 +122,23 @@ const isDuration: ExclusionRule = ({ airports, flightNumbers }, times, index) =>
   return (start + duration - end) % 60 === 0;
 };
 
+/** A list of calling points has one time and a new location on each row, while a change repeats its station. */
+const isIntermediateStop: ExclusionRule = ({ locations, flightNumbers }, times, index) => {
+  const stops = times.flatMap((time) => listOnRow(locations, time).slice(0, 1));
+  const findStopIndex = (location: LocationEntity): number =>
+    stops.findIndex((stop) => isSameLocation(stop, location));
+  const isStopList =
+    stops.length === times.length &&
+    stops.every((stop, stopIndex) => findStopIndex(stop) === stopIndex);
+  if (times.length < 3 || flightNumbers.length > 1 || !isStopList) return false;
+  // A heading such as "York to Durham" selects a part of the list.
+  const endIndexes = listPairs(locations, 1)
+    .filter(([origin, destination]) => isWrittenRoute(origin, destination))
+    .map((route) => route.map(findStopIndex))
+    .find(([originIndex, destinationIndex]) => originIndex >= 0 && originIndex < destinationIndex);
+  return !(endIndexes ?? [0, times.length - 1]).includes(index);
+};
+
 function listLegTimes(document: TripDocument): ScheduleEntity[] {
   const times = document.times.filter(
     ({ role }) =>
@@ -135,7 +152,7 @@ function listLegTimes(document: TripDocument): ScheduleEntity[] {
   );
   // A status page prints the timetable's times as well as the revised ones.
   const replaced = [...former, ...(revised.length >= timetable.length ? timetable : [])];
-  return [isRepetition, isTimestamp, isDuration].reduce(
+  return [isRepetition, isTimestamp, isDuration, isIntermediateStop].reduce(
     (remaining, isExcluded) =>
       remaining.filter(({ role }, index) => role || !isExcluded(document, remaining, index)),
     times.filter((time) => !replaced.includes(time) || revised.includes(time) || time.isRangeEnd),
@@ -155,7 +172,6 @@ function computePairFeatures(
     splitsRow:
       listOnRow(times, start).indexOf(start) % 2 === 1 ||
       (rowDistance > 0 && listOnRow(times, end).length > 1),
-    rowDistance,
     sizeDifference: Math.abs(measureSize(start) - measureSize(end)),
     skippedCount: times.indexOf(end) - times.indexOf(start) - 1,
     // A live time is printed under or beside the timetable's.

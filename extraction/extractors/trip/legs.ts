@@ -1,5 +1,6 @@
 import { chooseBookingReferences, choosePassengerName } from '@/extraction/extractors/trip/booking';
 import { choosePart, createChoice, type TripChoices } from '@/extraction/extractors/trip/choice';
+import { markForeignTimes } from '@/extraction/extractors/trip/foreign-zone';
 import { chooseDetails } from '@/extraction/extractors/trip/leg-details';
 import {
   resolveAirport,
@@ -95,8 +96,8 @@ export function chooseLegs(document: TripDocument): TripChoices[] {
     );
     const { start, end } = outline.times.selected ?? {};
     const overlandTimeZone = mode === 'flight' ? null : destination.timeZone;
-    const originTimeZone =
-      origin.timeZone ?? start?.phrase.timeZone ?? overlandTimeZone ?? timeZone;
+    const knownTimeZone = origin.timeZone ?? start?.phrase.timeZone ?? overlandTimeZone;
+    const originTimeZone = knownTimeZone ?? timeZone;
     const previous = isReturnLeg(outline, outlines[index - 1]) ? undefined : legs.at(-1);
     const details = chooseDetails({ ...document, mode }, outlines, outline);
     const schedule = chooseSchedule(document, {
@@ -114,9 +115,9 @@ export function chooseLegs(document: TripDocument): TripChoices[] {
     flightNumber.isUncertain ||= hasMissingNumber;
     legs.push({
       ...details,
-      ...schedule,
+      ...(knownTimeZone ? schedule : markForeignTimes(document, schedule)),
       ...(hasFinalArrival(document, outline, outlines[index + 1]) && { arriveAt: undefined }),
-      mode: createChoice(mode),
+      mode: createChoice(mode, document.isModeUncertain),
       originCode: origin.code,
       originName: origin.name,
       destinationCode: destination.code,

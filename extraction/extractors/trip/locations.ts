@@ -22,10 +22,17 @@ const ROUTE_SEPARATOR =
   /^\)?(?:, [a-z]{2}(?: - [\w .]+)?)?(?: ?\([\w .]+\)| ?, terminal \w+)? ?(?:to|nach|naar|para|[aà]|[-~=>»›+→➔➝✈]{1,2}) ?\(?$/i;
 const CODE_INTRODUCTION = /^(?!.*\bto\b)[a-z ,./']*\($/i;
 
+function sortWords(name: string): string {
+  return name.toLowerCase().split(' ').sort().join();
+}
+
 /** True for "London" and "LHR", or for two occurrences of one station. */
 export function isSameLocation(first: Location, second: Location): boolean {
   const hasSameAirport = first.airports.some((airport) => second.airports.includes(airport));
-  return hasSameAirport || first.name.toLowerCase() === second.name.toLowerCase();
+  return (
+    hasSameAirport ||
+    (first.name.length === second.name.length && sortWords(first.name) === sortWords(second.name))
+  );
 }
 
 function hasGap(pattern: RegExp, first?: Entity, second?: Entity): boolean {

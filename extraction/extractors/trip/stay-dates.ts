@@ -48,9 +48,7 @@ const DAYS_DECISION = {
     isSameRow: 1.5,
     rowDistance: -0.7,
     labelCount: 2,
-
     wrongLabelCount: -3,
-
     isPast: -1.5,
   },
 };
@@ -63,11 +61,9 @@ const TIME_DECISION = {
     isWithDay: 4,
     isWithOtherDay: -3,
     hasLabel: 4,
-
     hasWrongLabel: -4,
     isUnderDay: 2.5,
     isInnerRangeEnd: -3,
-    dayDistance: -0.6,
   },
 };
 
@@ -148,12 +144,10 @@ function chooseTime(document: TripDocument, end: StayEnd, day?: ScheduleEntity):
       isWithDay,
       isWithOtherDay: !isWithDay && phrase.date !== null && phrase.date !== day?.value,
       hasLabel: isRoleOf(end, role),
-
       hasWrongLabel: role && !isRoleOf(end, role) && !isWithDay,
       isUnderDay: isInColumn && rowOffset >= 0 && rowOffset <= 2,
       // Check-in "14:00 - 22:00" starts the stay at 14:00, and check-out "07:00 - 11:00" ends it at 11:00.
       isInnerRangeEnd: phrase.endTime !== null && isRangeEnd === (end === 'start'),
-      dayDistance: day && measureDistance(time, [day]),
     };
     return { value: time.value, features };
   });
@@ -166,17 +160,20 @@ function chooseTime(document: TripDocument, end: StayEnd, day?: ScheduleEntity):
 export function chooseStayDates(
   document: TripDocument,
   stay: Selection<StayDays>,
-  timeZone: string,
+  timeZones: Record<StayEnd, string>,
 ): TripChoices {
-  const nightCount = Number(NIGHT_COUNT.exec(document.text)?.[1]);
+  const nightCount = Number(NIGHT_COUNT.exec(document.text)?.[1] ?? 0);
+  const { start: firstDay } = stay.selected ?? {};
+  const isHourlyHire = document.mode === 'car' && !!firstDay?.phrase.endTime && !firstDay.role;
   const [departAt, arriveAt] = (['start', 'end'] as const).map((end) => {
-    const [day, firstDate] = [stay.selected?.[end], stay.selected?.start?.value];
+    const day = stay.selected?.[end] ?? (isHourlyHire ? firstDay : undefined);
     const date = choosePart(stay, (days) => days[end]?.value);
-    if (!day && firstDate && nightCount) date.value = addDays(firstDate, nightCount);
+    if (firstDay && (nightCount || isHourlyHire))
+      date.value ??= addDays(firstDay.value, nightCount);
     return combineDayAndTime(
       addOtherReadings(document, date),
       chooseTime(document, end, day),
-      timeZone,
+      timeZones[end],
     );
   });
   const isReversed =

@@ -16,6 +16,7 @@ import {
   type Selection,
   type TripChoices,
 } from '@/extraction/extractors/trip/choice';
+import { markForeignTimes } from '@/extraction/extractors/trip/foreign-zone';
 import { formatName } from '@/extraction/extractors/trip/parsers/name-parser';
 import { getRowOffset, measureDistance } from '@/extraction/extractors/trip/position';
 import {
@@ -44,7 +45,6 @@ const PROPERTY_DECISION = {
     isInSentence: 10,
     hasPropertyWord: 3,
     hasBookingWord: -6,
-
     hasOtherLabel: -3,
     isOverDetails: 2,
     hasValue: -2,
@@ -72,6 +72,7 @@ const NAME_IN_SENTENCE = [
   /^(?:hotel|property|accommodation)(?: name)?: (.{3,60})$/i,
   /^(.{3,60}?) is expecting you\b/i,
 ];
+const AIRPORT = /\bairport\b/i;
 const DESTINATION_PHRASE = /\b(?:going|trip|off|welcome) to (.+)/i;
 
 /** Chooses the name of the hotel or rental that is printed nearest to `days`. */
@@ -87,7 +88,6 @@ function choosePropertyName(document: TripDocument, days: Entity[]): Choice {
       const ownFeatures = {
         hasPropertyWord: PROPERTY_WORD.test(value) && !/^(?:hotel|villa|apartment)s?$/i.test(value),
         hasBookingWord: BOOKING_WORD.test(value),
-
         hasOtherLabel: hasLabel(entity, 'passenger', 'venue', 'reference'),
         isOverDetails: [...document.addresses, ...days].some(
           (other) => getRowOffset(other, entity) === 1,
@@ -136,15 +136,21 @@ function locateStay(
   { paragraphs, input: { timeZone } }: TripDocument,
   address: string | null,
   name: string | null,
-): { name: string | null; timeZone: string } {
+): { name: string | null; timeZone: string } | null {
   const texts = paragraphs.map(({ text }) => DESTINATION_PHRASE.exec(text)?.[1] ?? text);
   for (const text of [address ?? '', ...texts]) {
     const textTimeZone = text.length > 3 && findTimeZoneInText(text, timeZone);
     if (textTimeZone)
       return findCityInText(text, timeZone) ?? { name: null, timeZone: textTimeZone };
   }
-  const names = [name, texts.find((text) => /\bairport\b/i.test(text))];
-  return selectCity(findCitiesInName(names.join()), timeZone) ?? { name: null, timeZone };
+  const names = [name, texts.find((text) => AIRPORT.test(text))];
+  return selectCity(findCitiesInName(names.join()), timeZone);
+}
+
+/** A one-way car hire names a second airport. */
+function findReturnTimeZone({ mode, paragraphs }: TripDocument, timeZone: string): string | null {
+  const [, airport] = paragraphs.filter(({ text }) => AIRPORT.test(text));
+  return mode === 'car' && airport ? findTimeZoneInText(airport.text, timeZone) : null;
 }
 
 /** A package holiday or an itinerary has a labelled check-in and check-out as well as its legs. */
@@ -175,12 +181,17 @@ export function chooseStays(document: TripDocument): TripChoices[] {
       document.mode === 'car' ? chooseCarHireCompany(document) : choosePropertyName(document, days);
     const address = chooseAddress(document, days);
     const city = locateStay(document, address.value, providerName.value);
+    const timeZone = city?.timeZone ?? document.input.timeZone;
+    const dates = chooseStayDates(document, stay, {
+      start: timeZone,
+      end: findReturnTimeZone(document, timeZone) ?? timeZone,
+    });
     return {
-      ...chooseStayDates(document, stay, city.timeZone),
-      mode: createChoice(document.mode),
+      ...(city ? dates : markForeignTimes(document, dates)),
+      mode: createChoice(document.mode, document.isModeUncertain),
       providerName,
       address,
-      destinationName: createChoice(city.name),
+      destinationName: createChoice(city?.name ?? null),
       bookingReference: references[index],
       passengerName: choosePassengerName(document),
     };

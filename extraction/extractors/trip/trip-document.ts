@@ -21,7 +21,7 @@ import { locateOffset } from '@/extraction/layout/paragraphs';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findCategories, findTerms } from '@/extraction/lexicon/lexicon';
 import { AIRLINE_NAMES } from '@/extraction/lexicon/trip/airlines';
-import { MODE_WORDS } from '@/extraction/lexicon/trip/trip-words';
+import { AIRPORT_WORD, MODE_WORDS } from '@/extraction/lexicon/trip/trip-words';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
 import { rankCandidates } from '@/extraction/ranking/rank-candidates';
 import weights from '@/extraction/weights/trip/mode.generated.json';
@@ -32,6 +32,7 @@ export type Flight = Entity & FlightNumberMatch;
 /** A document with the entities that only a trip needs. Each list is in reading order. */
 export interface TripDocument extends LabelledDocument, Schedule {
   mode: Mode;
+  isModeUncertain: boolean;
   flights: Flight[];
   /** The distinct numbers of the certain `flights`. */
   flightNumbers: string[];
@@ -42,7 +43,8 @@ export const MODES: readonly Mode[] = ['flight', 'train', 'coach', 'ferry', 'sta
 const PRIORS = {
   wordCount: 2,
   flightCount: 3.2,
-
+  airportCount: 1.2,
+  hasNoAirport: -0.5,
   hasDepartureFirst: 3,
   hasCheckOutTime: 4.5,
 };
@@ -58,7 +60,10 @@ function findBareNumbers(document: ScreenDocument): Flight[] {
     findMatches(text, BARE_NUMBER).map(getSpan),
   )
     .filter((number) => hasDirectLabel(number, 'flight'))
-    .filter(({ label, text, line }) => label?.position === 'inline' || text === line.text);
+    .filter(
+      ({ label, text, line }) =>
+        label?.position === 'inline' || text === line.text.replace('#', ''),
+    );
   return numbers.flatMap((number) => {
     const tokens = document.paragraphs.flatMap((paragraph) => paragraph.tokens);
     const designator = [...findCategories(AIRLINE_NAMES, tokens)].find((name) => name !== 'none');
@@ -102,8 +107,15 @@ export function createModeWordCounter(paragraphs: Paragraph[]): (mode: Mode) => 
       .reduce((count, categories) => count + (categories.includes('decisive') ? 2 : 1), 0);
 }
 
-function chooseMode(document: ScreenDocument, flightCount: number): Mode {
-  if (findBarcodeLegs(document).length > 0) return 'flight';
+function chooseMode(
+  document: ScreenDocument,
+  flightCount: number,
+): Pick<TripDocument, 'mode' | 'isModeUncertain'> {
+  if (findBarcodeLegs(document).length > 0) return { mode: 'flight', isModeUncertain: false };
+  const airportCount = Math.min(
+    2,
+    document.airports.length + Number(AIRPORT_WORD.test(document.text)),
+  );
   const countWords = createModeWordCounter(document.paragraphs);
   const firstDate = document.dates.find((date) =>
     hasLabel(date, 'departure', 'arrival', 'checkIn'),
@@ -114,13 +126,15 @@ function chooseMode(document: ScreenDocument, flightCount: number): Mode {
     features: {
       wordCount: Math.log2(1 + countWords(mode)),
       flightCount: mode === 'flight' && Math.log2(1 + flightCount),
-
+      airportCount: mode === 'flight' && airportCount,
+      hasNoAirport: mode === 'flight' && airportCount === 0,
       hasDepartureFirst:
         mode !== 'stay' && mode !== 'car' && !!firstDate && hasLabel(firstDate, 'departure'),
       hasCheckOutTime: mode === 'stay' && countWords(mode) > 1 && endDates.some(({ time }) => time),
     },
   }));
-  return rankCandidates(document, MODE_DECISION, candidates).best?.value ?? 'flight';
+  const { best, isUncertain } = rankCandidates(document, MODE_DECISION, candidates);
+  return { mode: best?.value ?? 'flight', isModeUncertain: isUncertain };
 }
 
 export function buildTripDocument(screenDocument: ScreenDocument): TripDocument {
@@ -128,10 +142,16 @@ export function buildTripDocument(screenDocument: ScreenDocument): TripDocument 
   const flights = findFlights(document);
   const certainFlights = flights.filter(({ isCertain }) => isCertain);
   const flightNumbers = [...new Set(certainFlights.map(({ flightNumber }) => flightNumber))];
-  const mode = chooseMode(document, flightNumbers.length);
+  const { mode, isModeUncertain } = chooseMode(document, flightNumbers.length);
   const entities =
     mode === 'flight'
       ? { flights, flightNumbers, locations: findAirportLocations(document) }
       : { flights: [], flightNumbers: [], locations: findStationLocations(document) };
-  return { ...document, ...findSchedule(document, certainFlights), ...entities, mode };
+  return {
+    ...document,
+    ...findSchedule(document, certainFlights),
+    ...entities,
+    mode,
+    isModeUncertain,
+  };
 }

@@ -2,6 +2,8 @@ import { createLexicon, createPhrasePattern } from '@/extraction/lexicon/lexicon
 
 const TRAIN_TYPES = `ice, ic, ec, re, rb, rj, rjx, nj, tgv, tgv inoui/lyria, ouigo, ter, intercity, intercites,
   ave, avlo, alvia, iryo, frecciarossa, frecciargento, regionale, italo, acela, nightjet, flixtrain, nozomi`;
+const CONTINENTAL_RAIL_WORDS = `sncf, renfe, trenitalia, bahn, obb, sbb, tgv, frecciarossa, italo, hbf, gare,
+  zug, gleis, gl #, wagen, voiture #, tren, coche #, treno, binario, carrozza, comboio, trein, spoor`;
 const CAR_HIRE_COMPANIES = `hertz, avis, europcar, sixt, enterprise, alamo, thrifty, goldcar, turo, zipcar,
   localiza, centauro, green motion`;
 const PROPERTY_TYPES = `hotel(s), inn, resort, hostel, motel, lodge, suites, apartment(s), villa(s), cottage(s),
@@ -10,6 +12,8 @@ const HOTEL_BRANDS = `marriott, hilton, hyatt, sheraton, westin, novotel, ibis, 
   courtyard, intercontinental, best western, four seasons, ritz, crowne plaza, sofitel, wyndham, melia`;
 
 export const TRAIN_TYPE = createPhrasePattern(TRAIN_TYPES);
+export const AIRPORT_WORD = createPhrasePattern('airport, air, gate');
+export const CONTINENTAL_RAIL_WORD = createPhrasePattern(CONTINENTAL_RAIL_WORDS);
 export const CAR_HIRE_COMPANY = createPhrasePattern(
   `${CAR_HIRE_COMPANIES}, budget, national car, dollar rent`,
 );
@@ -36,11 +40,9 @@ export const MODE_WORDS = createLexicon({
   flight: `flight(s), flt, airline(s), air lines, airways, boarding pass, aircraft, airbus, boeing, flug, abflug,
     vol, vuelo, volo, voo(s), vlucht`,
   train: `train(s), trn, rail, railway(s), railcard, amtrak, eurostar, trainline, irctc, rajdhani, shatabdi,
-    terminus, second class, brightline, gwr, avanti, lner, sncf, renfe,
-    trenitalia, bahn, obb, sbb, shinkansen, ice/ic/ec/rjx/ter/ave #, tgv, frecciarossa, italo, intercity, hbf,
-    gare, jn, platform, plat/track #, carriage, berth, off peak, advance/anytime single/return, coach #,
-    coach a/b/c/d/e/f/s/seat, car #/a/b/c/d/e seat, zug, gleis, gl #, wagen, voiture #, tren, coche #, treno,
-    binario, carrozza, comboio, trein, spoor`,
+    terminus, second class, brightline, gwr, avanti, lner, shinkansen, ice/ic/ec/rjx/ter/ave #, intercity,
+    jn, platform, plat/track #, carriage, berth, off peak, advance/anytime single/return, coach #,
+    coach a/b/c/d/e/f/s/seat, car #/a/b/c/d/e seat, ${CONTINENTAL_RAIL_WORDS}`,
   coach: `bus, buses, flixbus, megabus, redbus, greyhound, national express, coach station/stop/ticket/to/from,
     your/by coach, boarding/dropping point, seater, autobus, autocar, onibus, fernbus, alsa`,
   ferry: 'ferry, ferries, sailing, vessel, foot passenger(s), cruise, fahre, traghetto, veerboot',
