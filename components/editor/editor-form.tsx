@@ -72,6 +72,7 @@ function FormFields({
             editor={editor}
             uncertainField={uncertainField}
             input={values[field.name]}
+            canClear={field.type === 'name' || field.type === 'uppercase'}
             canConfirm={canConfirmFields}
           />
         )}

@@ -13,6 +13,7 @@ interface UncertaintyNoteProps {
   uncertainField: UncertainField;
   /** The source text is omitted when it equals this. */
   input: unknown;
+  canClear: boolean;
   canConfirm: boolean;
 }
 
@@ -20,6 +21,7 @@ export function UncertaintyNote({
   editor,
   uncertainField: { fieldName, sourceText },
   input,
+  canClear,
   canConfirm,
 }: UncertaintyNoteProps): ReactNode {
   const { confirmedFields } = editor.selectedEntry.values;
@@ -29,6 +31,9 @@ export function UncertaintyNote({
       <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.source}>
         {sourceText && sourceText !== input ? `From “${sourceText}”` : ''}
       </AppText>
+      {canClear && (
+        <TextButton label="Leave empty" onPress={() => editor.setInputs({ [fieldName]: '' })} />
+      )}
       {canConfirm && (
         <TextButton
           label="Looks right"
@@ -40,6 +45,12 @@ export function UncertaintyNote({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingTop: 2 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingTop: 2,
+  },
   source: { flex: 1 },
 });

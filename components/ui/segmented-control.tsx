@@ -52,10 +52,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    paddingHorizontal: SPACING.xs / 2,
     borderRadius: RADII.xl,
     backgroundColor: colors.surfaceStrong,
   },
-  target: { flexGrow: 1, padding: SPACING.xs },
+  target: { flexGrow: 1, paddingVertical: SPACING.xs, paddingHorizontal: SPACING.xs / 2 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

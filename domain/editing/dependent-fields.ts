@@ -11,6 +11,7 @@ import {
 } from '@/domain/time/date-value';
 import { HOUR_MS } from '@/domain/time/duration';
 import { DAYS_PER_WEEK } from '@/domain/time/week';
+import { formatRentalTitle } from '@/domain/trips/trip-mode';
 
 /** A longer overnight event is more likely a wrong AM or PM, so its end stays invalid. */
 const MAX_OVERNIGHT_DURATION_MS = 12 * HOUR_MS;
@@ -99,9 +100,11 @@ const applyDepartureChange: ChangeRule = ({ departAt: previous }, next) => {
   // A later check-in or pick-up time does not postpone the check-out or return time.
   const hasFixedEndTime = next.mode === 'stay' || next.mode === 'car';
   const start = hasFixedEndTime && next.departAt ? { ...next.departAt, time: null } : next.departAt;
+  // A destination airport fixes the arrival's zone.
+  const moveArrival = next.destinationCode === '' ? moveWithStartAndZone : moveWithStart;
   return {
     boardingAt: moveWithStartAndZone(next.boardingAt, previous, next.departAt),
-    arriveAt: moveWithStart(next.arriveAt, previous, start),
+    arriveAt: moveArrival(next.arriveAt, previous, start),
   };
 };
 
@@ -113,7 +116,7 @@ const applyRouteChange: ChangeRule = (previous, next) =>
   previous.title === formatRoute(previous) ? { title: formatRoute(next) } : {};
 
 const applyProviderChange: ChangeRule = (previous, next) =>
-  previous.title === previous.providerName ? { title: next.providerName } : {};
+  previous.title === formatRentalTitle(previous) ? { title: formatRentalTitle(next) } : {};
 
 const applyOriginAirportChange: ChangeRule = (previous, next, lookups) => {
   const airport = lookups.findAirport(next.originCode);

@@ -4,3 +4,10 @@ import type { LeafFields } from '@/domain/leaves/leaf-fields';
 export function isJourney({ mode }: Pick<LeafFields<'trip'>, 'mode'>): boolean {
   return mode !== 'stay' && mode !== 'car';
 }
+
+export function formatRentalTitle({
+  mode,
+  providerName,
+}: Pick<LeafFields<'trip'>, 'mode' | 'providerName'>): string {
+  return mode === 'car' ? `${providerName} car hire` : `Stay at ${providerName}`;
+}

@@ -2,6 +2,7 @@ import type { FieldValue } from '@/domain/leaves/draft';
 import { createFields } from '@/domain/leaves/leaf-fields';
 import { MODE_NAMES } from '@/domain/presentation/field-labels';
 import { getEndTimestamp } from '@/domain/time/date-value';
+import { formatRentalTitle } from '@/domain/trips/trip-mode';
 import { HEADING_PRIORS, listHeadings } from '@/extraction/entities/headings';
 import { hasLabel } from '@/extraction/entities/labels';
 import { createUncertainField, type ExtractedDraft, type Extractor } from '@/extraction/extractor';
@@ -50,7 +51,7 @@ function createTitle(fields: TripFields): string | null {
   const origin = fields.originName ?? fields.originCode;
   const destination = fields.destinationName ?? fields.destinationCode;
   const number = fields.flightNumber ?? fields.serviceNumber;
-  if (providerName) return mode === 'stay' ? `Stay at ${providerName}` : `${providerName} car hire`;
+  if (providerName) return formatRentalTitle(fields);
   if (isRental(fields)) return destination && `${modeName} in ${destination}`;
   if (destination !== null) return `${origin ?? modeName} to ${destination}`;
   if (number !== null) return `${modeName} ${number}`;

@@ -55,6 +55,13 @@ describe('EditLeafScreen', () => {
     expect(await submitEditor()).toMatchObject([{ uncertainFields: [], editedFields: [] }]);
   });
 
+  it('clears an uncertain text with one tap', async () => {
+    const uncertainFields = [{ fieldName: 'venue', sourceText: null, alternatives: [] }];
+    await openEditor({ kind: 'event', fields: { venue: 'Learn more' }, uncertainFields });
+    await pressControl('Leave empty');
+    expect(await submitEditor()).toMatchObject([{ fields: { venue: null }, uncertainFields: [] }]);
+  });
+
   it('extracts another kind from the stored lines', async () => {
     await openEditor({ kind: 'note', lines: EVENT_LINES });
     await pressControl('Event');

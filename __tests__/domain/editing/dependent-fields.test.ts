@@ -50,6 +50,19 @@ describe('start date', () => {
     expect(end).toEqual(buildDate('2027-03-12T22:00', 'Asia/Tokyo'));
   });
 
+  it('passes a new zone to an arrival that has no airport', () => {
+    const fields = {
+      departAt: buildDate('2027-05-20T09:14'),
+      arriveAt: buildDate('2027-05-20T09:52'),
+    };
+    const { arriveAt } = changeField(
+      buildValues({ kind: 'trip', fields }),
+      'departAt',
+      buildDate('2027-05-20T09:14', 'Europe/Rome'),
+    );
+    expect(arriveAt).toEqual(buildDate('2027-05-20T09:52', 'Europe/Rome'));
+  });
+
   it('moves the boarding and arrival of a flight', () => {
     expect(changeField(FLIGHT, 'departAt', buildDate('2027-03-12T22:30'))).toEqual({
       boardingAt: buildDate('2027-03-12T21:50'),
@@ -123,6 +136,17 @@ describe('airport code', () => {
     expect(getDefaultDate('arriveAt', FLIGHT, TEST_TIME, FIELD_LOOKUPS).timeZone).toBe(
       'Europe/London',
     );
+  });
+});
+
+describe('provider name', () => {
+  it.each([
+    ['stay', 'Stay at Alder', 'Stay at Birch'],
+    ['car', 'Alder car hire', 'Birch car hire'],
+    ['stay', 'Honeymoon', undefined],
+  ] as const)('of a %s changes the title %j to %j', (mode, title, expectedTitle) => {
+    const values = buildValues({ kind: 'trip', title, fields: { mode, providerName: 'Alder' } });
+    expect(changeField(values, 'providerName', 'Birch').title).toBe(expectedTitle);
   });
 });
 
