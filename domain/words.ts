@@ -33,3 +33,8 @@ export function splitWords(text: string): string[] {
 export function normalizeWords(text: string): string {
   return splitWords(text).join(' ');
 }
+
+/** Returns the fraction of `nameWords` that are among `textWords`, or 0 when there are none. */
+export function computeMentionShare(nameWords: string[], textWords: readonly string[]): number {
+  return nameWords.filter((word) => textWords.includes(word)).length / (nameWords.length || 1);
+}

@@ -67,7 +67,7 @@ describe('backup screen on the free tier', () => {
     await pressControl('Encrypt and save');
   }
 
-  it('shares a backup of private leaves once the passphrase is confirmed', async () => {
+  it('shares a backup of sensitive leaves once the passphrase is confirmed', async () => {
     await savePrivateLeaf(TEST_PASSPHRASE, TEST_PASSPHRASE);
 
     await waitFor(() => expect(context.services.documents.sharedFiles).toHaveLength(1));
@@ -94,7 +94,7 @@ describe('backup screen on the free tier', () => {
     expect(await screen.findByText('1 leaf restored')).toBeOnTheScreen();
   });
 
-  it('says how to restore the private leaves that were skipped', async () => {
+  it('says how to restore the sensitive leaves that were skipped', async () => {
     await restorePrivateLeaf();
     await pressControl('Skip private leaves');
 

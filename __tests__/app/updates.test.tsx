@@ -34,7 +34,7 @@ test('confirming a match on the newer leaf opens the updated one, with undo', as
   expect(await screen.findByRole('button', { name: 'Undo this update' })).toBeOnTheScreen();
 });
 
-test('an event at the destination of a trip can join its twig in one tap', async () => {
+test('an event at the destination of a trip can join its trip group in one tap', async () => {
   await addLeaf(context, {
     kind: 'trip',
     fields: { destinationName: 'Boston', departAt: buildDate('2027-03-12') },

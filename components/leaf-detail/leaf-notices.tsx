@@ -7,7 +7,7 @@ import { RecognitionNotice } from '@/components/leaf-detail/recognition-notice';
 import { UncertainFieldCard } from '@/components/leaf-detail/uncertain-field-card';
 import { useRestoreLeaf } from '@/components/leaf/use-restore-leaf';
 import { NoticeBanner } from '@/components/ui/notice-banner';
-import { UpdateQuestions } from '@/components/updates/update-questions';
+import { SimilarLeafCards } from '@/components/updates/similar-leaf-cards';
 import { EVENT_LIST_FIELD } from '@/domain/editing/draft-list';
 import type { Leaf } from '@/domain/leaves/leaf';
 import { getLeafPeriod } from '@/domain/leaves/leaf-period';
@@ -58,7 +58,7 @@ export function LeafNotices({ leaf }: { leaf: Leaf }): ReactNode {
     <>
       {isArchived && <ArchivedNotice leaf={leaf} />}
       {leaf.recognitionFailureCount > 0 && <RecognitionNotice leafId={leaf.id} />}
-      {leaf.similarLeafIds.length > 0 && <UpdateQuestions leafId={leaf.id} />}
+      {leaf.similarLeafIds.length > 0 && <SimilarLeafCards leafId={leaf.id} />}
       {needsDate && <MissingDateNotice leaf={leaf} />}
       {leaf.uncertainFields.map((field) =>
         field.fieldName === EVENT_LIST_FIELD ? (

@@ -1,6 +1,6 @@
 import type { Leaf } from '@/domain/leaves/leaf';
 import type { PageProduct, StorePage } from '@/domain/price-watch/store-page';
-import { normalizeWords, splitWords } from '@/domain/words';
+import { computeMentionShare, normalizeWords, splitWords } from '@/domain/words';
 
 type LeafText = Pick<Leaf, 'title' | 'rawText'>;
 
@@ -17,9 +17,7 @@ export function isHomePageUrl(url: string): boolean {
 
 /** Returns the fraction of the words of `phrase` that `text` contains, or 0 if it has no words. */
 function computeWordCoverage(phrase: string, text: string): number {
-  const words = splitWords(phrase);
-  const textWords = new Set(splitWords(text));
-  return words.filter((word) => textWords.has(word)).length / Math.max(words.length, 1);
+  return computeMentionShare(splitWords(phrase), splitWords(text));
 }
 
 /** A screenshot can truncate the name, and the user can replace the title. */

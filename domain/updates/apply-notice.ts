@@ -28,7 +28,7 @@ const MAX_EARLY_DEPARTURE_MS = HOUR_MS;
 type TimeChange = Extract<NoticeChange, { type: 'time' }>;
 type ShiftChange = Extract<NoticeChange, { type: 'shift' }>;
 
-export interface NoticeContext {
+interface NoticeContext {
   notice: Notice;
   statedAt: number;
   /** The dates before any delay or extension. Null leaves the notice's shifts unapplied. */

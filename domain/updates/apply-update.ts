@@ -26,7 +26,7 @@ export function listRevisions(leaf: Leaf): Revision[] {
 export function setRevisions(leaf: Leaf, revisions: Revision[], now: number): Leaf {
   const { content, isCancelled } = resolveRevisions(revisions);
   const revisedLeaf = { ...leaf, ...content, revisions, cancelledAt: null };
-  // A plan that was already over when its cancellation was imported does not fall again.
+  // A plan that was archived before its cancellation was imported keeps its `archiveAt`.
   const archiveAt = Math.min(now, computeLeafSchedule(revisedLeaf).archiveAt ?? now);
   const result = {
     ...revisedLeaf,
@@ -53,8 +53,8 @@ export function applyUpdate(target: Leaf, source: Leaf, now: number): Leaf {
 }
 
 /**
- * Records the user's change from `previous` to `edited` as a revision, so that it outranks older
- * captures and gives way to newer ones. A change that set the revisions itself is left as it is.
+ * Records the user's change from `previous` to `edited` as a revision, so that it overrides older
+ * captures, but not newer ones. A change that set the revisions itself is left as it is.
  */
 export function recordEdit(previous: Leaf, edited: Leaf, now: number, notice?: Notice): Leaf {
   if (edited.revisions !== previous.revisions) return edited;

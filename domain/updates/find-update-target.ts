@@ -13,10 +13,9 @@ import { matchNotice } from '@/domain/updates/matching/notice-match';
 import { isSamePassenger } from '@/domain/updates/matching/passenger-match';
 import { matchPlans } from '@/domain/updates/matching/plan-match';
 import { isRebookedFrom } from '@/domain/updates/matching/rebooking-match';
-import { computeMentionShare } from '@/domain/updates/names';
 import { isCancellation } from '@/domain/updates/notice';
 import { sortRevisions } from '@/domain/updates/revision';
-import { splitWords } from '@/domain/words';
+import { computeMentionShare, splitWords } from '@/domain/words';
 
 /** A notice is more often captured before its plan than after it. */
 const NOTICE_LEAD_TIME_MS = 6 * HOUR_MS;

@@ -21,8 +21,3 @@ export function isShorterForm(name: string | null, fullName: string | null): boo
 export function isSameName(first: string | null, second: string | null): boolean {
   return isShorterForm(first, second) || isShorterForm(second, first);
 }
-
-/** Returns the fraction of `nameWords` that are among `textWords`, or 0 when there are none. */
-export function computeMentionShare(nameWords: string[], textWords: readonly string[]): number {
-  return nameWords.filter((word) => textWords.includes(word)).length / (nameWords.length || 1);
-}

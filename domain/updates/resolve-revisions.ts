@@ -23,7 +23,7 @@ const IDENTITY_FIELDS = [
   'trackingUrl',
 ];
 
-export interface ResolvedPlan {
+interface ResolvedPlan {
   content: LeafContent;
   isCancelled: boolean;
   /** The dates before any delay or extension. */

@@ -5,7 +5,7 @@ import {
   type UpdatePreview,
   type UpdateQuery,
 } from '@/workflows/updates/preview-update';
-import { listUpdateQuestions, type UpdateQuestion } from '@/workflows/updates/update-questions';
+import { listSimilarLeafViews, type SimilarLeafView } from '@/workflows/updates/similar-leaves';
 
 const updateApi = databaseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -14,11 +14,11 @@ const updateApi = databaseApi.injectEndpoints({
       serializeQueryArgs: ({ queryArgs }) => [queryArgs.screenshot.id, queryArgs.draft],
       providesTags: ['Database'],
     }),
-    listUpdateQuestions: build.query<UpdateQuestion[], string>({
-      queryFn: createQueryFn(listUpdateQuestions),
+    listSimilarLeafViews: build.query<SimilarLeafView[], string>({
+      queryFn: createQueryFn(listSimilarLeafViews),
       providesTags: ['Database'],
     }),
   }),
 });
 
-export const { usePreviewUpdateQuery, useListUpdateQuestionsQuery } = updateApi;
+export const { usePreviewUpdateQuery, useListSimilarLeafViewsQuery } = updateApi;

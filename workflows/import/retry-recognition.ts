@@ -13,7 +13,7 @@ import { selectUnreviewedDrafts } from '@/workflows/import/unsaved-drafts';
 import { requireLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';
 import { coalesceTask } from '@/workflows/task-runner';
 import { readWithSavedLeaves } from '@/workflows/updates/read-with-saved-leaves';
-import { closeQuestions } from '@/workflows/updates/update-questions';
+import { unlinkSimilarLeaves } from '@/workflows/updates/similar-leaves';
 import { commitChanges, type WorkflowContext } from '@/workflows/workflow-context';
 
 export interface RecognitionRetry {
@@ -43,7 +43,7 @@ async function replaceNote(
   note: Leaf,
   screenshot: Screenshot,
 ): Promise<string> {
-  await closeQuestions(transaction, note, context.services.clock.getTime());
+  await unlinkSimilarLeaves(transaction, note, context.services.clock.getTime());
   await deleteLeafRow(transaction, note.id);
   const allDrafts = await readWithSavedLeaves(transaction, screenshot, (part) =>
     readDrafts(context, part),

@@ -15,7 +15,7 @@ import type { DuplicateImport } from '@/workflows/import/prepare-import';
 import { linkScreenshot, requireLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';
 import { groupImportedLegs } from '@/workflows/trips/group-imported-legs';
 import { planImport, type IncomingLeaf, type ReviewedDraft } from '@/workflows/updates/plan-import';
-import { absorbLeaf, openQuestion } from '@/workflows/updates/update-questions';
+import { absorbLeaf, linkSimilarLeaves } from '@/workflows/updates/similar-leaves';
 import { commitChanges, getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
 export type { ReviewedDraft };
@@ -110,7 +110,7 @@ export async function writeImport(
       await absorbLeaf(transaction, absorbedLeaf, leaf.id, now);
       previousLeaves.delete(absorbedLeaf.id);
     }
-    if (similarLeaf !== null) await openQuestion(transaction, [leaf.id, similarLeaf.id], now);
+    if (similarLeaf !== null) await linkSimilarLeaves(transaction, [leaf.id, similarLeaf.id], now);
     await linkScreenshot(transaction, leaf.id, screenshot, now);
     await insertUserAction(transaction, { type: 'import', leaf, performedAt: now });
     linkedLeafIds.add(leaf.id);

@@ -8,7 +8,7 @@ import { detachFromDeletedBranch, linkScreenshot, writeLeaf } from '@/workflows/
 import type { DeletedLeaf } from '@/workflows/process-state';
 import { deleteTemporaryFiles } from '@/workflows/temporary-files';
 import { persistTripGroupName } from '@/workflows/trips/trip-groups';
-import { closeQuestions } from '@/workflows/updates/update-questions';
+import { unlinkSimilarLeaves } from '@/workflows/updates/similar-leaves';
 import { commitChanges, type WorkflowContext } from '@/workflows/workflow-context';
 
 const UNDO_TIMEOUT_MS = MINUTE_MS;
@@ -21,7 +21,7 @@ export async function deleteLeaves(context: WorkflowContext, leafIds: string[]):
     const screenshotsByLeafId = await listScreenshotsByLeafId(transaction, leafIds);
     for (const leaf of leaves) {
       await persistTripGroupName(context, transaction, leaf);
-      await closeQuestions(transaction, leaf, now);
+      await unlinkSimilarLeaves(transaction, leaf, now);
     }
     await deleteLeafRows(transaction, leafIds);
     await deleteUnusedScreenshots(transaction, [...screenshotsByLeafId.values()].flat(), now);

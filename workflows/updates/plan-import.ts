@@ -25,16 +25,16 @@ export interface IncomingLeaf {
   leaf: Leaf;
 }
 
-export interface ImportPlan extends UpdatePlan {
+interface ImportPlan extends UpdatePlan {
   /** The leaf that is updated, as it was. */
   target: Leaf | null;
   /** Every leaf that the user can choose to update, the best first. */
   matches: Leaf[];
-  /** The likely match that an import without review leaves as a question. */
+  /** The likely match that an import without review stores in `similarLeafIds`. */
   similarLeaf: Leaf | null;
 }
 
-export interface PlanOptions {
+interface PlanOptions {
   /** False for automatic and bulk import, which update a leaf only by an identifier. */
   isReviewed: boolean;
   /** The leaves that already hold this screenshot. */
@@ -102,7 +102,7 @@ export async function planImport(
   const target = draft.targetLeafId
     ? await findLeaf(connection, draft.targetLeafId)
     : chooseTarget(matches, draft, options.isReviewed);
-  const isOpenQuestion =
+  const isUnconfirmedMatch =
     target === null && draft.targetLeafId === undefined && matches.at(0)?.confidence === 'likely';
   const plan = planUpdate(candidates, leaf, target, now, matches);
   return {
@@ -111,6 +111,6 @@ export async function planImport(
     leaf: storedLeaves.reduce((result, other) => cancelIfReplaced(result, other, now), plan.leaf),
     target,
     matches: matches.map((match) => match.leaf),
-    similarLeaf: isOpenQuestion ? matches[0].leaf : null,
+    similarLeaf: isUnconfirmedMatch ? matches[0].leaf : null,
   };
 }

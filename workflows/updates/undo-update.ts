@@ -8,7 +8,7 @@ import { getReadingOrderText } from '@/extraction/extract-drafts';
 import type { SqlConnection } from '@/services/sql-connection';
 import { authorizeLeafOnAnyTier } from '@/workflows/leaves/leaf-authorization';
 import { writeLeaf } from '@/workflows/leaves/write-leaf';
-import { closeQuestions } from '@/workflows/updates/update-questions';
+import { unlinkSimilarLeaves } from '@/workflows/updates/similar-leaves';
 import { commitChanges, type WorkflowContext } from '@/workflows/workflow-context';
 
 /** True for the leg that a rebooking added, while nothing else is known about it. */
@@ -28,7 +28,7 @@ async function removeScreenshot(
   const screenshots = await listLeafScreenshots(transaction, leaf.id);
   const screenshot = screenshots.find((candidate) => candidate.imagePath === imagePath);
   if (leaf.imagePath === imagePath) {
-    await closeQuestions(transaction, leaf, now);
+    await unlinkSimilarLeaves(transaction, leaf, now);
     await deleteLeafRow(transaction, leaf.id);
   } else {
     if (screenshot) await detachScreenshot(transaction, leaf.id, screenshot.id);

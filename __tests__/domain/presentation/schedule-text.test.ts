@@ -77,7 +77,7 @@ describe('describeDraftSchedule', () => {
       'It ripens a day ahead and falls after the last one.',
     ],
     [
-      'an endless weekly event',
+      'a weekly event without a last date',
       { kind: 'event', fields: weeklyFields },
       'Ripens on Mon, Mar 15 at 6:00 PM. Stays until you let it fall.',
       'It does not fall by itself.',

@@ -120,7 +120,7 @@ describe('mergePrivacy', () => {
   });
 });
 
-describe('a leaf that the user marked as not private', () => {
+describe('a leaf that the user marked as not sensitive', () => {
   const leaf = buildLeaf({ kind: 'note', rawText: WIFI_TEXT, fields: { text: WIFI_TEXT } });
   const appendText = (text: string) =>
     editLeaf(leaf, { fields: { ...leaf.fields, text: `${WIFI_TEXT}\n${text}` } });

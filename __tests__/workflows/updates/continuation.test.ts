@@ -48,7 +48,7 @@ test('a part captured more than two minutes later is another leaf', async () => 
   expect(await listAllLeaves(context)).toHaveLength(2);
 });
 
-test('a private leaf is not continued, so its text reaches no new leaf', async () => {
+test('a sensitive leaf is not continued, so its text reaches no new leaf', async () => {
   await importPart(0);
   const [{ id }] = await listAllLeaves(context);
   await setLeafPrivacy(context, id, { isSensitive: true, visibleLabel: null });

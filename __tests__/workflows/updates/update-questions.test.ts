@@ -4,7 +4,7 @@ import { buildDate } from '@/test/leaf-builders';
 import { buildChat, importScreen, listAllLeaves } from '@/test/update-builders';
 import { deleteLeaves } from '@/workflows/leaves/delete-leaf';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
-import { keepBothLeaves, mergeSimilarLeaves } from '@/workflows/updates/update-questions';
+import { keepBothLeaves, mergeSimilarLeaves } from '@/workflows/updates/similar-leaves';
 
 const MOVE = buildChat('Wren', 'Can we move dinner to Saturday? Same time', '> Sure');
 const MOVED_DINNER = { fields: { start: buildDate('2027-03-13T20:00'), venue: 'Osteria Nove' } };

@@ -15,7 +15,7 @@ const LABELLED_REFERENCE =
 
 /**
  * - `certain`: an identifier decides, so every import applies it.
- * - `likely`: the import sheet suggests it, and an import without review leaves a question.
+ * - `likely`: the import sheet suggests it, and other imports store it in `similarLeafIds`.
  * - `possible`: the import sheet offers it, but suggests keeping both.
  */
 export const CONFIDENCES = ['certain', 'likely', 'possible'] as const;

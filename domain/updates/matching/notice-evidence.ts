@@ -13,10 +13,10 @@ import {
   type Agreement,
 } from '@/domain/updates/matching/match';
 import { compareEndpoints } from '@/domain/updates/matching/plan-match';
-import { computeMentionShare, listNameWords } from '@/domain/updates/names';
+import { listNameWords } from '@/domain/updates/names';
 import { isSameIdentifier, type Notice, type PartialDate } from '@/domain/updates/notice';
 import type { Revision } from '@/domain/updates/revision';
-import { splitWords } from '@/domain/words';
+import { computeMentionShare, splitWords } from '@/domain/words';
 
 /** A notice, with the leaf that was read from its screenshot. */
 export interface NoticeSource {

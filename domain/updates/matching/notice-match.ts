@@ -17,14 +17,9 @@ import {
   type NoticeSource,
 } from '@/domain/updates/matching/notice-evidence';
 import { computeTitleShare, isVenueMentioned } from '@/domain/updates/matching/plan-match';
-import {
-  computeMentionShare,
-  isSameName,
-  isShorterForm,
-  listNameWords,
-} from '@/domain/updates/names';
+import { isSameName, isShorterForm, listNameWords } from '@/domain/updates/names';
 import { getFieldValue } from '@/domain/updates/plan-fields';
-import { splitWords } from '@/domain/words';
+import { computeMentionShare, splitWords } from '@/domain/words';
 
 type Trip = LeafOfKind<'trip'>;
 

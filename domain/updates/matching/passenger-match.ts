@@ -49,7 +49,7 @@ function listNameCompletions({ fields, rawText }: Trip): string[] {
   return textWords.filter((word) => stems.some((stem) => word.startsWith(stem)));
 }
 
-/** Compares two leaves of one departure. In doubt, two seats are two passengers. */
+/** Compares two leaves of one departure. Without other evidence, two seats are two passengers. */
 export function isSamePassenger(first: Trip, second: Trip): boolean {
   const [fields, otherFields] = [first.fields, second.fields];
   const name = compareTexts(fields.passengerName, otherFields.passengerName, isCompatibleName);

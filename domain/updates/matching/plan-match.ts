@@ -18,13 +18,8 @@ import {
   type Match,
 } from '@/domain/updates/matching/match';
 import { isDateAssumed } from '@/domain/updates/merge-content';
-import {
-  computeMentionShare,
-  isSameName,
-  isShorterForm,
-  listNameWords,
-} from '@/domain/updates/names';
-import { splitWords } from '@/domain/words';
+import { isSameName, isShorterForm, listNameWords } from '@/domain/updates/names';
+import { computeMentionShare, splitWords } from '@/domain/words';
 
 type Trip = LeafOfKind<'trip'>;
 type Event = LeafOfKind<'event'>;

@@ -12,13 +12,13 @@ import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
 import { linkScreenshot, requireLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';
 import { commitChanges, getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
-export interface UpdateQuestion {
+export interface SimilarLeafView {
   otherLeaf: LeafSummary;
   /** What merging changes in the older of the two. Empty when either is redacted. */
   changeTexts: string[];
 }
 
-function removeQuestion(leaf: Leaf, otherLeafId: string): Leaf {
+function removeSimilarLeafId(leaf: Leaf, otherLeafId: string): Leaf {
   return { ...leaf, similarLeafIds: leaf.similarLeafIds.filter((id) => id !== otherLeafId) };
 }
 
@@ -31,8 +31,8 @@ function sortByCapture(first: Leaf, second: Leaf): [older: Leaf, newer: Leaf] {
   return first.capturedAt <= second.capturedAt ? [first, second] : [second, first];
 }
 
-/** Asks on both leaves whether they are the same plan. */
-export async function openQuestion(
+/** Adds each of `leafIds` to the other's `similarLeafIds`. */
+export async function linkSimilarLeaves(
   transaction: SqlConnection,
   leafIds: [string, string],
   now: number,
@@ -47,14 +47,14 @@ export async function openQuestion(
   }
 }
 
-/** Withdraws the questions that other leaves ask about `leaf`, which is being removed. */
-export async function closeQuestions(
+/** Removes `leaf`, which is being deleted, from the `similarLeafIds` of other leaves. */
+export async function unlinkSimilarLeaves(
   transaction: SqlConnection,
   leaf: Leaf,
   now: number,
 ): Promise<void> {
   for (const other of await listSimilarLeaves(transaction, leaf)) {
-    await writeLeaf(transaction, removeQuestion(other, leaf.id), now);
+    await writeLeaf(transaction, removeSimilarLeafId(other, leaf.id), now);
   }
 }
 
@@ -66,16 +66,16 @@ export async function absorbLeaf(
   now: number,
 ): Promise<void> {
   const screenshots = await listLeafScreenshots(transaction, leaf.id);
-  await closeQuestions(transaction, leaf, now);
+  await unlinkSimilarLeaves(transaction, leaf, now);
   for (const screenshot of screenshots)
     await linkScreenshot(transaction, targetId, screenshot, now);
   await deleteLeafRow(transaction, leaf.id);
 }
 
-export async function listUpdateQuestions(
+export async function listSimilarLeafViews(
   context: WorkflowContext,
   leafId: string,
-): Promise<UpdateQuestion[]> {
+): Promise<SimilarLeafView[]> {
   const time = getTimeContext(context);
   const leaf = await findLeaf(context.database, leafId);
   if (leaf === null) return [];
@@ -90,7 +90,7 @@ export async function listUpdateQuestions(
   });
 }
 
-/** Answers a question with "Keep both". */
+/** Unlinks two similar leaves without merging them. */
 export function keepBothLeaves(
   context: WorkflowContext,
   leafId: string,
@@ -99,18 +99,18 @@ export function keepBothLeaves(
   return commitChanges(context, async (transaction, now) => {
     await writeLeaf(
       transaction,
-      removeQuestion(await requireLeaf(transaction, leafId), otherLeafId),
+      removeSimilarLeafId(await requireLeaf(transaction, leafId), otherLeafId),
       now,
     );
     await writeLeaf(
       transaction,
-      removeQuestion(await requireLeaf(transaction, otherLeafId), leafId),
+      removeSimilarLeafId(await requireLeaf(transaction, otherLeafId), leafId),
       now,
     );
   });
 }
 
-/** Answers a question by updating the older leaf from the newer. Returns the id of the older. */
+/** Updates the older leaf from the newer one, which it deletes. Returns the id of the older. */
 export async function mergeSimilarLeaves(
   context: WorkflowContext,
   leafId: string,

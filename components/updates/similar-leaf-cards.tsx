@@ -10,14 +10,14 @@ import { joinTextParts } from '@/domain/presentation/text-format';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useWorkflow } from '@/hooks/use-workflow';
-import { useListUpdateQuestionsQuery } from '@/store/api/update-api';
-import { keepBothLeaves, mergeSimilarLeaves } from '@/workflows/updates/update-questions';
+import { useListSimilarLeafViewsQuery } from '@/store/api/update-api';
+import { keepBothLeaves, mergeSimilarLeaves } from '@/workflows/updates/similar-leaves';
 
 /** Asks whether the leaf is the same plan as each leaf that an import without review found similar. */
-export function UpdateQuestions({ leafId }: { leafId: string }): ReactNode {
+export function SimilarLeafCards({ leafId }: { leafId: string }): ReactNode {
   const time = useCurrentTime();
   const navigation = useAppNavigation();
-  const { currentData: questions = [] } = useListUpdateQuestionsQuery(leafId);
+  const { currentData: similarLeaves = [] } = useListSimilarLeafViewsQuery(leafId);
   const runMerge = useWorkflow(mergeSimilarLeaves);
   const [keepBoth] = useAction(useWorkflow(keepBothLeaves));
   const [mergeLeaves] = useAction(async (otherLeafId: string) => {
@@ -28,7 +28,7 @@ export function UpdateQuestions({ leafId }: { leafId: string }): ReactNode {
     showToast({ message: 'They’re one leaf now' });
   });
 
-  return questions.map(({ otherLeaf, changeTexts }) => (
+  return similarLeaves.map(({ otherLeaf, changeTexts }) => (
     <CheckCard
       key={otherLeaf.id}
       title={`Is this the same plan as “${otherLeaf.title}”?`}
