@@ -81,6 +81,10 @@ const isRepetition: ExclusionRule = (document, times, index) => {
   return others.some((other) => other.value === value);
 };
 
+/** "Be there by 21:30", "Cancel before 22:00". */
+const isDeadline: ExclusionRule = (document, times, index) =>
+  findContext(document, times[index], 1).includes('limit');
+
 /** A clock over the content, or the time at which a message was sent or a pass was saved. */
 const isTimestamp: ExclusionRule = ({ flights, locations, days, dateContext }, times, index) => {
   const [time, { date }] = [times[index], times[index].phrase];
@@ -152,7 +156,7 @@ function listLegTimes(document: TripDocument): ScheduleEntity[] {
   );
   // A status page prints the timetable's times as well as the revised ones.
   const replaced = [...former, ...(revised.length >= timetable.length ? timetable : [])];
-  return [isRepetition, isTimestamp, isDuration, isIntermediateStop].reduce(
+  return [isRepetition, isDeadline, isTimestamp, isDuration, isIntermediateStop].reduce(
     (remaining, isExcluded) =>
       remaining.filter(({ role }, index) => role || !isExcluded(document, remaining, index)),
     times.filter((time) => !replaced.includes(time) || revised.includes(time) || time.isRangeEnd),

@@ -21,6 +21,7 @@ import {
   listOnRow,
   sortEntities,
 } from '@/extraction/extractors/trip/position';
+import { findLineAbove } from '@/extraction/layout/neighbors';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import type { LabelRole } from '@/extraction/lexicon/labels';
 import { CLOCK_TIME } from '@/extraction/parsers/dates/clock-time';
@@ -69,8 +70,8 @@ const COMPACT_DATE = /\b[0-3]\d[adfjmnos0]\w[a-z](?:\d\d)?\b/i;
 const LABELLED_NUMBER = /\b(?:terminal|gate|seat|platform|coach|car|zone):? \d+\b(?![:./]\d)/gi;
 
 /** Digits alone are a time before "H", after a label, or in a reservation system's "BA 178 12MAR JFKLHR 2130". */
-function isTime({ dates }: ScreenDocument, number: Entity, hasFlight: boolean): boolean {
-  const { text } = number.paragraph;
+function isTime(document: ScreenDocument, number: Entity, hasFlight: boolean): boolean {
+  const [{ dates }, { text }] = [document, number.paragraph];
   const day = dates.find((phrase) => phrase.date && isOverlapping(phrase, number));
   if (day && (day.index === number.index || day.date?.startsWith(number.text))) return false;
   if (/\D/.test(number.text))
@@ -78,7 +79,15 @@ function isTime({ dates }: ScreenDocument, number: Entity, hasFlight: boolean): 
       ({ text: date, line }) => line.rowIndex > MAX_CLOCK_ROW_INDEX && /\d:\d\d/.test(date),
     );
   if (/^(?:h|-\d{4} ?h(?:rs)?)\b/i.test(getTextAfter(text, number))) return true;
-  const isLabelled = hasDirectLabel(number, 'departure', 'arrival', 'boarding');
+  const dateAbove = dates.find(
+    ({ line, time }) => !time && line === findLineAbove(document, number.line),
+  );
+  const isLabelled = hasDirectLabel(
+    number.label ? number : (dateAbove ?? number),
+    'departure',
+    'arrival',
+    'boarding',
+  );
   if (isLabelled && (number.label?.position === 'inline' || text === number.text)) return true;
   const isCompact = COMPACT_RANGE.test(text) || COMPACT_DATE.test(text.slice(0, number.index));
   return hasFlight && isCompact && !/\d:\d\d/.test(text);

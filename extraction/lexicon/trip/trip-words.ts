@@ -66,6 +66,7 @@ export const CONTEXT_WORDS = createLexicon({
   nonEndpoint: `via, layover, stopover, stop(s)/layover/stopover/change/connection/transfer/planes in/at, air, dear,
     hi, hello, mr, mrs, ms, miss, hotel(s)/weather/car(s)/registered in`,
   revised: 'new, now, estimated, expected, actual, revised, delayed, rescheduled',
+  limit: 'by, before',
   timetable: 'scheduled, sched, planned',
   former: `was, instead of, original, originally, previous, previously, old,
     changed/moved/delayed/rescheduled/retimed from`,

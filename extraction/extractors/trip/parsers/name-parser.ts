@@ -47,9 +47,12 @@ export function parsePassengerName(printedText: string): string | null {
 }
 
 function isJoined(paragraph: Paragraph, previous: Token, token: Token): boolean {
-  const { text, left } = paragraph;
-  // The cells of a right-hand column can be read as one wrapped paragraph.
-  if (left > MAX_MARGIN && locateOffset(paragraph, token.index).lineOffset === 0) return false;
+  const { text, left, lines } = paragraph;
+  const { line, lineOffset } = locateOffset(paragraph, token.index);
+  // The cells of a right-hand column, or a name over a route, can be read as one wrapped paragraph.
+  const isRouteUnderName = (): boolean =>
+    / to /i.test(line.text) && !splitWords(lines[0].text).some(isTicketWord);
+  if (lineOffset === 0 && (left > MAX_MARGIN || isRouteUnderName())) return false;
   const gap = text.slice(previous.endIndex, token.index);
   const isCodePair = /^[A-Z]{3,4}-[A-Z]{3,4}$/.test(text.slice(previous.index, token.endIndex));
   return (NAME_GAP.test(gap) && !isCodePair) || (gap === '. ' && ABBREVIATION.test(previous.word));
