@@ -150,6 +150,9 @@ function computeKindFeatures(screenDocument: ScreenDocument): Features {
       document.flightNumbers.length > 0 || (hasCodeRoute && !!outlines[0].flight.selected),
     hasCodeRoute,
     hasNamedRoute: hasRoute && !hasCodeRoute,
+    hasTimedLeg:
+      !document.isModeUncertain &&
+      outlines.some(({ times, route }) => times.selected?.end && route.selected?.destination),
     // A timetable offers one route at several times.
     hasAlternativeDepartures:
       hasRepeatedRoute || outlines.some(({ startRows }) => startRows.length > 2),

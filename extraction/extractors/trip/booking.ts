@@ -94,8 +94,7 @@ function computeReferenceFeatures(
     hasTicketLabel,
     isFlightTicketNumber:
       hasTicketLabel &&
-      (document.mode === 'flight' || document.isModeUncertain) &&
-      /^[\d -]{10,}$/.test(text),
+      (document.mode === 'flight' ? /^[\d -]{10,}$/ : /^\d{3}-\d{10}$/).test(text),
     followsIssuer: ISSUER_PREFIX.test(getTextBefore(paragraph.text, entity)),
     isLocator: !isWordLike && /^(?=.*[a-z])\w{6}$/i.test(text),
     isWordLike: isWordLike && (text.length === 6 ? 1 : 3),

@@ -53,8 +53,8 @@ export const MODE_WORDS = createLexicon({
   car: `${CAR_HIRE_COMPANIES}, car hire/rental, hire/rental car, rent a car, or similar, rental(s), vehicle,
     mileage, drop off, pickup return, mietwagen, oder ahnlich, location de voiture, ou similaire, alquiler, o similar,
     noleggio, aluguer, huurauto`,
-  decisive: `ferry, flight(s), train(s), bus, check out, car hire/rental, hire/rental car, or similar, amtrak,
-    eurostar, flixbus, greyhound, national express`,
+  decisive: `ferry, ferries, flight(s), train(s), bus, check out, car hire/rental, hire/rental car, or similar, amtrak,
+    eurostar, flixbus, greyhound, national express, trenitalia, sncf, renfe`,
 });
 
 /** What the words just before a value say about it. They are too common to be labels on other screens. */

@@ -92,3 +92,20 @@ it('keeps the return leg when the stations of each leg are merged into one line'
     { fields: { departAt: { date: '2027-03-14', time: '17:20' } } },
   ]);
 });
+
+it('gives no leg for two deadlines', () => {
+  const input = createInputFromText(`Your bus ticket
+    20 May 2027
+    09:14 | Leeds
+    11:40 | Nottingham
+    Be there by 08:55. Cancel before 22:00.
+    Help | Support`);
+
+  expect(extractDraftsAsKind(input, 'trip')).toMatchObject([{ title: 'Leeds to Nottingham' }]);
+});
+
+it('keeps a name over the route out of the origin', () => {
+  const { title } = extractTrip(`Alexandra Featherstonehaugh\n+ Leeds to Nottingham\n${SCHEDULE}`);
+
+  expect(title).toBe('Leeds to Nottingham');
+});
