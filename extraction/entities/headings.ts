@@ -2,9 +2,9 @@ import { MAX_TITLE_LENGTH } from '@/domain/leaves/draft';
 import {
   getAlignmentOffset,
   getCenterY,
+  getDistance,
   getHeight,
   getSizeRatio,
-  getVerticalGap,
 } from '@/extraction/layout/box';
 import { getCharacterWidth, joinText, measureBodyText } from '@/extraction/layout/rows';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
@@ -21,7 +21,9 @@ import type { Features } from '@/extraction/ranking/rank-candidates';
 
 /** A long page has its title among the largest of its paragraphs. */
 const MAX_HEADING_COUNT = 40;
-const MAX_STACK_SIZE_RATIO = { body: 1.15, display: 2 };
+const MAX_STACK_SIZE_RATIO = { body: 1.15, display: 2, poster: 1.6 };
+const MAX_STACK_GAP_IN_LINE_HEIGHTS = 1.35;
+const MIN_POSTER_SIZE = 1.7;
 const MAX_SMALL_PRINT_SIZE = 0.85;
 const MIN_DISPLAY_SIZE = 1.2;
 const MIN_HEADING_LENGTH = 4;
@@ -31,7 +33,7 @@ const PRONOUNCEABLE_WORD = /^(?=.*[aeiouy])(?!.*(?:(.)\1\1|[^aeiouy]{5})).{3,}$|
 const STRAY_SYMBOL = /[©¢¥§=~_\\[\]{}<>«»]|^\(/;
 const LINK_OR_EMAIL = /^\S*(?:[/@]|\.[a-z]{2,})\S*$|https?:|www\.|\.com\b(?!\))/i;
 const HANDLE_LIKE_WORD = /^[\w.]{10,}$/;
-const OPEN_ENDING = /(?:[:&+-]|\b(?:the|an?|of|for|and|with|in|to|from))$/i;
+const OPEN_ENDING = /(?:[:&+-]|\b(?:the|an?|of|for|and|with|in|on|to|from))$/i;
 
 /** The features that every title decision shares. A decision adds those of its own kind. */
 export const HEADING_PRIORS = {
@@ -70,6 +72,11 @@ export function measureWordShare(text: string, tokens: readonly Token[]): number
   return words.reduce((sum, { word }) => sum + word.length + 1, 0) / (text.length + 1);
 }
 
+/** Returns the share of `tokens` that are in the labels of buttons, tabs and sections. */
+export function measureControlShare(tokens: readonly Token[]): number {
+  return 1 - removeTerms(CONTROLS, tokens).length / tokens.length;
+}
+
 /** True for text such as "Event details" or "Get tickets", which has only an interface's words. */
 export function isControlText(tokens: readonly Token[]): boolean {
   const otherTokens = removeTerms(CONTROLS, tokens);
@@ -84,15 +91,24 @@ function measureSize({ lines: [line] }: Paragraph, bodyCharacterWidth: number): 
 }
 
 function isStacked(upper: Paragraph, lower: Paragraph, sizes: Map<Paragraph, number>): boolean {
-  const lineHeight = Math.min(getHeight(upper.lines[0]), getHeight(lower.lines[0]));
-  if (lower.top < getCenterY(upper) || getVerticalGap(upper, lower) > 1.2 * lineHeight)
-    return false;
+  const lineHeight = Math.sqrt(getHeight(upper.lines[0]) * getHeight(lower.lines[0]));
+  if (getDistance(upper, lower) > MAX_STACK_GAP_IN_LINE_HEIGHTS * lineHeight) return false;
   const [upperSize = 1, lowerSize = 1] = [sizes.get(upper), sizes.get(lower)];
+  // A poster can stagger or overlap the words of its name.
+  if (
+    Math.min(upperSize, lowerSize) >= MIN_POSTER_SIZE &&
+    getSizeRatio(upperSize, lowerSize) < MAX_STACK_SIZE_RATIO.poster
+  )
+    return true;
   const isDisplayType = Math.min(upperSize, lowerSize) >= MIN_DISPLAY_SIZE;
+  const isSameHeading = isDisplayType
+    ? getSizeRatio(upperSize, lowerSize) < MAX_STACK_SIZE_RATIO.display
+    : OPEN_ENDING.test(upper.text) &&
+      (lowerSize >= MIN_DISPLAY_SIZE ||
+        (upper.tokens.length > 2 &&
+          getSizeRatio(upperSize, lowerSize) < MAX_STACK_SIZE_RATIO.body));
   return (
-    (isDisplayType || OPEN_ENDING.test(upper.text)) &&
-    getSizeRatio(upperSize, lowerSize) < MAX_STACK_SIZE_RATIO[isDisplayType ? 'display' : 'body'] &&
-    getAlignmentOffset(upper, lower) < lineHeight
+    isSameHeading && lower.top > getCenterY(upper) && getAlignmentOffset(upper, lower) < lineHeight
   );
 }
 
@@ -139,7 +155,10 @@ function measureLargestParagraphs({ lines, paragraphs }: ScreenDocument): Map<Pa
 }
 
 /** Returns the candidates for a title: each paragraph with a word, and each stack of them. */
-export function listHeadings(document: ScreenDocument): Heading[] {
+export function listHeadings(
+  document: ScreenDocument,
+  canStack: (paragraph: Paragraph) => boolean = () => true,
+): Heading[] {
   const sizes = measureLargestParagraphs(document);
   const nameSizes = new Map(
     [...sizes].filter(
@@ -147,7 +166,7 @@ export function listHeadings(document: ScreenDocument): Heading[] {
         measureDateShare(document, paragraph) < 0.5 && !paragraph.lines[0].interfaceRole,
     ),
   );
-  const stacks = groupStacks(nameSizes);
+  const stacks = groupStacks(new Map([...nameSizes].filter(([paragraph]) => canStack(paragraph))));
   const stackedParagraphs = new Set(stacks.flat());
   const largestSize = Math.max(
     1,

@@ -48,9 +48,8 @@ function getOpenRoles(paragraph: Paragraph, terms: Term<LabelRole>[]): LabelRole
   // "Rex Cinema" ends with a label's word, but is a name.
   const hasName = tokens.some(({ index, word }) => index < terms[0].index && word.length > 2);
   const roles = (isShort ? terms : [lastTerm]).flatMap(({ categories }) => categories);
-  return hasName && !text.endsWith(':')
-    ? roles.filter((role) => !NAME_ROLES.includes(role))
-    : roles;
+  const nameRoles = hasName && !text.endsWith(':') ? [] : lastTerm.categories;
+  return roles.filter((role) => !NAME_ROLES.includes(role) || nameRoles.includes(role));
 }
 
 function isLabelAlone({ text }: TextLine): boolean {

@@ -14,8 +14,11 @@ const MAX_NAME_COUNT = 250;
 
 const SENTENCE_END = /(?<!\b(?:[a-z]|st|dr|mt|ft|co|no))\.(?= |$)|\.{2,}|[!?;]/;
 const SEPARATOR = createGlobalPattern(
-  composePattern`${MASK}+|${SENTENCE_END}|[·•|★«»()📍]| [-/*il] | and(?= the )|(?:^| )@|:(?= |$)`,
+  composePattern`${MASK}+|${SENTENCE_END}|[·•|★«»()📍]| [-/*il] | ?:-| and(?= the )|(?:^| )@|:(?= |$)`,
 );
+
+/** In "UP Diliman", the first word is no preposition. */
+const INITIALS = /^(?!OK)[A-Z]{2} [A-Z][a-z]/;
 
 type NameCue = (typeof NAME_CUES.categories)[number];
 
@@ -66,11 +69,11 @@ function trimTokens(tokens: Token[]): Token[] {
   if (first === undefined || last === undefined) return tokens;
   if (/^(?:and|of|the|at|in|on|from|for|to)$/.test(last.word))
     return trimTokens(tokens.slice(0, -1));
-  const isIcon = /^[oq09]$/.test(first.word) && tokens[1]?.index === first.endIndex + 1;
+  const isIcon = /^[oq019]$/.test(first.word) && tokens[1]?.index === first.endIndex + 1;
   return isIcon || /^(?:and|of|at|in|on)$/.test(first.word) ? trimTokens(tokens.slice(1)) : tokens;
 }
 
-function canBeName(tokens: Token[]): boolean {
+function canBeName(text: string, tokens: Token[]): boolean {
   const hasNameWord = tokens.some(
     (token) =>
       !isNumberToken(token) && !NON_NAME_WORDS.has(token.word) && !FUNCTION_WORDS.has(token.word),
@@ -80,8 +83,10 @@ function canBeName(tokens: Token[]): boolean {
     hasNameWord &&
     tokens[0].word.length > 1 &&
     FUNCTION_WORDS.has(tokens[0].word) &&
-    !/^(?:my|our)$/.test(tokens[0].word);
-  return !isClause && length >= NAME_LENGTH.min && length <= NAME_LENGTH.max;
+    !/^(?:my|our)$/.test(tokens[0].word) &&
+    !INITIALS.test(text.slice(tokens[0].index));
+  const hasVerb = tokens.some(({ word }) => /^(?:is|are|was|were)$/.test(word));
+  return !isClause && !hasVerb && length >= NAME_LENGTH.min && length <= NAME_LENGTH.max;
 }
 
 /** Only some kinds need names, so `findEntities` leaves them out. */
@@ -114,7 +119,7 @@ export function findNames(document: ScreenDocument): NameEntity[] {
       const runs = splitRuns(text, phrase).filter(({ length }) => length < phrase.length);
       return [phrase, ...runs].flatMap((group) => {
         const tokens = trimTokens(group);
-        return canBeName(tokens) ? createName(tokens, group === phrase) : [];
+        return canBeName(text, tokens) ? createName(tokens, group === phrase) : [];
       });
     });
   });

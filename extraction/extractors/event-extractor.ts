@@ -2,6 +2,7 @@ import { createFields } from '@/domain/leaves/leaf-fields';
 import { composePattern } from '@/domain/pattern';
 import { findTimeZoneInText } from '@/domain/time/city-search';
 import { createDateValue } from '@/domain/time/date-value';
+import { splitWords } from '@/domain/words';
 import { findNames } from '@/extraction/entities/names';
 import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
 import { parseCalendarBarcode } from '@/extraction/extractors/event/calendar-barcode';
@@ -13,11 +14,14 @@ import { listDateMentions, type DateMention } from '@/extraction/extractors/even
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import { splitEventRows } from '@/extraction/extractors/event/event-rows';
 import { resolveEventSchedule } from '@/extraction/extractors/event/event-schedule';
-import { rankTitles } from '@/extraction/extractors/event/event-title';
+import { estimateTitle, rankTitles } from '@/extraction/extractors/event/event-title';
 import { findEventWords } from '@/extraction/extractors/event/event-words';
+import { findGarbledDates } from '@/extraction/extractors/event/garbled-dates';
 import { findPagePlan } from '@/extraction/extractors/event/page-plan';
+import { listPrintedTitles } from '@/extraction/extractors/event/printed-titles';
 import { rankAddresses, rankVenues } from '@/extraction/extractors/event/venue';
 import { findRepeatWeekdays, findWeeklyFields } from '@/extraction/extractors/event/weekly-rule';
+import { getSizeRatio } from '@/extraction/layout/box';
 import { selectRegion } from '@/extraction/layout/document-region';
 import { findDocumentLinks } from '@/extraction/layout/page-link';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
@@ -29,9 +33,11 @@ import {
 import { MEETING_HOSTS, OTHER_EVENTS_HEADING } from '@/extraction/lexicon/event-words';
 import { parseCoordinates } from '@/extraction/parsers/coordinates-parser';
 import { findLinks, getHostName } from '@/extraction/parsers/link-parser';
-import type { Features } from '@/extraction/ranking/rank-candidates';
-import { createReviewHints } from '@/extraction/ranking/review-hints';
+import type { Features, Ranking } from '@/extraction/ranking/rank-candidates';
+import { createReviewHints, type FieldCandidate } from '@/extraction/ranking/review-hints';
 
+const MAX_COMPARED_VALUE_COUNT = 12;
+const MAX_SIMILAR_LENGTH_RATIO = 1.4;
 const CANCELLATION_NOTICE = composePattern`^\W*cancell?ed\W*$|${CANCELLATION_STATEMENT}`;
 
 /** Leaves out a closing section that advertises other events. */
@@ -40,12 +46,6 @@ function selectOwnContent(document: ScreenDocument): ScreenDocument {
     ({ text, index }) => index > 1 && text.search(OTHER_EVENTS_HEADING) === 0,
   );
   return heading ? selectRegion(document, -Infinity, heading.top) : document;
-}
-
-function findPlan(document: ScreenDocument, mentions: DateMention[]): EventPlan {
-  return isConversation(document)
-    ? findConversationPlan(document, mentions)
-    : findPagePlan(document, mentions);
 }
 
 function listCalendarDrafts({ input }: ScreenDocument): ExtractedDraft[] {
@@ -67,14 +67,33 @@ function isTicket({ input, paragraphs }: ScreenDocument): boolean {
   return words.has('seating') && (input.barcodes.length > 0 || words.has('scanning'));
 }
 
+/** Replaces each suggestion that only repeats most of a more probable value. */
+function diversifySuggestions(
+  ranking: Ranking<FieldCandidate<string>>,
+): Ranking<FieldCandidate<string>> {
+  const values = ranking.candidates
+    .flatMap(({ value }) => value ?? [])
+    .slice(0, MAX_COMPARED_VALUE_COUNT);
+  const keys = values.map((value) => splitWords(value).join(''));
+  const isSimilar = (first: string, second: string): boolean =>
+    (first.includes(second) || second.includes(first)) &&
+    getSizeRatio(first.length, second.length) < MAX_SIMILAR_LENGTH_RATIO;
+  const suggestions = values
+    .filter((_, index) => !keys.slice(0, index).some((key) => isSimilar(key, keys[index])))
+    .filter((value) => value !== ranking.best?.value)
+    .slice(0, ranking.suggestions.length);
+  return { ...ranking, suggestions };
+}
+
 function createDraft(
   document: ScreenDocument,
   mentions: DateMention[],
   plan: EventPlan,
 ): ExtractedDraft & { kind: 'event' } {
   const names = findNames(document);
+  const printedTitles = listPrintedTitles(document, plan, names);
   const rankings = {
-    venue: rankVenues(document, plan, names),
+    venue: rankVenues(document, plan, names, estimateTitle(printedTitles)),
     address: rankAddresses(document, plan),
   };
   const [venue, address] = [
@@ -87,7 +106,7 @@ function createDraft(
   };
   const schedule = resolveEventSchedule(document, mentions, localPlan);
   const weeklyFields = findWeeklyFields(document, mentions, localPlan);
-  const titles = rankTitles(document, { plan, names, venue, start: schedule.start });
+  const titles = rankTitles(document, printedTitles, { plan, venue, start: schedule.start });
   const fields = createFields('event', {
     start: schedule.start,
     end: schedule.end,
@@ -97,7 +116,11 @@ function createDraft(
     meetingUrl: findMeetingUrl(document),
     coordinates: parseCoordinates([document.text, ...document.input.barcodes].join('\n')),
   });
-  const hints = createReviewHints({ ...rankings, title: titles });
+  const hints = createReviewHints({
+    ...rankings,
+    venue: diversifySuggestions(rankings.venue),
+    title: diversifySuggestions(titles),
+  });
   return {
     kind: 'event',
     title: titles.best?.value ?? '',
@@ -112,8 +135,12 @@ function extractDrafts(wholeDocument: ScreenDocument): ExtractedDraft[] {
   const calendarDrafts = listCalendarDrafts(wholeDocument);
   if (calendarDrafts.length > 0) return calendarDrafts;
   const document = selectOwnContent(wholeDocument);
-  const mentions = listDateMentions(document);
-  const plan = findPlan(document, mentions);
+  const isPage = !isConversation(document);
+  const mentions = listDateMentions({
+    ...document,
+    dates: [...document.dates, ...(isPage ? findGarbledDates(document) : [])],
+  });
+  const plan = (isPage ? findPagePlan : findConversationPlan)(document, mentions);
   const rows =
     findRepeatWeekdays(document).length > 0 ? [] : splitEventRows(document, mentions, plan);
   if (rows.length === 0) return [createDraft(document, mentions, plan)];
@@ -137,7 +164,7 @@ function extractDrafts(wholeDocument: ScreenDocument): ExtractedDraft[] {
 function computeConversationFeatures(document: ScreenDocument): Features {
   const { day, time, isCancelled } = findConversationPlan(document, listDateMentions(document));
   const today = createDateValue(document.input.capturedAt, document.input.timeZone).date;
-  const isUpcoming = (day?.endDate ?? day?.date ?? today) >= today;
+  const isUpcoming = !isCancelled && (day?.endDate ?? day?.date ?? today) >= today;
   return {
     isCancelled,
     hasAgreedDay: isUpcoming && day !== null,

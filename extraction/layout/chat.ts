@@ -24,7 +24,7 @@ const COMPOSER =
 const SENTENCE = /\S{2}(?: \S{1,30}){2} \S{2}/;
 const RECEIPT = composePattern`^(?:${CLOCK}\W+)?${MESSAGE_RECEIPT}(?:\W+(?:at )?(?:${CLOCK}|\w+day))?$`;
 const PRESENCE = /^(?:online|typing\W*|last seen .*|active (?:now|.* ago))$/i;
-const CONTACT_NAME = /^(?:\P{L}{0,5} )?(\p{L}[\p{L}.'-]+(?: [\p{L}&.'-]+){0,3})\P{L}{0,3}$/u;
+const CONTACT_NAME = /^(?:\P{L}{0,5} )?(\p{L}[\p{L}\d.'-]+(?: [\p{L}&.'-]+){0,3})\P{L}{0,3}$/u;
 
 function isOutgoing({ left, right }: TextLine | Paragraph): boolean {
   return left > OUTGOING_BUBBLE.minLeft && right > OUTGOING_BUBBLE.minRight;

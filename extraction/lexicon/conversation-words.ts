@@ -75,5 +75,5 @@ export const NON_NAME_WORDS: ReadonlySet<string> = new Set(
   sure fine done sweet sorry actually oh well alright awesome brilliant nope reminder remember
   unfortunately otherwise anyway deal amazing busy open closed full nice good lovely usual other want wanna
   fancy need got go make bit love ugh hm better easier problem successfully meet works take takes place
-  onwards daily prompt`.split(/\s+/),
+  mornings evenings person onwards back rebooked daily prompt`.split(/\s+/),
 );

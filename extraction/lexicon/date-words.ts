@@ -4,13 +4,12 @@ export const MONTH_NAME =
   /jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:tember|t)?|oct(?:ober)?|(?:nov|dec)(?:ember)?/i;
 export const WEEKDAY_NAME =
   /(?:sun|mon|tues|wednes|thurs|fri|satur)day|sun|mon|tues?|weds?|thu(?:rs?)?|fri|sat/i;
-export const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+export const MONTH_NAMES =
+  'january february march april may june july august september october november december'.split(
+    ' ',
+  );
+export const MONTH_PREFIXES = MONTH_NAMES.map((name) => name.slice(0, 3));
 export const WEEKDAY_PREFIXES = 'sun mon tue wed thu fri sat'.split(' ');
-
-/** No other common word or name differs from one of these in a single character. */
-export const LONG_DATE_NAMES =
-  `january february september october november december tuesday wednesday
-  thursday saturday`.split(/\s+/);
 
 export const CARDINALS = `one two three four five six seven eight nine ten eleven twelve thirteen
   fourteen fifteen sixteen seventeen eighteen nineteen twenty`.split(/\s+/);

@@ -1,3 +1,4 @@
+import { createWordSet } from '@/domain/pattern';
 import { createLexicon, createPhrasePattern } from '@/extraction/lexicon/lexicon';
 
 const MORNING_ACTIVITIES = `breakfast, brekkie, brunch, coffee, run, park/fun run, jog, hike, swim,
@@ -21,7 +22,11 @@ const OTHER_ACTIVITIES = `wedding, birthday, bday, anniversary, baby/bridal show
   yard/garage/bake/jumble/plant sale, design/sprint/annual review, camp, bootcamp, fair, carnival,
   parade, celebration, showcase, book/album launch, grand opening, gathering, rally, networking, panel,
   info session, town hall, championship(s), competition, contest, pop up, night/christmas/flea market,
-  bash, jam, cleanup, orientation, vigil, banquet, auction, bingo, feria, blood/food drive`;
+  bash, jam, cleanup, orientation, vigil, banquet, auction, bingo, feria, blood/food/donation drive, agm,
+  colloquium, keynote, conclave, crusade, revival, auditions, tryouts, derby, regatta, triathlon, walkathon,
+  storytime, story time, homecoming, farewell, send off, iftar, nativity, pantomime, ceilidh, exhibit,
+  fundraising, meet and greet, office hours, open studio(s), clothes/plant/book swap, matchday, mela, fayre,
+  social, clean up, working bee, listening/watch/block party`;
 
 export const ACTIVITIES = `${MORNING_ACTIVITIES}, ${EVENING_ACTIVITIES}, ${OTHER_ACTIVITIES}`;
 
@@ -43,6 +48,10 @@ export const VENUE_TYPES = `hall, theatre(s), theater(s), cinema(s), cineplex, p
   lab, court(s), courtyard, lawn, quad, atrium, lobby, building, bldg, tower, floor, complex, hub, hq,
   dome, bowl, coliseum, conservatory, observatory, ranch, yard, place, ymca, bhavan, maidan, teatro,
   sala, salle, saal, halle, kirche, eglise, iglesia, chiesa, centro, palais, palazzo, palacio, museo,
+  grandstand, planetarium, ballpark, rink, velodrome, casino, bandstand, cafeteria,
+  classroom, annex, tabernacle, sanctuary, basilica, masjid, mandir, gurdwara, bhawan, mandapam, lawns,
+  mansion, villa, bakery, roastery, coffeehouse, cantina, osteria, boathouse, greenhouse, waterfront,
+  promenade, trailhead, makerspace, coworking, headquarters, student(s) union, galerie, food bank, armory,
   musee, estadio, stade, stadion, parque, parc, biblioteca, auditorio, zaal, kerk`;
 
 export const ONLINE_VENUES = `zoom, google meet, microsoft/ms teams, webex, facetime, skype, discord,
@@ -57,16 +66,20 @@ export const EVENT_WORDS = createLexicon({
   greeting: 'good morning/evening/night, last night, hi, hello, hey, dear',
   dawn: 'sunrise, dawn, early start',
   venueType: VENUE_TYPES,
+  organization: `society, association, department, dept, committee, council, foundation, ministry, ministries,
+    faculty, chapter, board, federation, rotary, rotaract, promotions, productions, entertainment, ent,
+    records, inc, ltd, llc`,
   onlineVenue: `${ONLINE_VENUES}, online`,
+  webinar: 'webinar, webcast, live stream/session, web conferencing, virtual',
   tableBooking: 'a table, table for/at, your table, reservation, party of',
   calendarEntry:
     'all day, alert, repeat(s), does not repeat, no reminder, new/edit/delete event, invitees',
   /** Wording of a confirmation or an invitation, which any event can have. */
-  boilerplate: `confirmed, confirmation, complete(d), successful(ly), reminder, thank(s), you're, you've,
+  boilerplate: `reserved, all set, confirmed, confirmation, complete(d), successful(ly), reminder, thank(s), you're, you've,
     you are, see you, your ticket(s)/order/booking/reservation/appointment/table/visit/event/seat/spot,
     upcoming, save the date, join us, invite(s) you, together with, booking id/ref/details/summary,
     order number/details/summary, order #, table for, party of, admit one, general admission, e ticket,
-    all day, updated, rescheduled, scheduled, sold out, coming soon, don't miss, all welcome, link in bio,
+    cordially, invited, all day, updated, rescheduled, scheduled, sold out, coming soon, don't miss, all welcome, link in bio,
     eventbrite, ticketmaster, opentable, resy, live nation, bookmyshow, partiful, evite, whatsapp, instagram,
     facebook`,
   /** Words of a line about admission, people or actions. */
@@ -75,14 +88,23 @@ export const EVENT_WORDS = createLexicon({
     recommended, ages, guest(s), people, going, interested, attending, members, followers, likes, comments,
     spots, tables, left, available, view all/more/details/on, add, share, scan, visit, contact, email, info, details, map(s), directions,
     duration, min(s), minutes, hours, repeat(s), alert, calendar, description, prizes, refreshments,
-    food, drinks, live music, standard/daylight time, tba, tbc, tbd, join, get, start(s), end(s)`,
-  performer: `hosted/organised/organized/presented/sponsored by, featuring, feat, ft, dj(s), dr, prof, rev,
-    special guest(s), v, vs, professor, society, association, department`,
+    food, drinks, live music, standard/daylight time, takes/taking/take place, tba, tbc, tbd, total, amount, subtotal, qty, early bird, presale, terms, rules, parking, sponsor(s),
+    replies, reposts, views, subscribers, liked by, per person/head, limited, capacity,
+    join, get, start(s), end(s)`,
+  performer: `hosted, organised, organized, presented, sponsored, honoring, featuring, feat, ft, dj(s), dr, prof, rev,
+    special guest(s), v, vs, professor, mr, mrs, ms, pastor, pst, mc, b 2 b, speaker(s)`,
   presenter: 'presents, present, presenta, presente, prasentiert',
   seating:
     'seat(s), row, sec, section, admit one, general admission, ticket holder/id/number/no, e ticket',
   scanning: 'show/scan/present this, scan at, at the entrance, add to apple/google wallet',
 });
+
+/** These start a button's label or an instruction, and seldom a name. */
+export const COMMAND_VERBS = createWordSet(`
+  add apply ask bring browse buy cancel check choose click come contact copy create delete download edit
+  email enjoy enter enroll find follow get grab invite join leave learn listen manage pay please post read
+  register remove reply request reschedule reserve rsvp save scan search see select send set share sign
+  submit subscribe swipe tap use view visit watch write`);
 
 /** Words that introduce a name. */
 export const NAME_CUES = createLexicon({
@@ -91,7 +113,7 @@ export const NAME_CUES = createLexicon({
   choice: `thinking, playing, how/what about, try, prefer, book(ed), booking, reserve, confirm, confirming,
     let's do, go/going to, visit, visiting, with, appointment with/for, reservation for`,
   title: `ticket(s) for/to, you're going/invited to, you are going/invited to, called, titled, call it,
-    registered/registering/registration for`,
+    registered/registering/registration for, signed up for, launch of`,
 });
 
 export const OTHER_EVENTS_HEADING = createPhrasePattern(`
@@ -99,12 +121,13 @@ export const OTHER_EVENTS_HEADING = createPhrasePattern(`
   similar/related/other/recommended/suggested/nearby/past events/shows/visits`);
 export const SUBJECT_PREFIX_WORD = createPhrasePattern(`
   re, fw(d), subject, invitation, updated invitation, reminder, event, event name, title, topic, what,
-  confirmed, confirmation, booking confirmed/confirmation, you're registered/invited/going/in`);
+  confirmed, confirmation, booking confirmed/confirmation, you're registered/invited/going/in,
+  you're signed up, theme`);
 export const ANNOUNCEMENT_VERB = createPhrasePattern(
   'is, are, returns, opens, starts, takes place, kicks off, comes to, will be/take',
 );
 export const ACTIVITY_QUALIFIER = createPhrasePattern(
-  'team, family, work, pub, dental, hair, surprise, leaving, video',
+  'team, choir, band, family, work, pub, dental, hair, surprise, leaving, video',
 );
 export const MEETING_HOSTS = [
   'zoom.us',

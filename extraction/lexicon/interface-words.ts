@@ -28,7 +28,8 @@ export const CONTROL_LABELS = `${NAVIGATION_LABELS}, ${TAB_LABELS}, detail(s), o
   imessage, message, text/send message, delivered, notify/remind me, link in bio, learn more,
   see/view/show/read all/more/less, add to calendar/cart/bag/basket/wallet/list, add to apple/google wallet,
   buy/book/shop/order/apply/join now, get/buy/book/find/my/your/available ticket(s)/seat(s),
-  order, product, booking, reservation, appointment, recipe(s), manage, modify, change, download, track,
+  order, product, item, booking(s), reservation(s), appointment(s), invitation(s),
+  recipe(s), manage, modify, change, download, track,
   preview, find, refund, policy, terms, faq, highlights, gallery, organizer, organiser, attendees, lineup,
   my, your, the, this, and, to, of, on`;
 

@@ -4,7 +4,7 @@ const DIGITS_BY_LETTER: Record<string, string> = { o: '0', i: '1', l: '1', s: '5
 const MISREAD_COLON_TIME = /\b(?=\w{0,2}:?\w?\d)(?!is|so|go)[\doilsg]{1,2}:[\doils]{2}(?=\b|[ap]m)/;
 /** "Sam" is a name unless it is part of a range. */
 const MISREAD_HOUR =
-  /\b[ls](?=pm\b|am-\d|(?<=[ap]m-.)am\b)|\b(?:1[oil]|[il]\d|\d\d?\.\d[os])(?= ?[ap]m\b)/;
+  /\b[ls](?=pm\b|am-\d|(?<=[ap]m-.)am\b)|\b(?:1[oil]|ll|[il]\d|\d\d?\.\d[os])(?= ?[ap]m\b)/;
 const MISREAD_CLOCK = createGlobalPattern(composePattern`${MISREAD_COLON_TIME}|${MISREAD_HOUR}`);
 
 /** Replaces the letters that recognition confuses with digits. `text` must be a numeric format. */
@@ -15,4 +15,13 @@ export function repairDigits(text: string): string {
 /** Rewrites "7:3O" as "7:30" and "Spm" as "5pm". The length of `text` does not change. */
 export function repairClockDigits(text: string): string {
   return /:\w|[ap]m\b/i.test(text) ? text.replace(MISREAD_CLOCK, repairDigits) : text;
+}
+
+/** Rewrites "R0AD" as "ROAD" and "Room 3o6" as "Room 306", but keeps a postcode such as "N1 0AB". */
+export function repairName(text: string): string {
+  return text
+    .replace(/\b(?=\w{4})[a-z]+(?:0+[a-z]+)+\b/gi, (word) =>
+      word.replaceAll('0', /[a-z]/.test(word) ? 'o' : 'O'),
+    )
+    .replace(/\b\d+o[\do]*\b/gi, repairDigits);
 }

@@ -17,6 +17,7 @@ import {
 
 const MAX_REPLY_COUNT = 3;
 const MAX_SHORT_TEXT_PARAGRAPHS = 2;
+const MIN_DISPLAY_HEIGHT = 1.7;
 const MIN_CONVERSATIONAL_SHARE = 0.4;
 
 const REPLY_START = composePattern`^${REPLY_OPENING}|^(?:no|great|perfect|correct)[,.!]`;
@@ -34,7 +35,12 @@ export function isConversation({
   text,
   dates,
 }: ScreenDocument): boolean {
-  if (messages.length > 0) return true;
+  // A story has a message field under a poster.
+  if (messages.length > 0)
+    return (
+      paragraphs.some(isConversational) ||
+      messages.every(({ paragraph }) => paragraph.relativeHeight < MIN_DISPLAY_HEIGHT)
+    );
   // A date on a line of its own belongs to a page, such as a title over a date.
   const hasDateLine = dates.some((date) => date.date !== null && date.text === date.paragraph.text);
   if (paragraphs.length <= MAX_SHORT_TEXT_PARAGRAPHS)
@@ -74,7 +80,7 @@ function listClosingTexts(paragraphs: Paragraph[], { day, time }: EventPlan): st
   return [isReplacement ? '' : sentence, paragraph.text.slice(index), ...laterTexts];
 }
 
-function isCalledOff(texts: string[]): boolean {
+function hasFinalCancellation(texts: string[]): boolean {
   const hasCancellation = texts.some(
     (text) => (CANCELLATION.test(text) || CALLED_OFF.test(text)) && !CONDITION.test(text),
   );
@@ -134,7 +140,7 @@ export function findConversationPlan(
   return {
     ...plan,
     source: 'conversation',
-    isCancelled: plan.isCancelled || isCalledOff(listClosingTexts(paragraphs, plan)),
+    isCancelled: plan.isCancelled || hasFinalCancellation(listClosingTexts(paragraphs, plan)),
     shiftMinutes: findShiftMinutes(paragraphs, plan),
   };
 }

@@ -23,20 +23,13 @@ const OCCASION_CUE = /\b(?:valid on|(?:valid|booked)(?: it)? (?:for|at|the)) $/i
 /** Follows the first time in "6pm doors" and in "6pm for 6.30pm". */
 const TRAILING_ENTRY_LABEL = /^ doors(?:$| ?[,/|·•])|^ for (?:an? )?\d\d?(?:[:.]\d\d| ?[ap]m)/i;
 
-/** "Mon-Sat 9am-6pm" repeats every week. */
-function isWeeklyHours({ dateForm, endDate, endTime, text }: DateEntity): boolean {
-  return (
-    dateForm === 'weekday' && endDate !== null && endTime !== null && /^\D+(?:-| to )\D/i.test(text)
-  );
-}
-
 function getDateRole(date: DateEntity, textBefore: string): DateRole {
   const isDeadline = (date.date === null ? /\bbefore $/i : /\b(?:by|before) $/i).test(textBefore);
   const isUnrelated =
     hasLabel(date, 'onSale', 'openingHours') ||
     (hasDirectLabel(date, 'deadline', 'record', 'former', 'expiry') &&
       !OCCASION_CUE.test(textBefore));
-  if (isDeadline || isUnrelated || isWeeklyHours(date)) return 'unrelated';
+  if (isDeadline || isUnrelated) return 'unrelated';
   const hasTrailingLabel = TRAILING_ENTRY_LABEL.test(getTextAfter(date.paragraph.text, date));
   if (hasDirectLabel(date, 'entry') || hasTrailingLabel) return 'entry';
   if (hasDirectLabel(date, 'end')) return 'end';

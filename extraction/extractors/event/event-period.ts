@@ -9,7 +9,7 @@ import {
 import { MINUTE_MS } from '@/domain/time/duration';
 import { findLabelledTexts } from '@/extraction/entities/entity';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
-import { listTimeReadings } from '@/extraction/extractors/event/meridiem';
+import { listCandidateTimes } from '@/extraction/extractors/event/meridiem';
 import { isInNextWeek } from '@/extraction/extractors/event/unread-text';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { ANY_ACTIVITY } from '@/extraction/lexicon/conversation-words';
@@ -75,7 +75,7 @@ export function resolvePeriod(
 ): LeafPeriod {
   const start = {
     date: addDays(date, isInNextWeek(plan, document) ? 7 : 0),
-    time: listTimeReadings(plan.time, plan, document).at(0) ?? null,
+    time: listCandidateTimes(plan.time, plan, document).at(0) ?? null,
     timeZone:
       plan.time?.timeZone ?? plan.end?.timeZone ?? plan.localTimeZone ?? document.input.timeZone,
   };

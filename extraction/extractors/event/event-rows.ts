@@ -65,7 +65,7 @@ function listRowDates(mentions: DateMention[], { day, end, source }: EventPlan):
 }
 
 /** Returns how far above `date` its row starts: after the widest gap since the previous date. */
-function measureLead(
+function measureRowOffset(
   { paragraphs }: ScreenDocument,
   previous: DateMention,
   date: DateMention,
@@ -94,10 +94,10 @@ export function splitEventRows(
     !isDistantGuess(date, dateContext);
   // One past date beside one upcoming date is more often that of a post or an order.
   if (dates.length < 2 || (dates.length === 2 && !dates.every(isUpcoming))) return [];
-  const lead = Math.min(
-    ...dates.slice(1).map((date, index) => measureLead(document, dates[index], date)),
+  const rowOffset = Math.min(
+    ...dates.slice(1).map((date, index) => measureRowOffset(document, dates[index], date)),
   );
-  const tops = dates.map(({ paragraph, line }) => paragraph.top - lead - getHeight(line) / 2);
+  const tops = dates.map(({ paragraph, line }) => paragraph.top - rowOffset - getHeight(line) / 2);
   const rowHeight = Math.max(...tops.slice(1).map((top, index) => top - tops[index]));
   return dates.flatMap((date, index) =>
     isUpcoming(date)

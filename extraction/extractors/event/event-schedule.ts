@@ -10,13 +10,44 @@ import { createUncertainField } from '@/extraction/extractor';
 import type { DateMention } from '@/extraction/extractors/event/date-role';
 import { resolvePeriod } from '@/extraction/extractors/event/event-period';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
-import { listTimeReadings } from '@/extraction/extractors/event/meridiem';
-import { hasUnreadSchedule } from '@/extraction/extractors/event/unread-text';
+import { listCandidateTimes } from '@/extraction/extractors/event/meridiem';
+import { hasUnreadDigits, hasUnreadSchedule } from '@/extraction/extractors/event/unread-text';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
-import { MAX_SUGGESTION_COUNT, removeDuplicateValues } from '@/extraction/ranking/rank-candidates';
+import {
+  MAX_SUGGESTION_COUNT,
+  rankCandidates,
+  removeDuplicateValues,
+} from '@/extraction/ranking/rank-candidates';
+import weights from '@/extraction/weights/event/start-check.generated.json';
 
 const MAX_SUGGESTED_MENTION_COUNT = 12;
+
+const MAX_NEAR_DAY_COUNT = 180;
+/** A start that is more likely than this to be wrong is marked "Check this". */
+const MAX_ERROR_PROBABILITY = 0.12;
+
+const START_CHECK = {
+  name: 'event/start-check',
+  fieldName: 'start',
+  isCheck: true,
+  weights,
+  priors: {
+    isNone: -3.5,
+    isGarbled: 2.5,
+    hasConfirmedWeekday: -1,
+    hasYear: -0.3,
+    isPast: 2,
+    isDistant: 1.5,
+    isDisplayType: 0.5,
+    hasUnrelatedLabel: 2.5,
+    hasNoTime: 0.5,
+    hasTimeRange: -0.5,
+    isOddTime: 2,
+    hasUnreadDigits: 1.5,
+    noiseShare: 1.5,
+  },
+};
 
 interface EventSchedule extends Pick<Draft, 'uncertainFields' | 'suggestions'> {
   start: DateValue | null;
@@ -31,12 +62,47 @@ function listAlternativeDates({ day, source }: EventPlan, date: string): string[
   return isWeekUnknown ? [...dates, addDays(date, 7)] : dates;
 }
 
-function isStartDoubtful(plan: EventPlan, document: ScreenDocument): boolean {
-  const isRelative = !isCalendarForm(plan.day?.dateForm);
+/** Estimates whether a page's start was misread or wrongly chosen. */
+function isLikelyWrong(
+  document: ScreenDocument,
+  { day, time }: EventPlan,
+  start: DateValue,
+): boolean {
+  const { dateContext, paragraphs } = document;
+  const dayCount = countDaysBetween(dateContext.referenceDate, day?.endDate ?? start.date);
+  const features = {
+    isNone: true,
+    isGarbled: day?.isGarbled ?? time?.isGarbled,
+    hasConfirmedWeekday: day?.isWeekdayConfirmed,
+    hasYear: day?.hasYear,
+    isPast: dayCount < 0,
+    isDistant: dayCount > MAX_NEAR_DAY_COUNT,
+    isDisplayType: (day?.line.relativeHeight ?? 1) > 1.5,
+    hasUnrelatedLabel: day?.role === 'unrelated' || day?.role === 'end',
+    hasNoTime: start.time === null && !day?.endDate,
+    hasTimeRange: Boolean(time?.endTime),
+    isOddTime: start.time !== null && (start.time < '05:00' || /[^05]$/.test(start.time)),
+    hasUnreadDigits: hasUnreadDigits({ day, time }, document),
+    noiseShare: paragraphs.filter(({ text }) => text.length <= 3).length / paragraphs.length,
+  };
+  const { candidates } = rankCandidates(document, START_CHECK, [
+    { value: start, features: {} },
+    { value: null, features },
+  ]);
+  return candidates.some(
+    ({ value, probability }) => value === null && probability > MAX_ERROR_PROBABILITY,
+  );
+}
+
+function isStartDoubtful(document: ScreenDocument, plan: EventPlan, start: DateValue): boolean {
   // The words that qualify a day, such as "next", are read only in English.
   const isContextUnknown =
-    document.input.isCaptureTimeEstimated || document.dateContext.isForeignText === true;
-  return hasUnreadSchedule(plan, document) || (isRelative && isContextUnknown);
+    document.input.isCaptureTimeEstimated || document.dateContext.isForeignText;
+  if (isContextUnknown && !isCalendarForm(plan.day?.dateForm)) return true;
+  return (
+    hasUnreadSchedule(plan, document) ||
+    (plan.source === 'page' && isLikelyWrong(document, plan, start))
+  );
 }
 
 /** Returns a plan's start and end, their other readings, and any doubt about the start. */
@@ -52,15 +118,15 @@ export function resolveEventSchedule(
   const applyMention = (mention: DateMention): DateValue => ({
     ...start,
     date: mention.date ?? start.date,
-    time: listTimeReadings(mention, plan, document).at(0) ?? start.time,
+    time: listCandidateTimes(mention, plan, document).at(0) ?? start.time,
   });
-  const listOthers = (value: DateValue, readings: DateValue[]): DateValue[] =>
-    removeDuplicateValues([value, ...readings]).slice(1, 1 + MAX_SUGGESTION_COUNT);
+  const listOthers = (value: DateValue, candidates: DateValue[]): DateValue[] =>
+    removeDuplicateValues([value, ...candidates]).slice(1, 1 + MAX_SUGGESTION_COUNT);
 
   const alternatives = listOthers(start, [
     ...listAlternativeDates(plan, start.date).map((date) => ({ ...start, date })),
     ...plan.competingMentions.map(applyMention),
-    ...listTimeReadings(time, plan, document).map((reading) => ({ ...start, time: reading })),
+    ...listCandidateTimes(time, plan, document).map((candidate) => ({ ...start, time: candidate })),
   ]);
   const otherValues = mentions
     .slice(0, MAX_SUGGESTED_MENTION_COUNT)
@@ -73,7 +139,7 @@ export function resolveEventSchedule(
     end && date !== start.date ? shiftDate(end, countDaysBetween(start.date, date)) : [],
   );
   const sourceText = [...new Set([day?.text, time?.text])].filter(Boolean).join(' … ');
-  const isUncertain = alternatives.length > 0 || isStartDoubtful(plan, document);
+  const isUncertain = alternatives.length > 0 || isStartDoubtful(document, plan, start);
   return {
     start,
     end,

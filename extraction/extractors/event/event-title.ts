@@ -1,32 +1,16 @@
 import { composePattern } from '@/domain/pattern';
 import type { DateValue } from '@/domain/time/date-value';
-import { createEntity } from '@/extraction/entities/entity';
-import { HEADING_PRIORS, listHeadings, type Heading } from '@/extraction/entities/headings';
-import { hasDirectLabel } from '@/extraction/entities/labels';
-import type { NameEntity } from '@/extraction/entities/names';
+import { HEADING_PRIORS } from '@/extraction/entities/headings';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
-import {
-  findEventWords,
-  hasActivityWord,
-  removeOtherCommitments,
-} from '@/extraction/extractors/event/event-words';
-import { getDistance } from '@/extraction/layout/box';
-import { findContactName, isConversational } from '@/extraction/layout/chat';
-import { findLineAbove } from '@/extraction/layout/neighbors';
-import { joinText } from '@/extraction/layout/rows';
-import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
-import { formatTitle, hasHeadingSize } from '@/extraction/layout/title';
+import { findEventWords, removeOtherCommitments } from '@/extraction/extractors/event/event-words';
+import type { PrintedTitle } from '@/extraction/extractors/event/printed-titles';
+import { findContactName } from '@/extraction/layout/chat';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { hasHeadingSize } from '@/extraction/layout/title';
 import { ACTIVITY, ANY_ACTIVITY } from '@/extraction/lexicon/conversation-words';
-import {
-  ACTIVITY_QUALIFIER,
-  ANNOUNCEMENT_VERB,
-  SUBJECT_PREFIX_WORD,
-} from '@/extraction/lexicon/event-words';
-import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
+import { ACTIVITY_QUALIFIER } from '@/extraction/lexicon/event-words';
 import { tokenizeText } from '@/extraction/lexicon/lexicon';
-import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
-import { getTextAfter } from '@/extraction/parsers/dates/date-token';
-import { MASK, maskSpans } from '@/extraction/parsers/dates/token-mask';
+import { repairName } from '@/extraction/parsers/digit-repair';
 import { rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
 import type { FieldCandidate } from '@/extraction/ranking/review-hints';
 import weights from '@/extraction/weights/event/title.generated.json';
@@ -38,12 +22,6 @@ const MEALS_BY_START_TIME = [
 ];
 const FULL_WORDS: Record<string, string> = { bbq: 'BBQ', appt: 'appointment', bday: 'birthday' };
 
-const MIN_ACCOUNT_LENGTH = 10;
-
-const SUBJECT_PREFIX = composePattern`^(?:${SUBJECT_PREFIX_WORD}: ?)+`;
-const TRAILING_PREPOSITION = / (?:on|at|@|for|from|is)$/i;
-const DANGLING_WORD = /^(?:at|with|by|for|to|and|of)\b|\b(?:of|the|and|with|by|for|to)$/i;
-const VERB_AFTER_SUBJECT = composePattern`^\W? ${ANNOUNCEMENT_VERB}`;
 const POSSESSIVE =
   /\b(?!(?:let|it|that|what|how|t?here|who|time)'s)[a-z]+'s(?: \d\d?(?:st|nd|rd|th))?/;
 const ACTIVITY_PHRASE = composePattern`(?:(?:${POSSESSIVE}|${ACTIVITY_QUALIFIER}) )?${ACTIVITY}(?: ${ACTIVITY}| night\b)?(?! of \d)`;
@@ -54,26 +32,39 @@ const TITLE_DECISION = {
   weights,
   priors: {
     ...HEADING_PRIORS,
-    hasActivity: 1.2,
+    sizeOverBody: 1,
+    isControl: -1,
+    controlShare: -3.5,
+    isLargest: 0.5,
+    isDisplayType: 1.2,
+    isInAppBar: -0.5,
+    extraWordCount: -0.2,
+    functionWordCount: -0.2,
+    hasPerformerWord: -0.3,
+    hasActivity: 1.8,
+    isGeneric: -1,
     isBoilerplate: -3.5,
-    hasDetailWord: -1,
+    hasDetailWord: -1.5,
+    isCommand: -2,
+    isFieldName: -3,
+    isAuthor: -2,
+    isOrganization: -1.2,
+    isCity: -1.5,
     startsWithNumber: -1.5,
-    hasPerformerWord: -0.7,
-    hasVenueType: -0.7,
-    isVenue: -3,
-    endsWithPresents: -2.5,
-    followsPresents: 1,
-    isCaption: 1,
-    isPhrase: 4,
-    isSubject: 3,
-    namesActivity: 2,
-    isLargest: 1.5,
+    endsWithVenueType: -1,
+    isVenue: -3.5,
+    isCredit: -2,
     isUnfinished: -1,
+    followsPresents: 1.5,
     hasTitleLabel: 4,
     hasOtherLabel: -2.5,
-    functionWordShare: -1.5,
-    precedesDate: 0.7,
-    distanceBelowDate: -1.5,
+    distanceBelowDate: -1,
+    isBelowDate: -0.7,
+    isBesideOtherDate: -1.5,
+    isCaption: 1,
+    isPhrase: 1.5,
+    isSubject: 3,
+    isQuoted: 7,
     isStatedName: 7,
     isDescription: 4.5,
     describesBooking: 2.5,
@@ -83,7 +74,7 @@ const TITLE_DECISION = {
 
 interface TitleParts {
   plan: EventPlan;
-  names: NameEntity[];
+
   venue: string | null;
   start: DateValue | null;
 }
@@ -120,129 +111,35 @@ function describeEvent(document: ScreenDocument, parts: TitleParts): string {
   return contactName === null ? title : `${activity ? title : 'Plans'} with ${contactName}`;
 }
 
-/** Returns the longest part of a heading between its dates, without a prefix such as "Reminder:". */
-function removeDates({ dates }: ScreenDocument, { value, paragraphs }: Heading): string {
-  const spans = dates.filter(
-    ({ paragraph, time, dateForm }) =>
-      paragraph === paragraphs[0] && (time !== null || isCalendarForm(dateForm)),
-  );
-  const parts =
-    spans.length === 0 ? [value] : maskSpans(joinText(paragraphs, ' '), spans).split(MASK);
-  const text = parts.map(formatTitle).find((part) => /[a-z]{3}/i.test(part)) ?? '';
-  return text.replace(SUBJECT_PREFIX, '').replace(TRAILING_PREPOSITION, '');
+/** Returns the likely title before the venue is known. It uses the priors, so that training has no cycle. */
+export function estimateTitle(titles: PrintedTitle[]): PrintedTitle | null {
+  return rankCandidates({}, { ...TITLE_DECISION, weights: {} }, titles).best;
 }
 
-/** Returns the first sentence of a post's caption, which starts with the account's name. */
-function readCaption({ lines }: ScreenDocument, { value }: Heading): string | null {
-  const [firstWord, ...words] = value.split(' ');
-  const isAccount = lines.some(
-    ({ text, interfaceRole }) =>
-      (interfaceRole === 'account' || !text.includes(' ')) && text.split(' ')[0] === firstWord,
-  );
-  return isAccount && firstWord.length >= MIN_ACCOUNT_LENGTH && words.join('').length > 3
-    ? words.join(' ').split('. ')[0]
-    : null;
-}
-
-function createHeadingCandidate(
-  document: ScreenDocument,
-  heading: Heading,
-  { plan, venue }: TitleParts,
-): FieldCandidate<string> {
-  const caption = readCaption(document, heading);
-  const value = caption ?? removeDates(document, heading);
-  const tokens = tokenizeText(value);
-  const words = findEventWords({ tokens });
-  const [first] = heading.paragraphs;
-  const entity = createEntity(document, first, {
-    index: Math.max(0, first.text.indexOf(value)),
-    endIndex: first.text.length,
-  });
-  const isPresenter = (line: { text: string } | null): boolean =>
-    /\bpresents?\W*$/i.test(line?.text ?? '');
-  const distanceBelowDate = first.top - (plan.day?.paragraph.top ?? Infinity);
-  const last = heading.paragraphs[heading.paragraphs.length - 1];
-  const features = {
-    ...heading.features,
-    hasActivity: hasActivityWord(words),
-    isBoilerplate:
-      words.has('boilerplate') || words.has('greeting') || /^(?:to|from):|^to me\b/i.test(value),
-    hasDetailWord: words.has('detail'),
-    startsWithNumber: /^\d[\d,.]* /.test(value),
-    hasPerformerWord: words.has('performer'),
-    hasVenueType: words.has('venueType'),
-    isVenue: venue !== null && (venue.includes(value) || value.startsWith(venue)),
-    isCaption: caption !== null,
-    isLargest: heading.features.sizeOfLargest === 1 && Number(heading.features.sizeOverBody) > 0.2,
-    endsWithPresents: isPresenter(last),
-    isUnfinished: DANGLING_WORD.test(value),
-    followsPresents: isPresenter(findLineAbove(document, first.lines[0])),
-    hasTitleLabel: hasDirectLabel(entity, 'title'),
-    hasOtherLabel: hasDirectLabel(entity, 'person', 'category', 'venue', 'address'),
-    functionWordShare:
-      tokens.filter(({ word }) => FUNCTION_WORDS.has(word)).length / (tokens.length || 1),
-    precedesDate:
-      plan.day !== null && distanceBelowDate <= 0 && getDistance(last, plan.day.paragraph) < 0.15,
-    distanceBelowDate: Math.max(0, Math.min(1, distanceBelowDate)),
-  };
-  return { value, features };
-}
-
-/** Finds the event's name within a sentence: "Your tickets for …", or "… returns on Friday". */
-function listPhraseCandidates(
-  name: NameEntity,
-  { plan, venue }: TitleParts,
-): FieldCandidate<string>[] {
-  const { text, tokens, cues, paragraph, isWholePhrase } = name;
-  if (text === venue || /^(?:\d|the \w+$)/i.test(text)) return [];
-  if (cues.includes('title')) return [{ value: text, features: { isStatedName: true } }];
-  if (isWholePhrase || tokens.length < 2 || plan.source === 'conversation') return [];
-  const isSubject = VERB_AFTER_SUBJECT.test(getTextAfter(paragraph.text, name));
-  const namesActivity = findEventWords(name).has('activity');
-  return isSubject || namesActivity
-    ? [{ value: text, features: { isPhrase: true, isSubject, namesActivity } }]
-    : [];
-}
-
-/** A forwarded announcement has its name on the line over its date. */
-function listAnnouncementHeadings(
-  document: ScreenDocument,
-  { plan: { day } }: TitleParts,
-): Heading[] {
-  if (day?.index !== 0 || !isCalendarForm(day.dateForm)) return [];
-  const lineAbove = findLineAbove(document, day.line);
-  const isName = ({ lines, tokens, text }: Paragraph): boolean =>
-    lines[0] === lineAbove &&
-    tokens.length > 1 &&
-    !isConversational({ text }) &&
-    !tokens.some(({ word }) => FUNCTION_WORDS.has(word));
-  return listHeadings(document).filter(({ paragraphs }) => paragraphs.every(isName));
-}
-
-/** Ranks the printed headings, the names in sentences, and a description. */
+/** Ranks the printed titles and a description. */
 export function rankTitles(
   document: ScreenDocument,
+  titles: PrintedTitle[],
   parts: TitleParts,
 ): Ranking<FieldCandidate<string>> {
-  const headings =
-    parts.plan.source === 'page'
-      ? listHeadings(document)
-      : listAnnouncementHeadings(document, parts);
-  const words = findEventWords(...document.paragraphs);
-  const describesBooking =
-    parts.venue !== null && (words.has('tableBooking') || document.words.has('appointment'));
-  const describesPlainText =
-    parts.plan.day !== null &&
-    parts.plan.day.index > 0 &&
-    !document.paragraphs.some(hasHeadingSize);
+  const { venue, plan } = parts;
+  const isBooking =
+    findEventWords(...document.paragraphs).has('tableBooking') || document.words.has('appointment');
+  const descriptionFeatures = {
+    isDescription: true,
+    describesBooking: venue !== null && isBooking,
+    describesPlainText: Boolean(plan.day?.index) && !document.paragraphs.some(hasHeadingSize),
+  };
   return rankCandidates(document, TITLE_DECISION, [
-    ...headings
-      .map((heading) => createHeadingCandidate(document, heading, parts))
-      .filter(({ value }) => value !== ''),
-    ...parts.names.flatMap((name) => listPhraseCandidates(name, parts)),
-    {
-      value: describeEvent(document, parts),
-      features: { isDescription: true, describesBooking, describesPlainText },
-    },
+    ...titles.map(({ value, features }) => ({
+      value: repairName(value),
+      features: {
+        ...features,
+        isVenue:
+          venue !== null &&
+          (venue.toLowerCase().includes(value.toLowerCase()) || value.startsWith(venue)),
+      },
+    })),
+    { value: describeEvent(document, parts), features: descriptionFeatures },
   ]);
 }

@@ -79,7 +79,7 @@ function guessFromContext(
 }
 
 /** Returns the time of `mention`, followed by its other reading when am or pm is a guess. */
-export function listTimeReadings(
+export function listCandidateTimes(
   mention: DateMention | null,
   plan: EventPlan,
   document: ScreenDocument,

@@ -3,7 +3,7 @@ import type { DateMention } from '@/extraction/extractors/event/date-role';
 import { resolvePeriod } from '@/extraction/extractors/event/event-period';
 import { EMPTY_PLAN, type EventPlan } from '@/extraction/extractors/event/event-plan';
 import { findEventWords } from '@/extraction/extractors/event/event-words';
-import { listTimeReadings } from '@/extraction/extractors/event/meridiem';
+import { listCandidateTimes } from '@/extraction/extractors/event/meridiem';
 import { getDistance, getVerticalGap } from '@/extraction/layout/box';
 import { findLineAbove, findLineBefore } from '@/extraction/layout/neighbors';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
@@ -21,7 +21,6 @@ import timeWeights from '@/extraction/weights/event/time.generated.json';
 
 /** In units of the image width. */
 const MAX_NEIGHBOR_DISTANCE = 0.08;
-const MIN_PROSE_LINE_COUNT = 3;
 /** The times beside such a range are opening hours. */
 const MIN_LONG_RUN_DAYS = 14;
 /** Each candidate's am or pm can need a search of the whole text, so a long page has limits. */
@@ -47,13 +46,10 @@ const DAY_DECISION = {
     hasUnrelatedLabel: -5,
     hasEntryLabel: -1.5,
     isCountdown: -3,
-    isInProse: -0.7,
-    hasOtherLabel: -1.5,
+    hasOtherLabel: -3,
     isTimestamp: -2.5,
     isTodayAlone: -1,
-    paragraphShare: 1,
     size: 1.2,
-    distanceFromTop: -0.5,
     isFirst: 0.7,
   },
 };
@@ -76,7 +72,7 @@ const TIME_DECISION = {
     isOddMinute: -1.5,
     isBeforeDawn: -1.5,
     isDefaultTime: -5,
-    hasOtherLabel: -1,
+
     isMeridiemMissing: -0.7,
     size: 1,
     isFirst: 1.2,
@@ -152,10 +148,7 @@ function rankDays(document: ScreenDocument, mentions: DateMention[]): MentionRan
         hasOtherLabel: hasOtherLabel(mention),
         isTimestamp: isOddMinute(mention) || mention.line.interfaceRole !== undefined,
         isTodayAlone: mention.date === document.dateContext.referenceDate && mention.time === null,
-        paragraphShare: mention.text.length / mention.paragraph.text.length,
-        isInProse: mention.paragraph.lines.length >= MIN_PROSE_LINE_COUNT && mention.index > 0,
         size: measureSize(mention),
-        distanceFromTop: Math.min(2, mention.line.top),
         isFirst: index === 0,
       },
     }));
@@ -181,7 +174,7 @@ function rankTimes(
     .slice(0, MAX_CANDIDATE_COUNT.times)
     .map((mention, index) => ({
       mention,
-      value: listTimeReadings(mention, { ...EMPTY_PLAN, day, time: mention }, document)[0],
+      value: listCandidateTimes(mention, { ...EMPTY_PLAN, day, time: mention }, document)[0],
       features: {
         isInDayPhrase: mention.date === day?.date,
         distanceFromDay: day ? Math.min(1, getDistance(mention.line, day.paragraph)) : 0,
@@ -195,7 +188,7 @@ function rankTimes(
         isOddMinute: isOddMinute(mention),
         isBeforeDawn: !mention.isMeridiemMissing && (mention.time ?? '') < '05:00',
         isDefaultTime: mention.text.includes('00:00:00'),
-        hasOtherLabel: hasOtherLabel(mention) && mention !== day,
+
         isMeridiemMissing: mention.isMeridiemMissing,
         size: measureSize(mention),
         isFirst: index === 0,

@@ -1,6 +1,7 @@
 import { composePattern } from '@/domain/pattern';
 import type { DateMention } from '@/extraction/extractors/event/date-role';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
+import { getDistance, getHeight } from '@/extraction/layout/box';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { PARTIAL_DATE } from '@/extraction/lexicon/conversation-words';
 import { MONTH_NAME } from '@/extraction/lexicon/date-words';
@@ -36,6 +37,23 @@ function hasUnreadQualifier({ dateForm, textBefore, textAfter }: DateMention): b
     isNamedForm(dateForm) &&
     (DAY_QUALIFIER_BEFORE.test(textBefore) || DAY_QUALIFIER_AFTER.test(textAfter))
   );
+}
+
+/** True when a short number or a part of a time lies in or beside the phrase of `day` or `time`. */
+export function hasUnreadDigits(
+  { day, time }: Pick<EventPlan, 'day' | 'time'>,
+  document: ScreenDocument,
+): boolean {
+  const paragraphs = document.paragraphs.filter((paragraph) =>
+    [day, time].some(
+      (mention) =>
+        mention?.paragraph === paragraph ||
+        (mention &&
+          !/[a-z]{4}/i.test(paragraph.text) &&
+          getDistance(paragraph, mention.line) < getHeight(mention.line)),
+    ),
+  );
+  return /\d|[ap]m\b/i.test(maskDates({ ...document, paragraphs }));
 }
 
 /** True when `document` has wording that no parser read and that could complete or change the plan. */

@@ -30,7 +30,7 @@ export function createDateInMonth(date: string, monthOffset: number, day: number
 }
 
 /** Returns the readings of a date without a year, most plausible first. */
-export function listYearReadings(month: number, day: number, referenceDate: string): string[] {
+export function listYearCandidates(month: number, day: number, referenceDate: string): string[] {
   const earliestDate = addDays(referenceDate, -MAX_PAST_DAYS);
   const dates = [-1, 0, 1]
     .map((yearOffset) => createDate(getYear(referenceDate) + yearOffset, month, day))

@@ -28,6 +28,8 @@ export interface DatePhrase extends TextSpan {
   hasYear: boolean;
   /** True when a printed weekday agrees with the day and month. */
   isWeekdayConfirmed?: boolean;
+  /** True for a guess at characters that recognition misread. */
+  isGarbled?: boolean;
   /** Other plausible values of `date`. */
   alternativeDates: string[];
   endDate: string | null;

@@ -3,18 +3,16 @@ import {
   DATE_HINT_WORDS,
   DATE_TRANSLATIONS,
   FOREIGN_DATE_TRANSLATIONS,
-  LONG_DATE_NAMES,
   MONTH_NAME,
 } from '@/extraction/lexicon/date-words';
-import { findTerms, isNumberToken, tokenizeText, type Token } from '@/extraction/lexicon/lexicon';
+import { findTerms, tokenizeText, type Token } from '@/extraction/lexicon/lexicon';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
 import { repairClockDigits, repairDigits } from '@/extraction/parsers/digit-repair';
 
-const MIN_MISSPELT_LENGTH = 6;
 const MIXED_CHARACTERS = /\d[oilsz]|[oilz]\d|\b[il][oil](?:th)?\b/i;
 const MIXED_DAY = /(?:[123][oilsz]|[oilz]\d|ii|[il][oil](?=th))(?=(?:st|nd|rd|th)?\b)/;
-const BESIDE_MONTH = composePattern`(?=(?:\w\w)?(?: ?- ?\d\d?)? ${MONTH_NAME}\b)|(?<=\b(?:${MONTH_NAME}|at) ..)`;
+const BESIDE_MONTH = composePattern`(?=(?:\w\w)?(?: ?- ?\d\d?)? ${MONTH_NAME}\b)|(?<=\b(?:${MONTH_NAME}|at)\.? ..)`;
 const MIXED_YEAR = /2o[\doils]{2}\b/;
 const MIXED_NUMERIC_DATE = /[\doil]{1,2}[/.][\doil]{1,2}[/.][\do]{2,4}\b/;
 const MISREAD_NUMBER = createGlobalPattern(
@@ -41,15 +39,6 @@ export interface EnglishText {
   getSourceIndex: (index: number) => number;
 }
 
-function listDeletions(word: string): string[] {
-  return [word, ...[...word].map((_, index) => word.slice(0, index) + word.slice(index + 1))];
-}
-
-/** Words that differ in one character share a deletion. */
-const NAMES_BY_DELETION = new Map(
-  LONG_DATE_NAMES.flatMap((name) => listDeletions(name).map((key) => [key, name] as const)),
-);
-
 function repairDateWord(word: string): string {
   const repairedWord = word.toLowerCase().replaceAll('0', 'o').replace(/[1\]]/, 'l');
   const isDateWord =
@@ -68,21 +57,9 @@ function repairDateCharacters(text: string): string {
   return MIXED_CHARACTERS.test(text) ? wordText.replace(MISREAD_NUMBER, repairDigits) : wordText;
 }
 
-/** Repairs the suffix of "27™", and a long name with one wrong character that is alone or beside a number. */
-function listSpellingReplacements(text: string, tokens: readonly Token[]): Replacement[] {
-  const names = tokens.flatMap((token, index) => {
-    const { word } = token;
-    if (word.length < MIN_MISSPELT_LENGTH || FOREIGN_DATE_TRANSLATIONS.children.has(word))
-      return [];
-    const neighbors = tokens.slice(Math.max(0, index - 2), index + 3);
-    if (tokens.length > 1 && !neighbors.some(isNumberToken)) return [];
-    const name = listDeletions(word)
-      .map((key) => NAMES_BY_DELETION.get(key))
-      .find(Boolean);
-    return name === undefined || word.startsWith(name) ? [] : { ...token, text: name };
-  });
+function listSuffixReplacements(text: string): Replacement[] {
   const suffixes = /[™"*]/.test(text) && MONTH.test(text) ? findMatches(text, SUPERSCRIPT) : [];
-  return [...names, ...suffixes.map((match) => ({ ...getSpan(match), text: 'th' }))];
+  return suffixes.map((match) => ({ ...getSpan(match), text: 'th' }));
 }
 
 function listClockReplacements(text: string): Replacement[] {
@@ -117,7 +94,7 @@ export function translateDateWords(
   const terms = isTranslated ? findTerms(FOREIGN_DATE_TRANSLATIONS, tokens) : distinctTerms;
   const replacements: Replacement[] = [
     ...terms.map((term) => ({ ...term, text: term.categories[0] })),
-    ...listSpellingReplacements(text, tokens),
+    ...listSuffixReplacements(text),
     ...(isTranslated ? listClockReplacements(text) : []),
   ].sort((first, second) => first.index - second.index);
   return {

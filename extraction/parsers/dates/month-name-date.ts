@@ -4,7 +4,7 @@ import {
   createDate,
   getYear,
   isMonthFirstLocale,
-  listYearReadings,
+  listYearCandidates,
 } from '@/extraction/parsers/dates/calendar';
 import type { DateContext, TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import {
@@ -30,7 +30,7 @@ const MODAL_VERB_AFTER = composePattern`^ ${WORD_AFTER_MODAL_MAY}`;
 const YEAR_DISTANCES = { maxPast: 100, maxFuture: 10, maxForTwoDigits: 3 };
 
 /** One way to read the numbers around a month's name. */
-interface Reading extends TextSpan {
+interface DayMatch extends TextSpan {
   day: number;
   lastDay: number | null;
   year: number | null;
@@ -57,27 +57,27 @@ function readYear(text: string, { referenceDate }: DateContext): [number, length
   return isPlausible ? [year, match[0].length] : null;
 }
 
-function createReading(
+function createDayMatch(
   match: RegExpExecArray,
   span: TextSpan,
   text: string,
   context: DateContext,
-): Reading {
+): DayMatch {
   const { day = '', list, lastDay } = match.groups ?? {};
   const [year = null, yearLength = 0] = readYear(getTextAfter(text, span), context) ?? [];
   const isOrdinal = ORDINAL_SUFFIX.test(lastDay ?? day);
-  const reading = { ...span, endIndex: span.endIndex + yearLength, year, isOrdinal };
+  const candidate = { ...span, endIndex: span.endIndex + yearLength, year, isOrdinal };
   const first = parseNumber(day);
-  if (lastDay === undefined) return { ...reading, day: first, lastDay: null };
+  if (lastDay === undefined) return { ...candidate, day: first, lastDay: null };
   const last = parseNumber(lastDay);
   const isRange = list === undefined ? last > first : last - first === list.split(/\d+/).length;
-  if (isRange) return { ...reading, day: first, lastDay: last };
+  if (isRange) return { ...candidate, day: first, lastDay: last };
   // Of two numbers that form no range, the day is the one beside the month.
   const isBeforeMonth = text.startsWith(day, span.index);
   return isBeforeMonth
-    ? { ...reading, index: span.index + match[0].lastIndexOf(lastDay), day: last, lastDay: null }
+    ? { ...candidate, index: span.index + match[0].lastIndexOf(lastDay), day: last, lastDay: null }
     : {
-        ...reading,
+        ...candidate,
         endIndex: text.indexOf(day, span.index) + day.length,
         day: first,
         lastDay: null,
@@ -85,7 +85,7 @@ function createReading(
 }
 
 /** Chooses between the two readings of "2 March 14": by a printed ordinal or year, then by the locale. */
-function selectReading(dayFirst: Reading, monthFirst: Reading, locale: string): Reading {
+function selectDayMatch(dayFirst: DayMatch, monthFirst: DayMatch, locale: string): DayMatch {
   if (dayFirst.isOrdinal !== monthFirst.isOrdinal)
     return dayFirst.isOrdinal ? dayFirst : monthFirst;
   if (monthFirst.year !== null || dayFirst.day > 31) return monthFirst;
@@ -93,32 +93,32 @@ function selectReading(dayFirst: Reading, monthFirst: Reading, locale: string): 
   return isMonthFirstLocale(locale) ? monthFirst : dayFirst;
 }
 
-function readDays(text: string, month: TextSpan, context: DateContext): Reading | null {
+function readDays(text: string, month: TextSpan, context: DateContext): DayMatch | null {
   const textAfter = getTextAfter(text, month);
   const before = DAYS_BEFORE.exec(getTextBefore(text, month));
   const after = before && /^ ?[,-] /.test(textAfter) ? null : DAYS_AFTER.exec(textAfter);
   const dayFirst =
     before &&
-    createReading(before, { ...month, index: month.index - before[0].length }, text, context);
+    createDayMatch(before, { ...month, index: month.index - before[0].length }, text, context);
   const monthFirst =
     after &&
-    createReading(after, { ...month, endIndex: month.endIndex + after[0].length }, text, context);
-  if (dayFirst && monthFirst) return selectReading(dayFirst, monthFirst, context.locale);
+    createDayMatch(after, { ...month, endIndex: month.endIndex + after[0].length }, text, context);
+  if (dayFirst && monthFirst) return selectDayMatch(dayFirst, monthFirst, context.locale);
   return dayFirst ?? monthFirst;
 }
 
-function createToken(reading: Reading, month: number, context: DateContext): DayToken | null {
-  const { year, day, lastDay } = reading;
+function createToken(candidate: DayMatch, month: number, context: DateContext): DayToken | null {
+  const { year, day, lastDay } = candidate;
   const lastDates =
     year === null
-      ? listYearReadings(month, lastDay ?? day, context.referenceDate)
+      ? listYearCandidates(month, lastDay ?? day, context.referenceDate)
       : [createDate(year, month, lastDay ?? day)].filter((date) => date !== null);
   const [date, ...fallbackDates] = lastDates.flatMap(
     (lastDate) => createDate(getYear(lastDate), month, day) ?? [],
   );
   if (date === undefined) return null;
   const details = { hasYear: year !== null, fallbackDates, extraDayCount: (lastDay ?? day) - day };
-  return createDayToken(reading, 'monthName', date, details);
+  return createDayToken(candidate, 'monthName', date, details);
 }
 
 /** Finds "14 March", "Mar 14th, 2027", "14MAR27", "23-25 July" and "9, 10 & 11 May". */
@@ -127,8 +127,8 @@ export function findMonthNameDates(text: string, context: DateContext): DayToken
   for (const match of findMatches(text, MONTH)) {
     const span = getSpan(match);
     if (/may/i.test(match[0]) && MODAL_VERB_AFTER.test(getTextAfter(text, span))) continue;
-    const reading = readDays(maskSpans(text, tokens.slice(-1)), span, context);
-    const token = reading && createToken(reading, parseMonth(match[0]), context);
+    const candidate = readDays(maskSpans(text, tokens.slice(-1)), span, context);
+    const token = candidate && createToken(candidate, parseMonth(match[0]), context);
     if (token) tokens.push(token);
   }
   return tokens;

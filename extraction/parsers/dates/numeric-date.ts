@@ -4,7 +4,7 @@ import { DATE_CUE, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
 import {
   createDate,
   isMonthFirstLocale,
-  listYearReadings,
+  listYearCandidates,
 } from '@/extraction/parsers/dates/calendar';
 import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
 import {
@@ -41,13 +41,13 @@ function isPlausible(date: string, { referenceDate }: DateContext): boolean {
   return dayCount >= PLAUSIBLE_DAYS.min && dayCount <= PLAUSIBLE_DAYS.max;
 }
 
-function listReadings(
+function listCandidateDates(
   yearText: string | undefined,
   month: number,
   day: number,
   context: DateContext,
 ): string[] {
-  if (yearText === undefined) return listYearReadings(month, day, context.referenceDate);
+  if (yearText === undefined) return listYearCandidates(month, day, context.referenceDate);
   const date = createDate(Number(yearText.padStart(4, '20')), month, day);
   return date === null ? [] : [date];
 }
@@ -68,8 +68,8 @@ function parseDayAndMonth(match: RegExpExecArray, context: DateContext): DayToke
   const { first, second, year } = match.groups ?? {};
   const isMonthFirst = isMonthFirstLocale(context.locale) && !isEuropeanDate(match, context);
   const [month, day] = (isMonthFirst ? [first, second] : [second, first]).map(Number);
-  const localeDates = listReadings(year, month, day, context);
-  const swappedDates = day === month ? [] : listReadings(year, day, month, context);
+  const localeDates = listCandidateDates(year, month, day, context);
+  const swappedDates = day === month ? [] : listCandidateDates(year, day, month, context);
   const [date, ...otherDates] = [...localeDates.slice(0, 1), ...swappedDates.slice(0, 1)];
   if (date === undefined) return [];
   return [

@@ -38,7 +38,7 @@ export function findOrdinalDays(text: string, { referenceDate }: DateContext): D
         ? getOrdinalWeekday(monthStart, parseNumber(ordinal) || 'last', parseWeekday(weekdayName))
         : getMonthEnd(monthStart),
     );
-    const date = dates.find((reading) => reading >= referenceDate) ?? dates[0];
+    const date = dates.find((candidate) => candidate >= referenceDate) ?? dates[0];
     return createDayToken(
       getSpan(match),
       /month$/i.test(monthText) ? 'dayOfMonth' : 'monthName',

@@ -108,7 +108,7 @@ export function createDayOfMonthToken(
 ): DayToken | null {
   const [date, ...fallbackDates] = [0, 1, 2, 3]
     .map((monthOffset) => createDateInMonth(referenceDate, monthOffset, day))
-    .filter((reading): reading is string => reading !== null && reading >= referenceDate);
+    .filter((candidate): candidate is string => candidate !== null && candidate >= referenceDate);
   return date ? createDayToken(span, 'dayOfMonth', date, { fallbackDates }) : null;
 }
 

@@ -30,8 +30,8 @@ const RESCHEDULING = composePattern`${RESCHEDULING_VERB} (?:\w+ ){0,3}from $`;
 /** Selects the reading of `day` that falls on the weekday of `namedDay`, or marks the conflict. */
 function applyWeekday(day: DayToken, namedDay: DayToken): DayToken {
   const weekday = getWeekday(namedDay.date);
-  const date = [day.date, ...day.fallbackDates].find((reading) =>
-    namedDay.form === 'weekday' ? getWeekday(reading) === weekday : reading === namedDay.date,
+  const date = [day.date, ...day.fallbackDates].find((candidate) =>
+    namedDay.form === 'weekday' ? getWeekday(candidate) === weekday : candidate === namedDay.date,
   );
   if (date !== undefined) {
     // A weekday that selects another year can be a misprint, or stand beside a misread day.

@@ -42,7 +42,7 @@ function isHomonym(text: string, match: RegExpExecArray): boolean {
 }
 
 /** Returns the date, followed by its alternatives. Weeks start on Monday. */
-function listWeekdayReadings(weekday: number, modifier: string, referenceDate: string): string[] {
+function listWeekdayCandidates(weekday: number, modifier: string, referenceDate: string): string[] {
   const upcomingDate = getUpcomingWeekday(referenceDate, weekday);
   const followingDate = addDays(upcomingDate, 7);
   if (modifier === 'last') return [addDays(upcomingDate, -7)];
@@ -83,7 +83,7 @@ export function findWeekdays(text: string, { referenceDate }: DateContext): DayT
       const { prefix, name = '', suffix } = match.groups ?? {};
       const modifier = (suffix ?? prefix ?? '').toLowerCase();
       const weekday = parseWeekday(name);
-      const [date, ...alternativeDates] = listWeekdayReadings(weekday, modifier, referenceDate);
+      const [date, ...alternativeDates] = listWeekdayCandidates(weekday, modifier, referenceDate);
       return createDayToken(getSpan(match), 'weekday', date, { alternativeDates });
     });
 }

@@ -9,6 +9,7 @@ function extractDraft(text: string) {
 describe('an event in a sentence', () => {
   it.each([
     ['The wedding is on June 12', '2027-06-12', null],
+    ['In 2028 the gala is on May 6', '2028-05-06', null],
     ['The summit runs May 4-6', '2027-05-04', '2027-05-06'],
   ])('reads "%s" as whole days', (text, start, end) => {
     expect(extractDraft(text).fields).toMatchObject({ start, end });
@@ -51,6 +52,13 @@ describe('an event in a sentence', () => {
     expect(extractDraft(text).fields.start).toBe(start);
   });
 
+  it('keeps an appointment whose reminder asks "Can\'t make it?"', () => {
+    const { kind } = extractDraft(
+      "See you for your eye test on Friday at 2pm.\nCan't make it? Call us\nMessage",
+    );
+    expect(kind).toBe('event');
+  });
+
   it('starts a range across twelve in the morning', () => {
     expect(extractDraft('Open day on Saturday from 9 to 1').fields.start).toBe(
       '2027-03-06T09:00-05:00',
@@ -66,6 +74,7 @@ describe('an event in a sentence', () => {
   it.each([
     'The gym is closed April 3-5',
     'Rent goes up on March 20',
+    "I'm working Friday 5-11pm",
     'We won 3 to 1 on Saturday',
     'Are you around Mon-Wed?\n> yes\nMessage',
   ])('leaves "%s" as a note', (text) => {

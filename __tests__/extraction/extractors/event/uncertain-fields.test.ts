@@ -57,6 +57,16 @@ describe('uncertain fields of an event', () => {
     expect(getUncertainFields(`Dinner ${day} at 8pm`)).toMatchObject([{ fieldName: 'start' }]);
   });
 
+  it.each([
+    ['is past', 'February 20 at 7pm'],
+    ['was repaired', 'Fri Aprll 9\n7pm'],
+    ['has unread digits and no time', 'April 9 6:3OOn'],
+  ])('include the start of a poster that %s', (_, date) => {
+    expect(getUncertainFields(`# Lantern Walk\nElm Park\n${date}`)).toMatchObject([
+      { fieldName: 'start' },
+    ]);
+  });
+
   it('include a relative date when the capture time is estimated', () => {
     expect(getUncertainFields('Dinner tomorrow at 8pm', true)).toEqual([
       { fieldName: 'start', sourceText: 'tomorrow at 8pm', alternatives: [] },

@@ -1,0 +1,81 @@
+import { extractDraftsAsKind } from '@/extraction/extract-drafts';
+import { serializeDraft } from '@/scripts/serialize-draft';
+import { createInputFromText } from '@/test/screen-text';
+
+function extractEvent(text: string) {
+  return serializeDraft(extractDraftsAsKind(createInputFromText(text), 'event')[0]);
+}
+
+describe('the start of a poster', () => {
+  it.each([
+    'Z4 APR\n7pm',
+    '24 Apri] 2027\n7pm',
+    '24™ April\n7pm',
+    'APRIL 24T\n7pm',
+    'APRIL 241 7 PM',
+    'SAT AFR 24\n7pm',
+    'SAT\n4.24\n7pm',
+    '24_4_2027\n7:0 PM',
+    '24 April\n19.00',
+    '24.4.2027, 19 h',
+    'Date: 2027-04-24 00:00:00\nTime: 19:00',
+  ])('is read from %j', (date) => {
+    expect(extractEvent(`# Lantern Walk\nElm Park\n${date}`).fields.start).toBe(
+      '2027-04-24T19:00-04:00',
+    );
+  });
+
+  it('does not take a price as its time', () => {
+    expect(extractEvent('# Lantern Walk\n24 April\n$15.00').fields.start).toBe('2027-04-24');
+  });
+
+  it('is not a date with the label of something else', () => {
+    const { fields } = extractEvent('# River Run\nKit pickup: April 22-23\nApril 24\nElm Park');
+    expect(fields.start).toBe('2027-04-24');
+  });
+});
+
+describe('the title of a poster', () => {
+  it.each([
+    ['joins staggered words', '^ # PAPER\n^ # MOONS', 'PAPER MOONS'],
+    [
+      'includes an unfinished line over it',
+      'A workshop on\n# Natural Dyes',
+      'A workshop on Natural Dyes',
+    ],
+    ['leaves out the presenter', '## Owl Records presents\n# Paper Moons', 'Paper Moons'],
+    ['leaves out a predicate', '# Lantern Festival is back', 'Lantern Festival'],
+    [
+      'can be a quotation',
+      'Come to our talk, "Mapping the Deep", with a guest.',
+      'Mapping the Deep',
+    ],
+  ])('%s', (_, heading, title) => {
+    expect(extractEvent(`${heading}\n\nApril 24, 7pm\nElm Hall\nFree entry`).title).toBe(title);
+  });
+});
+
+describe('the venue of a poster', () => {
+  it.each([
+    ['joins a wrapped name', 'Alder\n+ Chapel', 'Alder Chapel'],
+    ['keeps the branch of a chain', 'Elm Clinic - Midtown', 'Elm Clinic - Midtown'],
+    ['has no zero for a letter', 'GL0BE THEATRE', 'GLOBE THEATRE'],
+    ['is not the street of the address', 'Lindenstraße 12', null],
+    ['is not a label', 'Location\n12 Mill Road', null],
+    ['is not the recipient of an email', 'To: Rosa Quintero', null],
+  ])('%s', (_, text, venue) => {
+    expect(extractEvent(`# Paper Moons\nApril 24, 7pm\n${text}`).fields.venue).toBe(venue);
+  });
+});
+
+describe('a weekly rule on a poster', () => {
+  it.each([
+    ['Tue/Thu 7am weekly', [2, 4]],
+    ['Wednesday evenings at 7:30', [3]],
+    ['April 8-24\nNo show Mondays', []],
+  ])('is read from %j as the weekdays %j', (text, weekdays) => {
+    expect(extractEvent(`# Paper Moons\n${text}\nElm Hall`).fields.repeatWeekdays).toEqual(
+      weekdays,
+    );
+  });
+});
