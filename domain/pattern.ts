@@ -11,6 +11,11 @@ export function createWordPattern(sources: string): RegExp {
   return new RegExp(`\\b(?:${sources.trim().split(/,\s+/).join('|')})\\b`, 'i');
 }
 
+/** Returns a pattern source that matches one of `patterns`, as a non-capturing group. */
+export function joinAlternatives(patterns: readonly RegExp[]): string {
+  return `(?:${patterns.map(({ source }) => source).join('|')})`;
+}
+
 /** Returns the set of the whitespace-separated `words`. */
 export function createWordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));

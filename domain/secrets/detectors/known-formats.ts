@@ -1,3 +1,4 @@
+import { joinAlternatives } from '@/domain/pattern';
 import { listMatches, type ScannedText } from '@/domain/secrets/scanned-text';
 import type { Secret, SecretType } from '@/domain/secrets/secret';
 import { hasReferenceLabel } from '@/domain/secrets/vocabulary/non-secret-labels';
@@ -68,7 +69,7 @@ const IDENTITY_FORMATS = [
   /[A-Z]{4}\d{6}[HM][A-Z]{5}[A-Z\d]\d/, // Mexico
 ];
 const IDENTITY_NUMBER = new RegExp(
-  String.raw`\b(?=[A-Z\d])(?<![#-])(?:${IDENTITY_FORMATS.map(({ source }) => source).join('|')})(?![\w-])`,
+  String.raw`\b(?=[A-Z\d])(?<![#-])${joinAlternatives(IDENTITY_FORMATS)}(?![\w-])`,
   'g',
 );
 

@@ -1,9 +1,10 @@
 import { createPhrasePattern } from '@/domain/secrets/phrases';
 import type { LabelRule } from '@/domain/secrets/vocabulary/label-rule';
 
+const STREET_NAME = String.raw`(?:\w+ ){1,3}(?:st|street|ave|avenue|rd|road|blvd|drive|lane)\b`;
 // These reject a part of a price, date, time, phone number, masked number or street address.
 const NUMBER_START = String.raw`(?<![\w$€£₹+]|[•*x]{2} ?|\d[.,:/-]|[\s+(]\d{1,4}\)? )`;
-const NUMBER_END = String.raw`(?![\w%]|[.,:/-]\d| \d{3,7}\b| \d \d| ?[€£]| (?:ft|m|km|mi|yds)\b| (?:\w+ ){1,3}(?:st|street|ave|avenue|rd|road|blvd|drive|lane)\b)`;
+const NUMBER_END = String.raw`(?![\w%]|[.,:/-]\d| \d{3,7}\b| \d \d| ?[€£]| (?:ft|m|km|mi|yds)\b| ${STREET_NAME})`;
 // Recognition can turn the digit 0 into the letter o.
 const DIGITS = String.raw`\d{3,4}[ -]\d{3,4}|\d[\do]{3,7}|\d(?:[ -]\d){3,7}|\d\d(?:[ -]\d\d){1,3}`;
 /** One digit a line, unless they count up like a keypad or a list. */
@@ -33,7 +34,8 @@ const POSTAL_CONTEXT = createPhrasePattern(`
   bangalore, chennai, kolkata, hyderabad, pune, ahmedabad, jaipur, lucknow, kochi, noida, gurugram`);
 const SIGN_IN_CONTEXT = createPhrasePattern(`
   verif*, authenti*, autentic*, one-time, two-factor, two-step, to sign in, to log in, to login,
-  signing in, logging in, signed in, access your account, code expires in, code will expire in, sign-in attempt, not share, don't share, never share, not give, didn't request,
+  signing in, logging in, signed in, access your account, code expires in, code will expire in,
+  sign-in attempt, not share, don't share, never share, not give, didn't request,
   did not request, confirm your email, confirm your account, confirm your identity, confirm it's you,
   approve, authorise, authorize, anmeld*, nicht weiter*, niemandem, ne le partagez, ne le communiquez,
   connexion, connecter, no lo compartas, no compartas, iniciar sesión, non condivider*, accedere,
@@ -72,8 +74,8 @@ export const CODE_RULES: readonly LabelRule[] = [
     type: 'pin',
     labels: `card pin, card's pin, debit pin, credit pin, visa pin, amex pin, mastercard pin, atm pin,
       bank pin, banking pin, sim pin, phone pin, upi pin, mpin, pin for your card, pin for my card,
-      pin for the card, my pin, puk, geheimzahl, geheimnummer, karten pin, code confidentiel, code de ma carte, code de la carte, code carte, clave de la tarjeta,
-     
+      pin for the card, my pin, puk, geheimzahl, geheimnummer, karten pin, code confidentiel,
+      code de ma carte, code de la carte, code carte, clave de la tarjeta,
       número secreto, codice segreto, tunnusluku, personal identification number,
       banking security number`,
     value: NUMERIC_CODE,

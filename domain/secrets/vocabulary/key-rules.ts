@@ -1,3 +1,4 @@
+import { joinAlternatives } from '@/domain/pattern';
 import { createPhrasePattern, createPhraseSource } from '@/domain/secrets/phrases';
 import type { LabelRule } from '@/domain/secrets/vocabulary/label-rule';
 
@@ -7,8 +8,17 @@ const TOKEN = /(?<![\w/.+-])(?=[\w+/.-]{0,60}\d)(?=[\d_+/.-]{0,60}[a-z])\w[\w+/=
 const GROUPED_KEY =
   /\b(?=[a-z -]{0,40}\d)(?:[a-z\d]{4}(?:[\s-]{1,2}[a-z\d]{4}){3,15}|[a-z\d]{5,6}(?:-\n?[a-z\d]{5,6}){3,9})\b/g;
 const KEY = new RegExp(`${GROUPED_KEY.source}|${TOKEN.source}`, 'g');
-const BACKUP_CODE =
-  /(?<![\w/.@+-])(?:(?=[a-z-]{0,10}\d)[a-z\d]{4,8}(?:-[a-z\d]{4,8}){1,7}|[a-z]{4,5}-[a-z]{4,5}(?:\s[a-z]{4,5}-[a-z]{4,5}){2,15}|\d{4,5} \d{4,5}|(?=[a-z]{0,15}\d)[a-z\d]{6,32}|(?=[a-z]{0,3}\d)[a-z\d]{4} (?=[a-z]{0,3}\d)[a-z\d]{4})(?![\w@])/g;
+const BACKUP_CODE_FORMATS = [
+  /(?=[a-z-]{0,10}\d)[a-z\d]{4,8}(?:-[a-z\d]{4,8}){1,7}/, // "ab12c-3de45"
+  /[a-z]{4,5}-[a-z]{4,5}(?:\s[a-z]{4,5}-[a-z]{4,5}){2,15}/, // Three or more of "abcd-efgh"
+  /\d{4,5} \d{4,5}/, // "1234 5678"
+  /(?=[a-z]{0,15}\d)[a-z\d]{6,32}/, // "ab12cd34"
+  /(?=[a-z]{0,3}\d)[a-z\d]{4} (?=[a-z]{0,3}\d)[a-z\d]{4}/, // "ab12 cd34"
+];
+const BACKUP_CODE = new RegExp(
+  String.raw`(?<![\w/.@+-])${joinAlternatives(BACKUP_CODE_FORMATS)}(?![\w@])`,
+  'g',
+);
 /** A word with letters, and a digit or a symbol. */
 const STRONG_PASSWORD =
   /(?<![^\s:="'])(?=\S{0,30}[a-z]{3})(?=\S{0,30}(?:[a-z][_.-]?\d|[!#$%&*@]\w))[^\s:=]\S{6,63}/g;

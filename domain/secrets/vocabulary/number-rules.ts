@@ -1,7 +1,24 @@
+import { joinAlternatives } from '@/domain/pattern';
 import { createPhrasePattern } from '@/domain/secrets/phrases';
 import type { LabelRule } from '@/domain/secrets/vocabulary/label-rule';
 
-const DATE_OR_PRICE = String.raw`(?:\d\d?[ ./-]\d\d?[ ./-](?:19|20)\d\d|\d\d?[./]\d\d?[./]\d\d|(?:19|20)\d\d(?:[./-]\d\d){1,2}|20\d\d[/-]20\d\d|\d{1,6}[.,]\d\d)(?![ .-]?\d)`;
+const DATE_AND_PRICE_FORMATS = [
+  /\d\d?[ ./-]\d\d?[ ./-](?:19|20)\d\d/, // "12/03/2027"
+  /\d\d?[./]\d\d?[./]\d\d/, // "12.03.27"
+  /(?:19|20)\d\d(?:[./-]\d\d){1,2}/, // "2027-03-12"
+  /20\d\d[/-]20\d\d/, // "2026/2027"
+  /\d{1,6}[.,]\d\d/, // "1249.00"
+];
+const DATE_OR_PRICE = String.raw`${joinAlternatives(DATE_AND_PRICE_FORMATS)}(?![ .-]?\d)`;
+const NATIONAL_NUMBER_FORMATS = [
+  /[xyz]?-?\d{1,2}\.?\d{3}\.?\d{3}[ -]?[a-z]/, // Spain
+  /\d{3}[ -]?\d{3}[ -]?\d{3}/, // Canada
+  /\d{3} \d\d \d{4}/, // United States
+  /\d{6}-\d{4}/, // Denmark
+  /[a-z]{2}(?: ?\d\d){3} ?[a-d]/, // United Kingdom
+  /[a-z]{5}\d{4}[a-z]/, // India
+  /[a-z]\d{7,12}/, // US driver's licence
+];
 /** Letters that are printed apart from the digits, and are not a short word. */
 const SERIES_PREFIX = String.raw`(?!(?:is|es|e|er|ar|no|nr|n|to|by|in|on|of|at|id) )[a-z]{1,2}[ -]`;
 
@@ -90,8 +107,7 @@ export const NUMBER_RULES: readonly LabelRule[] = [
   {
     type: 'identityNumber',
     labels: 'dni, nie, sin, ni, nino, cpr, pan, dl, dln',
-    value:
-      /\b(?:[xyz]?-?\d{1,2}\.?\d{3}\.?\d{3}[ -]?[a-z]|\d{3}[ -]?\d{3}[ -]?\d{3}|\d{3} \d\d \d{4}|\d{6}-\d{4}|[a-z]{2}(?: ?\d\d){3} ?[a-d]|[a-z]{5}\d{4}[a-z]|[a-z]\d{7,12})\b/g,
+    value: new RegExp(String.raw`\b${joinAlternatives(NATIONAL_NUMBER_FORMATS)}\b`, 'g'),
     position: 'adjacent',
   },
   // A business prints its own tax number on every receipt.

@@ -1,6 +1,6 @@
 import type { Leaf } from '@/domain/leaves/leaf';
 import { getLeafPeriod } from '@/domain/leaves/leaf-period';
-import { findMatches } from '@/domain/pattern';
+import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
 import type { DateValue } from '@/domain/time/date-value';
 import { MINUTE_MS } from '@/domain/time/duration';
 import { listRevisions } from '@/domain/updates/apply-update';
@@ -10,8 +10,12 @@ import { splitWords } from '@/domain/words';
 
 /** Screenshots that are taken together are more often of two plans than of one that changed. */
 const CAPTURE_SESSION_MS = 10 * MINUTE_MS;
-const LABELLED_REFERENCE =
-  /\b(?:order|booking|confirmation|conf|reservation|reference|ref)\b(?: (?:number|no|id|code|ref\w*|is))*[\s:#.]+((?=[a-z-]*\d)[a-z\d][a-z\d-]{3,}[a-z\d])(?![\w:/])/gi;
+const REFERENCE_LABEL = /\b(?:order|booking|confirmation|conf|reservation|reference|ref)\b/;
+const LABEL_SUFFIX = /(?: (?:number|no|id|code|ref\w*|is))*[\s:#.]+/;
+const REFERENCE_VALUE = /(?=[a-z-]*\d)[a-z\d][a-z\d-]{3,}[a-z\d](?![\w:/])/;
+const LABELLED_REFERENCE = createGlobalPattern(
+  composePattern`${REFERENCE_LABEL}${LABEL_SUFFIX}(${REFERENCE_VALUE})`,
+);
 
 /**
  * - `certain`: an identifier decides, so every import applies it.
