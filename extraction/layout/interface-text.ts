@@ -19,6 +19,7 @@ const MIN_TAB_COUNT = 3;
 
 const STATUS_INDICATOR = /\d ?%$|\b(?:[345]G|LTE|VoLTE)\b/i;
 const CLOCK = /\b\d{1,2}[:.]\d{2}(?!\d)/;
+const TWO_TIMES = /\d:\d\d.*\d:\d\d/;
 const CLOCK_ALONE = composePattern`^${CLOCK_TIME}(?: \S{1,2})*$`;
 const LONG_WORD = /[a-z]{4,}/gi;
 const KEYBOARD_ROW = /^q ?w ?e ?r ?t ?y|t ?y ?u ?i ?o ?p$/i;
@@ -45,7 +46,7 @@ function isStatusBar(row: TextBox[], imageHeight: number): boolean {
   const wordCount = text.match(LONG_WORD)?.length ?? 0;
   const hasIndicator = row.some((box) => STATUS_INDICATOR.test(box.text));
   if (hasIndicator && CLOCK.test(text)) return wordCount <= 3;
-  if (centerY > STATUS_BAR_BOTTOM.framed) return false;
+  if (centerY > STATUS_BAR_BOTTOM.framed || TWO_TIMES.test(text)) return false;
   if (imageHeight < MIN_PHONE_ASPECT_RATIO) return hasIndicator && wordCount === 0;
   const clocks = row.filter((box) => CLOCK_ALONE.test(box.text));
   if (clocks.length === 1 && getHeight(clocks[0]) < MAX_STATUS_TEXT_HEIGHT) return wordCount <= 1;

@@ -12,7 +12,7 @@ const READ_MARKS = /(?: ?[✓✔√/«»vw]{1,3})?/;
 export const BARE_CLOCK = composePattern`^${CLOCK}${READ_MARKS}$`;
 const TRAILING_CLOCK = composePattern`(?:^| )${CLOCK}${READ_MARKS}$`;
 const SENDER_HEADER = composePattern`^(\S+) (?:today|yesterday) at ${CLOCK}$`;
-const STATED_TIME = composePattern`(?:${WORD_BEFORE_STATED_TIME}|\b${WEEKDAY_NAME},?|[@-])${TRAILING_CLOCK}`;
+const STATED_TIME = composePattern`(?:${WORD_BEFORE_STATED_TIME}|\b${WEEKDAY_NAME},?|[@:-])${TRAILING_CLOCK}`;
 
 /** Returns the minutes, on the 12-hour clock, of the clock that ends `line`. */
 function parseTrailingClock({ text }: TextLine): number | null {

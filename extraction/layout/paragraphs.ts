@@ -11,7 +11,8 @@ import { getCharacterWidth, joinText } from '@/extraction/layout/rows';
 import type { Paragraph, TextLine } from '@/extraction/layout/screen-document';
 import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
 import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
-import { tokenizeText } from '@/extraction/lexicon/lexicon';
+import { LABELS } from '@/extraction/lexicon/labels';
+import { removeTerms, tokenizeText } from '@/extraction/lexicon/lexicon';
 
 /** A line wraps when it and the next word would be at least this wide, in image widths. */
 const MIN_WRAP_WIDTH = 0.58;
@@ -80,6 +81,14 @@ function isContinuation(upper: TextLine, lower: TextLine): boolean {
   );
 }
 
+/** In a table of labels and values, each value starts a paragraph. */
+function followsLabelCell(lines: TextLine[], line: TextLine): boolean {
+  const cell = lines[lines.indexOf(line) - 1];
+  if (cell?.rowIndex !== line.rowIndex) return false;
+  const tokens = tokenizeText(cell.text);
+  return tokens.length > 0 && removeTerms(LABELS, tokens).length === 0;
+}
+
 function createParagraph(lines: TextLine[]): Paragraph {
   const { left, top, right, bottom, relativeHeight } = lines[0];
   const text = joinText(lines, ' ');
@@ -116,7 +125,7 @@ export function groupParagraphs(lines: TextLine[]): Paragraph[] {
           isContinuation(groupLines[groupLines.length - 1], line) &&
           !(DATED_ROW.test(line.text) && DATED_ROW.test(groupLines[0].text)),
       );
-    if (group) group.push(line);
+    if (group && !followsLabelCell(lines, line)) group.push(line);
     else groups.push([line]);
   }
   const getFirstIndex = (group: TextLine[]): number => Math.min(...group.map(({ index }) => index));

@@ -128,3 +128,37 @@ describe('destinationName', () => {
     expect(fields).toMatchObject({ originName: null, destinationName: null });
   });
 });
+
+describe('times', () => {
+  function extractFromCells(cells: [text: string, left: number, top: number][]) {
+    const lines = cells.map(([text, left, top]) => ({
+      text,
+      frame: { left, top, width: 15 * text.length, height: 36 },
+    }));
+    return summarizeDraft(extractDraftsAsKind(createInputFromText('', { lines }), 'trip')[0]);
+  }
+
+  const EXPECTED_TIMES = { departAt: '2027-03-12T21:30-05:00', arriveAt: '2027-03-13T09:35+00:00' };
+
+  it('gives each of two aligned values in a table its own label', () => {
+    const { fields } = extractFromCells([
+      ['BA 178, 12 March', 32, 400],
+      ['Depart', 32, 500],
+      ['New York (JFK) 9:30 PM', 410, 500],
+      ['Arrive', 32, 560],
+      ['Heathrow (LHR) 9:35 AM', 410, 560],
+    ]);
+
+    expect(fields).toMatchObject(EXPECTED_TIMES);
+  });
+
+  it('reads two times in the position of the status bar', () => {
+    const { fields } = extractFromCells([
+      ['JFK 21:30', 32, 30],
+      ['LHR 09:35', 600, 30],
+      ['BA 178, 12 March', 32, 140],
+    ]);
+
+    expect(fields).toMatchObject(EXPECTED_TIMES);
+  });
+});
