@@ -38,18 +38,19 @@ export function loadExtractionFixtures(): ExtractionFixture[] {
     });
 }
 
-/** Reads the screens that are labelled only with a kind: <kind>.txt holds them between "---" lines. */
+/** Reads the model-written screens that have only a kind. Each line of <kind>.txt is one, with " / " between its rows. */
 export function loadKindExamples(): ExtractionFixture[] {
   return readdirSync(KIND_EXAMPLE_DIRECTORY).flatMap((fileName) => {
     const kind = path.basename(fileName, '.txt');
-    const texts = readFileSync(path.join(KIND_EXAMPLE_DIRECTORY, fileName), 'utf8').split(
-      '\n---\n',
-    );
-    return texts.map((text, index) => ({
-      name: `${kind} example ${index + 1}`,
-      input: createInputFromText(text),
-      expectedDrafts: [{ kind }],
-    }));
+    const text = readFileSync(path.join(KIND_EXAMPLE_DIRECTORY, fileName), 'utf8');
+    return text
+      .trim()
+      .split('\n')
+      .map((line, index) => ({
+        name: `${kind} example ${index + 1}`,
+        input: createInputFromText(line.split(' / ').join('\n')),
+        expectedDrafts: [{ kind }],
+      }));
   });
 }
 

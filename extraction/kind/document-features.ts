@@ -19,8 +19,8 @@ const MIN_DISPLAY_HEIGHT = 0.06;
 const PROMINENCE = { heading: 2, prose: 0.6 };
 const TYPICAL_WORD_COUNT = 40;
 const MAX_COUNT_SCALE = 1.5;
-const MAX_FEW_WORD_COUNT = 8;
-const MIN_MANY_AMOUNT_COUNT = 5;
+const MAX_NEAR_DAY_COUNT = 60;
+const MAX_FARE_ROW_DISTANCE = 1;
 const MIN_LIST_LENGTH = 3;
 const MIN_HEADLINE_WORD_COUNT = 4;
 const MIN_PROSE_WORD_COUNT = 12;
@@ -31,7 +31,9 @@ const LINES_PER_PARAGRAPH = 3;
 
 const RATING = /\b[1-5][.,]\d\b[^\n\d]{0,12}\(\d|★ ?(?:★|[1-5][.,]\d\b)|\b[1-5][.,]\d ?★/;
 const DISCOUNT = /\d ?% ?(?:off|discount|cashback)|[$£€₹]\d+ off\b/i;
-const TEMPERATURE = /\b\d\d? ?°/;
+const CALENDAR_ROW = /^(?:\d\d? ){3,}\d\d?$/;
+const NUMERIC_LINE = /^(?!.*[a-z]{3}).*\d/i;
+const SEARCH_BUTTON = /^(?:search|(?:search|find) (?:now|[a-z]{3,}s))$/i;
 const BYLINE =
   /(?:^|[·•|] )(?:written |words |story )?by:? (?!the |an? |\w+ing )[a-z.'-]+ [a-z.'-]+/im;
 
@@ -84,30 +86,26 @@ function computeDateFeatures({ dates, dateContext }: ScreenDocument): Features {
       !pastDates.includes(date) &&
       !hasLabel(date, 'deadline', 'expiry', 'record', 'delivery', 'onSale', 'openingHours', 'end'),
   );
+  const lastNearDate = addDays(referenceDate, MAX_NEAR_DAY_COUNT);
   const hasDateWithLabel = (...roles: LabelRole[]): boolean =>
     dates.some((date) => hasLabel(date, ...roles));
   return {
     hasUpcomingDate: upcomingDates.length > 0,
-    hasOneUpcomingDay: new Set(upcomingDates.map(getLastDate)).size === 1 && pastDates.length === 0,
+    hasNearDate: calendarDates.some(
+      ({ date }) => date !== null && date > referenceDate && date <= lastNearDate,
+    ),
     hasUpcomingDateAndTime: upcomingDates.length > 0 && times.length > 0,
-    hasProminentDate: upcomingDates.some(({ line }) => line.relativeHeight >= MIN_PROMINENT_HEIGHT),
-    hasConfirmedWeekday: upcomingDates.some(({ isWeekdayConfirmed }) => isWeekdayConfirmed),
     hasNamedDayAndTime: times.some(({ dateForm, endDate }) => isNamedForm(dateForm) && !endDate),
     hasTimeRange: times.some(
       ({ endTime, endDate, dateForm }) => endTime !== null && !(endDate && dateForm === 'weekday'),
     ),
     hasTodaysDate: calendarDates.some(({ date }) => date === referenceDate),
     hasOnlyPastDates: pastDates.length > 0 && pastDates.length === calendarDates.length,
-    hasNoFutureDay: !dates.some(
-      (date) => getLastDate(date) >= referenceDate && !pastDates.includes(date),
-    ),
-    hasNoDate: dates.length === 0,
     listsNextDays: [1, 2, 3].every((offset) =>
       dates.some(({ date }) => date === addDays(referenceDate, offset)),
     ),
     hasManyNamedDays: new Set(namedDays.map(({ date }) => date)).size >= MIN_LIST_LENGTH,
     hasManyTimes: times.length > upcomingDates.length + MIN_LIST_LENGTH,
-    pastDateCount: countDistinct(pastDates, getLastDate),
     timeCount: countDistinct(times, ({ time }) => time),
     hasExpiryDate: hasDateWithLabel('expiry'),
     hasDeliveryDate: hasDateWithLabel('delivery'),
@@ -116,30 +114,36 @@ function computeDateFeatures({ dates, dateContext }: ScreenDocument): Features {
 }
 
 function computeValueFeatures(document: ScreenDocument): Features {
-  const { text, input, airports } = document;
+  const { text, input, airports, dates } = document;
   const ratingCount = document.rows.filter((row) => RATING.test(row.text)).length;
   const amounts = document.amounts.filter(({ isAmbiguous }) => !isAmbiguous);
+  const priceRowIndexes = new Set(amounts.map(({ line }) => line.rowIndex));
+  const fareCount = [...priceRowIndexes].filter((rowIndex) =>
+    dates.some(
+      ({ time, line }) =>
+        time !== null && Math.abs(line.rowIndex - rowIndex) <= MAX_FARE_ROW_DISTANCE,
+    ),
+  ).length;
+  const hasReference = document.codes.some((code) => hasLabel(code, 'reference'));
   return {
     hasAmount: amounts.length > 0,
     hasProminentAmount: amounts.some(({ line }) => line.relativeHeight >= MIN_PROMINENT_HEIGHT),
-    hasOnePrice: amounts.length > 0 && new Set(amounts.map(({ line }) => line.rowIndex)).size <= 2,
-    hasNoDateOrCode: document.dates.length + document.codes.length === 0,
-    hasManyAmounts: amounts.length >= MIN_MANY_AMOUNT_COUNT,
+    hasOnePrice:
+      amounts.length > 0 && amounts.length <= MIN_LIST_LENGTH && priceRowIndexes.size <= 2,
+    isFareList: fareCount >= MIN_LIST_LENGTH && !hasReference,
+    hasNoDateOrNumber: dates.length === 0 && !/\d/.test(text),
     hasAddress: document.addresses.some((address) => !hasLabel(address, 'otherAddress')),
     hasPhoneNumber: document.phoneNumbers.length > 0,
     hasLink: document.links.length > 0,
     hasPricedLink: document.links.some(({ line }) =>
       amounts.some((amount) => Math.abs(amount.line.rowIndex - line.rowIndex) === 1),
     ),
-    hasReference: document.codes.some((code) => hasLabel(code, 'reference')),
+    hasReference,
     hasBarcode: input.barcodes.length > 0,
     isMostlyBarcode:
-      input.barcodes.length > 0 &&
-      document.dates.length === 0 &&
-      document.words.size < TYPICAL_WORD_COUNT,
+      input.barcodes.length > 0 && dates.length === 0 && document.words.size < TYPICAL_WORD_COUNT,
     hasRating: ratingCount > 0,
     hasManyRatings: ratingCount >= MIN_LIST_LENGTH,
-    hasTemperature: TEMPERATURE.test(text),
     hasDiscount: DISCOUNT.test(text),
     hasByline: BYLINE.test(text),
     airportCount: countDistinct(airports, ({ name }) => name),
@@ -166,9 +170,10 @@ function countRepeatedShapes(lines: TextLine[]): number {
 }
 
 function computeLayoutFeatures(document: ScreenDocument): Features {
-  const { lines, paragraphs, interfaceRoles, words, dates, dateContext } = document;
+  const { lines, rows, paragraphs, interfaceRoles, words, dates, dateContext } = document;
   const wordLines = lines.filter(({ text }) => text.length >= MIN_WORD_LENGTH);
   const proseLineCount = lines.filter(isProseLine).length;
+  const numericLineCount = lines.filter(({ text }) => NUMERIC_LINE.test(text)).length;
   const displayLineCount = wordLines.filter((line) => getHeight(line) >= MIN_DISPLAY_HEIGHT).length;
   const headline = paragraphs.find(
     (paragraph) => hasHeadingSize(paragraph) && paragraph.tokens.length >= MIN_HEADLINE_WORD_COUNT,
@@ -181,7 +186,11 @@ function computeLayoutFeatures(document: ScreenDocument): Features {
     isLockScreen: interfaceRoles.has('lockScreen'),
     isSocialPost: interfaceRoles.has('account'),
     isPoster: displayLineCount >= MIN_DISPLAY_LINE_COUNT && !interfaceRoles.has('statusBar'),
-    hasFewWords: words.size <= MAX_FEW_WORD_COUNT,
+    // A search field is at the top of a screen, and a form's button is below its fields.
+    hasSearchButton: rows.slice(MIN_LIST_LENGTH).some(({ text }) => SEARCH_BUTTON.test(text)),
+    isCalendarGrid: rows.filter(({ text }) => CALENDAR_ROW.test(text)).length > 1,
+    numericLineShare: numericLineCount / Math.max(1, lines.length),
+    largestTextSize: dampCount(Math.max(0, ...wordLines.map(getHeight)) / MIN_DISPLAY_HEIGHT),
     addressesReader: words.has('your') || words.has('you'),
     hasHeadline: headline !== undefined,
     hasDateline:
@@ -194,11 +203,9 @@ function computeLayoutFeatures(document: ScreenDocument): Features {
 
 /** Returns the evidence for the kind that needs no extractor's own parsers. */
 export function computeDocumentFeatures(document: ScreenDocument): Features {
-  const topics = computeTopicFeatures(document);
   return {
     bias: true,
-    ...topics,
-    hasNoIngredient: !topics.ingredient,
+    ...computeTopicFeatures(document),
     ...computeDateFeatures(document),
     ...computeValueFeatures(document),
     ...computeLayoutFeatures(document),

@@ -3,17 +3,21 @@ import type { Candidate } from '@/extraction/ranking/rank-candidates';
 const STEP_COUNT = 150;
 const LEARNING_RATE = 0.3;
 /** The pull towards the prior. It is stronger for a feature that has none, which is mostly noise. */
-const REGULARIZATION = { withPrior: 2, withoutPrior: 5 };
+const DEFAULT_REGULARIZATION = { withPrior: 2, withoutPrior: 5 };
+/** A weight without a prior is omitted below this size. */
+const MIN_WEIGHT = 0.05;
 
 export interface Example {
   weight: number;
-  candidates: (Candidate & { isCorrect: boolean })[];
+  /** `offset` is a part of the score that fitting does not change. */
+  candidates: (Candidate & { isCorrect: boolean; offset?: number })[];
 }
 
 interface SparseCandidate {
   indexes: number[];
   values: number[];
   isCorrect: boolean;
+  offset: number;
 }
 
 /** Adds the gradient of minus the log of the total probability of the correct candidates. */
@@ -23,8 +27,11 @@ function addGradient(
   candidates: SparseCandidate[],
   exampleWeight: number,
 ): void {
-  const scores = candidates.map(({ indexes, values }) =>
-    indexes.reduce((sum, featureIndex, index) => sum + weights[featureIndex] * values[index], 0),
+  const scores = candidates.map(({ indexes, values, offset }) =>
+    indexes.reduce(
+      (sum, featureIndex, index) => sum + weights[featureIndex] * values[index],
+      offset,
+    ),
   );
   const maxScore = Math.max(...scores);
   const odds = scores.map((score) => Math.exp(score - maxScore));
@@ -49,6 +56,7 @@ function addGradient(
 export function fitWeights(
   examples: Example[],
   priorsByName: Record<string, number>,
+  regularization = DEFAULT_REGULARIZATION,
 ): Record<string, number> {
   const indexesByName = new Map(Object.keys(priorsByName).map((name, index) => [name, index]));
   const getFeatureIndex = (name: string): number => {
@@ -60,17 +68,17 @@ export function fitWeights(
     .filter(({ candidates }) => candidates.some(({ isCorrect }) => isCorrect))
     .map(({ weight, candidates }) => ({
       weight,
-      candidates: candidates.map(({ features, isCorrect }) => {
+      candidates: candidates.map(({ features, isCorrect, offset = 0 }) => {
         const names = Object.keys(features).filter((name) => features[name]);
         const values = names.map((name) => Number(features[name]));
-        return { indexes: names.map(getFeatureIndex), values, isCorrect };
+        return { indexes: names.map(getFeatureIndex), values, isCorrect, offset };
       }),
     }));
 
   const names = [...indexesByName.keys()];
   const priors = names.map((name) => priorsByName[name] ?? 0);
   const strengths = names.map(
-    (name) => REGULARIZATION[name in priorsByName ? 'withPrior' : 'withoutPrior'],
+    (name) => regularization[name in priorsByName ? 'withPrior' : 'withoutPrior'],
   );
   const weights = [...priors];
   const squaredGradientSums = names.map(() => 1);
@@ -86,5 +94,8 @@ export function fitWeights(
       weights[index] = weight * priors[index] < 0 ? 0 : weight;
     });
   }
-  return Object.fromEntries(names.map((name, index) => [name, Number(weights[index].toFixed(2))]));
+  const entries = names
+    .map((name, index) => [name, Number(weights[index].toFixed(2))] as const)
+    .filter(([name, weight]) => name in priorsByName || Math.abs(weight) >= MIN_WEIGHT);
+  return Object.fromEntries(entries);
 }

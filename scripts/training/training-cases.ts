@@ -15,7 +15,7 @@ const CORPUS_DIRECTORY = '__tests__/extraction/corpus';
 const INVENTED_CASE_WEIGHT = 0.5;
 const MAX_INVENTED_SUITE_WEIGHT = 40;
 
-/** The tests assert these, and many are near misses of another kind. */
+/** The tests assert each fixture. */
 const FIXTURE_WEIGHT = 2;
 
 const SEED = 'nableaf';
@@ -48,11 +48,13 @@ const caseSchema = z.looseObject({
 
 export interface TrainingCase {
   id: string;
+  /** A real image's repository, an invented suite's path, or the id of one of the project's own cases. */
+  source: string;
   /** Cases that resemble each other share this: all recordings of the images from one source. */
   foldKey: string;
   input: ExtractionInput;
   leaves: LeafLabel[];
-  origin: 'real' | 'corpus' | 'invented' | 'degraded';
+  origin: 'real' | 'corpus' | 'fixture' | 'kindExample' | 'invented' | 'degraded';
   weight: number;
 }
 
@@ -76,9 +78,11 @@ export function readSuiteCases(suitePath: string): TrainingCase[] {
     // Only an event has a start.
     if ('start' in expected.fields) expected.kind ??= 'event';
     const isReal = image !== undefined;
+    const foldKey = (isReal && source?.split(':')[0]) || id;
     return {
       id,
-      foldKey: (isReal && source?.split(':')[0]) || id,
+      source: isReal ? foldKey : suitePath,
+      foldKey,
       input: extractionInputSchema.parse({ ...layOutText(text ?? ''), ...input }),
       leaves: [expected, ...expected.otherLeaves],
       origin: isReal ? 'real' : 'invented',
@@ -87,25 +91,31 @@ export function readSuiteCases(suitePath: string): TrainingCase[] {
   });
 }
 
-/** Reads the lines that each recogniser returned for the project's own invented images. */
+/** Reads the project's own invented screens. A file holds one recogniser's lines, or exact ones. */
 export function readCorpusCases(fileNames = readdirSync(CORPUS_DIRECTORY)): TrainingCase[] {
   return fileNames
     .flatMap((fileName) => readSuiteCases(path.join(CORPUS_DIRECTORY, fileName)))
-    .map((corpusCase) => ({ ...corpusCase, origin: 'corpus', weight: INVENTED_CASE_WEIGHT }));
+    .map((corpusCase) => ({
+      ...corpusCase,
+      source: corpusCase.id,
+      origin: 'corpus',
+      weight: INVENTED_CASE_WEIGHT,
+    }));
 }
 
 export function readFixtureCases(): TrainingCase[] {
   const fixtures = [
-    ...loadExtractionFixtures().map((fixture) => ({ ...fixture, weight: FIXTURE_WEIGHT })),
-    ...loadKindExamples().map((example) => ({ ...example, weight: 1 })),
+    ...loadExtractionFixtures().map((fixture) => ({ ...fixture, origin: 'fixture' as const })),
+    ...loadKindExamples().map((example) => ({ ...example, origin: 'kindExample' as const })),
   ];
-  return fixtures.map(({ name, input, expectedDrafts, weight }) => ({
+  return fixtures.map(({ name, input, expectedDrafts, origin }) => ({
     id: name,
+    source: name,
     foldKey: name,
     input,
     leaves: z.array(leafLabelSchema).parse(expectedDrafts),
-    origin: 'invented',
-    weight,
+    origin,
+    weight: origin === 'fixture' ? FIXTURE_WEIGHT : 1,
   }));
 }
 

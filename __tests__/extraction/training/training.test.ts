@@ -1,3 +1,6 @@
+import { DETECTED_KINDS } from '@/extraction/kind/kind-priors';
+import { scoreTerms } from '@/extraction/kind/term-scores';
+import { fitTermWeights, type TermExample } from '@/scripts/training/fit-term-weights';
 import { fitWeights, type Example } from '@/scripts/training/fit-weights';
 import { readSuiteCases } from '@/scripts/training/training-cases';
 
@@ -20,6 +23,33 @@ describe('fitWeights', () => {
 
   it('does not reverse the sign of a prior', () => {
     expect(fitWeights([EXAMPLE], { isLarge: 0.1 }).isLarge).toBe(0);
+  });
+
+  it('fits no weight when an offset already ranks the correct candidate first', () => {
+    const [correct, incorrect] = EXAMPLE.candidates;
+    const example = { weight: 1, candidates: [{ ...correct, offset: 20 }, incorrect] };
+
+    expect(fitWeights([example], {})).toEqual({});
+  });
+});
+
+describe('fitTermWeights', () => {
+  function createExamples(kind: string, term: string, sources: string[]): TermExample[] {
+    return sources.map((source) => ({ kind, terms: [term], source, weight: 1 }));
+  }
+
+  it('scores a term highest for the kind that uses it', () => {
+    const weights = fitTermWeights([
+      ...createExamples('recipe', 'simmer', ['a', 'b', 'c']),
+      ...createExamples('trip', 'gate', ['a', 'b', 'c']),
+    ]);
+    const scores = scoreTerms(['simmer'], weights);
+
+    expect(DETECTED_KINDS.filter((_, index) => scores[index] === 0)).toEqual(['recipe']);
+  });
+
+  it('omits a term that fewer than three sources use', () => {
+    expect(fitTermWeights(createExamples('trip', 'gate', ['a', 'a', 'b']))).toEqual({});
   });
 });
 

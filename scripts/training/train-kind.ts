@@ -1,0 +1,99 @@
+import {
+  computeKindFeatures,
+  createKindCandidates,
+  KIND_DECISION,
+} from '@/extraction/kind/rank-kinds';
+import { listTerms, scoreTerms, type TermWeights } from '@/extraction/kind/term-scores';
+import { buildDocument } from '@/extraction/layout/build-document';
+import { rankCandidates, type Features } from '@/extraction/ranking/rank-candidates';
+import { crossValidate, type TrainingResult } from '@/scripts/training/cross-validation';
+import { fitTermWeights, type TermExample } from '@/scripts/training/fit-term-weights';
+import { fitWeights, type Example } from '@/scripts/training/fit-weights';
+import { listAcceptedValues } from '@/scripts/training/match-label';
+import { createDegradedCopies, type TrainingCase } from '@/scripts/training/training-cases';
+
+/** The kind has many more examples than a field, so it needs a weaker pull towards its priors. */
+const REGULARIZATION = { withPrior: 1.5, withoutPrior: 2 };
+
+/** Most invented notes are near misses of another kind, which few real ones are. */
+const INVENTED_NOTE_WEIGHT = 0.5;
+
+interface KindModel {
+  weights: Record<string, number>;
+  termWeights: TermWeights;
+}
+
+type KindExample = TrainingCase & TermExample & { features: Features };
+
+function createExamples(cases: TrainingCase[]): KindExample[] {
+  return cases.flatMap((trainingCase) => {
+    const { kind } = trainingCase.leaves[0];
+    if (kind === undefined) return [];
+    const document = buildDocument(trainingCase.input);
+    return {
+      ...trainingCase,
+      kind,
+      features: computeKindFeatures(document),
+      terms: listTerms(document),
+    };
+  });
+}
+
+function listCandidates(
+  { features, leaves }: KindExample,
+  termScores: number[],
+): Example['candidates'] {
+  const acceptedKinds = listAcceptedValues(leaves[0], 'kind');
+  return createKindCandidates(features, termScores).map((candidate) => ({
+    ...candidate,
+    isCorrect: acceptedKinds.includes(candidate.value),
+  }));
+}
+
+function isInventedNote({ kind, origin }: KindExample): boolean {
+  return kind === 'note' && (origin === 'kindExample' || origin === 'corpus');
+}
+
+/**
+ * Omits the term scores, because two models that are fitted apart make fewer errors together than
+ * one joint fit. A fixture keeps them, so that the features learn to overrule its misleading words.
+ */
+function fitFeatureWeights(
+  examples: KindExample[],
+  termWeights: TermWeights,
+): Record<string, number> {
+  const { priors } = KIND_DECISION;
+  const featureExamples = examples.map((example) => {
+    const termScores = scoreTerms(example.origin === 'fixture' ? example.terms : [], termWeights);
+    return {
+      weight: example.weight * (isInventedNote(example) ? INVENTED_NOTE_WEIGHT : 1),
+      candidates: listCandidates(example, []).map((candidate, index) => ({
+        ...candidate,
+        offset: priors.termScore * termScores[index],
+      })),
+    };
+  });
+  return fitWeights(featureExamples, priors, REGULARIZATION);
+}
+
+function fitModel(examples: KindExample[]): KindModel {
+  const termWeights = fitTermWeights(examples);
+  return { termWeights, weights: fitFeatureWeights(examples, termWeights) };
+}
+
+export function trainKind(cases: TrainingCase[]): TrainingResult {
+  const examples = createExamples([...cases, ...cases.flatMap(createDegradedCopies)]);
+  const rankedExamples = crossValidate(examples, (trainingExamples) => {
+    const { weights, termWeights } = fitModel(trainingExamples);
+    return (example) => {
+      const candidates = listCandidates(example, scoreTerms(example.terms, termWeights));
+      return rankCandidates({}, { ...KIND_DECISION, weights }, candidates).candidates;
+    };
+  });
+  const model = fitModel(examples);
+  return {
+    decisionName: KIND_DECISION.name,
+    rankedExamples,
+    weightsByFile: { kind: model.weights, 'kind-terms': model.termWeights },
+  };
+}
