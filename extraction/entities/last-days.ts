@@ -2,8 +2,10 @@ import { composePattern, createGlobalPattern, findMatches } from '@/domain/patte
 import { addDays, type DateValue } from '@/domain/time/date-value';
 import { collectEntities, isOverlapping, type Entity } from '@/extraction/entities/entity';
 import type { DateEntity } from '@/extraction/entities/find-entities';
-import { hasLabel } from '@/extraction/entities/labels';
+import { hasDirectLabel, hasLabel } from '@/extraction/entities/labels';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { MONTH_NAME, MONTH_PREFIXES } from '@/extraction/lexicon/date-words';
+import { createDate, getMonthEnd } from '@/extraction/parsers/dates/calendar';
 import { addHalfDay } from '@/extraction/parsers/dates/clock-time';
 import { isCalendarForm, isNamedForm } from '@/extraction/parsers/dates/date-phrase';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
@@ -14,6 +16,9 @@ const EARLIEST_MORNING_TIME = '08:00';
 const DAY_COUNT = /\d{1,3} (?:calendar |more )?days?\b/;
 const PERIOD = createGlobalPattern(
   composePattern`\b(?:(?:within|have|for)(?: the next)? ${DAY_COUNT}|${DAY_COUNT} (?:left|remaining|from|after)\b|net \d\d\b(?![.,]\d))`,
+);
+const MONTH_AND_YEAR = createGlobalPattern(
+  composePattern`(?<![\d/.-])\b(?:[01]?\d[/.-]|${MONTH_NAME}\.? )20\d\d\b`,
 );
 const PERIOD_START_CUE = /^net|(?:from|after)$/i;
 
@@ -33,6 +38,8 @@ export const LAST_DAY_PRIORS = {
 export interface LastDay extends FieldCandidate<DateValue, keyof typeof LAST_DAY_PRIORS> {
   value: DateValue;
   entity: Entity;
+  /** True for "Friday" and "6pm", which depend on when they were written. */
+  isRelative?: boolean;
 }
 
 /** The time can be a separate phrase: "Friday, no later than 5pm". */
@@ -75,6 +82,7 @@ function readPrintedDay(document: ScreenDocument, entity: DateEntity): LastDay {
     entity,
     sourceText: entity.text,
     alternatives: otherDates.map((otherDate) => ({ ...value, date: otherDate })),
+    isRelative,
     isDoubtful: isRelative && input.isCaptureTimeEstimated,
     features: {
       isPast: value.date < dateContext.referenceDate,
@@ -120,7 +128,24 @@ function readCountedDay({ dates, dateContext }: ScreenDocument, entity: Entity):
   };
 }
 
-/** Returns the candidates for a deadline: each date, the end of each range, and the end of each period. */
+/** "Exp 03/2030" lasts through the last day of that month. */
+function listMonthEnds(document: ScreenDocument): LastDay[] {
+  const { referenceDate, timeZone } = document.dateContext;
+  return collectEntities(document, ({ text }) => findMatches(text, MONTH_AND_YEAR).map(getSpan))
+    .filter((month) => hasDirectLabel(month, 'expiry'))
+    .filter((month) => !document.dates.some((date) => isOverlapping(date, month)))
+    .flatMap((entity) => {
+      const { text } = entity;
+      const month =
+        parseInt(text, 10) || 1 + MONTH_PREFIXES.indexOf(text.slice(0, 3).toLowerCase());
+      const monthStart = createDate(Number(text.slice(-4)), month, 1);
+      if (monthStart === null) return [];
+      const value = { date: getMonthEnd(monthStart), time: null, timeZone };
+      return { value, entity, sourceText: text, features: { isPast: value.date < referenceDate } };
+    });
+}
+
+/** Returns the candidates for a deadline: each date, and the end of each range, period and month. */
 export function listLastDays(document: ScreenDocument): LastDay[] {
   const { words, dates } = document;
   const hasPeriod = words.has('days') || words.has('day') || words.has('net');
@@ -138,5 +163,6 @@ export function listLastDays(document: ScreenDocument): LastDay[] {
       )
       .map((date) => readPrintedDay(document, date)),
     ...periods.map((period) => readCountedDay(document, period)),
+    ...listMonthEnds(document),
   ];
 }

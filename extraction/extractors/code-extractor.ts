@@ -23,7 +23,8 @@ function computeKindFeatures(document: ScreenDocument): Features {
   const code = hasHint
     ? rankDiscountCodes({ ...document, onDecision: undefined }, null).best
     : null;
-  const hasLabelledCode = code?.features.hasInlineLabel || code?.features.hasCellLabel;
+  const { hasInlineLabel, hasCellLabel, isGiftCardNumber } = code?.features ?? {};
+  const hasLabelledCode = hasInlineLabel || hasCellLabel || isGiftCardNumber;
   return {
     hasWifiCredentials: findWifiCredentials(document) !== null,
     hasLabelledCode,

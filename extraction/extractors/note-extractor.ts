@@ -1,4 +1,5 @@
 import { createFields } from '@/domain/leaves/leaf-fields';
+import { hasLabel } from '@/extraction/entities/labels';
 import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
 import { rankDeadlines } from '@/extraction/extractors/note/deadline';
 import { listNoteTitles } from '@/extraction/extractors/note/note-title';
@@ -18,13 +19,18 @@ function formatText({ paragraphs }: ScreenDocument): string {
   return parts.join('').trimStart();
 }
 
-/** An invitation also has a deadline, but its event comes after it. */
+/** An invitation also has a deadline, but a later event that is named first or has a time. */
 function computeKindFeatures(document: ScreenDocument): Features {
   const { best, candidates } = rankDeadlines({ ...document, onDecision: undefined });
   const deadline = best?.value;
   const none = candidates.find(({ value }) => value === null);
   if (!deadline || (none?.probability ?? 0) > MAX_NONE_PROBABILITY) return {};
-  const hasLaterDate = document.dates.some(({ date }) => date !== null && date > deadline.date);
+  const hasLaterDate = document.dates.some(
+    (other, index) =>
+      (other.date ?? '') > deadline.date &&
+      (index === 0 || other.time !== null) &&
+      !hasLabel(other, 'deadline', 'end', 'onSale'),
+  );
   return {
     hasDeadline: !hasLaterDate,
     hasTaskDeadline: !hasLaterDate && !best.features.hasExpiryLabel,

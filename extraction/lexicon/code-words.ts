@@ -9,6 +9,10 @@ export const CODE_CONTEXT_WORDS = createLexicon({
 
 export const COPY_BUTTON = createPhrasePattern('copy, copied, apply, kopieren, copier, copiar');
 
+export const GIFT_CARD = createPhrasePattern(
+  'gift card/certificate, giftcard, egift, voucher, evoucher',
+);
+
 /** Words that follow "code" in a sentence, or label a button beside it. */
 export const NON_CODE_WORD = createPhrasePattern(`
   above, and, applied, applies, apply, available, below, cannot, card, checkout, claim, code(s), copied, copy,
@@ -44,6 +48,6 @@ export const WIFI_FORM_WORD = createPhrasePattern(`
 
 /** A screen with a discount code has one of these. */
 export const DISCOUNT_HINTS =
-  'code promocode coupon voucher promo discount off offer checkout gift egift credit redeem avail'.split(
+  'code promocode coupon voucher promo discount off offer checkout gift giftcard egift evoucher credit redeem avail'.split(
     ' ',
   );

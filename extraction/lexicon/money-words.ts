@@ -15,9 +15,9 @@ export const CURRENCIES = `
   SAR SA ر.س sr ريال,
   QAR QA ر.ق,
   KWD KW د.ك kd,
-  BHD BH د.ب,
+  BHD BH د.ب bd,
   OMR OM ر.ع,
-  JOD JO د.ا,
+  JOD JO د.ا jd,
   IRR IR ﷼ ریال,
   EGP EG e£ ج.م جنيه,
   MAD MA dh dhs درهم,
@@ -25,11 +25,11 @@ export const CURRENCIES = `
   LKR LK ₨ rs, NPR NP ₨ rs, BDT BD ৳ tk, THB TH ฿ baht บาท, VND VN ₫ đ vnđ, IDR ID rp, MYR MY rm,
   PHP PH ₱, BRL BR r$, MXN MX $ mx$ pesos, ARS AR $ ar$ pesos, CLP CL $ pesos,
   COP CO $ col$ pesos, UYU UY $ $u pesos, DOP DO rd$, PEN PE s/, PYG PY ₲ gs, BOB BO bs,
-  GTQ GT q, CRC CR ₡`;
+  GTQ GT q, CRC CR ₡, UGX UG ush, TZS TZ tsh, RWF RW frw, ETB ET birr, ZMW ZM`;
 
 /** Markers that are also units, words or model names, as in "6 ft" and "Try 3". */
 export const AMBIGUOUS_MARKERS =
-  'amd bam bob br bs cop dh din dt fr ft gel gs kd km kn mad pen php q r rm ron rub sr tk try';
+  'amd bam bd bob br bs cop dh din dt fr ft gel gs jd kd km kn mad pen php q r rm ron rub sr tk try';
 
 /** By the factor, the words that multiply the amount before them. */
 const SCALE_WORDS = {

@@ -1,5 +1,8 @@
 import { createLexicon, createPhrasePattern } from '@/extraction/lexicon/lexicon';
 
+const FORMERLY_DUE = "was/were/wasn't/weren't/been due";
+const SETTLING_VERBS = 'paid/submitted/returned/renewed/collected/cancelled/canceled/filed';
+
 /** The words of the sentence around a date. */
 export const DEADLINE_WORDS = createLexicon({
   limit: `by, before, until, til(l), through, thru, prior to, by/before/until the/this/next, later than,
@@ -11,15 +14,18 @@ export const DEADLINE_WORDS = createLexicon({
     confirm, verify, update, accept, claim, book, order, choose, vote, appeal, finish, bring, provide,
     collect, collection, pick up, pickup, drop off, pick/drop it/them up/off, hand/turn in,
     hand/turn it/them in, back, ship, post, mail, hold, held, keep, move, need(s), needed, must, required, remember,
-    don't forget, make sure, let us/me know, you have, to avoid, parking, parked, zahlen, uberweisen,
+    don't forget, make sure, let us/me know, you have, to avoid, then, parking, parked,
+    payment/full/fee(s)/response(s)/submission(s) is/are expected, zahlen, uberweisen,
     payer, regler, pagar, pagare, betalen, betaal`,
-  ending: `valid, due, deadline, overdue, expire(s), expiring, expiry, expiration, end(s), ending, closes, will close,
+  ending: `${FORMERLY_DUE}, valid, due, payable, deadline, overdue, expire(s), expiring, expiry, expiration, end(s), ending, closes, will close,
     closing, hand/turn in on, is/are/remains open until,
+    orders/ordering/signups/ups/polls/bids close, doubles/increases/rises/applies/added/delinquent/late/void after,
     lapse(s), run(s) out, renews, will/auto/automatically renew, renewal,
     last day/date/chance, be charged/billed/debited/taken/collected,
     be suspended/deleted/disconnected/cancelled/canceled, first/next charge/payment, billing starts, on sale,
     presale, pre/general/public sale, we'll/will take/collect/charge/debit, autopay, direct debit,
     registration/enrollment/enrolment/booking/signup opens, entries open, tickets available`,
+  formerlyDue: FORMERLY_DUE,
   promise: `arrive(s), arriving, delivery, deliver(ed), get it, ships, dispatched, ready, expected, estimated,
     posted, announced, refund(ed), credited, processed, receive, appear, hear, get back to, be in touch, allow,
     we'll/will reply/respond/contact/email/review, business/working days`,
@@ -27,14 +33,17 @@ export const DEADLINE_WORDS = createLexicon({
 
 /** The words anywhere on the screen that tell whether anything remains to be done. */
 export const STATUS_WORDS = createLexicon({
-  settled: `paid in full, fully paid, is/been/was paid/settled/submitted/returned/renewed/refunded/collected,
+  settled: `paid in full, fully paid, paid up/off, all paid, you/you've ${SETTLING_VERBS},
+    you have/already ${SETTLING_VERBS}, account/payments is/are up to date, nothing due/owing, no balance,
+    is/been/was/were/now paid/settled/submitted/returned/renewed/refunded/collected,
     status paid/complete(d)/submitted/returned, payment successful/complete(d)/confirmed/confirmation,
     you/thanks for your payment, you/thanks for paying/renewing/submitting/returning/completing,
-    received your payment/application/return/form/submission, successfully paid/submitted/renewed,
+    received/got your payment/application/return/form/submission,
+    successfully paid/submitted/renewed,
     graded, turned/handed in, nothing more/else to do/pay, nothing to pay, no further action,
     no action/payment needed/required/due/is, refund/return complete(d)/issued/processed, refund/return is complete,
     application/submission/return received/submitted, item(s)/book(s) returned,
-    session/parking/trial ended, subscription/trial/membership cancelled/canceled, was/been/order picked up, you paid,
+    session/parking/trial ended, subscription/trial/membership cancelled/canceled, was/been/order picked up,
     has ended, now closed,
     no/longer/don't/not need to, were due`,
   outstanding: `pay now/early/online/bill/invoice/card/balance, pay my/your, make a payment, amount/payment/total due,
@@ -42,11 +51,26 @@ export const STATUS_WORDS = createLexicon({
     please pay/return/submit/renew/sign/complete/send/pick/collect/drop, ready for/to, balance/new/now due,
     renew now/online, action needed/required,
     late fee(s), reminder, to avoid, extend, start a return, cancel anytime, unless you cancel`,
-  obligation: `bill, invoice, next payment, instalment, installment, rent, tax, fine, penalty, citation, parking,
+  /** These take the subject of a `settled` phrase, as in "If you have paid, ignore this". */
+  conditional: `if/once/when/after/until you/you've, if/once it/this/payment is/was,
+    if/once it/this/payment has been`,
+  engagement: '# likes/views/reposts/retweets/upvotes/comments/shares, k/m likes/views',
+  firstPerson: "i, i'll, i'm, me, my",
+  obligation: `dues, fee(s), tuition, bill, invoice, next payment, instalment, installment, rent, tax, fine, penalty, citation, parking,
     trial, subscription, renew, renewal, return(s), assignment, homework, application(s), form, enrollment,
     enrolment, deadline, due, library, pickup, locker, presale, survey, worksheet`,
   overdue: 'overdue, past due, was due, missed payment, final notice/reminder',
   receipt: 'receipt, change due, cashier, served by, for shopping, auth code, cash tendered',
+});
+
+/** A sentence with a subject, an outcome and no qualifier reports that an obligation is over. */
+export const OUTCOME_WORDS = createLexicon({
+  subject: `payment, bill, invoice, balance, rent, fee, fine, notice, ticket, citation, charge, item(s), book(s), loan,
+    form, application, submission, attempt, assignment, task, renewal, subscription, trial`,
+  outcome: `paid, settled, cleared, processed, received, went/gone through, success, successful(ly), completed,
+    finished, submitted, returned, renewed, closed, cancelled, canceled, withdrawn, waived, dismissed`,
+  qualifier: `not, no, never, haven't, hasn't, wasn't, isn't, couldn't, if, unless, once, when, until, after, by,
+    before, be, being, last, previous, partly, partially, partial, request`,
 });
 
 /** Alone in a cell or before a date, these are the status of a bill or a task. */

@@ -4,7 +4,7 @@ export const ORDER_LABELS = {
     closes, cut off, pay/paid/payable/return(ed)/submit(ted)/renew(ed)/cancel/apply by/before,
     respond/reply/register/complete/confirm/book/order/enter/know/collect(ed)/file/vote by/before,
     sign/pick(ed) up by/before, drop(ped) off by/before, rsvp, r s v p, early bird, preorder, pre order,
-    cancellation(s)/cancel/refund(s) until/before/by, renews, will/auto/automatically renew, renewal date,
+    cancellation(s)/cancel/refunds until/before/by, renews, will/auto/automatically renew, renewal date,
     trial/parking/session/membership/subscription/cover/lease/hold ends, paid/parked/held/hold until,
     next payment/billing/charge/renewal/instalment/installment,
     application(s)/entries/registration(s)/booking(s)/submissions/sale(s)/window close(s)/end(s),

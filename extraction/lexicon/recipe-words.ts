@@ -46,7 +46,7 @@ export const COMPONENT = createPhrasePattern(`
   pastry, dough, crust, base, batter, filling, stuffing, topping(s), glaze, icing, frosting, buttercream, ganache,
   sauce, gravy, dressing, vinaigrette, marinade, brine, rub, coating, crumble, streusel, sponge, cake(s), layer,
   custard, caramel, compote, mousse, meringue, syrup, salad, slaw, salsa, dip, garnish(es), tempering, assembly, ingredients, mixture,
-  meatballs, cookies, muffins, optional`);
+  stir fry, meatballs, cookies, muffins, optional`);
 /** Bought ingredients that are often listed without a quantity. */
 export const STAPLE = createPhrasePattern(`
   soy/hot/fish/oyster/worcestershire/chilli/chili sauce, maple/golden syrup, puff/filo pastry, salt, black/white pepper,

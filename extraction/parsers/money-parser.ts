@@ -58,6 +58,8 @@ const PRICE_TAG_REWRITES: [pattern: RegExp, replacement: string][] = [
   ],
   // "24, 99 €", "24'99 €" and "24 99 €"
   [/(?<![\d.,])([\d.]{1,7})(?:, | ,|'|(?<=^[\d.]+) )(\d\d) ?(€|zł|kč|kr|lei)/gi, '{1},{2} {3}'],
+  // In "$3.499/gal" three digits are a fraction, and a fourth makes that unambiguous.
+  [/([$£]) ?(\d\.\d{3})(?= ?(?:\/|per |each))/gi, '{1}{2}0'],
   [/(\d+) dollars?(?: and)? (\d\d) cents/gi, '$ {1}.{2}'],
   [/(?<![\w.:-]|\d )(\d\d)p(?=$| each)(?<!1[0-2]p)/gi, '£0.{1}'],
   [/(?<![\w.]|(?:\d|dollars?|and) )(\d\d) ?(?:¢|cents\b)/gi, '$0.{1}'],

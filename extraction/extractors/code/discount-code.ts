@@ -3,7 +3,12 @@ import { collectEntities, isOverlapping, type Entity } from '@/extraction/entiti
 import { hasDirectLabel } from '@/extraction/entities/labels';
 import { findTermContext } from '@/extraction/entities/term-context';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { CODE_CONTEXT_WORDS, COPY_BUTTON, NON_CODE_WORD } from '@/extraction/lexicon/code-words';
+import {
+  CODE_CONTEXT_WORDS,
+  COPY_BUTTON,
+  GIFT_CARD,
+  NON_CODE_WORD,
+} from '@/extraction/lexicon/code-words';
 import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
 import { repairDigits } from '@/extraction/parsers/digit-repair';
@@ -15,6 +20,7 @@ import weights from '@/extraction/weights/code/code-text.generated.json';
 const CODE_SHAPE =
   /(?<![\w'@./-])(?:(?=[a-z]{0,3}\d)\w{4}(?: (?=[a-z]{0,3}\d)\w{4}){2,4}(?: \d{1,3})?|\w{4}(?: - \w{4}){2,}|[a-z\d][\w-]{2,30}[a-z\d])(?![\w@/%]|['.,]\w)/gi;
 const LETTERS_AND_DIGITS = /^(?=.*\d)(?=(?:.*[a-z]){2}).{5,}/i;
+const LONG_NUMBER = /^[\d -]{12,}$/;
 const WORD_WITH_ZERO = /^(?=.*[aeiou])(?!.*[^aeiouy\d]{4})[a-z]+0[a-z]+\d{0,4}$/i;
 const COMMON_WORD = composePattern`^${NON_CODE_WORD}$`;
 const CODE_SENTENCE = /\b(?:use|enter|apply|quote|checkout)\b/i;
@@ -28,6 +34,7 @@ const priors = {
   isByCopyButton: 2,
   isAlone: 1.5,
   hasLettersAndDigits: 3,
+  isGiftCardNumber: 3,
   isUpperCase: 1.5,
   isFirstRow: -2,
   isNone: 3,
@@ -67,6 +74,7 @@ function createCandidate(
     isFirstRow: line.rowIndex === 0 && isAlone,
     isAlone,
     hasLettersAndDigits: LETTERS_AND_DIGITS.test(value),
+    isGiftCardNumber: LONG_NUMBER.test(text) && GIFT_CARD.test(document.text),
     isUpperCase: !/[a-z]/.test(text) && /[a-z]/.test(document.text),
   };
   const alternatives = value === text ? [] : [text];

@@ -2,13 +2,18 @@ import { composePattern } from '@/domain/pattern';
 import type { DateValue } from '@/domain/time/date-value';
 import { hasLabel } from '@/extraction/entities/labels';
 import { LAST_DAY_PRIORS, listLastDays, type LastDay } from '@/extraction/entities/last-days';
-import { findTermContext, listCategories } from '@/extraction/entities/term-context';
+import {
+  findTermContext,
+  listCategories,
+  listSentenceCategories,
+} from '@/extraction/entities/term-context';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { isMessageList } from '@/extraction/layout/timestamp';
 import { hasHeadingSize } from '@/extraction/layout/title';
 import { MONTH_NAME } from '@/extraction/lexicon/date-words';
 import {
   DEADLINE_WORDS,
+  OUTCOME_WORDS,
   SETTLED_BADGE,
   SETTLED_HEADING,
   STATUS_WORDS,
@@ -38,6 +43,9 @@ const DATE_PRIORS = {
   isLimitOfTask: 4,
   isToday: -2,
   isPromise: -5,
+  isFormerlyDue: -12,
+  isDueWithOutcome: -10,
+  isRemarkInPost: -10,
 };
 const priors = {
   ...DATE_PRIORS,
@@ -69,25 +77,31 @@ function isSettledBadge(paragraph: Paragraph): boolean {
 function createCandidate(
   document: ScreenDocument,
   day: LastDay,
-  isOverdue: boolean,
+  { isOverdue = false, hasOutcome = false, isPersonalPost = false } = {},
 ): DeadlineCandidate {
   const { entity, features } = day;
   const { before, after, previous, next } = findTermContext(document, DEADLINE_WORDS, entity);
   const isLimit = features.isCounted || previous.includes('limit') || next.includes('limit');
+  const isLimitOfTask = isLimit && [...before, ...after].includes('task');
+  const hasExpiryLabel = hasLabel(entity, 'expiry');
   return {
     ...day,
     features: {
       ...features,
       isOverdue: isOverdue && features.isPast,
+      isFormerlyDue: [...before, ...after].includes('formerlyDue') && !features.isPast,
+      isRemarkInPost: isPersonalPost && day.isRelative,
       hasDeadlineLabel: hasLabel(entity, 'deadline', 'onSale'),
-      hasExpiryLabel: hasLabel(entity, 'expiry'),
+      hasExpiryLabel,
       // In "must be received by 4 May", "received" labels no past event.
       hasRecordLabel: features.hasRecordLabel && !isLimit,
       followsEndingWord: before.includes('ending'),
       precedesEndingWord: !before.includes('ending') && after.includes('ending'),
       followsLimitWord: previous.includes('limit'),
       isLimitingDay: previous.includes('strictLimit') && !features.isTimeAlone,
-      isLimitOfTask: isLimit && [...before, ...after].includes('task'),
+      isLimitOfTask,
+      // An outcome can be followed by a new request, or start a period such as a parking session.
+      isDueWithOutcome: hasOutcome && !isLimitOfTask && !hasExpiryLabel,
       isToday: day.value.date === document.dateContext.referenceDate && day.value.time === null,
       isPromise: before.filter((category) => !/limit/i.test(category)).at(-1) === 'promise',
     },
@@ -96,7 +110,7 @@ function createCandidate(
 
 /** An offer's end is worded like a deadline, and an offer rarely has another date. */
 export function rankExpiryDates(document: ScreenDocument): Ranking<DeadlineCandidate> {
-  const candidates = listLastDays(document).map((day) => createCandidate(document, day, false));
+  const candidates = listLastDays(document).map((day) => createCandidate(document, day));
   return rankField(document, EXPIRY_DECISION, candidates);
 }
 
@@ -117,10 +131,19 @@ export function rankDeadlines(document: ScreenDocument): Ranking<DeadlineCandida
     hasZeroBalance: ZERO_BALANCE.test(document.text),
     isSystemScreen: document.interfaceRoles.has('lockScreen') || isMessageList(document),
   };
+  const outcomes = listSentenceCategories(document, OUTCOME_WORDS).filter(
+    (words) => !isOutstanding && words.has('outcome') && !words.has('qualifier'),
+  );
+  const screenFeatures = {
+    isOverdue: statuses.includes('overdue'),
+    hasOutcome: outcomes.some((words) => words.has('subject')),
+    isPersonalPost: statuses.includes('engagement') && statuses.includes('firstPerson'),
+  };
   // A conversation mentions deadlines that are over as freely as those that are not.
-  const mayBeSettled = hasBadge || statuses.includes('settled') || document.messages.length > 1;
+  const mayBeSettled =
+    hasBadge || outcomes.length > 0 || statuses.includes('settled') || document.messages.length > 1;
   const candidates = days
     .map((day) => ({ ...day, isDoubtful: day.isDoubtful || mayBeSettled }))
-    .map((day) => createCandidate(document, day, statuses.includes('overdue')));
+    .map((day) => createCandidate(document, day, screenFeatures));
   return rankCandidates(document, DECISION, [...candidates, { value: null, features }]);
 }
