@@ -1,7 +1,6 @@
 import { createLexicon, createPhrasePattern } from '@/extraction/lexicon/lexicon';
 
 const FORMERLY_DUE = "was/were/wasn't/weren't/been due";
-const SETTLING_VERBS = 'paid/submitted/returned/renewed/collected/cancelled/canceled/filed';
 
 /** The words of the sentence around a date. */
 export const DEADLINE_WORDS = createLexicon({
@@ -19,12 +18,15 @@ export const DEADLINE_WORDS = createLexicon({
     payer, regler, pagar, pagare, betalen, betaal`,
   ending: `${FORMERLY_DUE}, valid, due, payable, deadline, overdue, expire(s), expiring, expiry, expiration, end(s), ending, closes, will close,
     closing, hand/turn in on, is/are/remains open until,
-    orders/ordering/signups/ups/polls/bids close, doubles/increases/rises/applies/added/delinquent/late/void after,
+    converts, will convert, doubles/increases/rises/applies/added/delinquent/late/void after,
     lapse(s), run(s) out, renews, will/auto/automatically renew, renewal,
     last day/date/chance, be charged/billed/debited/taken/collected,
     be suspended/deleted/disconnected/cancelled/canceled, first/next charge/payment, billing starts, on sale,
-    presale, pre/general/public sale, we'll/will take/collect/charge/debit, autopay, direct debit,
-    registration/enrollment/enrolment/booking/signup opens, entries open, tickets available`,
+    presale, pre/general/public sale, we'll/will take/collect/charge/debit, autopay, direct debit, tickets available`,
+  /** With a `saleVerb` later in the sentence, these count as `ending`. */
+  sale: `booking(s), registration(s), enrollment, enrolment, signup(s), sign up(s), entries, applications, orders,
+    ordering, reservations, ballot, voting, bids`,
+  saleVerb: 'open(s), close, go(es) live, released',
   formerlyDue: FORMERLY_DUE,
   promise: `arrive(s), arriving, delivery, deliver(ed), get it, ships, dispatched, ready, expected, estimated,
     posted, announced, refund(ed), credited, processed, receive, appear, hear, get back to, be in touch, allow,
@@ -33,25 +35,22 @@ export const DEADLINE_WORDS = createLexicon({
 
 /** The words anywhere on the screen that tell whether anything remains to be done. */
 export const STATUS_WORDS = createLexicon({
-  settled: `paid in full, fully paid, paid up/off, all paid, you/you've ${SETTLING_VERBS},
-    you have/already ${SETTLING_VERBS}, account/payments is/are up to date, nothing due/owing, no balance,
+  settled: `paid in full, fully paid, paid up/off, all paid, you/you've paid/submitted/renewed,
+    account/payments is/are up to date, nothing due/owing, no balance,
     is/been/was/were/now paid/settled/submitted/returned/renewed/refunded/collected,
     status paid/complete(d)/submitted/returned, payment successful/complete(d)/confirmed/confirmation,
     you/thanks for your payment, you/thanks for paying/renewing/submitting/returning/completing,
-    received/got your payment/application/return/form/submission,
-    successfully paid/submitted/renewed,
+    received/got your payment/return, payment receipt, successfully paid/submitted/renewed,
     graded, turned/handed in, nothing more/else to do/pay, nothing to pay, no further action,
     no action/payment needed/required/due/is, refund/return complete(d)/issued/processed, refund/return is complete,
-    application/submission/return received/submitted, item(s)/book(s) returned,
-    session/parking/trial ended, subscription/trial/membership cancelled/canceled, was/been/order picked up,
-    has ended, now closed,
-    no/longer/don't/not need to, were due`,
+    return received/submitted, session/parking/trial ended, subscription/trial/membership cancelled/canceled,
+    was/been/order picked up, has ended, now closed, no/longer/don't/not need to, were due`,
   outstanding: `pay now/early/online/bill/invoice/card/balance, pay my/your, make a payment, amount/payment/total due,
     minimum payment, unpaid, outstanding, not paid/submitted/graded/returned, not been/yet paid/submitted,
     please pay/return/submit/renew/sign/complete/send/pick/collect/drop, ready for/to, balance/new/now due,
     renew now/online, action needed/required,
     late fee(s), reminder, to avoid, extend, start a return, cancel anytime, unless you cancel`,
-  /** These take the subject of a `settled` phrase, as in "If you have paid, ignore this". */
+  /** These take the subject of a `settled` phrase, as in "If you've paid, ignore this". */
   conditional: `if/once/when/after/until you/you've, if/once it/this/payment is/was,
     if/once it/this/payment has been`,
   engagement: '# likes/views/reposts/retweets/upvotes/comments/shares, k/m likes/views',

@@ -6,7 +6,7 @@ export const ORDER_LABELS = {
     sign/pick(ed) up by/before, drop(ped) off by/before, rsvp, r s v p, early bird, preorder, pre order,
     cancellation(s)/cancel/refunds until/before/by, renews, will/auto/automatically renew, renewal date,
     trial/parking/session/membership/subscription/cover/lease/hold ends, paid/parked/held/hold until,
-    next payment/billing/charge/renewal/instalment/installment,
+    paid plan/subscription/membership, next payment/billing/charge/renewal/instalment/installment,
     application(s)/entries/registration(s)/booking(s)/submissions/sale(s)/window close(s)/end(s),
     enrollment/enrolment/voting/nominations/survey/ballot close(s)/end(s), fallig, fallig am, zahlbar bis,
     frist, echeance, date/fecha/data limite, vencimiento, vence el, scadenza, vencimento, vervaldatum`,

@@ -26,7 +26,7 @@ import weights from '@/extraction/weights/note/deadline.generated.json';
 const TRAILING_BADGE = composePattern`(?<!\b(?:not|be|to|request) )(?:${SETTLED_BADGE}|${SETTLED_HEADING})\W*$`;
 const LEADING_BADGE = composePattern`^\W*${SETTLED_BADGE}(?:\W*$|:? (?:on |\d|${MONTH_NAME}))`;
 const ZERO_BALANCE =
-  /(?:\b(?:amount|total|balance) due|\n(?:current |new )?balance):?\s\D{0,3}0[.,]00/i;
+  /(?:\b(?:amount|total|balance) due|\n(?:current |new )?balance):?\s\D{0,3}0[.,]00|(?<![\d.,])0[.,]00 (?:due|owing)/i;
 
 const DATE_PRIORS = {
   ...LAST_DAY_PRIORS,
@@ -83,6 +83,8 @@ function createCandidate(
   const { before, after, previous, next } = findTermContext(document, DEADLINE_WORDS, entity);
   const isLimit = features.isCounted || previous.includes('limit') || next.includes('limit');
   const isLimitOfTask = isLimit && [...before, ...after].includes('task');
+  const followsEndingWord =
+    before.includes('ending') || (before.includes('sale') && previous.includes('saleVerb'));
   const hasExpiryLabel = hasLabel(entity, 'expiry');
   return {
     ...day,
@@ -95,8 +97,8 @@ function createCandidate(
       hasExpiryLabel,
       // In "must be received by 4 May", "received" labels no past event.
       hasRecordLabel: features.hasRecordLabel && !isLimit,
-      followsEndingWord: before.includes('ending'),
-      precedesEndingWord: !before.includes('ending') && after.includes('ending'),
+      followsEndingWord,
+      precedesEndingWord: !followsEndingWord && after.includes('ending'),
       followsLimitWord: previous.includes('limit'),
       isLimitingDay: previous.includes('strictLimit') && !features.isTimeAlone,
       isLimitOfTask,
