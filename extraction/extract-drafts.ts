@@ -1,7 +1,8 @@
+import { isOrdered } from '@/domain/editing/date-validation';
 import { draftSchema, type Draft } from '@/domain/leaves/draft';
 import { leafDetailsSchema, type LeafKind } from '@/domain/leaves/leaf-fields';
 import { protectDraft } from '@/domain/secrets/leaf-privacy';
-import { getEndTimestamp, getStartTimestamp, type DateValue } from '@/domain/time/date-value';
+import type { DateValue } from '@/domain/time/date-value';
 import type { ExtractionInput } from '@/extraction/extraction-input';
 import type { ExtractedDraft } from '@/extraction/extractor';
 import { EXTRACTORS } from '@/extraction/extractors/extractors';
@@ -32,8 +33,8 @@ export function getReadingOrderText(input: ExtractionInput): string {
 }
 
 function assertOrder(start: DateValue | null, end: DateValue | null): void {
-  if (start !== null && end !== null && getStartTimestamp(start) > getEndTimestamp(end)) {
-    throw new RangeError('expected a draft whose end is not before its start');
+  if (!isOrdered(start, end)) {
+    throw new RangeError('expected a draft whose end is after its start');
   }
 }
 

@@ -109,3 +109,11 @@ describe('a chat extracted as a place', () => {
     expect(extractDraftsAsKind(input, 'place')).toMatchObject([{ title: 'Casa Verde' }]);
   });
 });
+
+it('ignores a notice that would put the departure after the arrival', () => {
+  const input = createInputFromText(
+    "We've delivered your parcel to your porch.\n\nYour parcel JV620553954GB is due tomorrow.",
+  );
+
+  expect(extractDraftsAsKind(input, 'trip')).toMatchObject([{ fields: { arriveAt: null } }]);
+});

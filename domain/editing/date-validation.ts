@@ -18,7 +18,7 @@ const ARRIVAL_MESSAGES: Partial<Record<DateFields['mode'], string>> = {
   car: 'The return must be after the pick-up.',
 };
 
-function isOrdered(start: DateValue | null, end: DateValue | null): boolean {
+export function isOrdered(start: DateValue | null, end: DateValue | null): boolean {
   return start === null || end === null || getEndTimestamp(end) > getStartTimestamp(start);
 }
 

@@ -1,3 +1,4 @@
+import { isOrdered } from '@/domain/editing/date-validation';
 import { createFields } from '@/domain/leaves/leaf-fields';
 import { getEndTimestamp } from '@/domain/time/date-value';
 import { applyNotice } from '@/domain/updates/apply-notice';
@@ -119,6 +120,9 @@ function applyOwnNotice(draft: ExtractedDraft, notice: Notice, statedAt: number)
     scheduledStart: null,
     scheduledEnd: null,
   });
+  if (content.kind === 'trip' && !isOrdered(content.fields.departAt, content.fields.arriveAt)) {
+    return { ...draft, notice };
+  }
   return { ...draft, ...content, uncertainFields: draft.uncertainFields, notice };
 }
 
