@@ -7,8 +7,9 @@ import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import type { Features } from '@/extraction/ranking/rank-candidates';
 import { createReviewHints } from '@/extraction/ranking/review-hints';
 
-/** A date that is only the best guess for a note is no evidence that the screenshot is one. */
-const MAX_NONE_PROBABILITY = 0.2;
+/** A deadline with this log probability of being none has a strength of 1. */
+const TYPICAL_LOG_PROBABILITY = -4;
+const MAX_STRENGTH = 2;
 
 /** Keeps the cells of a row on one line, so that values stay in the order of their labels. */
 function formatText({ paragraphs }: ScreenDocument): string {
@@ -19,22 +20,23 @@ function formatText({ paragraphs }: ScreenDocument): string {
   return parts.join('').trimStart();
 }
 
-/** An invitation also has a deadline, but a later event that is named first or has a time. */
+/** An invitation also has a deadline. Its event is later, and is named first or has a time. */
 function computeKindFeatures(document: ScreenDocument): Features {
   const { best, candidates } = rankDeadlines({ ...document, onDecision: undefined });
   const deadline = best?.value;
   const none = candidates.find(({ value }) => value === null);
-  if (!deadline || (none?.probability ?? 0) > MAX_NONE_PROBABILITY) return {};
+  if (!deadline || !none) return {};
   const hasLaterDate = document.dates.some(
     (other, index) =>
       (other.date ?? '') > deadline.date &&
       (index === 0 || other.time !== null) &&
       !hasLabel(other, 'deadline', 'end', 'onSale'),
   );
+  if (hasLaterDate) return { hasDateAfterDeadline: true };
+  const strength = Math.min(MAX_STRENGTH, Math.log(none.probability) / TYPICAL_LOG_PROBABILITY);
   return {
-    hasDeadline: !hasLaterDate,
-    hasTaskDeadline: !hasLaterDate && !best.features.hasExpiryLabel,
-    hasDateAfterDeadline: hasLaterDate,
+    hasDeadline: Math.min(1, strength),
+    hasTaskDeadline: !best.features.hasExpiryLabel && strength,
   };
 }
 
