@@ -2,15 +2,10 @@ import type { Entity } from '@/extraction/entities/entity';
 import { findLineAbove, findLineBefore, findLineBeside } from '@/extraction/layout/neighbors';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { LABEL_FILLERS } from '@/extraction/lexicon/labels';
-import {
-  findCategories,
-  findTerms,
-  tokenizeText,
-  type Lexicon,
-} from '@/extraction/lexicon/lexicon';
+import { findTerms, tokenizeText, type Lexicon } from '@/extraction/lexicon/lexicon';
 
 const MAX_CONTEXT_LENGTH = 120;
-const SENTENCE_BREAK = /(?<=[a-z]{4}|\d)\.(?: |$)|[!?;·•|]/i;
+export const SENTENCE_BREAK = /(?<=[a-z]{4}|\d)\.(?: |$)|[!?;·•|]/i;
 const ALPHANUMERIC = /[a-z\d]/i;
 
 /** The categories of the phrases around a value, within its sentence. */
@@ -61,16 +56,6 @@ export function findTermContext<Category extends string>(
     termsAfter.filter((term) => !ALPHANUMERIC.test(textAfter.slice(0, term.index))),
   ].map((terms) => terms.flatMap(({ categories }) => categories));
   return { before, after, previous, next };
-}
-
-/** Returns the categories of `lexicon` in each sentence. */
-export function listSentenceCategories<Category extends string>(
-  { paragraphs }: ScreenDocument,
-  lexicon: Lexicon<Category>,
-): Set<Category>[] {
-  return paragraphs
-    .flatMap(({ text }) => text.split(SENTENCE_BREAK))
-    .map((sentence) => findCategories(lexicon, tokenizeText(sentence)));
 }
 
 /** Returns the category of each phrase of `lexicon` in `paragraphs`, in reading order. */

@@ -21,12 +21,14 @@ export const DEADLINE_WORDS = createLexicon({
     converts, will convert, doubles/increases/rises/applies/added/delinquent/late/void after,
     lapse(s), run(s) out, renews, will/auto/automatically renew, renewal,
     last day/date/chance, be charged/billed/debited/taken/collected,
-    be suspended/deleted/disconnected/cancelled/canceled, first/next charge/payment, billing starts, on sale,
+    be suspended/deleted/disconnected/cancelled/canceled, first/next charge/payment/billing, billing/automatically/subscription start(s)/begin(s),
+    subscription will start/begin, on sale,
     presale, pre/general/public sale, we'll/will take/collect/charge/debit, autopay, direct debit, tickets available`,
-  /** With a `saleVerb` later in the sentence, these count as `ending`. */
+  /** With a `saleVerb` later in the sentence, these label a deadline. */
   sale: `booking(s), registration(s), enrollment, enrolment, signup(s), sign up(s), entries, applications, orders,
     ordering, reservations, ballot, voting, bids`,
   saleVerb: 'open(s), close, go(es) live, released',
+  trailingLabel: 'is the/your deadline/last/due/closing/cutoff',
   formerlyDue: FORMERLY_DUE,
   promise: `arrive(s), arriving, delivery, deliver(ed), get it, ships, dispatched, ready, expected, estimated,
     posted, announced, refund(ed), credited, processed, receive, appear, hear, get back to, be in touch, allow,
@@ -42,13 +44,14 @@ export const STATUS_WORDS = createLexicon({
     you/thanks for your payment, you/thanks for paying/renewing/submitting/returning/completing,
     received/got your payment/return, payment receipt, successfully paid/submitted/renewed,
     graded, turned/handed in, nothing more/else to do/pay, nothing to pay, no further action,
-    no action/payment needed/required/due/is, refund/return complete(d)/issued/processed, refund/return is complete,
+    no action/payment needed/required/due/is, refund/return/renewal complete(d)/issued/processed, refund/return is complete,
     return received/submitted, session/parking/trial ended, subscription/trial/membership cancelled/canceled,
-    was/been/order picked up, has ended, now closed, no/longer/don't/not need to, were due`,
+    was/been/order picked up, registration/licence/license/permit/policy/membership renewed,
+    has ended, now closed, no/longer/don't/not need to, were due`,
   outstanding: `pay now/early/online/bill/invoice/card/balance, pay my/your, make a payment, amount/payment/total due,
-    minimum payment, unpaid, outstanding, not paid/submitted/graded/returned, not been/yet paid/submitted,
+    minimum payment, previous balance, unpaid, outstanding, not paid/submitted/graded/returned, not been/yet paid/submitted,
     please pay/return/submit/renew/sign/complete/send/pick/collect/drop, ready for/to, balance/new/now due,
-    renew now/online, action needed/required,
+    be paid/submitted/returned/turned/handed, renew now/online, action needed/required,
     late fee(s), reminder, to avoid, extend, start a return, cancel anytime, unless you cancel`,
   /** These take the subject of a `settled` phrase, as in "If you've paid, ignore this". */
   conditional: `if/once/when/after/until you/you've, if/once it/this/payment is/was,
@@ -67,17 +70,14 @@ export const OUTCOME_WORDS = createLexicon({
   subject: `payment, bill, invoice, balance, rent, fee, fine, notice, ticket, citation, charge, item(s), book(s), loan,
     form, application, submission, attempt, assignment, task, renewal, subscription, trial`,
   outcome: `paid, settled, cleared, processed, received, went/gone through, success, successful(ly), completed,
-    finished, submitted, returned, renewed, closed, cancelled, canceled, withdrawn, waived, dismissed`,
+    finished, submitted, returned, renewed, closed, cancelled, canceled, collected, withdrawn, waived, dismissed,
+    is complete, was/been applied/credited`,
   qualifier: `not, no, never, haven't, hasn't, wasn't, isn't, couldn't, if, unless, once, when, until, after, by,
-    before, be, being, last, previous, partly, partially, partial, request`,
+    before, be, being, last, previous, partly, partially, partial, request, late, will, paid plan/subscription/membership`,
 });
 
 /** Alone in a cell or before a date, these are the status of a bill or a task. */
 export const SETTLED_BADGE = createPhrasePattern('paid, settled, submitted, returned, refunded');
-/** These are also a status at the end of a heading. */
-export const SETTLED_HEADING = createPhrasePattern(
-  'complete(d), renewed, received, collected, cancelled, canceled',
-);
 
 /** What a notice is about. With its sender, it makes a title: "Northgate Gas bill". */
 export const NOTICE_SUBJECT = createPhrasePattern(`

@@ -7,6 +7,7 @@ export const ORDER_LABELS = {
     cancellation(s)/cancel/refunds until/before/by, renews, will/auto/automatically renew, renewal date,
     trial/parking/session/membership/subscription/cover/lease/hold ends, paid/parked/held/hold until,
     paid plan/subscription/membership, next payment/billing/charge/renewal/instalment/installment,
+    next payment/billing/charge/renewal date,
     application(s)/entries/registration(s)/booking(s)/submissions/sale(s)/window close(s)/end(s),
     enrollment/enrolment/voting/nominations/survey/ballot close(s)/end(s), fallig, fallig am, zahlbar bis,
     frist, echeance, date/fecha/data limite, vencimiento, vence el, scadenza, vencimento, vervaldatum`,

@@ -5,17 +5,16 @@ import { LAST_DAY_PRIORS, listLastDays, type LastDay } from '@/extraction/entiti
 import {
   findTermContext,
   listCategories,
-  listSentenceCategories,
+  SENTENCE_BREAK,
 } from '@/extraction/entities/term-context';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { isMessageList } from '@/extraction/layout/timestamp';
-import { hasHeadingSize } from '@/extraction/layout/title';
 import { MONTH_NAME } from '@/extraction/lexicon/date-words';
+import { findCategories, tokenizeText } from '@/extraction/lexicon/lexicon';
 import {
   DEADLINE_WORDS,
   OUTCOME_WORDS,
   SETTLED_BADGE,
-  SETTLED_HEADING,
   STATUS_WORDS,
 } from '@/extraction/lexicon/note-words';
 import { rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
@@ -23,8 +22,7 @@ import { rankField, type FieldCandidate } from '@/extraction/ranking/review-hint
 import expiryWeights from '@/extraction/weights/code/expiry.generated.json';
 import weights from '@/extraction/weights/note/deadline.generated.json';
 
-const TRAILING_BADGE = composePattern`(?<!\b(?:not|be|to|request) )(?:${SETTLED_BADGE}|${SETTLED_HEADING})\W*$`;
-const LEADING_BADGE = composePattern`^\W*${SETTLED_BADGE}(?:\W*$|:? (?:on |\d|${MONTH_NAME}))`;
+const SETTLED_CELL = composePattern`(?:^|\n)\W{0,3}${SETTLED_BADGE}(?:\W{0,3}(?:\n|$)|:? (?:on |\d|${MONTH_NAME}))`;
 const ZERO_BALANCE =
   /(?:\b(?:amount|total|balance) due|\n(?:current |new )?balance):?\s\D{0,3}0[.,]00|(?<![\d.,])0[.,]00 (?:due|owing)/i;
 
@@ -52,7 +50,6 @@ const priors = {
   isNone: 3.5,
   isAboutObligation: -1.5,
   isSettled: 12,
-  hasSettledBadge: 12,
   hasZeroBalance: 13,
   isOutstanding: -1.5,
   isReceipt: 5,
@@ -69,9 +66,12 @@ const EXPIRY_DECISION = {
 
 type DeadlineCandidate = FieldCandidate<DateValue, keyof typeof priors>;
 
-function isSettledBadge(paragraph: Paragraph): boolean {
-  const { text } = paragraph;
-  return LEADING_BADGE.test(text) || (hasHeadingSize(paragraph) && TRAILING_BADGE.test(text));
+/** Returns the categories of each sentence that states an outcome without a qualifier. */
+function listOutcomes({ text }: Paragraph): Set<string>[] {
+  return text
+    .split(SENTENCE_BREAK)
+    .map((sentence) => findCategories(OUTCOME_WORDS, tokenizeText(sentence)))
+    .filter((words) => words.has('outcome') && !words.has('qualifier'));
 }
 
 function createCandidate(
@@ -83,8 +83,8 @@ function createCandidate(
   const { before, after, previous, next } = findTermContext(document, DEADLINE_WORDS, entity);
   const isLimit = features.isCounted || previous.includes('limit') || next.includes('limit');
   const isLimitOfTask = isLimit && [...before, ...after].includes('task');
-  const followsEndingWord =
-    before.includes('ending') || (before.includes('sale') && previous.includes('saleVerb'));
+  const isSaleDate = before.includes('sale') && previous.includes('saleVerb');
+  const followsEndingWord = before.includes('ending') || isSaleDate;
   const hasExpiryLabel = hasLabel(entity, 'expiry');
   return {
     ...day,
@@ -93,7 +93,8 @@ function createCandidate(
       isOverdue: isOverdue && features.isPast,
       isFormerlyDue: [...before, ...after].includes('formerlyDue') && !features.isPast,
       isRemarkInPost: isPersonalPost && day.isRelative,
-      hasDeadlineLabel: hasLabel(entity, 'deadline', 'onSale'),
+      hasDeadlineLabel:
+        hasLabel(entity, 'deadline', 'onSale') || isSaleDate || next.includes('trailingLabel'),
       hasExpiryLabel,
       // In "must be received by 4 May", "received" labels no past event.
       hasRecordLabel: features.hasRecordLabel && !isLimit,
@@ -121,31 +122,35 @@ export function rankDeadlines(document: ScreenDocument): Ranking<DeadlineCandida
   if (days.length === 0) return rankCandidates(document, DECISION, []);
   const statuses = listCategories(document.paragraphs, STATUS_WORDS);
   const isOutstanding = statuses.includes('outstanding') || statuses.includes('overdue');
-  const hasBadge = document.paragraphs.some(isSettledBadge);
   const features = {
     isNone: true,
     isAboutObligation: statuses.includes('obligation'),
     isOutstanding,
     isSettled:
-      statuses.find((status) => status === 'settled' || status === 'outstanding') === 'settled',
+      statuses.find((status) => status === 'settled' || status === 'outstanding') === 'settled' ||
+      (!isOutstanding && SETTLED_CELL.test(document.text)),
     isReceipt: !isOutstanding && statuses.includes('receipt'),
-    hasSettledBadge: !isOutstanding && hasBadge,
     hasZeroBalance: ZERO_BALANCE.test(document.text),
     isSystemScreen: document.interfaceRoles.has('lockScreen') || isMessageList(document),
   };
-  const outcomes = listSentenceCategories(document, OUTCOME_WORDS).filter(
-    (words) => !isOutstanding && words.has('outcome') && !words.has('qualifier'),
+  const outcomes = document.paragraphs.map((paragraph) =>
+    isOutstanding ? [] : listOutcomes(paragraph),
   );
-  const screenFeatures = {
-    isOverdue: statuses.includes('overdue'),
-    hasOutcome: outcomes.some((words) => words.has('subject')),
-    isPersonalPost: statuses.includes('engagement') && statuses.includes('firstPerson'),
-  };
   // A conversation mentions deadlines that are over as freely as those that are not.
   const mayBeSettled =
-    hasBadge || outcomes.length > 0 || statuses.includes('settled') || document.messages.length > 1;
-  const candidates = days
-    .map((day) => ({ ...day, isDoubtful: day.isDoubtful || mayBeSettled }))
-    .map((day) => createCandidate(document, day, screenFeatures));
+    outcomes.flat().length > 0 || statuses.includes('settled') || document.messages.length > 1;
+  const candidates = days.map((day) => {
+    // The outcomes under a date are the account's history.
+    const outcomesAbove = outcomes.slice(0, 1 + document.paragraphs.indexOf(day.entity.paragraph));
+    return createCandidate(
+      document,
+      { ...day, isDoubtful: day.isDoubtful || mayBeSettled },
+      {
+        isOverdue: statuses.includes('overdue'),
+        hasOutcome: outcomesAbove.flat().some((words) => words.has('subject')),
+        isPersonalPost: statuses.includes('engagement') && statuses.includes('firstPerson'),
+      },
+    );
+  });
   return rankCandidates(document, DECISION, [...candidates, { value: null, features }]);
 }
