@@ -189,7 +189,7 @@ export function listHeadings(
       hasSeveralWords: tokens.filter(({ word }) => word.length > 2).length > 1,
       isRepeated: tokens.some(
         ({ word }) =>
-          word.length > 3 && !FUNCTION_WORDS.has(word) && (paragraphCounts.get(word) ?? 0) > 1,
+          /^\D{4}/.test(word) && !FUNCTION_WORDS.has(word) && (paragraphCounts.get(word) ?? 0) > 1,
       ),
       isPartOfStack: paragraphs.length === 1 && stackedParagraphs.has(first),
       isFragment: text.length < MIN_HEADING_LENGTH,

@@ -38,6 +38,7 @@ import { createReviewHints, type FieldCandidate } from '@/extraction/ranking/rev
 
 const MAX_COMPARED_VALUE_COUNT = 12;
 const MAX_SIMILAR_LENGTH_RATIO = 1.4;
+const INTERFACE_FEATURES = ['controlShare', 'isFieldName', 'isCommand', 'isBoilerplate', 'isLink'];
 const CANCELLATION_NOTICE = composePattern`^\W*cancell?ed\W*$|${CANCELLATION_STATEMENT}`;
 
 /** Leaves out a closing section that advertises other events. */
@@ -67,11 +68,12 @@ function isTicket({ input, paragraphs }: ScreenDocument): boolean {
   return words.has('seating') && (input.barcodes.length > 0 || words.has('scanning'));
 }
 
-/** Replaces each suggestion that only repeats most of a more probable value. */
-function diversifySuggestions(
+/** Replaces each suggestion that is interface text, or that repeats most of a more probable value. */
+function filterSuggestions(
   ranking: Ranking<FieldCandidate<string>>,
 ): Ranking<FieldCandidate<string>> {
   const values = ranking.candidates
+    .filter(({ features }) => !INTERFACE_FEATURES.some((name) => Number(features[name]) === 1))
     .flatMap(({ value }) => value ?? [])
     .slice(0, MAX_COMPARED_VALUE_COUNT);
   const keys = values.map((value) => splitWords(value).join(''));
@@ -118,8 +120,8 @@ function createDraft(
   });
   const hints = createReviewHints({
     ...rankings,
-    venue: diversifySuggestions(rankings.venue),
-    title: diversifySuggestions(titles),
+    venue: filterSuggestions(rankings.venue),
+    title: filterSuggestions(titles),
   });
   return {
     kind: 'event',

@@ -10,7 +10,6 @@ import {
   joinLineFragments,
   normalizeText,
   removeIcons,
-  splitMergedCells,
 } from '@/extraction/layout/line-repair';
 import { groupParagraphs } from '@/extraction/layout/paragraphs';
 import {
@@ -52,11 +51,6 @@ function readMarkedRows(input: ExtractionInput, context: DateContext): TextBox[]
   return markInterfaceText(groupRows(boxes), input.height / input.width, context);
 }
 
-function createContentRows(markedRows: TextBox[][]): TextRow[] {
-  const rows = removeSystemText(markedRows).map(joinLineFragments);
-  return createRows(rows.map((row, index) => splitMergedCells(row, rows[index - 1])));
-}
-
 function isForeignText(words: ReadonlySet<string>, locale: string): boolean {
   const countPresent = (list: string[]): number => list.filter((word) => words.has(word)).length;
   const lead = countPresent(FREQUENT_WORDS.foreign) - countPresent(FREQUENT_WORDS.english);
@@ -69,7 +63,7 @@ function buildLayout(input: ExtractionInput): ScreenLayout {
   const captureContext = { referenceDate, referenceTime, timeZone, locale };
 
   const markedRows = readMarkedRows(input, captureContext);
-  const contentRows = createContentRows(markedRows);
+  const contentRows = createRows(removeSystemText(markedRows).map(joinLineFragments));
   const chat = isChatLayout(contentRows) ? readChatContent(contentRows, captureContext) : null;
   const rows = chat ? createRows(groupRows(chat.lines)) : contentRows;
   const lines = rows.flatMap((row) => row.lines);

@@ -25,6 +25,8 @@ const SHAPES = {
   year: YEAR,
   clock: /\d\d?:\d\d/,
   numberPair: /\d\d?[./]\d\d?/,
+  rangeStart: /\d\d?(?:[:.]\d\d)?(?: ?[ap]m)? to/,
+  time: /\d\d?(?:[:.]\d\d)? ?[ap]m/,
   meridiem: /[ap]\.?m/,
 };
 type Shape = keyof typeof SHAPES;
@@ -74,6 +76,7 @@ export function groupDateFragments(lines: TextLine[]): TextLine[][] {
   }
 
   function completeFragment(line: TextLine, shape: Shape | undefined): TextLine[] {
+    if (shape === 'rangeStart') return [line, ...takeNeighbor([line], 'time')];
     if (shape === 'meridiem') return [...takeNeighbor([line], 'clock', 'numberPair', 'day'), line];
     if (shape === 'numberPair' && !/[.](?:00|30)/.test(line.text))
       return [...takeNeighbor([line], 'weekday'), line];

@@ -1,5 +1,5 @@
 import { composePattern, createGlobalPattern } from '@/domain/pattern';
-import { getHeight, getHorizontalOverlap, getSizeRatio } from '@/extraction/layout/box';
+import { getHeight, getSizeRatio } from '@/extraction/layout/box';
 import { getCharacterWidth, sliceBox, type TextBox } from '@/extraction/layout/rows';
 import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
 
@@ -23,9 +23,6 @@ const LEADING_ICON = composePattern`^(?:${ICON}|[q=([]) (?=[^\s&]{2}|\d)`;
 const TRAILING_ICON = composePattern` (?:${ICON}|>)$`;
 /** A space that is not inside "7:55 AM", "12 Mar 2027" or "BA 178". */
 export const CELL_SEPARATOR = composePattern` (?!(?:[ap]m\b|${MONTH_NAME}\b(?! \d\d?\b(?!:))))(?<!\b${MONTH_NAME} (?=\d+\b(?!:))|, |^[a-z]{2} )`;
-const MAX_COLUMN_COUNT = 6;
-const MAX_LABEL_GAP_IN_LINE_HEIGHTS = 1.5;
-const MAX_MERGED_LENGTH = 60;
 const MAX_HEIGHT_IN_CHARACTER_WIDTHS = 2.1;
 const MAX_WORD_GAP_IN_CHARACTER_WIDTHS = 1.1;
 const MAX_FRAGMENT_HEIGHT_RATIO = 1.15;
@@ -81,26 +78,4 @@ export function joinLineFragments(row: TextBox[]): TextBox[] {
     else lines.splice(-1, 1, { ...line, text: `${line.text} ${box.text}`, right: box.right });
   }
   return lines;
-}
-
-function splitUnderLabels(box: TextBox, rowAbove: TextBox[]): TextBox[] {
-  const labels = rowAbove.filter(
-    (label) =>
-      getHorizontalOverlap(label, box) > 0 &&
-      box.top - label.bottom < MAX_LABEL_GAP_IN_LINE_HEIGHTS * getHeight(box) &&
-      !/\d/.test(label.text),
-  );
-  if (labels.length < 2 || box.text.length > MAX_MERGED_LENGTH || !/\d/.test(box.text))
-    return [box];
-  const values = box.text.split(CELL_SEPARATOR);
-  return values.length === labels.length
-    ? labels.map(({ left, right }, index) => ({ ...box, text: values[index], left, right }))
-    : [box];
-}
-
-/** Splits a line of values that spans a row of labels, when it has one value for each. */
-export function splitMergedCells(row: TextBox[], rowAbove: TextBox[] = []): TextBox[] {
-  return rowAbove.length > MAX_COLUMN_COUNT
-    ? row
-    : row.flatMap((box) => splitUnderLabels(box, rowAbove));
 }

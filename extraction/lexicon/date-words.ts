@@ -128,7 +128,7 @@ export const WORD_AFTER_DAY = createPhrasePattern(`
 /** Before "3/14", these make it a date and not a fraction. */
 export const DATE_CUE = createPhrasePattern(`
   on, by, for, from, to, until, til(l), thru, through, date, when, due, end(s), exp, expire(s),
-  arrive(s), arriving, delivery`);
+  arrive(s), arriving, delivery, later than, start(s), starting, before, after, deadline`);
 /** These can stand between the day and the time of one phrase. */
 export const CONNECTING_WORD = createPhrasePattern(`
   at, on, of, from, for, by, around, about, between, the, starting, starts, ish, sharp, before, after`);

@@ -21,7 +21,7 @@ const OTHER_ACTIVITIES = `wedding, birthday, bday, anniversary, baby/bridal show
   tasting, parents evening, open house/day, tournament, camping, marriage, fete, retreat, offsite,
   yard/garage/bake/jumble/plant sale, design/sprint/annual review, camp, bootcamp, fair, carnival,
   parade, celebration, showcase, book/album launch, grand opening, gathering, rally, networking, panel,
-  info session, town hall, championship(s), competition, contest, pop up, night/christmas/flea market,
+  info session, town hall meeting, examination, physiotherapy, championship(s), competition, contest, pop up, night/christmas/flea market,
   bash, jam, cleanup, orientation, vigil, banquet, auction, bingo, feria, blood/food/donation drive, agm,
   colloquium, keynote, conclave, crusade, revival, auditions, tryouts, derby, regatta, triathlon, walkathon,
   storytime, story time, homecoming, farewell, send off, iftar, nativity, pantomime, ceilidh, exhibit,

@@ -9,7 +9,7 @@ import {
 import { DETAIL_LABELS, VENUE_LABELS } from '@/extraction/lexicon/notice-words';
 import { DETAIL_LABEL } from '@/extraction/notices/cues';
 import { findLastRole } from '@/extraction/notices/stated-dates';
-import { findAddress } from '@/extraction/parsers/address-parser';
+import { readAddress } from '@/extraction/parsers/address-parser';
 import { MINUTES_PER_DAY } from '@/extraction/parsers/dates/clock-time';
 import { DURATION, parseDurationMinutes } from '@/extraction/parsers/dates/duration';
 
@@ -80,7 +80,7 @@ export function findVenueChanges(text: string, isNewPlan: boolean): NoticeChange
     const rest = text.slice(match.index + match[0].length);
     const name = LEADING_NAME.exec(rest)?.[0];
     if (name === undefined || !/[A-Z][a-zA-Z]/.test(name)) continue;
-    const address = findAddress([rest.slice(name.length).replace(/^\W+(?:at )?|\.$/g, '')]);
+    const address = readAddress(rest.slice(name.length).replace(/^\W+(?:at )?|\.$/g, ''), []);
     const venue: NoticeChange = { type: 'text', fieldName: 'venue', value: name };
     return address === null
       ? [venue]

@@ -46,8 +46,6 @@ const LOCALITY_LINE = composePattern`^(?:[a-z .]{3,30}, (?:${US_STATE}|${AUSTRAL
 const NON_ADDRESS_TEXT = composePattern`\d ?[ap]m\b|\d:\d\d|[$£€₹@!?]|\.com\b|${CONTACT_LABEL}`;
 const FIELD_SEPARATOR = / [·•|] /;
 const SENTENCE_END = composePattern`(?<=[a-z]{5})\. |[!?(]| (?:at|on|for|from|and|if|so|but|-|${CONTACT_LABEL})[ :]`;
-const MAX_LINE_LENGTH = 200;
-const MAX_CONTINUATION_LINE_COUNT = 3;
 
 function cutAfterPostcode(text: string): string | null {
   const match = POSTCODE.exec(text);
@@ -96,17 +94,4 @@ export function readAddress(line: string, followingLines: string[]): string | nu
     return LOCALITY_LIST.test(text) && !NON_ADDRESS_TEXT.test(text) ? text : null;
   const wrappedText = text.endsWith(',') ? `${text} ${nextLine}` : text;
   return cutAfterLocality(wrappedText, street.index + street[0].length - startIndex);
-}
-
-/** Returns the first street address in `lines`, which are in reading order. It may span several. */
-export function findAddress(lines: string[]): string | null {
-  const candidates = lines
-    .filter((line) => line.length > 2 && line.length <= MAX_LINE_LENGTH)
-    .map((line) => line.replace(/^(?:address|location|find us(?: at)?)\b:? ?/i, ''));
-  for (const [index, line] of candidates.entries()) {
-    const followingLines = candidates.slice(index + 1, index + 1 + MAX_CONTINUATION_LINE_COUNT);
-    const address = readAddress(line, followingLines);
-    if (address !== null) return address;
-  }
-  return null;
 }

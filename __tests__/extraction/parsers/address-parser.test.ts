@@ -1,6 +1,6 @@
-import { findAddress } from '@/extraction/parsers/address-parser';
+import { readAddress } from '@/extraction/parsers/address-parser';
 
-describe('findAddress', () => {
+describe('readAddress', () => {
   it.each([
     '310 W 4th St, Tulsa, OK 74103',
     '9 Heron Way Suite 210, Boise, ID 83702',
@@ -11,13 +11,17 @@ describe('findAddress', () => {
     '8 Rue des Lilas, 69003 Lyon',
     'Lindenweg 4, 50667 Köln',
   ])('reads %j whole', (address) => {
-    expect(findAddress(['Corner Shop', address, 'Share'])).toBe(address);
+    expect(readAddress(address, ['Share'])).toBe(address);
   });
 
   it('joins the lines up to the postcode', () => {
-    expect(findAddress(['18 Mill Lane', 'Otley', 'LS21 1AA', 'Parking nearby'])).toBe(
+    expect(readAddress('18 Mill Lane', ['Otley', 'LS21 1AA', 'Parking nearby'])).toBe(
       '18 Mill Lane, Otley, LS21 1AA',
     );
+  });
+
+  it('joins a street that wraps before its type', () => {
+    expect(readAddress('7 Old Orchard', ['Road, Otley'])).toBe('7 Old Orchard Road, Otley');
   });
 
   it.each([
@@ -25,13 +29,13 @@ describe('findAddress', () => {
     ['Cafe · 310 Oak St · Open now', '310 Oak St'],
     ['Address: 310 Oak St, Tulsa, OK 74103 (918) 555-0142', '310 Oak St, Tulsa, OK 74103'],
   ])('cuts the address out of %j', (line, expected) => {
-    expect(findAddress([line])).toBe(expected);
+    expect(readAddress(line, [])).toBe(expected);
   });
 
   it.each(['5 min drive', '2 for the road', '3 easy steps to close your account', 'Order 482913'])(
     'finds no address in %j',
     (line) => {
-      expect(findAddress([line])).toBeNull();
+      expect(readAddress(line, [])).toBeNull();
     },
   );
 });

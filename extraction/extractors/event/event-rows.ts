@@ -3,6 +3,7 @@ import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import { getAlignmentOffset, getHeight, getSizeRatio } from '@/extraction/layout/box';
 import { selectRegion } from '@/extraction/layout/document-region';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { hasHeadingSize } from '@/extraction/layout/title';
 import { isDistantGuess } from '@/extraction/parsers/dates/calendar';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
 
@@ -11,6 +12,7 @@ const MAX_SIZE_RATIO = 1.3;
 const MAX_ALIGNMENT_OFFSET = 0.03;
 /** A gap must be this much larger than another to separate two rows. */
 const MIN_GAP_RATIO = 1.2;
+const HEADING_GAP_FACTOR = 1.4;
 const MIN_CONVERSATION_ROW_COUNT = 3;
 const MAX_ROW_COUNT = 30;
 
@@ -20,8 +22,8 @@ function isAtStart({ index }: DateMention): boolean {
 }
 
 function isAtEdge(date: DateMention): boolean {
-  const { lines, text } = date.paragraph;
-  return isAtStart(date) || (lines.length === 1 && date.endIndex >= text.length - 1);
+  const { length } = date.paragraph.lines[0].text;
+  return isAtStart(date) || date.endIndex === length || date.endIndex === length - 1;
 }
 
 /** True when `other` is printed like `day`, in the same column. */
@@ -73,7 +75,8 @@ function measureRowOffset(
   let [bottom, widestGap, rowTop] = [previous.paragraph.bottom, 0, date.paragraph.top];
   for (const paragraph of paragraphs) {
     if (paragraph.top <= previous.paragraph.top || paragraph.top > date.paragraph.top) continue;
-    const gap = paragraph.top - bottom;
+    // Of evenly spaced lines, a heading starts the row.
+    const gap = (paragraph.top - bottom) * (hasHeadingSize(paragraph) ? HEADING_GAP_FACTOR : 1);
     if (gap * MIN_GAP_RATIO > widestGap)
       [widestGap, rowTop] = [Math.max(gap, widestGap), paragraph.top];
     bottom = Math.max(bottom, paragraph.bottom);

@@ -25,7 +25,7 @@ const MAX_SUGGESTED_MENTION_COUNT = 12;
 
 const MAX_NEAR_DAY_COUNT = 180;
 /** A start that is more likely than this to be wrong is marked "Check this". */
-const MAX_ERROR_PROBABILITY = 0.12;
+const MAX_ERROR_PROBABILITY = 0.16;
 
 const START_CHECK = {
   name: 'event/start-check',
@@ -34,7 +34,6 @@ const START_CHECK = {
   weights,
   priors: {
     isNone: -3.5,
-    isGarbled: 2.5,
     hasConfirmedWeekday: -1,
     hasYear: -0.3,
     isPast: 2,
@@ -72,7 +71,6 @@ function isLikelyWrong(
   const dayCount = countDaysBetween(dateContext.referenceDate, day?.endDate ?? start.date);
   const features = {
     isNone: true,
-    isGarbled: day?.isGarbled ?? time?.isGarbled,
     hasConfirmedWeekday: day?.isWeekdayConfirmed,
     hasYear: day?.hasYear,
     isPast: dayCount < 0,
@@ -95,6 +93,7 @@ function isLikelyWrong(
 }
 
 function isStartDoubtful(document: ScreenDocument, plan: EventPlan, start: DateValue): boolean {
+  if (plan.day?.isGarbled || plan.time?.isGarbled) return true;
   // The words that qualify a day, such as "next", are read only in English.
   const isContextUnknown =
     document.input.isCaptureTimeEstimated || document.dateContext.isForeignText;
@@ -139,13 +138,16 @@ export function resolveEventSchedule(
     end && date !== start.date ? shiftDate(end, countDaysBetween(start.date, date)) : [],
   );
   const sourceText = [...new Set([day?.text, time?.text])].filter(Boolean).join(' … ');
-  const isUncertain = alternatives.length > 0 || isStartDoubtful(document, plan, start);
+  const isDoubtful = isStartDoubtful(document, plan, start);
+  const isUncertain = isDoubtful || alternatives.length > 0;
+  const isEndUncertain =
+    otherEnds.length > 0 || (isDoubtful && end !== null && plan.source === 'page');
   return {
     start,
     end,
     uncertainFields: [
       ...(isUncertain ? [createUncertainField('start', sourceText, alternatives)] : []),
-      ...(otherEnds.length > 0 ? [createUncertainField('end', sourceText, otherEnds)] : []),
+      ...(isEndUncertain ? [createUncertainField('end', sourceText, otherEnds)] : []),
     ],
     suggestions: {
       start: listOthers(start, otherValues),

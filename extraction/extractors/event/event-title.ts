@@ -42,6 +42,8 @@ const TITLE_DECISION = {
     functionWordCount: -0.2,
     hasPerformerWord: -0.3,
     hasActivity: 1.8,
+    hasOnlyCasualActivity: -0.7,
+    isOpponent: 3,
     isGeneric: -1,
     isBoilerplate: -3.5,
     hasDetailWord: -1.5,
@@ -61,13 +63,15 @@ const TITLE_DECISION = {
     distanceBelowDate: -1,
     isBelowDate: -0.7,
     isBesideOtherDate: -1.5,
-    isCaption: 1,
     isPhrase: 1.5,
     isSubject: 3,
     isQuoted: 7,
     isStatedName: 7,
     isDescription: 4.5,
     describesBooking: 2.5,
+    isEmptyDescription: -1.5,
+    isMatchup: 9,
+    isInGrid: -1,
     describesPlainText: 2,
   },
 };
@@ -125,7 +129,9 @@ export function rankTitles(
   const { venue, plan } = parts;
   const isBooking =
     findEventWords(...document.paragraphs).has('tableBooking') || document.words.has('appointment');
+  const description = describeEvent(document, parts);
   const descriptionFeatures = {
+    isEmptyDescription: description === 'Event',
     isDescription: true,
     describesBooking: venue !== null && isBooking,
     describesPlainText: Boolean(plan.day?.index) && !document.paragraphs.some(hasHeadingSize),
@@ -140,6 +146,6 @@ export function rankTitles(
           (venue.toLowerCase().includes(value.toLowerCase()) || value.startsWith(venue)),
       },
     })),
-    { value: describeEvent(document, parts), features: descriptionFeatures },
+    { value: description, features: descriptionFeatures },
   ]);
 }

@@ -26,6 +26,7 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/^\d(?=\d\d:\d\d)/, ''], // A clock icon.
   [/(?<![$£€₹\d.]|[$£€₹] )(\d\d?)[.h](00|15|30|45)\b(?!\.\d| ?€)/gi, '$1:$2'], // "22.00", "09h00"
   [/(\d\d)(?= ?- ?\d\d ?h\b)|(?<=[,-] ?)(1[3-9]|2[0-3]) ?h\b/gi, '$1$2:00'], // "14-18h"
+  [/^(\d\d)\.(\d\d)$/, '$1/$2'], // "07.02"
   [/(?<![\d./])(\d\d?)(?:\/(\d\d?)|\.(\d\d?)\.)(?![\d./])/, 'on $1/$2$3'], // "4/22", "25.4."
 ];
 
@@ -63,7 +64,12 @@ function repairDateText(text: string): string {
 /** Reads the short lines of a page again, for the day or the time that the date parser did not find. */
 export function findGarbledDates(document: ScreenDocument): DateEntity[] {
   const { dates, dateContext } = document;
-  const hasDay = dates.some(({ dateForm }) => isCalendarForm(dateForm) || dateForm === 'relative');
+  const hasDay = dates.some(
+    ({ date, endDate, dateForm, time }) =>
+      dateForm !== 'weekday' &&
+      date !== null &&
+      (time !== null || (endDate ?? date) >= dateContext.referenceDate),
+  );
   const hasTime = dates.some(({ time }) => time !== null);
   const isMissingValue = ({ date, dateForm, time }: DatePhrase): boolean => {
     const dayCount =

@@ -25,6 +25,7 @@ const MAX_NEIGHBOR_DISTANCE = 0.08;
 const MIN_LONG_RUN_DAYS = 14;
 /** Each candidate's am or pm can need a search of the whole text, so a long page has limits. */
 const MAX_CANDIDATE_COUNT = { times: 30, ends: 8 };
+const MIN_COMPETING_PROBABILITY = 0.2;
 const COUNTDOWN = /^(?:with)?in\b|later$|from now$/i;
 
 const DAY_DECISION = {
@@ -278,8 +279,16 @@ export function findPagePlan(document: ScreenDocument, mentions: DateMention[]):
   const isTimeList =
     times.candidates.filter(({ mention }) => mention?.role === 'unknown' && mention.date === null)
       .length > 1 && !plan.time?.endTime;
-  const competingMentions = [days, { ...times, isUncertain: times.isUncertain || isTimeList }]
-    .flatMap(({ isUncertain, candidates }) => (isUncertain && candidates[1].mention) || [])
+  const competingMentions = [days, times]
+    .flatMap((ranking) =>
+      ranking.candidates
+        .slice(1, 2)
+        .filter(
+          ({ probability }) =>
+            probability > MIN_COMPETING_PROBABILITY || (ranking === times && isTimeList),
+        ),
+    )
+    .flatMap(({ mention }) => mention ?? [])
     .filter(({ line }) => line.rowIndex !== end?.line.rowIndex);
   return { ...plan, end, competingMentions };
 }

@@ -25,7 +25,7 @@ const TOWN_AND_STATE = composePattern`^[a-z .]+, ?${US_STATE}$`;
 const DATE_PART = composePattern`\b20\d\d\b|^(?:${MONTH_NAME}|${WEEKDAY_NAME}s?)$`;
 const DANGLING_WORD = /^(?:at|with|by|for|to|and|of)\b|\b(?:of|the|and|with|by|for|to|y?our)$/i;
 const FIELD_NAME =
-  /^(?:\w+ )?(?:name|date|time|type|number|id|code|fee|status|details)(?:$|:)|^(?:location|venue|room|place|address)$/i;
+  /^(?:\w+ )?(?:name|date|time|type|number|id|code|fee|size|status|details)(?:$|:)|^(?:location|venue|room|place|address)$/i;
 /** Apps print these beside or under the author of a post or an email. */
 const AUTHOR_CAPTION = /^\W*(?:follow|to me|to:.*|sponsored|ad)$|^@\w|^\d\d?[hdw]\b|\bago\b/i;
 
@@ -60,6 +60,7 @@ function computeWordingFeatures({ text, tokens }: Wording): Features {
     isOnline: words.has('onlineVenue'),
     isOrganization: words.has('organization'),
     hasActivity: hasActivityWord(words) && !isVenueName,
+    hasOnlyCasualActivity: hasActivityWord(words) && !words.has('activity'),
     isGeneric: removeTerms(EVENT_WORDS, tokens).length === 0,
     isBoilerplate: words.has('boilerplate') || words.has('greeting'),
     hasDetailWord: words.has('detail') && !isVenueName && !words.has('onlineVenue'),
@@ -92,7 +93,11 @@ function computeContextFeatures(document: ScreenDocument, name: NameEntity): Fea
     findLineBeside(document, line),
   ].map((neighbor) => neighbor?.text ?? '');
   const textBefore = index === 0 ? textAbove : paragraph.text.slice(0, index);
-  const joinedWords = tokens.map(({ word }) => word).join('');
+
+  const precedesVenueName =
+    line.text.endsWith(text) &&
+    !findEventWords(name).has('venueType') &&
+    endsWithVenueType({ text: textBelow, tokens: tokenizeText(textBelow) });
   return {
     hasVenueLabel: hasDirectLabel(name, 'venue', 'address') && isWholePhrase,
     hasTitleLabel:
@@ -117,15 +122,13 @@ function computeContextFeatures(document: ScreenDocument, name: NameEntity): Fea
       line.text === text &&
       (STREET_TYPE.test(textBelow) || textBelow.split(/, ?/).some(isCityName)),
     isInAddress: document.addresses.some(({ address }) => address.includes(text, 1)),
-    precedesVenueName:
-      line.text.endsWith(text) &&
-      !findEventWords(name).has('venueType') &&
-      endsWithVenueType({ text: textBelow, tokens: tokenizeText(textBelow) }),
+    precedesVenueName,
+    // A fixture list prints "at" before the host team, over the name of its ground.
+    isOpponent: precedesVenueName && /^(?:vs?\.?|at) /i.test(line.text),
     isStreet: document.addresses.some(
       ({ address }) => address.startsWith(text) && /^[^,]*\d/.test(address),
     ),
-    // An account's name or a link spells a name without its spaces.
-    isInHandle: text.includes(' ') && document.text.toLowerCase().includes(joinedWords),
+
     isUncapitalized: document.hasCapitals && tokens.length > 1 && /(?:^| )[a-z]{4}/.test(text),
   };
 }
@@ -146,6 +149,7 @@ function computePageFeatures(
   const { line, paragraph } = name;
   const dates = listPlanParagraphs(plan);
   const lineAbove = findLineAbove(document, line);
+  const isBesideDate = dates.some((date) => getVerticalGap(line, date) < 0);
   const previous = document.paragraphs[document.paragraphs.indexOf(paragraph) - 1];
   return {
     followsDate:
@@ -154,7 +158,11 @@ function computePageFeatures(
       [plan.day, plan.time].some(
         (date) => date?.paragraph === paragraph && date.index < name.index,
       ),
-    isBesideDate: dates.some((date) => getVerticalGap(line, date) < 0),
+    isBesideDate,
+    // Tabs, sponsors and a line-up are printed in such rows.
+    isInGrid:
+      !isBesideDate &&
+      document.rows[line.rowIndex].lines.filter(({ text }) => /[a-z]{4}/i.test(text)).length > 2,
     isBesideOtherDate:
       !dates.includes(paragraph) &&
       document.dates.some(

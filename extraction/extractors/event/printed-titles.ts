@@ -9,6 +9,7 @@ import {
   computePhraseFeatures,
   endsWithVenueType,
 } from '@/extraction/extractors/event/phrase-features';
+import { getCenterX } from '@/extraction/layout/box';
 import { findLineBelow } from '@/extraction/layout/neighbors';
 import { joinText } from '@/extraction/layout/rows';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
@@ -26,7 +27,7 @@ const MIN_ACCOUNT_LENGTH = 10;
 const MIN_DISPLAY_SIZE = 0.5;
 
 /** In units of the image width. */
-const MAX_ANNOUNCEMENT_GAP = 0.13;
+const MAX_NEIGHBOR_GAP = 0.13;
 
 const SUBJECT_PREFIX = composePattern`^(?:${SUBJECT_PREFIX_WORD} ?: ?)+`;
 const TRAILING_PREPOSITION = / (?:on|at|@|for|from|is)$/i;
@@ -100,7 +101,6 @@ function createHeadingTitle(
     ...heading.features,
     ...computePhraseFeatures(document, name, plan),
     isInterface: heading.features.isInterface,
-    isCaption: caption !== null,
     isLargest: heading.features.sizeOfLargest === 1 && Number(heading.features.sizeOverBody) > 0.2,
     isDisplayType:
       Number(heading.features.sizeOverBody) >= MIN_DISPLAY_SIZE &&
@@ -156,11 +156,28 @@ function createQuotedTitle(paragraph: Paragraph): PrintedTitle[] {
     : [];
 }
 
+/** A match has its teams on either side of a lone "vs". */
+function createMatchupTitle({ lines }: ScreenDocument, titles: PrintedTitle[]): PrintedTitle[] {
+  const versus = lines.find(({ text }) => /^vs\.?$/i.test(text));
+  if (versus === undefined) return [];
+  const [home, away] = [-1, 1].map((direction) =>
+    titles.find(
+      ({ paragraphs: [team] }) =>
+        direction * (getCenterX(team) - getCenterX(versus)) > MAX_NEIGHBOR_GAP &&
+        team.bottom > versus.top &&
+        team.top - versus.bottom < MAX_NEIGHBOR_GAP,
+    ),
+  );
+  if (!home || !away) return [];
+  const paragraphs = [...home.paragraphs, ...away.paragraphs];
+  return [{ value: `${home.value} vs ${away.value}`, paragraphs, features: { isMatchup: true } }];
+}
+
 /** A forwarded announcement has its name on the line over its date. */
 function isAnnouncementName({ features }: PrintedTitle): boolean {
   return Boolean(
     !features.isBelowDate &&
-    Number(features.distanceFromDate) < MAX_ANNOUNCEMENT_GAP &&
+    Number(features.distanceFromDate) < MAX_NEIGHBOR_GAP &&
     !features.isSingleWord &&
     !features.functionWordCount &&
     !NON_NAME_FEATURES.some((name) => features[name]),
@@ -186,6 +203,7 @@ export function listPrintedTitles(
     ...headingTitles
       .filter((title) => plan.source === 'page' || isAnnouncementName(title))
       .map((title) => ({ ...title, value: addSubject(document, title, headingTitles) })),
+    ...createMatchupTitle(document, headingTitles),
     ...phraseTitles,
     ...document.paragraphs.flatMap(createQuotedTitle),
   ];

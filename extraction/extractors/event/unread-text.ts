@@ -7,11 +7,12 @@ import { PARTIAL_DATE } from '@/extraction/lexicon/conversation-words';
 import { MONTH_NAME } from '@/extraction/lexicon/date-words';
 import { getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
 import { isNamedForm } from '@/extraction/parsers/dates/date-phrase';
-import { maskSpans } from '@/extraction/parsers/dates/token-mask';
+import { MASK, maskSpans } from '@/extraction/parsers/dates/token-mask';
 
 const POSSIBLE_HOUR =
   /(?<![$£€₹\d])(?:1[0-2]|\d)(?: [a-z]+)?\?|\n(?:1[0-2]|\d) (?:and|at|if|is|or)\b/;
 const TIME_FRAGMENT = composePattern`${POSSIBLE_HOUR}|(?<![$£€₹\d])\d\d?[:.][0-5][05]\b|\d\S? ?am\b|pm\b`;
+const UNREAD_DIGIT = composePattern`(?:^|\n|${MASK}).{0,5}(?:\d|[ap]m\b)|\d.{0,5}${MASK}`;
 const MONTH_ALONE = composePattern`\b(?![a-z]{3}\b)${MONTH_NAME}\b`;
 const POSSIBLE_CHANGE = composePattern`${POSSIBLE_HOUR}|${PARTIAL_DATE}`;
 const NEXT_WEEK_QUESTION = /\b(?:next week(?:end)?|the week after)\?/i;
@@ -53,7 +54,7 @@ export function hasUnreadDigits(
           getDistance(paragraph, mention.line) < getHeight(mention.line)),
     ),
   );
-  return /\d|[ap]m\b/i.test(maskDates({ ...document, paragraphs }));
+  return UNREAD_DIGIT.test(maskDates({ ...document, paragraphs }));
 }
 
 /** True when `document` has wording that no parser read and that could complete or change the plan. */

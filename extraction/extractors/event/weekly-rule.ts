@@ -8,16 +8,19 @@ import { resolvePeriod } from '@/extraction/extractors/event/event-period';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
+import { getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
 import { getSpan, getTextAfter } from '@/extraction/parsers/dates/date-token';
 import { parseWeekdaySet } from '@/extraction/parsers/weekday-set-parser';
 
 const DAY = composePattern`${WEEKDAY_NAME}s?\b`;
-const DAY_LIST = composePattern`${DAY}(?:(?:,? and | ?[,&/+-] ?| to )${DAY})*|weekdays?\b`;
+const NEXT_DAY = composePattern`(?:,? and | ?[,&/+-] ?| to )${DAY}`;
+const DAY_LIST = composePattern`${DAY}${NEXT_DAY}*|weekdays?\b`;
 /** "First Fridays" is monthly, and "closed Mondays" is no plan. */
 const OTHER_QUALIFIER =
   /\b(?:first|second|third|fourth|last|\d\w\w|other|alternate|closed|except|open|no \w+)(?: on)? /;
 const WEEKLY_DAYS = composePattern`(?<cue>\b(?:every|each|weekly on|every week on) )(?<days>${DAY_LIST})|\b(?<!${OTHER_QUALIFIER})(?=[a-z]{3,6}day(?:s| \w+ings| nights)\b|[^\n]{3,30} weekly\b)(?<pluralDays>${DAY_LIST})`;
+const SEVERAL_DAYS = composePattern`(?<=^|\n)${DAY}${NEXT_DAY}+`;
 const WEEKLY = /\b(?:repeats? weekly|every week)\b|^weekly$/im;
 const WEEK_COUNT = /\b(?<count>\d\d?)[ -]weeks?\b(?! ago| before)/i;
 
@@ -29,6 +32,16 @@ export function findRepeatWeekdays({ text, dates }: ScreenDocument): number[] {
   const match = WEEKLY_DAYS.exec(text);
   const calendarDates = dates.filter(({ dateForm }) => isCalendarForm(dateForm));
   if (match === null) {
+    // A course lists its working days beside a range of dates. With a weekend, they are opening hours.
+    const isCourse =
+      calendarDates.some(
+        ({ date, endDate }) => date && endDate && endDate > addDays(date, DAYS_PER_WEEK),
+      ) && dates.some(({ endTime }) => endTime);
+    const courseDays = isCourse
+      ? parseWeekdaySet(SEVERAL_DAYS.exec(text)?.[0].toLowerCase() ?? '')
+      : [];
+    if (courseDays.length > 0 && courseDays.every((day) => day > 0 && day < 6))
+      return courseDays.sort();
     const date = dates.find((phrase) => phrase.date !== null)?.date;
     return date && WEEKLY.test(text) ? [getWeekday(date)] : [];
   }
@@ -47,13 +60,18 @@ export function findRepeatWeekdays({ text, dates }: ScreenDocument): number[] {
 function findLastDate(
   { text }: ScreenDocument,
   dates: DateMention[],
-  first?: DateMention,
+  first: DateMention | undefined,
+  weekdays: number[],
 ): string | null {
   const printedDate = first?.endDate ?? dates.find(({ role }) => role === 'end')?.date;
   const weekCount = Number(WEEK_COUNT.exec(text)?.groups?.count);
+  if (printedDate || !first?.date || !weekCount) return printedDate ?? null;
+  const lastWeekStart = addDays(first.date, DAYS_PER_WEEK * (weekCount - 1));
   return (
-    printedDate ??
-    (first?.date && weekCount ? addDays(first.date, DAYS_PER_WEEK * weekCount - 1) : null)
+    weekdays
+      .map((weekday) => getUpcomingWeekday(lastWeekStart, weekday))
+      .sort()
+      .at(-1) ?? null
   );
 }
 
@@ -71,7 +89,7 @@ export function findWeeklyFields(
   const time = plan.time ?? relevantMentions.find((mention) => mention.time !== null) ?? null;
   const date = first?.date ?? document.dateContext.referenceDate;
   const period = resolvePeriod({ ...plan, day: null, time, end: null }, document, date);
-  const lastDate = findLastDate(document, dates, first);
+  const lastDate = findLastDate(document, dates, first, repeatWeekdays);
   const repeatUntil = lastDate === null ? null : { ...period.start, date: lastDate, time: null };
   const fields = createFields('event', { ...period, repeatWeekdays, repeatUntil });
   const recurrence = getRecurrence({ kind: 'event', fields });

@@ -1,6 +1,6 @@
 import { composePattern, findMatches } from '@/domain/pattern';
 import { countDaysBetween, getWeekday } from '@/domain/time/date-value';
-import { DATE_CUE, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
+import { DATE_CUE, MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
 import {
   createDate,
   isMonthFirstLocale,
@@ -30,6 +30,8 @@ const CUE_BEFORE = composePattern`(?:${DATE_CUE}|\d ?[ap]m)[ ,.:(]+$`;
 const WEEKDAY_BEFORE = composePattern`\b(?<weekday>${WEEKDAY_NAME})[ ,.:(|·•-]+$`;
 const WEEKDAY_AFTER = composePattern`^[ ,(|·•]+(?<weekday>${WEEKDAY_NAME})\b`;
 const TIME_AFTER = /^[ ,@|·•-]+(?:at |from )?\d\d?(?:[:.]\d\d| ?[ap]m|-\d| o'clock)/i;
+/** Makes "9 · 10 · 11" a list of days. */
+const MONTH_AFTER = composePattern`^ ${MONTH_NAME}(?:$| 20)`;
 const RANGE_END_AFTER = /^ ?- ?\d\d?[./]\d\d?[./]\d\d/;
 const UNIT_AFTER =
   /^ ?(?:cups?|tsp|tbsp|tea|table|inch|hours?|min|of\b|off\b|price|people|stars?)/i;
@@ -122,6 +124,7 @@ export function findNumericDates(text: string, context: DateContext): DayToken[]
   const tokens = findMatches(text, YEAR_FIRST_DATE).flatMap(parseYearFirstDate);
   for (const pattern of [YEAR_LAST_DATE, SPACED_DATE, YEARLESS_DATE]) {
     const foundTokens = findMatches(maskSpans(text, tokens), pattern)
+      .filter((match) => !MONTH_AFTER.test(getTextAfter(text, getSpan(match))))
       .flatMap((match) => parseDayAndMonth(match, context))
       .filter((token) => token.hasYear || hasDateCue(text, token, context));
     tokens.push(...foundTokens);

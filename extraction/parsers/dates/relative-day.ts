@@ -38,6 +38,7 @@ const DAY_OFFSET = composePattern`\b(?<!for )(?<count>a|the(?= day)|\d\d?|${HOUR
 /** British English omits "from" in "a week tomorrow". */
 const SHORT_DAY_OFFSET = composePattern`\b(?<!(?:for|once|twice|times) )(?<count>a|\d|${HOUR_WORD}) (?<unit>week|fortnight)s? $`;
 const YEAR_BEFORE = /\bin (20\d\d)\b[^.!?]*$/i;
+const YEAR_AFTER_TIME = /^,? (?:at |from )?[\d:apm -]+ in (20\d\d)\b/i;
 const DAYS_PER_UNIT: Record<string, number> = { day: 1, week: 7, fortnight: 14 };
 const PERIOD_SYNONYMS: Record<string, DayPeriod | undefined> = { arvo: 'afternoon', nite: 'night' };
 
@@ -83,12 +84,17 @@ export function applyDayOffset(token: DateToken, text: string): DateToken {
   );
 }
 
-/** Gives a date without a year that of "next year" after it, or of "in 2029" before it. */
+/** Gives a date without a year that of "next year" after it, or of "in 2029" near it. */
 export function applyDetachedYear(token: DateToken, text: string, context: DateContext): DateToken {
   if (token.type !== 'day' || token.hasYear || !isCalendarForm(token.form)) return token;
   const nextYear = getYear(context.referenceDate) + 1;
   const [suffix = ''] = /^,? (?:of )?next year\b/i.exec(getTextAfter(text, token)) ?? [];
-  const year = suffix ? nextYear : Number(YEAR_BEFORE.exec(getTextBefore(text, token))?.[1]);
+  const year = suffix
+    ? nextYear
+    : Number(
+        (YEAR_BEFORE.exec(getTextBefore(text, token)) ??
+          YEAR_AFTER_TIME.exec(getTextAfter(text, token)))?.[1],
+      );
   const [, month, day] = token.date.split('-').map(Number);
   const date = year >= nextYear ? createDate(year, month, day) : null;
   return date ? { ...token, date, hasYear: true, endIndex: token.endIndex + suffix.length } : token;

@@ -95,6 +95,9 @@ function canJoin(group: TokenGroup, token: DateToken, text: string): boolean {
   const gap = getTextBetween(text, group, token);
   if (gap.length > MAX_GAP_LENGTH) return false;
   if (token.type === 'period') return CONNECTOR.test(gap);
+  // In "3 May. 10:00", the full stop ends an abbreviation.
+  if (gap === '. ' && token.type === 'time' && token.endIndex === text.length)
+    return group.times.length === 0;
   const [sameTypeTokens, otherTokens] =
     token.type === 'day' ? [group.days, group.times] : [group.times, group.days];
   if (sameTypeTokens.length !== 1) return sameTypeTokens.length === 0 && CONNECTOR.test(gap);
