@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAppSelector } from '@/hooks/use-app-selector';

@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { CloseCircleIcon } from '@solar-icons/react-native/bold/close-circle';
 import { FolderIcon } from '@solar-icons/react-native/bold/folder';
 import { useState, type ReactNode } from 'react';

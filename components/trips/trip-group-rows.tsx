@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { AddCircleIcon } from '@solar-icons/react-native/bold/add-circle';
 import { RouteIcon } from '@solar-icons/react-native/bold/route';
 import { TransferHorizontalIcon } from '@solar-icons/react-native/bold/transfer-horizontal';

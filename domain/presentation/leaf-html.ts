@@ -1,4 +1,4 @@
-import { escapeUTF8 as escapeHtml } from 'entities';
+import { escapeUTF8 as escapeHtml } from 'entities/escape';
 
 import type { LeafContent } from '@/domain/leaves/draft';
 import { listLeafFacts } from '@/domain/presentation/leaf-facts';
