@@ -45,13 +45,16 @@ export async function listActiveTripGroupIds(
   return rows.map(({ id }) => id);
 }
 
-/** Returns the trips that start in the interval, earliest first. Includes archived ones. */
-export function listTripsBetween(
+/** Returns the last trip that starts in the interval and is not cancelled. It can be archived. */
+export async function findLastTrip(
   connection: SqlConnection,
   { startAt, endAt }: { startAt: number; endAt: number },
-): Promise<Leaf[]> {
-  const clauses = `WHERE kind = 'trip' AND archive_at >= ?1 AND due_at BETWEEN ?1 AND ?2 ORDER BY due_at`;
-  return selectLeaves(connection, clauses, [startAt, endAt]);
+): Promise<Leaf | null> {
+  const clauses = `WHERE row_id = (
+    SELECT row_id FROM leaves WHERE kind = 'trip' AND archive_at >= ?1 AND due_at BETWEEN ?1 AND ?2
+    AND data ->> 'cancelledAt' IS NULL ORDER BY due_at DESC, archive_at DESC LIMIT 1)`;
+  const trips = await selectLeaves(connection, clauses, [startAt, endAt]);
+  return trips.at(0) ?? null;
 }
 
 /** A group's name can quote a deleted leaf. Call this only when no deletion can be undone. */

@@ -17,26 +17,30 @@ export const MAX_CANDIDATE_COUNT = 20;
 const NEAREST_CANDIDATE_COUNT = 4;
 const SIMILAR_CANDIDATE_COUNT = 10;
 
-interface ScopeRow {
-  rowId: number;
-  isSensitive: number;
+interface ScopeRowIds {
+  /** The nearest is first. */
+  rowIds: number[];
+  sensitiveRowIds: number[];
 }
 
 /**
  * Returns the rows near the date of `leaf`, and those with revisions, whose date may once have been
- * near it. The nearest is first. It reads only indexes.
+ * near it. It reads only indexes.
  */
-async function listScopeRows(connection: SqlConnection, leaf: Leaf): Promise<ScopeRow[]> {
+async function selectScopeRowIds(connection: SqlConnection, leaf: Leaf): Promise<ScopeRowIds> {
   const { kinds, startAt, endAt } = getCandidateScope(leaf);
-  if (kinds.length === 0) return [];
-  return connection.selectRows<ScopeRow>(
-    `SELECT row_id AS rowId, is_sensitive AS isSensitive FROM (
+  if (kinds.length === 0) return { rowIds: [], sensitiveRowIds: [] };
+  const [scopeRowIds] = await selectRecords<ScopeRowIds>(
+    connection,
+    `SELECT json_object(
+       'rowIds', json_group_array(row_id ORDER BY abs(due_at - ?5) NULLS LAST),
+       'sensitiveRowIds', json_group_array(row_id) FILTER (WHERE is_sensitive)
+     ) AS data FROM (
        SELECT row_id, due_at, is_sensitive FROM leaves WHERE kind IN (SELECT value FROM json_each(?1))
        AND (archive_at IS NULL OR archive_at > ?2 OR due_at > ?2) AND (due_at IS NULL OR due_at < ?3)
        UNION
        SELECT row_id, due_at, is_sensitive FROM leaves INDEXED BY leaves_with_revisions
-       WHERE ${HAS_REVISIONS_SQL} AND archive_at > ?4)
-     ORDER BY abs(due_at - ?5) NULLS LAST`,
+       WHERE ${HAS_REVISIONS_SQL} AND archive_at > ?4)`,
     [
       JSON.stringify(kinds),
       startAt,
@@ -45,15 +49,12 @@ async function listScopeRows(connection: SqlConnection, leaf: Leaf): Promise<Sco
       leaf.dueAt ?? leaf.capturedAt,
     ],
   );
+  return scopeRowIds;
 }
 
-/** Selects the nearest `rows`, and those that share the rarest words with `leaf`. */
-async function selectCandidateRowIds(
-  connection: SqlConnection,
-  leaf: Leaf,
-  rows: ScopeRow[],
-): Promise<number[]> {
-  const rowIds = rows.map(({ rowId }) => rowId);
+/** Selects the rows that are nearest to `leaf`, and those that share its rarest words. */
+async function selectCandidateRowIds(connection: SqlConnection, leaf: Leaf): Promise<number[]> {
+  const { rowIds, sensitiveRowIds } = await selectScopeRowIds(connection, leaf);
   if (rowIds.length <= MAX_CANDIDATE_COUNT) return rowIds;
   // A notice can name its plan anywhere in its text.
   const text = leaf.revisions.at(0)?.notice ? leaf.rawText : getFieldsText(leaf);
@@ -62,17 +63,13 @@ async function selectCandidateRowIds(
     ...rowIds.slice(0, NEAREST_CANDIDATE_COUNT),
     ...similarIds.slice(0, SIMILAR_CANDIDATE_COUNT),
     // The search index lacks the words of a sensitive leaf.
-    ...rows.filter(({ isSensitive }) => isSensitive).map(({ rowId }) => rowId),
+    ...sensitiveRowIds,
   ];
 }
 
 /** Returns the leaves that can be about the same plan as `leaf`, including all of its booking. */
 export async function listUpdateCandidates(connection: SqlConnection, leaf: Leaf): Promise<Leaf[]> {
-  const rowIds = await selectCandidateRowIds(
-    connection,
-    leaf,
-    await listScopeRows(connection, leaf),
-  );
+  const rowIds = await selectCandidateRowIds(connection, leaf);
   const bookingReference = leaf.kind === 'trip' ? leaf.fields.bookingReference : null;
   const clauses = `WHERE id != ? AND row_id IN (
     SELECT row_id FROM leaves WHERE booking_reference = upper(?)

@@ -7,6 +7,7 @@ import {
   getWeekday,
   shiftDate,
 } from '@/domain/time/date-value';
+import { DAYS_PER_WEEK } from '@/domain/time/week';
 
 /** A weekly event with at least one occurrence. Dates are in the zone of its start. */
 export interface Recurrence {
@@ -19,8 +20,11 @@ export interface Recurrence {
 
 /** Returns `date` if it is on one of `weekdays`, else the nearest such date in `direction`. */
 function findMatchingDate(date: string, weekdays: number[], direction: 1 | -1): string {
-  if (weekdays.includes(getWeekday(date))) return date;
-  return findMatchingDate(addDays(date, direction), weekdays, direction);
+  const weekday = getWeekday(date);
+  const dayCounts = weekdays.map(
+    (other) => (direction * (other - weekday) + DAYS_PER_WEEK) % DAYS_PER_WEEK,
+  );
+  return addDays(date, direction * Math.min(...dayCounts));
 }
 
 /** Keeps the local times, so an occurrence after a clock change starts at the same clock time. */

@@ -14,6 +14,7 @@ export function findNearestPlaces(
   position: Coordinates | null,
 ): PlaceLocation[] {
   return leaves
+    .filter(({ kind }) => kind === 'place')
     .flatMap(({ id, details }) =>
       details?.kind === 'place' && details.fields.coordinates !== null
         ? { leafId: id, ...details.fields.coordinates }

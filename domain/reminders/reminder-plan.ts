@@ -84,10 +84,18 @@ export function planReminders({
     cutoffAt = futureCandidates.at(MAX_SCHEDULED_COUNT - 1)?.fireAt ?? Infinity;
   }
 
-  for (const leaf of leaves) {
-    if (getEarliestFireAt(leaf) >= cutoffAt || getLeafState(leaf, now) === 'archived') continue;
+  function addLeafCandidates(leaf: LeafSummary): void {
     listLeafReminders(leaf, settings.lastPosition, time, cutoffAt).forEach(addCandidate);
   }
+
+  // Weekly events are added last, when `cutoffAt` limits the occurrences to expand.
+  const weeklyEvents: LeafSummary[] = [];
+  for (const leaf of leaves) {
+    if (getEarliestFireAt(leaf) >= cutoffAt || getLeafState(leaf, now) === 'archived') continue;
+    if (leaf.recurrence === null) addLeafCandidates(leaf);
+    else weeklyEvents.push(leaf);
+  }
+  weeklyEvents.forEach(addLeafCandidates);
   for (const reminder of planWeeklyReminders(leaves, settings.lastCleanupAt, time, cutoffAt)) {
     addCandidate({ ...reminder, lateUntil: null, completeReminder: () => reminder });
   }

@@ -18,9 +18,8 @@ export function getZoneSearchInterval(
   return { startAt: endAt - OPEN_TRIP_DAYS * DAY_MS, endAt };
 }
 
-/** Offers the start in the zone where the last of `trips`, which are in start order, ends. */
-export function flagTripTimeZone(draft: Draft, trips: readonly Leaf[]): Draft {
-  const lastTrip = trips.filter(({ cancelledAt }) => cancelledAt === null).at(-1);
+/** Offers the start in the zone where `lastTrip` ends. */
+export function flagTripTimeZone(draft: Draft, lastTrip: Leaf | null): Draft {
   const timeZone = lastTrip && getPlanDate(lastTrip, 'end')?.timeZone;
   const [fieldName, start] = [getDateFieldName(draft, 'start'), getPlanDate(draft, 'start')];
   if (!timeZone || !fieldName || !start || !hasForeignOffset(start, timeZone)) return draft;

@@ -1,4 +1,4 @@
-import { listTripsBetween } from '@/database/trip-group-repository';
+import { findLastTrip } from '@/database/trip-group-repository';
 import { listNeighboringScreenshots } from '@/database/update-repository';
 import type { Screenshot } from '@/domain/images/screenshot';
 import type { Draft } from '@/domain/leaves/draft';
@@ -57,7 +57,7 @@ export async function readWithSavedLeaves(
   for (const draft of await readContinuedDrafts(connection, screenshot, readDrafts)) {
     const interval = getZoneSearchInterval(draft, screenshot.timeZone);
     drafts.push(
-      interval ? flagTripTimeZone(draft, await listTripsBetween(connection, interval)) : draft,
+      interval ? flagTripTimeZone(draft, await findLastTrip(connection, interval)) : draft,
     );
   }
   return drafts;

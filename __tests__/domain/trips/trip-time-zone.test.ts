@@ -15,15 +15,13 @@ const buildArrival = (timeZone: string) =>
   buildLeaf({ kind: 'trip', fields: { arriveAt: buildDate('2027-03-13T09:00', timeZone) } });
 
 test('an event during a trip offers the zone of the destination', () => {
-  expect(flagTripTimeZone(DINNER, [buildArrival('Europe/London')]).uncertainFields).toMatchObject([
+  expect(flagTripTimeZone(DINNER, buildArrival('Europe/London')).uncertainFields).toMatchObject([
     { fieldName: 'start', alternatives: [buildDate('2027-03-14T19:00', 'Europe/London')] },
   ]);
 });
 
 test('an event after the return is not flagged', () => {
-  expect(
-    flagTripTimeZone(DINNER, [buildArrival('Europe/London'), buildArrival(TEST_TIME.timeZone)]),
-  ).toBe(DINNER);
+  expect(flagTripTimeZone(DINNER, buildArrival(TEST_TIME.timeZone))).toBe(DINNER);
 });
 
 test.each([

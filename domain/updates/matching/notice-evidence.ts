@@ -29,8 +29,6 @@ export interface NoticeEvidence {
   identifier: Agreement;
   reference: Agreement;
   topic: Agreement;
-  /** Whether what the notice cancels or moves is this plan, and not its parking or insurance. */
-  noun: Agreement;
   day: Agreement;
   time: Agreement;
 }
@@ -88,15 +86,22 @@ export function compareRoutes(
   return Math.sign(origin + compareEndpoints(fields, content.fields, 'destination')) as Agreement;
 }
 
-function compareNouns({ changedNouns }: Notice, plan: Leaf, topic: string): Agreement {
+function getTopic(plan: Leaf): string {
+  return plan.kind === 'trip' ? plan.fields.mode : plan.kind;
+}
+
+/** Tells whether what the notice cancels or moves is `plan`, and not its parking or insurance. */
+export function compareNouns({ changedNouns }: Notice, plan: Leaf): Agreement {
   // A trip's own text also lists its bags, meals and payment.
   const planWords = plan.kind === 'trip' ? splitWords(plan.title) : listTextWords(plan);
-  return compareLists(changedNouns, [topic, ...planWords], (noun, word) => word.startsWith(noun));
+  return compareLists(changedNouns, [getTopic(plan), ...planWords], (noun, word) =>
+    word.startsWith(noun),
+  );
 }
 
 export function collectEvidence(source: NoticeSource, plan: Leaf): NoticeEvidence {
   const { identifier, topics } = source.notice;
-  const topic = plan.kind === 'trip' ? plan.fields.mode : plan.kind;
+  const topic = getTopic(plan);
   return {
     identifier: compareIdentifier(identifier, plan),
     reference: compareReferences(source.leaf, plan),
@@ -106,7 +111,6 @@ export function collectEvidence(source: NoticeSource, plan: Leaf): NoticeEvidenc
       [topic],
       Object.is,
     ),
-    noun: compareNouns(source.notice, plan, topic),
     day: compareDates(source, plan, 'date'),
     time: compareDates(source, plan, 'time'),
   };

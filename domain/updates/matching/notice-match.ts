@@ -11,6 +11,7 @@ import {
 import {
   collectEvidence,
   compareIdentifier,
+  compareNouns,
   compareRoutes,
   hasEndedBefore,
   type NoticeEvidence,
@@ -154,6 +155,7 @@ export function matchNotice(source: NoticeSource, plan: Leaf): Match | null {
   const isOlder = (revision.sentAt ?? revision.statedAt) < plan.capturedAt;
   if (isOlder && Math.max(identifier, evidence.reference, evidence.day) <= 0) return null;
   const match = matchByKind(source, plan, evidence);
-  const isUnrelatedChange = evidence.noun < 0 && notice.changes.length > 0;
-  return match && isUnrelatedChange ? { ...match, confidence: 'possible' } : match;
+  if (match === null) return null;
+  const isUnrelatedChange = notice.changes.length > 0 && compareNouns(notice, plan) < 0;
+  return isUnrelatedChange ? { ...match, confidence: 'possible' } : match;
 }
