@@ -173,9 +173,19 @@ function assessPlans(first: Leaf, second: Leaf, evidence: PlanEvidence): Confide
     : matchRentals(first, second, evidence);
 }
 
+/** True for two journeys with different numbers and routes, which no other evidence can outweigh. */
+function isOtherService(first: Leaf, second: Leaf): boolean {
+  if (first.kind !== 'trip' || second.kind !== 'trip') return false;
+  if (!isJourney(first.fields) || !isJourney(second.fields)) return false;
+  const isOtherRoute =
+    compareEndpoints(first.fields, second.fields, 'origin') < 0 ||
+    compareEndpoints(first.fields, second.fields, 'destination') < 0;
+  return isOtherRoute && compareIdentifiers(first, second) < 0;
+}
+
 /** Compares two leaves that each describe a plan. Passengers are compared separately. */
 export function matchPlans(first: Leaf, second: Leaf): Match | null {
-  if (first.kind !== second.kind) return null;
+  if (first.kind !== second.kind || isOtherService(first, second)) return null;
   const evidence = collectEvidence(first, second);
   const { identifier, reference, day, time } = evidence;
   // After a cancellation, another booking or another time is a new plan.
