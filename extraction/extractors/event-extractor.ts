@@ -37,8 +37,17 @@ import type { Features, Ranking } from '@/extraction/ranking/rank-candidates';
 import { createReviewHints, type FieldCandidate } from '@/extraction/ranking/review-hints';
 
 const MAX_COMPARED_VALUE_COUNT = 12;
+const MIN_SUGGESTED_PROBABILITY = 0.001;
 const MAX_SIMILAR_LENGTH_RATIO = 1.4;
-const INTERFACE_FEATURES = ['controlShare', 'isFieldName', 'isCommand', 'isBoilerplate', 'isLink'];
+const INTERFACE_FEATURES = [
+  'controlShare',
+  'isFieldName',
+  'isCommand',
+  'isBoilerplate',
+  'isLink',
+  'isSentence',
+  'hasOtherLabel',
+];
 const CANCELLATION_NOTICE = composePattern`^\W*cancell?ed\W*$|${CANCELLATION_STATEMENT}`;
 
 /** Leaves out a closing section that advertises other events. */
@@ -74,6 +83,7 @@ function filterSuggestions(
 ): Ranking<FieldCandidate<string>> {
   const values = ranking.candidates
     .filter(({ features }) => !INTERFACE_FEATURES.some((name) => Number(features[name]) === 1))
+    .filter(({ probability }) => probability > MIN_SUGGESTED_PROBABILITY)
     .flatMap(({ value }) => value ?? [])
     .slice(0, MAX_COMPARED_VALUE_COUNT);
   const keys = values.map((value) => splitWords(value).join(''));

@@ -5,6 +5,7 @@ import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
 
 /** Recognition reads "ß" as "B". */
 const MISREAD_STREET = /traBB?e/g;
+const FULL_WIDTH_CHARACTER = /[\uff01-\uff5e]/g;
 const IRREGULAR_TEXT = /[^ -{]| {2}/;
 /** Recognition reads the pronoun "I" as a bar. */
 const MISREAD_PRONOUN =
@@ -13,8 +14,11 @@ const MISREAD_PRONOUN =
 /** The number must continue as a date or a time, because "FRIDAY20" alone is a discount code. */
 const WORD_BEFORE_NUMBER = composePattern`(?:\b(?:${WEEKDAY_NAME}|on|to|from|until)|at(?<![a-z]at))(?=\d\d?(?::\d\d| ?[ap]m\b|(?:\w\w)? ?${MONTH_NAME}))`;
 const NUMBER_BEFORE_WORD = composePattern`\b\d{1,4}(?=(?:at|on|to|${WEEKDAY_NAME})(?: |\d\d?:))|\d,(?=\d\d?(?::\d\d| ?[ap]m\b))`;
+const TEXT_BEFORE_MONTH = composePattern`(?:\d(?:st|nd|rd|th)|day|\bon)(?=${MONTH_NAME}(?:$|[ ,\d]))`;
+const TEXT_BEFORE_TIME = /(?:\d(?:st|nd|rd|th)|[a-z]{4}|[ /.]20[23]\d)(?=\d\d?(?::\d\d| ?[ap]m\b))/;
+const TIME_BEFORE_WORD = /\b\d\d?(?::\d\d(?![ap]m)|(?::\d\d)?[ap]m)(?=[a-z]{4,7}\b)/;
 const TEXT_BEFORE_LOST_SPACE = createGlobalPattern(
-  composePattern`${WORD_BEFORE_NUMBER}|${NUMBER_BEFORE_WORD}|\d ?[ap]m(?=to ?\d)|(?<=[ap]m)to(?=\d)| at(?=(?:1[0-2]|\d)\b)`,
+  composePattern`${WORD_BEFORE_NUMBER}|${NUMBER_BEFORE_WORD}|${TEXT_BEFORE_MONTH}|${TEXT_BEFORE_TIME}|${TIME_BEFORE_WORD}|\d ?[ap]m(?=to ?\d)|(?<=[ap]m)to(?=\d)| at(?=(?:1[0-2]|\d)\b)`,
 );
 
 /** What recognition returns for a pin, a clock, a chevron or the edge of a button. */
@@ -42,6 +46,7 @@ export function normalizeText(text: string): string {
   if (!IRREGULAR_TEXT.test(text)) return spacedText.trim();
   return spacedText
     .normalize('NFC')
+    .replace(FULL_WIDTH_CHARACTER, (character) => character.normalize('NFKC'))
     .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[‘’]/g, "'")

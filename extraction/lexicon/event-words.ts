@@ -102,7 +102,7 @@ export const EVENT_WORDS = createLexicon({
 /** These start a button's label or an instruction, and seldom a name. */
 export const COMMAND_VERBS = createWordSet(`
   add apply ask bring browse buy cancel check choose click come contact copy create delete download edit
-  email enjoy enter enroll find follow get grab invite join leave learn listen manage pay please post read
+  email enjoy enter enroll find follow get grab invite join leave learn listen manage pay please post preview read
   register remove reply request reschedule reserve rsvp save scan search see select send set share sign
   submit subscribe swipe tap use view visit watch write`);
 
@@ -127,7 +127,7 @@ export const ANNOUNCEMENT_VERB = createPhrasePattern(
   'is, are, returns, opens, starts, takes place, kicks off, comes to, will be/take',
 );
 export const ACTIVITY_QUALIFIER = createPhrasePattern(
-  'team, choir, band, family, work, pub, dental, hair, surprise, leaving, video',
+  'team, choir, band, piano, guitar, dance, driving, swimming, family, work, pub, dental, hair, surprise, leaving, video',
 );
 export const MEETING_HOSTS = [
   'zoom.us',

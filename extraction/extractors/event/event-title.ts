@@ -37,6 +37,7 @@ const TITLE_DECISION = {
     controlShare: -3.5,
     isLargest: 0.5,
     isDisplayType: 1.2,
+    isDisplayWord: 1.2,
     isInAppBar: -0.5,
     extraWordCount: -0.2,
     functionWordCount: -0.2,

@@ -16,9 +16,15 @@ import { repairDigits } from '@/extraction/parsers/digit-repair';
 const MAX_TEXT_LENGTH = 40;
 const MAX_DAYS_AHEAD = 120;
 
+const SPACED_MONTHS = MONTH_NAMES.map((name) => [...name].join(' ?')).join('|');
+const LETTER_SPACED_TEXT = new RegExp(`${SPACED_MONTHS}|2 0 \\d \\d|u ?h ?r\\b`, 'gi');
 const MISREAD_HOUR = /\b(?:[\doils]{2}(?=[ap]m\b)|\d[oil](?=[ap]\b))/gi;
 const REWRITES: [pattern: RegExp, replacement: string][] = [
-  [/(?<=\d)(?:t\b|h(?= [a-z]{3}))/i, 'th'], // "29T", "11h July"
+  [composePattern`(?<=\d)(?:t\b|[a-z']{1,2}(?= ${MONTH_NAME}))`, 'th'], // "29T", "11h July"
+  [/(\d{4})年(\d\d?)月(\d\d?)日/, '$1-$2-$3 '],
+  [/(?<=\d)(?:, ?00|°°) ?(?=[ap]m)/i, ''], // "7,00 PM"
+  [/(?<=\d ?[ap])n\b/gi, 'm'], // "7PN"
+  [/(?<=\d)to(?=\d)/i, '-'], // "7to10pm"
   [/(\d[ap]) ?- ?(\d+[ap])\b/i, '$1m-$2m'], // "11a - 2p"
   [/(\d[ap]m)(?=\d)/gi, '$1 '], // "4AM5"
   [composePattern`(?<=${MONTH_NAME} \d\d)1 `, ' '], // A bar after the day.
@@ -34,7 +40,7 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
 function isMisspelling(word: string, name: string): boolean {
   const lostCount = name.length - word.length;
   return (
-    (lostCount === 0 || (lostCount === 1 && word.length > 4)) &&
+    (lostCount === 0 || (lostCount === 1 && word.length > 3)) &&
     [...name].some(
       (_, index) => word.startsWith(name.slice(0, index)) && word.endsWith(name.slice(index + 1)),
     )
@@ -43,16 +49,18 @@ function isMisspelling(word: string, name: string): boolean {
 
 /** Many words are one character from a short month name, so such a name needs a weekday with it. */
 function repairMonth(word: string, text: string): string {
-  if (WEEKDAY_NAME.test(word) || (word.search(MONTH_NAME) === 0 && word.length <= 4)) return word;
+  if (WEEKDAY_NAME.test(word) || word.replace(MONTH_NAME, '') === '' || /^match$/i.test(word))
+    return word;
   const names = WEEKDAY_NAME.test(text)
     ? [...MONTH_NAMES, ...MONTH_PREFIXES]
-    : MONTH_NAMES.filter(({ length }) => length > 5);
+    : MONTH_NAMES.filter(({ length }) => length > 4);
   return names.find((name) => isMisspelling(word.toLowerCase(), name)) ?? word;
 }
 
 /** Reads each doubtful character as part of a date or a time, which would corrupt text in general. */
 function repairDateText(text: string): string {
   const spelledText = text
+    .replace(LETTER_SPACED_TEXT, (spacedText) => spacedText.replaceAll(' ', ''))
     .replace(/[a-z]{3,}/gi, (word) => repairMonth(word, text))
     .replace(MISREAD_HOUR, repairDigits);
   return REWRITES.reduce(

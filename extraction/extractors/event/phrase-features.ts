@@ -70,7 +70,7 @@ function computeWordingFeatures({ text, tokens }: Wording): Features {
     isCommand: COMMAND_VERBS.has(tokens[0].word),
     isUnfinished: DANGLING_WORD.test(text),
     isSingleWord: tokens.length === 1,
-    isFragment: tokens.every(({ word }) => word.length <= 3),
+    isFragment: text.length < 6 && tokens.every(({ word }) => word.length <= 3),
     startsWithThe: tokens[0].word === 'the',
     startsWithNumber: /^\d[\d,.]* /.test(text),
     isRoomAlone: tokens.length === 2 && isVenueName && ROOM_NUMBER.test(text),
@@ -125,9 +125,11 @@ function computeContextFeatures(document: ScreenDocument, name: NameEntity): Fea
     precedesVenueName,
     // A fixture list prints "at" before the host team, over the name of its ground.
     isOpponent: precedesVenueName && /^(?:vs?\.?|at) /i.test(line.text),
-    isStreet: document.addresses.some(
-      ({ address }) => address.startsWith(text) && /^[^,]*\d/.test(address),
-    ),
+    isStreet:
+      /^\d+\w\w (?:st|ave)$/i.test(text) ||
+      document.addresses.some(
+        ({ address }) => address.startsWith(text) && /^[^,]*\d/.test(address),
+      ),
 
     isUncapitalized: document.hasCapitals && tokens.length > 1 && /(?:^| )[a-z]{4}/.test(text),
   };

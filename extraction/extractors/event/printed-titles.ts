@@ -97,15 +97,18 @@ function createHeadingTitle(
   const index = Math.max(0, paragraphs[0].text.indexOf(value));
   const entity = createEntity(document, paragraphs[0], { index, endIndex: index + value.length });
   const name = { ...entity, text: value, tokens, cues: [], isWholePhrase: true };
+  const { sizeOverBody, sizeOfLargest, wordShare } = heading.features;
+  const isDisplayType =
+    Number(sizeOverBody) >= MIN_DISPLAY_SIZE &&
+    Number(sizeOfLargest) > 0.7 &&
+    Number(wordShare) > 0.85;
   const features = {
     ...heading.features,
     ...computePhraseFeatures(document, name, plan),
     isInterface: heading.features.isInterface,
-    isLargest: heading.features.sizeOfLargest === 1 && Number(heading.features.sizeOverBody) > 0.2,
-    isDisplayType:
-      Number(heading.features.sizeOverBody) >= MIN_DISPLAY_SIZE &&
-      Number(heading.features.sizeOfLargest) > 0.7 &&
-      Number(heading.features.wordShare) > 0.85,
+    isLargest: sizeOfLargest === 1 && Number(sizeOverBody) > 0.2,
+    isDisplayType,
+    isDisplayWord: isDisplayType && tokens.length === 1 && value.length > 5,
     isCredit: CREDIT_LINE.test(value),
   };
   return [{ value, paragraphs, features }];

@@ -19,7 +19,7 @@ const O_CLOCK = / ?o['" ]?clock/;
 /** A space after the colon needs round minutes, since "Day 1: 20 guests" has one too. */
 const COLON_MINUTES = / ?:[0-5]\d(?::\d\d)?| ?: (?:00|15|30|45)(?= ?[ap]m\b| ?-)/;
 const OTHER_MINUTES = composePattern`[.;]?[0-5]\d|\.? (?:00|15|30|45)|:[05]|[ -]${MINUTE_WORD}`;
-const MERIDIEM_TIME = composePattern`${HOUR}(?:${COLON_MINUTES}|${OTHER_MINUTES})?(?:${O_CLOCK}${MERIDIEM}?|${MERIDIEM})`;
+const MERIDIEM_TIME = composePattern`(?!00 ?[ap])${HOUR}(?:${COLON_MINUTES}|${OTHER_MINUTES})?(?:${O_CLOCK}${MERIDIEM}?|${MERIDIEM})`;
 const COLON_TIME = composePattern`\d\d?${COLON_MINUTES}(?:[ap]| ?(?:hrs|h))?\b`;
 /** A time that needs no context: "19:30", "7pm", "7.30 p.m.", "seven o'clock". */
 export const CLOCK_TIME = composePattern`${MERIDIEM_TIME}|${COLON_TIME}`;
