@@ -18,15 +18,16 @@ export interface TermContext<Category> {
   next: Category[];
 }
 
-/** The sentence of a value that starts its paragraph begins in the neighbouring cell. */
+/** A sentence begins in the cell before its paragraph, or above a value that starts the paragraph. */
 function getLeadingText(document: ScreenDocument, { paragraph, index }: Entity): string {
   const [line] = paragraph.lines;
-  if (index > 0) return paragraph.text.substring(index - MAX_CONTEXT_LENGTH, index);
-  const neighbor = findLineBefore(document, line) ?? findLineAbove(document, line);
+  const ownText = paragraph.text.substring(index - MAX_CONTEXT_LENGTH, index);
+  const neighbor =
+    findLineBefore(document, line) ?? (index > 0 ? null : findLineAbove(document, line));
   const hasOwnDate = document.dates.some(
     (date) => date.line === neighbor && neighbor.text.endsWith(date.text),
   );
-  return neighbor === null || hasOwnDate ? '' : neighbor.text;
+  return neighbor === null || hasOwnDate ? ownText : `${neighbor.text} ${ownText}`;
 }
 
 function getTrailingText(

@@ -43,7 +43,7 @@ export const STATUS_WORDS = createLexicon({
     status paid/complete(d)/submitted/returned, payment successful/complete(d)/confirmed/confirmation,
     you/thanks for your payment, you/thanks for paying/renewing/submitting/returning/completing,
     received/got your payment/return, payment receipt, successfully paid/submitted/renewed,
-    graded, turned/handed in, nothing more/else to do/pay, nothing to pay, no further action,
+    submitted for grading/review, graded, turned/handed in, nothing more/else to do/pay, nothing to pay, no further action,
     no action/payment needed/required/due/is, refund/return/renewal complete(d)/issued/processed, refund/return is complete,
     return received/submitted, session/parking/trial ended, subscription/trial/membership cancelled/canceled,
     was/been/order picked up, registration/licence/license/permit/policy/membership renewed,

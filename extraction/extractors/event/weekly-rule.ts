@@ -3,6 +3,7 @@ import { getCurrentOccurrence, getRecurrence } from '@/domain/leaves/recurrence'
 import { composePattern } from '@/domain/pattern';
 import { addDays, getWeekday } from '@/domain/time/date-value';
 import { DAYS_PER_WEEK } from '@/domain/time/week';
+import { hasLabel } from '@/extraction/entities/labels';
 import type { DateMention } from '@/extraction/extractors/event/date-role';
 import { resolvePeriod } from '@/extraction/extractors/event/event-period';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
@@ -20,31 +21,38 @@ const DAY_LIST = composePattern`${DAY}${NEXT_DAY}*|weekdays?\b`;
 const OTHER_QUALIFIER =
   /\b(?:first|second|third|fourth|last|\d\w\w|other|alternate|closed|except|open|no \w+)(?: on)? /;
 const WEEKLY_DAYS = composePattern`(?<cue>\b(?:every|each|weekly on|every week on) )(?<days>${DAY_LIST})|\b(?<!${OTHER_QUALIFIER})(?=[a-z]{3,6}day(?:s| \w+ings| nights)\b|[^\n]{3,30} weekly\b)(?<pluralDays>${DAY_LIST})`;
-const SEVERAL_DAYS = composePattern`(?<=^|\n)${DAY}${NEXT_DAY}+`;
-const WEEKLY = /\b(?:repeats? weekly|every week)\b|^weekly$/im;
+const LEADING_DAYS = composePattern`(?<=^|\n|[:·•|] )${DAY_LIST}`;
+const WEEKLY =
+  /\b(?:repeats?:? weekly|every week|recurring (?:booking|class|session))\b|^weekly$/im;
 const WEEK_COUNT = /\b(?<count>\d\d?)[ -]weeks?\b(?! ago| before)/i;
 
 type WeeklyFields = Pick<LeafFields<'event'>, 'start' | 'end' | 'repeatWeekdays' | 'repeatUntil'>;
 
-/** Reads "every Mon & Wed" or "Tuesdays 6pm". Returns no weekday for a single event. */
-export function findRepeatWeekdays({ text, dates }: ScreenDocument): number[] {
-  if (!/day(?: \w+)?s\b|every|each|weekly/i.test(text)) return [];
-  const match = WEEKLY_DAYS.exec(text);
+/** Reads days without "every" or a plural, which repeat on a page that says so or spans several weeks. */
+function findUnmarkedWeekdays({ text, dates }: ScreenDocument): number[] {
   const calendarDates = dates.filter(({ dateForm }) => isCalendarForm(dateForm));
-  if (match === null) {
-    // A course lists its working days beside a range of dates. With a weekend, they are opening hours.
-    const isCourse =
-      calendarDates.some(
-        ({ date, endDate }) => date && endDate && endDate > addDays(date, DAYS_PER_WEEK),
-      ) && dates.some(({ endTime }) => endTime);
-    const courseDays = isCourse
-      ? parseWeekdaySet(SEVERAL_DAYS.exec(text)?.[0].toLowerCase() ?? '')
-      : [];
-    if (courseDays.length > 0 && courseDays.every((day) => day > 0 && day < 6))
-      return courseDays.sort();
-    const date = dates.find((phrase) => phrase.date !== null)?.date;
-    return date && WEEKLY.test(text) ? [getWeekday(date)] : [];
-  }
+  const [first] = calendarDates;
+  const lastDate = first?.endDate ?? calendarDates.find((date) => hasLabel(date, 'end'))?.date;
+  const isCourse =
+    first?.date &&
+    lastDate &&
+    lastDate > addDays(first.date, DAYS_PER_WEEK) &&
+    dates.some(({ endTime }) => endTime);
+  const isWeekly = WEEKLY.test(text);
+  if (!isWeekly && !isCourse) return [];
+  const otherText = calendarDates.reduce((rest, date) => rest.replace(date.text, ''), text);
+  const weekdays = parseWeekdaySet(LEADING_DAYS.exec(otherText)?.[0].toLowerCase() ?? '').sort();
+  if (isWeekly) return weekdays.length === 0 && first?.date ? [getWeekday(first.date)] : weekdays;
+  // Several days that include a weekend are opening hours.
+  return weekdays.length === 1 || weekdays.every((day) => day > 0 && day < 6) ? weekdays : [];
+}
+
+/** Reads "every Mon & Wed" or "Tuesdays 6pm". Returns no weekday for a single event. */
+export function findRepeatWeekdays(document: ScreenDocument): number[] {
+  const { text, dates } = document;
+  const match = /day(?: \w+)?s\b|every|each|weekly/i.test(text) ? WEEKLY_DAYS.exec(text) : null;
+  if (match === null) return findUnmarkedWeekdays(document);
+  const calendarDates = dates.filter(({ dateForm }) => isCalendarForm(dateForm));
   const { days, pluralDays } = match.groups ?? {};
   // "Jazz Fridays" with one date is the name of a series.
   const isSeriesName =
