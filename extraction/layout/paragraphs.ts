@@ -116,14 +116,15 @@ export function groupParagraphs(lines: TextLine[]): Paragraph[] {
   const dateGroups = groupDateFragments(lines);
   const dateLines = new Set(dateGroups.flat());
   const groups: TextLine[][] = [];
-  for (const line of lines) {
+  for (const [index, line] of lines.entries()) {
     if (dateLines.has(line)) continue;
+    const isAboveDatedRow = DATED_ROW.test(lines[index + 1]?.text ?? '');
     const group = groups
       .slice(-MAX_LOOKBEHIND_LINES)
       .find(
         (groupLines) =>
           isContinuation(groupLines[groupLines.length - 1], line) &&
-          !(DATED_ROW.test(line.text) && DATED_ROW.test(groupLines[0].text)),
+          !(DATED_ROW.test(line.text) && (isAboveDatedRow || DATED_ROW.test(groupLines[0].text))),
       );
     if (group && !followsLabelCell(lines, line)) group.push(line);
     else groups.push([line]);

@@ -21,10 +21,12 @@ const DAY_LIST = composePattern`${DAY}${NEXT_DAY}*|weekdays?\b`;
 const OTHER_QUALIFIER =
   /\b(?:first|second|third|fourth|last|\d\w\w|other|alternate|closed|except|open|no \w+)(?: on)? /;
 const WEEKLY_DAYS = composePattern`(?<cue>\b(?:every|each|weekly on|every week on) )(?<days>${DAY_LIST})|\b(?<!${OTHER_QUALIFIER})(?=[a-z]{3,6}day(?:s| \w+ings| nights)\b|[^\n]{3,30} weekly\b)(?<pluralDays>${DAY_LIST})`;
-const LEADING_DAYS = composePattern`(?<=^|\n|[:·•|] )${DAY_LIST}`;
+const DAY_INITIALS = /\b(?:[mtw](?:\/(?:th|[twf]))+|mwf|tu?th)\b/;
+const LEADING_DAYS = composePattern`(?<=^|\n)${DAY_LIST}|(?<=[:·•|] )${DAY}${NEXT_DAY}+|${DAY_INITIALS}`;
 const WEEKLY =
   /\b(?:repeats?:? weekly|every week|recurring (?:booking|class|session))\b|^weekly$/im;
-const WEEK_COUNT = /\b(?<count>\d\d?)[ -]weeks?\b(?! ago| before)/i;
+const COURSE_LENGTH = composePattern`\b(?<![:.])(?<count>\d\d?)[ -](?:weeks?\b(?! ago| before)|${WEEKDAY_NAME}s|(?<sessions>sessions|classes|lessons))`;
+const NEXT_WEEK_START = /\b(?:start\w*|begin\w*|from) next week\b/i;
 
 type WeeklyFields = Pick<LeafFields<'event'>, 'start' | 'end' | 'repeatWeekdays' | 'repeatUntil'>;
 
@@ -37,7 +39,7 @@ function findUnmarkedWeekdays({ text, dates }: ScreenDocument): number[] {
     first?.date &&
     lastDate &&
     lastDate > addDays(first.date, DAYS_PER_WEEK) &&
-    dates.some(({ endTime }) => endTime);
+    dates.some(({ time }) => time);
   const isWeekly = WEEKLY.test(text);
   if (!isWeekly && !isCourse) return [];
   const otherText = calendarDates.reduce((rest, date) => rest.replace(date.text, ''), text);
@@ -59,28 +61,20 @@ export function findRepeatWeekdays(document: ScreenDocument): number[] {
     days === undefined &&
     calendarDates.length === 1 &&
     calendarDates[0].endDate === null &&
-    !/^(?: \w+s)?[ ,·•|@-]*(?:at |from |starting )?(?:\d|noon)/i.test(
+    !/^(?: \w+s)?[ ,·•|@-]*(?:(?:at )?(?:\d|noon)|from |start|begin)/i.test(
       getTextAfter(text, getSpan(match)),
     );
   return isSeriesName ? [] : parseWeekdaySet((days ?? pluralDays).toLowerCase()).sort();
 }
 
-function findLastDate(
-  { text }: ScreenDocument,
-  dates: DateMention[],
-  first: DateMention | undefined,
-  weekdays: number[],
-): string | null {
-  const printedDate = first?.endDate ?? dates.find(({ role }) => role === 'end')?.date;
-  const weekCount = Number(WEEK_COUNT.exec(text)?.groups?.count);
-  if (printedDate || !first?.date || !weekCount) return printedDate ?? null;
-  const lastWeekStart = addDays(first.date, DAYS_PER_WEEK * (weekCount - 1));
-  return (
-    weekdays
-      .map((weekday) => getUpcomingWeekday(lastWeekStart, weekday))
-      .sort()
-      .at(-1) ?? null
-  );
+/** Counts "8 weeks" or "6 sessions" from `firstDate`. */
+function computeLastDate(text: string, firstDate: string, weekdays: number[]): string | null {
+  const { count, sessions } = COURSE_LENGTH.exec(text)?.groups ?? {};
+  if (!Number(count)) return null;
+  const lastIndex = Number(count) * (sessions ? 1 : weekdays.length) - 1;
+  const firstWeek = weekdays.map((weekday) => getUpcomingWeekday(firstDate, weekday)).sort();
+  const weekCount = Math.floor(lastIndex / weekdays.length);
+  return addDays(firstWeek[lastIndex % weekdays.length], DAYS_PER_WEEK * weekCount);
 }
 
 /** Returns the next occurrence of a weekly plan with its rule, or null for a single event. */
@@ -95,9 +89,20 @@ export function findWeeklyFields(
   const dates = relevantMentions.filter(({ dateForm }) => isCalendarForm(dateForm));
   const first = dates.find(({ role }) => role !== 'end');
   const time = plan.time ?? relevantMentions.find((mention) => mention.time !== null) ?? null;
-  const date = first?.date ?? document.dateContext.referenceDate;
+  const { text, dateContext } = document;
+  const nextMonday = getUpcomingWeekday(addDays(dateContext.referenceDate, 1), 1);
+  const firstDate = first?.date ?? (NEXT_WEEK_START.test(text) ? nextMonday : null);
+  const date = firstDate ?? dateContext.referenceDate;
   const period = resolvePeriod({ ...plan, day: null, time, end: null }, document, date);
-  const lastDate = findLastDate(document, dates, first, repeatWeekdays);
+  // "Friday until 25 June" is one range, like "2 March - 20 April".
+  const range = relevantMentions.find(
+    ({ endDate }) => endDate && endDate > addDays(date, 2 * DAYS_PER_WEEK),
+  );
+  const lastDate =
+    first?.endDate ??
+    range?.endDate ??
+    dates.find(({ role }) => role === 'end')?.date ??
+    (firstDate && computeLastDate(text, firstDate, repeatWeekdays));
   const repeatUntil = lastDate === null ? null : { ...period.start, date: lastDate, time: null };
   const fields = createFields('event', { ...period, repeatWeekdays, repeatUntil });
   const recurrence = getRecurrence({ kind: 'event', fields });
