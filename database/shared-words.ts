@@ -1,3 +1,4 @@
+import { createWordSet } from '@/domain/pattern';
 import { normalizeLine } from '@/domain/search/word-variants';
 import type { SqlConnection } from '@/services/sql-connection';
 
@@ -5,6 +6,11 @@ import type { SqlConnection } from '@/services/sql-connection';
 const COMMON_WORD_ROW_COUNT = 16;
 /** Has three characters, or two with a digit. */
 const DISTINCTIVE_WORD = /...|\d.|.\d/;
+/** Each lookup reads every segment of the search index, and these words name no plan. */
+const STOP_WORDS = createWordSet(`
+  the and but for with from about into out off not all any some this that these those there here
+  you your our they them their its are was were been has have had does did can could would should
+  what when where which who how just also too now then yes please thanks thank sorry see get make`);
 
 /** Returns those of `rowIds` that share uncommon words with `text`, the most and rarest first. */
 export async function rankBySharedWords(
@@ -14,7 +20,7 @@ export async function rankBySharedWords(
 ): Promise<number[]> {
   const words = new Set(text.split('\n').flatMap((line) => normalizeLine(line).split(' ')));
   const phrases = [...words]
-    .filter((word) => DISTINCTIVE_WORD.test(word))
+    .filter((word) => DISTINCTIVE_WORD.test(word) && !STOP_WORDS.has(word))
     .map((word) => `"${word}"`);
   const wordMatches = await connection.selectRows<{ rowIdsJson: string }>(
     // The unary plus makes one lookup for each word, instead of one for each word and row.
