@@ -12,10 +12,11 @@ const MISREAD_PRONOUN =
   /(?<!\S)\|(?='[a-z]| (?:am|was|ha(?:ve|d|ven't)|can|will|do(?:n't)?|think|need|want|g[eo]t|booked|finish)\b)/gi;
 
 /** The number must continue as a date or a time, because "FRIDAY20" alone is a discount code. */
-const WORD_BEFORE_NUMBER = composePattern`(?:\b(?:${WEEKDAY_NAME}|on|to|from|until)|at(?<![a-z]at))(?=\d\d?(?::\d\d| ?[ap]m\b|(?:\w\w)? ?${MONTH_NAME}))`;
+const WORD_BEFORE_NUMBER = composePattern`(?:\b(?:${WEEKDAY_NAME}|on|to|from|until)|at(?<![a-z]at))(?=\d\d?(?::\d\d| ?[ap]m\b|(?:\w\w)? ?${MONTH_NAME}|-${WEEKDAY_NAME}))`;
 const NUMBER_BEFORE_WORD = composePattern`\b\d{1,4}(?=(?:at|on|to|${WEEKDAY_NAME})(?: |\d\d?:))|\d,(?=\d\d?(?::\d\d| ?[ap]m\b))`;
 const TEXT_BEFORE_MONTH = composePattern`(?:\d(?:st|nd|rd|th)|day|\bon)(?=${MONTH_NAME}(?:$|[ ,\d]))`;
-const TEXT_BEFORE_TIME = /(?:\d(?:st|nd|rd|th)|[a-z]{4}|[ /.]20[23]\d)(?=\d\d?(?::\d\d| ?[ap]m\b))/;
+const TEXT_BEFORE_TIME =
+  /(?:\d(?:st|nd|rd|th)|[a-z]{4}|[ /.]20[23]\d\.?)(?=\d\d?(?::\d\d|(?:-\d\d?)? ?[ap]m\b))|\d\d\.(?=\d[ap]m\b)/;
 const TIME_BEFORE_WORD = /\b\d\d?(?::\d\d(?![ap]m)|(?::\d\d)?[ap]m)(?=[a-z]{4,7}\b)/;
 const TEXT_BEFORE_LOST_SPACE = createGlobalPattern(
   composePattern`${WORD_BEFORE_NUMBER}|${NUMBER_BEFORE_WORD}|${TEXT_BEFORE_MONTH}|${TEXT_BEFORE_TIME}|${TIME_BEFORE_WORD}|\d ?[ap]m(?=to ?\d)|(?<=[ap]m)to(?=\d)| at(?=(?:1[0-2]|\d)\b)`,

@@ -41,7 +41,7 @@ function formsDayRange(neighbor: Neighbor | null): boolean {
   if (neighbor?.token.type !== 'day') return false;
   const { token, gap } = neighbor;
   return token.form === 'numeric'
-    ? /^\. ?- ?$/.test(gap)
+    ? /^(?:\. ?- ?|-)$/.test(gap)
     : token.form === 'monthName' && CONJUNCTION.test(gap);
 }
 

@@ -20,8 +20,9 @@ import { maskSpans } from '@/extraction/parsers/dates/token-mask';
 const MONTH = createGlobalPattern(composePattern`(?<![a-z])${MONTH_NAME}(?![a-z])`);
 const ORDINAL_SUFFIX = /(?: ?(?:st|nd|rd|th)|er|[º°])/i;
 const DAY = composePattern`\d\d?(?!\d)${ORDINAL_SUFFIX}?|${ORDINAL_WORD}`;
-const RANGE_WORD = /\.? ?(?:-|to|till?|until|through|thru) ?(?:the )?/;
-const LIST_WORD = /\.?(?: ?[,+/] ?\d\d?\w{0,2})*,? ?(?:&|and|\+|\/) ?|(?: [·•.] \d\d?)+ [·•.] /;
+const RANGE_WORD = /\.? ?(?:[->_→]|to|till?|until|through|thru) ?(?:the )?/;
+const LIST_WORD =
+  /\.?(?: ?[,+/] ?\d\d?\w{0,2})*,? ?(?:&|and|\+|\/) ?|(?:(?: [·•.]|,)? \d\d?(?:st|nd|rd|th)?)+(?: [·•.]|,|(?<=[a-z])) /;
 const DAYS = composePattern`(?<day>${DAY})(?:(?:${RANGE_WORD}|(?<list>${LIST_WORD}))(?<lastDay>${DAY}))?`;
 const DAYS_BEFORE = composePattern`(?<![\d$£€₹#]|\d[.,:])${DAYS}(?:(?: day)? of |[ ./-]{0,2})$`;
 const DAYS_AFTER = composePattern`^[ .,/-]{0,2}(?:the )?${DAYS}(?!(?!at\b)[a-z\d%]|[.:]\d\d?\b|\.? (?:of )?${MONTH_NAME}\b(?! ?\d\d?\b| ${WORD_AFTER_MODAL_MAY}))`;

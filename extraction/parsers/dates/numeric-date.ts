@@ -32,6 +32,8 @@ const WEEKDAY_AFTER = composePattern`^[ ,(|·•]+(?<weekday>${WEEKDAY_NAME})\b`
 const TIME_AFTER = /^[ ,@|·•-]+(?:at |from )?\d\d?(?:[:.]\d\d| ?[ap]m|-\d| o'clock)/i;
 /** Makes "9 · 10 · 11" a list of days. */
 const MONTH_AFTER = composePattern`^ ${MONTH_NAME}(?:$| 20)`;
+/** "4/23-4/25" and "23.04-25.04", but no range of fractions or of round times. */
+const YEARLESS_RANGE = /^(?=.*\d\d)\d\d?(?:\/\d\d?|\.(?:0[1-46-9]|1[12])) ?- ?\d\d?[./]\d\d?$/;
 const RANGE_END_AFTER = /^ ?- ?\d\d?[./]\d\d?[./]\d\d/;
 const UNIT_AFTER =
   /^ ?(?:cups?|tsp|tbsp|tea|table|inch|hours?|min|of\b|off\b|price|people|stars?)/i;
@@ -96,7 +98,7 @@ function hasDateCue(text: string, token: DayToken, context: DateContext): boolea
   const dateText = text.slice(token.index, token.endIndex);
   const [textBefore, textAfter] = [getTextBefore(text, token), getTextAfter(text, token)];
   if (UNIT_AFTER.test(textAfter)) return false;
-  if (RANGE_END_AFTER.test(textAfter)) return true;
+  if (RANGE_END_AFTER.test(textAfter) || YEARLESS_RANGE.test(text)) return true;
   const weekday = (WEEKDAY_BEFORE.exec(textBefore) ?? WEEKDAY_AFTER.exec(textAfter))?.groups
     ?.weekday;
   const upcomingDates = [token.date, ...token.fallbackDates].filter((date) =>

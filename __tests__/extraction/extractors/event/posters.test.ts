@@ -30,6 +30,21 @@ describe('the start of a poster', () => {
     );
   });
 
+  it.each([
+    'FRI23-SUN25APR',
+    '23.04-25.04',
+    '23-25/04/2027',
+    '4/23-4/25',
+    'April 23, 24, 25',
+    '23RD 24TH 25TH APRIL',
+    '23 · 24 · 25 April 2027',
+  ])('is the first of the days in %j', (days) => {
+    expect(extractEvent(`# Lantern Walk\nElm Park\n${days}`).fields).toMatchObject({
+      start: '2027-04-23',
+      end: '2027-04-25',
+    });
+  });
+
   it('does not take a price as its time', () => {
     expect(extractEvent('# Lantern Walk\n24 April\n$15.00').fields.start).toBe('2027-04-24');
   });
@@ -42,13 +57,14 @@ describe('the start of a poster', () => {
 
 describe('the title of a poster', () => {
   it.each([
-    ['joins staggered words', '^ # PAPER\n^ # MOONS', 'PAPER MOONS'],
+    ['joins stacked words', '^ # PAPER\n^ # MOONS', 'PAPER MOONS'],
     [
       'includes an unfinished line over it',
       'A workshop on\n# Natural Dyes',
       'A workshop on Natural Dyes',
     ],
     ['leaves out the presenter', '## Owl Records presents\n# Paper Moons', 'Paper Moons'],
+    ['joins the teams of a match', 'Owls | ^ vs | > Foxes', 'Owls vs Foxes'],
     ['leaves out a predicate', '# Lantern Festival is back', 'Lantern Festival'],
     [
       'can be a quotation',
