@@ -13,7 +13,6 @@ import { isDistantGuess } from '@/extraction/parsers/dates/calendar';
 import { isCalendarForm, isNamedForm } from '@/extraction/parsers/dates/date-phrase';
 import type { Features } from '@/extraction/ranking/rank-candidates';
 
-const MIN_PROMINENT_HEIGHT = 1.15;
 /** In units of the image width. Body text on a phone is about 0.035. */
 const MIN_DISPLAY_HEIGHT = 0.06;
 const PROMINENCE = { heading: 2, prose: 0.6 };
@@ -127,7 +126,6 @@ function computeValueFeatures(document: ScreenDocument): Features {
   const hasReference = document.codes.some((code) => hasLabel(code, 'reference'));
   return {
     hasAmount: amounts.length > 0,
-    hasProminentAmount: amounts.some(({ line }) => line.relativeHeight >= MIN_PROMINENT_HEIGHT),
     hasOnePrice:
       amounts.length > 0 && amounts.length <= MIN_LIST_LENGTH && priceRowIndexes.size <= 2,
     isFareList: fareCount >= MIN_LIST_LENGTH && !hasReference,

@@ -213,8 +213,6 @@ const PHRASES_BY_TOPIC = {
     chair, armchair, sofa, lamp, desk, mattress, rug, vase, furniture, blender, kettle, mug, bottle,
     perfume, serum, lipstick, shampoo, moisturizer, paperback, hardcover, toy, pcs, pack of, nike,
     adidas, puma, zara, uniqlo, gucci, ikea, sony, bose, canon, lenovo, dyson, lego`,
-  narration: `he, she, his, her, him, they, their, its, was, were, had, been, has, which, who, whose,
-    that, but, would, could, than, years, people, many, because`,
 };
 
 export type Topic = keyof typeof PHRASES_BY_TOPIC;

@@ -15,7 +15,7 @@ import { createDegradedCopies, type TrainingCase } from '@/scripts/training/trai
 /** The kind has many more examples than a field, so it needs a weaker pull towards its priors. */
 const REGULARIZATION = { withPrior: 1.5, withoutPrior: 2 };
 
-/** Most invented notes are near misses of another kind, which few real ones are. */
+/** Most invented notes without a deadline are near misses of another kind, which few real ones are. */
 const INVENTED_NOTE_WEIGHT = 0.5;
 
 interface KindModel {
@@ -50,35 +50,38 @@ function listCandidates(
   }));
 }
 
-function isInventedNote({ kind, origin }: KindExample): boolean {
-  return kind === 'note' && (origin === 'kindExample' || origin === 'corpus');
+function getExampleWeight({ kind, origin, features, weight }: KindExample): number {
+  const isInventedNote = kind === 'note' && (origin === 'kindExample' || origin === 'corpus');
+  return isInventedNote && !features.hasDeadline ? INVENTED_NOTE_WEIGHT * weight : weight;
 }
 
 /**
- * Omits the term scores, because two models that are fitted apart make fewer errors together than
- * one joint fit. A fixture keeps them, so that the features learn to overrule its misleading words.
+ * Most examples get no offset, because two models that are fitted apart make fewer errors together
+ * than one joint fit. The features must overrule the words of a fixture, and those of a deadline
+ * notice, which reads like the parcel or event that it is about.
  */
-function fitFeatureWeights(
-  examples: KindExample[],
+function computeOffsets(
+  { origin, features, terms }: KindExample,
   termWeights: TermWeights,
-): Record<string, number> {
-  const { priors } = KIND_DECISION;
-  const featureExamples = examples.map((example) => {
-    const termScores = scoreTerms(example.origin === 'fixture' ? example.terms : [], termWeights);
-    return {
-      weight: example.weight * (isInventedNote(example) ? INVENTED_NOTE_WEIGHT : 1),
-      candidates: listCandidates(example, []).map((candidate, index) => ({
-        ...candidate,
-        offset: priors.termScore * termScores[index],
-      })),
-    };
-  });
-  return fitWeights(featureExamples, priors, REGULARIZATION);
+): number[] {
+  if (origin !== 'fixture' && !features.hasDeadline) return [];
+  return scoreTerms(terms, termWeights).map((score) => KIND_DECISION.priors.termScore * score);
 }
 
 function fitModel(examples: KindExample[]): KindModel {
   const termWeights = fitTermWeights(examples);
-  return { termWeights, weights: fitFeatureWeights(examples, termWeights) };
+  const featureExamples = examples.map((example) => {
+    const offsets = computeOffsets(example, termWeights);
+    const candidates = listCandidates(example, []).map((candidate, index) => ({
+      ...candidate,
+      offset: offsets[index],
+    }));
+    return { weight: getExampleWeight(example), candidates };
+  });
+  return {
+    termWeights,
+    weights: fitWeights(featureExamples, KIND_DECISION.priors, REGULARIZATION),
+  };
 }
 
 export function trainKind(cases: TrainingCase[]): TrainingResult {
