@@ -62,7 +62,6 @@ const results = [
 ];
 for (const result of results) {
   printAccuracy(result);
-  if (options.failures)
-    printFailures(result.rankedExamples.filter(({ origin }) => origin !== 'degraded'));
+  if (options.failures) printFailures(result.rankedExamples);
   writeWeights(result);
 }

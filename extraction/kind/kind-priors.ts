@@ -25,7 +25,7 @@ export const PRIORS_BY_KIND = {
     media: 1,
     device: 1,
     clock: 2.5,
-    list: 1,
+    list: 1.5,
   },
   event: {
     hasNoDateOrNumber: -3,
@@ -121,7 +121,7 @@ export const PRIORS_BY_KIND = {
     recipePage: 1.5,
     cooking: 1.2,
     ingredient: 0.8,
-    list: -1,
+    list: -2.5,
   },
   article: {
     proseLineCount: 0.7,

@@ -201,7 +201,7 @@ const PHRASES_BY_TOPIC = {
     widget(s), apps, files, folder(s), camera, contacts, device(s), dashboard, feedback, faq, youtube,
     whatsapp, messenger, safari, delete, rename, export, reset, error, debug`,
   clock: `world clock, time zone(s), hours/hrs ahead/behind, alarm(s), snooze, stopwatch, timer(s)`,
-  list: `to do, reminders, tasks, checklist, shopping/packing list, groceries, grocery, ideas, notes,
+  list: `to do, reminders, tasks, checklist, shopping/packing list, groceries, grocery, ideas,
     shifts, rota, task, todo, add task/item/note, journal, projects`,
   goods: `shoe(s), sneaker(s), trainers, boots, sandals, heels, shirt, tee, hoodie, sweater, sweatshirt,
     jumper, jacket, coat, blazer, dress, skirt, jeans, trousers, pants, leggings, kurta, saree, scarf,

@@ -1,5 +1,7 @@
+import { createHash } from 'node:crypto';
+
 import type { Example } from '@/scripts/training/fit-weights';
-import { getSeededFraction, type TrainingCase } from '@/scripts/training/training-cases';
+import type { TrainingCase } from '@/scripts/training/training-cases';
 
 const FOLD_COUNT = 5;
 
@@ -14,7 +16,7 @@ export interface TrainingResult {
 }
 
 function getFold({ foldKey }: TrainingCase): number {
-  return Math.floor(FOLD_COUNT * getSeededFraction(foldKey));
+  return createHash('sha256').update(foldKey).digest().readUInt32BE() % FOLD_COUNT;
 }
 
 /** `fitRanker` fits on the other folds, and returns the function that ranks a held-out example. */

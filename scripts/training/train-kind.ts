@@ -10,7 +10,7 @@ import { crossValidate, type TrainingResult } from '@/scripts/training/cross-val
 import { fitTermWeights, type TermExample } from '@/scripts/training/fit-term-weights';
 import { fitWeights, type Example } from '@/scripts/training/fit-weights';
 import { listAcceptedValues } from '@/scripts/training/match-label';
-import { createDegradedCopies, type TrainingCase } from '@/scripts/training/training-cases';
+import type { TrainingCase } from '@/scripts/training/training-cases';
 
 /** The kind has many more examples than a field, so it needs a weaker pull towards its priors. */
 const REGULARIZATION = { withPrior: 1.5, withoutPrior: 2 };
@@ -85,7 +85,7 @@ function fitModel(examples: KindExample[]): KindModel {
 }
 
 export function trainKind(cases: TrainingCase[]): TrainingResult {
-  const examples = createExamples([...cases, ...cases.flatMap(createDegradedCopies)]);
+  const examples = createExamples(cases);
   const rankedExamples = crossValidate(examples, (trainingExamples) => {
     const { weights, termWeights } = fitModel(trainingExamples);
     return (example) => {

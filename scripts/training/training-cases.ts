@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -17,10 +16,6 @@ const MAX_INVENTED_SUITE_WEIGHT = 40;
 
 /** The tests assert each fixture. */
 const FIXTURE_WEIGHT = 2;
-
-const SEED = 'nableaf';
-const DEGRADED_COPY_COUNT = 2;
-const LOST_LINE_SHARE = 0.25;
 
 const leafLabelSchema = z.object({
   kind: z.enum(LEAF_KINDS).optional(),
@@ -54,7 +49,7 @@ export interface TrainingCase {
   foldKey: string;
   input: ExtractionInput;
   leaves: LeafLabel[];
-  origin: 'real' | 'corpus' | 'fixture' | 'kindExample' | 'invented' | 'degraded';
+  origin: 'real' | 'corpus' | 'fixture' | 'kindExample' | 'invented';
   weight: number;
 }
 
@@ -117,26 +112,4 @@ export function readFixtureCases(): TrainingCase[] {
     origin,
     weight: origin === 'fixture' ? FIXTURE_WEIGHT : 1,
   }));
-}
-
-/** Returns a number from 0 up to 1 that depends only on `key`. */
-export function getSeededFraction(key: string): number {
-  return createHash('sha256').update(`${SEED} ${key}`).digest().readUInt32BE() / 2 ** 32;
-}
-
-/** Imitates a recogniser that loses lines, so that no weight relies on one line being read. */
-export function createDegradedCopies(trainingCase: TrainingCase): TrainingCase[] {
-  const { input, origin, weight } = trainingCase;
-  if (origin !== 'real') return [];
-  return Array.from({ length: DEGRADED_COPY_COUNT }, (_, copyIndex) => {
-    const lines = input.lines.filter(
-      ({ text }) => getSeededFraction(`${copyIndex} ${trainingCase.id} ${text}`) >= LOST_LINE_SHARE,
-    );
-    return {
-      ...trainingCase,
-      input: { ...input, lines },
-      origin: 'degraded',
-      weight: weight / DEGRADED_COPY_COUNT,
-    };
-  });
 }
