@@ -37,6 +37,8 @@ describe('findSecrets', () => {
     ['bankAccount', 'IBAN: ES91 2100', 'IBAN: ES91 2100'],
     ['bankAccount', 'Sort code 20-41-77\nAccount number 5512 0934', '5512 0934'],
     ['bankAccount', 'A/C No. 50100234567891\nIFSC ABCD0001234', '50100234567891'],
+    ['identityNumber', 'Permanent Account Number\nBNZPM2501F', 'BNZPM2501F'],
+    ['authenticatorKey', 'Manual entry\nmzxw 6ytb oizd cmrt', 'mzxw 6ytb oizd cmrt'],
     ['password', 'Wi-Fi PASSWORD: otter', 'otter'],
     ['password', 'your pass-\nword is blue otter, ok?', 'blue otter'],
     ['password', 'Forgot password?', ''],

@@ -99,7 +99,8 @@ export const KEY_RULES: readonly LabelRule[] = [
     value:
       /\b(?:[a-z2-7]{4}(?:[\s-][a-z2-7]{4}){3,15}(?= ?(?:copy)?$)|(?=[a-z]{0,31}\d)[a-z\d]{16,64})\b/gm,
     position: 'following',
-    requiredContext: /authenti|autentica|two-(?:factor|step)|\b(?:2fa|mfa|totp)\b|can'?t scan/,
+    requiredContext:
+      /authenti|autentica|two-(?:factor|step)|\b(?:2fa|mfa|totp)\b|can'?t scan|manual entry/,
   },
   { type: 'authenticatorKey', labels: 'setup key, set-up key', value: KEY, position: 'following' },
   {

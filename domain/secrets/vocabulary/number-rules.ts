@@ -22,10 +22,10 @@ const NATIONAL_NUMBER_FORMATS = [
 /** Letters that are printed apart from the digits, and are not a short word. */
 const SERIES_PREFIX = String.raw`(?!(?:is|es|e|er|ar|no|nr|n|to|by|in|on|of|at|id) )[a-z]{1,2}[ -]`;
 
-/** Groups of letters and digits with five or more digits in all, or a nine-character serial. */
+/** Groups of letters and digits with five or more digits in all, a nine-character serial or an Indian PAN. */
 const DOCUMENT_NUMBER = new RegExp(
   String.raw`\b(?<![$€£₹+]|[a-z]'|[•*x]{2}[ -]?|\d[.,:/-]|\b\d{1,4} )(?:${SERIES_PREFIX})?(?!${DATE_OR_PRICE})` +
-    String.raw`(?=(?:[a-z]{0,6}[ ./-]?\d){5}|[a-z]\d[a-z\d]{7}\b)[a-z]{0,6}\d[a-z\d]{0,20}` +
+    String.raw`(?=(?:[a-z]{0,6}[ ./-]?\d){5}|(?:[a-z]\d[a-z\d]{7}|[a-z]{5}\d{4}[a-z])\b)[a-z]{0,6}\d[a-z\d]{0,20}` +
     String.raw`(?:[ ./-][a-z]{0,2}\d[a-z\d]{0,12}){0,7}(?:[ -][a-z])?\b(?!:\d)`,
   'g',
 );
