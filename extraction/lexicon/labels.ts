@@ -12,7 +12,7 @@ const PHRASES_BY_ROLE = {
     moved/rescheduled/changed/postponed to/until, first class/session/lesson/day, beginn, datum, fecha,
     hora, data, heure, debut, inicio, inizio, aanvang`,
   end: `end(s), ending, end date/time, finish(es), finishing, until, til(l), through, thru, carriages, close,
-    last class/session/lesson/day, ende, fin`,
+    last/final class/session/lesson/day, ende, fin`,
   duration: 'duration, running time, runtime, length',
   entry: `door(s), door(s)/gate(s)/registration open(s), gates, registration, check in, entry, reporting,
     arrive, arrival, get/be there, sign ups, einlass, puertas, portes`,

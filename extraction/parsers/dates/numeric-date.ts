@@ -35,8 +35,10 @@ const MONTH_AFTER = composePattern`^ ${MONTH_NAME}(?:$| 20)`;
 /** "4/23-4/25" and "23.04-25.04", but no range of fractions or of round times. */
 const YEARLESS_RANGE = /^(?=.*\d\d)\d\d?(?:\/\d\d?|\.(?:0[1-46-9]|1[12])) ?- ?\d\d?[./]\d\d?$/;
 const RANGE_END_AFTER = /^ ?- ?\d\d?[./]\d\d?[./]\d\d/;
+/** "4/9 Spring fair", but no usual fraction or rating. */
+const DATED_ROW = /^(?![1-3]\/[2-4] |[1-5]\/5 |24\/7)\d\d?\/\d\d?:? (?:- )?[a-z]{3}/i;
 const UNIT_AFTER =
-  /^ ?(?:cups?|tsp|tbsp|tea|table|inch|hours?|min|of\b|off\b|price|people|stars?)/i;
+  /^ ?(?:cups?|tsp|tbsp|teasp|tablesp|inch|hours?|min|of\b|off\b|price|people|stars?)/i;
 /** A reading in this range of days from the reference date is a plausible plan. */
 const PLAUSIBLE_DAYS = { min: -7, max: 120 };
 
@@ -108,7 +110,11 @@ function hasDateCue(text: string, token: DayToken, context: DateContext): boolea
     if (weekday || CUE_BEFORE.test(textBefore) || TIME_AFTER.test(textAfter)) return true;
     // "2/7" alone is a page counter.
     const isAlone = dateText === text && /1[3-9]|[23]\d/.test(text);
-    return /^\d\d\/\d\d/.test(textBefore + dateText) || (isAlone && upcomingDates.length > 0);
+    const startsRow = textBefore === '' && DATED_ROW.test(text);
+    return (
+      /^\d\d\/\d\d/.test(textBefore + dateText) ||
+      ((isAlone || startsRow) && upcomingDates.length > 0)
+    );
   }
   if (
     dateText.endsWith('.') &&

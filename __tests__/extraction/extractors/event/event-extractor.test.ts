@@ -31,6 +31,18 @@ describe('a list of dated events', () => {
     expect(drafts.map(({ title }) => title)).toEqual(['Spring Concert', 'Spring Concert']);
   });
 
+  it('reads rows that start with a month and day in digits', () => {
+    expect(
+      extractSummaries('# Club dates\n4/8 Quiz night\n4/15 Open house\n5/6 Team picnic'),
+    ).toHaveLength(3);
+  });
+
+  it('keeps the first row apart from a long line above it', () => {
+    const text =
+      'These are our club dates for the spring term\nApril 8 quiz 7pm\nApril 15 dinner 6pm\nMay 6 picnic 1pm';
+    expect(extractSummaries(text)).toHaveLength(3);
+  });
+
   it('is not an event with a reply deadline', () => {
     expect(extractSummaries('# Garden party\nApril 17, 2pm\nRSVP by April 10')).toHaveLength(1);
   });
@@ -54,6 +66,34 @@ describe('a weekly event', () => {
       end: '2027-03-05T20:00-05:00',
       repeatUntil: '2027-04-16',
     });
+  });
+
+  it.each([
+    ['Days | Tue & Fri, 7-8pm\nRepeats | Weekly', [2, 5]],
+    ['Thursday 7pm\nStarts | March 11\nEnds | May 6', [4]],
+    ['April 5 - April 22\nMonday - Thursday, 9-11am', [1, 2, 3, 4]],
+    ['April 5 - May 28\nMWF 9-11am', [1, 3, 5]],
+    ['Thursday, March 11 - Thursday, May 6\n7-8pm', []],
+  ])('reads the unmarked weekdays of %j as %j', (schedule, repeatWeekdays) => {
+    expect(extractSummaries(`# Pottery class\n${schedule}`)).toMatchObject([
+      { fields: { repeatWeekdays } },
+    ]);
+  });
+
+  it.each([
+    ['4 Fridays starting March 12\n6pm', '2027-04-02'],
+    ['Mondays and Fridays 6pm\n5 sessions from March 8', '2027-03-22'],
+    ['Every Friday 6pm\nFinal session: April 9', '2027-04-09'],
+    ['March 5, 6pm\nWeekly on Friday, until Apr 30, 2027', '2027-04-30'],
+  ])('repeats %j until %s', (schedule, repeatUntil) => {
+    expect(extractSummaries(`# Pottery class\n${schedule}`)).toMatchObject([
+      { fields: { repeatUntil } },
+    ]);
+  });
+
+  it('skips this week when it starts next week', () => {
+    const [{ fields }] = extractSummaries('# Pottery class\nFridays 6pm, starting next week');
+    expect(fields.start).toBe('2027-03-12T18:00-05:00');
   });
 
   it('is not one night of a series that is named after a weekday', () => {
