@@ -17,6 +17,24 @@ describe('rankKinds', () => {
     expect(rankKinds(input)[0]).toBe('event');
   });
 
+  it('reads a travel search form as a note', () => {
+    const input = createInputFromText(
+      '## Flights\nFrom\nDublin DUB\nTo\nMalaga AGP\nDeparture\nSat 17 April\n2 adults\n^ Search flights',
+    );
+    expect(rankKinds(input)[0]).toBe('note');
+  });
+
+  it('reads a list of fares as a note', () => {
+    const input = createInputFromText(
+      `## York to Edinburgh
+       Tue 16 Mar · 1 adult
+       07:37 - 10:09 | > £31.40
+       08:29 - 11:05 | > £47.00
+       09:54 - 12:20 | > £28.90`,
+    );
+    expect(rankKinds(input)[0]).toBe('note');
+  });
+
   // Many examples are near misses of another kind, so each refit can move a few of them.
   it('puts the labelled kind first for most examples', () => {
     const examples = loadKindExamples();
