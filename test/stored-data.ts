@@ -7,6 +7,7 @@ import { unlockBackup } from '@/workflows/backup/backup-encryption';
 import { exportBackup, isPassphraseRequired } from '@/workflows/backup/export-backup';
 import { pickBackup, restoreBackup, type RestoreSummary } from '@/workflows/backup/restore-backup';
 
+/** The backup fixtures are encrypted with this value, so it must not change. */
 export const TEST_PASSPHRASE = 'otter lantern café';
 
 /** Reads every leaf with the hashes of its files. Rejects when one of those files is missing. */

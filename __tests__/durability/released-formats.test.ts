@@ -7,18 +7,27 @@ import { createAppStore } from '@/store/create-app-store';
 import { createTestContext, PRO_SETTINGS } from '@/test/create-test-context';
 import { createTestServices } from '@/test/create-test-services';
 import { createNodeSqlConnection } from '@/test/node-sql-connection';
-import { addPickedFile, readStoredData } from '@/test/stored-data';
+import { addPickedFile, readStoredData, restoreBytes } from '@/test/stored-data';
 import { restoreBackup } from '@/workflows/backup/restore-backup';
 import { searchLeaves } from '@/workflows/search-leaves';
 
-import expectedData from './version-1/expected-data.json';
-import expectedSettings from './version-1/expected-settings.json';
+import version1Data from './version-1/expected-data.json';
+import version1Settings from './version-1/expected-settings.json';
+import version2Data from './version-2/expected-data.json';
+import version2Settings from './version-2/expected-settings.json';
 
 const SCHEMA_SQL = 'SELECT name, sql FROM sqlite_schema ORDER BY name';
 
-const getFixturePath = (fileName: string) => path.join(__dirname, 'version-1', fileName);
+const FIXTURES = [
+  { version: 1, expectedData: version1Data, expectedSettings: version1Settings },
+  { version: 2, expectedData: version2Data, expectedSettings: version2Settings },
+];
 
-describe('a version 1 database', () => {
+function getFixturePath(version: number, fileName: string) {
+  return path.join(__dirname, `version-${version}`, fileName);
+}
+
+describe.each(FIXTURES)('a version $version database', ({ version, expectedData }) => {
   let temporaryDirectory: string;
   beforeEach(() => {
     temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'nableaf-'));
@@ -27,7 +36,7 @@ describe('a version 1 database', () => {
 
   function openFixture() {
     const databasePath = path.join(temporaryDirectory, 'database.sqlite');
-    copyFileSync(getFixturePath('database.sqlite'), databasePath);
+    copyFileSync(getFixturePath(version, 'database.sqlite'), databasePath);
     const sqlConnection = createNodeSqlConnection(databasePath);
     return createTestContext(PRO_SETTINGS, { ...createTestServices(), sqlConnection });
   }
@@ -55,23 +64,33 @@ describe('a version 1 database', () => {
   });
 });
 
-describe('a version 1 backup', () => {
+describe.each(FIXTURES)('a version $version backup', ({ version, expectedData }) => {
   it('restores every leaf, image, branch and trip group', async () => {
     const context = await createTestContext();
-    const uri = addPickedFile(context, readFileSync(getFixturePath('backup.tar')));
 
-    await restoreBackup(context, uri, () => {});
+    await restoreBytes(context, readFileSync(getFixturePath(version, 'backup.tar')));
 
     expect(await readStoredData(context)).toMatchObject(expectedData);
   });
 });
 
-describe('version 1 settings', () => {
+it('a version 2 backup restores all but its sensitive leaf without the passphrase', async () => {
+  const context = await createTestContext();
+  const uri = addPickedFile(context, readFileSync(getFixturePath(2, 'backup.tar')));
+
+  await restoreBackup(context, uri, () => {});
+
+  const { leaves } = await readStoredData(context);
+  expect(leaves).toHaveLength(version2Data.leaves.length - 1);
+  expect(leaves).toMatchObject(version2Data.leaves.filter(({ leaf }) => !leaf.isSensitive));
+});
+
+describe.each(FIXTURES)('version $version settings', ({ version, expectedSettings }) => {
   it('load with every value', async () => {
     const services = createTestServices();
     await services.settingsStorage.setItem(
       'persist:settings',
-      readFileSync(getFixturePath('settings.json'), 'utf8'),
+      readFileSync(getFixturePath(version, 'settings.json'), 'utf8'),
     );
 
     const store = createAppStore(services);
