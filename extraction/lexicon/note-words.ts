@@ -16,7 +16,7 @@ export const DEADLINE_WORDS = createLexicon({
     don't forget, make sure, let us/me know, you have, to avoid, then, parking, parked,
     payment/full/fee(s)/response(s)/submission(s) is/are expected, zahlen, uberweisen,
     payer, regler, pagar, pagare, betalen, betaal`,
-  ending: `${FORMERLY_DUE}, valid, due, payable, deadline, overdue, expire(s), expiring, expiry, expiration, end(s), ending, closes, will close,
+  ending: `${FORMERLY_DUE}, valid, due, payable, deadline, overdue, expire(s), expiring, expiry, expiration, end(s), ending, trial finishes, closes, will close,
     closing, hand/turn in on, is/are/remains open until,
     converts, will convert, doubles/increases/rises/applies/added/delinquent/late/void after,
     lapse(s), run(s) out, renews, will/auto/automatically renew, renewal,

@@ -12,7 +12,7 @@ import { WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
 import { getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
 import { getSpan, getTextAfter } from '@/extraction/parsers/dates/date-token';
-import { parseWeekdaySet } from '@/extraction/parsers/weekday-set-parser';
+import { findHoursParts } from '@/extraction/parsers/hours/hours-parts';
 
 const DAY = composePattern`${WEEKDAY_NAME}s?\b`;
 const NEXT_DAY = composePattern`(?:,? and | ?[,&/+-] ?| to )${DAY}`;
@@ -20,7 +20,7 @@ const DAY_LIST = composePattern`${DAY}${NEXT_DAY}*|weekdays?\b`;
 /** "First Fridays" is monthly, and "closed Mondays" is no plan. */
 const OTHER_QUALIFIER =
   /\b(?:first|second|third|fourth|last|\d\w\w|other|alternate|closed|except|open|no \w+)(?: on)? /;
-const WEEKLY_DAYS = composePattern`(?<cue>\b(?:every|each|weekly on|every week on) )(?<days>${DAY_LIST})|\b(?<!${OTHER_QUALIFIER})(?=[a-z]{3,6}day(?:s| \w+ings| nights)\b|[^\n]{3,30} weekly\b)(?<pluralDays>${DAY_LIST})`;
+const WEEKLY_DAYS = composePattern`(?<cue>\b(?:every|each|weekly on|every week on) )(?<days>${DAY_LIST})|\b(?<!${OTHER_QUALIFIER})(?=(?:${DAY}(?:,| and| &) )*[a-z]{3,6}day(?:s| \w+ings| nights)\b|[^\n]{3,30} weekly\b)(?<pluralDays>${DAY_LIST})`;
 const DAY_INITIALS = /\b(?:[mtw](?:\/(?:th|[twf]))+|mwf|tu?th)\b/;
 const LEADING_DAYS = composePattern`(?<=^|\n)${DAY_LIST}|(?<=[:·•|] )${DAY}${NEXT_DAY}+|${DAY_INITIALS}`;
 const WEEKLY =
@@ -29,6 +29,13 @@ const COURSE_LENGTH = composePattern`\b(?<![:.])(?<count>\d\d?)[ -](?:weeks?\b(?
 const NEXT_WEEK_START = /\b(?:start\w*|begin\w*|from) next week\b/i;
 
 type WeeklyFields = Pick<LeafFields<'event'>, 'start' | 'end' | 'repeatWeekdays' | 'repeatUntil'>;
+
+/** Expands "Fri-Mon", "Tue & Thu" or "weekdays". 0 is Sunday. */
+function parseWeekdays(text = ''): number[] {
+  return findHoursParts(text.toLowerCase())
+    .flatMap(({ days = [] }) => days)
+    .sort();
+}
 
 /** Reads days without "every" or a plural, which repeat on a page that says so or spans several weeks. */
 function findUnmarkedWeekdays({ text, dates }: ScreenDocument): number[] {
@@ -43,7 +50,7 @@ function findUnmarkedWeekdays({ text, dates }: ScreenDocument): number[] {
   const isWeekly = WEEKLY.test(text);
   if (!isWeekly && !isCourse) return [];
   const otherText = calendarDates.reduce((rest, date) => rest.replace(date.text, ''), text);
-  const weekdays = parseWeekdaySet(LEADING_DAYS.exec(otherText)?.[0].toLowerCase() ?? '').sort();
+  const weekdays = parseWeekdays(LEADING_DAYS.exec(otherText)?.[0]);
   if (isWeekly) return weekdays.length === 0 && first?.date ? [getWeekday(first.date)] : weekdays;
   // Several days that include a weekend are opening hours.
   return weekdays.length === 1 || weekdays.every((day) => day > 0 && day < 6) ? weekdays : [];
@@ -64,7 +71,7 @@ export function findRepeatWeekdays(document: ScreenDocument): number[] {
     !/^(?: \w+s)?[ ,·•|@-]*(?:(?:at )?(?:\d|noon)|from |start|begin)/i.test(
       getTextAfter(text, getSpan(match)),
     );
-  return isSeriesName ? [] : parseWeekdaySet((days ?? pluralDays).toLowerCase()).sort();
+  return isSeriesName ? [] : parseWeekdays(days ?? pluralDays);
 }
 
 /** Counts "8 weeks" or "6 sessions" from `firstDate`. */

@@ -52,6 +52,7 @@ describe('a weekly event', () => {
   it.each([
     ['Every Thursday 6pm', [4]],
     ['Tuesdays and Thursdays, 6pm', [2, 4]],
+    ['Tuesday and Thursday evenings at 6pm', [2, 4]],
     ['Every Mon, Thu & Sat at 6pm', [1, 4, 6]],
   ])('starts at the next occurrence of "%s"', (schedule, repeatWeekdays) => {
     expect(extractSummaries(`# Pottery class\n${schedule}\nElm Hall`)).toMatchObject([
