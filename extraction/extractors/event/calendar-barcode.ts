@@ -7,6 +7,7 @@ import {
 } from '@/domain/time/date-value';
 import { isValidTimeZone } from '@/domain/time/time-zone';
 import type { ExtractedDraft } from '@/extraction/extractor';
+import { addMinutes } from '@/extraction/extractors/event/event-period';
 import { createDate } from '@/extraction/parsers/dates/calendar';
 
 const PROPERTY = /^(?<name>[A-Z]+)(?<parameters>;[^:]*)?:(?<value>.*)$/i;
@@ -45,12 +46,22 @@ function parseDateTime(
   return { date, time, timeZone: zone && isValidTimeZone(zone) ? zone : phoneZone };
 }
 
+/** Adds a duration such as "PT1H30M" or "P2D". */
+function addDuration(start: DateValue, { value = '' }: Property = {}): DateValue {
+  const [weeks, days, hours, minutes] = [...'WDHM'].map((unit) =>
+    Number(new RegExp(`(\\d{1,3})${unit}`, 'i').exec(value)?.[1] ?? 0),
+  );
+  return addMinutes(shiftDate(start, 7 * weeks + days), 60 * hours + minutes);
+}
+
 /** Reads the iCalendar event that an "Add to calendar" QR code holds. */
 export function parseCalendarBarcode(payload: string, phoneZone: string): ExtractedDraft | null {
   const properties = parseProperties(payload);
   const start = parseDateTime(properties.get('DTSTART'), phoneZone);
   if (start === null) return null;
-  const printedEnd = parseDateTime(properties.get('DTEND'), phoneZone);
+  const printedEnd =
+    parseDateTime(properties.get('DTEND'), phoneZone) ??
+    addDuration(start, properties.get('DURATION'));
   // The end of a whole-day event is the day after its last.
   const end = printedEnd?.time === null ? shiftDate(printedEnd, -1) : printedEnd;
   const fields = createFields('event', {

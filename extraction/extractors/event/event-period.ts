@@ -21,7 +21,7 @@ const DURATION_SUBJECT = composePattern`slot|block|break|chat|demo|review|${ANY_
 /** "two hours from" and "a 30-minute call on". */
 const DURATION_BEFORE = composePattern`(?<duration>${DURATION}) (?:from|starting|${DURATION_SUBJECT})(?: at| on)? $`;
 
-function addMinutes(value: DateValue, minutes: number): DateValue {
+export function addMinutes(value: DateValue, minutes: number): DateValue {
   if (minutes === 0 || value.time === null) return value;
   return createDateValue(getStartTimestamp(value) + minutes * MINUTE_MS, value.timeZone);
 }

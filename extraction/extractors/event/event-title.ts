@@ -57,6 +57,7 @@ const TITLE_DECISION = {
     endsWithVenueType: -1,
     isVenue: -3.5,
     isCredit: -2,
+    isClause: -1.2,
     isUnfinished: -1,
     followsPresents: 1.5,
     hasTitleLabel: 4,

@@ -21,6 +21,8 @@ const MAX_NEIGHBOR_DISTANCE = 0.1;
 const APP_BAR_BOTTOM = 0.28;
 const MAX_NAME_WORD_COUNT = 6;
 const ROOM_NUMBER = /[a-z][ -][a-z]?\d[\do.-]{0,4}[a-z]?$/i;
+/** The search for a city is costly, so only text of this form reaches it. */
+const TOWN = /^[^\d ]{3,}(?: [^\d ]+)?$/;
 const TOWN_AND_STATE = composePattern`^[a-z .]+, ?${US_STATE}$`;
 const DATE_PART = composePattern`\b20\d\d\b|^(?:${MONTH_NAME}|${WEEKDAY_NAME}s?)$`;
 const DANGLING_WORD = /^(?:at|with|by|for|to|and|of)\b|\b(?:of|the|and|with|by|for|to|y?our)$/i;
@@ -33,6 +35,7 @@ type Wording = Pick<NameEntity, 'text' | 'tokens'>;
 
 function isCityName(text: string): boolean {
   const [town] = text.toLowerCase().split(',');
+  if (!TOWN.test(town)) return false;
   return (
     TOWN_AND_STATE.test(text) ||
     findCitiesInName(town).some(({ name }) => name.toLowerCase() === town)
@@ -52,7 +55,7 @@ function computeWordingFeatures({ text, tokens }: Wording): Features {
   const words = findEventWords({ tokens });
 
   const isOneWord = tokens.filter(({ word }) => word !== 'the').length === 1;
-  const isVenueName = !isOneWord && endsWithVenueType({ text, tokens });
+  const isVenueName = !isOneWord && words.has('venueType') && endsWithVenueType({ text, tokens });
   return {
     hasVenueType: words.has('venueType'),
     endsWithVenueType: isVenueName,
@@ -61,13 +64,14 @@ function computeWordingFeatures({ text, tokens }: Wording): Features {
     isOrganization: words.has('organization'),
     hasActivity: hasActivityWord(words) && !isVenueName,
     hasOnlyCasualActivity: hasActivityWord(words) && !words.has('activity'),
-    isGeneric: removeTerms(EVENT_WORDS, tokens).length === 0,
+    isGeneric: words.size > 0 && removeTerms(EVENT_WORDS, tokens).length === 0,
     isBoilerplate: words.has('boilerplate') || words.has('greeting'),
     hasDetailWord: words.has('detail') && !isVenueName && !words.has('onlineVenue'),
     hasPerformerWord: words.has('performer') || words.has('presenter'),
-    isCity: !words.has('venueType') && isCityName(text),
+    isCity: words.size === 0 && isCityName(text),
     isFieldName: FIELD_NAME.test(text),
     isCommand: COMMAND_VERBS.has(tokens[0].word),
+    isClause: /\b(?:is|are|was|has|have|been|will)\b/i.test(text),
     isUnfinished: DANGLING_WORD.test(text),
     isSingleWord: tokens.length === 1,
     isFragment: text.length < 6 && tokens.every(({ word }) => word.length <= 3),

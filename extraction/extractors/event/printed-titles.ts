@@ -1,7 +1,7 @@
 import { MAX_TITLE_LENGTH } from '@/domain/leaves/draft';
 import { composePattern } from '@/domain/pattern';
 import { createEntity } from '@/extraction/entities/entity';
-import { listHeadings, type Heading } from '@/extraction/entities/headings';
+import { HEADING_PRIORS, listHeadings, type Heading } from '@/extraction/entities/headings';
 import type { NameEntity } from '@/extraction/entities/names';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import { findEventWords } from '@/extraction/extractors/event/event-words';
@@ -20,8 +20,15 @@ import { tokenizeText } from '@/extraction/lexicon/lexicon';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
 import { getTextAfter } from '@/extraction/parsers/dates/date-token';
 import { MASK, maskSpans } from '@/extraction/parsers/dates/token-mask';
-import type { Features } from '@/extraction/ranking/rank-candidates';
+import { scoreFeatures, type Features } from '@/extraction/ranking/rank-candidates';
 
+const HEADING_DECISION = {
+  name: 'heading',
+  fieldName: 'title',
+  priors: HEADING_PRIORS,
+  weights: {},
+};
+const MAX_HEADING_COUNT = 12;
 const MIN_ACCOUNT_LENGTH = 10;
 /** As the natural logarithm of the size relative to body text. */
 const MIN_DISPLAY_SIZE = 0.5;
@@ -53,6 +60,15 @@ function canStack(paragraph: Paragraph): boolean {
   return (
     !isVenue && !CREDIT_LINE.test(paragraph.text) && !findEventWords(paragraph).has('boilerplate')
   );
+}
+
+/** The features of a phrase are costly, so the priors that all headings share select a few first. */
+function listLikelyHeadings(document: ScreenDocument): Heading[] {
+  const headings = listHeadings(document, canStack);
+  const scores = headings.map(({ features }) => scoreFeatures(HEADING_DECISION, features));
+  const minScore =
+    [...scores].sort((first, second) => second - first)[MAX_HEADING_COUNT - 1] ?? -Infinity;
+  return headings.filter((_, index) => scores[index] >= minScore);
 }
 
 /** Returns the first part of a heading between its dates, without "Reminder:" or "is back". */
@@ -199,7 +215,7 @@ export function listPrintedTitles(
     day !== null &&
     (day.index === 0 ? isCalendarForm(day.dateForm) : /^(?:when|date):/i.test(day.line.text));
   if (plan.source !== 'page' && !isAnnouncement) return phraseTitles;
-  const headingTitles = listHeadings(document, canStack).flatMap((heading) =>
+  const headingTitles = listLikelyHeadings(document).flatMap((heading) =>
     createHeadingTitle(document, heading, { ...plan, source: 'page' }),
   );
   return [

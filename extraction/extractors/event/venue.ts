@@ -191,7 +191,14 @@ export function rankVenues(
 ): Ranking<FieldCandidate<string>> {
   const words = findEventWords(...document.paragraphs);
   const fullNames = joinNameParts(document, names);
-  const candidates = names.map((name) => {
+  // On a page, words from within a phrase need a cue, a number, a comma or a type of venue.
+  const canBeVenue = (name: NameEntity): boolean =>
+    plan.source !== 'page' ||
+    name.isWholePhrase ||
+    name.cues.length > 0 ||
+    /\d|,$/.test(name.paragraph.text.slice(name.index, name.endIndex + 1)) ||
+    findEventWords(name).has('venueType');
+  const candidates = names.filter(canBeVenue).map((name) => {
     const features = computePhraseFeatures(document, name, plan);
 
     features.isTitle =

@@ -26,7 +26,7 @@ const LIST_WORD =
 const DAYS = composePattern`(?<day>${DAY})(?:(?:${RANGE_WORD}|(?<list>${LIST_WORD}))(?<lastDay>${DAY}))?`;
 const DAYS_BEFORE = composePattern`(?<![\d$£€₹#]|\d[.,:])${DAYS}(?:(?: day)? of |[ ./-]{0,2})$`;
 const DAYS_AFTER = composePattern`^[ .,/-]{0,2}(?:the )?${DAYS}(?!(?!at\b)[a-z\d%]|[.:]\d\d?\b|\.? (?:of )?${MONTH_NAME}\b(?! ?\d\d?\b| ${WORD_AFTER_MODAL_MAY}))`;
-const YEAR_AFTER = composePattern`^[ .,/'-]{0,3}(?:(?:in |of |\()(?=\d{4}))?(?<year>\d{4}|\d\d)\b(?![.:]\d| ?${MONTH_NAME}\b)`;
+const YEAR_AFTER = composePattern`^[ .,/'-]{0,3}(?:(?:in (?:the year )?|of |\()(?=\d{4}))?(?<year>\d{4}|\d\d)\b(?![.:]\d| ?${MONTH_NAME}\b)`;
 const MODAL_VERB_AFTER = composePattern`^ ${WORD_AFTER_MODAL_MAY}`;
 const YEAR_DISTANCES = { maxPast: 100, maxFuture: 10, maxForTwoDigits: 3 };
 

@@ -89,6 +89,14 @@ describe('the venue of a poster', () => {
   });
 });
 
+describe('a calendar barcode on a poster', () => {
+  it('gives an end from its duration', () => {
+    const barcodes = ['BEGIN:VEVENT\nDTSTART:20270424T190000\nDURATION:PT1H30M\nEND:VEVENT'];
+    const [draft] = extractDraftsAsKind({ ...createInputFromText('Scan me'), barcodes }, 'event');
+    expect(serializeDraft(draft).fields.end).toBe('2027-04-24T20:30-04:00');
+  });
+});
+
 describe('a weekly rule on a poster', () => {
   it.each([
     ['Tue/Thu 7am weekly', [2, 4]],
