@@ -124,7 +124,7 @@ export const WORD_AFTER_HOUR = createPhrasePattern(`
 /** Any other word after an ordinal makes it a rank: "the 3rd floor", "5th Avenue". */
 export const WORD_AFTER_DAY = createPhrasePattern(`
   at, from, to, til(l), until, between, around, in the, for, and, or, is, work(s), then, instead,
-  please, if, so, but, with, ok`);
+  please, if, so, but, with, ok, open, free, available`);
 /** Before "3/14", these make it a date and not a fraction. */
 export const DATE_CUE = createPhrasePattern(`
   on, by, for, from, to, until, til(l), thru, through, date, when, due, end(s), exp, expire(s),
