@@ -9,25 +9,29 @@ import {
   WORDS_AFTER_READING_TIME,
   WORDS_BEFORE_READING_TIME,
 } from '@/extraction/lexicon/article-words';
-import { DURATION, parseDurationMinutes } from '@/extraction/parsers/dates/duration';
+import { findDurations, type DurationPhrase } from '@/extraction/parsers/dates/duration';
 import { createReviewHints } from '@/extraction/ranking/review-hints';
 
-const READING_TIME_PATTERNS = [
-  composePattern`(?<duration>${DURATION})\.? ?${WORDS_AFTER_READING_TIME}`,
-  composePattern`${WORDS_BEFORE_READING_TIME}[:\s·•-]{1,3}(?:about |~)?(?<duration>${DURATION})(?! ago)`,
-  // The time can follow the author or the site without a label: "example.com · 4 min".
-  composePattern`(?:[·•|] ?|\n(?=\d+ min ?[·•])|[a-z] - |\.[a-z]{2,4}(?: \W |\n))(?=\d+ ?min)(?<duration>${DURATION})(?! ago)`,
-];
+const LABEL_AFTER = composePattern`^\.? ?${WORDS_AFTER_READING_TIME}`;
+const LABEL_BEFORE = composePattern`${WORDS_BEFORE_READING_TIME}[:\s·•-]{1,3}(?:about |~)?$`;
+const BYLINE_END = /(?:[·•|] ?|[a-z] - |\.[a-z]{2,4}(?: \W |\n))$/i;
 const WORD_TOTAL = /\b(\d{1,2},\d{3}|\d{3,5}) words\b/i;
 const WORDS_PER_MINUTE = 230;
 
+/** The time can stand beside the author or the site without a label: "example.com · 4 min". */
+function isInByline({ text, textBefore, textAfter }: DurationPhrase): boolean {
+  const startsByline = textBefore.endsWith('\n') && /^ ?[·•]/.test(textAfter);
+  return /^\d+ ?min/i.test(text) && (startsByline || BYLINE_END.test(textBefore));
+}
+
 /** A screenshot shows only part of an article, so its own text gives no estimate. */
 function findReadingMinutes(text: string): number | null {
-  const timeText = /min|\d ?h/i.test(text) ? text : '';
-  const duration = READING_TIME_PATTERNS.map(
-    (pattern) => pattern.exec(timeText)?.groups?.duration,
-  ).find(Boolean);
-  if (duration) return parseDurationMinutes(duration) || null;
+  const durations = findDurations(text).filter(({ textAfter }) => !/^ ago/i.test(textAfter));
+  const duration =
+    durations.find(({ textAfter }) => LABEL_AFTER.test(textAfter)) ??
+    durations.find(({ textBefore }) => LABEL_BEFORE.test(textBefore)) ??
+    durations.find(isInByline);
+  if (duration) return duration.minutes || null;
   const wordTotal = WORD_TOTAL.exec(text)?.[1].replace(',', '');
   return wordTotal ? Math.ceil(Number(wordTotal) / WORDS_PER_MINUTE) : null;
 }

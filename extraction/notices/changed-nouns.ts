@@ -1,8 +1,8 @@
 import { composePattern } from '@/domain/pattern';
 import { splitWords } from '@/domain/words';
+import { ACTIVITY } from '@/extraction/lexicon/conversation-words';
 import { createPhrasePattern } from '@/extraction/lexicon/lexicon';
 import { EXTRA_WORDS, PLAN_WORDS } from '@/extraction/lexicon/notice-words';
-import { ACTIVITY } from '@/extraction/notices/cues';
 import { announcesChange, type ReadingContext } from '@/extraction/notices/reading';
 import type { Sentence } from '@/extraction/notices/sentences';
 

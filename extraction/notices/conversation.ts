@@ -1,9 +1,9 @@
 import { createGlobalPattern } from '@/domain/pattern';
 import type { Notice } from '@/domain/updates/notice';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { ACTIVITY } from '@/extraction/lexicon/conversation-words';
 import { createPhrasePattern } from '@/extraction/lexicon/lexicon';
 import { FORMAL_WORDS, SUGGESTION_WORDS } from '@/extraction/lexicon/notice-words';
-import { ACTIVITY } from '@/extraction/notices/cues';
 import { announcesChange, type ReadingContext } from '@/extraction/notices/reading';
 import type { Sentence } from '@/extraction/notices/sentences';
 

@@ -1,6 +1,6 @@
 import { composePattern } from '@/domain/pattern';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { ACTIVITIES } from '@/extraction/lexicon/event-words';
+import { ACTIVITY } from '@/extraction/lexicon/conversation-words';
 import {
   createLexicon,
   createPhrasePattern,
@@ -8,8 +8,6 @@ import {
   tokenizeText,
 } from '@/extraction/lexicon/lexicon';
 import * as words from '@/extraction/lexicon/notice-words';
-
-export const ACTIVITY = createPhrasePattern(ACTIVITIES);
 
 const { before, after } = words.CANCELLED_CONTEXT;
 const CANCELLED = composePattern`${createPhrasePattern(before)} (?:\w+ly |now |just )?cancell?ed\b|\bcancell?ed(?: ${createPhrasePattern(after)}| ?[^\w ]|$)`;

@@ -6,7 +6,7 @@ import { ARROW, DELAY, DETAIL_LABEL, MOVE, REBOOKING, REQUEST } from '@/extracti
 import type { Sentence } from '@/extraction/notices/sentences';
 import type { DatePhrase, TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
-import { DURATION } from '@/extraction/parsers/dates/duration';
+import { findDurations } from '@/extraction/parsers/dates/duration';
 import { parseDates } from '@/extraction/parsers/dates/parse-dates';
 import { maskSpans } from '@/extraction/parsers/dates/token-mask';
 
@@ -17,7 +17,7 @@ const CHANGE_VERB = composePattern`${MOVE}|${DELAY}|${REQUEST}|${REBOOKING}`;
 const DIRECTION = composePattern`(?:\b(?:to|until|till?|so|(?<=(?:resched|rearrang|rebook)\w+ (?:\w+ ){0,3})for)|${ARROW})(?: (?:the|an?|about|around|approx\w*|this|start at|depart at))*:? ?$`;
 /** These would otherwise be read as a range or as a date. */
 const NON_DATE = createGlobalPattern(
-  composePattern`${DETAIL_LABEL} \d+\b|${DURATION}|\b(?:next|following) week\b(?<!day next week)|${ARROW}`,
+  composePattern`${DETAIL_LABEL} \d+\b|\b(?:next|following) week\b(?<!day next week)|${ARROW}`,
 );
 const HEAD_COUNT = /people|guests|party size/i;
 const CLAUSE_BREAK = /,| but | and | so /i;
@@ -64,7 +64,8 @@ function findValues({ text, side, dateContext }: Sentence): DateValueSpan[] {
     ...findMatches(text, NON_DATE),
     ...(isFromOldToNew ? findMatches(text, RANGE_SEPARATOR) : []),
   ];
-  const phrases = parseDates(maskSpans(text, hiddenMatches.map(getSpan)), dateContext);
+  const hiddenSpans = [...hiddenMatches.map(getSpan), ...findDurations(text)];
+  const phrases = parseDates(maskSpans(text, hiddenSpans), dateContext);
   const canHaveBareHour = side !== null && !DETAIL_LABEL.test(text) && !HEAD_COUNT.test(text);
   const hours = (canHaveBareHour ? findMatches(maskSpans(text, phrases), BARE_HOUR) : []).map(
     (match) => ({

@@ -11,7 +11,7 @@ import { DETAIL_LABEL } from '@/extraction/notices/cues';
 import { findLastRole } from '@/extraction/notices/stated-dates';
 import { readAddress } from '@/extraction/parsers/address-parser';
 import { MINUTES_PER_DAY } from '@/extraction/parsers/dates/clock-time';
-import { DURATION, parseDurationMinutes } from '@/extraction/parsers/dates/duration';
+import { findDurations, parseDurationMinutes } from '@/extraction/parsers/dates/duration';
 
 const DETAIL_LEXICON = createLexicon(DETAIL_LABELS);
 const DETAIL_VALUE = createGlobalPattern(
@@ -22,9 +22,13 @@ const FORMER_DETAIL = composePattern`\b(?:was|not|instead of|rather than|previou
 const APPROXIMATION =
   /(?: (?:by|for|of|about|around|approx\w*\.?|roughly|up to|at least|an estimated|another|a further))*:?/;
 const SHIFT_VERB = /\b(?:push|mov|bump|shift|bring|brought|put|postpon)\w*(?: \w+){0,4}?/;
-const DELAY_SHIFT = composePattern`\bdelay(?:ed)?(?: is| has increased to| now|(?: \w+){1,2}(?= by))*${APPROXIMATION} (${DURATION})|(${DURATION}) delay`;
-const LATE_SHIFT = composePattern`(${DURATION}) (?:late|behind|early)\b`;
-const MOVE_SHIFT = composePattern`(${DURATION}) (?:later|earlier)|${SHIFT_VERB}${APPROXIMATION} (${DURATION})`;
+const DELAY_PREFIX = composePattern`\bdelay(?:ed)?(?: is| has increased to| now|(?: \w+){1,2}(?= by))*${APPROXIMATION} $`;
+/** The words before or after a duration that make it a shift. An earlier row has priority. */
+const SHIFT_CUES = [
+  { prefix: DELAY_PREFIX, suffix: /^ delay/i },
+  { suffix: /^ (?:late|behind|early)\b/i, needsJourney: true },
+  { prefix: composePattern`${SHIFT_VERB}${APPROXIMATION} $`, suffix: /^ (?:later|earlier)/i },
+];
 const EARLIER = /earl(?:y|ier)|forward|\bup (?!to)/i;
 const WEEK_SHIFT = /\b(?:to|until|time|do|for)(?: the)? (?:next|following) week\b/i;
 const EXTENSION =
@@ -60,16 +64,23 @@ export function findShift(
   if (extraMinutes) return { type: 'shift', role: 'end', minutes: extraMinutes };
   if (WEEK_SHIFT.test(text)) return { type: 'shift', role: 'start', minutes: 7 * MINUTES_PER_DAY };
 
-  const match =
-    DELAY_SHIFT.exec(text) ?? (isJourney ? LATE_SHIFT.exec(text) : null) ?? MOVE_SHIFT.exec(text);
-  const minutes = match && parseDurationMinutes(match[1] ?? match[2]);
-  if (!match || !minutes) return null;
-  const isArrival = isJourney && findLastRole(text.slice(0, match.index)) === 'arrival';
+  const durations = findDurations(text);
+  const shift = SHIFT_CUES.filter(({ needsJourney }) => isJourney || !needsJourney)
+    .flatMap(({ prefix, suffix }) =>
+      durations.map(({ minutes, textBefore, textAfter }) => ({
+        minutes,
+        textBefore,
+        cue: (prefix?.exec(textBefore)?.[0] ?? '') + (suffix.exec(textAfter)?.[0] ?? ''),
+      })),
+    )
+    .find(({ cue }) => cue !== '');
+  if (!shift?.minutes) return null;
+  const isArrival = isJourney && findLastRole(shift.textBefore) === 'arrival';
   const isAdditional = /\b(?:another|further|additional)\b/i.test(text);
   return {
     type: 'shift',
     role: isArrival ? 'end' : 'start',
-    minutes: EARLIER.test(match[0]) ? -minutes : minutes,
+    minutes: EARLIER.test(shift.cue) ? -shift.minutes : shift.minutes,
     isAdditional,
   };
 }

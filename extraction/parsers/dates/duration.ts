@@ -2,7 +2,7 @@ import { composePattern, createGlobalPattern, findMatches } from '@/domain/patte
 import { addDays, createDateValue, getStartTimestamp } from '@/domain/time/date-value';
 import { MINUTE_MS } from '@/domain/time/duration';
 import { MINUTES_PER_DAY, parseMinutes } from '@/extraction/parsers/dates/clock-time';
-import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
+import type { DateContext, TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import { createDayToken, getSpan, type DateToken } from '@/extraction/parsers/dates/date-token';
 import { HOUR_WORD, MINUTE_WORD, parseNumber } from '@/extraction/parsers/dates/number-words';
 
@@ -35,11 +35,17 @@ const PART = composePattern`${AMOUNT}${HALF}?[ -]?${UNIT}${HALF}?`;
 const NAMED_PART = createGlobalPattern(
   composePattern`(?<amount>${AMOUNT})${HALF}?[ -]?(?<unit>${UNIT})${HALF}?`,
 );
-export const DURATION = composePattern`\b${PART}(?:,? ?(?:and )?${PART}){0,2}`;
-const LEADING_DURATION = composePattern`^${DURATION}`;
-const TIME_OFFSET = createGlobalPattern(
-  composePattern`\b(?:with)?in (?:about |around )?${DURATION}|${DURATION} (?:later|from now)\b`,
-);
+export const DURATION = composePattern`\b${PART}(?:,? ?(?:and )?${PART})*`;
+const DURATIONS = createGlobalPattern(DURATION);
+const OFFSET_PREFIX = /\b(?:with)?in (?:about |around )?$/i;
+const OFFSET_SUFFIX = /^ (?:later|from now)\b/i;
+
+export interface DurationPhrase extends TextSpan {
+  text: string;
+  minutes: number;
+  textBefore: string;
+  textAfter: string;
+}
 
 function sumMinutes(text: string): number {
   const minutes = findMatches(text.toLowerCase(), NAMED_PART).map((match) => {
@@ -50,20 +56,38 @@ function sumMinutes(text: string): number {
   return Math.round(minutes.reduce((sum, value) => sum + value, 0));
 }
 
-/** Parses "2 hours", "90 mins" or "1h 30m" at the start of `text`. */
+/** Finds "2 hours", "90 mins" and "1h 30m". */
+export function findDurations(text: string): DurationPhrase[] {
+  return findMatches(text, DURATIONS).map((match) => {
+    const span = getSpan(match);
+    return {
+      ...span,
+      text: match[0],
+      minutes: sumMinutes(match[0]),
+      textBefore: text.slice(0, span.index),
+      textAfter: text.slice(span.endIndex),
+    };
+  });
+}
+
+/** Parses the duration at the start of `text`. */
 export function parseDurationMinutes(text: string): number | null {
-  const match = LEADING_DURATION.exec(text);
-  return match && sumMinutes(match[0]);
+  return findDurations(text).find(({ index }) => index === 0)?.minutes ?? null;
 }
 
 /** Finds "in half an hour", "in 2 weeks" and "3 days from now". */
 export function findTimeOffsets(text: string, context: DateContext): DateToken[] {
   const { referenceDate, referenceTime, timeZone } = context;
-  return findMatches(text, TIME_OFFSET).flatMap((match): DateToken[] => {
-    const span = getSpan(match);
-    const minutes = sumMinutes(match[0]);
-    if (minutes === 0 || minutes > MAX_OFFSET_MINUTES) return [];
-    if (minutes % MINUTES_PER_DAY === 0 && !/hour|hr/i.test(match[0])) {
+  return findDurations(text).flatMap((duration): DateToken[] => {
+    const { minutes } = duration;
+    const prefix = OFFSET_PREFIX.exec(duration.textBefore)?.[0] ?? '';
+    const suffix = OFFSET_SUFFIX.exec(duration.textAfter)?.[0] ?? '';
+    if (prefix + suffix === '' || minutes === 0 || minutes > MAX_OFFSET_MINUTES) return [];
+    const span = {
+      index: duration.index - prefix.length,
+      endIndex: duration.endIndex + suffix.length,
+    };
+    if (minutes % MINUTES_PER_DAY === 0 && !/hour|hr/i.test(duration.text)) {
       return [createDayToken(span, 'relative', addDays(referenceDate, minutes / MINUTES_PER_DAY))];
     }
     const timestamp = getStartTimestamp({ date: referenceDate, time: referenceTime, timeZone });
