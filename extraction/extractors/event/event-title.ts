@@ -7,9 +7,10 @@ import type { PrintedTitle } from '@/extraction/extractors/event/printed-titles'
 import { findContactName } from '@/extraction/layout/chat';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { hasHeadingSize } from '@/extraction/layout/title';
-import { ACTIVITY, ANY_ACTIVITY } from '@/extraction/lexicon/conversation-words';
-import { ACTIVITY_QUALIFIER } from '@/extraction/lexicon/event-words';
-import { tokenizeText } from '@/extraction/lexicon/lexicon';
+import { ANY_ACTIVITY } from '@/extraction/lexicon/conversation-words';
+import { ACTIVITIES, ACTIVITY_QUALIFIER } from '@/extraction/lexicon/event-words';
+import { createLexicon, findTerms, tokenizeText } from '@/extraction/lexicon/lexicon';
+import { getTextAfter, getTextBefore, getTextBetween } from '@/extraction/parsers/dates/date-token';
 import { repairName } from '@/extraction/parsers/digit-repair';
 import { rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
 import type { FieldCandidate } from '@/extraction/ranking/review-hints';
@@ -22,9 +23,10 @@ const MEALS_BY_START_TIME = [
 ];
 const FULL_WORDS: Record<string, string> = { bbq: 'BBQ', appt: 'appointment', bday: 'birthday' };
 
+const ACTIVITY_WORDS = createLexicon({ activity: ACTIVITIES });
 const POSSESSIVE =
   /\b(?!(?:let|it|that|what|how|t?here|who|time)'s)[a-z]+'s(?: \d\d?(?:st|nd|rd|th))?/;
-const ACTIVITY_PHRASE = composePattern`(?:(?:${POSSESSIVE}|${ACTIVITY_QUALIFIER}) )?${ACTIVITY}(?: ${ACTIVITY}| night\b)?(?! of \d)`;
+const QUALIFIER_BEFORE = composePattern`(?:${POSSESSIVE}|${ACTIVITY_QUALIFIER}) $`;
 
 const TITLE_DECISION = {
   name: 'event/title',
@@ -85,6 +87,19 @@ interface TitleParts {
   start: DateValue | null;
 }
 
+/** Returns the first activity with the words that qualify it: "Sam's birthday dinner". */
+function findActivityPhrase(text: string): string | null {
+  // "Party of 4" is a head count.
+  const [first, second] = findTerms(ACTIVITY_WORDS, tokenizeText(text)).filter(
+    (term) => !/^ of \d/i.test(getTextAfter(text, term)),
+  );
+  if (first === undefined) return null;
+  const last = second && getTextBetween(text, first, second) === ' ' ? second : first;
+  const [qualifier = ''] = QUALIFIER_BEFORE.exec(getTextBefore(text, first)) ?? [];
+  const [suffix = ''] = /^ night\b/i.exec(getTextAfter(text, last)) ?? [];
+  return qualifier + text.slice(first.index, last.endIndex) + suffix;
+}
+
 function findActivity(document: ScreenDocument, { plan, start, venue }: TitleParts): string | null {
   const text = removeOtherCommitments(
     [plan.day?.paragraph.text, plan.time?.paragraph.text, document.text]
@@ -94,7 +109,7 @@ function findActivity(document: ScreenDocument, { plan, start, venue }: TitlePar
   const words = findEventWords(...document.paragraphs);
   const meal = MEALS_BY_START_TIME.find(({ from }) => (start?.time ?? '') >= from)?.name;
   return (
-    ACTIVITY_PHRASE.exec(text)?.[0] ??
+    findActivityPhrase(text) ??
     (words.has('tableBooking') ? meal : null) ??
     (words.has('casualActivity') ? ANY_ACTIVITY.exec(text)?.[0] : null) ??
     null
