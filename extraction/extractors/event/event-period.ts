@@ -14,12 +14,14 @@ import { isInNextWeek } from '@/extraction/extractors/event/unread-text';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { ANY_ACTIVITY } from '@/extraction/lexicon/conversation-words';
 import { addHalfDay, MINUTES_PER_DAY } from '@/extraction/parsers/dates/clock-time';
-import { DURATION, parseDurationMinutes } from '@/extraction/parsers/dates/duration';
+import { findDurations, parseDurationMinutes } from '@/extraction/parsers/dates/duration';
 
-const DURATION_AFTER = composePattern`^ (?:and )?(?:it )?(?:will )?(?:last(?:s|ing)?(?: for)?|(?:runs? )?for) (?<duration>${DURATION})`;
+/** Stands between a date and its duration. */
+const DURATION_PREFIX =
+  /^ (?:and )?(?:it )?(?:will )?(?:last(?:s|ing)?(?: for)?|(?:runs? )?for) $/i;
 const DURATION_SUBJECT = composePattern`slot|block|break|chat|demo|review|${ANY_ACTIVITY}(?: with \w+)?`;
 /** "two hours from" and "a 30-minute call on". */
-const DURATION_BEFORE = composePattern`(?<duration>${DURATION}) (?:from|starting|${DURATION_SUBJECT})(?: at| on)? $`;
+const DURATION_SUFFIX = composePattern`^ (?:from|starting|${DURATION_SUBJECT})(?: at| on)? $`;
 
 export function addMinutes(value: DateValue, minutes: number): DateValue {
   if (minutes === 0 || value.time === null) return value;
@@ -27,15 +29,17 @@ export function addMinutes(value: DateValue, minutes: number): DateValue {
 }
 
 function findDurationMinutes({ day, time }: EventPlan, document: ScreenDocument): number | null {
-  const phrases = [time, day].flatMap((mention) => {
-    const match =
-      mention &&
-      (DURATION_AFTER.exec(mention.textAfter) ?? DURATION_BEFORE.exec(mention.textBefore));
-    return match?.groups?.duration ?? [];
-  });
-  const minutes = parseDurationMinutes(
-    phrases[0] ?? findLabelledTexts(document, 'duration').at(0)?.text ?? '',
-  );
+  const durations = [time, day].flatMap((mention) => [
+    ...findDurations(mention?.textAfter ?? '').filter(({ textBefore }) =>
+      DURATION_PREFIX.test(textBefore),
+    ),
+    ...findDurations(mention?.textBefore ?? '').filter(({ textAfter }) =>
+      DURATION_SUFFIX.test(textAfter),
+    ),
+  ]);
+  const minutes =
+    durations.at(0)?.minutes ??
+    parseDurationMinutes(findLabelledTexts(document, 'duration').at(0)?.text ?? '');
   // "For 6 weeks" is the length of a course, not of one session.
   return minutes !== null && minutes < MINUTES_PER_DAY ? minutes : null;
 }

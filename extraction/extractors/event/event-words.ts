@@ -6,7 +6,7 @@ import { findCategories, type Token } from '@/extraction/lexicon/lexicon';
 export type EventWord = (typeof EVENT_WORDS.categories)[number];
 
 const OTHER_COMMITMENT = createGlobalPattern(
-  composePattern`${COMMITMENT_CUE} ${ANY_ACTIVITY}|\b\w+(?= (?:un)?till? \d)`,
+  composePattern`(?<=${COMMITMENT_CUE} )${ANY_ACTIVITY}|\b\w+(?= (?:un)?till? \d)`,
 );
 
 /** Removes the activities that a plan must fit around: "I have yoga until 6", "after lunch". */

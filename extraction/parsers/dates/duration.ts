@@ -35,8 +35,7 @@ const PART = composePattern`${AMOUNT}${HALF}?[ -]?${UNIT}${HALF}?`;
 const NAMED_PART = createGlobalPattern(
   composePattern`(?<amount>${AMOUNT})${HALF}?[ -]?(?<unit>${UNIT})${HALF}?`,
 );
-export const DURATION = composePattern`\b${PART}(?:,? ?(?:and )?${PART})*`;
-const DURATIONS = createGlobalPattern(DURATION);
+const DURATION = createGlobalPattern(composePattern`\b${PART}(?:,? ?(?:and )?${PART})*`);
 const OFFSET_PREFIX = /\b(?:with)?in (?:about |around )?$/i;
 const OFFSET_SUFFIX = /^ (?:later|from now)\b/i;
 
@@ -58,7 +57,7 @@ function sumMinutes(text: string): number {
 
 /** Finds "2 hours", "90 mins" and "1h 30m". */
 export function findDurations(text: string): DurationPhrase[] {
-  return findMatches(text, DURATIONS).map((match) => {
+  return findMatches(text, DURATION).map((match) => {
     const span = getSpan(match);
     return {
       ...span,
