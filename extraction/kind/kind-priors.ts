@@ -8,6 +8,7 @@ export const PRIORS_BY_KIND = {
     isLockScreen: 5,
     isCalendarGrid: 3,
     isFareList: 4,
+    hasSearchButton: 3,
     isCancelled: 10,
     isTripCancelled: 8,
     hasNoAgreedPlan: 3,
