@@ -15,7 +15,9 @@ const MIN_POPULATION_SHARE = { nearby: 0.03, elsewhere: 0.2 };
 /** A state or country has one zone when this share of its city population lives in it. */
 const MIN_ZONE_SHARE = { region: 0.5, country: 0.85 };
 
-const COMPONENT_SEPARATOR = /[,;:\n()·•|]| - | in (?!\d)|\b\d\S*/i;
+const COMPONENT_SEPARATOR = /[,;:\n()·•|]| - | in (?!\d)|\b\d{4} [a-z]{2}(?= )|\b\d\S*/i;
+/** A five-digit postcode. In North America it would follow a state, so here it means a city abroad. */
+const UNQUALIFIED_POSTCODE = /[ ,]\d{3} ?\d{2}\b/;
 /** Only after a comma is "AT" or "AM" the code of a country. */
 const ABBREVIATION = /, ?([a-z]{2,3})(?= ?(?:[,()\n-]|$)| \d{4})/g;
 /** Each group is the abbreviation of a state or province. */
@@ -138,7 +140,9 @@ export function findCityInText(text: string, nearbyTimeZone?: string): City | nu
       ? components.flatMap(findNames).map(({ cities }) => cities.filter(isInArea))
       : components.map(listUnqualifiedCities);
   // An address names its city after its building and district.
-  return selectCity(candidates.filter(({ length }) => length > 0).at(-1) ?? [], nearbyTimeZone);
+  const cities = candidates.filter(({ length }) => length > 0).at(-1) ?? [];
+  const isAbroad = areaCodes.length === 0 && UNQUALIFIED_POSTCODE.test(text);
+  return (isAbroad ? selectCity(cities) : null) ?? selectCity(cities, nearbyTimeZone);
 }
 
 /**

@@ -1,6 +1,5 @@
 import { createFields } from '@/domain/leaves/leaf-fields';
 import { composePattern } from '@/domain/pattern';
-import { findTimeZoneInText } from '@/domain/time/city-search';
 import { createDateValue } from '@/domain/time/date-value';
 import { splitWords } from '@/domain/words';
 import { findNames } from '@/extraction/entities/names';
@@ -17,6 +16,7 @@ import { resolveEventSchedule } from '@/extraction/extractors/event/event-schedu
 import { estimateTitle, rankTitles } from '@/extraction/extractors/event/event-title';
 import { findEventWords } from '@/extraction/extractors/event/event-words';
 import { findGarbledDates } from '@/extraction/extractors/event/garbled-dates';
+import { findLocalTimeZone } from '@/extraction/extractors/event/local-time-zone';
 import { findPagePlan } from '@/extraction/extractors/event/page-plan';
 import { listPrintedTitles } from '@/extraction/extractors/event/printed-titles';
 import { rankAddresses, rankVenues } from '@/extraction/extractors/event/venue';
@@ -114,7 +114,7 @@ function createDraft(
   ];
   const localPlan = {
     ...plan,
-    localTimeZone: findTimeZoneInText(address ?? venue ?? '', document.input.timeZone),
+    localTimeZone: findLocalTimeZone(document, venue, address),
   };
   const schedule = resolveEventSchedule(document, mentions, localPlan);
   const weeklyFields = findWeeklyFields(document, mentions, localPlan);

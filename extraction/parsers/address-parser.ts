@@ -39,7 +39,10 @@ const CANADIAN_POSTCODE = /\b[a-z]\d[a-z] \d[a-z]\d/;
 /** A state or city in full, then an Indian PIN or a ZIP code. */
 const REGION_AND_POSTCODE =
   /(?:, ?|^)(?!order|code|otp|ref|call|phone)[a-z][a-z ]{2,25}[,-]? ?(?:[1-8]\d{2} ?\d{3}|\d{5}(?! \d))/;
-const POSTCODE = composePattern`(?:${US_POSTCODE}|${UK_POSTCODE}|${AUSTRALIAN_POSTCODE}|${CANADIAN_POSTCODE}|${REGION_AND_POSTCODE})\b`;
+/** The town in "Rue de Rivoli, 75001 Paris". */
+const TOWN_AFTER_POSTCODE = /(?<=[a-zà-ÿ]{3}, \d{5})(?: [a-zà-ÿ-]{3,20}){1,2}(?=,|$)/;
+const POSTCODE_FORMAT = composePattern`${US_POSTCODE}|${UK_POSTCODE}|${AUSTRALIAN_POSTCODE}|${CANADIAN_POSTCODE}|${REGION_AND_POSTCODE}`;
+const POSTCODE = composePattern`${POSTCODE_FORMAT}\b${TOWN_AFTER_POSTCODE}?`;
 /** A last line without one of the postcodes above: "Austin, TX", "60622" or "75011 Paris". */
 const LOCALITY_LINE = composePattern`^(?:[a-z .]{3,30}, (?:${US_STATE}|${AUSTRALIAN_STATE})|\d{4,6}(?: ${NAME_WORD}){0,2})$`;
 
