@@ -44,7 +44,7 @@ function validateDraft(draft: Draft): Draft {
   return draftSchema.parse(draft);
 }
 
-/** The alternatives of a doubtful field come before the extractor's other suggestions. */
+/** The alternatives of an uncertain field come before the extractor's other suggestions. */
 function mergeSuggestions({ uncertainFields, suggestions }: ExtractedDraft): Draft['suggestions'] {
   const valuesByName = { ...suggestions };
   for (const { fieldName, alternatives } of uncertainFields) {

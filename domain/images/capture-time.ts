@@ -27,7 +27,7 @@ function createCaptureTime(
   if (!dateValueSchema.safeParse(value).success) return null;
   const capturedAt = getStartTimestamp(value) + Number(seconds) * SECOND_MS;
   if (capturedAt > now + DAY_MS) return null;
-  // "Tomorrow" has two readings when the day in the device's zone is not the day of the capture.
+  // "Tomorrow" has two interpretations when the day in the device's zone is not the day of the capture.
   const isOtherDay = createDateValue(capturedAt, timeZone).date !== value.date;
   return { capturedAt, isCaptureTimeEstimated: value.time === null || isOtherDay };
 }

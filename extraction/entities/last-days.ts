@@ -65,8 +65,8 @@ function readPrintedDay(document: ScreenDocument, entity: DateEntity): LastDay {
   const { dateContext, input } = document;
   const timePhrase = findTimePhrase(document, entity);
   // The date parser reads "Monday at midnight" as the start of Tuesday, or else of Monday.
-  const readings = [entity.date ?? [], entity.alternativeDates].flat();
-  const [date, ...otherDates] = entity.time === '00:00' ? readings.sort().slice(0, 1) : readings;
+  const dates = [entity.date ?? [], entity.alternativeDates].flat();
+  const [date, ...otherDates] = entity.time === '00:00' ? dates.sort().slice(0, 1) : dates;
   const value = {
     date: entity.endDate ?? date ?? dateContext.referenceDate,
     time: getLastTime(timePhrase),
@@ -83,7 +83,7 @@ function readPrintedDay(document: ScreenDocument, entity: DateEntity): LastDay {
     sourceText: entity.text,
     alternatives: otherDates.map((otherDate) => ({ ...value, date: otherDate })),
     isRelative,
-    isDoubtful: isRelative && input.isCaptureTimeEstimated,
+    isLowConfidence: isRelative && input.isCaptureTimeEstimated,
     features: {
       isPast: value.date < dateContext.referenceDate,
       isTimeAlone: entity.date === null,
@@ -119,7 +119,7 @@ function readCountedDay({ dates, dateContext }: ScreenDocument, entity: Entity):
     entity,
     sourceText: text,
     alternatives,
-    isDoubtful: namedStart === undefined && !(hasStart && startDates.length === 1),
+    isLowConfidence: namedStart === undefined && !(hasStart && startDates.length === 1),
     features: {
       isCounted: true,
       isCountdown: /^net|left|remaining/i.test(text),

@@ -38,6 +38,8 @@ import { createReviewHints, type FieldCandidate } from '@/extraction/ranking/rev
 
 const MAX_COMPARED_VALUE_COUNT = 12;
 const MIN_SUGGESTED_PROBABILITY = 0.001;
+/** A single word in lower case is rarely a name. */
+const MIN_LOWER_CASE_WORD_PROBABILITY = 0.1;
 const MAX_SIMILAR_LENGTH_RATIO = 1.4;
 const INTERFACE_FEATURES = [
   'controlShare',
@@ -77,13 +79,17 @@ function isTicket({ input, paragraphs }: ScreenDocument): boolean {
   return words.has('seating') && (input.barcodes.length > 0 || words.has('scanning'));
 }
 
+function getMinProbability(suggestion: string): number {
+  return /^[a-z]+$/.test(suggestion) ? MIN_LOWER_CASE_WORD_PROBABILITY : MIN_SUGGESTED_PROBABILITY;
+}
+
 /** Replaces each suggestion that is interface text, or that repeats most of a more probable value. */
 function filterSuggestions(
   ranking: Ranking<FieldCandidate<string>>,
 ): Ranking<FieldCandidate<string>> {
   const values = ranking.candidates
     .filter(({ features }) => !INTERFACE_FEATURES.some((name) => Number(features[name]) === 1))
-    .filter(({ probability }) => probability > MIN_SUGGESTED_PROBABILITY)
+    .filter(({ value, probability }) => probability > getMinProbability(value ?? ''))
     .flatMap(({ value }) => value ?? [])
     .slice(0, MAX_COMPARED_VALUE_COUNT);
   const keys = values.map((value) => splitWords(value).join(''));

@@ -1,4 +1,4 @@
-import { createLexicon, createPhrasePattern } from '@/extraction/lexicon/lexicon';
+import { createLexicon } from '@/extraction/lexicon/lexicon';
 
 const PLACE_TYPES = `restaurant, ristorante, restaurante, cafe, caffe, coffee, espresso, bar, pub, bistro,
   brasserie, trattoria, osteria, pizzeria, taqueria, diner, deli, bakery, creamery, brewery, winery, grill,
@@ -12,8 +12,6 @@ const DESCRIPTIONS = `italian, french, mexican, chinese, japanese, korean, thai,
 const MENU_SECTIONS = `starter(s), appetisers, appetizers, small/large plates, mains, main course(s), entrees,
   sides, dessert(s), puddings, drinks, beverages, cocktails, antipasti, primi, secondi, dolci, salads, soups,
   sandwiches, curries, snacks, specials, dinner/lunch/brunch/breakfast/our/food/view menu`;
-
-export const PLACE_CATEGORY = createPhrasePattern(`${PLACE_TYPES}, ${DESCRIPTIONS}`);
 
 export const PLACE_TITLE_WORDS = createLexicon({
   name: PLACE_TYPES,

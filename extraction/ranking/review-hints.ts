@@ -16,9 +16,9 @@ export interface FieldCandidate<
   value: Value | null;
   /** The recognised phrase that the value came from. */
   sourceText?: string;
-  /** True for a value that needs "Check this" even when it has no rival. */
-  isDoubtful?: boolean;
-  /** Other readings of `sourceText`, which also make the value doubtful. */
+  /** True for a value that needs "Check this" even when it is the only candidate. */
+  isLowConfidence?: boolean;
+  /** Other interpretations of `sourceText`, which also make the value uncertain. */
   alternatives?: Value[];
 }
 
@@ -40,8 +40,8 @@ function listUncertainFields(
   ranking: Ranking<FieldCandidate>,
 ): UncertainField[] {
   const { best, isUncertain, suggestions } = ranking;
-  const isDoubtful = isUncertain || best?.isDoubtful || Boolean(best?.alternatives?.length);
-  if (best === null || fieldName === 'title' || !isDoubtful) return [];
+  const needsReview = isUncertain || best?.isLowConfidence || Boolean(best?.alternatives?.length);
+  if (best === null || fieldName === 'title' || !needsReview) return [];
   const alternatives = [...(best.alternatives ?? []), ...suggestions.slice(0, Number(isUncertain))];
   return [createUncertainField(fieldName, best.sourceText ?? null, alternatives)];
 }

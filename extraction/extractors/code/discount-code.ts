@@ -78,7 +78,7 @@ function createCandidate(
     isUpperCase: !/[a-z]/.test(text) && /[a-z]/.test(document.text),
   };
   const alternatives = value === text ? [] : [text];
-  return { value, sourceText: text, isDoubtful: isTruncated, alternatives, features };
+  return { value, sourceText: text, isLowConfidence: isTruncated, alternatives, features };
 }
 
 /** `offer` is the text of the discount, such as "20% off". */

@@ -92,7 +92,11 @@ function isLikelyWrong(
   );
 }
 
-function isStartDoubtful(document: ScreenDocument, plan: EventPlan, start: DateValue): boolean {
+function isLowConfidenceStart(
+  document: ScreenDocument,
+  plan: EventPlan,
+  start: DateValue,
+): boolean {
   if (plan.day?.isGarbled || plan.time?.isGarbled) return true;
   // The words that qualify a day, such as "next", are read only in English.
   const isContextUnknown =
@@ -104,7 +108,7 @@ function isStartDoubtful(document: ScreenDocument, plan: EventPlan, start: DateV
   );
 }
 
-/** Returns a plan's start and end, their other readings, and any doubt about the start. */
+/** Returns a plan's start and end, with their suggestions and uncertain fields. */
 export function resolveEventSchedule(
   document: ScreenDocument,
   mentions: DateMention[],
@@ -138,10 +142,10 @@ export function resolveEventSchedule(
     end && date !== start.date ? shiftDate(end, countDaysBetween(start.date, date)) : [],
   );
   const sourceText = [...new Set([day?.text, time?.text])].filter(Boolean).join(' … ');
-  const isDoubtful = isStartDoubtful(document, plan, start);
-  const isUncertain = isDoubtful || alternatives.length > 0;
+  const isLowConfidence = isLowConfidenceStart(document, plan, start);
+  const isUncertain = isLowConfidence || alternatives.length > 0;
   const isEndUncertain =
-    otherEnds.length > 0 || (isDoubtful && end !== null && plan.source === 'page');
+    otherEnds.length > 0 || (isLowConfidence && end !== null && plan.source === 'page');
   return {
     start,
     end,

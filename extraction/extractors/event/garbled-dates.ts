@@ -59,7 +59,7 @@ function repairMonth(word: string, text: string): string {
   return names.find((name) => isMisspelling(word.toLowerCase(), name)) ?? word;
 }
 
-/** Reads each doubtful character as part of a date or a time, which would corrupt text in general. */
+/** Reads each ambiguous character as part of a date or a time, which would corrupt text in general. */
 function repairDateText(text: string): string {
   const spelledText = text
     .replace(LETTER_SPACED_TEXT, (spacedText) => spacedText.replaceAll(' ', ''))

@@ -144,7 +144,7 @@ export function rankDeadlines(document: ScreenDocument): Ranking<DeadlineCandida
     const outcomesAbove = outcomes.slice(0, 1 + document.paragraphs.indexOf(day.entity.paragraph));
     return createCandidate(
       document,
-      { ...day, isDoubtful: day.isDoubtful || mayBeSettled },
+      { ...day, isLowConfidence: day.isLowConfidence || mayBeSettled },
       {
         isOverdue: statuses.includes('overdue'),
         hasOutcome: outcomesAbove.flat().some((words) => words.has('subject')),

@@ -52,7 +52,7 @@ export function rankCarriers(
   }));
   if (number?.carrier) candidates.push({ value: number.carrier, features: { ownsFormat: true } });
   for (const value of listPossibleCarriers(number?.value ?? '')) {
-    candidates.push({ value, isDoubtful: true, features: { passesCheckDigit: true } });
+    candidates.push({ value, isLowConfidence: true, features: { passesCheckDigit: true } });
   }
   for (const { text } of findLabelledTexts(document, 'carrier')) {
     candidates.push(...readLeadingName(text, { hasCarrierLabel: true }));

@@ -84,7 +84,7 @@ export function readDelivery(document: ScreenDocument): {
   const status = isAwaited ? 'inTransit' : statedStatus;
   if (status !== 'inTransit') {
     const value = { date, time: null, timeZone };
-    candidates.push({ value, isDoubtful: true, features: { isImpliedToday: true } });
+    candidates.push({ value, isLowConfidence: true, features: { isImpliedToday: true } });
   }
   const ranking = rankField(document, DECISION, candidates);
   const isDelivered = status === 'delivered' || Boolean(ranking.best?.features.isDayDelivered);

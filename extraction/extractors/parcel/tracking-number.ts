@@ -67,7 +67,7 @@ function parseCandidate(text: string, carriers: CarrierName[]): TrackingCandidat
     value,
     carrier: match?.carrier,
     sourceText: text,
-    isDoubtful: match ? !match.isValid : FULLY_LISTED_CARRIERS.includes(carriers[0]),
+    isLowConfidence: match ? !match.isValid : FULLY_LISTED_CARRIERS.includes(carriers[0]),
     features: {
       hasValidFormat: match?.isValid,
       isShort: value.replaceAll('-', '').length < MIN_USUAL_LENGTH,
@@ -96,7 +96,7 @@ function listPrintedNumbers(
       includesNeighbor: candidate.carrier === undefined && NEIGHBOR.test(text),
     };
     const isGuess = !features.hasValidFormat && !features.hasTrackingLabel;
-    return { ...candidate, features, isDoubtful: candidate.isDoubtful || isGuess };
+    return { ...candidate, features, isLowConfidence: candidate.isLowConfidence || isGuess };
   });
 }
 

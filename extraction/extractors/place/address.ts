@@ -39,7 +39,7 @@ export function rankAddresses(document: ScreenDocument): Ranking<AddressCandidat
     .map((line) => ({
       value: line.text.replace(/^address: ?/i, ''),
       line,
-      isDoubtful: true,
+      isLowConfidence: true,
       features: {
         hasStreet: STREET.test(line.text),
       },

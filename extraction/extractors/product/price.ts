@@ -138,7 +138,7 @@ export function rankPrices(document: ScreenDocument): Ranking<PriceCandidate> {
     value: amount.money,
     sourceText: amount.line.text,
     alternatives: amount.alternatives,
-    isDoubtful:
+    isLowConfidence:
       !prices.includes(amount) || amount.isUnmarked || Boolean(amount.features.isLabelledFormer),
     features: {
       ...amount.features,
@@ -154,8 +154,8 @@ export function rankPrices(document: ScreenDocument): Ranking<PriceCandidate> {
   const ranking = rankField(document, DECISION, candidates);
   // Only its position tells the price of one variant from that of another.
   const rivals = ranking.candidates.filter(
-    ({ isDoubtful, features }) =>
-      !isDoubtful &&
+    ({ isLowConfidence, features }) =>
+      !isLowConfidence &&
       features.sizeOfLargest > MIN_RIVAL_SIZE &&
       !features.isHigherOfPair &&
       !features.isAfterRecommendations,

@@ -2,7 +2,7 @@ import { composePattern } from '@/domain/pattern';
 import { createPhrasePattern } from '@/extraction/lexicon/lexicon';
 import * as words from '@/extraction/lexicon/recipe-words';
 
-/** Recognition reads a bullet or a checkbox as any symbol, or as "o" or "e" before a quantity. */
+/** Recognition reads a bullet or a checkbox as some symbol, or as "o" or "e" before a quantity. */
 export const BULLET = /^(?:\[ ?\] ?|[^\w\s("'$£€#★☆¼-¾⅐-⅞À-ɏ]{1,3} ?|[oe0] (?=[\d¼-¾⅐-⅞]))/iu;
 export const QUANTITY = /^(?:[\d¼-¾⅐-⅞]|(?:an?|l|one|two|three|four|half|pinch|handful|dash) )/i;
 

@@ -18,7 +18,7 @@ import type { LegOutline } from '@/extraction/extractors/trip/leg-outlines';
 import { listEnds } from '@/extraction/extractors/trip/leg-times';
 import { getRowOffset } from '@/extraction/extractors/trip/position';
 import {
-  addOtherReadings,
+  addAlternativeDates,
   isSameValue,
   type ScheduleEntity,
 } from '@/extraction/extractors/trip/schedule-entities';
@@ -57,7 +57,7 @@ function chooseDay(document: TripDocument, source: ScheduleSource): Choice {
   const { barcodeDate, previousEnd, boarding, hasGate, originTimeZone } = source;
   if (barcodeDate) return createChoice(barcodeDate);
   const printedDay = choosePart(source.day, ({ day }) => day?.value);
-  if (printedDay.value !== null) return addOtherReadings(document, printedDay);
+  if (printedDay.value !== null) return addAlternativeDates(document, printedDay);
   const time = listEnds(source.times.selected).at(0) ?? boarding;
   const earliest = previousEnd
     ? getStartTimestamp(previousEnd)

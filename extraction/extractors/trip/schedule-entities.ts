@@ -197,8 +197,8 @@ export function isSameValue(day: ScheduleEntity, time: ScheduleEntity): boolean 
   return day.phrase === time.phrase && day.isRangeEnd === time.isRangeEnd;
 }
 
-/** Marks a printed day that has two readings, that is past, or that depends on an estimated capture time. */
-export function addOtherReadings(
+/** Marks a printed day that has two interpretations, that is past, or that depends on an estimated capture time. */
+export function addAlternativeDates(
   { days, input, dateContext }: ScreenDocument & Schedule,
   day: Choice,
 ): Choice {

@@ -20,7 +20,7 @@ import {
   measureDistance,
 } from '@/extraction/extractors/trip/position';
 import {
-  addOtherReadings,
+  addAlternativeDates,
   isSameValue,
   type ScheduleEntity,
   type ScheduleRole,
@@ -171,7 +171,7 @@ export function chooseStayDates(
     if (firstDay && (nightCount || isHourlyHire))
       date.value ??= addDays(firstDay.value, nightCount);
     return combineDayAndTime(
-      addOtherReadings(document, date),
+      addAlternativeDates(document, date),
       chooseTime(document, end, day),
       timeZones[end],
     );

@@ -138,9 +138,9 @@ export function readHour(number: NumberToken, context: NumberContext): TimeToken
   const { numberText, previous, next, textBefore } = context;
   const followsDay = previous?.token.type === 'day' && /^ at $/i.test(previous.gap);
   const precedesDay = number.minute !== null && isNextToDay(next) && /\bat $/i.test(textBefore);
-  const isUnmistakable = followsDay || precedesDay || CLOCK_NOTATION.test(numberText);
+  const hasTimeSyntax = followsDay || precedesDay || CLOCK_NOTATION.test(numberText);
   // "around 1200" and "from 18" are more often a price and an age.
-  const isPlausible = isUnmistakable
+  const isPlausible = hasTimeSyntax
     ? number.value <= 23
     : number.value <= 12 && number.minute !== 0;
   if (number.value === 0 || !isPlausible || !isHour(context)) return null;

@@ -29,7 +29,7 @@ export function createDateInMonth(date: string, monthOffset: number, day: number
   return createDate(Math.floor(monthIndex / 12), (monthIndex % 12) + 1, day);
 }
 
-/** Returns the readings of a date without a year, most plausible first. */
+/** Returns the interpretations of a date without a year, most plausible first. */
 export function listYearCandidates(month: number, day: number, referenceDate: string): string[] {
   const earliestDate = addDays(referenceDate, -MAX_PAST_DAYS);
   const dates = [-1, 0, 1]

@@ -5,9 +5,9 @@ export interface DayToken extends TextSpan {
   form: DateForm;
   date: string;
   hasYear: boolean;
-  /** Readings that are about as plausible as `date`. */
+  /** Interpretations that are about as plausible as `date`. */
   alternativeDates: string[];
-  /** Readings that only a printed weekday can select, most plausible first. */
+  /** Interpretations that only a printed weekday can select, most plausible first. */
   fallbackDates: string[];
   /** The days after the first in a range within one month: 2 for "23-25 July". */
   extraDayCount: number;

@@ -85,7 +85,7 @@ function createDayMatch(
       };
 }
 
-/** Chooses between the two readings of "2 March 14": by a printed ordinal or year, then by the locale. */
+/** Chooses between the two interpretations of "2 March 14": by a printed ordinal or year, then by the locale. */
 function selectDayMatch(dayFirst: DayMatch, monthFirst: DayMatch, locale: string): DayMatch {
   if (dayFirst.isOrdinal !== monthFirst.isOrdinal)
     return dayFirst.isOrdinal ? dayFirst : monthFirst;

@@ -20,7 +20,7 @@ import { parseWeekday } from '@/extraction/parsers/dates/weekday';
 const YEAR_FIRST_DATE = /\b(?<year>20\d\d)[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)(?:T(?=\d)|\b)/gi;
 const YEAR_LAST_DATE =
   /\b(?<!\d[./:])(?<first>\d\d?)(?<separator>[-/._|·•]| [/.|·•] )(?<second>\d\d?)\k<separator>(?<year>(?:19|20)?\d\d)\b(?![./:]\d)/g;
-/** With a full year, uneven spaces and separators leave no doubt: "28. 11.2027". */
+/** With a full year, uneven spaces and separators are unambiguous: "28. 11.2027". */
 const SPACED_DATE =
   /\b(?<!\d[./:])(?<first>\d\d?) ?[./] ?(?<second>\d\d?)[ ./,-]{1,3}(?<year>20[1-3]\d)\b/g;
 const YEARLESS_DATE =

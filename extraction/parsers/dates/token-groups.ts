@@ -35,11 +35,11 @@ function applyWeekday(day: DayToken, namedDay: DayToken): DayToken {
   );
   if (date !== undefined) {
     // A weekday that selects another year can be a misprint, or stand beside a misread day.
-    const isDoubtful = day.form === 'monthName' && date !== day.date;
+    const isAmbiguous = day.form === 'monthName' && date !== day.date;
     return {
       ...day,
       date,
-      alternativeDates: isDoubtful ? [day.date] : [],
+      alternativeDates: isAmbiguous ? [day.date] : [],
       isWeekdayConfirmed: true,
     };
   }

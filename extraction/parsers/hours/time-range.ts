@@ -25,18 +25,18 @@ const SEPARATOR = /[-~]{1,2}|to|through|thru|until|'?till?|bis|[aà]s?|alle|tot/
 /** The lookarounds exclude parts of a price range, a date and a phone number. */
 export const TIME_RANGE = composePattern`(?<![\d$£€₹#]|\d[-.:])(?!\d{3}-\d{4})(?<open>${TIME}) ?${SEPARATOR}\s?(?<close>${TIME})(?!\d|-\d)`;
 
-function listReadings({ minutes, notation }: ClockTime): number[] {
+function listCandidateMinutes({ minutes, notation }: ClockTime): number[] {
   const morning = minutes % NOON_MINUTES;
   return notation === 'ambiguous' ? [morning, morning + NOON_MINUTES] : [minutes];
 }
 
 /** An opening time without am or pm is read by how the closing time is written. */
-function listOpeningReadings(open: ClockTime, close: ClockTime): number[] {
+function listOpeningCandidates(open: ClockTime, close: ClockTime): number[] {
   if (open.notation !== 'ambiguous' || close.notation === '24Hour') return [open.minutes];
-  const readings = listReadings(open);
+  const candidates = listCandidateMinutes(open);
   return close.notation === 'meridiem'
-    ? readings
-    : readings.filter((minutes) => minutes >= EARLIEST_OPENING_MINUTES).slice(0, 1);
+    ? candidates
+    : candidates.filter((minutes) => minutes >= EARLIEST_OPENING_MINUTES).slice(0, 1);
 }
 
 /** Lower is more plausible: the shortest duration that reaches the minimum. */
@@ -48,9 +48,9 @@ function rankDuration([open, close]: number[]): number {
 export function parseTimeRange(openText: string, closeText: string): TimeRange | null {
   const [open, close] = [parseClockTime(openText), parseClockTime(closeText)];
   if (open === null || close === null) return null;
-  const [best] = listOpeningReadings(open, close)
+  const [best] = listOpeningCandidates(open, close)
     .flatMap((openMinutes) =>
-      listReadings(close).map((closeMinutes) => [openMinutes, closeMinutes]),
+      listCandidateMinutes(close).map((closeMinutes) => [openMinutes, closeMinutes]),
     )
     .sort((first, second) => rankDuration(first) - rankDuration(second));
   return { open: formatMinutes(best[0]), close: formatMinutes(best[1]) };

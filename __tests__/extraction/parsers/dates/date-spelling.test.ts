@@ -25,7 +25,7 @@ describe('parseDates', () => {
     expect(parseText(text, locale)).toMatchObject([{ date: '2027-05-10' }]);
   });
 
-  it('gives both readings of a weekday some weeks ahead', () => {
+  it('gives both interpretations of a weekday some weeks ahead', () => {
     expect(parseText('Tuesday in two weeks')).toMatchObject([
       { date: '2027-03-16', alternativeDates: ['2027-03-23'] },
     ]);

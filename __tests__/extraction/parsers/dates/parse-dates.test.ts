@@ -108,7 +108,7 @@ describe('relative dates', () => {
     expect(parseText(text)).toMatchObject([{ date, alternativeDates: [] }]);
   });
 
-  it('gives both readings of "next" for a weekday later in the same week', () => {
+  it('gives both interpretations of "next" for a weekday later in the same week', () => {
     expect(parseText('next Friday')).toMatchObject([
       { date: '2027-03-12', alternativeDates: ['2027-03-05'] },
     ]);

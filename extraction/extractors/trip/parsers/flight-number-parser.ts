@@ -34,10 +34,10 @@ export function formatFlightNumber(designator: string, digits: string): string {
 
 /** Most typefaces make "O" like "0", and "I" like "1" and "l", so the airline table decides. */
 function readDesignator(text: string): string {
-  const readings = [text, text.replace('0', 'O').replace(/^1|(?<=[A-Z])l/, 'I')].map((reading) =>
-    reading.toUpperCase(),
+  const spellings = [text, text.replace('0', 'O').replace(/^1|(?<=[A-Z])l/, 'I')].map((spelling) =>
+    spelling.toUpperCase(),
   );
-  return readings.find((reading) => AIRLINE_DESIGNATORS.has(reading)) ?? readings[0];
+  return spellings.find((spelling) => AIRLINE_DESIGNATORS.has(spelling)) ?? spellings[0];
 }
 
 function readMatch(match: RegExpExecArray): FlightNumberMatch[] {
