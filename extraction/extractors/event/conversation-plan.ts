@@ -14,6 +14,7 @@ import {
   PAST_TENSE,
   REPLY_OPENING,
 } from '@/extraction/lexicon/conversation-words';
+import { maskSpans } from '@/extraction/parsers/dates/token-mask';
 
 const MAX_REPLY_COUNT = 3;
 const MAX_SHORT_TEXT_PARAGRAPHS = 2;
@@ -26,6 +27,14 @@ const CHOICE = /^(?:\S+ ){1,3}please\W?$/i;
 const END_CLAUSE = /^ ?(?:and )?(?:it )?(?:ends|ending|finish(?:es|ing)|runs|goes)(?: \w+)? $/i;
 const CALLED_OFF = /(?: is| are|'s) off\b(?! \w)/i;
 const RECONFIRMATION = /\b(?:still|back) on\b(?!.{0,80}\?)/i;
+const RECURRENCE_WORD = /\b(?:every|[a-z]{3,6}days)\b/gi;
+
+/** True when the paragraph names a day, and has no other word beside its dates and times. */
+function isDateLine(paragraph: Paragraph, dates: ScreenDocument['dates']): boolean {
+  const ownDates = dates.filter((date) => date.paragraph === paragraph);
+  const otherText = maskSpans(paragraph.text, ownDates).replace(RECURRENCE_WORD, '');
+  return ownDates.some(({ date }) => date !== null) && !/\w{2}|\?/.test(otherText);
+}
 
 /** True for a chat, a transcript without bubbles, or a sentence or two on their own. */
 export function isConversation({
@@ -42,9 +51,8 @@ export function isConversation({
       messages.every(({ paragraph }) => paragraph.relativeHeight < MIN_DISPLAY_HEIGHT)
     );
   // A date on a line of its own belongs to a page, such as a title over a date.
-  const hasDateLine = dates.some((date) => date.date !== null && date.text === date.paragraph.text);
   if (paragraphs.length <= MAX_SHORT_TEXT_PARAGRAPHS)
-    return paragraphs.length === 1 || !hasDateLine;
+    return paragraphs.length === 1 || !paragraphs.some((item) => isDateLine(item, dates));
   const isUniform = paragraphs.every(({ relativeHeight }) => Math.abs(relativeHeight - 1) < 0.2);
   const hasDialogue =
     lines.some((line) => REPLY_START.test(line.text) || CHOICE.test(line.text)) ||
