@@ -1,6 +1,7 @@
 import { IS_ACTIVE_SQL } from '@/database/leaf-repository';
-import { hasRows } from '@/database/select-helpers';
+import { hasRows, selectRecords } from '@/database/select-helpers';
 import type { Screenshot } from '@/domain/images/screenshot';
+import { MINUTE_MS } from '@/domain/time/duration';
 import type { SqlConnection } from '@/services/sql-connection';
 
 /** An imported screenshot that has an asset in the photo library. */
@@ -12,6 +13,10 @@ export interface ImportedAsset extends Pick<
   /** One of its leaves: a sensitive one, if there is one. */
   leafId: string;
 }
+
+/** An editor saves a crop to the library within this time of its original. */
+const EDITED_COPY_WINDOW_MS = 10 * MINUTE_MS;
+const MAX_COPY_CANDIDATE_COUNT = 50;
 
 const LINKED_LEAVES_SQL =
   'leaf_screenshots JOIN leaves ON leaves.id = leaf_id WHERE screenshot_id = screenshots.id';
@@ -49,6 +54,30 @@ export function hasSensitiveScreenshotWithoutAsset(connection: SqlConnection): P
     `SELECT 1 FROM screenshots
      WHERE asset_id IS NULL AND EXISTS (SELECT 1 FROM ${LINKED_LEAVES_SQL} AND is_sensitive)`,
     [],
+  );
+}
+
+export async function countSensitiveLeaves(connection: SqlConnection): Promise<number> {
+  const sql = 'SELECT count(*) AS leafCount FROM leaves WHERE is_sensitive';
+  const [{ leafCount }] = await connection.selectRows<{ leafCount: number }>(sql);
+  return leafCount;
+}
+
+/**
+ * Returns the sensitive screenshots that can be a version of an asset from `capturedAt`, oldest
+ * first. A shared image can be a copy of any earlier asset.
+ */
+export function listSensitiveCopyCandidates(
+  connection: SqlConnection,
+  capturedAt: number,
+): Promise<Screenshot[]> {
+  return selectRecords<Screenshot>(
+    connection,
+    `SELECT data FROM screenshots
+     WHERE (captured_at BETWEEN ?1 - ?2 AND ?1 + ?2 OR (asset_id IS NULL AND +captured_at > ?1))
+       AND EXISTS (SELECT 1 FROM ${LINKED_LEAVES_SQL} AND is_sensitive)
+     ORDER BY +captured_at LIMIT ?3`,
+    [capturedAt, EDITED_COPY_WINDOW_MS, MAX_COPY_CANDIDATE_COUNT],
   );
 }
 

@@ -55,6 +55,8 @@ export interface ProcessState {
   importLock: { mutex: Mutex; reviewCount: number };
   /** Held by an export or restore, each of which deletes the files of earlier ones. */
   backupMutex: Mutex;
+  /** Held while `canPreviewAsset` decodes an image, which bounds the memory that a grid needs. */
+  previewMutex: Mutex;
   /** By asset id, the hash of each photo that photo cleanup has compared. */
   assetHashes: Map<string, string>;
   activeLeaves: ActiveLeaves;
@@ -79,6 +81,7 @@ export function createProcessState(): ProcessState {
     taskQueuesByName: new Map(),
     importLock: { mutex: new Mutex(), reviewCount: 0 },
     backupMutex: new Mutex(),
+    previewMutex: new Mutex(),
     assetHashes: new Map(),
     activeLeaves: UNREAD_ACTIVE_LEAVES,
     deletedLeaves: new Map(),

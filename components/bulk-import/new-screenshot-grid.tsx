@@ -1,3 +1,5 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { EyeClosedIcon } from '@solar-icons/react-native/bold/eye-closed';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,10 +21,11 @@ import { createDateValue } from '@/domain/time/date-value';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRequestImport } from '@/hooks/use-request-import';
 import { useServices } from '@/hooks/use-services';
+import { useTheme } from '@/hooks/use-theme';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 import { useWorkflow } from '@/hooks/use-workflow';
 import type { PhotoAsset } from '@/services/screenshot-query';
-import { useCanPreviewAssetQuery } from '@/store/api/bulk-import-api';
+import { useCanPreviewAssetQuery, useCountSensitiveLeavesQuery } from '@/store/api/bulk-import-api';
 import {
   dismissAssets,
   estimateImportBytes,
@@ -35,17 +38,23 @@ const TILE_ASPECT_RATIO = 0.66;
 
 function AssetTile({ asset, selection }: { asset: PhotoAsset; selection: Selection }): ReactNode {
   const { photoLibrary } = useServices();
-  const { currentData: canPreview } = useCanPreviewAssetQuery(asset.id);
+  const { colors } = useTheme();
+  const { data: sensitiveLeafCount } = useCountSensitiveLeavesQuery();
+  const { currentData: canPreview } = useCanPreviewAssetQuery(
+    sensitiveLeafCount === undefined ? skipToken : { ...asset, sensitiveLeafCount },
+  );
+  const isHidden = canPreview === false;
   const dateText = useTimeSelector((time) =>
     formatDateValue(createDateValue(asset.capturedAt, time.timeZone), time),
   );
   return (
     <SelectionTile
-      accessibilityLabel={`Screenshot, ${dateText}`}
+      accessibilityLabel={`${isHidden ? 'Private screenshot' : 'Screenshot'}, ${dateText}`}
       aspectRatio={TILE_ASPECT_RATIO}
       isSelected={selection.selectedIds.has(asset.id)}
       onPress={() => selection.toggleId(asset.id)}
     >
+      {isHidden && <EyeClosedIcon size={28} color={colors.textSecondary} />}
       {canPreview && (
         <Image
           source={{ uri: photoLibrary.getPreviewUri(asset.id) }}

@@ -4,20 +4,23 @@ import {
   type BulkProgress,
   type BulkResults,
 } from '@/database/bulk-import-repository';
+import { countSensitiveLeaves } from '@/database/photo-original-repository';
 import type { PhotoAsset } from '@/services/screenshot-query';
 import { createQueryFn } from '@/store/api/create-query-fn';
 import { databaseApi } from '@/store/api/database-api';
 import { deviceApi } from '@/store/api/device-api';
-import {
-  canPreviewAsset,
-  filterNewScreenshots,
-  listLibraryScreenshots,
-} from '@/workflows/import/new-screenshots';
+import { canPreviewAsset } from '@/workflows/import/asset-preview';
+import { filterNewScreenshots, listLibraryScreenshots } from '@/workflows/import/new-screenshots';
 
 interface LibrarySnapshot {
   /** Replaces `assets` in a cache key. */
   id: string;
   assets: PhotoAsset[];
+}
+
+interface PreviewRequest extends PhotoAsset {
+  /** Only part of the cache key, so that a new sensitive leaf repeats the check. */
+  sensitiveLeafCount: number;
 }
 
 // The library is listed apart from the database, so that a write does not list it again.
@@ -31,7 +34,9 @@ const libraryApi = deviceApi.injectEndpoints({
       structuralSharing: false,
       providesTags: ['Device'],
     }),
-    canPreviewAsset: build.query<boolean, string>({ queryFn: createQueryFn(canPreviewAsset) }),
+    canPreviewAsset: build.query<boolean, PreviewRequest>({
+      queryFn: createQueryFn(canPreviewAsset),
+    }),
   }),
 });
 
@@ -43,6 +48,10 @@ const bulkImportApi = databaseApi.injectEndpoints({
       ),
       serializeQueryArgs: ({ queryArgs }) => ({ id: queryArgs.id }),
       structuralSharing: false,
+      providesTags: ['Database'],
+    }),
+    countSensitiveLeaves: build.query<number, void>({
+      queryFn: createQueryFn(({ database }) => countSensitiveLeaves(database)),
       providesTags: ['Database'],
     }),
     getBulkProgress: build.query<BulkProgress, void>({
@@ -57,5 +66,9 @@ const bulkImportApi = databaseApi.injectEndpoints({
 });
 
 export const { useGetLibrarySnapshotQuery, useCanPreviewAssetQuery } = libraryApi;
-export const { useListNewScreenshotsQuery, useGetBulkProgressQuery, useGetBulkResultsQuery } =
-  bulkImportApi;
+export const {
+  useListNewScreenshotsQuery,
+  useCountSensitiveLeavesQuery,
+  useGetBulkProgressQuery,
+  useGetBulkResultsQuery,
+} = bulkImportApi;

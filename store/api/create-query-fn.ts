@@ -11,14 +11,14 @@ type QueryFn<Argument, Result> = (
 
 /** Adapts a workflow to an RTK Query `queryFn`. The workflow must not resolve to undefined. */
 export function createQueryFn<Result, Argument = void>(
-  workflow: (context: WorkflowContext, argument: Argument) => Promise<Result>,
+  workflow: (context: WorkflowContext, argument: Argument, signal: AbortSignal) => Promise<Result>,
 ): QueryFn<Argument, Result> {
   return async (argument, api) => {
     const { context, waitForSettings } = api.extra as ThunkExtra;
     try {
       await waitForSettings();
       // Immer visits every nested value of an object that is not frozen.
-      return { data: Object.freeze(await workflow(context, argument)) };
+      return { data: Object.freeze(await workflow(context, argument, api.signal)) };
     } catch (error) {
       context.services.logger.logError('runQuery', error);
       return { error: serializeError(error) };

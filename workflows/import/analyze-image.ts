@@ -8,16 +8,17 @@ import type { WorkflowContext } from '@/workflows/workflow-context';
 
 const RECOGNITION_TIMEOUT_MS = 30 * SECOND_MS;
 
-type StoredImage = Pick<Screenshot, 'id' | 'imagePath' | 'width' | 'height'>;
+interface ImageFile extends Pick<Screenshot, 'id' | 'width' | 'height'> {
+  uri: string;
+}
 
 interface ImageAnalysis extends Pick<Screenshot, 'lines' | 'barcodes' | 'hasNonQrBarcode'> {
   /** True when text recognition failed or timed out for all or part of the image. */
   hasRecognitionFailed: boolean;
 }
 
-async function analyzeFile({ services }: WorkflowContext, path: string): Promise<ImageAnalysis> {
-  const { fileStore, imageAnalyzer, logger } = services;
-  const uri = fileStore.getUri(path);
+async function analyzeFile({ services }: WorkflowContext, uri: string): Promise<ImageAnalysis> {
+  const { imageAnalyzer, logger } = services;
   const options = { milliseconds: RECOGNITION_TIMEOUT_MS };
   const [lines, barcodes] = await Promise.all([
     logger.logRejection('recognizeText', pTimeout(imageAnalyzer.recognizeText(uri), options)),
@@ -33,7 +34,7 @@ async function analyzeFile({ services }: WorkflowContext, path: string): Promise
 
 async function analyzeTile(
   context: WorkflowContext,
-  image: StoredImage,
+  image: ImageFile,
   tile: ImageTile,
 ): Promise<ImageAnalysis> {
   const { fileStore, imageProcessor, logger } = context.services;
@@ -41,8 +42,8 @@ async function analyzeTile(
   const options = { crop: tile.crop, width: image.width };
   await reserveTemporaryFiles(context, [tilePath]);
   try {
-    await imageProcessor.renderImage(fileStore.getUri(image.imagePath), tilePath, options);
-    const analysis = await analyzeFile(context, tilePath);
+    await imageProcessor.renderImage(image.uri, tilePath, options);
+    const analysis = await analyzeFile(context, fileStore.getUri(tilePath));
     return { ...analysis, lines: translateTileLines(tile, analysis.lines) };
   } catch (error) {
     logger.logError('analyzeTile', error);
@@ -53,12 +54,12 @@ async function analyzeTile(
 }
 
 /** A recognition failure does not reject: the result holds the text that was read before it. */
-export async function analyzeImage(
+export async function analyzeImageFile(
   context: WorkflowContext,
-  image: StoredImage,
+  image: ImageFile,
 ): Promise<ImageAnalysis> {
   const tiles = planTiles(image.width, image.height);
-  if (tiles.length === 1) return analyzeFile(context, image.imagePath);
+  if (tiles.length === 1) return analyzeFile(context, image.uri);
   const analyses: ImageAnalysis[] = [];
   for (const tile of tiles) {
     const analysis = await analyzeTile(context, image, tile);
@@ -71,4 +72,12 @@ export async function analyzeImage(
     hasNonQrBarcode: analyses.some((analysis) => analysis.hasNonQrBarcode),
     hasRecognitionFailed: analyses.some((analysis) => analysis.hasRecognitionFailed),
   };
+}
+
+export function analyzeImage(
+  context: WorkflowContext,
+  image: Pick<Screenshot, 'id' | 'imagePath' | 'width' | 'height'>,
+): Promise<ImageAnalysis> {
+  const uri = context.services.fileStore.getUri(image.imagePath);
+  return analyzeImageFile(context, { ...image, uri });
 }

@@ -3,9 +3,7 @@ import {
   filterNewAssetIds,
   insertAssetDismissals,
 } from '@/database/asset-repository';
-import { hasSensitiveScreenshotWithoutAsset } from '@/database/photo-original-repository';
 import type { PhotoAsset } from '@/services/screenshot-query';
-import { linkOriginals } from '@/workflows/cleanup/link-originals';
 import { getAssetIds } from '@/workflows/import/photo-sources';
 import { commitChanges, type WorkflowContext } from '@/workflows/workflow-context';
 
@@ -30,18 +28,6 @@ export async function filterNewScreenshots(
 ): Promise<PhotoAsset[]> {
   const newIds = await filterNewAssetIds(database, getAssetIds(assets));
   return assets.filter(({ id }) => newIds.has(id));
-}
-
-/**
- * Returns false when `assetId` turns out to be the original of a leaf. A sensitive leaf has no asset
- * id after a restore, or when it was shared without photo access.
- */
-export async function canPreviewAsset(context: WorkflowContext, assetId: string): Promise<boolean> {
-  if (!(await hasSensitiveScreenshotWithoutAsset(context.database))) return true;
-  await linkOriginals(context, [assetId]);
-  const isNew = (await filterNewAssetIds(context.database, [assetId])).has(assetId);
-  if (!isNew) context.notifyDataChanged();
-  return isNew;
 }
 
 export function dismissAssets(context: WorkflowContext, assetIds: string[]): Promise<void> {

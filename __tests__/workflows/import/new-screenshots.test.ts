@@ -2,7 +2,6 @@ import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, type TestContext } from '@/test/create-test-context';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
 import {
-  canPreviewAsset,
   dismissAssets,
   estimateImportBytes,
   filterNewScreenshots,
@@ -58,27 +57,6 @@ describe('the new screenshots', () => {
     addNote();
     context.services.photoLibrary.permission = 'denied';
     expect(await listNewScreenshots()).toEqual([]);
-  });
-});
-
-describe('after a secret was shared without photo access', () => {
-  let secretAssetId: string;
-
-  beforeEach(async () => {
-    const { uri, assetId } = addScreenshot(context.services, { lines: ['Password: otter-42!'] });
-    secretAssetId = assetId;
-    context.services.photoLibrary.permission = 'denied';
-    await importSharedImage(uri);
-    context.services.photoLibrary.permission = 'granted';
-  });
-
-  it('its original has no preview, and is then no longer new', async () => {
-    expect(await canPreviewAsset(context, secretAssetId)).toBe(false);
-    expect(await listNewScreenshots()).toEqual([]);
-  });
-
-  it('another screenshot has a preview', async () => {
-    expect(await canPreviewAsset(context, addNote().assetId)).toBe(true);
   });
 });
 
