@@ -3,6 +3,7 @@ import { findCardNumbers } from '@/domain/secrets/detectors/card-numbers';
 import { findSecretKeywords } from '@/domain/secrets/detectors/keywords';
 import { findKnownFormats } from '@/domain/secrets/detectors/known-formats';
 import { findLabelledValues } from '@/domain/secrets/detectors/labelled-values';
+import { findUnlabelledPasswords } from '@/domain/secrets/detectors/unlabelled-passwords';
 import { findWalletWords } from '@/domain/secrets/detectors/wallet-words';
 import { scanText } from '@/domain/secrets/scanned-text';
 import type { Secret } from '@/domain/secrets/secret';
@@ -14,6 +15,7 @@ const DETECTORS = [
   findKnownFormats,
   findLabelledValues,
   findSecretKeywords,
+  findUnlabelledPasswords,
 ];
 
 /** Returns the secrets in `text`, those of the most specific detector first. Spans can overlap. */

@@ -63,6 +63,8 @@ describe('findSecrets', () => {
     ['pin', 'Ihre Geheimzahl lautet 9042', '9042'],
     ['passcode', 'tablet passcode is 904211', '904211'],
     ['passcode', 'Alarm code 9042', '9042'],
+    ['passcode', 'alarm code?\n18:04\n9042 and then OK', '9042'],
+    ['passcode', 'how do I get into the tablet\n904211', '904211'],
     ['doorCode', 'The code for the side door is 9042#', '9042'],
     ['bookingPin', 'Reservation 5512093377\nPIN code: 9042', '9042'],
     ['oneTimeCode', 'G-582014 is your verification code.', '582014'],
@@ -85,6 +87,27 @@ describe('findSecrets', () => {
     ['walletWords', PLAIN_PHRASE, PLAIN_PHRASE],
   ])('finds a %s in %j', (type, text, value) => {
     expect(listSecrets(text)).toContainEqual([type, value]);
+  });
+
+  it.each([
+    ['after a network name', 'wifi is Attic / otter-2291', 'otter-2291'],
+    ['of plain letters after a network name', 'WiFi: Attic / lanterns', 'lanterns'],
+    ['below a default network name', 'your wifi?\nLinksys2291\nblueotter7', 'blueotter7'],
+    ['in the message after an address', 'ana@example.com\n18:04\nblueotter7', 'blueotter7'],
+    ['in a sentence with an address', 'use ana@example.com and Otter2291, ok?', 'Otter2291'],
+    ['after a user name', 'admin / otter2291', 'otter2291'],
+    ['that answers a question', 'tv pw?\nblueotter7', 'blueotter7'],
+    ['on the label of a router', 'SSID ATTIC22\nWPA2 7D41C9E0B3', '7D41C9E0B3'],
+    ['from a generator', 'Generator\nblue-otter-lantern\nCopy', 'blue-otter-lantern'],
+    ['of random letters', 'qZ4mVt8kRw2xPb', 'qZ4mVt8kRw2xPb'],
+    ['with a symbol, alone on its line', 'Work\nOtter!2291', 'Otter!2291'],
+  ])('finds an unlabelled password %s', (_description, text, value) => {
+    expect(listSecrets(text)[0]).toEqual(['password', value]);
+  });
+
+  it('reads the random passcode of a meeting only as a bookingPin', () => {
+    const text = 'Sign in with meeting ID 551 209 3377\nPasscode: q7Zk4Rwb';
+    expect(listSecrets(text)).toEqual([['bookingPin', 'q7Zk4Rwb']]);
   });
 
   it.each([
@@ -119,6 +142,14 @@ describe('findSecrets', () => {
     'Call +44 20 7946 0958',
     'Double room, £240 pw',
     'WIFI:T:nopass;S:Library;P:;;',
+    'the wifi is called Attic2291',
+    'Wi-Fi\nOther networks\nAttic2291\nCellar2291',
+    'Free wifi\n300Mbps\nRoom2291',
+    'ana@example.com\n@ana_2291',
+    'ana@example.com\nOrder Otter-2291',
+    'Sign in\nUsername\nana_otter_22',
+    'Fix the login page\n7be04d1f',
+    'Discount code\nOtter20%Off',
     'Pass: Speaker\nWiFi: Hall',
     'Enter your PIN\n1 2 3\n4 5 6\n7 8 9',
     'Your PIN is in the post.\nCall 0345 300 0000',

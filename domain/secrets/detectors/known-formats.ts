@@ -12,16 +12,14 @@ interface KnownFormat {
 
 const CREDENTIAL_FORMATS: readonly KnownFormat[] = [
   { type: 'authenticatorKey', marker: '://', pattern: /otpauth(?:-migration)?:\/\/\S+/gi },
-  // A Wi-Fi QR payload, a link with credentials, and "name@example.com / Otter-12".
+  // A Wi-Fi QR payload, a link with credentials, and "wifi: Attic / lanterns".
   { type: 'password', marker: ';', pattern: /(?<=^WIFI:(?:.{0,200};)?P:)(?:\\.|[^\\;\n])+/gim },
   { type: 'password', marker: '://', pattern: /(?<=:\/\/[\w.%-]{0,64}:)[^\s/@]{3,64}(?=@\w)/g },
   {
     type: 'password',
-    marker: '@',
-    pattern:
-      /(?<=@[\w.-]{1,40}\.[a-z]{2,8}(?: [/|] |:))(?=\S{0,30}[a-z])(?=\S{0,30}\d)[^\s/@.]{8,40}$/gm,
+    marker: ' /',
+    pattern: /(?<=\b(?:[Ww]i-?[Ff]i|WIFI|WLAN)(?::| ist?) [A-Z][^/\n]{1,30} \/\s)\S{8,63}$/gm,
   },
-  { type: 'password', marker: 'admin /', pattern: /(?<=\badmin \/ )(?=\S{0,30}\d)\S{6,40}$/gm },
   {
     type: 'privateKey',
     marker: 'PRIVATE KEY',

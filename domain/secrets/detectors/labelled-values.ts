@@ -44,6 +44,8 @@ const SENTENCE_GAP = new RegExp(
 const LOOSE_SENTENCE_GAP = new RegExp(
   String.raw`^\s${COPULA}(?:\s(?!(?:at|on|in|near|for|until|to|from|by)\b)[a-z]+){1,3}\s$`,
 );
+/** "PIN for the blue card?", then the start of the reply. */
+const ANSWER_GAP = /^[^.!?]{0,30}\?(?:\s\d\d?:\d\d(?: ?[ap]m)?)?\n(?:it'?s )?$/;
 /** "604218 is your Fernbank " */
 const REVERSED_GAP = new RegExp(String.raw`^\s(?:${COPULA}|as|als|to|-)\s[^.!?\d]{0,45}$`);
 const LINE_START = /\n[#*]?$/;
@@ -58,7 +60,7 @@ function isLinkedValue({ text, casedText }: ScannedText, label: Span, match: Tex
   const gap = text.slice(label.end, match.start);
   if (SENTENCE_GAP.test(gap)) return true;
   if (YEAR.test(match.value)) return false;
-  if (LOOSE_SENTENCE_GAP.test(gap)) return true;
+  if (LOOSE_SENTENCE_GAP.test(gap) || ANSWER_GAP.test(gap)) return true;
   if (LINE_START.test(gap) && LINE_END.test(text.slice(match.end, match.end + 12))) return true;
   const isCapitalized = casedText[label.start] !== text[label.start];
   const isOnlyCell = gap.startsWith('\n') && (text[label.start - 1] ?? '\n') === '\n';

@@ -1,4 +1,4 @@
-import { createPhrasePattern } from '@/domain/secrets/phrases';
+import { createPhrasePattern, createPhraseSource } from '@/domain/secrets/phrases';
 import type { LabelRule } from '@/domain/secrets/vocabulary/label-rule';
 
 const STREET_NAME = String.raw`(?:\w+ ){1,3}(?:st|street|ave|avenue|rd|road|blvd|drive|lane)\b`;
@@ -49,6 +49,11 @@ const DOOR_CONTEXT = createPhrasePattern(`
   haustür, tür, porte, immeuble, portail, puerta, portone, porta, deur, voordeur, drzwi`);
 const DEVICE_CONTEXT = createPhrasePattern(`
   alarm*, disarm, the safe, to unlock, bike lock, padlock, tresor, coffre, caja fuerte, allarme, kluis`);
+const DEVICE_LABELS = 'phone, iphone, ipad, tablet, laptop, computer';
+/** "The code for your phone", "get into the tablet" */
+const DEVICE_ACCESS_CONTEXT = new RegExp(
+  `${createPhraseSource('code for *, code to *, get into *, unlock *')}\\s${createPhraseSource(DEVICE_LABELS)}`,
+);
 
 const PIN_LABELS = `
   pin, pins, pin code, pincode, pinkod, pinkode, pin kod, pin kode, pin koodi, code pin, código pin,
@@ -213,6 +218,13 @@ export const CODE_RULES: readonly LabelRule[] = [
     position: 'linked',
     requiredContext: DEVICE_CONTEXT,
     excludedContext: createPhrasePattern('add to *, in stock'),
+  },
+  {
+    type: 'passcode',
+    labels: DEVICE_LABELS,
+    value: NUMERIC_CODE,
+    position: 'linked',
+    requiredContext: DEVICE_ACCESS_CONTEXT,
   },
   {
     type: 'doorCode',

@@ -8,6 +8,8 @@ const TOKEN = /(?<![\w/.+-])(?=[\w+/.-]{0,60}\d)(?=[\d_+/.-]{0,60}[a-z])\w[\w+/=
 const GROUPED_KEY =
   /\b(?=[a-z -]{0,40}\d)(?:[a-z\d]{4}(?:[\s-]{1,2}[a-z\d]{4}){3,15}|[a-z\d]{5,6}(?:-\n?[a-z\d]{5,6}){3,9})\b/g;
 const KEY = new RegExp(`${GROUPED_KEY.source}|${TOKEN.source}`, 'g');
+/** Letters and digits at the end of a line, as on a router's label or a Wi-Fi voucher. */
+const ROUTER_KEY = /(?<![\w/.-])(?=[a-z]{0,25}\d)[a-z\d]{6,26}$/gm;
 const BACKUP_CODE_FORMATS = [
   /(?=[a-z-]{0,10}\d)[a-z\d]{4,8}(?:-[a-z\d]{4,8}){1,7}/, // "ab12c-3de45"
   /[a-z]{4,5}-[a-z]{4,5}(?:\s[a-z]{4,5}-[a-z]{4,5}){2,15}/, // Three or more of "abcd-efgh"
@@ -54,6 +56,7 @@ export const KEY_RULES: readonly LabelRule[] = [
   },
   { type: 'password', labels: PASSWORD_LABELS, value: STRONG_PASSWORD, position: 'linked' },
   { type: 'password', labels: PASSWORD_LABELS, value: GROUPED_KEY, position: 'linked' },
+  { type: 'password', labels: PASSWORD_LABELS, value: ROUTER_KEY, position: 'linked' },
   {
     type: 'password',
     labels: AMBIGUOUS_PASSWORD_LABELS,
@@ -87,10 +90,10 @@ export const KEY_RULES: readonly LabelRule[] = [
   },
   {
     type: 'password',
-    labels: 'login, logins, log in, credentials, zugangsdaten, identifiants',
-    // An unlabelled word below an email address.
-    value: /^(?<=@[\w.-]{4,40}\n)(?=\S{0,30}[a-z]{3})(?=\S{0,30}\d)[^\s@/.]{8,40}$/gm,
-    position: 'following',
+    labels: 'key, wpa, wep, code, access code',
+    value: ROUTER_KEY,
+    position: 'adjacent',
+    requiredContext: /\b(?:ssid|wi-?fi details|internet access)\b|\nnetwork:? \S+\n/,
   },
   {
     type: 'authenticatorKey',
