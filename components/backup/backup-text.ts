@@ -54,11 +54,27 @@ function formatRestoreTitle(summary: RestoreSummary, isPartial: boolean): string
     : 'That backup has no leaves';
 }
 
+function listTruncationWarnings({ truncation }: RestoreSummary): string[] {
+  if (truncation === null) return [];
+  const { readCount, totalCount } = truncation;
+  const subject =
+    totalCount === null
+      ? formatLeafCount(readCount)
+      : `${readCount} of its ${formatLeafCount(totalCount)}`;
+  return [
+    `The end of this file is missing, and ${subject} could be read.`,
+    'To add what is missing, copy or download the whole file and restore it again.',
+  ];
+}
+
 export function describeRestore(
   summary: RestoreSummary,
   hasSkippedEncrypted: boolean,
 ): BackupResult {
-  const warnings = listInvalidWarnings(summary.invalidCount);
+  const warnings = [
+    ...listTruncationWarnings(summary),
+    ...listInvalidWarnings(summary.invalidCount),
+  ];
   if (summary.damagedImageCount > 0) {
     const subject = formatCount(summary.damagedImageCount, 'image is', 'images are');
     warnings.push(`${subject} missing or damaged. Catch the screenshot again to repair it.`);

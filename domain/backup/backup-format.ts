@@ -26,6 +26,8 @@ export const manifestSchema = z.object({
   version: z.int().positive(),
   /** Whether sensitive leaves needed authentication. Version 1 did not record it. */
   isLockEnabled: z.boolean().nullable().default(null),
+  /** Gives the number of leaves that a truncated file lacks. Version 1 did not record it. */
+  leafCount: z.int().nullable().default(null),
   /** Null when no entry is encrypted. */
   encryption: encryptionSchema.nullable().default(null),
 });

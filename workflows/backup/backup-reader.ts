@@ -81,7 +81,7 @@ function requireEntry(entries: UnpackedEntries, name: string): UnpackedEntry {
   return entry;
 }
 
-/** Returns null at the end of the archive. */
+/** Returns null at the end of the archive, and for an entry that the file's end truncates. */
 async function readHeader(
   context: WorkflowContext,
   { uri, byteCount: fileSize }: ByteRange,
@@ -91,8 +91,8 @@ async function readHeader(
   if (offset > fileSize) return null;
   const range = { uri, offset: headerOffset, byteCount: TAR_BLOCK_BYTES };
   const header = decodeTarHeader(await readByteRange(context, range));
-  if (header === null) return null;
-  if (!ENTRY_NAME_PATTERN.test(header.name) || offset + header.byteCount > fileSize) {
+  if (header === null || offset + header.byteCount > fileSize) return null;
+  if (!ENTRY_NAME_PATTERN.test(header.name)) {
     throw new AppError('backupCorrupt', `The header at offset ${headerOffset} is invalid`);
   }
   return { ...header, uri, offset };
@@ -171,6 +171,16 @@ export async function unpackBackup(
     onProgress((index + 1) / packedEntries.length);
   }
   return entries;
+}
+
+/**
+ * Returns the names of the pages in a file that ends before its checksums. Their schema still
+ * validates the pages, and `contentHash` the images.
+ */
+export function listUnverifiedPages(entries: UnpackedEntries): string[] {
+  const names = [...entries.keys()].filter((name) => PAGE_NAME_PATTERN.test(name));
+  if (names.length === 0) throw new AppError('backupCorrupt', 'The file has 0 complete pages');
+  return names;
 }
 
 /**

@@ -108,7 +108,8 @@ async function writeBackup(
   await requireFreeSpace(context, await estimateBackupSize(context));
   const { isLockEnabled } = await getAccessContext(context);
   const key = passphrase === null ? null : await createBackupKey(context, passphrase);
-  const manifest = { ...BACKUP_MANIFEST, isLockEnabled, encryption: key?.encryption };
+  const leafCount = await countLeaves(context.database);
+  const manifest = { ...BACKUP_MANIFEST, isLockEnabled, leafCount, encryption: key?.encryption };
   try {
     return await writeTemporaryFile(context, path, async (fileWriter) => {
       const writer = createBackupWriter(context, fileWriter, key?.cipher ?? null);

@@ -1,5 +1,6 @@
 import { insertLockFlag } from '@/database/lock-repository';
 import {
+  CHECKSUMS_NAME,
   ENCRYPTED_PREFIX,
   isEncryptedEntry,
   listPageScreenshots,
@@ -8,6 +9,7 @@ import {
 } from '@/domain/backup/backup-format';
 import type { Cipher } from '@/services/cipher';
 import {
+  listUnverifiedPages,
   readManifest,
   readPage,
   unpackBackup,
@@ -32,6 +34,8 @@ export interface RestoreSummary {
   repairedImageCount: number;
   /** Images that are intact neither on this phone nor in the backup. */
   damagedImageCount: number;
+  /** Null for a complete file. `totalCount` is null when the manifest has no `leafCount`. */
+  truncation: { readCount: number; totalCount: number | null } | null;
 }
 
 export interface PickedBackup {
@@ -71,12 +75,15 @@ async function restoreFile(
   onProgress: ProgressListener,
   cipher: Cipher | null,
 ): Promise<RestoreSummary> {
-  const { version, isLockEnabled } = await readManifest(context, uri);
+  const { version, isLockEnabled, leafCount } = await readManifest(context, uri);
   await deleteWorkFiles(context);
   const entries = await unpackBackup(context, uri, cipher, (fraction) =>
     onProgress(fraction * UNPACK_FRACTION),
   );
-  const pageNames = await verifyEntries(context, entries, cipher !== null);
+  const isTruncated = !entries.has(CHECKSUMS_NAME);
+  const pageNames = isTruncated
+    ? listUnverifiedPages(entries)
+    : await verifyEntries(context, entries, cipher !== null);
 
   // Only the leaves are kept from this pass, because all recognised lines would fill the memory.
   const leaves: BackupLeaf[] = [];
@@ -99,6 +106,7 @@ async function restoreFile(
     invalidCount: 0,
     repairedImageCount: 0,
     damagedImageCount: 0,
+    truncation: isTruncated ? { readCount: leaves.length, totalCount: leafCount } : null,
   };
   for (const [index, name] of pageNames.entries()) {
     const page = await readPage(context, entries, name, version);

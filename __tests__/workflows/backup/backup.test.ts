@@ -158,7 +158,7 @@ describe('restoreBackup', () => {
   it.each<[string, (bytes: Uint8Array) => Uint8Array]>([
     ['an empty file', () => new Uint8Array()],
     ['a file of another type', () => Buffer.alloc(2000, 'text')],
-    ['a truncated file', (bytes) => bytes.slice(0, bytes.length / 2)],
+    ['a file that ends in its first page', (bytes) => bytes.slice(0, 2000)],
     ['a changed title', (bytes) => replaceText(bytes, 'paint', 'point')],
     [
       'an entry outside the backup directories',
