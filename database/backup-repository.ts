@@ -61,11 +61,16 @@ export async function measureRecords(
     `SELECT (SELECT total(octet_length(data)) FROM leaves) + total(octet_length(data)) AS byteCount
      FROM screenshots JOIN leaf_screenshots ON screenshot_id = id`,
   );
+  return { byteCount, paths: await listScreenshotPaths(connection) };
+}
+
+/** Returns the path of every stored image and thumbnail. */
+export async function listScreenshotPaths(connection: SqlConnection): Promise<string[]> {
   const rows = await connection.selectRows<{ path: string }>(
     `SELECT value AS path FROM screenshots, json_each(data)
      WHERE json_valid(data) AND key IN ('imagePath', 'thumbnailPath') AND type = 'text'`,
   );
-  return { byteCount, paths: rows.map(({ path }) => path) };
+  return rows.map(({ path }) => path);
 }
 
 /** Omits a branch whose leaves are all sensitive, because its name describes them. */

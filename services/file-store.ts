@@ -1,4 +1,4 @@
-import { File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { deleteAllPickerCopies, deletePickerCopy } from '@/services/picker-copies';
 import { runStorageWrite } from '@/services/storage-write';
@@ -26,6 +26,10 @@ export interface FileStore {
   openWriter(path: string): Promise<FileWriter>;
   /** Does nothing when the file does not exist. */
   deleteFile(path: string): Promise<void>;
+  /** Returns the names of its files and directories, or none when it does not exist. */
+  listDirectory(path: string): Promise<string[]>;
+  /** Deletes an existing directory with its contents. */
+  deleteDirectory(path: string): Promise<void>;
   /** Deletes the copy that a system picker made. Does nothing when `uri` is the user's own file. */
   deletePickerCopy(uri: string): Promise<void>;
   deleteAllPickerCopies(): Promise<void>;
@@ -94,6 +98,11 @@ export function createDeviceFileStore(): FileStore {
       const file = getFile(path);
       if (file.exists) file.delete();
     },
+    async listDirectory(path) {
+      const directory = new Directory(Paths.document, path);
+      return directory.exists ? directory.list().map(({ name }) => name) : [];
+    },
+    deleteDirectory: async (path) => new Directory(Paths.document, path).delete(),
     deletePickerCopy,
     deleteAllPickerCopies,
   };

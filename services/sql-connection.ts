@@ -14,8 +14,8 @@ export interface SqlConnection {
 }
 
 export interface SqlFileConnection extends SqlConnection {
-  /** Closes the database and keeps its files under another name. The next statement starts anew. */
-  quarantineDatabase(): Promise<void>;
+  /** Closes the database and renames its directory. The next statement creates an empty one. */
+  quarantineDatabase(directoryName: string): Promise<void>;
 }
 
 const DATABASE_NAME = 'nableaf.db';
@@ -40,11 +40,11 @@ export function createDeviceSqlConnection(databaseName = DATABASE_NAME): SqlFile
       await runStorageWrite(async () => (await getDatabase()).runAsync(sql, parameters));
     },
     selectRows: async (sql, parameters = []) => (await getDatabase()).getAllAsync(sql, parameters),
-    async quarantineDatabase() {
+    async quarantineDatabase(directoryName) {
       await (await databasePromise)?.closeAsync();
       databasePromise = null;
       // One rename keeps the database and its write-ahead log together.
-      new Directory(Paths.document, DIRECTORY_NAME).rename(`damaged-database-${Date.now()}`);
+      new Directory(Paths.document, DIRECTORY_NAME).rename(directoryName);
     },
   };
 }

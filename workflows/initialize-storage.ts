@@ -4,6 +4,7 @@ import { clearAssetIds } from '@/database/photo-original-repository';
 import { deleteEmptyTripGroups } from '@/database/trip-group-repository';
 import { AppError, serializeError } from '@/domain/app-error';
 import { UNREAD_ACTIVE_LEAVES } from '@/workflows/process-state';
+import { deleteExpiredQuarantine, quarantineDatabase } from '@/workflows/quarantine';
 import { deleteOrphanFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
@@ -27,15 +28,13 @@ export async function initializeStorage(context: WorkflowContext): Promise<void>
   }
   await logger.logRejection('deleteAllPickerCopies', deleteUnusedPickerCopies(context));
   await logger.logRejection('deleteOrphanFiles', deleteOrphanFiles(context));
+  await logger.logRejection('deleteExpiredQuarantine', deleteExpiredQuarantine(context));
   await logger.logRejection('deleteEmptyTripGroups', deleteEmptyTripGroups(context.database));
 }
 
-/**
- * Keeps an unreadable database under another name and starts an empty one. Its images stay too,
- * because orphan removal deletes only the files that the current database lists.
- */
+/** Starts an empty database. The unreadable one and its images stay until the quarantine expires. */
 export async function replaceDatabase(context: WorkflowContext): Promise<void> {
-  await context.services.sqlConnection.quarantineDatabase();
+  await quarantineDatabase(context);
   await openDatabase(context.database);
   context.state.activeLeaves = UNREAD_ACTIVE_LEAVES;
   context.state.deletedLeaves.clear();

@@ -14,6 +14,7 @@ import {
   restoreBytes,
 } from '@/test/stored-data';
 import { initializeStorage, replaceDatabase } from '@/workflows/initialize-storage';
+import { QUARANTINE_DAY_COUNT } from '@/workflows/quarantine';
 
 const DAMAGED_CONTENT = 'damaged '.repeat(200);
 
@@ -43,19 +44,55 @@ describe('a file that is not a database', () => {
     expect(readFileSync(path.join(directory, 'test.db.damaged'), 'utf8')).toBe(DAMAGED_CONTENT);
   });
 
-  it('keeps its images through orphan removal', async () => {
-    const expectedPaths = listDocumentPaths(context);
-    await replaceDatabase(context);
-    context.services.clock.advanceTime(2 * DAY_MS);
-
-    expect(listDocumentPaths(await restartContext(context))).toEqual(expectedPaths);
-  });
-
   it('can be replaced by the restore of a backup', async () => {
     await replaceDatabase(context);
 
     await restoreBytes(context, await createBackupBytes(original));
 
     expect(await readStoredData(context)).toEqual(await readStoredData(original));
+  });
+});
+
+describe('a quarantined database', () => {
+  let context: TestContext;
+  let backupBytes: Uint8Array;
+
+  beforeEach(async () => {
+    context = await createTestContext();
+    await addLeaf(context, { kind: 'note' });
+    backupBytes = await createBackupBytes(context);
+    const { fileStore, sqlConnection } = context.services;
+    const quarantineDatabase = jest.spyOn(sqlConnection, 'quarantineDatabase');
+    await replaceDatabase(context);
+    // The test connection keeps its file outside the fake file store.
+    const [[directoryName]] = quarantineDatabase.mock.calls;
+    fileStore.writeDocument(`${directoryName}/nableaf.db`, Buffer.from(DAMAGED_CONTENT));
+  });
+
+  function restartAfterDays(dayCount: number) {
+    context.services.clock.advanceTime(dayCount * DAY_MS);
+    return restartContext(context);
+  }
+
+  it('stays with its images until it expires', async () => {
+    const expectedPaths = listDocumentPaths(context);
+
+    expect(listDocumentPaths(await restartAfterDays(QUARANTINE_DAY_COUNT - 1))).toEqual(
+      expectedPaths,
+    );
+  });
+
+  it('is deleted with its images and exports when it expires', async () => {
+    expect(listDocumentPaths(await restartAfterDays(QUARANTINE_DAY_COUNT))).toEqual([]);
+  });
+
+  it('leaves the images of restored and new leaves when it expires', async () => {
+    await restoreBytes(context, backupBytes);
+    await addLeaf(context, { kind: 'note' });
+    const expectedData = await readStoredData(context);
+
+    expect(await readStoredData(await restartAfterDays(QUARANTINE_DAY_COUNT))).toEqual(
+      expectedData,
+    );
   });
 });

@@ -33,10 +33,10 @@ it('opens the database again after a failed attempt', async () => {
 it('closes a quarantined database, renames its directory and opens a new one', async () => {
   const connection = createDeviceSqlConnection();
   await connection.selectRows('SELECT 1');
-  await connection.quarantineDatabase();
+  await connection.quarantineDatabase('damaged');
   await connection.selectRows('SELECT 1');
   expect(mockDatabase.closeAsync).toHaveBeenCalledTimes(1);
-  expect(mockRename).toHaveBeenCalledWith(expect.stringMatching(/^damaged-database-\d+$/));
+  expect(mockRename).toHaveBeenCalledWith('damaged');
   expect(openDatabaseAsync).toHaveBeenCalledTimes(2);
 });
 

@@ -7,6 +7,7 @@ import { LoadingState } from '@/components/ui/loading-state';
 import { useServices } from '@/hooks/use-services';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { replaceDatabase } from '@/workflows/initialize-storage';
+import { QUARANTINE_DAY_COUNT } from '@/workflows/quarantine';
 
 interface DatabaseRecoveryProps {
   onRetry: () => void;
@@ -36,7 +37,7 @@ export function DatabaseRecovery({ onRetry, onReplaced }: DatabaseRecoveryProps)
     return (
       <EmptyState
         title="Set these leaves aside?"
-        message="Nableaf starts with no leaves, so that you can restore a backup or catch your screenshots again. The damaged file and its images stay on this device."
+        message={`Nableaf starts with no leaves, so that you can restore a backup or catch your screenshots again. The damaged file and its images stay on this device for ${QUARANTINE_DAY_COUNT} days, and are then deleted.`}
         action={{ label: 'Set aside', onPress: () => void startReplacement() }}
         secondaryAction={{ label: 'Cancel', onPress: () => setStep('error') }}
       />

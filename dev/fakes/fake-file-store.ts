@@ -56,6 +56,14 @@ export function createFakeFileStore(clock: Clock): FakeFileStore {
     }
   }
 
+  /** Returns the paths of the files below `directory`, relative to it. */
+  function listRelativePaths(directory: string): string[] {
+    const prefix = getUri(directory && `${directory}/`);
+    return [...files.keys()]
+      .filter((uri) => uri.startsWith(prefix))
+      .map((uri) => uri.slice(prefix.length));
+  }
+
   async function openWriter(path: string): Promise<FileWriter> {
     const chunks: Uint8Array[] = [];
     fileStore.writeFile(getUri(path), new Uint8Array());
@@ -103,6 +111,13 @@ export function createFakeFileStore(clock: Clock): FakeFileStore {
     },
     openWriter,
     deleteFile: async (path) => fileStore.removeFile(getUri(path)),
+    listDirectory: async (path) => [
+      ...new Set(listRelativePaths(path).map((relativePath) => relativePath.split('/')[0])),
+    ],
+    async deleteDirectory(path) {
+      for (const relativePath of listRelativePaths(path))
+        fileStore.removeFile(getUri(`${path}/${relativePath}`));
+    },
     async deletePickerCopy(uri) {
       if (uri.startsWith(PICKER_CACHE_URI)) fileStore.removeFile(uri);
     },
