@@ -39,11 +39,5 @@ export async function inspectImage({ services }: WorkflowContext, uri: string): 
   if (pixelCount > MAX_PIXEL_COUNT) {
     throw new AppError('imageTooLarge', `pixelCount ${pixelCount} exceeds ${MAX_PIXEL_COUNT}`);
   }
-  const image = { extension: type, byteCount };
-  try {
-    return { ...image, originalTime: readOriginalTime(header) };
-  } catch (error) {
-    services.logger.logError('readOriginalTime', error);
-    return { ...image, originalTime: null };
-  }
+  return { extension: type, byteCount, originalTime: readOriginalTime(header) };
 }
