@@ -33,11 +33,19 @@ const transformIgnorePatterns = [
 const getTransformer = (platform) =>
   require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];
 
+/** Time passes only when a test advances it. The excluded functions do not depend on time. */
+const fakeTimers = {
+  enableGlobally: true,
+  now: Date.parse('2027-03-10T15:00:00Z'),
+  doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+};
+
 /** Suites named *.test.tsx need React Native, and run once for each platform. */
 const createPlatformProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
+  fakeTimers,
   resolver: 'react-native-reanimated/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/test/fail-on-output.ts', '<rootDir>/test/setup.ts'],
   transform: { '\\.mjs$': getTransformer(platform) },

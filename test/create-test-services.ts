@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 
 import { createFakes, type Fakes } from '@/dev/fakes/create-fakes';
 import { createFakeClock } from '@/dev/fakes/fake-clock';
@@ -6,6 +6,7 @@ import { createFakeFileStore } from '@/dev/fakes/fake-file-store';
 import type { Clock } from '@/services/clock';
 import type { Services } from '@/services/services';
 import { TEST_TIME } from '@/test/leaf-builders';
+import { createNodeCipher } from '@/test/node-cipher';
 import { createNodeSqlConnection } from '@/test/node-sql-connection';
 import { createRecordedImageAnalyzer, createRecordedImageProcessor } from '@/test/recorded-image';
 import { createTestLogger } from '@/test/test-logger';
@@ -23,6 +24,8 @@ const STOPPED_CLOCK: Clock = {
 export function createTestServices(): TestServices {
   const clock = createFakeClock(STOPPED_CLOCK);
   const fileStore = createFakeFileStore(clock);
+  // The fakes hash and encrypt with Web Crypto, whose worker threads would race the fake timers.
+  fileStore.computeHash = async (uri) => hash('sha256', fileStore.readFile(uri));
   const fakes = createFakes(clock, fileStore, createRecordedImageAnalyzer(fileStore));
   fakes.photoLibrary.permission = 'granted';
   fakes.notifier.permission = 'granted';
@@ -32,6 +35,7 @@ export function createTestServices(): TestServices {
     logger: createTestLogger(fakes.settingsStorage, clock),
     sqlConnection: createNodeSqlConnection(),
     MapView: null,
+    createCipher: createNodeCipher,
     createUuid: () => randomUUID(),
   };
 }

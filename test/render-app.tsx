@@ -1,19 +1,23 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/app';
 import { createAppStore, type AppStore } from '@/store/create-app-store';
+import type { RootState } from '@/store/root-reducer';
 import type { TestContext } from '@/test/create-test-context';
 import { createTestStore } from '@/test/create-test-store';
 
+/** Covers the store's notification frame, and the tab navigator's render 48 ms after a change. */
+const RENDER_DELAY_MS = 50;
+
 let launchedStore: AppStore | null = null;
 
+/** A render can start further queries, so this advances the timers until the state is stable. */
 export async function waitForQueries(store: AppStore): Promise<void> {
-  await waitFor(() => {
-    const queries = Object.values(store.getState().databaseApi.queries);
-    expect(queries.map((query) => query?.status)).not.toContain('pending');
-  });
-  // The store notifies its subscribers on the next animation frame.
-  await act(() => new Promise(requestAnimationFrame));
+  let previousState: RootState;
+  do {
+    previousState = store.getState();
+    await act(() => jest.advanceTimersByTimeAsync(RENDER_DELAY_MS));
+  } while (store.getState() !== previousState);
 }
 
 async function launchApp(context: TestContext, store: AppStore): Promise<AppStore> {

@@ -21,8 +21,6 @@ function advanceTime(context: TestContext, durationMs: number): Promise<void> {
   return act(async () => context.services.clock.advanceTime(durationMs));
 }
 
-afterEach(() => void jest.useRealTimers());
-
 test('acceptance 1: a new installation shows the empty branch prompt and no leaves', async () => {
   await renderApp(await createTestContext());
 
@@ -67,7 +65,6 @@ describe('Home', () => {
     await renderApp(context);
     await findLeafCard('Workshop');
 
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
     await advanceTime(context, HOUR_MS);
     await act(() => jest.advanceTimersByTimeAsync(EXIT_DURATION_MS - 1));
     expect(listLeafCardTitles()).toEqual(['Workshop']);

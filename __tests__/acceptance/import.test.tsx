@@ -14,13 +14,6 @@ async function importLatestScreenshot() {
   await screen.findByRole('button', { name: /^Dinner at Lupa/ });
 }
 
-/** Opening a leaf refetches queries on the next frame, which must not outlast the test. */
-async function findCalendarButton() {
-  const button = await screen.findByRole('button', { name: 'Add to calendar' });
-  await act(() => new Promise(requestAnimationFrame));
-  return button;
-}
-
 describe('importing the latest screenshot', () => {
   it('acceptance 2: creates an event with its time, whose primary action adds it to the calendar', async () => {
     const context = await createTestContext();
@@ -30,7 +23,7 @@ describe('importing the latest screenshot', () => {
     await importLatestScreenshot();
     await pressControl(/^Dinner at Lupa/);
 
-    expect(await findCalendarButton()).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Add to calendar' })).toBeVisible();
     expect(await listStoredLeaves(context)).toMatchObject([
       { kind: 'event', fields: { start: buildDate('2027-03-12T20:00') } },
     ]);
@@ -56,7 +49,7 @@ describe('importing the latest screenshot', () => {
 
     await pressControl('Catch');
 
-    expect(await findCalendarButton()).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Add to calendar' })).toBeVisible();
     expect(await listStoredLeaves(context)).toHaveLength(1);
   });
 

@@ -29,10 +29,8 @@ describe('cleanup', () => {
     context.services.clock.advanceTime(14 * DAY_MS);
     await renderApp(context);
     await pressControl('Tidy, 3 stale leaves');
-    jest.useFakeTimers();
     await pressControl('Start tidying');
   });
-  afterEach(() => jest.useRealTimers());
 
   it('applies each decision, then deletes the selected originals', async () => {
     const now = context.services.clock.getTime();
@@ -48,7 +46,6 @@ describe('cleanup', () => {
     ]);
 
     await waitForDoubleTapInterval();
-    jest.useRealTimers();
     await pressControl('Clear out photos');
     await pressControl('Continue without a backup');
     await pressControl('Shelves', 'checkbox');

@@ -77,7 +77,7 @@ test.each(['Delete', 'Let it fall'])('Undo reverts "%s"', async (label) => {
   expect(await listActiveSummaries(context)).toHaveLength(0);
   await pressControl('Undo');
 
-  await waitFor(async () => expect(await listActiveSummaries(context)).toHaveLength(1));
+  expect(await listActiveSummaries(context)).toHaveLength(1);
 });
 
 test('a reported delay returns an archived flight to the active state', async () => {

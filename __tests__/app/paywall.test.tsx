@@ -78,12 +78,10 @@ test('a slow purchase shows a spinner until the timeout', async () => {
   const { billing } = await openPaywall();
   const button = await screen.findByRole('button', { name: SUBSCRIBE_LABEL });
   billing.connection = 'slow';
-  jest.useFakeTimers();
 
   await pressControl(SUBSCRIBE_LABEL);
   expect(button).toBeBusy();
   await act(() => jest.advanceTimersByTimeAsync(15_000));
-  jest.useRealTimers();
 
   expect(button).not.toBeBusy();
   expect(screen.getByText(/The store hasn’t answered yet/)).toBeOnTheScreen();

@@ -22,7 +22,6 @@ jest.mock('expo-speech-recognition', () => ({
     },
   },
 }));
-jest.useFakeTimers();
 
 const { start } = jest.mocked(ExpoSpeechRecognitionModule);
 const recognizer = createDeviceSpeechRecognizer(createTestLogger());

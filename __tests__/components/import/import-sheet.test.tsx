@@ -29,10 +29,8 @@ async function openReview(lines: string[]) {
   await screen.findByLabelText('View screenshot');
 }
 
-/** Home's list renders over several frames, which must not outlast the test. */
 async function waitForHomeList(rowText = /^Locks /) {
   await screen.findAllByText(rowText, { hidden: true });
-  await act(() => new Promise(requestAnimationFrame));
 }
 
 async function saveReview(buttonLabel = 'Save leaf') {
@@ -262,7 +260,7 @@ describe('import without review', () => {
     await pressControl('Settings', 'tab');
     await pressControl(/^Auto-catch/, 'switch');
     await screen.findByRole('switch', { name: /^Auto-catch/, checked: true });
-    addScreenshot(context.services, { lines: EVENT_LINES });
+    await act(() => addScreenshot(context.services, { lines: EVENT_LINES }));
     await waitForHomeList(/^Dinner at Lupa/);
     expect(await listStoredLeaves(context)).toHaveLength(1);
   });

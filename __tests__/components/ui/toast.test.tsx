@@ -8,8 +8,6 @@ import { useMaxToastClearance, useToastClearance } from '@/components/ui/toast-c
 import { pressControl } from '@/test/render-app';
 import { renderComponent } from '@/test/render-component';
 
-jest.useFakeTimers();
-
 async function showUndoToast() {
   const onPress = jest.fn();
   await renderComponent(<></>);
