@@ -1,5 +1,6 @@
 // Fits the weights of each extraction decision on labelled suites and the project's corpus and fixtures.
 // Usage: npm run train -- [--decision NAME_PREFIX] [--failures] SUITE.jsonl...
+//        npm run train -- --decision roles
 
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
@@ -7,6 +8,7 @@ import { parseArgs } from 'node:util';
 import type { CaseExample, TrainingResult } from '@/scripts/training/cross-validation';
 import { trainFields } from '@/scripts/training/train-fields';
 import { trainKind } from '@/scripts/training/train-kind';
+import { trainPhraseRoles } from '@/scripts/training/train-phrase-roles';
 import {
   readCorpusCases,
   readFixtureCases,
@@ -41,7 +43,7 @@ function printAccuracy({ decisionName, rankedExamples }: TrainingResult): void {
   }
 }
 
-function writeWeights({ weightsByFile }: TrainingResult): void {
+function writeWeights(weightsByFile: TrainingResult['weightsByFile']): void {
   for (const [fileName, weights] of Object.entries(weightsByFile)) {
     const names = Object.keys(weights).sort((first, second) => first.localeCompare(second, 'en'));
     const json = JSON.stringify(weights, names, 2);
@@ -49,19 +51,32 @@ function writeWeights({ weightsByFile }: TrainingResult): void {
   }
 }
 
+function trainDecisions(
+  suitePaths: string[],
+  namePrefix: string,
+  shouldPrintFailures?: boolean,
+): void {
+  if (suitePaths.length === 0) throw new RangeError('expected at least one SUITE.jsonl argument');
+
+  const cases = [
+    ...suitePaths.flatMap(readSuiteCases),
+    ...readCorpusCases(),
+    ...readFixtureCases(),
+  ];
+  const results = [
+    ...('kind'.startsWith(namePrefix) ? [trainKind(cases)] : []),
+    ...(namePrefix === 'kind' ? [] : trainFields(cases, namePrefix)),
+  ];
+  for (const result of results) {
+    printAccuracy(result);
+    if (shouldPrintFailures) printFailures(result.rankedExamples);
+    writeWeights(result.weightsByFile);
+  }
+}
+
 const { values: options, positionals: suitePaths } = parseArgs({
   allowPositionals: true,
   options: { decision: { type: 'string', default: '' }, failures: { type: 'boolean' } },
 });
-if (suitePaths.length === 0) throw new RangeError('expected at least one SUITE.jsonl argument');
-
-const cases = [...suitePaths.flatMap(readSuiteCases), ...readCorpusCases(), ...readFixtureCases()];
-const results = [
-  ...('kind'.startsWith(options.decision) ? [trainKind(cases)] : []),
-  ...(options.decision === 'kind' ? [] : trainFields(cases, options.decision)),
-];
-for (const result of results) {
-  printAccuracy(result);
-  if (options.failures) printFailures(result.rankedExamples);
-  writeWeights(result);
-}
+if (options.decision === 'roles') writeWeights({ 'role-terms': trainPhraseRoles() });
+else trainDecisions(suitePaths, options.decision, options.failures);

@@ -1,4 +1,5 @@
 import { MAX_TITLE_LENGTH } from '@/domain/leaves/draft';
+import { computeWordingFeatures } from '@/extraction/entities/wording';
 import {
   getAlignmentOffset,
   getCenterY,
@@ -6,32 +7,22 @@ import {
   getHeight,
   getSizeRatio,
 } from '@/extraction/layout/box';
+import { findLineBeside } from '@/extraction/layout/neighbors';
 import { getCharacterWidth, joinText, measureBodyText } from '@/extraction/layout/rows';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { formatTitle } from '@/extraction/layout/title';
-import { CONTROL_LABELS, FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
-import {
-  createLexicon,
-  isNumberToken,
-  removeTerms,
-  tokenizeText,
-  type Token,
-} from '@/extraction/lexicon/lexicon';
+import { NAME_TYPES } from '@/extraction/lexicon/event-words';
+import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
+import { isNumberToken, removeTerms, tokenizeText } from '@/extraction/lexicon/lexicon';
 import type { Features } from '@/extraction/ranking/rank-candidates';
 
 /** A long page has its title among the largest of its paragraphs. */
-const MAX_HEADING_COUNT = 40;
-const MAX_STACK_SIZE_RATIO = { body: 1.15, display: 2, poster: 1.6 };
+const MAX_BLOCK_COUNT = 50;
+const MAX_STACK_SIZE_RATIO = { body: 1.2, display: 2, poster: 1.6 };
 const MAX_STACK_GAP_IN_LINE_HEIGHTS = 1.35;
-const MIN_POSTER_SIZE = 1.7;
-const MAX_SMALL_PRINT_SIZE = 0.85;
-const MIN_DISPLAY_SIZE = 1.2;
+const MIN_SIZE = { body: 0.85, display: 1.2, poster: 1.7 };
 const MIN_HEADING_LENGTH = 4;
 
-const CONTROLS = createLexicon({ control: CONTROL_LABELS });
-const PRONOUNCEABLE_WORD = /^(?=.*[aeiouy])(?!.*(?:(.)\1\1|[^aeiouy]{5})).{3,}$|[^\0-\u024f]/;
-const STRAY_SYMBOL = /[©¢¥§=~_\\[\]{}<>«»]|^\(/;
-const LINK_OR_EMAIL = /^\S*(?:[/@]|\.[a-z]{2,})\S*$|https?:|www\.|\.com\b(?!\))/i;
 const HANDLE_LIKE_WORD = /^[\w.]{10,}$/;
 const OPEN_ENDING = /(?:[:&+-]|\b(?:the|an?|of|for|and|with|in|on|to|from))$/i;
 
@@ -41,47 +32,35 @@ export const HEADING_PRIORS = {
   sizeOfLargest: 3,
   isSmallPrint: -1,
   distanceFromTop: -0.7,
-  wordShare: 2,
-  hasSeveralWords: 0.6,
   isRepeated: 0.8,
   isPartOfStack: -2,
-  isFragment: -2,
-  isControl: -4,
   isInterface: -3,
-  isLink: -3,
   isLabel: -2,
   isSentence: -0.8,
-  isOverlong: -2,
-  hasStraySymbol: -1,
   dateShare: -4,
   isAddress: -2,
+  wordShare: 2,
+  hasSeveralWords: 0.6,
+  isFragment: -2,
+  isControl: -4,
+  isLink: -3,
+  isOverlong: -2,
+  hasStraySymbol: -1,
+  detailRole: -2,
+  interfaceRole: -3,
 };
 
-export interface Heading {
-  value: string;
-  /** One paragraph, or several that are stacked in the same type. */
+/** One paragraph, or several that are stacked in the same type. */
+export interface Block {
   paragraphs: Paragraph[];
-  features: Features<keyof typeof HEADING_PRIORS>;
+  features: Features;
 }
 
-/** Returns the share of `text` that is in words, as opposed to numbers and the fragments of a picture. */
-export function measureWordShare(text: string, tokens: readonly Token[]): number {
-  const words = tokens.filter(
-    ({ word }) => FUNCTION_WORDS.has(word) || PRONOUNCEABLE_WORD.test(word),
-  );
-  return words.reduce((sum, { word }) => sum + word.length + 1, 0) / (text.length + 1);
+export interface Heading extends Block {
+  value: string;
 }
 
-/** Returns the share of `tokens` that are in the labels of buttons, tabs and sections. */
-export function measureControlShare(tokens: readonly Token[]): number {
-  return 1 - removeTerms(CONTROLS, tokens).length / tokens.length;
-}
-
-/** True for text such as "Event details" or "Get tickets", which has only an interface's words. */
-export function isControlText(tokens: readonly Token[]): boolean {
-  const otherTokens = removeTerms(CONTROLS, tokens);
-  return otherTokens.length < tokens.length && otherTokens.every(({ word }) => word.length === 1);
-}
+type Sizes = Map<Paragraph, number>;
 
 /** Returns 1 for body text. An icon in a line's frame adds height, but does not widen its characters. */
 function measureSize({ lines: [line] }: Paragraph, bodyCharacterWidth: number): number {
@@ -90,33 +69,62 @@ function measureSize({ lines: [line] }: Paragraph, bodyCharacterWidth: number): 
   return Math.min(meanSize, 1.3 * line.relativeHeight, 1.3 * relativeWidth) || 1;
 }
 
-function isStacked(upper: Paragraph, lower: Paragraph, sizes: Map<Paragraph, number>): boolean {
-  const lineHeight = Math.sqrt(getHeight(upper.lines[0]) * getHeight(lower.lines[0]));
-  if (getDistance(upper, lower) > MAX_STACK_GAP_IN_LINE_HEIGHTS * lineHeight) return false;
-  const [upperSize = 1, lowerSize = 1] = [sizes.get(upper), sizes.get(lower)];
-  // A poster can stagger or overlap the words of its name.
-  if (
-    Math.min(upperSize, lowerSize) >= MIN_POSTER_SIZE &&
-    getSizeRatio(upperSize, lowerSize) < MAX_STACK_SIZE_RATIO.poster
-  )
-    return true;
-  const isDisplayType = Math.min(upperSize, lowerSize) >= MIN_DISPLAY_SIZE;
-  const isSameHeading = isDisplayType
-    ? getSizeRatio(upperSize, lowerSize) < MAX_STACK_SIZE_RATIO.display
-    : OPEN_ENDING.test(upper.text) &&
-      (lowerSize >= MIN_DISPLAY_SIZE ||
-        (upper.tokens.length > 2 &&
-          getSizeRatio(upperSize, lowerSize) < MAX_STACK_SIZE_RATIO.body));
+function measureLargestParagraphs({ lines, paragraphs }: ScreenDocument): Sizes {
+  const bodyCharacterWidth = measureBodyText(lines, getCharacterWidth);
+  const entries = paragraphs
+    .filter(({ tokens }) => tokens.some((token) => token.word.length > 2 && !isNumberToken(token)))
+    .map((paragraph) => [paragraph, measureSize(paragraph, bodyCharacterWidth)] as const);
+  const largest = new Set(
+    [...entries].sort((first, second) => second[1] - first[1]).slice(0, MAX_BLOCK_COUNT),
+  );
+  return new Map(entries.filter((entry) => largest.has(entry)));
+}
+
+/** True for "Festival", "Hall 2" and "Cathedral, Leeds", unless it labels the cell beside it. */
+function isNameEnding(document: ScreenDocument, { text, lines }: Paragraph): boolean {
+  const tokens = tokenizeText(text.split(',')[0]);
   return (
-    isSameHeading && lower.top > getCenterY(upper) && getAlignmentOffset(upper, lower) < lineHeight
+    removeTerms(NAME_TYPES, tokens).every(isNumberToken) &&
+    findLineBeside(document, lines[0]) === null
   );
 }
 
-/** Joins the lines of a heading that wraps before the edge of the screen. */
-function groupStacks(sizes: Map<Paragraph, number>): Paragraph[][] {
+function isStacked(
+  document: ScreenDocument,
+  upper: Paragraph,
+  lower: Paragraph,
+  sizes: Sizes,
+): boolean {
+  const lineHeight = Math.sqrt(getHeight(upper.lines[0]) * getHeight(lower.lines[0]));
+  if (getDistance(upper, lower) > MAX_STACK_GAP_IN_LINE_HEIGHTS * lineHeight) return false;
+  const [upperSize = 1, lowerSize = 1] = [sizes.get(upper), sizes.get(lower)];
+  const hasType = (type: keyof typeof MIN_SIZE): boolean =>
+    Math.min(upperSize, lowerSize) >= MIN_SIZE[type] &&
+    getSizeRatio(upperSize, lowerSize) < MAX_STACK_SIZE_RATIO[type];
+  // A poster can stagger or overlap the words of its name.
+  if (hasType('poster')) return true;
+  if (lower.top <= getCenterY(upper) || getAlignmentOffset(upper, lower) >= lineHeight)
+    return false;
+  if (hasType('display')) return true;
+  if (OPEN_ENDING.test(upper.text) && lowerSize >= MIN_SIZE.display) return true;
+  const isUnfinished = OPEN_ENDING.test(upper.text) && upper.tokens.length > 2;
+  return (
+    getSizeRatio(upperSize, lowerSize) < MAX_STACK_SIZE_RATIO.body &&
+    (isUnfinished || isNameEnding(document, lower))
+  );
+}
+
+/** Joins the lines of a name that wraps before the edge of the screen. */
+function groupStacks(
+  document: ScreenDocument,
+  paragraphs: Paragraph[],
+  sizes: Sizes,
+): Paragraph[][] {
   const stacks: Paragraph[][] = [];
-  for (const paragraph of sizes.keys()) {
-    const stack = stacks.find((items) => isStacked(items[items.length - 1], paragraph, sizes));
+  for (const paragraph of paragraphs) {
+    const stack = stacks.find((items) =>
+      isStacked(document, items[items.length - 1], paragraph, sizes),
+    );
     const hasRoom = stack && joinText([...stack, paragraph], ' ').length <= MAX_TITLE_LENGTH;
     if (hasRoom) stack.push(paragraph);
     else stacks.push([paragraph]);
@@ -124,14 +132,17 @@ function groupStacks(sizes: Map<Paragraph, number>): Paragraph[][] {
   return stacks.filter((stack) => stack.length > 1);
 }
 
-function countParagraphsByWord(paragraphs: Paragraph[]): Map<string, number> {
-  const counts = new Map<string, number>();
+/** Returns the longer words that occur in more than one of `paragraphs`. */
+function findRepeatedWords(paragraphs: Paragraph[]): Set<string> {
+  const [seenWords, repeatedWords] = [new Set<string>(), new Set<string>()];
   for (const { tokens } of paragraphs) {
-    for (const word of new Set(tokens.map((token) => token.word))) {
-      counts.set(word, (counts.get(word) ?? 0) + 1);
+    for (const word of new Set(tokens.map(({ key }) => key))) {
+      if (seenWords.has(word) && word.length > 3 && !FUNCTION_WORDS.has(word))
+        repeatedWords.add(word);
+      seenWords.add(word);
     }
   }
-  return counts;
+  return repeatedWords;
 }
 
 /** A word such as "Tomorrow" within a longer text can be part of a name. */
@@ -143,68 +154,60 @@ function measureDateShare({ dates }: ScreenDocument, paragraph: Paragraph): numb
   return joinText(phrases, '').length / paragraph.text.length;
 }
 
-function measureLargestParagraphs({ lines, paragraphs }: ScreenDocument): Map<Paragraph, number> {
-  const bodyCharacterWidth = measureBodyText(lines, getCharacterWidth);
-  const entries = paragraphs
-    .filter(({ tokens }) => tokens.some((token) => token.word.length > 2 && !isNumberToken(token)))
-    .map((paragraph) => [paragraph, measureSize(paragraph, bodyCharacterWidth)] as const);
-  const largest = new Set(
-    [...entries].sort((first, second) => second[1] - first[1]).slice(0, MAX_HEADING_COUNT),
-  );
-  return new Map(entries.filter((entry) => largest.has(entry)));
-}
-
-/** Returns the candidates for a title: each paragraph with a word, and each stack of them. */
-export function listHeadings(
+/** Returns each stack of paragraphs and each paragraph with a word, described by size and position. */
+export function listBlocks(
   document: ScreenDocument,
   canStack: (paragraph: Paragraph) => boolean = () => true,
-): Heading[] {
+): Block[] {
   const sizes = measureLargestParagraphs(document);
-  const nameSizes = new Map(
-    [...sizes].filter(
-      ([paragraph]) =>
-        measureDateShare(document, paragraph) < 0.5 && !paragraph.lines[0].interfaceRole,
-    ),
+  const nameParagraphs = [...sizes.keys()].filter(
+    (paragraph) => measureDateShare(document, paragraph) < 0.5 && !paragraph.lines[0].interfaceRole,
   );
-  const stacks = groupStacks(new Map([...nameSizes].filter(([paragraph]) => canStack(paragraph))));
+  const getLargestSize = (paragraphs: Paragraph[]): number =>
+    Math.max(...paragraphs.map((paragraph) => sizes.get(paragraph) ?? 1));
+  const largestSize = getLargestSize(
+    nameParagraphs.filter(({ text }) => text.length >= MIN_HEADING_LENGTH),
+  );
+  const stacks = groupStacks(document, nameParagraphs.filter(canStack), sizes);
   const stackedParagraphs = new Set(stacks.flat());
-  const largestSize = Math.max(
-    1,
-    ...[...nameSizes].map(([{ text }, size]) => (text.length >= MIN_HEADING_LENGTH ? size : 0)),
-  );
-  const paragraphCounts = countParagraphsByWord(document.paragraphs);
+  const repeatedWords = findRepeatedWords(document.paragraphs);
 
-  const groups = [...stacks, ...[...sizes.keys()].map((paragraph) => [paragraph])];
-  return groups.map((paragraphs) => {
+  return [...stacks, ...[...sizes.keys()].map((paragraph) => [paragraph])].map((paragraphs) => {
+    const [first] = paragraphs;
+    const text = joinText(paragraphs, ' ');
+    const size = getLargestSize(paragraphs);
+    const features = {
+      sizeOverBody: Math.min(1.5, Math.log(size)),
+      sizeOfLargest: Math.min(1, size / Math.max(1, largestSize)),
+      isSmallPrint: size < MIN_SIZE.body,
+      distanceFromTop: Math.min(2, first.top),
+      isRepeated: paragraphs.some(({ tokens }) => tokens.some(({ key }) => repeatedWords.has(key))),
+      isPartOfStack: paragraphs.length === 1 && stackedParagraphs.has(first),
+      isInterface:
+        first.lines[0].interfaceRole !== undefined ||
+        (size < MIN_SIZE.display && HANDLE_LIKE_WORD.test(text)),
+      isLabel: text.endsWith(':'),
+      isSentence: /[.?]$|[a-z]{3}[.!?] /i.test(text),
+    };
+    return { paragraphs, features };
+  });
+}
+
+/** Returns the candidates for a page's title, which are its blocks with their wording. */
+export function listHeadings(document: ScreenDocument): Heading[] {
+  return listBlocks(document).map(({ paragraphs, features }) => {
     const [first] = paragraphs;
     const text = joinText(paragraphs, ' ');
     const tokens = paragraphs.length === 1 ? first.tokens : tokenizeText(text);
-    const size = Math.max(...paragraphs.map((paragraph) => sizes.get(paragraph) ?? 1));
-    const features = {
-      sizeOverBody: Math.min(1.5, Math.log(size)),
-      isSmallPrint: size < MAX_SMALL_PRINT_SIZE,
-      sizeOfLargest: Math.min(1, size / largestSize),
-      distanceFromTop: Math.min(2, first.top),
-      wordShare: measureWordShare(text, tokens),
-      hasSeveralWords: tokens.filter(({ word }) => word.length > 2).length > 1,
-      isRepeated: tokens.some(
-        ({ word }) =>
-          /^\D{4}/.test(word) && !FUNCTION_WORDS.has(word) && (paragraphCounts.get(word) ?? 0) > 1,
-      ),
-      isPartOfStack: paragraphs.length === 1 && stackedParagraphs.has(first),
-      isFragment: text.length < MIN_HEADING_LENGTH,
-      isControl: isControlText(tokens),
-      isInterface:
-        first.lines[0].interfaceRole !== undefined ||
-        (size < MIN_DISPLAY_SIZE && HANDLE_LIKE_WORD.test(text)),
-      isLink: LINK_OR_EMAIL.test(text),
-      isLabel: text.endsWith(':'),
-      isSentence: /[.?]$|[a-z]{3}[.!?] /i.test(text),
-      isOverlong: text.length > MAX_TITLE_LENGTH,
-      hasStraySymbol: STRAY_SYMBOL.test(text),
-      dateShare: measureDateShare(document, first),
-      isAddress: document.addresses.some(({ paragraph }) => paragraph === first),
+    return {
+      value: formatTitle(text),
+      paragraphs,
+      features: {
+        ...features,
+        ...computeWordingFeatures(text, tokens),
+        dateShare: measureDateShare(document, first),
+        isAddress: document.addresses.some(({ paragraph }) => paragraph === first),
+      },
     };
-    return { value: formatTitle(text), paragraphs, features };
   });
 }

@@ -2,23 +2,25 @@ import { composePattern, createGlobalPattern, findMatches } from '@/domain/patte
 import { collectEntities, type Entity } from '@/extraction/entities/entity';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { NON_NAME_WORDS } from '@/extraction/lexicon/conversation-words';
-import { NAME_CUES } from '@/extraction/lexicon/event-words';
+import { ANNOUNCEMENT_VERB, NAME_CUES } from '@/extraction/lexicon/event-words';
 import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
 import { findTerms, isNumberToken, removeTerms, type Token } from '@/extraction/lexicon/lexicon';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import { MASK, maskSpans } from '@/extraction/parsers/dates/token-mask';
 
-const NAME_LENGTH = { min: 3, max: 64 };
+const NAME_LENGTH = { min: 3, max: 80 };
 /** The limit keeps a long page cheap. */
 const MAX_NAME_COUNT = 250;
 
-const SENTENCE_END = /(?<!\b(?:[a-z]|st|dr|mt|ft|co|no))\.(?= |$)|\.{2,}|[!?;]/;
-const SEPARATOR = createGlobalPattern(
-  composePattern`${MASK}+|${SENTENCE_END}|[·•|★«»()📍]| [-/*il] | ?:-| and(?= the )|(?:^| )@|:(?= |$)`,
+const DATE_WORD = /^[a-z]{3,9}$/i;
+const SENTENCE_END =
+  /(?<!\b(?:[a-z]|st|dr|mt|ft|co|no|vs|vol|prof|feat|mrs?))\.(?= |$)|\.{2,}|[!?;]/;
+const CLAUSE_SEPARATOR = createGlobalPattern(
+  composePattern`${MASK}+|${SENTENCE_END}|[·•|★📍]|(?:^| )@`,
 );
-
-/** In "UP Diliman", the first word is no preposition. */
-const INITIALS = /^(?!OK)[A-Z]{2} [A-Z][a-z]/;
+const PHRASE_SEPARATOR = createGlobalPattern(
+  composePattern`${MASK}+|["«»()]| '|' | [-/*il] | ?:-| and(?= the )|:(?= |$)| (?=${ANNOUNCEMENT_VERB})`,
+);
 
 type NameCue = (typeof NAME_CUES.categories)[number];
 
@@ -27,8 +29,8 @@ export interface NameEntity extends Entity {
   tokens: Token[];
   /** What the words directly before it introduce. */
   cues: NameCue[];
-  /** False for a run of words inside a longer phrase. */
-  isWholePhrase: boolean;
+  /** Colons and dashes split a clause into phrases. Commas and function words split a phrase into runs. */
+  level: 'clause' | 'phrase' | 'run';
 }
 
 /** Splits `tokens` before each token for which `isBoundary` holds. */
@@ -44,14 +46,13 @@ function splitTokens(
   return groups;
 }
 
-/** Returns the phrases between a paragraph's separators and other entities. */
-function splitPhrases({ text, tokens }: Paragraph, entities: TextSpan[]): Token[][] {
-  const maskedText = maskSpans(text, entities);
-  const separators = findMatches(maskedText, SEPARATOR);
+/** Splits `tokens` at each match of `separator`, and leaves out the masked ones. */
+function splitAtSeparators(maskedText: string, tokens: Token[], separator: RegExp): Token[][] {
+  const matches = findMatches(maskedText, separator);
   return splitTokens(
     tokens.filter(({ index }) => !MASK.test(maskedText[index])),
     (token, previous) =>
-      separators.some(({ index }) => index >= previous.endIndex && index < token.index),
+      matches.some(({ index }) => index >= previous.endIndex && index < token.index),
   );
 }
 
@@ -67,26 +68,70 @@ function splitRuns(text: string, phrase: Token[]): Token[][] {
 function trimTokens(tokens: Token[]): Token[] {
   const [first, last] = [tokens.at(0), tokens.at(-1)];
   if (first === undefined || last === undefined) return tokens;
-  if (/^(?:and|of|the|at|in|on|from|for|to)$/.test(last.word))
+  if (/^(?:and|of|the|at|in|on|from|for|to|every)$/.test(last.word))
     return trimTokens(tokens.slice(0, -1));
   const isIcon = /^[oq019]$/.test(first.word) && tokens[1]?.index === first.endIndex + 1;
   return isIcon || /^(?:and|of|at|in|on)$/.test(first.word) ? trimTokens(tokens.slice(1)) : tokens;
 }
 
-function canBeName(text: string, tokens: Token[]): boolean {
+function canBeName(tokens: Token[]): boolean {
   const hasNameWord = tokens.some(
     (token) =>
       !isNumberToken(token) && !NON_NAME_WORDS.has(token.word) && !FUNCTION_WORDS.has(token.word),
   );
   const length = hasNameWord ? tokens[tokens.length - 1].endIndex - tokens[0].index : 0;
-  const isClause =
-    hasNameWord &&
-    tokens[0].word.length > 1 &&
-    FUNCTION_WORDS.has(tokens[0].word) &&
-    !/^(?:my|our)$/.test(tokens[0].word) &&
-    !INITIALS.test(text.slice(tokens[0].index));
-  const hasVerb = tokens.some(({ word }) => /^(?:is|are|was|were)$/.test(word));
-  return !isClause && !hasVerb && length >= NAME_LENGTH.min && length <= NAME_LENGTH.max;
+  return length >= NAME_LENGTH.min && length <= NAME_LENGTH.max;
+}
+
+/** Returns each clause of a paragraph outside `entities`, and the smaller units within it. */
+function splitParagraph(
+  { text, tokens }: Paragraph,
+  entities: TextSpan[],
+): Pick<NameEntity, 'tokens' | 'level'>[] {
+  // A date of one word can be part of a name, as in "Trivia Tuesday".
+  const isWord = ({ index, endIndex }: TextSpan): boolean =>
+    DATE_WORD.test(text.slice(index, endIndex));
+  const clauseText = maskSpans(
+    text,
+    entities.filter((entity) => !isWord(entity)),
+  );
+  return splitAtSeparators(clauseText, tokens, CLAUSE_SEPARATOR).flatMap((clause) => {
+    const phrases = splitAtSeparators(maskSpans(text, entities), clause, PHRASE_SEPARATOR);
+    const runs = phrases.flatMap((phrase) =>
+      splitRuns(text, phrase).filter(({ length }) => length < phrase.length),
+    );
+    return [
+      ...(phrases[0]?.length < clause.length ? [{ tokens: clause, level: 'clause' as const }] : []),
+      ...phrases.map((phrase) => ({ tokens: phrase, level: 'phrase' as const })),
+      ...runs.map((run) => ({ tokens: run, level: 'run' as const })),
+    ];
+  });
+}
+
+/** Includes a possessive ending, and the end of an open bracket. */
+function getNameSpan(text: string, tokens: Token[]): TextSpan {
+  const [{ index }, { endIndex }] = [tokens[0], tokens[tokens.length - 1]];
+  const ending = /\([^)]*$/.test(text.slice(index, endIndex)) ? /^\W?\)/ : /^'s\b/;
+  return { index, endIndex: endIndex + (ending.exec(text.slice(endIndex))?.[0].length ?? 0) };
+}
+
+function findCues({ text, tokens }: Paragraph, index: number): NameCue[] {
+  if (/(?:@ |📍 ?)$/.test(text.slice(0, index))) return ['at'];
+  const cue = findTerms(NAME_CUES, tokens).find(
+    ({ endIndex }) => endIndex <= index && /^[ .:"]*(?:an? )?$/i.test(text.slice(endIndex, index)),
+  );
+  return cue?.categories ?? [];
+}
+
+/** A post's caption starts with the name of its account, which also has a line of its own. */
+function findAccountPrefix({ lines }: ScreenDocument, { text }: Paragraph): TextSpan[] {
+  const [account] = /^\S{10,}(?= )/.exec(text) ?? [];
+  if (account === undefined) return [];
+  const isAccount = lines.some(
+    (line) =>
+      line.text === account || (line.interfaceRole === 'account' && line.text.startsWith(account)),
+  );
+  return isAccount ? [{ index: 0, endIndex: account.length }] : [];
 }
 
 /** Only some kinds need names, so `findEntities` leaves them out. */
@@ -98,29 +143,15 @@ export function findNames(document: ScreenDocument): NameEntity[] {
     ...addresses.filter(({ address }) => /^\d/.test(address)),
   ];
   const names = collectEntities(document, (paragraph) => {
-    const { text } = paragraph;
-    const cueTerms = findTerms(NAME_CUES, paragraph.tokens);
-    const createName = (
-      tokens: Token[],
-      isWholePhrase: boolean,
-    ): TextSpan & Omit<NameEntity, keyof Entity> => {
-      const { index } = tokens[0];
-      const cue = cueTerms.find(
-        ({ endIndex }) =>
-          endIndex <= index && /^[ .:"]*(?:an? )?$/i.test(text.slice(endIndex, index)),
-      );
-      const cues: NameCue[] = /(?:@ |📍 ?)$/.test(text.slice(0, index))
-        ? ['at']
-        : (cue?.categories ?? []);
-      return { index, endIndex: tokens[tokens.length - 1].endIndex, tokens, cues, isWholePhrase };
-    };
-    const entities = otherEntities.filter((entity) => entity.paragraph === paragraph);
-    return splitPhrases(paragraph, entities).flatMap((phrase) => {
-      const runs = splitRuns(text, phrase).filter(({ length }) => length < phrase.length);
-      return [phrase, ...runs].flatMap((group) => {
-        const tokens = trimTokens(group);
-        return canBeName(text, tokens) ? createName(tokens, group === phrase) : [];
-      });
+    const entities = [
+      ...findAccountPrefix(document, paragraph),
+      ...otherEntities.filter((entity) => entity.paragraph === paragraph),
+    ];
+    return splitParagraph(paragraph, entities).flatMap((unit) => {
+      const tokens = trimTokens(unit.tokens);
+      if (!canBeName(tokens)) return [];
+      const { index, endIndex } = getNameSpan(paragraph.text, tokens);
+      return { index, endIndex, tokens, level: unit.level, cues: findCues(paragraph, index) };
     });
   });
   return names.slice(0, MAX_NAME_COUNT);

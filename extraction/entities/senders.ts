@@ -1,5 +1,5 @@
 import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
-import { isControlText, measureWordShare } from '@/extraction/entities/headings';
+import { isControlText, measureWordShare } from '@/extraction/entities/wording';
 import { getVerticalGap } from '@/extraction/layout/box';
 import { findContactName } from '@/extraction/layout/chat';
 import { findLineAbove } from '@/extraction/layout/neighbors';

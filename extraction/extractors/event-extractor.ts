@@ -1,7 +1,6 @@
 import { createFields } from '@/domain/leaves/leaf-fields';
 import { composePattern } from '@/domain/pattern';
 import { createDateValue } from '@/domain/time/date-value';
-import { splitWords } from '@/domain/words';
 import { findNames } from '@/extraction/entities/names';
 import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
 import { parseCalendarBarcode } from '@/extraction/extractors/event/calendar-barcode';
@@ -10,6 +9,7 @@ import {
   isConversation,
 } from '@/extraction/extractors/event/conversation-plan';
 import { listDateMentions, type DateMention } from '@/extraction/extractors/event/date-role';
+import { listEventNames } from '@/extraction/extractors/event/event-names';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import { splitEventRows } from '@/extraction/extractors/event/event-rows';
 import { resolveEventSchedule } from '@/extraction/extractors/event/event-schedule';
@@ -18,10 +18,8 @@ import { findEventWords } from '@/extraction/extractors/event/event-words';
 import { findGarbledDates } from '@/extraction/extractors/event/garbled-dates';
 import { findLocalTimeZone } from '@/extraction/extractors/event/local-time-zone';
 import { findPagePlan } from '@/extraction/extractors/event/page-plan';
-import { listPrintedTitles } from '@/extraction/extractors/event/printed-titles';
 import { rankAddresses, rankVenues } from '@/extraction/extractors/event/venue';
 import { findRepeatWeekdays, findWeeklyFields } from '@/extraction/extractors/event/weekly-rule';
-import { getSizeRatio } from '@/extraction/layout/box';
 import { selectRegion } from '@/extraction/layout/document-region';
 import { findDocumentLinks } from '@/extraction/layout/page-link';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
@@ -33,23 +31,9 @@ import {
 import { MEETING_HOSTS, OTHER_EVENTS_HEADING } from '@/extraction/lexicon/event-words';
 import { parseCoordinates } from '@/extraction/parsers/coordinates-parser';
 import { findLinks, getHostName } from '@/extraction/parsers/link-parser';
-import type { Features, Ranking } from '@/extraction/ranking/rank-candidates';
-import { createReviewHints, type FieldCandidate } from '@/extraction/ranking/review-hints';
+import type { Features } from '@/extraction/ranking/rank-candidates';
+import { createReviewHints } from '@/extraction/ranking/review-hints';
 
-const MAX_COMPARED_VALUE_COUNT = 12;
-const MIN_SUGGESTED_PROBABILITY = 0.001;
-/** A single word in lower case is rarely a name. */
-const MIN_LOWER_CASE_WORD_PROBABILITY = 0.1;
-const MAX_SIMILAR_LENGTH_RATIO = 1.4;
-const INTERFACE_FEATURES = [
-  'controlShare',
-  'isFieldName',
-  'isCommand',
-  'isBoilerplate',
-  'isLink',
-  'isSentence',
-  'hasOtherLabel',
-];
 const CANCELLATION_NOTICE = composePattern`^\W*cancell?ed\W*$|${CANCELLATION_STATEMENT}`;
 
 /** Leaves out a closing section that advertises other events. */
@@ -79,39 +63,14 @@ function isTicket({ input, paragraphs }: ScreenDocument): boolean {
   return words.has('seating') && (input.barcodes.length > 0 || words.has('scanning'));
 }
 
-function getMinProbability(suggestion: string): number {
-  return /^[a-z]+$/.test(suggestion) ? MIN_LOWER_CASE_WORD_PROBABILITY : MIN_SUGGESTED_PROBABILITY;
-}
-
-/** Replaces each suggestion that is interface text, or that repeats most of a more probable value. */
-function filterSuggestions(
-  ranking: Ranking<FieldCandidate<string>>,
-): Ranking<FieldCandidate<string>> {
-  const values = ranking.candidates
-    .filter(({ features }) => !INTERFACE_FEATURES.some((name) => Number(features[name]) === 1))
-    .filter(({ value, probability }) => probability > getMinProbability(value ?? ''))
-    .flatMap(({ value }) => value ?? [])
-    .slice(0, MAX_COMPARED_VALUE_COUNT);
-  const keys = values.map((value) => splitWords(value).join(''));
-  const isSimilar = (first: string, second: string): boolean =>
-    (first.includes(second) || second.includes(first)) &&
-    getSizeRatio(first.length, second.length) < MAX_SIMILAR_LENGTH_RATIO;
-  const suggestions = values
-    .filter((_, index) => !keys.slice(0, index).some((key) => isSimilar(key, keys[index])))
-    .filter((value) => value !== ranking.best?.value)
-    .slice(0, ranking.suggestions.length);
-  return { ...ranking, suggestions };
-}
-
 function createDraft(
   document: ScreenDocument,
   mentions: DateMention[],
   plan: EventPlan,
 ): ExtractedDraft & { kind: 'event' } {
-  const names = findNames(document);
-  const printedTitles = listPrintedTitles(document, plan, names);
+  const names = listEventNames(document, plan);
   const rankings = {
-    venue: rankVenues(document, plan, names, estimateTitle(printedTitles)),
+    venue: rankVenues(document, plan, names, plan.source === 'page' ? estimateTitle(names) : null),
     address: rankAddresses(document, plan),
   };
   const [venue, address] = [
@@ -124,7 +83,7 @@ function createDraft(
   };
   const schedule = resolveEventSchedule(document, mentions, localPlan);
   const weeklyFields = findWeeklyFields(document, mentions, localPlan);
-  const titles = rankTitles(document, printedTitles, { plan, venue, start: schedule.start });
+  const titles = rankTitles(document, names, { plan, venue, start: schedule.start });
   const fields = createFields('event', {
     start: schedule.start,
     end: schedule.end,
@@ -134,11 +93,7 @@ function createDraft(
     meetingUrl: findMeetingUrl(document),
     coordinates: parseCoordinates([document.text, ...document.input.barcodes].join('\n')),
   });
-  const hints = createReviewHints({
-    ...rankings,
-    venue: filterSuggestions(rankings.venue),
-    title: filterSuggestions(titles),
-  });
+  const hints = createReviewHints({ ...rankings, title: titles });
   return {
     kind: 'event',
     title: titles.best?.value ?? '',

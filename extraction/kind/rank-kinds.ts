@@ -2,9 +2,9 @@ import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import { EXTRACTORS } from '@/extraction/extractors/extractors';
 import { computeDocumentFeatures } from '@/extraction/kind/document-features';
 import { DETECTED_KINDS, PRIORS_BY_KIND } from '@/extraction/kind/kind-priors';
-import { listTerms, scoreTerms } from '@/extraction/kind/term-scores';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { rankCandidates, type Decision, type Features } from '@/extraction/ranking/rank-candidates';
+import { listTerms, scoreTerms } from '@/extraction/ranking/term-scores';
 import termWeights from '@/extraction/weights/kind-terms.generated.json';
 import weights from '@/extraction/weights/kind.generated.json';
 
@@ -45,7 +45,7 @@ export function createKindCandidates(
 
 /** Returns every kind, the most likely first. Only the user chooses "custom", so it is last. */
 export function rankDocumentKinds(document: ScreenDocument): LeafKind[] {
-  const termScores = scoreTerms(listTerms(document), termWeights);
+  const termScores = scoreTerms(listTerms(document.paragraphs), termWeights, DETECTED_KINDS);
   const candidates = createKindCandidates(computeKindFeatures(document), termScores);
   const ranking = rankCandidates(document, KIND_DECISION, candidates);
   return [...ranking.candidates.map(({ value }) => value), 'custom'];

@@ -89,7 +89,7 @@ function followsLabelCell(lines: TextLine[], line: TextLine): boolean {
   return tokens.length > 0 && removeTerms(LABELS, tokens).length === 0;
 }
 
-function createParagraph(lines: TextLine[]): Paragraph {
+export function createParagraph(lines: TextLine[]): Paragraph {
   const { left, top, right, bottom, relativeHeight } = lines[0];
   const text = joinText(lines, ' ');
   const paragraph = {

@@ -51,7 +51,7 @@ export const VENUE_TYPES = `hall, theatre(s), theater(s), cinema(s), cineplex, p
   grandstand, planetarium, ballpark, rink, velodrome, casino, bandstand, cafeteria,
   classroom, annex, tabernacle, sanctuary, basilica, masjid, mandir, gurdwara, bhawan, mandapam, lawns,
   mansion, villa, bakery, roastery, coffeehouse, cantina, osteria, boathouse, greenhouse, waterfront,
-  promenade, trailhead, makerspace, coworking, headquarters, student(s) union, galerie, food bank, armory,
+  promenade, trailhead, makerspace, coworking, headquarters, student(s) union, galerie, food bank, armory, nature reserve, falls,
   musee, estadio, stade, stadion, parque, parc, biblioteca, auditorio, zaal, kerk`;
 
 export const ONLINE_VENUES = `zoom, google meet, microsoft/ms teams, webex, facetime, skype, discord,
@@ -75,7 +75,7 @@ export const EVENT_WORDS = createLexicon({
   calendarEntry:
     'all day, alert, repeat(s), does not repeat, no reminder, new/edit/delete event, invitees',
   /** Wording of a confirmation or an invitation, which any event can have. */
-  boilerplate: `reserved, all set, confirmed, confirmation, complete(d), successful(ly), reminder, thank(s), you're, you've,
+  boilerplate: `reserved, all set, confirmed, confirmation, complete(d), successful(ly), reminder, important, thank(s), you're, you've,
     you are, see you, your ticket(s)/order/booking/reservation/appointment/table/visit/event/seat/spot,
     upcoming, save the date, join us, invite(s) you, together with, booking id/ref/details/summary,
     order number/details/summary, order #, table for, party of, admit one, general admission, e ticket,
@@ -97,6 +97,11 @@ export const EVENT_WORDS = createLexicon({
   seating:
     'seat(s), row, sec, section, admit one, general admission, ticket holder/id/number/no, e ticket',
   scanning: 'show/scan/present this, scan at, at the entrance, add to apple/google wallet',
+});
+
+/** The last word of a name such as "Elm Hall" or "Lantern Festival". */
+export const NAME_TYPES = createLexicon({
+  type: `${ACTIVITIES}, ${VENUE_TYPES}, night, arts/community/event(s) centre/center`,
 });
 
 /** These start a button's label or an instruction, and seldom a name. */

@@ -61,6 +61,14 @@ export function scoreFeatures(decision: Decision, features: Features): number {
   return score;
 }
 
+/** Turns `scores` into probabilities that add up to 1. */
+export function computeSoftmax(scores: number[]): number[] {
+  const maxScore = Math.max(...scores);
+  const odds = scores.map((score) => Math.exp(score - maxScore));
+  const totalOdds = odds.reduce((sum, value) => sum + value, 0);
+  return odds.map((value) => value / totalOdds);
+}
+
 /** Values with one key are the same to the user. */
 function getValueKey(value: FieldValue | null): string {
   return typeof value === 'string' ? value.toLowerCase() : JSON.stringify(value);
@@ -81,14 +89,13 @@ export function rankCandidates<Name extends string, Item extends Candidate<NoInf
   const scoredCandidates = candidates
     .map((candidate) => ({ candidate, score: scoreFeatures(decision, candidate.features) }))
     .sort((first, second) => second.score - first.score);
-  const odds = scoredCandidates.map(({ score }) => Math.exp(score - scoredCandidates[0].score));
-  const totalOdds = odds.reduce((sum, value) => sum + value, 0);
+  const probabilities = computeSoftmax(scoredCandidates.map(({ score }) => score));
 
   const candidatesByKey = new Map<string, Item & { probability: number }>();
   scoredCandidates.forEach(({ candidate }, index) => {
     const key = getValueKey(candidate.value);
     const merged = candidatesByKey.get(key) ?? { ...candidate, probability: 0 };
-    merged.probability += odds[index] / totalOdds;
+    merged.probability += probabilities[index];
     candidatesByKey.set(key, merged);
   });
   const ranked = [...candidatesByKey.values()].sort(

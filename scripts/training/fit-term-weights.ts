@@ -1,9 +1,8 @@
-import { DETECTED_KINDS } from '@/extraction/kind/kind-priors';
-import type { TermWeights } from '@/extraction/kind/term-scores';
+import type { TermWeights } from '@/extraction/ranking/term-scores';
 
-/** A term of fewer sources says more about those sources than about a kind. */
+/** A term of fewer sources says more about those sources than about a class. */
 const MIN_SOURCE_COUNT = 3;
-/** Added to every count, so that a term that a kind never used does not rule the kind out. */
+/** Added to every count, so that a term that a class never used does not rule the class out. */
 const SMOOTHING = 0.05;
 /** The change of a weight's digit when a count is e times as large. */
 const DIGIT_SCALE = 1.5;
@@ -11,7 +10,7 @@ const MAX_DIGIT = 9;
 
 export interface TermExample {
   terms: string[];
-  kind: string;
+  className: string;
   source: string;
   weight: number;
 }
@@ -22,19 +21,19 @@ function formatDigits(counts: number[]): string {
   return logCounts.map((value) => Math.min(MAX_DIGIT, Math.round(value - minLogCount))).join('');
 }
 
-/** Fits a multinomial naive Bayes model in which every kind has the same total count. */
-export function fitTermWeights(examples: TermExample[]): TermWeights {
+/** Fits a multinomial naive Bayes model in which every class has the same total count. */
+export function fitTermWeights(examples: TermExample[], classes: readonly string[]): TermWeights {
   const usageByTerm = new Map<string, { counts: number[]; sources: Set<string> }>();
-  const totals = DETECTED_KINDS.map(() => 0);
-  for (const { terms, kind, source, weight } of examples) {
-    const kindIndex = DETECTED_KINDS.findIndex((detectedKind) => detectedKind === kind);
+  const totals = classes.map(() => 0);
+  for (const { terms, className, source, weight } of examples) {
+    const classIndex = classes.indexOf(className);
     const increment = weight / Math.sqrt(terms.length);
     for (const term of terms) {
       const usage = usageByTerm.get(term) ?? { counts: totals.map(() => 0), sources: new Set() };
-      usage.counts[kindIndex] += increment;
+      usage.counts[classIndex] += increment;
       usage.sources.add(source);
       usageByTerm.set(term, usage);
-      totals[kindIndex] += increment;
+      totals[classIndex] += increment;
     }
   }
 

@@ -3,7 +3,7 @@ import type { Candidate } from '@/extraction/ranking/rank-candidates';
 const STEP_COUNT = 150;
 const LEARNING_RATE = 0.3;
 /** The pull towards the prior. It is stronger for a feature that has none, which is mostly noise. */
-const DEFAULT_REGULARIZATION = { withPrior: 2, withoutPrior: 5 };
+const DEFAULT_REGULARIZATION = { withPrior: 2, withoutPrior: 2 };
 /** A weight without a prior is omitted below this size. */
 const MIN_WEIGHT = 0.05;
 

@@ -1,11 +1,12 @@
+import { DETECTED_KINDS } from '@/extraction/kind/kind-priors';
 import {
   computeKindFeatures,
   createKindCandidates,
   KIND_DECISION,
 } from '@/extraction/kind/rank-kinds';
-import { listTerms, scoreTerms, type TermWeights } from '@/extraction/kind/term-scores';
 import { buildDocument } from '@/extraction/layout/build-document';
 import { rankCandidates, type Features } from '@/extraction/ranking/rank-candidates';
+import { listTerms, scoreTerms, type TermWeights } from '@/extraction/ranking/term-scores';
 import { crossValidate, type TrainingResult } from '@/scripts/training/cross-validation';
 import { fitTermWeights, type TermExample } from '@/scripts/training/fit-term-weights';
 import { fitWeights, type Example } from '@/scripts/training/fit-weights';
@@ -32,9 +33,9 @@ function createExamples(cases: TrainingCase[]): KindExample[] {
     const document = buildDocument(trainingCase.input);
     return {
       ...trainingCase,
-      kind,
+      className: kind,
       features: computeKindFeatures(document),
-      terms: listTerms(document),
+      terms: listTerms(document.paragraphs),
     };
   });
 }
@@ -50,8 +51,8 @@ function listCandidates(
   }));
 }
 
-function getExampleWeight({ kind, origin, features, weight }: KindExample): number {
-  const isInventedNote = kind === 'note' && (origin === 'kindExample' || origin === 'corpus');
+function getExampleWeight({ className, origin, features, weight }: KindExample): number {
+  const isInventedNote = className === 'note' && (origin === 'kindExample' || origin === 'corpus');
   return isInventedNote && !features.hasDeadline ? INVENTED_NOTE_WEIGHT * weight : weight;
 }
 
@@ -65,11 +66,13 @@ function computeOffsets(
   termWeights: TermWeights,
 ): number[] {
   if (origin !== 'fixture' && !features.hasDeadline) return [];
-  return scoreTerms(terms, termWeights).map((score) => KIND_DECISION.priors.termScore * score);
+  return scoreTerms(terms, termWeights, DETECTED_KINDS).map(
+    (score) => KIND_DECISION.priors.termScore * score,
+  );
 }
 
 function fitModel(examples: KindExample[]): KindModel {
-  const termWeights = fitTermWeights(examples);
+  const termWeights = fitTermWeights(examples, DETECTED_KINDS);
   const featureExamples = examples.map((example) => {
     const offsets = computeOffsets(example, termWeights);
     const candidates = listCandidates(example, []).map((candidate, index) => ({
@@ -89,7 +92,10 @@ export function trainKind(cases: TrainingCase[]): TrainingResult {
   const rankedExamples = crossValidate(examples, (trainingExamples) => {
     const { weights, termWeights } = fitModel(trainingExamples);
     return (example) => {
-      const candidates = listCandidates(example, scoreTerms(example.terms, termWeights));
+      const candidates = listCandidates(
+        example,
+        scoreTerms(example.terms, termWeights, DETECTED_KINDS),
+      );
       return rankCandidates({}, { ...KIND_DECISION, weights }, candidates).candidates;
     };
   });

@@ -1,5 +1,4 @@
-import { DETECTED_KINDS } from '@/extraction/kind/kind-priors';
-import { scoreTerms } from '@/extraction/kind/term-scores';
+import { scoreTerms } from '@/extraction/ranking/term-scores';
 import { fitTermWeights, type TermExample } from '@/scripts/training/fit-term-weights';
 import { fitWeights, type Example } from '@/scripts/training/fit-weights';
 import { readSuiteCases } from '@/scripts/training/training-cases';
@@ -34,22 +33,27 @@ describe('fitWeights', () => {
 });
 
 describe('fitTermWeights', () => {
-  function createExamples(kind: string, term: string, sources: string[]): TermExample[] {
-    return sources.map((source) => ({ kind, terms: [term], source, weight: 1 }));
+  const classes = ['trip', 'recipe'];
+
+  function createExamples(className: string, term: string, sources: string[]): TermExample[] {
+    return sources.map((source) => ({ className, terms: [term], source, weight: 1 }));
   }
 
-  it('scores a term highest for the kind that uses it', () => {
-    const weights = fitTermWeights([
-      ...createExamples('recipe', 'simmer', ['a', 'b', 'c']),
-      ...createExamples('trip', 'gate', ['a', 'b', 'c']),
-    ]);
-    const scores = scoreTerms(['simmer'], weights);
+  it('scores a term highest for the class that uses it', () => {
+    const weights = fitTermWeights(
+      [
+        ...createExamples('recipe', 'simmer', ['a', 'b', 'c']),
+        ...createExamples('trip', 'gate', ['a', 'b', 'c']),
+      ],
+      classes,
+    );
+    const scores = scoreTerms(['simmer'], weights, classes);
 
-    expect(DETECTED_KINDS.filter((_, index) => scores[index] === 0)).toEqual(['recipe']);
+    expect(classes.filter((_, index) => scores[index] === 0)).toEqual(['recipe']);
   });
 
   it('omits a term that fewer than three sources use', () => {
-    expect(fitTermWeights(createExamples('trip', 'gate', ['a', 'a', 'b']))).toEqual({});
+    expect(fitTermWeights(createExamples('trip', 'gate', ['a', 'a', 'b']), classes)).toEqual({});
   });
 });
 

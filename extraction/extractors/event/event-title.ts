@@ -1,9 +1,10 @@
 import { composePattern } from '@/domain/pattern';
 import type { DateValue } from '@/domain/time/date-value';
-import { HEADING_PRIORS } from '@/extraction/entities/headings';
+import { HEADING_PRIORS, type Heading } from '@/extraction/entities/headings';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import { findEventWords, removeOtherCommitments } from '@/extraction/extractors/event/event-words';
-import type { PrintedTitle } from '@/extraction/extractors/event/printed-titles';
+import { rankNames } from '@/extraction/extractors/event/name-ranking';
+import { getCenterX } from '@/extraction/layout/box';
 import { findContactName } from '@/extraction/layout/chat';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { hasHeadingSize } from '@/extraction/layout/title';
@@ -11,11 +12,12 @@ import { ANY_ACTIVITY } from '@/extraction/lexicon/conversation-words';
 import { ACTIVITIES, ACTIVITY_QUALIFIER } from '@/extraction/lexicon/event-words';
 import { createLexicon, findTerms, tokenizeText } from '@/extraction/lexicon/lexicon';
 import { getTextAfter, getTextBefore, getTextBetween } from '@/extraction/parsers/dates/date-token';
-import { repairName } from '@/extraction/parsers/digit-repair';
 import { rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
 import type { FieldCandidate } from '@/extraction/ranking/review-hints';
 import weights from '@/extraction/weights/event/title.generated.json';
 
+/** In units of the image width. */
+const MAX_TEAM_GAP = 0.13;
 const MEALS_BY_START_TIME = [
   { from: '16:30', name: 'Dinner' },
   { from: '11:30', name: 'Lunch' },
@@ -35,48 +37,36 @@ const TITLE_DECISION = {
   priors: {
     ...HEADING_PRIORS,
     sizeOverBody: 1,
-    isControl: -1,
-    controlShare: -3.5,
-    isLargest: 0.5,
-    isDisplayType: 1.2,
-    isDisplayWord: 1.2,
-    isInAppBar: -0.5,
-    extraWordCount: -0.2,
-    functionWordCount: -0.2,
-    hasPerformerWord: -0.3,
-    hasActivity: 1.8,
-    hasOnlyCasualActivity: -0.7,
+    eventRole: 3,
+    venueRole: -1,
+    organizationRole: -1.5,
+    localityRole: -2,
+    isRun: -2,
     isOpponent: 3,
-    isGeneric: -1,
-    isBoilerplate: -3.5,
-    hasDetailWord: -1.5,
-    isCommand: -2,
-    isFieldName: -3,
-    isAuthor: -2,
-    isOrganization: -1.2,
-    isCity: -1.5,
-    startsWithNumber: -1.5,
-    endsWithVenueType: -1,
+    personRole: -1.5,
+    startsWithFunctionWord: -1.5,
+    extraWordCount: -0.5,
+    functionWordCount: -0.3,
+    hasVerb: -1.5,
+    isLabelAlone: -3,
+    isGeneric: -1.5,
+    isBoilerplate: -2,
+    isClause: 1,
     isVenue: -3.5,
     isCredit: -2,
-    isClause: -1.2,
-    isUnfinished: -1,
     followsPresents: 1.5,
+    followsTitleCue: 3,
     hasTitleLabel: 4,
     hasOtherLabel: -2.5,
-    distanceBelowDate: -1,
-    isBelowDate: -0.7,
-    isBesideOtherDate: -1.5,
-    isPhrase: 1.5,
-    isSubject: 3,
-    isQuoted: 7,
-    isStatedName: 7,
+    isSubject: 2,
+    isQuoted: 2,
+    isBelowDate: -1,
+    isInConversation: -3,
     isDescription: 4.5,
     describesBooking: 2.5,
+    describesPlainText: 2,
     isEmptyDescription: -1.5,
     isMatchup: 9,
-    isInGrid: -1,
-    describesPlainText: 2,
   },
 };
 
@@ -132,15 +122,32 @@ function describeEvent(document: ScreenDocument, parts: TitleParts): string {
   return contactName === null ? title : `${activity ? title : 'Plans'} with ${contactName}`;
 }
 
+/** A match has its teams on either side of a lone "vs". */
+function listMatchups({ lines }: ScreenDocument, names: Heading[]): FieldCandidate<string>[] {
+  const versus = lines.find(({ text }) => /^vs\.?$/i.test(text));
+  if (versus === undefined) return [];
+  const [home, away] = [-1, 1].map((direction) =>
+    names.find(
+      ({ paragraphs: [team] }) =>
+        direction * (getCenterX(team) - getCenterX(versus)) > MAX_TEAM_GAP &&
+        team.bottom > versus.top &&
+        team.top - versus.bottom < MAX_TEAM_GAP,
+    ),
+  );
+  return home && away
+    ? [{ value: `${home.value} vs ${away.value}`, features: { isMatchup: true } }]
+    : [];
+}
+
 /** Returns the likely title before the venue is known. It uses the priors, so that training has no cycle. */
-export function estimateTitle(titles: PrintedTitle[]): PrintedTitle | null {
+export function estimateTitle(titles: Heading[]): Heading | null {
   return rankCandidates({}, { ...TITLE_DECISION, weights: {} }, titles).best;
 }
 
 /** Ranks the printed titles and a description. */
 export function rankTitles(
   document: ScreenDocument,
-  titles: PrintedTitle[],
+  titles: Heading[],
   parts: TitleParts,
 ): Ranking<FieldCandidate<string>> {
   const { venue, plan } = parts;
@@ -153,9 +160,9 @@ export function rankTitles(
     describesBooking: venue !== null && isBooking,
     describesPlainText: Boolean(plan.day?.index) && !document.paragraphs.some(hasHeadingSize),
   };
-  return rankCandidates(document, TITLE_DECISION, [
+  return rankNames(document, TITLE_DECISION, [
     ...titles.map(({ value, features }) => ({
-      value: repairName(value),
+      value,
       features: {
         ...features,
         isVenue:
@@ -163,6 +170,7 @@ export function rankTitles(
           (venue.toLowerCase().includes(value.toLowerCase()) || value.startsWith(venue)),
       },
     })),
+    ...listMatchups(document, titles),
     { value: description, features: descriptionFeatures },
   ]);
 }

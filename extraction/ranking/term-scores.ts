@@ -1,25 +1,23 @@
-import { DETECTED_KINDS } from '@/extraction/kind/kind-priors';
-import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
-import { isNumberToken } from '@/extraction/lexicon/lexicon';
+import { isNumberToken, type Token } from '@/extraction/lexicon/lexicon';
 
 const SHORT_TEXT_DAMPING = 5;
 const MONTH = new RegExp(`^(?:${MONTH_NAME.source})$`);
 const WEEKDAY = new RegExp(`^(?:${WEEKDAY_NAME.source})$`);
 
-/** For each term, one digit for each of `DETECTED_KINDS`: the higher, the more that kind uses the term. */
+/** For each term, one digit for each class: the higher, the more that class uses the term. */
 export type TermWeights = Record<string, string>;
 
-/** Which month or weekday is printed says nothing about the kind. */
+/** Which month or weekday is printed says nothing about the class. */
 function generalizeWord(word: string): string {
   if (MONTH.test(word)) return 'MONTH';
   return WEEKDAY.test(word) ? 'WEEKDAY' : word;
 }
 
-/** Lists the distinct words and word pairs. "#" is any number, and "^" and "$" are a paragraph's start and end. */
-export function listTerms({ paragraphs }: Pick<ScreenDocument, 'paragraphs'>): string[] {
+/** Lists the distinct words and word pairs. "#" is any number, and "^" and "$" are a text's start and end. */
+export function listTerms(texts: readonly { tokens: readonly Token[] }[]): string[] {
   const terms = new Set<string>();
-  for (const { tokens } of paragraphs) {
+  for (const { tokens } of texts) {
     let previousWord = '^';
     for (const token of tokens) {
       const word = generalizeWord(token.key);
@@ -34,15 +32,19 @@ export function listTerms({ paragraphs }: Pick<ScreenDocument, 'paragraphs'>): s
   return [...terms];
 }
 
-/** Returns a naive Bayes score for each of `DETECTED_KINDS`. The best is 0. */
-export function scoreTerms(terms: string[], weights: TermWeights): number[] {
+/** Returns a naive Bayes score for each of `classes`. The best is 0. */
+export function scoreTerms(
+  terms: string[],
+  weights: TermWeights,
+  classes: readonly string[],
+): number[] {
   const rows = terms.filter((term) => Object.hasOwn(weights, term)).map((term) => weights[term]);
-  const sums = DETECTED_KINDS.map((_, kindIndex) => {
+  const sums = classes.map((_, classIndex) => {
     let sum = 0;
-    for (const digits of rows) sum += Number(digits[kindIndex]);
+    for (const digits of rows) sum += Number(digits[classIndex]);
     return sum;
   });
   const maxSum = Math.max(...sums);
-  // The terms of one screen are not independent, so their evidence grows with the root of their count.
+  // The terms of one text are not independent, so their evidence grows with the root of their count.
   return sums.map((sum) => (sum - maxSum) / Math.sqrt(rows.length + SHORT_TEXT_DAMPING));
 }

@@ -1,9 +1,9 @@
-import { listTerms, scoreTerms } from '@/extraction/kind/term-scores';
 import { buildDocument } from '@/extraction/layout/build-document';
+import { listTerms, scoreTerms } from '@/extraction/ranking/term-scores';
 import { createInputFromText } from '@/test/screen-text';
 
 function listTextTerms(text: string): string[] {
-  return listTerms(buildDocument(createInputFromText(text)));
+  return listTerms(buildDocument(createInputFromText(text)).paragraphs);
 }
 
 describe('listTerms', () => {
@@ -17,7 +17,7 @@ describe('listTerms', () => {
 });
 
 describe('scoreTerms', () => {
-  it.each(['zeppelin', 'constructor'])('prefers no kind for the unknown term "%s"', (term) => {
-    expect(new Set(scoreTerms([term], { gate: '009000000' }))).toEqual(new Set([0]));
+  it.each(['zeppelin', 'constructor'])('prefers no class for the unknown term "%s"', (term) => {
+    expect(scoreTerms([term], { gate: '09' }, ['note', 'trip'])).toEqual([0, 0]);
   });
 });

@@ -1,0 +1,198 @@
+import { findCitiesInName } from '@/domain/time/city-search';
+import { createEntity, type Entity } from '@/extraction/entities/entity';
+import { listBlocks, type Block, type Heading } from '@/extraction/entities/headings';
+import { hasDirectLabel } from '@/extraction/entities/labels';
+import { findNames, type NameEntity } from '@/extraction/entities/names';
+import { computeWordingFeatures } from '@/extraction/entities/wording';
+import type { EventPlan } from '@/extraction/extractors/event/event-plan';
+import { findEventWords } from '@/extraction/extractors/event/event-words';
+import { getDistance, getVerticalGap } from '@/extraction/layout/box';
+import { findLineAbove, findLineBelow } from '@/extraction/layout/neighbors';
+import { createParagraph, locateOffset } from '@/extraction/layout/paragraphs';
+import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
+import { formatTitle } from '@/extraction/layout/title';
+import { STREET_TYPE } from '@/extraction/lexicon/address-words';
+import { ANNOUNCEMENT_VERB, EVENT_WORDS, COMMAND_VERBS } from '@/extraction/lexicon/event-words';
+import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
+import { LABELS } from '@/extraction/lexicon/labels';
+import { findTerms, removeTerms, tokenizeText } from '@/extraction/lexicon/lexicon';
+import { repairName } from '@/extraction/parsers/digit-repair';
+import type { Features } from '@/extraction/ranking/rank-candidates';
+
+const YEAR = /\b20\d\d\b/;
+const ROOM_NUMBER = /[a-z][ -][a-z]?\d[\do.-]{0,4}[a-z]?$/i;
+/** The search for a city is costly, so only text of this form reaches it. */
+const TOWN = /^[^\d ]{3,}(?: [^\d ]+)?$/;
+const CREDIT_LINE = /^(?:with|by|at|to|feat\w*)\b|^w\/|\bpresents?(?:\W*$| an? )|@/i;
+
+function isCityName(text: string): boolean {
+  const [town] = text.toLowerCase().split(',');
+  return TOWN.test(town) && findCitiesInName(town).some(({ name }) => name.toLowerCase() === town);
+}
+
+function hasVenueType(text: string): boolean {
+  return findEventWords({ tokens: tokenizeText(text) }).has('venueType');
+}
+
+function listPlanParagraphs({ day, time, end }: EventPlan): Paragraph[] {
+  return [day, time, end].flatMap((mention) => mention?.paragraph ?? []);
+}
+
+export function measureDateDistance({ line }: Entity, plan: EventPlan): number {
+  return Math.min(1, ...listPlanParagraphs(plan).map((paragraph) => getDistance(line, paragraph)));
+}
+
+function computeNameFeatures(
+  document: ScreenDocument,
+  name: NameEntity,
+  plan: EventPlan,
+): Features {
+  const { text, tokens, level } = name;
+  const words = findEventWords(name);
+  return {
+    isClause: level === 'clause',
+    isRun: level === 'run',
+    isPartOfLine: level !== 'run' && name.paragraph.tokens.length > tokens.length,
+    hasVenueType: words.has('venueType'),
+    hasActivity: words.has('activity'),
+    isOnline: words.has('onlineVenue'),
+    isBoilerplate: words.has('boilerplate'),
+    hasDetailWord: words.has('detail'),
+    hasPerformerWord: words.has('performer'),
+    isCommand: COMMAND_VERBS.has(tokens[0].word),
+    isGeneric:
+      removeTerms(EVENT_WORDS, tokens).every(
+        ({ word }) => word === 'the' && plan.source !== 'page',
+      ) && findTerms(EVENT_WORDS, tokens).length === 1,
+    isLabelAlone: removeTerms(LABELS, tokens).length === 0,
+    hasVerb: /\b(?:is|are|was|has|have|been|will)\b/i.test(text),
+    isCity: words.size === 0 && isCityName(text),
+    isCredit: CREDIT_LINE.test(text),
+    hasRoomNumber: ROOM_NUMBER.test(text) && !YEAR.test(text),
+    hasYear: YEAR.test(text),
+    startsWithThe: tokens[0].word === 'the',
+    hasComma: text.includes(','),
+    startsWithFunctionWord: FUNCTION_WORDS.has(tokens[0].word) && !/^an?$/.test(tokens[0].word),
+    isUncapitalized: document.hasCapitals && /(?:^| )(?!with|from)[a-z]{4}/.test(text),
+  };
+}
+
+/** Describes the text that is printed before, after, over and under `name`. */
+function computeContextFeatures(document: ScreenDocument, name: NameEntity): Features {
+  const { text, cues, line, paragraph, index, endIndex, level } = name;
+  const lineBelow = findLineBelow(document, locateOffset(paragraph, endIndex).line);
+  const textBefore = paragraph.text.slice(0, index) || (findLineAbove(document, line)?.text ?? '');
+  const textAfter = paragraph.text.slice(endIndex) || (lineBelow?.text ?? '');
+  return {
+    hasVenueLabel: hasDirectLabel(name, 'venue', 'address') && level !== 'run',
+    hasTitleLabel:
+      hasDirectLabel(name, 'title') && !hasDirectLabel(name, 'person') && level !== 'run',
+    hasOtherLabel:
+      hasDirectLabel(name, 'person', 'category', 'former') ||
+      /^(?:to|from|cc):|^to me\b/i.test(line.text),
+    followsAt: cues.includes('at') || /(?:\bat(?: the)?|^@)\W*$/i.test(textBefore),
+    followsAtInLowerCase:
+      cues.includes('at') && document.hasCapitals && text === text.toLowerCase(),
+    followsChoice: cues.includes('choice'),
+    followsTitleCue: cues.includes('title'),
+    followsPresents: /\bpresents?\W*$/i.test(textBefore),
+    isQuoted: /["']$/.test(textBefore) && /^[.!?]?["']/.test(textAfter),
+    isSubject: textAfter.replace(/^\W+/, '').search(ANNOUNCEMENT_VERB) === 0,
+    // A fixture list prints "vs" or "at" before the other team, over the name of the ground.
+    isOpponent:
+      /^(?:vs?\.?|at) /i.test(line.text) && !hasVenueType(text) && hasVenueType(textAfter),
+    precedesAddress: document.addresses.some((address) =>
+      address.paragraph === paragraph
+        ? address.index >= endIndex && address.index <= endIndex + 3
+        : address.line === lineBelow && address.index === 0 && /^[^,]*\d/.test(address.text),
+    ),
+    precedesLocality:
+      paragraph.text === text &&
+      (STREET_TYPE.test(textAfter) || textAfter.split(/, ?/).some(isCityName)),
+    isStreet: document.addresses.some(
+      ({ address }) => address.startsWith(text) && /^[^,]*\d/.test(address),
+    ),
+  };
+}
+
+/** Describes where `name` is, as seen from the event's date. */
+function computePositionFeatures(
+  document: ScreenDocument,
+  name: NameEntity,
+  plan: EventPlan,
+): Features {
+  const { line, paragraph } = name;
+  const dates = listPlanParagraphs(plan);
+  const lineAbove = findLineAbove(document, line);
+  const isBesideDate = dates.some((date) => getVerticalGap(line, date) < 0);
+  return {
+    followsDate:
+      dates.some(({ lines }) => lineAbove !== null && lines.includes(lineAbove)) ||
+      [plan.day, plan.time].some(
+        (date) => date?.paragraph === paragraph && date.index < name.index,
+      ),
+    isBesideDate,
+    isBelowDate: dates.some(({ top }) => paragraph.top > top),
+    distanceFromDate: measureDateDistance(name, plan),
+    // Tabs, sponsors and a line-up are printed in such rows.
+    isInGrid:
+      !isBesideDate &&
+      document.rows[line.rowIndex].lines.filter(({ text }) => /[a-z]{4}/i.test(text)).length > 2,
+  };
+}
+
+function computeConversationFeatures(
+  { paragraphs, messages }: ScreenDocument,
+  name: NameEntity,
+): Features {
+  const { paragraph, level, endIndex } = name;
+  const paragraphIndex = paragraphs.indexOf(paragraph);
+  return {
+    isInConversation: true,
+    isChatHeader: paragraph.top < (messages.at(0)?.paragraph.top ?? 0),
+    answersWhere:
+      (name.index === 0 || name.cues.length > 0) &&
+      /\bwhere\b/i.test(paragraphs[paragraphIndex - 1]?.text ?? ''),
+    isProposal: level === 'phrase' && paragraph.text[endIndex] === '?',
+  };
+}
+
+/** A presenter, a venue or an instruction is often set in the same type as the name next to it. */
+function canStack(paragraph: Paragraph): boolean {
+  const words = findEventWords(paragraph);
+  const isVenue = paragraph.tokens.length > 2 && words.has('venueType') && !words.has('activity');
+  return !isVenue && !words.has('boilerplate') && !CREDIT_LINE.test(paragraph.text);
+}
+
+function createStackName(document: ScreenDocument, { paragraphs }: Block): NameEntity {
+  const stack = createParagraph(paragraphs.flatMap(({ lines }) => lines));
+  const entity = createEntity(document, stack, { index: 0, endIndex: stack.text.length });
+  return { ...entity, tokens: stack.tokens, cues: [], level: 'phrase' };
+}
+
+/** Returns the candidates for both the title and the venue, whose decisions weigh the features differently. */
+export function listEventNames(document: ScreenDocument, plan: EventPlan): Heading[] {
+  const createCandidate = (name: NameEntity, block?: Block): Heading => ({
+    value: repairName(formatTitle(name.text)),
+    paragraphs: block?.paragraphs ?? [name.paragraph],
+    features: {
+      ...block?.features,
+      ...computeWordingFeatures(name.text, name.tokens),
+      ...computeNameFeatures(document, name, plan),
+      ...computeContextFeatures(document, name),
+      ...computePositionFeatures(document, name, plan),
+      ...(plan.source === 'conversation' && computeConversationFeatures(document, name)),
+    },
+  });
+  const blocks = listBlocks(document, canStack);
+  const stacks = blocks.filter(({ paragraphs }) => paragraphs.length > 1);
+  const blocksByParagraph = new Map(
+    blocks.slice(stacks.length).map((block) => [block.paragraphs[0], block]),
+  );
+  return [
+    ...stacks.map((stack) => createCandidate(createStackName(document, stack), stack)),
+    ...findNames(document).map((name) =>
+      createCandidate(name, blocksByParagraph.get(name.paragraph)),
+    ),
+  ];
+}
