@@ -75,7 +75,7 @@ export const EVENT_WORDS = createLexicon({
   calendarEntry:
     'all day, alert, repeat(s), does not repeat, no reminder, new/edit/delete event, invitees',
   /** Wording of a confirmation or an invitation, which any event can have. */
-  boilerplate: `reserved, all set, confirmed, confirmation, complete(d), successful(ly), reminder, important, thank(s), you're, you've,
+  boilerplate: `reserved, all set, confirmed, confirmation, complete(d), successful(ly), booked, reminder, important, thank(s), you're, you've,
     you are, see you, your ticket(s)/order/booking/reservation/appointment/table/visit/event/seat/spot,
     upcoming, save the date, join us, invite(s) you, together with, booking id/ref/details/summary,
     order number/details/summary, order #, table for, party of, admit one, general admission, e ticket,
@@ -99,10 +99,13 @@ export const EVENT_WORDS = createLexicon({
   scanning: 'show/scan/present this, scan at, at the entrance, add to apple/google wallet',
 });
 
-/** The last word of a name such as "Elm Hall" or "Lantern Festival". */
+/** These say what type of event or venue something is, and name no particular one. */
 export const NAME_TYPES = createLexicon({
-  type: `${ACTIVITIES}, ${VENUE_TYPES}, night, arts/community/event(s) centre/center`,
+  type: `${ACTIVITIES}, ${CASUAL_ACTIVITIES}, ${VENUE_TYPES}, night, series, talk, arts/community/event(s) centre/center`,
 });
+export const NAME_QUALIFIERS = createWordSet(`
+  a an st nd rd th annual weekly monthly first second guest public special distinguished invited department
+  departmental national international level hour day free live spring fall autumn edition`);
 
 /** These start a button's label or an instruction, and seldom a name. */
 export const COMMAND_VERBS = createWordSet(`

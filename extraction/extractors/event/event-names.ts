@@ -1,5 +1,6 @@
+import { composePattern } from '@/domain/pattern';
 import { findCitiesInName } from '@/domain/time/city-search';
-import { createEntity, type Entity } from '@/extraction/entities/entity';
+import { createEntity, isOverlapping, type Entity } from '@/extraction/entities/entity';
 import { listBlocks, type Block, type Heading } from '@/extraction/entities/headings';
 import { hasDirectLabel } from '@/extraction/entities/labels';
 import { findNames, type NameEntity } from '@/extraction/entities/names';
@@ -12,14 +13,22 @@ import { createParagraph, locateOffset } from '@/extraction/layout/paragraphs';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { formatTitle } from '@/extraction/layout/title';
 import { STREET_TYPE } from '@/extraction/lexicon/address-words';
-import { ANNOUNCEMENT_VERB, EVENT_WORDS, COMMAND_VERBS } from '@/extraction/lexicon/event-words';
+import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
+import {
+  ANNOUNCEMENT_VERB,
+  COMMAND_VERBS,
+  NAME_QUALIFIERS,
+  NAME_TYPES,
+} from '@/extraction/lexicon/event-words';
 import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
 import { LABELS } from '@/extraction/lexicon/labels';
-import { findTerms, removeTerms, tokenizeText } from '@/extraction/lexicon/lexicon';
+import { removeTerms, tokenizeText } from '@/extraction/lexicon/lexicon';
 import { repairName } from '@/extraction/parsers/digit-repair';
 import type { Features } from '@/extraction/ranking/rank-candidates';
 
-const YEAR = /\b20\d\d\b/;
+const DATE_PART = composePattern`\b20\d\d\b|^(?:${MONTH_NAME}|${WEEKDAY_NAME}s?)$`;
+const BRANCH_NAME = /^(?:[a-z]{3}:|[a-z' ]{3,30} -) [a-z, ]{3,30}$/i;
+const LOWER_CASE_WORD = /(?:^| )(?!with|from)[a-z]{4}/;
 const ROOM_NUMBER = /[a-z][ -][a-z]?\d[\do.-]{0,4}[a-z]?$/i;
 /** The search for a city is costly, so only text of this form reaches it. */
 const TOWN = /^[^\d ]{3,}(?: [^\d ]+)?$/;
@@ -42,15 +51,17 @@ export function measureDateDistance({ line }: Entity, plan: EventPlan): number {
   return Math.min(1, ...listPlanParagraphs(plan).map((paragraph) => getDistance(line, paragraph)));
 }
 
-function computeNameFeatures(
-  document: ScreenDocument,
-  name: NameEntity,
-  plan: EventPlan,
-): Features {
+function computeNameFeatures(document: ScreenDocument, name: NameEntity): Features {
   const { text, tokens, level } = name;
   const words = findEventWords(name);
+  const otherWords = removeTerms(NAME_TYPES, tokens)
+    .map(({ word }) => word)
+    .filter((word) => !NAME_QUALIFIERS.has(word) && !(words.has('activity') && /^\d/.test(word)));
   return {
     isClause: level === 'clause',
+    // "Elm Clinic - Midtown" and "Rex: City Mall" name a chain and its branch.
+    isBranch: level === 'clause' && words.has('venueType') && BRANCH_NAME.test(text),
+    hasDate: level === 'clause' && document.dates.some((date) => isOverlapping(date, name)),
     isRun: level === 'run',
     isPartOfLine: level !== 'run' && name.paragraph.tokens.length > tokens.length,
     hasVenueType: words.has('venueType'),
@@ -60,20 +71,20 @@ function computeNameFeatures(
     hasDetailWord: words.has('detail'),
     hasPerformerWord: words.has('performer'),
     isCommand: COMMAND_VERBS.has(tokens[0].word),
-    isGeneric:
-      removeTerms(EVENT_WORDS, tokens).every(
-        ({ word }) => word === 'the' && plan.source !== 'page',
-      ) && findTerms(EVENT_WORDS, tokens).length === 1,
+    // Two types of venue make a name, as in "Palace Theatre".
+    isGeneric: otherWords.length === 0 && (tokens.length === 1 || !words.has('venueType')),
+    // In a sentence, "the bar" is no name. On a line of its own, "The Warehouse" is one.
+    isCommonNoun: otherWords.join() === 'the' && level === 'run',
     isLabelAlone: removeTerms(LABELS, tokens).length === 0,
     hasVerb: /\b(?:is|are|was|has|have|been|will)\b/i.test(text),
     isCity: words.size === 0 && isCityName(text),
     isCredit: CREDIT_LINE.test(text),
-    hasRoomNumber: ROOM_NUMBER.test(text) && !YEAR.test(text),
-    hasYear: YEAR.test(text),
+    hasRoomNumber: ROOM_NUMBER.test(text) && !DATE_PART.test(text),
+    hasDatePart: DATE_PART.test(text),
     startsWithThe: tokens[0].word === 'the',
     hasComma: text.includes(','),
     startsWithFunctionWord: FUNCTION_WORDS.has(tokens[0].word) && !/^an?$/.test(tokens[0].word),
-    isUncapitalized: document.hasCapitals && /(?:^| )(?!with|from)[a-z]{4}/.test(text),
+    isUncapitalized: document.hasCapitals && tokens.length > 1 && LOWER_CASE_WORD.test(text),
   };
 }
 
@@ -96,6 +107,7 @@ function computeContextFeatures(document: ScreenDocument, name: NameEntity): Fea
     followsChoice: cues.includes('choice'),
     followsTitleCue: cues.includes('title'),
     followsPresents: /\bpresents?\W*$/i.test(textBefore),
+    isParenthesized: textBefore.endsWith('('),
     isQuoted: /["']$/.test(textBefore) && /^[.!?]?["']/.test(textAfter),
     isSubject: textAfter.replace(/^\W+/, '').search(ANNOUNCEMENT_VERB) === 0,
     // A fixture list prints "vs" or "at" before the other team, over the name of the ground.
@@ -104,7 +116,10 @@ function computeContextFeatures(document: ScreenDocument, name: NameEntity): Fea
     precedesAddress: document.addresses.some((address) =>
       address.paragraph === paragraph
         ? address.index >= endIndex && address.index <= endIndex + 3
-        : address.line === lineBelow && address.index === 0 && /^[^,]*\d/.test(address.text),
+        : address.line === lineBelow &&
+          level !== 'run' &&
+          address.index === 0 &&
+          /^[^,]*\d/.test(address.text),
     ),
     precedesLocality:
       paragraph.text === text &&
@@ -149,6 +164,8 @@ function computeConversationFeatures(
   const paragraphIndex = paragraphs.indexOf(paragraph);
   return {
     isInConversation: true,
+    hasNoCue: name.cues.length === 0,
+    isRemark: name.tokens.some(({ word }) => FUNCTION_WORDS.has(word)),
     isChatHeader: paragraph.top < (messages.at(0)?.paragraph.top ?? 0),
     answersWhere:
       (name.index === 0 || name.cues.length > 0) &&
@@ -178,7 +195,7 @@ export function listEventNames(document: ScreenDocument, plan: EventPlan): Headi
     features: {
       ...block?.features,
       ...computeWordingFeatures(name.text, name.tokens),
-      ...computeNameFeatures(document, name, plan),
+      ...computeNameFeatures(document, name),
       ...computeContextFeatures(document, name),
       ...computePositionFeatures(document, name, plan),
       ...(plan.source === 'conversation' && computeConversationFeatures(document, name)),

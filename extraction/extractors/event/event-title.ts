@@ -18,6 +18,8 @@ import weights from '@/extraction/weights/event/title.generated.json';
 
 /** In units of the image width. */
 const MAX_TEAM_GAP = 0.13;
+/** As the natural logarithm of the size relative to body text. */
+const MIN_DISPLAY_SIZE = 0.5;
 const MEALS_BY_START_TIME = [
   { from: '16:30', name: 'Dinner' },
   { from: '11:30', name: 'Lunch' },
@@ -42,6 +44,15 @@ const TITLE_DECISION = {
     organizationRole: -1.5,
     localityRole: -2,
     isRun: -2,
+    isRemark: -2.5,
+    hasDate: -1,
+    isDisplayWord: 1.5,
+    isParenthesized: -2,
+    isCommonNoun: -2,
+    isOnline: -2,
+    hasDetailWord: -1,
+    isCommand: -1.5,
+    isLargest: 0.5,
     isOpponent: 3,
     personRole: -1.5,
     startsWithFunctionWord: -1.5,
@@ -61,8 +72,9 @@ const TITLE_DECISION = {
     isSubject: 2,
     isQuoted: 2,
     isBelowDate: -1,
-    isInConversation: -3,
+    isInConversation: -4.5,
     isDescription: 4.5,
+    describesVenue: 1.5,
     describesBooking: 2.5,
     describesPlainText: 2,
     isEmptyDescription: -1.5,
@@ -117,7 +129,7 @@ function describeEvent(document: ScreenDocument, parts: TitleParts): string {
   const title = name.charAt(0).toUpperCase() + name.slice(1);
   if (venue !== null) {
     const isOnline = findEventWords({ tokens: tokenizeText(venue) }).has('onlineVenue');
-    return `${title} ${isOnline ? 'on' : 'at'} ${venue.split(',')[0]}`;
+    return `${title} ${isOnline ? 'on' : 'at'} ${venue.split(/,| - /)[0]}`;
   }
   return contactName === null ? title : `${activity ? title : 'Plans'} with ${contactName}`;
 }
@@ -157,6 +169,7 @@ export function rankTitles(
   const descriptionFeatures = {
     isEmptyDescription: description === 'Event',
     isDescription: true,
+    describesVenue: venue !== null && plan.source === 'conversation',
     describesBooking: venue !== null && isBooking,
     describesPlainText: Boolean(plan.day?.index) && !document.paragraphs.some(hasHeadingSize),
   };
@@ -165,6 +178,11 @@ export function rankTitles(
       value,
       features: {
         ...features,
+        isLargest: features.sizeOfLargest === 1 && Number(features.sizeOverBody) > 0.2,
+        isDisplayWord:
+          !features.hasSeveralWords && Number(features.sizeOverBody) > MIN_DISPLAY_SIZE,
+        // A title must not depend on letter case.
+        isUncapitalized: false,
         isVenue:
           venue !== null &&
           (venue.toLowerCase().includes(value.toLowerCase()) || value.startsWith(venue)),

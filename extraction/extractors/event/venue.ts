@@ -24,10 +24,11 @@ const PRIORS = {
   detailRole: -3,
   interfaceRole: -3,
   hasVenueType: 1,
-  isOnline: 4,
   isCity: -2.5,
   isControl: -3,
   isGeneric: -2,
+  isCommonNoun: -3,
+  isParenthesized: -2,
   functionWordCount: -1.5,
   startsWithFunctionWord: -2,
   wordShare: 1.5,
@@ -39,7 +40,9 @@ const PRIORS = {
   precedesAddress: 3,
   isStreet: -3,
   isClause: -2,
-  isOpponent: -4,
+  isBranch: 3,
+  hasDate: -3,
+  isOpponent: -5,
   localityRole: -1,
   followsAtInLowerCase: -1.5,
   isCredit: -1.5,
@@ -51,7 +54,9 @@ const PRIORS = {
   startsWithNumber: -1.5,
   hasDetailWord: -3,
   hasPerformerWord: -2,
-  hasYear: -2,
+  hasDatePart: -2.5,
+  hasNoCue: -1.5,
+  isMeetingService: 6,
   isLabelAlone: -4,
   isTitle: -4,
   headsTableBooking: 7,
@@ -83,12 +88,15 @@ const ADDRESS_DECISION = {
   },
 };
 
-/** Returns "Zoom" for "Join Zoom Meeting". */
-function findOnlineVenue(text: string): string | undefined {
-  const term = findTerms(EVENT_WORDS, tokenizeText(text)).find(({ categories }) =>
+/** Reads "Zoom" from "Join Zoom Meeting". The word "online" counts only on its own. */
+function createOnlineVenue({ value, features }: Heading): FieldCandidate<string> {
+  const [term] = findTerms(EVENT_WORDS, tokenizeText(value)).filter(({ categories }) =>
     categories.includes('onlineVenue'),
   );
-  return term && text.slice(term.index, term.endIndex);
+  const service = value.slice(term?.index, term?.endIndex);
+  const isMeetingService = service === value || service.toLowerCase() !== 'online';
+  const { hasVenueLabel, followsDate } = features;
+  return { value: service, features: { isMeetingService, hasVenueLabel, followsDate } };
 }
 
 export function rankVenues(
@@ -98,11 +106,13 @@ export function rankVenues(
   title: Heading | null,
 ): Ranking<FieldCandidate<string>> {
   const words = findEventWords(...document.paragraphs);
-  const candidates = names.map(({ value, paragraphs: [paragraph], features }) => {
+  const onlineVenues = names.filter(({ features }) => features.isOnline).map(createOnlineVenue);
+  const otherNames = names.filter(({ features }) => !features.isOnline);
+  const candidates = otherNames.map(({ value, paragraphs: [paragraph], features }) => {
     const isTitle =
       title?.paragraphs.includes(paragraph) && title.value.includes(value) && !features.followsAt;
     return {
-      value: (features.isOnline && findOnlineVenue(value)) || value,
+      value,
       sourceText: paragraph.lines[0].text,
       features: {
         ...features,
@@ -119,7 +129,7 @@ export function rankVenues(
     isNoneForWebinar: words.has('webinar'),
   };
   const none = { value: null, features: noneFeatures };
-  return rankNames(document, VENUE_DECISIONS[plan.source], [...candidates, none]);
+  return rankNames(document, VENUE_DECISIONS[plan.source], [...candidates, ...onlineVenues, none]);
 }
 
 export function rankAddresses(
