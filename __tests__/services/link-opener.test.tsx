@@ -31,3 +31,13 @@ it('drops a truncated emoji and keeps a whole one', async () => {
   const url = await getOpenedUrl({ query: '🍕🍕'.slice(0, 3), coordinates: null });
   expect(url).toBe(`${BASE_URL}?q=%F0%9F%8D%95`);
 });
+
+it('opens the calendar at a time in the epoch of the platform', async () => {
+  await createDeviceLinkOpener().openCalendar(Date.UTC(2001, 0, 2));
+  expect(openURL).toHaveBeenLastCalledWith(
+    Platform.select({
+      ios: 'calshow:86400',
+      android: 'content://com.android.calendar/time/978393600000',
+    }),
+  );
+});

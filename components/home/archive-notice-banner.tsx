@@ -24,7 +24,8 @@ export function ArchiveNoticeBanner({ notice, onDismiss }: ArchiveNoticeBannerPr
   const { leafCount, latestLeaf } = notice;
   const isCancelled = latestLeaf.archiveReason === 'cancelled';
   const otherCount = leafCount - 1;
-  const title = isCancelled ? 'Cancelled' : `${formatLeafCount(leafCount)} fell`;
+  const calendarText = latestLeaf.hasOutdatedCalendarEntry ? ', but still in your calendar' : '';
+  const title = isCancelled ? `Cancelled${calendarText}` : `${formatLeafCount(leafCount)} fell`;
   const otherText = isCancelled ? `. ${otherCount} more fell too` : ` and ${otherCount} more`;
   const message = latestLeaf.title + (otherCount > 0 ? otherText : '');
   // The archive needs Pro, but a leaf inside its free access period does not.

@@ -38,7 +38,9 @@ function formatUpdates(leaves: SavedLeaf[]): string {
 export function formatSaveResult(leaves: SavedLeaf[]): string {
   const creations = formatCreations(leaves.filter(({ isUpdate }) => !isUpdate));
   const updates = formatUpdates(leaves.filter(({ changeTexts }) => changeTexts.length > 0));
-  return joinTextParts([creations, updates]) || `Screenshot added to ${leaves[0].title}`;
+  const result = joinTextParts([creations, updates]) || `Screenshot added to ${leaves[0].title}`;
+  const isCalendarOutdated = leaves.some((leaf) => leaf.hasOutdatedCalendarEntry);
+  return isCalendarOutdated ? `${result}. Update your calendar too.` : result;
 }
 
 function formatFailedSource({ capturedAt, fileName }: BulkFailure, time: TimeContext): string {

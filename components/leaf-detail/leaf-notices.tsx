@@ -2,6 +2,7 @@ import { ArchiveMinimalisticIcon } from '@solar-icons/react-native/bold/archive-
 import { CalendarAddIcon } from '@solar-icons/react-native/bold/calendar-add';
 import type { ReactNode } from 'react';
 
+import { CalendarEntryCard } from '@/components/leaf-detail/calendar-entry-card';
 import { EventListNotice } from '@/components/leaf-detail/event-list-notice';
 import { RecognitionNotice } from '@/components/leaf-detail/recognition-notice';
 import { UncertainFieldCard } from '@/components/leaf-detail/uncertain-field-card';
@@ -9,6 +10,7 @@ import { useRestoreLeaf } from '@/components/leaf/use-restore-leaf';
 import { NoticeBanner } from '@/components/ui/notice-banner';
 import { SimilarLeafCards } from '@/components/updates/similar-leaf-cards';
 import { EVENT_LIST_FIELD } from '@/domain/editing/draft-list';
+import { isCalendarEntryOutdated } from '@/domain/leaves/calendar-entry';
 import type { Leaf } from '@/domain/leaves/leaf';
 import { getLeafPeriod } from '@/domain/leaves/leaf-period';
 import { getLeafState } from '@/domain/leaves/lifecycle';
@@ -57,6 +59,7 @@ export function LeafNotices({ leaf }: { leaf: Leaf }): ReactNode {
   return (
     <>
       {isArchived && <ArchivedNotice leaf={leaf} />}
+      {isCalendarEntryOutdated(leaf) && <CalendarEntryCard leaf={leaf} />}
       {leaf.recognitionFailureCount > 0 && <RecognitionNotice leafId={leaf.id} />}
       {leaf.similarLeafIds.length > 0 && <SimilarLeafCards leafId={leaf.id} />}
       {needsDate && <MissingDateNotice leaf={leaf} />}

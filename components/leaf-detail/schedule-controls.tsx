@@ -3,6 +3,7 @@ import { PinIcon } from '@solar-icons/react-native/bold/pin';
 import { useState, type ReactNode } from 'react';
 
 import { useAction } from '@/components/feedback/use-action';
+import { SkipOccurrenceRow } from '@/components/leaf-detail/skip-occurrence-row';
 import { useNotificationAction } from '@/components/leaf-detail/use-notification-action';
 import { ReminderSheet } from '@/components/reminders/reminder-sheet';
 import { SettingsGroup } from '@/components/ui/settings-group';
@@ -10,6 +11,7 @@ import { SettingsRow } from '@/components/ui/settings-row';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { KIND_COLORS } from '@/constants/theme';
 import { getLeafState } from '@/domain/leaves/lifecycle';
+import { getRecurrence, listUpcomingOccurrences } from '@/domain/leaves/recurrence';
 import { formatDateValue } from '@/domain/time/date-format';
 import { createDateValue } from '@/domain/time/date-value';
 import { useCurrentTime } from '@/hooks/use-current-time';
@@ -19,7 +21,7 @@ import { useWorkflow } from '@/hooks/use-workflow';
 import type { GrantedLeafView } from '@/workflows/leaves/leaf-queries';
 import { setAutoArchiveDisabled } from '@/workflows/leaves/schedule-commands';
 
-/** "Remind me" and "Keep", which an archived leaf does not have. */
+/** "Remind me", "Skip once" and "Keep", which an archived leaf does not have. */
 export function ScheduleControls({ view }: { view: GrantedLeafView }): ReactNode {
   const { leaf } = view;
   const time = useCurrentTime();
@@ -34,6 +36,8 @@ export function ScheduleControls({ view }: { view: GrantedLeafView }): ReactNode
 
   const fireAt = leaf.customReminderAt ?? time.now;
   const hasReminder = isPro && fireAt > time.now;
+  const recurrence = getRecurrence(leaf);
+  const occurrences = recurrence ? listUpcomingOccurrences(recurrence, time.now, 2) : [];
   return (
     <>
       <SettingsGroup>
@@ -47,6 +51,9 @@ export function ScheduleControls({ view }: { view: GrantedLeafView }): ReactNode
           hasProTag={!isPro}
           onPress={openSheet}
         />
+        {leaf.kind === 'event' && occurrences.length === 2 && (
+          <SkipOccurrenceRow leaf={leaf} current={occurrences[0]} next={occurrences[1]} />
+        )}
         {(leaf.archiveReason === 'inactive' || leaf.isAutoArchiveDisabled) && (
           <SwitchRow
             icon={PinIcon}

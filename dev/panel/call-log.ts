@@ -35,6 +35,9 @@ export function getCallLog(services: BrowserServices): Record<string, ListItem[]
         location,
       ),
     })),
+    'Calendar app': createItems(
+      linkOpener.openedCalendarTimes.map((time) => new Date(time).toISOString()),
+    ),
     Contacts: createItems(
       contacts.presentedContacts.map((contact) => joinParts(...Object.values(contact))),
     ),

@@ -109,6 +109,7 @@ function inheritUserState(leaf: Leaf, restored: Leaf): Leaf {
     completedAt: leaf.completedAt ?? restored.completedAt,
     customReminderAt: leaf.customReminderAt ?? restored.customReminderAt,
     calendarEntryStartAt: leaf.calendarEntryStartAt ?? restored.calendarEntryStartAt,
+    calendarEntryJson: leaf.calendarEntryJson ?? restored.calendarEntryJson,
     isAutoArchiveDisabled: leaf.isAutoArchiveDisabled || restored.isAutoArchiveDisabled,
   };
 }

@@ -1,3 +1,4 @@
+import { isCalendarEntryOutdated } from '@/domain/leaves/calendar-entry';
 import type { Leaf, LeafSchedule } from '@/domain/leaves/leaf';
 import { isUpgradeRequired, type TierContext } from '@/domain/leaves/leaf-access';
 import type { LeafDetails } from '@/domain/leaves/leaf-fields';
@@ -32,6 +33,7 @@ export interface LeafSummary extends LeafSchedule, Pick<Leaf, UnredactedKey> {
   period: LeafPeriod | null;
   recurrence: Recurrence | null;
   isAddedToCalendar: boolean;
+  hasOutdatedCalendarEntry: boolean;
   /** Never redacted, so that a sensitive online event has no leave reminder. */
   isOnline: boolean;
   /** Never redacted, so that the leave reminder of a sensitive event is on time. */
@@ -41,7 +43,7 @@ export interface LeafSummary extends LeafSchedule, Pick<Leaf, UnredactedKey> {
   /** Null for a sensitive leaf and when `isUpgradeRequired`. */
   details: LeafDetails | null;
   isUpgradeRequired: boolean;
-  /** True for an uncertain field, a failed recognition, or a leaf that may be the same plan. */
+  /** True for an uncertain field, a failed recognition, a similar leaf or an outdated calendar entry. */
   hasUncertainFields: boolean;
   /** True for a plain note with `isReviewed` false. Home shows only the count of these. */
   isUnreviewedNote: boolean;
@@ -55,7 +57,9 @@ export function redactLeaf(storedLeaf: Leaf, tier: TierContext): LeafSummary {
   const leaf = resolveOccurrence(storedLeaf, tier.now);
   const { kind, fields, isSensitive } = leaf;
   const isFreeAccessExpired = isUpgradeRequired(leaf, tier);
+  const hasOutdatedCalendarEntry = isCalendarEntryOutdated(storedLeaf);
   const hasUncertainFields =
+    hasOutdatedCalendarEntry ||
     leaf.uncertainFields.length + leaf.similarLeafIds.length + leaf.recognitionFailureCount > 0;
   const isUndatedNote = kind === 'note' && fields.deadline === null;
   return {
@@ -78,7 +82,8 @@ export function redactLeaf(storedLeaf: Leaf, tier: TierContext): LeafSummary {
     title: getRedactedTitle(leaf),
     period: getLeafPeriod(leaf),
     recurrence: getRecurrence(storedLeaf),
-    isAddedToCalendar: leaf.dueAt !== null && leaf.calendarEntryStartAt === storedLeaf.dueAt,
+    isAddedToCalendar: leaf.dueAt !== null && leaf.calendarEntryStartAt !== null,
+    hasOutdatedCalendarEntry,
     isOnline: kind === 'event' && isOnlineEvent(fields),
     travelMinutes: kind === 'event' ? fields.travelMinutes : null,
     thumbnailPath: isSensitive ? null : leaf.thumbnailPath,

@@ -62,6 +62,8 @@ const leafMetadataSchema = leafScheduleSchema.extend({
   recognitionFailureCount: z.number().default(0),
   /** The stored `dueAt` that the leaf had when it was added to the calendar. */
   calendarEntryStartAt: optionalTimestamp,
+  /** The time and place that it had then. See `isCalendarEntryOutdated`. */
+  calendarEntryJson: z.string().nullable().default(null),
   /** Detection and the user can set it. Only the user clears it. */
   isSensitive: z.boolean(),
   /** Replaces the title of a sensitive leaf in lists. */

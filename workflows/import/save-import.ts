@@ -2,6 +2,7 @@ import { findLeaf } from '@/database/leaf-repository';
 import { findImportedLeafId, listLeavesByContentHash } from '@/database/screenshot-repository';
 import { insertUserAction } from '@/database/user-action-repository';
 import type { Screenshot } from '@/domain/images/screenshot';
+import { isCalendarEntryOutdated } from '@/domain/leaves/calendar-entry';
 import type { Leaf } from '@/domain/leaves/leaf';
 import { createLeaf } from '@/domain/leaves/leaf-creation';
 import { getRedactedTitle } from '@/domain/leaves/leaf-summary';
@@ -30,6 +31,7 @@ export interface SavedLeaf {
   undoImagePath: string | null;
   changeTexts: string[];
   isArchived: boolean;
+  hasOutdatedCalendarEntry: boolean;
 }
 
 export interface SavedImport {
@@ -53,6 +55,7 @@ export function describeSavedLeaf(leaf: Leaf, previous: Leaf | null, time: TimeC
     undoImagePath: (previous && findLastUpdate(leaf)?.imagePath) ?? null,
     changeTexts: previous === null || leaf.isSensitive ? [] : listChangeTexts(previous, leaf, time),
     isArchived: getLeafState(leaf, time.now) === 'archived',
+    hasOutdatedCalendarEntry: isCalendarEntryOutdated(leaf),
   };
 }
 

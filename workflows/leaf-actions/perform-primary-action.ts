@@ -1,4 +1,5 @@
 import { insertUserAction } from '@/database/user-action-repository';
+import { createCalendarRecord } from '@/domain/leaves/calendar-entry';
 import type { Leaf } from '@/domain/leaves/leaf';
 import type { LeafAction } from '@/domain/leaves/primary-action';
 import { getClipboardText } from '@/domain/presentation/leaf-facts';
@@ -51,11 +52,7 @@ function recordAction(context: WorkflowContext, leaf: Leaf, { type }: LeafAction
     if (type === 'calendar') {
       // The leaf can have changed while the calendar form was open.
       const currentLeaf = await requireLeaf(transaction, leaf.id);
-      await writeLeaf(
-        transaction,
-        { ...currentLeaf, calendarEntryStartAt: leaf.dueAt },
-        performedAt,
-      );
+      await writeLeaf(transaction, { ...currentLeaf, ...createCalendarRecord(leaf) }, performedAt);
     }
     // The weekly challenge counts an event's record as a new entry, and an article's as read.
     const isNewCalendarEntry = type === 'calendar' && leaf.calendarEntryStartAt !== leaf.dueAt;

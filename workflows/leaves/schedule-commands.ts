@@ -1,3 +1,4 @@
+import { createCalendarRecord } from '@/domain/leaves/calendar-entry';
 import { clearArchiveOverrides, getLeafState, markLeafOpened } from '@/domain/leaves/lifecycle';
 import {
   authorizeLeaf,
@@ -44,4 +45,13 @@ export async function setAutoArchiveDisabled(
     ...markLeafOpened(leaf, now),
     isAutoArchiveDisabled,
   }));
+}
+
+/** Records that the user has changed or deleted the leaf's outdated calendar entry. */
+export async function confirmCalendarEntry(
+  context: WorkflowContext,
+  leafId: string,
+): Promise<void> {
+  await authorizeLeaf(context, leafId);
+  await updateLeaf(context, leafId, (leaf) => ({ ...leaf, ...createCalendarRecord(leaf) }));
 }

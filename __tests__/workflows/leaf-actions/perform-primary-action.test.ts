@@ -114,12 +114,12 @@ describe('an event that was added to the calendar', () => {
     ]);
   });
 
-  it('offers the calendar again after its start changes', async () => {
+  it('does not offer a second calendar entry after its start changes', async () => {
     const original = await addLeafAndPerformAction({ kind: 'event', fields });
     const edited = buildDraft({ kind: 'event', fields: { start: buildDate('2027-03-13T09:00') } });
 
     await editLeaf(context, original.id, { original, edited });
 
-    expect((await getCurrentAction()).label).toBe('Add to calendar');
+    expect((await getCurrentAction()).label).toBe('Copy details');
   });
 });
