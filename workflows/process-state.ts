@@ -59,6 +59,8 @@ export interface ProcessState {
   previewMutex: Mutex;
   /** By asset id, the hash of each photo that photo cleanup has compared. */
   assetHashes: Map<string, string>;
+  /** By asset id, the words that `canPreviewAsset` has recognised. */
+  assetWords: Map<string, string[]>;
   activeLeaves: ActiveLeaves;
   /** Deletions that can still be undone, by leaf id. */
   deletedLeaves: Map<string, DeletedLeaf>;
@@ -83,6 +85,7 @@ export function createProcessState(): ProcessState {
     backupMutex: new Mutex(),
     previewMutex: new Mutex(),
     assetHashes: new Map(),
+    assetWords: new Map(),
     activeLeaves: UNREAD_ACTIVE_LEAVES,
     deletedLeaves: new Map(),
     reconcileCount: 0,

@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { EyeClosedIcon } from '@solar-icons/react-native/bold/eye-closed';
+import { GalleryIcon } from '@solar-icons/react-native/bold/gallery';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -44,6 +45,7 @@ function AssetTile({ asset, selection }: { asset: PhotoAsset; selection: Selecti
     sensitiveLeafCount === undefined ? skipToken : { ...asset, sensitiveLeafCount },
   );
   const isHidden = canPreview === false;
+  const PlaceholderIcon = isHidden ? EyeClosedIcon : GalleryIcon;
   const dateText = useTimeSelector((time) =>
     formatDateValue(createDateValue(asset.capturedAt, time.timeZone), time),
   );
@@ -54,7 +56,7 @@ function AssetTile({ asset, selection }: { asset: PhotoAsset; selection: Selecti
       isSelected={selection.selectedIds.has(asset.id)}
       onPress={() => selection.toggleId(asset.id)}
     >
-      {isHidden && <EyeClosedIcon size={28} color={colors.textSecondary} />}
+      {!canPreview && <PlaceholderIcon size={28} color={colors.textSecondary} />}
       {canPreview && (
         <Image
           source={{ uri: photoLibrary.getPreviewUri(asset.id) }}

@@ -32,19 +32,16 @@ async function linkIfOriginal(context: WorkflowContext, assetId: string): Promis
   return isLinked;
 }
 
-/** Returns false when the asset repeats one of `screenshots`, or its recognition fails. */
-async function isUnrelatedAsset(
-  context: WorkflowContext,
-  assetId: string,
-  screenshots: Screenshot[],
-): Promise<boolean> {
+/** Returns null when recognition fails. */
+async function recognizeWords(context: WorkflowContext, assetId: string): Promise<string[] | null> {
   const { createUuid, imageProcessor, photoLibrary } = context.services;
   const uri = await photoLibrary.getAssetUri(assetId);
   const size = await imageProcessor.measureImage(uri);
   const analysis = await analyzeImageFile(context, { id: createUuid(), uri, ...size });
-  if (analysis.hasRecognitionFailed) return false;
+  if (analysis.hasRecognitionFailed) return null;
   const words = listWords(analysis);
-  return !screenshots.some((screenshot) => hasSameContent(words, listWords(screenshot)));
+  context.state.assetWords.set(assetId, words);
+  return words;
 }
 
 /**
@@ -61,7 +58,11 @@ export async function canPreviewAsset(
   if (screenshots.length === 0) return true;
   // Recognition would download it.
   if (await context.services.photoLibrary.isAssetInCloud(asset.id)) return true;
-  return context.state.previewMutex.runExclusive(
-    () => !signal?.aborted && isUnrelatedAsset(context, asset.id, screenshots),
-  );
+  const { assetWords, previewMutex } = context.state;
+  const words =
+    assetWords.get(asset.id) ??
+    (await previewMutex.runExclusive(() =>
+      signal?.aborted ? null : recognizeWords(context, asset.id),
+    ));
+  return words !== null && !screenshots.some((other) => hasSameContent(words, listWords(other)));
 }

@@ -61,6 +61,13 @@ describe('after a cropped copy of an older screenshot became a sensitive leaf', 
     expect(await canPreview(addAsset(['Tiles']))).toBe(true);
   });
 
+  it('a repeated check runs no second recognition', async () => {
+    const recognizeText = jest.spyOn(context.services.imageAnalyzer, 'recognizeText');
+    await canPreview(unrelated);
+    await canPreview(unrelated);
+    expect(recognizeText).toHaveBeenCalledTimes(1);
+  });
+
   it('an aborted check runs no recognition', async () => {
     const recognizeText = jest.spyOn(context.services.imageAnalyzer, 'recognizeText');
     await canPreview(unrelated, AbortSignal.abort());
