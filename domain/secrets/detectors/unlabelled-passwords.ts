@@ -15,8 +15,8 @@ const MIN_SCORE = 4;
 const CONTEXT_LENGTH = 120;
 
 const TIMESTAMP = String.raw`\s\d\d?:\d\d(?: ?[aApP][mM])?`;
-const PASSWORD_CHARACTER = String.raw`[\w!#$%&*@^+~?-]`;
-/** A word of lower-case letters and other characters, outside a link or an email address. */
+const PASSWORD_CHARACTER = String.raw`(?:[\w!#$%&*@^+~?-]|(?<=[a-z]{5}\d{0,4})\.(?=\d))`;
+/** Eight or more characters with a lower-case letter and a non-letter, outside a link or address. */
 const CANDIDATE = new RegExp(
   String.raw`(?<![^\s:="'(])(?![a-zA-Z]+\W{0,4}(?:\s|$))(?=\S{0,39}[a-z])[\w!$%&*^]${PASSWORD_CHARACTER}{7,63}(?=[.,;"')]{0,2}(?:[^!-~]|$))`,
   'g',
@@ -32,14 +32,14 @@ const GENERATED_PASSWORD = /^(?=[a-zA-Z\d]{12,24}$)(?!.*[A-Z][a-z]{4})(?:.*?[a-z
 const ORDINARY_WORD = new RegExp(
   joinAlternatives([
     /^[\d$-]+[a-z]{1,9}(?:-?\d{0,4}[a-z]{2,9})?!*$/, // "500mbps", "8am-12pm"
-    /^(?:room|floor|level|suite|gate|terminal|platform|version|season|episode|windows|iphone)[#-]?\d+\W*$/,
+    /^(?:room|floor|level|suite|gate|terminal|platform|version|season|episode|windows|iphone|bluetooth)[#-]?[\d.]+\W*$/,
     /^[a-z-]+\d*\?$/, // A question
     /\d{10}|^[\da-f]+$/, // A generated identifier or a hash
   ]),
 );
 /** A default or typical name of a Wi-Fi network. */
 const NETWORK_NAME =
-  /^(?:netgear|linksys|tp-?link|asus|dlink|arris|verizon|fios|att|xfinity|spectrum|vodafone|sky|bt|vm|talktalk|livebox|freebox|bbox|sfr|fritz|movistar|ziggo|telia|telstra|huawei|pixel|galaxy|android|direct)|wi-?fi|(?:guest|[25]g(?:hz)?)$/;
+  /^(?:netgear|linksys|tp-?link|asus|dlink|arris|verizon|fios|att|xfinity|spectrum|vodafone|sky|bt|vm|talktalk|livebox|freebox|bbox|sfr|fritz|movistar|ziggo|telia|telstra|huawei|pixel|galaxy|android|direct)(?![a-z]{2})|setup|wi-?fi|(?:guest|[25]g(?:hz)?)$/;
 
 const NETWORK_LABEL = createPhrasePattern(
   'wifi, wi-fi, wlan, ssid, hotspot, wpa, guest network, broadband, internet is, your internet',
@@ -51,9 +51,9 @@ const NAME_CONTEXT = createPhrasePattern(
 const PASSWORD_PROMPT = new RegExp(
   joinAlternatives([
     createPhrasePattern(`
-      pw, pwd, p w, passw*, pasw*, pass for, the pass, mdp, clave, login for, login to, log in with,
-      login details, logins, creds, credentials, zugangsdaten, identifiants, generator, generate,
-      bitwarden, lastpass, keepass*, dashlane, nordpass, proton pass`),
+      pw, pwd, p w, passw*, pasw*, pass for, the pass, master pass, mdp, clave, login for, login to, log in with,
+      log in as, login details, logins, creds, credentials, zugangsdaten, identifiants, generator,
+      generate, bitwarden, lastpass, keepass*, dashlane, nordpass, proton pass`),
     /\b(?:login|pass)\?/,
     /\b(?:(?:and|then|just) (?:type|enter)|type in|(?:changed|reset) it to|reset .{0,30}now)\s$/,
   ]),
@@ -66,7 +66,7 @@ const PRECEDING_USER = new RegExp(
   String.raw`(?:\w@[\w-]+\.[a-z.]{2,20}|\b(?:user(?:name)?|login|network):?\s\S{3,40}|\b(?:admin|root|my email)|[a-z]{4}\d{1,4}(?= \/))(?:${TIMESTAMP})?(?::|,?\s| (?:[/|-]|and|und|et|y|e)\s)$`,
 );
 const PAIR_START = /(?:^|\n)\S+ \/ $/;
-const VALUE_START = /(?:^|\n|[:=-] )$/;
+const VALUE_START = /(?:^|\n|[:=-] |\b(?:is|it'?s) )$/;
 /** The label of a name, or of a code that `findLabelledValues` classifies. */
 const OTHER_LABEL = new RegExp(
   String.raw`${createPhraseSource('user, username, user name, user id, name, ssid, network, handle, gamertag, as, called, code, passcode, pin')}(?: is)?[:?]?(?:${TIMESTAMP})?\s$`,

@@ -96,6 +96,16 @@ export const KEY_RULES: readonly LabelRule[] = [
     requiredContext: /\b(?:ssid|wi-?fi details|internet access)\b|\nnetwork:? \S+\n/,
   },
   {
+    type: 'password',
+    labels: 'wifi, wi-fi, wlan, pw, pwd',
+    // A plain word counts when a message explains how to type it.
+    value: /^[^\s@]{8,63}$/gm,
+    position: 'linked',
+    requiredContext: createPhrasePattern(
+      'all lowercase, all lower case, all caps, no caps, all one word, case sensitive',
+    ),
+  },
+  {
     type: 'authenticatorKey',
     labels: `setup key, set-up key, secret key, secret, key, manually, manual entry, schlüssel,
       einrichtungsschlüssel, clé, clave, chave, chiave, sleutel, klucz`,
