@@ -92,6 +92,10 @@ describe('findSecrets', () => {
   it.each([
     ['after a network name', 'wifi is Attic / otter-2291', 'otter-2291'],
     ['of plain letters after a network name', 'WiFi: Attic / lanterns', 'lanterns'],
+    ['with a spelling hint', 'wifi?\nlanterns\nall lowercase', 'lanterns'],
+    ['that starts like a provider', 'wifi?\nskylark2291', 'skylark2291'],
+    ['with a full stop', 'tv pw?\nLantern.2291', 'Lantern.2291'],
+    ['after a verb', 'the new one is Otter!2291 now', 'Otter!2291'],
     ['below a default network name', 'your wifi?\nLinksys2291\nblueotter7', 'blueotter7'],
     ['in the message after an address', 'ana@example.com\n18:04\nblueotter7', 'blueotter7'],
     ['in a sentence with an address', 'use ana@example.com and Otter2291, ok?', 'Otter2291'],
