@@ -6,7 +6,7 @@ import {
   listCities,
   type City,
 } from '@/extraction/airports/airport-table';
-import { parsePrintedZone } from '@/extraction/parsers/dates/printed-zone';
+import { resolvePrintedZone } from '@/extraction/parsers/dates/printed-zone';
 
 const MAX_RESULT_COUNT = 20;
 const COMMON_TIME_ZONES = [
@@ -68,8 +68,8 @@ function findNamedZones(query: string): City[] {
 function findMatchingZones(query: string, suggestedCities: City[], date: string): City[] {
   const offset = UTC_OFFSET.exec(query)?.[1];
   if (offset !== undefined) {
-    const zone = parsePrintedZone(`utc${offset}`, date, suggestedCities[0].timeZone);
-    return zone === null ? [] : [{ name: `UTC${offset}`, timeZone: zone.timeZone }];
+    const timeZone = resolvePrintedZone(offset, date, suggestedCities[0].timeZone);
+    return timeZone === null ? [] : [{ name: `UTC${offset}`, timeZone }];
   }
   const name = query.replace(ZONE_QUALIFIERS, '').replaceAll('_', ' ').trim();
   return [...findNamedZones(name), ...findMatchingCities(name, suggestedCities)];

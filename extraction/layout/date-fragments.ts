@@ -1,10 +1,12 @@
-import { composePattern } from '@/domain/pattern';
+import { foldText } from '@/domain/words';
 import { getHeight, getHorizontalOverlap, getVerticalGap } from '@/extraction/layout/box';
 import { joinText } from '@/extraction/layout/rows';
 import type { TextLine } from '@/extraction/layout/screen-document';
-import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
-import { tokenizeText } from '@/extraction/lexicon/lexicon';
-import { translateDateWords } from '@/extraction/parsers/dates/date-spelling';
+import { DATE_LEXICON, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
+import { hasTag, type DateToken } from '@/extraction/parsers/dates/date-token';
+import { lexText } from '@/extraction/parsers/dates/lexer';
+import { applyRules, createRule } from '@/extraction/parsers/dates/rule-engine';
+import { CLOCK_RULES } from '@/extraction/parsers/dates/time-rules';
 
 const MAX_FRAGMENT_LENGTH = 24;
 const MAX_GAP_IN_LINE_HEIGHTS = 2;
@@ -13,33 +15,50 @@ const COLUMN_GAP_RATIO = 2;
 /** A calendar grid has more. The limit keeps the search for neighbours cheap. */
 const MAX_FRAGMENT_COUNT = 120;
 
-const DAY = /[\doil]?\d(?:st|nd|rd|th)?/;
-const DAYS = composePattern`${DAY}(?: ?[-&] ?${DAY})?`;
-const YEAR = /20[23]\d/;
-const WEEKDAY_PREFIX = composePattern`(?:${WEEKDAY_NAME}[., ]+)?`;
-const SHAPES = {
-  weekday: WEEKDAY_NAME,
-  day: composePattern`${WEEKDAY_PREFIX}${DAYS}`,
-  month: composePattern`${WEEKDAY_PREFIX}${MONTH_NAME}(?:[., ]*(?:${YEAR}|'\d\d))?`,
-  dayAndMonth: composePattern`${WEEKDAY_PREFIX}(?:${DAYS} ?${MONTH_NAME}|${MONTH_NAME}\.? ?${DAYS})`,
-  year: YEAR,
-  clock: /\d\d?:\d\d/,
-  numberPair: /\d\d?[./]\d\d?/,
-  rangeStart: /\d\d?(?:[:.]\d\d)?(?: ?[ap]m)? to/,
-  time: /\d\d?(?:[:.]\d\d)? ?[ap]m/,
-  meridiem: /[ap]\.?m/,
+const SHAPE_PATTERNS = {
+  weekday: ['Weekday'],
+  day: ['Weekday? the? DayNumber to? Weekday? DayNumber? and? DayNumber? of?'],
+  dayAndMonth: [
+    'Weekday? Month DayNumber to? DayNumber?',
+    'Weekday? DayNumber to? DayNumber? of? Month',
+  ],
+  month: ["Weekday? Month '? Year|TwoDigits? Time*"],
+  year: ['Year'],
+  numberPair: ['DayNumber #.#|#/# DayNumber|Minute'],
+  rangeStart: ['Clock #.#? Minute? to'],
+  time: ['Time'],
+  meridiem: ['Meridiem'],
 };
-type Shape = keyof typeof SHAPES;
+type Shape = keyof typeof SHAPE_PATTERNS;
 
-const SHAPE_PATTERNS = Object.entries(SHAPES).map(([shape, pattern]) => ({
-  shape: shape as Shape,
-  pattern: composePattern`^[^\w$£€₹+#]*${pattern}[^\w%°+]*$`,
-}));
+const SHAPES = Object.keys(SHAPE_PATTERNS) as Shape[];
+const SHAPE_RULES = SHAPES.map((shape) =>
+  createRule<unknown>(
+    shape,
+    SHAPE_PATTERNS[shape].map((pattern) => `Start ${pattern} End`),
+  ),
+);
+
+function isDecoration(token: DateToken): boolean {
+  return (
+    hasTag(token, 'OrdinalSuffix', '#Superscript', '#t') ||
+    (hasTag(token, 'Symbol') && !hasTag(token, 'Infix', 'Currency', '+', "'"))
+  );
+}
+
+/** A cheap test that every fragment passes. */
+function canBeFragment({ text }: TextLine): boolean {
+  if (text.length > MAX_FRAGMENT_LENGTH) return false;
+  const words = foldText(text).match(/\b[a-z]{3,}\b/g) ?? [];
+  return words.every((word) => DATE_LEXICON.children.has(word));
+}
 
 function getShape({ text }: TextLine): Shape | undefined {
-  if (text.length > MAX_FRAGMENT_LENGTH) return undefined;
-  const englishText = translateDateWords(text, tokenizeText(text), false).text;
-  return SHAPE_PATTERNS.find(({ pattern }) => pattern.test(englishText))?.shape;
+  const tokens = applyRules(lexText(text, DATE_LEXICON), CLOCK_RULES, null).filter(
+    (token) => !isDecoration(token),
+  );
+  const [fragment] = applyRules(tokens, SHAPE_RULES, null);
+  return SHAPES.find((shape) => hasTag(fragment, shape));
 }
 
 /** Returns the gap in line heights between lines that are stacked or side by side, else Infinity. */
@@ -57,18 +76,17 @@ function measureGap(first: TextLine, second: TextLine): number {
  * Returns the lines of each such date or time, in the order that the date parser reads.
  */
 export function groupDateFragments(lines: TextLine[]): TextLine[][] {
-  const unusedFragments = new Map(
-    lines
-      .map((line) => [line, getShape(line)] as const)
-      .filter(([, shape]) => shape !== undefined)
-      .slice(0, MAX_FRAGMENT_COUNT),
-  );
+  const unusedFragments = new Set(lines.filter(canBeFragment).slice(0, MAX_FRAGMENT_COUNT));
 
-  function takeNeighbor(anchors: TextLine[], ...shapes: Shape[]): TextLine[] {
+  function takeNeighbor(anchors: TextLine[], ...shapes: (Shape | undefined)[]): TextLine[] {
     const [nearest] = [...unusedFragments]
-      .filter(([, shape]) => shape !== undefined && shapes.includes(shape))
-      .map(([line]) => ({ line, gap: Math.min(...anchors.map((item) => measureGap(item, line))) }))
-      .filter(({ gap }) => gap <= MAX_GAP_IN_LINE_HEIGHTS)
+      .map((line) => ({ line, gap: Math.min(...anchors.map((item) => measureGap(item, line))) }))
+      .filter(
+        ({ line, gap }) =>
+          gap <= MAX_GAP_IN_LINE_HEIGHTS &&
+          !anchors.includes(line) &&
+          shapes.includes(getShape(line)),
+      )
       .sort((first, second) => Math.round(10 * first.gap) - Math.round(10 * second.gap));
     if (nearest === undefined) return [];
     unusedFragments.delete(nearest.line);
@@ -77,7 +95,7 @@ export function groupDateFragments(lines: TextLine[]): TextLine[][] {
 
   function completeFragment(line: TextLine, shape: Shape | undefined): TextLine[] {
     if (shape === 'rangeStart') return [line, ...takeNeighbor([line], 'time')];
-    if (shape === 'meridiem') return [...takeNeighbor([line], 'clock', 'numberPair', 'day'), line];
+    if (shape === 'meridiem') return [...takeNeighbor([line], 'time', 'numberPair', 'day'), line];
     if (shape === 'numberPair' && !/[.](?:00|30)/.test(line.text))
       return [...takeNeighbor([line], 'weekday'), line];
     if (shape !== 'month' && shape !== 'dayAndMonth') return [];
@@ -88,13 +106,16 @@ export function groupDateFragments(lines: TextLine[]): TextLine[][] {
     return [
       ...(WEEKDAY_NAME.test(text) ? [] : takeNeighbor(parts, 'weekday')),
       ...parts,
-      ...(YEAR.test(text) ? [] : takeNeighbor(parts, 'year')),
+      ...(/\d{4}/.test(text) ? [] : takeNeighbor(parts, 'year')),
     ];
   }
 
   const groups: TextLine[][] = [];
-  for (const [line, shape] of unusedFragments) {
-    const group = completeFragment(line, shape);
+  for (const line of unusedFragments) {
+    // A number or a time alone only completes another fragment.
+    const group = /^[\d:]+(?: ?[ap]m)?$/i.test(line.text)
+      ? []
+      : completeFragment(line, getShape(line));
     if (group.length < 2) continue;
     unusedFragments.delete(line);
     groups.push(group);

@@ -1,7 +1,6 @@
 import { composePattern } from '@/domain/pattern';
 import type { TextLine } from '@/extraction/layout/screen-document';
 import { WEEKDAY_NAME, WORD_BEFORE_STATED_TIME } from '@/extraction/lexicon/date-words';
-import { NOON_MINUTES, parseClockTime } from '@/extraction/parsers/dates/clock-time';
 
 const MAX_REPLY_MINUTES = 45;
 const MAX_NEIGHBOR_LINES = 8;
@@ -16,8 +15,8 @@ const STATED_TIME = composePattern`(?:${WORD_BEFORE_STATED_TIME}|\b${WEEKDAY_NAM
 
 /** Returns the minutes, on the 12-hour clock, of the clock that ends `line`. */
 function parseTrailingClock({ text }: TextLine): number | null {
-  const time = parseClockTime(TRAILING_CLOCK.exec(text)?.[0].trim() ?? '');
-  return time && time.minutes % NOON_MINUTES;
+  const [hour, minute] = TRAILING_CLOCK.exec(text)?.[0].match(/\d+/g)?.map(Number) ?? [];
+  return hour <= 24 && minute < 60 ? 60 * (hour % 12) + minute : null;
 }
 
 /** Two nearby times on the quarter hour can both be proposals. */

@@ -1,7 +1,7 @@
-import { composePattern, createGlobalPattern } from '@/domain/pattern';
+import { composePattern } from '@/domain/pattern';
 import { getHeight, getSizeRatio } from '@/extraction/layout/box';
 import { getCharacterWidth, sliceBox, type TextBox } from '@/extraction/layout/rows';
-import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
+import { MONTH_NAME } from '@/extraction/lexicon/date-words';
 
 /** Recognition reads "ß" as "B". */
 const MISREAD_STREET = /traBB?e/g;
@@ -10,17 +10,6 @@ const IRREGULAR_TEXT = /[^ -{]| {2}/;
 /** Recognition reads the pronoun "I" as a bar. */
 const MISREAD_PRONOUN =
   /(?<!\S)\|(?='[a-z]| (?:am|was|ha(?:ve|d|ven't)|can|will|do(?:n't)?|think|need|want|g[eo]t|booked|finish)\b)/gi;
-
-/** The number must continue as a date or a time, because "FRIDAY20" alone is a discount code. */
-const WORD_BEFORE_NUMBER = composePattern`(?:\b(?:${WEEKDAY_NAME}|on|to|from|until)|at(?<![a-z]at))(?=\d\d?(?::\d\d| ?[ap]m\b|(?:\w\w)? ?${MONTH_NAME}|-${WEEKDAY_NAME}))`;
-const NUMBER_BEFORE_WORD = composePattern`\b\d{1,4}(?=(?:at|on|to|${WEEKDAY_NAME})(?: |\d\d?:))|\d,(?=\d\d?(?::\d\d| ?[ap]m\b))`;
-const TEXT_BEFORE_MONTH = composePattern`(?:\d(?:st|nd|rd|th)|day|\bon)(?=${MONTH_NAME}(?:$|[ ,\d]))`;
-const TEXT_BEFORE_TIME =
-  /(?:\d(?:st|nd|rd|th)|[a-z]{4}|[ /.]20[23]\d\.?)(?=\d\d?(?::\d\d|(?:-\d\d?)? ?[ap]m\b))|\d\d\.(?=\d[ap]m\b)/;
-const TIME_BEFORE_WORD = /\b\d\d?(?::\d\d(?![ap]m)|(?::\d\d)?[ap]m)(?=[a-z]{4,7}\b)/;
-const TEXT_BEFORE_LOST_SPACE = createGlobalPattern(
-  composePattern`${WORD_BEFORE_NUMBER}|${NUMBER_BEFORE_WORD}|${TEXT_BEFORE_MONTH}|${TEXT_BEFORE_TIME}|${TIME_BEFORE_WORD}|\d ?[ap]m(?=to ?\d)|(?<=[ap]m)to(?=\d)| at(?=(?:1[0-2]|\d)\b)`,
-);
 
 /** What recognition returns for a pin, a clock, a chevron or the edge of a button. */
 const ICON = /[([]?[©®¢§|][)\]]?|\[[jl1]?\]|\[[jl]|\(@|@\)|\\/;
@@ -41,11 +30,9 @@ export function isRecognitionNoise({ text }: TextBox): boolean {
 }
 
 export function normalizeText(text: string): string {
-  const spacedText = /\d/.test(text)
-    ? text.replace(TEXT_BEFORE_LOST_SPACE, '$& ').replace(MISREAD_STREET, 'traße')
-    : text;
-  if (!IRREGULAR_TEXT.test(text)) return spacedText.trim();
-  return spacedText
+  const repairedText = /\d/.test(text) ? text.replace(MISREAD_STREET, 'traße') : text;
+  if (!IRREGULAR_TEXT.test(text)) return repairedText.trim();
+  return repairedText
     .normalize('NFC')
     .replace(FULL_WIDTH_CHARACTER, (character) => character.normalize('NFKC'))
     .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')

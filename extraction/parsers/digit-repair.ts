@@ -4,7 +4,7 @@ const DIGITS_BY_LETTER: Record<string, string> = { o: '0', i: '1', l: '1', s: '5
 const MISREAD_COLON_TIME = /\b(?=\w{0,2}:?\w?\d)(?!is|so|go)[\doilsg]{1,2}:[\doils]{2}(?=\b|[ap]m)/;
 /** "Sam" is a name unless it is part of a range. */
 const MISREAD_HOUR =
-  /\b[ls](?=pm\b|am-\d|(?<=[ap]m-.)am\b)|\b(?:1[oil]|ll|i[io]|(?<=[\dm]-)i|[il]\d|\d\d?\.\d[os])(?= ?[ap]m\b)/;
+  /\b[ils](?=pm\b|am-\d|(?<=[ap]m-.)am\b)|\b(?:1[oil]|ll|i[io]|(?<=[\dm]-)i|[il]\d|\d\d?\.\d[os])(?= ?[ap]m\b)/;
 const MISREAD_CLOCK = createGlobalPattern(composePattern`${MISREAD_COLON_TIME}|${MISREAD_HOUR}`);
 
 /** Replaces the letters that recognition confuses with digits. `text` must be a numeric format. */

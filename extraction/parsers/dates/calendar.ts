@@ -29,16 +29,6 @@ export function createDateInMonth(date: string, monthOffset: number, day: number
   return createDate(Math.floor(monthIndex / 12), (monthIndex % 12) + 1, day);
 }
 
-/** Returns the interpretations of a date without a year, most plausible first. */
-export function listYearCandidates(month: number, day: number, referenceDate: string): string[] {
-  const earliestDate = addDays(referenceDate, -MAX_PAST_DAYS);
-  const dates = [-1, 0, 1]
-    .map((yearOffset) => createDate(getYear(referenceDate) + yearOffset, month, day))
-    .filter((date) => date !== null);
-  const pastDates = dates.filter((date) => date < earliestDate);
-  return [...dates.slice(pastDates.length), ...pastDates.reverse()];
-}
-
 /** True for a date without a year that is so far ahead that last year's is as likely. */
 export function isDistantGuess(
   { date, hasYear, isWeekdayConfirmed }: DatePhrase,
@@ -78,4 +68,14 @@ export function findDateWithSuffix(startDate: string, direction: 1 | -1, suffix:
     if (date.endsWith(suffix)) return date;
   }
   return startDate;
+}
+
+/** Easter is the Sunday after the Paschal full moon, which the Gregorian computus gives. */
+export function getEasterSunday(year: number): string {
+  const [century, lunarCycleYear] = [Math.floor(year / 100), year % 19];
+  const correction = century - Math.floor(century / 4) - Math.floor((8 * century + 13) / 25);
+  const dayCount = (19 * lunarCycleYear + 15 + correction) % 30;
+  const isDayEarlier = dayCount === 29 || (dayCount === 28 && lunarCycleYear > 10);
+  const fullMoonDate = addDays(`${year}-03-21`, dayCount - Number(isDayEarlier));
+  return getUpcomingWeekday(addDays(fullMoonDate, 1), 0);
 }

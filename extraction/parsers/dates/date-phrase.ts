@@ -8,6 +8,8 @@ export interface DateContext {
   locale: string;
   /** True when the text is not in English. Its dates are then day-first, on the 24-hour clock. */
   isForeignText?: boolean;
+  /** True to read doubtful text too: "19.00", "4/22", "SAT AFR 24". */
+  allowsGuesses?: boolean;
 }
 
 /** In order: "14 March", "14/03/2027", "the 14th", "Friday", "tomorrow". */

@@ -1,17 +1,18 @@
 import type { DateForm, TextSpan } from '@/extraction/parsers/dates/date-phrase';
 
-export interface DayToken extends TextSpan {
-  type: 'day';
+const CONTEXT_LENGTH = 40;
+
+/** The parts of a day that the text states. */
+export interface PrintedDay {
   form: DateForm;
-  date: string;
-  hasYear: boolean;
-  /** Interpretations that are about as plausible as `date`. */
-  alternativeDates: string[];
-  /** Interpretations that only a printed weekday can select, most plausible first. */
-  fallbackDates: string[];
-  /** The days after the first in a range within one month: 2 for "23-25 July". */
-  extraDayCount: number;
-  isWeekdayConfirmed: boolean;
+  year?: number;
+  month?: number;
+  dayNumber?: number;
+  weekday?: number;
+  /** True for "04/05", whose day and month can be in the other order. */
+  isSwappable?: boolean;
+  /** The plausible dates of a day that has no numbers, such as "next Friday". */
+  dates?: string[];
 }
 
 export interface ClockTime {
@@ -20,31 +21,22 @@ export interface ClockTime {
   notation: 'meridiem' | '24Hour' | 'ambiguous';
 }
 
-export interface TimeToken extends TextSpan, ClockTime {
-  type: 'time';
-  /** The IANA zone that is printed after the time. */
-  timeZone?: string;
-}
-
-/** A number that is a day or an hour only if its neighbours say so: "Friday 23", "at 8". */
-export interface NumberToken extends TextSpan {
-  type: 'number';
+/** A word, number or symbol from the lexer, or several that a rule has merged. */
+export interface DateToken extends TextSpan {
+  /** The types, which are capitalised, and the words that a pattern can match this token by. */
+  tags: readonly string[];
+  /** The first word, repaired and in lower case. */
+  word: string;
+  /** The number, month, weekday or count of minutes that the token stands for. */
   value: number;
-  /** The digits after the dot in "6.45". */
-  minute: number | null;
+  day?: PrintedDay;
+  time?: ClockTime;
 }
 
-export type DayPeriod = 'morning' | 'afternoon' | 'evening' | 'night';
-
-export interface PeriodToken extends TextSpan {
-  type: 'period';
-  period: DayPeriod;
+/** True when `token` has any of `tags`. */
+export function hasTag(token: DateToken | undefined, ...tags: string[]): boolean {
+  return token !== undefined && tags.some((tag) => token.tags.includes(tag));
 }
-
-export type DateToken = DayToken | TimeToken | NumberToken | PeriodToken;
-
-export const RANGE_SEPARATOR = /^[,.]? ?(?:--?|→|~|to|'?till?|until|through|thru) ?(?:the )?$/i;
-const CONTEXT_LENGTH = 40;
 
 export function getSpan(match: RegExpExecArray): TextSpan {
   return { index: match.index, endIndex: match.index + match[0].length };
@@ -60,20 +52,4 @@ export function getTextAfter(text: string, { endIndex }: TextSpan): string {
 
 export function getTextBetween(text: string, first: TextSpan, second: TextSpan): string {
   return text.slice(first.endIndex, second.index);
-}
-
-export function createDayToken(
-  { index, endIndex }: TextSpan,
-  form: DateForm,
-  date: string,
-  details: Partial<DayToken> = {},
-): DayToken {
-  const defaults = {
-    hasYear: false,
-    alternativeDates: [],
-    fallbackDates: [],
-    extraDayCount: 0,
-    isWeekdayConfirmed: false,
-  };
-  return { type: 'day', index, endIndex, form, date, ...defaults, ...details };
 }

@@ -15,6 +15,8 @@ describe('parseDates on an English phone', () => {
     'sabato 10 aprile ore 20.30',
     '10 de abril de 2027 às 20h30',
     'zaterdag 10 april om 20.30 uur',
+    'Sa, 10.04. 20:30 Uhr',
+    '10 de abril a las 8:30 de la noche',
   ])('reads all of "%s"', (text) => {
     expect(parseDates(text, CONTEXT)).toMatchObject([{ text, date: '2027-04-10', time: '20:30' }]);
   });

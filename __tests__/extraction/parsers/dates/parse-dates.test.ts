@@ -26,6 +26,9 @@ describe('calendar dates', () => {
     "14 Mar '27",
     'Sun,Mar14,2027',
     '2027-03-14',
+    '2027-Mar-14',
+    '03 14 2027',
+    'March fourteen',
     '3/14/27',
     '14/03/2027',
     '14.03.2027',
@@ -92,6 +95,7 @@ describe('relative dates', () => {
     ['tmrw', '2027-03-04'],
     ['the day after tomorrow', '2027-03-05'],
     ['Fri', '2027-03-05'],
+    ["Friday's game", '2027-03-05'],
     ['last Friday', '2027-02-26'],
     ['next Monday', '2027-03-08'],
     ['Friday next week', '2027-03-12'],
@@ -111,6 +115,12 @@ describe('relative dates', () => {
   it('gives both interpretations of "next" for a weekday later in the same week', () => {
     expect(parseText('next Friday')).toMatchObject([
       { date: '2027-03-12', alternativeDates: ['2027-03-05'] },
+    ]);
+  });
+
+  it('gives both interpretations of a weekday some weeks ahead', () => {
+    expect(parseText('Tuesday in two weeks')).toMatchObject([
+      { date: '2027-03-16', alternativeDates: ['2027-03-23'] },
     ]);
   });
 
@@ -146,6 +156,11 @@ describe('times', () => {
     'evening 7:30',
     'at 19.30',
     'at 19h30',
+    '19h30',
+    '7:30:15 pm',
+    '7.3Opm',
+    '7.30 til late',
+    '2027-03-14T19:30:00',
   ])('reads "%s" as 19:30', (text) => {
     expect(parseText(text)).toMatchObject([{ time: '19:30', isMeridiemMissing: false }]);
   });
@@ -159,6 +174,8 @@ describe('times', () => {
     ['8 it is', '08:00'],
     ['8ish', '08:00'],
     ['8?', '08:00'],
+    ['bring dinner forward to 6', '06:00'],
+    ['bump it to 730', '07:30'],
   ])('reads "%s" as %s without a meridiem', (text, time) => {
     expect(parseText(text)).toMatchObject([{ time, isMeridiemMissing: true }]);
   });
@@ -166,6 +183,12 @@ describe('times', () => {
   it.each([
     ['noon', '12:00'],
     ['12pm', '12:00'],
+    ['noonish', '12:00'],
+    ['5 Dec noon', '12:00'],
+    ['seven oh five am', '07:05'],
+    ['4 p m', '16:00'],
+    ['sat 7p', '19:00'],
+    ['11:14 St Albans', '11:14'],
     ['at 0800', '08:00'],
     ['12:15am', '00:15'],
     ['at midnight', '00:00'],
@@ -195,8 +218,19 @@ describe('ranges', () => {
     'Friday 23 - Sunday 25 July',
     '23rd to 25th July',
     'July 23, 24 & 25',
+    'FRI 23 / SAT 24 / SUN 25 JULY',
+    'Fri-Sun, July 23-25',
+    'July 23 (Fri) - 25 (Sun)',
+    '07/23-25',
+    '23.07.-25.07.27',
   ])('reads "%s" as three days', (text) => {
     expect(parseText(text)).toMatchObject([{ date: '2027-07-23', endDate: '2027-07-25' }]);
+  });
+
+  it.each(['July 3, 10, 17', '3, 10 & 17 July'])('reads "%s" as separate days', (text) => {
+    const dates = parseText(text).map(({ date }) => date);
+
+    expect(dates).toEqual(['2027-07-03', '2027-07-10', '2027-07-17']);
   });
 
   it('does not take the end day of a range for a year', () => {
@@ -220,6 +254,9 @@ describe('ranges', () => {
   it.each([
     ['7-9pm', '19:00', '21:00'],
     ['11-2pm', '11:00', '14:00'],
+    ['10a-2p', '10:00', '14:00'],
+    ['14-18h', '14:00', '18:00'],
+    ['7 to 10 in the evening', '19:00', '22:00'],
     ['9am till 1', '09:00', '13:00'],
     ['10pm - 2am', '22:00', '02:00'],
     ['between 2 and 4:30pm', '14:00', '16:30'],
@@ -251,6 +288,10 @@ describe('text without a date', () => {
     '415-555-0142',
     'call us at 0800 555 0142',
     'Midnight Library',
+    'call us at 415-555-0142',
+    'from 2,400 a month',
+    'gate changed to 8',
+    '20 minutes later than planned',
   ])('finds nothing in "%s"', (text) => {
     expect(parseText(text)).toEqual([]);
   });

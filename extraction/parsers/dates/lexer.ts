@@ -1,0 +1,128 @@
+import { WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
+import { findTerms, isNumberToken, tokenizeText } from '@/extraction/lexicon/lexicon';
+import type { Lexicon, Token } from '@/extraction/lexicon/lexicon';
+import type { DateContext, TextSpan } from '@/extraction/parsers/dates/date-phrase';
+import type { DateToken } from '@/extraction/parsers/dates/date-token';
+import { findMisspelledMonth, repairTokens } from '@/extraction/parsers/dates/word-repair';
+import { repairClockDigits } from '@/extraction/parsers/digit-repair';
+
+type LexerOptions = Pick<DateContext, 'isForeignText' | 'allowsGuesses'>;
+
+const NUMBER_TYPES = Object.entries({
+  Number: /^/,
+  DayNumber: /^(?:0?[1-9]|[12]\d|3[01])$/,
+  Year: /^(?:19|20)\d\d$/,
+  TwoDigits: /^\d\d$/,
+  ThreeDigits: /^[123]\d\d$/,
+  Hour: /^(?:[01]?\d|2[0-4])$/,
+  Hour24: /^(?:0\d|1[3-9]|2[0-3])$/,
+  Minute: /^[0-5]\d$/,
+  RoundMinute: /^(?:00|15|30|45)$/,
+  Clock: /^(?:[01]?\d|2[0-4])(?:[0-5]\d)?$/,
+  FourDigitClock: /^(?:[01]\d|2[0-4])[0-5]\d$/,
+  /** A time when the words around it say so. "1200" and "18" are more often a price and an age. */
+  BareHour: /^(?:[1-9]|1[0-2])(?:15|30|45)?$/,
+  LikelyTime: /^0\d(?:00|15|30|45)$/,
+});
+const SYMBOL_TYPES = Object.entries({
+  Symbol: /^/,
+  /** Any bullet, bar or icon can stand between the parts of a phrase. */
+  Separator: /[^.?!;&→~>"'%°$£€₹¤\n]/,
+  Boundary: /[^%°+/'$£€₹]/,
+  DateSeparator: /[-/._|·•]/,
+  Range: /[-→~>_]/,
+  Bullet: /[·•«»+⋅∙|/*★]/,
+  Superscript: /[™"*'°]/,
+  SentenceEnd: /[.?!]/,
+  LineBreak: /[\n;]/,
+  Question: /\?/,
+  Asterisk: /\*/,
+  Currency: /[$£€₹%]/,
+  and: /[&+]/,
+  at: /@/,
+});
+const typesByShortWord = new Map<string, string[]>();
+
+function listTypes(patterns: [string, RegExp][], word: string): string[] {
+  const types =
+    typesByShortWord.get(word) ??
+    patterns.flatMap(([type, pattern]) => (pattern.test(word) ? type : []));
+  if (word.length <= 2) typesByShortWord.set(word, types);
+  return types;
+}
+
+function isDigit(character = ''): boolean {
+  return character >= '0' && character <= '9';
+}
+
+/** Directly after a digit, each tag has a second form: "#th". Between digits, "." is also "#.#". */
+function createToken(text: string, word: string, span: TextSpan, types: string[]): DateToken {
+  const { index, endIndex } = span;
+  const tags = [word];
+  let value = Number(word);
+  for (const type of types) {
+    if (!/^-?\d/.test(type)) tags.push(type);
+    else if (Number.isNaN(value)) value = Number(type);
+  }
+  const followsDigit = isDigit(text[index - 1]) || (word === ':' && isDigit(text[index - 2]));
+  if (followsDigit) tags.push(...tags.map((tag) => `#${tag}`));
+  if (followsDigit && isDigit(text[endIndex])) tags.push(`#${word}#`);
+  if (followsDigit && isDigit(text[endIndex]) && '.:/h'.includes(word)) tags.push('Infix');
+  return { word, index, endIndex, tags, value };
+}
+
+function createSymbol(text: string, index: number): DateToken {
+  // A dot that is not spaced like a full stop is a bullet: "FRI.7PM", "Friday . 7pm".
+  const isBullet = text[index] === '.' && /^ |\w$/.test(text.substring(index - 1, index + 2));
+  const types = listTypes(SYMBOL_TYPES, isBullet ? '·' : text[index]);
+  return createToken(text, text[index], { index, endIndex: index + 1 }, types);
+}
+
+/** Returns the types of `token`, which the lexicon does not list. */
+function inferTypes(text: string, token: Token, { allowsGuesses }: LexerOptions): string[] {
+  const isPrice = /[$£€₹#]/.test(text.charAt(token.index - 1));
+  if (isNumberToken(token)) return isPrice ? ['Word'] : listTypes(NUMBER_TYPES, token.word);
+  // Many words are one character from a short month name, so such a name needs other evidence.
+  const minLength = allowsGuesses ? (WEEKDAY_NAME.test(text) ? 3 : 5) : 7;
+  const month = findMisspelledMonth(token.word, minLength);
+  return month === null ? ['Word'] : ['Misspelled', 'Month', String(month)];
+}
+
+/**
+ * Splits `printedText` into tagged words, numbers and symbols, between a `Start` and an `End`
+ * token. Returns no tokens when none would have a value.
+ */
+export function lexText(
+  printedText: string,
+  lexicon: Lexicon<string>,
+  options: LexerOptions = {},
+): DateToken[] {
+  const text = repairClockDigits(printedText);
+  const words = repairTokens(tokenizeText(text), lexicon);
+  const terms = findTerms(lexicon, words);
+  const categories = terms.flatMap((term) => term.categories);
+  const isForeign = options.isForeignText || categories.some((name) => name.startsWith('Foreign'));
+  const isEnabled = (category: string): boolean => isForeign || !category.startsWith('Ambiguous');
+  if (!/\d|Period/.test(text + categories.filter(isEnabled).join())) return [];
+
+  const tokens = [createToken('', 'Start', { index: 0, endIndex: 0 }, ['LineBreak'])];
+  let [index, wordIndex, termIndex] = [0, 0, 0];
+  while (index < text.length) {
+    const word = words[wordIndex];
+    if (word?.index !== index) {
+      if (text[index] !== ' ') tokens.push(createSymbol(text, index));
+      index++;
+      continue;
+    }
+    const term = terms[termIndex]?.index === index ? terms[termIndex++] : undefined;
+    const tags = term?.categories.filter(isEnabled).join(' ');
+    const types = tags ? tags.split(' ') : inferTypes(text, word, options);
+    index = (term ?? word).endIndex;
+    // A pattern must not match a phrase by its first word.
+    tokens.push(
+      createToken(text, index === word.endIndex ? word.word : 'Phrase', term ?? word, types),
+    );
+    while (words[wordIndex]?.index < index) wordIndex++;
+  }
+  return [...tokens, createToken('', 'End', { index, endIndex: index }, ['Boundary', 'LineBreak'])];
+}
