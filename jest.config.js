@@ -39,6 +39,11 @@ const fakeTimers = {
   doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
 };
 
+const commonSetupFiles = [
+  '<rootDir>/test/fail-on-output.ts',
+  '<rootDir>/test/setup-determinism.ts',
+];
+
 /** Suites named *.test.tsx need React Native, and run once for each platform. */
 const createPlatformProject = (platform) => ({
   displayName: platform,
@@ -46,7 +51,7 @@ const createPlatformProject = (platform) => ({
   testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
   fakeTimers,
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFilesAfterEnv: ['<rootDir>/test/fail-on-output.ts', '<rootDir>/test/setup.ts'],
+  setupFilesAfterEnv: [...commonSetupFiles, '<rootDir>/test/setup.ts'],
   transform: { '\\.mjs$': getTransformer(platform) },
   transformIgnorePatterns,
   moduleNameMapper: {
@@ -61,7 +66,8 @@ const createPlatformProject = (platform) => ({
 const nodeProject = {
   displayName: 'node',
   testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
-  setupFilesAfterEnv: ['<rootDir>/test/fail-on-output.ts'],
+  fakeTimers,
+  setupFilesAfterEnv: commonSetupFiles,
   transform: { '\\.m?[jt]sx?$': getTransformer('ios') },
   transformIgnorePatterns,
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
@@ -71,5 +77,7 @@ module.exports = {
   // The first render transforms lazily required modules when the cache is cold.
   testTimeout: 120_000,
   workerIdleMemoryLimit: '2GB',
+  // On a busy machine, a worker needs more than the default 500 ms to free its heap and exit.
+  workerGracefulExitTimeout: 20_000,
   projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
 };

@@ -1,4 +1,4 @@
-import { hash, randomUUID } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { createFakes, type Fakes } from '@/dev/fakes/create-fakes';
 import { createFakeClock } from '@/dev/fakes/fake-clock';
@@ -10,6 +10,7 @@ import { createNodeCipher } from '@/test/node-cipher';
 import { createNodeSqlConnection } from '@/test/node-sql-connection';
 import { createRecordedImageAnalyzer, createRecordedImageProcessor } from '@/test/recorded-image';
 import { createTestLogger } from '@/test/test-logger';
+import { createSeededUuid } from '@/test/test-seed';
 
 export type TestServices = Omit<Services, keyof Fakes> & Fakes;
 
@@ -36,6 +37,6 @@ export function createTestServices(): TestServices {
     sqlConnection: createNodeSqlConnection(),
     MapView: null,
     createCipher: createNodeCipher,
-    createUuid: () => randomUUID(),
+    createUuid: createSeededUuid,
   };
 }

@@ -9,7 +9,6 @@ beforeEach(() => {
   services = createTestServices();
   services.clock.getTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 });
-afterEach(() => jest.useRealTimers());
 
 async function listFailures() {
   const results = await runDeviceChecks({
@@ -46,7 +45,6 @@ describe('runDeviceChecks', () => {
   });
 
   it('times out a call that never settles', async () => {
-    jest.useFakeTimers();
     services.fileStore.computeHash = () => new Promise(() => {});
     const [failures] = await Promise.all([listFailures(), jest.runAllTimersAsync()]);
     expect(failures).toContainEqual({

@@ -29,7 +29,6 @@ beforeEach(() => {
   jest.resetAllMocks();
   library.getForegroundPermissionsAsync.mockResolvedValue(GRANTED);
 });
-afterEach(() => jest.useRealTimers());
 
 describe('permission', () => {
   it.each([
@@ -62,7 +61,6 @@ describe('getPosition', () => {
   });
 
   it('returns null when a fix takes 5 seconds', async () => {
-    jest.useFakeTimers();
     library.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
     const [position] = await Promise.all([
       location.getPosition(),

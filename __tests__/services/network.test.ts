@@ -56,5 +56,8 @@ it('rejects when no response arrives within timeoutMs', async () => {
         signal.addEventListener('abort', () => reject(new Error('Aborted'))),
       ),
   );
-  await expect(fetchPage({ ...REQUEST, timeoutMs: 1 })).rejects.toThrow('Aborted');
+  await Promise.all([
+    expect(fetchPage(REQUEST)).rejects.toThrow('Aborted'),
+    jest.advanceTimersByTimeAsync(REQUEST.timeoutMs),
+  ]);
 });

@@ -4,7 +4,6 @@ import { createDeviceSpeechSynthesizer } from '@/services/speech-synthesizer';
 import { createTestLogger } from '@/test/test-logger';
 
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: async () => undefined }));
-jest.useFakeTimers();
 
 const synthesizer = createDeviceSpeechSynthesizer(createTestLogger());
 

@@ -10,7 +10,6 @@ const enablePromiseRejectionTracker = jest.fn();
 let storage: ReturnType<typeof createFakeSettingsStorage>;
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.clearAllMocks();
   Object.assign(globalThis, {
     ErrorUtils: { getGlobalHandler: () => defaultHandler, setGlobalHandler },
@@ -19,7 +18,6 @@ beforeEach(() => {
   storage = createFakeSettingsStorage();
   logUncaughtErrors(createTestLogger(storage));
 });
-afterEach(() => jest.useRealTimers());
 
 describe('a fatal exception', () => {
   async function reportFatalError() {

@@ -41,36 +41,31 @@ test('the periodic task withdraws the reminders after a lapse', async () => {
   expect(notifier.scheduledReminders).toEqual([]);
 });
 
-describe('with stopped timers', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
+test('a task has written the settings when it ends', async () => {
+  const { services } = await createTestContext();
+  const store = await createTestStore(services, {});
+  services.billing.entitlement = 'lifetime';
 
-  test('a task has written the settings when it ends', async () => {
-    const { services } = await createTestContext();
-    const store = await createTestStore(services, {});
-    services.billing.entitlement = 'lifetime';
+  await store.dispatch(runBackgroundTasks());
 
-    await store.dispatch(runBackgroundTasks());
+  expect((await createTestStore(services, {})).getState().settings.isPro).toBe(true);
+});
 
-    expect((await createTestStore(services, {})).getState().settings.isPro).toBe(true);
+test('a task reconciles the outputs although an input stalls', async () => {
+  const context = await createTestContext({
+    ...PRO_SETTINGS,
+    isAutoImportEnabled: true,
+    autoImportCursor: 0,
   });
+  await addEvent(context, 'Dinner', '2027-03-12T20:00');
+  const store = await createTestStore(context.services, context.getSettings());
+  stallNextCall(context.services.photoLibrary, 'listScreenshots');
 
-  test('a task reconciles the outputs although an input stalls', async () => {
-    const context = await createTestContext({
-      ...PRO_SETTINGS,
-      isAutoImportEnabled: true,
-      autoImportCursor: 0,
-    });
-    await addEvent(context, 'Dinner', '2027-03-12T20:00');
-    const store = await createTestStore(context.services, context.getSettings());
-    stallNextCall(context.services.photoLibrary, 'listScreenshots');
+  await Promise.all([
+    store.dispatch(runBackgroundTasks()),
+    jest.advanceTimersByTimeAsync(HEADLESS_TASK_TIMEOUT_MS),
+  ]);
 
-    await Promise.all([
-      store.dispatch(runBackgroundTasks()),
-      jest.advanceTimersByTimeAsync(HEADLESS_TASK_TIMEOUT_MS),
-    ]);
-
-    expect(context.services.notifier.scheduledReminders).not.toEqual([]);
-    expect(takeLoggedOperations()).toEqual(['runHeadlessTask']);
-  });
+  expect(context.services.notifier.scheduledReminders).not.toEqual([]);
+  expect(takeLoggedOperations()).toEqual(['runHeadlessTask']);
 });

@@ -15,7 +15,7 @@ import { getTimeContext } from '@/workflows/workflow-context';
 
 function assertProperty(predicate: (commands: LifecycleCommand[]) => Promise<void>): Promise<void> {
   const property = fc.asyncProperty(commandSequenceArbitrary, predicate);
-  return fc.assert(property, { seed: 20270310, numRuns: 40 });
+  return fc.assert(property, { numRuns: 40 });
 }
 
 /** Checks the invariant after each command of each generated sequence. */

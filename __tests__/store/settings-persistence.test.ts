@@ -10,13 +10,11 @@ const STORED_SETTINGS = { ...PRO_SETTINGS, isSystemSearchEnabled: false };
 let services: TestServices;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   services = createTestServices();
   services.billing.entitlement = 'lifetime';
   await createTestStore(services, STORED_SETTINGS);
   await jest.runAllTimersAsync();
 });
-afterEach(() => jest.useRealTimers());
 
 async function launchWithFailedRead() {
   jest.spyOn(services.settingsStorage, 'getItem').mockRejectedValueOnce(new Error('Locked'));

@@ -15,7 +15,7 @@ import { addNotice, listAllLeaves } from '@/test/update-builders';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
 import { undoUpdate } from '@/workflows/updates/undo-update';
 
-const PARAMETERS = { seed: 20270310, numRuns: 30 };
+const PARAMETERS = { numRuns: 30 };
 
 function assertInvariant(checkInvariant: (state: RunState) => Promise<void>): Promise<void> {
   const runSequence = async (commands: Parameters<typeof runCommands>[0]) =>

@@ -11,9 +11,6 @@ import {
 const FREE: Partial<Settings> = { isPro: false, purchaseType: 'none' };
 const MONTHLY: Partial<Settings> = { isPro: true, purchaseType: 'monthly' };
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('purchaseProduct', () => {
   test.each(['monthly', 'lifetime'] as const)(
     'grants Pro for the %s product',

@@ -16,9 +16,7 @@ beforeEach(async () => {
     disabledReminderTypes: ['cleanup', 'weeklyChallenge', 'nearby'],
   });
   leafId = (await addEvent(context, 'Dinner', '2027-03-12T20:00')).id;
-  jest.useFakeTimers();
 });
-afterEach(() => jest.useRealTimers());
 
 async function reconcileFor(durationMs: number): Promise<void> {
   void reconcileOutputs(context);

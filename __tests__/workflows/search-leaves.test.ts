@@ -9,7 +9,6 @@ import { setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 import { searchLeaves } from '@/workflows/search-leaves';
 
-const SEED = 20270310;
 let context: TestContext;
 
 beforeEach(async () => {
@@ -151,7 +150,7 @@ describe('searchLeaves', () => {
     const property = fc.asyncProperty(queries, async (query) => {
       expect((await searchLeaves(context, query)).leaves).toEqual([]);
     });
-    await fc.assert(property, { seed: SEED, numRuns: 300 });
+    await fc.assert(property, { numRuns: 300 });
   });
 });
 
@@ -265,6 +264,6 @@ describe('listSearchSuggestions', () => {
         expect(await searchTitles(query)).toContain(title.trim());
       }
     });
-    await fc.assert(property, { seed: SEED, numRuns: 150 });
+    await fc.assert(property, { numRuns: 150 });
   });
 });

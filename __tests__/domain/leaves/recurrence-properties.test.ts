@@ -46,5 +46,5 @@ test('a weekly event behaves as the first active one of the equivalent single ev
     expect(getLeafState(summary, now)).toBe(getLeafState(expected, now));
   });
 
-  fc.assert(property, { seed: 20270310, numRuns: 500 });
+  fc.assert(property, { numRuns: 500 });
 });

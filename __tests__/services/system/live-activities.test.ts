@@ -34,7 +34,6 @@ const UPDATED_TICKET = { ...SAMPLE_TICKET, summary: 'Gate B31 · Seat 14A' };
 const { setTickets } = createTicketLiveActivity();
 
 beforeEach(() => {
-  jest.useFakeTimers();
   mockActivities.clear();
   AppState.currentState = 'active';
 });

@@ -28,7 +28,7 @@ jest.mock('expo-widgets', () => ({
 const { setTickets } = createTicketNotification();
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: SAMPLE_TICKET.endAt - 9 * HOUR_MS });
+  jest.setSystemTime(SAMPLE_TICKET.endAt - 9 * HOUR_MS);
   mockNotifications.clear();
   mockPermission.granted = true;
 });

@@ -217,13 +217,11 @@ describe('an automatic import with a stalled file call', () => {
   let resumeCall: () => void;
 
   beforeEach(async () => {
-    jest.useFakeTimers();
     addNote('Paint');
     resumeCall = stallNextCall(context.services.fileStore, 'getFileSize');
     void importNewScreenshots(context);
     await jest.advanceTimersByTimeAsync(0);
   });
-  afterEach(() => jest.useRealTimers());
 
   it('does not block a review', async () => {
     expect((await openReview()).drafts).toMatchObject([{ title: 'Paint' }]);

@@ -178,9 +178,6 @@ describe('a bulk import that is stopped during its first screenshot', () => {
 });
 
 describe('a bulk import whose process ends', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
   it('continues at the next launch', async () => {
     await crashDuring(() => startBulkImport(context, addNotes()));
     await refreshInputs(context);

@@ -75,11 +75,10 @@ describe('importScreenshot', () => {
   });
 
   it('saves a note when recognition times out', async () => {
-    jest.useFakeTimers();
     context.services.imageAnalyzer.recognitionResult = 'stalled';
     const onProgress = () => void jest.advanceTimersByTimeAsync(30_000);
 
-    await importScreenshot(context, addNoteImage(), { onProgress }).finally(jest.useRealTimers);
+    await importScreenshot(context, addNoteImage(), { onProgress });
 
     expect(await listActiveSummaries(context)).toMatchObject([{ kind: 'note' }]);
     expect(takeLoggedOperations()).toEqual(['recognizeText']);

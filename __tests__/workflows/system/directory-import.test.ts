@@ -46,7 +46,6 @@ async function scanDirectory() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   directory = fs.mkdtempSync(path.join(tmpdir(), 'nableaf-watched-'));
   const watchedDirectory = {
     name: 'Desktop',
