@@ -28,6 +28,5 @@ it('keeps every character', () => {
       const segments = splitTextLinks(parts.join(''), 'en-US');
       expect(segments.map(({ text }) => text).join('')).toBe(parts.join(''));
     }),
-    { seed: 20270310 },
   );
 });

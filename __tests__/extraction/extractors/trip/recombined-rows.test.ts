@@ -26,5 +26,5 @@ it('gives valid legs that never arrive before departure for any mix of ticket ro
     });
   });
 
-  fc.assert(property, { seed: 1, numRuns: 1000 });
+  fc.assert(property, { numRuns: 1000 });
 });
