@@ -15,9 +15,13 @@ const COLUMN_GAP_RATIO = 2;
 /** A calendar grid has more. The limit keeps the search for neighbours cheap. */
 const MAX_FRAGMENT_COUNT = 120;
 
+/** A number or a time alone only completes another fragment. */
+const ANCHOR_HINT = /^(?![\d: ]+[ap]m$).*[a-z].*[a-z]|\d[./]\d/i;
+const YEAR_OR_TIME = /\d{4}|\d:\d|\d ?[ap]m/i;
+
 const SHAPE_PATTERNS = {
   weekday: ['Weekday'],
-  day: ['Weekday? the? DayNumber to? Weekday? DayNumber? and? DayNumber? of?'],
+  day: ['Weekday? the? DayNumber to? Weekday? DayNumber? and? DayNumber? of? Year? Time*'],
   dayAndMonth: [
     'Weekday? Month DayNumber to? DayNumber?',
     'Weekday? DayNumber to? DayNumber? of? Month',
@@ -101,7 +105,8 @@ export function groupDateFragments(lines: TextLine[]): TextLine[][] {
     if (shape !== 'month' && shape !== 'dayAndMonth') return [];
     const days = shape === 'month' ? takeNeighbor([line], 'day') : [];
     if (shape === 'month' && days.length === 0) return [];
-    const parts = WEEKDAY_NAME.test(line.text) ? [line, ...days] : [...days, line];
+    const isMonthFirst = WEEKDAY_NAME.test(line.text) || YEAR_OR_TIME.test(joinText(days, ' '));
+    const parts = isMonthFirst ? [line, ...days] : [...days, line];
     const text = joinText(parts, ' ');
     return [
       ...(WEEKDAY_NAME.test(text) ? [] : takeNeighbor(parts, 'weekday')),
@@ -112,10 +117,7 @@ export function groupDateFragments(lines: TextLine[]): TextLine[][] {
 
   const groups: TextLine[][] = [];
   for (const line of unusedFragments) {
-    // A number or a time alone only completes another fragment.
-    const group = /^[\d:]+(?: ?[ap]m)?$/i.test(line.text)
-      ? []
-      : completeFragment(line, getShape(line));
+    const group = ANCHOR_HINT.test(line.text) ? completeFragment(line, getShape(line)) : [];
     if (group.length < 2) continue;
     unusedFragments.delete(line);
     groups.push(group);

@@ -199,7 +199,9 @@ export const DATE_LEXICON = createTagLexicon({
     latest, start, open, free, available`,
   CountCue:
     'for, of, all, just, only, the, a(n), this, that, other, another, good, big, game, day, room',
-  Quantity: 'cup(s), tsp, tbsp, teaspoon(s), tablespoon(s), inch(es), off, price, people, star(s)',
+  Quantity: `cup(s), tsp, tbsp, teaspoon(s), tablespoon(s), inch(es), off, price, people, star(s),
+    guests, adults, nights, spots, seats`,
+  Currency: 'eur, euro(s), usd, gbp, chf, each',
   NumberLabel:
     'gate, terminal, platform, track, seat, row, episode, chapter, season, part, vol, age(s)',
   /** These hide a word that is no month, weekday or period here. */

@@ -10,6 +10,8 @@ const FRACTION = /^(?:[1-3]\/[2-4]|[1-5]\/5|24\/7)$/;
 const TWO_NUMBERS = 'first=DayNumber separator=DateSeparator second=DayNumber DateSeparator';
 const GAP = '.|-|/? .|-|/?';
 const MONTH_FIRST = `Month ,? ${GAP} the? DayNumber|Spelled`;
+/** These make the number before them a count or a price. */
+const COUNTED = '#Word|Quantity|Currency';
 const LIST = 'Separator|and|.|Weekday';
 
 function isMonthFirst({ locale, isForeignText }: DateContext): boolean {
@@ -57,6 +59,7 @@ const readNumberPair: Reader = (match, context) => {
   const time = isTime ? readLikelyTime({ Hour: first, Minute: second }, context) : null;
   const tags = date ? [separator.word === '/' ? 'SlashPair' : 'DottedPair'] : [];
   if (date && !time && word.length === 5) tags.push('PaddedPair');
+  if (time && /\.(?:15|30|45)$/.test(word)) tags.push('QuarterHour');
   return { ...date, ...time, word, tags: [...tags, ...(time?.tags ?? [])] };
 };
 
@@ -119,10 +122,11 @@ const readLongDayNumber: Reader = ({ ThreeDigits }) => ({
   value: Math.floor(ThreeDigits.value / 10),
 });
 
-/** Numbers that can be no part of a time. */
+/** These run before the rules for times, which would take their numbers. */
 export const NUMBER_RULES = [
   createRule(readMonthDate, [
     '!Infix [Year #-#|#/#|#.#|年 Month=DayNumber #-#|#/#|#.#|月 DayNumber #t|日?] !Month',
+    'Start [Year .? Month=TwoDigits .? DayNumber=TwoDigits] !Infix|Number|Word',
     '!DayNumber|Month|Separator [Year DateSeparator Month DateSeparator DayNumber] !Infix',
   ]),
   createRule(readNumericDate, [
@@ -150,6 +154,12 @@ export const CALENDAR_RULES = [
     `[${MONTH_FIRST}] #.#|#l|#i Time|Year|BareHour`,
     `[${MONTH_FIRST}] !#Word|#Currency|#.#|#:#`,
   ]),
+  // A poster can put a bullet or the weekday between them, but "Issue 5 · May" names no day.
+  createRule(readMonthDate, [
+    'Start|Weekday|Range|and Separator? [DayNumber Separator|Weekday* Month]',
+    'DayNumber=Ordinal Separator|Weekday* Month',
+    `[Month Separator|Weekday* DayNumber] !Word|Infix|${COUNTED}`,
+  ]),
   createRule(readNumberPair, [
     '!Infix [first=DayNumber|Hour separator=#.#|#/#|#•# second=DayNumber|Minute] !Infix|Month',
   ]),
@@ -174,10 +184,10 @@ export const CALENDAR_RULES = [
   ]),
   createGuess(acceptPair, ['pair=SlashPair', 'pair=DottedPair #.', 'Start [pair=PaddedPair] End']),
   createRule(readSiblingDay, [
-    'Day=MonthFirst (|Weekday|)|,* link=Range|and Weekday? the? [DayNumber] !#-#|#Word|Currency',
+    `Day=MonthFirst (|Weekday|)|,* link=Range|and Weekday? the? [DayNumber] !#-#|${COUNTED}`,
     'Day=MonthFirst , [DayNumber] link=,|and DayNumber', // May 4, 11, 18
     'link=MonthFirst , Day=MonthFirst , [DayNumber] !Range|Word',
-    `Day=MonthFirst ${LIST}* [DayNumber] !Range|#Word`,
+    `Day=MonthFirst ${LIST}* [DayNumber] !Range|${COUNTED}`,
   ]),
   createRule(readYear, [
     'Day Separator|.|of* Year',
@@ -191,6 +201,7 @@ export const CALENDAR_RULES = [
   ]),
   createRule(readSiblingDay, [
     '!Infix [DayNumber] .|,? link=Range|and Weekday? ,|the? Day=DayFirst',
-    `[DayNumber] ${LIST}* link=DayNumber? ${LIST}|DayNumber* Day=DayFirst`, // 4, 11, 18 May
+    `[DayNumber] ${LIST}* link=DayNumber? ${LIST}|DayNumber* Day=DayFirst`,
+    'link=DayFirst , [DayNumber] , Day=DayFirst', // 4, 11, 18 May
   ]),
 ];

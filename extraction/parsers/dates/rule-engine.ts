@@ -5,6 +5,8 @@
  * - `a?` is optional, and `a*` repeats.
  * - `name=a` names the token for the rule's reader. The default name is the first tag.
  * - `before [a b] after` replaces only the bracketed tokens. The others are context.
+ *
+ * A lower-case tag is a word or a symbol. `lexer.ts` and `date-words.ts` define the other tags.
  */
 import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
 import type { DateToken } from '@/extraction/parsers/dates/date-token';
@@ -115,7 +117,9 @@ export function applyRules<Context, Token extends DateToken>(
 ): Token[] {
   if (inputTokens.length === 0) return [];
   const tokens = [...inputTokens];
-  const presentTags = new Set(([] as string[]).concat(...tokens.map(({ tags }) => tags)));
+  const presentTags = new Set<string>();
+  const addTag = (tag: string): unknown => presentTags.add(tag);
+  tokens.forEach(({ tags }) => tags.forEach(addTag));
 
   /** Returns the element that matches each token from `index`. Repetition is greedy. */
   function matchElements(
@@ -148,14 +152,15 @@ export function applyRules<Context, Token extends DateToken>(
     const count = rest.filter(({ isContext }) => !isContext).length;
     const { endIndex } = tokens[index + count - 1];
     tokens.splice(index, count, { ...tokens[index], endIndex, ...reading });
-    reading.tags?.forEach((tag) => presentTags.add(tag));
+    reading.tags?.forEach(addTag);
     return count;
   }
 
   const isPresent = (tag: string): boolean => presentTags.has(tag);
   const canMatch = (pattern: Pattern): boolean => hasRequiredTags(pattern, presentTags);
   for (const rule of rules) {
-    let patterns = rule.start.tags.some(isPresent) ? rule.patterns.filter(canMatch) : [];
+    if (!rule.start.tags.some(isPresent)) continue;
+    let patterns = rule.patterns.filter(canMatch);
     for (let index = 0; patterns.length > 0 && index < tokens.length; index++) {
       if (!isMatch(rule.start, tokens[index])) continue;
       let count = 0;

@@ -2,6 +2,7 @@ import { getClockTime, MINUTES_PER_DAY, NOON_MINUTES } from '@/extraction/parser
 import { hasTag, type ClockTime, type DateToken } from '@/extraction/parsers/dates/date-token';
 import { createGuess, createRule, type Reader } from '@/extraction/parsers/dates/rule-engine';
 
+/** A `Clock` is any token that could be a time. These are "7", "730", "7.30" and "19h". */
 const BARE = 'Clock=BareHour|LikelyTime';
 /** What can follow an hour or a day that is only a number. */
 export const BOUNDARY = 'Boundary|Approval|HourCue|Range|Day|Time|Period';
@@ -30,9 +31,9 @@ export const readMeridiemTime: Reader<unknown> = ({ Clock, Meridiem }) => {
 const readNamedTime: Reader<unknown> = ({ NamedTime }) =>
   createTime({ minutes: 60 * NamedTime.value, notation: 'meridiem' });
 
-const readSpokenTime: Reader = ({ Fraction, Minute, to, Clock }) => {
+const readSpokenTime: Reader = ({ Fraction, Minute, relation, Clock }) => {
   const { minutes, notation } = getClockTime(Clock);
-  const offset = (Minute?.value ?? 60 * Fraction.value) * (to ? -1 : 1);
+  const offset = (Minute?.value ?? 60 * Fraction.value) * (hasTag(relation, 'Range') ? -1 : 1);
   if (Math.abs(offset) >= 60) return null;
   return createTime({ minutes: (minutes + offset + MINUTES_PER_DAY) % MINUTES_PER_DAY, notation });
 };
@@ -51,9 +52,10 @@ const readZoneName: Reader<unknown> = ({ Zone, ZoneSuffix, Word }) => {
   return isPlace && !ZoneSuffix ? null : { tags: ['PrintedZone'], word: Zone.word };
 };
 
-const readUtcOffset: Reader<unknown> = ({ sign, Clock, Minute }) => {
-  return { tags: ['Zone'], word: sign.word + Clock.word + (Minute?.word ?? '') };
-};
+const readUtcOffset: Reader<unknown> = ({ sign, Clock, Minute }) => ({
+  tags: ['Zone'],
+  word: sign.word + Clock.word + (Minute?.word ?? ''),
+});
 
 /** Times that need no day or cue beside them. */
 export const CLOCK_RULES = [
@@ -62,21 +64,21 @@ export const CLOCK_RULES = [
     'Hour #:# Minute #:# second=Minute',
     '!#:#|#+# [Hour #:# Minute] !pace|min|mins|minutes|remaining',
     '[Hour #.#|#;# Minute] Meridiem|NamedTime|OClock|ClockUnit|hrs',
-    '[Hour=Hour24 #.# Minute] h',
+    '[Hour=Hour24 #.# Minute] h', // 19.30h
     '[Hour .|:|,|h? Minute=RoundMinute] Meridiem', // 7 30pm
     '[Hour : Minute=RoundMinute] Range', // "Day 1: 30 guests" has this shape too.
-    '[Hour #:# Minute=0|5] Meridiem',
+    '[Hour #:# Minute=0|5] Meridiem', // 7:0 PM
     'Hour=HourWord -? Minute=MinuteWord', // five-thirty
     'Hour=HourWord oh Minute=HourWord',
     '!Infix|Month [Hour h?] Range end=Hour OClock|ClockUnit', // 19-22 Uhr
     '!Infix|Month [Hour h?] Range Hour24 h',
     '[Clock=FourDigitClock] Range FourDigitClock hrs',
-    'Clock=FourDigitClock hrs',
+    'Clock=FourDigitClock hrs', // 1930 hrs
   ]),
   createRule(readTime, [
     '[Hour=Hour24 #h# Minute] !Unit', // 19h30
-    '[Hour #ClockUnit Minute] !Unit|Month|of',
-    '[Hour ClockUnit Minute=RoundMinute] !Unit|Month|of',
+    '[Hour #ClockUnit Minute] !Unit|Month|of', // 9u30
+    '[Hour ClockUnit Minute=RoundMinute] !Unit|Month|of', // 19 h 30
     '!in|en|dans [Hour ClockUnit] !Minute',
     'Clock=Time hrs|h|ClockUnit',
     'Clock OClock',
@@ -94,14 +96,11 @@ export const CLOCK_RULES = [
 ];
 
 export const SPOKEN_RULE = createRule(readSpokenTime, [
-  'Fraction past|after Clock',
-  'Fraction to|till|til|before Clock',
-  '[Fraction=half Clock=BareHour|Time] !Infix|Unit|Range', // The British "half 7".
+  'Fraction relation=past|after|to|till|til Clock',
+  '[Fraction=half Clock=BareHour|Time] !Infix|Unit|Quantity|Range', // The British "half 7".
   'Minute=Number min|mins|minutes? past Clock',
-  'Minute=Number min|mins|minutes after Clock',
-  'Minute=Number min|mins|minutes to Clock',
-  'at [Minute=Spelled to Clock]', // Without "at", "five to seven" is a range.
-  'at [Minute=Spelled after Clock]',
+  'Minute=Number min|mins|minutes relation=to|after Clock',
+  'at [Minute=Spelled relation=to|after Clock]', // Without "at", "five to seven" is a range.
 ]);
 
 /** Numbers that are times because of the days and words around them, the strongest evidence first. */
@@ -114,6 +113,7 @@ export const BARE_HOUR_RULES = [
     'Time Range [Clock Meridiem=#a]',
     'at|from|HourCue|Day Separator? [Clock Meridiem=#p]',
   ]),
+  // Decimals, paces and phone numbers.
   createRule('Word', [
     'Number Infix|#,# Number',
     'Infix [Number]',
@@ -124,15 +124,15 @@ export const BARE_HOUR_RULES = [
   createGuess(readTime, ['[Clock=LikelyTime] !Currency', 'Start [Clock] Range end=Clock End']),
   createRule(readTime, [
     '[Clock -? ish] !Unit',
-    `[${BARE}] '? til|till|until BareHour|LikelyTime`,
-    `[${BARE}] in|at|this the? Period`,
+    `[${BARE}] '? til|till|until BareHour|LikelyTime`, // 11 till 3
+    `[${BARE}] in|at|this the? Period`, // 8 in the morning
     `Day Separator* from? [${BARE}|FourDigitClock] #-#|to end=Clock !Time|Currency|Infix`,
     '[Clock=LikelyTime] Range LikelyTime !Currency',
     'Day Separator* [Clock=LikelyTime] !Currency|Number|Unit',
-    'at [Clock=FourDigitClock] on? Day',
+    'at [Clock=FourDigitClock] on? Day', // at 1645 tomorrow
     'Time Range [Clock=LikelyTime|FourDigitClock] !Word|Number',
     'Time Range [Clock=Hour24] End',
-    `Time #-# [${BARE}] !#Word`,
+    `Time #-# [${BARE}] !#Word`, // 9am-11
   ]),
   createRule(readTime, [`[${BARE}] '? Range|or Time|late`]),
   // "at 12 High Street", "from 2 to 4 people" and "a 5-star hotel" have counts.
@@ -145,24 +145,24 @@ export const BARE_HOUR_RULES = [
     `at|from|HourCue about|like? [${BARE}]`,
     `TimeLabel :|is? [${BARE}]`,
     `Start|Separator|TimeLabel time :? [${BARE}]`,
-    `ChangeVerb|back !Symbol? !Symbol? !Symbol? to [${BARE}]`,
-    `make Word [${BARE}]`,
+    `ChangeVerb|back !Symbol? !Symbol? !Symbol? to [${BARE}]`, // move brunch to 10
+    `make Word [${BARE}]`, // make dinner 8
     `early|late ,|. [${BARE}]`, // "too early, 9"
-    `Start Asterisk|like [${BARE}]`,
-    `Time '? Range|or [${BARE}]`,
+    `Start Asterisk|like [${BARE}]`, // *8
     `Day at [Clock=Hour|FourDigitClock] ${BOUNDARY}`,
-    `!CountCue [${BARE}] Range BareHour Day`,
+    `!CountCue [${BARE}] Range BareHour Day`, // 3-4 tomorrow
     `!CountCue [${BARE}] to BareHour on Day`, // "3-1 on Saturday" is a score.
     `!CountCue [${BARE}] Day Period`,
-    `!CountCue [${BARE}] DayWithPeriod`,
+    `!CountCue [${BARE}] DayWithPeriod`, // 10 tonight
     '[Clock=LikelyTime] ,? Day|Question|start',
-    'for|is|it|the|a|an [Clock=LikelyTime]',
+    'for|is|it|the|a|an [Clock=QuarterHour]', // the 7.45
   ]),
   createRule(readDigitTime, [
-    `Day|Period ,? [${BARE}] !Time`,
-    `!CountCue [${BARE}] Approval|#Asterisk`, // "8 it is"
+    `NamedDay|Period ,? [${BARE}] !Time`, // Friday 7
+    `Day ,? [${BARE}] Range|Question`,
+    `!CountCue [${BARE}] Approval|#Asterisk`, // 8 it is
     `Start|SentenceEnd|,|or|ok|so|yes|yeah|yep|actually [${BARE}] Question|at|NamedDay`,
   ]),
-  createRule(readTime, [`Time Range|or [${BARE}]`]),
+  createRule(readTime, [`Time in|the|Period|'* Range|or [${BARE}]`]),
   createRule(readZoneName, ['Time [,? (? Zone ZoneSuffix? )?] .? Word?']),
 ];

@@ -6,27 +6,29 @@ import { repairDigits } from '@/extraction/parsers/digit-repair';
 const MAX_RUN_LENGTH = 32;
 const MONTH_WORDS = [...MONTH_NAMES, ...MONTH_PREFIXES];
 /** Other words of one or two letters occur inside too many codes and names. */
-const SHORT_WORDS = createWordSet('am pm st nd rd th tn ih lh at on to of de a p h t i l');
+const SHORT_WORDS = createWordSet('am pm st nd rd th tn ih lh at on in by to of de a p h t i l');
 const JOINED_WORDS = composePattern`^[ap]m|^20|day|${MONTH_NAME}(?:at|to|from)?$`;
+const NUMBER = /^(?!0$)\d{1,4}$/;
+const REPAIRED_NUMBER = /^(?:20)?\d\d$/;
+const TIME_AT_END = /(?:^|\D)\d\d?[ap]m$/;
 /** The cost of a part as printed, with letters read as digits, and with digits read as letters. */
 const SPELLING_COSTS = [1, 1.9, 2.5, 2.5];
 
 /** True when `word` can be the reading of the characters of `run` from `index`. */
 function isRunPart(word: string, run: string, index: number, lexicon: Lexicon<string>): boolean {
   const endIndex = index + word.length;
-  const printed = run.slice(index, endIndex);
+  const [textBefore, printed] = [run.slice(0, index), run.slice(index, endIndex)];
   if (word[0] <= '9') {
-    const number = word === printed ? /^(?!0$)\d{1,4}$/ : /^(?:20)?\d\d$/;
-    return number.test(word) && /\d/.test(printed);
+    return word === printed ? NUMBER.test(word) : /\d/.test(printed) && REPAIRED_NUMBER.test(word);
   }
-  if (word.length > 2 ? lexicon.children.get(word)?.categories.length : SHORT_WORDS.has(word)) {
-    return word.length > 1
-      ? /\D/.test(printed) && !/^\d\d/.test(run.slice(endIndex - 1))
-      : /\d[oil]?\D$/.test(run.slice(0, endIndex));
-  }
-  return (
-    endIndex === run.length && /^\d\d?[ap]m \D{2,7}$/.test(`${run.slice(0, index)} ${printed}`)
-  );
+  const isKnown =
+    word.length > 2 ? lexicon.children.get(word)?.categories.length : SHORT_WORDS.has(word);
+  // Any short word can follow a time: "7PMONWARDS".
+  if (!isKnown)
+    return endIndex === run.length && TIME_AT_END.test(textBefore) && /^\D{2,7}$/.test(printed);
+  // A single letter is a suffix, and a longer word cannot end inside a number.
+  if (word.length === 1) return /\d$/.test(textBefore);
+  return /\D/.test(printed) && !/^\d\d/.test(run.slice(endIndex - 1));
 }
 
 /** Returns the cheapest split of `run` into numbers and known words: "1on0v" is "10" and "nov". */
@@ -97,7 +99,7 @@ export function findMisspelledMonth(word: string, minNameLength: number): number
     (name) =>
       name.length >= minNameLength &&
       (name.length === word.length || (name.length === word.length + 1 && word.length > 3)) &&
-      (word[0] === name[0] || word.endsWith(name.slice(1))) &&
+      (word[0] === name[0] || word[1] === name[1]) &&
       [...name].some(
         (_, at) => word.startsWith(name.slice(0, at)) && word.endsWith(name.slice(at + 1)),
       ),

@@ -20,26 +20,21 @@ export interface HoursToken extends DateToken {
 export type HoursRule = Rule<unknown, HoursToken>;
 export type HoursReader = HoursRule['read'];
 
+const ALL_DAY = { open: '00:00', close: '00:00' };
 const DAY = 'Weekday|PluralWeekday|ShortWeekday';
 /** Unlike in a sentence, a bare number is a time here. Three digits are not: "555-0142". */
 const TIME = 'Time|LikelyTime|Hour|FourDigitClock';
 
 const readTimes: HoursReader = ({ open, close }) => ({
   tags: ['Times'],
-  ranges: [
-    open
-      ? createTimeRange(getClockTime(open), getClockTime(close))
-      : { open: '00:00', close: '00:00' },
-  ],
+  ranges: [open ? createTimeRange(getClockTime(open), getClockTime(close)) : ALL_DAY],
 });
 
 const readDays: HoursReader = ({ first, last }) => {
   if (!last) return { tags: ['Days'], days: [...String(first.value)].map(Number) };
   const length = ((last.value - first.value + 7) % 7) + 1;
-  return {
-    tags: ['Days'],
-    days: Array.from({ length }, (_, offset) => (first.value + offset) % 7),
-  };
+  const days = Array.from({ length }, (_, offset) => (first.value + offset) % 7);
+  return { tags: ['Days'], days };
 };
 
 const VALUE_RULES: HoursRule[] = [
@@ -52,7 +47,8 @@ const VALUE_RULES: HoursRule[] = [
     'Weekday ,? DayNumber #Word|th? Month',
     '[Weekday ,? Month DayNumber] !Range',
     '!Range [Month DayNumber Range DayNumber]',
-    'DayNumber - DayNumber Word|Month',
+    'DayNumber - DayNumber Month',
+    '!Weekday [DayNumber - DayNumber Word]',
   ]),
   createRule('OtherHours', ['Number #st|#nd|#rd']),
   createRule(readTimes, [
@@ -61,7 +57,7 @@ const VALUE_RULES: HoursRule[] = [
     `between open=${TIME} and close=${TIME}`,
     `opens|open at|:? open=${TIME} Separator|LineBreak|and* closes|close at|:? close=${TIME}`,
     // Recognition drops a dash that has its own table cell.
-    `${DAY}|DayGroup :? LineBreak? [open=Time LineBreak? close=Time] !Range`,
+    `${DAY}|DayGroup :? LineBreak? [open=Time LineBreak? close=Time] !Range|Time`,
   ]),
   // A holiday's name or a date can follow a day.
   createRule(keepFirstToken, ['Weekday ( !Closed|Times|Weekday|)* )', 'Weekday Number #/# Number']),
@@ -76,13 +72,13 @@ const VALUE_RULES: HoursRule[] = [
 ];
 
 function isFiller(token: DateToken): boolean {
-  if ([',', 'and', 'LineBreak'].some((tag) => hasTag(token, tag))) return false;
-  return ['Filler', 'Symbol', 'OClock'].some((tag) => hasTag(token, tag));
+  return hasTag(token, 'Filler', 'Symbol', 'OClock') && !hasTag(token, ',', 'and', 'LineBreak');
 }
 
 /** Returns the `Days`, `Times` and other words of `text`. */
 export function findHoursParts(text: string): HoursToken[] {
   const words: HoursToken[] = lexText(text, HOURS_LEXICON, { isForeignText: true });
+  // One token for consecutive unknown words keeps matching cheap on a whole page.
   const tokens = words.filter(
     (word, index) => !hasTag(word, 'Word') || !hasTag(words[index - 1], 'Word'),
   );

@@ -27,6 +27,11 @@ describe('calendar dates', () => {
     'Sun,Mar14,2027',
     '2027-03-14',
     '2027-Mar-14',
+    '2027. 03. 14',
+    '14 • MARCH • 2027',
+    'SUN | MAR | 14',
+    '14th (Sun) March',
+    '14.03 2027',
     '03 14 2027',
     'March fourteen',
     '3/14/27',
@@ -100,6 +105,7 @@ describe('relative dates', () => {
     ['next Monday', '2027-03-08'],
     ['Friday next week', '2027-03-12'],
     ['a week on Friday', '2027-03-12'],
+    ['Friday after next', '2027-03-12'],
     ['in 2 weeks', '2027-03-17'],
     ['two weeks from tomorrow', '2027-03-18'],
     ['on the 2nd', '2027-04-02'],
@@ -176,6 +182,10 @@ describe('times', () => {
     ['8?', '08:00'],
     ['bring dinner forward to 6', '06:00'],
     ['bump it to 730', '07:30'],
+    ['make dinner 8', '08:00'],
+    ['at ten to seven', '06:50'],
+    ['11 till 3', '11:00'],
+    ['3/14 at 8', '08:00'],
   ])('reads "%s" as %s without a meridiem', (text, time) => {
     expect(parseText(text)).toMatchObject([{ time, isMeridiemMissing: true }]);
   });
@@ -227,15 +237,24 @@ describe('ranges', () => {
     expect(parseText(text)).toMatchObject([{ date: '2027-07-23', endDate: '2027-07-25' }]);
   });
 
-  it.each(['July 3, 10, 17', '3, 10 & 17 July'])('reads "%s" as separate days', (text) => {
-    const dates = parseText(text).map(({ date }) => date);
+  it.each(['July 3, 10, 17', '3, 10 & 17 July', '3, 10, 17 July'])(
+    'reads "%s" as separate days',
+    (text) => {
+      const dates = parseText(text).map(({ date }) => date);
 
-    expect(dates).toEqual(['2027-07-03', '2027-07-10', '2027-07-17']);
-  });
+      expect(dates).toEqual(['2027-07-03', '2027-07-10', '2027-07-17']);
+    },
+  );
 
   it('does not take the end day of a range for a year', () => {
     expect(parseText('25 July-27 July')).toMatchObject([
       { date: '2027-07-25', endDate: '2027-07-27' },
+    ]);
+  });
+
+  it('starts a range across months in the earlier month', () => {
+    expect(parseText('Wed 30 - Fri 2 July')).toMatchObject([
+      { date: '2027-06-30', endDate: '2027-07-02' },
     ]);
   });
 
@@ -291,6 +310,8 @@ describe('text without a date', () => {
     'call us at 415-555-0142',
     'from 2,400 a month',
     'gate changed to 8',
+    'Issue 5 · May 2027',
+    'the total is 12.50',
     '20 minutes later than planned',
   ])('finds nothing in "%s"', (text) => {
     expect(parseText(text)).toEqual([]);
