@@ -16,7 +16,7 @@ const COLUMN_GAP_RATIO = 2;
 const MAX_FRAGMENT_COUNT = 120;
 
 /** A number or a time alone only completes another fragment. */
-const ANCHOR_HINT = /^(?![\d: ]+[ap]m$).*[a-z].*[a-z]|\d[./]\d/i;
+const ANCHOR_HINT = /[a-z]\S[a-z]|0[ck]t|\d[./]\d|^\W*[ap]m| to$/i;
 const YEAR_OR_TIME = /\d{4}|\d:\d|\d ?[ap]m/i;
 
 const SHAPE_PATTERNS = {

@@ -29,7 +29,7 @@ export const HOURS_LEXICON = createTagLexicon({
     lunch break/closure/closing/hour, siesta, pause, mittagspause, pausa, pauze`,
   'Break Lunch 75': 'lunch, lunchtime',
 
-  'AllDay 0': 'open all day',
+  AllDay: 'open all day',
   OtherHours: `happy/senior/quiet hour(s), kitchen closes, last order(s)/entry/admission,
     first/second/third/last, easter, christmas, thanksgiving, good/black friday`,
   and: 'und, et, y, e, en',

@@ -30,7 +30,7 @@ export interface DatePhrase extends TextSpan {
   hasYear: boolean;
   /** True when a printed weekday agrees with the day and month. */
   isWeekdayConfirmed?: boolean;
-  /** True for a guess at characters that recognition misread. */
+  /** True for a guess, or a reading of a misspelled word. */
   isGarbled?: boolean;
   /** Other plausible values of `date`. */
   alternativeDates: string[];

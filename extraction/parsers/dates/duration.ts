@@ -4,6 +4,8 @@ import { hasTag } from '@/extraction/parsers/dates/date-token';
 import { lexText } from '@/extraction/parsers/dates/lexer';
 import { applyRules, createRule, type Reader } from '@/extraction/parsers/dates/rule-engine';
 
+const UNIT_HINT = /min|hour|hr|day|week|wk|fortnight|\d ?[hm]/i;
+
 export interface DurationPhrase extends TextSpan {
   text: string;
   minutes: number;
@@ -35,6 +37,7 @@ export const DURATION_RULES = [
 
 /** Finds "2 hours", "90 mins" and "1h 30m". */
 export function findDurations(text: string): DurationPhrase[] {
+  if (!UNIT_HINT.test(text)) return [];
   return applyRules(lexText(text, DATE_LEXICON), DURATION_RULES, null)
     .filter((token) => hasTag(token, 'Duration'))
     .map(({ index, endIndex, value }) => ({

@@ -60,8 +60,9 @@ function createToken(text: string, word: string, span: TextSpan, types: string[]
   const { index, endIndex } = span;
   const tags = [word];
   let value = Number(word);
+  // The first number among `types` is the value of a word.
   for (const type of types) {
-    if (!/^-?\d/.test(type)) tags.push(type);
+    if (type >= 'A') tags.push(type);
     else if (Number.isNaN(value)) value = Number(type);
   }
   const followsDigit = isDigit(text[index - 1]) || (word === ':' && isDigit(text[index - 2]));
@@ -88,10 +89,7 @@ function inferTypes(text: string, token: Token, { allowsGuesses }: LexerOptions)
   return month === null ? ['Word'] : ['Misspelled', 'Month', String(month)];
 }
 
-/**
- * Splits `printedText` into tagged words, numbers and symbols, between a `Start` and an `End`
- * token. Returns no tokens when none would have a value.
- */
+/** Splits `printedText` into tagged words, numbers and symbols, between `Start` and `End`. */
 export function lexText(
   printedText: string,
   lexicon: Lexicon<string>,
@@ -103,7 +101,6 @@ export function lexText(
   const categories = terms.flatMap((term) => term.categories);
   const isForeign = options.isForeignText || categories.some((name) => name.startsWith('Foreign'));
   const isEnabled = (category: string): boolean => isForeign || !category.startsWith('Ambiguous');
-  if (!/\d|Period/.test(text + categories.filter(isEnabled).join())) return [];
 
   const tokens = [createToken('', 'Start', { index: 0, endIndex: 0 }, ['LineBreak'])];
   let [index, wordIndex, termIndex] = [0, 0, 0];

@@ -1,6 +1,6 @@
 import { addDays } from '@/domain/time/date-value';
 import { DATE_LEXICON } from '@/extraction/lexicon/date-words';
-import { tokenizeText, type Token } from '@/extraction/lexicon/lexicon';
+import { findTerms, tokenizeText, type Token } from '@/extraction/lexicon/lexicon';
 import { CALENDAR_RULES, NUMBER_RULES } from '@/extraction/parsers/dates/calendar-rules';
 import type { DateContext, DatePhrase } from '@/extraction/parsers/dates/date-phrase';
 import { hasTag, type DateToken } from '@/extraction/parsers/dates/date-token';
@@ -15,8 +15,8 @@ import { BARE_HOUR_RULES, CLOCK_RULES, SPOKEN_RULE } from '@/extraction/parsers/
 
 /** No real paragraph is longer. */
 const MAX_TEXT_LENGTH = 2000;
-/** A cheap test that every phrase without a whole word of the lexicon passes. */
-const HINT = /\d\D{1,3}\d|\d[a-z]|[a-z]\d|[?*@']|[ap]m|day|like|make/i;
+/** Numbers can form a phrase without any whole word: "14/3", "10N0V", "7?". */
+const NUMBER_HINT = /(?<![$£€₹\d,])\d+ ?[-:./|·•_ ] ?\d|\d[a-z]\w|[a-z]{2}\d|\d:|[?*@]|like|make/i;
 const LINK = 'Separator|Connector|at|from|of|the|i|l*';
 const RANGE = ",|.|'? Range Range? the|about|around?";
 const PHRASE_TAGS = ['Day', 'DayRange', 'Time', 'TimeRange', 'Moment', 'MomentRange'];
@@ -62,16 +62,22 @@ const PHRASE_RULES = [
   createRule('MomentRange', [`Moment ${RANGE} Moment|Day|Time`]),
 ];
 
+/** A cheap test that every text with a phrase passes. */
+function hasHint(text: string, tokens: readonly Token[]): boolean {
+  if (/'s|\b\w\w?[ap]m/i.test(text)) return true;
+  const terms = findTerms(DATE_LEXICON, tokens);
+  if (/\d/.test(text)) return terms.length > 0 || NUMBER_HINT.test(text);
+  return terms.some(({ categories: [tags] }) => /\d|Period/.test(tags) && !tags.includes('Short'));
+}
+
 /** Returns the dates, times and ranges in `text`, in order. Dashes must be hyphens. */
 export function parseDates(
   text: string,
   dateContext: DateContext,
   tokens: readonly Token[] = tokenizeText(text),
 ): DatePhrase[] {
-  const hasHint = dateContext.allowsGuesses || HINT.test(text);
-  if (!hasHint && !tokens.some(({ word }) => DATE_LEXICON.children.has(word))) return [];
+  if (!dateContext.allowsGuesses && !hasHint(text, tokens)) return [];
   const words = lexText(text.slice(0, MAX_TEXT_LENGTH), DATE_LEXICON, dateContext);
-  if (words.length === 0) return [];
   const isForeignText = dateContext.isForeignText || words.some((word) => hasTag(word, 'Foreign'));
   const context = { ...dateContext, isForeignText };
   const values = applyRules(words, VALUE_RULES, context);

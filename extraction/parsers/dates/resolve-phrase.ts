@@ -86,7 +86,7 @@ export function resolvePhrase(
     dateForm: day?.form ?? null,
     hasYear: day?.year !== undefined,
     isWeekdayConfirmed: day?.isWeekdayConfirmed ?? false,
-    isGarbled: words.some((word) => hasTag(word, 'Misspelled')),
+    isGarbled: [...words, ...parts].some((token) => hasTag(token, 'Misspelled')),
     alternativeDates: day?.alternativeDates ?? [],
     endDate: day?.endDate ?? null,
     timeZone: zone

@@ -115,7 +115,6 @@ export function applyRules<Context, Token extends DateToken>(
   rules: Rule<Context, Token>[],
   context: Context,
 ): Token[] {
-  if (inputTokens.length === 0) return [];
   const tokens = [...inputTokens];
   const presentTags = new Set<string>();
   const addTag = (tag: string): unknown => presentTags.add(tag);

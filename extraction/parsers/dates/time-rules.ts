@@ -21,8 +21,10 @@ export const readLikelyTime: Reader<unknown> = ({ Hour, Minute }) => ({
 
 export const readMeridiemTime: Reader<unknown> = ({ Clock, Meridiem }) => {
   const time = getClockTime(Clock);
-  // "19 pm" is redundant, but "20 am" and "00 pm" are no times.
-  if (time.minutes >= 13 * 60) return Clock.time || Meridiem.value ? createTime(time) : null;
+  if (time.minutes >= 13 * 60 && Clock.time) return createTime(time);
+  // "17 pm" can be a misread "7 pm", and "20 am" and "00 pm" are no times.
+  if (time.minutes >= 13 * 60)
+    return Meridiem.value ? { tags: ['Time', 'Misspelled'], time } : null;
   if (Clock.value === 0 && !Clock.time) return null;
   const offset = Meridiem.word === 'p' || Meridiem.value === 12 ? NOON_MINUTES : 0;
   return createTime({ minutes: (time.minutes % NOON_MINUTES) + offset, notation: 'meridiem' });

@@ -58,6 +58,12 @@ describe('a misspelled month', () => {
   });
 });
 
+describe('an hour above 12 with pm', () => {
+  it('is read and marked', () => {
+    expect(parseText('17pm')).toMatchObject([{ time: '17:00', isGarbled: true }]);
+  });
+});
+
 describe('guesses', () => {
   it.each([
     ['Marsh 9', { date: '2027-03-09' }],
