@@ -36,16 +36,16 @@ export async function findLeaf(connection: SqlConnection, leafId: string): Promi
   return leaves.at(0) ?? null;
 }
 
-/** Returns the valid active leaves: all of them, or those among `leafIds`. */
+/** Returns the valid active leaves: all of them, or those among `rowIds`. */
 export async function listActiveRows(
   connection: SqlConnection,
   now: number,
-  leafIds?: string[],
+  rowIds?: number[],
 ): Promise<{ rowId: number; leaf: Leaf }[]> {
   const rows = await connection.selectRows<{ rowId: number; data: string }>(
     `SELECT row_id AS rowId, data FROM leaves
-     WHERE ${IS_ACTIVE_SQL} ${leafIds ? `AND ${ID_IN_LIST_SQL}` : ''}`,
-    leafIds ? [now, JSON.stringify(leafIds)] : [now],
+     WHERE ${IS_ACTIVE_SQL} ${rowIds ? 'AND row_id IN (SELECT value FROM json_each(?))' : ''}`,
+    rowIds ? [now, JSON.stringify(rowIds)] : [now],
   );
   return rows.flatMap(({ rowId, data }) => {
     const leaf = parseLeafRow(data);

@@ -27,9 +27,11 @@ export function ImportSessionSheet({ request }: { request: QueuedImport }): Reac
 
   async function storeDrafts(
     screenshot: Screenshot,
-    drafts: ReviewedDraft[],
+    [firstDraft, ...otherDrafts]: ReviewedDraft[],
+    candidateIds?: string[],
   ): Promise<SavedLeaf[]> {
-    const result = await storeImport(screenshot, drafts);
+    // The other drafts search again, because saving the first can change their candidates.
+    const result = await storeImport(screenshot, [{ ...firstDraft, candidateIds }, ...otherDrafts]);
     if (result.status === 'saved') return result.leaves;
     session.openDuplicate(result.leafId);
     return [];
@@ -60,7 +62,9 @@ export function ImportSessionSheet({ request }: { request: QueuedImport }): Reac
         editor={editor}
         screenshot={state.screenshot}
         isSaving={review.isSaving}
-        onSave={() => review.saveDrafts((drafts) => storeDrafts(state.screenshot, drafts))}
+        onSave={(candidateIds) =>
+          review.saveDrafts((drafts) => storeDrafts(state.screenshot, drafts, candidateIds))
+        }
         onDiscard={() => review.closeReview(() => dismissImport(state.screenshot))}
       />
     );

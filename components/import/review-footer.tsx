@@ -17,7 +17,8 @@ interface ReviewFooterProps {
   screenshot: Screenshot;
   isSaving: boolean;
   discardLabel?: string;
-  onSave: () => void;
+  /** Receives the `candidateIds` of the first included draft. */
+  onSave: (candidateIds?: string[]) => void;
   onDiscard: () => void;
 }
 
@@ -36,7 +37,7 @@ export function ReviewFooter({
   const isPast =
     drafts.length > 0 &&
     drafts.every((draft) => describeDraftSchedule(draft, time).state === 'archived');
-  const { update } = useUpdatePreview(
+  const { update, candidateIds } = useUpdatePreview(
     getReviewedDraft(includedEntry ?? editor.selectedEntry),
     screenshot,
   );
@@ -55,7 +56,7 @@ export function ReviewFooter({
           label={drafts.length === 1 && update !== null ? 'Update leaf' : creationLabel}
           isDisabled={drafts.length === 0}
           isLoading={isSaving}
-          onPress={onSave}
+          onPress={() => onSave(candidateIds)}
           style={styles.saveButton}
         />
       </View>

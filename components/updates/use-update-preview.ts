@@ -7,5 +7,7 @@ const NO_UPDATE: UpdatePreview = { update: null, matches: [], affectedLeaves: []
 
 /** Keeps the previous result while the user types, so that the sheet does not jump. */
 export function useUpdatePreview(draft: ReviewedDraft, screenshot: Screenshot): UpdatePreview {
-  return usePreviewUpdateQuery({ draft, screenshot }).data ?? NO_UPDATE;
+  const { data = NO_UPDATE, isFetching, isError } = usePreviewUpdateQuery({ draft, screenshot });
+  // The candidates of a previous result may lack the match of this draft.
+  return isFetching || isError ? { ...data, candidateIds: undefined } : data;
 }

@@ -162,8 +162,10 @@ export function findTimeZoneInText(text: string, nearbyTimeZone?: string): strin
 
 /** Returns the name of the last city in `text` that is in `timeZone`. */
 export function findZoneCity(text: string, timeZone: string): string | null {
-  const cities = splitComponents(text)
-    .flatMap(findNames)
-    .flatMap((match) => match.cities);
-  return cities.filter((city) => city.timeZone === timeZone).at(-1)?.name ?? null;
+  for (const component of text.split(COMPONENT_SEPARATOR).reverse()) {
+    const cities = findNames(splitWords(component)).flatMap((match) => match.cities);
+    const city = cities.filter((other) => other.timeZone === timeZone).at(-1);
+    if (city !== undefined) return city.name;
+  }
+  return null;
 }

@@ -62,8 +62,8 @@ export function sortOpenWindows(windows: readonly TicketWindow[], now: number): 
 export function findOpenTicketWindows(leaves: readonly LeafSummary[], now: number): TicketWindow[] {
   const startedWindows = leaves
     .filter(
-      ({ dueAt, ticketOpenedAt }) =>
-        dueAt !== null && getWindowStartAt(dueAt, ticketOpenedAt) <= now,
+      ({ kind, dueAt, ticketOpenedAt }) =>
+        kind === 'trip' && dueAt !== null && getWindowStartAt(dueAt, ticketOpenedAt) <= now,
     )
     .flatMap((leaf) => getTicketWindow(leaf) ?? []);
   return sortOpenWindows(startedWindows, now);

@@ -1,4 +1,4 @@
-import { listChangedLeafIds } from '@/database/leaf-changes';
+import { listChangedRowIds } from '@/database/leaf-changes';
 import { listActiveRows } from '@/database/leaf-repository';
 import { redactLeaf } from '@/domain/leaves/leaf-summary';
 import { compareByUrgency, getNextTransitionAt } from '@/domain/leaves/urgency';
@@ -11,19 +11,19 @@ import { getTierContext, type WorkflowContext } from '@/workflows/workflow-conte
 async function applyLeafChanges(context: WorkflowContext): Promise<void> {
   const { database, state } = context;
   const previous = state.activeLeaves;
-  const writtenIds = await listChangedLeafIds(database, previous.changeCount);
+  const writtenRowIds = await listChangedRowIds(database, previous.changeCount);
   const { now, isPro } = getTierContext(context);
   const isReusable = isPro === previous.isPro && now >= previous.readAt;
-  if (isReusable && writtenIds.length === 0 && now < previous.expiresAt) return;
+  if (isReusable && writtenRowIds.length === 0 && now < previous.expiresAt) return;
 
-  const changedIds = new Set(writtenIds);
+  const changedRowIds = new Set(writtenRowIds);
   const entries: ActiveLeafEntry[] = [];
   for (const entry of isReusable ? previous.entries : []) {
-    if (entry.expiresAt <= now) changedIds.add(entry.summary.id);
-    else if (!changedIds.has(entry.summary.id)) entries.push(entry);
+    if (entry.expiresAt <= now) changedRowIds.add(entry.rowId);
+    else if (!changedRowIds.has(entry.rowId)) entries.push(entry);
   }
 
-  const rows = await listActiveRows(database, now, isReusable ? [...changedIds] : undefined);
+  const rows = await listActiveRows(database, now, isReusable ? [...changedRowIds] : undefined);
   const compareEntries = (first: ActiveLeafEntry, second: ActiveLeafEntry): number =>
     compareByUrgency(first.summary, second.summary, now) || first.rowId - second.rowId;
   for (const { rowId, leaf } of rows) {
@@ -34,7 +34,7 @@ async function applyLeafChanges(context: WorkflowContext): Promise<void> {
   state.activeLeaves = {
     entries,
     summaries: entries.map(({ summary }) => summary),
-    changeCount: previous.changeCount + writtenIds.length,
+    changeCount: previous.changeCount + writtenRowIds.length,
     isPro,
     readAt: now,
     expiresAt: entries.reduce(

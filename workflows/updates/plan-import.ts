@@ -1,4 +1,4 @@
-import { findLeaf } from '@/database/leaf-repository';
+import { findLeaf, listLeavesById } from '@/database/leaf-repository';
 import { listContinuedLeaves, listUpdateCandidates } from '@/database/update-repository';
 import type { Draft } from '@/domain/leaves/draft';
 import type { Leaf } from '@/domain/leaves/leaf';
@@ -17,6 +17,8 @@ export type ReviewedDraft = Draft & {
   editedFields?: string[];
   /** The leaf that the user chose to update, or null for "Keep both". Undefined takes the best match. */
   targetLeafId?: string | null;
+  /** `UpdatePreview.candidateIds` for this draft. Without it, saving searches for candidates. */
+  candidateIds?: string[];
 };
 
 /** A draft, and the leaf that it would be on its own. */
@@ -32,6 +34,8 @@ interface ImportPlan extends UpdatePlan {
   matches: Leaf[];
   /** The likely match that an import without review stores in `similarLeafIds`. */
   similarLeaf: Leaf | null;
+  /** The leaves that the draft was compared with. Empty when none of them affects the plan. */
+  candidateIds: string[];
 }
 
 interface PlanOptions {
@@ -87,7 +91,7 @@ export async function planImport(
   const now = leaf.importedAt;
   const [fragment, ...absorbedLeaves] = await listFragments(connection, incoming, options);
   if (fragment !== undefined) {
-    const plan = { matches: [fragment], similarLeaf: null, affectedLeaves: [] };
+    const plan = { matches: [fragment], similarLeaf: null, affectedLeaves: [], candidateIds: [] };
     if (draft.targetLeafId === null) return { ...plan, target: null, leaf, absorbedLeaves: [] };
     const joinedLeaf = [...absorbedLeaves, leaf].reduce(
       (target, source) => applyUpdate(target, source, now),
@@ -96,7 +100,10 @@ export async function planImport(
     return { ...plan, target: fragment, leaf: joinedLeaf, absorbedLeaves };
   }
 
-  const storedLeaves = await listUpdateCandidates(connection, leaf);
+  const storedLeaves =
+    draft.candidateIds === undefined
+      ? await listUpdateCandidates(connection, leaf)
+      : await listLeavesById(connection, draft.candidateIds);
   const candidates = storedLeaves.filter(({ id }) => !options.excludedIds.has(id));
   const matches = listUpdateMatches(candidates, leaf);
   const target = draft.targetLeafId
@@ -105,10 +112,16 @@ export async function planImport(
   const isUnconfirmedMatch =
     target === null && draft.targetLeafId === undefined && matches.at(0)?.confidence === 'likely';
   const plan = planUpdate(candidates, leaf, target, now, matches);
+  // The rebooking or cancellation of a leg can be imported before the leg.
+  const plannedLeaf = storedLeaves.reduce(
+    (result, other) => cancelIfReplaced(result, other, now),
+    plan.leaf,
+  );
+  const isIndependent = plannedLeaf === leaf && matches.length + plan.affectedLeaves.length === 0;
   return {
     ...plan,
-    // The rebooking or cancellation of a leg can be imported before the leg.
-    leaf: storedLeaves.reduce((result, other) => cancelIfReplaced(result, other, now), plan.leaf),
+    leaf: plannedLeaf,
+    candidateIds: isIndependent ? [] : storedLeaves.map(({ id }) => id),
     target,
     matches: matches.map((match) => match.leaf),
     similarLeaf: isUnconfirmedMatch ? matches[0].leaf : null,

@@ -25,6 +25,8 @@ export interface UpdatePreview {
   matches: LeafSummary[];
   /** The other leaves that saving changes: fellow passengers and rebooked legs. */
   affectedLeaves: { leaf: LeafSummary; changeTexts: string[] }[];
+  /** Passed on in the saved draft, these spare `saveImport` a second search. */
+  candidateIds?: string[];
 }
 
 /** Returns what saving `draft` would do to the stored leaves. */
@@ -37,11 +39,15 @@ export async function previewUpdate(
   const [incoming] = createIncomingLeaves(context, screenshot, [draft]);
   const linkedLeaves = await listLeavesByContentHash(database, screenshot.contentHash);
   const excludedIds = new Set(linkedLeaves.map(({ id }) => id));
-  const { leaf, target, matches, affectedLeaves } = await planImport(database, incoming, {
-    isReviewed: true,
-    excludedIds,
-    isLastDraft: draft.kind !== 'trip',
-  });
+  const { leaf, target, matches, affectedLeaves, candidateIds } = await planImport(
+    database,
+    incoming,
+    {
+      isReviewed: true,
+      excludedIds,
+      isLastDraft: draft.kind !== 'trip',
+    },
+  );
   const choices = matches
     .filter(({ id }) => affectedLeaves.every((other) => other.id !== id))
     .slice(0, MAX_MATCH_COUNT);
@@ -57,5 +63,6 @@ export async function previewUpdate(
     update: target && describeSavedLeaf(leaf, target, time),
     matches: summarizeLeaves(context, choices),
     affectedLeaves: changes.filter(({ changeTexts }) => changeTexts.length > 0),
+    candidateIds,
   };
 }
