@@ -31,6 +31,8 @@ const CODE_EXPIRY_LEAD_TIME_MS = DAY_MS;
 const QUIET_HOURS_LEAD_TIME_MS = HOUR_MS;
 /** Exceeds every lead time before `dueAt`, apart from a travel time that the user set. */
 const MAX_LEAD_TIME_MS = 52 * HOUR_MS;
+/** The same for an event with a start time, which the longest estimated travel time determines. */
+const MAX_TIMED_EVENT_LEAD_TIME_MS = 4 * HOUR_MS;
 const MORNING_TIME = '09:00';
 /** With two reminders each, this many occurrences fill a plan. */
 const MAX_OCCURRENCE_COUNT = 30;
@@ -190,8 +192,11 @@ function listCustomCandidates(
 }
 
 /** Returns a lower bound on `fireAt` in `listLeafReminders`, which is far slower to call. */
-export function getEarliestFireAt({ dueAt, travelMinutes, customReminderAt }: LeafSummary): number {
-  const leadTimeMs = MAX_LEAD_TIME_MS + (travelMinutes ?? 0) * MINUTE_MS;
+export function getEarliestFireAt(leaf: LeafSummary): number {
+  const { dueAt, travelMinutes, customReminderAt } = leaf;
+  const isTimedEvent = leaf.kind === 'event' && Boolean(leaf.period?.start.time);
+  const maxLeadTimeMs = isTimedEvent ? MAX_TIMED_EVENT_LEAD_TIME_MS : MAX_LEAD_TIME_MS;
+  const leadTimeMs = maxLeadTimeMs + (travelMinutes ?? 0) * MINUTE_MS;
   return Math.min((dueAt ?? Infinity) - leadTimeMs, customReminderAt ?? Infinity);
 }
 

@@ -26,6 +26,7 @@ test('a draft that no stored leaf affects has no candidates', async () => {
 });
 
 test('a draft that is saved with the candidates of its preview updates the match', async () => {
+  context.services.clock.setTime('2027-03-12T08:00-05:00');
   const { screenshot, draft } = await previewLines(ITINERARY_LINES, GATE_CHANGE_LINES);
 
   const result = await saveImport(context, screenshot, [draft]);
