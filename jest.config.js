@@ -13,6 +13,7 @@ const transformedPackages = [
   'domhandler',
   'domutils',
   'entities',
+  'exifreader',
   'expo',
   'htmlparser2',
   'image-dimensions',

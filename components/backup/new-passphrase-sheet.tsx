@@ -1,10 +1,10 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { PassphraseField } from '@/components/backup/passphrase-field';
 import { AppText } from '@/components/ui/app-text';
 import { PrimaryButton } from '@/components/ui/primary-button';
-import { createSchemaResolver } from '@/components/ui/schema-resolver';
 import { Sheet } from '@/components/ui/sheet';
 import { newPassphraseSchema } from '@/domain/backup/passphrase';
 
@@ -21,7 +21,7 @@ export function NewPassphraseSheet({
 }: NewPassphraseSheetProps): ReactNode {
   const { control, handleSubmit, setFocus } = useForm({
     defaultValues: { passphrase: '', confirmation: '' },
-    resolver: createSchemaResolver(newPassphraseSchema),
+    resolver: zodResolver(newPassphraseSchema),
   });
   const submitForm = (): void => void handleSubmit(({ passphrase }) => onSubmit(passphrase))();
 

@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch, type Control, type Resolver } from 'react-hook-form';
 
@@ -15,7 +16,6 @@ import {
   leafFormSchema,
   type LeafFormValues,
 } from '@/components/editor/leaf-form';
-import { createSchemaResolver } from '@/components/ui/schema-resolver';
 import { removePastEvents } from '@/domain/editing/draft-list';
 import type { Draft } from '@/domain/leaves/draft';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
@@ -62,7 +62,7 @@ export interface LeafEditor extends EntryGroup {
   validateForm(): Promise<boolean>;
 }
 
-const validateValues = createSchemaResolver(leafFormSchema);
+const validateValues = zodResolver(leafFormSchema, undefined, { raw: true });
 const resolver: Resolver<LeafFormValues> = (values, ...options) =>
   validateValues(clearUnusedInputs(values), ...options);
 

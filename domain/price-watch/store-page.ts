@@ -1,5 +1,6 @@
+import { DomUtils, parseDocument } from 'htmlparser2';
+
 import { createMoney, moneySchema, parseAmount, type Money } from '@/domain/money';
-import { readElementValue, readHtmlText } from '@/domain/price-watch/html-text';
 import {
   listJsonLdProducts,
   type RawPrice,
@@ -45,7 +46,7 @@ function parsePrice({ amount, currency }: RawPrice): Money | null {
 }
 
 function decodeText(html: string): string {
-  return readHtmlText(html.slice(0, MAX_ELEMENT_LENGTH));
+  return DomUtils.textContent(parseDocument(html.slice(0, MAX_ELEMENT_LENGTH))).trim();
 }
 
 function parseProducts(rawProducts: RawProduct[]): PageProduct[] {
@@ -63,6 +64,13 @@ function readJsonLdProducts(html: string): PageProduct[] {
     .flatMap(([, , script]) => parseProducts(listJsonLdProducts(script)));
 }
 
+/** Returns the `content` attribute, else the text, of the element whose tag spans `index`. */
+function readElementValue(markup: string, index: number): string | undefined {
+  const fragment = markup.slice(markup.lastIndexOf('<', index), index + MAX_ELEMENT_LENGTH);
+  const element = parseDocument(fragment).children.find((node) => 'attribs' in node);
+  return element && (element.attribs.content ?? DomUtils.textContent(element));
+}
+
 /** Returns the first values of an Open Graph or microdata property, in document order. */
 type PropertyReader = (propertyName: string) => (string | undefined)[];
 
@@ -72,8 +80,7 @@ function createPropertyReader(markup: string): PropertyReader {
     matches
       .filter(([, name]) => name === propertyName)
       .slice(0, MAX_VALUE_COUNT)
-      .map(({ index }) => markup.slice(markup.lastIndexOf('<', index), index + MAX_ELEMENT_LENGTH))
-      .map(readElementValue);
+      .map(({ index }) => readElementValue(markup, index));
 }
 
 function readOpenGraphProducts(readValues: PropertyReader): PageProduct[] {

@@ -39,5 +39,11 @@ export async function inspectImage({ services }: WorkflowContext, uri: string): 
   if (pixelCount > MAX_PIXEL_COUNT) {
     throw new AppError('imageTooLarge', `pixelCount ${pixelCount} exceeds ${MAX_PIXEL_COUNT}`);
   }
-  return { extension: type, byteCount, originalTime: readOriginalTime(header) };
+  const image = { extension: type, byteCount };
+  try {
+    return { ...image, originalTime: readOriginalTime(header) };
+  } catch (error) {
+    services.logger.logError('readOriginalTime', error);
+    return { ...image, originalTime: null };
+  }
 }
