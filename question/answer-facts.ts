@@ -1,12 +1,18 @@
 import type { Leaf, LeafOfKind } from '@/domain/leaves/leaf';
-import type { Coordinates, LeafDetails, LeafFields, LeafKind } from '@/domain/leaves/leaf-fields';
+import {
+  isDeliveredParcel,
+  type Coordinates,
+  type LeafDetails,
+  type LeafFields,
+  type LeafKind,
+} from '@/domain/leaves/leaf-fields';
 import { getEventEndAt, getLeafPeriod } from '@/domain/leaves/leaf-period';
 import { redactLeaf } from '@/domain/leaves/leaf-summary';
 import { getOpeningStatusText } from '@/domain/opening-hours';
 import { formatRepeatWeekdays } from '@/domain/presentation/event-period-text';
 import { getFieldLabels, listLeafFacts, type LeafFact } from '@/domain/presentation/leaf-facts';
 import { getLeaveAt, getTravelMinutes } from '@/domain/reminders/travel-time';
-import { formatAbsoluteDate } from '@/domain/system/absolute-date';
+import { formatAbsoluteDate } from '@/domain/time/date-format';
 import { createDateValue, getStartTimestamp, type TimeContext } from '@/domain/time/date-value';
 import { describeRoute, formatDuration } from '@/domain/trips/trip-route';
 import type { Intent } from '@/question/intents';
@@ -71,7 +77,7 @@ function listTripFacts(fields: LeafFields<'trip'>, time: TimeContext): OptionalF
 function listDerivedFacts(leaf: Leaf, context: AnswerContext): OptionalFact[] {
   if (leaf.kind === 'event') return listEventFacts(leaf, context);
   if (leaf.kind === 'trip') return listTripFacts(leaf.fields, context);
-  if (leaf.kind === 'parcel' && leaf.fields.isDelivered) {
+  if (isDeliveredParcel(leaf)) {
     return [{ fieldName: 'deliveryStatus', label: 'Status', value: 'Delivered' }];
   }
   if (leaf.kind !== 'place' || leaf.fields.hours.length === 0) return [];

@@ -1,4 +1,9 @@
-import { addDays, createDateValue, type TimeContext } from '@/domain/time/date-value';
+import {
+  addDays,
+  createDateValue,
+  getMonthStart,
+  type TimeContext,
+} from '@/domain/time/date-value';
 import { DAYS_PER_WEEK, getCurrentWeek } from '@/domain/time/week';
 import { parseDates } from '@/extraction/parsers/dates/parse-dates';
 
@@ -28,11 +33,8 @@ const MONTHS_PER_YEAR = 12;
 const DAYS_FROM_MONDAY_TO_SATURDAY = 5;
 
 function createMonthRange(date: string, monthOffset: number, text: string): DateRange {
-  const [year, month] = date.split('-').map(Number);
-  const [startDate, followingDate] = [monthOffset, monthOffset + 1].map((offset) =>
-    new Date(Date.UTC(year, month - 1 + offset)).toISOString().slice(0, 10),
-  );
-  return { startDate, endDate: addDays(followingDate, -1), text };
+  const endDate = addDays(getMonthStart(date, monthOffset + 1), -1);
+  return { startDate: getMonthStart(date, monthOffset), endDate, text };
 }
 
 function findParsedDays(text: string, time: TimeContext): DateRange | null {

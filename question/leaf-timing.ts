@@ -1,4 +1,5 @@
 import type { Leaf } from '@/domain/leaves/leaf';
+import { isDeliveredParcel } from '@/domain/leaves/leaf-fields';
 import { getEventEndAt, getLeafPeriod, isMultiDayPeriod } from '@/domain/leaves/leaf-period';
 import { getLeafState, resolveOccurrence } from '@/domain/leaves/lifecycle';
 import {
@@ -15,7 +16,7 @@ import type { TimeWindow } from '@/question/time-window';
 /** True when a leaf is archived or its moment is over, as for a restored event or a delivered parcel. */
 export function isPastLeaf(leaf: Leaf, now: number): boolean {
   if (getLeafState(leaf, now) === 'archived') return true;
-  if (leaf.kind === 'parcel' && leaf.fields.isDelivered) return true;
+  if (isDeliveredParcel(leaf)) return true;
   const period = getLeafPeriod(leaf);
   // An overdue deadline is still outstanding.
   return period !== null && leaf.kind !== 'note' && getEventEndAt(period) <= now;

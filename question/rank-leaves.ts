@@ -104,7 +104,7 @@ function scoreLeaf(leaf: Leaf, { keywords, intents, order, range }: Question, no
   // Every note has a deadline field, and few have a deadline.
   const hasField = (intent: Intent): boolean =>
     hasIntentField(leaf, intent) && (leaf.kind !== 'note' || isDated);
-  const isAhead = leaf.dueAt !== null && leaf.dueAt > now;
+  const isInFuture = leaf.dueAt !== null && leaf.dueAt > now;
   const needsLeaveTime = intents.some(({ fieldNames }) => fieldNames.includes('leaveAt'));
   const criteria = [
     nameKeywordCount === keywords.length,
@@ -114,8 +114,8 @@ function scoreLeaf(leaf: Leaf, { keywords, intents, order, range }: Question, no
     findKeywords(leaf.title, keywords).length === keywords.length,
     intents.some(hasField),
     leaf.kind === 'place' && extractKeywords(leaf.title).length === keywords.length,
-    order === 'next' && range === null && isAhead,
-    needsLeaveTime && isAhead && Boolean(period?.start.time),
+    order === 'next' && range === null && isInFuture,
+    needsLeaveTime && isInFuture && Boolean(period?.start.time),
   ];
   return criteria.reduce((score, isMet) => 2 * score + Number(isMet), 0);
 }

@@ -5,7 +5,7 @@ import {
   formatPriceChange,
   isPriceDrop,
   type PriceCheck,
-  type PriceReading,
+  type SuccessfulPriceCheck,
 } from '@/domain/price-watch/price-check';
 import { isHomePageUrl, listMatchingProducts } from '@/domain/price-watch/product-match';
 import { parseStorePage, type StorePage } from '@/domain/price-watch/store-page';
@@ -41,7 +41,7 @@ function savePrice(
 async function notifyPriceDrop(
   context: WorkflowContext,
   leafId: string,
-  reading: PriceReading,
+  check: SuccessfulPriceCheck,
 ): Promise<void> {
   const { clock, notifier } = context.services;
   if (!isReminderTypeEnabled(context.getSettings(), 'priceDrop')) return;
@@ -49,7 +49,7 @@ async function notifyPriceDrop(
   const [summary] = summarizeLeaves(context, [await requireLeaf(context.database, leafId)]);
   const body = summary.isSensitive
     ? 'The price has dropped'
-    : formatPriceChange(reading, clock.getLocale());
+    : formatPriceChange(check, clock.getLocale());
   const fireAt = clock.getTime();
   await notifier.presentReminder(createLeafReminder(summary, { type: 'priceDrop', fireAt, body }));
 }

@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, getWeekday } from '@/domain/time/date-value';
+import { addDays, countDaysBetween, getMonthStart, getWeekday } from '@/domain/time/date-value';
 import { DAYS_PER_WEEK } from '@/domain/time/week';
 import { getLocaleRegion } from '@/extraction/parsers/locale-region';
 
@@ -11,12 +11,6 @@ function getFirstWeekday(locale: string): number {
   const region = getLocaleRegion(locale);
   if (SUNDAY_FIRST_REGIONS.includes(region)) return 0;
   return SATURDAY_FIRST_REGIONS.includes(region) ? 6 : 1;
-}
-
-/** Returns the first day of the month that is `monthOffset` months after that of `date`. */
-export function getMonthStart(date: string, monthOffset = 0): string {
-  const [year, month] = date.split('-').map(Number);
-  return new Date(Date.UTC(year, month - 1 + monthOffset)).toISOString().slice(0, 10);
 }
 
 /** Returns the whole weeks that cover a month, including days of the adjacent months. */

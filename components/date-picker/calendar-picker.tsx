@@ -3,7 +3,6 @@ import { AltArrowUpIcon } from '@solar-icons/react-native/bold/alt-arrow-up';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getMonthStart } from '@/components/date-picker/calendar-month';
 import { DayGrid, type CalendarProps } from '@/components/date-picker/day-grid';
 import { PickerGrid } from '@/components/date-picker/picker-grid';
 import { PickerStepper } from '@/components/date-picker/picker-stepper';
@@ -12,7 +11,7 @@ import { ChipRow } from '@/components/ui/chip-row';
 import { TextButton } from '@/components/ui/text-button';
 import { MIN_TOUCH_SIZE, TEXT_VARIANTS } from '@/constants/theme';
 import { formatDate } from '@/domain/time/date-format';
-import { addDays } from '@/domain/time/date-value';
+import { addDays, getMonthStart } from '@/domain/time/date-value';
 
 const MONTHS_PER_YEAR = 12;
 const MAX_WEEK_COUNT = 6;

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getMonthStart, listCalendarWeeks } from '@/components/date-picker/calendar-month';
+import { listCalendarWeeks } from '@/components/date-picker/calendar-month';
 import { MAX_CELL_FONT_SCALE, PickerCell } from '@/components/date-picker/picker-cell';
 import { AppText } from '@/components/ui/app-text';
 import { formatDate } from '@/domain/time/date-format';
+import { getMonthStart } from '@/domain/time/date-value';
 
 export interface CalendarProps {
   selectedDate: string;

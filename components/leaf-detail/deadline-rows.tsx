@@ -8,7 +8,7 @@ import { KIND_COLORS } from '@/constants/theme';
 import { isEventListNote } from '@/domain/editing/draft-list';
 import type { Screenshot } from '@/domain/images/screenshot';
 import type { LeafOfKind } from '@/domain/leaves/leaf';
-import { formatAbsoluteDate } from '@/domain/system/absolute-date';
+import { formatAbsoluteDate } from '@/domain/time/date-format';
 import type { DateValue } from '@/domain/time/date-value';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentTime } from '@/hooks/use-current-time';

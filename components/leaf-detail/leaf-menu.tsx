@@ -7,11 +7,11 @@ import { Translation } from '@/components/leaf-detail/translation';
 import { useAnyTierActions } from '@/components/leaf-detail/use-any-tier-actions';
 import { useContentActions } from '@/components/leaf-detail/use-content-actions';
 import { useEditActions } from '@/components/leaf-detail/use-edit-actions';
-import { useDisplacedActions } from '@/components/leaf-detail/use-primary-action';
+import { useSecondaryActions } from '@/components/leaf-detail/use-primary-action';
 import { ActionSheet } from '@/components/ui/action-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
-import { createUnredactedSummary } from '@/domain/leaves/unredacted-summary';
+import { createUnredactedSummary } from '@/domain/leaves/leaf-summary';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import type { GrantedLeafView } from '@/workflows/leaves/leaf-queries';
 
@@ -21,7 +21,7 @@ export function LeafMenu({ view: { leaf, summary } }: { view: GrantedLeafView })
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const { now } = useCurrentTime();
   const actions = [
-    ...useDisplacedActions(createUnredactedSummary(leaf, now)),
+    ...useSecondaryActions(createUnredactedSummary(leaf, now)),
     ...useEditActions(leaf, setSheetName),
     ...useContentActions(leaf, setSheetName),
     ...useAnyTierActions(summary),

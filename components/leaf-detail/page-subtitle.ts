@@ -1,7 +1,7 @@
 import { KIND_LABELS } from '@/constants/kind-labels';
 import type { Leaf } from '@/domain/leaves/leaf';
+import { createUnredactedSummary } from '@/domain/leaves/leaf-summary';
 import { getLeafState } from '@/domain/leaves/lifecycle';
-import { createUnredactedSummary } from '@/domain/leaves/unredacted-summary';
 import { getLeafStatusText, isDateMissing } from '@/domain/presentation/leaf-status';
 import { capitalizeText, joinTextParts } from '@/domain/presentation/text-format';
 import { formatCalendarDay } from '@/domain/time/date-format';

@@ -4,8 +4,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { useActionRunner } from '@/components/leaf-detail/use-action-runner';
 import type { RootScreenProps } from '@/constants/routes';
 import type { Leaf } from '@/domain/leaves/leaf';
+import { createUnredactedSummary } from '@/domain/leaves/leaf-summary';
 import { listLeafActions } from '@/domain/leaves/primary-action';
-import { createUnredactedSummary } from '@/domain/leaves/unredacted-summary';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 

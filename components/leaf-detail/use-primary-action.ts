@@ -37,7 +37,7 @@ export function usePrimaryAction(
 }
 
 /** Returns the menu rows of the actions that are not primary now. The menu has its own "Copy". */
-export function useDisplacedActions(leaf: LeafSummary): SheetAction[] {
+export function useSecondaryActions(leaf: LeafSummary): SheetAction[] {
   const { now } = useCurrentTime();
   const [startAction] = useActionRunner(leaf.id);
   return listLeafActions(leaf, now, useTextLinkActions(leaf))

@@ -14,8 +14,11 @@ import { KIND_LABELS } from '@/constants/kind-labels';
 import { LEAF_CORNERS, RADII, SPACING, type Tone } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getLeafState } from '@/domain/leaves/lifecycle';
-import { getFreeAccessText } from '@/domain/presentation/free-access-text';
-import { getLeafStatusText, getLeafTone } from '@/domain/presentation/leaf-status';
+import {
+  getFreeAccessText,
+  getLeafStatusText,
+  getLeafTone,
+} from '@/domain/presentation/leaf-status';
 import { getLeafSubtitle } from '@/domain/presentation/leaf-subtitle';
 import type { MatchingLine } from '@/domain/search/matching-line';
 import { useAppNavigation } from '@/hooks/use-app-navigation';

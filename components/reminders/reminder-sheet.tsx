@@ -7,7 +7,7 @@ import { useCustomReminder } from '@/components/reminders/use-custom-reminder';
 import { resolveOccurrence } from '@/domain/leaves/lifecycle';
 import { getMorningTimestamp } from '@/domain/reminders/leaf-reminders';
 import { findReminderError, listReminderOptions } from '@/domain/reminders/reminder-options';
-import { formatAbsoluteDate } from '@/domain/system/absolute-date';
+import { formatAbsoluteDate } from '@/domain/time/date-format';
 import { createDateValue, getStartTimestamp, type DateValue } from '@/domain/time/date-value';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useWorkflow } from '@/hooks/use-workflow';

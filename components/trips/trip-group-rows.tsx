@@ -11,7 +11,7 @@ import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { KIND_COLORS } from '@/constants/theme';
 import type { Leaf } from '@/domain/leaves/leaf';
-import { createUnredactedSummary } from '@/domain/leaves/unredacted-summary';
+import { createUnredactedSummary } from '@/domain/leaves/leaf-summary';
 import { getTripExtent, isWithinTrip } from '@/domain/trips/trip-group-fit';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentTime } from '@/hooks/use-current-time';

@@ -1,7 +1,7 @@
 import type { DependentFields } from '@/domain/editing/dependent-fields';
 import { createFields } from '@/domain/leaves/leaf-fields';
 import { getRecurrence } from '@/domain/leaves/recurrence';
-import { getEndTimestamp, getStartTimestamp, type DateValue } from '@/domain/time/date-value';
+import { endsAfter, type DateValue } from '@/domain/time/date-value';
 
 type DateFields = Pick<
   DependentFields,
@@ -19,7 +19,7 @@ const ARRIVAL_MESSAGES: Partial<Record<DateFields['mode'], string>> = {
 };
 
 export function isOrdered(start: DateValue | null, end: DateValue | null): boolean {
-  return start === null || end === null || getEndTimestamp(end) > getStartTimestamp(start);
+  return start === null || end === null || endsAfter(end, start);
 }
 
 /** Returns the first date that contradicts another, or null when they are consistent. */

@@ -11,7 +11,7 @@ import {
 } from '@/domain/time/date-value';
 import { HOUR_MS } from '@/domain/time/duration';
 import { DAYS_PER_WEEK } from '@/domain/time/week';
-import { formatRentalTitle } from '@/domain/trips/trip-mode';
+import { formatRentalTitle, isJourney } from '@/domain/trips/trip-mode';
 
 /** A longer overnight event is more likely a wrong AM or PM, so its end stays invalid. */
 const MAX_OVERNIGHT_DURATION_MS = 12 * HOUR_MS;
@@ -98,7 +98,7 @@ const applyEndChange: ChangeRule = (previous, next, lookups) => ({
 
 const applyDepartureChange: ChangeRule = ({ departAt: previous }, next) => {
   // A later check-in or pick-up time does not postpone the check-out or return time.
-  const hasFixedEndTime = next.mode === 'stay' || next.mode === 'car';
+  const hasFixedEndTime = !isJourney(next);
   const start = hasFixedEndTime && next.departAt ? { ...next.departAt, time: null } : next.departAt;
   // A destination airport fixes the arrival's zone.
   const moveArrival = next.destinationCode === '' ? moveWithStartAndZone : moveWithStart;

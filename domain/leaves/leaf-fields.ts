@@ -129,6 +129,8 @@ export const FIELD_SCHEMAS = {
 
 export type LeafFields<Kind extends LeafKind> = z.infer<(typeof FIELD_SCHEMAS)[Kind]>;
 
+export type TripFields = LeafFields<'trip'>;
+
 export const leafDetailsSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('event'), fields: FIELD_SCHEMAS.event }),
   z.object({ kind: z.literal('trip'), fields: FIELD_SCHEMAS.trip }),
@@ -150,4 +152,8 @@ export function createFields<Kind extends LeafKind>(
   values: Partial<LeafFields<Kind>> = {},
 ): LeafFields<Kind> {
   return { ...FIELD_SCHEMAS[kind].parse({}), ...values } as LeafFields<Kind>;
+}
+
+export function isDeliveredParcel(details: LeafDetails | null): boolean {
+  return details?.kind === 'parcel' && details.fields.isDelivered;
 }

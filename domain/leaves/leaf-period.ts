@@ -1,6 +1,7 @@
 import type { LeafDetails, LeafFields } from '@/domain/leaves/leaf-fields';
 import type { LocatedDate } from '@/domain/time/date-format';
 import {
+  endsAfter,
   getEndTimestamp,
   getStartTimestamp,
   shiftDate,
@@ -19,10 +20,6 @@ export interface LeafPeriod {
 function locateDate(value: DateValue, ...placeNames: (string | null)[]): LocatedDate {
   const locationText = placeNames.find((name) => name !== null);
   return locationText ? { ...value, locationText } : value;
-}
-
-function endsAfter(end: DateValue, start: DateValue): boolean {
-  return getEndTimestamp(end) > getStartTimestamp(start);
 }
 
 function resolveEventEnd(start: DateValue, end: DateValue | null): DateValue | null {

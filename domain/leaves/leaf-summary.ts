@@ -2,10 +2,15 @@ import { isCalendarEntryOutdated } from '@/domain/leaves/calendar-entry';
 import type { Leaf, LeafSchedule } from '@/domain/leaves/leaf';
 import { isUpgradeRequired, type TierContext } from '@/domain/leaves/leaf-access';
 import type { LeafDetails } from '@/domain/leaves/leaf-fields';
-import { getLeafPeriod, type LeafPeriod } from '@/domain/leaves/leaf-period';
+import { getEventEndAt, getLeafPeriod, type LeafPeriod } from '@/domain/leaves/leaf-period';
 import { resolveOccurrence } from '@/domain/leaves/lifecycle';
 import { isOnlineEvent } from '@/domain/leaves/online-event';
-import { getRecurrence, type Recurrence } from '@/domain/leaves/recurrence';
+import {
+  getRecurrence,
+  listUpcomingOccurrences,
+  type Recurrence,
+} from '@/domain/leaves/recurrence';
+import { getStartTimestamp } from '@/domain/time/date-value';
 
 export const REDACTED_TITLE = 'Private leaf';
 
@@ -92,4 +97,23 @@ export function redactLeaf(storedLeaf: Leaf, tier: TierContext): LeafSummary {
     hasUncertainFields,
     isUnreviewedNote: !leaf.isReviewed && isUndatedNote && !isSensitive && !hasUncertainFields,
   };
+}
+
+/** Lets a screen that was granted the whole leaf call functions that take a summary. */
+export function createUnredactedSummary(leaf: Leaf, now: number): LeafSummary {
+  return redactLeaf({ ...leaf, isSensitive: false }, { now, isPro: true });
+}
+
+/**
+ * Returns a summary with the `period`, `dueAt` and `archiveAt` of each of the next `maxCount`
+ * occurrences of a weekly event, and `[leaf]` for any other leaf.
+ */
+export function expandOccurrences(leaf: LeafSummary, now: number, maxCount: number): LeafSummary[] {
+  if (leaf.recurrence === null || leaf.dueAt === null) return [leaf];
+  return listUpcomingOccurrences(leaf.recurrence, now, maxCount).map((period) => ({
+    ...leaf,
+    period,
+    dueAt: getStartTimestamp(period.start),
+    archiveAt: getEventEndAt(period),
+  }));
 }

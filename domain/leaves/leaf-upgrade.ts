@@ -6,6 +6,7 @@ import { isSameValue } from '@/domain/leaves/leaf-edit';
 import { computeLeafSchedule } from '@/domain/leaves/lifecycle';
 import { protectStoredLeaf } from '@/domain/secrets/leaf-privacy';
 import { dateValueSchema } from '@/domain/time/date-value';
+import { formatRentalTitle } from '@/domain/trips/trip-mode';
 import { getFieldValue, setFieldValues } from '@/domain/updates/plan-fields';
 import { createRevision, type Revision } from '@/domain/updates/revision';
 
@@ -64,7 +65,7 @@ function derivePlanTitle({ kind, fields }: Leaf): string | null {
   if (kind === 'event') return fields.venue && `Event at ${fields.venue}`;
   if (kind === 'parcel') return fields.carrier && `${fields.carrier} parcel`;
   if (kind !== 'trip') return null;
-  if (fields.mode === 'stay') return fields.providerName && `Stay at ${fields.providerName}`;
+  if (fields.mode === 'stay') return fields.providerName && formatRentalTitle(fields);
   const destination = fields.destinationName ?? fields.destinationCode;
   return destination ? `Trip to ${destination}` : fields.flightNumber;
 }

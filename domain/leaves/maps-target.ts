@@ -1,6 +1,7 @@
 import type { LeafContent } from '@/domain/leaves/draft';
 import type { Coordinates, LeafDetails } from '@/domain/leaves/leaf-fields';
 import { isOnlineEvent } from '@/domain/leaves/online-event';
+import { isJourney } from '@/domain/trips/trip-mode';
 
 export interface MapsTarget {
   /** An address or a name, as plain text. With `coordinates`, it is only the label of the pin. */
@@ -18,7 +19,7 @@ function joinLocation(name: string | null, address: string | null): string | nul
 /** Returns where an event, a stay or a car's pick-up is, or null for any other leaf. */
 export function formatLocation({ kind, fields }: LeafDetails): string | null {
   if (kind === 'event') return joinLocation(fields.venue, fields.address);
-  if (kind !== 'trip' || (fields.mode !== 'stay' && fields.mode !== 'car')) return null;
+  if (kind !== 'trip' || isJourney(fields)) return null;
   const { mode, providerName, address } = fields;
   if (providerName === null) return address;
   const cityName = mode === 'stay' ? fields.destinationName : fields.originName;

@@ -4,6 +4,7 @@ import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { DUE_WINDOW_MS, getLeafState } from '@/domain/leaves/lifecycle';
 import { getMapsTarget } from '@/domain/leaves/maps-target';
 import { HOUR_MS } from '@/domain/time/duration';
+import { isJourney } from '@/domain/trips/trip-mode';
 
 export type LeafAction = { label: string } & (
   | { type: 'calendar' | 'ticket' | 'maps' | 'cookMode' | 'copy' | 'edit' | 'complete' }
@@ -42,7 +43,7 @@ function listAttendanceActions(title: string, details: LeafDetails): LeafAction[
   if (details.kind === 'event') {
     const ticketAction = details.fields.ticketImagePath === null ? null : TICKET_ACTION;
     actions = [ticketAction, getJoinAction(details.fields), directionsAction];
-  } else if (details.kind === 'trip' && ['stay', 'car'].includes(details.fields.mode)) {
+  } else if (details.kind === 'trip' && !isJourney(details.fields)) {
     actions = [directionsAction, { type: 'ticket', label: 'Show booking' }];
   }
   return actions.filter((action) => action !== null);

@@ -1,7 +1,6 @@
-import type { LeafFields } from '@/domain/leaves/leaf-fields';
+import type { TripFields } from '@/domain/leaves/leaf-fields';
 import { TRIP_WORDING } from '@/domain/presentation/leaf-status';
 
-type TripFields = LeafFields<'trip'>;
 type TripLabels = Partial<Record<keyof TripFields, string>>;
 
 export const EVENT_LABELS = { start: 'Starts', end: 'Ends', venue: 'Where' };

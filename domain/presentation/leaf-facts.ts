@@ -3,7 +3,7 @@ import type { LeafDetails, LeafFields, LeafKind } from '@/domain/leaves/leaf-fie
 import { formatMoney, type Money } from '@/domain/money';
 import { formatWeeklyHours } from '@/domain/opening-hours';
 import { EVENT_LABELS, getTripLabels } from '@/domain/presentation/field-labels';
-import { formatAbsoluteDate } from '@/domain/system/absolute-date';
+import { formatAbsoluteDate } from '@/domain/time/date-format';
 import type { DateValue, TimeContext } from '@/domain/time/date-value';
 
 /** A field that has a value, as text. */
@@ -13,7 +13,7 @@ export interface LeafFact {
   value: string;
 }
 
-type FieldValue = string | number | string[] | DateValue | Money;
+type FactValue = string | number | string[] | DateValue | Money;
 type FieldLabels<Kind extends LeafKind> = Partial<Record<keyof LeafFields<Kind>, string>>;
 
 export const CODE_TEXT_LABELS = { discount: 'Discount code', wifi: 'Password', qr: 'QR content' };
@@ -44,7 +44,7 @@ export function getFieldLabels({ kind, fields }: LeafDetails): Record<string, st
   };
 }
 
-export function formatFieldValue(value: FieldValue, time: TimeContext): string {
+export function formatFieldValue(value: FactValue, time: TimeContext): string {
   if (typeof value !== 'object') return String(value);
   if (Array.isArray(value)) return value.join('\n');
   return 'currency' in value ? formatMoney(value, time.locale) : formatAbsoluteDate(value, time);
@@ -57,7 +57,7 @@ function getFieldValues({ kind, fields }: LeafDetails, locale: string): object {
 }
 
 export function listLeafFacts(details: LeafDetails, time: TimeContext): LeafFact[] {
-  const values = getFieldValues(details, time.locale) as Record<string, FieldValue | null>;
+  const values = getFieldValues(details, time.locale) as Record<string, FactValue | null>;
   return Object.entries(getFieldLabels(details))
     .map(([fieldName, label]) => ({
       fieldName,

@@ -1,6 +1,7 @@
 import type { LeafTone } from '@/constants/theme';
-import type { ArchiveReason, LeafSchedule } from '@/domain/leaves/leaf';
-import type { LeafFields, LeafKind } from '@/domain/leaves/leaf-fields';
+import type { ArchiveReason, Leaf, LeafSchedule } from '@/domain/leaves/leaf';
+import { getFreeAccessEndAt } from '@/domain/leaves/leaf-access';
+import { isDeliveredParcel, type LeafKind, type TripFields } from '@/domain/leaves/leaf-fields';
 import { isMultiDayPeriod, type LeafPeriod } from '@/domain/leaves/leaf-period';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getLeafState } from '@/domain/leaves/lifecycle';
@@ -12,7 +13,7 @@ import {
   type TimeContext,
 } from '@/domain/time/date-value';
 import { DAY_MS } from '@/domain/time/duration';
-import { formatCountdown, formatTimeUntil } from '@/domain/time/relative-time';
+import { formatCountdown, formatTimestamp, formatTimeUntil } from '@/domain/time/relative-time';
 
 const UPCOMING_WINDOW_MS = 7 * DAY_MS;
 const EXPIRING_WINDOW_MS = 5 * DAY_MS;
@@ -25,7 +26,7 @@ export const TRIP_WORDING = {
   ferry: { start: 'Departs', end: 'Arrives', ended: 'Arrived', atEnd: 'on arrival' },
   stay: { start: 'Check-in', end: 'Check-out', ended: 'Checked out', atEnd: 'at check-out' },
   car: { start: 'Pick-up', end: 'Return', ended: 'Returned', atEnd: 'on return' },
-} satisfies Record<LeafFields<'trip'>['mode'], Record<string, string>>;
+} satisfies Record<TripFields['mode'], Record<string, string>>;
 
 const ARCHIVE_REASON_LABELS: Record<ArchiveReason, string> = {
   manual: 'You let it fall',
@@ -40,6 +41,11 @@ const ARCHIVE_REASON_LABELS: Record<ArchiveReason, string> = {
 };
 
 type StatusInput = LeafSchedule & Pick<LeafSummary, 'kind' | 'period' | 'details'>;
+
+/** Returns the verb for the start of a trip's period, which can be its boarding time. */
+export function getTripStartVerb({ mode, departAt, boardingAt }: TripFields): string {
+  return boardingAt?.time && !departAt?.time ? 'Boards' : TRIP_WORDING[mode].start;
+}
 
 export function getLeafTone(leaf: LeafSchedule, now: number): LeafTone {
   const state = getLeafState(leaf, now);
@@ -65,7 +71,7 @@ export function countPeriodDays(period: LeafPeriod): number {
 
 function getArchiveReasonText({ archiveReason, details, period }: StatusInput): string {
   if (details?.kind === 'product' && details.fields.isPurchased) return 'You bought it';
-  if (details?.kind === 'parcel' && details.fields.isDelivered) return 'Delivered';
+  if (isDeliveredParcel(details)) return 'Delivered';
   if (archiveReason === 'tripEnded' && details?.kind === 'trip' && period?.end) {
     return TRIP_WORDING[details.fields.mode].ended;
   }
@@ -99,8 +105,8 @@ function getInProgressText(leaf: StatusInput, period: LeafPeriod, time: TimeCont
   const dayCount = countPeriodDays(period);
   if (dayCount > 1) return `Day ${dayNumber} of ${dayCount}`;
   // A parcel, and a trip without an arrival, stay active for a while after their day.
-  const isPastItsDay = leaf.kind !== 'event' && end === null && dayNumber > 1;
-  if (isPastItsDay) return formatArchiveCountdown(leaf, time);
+  const isAfterStartDay = leaf.kind !== 'event' && end === null && dayNumber > 1;
+  if (isAfterStartDay) return formatArchiveCountdown(leaf, time);
   return start.time === null ? 'Today' : 'Happening now';
 }
 
@@ -109,9 +115,15 @@ export function getLeafStatusText(leaf: StatusInput, time: TimeContext): string 
   const { kind, details, dueAt, period } = leaf;
   if (getLeafState(leaf, time.now) === 'archived') return getArchiveReasonText(leaf);
   if (dueAt === null || period === null) return getUndatedText(leaf, time);
-  if (details?.kind === 'parcel' && details.fields.isDelivered) return 'Delivered';
+  if (isDeliveredParcel(details)) return 'Delivered';
   if (time.now >= dueAt) return kind === 'note' ? 'Overdue' : getInProgressText(leaf, period, time);
   const countdown = formatCountdown(period.start, time);
   if (kind === 'note') return `Due ${countdown}`;
   return kind === 'code' ? `Expires ${countdown}` : capitalizeText(countdown);
+}
+
+/** Returns "Locks tomorrow at 10:00 AM", for the free tier. */
+export function getFreeAccessText(leaf: Pick<Leaf, 'lastImportedAt'>, time: TimeContext): string {
+  const endAt = getFreeAccessEndAt(leaf);
+  return time.now < endAt ? `Locks ${formatTimestamp(endAt, time)}` : 'Locked. Opens with Pro';
 }

@@ -21,6 +21,6 @@ export function listNextLeaves(leaves: readonly LeafSummary[], now: number): Lea
 /** Returns "Tonight, 8:00 PM", or the status once that time has passed. */
 export function formatNextTime(leaf: LeafSummary, time: TimeContext): string {
   const { dueAt, period } = leaf;
-  const isAhead = period !== null && dueAt !== null && time.now < dueAt;
-  return isAhead ? formatDateValue(period.start, time) : getLeafStatusText(leaf, time);
+  const isInFuture = period !== null && dueAt !== null && time.now < dueAt;
+  return isInFuture ? formatDateValue(period.start, time) : getLeafStatusText(leaf, time);
 }

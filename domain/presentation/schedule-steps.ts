@@ -2,7 +2,7 @@ import type { LeafTone } from '@/constants/theme';
 import type { Leaf } from '@/domain/leaves/leaf';
 import { getLeafPeriod } from '@/domain/leaves/leaf-period';
 import { getLeafState, resolveOccurrence, type LeafState } from '@/domain/leaves/lifecycle';
-import { getLeafStatusText, TRIP_WORDING } from '@/domain/presentation/leaf-status';
+import { getLeafStatusText, getTripStartVerb } from '@/domain/presentation/leaf-status';
 import { formatDueWindowStart, getArchiveCondition } from '@/domain/presentation/schedule-text';
 import { capitalizeText } from '@/domain/presentation/text-format';
 import type { TimeContext } from '@/domain/time/date-value';
@@ -24,9 +24,7 @@ function formatDayCaption(phrase: string): string {
 /** Returns null for a kind whose status has its own verb, as in "Due in 2 hours". */
 function getStartVerb({ kind, fields }: Leaf): string | null {
   if (kind === 'event') return 'Starts';
-  if (kind !== 'trip') return null;
-  const { mode, departAt, boardingAt } = fields;
-  return boardingAt?.time && !departAt?.time ? 'Boards' : TRIP_WORDING[mode].start;
+  return kind === 'trip' ? getTripStartVerb(fields) : null;
 }
 
 function getDueCaption(leaf: Leaf, dueAt: number, time: TimeContext): string {

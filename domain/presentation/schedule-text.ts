@@ -111,13 +111,17 @@ function getArchiveSentence(
     : `Falls ${getArchiveCondition(details)}.`;
 }
 
-function getText(details: LeafDetails, schedule: LeafSchedule, time: TimeContext): string {
+function formatScheduleText(
+  details: LeafDetails,
+  schedule: LeafSchedule,
+  time: TimeContext,
+): string {
   const archiveSentence = getArchiveSentence(details, schedule, time);
   if (getLeafState(schedule, time.now) === 'archived') return archiveSentence;
   return `${getDueSentence(details, schedule, time)} ${archiveSentence}`.trimStart();
 }
 
-function getReason(
+function formatScheduleReason(
   details: LeafDetails,
   { dueAt, archiveReason }: LeafSchedule,
   state: LeafState,
@@ -141,8 +145,8 @@ export function describeSchedule(leaf: ScheduleInput, time: TimeContext): Schedu
   return {
     state,
     tone: getLeafTone(schedule, time.now),
-    text: getText(leaf, schedule, time),
-    reason: getReason(leaf, schedule, state),
+    text: formatScheduleText(leaf, schedule, time),
+    reason: formatScheduleReason(leaf, schedule, state),
   };
 }
 

@@ -22,3 +22,8 @@ export function formatByteCount(byteCount: number, locale: string): string {
   const [value, unit] = byteCount < 1e9 ? [byteCount / 1e6, 'MB'] : [byteCount / 1e9, 'GB'];
   return `${value.toLocaleString(locale, { maximumFractionDigits: 1 })} ${unit}`;
 }
+
+export function truncateText(text: string, maxLength: number): string {
+  const characters = [...text];
+  return characters.length > maxLength ? `${characters.slice(0, maxLength - 1).join('')}…` : text;
+}

@@ -2,7 +2,7 @@ import { formatMoney, type Money } from '@/domain/money';
 
 const MIN_DROP_PERCENT = 1;
 
-export interface PriceReading {
+export interface SuccessfulPriceCheck {
   status: 'read';
   price: Money;
   previousPrice: Money | null;
@@ -10,7 +10,7 @@ export interface PriceReading {
 
 export type PriceFailure =
   'offline' | 'unreadable' | 'productNotFound' | 'currencyMismatch' | 'ambiguous';
-export type PriceCheck = PriceReading | { status: PriceFailure };
+export type PriceCheck = SuccessfulPriceCheck | { status: PriceFailure };
 
 /** A page lists a price for each variant, so this takes the one nearest to `previousPrice`. */
 export function comparePrices(pagePrices: Money[], previousPrice: Money | null): PriceCheck {
@@ -27,13 +27,16 @@ export function comparePrices(pagePrices: Money[], previousPrice: Money | null):
   return { status: 'read', price: { minorUnits, currency }, previousPrice };
 }
 
-export function isPriceDrop({ price, previousPrice }: PriceReading): boolean {
+export function isPriceDrop({ price, previousPrice }: SuccessfulPriceCheck): boolean {
   if (previousPrice === null) return false;
   return price.minorUnits * 100 <= previousPrice.minorUnits * (100 - MIN_DROP_PERCENT);
 }
 
 /** Returns "Down to $80 from $100", "Up to $120 from $100" or "Still $100". */
-export function formatPriceChange({ price, previousPrice }: PriceReading, locale: string): string {
+export function formatPriceChange(
+  { price, previousPrice }: SuccessfulPriceCheck,
+  locale: string,
+): string {
   const priceText = formatMoney(price, locale);
   if (previousPrice === null) return `Now ${priceText}`;
   if (price.minorUnits === previousPrice.minorUnits) return `Still ${priceText}`;

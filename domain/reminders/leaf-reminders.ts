@@ -1,8 +1,7 @@
 import { formatAppLink } from '@/domain/app-link';
 import type { Coordinates } from '@/domain/leaves/leaf-fields';
 import type { LeafPeriod } from '@/domain/leaves/leaf-period';
-import type { LeafSummary } from '@/domain/leaves/leaf-summary';
-import { expandOccurrences } from '@/domain/leaves/occurrence-summaries';
+import { expandOccurrences, type LeafSummary } from '@/domain/leaves/leaf-summary';
 import { listLeafActions } from '@/domain/leaves/primary-action';
 import { findQuietPeriod } from '@/domain/reminders/quiet-hours';
 import { REMINDER_ACTION_TYPES, type Reminder } from '@/domain/reminders/reminder';

@@ -1,6 +1,6 @@
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { isOverdue } from '@/domain/leaves/lifecycle';
-import { TRIP_WORDING } from '@/domain/presentation/leaf-status';
+import { getTripStartVerb } from '@/domain/presentation/leaf-status';
 import { joinTextParts } from '@/domain/presentation/text-format';
 import { createTicketContent } from '@/domain/system/ticket-content';
 import { getStartTimestamp, type DateValue, type TimeContext } from '@/domain/time/date-value';
@@ -19,9 +19,7 @@ function formatDatePhrase(value: DateValue, fireTime: TimeContext): string {
 
 function getStartVerb({ kind, details }: LeafSummary): string {
   if (kind === 'parcel') return 'Expected';
-  if (details?.kind !== 'trip') return 'Starts';
-  const { mode, departAt, boardingAt } = details.fields;
-  return !departAt?.time && boardingAt?.time ? 'Boards' : TRIP_WORDING[mode].start;
+  return details?.kind === 'trip' ? getTripStartVerb(details.fields) : 'Starts';
 }
 
 export function formatBeforeBody(

@@ -1,6 +1,6 @@
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { findFirstMatches } from '@/domain/sorted-array';
-import { formatAbsoluteDate } from '@/domain/system/absolute-date';
+import { formatAbsoluteDate } from '@/domain/time/date-format';
 import type { DateValue, TimeContext } from '@/domain/time/date-value';
 
 /** The catalogue is kept in UserDefaults and reindexed whole on each change. */

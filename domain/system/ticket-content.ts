@@ -1,16 +1,13 @@
 import { formatAppLink } from '@/domain/app-link';
-import type { LeafFields } from '@/domain/leaves/leaf-fields';
+import type { TripFields } from '@/domain/leaves/leaf-fields';
 import { getTripLabels } from '@/domain/presentation/field-labels';
-import { joinTextParts } from '@/domain/presentation/text-format';
+import { joinTextParts, truncateText } from '@/domain/presentation/text-format';
 import { formatTime } from '@/domain/time/date-format';
 import type { TicketWindow } from '@/domain/trips/ticket-window';
-
-type TripFields = LeafFields<'trip'>;
 
 /** Keeps a Live Activity's content under ActivityKit's limit of 4 KB. */
 const MAX_TITLE_LENGTH = 80;
 const MAX_VALUE_LENGTH = 16;
-const SEPARATOR = ' · ';
 
 const TRIP_SYMBOL_NAMES = {
   flight: 'airplane',
@@ -42,11 +39,6 @@ export interface TicketContent {
   endAt: number;
 }
 
-export function truncateText(text: string, maxLength: number): string {
-  const characters = [...text];
-  return characters.length > maxLength ? `${characters.slice(0, maxLength - 1).join('')}…` : text;
-}
-
 function listTicketFields({ mode, gate, seat, terminal }: TripFields): TicketField[] {
   return [
     { label: getTripLabels(mode).gate, value: gate },
@@ -58,20 +50,16 @@ function listTicketFields({ mode, gate, seat, terminal }: TripFields): TicketFie
 }
 
 function formatSchedule({ boardingAt, departAt }: TripFields, locale: string): string {
-  return [
-    { label: 'Boards', time: boardingAt?.time },
-    { label: 'Departs', time: departAt?.time },
-  ]
-    .flatMap(({ label, time }) => (time ? `${label} ${formatTime(time, locale)}` : []))
-    .join(SEPARATOR);
+  return joinTextParts([
+    boardingAt?.time && `Boards ${formatTime(boardingAt.time, locale)}`,
+    departAt?.time && `Departs ${formatTime(departAt.time, locale)}`,
+  ]);
 }
 
 /** Returns the first two known fields on one line, or an empty string. */
 export function formatTicketSummary(fields: TripFields): string {
-  return listTicketFields(fields)
-    .slice(0, 2)
-    .map(({ label, value }) => `${label} ${value}`)
-    .join(SEPARATOR);
+  const texts = listTicketFields(fields).map(({ label, value }) => `${label} ${value}`);
+  return joinTextParts(texts.slice(0, 2));
 }
 
 /** Returns the passenger's first name when `windows` has another ticket for the same departure. */

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import type { LeafSummary } from '@/domain/leaves/leaf-summary';
-import { expandOccurrences } from '@/domain/leaves/occurrence-summaries';
+import { expandOccurrences, type LeafSummary } from '@/domain/leaves/leaf-summary';
 import { sortByUrgency } from '@/domain/leaves/urgency';
+import { truncateText } from '@/domain/presentation/text-format';
 import { findFirstMatches } from '@/domain/sorted-array';
-import { formatAbsoluteDate } from '@/domain/system/absolute-date';
-import { formatTicketSummary, truncateText } from '@/domain/system/ticket-content';
+import { formatTicketSummary } from '@/domain/system/ticket-content';
+import { formatAbsoluteDate } from '@/domain/time/date-format';
 import type { TimeContext } from '@/domain/time/date-value';
-import { getHandoverAt } from '@/domain/trips/ticket-window';
+import { getTicketReplacedAt } from '@/domain/trips/ticket-window';
 
 const MAX_UPCOMING_COUNT = 20;
 /** Of each weekly event, so that the watch stays right while the phone app is closed. */
@@ -80,7 +80,10 @@ function listWatchLeaves(leaves: readonly LeafSummary[], time: TimeContext): Wat
     expandOccurrences(leaf, time.now, MAX_OCCURRENCE_COUNT),
   );
   return sortByUrgency(occurrences, time.now)
-    .map((leaf) => ({ ...leaf, archiveAt: getHandoverAt(leaf, occurrences) ?? leaf.archiveAt }))
+    .map((leaf) => ({
+      ...leaf,
+      archiveAt: getTicketReplacedAt(leaf, occurrences) ?? leaf.archiveAt,
+    }))
     .flatMap((leaf) => createWatchLeaf(leaf, time) ?? []);
 }
 

@@ -116,10 +116,19 @@ export function formatDay(value: DateValue, time: TimeContext): string {
   return getRelativeDayName(value, time) ?? formatCalendarDay(value.date, time);
 }
 
-/** Returns "Tonight, 8:00 PM", followed by the zone when its offset differs from the viewer's. */
-export function formatDateValue(value: DateValue, time: TimeContext): string {
-  const day = formatDay(value, time);
+/** Appends the time of `value` to `day`, and its zone when the offset differs from the viewer's. */
+function appendTime(day: string, value: DateValue, time: TimeContext): string {
   if (value.time === null) return day;
   const text = `${day}, ${formatTime(value.time, time.locale)}`;
   return hasForeignOffset(value, time.timeZone) ? `${text} ${formatTimeZone(value)}` : text;
+}
+
+/** Returns "Tonight, 8:00 PM". */
+export function formatDateValue(value: DateValue, time: TimeContext): string {
+  return appendTime(formatDay(value, time), value, time);
+}
+
+/** Returns "Tue 16 Mar, 20:00" and never "Today", so the text stays true without a refresh. */
+export function formatAbsoluteDate(value: DateValue, time: TimeContext): string {
+  return appendTime(formatCalendarDay(value.date, time), value, time);
 }

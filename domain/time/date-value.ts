@@ -25,6 +25,12 @@ export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
+/** Returns the first day of the month that is `monthOffset` months after that of `date`. */
+export function getMonthStart(date: string, monthOffset = 0): string {
+  const [year, month] = date.split('-').map(Number);
+  return new Date(Date.UTC(year, month - 1 + monthOffset)).toISOString().slice(0, 10);
+}
+
 export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
@@ -52,6 +58,10 @@ export function getStartTimestamp(value: DateValue): number {
 /** Returns the instant of a timed value, or the exclusive end of a whole day. */
 export function getEndTimestamp(value: DateValue): number {
   return getStartTimestamp(value.time === null ? shiftDate(value, 1) : value);
+}
+
+export function endsAfter(end: DateValue, start: DateValue): boolean {
+  return getEndTimestamp(end) > getStartTimestamp(start);
 }
 
 /** Moves the calendar date and keeps the local time. */

@@ -69,8 +69,11 @@ export function findOpenTicketWindows(leaves: readonly LeafSummary[], now: numbe
   return sortOpenWindows(startedWindows, now);
 }
 
-/** Returns when a later leg takes the place of `leaf` on a surface that shows one at a time. */
-export function getHandoverAt(leaf: LeafSummary, leaves: readonly LeafSummary[]): number | null {
+/** Returns when a later leg replaces `leaf` on a surface that shows one at a time. */
+export function getTicketReplacedAt(
+  leaf: LeafSummary,
+  leaves: readonly LeafSummary[],
+): number | null {
   const window = getTicketWindow(leaf);
   if (window === null) return null;
   const laterStarts = leaves

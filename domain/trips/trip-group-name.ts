@@ -1,13 +1,11 @@
 import type { Leaf } from '@/domain/leaves/leaf';
-import type { LeafFields } from '@/domain/leaves/leaf-fields';
+import type { TripFields } from '@/domain/leaves/leaf-fields';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getFieldsText } from '@/domain/leaves/leaf-text';
 import { getStartTimestamp } from '@/domain/time/date-value';
-import { isJourney } from '@/domain/trips/trip-mode';
+import { formatRentalTitle, isJourney } from '@/domain/trips/trip-mode';
 
 export const DEFAULT_TRIP_GROUP_NAME = 'Your trip';
-
-type TripFields = LeafFields<'trip'>;
 
 function isRoundTrip(first: TripFields, last: TripFields): boolean {
   const origins = [first.originCode, first.originName].filter((name) => name !== null);
@@ -36,7 +34,7 @@ export function deriveTripGroupName(leaves: readonly LeafSummary[]): string {
   const stay = legs.find(({ mode }) => mode === 'stay');
   const destination = leg?.destinationName ?? leg?.destinationCode ?? stay?.destinationName;
   if (destination) return `Trip to ${destination}`;
-  return stay?.providerName ? `Stay at ${stay.providerName}` : DEFAULT_TRIP_GROUP_NAME;
+  return stay?.providerName ? formatRentalTitle(stay) : DEFAULT_TRIP_GROUP_NAME;
 }
 
 /** True when `name` has a form that `deriveTripGroupName` gives, and `leaf` mentions its location. */

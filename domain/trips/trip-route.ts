@@ -1,4 +1,5 @@
-import type { LeafFields } from '@/domain/leaves/leaf-fields';
+import type { TripFields } from '@/domain/leaves/leaf-fields';
+import { TRIP_WORDING } from '@/domain/presentation/leaf-status';
 import { formatCount } from '@/domain/presentation/text-format';
 import {
   formatCalendarDay,
@@ -14,8 +15,6 @@ import {
 } from '@/domain/time/date-value';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/duration';
 import { isJourney } from '@/domain/trips/trip-mode';
-
-type TripFields = LeafFields<'trip'>;
 
 export interface RouteEndpoint {
   title: string;
@@ -96,10 +95,10 @@ function getJourneyEndpoint(
 export function describeRoute(fields: TripFields, time: TimeContext): TripRoute {
   const duration = getDuration(fields);
   if (!isJourney(fields)) {
-    const isStay = fields.mode === 'stay';
+    const { start, end } = TRIP_WORDING[fields.mode];
     return {
-      origin: getRentalEndpoint(isStay ? 'Check-in' : 'Pick-up', fields.departAt, time),
-      destination: getRentalEndpoint(isStay ? 'Check-out' : 'Return', fields.arriveAt, time),
+      origin: getRentalEndpoint(start, fields.departAt, time),
+      destination: getRentalEndpoint(end, fields.arriveAt, time),
       duration,
     };
   }

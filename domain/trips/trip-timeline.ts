@@ -19,7 +19,7 @@ export function sortTimeline(leaves: readonly LeafSummary[]): LeafSummary[] {
     .flatMap(({ period }) => period?.end ?? period?.start ?? []);
 
   // `dueAt` would misplace a leg that was restored after its arrival.
-  function getPosition(leaf: LeafSummary): number {
+  function getSortTimestamp(leaf: LeafSummary): number {
     if (leaf.period === null) return Number.MAX_SAFE_INTEGER;
     const { start } = leaf.period;
     const precedingArrivals = isRental(leaf)
@@ -31,7 +31,7 @@ export function sortTimeline(leaves: readonly LeafSummary[]): LeafSummary[] {
     );
   }
 
-  return [...leaves].sort((first, second) => getPosition(first) - getPosition(second));
+  return [...leaves].sort((first, second) => getSortTimestamp(first) - getSortTimestamp(second));
 }
 
 /** Splits leaves that are in timeline order wherever the day changes. */

@@ -1,4 +1,5 @@
-import { getMonthStart, listCalendarWeeks } from '@/components/date-picker/calendar-month';
+import { listCalendarWeeks } from '@/components/date-picker/calendar-month';
+import { getMonthStart } from '@/domain/time/date-value';
 
 describe('getMonthStart', () => {
   it('does not skip a shorter month when the date is the 31st', () => {

@@ -1,5 +1,5 @@
 import { createMoney } from '@/domain/money';
-import { getFreeAccessText } from '@/domain/presentation/free-access-text';
+import { getFreeAccessText } from '@/domain/presentation/leaf-status';
 import { getLeafSubtitle } from '@/domain/presentation/leaf-subtitle';
 import { DAY_MS } from '@/domain/time/duration';
 import { buildDate, buildSummary, TEST_TIME, type LeafOptions } from '@/test/leaf-builders';

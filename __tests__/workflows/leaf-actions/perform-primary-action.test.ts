@@ -1,5 +1,5 @@
+import { createUnredactedSummary } from '@/domain/leaves/leaf-summary';
 import { getPrimaryAction } from '@/domain/leaves/primary-action';
-import { createUnredactedSummary } from '@/domain/leaves/unredacted-summary';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { buildDate, buildDraft, TEST_TIME, type DraftOptions } from '@/test/leaf-builders';

@@ -39,7 +39,7 @@ const VALUE_NOUNS: Partial<Record<EditorField['name'] | EditorField['type'], str
   trackingNumber: 'tracking number',
 };
 
-interface Selection {
+interface LineSelection {
   screenshot: Screenshot;
   lines: RecognizedLine[];
   /** Null until the lines are parsed. */
@@ -64,7 +64,7 @@ export function LinePickerSheet({
   const time = useCurrentTime();
   const [layout, setLayout] = useState<'image' | 'list'>('image');
   const [isJoining, setIsJoining] = useState(field.type === 'hours');
-  const [selection, setSelection] = useState<Selection>({
+  const [selection, setSelection] = useState<LineSelection>({
     screenshot: screenshots[0],
     lines: [],
     options: null,

@@ -11,10 +11,10 @@ import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
 import { KIND_COLORS } from '@/constants/theme';
 import type { LeafOfKind } from '@/domain/leaves/leaf';
+import { createUnredactedSummary } from '@/domain/leaves/leaf-summary';
 import { getMapsTarget } from '@/domain/leaves/maps-target';
 import { isOnlineEvent } from '@/domain/leaves/online-event';
 import { getJoinAction } from '@/domain/leaves/primary-action';
-import { createUnredactedSummary } from '@/domain/leaves/unredacted-summary';
 import {
   formatEventDays,
   formatEventTimes,
