@@ -68,7 +68,7 @@ export type ColorName = keyof typeof LIGHT_COLORS;
 export type LeafTone = 'pending' | 'upcoming' | 'due' | 'expiring';
 export type Tone = LeafTone | 'neutral' | 'danger';
 
-export interface SeasonPalette {
+interface SeasonPalette {
   canopy: string;
   ground: string;
   /** Shades for pending leaves. They differ from the `due` and `expiring` outlines. */

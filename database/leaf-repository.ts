@@ -60,6 +60,11 @@ export function listLeavesByBookingReference(
   return selectLeaves(connection, 'WHERE booking_reference = upper(?)', [bookingReference]);
 }
 
+/** Returns the leaves whose recognition has failed exactly once. */
+export function listLeavesAwaitingRecognition(connection: SqlConnection): Promise<Leaf[]> {
+  return selectLeaves(connection, `WHERE data ->> 'recognitionFailureCount' = 1`, []);
+}
+
 export async function countActiveLeaves(
   connection: SqlConnection,
   kind: LeafKind,

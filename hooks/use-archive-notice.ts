@@ -7,7 +7,7 @@ import { useServices } from '@/hooks/use-services';
 import { useSetting } from '@/hooks/use-setting';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 import { useGetArchiveNoticeQuery } from '@/store/api/archive-api';
-import type { ArchiveNotice } from '@/workflows/archive/archive-queries';
+import type { ArchiveNotice } from '@/workflows/leaves/archive-queries';
 
 /** The notice stays until it is dismissed, or until the user leaves the screen that showed it. */
 export function useArchiveNotice(): [notice: ArchiveNotice | null, dismissNotice: () => void] {

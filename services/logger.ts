@@ -10,7 +10,7 @@ import {
 import type { Clock } from '@/services/clock';
 
 /** Accepts only a string literal, so a name that is built from user data does not compile. */
-export type OperationName<Name extends string> = object extends Record<Name, true> ? never : Name;
+type OperationName<Name extends string> = object extends Record<Name, true> ? never : Name;
 
 /** A bounded error log that stays on the device. See `describeError` for what an entry holds. */
 export interface Logger {

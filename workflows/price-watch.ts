@@ -13,7 +13,7 @@ import { createLeafReminder } from '@/domain/reminders/leaf-reminders';
 import { isReminderTypeEnabled } from '@/domain/settings';
 import { SECOND_MS } from '@/domain/time/duration';
 import { authorizeLeaf, requirePro } from '@/workflows/leaves/leaf-authorization';
-import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
+import { summarizeLeaf } from '@/workflows/leaves/leaf-queries';
 import { requireLeaf, updateLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';
 import { commitChanges, type WorkflowContext } from '@/workflows/workflow-context';
 
@@ -46,7 +46,7 @@ async function notifyPriceDrop(
   const { clock, notifier } = context.services;
   if (!isReminderTypeEnabled(context.getSettings(), 'priceDrop')) return;
   if ((await notifier.getPermission()) !== 'granted') return;
-  const [summary] = summarizeLeaves(context, [await requireLeaf(context.database, leafId)]);
+  const summary = summarizeLeaf(context, await requireLeaf(context.database, leafId));
   const body = summary.isSensitive
     ? 'The price has dropped'
     : formatPriceChange(check, clock.getLocale());

@@ -4,7 +4,7 @@ import type { Screenshot } from '@/domain/images/screenshot';
 import type { Leaf } from '@/domain/leaves/leaf';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 
-export interface TaskQueue {
+interface TaskQueue {
   mutex: Mutex;
   nextTask(): Promise<void>;
   /** The run of `nextTask`, which its callers share. Null once it has started. */

@@ -1,5 +1,5 @@
 import { formatLogEntry } from '@/domain/log-entry';
-import { writeTemporaryFile } from '@/workflows/backup/file-streams';
+import { writeTemporaryFile } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 const LOG_FILE_PATH = 'temporary/nableaf-error-log.txt';

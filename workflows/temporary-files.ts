@@ -6,6 +6,7 @@ import {
 } from '@/database/temporary-file-repository';
 import { getFilePaths, type Screenshot } from '@/domain/images/screenshot';
 import { DAY_MS } from '@/domain/time/duration';
+import type { FileWriter } from '@/services/file-store';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 const ORPHAN_RETENTION_MS = DAY_MS;
@@ -39,4 +40,27 @@ export async function deleteUnsavedFiles(
 export async function deleteOrphanFiles(context: WorkflowContext): Promise<void> {
   const cutoffAt = context.services.clock.getTime() - ORPHAN_RETENTION_MS;
   await deleteTemporaryFiles(context, await listTemporaryFilesBefore(context.database, cutoffAt));
+}
+
+/** `path` must be reserved as a temporary file. */
+export async function writeReservedFile<Result>(
+  context: WorkflowContext,
+  path: string,
+  writeContent: (writer: FileWriter) => Promise<Result>,
+): Promise<Result> {
+  const writer = await context.services.fileStore.openWriter(path);
+  try {
+    return await writeContent(writer);
+  } finally {
+    await writer.closeFile();
+  }
+}
+
+export async function writeTemporaryFile<Result>(
+  context: WorkflowContext,
+  path: string,
+  writeContent: (writer: FileWriter) => Promise<Result>,
+): Promise<Result> {
+  await reserveTemporaryFiles(context, [path]);
+  return writeReservedFile(context, path, writeContent);
 }

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { enterText, pressControl, renderApp } from '@/test/render-app';
-import { createBranch, moveLeaf } from '@/workflows/branches/branch-commands';
+import { createBranch, moveLeaf } from '@/workflows/branch-commands';
 
 let context: TestContext;
 

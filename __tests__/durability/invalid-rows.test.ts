@@ -7,12 +7,12 @@ import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create
 import { createBackupBytes, restoreBytes } from '@/test/stored-data';
 import { createBackupWriter } from '@/workflows/backup/backup-writer';
 import { exportBackup } from '@/workflows/backup/export-backup';
-import { writeTemporaryFile } from '@/workflows/backup/file-streams';
-import { createBranch, deleteBranch, moveLeaf } from '@/workflows/branches/branch-commands';
+import { createBranch, deleteBranch, moveLeaf } from '@/workflows/branch-commands';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
 import { reconcileOutputs } from '@/workflows/reconcile-outputs';
 import { searchLeaves } from '@/workflows/search-leaves';
+import { writeTemporaryFile } from '@/workflows/temporary-files';
 
 let context: TestContext;
 let validLeaf: Leaf;

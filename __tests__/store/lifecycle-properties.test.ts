@@ -10,7 +10,7 @@ import { planReminders } from '@/domain/reminders/reminder-plan';
 import { createDateValue } from '@/domain/time/date-value';
 import { commandSequenceArbitrary, type LifecycleCommand } from '@/test/lifecycle-commands';
 import { runCommands, type RunState } from '@/test/lifecycle-runner';
-import { getArchivePage } from '@/workflows/archive/archive-queries';
+import { getArchivePage } from '@/workflows/leaves/archive-queries';
 import { getTimeContext } from '@/workflows/workflow-context';
 
 function assertProperty(predicate: (commands: LifecycleCommand[]) => Promise<void>): Promise<void> {

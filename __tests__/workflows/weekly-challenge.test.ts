@@ -4,10 +4,10 @@ import { CHALLENGES } from '@/domain/weekly-challenge';
 import { addEvent, addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { buildDate, type DraftOptions } from '@/test/leaf-builders';
-import { resolveProduct } from '@/workflows/collections/resolve-product';
 import { performPrimaryAction } from '@/workflows/leaf-actions/perform-primary-action';
 import { deleteLeaves } from '@/workflows/leaves/delete-leaf';
 import { archiveLeaf, markRecipeMade, restoreLeaf } from '@/workflows/leaves/leaf-commands';
+import { resolveProduct } from '@/workflows/product-resolution';
 import { getWeeklyChallenge, startWeeklyChallenge } from '@/workflows/weekly-challenge';
 
 const RECIPE: DraftOptions = { kind: 'recipe', fields: { steps: ['Boil.'] } };

@@ -15,7 +15,7 @@ import { formatLeafCount } from '@/domain/presentation/text-format';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { BranchOverview } from '@/hooks/use-branch-overview';
 import { useWorkflow } from '@/hooks/use-workflow';
-import { createBranch } from '@/workflows/branches/branch-commands';
+import { createBranch } from '@/workflows/branch-commands';
 
 function BranchRow({ group }: { group: BranchGroup }): ReactNode {
   const navigation = useAppNavigation();

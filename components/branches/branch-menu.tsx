@@ -12,7 +12,7 @@ import { showToast } from '@/components/ui/toast';
 import type { BranchGroup } from '@/domain/branches/branch-groups';
 import { formatCount } from '@/domain/presentation/text-format';
 import { useWorkflow } from '@/hooks/use-workflow';
-import { deleteBranch, renameBranch } from '@/workflows/branches/branch-commands';
+import { deleteBranch, renameBranch } from '@/workflows/branch-commands';
 
 interface BranchMenuProps {
   group: BranchGroup;

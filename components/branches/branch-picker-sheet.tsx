@@ -12,7 +12,7 @@ import { listMoveTargets } from '@/domain/branches/branch-groups';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { useListBranchesQuery } from '@/store/api/leaf-api';
-import { createBranch } from '@/workflows/branches/branch-commands';
+import { createBranch } from '@/workflows/branch-commands';
 
 interface BranchPickerSheetProps {
   leaves: readonly LeafSummary[];

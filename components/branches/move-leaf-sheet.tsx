@@ -4,7 +4,7 @@ import { BranchPickerSheet } from '@/components/branches/branch-picker-sheet';
 import { showToast } from '@/components/ui/toast';
 import { useLeafView } from '@/hooks/use-leaf-view';
 import { useWorkflow } from '@/hooks/use-workflow';
-import { moveLeaf } from '@/workflows/branches/branch-commands';
+import { moveLeaf } from '@/workflows/branch-commands';
 
 interface MoveLeafSheetProps {
   leafId: string;

@@ -13,7 +13,7 @@ import { KIND_COLORS } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { restoreLeaf } from '@/workflows/leaves/leaf-commands';
-import { resolveProduct, type ProductResolution } from '@/workflows/collections/resolve-product';
+import { resolveProduct, type ProductResolution } from '@/workflows/product-resolution';
 
 export function ProductList({ leaves, empty }: CollectionProps): ReactNode {
   const [selectedLeaf, setSelectedLeaf] = useState<LeafSummary | null>(null);

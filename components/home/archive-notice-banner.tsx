@@ -11,7 +11,7 @@ import { formatLeafCount } from '@/domain/presentation/text-format';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSetting } from '@/hooks/use-setting';
 import { createThemedStyles } from '@/hooks/use-theme';
-import type { ArchiveNotice } from '@/workflows/archive/archive-queries';
+import type { ArchiveNotice } from '@/workflows/leaves/archive-queries';
 
 interface ArchiveNoticeBannerProps {
   notice: ArchiveNotice;

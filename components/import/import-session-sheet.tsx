@@ -13,7 +13,8 @@ import type { Screenshot } from '@/domain/images/screenshot';
 import { useWorkflow } from '@/hooks/use-workflow';
 import type { QueuedImport } from '@/store/import-queue-slice';
 import { discardImport } from '@/workflows/import/prepare-import';
-import { saveImport, type ReviewedDraft, type SavedLeaf } from '@/workflows/import/save-import';
+import { saveImport, type SavedLeaf } from '@/workflows/import/save-import';
+import type { ReviewedDraft } from '@/workflows/updates/plan-import';
 
 /** Every stage renders in the same sheet, which resizes instead of closing and opening again. */
 export function ImportSessionSheet({ request }: { request: QueuedImport }): ReactNode {

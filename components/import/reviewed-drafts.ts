@@ -4,7 +4,7 @@ import {
   type EditorEntry,
 } from '@/components/editor/editor-entry';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
-import type { ReviewedDraft } from '@/workflows/import/save-import';
+import type { ReviewedDraft } from '@/workflows/updates/plan-import';
 
 export function getReviewedDraft(entry: EditorEntry): ReviewedDraft {
   return { ...entry.original, ...getEditedContent(entry), targetLeafId: entry.targetLeafId };

@@ -10,13 +10,14 @@ import { Sheet } from '@/components/ui/sheet';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useLeafView } from '@/hooks/use-leaf-view';
 import { useWorkflow } from '@/hooks/use-workflow';
-import type { ReviewedDraft, SavedLeaf } from '@/workflows/import/save-import';
+import type { SavedLeaf } from '@/workflows/import/save-import';
 import {
   findUnsavedDrafts,
   saveAdditionalLeaves,
   type StoredScreenshotQuery,
   type UnsavedDrafts,
 } from '@/workflows/import/unsaved-drafts';
+import type { ReviewedDraft } from '@/workflows/updates/plan-import';
 
 interface UnsavedDraftsSheetProps extends StoredScreenshotQuery {
   onClose: () => void;

@@ -6,7 +6,8 @@ import { listReviewedDrafts } from '@/components/import/reviewed-drafts';
 import { useReviewPrivacy, type ReviewPrivacy } from '@/components/import/use-review-privacy';
 import { showToast } from '@/components/ui/toast';
 import { useWorkflow } from '@/hooks/use-workflow';
-import type { ReviewedDraft, SavedLeaf } from '@/workflows/import/save-import';
+import type { SavedLeaf } from '@/workflows/import/save-import';
+import type { ReviewedDraft } from '@/workflows/updates/plan-import';
 import { undoUpdate } from '@/workflows/updates/undo-update';
 
 interface ReviewActions {

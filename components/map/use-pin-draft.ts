@@ -8,7 +8,7 @@ import { isSameValue } from '@/domain/leaves/leaf-edit';
 import type { Coordinates } from '@/domain/leaves/leaf-fields';
 import { parseCoordinates } from '@/extraction/parsers/coordinates-parser';
 import { useWorkflow } from '@/hooks/use-workflow';
-import { setLeafCoordinates } from '@/workflows/map/set-coordinates';
+import { setLeafCoordinates } from '@/workflows/leaves/leaf-commands';
 
 const LINK_ERROR =
   'There’s no position in that. Open a short link first, then copy its full address.';

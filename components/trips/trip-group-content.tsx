@@ -17,8 +17,7 @@ import { SectionHeading } from '@/components/ui/section-heading';
 import { TRIP_GROUP_KINDS } from '@/domain/trips/trip-group';
 import { getTripExtent, isWithinTrip } from '@/domain/trips/trip-group-fit';
 import { useWorkflow } from '@/hooks/use-workflow';
-import { useListActiveLeavesQuery } from '@/store/api/leaf-api';
-import { useGetTripGroupQuery } from '@/store/api/trip-group-api';
+import { useGetTripGroupQuery, useListActiveLeavesQuery } from '@/store/api/leaf-api';
 import { setLeafTripGroup, type TripGroupView } from '@/workflows/trips/trip-groups';
 
 const MAX_OFFER_COUNT = 6;

@@ -18,7 +18,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { useRequirePro } from '@/hooks/use-require-pro';
 import { useSetting } from '@/hooks/use-setting';
 import { useWorkflow } from '@/hooks/use-workflow';
-import { useGetTripGroupQuery, useListActiveTripGroupsQuery } from '@/store/api/trip-group-api';
+import { useGetTripGroupQuery, useListActiveTripGroupsQuery } from '@/store/api/leaf-api';
 import { setLeafTripGroup } from '@/workflows/trips/trip-groups';
 
 /** Links a trip, event or place to its group, and moves it into or out of one. */

@@ -10,7 +10,7 @@ import { joinTextParts } from '@/domain/presentation/text-format';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useWorkflow } from '@/hooks/use-workflow';
-import { useListSimilarLeafViewsQuery } from '@/store/api/update-api';
+import { useListSimilarLeafViewsQuery } from '@/store/api/leaf-api';
 import { keepBothLeaves, mergeSimilarLeaves } from '@/workflows/updates/similar-leaves';
 
 /** Asks whether the leaf is the same plan as each leaf that an import without review found similar. */

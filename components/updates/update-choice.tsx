@@ -13,7 +13,7 @@ import { isCancelledDraft } from '@/domain/leaves/leaf-creation';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getLeafSubtitle } from '@/domain/presentation/leaf-subtitle';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import type { ReviewedDraft } from '@/workflows/import/save-import';
+import type { ReviewedDraft } from '@/workflows/updates/plan-import';
 
 const MAX_LISTED_CHANGES = 4;
 

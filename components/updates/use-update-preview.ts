@@ -1,6 +1,6 @@
 import type { Screenshot } from '@/domain/images/screenshot';
-import { usePreviewUpdateQuery } from '@/store/api/update-api';
-import type { ReviewedDraft } from '@/workflows/import/save-import';
+import { usePreviewUpdateQuery } from '@/store/api/leaf-api';
+import type { ReviewedDraft } from '@/workflows/updates/plan-import';
 import type { UpdatePreview } from '@/workflows/updates/preview-update';
 
 const NO_UPDATE: UpdatePreview = { update: null, matches: [], affectedLeaves: [] };

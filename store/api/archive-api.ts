@@ -9,7 +9,7 @@ import {
   listArchivedReferences,
   listFreeArchivedSummaries,
   type ArchiveNotice,
-} from '@/workflows/archive/archive-queries';
+} from '@/workflows/leaves/archive-queries';
 import { searchLeaves, type SearchCursor, type SearchPage } from '@/workflows/search-leaves';
 
 export const archiveApi = databaseApi.injectEndpoints({

@@ -7,7 +7,18 @@ import { createQueryFn } from '@/store/api/create-query-fn';
 import { databaseApi } from '@/store/api/database-api';
 import { isDeviceBackupPromptDue } from '@/workflows/backup/device-backup';
 import { getLeafView, listActiveSummaries, type LeafView } from '@/workflows/leaves/leaf-queries';
-import { getSavedTotals } from '@/workflows/collections/saved-totals';
+import { getSavedTotals } from '@/workflows/product-resolution';
+import {
+  getTripGroupView,
+  listActiveTripGroups,
+  type TripGroupView,
+} from '@/workflows/trips/trip-groups';
+import {
+  previewUpdate,
+  type UpdatePreview,
+  type UpdateQuery,
+} from '@/workflows/updates/preview-update';
+import { listSimilarLeafViews, type SimilarLeafView } from '@/workflows/updates/similar-leaves';
 import { getWeeklyChallenge, startWeeklyChallenge } from '@/workflows/weekly-challenge';
 
 interface LeafViewKey {
@@ -54,6 +65,23 @@ export const leafApi = databaseApi.injectEndpoints({
       queryFn: createQueryFn<WeeklyChallenge, WeekKey>(startWeeklyChallenge),
       providesTags: ['Database'],
     }),
+    getTripGroup: build.query<TripGroupView, string>({
+      queryFn: createQueryFn(getTripGroupView),
+      providesTags: ['Database'],
+    }),
+    listActiveTripGroups: build.query<TripGroupView[], void>({
+      queryFn: createQueryFn(listActiveTripGroups),
+      providesTags: ['Database'],
+    }),
+    previewUpdate: build.query<UpdatePreview, UpdateQuery>({
+      queryFn: createQueryFn(previewUpdate),
+      serializeQueryArgs: ({ queryArgs }) => [queryArgs.screenshot.id, queryArgs.draft],
+      providesTags: ['Database'],
+    }),
+    listSimilarLeafViews: build.query<SimilarLeafView[], string>({
+      queryFn: createQueryFn(listSimilarLeafViews),
+      providesTags: ['Database'],
+    }),
   }),
 });
 
@@ -65,4 +93,8 @@ export const {
   useIsDeviceBackupPromptDueQuery,
   useGetWeeklyChallengeQuery,
   useStartWeeklyChallengeQuery,
+  useGetTripGroupQuery,
+  useListActiveTripGroupsQuery,
+  usePreviewUpdateQuery,
+  useListSimilarLeafViewsQuery,
 } = leafApi;

@@ -27,12 +27,11 @@ import {
   copyByteRange,
   readByteRange,
   WORK_FILE_PREFIX,
-  writeReservedFile,
   type ByteRange,
   type ProgressListener,
 } from '@/workflows/backup/file-streams';
 import { requireFreeSpace } from '@/workflows/free-space';
-import { reserveTemporaryFiles } from '@/workflows/temporary-files';
+import { reserveTemporaryFiles, writeReservedFile } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 /** A record takes this many times its JSON size in the database, with its indexes. */

@@ -6,10 +6,9 @@ import { createEncryptor, getEncryptedSize } from '@/workflows/backup/backup-enc
 import {
   copyByteRange,
   WORK_FILE_PREFIX,
-  writeTemporaryFile,
   type ChunkTransform,
 } from '@/workflows/backup/file-streams';
-import { deleteTemporaryFiles } from '@/workflows/temporary-files';
+import { deleteTemporaryFiles, writeTemporaryFile } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 /** An entry's name decides whether it is encrypted. */

@@ -19,11 +19,11 @@ import { createBackupWriter, type BackupWriter } from '@/workflows/backup/backup
 import {
   deleteWorkFiles,
   WORK_FILE_PREFIX,
-  writeTemporaryFile,
   type ProgressListener,
 } from '@/workflows/backup/file-streams';
 import { requireFreeSpace } from '@/workflows/free-space';
 import { getAccessContext, requireAuthentication } from '@/workflows/leaves/leaf-authorization';
+import { writeTemporaryFile } from '@/workflows/temporary-files';
 import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
 /** An upper bound for the header, padding, encryption tags and checksum of one entry. */

@@ -2,7 +2,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 
 import { listTemporaryFilesWithPrefix } from '@/database/temporary-file-repository';
 import type { FileWriter } from '@/services/file-store';
-import { deleteTemporaryFiles, reserveTemporaryFiles } from '@/workflows/temporary-files';
+import { deleteTemporaryFiles } from '@/workflows/temporary-files';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 /** Part of the backup format, because each chunk of an entry is encrypted separately. */
@@ -33,29 +33,6 @@ const IDENTITY_TRANSFORM: ChunkTransform = {
 export async function deleteWorkFiles(context: WorkflowContext): Promise<void> {
   const paths = await listTemporaryFilesWithPrefix(context.database, WORK_FILE_PREFIX);
   await deleteTemporaryFiles(context, paths);
-}
-
-/** `path` must be reserved as a temporary file. */
-export async function writeReservedFile<Result>(
-  context: WorkflowContext,
-  path: string,
-  writeContent: (writer: FileWriter) => Promise<Result>,
-): Promise<Result> {
-  const writer = await context.services.fileStore.openWriter(path);
-  try {
-    return await writeContent(writer);
-  } finally {
-    await writer.closeFile();
-  }
-}
-
-export async function writeTemporaryFile<Result>(
-  context: WorkflowContext,
-  path: string,
-  writeContent: (writer: FileWriter) => Promise<Result>,
-): Promise<Result> {
-  await reserveTemporaryFiles(context, [path]);
-  return writeReservedFile(context, path, writeContent);
 }
 
 /** Returns exactly `byteCount` bytes. One read of a document provider's file can give fewer. */

@@ -1,4 +1,4 @@
-import { deleteLeafRow, selectLeaves } from '@/database/leaf-repository';
+import { deleteLeafRow, listLeavesAwaitingRecognition } from '@/database/leaf-repository';
 import { listLeafScreenshots, updateScreenshot } from '@/database/screenshot-repository';
 import type { Screenshot } from '@/domain/images/screenshot';
 import type { Leaf } from '@/domain/leaves/leaf';
@@ -90,10 +90,8 @@ export async function retryRecognition(
   });
 }
 
-/** Retries each recognition that has failed exactly once. */
 export const retryFailedRecognitions = coalesceTask('retryFailedRecognitions', async (context) => {
-  const clauses = `WHERE data ->> 'recognitionFailureCount' = 1`;
-  for (const { id } of await selectLeaves(context.database, clauses, [])) {
+  for (const { id } of await listLeavesAwaitingRecognition(context.database)) {
     await context.services.logger.logRejection('retryRecognition', retryRecognition(context, id));
   }
 });

@@ -19,8 +19,6 @@ import { planImport, type IncomingLeaf, type ReviewedDraft } from '@/workflows/u
 import { absorbLeaf, linkSimilarLeaves } from '@/workflows/updates/similar-leaves';
 import { commitChanges, getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
-export type { ReviewedDraft };
-
 /** What saving a draft did to one leaf. It holds no value of a sensitive leaf. */
 export interface SavedLeaf {
   leafId: string;

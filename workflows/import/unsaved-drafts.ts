@@ -14,9 +14,10 @@ import { isAuthenticationRequired } from '@/domain/leaves/leaf-access';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import type { SqlConnection } from '@/services/sql-connection';
 import { readDrafts } from '@/workflows/import/read-drafts';
-import { writeImport, type ReviewedDraft, type SavedLeaf } from '@/workflows/import/save-import';
+import { writeImport, type SavedLeaf } from '@/workflows/import/save-import';
 import { authorizeLeafOnAnyTier, getAccessContext } from '@/workflows/leaves/leaf-authorization';
 import { requireLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';
+import type { ReviewedDraft } from '@/workflows/updates/plan-import';
 import { commitChanges, type WorkflowContext } from '@/workflows/workflow-context';
 
 export interface StoredScreenshotQuery {

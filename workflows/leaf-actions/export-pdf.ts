@@ -1,9 +1,9 @@
 import { listLeafScreenshots } from '@/database/screenshot-repository';
 import type { Screenshot } from '@/domain/images/screenshot';
+import { getRedactedTitle } from '@/domain/leaves/leaf-summary';
 import { renderLeafHtml } from '@/domain/presentation/leaf-html';
 import { splitWords } from '@/domain/words';
 import { authorizeLeaf, requirePro } from '@/workflows/leaves/leaf-authorization';
-import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
 import { deleteTemporaryFiles, reserveTemporaryFiles } from '@/workflows/temporary-files';
 import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
@@ -45,7 +45,7 @@ export async function exportPdf(context: WorkflowContext, leafId: string): Promi
     images.push(await encodeImage(context, screenshot));
   }
   // The share sheet shows the file name above the privacy cover, so it takes the redacted title.
-  const [{ title }] = summarizeLeaves(context, [leaf]);
+  const title = getRedactedTitle(leaf);
   const fileName = splitWords(title.slice(0, MAX_FILE_NAME_LENGTH)).join('-') || 'leaf';
   // `splitWords` decomposes Hangul, which would exceed the file name limit of 255 bytes.
   const path = `temporary/${fileName.normalize('NFC')}.pdf`;

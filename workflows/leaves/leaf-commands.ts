@@ -1,8 +1,13 @@
 import type { Leaf } from '@/domain/leaves/leaf';
 import { applyEdit, type LeafEdit } from '@/domain/leaves/leaf-edit';
+import type { Coordinates } from '@/domain/leaves/leaf-fields';
 import { clearArchiveOverrides, getLeafState, markLeafOpened } from '@/domain/leaves/lifecycle';
-import { authorizeLeaf, authorizeLeafOnAnyTier } from '@/workflows/leaves/leaf-authorization';
-import { updateLeaf, type LeafUpdater } from '@/workflows/leaves/write-leaf';
+import {
+  authorizeLeaf,
+  authorizeLeafOnAnyTier,
+  requirePro,
+} from '@/workflows/leaves/leaf-authorization';
+import { requireLeaf, updateLeaf, type LeafUpdater } from '@/workflows/leaves/write-leaf';
 import type { WorkflowContext } from '@/workflows/workflow-context';
 
 /** Prompts where needed and renews `lastOpenedAt`. Viewing an archived leaf does not restore it. */
@@ -59,4 +64,16 @@ export function markRecipeMade(context: WorkflowContext, leafId: string): Promis
       ? { ...leaf, fields: { ...leaf.fields, madeCount: leaf.fields.madeCount + 1 } }
       : leaf;
   return updateLeaf(context, leafId, incrementMadeCount, 'recipeMade');
+}
+
+/** Sets the position of a place or an event. Null `coordinates` removes it. */
+export async function setLeafCoordinates(
+  context: WorkflowContext,
+  leafId: string,
+  coordinates: Coordinates | null,
+): Promise<void> {
+  requirePro(context);
+  const original = await requireLeaf(context.database, leafId);
+  const edited = { ...original, fields: { ...original.fields, coordinates } } as Leaf;
+  await editLeaf(context, leafId, { original, edited });
 }

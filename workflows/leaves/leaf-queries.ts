@@ -19,6 +19,10 @@ export interface GrantedLeafView {
 export type LeafView =
   GrantedLeafView | { access: Exclude<LeafAccess, 'granted'>; summary: LeafSummary };
 
+export function summarizeLeaf(context: WorkflowContext, leaf: Leaf): LeafSummary {
+  return redactLeaf(leaf, getTierContext(context));
+}
+
 export function summarizeLeaves(context: WorkflowContext, leaves: Leaf[]): LeafSummary[] {
   const tier = getTierContext(context);
   return leaves.map((leaf) => redactLeaf(leaf, tier));

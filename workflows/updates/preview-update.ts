@@ -7,7 +7,7 @@ import {
   describeSavedLeaf,
   type SavedLeaf,
 } from '@/workflows/import/save-import';
-import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
+import { summarizeLeaf, summarizeLeaves } from '@/workflows/leaves/leaf-queries';
 import { planImport, type ReviewedDraft } from '@/workflows/updates/plan-import';
 import { getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
@@ -55,7 +55,7 @@ export async function previewUpdate(
   if (target !== null && choices.every(({ id }) => id !== target.id)) choices.push(target);
   const changes = await Promise.all(
     affectedLeaves.map(async (other) => ({
-      leaf: summarizeLeaves(context, [other])[0],
+      leaf: summarizeLeaf(context, other),
       changeTexts: describeSavedLeaf(other, await findLeaf(database, other.id), time).changeTexts,
     })),
   );

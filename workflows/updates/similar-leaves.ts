@@ -8,7 +8,7 @@ import { planUpdate } from '@/domain/updates/plan-update';
 import { listUpdateCandidates } from '@/database/update-repository';
 import type { SqlConnection } from '@/services/sql-connection';
 import { authorizeLeafOnAnyTier } from '@/workflows/leaves/leaf-authorization';
-import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
+import { summarizeLeaf } from '@/workflows/leaves/leaf-queries';
 import { linkScreenshot, requireLeaf, writeLeaf } from '@/workflows/leaves/write-leaf';
 import { commitChanges, getTimeContext, type WorkflowContext } from '@/workflows/workflow-context';
 
@@ -80,7 +80,7 @@ export async function listSimilarLeafViews(
   const leaf = await findLeaf(context.database, leafId);
   if (leaf === null) return [];
   return (await listSimilarLeaves(context.database, leaf)).map((other) => {
-    const [otherLeaf] = summarizeLeaves(context, [other]);
+    const otherLeaf = summarizeLeaf(context, other);
     const [older, newer] = sortByCapture(leaf, other);
     const isRedacted = leaf.isSensitive || otherLeaf.details === null;
     const changeTexts = isRedacted
@@ -97,16 +97,10 @@ export function keepBothLeaves(
   otherLeafId: string,
 ): Promise<void> {
   return commitChanges(context, async (transaction, now) => {
-    await writeLeaf(
-      transaction,
-      removeSimilarLeafId(await requireLeaf(transaction, leafId), otherLeafId),
-      now,
-    );
-    await writeLeaf(
-      transaction,
-      removeSimilarLeafId(await requireLeaf(transaction, otherLeafId), leafId),
-      now,
-    );
+    const leaf = await requireLeaf(transaction, leafId);
+    const otherLeaf = await requireLeaf(transaction, otherLeafId);
+    await writeLeaf(transaction, removeSimilarLeafId(leaf, otherLeafId), now);
+    await writeLeaf(transaction, removeSimilarLeafId(otherLeaf, leafId), now);
   });
 }
 

@@ -15,7 +15,7 @@ import { readManifest } from '@/workflows/backup/backup-reader';
 import { exportBackup } from '@/workflows/backup/export-backup';
 import { CHUNK_BYTES } from '@/workflows/backup/file-streams';
 import { restoreBackup } from '@/workflows/backup/restore-backup';
-import { createBranch, moveLeaf } from '@/workflows/branches/branch-commands';
+import { createBranch, moveLeaf } from '@/workflows/branch-commands';
 import { renameTripGroup } from '@/workflows/trips/trip-groups';
 
 let source: TestContext;

@@ -19,7 +19,7 @@ import {
   readStoredData,
   restoreBytes,
 } from '@/test/stored-data';
-import { createBranch, moveLeaf } from '@/workflows/branches/branch-commands';
+import { createBranch, moveLeaf } from '@/workflows/branch-commands';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
 import { deleteLeaves } from '@/workflows/leaves/delete-leaf';
 import { editLeaf } from '@/workflows/leaves/leaf-commands';

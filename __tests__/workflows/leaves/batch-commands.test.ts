@@ -2,7 +2,7 @@ import { addLeaf } from '@/test/add-leaf';
 import { addScreenshot } from '@/test/add-screenshot';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { ITINERARY_LINES, listStoredLeaves } from '@/test/import-fixtures';
-import { createBranch } from '@/workflows/branches/branch-commands';
+import { createBranch } from '@/workflows/branch-commands';
 import { importScreenshot } from '@/workflows/import/import-screenshot';
 import { changeLeaves, revertLeaves } from '@/workflows/leaves/batch-commands';
 import { countMissingOriginals, deleteLeafOriginals } from '@/workflows/leaves/leaf-originals';

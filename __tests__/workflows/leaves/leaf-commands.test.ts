@@ -16,7 +16,7 @@ import {
 } from '@/workflows/leaves/leaf-commands';
 import { getLeafView, listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
-import { resolveProduct } from '@/workflows/collections/resolve-product';
+import { resolveProduct } from '@/workflows/product-resolution';
 import { searchLeaves } from '@/workflows/search-leaves';
 
 let context: TestContext;

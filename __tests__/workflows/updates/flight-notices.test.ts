@@ -4,7 +4,7 @@ import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { buildDate, TEST_TIME } from '@/test/leaf-builders';
 import { buildChat, importScreen, listAllLeaves } from '@/test/update-builders';
-import { getArchiveNotice } from '@/workflows/archive/archive-queries';
+import { getArchiveNotice } from '@/workflows/leaves/archive-queries';
 import { restoreLeaf } from '@/workflows/leaves/leaf-commands';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
 import { SYSTEM_RECONCILERS } from '@/workflows/system/system-reconcilers';

@@ -10,7 +10,7 @@ import type { LeafOfKind } from '@/domain/leaves/leaf';
 import { getLeafState } from '@/domain/leaves/lifecycle';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 import { restoreLeaf } from '@/workflows/leaves/leaf-commands';
-import { resolveProduct } from '@/workflows/collections/resolve-product';
+import { resolveProduct } from '@/workflows/product-resolution';
 
 export function ProductDetails({ leaf }: { leaf: LeafOfKind<'product'> }): ReactNode {
   const isActive = useTimeSelector(({ now }) => getLeafState(leaf, now) !== 'archived');

@@ -1,3 +1,5 @@
+import { sumDeclinedPrices } from '@/database/product-repository';
+import type { Money } from '@/domain/money';
 import { authorizeLeaf } from '@/workflows/leaves/leaf-authorization';
 import { updateLeaf, type LeafUpdater } from '@/workflows/leaves/write-leaf';
 import type { WorkflowContext } from '@/workflows/workflow-context';
@@ -17,4 +19,8 @@ export async function resolveProduct(
     return { ...leaf, fields, manuallyArchivedAt: Math.min(leaf.manuallyArchivedAt ?? now, now) };
   };
   await updateLeaf(context, leafId, applyResolution, 'archive');
+}
+
+export function getSavedTotals({ database, services }: WorkflowContext): Promise<Money[]> {
+  return sumDeclinedPrices(database, services.clock.getTime());
 }

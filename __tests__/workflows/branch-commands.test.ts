@@ -3,12 +3,7 @@ import type { Leaf } from '@/domain/leaves/leaf';
 import { DAY_MS } from '@/domain/time/duration';
 import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
-import {
-  createBranch,
-  deleteBranch,
-  moveLeaf,
-  renameBranch,
-} from '@/workflows/branches/branch-commands';
+import { createBranch, deleteBranch, moveLeaf, renameBranch } from '@/workflows/branch-commands';
 import { archiveLeaf } from '@/workflows/leaves/leaf-commands';
 import { requireLeaf } from '@/workflows/leaves/write-leaf';
 

@@ -10,7 +10,7 @@ import {
 } from '@/database/archive-repository';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { requirePro } from '@/workflows/leaves/leaf-authorization';
-import { summarizeLeaves } from '@/workflows/leaves/leaf-queries';
+import { summarizeLeaf, summarizeLeaves } from '@/workflows/leaves/leaf-queries';
 import { getTierContext, type WorkflowContext } from '@/workflows/workflow-context';
 
 export interface ArchiveNotice {
@@ -52,5 +52,5 @@ export async function getArchiveNotice(
 ): Promise<ArchiveNotice | null> {
   const now = context.services.clock.getTime();
   const result = await findAutoArchivedLeaves(context.database, lastVisitAt, now);
-  return result && { ...result, latestLeaf: summarizeLeaves(context, [result.latestLeaf])[0] };
+  return result && { ...result, latestLeaf: summarizeLeaf(context, result.latestLeaf) };
 }

@@ -7,7 +7,7 @@ import {
   getArchiveNotice,
   getArchivePage,
   listFreeArchivedSummaries,
-} from '@/workflows/archive/archive-queries';
+} from '@/workflows/leaves/archive-queries';
 import { archiveLeaf, restoreLeaf } from '@/workflows/leaves/leaf-commands';
 
 let context: TestContext;

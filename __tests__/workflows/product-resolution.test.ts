@@ -3,8 +3,7 @@ import { addLeaf } from '@/test/add-leaf';
 import { createTestContext, PRO_SETTINGS, type TestContext } from '@/test/create-test-context';
 import { archiveLeaf, restoreLeaf } from '@/workflows/leaves/leaf-commands';
 import { listActiveSummaries } from '@/workflows/leaves/leaf-queries';
-import { resolveProduct } from '@/workflows/collections/resolve-product';
-import { getSavedTotals } from '@/workflows/collections/saved-totals';
+import { getSavedTotals, resolveProduct } from '@/workflows/product-resolution';
 
 let context: TestContext;
 
