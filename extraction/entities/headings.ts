@@ -23,6 +23,7 @@ const MAX_STACK_GAP_IN_LINE_HEIGHTS = 1.35;
 const MIN_SIZE = { body: 0.85, display: 1.2, poster: 1.7 };
 const MIN_HEADING_LENGTH = 4;
 
+const LABEL = /^(?:\S+ ){0,2}\S+:$/;
 const HANDLE_LIKE_WORD = /^[\w.]{10,}$/;
 const OPEN_ENDING = /(?:[:&+-]|\b(?:the|an?|of|for|and|with|in|on|to|from))$/i;
 
@@ -186,7 +187,7 @@ export function listBlocks(
       isInterface:
         first.lines[0].interfaceRole !== undefined ||
         (size < MIN_SIZE.display && HANDLE_LIKE_WORD.test(text)),
-      isLabel: text.endsWith(':'),
+      isLabel: LABEL.test(text),
       isSentence: /[.?]$|[a-z]{3}[.!?] /i.test(text),
     };
     return { paragraphs, features };

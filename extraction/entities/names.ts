@@ -1,6 +1,7 @@
 import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
 import { collectEntities, type Entity } from '@/extraction/entities/entity';
-import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
+import { locateOffset } from '@/extraction/layout/paragraphs';
+import type { Paragraph, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { NON_NAME_WORDS } from '@/extraction/lexicon/conversation-words';
 import { ANNOUNCEMENT_VERB, NAME_CUES } from '@/extraction/lexicon/event-words';
 import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
@@ -11,6 +12,7 @@ import { MASK, maskSpans } from '@/extraction/parsers/dates/token-mask';
 const NAME_LENGTH = { min: 3, max: 80 };
 /** The limit keeps a long page cheap. */
 const MAX_NAME_COUNT = 250;
+const MAX_SPLIT_LINE_COUNT = 3;
 
 const DATE_WORD = /^[a-z]{3,9}$/i;
 const SENTENCE_END =
@@ -29,7 +31,7 @@ export interface NameEntity extends Entity {
   tokens: Token[];
   /** What the words directly before it introduce. */
   cues: NameCue[];
-  /** Colons and dashes split a clause into phrases. Commas and function words split a phrase into runs. */
+  /** Colons and dashes split a clause into phrases. Commas, function words and line ends split a phrase into runs. */
   level: 'clause' | 'phrase' | 'run';
 }
 
@@ -64,6 +66,13 @@ function splitRuns(text: string, phrase: Token[]): Token[][] {
   );
 }
 
+/** A few lines of the same width can be taken for one wrapped paragraph. */
+function splitLines(paragraph: Paragraph, phrase: Token[]): Token[][] {
+  if (paragraph.lines.length === 1 || paragraph.lines.length > MAX_SPLIT_LINE_COUNT) return [];
+  const getLine = ({ index }: Token): TextLine => locateOffset(paragraph, index).line;
+  return splitTokens(phrase, (token, previous) => getLine(token) !== getLine(previous));
+}
+
 /** Removes a dangling word such as "at", and the single character that an icon is recognised as. */
 function trimTokens(tokens: Token[]): Token[] {
   const [first, last] = [tokens.at(0), tokens.at(-1)];
@@ -85,9 +94,10 @@ function canBeName(tokens: Token[]): boolean {
 
 /** Returns each clause of a paragraph outside `entities`, and the smaller units within it. */
 function splitParagraph(
-  { text, tokens }: Paragraph,
+  paragraph: Paragraph,
   entities: TextSpan[],
 ): Pick<NameEntity, 'tokens' | 'level'>[] {
+  const { text, tokens } = paragraph;
   // A date of one word can be part of a name, as in "Trivia Tuesday".
   const isWord = ({ index, endIndex }: TextSpan): boolean =>
     DATE_WORD.test(text.slice(index, endIndex));
@@ -98,7 +108,9 @@ function splitParagraph(
   return splitAtSeparators(clauseText, tokens, CLAUSE_SEPARATOR).flatMap((clause) => {
     const phrases = splitAtSeparators(maskSpans(text, entities), clause, PHRASE_SEPARATOR);
     const runs = phrases.flatMap((phrase) =>
-      splitRuns(text, phrase).filter(({ length }) => length < phrase.length),
+      [...splitRuns(text, phrase), ...splitLines(paragraph, phrase)].filter(
+        ({ length }) => length < phrase.length,
+      ),
     );
     return [
       ...(phrases[0]?.length < clause.length ? [{ tokens: clause, level: 'clause' as const }] : []),

@@ -59,7 +59,10 @@ export function computeWordingFeatures(text: string, tokens: readonly Token[]): 
     hasSeveralWords: tokens.filter(({ word }) => word.length > 2).length > 1,
     isFragment: text.length < 6 && tokens.every(({ word }) => word.length <= 3),
     extraWordCount: Math.min(MAX_NAME_WORD_COUNT, Math.max(0, tokens.length - MAX_NAME_WORD_COUNT)),
-    functionWordCount: tokens.filter(({ word }) => word !== 'a' && FUNCTION_WORDS.has(word)).length,
+    functionWordCount: text
+      .toLowerCase()
+      .split(' ')
+      .filter((word) => word !== 'a' && FUNCTION_WORDS.has(word)).length,
     isControl: isControlText(tokens),
     isLink: LINK_OR_EMAIL.test(text),
     isOverlong: text.length > MAX_TITLE_LENGTH,

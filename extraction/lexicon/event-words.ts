@@ -51,7 +51,7 @@ export const VENUE_TYPES = `hall, theatre(s), theater(s), cinema(s), cineplex, p
   grandstand, planetarium, ballpark, rink, velodrome, casino, bandstand, cafeteria,
   classroom, annex, tabernacle, sanctuary, basilica, masjid, mandir, gurdwara, bhawan, mandapam, lawns,
   mansion, villa, bakery, roastery, coffeehouse, cantina, osteria, boathouse, greenhouse, waterfront,
-  promenade, trailhead, makerspace, coworking, headquarters, student(s) union, galerie, food bank, armory, nature reserve, falls,
+  promenade, trailhead, makerspace, coworking, headquarters, student(s) union, galerie, food bank, armory, nature reserve, falls, taqueria, barbers, barbershop, eatery, brewpub, alehouse, izakaya,
   musee, estadio, stade, stadion, parque, parc, biblioteca, auditorio, zaal, kerk`;
 
 export const ONLINE_VENUES = `zoom, google meet, microsoft/ms teams, webex, facetime, skype, discord,
@@ -103,6 +103,8 @@ export const EVENT_WORDS = createLexicon({
 export const NAME_TYPES = createLexicon({
   type: `${ACTIVITIES}, ${CASUAL_ACTIVITIES}, ${VENUE_TYPES}, night, series, talk, arts/community/event(s) centre/center`,
 });
+/** The function words that can start a name. */
+export const NAME_OPENINGS = createWordSet('a an our how what why where when');
 export const NAME_QUALIFIERS = createWordSet(`
   a an st nd rd th annual weekly monthly first second guest public special distinguished invited department
   departmental national international level hour day free live spring fall autumn edition`);

@@ -17,6 +17,7 @@ import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
 import {
   ANNOUNCEMENT_VERB,
   COMMAND_VERBS,
+  NAME_OPENINGS,
   NAME_QUALIFIERS,
   NAME_TYPES,
 } from '@/extraction/lexicon/event-words';
@@ -43,6 +44,18 @@ function hasVenueType(text: string): boolean {
   return findEventWords({ tokens: tokenizeText(text) }).has('venueType');
 }
 
+/** True for a short first cell beside a number, as in a table of a date, a price and a reference. */
+function isLabelCell({ rows }: ScreenDocument, { tokens, lines: [line] }: Paragraph): boolean {
+  const [firstCell, secondCell] = rows[line.rowIndex].lines;
+  return (
+    firstCell === line &&
+    tokens.length <= 3 &&
+    !/\d/.test(line.text) &&
+    /\d/.test(secondCell?.text ?? '') &&
+    line.relativeHeight < 1.2
+  );
+}
+
 function listPlanParagraphs({ day, time, end }: EventPlan): Paragraph[] {
   return [day, time, end].flatMap((mention) => mention?.paragraph ?? []);
 }
@@ -63,6 +76,7 @@ function computeNameFeatures(document: ScreenDocument, name: NameEntity): Featur
     isBranch: level === 'clause' && words.has('venueType') && BRANCH_NAME.test(text),
     hasDate: level === 'clause' && document.dates.some((date) => isOverlapping(date, name)),
     isRun: level === 'run',
+    isWholeLine: level === 'run' && name.line.text === text,
     isPartOfLine: level !== 'run' && name.paragraph.tokens.length > tokens.length,
     hasVenueType: words.has('venueType'),
     hasActivity: words.has('activity'),
@@ -77,13 +91,16 @@ function computeNameFeatures(document: ScreenDocument, name: NameEntity): Featur
     isCommonNoun: otherWords.join() === 'the' && level === 'run',
     isLabelAlone: removeTerms(LABELS, tokens).length === 0,
     hasVerb: /\b(?:is|are|was|has|have|been|will)\b/i.test(text),
-    isCity: words.size === 0 && isCityName(text),
+    isCity:
+      words.size === 0 &&
+      isCityName(level === 'run' && name.line.text.endsWith(`, ${text}`) ? name.line.text : text),
     isCredit: CREDIT_LINE.test(text),
     hasRoomNumber: ROOM_NUMBER.test(text) && !DATE_PART.test(text),
     hasDatePart: DATE_PART.test(text),
     startsWithThe: tokens[0].word === 'the',
     hasComma: text.includes(','),
-    startsWithFunctionWord: FUNCTION_WORDS.has(tokens[0].word) && !/^an?$/.test(tokens[0].word),
+    startsWithFunctionWord:
+      FUNCTION_WORDS.has(tokens[0].word) && !NAME_OPENINGS.has(tokens[0].word),
     isUncapitalized: document.hasCapitals && tokens.length > 1 && LOWER_CASE_WORD.test(text),
   };
 }
@@ -107,6 +124,7 @@ function computeContextFeatures(document: ScreenDocument, name: NameEntity): Fea
     followsChoice: cues.includes('choice'),
     followsTitleCue: cues.includes('title'),
     followsPresents: /\bpresents?\W*$/i.test(textBefore),
+    isLabelCell: isLabelCell(document, paragraph),
     isParenthesized: textBefore.endsWith('('),
     isQuoted: /["']$/.test(textBefore) && /^[.!?]?["']/.test(textAfter),
     isSubject: textAfter.replace(/^\W+/, '').search(ANNOUNCEMENT_VERB) === 0,
@@ -170,6 +188,7 @@ function computeConversationFeatures(
     answersWhere:
       (name.index === 0 || name.cues.length > 0) &&
       /\bwhere\b/i.test(paragraphs[paragraphIndex - 1]?.text ?? ''),
+    precedesLocation: /^ (?:in|located) /i.test(paragraph.text.slice(endIndex)),
     isProposal: level === 'phrase' && paragraph.text[endIndex] === '?',
   };
 }
@@ -201,7 +220,10 @@ export function listEventNames(document: ScreenDocument, plan: EventPlan): Headi
       ...(plan.source === 'conversation' && computeConversationFeatures(document, name)),
     },
   });
-  const blocks = listBlocks(document, canStack);
+  const blocks = listBlocks(
+    document,
+    (paragraph) => canStack(paragraph) && !isLabelCell(document, paragraph),
+  );
   const stacks = blocks.filter(({ paragraphs }) => paragraphs.length > 1);
   const blocksByParagraph = new Map(
     blocks.slice(stacks.length).map((block) => [block.paragraphs[0], block]),

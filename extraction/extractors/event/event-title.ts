@@ -44,6 +44,7 @@ const TITLE_DECISION = {
     organizationRole: -1.5,
     localityRole: -2,
     isRun: -2,
+    isLabelCell: -1.5,
     isRemark: -2.5,
     hasDate: -1,
     isDisplayWord: 1.5,
@@ -74,7 +75,7 @@ const TITLE_DECISION = {
     isBelowDate: -1,
     isInConversation: -4.5,
     isDescription: 4.5,
-    describesVenue: 1.5,
+    describesVenue: 2.5,
     describesBooking: 2.5,
     describesPlainText: 2,
     isEmptyDescription: -1.5,
@@ -169,7 +170,8 @@ export function rankTitles(
   const descriptionFeatures = {
     isEmptyDescription: description === 'Event',
     isDescription: true,
-    describesVenue: venue !== null && plan.source === 'conversation',
+    describesVenue:
+      venue !== null && (plan.source === 'conversation' || venue === estimateTitle(titles)?.value),
     describesBooking: venue !== null && isBooking,
     describesPlainText: Boolean(plan.day?.index) && !document.paragraphs.some(hasHeadingSize),
   };

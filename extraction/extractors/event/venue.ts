@@ -40,6 +40,9 @@ const PRIORS = {
   precedesAddress: 3,
   isStreet: -3,
   isClause: -2,
+  isLabelCell: -1.5,
+  precedesLocation: 2,
+  isOnlyName: -2,
   isBranch: 3,
   hasDate: -3,
   isOpponent: -5,
@@ -117,6 +120,7 @@ export function rankVenues(
       features: {
         ...features,
         isTitle,
+        isOnlyName: isTitle && names.length === 1,
         isAboveTitle: title !== null && paragraph.bottom < title.paragraphs[0].top,
         headsTableBooking: isTitle && words.has('tableBooking') && !features.hasActivity,
       },
