@@ -1,5 +1,6 @@
 import type { BranchGroup } from '@/domain/branches/branch-groups';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
+import type { QueryResult } from '@/hooks/query-result';
 import { useBranchGroups } from '@/hooks/use-branch-groups';
 import { useListedLeaves } from '@/hooks/use-listed-leaves';
 import { useListActiveLeavesQuery } from '@/store/api/leaf-api';
@@ -10,14 +11,7 @@ export interface BranchOverview {
   groups: BranchGroup[];
 }
 
-interface BranchOverviewResult {
-  /** Undefined until the leaves and the branches have loaded. */
-  data: BranchOverview | undefined;
-  isError: boolean;
-  refetch(): void;
-}
-
-export function useBranchOverview(): BranchOverviewResult {
+export function useBranchOverview(): QueryResult<BranchOverview> {
   const { data: activeLeaves, ...leavesQuery } = useListActiveLeavesQuery();
   const leaves = useListedLeaves(activeLeaves);
   const { data: groups, ...groupsQuery } = useBranchGroups(leaves);

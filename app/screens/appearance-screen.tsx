@@ -26,10 +26,7 @@ export function AppearanceScreen({ navigation }: RootScreenProps<'Appearance'>):
     </ScreenFooter>
   );
   return (
-    <ScrollScreen
-      header={<ScreenHeader title="Appearance" onBack={navigation.goBack} />}
-      footer={!isPro && upgradeFooter}
-    >
+    <ScrollScreen header={<ScreenHeader title="Appearance" />} footer={!isPro && upgradeFooter}>
       <MascotScene outfit={outfit} season={season} />
       <OutfitPicker
         selectedValue={outfit}

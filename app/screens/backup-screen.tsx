@@ -12,10 +12,9 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SettingsRow } from '@/components/ui/settings-row';
-import type { RootScreenProps } from '@/constants/routes';
 import { KIND_COLORS } from '@/constants/theme';
 
-export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNode {
+export function BackupScreen(): ReactNode {
   const [result, setResult] = useState<BackupResult | null>(null);
 
   function showResult({ title, warnings }: BackupResult): void {
@@ -25,7 +24,7 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactNo
 
   return (
     <ScrollScreen
-      header={<ScreenHeader title="Backup" onBack={navigation.goBack} />}
+      header={<ScreenHeader title="Backup" />}
       footer={<BackupFooter onResult={showResult} />}
     >
       {result !== null && result.warnings.length > 0 ? (

@@ -17,9 +17,7 @@ export function BranchScreen({ navigation, route }: RootScreenProps<'Branch'>): 
     : null;
   const menu = group?.isCustom && <BranchMenu group={group} onDeleted={navigation.goBack} />;
   return (
-    <Screen
-      header={<ScreenHeader title={group?.name} trailing={menu} onBack={navigation.goBack} />}
-    >
+    <Screen header={<ScreenHeader title={group?.name} trailing={menu} />}>
       <ProGate feature="tree">
         <QueryGate query={query}>{() => group && <BranchContent group={group} />}</QueryGate>
       </ProGate>

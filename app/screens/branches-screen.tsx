@@ -6,14 +6,13 @@ import { ErrorState } from '@/components/ui/error-state';
 import { LoadingState } from '@/components/ui/loading-state';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
-import type { RootScreenProps } from '@/constants/routes';
 import { useBranchOverview } from '@/hooks/use-branch-overview';
 
-export function BranchesScreen({ navigation }: RootScreenProps<'Branches'>): ReactNode {
+export function BranchesScreen(): ReactNode {
   const { data: overview, isError, refetch } = useBranchOverview();
   const content = overview ? <BranchDirectory {...overview} /> : <LoadingState />;
   return (
-    <ScrollScreen header={<ScreenHeader title="Branches" onBack={navigation.goBack} />}>
+    <ScrollScreen header={<ScreenHeader title="Branches" />}>
       <ProGate feature="tree">{isError ? <ErrorState onRetry={refetch} /> : content}</ProGate>
     </ScrollScreen>
   );

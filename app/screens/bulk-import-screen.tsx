@@ -9,13 +9,12 @@ import { ScreenshotImage } from '@/components/import/screenshot-image';
 import { ErrorState } from '@/components/ui/error-state';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
-import type { RootScreenProps } from '@/constants/routes';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { useGetBulkResultsQuery } from '@/store/api/bulk-import-api';
 import { useListActiveLeavesQuery } from '@/store/api/leaf-api';
 import { closeBulkImport } from '@/workflows/import/bulk-import';
 
-export function BulkImportScreen({ navigation }: RootScreenProps<'BulkImport'>): ReactNode {
+export function BulkImportScreen(): ReactNode {
   const status = useBulkStatus();
   const { data: results, isError, refetch } = useGetBulkResultsQuery();
   const { data: activeLeaves = [] } = useListActiveLeavesQuery();
@@ -30,7 +29,7 @@ export function BulkImportScreen({ navigation }: RootScreenProps<'BulkImport'>):
 
   return (
     <ScrollScreen
-      header={<ScreenHeader title="Your catch" onBack={navigation.goBack} />}
+      header={<ScreenHeader title="Your catch" />}
       footer={<BulkImportFooter status={status} />}
     >
       <ImportIllustration pose={isRunning ? 'importing' : 'pleased'}>

@@ -30,7 +30,7 @@ export function FilteredLeavesScreen({
     />
   );
   return (
-    <Screen header={<ScreenHeader title={TITLES[filterName]} onBack={navigation.goBack} />}>
+    <Screen header={<ScreenHeader title={TITLES[filterName]} />}>
       <QueryGate query={query}>
         {(leaves) => <LeafList leaves={leaves.filter(isListed)} empty={empty} />}
       </QueryGate>

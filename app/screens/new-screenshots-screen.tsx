@@ -7,12 +7,11 @@ import { QueryGate } from '@/components/feedback/query-gate';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import type { RootScreenProps } from '@/constants/routes';
 
-export function NewScreenshotsScreen({ navigation }: RootScreenProps<'NewScreenshots'>): ReactNode {
+export function NewScreenshotsScreen(): ReactNode {
   const query = useNewScreenshots();
   return (
-    <Screen header={<ScreenHeader title="New screenshots" onBack={navigation.goBack} />}>
+    <Screen header={<ScreenHeader title="New screenshots" />}>
       <QueryGate query={query}>
         {(assets) =>
           assets.length > 0 ? (

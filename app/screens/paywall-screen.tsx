@@ -17,7 +17,7 @@ import { useSetting } from '@/hooks/use-setting';
 import type { ProductId } from '@/services/billing';
 import { useListProductsQuery } from '@/store/api/device-api';
 
-export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactNode {
+export function PaywallScreen({ route }: RootScreenProps<'Paywall'>): ReactNode {
   const purchaseType = useSetting('purchaseType');
   const { data: allProducts = [], isFetching, refetch } = useListProductsQuery();
   const [selectedId, setSelectedId] = useState<ProductId>();
@@ -31,7 +31,6 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
       header={
         <ScreenHeader
           isModal
-          onBack={navigation.goBack}
           trailing={
             <TextButton
               label="Restore"

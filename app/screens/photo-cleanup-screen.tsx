@@ -5,11 +5,10 @@ import { PhotoCleanupContent } from '@/components/cleanup/photo-cleanup-content'
 import { ProGate } from '@/components/pro/pro-gate';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import type { RootScreenProps } from '@/constants/routes';
 
-export function PhotoCleanupScreen({ navigation }: RootScreenProps<'PhotoCleanup'>): ReactNode {
+export function PhotoCleanupScreen(): ReactNode {
   return (
-    <Screen header={<ScreenHeader title="Clear out photos" onBack={navigation.goBack} />}>
+    <Screen header={<ScreenHeader title="Clear out photos" />}>
       <ProGate feature="cleanup">
         <BackupOffer>
           <PhotoCleanupContent />

@@ -12,17 +12,16 @@ import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { SecondaryButton } from '@/components/ui/secondary-button';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { getPrivacyPolicy } from '@/constants/privacy-policy';
-import type { RootScreenProps } from '@/constants/routes';
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/hooks/use-services';
 
-export function PrivacyPolicyScreen({ navigation }: RootScreenProps<'PrivacyPolicy'>): ReactNode {
+export function PrivacyPolicyScreen(): ReactNode {
   const { linkOpener } = useServices();
   const [openUrl] = useAction((url: string) => linkOpener.openUrl(url));
   const platform = Platform.OS === 'android' ? 'android' : 'ios';
   const { summary, sections, publicUrl, contactEmail } = getPrivacyPolicy([platform]);
   return (
-    <ScrollScreen header={<ScreenHeader title="Privacy policy" onBack={navigation.goBack} />}>
+    <ScrollScreen header={<ScreenHeader title="Privacy policy" />}>
       <EmptyState icon={ShieldCheckIcon} title="Your leaves are yours" message={summary} />
       {sections.map(({ title, paragraphs }) => (
         <View key={title} style={styles.section}>

@@ -6,14 +6,13 @@ import { QueryGate } from '@/components/feedback/query-gate';
 import { ProGate } from '@/components/pro/pro-gate';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import type { RootScreenProps } from '@/constants/routes';
 import { useListActiveLeavesQuery } from '@/store/api/leaf-api';
 
 /** Unlike the branch of that kind, this lists the codes on every branch. */
-export function QuickAccessScreen({ navigation }: RootScreenProps<'QuickAccess'>): ReactNode {
+export function QuickAccessScreen(): ReactNode {
   const leavesQuery = useListActiveLeavesQuery();
   return (
-    <Screen header={<ScreenHeader title="Codes and Wi-Fi" onBack={navigation.goBack} />}>
+    <Screen header={<ScreenHeader title="Codes and Wi-Fi" />}>
       <ProGate feature="quickAccess">
         <QueryGate query={leavesQuery}>
           {(leaves) => (

@@ -5,11 +5,10 @@ import { NotificationGate } from '@/components/settings/notification-gate';
 import { ReminderSwitches } from '@/components/settings/reminder-switches';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
-import type { RootScreenProps } from '@/constants/routes';
 
-export function RemindersScreen({ navigation }: RootScreenProps<'Reminders'>): ReactNode {
+export function RemindersScreen(): ReactNode {
   return (
-    <ScrollScreen header={<ScreenHeader title="Reminders" onBack={navigation.goBack} />}>
+    <ScrollScreen header={<ScreenHeader title="Reminders" />}>
       <ProGate feature="reminders">
         <NotificationGate>
           <ReminderSwitches />

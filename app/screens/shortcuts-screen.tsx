@@ -13,7 +13,7 @@ export function ShortcutsScreen({ navigation }: RootScreenProps<'Shortcuts'>): R
   const { system } = useServices();
   const isPro = useSetting('isPro');
   return (
-    <ScrollScreen header={<ScreenHeader title="Ways to catch" onBack={navigation.goBack} />}>
+    <ScrollScreen header={<ScreenHeader title="Ways to catch" />}>
       {SETUP_GUIDES.filter((guide) => guide.isSupported(system)).map((guide) => (
         <SetupGuideCard key={guide.title} guide={guide} />
       ))}

@@ -6,9 +6,9 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
 import type { RootScreenProps } from '@/constants/routes';
 
-export function TripGroupScreen({ route, navigation }: RootScreenProps<'TripGroup'>): ReactNode {
+export function TripGroupScreen({ route }: RootScreenProps<'TripGroup'>): ReactNode {
   return (
-    <ScrollScreen header={<ScreenHeader title="Twig" onBack={navigation.goBack} />}>
+    <ScrollScreen header={<ScreenHeader title="Twig" />}>
       <ProGate feature="tripGroups">
         <TripGroupContent tripGroupId={route.params.tripGroupId} />
       </ProGate>

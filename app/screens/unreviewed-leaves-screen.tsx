@@ -13,7 +13,7 @@ export function UnreviewedLeavesScreen({
 }: RootScreenProps<'UnreviewedLeaves'>): ReactNode {
   const query = useListActiveLeavesQuery();
   return (
-    <Screen header={<ScreenHeader title="Other screenshots" onBack={navigation.goBack} />}>
+    <Screen header={<ScreenHeader title="Other screenshots" />}>
       <QueryGate query={query}>
         {(activeLeaves) => {
           const leaves = activeLeaves

@@ -4,13 +4,10 @@ import { ProGate } from '@/components/pro/pro-gate';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ChallengeContent } from '@/components/weekly-challenge/challenge-content';
-import type { RootScreenProps } from '@/constants/routes';
 
-export function WeeklyChallengeScreen({
-  navigation,
-}: RootScreenProps<'WeeklyChallenge'>): ReactNode {
+export function WeeklyChallengeScreen(): ReactNode {
   return (
-    <Screen header={<ScreenHeader title="Weekly dare" onBack={navigation.goBack} />}>
+    <Screen header={<ScreenHeader title="Weekly dare" />}>
       <ProGate feature="weeklyChallenge">
         <ChallengeContent />
       </ProGate>

@@ -20,6 +20,7 @@ import { formatByteCount, formatCount } from '@/domain/presentation/text-format'
 import { formatDateValue } from '@/domain/time/date-format';
 import { createDateValue } from '@/domain/time/date-value';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useLocale } from '@/hooks/use-locale';
 import { useRequestImport } from '@/hooks/use-request-import';
 import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
@@ -73,7 +74,7 @@ function AssetTile({ asset, selection }: { asset: PhotoAsset; selection: Selecti
 /** Returns a function that states the space for a large import, and resolves to the user's answer. */
 function useSpaceConfirmation(): (assets: PhotoAsset[]) => Promise<boolean> {
   const { fileStore } = useServices();
-  const locale = useTimeSelector((time) => time.locale);
+  const locale = useLocale();
   const requestConfirmation = useConfirmation();
   const estimateBytes = useWorkflow(estimateImportBytes);
   return async (assets) => {

@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useEffect } from 'react';
 
+import type { QueryResult } from '@/hooks/query-result';
 import { useServices } from '@/hooks/use-services';
 import type { PhotoAsset } from '@/services/screenshot-query';
 import {
@@ -9,10 +10,7 @@ import {
 } from '@/store/api/bulk-import-api';
 import { useGetPermissionsQuery } from '@/store/api/permission-api';
 
-interface NewScreenshotsResult {
-  data: PhotoAsset[] | undefined;
-  isError: boolean;
-  refetch(): void;
+interface NewScreenshotsResult extends QueryResult<PhotoAsset[]> {
   /** Without full access, `data` is empty whatever the library holds. */
   hasFullAccess: boolean;
 }

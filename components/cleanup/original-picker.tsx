@@ -13,7 +13,7 @@ import { SectionHeading } from '@/components/ui/section-heading';
 import { showToast } from '@/components/ui/toast';
 import { SPACING } from '@/constants/theme';
 import { formatByteCount } from '@/domain/presentation/text-format';
-import { useTimeSelector } from '@/hooks/use-time-selector';
+import { useLocale } from '@/hooks/use-locale';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { deleteOriginals, type OriginalBatch } from '@/workflows/cleanup/photo-cleanup';
 
@@ -29,7 +29,7 @@ export function OriginalPicker({
   onLibraryChange,
 }: OriginalPickerProps): ReactNode {
   const { originals, unverifiedCount } = batch;
-  const locale = useTimeSelector((time) => time.locale);
+  const locale = useLocale();
   const runDeletion = useWorkflow(deleteOriginals);
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
   const selection = originals.filter(({ assetId }) => !excludedIds.includes(assetId));

@@ -6,6 +6,7 @@ import { LeafCard } from '@/components/leaf/leaf-card';
 import { formatProductPrice, getVisibleFields } from '@/domain/collections';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { formatTimeSince } from '@/domain/time/relative-time';
+import { useLocale } from '@/hooks/use-locale';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 
 interface ProductCardProps {
@@ -17,7 +18,7 @@ export const ProductCard = memo(function ProductCard({
   leaf,
   onResolve,
 }: ProductCardProps): ReactNode {
-  const locale = useTimeSelector((time) => time.locale);
+  const locale = useLocale();
   const ageText = useTimeSelector((time) => formatTimeSince(leaf.importedAt, time));
   const fields = getVisibleFields(leaf, 'product');
   if (fields === null) return <LeafCard leaf={leaf} />;

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { CollectionSummary } from '@/components/collections/collection-summary';
 import { formatTotals, getCountedPrice, sumProductPrices } from '@/domain/collections';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
-import { useTimeSelector } from '@/hooks/use-time-selector';
+import { useLocale } from '@/hooks/use-locale';
 import { useGetSavedTotalsQuery } from '@/store/api/leaf-api';
 
 function getFootnote(products: readonly LeafSummary[]): string {
@@ -16,7 +16,7 @@ function getFootnote(products: readonly LeafSummary[]): string {
 }
 
 export function ProductTotals({ products }: { products: readonly LeafSummary[] }): ReactNode {
-  const locale = useTimeSelector((time) => time.locale);
+  const locale = useLocale();
   const { data: savedTotals } = useGetSavedTotalsQuery();
   const totals = sumProductPrices(products);
   const currency = (totals.at(0) ?? savedTotals?.at(0))?.currency ?? null;

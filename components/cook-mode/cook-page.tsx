@@ -71,11 +71,7 @@ export function CookPage({ leaf, session }: CookPageProps): ReactNode {
   );
 
   return (
-    <Screen
-      header={
-        <ScreenHeader isModal title={leaf.title} trailing={muteButton} onBack={navigation.goBack} />
-      }
-    >
+    <Screen header={<ScreenHeader isModal title={leaf.title} trailing={muteButton} />}>
       {!isFinished ? (
         <>
           <CookStep leaf={leaf} stepIndex={stepIndex} voiceStatus={voiceStatus} />

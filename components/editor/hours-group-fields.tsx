@@ -7,7 +7,7 @@ import { WeekdayPicker } from '@/components/date-picker/weekday-picker';
 import type { HoursGroup } from '@/components/editor/field-codecs';
 import { IconButton } from '@/components/ui/icon-button';
 import { SPACING } from '@/constants/theme';
-import { useCurrentTime } from '@/hooks/use-current-time';
+import { useLocale } from '@/hooks/use-locale';
 
 interface HoursGroupFieldsProps {
   group: HoursGroup;
@@ -16,7 +16,7 @@ interface HoursGroupFieldsProps {
 }
 
 export function HoursGroupFields({ group, onChange, onRemove }: HoursGroupFieldsProps): ReactNode {
-  const { locale } = useCurrentTime();
+  const locale = useLocale();
 
   return (
     <View style={styles.group}>

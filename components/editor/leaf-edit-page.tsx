@@ -13,7 +13,6 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { MIN_TOUCH_SIZE, RADII } from '@/constants/theme';
 import { describeSchedule } from '@/domain/presentation/schedule-text';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { GrantedLeafView } from '@/workflows/leaves/leaf-queries';
@@ -24,7 +23,6 @@ interface LeafEditPageProps {
 }
 
 export function LeafEditPage({ view, session }: LeafEditPageProps): ReactNode {
-  const navigation = useAppNavigation();
   const styles = useStyles();
   const time = useCurrentTime();
   const { editor, content } = session;
@@ -46,7 +44,6 @@ export function LeafEditPage({ view, session }: LeafEditPageProps): ReactNode {
         <ScreenHeader
           isModal
           title="Edit leaf"
-          onBack={() => navigation.goBack()}
           trailing={
             <View style={styles.thumbnail}>
               <ScreenshotPreview screenshots={screenshots} />

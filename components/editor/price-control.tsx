@@ -7,14 +7,14 @@ import type { FieldProps } from '@/components/ui/field-frame';
 import { TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
 import { getLocaleCurrency } from '@/extraction/parsers/currency-table';
-import { useCurrentTime } from '@/hooks/use-current-time';
+import { useLocale } from '@/hooks/use-locale';
 
 interface PriceControlProps extends Omit<FieldProps, 'error'> {
   editor: LeafEditor;
 }
 
 export function PriceControl({ editor, ...fieldProps }: PriceControlProps): ReactNode {
-  const localeCurrency = getLocaleCurrency(useCurrentTime().locale);
+  const localeCurrency = getLocaleCurrency(useLocale());
   const {
     field: { ref, value, onBlur },
     fieldState: { error },

@@ -4,9 +4,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { ErrorState } from '@/components/ui/error-state';
 import { LoadingState } from '@/components/ui/loading-state';
 import { SPACING } from '@/constants/theme';
+import type { QueryResult } from '@/hooks/query-result';
 
 interface QueryGateProps<Data> {
-  query: { data?: Data; isError: boolean; refetch(): unknown };
+  query: QueryResult<Data>;
   /** A plain function, so it must not call hooks. */
   children: (data: Data) => ReactNode;
 }

@@ -4,8 +4,8 @@ import { Path, Svg } from 'react-native-svg';
 
 import { BranchFoliage } from '@/components/home/branch-foliage';
 import { BRANCH_WIDTH, BRANCH_X } from '@/components/home/branch-segment';
+import { HeadlineText } from '@/components/home/headline-text';
 import { Mascot, MASCOT_GEOMETRY } from '@/components/mascot/mascot';
-import { AppText } from '@/components/ui/app-text';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useAppearance } from '@/hooks/use-appearance';
@@ -17,8 +17,7 @@ const CANVAS_HEIGHT = 56;
 /** Where the mascot stands, from the bottom of the canvas. */
 const FEET_OFFSET = MASCOT_WIDTH * (MASCOT_GEOMETRY.height - MASCOT_GEOMETRY.feetY);
 const FOLIAGE_WIDTH = 44;
-/** The bubble repeats the text of a card, which scales in full. */
-const MAX_BUBBLE_FONT_SCALE = 1.3;
+
 /** Below this width the speech bubble needs the space of the foliage. */
 const MIN_WIDTH_WITH_FOLIAGE = 360;
 
@@ -57,16 +56,7 @@ export function MascotHeader({ leaves }: { leaves: readonly LeafSummary[] }): Re
       </View>
       <View style={styles.speech}>
         <View accessible style={styles.bubble}>
-          <AppText
-            variant="caption"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_BUBBLE_FONT_SCALE}
-          >
-            {subject}
-          </AppText>
-          <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_BUBBLE_FONT_SCALE}>
-            {status}
-          </AppText>
+          <HeadlineText subject={subject} status={status} />
         </View>
       </View>
       <Mascot width={MASCOT_WIDTH} outfit={outfit} pose={leaf === null ? 'sleeping' : 'idle'} />

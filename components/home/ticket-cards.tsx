@@ -14,6 +14,7 @@ import {
   type TicketWindow,
 } from '@/domain/trips/ticket-window';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useLocale } from '@/hooks/use-locale';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 
@@ -42,7 +43,7 @@ function TicketDivider(): ReactNode {
 function TicketCard({ window }: { window: TicketWindow }): ReactNode {
   const navigation = useAppNavigation();
   const styles = useStyles();
-  const locale = useTimeSelector((time) => time.locale);
+  const locale = useLocale();
   const { leafId, title, schedule, fields } = createTicketContent(window, locale);
   const { passengerName } = window.fields;
   const labels = [

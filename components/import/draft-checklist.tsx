@@ -84,9 +84,7 @@ export function DraftChecklist({ editor, renderDetails }: DraftChecklistProps): 
     <View style={styles.list}>
       <View style={styles.header}>
         <View accessible style={styles.text}>
-          <AppText variant="bodyStrong">
-            {formatCount(entries.length, noun, `${noun}s`)} found
-          </AppText>
+          <AppText variant="bodyStrong">{formatCount(entries.length, noun)} found</AppText>
           <AppText variant="caption" color="textSecondary">
             Each ticked one becomes a leaf.
           </AppText>

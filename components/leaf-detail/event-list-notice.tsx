@@ -31,7 +31,7 @@ export function EventListNotice({ leaf, field }: { leaf: Leaf; field: UncertainF
     <NoticeBanner
       tone="due"
       icon={CalendarAddIcon}
-      title={`${formatCount(dateCount, 'date', 'dates')} found`}
+      title={`${formatCount(dateCount, 'date')} found`}
       message="Turn the ones you need into leaves of their own."
       action={{ label: 'Choose dates', onPress: openChecklist }}
       onDismiss={dismissNotice}

@@ -11,7 +11,6 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
 import type { Screenshot } from '@/domain/images/screenshot';
 import { formatTimestamp } from '@/domain/time/relative-time';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useCurrentTime } from '@/hooks/use-current-time';
 
@@ -21,7 +20,6 @@ interface ImagePageProps {
 }
 
 export function ImagePage({ screenshots, initialIndex }: ImagePageProps): ReactNode {
-  const navigation = useAppNavigation();
   const time = useCurrentTime();
   const paddingBottom = useBottomInset();
   const [index, setIndex] = useState(initialIndex);
@@ -31,7 +29,7 @@ export function ImagePage({ screenshots, initialIndex }: ImagePageProps): ReactN
   const verb = screenshot.isCaptureTimeEstimated ? 'Caught' : 'Taken';
 
   return (
-    <Screen isFullWidth header={<ScreenHeader isModal title={title} onBack={navigation.goBack} />}>
+    <Screen isFullWidth header={<ScreenHeader isModal title={title} />}>
       <ZoomableImage screenshot={screenshot} accessibilityLabel={title} />
       <View style={[styles.footer, { paddingBottom }]}>
         {hasSeveral && (

@@ -10,7 +10,6 @@ import { ErrorState } from '@/components/ui/error-state';
 import { LoadingState } from '@/components/ui/loading-state';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { GrantedLeafView } from '@/workflows/leaves/leaf-queries';
 
 interface LeafGateProps {
@@ -21,7 +20,6 @@ interface LeafGateProps {
 
 /** Renders `children` while the user may see the leaf, and otherwise a screen that says why not. */
 export function LeafGate({ leafId, children }: LeafGateProps): ReactNode {
-  const navigation = useAppNavigation();
   const { view, error, refetch, isPasscodeMissing, requestUnlock } = useLeafGate(leafId);
   // A link can change the leaf of a mounted screen, which must not keep the other leaf's state.
   if (view?.access === 'granted') return <Fragment key={leafId}>{children(view)}</Fragment>;
@@ -44,7 +42,7 @@ export function LeafGate({ leafId, children }: LeafGateProps): ReactNode {
   }
 
   return (
-    <ScrollScreen header={<ScreenHeader title={view?.summary.title} onBack={navigation.goBack} />}>
+    <ScrollScreen header={<ScreenHeader title={view?.summary.title} />}>
       {renderState()}
     </ScrollScreen>
   );

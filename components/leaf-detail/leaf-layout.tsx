@@ -14,7 +14,6 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { useToastClearance } from '@/components/ui/toast-clearance';
 import { CONTENT_COLUMN, getKindTint, SPACING } from '@/constants/theme';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 /** The scroll offsets between which the header's background fades in. */
@@ -33,7 +32,6 @@ interface LeafLayoutProps extends PropsWithChildren {
 /** The page that an open leaf and a locked preview share: image, title, details and footer. */
 export function LeafLayout(props: LeafLayoutProps): ReactNode {
   const { kind, title, subtitle, image, footer, menu, children } = props;
-  const navigation = useAppNavigation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   // Buttons fill the lower part of the page, so toasts go to the top, over the image.
@@ -49,7 +47,7 @@ export function LeafLayout(props: LeafLayoutProps): ReactNode {
       <View style={[styles.header, { paddingTop: top }]}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.headerFill, headerFadeStyle]} />
         <View style={CONTENT_COLUMN}>
-          <ScreenHeader onBack={navigation.goBack} trailing={menu} />
+          <ScreenHeader trailing={menu} />
         </View>
       </View>
       <Animated.ScrollView onScroll={handleScroll}>

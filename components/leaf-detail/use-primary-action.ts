@@ -8,13 +8,13 @@ import { KIND_COLORS } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { getPrimaryAction, listLeafActions, type LeafAction } from '@/domain/leaves/primary-action';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useAppSelector } from '@/hooks/use-app-selector';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useLocale } from '@/hooks/use-locale';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 import { splitTextLinks } from '@/workflows/leaf-actions/text-links';
 
 function useTextLinkActions({ details }: LeafSummary): LeafAction[] {
-  const locale = useAppSelector((state) => state.time.locale);
+  const locale = useLocale();
   const text = details?.kind === 'note' ? details.fields.text : '';
   return useMemo(
     () => splitTextLinks(text, locale).flatMap(({ action }) => action ?? []),

@@ -3,9 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LeafThumbnail } from '@/components/leaf/leaf-thumbnail';
 import { MatchingLineText } from '@/components/search/matching-line-text';
-import { SelectionContext } from '@/components/selection/selection-context';
 import { SelectionMark } from '@/components/selection/selection-mark';
 import { SwipeToArchive } from '@/components/selection/swipe-to-archive';
+import { SelectionContext } from '@/components/selection/use-selection';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
 import { ProTag } from '@/components/ui/pro-tag';

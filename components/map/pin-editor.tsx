@@ -22,7 +22,6 @@ import { TextField } from '@/components/ui/text-field';
 import { KIND_COLORS, SPACING } from '@/constants/theme';
 import type { LeafOfKind } from '@/domain/leaves/leaf';
 import type { Coordinates } from '@/domain/leaves/leaf-fields';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 /** By leaf kind, the reminder that uses the pin. */
 const REMINDER_NOTICES = {
@@ -36,7 +35,6 @@ function formatPin(coordinates: Coordinates | null): string {
 }
 
 export function PinEditor({ leaf }: { leaf: LeafOfKind<'place' | 'event'> }): ReactNode {
-  const navigation = useAppNavigation();
   const map = useMapVisibility();
   const { coordinates, ...draft } = usePinDraft(leaf);
   const [devicePosition, setDevicePosition] = useState<Coordinates | null>(null);
@@ -52,7 +50,7 @@ export function PinEditor({ leaf }: { leaf: LeafOfKind<'place' | 'event'> }): Re
 
   return (
     <ScrollScreen
-      header={<ScreenHeader isModal title="Place a pin" onBack={navigation.goBack} />}
+      header={<ScreenHeader isModal title="Place a pin" />}
       footer={
         <ScreenFooter figure={{ label: 'Pin', value: formatPin(coordinates) }}>
           <PrimaryButton

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { MascotPose } from '@/components/mascot/mascot';
 import { MascotScene } from '@/components/mascot/mascot-scene';
-import { AppText } from '@/components/ui/app-text';
+import { CenteredHeading } from '@/components/ui/centered-heading';
 import { SPACING } from '@/constants/theme';
 import { useAppearance } from '@/hooks/use-appearance';
 
@@ -19,12 +19,7 @@ export function MascotHeading({ title, message, pose }: MascotHeadingProps): Rea
     <View style={styles.heading}>
       <MascotScene outfit={outfit} season={season} pose={pose} />
       <View aria-live="polite" style={styles.text}>
-        <AppText accessibilityRole="header" variant="title" align="center">
-          {title}
-        </AppText>
-        <AppText color="textSecondary" align="center">
-          {message}
-        </AppText>
+        <CenteredHeading title={title} message={message} />
       </View>
     </View>
   );

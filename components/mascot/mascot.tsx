@@ -22,7 +22,6 @@ export const MASCOT_GEOMETRY = {
   height: LAYOUT_HEIGHT / LAYOUT_WIDTH,
   feetY: 120 / LAYOUT_WIDTH,
   tongueTipX: 254 / LAYOUT_WIDTH,
-  tongueTipY: 41 / LAYOUT_WIDTH,
 };
 
 interface MascotProps {
@@ -65,7 +64,6 @@ export function Mascot({
           source={source}
           autoPlay={!isMotionReduced}
           loop={shouldLoop}
-
           style={styles.animation}
         />
       </View>

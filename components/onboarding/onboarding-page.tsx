@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { CenteredHeading } from '@/components/ui/centered-heading';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { SPACING } from '@/constants/theme';
@@ -30,12 +30,7 @@ export function OnboardingPage({
     >
       {illustration}
       <View style={styles.text}>
-        <AppText accessibilityRole="header" variant="display" align="center">
-          {title}
-        </AppText>
-        <AppText color="textSecondary" align="center">
-          {message}
-        </AppText>
+        <CenteredHeading title={title} message={message} variant="display" />
       </View>
       {children}
     </ScrollScreen>

@@ -15,9 +15,9 @@ import { isWebUrl } from '@/domain/leaves/primary-action';
 import { formatMoney } from '@/domain/money';
 import { isHomePageUrl } from '@/domain/price-watch/product-match';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useLocale } from '@/hooks/use-locale';
 import { useRequirePro } from '@/hooks/use-require-pro';
 import { useSetting } from '@/hooks/use-setting';
-import { useTimeSelector } from '@/hooks/use-time-selector';
 import { useWorkflow } from '@/hooks/use-workflow';
 import { checkPrice, setPriceWatched } from '@/workflows/price-watch';
 
@@ -26,7 +26,7 @@ export function PriceWatchPanel({ leaf }: { leaf: LeafOfKind<'product'> }): Reac
   const { storeUrl, isPriceWatched, price, lastPrice } = leaf.fields;
   const navigation = useAppNavigation();
   const isPro = useSetting('isPro');
-  const locale = useTimeSelector((time) => time.locale);
+  const locale = useLocale();
   const requirePro = useRequirePro();
   const runCheck = useWorkflow(checkPrice);
   const saveWatched = useWorkflow(setPriceWatched);

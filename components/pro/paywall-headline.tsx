@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MascotScene } from '@/components/mascot/mascot-scene';
 import { PRO_FEATURES } from '@/components/pro/pro-features';
 import { AppText } from '@/components/ui/app-text';
+import { CenteredHeading } from '@/components/ui/centered-heading';
 import type { ProFeature } from '@/constants/routes';
 import { SPACING } from '@/constants/theme';
 
@@ -20,12 +21,7 @@ export function PaywallHeadline({ feature }: { feature?: ProFeature }): ReactNod
       <AppText variant="button" color="primary" align="center" style={styles.productName}>
         Nableaf Pro
       </AppText>
-      <AppText accessibilityRole="header" variant="title" align="center">
-        {title}
-      </AppText>
-      <AppText color="textSecondary" align="center">
-        {message}
-      </AppText>
+      <CenteredHeading title={title} message={message} />
     </View>
   );
 }

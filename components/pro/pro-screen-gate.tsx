@@ -4,7 +4,6 @@ import { ProGate } from '@/components/pro/pro-gate';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import type { ProFeature } from '@/constants/routes';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSetting } from '@/hooks/use-setting';
 
 /** `ProGate` for `children` that are a whole modal screen. */
@@ -12,10 +11,9 @@ export function ProScreenGate({
   feature,
   children,
 }: PropsWithChildren<{ feature: ProFeature }>): ReactNode {
-  const navigation = useAppNavigation();
   if (useSetting('isPro')) return children;
   return (
-    <Screen header={<ScreenHeader isModal onBack={navigation.goBack} />}>
+    <Screen header={<ScreenHeader isModal />}>
       <ProGate feature={feature} />
     </Screen>
   );

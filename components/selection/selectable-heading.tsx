@@ -1,6 +1,6 @@
 import { use, type ReactNode } from 'react';
 
-import { SelectionContext } from '@/components/selection/selection-context';
+import { SelectionContext } from '@/components/selection/use-selection';
 import { SectionHeading } from '@/components/ui/section-heading';
 
 /** A heading whose link starts selection in the enclosing list. */

@@ -2,8 +2,11 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 
 import { LeafSelectionFooter } from '@/components/selection/leaf-selection-footer';
-import { SelectionContext } from '@/components/selection/selection-context';
-import { useSelection, type Selection } from '@/components/selection/use-selection';
+import {
+  SelectionContext,
+  useSelection,
+  type Selection,
+} from '@/components/selection/use-selection';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useListArchivedReferencesQuery } from '@/store/api/archive-api';

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { createContext, useMemo, useState } from 'react';
 
 export interface Selection {
   /** True from the first `toggleId` or `selectIds` until `endSelection`, even with no id selected. */
@@ -29,3 +29,6 @@ export function useSelection(): Selection {
     [selectedIds],
   );
 }
+
+/** The selection of the enclosing list of leaves. Null outside a list. */
+export const SelectionContext = createContext<Selection | null>(null);

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { HeadlineText } from '@/components/home/headline-text';
 import { Mascot, MASCOT_GEOMETRY } from '@/components/mascot/mascot';
 import { AppPressable } from '@/components/ui/app-pressable';
-import { AppText } from '@/components/ui/app-text';
 import { RADII, SPACING } from '@/constants/theme';
 import type { LeafSummary } from '@/domain/leaves/leaf-summary';
 import type { TreeScenery } from '@/domain/tree/tree-scenery';
@@ -11,9 +11,6 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppearance } from '@/hooks/use-appearance';
 import { useHomeHeadline } from '@/hooks/use-home-headline';
 import { createThemedStyles } from '@/hooks/use-theme';
-
-/** The headline has a fixed space between the lowest branch and the ground. */
-const MAX_HEADLINE_FONT_SCALE = 1.3;
 
 interface TreeMascotProps {
   leaves: readonly LeafSummary[];
@@ -44,16 +41,7 @@ export function TreeMascot({ leaves, scenery, hasHeadline }: TreeMascotProps): R
             onPress={() => leaf && navigation.navigate('Leaf', { leafId: leaf.id })}
             style={styles.bubble}
           >
-            <AppText
-              variant="caption"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
-            >
-              {subject}
-            </AppText>
-            <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}>
-              {status}
-            </AppText>
+            <HeadlineText subject={subject} status={status} />
           </AppPressable>
         </View>
       )}

@@ -6,14 +6,12 @@ import { ZoomableImage } from '@/components/leaf-detail/zoomable-image';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { CONTENT_COLUMN, SPACING } from '@/constants/theme';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useDisplayOverride } from '@/hooks/use-display-override';
 import type { GrantedLeafView } from '@/workflows/leaves/leaf-queries';
 
 /** The tiles give the current gate and seat, which can be newer than those in the image. */
 export function TicketPage({ view: { leaf, screenshots } }: { view: GrantedLeafView }): ReactNode {
-  const navigation = useAppNavigation();
   const paddingBottom = useBottomInset();
   useDisplayOverride('maximizeBrightness');
   useDisplayOverride('keepScreenAwake');
@@ -22,10 +20,7 @@ export function TicketPage({ view: { leaf, screenshots } }: { view: GrantedLeafV
     screenshots.find(({ imagePath }) => imagePath === ticketPath) ?? screenshots[0];
 
   return (
-    <Screen
-      isFullWidth
-      header={<ScreenHeader isModal title={leaf.title} onBack={navigation.goBack} />}
-    >
+    <Screen isFullWidth header={<ScreenHeader isModal title={leaf.title} />}>
       <ZoomableImage screenshot={screenshot} accessibilityLabel="Your ticket" />
       <View style={[styles.footer, { paddingBottom }]}>
         {leaf.kind === 'trip' && <FactTiles leaf={leaf} fieldNames={['gate', 'seat']} />}

@@ -2,8 +2,8 @@ import type { Icon } from '@solar-icons/react-native/lib/types';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import type { ButtonAction } from '@/components/ui/button-props';
+import { CenteredHeading } from '@/components/ui/centered-heading';
 import { IconBadge } from '@/components/ui/icon-badge';
 import { PrimaryButton } from '@/components/ui/primary-button';
 import { TextButton } from '@/components/ui/text-button';
@@ -31,14 +31,7 @@ export function EmptyState({
     <View style={styles.container}>
       {illustration ?? (icon && <IconBadge icon={icon} size={80} />)}
       <View style={styles.text}>
-        <AppText accessibilityRole="header" variant="title" align="center">
-          {title}
-        </AppText>
-        {message !== undefined && (
-          <AppText color="textSecondary" align="center">
-            {message}
-          </AppText>
-        )}
+        <CenteredHeading title={title} message={message} />
       </View>
       {action && <PrimaryButton {...action} style={styles.action} />}
       {secondaryAction && <TextButton {...secondaryAction} />}

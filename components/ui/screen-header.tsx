@@ -6,9 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 interface ScreenHeaderProps {
-  onBack: () => void;
+  /** Defaults to leaving the screen. */
+  onBack?: () => void;
   title?: string;
   /** Shows Close instead of Back. */
   isModal?: boolean;
@@ -16,12 +18,13 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ onBack, title, isModal, trailing }: ScreenHeaderProps): ReactNode {
+  const navigation = useAppNavigation();
   return (
     <View style={styles.header}>
       <IconButton
         icon={isModal ? CloseIcon : AltArrowLeftIcon}
         accessibilityLabel={isModal ? 'Close' : 'Back'}
-        onPress={onBack}
+        onPress={onBack ?? navigation.goBack}
       />
       {title !== undefined && (
         <AppText

@@ -5,16 +5,15 @@ import { ScannerIcon } from '@solar-icons/react-native/bold/scanner';
 import { SettingsIcon } from '@solar-icons/react-native/bold/settings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
+import { EdgeFade } from '@/components/ui/edge-fade';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 const HEIGHT = 52;
-const FADE_HEIGHT = 12;
 
 const TABS = [
   { name: 'Home', label: 'Home', icon: LeafIcon },
@@ -42,15 +41,7 @@ function TabBarBackground({ height }: { height: number }): ReactNode {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.background}>
-      <Svg width="100%" height={FADE_HEIGHT}>
-        <Defs>
-          <LinearGradient id="tab-bar-fade" x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={colors.background} stopOpacity={0} />
-            <Stop offset={1} stopColor={colors.background} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height={FADE_HEIGHT} fill="url(#tab-bar-fade)" />
-      </Svg>
+      <EdgeFade edge="bottom" />
       <View style={{ height, backgroundColor: colors.background }} />
     </View>
   );

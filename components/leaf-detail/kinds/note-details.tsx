@@ -6,12 +6,12 @@ import { AppText } from '@/components/ui/app-text';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SPACING } from '@/constants/theme';
 import type { LeafOfKind } from '@/domain/leaves/leaf';
-import { useAppSelector } from '@/hooks/use-app-selector';
+import { useLocale } from '@/hooks/use-locale';
 import { splitTextLinks, type TextSegment } from '@/workflows/leaf-actions/text-links';
 
 export function NoteDetails({ leaf }: { leaf: LeafOfKind<'note' | 'custom'> }): ReactNode {
   const { text } = leaf.fields;
-  const locale = useAppSelector((state) => state.time.locale);
+  const locale = useLocale();
   const segments = useMemo(() => splitTextLinks(text, locale), [text, locale]);
   const [startAction] = useActionRunner(leaf.id);
 
