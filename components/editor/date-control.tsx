@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { DateField } from '@/components/date-picker/date-field';
-import type { DateEditorField } from '@/components/editor/editor-fields';
-import { FIELD_LOOKUPS } from '@/components/editor/leaf-form';
 import { DateSuggestions } from '@/components/editor/date-suggestions';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import { getDefaultDate } from '@/domain/editing/dependent-fields';
 import type { Screenshot } from '@/domain/images/screenshot';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import type { DateEditorField } from '@/workflows/editing/editor-fields';
+import { FIELD_LOOKUPS } from '@/workflows/editing/leaf-form';
 
 interface DateControlProps {
   editor: LeafEditor;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import type { DateSheetState } from '@/components/date-picker/date-sheet';
-import type { DateEditorField } from '@/components/editor/editor-fields';
 import { LinePickerButton } from '@/components/editor/line-picker/line-picker-button';
 import { SuggestionChips } from '@/components/editor/suggestion-chips';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import type { Screenshot } from '@/domain/images/screenshot';
+import type { DateEditorField } from '@/workflows/editing/editor-fields';
 
 interface DateSuggestionsProps {
   editor: LeafEditor;

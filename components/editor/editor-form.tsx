@@ -2,9 +2,7 @@ import { AltArrowDownIcon } from '@solar-icons/react-native/linear/alt-arrow-dow
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listEditorFields, type EditorField } from '@/components/editor/editor-fields';
 import { FieldControl } from '@/components/editor/field-control';
-import { isBlankInput, readFormContent } from '@/components/editor/leaf-form';
 import { LinePickerHint } from '@/components/editor/line-picker/line-picker-button';
 import { SuggestionChips } from '@/components/editor/suggestion-chips';
 import { UncertaintyNote } from '@/components/editor/uncertainty-note';
@@ -15,6 +13,8 @@ import { SPACING } from '@/constants/theme';
 import type { Screenshot } from '@/domain/images/screenshot';
 import type { LeafContent, UncertainField } from '@/domain/leaves/draft';
 import { useFontScale } from '@/hooks/use-font-scale';
+import { listEditorFields, type EditorField } from '@/workflows/editing/editor-fields';
+import { isBlankInput, readFormContent } from '@/workflows/editing/leaf-form';
 
 /** Scales with the text, so that fields that share a row wrap before their values are cut off. */
 const MIN_FIELD_WIDTH = 92;

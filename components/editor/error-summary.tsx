@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 
-import { listEditorFields } from '@/components/editor/editor-fields';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import { AppText } from '@/components/ui/app-text';
+import { listEditorFields } from '@/workflows/editing/editor-fields';
 
 /** Names the invalid fields beside the save button, because they may be scrolled out of view. */
 export function ErrorSummary({ editor }: { editor: LeafEditor }): ReactNode {

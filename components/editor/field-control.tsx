@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { DateControl } from '@/components/editor/date-control';
-import type { EditorField } from '@/components/editor/editor-fields';
 import { HoursControl } from '@/components/editor/hours-control';
 import { LinePickerButton } from '@/components/editor/line-picker/line-picker-button';
 import { PriceControl } from '@/components/editor/price-control';
@@ -12,6 +11,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SettingsGroup } from '@/components/ui/settings-group';
 import { SwitchRow } from '@/components/ui/switch-row';
 import type { Screenshot } from '@/domain/images/screenshot';
+import type { EditorField } from '@/workflows/editing/editor-fields';
 
 const CHOICE_OPTIONS = {
   mode: [

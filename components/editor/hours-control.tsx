@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import type { HoursGroup } from '@/components/editor/field-codecs';
 import { HoursGroupFields } from '@/components/editor/hours-group-fields';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
 import { WEEKDAYS_FROM_MONDAY } from '@/domain/time/date-format';
+import type { HoursGroup } from '@/workflows/editing/field-codecs';
 
 interface HoursControlProps {
   label: string;

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { TimeField } from '@/components/date-picker/time-field';
 import { WeekdayPicker } from '@/components/date-picker/weekday-picker';
-import type { HoursGroup } from '@/components/editor/field-codecs';
 import { IconButton } from '@/components/ui/icon-button';
 import { SPACING } from '@/constants/theme';
 import { useLocale } from '@/hooks/use-locale';
+import type { HoursGroup } from '@/workflows/editing/field-codecs';
 
 interface HoursGroupFieldsProps {
   group: HoursGroup;

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { EditorField } from '@/components/editor/editor-fields';
-import { encodeFieldValues } from '@/components/editor/leaf-form';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
@@ -16,6 +14,8 @@ import {
 import { isSameValue } from '@/domain/leaves/leaf-edit';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { createThemedStyles } from '@/hooks/use-theme';
+import type { EditorField } from '@/workflows/editing/editor-fields';
+import { encodeFieldValues } from '@/workflows/editing/leaf-form';
 
 interface SuggestionChipsProps {
   editor: LeafEditor;

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 
-import type { TextInputType } from '@/components/editor/editor-fields';
-import type { FieldNameOf } from '@/components/editor/field-codecs';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import type { FieldProps } from '@/components/ui/field-frame';
 import { TextField } from '@/components/ui/text-field';
 import { MAX_TITLE_LENGTH } from '@/domain/leaves/draft';
+import type { TextInputType } from '@/workflows/editing/editor-fields';
+import type { FieldNameOf } from '@/workflows/editing/field-codecs';
 
 const INPUT_PROPS = {
   title: { maxLength: MAX_TITLE_LENGTH },

@@ -1,10 +1,5 @@
 import { useState } from 'react';
 
-import {
-  getEditedContent,
-  listEditedContents,
-  type EditorDraft,
-} from '@/components/editor/editor-entry';
 import { useLeafEditor, type LeafEditor } from '@/components/editor/use-leaf-editor';
 import { useUnsavedChangesGuard } from '@/components/editor/use-unsaved-changes-guard';
 import { useAction } from '@/components/feedback/use-action';
@@ -25,6 +20,11 @@ import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import { hasNewSecret } from '@/domain/secrets/leaf-secrets';
 import { useServices } from '@/hooks/use-services';
 import { useWorkflow } from '@/hooks/use-workflow';
+import {
+  getEditedContent,
+  listEditedContents,
+  type EditorDraft,
+} from '@/workflows/editing/editor-entry';
 import { readDrafts } from '@/workflows/import/read-drafts';
 import { editLeaf } from '@/workflows/leaves/leaf-commands';
 

@@ -2,6 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch, type Control, type Resolver } from 'react-hook-form';
 
+import { removePastEvents } from '@/domain/editing/draft-list';
+import type { Draft } from '@/domain/leaves/draft';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
+import { useServices } from '@/hooks/use-services';
 import {
   copyEdits,
   createEntries,
@@ -9,17 +13,13 @@ import {
   isEntryValid,
   type EditorDraft,
   type EditorEntry,
-} from '@/components/editor/editor-entry';
+} from '@/workflows/editing/editor-entry';
 import {
   applyInputs,
   clearUnusedInputs,
   leafFormSchema,
   type LeafFormValues,
-} from '@/components/editor/leaf-form';
-import { removePastEvents } from '@/domain/editing/draft-list';
-import type { Draft } from '@/domain/leaves/draft';
-import type { LeafKind } from '@/domain/leaves/leaf-fields';
-import { useServices } from '@/hooks/use-services';
+} from '@/workflows/editing/leaf-form';
 
 /** Fills the form until `loadDrafts` is called. It is never shown. */
 const INITIAL_DRAFT: Draft = {

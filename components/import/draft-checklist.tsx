@@ -4,7 +4,6 @@ import { PenIcon } from '@solar-icons/react-native/linear/pen';
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getEditedContent, type EditorEntry } from '@/components/editor/editor-entry';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import { AppPressable } from '@/components/ui/app-pressable';
 import { AppText } from '@/components/ui/app-text';
@@ -17,6 +16,7 @@ import { formatPeriod } from '@/domain/presentation/leaf-subtitle';
 import { formatCount, joinTextParts } from '@/domain/presentation/text-format';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import { getEditedContent, type EditorEntry } from '@/workflows/editing/editor-entry';
 
 interface DraftChecklistProps {
   editor: LeafEditor;

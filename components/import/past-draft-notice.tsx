@@ -3,12 +3,12 @@ import { useState, type ReactNode } from 'react';
 
 import { DateSheet } from '@/components/date-picker/date-sheet';
 import { DateSuggestions } from '@/components/editor/date-suggestions';
-import { isDateField, listEditorFields } from '@/components/editor/editor-fields';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import { NoticeBanner } from '@/components/ui/notice-banner';
 import type { Screenshot } from '@/domain/images/screenshot';
 import type { DateValue } from '@/domain/time/date-value';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { isDateField, listEditorFields } from '@/workflows/editing/editor-fields';
 
 interface PastDraftNoticeProps {
   editor: LeafEditor;

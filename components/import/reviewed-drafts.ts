@@ -1,9 +1,9 @@
+import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import {
   getEditedContent,
   listEditedContents,
   type EditorEntry,
-} from '@/components/editor/editor-entry';
-import type { LeafEditor } from '@/components/editor/use-leaf-editor';
+} from '@/workflows/editing/editor-entry';
 import type { ReviewedDraft } from '@/workflows/updates/plan-import';
 
 export function getReviewedDraft(entry: EditorEntry): ReviewedDraft {

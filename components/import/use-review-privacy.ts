@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { getEditedContent, isEntryChanged } from '@/components/editor/editor-entry';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import { useContentProtection } from '@/components/leaf-detail/use-content-protection';
 import { isReviewSensitive, type PrivacyOverride } from '@/domain/editing/review-privacy';
 import type { Screenshot } from '@/domain/images/screenshot';
 import { getReadingOrderText } from '@/extraction/extract-drafts';
+import { getEditedContent, isEntryChanged } from '@/workflows/editing/editor-entry';
 
 export interface ReviewPrivacy {
   /** Applies to every draft, because they share one image. */

@@ -2,7 +2,6 @@ import { CalendarAddIcon } from '@solar-icons/react-native/bold/calendar-add';
 import type { ReactNode } from 'react';
 
 import { useAction } from '@/components/feedback/use-action';
-import { createConfirmationEdit } from '@/components/leaf-detail/uncertain-field-edit';
 import { NoticeBanner } from '@/components/ui/notice-banner';
 import { countUpcomingDates } from '@/domain/editing/draft-list';
 import type { UncertainField } from '@/domain/leaves/draft';
@@ -11,6 +10,7 @@ import { formatCount } from '@/domain/presentation/text-format';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTimeSelector } from '@/hooks/use-time-selector';
 import { useWorkflow } from '@/hooks/use-workflow';
+import { createConfirmationEdit } from '@/workflows/editing/uncertain-field-edit';
 import { editLeaf } from '@/workflows/leaves/leaf-commands';
 
 /** Opens the checklist of a note that an unreviewed import saved for several events. */

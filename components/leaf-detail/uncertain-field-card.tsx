@@ -2,10 +2,6 @@ import type { ReactNode } from 'react';
 
 import { useAction } from '@/components/feedback/use-action';
 import { CheckCard } from '@/components/leaf-detail/check-card';
-import {
-  createAlternativeEdit,
-  createConfirmationEdit,
-} from '@/components/leaf-detail/uncertain-field-edit';
 import { Chip } from '@/components/ui/chip';
 import type { UncertainField } from '@/domain/leaves/draft';
 import type { Leaf } from '@/domain/leaves/leaf';
@@ -14,6 +10,10 @@ import { formatFieldValue, listLeafFacts } from '@/domain/presentation/leaf-fact
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useWorkflow } from '@/hooks/use-workflow';
+import {
+  createAlternativeEdit,
+  createConfirmationEdit,
+} from '@/workflows/editing/uncertain-field-edit';
 import { editLeaf } from '@/workflows/leaves/leaf-commands';
 
 interface UncertainFieldCardProps {

@@ -1,4 +1,3 @@
-import { createFormValues, FIELD_LOOKUPS } from '@/components/editor/leaf-form';
 import {
   getDefaultDate,
   getDependentChanges,
@@ -6,6 +5,7 @@ import {
 } from '@/domain/editing/dependent-fields';
 import { getTrackingUrl } from '@/extraction/parsers/tracking-number-parser';
 import { buildDate, buildDraft, TEST_TIME, type DraftOptions } from '@/test/leaf-builders';
+import { createFormValues, FIELD_LOOKUPS } from '@/workflows/editing/leaf-form';
 
 function buildValues(options: DraftOptions) {
   return createFormValues(buildDraft(options));

@@ -2,8 +2,6 @@ import { ScannerIcon } from '@solar-icons/react-native/linear/scanner';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isDateField, type EditorField } from '@/components/editor/editor-fields';
-import { encodeFieldValues, FIELD_LOOKUPS } from '@/components/editor/leaf-form';
 import { LinePickerSheet } from '@/components/editor/line-picker/line-picker-sheet';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import { AppPressable } from '@/components/ui/app-pressable';
@@ -16,6 +14,8 @@ import type { Screenshot } from '@/domain/images/screenshot';
 import type { DateValue } from '@/domain/time/date-value';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useTheme } from '@/hooks/use-theme';
+import { isDateField, type EditorField } from '@/workflows/editing/editor-fields';
+import { encodeFieldValues, FIELD_LOOKUPS } from '@/workflows/editing/leaf-form';
 
 const ICON_SIZE = 20;
 

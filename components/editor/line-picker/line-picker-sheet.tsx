@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { EditorField } from '@/components/editor/editor-fields';
 import { LineList } from '@/components/editor/line-picker/line-list';
 import { LineOverlay } from '@/components/editor/line-picker/line-overlay';
 import { AppText } from '@/components/ui/app-text';
@@ -18,6 +17,7 @@ import type { RecognizedLine, Screenshot } from '@/domain/images/screenshot';
 import type { DateValue } from '@/domain/time/date-value';
 import { parseSelectedText } from '@/extraction/selected-text';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import type { EditorField } from '@/workflows/editing/editor-fields';
 
 const LAYOUT_OPTIONS = [
   { value: 'image', label: 'Picture' },

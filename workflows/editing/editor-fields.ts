@@ -1,7 +1,7 @@
-import type { FieldInputs, FieldNameOf } from '@/components/editor/field-codecs';
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import { EVENT_LABELS, getTripLabels } from '@/domain/presentation/field-labels';
 import type { DateValue } from '@/domain/time/date-value';
+import type { FieldInputs, FieldNameOf } from '@/workflows/editing/field-codecs';
 
 export type TextInputType =
   | 'title'

@@ -1,13 +1,13 @@
+import { leafContentSchema } from '@/domain/leaves/draft';
+import { LEAF_KINDS } from '@/domain/leaves/leaf-fields';
+import { buildDate, buildDraft, type DraftOptions } from '@/test/leaf-builders';
 import {
   clearUnusedInputs,
   createFormValues,
   leafFormSchema,
   readFormContent,
   type LeafFormValues,
-} from '@/components/editor/leaf-form';
-import { leafContentSchema } from '@/domain/leaves/draft';
-import { LEAF_KINDS } from '@/domain/leaves/leaf-fields';
-import { buildDate, buildDraft, type DraftOptions } from '@/test/leaf-builders';
+} from '@/workflows/editing/leaf-form';
 
 function readFields(options: DraftOptions, inputs: Partial<LeafFormValues>) {
   const draft = buildDraft(options);

@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import { listEditorFields, type EditorField } from '@/components/editor/editor-fields';
-import { FIELD_CODECS, type FieldInputs, type FieldName } from '@/components/editor/field-codecs';
 import { findDateError } from '@/domain/editing/date-validation';
 import { getDependentChanges, type FieldLookups } from '@/domain/editing/dependent-fields';
 import type { FieldValues } from '@/domain/editing/kind-change';
@@ -11,6 +9,8 @@ import { createFields, LEAF_KINDS, leafDetailsSchema } from '@/domain/leaves/lea
 import { getLeafPeriod } from '@/domain/leaves/leaf-period';
 import { findAirport } from '@/extraction/airports/airport-table';
 import { getTrackingUrl } from '@/extraction/parsers/tracking-number-parser';
+import { listEditorFields, type EditorField } from '@/workflows/editing/editor-fields';
+import { FIELD_CODECS, type FieldInputs, type FieldName } from '@/workflows/editing/field-codecs';
 
 export const FIELD_LOOKUPS: FieldLookups = { findAirport, getTrackingUrl };
 

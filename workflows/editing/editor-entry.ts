@@ -1,3 +1,7 @@
+import { isEventList } from '@/domain/editing/draft-list';
+import { mapEditedValues } from '@/domain/editing/kind-change';
+import type { Draft, EditedContent } from '@/domain/leaves/draft';
+import { isSameValue, listChangedFields } from '@/domain/leaves/leaf-edit';
 import {
   applyInputs,
   clearUnusedInputs,
@@ -6,11 +10,7 @@ import {
   leafFormSchema,
   readFormContent,
   type LeafFormValues,
-} from '@/components/editor/leaf-form';
-import { isEventList } from '@/domain/editing/draft-list';
-import { mapEditedValues } from '@/domain/editing/kind-change';
-import type { Draft, EditedContent } from '@/domain/leaves/draft';
-import { isSameValue, listChangedFields } from '@/domain/leaves/leaf-edit';
+} from '@/workflows/editing/leaf-form';
 
 /** The draft of a saved leaf also names the fields that the user changed earlier. */
 export type EditorDraft = Draft & Partial<Pick<EditedContent, 'editedFields'>>;

@@ -1,11 +1,5 @@
 import { z } from 'zod';
 
-import {
-  parseCodeInput,
-  parseFlightNumberInput,
-  parseLinkInput,
-  parseMinutesInput,
-} from '@/components/editor/input-parsers';
 import { FIELD_SCHEMAS, type OpeningInterval } from '@/domain/leaves/leaf-fields';
 import {
   getCurrencyExponent,
@@ -16,6 +10,12 @@ import {
 } from '@/domain/money';
 import { dateValueSchema } from '@/domain/time/date-value';
 import { parseCoordinates } from '@/extraction/parsers/coordinates-parser';
+import {
+  parseCodeInput,
+  parseFlightNumberInput,
+  parseLinkInput,
+  parseMinutesInput,
+} from '@/workflows/editing/input-parsers';
 
 const AMOUNT = /^[.,]?\d[\d.,' ]{0,14}$/;
 

@@ -1,11 +1,11 @@
+import type { LeafContent, UncertainField } from '@/domain/leaves/draft';
+import type { LeafEdit } from '@/domain/leaves/leaf-edit';
 import {
   applyInputs,
   createFormValues,
   encodeFieldValues,
   readFormContent,
-} from '@/components/editor/leaf-form';
-import type { LeafContent, UncertainField } from '@/domain/leaves/draft';
-import type { LeafEdit } from '@/domain/leaves/leaf-edit';
+} from '@/workflows/editing/leaf-form';
 
 export function createConfirmationEdit(original: LeafContent, fieldName: string): LeafEdit {
   const uncertainFields = original.uncertainFields.filter((field) => field.fieldName !== fieldName);
