@@ -118,7 +118,8 @@ function resolveShift(
   { role, minutes, isAdditional }: ShiftChange,
   { scheduledStart, scheduledEnd }: NoticeContext,
 ): DateValue | null {
-  const scheduled = role === 'end' ? scheduledEnd : scheduledStart;
+  const isStart = getDateFieldName(content, role) === getDateFieldName(content, 'start');
+  const scheduled = isStart ? scheduledStart : scheduledEnd;
   const base = scheduled && isAdditional ? getPlanDate(content, role) : scheduled;
   const shiftMs = minutes * MINUTE_MS;
   if (base === null) return null;

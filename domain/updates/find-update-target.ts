@@ -5,8 +5,10 @@ import { listRevisions } from '@/domain/updates/apply-update';
 import {
   compareReferences,
   CONFIDENCES,
+  parseLeafText,
   type Confidence,
   type Match,
+  type ParsedLeaf,
 } from '@/domain/updates/matching/match';
 import type { NoticeSource } from '@/domain/updates/matching/notice-evidence';
 import { matchNotice } from '@/domain/updates/matching/notice-match';
@@ -24,8 +26,7 @@ export interface UpdateMatch extends Match {
   leaf: Leaf;
 }
 
-function listNoticeSources(leaf: Leaf): NoticeSource[] {
-  if (leaf.revisions.length === 0) return [];
+function listNoticeSources(leaf: ParsedLeaf): NoticeSource[] {
   return sortRevisions(leaf.revisions).flatMap((revision) =>
     revision.notice && revision.fieldNames === null
       ? { leaf, revision, notice: revision.notice }
@@ -45,29 +46,20 @@ function compareMatches(first: Match, second: Match): number {
   return getRank(first) - getRank(second) || second.score - first.score;
 }
 
-function matchNotices(leaf: Leaf, plan: Leaf): Match | null {
-  const matches = listNoticeSources(leaf).flatMap((source) => matchNotice(source, plan) ?? []);
-  return matches.sort(compareMatches).at(0) ?? null;
-}
-
 /** Compares two leaves as departures or events, whoever they are for. */
-function matchLeaves(first: Leaf, second: Leaf): Match | null {
+function matchLeaves(first: ParsedLeaf, second: ParsedLeaf): Match | null {
   const [older, newer] = first.capturedAt <= second.capturedAt ? [first, second] : [second, first];
   const [notice, plan] = isNoticeOnly(newer) ? [newer, older] : [older, newer];
   // A notice is compared as a plan too when it is the older one, or when it repeats the same start.
   const arePlans =
     notice === older ||
     (older.dueAt !== null && older.dueAt === newer.dueAt && newer.cancelledAt === null);
+  const sources = isNoticeOnly(notice) ? listNoticeSources(notice) : [];
   const matches = [
-    isNoticeOnly(notice) ? matchNotices(notice, plan) : null,
+    ...sources.map((source) => matchNotice(source, plan)),
     arePlans ? matchPlans(older, newer) : null,
-  ];
-  return (
-    matches
-      .filter((match) => match !== null)
-      .sort(compareMatches)
-      .at(0) ?? null
-  );
+  ].filter((match) => match !== null);
+  return matches.sort(compareMatches).at(0) ?? null;
 }
 
 function isForAnotherPassenger(first: Leaf, second: Leaf): boolean {
@@ -108,12 +100,13 @@ function isAmbiguous([best, next]: UpdateMatch[]): boolean {
  * matched only by an identifier, because a suggestion would reveal its content.
  */
 export function listUpdateMatches(candidates: readonly Leaf[], incoming: Leaf): UpdateMatch[] {
+  const parsedIncoming = parseLeafText(incoming);
   const expectedAt = incoming.capturedAt + NOTICE_LEAD_TIME_MS;
   const getDistanceMs = ({ leaf }: UpdateMatch): number =>
     Math.abs((leaf.dueAt ?? leaf.capturedAt) - expectedAt);
   const matches = candidates
     .flatMap((leaf) => {
-      const match = matchLeaves(leaf, incoming);
+      const match = matchLeaves(parseLeafText(leaf), parsedIncoming);
       return match === null || isForAnotherPassenger(leaf, incoming) ? [] : { ...match, leaf };
     })
     .filter(({ leaf, confidence }) => !leaf.isSensitive || confidence === 'certain')
@@ -142,12 +135,15 @@ export function findUpdateTarget(
 /** Returns the leaves of the other passengers on the departure of `leaf`. */
 export function findFellowPassengers(candidates: readonly Leaf[], leaf: Leaf): Leaf[] {
   if (leaf.kind !== 'trip' || !isJourney(leaf.fields)) return [];
+  const parsedLeaf = parseLeafText(leaf);
   return candidates.filter(
-    (other) => other.id !== leaf.id && matchPlans(other, leaf)?.confidence === 'certain',
+    (other) =>
+      other.id !== leaf.id &&
+      matchPlans(parseLeafText(other), parsedLeaf)?.confidence === 'certain',
   );
 }
 
-function isBookingCancellationOf({ leaf, notice }: NoticeSource, plan: Leaf): boolean {
+function isBookingCancellationOf({ leaf, notice }: NoticeSource, plan: ParsedLeaf): boolean {
   const isWholeBooking = notice.isWholeBooking && isCancellation(notice);
   const isLeg = plan.kind === 'trip' && isJourney(plan.fields);
   return isWholeBooking && isLeg && compareReferences(leaf, plan) > 0;
@@ -155,9 +151,11 @@ function isBookingCancellationOf({ leaf, notice }: NoticeSource, plan: Leaf): bo
 
 /** Returns the notice of `leaf` that ends another leg, `plan`: a rebooking, or a cancelled booking. */
 export function findReplacingNotice(leaf: Leaf, plan: Leaf): NoticeSource | null {
+  if (plan.kind !== 'trip' || leaf.revisions.length === 0) return null;
+  const leg = parseLeafText(plan);
   return (
-    listNoticeSources(leaf).find(
-      (source) => isRebookedFrom(source, plan) || isBookingCancellationOf(source, plan),
+    listNoticeSources(parseLeafText(leaf)).find(
+      (source) => isRebookedFrom(source, leg) || isBookingCancellationOf(source, leg),
     ) ?? null
   );
 }

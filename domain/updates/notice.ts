@@ -59,7 +59,7 @@ export const noticeSchema = z.object({
   /** The flight or train number that a rebooking replaces. */
   replacedIdentifier: optionalText,
   topics: z.array(topicSchema).default([]),
-  /** What it cancels or moves: "dinner", "insurance", "event". Empty when that can be any plan. */
+  /** What it cancels or moves: "dinner", "insurance", "dad flight". Empty when that can be any plan. */
   changedNouns: z.array(z.string()).default([]),
   /** The name in a chat's header. */
   correspondent: optionalText,

@@ -14,7 +14,7 @@ import {
   listUpdateMatches,
   type UpdateMatch,
 } from '@/domain/updates/find-update-target';
-import { compareReferences } from '@/domain/updates/matching/match';
+import { compareReferences, parseLeafText } from '@/domain/updates/matching/match';
 import { matchPlans } from '@/domain/updates/matching/plan-match';
 import { createNotice, isCancellation, type Notice } from '@/domain/updates/notice';
 import { getFieldValue, setFieldValues } from '@/domain/updates/plan-fields';
@@ -35,7 +35,7 @@ export interface UpdatePlan {
 
 /** Returns the revisions of `source` as they apply to `leaf`, another passenger of its departure. */
 function shareRevisions(revisions: readonly Revision[], source: Leaf, leaf: Leaf): Revision[] {
-  const isOtherBooking = compareReferences(source, leaf) < 0;
+  const isOtherBooking = compareReferences(parseLeafText(source), parseLeafText(leaf)) < 0;
   return revisions
     .filter(({ notice }) => {
       if (!isOtherBooking || notice === null) return true;
@@ -85,7 +85,8 @@ export function shareEdit(
   // An edit that moves the leaf to another day or service is about this passenger alone.
   const isOtherDeparture =
     !edits.at(0)?.notice?.isDelay &&
-    matchPlans(previous, { ...edited, revisions: [] })?.confidence !== 'certain';
+    matchPlans(parseLeafText(previous), parseLeafText({ ...edited, revisions: [] }))?.confidence !==
+      'certain';
   if (edits.length === 0 || isOtherDeparture) return [];
   return findFellowPassengers(candidates, previous).map((leaf) =>
     addRevisions(leaf, shareRevisions(edits, previous, leaf), now),

@@ -1,40 +1,23 @@
 import { createFields } from '@/domain/leaves/leaf-fields';
-import { composePattern } from '@/domain/pattern';
-import { createDateValue } from '@/domain/time/date-value';
 import { findNames } from '@/extraction/entities/names';
 import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
 import { parseCalendarBarcode } from '@/extraction/extractors/event/calendar-barcode';
-import {
-  findConversationPlan,
-  isConversation,
-} from '@/extraction/extractors/event/conversation-plan';
-import { listDateMentions, type DateMention } from '@/extraction/extractors/event/date-role';
 import { listEventNames } from '@/extraction/extractors/event/event-names';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
-import { splitEventRows } from '@/extraction/extractors/event/event-rows';
+import { computePlanFeatures, findEventPlans } from '@/extraction/extractors/event/event-plans';
 import { resolveEventSchedule } from '@/extraction/extractors/event/event-schedule';
 import { estimateTitle, rankTitles } from '@/extraction/extractors/event/event-title';
 import { findEventWords } from '@/extraction/extractors/event/event-words';
-import { findGarbledDates } from '@/extraction/extractors/event/garbled-dates';
 import { findLocalTimeZone } from '@/extraction/extractors/event/local-time-zone';
-import { findPagePlan } from '@/extraction/extractors/event/page-plan';
 import { rankAddresses, rankVenues } from '@/extraction/extractors/event/venue';
-import { findRepeatWeekdays, findWeeklyFields } from '@/extraction/extractors/event/weekly-rule';
 import { selectRegion } from '@/extraction/layout/document-region';
 import { findDocumentLinks } from '@/extraction/layout/page-link';
-import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
-import {
-  ANY_ACTIVITY,
-  CANCELLATION_STATEMENT,
-  CONDITION,
-} from '@/extraction/lexicon/conversation-words';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { MEETING_HOSTS, OTHER_EVENTS_HEADING } from '@/extraction/lexicon/event-words';
 import { parseCoordinates } from '@/extraction/parsers/coordinates-parser';
 import { findLinks, getHostName } from '@/extraction/parsers/link-parser';
 import type { Features } from '@/extraction/ranking/rank-candidates';
 import { createReviewHints } from '@/extraction/ranking/review-hints';
-
-const CANCELLATION_NOTICE = composePattern`^\W*cancell?ed\W*$|${CANCELLATION_STATEMENT}`;
 
 /** Leaves out a closing section that advertises other events. */
 function selectOwnContent(document: ScreenDocument): ScreenDocument {
@@ -65,7 +48,6 @@ function isTicket({ input, paragraphs }: ScreenDocument): boolean {
 
 function createDraft(
   document: ScreenDocument,
-  mentions: DateMention[],
   plan: EventPlan,
 ): ExtractedDraft & { kind: 'event' } {
   const names = listEventNames(document, plan);
@@ -81,13 +63,10 @@ function createDraft(
     ...plan,
     localTimeZone: findLocalTimeZone(document, venue, address),
   };
-  const schedule = resolveEventSchedule(document, mentions, localPlan);
-  const weeklyFields = findWeeklyFields(document, mentions, localPlan);
-  const titles = rankTitles(document, names, { plan, venue, start: schedule.start });
+  const schedule = resolveEventSchedule(document, localPlan);
+  const titles = rankTitles(document, names, { plan, venue, start: schedule.fields.start ?? null });
   const fields = createFields('event', {
-    start: schedule.start,
-    end: schedule.end,
-    ...weeklyFields,
+    ...schedule.fields,
     venue,
     address,
     meetingUrl: findMeetingUrl(document),
@@ -99,7 +78,7 @@ function createDraft(
     title: titles.best?.value ?? '',
     fields,
     isTicket: isTicket(document),
-    uncertainFields: [...(weeklyFields ? [] : schedule.uncertainFields), ...hints.uncertainFields],
+    uncertainFields: [...schedule.uncertainFields, ...hints.uncertainFields],
     suggestions: { ...schedule.suggestions, ...hints.suggestions },
   };
 }
@@ -108,62 +87,29 @@ function extractDrafts(wholeDocument: ScreenDocument): ExtractedDraft[] {
   const calendarDrafts = listCalendarDrafts(wholeDocument);
   if (calendarDrafts.length > 0) return calendarDrafts;
   const document = selectOwnContent(wholeDocument);
-  const isPage = !isConversation(document);
-  const mentions = listDateMentions({
-    ...document,
-    dates: [...document.dates, ...(isPage ? findGarbledDates(document) : [])],
-  });
-  const plan = (isPage ? findPagePlan : findConversationPlan)(document, mentions);
-  const rows =
-    findRepeatWeekdays(document).length > 0 ? [] : splitEventRows(document, mentions, plan);
-  if (rows.length === 0) return [createDraft(document, mentions, plan)];
+  const { plan, rows } = findEventPlans(document);
+  if (rows.length === 0) return [createDraft(document, plan)];
 
   // Rows that have only a date are performances of the event that the whole page names.
-  const page = rows.some((row) => findNames(row).length === 0)
-    ? createDraft(document, mentions, plan)
+  const page = rows.some((row) => findNames(row.document).length === 0)
+    ? createDraft(document, plan)
     : null;
   return rows
     .map((row) => {
-      const rowMentions = listDateMentions(row);
-      const draft = createDraft(row, rowMentions, findPagePlan(row, rowMentions));
-      const { start, end } = draft.fields;
-      return page ? { ...draft, title: page.title, fields: { ...page.fields, start, end } } : draft;
+      const draft = createDraft(row.document, row.plan);
+      const { start, end, repeatWeekdays, repeatUntil } = draft.fields;
+      const dates = { start, end, repeatWeekdays, repeatUntil };
+      return page ? { ...draft, title: page.title, fields: { ...page.fields, ...dates } } : draft;
     })
     .sort((first, second) =>
       (first.fields.start?.date ?? '').localeCompare(second.fields.start?.date ?? ''),
     );
 }
 
-function computeConversationFeatures(document: ScreenDocument): Features {
-  const { day, time, isCancelled } = findConversationPlan(document, listDateMentions(document));
-  const today = createDateValue(document.input.capturedAt, document.input.timeZone).date;
-  const isUpcoming = !isCancelled && (day?.endDate ?? day?.date ?? today) >= today;
-  return {
-    isCancelled,
-    hasAgreedDay: isUpcoming && day !== null,
-    hasAgreedTime: isUpcoming && time !== null,
-    isTimedSentence: document.paragraphs.length === 1 && isUpcoming && time !== null,
-    hasNoAgreedPlan: !isUpcoming || (day ?? time) === null,
-    hasDayWithoutPlan:
-      time === null && day !== null && (day.date === today || !ANY_ACTIVITY.test(document.text)),
-  };
-}
-
 function computeKindFeatures(document: ScreenDocument): Features {
-  if (listCalendarDrafts(document).length > 0) return { hasCalendarBarcode: true };
-  if (document.dates.length === 0) return {};
-  // In a row of three or more cells, "Cancelled" is a tab.
-  const isNotice = ({ text, lines }: Paragraph): boolean =>
-    document.rows[lines[0].rowIndex].lines.length < 3 &&
-    CANCELLATION_NOTICE.test(text) &&
-    !CONDITION.test(text);
-  return {
-    isWeeklyPlan:
-      document.dates.some(({ time }) => time !== null) && findRepeatWeekdays(document).length > 0,
-    ...(isConversation(document)
-      ? computeConversationFeatures(document)
-      : { isCancelled: document.paragraphs.some(isNotice) }),
-  };
+  return listCalendarDrafts(document).length > 0
+    ? { hasCalendarBarcode: true }
+    : computePlanFeatures(document);
 }
 
 export const eventExtractor: Extractor = { computeKindFeatures, extractDrafts };

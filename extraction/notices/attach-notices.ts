@@ -35,21 +35,6 @@ function createNamedDraft({ identifier, topics }: Notice): ExtractedDraft {
   };
 }
 
-/** The old and the new date of one event can be read as a list of two. */
-function removeFormerEvent(
-  drafts: ExtractedDraft[],
-  { changes, subjectDates }: Notice,
-): ExtractedDraft[] {
-  if (drafts.length !== 2 || !changes.some(({ type }) => type === 'time')) return drafts;
-  const isFormer = ({ kind, fields }: ExtractedDraft): boolean =>
-    kind === 'event' &&
-    subjectDates.some(
-      ({ date, time, isExplicit }) =>
-        isExplicit && date === fields.start?.date && time === fields.start.time,
-    );
-  return drafts.every(isFormer) ? drafts : drafts.filter((draft) => !isFormer(draft));
-}
-
 /** Drops a leg that `notice` replaces, and adds a new leg, or another leg of a thread, that has no draft. */
 function listCurrentDrafts(
   drafts: ExtractedDraft[],
@@ -57,8 +42,7 @@ function listCurrentDrafts(
   isThread: boolean,
 ): ExtractedDraft[] {
   const { identifier, replacedIdentifier } = notice;
-  if (identifier === null) return removeFormerEvent(drafts, notice);
-  if (!hasJourneyTopic(notice.topics)) return drafts;
+  if (identifier === null || !hasJourneyTopic(notice.topics)) return drafts;
   const remaining = drafts.filter((draft) => !hasIdentifier(draft, replacedIdentifier));
   if (remaining.some((draft) => hasIdentifier(draft, identifier))) return remaining;
   const otherPlans = remaining.filter((draft) => listPlanIdentifiers(draft).length > 0);
@@ -95,9 +79,11 @@ function selectNotice(
   };
 }
 
-/** On a status card with columns, the extractor knows better which new time is the arrival, and its day. */
+/** On a status page, the extractor knows better which time is the arrival, and on which day a parcel came. */
 function alignWithDraft(notice: Notice, draft: ExtractedDraft): Notice {
   const [start, end] = [getPlanDate(draft, 'start'), getPlanDate(draft, 'end')];
+  if (draft.kind === 'parcel' && draft.fields.isDelivered && notice.isRestatement)
+    return { ...notice, changes: notice.changes.filter(({ type }) => type !== 'time') };
   if (draft.kind !== 'trip' || !start?.time || !end?.time) return notice;
   // The old and the new departure can also have been read as a departure and an arrival.
   if (notice.subjectDates.some(({ time, isExplicit }) => isExplicit && time === start.time)) {

@@ -1,46 +1,96 @@
-import { composePattern } from '@/domain/pattern';
-import { splitWords } from '@/domain/words';
-import { ACTIVITY } from '@/extraction/lexicon/conversation-words';
-import { createPhrasePattern } from '@/extraction/lexicon/lexicon';
-import { EXTRA_WORDS, PLAN_WORDS } from '@/extraction/lexicon/notice-words';
-import { announcesChange, type ReadingContext } from '@/extraction/notices/reading';
-import type { Sentence } from '@/extraction/notices/sentences';
+import { createWordSet } from '@/domain/pattern';
+import { EVENT_WORDS } from '@/extraction/lexicon/event-words';
+import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
+import { findCategories, findTerms, type Lexicon, type Token } from '@/extraction/lexicon/lexicon';
+import { CHANGED_NOUNS } from '@/extraction/lexicon/notice-words';
+import type { Clause } from '@/extraction/statements/clauses';
 
-const CLAUSE_BOUNDARY = /[,:] | (?:and|so|but|because|that|-) /i;
-const DETERMINER = /\b(?:the|your|our|my|his|her|their)\b/;
-const PREPOSITION = /\b(?:for|on|at|of|in|to|from|with|by|until|as|due|back)\b/;
-const VERB =
-  /\b(?:cancel|cancell?ed|moved?|push(?:ed)?|changed?|rescheduled?|postponed?|delayed)\b/;
-const AUXILIARY = /\b(?:is|are|was|were|got|will|can't|ha(?:s|ve)(?= been| \w+ed(?: to\b|\W*$)))\b/;
-/** "We have cancelled your insurance" */
-const OBJECT = composePattern`(?:${VERB} ${DETERMINER}|(?<!(?:${AUXILIARY}|been|'s) )cancell?ed) (.+)`;
-/** "Your insurance was cancelled", "the call moved to 4" */
-const SUBJECT = composePattern`^(.+?) (?:${AUXILIARY}|${VERB}(?: to\b|\W*$))`;
-/** Everything before the subject itself: "We regret to tell you your". */
-const LEAD_IN = composePattern`^.*(?<!${PREPOSITION} )${DETERMINER}`;
-/** Everything after the noun: "parking for flight 12". */
-const QUALIFIER = composePattern`(?:${PREPOSITION}|(?<=\w )(?:today|tonight|tomorrow)\b).*`;
-const EXTRA = createPhrasePattern(EXTRA_WORDS);
-/** Also a number, a weekday, an adverb or a short pronoun. */
-const PLAN_WORD = composePattern`\d|day$|ly$|^.?.$|${createPhrasePattern(PLAN_WORDS)}`;
+const VERB = /^(?:cancel|mov|push|bump|chang|reschedul|postpon|delay)(?:e|l?ed|l?ing|lation)?$/;
+const AUXILIARIES = createWordSet("is are was were got will has have can't cannot won't isn't now");
+const DETERMINERS = createWordSet('the a an this your our my his her their');
+const OTHER_OWNERS = createWordSet('his her their');
+const NON_NOUNS = createWordSet(
+  '| : @ % → s due owing back forward need needs sorry gotta gonna and',
+);
 
-/** Returns the noun that `clause` changes, or null when it can stand for any plan: "it", "booking". */
-function findChangedNoun(clause: string, { isConversation }: ReadingContext): string | null {
-  const words = OBJECT.exec(clause)?.[1] ?? SUBJECT.exec(clause)?.[1].replace(LEAD_IN, '') ?? '';
-  const phrase = words.replace(QUALIFIER, '');
-  const extra = EXTRA.exec(phrase)?.[0];
-  if (extra !== undefined) return extra.toLowerCase();
-  // A company has many names for what it sold, while a friend writes about many other things.
-  if (!isConversation || /\byour\b/i.test(clause)) return ACTIVITY.test(phrase) ? 'event' : null;
-  const noun = splitWords(ACTIVITY.exec(clause)?.[0] ?? phrase).at(-1);
-  return noun === undefined || PLAN_WORD.test(noun) ? null : noun;
+function isNoun({ key }: Token): boolean {
+  return (
+    !FUNCTION_WORDS.has(key) && !NON_NOUNS.has(key) && !DETERMINERS.has(key) && !VERB.test(key)
+  );
 }
 
-/** Returns what `sentences` cancel or move, or nothing when one of them can mean any plan. */
-export function listChangedNouns(sentences: Sentence[], context: ReadingContext): string[] {
-  const nouns = sentences
-    .flatMap(({ text }) => text.split(CLAUSE_BOUNDARY))
-    .filter((clause) => announcesChange(clause, context))
-    .map((clause) => findChangedNoun(clause, context));
-  return nouns.every((noun) => noun !== null) ? nouns : [];
+/** Returns the nouns that start `tokens`, after any determiner, date or possessive. */
+function takeNouns(tokens: Token[]): Token[] {
+  const endIndex = tokens.findIndex(
+    (token) => !isNoun(token) && !DETERMINERS.has(token.key) && !['@', 's'].includes(token.key),
+  );
+  return endIndex === -1 ? tokens : tokens.slice(0, endIndex);
+}
+
+/** Returns the object in "we cancelled your parking", else the subject in "your parking for BA 1 is cancelled". */
+function findNounPhrase({ tokens }: Clause): Token[] {
+  const verbIndex = tokens.findIndex(({ key }) => VERB.test(key));
+  const object =
+    verbIndex === -1
+      ? []
+      : takeNouns(tokens.slice(verbIndex + (tokens[verbIndex + 1].key === 'of' ? 2 : 1)));
+  const isPassive = /^(?:is|are|was|were|got|been|s)$/.test(tokens[verbIndex - 1]?.key ?? '');
+  if (object.some(isNoun) && !isPassive) return object;
+  const subjectEnd = tokens.findIndex(
+    ({ key }, index) =>
+      index === verbIndex || (AUXILIARIES.has(key) && !/^(?:we|i)$/.test(tokens[index - 1].key)),
+  );
+  const subject = tokens.slice(0, Math.max(0, subjectEnd));
+  // In "we regret to tell you your bag", a determiner that follows no preposition starts the subject.
+  const starts = subject.flatMap(({ key }, index) => {
+    if (['|', ':', 'that'].includes(key)) return index + 1;
+    const isQualifier = /^(?:for|on|at|of|in|to|from|with)$/.test(subject[index - 1].key);
+    return DETERMINERS.has(key) && !isQualifier ? index : [];
+  });
+  return takeNouns(subject.slice(starts.at(-1)));
+}
+
+function findWord<Name extends string>(
+  lexicon: Lexicon<Name>,
+  name: Name,
+  tokens: Token[],
+): string {
+  const term = findTerms(lexicon, tokens).find(({ categories }) => categories.includes(name));
+  return tokens.find(({ endIndex }) => endIndex === term?.endIndex)?.word ?? '';
+}
+
+/**
+ * Returns the words that a plan must have for `clause` to be about it: "parking", or "dad flight". The result
+ * is empty when it can be about any plan, and null when it names nothing. `writer` is whom "my" refers to.
+ */
+export function findChangedNoun(
+  clause: Clause,
+  isConversation: boolean,
+  writer: string | null,
+): string | null {
+  const phrase = findNounPhrase(clause);
+  const possessiveIndex = phrase.findIndex(({ key }) => key === 's');
+  const nouns = phrase.filter(isNoun);
+  const head = nouns.filter(({ key }) => key.length > 2).at(-1);
+  const activity = findWord(EVENT_WORDS, 'activity', isConversation ? clause.tokens : nouns);
+  if (head === undefined) return activity || null;
+
+  const owners = [
+    phrase[possessiveIndex - 1] !== head &&
+      nouns.find((noun) => noun === phrase[possessiveIndex - 1])?.word,
+    phrase[0].key === 'my' && writer,
+    OTHER_OWNERS.has(phrase[0].key) && phrase[0].key,
+  ];
+  const owner = owners.find(Boolean);
+  if (owner) return `${owner} ${activity || head.word}`;
+  const extra =
+    findWord(CHANGED_NOUNS, 'extra', nouns) ||
+    (clause.acts.has('cancellation') && findWord(CHANGED_NOUNS, 'part', nouns));
+  if (extra) return extra;
+  const headTypes = findCategories(CHANGED_NOUNS, [head]);
+  // A company has many names for what it sold, while a friend writes about many other things.
+  if (isConversation && phrase[0].key !== 'your')
+    return activity || (headTypes.has('plan') || headTypes.has('part') ? '' : head.word);
+  if (activity || findWord(EVENT_WORDS, 'casualActivity', [head])) return 'event';
+  return findCategories(CHANGED_NOUNS, nouns).size > 0 ? '' : head.word;
 }

@@ -1,210 +1,195 @@
-import { composePattern } from '@/domain/pattern';
-import {
-  isCancellation,
-  type Notice,
-  type NoticeChange,
-  type TimeRole,
-} from '@/domain/updates/notice';
-import { createPhrasePattern } from '@/extraction/lexicon/lexicon';
-import {
-  ACCEPTANCE_WORDS,
-  REFUSAL_WORDS,
-  SECTION_HEADINGS,
-  WITHDRAWAL_WORDS,
-} from '@/extraction/lexicon/notice-words';
-import {
-  ARROW,
-  CANCELLATION,
-  DECLINE,
-  DELIVERY,
-  ON_SCHEDULE,
-  PARCEL_STATUS,
-  REBOOKING,
-  REINSTATEMENT,
-} from '@/extraction/notices/cues';
-import { isNewDate } from '@/extraction/notices/new-dates';
-import { announcesChange, type Reading, type ReadingContext } from '@/extraction/notices/reading';
-import type { Sentence } from '@/extraction/notices/sentences';
-import { findLastRole, findStatedDates, type StatedDate } from '@/extraction/notices/stated-dates';
-import { findDetailChanges, findShift, findVenueChanges } from '@/extraction/notices/stated-values';
+import { isCancellation, type Notice, type NoticeChange } from '@/domain/updates/notice';
+import type { Act } from '@/extraction/lexicon/statement-words';
+import { findChangedNoun } from '@/extraction/notices/changed-nouns';
 import { findIdentifiers, hasJourneyTopic } from '@/extraction/notices/subjects';
-import { MINUTES_PER_DAY } from '@/extraction/parsers/dates/clock-time';
+import { findDetailChanges, findVenueChanges } from '@/extraction/notices/text-changes';
 import { maskSpans } from '@/extraction/parsers/dates/token-mask';
+import { hasAct, type Clause } from '@/extraction/statements/clauses';
+import { getIntent, readAnswer } from '@/extraction/statements/negotiation';
+import type { Sentence, StatedDate } from '@/extraction/statements/sentences';
+import { findShift } from '@/extraction/statements/stated-values';
 
-const REFUSAL = createPhrasePattern(REFUSAL_WORDS);
-const ACCEPTANCE = createPhrasePattern(ACCEPTANCE_WORDS);
-const FORMER_SECTION = composePattern`^(?:your )?${createPhrasePattern(SECTION_HEADINGS.former)}`;
-const CURRENT_SECTION = composePattern`^(?:your )?${createPhrasePattern(SECTION_HEADINGS.current)}`;
-const WITHDRAWAL = createPhrasePattern(WITHDRAWAL_WORDS);
+type TimeChange = Extract<NoticeChange, { type: 'time' }>;
 
-function createTimeChanges(
-  dates: StatedDate[],
-  { isCell }: Sentence,
-  reading: Reading,
-): NoticeChange[] {
-  const hasEarlierTime = reading.changes.some((change) => change.type === 'time' && change.time);
+const ARRIVAL: TimeChange = {
+  type: 'time',
+  role: 'arrival',
+  date: null,
+  time: null,
+  timeZone: null,
+  isWeekday: false,
+  isMeridiemMissing: false,
+};
+const DUE = /\bdue\b(?! to\b)/i;
+const FAILED_DELIVERY = /tried|attempted|unable/i;
 
-  // In a section's table, the first time without a label is the start and the second is the end.
-  function getDefaultRole(index: number): TimeRole {
-    if (reading.section === null) return (isCell ? reading.role : null) ?? 'start';
-    const followsTime = hasEarlierTime || dates.slice(0, index).some(({ time }) => time !== null);
-    return dates[index].time !== null && followsTime ? 'end' : 'start';
+export interface ReadingContext extends Pick<Notice, 'topics' | 'correspondent' | 'timeZone'> {
+  /** The acts that announce a change in this screenshot. */
+  changeActs: readonly Act[];
+  /** True between people, who propose and refuse. False for a company's messages. */
+  isConversation: boolean;
+  /** False when the plan goes ahead without someone who declines: in a group, or once a time is agreed. */
+  canDeclineCancel: boolean;
+  isParcel: boolean;
+  /** True for an email or page that was read as a plan. Its extractor reads its tables better. */
+  isPlanPage: boolean;
+  /** Takes the dates after an announcement of a change as the new ones, even without a cue. */
+  isRestated?: boolean;
+}
+
+/** What the clauses so far have said. Each `noun` is a result of `findChangedNoun`. */
+interface Reading extends ReadingContext, Pick<Notice, 'subjectDates'> {
+  changes: (NoticeChange & { noun: string })[];
+  noun: string;
+  isAnnounced?: boolean;
+}
+
+function addChanges(reading: Reading, changes: NoticeChange[]): void {
+  reading.changes.push(...changes.map((change) => ({ ...change, noun: reading.noun })));
+}
+
+/** Decides whether a date is a new value, also when no word beside it says so. */
+function isNewDate(reading: Reading, sentence: Sentence, date: StatedDate): boolean {
+  const { clause, role, entity } = date;
+  const { changeActs, isAnnounced = false } = reading;
+  const stance = date.stance ?? sentence.section;
+  const isLabelledTime = entity.time !== null && role !== null;
+  if (reading.isConversation) {
+    const intent = getIntent(sentence, date);
+    if (intent !== 'proposal') return intent === 'change';
+    if (isCancellation(reading)) return sentence.isQuestion;
+    // In "can we move Friday's lunch?", the day only says which plan is meant.
+    const followsCue = hasAct(clause, ...changeActs) ? hasAct(clause, 'suggestion') : isAnnounced;
+    return followsCue || (isLabelledTime && hasAct(sentence, ...changeActs));
   }
-
-  return dates.map(({ date, time, timeZone, isWeekday, isMeridiemMissing, role }, index) => {
-    const value = { date, time, timeZone, isWeekday, isMeridiemMissing };
-    return { type: 'time', role: role ?? getDefaultRole(index), ...value };
-  });
+  if (reading.isParcel && hasAct(sentence, 'delivery')) return true;
+  if (stance !== null || isCancellation(reading)) return stance === 'current';
+  if (reading.isParcel)
+    return (role === 'arrival' || DUE.test(clause.text)) && !FAILED_DELIVERY.test(sentence.text);
+  if (reading.isRestated) return isAnnounced || clause.changeIndex < date.index;
+  // "Now departs at 18:40. Arrives 20:05."
+  const followsNewTime =
+    sentence.side !== null && reading.changes.some(({ type }) => type === 'time');
+  return followsNewTime && isLabelledTime && role !== 'start';
 }
 
-function findStatusChanges(
-  { text, dateContext }: Sentence,
-  { isParcel, canDeclineCancel }: ReadingContext,
-): NoticeChange[] {
-  if (ON_SCHEDULE.test(text)) return [{ type: 'shift', role: 'start', minutes: 0 }];
-  if (REINSTATEMENT.test(text)) return [{ type: 'reinstatement' }];
-  // "Is it cancelled?" only asks, but "Rain check?" cancels.
-  const isQuestion = text.endsWith('?') && /^(?:is|was|has|are|did)\b|cancell?ed\?$/i.test(text);
-  const isDeclined = canDeclineCancel && DECLINE.test(text);
-  if ((CANCELLATION.test(text) && !isQuestion) || isDeclined) return [{ type: 'cancellation' }];
-  if (!isParcel || !PARCEL_STATUS.test(text)) return [];
-  const sentDay = {
-    date: dateContext.referenceDate,
-    time: null,
-    timeZone: null,
-    isWeekday: false,
-    isMeridiemMissing: false,
+/** Returns the value of `date`, and the end of its range. */
+function listTimeChanges({ changes }: Reading, sentence: Sentence, date: StatedDate): TimeChange[] {
+  const { time, endDate, endTime, dateForm, text } = date.entity;
+  // In a section's table, the first value without a label is the start and the second is the end.
+  const isSecond = changes.some((other) => other.type === 'time' && other[time ? 'time' : 'date']);
+  const tableRole = sentence.section ? isSecond && 'end' : sentence.isCell && sentence.headingRole;
+  const isWeekday = dateForm === 'weekday' && !/this|next/i.test(text);
+  const start: TimeChange = {
+    ...date.entity,
+    type: 'time',
+    role: date.role ?? (tableRole || 'start'),
+    isWeekday,
   };
-  const dayChange: NoticeChange = { type: 'time', role: 'arrival', ...sentDay };
-  return DELIVERY.test(text) ? [dayChange, { type: 'delivery' }] : [dayChange];
-}
-
-/** Returns the changes that `sentence` states, and its other dates. */
-function readSentence(
-  sentence: Sentence,
-  reading: Reading,
-  context: ReadingContext,
-): Pick<Notice, 'changes' | 'subjectDates'> {
-  const { text, isCell } = sentence;
-  const hasCue = announcesChange(text, context);
-  const dates = findStatedDates(sentence);
-  const identifiers = findIdentifiers(text, context.topics);
-  const maskedText = maskSpans(text, [...dates, ...identifiers]);
-  const isJourney = hasJourneyTopic(context.topics);
-  const statedDates = dates.filter((date) => isNewDate(date, sentence, reading, context));
-  // In "an hour earlier tomorrow", the day only says which plan is meant.
-  const canShift = hasCue && statedDates.every(({ time }) => time === null);
-  const shift = canShift ? findShift(text, isJourney && !context.isConversation) : null;
-  const isShifted =
-    shift !== null && (statedDates.length === 0 || Math.abs(shift.minutes) < MINUTES_PER_DAY);
-  const newDates = isShifted ? [] : statedDates;
-  const isNewPlan = context.isConversation && !hasCue && newDates.length > 0;
-  const isReplacement = identifiers.length > 0 && REBOOKING.test(text);
-  const changes: NoticeChange[] = [
-    ...(isReplacement && isCancellation(reading) ? [{ type: 'reinstatement' } as const] : []),
-    ...(reading.changes.some(({ type }) => type === 'delivery')
-      ? []
-      : findStatusChanges(sentence, context)),
-    ...(isShifted ? [shift] : []),
-    ...createTimeChanges(newDates, sentence, reading),
-    ...(hasCue || ARROW.test(text) || (!context.isPlanPage && reading.role !== 'arrival')
-      ? findDetailChanges(maskedText)
-      : []),
-    ...((hasCue || isNewPlan) && (context.isConversation || !isJourney)
-      ? findVenueChanges(maskedText, isNewPlan)
-      : []),
-  ];
-  const isInvitation = context.isConversation && !reading.isChangeAnnounced && text.includes('?');
-  const isAboutPlan =
-    (hasCue && (changes.length > 0 || !isCell)) ||
-    isInvitation ||
-    reading.section === 'former' ||
-    (sentence.side === null && isCancellation(reading));
-  const subjectDates = dates
-    .filter((date) => !newDates.includes(date))
-    .map((date) => ({
-      ...date,
-      isExplicit:
-        (isAboutPlan || (date.age === 'former' && !context.isConversation)) &&
-        date.role !== 'boarding',
-    }));
-  return { changes, subjectDates };
-}
-
-/** Settles an open proposal by the other side's answer, and drops changes that are taken back. */
-function applyAnswer(reading: Reading, { text, side }: Sentence): Reading {
-  if (WITHDRAWAL.test(text))
-    return { ...reading, changes: [], proposal: null, isChangeAnnounced: false };
-  const { proposal, changes } = reading;
-  if (proposal === null || proposal.side === side) return reading;
-  const [refusalIndex, acceptanceIndex] = [text.search(REFUSAL), text.search(ACCEPTANCE)];
-  const isRefused =
-    refusalIndex !== -1 && (acceptanceIndex === -1 || refusalIndex < acceptanceIndex);
-  return {
-    ...reading,
-    proposal: null,
-    changes: isRefused ? changes : [...changes, ...proposal.changes],
+  const end: TimeChange = {
+    ...start,
+    role: 'end',
+    date: endDate,
+    time: endTime,
   };
+  return (endDate ?? endTime) ? [start, end] : [start];
 }
 
-function addSentence(previous: Reading, sentence: Sentence, context: ReadingContext): Reading {
-  const { text, side } = sentence;
-  const reading = context.isConversation ? applyAnswer(previous, sentence) : previous;
-  const { changes, subjectDates } = readSentence(sentence, reading, context);
-  const isProposal = context.isConversation && sentence.printedText.includes('?');
-  const proposed = changes.filter(({ type }) => isProposal && type !== 'cancellation');
-  // A delivery above a parcel that is still to come was that of an earlier parcel.
-  const isStillExpected =
-    context.isParcel &&
-    changes.some(
-      (change) =>
-        change.type === 'time' && (change.date ?? '') > sentence.dateContext.referenceDate,
-    ) &&
-    !sentence.isCell;
-  const earlierChanges = reading.changes.filter(
-    ({ type }) => type !== 'delivery' || !isStillExpected,
+function listStatusChanges(reading: Reading, sentence: Sentence, clause: Clause): NoticeChange[] {
+  const types = reading.changes.map(({ type }) => type);
+  if (hasAct(clause, 'onSchedule')) return [{ type: 'shift', role: 'start', minutes: 0 }];
+  if (hasAct(clause, 'reinstatement')) return [{ type: 'reinstatement' }];
+  const isCancelled =
+    hasAct(clause, 'cancellation') ||
+    (hasAct(clause, 'postponement') && !types.includes('time')) ||
+    // "Ben can't come" has Ben as its noun.
+    (hasAct(clause, 'decline') &&
+      reading.canDeclineCancel &&
+      clause.tokens[1].word !== reading.noun);
+  if (isCancelled) return [{ type: 'cancellation' }];
+  if (!reading.isParcel || types.includes('delivery')) return [];
+  const arrival = { ...ARRIVAL, date: sentence.sentDate };
+  if (hasAct(clause, 'delivery')) return [arrival, { type: 'delivery' }];
+  return hasAct(clause, 'outForDelivery') ? [arrival] : [];
+}
+
+function addClause(reading: Reading, sentence: Sentence, clause: Clause): void {
+  const { isConversation, changeActs } = reading;
+  if (hasAct(clause, ...changeActs)) {
+    const writer = sentence.side === 'incoming' ? (reading.correspondent ?? 'their') : null;
+    // "My train is late" is the reason for the request that follows it, and not its subject.
+    const isReason = reading.noun.includes(' ') && hasAct(clause, 'request', 'suggestion');
+    reading.noun =
+      findChangedNoun(clause, isConversation, writer) ?? (isReason ? '' : reading.noun);
+  }
+  addChanges(reading, listStatusChanges(reading, sentence, clause));
+
+  const hasCue = hasAct(sentence, ...changeActs);
+  const dates = sentence.dates.filter(({ isOffset }) => !isOffset);
+  const newDates = dates.filter((date) => isNewDate(reading, sentence, date));
+  // A person who runs late does not move the plan.
+  const isLate = isConversation && hasAct(clause, 'delay') && reading.noun === '';
+  const hasNewTime = dates.some(
+    (date) => date.entity.time && (newDates.includes(date) || date.index > clause.endIndex),
   );
-  return {
-    changes: [...earlierChanges, ...changes.filter((change) => !proposed.includes(change))],
-    subjectDates: [...reading.subjectDates, ...subjectDates],
-    proposal:
-      proposed.length > 0
-        ? { side, changes: [...(reading.proposal?.changes ?? []), ...proposed] }
-        : reading.proposal,
-    isChangeAnnounced: reading.isChangeAnnounced || announcesChange(text, context),
-    section: reading.section,
-    role: findLastRole(text) ?? reading.role,
-  };
+  const shift = hasCue && !isLate && !hasNewTime && findShift(clause);
+  if (shift) addChanges(reading, [shift]);
+
+  const isInvitation = isConversation && sentence.isQuestion && !reading.isAnnounced;
+  const isCancelledPage = sentence.side === null && isCancellation(reading);
+  const isAboutPlan = (hasCue && !sentence.isCell) || isInvitation || isCancelledPage;
+  for (const date of dates.filter((item) => item.clause === clause)) {
+    const values = listTimeChanges(reading, sentence, date);
+    const isFormer = !isConversation && (date.stance ?? sentence.section) === 'former';
+    const isExplicit = (isAboutPlan || isFormer) && date.role !== 'boarding';
+    // In "an hour earlier tomorrow", the day only says which plan is meant.
+    if (newDates.includes(date) && !shift) addChanges(reading, values);
+    else if (date.stance !== 'unrelated')
+      reading.subjectDates.push(...values.map((value) => ({ ...value, isExplicit })));
+  }
+  reading.isAnnounced ||= hasAct(clause, ...changeActs);
 }
 
-/** A section is a table, so running text ends it. */
-function findSection({ text }: Sentence, { section }: Reading): Reading['section'] {
-  if (FORMER_SECTION.test(text)) return 'former';
-  if (CURRENT_SECTION.test(text)) return 'current';
-  return text.endsWith('.') ? null : section;
+function addSentence(reading: Reading, sentence: Sentence): void {
+  const { text, dates, clauses, headingRole } = sentence;
+  const { isConversation, isPlanPage, topics, changes } = reading;
+  const changeCount = changes.length;
+  for (const clause of clauses) addClause(reading, sentence, clause);
+  const hasCue = hasAct(sentence, ...reading.changeActs);
+  const durations = clauses.flatMap((clause) => clause.durations);
+  const maskedText = maskSpans(text, [...dates, ...durations, ...findIdentifiers(text, topics)]);
+  const isNewPlan = isConversation && !hasCue && changes.length > changeCount;
+  if (hasCue || (!isPlanPage && headingRole !== 'arrival'))
+    addChanges(reading, findDetailChanges(sentence, maskedText));
+  if (isNewPlan || (hasCue && (isConversation || !hasJourneyTopic(topics))))
+    addChanges(reading, findVenueChanges(maskedText, isNewPlan));
 }
 
-/** Reads what `sentences` state about one plan. A proposal that nobody answered changes nothing. */
+/** Reads what `sentences` state about one plan. A request that is refused or unanswered changes nothing. */
 export function readChanges(
   sentences: Sentence[],
   context: ReadingContext,
-): Pick<Notice, 'changes' | 'subjectDates'> {
-  const hasSections = sentences.some(({ text }) => FORMER_SECTION.test(text));
-  const { changes, subjectDates } = sentences.reduce<Reading>(
-    (reading, sentence) =>
-      addSentence(
-        { ...reading, section: hasSections ? findSection(sentence, reading) : null },
-        sentence,
-        context,
-      ),
-    {
-      changes: [],
-      subjectDates: [],
-      proposal: null,
-      isChangeAnnounced: false,
-      section: null,
-      role: null,
-    },
+): Pick<Notice, 'changes' | 'subjectDates' | 'changedNouns'> {
+  const reading: Reading = { ...context, changes: [], subjectDates: [], noun: '' };
+  for (const sentence of sentences) {
+    const changeCount = reading.changes.length;
+    addSentence(reading, sentence);
+    const answer = context.isConversation ? readAnswer(sentences, sentence) : 'accepted';
+    if (answer !== 'accepted' && answer !== 'unclear')
+      reading.changes = reading.changes.filter(
+        ({ type }, index) => index < changeCount || type === 'cancellation',
+      );
+  }
+  const { changes, subjectDates } = reading;
+  const last = changes.at(-1);
+  // In a thread, a delivery above a parcel that is still to come was that of an earlier parcel.
+  const isExpected = sentences.every(
+    ({ isCell, sentDate }) => !isCell && last?.type === 'time' && (last.date ?? '') > sentDate,
   );
-  return { changes, subjectDates };
+  const nouns = changes.filter(({ type }) => type === last?.type).map(({ noun }) => noun);
+  return {
+    changes: changes.filter(({ type }) => type !== 'delivery' || !isExpected),
+    subjectDates,
+    changedNouns: nouns.includes('') ? [] : nouns,
+  };
 }

@@ -1,6 +1,5 @@
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import { getLeafPeriod } from '@/domain/leaves/leaf-period';
-import { createGlobalPattern } from '@/domain/pattern';
 import { countDaysBetween } from '@/domain/time/date-value';
 import {
   createNotice,
@@ -12,147 +11,158 @@ import { PLAN_KINDS } from '@/domain/updates/plan-fields';
 import type { ExtractedDraft } from '@/extraction/extractor';
 import { findContactName } from '@/extraction/layout/chat';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { createLexicon, createPhrasePattern, findCategories } from '@/extraction/lexicon/lexicon';
-import {
-  GROUP_WORDS,
-  TOPIC_WORDS,
-  WEAK_MOVE_WORDS,
-  WHOLE_BOOKING_WORDS,
-} from '@/extraction/lexicon/notice-words';
-import { listChangedNouns } from '@/extraction/notices/changed-nouns';
-import { isConversation, isNewSuggestion } from '@/extraction/notices/conversation';
-import { CANCELLATION, DELAY, hasCueWord, REBOOKING, STATUS } from '@/extraction/notices/cues';
-import { readChanges } from '@/extraction/notices/read-changes';
-import { announcesChange, type ReadingContext } from '@/extraction/notices/reading';
-import { listSentences, type Sentence } from '@/extraction/notices/sentences';
+import { findCategories, tokenizeText, type Token } from '@/extraction/lexicon/lexicon';
+import { FORMAL_WORDS, NOTICE_TOPICS } from '@/extraction/lexicon/notice-words';
+import { ACTS, CONVERSATION_ACTS, type Act } from '@/extraction/lexicon/statement-words';
+import { readChanges, type ReadingContext } from '@/extraction/notices/read-changes';
 import { groupSubjects, hasJourneyTopic, type Subject } from '@/extraction/notices/subjects';
+import { CHANGE_ACTS, FACT_ACTS, hasAct } from '@/extraction/statements/clauses';
+import { findActivity } from '@/extraction/statements/negotiation';
+import { listSentences } from '@/extraction/statements/sentences';
 
 const NON_NOTICE_KINDS: readonly LeafKind[] = ['product', 'recipe', 'article', 'custom'];
-const TOPIC_LEXICON = createLexicon(TOPIC_WORDS);
-const WHOLE_BOOKING = createPhrasePattern(WHOLE_BOOKING_WORDS);
-const FORMER_SERVICE =
-  /^(?:your )?(?:original|previous|old) (?:flight|train|itinerary)|\b(?:from|instead of|replaces)(?: flight| train)? \w{2,3} ?\d+\W*$/i;
-const WEAK_MOVE = createGlobalPattern(createPhrasePattern(WEAK_MOVE_WORDS));
-const GROUP = createPhrasePattern(GROUP_WORDS);
+const PARCEL_ACTS: readonly Act[] = ['delivery', 'outForDelivery'];
+const STATUS_ACTS: readonly Act[] = ['status', 'reconfirmation'];
+/** A reply to a company is a word or two: "YES". */
+const MIN_REPLY_WORD_COUNT = 3;
 /** "The 08:15 to York" is a train, without the word. */
 const TIMED_SERVICE = /\bthe \d\d:\d\d (?:\w+ ){0,4}to \D/i;
 const UNSPACED_FLIGHT_NUMBER = /\b[A-Z]{2}\d{3,4}\b/;
+const WHOLE_BOOKING = /\b(?:booking|trip|reservation|itinerary|flights|tickets|order)\b/i;
 const SINGLE_LEG = /\b(?:flight|train|outbound|return|leg|hotel|stay|room|car|rental)\b/i;
 
-function listTopics({ paragraphs, text }: ScreenDocument, draft: ExtractedDraft): NoticeTopic[] {
-  const topics = new Set(
-    paragraphs.flatMap(({ tokens }) => [...findCategories(TOPIC_LEXICON, tokens)]),
-  );
-  // "flight" is also the mode of a trip whose mode was not found.
-  if (draft.kind === 'trip' && (draft.fields.mode !== 'flight' || draft.fields.originCode)) {
+function listTopics(text: string, tokens: Token[], draft: ExtractedDraft): NoticeTopic[] {
+  const topics = findCategories(NOTICE_TOPICS, tokens);
+  // Without a route or both dates, a trip's mode is a guess.
+  if (draft.kind === 'trip' && (draft.fields.originName ?? draft.fields.arriveAt))
     topics.add(draft.fields.mode);
-  }
   if (draft.kind === 'event' || draft.kind === 'parcel') topics.add(draft.kind);
   if (TIMED_SERVICE.test(text)) topics.add('train');
   return [...topics];
 }
 
-/** A thread also shows messages about earlier plans. Those of the last two days are about this one. */
-function removeOldMessages(sentences: Sentence[]): Sentence[] {
-  const lastDate = sentences.at(-1)?.dateContext.referenceDate;
-  return sentences.filter(
-    ({ dateContext }) => lastDate && countDaysBetween(dateContext.referenceDate, lastDate) <= 1,
-  );
+/** True for a chat between people, who propose and refuse. A company's messages only announce. */
+function isBetweenPeople(
+  { messages }: ScreenDocument,
+  tokens: Token[],
+  topics: NoticeTopic[],
+): boolean {
+  const replies = messages.filter(({ side }) => side === 'outgoing');
+  if (replies.some(({ paragraph }) => paragraph.tokens.length >= MIN_REPLY_WORD_COUNT)) return true;
+  const isAlert = hasJourneyTopic(topics) && replies.length === 0;
+  return messages.length > 0 && !isAlert && findCategories(FORMAL_WORDS, tokens).size === 0;
 }
 
 function readNotice(
-  document: ScreenDocument,
+  { identifier, replacedIdentifier, sentences }: Subject,
   draft: ExtractedDraft,
-  { identifier, sentences }: Subject,
   context: ReadingContext,
 ): Notice | null {
-  const hasPhrase = (pattern: RegExp): boolean => sentences.some(({ text }) => pattern.test(text));
-  const isAnnounced = sentences.some(({ text }) => announcesChange(text, context));
+  const { isPlanPage, isConversation } = context;
+  const clauses = sentences.flatMap((sentence) => sentence.clauses);
+  const hasAnyAct = (...acts: Act[]): boolean => clauses.some((item) => hasAct(item, ...acts));
+  const acts = context.changeActs.filter((act) => hasAnyAct(act));
+  const isOnly = (act: Act): boolean => acts.length === 1 && acts[0] === act;
   // A page with a plan on it is read as that plan, unless it announces a change.
-  const { isPlanPage } = context;
-  const hasStatus = !isPlanPage && sentences.some(({ printedText }) => STATUS.test(printedText));
-  if (!isAnnounced && !hasStatus) return null;
+  if (acts.length === 0 && (isPlanPage || !hasAnyAct(...STATUS_ACTS))) return null;
 
   const stated = readChanges(sentences, context);
-  if (isNewSuggestion(sentences, stated, context)) return null;
-  const isRestated = isAnnounced && stated.changes.length === 0;
-  const hasOnlyWeakCues = !sentences.some(({ text }) =>
-    announcesChange(text.replace(WEAK_MOVE, ''), context),
-  );
-  if (isRestated && isPlanPage && hasOnlyWeakCues) return null;
+  // "How about tennis on Sunday?" names its own activity and day, and no earlier plan.
+  const isNewPlan =
+    isOnly('suggestion') &&
+    stated.changes.some((change) => change.type === 'time' && change.date !== null) &&
+    clauses.some((clause) => hasAct(clause, 'suggestion') && findActivity(clause.tokens));
+  const isRestated = acts.length > 0 && stated.changes.length === 0;
+  if (isNewPlan || (isRestated && isPlanPage && isOnly('weakMove'))) return null;
   const reading =
     isRestated && !isPlanPage ? readChanges(sentences, { ...context, isRestated }) : stated;
+  const isRebooking = !isConversation && (hasAnyAct('rebooking') || !!replacedIdentifier);
+  // The cancellation beside a rebooking is that of the former service.
+  const lastStatement = clauses.filter((item) => hasAct(item, 'rebooking', 'cancellation')).at(-1);
+  if (
+    isCancellation(reading) &&
+    lastStatement?.acts.has('rebooking') &&
+    /\d/.test(lastStatement.text)
+  )
+    reading.changes.push({ type: 'reinstatement' });
   const hasWholePlan = isPlanPage && (isRestated || draft.isTicket || draft.kind === 'parcel');
-  const changedNouns = listChangedNouns(sentences, context);
-  const isRebooking = !context.isConversation && hasPhrase(REBOOKING);
+  const isWholeBooking = sentences.some(
+    ({ acts, text }) =>
+      acts.has('cancellation') && WHOLE_BOOKING.test(text) && !SINGLE_LEG.test(text),
+  );
   return createNotice({
+    ...context,
     ...reading,
     identifier,
-    topics: context.topics,
-    isDelay: hasPhrase(DELAY),
+    replacedIdentifier,
+    isDelay: hasAnyAct('delay'),
     isRestatement: !isCancellation(reading) && (hasWholePlan || isRebooking),
-    isWholeBooking:
-      changedNouns.length === 0 &&
-      sentences.some(
-        ({ text }) => CANCELLATION.test(text) && WHOLE_BOOKING.test(text) && !SINGLE_LEG.test(text),
-      ),
-    changedNouns,
-    correspondent: findContactName(document),
-    timeZone: document.input.timeZone,
+    isWholeBooking: isWholeBooking && reading.changedNouns.length === 0,
   });
 }
 
 /** Returns the notice of a new flight or train that replaces another of `subjects`. */
-function findRebooking(subjects: Subject[], notices: (Notice | null)[]): Notice | null {
-  const isReplaced = ({ sentences }: Subject, index: number): boolean =>
-    isCancellation(notices[index] ?? { changes: [] }) ||
-    sentences.some(({ text }) => FORMER_SERVICE.test(text));
+function findRebooking(subjects: Subject[], notices: (Notice | null)[]): Notice | undefined {
+  const isReplaced = ({ isFormer = false }: Subject, index: number): boolean =>
+    isFormer || isCancellation(notices[index] ?? { changes: [] });
   const replacedIdentifier = subjects.find(isReplaced)?.identifier;
-  const replacementIndex = subjects.findIndex(
-    (subject, index) =>
-      !isReplaced(subject, index) && subject.sentences.some(({ text }) => REBOOKING.test(text)),
+  const replacement = notices.find(
+    (_, index) =>
+      !isReplaced(subjects[index], index) &&
+      subjects[index].sentences.some((sentence) => hasAct(sentence, 'rebooking')),
   );
-  const replacement = notices[replacementIndex];
   return replacedIdentifier && replacement
     ? { ...replacement, isRestatement: true, replacedIdentifier }
-    : null;
+    : undefined;
 }
 
 /** Returns what the screenshot states about each plan that it names. `draft` is its first draft. */
 export function readNotices(document: ScreenDocument, draft: ExtractedDraft): Notice[] {
-  if (NON_NOTICE_KINDS.includes(draft.kind) || !hasCueWord(document)) return [];
-  const sentences = removeOldMessages(listSentences(document));
-  const topics = listTopics(document, draft);
+  const { text, messages, words } = document;
+  if (NON_NOTICE_KINDS.includes(draft.kind)) return [];
+  const tokens = tokenizeText(text);
+  const acts = findCategories(ACTS, tokens);
+  // Most pages fail this test, which is cheaper than reading their sentences.
+  const hasCue =
+    hasAct({ acts }, ...FACT_ACTS, ...PARCEL_ACTS, ...STATUS_ACTS) ||
+    ['cancelled', 'canceled', 'delay', 'late', 'later', 'earlier'].some((word) => words.has(word));
+  if (!hasCue && messages.length === 0) return [];
+
+  // A thread also shows messages about earlier plans. Those of the last two days are about this one.
+  const sentences = listSentences(document).filter(
+    ({ sentDate }, _, all) => countDaysBetween(sentDate, all[all.length - 1].sentDate) <= 1,
+  );
+  const topics = listTopics(text, tokens, draft);
   // A name such as "PS 12" has the form of a flight number.
   const hasNoNumbers =
     draft.kind === 'event' &&
-    topics.every((topic) => topic === 'event') &&
-    !UNSPACED_FLIGHT_NUMBER.test(document.text);
+    topics.length === 1 &&
+    !acts.has('rebooking') &&
+    !UNSPACED_FLIGHT_NUMBER.test(text);
   const subjects = hasNoNumbers
     ? [{ identifier: null, sentences }]
     : groupSubjects(sentences, topics);
-  if (subjects[0].identifier && !topics.includes('parcel') && !hasJourneyTopic(topics))
-    topics.push('flight');
-  const isBetweenPeople =
-    subjects[0].identifier === null && isConversation(document, hasJourneyTopic(topics));
-  if (isBetweenPeople && !topics.includes('event')) topics.push('event');
-  const hasAgreedTime = draft.kind === 'event' && !!draft.fields.start?.time;
+  const [{ identifier }] = subjects;
+  if (identifier && !topics.includes('parcel') && !hasJourneyTopic(topics)) topics.push('flight');
+  const isConversation = identifier === null && isBetweenPeople(document, tokens, topics);
+  if (isConversation && !topics.includes('event')) topics.push('event');
+  const isParcel =
+    draft.kind === 'parcel' ||
+    (/parcel|package|deliver|shipment/i.test(text) && !topics.includes('flight'));
   const context: ReadingContext = {
     topics,
-    isConversation: isBetweenPeople,
-    isParcel:
-      draft.kind === 'parcel' ||
-      (topics.includes('parcel') &&
-        /parcel|package|deliver|shipment/i.test(document.text) &&
-        !topics.includes('flight')),
-    isPlanPage:
-      getLeafPeriod(draft) !== null &&
-      PLAN_KINDS.includes(draft.kind) &&
-      document.messages.length === 0,
-    canDeclineCancel: isBetweenPeople && !hasAgreedTime && !GROUP.test(document.text),
-    isRestated: false,
+    changeActs: [...(isConversation ? CHANGE_ACTS : FACT_ACTS), ...(isParcel ? PARCEL_ACTS : [])],
+    isConversation,
+    correspondent: findContactName(document),
+    canDeclineCancel:
+      isConversation &&
+      !findCategories(CONVERSATION_ACTS, tokens).has('group') &&
+      !(draft.kind === 'event' && draft.fields.start?.time),
+    isParcel,
+    isPlanPage: messages.length === 0 && PLAN_KINDS.includes(draft.kind) && !!getLeafPeriod(draft),
+    timeZone: document.input.timeZone,
   };
-  const notices = subjects.map((subject) => readNotice(document, draft, subject, context));
+  const notices = subjects.map((subject) => readNotice(subject, draft, context));
   const rebooking = findRebooking(subjects, notices);
   return rebooking ? [rebooking] : notices.filter((notice) => notice !== null);
 }

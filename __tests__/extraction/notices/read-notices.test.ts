@@ -118,8 +118,8 @@ describe('a conversation', () => {
     ['an unanswered proposal', ['can we move it to Sunday?'], []],
     [
       'a counter-proposal',
-      ['can we move it to 6?', '> 6 is too early, 6:30?', 'ok then'],
-      ['start 06:30'],
+      ['can we move it to Sunday at 6?', '> 6 is too early, 6:30?', 'ok then'],
+      ['start 03-07 06:00', 'start 06:30'],
     ],
     ['a withdrawn change', ["let's make it 9", '> ok', 'never mind'], []],
     ['a shift', ['could we do an hour earlier tomorrow?', '> yes'], ['start by -60']],

@@ -39,11 +39,35 @@ test.each([
   'Your parking reservation for flight KL 642 is cancelled.',
   'Your suitcase on KL 642 is delayed by 4 hours.',
   'Your taxi for flight KL 642 has been moved to 2:15 PM.',
+  'Your escort for flight KL 642 has been moved to 3:30 PM.',
+  'Your seat on KL 642 has been cancelled.',
   'To leave earlier, you can switch KL 642 to 1:00 PM.',
 ])('"%s" leaves the flight as it is', async (message) => {
   const { before, after } = await importBoth(FLIGHT, buildChat('Alerts', message));
 
   expect(after).toEqual(before);
+});
+
+test.each([
+  "Grandpa's flight to Amsterdam was cancelled",
+  'Her flight to Amsterdam was moved to 9:00 PM',
+  'My flight to Amsterdam got cancelled',
+  'Last year your flight to Amsterdam was cancelled',
+])('a friend’s "%s" leaves the user’s flight as it is', async (message) => {
+  const { before, after } = await importBoth(
+    FLIGHT,
+    buildChat('Ines', message, '> oh what a pain'),
+  );
+
+  expect(after).toEqual(before);
+});
+
+test('the user’s own "my flight" is the user’s flight', async () => {
+  const chat = buildChat('Ines', '> My flight to Amsterdam got cancelled', 'oh what a pain');
+
+  const { after } = await importBoth(FLIGHT, chat);
+
+  expect(after.cancelledAt).toBe(TEST_TIME.now);
 });
 
 test.each([
@@ -63,6 +87,8 @@ test.each([
   'My bus is delayed by 20 minutes',
   'The final was postponed to Sunday',
   'Can we move our call to 3?',
+  "Leo's dinner on Friday got cancelled",
+  'I was going to cancel but I feel fine now',
   'My cousin moved to Denver',
   "Leo can't make it Friday",
 ])('"%s" leaves the dinner with that friend as it is', async (message) => {

@@ -1,4 +1,5 @@
-import type { Leaf } from '@/domain/leaves/leaf';
+import type { Leaf, LeafOfKind } from '@/domain/leaves/leaf';
+import type { LeafKind } from '@/domain/leaves/leaf-fields';
 import { getLeafPeriod } from '@/domain/leaves/leaf-period';
 import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
 import type { DateValue } from '@/domain/time/date-value';
@@ -51,20 +52,29 @@ export function compareTexts(
   return compareLists(first ? [first] : [], second ? [second] : [], isSame);
 }
 
-/** A new screenshot is compared with every candidate, so what is derived from a leaf is kept with it. */
-function memoizeByLeaf<Result>(computeResult: (leaf: Leaf) => Result): (leaf: Leaf) => Result {
-  const results = new WeakMap<Leaf, Result>();
-  return (leaf) => {
-    const result = results.get(leaf) ?? computeResult(leaf);
-    results.set(leaf, result);
-    return result;
-  };
+/** A leaf with its text parsed on first use, because one screenshot is compared with every candidate. */
+export type ParsedLeaf<Kind extends LeafKind = LeafKind> = LeafOfKind<Kind> & {
+  /** Returns the words of its title and recognised text. */
+  listWords: () => string[];
+  /** Returns its booking and order numbers, in upper case. */
+  listReferences: () => string[];
+};
+
+function findReferences({ kind, fields, rawText }: Leaf): string[] {
+  const printed = findMatches(rawText, LABELLED_REFERENCE).map((match) => match[1]);
+  const stored = (kind === 'trip' && fields.bookingReference) || [];
+  return printed.concat(stored).map((reference) => reference.toUpperCase());
 }
 
-/** Returns the words of its title and recognised text. */
-export const listTextWords = memoizeByLeaf(({ title, rawText }) =>
-  splitWords(`${title} ${rawText}`),
-);
+export function parseLeafText(leaf: Leaf): ParsedLeaf {
+  let words: string[] | undefined;
+  let references: string[] | undefined;
+  return {
+    ...leaf,
+    listWords: () => (words ??= splitWords(`${leaf.title} ${leaf.rawText}`)),
+    listReferences: () => (references ??= findReferences(leaf)),
+  };
+}
 
 /** Returns the leaf, and what each screenshot of the plan itself said before any change. */
 function listVersions(leaf: Leaf): Leaf['revisions'][number]['content'][] {
@@ -87,15 +97,9 @@ export function compareIdentifiers(first: Leaf, second: Leaf): Agreement {
   return compareLists(listIdentifiers(first), listIdentifiers(second), isSameIdentifier);
 }
 
-const listReferences = memoizeByLeaf((leaf) => {
-  const printed = findMatches(leaf.rawText, LABELLED_REFERENCE).map((match) => match[1]);
-  const stored = leaf.kind === 'trip' ? leaf.fields.bookingReference : null;
-  return [...printed, ...(stored ? [stored] : [])].map((reference) => reference.toUpperCase());
-});
-
 /** Compares booking and order numbers. One that the other leaf prints without a label agrees too. */
-export function compareReferences(first: Leaf, second: Leaf): Agreement {
-  const [references, otherReferences] = [first, second].map(listReferences);
+export function compareReferences(first: ParsedLeaf, second: ParsedLeaf): Agreement {
+  const [references, otherReferences] = [first.listReferences(), second.listReferences()];
   const isPrinted = (values: string[], { rawText }: Leaf): boolean =>
     values.some((value) => rawText.toUpperCase().includes(value));
   if (isPrinted(references, second) || isPrinted(otherReferences, first)) return 1;

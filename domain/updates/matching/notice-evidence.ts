@@ -1,4 +1,3 @@
-import type { Leaf, LeafOfKind } from '@/domain/leaves/leaf';
 import { getLeafPeriod } from '@/domain/leaves/leaf-period';
 import { clearArchiveOverrides, computeLeafSchedule } from '@/domain/leaves/lifecycle';
 import { getWeekday, type DateValue } from '@/domain/time/date-value';
@@ -9,8 +8,8 @@ import {
   compareReferences,
   listIdentifiers,
   listKnownStarts,
-  listTextWords,
   type Agreement,
+  type ParsedLeaf,
 } from '@/domain/updates/matching/match';
 import { compareEndpoints } from '@/domain/updates/matching/plan-match';
 import { listNameWords } from '@/domain/updates/names';
@@ -20,7 +19,7 @@ import { computeMentionShare, splitWords } from '@/domain/words';
 
 /** A notice, with the leaf that was read from its screenshot. */
 export interface NoticeSource {
-  leaf: Leaf;
+  leaf: ParsedLeaf;
   revision: Revision;
   notice: Notice;
 }
@@ -43,7 +42,7 @@ function isSameTime(subject: PartialDate, { time }: DateValue): boolean {
 }
 
 /** Any printed date can agree with the plan, but only an explicit one can conflict with it. */
-function compareDates({ notice }: NoticeSource, plan: Leaf, key: 'date' | 'time'): Agreement {
+function compareDates({ notice }: NoticeSource, plan: ParsedLeaf, key: 'date' | 'time'): Agreement {
   const end = plan.kind === 'trip' && isJourney(plan.fields) ? null : getLeafPeriod(plan)?.end;
   const values = [...listKnownStarts(plan), ...(end ? [end] : [])].filter((value) => value[key]);
   const subjects = notice.subjectDates.filter((subject) => subject[key] !== null);
@@ -54,7 +53,7 @@ function compareDates({ notice }: NoticeSource, plan: Leaf, key: 'date' | 'time'
   return compareLists(explicitDates, values, isSame) || (isMentioned ? 1 : 0);
 }
 
-export function compareIdentifier(identifier: string | null, plan: Leaf): Agreement {
+export function compareIdentifier(identifier: string | null, plan: ParsedLeaf): Agreement {
   return identifier === null
     ? 0
     : compareLists([identifier], listIdentifiers(plan), isSameIdentifier);
@@ -63,9 +62,9 @@ export function compareIdentifier(identifier: string | null, plan: Leaf): Agreem
 /** "To Leeds" agrees with a journey to Leeds, and conflicts with the journey back. */
 export function compareRoutes(
   { leaf, revision }: NoticeSource,
-  { fields }: LeafOfKind<'trip'>,
+  { fields }: ParsedLeaf<'trip'>,
 ): Agreement {
-  const words = splitWords(leaf.rawText);
+  const words = leaf.listWords();
   if (!isJourney(fields)) {
     return computeMentionShare(listNameWords(fields.providerName).slice(0, 2), words) === 1 ? 1 : 0;
   }
@@ -86,20 +85,23 @@ export function compareRoutes(
   return Math.sign(origin + compareEndpoints(fields, content.fields, 'destination')) as Agreement;
 }
 
-function getTopic(plan: Leaf): string {
+function getTopic(plan: ParsedLeaf): string {
   return plan.kind === 'trip' ? plan.fields.mode : plan.kind;
 }
 
-/** Tells whether what the notice cancels or moves is `plan`, and not its parking or insurance. */
-export function compareNouns({ changedNouns }: Notice, plan: Leaf): Agreement {
+/** Tells whether what the notice cancels or moves is `plan`, and not its parking or somebody else's. */
+export function compareNouns({ changedNouns }: Notice, plan: ParsedLeaf): Agreement {
   // A trip's own text also lists its bags, meals and payment.
-  const planWords = plan.kind === 'trip' ? splitWords(plan.title) : listTextWords(plan);
-  return compareLists(changedNouns, [getTopic(plan), ...planWords], (noun, word) =>
-    word.startsWith(noun),
+  const planWords =
+    plan.kind === 'trip'
+      ? splitWords([plan.title, plan.fields.providerName, plan.fields.passengerName].join(' '))
+      : plan.listWords();
+  return compareLists(changedNouns, [[getTopic(plan), ...planWords]], (noun, words) =>
+    splitWords(noun).every((nounWord) => words.some((word) => word.startsWith(nounWord))),
   );
 }
 
-export function collectEvidence(source: NoticeSource, plan: Leaf): NoticeEvidence {
+export function collectEvidence(source: NoticeSource, plan: ParsedLeaf): NoticeEvidence {
   const { identifier, topics } = source.notice;
   const topic = getTopic(plan);
   return {
@@ -117,7 +119,7 @@ export function collectEvidence(source: NoticeSource, plan: Leaf): NoticeEvidenc
 }
 
 /** Judges by the plan's dates, whether or not it was cancelled or archived by hand. */
-export function hasEndedBefore(plan: Leaf, timestamp: number): boolean {
+export function hasEndedBefore(plan: ParsedLeaf, timestamp: number): boolean {
   if (plan.dueAt === null || plan.dueAt >= timestamp) return false;
   const { archiveAt } = computeLeafSchedule(clearArchiveOverrides(plan));
   return archiveAt !== null && archiveAt < timestamp;

@@ -1,12 +1,11 @@
-import type { Leaf, LeafOfKind } from '@/domain/leaves/leaf';
 import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
 import { isJourney } from '@/domain/trips/trip-mode';
 import {
   compareTexts,
   listIdentifiers,
-  listTextWords,
   type Confidence,
   type Match,
+  type ParsedLeaf,
 } from '@/domain/updates/matching/match';
 import {
   collectEvidence,
@@ -22,7 +21,7 @@ import { isSameName, isShorterForm, listNameWords } from '@/domain/updates/names
 import { getFieldValue } from '@/domain/updates/plan-fields';
 import { computeMentionShare, splitWords } from '@/domain/words';
 
-type Trip = LeafOfKind<'trip'>;
+type Trip = ParsedLeaf<'trip'>;
 
 /** Gates, platforms and delays are announced within this time of a departure. */
 const NEAR_DEPARTURE_MS = 30 * HOUR_MS;
@@ -72,10 +71,14 @@ function matchTrip(source: NoticeSource, plan: Trip, evidence: NoticeEvidence): 
   return confidence && { confidence, score: identifier + reference + route + 2 * day + time };
 }
 
-function matchParcel(source: NoticeSource, plan: Leaf, evidence: NoticeEvidence): Match | null {
+function matchParcel(
+  source: NoticeSource,
+  plan: ParsedLeaf,
+  evidence: NoticeEvidence,
+): Match | null {
   const { reference, topic, day } = evidence;
   if (reference < 0 || (reference === 0 && topic <= 0)) return null;
-  const words = listTextWords(source.leaf);
+  const words = source.leaf.listWords();
   const carrierWords = listNameWords(getFieldValue(plan, 'carrier') as string | null);
   const hasNumberEnding = listIdentifiers(plan).some((number) =>
     words.some((word) => word.length >= 4 && number.toLowerCase().endsWith(word)),
@@ -88,13 +91,13 @@ function matchParcel(source: NoticeSource, plan: Leaf, evidence: NoticeEvidence)
     ) +
     day / 2;
   const sender = SENDER.exec(source.leaf.title)?.[1] ?? null;
-  const hasOtherSender = listNameWords(sender).some((word) => !listTextWords(plan).includes(word));
+  const hasOtherSender = listNameWords(sender).some((word) => !plan.listWords().includes(word));
   return { confidence: score >= (hasOtherSender ? 2 : 1) ? 'likely' : 'possible', score };
 }
 
 function matchEvent(
   source: NoticeSource,
-  plan: LeafOfKind<'event'>,
+  plan: ParsedLeaf<'event'>,
   { reference, topic, day, time }: NoticeEvidence,
 ): Match | null {
   const { leaf, revision, notice } = source;
@@ -122,25 +125,30 @@ function matchEvent(
     revision.content.uncertainFields.some(({ fieldName }) => fieldName === 'venue') ||
     isSameName(statedVenue, notice.correspondent) ||
     isShorterForm(statedVenue, plan.rawText);
+  const isNamedWithDay = titleShare === 1 && nameScore > EVENT_WEIGHTS.title && day > 0;
   const isAnotherPlan =
     day < 0 ||
     time < 0 ||
     reference < 0 ||
     (notice.correspondent !== null && nameScore <= EVENT_WEIGHTS.title && time <= 0) ||
     (notice.isRestatement && titleShare < 0.5 && time <= 0) ||
-    (venue < 0 && !hasVenue && !isRelocation && !isVenueUncertain);
+    (venue < 0 && !hasVenue && !isRelocation && !isVenueUncertain && !isNamedWithDay);
   const isLikely = score >= MIN_LIKELY_EVENT_SCORE && !isAnotherPlan && !isWeekly;
   return score > 0 ? { confidence: isLikely ? 'likely' : 'possible', score } : null;
 }
 
-function matchByKind(source: NoticeSource, plan: Leaf, evidence: NoticeEvidence): Match | null {
+function matchByKind(
+  source: NoticeSource,
+  plan: ParsedLeaf,
+  evidence: NoticeEvidence,
+): Match | null {
   if (plan.kind === 'trip') return matchTrip(source, plan, evidence);
   if (plan.kind === 'event') return matchEvent(source, plan, evidence);
   return matchParcel(source, plan, evidence);
 }
 
 /** Returns how well the notice of `source` fits `plan`. */
-export function matchNotice(source: NoticeSource, plan: Leaf): Match | null {
+export function matchNotice(source: NoticeSource, plan: ParsedLeaf): Match | null {
   const { notice, revision } = source;
   const identifier = compareIdentifier(notice.identifier, plan);
   const isParcel =

@@ -1,4 +1,3 @@
-import type { Leaf, LeafOfKind } from '@/domain/leaves/leaf';
 import type { LeafFields } from '@/domain/leaves/leaf-fields';
 import { getLocalTimeMs, getStartTimestamp, type DateValue } from '@/domain/time/date-value';
 import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
@@ -12,17 +11,17 @@ import {
   compareTexts,
   isCapturedTogether,
   listKnownStarts,
-  listTextWords,
   type Agreement,
   type Confidence,
   type Match,
+  type ParsedLeaf,
 } from '@/domain/updates/matching/match';
 import { isDateAssumed } from '@/domain/updates/merge-content';
 import { isSameName, isShorterForm, listNameWords } from '@/domain/updates/names';
 import { computeMentionShare, splitWords } from '@/domain/words';
 
-type Trip = LeafOfKind<'trip'>;
-type Event = LeafOfKind<'event'>;
+type Trip = ParsedLeaf<'trip'>;
+type Event = ParsedLeaf<'event'>;
 
 /** A departure that differs by more is nearer to that of another day. */
 const MAX_DELAY_MS = 12 * HOUR_MS;
@@ -47,12 +46,12 @@ export function compareEndpoints(
   return compareTexts(first[`${side}Code`], second[`${side}Code`]) || (isNameDecisive ? name : 0);
 }
 
-function isUndatedCaptureOf(leaf: Leaf, { dueAt }: Leaf): boolean {
+function isUndatedCaptureOf(leaf: ParsedLeaf, { dueAt }: ParsedLeaf): boolean {
   const isNear = dueAt !== null && Math.abs(dueAt - leaf.capturedAt) <= DAY_MS;
   return leaf.kind === 'trip' && isNear && listRevisions(leaf).every(isDateAssumed);
 }
 
-function collectEvidence(first: Leaf, second: Leaf): PlanEvidence {
+function collectEvidence(first: ParsedLeaf, second: ParsedLeaf): PlanEvidence {
   const [starts, otherStarts] = [first, second].map(listKnownStarts);
   const isSameDay = (start: DateValue, other: DateValue): boolean =>
     start.date === other.date ||
@@ -102,26 +101,26 @@ function matchRentals({ fields }: Trip, other: Trip, evidence: PlanEvidence): Co
 }
 
 /** Returns how much of the title of `leaf`, without its venue, the text of `other` mentions. */
-export function computeTitleShare(leaf: Leaf, other: Leaf): number {
+export function computeTitleShare(leaf: ParsedLeaf, other: ParsedLeaf): number {
   const venueWords = leaf.kind === 'event' ? listNameWords(leaf.fields.venue) : [];
   const carrierWords = leaf.kind === 'parcel' ? listNameWords(leaf.fields.carrier) : [];
   const titleWords = listNameWords(leaf.title).filter((word) => !carrierWords.includes(word));
   const ownWords = titleWords.filter((word) => !venueWords.includes(word));
-  const textWords = listTextWords(other);
+  const textWords = other.listWords();
   return computeMentionShare(ownWords.length > 0 ? ownWords : titleWords, textWords);
 }
 
-export function isVenueMentioned({ fields }: Event, other: Leaf): boolean {
-  return computeMentionShare(listNameWords(fields.venue).slice(0, 2), listTextWords(other)) === 1;
+export function isVenueMentioned({ fields }: Event, other: ParsedLeaf): boolean {
+  return computeMentionShare(listNameWords(fields.venue).slice(0, 2), other.listWords()) === 1;
 }
 
 /** True for "Checkup for Mia" and "Checkup for Oscar", which differ only in whom they are for. */
-function hasParallelTitles(first: Leaf, second: Leaf): boolean {
+function hasParallelTitles(first: ParsedLeaf, second: ParsedLeaf): boolean {
   const [words, otherWords] = [splitWords(first.title), splitWords(second.title)];
   const differences = words.filter((word, index) => word !== otherWords[index]);
   const isParallel =
     words[0] === otherWords[0] && words.length === otherWords.length && differences.length === 1;
-  return isParallel && !listTextWords(second).includes(differences[0]);
+  return isParallel && !second.listWords().includes(differences[0]);
 }
 
 function matchEvents(first: Event, second: Event, evidence: PlanEvidence): Confidence | null {
@@ -152,7 +151,11 @@ function matchEvents(first: Event, second: Event, evidence: PlanEvidence): Confi
   return venue > 0 || day > 0 ? 'possible' : null;
 }
 
-function matchParcels(first: Leaf, second: Leaf, evidence: PlanEvidence): Confidence | null {
+function matchParcels(
+  first: ParsedLeaf,
+  second: ParsedLeaf,
+  evidence: PlanEvidence,
+): Confidence | null {
   const { identifier, reference, day, canHaveChanged } = evidence;
   if (identifier !== 0) return identifier > 0 ? 'certain' : null;
   const isSameTitle =
@@ -163,7 +166,11 @@ function matchParcels(first: Leaf, second: Leaf, evidence: PlanEvidence): Confid
   return day > 0 && canHaveChanged ? 'likely' : 'possible';
 }
 
-function assessPlans(first: Leaf, second: Leaf, evidence: PlanEvidence): Confidence | null {
+function assessPlans(
+  first: ParsedLeaf,
+  second: ParsedLeaf,
+  evidence: PlanEvidence,
+): Confidence | null {
   if (first.kind === 'event' && second.kind === 'event')
     return matchEvents(first, second, evidence);
   if (first.kind === 'parcel') return matchParcels(first, second, evidence);
@@ -174,7 +181,7 @@ function assessPlans(first: Leaf, second: Leaf, evidence: PlanEvidence): Confide
 }
 
 /** True for two journeys with different numbers and routes, which no other evidence can outweigh. */
-function isOtherService(first: Leaf, second: Leaf): boolean {
+function isOtherService(first: ParsedLeaf, second: ParsedLeaf): boolean {
   if (first.kind !== 'trip' || second.kind !== 'trip') return false;
   if (!isJourney(first.fields) || !isJourney(second.fields)) return false;
   const isOtherRoute =
@@ -184,7 +191,7 @@ function isOtherService(first: Leaf, second: Leaf): boolean {
 }
 
 /** Compares two leaves that each describe a plan. Passengers are compared separately. */
-export function matchPlans(first: Leaf, second: Leaf): Match | null {
+export function matchPlans(first: ParsedLeaf, second: ParsedLeaf): Match | null {
   if (first.kind !== second.kind || isOtherService(first, second)) return null;
   const evidence = collectEvidence(first, second);
   const { identifier, reference, day, time } = evidence;

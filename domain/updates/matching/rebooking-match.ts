@@ -1,9 +1,8 @@
-import type { Leaf } from '@/domain/leaves/leaf';
 import { getLeafPeriod } from '@/domain/leaves/leaf-period';
 import { getStartTimestamp } from '@/domain/time/date-value';
 import { DAY_MS } from '@/domain/time/duration';
 import { isSameLocalTime } from '@/domain/updates/apply-notice';
-import { compareReferences } from '@/domain/updates/matching/match';
+import { compareReferences, type ParsedLeaf } from '@/domain/updates/matching/match';
 import {
   compareIdentifier,
   compareRoutes,
@@ -15,7 +14,7 @@ import { compareEndpoints } from '@/domain/updates/matching/plan-match';
 const MAX_REBOOKING_DISTANCE_MS = 3 * DAY_MS;
 
 /** True when the notice of `source` rebooks the traveller from `plan` to another service. */
-export function isRebookedFrom(source: NoticeSource, plan: Leaf): boolean {
+export function isRebookedFrom(source: NoticeSource, plan: ParsedLeaf): boolean {
   const { leaf, notice, revision } = source;
   const { content, statedAt } = revision;
   if (!notice.isRestatement || plan.kind !== 'trip' || content.kind !== 'trip') return false;

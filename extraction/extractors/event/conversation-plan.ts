@@ -1,154 +1,168 @@
-import { composePattern } from '@/domain/pattern';
-import type { DateMention } from '@/extraction/extractors/event/date-role';
-import { EMPTY_PLAN, type EventPlan } from '@/extraction/extractors/event/event-plan';
-import { getMentionIntent, REFUSAL } from '@/extraction/extractors/event/mention-intent';
-import { updatePlan, type MentionResponse } from '@/extraction/extractors/event/plan-update';
-import { parseTimeShiftMinutes } from '@/extraction/extractors/event/time-shift';
-import { isConversational } from '@/extraction/layout/chat';
-import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
+import { getWeekday } from '@/domain/time/date-value';
+import { hasLabel } from '@/extraction/entities/labels';
 import {
-  ACKNOWLEDGEMENT,
-  AGREEMENT,
-  CANCELLATION,
-  CONDITION,
-  PAST_TENSE,
-  REPLY_OPENING,
-} from '@/extraction/lexicon/conversation-words';
-import { maskSpans } from '@/extraction/parsers/dates/token-mask';
+  createMention,
+  getPrefix,
+  type DateMention,
+  type EventPlan,
+  type RankedMention,
+} from '@/extraction/extractors/event/event-plan';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { addHalfDay } from '@/extraction/parsers/dates/clock-time';
+import { CHANGE_ACTS, FACT_ACTS, hasAct, type Clause } from '@/extraction/statements/clauses';
+import { findActivity, getIntent, readAnswer } from '@/extraction/statements/negotiation';
+import { listSentences, type Sentence } from '@/extraction/statements/sentences';
+import { findShift } from '@/extraction/statements/stated-values';
 
-const MAX_REPLY_COUNT = 3;
-const MAX_SHORT_TEXT_PARAGRAPHS = 2;
-const MIN_DISPLAY_HEIGHT = 1.7;
-const MIN_CONVERSATIONAL_SHARE = 0.4;
+/** The odds of a mention against the best one before it. */
+const ODDS = { settled: 100, proposed: 2.5, undecided: 1, remark: 0.4, declined: 0.05 };
+/** On its own, a sentence about the writer's day is the subject and not an aside. */
+export const MAX_SHORT_TEXT_PARAGRAPHS = 2;
+/** Each sentence is compared with those after it, so only the newest of a long transcript count. */
+const MAX_SENTENCE_COUNT = 100;
+const OPTION_PREFIX = /(?:\bor|\b(?:or|and) (?:an?|the)|\/) ?$/i;
+const PAST_DAY = /\b(?:yesterday|last(?! \w+ (?:of|in) ))\b/i;
+/** Without an earlier time, "make it 4" corrects a count. */
+const BARE_CORRECTION = /\bmake (?:it|that) \d+$/i;
 
-const REPLY_START = composePattern`^${REPLY_OPENING}|^(?:no|great|perfect|correct)[,.!]`;
-const CHOICE = /^(?:\S+ ){1,3}please\W?$/i;
-/** Has no subject of its own, unlike "work finishes at 6". */
-const END_CLAUSE = /^ ?(?:and )?(?:it )?(?:ends|ending|finish(?:es|ing)|runs|goes)(?: \w+)? $/i;
-const CALLED_OFF = /(?: is| are|'s) off\b(?! \w)/i;
-const RECONFIRMATION = /\b(?:still|back) on\b(?!.{0,80}\?)/i;
-const RECURRENCE_WORD = /\b(?:every|[a-z]{3,6}days)\b/gi;
+type Part = 'date' | 'time';
 
-/** True when the paragraph names a day, and has no other word beside its dates and times. */
-function isDateLine(paragraph: Paragraph, dates: ScreenDocument['dates']): boolean {
-  const ownDates = dates.filter((date) => date.paragraph === paragraph);
-  const otherText = maskSpans(paragraph.text, ownDates).replace(RECURRENCE_WORD, '');
-  return ownDates.some(({ date }) => date !== null) && !/\w{2}|\?/.test(otherText);
+interface Proposal extends DateMention {
+  sentence: Sentence;
+  clause: Clause;
+  intent: ReturnType<typeof getIntent>;
+  answer: ReturnType<typeof readAnswer>;
 }
 
-/** True for a chat, a transcript without bubbles, or a sentence or two on their own. */
-export function isConversation({
-  messages,
-  paragraphs,
-  lines,
-  text,
-  dates,
-}: ScreenDocument): boolean {
-  // A story has a message field under a poster.
-  if (messages.length > 0)
-    return (
-      paragraphs.some(isConversational) ||
-      messages.every(({ paragraph }) => paragraph.relativeHeight < MIN_DISPLAY_HEIGHT)
-    );
-  // A date on a line of its own belongs to a page, such as a title over a date.
-  if (paragraphs.length <= MAX_SHORT_TEXT_PARAGRAPHS)
-    return paragraphs.length === 1 || !paragraphs.some((item) => isDateLine(item, dates));
-  const isUniform = paragraphs.every(({ relativeHeight }) => Math.abs(relativeHeight - 1) < 0.2);
-  const hasDialogue =
-    lines.some((line) => REPLY_START.test(line.text) || CHOICE.test(line.text)) ||
-    (text.includes('?') && /\bi (?:can|want|need|would|was|have)\b/i.test(text));
-  if (isUniform && hasDialogue) return true;
-  const conversationalCount = paragraphs.filter(isConversational).length;
-  return conversationalCount >= (isUniform ? MIN_CONVERSATIONAL_SHARE : 0.6) * paragraphs.length;
+/** True for "Saturday" after "the 20th", and for "7" after "7-10pm". */
+function isRepeat(earlier: DateMention, later: DateMention, part: Part): boolean {
+  const [first, second] = [earlier[part] ?? '', later[part] ?? ''];
+  if (part === 'time')
+    return first === second || (later.isMeridiemMissing && first === addHalfDay(second));
+  const isWeekday = later.dateForm === 'weekday' && !/next|this|week/i.test(later.text);
+  return isWeekday ? getWeekday(first) === getWeekday(second) : first === second;
 }
 
-/** Reads the paragraphs after the one at `paragraphIndex`, up to that of `nextMention`. */
-function readResponse(
-  paragraphs: Paragraph[],
-  paragraphIndex: number,
-  nextMention: DateMention | undefined,
-): MentionResponse {
-  if (paragraphIndex === paragraphs.length - 1) return 'pending';
-  const replies = paragraphs
-    .slice(paragraphIndex + 1, paragraphIndex + 1 + MAX_REPLY_COUNT)
-    .filter(({ top }) => nextMention === undefined || top < nextMention.paragraph.top);
-  if (replies.some(({ text }) => AGREEMENT.test(text) && !REFUSAL.test(text))) return 'accepted';
-  if (replies.some(({ text }) => REFUSAL.test(text))) return 'refused';
-  return replies.some(({ text }) => ACKNOWLEDGEMENT.test(text)) ? 'accepted' : 'unclear';
+/** Neither "is the game on?" nor "my train is cancelled" is about the practice that `topic` names. */
+function isOtherTopic(clause: Clause, topic: string | null): boolean {
+  if (hasAct(clause, 'errand') && hasAct(clause, ...FACT_ACTS)) return true;
+  return topic !== null && (findActivity(clause.tokens) ?? topic) !== topic;
 }
 
-/** Returns the text that can still change the plan: that of its last mention, and all after it. */
-function listClosingTexts(paragraphs: Paragraph[], { day, time }: EventPlan): string[] {
-  const lastMention = day && time && day.line.index > time.line.index ? day : (time ?? day);
-  if (lastMention === null) return [];
-  const { paragraph, index, sentence, role } = lastMention;
-  // In "postponed to Friday", the words before the date are about the old plan.
-  const isReplacement = role === 'start' || /\?$|\binstead\b/i.test(sentence);
-  const laterTexts = paragraphs.slice(paragraphs.indexOf(paragraph) + 1).map(({ text }) => text);
-  return [isReplacement ? '' : sentence, paragraph.text.slice(index), ...laterTexts];
+function canBeStart(proposal: Proposal, isShortText: boolean): boolean {
+  const { clause, role, text, intent, date, time, endTime, sentence } = proposal;
+  const isPast = hasAct(clause, 'past') && !hasAct(clause, 'arrangement', ...CHANGE_ACTS);
+  // The sentence knows better than a label which value is the former one.
+  const isUnrelated = role === 'unrelated' && !hasLabel(proposal, 'former');
+  if (isPast || PAST_DAY.test(text)) return false;
+  // "The room is booked on Friday from 2 to 4" and "I'm away until Friday at 5" are calendar entries.
+  if (isShortText && date && time && (endTime || role === 'end') && sentence.dates.length === 1)
+    return true;
+  return !isUnrelated && role !== 'end' && (isShortText || intent !== 'aside');
 }
 
-function hasFinalCancellation(texts: string[]): boolean {
-  const hasCancellation = texts.some(
-    (text) => (CANCELLATION.test(text) || CALLED_OFF.test(text)) && !CONDITION.test(text),
-  );
-  return hasCancellation && !texts.some((text) => RECONFIRMATION.test(text));
+/** True for a value that counts only while there is no other. */
+function isFallback({ intent, role, answer }: Proposal): boolean {
+  return intent === 'aside' || intent === 'refusal' || role === 'entry' || answer === 'refused';
 }
 
-function findShiftMinutes(paragraphs: Paragraph[], { time }: EventPlan): number {
-  const laterParagraphs = time ? paragraphs.slice(paragraphs.indexOf(time.paragraph) + 1) : [];
-  if (laterParagraphs.some(({ text }) => REFUSAL.test(text))) return 0;
-  return laterParagraphs.map(({ text }) => parseTimeShiftMinutes(text)).find(Boolean) ?? 0;
+function getOdds(proposal: Proposal, best: Proposal, topic: string | null): number {
+  const { intent, answer, clause, date, time } = proposal;
+  if (isFallback(best)) return isFallback(proposal) ? ODDS.proposed : ODDS.settled;
+  if (isFallback(proposal) || answer === 'withdrawn') return ODDS.declined;
+  if (answer === 'pending' || OPTION_PREFIX.test(getPrefix(proposal))) return ODDS.undecided;
+  if (intent === 'remark') return ODDS.remark;
+  if (isOtherTopic(clause, topic)) return date && time ? ODDS.proposed : ODDS.remark;
+  return intent === 'change' || answer === 'accepted' ? ODDS.settled : ODDS.proposed;
 }
 
-/** Reads the end in "starts at 6pm and ends at 8pm on Friday", which can also give the day. */
-function addEnd(plan: EventPlan, mentions: DateMention[]): EventPlan {
-  const end = plan.time && mentions[mentions.indexOf(plan.time) + 1];
-  if (end?.role !== 'end' || !END_CLAUSE.test(end.textBefore)) return plan;
-  return { ...plan, end, day: plan.day ?? (end.date === null ? null : end) };
+/** Of two mentions of one value, returns the one that says more: "7-10pm" and not "7". */
+function selectFuller(earlier: Proposal, later: Proposal, part: Part): Proposal {
+  if (part === 'date') return later.dateForm === 'weekday' ? earlier : later;
+  return (earlier.isMeridiemMissing && !earlier.endTime) || later.endTime || later.timeZone
+    ? later
+    : earlier;
 }
 
-/** With no proposal to refuse, "I'm away Friday 2-5pm" is an entry for the calendar, unlike "I'm busy". */
-function isLoneStatement(paragraphs: Paragraph[], mentions: DateMention[]): boolean {
-  if (paragraphs.length !== 1 || mentions.length !== 1) return false;
-  const [{ date, time, endTime, role, textBefore }] = mentions;
-  return (
-    date !== null &&
-    time !== null &&
-    (endTime !== null || role === 'end') &&
-    !PAST_TENSE.test(textBefore)
-  );
-}
-
-/** Follows the proposals, refusals and corrections in order, and returns what was agreed last. */
-export function findConversationPlan(
-  { paragraphs }: ScreenDocument,
-  mentions: DateMention[],
-): EventPlan {
-  if (isLoneStatement(paragraphs, mentions)) {
-    const [mention] = mentions;
-    const isCancelled =
-      getMentionIntent(mention) === 'refusal' && !/\baway\b/i.test(mention.textBefore);
-    return { ...EMPTY_PLAN, source: 'conversation', day: mention, time: mention, isCancelled };
+/** Follows the day or the time through a conversation. A refusal restores the value before it. */
+function rankPart(proposals: Proposal[], part: Part, topic: string | null): RankedMention[] {
+  let ranked: { mention: Proposal; odds: number }[] = [];
+  for (const proposal of proposals.filter((item) => item[part] !== null)) {
+    const best = ranked.at(0);
+    const repeated = ranked.find(({ mention }) => isRepeat(mention, proposal, part));
+    if (!best && BARE_CORRECTION.test(getPrefix(proposal) + proposal.text)) continue;
+    ranked = ranked.filter((item) => item !== repeated);
+    // "Can't do Friday at 7" leaves Friday open.
+    const isDayOpen = part === 'date' && proposal.time && !proposal.endTime;
+    if (proposal.intent === 'refusal' && !isDayOpen) continue;
+    const odds =
+      (best ? best.odds * getOdds(proposal, best.mention, topic) : 1) + (repeated?.odds ?? 0);
+    ranked.push({
+      mention: repeated ? selectFuller(repeated.mention, proposal, part) : proposal,
+      odds,
+    });
+    ranked.sort((first, second) => second.odds - first.odds);
   }
-  const paragraphIndexes = new Map(paragraphs.map((paragraph, index) => [paragraph, index]));
-  let history = { plan: EMPTY_PLAN, earlierPlan: EMPTY_PLAN };
-  mentions.forEach((mention, index) => {
-    // On its own, a sentence about the writer's day is the subject and not an aside.
-    if (getMentionIntent(mention) === 'aside' && paragraphs.length > MAX_SHORT_TEXT_PARAGRAPHS)
-      return;
-    const response = readResponse(
-      paragraphs,
-      paragraphIndexes.get(mention.paragraph) ?? 0,
-      mentions[index + 1],
-    );
-    history = updatePlan(history, mention, response);
-  });
-  const plan = addEnd(history.plan, mentions);
+  const totalOdds = ranked.reduce((sum, { odds }) => sum + odds, 0);
+  const mentions = ranked.map(({ mention, odds }) => ({ mention, probability: odds / totalOdds }));
+  return mentions.length > 0 ? mentions : [{ mention: null, probability: 1 }];
+}
+
+/** Reads the cancellations and shifts from `proposal`, the plan's last, to the end of the conversation. */
+function readOutcome(
+  sentences: Sentence[],
+  proposal: Proposal,
+  topic: string | null,
+): Partial<EventPlan> {
+  let [isDeclined, isCancelled, shiftMinutes] = [proposal.answer === 'refused', false, 0];
+  // In "tonight is off, Monday instead?", the cancellation is that of the former plan.
+  const isReplacement = proposal.intent === 'change' || proposal.sentence.isQuestion;
+  const firstIndex = sentences.indexOf(proposal.sentence) + Number(isReplacement);
+  for (const sentence of sentences.slice(firstIndex)) {
+    for (const clause of sentence.clauses.filter((item) => !isOtherTopic(item, topic))) {
+      if (hasAct(clause, 'agreement')) isDeclined = false;
+      if (hasAct(clause, 'cancellation', 'postponement')) isCancelled = true;
+      if (hasAct(clause, 'reinstatement', 'reconfirmation')) isCancelled = false;
+      const shift = sentence !== proposal.sentence && !hasAct(clause, 'delay') && findShift(clause);
+      if (shift && readAnswer(sentences, sentence) === 'accepted') shiftMinutes = shift.minutes;
+    }
+  }
+  return { isCancelled: isCancelled || isDeclined, shiftMinutes };
+}
+
+/** Chooses the day and the time that stand after a conversation's proposals, refusals and corrections. */
+export function findConversationPlan(document: ScreenDocument): EventPlan {
+  const sentences = listSentences(document).slice(-MAX_SENTENCE_COUNT);
+  const mentions = sentences.flatMap((sentence) =>
+    sentence.dates.map((date) => ({
+      ...createMention(date.entity),
+      sentence,
+      clause: date.clause,
+      intent: getIntent(sentence, date),
+      answer: readAnswer(sentences, sentence),
+    })),
+  );
+  const isShortText = document.paragraphs.length <= MAX_SHORT_TEXT_PARAGRAPHS;
+  const proposals = mentions.filter((item) => canBeStart(item, isShortText));
+  const topic = findActivity(proposals.at(0)?.clause.tokens ?? []);
+  const [days, times] = [rankPart(proposals, 'date', topic), rankPart(proposals, 'time', topic)];
+  const [day, time] = [days[0].mention, times[0].mention];
+  const last = proposals.filter((item) => item === day || item === time).at(-1);
+  const [own, next] = mentions.slice(mentions.findIndex((item) => item === time));
+  const isEnd = next?.role === 'end' && next.paragraph === time?.paragraph;
+  const end = isEnd && (next.intent !== 'aside' || own.intent === 'aside') ? next : null;
+  const isDayRefused = !day && proposals.some(({ intent, date }) => intent === 'refusal' && date);
+  const outcome = isDayRefused
+    ? { isCancelled: true }
+    : last && readOutcome(sentences, last, topic);
+  // "Starts at 6pm and ends at 8pm on Friday" gives the day with the end.
   return {
-    ...plan,
     source: 'conversation',
-    isCancelled: plan.isCancelled || hasFinalCancellation(listClosingTexts(paragraphs, plan)),
-    shiftMinutes: findShiftMinutes(paragraphs, plan),
+    day: day ?? (end?.date ? end : null),
+    time,
+    end,
+    days,
+    times,
+    ...outcome,
   };
 }

@@ -1,5 +1,4 @@
 import type { LeafPeriod } from '@/domain/leaves/leaf-period';
-import { composePattern } from '@/domain/pattern';
 import {
   addDays,
   createDateValue,
@@ -8,52 +7,50 @@ import {
 } from '@/domain/time/date-value';
 import { MINUTE_MS } from '@/domain/time/duration';
 import { findLabelledTexts } from '@/extraction/entities/entity';
-import type { EventPlan } from '@/extraction/extractors/event/event-plan';
-import { listCandidateTimes } from '@/extraction/extractors/event/meridiem';
-import { isInNextWeek } from '@/extraction/extractors/event/unread-text';
+import { getPrefix, getSuffix, type EventPlan } from '@/extraction/extractors/event/event-plan';
+import { listTimeReadings } from '@/extraction/extractors/event/meridiem';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { ANY_ACTIVITY } from '@/extraction/lexicon/conversation-words';
 import { addHalfDay, MINUTES_PER_DAY } from '@/extraction/parsers/dates/clock-time';
 import { findDurations, parseDurationMinutes } from '@/extraction/parsers/dates/duration';
 
-/** Stands between a date and its duration. */
-const DURATION_PREFIX =
-  /^ (?:and )?(?:it )?(?:will )?(?:last(?:s|ing)?(?: for)?|(?:runs? )?for) $/i;
-const DURATION_SUBJECT = composePattern`slot|block|break|chat|demo|review|${ANY_ACTIVITY}(?: with \w+)?`;
-/** "two hours from" and "a 30-minute call on". */
-const DURATION_SUFFIX = composePattern`^ (?:from|starting|${DURATION_SUBJECT})(?: at| on)? $`;
+/** Stands between a date and its duration: "2pm for an hour", "2pm (45 min)". */
+const DURATION_PREFIX = /^ (?:\(|(?:and )?(?:it )?(?:will )?(?:last\w*(?: for)?|(?:runs? )?for) )/i;
+/** Stands between a duration and its date: "two hours from 2pm", "a 30-minute call on Friday". */
+const DURATION_SUFFIX =
+  /^ (?:(?!late|earl|before|after|away)\w+ (?:with \w+ )?)?(?:at |on |from )?$/i;
 
-export function addMinutes(value: DateValue, minutes: number): DateValue {
+export function addMinutes(value: DateValue, minutes = 0): DateValue {
   if (minutes === 0 || value.time === null) return value;
   return createDateValue(getStartTimestamp(value) + minutes * MINUTE_MS, value.timeZone);
 }
 
 function findDurationMinutes({ day, time }: EventPlan, document: ScreenDocument): number | null {
-  const durations = [time, day].flatMap((mention) => [
-    ...findDurations(mention?.textAfter ?? '').filter(({ textBefore }) =>
-      DURATION_PREFIX.test(textBefore),
-    ),
-    ...findDurations(mention?.textBefore ?? '').filter(({ textAfter }) =>
-      DURATION_SUFFIX.test(textAfter),
-    ),
-  ]);
-  const minutes =
-    durations.at(0)?.minutes ??
-    parseDurationMinutes(findLabelledTexts(document, 'duration').at(0)?.text ?? '');
+  const durations = [time, day].flatMap((mention) => {
+    const [prefix, suffix] = mention ? [getPrefix(mention), getSuffix(mention)] : ['', ''];
+    const before = findDurations(prefix).find((item) =>
+      DURATION_SUFFIX.test(prefix.slice(item.endIndex)),
+    );
+    return parseDurationMinutes(suffix.replace(DURATION_PREFIX, '')) ?? before?.minutes ?? [];
+  });
+  const labelledText = findLabelledTexts(document, 'duration').at(0)?.text ?? '';
+  const minutes = durations.at(0) ?? parseDurationMinutes(labelledText);
   // "For 6 weeks" is the length of a course, not of one session.
-  return minutes !== null && minutes < MINUTES_PER_DAY ? minutes : null;
+  return minutes && minutes < MINUTES_PER_DAY ? minutes : null;
 }
 
 function getEndTime({ time, end }: EventPlan, startTime: string): string | null {
-  if (time?.endTime) return time.time === startTime ? time.endTime : addHalfDay(time.endTime);
-  if (!end?.time) return null;
+  const endTime = end?.endTime ?? end?.time;
+  if (!endTime)
+    return time?.endTime && time.time !== startTime
+      ? addHalfDay(time.endTime)
+      : (time?.endTime ?? null);
   const isSameHalfDay =
-    end.isMeridiemMissing && end.time < startTime && addHalfDay(end.time) > startTime;
-  return isSameHalfDay ? addHalfDay(end.time) : end.time;
+    end?.isMeridiemMissing && endTime < startTime && addHalfDay(endTime) > startTime;
+  return isSameHalfDay ? addHalfDay(endTime) : endTime;
 }
 
 function resolveEnd(plan: EventPlan, start: DateValue, document: ScreenDocument): DateValue | null {
-  const lastDate = plan.day?.endDate ?? plan.end?.date ?? start.date;
+  const lastDate = plan.end?.date ?? plan.day?.endDate ?? start.date;
   const time = start.time === null ? null : getEndTime(plan, start.time);
   if (lastDate > start.date) return { ...start, date: lastDate, time };
   if (start.time === null || time === start.time) return null;
@@ -64,25 +61,21 @@ function resolveEnd(plan: EventPlan, start: DateValue, document: ScreenDocument)
 }
 
 /** A time without a day is on the day that its message was sent. */
-function getDefaultDate({ time }: EventPlan, { messages, dateContext }: ScreenDocument): string {
-  return (
-    messages.find(({ paragraph }) => paragraph === time?.paragraph)?.sentDate ??
-    dateContext.referenceDate
-  );
+export function getPlanDay({ day, time }: EventPlan, document: ScreenDocument): string {
+  const message = document.messages.find(({ paragraph }) => paragraph === time?.paragraph);
+  return day?.date ?? message?.sentDate ?? document.dateContext.referenceDate;
 }
 
-/** Converts the mentions of a plan to a start and an end. */
+/** Converts the mentions of `plan` to a start and an end. `date` and `time` select other readings of them. */
 export function resolvePeriod(
   plan: EventPlan,
   document: ScreenDocument,
-  date = plan.day?.date ?? getDefaultDate(plan, document),
+  date = getPlanDay(plan, document),
+  time = listTimeReadings(plan, document).at(0) ?? null,
 ): LeafPeriod {
-  const start = {
-    date: addDays(date, isInNextWeek(plan, document) ? 7 : 0),
-    time: listCandidateTimes(plan.time, plan, document).at(0) ?? null,
-    timeZone:
-      plan.time?.timeZone ?? plan.end?.timeZone ?? plan.localTimeZone ?? document.input.timeZone,
-  };
+  const timeZone =
+    plan.time?.timeZone ?? plan.end?.timeZone ?? plan.localTimeZone ?? document.input.timeZone;
+  const start = { date, time, timeZone };
   const end = resolveEnd(plan, start, document);
   return {
     start: addMinutes(start, plan.shiftMinutes),

@@ -1,30 +1,68 @@
-import type { DateMention } from '@/extraction/extractors/event/date-role';
+import type { Entity } from '@/extraction/entities/entity';
+import type { DateEntity } from '@/extraction/entities/find-entities';
+import { hasDirectLabel, hasLabel } from '@/extraction/entities/labels';
+import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
 
-/** The mentions that give an event's day and time. One mention can give both. */
+const CONTEXT_LENGTH = 60;
+/** "Booked for Friday" gives the day of the event, unlike "booked on Friday". */
+const OCCASION_CUE = /\b(?:valid on|(?:valid|booked)(?: it)? (?:for|at|the)) $/i;
+/** Follows the first time in "6pm doors" and in "6pm for 6.30pm". */
+const TRAILING_ENTRY_LABEL = /^ doors(?:$| ?[,/|·•])|^ for (?:an? )?\d\d?(?:[:.]\d\d| ?[ap]m)/i;
+
+export interface DateMention extends DateEntity {
+  /** What its label says that it is. `entry` is a time such as "Doors 7pm". */
+  role: 'start' | 'end' | 'entry' | 'unrelated' | 'unknown';
+}
+
+export interface RankedMention {
+  /** Null when the event has no such value. */
+  mention: DateMention | null;
+  probability: number;
+}
+
+/** The mentions that give an event's day, time and end. One mention can give them all. */
 export interface EventPlan {
   source: 'conversation' | 'page';
   day: DateMention | null;
   time: DateMention | null;
   /** An end that is printed apart from the start. */
   end: DateMention | null;
-  /** Other days or times that could be the start. */
-  competingMentions: DateMention[];
-  /** HH:mm of an earlier proposal with am or pm, which a correction stays close to. */
-  previousTime: string | null;
+  /** The candidates for `day` and for `time`, starting with the chosen one. */
+  days: RankedMention[];
+  times: RankedMention[];
   /** A later change by an amount of time: 60 for "push it an hour". */
-  shiftMinutes: number;
-  isCancelled: boolean;
+  shiftMinutes?: number;
+  isCancelled?: boolean;
   /** The zone of the printed address, for times that have no printed zone. */
   localTimeZone?: string | null;
 }
 
-export const EMPTY_PLAN: EventPlan = {
-  source: 'page',
-  day: null,
-  time: null,
-  end: null,
-  competingMentions: [],
-  previousTime: null,
-  shiftMinutes: 0,
-  isCancelled: false,
-};
+export function getPrefix({ paragraph, index }: Entity): string {
+  return paragraph.text.slice(Math.max(0, index - CONTEXT_LENGTH), index);
+}
+
+export function getSuffix({ paragraph, endIndex }: Entity): string {
+  return paragraph.text.slice(endIndex, endIndex + CONTEXT_LENGTH);
+}
+
+export function isPast(date: DateEntity, { referenceDate, referenceTime }: DateContext): boolean {
+  const lastTime = (!date.isMeridiemMissing && (date.endTime ?? date.time)) || '24:00';
+  return `${date.endDate ?? date.date} ${lastTime}` < `${referenceDate} ${referenceTime}`;
+}
+
+function getRole(date: DateEntity): DateMention['role'] {
+  const prefix = getPrefix(date);
+  const isUnrelated =
+    (date.date === null ? /\bbefore $/i : /\b(?:by|before|except) $/i).test(prefix) ||
+    (date.endTime !== null && /\w open:? $/i.test(prefix)) ||
+    hasLabel(date, 'onSale', 'openingHours') ||
+    (hasDirectLabel(date, 'deadline', 'record', 'former', 'expiry') && !OCCASION_CUE.test(prefix));
+  if (isUnrelated) return 'unrelated';
+  if (hasDirectLabel(date, 'entry') || TRAILING_ENTRY_LABEL.test(getSuffix(date))) return 'entry';
+  if (hasDirectLabel(date, 'end')) return 'end';
+  return hasDirectLabel(date, 'start') ? 'start' : 'unknown';
+}
+
+export function createMention(date: DateEntity): DateMention {
+  return { ...date, role: getRole(date) };
+}

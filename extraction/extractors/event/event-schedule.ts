@@ -1,161 +1,113 @@
 import type { Draft } from '@/domain/leaves/draft';
-import {
-  addDays,
-  countDaysBetween,
-  getStartTimestamp,
-  shiftDate,
-  type DateValue,
-} from '@/domain/time/date-value';
+import type { LeafFields } from '@/domain/leaves/leaf-fields';
+import type { LeafPeriod } from '@/domain/leaves/leaf-period';
+import { addDays, type DateValue } from '@/domain/time/date-value';
+import { DAYS_PER_WEEK } from '@/domain/time/week';
 import { createUncertainField } from '@/extraction/extractor';
-import type { DateMention } from '@/extraction/extractors/event/date-role';
-import { resolvePeriod } from '@/extraction/extractors/event/event-period';
+import { getPlanDay, resolvePeriod } from '@/extraction/extractors/event/event-period';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
-import { listCandidateTimes } from '@/extraction/extractors/event/meridiem';
-import { hasUnreadDigits, hasUnreadSchedule } from '@/extraction/extractors/event/unread-text';
+import { listTimeReadings } from '@/extraction/extractors/event/meridiem';
+import { checkStart, getUnreadText } from '@/extraction/extractors/event/start-check';
+import { findWeeklyFields } from '@/extraction/extractors/event/weekly-rule';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
-import {
-  MAX_SUGGESTION_COUNT,
-  rankCandidates,
-  removeDuplicateValues,
-} from '@/extraction/ranking/rank-candidates';
-import weights from '@/extraction/weights/event/start-check.generated.json';
+import { getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
+import { MAX_SUGGESTION_COUNT, removeDuplicateValues } from '@/extraction/ranking/rank-candidates';
 
-const MAX_SUGGESTED_MENTION_COUNT = 12;
-
-const MAX_NEAR_DAY_COUNT = 180;
-/** A start that is more likely than this to be wrong is marked "Check this". */
-const MAX_ERROR_PROBABILITY = 0.16;
-
-const START_CHECK = {
-  name: 'event/start-check',
-  fieldName: 'start',
-  isCheck: true,
-  weights,
-  priors: {
-    isNone: -3.5,
-    hasConfirmedWeekday: -1,
-    hasYear: -0.3,
-    isPast: 2,
-    isDistant: 1.5,
-    isDisplayType: 0.5,
-    hasUnrelatedLabel: 2.5,
-    hasNoTime: 0.5,
-    hasTimeRange: -0.5,
-    isOddTime: 2,
-    hasUnreadDigits: 1.5,
-    noiseShare: 1.5,
-  },
-};
+/** A start that is less likely than this to be right is marked "Check this". */
+const MIN_CERTAIN_PROBABILITY = 0.84;
+/** "Check this" offers the other readings that are at least this likely. */
+const MIN_ALTERNATIVE_PROBABILITY = 0.1;
+const NEXT_WEEK_QUESTION = /\b(?:next week(?:end)?|the week after)\?/i;
 
 interface EventSchedule extends Pick<Draft, 'uncertainFields' | 'suggestions'> {
-  start: DateValue | null;
-  end: DateValue | null;
+  fields: Partial<LeafFields<'event'>>;
 }
 
-function listAlternativeDates({ day, source }: EventPlan, date: string): string[] {
-  if (day === null) return [addDays(date, 1)];
+type Reading = LeafPeriod & { probability: number };
+
+/** Returns the plan's day, followed by the other days that its words can mean. */
+function listDayReadings(plan: EventPlan, document: ScreenDocument): string[] {
+  const { day, source } = plan;
+  const date = getPlanDay(plan, document);
+  if (day === null) return [date, addDays(date, 1)];
+  if (day.dateForm !== 'weekday' || /this|next/i.test(day.text))
+    return [date, ...day.alternativeDates];
+  const dates = [...new Set([date, ...day.alternativeDates, addDays(date, DAYS_PER_WEEK)])];
   // Unlike a message, a page does not say in which week it was written.
-  const isWeekUnknown = source === 'page' && day.dateForm === 'weekday';
-  const dates = [day.date ?? date, ...day.alternativeDates];
-  return isWeekUnknown ? [...dates, addDays(date, 7)] : dates;
+  if (source === 'page') return dates;
+  const isInNextWeek =
+    date <= getUpcomingWeekday(document.dateContext.referenceDate, 0) &&
+    document.paragraphs.some((item) => NEXT_WEEK_QUESTION.test(getUnreadText(document, item)));
+  return isInNextWeek ? dates.reverse() : [date, ...day.alternativeDates];
 }
 
-/** Estimates whether a page's start was misread or wrongly chosen. */
-function isLikelyWrong(
-  document: ScreenDocument,
-  { day, time }: EventPlan,
-  start: DateValue,
-): boolean {
-  const { dateContext, paragraphs } = document;
-  const dayCount = countDaysBetween(dateContext.referenceDate, day?.endDate ?? start.date);
-  const features = {
-    isNone: true,
-    hasConfirmedWeekday: day?.isWeekdayConfirmed,
-    hasYear: day?.hasYear,
-    isPast: dayCount < 0,
-    isDistant: dayCount > MAX_NEAR_DAY_COUNT,
-    isDisplayType: (day?.line.relativeHeight ?? 1) > 1.5,
-    hasUnrelatedLabel: day?.role === 'unrelated' || day?.role === 'end',
-    hasNoTime: start.time === null && !day?.endDate,
-    hasTimeRange: Boolean(time?.endTime),
-    isOddTime: start.time !== null && (start.time < '05:00' || /[^05]$/.test(start.time)),
-    hasUnreadDigits: hasUnreadDigits({ day, time }, document),
-    noiseShare: paragraphs.filter(({ text }) => text.length <= 3).length / paragraphs.length,
-  };
-  const { candidates } = rankCandidates(document, START_CHECK, [
-    { value: start, features: {} },
-    { value: null, features },
-  ]);
-  return candidates.some(
-    ({ value, probability }) => value === null && probability > MAX_ERROR_PROBABILITY,
+/** Combines each reading of each candidate day with each of each candidate time. The chosen one is first. */
+function listReadings(plan: EventPlan, document: ScreenDocument): Reading[] {
+  const days = [
+    { mention: plan.day, probability: plan.days.at(0)?.probability ?? 1 },
+    ...plan.days.slice(1, 1 + MAX_SUGGESTION_COUNT).filter(({ mention }) => mention),
+  ];
+  const times = plan.times
+    .filter(({ mention }, index) => mention !== null || index === 0)
+    .slice(0, 1 + MAX_SUGGESTION_COUNT);
+  return days.flatMap((day, dayIndex) =>
+    // The times were ranked for the chosen day, so another day keeps its own.
+    (dayIndex > 0 && day.mention?.time ? [{ ...day, probability: 1 }] : times).flatMap((time) => {
+      const choice = { ...plan, day: day.mention, time: time.mention };
+      const dates = (choice.day ?? choice.time) ? listDayReadings(choice, document) : [];
+      const clockTimes = choice.time ? listTimeReadings(choice, document) : [null];
+      const probability = (day.probability * time.probability) / dates.length / clockTimes.length;
+      return dates.flatMap((date) =>
+        clockTimes.map((clockTime) => ({
+          ...resolvePeriod(choice, document, date, clockTime),
+          probability,
+        })),
+      );
+    }),
   );
 }
 
-function isLowConfidenceStart(
-  document: ScreenDocument,
-  plan: EventPlan,
-  start: DateValue,
-): boolean {
-  if (plan.day?.isGarbled || plan.time?.isGarbled) return true;
-  // The words that qualify a day, such as "next", are read only in English.
-  const isContextUnknown =
-    document.input.isCaptureTimeEstimated || document.dateContext.isForeignText;
-  if (isContextUnknown && !isCalendarForm(plan.day?.dateForm)) return true;
-  return (
-    hasUnreadSchedule(plan, document) ||
-    (plan.source === 'page' && isLikelyWrong(document, plan, start))
-  );
+function listOthers(name: keyof LeafPeriod, periods: LeafPeriod[], best?: LeafPeriod): DateValue[] {
+  const values = removeDuplicateValues([best, ...periods].flatMap((item) => item?.[name] ?? []));
+  return values.filter((value) => value !== best?.[name]).slice(0, MAX_SUGGESTION_COUNT);
 }
 
-/** Returns a plan's start and end, with their suggestions and uncertain fields. */
-export function resolveEventSchedule(
-  document: ScreenDocument,
-  mentions: DateMention[],
+/** Returns the plan's period with each later day or time of the screenshot as its end. */
+function listLongerPeriods(
   plan: EventPlan,
-): EventSchedule {
-  const { day, time } = plan;
-  if (day === null && time === null)
-    return { start: null, end: null, uncertainFields: [], suggestions: {} };
-  const { start, end } = resolvePeriod(plan, document);
-  const applyMention = (mention: DateMention): DateValue => ({
-    ...start,
-    date: mention.date ?? start.date,
-    time: listCandidateTimes(mention, plan, document).at(0) ?? start.time,
+  document: ScreenDocument,
+  start: DateValue,
+): LeafPeriod[] {
+  return [...plan.times, ...plan.days]
+    .flatMap(({ mention }) => mention ?? [])
+    .filter(
+      (end) =>
+        (end.date ?? '') > start.date || (end.endTime ?? end.time ?? '') > (start.time ?? ''),
+    )
+    .slice(0, 1 + MAX_SUGGESTION_COUNT)
+    .map((end) => resolvePeriod({ ...plan, end }, document, start.date));
+}
+
+/** Returns a plan's dates, with their suggestions and uncertain fields. */
+export function resolveEventSchedule(document: ScreenDocument, plan: EventPlan): EventSchedule {
+  const readings = listReadings(plan, document);
+  const best = (plan.day ?? plan.time) ? readings.shift() : undefined;
+  readings.sort((first, second) => second.probability - first.probability);
+  const weeklyFields = findWeeklyFields(document, plan);
+  const starts = listOthers('start', readings, best);
+  if (!best || weeklyFields)
+    return { fields: weeklyFields ?? {}, uncertainFields: [], suggestions: { start: starts } };
+
+  const { start, end } = best;
+  const checkProbability = checkStart(document, plan, start);
+  const sourceText = [...new Set([plan.day?.text, plan.time?.text])].filter(Boolean).join(' … ');
+  const uncertainFields = (['start', 'end'] as const).flatMap((name) => {
+    const rivals = readings.filter((reading) => listOthers(name, [reading], best).length > 0);
+    const probability = rivals.reduce((rest, rival) => rest - rival.probability, 1);
+    if (best[name] === null || probability * checkProbability >= MIN_CERTAIN_PROBABILITY) return [];
+    const alternatives = rivals.filter((rival) => rival.probability >= MIN_ALTERNATIVE_PROBABILITY);
+    return createUncertainField(name, sourceText, listOthers(name, alternatives, best));
   });
-  const listOthers = (value: DateValue, candidates: DateValue[]): DateValue[] =>
-    removeDuplicateValues([value, ...candidates]).slice(1, 1 + MAX_SUGGESTION_COUNT);
-
-  const alternatives = listOthers(start, [
-    ...listAlternativeDates(plan, start.date).map((date) => ({ ...start, date })),
-    ...plan.competingMentions.map(applyMention),
-    ...listCandidateTimes(time, plan, document).map((candidate) => ({ ...start, time: candidate })),
-  ]);
-  const otherValues = mentions
-    .slice(0, MAX_SUGGESTED_MENTION_COUNT)
-    .filter(({ role }) => role !== 'unrelated')
-    .map(applyMention);
-  const laterValues = otherValues.filter(
-    (value) => getStartTimestamp(value) > getStartTimestamp(start),
-  );
-  const otherEnds = alternatives.flatMap(({ date }) =>
-    end && date !== start.date ? shiftDate(end, countDaysBetween(start.date, date)) : [],
-  );
-  const sourceText = [...new Set([day?.text, time?.text])].filter(Boolean).join(' … ');
-  const isLowConfidence = isLowConfidenceStart(document, plan, start);
-  const isUncertain = isLowConfidence || alternatives.length > 0;
-  const isEndUncertain =
-    otherEnds.length > 0 || (isLowConfidence && end !== null && plan.source === 'page');
-  return {
-    start,
-    end,
-    uncertainFields: [
-      ...(isUncertain ? [createUncertainField('start', sourceText, alternatives)] : []),
-      ...(isEndUncertain ? [createUncertainField('end', sourceText, otherEnds)] : []),
-    ],
-    suggestions: {
-      start: listOthers(start, otherValues),
-      end: listOthers(end ?? start, laterValues),
-    },
-  };
+  const ends = listOthers('end', [...listLongerPeriods(plan, document, start), ...readings], best);
+  return { fields: { start, end }, uncertainFields, suggestions: { start: starts, end: ends } };
 }

@@ -1,95 +1,75 @@
-import type { DateMention } from '@/extraction/extractors/event/date-role';
-import type { EventPlan } from '@/extraction/extractors/event/event-plan';
+import { getPrefix, getSuffix, type EventPlan } from '@/extraction/extractors/event/event-plan';
 import { findEventWords, removeOtherCommitments } from '@/extraction/extractors/event/event-words';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { tokenizeText } from '@/extraction/lexicon/lexicon';
 import { addHalfDay, NOON_MINUTES, parseMinutes } from '@/extraction/parsers/dates/clock-time';
 import { getLocaleRegion } from '@/extraction/parsers/locale-region';
 
+/** The evidence for pm that each hour from 12 to 11 gives on its own. A negative score is for am. */
+const HOUR_SCORES = {
+  conversation: [9, 9, 9, 9, 6, 6, 1, 1, 0.5, 0.5, 0.5, -4],
+  page: [9, 9, 9, 9, 6, 6, 1, 1, 0.5, -1, -2, -4],
+};
+const MIN_CERTAIN_SCORE = 2;
+/** The score of "dinner". "Run" has its negative, which leaves 6 and 7 uncertain. */
+const ACTIVITY_SCORE = 2.5;
+const DECISIVE_SCORE = 7;
 const MAX_CORRECTION_MINUTES = 3 * 60;
-/** Hours in this range are within waking hours as both am and pm. */
-const AMBIGUOUS_HOURS = { min: 6, max: 10 };
 
-interface MeridiemGuess {
-  isAfternoon: boolean;
-  isCertain: boolean;
+type TimeChoice = Pick<EventPlan, 'source' | 'day' | 'time'>;
+
+/** Returns 1 for evening words and -1 for morning words. Those nearest to the time decide. */
+function readActivitySign({ day, time }: TimeChoice, document: ScreenDocument): number {
+  const texts = [
+    time && `${getPrefix(time)} ${getSuffix(time)}`,
+    day?.paragraph.text,
+    document.text,
+  ];
+  for (const text of texts) {
+    const words = findEventWords({ tokens: tokenizeText(removeOtherCommitments(text ?? '')) });
+    const sign = Number(words.has('evening')) - Number(words.has('morning'));
+    if (sign !== 0) return sign;
+  }
+  return Number(findEventWords(...document.paragraphs).has('tableBooking'));
 }
 
-function readCue(text: string): MeridiemGuess | null {
-  const words = findEventWords({ tokens: tokenizeText(text) });
-  const [isMorning, isEvening] = [words.has('morning'), words.has('evening')];
-  return isMorning === isEvening ? null : { isAfternoon: isEvening, isCertain: true };
-}
-
-/** The words nearest to the time decide. A table booking without a meal's name is a dinner. */
-function findCue(
-  { day, time }: EventPlan,
-  { text, paragraphs }: ScreenDocument,
-): MeridiemGuess | null {
-  const cue =
-    readCue(time ? `${time.textBefore} ${time.textAfter}` : '') ??
-    readCue(removeOtherCommitments(day?.paragraph.text ?? '')) ??
-    readCue(removeOtherCommitments(text));
-  return (
-    cue ??
-    (findEventWords(...paragraphs).has('tableBooking')
-      ? { isAfternoon: true, isCertain: true }
-      : null)
-  );
-}
-
-/** "6:30" after "5:30pm" is in the same part of the day. */
-function readCorrection(morningMinutes: number, previousTime: string | null): MeridiemGuess | null {
-  if (previousTime === null) return null;
-  const nearMinutes = [morningMinutes, morningMinutes + NOON_MINUTES].find(
-    (minutes) => Math.abs(minutes - parseMinutes(previousTime)) <= MAX_CORRECTION_MINUTES,
-  );
-  return nearMinutes === undefined
-    ? null
-    : { isAfternoon: nearMinutes >= NOON_MINUTES, isCertain: true };
-}
-
-function guessFromContext(
+/** Returns 1 or -1 when a conversation settles it: "6:30" after "5:30pm", or a morning that has passed. */
+function readConversationSign(
   morningMinutes: number,
-  plan: EventPlan,
+  { day, time }: TimeChoice,
   document: ScreenDocument,
-): MeridiemGuess {
-  const hour = Math.floor(morningMinutes / 60);
-  if (hour < AMBIGUOUS_HOURS.min) {
-    const isDawn = hour >= 4 && findEventWords(...document.paragraphs).has('dawn');
-    return { isAfternoon: !isDawn, isCertain: !isDawn };
-  }
-  const { referenceDate, referenceTime, locale } = document.dateContext;
-  const isSocialPlan = plan.source === 'conversation';
-  // Outside the United States, a printed "10:30" is on the 24-hour clock.
-  if (!isSocialPlan && hour >= 10 && getLocaleRegion(locale) !== 'US')
-    return { isAfternoon: false, isCertain: true };
-  const cue = findCue(plan, document);
-  if (hour > AMBIGUOUS_HOURS.max) return { isAfternoon: false, isCertain: !cue?.isAfternoon };
-  const isToday = (plan.day?.date ?? referenceDate) === referenceDate;
-  if (isSocialPlan && isToday && morningMinutes < parseMinutes(referenceTime)) {
-    return { isAfternoon: true, isCertain: cue?.isAfternoon ?? true };
-  }
-  // A run or a meeting at 6 or 7 is as likely to be after work.
-  if (cue !== null) return { ...cue, isCertain: cue.isAfternoon || hour >= 8 };
-  const isEveningHour = isSocialPlan ? morningMinutes <= AMBIGUOUS_HOURS.max * 60 : hour < 9;
-  // The evening reading of "9 to 1" would end too late.
-  const isAfternoon = isEveningHour && (plan.time?.endTime ?? '') < (hour < 9 ? '12:00' : '10:00');
-  return { isAfternoon, isCertain: !isSocialPlan && hour === 10 };
+): number {
+  const { referenceDate, referenceTime } = document.dateContext;
+  const previousTime = document.dates
+    .filter(
+      (date) => date.time && !date.isMeridiemMissing && date.line.index <= (time?.line.index ?? 0),
+    )
+    .at(-1)?.time;
+  const isNearPrevious = (minutes: number): boolean =>
+    !!previousTime && Math.abs(minutes - parseMinutes(previousTime)) <= MAX_CORRECTION_MINUTES;
+  if (isNearPrevious(morningMinutes)) return -1;
+  const isPast =
+    (day?.date ?? referenceDate) === referenceDate && morningMinutes < parseMinutes(referenceTime);
+  return Number(
+    isNearPrevious(morningMinutes + NOON_MINUTES) || (isPast && morningMinutes < 11 * 60),
+  );
 }
 
-/** Returns the time of `mention`, followed by its other reading when am or pm is a guess. */
-export function listCandidateTimes(
-  mention: DateMention | null,
-  plan: EventPlan,
-  document: ScreenDocument,
-): string[] {
-  if (!mention?.time) return [];
-  if (!mention.isMeridiemMissing) return [mention.time];
-  const morningMinutes = parseMinutes(mention.time) % NOON_MINUTES;
-  const { isAfternoon, isCertain } =
-    readCorrection(morningMinutes, plan.previousTime) ??
-    guessFromContext(morningMinutes, plan, document);
-  const time = isAfternoon === mention.time >= '12:00' ? mention.time : addHalfDay(mention.time);
-  return isCertain ? [time] : [time, addHalfDay(time)];
+/** Returns the plan's time, followed by its other reading when am or pm is a guess. */
+export function listTimeReadings(plan: TimeChoice, document: ScreenDocument): string[] {
+  if (!plan.time?.time) return [];
+  const { time, endTime, isMeridiemMissing } = plan.time;
+  if (!isMeridiemMissing) return [time];
+  const morningMinutes = parseMinutes(time) % NOON_MINUTES;
+  const hour = Math.floor(morningMinutes / 60);
+  let score = HOUR_SCORES[plan.source][hour] + ACTIVITY_SCORE * readActivitySign(plan, document);
+  if (findEventWords(...document.paragraphs).has('dawn') && hour >= 4) score -= DECISIVE_SCORE;
+  // The evening reading of "9 to 1" would end too late.
+  if (endTime !== null && endTime >= (hour < 9 ? '12:00' : '10:00')) score -= 1.5;
+  if (plan.source === 'conversation')
+    score += DECISIVE_SCORE * readConversationSign(morningMinutes, plan, document);
+  // Outside the United States, a printed "10:30" is on the 24-hour clock.
+  else if (hour >= 10 && getLocaleRegion(document.input.locale) !== 'US') score -= DECISIVE_SCORE;
+  const reading = score >= 0 === time >= '12:00' ? time : addHalfDay(time);
+  return Math.abs(score) >= MIN_CERTAIN_SCORE ? [reading] : [reading, addHalfDay(reading)];
 }

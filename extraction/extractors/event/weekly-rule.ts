@@ -1,83 +1,114 @@
 import { createFields, type LeafFields } from '@/domain/leaves/leaf-fields';
 import { getCurrentOccurrence, getRecurrence } from '@/domain/leaves/recurrence';
-import { composePattern } from '@/domain/pattern';
+import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
 import { addDays, getWeekday } from '@/domain/time/date-value';
 import { DAYS_PER_WEEK } from '@/domain/time/week';
-import { hasLabel } from '@/extraction/entities/labels';
-import type { DateMention } from '@/extraction/extractors/event/date-role';
+import { collectEntities, isOverlapping, type Entity } from '@/extraction/entities/entity';
 import { resolvePeriod } from '@/extraction/extractors/event/event-period';
-import type { EventPlan } from '@/extraction/extractors/event/event-plan';
+import {
+  createMention,
+  getPrefix,
+  getSuffix,
+  type EventPlan,
+} from '@/extraction/extractors/event/event-plan';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
-import { getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
+import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
+import { getMonthEnd, getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
-import { getSpan, getTextAfter } from '@/extraction/parsers/dates/date-token';
+import { getSpan } from '@/extraction/parsers/dates/date-token';
+import { parseDates } from '@/extraction/parsers/dates/parse-dates';
 import { findHoursParts } from '@/extraction/parsers/hours/hours-parts';
 
-const DAY = composePattern`${WEEKDAY_NAME}s?\b`;
-const NEXT_DAY = composePattern`(?:,? and | ?[,&/+-] ?| to )${DAY}`;
-const DAY_LIST = composePattern`${DAY}${NEXT_DAY}*|weekdays?\b`;
+const DAY = composePattern`${WEEKDAY_NAME}s?\b\.?`;
+const DAY_LIST = createGlobalPattern(
+  composePattern`\b(?:${DAY}(?:(?:,? (?:and|&) | ?[,&/+-] ?| to | through )${DAY})*|weekdays?\b|(?<=every )weekend\b|[mtw](?:/(?:th|[twf]))+\b|mwf\b|tu?th\b)`,
+);
+const WEEKLY_PREFIX = /\b(?:every|each|weekly|every week)(?: on|:)? $/i;
+const WEEKLY_SUFFIX = /^,? (?:\w+ings|nights|afternoons|lunchtimes|weekly)\b/i;
 /** "First Fridays" is monthly, and "closed Mondays" is no plan. */
-const OTHER_QUALIFIER =
-  /\b(?:first|second|third|fourth|last|\d\w\w|other|alternate|closed|except|open|no \w+)(?: on)? /;
-const WEEKLY_DAYS = composePattern`(?<cue>\b(?:every|each|weekly on|every week on) )(?<days>${DAY_LIST})|\b(?<!${OTHER_QUALIFIER})(?=(?:${DAY}(?:,| and| &) )*[a-z]{3,6}day(?:s| \w+ings| nights)\b|[^\n]{3,30} weekly\b)(?<pluralDays>${DAY_LIST})`;
-const DAY_INITIALS = /\b(?:[mtw](?:\/(?:th|[twf]))+|mwf|tu?th)\b/;
-const LEADING_DAYS = composePattern`(?<=^|\n)${DAY_LIST}|(?<=[:·•|] )${DAY}${NEXT_DAY}+|${DAY_INITIALS}`;
-const WEEKLY =
-  /\b(?:repeats?:? weekly|every week|recurring (?:booking|class|session))\b|^weekly$/im;
-const COURSE_LENGTH = composePattern`\b(?<![:.])(?<count>\d\d?)[ -](?:weeks?\b(?! ago| before)|${WEEKDAY_NAME}s|(?<sessions>sessions|classes|lessons))`;
+const OTHER_PREFIX =
+  /\b(?:first|second|third|fourth|last|this|next|\d(?:st|nd|rd|th)|other|alternate|closed|except|open|no \w+)(?: on)? $/i;
+const WEEKLY_PAGE =
+  /\b(?:(?:repeats?|meets|runs):? weekly|(?:every|each) week\b|(?:recurring|weekly|\d-week) (?:booking|class|course|session|lesson|meeting)|weekly$)/im;
+const START_PREFIX = /\b(?:start|begin|from|first)[\w ]{0,12}:? $/i;
+const TIME_SUFFIX = /^(?: \w+s)?[ ,·•|@-]*(?:at |from )?(?:\d|noon)/i;
+const COURSE_LENGTH = composePattern`\b(?<![:.])(?<count>\d\d?)[ -](?:week(?:s?|ly)\b(?! ago| before)|${WEEKDAY_NAME}s|(?<sessions>sessions|classes|lessons))`;
+const MONTH_SPAN = composePattern`\b(?:(?:in|(?<first>${MONTH_NAME}) ?(?:-|to|through)|(?<until>until|through)(?: the end of)?) ?(?<last>${MONTH_NAME}))\b(?! \d\d?\b)`;
+const SKIPPED_DAY = /\b(?:no \w+|break|half term)\b[^.]*$/i;
 const NEXT_WEEK_START = /\b(?:start\w*|begin\w*|from) next week\b/i;
 
-type WeeklyFields = Pick<LeafFields<'event'>, 'start' | 'end' | 'repeatWeekdays' | 'repeatUntil'>;
+/** Weekdays as printed in one place. 0 is Sunday. */
+type WeeklyDays = Entity & { weekdays: number[] };
 
-/** Expands "Fri-Mon", "Tue & Thu" or "weekdays". 0 is Sunday. */
-function parseWeekdays(text = ''): number[] {
-  return findHoursParts(text.toLowerCase())
-    .flatMap(({ days = [] }) => days)
-    .sort();
+function parseWeekdays(text: string): number[] {
+  return findHoursParts(text.toLowerCase()).flatMap(({ days = [] }) => days);
 }
 
-/** Reads days without "every" or a plural, which repeat on a page that says so or spans several weeks. */
-function findUnmarkedWeekdays({ text, dates }: ScreenDocument): number[] {
+/** Returns the printed first and last day of a course: a range, two labelled dates or "May to July". */
+function findCourseDates({ text, dates, dateContext }: ScreenDocument): (string | undefined)[] {
+  const mentions = dates
+    .map(createMention)
+    .filter((mention) => mention.role !== 'unrelated' && !SKIPPED_DAY.test(getPrefix(mention)));
+  const days = mentions.filter(({ dateForm }) => isCalendarForm(dateForm));
+  const first = days.find(({ role }) => role !== 'end');
+  // "Friday until 25 June" is one range, like "2 March - 20 April".
+  const weekdayRange = mentions.find(
+    (item) => item.dateForm === 'weekday' && MONTH_NAME.test(item.text),
+  );
+  const lastDate =
+    first?.endDate ?? weekdayRange?.endDate ?? days.find(({ role }) => role === 'end')?.date;
+  const months = days.length === 0 ? MONTH_SPAN.exec(text)?.groups : undefined;
+  if (!months) return [first?.date ?? undefined, lastDate ?? undefined];
+  const [range] = parseDates(`1 ${months.first ?? months.last} - 28 ${months.last}`, dateContext);
+  const monthEnd = range?.endDate ? getMonthEnd(`${range.endDate.slice(0, 8)}01`) : undefined;
+  return [months.until ? undefined : (range?.date ?? undefined), monthEnd];
+}
+
+/** Finds "every Mon & Wed" and "Tuesdays", or any weekday on a page that says "weekly" or spans several weeks. */
+export function findWeeklyDays(document: ScreenDocument): WeeklyDays[] {
+  const { text, dates, lines } = document;
   const calendarDates = dates.filter(({ dateForm }) => isCalendarForm(dateForm));
-  const [first] = calendarDates;
-  const lastDate = first?.endDate ?? calendarDates.find((date) => hasLabel(date, 'end'))?.date;
+  const [firstDate, lastDate] = calendarDates.length > 0 ? findCourseDates(document) : [];
+  const isWeekly = WEEKLY_PAGE.test(text);
   const isCourse =
-    first?.date &&
-    lastDate &&
-    lastDate > addDays(first.date, DAYS_PER_WEEK) &&
-    dates.some(({ time }) => time);
-  const isWeekly = WEEKLY.test(text);
-  if (!isWeekly && !isCourse) return [];
-  const otherText = calendarDates.reduce((rest, date) => rest.replace(date.text, ''), text);
-  const weekdays = parseWeekdays(LEADING_DAYS.exec(otherText)?.[0]);
-  if (isWeekly) return weekdays.length === 0 && first?.date ? [getWeekday(first.date)] : weekdays;
-  // Several days that include a weekend are opening hours.
-  return weekdays.length === 1 || weekdays.every((day) => day > 0 && day < 6) ? weekdays : [];
-}
+    !!firstDate &&
+    (lastDate ? lastDate > addDays(firstDate, DAYS_PER_WEEK) : COURSE_LENGTH.test(text));
 
-/** Reads "every Mon & Wed" or "Tuesdays 6pm". Returns no weekday for a single event. */
-export function findRepeatWeekdays(document: ScreenDocument): number[] {
-  const { text, dates } = document;
-  const match = /day(?: \w+)?s\b|every|each|weekly/i.test(text) ? WEEKLY_DAYS.exec(text) : null;
-  if (match === null) return findUnmarkedWeekdays(document);
-  const calendarDates = dates.filter(({ dateForm }) => isCalendarForm(dateForm));
-  const { days, pluralDays } = match.groups ?? {};
-  // "Jazz Fridays" with one date is the name of a series.
-  const isSeriesName =
-    days === undefined &&
-    calendarDates.length === 1 &&
-    calendarDates[0].endDate === null &&
-    !/^(?: \w+s)?[ ,·•|@-]*(?:(?:at )?(?:\d|noon)|from |start|begin)/i.test(
-      getTextAfter(text, getSpan(match)),
-    );
-  return isSeriesName ? [] : parseWeekdays(days ?? pluralDays);
+  function isRepeating(group: WeeklyDays): boolean {
+    const [prefix, suffix] = [getPrefix(group), getSuffix(group)];
+    const hasCue = WEEKLY_PREFIX.test(prefix || `${lines[group.line.index - 1]?.text} `);
+    const isPlural = /days/i.test(group.text) || WEEKLY_SUFFIX.test(suffix);
+    if (OTHER_PREFIX.test(prefix)) return false;
+    if (!hasCue && !isPlural && calendarDates.some((date) => isOverlapping(date, group)))
+      return false;
+    // Beside one date, "Jazz Fridays" names a series, and another weekday advertises another event.
+    if (firstDate && !lastDate && !isCourse && !START_PREFIX.test(getPrefix(calendarDates[0])))
+      return (
+        group.weekdays.includes(getWeekday(firstDate)) &&
+        (hasCue || isWeekly || (isPlural && TIME_SUFFIX.test(suffix)))
+      );
+    if (hasCue || isPlural || isWeekly) return true;
+    // Several days that include a weekend are opening hours.
+    const isSchedule =
+      group.weekdays.length > 1
+        ? group.weekdays.every((day) => day > 0 && day < 6)
+        : !/\w $/.test(prefix);
+    return isCourse && isSchedule && dates.some(({ time }) => time);
+  }
+
+  const groups = collectEntities(document, (paragraph) =>
+    findMatches(paragraph.text, DAY_LIST).map(getSpan),
+  )
+    .map((group) => ({ ...group, weekdays: parseWeekdays(group.text) }))
+    .filter(isRepeating);
+  const isOnFirstDate = groups.length === 0 && isWeekly && firstDate;
+  return isOnFirstDate ? [{ ...calendarDates[0], weekdays: [getWeekday(firstDate)] }] : groups;
 }
 
 /** Counts "8 weeks" or "6 sessions" from `firstDate`. */
-function computeLastDate(text: string, firstDate: string, weekdays: number[]): string | null {
+function computeLastDate(text: string, firstDate: string, weekdays: number[]): string | undefined {
   const { count, sessions } = COURSE_LENGTH.exec(text)?.groups ?? {};
-  if (!Number(count)) return null;
+  if (!Number(count)) return undefined;
   const lastIndex = Number(count) * (sessions ? 1 : weekdays.length) - 1;
   const firstWeek = weekdays.map((weekday) => getUpcomingWeekday(firstDate, weekday)).sort();
   const weekCount = Math.floor(lastIndex / weekdays.length);
@@ -87,36 +118,29 @@ function computeLastDate(text: string, firstDate: string, weekdays: number[]): s
 /** Returns the next occurrence of a weekly plan with its rule, or null for a single event. */
 export function findWeeklyFields(
   document: ScreenDocument,
-  mentions: DateMention[],
   plan: EventPlan,
-): WeeklyFields | null {
-  const repeatWeekdays = findRepeatWeekdays(document);
+): Partial<LeafFields<'event'>> | null {
+  const repeatWeekdays = [
+    ...new Set(findWeeklyDays(document).flatMap(({ weekdays }) => weekdays)),
+  ].sort();
   if (repeatWeekdays.length === 0) return null;
-  const relevantMentions = mentions.filter(({ role }) => role !== 'unrelated');
-  const dates = relevantMentions.filter(({ dateForm }) => isCalendarForm(dateForm));
-  const first = dates.find(({ role }) => role !== 'end');
-  const time = plan.time ?? relevantMentions.find((mention) => mention.time !== null) ?? null;
-  const { text, dateContext } = document;
+  const { text, dateContext, input } = document;
   const nextMonday = getUpcomingWeekday(addDays(dateContext.referenceDate, 1), 1);
-  const firstDate = first?.date ?? (NEXT_WEEK_START.test(text) ? nextMonday : null);
-  const date = firstDate ?? dateContext.referenceDate;
-  const period = resolvePeriod({ ...plan, day: null, time, end: null }, document, date);
-  // "Friday until 25 June" is one range, like "2 March - 20 April".
-  const range = relevantMentions.find(
-    ({ endDate }) => endDate && endDate > addDays(date, 2 * DAYS_PER_WEEK),
-  );
-  const lastDate =
-    first?.endDate ??
-    range?.endDate ??
-    dates.find(({ role }) => role === 'end')?.date ??
-    (firstDate && computeLastDate(text, firstDate, repeatWeekdays));
-  const repeatUntil = lastDate === null ? null : { ...period.start, date: lastDate, time: null };
+  const [
+    firstDate = NEXT_WEEK_START.test(text) ? nextMonday : undefined,
+    lastDate = firstDate && computeLastDate(text, firstDate, repeatWeekdays),
+  ] = findCourseDates(document);
+  const time = plan.times.find(({ mention }) => mention)?.mention ?? null;
+  const session = { ...plan, day: null, time, end: plan.end?.date ? null : plan.end };
+  const period = resolvePeriod(session, document, firstDate ?? dateContext.referenceDate);
+  const repeatUntil = lastDate ? { ...period.start, date: lastDate, time: null } : null;
   const fields = createFields('event', { ...period, repeatWeekdays, repeatUntil });
   const recurrence = getRecurrence({ kind: 'event', fields });
-  if (recurrence === null) return null;
-  return {
-    ...getCurrentOccurrence(recurrence, document.input.capturedAt),
-    repeatWeekdays,
-    repeatUntil,
-  };
+  return (
+    recurrence && {
+      ...getCurrentOccurrence(recurrence, input.capturedAt),
+      repeatWeekdays,
+      repeatUntil,
+    }
+  );
 }

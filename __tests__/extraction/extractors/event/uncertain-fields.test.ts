@@ -59,7 +59,7 @@ describe('uncertain fields of an event', () => {
 
   it.each([
     ['is past', 'February 20 at 7pm'],
-    ['was repaired', 'Fri Aprll 9\n7pm'],
+    ['was repaired', 'Aprll 9\n7pm'],
     ['has unread digits and no time', 'April 9 6:3OOn'],
   ])('include the start of a poster that %s', (_, date) => {
     expect(getUncertainFields(`# Lantern Walk\nElm Park\n${date}`)).toMatchObject([
