@@ -3,46 +3,49 @@ import { createFields } from '@/domain/leaves/leaf-fields';
 import { MODE_NAMES } from '@/domain/presentation/field-labels';
 import { getEndTimestamp } from '@/domain/time/date-value';
 import { formatRentalTitle } from '@/domain/trips/trip-mode';
-import { HEADING_PRIORS, listHeadings } from '@/extraction/entities/headings';
 import { hasLabel } from '@/extraction/entities/labels';
+import { rankTitles } from '@/extraction/entities/titles';
 import { createUncertainField, type ExtractedDraft, type Extractor } from '@/extraction/extractor';
 import {
-  chooseValue,
+  createChoice,
   type Choice,
   type TripChoices,
   type TripFields,
 } from '@/extraction/extractors/trip/choice';
-import { findLegOutlines } from '@/extraction/extractors/trip/leg-outlines';
-import { chooseLegs } from '@/extraction/extractors/trip/legs';
+import { chooseJourneys } from '@/extraction/extractors/trip/journeys';
+import { findLegs, mergeLegs } from '@/extraction/extractors/trip/legs';
 import { isWrittenRoute } from '@/extraction/extractors/trip/locations';
 import { findBarcodeLegs } from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
 import { findFlightCandidates } from '@/extraction/extractors/trip/parsers/flight-number-parser';
 import { stackCards } from '@/extraction/extractors/trip/side-by-side';
-import { selectStayDays } from '@/extraction/extractors/trip/stay-dates';
-import { chooseIncludedStays, chooseStays } from '@/extraction/extractors/trip/stays';
+import {
+  chooseIncludedStays,
+  chooseStays,
+  selectStayDays,
+} from '@/extraction/extractors/trip/stays';
 import {
   buildTripDocument,
-  createModeWordCounter,
-  MODES,
+  countModeWords,
+  isRental,
+  type TripDocument,
 } from '@/extraction/extractors/trip/trip-document';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { OVERNIGHT } from '@/extraction/lexicon/trip/trip-words';
+import { OVERNIGHT, PROPERTY_WORDS } from '@/extraction/lexicon/trip/trip-words';
 import type { Features } from '@/extraction/ranking/rank-candidates';
 
-const TITLE_DECISION = {
-  name: 'trip/title',
-  fieldName: 'title',
-  priors: HEADING_PRIORS,
-  weights: {},
-};
 const PASS_LINK = /\b(?:view|get|show|download|print|open)(?: your| my)? (?:boarding pass|ticket)/i;
 const CANCELLATION =
   /\b(?:was|has been) cancell?ed(?<!\b(?:if|in case|when)\b[^.]{0,80})|^(?:\w+:? )?cancell?ed$/im;
 const REPLACEMENT =
   /\b(?:rebooked|(?:moved|booked) you|(?<!a )(?:new|replacement|updated) (?:flight|train|itinerary|departure)|upcoming)\b/i;
 
-function isRental({ mode }: Pick<TripFields, 'mode'>): boolean {
-  return mode === 'stay' || mode === 'car';
+/** The kind decision and the drafts share one. */
+const tripDocuments = new WeakMap<ScreenDocument, TripDocument>();
+
+function getTripDocument(screenDocument: ScreenDocument): TripDocument {
+  const document = tripDocuments.get(screenDocument) ?? buildTripDocument(screenDocument);
+  tripDocuments.set(screenDocument, document);
+  return document;
 }
 
 function createTitle(fields: TripFields): string | null {
@@ -52,7 +55,7 @@ function createTitle(fields: TripFields): string | null {
   const destination = fields.destinationName ?? fields.destinationCode;
   const number = fields.flightNumber ?? fields.serviceNumber;
   if (providerName) return formatRentalTitle(fields);
-  if (isRental(fields)) return destination && `${modeName} in ${destination}`;
+  if (isRental(fields.mode)) return destination && `${modeName} in ${destination}`;
   if (destination !== null) return `${origin ?? modeName} to ${destination}`;
   if (number !== null) return `${modeName} ${number}`;
   if (origin !== null) return `${modeName} from ${origin}`;
@@ -61,7 +64,7 @@ function createTitle(fields: TripFields): string | null {
 
 /** A barcode is not always decoded, so the fields of a boarding pass also count. */
 function isTicket({ input, text }: ScreenDocument, fields: TripFields): boolean {
-  if (isRental(fields)) return false;
+  if (isRental(fields.mode)) return false;
   if (input.barcodes.some((payload) => !/^https?:/i.test(payload))) return true;
   if (fields.seat === null) return false;
   const hasPassFields = fields.boardingAt !== null && fields.passengerName !== null;
@@ -76,8 +79,7 @@ function createDraft(document: ScreenDocument, choices: TripChoices): ExtractedD
     'trip',
     Object.fromEntries(entries.map(({ name, value }) => [name, value])),
   );
-  const title =
-    createTitle(fields) ?? chooseValue({}, TITLE_DECISION, listHeadings(document)).value;
+  const title = createTitle(fields) ?? rankTitles(document, { words: PROPERTY_WORDS }).at(0);
   return {
     kind: 'trip',
     title: title ?? MODE_NAMES[fields.mode],
@@ -93,28 +95,28 @@ function createDraft(document: ScreenDocument, choices: TripChoices): ExtractedD
 }
 
 function extractDrafts(screenDocument: ScreenDocument): ExtractedDraft[] {
-  const document = stackCards(buildTripDocument(screenDocument));
-  const legs = isRental(document)
+  const document = stackCards(getTripDocument(screenDocument));
+  const legs = isRental(document.mode)
     ? chooseStays(document)
-    : [...chooseLegs(document), ...chooseIncludedStays(document)];
+    : [...chooseJourneys(document), ...chooseIncludedStays(document)];
   const getStart = ({ departAt }: TripChoices): number =>
     departAt?.value ? getEndTimestamp(departAt.value) : 0;
-  // Without a time for every leg, the printed order is the better evidence.
-  if (legs.every(({ departAt, mode }) => departAt?.value?.time || mode?.value === 'stay')) {
+  // Without a certain time for every leg, the printed order is the better evidence.
+  if (
+    legs.every(({ departAt, mode }) => (departAt?.value?.time || mode) && !departAt?.isUncertain) ||
+    isRental(document.mode)
+  ) {
     legs.sort((first, second) => getStart(first) - getStart(second));
   }
-  return legs.map((choices) => createDraft(document, choices));
+  const mode = createChoice(document.mode, [], document.isModeUncertain);
+  return legs.map((choices) => createDraft(document, { mode, ...choices }));
 }
 
 /** A screenshot that fails this cheap test is not parsed as a trip. */
 function hasTripEvidence({ paragraphs, airports, dates }: ScreenDocument): boolean {
-  const hasModeWords = (): boolean => {
-    const countWords = createModeWordCounter(paragraphs);
-    return MODES.some((mode) => countWords(mode) > 1);
-  };
   return (
     airports.length > 1 ||
-    (dates.length > 0 && hasModeWords()) ||
+    (dates.length > 0 && Math.max(...Object.values(countModeWords(paragraphs))) > 1) ||
     dates.some((date) => hasLabel(date, 'departure', 'checkIn')) ||
     paragraphs.flatMap(findFlightCandidates).some(({ isCertain }) => isCertain)
   );
@@ -125,37 +127,33 @@ function computeKindFeatures(screenDocument: ScreenDocument): Features {
   const { text } = screenDocument;
   const isTripCancelled = CANCELLATION.test(text) && !REPLACEMENT.test(text);
   if (!hasTripEvidence(screenDocument)) return { isTripCancelled };
-  const document = buildTripDocument({ ...screenDocument, onDecision: undefined });
-  if (isRental(document))
+  const document = getTripDocument(screenDocument);
+  if (isRental(document.mode))
     return {
       isTripCancelled,
       hasStayDates:
         (document.mode === 'car' || OVERNIGHT.test(text)) &&
-        !!selectStayDays(document)[0].selected?.end,
+        selectStayDays(document).some(({ start, end }) => start && end),
     };
-  const outlines = findLegOutlines(document);
-  const routes = outlines.flatMap(({ route }) => route.selected ?? []);
-  const hasCodeRoute = routes.some(({ features }) => features.codeCount === 2);
+  const occurrences = findLegs({ ...document, onDecision: undefined });
+  const legs = mergeLegs(occurrences);
+  const routes = legs.map(({ route }) => route).filter(({ start, end }) => start && end);
+  const hasCodeRoute = routes.some(({ features }) => features.isCode === 2);
   const hasRoute = routes.some(
-    ({ features, origin, destination }) =>
-      isWrittenRoute(origin, destination) ||
-      features.mirrorsTimes ||
-      features.roleCount === 2 ||
-      features.knownCount === 2,
+    ({ features: { isMirrored, labelCount, isKnown }, start, end }) =>
+      isWrittenRoute(start, end) || isMirrored || labelCount === 2 || isKnown === 2,
   );
-  const hasRepeatedRoute = new Set(routes.map(({ value }) => value)).size < routes.length;
   return {
     isTripCancelled: isTripCancelled && document.flightNumbers.length <= 1,
-    hasFlightNumber:
-      document.flightNumbers.length > 0 || (hasCodeRoute && !!outlines[0].flight.selected),
+    hasFlightNumber: document.flights.length > 0 || (hasCodeRoute && !!legs[0].flight.value),
     hasCodeRoute,
     hasNamedRoute: hasRoute && !hasCodeRoute,
     hasTimedLeg:
-      !document.isModeUncertain &&
-      outlines.some(({ times, route }) => times.selected?.end && route.selected?.destination),
+      !document.isModeUncertain && legs.some(({ times, route }) => times.end && route.end),
     // A timetable offers one route at several times.
     hasAlternativeDepartures:
-      hasRepeatedRoute || outlines.some(({ startRows }) => startRows.length > 2),
+      occurrences.length > legs.length + 1 ||
+      new Set(routes.map(({ value }) => value)).size < routes.length,
   };
 }
 

@@ -1,12 +1,13 @@
 const CARRIER_REFERENCE = `pnr, pnr number/no/code, locator, record locator, localizador, localizzatore,
   airline pnr, airline/flight reference/ref/confirmation, airline/flight booking/confirmation reference/ref/code/number`;
-const BOOKING_NUMBER = `booking/reservation/confirmation/conf/res code/number/no/nr/id/ref/reference,
+/** Recognition often reads "Id" as "ld". */
+const BOOKING_NUMBER = `booking/reservation/confirmation/conf/res/rental code/number/no/nr/id/ld/ref/reference,
   booking/reservation reference/ref/confirmation code/number/no, reference/ref code/number/no/id,
   buchungsnummer, buchungscode, buchungsreferenz, auftragsnummer, reservierungsnummer, bestatigungsnummer,
   codigo/numero de/da reserva/confirmacion/confirmacao, numero/reference/code de reservation/confirmation/dossier,
   dossier, dossier voyage, codice/numero prenotazione, codice/numero di prenotazione/conferma,
   boekingsnummer, boekingscode, reserveringsnummer, bevestigingsnummer`;
-const TICKET_NUMBER = `ticket, eticket, etkt, ticket/eticket number/no/id/code, transaction/receipt number/no,
+const TICKET_NUMBER = `ticket, eticket, etkt, ticket/eticket number/no/id/ld/code, transaction/receipt number/no,
   number of e ticket`;
 
 /** The rows of the label table for journeys and stays. */
@@ -30,7 +31,7 @@ export const TRAVEL_LABELS = {
     at the latest, reporting, reporting time, at/to the airport/gate/station/port, free cancellation, cancellation policy,
     annahmeschluss, cierre de puerta(s), chiusura gate, fermeture, fin de l'embarquement, gate sluit`,
   issueDate:
-    'date/time of issue/booking/change/purchase, booked date, data de emissao, buchungsdatum',
+    'date/time of issue/booking/change/purchase, booked/confirmation date, data de emissao, buchungsdatum',
   travelTime: `duration, layover, stopover, flying/travel/journey/connection/total time,
     boarding/boards/departs/departure/departing/arrives/lands/landing in, dauer, duree, duracion, durata,
     duracao, reistijd`,
@@ -50,6 +51,7 @@ export const TRAVEL_LABELS = {
   passenger: `passenger(s), traveller(s), traveler(s), guest(s), name, driver, booked for, passenger s,
     passenger/traveller/traveler/guest/driver name(s)/details, passagier, reisender, fahrgast, passager,
     voyageur, pasajero, passeggero, passageiro, reiziger`,
+  directions: 'getting there',
   provider: 'hotel/property name, property, accommodation, provider, supplier, rental company',
   /** These keep "boarding" from labelling a time. */
   travelHeading: 'boarding pass/card, on board',

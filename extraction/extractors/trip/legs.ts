@@ -1,134 +1,175 @@
-import { chooseBookingReferences, choosePassengerName } from '@/extraction/extractors/trip/booking';
-import { choosePart, createChoice, type TripChoices } from '@/extraction/extractors/trip/choice';
-import { markForeignTimes } from '@/extraction/extractors/trip/foreign-zone';
-import { chooseDetails } from '@/extraction/extractors/trip/leg-details';
+import { countDaysBetween } from '@/domain/time/date-value';
+import type { Entity } from '@/extraction/entities/entity';
+import { hasLabel } from '@/extraction/entities/labels';
+import { DECISIONS } from '@/extraction/extractors/trip/decisions';
+import { LEG_ROLES, selectLegTimes } from '@/extraction/extractors/trip/leg-times';
 import {
-  resolveAirport,
-  resolveAirportCode,
-  resolveStation,
-} from '@/extraction/extractors/trip/leg-endpoints';
+  isSameLocation,
+  isWrittenRoute,
+  type LocationEntity,
+} from '@/extraction/extractors/trip/locations';
 import {
-  EMPTY_OUTLINE,
-  findLegOutlines,
-  findOwningLeg,
-  type LegOutline,
-} from '@/extraction/extractors/trip/leg-outlines';
-import { chooseSchedule } from '@/extraction/extractors/trip/leg-schedule';
-import { isSameLocation } from '@/extraction/extractors/trip/locations';
+  createSingle,
+  listEnds,
+  listPairs,
+  type Pair,
+  type Side,
+} from '@/extraction/extractors/trip/pairs';
+import { compareEntities, countRowsTo, listOnRow } from '@/extraction/extractors/trip/position';
 import {
-  findBarcodeLegs,
-  type BarcodeLeg,
-} from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
-import { getRowOffset } from '@/extraction/extractors/trip/position';
-import {
-  createModeWordCounter,
-  type TripDocument,
-} from '@/extraction/extractors/trip/trip-document';
+  addSides,
+  compareWithAnchors,
+  type ScheduleEntity,
+} from '@/extraction/extractors/trip/schedule-entities';
+import { assignToLegs, NO_SELECTION, type Selection } from '@/extraction/extractors/trip/selection';
+import type { TripDocument } from '@/extraction/extractors/trip/trip-document';
 
-/** Pairs each leg of a barcode with the outline that describes it. A pass shows its first leg. */
-function matchOutlines(barcodeLegs: BarcodeLeg[], outlines: LegOutline[]): LegOutline[] {
-  const matches = barcodeLegs.map(({ flightNumber, originCode }) =>
-    outlines.find(
-      ({ flight, route }) =>
-        flight.selected?.value === flightNumber || route.selected?.origin?.code === originCode,
-    ),
-  );
-  if (!matches.some(Boolean)) matches[0] = outlines[0];
-  return matches.map((outline) => outline ?? EMPTY_OUTLINE);
+/** The printed values that identify one leg. */
+export type Leg = Record<'times' | 'days', Selection<ScheduleEntity>> & {
+  flight: Selection;
+  route: Selection<LocationEntity>;
+};
+
+export const EMPTY_LEG: Leg = {
+  times: NO_SELECTION,
+  days: NO_SELECTION,
+  flight: NO_SELECTION,
+  route: NO_SELECTION,
+};
+const MAX_LEG_COUNT = 16;
+
+/** A list of calling points has one time and a new location on each row, while a change repeats its station. */
+function removeCallingPoints(document: TripDocument): TripDocument {
+  const { times, locations, flightNumbers } = document;
+  const stops = times.flatMap((time) => listOnRow(locations, time).slice(0, 1));
+  const stopCount = new Set(stops.map(({ value }) => value)).size;
+  const isLabelled = times.slice(1, -1).some((time) => hasLabel(time, 'departure', 'arrival'));
+  if (times.length < 3 || isLabelled || flightNumbers.length > 1 || stopCount < times.length)
+    return document;
+  // A heading such as "York to Durham" selects a part of the list.
+  const headingIndex = locations.findIndex((item, at) => isWrittenRoute(item, locations[at + 1]));
+  const heading = locations.slice(headingIndex, headingIndex + 2);
+  const namedStops = stops.filter((stop) => heading.some((end) => isSameLocation(end, stop)));
+  const ends = namedStops.length === 2 ? namedStops : [stops[0], stops.at(-1)];
+  const callingPoints = stops.filter((stop) => !ends.includes(stop));
+  const isKept = (entity: Entity): boolean => countRowsTo(entity, callingPoints) > 0;
+  return { ...document, times: times.filter(isKept), locations: locations.filter(isKept) };
 }
 
-/** Among flights, a leg without a flight number is a train, coach or ferry if the rows at its start say so. */
-function chooseLegMode(
-  { mode, paragraphs, flightNumbers }: TripDocument,
-  { flight, startRows }: LegOutline,
-): TripDocument['mode'] {
-  if (flightNumbers.length === 0 || flight.selected) return mode;
-  const countWords = createModeWordCounter(
-    paragraphs.filter(({ lines }) => Math.abs(lines[0].rowIndex - startRows[0]) <= 1),
-  );
-  return (
-    (['train', 'coach', 'ferry'] as const).find((name) => countWords(name) > countWords(mode)) ??
-    mode
-  );
+function selectFlights(document: TripDocument, legs: Entity[][]): Selection[] {
+  const [flights, numbers] = [document.flightCandidates.map(createSingle), document.flightNumbers];
+  return assignToLegs(document, DECISIONS.flight, legs, flights, ({ value }, legIndex) => ({
+    isInOrder: numbers.length === legs.length && numbers[legIndex] === value,
+  }));
 }
 
-function isReturnLeg({ route }: LegOutline, previous?: LegOutline): boolean {
-  const [destination, origin] = [route.selected?.destination, previous?.route.selected?.origin];
-  return !!destination && !!origin && isSameLocation(destination, origin);
+function selectRoutes(document: TripDocument, legs: Entity[][], flights: Pair[]): Leg['route'][] {
+  // Stops are often streets, and a train shows its terminus, so "Leeds to York" is better evidence.
+  const isOverland = legs.length === 1 && document.mode !== 'flight';
+  const routes = listPairs(DECISIONS.route, document.locations, (start, end) => {
+    const isWritten = isWrittenRoute(start, end);
+    return isSameLocation(start, end)
+      ? null
+      : { isWritten, isWrittenOverland: isWritten && isOverland };
+  }).filter(({ features }) => !features.isOneEnd || features.labelCount);
+  return assignToLegs(document, DECISIONS.route, legs, routes, ({ start, end }, legIndex) => ({
+    isWithFlight:
+      end &&
+      start?.side !== 'end' &&
+      start?.paragraph === end.paragraph &&
+      start.line === flights[legIndex].start?.line,
+  }));
 }
 
-/** A summary of connecting flights times only the whole journey, so its arrival is a later leg's. */
-function hasFinalArrival(
-  { locations }: TripDocument,
-  { times, route }: LegOutline,
-  next?: LegOutline,
-): boolean {
-  const [end, destination] = [times.selected?.end, route.selected?.destination];
-  if (!end || !destination || next?.times.selected !== null) return false;
-  return !locations.some(
-    (other) => Math.abs(getRowOffset(other, end)) <= 1 && isSameLocation(other, destination),
-  );
+function selectDays(
+  document: TripDocument,
+  legs: Entity[][],
+  times: Leg['times'][],
+): Leg['days'][] {
+  const days = listPairs(DECISIONS.days, addSides(document.days, LEG_ROLES), (start, end) => {
+    const dayCount = countDaysBetween(start.value, end.value);
+    return dayCount < -1 || (end.isRangeEnd && !end.phrase.time)
+      ? null
+      : { spansDays: dayCount > 1 && !end.side };
+  }).map((pair) => ({ ...pair, value: listEnds(pair)[0].value }));
+  return assignToLegs(document, DECISIONS.days, legs, days, (pair, legIndex) => ({
+    ...compareWithAnchors(pair, times[legIndex]),
+    isConnection: pair.value === null && legIndex > 0,
+  }));
 }
 
-/** Returns at least one leg, in reading order. A barcode outranks text for the fields that it holds. */
-export function chooseLegs(document: TripDocument): TripChoices[] {
-  const { timeZone } = document.input;
-  const barcodeLegs = findBarcodeLegs(document);
-  const textOutlines = findLegOutlines(document);
-  const outlines = barcodeLegs.length > 0 ? matchOutlines(barcodeLegs, textOutlines) : textOutlines;
-  const modes = outlines.map((outline) => chooseLegMode(document, outline));
-  const startRows = outlines.map((outline) => outline.startRows[0]);
-  const references = chooseBookingReferences(document, startRows);
-  const passengerName = choosePassengerName(document);
-  // When one flight's number is unreadable, each of the others may belong to a neighbouring leg.
-  const hasMissingNumber = outlines.some(
-    ({ flight }, index) => !flight.selected && modes[index] === 'flight',
+/** A leg's position is that of its times, or of a flight that has its route beside it and no times. */
+function listAnchors(document: TripDocument, timedLegs: Entity[][]): Entity[][] {
+  const timedFlights = selectFlights({ ...document, onDecision: undefined }, timedLegs);
+  const flights = document.flights.filter(
+    (flight) =>
+      timedLegs.length === 0 ||
+      (countRowsTo(flight, document.locations) === 0 && countRowsTo(flight, timedLegs.flat()) > 0),
   );
+  const untimedLegs = document.flightNumbers
+    .filter((number) => !timedFlights.some(({ value }) => value === number))
+    .flatMap((number) => flights.find(({ value }) => value === number) ?? [])
+    .map((flight) => [flight]);
+  const legs = [...timedLegs, ...untimedLegs].sort(([first], [second]) =>
+    compareEntities(first, second),
+  );
+  return legs.length > 0 ? legs.slice(0, MAX_LEG_COUNT) : [[]];
+}
 
-  const legs: TripChoices[] = [];
-  for (const [index, outline] of outlines.entries()) {
-    const [mode, barcode] = [modes[index], barcodeLegs.at(index)];
-    const resolveEnd = mode === 'flight' ? resolveAirport : resolveStation;
-    const [origin, destination] = (['origin', 'destination'] as const).map((end) =>
-      barcode
-        ? resolveAirportCode(barcode[`${end}Code`])
-        : resolveEnd(outline.route, end, timeZone),
-    );
-    const { start, end } = outline.times.selected ?? {};
-    const overlandTimeZone = mode === 'flight' ? null : destination.timeZone;
-    const knownTimeZone = origin.timeZone ?? start?.phrase.timeZone ?? overlandTimeZone;
-    const originTimeZone = knownTimeZone ?? timeZone;
-    const previous = isReturnLeg(outline, outlines[index - 1]) ? undefined : legs.at(-1);
-    const details = chooseDetails({ ...document, mode }, outlines, outline);
-    const schedule = chooseSchedule(document, {
-      ...outline,
-      boarding: document.times.find(
-        (time) => time.role === 'boarding' && findOwningLeg(document, outlines, time) === outline,
-      ),
-      barcodeDate: barcode?.date,
-      hasGate: !!details.gate?.value,
-      originTimeZone,
-      destinationTimeZone: destination.timeZone ?? end?.phrase.timeZone ?? originTimeZone,
-      previousEnd: previous?.arriveAt?.value ?? previous?.departAt?.value,
-    });
-    const flightNumber = choosePart(outline.flight, ({ flight }) => flight?.flightNumber);
-    flightNumber.isUncertain ||= hasMissingNumber;
-    legs.push({
-      ...details,
-      ...(knownTimeZone ? schedule : markForeignTimes(document, schedule)),
-      ...(hasFinalArrival(document, outline, outlines[index + 1]) && { arriveAt: undefined }),
-      mode: createChoice(mode, document.isModeUncertain),
-      originCode: origin.code,
-      originName: origin.name,
-      destinationCode: destination.code,
-      destinationName: destination.name,
-      flightNumber: barcode ? createChoice(barcode.flightNumber) : flightNumber,
-      seat: barcode?.seat ? createChoice(barcode.seat) : details.seat,
-      bookingReference: barcode?.bookingReference
-        ? createChoice(barcode.bookingReference)
-        : references[index],
-      passengerName: barcode ? choosePassengerName(document, barcode.passengerName) : passengerName,
-    });
+/** Returns at least one leg, in reading order. A leg that is printed twice is listed twice. */
+export function findLegs(tripDocument: TripDocument): Leg[] {
+  const document = removeCallingPoints(tripDocument);
+  const timePairs = selectLegTimes(document);
+  const legs = listAnchors(document, timePairs.map(listEnds));
+  const times = legs.map(
+    ([anchor]) => timePairs.find((pair) => listEnds(pair)[0] === anchor) ?? NO_SELECTION,
+  );
+  const flights = selectFlights(document, legs);
+  const days = selectDays(document, legs, times);
+  return selectRoutes(document, legs, flights).map((route, index) => ({
+    route,
+    times: times[index],
+    days: days[index],
+    flight: flights[index],
+  }));
+}
+
+function isSameLeg(first: Leg, second: Leg): boolean {
+  /** Returns undefined when either leg lacks the value. */
+  const isEqual = (name: keyof Leg, side: Side): boolean | undefined =>
+    first[name][side] && second[name][side] && first[name][side].value === second[name][side].value;
+  const [day, otherDay] = [first.days.value, second.days.value];
+  // An occurrence without both times can have taken the day of arrival.
+  const maxDayCount = isEqual('times', 'end') === false ? 0 : 1;
+  if (day && otherDay && Math.abs(countDaysBetween(day, otherDay)) > maxDayCount) return false;
+  const isOtherFlight = isEqual('flight', 'start') === false;
+  if (isEqual('times', 'start')) return isEqual('times', 'end') || !isOtherFlight;
+  return !isOtherFlight && isEqual('route', 'start') !== false && isEqual('route', 'end') !== false;
+}
+
+/** Takes each part from the occurrence that gives it the higher score. */
+function mergeOccurrences(first: Leg, second: Leg): Leg {
+  const betterParts = Object.entries(second).filter(([name, { value, score }]) => {
+    const other = first[name as keyof Leg];
+    return value !== null && (other.value === null || score > other.score);
+  });
+  const leg = { ...first, ...Object.fromEntries(betterParts) };
+  // The other occurrence's times can be the live ones.
+  const candidates = [...first.times.candidates, ...second.times.candidates];
+  return { ...leg, times: { ...leg.times, candidates } };
+}
+
+/** Merges a summary with its details, and drops stray times where there is a fuller leg. */
+export function mergeLegs(occurrences: Leg[]): Leg[] {
+  const legs: Leg[] = [];
+  for (const leg of occurrences) {
+    const index = legs.findIndex((other) => isSameLeg(other, leg));
+    if (index === -1) legs.push(leg);
+    else legs[index] = mergeOccurrences(legs[index], leg);
   }
-  return legs;
+  const fullLegs = legs.filter(({ times, days, flight, route }) => {
+    const parts = [times.start, flight.start, route.start && route.end, times.end && days.start];
+    return parts.filter(Boolean).length >= 2;
+  });
+  return fullLegs.length > 0 ? fullLegs : [legs.reduce(mergeOccurrences)];
 }

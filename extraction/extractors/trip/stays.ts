@@ -1,144 +1,122 @@
-import { composePattern } from '@/domain/pattern';
 import {
   findCitiesInName,
   findCityInText,
   findTimeZoneInText,
   selectCity,
 } from '@/domain/time/city-search';
-import { createEntity, findLabelledTexts, type Entity } from '@/extraction/entities/entity';
-import { HEADING_PRIORS, listHeadings } from '@/extraction/entities/headings';
+import { countDaysBetween } from '@/domain/time/date-value';
+import { splitWords } from '@/domain/words';
+import { findLabelledTexts, type Entity } from '@/extraction/entities/entity';
 import { hasLabel } from '@/extraction/entities/labels';
-import { chooseBookingReferences, choosePassengerName } from '@/extraction/extractors/trip/booking';
+import { rankTitles } from '@/extraction/entities/titles';
+import { createChoice, type Choice, type TripChoices } from '@/extraction/extractors/trip/choice';
+import { DECISIONS } from '@/extraction/extractors/trip/decisions';
+import { chooseDetails } from '@/extraction/extractors/trip/details';
+import { EMPTY_LEG, type Leg } from '@/extraction/extractors/trip/legs';
+import { listEnds, listPairs } from '@/extraction/extractors/trip/pairs';
+import { formatName, isTicketWord } from '@/extraction/extractors/trip/parsers/name-parser';
+import { chooseSchedule, countNights } from '@/extraction/extractors/trip/schedule';
 import {
-  chooseValue,
-  createChoice,
-  type Choice,
-  type Selection,
-  type TripChoices,
-} from '@/extraction/extractors/trip/choice';
-import { markForeignTimes } from '@/extraction/extractors/trip/foreign-zone';
-import { formatName } from '@/extraction/extractors/trip/parsers/name-parser';
-import { getRowOffset, measureDistance } from '@/extraction/extractors/trip/position';
+  addSides,
+  compareWithAnchors,
+  type SideRoles,
+} from '@/extraction/extractors/trip/schedule-entities';
 import {
-  chooseStayDates,
-  selectStayDays,
-  type StayDays,
-} from '@/extraction/extractors/trip/stay-dates';
+  assignToLegs,
+  findBest,
+  NO_SELECTION,
+  splitIntoLegs,
+} from '@/extraction/extractors/trip/selection';
 import type { TripDocument } from '@/extraction/extractors/trip/trip-document';
-import {
-  BOOKING_WORD,
-  CAR_HIRE_COMPANY,
-  OVERNIGHT,
-  PROPERTY_WORD,
-} from '@/extraction/lexicon/trip/trip-words';
-import { NONE_CANDIDATE } from '@/extraction/ranking/rank-candidates';
-import addressWeights from '@/extraction/weights/trip/address.generated.json';
-import providerWeights from '@/extraction/weights/trip/provider.generated.json';
+import { findCategories, tokenizeText } from '@/extraction/lexicon/lexicon';
+import { CAR_HIRE_COMPANY, OVERNIGHT, PROPERTY_WORDS } from '@/extraction/lexicon/trip/trip-words';
 
-const PROPERTY_DECISION = {
-  name: 'trip/provider',
-  fieldName: 'providerName',
-  weights: providerWeights,
-  priors: {
-    ...HEADING_PRIORS,
-    isNone: 2,
-    isInSentence: 10,
-    hasPropertyWord: 3,
-    hasBookingWord: -6,
-    hasOtherLabel: -3,
-    isOverDetails: 2,
-    hasValue: -2,
-    dateDistance: -0.5,
-  },
-};
-const ADDRESS_DECISION = {
-  name: 'trip/address',
-  fieldName: 'address',
-  weights: addressWeights,
-  priors: {
-    isNone: -4,
-    hasAddressLabel: 2.5,
-    hasOtherLabel: -5,
-    dateDistance: -1,
-  },
-};
+type Period = Leg['days'];
 
+/** A guest arrives at the start of a stay, and departs at its end. */
+const STAY_ROLES: SideRoles = {
+  start: ['checkIn', 'arrival'],
+  end: ['checkOut', 'departure', 'return'],
+};
+const MAX_USUAL_DAY_COUNT = 30;
 const MAX_STAY_ROW_DISTANCE = 3;
 /** "★★★★" and ", 7 nights". */
 const NAME_SUFFIX = /[ ★]+$|,? \d+ nights?\b.*/i;
-const NAME_END = /(?= (?:is|has|was|from|for|on)\b| - | ?[,!(]|\.(?: |$)|$)/;
-const NAME_IN_SENTENCE = [
-  composePattern`\b(?:stay(?:ing)?|booking|reservation|booked|room|nights?)(?: is confirmed)? at (\D.{2,60}?)${NAME_END}`,
-  /^(?:hotel|property|accommodation)(?: name)?: (.{3,60})$/i,
-  /^(.{3,60}?) is expecting you\b/i,
-];
+/** An address, a code, or a label with its value. */
+const NON_NAME = /\d.*,|\d{5}|[a-z][1-9]|:/i;
+const NAME_IN_SENTENCE =
+  /\b(?:stay(?:ing)?|booking|reservation|booked|room|nights?|confirmed) at (\D.{2,60}?)(?= (?:is|has|was|from|for|on|-) | ?[,!(]|\. |\.?$)/im;
 const AIRPORT = /\bairport\b/i;
 const DESTINATION_PHRASE = /\b(?:going|trip|off|welcome) to (.+)/i;
 
-/** Chooses the name of the hotel or rental that is printed nearest to `days`. */
-function choosePropertyName(document: TripDocument, days: Entity[]): Choice {
-  const sentenceCandidates = document.paragraphs
-    .flatMap(({ text }) => NAME_IN_SENTENCE.flatMap((pattern) => pattern.exec(text)?.[1] ?? []))
-    .map((name) => ({ value: formatName(name), features: { isInSentence: true } }));
-  const headingCandidates = listHeadings(document)
-    .filter(({ value }) => !document.labelEntities.some(({ text }) => text === value))
-    .map(({ value: text, paragraphs: [paragraph], features }) => {
-      const value = text.replace(NAME_SUFFIX, '');
-      const entity = createEntity(document, paragraph, { index: 0, endIndex: value.length });
-      const ownFeatures = {
-        hasPropertyWord: PROPERTY_WORD.test(value) && !/^(?:hotel|villa|apartment)s?$/i.test(value),
-        hasBookingWord: BOOKING_WORD.test(value),
-        hasOtherLabel: hasLabel(entity, 'passenger', 'venue', 'reference'),
-        isOverDetails: [...document.addresses, ...days].some(
-          (other) => getRowOffset(other, entity) === 1,
-        ),
-        hasValue: /[\d:]/.test(value),
-        dateDistance: measureDistance(entity, days),
-      };
-      return {
-        value: formatName(value),
-        features: { ...features, ...ownFeatures },
-      };
-    });
-  return chooseValue(document, PROPERTY_DECISION, [
-    ...sentenceCandidates,
-    ...headingCandidates,
-    NONE_CANDIDATE,
-  ]);
+/** Selects the first and last day of each stay. Without any day, the one selection is empty. */
+export function selectStayDays(document: TripDocument): Period[] {
+  const days = addSides(document.days, STAY_ROLES);
+  const [nightCount, minDayCount] = [countNights(document), document.mode === 'car' ? 0 : 1];
+  const pairs = listPairs(DECISIONS.stayDays, days, (start, end) => {
+    const dayCount = countDaysBetween(start.value, end.value);
+    const matchesDuration = dayCount > 0 && dayCount === nightCount;
+    return dayCount < minDayCount
+      ? null
+      : { matchesDuration, isLong: dayCount > MAX_USUAL_DAY_COUNT };
+  });
+  const periods = splitIntoLegs(document, DECISIONS.stayDays, pairs, 1);
+  const isBefore = ({ end }: Period, other: Period): boolean =>
+    !!end && !!other.start && !!other.end && end.value <= other.start.value;
+  // A booking can repeat its days, so only the best of the periods that overlap is a stay.
+  const stays = periods.filter((period) => {
+    const isApart = (other: Period): boolean => isBefore(period, other) || isBefore(other, period);
+    return findBest(periods.filter((other) => other === period || !isApart(other))) === period;
+  });
+  return stays.length > 0 ? stays : [NO_SELECTION];
 }
 
-function chooseCarHireCompany(document: TripDocument): Choice {
-  const name =
-    findLabelledTexts(document, 'provider').at(0)?.text ??
-    CAR_HIRE_COMPANY.exec(document.text)?.[0];
-  return createChoice(name === undefined ? null : formatName(name));
+function selectStayTimes(document: TripDocument, stays: Period[]): Period[] {
+  const times = addSides(document.times, STAY_ROLES);
+  const pairs = listPairs(DECISIONS.stayTimes, times, (start, end) => ({
+    isRange: document.mode === 'stay' && start.phrase === end.phrase,
+  }));
+  return assignToLegs(document, DECISIONS.stayTimes, stays.map(listEnds), pairs, (pair, index) => ({
+    ...compareWithAnchors(pair, stays[index]),
+    // Check-in "14:00 - 22:00" starts the stay at 14:00, and check-out "07:00 - 11:00" ends it at 11:00.
+    innerRangeEndCount:
+      pair.start?.isRangeEnd || (!!pair.end?.phrase.endTime && !pair.end.isRangeEnd),
+  }));
 }
 
-function chooseAddress(document: TripDocument, days: Entity[]): Choice {
-  const labelledTexts = findLabelledTexts(document, 'address')
-    .filter(({ text }) => text.includes(','))
-    .map((entity) => ({ ...entity, address: entity.text }));
-  const candidates = (document.addresses.length > 0 ? document.addresses : labelledTexts).map(
-    (entity) => ({
-      value: entity.address,
-      features: {
-        hasAddressLabel: hasLabel(entity, 'address', 'venue', 'checkIn'),
-        hasOtherLabel: hasLabel(entity, 'otherAddress'),
-        dateDistance: measureDistance(entity, days),
-      },
-    }),
-  );
-  return chooseValue(document, ADDRESS_DECISION, [...candidates, NONE_CANDIDATE]);
+/** Lists the possible names of the property over `anchors`, the best first. */
+function listPropertyNames(document: TripDocument, anchors: Entity[]): (string | undefined)[] {
+  const options = { words: PROPERTY_WORDS, anchors: anchors.map(({ line }) => line) };
+  const headings = rankTitles(document, options)
+    .map((heading) => heading.replace(NAME_SUFFIX, ''))
+    .filter(
+      (name) => !NON_NAME.test(name) && !document.days.some(({ text }) => name.includes(text)),
+    )
+    .filter((name) => !findCategories(PROPERTY_WORDS, tokenizeText(name)).has('nonName'))
+    .filter((name) => !splitWords(name).every(isTicketWord));
+  return [NAME_IN_SENTENCE.exec(document.text)?.[1], ...headings];
+}
+
+function chooseProvider(document: TripDocument, anchors: Entity[]): Choice {
+  const { mode, text } = document;
+  const labelled = findLabelledTexts(document, 'provider')
+    .filter((name) => name.label?.position !== 'below' && !NON_NAME.test(name.text))
+    .find(({ paragraph, index }) => /^$|: $/.test(paragraph.text.slice(0, index)));
+  const others =
+    mode === 'car' ? [CAR_HIRE_COMPANY.exec(text)?.[0]] : listPropertyNames(document, anchors);
+  const names = [labelled?.text, ...others].flatMap((name) => (name ? formatName(name) : []));
+  const [name, ...suggestions] = new Set(names);
+  return createChoice(name, suggestions);
 }
 
 /** Takes the city from the address, else from another line that names one, else from the property's or airport's name. */
 function locateStay(
   { paragraphs, input: { timeZone } }: TripDocument,
-  address: string | null,
+  address: string,
   name: string | null,
 ): { name: string | null; timeZone: string } | null {
   const texts = paragraphs.map(({ text }) => DESTINATION_PHRASE.exec(text)?.[1] ?? text);
-  for (const text of [address ?? '', ...texts]) {
+  for (const text of [address, ...texts]) {
     const textTimeZone = text.length > 3 && findTimeZoneInText(text, timeZone);
     if (textTimeZone)
       return findCityInText(text, timeZone) ?? { name: null, timeZone: textTimeZone };
@@ -147,53 +125,37 @@ function locateStay(
   return selectCity(findCitiesInName(names.join()), timeZone);
 }
 
-/** A one-way car hire names a second airport. */
-function findReturnTimeZone({ mode, paragraphs }: TripDocument, timeZone: string): string | null {
-  const [, airport] = paragraphs.filter(({ text }) => AIRPORT.test(text));
-  return mode === 'car' && airport ? findTimeZoneInText(airport.text, timeZone) : null;
+/** Returns at least one stay or car hire. Each runs from `departAt` to `arriveAt`. */
+export function chooseStays(document: TripDocument): TripChoices[] {
+  const { mode, paragraphs } = document;
+  const stays = selectStayDays(document);
+  const times = selectStayTimes(document, stays);
+  const legs = stays.map((days, index) => ({ ...EMPTY_LEG, days, times: times[index] }));
+  const details = chooseDetails(document, legs);
+  // A one-way car hire names a second airport.
+  const [, airport] = mode === 'car' ? paragraphs.filter(({ text }) => AIRPORT.test(text)) : [];
+  return legs.map((leg, index) => {
+    const address = details[index].address?.value ?? '';
+    const addresses = document.addresses.filter((item) => item.address === address);
+    const providerName = chooseProvider(document, [...listEnds(leg.days), ...addresses]);
+    const { name, timeZone } = locateStay(document, address, providerName.value) ?? {};
+    const endTimeZone = airport && findTimeZoneInText(airport.text, timeZone);
+    const schedule = chooseSchedule(document, { ...leg, startTimeZone: timeZone, endTimeZone });
+    return { ...details[index], ...schedule, providerName, destinationName: createChoice(name) };
+  });
 }
 
-/** A package holiday or an itinerary has a labelled check-in and check-out as well as its legs. */
+/** A package holiday or an itinerary has a labelled check-in and check-out as well as its flights. */
 export function chooseIncludedStays(document: TripDocument): TripChoices[] {
   const [days, times] = [document.days, document.times].map((entities) =>
-    entities.filter(({ role }) => role === 'checkIn' || role === 'checkOut'),
+    entities.filter((entity) => hasLabel(entity, 'checkIn', 'checkOut')),
   );
-  const hasStay =
-    document.flightNumbers.length > 0 &&
-    days.at(0)?.role === 'checkIn' &&
-    days.at(-1)?.role === 'checkOut' &&
-    OVERNIGHT.test(document.text);
-  if (!hasStay) return [];
+  const hasCheckOut = days.slice(1).some((day) => hasLabel(day, 'checkOut'));
+  if (document.flights.length === 0 || !hasCheckOut || !OVERNIGHT.test(document.text)) return [];
   const paragraphs = document.paragraphs.filter(
     ({ lines }) => Math.abs(lines[0].rowIndex - days[0].line.rowIndex - 1) <= MAX_STAY_ROW_DISTANCE,
   );
-  return chooseStays({ ...document, paragraphs, days, times, mode: 'stay', onDecision: undefined });
-}
-
-/** Returns at least one stay or car hire. Each runs from `departAt` to `arriveAt`. */
-export function chooseStays(document: TripDocument): TripChoices[] {
-  const getRow = ({ selected }: Selection<StayDays>): number => selected?.start?.line.rowIndex ?? 0;
-  const stays = selectStayDays(document).sort((first, second) => getRow(first) - getRow(second));
-  const references = chooseBookingReferences(document, stays.map(getRow));
-  return stays.map((stay, index) => {
-    const days = [stay.selected?.start ?? []].flat();
-    const providerName =
-      document.mode === 'car' ? chooseCarHireCompany(document) : choosePropertyName(document, days);
-    const address = chooseAddress(document, days);
-    const city = locateStay(document, address.value, providerName.value);
-    const timeZone = city?.timeZone ?? document.input.timeZone;
-    const dates = chooseStayDates(document, stay, {
-      start: timeZone,
-      end: findReturnTimeZone(document, timeZone) ?? timeZone,
-    });
-    return {
-      ...(city ? dates : markForeignTimes(document, dates)),
-      mode: createChoice(document.mode, document.isModeUncertain),
-      providerName,
-      address,
-      destinationName: createChoice(city?.name ?? null),
-      bookingReference: references[index],
-      passengerName: choosePassengerName(document),
-    };
-  });
+  const region = { ...document, paragraphs, days, times, onDecision: undefined };
+  const mode = createChoice('stay');
+  return chooseStays({ ...region, mode: 'stay' }).map((stay) => ({ ...stay, mode }));
 }

@@ -2,7 +2,7 @@ import { createWordSet } from '@/domain/pattern';
 
 /** Airport codes that are also words. They count only where their position says so. */
 export const WORD_CODES = createWordSet(`
-  ACC ACE ADD ALA AUS BOD BUD CAN CUR DAD DAR DEL DEN DUD FOR GIG GOT HAM HER IND IST KGS LAS LED LOS
+  ACC ACE ADD ALA AUS BOD BUD CAN CUR DAD DAR DEL DEN DUD FOR GIG GOT HAM HER IND INN IST KGS LAS LED LOS
   MAD MAN OAK PAT PEN PER PIT POS REC SAN SAO SAT SAW SEA SIN SUB TAS`);
 
 /** Three capitals that tickets print with another meaning than an airport. */

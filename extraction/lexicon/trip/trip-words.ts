@@ -12,18 +12,23 @@ const HOTEL_BRANDS = `marriott, hilton, hyatt, sheraton, westin, novotel, ibis, 
   courtyard, intercontinental, best western, four seasons, ritz, crowne plaza, sofitel, wyndham, melia`;
 
 export const TRAIN_TYPE = createPhrasePattern(TRAIN_TYPES);
-export const AIRPORT_WORD = createPhrasePattern('airport, air, gate');
+export const AIRPORT_WORDS = ['airport', 'air', 'gate'];
 export const CONTINENTAL_RAIL_WORD = createPhrasePattern(CONTINENTAL_RAIL_WORDS);
 export const CAR_HIRE_COMPANY = createPhrasePattern(
   `${CAR_HIRE_COMPANIES}, budget, national car, dollar rent`,
 );
-export const PROPERTY_WORD = createPhrasePattern(
-  `${PROPERTY_TYPES}, ${HOTEL_BRANDS}, cabin(s), studio, flat, residency, residence, palace, house, retreat`,
+/** A person's name has none of these. */
+export const PLACE_WORD = createPhrasePattern(
+  `${PROPERTY_TYPES}, ${HOTEL_BRANDS}, house, airport, international, intl, station, kennedy, gaulle`,
 );
-export const BOOKING_WORD = createPhrasePattern(`
-  confirmed, confirmation, booking(s), booked, reservation(s), check in/out, checkout, you, your, you're,
-  thank(s), trip(s), guest(s), night(s), total, details, itinerary, receipt, reference, hosted, airbnb, expedia, agoda,
-  vrbo, getting there, directions, things to know, rules, policy, room, app, dear, hi, hello`);
+/** The words in a property's name, those that are never in it, and those that follow it. */
+export const PROPERTY_WORDS = createLexicon({
+  name: `${PROPERTY_TYPES}, ${HOTEL_BRANDS}, cabin(s), studio, flat, residency, residence, palace, house, retreat`,
+  nonName: `confirmed, confirmation, booking(s), booked, reservation(s), check in/out, you, your, you're,
+    thank(s), trip(s), guest(s), total, details, itinerary, receipt, reference, hosted, airbnb, expedia, agoda,
+    vrbo, getting there, directions, things to know, address, voucher, message, rules, policy, policies, room, app, dear, hi, hello`,
+  caption: 'hosted by, entire home, check in',
+});
 /** A conference at a hotel has dates and a check-in too, but none of these. */
 export const OVERNIGHT = createPhrasePattern(`
   check out, checkout, night(s), stay, reservation(s), booking(s), hotels, abreise, nuit(s), noche(s), notti,
@@ -59,12 +64,13 @@ export const MODE_WORDS = createLexicon({
 
 /** What the words just before a value say about it. They are too common to be labels on other screens. */
 export const CONTEXT_WORDS = createLexicon({
-  origin: `from, frm, origin, source, leaves, depart(s), departure, departing, dep, boarding point/station/at,
+  start: `from, frm, origin, source, leaves, depart(s), departure, departing, dep, boarding point/station/at,
     departure station/airport, von, ab, desde, origen, origem, partenza`,
-  destination: `to, upto, into, destination, arrive(s), arrival, arriving, arr, lands/arrives/arriving in/at,
+  end: `to, upto, into, destination, arrive(s), arrival, arriving, arr, lands/arrives/arriving in/at,
     drop/dropping point, arrival station/airport, nach, vers, destino, para, arrivo, naar`,
-  nonEndpoint: `via, layover, stopover, stop(s)/layover/stopover/change/connection/transfer/planes in/at, air, dear,
-    hi, hello, mr, mrs, ms, miss, hotel(s)/weather/car(s)/registered in`,
+  stopover:
+    'via, layover, stopover, stop(s)/layover/stopover/change/connection/transfer/planes in/at',
+  name: 'air, dear, hi, hello, mr, mrs, ms, miss, hotel(s)/weather/car(s)/registered in',
   revised: 'new, now, estimated, expected, actual, revised, delayed, rescheduled',
   limit: 'by, before',
   timetable: 'scheduled, sched, planned',

@@ -1,42 +1,27 @@
 import { decode } from 'bcbp';
 
 import { countDaysBetween } from '@/domain/time/date-value';
+import { findAirport } from '@/extraction/airports/airport-table';
+import type { TripFields } from '@/extraction/extractors/trip/choice';
 import { formatFlightNumber } from '@/extraction/extractors/trip/parsers/flight-number-parser';
 import { parsePassengerName } from '@/extraction/extractors/trip/parsers/name-parser';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { getYear, MAX_PAST_DAYS } from '@/extraction/parsers/dates/calendar';
 
-export interface BarcodeLeg {
-  flightNumber: string;
-  originCode: string;
-  destinationCode: string;
-  /** YYYY-MM-DD at the origin. */
-  date: string | null;
-  bookingReference: string | null;
-  seat: string | null;
-  passengerName: string | null;
-}
-
-type DecodedLeg = NonNullable<NonNullable<ReturnType<typeof decode>['data']>['legs']>[number];
+/** `date` is YYYY-MM-DD at the origin. */
+export type BarcodeLeg = Partial<TripFields> & { date: string | null };
 
 /** Format code, leg count, name, ticket indicator and booking reference, then the two airports. */
 const BOARDING_PASS_START = /^M[1-4].{28}[A-Z]{6}/;
 const ROUTE_AND_FLIGHT = /^([A-Z]{3}) ([A-Z]{3}) ([A-Z\d]{2,3}) (\d{1,4})[A-Z]?$/;
 const SEAT = /^0*([1-9]\d*[A-Z])$/;
 
-function decodeLegs(payload: string, year: number): DecodedLeg[] {
-  return decode(payload, year).data?.legs ?? [];
-}
-
 /** The barcode holds a day of the year, so this takes its first occurrence that is not long past. */
 function resolveDate(payload: string, legIndex: number, referenceDate: string): string | null {
-  const referenceYear = getYear(referenceDate);
   const dates = [-1, 0, 1]
-    .map((yearOffset) => decodeLegs(payload, referenceYear + yearOffset)[legIndex].flightDate)
-    .flatMap((date) => (date && !Number.isNaN(date.getTime()) ? [date.toISOString()] : []))
-    .map((timestamp) => timestamp.slice(0, 10));
-  const date = dates.find((value) => countDaysBetween(value, referenceDate) <= MAX_PAST_DAYS);
-  return date ?? dates.at(-1) ?? null;
+    .map((offset) => decode(payload, getYear(referenceDate) + offset).data?.legs?.[legIndex])
+    .flatMap((leg) => leg?.flightDate?.toJSON()?.slice(0, 10) ?? []);
+  return dates.find((date) => countDaysBetween(date, referenceDate) <= MAX_PAST_DAYS) ?? null;
 }
 
 /** Returns the legs of an IATA boarding-pass barcode, or none for any other payload. */
@@ -52,9 +37,11 @@ export function parseBoardingPassBarcode(payload: string, referenceDate: string)
     return {
       flightNumber: formatFlightNumber(match[3], match[4]),
       originCode: match[1],
+      originName: findAirport(match[1])?.city ?? null,
       destinationCode: match[2],
+      destinationName: findAirport(match[2])?.city ?? null,
       date: resolveDate(payload, legIndex, referenceDate),
-      bookingReference: leg.operatingCarrierPNR?.trim() ?? null,
+      bookingReference: leg.operatingCarrierPNR?.trim() || null,
       seat: SEAT.exec(leg.seatNumber?.trim() ?? '')?.[1] ?? null,
       passengerName: parsePassengerName(passengerName),
     };
@@ -62,7 +49,7 @@ export function parseBoardingPassBarcode(payload: string, referenceDate: string)
 }
 
 export function findBarcodeLegs({ input, dateContext }: ScreenDocument): BarcodeLeg[] {
-  return input.barcodes.flatMap((payload) =>
-    parseBoardingPassBarcode(payload, dateContext.referenceDate),
+  return input.barcodes.flatMap((text) =>
+    parseBoardingPassBarcode(text, dateContext.referenceDate),
   );
 }

@@ -13,6 +13,8 @@ describe('findAirportCodes', () => {
     ['LONDON (LHR) SAT, MAR 13', ['LHR']],
     ['ADD A BAG FOR 20 PER PERSON', []],
     ['Departs 06:30 IST', []],
+    ['Toronto Yyz - SF0', ['YYZ', 'SFO']],
+    ['The Grand Inn', []],
     ['BREEZE', []],
   ])('reads %j as %j', (text, expected) => {
     expect(findAirportCodes(text).map(({ code }) => code)).toEqual(expected);

@@ -9,7 +9,9 @@ describe('parseBoardingPassBarcode', () => {
       {
         flightNumber: 'BA 178',
         originCode: 'JFK',
+        originName: 'New York',
         destinationCode: 'LHR',
+        destinationName: 'London',
         date: '2027-03-12',
         bookingReference: 'X4KP7Q',
         seat: '34A',
