@@ -19,33 +19,28 @@ const MAX_FRAGMENT_COUNT = 120;
 const ANCHOR_HINT = /[a-z]\S[a-z]|0[ck]t|\d[./]\d|^\W*[ap]m| to$/i;
 const YEAR_OR_TIME = /\d{4}|\d:\d|\d ?[ap]m/i;
 
-const SHAPE_PATTERNS = {
-  weekday: ['Weekday'],
-  day: ['Weekday? the? DayNumber to? Weekday? DayNumber? and? DayNumber? of? Year? Time*'],
-  dayAndMonth: [
-    'Weekday? Month DayNumber to? DayNumber?',
-    'Weekday? DayNumber to? DayNumber? of? Month',
-  ],
-  month: ["Weekday? Month '? Year|TwoDigits? Time*"],
-  year: ['Year'],
-  numberPair: ['DayNumber #.#|#/# DayNumber|Minute'],
-  rangeStart: ['Clock #.#? Minute? to'],
-  time: ['Time'],
-  meridiem: ['Meridiem'],
-};
-type Shape = keyof typeof SHAPE_PATTERNS;
-
-const SHAPES = Object.keys(SHAPE_PATTERNS) as Shape[];
-const SHAPE_RULES = SHAPES.map((shape) =>
-  createRule<unknown>(
-    shape,
-    SHAPE_PATTERNS[shape].map((pattern) => `Start ${pattern} End`),
-  ),
-);
+/** Each rule replaces a whole line with the name of its shape. */
+export const SHAPE_RULES = [
+  createRule('weekday', { SAT: 'Start Weekday End' }),
+  createRule('rangeStart', { '7 to': 'Start Clock InnerDot? Minute? to End' }),
+  createRule('day', {
+    'SAT 13':
+      'Start Weekday? the? DayNumber to? Weekday? DayNumber? and? DayNumber? of? Year? Time* End',
+  }),
+  createRule('dayAndMonth', {
+    'MAR 13': 'Start Weekday? Month DayNumber to? DayNumber? End',
+    '13 MAR': 'Start Weekday? DayNumber to? DayNumber? of? Month End',
+  }),
+  createRule('month', { 'MAR 2027': "Start Weekday? Month '? Year|TwoDigits? Time* End" }),
+  createRule('year', { '2027': 'Start Year End' }),
+  createRule('numberPair', { '13.03': 'Start DayNumber InnerDot|InnerSlash DayNumber|Minute End' }),
+  createRule('time', { '9pm': 'Start Time End' }),
+  createRule('meridiem', { PM: 'Start Meridiem End' }),
+];
 
 function isDecoration(token: DateToken): boolean {
   return (
-    hasTag(token, 'OrdinalSuffix', '#Superscript', '#t') ||
+    hasTag(token, 'OrdinalSuffix', 'OrdinalMark') ||
     (hasTag(token, 'Symbol') && !hasTag(token, 'Infix', 'Currency', '+', "'"))
   );
 }
@@ -57,12 +52,12 @@ function canBeFragment({ text }: TextLine): boolean {
   return words.every((word) => DATE_LEXICON.children.has(word));
 }
 
-function getShape({ text }: TextLine): Shape | undefined {
+export function getShape(text: string): string {
   const tokens = applyRules(lexText(text, DATE_LEXICON), CLOCK_RULES, null).filter(
     (token) => !isDecoration(token),
   );
-  const [fragment] = applyRules(tokens, SHAPE_RULES, null);
-  return SHAPES.find((shape) => hasTag(fragment, shape));
+  const [fragment, ...otherTokens] = applyRules(tokens, SHAPE_RULES, null);
+  return otherTokens.length === 0 ? fragment.tags[0] : 'other';
 }
 
 /** Returns the gap in line heights between lines that are stacked or side by side, else Infinity. */
@@ -82,14 +77,14 @@ function measureGap(first: TextLine, second: TextLine): number {
 export function groupDateFragments(lines: TextLine[]): TextLine[][] {
   const unusedFragments = new Set(lines.filter(canBeFragment).slice(0, MAX_FRAGMENT_COUNT));
 
-  function takeNeighbor(anchors: TextLine[], ...shapes: (Shape | undefined)[]): TextLine[] {
+  function takeNeighbor(anchors: TextLine[], ...shapes: string[]): TextLine[] {
     const [nearest] = [...unusedFragments]
       .map((line) => ({ line, gap: Math.min(...anchors.map((item) => measureGap(item, line))) }))
       .filter(
         ({ line, gap }) =>
           gap <= MAX_GAP_IN_LINE_HEIGHTS &&
           !anchors.includes(line) &&
-          shapes.includes(getShape(line)),
+          shapes.includes(getShape(line.text)),
       )
       .sort((first, second) => Math.round(10 * first.gap) - Math.round(10 * second.gap));
     if (nearest === undefined) return [];
@@ -97,7 +92,7 @@ export function groupDateFragments(lines: TextLine[]): TextLine[][] {
     return [nearest.line];
   }
 
-  function completeFragment(line: TextLine, shape: Shape | undefined): TextLine[] {
+  function completeFragment(line: TextLine, shape: string): TextLine[] {
     if (shape === 'rangeStart') return [line, ...takeNeighbor([line], 'time')];
     if (shape === 'meridiem') return [...takeNeighbor([line], 'time', 'numberPair', 'day'), line];
     if (shape === 'numberPair' && !/[.](?:00|30)/.test(line.text))
@@ -117,7 +112,7 @@ export function groupDateFragments(lines: TextLine[]): TextLine[][] {
 
   const groups: TextLine[][] = [];
   for (const line of unusedFragments) {
-    const group = ANCHOR_HINT.test(line.text) ? completeFragment(line, getShape(line)) : [];
+    const group = ANCHOR_HINT.test(line.text) ? completeFragment(line, getShape(line.text)) : [];
     if (group.length < 2) continue;
     unusedFragments.delete(line);
     groups.push(group);

@@ -7,20 +7,27 @@ import { readLikelyTime } from '@/extraction/parsers/dates/time-rules';
 
 const YEAR_DISTANCES = { maxPast: 100, maxFuture: 10, maxForTwoDigits: 3 };
 const FRACTION = /^(?:[1-3]\/[2-4]|[1-5]\/5|24\/7)$/;
+/** The day and month of "14/03/2027", in either order. */
 const TWO_NUMBERS = 'first=DayNumber separator=DateSeparator second=DayNumber DateSeparator';
+const INNER_SEPARATOR = 'InnerHyphen|InnerSlash|InnerDot';
+/** Up to two characters between a day and its month. */
 const GAP = '.|-|/? .|-|/?';
 const MONTH_FIRST = `Month ,? ${GAP} the? DayNumber|Spelled`;
 /** These make the number before them a count or a price. */
-const COUNTED = '#Word|Quantity|Currency';
+const COUNTED = 'WordSuffix|Quantity|Currency';
+/** What can stand between the days of a list. */
 const LIST = 'Separator|and|.|Weekday';
 
 function isMonthFirst({ locale, isForeignText }: DateContext): boolean {
   return !isForeignText && isMonthFirstLocale(locale);
 }
 
-/** Returns NaN for a missing `token`. */
-function getYearDistance(token: DateToken | undefined, { referenceDate }: DateContext): number {
-  return Number(token?.word.padStart(4, '20')) - getYear(referenceDate);
+function getFullYear({ value }: DateToken): number {
+  return value < 100 ? 2000 + value : value;
+}
+
+function getYearDistance(token: DateToken, { referenceDate }: DateContext): number {
+  return getFullYear(token) - getYear(referenceDate);
 }
 
 function createDay(day: PrintedDay, isDayFirst: boolean): Partial<DateToken> {
@@ -30,7 +37,7 @@ function createDay(day: PrintedDay, isDayFirst: boolean): Partial<DateToken> {
 
 /** The locale orders day and month, unless a number or the European "04.05.2027" does. */
 const readNumericDate: Reader = ({ first, separator, second, Year }, context) => {
-  const year = Year && Number(Year.word.padStart(4, '20'));
+  const year = Year && getFullYear(Year);
   const day = { form: 'numeric', year, isSwappable: true } as const;
   const dayFirst = { ...day, dayNumber: first.value, month: second.value };
   const monthFirst = { ...day, dayNumber: second.value, month: first.value };
@@ -45,7 +52,7 @@ const readNumericDate: Reader = ({ first, separator, second, Year }, context) =>
 /** Without a full year the separators must be alike, since "9-5.30" is no date. */
 const readShortNumericDate: Reader = (match, context) => {
   const { separator, DateSeparator } = match;
-  const isRange = separator.word === '-' && !hasTag(separator, '#-#');
+  const isRange = separator.word === '-' && !hasTag(separator, 'InnerHyphen');
   const isDate = !isRange && separator.tags.join() === DateSeparator.tags.join();
   return isDate ? readNumericDate(match, context) : null;
 };
@@ -80,19 +87,18 @@ const readForeignPair: Reader = (match, context) =>
   context.isForeignText ? acceptPair(match, context) : null;
 
 /** True when the day of "2 March 14" is the second number: by an ordinal, a year or the locale. */
-function isRivalDay(rival: DateToken, next: DateToken | undefined, context: DateContext): boolean {
-  const isYear = (token?: DateToken): boolean =>
+function isRivalDay(rival: DateToken, next: DateToken, context: DateContext): boolean {
+  const isYear = (token: DateToken): boolean =>
     Math.abs(getYearDistance(token, context)) <= YEAR_DISTANCES.maxForTwoDigits;
   if (hasTag(next, 'Month')) return false;
   if (hasTag(rival, 'Ordinal') || (hasTag(next, 'Year') && isYear(next))) return true;
-  return isMonthFirst(context) && !isYear(rival) && !hasTag(next, 'Range', 'Infix', 'Number');
+  return (
+    isMonthFirst(context) && !isYear(rival) && !hasTag(next, 'Range', 'Infix', 'Number', 'ish')
+  );
 }
 
-const readMonthDate: Reader = (match, context) => {
-  const { Year, Month, DayNumber, rival, next, otherMonth, otherDay } = match;
-  // In the Italian "mar 4 giu", the number belongs to the second month.
-  if (otherMonth && !otherDay) return null;
-  const isCertain = hasTag(DayNumber, 'Ordinal') || hasTag(Month, '#Month');
+const readMonthDate: Reader = ({ Year, Month, DayNumber, rival, next }, context) => {
+  const isCertain = hasTag(DayNumber, 'Ordinal') || DayNumber.endIndex === Month.index;
   if (rival && !isCertain && isRivalDay(rival, next, context)) return null;
   const form = hasTag(Month, 'Month') ? 'monthName' : 'numeric';
   const day = { form, year: Year?.value, month: Month.value, dayNumber: DayNumber.value } as const;
@@ -124,84 +130,104 @@ const readLongDayNumber: Reader = ({ ThreeDigits }) => ({
 
 /** These run before the rules for times, which would take their numbers. */
 export const NUMBER_RULES = [
-  createRule(readMonthDate, [
-    '!Infix [Year #-#|#/#|#.#|年 Month=DayNumber #-#|#/#|#.#|月 DayNumber #t|日?] !Month',
-    'Start [Year .? Month=TwoDigits .? DayNumber=TwoDigits] !Infix|Number|Word',
-    '!DayNumber|Month|Separator [Year DateSeparator Month DateSeparator DayNumber] !Infix',
-  ]),
-  createRule(readNumericDate, [
-    `!Infix|Month [${TWO_NUMBERS} Year]`,
-    '!Infix|Month [first=DayNumber separator=.|/ second=DayNumber ,? Year]',
-    '!Infix|Month|Number [first=TwoDigits second=TwoDigits Year] !Number',
-  ]),
-  createRule(readShortNumericDate, [`!Infix|Month [${TWO_NUMBERS} Year=TwoDigits] !Infix|Month`]),
-  createGuess(readLongDayNumber, ['Month [ThreeDigits]', '[ThreeDigits] OrdinalSuffix? Month']),
-  createRule('Ordinal DayNumber DigitOrdinal', ['!#:#|#.# [DayNumber OrdinalSuffix]']),
-  // Recognition reads a superscript "th" as a symbol or a single letter.
-  createRule('DayNumber', [
-    '!#:# [DayNumber #Superscript|#t Superscript?] Range|and|Weekday|Number|#Symbol|of* Month',
-    '!Infix [DayNumber #h|#m] Month',
-    'Month Range|DayNumber* [DayNumber #Superscript|#t Superscript?]',
-  ]),
-  createRule('Word', ['NumberLabel is|has|now|ChangeVerb|from|to* [Number] !Infix|Meridiem|Month']),
+  createRule(readMonthDate, {
+    '2027-03-14T': `!Infix [Year ${INNER_SEPARATOR} Month=DayNumber ${INNER_SEPARATOR} DayNumber t?] !Month`,
+    '2027. 03. 14': 'Start [Year .? Month=TwoDigits .? DayNumber=TwoDigits] !Infix|Number|Word',
+    '2027年3月14日': 'Year 年 Month=DayNumber 月 DayNumber 日',
+    '2028-Mar-14':
+      '!DayNumber|Month|Separator [Year DateSeparator Month DateSeparator DayNumber] !Infix',
+  }),
+  createRule(readNumericDate, {
+    '3/14/2027': `!Infix|Month [${TWO_NUMBERS} Year]`,
+    '14.03 2027': '!Infix|Month [first=DayNumber separator=.|/ second=DayNumber ,? Year]',
+    '14 03 2027': '!Infix|Month|Number [first=TwoDigits second=TwoDigits Year] !Number',
+  }),
+  createRule(readShortNumericDate, {
+    '3/14/27': `!Infix|Month [${TWO_NUMBERS} Year=TwoDigits] !Infix|Month`,
+  }),
+  createGuess(readLongDayNumber, {
+    'MAY 141': 'Month [ThreeDigits]',
+    '141 MAY': '[ThreeDigits] OrdinalSuffix? Month',
+  }),
+  createRule('Ordinal DayNumber DigitOrdinal', {
+    'the 14th': '!InnerColon|InnerDot [DayNumber OrdinalSuffix]',
+  }),
+  createRule('DayNumber', {
+    'on 14™ May':
+      '!InnerColon [DayNumber OrdinalMark "?] Range|and|Weekday|Number|OrdinalMark|of* Month',
+    '14h May': '!Infix [DayNumber UnitLetter] Month',
+    'May 14t': 'Month Range|DayNumber* [DayNumber OrdinalMark "?]',
+  }),
+  createRule('Word', {
+    'gate is now 8': 'NumberLabel is|has|now|ChangeVerb|from|to* [Number] !Infix|Meridiem|Month',
+  }),
 ];
 
 export const CALENDAR_RULES = [
-  createRule(readMonthDate, [
-    `!#.#|#:# [DayNumber of? ${GAP} Month] ${GAP} rival=DayNumber? ,? next=!Start`,
-    'DayNumber=Ordinal day of Month',
-    `[${MONTH_FIRST}] .|of? otherMonth=Month otherDay=DayNumber?`,
-    `[${MONTH_FIRST}] #.#|#l|#i Time|Year|BareHour`,
-    `[${MONTH_FIRST}] !#Word|#Currency|#.#|#:#`,
-  ]),
+  // In Romance languages, "mar" is also Tuesday.
+  createRule('Word', { 'mar 8 giu': '[mar] ,? DayNumber .|of? Month !DayNumber' }),
+  createRule(readMonthDate, {
+    'on 14 March': `!InnerDot|InnerColon [DayNumber of? ${GAP} Month] ${GAP} rival=DayNumber? ,? next=!Start`,
+    '14th day of March': 'DayNumber=Ordinal day of Month',
+    'March 14 Gala': `[${MONTH_FIRST}] !WordSuffix|%|InnerDot|InnerColon`,
+    'March 14.7pm': `[${MONTH_FIRST}] InnerDot|l|i Time|Year|BareHour`,
+  }),
   // A poster can put a bullet or the weekday between them, but "Issue 5 · May" names no day.
-  createRule(readMonthDate, [
-    'Start|Weekday|Range|and Separator? [DayNumber Separator|Weekday* Month]',
-    'DayNumber=Ordinal Separator|Weekday* Month',
-    `[Month Separator|Weekday* DayNumber] !Word|Infix|${COUNTED}`,
-  ]),
-  createRule(readNumberPair, [
-    '!Infix [first=DayNumber|Hour separator=#.#|#/#|#•# second=DayNumber|Minute] !Infix|Month',
-  ]),
-  createRule('Word', ['[SlashPair] Unit|Quantity|of']),
-  createRule(readPairWithWeekday, [
-    'Weekday|ShortWeekday Separator|.* [pair=DottedPair|SlashPair .?]',
-    '[pair=DottedPair .?] Separator* Weekday',
-  ]),
-  createRule(readUpcomingPair, ['Start [pair=SlashPair] End?', '[pair=SlashPair] Range SlashPair']),
-  createRule(readForeignPair, ['pair=DottedPair #.']),
-  createRule(acceptPair, [
-    'DateCue|Weekday|Time Separator|.* [pair=SlashPair]',
-    '[pair=SlashPair] Separator* at|from? Weekday|Time|LikelyTime',
-    '[pair=SlashPair] Separator* at|from? Hour Range',
-    '[pair=SlashPair] at BareHour',
-    '[pair=DottedPair #.] Separator* Clock',
-    'Start [pair=DottedPair #.] End',
-    '[pair=SlashPair|DottedPair .?] Range NumberedDay',
-    '[pair=PaddedPair .?] Range DottedPair|SlashPair',
-    'Day|DayNumber Range [pair=PaddedPair .?]',
-    'Day Range [pair=SlashPair]',
-  ]),
-  createGuess(acceptPair, ['pair=SlashPair', 'pair=DottedPair #.', 'Start [pair=PaddedPair] End']),
-  createRule(readSiblingDay, [
-    `Day=MonthFirst (|Weekday|)|,* link=Range|and Weekday? the? [DayNumber] !#-#|${COUNTED}`,
-    'Day=MonthFirst , [DayNumber] link=,|and DayNumber', // May 4, 11, 18
-    'link=MonthFirst , Day=MonthFirst , [DayNumber] !Range|Word',
-    `Day=MonthFirst ${LIST}* [DayNumber] !Range|${COUNTED}`,
-  ]),
-  createRule(readYear, [
-    'Day Separator|.|of* Year',
-    'Day ,? in the? year? Year',
-    'Day ,|of? next|this year',
-    "[Day -|' Year=TwoDigits] !Infix",
-    "[Day ,|.|/? '? Year=TwoDigits] count=Word|Quantity|Range?",
-    '[Day] Time Zone? Year End', // Nov 17 20:14:02 UTC 2027
-    '[Day] ,|at|from|Range|Clock* detached=in Year',
-    'detached=in Year !SentenceEnd* [Day]',
-  ]),
-  createRule(readSiblingDay, [
-    '!Infix [DayNumber] .|,? link=Range|and Weekday? ,|the? Day=DayFirst',
-    `[DayNumber] ${LIST}* link=DayNumber? ${LIST}|DayNumber* Day=DayFirst`,
-    'link=DayFirst , [DayNumber] , Day=DayFirst', // 4, 11, 18 May
-  ]),
+  createRule(readMonthDate, {
+    '14 • MAY': 'Start|Weekday|Range|and Separator? [DayNumber Separator|Weekday* Month]',
+    'Gala 14th, May': 'DayNumber=Ordinal Separator|Weekday* Month',
+    'MAY | 14': `[Month Separator|Weekday* DayNumber] !Word|Infix|Month|${COUNTED}`,
+  }),
+  createRule(readNumberPair, {
+    'on 3/14':
+      '!Infix [first=DayNumber|Hour separator=InnerDot|InnerSlash second=DayNumber|Minute] !Infix|Month',
+  }),
+  createRule('Word', { 'for 1/2 cup': '[SlashPair] Quantity|of' }),
+  createRule(readPairWithWeekday, {
+    'Sun 14.03': 'Weekday|ShortWeekday Separator|.* [pair=DottedPair|SlashPair .?]',
+    '14.03 Sun': '[pair=DottedPair .?] Separator* Weekday',
+  }),
+  createRule(readUpcomingPair, {
+    '4/9 Spring fair': 'Start [pair=SlashPair] End?',
+    'Fair 4/9-4/11': '[pair=SlashPair] Range SlashPair',
+  }),
+  createRule(readForeignPair, { 'Montag oder 14.3.': 'pair=DottedPair TrailingDot' }),
+  createRule(acceptPair, {
+    'due 3/14': 'DateCue|Weekday|Time Separator|.* [pair=SlashPair]',
+    'Gig 3/14, 7pm': '[pair=SlashPair] Separator* at|from? Weekday|Time|LikelyTime',
+    'Gig 3/14, 7-9pm': '[pair=SlashPair] Separator* at|from? Hour Range',
+    'Gig 3/14 at 7': '[pair=SlashPair] at BareHour',
+    '14.3. 19:00': '[pair=DottedPair TrailingDot] Separator* Clock',
+    '14.03.': 'Start [pair=DottedPair TrailingDot] End',
+    '14.3 - 2.4.2027': '[pair=SlashPair|DottedPair .?] Range NumberedDay',
+    '14.03-16.03': '[pair=PaddedPair .?] Range DottedPair|SlashPair',
+    '14-16.03': 'Day|DayNumber Range [pair=PaddedPair .?]',
+    'on 9/7 - 9/9': 'Day Range [pair=SlashPair]',
+  }),
+  createGuess(acceptPair, {
+    'Fair (3/14)': 'pair=SlashPair',
+    'Fair 14.3.': 'pair=DottedPair TrailingDot',
+    '14.03': 'Start [pair=PaddedPair] End',
+  }),
+  createRule(readSiblingDay, {
+    'May 4-9': `Day=MonthFirst (|Weekday|)|,* link=Range|and Weekday? the? [DayNumber] !InnerHyphen|${COUNTED}`,
+    'May 4, 11 & 18': 'Day=MonthFirst , [DayNumber] link=,|and DayNumber',
+    'May 4, 11, 18': 'link=MonthFirst , Day=MonthFirst , [DayNumber] !Range|Word',
+    'MAY 4 • 5 • 6': `Day=MonthFirst ${LIST}* [DayNumber] !Range|${COUNTED}`,
+  }),
+  createRule(readYear, {
+    'May 4, 2028': 'Day Separator|.|of* Year',
+    'May 4 in the year 2028': 'Day ,? in the? year? Year',
+    'May 4 next year': 'Day ,|of? next|this year',
+    '4-May-28 Gala': "[Day -|' Year=TwoDigits] !Infix",
+    '4 May 28': "[Day ,|.|/? '? Year=TwoDigits] count=Word|Quantity|Range?",
+    'May 4 20:15 UTC 2028': '[Day] Time Zone? Year End',
+    'May 4 at 7pm in 2028': '[Day] ,|at|from|Range|Clock* detached=in Year',
+    'In 2028 we meet on May 4': 'detached=in Year !SentenceEnd* [Day]',
+  }),
+  createRule(readSiblingDay, {
+    '4-9 May': '!Infix [DayNumber] .|,? link=Range|and Weekday? ,|the? Day=DayFirst',
+    '4 • 5 • 6 MAY': `[DayNumber] ${LIST}* link=DayNumber? ${LIST}|DayNumber* Day=DayFirst`,
+    '4, 11, 18 May': 'link=DayFirst , [DayNumber] , Day=DayFirst',
+  }),
 ];

@@ -27,12 +27,12 @@ const addDurations: Reader<unknown> = ({ first, second }) =>
   first.value > second.value ? { tags: second.tags, value: first.value + second.value } : null;
 
 export const DURATION_RULES = [
-  createRule(readDuration, [
-    'count=Number #.# decimals=Number -? Unit',
-    'count=Number|Fraction AndAHalf? -? Unit AndAHalf?',
-    'a|an Unit AndAHalf?',
-  ]),
-  createRule(addDurations, ['first=Duration ,? and? second=Duration']),
+  createRule(readDuration, {
+    'in 1.5 hours': 'count=Number InnerDot decimals=Number -? Unit',
+    'in 2 hours': 'count=Number|Fraction AndAHalf? -? Unit AndAHalf?',
+    'in an hour': 'a|an Unit AndAHalf?',
+  }),
+  createRule(addDurations, { 'in 1h 30m': 'first=Duration ,? and? second=Duration' }),
 ];
 
 /** Finds "2 hours", "90 mins" and "1h 30m". */

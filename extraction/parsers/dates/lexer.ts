@@ -8,6 +8,7 @@ import { repairClockDigits } from '@/extraction/parsers/digit-repair';
 
 type LexerOptions = Pick<DateContext, 'isForeignText' | 'allowsGuesses'>;
 
+const PRICE_PREFIX = /[$£€₹#]/;
 const NUMBER_TYPES = Object.entries({
   Number: /^/,
   DayNumber: /^(?:0?[1-9]|[12]\d|3[01])$/,
@@ -32,7 +33,6 @@ const SYMBOL_TYPES = Object.entries({
   DateSeparator: /[-/._|·•]/,
   Range: /[-→~>_]/,
   Bullet: /[·•«»+⋅∙|/*★]/,
-  Superscript: /[™"*'°]/,
   SentenceEnd: /[.?!]/,
   LineBreak: /[\n;]/,
   Question: /\?/,
@@ -41,6 +41,31 @@ const SYMBOL_TYPES = Object.entries({
   and: /[&+]/,
   at: /@/,
 });
+/** The further tags of a character that directly follows a digit. */
+const SUFFIX_TYPES = Object.entries({
+  AmLetter: 'a',
+  PmLetter: 'p',
+  UnitLetter: 'hm',
+  /** What recognition returns for a superscript "th". */
+  OrdinalMark: `™"*'°t`,
+  TrailingDot: '.',
+  TrailingHyphen: '-',
+  TrailingAsterisk: '*',
+});
+/** The further tags of a character that is directly between two digits. */
+const INNER_TYPES: Record<string, string[] | undefined> = {
+  '.': ['InnerDot', 'Infix'],
+  ':': ['InnerColon', 'Infix'],
+  '/': ['InnerSlash', 'Infix'],
+  h: ['InnerHourLetter', 'Infix'],
+  u: ['InnerHourLetter', 'Infix'],
+  '•': ['InnerDot'],
+  ';': ['InnerDot'],
+  '-': ['InnerHyphen'],
+  ',': ['InnerComma'],
+  '+': ['InnerPlus'],
+};
+
 const typesByShortWord = new Map<string, string[]>();
 
 function listTypes(patterns: [string, RegExp][], word: string): string[] {
@@ -55,33 +80,41 @@ function isDigit(character = ''): boolean {
   return character >= '0' && character <= '9';
 }
 
-/** Directly after a digit, each tag has a second form: "#th". Between digits, "." is also "#.#". */
+function listPositionTypes(text: string, word: string, { index, endIndex }: TextSpan): string[] {
+  // Recognition can put a space before the colon of a time.
+  const followsDigit = isDigit(text[index - 1]) || (word === ':' && isDigit(text[index - 2]));
+  if (!followsDigit || word.length > 1) return [];
+  const suffixTypes = SUFFIX_TYPES.flatMap(([type, list]) => (list.includes(word) ? type : []));
+  const innerTypes = isDigit(text[endIndex]) ? INNER_TYPES[word] : undefined;
+  return [...suffixTypes, ...(innerTypes ?? [])];
+}
+
 function createToken(text: string, word: string, span: TextSpan, types: string[]): DateToken {
   const { index, endIndex } = span;
-  const tags = [word];
+  const tags = [word, ...listPositionTypes(text, word, span)];
+  if (types[0] === 'Word' && isDigit(text[index - 1])) tags.push('WordSuffix');
   let value = Number(word);
   // The first number among `types` is the value of a word.
   for (const type of types) {
     if (type >= 'A') tags.push(type);
     else if (Number.isNaN(value)) value = Number(type);
   }
-  const followsDigit = isDigit(text[index - 1]) || (word === ':' && isDigit(text[index - 2]));
-  if (followsDigit) tags.push(...tags.map((tag) => `#${tag}`));
-  if (followsDigit && isDigit(text[endIndex])) tags.push(`#${word}#`);
-  if (followsDigit && isDigit(text[endIndex]) && '.:/h'.includes(word)) tags.push('Infix');
   return { word, index, endIndex, tags, value };
 }
 
 function createSymbol(text: string, index: number): DateToken {
   // A dot that is not spaced like a full stop is a bullet: "FRI.7PM", "Friday . 7pm".
   const isBullet = text[index] === '.' && /^ |\w$/.test(text.substring(index - 1, index + 2));
-  const types = listTypes(SYMBOL_TYPES, isBullet ? '·' : text[index]);
+  const isPricePrefix = PRICE_PREFIX.test(text[index]) && isDigit(text[index + 1]);
+  const types = isPricePrefix
+    ? ['Boundary']
+    : listTypes(SYMBOL_TYPES, isBullet ? '·' : text[index]);
   return createToken(text, text[index], { index, endIndex: index + 1 }, types);
 }
 
 /** Returns the types of `token`, which the lexicon does not list. */
 function inferTypes(text: string, token: Token, { allowsGuesses }: LexerOptions): string[] {
-  const isPrice = /[$£€₹#]/.test(text.charAt(token.index - 1));
+  const isPrice = PRICE_PREFIX.test(text.charAt(token.index - 1));
   if (isNumberToken(token)) return isPrice ? ['Word'] : listTypes(NUMBER_TYPES, token.word);
   // Many words are one character from a short month name, so such a name needs other evidence.
   const minLength = allowsGuesses ? (WEEKDAY_NAME.test(text) ? 3 : 5) : 7;

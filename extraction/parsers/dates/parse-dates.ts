@@ -17,13 +17,14 @@ import { BARE_HOUR_RULES, CLOCK_RULES, SPOKEN_RULE } from '@/extraction/parsers/
 const MAX_TEXT_LENGTH = 2000;
 /** Numbers can form a phrase without any whole word: "14/3", "10N0V", "7?". */
 const NUMBER_HINT = /(?<![$£€₹\d,])\d+ ?[-:./|·•_ ] ?\d|\d[a-z]\w|[a-z]{2}\d|\d:|[?*@]|like|make/i;
+/** What can stand between a day and its time. Recognition reads a bar as "I" or "l". */
 const LINK = 'Separator|Connector|at|from|of|the|i|l*';
 const RANGE = ",|.|'? Range Range? the|about|around?";
 const PHRASE_TAGS = ['Day', 'DayRange', 'Time', 'TimeRange', 'Moment', 'MomentRange'];
 
 /** These turn words into days and times. A rule sees only what those before it have left. */
-const VALUE_RULES = [
-  createRule('Range', ['between !and|Range|SentenceEnd* [and]']),
+export const VALUE_RULES = [
+  createRule('Range', { 'between 2 and 4pm': 'between !and|Range|SentenceEnd* [and]' }),
   ...NUMBER_RULES,
   ...CLOCK_RULES,
   SPOKEN_RULE,
@@ -42,24 +43,28 @@ const joinConsecutiveDays: Reader = ({ first, and, Day }, context) => {
 };
 
 /** These join the days and times of one phrase. A `Moment` is a day with its time. */
-const PHRASE_RULES = [
-  createRule('Word', ['ChangeVerb !to|SentenceEnd* from !to|SentenceEnd* [to]']),
-  createRule(keepFirstToken, [
-    'Time PrintedZone',
-    `Time ${RANGE} late`,
-    `Day|Time ${LINK} in? the? Period`,
-  ]),
-  createRule(({ Day }) => ({ tags: Day.tags, day: Day.day }), [`Period ${LINK} Day|Time`]),
-  createRule('TimeRange', [`Time ${RANGE} Time`]),
-  createRule(joinConsecutiveDays, ['first=Day|DayRange Separator|.* and? Day']),
-  createRule('DayRange', [`Day ${RANGE} Day`]),
-  createRule('MomentRange', [`Time ${LINK} DayRange at? Time`]),
-  createRule('Moment', [
-    `Day|DayRange ${LINK} Time|TimeRange`,
-    `Time|TimeRange ${LINK} Day|DayRange`,
-    '[Day|DayRange . Time|TimeRange] End',
-  ]),
-  createRule('MomentRange', [`Moment ${RANGE} Moment|Day|Time`]),
+export const PHRASE_RULES = [
+  createRule('Word', {
+    'moved from 6pm to 7pm': 'ChangeVerb !to|SentenceEnd* from !to|SentenceEnd* [to]',
+  }),
+  createRule(keepFirstToken, {
+    '7pm PT': 'Time PrintedZone',
+    '8 til late': `Time ${RANGE} late`,
+    'Friday evening': `Day|Time ${LINK} in? the? Period`,
+  }),
+  createRule(({ Day }) => ({ tags: Day.tags, day: Day.day }), {
+    'evening at 7': `Period ${LINK} Day|Time`,
+  }),
+  createRule('TimeRange', { '7pm - 9pm': `Time ${RANGE} Time` }),
+  createRule(joinConsecutiveDays, { 'Sat & Sun': 'first=Day|DayRange Separator|.* and? Day' }),
+  createRule('DayRange', { 'May 4 - June 2': `Day ${RANGE} Day` }),
+  createRule('MomentRange', { '2pm today until Friday at 8am': `Time ${LINK} DayRange at? Time` }),
+  createRule('Moment', {
+    'Friday at 7pm': `Day|DayRange ${LINK} Time|TimeRange`,
+    '7pm on Friday': `Time|TimeRange ${LINK} Day|DayRange`,
+    'May 4. 7pm': '[Day|DayRange . Time|TimeRange] End',
+  }),
+  createRule('MomentRange', { 'Fri 9am - Sun 6pm': `Moment ${RANGE} Moment|Day|Time` }),
 ];
 
 /** A cheap test that every text with a phrase passes. */

@@ -111,59 +111,68 @@ const readDayWithName: Reader = ({ Day: { day, tags }, NamedDay, ShortWeekday },
   return NamedDay ? { tags: ['Day'], day } : null;
 };
 
-export const ORDINAL_DAY_RULE = createRule(readOrdinalDay, [
-  'Ordinal Weekday of|in Month|RelativeMonth Year?',
-  'last Weekday of|in Month|RelativeMonth Year?',
-  'last day of|in Month|RelativeMonth Year?',
-]);
+export const ORDINAL_DAY_RULE = createRule(readOrdinalDay, {
+  'first Monday of April': 'Ordinal Weekday of|in Month|RelativeMonth Year?',
+  'last Monday in April': 'last Weekday of|in Month|RelativeMonth Year?',
+  'last day of the month': 'last day of|in Month|RelativeMonth Year?',
+});
 
 export const RELATIVE_RULES = [
   // Without a weekday, a preposition or a time, a holiday is a theme: "Halloween party on Friday".
-  createRule(readHoliday, [
-    'Easter',
-    'Start|on [good friday]',
-    'on|by|until|till|til [Holiday] !week|weekend|eve',
-    'day after|before [Holiday]',
-    '[Holiday] dinner|lunch|brunch? ,? Time',
-    '[Holiday] dinner|lunch|brunch? at|from Clock',
-  ]),
-  createRule(readDayOfMonth, [
-    'the? DayNumber=Ordinal of? RelativeMonth',
-    `[the DayNumber=DigitOrdinal] ${BOUNDARY}`,
-    `on [the DayNumber] ${BOUNDARY}`,
-    `on|Weekday|RelativeDay|Time ,? [the? DayNumber=Ordinal] ${BOUNDARY}`,
-    '[the? DayNumber=Ordinal] at|Range|,|and? Time|Day',
-    'Weekday ,? [DayNumber] Range|and Weekday ,? NumberedDay', // Fri 30 - Sun 2 May
-  ]),
-  createRule(readNumberAfterWeekday, ['Weekday ,? the? [DayNumber] ,|at|from? Time?']),
-  createRule('Word', ['[Weekday Range|and Weekday] Separator* NumberedDay Range|and NumberedDay']),
-  createRule(readWeekday, [
-    'next week on|,? Weekday',
-    'this week on|,? Weekday',
-    'Weekday ,|of? next week',
-    'Weekday ,|of? this week',
-    '[Weekday] Period|at|Clock|Range* next week',
-    'Weekday after next',
-    'Weekday after=week',
-    'Weekday ,? in Days',
-    'next Weekday',
-    'this? last|past Weekday',
-    '!first|second|third|fourth [this? coming|upcoming? Weekday]',
-  ]),
-  createRule(readRelativeDay, ['RelativeDay', 'this Period', 'next morning|evening']),
-  createRule(readOffset, [
-    '!for [Duration=Days from|after Day]',
-    '!for|once|twice|times|Duration [Duration=Weeks on? Day=NamedDay]', // The British "a week tomorrow".
-    'the day after Day',
-    'the day before Day',
-    'in|within about|around? Duration',
-    '[Duration later] !than',
-    'Duration from now',
-  ]),
-  createRule(readDayWithName, [
-    'NamedDay .? Separator* the? Day=NumberedDay',
-    'ShortWeekday .? ,? Day=NumberedDay',
-    'Day=NumberedDay|NamedDay ( NamedDay )',
-    'Day=NumberedDay|NamedDay Bullet|,|(* NamedDay',
-  ]),
+  createRule(readHoliday, {
+    'Easter Sunday': 'Easter',
+    'on Good Friday': 'Start|on [good friday]',
+    'by Halloween': 'on|by|until|till|til [Holiday] !week|weekend|eve',
+    'the day after Halloween': 'day after|before [Holiday]',
+    'Halloween, 7pm': '[Holiday] dinner|lunch|brunch? ,? Time',
+    'Thanksgiving dinner at 4': '[Holiday] dinner|lunch|brunch? at|from Clock',
+  }),
+  createRule(readDayOfMonth, {
+    'the 3rd of next month': 'the? DayNumber=Ordinal of? RelativeMonth',
+    'the 14th': `[the DayNumber=DigitOrdinal] ${BOUNDARY}`,
+    'on the 14': `on [the DayNumber] ${BOUNDARY}`,
+    'Monday fourteenth': `on|Weekday|RelativeDay|Time ,? [the? DayNumber=Ordinal] ${BOUNDARY}`,
+    '14th at 7pm': '[the? DayNumber=Ordinal] at|Range|,|and? Time|Day',
+    'Fri 30 - Sun 2 May': 'Weekday ,? [DayNumber] Range|and Weekday ,? NumberedDay',
+  }),
+  createRule(readNumberAfterWeekday, {
+    'Sunday 14': 'Weekday ,? the? [DayNumber] ,|at|from? Time?',
+  }),
+  createRule('Word', {
+    'Fri-Sun, May 14-16':
+      '[Weekday Range|and Weekday] Separator* NumberedDay Range|and NumberedDay',
+  }),
+  createRule(readWeekday, {
+    'next week on Friday': 'next week on|,? Weekday',
+    'this week on Friday': 'this week on|,? Weekday',
+    'Friday of next week': 'Weekday ,|of? next week',
+    'Friday this week': 'Weekday ,|of? this week',
+    'Friday at 3pm next week': '[Weekday] Period|at|Clock|Range* next week',
+    'Friday after next': 'Weekday after next',
+    'Friday week': 'Weekday after=week',
+    'Friday in two weeks': 'Weekday ,? in Days',
+    'next Friday': 'next Weekday',
+    'last Friday': 'this? last|past Weekday',
+    'this Friday': '!first|second|third|fourth [this? coming|upcoming? Weekday]',
+  }),
+  createRule(readRelativeDay, {
+    tomorrow: 'RelativeDay',
+    'this evening': 'this Period',
+    'next morning': 'next morning|evening',
+  }),
+  createRule(readOffset, {
+    '3 days after Friday': '!for [Duration=Days from|after Day]',
+    'a week tomorrow': '!for|once|twice|times|Duration [Duration=Weeks on? Day=NamedDay]',
+    'the day after Friday': 'the day after Day',
+    'the day before Friday': 'the day before Day',
+    'in 2 hours': 'in|within about|around? Duration',
+    '2 hours later': '[Duration later] !than',
+    '2 hours from now': 'Duration from now',
+  }),
+  createRule(readDayWithName, {
+    'Sun, 14 March': 'NamedDay .? Separator* the? Day=NumberedDay',
+    'So., 14. März': 'ShortWeekday .? ,? Day=NumberedDay',
+    '14 March (Sun)': 'Day=NumberedDay|NamedDay ( NamedDay )',
+    '14 March / Sunday': 'Day=NumberedDay|NamedDay Bullet|,|(* NamedDay',
+  }),
 ];

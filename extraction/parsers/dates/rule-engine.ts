@@ -1,12 +1,13 @@
 /**
- * A rule replaces a sequence of tokens with one. Its patterns are tags separated by spaces:
+ * A rule replaces a sequence of tokens with one. Each of its patterns is listed under an example of
+ * the text that needs it. A pattern is a list of tags, separated by spaces:
  *
  * - `a|b` is a token with either tag, and `!a|b` is one with neither.
  * - `a?` is optional, and `a*` repeats.
  * - `name=a` names the token for the rule's reader. The default name is the first tag.
  * - `before [a b] after` replaces only the bracketed tokens. The others are context.
  *
- * A lower-case tag is a word or a symbol. `lexer.ts` and `date-words.ts` define the other tags.
+ * A lower-case tag is a word or a symbol. docs/date-rules.md lists the other tags.
  */
 import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
 import type { DateToken } from '@/extraction/parsers/dates/date-token';
@@ -25,6 +26,7 @@ interface PatternElement {
 
 /** Both lists start at the first replaced token, so `before` is in reverse order. */
 interface Pattern {
+  example: string;
   before: PatternElement[];
   rest: PatternElement[];
   /** The text must have one tag of each list. */
@@ -55,23 +57,23 @@ function parseElements(source: string, isContext: boolean): PatternElement[] {
   });
 }
 
-function parsePattern(source: string): Pattern {
+function parsePattern([example, source]: [string, string]): Pattern {
   const [prefix, core, suffix] = source.includes('[') ? source.split(/[[\]]/) : ['', source, ''];
   const before = parseElements(prefix, true).reverse();
   const rest = [...parseElements(core, false), ...parseElements(suffix, true)];
   const required = [...rest, ...before].filter(
     ({ isNegated, quantifier }) => !isNegated && !quantifier,
   );
-  return { before, rest, requiredTags: required.map(({ tags }) => tags) };
+  return { example, before, rest, requiredTags: required.map(({ tags }) => tags) };
 }
 
 /** `reader` can be the space-separated tags of the new token. At each token, the first pattern wins. */
 export function createRule<Context = unknown, Token extends DateToken = DateToken>(
   reader: string | Reader<Context, Token>,
-  sources: string[],
+  patternsByExample: Record<string, string>,
 ): Rule<Context, Token> {
   const read = typeof reader === 'string' ? () => ({ tags: reader.split(' ') }) : reader;
-  const patterns = sources.map(parsePattern);
+  const patterns = Object.entries(patternsByExample).map(parsePattern);
   const tags = patterns
     .flatMap(({ rest }) => rest.slice(0, 1 + rest.findIndex(({ quantifier }) => !quantifier)))
     .flatMap((element) => element.tags);
@@ -82,10 +84,10 @@ export function createRule<Context = unknown, Token extends DateToken = DateToke
 }
 
 /** Creates a rule that applies only with `DateContext.allowsGuesses`. */
-export function createGuess(read: Reader, patterns: string[]): Rule {
+export function createGuess(read: Reader, patternsByExample: Record<string, string>): Rule {
   const readGuess: Reader = (match, context) =>
     context.allowsGuesses ? read(match, context) : null;
-  return createRule(readGuess, patterns);
+  return createRule(readGuess, patternsByExample);
 }
 
 /** A reader that extends the first token over the others. */

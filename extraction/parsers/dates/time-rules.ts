@@ -61,110 +61,128 @@ const readUtcOffset: Reader<unknown> = ({ sign, Clock, Minute }) => ({
 
 /** Times that need no day or cue beside them. */
 export const CLOCK_RULES = [
-  createRule(readUtcOffset, ['gmt|utc sign=+|- Clock #:# Minute', 'gmt|utc sign=+|- Clock']),
-  createRule(readTime, [
-    'Hour #:# Minute #:# second=Minute',
-    '!#:#|#+# [Hour #:# Minute] !pace|min|mins|minutes|remaining',
-    '[Hour #.#|#;# Minute] Meridiem|NamedTime|OClock|ClockUnit|hrs',
-    '[Hour=Hour24 #.# Minute] h', // 19.30h
-    '[Hour .|:|,|h? Minute=RoundMinute] Meridiem', // 7 30pm
-    '[Hour : Minute=RoundMinute] Range', // "Day 1: 30 guests" has this shape too.
-    '[Hour #:# Minute=0|5] Meridiem', // 7:0 PM
-    'Hour=HourWord -? Minute=MinuteWord', // five-thirty
-    'Hour=HourWord oh Minute=HourWord',
-    '!Infix|Month [Hour h?] Range end=Hour OClock|ClockUnit', // 19-22 Uhr
-    '!Infix|Month [Hour h?] Range Hour24 h',
-    '[Clock=FourDigitClock] Range FourDigitClock hrs',
-    'Clock=FourDigitClock hrs', // 1930 hrs
-  ]),
-  createRule(readTime, [
-    '[Hour=Hour24 #h# Minute] !Unit', // 19h30
-    '[Hour #ClockUnit Minute] !Unit|Month|of', // 9u30
-    '[Hour ClockUnit Minute=RoundMinute] !Unit|Month|of', // 19 h 30
-    '!in|en|dans [Hour ClockUnit] !Minute',
-    'Clock=Time hrs|h|ClockUnit',
-    'Clock OClock',
-  ]),
-  createRule(readLikelyTime, ['[Hour #h# Minute] !Unit', '!in|within [Hour=Hour24 h|hs] !Number']),
-  createRule(readAbbreviation, ['[Abbreviation dot=.] !End|.', 'Abbreviation=Meridiem dot=.']),
-  createRule(readMeridiemTime, ['!#:# [Clock #.? °* Meridiem]']),
-  // Alone, "Midnight" is more often part of a name.
-  createRule(readNamedTime, [
-    '12|Time NamedTime',
-    'NamedTime=Noon',
-    'at|from|Range|HourCue [NamedTime]',
-    'Start|Weekday|RelativeDay|Month|Number Separator? [NamedTime] !Word',
-  ]),
+  createRule(readUtcOffset, {
+    '7pm GMT+5:30': 'gmt|utc sign=+|- Clock InnerColon Minute',
+    '7pm GMT+2': 'gmt|utc sign=+|- Clock',
+  }),
+  createRule(readTime, {
+    '7:30:15 pm': 'Hour InnerColon Minute InnerColon second=Minute',
+    '7:30': '!InnerColon|InnerPlus [Hour InnerColon Minute] !pace|min|mins|minutes|remaining',
+    '7.35pm': '[Hour InnerDot Minute] Meridiem|NamedTime|OClock|ClockUnit|hrs',
+    '19.30h': '[Hour=Hour24 InnerDot Minute] h',
+    '7 30pm': '[Hour .|:|,|h? Minute=RoundMinute] Meridiem',
+    '7: 30 - 9pm': '[Hour : Minute=RoundMinute] Range',
+    '7:0 PM': '[Hour InnerColon Minute=0|5] Meridiem',
+    'six-fifteen': 'Hour=HourWord -? Minute=MinuteWord',
+    'six oh five': 'Hour=HourWord oh Minute=HourWord',
+    '19-22 Uhr': '!Infix|Month [Hour h?] Range end=Hour OClock|ClockUnit',
+    '15-19h': '!Infix|Month [Hour h?] Range Hour24 h',
+    '1405-1650 hrs': '[Clock=FourDigitClock] Range FourDigitClock hrs',
+    '1930 hrs': 'Clock=FourDigitClock hrs',
+  }),
+  createRule(readTime, {
+    '19h30': '[Hour=Hour24 InnerHourLetter Minute] !Unit',
+    'lundi, portes 9h35': '[Hour ClockUnit Minute] !Unit|Month|of|Infix',
+    'lundi, portes 9 h': '!in|en|dans [Hour ClockUnit] !Minute',
+    '19:30 hrs - 21:00 hrs': 'Clock=Time hrs|h|ClockUnit',
+    "7 o'clock": 'Clock OClock',
+  }),
+  createRule(readLikelyTime, {
+    'at 9h35': '[Hour InnerHourLetter Minute] !Unit',
+    'Friday 19h': '!in|within [Hour=Hour24 h|hs] !Number',
+  }),
+  createRule(readAbbreviation, {
+    'Fri. at 7pm': '[Abbreviation dot=.] !End|.',
+    '7 p.m. Friday': 'Abbreviation=Meridiem dot=.',
+  }),
+  createRule(readMeridiemTime, {
+    '7pm': '!InnerColon [Clock TrailingDot? °* Meridiem]',
+    '7:30p': 'Clock=Time Meridiem=AmLetter|PmLetter',
+  }),
+  // Without a cue, "Midnight" is more often part of a name.
+  createRule(readNamedTime, {
+    '12 noon': '12|Time NamedTime',
+    'lunch noon': 'NamedTime=Noon',
+    'until midnight': 'at|from|Range|HourCue [NamedTime]',
+    'Friday, midnight': 'Start|Weekday|RelativeDay|Month|Number Separator? [NamedTime] !Word',
+  }),
 ];
 
-export const SPOKEN_RULE = createRule(readSpokenTime, [
-  'Fraction relation=past|after|to|till|til Clock',
-  '[Fraction=half Clock=BareHour|Time] !Infix|Unit|Quantity|Range', // The British "half 7".
-  'Minute=Number min|mins|minutes? past Clock',
-  'Minute=Number min|mins|minutes relation=to|after Clock',
-  'at [Minute=Spelled relation=to|after Clock]', // Without "at", "five to seven" is a range.
-]);
+export const SPOKEN_RULE = createRule(readSpokenTime, {
+  'quarter to 8': 'Fraction relation=past|after|to|till|til Clock',
+  'half 7': '[Fraction=half Clock=BareHour|Time] !Infix|Unit|Quantity|Range',
+  'ten past 7': 'Minute=Number min|mins|minutes? past Clock',
+  '10 minutes to 7': 'Minute=Number min|mins|minutes relation=to|after Clock',
+  // Without "at", this is a range.
+  'at five to seven': 'at [Minute=Spelled relation=to|after Clock]',
+});
 
 /** Numbers that are times because of the days and words around them, the strongest evidence first. */
 export const BARE_HOUR_RULES = [
-  createRule(readMeridiemTime, [
-    'Clock=Time Meridiem=#a|#p',
-    '[Clock Meridiem=#a] Range Clock #p', // 10a-2p
-    '[Clock Meridiem=#p] Range Clock #a|#p',
-    'Clock Range [Clock Meridiem=#p]',
-    'Time Range [Clock Meridiem=#a]',
-    'at|from|HourCue|Day Separator? [Clock Meridiem=#p]',
-  ]),
-  // Decimals, paces and phone numbers.
-  createRule('Word', [
-    'Number Infix|#,# Number',
-    'Infix [Number]',
-    'Time / km|mi',
-    '[Number] #-# !Clock',
-    'Number #-# Number #-# Number',
-  ]),
-  createGuess(readTime, ['[Clock=LikelyTime] !Currency', 'Start [Clock] Range end=Clock End']),
-  createRule(readTime, [
-    '[Clock -? ish] !Unit',
-    `[${BARE}] '? til|till|until BareHour|LikelyTime`, // 11 till 3
-    `[${BARE}] in|at|this the? Period`, // 8 in the morning
-    `Day Separator* from? [${BARE}|FourDigitClock] #-#|to end=Clock !Time|Currency|Infix`,
-    '[Clock=LikelyTime] Range LikelyTime !Currency',
-    'Day Separator* [Clock=LikelyTime] !Currency|Number|Unit',
-    'at [Clock=FourDigitClock] on? Day', // at 1645 tomorrow
-    'Time Range [Clock=LikelyTime|FourDigitClock] !Word|Number',
-    'Time Range [Clock=Hour24] End',
-    `Time #-# [${BARE}] !#Word`, // 9am-11
-  ]),
-  createRule(readTime, [`[${BARE}] '? Range|or Time|late`]),
-  // "at 12 High Street", "from 2 to 4 people" and "a 5-star hotel" have counts.
-  createRule('Word', [
-    `[${BARE} Range BareHour] !${BOUNDARY}|Zone`,
-    `[${BARE}] !${BOUNDARY}|Zone`,
-    `[${BARE}] #- Word|Unit`,
-  ]),
-  createRule(readTime, [
-    `at|from|HourCue about|like? [${BARE}]`,
-    `TimeLabel :|is? [${BARE}]`,
-    `Start|Separator|TimeLabel time :? [${BARE}]`,
-    `ChangeVerb|back !Symbol? !Symbol? !Symbol? to [${BARE}]`, // move brunch to 10
-    `make Word [${BARE}]`, // make dinner 8
-    `early|late ,|. [${BARE}]`, // "too early, 9"
-    `Start Asterisk|like [${BARE}]`, // *8
-    `Day at [Clock=Hour|FourDigitClock] ${BOUNDARY}`,
-    `!CountCue [${BARE}] Range BareHour Day`, // 3-4 tomorrow
-    `!CountCue [${BARE}] to BareHour on Day`, // "3-1 on Saturday" is a score.
-    `!CountCue [${BARE}] Day Period`,
-    `!CountCue [${BARE}] DayWithPeriod`, // 10 tonight
-    '[Clock=LikelyTime] ,? Day|Question|start',
-    'for|is|it|the|a|an [Clock=QuarterHour]', // the 7.45
-  ]),
-  createRule(readDigitTime, [
-    `NamedDay|Period ,? [${BARE}] !Time`, // Friday 7
-    `Day ,? [${BARE}] Range|Question`,
-    `!CountCue [${BARE}] Approval|#Asterisk`, // 8 it is
-    `Start|SentenceEnd|,|or|ok|so|yes|yeah|yep|actually [${BARE}] Question|at|NamedDay`,
-  ]),
-  createRule(readTime, [`Time in|the|Period|'* Range|or [${BARE}]`]),
-  createRule(readZoneName, ['Time [,? (? Zone ZoneSuffix? )?] .? Word?']),
+  createRule(readMeridiemTime, {
+    '9a-3p': '[Clock Meridiem=AmLetter] Range Clock PmLetter',
+    '9p-2a': '[Clock Meridiem=PmLetter] Range Clock AmLetter|PmLetter',
+    '7-9p': 'Clock Range [Clock Meridiem=PmLetter]',
+    '9pm-2a': 'Time Range [Clock Meridiem=AmLetter]',
+    'at 7p': 'at|from|HourCue|Day|Period Separator? [Clock Meridiem=PmLetter]',
+    'Friday at 6a': 'Day at [Clock Meridiem=AmLetter] !Word',
+    'at 6a on Friday': 'at [Clock Meridiem=AmLetter] on? Day',
+  }),
+  createRule('Word', {
+    'from 2,400': 'Number Infix|InnerComma Number',
+    'version 1.2.3 works': 'Infix [Number]',
+    '5:30/km': 'Time / km|mi',
+    'at 415-8670': '[Number] InnerHyphen !Clock',
+    'at 415-555-0142': 'Number InnerHyphen Number InnerHyphen Number',
+  }),
+  createGuess(readTime, {
+    '19.00': '[Clock=LikelyTime] !Currency',
+    '11 - 5': 'Start [Clock] Range end=Clock End',
+  }),
+  createRule(readTime, {
+    '7ish': '[Clock -? ish] !Unit',
+    '11 till 3': `[${BARE}] '? til|till|until BareHour|LikelyTime`,
+    'for 8 in the morning': `[${BARE}] in|at|this the? Period`,
+    'Sat 10-4 Elm Hall': `Day Separator* from? [${BARE}] InnerHyphen|to end=Clock !Time|Currency|Infix`,
+    'Friday 1400-1800': 'Day Separator* from? [Clock=FourDigitClock] Range FourDigitClock',
+    '19.00-21.00': '[Clock=LikelyTime] Range LikelyTime !Currency',
+    '4 May · 19.30': 'Day Separator* [Clock=LikelyTime] !Currency|Number|Unit',
+    'at 1645 tomorrow': 'at [Clock=FourDigitClock] on? Day',
+    '1900 hrs - 2200': 'Time Range [Clock=LikelyTime|FourDigitClock] !Word|Number',
+    '19:00 - 22': 'Time Range [Clock=Hour24] End',
+    '9:30-11 Elm Hall': `Time InnerHyphen [${BARE}] !WordSuffix`,
+  }),
+  createRule(readTime, { '7-9pm': `[${BARE}] '? Range|or Time|late` }),
+  // The number is a count or part of a name.
+  createRule('Word', {
+    'from 2 to 4 people': `[${BARE} Range BareHour] !${BOUNDARY}|Zone|of`,
+    'at 12 High Street': `[${BARE}] !${BOUNDARY}|Zone|of`,
+    'by 3 of us': `[${BARE} Range? BareHour?] of !Day`,
+    'at 5-star hotels': `[${BARE}] TrailingHyphen Word|Unit|Quantity`,
+  }),
+  createRule(readTime, {
+    'make it 8': `at|from|HourCue about|like? [${BARE}]`,
+    'doors: 7': `TimeLabel :|is? [${BARE}]`,
+    'Time: 7': `Start|Separator|TimeLabel time :? [${BARE}]`,
+    'move brunch to 10': `ChangeVerb|back !Symbol? !Symbol? !Symbol? to [${BARE}]`,
+    'make dinner 8': `make Word [${BARE}]`,
+    'too early, 9': `early|late ,|. [${BARE}]`,
+    '*8': `Start Asterisk|like [${BARE}]`,
+    'Friday at 20': `Day at [Clock=Hour|FourDigitClock] ${BOUNDARY}`,
+    'out 3-4 tomorrow': `!CountCue [${BARE}] Range BareHour Day`,
+    // With a hyphen, this is a score.
+    '3 to 4 on Friday': `!CountCue [${BARE}] to BareHour on Day`,
+    'eight tomorrow night': `!CountCue [${BARE}] ,? Day Period`,
+    'ten tonight': `!CountCue [${BARE}] ,? DayWithPeriod`,
+    'an 8.20 start': '[Clock=LikelyTime] ,? Day|Question|start',
+    'take the 7.45': 'for|is|it|the|a|an [Clock=QuarterHour]',
+  }),
+  createRule(readDigitTime, {
+    'Friday 7': `NamedDay|Period ,? [${BARE}] !Time`,
+    'May 4, 10 - 2': `Day ,? [${BARE}] Range|Question`,
+    '8 it is': `!CountCue [${BARE}] Approval|TrailingAsterisk`,
+    'or 9?': `Start|SentenceEnd|,|or|ok|so|yes|yeah|yep|actually [${BARE}] Question|at|NamedDay`,
+  }),
+  createRule(readTime, { '2 in the afternoon to 4': `Time in|the|Period|'* Range|or [${BARE}]` }),
+  createRule(readZoneName, { '7pm (Pacific Time)': 'Time [,? (? Zone ZoneSuffix? )?] .? Word?' }),
 ];

@@ -37,39 +37,46 @@ const readDays: HoursReader = ({ first, last }) => {
   return { tags: ['Days'], days };
 };
 
-const VALUE_RULES: HoursRule[] = [
-  createRule(readTimes, ['!Range [24 hours|hrs|hr|h]', '24 /|x 7', 'AllDay']),
-  ...CLOCK_RULES,
-  createRule(readTime, ['!Infix [Hour #.# Minute] !Infix']),
-  createRule(readMeridiemTime, ['Clock Meridiem=#a|p']),
-  // "Closed Monday 5 June" is about one date, and "12-14 High Street" has the shape of "9-17".
-  createRule('Word', [
-    'Weekday ,? DayNumber #Word|th? Month',
-    '[Weekday ,? Month DayNumber] !Range',
-    '!Range [Month DayNumber Range DayNumber]',
-    'DayNumber - DayNumber Month',
-    '!Weekday [DayNumber - DayNumber Word]',
-  ]),
-  createRule('OtherHours', ['Number #st|#nd|#rd']),
-  createRule(readTimes, [
-    `!#-#|Infix [open=${TIME} '? Range Range? LineBreak? close=${TIME}] !#-#`,
-    `Times /|- [open=${TIME} Range close=${TIME}]`,
-    `between open=${TIME} and close=${TIME}`,
-    `opens|open at|:? open=${TIME} Separator|LineBreak|and* closes|close at|:? close=${TIME}`,
+export const PART_RULES: HoursRule[] = [
+  createRule(readTime, { 'Mon 9.30-17.30': '!Infix [Hour InnerDot Minute] !Infix' }),
+  createRule(readMeridiemTime, { 'Mon 5a-3p': 'Clock Meridiem=AmLetter|p' }),
+  // Dates and house numbers have the shape of hours.
+  createRule('Word', {
+    'Daily 9-5, closed Monday 5th June': 'Weekday ,? DayNumber WordSuffix|th? Month',
+    'Daily 9-5, closed Monday, June 5': '[Weekday ,? Month DayNumber] !Range',
+    'Open June 5-7': '!Range [Month DayNumber Range DayNumber]',
+    'Sat 5-7 June': 'DayNumber - DayNumber Month',
+    'Sunday\n12-14 Mill Lane': '!Weekday [DayNumber - DayNumber Word]',
+  }),
+  createRule('OtherHours', { '1st Saturday 10-2': '[Number st|nd|rd] !Word' }),
+  createRule(readTimes, {
+    'Mon 9-5': `!InnerHyphen|Infix [open=${TIME} '? Range Range? LineBreak? close=${TIME}] !InnerHyphen`,
+    'Mon 9-12/1-5': `Times /|- [open=${TIME} Range close=${TIME}]`,
+    'Mon between 9 and 5': `between open=${TIME} and close=${TIME}`,
+    'Mon opens 9am, closes 5pm': `opens|open at|:? open=${TIME} Separator|LineBreak|and* closes|close at|:? close=${TIME}`,
     // Recognition drops a dash that has its own table cell.
-    `${DAY}|DayGroup :? LineBreak? [open=Time LineBreak? close=Time] !Range|Time`,
-  ]),
-  // A holiday's name or a date can follow a day.
-  createRule(keepFirstToken, ['Weekday ( !Closed|Times|Weekday|)* )', 'Weekday Number #/# Number']),
-  createRule(readDays, [`first=${DAY} .? Range last=${DAY}`]),
-  // These are the unit "mi", the word "we", and the end of a range in another language: "Ti-Fr".
-  createRule('Word', [
-    'Number [ShortWeekday]',
-    '[ShortWeekday] Word|Pause|close|are|open',
-    'LineBreak Word - [ShortWeekday]',
-  ]),
-  createRule(readDays, [`first=${DAY}|DayGroup`]),
+    'Mon 9am 5pm': `${DAY}|DayGroup :? LineBreak? [open=Time LineBreak? close=Time] !Range|Time`,
+  }),
+  createRule(keepFirstToken, {
+    'Monday (Labor Day) 9-5': 'Weekday ( !Closed|Times|Weekday|)* )',
+    'Monday 9/6 10-5': 'Weekday Number InnerSlash Number',
+  }),
+  createRule(readDays, { 'Mon-Fri 9-5': `first=${DAY} .? Range last=${DAY}` }),
+  // These are a unit, a word, and the end of a range in an unknown language.
+  createRule('Word', {
+    '2 mi 9-5': 'Number [ShortWeekday]',
+    'We are open 9-5': '[ShortWeekday] Word|Pause|close|are|open',
+    'Ti-Fr 9-5': 'LineBreak Word - [ShortWeekday]',
+  }),
+  createRule(readDays, { 'Weekends 9-5': `first=${DAY}|DayGroup` }),
 ];
+
+export const ALL_DAY_RULE: HoursRule = createRule(readTimes, {
+  'Mon 24 hours': '!Range [24 hours|hrs|hr|h]',
+  'Open 24/7': '24 /|x 7',
+  'Mon open all day': 'AllDay',
+});
+const VALUE_RULES: HoursRule[] = [ALL_DAY_RULE, ...CLOCK_RULES, ...PART_RULES];
 
 function isFiller(token: DateToken): boolean {
   return hasTag(token, 'Filler', 'Symbol', 'OClock') && !hasTag(token, ',', 'and', 'LineBreak');

@@ -33,36 +33,50 @@ const readBreak: HoursReader = ({ Break, Days, Times: { ranges = [] } }) => {
   return { tags: ['BreakHours'], days: Days?.days, ranges: [{ open, close }] };
 };
 
-const STATEMENT_RULES: HoursRule[] = [
-  createRule(joinDays, ['Days and? except? other=Days']),
-  // The comma of "closed Mon, Tue-Fri 9-5" ends a statement.
-  createRule('LineBreak', ['LineBreak Times|Closed Days [,] Days Times|Closed']),
-  createRule(joinDays, ['Days ,|and* except? other=Days']),
-  createRule(keepFirstToken, ['LineBreak [OtherHours|Pause LineBreak] !End']),
-  createRule('Word', ['OtherHours Days Times?', 'OtherHours Times']),
-  createRule(readBreak, [
-    '!Days [Break Days Times]', // In "Mon closed Tue 10-2", the word belongs to Monday.
-    '[Break Times Days] !Times|Closed',
-    'Break Times',
-    'LineBreak [Times Break] LineBreak',
-    '[Times Break=Pause] LineBreak',
-  ]),
-  createRule(({ Times }) => Times, ['Lunch Times']),
-  createRule(joinShifts, ['first=Times Lunch|,|and* Times']),
-  createRule(pairDaysWithTimes, [
-    'LineBreak [Days Times|Closed] LineBreak',
-    'LineBreak [Times|Closed Days] LineBreak',
-  ]),
-  createRule(joinShifts, ['[first=Times LineBreak Times] !Days']),
+export const STATEMENT_RULES: HoursRule[] = [
+  createRule(joinDays, { 'Closed Mon & Tue, Wed 9-5': 'Days and? except? other=Days' }),
+  // This comma ends a statement, and any other continues a list of days.
+  createRule('LineBreak', {
+    'Closed Mon, Tue-Fri 9-5': 'LineBreak Times|Closed Days [,] Days Times|Closed',
+  }),
+  createRule(joinDays, { 'Mon, Wed 9-5': 'Days ,|and* except? other=Days' }),
+  createRule(keepFirstToken, {
+    'Happy hour\nFri 4-6': 'LineBreak [OtherHours|Pause LineBreak] !End',
+  }),
+  createRule('Word', {
+    'Happy hour Fri 4-6': 'OtherHours Days Times?',
+    'Happy hour 4-6 Fri': 'OtherHours Times',
+  }),
+  createRule(readBreak, {
+    // In "Mon closed Tue 10-2", the word belongs to Monday.
+    'Daily 9-5\nClosed Mon 1-2': '!Days [Break Days Times]',
+    'Daily 9-5\nClosed 1-2 Mon': '[Break Times Days] !Times|Closed',
+    'Daily 9-5\nClosed 1-2': 'Break Times',
+    'Daily 9-5\n1-2 closed': 'LineBreak [Times Break] LineBreak',
+    'Daily 9-5, 1-2 lunch break': '[Times Break=Pause] LineBreak',
+  }),
+  createRule(({ Times }) => Times, { 'Mon lunch 12-3': 'Lunch Times' }),
+  createRule(joinShifts, { '12-3, 6-10pm Mon': 'first=Times ,|and* Times' }),
+  createRule(pairDaysWithTimes, {
+    'Mon 9-5\n10-2\nTue\n11-3\nWed': 'LineBreak [Days Times|Closed] LineBreak',
+    'Mon\n9-5 Tue': 'LineBreak [Times|Closed Days] LineBreak',
+  }),
+  createRule(joinShifts, { '12-3\n6-10pm\nMon': '[first=Times LineBreak Times] !Days' }),
 ];
-const DAYS_FIRST: HoursRule = createRule(pairDaysWithTimes, ['Days ,|and|LineBreak* Times|Closed']);
-const TIMES_FIRST: HoursRule = createRule(pairDaysWithTimes, ['Times|Closed ,|LineBreak* Days']);
-const LATER_SHIFT: HoursRule = createRule(joinShifts, ['first=Hours ,|and|LineBreak* Times']);
+
+const DAYS_FIRST = createRule(pairDaysWithTimes, {
+  'Mon\n9-5': 'Days ,|and|LineBreak* Times|Closed',
+});
+const TIMES_FIRST = createRule(pairDaysWithTimes, { '9-5, Mon': 'Times|Closed ,|LineBreak* Days' });
+const LATER_SHIFT = createRule(joinShifts, {
+  'Mon 12-3\n6-10pm': 'first=Hours ,|and|LineBreak* Times',
+});
+export const PAIRING_RULES: HoursRule[] = [DAYS_FIRST, TIMES_FIRST, LATER_SHIFT];
 
 /** Joins days and their times into `Hours`, in the order that leaves fewer tokens unpaired. */
 export function findHoursStatements(text: string): HoursToken[] {
   const tokens = applyRules(findHoursParts(text), STATEMENT_RULES, null);
-  const daysFirst = applyRules(tokens, [DAYS_FIRST, TIMES_FIRST, LATER_SHIFT], null);
+  const daysFirst = applyRules(tokens, PAIRING_RULES, null);
   const timesFirst = applyRules(tokens, [TIMES_FIRST, DAYS_FIRST, LATER_SHIFT], null);
   const countHours = (list: HoursToken[]): number =>
     list.filter((token) => hasTag(token, 'Hours')).length;

@@ -68,6 +68,13 @@ describe('calendar dates', () => {
     expect(parseText('04/05/2027', { locale })).toMatchObject([{ date }]);
   });
 
+  it.each([
+    ['en-US', '2027-05-06'],
+    ['en-GB', '2027-05-02'],
+  ])('takes the day on either side of a month by the locale %s', (locale, date) => {
+    expect(parseText('Studio 2 May 6', { locale })).toMatchObject([{ date }]);
+  });
+
   it('lets a weekday override the order of the locale', () => {
     expect(parseText('Tue 04/05/2027')).toMatchObject([
       { date: '2027-05-04', alternativeDates: [] },
@@ -198,6 +205,8 @@ describe('times', () => {
     ['seven oh five am', '07:05'],
     ['4 p m', '16:00'],
     ['sat 7p', '19:00'],
+    ['Monday at 6a', '06:00'],
+    ['by 7 of Friday', '07:00'],
     ['11:14 St Albans', '11:14'],
     ['at 0800', '08:00'],
     ['12:15am', '00:15'],

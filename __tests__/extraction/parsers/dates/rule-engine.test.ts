@@ -10,7 +10,7 @@ function rewrite(letters: string, pattern: string, reader: string | Reader<unkno
     index,
     endIndex: index + 1,
   }));
-  return applyRules(tokens, [createRule(reader, [pattern])], null)
+  return applyRules(tokens, [createRule(reader, { [letters]: pattern })], null)
     .map(({ tags }) => tags[0])
     .join('');
 }
