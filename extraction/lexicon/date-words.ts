@@ -153,7 +153,8 @@ export const DATE_LEXICON = createTagLexicon({
   'Ambiguous RelativeDay 1': 'morgen, manana',
   'RelativeMonth 0': 'this/the/each/every month; next month',
   'Period morning': 'morning, early/late morning, early/late in the morning',
-  'Period evening': 'afternoon, arvo, evening, early/late afternoon/evening, late in the evening',
+  'Period afternoon': 'afternoon, arvo, early/late afternoon',
+  'Period evening': 'evening, early/late evening, late in the evening',
   'Period night': 'night, nite, late night, late at night',
   'Ambiguous Period morning': 'de/por la manana, du matin, morgens, da manha, di mattina',
   'Ambiguous Period evening': 'de/por la tarde/noche, du soir, abends, da tarde/noite, di sera',
@@ -180,6 +181,8 @@ export const DATE_LEXICON = createTagLexicon({
   'Ambiguous the': 'den, le, el, il',
   'Ambiguous and': 'und, et, y, e, en',
   ChangeVerb: RESCHEDULING_VERBS,
+  /** These also name a plan: "my shift", "moving house". */
+  PlanWord: 'shift, move, moving, change, changing, push, switch',
   /** These can stand between the day and the time of one phrase. */
   Connector: `at, on, of, from, for, by, the, around, about, approx, between, starting, starts, sharp,
     before, after`,

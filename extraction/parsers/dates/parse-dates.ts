@@ -24,10 +24,10 @@ const PHRASE_TAGS = ['Day', 'DayRange', 'Time', 'TimeRange', 'Moment', 'MomentRa
 
 /** These turn words into days and times. A rule sees only what those before it have left. */
 export const VALUE_RULES = [
-  createRule('Range', { 'between 2 and 4pm': 'between !and|Range|SentenceEnd* [and]' }),
   ...NUMBER_RULES,
   ...CLOCK_RULES,
   SPOKEN_RULE,
+  createRule('Range', { 'between 2 and 4pm': 'between !and|Range|SentenceEnd* [and]' }),
   ORDINAL_DAY_RULE,
   ...DURATION_RULES,
   ...CALENDAR_RULES,
@@ -42,10 +42,16 @@ const joinConsecutiveDays: Reader = ({ first, and, Day }, context) => {
   return and || !hasTag(Day, 'NamedDay') ? { tags: ['DayRange'], day: Day.day } : null;
 };
 
+/** An old and a new value are no range, but "my shift is from 9 to 5" is one. */
+const excludeRescheduling: Reader = ({ ChangeVerb, last }) =>
+  hasTag(ChangeVerb, 'PlanWord') && hasTag(last, 'Day', 'Period', 'is', 'runs')
+    ? null
+    : { tags: ['Word'] };
+
 /** These join the days and times of one phrase. A `Moment` is a day with its time. */
 export const PHRASE_RULES = [
-  createRule('Word', {
-    'moved from 6pm to 7pm': 'ChangeVerb !to|SentenceEnd* from !to|SentenceEnd* [to]',
+  createRule(excludeRescheduling, {
+    'moved from 6pm to 7pm': 'ChangeVerb !to|SentenceEnd* last=!to? from !to|SentenceEnd* [to]',
   }),
   createRule(keepFirstToken, {
     '7pm PT': 'Time PrintedZone',

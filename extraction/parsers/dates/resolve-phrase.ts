@@ -8,7 +8,9 @@ import { resolveDays } from '@/extraction/parsers/dates/resolve-day';
 /** A plan that started this recently is still today's. */
 const MAX_ELAPSED_MINUTES = 120;
 const NIGHT_END_MINUTES = 5 * 60;
-const PERIODS = ['morning', 'evening', 'night'];
+/** An ambiguous time falls in the twelve hours from this one, as in "11 to 4 in the afternoon". */
+const FIRST_HOURS: Record<string, number> = { morning: 0, afternoon: 9, evening: 12, night: 17 };
+const PERIODS = Object.keys(FIRST_HOURS);
 
 type ResolvedTimes = Pick<DatePhrase, 'time' | 'endTime' | 'isMeridiemMissing'>;
 
@@ -19,10 +21,8 @@ function getHalfDayDistance(start: ClockTime, end: ClockTime): number {
 
 /** Returns the reading of an ambiguous time that falls in `period`. */
 function applyPeriod(minutes: number, period: string): number {
-  const morningMinutes = minutes % NOON_MINUTES;
-  const isMorning =
-    period === 'morning' || (period === 'night' && morningMinutes < NIGHT_END_MINUTES);
-  return isMorning ? morningMinutes : morningMinutes + NOON_MINUTES;
+  const firstMinutes = 60 * FIRST_HOURS[period];
+  return firstMinutes + ((minutes - firstMinutes + 2 * NOON_MINUTES) % NOON_MINUTES);
 }
 
 /** A time without am or pm takes it from the other end of its range, or from the period. */

@@ -75,7 +75,7 @@ export const CLOCK_RULES = [
     '7:0 PM': '[Hour InnerColon Minute=0|5] Meridiem',
     'six-fifteen': 'Hour=HourWord -? Minute=MinuteWord',
     'six oh five': 'Hour=HourWord oh Minute=HourWord',
-    '19-22 Uhr': '!Infix|Month [Hour h?] Range end=Hour OClock|ClockUnit',
+    '19-22 Uhr': '!Infix|Month [Hour=Hour24] Range end=Hour OClock|ClockUnit',
     '15-19h': '!Infix|Month [Hour h?] Range Hour24 h',
     '1405-1650 hrs': '[Clock=FourDigitClock] Range FourDigitClock hrs',
     '1930 hrs': 'Clock=FourDigitClock hrs',
@@ -104,6 +104,7 @@ export const CLOCK_RULES = [
     '12 noon': '12|Time NamedTime',
     'lunch noon': 'NamedTime=Noon',
     'until midnight': 'at|from|Range|HourCue [NamedTime]',
+    'between 9 and midnight': 'Clock and [NamedTime]',
     'Friday, midnight': 'Start|Weekday|RelativeDay|Month|Number Separator? [NamedTime] !Word',
   }),
 ];
@@ -114,7 +115,7 @@ export const SPOKEN_RULE = createRule(readSpokenTime, {
   'ten past 7': 'Minute=Number min|mins|minutes? past Clock',
   '10 minutes to 7': 'Minute=Number min|mins|minutes relation=to|after Clock',
   // Without "at", this is a range.
-  'at five to seven': 'at [Minute=Spelled relation=to|after Clock]',
+  'at five to seven': 'at [Minute=MinuteWord|five relation=to|after Clock]',
 });
 
 /** Numbers that are times because of the days and words around them, the strongest evidence first. */

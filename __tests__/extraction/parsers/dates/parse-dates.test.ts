@@ -285,6 +285,8 @@ describe('ranges', () => {
     ['10a-2p', '10:00', '14:00'],
     ['14-18h', '14:00', '18:00'],
     ['7 to 10 in the evening', '19:00', '22:00'],
+    ['11 to 4 in the afternoon', '11:00', '16:00'],
+    ['between 2 p.m. and 4', '14:00', '16:00'],
     ['9am till 1', '09:00', '13:00'],
     ['10pm - 2am', '22:00', '02:00'],
     ['between 2 and 4:30pm', '14:00', '16:30'],
@@ -292,6 +294,13 @@ describe('ranges', () => {
   ])('reads "%s" as %s to %s', (text, time, endTime) => {
     expect(parseText(text)).toMatchObject([{ time, endTime }]);
   });
+
+  it.each(['my shift is from 9am to 5pm', 'moving house on Saturday from 9am to 5pm'])(
+    'does not take "%s" for a rescheduling',
+    (text) => {
+      expect(parseText(text)).toMatchObject([{ time: '09:00', endTime: '17:00' }]);
+    },
+  );
 
   it('reads a rescheduling as two phrases', () => {
     expect(parseText('moved from 6pm to 7pm')).toMatchObject([
