@@ -1,7 +1,6 @@
 import { composePattern } from '@/domain/pattern';
 import { getHeight, getSizeRatio } from '@/extraction/layout/box';
 import { getCharacterWidth, sliceBox, type TextBox } from '@/extraction/layout/rows';
-import { MONTH_NAME } from '@/extraction/lexicon/date-words';
 
 /** Recognition reads "ß" as "B". */
 const MISREAD_STREET = /traBB?e/g;
@@ -15,8 +14,6 @@ const MISREAD_PRONOUN =
 const ICON = /[([]?[©®¢§|][)\]]?|\[[jl1]?\]|\[[jl]|\(@|@\)|\\/;
 const LEADING_ICON = composePattern`^(?:${ICON}|[q=([]) (?=[^\s&]{2}|\d)`;
 const TRAILING_ICON = composePattern` (?:${ICON}|>)$`;
-/** A space that is not inside "7:55 AM", "12 Mar 2027" or "BA 178". */
-export const CELL_SEPARATOR = composePattern` (?!(?:[ap]m\b|${MONTH_NAME}\b(?! \d\d?\b(?!:))))(?<!\b${MONTH_NAME} (?=\d+\b(?!:))|, |^[a-z]{2} )`;
 const MAX_HEIGHT_IN_CHARACTER_WIDTHS = 2.1;
 const MAX_WORD_GAP_IN_CHARACTER_WIDTHS = 1.1;
 const MAX_FRAGMENT_HEIGHT_RATIO = 1.15;

@@ -78,10 +78,6 @@ export const CLOCK_WORDS = {
   'Ambiguous Range at': 'a, a las/la, alle, alle ore, as',
 };
 
-const RESCHEDULING_VERBS = `move(d), moving, push(ed), pushing, change(d), changing, switch(ed),
-  shift(ed), bump(ed), reschedule(d), rescheduling, postpone(d), delayed, retimed, updated, forward`;
-export const RESCHEDULING_VERB = createPhrasePattern(RESCHEDULING_VERBS);
-
 /** The phone's zone is taken when a name lists it, and otherwise the first zone. */
 export const ZONES_BY_NAMES: Record<string, string[]> = {
   'et, est, edt, eastern': ['America/New_York', 'America/Toronto', 'America/Detroit'],
@@ -180,9 +176,10 @@ export const DATE_LEXICON = createTagLexicon({
   'Ambiguous of': 'de, del',
   'Ambiguous the': 'den, le, el, il',
   'Ambiguous and': 'und, et, y, e, en',
-  ChangeVerb: RESCHEDULING_VERBS,
+  ChangeVerb: `moved, pushed, pushing, changed, switched, shifted, bump(ed), reschedule(d),
+    rescheduling, postpone(d), delayed, retimed, updated, forward`,
   /** These also name a plan: "my shift", "moving house". */
-  PlanWord: 'shift, move, moving, change, changing, push, switch',
+  'ChangeVerb PlanWord': 'shift, move, moving, change, changing, push, switch',
   /** These can stand between the day and the time of one phrase. */
   Connector: `at, on, of, from, for, by, the, around, about, approx, between, starting, starts, sharp,
     before, after`,

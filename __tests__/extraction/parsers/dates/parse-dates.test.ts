@@ -255,6 +255,13 @@ describe('ranges', () => {
     },
   );
 
+  it.each([
+    ['2 March 10-4', { date: '2027-03-02', endTime: '16:00' }],
+    ['Week 2 March 10-14', { date: '2027-03-10', endDate: '2027-03-14' }],
+  ])('tells hours from days in "%s"', (text, expectedPhrase) => {
+    expect(parseText(text)).toMatchObject([expectedPhrase]);
+  });
+
   it('does not take the end day of a range for a year', () => {
     expect(parseText('25 July-27 July')).toMatchObject([
       { date: '2027-07-25', endDate: '2027-07-27' },
