@@ -101,16 +101,13 @@ function compareTimes(start: ScheduleEntity, end: ScheduleEntity, durations: num
 
 /** A leg's times are near one flight number and two different locations. */
 function computeContextFeatures({ locations, flights }: TripDocument, times: Entity[]): Features {
-  const measureMean = (others: Entity[]): number =>
-    times.reduce((sum, time) => sum + measureDistance(time, others), 0) / times.length;
   const distances = locations.map((location) => measureDistance(location, times));
   const nearest = locations[distances.indexOf(Math.min(...distances))];
   const others = distances.filter((_, index) => !isSameLocation(locations[index], nearest));
   const [flight, otherFlight] = times.map((time) => listOnRow(flights, time).at(0)?.value);
   return {
     spansFlights: !!flight && !!otherFlight && flight !== otherFlight,
-    locationDistance: measureMean(locations),
-    flightDistance: measureMean(flights),
+    flightDistance: measureDistance(times[0], flights),
     routeDistance: others.length > 0 && Math.min(...others),
   };
 }

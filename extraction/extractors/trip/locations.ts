@@ -117,7 +117,6 @@ export function findLocations(document: ScreenDocument, isFlight: boolean): Loca
       isCode: code !== null,
       isKnown,
       isUnknown: !isKnown && !(code && airports[0]),
-      isRepeatedName: locations.some((other) => other !== location && other.name === name),
       // "KEF" in "BOS - KEF - OSL".
       isStopover:
         !!previous?.code && isWrittenRoute(previous, location) && isWrittenRoute(location, next),

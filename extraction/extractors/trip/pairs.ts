@@ -6,6 +6,7 @@ import {
   measureDistance,
   measureSize,
 } from '@/extraction/extractors/trip/position';
+import { getHeight, getVerticalGap } from '@/extraction/layout/box';
 import {
   scoreFeatures,
   type Decision,
@@ -55,9 +56,9 @@ function createPair<Item extends TripEntity>(
 
 /** True for "to York from Leeds", and for a right-hand column that is a little higher than the left. */
 function isReversed(first: TripEntity, second: TripEntity): boolean {
-  return first.paragraph === second.paragraph
-    ? first.side === 'end' && second.side === 'start'
-    : getRowOffset(first, second) === 0 && second.line.left < first.line.left;
+  if (first.paragraph === second.paragraph) return first.side === 'end' && second.side === 'start';
+  const isLevel = getVerticalGap(first.line, second.line) < getHeight(first.line) / 2;
+  return isLevel && second.line.right < first.line.left;
 }
 
 /** Lists each of `entities` alone, and with each nearby one for which `comparePair` returns features. */

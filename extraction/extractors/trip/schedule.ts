@@ -69,7 +69,7 @@ function extendChoice(choice: Choice, alternatives: string[], printed: ScheduleE
   return createChoice(choice.value, suggestions, choice.isUncertain || alternatives.length > 0);
 }
 
-/** Marks a day that has two interpretations, that is past, or that depends on an estimated capture time. */
+/** Marks a day that is ambiguous, past or doubtful, or that depends on an estimated capture time. */
 function choosePrintedDay(document: TripDocument, days: Leg['days'], side: Side): Choice {
   const day = days[side];
   const isConfirmed = document.days.some(
@@ -80,7 +80,8 @@ function choosePrintedDay(document: TripDocument, days: Leg['days'], side: Side)
   if (!day) return choice;
   const isPast = day.value < addDays(document.dateContext.referenceDate, -1);
   const isEstimated = !!day.features.isNamedDay && !!document.input.isCaptureTimeEstimated;
-  const isUncertain = choice.isUncertain || isPast || isEstimated || !!day.phrase.isGarbled;
+  const isDoubtful = !!day.phrase.isGarbled || !!day.features.hasOtherLabel;
+  const isUncertain = choice.isUncertain || isPast || isEstimated || isDoubtful;
   return { ...choice, isUncertain, sourceText: day.text };
 }
 
