@@ -49,7 +49,7 @@ function getDerivedFields({ kind, fields }: Draft): Record<string, unknown> {
 }
 
 function serializeSuggestion(value: FieldValue): string | number {
-  if (typeof value === 'string') return value;
+  if (typeof value !== 'object') return value;
   return isDateValue(value) ? serializeDateValue(value) : getMajorUnits(value);
 }
 

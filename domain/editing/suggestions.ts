@@ -6,9 +6,10 @@ import { dateValueSchema, type TimeContext } from '@/domain/time/date-value';
 
 export const MAX_SHOWN_SUGGESTION_COUNT = 3;
 
-/** False for an empty value, and for a list, number or position. */
+/** False for an empty value, and for a list or position. */
 export function isFieldValue(value: unknown): value is FieldValue {
   if (typeof value === 'string') return value !== '';
+  if (typeof value === 'number') return value > 0;
   return (
     value !== null &&
     [dateValueSchema, moneySchema].some((schema) => schema.safeParse(value).success)
@@ -45,6 +46,8 @@ export function formatSuggestion(
   time: TimeContext,
 ): string {
   if (typeof value === 'string') return value;
+  // The only numeric fields hold minutes.
+  if (typeof value === 'number') return `${value} min`;
   if ('currency' in value) return formatMoney(value, time.locale);
   return formatDateDifference(value, dateValueSchema.safeParse(currentValue).data ?? null, time);
 }

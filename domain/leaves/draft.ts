@@ -7,7 +7,7 @@ import { noticeSchema } from '@/domain/updates/notice';
 
 export const MAX_TITLE_LENGTH = 80;
 
-const fieldValueSchema = z.union([dateValueSchema, moneySchema, z.string()]);
+const fieldValueSchema = z.union([dateValueSchema, moneySchema, z.string(), z.number()]);
 export type FieldValue = z.infer<typeof fieldValueSchema>;
 
 const uncertainFieldSchema = z.object({

@@ -1,49 +1,55 @@
-import { createFields } from '@/domain/leaves/leaf-fields';
-import { composePattern } from '@/domain/pattern';
+import { collectEntities } from '@/extraction/entities/entity';
+import { describeEntity, matchEntities } from '@/extraction/entities/term-context';
 import { rankTitles } from '@/extraction/entities/titles';
 import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
+import { createDraft } from '@/extraction/extractors/create-draft';
 import { listPageLinks } from '@/extraction/layout/page-link';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import {
-  ARTICLE_TITLE_WORDS,
-  WORDS_AFTER_READING_TIME,
-  WORDS_BEFORE_READING_TIME,
-} from '@/extraction/lexicon/article-words';
-import { findDurations, type DurationPhrase } from '@/extraction/parsers/dates/duration';
-import { createReviewHints } from '@/extraction/ranking/review-hints';
+import { ARTICLE_TITLE_WORDS, DURATION_WORDS } from '@/extraction/lexicon/article-words';
+import { findDurations } from '@/extraction/parsers/dates/duration';
+import { rankField, type FieldCandidate } from '@/extraction/ranking/review-hints';
+import weights from '@/extraction/weights/article/minutes.generated.json';
 
-const LABEL_AFTER = composePattern`^\.? ?${WORDS_AFTER_READING_TIME}`;
-const LABEL_BEFORE = composePattern`${WORDS_BEFORE_READING_TIME}[:\s·•-]{1,3}(?:about |~)?$`;
-const BYLINE_END = /(?:[·•|] ?|[a-z] - |\.[a-z]{2,4}(?: \W |\n))$/i;
-const WORD_TOTAL = /\b(\d{1,2},\d{3}|\d{3,5}) words\b/i;
+const WORD_TOTAL = /\b(?:\d{1,2},\d{3}|\d{3,5}) words\b/gi;
 const WORDS_PER_MINUTE = 230;
+const BYLINE_START = /(?:^\W*|[·•|] ?| - )$/;
+const MAX_MINUTES = 300;
 
-/** The time can stand beside the author or the site without a label: "example.com · 4 min". */
-function isInByline({ text, textBefore, textAfter }: DurationPhrase): boolean {
-  const startsByline = textBefore.endsWith('\n') && /^ ?[·•]/.test(textAfter);
-  return /^\d+ ?min/i.test(text) && (startsByline || BYLINE_END.test(textBefore));
-}
+const priors = {
+  'next.reading': 8,
+  'previous.reading': 4,
+  'next.other': -8,
+  'next.playback': -4,
+  'previous.playback': -4,
+  isInByline: 3,
+  isWordTotal: 3,
+  isNone: 2,
+};
+const DECISION = { name: 'article/minutes', fieldName: 'minutes', priors, weights };
 
 /** A screenshot shows only part of an article, so its own text gives no estimate. */
-function findReadingMinutes(text: string): number | null {
-  const durations = findDurations(text).filter(({ textAfter }) => !/^ ago/i.test(textAfter));
-  const duration =
-    durations.find(({ textAfter }) => LABEL_AFTER.test(textAfter)) ??
-    durations.find(({ textBefore }) => LABEL_BEFORE.test(textBefore)) ??
-    durations.find(isInByline);
-  if (duration) return duration.minutes || null;
-  const wordTotal = WORD_TOTAL.exec(text)?.[1].replace(',', '');
-  return wordTotal ? Math.ceil(Number(wordTotal) / WORDS_PER_MINUTE) : null;
+function listReadingTimes(document: ScreenDocument): FieldCandidate<number>[] {
+  const durations = collectEntities(document, ({ text }) => findDurations(text)).map((duration) => {
+    const { text, minutes, paragraph, index } = duration;
+    // The time can be a part of a byline, without a label: "example.com · 4 min".
+    const isInByline = /min/i.test(text) && BYLINE_START.test(paragraph.text.slice(0, index));
+    return {
+      value: minutes,
+      features: { ...describeEntity(document, duration, DURATION_WORDS), isInByline },
+    };
+  });
+  const wordTotals = matchEntities(document, WORD_TOTAL).map(({ text }) => ({
+    value: Math.ceil(Number(text.replace(/\D/g, '')) / WORDS_PER_MINUTE),
+    features: { isWordTotal: true },
+  }));
+  return [...durations, ...wordTotals].filter(({ value }) => value > 0 && value <= MAX_MINUTES);
 }
 
 function extractArticle(document: ScreenDocument): ExtractedDraft[] {
   const anchors = document.dates.filter(({ hasYear }) => hasYear).map(({ line }) => line);
   const titles = rankTitles(document, { words: ARTICLE_TITLE_WORDS, anchors, isHeadline: true });
-  const urls = listPageLinks(document);
-  const minutes = findReadingMinutes(document.text);
-  const fields = createFields('article', { url: urls[0], minutes });
-  const hints = createReviewHints({ title: titles, url: urls });
-  return [{ kind: 'article', title: titles[0] ?? 'Article', fields, ...hints }];
+  const minutes = rankField(document, DECISION, listReadingTimes(document));
+  return [createDraft('article', titles, { url: listPageLinks(document), minutes })];
 }
 
 export const articleExtractor: Extractor = { extractDrafts: extractArticle };

@@ -1,20 +1,17 @@
-import { createFields } from '@/domain/leaves/leaf-fields';
 import { rankTitles } from '@/extraction/entities/titles';
 import type { ExtractedDraft, Extractor } from '@/extraction/extractor';
+import { createDraft } from '@/extraction/extractors/create-draft';
 import { readIngredients, readSteps } from '@/extraction/extractors/recipe/list-items';
-import {
-  MEASURED_INGREDIENT,
-  NON_TITLE_TEXT,
-} from '@/extraction/extractors/recipe/recipe-patterns';
-import { findRecipeSections } from '@/extraction/extractors/recipe/recipe-sections';
+import { findRecipeSections, getRowRole } from '@/extraction/extractors/recipe/recipe-sections';
 import { dampCount } from '@/extraction/kind/document-features';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { RECIPE_TITLE_WORDS } from '@/extraction/lexicon/recipe-words';
 import type { Features } from '@/extraction/ranking/rank-candidates';
-import { createReviewHints } from '@/extraction/ranking/review-hints';
 
 function computeKindFeatures(document: ScreenDocument): Features {
-  const rows = document.rows.filter(({ text }) => MEASURED_INGREDIENT.test(text));
+  const rows = document.rows.filter(
+    ({ text }) => /[\d¼-¾] ?[a-z]/i.test(text) && getRowRole(text) === 'ingredient',
+  );
   return { measuredIngredientCount: dampCount(rows.length) };
 }
 
@@ -25,12 +22,12 @@ function extractRecipe(document: ScreenDocument): ExtractedDraft[] {
   const titles = rankTitles(document, {
     words: RECIPE_TITLE_WORDS,
     isExcluded: ({ value, paragraphs }) =>
-      paragraphs[0].top >= listTop || NON_TITLE_TEXT.test(value),
+      paragraphs[0].top >= listTop ||
+      !['text', 'item', 'prose'].includes(getRowRole(value)) ||
+      /\buntil\b/i.test(value),
   });
   const lists = { ingredients: readIngredients(ingredients), steps: readSteps(steps) };
-  const fields = createFields('recipe', lists);
-  const hints = createReviewHints({ title: titles });
-  return [{ kind: 'recipe', title: titles[0] ?? 'Recipe', fields, ...hints }];
+  return [createDraft('recipe', titles, {}, lists)];
 }
 
 export const recipeExtractor: Extractor = { computeKindFeatures, extractDrafts: extractRecipe };

@@ -1,11 +1,12 @@
-import { createLexicon, createPhrasePattern } from '@/extraction/lexicon/lexicon';
+import { createLexicon } from '@/extraction/lexicon/lexicon';
 
-export const WORDS_BEFORE_READING_TIME = createPhrasePattern(`
-  read/reading time, time to read, read in, read, reading, lesezeit, lesedauer, de lecture/lectura/leitura,
-  di lettura, leestijd`);
-export const WORDS_AFTER_READING_TIME = createPhrasePattern(
-  'read, to read, of reading, reading, lesezeit, de lecture/lectura/leitura, di lettura, leestijd',
-);
+export const DURATION_WORDS = createLexicon({
+  reading: `read, reading, read/reading time, to read, of reading, lesezeit, lesedauer, de lecture/lectura/leitura,
+    di lettura, leestijd`,
+  other:
+    'ago, of, to, a, from, later, before, after, walk, drive, recipe(s), workout(s), meal(s), dinner(s)',
+  playback: 'listen, watch, audio, video',
+});
 
 export const ARTICLE_TITLE_WORDS = createLexicon({
   name: 'how, why, what, says, guide, best, ways, things, after, amid, could',

@@ -1,53 +1,39 @@
+import { createWordSet } from '@/domain/pattern';
 import { createLexicon, createPhrasePattern } from '@/extraction/lexicon/lexicon';
 
-/** The words directly around a discount code. */
-export const CODE_CONTEXT_WORDS = createLexicon({
+export const CODE_WORDS = createLexicon({
   instruction: 'use, using, enter, apply, quote, type, mention, with',
-  purpose:
-    'at/during checkout, at the checkout/till, to get/save/redeem/claim, and get/save, for #',
+  purpose: `at/during checkout, at the checkout/till, to get/save/redeem/claim, and get/save, for #, applied`,
+  button: 'copy, copied, apply, kopieren, copier, copiar',
+  giftCard: 'gift card/certificate, egift, voucher, evoucher',
 });
-
-export const COPY_BUTTON = createPhrasePattern('copy, copied, apply, kopieren, copier, copiar');
-
-export const GIFT_CARD = createPhrasePattern(
-  'gift card/certificate, giftcard, egift, voucher, evoucher',
-);
+export const SCAN_INSTRUCTION = createPhrasePattern('this/my qr/barcode, scan this code');
 
 /** Words that follow "code" in a sentence, or label a button beside it. */
-export const NON_CODE_WORD = createPhrasePattern(`
-  above, and, applied, applies, apply, available, below, cannot, card, checkout, claim, code(s), copied, copy,
-  coupon(s), detail(s), discount, enter, expire(d), expires, expiry, get(s), gives, inside, into, must, needed,
-  number, offer(s), once, online, promo, redeem, required, reveal, save, sent, share, shop, terms, the, use(d),
-  valid, value, voucher(s), wallet, within, works, worth`);
+export const NON_CODE_WORDS = createWordSet(`
+  above applied applies apply available below cannot card checkout claim code codes copied copy coupon coupons
+  details discount enter expire expired expires expiry gets gives inside into must needed number offer offers once
+  online promo redeem required reveal save sent share shop terms used valid value voucher wallet within works worth`);
 
-/** Evidence that the image has a barcode, when none was decoded. */
-export const SCAN_INSTRUCTION = createPhrasePattern(
-  'scan/show this/my qr/barcode, scan this code, my qr',
-);
+/** A screen with a discount code has one of these. */
+export const DISCOUNT_HINTS = createWordSet(`
+  code promocode coupon voucher promo discount off offer checkout gift giftcard egift evoucher credit redeem avail`);
 
 export const OFFER_NOUN = createPhrasePattern(`
   off, discount, cashback, cash back, back, bonus, credit, voucher, gift/egift card, to spend, rabatt, korting,
   de reduction/descuento/desconto, di sconto`);
-export const OFFER_VERB = createPhrasePattern(
-  'save, extra, take, have, enjoy, flat, get, won, up to, upto',
-);
-export const FREE_OFFER = createPhrasePattern(
-  'free shipping/delivery, buy #/one/two get #/one free, buy #/one/two get #/one, half price, 2 for 1, 3 for 2',
-);
+export const FREE_OFFER = createPhrasePattern(`
+  free shipping/delivery, buy #/one/two get #/one free, buy #/one/two get #/one, half price, 2 for 1, 3 for 2`);
 
-export const BARCODE_WORDS = createLexicon({
-  name: 'card, membership, club, rewards, pass, gym',
-  nonName: 'scan, qr, barcode, member since, valid, expires',
-  caption: 'scan, member',
+export const CODE_TITLE_WORDS = createLexicon({
+  name: 'card, membership, club, pass, gym, free, get, gift, sale, won',
+  nonName:
+    'barcode, member since, valid, expires, code, number, card number, my/your rewards/vouchers/coupons',
+  caption: 'scan, member, code',
 });
 
 /** A Wi-Fi form shows these where a card has its values. */
-export const WIFI_FORM_WORD = createPhrasePattern(`
-  password, network, name, wifi, wi fi, security, show, hide, copy, share, cancel, connect(ed), join, required,
-  enter, incorrect, forgot, printed, written, advanced, settings, auto join, details, access`);
-
-/** A screen with a discount code has one of these. */
-export const DISCOUNT_HINTS =
-  'code promocode coupon voucher promo discount off offer checkout gift giftcard egift evoucher credit redeem avail'.split(
-    ' ',
-  );
+export const WIFI_FORM_WORDS = createLexicon({
+  form: `password, network, name, wi fi, security, show, hide, copy, share, cancel, connect(ed), join, required,
+    enter, incorrect, forgot, printed, written, advanced, settings, auto join, details, access`,
+});

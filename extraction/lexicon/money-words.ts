@@ -1,3 +1,5 @@
+import { createWordSet } from '@/domain/pattern';
+
 /**
  * Each currency's code, the regions that use it, and its symbols and names in lower case.
  * A shared symbol defaults to its first currency.
@@ -7,7 +9,7 @@ export const CURRENCIES = `
   EUR AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MT NL PT SI SK € euro euros, GBP GB £,
   INR IN ₹ ₨ rs rupees, AUD AU $ a$ au$ dollars, CAD CA $ c$ ca$ can$ cdn$ dollars,
   NZD NZ $ nz$ dollars, SGD SG $ s$ sg$ dollars, HKD HK $ hk$, JPY JP ¥ ￥ jp¥ 円 yen,
-  CNY CN ¥ ￥ cn¥ 元 rmb yuan, TWD TW $ nt$ 元, KRW KR ₩ ￦ 원, CHF CH LI fr sfr, SEK SE kr kronor,
+  CNY CN ¥ ￥ cn¥ 元 rmb yuan, TWD TW $ nt$ 元, KRW KR ₩ ￦ 원, CHF CH LI fr sfr, SEK SE kr :- kronor,
   NOK NO kr kroner, DKK DK kr kroner, ISK IS kr, PLN PL zł zl, CZK CZ kč kc, HUF HU ft,
   RON RO lei leu, MDL MD lei, BGN лв, HRK kn, RSD RS din dinar dinara дин, BAM BA km, MKD MK ден,
   RUB RU ₽ р руб рублей, BYN BY br р руб, UAH UA ₴ грн, KZT KZ ₸ тг тенге, GEL GE ₾, AZN AZ ₼,
@@ -28,8 +30,8 @@ export const CURRENCIES = `
   GTQ GT q, CRC CR ₡, UGX UG ush, TZS TZ tsh, RWF RW frw, ETB ET birr, ZMW ZM`;
 
 /** Markers that are also units, words or model names, as in "6 ft" and "Try 3". */
-export const AMBIGUOUS_MARKERS =
-  'amd bam bd bob br bs cop dh din dt fr ft gel gs jd kd km kn mad pen php q r rm ron rub sr tk try';
+export const AMBIGUOUS_MARKERS = createWordSet(`
+  amd bam bd bob br bs cop dh din dt fr ft gel gs jd kd km kn mad pen php q r rm ron rub sr tk try`);
 
 /** By the factor, the words that multiply the amount before them. */
 const SCALE_WORDS = {

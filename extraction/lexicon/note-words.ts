@@ -40,7 +40,7 @@ export const STATUS_WORDS = createLexicon({
   settled: `paid in full, fully paid, paid up/off, all paid, you/you've paid/submitted/renewed,
     account/payments is/are up to date, nothing due/owing, no balance,
     is/been/was/were/now paid/settled/submitted/returned/renewed/refunded/collected,
-    status paid/complete(d)/submitted/returned, payment successful/complete(d)/confirmed/confirmation,
+    status paid/complete(d)/submitted/returned, payment sent/successful/complete(d)/confirmed/confirmation,
     you/thanks for your payment, you/thanks for paying/renewing/submitting/returning/completing,
     received/got your payment/return, payment receipt, successfully paid/submitted/renewed,
     submitted for grading/review, graded, turned/handed in, nothing more/else to do/pay, nothing to pay, no further action,
@@ -62,11 +62,9 @@ export const STATUS_WORDS = createLexicon({
     trial, subscription, renew, renewal, return(s), assignment, homework, application(s), form, enrollment,
     enrolment, deadline, due, library, pickup, locker, presale, survey, worksheet`,
   overdue: 'overdue, past due, was due, missed payment, final notice/reminder',
-  receipt: 'receipt, change due, cashier, served by, for shopping, auth code, cash tendered',
-});
-
-/** A sentence with a subject, an outcome and no qualifier reports that an obligation is over. */
-export const OUTCOME_WORDS = createLexicon({
+  receipt:
+    'receipt, change due, cashier, served by, for shopping, auth code, cash tendered, contactless',
+  /** A sentence with a subject, an outcome and no qualifier reports that an obligation is over. */
   subject: `payment, bill, invoice, balance, rent, fee, fine, notice, ticket, citation, charge, item(s), book(s), loan,
     form, application, submission, attempt, assignment, task, renewal, subscription, trial`,
   outcome: `paid, settled, cleared, processed, received, went/gone through, success, successful(ly), completed,
@@ -76,19 +74,16 @@ export const OUTCOME_WORDS = createLexicon({
     before, be, being, last, previous, partly, partially, partial, request, late, will, paid plan/subscription/membership`,
 });
 
-/** Alone in a cell or before a date, these are the status of a bill or a task. */
-export const SETTLED_BADGE = createPhrasePattern('paid, settled, submitted, returned, refunded');
-
 /** What a notice is about. With its sender, it makes a title: "Northgate Gas bill". */
 export const NOTICE_SUBJECT = createPhrasePattern(`
-  electricity/electric/energy/gas/water/phone/mobile/internet/broadband/medical/tax bill,
+  electricity/electric/energy/gas/water/phone/mobile/internet/broadband/medical/tax bill/statement,
   credit card bill/statement/payment, free trial, bill, invoice, statement, receipt, refund, return, trial,
   subscription, membership, renewal, registration, prescription, application, appointment, policy, lease,
-  rent, permit, licence, license, passport, payment, order, loan, premium, assignment`);
+  rent, permit, licence, license, passport, payment, order, loan, assignment`);
 
 /** A heading with one of these could come from any sender. */
 export const GENERIC_WORD = createPhrasePattern(`
-  your, you, we, thanks, thank, reminder, courtesy, action needed/required, important, current, new, tax invoice,
+  your, you, we, thanks, thank, reminder, courtesy, notice, overview, balance, action needed/required, important, current, new, tax invoice,
   is ready/due/available, due, overdue, ending, expiring`);
 
 export const NOTE_TITLE_WORDS = createLexicon({

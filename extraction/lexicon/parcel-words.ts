@@ -1,8 +1,8 @@
-import { createLexicon, createPhrasePattern } from '@/extraction/lexicon/lexicon';
+import { createLexicon } from '@/extraction/lexicon/lexicon';
 import { DELIVERY_WORDS, OUT_FOR_DELIVERY_WORDS } from '@/extraction/lexicon/notice-words';
 
 /** A stage can be any row of a progress bar, while a statement says where the parcel is now. */
-export const PARCEL_STATUS_WORDS = createLexicon({
+export const PARCEL_WORDS = createLexicon({
   forecast: `arrive(s), arriving, arrival, expect(s), expected, estimate(d), est, eta, due, scheduled,
     rescheduled, get it/by, coming, be/being delivered, deliver, delivering, delivery, with you, get/be there,
     should, try again, next attempt, redelivery, voraussichtlich(e), zustellung, kommt, wird, prevue, livraison,
@@ -22,19 +22,9 @@ export const PARCEL_STATUS_WORDS = createLexicon({
   condition: "once, when, if, after, until, as soon as, how, rate, hasn't, haven't",
 });
 
-/** The last word of a carrier's name. */
-export const CARRIER_SUFFIX = createPhrasePattern(
-  'post, express, logistics, courier(s), freight, cargo',
-);
-/** These name a kind of delivery or a heading, and not a carrier. */
-export const NON_CARRIER_WORD = createPhrasePattern(`
-  est, priority, standard, ground, economy, overnight, next day, free, track(ing), number, awb, order, your, the, to,
-  has, is, will, by, for, our, contact, call, ref, id, shipment, package, parcel`);
+export const CARRIER_WORDS = createLexicon({
+  cue: 'via, delivery/delivered/shipped/carried/handled by, handed to',
+});
 
 /** These follow the name of an ordered item. */
-export const ITEM_DETAIL = createPhrasePattern('qty, quantity, size, colour, color, sku, sold by');
-
-/** Beside a number, these are words and not its prefix or suffix. */
-export const SHORT_WORD = createPhrasePattern(
-  'i, is, no, nr, id, by, to, on, at, in, of, or, as, it, we, if, am, pm',
-);
+export const ITEM_DETAIL = /^(?:quantity|size|colou?r|sku|sold by|seller)\b|\bqty/i;

@@ -4,33 +4,24 @@ const PURCHASE_BUTTONS = `add to cart/bag/basket/trolley/list/order, add to my/s
   buy now, buy it now, pre order, make offer, make an offer, message/contact/ask seller, place bid, book now,
   check availability, in den warenkorb, au panier, al carrito/carrello, in winkelwagen, comprar`;
 
-/** The words directly before an amount. */
-export const WORDS_BEFORE_PRICE = createLexicon({
-  current: `price, now, only, just, buy it now, down/reduced/dropped to, current bid, asking, prix, preis, precio,
+export const PRICE_WORDS = createLexicon({
+  current: `price, now, from, only, just, buy it now, down/reduced/dropped to, current bid, asking, prix, preis, precio,
     prezzo, jetzt, ahora, sale/discount/our/your/deal/offer/special/current/final/selling price`,
   former: `was, rrp, r r p, mrp, m r p, msrp, list, reg, regular(ly), orig, original(ly), typical, previously,
     list/reg/regular/original/typical/previous/usual/normal/retail/old/full/lowest/recent price, usually,
-    compare(d) at/to, comp value, normally, retail, down/reduced from, instead of, don't pay, before, worth,
+    compare(d) at/to, comp value, normally, retail, down/reduced from, instead of, don't pay, before, worth, paid,
     uvp, statt, au lieu de, antes, prima, adviesprijs`,
-  instalment:
-    'payments/instalments/installments of, emi, emi starts/starting, as low as, # x, pay in #, or #',
-  unrelated: `save, save up, saving(s), saved, discount, coupon, voucher, cashback, credit, gift card, rebate,
+  /** These precede an amount that is not the price. */
+  otherPrefix: `save, save up, saving(s), saved, discount, coupon, voucher, cashback, credit, gift card, rebate,
     earn, get, extra, shipping, delivery, postage, p p, fee(s), charge, cost, deposit, over, above, under,
     spend, order(s), up to, plan, warranty, protection, insurance, installation, assembly, trade in, used,
-    # for, subtotal, balance, versand, livraison, envio`,
-  neutral: 'free shipping/delivery/postage, sale, incl/inc/including shipping/delivery',
-});
-
-/** The words directly after an amount. */
-export const WORDS_AFTER_PRICE = createLexicon({
-  rate: `mo, mth, month(ly), wk, week, fortnight, yr, year, pm, p m, a month/week/year, per, x #, kg, litre, lb,
-    oz, fl oz, ounce, count, ct, sheet, wash, # g/ml, ex/exc/excl/excluding vat/gst`,
-  unrelated: `off, discount, instant, coupon, voucher, cash back, back, credit, gift card, saving(s), shipping,
-    delivery, postage, p p, deposit, or more, minimum, orders, value`,
-  neutral: 'shipping/delivery/postage included/free/calculated',
-});
-
-export const PRODUCT_PAGE_WORDS = createLexicon({
+    # for, subtotal, balance, basket, versand, livraison, envio, payments/instalments/installments of, emi,
+    emi starts/starting, as low as, # x, pay in #, or #`,
+  otherSuffix: `mo, mth, month(ly), wk, week, fortnight, yr, year, pm, p m, a month/week/year, per, x #, kg, litre,
+    lb, oz, fl oz, ounce, count, ct, sheet, wash, # g/ml, ex/exc/excl/excluding vat/gst, off, discount, instant,
+    coupon, voucher, cash back, back, credit, gift card, saving(s), shipping, delivery, postage, p p, deposit,
+    or more, minimum, orders, value, below`,
+  neutral: `free/incl/inc/including shipping/delivery/postage, shipping/delivery/postage included/free/calculated`,
   purchase: `${PURCHASE_BUTTONS}, add`,
   recommendations: `may/might like, may/might also like, also bought/viewed, bought together, pairs well,
     complete the look, more like this, more from, similar/related/other/recommended/suggested items/products`,

@@ -1,100 +1,101 @@
 import { composePattern } from '@/domain/pattern';
-import {
-  AMBIGUOUS_STREET_TYPE,
-  AUSTRALIAN_STATE,
-  CONTACT_LABEL,
-  LEADING_STREET_TYPE,
-  NON_STREET_WORD,
-  STREET_SUFFIX,
-  STREET_TYPE,
-  UNIT_TYPE,
-  US_STATE,
-} from '@/extraction/lexicon/address-words';
+import { findAreaCodes } from '@/domain/time/city-table';
+import { splitWords } from '@/domain/words';
+import * as words from '@/extraction/lexicon/address-words';
+import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
 
-const FLOOR = /\b(?:ground|first|\d{1,2}(?:st|nd|rd|th)) floor/;
+/** The evidence of an address's start and that of its locality add up to this or more. */
+const MIN_EVIDENCE = 3;
+const UNIT_EVIDENCE = 2;
 
-const HOUSE_NUMBER = /(?<![\w$£€₹:.,/-])#?\d[\do]{0,4}[a-z]?(?:[-/]\d{1,5}[a-z]?)?,?/;
-const NAME_WORD = composePattern`(?!${NON_STREET_WORD})[a-zà-ÿ][a-zà-ÿ'.-]{0,20}|\d{1,3}(?:st|nd|rd|th| feet| ft)`;
-const COMPASS_POINT = /\b(?:[ns][ew]?|[ew])\b/;
-const STREET_END = composePattern`${STREET_TYPE}|${AMBIGUOUS_STREET_TYPE}\.?(?: ${COMPASS_POINT})?(?=,|$| #| ${UNIT_TYPE}\b)`;
-/** The order of continental Europe, confirmed by a postcode: "Torstraße 12, 10119 Berlin". */
-const STREET_THEN_NUMBER = /^[a-zß-ÿ][a-zß-ÿ' .-]{4,40} \d{1,3}[a-z]?(?=, \d{4,5} [a-z])/;
-/** "Torstraße 12" and "Rue des Lilas, 2". */
-const TYPED_STREET = composePattern`\b[a-zß-ÿ-]{3,30}${STREET_SUFFIX}|^(?:${NAME_WORD} ){1,3}${STREET_TYPE}(?=, \d+$)|(?:${LEADING_STREET_TYPE}|^via)\.?(?: ${NAME_WORD}){1,4}`;
-const COMPOUND_STREET = composePattern`${TYPED_STREET},? \d{1,4}[a-z]?\b(?![:.]\d)`;
-const NUMBER_THEN_STREET = composePattern`${HOUSE_NUMBER} (?:(?:${NAME_WORD} ){1,4}${STREET_END}|${LEADING_STREET_TYPE}(?: ${NAME_WORD}){0,4}|[nsew]\.? [a-z]{4,20}(?=,|$))`;
-const STREET = composePattern`${STREET_THEN_NUMBER}|${COMPOUND_STREET}|${NUMBER_THEN_STREET}`;
-const WRAPPED_STREET = composePattern`^${HOUSE_NUMBER}(?: ${NAME_WORD}){1,3}\n${STREET_TYPE}\.?(?:,|$)`;
-const UNIT_PREFIX = composePattern`(?:${UNIT_TYPE}\.? ?(?:no\.? ?)?[a-z]?-?\d{1,5}[a-z]?|${FLOOR})[,/ ]`;
-/** Starts that need a postcode to confirm them: "Mill Road", "4 Kingsway" or a list of localities. */
-const UNNUMBERED_STREET = composePattern`(?:${NAME_WORD},? ){1,5}${STREET_END}\.?(?:,|$)`;
-const UNTYPED_STREET = composePattern`${HOUSE_NUMBER}(?: ${NAME_WORD}){1,3}(?:,|$)`;
-const LOCALITY_LIST = /^[^,]{3,40},[^,]{3,40},/;
-const POSSIBLE_START = composePattern`^(?:${UNNUMBERED_STREET}|${UNTYPED_STREET})|${LOCALITY_LIST}`;
+const NUMBER = /(?<![^\s,])(?:[a-z]-|#)?\d[\do]{0,4}[a-z]?(?:[-/]\d{1,5}[a-z]?){0,2}/;
+const NAME = /(?<![^\s,])(?:(?:[a-zß-ɏ][^\s,-]*|\d+(?:st|nd|rd|th| feet| ft))[ -]){1,5}/;
+const STREET_DETAIL = composePattern`\.?(?: (?:[nsew]|north|south|east|west){1,2}\b)?(?: (?:#|${words.UNIT_TYPE}) ?[\w-]+)?`;
+const STREET = composePattern`${NAME}(?:${words.STREET_TYPE}${STREET_DETAIL}|${words.AMBIGUOUS_STREET_TYPE}${STREET_DETAIL}(?=,|$))`;
+const LEADING_STREET = composePattern`(?:${words.LEADING_STREET_TYPE}|^via\b|^[rc][./])\.?(?: [^\s\d,]+){1,4}|(?<![^\s,])[^\s\d,]{3,} ?${words.STREET_SUFFIX}`;
+const NUMBERED_STREET = composePattern`${NUMBER},? (?:${STREET}|(?:bis )?(?:${words.LEADING_STREET_TYPE}|[nsew] [a-z]{4})[^,]*)`;
 
-const US_POSTCODE = composePattern`(?:^|, ?|[a-z] (?!id|in|or|me))${US_STATE},? \d{5}(?:-\d{4})?`;
-const UK_POSTCODE = /\b[a-z]{1,2}\d[a-z\d]? \d(?!th|gb|tb)[abd-hjlnp-uw-z]{2}/;
-const AUSTRALIAN_POSTCODE = composePattern`${AUSTRALIAN_STATE},? \d{4}`;
-const CANADIAN_POSTCODE = /\b[a-z]\d[a-z] \d[a-z]\d/;
-/** A state or city in full, then an Indian PIN or a ZIP code. */
-const REGION_AND_POSTCODE =
-  /(?:, ?|^)(?!order|code|otp|ref|call|phone)[a-z][a-z ]{2,25}[,-]? ?(?:[1-8]\d{2} ?\d{3}|\d{5}(?! \d))/;
-/** The town in "Rue de Rivoli, 75001 Paris". */
-const TOWN_AFTER_POSTCODE = /(?<=[a-zà-ÿ]{3}, \d{5})(?: [a-zà-ÿ-]{3,20}){1,2}(?=,|$)/;
-const POSTCODE_FORMAT = composePattern`${US_POSTCODE}|${UK_POSTCODE}|${AUSTRALIAN_POSTCODE}|${CANADIAN_POSTCODE}|${REGION_AND_POSTCODE}`;
-const POSTCODE = composePattern`${POSTCODE_FORMAT}\b${TOWN_AFTER_POSTCODE}?`;
-/** A last line without one of the postcodes above: "Austin, TX", "60622" or "75011 Paris". */
-const LOCALITY_LINE = composePattern`^(?:[a-z .]{3,30}, (?:${US_STATE}|${AUSTRALIAN_STATE})|\d{4,6}(?: ${NAME_WORD}){0,2})$`;
+/** Each way in which an address can start, with its evidence, the strongest first. */
+const STARTS: [pattern: RegExp, evidence: number][] = [
+  [NUMBERED_STREET, 3],
+  [composePattern`${LEADING_STREET},? (?:no[.:] ?)?\d{1,4}[a-z]?\b`, 3],
+  [composePattern`^${NAME}${words.STREET_TYPE}\.?(?: \d{1,3})?(?=,)`, 3],
+  [composePattern`^(?:opp|near)\b|${STREET}|${LEADING_STREET}(?=,)`, 2],
+  [composePattern`(?<=^|, )(?:${NUMBER},? [^\s\d,]{2}|${NAME}\d{1,4}[a-z]?(?=,|$))`, 1],
+  [/^.*,/, 0],
+];
+const UNIT = composePattern`${words.UNIT_TYPE}\.? ?(?:no\.? ?)?[a-z]?-?\d{1,4}[a-z]?(?:[,/]| \D)|\b\w+ floor,`;
 
-const NON_ADDRESS_TEXT = composePattern`\d ?[ap]m\b|\d:\d\d|[$£€₹@!?]|\.com\b|${CONTACT_LABEL}`;
-const FIELD_SEPARATOR = / [·•|] /;
-const SENTENCE_END = composePattern`(?<=[a-z]{5})\. |[!?(]| (?:at|on|for|from|and|if|so|but|-|${CONTACT_LABEL})[ :]`;
+/** No other number looks like these: the US, the UK, Canada, Australia, and "12, 10119 Berlin". */
+const DISTINCTIVE_POSTCODES = [
+  /(?<=[a-z,] |\n)(?!id|no)[a-z]{2},? \d{5}(?:-\d{4})?\b|, id \d{5}\b/i,
+  /\b[a-z]{1,2}\d[a-z\d]? [\do](?!th|gb|tb|pm)[abd-hjlnp-uw-z]{2}\b/i,
+  /\b[a-z]\d[a-z] \d[a-z]\d\b/i,
+  /(?<=\s)(?:nsw|vic|qld|wa|sa|tas|act|nt),? [\do]{4}\b/i,
+  /(?<=[^\d,\n]{5},? \d{1,3}[a-z]?(?:, ?|\n))(?:\d{4,5}|\d{2,4}[- ]\d{2,3}) [^\d\n]{3,}(?=\n|$)/i,
+];
+const POSTCODE = /[,\n][^\d,\n#]*(?<!\w)(?:\d{5,6}|\d{2,5}-\d{3,4}|\d{4} [a-z]{3,})(?![\w-])/i;
+/** Punctuation, a time, a price, a link or a phone number. */
+const BOUNDARY =
+  /[·•|!?()@]|(?:\btel)?: |(?<=[a-z]{5})(?<!str)\.(?= |\n)|\d+(?::\d\d| ?[ap]m\b)|(?<!\S)\S*(?:[$£€₹%]|\.com\b|\d\.\d)\S*|\+\d+|\b\d{3}[-. ]\d{3}[-. ]\d{4}|\b0\d{2,4} \d[\d ]{5,}/i;
+/** In "Portland, OR 97204", "OR" is a state and not a word. */
+const WORD = /(?<!\S)(?![a-z]{2},? (?:\d{5}\b(?! [a-z])|[a-z]\d[a-z]\b))[a-z']+(?![^\s.,:])/gi;
 
-function cutAfterPostcode(text: string): string | null {
-  const match = POSTCODE.exec(text);
-  return match && text.slice(0, match.index + match[0].length);
+/** Splits `text` at everything that no address contains. */
+function splitClauses(text: string): string[] {
+  const markedText = text.replace(WORD, (match) => {
+    const word = match.toLowerCase();
+    const isFunctionWord = FUNCTION_WORDS.has(word) && !words.ADDRESS_CONNECTIVES.has(word);
+    return isFunctionWord || words.NON_ADDRESS_WORDS.has(word) ? '|' : match;
+  });
+  return markedText.split(BOUNDARY).map((clause) => clause.replace(/^[ ,.:-]+|[ ,:-]+$/g, ''));
 }
 
-/** Joins `firstLine` with the following lines up to a postcode. Returns null without one. */
-function completeAddress(firstLine: string, followingLines: string[]): string | null {
-  const singleLineAddress = cutAfterPostcode(firstLine);
-  if (singleLineAddress !== null) return singleLineAddress.split(FIELD_SEPARATOR).join(', ');
-  let address = firstLine;
-  for (const line of followingLines) {
-    const lastPart = LOCALITY_LINE.test(line) ? line : cutAfterPostcode(line);
-    if (NON_ADDRESS_TEXT.test(`${address} ${lastPart ?? line}`)) return null;
-    address += `${/[,-]$/.test(address) || /^\d+$/.test(line) ? '' : ','} ${lastPart ?? line}`;
-    if (lastPart !== null) return address;
-  }
-  return null;
+/** Returns `text` up to the end of its locality, with the evidence that it has one. */
+function readLocality(text: string): { address: string; evidence: number } {
+  const postcode = DISTINCTIVE_POSTCODES.map((pattern) => pattern.exec(text)).find(Boolean);
+  if (postcode) return { address: text.slice(0, postcode.index + postcode[0].length), evidence: 3 };
+  const lastPart = /(?:,| - |\n(?=\D{4}))([^\d,\n-]+)(?:\d{5,6})?$/.exec(text)?.[1] ?? '';
+  const endsWithStateOrCountry = findAreaCodes(splitWords(lastPart)).length > 0;
+  // A number on a later line can belong to something else.
+  const postcodeEvidence = [text, text.split('\n')[0]].filter((part) => POSTCODE.test(part)).length;
+  return { address: text, evidence: postcodeEvidence + Number(endsWithStateOrCountry) };
 }
 
-/** Keeps the street and the localities after it, but not the rest of a sentence. */
-function cutAfterLocality(text: string, streetEndIndex: number): string {
-  const [remainder] = text.slice(streetEndIndex).split(FIELD_SEPARATOR)[0].split(SENTENCE_END);
-  const isLocality =
-    /^\.?(?:,| (?:[ns][ew]?|[ew])\b)/i.test(remainder) && !NON_ADDRESS_TEXT.test(remainder);
-  return (text.slice(0, streetEndIndex) + (isLocality ? remainder : '')).replace(/[,. ]{1,3}$/, '');
+function readClause(clause: string): string | null {
+  const [line, ...otherLines] = clause.split('\n');
+  const unit = UNIT.exec(line);
+  const [pattern, streetEvidence = 0] = STARTS.find(([start]) => start.test(line)) ?? [];
+  const start = pattern?.exec(line) ?? unit;
+  // A name such as "Studio 54" can stand over its address.
+  const isName = !unit && streetEvidence < MIN_EVIDENCE;
+  if (!start || (isName && otherLines.some((text) => NUMBERED_STREET.test(text)))) return null;
+
+  const startIndex = Math.min(start.index, unit?.index ?? Infinity);
+  const lines = [line.slice(startIndex), ...otherLines];
+  const [locality] = lines
+    .map((_, index) => readLocality(lines.slice(0, index + 1).join('\n')))
+    .sort((first, second) => second.evidence - first.evidence);
+  const isList = lines[0].split(/,(?=\D)| - /).length > 2;
+  const startEvidence = Math.max(streetEvidence, unit ? UNIT_EVIDENCE : 0) + Number(isList);
+  if (startEvidence + locality.evidence < MIN_EVIDENCE) return null;
+  if (locality.evidence > 0) return locality.address;
+  // Without a known locality, only a comma shows that the address goes on after its street.
+  const endIndex = start.index + start[0].length;
+  if (!isList && line[endIndex] !== ',') return line.slice(startIndex, endIndex);
+  return lines.slice(0, line.endsWith(',') ? 2 : 1).join('\n');
 }
 
 /** Returns the street address that starts in `line`. It may continue on `followingLines`. */
 export function readAddress(line: string, followingLines: string[]): string | null {
-  const [nextLine = '', ...laterLines] = followingLines;
-  if (WRAPPED_STREET.test(`${line}\n${nextLine}`))
-    return readAddress(`${line} ${nextLine}`, laterLines);
-  const street = STREET.exec(line);
-  const unit = UNIT_PREFIX.exec(line);
-  if (street === null && unit === null) {
-    if (STREET.test(nextLine)) return null;
-    if (POSSIBLE_START.test(line)) return completeAddress(line, followingLines);
-    return line.includes(',') ? completeAddress(line, []) : null;
+  const [nextWord = ''] = /^\w+(?=\.?(?:,|$))/.exec(followingLines[0] ?? '') ?? [];
+  const separator = words.STREET_TYPE.test(nextWord) ? ' ' : '\n';
+  for (const clause of splitClauses(line + separator + followingLines.join('\n'))) {
+    const address = readClause(clause)?.replace(/[\s,.-]+$/, '');
+    // A long line has wrapped, while a short one is a part of the address.
+    if (address)
+      return address.replace(/(?<=[,-]|.{30}|, \d{4,5})\n|\n(?=\d+$)/g, ' ').replace(/\n/g, ', ');
+    if (clause.includes('\n')) break;
   }
-  const startIndex = Math.min(street?.index ?? Infinity, unit?.index ?? Infinity);
-  const text = line.slice(startIndex);
-  const address = completeAddress(text, followingLines);
-  if (address !== null) return address;
-  if (street === null)
-    return LOCALITY_LIST.test(text) && !NON_ADDRESS_TEXT.test(text) ? text : null;
-  const wrappedText = text.endsWith(',') ? `${text} ${nextLine}` : text;
-  return cutAfterLocality(wrappedText, street.index + street[0].length - startIndex);
+  return null;
 }

@@ -1,29 +1,16 @@
 import { coordinatesSchema, type Coordinates } from '@/domain/leaves/leaf-fields';
 import { composePattern } from '@/domain/pattern';
 
-const NUMBER = /([-+]?\d{1,3}(?:\.\d{1,20})?)/;
 const DECIMAL = /([-+]?\d{1,3}\.\d{1,20})/;
-/** Fewer decimal places inside other text are more likely prices or measurements. */
-const PRECISE_DECIMAL = /([-+]?\d{1,3}\.\d{4,20})/;
-const URL_COMMA = /(?:,|%2C)(?:%20)?/;
-const URL_PARAMETER = /q|query|ll|sll|daddr|destination|center|coordinate/;
-
-/** In order of precedence: a link's marker comes before the centre of its viewport. */
+const SEPARATOR = /°? ?, ?|°? |%2C(?:%20)?|\/|[\s,&°]{1,3}m?l(?:ng|on[a-z]*)[\s:=]{1,3}/;
+const CUE =
+  /(?:[?&](?:q|query|s?ll|daddr|destination|center|coordinate|m?lat)=|\/@|#map=\d+\/|\b(?:geo|loc|lat|latitude):?\s?)/;
+/** A link's marker comes before its viewport. In other text, fewer decimals are prices or measurements. */
 const DECIMAL_PAIR_PATTERNS = [
   composePattern`!3d${DECIMAL}!4d${DECIMAL}`,
-  composePattern`[?&]${URL_PARAMETER}=(?:loc:)?${DECIMAL}${URL_COMMA}${DECIMAL}`,
-  composePattern`[?&]m?lat=${DECIMAL}&m?(?:lon|lng)=${DECIMAL}`,
-  composePattern`/@${DECIMAL},${DECIMAL}`,
-  composePattern`#map=\d+/${DECIMAL}/${DECIMAL}`,
-  composePattern`\bgeo:${NUMBER},${NUMBER}`,
-  composePattern`\blat(?:itude)?[\s:]{1,3}${DECIMAL}[\s,°]{1,3}(?:lng|long?|longitude)[\s:]{1,3}${DECIMAL}`,
-  composePattern`^\(?${DECIMAL}(?: ?, ?| )${DECIMAL}\)?$`,
-  composePattern`(?<![\d.])${PRECISE_DECIMAL}°?(?: ?, ?| )${PRECISE_DECIMAL}`,
+  composePattern`(?:${CUE}|^\(?(?=[-+\d., )]+$)|(?<![\d.])(?=[-+]?\d+\.\d{4}))${DECIMAL}${SEPARATOR}${DECIMAL}`,
 ];
-
-const ARC_MINUTES = /([\d.]{1,9})['′’] ?/;
-const ARC_SECONDS = /([\d.]{1,9})["″”′']{1,2} ?/;
-const ANGLE = composePattern`${NUMBER} ?° ?${ARC_MINUTES}?${ARC_SECONDS}?`;
+const ANGLE = /(\d{1,3}(?:\.\d+)?) ?° ?(?:([\d.]{1,9})['′’] ?)?(?:([\d.]{1,9})["″”′']{1,2} ?)?/;
 const HEMISPHERE_PAIR = composePattern`${ANGLE}([NS])[\s,+]{0,3}${ANGLE}([EW])\b`;
 
 function convertAngle([degrees, minutes = '0', seconds = '0', hemisphere]: string[]): number {

@@ -1,38 +1,32 @@
 import { AMBIGUOUS_MARKERS, CURRENCIES } from '@/extraction/lexicon/money-words';
 import { getLocaleRegion } from '@/extraction/parsers/locale-region';
 
-const CURRENCY_ROWS = CURRENCIES.split(',').map((row) => row.trim().split(' '));
-
-const CURRENCIES_BY_MARKER = new Map<string, string[]>();
-for (const [code, ...markers] of CURRENCY_ROWS) {
-  const lowerCaseCode = code.toLowerCase();
-  for (const marker of [lowerCaseCode, `${lowerCaseCode}$`, ...markers]) {
-    CURRENCIES_BY_MARKER.set(marker, [...(CURRENCIES_BY_MARKER.get(marker) ?? []), code]);
+/** The keys are markers in lower case, and regions in upper case. */
+const CURRENCIES_BY_KEY = new Map<string, string[]>();
+for (const [code, ...keys] of CURRENCIES.split(',').map((row) => row.trim().split(' '))) {
+  for (const key of [code.toLowerCase(), `${code.toLowerCase()}$`, ...keys]) {
+    CURRENCIES_BY_KEY.set(key, [...(CURRENCIES_BY_KEY.get(key) ?? []), code]);
   }
-}
-
-export function getLocaleCurrency(locale: string): string {
-  const region = getLocaleRegion(locale);
-  return CURRENCY_ROWS.find((row) => row.includes(region))?.[0] ?? 'USD';
 }
 
 export interface CurrencyMarker {
   currency: string;
-  /** True for a marker of several currencies, such as "$". */
-  isShared: boolean;
   /** True when the marker may not be a currency at all. */
   isAmbiguous: boolean;
+  /** False for an ambiguous marker, and for one of several currencies, such as "$". */
+  isExact: boolean;
+}
+
+export function getLocaleCurrency(locale: string): string {
+  return CURRENCIES_BY_KEY.get(getLocaleRegion(locale))?.[0] ?? 'USD';
 }
 
 export function parseCurrencyMarker(text: string, locale: string): CurrencyMarker | null {
   const marker = text.toLowerCase().replace(' ', '');
-  const currencies = CURRENCIES_BY_MARKER.get(marker);
+  const currencies = CURRENCIES_BY_KEY.get(marker);
   if (currencies === undefined) return null;
-  const localeCurrency = getLocaleCurrency(locale);
-  const isLocal = currencies.includes(localeCurrency);
-  return {
-    currency: isLocal ? localeCurrency : currencies[0],
-    isShared: currencies.length > 1,
-    isAmbiguous: !isLocal && AMBIGUOUS_MARKERS.split(' ').includes(marker),
-  };
+  const localCurrency = currencies.find((code) => code === getLocaleCurrency(locale));
+  const isAmbiguous = localCurrency === undefined && AMBIGUOUS_MARKERS.has(marker);
+  const isExact = !isAmbiguous && currencies.length === 1;
+  return { currency: localCurrency ?? currencies[0], isAmbiguous, isExact };
 }

@@ -1,147 +1,127 @@
-import { getCarrierUrl, type CarrierName } from '@/extraction/parsers/carrier-table';
+import { getCarrierUrl, POSTS_BY_COUNTRY } from '@/extraction/parsers/carrier-table';
 import { repairDigits } from '@/extraction/parsers/digit-repair';
-import {
-  hasFedExCheckDigit,
-  hasGs1CheckDigit,
-  hasIso7064CheckCharacter,
-  hasModulo7CheckDigit,
-  hasRoutedUspsCheckDigit,
-  hasS10CheckDigit,
-  hasUpsCheckDigit,
-} from '@/extraction/parsers/tracking-check-digits';
 
-type TrackingFormat = [
-  carrier: CarrierName | null,
-  pattern: RegExp,
-  hasCheckDigit?: (trackingNumber: string) => boolean,
-];
+const MAX_VARIANT_COUNT = 64;
+/** The tables list every format of these carriers, so any other number is misread or not theirs. */
+export const FULLY_LISTED_CARRIERS = ['UPS', 'USPS', 'FedEx'];
 
-// prettier-ignore
-const POSTS_BY_COUNTRY: Record<string, CarrierName> = {
-  US: 'USPS', GB: 'Royal Mail', AU: 'Australia Post', IN: 'India Post', CA: 'Canada Post', IE: 'An Post',
-  NZ: 'NZ Post', DE: 'Deutsche Post', FR: 'La Poste', NL: 'PostNL', BE: 'bpost', CH: 'Swiss Post',
-  ES: 'Correos', IT: 'Poste Italiane', BR: 'Correios', CN: 'China Post', JP: 'Japan Post', SG: 'SingPost',
-};
+type Format = [carrier: string | null, pattern: RegExp, hasCheckDigit?: (text: string) => boolean];
+
+interface TrackingMatch {
+  trackingNumber: string;
+  carrier: string | null;
+  /** False when the number has a carrier's shape but fails its check digit. */
+  isValid: boolean;
+}
+
+function sumDigits(digits: string, weights: number[]): number {
+  return [...digits].reduce(
+    (sum, digit, index) => sum + +digit * weights[index % weights.length],
+    0,
+  );
+}
+
+/** UPU S10, the format of international post: "RR123456785GB". */
+function hasS10CheckDigit(text: string): boolean {
+  const remainder = sumDigits(text.slice(2, 10), [8, 6, 4, 2, 3, 5, 9, 7]) % 11;
+  return Number(text[10]) === (remainder === 0 ? 5 : (11 - remainder) % 10);
+}
+
+/** A letter counts as the last digit of its position, starting from A = 2. */
+function hasUpsCheckDigit(text: string): boolean {
+  const digits = text.slice(2).replace(/[A-Z]/g, (letter) => `${(letter.charCodeAt(0) - 63) % 10}`);
+  return (sumDigits(digits.slice(0, -1), [1, 2]) + Number(digits.at(-1))) % 10 === 0;
+}
+
+function hasGs1CheckDigit(digits: string): boolean {
+  return sumDigits(digits, digits.length % 2 === 0 ? [3, 1] : [1, 3]) % 10 === 0;
+}
+
+/** A label's barcode puts 420 and a ZIP code before a number of 22 or 26 digits. */
+function hasUspsCheckDigit(digits: string): boolean {
+  return [-22, -26].some(
+    (index) => digits.at(index) === '9' && hasGs1CheckDigit(digits.slice(index)),
+  );
+}
+
+function hasFedExCheckDigit(digits: string): boolean {
+  return (sumDigits(digits.slice(-12, -1), [3, 1, 7]) % 11) % 10 === Number(digits.at(-1));
+}
 
 /** Formats that identify a parcel and its carrier without any other text. */
-const DISTINCTIVE_FORMATS: TrackingFormat[] = [
+const DISTINCTIVE_FORMATS: Format[] = [
   ['UPS', /^1Z[A-Z\d]{8}\d{8}$/, hasUpsCheckDigit],
-  ['USPS', /^9[1-5]\d{20}(?:\d{4})?$/, hasGs1CheckDigit],
-  // A label's barcode starts with 420 and the destination's ZIP code.
-  ['USPS', /^420(?:\d{5}|\d{9})9[1-5]\d{20}(?:\d{4})?$|^420\d{25}$/, hasRoutedUspsCheckDigit],
+  ['UPS', /^1Z[A-Z\d]{8,22}$/, () => false],
+  ['USPS', /^9[1-5]\d{20}(?:\d{4})?$|^420\d{27}(?:\d{4})?$/, hasUspsCheckDigit],
   ['FedEx', /^96\d{20}$/, (digits) => hasGs1CheckDigit(digits.slice(-15))],
-  ['FedEx', /^(?:96|1\d)\d{32}$/, (digits) => hasFedExCheckDigit(digits.slice(-12))],
-  ['FedEx', /^3\d{31}$/, (digits) => hasFedExCheckDigit(digits.slice(-16, -4))],
-  ['FedEx', /^6129\d{16}$/, (digits) => hasGs1CheckDigit(`92${digits}`)],
-  ['DPD', /^00\d{25}[A-Z\d]$/, hasIso7064CheckCharacter],
+  ['FedEx', /^(?:96|1\d)\d{32}$/, hasFedExCheckDigit],
   ['DHL', /^0034\d{16}$/, hasGs1CheckDigit],
-  ...Object.entries(POSTS_BY_COUNTRY).map(([country, carrier]): TrackingFormat => [
-    carrier,
-    new RegExp(`^[A-Z]{2}\\d{9}${country}$`),
-    hasS10CheckDigit,
-  ]),
   [null, /^[A-Z]{2}\d{9}[A-WYZ][A-Z]$/, hasS10CheckDigit],
   ['Amazon', /^TB[ACM]\d{12}$/],
   ['LaserShip', /^1LS\d{12}$|^1LS\d{13}-1$|^1LSC[XY][A-Z\d]{10}$/],
   ['GOFO Express', /^GFUS\d{14}$/],
-  ['Spee-Dee', /^SP\d{18}$/],
   ['Landmark Global', /^LTN\d{8,9}N1$/],
   ['Yodel', /^J?JD\d{16}$/],
   ['DHL', /^(?:JJD|JVGL)\d{10,20}$|^GM\d{16,18}$/],
   ['YunExpress', /^YT\d{16}$/],
   ['Ekart', /^FMP[CP]\d{10}$/],
-  ['OnTrac', /^[CD]1\d{13}$/, (number) => hasUpsCheckDigit(`1Z${number}`)],
-  ['UPS', /^1Z[A-Z\d]{8,22}$/, () => false],
+  ['OnTrac', /^[CD]1\d{13}$/, (text) => hasUpsCheckDigit(`1Z${text}`)],
 ];
 
 /** Formats that other identifiers share, so they count only when the text names the carrier. */
-const GENERIC_FORMATS: TrackingFormat[] = [
+const GENERIC_FORMATS: Format[] = [
   ['FedEx', /^\d{12}$/, hasFedExCheckDigit],
-  ['FedEx', /^\d{15}$/, hasGs1CheckDigit],
-  ['FedEx', /^\d{18,34}$/],
-  ['DHL', /^\d{10,11}$/, hasModulo7CheckDigit],
-  ['DHL', /^00\d{18}$/, hasGs1CheckDigit],
+  ['FedEx', /^\d{15}$|^\d{18,34}$/],
+  ['DHL', /^\d{10,11}$/, (digits) => Number(digits.slice(0, -1)) % 7 === Number(digits.at(-1))],
   ['USPS', /^\d{20}$/, hasGs1CheckDigit],
-  ['USPS', /^420\d{25,31}$/],
   ['UPS', /^[A-Z]\d{10}$|^\d{9}$|^\d{12}$|^\d{18}$/],
-  ['OnTrac', /^[CD]\d{14}$/],
   ['Canada Post', /^\d{16}$/, hasGs1CheckDigit],
-  ['Purolator', /^\d{12}$|^[A-Z]{3}\d{9}$/],
   ['DPD', /^\d{14}[A-Z\d]?$/],
   ['Evri', /^[HT]\d[A-Z\d]{4}\d{10}$/],
-  ['Delhivery', /^\d{13,14}$/],
-  ['Blue Dart', /^\d{11}$/],
 ];
-
-/** The tables list every format of these carriers, so any other number is misread or not theirs. */
-export const FULLY_LISTED_CARRIERS: readonly CarrierName[] = ['UPS', 'USPS', 'FedEx'];
-
-const MAX_VARIANT_COUNT = 64;
-
-export interface TrackingMatch {
-  trackingNumber: string;
-  carrier: CarrierName | null;
-  /** False when the number has a carrier's shape but fails its check digit. */
-  isValid: boolean;
-}
 
 /** Returns `text` first, then its spellings with look-alike letters read as digits. */
 function listVariants(text: string): string[] {
-  const variants = [text];
-  for (const [index, character] of [...text].entries()) {
-    const digit = repairDigits(character);
-    if (digit === character || variants.length >= MAX_VARIANT_COUNT) continue;
-    variants.push(
-      ...variants.map((variant) => variant.slice(0, index) + digit + variant.slice(index + 1)),
-    );
-  }
-  return variants;
+  return [...text].reduce(
+    (prefixes, character) => {
+      const digit = prefixes.length < MAX_VARIANT_COUNT ? repairDigits(character) : character;
+      return [...new Set([character, digit])].flatMap((end) =>
+        prefixes.map((start) => start + end),
+      );
+    },
+    [''],
+  );
 }
 
 export function normalizeTrackingNumber(text: string): string {
-  return text.replace(/[\s()]/g, '').toUpperCase();
+  // Among capitals, "l" is a misread "I".
+  return text
+    .replace(/[\s()]/g, '')
+    .replace(/l(?=[A-Z])/g, 'I')
+    .toUpperCase();
 }
 
-/** Matches `text` against the distinctive formats and those of `namedCarriers`. */
-export function parseTrackingNumber(
-  text: string,
-  namedCarriers: CarrierName[],
-): TrackingMatch | null {
-  const formats = [
-    ...GENERIC_FORMATS.filter(([carrier]) => carrier !== null && namedCarriers.includes(carrier)),
-    ...DISTINCTIVE_FORMATS,
-  ];
+/** Matches `text` against the distinctive formats and those of `carriers`. */
+export function parseTrackingNumber(text: string, carriers: string[]): TrackingMatch | null {
+  const namedFormats = GENERIC_FORMATS.filter(([carrier]) => carriers.includes(carrier ?? ''));
   const printedNumber = normalizeTrackingNumber(text).replace(/-(?!1$)/g, '');
   const matches = listVariants(printedNumber).flatMap((trackingNumber) =>
-    formats
+    [...namedFormats, ...DISTINCTIVE_FORMATS]
       .filter(([, pattern]) => pattern.test(trackingNumber))
       .map(([carrier, , hasCheckDigit]) => ({
         trackingNumber,
-        carrier,
+        carrier: carrier ?? POSTS_BY_COUNTRY[trackingNumber.slice(-2)] ?? null,
         isValid: hasCheckDigit?.(trackingNumber) ?? true,
       })),
   );
-  return (
-    matches.find(({ isValid }) => isValid) ??
-    matches.find(({ trackingNumber }) => trackingNumber === printedNumber) ??
-    null
-  );
-}
-
-/** Returns the carriers that have a format whose check digit `trackingNumber` passes, possibly by chance. */
-export function listPossibleCarriers(trackingNumber: string): CarrierName[] {
-  return GENERIC_FORMATS.flatMap(([carrier, pattern, hasCheckDigit]) =>
-    carrier && pattern.test(trackingNumber) && hasCheckDigit?.(trackingNumber) ? carrier : [],
-  );
+  const printedMatch = matches.find(({ trackingNumber }) => trackingNumber === printedNumber);
+  return matches.find(({ isValid }) => isValid) ?? printedMatch ?? null;
 }
 
 /** Returns the tracking page of `carrier`, else of the carrier that the number's format implies. */
-export function getTrackingUrl(
-  carrier: string | null,
-  trackingNumber: string | null,
-): string | null {
-  if (!trackingNumber) return null;
-  const compactNumber = normalizeTrackingNumber(trackingNumber);
+export function getTrackingUrl(carrier: string | null, number: string | null): string | null {
+  if (!number) return null;
+  const compactNumber = normalizeTrackingNumber(number);
   return (
     getCarrierUrl(carrier ?? '', compactNumber) ??
     getCarrierUrl(parseTrackingNumber(compactNumber, [])?.carrier ?? '', compactNumber)

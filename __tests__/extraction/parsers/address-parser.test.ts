@@ -10,6 +10,14 @@ describe('readAddress', () => {
     'Plot 14, Sector 29, Gurugram, Haryana 122001',
     '8 Rue des Lilas, 69003 Lyon',
     'Lindenweg 4, 50667 Köln',
+    'Vestergade 9, 8000 Aarhus',
+    'ul. Długa 5, 31-147 Kraków',
+    'R. do Sol 14, 4000-529 Porto, Portugal',
+    '3 Chome-8-1 Nishi, Naka Ward, Nagoya 460-0008',
+    'Jl. Melati No.12, Sanur, Bali 80228',
+    'Bolívar 410, Monserrat, Buenos Aires, Argentina',
+    '70 Birch St, Gary, IN 46402',
+    'Kenyatta Avenue, Nakuru',
   ])('reads %j whole', (address) => {
     expect(readAddress(address, ['Share'])).toBe(address);
   });
@@ -32,10 +40,14 @@ describe('readAddress', () => {
     expect(readAddress(line, [])).toBe(expected);
   });
 
-  it.each(['5 min drive', '2 for the road', '3 easy steps to close your account', 'Order 482913'])(
-    'finds no address in %j',
-    (line) => {
-      expect(readAddress(line, [])).toBeNull();
-    },
-  );
+  it.each([
+    '5 min drive',
+    '2 for the road',
+    '3 easy steps to close your account',
+    'Order 482913',
+    'June 10, 2027',
+    '128 GB, 48 MP, 4500 mAh',
+  ])('finds no address in %j', (line) => {
+    expect(readAddress(line, [])).toBeNull();
+  });
 });

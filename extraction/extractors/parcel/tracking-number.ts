@@ -1,44 +1,32 @@
-import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
-import { collectEntities, isOverlapping, type Entity } from '@/extraction/entities/entity';
-import { hasDirectLabel, hasLabel } from '@/extraction/entities/labels';
+import { composePattern, createGlobalPattern } from '@/domain/pattern';
+import { isOverlapping, type Entity } from '@/extraction/entities/entity';
+import { describeEntity, matchEntities } from '@/extraction/entities/term-context';
 import { findLineBelow } from '@/extraction/layout/neighbors';
-import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
-import { SHORT_WORD } from '@/extraction/lexicon/parcel-words';
-import type { CarrierName } from '@/extraction/parsers/carrier-table';
-import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
-import { getSpan } from '@/extraction/parsers/dates/date-token';
-import {
-  FULLY_LISTED_CARRIERS,
-  normalizeTrackingNumber,
-  parseTrackingNumber,
-} from '@/extraction/parsers/tracking-number-parser';
-import type { Ranking } from '@/extraction/ranking/rank-candidates';
+import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import { PARCEL_WORDS } from '@/extraction/lexicon/parcel-words';
+import * as parser from '@/extraction/parsers/tracking-number-parser';
+import type { Features, Ranking } from '@/extraction/ranking/rank-candidates';
 import { rankField, type FieldCandidate } from '@/extraction/ranking/review-hints';
 import weights from '@/extraction/weights/parcel/tracking-number.generated.json';
 
-const PLAUSIBLE_LENGTH = /^.{6,40}$/;
-const MIN_USUAL_LENGTH = 10;
 const MAX_CANDIDATE_COUNT = 30;
+const MIN_USUAL_LENGTH = 10;
+const PLAUSIBLE_NUMBER = /^(?=.*\d).{6,50}$/;
 /** A group has a digit, and is no part of a time, a date or a decimal. */
-const GROUP = /(?:[a-z]{1,4}-)?[a-z]{0,8}\d[a-z\d]{0,40}(?:-[a-z\d]{1,10}){0,6}\b(?![:/.,]\d)/;
-const LETTERS = composePattern`(?!${SHORT_WORD})[a-z]{1,4}\b`;
-const GROUPS = composePattern`${GROUP}(?: (?:(?=\w\w? )${LETTERS} )?${GROUP}){0,11}`;
-/** A number can be one group, several, several with letters around them, spaced characters or GS1 fields. */
-const NUMBER_PATTERNS = [
-  composePattern`\b${GROUP}`,
-  composePattern`\b${GROUPS}`,
-  composePattern`\b(?:(?:[a-z] ){2,3}|${LETTERS} )?${GROUPS}`,
-  composePattern`\b(?:(?:[a-z] ){2}|(?=\w\w? )${LETTERS} )?${GROUPS}(?: [a-z] [a-z]\b| (?=\w\w?\b)${LETTERS})`,
-  /\b\w(?: \w\b){7,40}|\((?:420|00|9\d)\)[\d ()]{18,44}\d/,
+const GROUP = /[a-z]*\d\w*\b(?![:/.,]\d)/;
+/** A function word beside a number is not its prefix or suffix. */
+const LETTERS = /(?!i[dfnst]?\b|[nt]o|nr|by|o[fnr]|a[mst]|pm)(?:[a-z]{1,2}|tb[acm])\b/;
+/** "9400 1118 9922", "(420) 97301" and "RR 1234 5678 5 GB". */
+const GROUPED_NUMBERS = [
+  composePattern`\b${GROUP}(?:\)? \(?${GROUP}){1,11}`,
+  composePattern`\b(?:${LETTERS}|${GROUP})(?: (?:${LETTERS}|${GROUP})){1,13}`,
 ].map(createGlobalPattern);
 
-/** A whole word at the start, or a group after one that is long enough by itself. */
-const NEIGHBOR = /^[a-z]{3,} |\w{10} /i;
-
 const priors = {
+  'label.trackingNumber': 5,
+  'label.orderNumber': -5,
+  'label.phoneNumber': -5,
   hasValidFormat: 7,
-  hasTrackingLabel: 5,
-  hasOtherLabel: -5,
   isOtherValue: -4,
   isShort: -3,
   isPartOfLongerNumber: -1.5,
@@ -47,75 +35,57 @@ const priors = {
 };
 const DECISION = { name: 'parcel/tracking-number', fieldName: 'trackingNumber', priors, weights };
 
-export interface TrackingCandidate extends FieldCandidate<string, keyof typeof priors> {
-  /** The carrier that the number's format implies. */
-  carrier?: CarrierName | null;
-}
+/** `carrier` is the one that the number's format implies. */
+export type TrackingNumber = FieldCandidate<string> & { carrier?: string | null };
 
-function findNumberSpans({ text }: Paragraph): TextSpan[] {
-  if (!/\d\w? ?\d/.test(text)) return [];
-  const matches = NUMBER_PATTERNS.flatMap((pattern) => findMatches(text, pattern)).filter(
-    ([number]) => PLAUSIBLE_LENGTH.test(normalizeTrackingNumber(number)),
-  );
-  return [...new Map(matches.map((match) => [match[0], getSpan(match)])).values()];
-}
-
-function parseCandidate(text: string, carriers: CarrierName[]): TrackingCandidate {
-  const match = parseTrackingNumber(text, carriers);
-  const value = match?.trackingNumber ?? normalizeTrackingNumber(text);
+function parseCandidate(text: string, carriers: string[]): TrackingNumber {
+  const match = parser.parseTrackingNumber(text, carriers);
+  const value = match?.trackingNumber ?? parser.normalizeTrackingNumber(text);
   return {
     value,
     carrier: match?.carrier,
     sourceText: text,
-    isLowConfidence: match ? !match.isValid : FULLY_LISTED_CARRIERS.includes(carriers[0]),
+    isLowConfidence: match ? !match.isValid : parser.FULLY_LISTED_CARRIERS.includes(carriers[0]),
     features: {
       hasValidFormat: match?.isValid,
       isShort: value.replaceAll('-', '').length < MIN_USUAL_LENGTH,
+      includesNeighbor: !match && /\w{10} \w/.test(text),
     },
   };
-}
-
-function listPrintedNumbers(
-  document: ScreenDocument,
-  entities: Entity[],
-  carriers: CarrierName[],
-): TrackingCandidate[] {
-  const { dates, amounts, addresses, phoneNumbers } = document;
-  const otherValues = [...dates, ...amounts, ...addresses, ...phoneNumbers];
-  return entities.map((entity) => {
-    const { text } = entity;
-    const candidate = parseCandidate(text, carriers);
-    const covers = (other: Entity): boolean =>
-      other !== entity && other.text.length >= text.length && isOverlapping(other, entity);
-    const features = {
-      ...candidate.features,
-      hasTrackingLabel: hasLabel(entity, 'trackingNumber'),
-      hasOtherLabel: hasDirectLabel(entity, 'orderNumber', 'phoneNumber', 'otherAddress'),
-      isOtherValue: !candidate.carrier && !/^\w{10,}$/.test(text) && otherValues.some(covers),
-      isPartOfLongerNumber: entities.some((other) => covers(other) && !NEIGHBOR.test(other.text)),
-      includesNeighbor: candidate.carrier === undefined && NEIGHBOR.test(text),
-    };
-    const isGuess = !features.hasValidFormat && !features.hasTrackingLabel;
-    return { ...candidate, features, isLowConfidence: candidate.isLowConfidence || isGuess };
-  });
 }
 
 /** `carriers` are those that the text names. */
 export function rankTrackingNumbers(
   document: ScreenDocument,
-  carriers: CarrierName[],
-): Ranking<TrackingCandidate> {
-  const entities = collectEntities(document, findNumberSpans).slice(0, MAX_CANDIDATE_COUNT);
-  const wrappedTexts = entities.flatMap(({ text, line }) => {
+  carriers: string[],
+): Ranking<TrackingNumber> {
+  const { codes, dates, amounts, addresses, phoneNumbers, input } = document;
+  const otherValues = [...dates, ...amounts, ...addresses, ...phoneNumbers];
+  const groups = GROUPED_NUMBERS.flatMap((pattern) => matchEntities(document, pattern));
+  const numbers = [...codes, ...groups].filter(({ text }) => PLAUSIBLE_NUMBER.test(text));
+  const printedNumbers = numbers.slice(0, MAX_CANDIDATE_COUNT).map((entity) => {
+    const { text } = entity;
+    const candidate = parseCandidate(text, carriers);
+    const isWithin = (others: Entity[], minLength: number): boolean =>
+      others.some((other) => other.text.length >= minLength && isOverlapping(other, entity));
+    const features: Features = {
+      ...candidate.features,
+      ...describeEntity(document, entity, PARCEL_WORDS),
+      isOtherValue:
+        !candidate.carrier && !/\w{10}/.test(text) && isWithin(otherValues, text.length),
+      isPartOfLongerNumber: isWithin(numbers, text.length + 1),
+    };
+    const isGuess = !features.hasValidFormat && !features['label.trackingNumber'];
+    return { ...candidate, features, isLowConfidence: candidate.isLowConfidence || isGuess };
+  });
+  // A barcode, or a number that wraps, counts only in a known format.
+  const wrappedTexts = numbers.flatMap(({ text, line }) => {
     const textBelow = findLineBelow(document, line)?.text ?? '';
     return /^\w*\d\w*$/.test(textBelow) ? text + textBelow : [];
   });
-  const verifiedNumbers = [...document.input.barcodes, ...wrappedTexts]
-    .filter((text) => PLAUSIBLE_LENGTH.test(text))
+  const verifiedNumbers = [...input.barcodes, ...wrappedTexts]
+    .filter((text) => PLAUSIBLE_NUMBER.test(text))
     .map((text) => parseCandidate(text, carriers))
     .filter(({ features }) => features.hasValidFormat);
-  return rankField(document, DECISION, [
-    ...verifiedNumbers,
-    ...listPrintedNumbers(document, entities, carriers),
-  ]);
+  return rankField(document, DECISION, [...verifiedNumbers, ...printedNumbers]);
 }

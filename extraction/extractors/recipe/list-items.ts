@@ -1,66 +1,65 @@
-import * as patterns from '@/extraction/extractors/recipe/recipe-patterns';
+import {
+  BULLET,
+  getRowRole,
+  hasName,
+  QUANTITY,
+} from '@/extraction/extractors/recipe/recipe-sections';
 import { ALIGNMENT_TOLERANCE, getCenterY, getHeight } from '@/extraction/layout/box';
 import { getCharacterWidth } from '@/extraction/layout/rows';
 import type { TextLine } from '@/extraction/layout/screen-document';
-import { COOKING_VERB, STAPLE } from '@/extraction/lexicon/recipe-words';
+import { findCategories, tokenizeText } from '@/extraction/lexicon/lexicon';
+import { RECIPE_WORDS } from '@/extraction/lexicon/recipe-words';
 
-const { BULLET, QUANTITY, SENTENCE_END, SHORT_NAME, STEP_NUMBER, SUBHEADING } = patterns;
 /** Items are further apart than the wrapped lines of one item by at least this factor. */
 const MIN_SPACING_RATIO = 1.25;
-const MIN_SUBHEADING_SIZE_RATIO = 1.2;
+const MIN_SUBHEADING_SIZE = 1.2;
 const MAX_GAP_IN_LINE_HEIGHTS = 1.3;
 /** In image widths. */
 const PAGE_WRAP_EDGE = 0.86;
-const MIN_PROSE_LENGTH = 28;
-const MIN_WRAPPED_LENGTH = 15;
+const MIN_WRAPPED_LENGTH = { page: 16, column: 29 };
+
+/** "1.", "2)", "Step 4" or "5 Stir", but not a wrapped "5 minutes" or "10 to 12". */
+const STEP_NUMBER =
+  /^(?:step ?\d\d?(?: of \d+|\/\d+)?\b[.:) -]*|[(#]?[01]?\d(?:[.):](?![\d.]) ?| (?:- )?(?!(?:min|sec|hour|hr|day|inch|time|cup|t[bs]|tea|table)\w* ?|(?:to|or|more|[cm]m|x)\b)(?=[a-z])|$))/i;
+const INLINE_STEP_NUMBER = /(?<=[a-z]{3}[.!]) \d[.)] (?=[a-z])/i;
+const SENTENCE = /\.$|(?: \S+){3}/;
+const SENTENCE_END = /[.!?][)"]?$/;
+const OPEN_ENDING = /(?:[,&/-]|\([^)]*|\b(?:and|or|of|for|to|into|in|with|plus|about|\w{3,}ly))$/i;
+const TRAILING_PHRASE =
+  /^(?:\(|(?:and|or|for|to|into|plus|pieces|optional)\b|\w{3,}ed(?:$|,| and))/i;
+const SHORT_NAME = /^[a-zà-ÿ][a-zà-ÿ-]+(?: [a-zà-ÿ&]+){0,3}(?: \([a-z ]+\))?[^\w.,]{0,4}$/i;
+const SUBHEADING =
+  /^\W{0,3}(?:for [a-z &-]{3,30}|garnish|toppings?|to (?:serve|garnish|finish|make .{3,20})|[a-z &()-]{3,30}:)[^\w.]{0,3}$/i;
 
 /** A line, with its relation to the one above it. */
-interface ListLine {
-  text: string;
+interface ListLine extends TextLine {
   textAbove: string;
   spacing: number;
-  isAdjacent: boolean;
-  /** True when the line's first word would not fit on the line above. */
+  /** True when the line is close under one that has no room for its first word. */
   mayBeWrapped: boolean;
-  isSubheading: boolean;
-}
-
-/** A short name such as "Pastry" heads a group when it is larger than the items or has no marker. */
-function isSubheading(line: TextLine, next = line): boolean {
-  const sizeRatio = Math.min(
-    getHeight(line) / getHeight(next),
-    getCharacterWidth(line) / getCharacterWidth(next),
-  );
-  const lacksMarker =
-    patterns.LIST_MARKER.test(next.text) && line.left < next.left + ALIGNMENT_TOLERANCE;
-  const standsOut = sizeRatio >= MIN_SUBHEADING_SIZE_RATIO || lacksMarker;
-  return SUBHEADING.test(line.text) || (SHORT_NAME.test(line.text) && standsOut);
+  isAdjacent: boolean;
 }
 
 function measureLines(lines: TextLine[]): ListLine[] {
   // A framed screenshot or a card has a narrower column than a full page.
-  const edges = lines
-    .filter(({ text }) => text.length > MIN_PROSE_LENGTH)
-    .map(({ right }) => right);
-  const wrapEdge = Math.min(PAGE_WRAP_EDGE, edges.sort((first, second) => second - first)[2] ?? 1);
+  const edges = lines.flatMap(({ text, right }) =>
+    text.length >= MIN_WRAPPED_LENGTH.column ? right : [],
+  );
+  const wrapEdge = Math.min(PAGE_WRAP_EDGE, edges.sort().at(-3) ?? 1);
   return lines.map((line, index) => {
-    const { text } = line;
-    const above = lines[index - 1] ?? line;
-    const wordWidth = (text.split(' ')[0].length + 1) * getCharacterWidth(line);
-    const mayBeWrapped =
-      index > 0 && above.text.length > MIN_WRAPPED_LENGTH && above.right + wordWidth > wrapEdge;
-    const isMidSentence =
-      (mayBeWrapped && !SENTENCE_END.test(above.text)) ||
-      patterns.UNFINISHED_PHRASE.test(above.text);
+    const above = lines[index - 1] ?? { ...line, text: '' };
+    const wordWidth = (line.text.split(' ')[0].length + 1) * getCharacterWidth(line);
+    const maxGap = MAX_GAP_IN_LINE_HEIGHTS * Math.max(getHeight(above), getHeight(line));
+    const isAdjacent = index > 0 && line.top - above.bottom < maxGap;
+    const isAboveFull =
+      above.text.length >= MIN_WRAPPED_LENGTH.page && above.right + wordWidth > wrapEdge;
+    const spacing = getCenterY(line) - getCenterY(above);
     return {
-      text,
+      ...line,
       textAbove: above.text,
-      spacing: getCenterY(line) - getCenterY(above),
-      isAdjacent:
-        line.top - above.bottom <
-        MAX_GAP_IN_LINE_HEIGHTS * Math.max(getHeight(above), getHeight(line)),
-      mayBeWrapped,
-      isSubheading: !isMidSentence && isSubheading(line, lines[index + 1]),
+      spacing,
+      isAdjacent,
+      mayBeWrapped: isAdjacent && isAboveFull,
     };
   });
 }
@@ -74,13 +73,21 @@ function findItemSpacing([, ...lines]: ListLine[]): number | null {
   return wideCount > 0 && wideCount >= starts.length / 2 ? itemSpacing : null;
 }
 
-function isBulleted(lines: ListLine[]): boolean {
-  return lines.filter(({ text }) => BULLET.test(text)).length >= Math.max(2, lines.length / 4);
+/** A short name such as "Pastry" heads a group when it is larger than the next line, or lacks its marker. */
+function isSubheading(line: ListLine, next = line): boolean {
+  const { text, textAbove, mayBeWrapped } = line;
+  if ((mayBeWrapped && !SENTENCE_END.test(textAbove)) || OPEN_ENDING.test(textAbove)) return false;
+  const isLarger = [getHeight, getCharacterWidth].every(
+    (getSize) => getSize(line) >= MIN_SUBHEADING_SIZE * getSize(next),
+  );
+  const isOverMarker = BULLET.test(next.text) || /^\d[.)] /.test(next.text);
+  const standsOut = isLarger || (isOverMarker && line.left < next.left + ALIGNMENT_TOLERANCE);
+  return SUBHEADING.test(text) || (standsOut && SHORT_NAME.test(text) && hasName(next.text));
 }
 
 function joinItems(lines: ListLine[], isContinuation: (line: ListLine) => boolean): string[] {
   const items: string[] = [];
-  for (const line of lines.filter((item) => !item.isSubheading)) {
+  for (const line of lines.filter((item, index) => !isSubheading(item, lines[index + 1]))) {
     const continues = items.length > 0 && !BULLET.test(line.text) && isContinuation(line);
     items.push(continues ? `${items.pop()} ${line.text}` : line.text);
   }
@@ -92,16 +99,16 @@ function joinItems(lines: ListLine[], isContinuation: (line: ListLine) => boolea
  * starts with such a name, the list is in groups, and later names need no known last word.
  */
 function removeGroupNames(items: string[]): string[] {
-  const names = items.filter(
-    (item, index) =>
-      SHORT_NAME.test(item) &&
-      !QUANTITY.test(item) &&
-      !STAPLE.test(item) &&
-      /[\d¼-¾⅐-⅞]/.test(items[index + 1] ?? ''),
-  );
+  const hasWord = (item: string, category: 'staple' | 'component'): boolean =>
+    findCategories(RECIPE_WORDS, tokenizeText(item)).has(category);
+  const names = items
+    .filter((item, index) => SHORT_NAME.test(item) && /[\d¼-¾⅐-⅞]/.test(items[index + 1] ?? ''))
+    .filter((item) => !QUANTITY.test(item) && !hasWord(item, 'staple'));
   const isGrouped = names[0] === items[0] && names.length > 1;
   return items.filter(
-    (item) => !names.includes(item) || !(isGrouped || patterns.GROUP_NAME.test(item)),
+    (item) =>
+      !names.includes(item) ||
+      !(isGrouped || hasWord(item.slice(item.lastIndexOf(' ') + 1), 'component')),
   );
 }
 
@@ -112,54 +119,46 @@ export function readIngredients(sectionLines: TextLine[]): string[] {
     .map(({ text }) => QUANTITY.test(text) || BULLET.test(text))
     .lastIndexOf(true);
   const maxSpacing = Math.max(...lines.slice(0, lastIndex + 1).map(({ spacing }) => spacing));
-  const endIndex = lines.findIndex(
-    (line) => line.spacing > MIN_SPACING_RATIO * maxSpacing && !line.isSubheading,
+  const end = lines.find(
+    ({ spacing, text }) => spacing > MIN_SPACING_RATIO * maxSpacing && !SUBHEADING.test(text),
   );
-  if (lastIndex > 1 && endIndex !== -1) lines.length = endIndex;
+  if (lastIndex > 1 && end) lines.length = lines.indexOf(end);
 
-  const hasBullets = isBulleted(lines);
+  const hasBullets = lines.filter(({ text }) => BULLET.test(text)).length > lines.length / 4;
   const itemSpacing = findItemSpacing(lines);
   const items = joinItems(lines, ({ text, textAbove, spacing, isAdjacent, mayBeWrapped }) => {
-    if (!isAdjacent) return false;
-    if (patterns.UNFINISHED_PHRASE.test(textAbove))
-      return hasBullets || mayBeWrapped || !QUANTITY.test(text);
+    // An app can print the quantity under the name.
+    if (!hasName(text)) return isAdjacent && (mayBeWrapped || !/\d/.test(textAbove));
+    if (isAdjacent && OPEN_ENDING.test(textAbove)) return mayBeWrapped || !QUANTITY.test(text);
     if (hasBullets || !mayBeWrapped) return mayBeWrapped;
     return (
-      !QUANTITY.test(text) &&
-      (itemSpacing ? spacing < itemSpacing : patterns.TRAILING_PHRASE.test(text))
+      !QUANTITY.test(text) && (itemSpacing ? spacing < itemSpacing : TRAILING_PHRASE.test(text))
     );
-  }).map((item) => item.replace(BULLET, ''));
+  });
   if (items.length === 1 && /, \d/.test(items[0])) return items[0].split(', ');
-  return hasBullets ? items : removeGroupNames(items);
+  return removeGroupNames(items).map((item) => item.replace(BULLET, ''));
 }
 
 export function readSteps(sectionLines: TextLine[]): string[] {
   const lines = measureLines(sectionLines);
-  const numbers = lines
-    .flatMap(({ text }) => STEP_NUMBER.exec(text)?.[0].match(/\d+/) ?? [])
-    .map(Number);
-  const hasMarkers = isBulleted(lines) || numbers.length > 1;
-  // A number in a badge is often not recognised, so a wide gap then also starts a step.
-  const hasAllMarkers =
-    hasMarkers && numbers.every((number, index) => !(number > numbers[index - 1] + 1));
+  const isMarked = (text: string): boolean => BULLET.test(text) || STEP_NUMBER.test(text);
+  const markerCount = lines.filter(({ text }) => isMarked(text)).length;
+  const hasMarkers = markerCount > 1;
   const itemSpacing = findItemSpacing(lines);
-  return joinItems(lines, ({ text, textAbove, spacing, isAdjacent, mayBeWrapped }) => {
-    if (STEP_NUMBER.test(text)) return /^\d+\.$/.test(text) && Number(text) > numbers.length;
+  const items = joinItems(lines, ({ text, textAbove, spacing, isAdjacent, mayBeWrapped }) => {
+    if (STEP_NUMBER.test(text)) return /^\d+\.$/.test(text) && Number(text) > markerCount;
+    const isMidSentence = !SENTENCE_END.test(textAbove);
     if (textAbove.replace(STEP_NUMBER, '') === '') return true;
-    if (!isAdjacent || hasAllMarkers) return isAdjacent;
-    if (itemSpacing)
-      return spacing < itemSpacing && (mayBeWrapped || !SENTENCE_END.test(textAbove));
-    return (
-      !SENTENCE_END.test(textAbove) && (mayBeWrapped || patterns.UNFINISHED_PHRASE.test(textAbove))
-    );
-  })
-    .filter((item) =>
-      hasMarkers
-        ? [BULLET, STEP_NUMBER, patterns.INSTRUCTION].some((pattern) => pattern.test(item))
-        : /\.$|(?: \S+){3}/.test(item) || COOKING_VERB.test(item),
-    )
-    .flatMap((item) =>
-      item.replace(STEP_NUMBER, '').replace(BULLET, '').split(patterns.INLINE_STEP_NUMBER),
-    )
+    if (hasMarkers && isMidSentence && mayBeWrapped) return true;
+    // A number in a badge is often not recognised, so a wide gap also starts a step.
+    if (!isAdjacent || spacing >= (itemSpacing ?? Infinity)) return false;
+    if (hasMarkers || itemSpacing) return hasMarkers || mayBeWrapped || isMidSentence;
+    return isMidSentence && (mayBeWrapped || OPEN_ENDING.test(textAbove));
+  });
+  const hasStepForm = (item: string): boolean =>
+    hasMarkers ? isMarked(item) : SENTENCE.test(item);
+  return items
+    .filter((item) => hasStepForm(item) || getRowRole(item) === 'instruction')
+    .flatMap((item) => item.replace(STEP_NUMBER, '').replace(BULLET, '').split(INLINE_STEP_NUMBER))
     .filter((step) => step !== '');
 }

@@ -1,90 +1,149 @@
-import { foldText } from '@/domain/words';
-import * as patterns from '@/extraction/extractors/recipe/recipe-patterns';
+import { getVerticalGap } from '@/extraction/layout/box';
+import { findLineAbove, findLineBelow } from '@/extraction/layout/neighbors';
 import { parseAddressBar } from '@/extraction/layout/page-link';
 import { joinText } from '@/extraction/layout/rows';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
+import { findTerms, removeTerms, tokenizeText } from '@/extraction/lexicon/lexicon';
+import { QUANTITY_WORDS, RECIPE_WORDS } from '@/extraction/lexicon/recipe-words';
 
-type Section = 'ingredients' | 'steps' | 'notes';
+const MIN_GRID_COLUMN_COUNT = 3;
+const SECTIONS = ['ingredients', 'steps', 'notes'] as const;
+/** Recognition reads a bullet or a checkbox as some symbol, or as "o" or "e" before a quantity. */
+export const BULLET = /^(?:\[ ?\] ?|[^\w\s("'$£€#★☆¼-¾⅐-⅞À-ɏ]{1,3} ?|[oe0] (?=[\d¼-¾⅐-⅞]))/iu;
+export const QUANTITY = /^(?:[\d¼-¾⅐-⅞]|(?:an?|l|one|two|three|four|half|pinch|handful|dash) )/i;
+const HEADING_DETAILS =
+  /^(?: ?\(.{1,30}\)| (?:f[oü]r|pour|para|per|serves|makes|\W?\d).{0,20})?[^\w.]{0,4}$/i;
+const INLINE_HEADING = /^(ingredients|method|directions|instructions): (.{8,})$/i;
+const PROSE = /^(?=.*(?: the |[a-z]{3}\.(?: |$)))(?:\S+ ){6}/i;
+const FIRST_STEP = /^(?:step ?\d|1[.)] (?:[^\s\d]+ ){4})/i;
+
+type Section = (typeof SECTIONS)[number];
 /** A heading's role is the section that it starts. */
-type Role = Section | 'tabs' | 'interface' | 'ingredient' | 'instruction' | 'text';
+type Role =
+  | Section
+  | 'advertisement'
+  | 'interface'
+  | 'ingredient'
+  | 'instruction'
+  | 'item'
+  | 'prose'
+  | 'text';
 
-function getRole(cells: TextLine[]): Role {
-  const text = joinText(cells, ' ');
-  const hasHeading = (heading: RegExp): boolean =>
-    cells.some((cell) => heading.test(foldText(cell.text)));
-  const hasSteps = hasHeading(patterns.STEPS_HEADING);
-  if (hasHeading(patterns.INGREDIENTS_HEADING)) return hasSteps ? 'tabs' : 'ingredients';
-  if (hasSteps) return 'steps';
-  if (hasHeading(patterns.CLOSING_HEADING)) return 'notes';
-  if (patterns.INTERFACE_TEXT.test(text) || parseAddressBar(text) !== null) return 'interface';
-  if (patterns.MEASURED_INGREDIENT.test(text)) return 'ingredient';
-  const sentence = text.replace(patterns.BULLET, '').replace(patterns.STEP_NUMBER, '');
-  return patterns.FIRST_STEP.test(text) || patterns.INSTRUCTION.test(sentence)
-    ? 'instruction'
-    : 'text';
+export function getRowRole(text: string): Role {
+  const tokens = tokenizeText(text.replace(/[¼-¾⅐-⅞]/g, '1')).slice(
+    /^\d\d?[.)] /.test(text) ? 1 : 0,
+  );
+  const terms = findTerms(RECIPE_WORDS, tokens);
+  const { categories = [], endIndex = 0 } =
+    terms.find(({ index }) => !/[a-z]{2}/i.test(text.slice(0, index))) ?? {};
+  const section = SECTIONS.find((name) => categories.includes(name));
+  if (section && !/^\d/.test(text) && HEADING_DETAILS.test(text.slice(endIndex))) return section;
+  if (categories.includes('advertisement'))
+    return tokens.length > 1 ? 'interface' : 'advertisement';
+  const hasOnlyButtons =
+    terms.every((term) => term.categories.includes('button')) &&
+    !text.endsWith('.') &&
+    !removeTerms(RECIPE_WORDS, tokens).length;
+  const isLinkOrTag = /^[#@][a-z]/i.test(text) || parseAddressBar(text) !== null;
+  if (categories.includes('control') || hasOnlyButtons || isLinkOrTag) return 'interface';
+  if (categories.includes('measure')) return 'ingredient';
+  const isSentence =
+    /(?:\S+ ){3}|\.$| (?:the|each|and|with|well|warm|hot)\b/i.test(text) &&
+    !/^ of\b/i.test(text.slice(endIndex));
+  const actionCount = terms.filter((term) => term.categories.includes('action')).length;
+  const isAction = categories.includes('action') || (actionCount > 2 && !QUANTITY.test(text));
+  if (FIRST_STEP.test(text) || (isAction && isSentence)) return 'instruction';
+  const endsWithMeasure = terms.at(-1)?.categories.includes('measure');
+  if (endsWithMeasure && /^\D{3,24}[\d¼-¾/. ]+[a-z]+$/i.test(text)) return 'ingredient';
+  if ((BULLET.test(text) || QUANTITY.test(text)) && hasName(text)) return 'item';
+  return PROSE.test(text) ? 'prose' : 'text';
 }
 
-/** Puts the ingredients above the steps when a wide page prints them side by side. */
+function hasBothHeadings(cells: TextLine[]): boolean {
+  const roles = cells.map(({ text }) => getRowRole(text));
+  return roles.includes('ingredients') && roles.includes('steps');
+}
+
+/** Puts one list above the other when a wide page prints them side by side. */
 function stackColumns(rows: TextLine[][]): TextLine[][] {
-  const index = rows.findIndex((row) => row.length > 1 && getRole(row) === 'tabs');
+  const index = rows.findIndex(hasBothHeadings);
   if (index === -1) return rows;
-  const boundary = (rows[index][0].right + rows[index][1].left) / 2;
+  const endIndex = rows.findIndex(([{ text }]) => getRowRole(text) === 'notes');
+  const boundary = rows[index][1].left;
   const [leftColumn, rightColumn] = [false, true].map((isRight) =>
-    rows.slice(index).map((row) => row.filter(({ left }) => left > boundary === isRight)),
+    rows
+      .slice(index, endIndex > index ? endIndex : undefined)
+      .map((row) => row.filter(({ right }) => right > boundary === isRight)),
   );
-  const hasSteps = rightColumn.map(getRole).includes('instruction');
+  const hasSteps = rightColumn.some((cells) => getRowRole(joinText(cells, ' ')) === 'instruction');
   return hasSteps ? [...leftColumn, ...rightColumn].filter(({ length }) => length > 0) : rows;
 }
 
-/** Splits a row of several ingredients, and "Method: Mash the beans." */
-function splitRow(cells: TextLine[]): TextLine[][] {
-  if (
-    cells.filter(({ text }) => /^\S{1,5} [a-z\d]/i.test(text) && /^[\dl] |^\d\//.test(text))
-      .length > 1
-  ) {
-    return cells.map((cell) => [cell]);
-  }
-  const parts = patterns.INLINE_HEADING.exec(cells[0].text)?.slice(1);
-  return parts?.map((text) => [{ ...cells[0], text }]) ?? [cells];
+/** False for a quantity alone, such as "2 cups" or "to taste". */
+export function hasName(text: string): boolean {
+  return removeTerms(QUANTITY_WORDS, tokenizeText(text)).some(({ key }) => key.length > 2);
 }
 
-/** Each returned line is a whole row, so a quantity or a number in its own cell is included. */
+function addStackedQuantity(document: ScreenDocument, name: TextLine): TextLine {
+  const [quantity] = [findLineBelow(document, name), findLineAbove(document, name)]
+    .flatMap((line) => (line && !hasName(line.text) ? line : []))
+    .sort((first, second) => getVerticalGap(first, name) - getVerticalGap(second, name));
+  return quantity ? { ...name, text: `${quantity.text} ${name.text}` } : name;
+}
+
+/** Joins a quantity or a number with its item, but keeps a heading and the items of a grid apart. */
+function joinCells(document: ScreenDocument, cells: TextLine[]): TextLine[] {
+  const roles = cells.map(({ text }) => getRowRole(text));
+  // Of two tabs, that of the ingredients applies until an instruction follows.
+  const section = SECTIONS.find((name) => roles.includes(name));
+  if (section) return [cells[roles.indexOf(section)]];
+  const names = cells.filter(({ text }, index) => hasName(text) && roles[index] !== 'interface');
+  const items = names.filter(({ text }) => QUANTITY.test(text) || BULLET.test(text));
+  // Beside a whole item is a second column of them, or a sidebar.
+  if (items.length > 1 || (names.length > 1 && names[0] === items[0] && / .+ /.test(names[0].text)))
+    return items;
+  const tiles = names.map((name) => addStackedQuantity(document, name));
+  const isGrid =
+    cells.length > 1 && names.length !== 1 && !tiles.some((tile) => names.includes(tile));
+  if (isGrid || names.length >= MIN_GRID_COLUMN_COUNT) return tiles;
+  const text = joinText(cells, ' ');
+  const row = {
+    ...(names[0] ?? cells[0]),
+    left: cells[0].left,
+    right: cells[cells.length - 1].right,
+  };
+  return (INLINE_HEADING.exec(text)?.slice(1) ?? [text]).map((part) => ({ ...row, text: part }));
+}
+
 export function findRecipeSections(document: ScreenDocument): Record<Section, TextLine[]> {
-  const rows = stackColumns(document.rows.map(({ lines }) => lines)).flatMap(splitRow);
-  const roles = rows.map(getRole);
+  const lines = stackColumns(document.rows.map((row) => row.lines)).flatMap((cells) =>
+    joinCells(document, cells),
+  );
+  const roles = lines.map(({ text }) => getRowRole(text));
+  const isItem = (index: number): boolean =>
+    roles[index] === 'ingredient' || roles[index] === 'item';
   const sections: Record<Section, TextLine[]> = { ingredients: [], steps: [], notes: [] };
-  let section: Section | null = null;
-  for (const [index, cells] of rows.entries()) {
-    const [role, ...laterRoles] = roles.slice(index);
-    const text = joinText(cells, ' ');
-    if (role === 'ingredients' || role === 'steps' || role === 'notes') {
-      // A title such as "How to make dal" also reads as a heading.
-      if (role !== 'steps' || !laterRoles.includes('ingredients')) section = role;
-      continue;
-    }
+  let section: Section | undefined;
+  // Above a heading for the ingredients, a description can read like either list.
+  for (let index = Math.max(0, roles.indexOf('ingredients')); index < lines.length; index++) {
+    const role = roles[index];
     // Without a heading, a list starts at its first item.
-    const isItem = role === 'tabs' || patterns.LIST_ITEM.test(text);
-    const isItemNext = role === 'tabs' || patterns.LIST_ITEM.test(rows[index + 1]?.[0].text);
-    const startsIngredients =
-      role === 'ingredient' ||
-      (isItem && laterRoles.slice(0, isItemNext ? 2 : 1).includes('ingredient'));
-    const hasLines = sections.ingredients.length + sections.steps.length > 0;
-    if (!laterRoles.includes('ingredients') && section !== 'notes') {
-      if (role === 'instruction' && !laterRoles.includes('steps')) section = 'steps';
-      else if (startsIngredients && !hasLines) section = 'ingredients';
+    const startsIngredients = role === 'ingredient' || (isItem(index) && isItem(index + 1));
+    const startsSteps =
+      role === 'instruction' || (role === 'prose' && sections.ingredients.length > 0);
+    if (startsIngredients && sections.steps.length === 0 && section !== 'notes') {
+      section = role === 'ingredient' ? 'ingredients' : (section ?? 'ingredients');
     }
+    const isListOver = roles[index + 1] !== 'ingredient' && !roles.includes('steps', index);
+    if (startsSteps && isListOver && section !== 'notes') section = 'steps';
+    section = SECTIONS.find((name) => name === role) ?? section;
     const isAdvertised =
-      role === 'text' &&
-      patterns.ADVERTISEMENT.test(rows[index - 1]?.[0].text) &&
-      !patterns.LIST_MARKER.test(text);
-    if (section === null || role === 'tabs' || role === 'interface' || isAdvertised) continue;
-    const [longest] = [...cells].sort((first, second) => second.text.length - first.text.length);
-    sections[section].push({
-      ...longest,
-      text,
-      left: cells[0].left,
-      right: cells[cells.length - 1].right,
-    });
+      roles[index - 1] === 'advertisement' &&
+      role !== 'ingredient' &&
+      role !== 'instruction' &&
+      !BULLET.test(lines[index].text);
+    const isContent = role !== section && role !== 'interface' && role !== 'advertisement';
+    if (section && isContent && !isAdvertised) sections[section].push(lines[index]);
   }
   return sections;
 }
