@@ -79,22 +79,27 @@ export function rankSenderTitles(
     const { text, line } = name;
     const context = describeEntity(document, name, SENDER_WORDS);
     const isOverRecipient = RECIPIENT.test(findLineBelow(document, line)?.text ?? '');
+    const hasCue =
+      context['previous.cue'] || (context['previous.possessive'] && context['next.subject']);
+    const isInHeader = text === contactName || (isOverRecipient && name.index === 0);
+    const isMessagePrefix = line.text.startsWith(`${text}: `) && name.paragraph.lines.length > 1;
+    const isStated = Boolean(hasCue || isInHeader || isMessagePrefix);
+    const value = isStated || name.index === 0 ? createTitle(name, isStated) : null;
+    if (value === null) return [];
     const features = {
       ...context,
       ...computeWordingFeatures(text, tokenizeText(text)),
-      hasCue:
-        context['previous.cue'] || (context['previous.possessive'] && context['next.subject']),
-      isInHeader: text === contactName || (isOverRecipient && name.index === 0),
-      isMessagePrefix: line.text.startsWith(`${text}: `) && name.paragraph.lines.length > 1,
+      hasCue,
+      isInHeader,
+      isMessagePrefix,
       isLowerCase: document.hasCapitals && !/[A-Z]/.test(text) && !context.isAloneOnLine,
-      repeatCount: Math.min(2, document.text.toLowerCase().split(text.toLowerCase()).length - 2),
       isLong: text.split(' ').length > MAX_NAME_WORD_COUNT,
+      repeatCount: Math.min(2, document.text.toLowerCase().split(text.toLowerCase()).length - 2),
       distanceFromTop: Math.min(1, line.top - document.lines[0].top),
       size: Math.min(0.5, Math.log(line.relativeHeight)),
       nearnessToAnchor: anchor && Math.max(0, 1 - getVerticalGap(line, anchor) / MAX_ANCHOR_GAP),
     };
-    const value = createTitle(name, Boolean(features.hasCue || features.isInHeader));
-    return value === null ? [] : { value, features };
+    return { value, features };
   });
   const plainCandidate = { value: plainTitle, features: { hasNoSender: true } };
   const ranking = rankCandidates(document, DECISION, [...candidates, plainCandidate]);

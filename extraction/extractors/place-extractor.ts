@@ -7,9 +7,10 @@ import { listCategories, matchEntities } from '@/extraction/entities/term-contex
 import { rankTitles } from '@/extraction/entities/titles';
 import { createUncertainField, type ExtractedDraft, type Extractor } from '@/extraction/extractor';
 import { createDraft } from '@/extraction/extractors/create-draft';
+import { getHorizontalOverlap } from '@/extraction/layout/box';
 import { findDocumentLinks } from '@/extraction/layout/page-link';
 import { joinText } from '@/extraction/layout/rows';
-import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import type { ScreenDocument, TextRow } from '@/extraction/layout/screen-document';
 import { hasHeadingSize } from '@/extraction/layout/title';
 import { STREET_TYPE } from '@/extraction/lexicon/address-words';
 import { WEEKDAY_PREFIXES } from '@/extraction/lexicon/date-words';
@@ -24,8 +25,7 @@ import weights from '@/extraction/weights/place/address.generated.json';
 const MIN_MENU_ITEM_COUNT = 3;
 const TIME_RANGE_HINT =
   /(?:\d[hap]?|[ap]\.?m\.?|noon) ?(?:-|to|till?|until|bis|à) ?(?:\d|noon|mid)|ing hours|24 hours/i;
-const WEEKDAY_ROW =
-  /^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z.]* ?){3,7}(?=\n\S*\d\S* (?:\d|closed))/im;
+const WEEKDAY_ROW = /^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z.]* ?){3,7}$/i;
 const COORDINATES_HINT = /\d\.\d{4}|°.*[ns]/i;
 const TRAILING_PRICE = /(?:[a-z)][ .]{1,12}|[$£€₹] ?)\d{1,4}(?:[.,]\d{1,2})?(?: ?€|\/-)?$/i;
 /** "Shibuya, Tokyo" can be an address, although the address parser finds no evidence for it. */
@@ -89,10 +89,24 @@ function listPlaceNames(document: ScreenDocument, address: Address | null): stri
   return [...listNamesInSentences(document), ...headings, address?.value ?? []].flat();
 }
 
+/** Returns the text of each row, with a table that has one column a day turned into one row a day. */
+function listHoursRows(rows: TextRow[]): string[] {
+  const texts = rows.map(({ text }) => text);
+  const index = rows.findIndex(({ text, lines }) => lines.length > 2 && WEEKDAY_ROW.test(text));
+  if (index === -1) return texts;
+  // The opening and closing times can be in separate rows.
+  const timeRows = rows.slice(index + 1, index + (/-|to/i.test(texts[index + 1] ?? '') ? 2 : 3));
+  const cells = timeRows.flatMap(({ lines }) => lines);
+  const columns = rows[index].lines.map((day) => {
+    const times = cells.filter((cell) => getHorizontalOverlap(cell, day) > 0);
+    return `${day.text} ${joinText(times, '-')}`;
+  });
+  return [...texts.slice(0, index), ...columns, ...texts.slice(index + 1 + timeRows.length)];
+}
+
 function findHours({ rows, dateContext }: ScreenDocument): OpeningHours {
   const weekdayName = WEEKDAY_PREFIXES[getWeekday(dateContext.referenceDate)];
-  // Days in columns would all take the first column's times. Without them, the hours are flagged.
-  const text = joinText(rows, '\n').replace(WEEKDAY_ROW, '');
+  const text = listHoursRows(rows).join('\n');
   return parseOpeningHours(text.replace(/^today\b/gim, weekdayName));
 }
 

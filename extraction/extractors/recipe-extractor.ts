@@ -8,9 +8,11 @@ import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { RECIPE_TITLE_WORDS } from '@/extraction/lexicon/recipe-words';
 import type { Features } from '@/extraction/ranking/rank-candidates';
 
+const MEASURE_HINT = /^\W{0,3}[\d¼-¾][\d¼-¾ ./-]*[a-z]|\d ?[a-z]+$/i;
+
 function computeKindFeatures(document: ScreenDocument): Features {
   const rows = document.rows.filter(
-    ({ text }) => /[\d¼-¾] ?[a-z]/i.test(text) && getRowRole(text) === 'ingredient',
+    ({ text }) => MEASURE_HINT.test(text) && getRowRole(text) === 'ingredient',
   );
   return { measuredIngredientCount: dampCount(rows.length) };
 }

@@ -12,7 +12,7 @@ export const AMBIGUOUS_STREET_TYPE = createPhrasePattern(`
 export const LEADING_STREET_TYPE = createPhrasePattern(`
   broadway, avenue, ave, av, boulevard, boul, bd, highway, hwy, jalan, jl, jln, lorong, soi, rue, quai, chemin, calle,
   carrer, carrera, cra, avenida, avda, paseo, plaza, placa, camino, el camino, passeig, rua, largo, travessa,
-  piazza, viale, corso, strada, ul, ulica, chome`);
+  piazza, piazzale, viale, vicolo, praca, alameda, rambla, ronda, impasse, cours, corso, strada, ul, ulica, chome`);
 /** These end a street's name without a space. Recognition often reads "ß" as "B". */
 export const STREET_SUFFIX =
   /stra(?:ß|ss|b)e|str\.|gasse|platz|allee|weg|damm|ufer|straat|gracht|kade|laan|plein|gade|vej|gatan?|vägen|veien|katu|caddesi|sokak|cd\.|sk\./;

@@ -64,6 +64,7 @@ function readLocality(text: string): { address: string; evidence: number } {
 
 function readClause(clause: string): string | null {
   const [line, ...otherLines] = clause.split('\n');
+  if (!/[\d,]/.test(clause) || !/[a-z]{2}/i.test(line)) return null;
   const unit = UNIT.exec(line);
   const [pattern, streetEvidence = 0] = STARTS.find(([start]) => start.test(line)) ?? [];
   const start = pattern?.exec(line) ?? unit;

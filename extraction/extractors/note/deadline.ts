@@ -68,12 +68,13 @@ function addStatusFeatures(document: ScreenDocument, dueDates: DueDate[]): DueDa
     statuses.find((status) => status === 'settled' || status === 'outstanding') === 'settled' ||
     (!isOutstanding && STATUS_BADGE.test(text)) ||
     ZERO_BALANCE.test(text);
-  const outcome = isOutstanding ? undefined : paragraphs.find(reportsOutcome);
+  const hasOutcome = !isOutstanding && statuses.includes('outcome');
+  const outcome = hasOutcome ? paragraphs.find(reportsOutcome) : undefined;
   const isSystemScreen = document.interfaceRoles.has('lockScreen') || isMessageList(document);
   const isPersonalPost = statuses.includes('engagement') && statuses.includes('firstPerson');
   // A conversation mentions deadlines that are over as freely as those that are not.
   const mayBeSettled =
-    (!isOutstanding && statuses.includes('outcome') && !statuses.includes('qualifier')) ||
+    (hasOutcome && !statuses.includes('qualifier')) ||
     !!outcome ||
     statuses.includes('settled') ||
     document.messages.length > 1;

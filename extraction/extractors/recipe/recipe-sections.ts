@@ -127,6 +127,8 @@ export function findRecipeSections(document: ScreenDocument): Record<Section, Te
   // Above a heading for the ingredients, a description can read like either list.
   for (let index = Math.max(0, roles.indexOf('ingredients')); index < lines.length; index++) {
     const role = roles[index];
+    // Above the lists, "Notes" or "Reviews" is a button.
+    if (role === 'notes' && section === undefined) continue;
     // Without a heading, a list starts at its first item.
     const startsIngredients = role === 'ingredient' || (isItem(index) && isItem(index + 1));
     const startsSteps =
