@@ -43,6 +43,11 @@ export const FORMAL_WORDS = createLexicon({
     reply stop/yes/y/c, we apologise/apologize/regret`,
 });
 
+/** These are an act only beside a date, a duration or punctuation, which a paragraph's tokens lack. */
+export const PARTIAL_CUES = createLexicon({
+  cue: 'cancelled, delay, not #, min(s)/minute(s)/hour(s)/day(s)/week(s) late/later/early/earlier',
+});
+
 export const DELIVERY_WORDS = `was/been/were/successfully/just/we/we've/have/has delivered,
   parcel/package/order/item/shipment/# delivered, parcel/package/order/shipment has arrived,
   delivered today/yesterday, we/we've left your parcel/package,

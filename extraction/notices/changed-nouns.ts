@@ -14,9 +14,8 @@ const NON_NOUNS = createWordSet(
 );
 
 function isNoun({ key }: Token): boolean {
-  return (
-    !FUNCTION_WORDS.has(key) && !NON_NOUNS.has(key) && !DETERMINERS.has(key) && !VERB.test(key)
-  );
+  const isListed = [FUNCTION_WORDS, NON_NOUNS, DETERMINERS].some((words) => words.has(key));
+  return !isListed && !key.includes("'") && !VERB.test(key);
 }
 
 /** Returns the nouns that start `tokens`, after any determiner, date or possessive. */
@@ -30,12 +29,12 @@ function takeNouns(tokens: Token[]): Token[] {
 /** Returns the object in "we cancelled your parking", else the subject in "your parking for BA 1 is cancelled". */
 function findNounPhrase({ tokens }: Clause): Token[] {
   const verbIndex = tokens.findIndex(({ key }) => VERB.test(key));
-  const object =
-    verbIndex === -1
-      ? []
-      : takeNouns(tokens.slice(verbIndex + (tokens[verbIndex + 1].key === 'of' ? 2 : 1)));
-  const isPassive = /^(?:is|are|was|were|got|been|s)$/.test(tokens[verbIndex - 1]?.key ?? '');
-  if (object.some(isNoun) && !isPassive) return object;
+  const [previous, verb, next] = [-1, 0, 1].map((offset) => tokens[verbIndex + offset]?.key ?? '');
+  const object = verb ? takeNouns(tokens.slice(verbIndex + (next === 'of' ? 2 : 1))) : [];
+  const isPassive = /^(?:is|are|was|were|got|been|s)$/.test(previous);
+  // "Delay alert" has no verb.
+  const isHeading = /^(?:delay|change)$/.test(verb) && !DETERMINERS.has(next);
+  if (object.some(isNoun) && !isPassive && !isHeading) return object;
   const subjectEnd = tokens.findIndex(
     ({ key }, index) =>
       index === verbIndex || (AUXILIARIES.has(key) && !/^(?:we|i)$/.test(tokens[index - 1].key)),
@@ -59,6 +58,15 @@ function findWord<Name extends string>(
   return tokens.find(({ endIndex }) => endIndex === term?.endIndex)?.word ?? '';
 }
 
+/** Returns "dad" for "Dad's flight", but nothing for "dinner's off". */
+function findOwner(phrase: Token[], writer: string | null): string | null {
+  const possessor = phrase.find(
+    (token, index) => isNoun(token) && phrase[index + 1]?.key === 's' && index + 2 < phrase.length,
+  );
+  const [{ key }] = phrase;
+  return possessor?.word ?? (key === 'my' ? writer : OTHER_OWNERS.has(key) ? key : null);
+}
+
 /**
  * Returns the words that a plan must have for `clause` to be about it: "parking", or "dad flight". The result
  * is empty when it can be about any plan, and null when it names nothing. `writer` is whom "my" refers to.
@@ -69,19 +77,12 @@ export function findChangedNoun(
   writer: string | null,
 ): string | null {
   const phrase = findNounPhrase(clause);
-  const possessiveIndex = phrase.findIndex(({ key }) => key === 's');
   const nouns = phrase.filter(isNoun);
   const head = nouns.filter(({ key }) => key.length > 2).at(-1);
   const activity = findWord(EVENT_WORDS, 'activity', isConversation ? clause.tokens : nouns);
   if (head === undefined) return activity || null;
 
-  const owners = [
-    phrase[possessiveIndex - 1] !== head &&
-      nouns.find((noun) => noun === phrase[possessiveIndex - 1])?.word,
-    phrase[0].key === 'my' && writer,
-    OTHER_OWNERS.has(phrase[0].key) && phrase[0].key,
-  ];
-  const owner = owners.find(Boolean);
+  const owner = findOwner(phrase, writer);
   if (owner) return `${owner} ${activity || head.word}`;
   const extra =
     findWord(CHANGED_NOUNS, 'extra', nouns) ||
@@ -91,6 +92,9 @@ export function findChangedNoun(
   // A company has many names for what it sold, while a friend writes about many other things.
   if (isConversation && phrase[0].key !== 'your')
     return activity || (headTypes.has('plan') || headTypes.has('part') ? '' : head.word);
-  if (activity || findWord(EVENT_WORDS, 'casualActivity', [head])) return 'event';
+  // "The party for Paper Moons" goes with the event, and is not the event.
+  const [preposition, next] = clause.tokens.slice(clause.tokens.indexOf(head) + 1);
+  const isSideEvent = phrase[0].key === 'the' && preposition.key === 'for' && isNoun(next);
+  if (!isSideEvent && (activity || findWord(EVENT_WORDS, 'casualActivity', [head]))) return 'event';
   return findCategories(CHANGED_NOUNS, nouns).size > 0 ? '' : head.word;
 }

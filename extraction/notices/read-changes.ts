@@ -80,18 +80,9 @@ function listTimeChanges({ changes }: Reading, sentence: Sentence, date: StatedD
   const isSecond = changes.some((other) => other.type === 'time' && other[time ? 'time' : 'date']);
   const tableRole = sentence.section ? isSecond && 'end' : sentence.isCell && sentence.headingRole;
   const isWeekday = dateForm === 'weekday' && !/this|next/i.test(text);
-  const start: TimeChange = {
-    ...date.entity,
-    type: 'time',
-    role: date.role ?? (tableRole || 'start'),
-    isWeekday,
-  };
-  const end: TimeChange = {
-    ...start,
-    role: 'end',
-    date: endDate,
-    time: endTime,
-  };
+  const role = date.role ?? (tableRole || 'start');
+  const start: TimeChange = { ...date.entity, type: 'time', role, isWeekday };
+  const end: TimeChange = { ...start, role: 'end', date: endDate, time: endTime };
   return (endDate ?? endTime) ? [start, end] : [start];
 }
 

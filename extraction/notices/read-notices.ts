@@ -11,12 +11,12 @@ import { PLAN_KINDS } from '@/domain/updates/plan-fields';
 import type { ExtractedDraft } from '@/extraction/extractor';
 import { findContactName } from '@/extraction/layout/chat';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { findCategories, tokenizeText, type Token } from '@/extraction/lexicon/lexicon';
-import { FORMAL_WORDS, NOTICE_TOPICS } from '@/extraction/lexicon/notice-words';
+import { findCategories, type Token } from '@/extraction/lexicon/lexicon';
+import { FORMAL_WORDS, NOTICE_TOPICS, PARTIAL_CUES } from '@/extraction/lexicon/notice-words';
 import { ACTS, CONVERSATION_ACTS, type Act } from '@/extraction/lexicon/statement-words';
 import { readChanges, type ReadingContext } from '@/extraction/notices/read-changes';
 import { groupSubjects, hasJourneyTopic, type Subject } from '@/extraction/notices/subjects';
-import { CHANGE_ACTS, FACT_ACTS, hasAct } from '@/extraction/statements/clauses';
+import { applySynonym, CHANGE_ACTS, FACT_ACTS, hasAct } from '@/extraction/statements/clauses';
 import { findActivity } from '@/extraction/statements/negotiation';
 import { listSentences } from '@/extraction/statements/sentences';
 
@@ -118,14 +118,16 @@ function findRebooking(subjects: Subject[], notices: (Notice | null)[]): Notice 
 
 /** Returns what the screenshot states about each plan that it names. `draft` is its first draft. */
 export function readNotices(document: ScreenDocument, draft: ExtractedDraft): Notice[] {
-  const { text, messages, words } = document;
+  const { text, messages, paragraphs } = document;
   if (NON_NOTICE_KINDS.includes(draft.kind)) return [];
-  const tokens = tokenizeText(text);
+  const tokens = paragraphs.flatMap((paragraph) => paragraph.tokens.map(applySynonym));
   const acts = findCategories(ACTS, tokens);
+  const isPlanPage =
+    messages.length === 0 && PLAN_KINDS.includes(draft.kind) && !!getLeafPeriod(draft);
   // Most pages fail this test, which is cheaper than reading their sentences.
   const hasCue =
-    hasAct({ acts }, ...FACT_ACTS, ...PARCEL_ACTS, ...STATUS_ACTS) ||
-    ['cancelled', 'canceled', 'delay', 'late', 'later', 'earlier'].some((word) => words.has(word));
+    hasAct({ acts }, ...FACT_ACTS, ...PARCEL_ACTS, ...(isPlanPage ? [] : STATUS_ACTS)) ||
+    findCategories(PARTIAL_CUES, tokens).size > 0;
   if (!hasCue && messages.length === 0) return [];
 
   // A thread also shows messages about earlier plans. Those of the last two days are about this one.
@@ -159,7 +161,7 @@ export function readNotices(document: ScreenDocument, draft: ExtractedDraft): No
       !findCategories(CONVERSATION_ACTS, tokens).has('group') &&
       !(draft.kind === 'event' && draft.fields.start?.time),
     isParcel,
-    isPlanPage: messages.length === 0 && PLAN_KINDS.includes(draft.kind) && !!getLeafPeriod(draft),
+    isPlanPage,
     timeZone: document.input.timeZone,
   };
   const notices = subjects.map((subject) => readNotice(subject, draft, context));

@@ -1,6 +1,6 @@
 import { createWordSet, findMatches } from '@/domain/pattern';
 import { findTerms, tokenizeText, type Token } from '@/extraction/lexicon/lexicon';
-import { ACTS, CONVERSATION_ACTS, type Act } from '@/extraction/lexicon/statement-words';
+import { ACTS, CONVERSATION_ACTS, SYNONYMS, type Act } from '@/extraction/lexicon/statement-words';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import { findDurations } from '@/extraction/parsers/dates/duration';
 import { maskSpans } from '@/extraction/parsers/dates/token-mask';
@@ -50,6 +50,11 @@ export function isWithin(inner: TextSpan, outer: TextSpan): boolean {
   return inner.index >= outer.index && inner.endIndex <= outer.endIndex;
 }
 
+export function applySynonym(token: Token): Token {
+  const key = SYNONYMS.get(token.key);
+  return key ? { ...token, key } : token;
+}
+
 function createToken(key: string, index: number, endIndex = index): Token {
   return { word: key, key, index, endIndex };
 }
@@ -67,6 +72,7 @@ function listTokens(text: string, dates: TextSpan[], durations: TextSpan[]): Tok
     createToken('|', text.length),
   ]
     .filter(({ word }) => !ADVERBS.has(word))
+    .map(applySynonym)
     .sort((first, second) => first.index - second.index);
 }
 

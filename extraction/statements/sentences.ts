@@ -20,7 +20,8 @@ const UNFINISHED_TEXT =
 const TAB_LABEL = /^(?:upcoming|active|past|completed|all)$/i;
 const SECTION_HEADING =
   /^(?:your )?(?:(?<former>previous|original|old)|new|updated|revised) (?:itinerary|flight|train|journey|schedule|details|booking|reservation|appointment|stay)/i;
-const DETAIL_LABEL = /\b(?:gate|platform|track|seat) $/i;
+/** The numbers in "your seat moved to 18H" and "gate 4, not 7" are not hours. */
+const DETAIL_NUMBER = /\b(?:gate|platform|track|seat)\b[^.]*(?<! at) \d\d?h?$/i;
 const TIME_OFFSET = /^(?:with)?in .*(?:min|hour)|later$/i;
 
 /** `index` and `endIndex` are offsets in its sentence. */
@@ -127,7 +128,9 @@ export function listSentences(document: ScreenDocument): Sentence[] {
           endIndex: offset + entity.endIndex,
         };
       })
-      .filter(({ index }) => !DETAIL_LABEL.test(text.slice(0, index)));
+      .filter(
+        ({ endIndex, entity }) => entity.date || !DETAIL_NUMBER.test(text.slice(0, endIndex)),
+      );
     let offset = 0;
     for (const { length } of maskSpans(text, dates).split(SENTENCE_BOUNDARY)) {
       const spans = dates

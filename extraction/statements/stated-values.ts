@@ -110,6 +110,7 @@ export function findShift(clause: Clause): Extract<NoticeChange, { type: 'shift'
   );
   if (!duration?.minutes || /\b(?:before|prior|ago|notice)\b/i.test(text)) return null;
   const role = findLastRole(tokens.filter(({ index }) => index < duration.index));
+  if (role === 'boarding') return null;
   return {
     type: 'shift',
     role: role === 'arrival' ? role : 'start',

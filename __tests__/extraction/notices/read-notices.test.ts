@@ -25,6 +25,8 @@ describe('a company’s message', () => {
     ['Gate change for KL 1008: now gate D7 (was D4).', ['gate D7']],
     ['Flight KL 1008. Gate: 7 (previously 4).', ['gate 7']],
     ['Your seat on KL 1008 has changed from 9C to 14F.', ['seat 14F']],
+    ['Your seat on KL 1008 has changed from 9C to 18H.', ['seat 18H']],
+    ['Delay alert: KL 1008. Was 6:30 PM, now 7:20 PM.', ['start 19:20']],
     ['Your train now leaves from platform 8 instead of platform 7.', ['gate 8']],
     ['Your stay has been extended by two nights.', ['end by 2880']],
     ['Your appointment has moved from March 9 to March 16.', ['start 03-16']],
@@ -51,6 +53,7 @@ describe('a company’s message', () => {
     'Your booking can be amended or cancelled until noon.',
     'Your appointment is soon. Visits cancelled with no notice are charged.',
     'Your parcel is on its way. We will write once it has been delivered.',
+    'KL 1008 is boarding 15 minutes early.',
     'Some trains have been cancelled today.',
     'Your parcel could not be delivered.',
   ])('"%s" changes nothing', (message) => {

@@ -49,15 +49,15 @@ function isOtherTopic(clause: Clause, topic: string | null): boolean {
   return topic !== null && (findActivity(clause.tokens) ?? topic) !== topic;
 }
 
-function canBeStart(proposal: Proposal, isShortText: boolean): boolean {
-  const { clause, role, text, intent, date, time, endTime, sentence } = proposal;
+function canBeStart(proposal: Proposal, { paragraphs, dates }: ScreenDocument): boolean {
+  const { clause, role, text, intent, date, time, endTime } = proposal;
   const isPast = hasAct(clause, 'past') && !hasAct(clause, 'arrangement', ...CHANGE_ACTS);
+  if (isPast || PAST_DAY.test(text)) return false;
+  const isShortText = paragraphs.length <= MAX_SHORT_TEXT_PARAGRAPHS;
+  // "The room is booked on Friday from 2 to 4" and "I'm away until Friday at 5" are calendar entries.
+  if (isShortText && dates.length === 1 && date && time && (endTime || role === 'end')) return true;
   // The sentence knows better than a label which value is the former one.
   const isUnrelated = role === 'unrelated' && !hasLabel(proposal, 'former');
-  if (isPast || PAST_DAY.test(text)) return false;
-  // "The room is booked on Friday from 2 to 4" and "I'm away until Friday at 5" are calendar entries.
-  if (isShortText && date && time && (endTime || role === 'end') && sentence.dates.length === 1)
-    return true;
   return !isUnrelated && role !== 'end' && (isShortText || intent !== 'aside');
 }
 
@@ -142,8 +142,7 @@ export function findConversationPlan(document: ScreenDocument): EventPlan {
       answer: readAnswer(sentences, sentence),
     })),
   );
-  const isShortText = document.paragraphs.length <= MAX_SHORT_TEXT_PARAGRAPHS;
-  const proposals = mentions.filter((item) => canBeStart(item, isShortText));
+  const proposals = mentions.filter((item) => canBeStart(item, document));
   const topic = findActivity(proposals.at(0)?.clause.tokens ?? []);
   const [days, times] = [rankPart(proposals, 'date', topic), rankPart(proposals, 'time', topic)];
   const [day, time] = [days[0].mention, times[0].mention];

@@ -26,7 +26,7 @@ const REPLY =
   /^(?:yes|yeah|yep|nope|ok|okay|sure|sounds|that(?:'s| is| works| sounds))\b|^(?:no|great|perfect|correct)[,.!]|^(?:\S+ ){1,3}please\W?$/i;
 const RECURRENCE_WORD = /\b(?:every|[a-z]{3,6}days)\b/gi;
 const CHANGE_HINT =
-  /cancel+ed|called off|postponed|ahead|rescheduled|moved|changed|\b(?:not|won't) tak/i;
+  /cancel+ed|called off|postponed|go\w* ahead|rescheduled|moved|changed|\b(?:not|won't) tak/i;
 
 /** True when the paragraph names a day, and has no other word beside its dates and times. */
 function isDateLine(paragraph: Paragraph, dates: ScreenDocument['dates']): boolean {

@@ -19,7 +19,7 @@ const MIN_GAP_RATIO = 1.2;
 const HEADING_GAP_FACTOR = 1.4;
 const MAX_ROW_COUNT = 30;
 const MILESTONE = /deadline|submission|notification|registration|early.?bird|rain date|on sale/i;
-const SHARED_TIME_CUE = /\b(?:all|each|every)\b/i;
+const SHARED_TIME_CUE = /\b(?:all|both|each|every)\b/i;
 
 /** Allows for a bullet before it, or a full stop after it. */
 function getEdge({ frame, line }: Entity): 'start' | 'end' | null {
@@ -77,21 +77,18 @@ function listRowDates(
   const isSeason =
     countDaysBetween(best.date ?? '', best.endDate ?? best.date ?? '') > DAYS_PER_WEEK;
   const columns = days.filter(({ line }) => line.rowIndex === best.line.rowIndex);
+  const ownDays = days.filter((day) => !isSecondary(day, document));
   // Three dates of one size make a list wherever they are in their lines, also in sentences.
-  const listed = days
-    .filter(
-      (day) => columns.some((column) => isAligned(day, column)) && isBare(day) === isBare(best),
-    )
-    .filter(
-      (day) =>
-        !isNamedForm(day.dateForm) && !isSecondary(day, document) && isUpcoming(day, document),
-    );
+  const listed = ownDays
+    .filter((day) => columns.some((column) => isAligned(day, column)))
+    .filter((day) => isBare(day) === isBare(best))
+    .filter((day) => !isNamedForm(day.dateForm) && isUpcoming(day, document));
   const isLongList = new Set(listed.map(({ date }) => date)).size > 2;
   const others = days.filter((day) => {
     if (day === best || (isSameEvent(day, best) && !isSeason)) return false;
-    const siblings = days.filter((other) => isSibling(day, other) && !isSameEvent(day, other));
+    const siblings = ownDays.filter((other) => isSibling(day, other) && !isSameEvent(day, other));
     if (isLongList && (listed.includes(day) || siblings.includes(best))) return true;
-    if (isSecondary(day, document)) return false;
+    if (!ownDays.includes(day)) return false;
     if (siblings.length > 1) return siblings.includes(best) || isSeason;
     return siblings[0] === best && getShape(day) === getShape(best) && !isNamedForm(day.dateForm);
   });

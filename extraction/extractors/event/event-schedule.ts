@@ -1,20 +1,20 @@
 import type { Draft } from '@/domain/leaves/draft';
 import type { LeafFields } from '@/domain/leaves/leaf-fields';
 import type { LeafPeriod } from '@/domain/leaves/leaf-period';
-import { addDays, type DateValue } from '@/domain/time/date-value';
+import { addDays, getWeekday, type DateValue } from '@/domain/time/date-value';
 import { DAYS_PER_WEEK } from '@/domain/time/week';
 import { createUncertainField } from '@/extraction/extractor';
 import { getPlanDay, resolvePeriod } from '@/extraction/extractors/event/event-period';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import { listTimeReadings } from '@/extraction/extractors/event/meridiem';
 import { checkStart, getUnreadText } from '@/extraction/extractors/event/start-check';
-import { findWeeklyFields } from '@/extraction/extractors/event/weekly-rule';
+import { findWeeklyFields, type WeeklyFields } from '@/extraction/extractors/event/weekly-rule';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
 import { MAX_SUGGESTION_COUNT, removeDuplicateValues } from '@/extraction/ranking/rank-candidates';
 
 /** A start that is less likely than this to be right is marked "Check this". */
-const MIN_CERTAIN_PROBABILITY = 0.84;
+const MIN_CERTAIN_PROBABILITY = 0.9;
 /** "Check this" offers the other readings that are at least this likely. */
 const MIN_ALTERNATIVE_PROBABILITY = 0.1;
 const NEXT_WEEK_QUESTION = /\b(?:next week(?:end)?|the week after)\?/i;
@@ -30,6 +30,12 @@ function listDayReadings(plan: EventPlan, document: ScreenDocument): string[] {
   const { day, source } = plan;
   const date = getPlanDay(plan, document);
   if (day === null) return [date, addDays(date, 1)];
+  // A weekday on a line of its own selects the order of day and month.
+  const weekday = document.dates.find(({ dateForm }) => dateForm === 'weekday')?.date;
+  const confirmed = day.alternativeDates.find(
+    (other) => weekday && getWeekday(other) === getWeekday(weekday),
+  );
+  if (confirmed && day.dateForm === 'numeric') return [confirmed, date];
   if (day.dateForm !== 'weekday' || /this|next/i.test(day.text))
     return [date, ...day.alternativeDates];
   const dates = [...new Set([date, ...day.alternativeDates, addDays(date, DAYS_PER_WEEK)])];
@@ -88,15 +94,35 @@ function listLongerPeriods(
     .map((end) => resolvePeriod({ ...plan, end }, document, start.date));
 }
 
+/** The rule gives a weekly plan's day, so only its time has other readings. */
+function createWeeklySchedule(
+  fields: WeeklyFields,
+  plan: EventPlan,
+  document: ScreenDocument,
+): EventSchedule {
+  const periods = listReadings(plan, document).map(({ start: { time } }) => ({
+    start: { ...fields.start, time },
+    end: null,
+  }));
+  const starts = listOthers('start', periods, fields);
+  const isGuess = listTimeReadings(plan, document).length > 1;
+  const uncertainField = createUncertainField('start', plan.time?.text ?? null, starts.slice(0, 1));
+  return {
+    fields,
+    uncertainFields: isGuess ? [uncertainField] : [],
+    suggestions: { start: starts },
+  };
+}
+
 /** Returns a plan's dates, with their suggestions and uncertain fields. */
 export function resolveEventSchedule(document: ScreenDocument, plan: EventPlan): EventSchedule {
+  const weeklyFields = findWeeklyFields(document, plan);
+  if (weeklyFields) return createWeeklySchedule(weeklyFields, plan, document);
   const readings = listReadings(plan, document);
   const best = (plan.day ?? plan.time) ? readings.shift() : undefined;
   readings.sort((first, second) => second.probability - first.probability);
-  const weeklyFields = findWeeklyFields(document, plan);
   const starts = listOthers('start', readings, best);
-  if (!best || weeklyFields)
-    return { fields: weeklyFields ?? {}, uncertainFields: [], suggestions: { start: starts } };
+  if (!best) return { fields: {}, uncertainFields: [], suggestions: { start: starts } };
 
   const { start, end } = best;
   const checkProbability = checkStart(document, plan, start);

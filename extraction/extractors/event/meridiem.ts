@@ -15,6 +15,8 @@ const MIN_CERTAIN_SCORE = 2;
 const ACTIVITY_SCORE = 2.5;
 const DECISIVE_SCORE = 7;
 const MAX_CORRECTION_MINUTES = 3 * 60;
+const LATE_MORNING_MINUTES = 11 * 60;
+const WEEKLY_WORD = /\bevery\b|[a-z]days\b/i;
 
 type TimeChoice = Pick<EventPlan, 'source' | 'day' | 'time'>;
 
@@ -48,11 +50,11 @@ function readConversationSign(
   const isNearPrevious = (minutes: number): boolean =>
     !!previousTime && Math.abs(minutes - parseMinutes(previousTime)) <= MAX_CORRECTION_MINUTES;
   if (isNearPrevious(morningMinutes)) return -1;
+  const isToday =
+    (day?.date ?? referenceDate) === referenceDate && !WEEKLY_WORD.test(document.text);
   const isPast =
-    (day?.date ?? referenceDate) === referenceDate && morningMinutes < parseMinutes(referenceTime);
-  return Number(
-    isNearPrevious(morningMinutes + NOON_MINUTES) || (isPast && morningMinutes < 11 * 60),
-  );
+    isToday && morningMinutes < Math.min(parseMinutes(referenceTime), LATE_MORNING_MINUTES);
+  return Number(isPast || isNearPrevious(morningMinutes + NOON_MINUTES));
 }
 
 /** Returns the plan's time, followed by its other reading when am or pm is a guess. */
@@ -70,6 +72,7 @@ export function listTimeReadings(plan: TimeChoice, document: ScreenDocument): st
     score += DECISIVE_SCORE * readConversationSign(morningMinutes, plan, document);
   // Outside the United States, a printed "10:30" is on the 24-hour clock.
   else if (hour >= 10 && getLocaleRegion(document.input.locale) !== 'US') score -= DECISIVE_SCORE;
-  const reading = score >= 0 === time >= '12:00' ? time : addHalfDay(time);
+  const [morningTime, eveningTime] = [time, addHalfDay(time)].sort();
+  const reading = score >= 0 ? eveningTime : morningTime;
   return Math.abs(score) >= MIN_CERTAIN_SCORE ? [reading] : [reading, addHalfDay(reading)];
 }

@@ -26,7 +26,7 @@ const COUNTDOWN = /^(?:with)?in\b|later$|from now$/i;
 
 const SHARED_PRIORS = {
   hasStartLabel: 2,
-  hasEntryLabel: -2.5,
+  hasEntryLabel: -3,
   hasEndLabel: -4.5,
   hasUnrelatedLabel: -5.5,
   isTimestamp: -1.5,
@@ -59,7 +59,7 @@ const TIME_DECISION = {
   weights: timeWeights,
   priors: {
     ...SHARED_PRIORS,
-    isNone: -4,
+    isNone: -4.5,
     isNoneForLongRun: 3,
     isInDayPhrase: 2,
     distanceFromDay: -2.5,

@@ -1,9 +1,11 @@
 import { createFields, type LeafFields } from '@/domain/leaves/leaf-fields';
+import type { LeafPeriod } from '@/domain/leaves/leaf-period';
 import { getCurrentOccurrence, getRecurrence } from '@/domain/leaves/recurrence';
 import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
 import { addDays, getWeekday } from '@/domain/time/date-value';
 import { DAYS_PER_WEEK } from '@/domain/time/week';
 import { collectEntities, isOverlapping, type Entity } from '@/extraction/entities/entity';
+import { hasLabel } from '@/extraction/entities/labels';
 import { resolvePeriod } from '@/extraction/extractors/event/event-period';
 import {
   createMention,
@@ -11,25 +13,30 @@ import {
   getSuffix,
   type EventPlan,
 } from '@/extraction/extractors/event/event-plan';
-import type { ScreenDocument } from '@/extraction/layout/screen-document';
+import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
 import { getMonthEnd, getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
-import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
+import { isCalendarForm, type TextSpan } from '@/extraction/parsers/dates/date-phrase';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
 import { parseDates } from '@/extraction/parsers/dates/parse-dates';
 import { findHoursParts } from '@/extraction/parsers/hours/hours-parts';
 
+const WEEKLY_WORDS =
+  `every each weekly recurring week weeks sessions classes lessons weekdays mondays
+  tuesdays wednesdays thursdays fridays saturdays sundays mornings afternoons evenings nights`.split(
+    /\s+/,
+  );
 const DAY = composePattern`${WEEKDAY_NAME}s?\b\.?`;
 const DAY_LIST = createGlobalPattern(
   composePattern`\b(?:${DAY}(?:(?:,? (?:and|&) | ?[,&/+-] ?| to | through )${DAY})*|weekdays?\b|(?<=every )weekend\b|[mtw](?:/(?:th|[twf]))+\b|mwf\b|tu?th\b)`,
 );
 const WEEKLY_PREFIX = /\b(?:every|each|weekly|every week)(?: on|:)? $/i;
-const WEEKLY_SUFFIX = /^,? (?:\w+ings|nights|afternoons|lunchtimes|weekly)\b/i;
+const WEEKLY_SUFFIX = /^,? (?:\w+ings|nights|afternoons|weekly)\b/i;
 /** "First Fridays" is monthly, and "closed Mondays" is no plan. */
 const OTHER_PREFIX =
   /\b(?:first|second|third|fourth|last|this|next|\d(?:st|nd|rd|th)|other|alternate|closed|except|open|no \w+)(?: on)? $/i;
 const WEEKLY_PAGE =
-  /\b(?:(?:repeats?|meets|runs):? weekly|(?:every|each) week\b|(?:recurring|weekly|\d-week) (?:booking|class|course|session|lesson|meeting)|weekly$)/im;
+  /\b(?:(?:repeats?|meets|runs):? weekly|(?:every|each) week\b|(?:recurring|weekly|\d-week) (?:booking|class|course|session|lesson|meeting)|weekly$|\d+ weeks (?:from|starting))/im;
 const START_PREFIX = /\b(?:start|begin|from|first)[\w ]{0,12}:? $/i;
 const TIME_SUFFIX = /^(?: \w+s)?[ ,·•|@-]*(?:at |from )?(?:\d|noon)/i;
 const COURSE_LENGTH = composePattern`\b(?<![:.])(?<count>\d\d?)[ -](?:week(?:s?|ly)\b(?! ago| before)|${WEEKDAY_NAME}s|(?<sessions>sessions|classes|lessons))`;
@@ -37,11 +44,16 @@ const MONTH_SPAN = composePattern`\b(?:(?:in|(?<first>${MONTH_NAME}) ?(?:-|to|th
 const SKIPPED_DAY = /\b(?:no \w+|break|half term)\b[^.]*$/i;
 const NEXT_WEEK_START = /\b(?:start\w*|begin\w*|from) next week\b/i;
 
+export type WeeklyFields = LeafPeriod & Pick<LeafFields<'event'>, 'repeatWeekdays' | 'repeatUntil'>;
+
 /** Weekdays as printed in one place. 0 is Sunday. */
 type WeeklyDays = Entity & { weekdays: number[] };
 
-function parseWeekdays(text: string): number[] {
-  return findHoursParts(text.toLowerCase()).flatMap(({ days = [] }) => days);
+function listDayGroups({ text }: Paragraph): (TextSpan & { weekdays: number[] })[] {
+  return findMatches(text, DAY_LIST).map((match) => ({
+    ...getSpan(match),
+    weekdays: findHoursParts(match[0].toLowerCase()).flatMap(({ days = [] }) => days),
+  }));
 }
 
 /** Returns the printed first and last day of a course: a range, two labelled dates or "May to July". */
@@ -66,10 +78,15 @@ function findCourseDates({ text, dates, dateContext }: ScreenDocument): (string 
 
 /** Finds "every Mon & Wed" and "Tuesdays", or any weekday on a page that says "weekly" or spans several weeks. */
 export function findWeeklyDays(document: ScreenDocument): WeeklyDays[] {
-  const { text, dates, lines } = document;
+  const { text, dates, lines, words } = document;
+  // Most screenshots fail this test, which is cheaper than the search.
+  const hasSpan = dates.some((date) => date.endDate !== null || hasLabel(date, 'end'));
+  if (!hasSpan && !WEEKLY_WORDS.some((word) => words.has(word))) return [];
+  const groups = collectEntities(document, listDayGroups);
+  const isWeekly = WEEKLY_PAGE.test(text);
+  if (groups.length === 0 && !isWeekly) return [];
   const calendarDates = dates.filter(({ dateForm }) => isCalendarForm(dateForm));
   const [firstDate, lastDate] = calendarDates.length > 0 ? findCourseDates(document) : [];
-  const isWeekly = WEEKLY_PAGE.test(text);
   const isCourse =
     !!firstDate &&
     (lastDate ? lastDate > addDays(firstDate, DAYS_PER_WEEK) : COURSE_LENGTH.test(text));
@@ -96,13 +113,9 @@ export function findWeeklyDays(document: ScreenDocument): WeeklyDays[] {
     return isCourse && isSchedule && dates.some(({ time }) => time);
   }
 
-  const groups = collectEntities(document, (paragraph) =>
-    findMatches(paragraph.text, DAY_LIST).map(getSpan),
-  )
-    .map((group) => ({ ...group, weekdays: parseWeekdays(group.text) }))
-    .filter(isRepeating);
-  const isOnFirstDate = groups.length === 0 && isWeekly && firstDate;
-  return isOnFirstDate ? [{ ...calendarDates[0], weekdays: [getWeekday(firstDate)] }] : groups;
+  const repeating = groups.filter(isRepeating);
+  const isOnFirstDate = repeating.length === 0 && isWeekly && firstDate;
+  return isOnFirstDate ? [{ ...calendarDates[0], weekdays: [getWeekday(firstDate)] }] : repeating;
 }
 
 /** Counts "8 weeks" or "6 sessions" from `firstDate`. */
@@ -116,10 +129,7 @@ function computeLastDate(text: string, firstDate: string, weekdays: number[]): s
 }
 
 /** Returns the next occurrence of a weekly plan with its rule, or null for a single event. */
-export function findWeeklyFields(
-  document: ScreenDocument,
-  plan: EventPlan,
-): Partial<LeafFields<'event'>> | null {
+export function findWeeklyFields(document: ScreenDocument, plan: EventPlan): WeeklyFields | null {
   const repeatWeekdays = [
     ...new Set(findWeeklyDays(document).flatMap(({ weekdays }) => weekdays)),
   ].sort();

@@ -80,6 +80,10 @@ describe('a weekly plan', () => {
     ]);
   });
 
+  it('is marked when am or pm is a guess', () => {
+    expect(extractEvents('# Karate', 'Mondays 7:30')[0].uncertainFields).toEqual(['start']);
+  });
+
   it('runs through the months that it names', () => {
     expect(extractEvents('# Night Market', 'Fridays 5pm, May - July', 'Elm Park')).toMatchObject([
       { fields: { start: '2027-05-07T17:00-04:00', repeatUntil: '2027-07-31' } },
