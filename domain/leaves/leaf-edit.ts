@@ -9,6 +9,8 @@ import type { Leaf } from '@/domain/leaves/leaf';
 import { markLeafOpened } from '@/domain/leaves/lifecycle';
 import { refreshVisibleLabel } from '@/domain/secrets/leaf-privacy';
 import { hasExposedSecret, hasNewSecret } from '@/domain/secrets/leaf-secrets';
+import { createNotice } from '@/domain/updates/notice';
+import { createRevision, type Revision } from '@/domain/updates/revision';
 
 export interface LeafEdit {
   /** The content when the form opened. */
@@ -63,6 +65,14 @@ function listOtherKindContents(leaf: Leaf, { edited, kindChange }: LeafEdit): Ed
   return contents.filter(({ kind }, index) => kinds.lastIndexOf(kind) === index);
 }
 
+/** Keeps only a cancellation, which the next update would otherwise revoke. */
+function resetRevisions(leaf: Leaf, content: LeafContent): Revision[] {
+  const { imagePath, capturedAt, cancelledAt } = leaf;
+  if (cancelledAt === null) return [];
+  const notice = createNotice({ changes: [{ type: 'cancellation' }] });
+  return [createRevision({ imagePath, statedAt: capturedAt, content, notice })];
+}
+
 function replaceKind(leaf: Leaf, edit: LeafEdit): Leaf {
   return {
     ...leaf,
@@ -71,7 +81,7 @@ function replaceKind(leaf: Leaf, edit: LeafEdit): Leaf {
     tripGroupId: leaf.tripGroupId === leaf.id ? null : leaf.tripGroupId,
     editedFields: edit.kindChange?.editedFields ?? [],
     otherKindContents: listOtherKindContents(leaf, edit),
-    revisions: [],
+    revisions: resetRevisions(leaf, edit.edited),
   };
 }
 

@@ -1,4 +1,6 @@
 import { applyEdit } from '@/domain/leaves/leaf-edit';
+import { listRevisions } from '@/domain/updates/apply-update';
+import { resolveRevisions } from '@/domain/updates/resolve-revisions';
 import { buildDate, buildDraft, buildLeaf, TEST_TIME } from '@/test/leaf-builders';
 
 const EDITED_AT = TEST_TIME.now + 1000;
@@ -73,6 +75,15 @@ describe('applyEdit', () => {
     const { otherKindContents } = applyEdit(note, { original: note, edited: trip }, EDITED_AT);
 
     expect(otherKindContents).toMatchObject([{ kind: 'note' }]);
+  });
+
+  it('keeps a cancellation in the revisions when the kind changes', () => {
+    const event = { ...buildLeaf({ kind: 'event' }), cancelledAt: TEST_TIME.now };
+    const edited = buildDraft({ kind: 'trip' });
+
+    const leaf = applyEdit(event, { original: event, edited }, EDITED_AT);
+
+    expect(resolveRevisions(listRevisions(leaf)).isCancelled).toBe(true);
   });
 });
 
