@@ -39,6 +39,7 @@ export const ACTS = createLexicon({
     last updated, stay/keep/you updated,
     cancelled/postponed/rescheduled/delayed events/bookings/flights/orders/appointments/trains/shows,
     appointments/bookings/reservations/orders/tickets/classes cancelled/rescheduled, is/are off to/on/work/sick,
+    is/are cancelled if/unless/when/within/without, is/are cancelled in/after bad/wet/inclement/severe/case/%,
     is/are now open/ready/closed, is/are now on sale, choose/book/select/find/or/for a new/replacement flight/train/time/date,
     choose/book/select/find new flight(s)/train, i'm/i/he/she moved house/out/in, make/making changes to,
     due/be/get/come/i'm/we're/fly/coming back on, ok/okay/alright/mind/cool/fine/what/wondering/better/easier/check/confirm/see/ask if,

@@ -1,7 +1,13 @@
 import { createWordSet } from '@/domain/pattern';
 import { EVENT_WORDS } from '@/extraction/lexicon/event-words';
 import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
-import { findCategories, findTerms, type Lexicon, type Token } from '@/extraction/lexicon/lexicon';
+import {
+  findCategories,
+  findTerms,
+  tokenizeText,
+  type Lexicon,
+  type Token,
+} from '@/extraction/lexicon/lexicon';
 import { CHANGED_NOUNS } from '@/extraction/lexicon/notice-words';
 import type { Clause } from '@/extraction/statements/clauses';
 
@@ -97,4 +103,9 @@ export function findChangedNoun(
   const isSideEvent = phrase[0].key === 'the' && preposition.key === 'for' && isNoun(next);
   if (!isSideEvent && (activity || findWord(EVENT_WORDS, 'casualActivity', [head]))) return 'event';
   return findCategories(CHANGED_NOUNS, nouns).size > 0 ? '' : head.word;
+}
+
+/** True for a result of `findChangedNoun` that names something sold with a plan, such as its parking. */
+export function isExtra(noun: string | null): boolean {
+  return findCategories(CHANGED_NOUNS, tokenizeText(noun ?? '')).has('extra');
 }

@@ -8,12 +8,14 @@ import {
   type NoticeTopic,
 } from '@/domain/updates/notice';
 import { PLAN_KINDS } from '@/domain/updates/plan-fields';
+import { splitWords } from '@/domain/words';
 import type { ExtractedDraft } from '@/extraction/extractor';
 import { findContactName } from '@/extraction/layout/chat';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { findCategories, type Token } from '@/extraction/lexicon/lexicon';
 import { FORMAL_WORDS, NOTICE_TOPICS, PARTIAL_CUES } from '@/extraction/lexicon/notice-words';
 import { ACTS, CONVERSATION_ACTS, type Act } from '@/extraction/lexicon/statement-words';
+import { isExtra } from '@/extraction/notices/changed-nouns';
 import { readChanges, type ReadingContext } from '@/extraction/notices/read-changes';
 import { groupSubjects, hasJourneyTopic, type Subject } from '@/extraction/notices/subjects';
 import { applySynonym, CHANGE_ACTS, FACT_ACTS, hasAct } from '@/extraction/statements/clauses';
@@ -53,6 +55,13 @@ function isBetweenPeople(
   return messages.length > 0 && !isAlert && findCategories(FORMAL_WORDS, tokens).size === 0;
 }
 
+/** True when a page that prints `draft` cancels only something that goes with it. */
+function isAboutOtherPurchase(nouns: string[], { kind, title }: ExtractedDraft): boolean {
+  const isOther = (noun: string): boolean =>
+    isExtra(noun) && (kind === 'trip' || !splitWords(title).includes(noun));
+  return nouns.length > 0 && nouns.every(isOther);
+}
+
 function readNotice(
   { identifier, replacedIdentifier, sentences }: Subject,
   draft: ExtractedDraft,
@@ -78,13 +87,11 @@ function readNotice(
     isRestated && !isPlanPage ? readChanges(sentences, { ...context, isRestated }) : stated;
   const isRebooking = !isConversation && (hasAnyAct('rebooking') || !!replacedIdentifier);
   // The cancellation beside a rebooking is that of the former service.
-  const lastStatement = clauses.filter((item) => hasAct(item, 'rebooking', 'cancellation')).at(-1);
-  if (
-    isCancellation(reading) &&
-    lastStatement?.acts.has('rebooking') &&
-    /\d/.test(lastStatement.text)
-  )
+  const last = clauses.filter((item) => hasAct(item, 'rebooking', 'cancellation')).at(-1);
+  if (isCancellation(reading) && last?.acts.has('rebooking') && /\d/.test(last.text))
     reading.changes.push({ type: 'reinstatement' });
+  if (isPlanPage && isCancellation(reading) && isAboutOtherPurchase(reading.changedNouns, draft))
+    reading.changes = [];
   const hasWholePlan = isPlanPage && (isRestated || draft.isTicket || draft.kind === 'parcel');
   const isWholeBooking = sentences.some(
     ({ acts, text }) =>

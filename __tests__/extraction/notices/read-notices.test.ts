@@ -1,5 +1,5 @@
 import type { NoticeChange } from '@/domain/updates/notice';
-import { extractDrafts } from '@/extraction/extract-drafts';
+import { extractDrafts, extractDraftsAsKind } from '@/extraction/extract-drafts';
 import { buildChat, createScreenInput } from '@/test/update-builders';
 
 function formatChange(change: NoticeChange): string {
@@ -98,6 +98,18 @@ test('a page that prints the plan twice states the times of its new section', ()
   const [{ notice }] = extractDrafts(createScreenInput(rows.join('\n')));
 
   expect(notice?.changes.map(formatChange)).toEqual(['departure 14:50', 'arrival 17:15']);
+});
+
+test.each([
+  'Your parking pass was cancelled and refunded.',
+  'The show is cancelled in bad weather.',
+  'The show is cancelled if it rains.',
+])('"%s" does not cancel the event that its page prints', (sentence) => {
+  const rows = ['# Jazz Night', 'Friday, April 9 at 8pm', 'Elm Hall', sentence];
+
+  const [{ notice }] = extractDraftsAsKind(createScreenInput(rows.join('\n')), 'event');
+
+  expect(notice?.changes ?? []).toEqual([]);
 });
 
 test('the top notification of a lock screen is the newest', () => {

@@ -58,7 +58,7 @@ function isEndOf(start: DateMention, end: DateMention, document: ScreenDocument)
       isInline ||
       (!OWN_SUBJECT.test(getPrefix(end)) && getVerticalGap(line, start.line) < MAX_LABEL_DISTANCE)
     );
-  if (/[a-z]{3}/i.test(gap)) return false;
+  if (/[a-z]{3}/i.test(gap) || (isInline && end.date && /[,&]/.test(gap))) return false;
   const rowDistance = line.rowIndex - (start.paragraph.lines.at(-1)?.rowIndex ?? 0);
   const isCalendarEntry =
     document.dates.filter(({ date }) => date).length === 2 &&

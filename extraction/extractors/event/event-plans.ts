@@ -14,6 +14,7 @@ import { findPagePlan } from '@/extraction/extractors/event/page-plan';
 import { findWeeklyDays } from '@/extraction/extractors/event/weekly-rule';
 import { isConversational } from '@/extraction/layout/chat';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
+import { findChangedNoun, isExtra } from '@/extraction/notices/changed-nouns';
 import { maskSpans } from '@/extraction/parsers/dates/token-mask';
 import type { Features } from '@/extraction/ranking/rank-candidates';
 import { hasAct } from '@/extraction/statements/clauses';
@@ -109,6 +110,8 @@ export function computePlanFeatures(document: ScreenDocument): Features {
   const isWeeklyPlan =
     dates.some(({ time }) => time !== null) && findWeeklyDays(document).length > 0;
   if (isConversation(document)) return { isWeeklyPlan, ...computeConversationFeatures(document) };
-  const isCancelled = listChangeSentences(document).some((item) => hasAct(item, 'cancellation'));
+  const isCancelled = listChangeSentences(document)
+    .flatMap(({ clauses }) => clauses)
+    .some((item) => hasAct(item, 'cancellation') && !isExtra(findChangedNoun(item, false, null)));
   return { isWeeklyPlan, isCancelled };
 }

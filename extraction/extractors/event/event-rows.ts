@@ -172,8 +172,9 @@ export function splitEventRows(
     return times.every(Boolean) && new Set(times).size > 1 ? rows : [];
   }
   const anchors = listAnchors(days, mentions);
+  const isOneParagraph = anchors.every(({ paragraph }) => paragraph === anchors[0].paragraph);
   const sharedTimes = mentions.filter(
-    ({ date, paragraph }) => !date && SHARED_TIME_CUE.test(paragraph.text),
+    ({ date, paragraph }) => !date && (isOneParagraph || SHARED_TIME_CUE.test(paragraph.text)),
   );
   return splitRegions(document, anchors).flatMap((row, rowIndex) => {
     const anchor = anchors[rowIndex];

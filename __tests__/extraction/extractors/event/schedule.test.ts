@@ -42,6 +42,14 @@ describe('a list of events', () => {
     expect(starts).toEqual(['06-04T19:00', '06-11T19:00']);
   });
 
+  it('can be three dates in one line, which share a time', () => {
+    expect(listStarts('# Our Town', 'April 8, April 15 and April 22', '7pm')).toEqual([
+      '04-08T19:00',
+      '04-15T19:00',
+      '04-22T19:00',
+    ]);
+  });
+
   it('leaves out the range of the season above it', () => {
     const starts = listStarts(
       '## March 6 - May 1',
