@@ -1,5 +1,4 @@
 import { MAX_TITLE_LENGTH } from '@/domain/leaves/draft';
-import { computeWordingFeatures } from '@/extraction/entities/wording';
 import {
   getAlignmentOffset,
   getCenterY,
@@ -10,7 +9,6 @@ import {
 import { findLineBeside } from '@/extraction/layout/neighbors';
 import { getCharacterWidth, joinText, measureBodyText } from '@/extraction/layout/rows';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
-import { formatTitle } from '@/extraction/layout/title';
 import { NAME_TYPES } from '@/extraction/lexicon/event-words';
 import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
 import { isNumberToken, removeTerms, tokenizeText } from '@/extraction/lexicon/lexicon';
@@ -147,12 +145,13 @@ function findRepeatedWords(paragraphs: Paragraph[]): Set<string> {
 }
 
 /** A word such as "Tomorrow" within a longer text can be part of a name. */
-function measureDateShare({ dates }: ScreenDocument, paragraph: Paragraph): number {
-  const phrases = dates.filter(
-    (date) =>
-      date.paragraph === paragraph && (/\d/.test(date.text) || date.text === paragraph.text),
-  );
-  return joinText(phrases, '').length / paragraph.text.length;
+function measureDateShares({ dates }: ScreenDocument): Map<Paragraph, number> {
+  const shares = new Map<Paragraph, number>();
+  for (const { text, paragraph } of dates) {
+    if (!/\d/.test(text) && text !== paragraph.text) continue;
+    shares.set(paragraph, (shares.get(paragraph) ?? 0) + text.length / paragraph.text.length);
+  }
+  return shares;
 }
 
 /** Returns each stack of paragraphs and each paragraph with a word, described by size and position. */
@@ -161,8 +160,9 @@ export function listBlocks(
   canStack: (paragraph: Paragraph) => boolean = () => true,
 ): Block[] {
   const sizes = measureLargestParagraphs(document);
+  const dateShares = measureDateShares(document);
   const nameParagraphs = [...sizes.keys()].filter(
-    (paragraph) => measureDateShare(document, paragraph) < 0.5 && !paragraph.lines[0].interfaceRole,
+    (paragraph) => (dateShares.get(paragraph) ?? 0) < 0.5 && !paragraph.lines[0].interfaceRole,
   );
   const getLargestSize = (paragraphs: Paragraph[]): number =>
     Math.max(...paragraphs.map((paragraph) => sizes.get(paragraph) ?? 1));
@@ -187,28 +187,10 @@ export function listBlocks(
       isInterface:
         first.lines[0].interfaceRole !== undefined ||
         (size < MIN_SIZE.display && HANDLE_LIKE_WORD.test(text)),
+      dateShare: dateShares.get(first),
       isLabel: LABEL.test(text),
       isSentence: /[.?]$|[a-z]{3}[.!?] /i.test(text),
     };
     return { paragraphs, features };
-  });
-}
-
-/** Returns the candidates for a page's title, which are its blocks with their wording. */
-export function listHeadings(document: ScreenDocument): Heading[] {
-  return listBlocks(document).map(({ paragraphs, features }) => {
-    const [first] = paragraphs;
-    const text = joinText(paragraphs, ' ');
-    const tokens = paragraphs.length === 1 ? first.tokens : tokenizeText(text);
-    return {
-      value: formatTitle(text),
-      paragraphs,
-      features: {
-        ...features,
-        ...computeWordingFeatures(text, tokens),
-        dateShare: measureDateShare(document, first),
-        isAddress: document.addresses.some(({ paragraph }) => paragraph === first),
-      },
-    };
   });
 }

@@ -24,18 +24,18 @@ export const PHRASE_ROLES = [
   'detail',
   'interface',
 ] as const;
+const ROLE_FEATURE_NAMES = PHRASE_ROLES.map((role) => `${role}Role`);
 
 /** Adds each listed word's category, so that a rare word counts as the others of its list do. */
 export function listPhraseTerms(tokens: readonly Token[]): string[] {
-  const categoryTerms = findTerms(EVENT_WORDS, tokens).flatMap(({ categories, endIndex }) => {
-    const terms = categories.map((category) => `<${category}>`);
-    const isAtEnd = endIndex === tokens.at(-1)?.endIndex;
-    return isAtEnd ? [...terms, ...terms.map((term) => `${term} $`)] : terms;
-  });
-  return [
-    ...listTerms([{ tokens: tokens.filter(({ word }) => word !== 'the') }]),
-    ...categoryTerms,
-  ];
+  const terms = listTerms([{ tokens: tokens.filter(({ word }) => word !== 'the') }]);
+  for (const { categories, endIndex } of findTerms(EVENT_WORDS, tokens)) {
+    for (const category of categories) {
+      terms.push(`<${category}>`);
+      if (endIndex === tokens[tokens.length - 1].endIndex) terms.push(`<${category}> $`);
+    }
+  }
+  return terms;
 }
 
 /** Returns the share of `text` that is in words, as opposed to numbers and the fragments of a picture. */
@@ -71,7 +71,7 @@ export function computeWordingFeatures(text: string, tokens: readonly Token[]): 
   };
   const scores = scoreTerms(listPhraseTerms(tokens), roleWeights, PHRASE_ROLES);
   computeSoftmax(scores).forEach((probability, index) => {
-    features[`${PHRASE_ROLES[index]}Role`] = probability;
+    features[ROLE_FEATURE_NAMES[index]] = probability;
   });
   return features;
 }

@@ -6,7 +6,7 @@ import { listEventNames } from '@/extraction/extractors/event/event-names';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import { computePlanFeatures, findEventPlans } from '@/extraction/extractors/event/event-plans';
 import { resolveEventSchedule } from '@/extraction/extractors/event/event-schedule';
-import { estimateTitle, rankTitles } from '@/extraction/extractors/event/event-title';
+import { estimateTitle, rankEventTitles } from '@/extraction/extractors/event/event-title';
 import { findEventWords } from '@/extraction/extractors/event/event-words';
 import { findLocalTimeZone } from '@/extraction/extractors/event/local-time-zone';
 import { rankAddresses, rankVenues } from '@/extraction/extractors/event/venue';
@@ -64,7 +64,11 @@ function createDraft(
     localTimeZone: findLocalTimeZone(document, venue, address),
   };
   const schedule = resolveEventSchedule(document, localPlan);
-  const titles = rankTitles(document, names, { plan, venue, start: schedule.fields.start ?? null });
+  const titles = rankEventTitles(document, names, {
+    plan,
+    venue,
+    start: schedule.fields.start ?? null,
+  });
   const fields = createFields('event', {
     ...schedule.fields,
     venue,

@@ -10,7 +10,7 @@ export const WEEKDAY_NAME =
   /(?:sun|mon|tues|wednes|thurs|fri|satur)day|sun|mon|tues?|weds?|thu(?:rs?)?|fri|sat/i;
 export const MONTH_NAMES = `january february march april may june july august september october
   november december`.split(/\s+/);
-const WEEKDAY_NAMES = 'sunday monday tuesday wednesday thursday friday saturday'.split(' ');
+export const WEEKDAY_NAMES = 'sunday monday tuesday wednesday thursday friday saturday'.split(' ');
 export const MONTH_PREFIXES = MONTH_NAMES.map((name) => name.slice(0, 3));
 export const WEEKDAY_PREFIXES = WEEKDAY_NAMES.map((name) => name.slice(0, 3));
 

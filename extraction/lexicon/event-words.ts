@@ -60,8 +60,8 @@ export const ONLINE_VENUES = `zoom, google meet, microsoft/ms teams, webex, face
 export const EVENT_WORDS = createLexicon({
   activity: ACTIVITIES,
   casualActivity: CASUAL_ACTIVITIES,
-  morning: `${MORNING_ACTIVITIES}, morning, sunrise, before work`,
-  evening: `${EVENING_ACTIVITIES}, tonight, night, evening, after work, doors, pub, pizza, tacos, tapas,
+  morning: `${MORNING_ACTIVITIES}, morning(s), sunrise, before work`,
+  evening: `${EVENING_ACTIVITIES}, tonight, night(s), evening(s), after work, doors, pub, pizza, tacos, tapas,
     sushi, curry`,
   greeting: 'good morning/evening/night, last night, hi, hello, hey, dear',
   dawn: 'sunrise, dawn, early start',

@@ -91,36 +91,24 @@ export function createLexicon<Category extends string>(
   return lexicon;
 }
 
-function findLongestTerm<Category extends string>(
-  lexicon: Lexicon<Category>,
-  tokens: readonly Token[],
-  startIndex: number,
-): Term<Category> | null {
-  let term: Term<Category> | null = null;
-  let node: Lexicon<Category> | undefined = lexicon;
-  for (let index = startIndex; node !== undefined && index < tokens.length; index++) {
-    const token = tokens[index];
-    node = node.children.get(token.key);
-    if (!node?.categories.length) continue;
-    const { categories } = node;
-    term = { categories, index: tokens[startIndex].index, endIndex: token.endIndex };
-  }
-  return term;
-}
-
 /** Returns the phrases of `lexicon` in `tokens`, in order. Of overlapping phrases, the first and longest wins. */
 export function findTerms<Category extends string>(
   lexicon: Lexicon<Category>,
   tokens: readonly Token[],
 ): Term<Category>[] {
   const terms: Term<Category>[] = [];
-  let endIndex = 0;
-  for (let index = 0; index < tokens.length; index++) {
-    if (tokens[index].index < endIndex || !lexicon.children.has(tokens[index].key)) continue;
-    const term = findLongestTerm(lexicon, tokens, index);
-    if (term === null) continue;
-    terms.push(term);
-    endIndex = term.endIndex;
+  for (let position = 0; position < tokens.length; position++) {
+    const { key, index } = tokens[position];
+    let node = lexicon.children.get(key);
+    let longestTerm: Term<Category> | null = null;
+    for (let last = position; node !== undefined; last++) {
+      if (node.categories.length > 0) {
+        longestTerm = { categories: node.categories, index, endIndex: tokens[last].endIndex };
+        position = last;
+      }
+      node = node.children.get(tokens[last + 1]?.key);
+    }
+    if (longestTerm !== null) terms.push(longestTerm);
   }
   return terms;
 }
@@ -128,6 +116,7 @@ export function findTerms<Category extends string>(
 /** Returns the tokens that are in no phrase of `lexicon`. */
 export function removeTerms(lexicon: Lexicon<string>, tokens: readonly Token[]): Token[] {
   const terms = findTerms(lexicon, tokens);
+  if (terms.length === 0) return tokens.slice();
   return tokens.filter(
     ({ index }) => !terms.some((term) => term.index <= index && index < term.endIndex),
   );
@@ -137,7 +126,11 @@ export function findCategories<Category extends string>(
   lexicon: Lexicon<Category>,
   tokens: readonly Token[],
 ): Set<Category> {
-  return new Set(findTerms(lexicon, tokens).flatMap(({ categories }) => categories));
+  const categories = new Set<Category>();
+  for (const term of findTerms(lexicon, tokens)) {
+    for (const category of term.categories) categories.add(category);
+  }
+  return categories;
 }
 
 /** Returns a pattern that matches any of `phrases` as whole words, for use inside a larger pattern. */

@@ -1,18 +1,21 @@
-import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
+import {
+  MONTH_NAMES,
+  MONTH_PREFIXES,
+  WEEKDAY_NAMES,
+  WEEKDAY_PREFIXES,
+} from '@/extraction/lexicon/date-words';
 import { isNumberToken, type Token } from '@/extraction/lexicon/lexicon';
 
 const SHORT_TEXT_DAMPING = 5;
-const MONTH = new RegExp(`^(?:${MONTH_NAME.source})$`);
-const WEEKDAY = new RegExp(`^(?:${WEEKDAY_NAME.source})$`);
+const ZERO_CODE = '0'.charCodeAt(0);
+/** Which month or weekday is printed says nothing about the class. */
+const GENERAL_WORDS = new Map([
+  ...[...MONTH_NAMES, ...MONTH_PREFIXES].map((name) => [name, 'MONTH'] as const),
+  ...[...WEEKDAY_NAMES, ...WEEKDAY_PREFIXES].map((name) => [name, 'WEEKDAY'] as const),
+]);
 
 /** For each term, one digit for each class: the higher, the more that class uses the term. */
 export type TermWeights = Record<string, string>;
-
-/** Which month or weekday is printed says nothing about the class. */
-function generalizeWord(word: string): string {
-  if (MONTH.test(word)) return 'MONTH';
-  return WEEKDAY.test(word) ? 'WEEKDAY' : word;
-}
 
 /** Lists the distinct words and word pairs. "#" is any number, and "^" and "$" are a text's start and end. */
 export function listTerms(texts: readonly { tokens: readonly Token[] }[]): string[] {
@@ -20,7 +23,7 @@ export function listTerms(texts: readonly { tokens: readonly Token[] }[]): strin
   for (const { tokens } of texts) {
     let previousWord = '^';
     for (const token of tokens) {
-      const word = generalizeWord(token.key);
+      const word = GENERAL_WORDS.get(token.key) ?? token.key;
       // A single letter is usually a misread icon.
       if (word.length > 1) terms.add(word);
       else if (!isNumberToken(token)) continue;
@@ -38,13 +41,17 @@ export function scoreTerms(
   weights: TermWeights,
   classes: readonly string[],
 ): number[] {
-  const rows = terms.filter((term) => Object.hasOwn(weights, term)).map((term) => weights[term]);
-  const sums = classes.map((_, classIndex) => {
-    let sum = 0;
-    for (const digits of rows) sum += Number(digits[classIndex]);
-    return sum;
-  });
+  const sums = classes.map(() => 0);
+  let termCount = 0;
+  for (const term of terms) {
+    const digits = weights[term];
+    // The word "constructor" finds a function.
+    if (typeof digits !== 'string') continue;
+    for (let index = 0; index < sums.length; index++)
+      sums[index] += digits.charCodeAt(index) - ZERO_CODE;
+    termCount++;
+  }
   const maxSum = Math.max(...sums);
   // The terms of one text are not independent, so their evidence grows with the root of their count.
-  return sums.map((sum) => (sum - maxSum) / Math.sqrt(rows.length + SHORT_TEXT_DAMPING));
+  return sums.map((sum) => (sum - maxSum) / Math.sqrt(termCount + SHORT_TEXT_DAMPING));
 }

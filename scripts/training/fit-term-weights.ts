@@ -2,6 +2,8 @@ import type { TermWeights } from '@/extraction/ranking/term-scores';
 
 /** A term of fewer sources says more about those sources than about a class. */
 const MIN_SOURCE_COUNT = 3;
+/** Rarer word pairs would make the weights half as large again, and no more accurate. */
+const MIN_PAIR_SOURCE_COUNT = 5;
 /** Added to every count, so that a term that a class never used does not rule the class out. */
 const SMOOTHING = 0.05;
 /** The change of a weight's digit when a count is e times as large. */
@@ -40,7 +42,10 @@ export function fitTermWeights(examples: TermExample[], classes: readonly string
   const meanTotal = totals.reduce((sum, total) => sum + total) / totals.length;
   const scales = totals.map((total) => (total > 0 ? meanTotal / total : 0));
   const entries = [...usageByTerm]
-    .filter(([, { sources }]) => sources.size >= MIN_SOURCE_COUNT)
+    .filter(
+      ([term, { sources }]) =>
+        sources.size >= (term.includes(' ') ? MIN_PAIR_SOURCE_COUNT : MIN_SOURCE_COUNT),
+    )
     .map(([term, { counts }]) => [
       term,
       formatDigits(counts.map((count, index) => count * scales[index])),

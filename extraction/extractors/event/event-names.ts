@@ -23,7 +23,7 @@ import {
 } from '@/extraction/lexicon/event-words';
 import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
 import { LABELS } from '@/extraction/lexicon/labels';
-import { removeTerms, tokenizeText } from '@/extraction/lexicon/lexicon';
+import { findTerms, removeTerms, tokenizeText } from '@/extraction/lexicon/lexicon';
 import { repairName } from '@/extraction/parsers/digit-repair';
 import type { Features } from '@/extraction/ranking/rank-candidates';
 
@@ -200,6 +200,20 @@ function canStack(paragraph: Paragraph): boolean {
   return !isVenue && !words.has('boilerplate') && !CREDIT_LINE.test(paragraph.text);
 }
 
+/** Words from within a phrase need a cue, a line or comma that ends them, or a type of event or venue. */
+function canBePageName({
+  level,
+  cues,
+  text,
+  tokens,
+  line,
+  paragraph,
+  endIndex,
+}: NameEntity): boolean {
+  if (level !== 'run' || cues.length > 0 || text === line.text) return true;
+  return paragraph.text[endIndex] === ',' || findTerms(NAME_TYPES, tokens).length > 0;
+}
+
 function createStackName(document: ScreenDocument, { paragraphs }: Block): NameEntity {
   const stack = createParagraph(paragraphs.flatMap(({ lines }) => lines));
   const entity = createEntity(document, stack, { index: 0, endIndex: stack.text.length });
@@ -213,6 +227,8 @@ export function listEventNames(document: ScreenDocument, plan: EventPlan): Headi
     paragraphs: block?.paragraphs ?? [name.paragraph],
     features: {
       ...block?.features,
+      // A name is the part of its block that is not a date.
+      dateShare: 0,
       ...computeWordingFeatures(name.text, name.tokens),
       ...computeNameFeatures(document, name),
       ...computeContextFeatures(document, name),
@@ -230,8 +246,8 @@ export function listEventNames(document: ScreenDocument, plan: EventPlan): Headi
   );
   return [
     ...stacks.map((stack) => createCandidate(createStackName(document, stack), stack)),
-    ...findNames(document).map((name) =>
-      createCandidate(name, blocksByParagraph.get(name.paragraph)),
-    ),
+    ...findNames(document)
+      .filter((name) => plan.source !== 'page' || canBePageName(name))
+      .map((name) => createCandidate(name, blocksByParagraph.get(name.paragraph))),
   ];
 }

@@ -158,7 +158,7 @@ export function estimateTitle(titles: Heading[]): Heading | null {
 }
 
 /** Ranks the printed titles and a description. */
-export function rankTitles(
+export function rankEventTitles(
   document: ScreenDocument,
   titles: Heading[],
   parts: TitleParts,

@@ -15,6 +15,7 @@ export function removeOtherCommitments(text: string): string {
 }
 
 export function findEventWords(...items: { tokens: readonly Token[] }[]): Set<EventWord> {
+  if (items.length === 1) return findCategories(EVENT_WORDS, items[0].tokens);
   return new Set(items.flatMap(({ tokens }) => [...findCategories(EVENT_WORDS, tokens)]));
 }
 
