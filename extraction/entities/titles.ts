@@ -7,7 +7,7 @@ import {
 import { computeWordingFeatures } from '@/extraction/entities/wording';
 import { getAlignmentOffset, getCenterY, getVerticalGap } from '@/extraction/layout/box';
 import { joinText } from '@/extraction/layout/rows';
-import type { Box, ScreenDocument } from '@/extraction/layout/screen-document';
+import type { Box, Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { formatTitle } from '@/extraction/layout/title';
 import {
   findCategories,
@@ -71,13 +71,19 @@ function measureNearness({ bottom }: Box, boxes: Box[], maxGap: number): number 
 }
 
 function listLikelyBlocks(document: ScreenDocument, anchors: Box[], captions: Box[]): Block[] {
-  const blocks = listBlocks(document).map(({ paragraphs, features }) => {
-    const last = paragraphs[paragraphs.length - 1];
-    features.nearnessToCaption = measureNearness(last, captions, MAX_GAP.caption);
-    features.nearnessToAnchor = measureNearness(last, anchors, MAX_GAP.anchor);
-    features.isNextToAnchor = anchors.some((box) => getVerticalGap(last, box) < MAX_GAP.neighbor);
-    return { paragraphs, features, score: scoreFeatures(LAYOUT_DECISION, features) };
-  });
+  const isPrice = (paragraph: Paragraph): boolean =>
+    document.amounts.some(
+      (amount) => amount.paragraph === paragraph && amount.index === 0 && !amount.isAmbiguous,
+    );
+  const blocks = listBlocks(document, (paragraph) => !isPrice(paragraph)).map(
+    ({ paragraphs, features }) => {
+      const last = paragraphs[paragraphs.length - 1];
+      features.nearnessToCaption = measureNearness(last, captions, MAX_GAP.caption);
+      features.nearnessToAnchor = measureNearness(last, anchors, MAX_GAP.anchor);
+      features.isNextToAnchor = anchors.some((box) => getVerticalGap(last, box) < MAX_GAP.neighbor);
+      return { paragraphs, features, score: scoreFeatures(LAYOUT_DECISION, features) };
+    },
+  );
   return blocks.sort((first, second) => second.score - first.score).slice(0, MAX_CANDIDATE_COUNT);
 }
 

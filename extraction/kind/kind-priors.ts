@@ -20,7 +20,7 @@ export const PRIORS_BY_KIND = {
     signIn: 1,
     onboarding: 1,
     results: 1,
-    travelSearch: 1.5,
+    travelSearch: 2.5,
     weather: 1,
     fitness: 1,
     media: 1,
@@ -79,7 +79,7 @@ export const PRIORS_BY_KIND = {
     journey: 1,
     stay: 1,
     carHire: 1,
-    travelSearch: -1,
+    travelSearch: -2,
   },
   place: {
     hasAddress: 2,

@@ -19,7 +19,7 @@ export const KIND_DECISION: Decision = {
   name: 'kind',
   fieldName: 'kind',
   priors: Object.assign(
-    { termScore: 0.55 },
+    { termScore: 0.5 },
     ...DETECTED_KINDS.map((kind) => prefixNames(kind, Object.entries(PRIORS_BY_KIND[kind]))),
   ),
   weights,

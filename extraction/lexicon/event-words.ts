@@ -83,7 +83,7 @@ export const EVENT_WORDS = createLexicon({
     eventbrite, ticketmaster, opentable, resy, live nation, bookmyshow, partiful, evite, whatsapp, instagram,
     facebook`,
   /** Words of a line about admission, people or actions. */
-  detail: `ticket(s), tix, free, entry, admission, price, fee, paid, adv, vip, seat(s), row/section #,
+  detail: `ticket(s), entrada(s), billet(s), biglietto, eintritt, erwachsene, tix, free, entry, admission, price, fee, paid, adv, vip, seat(s), row/section #,
     doors, rsvp, register, registration, order, book, buy, reserve, bring, dress code, attire, required,
     recommended, ages, guest(s), people, going, interested, attending, members, followers, likes, comments,
     spots, tables, left, available, view all/more/details/on, add, share, scan, visit, contact, email, info, details, map(s), directions,

@@ -13,7 +13,7 @@ const PHRASES_BY_TOPIC = {
     seetickets, stubhub, einlass, entrada libre, timed entry, time slot, entrance, museum ticket/entry,
     guided tour`,
   seating: `row, section, sec, stalls, balcony, mezzanine, standing, screen #, showtime, matinee, imax,
-    odeon, cineworld, amc, regal, pvr`,
+    odeon, cineworld, amc, regal, pvr, inox, cinemas, multiplex, audi #, dolby`,
   invitation: `rsvp, invite(d), invites, invitation, save the date, join us/me, come along/join/and,
     all/everyone welcome, open to all, dress code, attire, byob, celebrate, celebrating, refreshments,
     register, registration, all ages, don't miss, link in bio, turning, annual, you're going,

@@ -143,7 +143,7 @@ function computeContextFeatures(document: ScreenDocument, name: NameEntity): Fea
       paragraph.text === text &&
       (STREET_TYPE.test(textAfter) || textAfter.split(/, ?/).some(isCityName)),
     isStreet: document.addresses.some(
-      ({ address }) => address.startsWith(text) && /^[^,]*\d/.test(address),
+      ({ address }) => address.startsWith(text) && /\d/.test(address.split(',')[0] + text),
     ),
   };
 }

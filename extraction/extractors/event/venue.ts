@@ -40,6 +40,7 @@ const PRIORS = {
   precedesAddress: 3,
   isStreet: -3,
   isClause: -2,
+  hasVerb: -3,
   isLabelCell: -1.5,
   precedesLocation: 2,
   isOnlyName: -2,
