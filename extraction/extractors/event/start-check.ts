@@ -26,6 +26,7 @@ const DECISION = {
     isGarbled: 4,
     hasUnreadQualifier: 4,
     hasUnreadTime: 3,
+    hasUnreadValue: 3.5,
     hasUnreadDigits: 1.5,
     hasUnreadStart: 3,
     hasConfirmedWeekday: -1,
@@ -42,10 +43,12 @@ const DECISION = {
 };
 const MAX_NEAR_DAY_COUNT = 180;
 
-const TIME_FRAGMENT = /(?<![$£€₹\d])\d\d?[:.][0-5][05]\b|\d\S? ?am\b|pm\b/i;
+const TIME_FRAGMENT = /(?<![$£€₹\d])\d\d?[:.][0-5][05]\b|\d\S? ?(?:am|hrs)\b|pm\b|\b[ap]\.m\b/i;
 const UNREAD_DIGIT = composePattern`(?:^|${MASK}).{0,5}(?:\d|[ap]m\b)|\d.{0,5}${MASK}`;
 /** What was read can be the end of a range, or another time than the start. */
 const UNREAD_START = composePattern`(?:\d|\bnoon|[ap]\.m\.?) ?(?:-|to) ?${MASK}|pm\b|\d\S? ?am\b`;
+/** A line that is only "14.03", or the first half of a range. */
+const UNREAD_VALUE = /^(?:[0-3]?\d[./][01]\d\.?|\d\d\S{0,6} ?-)$/m;
 const UNREAD_CHANGE =
   /\b(?:next (?:week|month)|week (?:of|commencing)|the (?:day|week) (?:after|before))|\b(?:1[0-2]|\d)(?: [a-z]+)?\?/i;
 /** Only the day is read in "the Friday before Easter" and "a month from today". */
@@ -114,6 +117,7 @@ export function checkStart(document: ScreenDocument, plan: EventPlan, start: Dat
     isGarbled: day?.isGarbled || time?.isGarbled,
     hasUnreadQualifier:
       (isRelative && hasQualifier) || (source === 'conversation' && UNREAD_CHANGE.test(unreadText)),
+    hasUnreadValue: source === 'page' && UNREAD_VALUE.test(unreadText),
     hasUnreadTime: time === null && TIME_FRAGMENT.test(unreadText),
     ...(source === 'page' ? computePageFeatures(document, plan, start) : { isConversation: true }),
   };

@@ -130,6 +130,12 @@ describe('the end of a page’s event', () => {
   });
 });
 
+test('a start is marked when the first half of its range was not read', () => {
+  const [event] = extractEvents('# Open Day', 'April 9', '09X0HR -', 'Elm Hall', '16:00');
+
+  expect(event.uncertainFields).toContain('start');
+});
+
 describe('a conversation’s plan', () => {
   it.each([
     ['a withdrawn change', ['can we make it 4?', '> ok', 'never mind']],
