@@ -12,7 +12,7 @@ import weights from '@/extraction/weights/article/minutes.generated.json';
 
 const WORD_TOTAL = /\b(?:\d{1,2},\d{3}|\d{3,5}) words\b/gi;
 const WORDS_PER_MINUTE = 230;
-const BYLINE_START = /(?:^\W*|[·•|] ?| - )$/;
+const BYLINE_START = /(?:^\W*|[·•|] ?| - )(?:about )?$/i;
 const MAX_MINUTES = 300;
 
 const priors = {

@@ -18,9 +18,9 @@ import { rankField, type FieldCandidate } from '@/extraction/ranking/review-hint
 import weights from '@/extraction/weights/code/code-text.generated.json';
 
 const MAX_CANDIDATE_COUNT = 100;
-/** A gift card's groups of four, or one word. */
+/** The groups of a gift card or a passcode, or one word. */
 const CODE =
-  /(?<![\w'@./-])(?:(?:(?=[a-z]{0,3}\d)\w{4} ){2,4}\w{0,3}\d\w{0,3}|\w{4}(?: - \w{4}){2,}|[a-z\d][\w-]{2,30}[a-z\d])(?![\w@/%]|['.,]\w)/gi;
+  /(?<![\w'@./-])(?:(?:(?=[a-z]{0,3}\d)\w{4} ){2,4}\w{0,3}\d\w{0,3}|\w{4}(?: - \w{4}){2,}|^(?:[a-z] )?\d{3} \d{3}$|[a-z\d][\w-]{2,30}[a-z\d])(?![\w@/%]|['.,]\w)/gi;
 /** A code without a digit or a label is on a short line, or in an instruction. */
 const CODE_LINE = /^\S+(?: \S+)?$|\b(?:use|enter|apply|quote|checkout)\b/i;
 const WORD_WITH_ZERO = /^(?=.*[aeiou])(?!.*[^aeiouy\d]{4})[a-z]+0[a-z]+\d{0,4}$/i;
@@ -43,6 +43,7 @@ const priors = {
   isGiftCardNumber: 3,
   isLongNumber: 2,
   isUpperCase: 1.5,
+  isLowerCaseWord: -2,
   isNone: 3,
 };
 const DECISION = { name: 'code/code-text', fieldName: 'codeText', priors, weights };
@@ -82,8 +83,9 @@ function rankCodes(document: ScreenDocument): Ranking<FieldCandidate<string>> {
         line.text.startsWith(text) &&
         buttons.some(({ rowIndex }) => [0, 1].includes(rowIndex - line.rowIndex)),
       hasLettersAndDigits: /^(?=.*\d)(?=(?:.*[a-z]){2}).{5,}/i.test(value),
-      isLongNumber: /^[\d -]{6,}$/.test(text),
+      isLongNumber: /[\d -]{6,}$/.test(text),
       isGiftCardNumber: isGiftCard && /^[\d -]{12,}$/.test(text),
+      isLowerCaseWord: /^[a-z]+$/.test(text) && document.hasCapitals,
       isUpperCase: /^[^a-z]*[A-Z][^a-z]*$/.test(text) && /[a-z]/.test(document.text),
     };
     const isTruncated = /^-?(?:\.\.|…)/.test(paragraph.text.slice(endIndex));

@@ -38,7 +38,7 @@ export const ORDER_LABELS = {
   wifi: 'wi fi, wlan, hotspot',
   networkName: 'ssid, network, network/wifi/hotspot name, wi fi name/network, netzwerk, reseau',
   password: `password, passcode, passphrase, pass, pw, pwd, password's, network/security/wireless/wifi/wpa key,
-    wi fi key, wpa # key, passwort, mot de passe, contrasena, senha, wachtwoord`,
+    wi fi key, pre shared key, wpa # key, passwort, mot de passe, contrasena, senha, wachtwoord`,
   phoneNumber: 'phone, tel, telephone, call, call us, mobile, whatsapp',
   total: 'total, subtotal, amount, amount due, balance',
 };

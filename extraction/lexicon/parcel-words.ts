@@ -3,7 +3,7 @@ import { DELIVERY_WORDS, OUT_FOR_DELIVERY_WORDS } from '@/extraction/lexicon/not
 
 /** A stage can be any row of a progress bar, while a statement says where the parcel is now. */
 export const PARCEL_WORDS = createLexicon({
-  forecast: `arrive(s), arriving, arrival, expect(s), expected, estimate(d), est, eta, due, scheduled,
+  forecast: `arrive(s), arriving, arrival, expect(s), expected, estimate(d), est, eta, edd, due, scheduled,
     rescheduled, get it/by, coming, be/being delivered, deliver, delivering, delivery, with you, get/be there,
     should, try again, next attempt, redelivery, voraussichtlich(e), zustellung, kommt, wird, prevue, livraison,
     sera livre, entrega, llega(ra), prevista, consegna, arrivera, chega, verwacht(e), wordt`,

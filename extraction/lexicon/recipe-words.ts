@@ -7,13 +7,14 @@ const STEPS_TITLES = `instruction(s), directions, method, steps, cooking instruc
   recipe steps/instructions, zubereitung, etapes, preparacion, instrucciones,
   elaboracion, preparazione, procedimento, modo de preparo, bereiding, bereidingswijze`;
 const CLOSING_TITLES = `note(s), tip(s), recipe/cook's/chef's/cooking/private/my note(s)/tip(s), nutrition, reviews, comments,
+  comments questions and tips,
   nutrition(al) facts/info/information, equipment, video, tags, storage, variations, substitutions,
   related/more/similar recipes, you may/might also like`;
 
 const UNITS = `cup(s), tbsp(s), tbs, tsp(s), tablespoon(s), teaspoon(s), ml, litre(s), liter(s), g, gm(s), gram(s),
   kg, oz, el, tl, ounce(s), lb(s), pound(s), can(s), tin(s), stick(s), slice(s), sprig(s), pinch, handful, bunch,
   large, medium, small, c, t, nos, piece(s), pcs, unit(s), sachet(s), packet(s), wedge(s), spoon(s), dash,
-  clove(s), stalk(s), head, knob`;
+  clove(s), stalk(s), head, knob, jar(s), tub, bottle, bag, pack, punnet, splash`;
 
 export const QUANTITY_WORDS = createLexicon({
   quantity: `${UNITS}, to taste, as needed, min(s), kcal`,

@@ -37,13 +37,16 @@ const DISTINCTIVE_POSTCODES = [
 const POSTCODE = /[,\n][^\d,\n#]*(?<!\w)(?:\d{5,6}|\d{2,5}-\d{3,4}|\d{4} [a-z]{3,})(?![\w-])/i;
 /** Punctuation, a time, a price, a link or a phone number. */
 const BOUNDARY =
-  /[·•|!?()@]|(?:\btel)?: |(?<=[a-z]{5})(?<!str)\.(?= |\n)|\d+(?::\d\d| ?[ap]m\b)|(?<!\S)\S*(?:[$£€₹%]|\.com\b|\d\.\d)\S*|\+\d+|\b\d{3}[-. ]\d{3}[-. ]\d{4}|\b0\d{2,4} \d[\d ]{5,}/i;
+  /[·•|!?;()@]|(?:\btel)?: |(?<=[a-z]{5})(?<!str)\.(?= |\n)|\d+(?::\d\d| ?[ap]m\b)|(?<!\S)\S*(?:[$£€₹%]|\.com\b|\d\.\d)\S*|\+\d+|\b\d{3}[-. ]\d{3}[-. ]\d{4}|\b0\d{2,4} \d[\d ]{5,}/i;
 /** In "Portland, OR 97204", "OR" is a state and not a word. */
 const WORD = /(?<!\S)(?![a-z]{2},? (?:\d{5}\b(?! [a-z])|[a-z]\d[a-z]\b))[a-z']+(?![^\s.,:])/gi;
+const BEFORE_STREET_TYPE = composePattern`^\w{4,} ${words.STREET_TYPE}\.?(?:,|\n|$)`;
 
 /** Splits `text` at everything that no address contains. */
 function splitClauses(text: string): string[] {
-  const markedText = text.replace(WORD, (match) => {
+  const markedText = text.replace(WORD, (match, index: number) => {
+    // Any word can name a street: "March Road".
+    if (BEFORE_STREET_TYPE.test(text.slice(index))) return match;
     const word = match.toLowerCase();
     const isFunctionWord = FUNCTION_WORDS.has(word) && !words.ADDRESS_CONNECTIVES.has(word);
     return isFunctionWord || words.NON_ADDRESS_WORDS.has(word) ? '|' : match;
@@ -87,10 +90,16 @@ function readClause(clause: string): string | null {
   return lines.slice(0, line.endsWith(',') ? 2 : 1).join('\n');
 }
 
+/** A street can wrap before its type, and in running text also after its number. */
+function wrapsInStreet(line: string, nextLine: string): boolean {
+  const [start] = nextLine.split(/[,.;]/, 1);
+  const canWrap = !start.includes(' ') || (/^\D+$/.test(start) && / (?:at|to|is) \d+$/i.test(line));
+  return canWrap && words.STREET_TYPE.test(start);
+}
+
 /** Returns the street address that starts in `line`. It may continue on `followingLines`. */
 export function readAddress(line: string, followingLines: string[]): string | null {
-  const [nextWord = ''] = /^\w+(?=\.?(?:,|$))/.exec(followingLines[0] ?? '') ?? [];
-  const separator = words.STREET_TYPE.test(nextWord) ? ' ' : '\n';
+  const separator = wrapsInStreet(line, followingLines[0] ?? '') ? ' ' : '\n';
   for (const clause of splitClauses(line + separator + followingLines.join('\n'))) {
     const address = readClause(clause)?.replace(/[\s,.-]+$/, '');
     // A long line has wrapped, while a short one is a part of the address.

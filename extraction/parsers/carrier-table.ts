@@ -15,6 +15,10 @@ const TRACKING_URLS: Record<string, string | undefined> = {
   DHL: 'https://www.dhl.com/global-en/home/tracking.html?tracking-id={}',
   OnTrac: 'https://www.ontrac.com/tracking/?number={}',
   LaserShip: 'https://www.ontrac.com/tracking/?number={}',
+  'Spee-Dee': 'https://speedeedelivery.com/track-a-shipment/',
+  'Old Dominion': 'https://www.odfl.com/us/en/tools/trace-track-ltl-freight.html',
+  'GOFO Express': 'https://www.gofoexpress.com/',
+  Canpar: 'https://www.canpar.com/',
   'Canada Post': 'https://www.canadapost-postescanada.ca/track-reperage/en#/search?searchFor={}',
   Purolator: 'https://www.purolator.com/en/shipping/tracker?pin={}',
   'Royal Mail': 'https://www.royalmail.com/track-your-item#/tracking-results/{}',
@@ -47,7 +51,7 @@ const OTHER_CARRIERS =
   `Deutsche Post, Hermes, La Poste, Colissimo, Chronopost, Mondial Relay, PostNL, bpost,
   PostNord, Posti, Swiss Post, Correos, SEUR, Poste Italiane, Packeta, Correios, Estafeta, China Post, Japan Post,
   Yamato, Sagawa, SingPost, SF Express, J&T Express, Ninja Van, Yanwen, Ecom Express, Shadowfax, Asendia, Intelcom,
-  UniUni, GOFO Express, Canpar, Spee-Dee, Old Dominion`.split(/,\s+/);
+  UniUni`.split(/,\s+/);
 
 // prettier-ignore
 export const POSTS_BY_COUNTRY: Record<string, string | undefined> = {

@@ -96,7 +96,7 @@ function listVariants(text: string): string[] {
 export function normalizeTrackingNumber(text: string): string {
   // Among capitals, "l" is a misread "I".
   return text
-    .replace(/[\s()]/g, '')
+    .replace(/[\s()]|^awb(?=\d)/gi, '')
     .replace(/l(?=[A-Z])/g, 'I')
     .toUpperCase();
 }

@@ -17,6 +17,7 @@ describe('readAddress', () => {
     'Jl. Melati No.12, Sanur, Bali 80228',
     'Bolívar 410, Monserrat, Buenos Aires, Argentina',
     '70 Birch St, Gary, IN 46402',
+    '6 March Road, Wisbech PE14 9EB',
     'Kenyatta Avenue, Nakuru',
   ])('reads %j whole', (address) => {
     expect(readAddress(address, ['Share'])).toBe(address);
@@ -30,6 +31,12 @@ describe('readAddress', () => {
 
   it('joins a street that wraps before its type', () => {
     expect(readAddress('7 Old Orchard', ['Road, Otley'])).toBe('7 Old Orchard Road, Otley');
+  });
+
+  it('joins a street that wraps after its number', () => {
+    expect(readAddress('The workshop is at 7', ['Orchard Road, Otley'])).toBe(
+      '7 Orchard Road, Otley',
+    );
   });
 
   it.each([

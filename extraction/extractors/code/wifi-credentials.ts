@@ -10,9 +10,9 @@ const WIFI_HINT = /\b(?:wi-?fi|ssid|wlan|wireless|hotspot|network)\b/i;
 const VALUE_END =
   /[,;.](?: |$)| [/|·•(]|(?:^| )(?:and (?:the )?)?(?:pass(?:word|code)?|pwd?)(?![\w-])/i;
 const PASSWORD = /^(?![•*·.●]+$).{6,63}$/;
-/** The one-word answer to "what's the wifi password?", and the second part of "Wi-Fi: Attic / otter123". */
-const UNLABELLED_PASSWORD =
-  /\bwi-?fi(?:(?: pass| pw| code|\?)[^]{0,200}?\n(?=\S*[\d_-])|: [^\n/:]{1,32} \/ )(\S{8,63})$/im;
+const PASSWORD_MENTION = /\bwi-?fi(?: pass| pw| code|\?)/i;
+const LONE_PASSWORD = /^(?=.*(?:[\d_]|-.+-))\S{8,63}$/;
+const NAME_AND_PASSWORD = /\bwi-?fi: [^\n/:]{1,32} \/ (\S{8,63})$/im;
 const QUOTED_NETWORK_NAME = /\b(?:connect to|join|network) "([^"]{1,32})"/i;
 
 /** A value can start with a symbol, and one that fills its line may contain spaces. */
@@ -45,9 +45,16 @@ export function findWifiCredentials(
     };
   }
   if (!WIFI_HINT.test(text)) return null;
+  // A password can answer a question, or stand over its caption.
+  const mentionIndex = lines.findIndex((line) => PASSWORD_MENTION.test(line.text));
+  const nearbyLines =
+    mentionIndex === -1
+      ? []
+      : [...lines.slice(mentionIndex), ...lines.slice(mentionIndex - 1, mentionIndex)];
   const passwords = [
     ...findLabelledTexts(document, 'password').flatMap(readValue),
-    ...(UNLABELLED_PASSWORD.exec(text)?.slice(1) ?? []),
+    ...(NAME_AND_PASSWORD.exec(text)?.slice(1) ?? []),
+    ...nearbyLines.map((line) => line.text).filter((word) => LONE_PASSWORD.test(word)),
   ].filter((password) => PASSWORD.test(password));
   // "Wi-Fi" is also a card's heading, so a more specific label comes first.
   const networkNames = [

@@ -48,7 +48,7 @@ const DECISION = { name: 'note/deadline', fieldName: 'deadline', priors, weights
 const EXPIRY_DECISION = {
   name: 'code/expiry',
   fieldName: 'expiresAt',
-  priors: { ...WORDING_PRIORS, isNone: 1 },
+  priors: { ...WORDING_PRIORS, isTimeAlone: -5, isNone: 1 },
   weights: expiryWeights,
 };
 

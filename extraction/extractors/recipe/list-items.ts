@@ -8,7 +8,7 @@ import { ALIGNMENT_TOLERANCE, getCenterY, getHeight } from '@/extraction/layout/
 import { getCharacterWidth } from '@/extraction/layout/rows';
 import type { TextLine } from '@/extraction/layout/screen-document';
 import { findCategories, tokenizeText } from '@/extraction/lexicon/lexicon';
-import { RECIPE_WORDS } from '@/extraction/lexicon/recipe-words';
+import { QUANTITY_WORDS, RECIPE_WORDS } from '@/extraction/lexicon/recipe-words';
 
 /** Items are further apart than the wrapped lines of one item by at least this factor. */
 const MIN_SPACING_RATIO = 1.25;
@@ -103,7 +103,8 @@ function removeGroupNames(items: string[]): string[] {
     findCategories(RECIPE_WORDS, tokenizeText(item)).has(category);
   const names = items
     .filter((item, index) => SHORT_NAME.test(item) && /[\d¼-¾⅐-⅞]/.test(items[index + 1] ?? ''))
-    .filter((item) => !QUANTITY.test(item) && !hasWord(item, 'staple'));
+    .filter((item) => !QUANTITY.test(item) && !hasWord(item, 'staple'))
+    .filter((item) => findCategories(QUANTITY_WORDS, tokenizeText(item)).size === 0);
   const isGrouped = names[0] === items[0] && names.length > 1;
   return items.filter(
     (item) =>

@@ -59,24 +59,27 @@ export function getRowRole(text: string): Role {
   return PROSE.test(text) ? 'prose' : 'text';
 }
 
-function hasBothHeadings(cells: TextLine[]): boolean {
-  const roles = cells.map(({ text }) => getRowRole(text));
-  return roles.includes('ingredients') && roles.includes('steps');
+function hasBothLists(cells: TextLine[]): boolean {
+  const roles = cells.slice(0, 2).map(({ text }) => getRowRole(text));
+  const hasSteps = roles.includes('steps') || roles[1] === 'instruction' || roles[1] === 'prose';
+  return hasSteps && (roles.includes('ingredients') || roles[0] === 'ingredient');
 }
 
 /** Puts one list above the other when a wide page prints them side by side. */
 function stackColumns(rows: TextLine[][]): TextLine[][] {
-  const index = rows.findIndex(hasBothHeadings);
+  const index = rows.findIndex(hasBothLists);
   if (index === -1) return rows;
+  const [leftCell, rightCell] = rows[index];
+  // Under two tabs, a line spans both of them.
+  const isRight = ({ left, right }: TextLine): boolean =>
+    left > leftCell.right && right > rightCell.left;
   const endIndex = rows.findIndex(([{ text }]) => getRowRole(text) === 'notes');
-  const boundary = rows[index][1].left;
-  const [leftColumn, rightColumn] = [false, true].map((isRight) =>
-    rows
-      .slice(index, endIndex > index ? endIndex : undefined)
-      .map((row) => row.filter(({ right }) => right > boundary === isRight)),
-  );
-  const hasSteps = rightColumn.some((cells) => getRowRole(joinText(cells, ' ')) === 'instruction');
-  return hasSteps ? [...leftColumn, ...rightColumn].filter(({ length }) => length > 0) : rows;
+  const listRows = rows.slice(index, endIndex > index ? endIndex : undefined);
+  const leftColumn = listRows.map((row) => row.filter((cell) => !isRight(cell)));
+  const rightColumn = listRows.map((row) => row.filter(isRight));
+  if (!rightColumn.some((cells) => getRowRole(joinText(cells, ' ')) === 'instruction')) return rows;
+  const rowsAbove = getRowRole(leftCell.text) === 'ingredient' ? rows.slice(0, index) : [];
+  return [...rowsAbove, ...leftColumn, ...rightColumn].filter(({ length }) => length > 0);
 }
 
 /** False for a quantity alone, such as "2 cups" or "to taste". */
@@ -120,8 +123,7 @@ export function findRecipeSections(document: ScreenDocument): Record<Section, Te
     joinCells(document, cells),
   );
   const roles = lines.map(({ text }) => getRowRole(text));
-  const isItem = (index: number): boolean =>
-    roles[index] === 'ingredient' || roles[index] === 'item';
+  const isItem = (role: Role): boolean => role === 'ingredient' || role === 'item';
   const sections: Record<Section, TextLine[]> = { ingredients: [], steps: [], notes: [] };
   let section: Section | undefined;
   // Above a heading for the ingredients, a description can read like either list.
@@ -130,7 +132,8 @@ export function findRecipeSections(document: ScreenDocument): Record<Section, Te
     // Above the lists, "Notes" or "Reviews" is a button.
     if (role === 'notes' && section === undefined) continue;
     // Without a heading, a list starts at its first item.
-    const startsIngredients = role === 'ingredient' || (isItem(index) && isItem(index + 1));
+    const rolesToMeasure = roles.slice(index, Math.max(index + 2, roles.indexOf('ingredient')));
+    const startsIngredients = role === 'ingredient' || rolesToMeasure.every(isItem);
     const startsSteps =
       role === 'instruction' || (role === 'prose' && sections.ingredients.length > 0);
     if (startsIngredients && sections.steps.length === 0 && section !== 'notes') {
