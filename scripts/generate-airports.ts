@@ -18,7 +18,10 @@ const CREDIT =
 const correctedCities = new Map(CITY_CORRECTIONS);
 const metropolitanAirportCodes = new Map(METROPOLITAN_CODES);
 
-/** Returns one string for each zone: "CODE|City|Alias" records, separated by semicolons. */
+/**
+ * Returns one string for each zone: "CODE|City|Alias" records, separated by semicolons.
+ * The code of a major airport is followed by its latitude and longitude in whole degrees.
+ */
 function encodeAirports(codes: string[]): Record<string, string> {
   const recordsByTimeZone = new Map<string, string[]>();
   for (const code of [...codes].sort()) {
@@ -26,7 +29,9 @@ function encodeAirports(codes: string[]): Record<string, string> {
     const source = getAirportInfo(sourceCode);
     const city = correctedCities.get(sourceCode) ?? source.city;
     const aliases = AIRPORT_ALIASES.filter(([aliasCode]) => aliasCode === code);
-    const record = [code, city, ...aliases.map(([, name]) => name), ...(CITY_ALIASES[city] ?? [])];
+    const degrees = MAJOR_AIRPORT_CODES.includes(code) ? [source.latitude, source.longitude] : [];
+    const key = [code, ...degrees.map(Math.round)].join(' ');
+    const record = [key, city, ...aliases.map(([, name]) => name), ...(CITY_ALIASES[city] ?? [])];
     const records = recordsByTimeZone.get(source.timezone) ?? [];
     recordsByTimeZone.set(source.timezone, [...records, record.join('|')]);
   }

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@/domain/leaves/leaf-fields';
 import { memoizeFunction } from '@/domain/memoize-function';
 import encodedTable from '@/extraction/airports/airports.generated.json';
 
@@ -10,6 +11,8 @@ export interface Airport {
   timeZone: string;
   /** True for an airport with frequent scheduled flights. */
   isMajor: boolean;
+  /** In whole degrees. Only a major airport has them. */
+  coordinates: Coordinates | null;
 }
 
 export interface City {
@@ -31,8 +34,10 @@ export function createNameKey(name: string): string {
 const listAirports = memoizeFunction((tier: AirportTier): Airport[] =>
   Object.entries(encodedTable[tier]).flatMap(([timeZone, records]) =>
     records.split(';').map((record) => {
-      const [code, ...names] = record.split('|');
-      return { code, city: names[0], names, timeZone, isMajor: tier === 'major' };
+      const [key, ...names] = record.split('|');
+      const [code, latitude, longitude] = key.split(' ');
+      const coordinates = latitude ? { latitude: +latitude, longitude: +longitude } : null;
+      return { code, city: names[0], names, timeZone, coordinates, isMajor: tier === 'major' };
     }),
   ),
 );

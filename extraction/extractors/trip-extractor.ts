@@ -12,17 +12,14 @@ import {
   type TripChoices,
   type TripFields,
 } from '@/extraction/extractors/trip/choice';
+import { chooseIncludedStays } from '@/extraction/extractors/trip/included-stays';
 import { chooseJourneys } from '@/extraction/extractors/trip/journeys';
 import { findLegs, mergeLegs } from '@/extraction/extractors/trip/legs';
 import { isWrittenRoute } from '@/extraction/extractors/trip/locations';
 import { findBarcodeLegs } from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
 import { findFlightCandidates } from '@/extraction/extractors/trip/parsers/flight-number-parser';
 import { stackCards } from '@/extraction/extractors/trip/side-by-side';
-import {
-  chooseIncludedStays,
-  chooseStays,
-  selectStayDays,
-} from '@/extraction/extractors/trip/stays';
+import { chooseStays, selectStayDays } from '@/extraction/extractors/trip/stays';
 import {
   buildTripDocument,
   countModeWords,
@@ -96,9 +93,8 @@ function createDraft(document: ScreenDocument, choices: TripChoices): ExtractedD
 
 function extractDrafts(screenDocument: ScreenDocument): ExtractedDraft[] {
   const document = stackCards(getTripDocument(screenDocument));
-  const legs = isRental(document.mode)
-    ? chooseStays(document)
-    : [...chooseJourneys(document), ...chooseIncludedStays(document)];
+  const legs = isRental(document.mode) ? chooseStays(document) : chooseJourneys(document);
+  legs.push(...chooseIncludedStays(document, legs));
   const getStart = ({ departAt }: TripChoices): number =>
     departAt?.value ? getEndTimestamp(departAt.value) : 0;
   // Without a certain time for every leg, the printed order is the better evidence.

@@ -13,7 +13,7 @@ const TICKET_NUMBER = `ticket, eticket, etkt, ticket/eticket number/no/id/ld/cod
 /** The rows of the label table for journeys and stays. */
 export const TRAVEL_LABELS = {
   departure: `dp, dep, dept, depart(s), departure, departing, departed, leave(s), leaving, take(s) off, etd, std,
-    departure/depart/dep/travel/journey/flight/trip/boarding date, departure/depart/dep/start time, sails, sailing,
+    departure/depart/dep/travel/journey/flight/trip/boarding date, departure/depart/dep/start time, sails, sailing, valid on/for the,
     date of travel/journey/departure, doj, delayed/retimed to/until/till, boarding point/station, abfahrt,
     abflug, reisedatum, salida, partenza, partida, saida, vertrek`,
   arrival: `arr, arrive(s), arrival, arriving, arrived, arrival/arr date/time, land(s), landing, landed, eta, sta,
@@ -31,7 +31,7 @@ export const TRAVEL_LABELS = {
     at the latest, reporting, reporting time, at/to the airport/gate/station/port, free cancellation, cancellation policy,
     annahmeschluss, cierre de puerta(s), chiusura gate, fermeture, fin de l'embarquement, gate sluit`,
   issueDate:
-    'date/time of issue/booking/change/purchase, booked/confirmation date, data de emissao, buchungsdatum',
+    'date/time of issue/booking/change/purchase, booked/confirmation date, sold, printed, data de emissao, buchungsdatum',
   travelTime: `duration, layover, stopover, flying/travel/journey/connection/total time,
     boarding/boards/departs/departure/departing/arrives/lands/landing in, dauer, duree, duracion, durata,
     duracao, reistijd`,
@@ -59,5 +59,5 @@ export const TRAVEL_LABELS = {
   otherTravelValue: `boarding group/zone, group, grp, zone, seq, sequence, class, cabin, coach,
     carriage, wagen, voiture, carrozza, arrival/arr gate/terminal, arrived/arrives at gate, belt, baggage, bag(s),
     aircraft, pin, passport, flyer/membership/member/loyalty number/no, frequent flyer, fare, fare basis,
-    payment/transaction/bank/upi ref/reference`,
+    payment/transaction/bank/upi/pesa/paypal ref/reference`,
 };

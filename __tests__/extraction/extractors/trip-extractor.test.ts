@@ -95,11 +95,14 @@ describe('tripExtractor.extractDrafts', () => {
     expect(draft.uncertainFields).toMatchObject([{ fieldName: 'departAt' }]);
   });
 
-  it('marks an arrival as uncertain when it makes the leg implausibly long', () => {
+  it('marks both ends of an implausibly long leg as uncertain', () => {
     const [draft] = tripExtractor.extractDrafts(
       createDocument('UA 830 Mar 12 BOS 14:15 - JFK 13:40'),
     );
 
-    expect(draft.uncertainFields).toMatchObject([{ fieldName: 'arriveAt' }]);
+    expect(draft.uncertainFields).toMatchObject([
+      { fieldName: 'departAt' },
+      { fieldName: 'arriveAt' },
+    ]);
   });
 });

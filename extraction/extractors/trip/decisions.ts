@@ -86,8 +86,10 @@ export const DECISIONS = {
     wordCount: 2,
     flightCount: 3.2,
     airportCount: 1.2,
+    hasFlightRoute: 6,
     hasNoAirport: -0.5,
     hasDepartureFirst: 3,
+    hasArrivalFirst: 6,
     hasCheckOutTime: 4.5,
   }),
   times: createDecision('times', 'departAt|arriveAt', times, {

@@ -13,6 +13,7 @@ import { DECISIONS } from '@/extraction/extractors/trip/decisions';
 import type { Leg } from '@/extraction/extractors/trip/legs';
 import {
   createSingle,
+  isAtEnd,
   listEnds,
   type Pair,
   type TripEntity,
@@ -23,12 +24,7 @@ import {
   isTicketWord,
   parsePassengerName,
 } from '@/extraction/extractors/trip/parsers/name-parser';
-import {
-  compareEntities,
-  countRowsTo,
-  getRowOffset,
-  sortEntities,
-} from '@/extraction/extractors/trip/position';
+import { countRowsTo, sortEntities } from '@/extraction/extractors/trip/position';
 import { assignToLegs } from '@/extraction/extractors/trip/selection';
 import {
   computeLabelFeatures,
@@ -216,14 +212,6 @@ function listCandidates(document: TripDocument, detail: Detail): TripEntity[] {
   });
 }
 
-/** True for a value that is in the destination's column, or directly follows the destination. */
-function isAtDestination(entity: Entity, { start, end }: Pair): boolean {
-  if (!start || !end || start.paragraph === end.paragraph || compareEntities(entity, end) < 0)
-    return false;
-  if (entity.label && entity.label.position !== 'inline') return false;
-  return getRowOffset(start, end) === 0 ? entity.line.left > 0.45 : getRowOffset(entity, end) <= 2;
-}
-
 /** Chooses the labelled fields of each of `legs`. */
 export function chooseDetails(document: TripDocument, legs: Leg[]): TripChoices[] {
   const anchors = legs.map((leg) => [leg.times, leg.flight, leg.route, leg.days].flatMap(listEnds));
@@ -237,7 +225,7 @@ export function chooseDetails(document: TripDocument, legs: Leg[]): TripChoices[
       const expected = likely.at(Math.floor((legIndex * likely.length) / legs.length));
       return {
         isLaterValue: expected && expected.value !== value,
-        isAtDestination: isAtDestination(start, legs[legIndex].route),
+        isAtDestination: isAtEnd(start, legs[legIndex].route),
       };
     };
     const [decision, pairs] = [DECISIONS[name], entities.map(createSingle)];

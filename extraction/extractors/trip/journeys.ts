@@ -10,6 +10,7 @@ import {
   type BarcodeLeg,
 } from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
 import { chooseSchedule } from '@/extraction/extractors/trip/schedule';
+import { isJourneyDoubtful, markDatesUncertain } from '@/extraction/extractors/trip/schedule-check';
 import { assignToLegs } from '@/extraction/extractors/trip/selection';
 import { findRouteTimeZone } from '@/extraction/extractors/trip/time-zones';
 import {
@@ -108,5 +109,13 @@ export function chooseJourneys(document: TripDocument): TripChoices[] {
     };
     journeys.push({ ...choices, ...schedule, ...overland });
   }
-  return journeys;
+  // Likewise for an unreadable day.
+  const lacksDay = journeys.some(
+    ({ departAt }, index) => legs[index].times.start && !departAt?.value,
+  );
+  return journeys.map((choices, index) =>
+    lacksDay || isJourneyDoubtful(document, legs[index], choices)
+      ? markDatesUncertain(choices)
+      : choices,
+  );
 }

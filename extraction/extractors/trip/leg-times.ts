@@ -1,11 +1,15 @@
-import { findMatches } from '@/domain/pattern';
 import { countDaysBetween } from '@/domain/time/date-value';
 import type { Entity } from '@/extraction/entities/entity';
 import { hasLabel } from '@/extraction/entities/labels';
 import { DECISIONS } from '@/extraction/extractors/trip/decisions';
 import { isSameLocation } from '@/extraction/extractors/trip/locations';
 import { listEnds, listPairs, type Side } from '@/extraction/extractors/trip/pairs';
-import { getRowOffset, listOnRow, measureDistance } from '@/extraction/extractors/trip/position';
+import {
+  getRowOffset,
+  listOnRow,
+  measureDistance,
+  measureSize,
+} from '@/extraction/extractors/trip/position';
 import {
   addSides,
   MAX_CLOCK_ROW_INDEX,
@@ -25,7 +29,6 @@ const COACH_ROLES: SideRoles = { start: ['departure', 'checkIn'], end: ['arrival
 
 const MAX_DELAY_MINUTES = 120;
 const MIN_LEG_MINUTES = 10;
-const DURATION = /\b\d\d? ?h[a-z]{0,4},? ?(\d\d?) ?m/gi;
 
 /** Returns the times that others replace, and deadlines such as "Be there by 21:30". */
 function listInapplicableTimes(document: TripDocument, times: ScheduleEntity[]): ScheduleEntity[] {
@@ -42,17 +45,23 @@ function listInapplicableTimes(document: TripDocument, times: ScheduleEntity[]):
   );
 }
 
+/** True for "02:05" between "10:15" and "12:20". In small print, it can also span two zones. */
+function isDuration(time: ScheduleEntity, start?: ScheduleEntity, end?: ScheduleEntity): boolean {
+  if (!start || !end || /m$/i.test(time.text)) return false;
+  const error = parseMinutes(start.value) + parseMinutes(time.value) - parseMinutes(end.value);
+  const isSmall = getRowOffset(start, end) === 0 && measureSize(time) < measureSize(start);
+  return isSmall ? error % 60 === 0 : error === 0 && time.value < start.value;
+}
+
 function listLegTimes(document: TripDocument): ScheduleEntity[] {
   const { flights, locations, mode, dateContext } = document;
   const times = addSides(document.times, mode === 'coach' ? COACH_ROLES : LEG_ROLES);
   const inapplicableTimes = listInapplicableTimes(document, times);
   const boarding = times.find((time) => hasLabel(time, 'boarding'));
   const content = [...flights, ...locations.filter(({ features }) => features.isKnown)];
-  return times.map((time) => {
+  return times.map((time, index) => {
     const { line, phrase, paragraph, side, value } = time;
-    const row = listOnRow(times, time);
-    const isAlone = !side && row.length === 1;
-    const [first, middle, last] = row.map((item) => parseMinutes(item.value));
+    const isAlone = !side && listOnRow(times, time).length === 1;
     const isAtTop =
       line.rowIndex <= MAX_CLOCK_ROW_INDEX && content.every((item) => getRowOffset(item, time) > 0);
     const hasOtherDay = !!phrase.date && document.days.some((day) => day.value !== phrase.date);
@@ -68,18 +77,12 @@ function listLegTimes(document: TripDocument): ScheduleEntity[] {
       isTimestamp: isAlone && isAtTop && (line.rowIndex === 0 || isNow),
       // A pass can repeat its boarding time, or say when it was saved.
       isPassNote: !time.label && boarding && (value === boarding.value || (isAlone && hasOtherDay)),
-      // A small "02:05" between "10:15" and "12:20", in any two zones.
-      isDuration:
-        !side &&
-        row[1] === time &&
-        line.relativeHeight < row[0].line.relativeHeight &&
-        (first + middle - last) % 60 === 0,
+      isDuration: !side && isDuration(time, times[index - 1], times[index + 1]),
     };
     return { ...time, features };
   });
 }
 
-/** `durations` holds the minutes past the hour of each printed duration, which few zones change. */
 function compareTimes(start: ScheduleEntity, end: ScheduleEntity, durations: number[]): Features {
   const [startDate, endDate] = [start.phrase.date, end.phrase.date];
   const dayCount = startDate && endDate ? countDaysBetween(startDate, endDate) : 0;
@@ -90,6 +93,7 @@ function compareTimes(start: ScheduleEntity, end: ScheduleEntity, durations: num
     // A live time is printed under the timetable's.
     isTooShort:
       minutes === 0 || (isUnderStart && minutes > -MAX_DELAY_MINUTES && minutes < MIN_LEG_MINUTES),
+    // The zones are not known yet, but most differ by whole hours.
     matchesDuration: durations.some((duration) => (minutes - duration) % 60 === 0),
     // On one row, the heading of a column can seem to be over both times.
     sharesHeading:
@@ -115,7 +119,7 @@ function computeContextFeatures({ locations, flights }: TripDocument, times: Ent
 /** Returns the departure and arrival times of each leg, in reading order. */
 export function selectLegTimes(document: TripDocument): Selection<ScheduleEntity>[] {
   const times = listLegTimes(document);
-  const durations = findMatches(document.text, DURATION).map((match) => Number(match[1]));
+  const durations = document.durations.map(({ minutes }) => minutes);
   const pairs = listPairs(DECISIONS.times, times, (...ends) => compareTimes(...ends, durations));
   for (const pair of pairs)
     Object.assign(pair.features, computeContextFeatures(document, listEnds(pair)));

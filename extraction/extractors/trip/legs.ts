@@ -72,13 +72,20 @@ function selectRoutes(document: TripDocument, legs: Entity[][], flights: Pair[])
       ? null
       : { isWritten, isWrittenOverland: isWritten && isOverland };
   }).filter(({ features }) => !features.isOneEnd || features.labelCount);
-  return assignToLegs(document, DECISIONS.route, legs, routes, ({ start, end }, legIndex) => ({
-    isWithFlight:
-      end &&
-      start?.side !== 'end' &&
-      start?.paragraph === end.paragraph &&
-      start.line === flights[legIndex].start?.line,
-  }));
+  return assignToLegs(
+    document,
+    DECISIONS.route,
+    legs,
+    routes,
+    ({ start, end, features }, legIndex) => ({
+      isWithFlight:
+        start &&
+        end &&
+        start.side !== 'end' &&
+        (start.line === end.line || features.isWritten) &&
+        start.line === flights[legIndex].start?.line,
+    }),
+  );
 }
 
 function selectDays(

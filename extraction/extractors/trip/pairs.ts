@@ -39,6 +39,14 @@ export function createSingle<Item extends TripEntity>(start: Item): Pair<Item> {
   return { value: start.value, features: start.features, start };
 }
 
+/** True when `entity` is in the column of a pair's `end`, or directly follows it. */
+export function isAtEnd(entity: Entity, { start, end }: Pair): boolean {
+  if (!start || !end || start.paragraph === end.paragraph || compareEntities(entity, end) < 0)
+    return false;
+  if (entity.label && entity.label.position !== 'inline') return false;
+  return getRowOffset(start, end) === 0 ? entity.line.left > 0.45 : getRowOffset(entity, end) <= 2;
+}
+
 /** Adds the features of both ends, and of their labels, to `pairFeatures`. */
 function createPair<Item extends TripEntity>(
   [start, end]: (Item | undefined)[],

@@ -20,6 +20,12 @@ export function getRowOffset({ line }: Entity, { line: reference }: Entity): num
   return isLevel && getHorizontalOverlap(line, reference) < 0 ? 0 : offset;
 }
 
+/** Returns the rows by which `entity` is over (negative) or under (positive) all of `anchors`. */
+export function getLegOffset(entity: Entity, anchors: Entity[]): number {
+  const offsets = anchors.map((anchor) => getRowOffset(entity, anchor));
+  return Math.min(0, Math.max(...offsets)) + Math.max(0, Math.min(...offsets));
+}
+
 export function listOnRow<Item extends Entity>(entities: Item[], reference: Entity): Item[] {
   return entities.filter((entity) => getRowOffset(entity, reference) === 0);
 }

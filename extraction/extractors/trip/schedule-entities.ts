@@ -17,10 +17,12 @@ import {
 import {
   listLabelEntities,
   listLabels,
+  type LabelEntity,
   type LabelledDocument,
 } from '@/extraction/extractors/trip/ticket-labels';
 import type { Paragraph } from '@/extraction/layout/screen-document';
 import type { LabelRole } from '@/extraction/lexicon/labels';
+import { WAIT } from '@/extraction/lexicon/trip/trip-words';
 import { CLOCK_TIME } from '@/extraction/parsers/dates/clock-time';
 import { isCalendarForm, type DatePhrase } from '@/extraction/parsers/dates/date-phrase';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
@@ -36,7 +38,15 @@ export interface ScheduleEntity extends TripEntity {
 }
 
 export type SideRoles = Record<Side, LabelRole[]>;
-export type Schedule = Record<'days' | 'times', ScheduleEntity[]>;
+
+export interface Schedule {
+  days: ScheduleEntity[];
+  times: ScheduleEntity[];
+  /** The printed durations of legs, such as "2h 15m". */
+  durations: (Entity & { minutes: number })[];
+  /** The printed lengths of stays. */
+  nightCounts: number[];
+}
 
 /** In a framed or cropped image, the clock of the status bar can be in these first rows. */
 export const MAX_CLOCK_ROW_INDEX = 2;
@@ -50,6 +60,9 @@ const CLOCK = createGlobalPattern(
 /** "2130", "21.30", "21h30" and "930P", which can also be a year, a price, a duration and a code. */
 const TIME_WITHOUT_COLON =
   /\b(?<![$£€₹] ?|\d[:.,/]|\b\w{2,3}-)(?:[0-2]\d[.h]?[0-5]\d(?=h?\b)|1?\d[0-5]\d[ap]\b)(?![:.,/]\d|-\d\d\b| ?(?:€|min|[ap]?m\b))/gi;
+const DURATION = /\b(\d\d?) ?h[a-z]{0,4},? ?(\d\d?) ?m/gi;
+const NIGHT_COUNT =
+  /\b\d\d?(?=[ -]?(?:night|n[äa]cht|nuit|noche|nott[ei]|noite))|(?<=^nights\W+)\d\d?$/gim;
 const COMPACT_DATE = /^\d\d[a-z0]{3}(?:\d\d)?\b/i;
 const LABELLED_NUMBER = /\b(?:terminal|gate|seat|platform|coach|car|zone):? \d+\b(?![:./]\d)/gi;
 
@@ -131,16 +144,28 @@ function findTrailingLabel(document: LabelledDocument, entity: Entity): Label | 
     : null;
 }
 
+/** Returns the headings on the row of `last`, or also on the row over it when they wrap. */
+function listColumnHeadings(headings: LabelEntity[], last: Entity, count: number): LabelEntity[] {
+  const row = listOnRow(headings, last);
+  const wrappedRow = headings.filter((heading) => countRowsTo(heading, [last]) <= 1);
+  if (row.length === count) return row;
+  return row.length < count && wrappedRow.length >= count ? wrappedRow : [];
+}
+
 /** In a table, a row's values take the last row of as many headings: "Boards Departs" for "9:10 9:50". */
-function addLabels(document: LabelledDocument, entities: ScheduleEntity[]): ScheduleEntity[] {
+function addLabels(
+  document: LabelledDocument,
+  entities: ScheduleEntity[],
+  otherHeading: RegExp,
+): ScheduleEntity[] {
   const headings = listLabelEntities(document, [...TRAVEL_ROLES, ...NOTE_ROLES]).filter(
-    ({ isHeading }) => isHeading,
+    ({ isHeading, text }) => isHeading && !otherHeading.test(text),
   );
   return sortEntities(entities).map((entity, _, all) => {
     const row = listOnRow(all, entity);
     const last = headings.filter((heading) => getRowOffset(heading, entity) < 0).at(-1);
-    const columns = last && row.length > 2 ? listOnRow(headings, last) : [];
-    const roles = columns.length === row.length && columns[row.indexOf(entity)].categories;
+    const columns = last && row.length > 2 ? listColumnHeadings(headings, last, row.length) : [];
+    const roles = columns.at(row.indexOf(entity))?.categories;
     if (roles) return { ...entity, label: { roles, position: 'above', wordDistance: 0 } };
     const label = findTrailingLabel(document, entity) ?? listLabels(document, entity).at(0) ?? null;
     return { ...entity, label };
@@ -151,7 +176,21 @@ export function findSchedule(document: LabelledDocument, flights: Entity[]): Sch
   const phrases = collectEntities(document, (item) => readPhrases(document, item, flights));
   const days = phrases.flatMap((phrase) => listDays(document, phrase));
   const times = phrases.flatMap((phrase) => listTimes(document, phrase));
-  return { days: addLabels(document, days), times: addLabels(document, times) };
+  const durations = collectEntities(document, ({ text }) =>
+    findMatches(text, DURATION).map((match) => ({
+      ...getSpan(match),
+      minutes: 60 * Number(match[1]) + Number(match[2]),
+    })),
+  )
+    .filter((duration) => !times.some((time) => isOverlapping(time, duration)))
+    .filter(({ line }) => !WAIT.test(document.rows[line.rowIndex].text));
+  const nightCounts = findMatches(document.text, NIGHT_COUNT).map(Number);
+  return {
+    days: addLabels(document, days, /time/i),
+    times: addLabels(document, times, /date/i),
+    durations,
+    nightCounts,
+  };
 }
 
 /** Gives each entity the side that its label has in `roles`. Any other label of a date counts against it. */

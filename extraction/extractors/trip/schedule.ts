@@ -1,13 +1,14 @@
 import { hasForeignOffset } from '@/domain/time/date-format';
 import {
   addDays,
+  countDaysBetween,
   createDateValue,
   getEndTimestamp,
   getStartTimestamp,
   shiftDate,
   type DateValue,
 } from '@/domain/time/date-value';
-import { DAY_MS, HOUR_MS } from '@/domain/time/duration';
+import { HOUR_MS } from '@/domain/time/duration';
 import {
   chooseSide,
   createChoice,
@@ -35,11 +36,10 @@ interface ScheduleSource extends Pick<Leg, 'times' | 'days'> {
 
 /** A screenshot without a date can show a journey that is already under way. */
 const MAX_ELAPSED_MS = 6 * HOUR_MS;
-/** A longer leg probably has a misread time, or a date that belongs to something else. */
-const MAX_DURATION_MS = { undated: 19 * HOUR_MS, dated: 4 * DAY_MS };
+/** A day with a lower score is far from its leg, or has the label of something else. */
+const MIN_CERTAIN_DAY_SCORE = -3.5;
+const MAX_ADVANCE_DAY_COUNT = 365;
 const DAY_OFFSET = /(?<!(?:utc|gmt) ?)\+ ?([12])(?![\d:]| \d{3}| more| h)|\bnext day\b/i;
-const NIGHT_COUNT =
-  /\b\d\d?(?=[ -]?(?:night|n[äa]cht|nuit|noche|nott[ei]|noite))|(?<=^nights\W+)\d\d?$/im;
 
 /** Returns the first instant at or after `timestamp` at which a clock in `timeZone` shows `time`. */
 function findNextOccurrence(time: string, timeZone: string, timestamp: number): DateValue {
@@ -78,10 +78,15 @@ function choosePrintedDay(document: TripDocument, days: Leg['days'], side: Side)
   const alternatives = day && !isConfirmed && !day.isRangeEnd ? day.phrase.alternativeDates : [];
   const choice = extendChoice(chooseSide(days, side), alternatives, document.days);
   if (!day) return choice;
-  const isPast = day.value < addDays(document.dateContext.referenceDate, -1);
-  const isEstimated = !!day.features.isNamedDay && !!document.input.isCaptureTimeEstimated;
-  const isDoubtful = !!day.phrase.isGarbled || !!day.features.hasOtherLabel;
-  const isUncertain = choice.isUncertain || isPast || isEstimated || isDoubtful;
+  const dayCount = countDaysBetween(document.dateContext.referenceDate, day.value);
+  const isUncertain =
+    choice.isUncertain ||
+    dayCount < -1 ||
+    dayCount > MAX_ADVANCE_DAY_COUNT ||
+    !!day.phrase.isGarbled ||
+    !!day.features.hasOtherLabel ||
+    (days.score < MIN_CERTAIN_DAY_SCORE && day.phrase.dateForm !== 'relative') ||
+    (!!day.features.isNamedDay && !!document.input.isCaptureTimeEstimated);
   return { ...choice, isUncertain, sourceText: day.text };
 }
 
@@ -124,13 +129,7 @@ function chooseTime({ times }: TripDocument, selection: Leg['times'], side: Side
   // Timetables pad a 24-hour time with a zero, so "7:30" can be in the evening.
   if (side === 'start' && value < '10:00' && times.every(({ phrase }) => phrase.isMeridiemMissing))
     return extendChoice(choice, [addHalfDay(value)], []);
-  // The only time, without a label, can also be the boarding or the arrival.
-  const isUnlabelled = times.length === 1 && !time.label && time.text === time.line.text;
-  return isUnlabelled ? { ...choice, isUncertain: true } : choice;
-}
-
-export function countNights({ text }: TripDocument): number {
-  return Number(NIGHT_COUNT.exec(text)?.[0] ?? 0);
+  return choice;
 }
 
 /** Returns the days that "+1" beside the arrival time adds to the first day. */
@@ -153,7 +152,7 @@ function chooseArrival(
   const isStay = isRental(document.mode);
   const start = getStartTimestamp(departAt);
   const next = clock.value ? findNextOccurrence(clock.value, timeZone, start) : undefined;
-  const dayOffset = isStay ? countNights(document) : findDayOffset(document, times);
+  const dayOffset = isStay ? (document.nightCounts.at(0) ?? 0) : findDayOffset(document, times);
   const date = day.value ?? (dayOffset > 0 ? addDays(departAt.date, dayOffset) : null);
   const time = clock.value;
   // A printed arrival outranks the zone of a location, which can be misread.
@@ -163,10 +162,9 @@ function chooseArrival(
   const value = [...printed, next].find((item) => item && getEndTimestamp(item) > start);
   if (!value)
     return { ...joinDayAndTime({ ...day, value: departAt.date }, clock, timeZone), value: null };
-  const maxDurationMs = MAX_DURATION_MS[value === next && times.start ? 'undated' : 'dated'];
   const isImplausible = isStay
-    ? value === next && value.date !== departAt.date
-    : getEndTimestamp(value) - start > maxDurationMs || value.timeZone !== timeZone;
+    ? value === next && !times.end?.isRangeEnd
+    : value.timeZone !== timeZone;
   const otherDate = next && next.date !== value.date ? next.date : addDays(value.date, 1);
   const suggestions = [otherDate, ...day.suggestions].filter((other) => other !== value.date);
   const isUncertain = isImplausible || (day.isUncertain && value.date !== next?.date);

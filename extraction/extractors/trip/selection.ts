@@ -2,6 +2,7 @@ import type { Entity } from '@/extraction/entities/entity';
 import { listEnds, type Pair, type TripEntity } from '@/extraction/extractors/trip/pairs';
 import {
   compareEntities,
+  getLegOffset,
   getRowOffset,
   measureDistance,
 } from '@/extraction/extractors/trip/position';
@@ -86,12 +87,6 @@ export function splitIntoLegs<Item extends TripEntity>(
     if (index === 0) onDecision?.(decision, candidates);
     return { ...leg, candidates };
   });
-}
-
-/** Returns the rows by which `entity` is over (negative) or under (positive) all of `anchors`. */
-function getLegOffset(entity: Entity, anchors: Entity[]): number {
-  const offsets = anchors.map((anchor) => getRowOffset(entity, anchor));
-  return Math.min(0, Math.max(...offsets)) + Math.max(0, Math.min(...offsets));
 }
 
 function computePositionFeatures(pair: Pair, legs: Entity[][], legIndex: number): Features {

@@ -7,7 +7,6 @@ import {
 import { countDaysBetween } from '@/domain/time/date-value';
 import { splitWords } from '@/domain/words';
 import { findLabelledTexts, type Entity } from '@/extraction/entities/entity';
-import { hasLabel } from '@/extraction/entities/labels';
 import { rankTitles } from '@/extraction/entities/titles';
 import { createChoice, type Choice, type TripChoices } from '@/extraction/extractors/trip/choice';
 import { DECISIONS } from '@/extraction/extractors/trip/decisions';
@@ -15,7 +14,8 @@ import { chooseDetails } from '@/extraction/extractors/trip/details';
 import { EMPTY_LEG, type Leg } from '@/extraction/extractors/trip/legs';
 import { listEnds, listPairs } from '@/extraction/extractors/trip/pairs';
 import { formatName, isTicketWord } from '@/extraction/extractors/trip/parsers/name-parser';
-import { chooseSchedule, countNights } from '@/extraction/extractors/trip/schedule';
+import { chooseSchedule } from '@/extraction/extractors/trip/schedule';
+import { isStayDoubtful, markDatesUncertain } from '@/extraction/extractors/trip/schedule-check';
 import {
   addSides,
   compareWithAnchors,
@@ -29,7 +29,7 @@ import {
 } from '@/extraction/extractors/trip/selection';
 import type { TripDocument } from '@/extraction/extractors/trip/trip-document';
 import { findCategories, tokenizeText } from '@/extraction/lexicon/lexicon';
-import { CAR_HIRE_COMPANY, OVERNIGHT, PROPERTY_WORDS } from '@/extraction/lexicon/trip/trip-words';
+import { CAR_HIRE_COMPANY, PROPERTY_WORDS } from '@/extraction/lexicon/trip/trip-words';
 
 type Period = Leg['days'];
 
@@ -39,7 +39,6 @@ const STAY_ROLES: SideRoles = {
   end: ['checkOut', 'departure', 'return'],
 };
 const MAX_USUAL_DAY_COUNT = 30;
-const MAX_STAY_ROW_DISTANCE = 3;
 /** "★★★★" and ", 7 nights". */
 const NAME_SUFFIX = /[ ★]+$|,? \d+ nights?\b.*/i;
 /** An address, a code, or a label with its value. */
@@ -52,10 +51,10 @@ const DESTINATION_PHRASE = /\b(?:going|trip|off|welcome) to (.+)/i;
 /** Selects the first and last day of each stay. Without any day, the one selection is empty. */
 export function selectStayDays(document: TripDocument): Period[] {
   const days = addSides(document.days, STAY_ROLES);
-  const [nightCount, minDayCount] = [countNights(document), document.mode === 'car' ? 0 : 1];
+  const minDayCount = document.mode === 'car' ? 0 : 1;
   const pairs = listPairs(DECISIONS.stayDays, days, (start, end) => {
     const dayCount = countDaysBetween(start.value, end.value);
-    const matchesDuration = dayCount > 0 && dayCount === nightCount;
+    const matchesDuration = document.nightCounts.includes(dayCount);
     return dayCount < minDayCount
       ? null
       : { matchesDuration, isLong: dayCount > MAX_USUAL_DAY_COUNT };
@@ -141,21 +140,14 @@ export function chooseStays(document: TripDocument): TripChoices[] {
     const { name, timeZone } = locateStay(document, address, providerName.value) ?? {};
     const endTimeZone = airport && findTimeZoneInText(airport.text, timeZone);
     const schedule = chooseSchedule(document, { ...leg, startTimeZone: timeZone, endTimeZone });
-    return { ...details[index], ...schedule, providerName, destinationName: createChoice(name) };
+    const choices = {
+      ...details[index],
+      ...schedule,
+      providerName,
+      destinationName: createChoice(name),
+    };
+    // An itinerary can print only the total of its nights.
+    const isDoubtful = isStayDoubtful(leg, legs.length === 1 ? document.nightCounts : []);
+    return mode === 'stay' && isDoubtful ? markDatesUncertain(choices) : choices;
   });
-}
-
-/** A package holiday or an itinerary has a labelled check-in and check-out as well as its flights. */
-export function chooseIncludedStays(document: TripDocument): TripChoices[] {
-  const [days, times] = [document.days, document.times].map((entities) =>
-    entities.filter((entity) => hasLabel(entity, 'checkIn', 'checkOut')),
-  );
-  const hasCheckOut = days.slice(1).some((day) => hasLabel(day, 'checkOut'));
-  if (document.flights.length === 0 || !hasCheckOut || !OVERNIGHT.test(document.text)) return [];
-  const paragraphs = document.paragraphs.filter(
-    ({ lines }) => Math.abs(lines[0].rowIndex - days[0].line.rowIndex - 1) <= MAX_STAY_ROW_DISTANCE,
-  );
-  const region = { ...document, paragraphs, days, times, onDecision: undefined };
-  const mode = createChoice('stay');
-  return chooseStays({ ...region, mode: 'stay' }).map((stay) => ({ ...stay, mode }));
 }

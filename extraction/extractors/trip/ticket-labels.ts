@@ -60,7 +60,7 @@ function findHeadingRoles(
   const terms = document.labelEntities
     .filter((term) => term.line === headingLine && term.isHeading)
     .sort((first, second) => measureOverlap(second) - measureOverlap(first));
-  const isCompound = COMPOUND_HEADING.test(headingLine?.text ?? '');
+  const isCompound = terms.length === 2 && COMPOUND_HEADING.test(headingLine?.text ?? '');
   return (isCompound ? terms : terms.slice(0, 1)).flatMap(({ categories }) => categories);
 }
 

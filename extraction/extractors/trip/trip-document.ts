@@ -54,6 +54,11 @@ function chooseMode(
   const airportCount = airports.length + Number(AIRPORT_WORDS.some((word) => words.has(word)));
   const wordCounts = countModeWords(paragraphs);
   const firstDate = dates.find((date) => hasLabel(date, 'departure', 'arrival', 'checkIn'));
+  // A guest arrives on one day, and departs on a later one.
+  const firstDay = firstDate && hasLabel(firstDate, 'arrival') ? firstDate.date : null;
+  const hasArrivalFirst = dates.some(
+    (item) => firstDay && item.date && item.date > firstDay && hasLabel(item, 'departure'),
+  );
   const hasCheckOutTime = dates.some((date) => date.time && hasLabel(date, 'checkOut'));
   const candidates = MODES.map((mode) => ({
     value: mode,
@@ -61,8 +66,11 @@ function chooseMode(
       wordCount: Math.log2(1 + wordCounts[mode]),
       flightCount: mode === 'flight' && Math.log2(1 + flightCount),
       airportCount: mode === 'flight' && Math.min(2, airportCount),
+      // A page of flights can include a stay, but a page of stays has no flights.
+      hasFlightRoute: mode === 'flight' && flightCount > 0 && airports.length > 1,
       hasNoAirport: mode === 'flight' && airportCount === 0,
       hasDepartureFirst: !isRental(mode) && firstDate && hasLabel(firstDate, 'departure'),
+      hasArrivalFirst: mode === 'stay' && hasArrivalFirst,
       hasCheckOutTime: isRental(mode) && wordCounts[mode] > 1 && hasCheckOutTime,
     },
   }));

@@ -6,6 +6,7 @@ const CONTINENTAL_RAIL_WORDS = `sncf, renfe, trenitalia, bahn, obb, sbb, tgv, fr
   zug, gleis, gl #, wagen, voiture #, tren, coche #, treno, binario, carrozza, comboio, trein, spoor`;
 const CAR_HIRE_COMPANIES = `hertz, avis, europcar, sixt, enterprise, alamo, thrifty, goldcar, turo, zipcar,
   localiza, centauro, green motion`;
+const FERRY_WORDS = 'ferry, ferries, dfds, stena, calmac, tallink, viking line, wightlink';
 const PROPERTY_TYPES = `hotel(s), inn, resort, hostel, motel, lodge, suites, apartment(s), villa(s), cottage(s),
   loft, guest house, b b, chalet(s), ryokan, riad, campsite, bungalow, homestay, aparthotel, pousada, albergo`;
 const HOTEL_BRANDS = `marriott, hilton, hyatt, sheraton, westin, novotel, ibis, mercure, radisson, travelodge,
@@ -36,6 +37,12 @@ export const OVERNIGHT = createPhrasePattern(`
 export const LIVE_STATUS = createPhrasePattern(
   'on time, delayed, now boarding, departed, landed, en route, in flight, in air, estimated, actual',
 );
+export const STOPOVER = createPhrasePattern(
+  '# stop(s), stopover, via, escala(s), escale(s), scalo',
+);
+/** A duration beside one of these is not that of a leg. */
+export const WAIT = createPhrasePattern(`
+  layover, stopover, change, transfer, connection, wait, in, left, remaining, ago, late, delay(ed), before`);
 export const HONORIFIC = createPhrasePattern(
   'mr, mrs, ms, miss, mstr, mx, dr, herr, frau, mme, sr, sra',
 );
@@ -50,7 +57,7 @@ export const MODE_WORDS = createLexicon({
     coach a/b/c/d/e/f/s/seat, car #/a/b/c/d/e seat, ${CONTINENTAL_RAIL_WORDS}`,
   coach: `bus, buses, flixbus, megabus, redbus, greyhound, national express, coach station/stop/ticket/to/from,
     your/by coach, boarding/dropping point, seater, autobus, autocar, onibus, fernbus, alsa`,
-  ferry: 'ferry, ferries, sailing, vessel, foot passenger(s), cruise, fahre, traghetto, veerboot',
+  ferry: `${FERRY_WORDS}, sailing, vessel, foot passenger(s), cruise, fahre, traghetto, veerboot`,
   stay: `${PROPERTY_TYPES}, ${HOTEL_BRANDS}, stay(ing), bed(s), check out,
     night(s), room(s), guest(s), host(ed), airbnb, property,
     nachte, zimmer, unterkunft, nuit(s), chambre, sejour, noche(s), habitacion, notti, soggiorno, noite(s),
@@ -58,7 +65,7 @@ export const MODE_WORDS = createLexicon({
   car: `${CAR_HIRE_COMPANIES}, car hire/rental, hire/rental car, rent a car, or similar, rental(s), vehicle,
     mileage, drop off, pickup return, mietwagen, oder ahnlich, location de voiture, ou similaire, alquiler, o similar,
     noleggio, aluguer, huurauto`,
-  decisive: `ferry, ferries, flight(s), train(s), bus, check out, car hire/rental, hire/rental car, or similar, amtrak,
+  decisive: `${FERRY_WORDS}, flight(s), train(s), bus, check out, car hire/rental, hire/rental car, or similar, amtrak,
     eurostar, flixbus, greyhound, national express, trenitalia, sncf, renfe`,
 });
 

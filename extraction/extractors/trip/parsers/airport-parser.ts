@@ -25,6 +25,7 @@ const CODE = /\b(?![a-z]{3})[A-Za-z][A-Za-z0]{2}(?=\b|\d\d?:\d\d)/g;
 const WORD_WITH_VOWEL = /[aeiou]|^[AEIOU][a-z]{2}/;
 /** A reservation system prints "12MAR JFKLHR". */
 const CODE_PAIR = /\b(\d\d[A-Z]{3}\b.{1,4}\b)([A-Z]{3})([A-Z]{3})\b/;
+const CODE_ROUTE = /\b([A-Z]{3})(?: to | TO | ?[-→>] ?)(?!\1)([A-Z]{3})\b/;
 /** India's time zone, and Saturday. */
 const DATE_WORD =
   /:\d\d(?: ?[ap]m| ?hrs)? \(?IST(?! istanbul)|SAT[,.]? (?:[a-z]{3,9} )?\d\d?(?![\d:])/i;
@@ -35,6 +36,8 @@ const ROUTE_TEXT = /\d\d?:\d\d(?: ?[ap]m)?|\d+(?:[hm]\w*|%)|\bT\d\b|\+\d|\b(?:fr
 function isCodeInContext(code: string, { input: text, index }: RegExpExecArray): boolean {
   if (NON_CODES.has(code)) return false;
   if (isMajorCode(code) && !WORD_CODES.has(code)) return true;
+  const route = CODE_ROUTE.exec(text)?.slice(1);
+  if (route?.includes(code) && route.every(isMajorCode)) return true;
   if (DATE_WORD.exec(text)?.[0].includes(code)) return false;
   const words = text.split(ROUTE_TEXT).filter(Boolean);
   if (text.startsWith(`(${code})`, index - 1) || /^(?:[A-Z]{3},?){1,2}$/.test(words.join()))

@@ -21,7 +21,7 @@ export interface FlightNumberMatch extends TextSpan {
 }
 
 const MAX_PREFIX_LENGTH = 5;
-const UNIT = /[ap]m|kg|km|h|hrs?|hours?|min(?:ute)?s?|days?|miles|points|tier|of/;
+const UNIT = /[ap]m|kg|km|h|hrs?|hours?|min(?:ut\w+|s)?|days?|miles|points|tier|of/;
 const VALUE_START = /(?:['@$£€₹+]|\d[:.]|\b\d+,|\b\w{1,3}-)$/;
 const VALUE_END = composePattern`^(?:[:./]\d|,\d+\b|[%'@]|\.? (?:${UNIT}|${MONTH_NAME})\b(?! \d\d?\b(?!:)))`;
 const FLIGHT_NUMBER =
