@@ -106,8 +106,9 @@ function readMonthEnd({ dates, input }: ScreenDocument, entity: Entity): DueDate
 
 /** Returns each date, and the end of each range, period and month, described by the words of `lexicon`. */
 export function listDueDates(document: ScreenDocument, lexicon: Lexicon<string>): DueDate[] {
-  const { dates, dateContext } = document;
-  const periods = matchEntities(document, PERIOD);
+  const { text, dates, dateContext } = document;
+  const periods = / day|net \d/i.test(text) ? matchEntities(document, PERIOD) : [];
+  const months = /20\d\d\b/.test(text) ? matchEntities(document, MONTH_AND_YEAR) : [];
   const usedSpans = [
     ...periods,
     ...dates.flatMap((date) => findSeparateTime(document, date) ?? []),
@@ -116,7 +117,7 @@ export function listDueDates(document: ScreenDocument, lexicon: Lexicon<string>)
   return [
     ...printedDates.map((date) => readPrintedDate(document, date)),
     ...periods.map((period) => readPeriod(document, period)),
-    ...matchEntities(document, MONTH_AND_YEAR).flatMap((month) => readMonthEnd(document, month)),
+    ...months.flatMap((month) => readMonthEnd(document, month)),
   ].map((dueDate) => {
     const { entity, value } = dueDate;
     const features = {

@@ -48,12 +48,13 @@ export function collectEntities<Value extends TextSpan>(
   layout: LabelledLayout,
   findValues: (paragraph: Paragraph, paragraphIndex: number) => Value[],
 ): (Entity & Value)[] {
-  return layout.paragraphs.flatMap((paragraph, paragraphIndex) =>
-    findValues(paragraph, paragraphIndex).map((value) => ({
-      ...createEntity(layout, paragraph, value),
-      ...value,
-    })),
-  );
+  const entities: (Entity & Value)[] = [];
+  layout.paragraphs.forEach((paragraph, paragraphIndex) => {
+    findValues(paragraph, paragraphIndex).forEach((value) => {
+      entities.push(Object.assign(createEntity(layout, paragraph, value), value));
+    });
+  });
+  return entities;
 }
 
 /** Returns the text that each label with `role` introduces: the rest of its paragraph, or a neighbouring cell. */

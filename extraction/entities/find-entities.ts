@@ -79,7 +79,7 @@ function findAddresses(layout: LabelledLayout): Entities['addresses'] {
 }
 
 function findParagraphLinks(paragraph: Paragraph): (TextSpan & { url: string })[] {
-  if (!paragraph.text.includes('.')) return [];
+  if (!/\.[a-z]/i.test(paragraph.text)) return [];
   return paragraph.text
     .split(' ')
     .flatMap((word) => findLinks(word).map((url) => ({ ...locateText(paragraph, word), url })));

@@ -79,9 +79,11 @@ export function listCategories<Category extends string>(
   paragraphs: readonly Pick<Paragraph, 'tokens'>[],
   lexicon: Lexicon<Category>,
 ): Category[] {
-  return paragraphs
-    .flatMap(({ tokens }) => findTerms(lexicon, tokens))
-    .flatMap(({ categories }) => categories);
+  const categories: Category[] = [];
+  paragraphs.forEach(({ tokens }) => {
+    findTerms(lexicon, tokens).forEach((term) => categories.push(...term.categories));
+  });
+  return categories;
 }
 
 export function findParagraphs<Category extends string>(

@@ -9,7 +9,8 @@ import roleWeights from '@/extraction/weights/role-terms.generated.json';
 const MAX_NAME_WORD_COUNT = 6;
 
 const CONTROLS = createLexicon({ control: CONTROL_LABELS });
-const PRONOUNCEABLE_WORD = /^(?=.*[aeiouy])(?!.*(?:(.)\1\1|[^aeiouy]{5})).{3,}$|[^\0-\u024f]/;
+const UNPRONOUNCEABLE_WORD = /^[^aeiouy]*$|[^aeiouy]{5}|(.)\1\1/;
+const NON_LATIN_CHARACTER = /[^\0-\u024f]/;
 const STRAY_SYMBOL = /[©¢¥§=~_\\[\]{}<>«»]|^\(/;
 const LINK_OR_EMAIL = /^\S*(?:[/@]|\.[a-z]{2,})\S*$|https?:|www\.|\.com\b(?!\))/i;
 
@@ -38,11 +39,14 @@ export function listPhraseTerms(tokens: readonly Token[]): string[] {
   return terms;
 }
 
+function isPlausibleWord(word: string): boolean {
+  const isPronounceable = word.length > 2 && !UNPRONOUNCEABLE_WORD.test(word);
+  return isPronounceable || FUNCTION_WORDS.has(word) || NON_LATIN_CHARACTER.test(word);
+}
+
 /** Returns the share of `text` that is in words, as opposed to numbers and the fragments of a picture. */
 export function measureWordShare(text: string, tokens: readonly Token[]): number {
-  const words = tokens.filter(
-    ({ word }) => FUNCTION_WORDS.has(word) || PRONOUNCEABLE_WORD.test(word),
-  );
+  const words = tokens.filter(({ word }) => isPlausibleWord(word));
   return words.reduce((sum, { word }) => sum + word.length + 1, 0) / (text.length + 1);
 }
 

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@/domain/leaves/leaf-fields';
+import { memoizeByObject } from '@/domain/memoize-function';
 import { getWeekday } from '@/domain/time/date-value';
 import { findLabelledTexts, type Entity } from '@/extraction/entities/entity';
 import { hasLabel } from '@/extraction/entities/labels';
@@ -23,8 +24,9 @@ import { rankField, type FieldCandidate } from '@/extraction/ranking/review-hint
 import weights from '@/extraction/weights/place/address.generated.json';
 
 const MIN_MENU_ITEM_COUNT = 3;
+/** Three digits before a hyphen are part of a phone number. */
 const TIME_RANGE_HINT =
-  /(?:\d[hap]?|[ap]\.?m\.?|noon) ?(?:-|to|till?|until|bis|à) ?(?:\d|noon|mid)|ing hours|24 hours/i;
+  /(?:\d[hap]?(?<!\b\d{3})|[ap]\.?m\.?|noon) ?(?:-|to|till?|until|bis|à) ?(?:\d|noon|mid)|ing hours|24 hours/i;
 const WEEKDAY_ROW = /^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z.]* ?){3,7}$/i;
 const COORDINATES_HINT = /\d\.\d{4}|°.*[ns]/i;
 const TRAILING_PRICE = /(?:[a-z)][ .]{1,12}|[$£€₹] ?)\d{1,4}(?:[.,]\d{1,2})?(?: ?€|\/-)?$/i;
@@ -104,11 +106,11 @@ function listHoursRows(rows: TextRow[]): string[] {
   return [...texts.slice(0, index), ...columns, ...texts.slice(index + 1 + timeRows.length)];
 }
 
-function findHours({ rows, dateContext }: ScreenDocument): OpeningHours {
+const findHours = memoizeByObject(({ rows, dateContext }: ScreenDocument): OpeningHours => {
   const weekdayName = WEEKDAY_PREFIXES[getWeekday(dateContext.referenceDate)];
   const text = listHoursRows(rows).join('\n');
   return parseOpeningHours(text.replace(/^today\b/gim, weekdayName));
-}
+});
 
 function findCoordinates(document: ScreenDocument): Coordinates | null {
   const { input, text } = document;

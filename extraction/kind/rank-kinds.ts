@@ -1,9 +1,10 @@
 import type { LeafKind } from '@/domain/leaves/leaf-fields';
+import { memoizeFunction } from '@/domain/memoize-function';
 import { EXTRACTORS } from '@/extraction/extractors/extractors';
 import { computeDocumentFeatures } from '@/extraction/kind/document-features';
 import { DETECTED_KINDS, PRIORS_BY_KIND } from '@/extraction/kind/kind-priors';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { rankCandidates, type Decision, type Features } from '@/extraction/ranking/rank-candidates';
+import { getWeight, type Decision, type Features } from '@/extraction/ranking/rank-candidates';
 import { listTerms, scoreTerms } from '@/extraction/ranking/term-scores';
 import termWeights from '@/extraction/weights/kind-terms.generated.json';
 import weights from '@/extraction/weights/kind.generated.json';
@@ -43,10 +44,28 @@ export function createKindCandidates(
   }));
 }
 
+const listKindWeights = memoizeFunction((featureName: string) =>
+  DETECTED_KINDS.map((kind) => getWeight(KIND_DECISION, `${kind}.${featureName}`)),
+);
+
+/** Returns the scores of `createKindCandidates`, whose prefixed names are slow to build. */
+function scoreKinds(features: Features, termScores: number[]): number[] {
+  const scores = termScores.map((score) => score * getWeight(KIND_DECISION, 'termScore'));
+  for (const name in features) {
+    const value = Number(features[name]);
+    if (value) listKindWeights(name).forEach((weight, index) => (scores[index] += value * weight));
+  }
+  return scores;
+}
+
 /** Returns every kind, the most likely first. Only the user chooses "custom", so it is last. */
 export function rankDocumentKinds(document: ScreenDocument): LeafKind[] {
+  const features = computeKindFeatures(document);
   const termScores = scoreTerms(listTerms(document.paragraphs), termWeights, DETECTED_KINDS);
-  const candidates = createKindCandidates(computeKindFeatures(document), termScores);
-  const ranking = rankCandidates(document, KIND_DECISION, candidates);
-  return [...ranking.candidates.map(({ value }) => value), 'custom'];
+  document.onDecision?.(KIND_DECISION, createKindCandidates(features, termScores));
+  const kinds = scoreKinds(features, termScores)
+    .map((score, index) => ({ score, kind: DETECTED_KINDS[index] }))
+    .sort((first, second) => second.score - first.score)
+    .map(({ kind }) => kind);
+  return [...kinds, 'custom'];
 }

@@ -1,3 +1,4 @@
+import { memoizeFunction } from '@/domain/memoize-function';
 import { foldText } from '@/domain/words';
 import { getHeight, getHorizontalOverlap, getVerticalGap } from '@/extraction/layout/box';
 import { joinText } from '@/extraction/layout/rows';
@@ -17,6 +18,7 @@ const MAX_FRAGMENT_COUNT = 120;
 
 /** A number or a time alone only completes another fragment. */
 const ANCHOR_HINT = /[a-z]\S[a-z]|0[ck]t|\d[./]\d|^\W*[ap]m| to$/i;
+const CURRENCY_SYMBOL = /[$£€₹]/;
 const YEAR_OR_TIME = /\d{4}|\d:\d|\d ?[ap]m/i;
 
 /** Each rule replaces a whole line with the name of its shape. */
@@ -47,9 +49,9 @@ function isDecoration(token: DateToken): boolean {
 
 /** A cheap test that every fragment passes. */
 function canBeFragment({ text }: TextLine): boolean {
-  if (text.length > MAX_FRAGMENT_LENGTH) return false;
+  if (text.length > MAX_FRAGMENT_LENGTH || CURRENCY_SYMBOL.test(text)) return false;
   const words = foldText(text).match(/\b[a-z]{3,}\b/g) ?? [];
-  return words.every((word) => DATE_LEXICON.children.has(word));
+  return words.every((word) => word in DATE_LEXICON.children);
 }
 
 export function getShape(text: string): string {
@@ -76,6 +78,7 @@ function measureGap(first: TextLine, second: TextLine): number {
  */
 export function groupDateFragments(lines: TextLine[]): TextLine[][] {
   const unusedFragments = new Set(lines.filter(canBeFragment).slice(0, MAX_FRAGMENT_COUNT));
+  const getTextShape = memoizeFunction(getShape);
 
   function takeNeighbor(anchors: TextLine[], ...shapes: string[]): TextLine[] {
     const [nearest] = [...unusedFragments]
@@ -84,7 +87,7 @@ export function groupDateFragments(lines: TextLine[]): TextLine[][] {
         ({ line, gap }) =>
           gap <= MAX_GAP_IN_LINE_HEIGHTS &&
           !anchors.includes(line) &&
-          shapes.includes(getShape(line.text)),
+          shapes.includes(getTextShape(line.text)),
       )
       .sort((first, second) => Math.round(10 * first.gap) - Math.round(10 * second.gap));
     if (nearest === undefined) return [];
@@ -112,7 +115,9 @@ export function groupDateFragments(lines: TextLine[]): TextLine[][] {
 
   const groups: TextLine[][] = [];
   for (const line of unusedFragments) {
-    const group = ANCHOR_HINT.test(line.text) ? completeFragment(line, getShape(line.text)) : [];
+    const group = ANCHOR_HINT.test(line.text)
+      ? completeFragment(line, getTextShape(line.text))
+      : [];
     if (group.length < 2) continue;
     unusedFragments.delete(line);
     groups.push(group);

@@ -10,6 +10,19 @@ const MAX_ROW_DISTANCE = 3;
 const MAX_GAP_IN_LINE_HEIGHTS = 2.5;
 const MAX_COLUMN_COUNT = 12;
 
+/** Returns the best aligned of the `cells` that overlap `line` horizontally. */
+function findAlignedCell(cells: TextLine[], line: TextLine): TextLine | undefined {
+  let bestCell: TextLine | undefined;
+  for (let index = 0; index < cells.length && index < MAX_COLUMN_COUNT; index++) {
+    const cell = cells[index];
+    if (getHorizontalOverlap(cell, line) <= 0) continue;
+    if (!bestCell || getAlignmentOffset(cell, line) < getAlignmentOffset(bestCell, line)) {
+      bestCell = cell;
+    }
+  }
+  return bestCell;
+}
+
 function findVerticalNeighbor(
   layout: ScreenLayout,
   line: TextLine,
@@ -17,10 +30,7 @@ function findVerticalNeighbor(
 ): TextLine | null {
   for (let distance = 1; distance <= MAX_ROW_DISTANCE; distance++) {
     const cells = layout.rows[line.rowIndex + direction * distance]?.lines ?? [];
-    const [neighbor] = cells
-      .slice(0, MAX_COLUMN_COUNT)
-      .filter((cell) => getHorizontalOverlap(cell, line) > 0)
-      .sort((first, second) => getAlignmentOffset(first, line) - getAlignmentOffset(second, line));
+    const neighbor = findAlignedCell(cells, line);
     if (neighbor === undefined) continue;
     const maxGap = MAX_GAP_IN_LINE_HEIGHTS * Math.max(getHeight(line), getHeight(neighbor));
     return getVerticalGap(line, neighbor) <= maxGap ? neighbor : null;

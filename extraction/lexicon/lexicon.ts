@@ -27,7 +27,8 @@ export interface Term<Category extends string> extends TextSpan {
 /** A trie of phrases, by word. */
 export interface Lexicon<Category extends string> {
   categories: Category[];
-  children: Map<string, Lexicon<Category>>;
+  /** Has no prototype. Each token is looked up in many lexicons, which is slower with a map. */
+  children: Record<string, Lexicon<Category> | undefined>;
 }
 
 export function tokenizeText(text: string): Token[] {
@@ -63,24 +64,24 @@ function listWordSequences([forms, ...rest]: string[][]): string[][] {
   return listWordSequences(rest).flatMap((words) => forms.map((form) => [form, ...words]));
 }
 
+function createNode<Category extends string>(): Lexicon<Category> {
+  return { categories: [], children: Object.create(null) };
+}
+
 function addPhrase<Category extends string>(
   lexicon: Lexicon<Category>,
   words: string[],
   category: Category,
 ): void {
   let node = lexicon;
-  for (const word of words) {
-    const child = node.children.get(word) ?? { categories: [], children: new Map() };
-    node.children.set(word, child);
-    node = child;
-  }
+  for (const word of words) node = node.children[word] ??= createNode();
   if (!node.categories.includes(category)) node.categories.push(category);
 }
 
 export function createLexicon<Category extends string>(
   phrasesByCategory: Record<Category, string>,
 ): Lexicon<Category> {
-  const lexicon: Lexicon<Category> = { categories: [], children: new Map() };
+  const lexicon = createNode<Category>();
   for (const category of Object.keys(phrasesByCategory) as Category[]) {
     for (const words of parsePhrases(phrasesByCategory[category]).flatMap(listWordSequences)) {
       addPhrase(lexicon, words, category);
@@ -99,14 +100,14 @@ export function findTerms<Category extends string>(
   const terms: Term<Category>[] = [];
   for (let position = 0; position < tokens.length; position++) {
     const { key, index } = tokens[position];
-    let node = lexicon.children.get(key);
+    let node = lexicon.children[key];
     let longestTerm: Term<Category> | null = null;
     for (let last = position; node !== undefined; last++) {
       if (node.categories.length > 0) {
         longestTerm = { categories: node.categories, index, endIndex: tokens[last].endIndex };
         position = last;
       }
-      node = node.children.get(tokens[last + 1]?.key);
+      node = node.children[tokens[last + 1]?.key ?? ''];
     }
     if (longestTerm !== null) terms.push(longestTerm);
   }
@@ -117,6 +118,7 @@ export function findTerms<Category extends string>(
 export function removeTerms(lexicon: Lexicon<string>, tokens: readonly Token[]): Token[] {
   const terms = findTerms(lexicon, tokens);
   if (terms.length === 0) return tokens.slice();
+  if (terms.length === 0) return [...tokens];
   return tokens.filter(
     ({ index }) => !terms.some((term) => term.index <= index && index < term.endIndex),
   );

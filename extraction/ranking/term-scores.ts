@@ -1,3 +1,4 @@
+import { memoizeByObject } from '@/domain/memoize-function';
 import {
   MONTH_NAMES,
   MONTH_PREFIXES,
@@ -35,18 +36,21 @@ export function listTerms(texts: readonly { tokens: readonly Token[] }[]): strin
   return [...terms];
 }
 
+/** A property lookup by a concatenated string is much slower than a lookup in a map. */
+const getWeightMap = memoizeByObject((weights: TermWeights) => new Map(Object.entries(weights)));
+
 /** Returns a naive Bayes score for each of `classes`. The best is 0. */
 export function scoreTerms(
   terms: string[],
   weights: TermWeights,
   classes: readonly string[],
 ): number[] {
+  const digitsByTerm = getWeightMap(weights);
   const sums = classes.map(() => 0);
   let termCount = 0;
   for (const term of terms) {
-    const digits = weights[term];
-    // The word "constructor" finds a function.
-    if (typeof digits !== 'string') continue;
+    const digits = digitsByTerm.get(term);
+    if (digits === undefined) continue;
     for (let index = 0; index < sums.length; index++)
       sums[index] += digits.charCodeAt(index) - ZERO_CODE;
     termCount++;

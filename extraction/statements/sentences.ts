@@ -1,3 +1,4 @@
+import { memoizeByObject } from '@/domain/memoize-function';
 import type { TimeRole } from '@/domain/updates/notice';
 import type { DateEntity } from '@/extraction/entities/find-entities';
 import { getHeight } from '@/extraction/layout/box';
@@ -105,8 +106,7 @@ function readSentence(
   };
 }
 
-/** Returns the sentences and table cells of `document` from the oldest to the newest, without timestamps. */
-export function listSentences(document: ScreenDocument): Sentence[] {
+function readSentences(document: ScreenDocument): Sentence[] {
   const passages = listPassages(document);
   // The lock screen lists the newest notification first.
   if (document.interfaceRoles.has('lockScreen')) passages.reverse();
@@ -148,3 +148,6 @@ export function listSentences(document: ScreenDocument): Sentence[] {
   }
   return sentences;
 }
+
+/** Returns the sentences and table cells of a document from the oldest to the newest, without timestamps. */
+export const listSentences = memoizeByObject(readSentences);

@@ -80,9 +80,10 @@ function isRecoveryPhrase({ text, casedText }: ScannedText, run: TextMatch[]): b
   const numberedCount = getMaxMatchCount(run, ({ start }) =>
     /(?:^|\s)\d\d?[.):]?\s?$/.test(text.slice(Math.max(0, start - 5), start)),
   );
-  const lowerCaseCount = getMaxMatchCount(run, ({ start }) => casedText[start] === text[start]);
+  const isLowerCase = ({ start }: TextMatch): boolean => casedText[start] === text[start];
   // A keyboard capitalises the first word.
-  const isPlainList = run.length >= PHRASE_WORD_COUNT && lowerCaseCount >= PHRASE_WORD_COUNT - 1;
+  const isPlainList =
+    run.length >= PHRASE_WORD_COUNT && getMaxMatchCount(run, isLowerCase) >= PHRASE_WORD_COUNT - 1;
   if (listedCount < 8 && numberedCount < MIN_WORD_COUNT && !isPlainList) return false;
 
   const context = getTextAround(text, getRunSpan(run), CONTEXT_RADIUS);

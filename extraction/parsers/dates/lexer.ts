@@ -1,3 +1,4 @@
+import { memoizeFunction } from '@/domain/memoize-function';
 import { WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
 import { findTerms, isNumberToken, tokenizeText } from '@/extraction/lexicon/lexicon';
 import type { Lexicon, Token } from '@/extraction/lexicon/lexicon';
@@ -8,6 +9,7 @@ import { repairClockDigits } from '@/extraction/parsers/digit-repair';
 
 type LexerOptions = Pick<DateContext, 'isForeignText' | 'allowsGuesses'>;
 
+const MAX_DIGIT_COUNT = 4;
 const PRICE_PREFIX = /[$£€₹#]/;
 const NUMBER_TYPES = Object.entries({
   Number: /^/,
@@ -43,14 +45,14 @@ const SYMBOL_TYPES = Object.entries({
 });
 /** The further tags of a character that directly follows a digit. */
 const SUFFIX_TYPES = Object.entries({
-  AmLetter: 'a',
-  PmLetter: 'p',
-  UnitLetter: 'hm',
+  AmLetter: /a/,
+  PmLetter: /p/,
+  UnitLetter: /[hm]/,
   /** What recognition returns for a superscript "th". */
-  OrdinalMark: `™"*'°t`,
-  TrailingDot: '.',
-  TrailingHyphen: '-',
-  TrailingAsterisk: '*',
+  OrdinalMark: /[™"*'°t]/,
+  TrailingDot: /\./,
+  TrailingHyphen: /-/,
+  TrailingAsterisk: /\*/,
 });
 /** The further tags of a character that is directly between two digits. */
 const INNER_TYPES: Record<string, string[] | undefined> = {
@@ -66,56 +68,58 @@ const INNER_TYPES: Record<string, string[] | undefined> = {
   '+': ['InnerPlus'],
 };
 
-const typesByShortWord = new Map<string, string[]>();
-
 function listTypes(patterns: [string, RegExp][], word: string): string[] {
-  const types =
-    typesByShortWord.get(word) ??
-    patterns.flatMap(([type, pattern]) => (pattern.test(word) ? type : []));
-  if (word.length <= 2) typesByShortWord.set(word, types);
-  return types;
+  return patterns.flatMap(([type, pattern]) => (pattern.test(word) ? type : []));
 }
+
+const listNumberTypes = memoizeFunction((digits: string) => listTypes(NUMBER_TYPES, digits));
+const listSymbolTypes = memoizeFunction((symbol: string) => listTypes(SYMBOL_TYPES, symbol));
+const listSuffixTypes = memoizeFunction((suffix: string) => listTypes(SUFFIX_TYPES, suffix));
 
 function isDigit(character = ''): boolean {
   return character >= '0' && character <= '9';
 }
 
 function listPositionTypes(text: string, word: string, { index, endIndex }: TextSpan): string[] {
+  if (word.length > 1) return [];
   // Recognition can put a space before the colon of a time.
   const followsDigit = isDigit(text[index - 1]) || (word === ':' && isDigit(text[index - 2]));
-  if (!followsDigit || word.length > 1) return [];
-  const suffixTypes = SUFFIX_TYPES.flatMap(([type, list]) => (list.includes(word) ? type : []));
+  if (!followsDigit) return [];
   const innerTypes = isDigit(text[endIndex]) ? INNER_TYPES[word] : undefined;
-  return [...suffixTypes, ...(innerTypes ?? [])];
+  return listSuffixTypes(word).concat(innerTypes ?? []);
 }
 
 function createToken(text: string, word: string, span: TextSpan, types: string[]): DateToken {
   const { index, endIndex } = span;
-  const tags = [word, ...listPositionTypes(text, word, span)];
+  const tags = [word].concat(listPositionTypes(text, word, span));
   if (types[0] === 'Word' && isDigit(text[index - 1])) tags.push('WordSuffix');
   let value = Number(word);
   // The first number among `types` is the value of a word.
-  for (const type of types) {
+  types.forEach((type) => {
     if (type >= 'A') tags.push(type);
     else if (Number.isNaN(value)) value = Number(type);
-  }
+  });
   return { word, index, endIndex, tags, value };
+}
+
+function createEdge(index: number, ...tags: string[]): DateToken {
+  return { word: tags[0], index, endIndex: index, tags, value: NaN };
 }
 
 function createSymbol(text: string, index: number): DateToken {
   // A dot that is not spaced like a full stop is a bullet: "FRI.7PM", "Friday . 7pm".
   const isBullet = text[index] === '.' && /^ |\w$/.test(text.substring(index - 1, index + 2));
-  const isPricePrefix = PRICE_PREFIX.test(text[index]) && isDigit(text[index + 1]);
-  const types = isPricePrefix
-    ? ['Boundary']
-    : listTypes(SYMBOL_TYPES, isBullet ? '·' : text[index]);
+  const isPricePrefix = isDigit(text[index + 1]) && PRICE_PREFIX.test(text[index]);
+  const types = isPricePrefix ? ['Boundary'] : listSymbolTypes(isBullet ? '·' : text[index]);
   return createToken(text, text[index], { index, endIndex: index + 1 }, types);
 }
 
 /** Returns the types of `token`, which the lexicon does not list. */
 function inferTypes(text: string, token: Token, { allowsGuesses }: LexerOptions): string[] {
-  const isPrice = PRICE_PREFIX.test(text.charAt(token.index - 1));
-  if (isNumberToken(token)) return isPrice ? ['Word'] : listTypes(NUMBER_TYPES, token.word);
+  if (isNumberToken(token)) {
+    if (PRICE_PREFIX.test(text.charAt(token.index - 1))) return ['Word'];
+    return token.word.length > MAX_DIGIT_COUNT ? ['Number'] : listNumberTypes(token.word);
+  }
   // Many words are one character from a short month name, so such a name needs other evidence.
   const minLength = allowsGuesses ? (WEEKDAY_NAME.test(text) ? 3 : 5) : 7;
   const month = findMisspelledMonth(token.word, minLength);
@@ -127,15 +131,17 @@ export function lexText(
   printedText: string,
   lexicon: Lexicon<string>,
   options: LexerOptions = {},
+  printedTokens: readonly Token[] = tokenizeText(printedText),
 ): DateToken[] {
   const text = repairClockDigits(printedText);
-  const words = repairTokens(tokenizeText(text), lexicon);
+  const words = repairTokens(text === printedText ? printedTokens : tokenizeText(text), lexicon);
   const terms = findTerms(lexicon, words);
-  const categories = terms.flatMap((term) => term.categories);
-  const isForeign = options.isForeignText || categories.some((name) => name.startsWith('Foreign'));
+  const isForeign =
+    options.isForeignText ||
+    terms.some(({ categories }) => categories.some((name) => name.startsWith('Foreign')));
   const isEnabled = (category: string): boolean => isForeign || !category.startsWith('Ambiguous');
 
-  const tokens = [createToken('', 'Start', { index: 0, endIndex: 0 }, ['LineBreak'])];
+  const tokens = [createEdge(0, 'Start', 'LineBreak')];
   let [index, wordIndex, termIndex] = [0, 0, 0];
   while (index < text.length) {
     const word = words[wordIndex];
@@ -154,5 +160,6 @@ export function lexText(
     );
     while (words[wordIndex]?.index < index) wordIndex++;
   }
-  return [...tokens, createToken('', 'End', { index, endIndex: index }, ['Boundary', 'LineBreak'])];
+  tokens.push(createEdge(index, 'End', 'Boundary', 'LineBreak'));
+  return tokens;
 }

@@ -16,7 +16,10 @@ import { BARE_HOUR_RULES, CLOCK_RULES, SPOKEN_RULE } from '@/extraction/parsers/
 /** No real paragraph is longer. */
 const MAX_TEXT_LENGTH = 2000;
 /** Numbers can form a phrase without any whole word: "14/3", "10N0V", "7?". */
-const NUMBER_HINT = /(?<![$£€₹\d,])\d+ ?[-:./|·•_ ] ?\d|\d[a-z]\w|[a-z]{2}\d|\d:|[?*@]|like|make/i;
+const NUMBER_HINT =
+  /(?<![$£€₹\d,])\d+ ?[-:./|·•_ ] ?\d|\d[a-z]\w|[a-z]{2}\d|\d:|[?*@]|like\b|make/i;
+/** The lexer finds a word in "Friday's" and a number in "Spm". */
+const REPAIR_HINT = /'s|[ilos][ap]m\b/i;
 /** What can stand between a day and its time. Recognition reads a bar as "I" or "l". */
 const LINK = 'Separator|Connector|at|from|of|the|i|l*';
 const RANGE = ",|.|'? Range Range? the|about|around?";
@@ -75,7 +78,7 @@ export const PHRASE_RULES = [
 
 /** A cheap test that every text with a phrase passes. */
 function hasHint(text: string, tokens: readonly Token[]): boolean {
-  if (/'s|\b\w\w?[ap]m/i.test(text)) return true;
+  if (REPAIR_HINT.test(text)) return true;
   const terms = findTerms(DATE_LEXICON, tokens);
   if (/\d/.test(text)) return terms.length > 0 || NUMBER_HINT.test(text);
   return terms.some(({ categories: [tags] }) => /\d|Period/.test(tags) && !tags.includes('Short'));
@@ -87,8 +90,9 @@ export function parseDates(
   dateContext: DateContext,
   tokens: readonly Token[] = tokenizeText(text),
 ): DatePhrase[] {
+  if (text.length > MAX_TEXT_LENGTH) return parseDates(text.slice(0, MAX_TEXT_LENGTH), dateContext);
   if (!dateContext.allowsGuesses && !hasHint(text, tokens)) return [];
-  const words = lexText(text.slice(0, MAX_TEXT_LENGTH), DATE_LEXICON, dateContext);
+  const words = lexText(text, DATE_LEXICON, dateContext, tokens);
   const isForeignText = dateContext.isForeignText || words.some((word) => hasTag(word, 'Foreign'));
   const context = { ...dateContext, isForeignText };
   const values = applyRules(words, VALUE_RULES, context);

@@ -9,11 +9,16 @@
  *
  * A lower-case tag is a word or a symbol. docs/date-rules.md lists the other tags.
  */
+import { memoizeByObject } from '@/domain/memoize-function';
+import { createWordSet } from '@/domain/pattern';
 import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
 import type { DateToken } from '@/extraction/parsers/dates/date-token';
 
 /** Keeps matching linear in the number of tokens. */
 const MAX_MATCH_LENGTH = 20;
+const COMMON_TAGS = createWordSet(
+  'Start End Word Boundary Separator Number DayNumber TwoDigits Hour Minute Clock BareHour Day Time',
+);
 const ELEMENT = /^(?:(\w+)=)?(!?)(.+?)([?*]?)$/;
 
 interface PatternElement {
@@ -29,7 +34,7 @@ interface Pattern {
   example: string;
   before: PatternElement[];
   rest: PatternElement[];
-  /** The text must have one tag of each list. */
+  /** The text must have one tag of each list. The rarest list is first. */
   requiredTags: string[][];
 }
 
@@ -57,6 +62,10 @@ function parseElements(source: string, isContext: boolean): PatternElement[] {
   });
 }
 
+function isCommonTag(tag: string): boolean {
+  return COMMON_TAGS.has(tag);
+}
+
 function parsePattern([example, source]: [string, string]): Pattern {
   const [prefix, core, suffix] = source.includes('[') ? source.split(/[[\]]/) : ['', source, ''];
   const before = parseElements(prefix, true).reverse();
@@ -64,7 +73,10 @@ function parsePattern([example, source]: [string, string]): Pattern {
   const required = [...rest, ...before].filter(
     ({ isNegated, quantifier }) => !isNegated && !quantifier,
   );
-  return { example, before, rest, requiredTags: required.map(({ tags }) => tags) };
+  const requiredTags = required
+    .map(({ tags }) => tags)
+    .sort((first, second) => Number(first.some(isCommonTag)) - Number(second.some(isCommonTag)));
+  return { example, before, rest, requiredTags };
 }
 
 /** `reader` can be the space-separated tags of the new token. At each token, the first pattern wins. */
@@ -101,15 +113,28 @@ function isMatch({ tags, isNegated }: Rule['start'], token: DateToken): boolean 
   return isNegated;
 }
 
-function hasRequiredTags({ requiredTags }: Pattern, presentTags: Set<string>): boolean {
-  for (let listIndex = 0; listIndex < requiredTags.length; listIndex++) {
-    const tags = requiredTags[listIndex];
-    let index = 0;
-    while (index < tags.length && !presentTags.has(tags[index])) index++;
-    if (index === tags.length) return false;
-  }
-  return true;
+function listPossiblePatterns(patterns: Pattern[], presentTags: Set<string>): Pattern[] {
+  return patterns.filter(({ requiredTags }) => {
+    for (let listIndex = 0; listIndex < requiredTags.length; listIndex++) {
+      const tags = requiredTags[listIndex];
+      let index = 0;
+      while (index < tags.length && !presentTags.has(tags[index])) index++;
+      if (index === tags.length) return false;
+    }
+    return true;
+  });
 }
+
+/** Lists each rule under the rarest tags of its patterns. It cannot match a text without one. */
+const indexRulesByTag = memoizeByObject((rules: Pick<Rule, 'patterns'>[]) => {
+  const ruleIndexesByTag = new Map<string, number[]>();
+  rules.forEach(({ patterns }, ruleIndex) => {
+    for (const tag of new Set(patterns.flatMap(({ requiredTags }) => requiredTags[0]))) {
+      ruleIndexesByTag.set(tag, [...(ruleIndexesByTag.get(tag) ?? []), ruleIndex]);
+    }
+  });
+  return ruleIndexesByTag;
+});
 
 /** Applies each rule in turn, from the first token to the last. */
 export function applyRules<Context, Token extends DateToken>(
@@ -119,8 +144,14 @@ export function applyRules<Context, Token extends DateToken>(
 ): Token[] {
   const tokens = [...inputTokens];
   const presentTags = new Set<string>();
-  const addTag = (tag: string): unknown => presentTags.add(tag);
-  tokens.forEach(({ tags }) => tags.forEach(addTag));
+  const ruleIndexesByTag = indexRulesByTag(rules);
+  const isRulePossible: boolean[] = new Array(rules.length).fill(false);
+
+  function addTag(tag: string): void {
+    if (presentTags.has(tag)) return;
+    presentTags.add(tag);
+    ruleIndexesByTag.get(tag)?.forEach((ruleIndex) => (isRulePossible[ruleIndex] = true));
+  }
 
   /** Returns the element that matches each token from `index`. Repetition is greedy. */
   function matchElements(
@@ -157,21 +188,23 @@ export function applyRules<Context, Token extends DateToken>(
     return count;
   }
 
-  const isPresent = (tag: string): boolean => presentTags.has(tag);
-  const canMatch = (pattern: Pattern): boolean => hasRequiredTags(pattern, presentTags);
-  for (const rule of rules) {
-    if (!rule.start.tags.some(isPresent)) continue;
-    let patterns = rule.patterns.filter(canMatch);
+  function applyRule(rule: Rule<Context, Token>): void {
+    let patterns = listPossiblePatterns(rule.patterns, presentTags);
     for (let index = 0; patterns.length > 0 && index < tokens.length; index++) {
       if (!isMatch(rule.start, tokens[index])) continue;
       let count = 0;
       for (let position = 0; count === 0 && position < patterns.length; position++) {
         count = applyPattern(patterns[position], rule.read, index);
       }
-      if (count > 0) patterns = rule.patterns.filter(canMatch);
+      if (count > 0) patterns = listPossiblePatterns(rule.patterns, presentTags);
       // A merged token can start another match, as in a list. Each merge shortens `tokens`.
       if (count > 1) index--;
     }
+  }
+
+  tokens.forEach(({ tags }) => tags.forEach(addTag));
+  for (let ruleIndex = 0; ruleIndex < rules.length; ruleIndex++) {
+    if (isRulePossible[ruleIndex]) applyRule(rules[ruleIndex]);
   }
   return tokens;
 }

@@ -22,7 +22,7 @@ function isRunPart(word: string, run: string, index: number, lexicon: Lexicon<st
     return word === printed ? NUMBER.test(word) : /\d/.test(printed) && REPAIRED_NUMBER.test(word);
   }
   const isKnown =
-    word.length > 2 ? lexicon.children.get(word)?.categories.length : SHORT_WORDS.has(word);
+    word.length > 2 ? lexicon.children[word]?.categories.length : SHORT_WORDS.has(word);
   // Any short word can follow a time: "7PMONWARDS".
   if (!isKnown)
     return endIndex === run.length && TIME_AT_END.test(textBefore) && /^\D{2,7}$/.test(printed);
@@ -83,7 +83,7 @@ export function repairTokens(tokens: readonly Token[], lexicon: Lexicon<string>)
     if (tokens[index + 1]?.index === token.endIndex) return;
     const { word } = token;
     const isJoined =
-      hasNumber && word.length > 4 && !lexicon.children.has(word) && JOINED_WORDS.test(word);
+      hasNumber && word.length > 4 && !lexicon.children[word] && JOINED_WORDS.test(word);
     if (word.endsWith("'s")) words.push(createToken(word.slice(0, -2), token.index));
     else if (index === startIndex && !isJoined) words.push(token);
     else words.push(...repairRun(tokens.slice(startIndex, index + 1), lexicon));

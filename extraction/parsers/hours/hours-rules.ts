@@ -72,12 +72,13 @@ const LATER_SHIFT = createRule(joinShifts, {
   'Mon 12-3\n6-10pm': 'first=Hours ,|and|LineBreak* Times',
 });
 export const PAIRING_RULES: HoursRule[] = [DAYS_FIRST, TIMES_FIRST, LATER_SHIFT];
+const TIMES_FIRST_RULES: HoursRule[] = [TIMES_FIRST, DAYS_FIRST, LATER_SHIFT];
 
 /** Joins days and their times into `Hours`, in the order that leaves fewer tokens unpaired. */
 export function findHoursStatements(text: string): HoursToken[] {
   const tokens = applyRules(findHoursParts(text), STATEMENT_RULES, null);
   const daysFirst = applyRules(tokens, PAIRING_RULES, null);
-  const timesFirst = applyRules(tokens, [TIMES_FIRST, DAYS_FIRST, LATER_SHIFT], null);
+  const timesFirst = applyRules(tokens, TIMES_FIRST_RULES, null);
   const countHours = (list: HoursToken[]): number =>
     list.filter((token) => hasTag(token, 'Hours')).length;
   return countHours(timesFirst) > countHours(daysFirst) ? timesFirst : daysFirst;
