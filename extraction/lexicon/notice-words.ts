@@ -45,7 +45,7 @@ export const FORMAL_WORDS = createLexicon({
 
 /** These are an act only beside a date, a duration or punctuation, which a paragraph's tokens lack. */
 export const PARTIAL_CUES = createLexicon({
-  cue: 'cancelled, delay, not #, min(s)/minute(s)/hour(s)/day(s)/week(s) late/later/early/earlier',
+  cue: 'cancelled, delay, not #, is/are off, back on, min(s)/minute(s)/hour(s)/day(s)/week(s) late/later/early/earlier',
 });
 
 export const DELIVERY_WORDS = `was/been/were/successfully/just/we/we've/have/has delivered,

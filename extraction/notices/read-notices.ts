@@ -12,7 +12,7 @@ import { splitWords } from '@/domain/words';
 import type { ExtractedDraft } from '@/extraction/extractor';
 import { findContactName } from '@/extraction/layout/chat';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { findCategories, type Token } from '@/extraction/lexicon/lexicon';
+import { findCategories, tokenizeText, type Token } from '@/extraction/lexicon/lexicon';
 import { FORMAL_WORDS, NOTICE_TOPICS, PARTIAL_CUES } from '@/extraction/lexicon/notice-words';
 import { ACTS, CONVERSATION_ACTS, type Act } from '@/extraction/lexicon/statement-words';
 import { isExtra } from '@/extraction/notices/changed-nouns';
@@ -125,9 +125,9 @@ function findRebooking(subjects: Subject[], notices: (Notice | null)[]): Notice 
 
 /** Returns what the screenshot states about each plan that it names. `draft` is its first draft. */
 export function readNotices(document: ScreenDocument, draft: ExtractedDraft): Notice[] {
-  const { text, messages, paragraphs } = document;
+  const { text, messages } = document;
   if (NON_NOTICE_KINDS.includes(draft.kind)) return [];
-  const tokens = paragraphs.flatMap((paragraph) => paragraph.tokens.map(applySynonym));
+  const tokens = tokenizeText(text).map(applySynonym);
   const acts = findCategories(ACTS, tokens);
   const isPlanPage =
     messages.length === 0 && PLAN_KINDS.includes(draft.kind) && !!getLeafPeriod(draft);
@@ -142,11 +142,11 @@ export function readNotices(document: ScreenDocument, draft: ExtractedDraft): No
     ({ sentDate }, _, all) => countDaysBetween(sentDate, all[all.length - 1].sentDate) <= 1,
   );
   const topics = listTopics(text, tokens, draft);
-  // A name such as "PS 12" has the form of a flight number.
+  // On an event's page, a name such as "PS 12" has the form of a flight number.
   const hasNoNumbers =
     draft.kind === 'event' &&
     topics.length === 1 &&
-    !acts.has('rebooking') &&
+    messages.length === 0 &&
     !UNSPACED_FLIGHT_NUMBER.test(text);
   const subjects = hasNoNumbers
     ? [{ identifier: null, sentences }]

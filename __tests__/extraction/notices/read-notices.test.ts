@@ -11,7 +11,7 @@ function formatChange(change: NoticeChange): string {
 
 /** The messages are captured on Wednesday 3 March 2027. */
 function readChanges(...messages: string[]): string[] {
-  const draft = extractDrafts(createScreenInput(buildChat('Sender', ...messages))).at(-1);
+  const draft = extractDrafts(createScreenInput(buildChat('Alerts', ...messages))).at(-1);
   return draft?.notice?.changes.map(formatChange) ?? [];
 }
 
@@ -54,6 +54,8 @@ describe('a company’s message', () => {
     'Your appointment is soon. Visits cancelled with no notice are charged.',
     'Your parcel is on its way. We will write once it has been delivered.',
     'KL 1008 is boarding 15 minutes early.',
+    'Your appointment is on Friday. Come 15 minutes early.',
+    'Please arrive 30 minutes earlier than usual for KL 1008.',
     'Some trains have been cancelled today.',
     'Your parcel could not be delivered.',
   ])('"%s" changes nothing', (message) => {
@@ -104,12 +106,26 @@ test.each([
   'Your parking pass was cancelled and refunded.',
   'The show is cancelled in bad weather.',
   'The show is cancelled if it rains.',
+  'Nothing Is Off Limits Tour',
+  'Cancelled (0)',
 ])('"%s" does not cancel the event that its page prints', (sentence) => {
   const rows = ['# Jazz Night', 'Friday, April 9 at 8pm', 'Elm Hall', sentence];
 
   const [{ notice }] = extractDraftsAsKind(createScreenInput(rows.join('\n')), 'event');
 
   expect(notice?.changes ?? []).toEqual([]);
+});
+
+test('a change is found below a paragraph that ends with a neutral phrase', () => {
+  const rows = [
+    'This page about your visit was last updated.',
+    '',
+    'KL 1008 is delayed by 2 hours.',
+  ];
+
+  const [{ notice }] = extractDrafts(createScreenInput(rows.join('\n')));
+
+  expect(notice?.changes.map(formatChange)).toEqual(['start by 120']);
 });
 
 test('the top notification of a lock screen is the newest', () => {

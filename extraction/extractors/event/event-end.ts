@@ -53,6 +53,7 @@ function isEndOf(start: DateMention, end: DateMention, document: ScreenDocument)
     findLineAbove(document, line)?.text,
   ];
   if (separators.some((text = '') => RANGE_SEPARATOR.test(text))) return true;
+  if (gap === ' and ' && end.date === null) return document.words.has('between');
   if (end.role === 'end')
     return (
       isInline ||

@@ -53,7 +53,7 @@ export function isPast(date: DateEntity, { referenceDate, referenceTime }: DateC
 function getRole(date: DateEntity): DateMention['role'] {
   const prefix = getPrefix(date);
   const isUnrelated =
-    (date.date === null ? /\bbefore $/i : /\b(?:by|before|except) $/i).test(prefix) ||
+    (date.date === null ? /\b(?:before|after) $/i : /\b(?:by|before|except) $/i).test(prefix) ||
     (date.endTime !== null && /\w open:? $/i.test(prefix)) ||
     hasLabel(date, 'onSale', 'openingHours') ||
     (hasDirectLabel(date, 'deadline', 'record', 'former', 'expiry') && !OCCASION_CUE.test(prefix));

@@ -67,8 +67,13 @@ function listPageMentions(document: ScreenDocument): DateMention[] {
   const formerDates = listChangeSentences(document).flatMap(({ dates, section }) =>
     dates.filter(({ stance }) => (stance ?? section) === 'former').map(({ entity }) => entity),
   );
+  // A reply quotes the earlier emails under it.
+  const quotationTop =
+    document.paragraphs.find(({ text }) => / wrote:/i.test(text))?.top ?? Infinity;
   return [...document.dates, ...findGarbledDates(document)].map((date) =>
-    formerDates.includes(date) ? { ...date, role: 'unrelated' } : createMention(date),
+    formerDates.includes(date) || date.paragraph.top >= quotationTop
+      ? { ...date, role: 'unrelated' }
+      : createMention(date),
   );
 }
 

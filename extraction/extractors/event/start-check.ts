@@ -43,7 +43,8 @@ const DECISION = {
 };
 const MAX_NEAR_DAY_COUNT = 180;
 
-const TIME_FRAGMENT = /(?<![$£€₹\d])\d\d?[:.][0-5][05]\b|\d\S? ?(?:am|hrs)\b|pm\b|\b[ap]\.m\b/i;
+const TIME_FRAGMENT =
+  /(?<![$£€₹\d])\d\d?[:.][0-5][05]\b|\d\S? ?(?:am|hrs)\b|pm\b|\b[ap]\.m\b|\b[01]\d[03]0 ?-/i;
 const UNREAD_DIGIT = composePattern`(?:^|${MASK}).{0,5}(?:\d|[ap]m\b)|\d.{0,5}${MASK}`;
 /** What was read can be the end of a range, or another time than the start. */
 const UNREAD_START = composePattern`(?:\d|\bnoon|[ap]\.m\.?) ?(?:-|to) ?${MASK}|pm\b|\d\S? ?am\b`;

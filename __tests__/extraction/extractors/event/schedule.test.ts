@@ -136,6 +136,17 @@ test('a start is marked when the first half of its range was not read', () => {
   expect(event.uncertainFields).toContain('start');
 });
 
+test('a reply’s date outranks those of the email that it quotes', () => {
+  const starts = listStarts(
+    '## Re: Interview',
+    'Confirmed for Tuesday 16th at 2pm.',
+    'On Mon, 1 Mar 2027 at 09:10, Ana wrote:',
+    'Monday 15 March at 10am is possible.',
+  );
+
+  expect(starts).toEqual(['03-16T14:00']);
+});
+
 describe('a conversation’s plan', () => {
   it.each([
     ['a withdrawn change', ['can we make it 4?', '> ok', 'never mind']],
