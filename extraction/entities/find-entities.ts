@@ -1,7 +1,10 @@
 import type { Money } from '@/domain/money';
 import { findMatches } from '@/domain/pattern';
 import { collectEntities, type Entity, type LabelledLayout } from '@/extraction/entities/entity';
-import { findTravelEntities, type TravelEntities } from '@/extraction/entities/travel-entities';
+import {
+  findAirportCodes,
+  type Location,
+} from '@/extraction/extractors/trip/parsers/airport-parser';
 import { findLineBelow } from '@/extraction/layout/neighbors';
 import type { Paragraph, ScreenLayout, TextLine } from '@/extraction/layout/screen-document';
 import { applyReferenceDate } from '@/extraction/layout/timestamp';
@@ -24,7 +27,9 @@ const TIME_QUESTION = /\bwhat time\b|^when\b/i;
 export type DateEntity = Entity & DatePhrase;
 
 /** Every list is in reading order, and aims for recall: a decision chooses among its items. */
-export interface Entities extends TravelEntities {
+export interface Entities {
+  /** Text in the form and position of an IATA airport code. */
+  airports: (Entity & Location)[];
   /** Dates, times and ranges, without message timestamps, day separators and an email's sent date. */
   dates: DateEntity[];
   amounts: (Entity & { money: Money; isAmbiguous: boolean })[];
@@ -92,7 +97,9 @@ export function findEntities(layout: LabelledLayout): Entities {
     paragraphs: layout.paragraphs.filter(({ tokens }) => tokens.some(isNumberToken)),
   };
   return {
-    ...findTravelEntities(layout),
+    airports: collectEntities(layout, ({ text }) =>
+      findAirportCodes(layout.hasCapitals ? text : text.toUpperCase()),
+    ),
     dates: findDates(layout),
     amounts: collectEntities(numericLayout, ({ text }) => findMoneyMatches(text, locale)),
     addresses: findAddresses(layout),

@@ -1,5 +1,7 @@
 import type { FieldValue } from '@/domain/leaves/draft';
 import { createFields } from '@/domain/leaves/leaf-fields';
+import { memoizeByObject } from '@/domain/memoize-function';
+import { composePattern } from '@/domain/pattern';
 import { MODE_NAMES } from '@/domain/presentation/field-labels';
 import { getEndTimestamp } from '@/domain/time/date-value';
 import { formatRentalTitle } from '@/domain/trips/trip-mode';
@@ -19,31 +21,27 @@ import { isWrittenRoute } from '@/extraction/extractors/trip/locations';
 import { findBarcodeLegs } from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
 import { findFlightCandidates } from '@/extraction/extractors/trip/parsers/flight-number-parser';
 import { stackCards } from '@/extraction/extractors/trip/side-by-side';
-import { chooseStays, selectStayDays } from '@/extraction/extractors/trip/stays';
+import { chooseStays, findStays } from '@/extraction/extractors/trip/stays';
 import {
   buildTripDocument,
   countModeWords,
+  hasPeriod,
   isRental,
-  type TripDocument,
 } from '@/extraction/extractors/trip/trip-document';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { OVERNIGHT, PROPERTY_WORDS } from '@/extraction/lexicon/trip/trip-words';
 import type { Features } from '@/extraction/ranking/rank-candidates';
 
 const PASS_LINK = /\b(?:view|get|show|download|print|open)(?: your| my)? (?:boarding pass|ticket)/i;
-const CANCELLATION =
-  /\b(?:was|has been) cancell?ed(?<!\b(?:if|in case|when)\b[^.]{0,80})|^(?:\w+:? )?cancell?ed$/im;
+const TRIP_NOUN =
+  /flights?|train|bus|coach|ferry|service|trip|journey|stay|booking|reservation|[a-z]{2} ?\d{3,4}/;
+const CANCELLATION = composePattern`\b${TRIP_NOUN}\b[^.]{0,80}\b(?:was|has been) cancell?ed(?<!\b(?:if|in case|when)\b[^.]{0,80})`;
+const CANCELLED_STATUS = /^(?:\w+:? )?cancell?ed$/im;
 const REPLACEMENT =
   /\b(?:rebooked|(?:moved|booked) you|(?<!a )(?:new|replacement|updated) (?:flight|train|itinerary|departure)|upcoming)\b/i;
 
 /** The kind decision and the drafts share one. */
-const tripDocuments = new WeakMap<ScreenDocument, TripDocument>();
-
-function getTripDocument(screenDocument: ScreenDocument): TripDocument {
-  const document = tripDocuments.get(screenDocument) ?? buildTripDocument(screenDocument);
-  tripDocuments.set(screenDocument, document);
-  return document;
-}
+const getTripDocument = memoizeByObject(buildTripDocument);
 
 function createTitle(fields: TripFields): string | null {
   const { mode, providerName } = fields;
@@ -109,9 +107,11 @@ function extractDrafts(screenDocument: ScreenDocument): ExtractedDraft[] {
 }
 
 /** A screenshot that fails this cheap test is not parsed as a trip. */
-function hasTripEvidence({ paragraphs, airports, dates }: ScreenDocument): boolean {
+function hasTripEvidence(document: ScreenDocument): boolean {
+  const { paragraphs, airports, dates } = document;
   return (
     airports.length > 1 ||
+    hasPeriod(document) ||
     (dates.length > 0 && Math.max(...Object.values(countModeWords(paragraphs))) > 1) ||
     dates.some((date) => hasLabel(date, 'departure', 'checkIn')) ||
     paragraphs.flatMap(findFlightCandidates).some(({ isCertain }) => isCertain)
@@ -121,17 +121,29 @@ function hasTripEvidence({ paragraphs, airports, dates }: ScreenDocument): boole
 function computeKindFeatures(screenDocument: ScreenDocument): Features {
   if (findBarcodeLegs(screenDocument).length > 0) return { hasBoardingPass: true };
   const { text } = screenDocument;
-  const isTripCancelled = CANCELLATION.test(text) && !REPLACEMENT.test(text);
-  if (!hasTripEvidence(screenDocument)) return { isTripCancelled };
+  const isLikelyTrip = hasTripEvidence(screenDocument);
+  const isTripCancelled =
+    (CANCELLATION.test(text) || (isLikelyTrip && CANCELLED_STATUS.test(text))) &&
+    !REPLACEMENT.test(text);
+  if (!isLikelyTrip) return { isTripCancelled };
   const document = getTripDocument(screenDocument);
-  if (isRental(document.mode))
+  if (isRental(document.mode)) {
+    const stays = findStays(document).filter(
+      ({ days }) =>
+        days.start && days.end && (!document.isModeUncertain || days.features.isSameRow),
+    );
+    const isCar = document.mode === 'car';
     return {
       isTripCancelled,
-      hasStayDates:
-        (document.mode === 'car' || OVERNIGHT.test(text)) &&
-        selectStayDays(document).some(({ start, end }) => start && end),
+      hasStayDates: stays.length > 0 && (isCar || OVERNIGHT.test(text)),
+      hasStayHoursOrNights: stays.some(
+        ({ days, times: { start, end } }) =>
+          days.features.matchesDuration ||
+          (start && end && (isCar || (end.value <= '12:00' && start.value > '12:00'))),
+      ),
     };
-  const occurrences = findLegs({ ...document, onDecision: undefined });
+  }
+  const occurrences = findLegs(document);
   const legs = mergeLegs(occurrences);
   const routes = legs.map(({ route }) => route).filter(({ start, end }) => start && end);
   const hasCodeRoute = routes.some(({ features }) => features.isCode === 2);
@@ -144,8 +156,10 @@ function computeKindFeatures(screenDocument: ScreenDocument): Features {
     hasFlightNumber: document.flights.length > 0 || (hasCodeRoute && !!legs[0].flight.value),
     hasCodeRoute,
     hasNamedRoute: hasRoute && !hasCodeRoute,
-    hasTimedLeg:
-      !document.isModeUncertain && legs.some(({ times, route }) => times.end && route.end),
+    hasTimedLeg: legs.some(
+      ({ times, route }) =>
+        times.end && route.end && (!document.isModeUncertain || times.features.labelCount === 2),
+    ),
     // A timetable offers one route at several times.
     hasAlternativeDepartures:
       occurrences.length > legs.length + 1 ||

@@ -71,6 +71,7 @@ export const PRIORS_BY_KIND = {
     hasCodeRoute: 2,
     hasNamedRoute: 1.5,
     hasStayDates: 4,
+    hasStayHoursOrNights: 3.5,
     hasAlternativeDepartures: -4,
     hasTravelDate: 1,
     hasUpcomingDate: 1,

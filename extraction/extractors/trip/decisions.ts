@@ -90,6 +90,7 @@ export const DECISIONS = {
     hasNoAirport: -0.5,
     hasDepartureFirst: 3,
     hasArrivalFirst: 6,
+    hasPeriod: 2.5,
     hasCheckOutTime: 4.5,
   }),
   times: createDecision('times', 'departAt|arriveAt', times, {
@@ -191,6 +192,7 @@ export const DECISIONS = {
     labelCount: 4,
     skippedCount: -0.3,
     isRange: -5,
+    hasOtherDay: -6,
     innerRangeEndCount: -3,
     isMirrored: 3,
     isOnAnchorRow: 2.5,
@@ -217,7 +219,11 @@ export const DECISIONS = {
     isAtDestination: -3,
     isLaterValue: -3.3,
   }),
-  seat: createDecision('seat', 'seat', seat, { ...DETAIL_PRIORS, hasTypicalForm: 3 }),
+  seat: createDecision('seat', 'seat', seat, {
+    ...DETAIL_PRIORS,
+    hasTypicalForm: 3,
+    followsCarriage: 3,
+  }),
   terminal: createDecision('terminal', 'terminal', terminal, {
     ...SELF_EVIDENT_PRIORS,
     isAtDestination: -6,

@@ -24,7 +24,12 @@ import {
   isTicketWord,
   parsePassengerName,
 } from '@/extraction/extractors/trip/parsers/name-parser';
-import { countRowsTo, sortEntities } from '@/extraction/extractors/trip/position';
+import {
+  countRowsTo,
+  getPrefix,
+  getSuffix,
+  sortEntities,
+} from '@/extraction/extractors/trip/position';
 import { assignToLegs } from '@/extraction/extractors/trip/selection';
 import {
   computeLabelFeatures,
@@ -44,8 +49,8 @@ import type { Features } from '@/extraction/ranking/rank-candidates';
 interface Detail {
   roles: LabelRole[];
   findEntities: (document: TripDocument) => Entity[];
-  /** True for a form that makes `text` a candidate without a label nearby. */
-  isTypical: (text: string) => boolean;
+  /** True for a form or position that makes `entity` a candidate without a label nearby. */
+  isTypical: (entity: Entity, document: TripDocument) => boolean;
   /** Returns null for text that cannot be the value. */
   readValue: (text: string) => string | null;
   computeFeatures?: (entity: Entity, document: TripDocument) => Features;
@@ -53,6 +58,9 @@ interface Detail {
 
 /** "#83312907", "AMADEUS: K2M9QD" and "DL/GH7TY2". */
 const ISSUER_PREFIX = /(?:[#:]|: ?[a-z\d]{2}\/) ?$/i;
+const NUMBER_SIGN = /(?:#|^id:?) ?$/i;
+/** "Coach C, 52", and the "B2/41" of Indian railways. */
+const CARRIAGE_PREFIX = /\b(?:coach \w\w?,|[absm]\d\d?[/,]?) ?$/i;
 const MIN_USUAL_REFERENCE_LENGTH = 5;
 const ADDRESS_ROLES = ['address', 'directions'] as const;
 const LOWER_CASE_WORD = /^(?![Nn]orth|[Ss]outh)[A-Z]?[a-z]{4,}$/;
@@ -68,7 +76,12 @@ function createCodeFinder(form: RegExp): Detail['findEntities'] {
     const isCode = (match: RegExpExecArray): boolean =>
       !(document.hasCapitals && LOWER_CASE_WORD.test(match[0])) && isWholeCode(match);
     const prices = document.amounts.filter(({ isAmbiguous }) => !isAmbiguous);
-    const others = [...document.days, ...document.times, ...document.flights, ...prices];
+    const others = [
+      ...document.days,
+      ...document.times.map(({ phrase }) => phrase),
+      ...document.flights,
+      ...prices,
+    ];
     return collectEntities(document, ({ text }) =>
       findMatches(text, pattern).filter(isCode).map(getSpan),
     ).filter(
@@ -84,22 +97,34 @@ function formatCode(text: string): string {
 function isKnownWord(text: string): boolean {
   return (
     isTicketWord(text.toLowerCase()) ||
-    /^\D*[aeiou]\D*(?:ed|ing|ion)$/i.test(text) ||
+    /^\D*[aeiou]\D*(?:ed|ing|ion)$|^\d+(?:st|nd|rd|th)$/i.test(text) ||
     findAirportsByKey(text.toLowerCase(), 'major').length > 0
   );
 }
 
+/** True for "K7PQ2M", "XKTQRM", "RS-40-1172" and "#83312907". */
+function isTypicalReference(entity: Entity): boolean {
+  const { text } = entity;
+  const isLocator = /^(?=\w{6,12}$)\d?[a-z].*[1-9][a-z]|^[a-z]?[^\daeiouy]{5}[a-z]?$/i.test(text);
+  const isSerial =
+    /[a-z]/i.test(text) && text.replace(/\D/g, '').length >= MIN_USUAL_REFERENCE_LENGTH;
+  return (
+    text.length > MIN_USUAL_REFERENCE_LENGTH &&
+    (isLocator || isSerial || NUMBER_SIGN.test(getPrefix(entity)))
+  );
+}
+
 function computeReferenceFeatures(entity: Entity, { mode }: TripDocument): Features {
-  const { text, paragraph } = entity;
+  const { text } = entity;
   const isWordLike = !/\d|[^aeiouy]{4}/i.test(text);
   return {
     hasCarrierLabel: hasLabel(entity, 'carrierReference'),
     hasNumberLabel: hasLabel(entity, 'bookingNumber', 'ticketNumber'),
     hasTicketLabel: hasLabel(entity, 'ticketNumber', 'orderNumber'),
     isFlightTicketNumber: (mode === 'flight' ? /^\d{3}-?\d{10}$/ : /^\d{3}-\d{10}$/).test(text),
-    followsIssuer: ISSUER_PREFIX.test(paragraph.text.slice(0, entity.index)),
+    followsIssuer: ISSUER_PREFIX.test(getPrefix(entity)),
     isWordLike: isWordLike && (text.length === 6 ? 1 : 3),
-    isWordInPhrase: isWordLike && /^:? [a-z]/i.test(paragraph.text.slice(entity.endIndex)),
+    isWordInPhrase: isWordLike && /^:? [a-z]/i.test(getSuffix(entity)),
     isLocator: !isWordLike && /^(?=.*[a-z])\w{6}$/i.test(text),
     missingLength: Math.max(0, MIN_USUAL_REFERENCE_LENGTH - text.length),
   };
@@ -111,27 +136,37 @@ const DETAILS = {
     findEntities: createCodeFinder(
       composePattern`[a-z]{1,2}-?\d{1,3}[a-z]?|[a-hj-z] \d{1,3}|\d{1,3}(?:[a-g]\d?)?|${LETTER}`,
     ),
-    isTypical: (text) => /^[a-hj-n]\d\d?$/i.test(text),
+    // A flight tracker has the gate as a badge at the right of the time.
+    isTypical: (gate, { times, words }) =>
+      /^[a-hj-n]\d\d?$/i.test(gate.text) ||
+      (words.has('terminal') &&
+        /^\d\d$/.test(gate.line.text) &&
+        gate.line.left > 0.7 &&
+        countRowsTo(gate, times) <= 1),
     readValue: formatCode,
   },
   seat: {
     roles: ['seat'],
     findEntities: createCodeFinder(/\d{1,3}[ -]?[a-l]|(?:[il]\d|\do)[a-k]|\d{1,3}|[a-z]-?\d{1,2}/),
-    isTypical: (text) => /^0?[1-9]\d?[a-fjk]$/i.test(text),
+    isTypical: (seat) =>
+      /^0?[1-9]\d?[a-fjk]$/i.test(seat.text) || CARRIAGE_PREFIX.test(getPrefix(seat)),
+    computeFeatures: (seat, { mode }) => ({
+      followsCarriage: mode === 'train' && CARRIAGE_PREFIX.test(getPrefix(seat)),
+    }),
     readValue: (text) =>
       formatCode(text.replace(/^\w\w(?=[a-k]$)/i, repairDigits)).replace(/^0+(?=\d)/, ''),
   },
   terminal: {
     roles: ['terminal'],
     findEntities: createCodeFinder(composePattern`t?\d{1,2}[a-z]?|north|south|${LETTER}`),
-    isTypical: (text) => /^t\d$/i.test(text),
+    isTypical: ({ text }) => /^t\d$/i.test(text),
     readValue: (text) =>
       /th$/i.test(text) ? formatName(text) : formatCode(text.replace(/^t(?=\d)/i, '')),
   },
   service: {
     roles: ['vehicle'],
     findEntities: createCodeFinder(composePattern`(?:${TRAIN_TYPE} |[a-z]{1,3})?\d{1,5}`),
-    isTypical: (text) => / |^[012]\d{4}$/.test(text),
+    isTypical: ({ text }) => / |^[012]\d{4}$/.test(text),
     readValue: (text) => text,
   },
   reference: {
@@ -139,8 +174,7 @@ const DETAILS = {
     findEntities: createCodeFinder(
       /\d{3,4}(?: \d{3,4}){1,3}|(?=[a-z-]*\d)[a-z\d]{1,24}(?:-[a-z\d]+|\.\d{3,})*|[a-z]{5,10}/,
     ),
-    isTypical: (text) =>
-      /^[a-z]{1,4}(?:-|\d\d)\d{5,}$|^(?=\w{6,12}$)\d?[a-z].*[1-9][a-z]/i.test(text),
+    isTypical: isTypicalReference,
     readValue: (text) => (text.length < 2 || isKnownWord(text) ? null : text.toUpperCase()),
     computeFeatures: computeReferenceFeatures,
   },
@@ -152,7 +186,7 @@ const DETAILS = {
       ]),
       ...findLabelledTexts(document, 'passenger').filter(({ index }) => index > 0),
     ],
-    isTypical: (text) =>
+    isTypical: ({ text }) =>
       (NAME_FORM.test(text) && findAirportsByName(text.split('/')[0], 'major').length === 0) ||
       GIVEN_NAMES.has(splitWords(text)[0]),
     readValue: (text) => {
@@ -184,7 +218,7 @@ function listDetailNames(mode: Mode): DetailName[] {
 
 /** True for "changed to B31" and "New gate B31". */
 function isNewValue(document: TripDocument, entity: Entity): boolean {
-  const isAfterArrow = /(?:\bto|→) (?:gate )?$/i.test(entity.paragraph.text.slice(0, entity.index));
+  const isAfterArrow = /(?:\bto|→) (?:gate )?$/i.test(getPrefix(entity));
   return isAfterArrow || findContext(document, entity, 2).includes('revised');
 }
 
@@ -192,19 +226,21 @@ function listCandidates(document: TripDocument, detail: Detail): TripEntity[] {
   const { roles, findEntities, isTypical, readValue, computeFeatures } = detail;
   const labels = listLabelEntities(document, roles);
   const entities = findEntities(document).filter(
-    (entity) => isTypical(entity.text) || countRowsTo(entity, labels) <= MAX_LABEL_ROW_DISTANCE,
+    (entity) =>
+      isTypical(entity, document) || countRowsTo(entity, labels) <= MAX_LABEL_ROW_DISTANCE,
   );
   return sortEntities(entities).flatMap((entity) => {
     const { text, line } = entity;
-    const [value, hasTypicalForm] = [readValue(text), isTypical(text)];
+    const [value, hasTypicalForm] = [readValue(text), isTypical(entity, document)];
     if (value === null) return [];
+    const labelFeatures = computeLabelFeatures(document, entity, roles);
     const features = {
-      ...computeLabelFeatures(document, entity, roles),
+      ...labelFeatures,
       ...computeFeatures?.(entity, document),
       hasTypicalForm,
       // On a train, "3A" can be a class and "G5" a service.
       isOverland: document.mode !== 'flight',
-      isUnlabelledCode: hasTypicalForm && !entity.label,
+      isUnlabelledCode: hasTypicalForm && !entity.label && !labelFeatures.hasLabel,
       isTypicalCell: hasTypicalForm && text === line.text && !entity.label,
       isNewValue: hasTypicalForm && isNewValue(document, entity),
     };

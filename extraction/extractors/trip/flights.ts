@@ -22,8 +22,9 @@ const BARE_NUMBER = /\b\d{2,4}\b/g;
 
 /** Reads "Flight 2231" with the designator of the airline that the screenshot names. */
 function findBareNumbers(document: LabelledDocument): TripEntity[] {
-  const tokens = document.paragraphs.flatMap((paragraph) => paragraph.tokens);
-  const designator = [...findCategories(AIRLINE_NAMES, tokens)].find((name) => name !== 'none');
+  const designator = document.paragraphs
+    .flatMap(({ tokens }) => [...findCategories(AIRLINE_NAMES, tokens)])
+    .find((name) => name !== 'none');
   if (designator === undefined) return [];
   return collectEntities(document, ({ text }) =>
     findMatches(text, BARE_NUMBER).filter(isWholeCode).map(getSpan),

@@ -1,3 +1,4 @@
+import { composePattern } from '@/domain/pattern';
 import { countDaysBetween } from '@/domain/time/date-value';
 import type { Entity } from '@/extraction/entities/entity';
 import { hasLabel } from '@/extraction/entities/labels';
@@ -5,6 +6,7 @@ import { DECISIONS } from '@/extraction/extractors/trip/decisions';
 import { isSameLocation } from '@/extraction/extractors/trip/locations';
 import { listEnds, listPairs, type Side } from '@/extraction/extractors/trip/pairs';
 import {
+  getPrefix,
   getRowOffset,
   listOnRow,
   measureDistance,
@@ -19,6 +21,8 @@ import {
 import { splitIntoLegs, type Selection } from '@/extraction/extractors/trip/selection';
 import { findContext } from '@/extraction/extractors/trip/ticket-labels';
 import type { TripDocument } from '@/extraction/extractors/trip/trip-document';
+import { getHeight, getHorizontalOverlap } from '@/extraction/layout/box';
+import type { TextLine } from '@/extraction/layout/screen-document';
 import { parseMinutes } from '@/extraction/parsers/dates/clock-time';
 import { isNamedForm } from '@/extraction/parsers/dates/date-phrase';
 import type { Features } from '@/extraction/ranking/rank-candidates';
@@ -28,7 +32,38 @@ export const LEG_ROLES: SideRoles = { start: ['departure'], end: ['arrival'] };
 const COACH_ROLES: SideRoles = { start: ['departure', 'checkIn'], end: ['arrival', 'checkOut'] };
 
 const MAX_DELAY_MINUTES = 120;
+const MIN_LIVE_SIZE_RATIO = 1.3;
 const MIN_LEG_MINUTES = 10;
+const SUBJECT = /(?: (?:flight|itinerary|schedule|time|departure|detail)s?)*:?$/;
+const FORMER_HEADING = composePattern`^(?:your )?(?:was|old|previous|original)${SUBJECT}`;
+const CURRENT_HEADING = composePattern`^(?:your )?(?:now|new|updated|revised)${SUBJECT}`;
+
+/** A changed schedule has its former times in a column or section with a heading such as "Was". */
+function listFormerTimes({ lines }: TripDocument, times: ScheduleEntity[]): ScheduleEntity[] {
+  const former = lines.find(({ text }) => FORMER_HEADING.test(text));
+  const current = former && lines.find(({ text }) => CURRENT_HEADING.test(text));
+  if (!former || !current) return [];
+  return times.filter(({ line, frame }) => {
+    const isAfter = (heading: TextLine): boolean =>
+      former.rowIndex === current.rowIndex
+        ? frame.right > heading.left
+        : line.index > heading.index;
+    const heading = [former, current]
+      .sort((first, second) => second.index - first.index)
+      .find(isAfter);
+    return heading === former && line.index > former.index;
+  });
+}
+
+/** A status page has the timetable's time in small print, directly over or under the live one. */
+function isStruckOut(time: ScheduleEntity, liveTime: ScheduleEntity): boolean {
+  return (
+    [time, liveTime].every(({ text, line, side }) => text === line.text && !side) &&
+    Math.abs(getRowOffset(time, liveTime)) === 1 &&
+    getHorizontalOverlap(time.line, liveTime.line) > 0 &&
+    getHeight(liveTime.line) > MIN_LIVE_SIZE_RATIO * getHeight(time.line)
+  );
+}
 
 /** Returns the times that others replace, and deadlines such as "Be there by 21:30". */
 function listInapplicableTimes(document: TripDocument, times: ScheduleEntity[]): ScheduleEntity[] {
@@ -41,6 +76,7 @@ function listInapplicableTimes(document: TripDocument, times: ScheduleEntity[]):
   return times.filter(
     (time) =>
       (replaced.includes(time) && !revised.includes(time) && !time.isRangeEnd) ||
+      times.some((other) => isStruckOut(time, other)) ||
       (!time.side && findContext(document, time, 1).includes('limit')),
   );
 }
@@ -56,7 +92,10 @@ function isDuration(time: ScheduleEntity, start?: ScheduleEntity, end?: Schedule
 function listLegTimes(document: TripDocument): ScheduleEntity[] {
   const { flights, locations, mode, dateContext } = document;
   const times = addSides(document.times, mode === 'coach' ? COACH_ROLES : LEG_ROLES);
-  const inapplicableTimes = listInapplicableTimes(document, times);
+  const inapplicableTimes = [
+    ...listInapplicableTimes(document, times),
+    ...listFormerTimes(document, times),
+  ];
   const boarding = times.find((time) => hasLabel(time, 'boarding'));
   const content = [...flights, ...locations.filter(({ features }) => features.isKnown)];
   return times.map((time, index) => {
@@ -71,8 +110,9 @@ function listLegTimes(document: TripDocument): ScheduleEntity[] {
       hasUnknownLabel:
         !side &&
         !hasLabel(time, 'start') &&
-        /[a-z]\w[a-z]\W*$/i.test(paragraph.text.slice(0, phrase.index)) &&
-        ![...flights, ...locations].some((item) => item.paragraph === paragraph),
+        (hasLabel(time, 'gate', 'openingHours') ||
+          (/[a-z]\w[a-z]\W*$/i.test(getPrefix(phrase)) &&
+            ![...flights, ...locations].some((item) => item.paragraph === paragraph))),
       // A clock over the content, or the time at which a message was sent.
       isTimestamp: isAlone && isAtTop && (line.rowIndex === 0 || isNow),
       // A pass can repeat its boarding time, or say when it was saved.

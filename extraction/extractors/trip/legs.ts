@@ -1,3 +1,4 @@
+import { memoizeByObject } from '@/domain/memoize-function';
 import { countDaysBetween } from '@/domain/time/date-value';
 import type { Entity } from '@/extraction/entities/entity';
 import { hasLabel } from '@/extraction/entities/labels';
@@ -37,10 +38,15 @@ export const EMPTY_LEG: Leg = {
   route: NO_SELECTION,
 };
 const MAX_LEG_COUNT = 16;
+const MAX_STOP_ROW_DISTANCE = 3;
 
 /** A list of calling points has one time and a new location on each row, while a change repeats its station. */
 function removeCallingPoints(document: TripDocument): TripDocument {
-  const { times, locations, flightNumbers } = document;
+  const { locations, flightNumbers } = document;
+  const times = document.times.filter(
+    (time, _, all) =>
+      all.filter((other) => countRowsTo(time, [other]) <= MAX_STOP_ROW_DISTANCE).length > 1,
+  );
   const stops = times.flatMap((time) => listOnRow(locations, time).slice(0, 1));
   const stopCount = new Set(stops.map(({ value }) => value)).size;
   const isLabelled = times.slice(1, -1).some((time) => hasLabel(time, 'departure', 'arrival'));
@@ -53,7 +59,7 @@ function removeCallingPoints(document: TripDocument): TripDocument {
   const ends = namedStops.length === 2 ? namedStops : [stops[0], stops.at(-1)];
   const callingPoints = stops.filter((stop) => !ends.includes(stop));
   const isKept = (entity: Entity): boolean => countRowsTo(entity, callingPoints) > 0;
-  return { ...document, times: times.filter(isKept), locations: locations.filter(isKept) };
+  return { ...document, times: document.times.filter(isKept), locations: locations.filter(isKept) };
 }
 
 function selectFlights(document: TripDocument, legs: Entity[][]): Selection[] {
@@ -124,7 +130,7 @@ function listAnchors(document: TripDocument, timedLegs: Entity[][]): Entity[][] 
 }
 
 /** Returns at least one leg, in reading order. A leg that is printed twice is listed twice. */
-export function findLegs(tripDocument: TripDocument): Leg[] {
+export const findLegs = memoizeByObject((tripDocument: TripDocument): Leg[] => {
   const document = removeCallingPoints(tripDocument);
   const timePairs = selectLegTimes(document);
   const legs = listAnchors(document, timePairs.map(listEnds));
@@ -139,7 +145,7 @@ export function findLegs(tripDocument: TripDocument): Leg[] {
     days: days[index],
     flight: flights[index],
   }));
-}
+});
 
 function isSameLeg(first: Leg, second: Leg): boolean {
   /** Returns undefined when either leg lacks the value. */

@@ -4,6 +4,9 @@ import { getHorizontalOverlap } from '@/extraction/layout/box';
 /** More than any itinerary has of one type. The limit keeps ranking fast on any input. */
 const MAX_ENTITY_COUNT = 100;
 
+export const getPrefix = ({ paragraph, index }: Entity): string => paragraph.text.slice(0, index);
+export const getSuffix = (entity: Entity): string => entity.paragraph.text.slice(entity.endIndex);
+
 export function compareEntities(first: Entity, second: Entity): number {
   return first.line.index - second.line.index || first.index - second.index;
 }

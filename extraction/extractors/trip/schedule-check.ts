@@ -13,8 +13,8 @@ import { STOPOVER } from '@/extraction/lexicon/trip/trip-words';
 /** The limits of a direct flight. They allow for wind, detours and turboprops. */
 const FLIGHT_METERS_PER_MINUTE = { min: 10_500, max: 17_000 };
 const MAX_GROUND_MINUTES = 75;
-/** The longest leg of unknown distance: without and with a printed day of arrival. */
-const MAX_LEG_MINUTES = { undated: 16 * 60, dated: 72 * 60 };
+/** The longest leg of unknown distance: at a small airport, and without and with a printed day of arrival. */
+const MAX_LEG_MINUTES = { regional: 5 * 60, undated: 16 * 60, dated: 72 * 60 };
 const MAX_BOARDING_MINUTES = 180;
 const MAX_DURATION_ROW_DISTANCE = 2;
 const MAX_CELL_WORD_COUNT = 5;
@@ -39,10 +39,11 @@ function isDurationPlausible(document: TripDocument, leg: Leg, minutes: number):
   const anchors = listEnds(leg.times);
   if (durations.some((item) => Math.abs(getLegOffset(item, anchors)) <= maxOffset)) return false;
   const [origin, destination] = SIDES.map((side) => leg.route[side]?.airports.at(0)?.coordinates);
-  if (!origin || !destination || STOPOVER.test(text))
-    return (
-      minutes <= MAX_LEG_MINUTES[leg.days.end || (origin && destination) ? 'dated' : 'undated']
-    );
+  if (STOPOVER.test(text)) return minutes <= MAX_LEG_MINUTES.dated;
+  if (SIDES.every((side) => leg.route[side]?.airports.length) && (!origin || !destination))
+    return minutes <= MAX_LEG_MINUTES.regional;
+  if (!origin || !destination)
+    return minutes <= MAX_LEG_MINUTES[leg.days.end ? 'dated' : 'undated'];
   const meters = getDistance(origin, destination);
   return (
     minutes >= meters / FLIGHT_METERS_PER_MINUTE.max &&

@@ -1,4 +1,5 @@
 import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
+import { getWeekday } from '@/domain/time/date-value';
 import {
   collectEntities,
   createEntity,
@@ -59,14 +60,15 @@ const CLOCK = createGlobalPattern(
 );
 /** "2130", "21.30", "21h30" and "930P", which can also be a year, a price, a duration and a code. */
 const TIME_WITHOUT_COLON =
-  /\b(?<![$£€₹] ?|\d[:.,/]|\b\w{2,3}-)(?:[0-2]\d[.h]?[0-5]\d(?=h?\b)|1?\d[0-5]\d[ap]\b)(?![:.,/]\d|-\d\d\b| ?(?:€|min|[ap]?m\b))/gi;
+  /\b(?<![$£€₹] ?|\d[:.,/]|\b\w{2,3}-)(?:[0-2]\d[.h]?[0-5]\d(?=h?\b)|1?\d[0-5]\d[ap]\b)(?![:.,/]\d|\. \d|-\d\d\b| ?(?:€|min|[ap]?m\b))/gi;
 const DURATION = /\b(\d\d?) ?h[a-z]{0,4},? ?(\d\d?) ?m/gi;
 const NIGHT_COUNT =
   /\b\d\d?(?=[ -]?(?:night|n[äa]cht|nuit|noche|nott[ei]|noite))|(?<=^nights\W+)\d\d?$/gim;
+const NEXT_DAY = /\b(?:next|following) (?:day|morning)\b/i;
 const COMPACT_DATE = /^\d\d[a-z0]{3}(?:\d\d)?\b/i;
 const LABELLED_NUMBER = /\b(?:terminal|gate|seat|platform|coach|car|zone):? \d+\b(?![:./]\d)/gi;
 
-/** Digits alone are a time before "hrs", after a label, or beside a reservation system's "12MAR". */
+/** Digits alone are a time before "hrs", after a label or a day, or beside a reservation system's "12MAR". */
 function isTime({ dates }: LabelledDocument, number: Entity): boolean {
   const { text, paragraph, label } = number;
   const day = dates.find((phrase) => phrase.date && isOverlapping(phrase, number));
@@ -74,6 +76,12 @@ function isTime({ dates }: LabelledDocument, number: Entity): boolean {
   if (/^(?:-\d{4})? ?h(?:rs)?\b/i.test(paragraph.text.slice(number.endIndex))) return true;
   const isLabelValue = label?.position === 'inline' || text === paragraph.text;
   if (isLabelValue && hasDirectLabel(number, ...TRAVEL_ROLES)) return true;
+  if (
+    dates.some(
+      (date) => date.date && date.paragraph === paragraph && date.endIndex + 1 === number.index,
+    )
+  )
+    return true;
   if (dates.some((date) => date.line.rowIndex > MAX_CLOCK_ROW_INDEX && /\d:\d\d/.test(date.text)))
     return false;
   const compactDates = dates.filter((date) => COMPACT_DATE.test(date.text));
@@ -172,8 +180,29 @@ function addLabels(
   });
 }
 
+/** After "Fri 9 April", the days "Sat", "the 12th" and "the next morning" count from that date. */
+function resolveFromPrevious(
+  { dateContext }: LabelledDocument,
+  phrases: DateEntity[],
+): DateEntity[] {
+  return phrases.map((phrase, index) => {
+    const { dateForm, text } = phrase;
+    if (dateForm !== 'weekday' && dateForm !== 'dayOfMonth' && !NEXT_DAY.test(text)) return phrase;
+    const dates = phrases
+      .slice(0, index)
+      .flatMap((item) => (isCalendarForm(item.dateForm) && item.date) || []);
+    const isSameWeekday = (date: string): boolean =>
+      dateForm === 'weekday' && getWeekday(date) === getWeekday(phrase.date ?? '');
+    const referenceDate = dates.slice(-2).find(isSameWeekday) ?? dates.at(-1);
+    if (!referenceDate || referenceDate <= dateContext.referenceDate) return phrase;
+    const { date, endDate } = parseDates(text, { ...dateContext, referenceDate }).at(0) ?? phrase;
+    return { ...phrase, date, endDate };
+  });
+}
+
 export function findSchedule(document: LabelledDocument, flights: Entity[]): Schedule {
-  const phrases = collectEntities(document, (item) => readPhrases(document, item, flights));
+  const printed = collectEntities(document, (item) => readPhrases(document, item, flights));
+  const phrases = resolveFromPrevious(document, printed);
   const days = phrases.flatMap((phrase) => listDays(document, phrase));
   const times = phrases.flatMap((phrase) => listTimes(document, phrase));
   const durations = collectEntities(document, ({ text }) =>

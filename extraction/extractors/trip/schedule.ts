@@ -104,7 +104,7 @@ function chooseFirstDay(document: TripDocument, source: ScheduleSource, timeZone
     ? getStartTimestamp(previousEnd)
     : document.input.capturedAt - MAX_ELAPSED_MS;
   const date = time && findNextOccurrence(time.value, timeZone, earliest).date;
-  if (previousEnd) return createChoice(date);
+  if (previousEnd) return createChoice(date, [], date !== previousEnd.date);
   const today = date ?? document.dateContext.referenceDate;
   // A gate, a boarding time and a live status are shown only close to departure.
   const choice =

@@ -75,9 +75,10 @@ export function splitIntoLegs<Item extends TripEntity>(
   const sequence = best[entities.length].pairs;
   const legs = sequence.filter(({ score, features }) => {
     const betterLegs = sequence.filter((other) => other.score > score);
-    const isWeak = betterLegs.some(
-      (other) => other.score - score > MAX_SCORE_GAP.alone || (features.isOneEnd && other.end),
-    );
+    const isWeak = betterLegs.some((other) => {
+      const isFuller = other.end || (other.features.labelCount && !features.labelCount);
+      return other.score - score > MAX_SCORE_GAP.alone || (features.isOneEnd && isFuller);
+    });
     return !isWeak || betterLegs.length < expectedCount;
   });
   return legs.map((leg, index) => {

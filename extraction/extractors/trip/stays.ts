@@ -1,3 +1,4 @@
+import { memoizeByObject } from '@/domain/memoize-function';
 import {
   findCitiesInName,
   findCityInText,
@@ -27,7 +28,7 @@ import {
   NO_SELECTION,
   splitIntoLegs,
 } from '@/extraction/extractors/trip/selection';
-import type { TripDocument } from '@/extraction/extractors/trip/trip-document';
+import { MAX_USUAL_DAY_COUNT, type TripDocument } from '@/extraction/extractors/trip/trip-document';
 import { findCategories, tokenizeText } from '@/extraction/lexicon/lexicon';
 import { CAR_HIRE_COMPANY, PROPERTY_WORDS } from '@/extraction/lexicon/trip/trip-words';
 
@@ -38,18 +39,17 @@ const STAY_ROLES: SideRoles = {
   start: ['checkIn', 'arrival'],
   end: ['checkOut', 'departure', 'return'],
 };
-const MAX_USUAL_DAY_COUNT = 30;
 /** "★★★★" and ", 7 nights". */
 const NAME_SUFFIX = /[ ★]+$|,? \d+ nights?\b.*/i;
-/** An address, a code, or a label with its value. */
-const NON_NAME = /\d.*,|\d{5}|[a-z][1-9]|:/i;
+/** An address, a code, a label with its value, or a sentence. */
+const NON_NAME = /\d.*,|\d{5}|[a-z][1-9]|:|\w{4}\.$/i;
 const NAME_IN_SENTENCE =
   /\b(?:stay(?:ing)?|booking|reservation|booked|room|nights?|confirmed) at (\D.{2,60}?)(?= (?:is|has|was|from|for|on|-) | ?[,!(]|\. |\.?$)/im;
 const AIRPORT = /\bairport\b/i;
 const DESTINATION_PHRASE = /\b(?:going|trip|off|welcome) to (.+)/i;
 
 /** Selects the first and last day of each stay. Without any day, the one selection is empty. */
-export function selectStayDays(document: TripDocument): Period[] {
+function selectStayDays(document: TripDocument): Period[] {
   const days = addSides(document.days, STAY_ROLES);
   const minDayCount = document.mode === 'car' ? 0 : 1;
   const pairs = listPairs(DECISIONS.stayDays, days, (start, end) => {
@@ -77,11 +77,21 @@ function selectStayTimes(document: TripDocument, stays: Period[]): Period[] {
   }));
   return assignToLegs(document, DECISIONS.stayTimes, stays.map(listEnds), pairs, (pair, index) => ({
     ...compareWithAnchors(pair, stays[index]),
+    hasOtherDay: listEnds(pair).some(
+      ({ phrase: { date } }) => date && listEnds(stays[index]).every((day) => day.value !== date),
+    ),
     // Check-in "14:00 - 22:00" starts the stay at 14:00, and check-out "07:00 - 11:00" ends it at 11:00.
     innerRangeEndCount:
       pair.start?.isRangeEnd || (!!pair.end?.phrase.endTime && !pair.end.isRangeEnd),
   }));
 }
+
+/** Returns the days and times of at least one stay or car hire. */
+export const findStays = memoizeByObject((document: TripDocument): Leg[] => {
+  const stays = selectStayDays(document);
+  const times = selectStayTimes(document, stays);
+  return stays.map((days, index) => ({ ...EMPTY_LEG, days, times: times[index] }));
+});
 
 /** Lists the possible names of the property over `anchors`, the best first. */
 function listPropertyNames(document: TripDocument, anchors: Entity[]): (string | undefined)[] {
@@ -91,19 +101,24 @@ function listPropertyNames(document: TripDocument, anchors: Entity[]): (string |
     .filter(
       (name) => !NON_NAME.test(name) && !document.days.some(({ text }) => name.includes(text)),
     )
-    .filter((name) => !findCategories(PROPERTY_WORDS, tokenizeText(name)).has('nonName'))
-    .filter((name) => !splitWords(name).every(isTicketWord));
+    .filter((name) => !findCategories(PROPERTY_WORDS, tokenizeText(name)).has('nonName'));
   return [NAME_IN_SENTENCE.exec(document.text)?.[1], ...headings];
 }
 
-function chooseProvider(document: TripDocument, anchors: Entity[]): Choice {
+function chooseProvider(
+  document: TripDocument,
+  anchors: Entity[],
+  takenNames: Set<unknown>,
+): Choice {
   const { mode, text } = document;
   const labelled = findLabelledTexts(document, 'provider')
     .filter((name) => name.label?.position !== 'below' && !NON_NAME.test(name.text))
     .find(({ paragraph, index }) => /^$|: $/.test(paragraph.text.slice(0, index)));
   const others =
     mode === 'car' ? [CAR_HIRE_COMPANY.exec(text)?.[0]] : listPropertyNames(document, anchors);
-  const names = [labelled?.text, ...others].flatMap((name) => (name ? formatName(name) : []));
+  const names = [labelled?.text, ...others]
+    .flatMap((name) => (name ? formatName(name) : []))
+    .filter((name) => !takenNames.has(name) && !splitWords(name).every(isTicketWord));
   const [name, ...suggestions] = new Set(names);
   return createChoice(name, suggestions);
 }
@@ -127,16 +142,20 @@ function locateStay(
 /** Returns at least one stay or car hire. Each runs from `departAt` to `arriveAt`. */
 export function chooseStays(document: TripDocument): TripChoices[] {
   const { mode, paragraphs } = document;
-  const stays = selectStayDays(document);
-  const times = selectStayTimes(document, stays);
-  const legs = stays.map((days, index) => ({ ...EMPTY_LEG, days, times: times[index] }));
+  const legs = findStays(document);
   const details = chooseDetails(document, legs);
   // A one-way car hire names a second airport.
   const [, airport] = mode === 'car' ? paragraphs.filter(({ text }) => AIRPORT.test(text)) : [];
+  const providerNames = new Set<string | null>();
   return legs.map((leg, index) => {
     const address = details[index].address?.value ?? '';
     const addresses = document.addresses.filter((item) => item.address === address);
-    const providerName = chooseProvider(document, [...listEnds(leg.days), ...addresses]);
+    const providerName = chooseProvider(
+      document,
+      [...listEnds(leg.days), ...addresses],
+      providerNames,
+    );
+    providerNames.add(providerName.value);
     const { name, timeZone } = locateStay(document, address, providerName.value) ?? {};
     const endTimeZone = airport && findTimeZoneInText(airport.text, timeZone);
     const schedule = chooseSchedule(document, { ...leg, startTimeZone: timeZone, endTimeZone });

@@ -1,6 +1,6 @@
 import { collectEntities, type Entity } from '@/extraction/entities/entity';
 import { hasDirectLabel, type Label } from '@/extraction/entities/labels';
-import { compareEntities, getRowOffset } from '@/extraction/extractors/trip/position';
+import { compareEntities, getPrefix, getRowOffset } from '@/extraction/extractors/trip/position';
 import { getHorizontalOverlap } from '@/extraction/layout/box';
 import { findLineAbove, findLineBefore, findLineBelow } from '@/extraction/layout/neighbors';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
@@ -96,7 +96,8 @@ export function computeLabelFeatures(
   const label = labels.at(0);
   const hasLabel = labels.some((item) => hasRole(item.roles));
   // The label of a time over a code is the caption of the row above it.
-  const hasOtherLabel = label && !hasLabel && !hasDirectLabel({ label }, 'departure', 'arrival');
+  const hasOtherLabel =
+    label && !hasLabel && !hasDirectLabel({ label }, 'departure', 'arrival', 'entry');
   return {
     hasLabel,
     isAfterLabel: previous?.line === entity.line,
@@ -109,7 +110,7 @@ export function computeLabelFeatures(
 
 /** Returns the categories of the last `wordCount` words before `entity`, or of the cells before and over it. */
 export function findContext(document: ScreenDocument, entity: Entity, wordCount: number): string[] {
-  const prefix = entity.paragraph.text.slice(0, entity.index);
+  const prefix = getPrefix(entity);
   const texts = /\w/.test(prefix)
     ? [prefix.replace(/^.*\d/, '')]
     : [findLineBefore(document, entity.line), findLineAbove(document, entity.line)]

@@ -1,3 +1,4 @@
+import { countDaysBetween } from '@/domain/time/date-value';
 import { hasLabel } from '@/extraction/entities/labels';
 import type { TripFields } from '@/extraction/extractors/trip/choice';
 import { DECISIONS } from '@/extraction/extractors/trip/decisions';
@@ -5,6 +6,7 @@ import { findFlights } from '@/extraction/extractors/trip/flights';
 import { findLocations, type LocationEntity } from '@/extraction/extractors/trip/locations';
 import type { TripEntity } from '@/extraction/extractors/trip/pairs';
 import { findBarcodeLegs } from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
+import { getRowOffset } from '@/extraction/extractors/trip/position';
 import { findSchedule, type Schedule } from '@/extraction/extractors/trip/schedule-entities';
 import {
   findLabelEntities,
@@ -13,6 +15,7 @@ import {
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findTerms } from '@/extraction/lexicon/lexicon';
 import { AIRPORT_WORDS, MODE_WORDS } from '@/extraction/lexicon/trip/trip-words';
+import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
 import { rankCandidates } from '@/extraction/ranking/rank-candidates';
 
 export type Mode = TripFields['mode'];
@@ -29,6 +32,7 @@ export interface TripDocument extends LabelledDocument, Schedule {
   locations: LocationEntity[];
 }
 
+export const MAX_USUAL_DAY_COUNT = 30;
 const MODES: readonly Mode[] = ['flight', 'train', 'coach', 'ferry', 'stay', 'car'];
 
 export function isRental(mode: Mode): boolean {
@@ -43,6 +47,21 @@ export function countModeWords(paragraphs: Paragraph[]): Record<Mode, number> {
     for (const mode of categories.filter((category) => category !== 'decisive'))
       counts[mode] += categories.includes('decisive') ? 2 : 1;
   return counts;
+}
+
+/** True for two days of a booking side by side, or an afternoon and the morning of a later day. */
+export function hasPeriod({ dates }: ScreenDocument): boolean {
+  const days = dates.filter(({ dateForm }) => isCalendarForm(dateForm));
+  return days.slice(1).some((end, index) => {
+    const start = days[index];
+    const dayCount = countDaysBetween(start.date ?? '', end.date ?? '');
+    const hasStayHours = !!start.time && !!end.time && start.time > '12:00' && end.time <= '12:00';
+    return (
+      dayCount > 1 &&
+      dayCount <= MAX_USUAL_DAY_COUNT &&
+      (hasStayHours || getRowOffset(start, end) === 0)
+    );
+  });
 }
 
 function chooseMode(
@@ -71,6 +90,7 @@ function chooseMode(
       hasNoAirport: mode === 'flight' && airportCount === 0,
       hasDepartureFirst: !isRental(mode) && firstDate && hasLabel(firstDate, 'departure'),
       hasArrivalFirst: mode === 'stay' && hasArrivalFirst,
+      hasPeriod: isRental(mode) && flightCount === 0 && hasPeriod(document),
       hasCheckOutTime: isRental(mode) && wordCounts[mode] > 1 && hasCheckOutTime,
     },
   }));

@@ -8,7 +8,7 @@ const CAR_HIRE_COMPANIES = `hertz, avis, europcar, sixt, enterprise, alamo, thri
   localiza, centauro, green motion`;
 const FERRY_WORDS = 'ferry, ferries, dfds, stena, calmac, tallink, viking line, wightlink';
 const PROPERTY_TYPES = `hotel(s), inn, resort, hostel, motel, lodge, suites, apartment(s), villa(s), cottage(s),
-  loft, guest house, b b, chalet(s), ryokan, riad, campsite, bungalow, homestay, aparthotel, pousada, albergo`;
+  loft, guest house, b b, chalet(s), ryokan, riad, campsite, campground, camping, bungalow, homestay, aparthotel, pousada, albergo`;
 const HOTEL_BRANDS = `marriott, hilton, hyatt, sheraton, westin, novotel, ibis, mercure, radisson, travelodge,
   courtyard, intercontinental, best western, four seasons, ritz, crowne plaza, sofitel, wyndham, melia`;
 
@@ -32,7 +32,7 @@ export const PROPERTY_WORDS = createLexicon({
 });
 /** A conference at a hotel has dates and a check-in too, but none of these. */
 export const OVERNIGHT = createPhrasePattern(`
-  check out, checkout, night(s), stay, reservation(s), booking(s), hotels, abreise, nuit(s), noche(s), notti,
+  check out, checkout, night(s), stay, reservation(s), booking(s), hotels, hostel, cottage(s), abreise, nuit(s), noche(s), notti,
   noite(s), nachten`);
 export const LIVE_STATUS = createPhrasePattern(
   'on time, delayed, now boarding, departed, landed, en route, in flight, in air, estimated, actual',
@@ -53,17 +53,17 @@ export const MODE_WORDS = createLexicon({
     vol, vuelo, volo, voo(s), vlucht`,
   train: `train(s), trn, rail, railway(s), railcard, amtrak, eurostar, trainline, irctc, rajdhani, shatabdi,
     terminus, second class, brightline, gwr, avanti, lner, shinkansen, ice/ic/ec/rjx/ter/ave #, intercity,
-    jn, platform, plat/track #, carriage, berth, off peak, advance/anytime single/return, coach #,
+    jn, platform, plat/track #, carriage, berth, off peak, advance/anytime single/return, coach/wagon #,
     coach a/b/c/d/e/f/s/seat, car #/a/b/c/d/e seat, ${CONTINENTAL_RAIL_WORDS}`,
   coach: `bus, buses, flixbus, megabus, redbus, greyhound, national express, coach station/stop/ticket/to/from,
     your/by coach, boarding/dropping point, seater, autobus, autocar, onibus, fernbus, alsa`,
-  ferry: `${FERRY_WORDS}, sailing, vessel, foot passenger(s), cruise, fahre, traghetto, veerboot`,
+  ferry: `${FERRY_WORDS}, sailing(s), catamaran, hydrofoil, vessel, foot passenger(s), cruise, fahre, traghetto, veerboot`,
   stay: `${PROPERTY_TYPES}, ${HOTEL_BRANDS}, stay(ing), bed(s), check out,
     night(s), room(s), guest(s), host(ed), airbnb, property,
     nachte, zimmer, unterkunft, nuit(s), chambre, sejour, noche(s), habitacion, notti, soggiorno, noite(s),
     quarto, estadia, nachten, kamer, verblijf`,
   car: `${CAR_HIRE_COMPANIES}, car hire/rental, hire/rental car, rent a car, or similar, rental(s), vehicle,
-    mileage, drop off, pickup return, mietwagen, oder ahnlich, location de voiture, ou similaire, alquiler, o similar,
+    mileage, unlimited km/miles, km/miles included, # days hire, camper, campervan, motorhome, drop off, pickup return, mietwagen, oder ahnlich, location de voiture, ou similaire, alquiler, o similar,
     noleggio, aluguer, huurauto`,
   decisive: `${FERRY_WORDS}, flight(s), train(s), bus, check out, car hire/rental, hire/rental car, or similar, amtrak,
     eurostar, flixbus, greyhound, national express, trenitalia, sncf, renfe`,
@@ -73,7 +73,7 @@ export const MODE_WORDS = createLexicon({
 export const CONTEXT_WORDS = createLexicon({
   start: `from, frm, origin, source, leaves, depart(s), departure, departing, dep, boarding point/station/at,
     departure station/airport, von, ab, desde, origen, origem, partenza`,
-  end: `to, upto, into, destination, arrive(s), arrival, arriving, arr, lands/arrives/arriving in/at,
+  end: `to, upto, into, dest, destination, arrive(s), arrival, arriving, arr, lands/arrives/arriving in/at,
     drop/dropping point, arrival station/airport, nach, vers, destino, para, arrivo, naar`,
   stopover:
     'via, layover, stopover, stop(s)/layover/stopover/change/connection/transfer/planes in/at',

@@ -66,6 +66,8 @@ export function findProperNames(
   const { text, tokens } = paragraph;
   const isNameWord = ({ word, index, endIndex }: Token): boolean =>
     !isTicketWord(word) &&
+    // The ring of a timeline is read as "O".
+    word !== 'o' &&
     !CARRIAGE.test(text.slice(index, endIndex + 3)) &&
     !/[\d@]/.test(text.slice(Math.max(0, index - 1), endIndex + 1)) &&
     !(hasCapitals && /[a-z]/.test(text[index]));
