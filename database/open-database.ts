@@ -1,4 +1,5 @@
 import type { Database } from '@/database/database';
+import { startOverwriteCount } from '@/database/erasure';
 import { startLeafChangeLog } from '@/database/leaf-changes';
 import { INITIAL_SCHEMA } from '@/database/migrations/001-initial-schema';
 import { upgradeRecords, VERSION_2_SCHEMA } from '@/database/migrations/002-upgrade-records';
@@ -47,4 +48,5 @@ export async function migrateDatabase(
 export async function openDatabase(database: Database): Promise<void> {
   await migrateDatabase(database, MIGRATIONS);
   await startLeafChangeLog(database);
+  await startOverwriteCount(database);
 }

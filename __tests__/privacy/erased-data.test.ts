@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -7,6 +7,7 @@ import { addLeaf } from '@/test/add-leaf';
 import { createTestServices } from '@/test/create-test-services';
 import { launchHeadlessApp, waitForIdle, type HeadlessApp } from '@/test/headless-app';
 import { createNodeSqlConnection } from '@/test/node-sql-connection';
+import { createBranch, renameBranch } from '@/workflows/branch-commands';
 import { deleteLeaves } from '@/workflows/leaves/delete-leaf';
 import { setLeafPrivacy } from '@/workflows/leaves/leaf-commands';
 
@@ -64,6 +65,24 @@ describe('the database file and its write-ahead log', () => {
     await setLeafPrivacy(app.context, leafId, { isSensitive: true, visibleLabel: null });
 
     expect(await hasStoredText(/zyplugh/)).toBe(false);
+  });
+
+  it('hold no former name of a branch', async () => {
+    const branch = await createBranch(app.context, 'Quuxfrob');
+    await waitForIdle();
+
+    await renameBranch(app.context, branch.id, 'Garden');
+
+    expect(await hasStoredText(/quuxfrob/i)).toBe(false);
+  });
+
+  it('are not checkpointed after a change that only adds rows', async () => {
+    await waitForIdle();
+
+    await addLeaf(app.context, { kind: 'note', title: 'Second note' });
+    await waitForIdle();
+
+    expect(statSync(path.join(directory, 'test.db-wal')).size).toBeGreaterThan(0);
   });
 
   it.each([

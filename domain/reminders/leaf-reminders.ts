@@ -193,10 +193,11 @@ function listCustomCandidates(
 /** Returns a lower bound on `fireAt` in `listLeafReminders`, which is far slower to call. */
 export function getEarliestFireAt(leaf: LeafSummary): number {
   const { dueAt, travelMinutes, customReminderAt } = leaf;
+  if (dueAt === null) return customReminderAt ?? Infinity;
   const isTimedEvent = leaf.kind === 'event' && Boolean(leaf.period?.start.time);
   const maxLeadTimeMs = isTimedEvent ? MAX_TIMED_EVENT_LEAD_TIME_MS : MAX_LEAD_TIME_MS;
   const leadTimeMs = maxLeadTimeMs + (travelMinutes ?? 0) * MINUTE_MS;
-  return Math.min((dueAt ?? Infinity) - leadTimeMs, customReminderAt ?? Infinity);
+  return Math.min(dueAt - leadTimeMs, customReminderAt ?? Infinity);
 }
 
 /** Returns a number of occurrences that includes each one with a reminder before `cutoffAt`. */

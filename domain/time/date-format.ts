@@ -1,4 +1,4 @@
-import { memoizeFunction } from '@/domain/memoize-function';
+import { memoizeByObject, memoizeFunction } from '@/domain/memoize-function';
 import { findZoneCity } from '@/domain/time/city-search';
 import {
   addDays,
@@ -83,10 +83,10 @@ export interface LocatedDate extends DateValue {
 }
 
 /** Returns "Austin time" for a date in Austin, and otherwise names the zone's own city. */
-export function formatTimeZone({ timeZone, locationText }: LocatedDate): string {
+export const formatTimeZone = memoizeByObject(({ timeZone, locationText }: LocatedDate): string => {
   const cityName = locationText ? findZoneCity(locationText, timeZone) : null;
   return `${cityName ?? getTimeZoneCity(timeZone)} time`;
-}
+});
 
 /** True when a clock in the viewer's zone would not read `value.time` at that instant. */
 export function hasForeignOffset(value: DateValue, viewerTimeZone: string): boolean {

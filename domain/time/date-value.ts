@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { memoizeFunction } from '@/domain/memoize-function';
 import { DAY_MS } from '@/domain/time/duration';
 import { convertLocalTime, getUtcOffsetMs, isValidTimeZone } from '@/domain/time/time-zone';
 
@@ -21,8 +22,13 @@ export interface TimeContext {
   locale: string;
 }
 
+/** `toISOString` is slow, and the same few days recur. */
+const formatUtcDate = memoizeFunction((timestamp: number) =>
+  new Date(timestamp).toISOString().slice(0, 10),
+);
+
 export function addDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 /** Returns the first day of the month that is `monthOffset` months after that of `date`. */

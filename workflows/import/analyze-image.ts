@@ -32,15 +32,18 @@ async function analyzeFile({ services }: WorkflowContext, uri: string): Promise<
   };
 }
 
+function getTilePath(image: ImageFile, tile: ImageTile): string {
+  return `temporary/${image.id}-${tile.crop.top}.jpg`;
+}
+
 async function analyzeTile(
   context: WorkflowContext,
   image: ImageFile,
   tile: ImageTile,
 ): Promise<ImageAnalysis> {
   const { fileStore, imageProcessor, logger } = context.services;
-  const tilePath = `temporary/${image.id}-${tile.crop.top}.jpg`;
+  const tilePath = getTilePath(image, tile);
   const options = { crop: tile.crop, width: image.width };
-  await reserveTemporaryFiles(context, [tilePath]);
   try {
     await imageProcessor.renderImage(image.uri, tilePath, options);
     const analysis = await analyzeFile(context, fileStore.getUri(tilePath));
@@ -48,8 +51,6 @@ async function analyzeTile(
   } catch (error) {
     logger.logError('analyzeTile', error);
     return { lines: [], barcodes: [], hasNonQrBarcode: false, hasRecognitionFailed: true };
-  } finally {
-    await deleteTemporaryFiles(context, [tilePath]);
   }
 }
 
@@ -60,12 +61,15 @@ export async function analyzeImageFile(
 ): Promise<ImageAnalysis> {
   const tiles = planTiles(image.width, image.height);
   if (tiles.length === 1) return analyzeFile(context, image.uri);
+  const tilePaths = tiles.map((tile) => getTilePath(image, tile));
+  await reserveTemporaryFiles(context, tilePaths);
   const analyses: ImageAnalysis[] = [];
   for (const tile of tiles) {
     const analysis = await analyzeTile(context, image, tile);
     analyses.push(analysis);
     if (analysis.hasRecognitionFailed) break;
   }
+  await deleteTemporaryFiles(context, tilePaths);
   return {
     lines: analyses.flatMap((analysis) => analysis.lines),
     barcodes: [...new Set(analyses.flatMap((analysis) => analysis.barcodes))],

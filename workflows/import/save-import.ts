@@ -90,6 +90,7 @@ export async function writeImport(
   const linkedLeaves = await listLeavesByContentHash(transaction, screenshot.contentHash);
   const linkedLeafIds = new Set(linkedLeaves.map(({ id }) => id));
   const previousLeaves = new Map<string, Leaf | null>();
+  let newGroupId: string | undefined;
 
   for (const [index, incoming] of incomingLeaves.entries()) {
     const options = {
@@ -105,7 +106,10 @@ export async function writeImport(
     for (const changedLeaf of [leaf, ...affectedLeaves]) {
       const { id } = changedLeaf;
       if (!previousLeaves.has(id)) previousLeaves.set(id, await findLeaf(transaction, id));
-      await writeLeaf(transaction, changedLeaf, now);
+      // `groupImportedLegs` would otherwise write each later leg a second time.
+      const isNewLeg = changedLeaf.kind === 'trip' && previousLeaves.get(id) === null;
+      const tripGroupId = changedLeaf.tripGroupId ?? (isNewLeg ? (newGroupId ??= id) : null);
+      await writeLeaf(transaction, { ...changedLeaf, tripGroupId }, now);
     }
     for (const absorbedLeaf of absorbedLeaves) {
       await absorbLeaf(transaction, absorbedLeaf, leaf.id, now);

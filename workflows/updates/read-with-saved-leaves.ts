@@ -2,6 +2,7 @@ import { findLastTrip } from '@/database/trip-group-repository';
 import { listNeighboringScreenshots } from '@/database/update-repository';
 import type { Screenshot } from '@/domain/images/screenshot';
 import type { Draft } from '@/domain/leaves/draft';
+import { memoizeFunction } from '@/domain/memoize-function';
 import { flagTripTimeZone, getZoneSearchInterval } from '@/domain/trips/trip-time-zone';
 import {
   concatenateScreenshots,
@@ -12,14 +13,14 @@ import type { SqlConnection } from '@/services/sql-connection';
 
 /** Returns the stored screenshots that continue `screenshot` on one side, nearest first. */
 async function listAdjoiningParts(
-  connection: SqlConnection,
+  listNeighbors: (part: Screenshot) => Promise<Screenshot[]>,
   screenshot: Screenshot,
   isAdjoining: (part: Screenshot, neighbor: Screenshot) => boolean,
 ): Promise<Screenshot[]> {
   const parts = [screenshot];
   // The loop also visits the parts that it appends.
   for (const part of parts) {
-    const neighbors = await listNeighboringScreenshots(connection, part.capturedAt);
+    const neighbors = await listNeighbors(part);
     const next = neighbors.find(
       (neighbor) => parts.every(({ id }) => id !== neighbor.id) && isAdjoining(part, neighbor),
     );
@@ -33,10 +34,13 @@ async function readContinuedDrafts(
   screenshot: Screenshot,
   readDrafts: (screenshot: Screenshot) => Draft[],
 ): Promise<Draft[]> {
-  const partsAbove = await listAdjoiningParts(connection, screenshot, (part, neighbor) =>
+  const listNeighbors = memoizeFunction((part: Screenshot) =>
+    listNeighboringScreenshots(connection, part.capturedAt),
+  );
+  const partsAbove = await listAdjoiningParts(listNeighbors, screenshot, (part, neighbor) =>
     isContinuation(neighbor, part),
   );
-  const partsBelow = await listAdjoiningParts(connection, screenshot, isContinuation);
+  const partsBelow = await listAdjoiningParts(listNeighbors, screenshot, isContinuation);
   const parts = [...partsAbove.reverse(), screenshot, ...partsBelow];
   if (parts.length === 1 || hasIdentityConflict(parts.map(readDrafts)))
     return readDrafts(screenshot);
