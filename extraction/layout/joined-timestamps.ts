@@ -6,7 +6,7 @@ const MAX_REPLY_MINUTES = 45;
 const MAX_NEIGHBOR_LINES = 8;
 
 export const CLOCK = /\d\d?[:.]\d\d(?: ?[ap]m)?/;
-/** Read marks are recognised as a few stray characters. */
+/** Read marks are recognised as a few characters of noise. */
 const READ_MARKS = /(?: ?[✓✔√/«»vw]{1,3})?/;
 export const BARE_CLOCK = composePattern`^${CLOCK}${READ_MARKS}$`;
 const TRAILING_CLOCK = composePattern`(?:^| )${CLOCK}${READ_MARKS}$`;

@@ -5,7 +5,7 @@ import type { DateContext, DatePhrase } from '@/extraction/parsers/dates/date-ph
 import { parseDates } from '@/extraction/parsers/dates/parse-dates';
 
 const MAX_TIMESTAMP_LENGTH = 48;
-const MAX_STRAY_CHARACTERS = 3;
+const MAX_NOISE_LENGTH = 3;
 const MAX_HEADER_ROW_DISTANCE = 2;
 const RECIPIENT = /^to(?:: ?\S| ?me\b)/i;
 const HEADER_LABEL = /^(?:date|sent): ?/i;
@@ -45,8 +45,7 @@ function getPastDate(
 export function parseTimestamp(text: string, context: DateContext): Timestamp | null {
   if (text.length > MAX_TIMESTAMP_LENGTH || text.includes('?')) return null;
   const [phrase] = parseDates(text, context);
-  if (!phrase || phrase.endTime || text.length - phrase.text.length > MAX_STRAY_CHARACTERS)
-    return null;
+  if (!phrase || phrase.endTime || text.length - phrase.text.length > MAX_NOISE_LENGTH) return null;
   const date = getPastDate(phrase, context);
   return date !== null && date > context.referenceDate ? null : { date, time: phrase.time };
 }

@@ -23,7 +23,7 @@ const ARRIVAL: TimeChange = {
 const DUE = /\bdue\b(?! to\b)/i;
 const FAILED_DELIVERY = /tried|attempted|unable/i;
 
-export interface ReadingContext extends Pick<Notice, 'topics' | 'correspondent' | 'timeZone'> {
+export interface NoticeContext extends Pick<Notice, 'topics' | 'correspondent' | 'timeZone'> {
   /** The acts that announce a change in this screenshot. */
   changeActs: readonly Act[];
   /** True between people, who propose and refuse. False for a company's messages. */
@@ -38,43 +38,47 @@ export interface ReadingContext extends Pick<Notice, 'topics' | 'correspondent' 
 }
 
 /** What the clauses so far have said. Each `noun` is a result of `findChangedNoun`. */
-interface Reading extends ReadingContext, Pick<Notice, 'subjectDates'> {
+interface NoticeState extends NoticeContext, Pick<Notice, 'subjectDates'> {
   changes: (NoticeChange & { noun: string })[];
   noun: string;
   isAnnounced?: boolean;
 }
 
-function addChanges(reading: Reading, changes: NoticeChange[]): void {
-  reading.changes.push(...changes.map((change) => ({ ...change, noun: reading.noun })));
+function addChanges(state: NoticeState, changes: NoticeChange[]): void {
+  state.changes.push(...changes.map((change) => ({ ...change, noun: state.noun })));
 }
 
 /** Decides whether a date is a new value, also when no word beside it says so. */
-function isNewDate(reading: Reading, sentence: Sentence, date: StatedDate): boolean {
+function isNewDate(state: NoticeState, sentence: Sentence, date: StatedDate): boolean {
   const { clause, role, entity } = date;
-  const { changeActs, isAnnounced = false } = reading;
+  const { changeActs, isAnnounced = false } = state;
   const stance = date.stance ?? sentence.section;
   const isLabelledTime = entity.time !== null && role !== null;
-  if (reading.isConversation) {
+  if (state.isConversation) {
     const intent = getIntent(sentence, date);
     if (intent !== 'proposal') return intent === 'change';
-    if (isCancellation(reading)) return sentence.isQuestion;
+    if (isCancellation(state)) return sentence.isQuestion;
     // In "can we move Friday's lunch?", the day only says which plan is meant.
     const followsCue = hasAct(clause, ...changeActs) ? hasAct(clause, 'suggestion') : isAnnounced;
     return followsCue || (isLabelledTime && hasAct(sentence, ...changeActs));
   }
-  if (reading.isParcel && hasAct(sentence, 'delivery')) return true;
-  if (stance !== null || isCancellation(reading)) return stance === 'current';
-  if (reading.isParcel)
+  if (state.isParcel && hasAct(sentence, 'delivery')) return true;
+  if (stance !== null || isCancellation(state)) return stance === 'current';
+  if (state.isParcel)
     return (role === 'arrival' || DUE.test(clause.text)) && !FAILED_DELIVERY.test(sentence.text);
-  if (reading.isRestated) return isAnnounced || clause.changeIndex < date.index;
+  if (state.isRestated) return isAnnounced || clause.changeIndex < date.index;
   // "Now departs at 18:40. Arrives 20:05."
   const followsNewTime =
-    sentence.side !== null && reading.changes.some(({ type }) => type === 'time');
+    sentence.side !== null && state.changes.some(({ type }) => type === 'time');
   return followsNewTime && isLabelledTime && role !== 'start';
 }
 
 /** Returns the value of `date`, and the end of its range. */
-function listTimeChanges({ changes }: Reading, sentence: Sentence, date: StatedDate): TimeChange[] {
+function listTimeChanges(
+  { changes }: NoticeState,
+  sentence: Sentence,
+  date: StatedDate,
+): TimeChange[] {
   const { time, endDate, endTime, dateForm, text } = date.entity;
   // In a section's table, the first value without a label is the start and the second is the end.
   const isSecond = changes.some((other) => other.type === 'time' && other[time ? 'time' : 'date']);
@@ -86,92 +90,89 @@ function listTimeChanges({ changes }: Reading, sentence: Sentence, date: StatedD
   return (endDate ?? endTime) ? [start, end] : [start];
 }
 
-function listStatusChanges(reading: Reading, sentence: Sentence, clause: Clause): NoticeChange[] {
-  const types = reading.changes.map(({ type }) => type);
+function listStatusChanges(state: NoticeState, sentence: Sentence, clause: Clause): NoticeChange[] {
+  const types = state.changes.map(({ type }) => type);
   if (hasAct(clause, 'onSchedule')) return [{ type: 'shift', role: 'start', minutes: 0 }];
   if (hasAct(clause, 'reinstatement')) return [{ type: 'reinstatement' }];
   const isCancelled =
     hasAct(clause, 'cancellation') ||
     (hasAct(clause, 'postponement') && !types.includes('time')) ||
     // "Ben can't come" has Ben as its noun.
-    (hasAct(clause, 'decline') &&
-      reading.canDeclineCancel &&
-      clause.tokens[1].word !== reading.noun);
+    (hasAct(clause, 'decline') && state.canDeclineCancel && clause.tokens[1].word !== state.noun);
   if (isCancelled) return [{ type: 'cancellation' }];
-  if (!reading.isParcel || types.includes('delivery')) return [];
+  if (!state.isParcel || types.includes('delivery')) return [];
   const arrival = { ...ARRIVAL, date: sentence.sentDate };
   if (hasAct(clause, 'delivery')) return [arrival, { type: 'delivery' }];
   return hasAct(clause, 'outForDelivery') ? [arrival] : [];
 }
 
-function addClause(reading: Reading, sentence: Sentence, clause: Clause): void {
-  const { isConversation, changeActs } = reading;
+function addClause(state: NoticeState, sentence: Sentence, clause: Clause): void {
+  const { isConversation, changeActs } = state;
   if (hasAct(clause, ...changeActs)) {
-    const writer = sentence.side === 'incoming' ? (reading.correspondent ?? 'their') : null;
+    const writer = sentence.side === 'incoming' ? (state.correspondent ?? 'their') : null;
     // "My train is late" is the reason for the request that follows it, and not its subject.
-    const isReason = reading.noun.includes(' ') && hasAct(clause, 'request', 'suggestion');
-    reading.noun =
-      findChangedNoun(clause, isConversation, writer) ?? (isReason ? '' : reading.noun);
+    const isReason = state.noun.includes(' ') && hasAct(clause, 'request', 'suggestion');
+    state.noun = findChangedNoun(clause, isConversation, writer) ?? (isReason ? '' : state.noun);
   }
-  addChanges(reading, listStatusChanges(reading, sentence, clause));
+  addChanges(state, listStatusChanges(state, sentence, clause));
 
   const hasCue = hasAct(sentence, ...changeActs);
   const dates = sentence.dates.filter(({ isOffset }) => !isOffset);
-  const newDates = dates.filter((date) => isNewDate(reading, sentence, date));
+  const newDates = dates.filter((date) => isNewDate(state, sentence, date));
   // A person who runs late does not move the plan.
-  const isLate = isConversation && hasAct(clause, 'delay') && reading.noun === '';
+  const isLate = isConversation && hasAct(clause, 'delay') && state.noun === '';
   const hasNewTime = dates.some(
     (date) => date.entity.time && (newDates.includes(date) || date.index > clause.endIndex),
   );
   const shift = hasCue && !isLate && !hasNewTime && findShift(clause);
-  if (shift) addChanges(reading, [shift]);
+  if (shift) addChanges(state, [shift]);
 
-  const isInvitation = isConversation && sentence.isQuestion && !reading.isAnnounced;
-  const isCancelledPage = sentence.side === null && isCancellation(reading);
+  const isInvitation = isConversation && sentence.isQuestion && !state.isAnnounced;
+  const isCancelledPage = sentence.side === null && isCancellation(state);
   const isAboutPlan = (hasCue && !sentence.isCell) || isInvitation || isCancelledPage;
   for (const date of dates.filter((item) => item.clause === clause)) {
-    const values = listTimeChanges(reading, sentence, date);
+    const values = listTimeChanges(state, sentence, date);
     const isFormer = !isConversation && (date.stance ?? sentence.section) === 'former';
     const isExplicit = (isAboutPlan || isFormer) && date.role !== 'boarding';
     // In "an hour earlier tomorrow", the day only says which plan is meant.
-    if (newDates.includes(date) && !shift) addChanges(reading, values);
+    if (newDates.includes(date) && !shift) addChanges(state, values);
     else if (date.stance !== 'unrelated')
-      reading.subjectDates.push(...values.map((value) => ({ ...value, isExplicit })));
+      state.subjectDates.push(...values.map((value) => ({ ...value, isExplicit })));
   }
-  reading.isAnnounced ||= hasAct(clause, ...changeActs);
+  state.isAnnounced ||= hasAct(clause, ...changeActs);
 }
 
-function addSentence(reading: Reading, sentence: Sentence): void {
+function addSentence(state: NoticeState, sentence: Sentence): void {
   const { text, dates, clauses, headingRole } = sentence;
-  const { isConversation, isPlanPage, topics, changes } = reading;
+  const { isConversation, isPlanPage, topics, changes } = state;
   const changeCount = changes.length;
-  for (const clause of clauses) addClause(reading, sentence, clause);
-  const hasCue = hasAct(sentence, ...reading.changeActs);
+  for (const clause of clauses) addClause(state, sentence, clause);
+  const hasCue = hasAct(sentence, ...state.changeActs);
   const durations = clauses.flatMap((clause) => clause.durations);
   const maskedText = maskSpans(text, [...dates, ...durations, ...findIdentifiers(text, topics)]);
   const isNewPlan = isConversation && !hasCue && changes.length > changeCount;
   if (hasCue || (!isPlanPage && headingRole !== 'arrival'))
-    addChanges(reading, findDetailChanges(sentence, maskedText));
+    addChanges(state, findDetailChanges(sentence, maskedText));
   if (isNewPlan || (hasCue && (isConversation || !hasJourneyTopic(topics))))
-    addChanges(reading, findVenueChanges(maskedText, isNewPlan));
+    addChanges(state, findVenueChanges(maskedText, isNewPlan));
 }
 
 /** Reads what `sentences` state about one plan. A request that is refused or unanswered changes nothing. */
 export function readChanges(
   sentences: Sentence[],
-  context: ReadingContext,
+  context: NoticeContext,
 ): Pick<Notice, 'changes' | 'subjectDates' | 'changedNouns'> {
-  const reading: Reading = { ...context, changes: [], subjectDates: [], noun: '' };
+  const state: NoticeState = { ...context, changes: [], subjectDates: [], noun: '' };
   for (const sentence of sentences) {
-    const changeCount = reading.changes.length;
-    addSentence(reading, sentence);
+    const changeCount = state.changes.length;
+    addSentence(state, sentence);
     const answer = context.isConversation ? readAnswer(sentences, sentence) : 'accepted';
     if (answer !== 'accepted' && answer !== 'unclear')
-      reading.changes = reading.changes.filter(
+      state.changes = state.changes.filter(
         ({ type }, index) => index < changeCount || type === 'cancellation',
       );
   }
-  const { changes, subjectDates } = reading;
+  const { changes, subjectDates } = state;
   const last = changes.at(-1);
   // In a thread, a delivery above a parcel that is still to come was that of an earlier parcel.
   const isExpected = sentences.every(

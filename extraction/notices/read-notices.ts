@@ -16,7 +16,7 @@ import { findCategories, tokenizeText, type Token } from '@/extraction/lexicon/l
 import { FORMAL_WORDS, NOTICE_TOPICS, PARTIAL_CUES } from '@/extraction/lexicon/notice-words';
 import { ACTS, CONVERSATION_ACTS, type Act } from '@/extraction/lexicon/statement-words';
 import { isExtra } from '@/extraction/notices/changed-nouns';
-import { readChanges, type ReadingContext } from '@/extraction/notices/read-changes';
+import { readChanges, type NoticeContext } from '@/extraction/notices/read-changes';
 import { groupSubjects, hasJourneyTopic, type Subject } from '@/extraction/notices/subjects';
 import { applySynonym, CHANGE_ACTS, FACT_ACTS, hasAct } from '@/extraction/statements/clauses';
 import { findActivity } from '@/extraction/statements/negotiation';
@@ -65,7 +65,7 @@ function isAboutOtherPurchase(nouns: string[], { kind, title }: ExtractedDraft):
 function readNotice(
   { identifier, replacedIdentifier, sentences }: Subject,
   draft: ExtractedDraft,
-  context: ReadingContext,
+  context: NoticeContext,
 ): Notice | null {
   const { isPlanPage, isConversation } = context;
   const clauses = sentences.flatMap((sentence) => sentence.clauses);
@@ -83,15 +83,15 @@ function readNotice(
     clauses.some((clause) => hasAct(clause, 'suggestion') && findActivity(clause.tokens));
   const isRestated = acts.length > 0 && stated.changes.length === 0;
   if (isNewPlan || (isRestated && isPlanPage && isOnly('weakMove'))) return null;
-  const reading =
+  const result =
     isRestated && !isPlanPage ? readChanges(sentences, { ...context, isRestated }) : stated;
   const isRebooking = !isConversation && (hasAnyAct('rebooking') || !!replacedIdentifier);
   // The cancellation beside a rebooking is that of the former service.
   const last = clauses.filter((item) => hasAct(item, 'rebooking', 'cancellation')).at(-1);
-  if (isCancellation(reading) && last?.acts.has('rebooking') && /\d/.test(last.text))
-    reading.changes.push({ type: 'reinstatement' });
-  if (isPlanPage && isCancellation(reading) && isAboutOtherPurchase(reading.changedNouns, draft))
-    reading.changes = [];
+  if (isCancellation(result) && last?.acts.has('rebooking') && /\d/.test(last.text))
+    result.changes.push({ type: 'reinstatement' });
+  if (isPlanPage && isCancellation(result) && isAboutOtherPurchase(result.changedNouns, draft))
+    result.changes = [];
   const hasWholePlan = isPlanPage && (isRestated || draft.isTicket || draft.kind === 'parcel');
   const isWholeBooking = sentences.some(
     ({ acts, text }) =>
@@ -99,12 +99,12 @@ function readNotice(
   );
   return createNotice({
     ...context,
-    ...reading,
+    ...result,
     identifier,
     replacedIdentifier,
     isDelay: hasAnyAct('delay'),
-    isRestatement: !isCancellation(reading) && (hasWholePlan || isRebooking),
-    isWholeBooking: isWholeBooking && reading.changedNouns.length === 0,
+    isRestatement: !isCancellation(result) && (hasWholePlan || isRebooking),
+    isWholeBooking: isWholeBooking && result.changedNouns.length === 0,
   });
 }
 
@@ -158,7 +158,7 @@ export function readNotices(document: ScreenDocument, draft: ExtractedDraft): No
   const isParcel =
     draft.kind === 'parcel' ||
     (/parcel|package|deliver|shipment/i.test(text) && !topics.includes('flight'));
-  const context: ReadingContext = {
+  const context: NoticeContext = {
     topics,
     changeActs: [...(isConversation ? CHANGE_ACTS : FACT_ACTS), ...(isParcel ? PARCEL_ACTS : [])],
     isConversation,

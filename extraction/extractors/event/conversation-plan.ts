@@ -77,7 +77,7 @@ function getOdds(proposal: Proposal, best: Proposal, topic: string | null): numb
 }
 
 /** Of two mentions of one value, returns the one that says more: "7-10pm" and not "7". */
-function selectFuller(earlier: Proposal, later: Proposal, part: Part): Proposal {
+function selectMoreSpecificMention(earlier: Proposal, later: Proposal, part: Part): Proposal {
   if (part === 'date') return later.dateForm === 'weekday' ? earlier : later;
   return (earlier.isMeridiemMissing && !earlier.endTime) || later.endTime || later.timeZone
     ? later
@@ -98,7 +98,7 @@ function rankPart(proposals: Proposal[], part: Part, topic: string | null): Rank
     const odds =
       (best ? best.odds * getOdds(proposal, best.mention, topic) : 1) + (repeated?.odds ?? 0);
     ranked.push({
-      mention: repeated ? selectFuller(repeated.mention, proposal, part) : proposal,
+      mention: repeated ? selectMoreSpecificMention(repeated.mention, proposal, part) : proposal,
       odds,
     });
     ranked.sort((first, second) => second.odds - first.odds);

@@ -8,7 +8,7 @@ import {
 import { MINUTE_MS } from '@/domain/time/duration';
 import { findLabelledTexts } from '@/extraction/entities/entity';
 import { getPrefix, getSuffix, type EventPlan } from '@/extraction/extractors/event/event-plan';
-import { listTimeReadings } from '@/extraction/extractors/event/meridiem';
+import { listTimeInterpretations } from '@/extraction/extractors/event/meridiem';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { addHalfDay, MINUTES_PER_DAY } from '@/extraction/parsers/dates/clock-time';
 import { findDurations, parseDurationMinutes } from '@/extraction/parsers/dates/duration';
@@ -66,12 +66,12 @@ export function getPlanDay({ day, time }: EventPlan, document: ScreenDocument): 
   return day?.date ?? message?.sentDate ?? document.dateContext.referenceDate;
 }
 
-/** Converts the mentions of `plan` to a start and an end. `date` and `time` select other readings of them. */
+/** Converts the mentions of `plan` to a start and an end. `date` and `time` select other interpretations of them. */
 export function resolvePeriod(
   plan: EventPlan,
   document: ScreenDocument,
   date = getPlanDay(plan, document),
-  time = listTimeReadings(plan, document).at(0) ?? null,
+  time = listTimeInterpretations(plan, document).at(0) ?? null,
 ): LeafPeriod {
   const timeZone =
     plan.time?.timeZone ?? plan.end?.timeZone ?? plan.localTimeZone ?? document.input.timeZone;

@@ -35,7 +35,7 @@ function isAligned(first: Entity, second: Entity): boolean {
   );
 }
 
-function isBare({ text, paragraph }: Entity): boolean {
+function isWholeParagraph({ text, paragraph }: Entity): boolean {
   return paragraph.text.length - text.length < 4;
 }
 
@@ -81,7 +81,7 @@ function listRowDates(
   // Three dates of one size make a list wherever they are in their lines, also in sentences.
   const listed = ownDays
     .filter((day) => columns.some((column) => isAligned(day, column)))
-    .filter((day) => isBare(day) === isBare(best))
+    .filter((day) => isWholeParagraph(day) === isWholeParagraph(best))
     .filter((day) => !isNamedForm(day.dateForm) && isUpcoming(day, document));
   const isLongList = new Set(listed.map(({ date }) => date)).size > 2;
   const others = days.filter((day) => {
@@ -165,7 +165,9 @@ export function splitEventRows(
   const isPair =
     days.length === 2 &&
     weeklyDays.length === 0 &&
-    days.every((day) => isUpcoming(day, document) && (plan.source === 'page' || isBare(day)));
+    days.every(
+      (day) => isUpcoming(day, document) && (plan.source === 'page' || isWholeParagraph(day)),
+    );
   if (days.length <= 2 && !isPair) {
     const rows = weeklyDays.length > 1 ? splitRegions(document, weeklyDays) : [];
     const times = rows.map(({ dates }) => dates.find(({ time }) => time)?.time);

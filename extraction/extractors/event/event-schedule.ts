@@ -6,7 +6,7 @@ import { DAYS_PER_WEEK } from '@/domain/time/week';
 import { createUncertainField } from '@/extraction/extractor';
 import { getPlanDay, resolvePeriod } from '@/extraction/extractors/event/event-period';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
-import { listTimeReadings } from '@/extraction/extractors/event/meridiem';
+import { listTimeInterpretations } from '@/extraction/extractors/event/meridiem';
 import { checkStart, getUnreadText } from '@/extraction/extractors/event/start-check';
 import { findWeeklyFields, type WeeklyFields } from '@/extraction/extractors/event/weekly-rule';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
@@ -15,7 +15,7 @@ import { MAX_SUGGESTION_COUNT, removeDuplicateValues } from '@/extraction/rankin
 
 /** A start that is less likely than this to be right is marked "Check this". */
 const MIN_CERTAIN_PROBABILITY = 0.9;
-/** "Check this" offers the other readings that are at least this likely. */
+/** "Check this" offers the other interpretations that are at least this likely. */
 const MIN_ALTERNATIVE_PROBABILITY = 0.1;
 const NEXT_WEEK_QUESTION = /\b(?:next week(?:end)?|the week after)\?/i;
 
@@ -23,10 +23,10 @@ interface EventSchedule extends Pick<Draft, 'uncertainFields' | 'suggestions'> {
   fields: Partial<LeafFields<'event'>>;
 }
 
-type Reading = LeafPeriod & { probability: number };
+type Interpretation = LeafPeriod & { probability: number };
 
 /** Returns the plan's day, followed by the other days that its words can mean. */
-function listDayReadings(plan: EventPlan, document: ScreenDocument): string[] {
+function listDayInterpretations(plan: EventPlan, document: ScreenDocument): string[] {
   const { day, source } = plan;
   const date = getPlanDay(plan, document);
   if (day === null) return [date, addDays(date, 1)];
@@ -47,8 +47,8 @@ function listDayReadings(plan: EventPlan, document: ScreenDocument): string[] {
   return isInNextWeek ? dates.reverse() : [date, ...day.alternativeDates];
 }
 
-/** Combines each reading of each candidate day with each of each candidate time. The chosen one is first. */
-function listReadings(plan: EventPlan, document: ScreenDocument): Reading[] {
+/** Combines each interpretation of each candidate day with each of each candidate time. The chosen one is first. */
+function listInterpretations(plan: EventPlan, document: ScreenDocument): Interpretation[] {
   const days = [
     { mention: plan.day, probability: plan.days.at(0)?.probability ?? 1 },
     ...plan.days.slice(1, 1 + MAX_SUGGESTION_COUNT).filter(({ mention }) => mention),
@@ -60,8 +60,8 @@ function listReadings(plan: EventPlan, document: ScreenDocument): Reading[] {
     // The times were ranked for the chosen day, so another day keeps its own.
     (dayIndex > 0 && day.mention?.time ? [{ ...day, probability: 1 }] : times).flatMap((time) => {
       const choice = { ...plan, day: day.mention, time: time.mention };
-      const dates = (choice.day ?? choice.time) ? listDayReadings(choice, document) : [];
-      const clockTimes = choice.time ? listTimeReadings(choice, document) : [null];
+      const dates = (choice.day ?? choice.time) ? listDayInterpretations(choice, document) : [];
+      const clockTimes = choice.time ? listTimeInterpretations(choice, document) : [null];
       const probability = (day.probability * time.probability) / dates.length / clockTimes.length;
       return dates.flatMap((date) =>
         clockTimes.map((clockTime) => ({
@@ -73,7 +73,11 @@ function listReadings(plan: EventPlan, document: ScreenDocument): Reading[] {
   );
 }
 
-function listOthers(name: keyof LeafPeriod, periods: LeafPeriod[], best?: LeafPeriod): DateValue[] {
+function listOtherValues(
+  name: keyof LeafPeriod,
+  periods: LeafPeriod[],
+  best?: LeafPeriod,
+): DateValue[] {
   const values = removeDuplicateValues([best, ...periods].flatMap((item) => item?.[name] ?? []));
   return values.filter((value) => value !== best?.[name]).slice(0, MAX_SUGGESTION_COUNT);
 }
@@ -94,18 +98,18 @@ function listLongerPeriods(
     .map((end) => resolvePeriod({ ...plan, end }, document, start.date));
 }
 
-/** The rule gives a weekly plan's day, so only its time has other readings. */
+/** The rule gives a weekly plan's day, so only its time has other interpretations. */
 function createWeeklySchedule(
   fields: WeeklyFields,
   plan: EventPlan,
   document: ScreenDocument,
 ): EventSchedule {
-  const periods = listReadings(plan, document).map(({ start: { time } }) => ({
+  const periods = listInterpretations(plan, document).map(({ start: { time } }) => ({
     start: { ...fields.start, time },
     end: null,
   }));
-  const starts = listOthers('start', periods, fields);
-  const isGuess = listTimeReadings(plan, document).length > 1;
+  const starts = listOtherValues('start', periods, fields);
+  const isGuess = listTimeInterpretations(plan, document).length > 1;
   const uncertainField = createUncertainField('start', plan.time?.text ?? null, starts.slice(0, 1));
   return {
     fields,
@@ -118,22 +122,28 @@ function createWeeklySchedule(
 export function resolveEventSchedule(document: ScreenDocument, plan: EventPlan): EventSchedule {
   const weeklyFields = findWeeklyFields(document, plan);
   if (weeklyFields) return createWeeklySchedule(weeklyFields, plan, document);
-  const readings = listReadings(plan, document);
-  const best = (plan.day ?? plan.time) ? readings.shift() : undefined;
-  readings.sort((first, second) => second.probability - first.probability);
-  const starts = listOthers('start', readings, best);
+  const interpretations = listInterpretations(plan, document);
+  const best = (plan.day ?? plan.time) ? interpretations.shift() : undefined;
+  interpretations.sort((first, second) => second.probability - first.probability);
+  const starts = listOtherValues('start', interpretations, best);
   if (!best) return { fields: {}, uncertainFields: [], suggestions: { start: starts } };
 
   const { start, end } = best;
   const checkProbability = checkStart(document, plan, start);
   const sourceText = [...new Set([plan.day?.text, plan.time?.text])].filter(Boolean).join(' … ');
   const uncertainFields = (['start', 'end'] as const).flatMap((name) => {
-    const rivals = readings.filter((reading) => listOthers(name, [reading], best).length > 0);
+    const rivals = interpretations.filter(
+      (interpretation) => listOtherValues(name, [interpretation], best).length > 0,
+    );
     const probability = rivals.reduce((rest, rival) => rest - rival.probability, 1);
     if (best[name] === null || probability * checkProbability >= MIN_CERTAIN_PROBABILITY) return [];
     const alternatives = rivals.filter((rival) => rival.probability >= MIN_ALTERNATIVE_PROBABILITY);
-    return createUncertainField(name, sourceText, listOthers(name, alternatives, best));
+    return createUncertainField(name, sourceText, listOtherValues(name, alternatives, best));
   });
-  const ends = listOthers('end', [...listLongerPeriods(plan, document, start), ...readings], best);
+  const ends = listOtherValues(
+    'end',
+    [...listLongerPeriods(plan, document, start), ...interpretations],
+    best,
+  );
   return { fields: { start, end }, uncertainFields, suggestions: { start: starts, end: ends } };
 }

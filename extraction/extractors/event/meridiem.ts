@@ -57,8 +57,8 @@ function readConversationSign(
   return Number(isPast || isNearPrevious(morningMinutes + NOON_MINUTES));
 }
 
-/** Returns the plan's time, followed by its other reading when am or pm is a guess. */
-export function listTimeReadings(plan: TimeChoice, document: ScreenDocument): string[] {
+/** Returns the plan's time, followed by its other interpretation when am or pm is a guess. */
+export function listTimeInterpretations(plan: TimeChoice, document: ScreenDocument): string[] {
   if (!plan.time?.time) return [];
   const { time, endTime, isMeridiemMissing } = plan.time;
   if (!isMeridiemMissing) return [time];
@@ -66,13 +66,15 @@ export function listTimeReadings(plan: TimeChoice, document: ScreenDocument): st
   const hour = Math.floor(morningMinutes / 60);
   let score = HOUR_SCORES[plan.source][hour] + ACTIVITY_SCORE * readActivitySign(plan, document);
   if (findEventWords(...document.paragraphs).has('dawn') && hour >= 4) score -= DECISIVE_SCORE;
-  // The evening reading of "9 to 1" would end too late.
+  // The evening interpretation of "9 to 1" would end too late.
   if (endTime !== null && endTime >= (hour < 9 ? '12:00' : '10:00')) score -= 1.5;
   if (plan.source === 'conversation')
     score += DECISIVE_SCORE * readConversationSign(morningMinutes, plan, document);
   // Outside the United States, a printed "10:30" is on the 24-hour clock.
   else if (hour >= 10 && getLocaleRegion(document.input.locale) !== 'US') score -= DECISIVE_SCORE;
   const [morningTime, eveningTime] = [time, addHalfDay(time)].sort();
-  const reading = score >= 0 ? eveningTime : morningTime;
-  return Math.abs(score) >= MIN_CERTAIN_SCORE ? [reading] : [reading, addHalfDay(reading)];
+  const interpretation = score >= 0 ? eveningTime : morningTime;
+  return Math.abs(score) >= MIN_CERTAIN_SCORE
+    ? [interpretation]
+    : [interpretation, addHalfDay(interpretation)];
 }

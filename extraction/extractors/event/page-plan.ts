@@ -7,7 +7,7 @@ import {
   type EventPlan,
   type RankedMention,
 } from '@/extraction/extractors/event/event-plan';
-import { listTimeReadings } from '@/extraction/extractors/event/meridiem';
+import { listTimeInterpretations } from '@/extraction/extractors/event/meridiem';
 import { getDistance } from '@/extraction/layout/box';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { isDistantGuess } from '@/extraction/parsers/dates/calendar';
@@ -154,7 +154,7 @@ function rankTimes(
     const range = times.find(
       (other) => other.time === time && other.endTime && other.role !== 'unrelated',
     );
-    const [value] = listTimeReadings({ source: 'page', day, time: mention }, document);
+    const [value] = listTimeInterpretations({ source: 'page', day, time: mention }, document);
     return { mention: mention.endTime ? mention : (range ?? mention), value, features };
   });
   const dayCount = day?.date && day.endDate ? countDaysBetween(day.date, day.endDate) : 0;

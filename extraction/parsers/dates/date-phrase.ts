@@ -8,7 +8,7 @@ export interface DateContext {
   locale: string;
   /** True when the text is not in English. Its dates are then day-first, on the 24-hour clock. */
   isForeignText?: boolean;
-  /** True to read doubtful text too: "19.00", "4/22", "SAT AFR 24". */
+  /** True to apply the rules for ambiguous text too: "19.00", "4/22", "SAT AFR 24". */
   allowsGuesses?: boolean;
 }
 
@@ -30,7 +30,7 @@ export interface DatePhrase extends TextSpan {
   hasYear: boolean;
   /** True when a printed weekday agrees with the day and month. */
   isWeekdayConfirmed?: boolean;
-  /** True for a guess, or a reading of a misspelled word. */
+  /** True for a guess, or a phrase with a misspelled word. */
   isGarbled?: boolean;
   /** Other plausible values of `date`. */
   alternativeDates: string[];

@@ -58,8 +58,8 @@ const readDayOfMonth: Reader = ({ DayNumber: { value }, RelativeMonth }, { refer
 
 /** "Friday 23" is a day when it falls on that weekday, and "Friday 7" only with a time. */
 const readNumberAfterWeekday: Reader = (match, context) => {
-  const reading = match.Time || match.DayNumber.value > 12 ? readDayOfMonth(match, context) : null;
-  return reading?.day && isOnWeekday(reading.day, match.Weekday.value, context) ? reading : null;
+  const token = match.Time || match.DayNumber.value > 12 ? readDayOfMonth(match, context) : null;
+  return token?.day && isOnWeekday(token.day, match.Weekday.value, context) ? token : null;
 };
 
 /** Weeks start on Monday. */

@@ -19,7 +19,7 @@ function getHalfDayDistance(start: ClockTime, end: ClockTime): number {
   return (end.minutes - start.minutes + 2 * NOON_MINUTES) % NOON_MINUTES || NOON_MINUTES;
 }
 
-/** Returns the reading of an ambiguous time that falls in `period`. */
+/** Returns the interpretation of an ambiguous time that falls in `period`. */
 function applyPeriod(minutes: number, period: string): number {
   const firstMinutes = 60 * FIRST_HOURS[period];
   return firstMinutes + ((minutes - firstMinutes + 2 * NOON_MINUTES) % NOON_MINUTES);

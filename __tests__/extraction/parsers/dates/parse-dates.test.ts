@@ -141,7 +141,7 @@ describe('relative dates', () => {
     expect(parseText('Wednesday 9am')).toMatchObject([{ date: '2027-03-10' }]);
   });
 
-  it("keeps today's weekday when the evening reading of its time is still ahead", () => {
+  it("keeps today's weekday when the evening interpretation of its time is still ahead", () => {
     expect(parseText('Wednesday at 7')).toMatchObject([{ date: '2027-03-03' }]);
   });
 
