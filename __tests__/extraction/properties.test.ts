@@ -9,7 +9,7 @@ import { buildDocument } from '@/extraction/layout/build-document';
 import { loadExtractionFixtures } from '@/test/extraction-fixtures';
 import { createInputFromText } from '@/test/screen-text';
 
-const PARAMETERS = { seed: 20270303, numRuns: 300 };
+const PARAMETERS = { numRuns: 300 };
 const FIXTURE_LINES = loadExtractionFixtures().flatMap(({ input }) =>
   input.lines.map(({ text }) => text),
 );

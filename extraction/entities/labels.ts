@@ -100,7 +100,10 @@ function findInlineLabel(labels: LabelIndex, paragraph: Paragraph, index: number
   if (term === undefined) return null;
   const gap = paragraph.text.slice(term.endIndex, index);
   // A number between them is the label's own value.
-  if (/\d/.test(gap) || CLAUSE_BREAK.test(gap)) return null;
+  if (/\d/.test(gap)) return null;
+  // A poster can ask its labels as questions: "Where? Elm Hall".
+  const isQuestion = term.index === 0 && /^\?+ $/.test(gap);
+  if (!isQuestion && CLAUSE_BREAK.test(gap)) return null;
   const wordDistance = countWordsBetween(paragraph, term.endIndex, index);
   if (wordDistance > MAX_WORD_DISTANCE) return null;
   return { roles: term.categories, position: 'inline', wordDistance };

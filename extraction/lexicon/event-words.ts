@@ -54,6 +54,10 @@ export const VENUE_TYPES = `hall, theatre(s), theater(s), cinema(s), cineplex, p
   promenade, trailhead, makerspace, coworking, headquarters, student(s) union, galerie, food bank, armory, nature reserve, falls, taqueria, barbers, barbershop, eatery, brewpub, alehouse, izakaya,
   musee, estadio, stade, stadion, parque, parc, biblioteca, auditorio, zaal, kerk`;
 
+/** Ends a compound name such as "Stadthalle" or "Roundhouse". */
+export const VENUE_SUFFIX =
+  /...(?:dome|drome|plex|house|hall|halle|haus|huis|keller|saal|zaal|theater|kirche|kerk|platz|garten|zentrum|torium)$/;
+
 export const ONLINE_VENUES = `zoom, google meet, microsoft/ms teams, webex, facetime, skype, discord,
   online event, virtual event, youtube/facebook/instagram live`;
 
@@ -120,6 +124,8 @@ export const COMMAND_VERBS = createWordSet(`
 export const NAME_CUES = createLexicon({
   at: 'at, outside, venue/location/place/name/restaurant/theatre/theater/salon/cinema is, is called, named, en, im, au, presso',
   in: 'in, inside, on',
+  other: `parking/available/register/rsvp/info/apply/pay/afterparty/manager/engineer/professor/director at,
+    sign up at, on sale at, tea/coffee/refreshments/reception in`,
   choice: `thinking, playing, how/what about, try, prefer, book(ed), booking, reserve, confirm, confirming,
     let's do, go/going to, visit, visiting, with, appointment with/for, reservation for`,
   title: `ticket(s) for/to, you're going/invited to, you are going/invited to, called, titled, call it,

@@ -26,7 +26,7 @@ const PHRASES_BY_ROLE = {
   openingHours: `opening/business/store/museum hours, opening times, box office, open until/till/daily,
     are/we're open, closed, closing, shut(s), reopen(s), last entry, curfew`,
   venue: `venue, venue name, location, where, place, meeting point, cinema, theatre, theater, restaurant,
-    clinic, hospital, room, platform, ort, wo, lieu, lugar, donde, luogo, dove, locatie, waar`,
+    clinic, hospital, room, ground, centre, center, exam/test centre/center, platform, ort, wo, lieu, lugar, donde, luogo, dove, locatie, waar`,
   address: 'address, find us, adresse, direccion, indirizzo, endereco, adres',
   otherAddress: `registered office, head office, ship(s)/shipped/deliver(ed)/bill(ed) to,
     billing/shipping/delivery/mailing address`,

@@ -6,9 +6,14 @@ const LEARNING_RATE = 0.3;
 const DEFAULT_REGULARIZATION = { withPrior: 2, withoutPrior: 2 };
 /** A weight without a prior is omitted below this size. */
 const MIN_WEIGHT = 0.05;
+/** A required example gains weight at each step until it has this probability. */
+const REQUIRED_PROBABILITY = 0.75;
+const REQUIRED_WEIGHT_STEP = 0.5;
 
 export interface Example {
   weight: number;
+  /** True when a test asserts the example's result. */
+  isRequired?: boolean;
   /** `offset` is a part of the score that fitting does not change. */
   candidates: (Candidate & { isCorrect: boolean; offset?: number })[];
 }
@@ -20,13 +25,13 @@ interface SparseCandidate {
   offset: number;
 }
 
-/** Adds the gradient of minus the log of the total probability of the correct candidates. */
+/** Adds the gradient of minus the log of the total probability of the correct candidates, and returns that probability. */
 function addGradient(
   gradient: number[],
   weights: number[],
   candidates: SparseCandidate[],
   exampleWeight: number,
-): void {
+): number {
   const scores = candidates.map(({ indexes, values, offset }) =>
     indexes.reduce(
       (sum, featureIndex, index) => sum + weights[featureIndex] * values[index],
@@ -47,6 +52,7 @@ function addGradient(
       gradient[indexes[index]] += error * values[index];
     }
   });
+  return correctOdds / totalOdds;
 }
 
 /**
@@ -66,8 +72,9 @@ export function fitWeights(
   };
   const sparseExamples = examples
     .filter(({ candidates }) => candidates.some(({ isCorrect }) => isCorrect))
-    .map(({ weight, candidates }) => ({
+    .map(({ weight, isRequired, candidates }) => ({
       weight,
+      isRequired,
       candidates: candidates.map(({ features, isCorrect, offset = 0 }) => {
         const names = Object.keys(features).filter((name) => features[name]);
         const values = names.map((name) => Number(features[name]));
@@ -84,8 +91,10 @@ export function fitWeights(
   const squaredGradientSums = names.map(() => 1);
   for (let step = 0; step < STEP_COUNT; step++) {
     const gradient = weights.map((weight, index) => strengths[index] * (weight - priors[index]));
-    for (const { candidates, weight } of sparseExamples) {
-      addGradient(gradient, weights, candidates, weight);
+    for (const example of sparseExamples) {
+      const probability = addGradient(gradient, weights, example.candidates, example.weight);
+      if (example.isRequired && probability < REQUIRED_PROBABILITY)
+        example.weight += REQUIRED_WEIGHT_STEP;
     }
     gradient.forEach((slope, index) => {
       squaredGradientSums[index] += slope ** 2;

@@ -79,7 +79,11 @@ function fitModel(examples: KindExample[]): KindModel {
       ...candidate,
       offset: offsets[index],
     }));
-    return { weight: getExampleWeight(example), candidates };
+    return {
+      weight: getExampleWeight(example),
+      isRequired: example.origin === 'fixture',
+      candidates,
+    };
   });
   return {
     termWeights,

@@ -12,6 +12,12 @@ const EXAMPLE: Example = {
 };
 
 describe('fitWeights', () => {
+  it('overrules a prior for a required example', () => {
+    const weights = fitWeights([{ ...EXAMPLE, weight: 1, isRequired: true }], { isLarge: 3 });
+
+    expect(weights.hasLabel).toBeGreaterThan(weights.isLarge);
+  });
+
   it('returns the priors without examples', () => {
     expect(fitWeights([], { hasLabel: 2 })).toEqual({ hasLabel: 2 });
   });

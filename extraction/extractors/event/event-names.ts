@@ -20,6 +20,7 @@ import {
   NAME_OPENINGS,
   NAME_QUALIFIERS,
   NAME_TYPES,
+  VENUE_SUFFIX,
 } from '@/extraction/lexicon/event-words';
 import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
 import { LABELS } from '@/extraction/lexicon/labels';
@@ -79,6 +80,7 @@ function computeNameFeatures(document: ScreenDocument, name: NameEntity): Featur
     isWholeLine: level === 'run' && name.line.text === text,
     isPartOfLine: level !== 'run' && name.paragraph.tokens.length > tokens.length,
     hasVenueType: words.has('venueType'),
+    hasVenueSuffix: tokens.some(({ word }) => VENUE_SUFFIX.test(word)),
     hasActivity: words.has('activity'),
     isOnline: words.has('onlineVenue'),
     isBoilerplate: words.has('boilerplate'),
@@ -98,6 +100,7 @@ function computeNameFeatures(document: ScreenDocument, name: NameEntity): Featur
     hasRoomNumber: ROOM_NUMBER.test(text) && !DATE_PART.test(text),
     hasDatePart: DATE_PART.test(text),
     startsWithThe: tokens[0].word === 'the',
+    hasVersus: /\w (?:vs?\.?) \w/i.test(text),
     hasComma: text.includes(','),
     startsWithFunctionWord:
       FUNCTION_WORDS.has(tokens[0].word) && !NAME_OPENINGS.has(tokens[0].word),
@@ -118,9 +121,10 @@ function computeContextFeatures(document: ScreenDocument, name: NameEntity): Fea
     hasOtherLabel:
       hasDirectLabel(name, 'person', 'category', 'former') ||
       /^(?:to|from|cc):|^to me\b/i.test(line.text),
-    followsAt: cues.includes('at') || /(?:\bat(?: the)?|^@)\W*$/i.test(textBefore),
+    followsAt: cues.includes('at') || (index === 0 && /(?:\bat(?: the)?|^@)\W*$/i.test(textBefore)),
     followsAtInLowerCase:
       cues.includes('at') && document.hasCapitals && text === text.toLowerCase(),
+    followsOtherCue: cues.includes('other'),
     followsChoice: cues.includes('choice'),
     followsTitleCue: cues.includes('title'),
     followsPresents: /\bpresents?\W*$/i.test(textBefore),

@@ -44,6 +44,7 @@ const TITLE_DECISION = {
     organizationRole: -1.5,
     localityRole: -2,
     isRun: -2,
+    hasVersus: 1.5,
     isLabelCell: -1.5,
     isRemark: -2.5,
     hasDate: -1,
