@@ -52,7 +52,7 @@ const DECISION = { name: 'title', fieldName: 'title', priors, weights };
 
 /** The wording of a block is costly to describe, so the priors select a few blocks by layout first. */
 const LAYOUT_DECISION = { ...DECISION, weights: {} };
-const MAX_CANDIDATE_COUNT = 9;
+const MAX_CANDIDATE_COUNT = 12;
 
 interface TitleOptions {
   /** `name` words occur in a kind's titles, `nonName` words never do, and `caption` words follow them. */

@@ -19,10 +19,11 @@ import { findLinks, getHostName } from '@/extraction/parsers/link-parser';
 import type { Features } from '@/extraction/ranking/rank-candidates';
 import { createReviewHints } from '@/extraction/ranking/review-hints';
 
-/** Leaves out a closing section that advertises other events. */
+/** Leaves out a closing section that advertises other events. A side bar can have one above the event's date. */
 function selectOwnContent(document: ScreenDocument): ScreenDocument {
+  const firstDateIndex = document.dates.at(0)?.line.index ?? 1;
   const heading = document.lines.find(
-    ({ text, index }) => index > 1 && text.search(OTHER_EVENTS_HEADING) === 0,
+    ({ text, index }) => index > firstDateIndex && text.search(OTHER_EVENTS_HEADING) === 0,
   );
   return heading ? selectRegion(document, -Infinity, heading.top) : document;
 }

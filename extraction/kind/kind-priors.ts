@@ -138,7 +138,7 @@ export const PRIORS_BY_KIND = {
     readingTime: 5,
   },
   code: {
-    hasWifiCredentials: 7,
+    hasWifiCredentials: 10,
     hasLabelledCode: 2.5,
     hasUnlabelledCode: 1,
     hasBarcode: 1,

@@ -45,7 +45,7 @@ export const VENUE_TYPES = `hall, theatre(s), theater(s), cinema(s), cineplex, p
   palace, castle, beach, lanes, green, common(s), plaza, pier, wharf, marina, lake, zoo, aquarium, mall,
   gym, gymnasium, showground(s), fairground(s), racecourse, speedway, elementary, warehouse, factory,
   forum, bookshop, bookstore, diner, steakhouse, trattoria, pizzeria, boardroom, cellar, basement, loft,
-  lab, court(s), courtyard, lawn, quad, atrium, lobby, building, bldg, tower, floor, complex, hub, hq,
+  lab, court(s), courtyard, lawn, quad, atrium, lobby, building, bldg, tower, complex, hub, hq,
   dome, bowl, coliseum, conservatory, observatory, ranch, yard, place, ymca, bhavan, maidan, teatro,
   sala, salle, saal, halle, kirche, eglise, iglesia, chiesa, centro, palais, palazzo, palacio, museo,
   grandstand, planetarium, ballpark, rink, velodrome, casino, bandstand, cafeteria,
@@ -87,7 +87,7 @@ export const EVENT_WORDS = createLexicon({
     eventbrite, ticketmaster, opentable, resy, live nation, bookmyshow, partiful, evite, whatsapp, instagram,
     facebook`,
   /** Words of a line about admission, people or actions. */
-  detail: `ticket(s), entrada(s), billet(s), biglietto, eintritt, erwachsene, tix, free, entry, admission, price, fee, paid, adv, vip, seat(s), row/section #,
+  detail: `ground/first/dance/main floor, ticket(s), entrada(s), billet(s), biglietto, eintritt, erwachsene, tix, free, entry, admission, price, fee, paid, adv, vip, seat(s), row/section #,
     doors, rsvp, register, registration, order, book, buy, reserve, bring, dress code, attire, required,
     recommended, ages, guest(s), people, going, interested, attending, members, followers, likes, comments,
     spots, tables, left, available, view all/more/details/on, add, share, scan, visit, contact, email, info, details, map(s), directions,

@@ -11,7 +11,7 @@ function formatChange(change: NoticeChange): string {
 
 /** The messages are captured on Wednesday 3 March 2027. */
 function readChanges(...messages: string[]): string[] {
-  const draft = extractDrafts(createScreenInput(buildChat('Alerts', ...messages))).at(-1);
+  const draft = extractDrafts(createScreenInput(buildChat('Sender', ...messages))).at(-1);
   return draft?.notice?.changes.map(formatChange) ?? [];
 }
 
