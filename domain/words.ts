@@ -9,12 +9,17 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   œ: 'oe',
 };
 
-const NON_ASCII_CHARACTER = /[^\0-\x7f]/;
+/** Any character but ASCII and the symbols that are common on screens. */
+const UNCOMMON_CHARACTER = /[^\0-\x7f£€₹°©®·•★→«»–—‘’“”…]/;
+
+/** True when `text` needs no Unicode normalisation or property class, which are slow on Hermes. */
+export function hasOnlyAsciiWords(text: string): boolean {
+  return !UNCOMMON_CHARACTER.test(text);
+}
 
 /** Returns `text` in lower case and without accents. */
 export function foldText(text: string): string {
-  // Unicode normalisation and property classes are slow on Hermes.
-  if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
+  if (hasOnlyAsciiWords(text)) return text.toLowerCase();
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -24,7 +29,7 @@ export function foldText(text: string): string {
 
 /** Returns the words of `text` in lower case and without accents. */
 export function splitWords(text: string): string[] {
-  if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase().match(/[a-z\d]+/g) ?? [];
+  if (hasOnlyAsciiWords(text)) return text.toLowerCase().match(/[a-z\d]+/g) ?? [];
   // A mark cannot start a word, which excludes the variation selector of an emoji.
   return foldText(text).match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [];
 }

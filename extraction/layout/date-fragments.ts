@@ -18,7 +18,7 @@ const MAX_FRAGMENT_COUNT = 120;
 
 /** A number or a time alone only completes another fragment. */
 const ANCHOR_HINT = /[a-z]\S[a-z]|0[ck]t|\d[./]\d|^\W*[ap]m| to$/i;
-const CURRENCY_SYMBOL = /[$£€₹]/;
+const PRICE_OR_HANDLE = /[$£€₹]|@[a-z]{3}/i;
 const YEAR_OR_TIME = /\d{4}|\d:\d|\d ?[ap]m/i;
 
 /** Each rule replaces a whole line with the name of its shape. */
@@ -49,7 +49,7 @@ function isDecoration(token: DateToken): boolean {
 
 /** A cheap test that every fragment passes. */
 function canBeFragment({ text }: TextLine): boolean {
-  if (text.length > MAX_FRAGMENT_LENGTH || CURRENCY_SYMBOL.test(text)) return false;
+  if (text.length > MAX_FRAGMENT_LENGTH || PRICE_OR_HANDLE.test(text)) return false;
   const words = foldText(text).match(/\b[a-z]{3,}\b/g) ?? [];
   return words.every((word) => word in DATE_LEXICON.children);
 }

@@ -3,11 +3,10 @@
  * "cart/bag" is either word, "ticket(s)" has an optional ending, and "#" is any number.
  */
 import { findMatches } from '@/domain/pattern';
-import { splitWords } from '@/domain/words';
+import { hasOnlyAsciiWords, splitWords } from '@/domain/words';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
 
 const ANY_NUMBER = '#';
-const NON_ASCII_CHARACTER = /[^\0-\x7f]/;
 const ASCII_TOKEN = /[a-z]+(?:'[a-z]+)?|\d+/g;
 const UNICODE_TOKEN = /[\p{L}\p{M}]+(?:'\p{L}+)?|\d+/gu;
 
@@ -32,8 +31,7 @@ export interface Lexicon<Category extends string> {
 }
 
 export function tokenizeText(text: string): Token[] {
-  // Unicode normalisation and property classes are slow on Hermes.
-  const isAscii = !NON_ASCII_CHARACTER.test(text);
+  const isAscii = hasOnlyAsciiWords(text);
   const matches = isAscii
     ? findMatches(text.toLowerCase(), ASCII_TOKEN)
     : findMatches(text, UNICODE_TOKEN);
@@ -99,8 +97,9 @@ export function findTerms<Category extends string>(
 ): Term<Category>[] {
   const terms: Term<Category>[] = [];
   for (let position = 0; position < tokens.length; position++) {
-    const { key, index } = tokens[position];
-    let node = lexicon.children[key];
+    let node = lexicon.children[tokens[position].key];
+    if (node === undefined) continue;
+    const { index } = tokens[position];
     let longestTerm: Term<Category> | null = null;
     for (let last = position; node !== undefined; last++) {
       if (node.categories.length > 0) {

@@ -45,11 +45,11 @@ const BEFORE_STREET_TYPE = composePattern`^\w{4,} ${words.STREET_TYPE}\.?(?:,|\n
 /** Splits `text` at everything that no address contains. */
 function splitClauses(text: string): string[] {
   const markedText = text.replace(WORD, (match, index: number) => {
-    // Any word can name a street: "March Road".
-    if (BEFORE_STREET_TYPE.test(text.slice(index))) return match;
     const word = match.toLowerCase();
     const isFunctionWord = FUNCTION_WORDS.has(word) && !words.ADDRESS_CONNECTIVES.has(word);
-    return isFunctionWord || words.NON_ADDRESS_WORDS.has(word) ? '|' : match;
+    if (!isFunctionWord && !words.NON_ADDRESS_WORDS.has(word)) return match;
+    // Any word can name a street: "March Road".
+    return BEFORE_STREET_TYPE.test(text.slice(index)) ? match : '|';
   });
   return markedText.split(BOUNDARY).map((clause) => clause.replace(/^[ ,.:-]+|[ ,:-]+$/g, ''));
 }

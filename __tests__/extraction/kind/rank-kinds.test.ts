@@ -1,5 +1,7 @@
 import { LEAF_KINDS } from '@/domain/leaves/leaf-fields';
-import { rankKinds } from '@/extraction/extract-drafts';
+import { extractDrafts, rankKinds } from '@/extraction/extract-drafts';
+import { KIND_DECISION } from '@/extraction/kind/rank-kinds';
+import { rankCandidates } from '@/extraction/ranking/rank-candidates';
 import { loadKindExamples } from '@/test/extraction-fixtures';
 import { createInputFromText } from '@/test/screen-text';
 
@@ -8,6 +10,17 @@ const MIN_ACCURACY = 0.95;
 describe('rankKinds', () => {
   it('returns every kind once', () => {
     expect(rankKinds(createInputFromText('Hello there')).sort()).toEqual([...LEAF_KINDS].sort());
+  });
+
+  it('orders the kinds as the candidates that training fits', () => {
+    const input = createInputFromText('# Garden Concert\nSaturday 17 April, 7pm\nTickets £12');
+    const onDecision = jest.fn();
+    extractDrafts(input, { onDecision });
+    const [, candidates] = onDecision.mock.calls.find(([decision]) => decision === KIND_DECISION);
+
+    const ranking = rankCandidates({}, KIND_DECISION, candidates);
+
+    expect(rankKinds(input)).toEqual([...ranking.candidates.map(({ value }) => value), 'custom']);
   });
 
   it('keeps an event whose text mentions the weather', () => {

@@ -93,7 +93,7 @@ function createToken(text: string, word: string, span: TextSpan, types: string[]
   const { index, endIndex } = span;
   const tags = [word].concat(listPositionTypes(text, word, span));
   if (types[0] === 'Word' && isDigit(text[index - 1])) tags.push('WordSuffix');
-  let value = Number(word);
+  let value = isDigit(word[0]) ? Number(word) : NaN;
   // The first number among `types` is the value of a word.
   types.forEach((type) => {
     if (type >= 'A') tags.push(type);
