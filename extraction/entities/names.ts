@@ -2,8 +2,12 @@ import { composePattern, createGlobalPattern, findMatches } from '@/domain/patte
 import { collectEntities, type Entity } from '@/extraction/entities/entity';
 import { locateOffset } from '@/extraction/layout/paragraphs';
 import type { Paragraph, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
-import { NON_NAME_WORDS } from '@/extraction/lexicon/conversation-words';
-import { ANNOUNCEMENT_VERB, NAME_CUES } from '@/extraction/lexicon/event-words';
+import {
+  ANNOUNCEMENT_VERB,
+  NAME_CUES,
+  NON_NAME_WORDS,
+  SUBJECT_PREFIX_WORD,
+} from '@/extraction/lexicon/event-words';
 import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
 import { findTerms, isNumberToken, removeTerms, type Token } from '@/extraction/lexicon/lexicon';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
@@ -18,7 +22,7 @@ const DATE_WORD = /^[a-z]{3,9}$/i;
 const SENTENCE_END =
   /(?<!\b(?:[a-z]|st|dr|mt|ft|co|no|vs|vol|prof|feat|mrs?))\.(?= |$)|\.{2,}|[!?;]/;
 const CLAUSE_SEPARATOR = createGlobalPattern(
-  composePattern`${MASK}+|${SENTENCE_END}|[·•|★📍]|(?:^| )@`,
+  composePattern`${MASK}+|${SENTENCE_END}|[·•|★📍]|(?:^| )@|:(?<=(?:^|: )${SUBJECT_PREFIX_WORD}:)`,
 );
 const PHRASE_SEPARATOR = createGlobalPattern(
   composePattern`${MASK}+|["«»()]| '|' | [-/*il] | ?:-| and(?= the )|:(?= |$)| (?=${ANNOUNCEMENT_VERB})`,

@@ -45,13 +45,13 @@ function isPlausibleWord(word: string): boolean {
 }
 
 /** Returns the share of `text` that is in words, as opposed to numbers and the fragments of a picture. */
-export function measureWordShare(text: string, tokens: readonly Token[]): number {
+function measureWordShare(text: string, tokens: readonly Token[]): number {
   const words = tokens.filter(({ word }) => isPlausibleWord(word));
   return words.reduce((sum, { word }) => sum + word.length + 1, 0) / (text.length + 1);
 }
 
 /** True for text such as "Event details" or "Get tickets", which has only an interface's words. */
-export function isControlText(tokens: readonly Token[]): boolean {
+function isControlText(tokens: readonly Token[]): boolean {
   const otherTokens = removeTerms(CONTROLS, tokens);
   return otherTokens.length < tokens.length && otherTokens.every(({ word }) => word.length === 1);
 }

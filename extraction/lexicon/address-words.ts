@@ -28,6 +28,3 @@ export const NON_ADDRESS_WORDS = createWordSet(`
   october november december feb apr jun jul aug sep sept oct nov dec`);
 /** These function words occur in addresses. */
 export const ADDRESS_CONNECTIVES = createWordSet('a i u do no near off us');
-export const US_STATE = createPhrasePattern(`
-  al, ak, az, ar, ca, co, ct, dc, de, fl, ga, hi, id, il, in, ia, ks, ky, la, me, md, ma, mi, mn, ms, mo,
-  mt, ne, nv, nh, nj, nm, ny, nc, nd, oh, ok, or, pa, pr, ri, sc, sd, tn, tx, ut, vt, va, wa, wv, wi, wy`);

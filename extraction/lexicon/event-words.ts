@@ -87,7 +87,8 @@ export const EVENT_WORDS = createLexicon({
     eventbrite, ticketmaster, opentable, resy, live nation, bookmyshow, partiful, evite, whatsapp, instagram,
     facebook`,
   /** Words of a line about admission, people or actions. */
-  detail: `ground/first/dance/main floor, ticket(s), entrada(s), billet(s), biglietto, eintritt, erwachsene, tix, free, entry, admission, price, fee, paid, adv, vip, seat(s), row/section #,
+  detail: `ground/first/dance/main floor, dining room, main dining room, seating,
+    ticket(s), entrada(s), billet(s), biglietto, eintritt, erwachsene, tix, free, entry, admission, price, fee, paid, adv, vip, seat(s), row/section #,
     doors, rsvp, register, registration, order, book, buy, reserve, bring, dress code, attire, required,
     recommended, ages, guest(s), people, going, interested, attending, members, followers, likes, comments,
     spots, tables, left, available, view all/more/details/on, add, share, scan, visit, contact, email, info, details, map(s), directions,
@@ -156,3 +157,17 @@ export const MEETING_HOSTS = [
   'facetime.apple.com',
   'gotomeeting.com',
 ];
+
+/** Before an activity, these make it one that the plan must fit around. */
+export const COMMITMENT_CUE = createPhrasePattern(
+  "stuck, in a, after, before, my, i have, i have a/an, i've got, got a/an",
+);
+/** A reply or a remark can consist of these alone, but a name cannot. */
+export const NON_NAME_WORDS = createWordSet(
+  `the and of home work table tables reservation booking appointment something least most once night time
+  times moment end latest earliest door weekend week day same address event date one great cool perfect
+  sure fine done sweet sorry actually oh well alright awesome brilliant nope reminder remember
+  unfortunately otherwise anyway deal amazing busy open closed full nice good lovely usual other want wanna
+  fancy need got go make bit love ugh hm better easier problem successfully meet works take takes place
+  mornings evenings person onwards back rebooked daily prompt showings`,
+);

@@ -1,201 +1,19 @@
-import { composePattern } from '@/domain/pattern';
-import { findCitiesInName } from '@/domain/time/city-search';
-import { createEntity, isOverlapping, type Entity } from '@/extraction/entities/entity';
+import { createEntity } from '@/extraction/entities/entity';
 import { listBlocks, type Block, type Heading } from '@/extraction/entities/headings';
-import { hasDirectLabel } from '@/extraction/entities/labels';
 import { findNames, type NameEntity } from '@/extraction/entities/names';
-import { computeWordingFeatures } from '@/extraction/entities/wording';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import { findEventWords } from '@/extraction/extractors/event/event-words';
-import { getDistance, getVerticalGap } from '@/extraction/layout/box';
-import { findLineAbove, findLineBelow } from '@/extraction/layout/neighbors';
-import { createParagraph, locateOffset } from '@/extraction/layout/paragraphs';
+import {
+  computeNameFeatures,
+  CREDIT_LINE,
+  isLabelCell,
+} from '@/extraction/extractors/event/name-features';
+import { createParagraph } from '@/extraction/layout/paragraphs';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { formatTitle } from '@/extraction/layout/title';
-import { STREET_TYPE } from '@/extraction/lexicon/address-words';
-import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
-import {
-  ANNOUNCEMENT_VERB,
-  COMMAND_VERBS,
-  NAME_OPENINGS,
-  NAME_QUALIFIERS,
-  NAME_TYPES,
-  VENUE_SUFFIX,
-} from '@/extraction/lexicon/event-words';
-import { FUNCTION_WORDS } from '@/extraction/lexicon/interface-words';
-import { LABELS } from '@/extraction/lexicon/labels';
-import { findTerms, removeTerms, tokenizeText } from '@/extraction/lexicon/lexicon';
+import { NAME_TYPES } from '@/extraction/lexicon/event-words';
+import { findTerms } from '@/extraction/lexicon/lexicon';
 import { repairName } from '@/extraction/parsers/digit-repair';
-import type { Features } from '@/extraction/ranking/rank-candidates';
-
-const DATE_PART = composePattern`\b20\d\d\b|^(?:${MONTH_NAME}|${WEEKDAY_NAME}s?)$`;
-const BRANCH_NAME = /^(?:[a-z]{3}:|[a-z' ]{3,30} -) [a-z, ]{3,30}$/i;
-const LOWER_CASE_WORD = /(?:^| )(?!with|from)[a-z]{4}/;
-const ROOM_NUMBER = /[a-z][ -][a-z]?\d[\do.-]{0,4}[a-z]?$/i;
-/** The search for a city is costly, so only text of this form reaches it. */
-const TOWN = /^[^\d ]{3,}(?: [^\d ]+)?$/;
-const CREDIT_LINE = /^(?:with|by|at|to|feat\w*)\b|^w\/|\bpresents?(?:\W*$| an? )|@/i;
-
-function isCityName(text: string): boolean {
-  const [town] = text.toLowerCase().split(',');
-  return TOWN.test(town) && findCitiesInName(town).some(({ name }) => name.toLowerCase() === town);
-}
-
-function hasVenueType(text: string): boolean {
-  return findEventWords({ tokens: tokenizeText(text) }).has('venueType');
-}
-
-/** True for a short first cell beside a number, as in a table of a date, a price and a reference. */
-function isLabelCell({ rows }: ScreenDocument, { tokens, lines: [line] }: Paragraph): boolean {
-  const [firstCell, secondCell] = rows[line.rowIndex].lines;
-  return (
-    firstCell === line &&
-    tokens.length <= 3 &&
-    !/\d/.test(line.text) &&
-    /\d/.test(secondCell?.text ?? '') &&
-    line.relativeHeight < 1.2
-  );
-}
-
-function listPlanParagraphs({ day, time, end }: EventPlan): Paragraph[] {
-  return [day, time, end].flatMap((mention) => mention?.paragraph ?? []);
-}
-
-export function measureDateDistance({ line }: Entity, plan: EventPlan): number {
-  return Math.min(1, ...listPlanParagraphs(plan).map((paragraph) => getDistance(line, paragraph)));
-}
-
-function computeNameFeatures(document: ScreenDocument, name: NameEntity): Features {
-  const { text, tokens, level } = name;
-  const words = findEventWords(name);
-  const otherWords = removeTerms(NAME_TYPES, tokens)
-    .map(({ word }) => word)
-    .filter((word) => !NAME_QUALIFIERS.has(word) && !(words.has('activity') && /^\d/.test(word)));
-  return {
-    isClause: level === 'clause',
-    // "Elm Clinic - Midtown" and "Rex: City Mall" name a chain and its branch.
-    isBranch: level === 'clause' && words.has('venueType') && BRANCH_NAME.test(text),
-    hasDate: level === 'clause' && document.dates.some((date) => isOverlapping(date, name)),
-    isRun: level === 'run',
-    isWholeLine: level === 'run' && name.line.text === text,
-    isPartOfLine: level !== 'run' && name.paragraph.tokens.length > tokens.length,
-    hasVenueType: words.has('venueType'),
-    hasVenueSuffix: tokens.some(({ word }) => VENUE_SUFFIX.test(word)),
-    hasActivity: words.has('activity'),
-    isOnline: words.has('onlineVenue'),
-    isBoilerplate: words.has('boilerplate'),
-    hasDetailWord: words.has('detail'),
-    hasPerformerWord: words.has('performer'),
-    isCommand: COMMAND_VERBS.has(tokens[0].word),
-    // Two types of venue make a name, as in "Palace Theatre".
-    isGeneric: otherWords.length === 0 && (tokens.length === 1 || !words.has('venueType')),
-    // In a sentence, "the bar" is no name. On a line of its own, "The Warehouse" is one.
-    isCommonNoun: otherWords.join() === 'the' && level === 'run',
-    isLabelAlone: removeTerms(LABELS, tokens).length === 0,
-    hasVerb: /\b(?:is|are|was|has|have|been|will)\b/i.test(text),
-    isCity:
-      words.size === 0 &&
-      isCityName(level === 'run' && name.line.text.endsWith(`, ${text}`) ? name.line.text : text),
-    isCredit: CREDIT_LINE.test(text),
-    hasRoomNumber: ROOM_NUMBER.test(text) && !DATE_PART.test(text),
-    hasDatePart: DATE_PART.test(text),
-    startsWithThe: tokens[0].word === 'the',
-    hasVersus: /\w (?:vs?\.?) \w/i.test(text),
-    hasComma: text.includes(','),
-    startsWithFunctionWord:
-      FUNCTION_WORDS.has(tokens[0].word) && !NAME_OPENINGS.has(tokens[0].word),
-    isUncapitalized: document.hasCapitals && tokens.length > 1 && LOWER_CASE_WORD.test(text),
-  };
-}
-
-/** Describes the text that is printed before, after, over and under `name`. */
-function computeContextFeatures(document: ScreenDocument, name: NameEntity): Features {
-  const { text, cues, line, paragraph, index, endIndex, level } = name;
-  const lineBelow = findLineBelow(document, locateOffset(paragraph, endIndex).line);
-  const textBefore = paragraph.text.slice(0, index) || (findLineAbove(document, line)?.text ?? '');
-  const textAfter = paragraph.text.slice(endIndex) || (lineBelow?.text ?? '');
-  return {
-    hasVenueLabel: hasDirectLabel(name, 'venue', 'address') && level !== 'run',
-    hasTitleLabel:
-      hasDirectLabel(name, 'title') && !hasDirectLabel(name, 'person') && level !== 'run',
-    hasOtherLabel:
-      hasDirectLabel(name, 'person', 'category', 'former') ||
-      /^(?:to|from|cc):|^to me\b/i.test(line.text),
-    followsAt: cues.includes('at') || (index === 0 && /(?:\bat(?: the)?|^@)\W*$/i.test(textBefore)),
-    followsAtInLowerCase:
-      cues.includes('at') && document.hasCapitals && text === text.toLowerCase(),
-    followsOtherCue: cues.includes('other'),
-    followsChoice: cues.includes('choice'),
-    followsTitleCue: cues.includes('title'),
-    followsPresents: /\bpresents?\W*$/i.test(textBefore),
-    isLabelCell: isLabelCell(document, paragraph),
-    isParenthesized: textBefore.endsWith('('),
-    isQuoted: /["']$/.test(textBefore) && /^[.!?]?["']/.test(textAfter),
-    isSubject: textAfter.replace(/^\W+/, '').search(ANNOUNCEMENT_VERB) === 0,
-    // A fixture list prints "vs" or "at" before the other team, over the name of the ground.
-    isOpponent:
-      /^(?:vs?\.?|at) /i.test(line.text) && !hasVenueType(text) && hasVenueType(textAfter),
-    precedesAddress: document.addresses.some((address) =>
-      address.paragraph === paragraph
-        ? address.index >= endIndex && address.index <= endIndex + 3
-        : address.line === lineBelow &&
-          level !== 'run' &&
-          address.index === 0 &&
-          /^[^,]*\d/.test(address.text),
-    ),
-    precedesLocality:
-      paragraph.text === text &&
-      (STREET_TYPE.test(textAfter) || textAfter.split(/, ?/).some(isCityName)),
-    isStreet: document.addresses.some(
-      ({ address }) => address.startsWith(text) && /\d/.test(address.split(',')[0] + text),
-    ),
-  };
-}
-
-/** Describes where `name` is, as seen from the event's date. */
-function computePositionFeatures(
-  document: ScreenDocument,
-  name: NameEntity,
-  plan: EventPlan,
-): Features {
-  const { line, paragraph } = name;
-  const dates = listPlanParagraphs(plan);
-  const lineAbove = findLineAbove(document, line);
-  const isBesideDate = dates.some((date) => getVerticalGap(line, date) < 0);
-  return {
-    followsDate:
-      dates.some(({ lines }) => lineAbove !== null && lines.includes(lineAbove)) ||
-      [plan.day, plan.time].some(
-        (date) => date?.paragraph === paragraph && date.index < name.index,
-      ),
-    isBesideDate,
-    isBelowDate: dates.some(({ top }) => paragraph.top > top),
-    distanceFromDate: measureDateDistance(name, plan),
-    // Tabs, sponsors and a line-up are printed in such rows.
-    isInGrid:
-      !isBesideDate &&
-      document.rows[line.rowIndex].lines.filter(({ text }) => /[a-z]{4}/i.test(text)).length > 2,
-  };
-}
-
-function computeConversationFeatures(
-  { paragraphs, messages }: ScreenDocument,
-  name: NameEntity,
-): Features {
-  const { paragraph, level, endIndex } = name;
-  const paragraphIndex = paragraphs.indexOf(paragraph);
-  return {
-    isInConversation: true,
-    hasNoCue: name.cues.length === 0,
-    isRemark: name.tokens.some(({ word }) => FUNCTION_WORDS.has(word)),
-    isChatHeader: paragraph.top < (messages.at(0)?.paragraph.top ?? 0),
-    answersWhere:
-      (name.index === 0 || name.cues.length > 0) &&
-      /\bwhere\b/i.test(paragraphs[paragraphIndex - 1]?.text ?? ''),
-    precedesLocation: /^ (?:in|located) /i.test(paragraph.text.slice(endIndex)),
-    isProposal: level === 'phrase' && paragraph.text[endIndex] === '?',
-  };
-}
 
 /** A presenter, a venue or an instruction is often set in the same type as the name next to it. */
 function canStack(paragraph: Paragraph): boolean {
@@ -205,15 +23,8 @@ function canStack(paragraph: Paragraph): boolean {
 }
 
 /** Words from within a phrase need a cue, a line or comma that ends them, or a type of event or venue. */
-function canBePageName({
-  level,
-  cues,
-  text,
-  tokens,
-  line,
-  paragraph,
-  endIndex,
-}: NameEntity): boolean {
+function canBePageName(name: NameEntity): boolean {
+  const { level, cues, text, tokens, line, paragraph, endIndex } = name;
   if (level !== 'run' || cues.length > 0 || text === line.text) return true;
   return paragraph.text[endIndex] === ',' || findTerms(NAME_TYPES, tokens).length > 0;
 }
@@ -224,7 +35,7 @@ function createStackName(document: ScreenDocument, { paragraphs }: Block): NameE
   return { ...entity, tokens: stack.tokens, cues: [], level: 'phrase' };
 }
 
-/** Returns the candidates for both the title and the venue, whose decisions weigh the features differently. */
+/** Returns the candidates for both the title and the venue: each stack of lines, then each name in a paragraph. */
 export function listEventNames(document: ScreenDocument, plan: EventPlan): Heading[] {
   const createCandidate = (name: NameEntity, block?: Block): Heading => ({
     value: repairName(formatTitle(name.text)),
@@ -233,11 +44,7 @@ export function listEventNames(document: ScreenDocument, plan: EventPlan): Headi
       ...block?.features,
       // A name is the part of its block that is not a date.
       dateShare: 0,
-      ...computeWordingFeatures(name.text, name.tokens),
-      ...computeNameFeatures(document, name),
-      ...computeContextFeatures(document, name),
-      ...computePositionFeatures(document, name, plan),
-      ...(plan.source === 'conversation' && computeConversationFeatures(document, name)),
+      ...computeNameFeatures(document, name, plan),
     },
   });
   const blocks = listBlocks(

@@ -8,9 +8,12 @@ import { getCenterX } from '@/extraction/layout/box';
 import { findContactName } from '@/extraction/layout/chat';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { hasHeadingSize } from '@/extraction/layout/title';
-import { ANY_ACTIVITY } from '@/extraction/lexicon/conversation-words';
-import { ACTIVITIES, ACTIVITY_QUALIFIER } from '@/extraction/lexicon/event-words';
-import { createLexicon, findTerms, tokenizeText } from '@/extraction/lexicon/lexicon';
+import {
+  ACTIVITIES,
+  ACTIVITY_QUALIFIER,
+  CASUAL_ACTIVITIES,
+} from '@/extraction/lexicon/event-words';
+import { createLexicon, findTerms, tokenizeText, type Lexicon } from '@/extraction/lexicon/lexicon';
 import { getTextAfter, getTextBefore, getTextBetween } from '@/extraction/parsers/dates/date-token';
 import { rankCandidates, type Ranking } from '@/extraction/ranking/rank-candidates';
 import type { FieldCandidate } from '@/extraction/ranking/review-hints';
@@ -18,8 +21,6 @@ import weights from '@/extraction/weights/event/title.generated.json';
 
 /** In units of the image width. */
 const MAX_TEAM_GAP = 0.13;
-/** As the natural logarithm of the size relative to body text. */
-const MIN_DISPLAY_SIZE = 0.5;
 const MEALS_BY_START_TIME = [
   { from: '16:30', name: 'Dinner' },
   { from: '11:30', name: 'Lunch' },
@@ -28,6 +29,7 @@ const MEALS_BY_START_TIME = [
 const FULL_WORDS: Record<string, string> = { bbq: 'BBQ', appt: 'appointment', bday: 'birthday' };
 
 const ACTIVITY_WORDS = createLexicon({ activity: ACTIVITIES });
+const CASUAL_ACTIVITY_WORDS = createLexicon({ activity: CASUAL_ACTIVITIES });
 const POSSESSIVE =
   /\b(?!(?:let|it|that|what|how|t?here|who|time)'s)[a-z]+'s(?: \d\d?(?:st|nd|rd|th))?/;
 const QUALIFIER_BEFORE = composePattern`(?:${POSSESSIVE}|${ACTIVITY_QUALIFIER}) $`;
@@ -48,13 +50,11 @@ const TITLE_DECISION = {
     isLabelCell: -1.5,
     isRemark: -2.5,
     hasDate: -1,
-    isDisplayWord: 1.5,
     isParenthesized: -2,
     isCommonNoun: -2,
     isOnline: -2,
     hasDetailWord: -1,
     isCommand: -1.5,
-    isLargest: 0.5,
     isOpponent: 3,
     personRole: -1.5,
     startsWithFunctionWord: -1.5,
@@ -92,9 +92,9 @@ interface TitleParts {
 }
 
 /** Returns the first activity with the words that qualify it: "Sam's birthday dinner". */
-function findActivityPhrase(text: string): string | null {
+function findActivityPhrase(text: string, lexicon: Lexicon<'activity'>): string | null {
   // "Party of 4" is a head count.
-  const [first, second] = findTerms(ACTIVITY_WORDS, tokenizeText(text)).filter(
+  const [first, second] = findTerms(lexicon, tokenizeText(text)).filter(
     (term) => !/^ of \d/i.test(getTextAfter(text, term)),
   );
   if (first === undefined) return null;
@@ -113,10 +113,9 @@ function findActivity(document: ScreenDocument, { plan, start, venue }: TitlePar
   const words = findEventWords(...document.paragraphs);
   const meal = MEALS_BY_START_TIME.find(({ from }) => (start?.time ?? '') >= from)?.name;
   return (
-    findActivityPhrase(text) ??
+    findActivityPhrase(text, ACTIVITY_WORDS) ??
     (words.has('tableBooking') ? meal : null) ??
-    (words.has('casualActivity') ? ANY_ACTIVITY.exec(text)?.[0] : null) ??
-    null
+    findActivityPhrase(text, CASUAL_ACTIVITY_WORDS)
   );
 }
 
@@ -181,9 +180,6 @@ export function rankEventTitles(
       value,
       features: {
         ...features,
-        isLargest: features.sizeOfLargest === 1 && Number(features.sizeOverBody) > 0.2,
-        isDisplayWord:
-          !features.hasSeveralWords && Number(features.sizeOverBody) > MIN_DISPLAY_SIZE,
         // A title must not depend on letter case.
         isUncapitalized: false,
         isVenue:

@@ -1,12 +1,11 @@
 import { composePattern, createGlobalPattern } from '@/domain/pattern';
-import { ANY_ACTIVITY, COMMITMENT_CUE } from '@/extraction/lexicon/conversation-words';
-import { EVENT_WORDS } from '@/extraction/lexicon/event-words';
+import { COMMITMENT_CUE, EVENT_WORDS } from '@/extraction/lexicon/event-words';
 import { findCategories, type Token } from '@/extraction/lexicon/lexicon';
 
-export type EventWord = (typeof EVENT_WORDS.categories)[number];
+type EventWord = (typeof EVENT_WORDS.categories)[number];
 
 const OTHER_COMMITMENT = createGlobalPattern(
-  composePattern`(?<=${COMMITMENT_CUE} )${ANY_ACTIVITY}|\b\w+(?= (?:un)?till? \d)`,
+  composePattern`${COMMITMENT_CUE} \w+|\b\w+(?= (?:un)?till? \d)`,
 );
 
 /** Removes the activities that a plan must fit around: "I have yoga until 6", "after lunch". */
@@ -17,8 +16,4 @@ export function removeOtherCommitments(text: string): string {
 export function findEventWords(...items: { tokens: readonly Token[] }[]): Set<EventWord> {
   if (items.length === 1) return findCategories(EVENT_WORDS, items[0].tokens);
   return new Set(items.flatMap(({ tokens }) => [...findCategories(EVENT_WORDS, tokens)]));
-}
-
-export function hasActivityWord(words: Set<EventWord>): boolean {
-  return words.has('activity') || words.has('casualActivity') || words.has('evening');
 }

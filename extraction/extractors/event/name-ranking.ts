@@ -6,6 +6,8 @@ import type { FieldCandidate } from '@/extraction/ranking/review-hints';
 
 const MAX_COMPARED_VALUE_COUNT = 10;
 const MIN_SUGGESTED_PROBABILITY = 0.002;
+/** A part of the best name is suggested only from this probability. */
+const MIN_PART_PROBABILITY = 0.1;
 const MAX_SIMILAR_LENGTH_RATIO = 1.4;
 const MIN_CERTAIN_PROBABILITY = 0.65;
 
@@ -39,6 +41,9 @@ export function rankNames(
     );
   const suggestions = names
     .filter(({ key }, index) => !names.slice(0, index).some((other) => isSimilar(other.key, key)))
+    .filter(
+      ({ key, probability }) => probability > MIN_PART_PROBABILITY || !names[0].key.includes(key),
+    )
     .map(({ value }) => value)
     .filter((value) => value !== ranking.best?.value);
   const bestProbability = names

@@ -1,8 +1,8 @@
 import type { Heading } from '@/extraction/entities/headings';
 import { hasLabel } from '@/extraction/entities/labels';
-import { measureDateDistance } from '@/extraction/extractors/event/event-names';
 import type { EventPlan } from '@/extraction/extractors/event/event-plan';
 import { findEventWords } from '@/extraction/extractors/event/event-words';
+import { measureDateDistance } from '@/extraction/extractors/event/name-features';
 import { rankNames } from '@/extraction/extractors/event/name-ranking';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { EVENT_WORDS } from '@/extraction/lexicon/event-words';
@@ -14,7 +14,7 @@ import addressWeights from '@/extraction/weights/event/address.generated.json';
 import conversationVenueWeights from '@/extraction/weights/event/conversation-venue.generated.json';
 import venueWeights from '@/extraction/weights/event/venue.generated.json';
 
-/** The frequent features need no prior. */
+/** Any other feature of a name starts at 0. */
 const PRIORS = {
   isNone: 5,
   isNoneBesideAddress: 2,
@@ -40,6 +40,8 @@ const PRIORS = {
   precedesAddress: 3,
   isStreet: -3,
   isClause: -2,
+  followsPartySize: -4,
+  hasRoomNumber: 1.2,
   followsOtherCue: -2,
   isLink: -3,
   hasVenueSuffix: 2,
@@ -125,7 +127,6 @@ export function rankVenues(
         ...features,
         isTitle,
         isOnlyName: isTitle && names.length === 1,
-        isAboveTitle: title !== null && paragraph.bottom < title.paragraphs[0].top,
         headsTableBooking: isTitle && words.has('tableBooking') && !features.hasActivity,
       },
     };
