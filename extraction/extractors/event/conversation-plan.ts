@@ -143,7 +143,9 @@ export function findConversationPlan(document: ScreenDocument): EventPlan {
     })),
   );
   const proposals = mentions.filter((item) => canBeStart(item, document));
-  const topic = findActivity(proposals.at(0)?.clause.tokens ?? []);
+  const topic = findActivity(
+    proposals.at(0)?.sentence.clauses.flatMap(({ tokens }) => tokens) ?? [],
+  );
   const [days, times] = [rankPart(proposals, 'date', topic), rankPart(proposals, 'time', topic)];
   const [day, time] = [days[0].mention, times[0].mention];
   const last = proposals.filter((item) => item === day || item === time).at(-1);

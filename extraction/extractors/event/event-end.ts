@@ -66,6 +66,9 @@ function isEndOf(start: DateMention, end: DateMention, document: ScreenDocument)
     findEventWords(...document.paragraphs).has('calendarEntry');
   const repeatsDay =
     end.date !== null && end.date === start.date && rowDistance <= (start.time ? 1 : 2);
+  // A range prints its year once.
+  const sharesYear = rowDistance === 1 && end.hasYear && !start.hasYear && !start.time;
+  if (sharesYear && end.dateForm === start.dateForm) return true;
   return rowDistance === 0 || repeatsDay || (isCalendarEntry && end.date !== null);
 }
 

@@ -7,7 +7,12 @@ import {
 } from '@/domain/time/date-value';
 import { MINUTE_MS } from '@/domain/time/duration';
 import { findLabelledTexts } from '@/extraction/entities/entity';
-import { getPrefix, getSuffix, type EventPlan } from '@/extraction/extractors/event/event-plan';
+import {
+  countRangeDays,
+  getPrefix,
+  getSuffix,
+  type EventPlan,
+} from '@/extraction/extractors/event/event-plan';
 import { listTimeInterpretations } from '@/extraction/extractors/event/meridiem';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { addHalfDay, MINUTES_PER_DAY } from '@/extraction/parsers/dates/clock-time';
@@ -50,7 +55,7 @@ function getEndTime({ time, end }: EventPlan, startTime: string): string | null 
 }
 
 function resolveEnd(plan: EventPlan, start: DateValue, document: ScreenDocument): DateValue | null {
-  const lastDate = plan.end?.date ?? plan.day?.endDate ?? start.date;
+  const lastDate = plan.end?.date ?? addDays(start.date, countRangeDays(plan.day));
   const time = start.time === null ? null : getEndTime(plan, start.time);
   if (lastDate > start.date) return { ...start, date: lastDate, time };
   if (start.time === null || time === start.time) return null;

@@ -1,7 +1,10 @@
+import { countDaysBetween } from '@/domain/time/date-value';
 import type { Entity } from '@/extraction/entities/entity';
 import type { DateEntity } from '@/extraction/entities/find-entities';
 import { hasDirectLabel, hasLabel } from '@/extraction/entities/labels';
+import type { Paragraph } from '@/extraction/layout/screen-document';
 import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
+import { maskSpans } from '@/extraction/parsers/dates/token-mask';
 
 const CONTEXT_LENGTH = 60;
 /** "Booked for Friday" gives the day of the event, unlike "booked on Friday". */
@@ -45,9 +48,20 @@ export function getSuffix({ paragraph, endIndex }: Entity): string {
   return paragraph.text.slice(endIndex, endIndex + CONTEXT_LENGTH);
 }
 
+/** Returns the text of `paragraph` with its `dates` masked. */
+export function getUnreadText({ dates }: { dates: DateEntity[] }, paragraph: Paragraph): string {
+  const ownDates = dates.filter((date) => date.paragraph === paragraph);
+  return maskSpans(paragraph.text, ownDates);
+}
+
 export function isPast(date: DateEntity, { referenceDate, referenceTime }: DateContext): boolean {
   const lastTime = (!date.isMeridiemMissing && (date.endTime ?? date.time)) || '24:00';
   return `${date.endDate ?? date.date} ${lastTime}` < `${referenceDate} ${referenceTime}`;
+}
+
+/** Returns 0 for a single day. */
+export function countRangeDays(day: DateEntity | null): number {
+  return day?.date && day.endDate ? countDaysBetween(day.date, day.endDate) : 0;
 }
 
 function getRole(date: DateEntity): DateMention['role'] {

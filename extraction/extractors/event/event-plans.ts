@@ -5,17 +5,17 @@ import {
 } from '@/extraction/extractors/event/conversation-plan';
 import {
   createMention,
+  getUnreadText,
   type DateMention,
   type EventPlan,
 } from '@/extraction/extractors/event/event-plan';
 import { splitEventRows } from '@/extraction/extractors/event/event-rows';
-import { findGarbledDates } from '@/extraction/extractors/event/garbled-dates';
+import { addGuessedDates } from '@/extraction/extractors/event/guessed-dates';
 import { findPagePlan } from '@/extraction/extractors/event/page-plan';
 import { findWeeklyDays } from '@/extraction/extractors/event/weekly-rule';
 import { isConversational } from '@/extraction/layout/chat';
 import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
 import { findChangedNoun, isExtra } from '@/extraction/notices/changed-nouns';
-import { maskSpans } from '@/extraction/parsers/dates/token-mask';
 import type { Features } from '@/extraction/ranking/rank-candidates';
 import { hasAct } from '@/extraction/statements/clauses';
 import { findActivity } from '@/extraction/statements/negotiation';
@@ -31,9 +31,10 @@ const CHANGE_HINT =
 
 /** True when the paragraph names a day, and has no other word beside its dates and times. */
 function isDateLine(paragraph: Paragraph, dates: ScreenDocument['dates']): boolean {
-  const ownDates = dates.filter((date) => date.paragraph === paragraph);
-  const otherText = maskSpans(paragraph.text, ownDates).replace(RECURRENCE_WORD, '');
-  return ownDates.some(({ date }) => date !== null) && !/\w{2}|\?/.test(otherText);
+  const otherText = getUnreadText({ dates }, paragraph).replace(RECURRENCE_WORD, '');
+  return (
+    dates.some((item) => item.paragraph === paragraph && item.date) && !/\w{2}|\?/.test(otherText)
+  );
 }
 
 /** True for a chat, a transcript without bubbles, or a sentence or two on their own. */
@@ -70,11 +71,12 @@ function listPageMentions(document: ScreenDocument): DateMention[] {
   // A reply quotes the earlier emails under it.
   const quotationTop =
     document.paragraphs.find(({ text }) => / wrote:/i.test(text))?.top ?? Infinity;
-  return [...document.dates, ...findGarbledDates(document)].map((date) =>
+  const mentions = document.dates.map<DateMention>((date) =>
     formerDates.includes(date) || date.paragraph.top >= quotationTop
       ? { ...date, role: 'unrelated' }
       : createMention(date),
   );
+  return addGuessedDates(document, mentions);
 }
 
 /** Returns when the screenshot's event is and, for a list of events, each row with its own plan. */

@@ -1,7 +1,11 @@
-import { countDaysBetween } from '@/domain/time/date-value';
 import { DAYS_PER_WEEK } from '@/domain/time/week';
 import type { Entity } from '@/extraction/entities/entity';
-import { isPast, type DateMention, type EventPlan } from '@/extraction/extractors/event/event-plan';
+import {
+  countRangeDays,
+  isPast,
+  type DateMention,
+  type EventPlan,
+} from '@/extraction/extractors/event/event-plan';
 import { findWeeklyDays } from '@/extraction/extractors/event/weekly-rule';
 import { getAlignmentOffset, getHeight, getSizeRatio } from '@/extraction/layout/box';
 import { isConversational } from '@/extraction/layout/chat';
@@ -28,7 +32,7 @@ function getEdge({ frame, line }: Entity): 'start' | 'end' | null {
   return line.right - frame.right < margin ? 'end' : null;
 }
 
-function isAligned(first: Entity, second: Entity): boolean {
+export function isAligned(first: Entity, second: Entity): boolean {
   return (
     getSizeRatio(getHeight(first.line), getHeight(second.line)) < MAX_SIZE_RATIO &&
     getAlignmentOffset(first.paragraph, second.paragraph) < MAX_ALIGNMENT_OFFSET
@@ -74,8 +78,7 @@ function listRowDates(
   days: DateMention[],
   best: DateMention,
 ): DateMention[] {
-  const isSeason =
-    countDaysBetween(best.date ?? '', best.endDate ?? best.date ?? '') > DAYS_PER_WEEK;
+  const isSeason = countRangeDays(best) > DAYS_PER_WEEK;
   const columns = days.filter(({ line }) => line.rowIndex === best.line.rowIndex);
   const ownDays = days.filter((day) => !isSecondary(day, document));
   // Three dates of one size make a list wherever they are in their lines, also in sentences.

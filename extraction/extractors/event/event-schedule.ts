@@ -5,16 +5,17 @@ import { addDays, getWeekday, type DateValue } from '@/domain/time/date-value';
 import { DAYS_PER_WEEK } from '@/domain/time/week';
 import { createUncertainField } from '@/extraction/extractor';
 import { getPlanDay, resolvePeriod } from '@/extraction/extractors/event/event-period';
-import type { EventPlan } from '@/extraction/extractors/event/event-plan';
+import { getUnreadText, type EventPlan } from '@/extraction/extractors/event/event-plan';
+import { listWeekdayDates } from '@/extraction/extractors/event/guessed-dates';
 import { listTimeInterpretations } from '@/extraction/extractors/event/meridiem';
-import { checkStart, getUnreadText } from '@/extraction/extractors/event/start-check';
+import { isStartUncertain } from '@/extraction/extractors/event/start-check';
 import { findWeeklyFields, type WeeklyFields } from '@/extraction/extractors/event/weekly-rule';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
 import { getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
 import { MAX_SUGGESTION_COUNT, removeDuplicateValues } from '@/extraction/ranking/rank-candidates';
 
-/** A start that is less likely than this to be right is marked "Check this". */
-const MIN_CERTAIN_PROBABILITY = 0.9;
+/** A value is marked "Check this" above this total probability of the other interpretations. */
+const MAX_RIVAL_PROBABILITY = 0.15;
 /** "Check this" offers the other interpretations that are at least this likely. */
 const MIN_ALTERNATIVE_PROBABILITY = 0.1;
 const NEXT_WEEK_QUESTION = /\b(?:next week(?:end)?|the week after)\?/i;
@@ -38,13 +39,11 @@ function listDayInterpretations(plan: EventPlan, document: ScreenDocument): stri
   if (confirmed && day.dateForm === 'numeric') return [confirmed, date];
   if (day.dateForm !== 'weekday' || /this|next/i.test(day.text))
     return [date, ...day.alternativeDates];
-  const dates = [...new Set([date, ...day.alternativeDates, addDays(date, DAYS_PER_WEEK)])];
-  // Unlike a message, a page does not say in which week it was written.
-  if (source === 'page') return dates;
+  if (source === 'page') return listWeekdayDates(document, day, date);
   const isInNextWeek =
     date <= getUpcomingWeekday(document.dateContext.referenceDate, 0) &&
     document.paragraphs.some((item) => NEXT_WEEK_QUESTION.test(getUnreadText(document, item)));
-  return isInNextWeek ? dates.reverse() : [date, ...day.alternativeDates];
+  return isInNextWeek ? [addDays(date, DAYS_PER_WEEK), date] : [date, ...day.alternativeDates];
 }
 
 /** Combines each interpretation of each candidate day with each of each candidate time. The chosen one is first. */
@@ -129,14 +128,14 @@ export function resolveEventSchedule(document: ScreenDocument, plan: EventPlan):
   if (!best) return { fields: {}, uncertainFields: [], suggestions: { start: starts } };
 
   const { start, end } = best;
-  const checkProbability = checkStart(document, plan, start);
+  const isUncertain = best.probability <= 0.5 || isStartUncertain(document, plan, start);
   const sourceText = [...new Set([plan.day?.text, plan.time?.text])].filter(Boolean).join(' … ');
   const uncertainFields = (['start', 'end'] as const).flatMap((name) => {
     const rivals = interpretations.filter(
       (interpretation) => listOtherValues(name, [interpretation], best).length > 0,
     );
-    const probability = rivals.reduce((rest, rival) => rest - rival.probability, 1);
-    if (best[name] === null || probability * checkProbability >= MIN_CERTAIN_PROBABILITY) return [];
+    const probability = rivals.reduce((sum, rival) => sum + rival.probability, 0);
+    if (best[name] === null || (!isUncertain && probability <= MAX_RIVAL_PROBABILITY)) return [];
     const alternatives = rivals.filter((rival) => rival.probability >= MIN_ALTERNATIVE_PROBABILITY);
     return createUncertainField(name, sourceText, listOtherValues(name, alternatives, best));
   });

@@ -1,6 +1,7 @@
-import { countDaysBetween, getWeekday } from '@/domain/time/date-value';
+import { getWeekday } from '@/domain/time/date-value';
 import { findEnd } from '@/extraction/extractors/event/event-end';
 import {
+  countRangeDays,
   getPrefix,
   isPast,
   type DateMention,
@@ -10,7 +11,7 @@ import {
 import { listTimeInterpretations } from '@/extraction/extractors/event/meridiem';
 import { getDistance } from '@/extraction/layout/box';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { isDistantGuess } from '@/extraction/parsers/dates/calendar';
+import { getUpcomingWeekday, isDistantGuess } from '@/extraction/parsers/dates/calendar';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
 import { rankCandidates, type Features } from '@/extraction/ranking/rank-candidates';
 import dayWeights from '@/extraction/weights/event/day.generated.json';
@@ -92,10 +93,17 @@ function isNeighbor({ line }: DateMention, { paragraph }: DateMention): boolean 
   return getDistance(line, paragraph) < MAX_NEIGHBOR_DISTANCE;
 }
 
+/** True for "Saturday" on a page whose `day` is a Saturday, or a range that includes one. */
+function isWeekdayOf({ date, dateForm }: DateMention, day: DateMention): boolean {
+  if (!date || !day.date || dateForm !== 'weekday' || day.dateForm === 'weekday') return false;
+  return getUpcomingWeekday(day.date, getWeekday(date)) <= (day.endDate ?? day.date);
+}
+
 function rankDays(document: ScreenDocument, mentions: DateMention[]): RankedMention[] {
   const { dateContext } = document;
+  const ownDays = mentions.filter((day) => day.role !== 'unrelated' && !isPast(day, dateContext));
   const candidates = mentions
-    .filter(({ date }) => date !== null)
+    .filter((mention) => mention.date && !ownDays.some((day) => isWeekdayOf(mention, day)))
     .map((mention, index) => {
       const { date, dateForm, endDate, time } = mention;
       const features = {
@@ -121,8 +129,7 @@ function rankDays(document: ScreenDocument, mentions: DateMention[]): RankedMent
 /** "Tuesday, 4pm" with "14 December" is that day's time, not the upcoming Tuesday's. */
 function canBeOnDay(mention: DateMention, day: DateMention | null): boolean {
   if (!mention.date || !day?.date || mention.date === day.date) return true;
-  const isSameWeekday = getWeekday(mention.date) === getWeekday(day.date);
-  return mention.dateForm === 'weekday' && (isSameWeekday || isNeighbor(mention, day));
+  return isWeekdayOf(mention, day) || (mention.dateForm === 'weekday' && isNeighbor(mention, day));
 }
 
 function rankTimes(
@@ -137,6 +144,7 @@ function rankTimes(
     const { text, time, line, isMeridiemMissing } = mention;
     const features = {
       ...computeSharedFeatures(mention, index),
+      hasEntryLabel: mention.role === 'entry' && times.length > 1,
       hasUnrelatedLabel: mention.role === 'unrelated' && mention !== day,
       isInDayPhrase: mention.date === day?.date,
       distanceFromDay: day ? Math.min(1, getDistance(line, day.paragraph)) : 0,
@@ -157,8 +165,7 @@ function rankTimes(
     const [value] = listTimeInterpretations({ source: 'page', day, time: mention }, document);
     return { mention: mention.endTime ? mention : (range ?? mention), value, features };
   });
-  const dayCount = day?.date && day.endDate ? countDaysBetween(day.date, day.endDate) : 0;
-  const features = { isNone: true, isNoneForLongRun: dayCount >= MIN_LONG_RUN_DAYS };
+  const features = { isNone: true, isNoneForLongRun: countRangeDays(day) >= MIN_LONG_RUN_DAYS };
   const none = { mention: null, value: null, features };
   return rankCandidates(document, TIME_DECISION, [...candidates, none]).candidates;
 }
@@ -170,11 +177,8 @@ export function findPagePlan(document: ScreenDocument, mentions: DateMention[]):
   const times = rankTimes(document, mentions, day);
   const plan: EventPlan = { source: 'page', day, time: times[0].mention, end: null, days, times };
   const end = findEnd(document, mentions, plan);
-  return {
-    ...plan,
-    end,
-    times: times.filter(
-      ({ mention }) => !end?.time || mention === plan.time || mention?.time !== end.time,
-    ),
-  };
+  // The end is no alternative to the start.
+  const removeEnd = (ranked: RankedMention[], part: 'date' | 'time'): RankedMention[] =>
+    ranked.filter(({ mention }, index) => !index || !end?.[part] || mention?.[part] !== end[part]);
+  return { ...plan, end, days: removeEnd(days, 'date'), times: removeEnd(times, 'time') };
 }

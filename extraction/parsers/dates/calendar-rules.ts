@@ -79,8 +79,10 @@ const readPairWithWeekday: Reader = ({ pair, Weekday }, context) =>
 /** Reads "4/9 Spring fair", but no fraction, rating or page counter such as "2/7". */
 const readUpcomingPair: Reader = ({ pair, End }, context) => {
   const isCounter = FRACTION.test(pair.word) || (End && !/1[3-9]|[23]\d/.test(pair.word));
-  const isDate = !isCounter && pair.day && isUpcoming(listDates(pair.day, context)[0], context);
-  return isDate || hasTag(pair, 'PaddedPair') ? acceptPair({ pair }, context) : null;
+  const [date] = pair.day && !pair.time && !isCounter ? listDates(pair.day, context) : [];
+  return isUpcoming(date, context) || hasTag(pair, 'PaddedPair')
+    ? acceptPair({ pair }, context)
+    : null;
 };
 
 const readForeignPair: Reader = (match, context) =>
@@ -139,6 +141,10 @@ export const NUMBER_RULES = [
     '2028-Mar-14':
       '!DayNumber|Month|Separator [Year DateSeparator Month DateSeparator DayNumber] !Infix',
   }),
+  createRule('Separator', {
+    '14.15.16 MAY': '[InnerDot] DayNumber InnerDot|DayNumber* Month !DayNumber',
+    'MAY 14.15.16': 'Month DayNumber [InnerDot] DayNumber InnerDot DayNumber',
+  }),
   createRule(readNumericDate, {
     '3/14/2027': `!Infix|Month [${TWO_NUMBERS} Year]`,
     '14.03 2027': '!Infix|Month [first=DayNumber separator=.|/ second=DayNumber ,? Year]',
@@ -183,6 +189,7 @@ export const CALENDAR_RULES = [
   createRule(readNumberPair, {
     'on 3/14':
       '!Infix [first=DayNumber|Hour separator=InnerDot|InnerSlash second=DayNumber|Minute] !Infix|Month',
+    'Sun 3/ 14': 'Weekday .|,? [first=DayNumber separator=/ second=DayNumber] ,|at|End',
   }),
   createRule('Word', { 'for 1/2 cup': '[SlashPair] Quantity|of' }),
   createRule(readPairWithWeekday, {
@@ -209,8 +216,8 @@ export const CALENDAR_RULES = [
   createGuess(acceptPair, {
     'Fair (3/14)': 'pair=SlashPair',
     'Fair 14.3.': 'pair=DottedPair TrailingDot',
-    '14.03': 'Start [pair=PaddedPair] End',
   }),
+  createGuess(readUpcomingPair, { '3.14': 'Start [pair=DottedPair] Range? End' }),
   createRule(readSiblingDay, {
     'May 4-9': `Day=MonthFirst (|Weekday|)|,* link=Range|and Weekday? the? [DayNumber] !InnerHyphen|${COUNTED}`,
     'May 4, 11 & 18': 'Day=MonthFirst , [DayNumber] link=,|and DayNumber',

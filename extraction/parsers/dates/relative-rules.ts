@@ -131,7 +131,7 @@ export const RELATIVE_RULES = [
     'the 3rd of next month': 'the? DayNumber=Ordinal of? RelativeMonth',
     'the 14th': `[the DayNumber=DigitOrdinal] ${BOUNDARY}`,
     'on the 14': `on [the DayNumber] ${BOUNDARY}`,
-    'Monday fourteenth': `on|Weekday|RelativeDay|Time ,? [the? DayNumber=Ordinal] ${BOUNDARY}`,
+    'Monday fourteenth': `on|Weekday|RelativeDay ,|(? [the? DayNumber=Ordinal] ${BOUNDARY}`,
     '14th at 7pm': '[the? DayNumber=Ordinal] at|Range|,|and? Time|Day',
     'Fri 30 - Sun 2 May': 'Weekday ,? [DayNumber] Range|and Weekday ,? NumberedDay',
   }),

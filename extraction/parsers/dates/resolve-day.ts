@@ -50,6 +50,10 @@ export function resolveDay(day: PrintedDay, context: DateContext): ResolvedDay |
   );
   if (match === undefined) {
     const nearestDate = calendar.getUpcomingWeekday(addDays(date, -3), day.weekday);
+    // Recognition often loses the narrow first digit of 11 to 19.
+    const isDigitLost = date[8] === '0' && getWeekday(addDays(date, 10)) === day.weekday;
+    if (isDigitLost)
+      return { ...day, date: addDays(date, 10), alternativeDates: [date, nearestDate] };
     return { ...day, date, alternativeDates: [nearestDate] };
   }
   // A weekday that selects another year can be a misprint, or stand beside a misread day.

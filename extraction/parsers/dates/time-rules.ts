@@ -70,7 +70,7 @@ export const CLOCK_RULES = [
     '7:30': '!InnerColon|InnerPlus [Hour InnerColon Minute] !pace|min|mins|minutes|remaining',
     '7.35pm': '[Hour InnerDot Minute] Meridiem|NamedTime|OClock|ClockUnit|hrs',
     '19.30h': '[Hour=Hour24 InnerDot Minute] h',
-    '7 30pm': '[Hour .|:|,|h? Minute=RoundMinute] Meridiem',
+    '7 30pm': '[Hour .|:|,|-|h? Minute=RoundMinute] Meridiem',
     '7: 30 - 9pm': '[Hour : Minute=RoundMinute] Range',
     '7:0 PM': '[Hour InnerColon Minute=0|5] Meridiem',
     'six-fifteen': 'Hour=HourWord -? Minute=MinuteWord',
@@ -111,7 +111,7 @@ export const CLOCK_RULES = [
 
 export const SPOKEN_RULE = createRule(readSpokenTime, {
   'quarter to 8': 'Fraction relation=past|after|to|till|til Clock',
-  'half 7': '[Fraction=half Clock=BareHour|Time] !Infix|Unit|Quantity|Range',
+  'half 7': '[Fraction=half Clock=BareHour|Time] !Infix|Unit|Quantity|InnerHyphen',
   'ten past 7': 'Minute=Number min|mins|minutes? past Clock',
   '10 minutes to 7': 'Minute=Number min|mins|minutes relation=to|after Clock',
   // Without "at", this is a range.
@@ -121,8 +121,8 @@ export const SPOKEN_RULE = createRule(readSpokenTime, {
 /** Numbers that are times because of the days and words around them, the strongest evidence first. */
 export const BARE_HOUR_RULES = [
   createRule(readMeridiemTime, {
-    '9a-3p': '[Clock Meridiem=AmLetter] Range Clock PmLetter',
-    '9p-2a': '[Clock Meridiem=PmLetter] Range Clock AmLetter|PmLetter',
+    '9a-3p': '[Clock Meridiem=AmLetter|PmLetter] Range Clock? Time|AmLetter|PmLetter',
+    '9a PT': '[Clock Meridiem=AmLetter|PmLetter] Zone',
     '7-9p': 'Clock Range [Clock Meridiem=PmLetter]',
     '9pm-2a': 'Time Range [Clock Meridiem=AmLetter]',
     'at 7p': 'at|from|HourCue|Day|Period Separator? [Clock Meridiem=PmLetter]',
@@ -133,6 +133,7 @@ export const BARE_HOUR_RULES = [
     'from 2,400': 'Number Infix|InnerComma Number',
     'version 1.2.3 works': 'Infix [Number]',
     '5:30/km': 'Time / km|mi',
+    'delayed 21:15 → 22:05': 'ChangeVerb|departure|arrival !SentenceEnd|Range* Time [→] Time !Word',
     'at 415-8670': '[Number] InnerHyphen !Clock',
     'at 415-555-0142': 'Number InnerHyphen Number InnerHyphen Number',
   }),

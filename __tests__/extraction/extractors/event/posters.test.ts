@@ -24,6 +24,16 @@ describe('the start of a poster', () => {
     '24 April\n19.00',
     '24.4.2027, 19 h',
     'Date: 2027-04-24 00:00:00\nTime: 19:00',
+    '04124127\n7pm',
+    'APRIL 2417-9PM',
+    '2 4.04 .2027\n7pm',
+    '4.24\n7pm',
+    'Sat 4/ 24, 7pm',
+    'April 24\n7-00 p.m.',
+    'April 24\n19OOHRS',
+    'April 24\n7p-9:30p',
+    'April 24\n4p PT / 7p ET',
+    '24 April\n19.00\nBox office open 10am-5pm',
   ])('is read from %j', (date) => {
     expect(extractEvent(`# Lantern Walk\nElm Park\n${date}`).fields.start).toBe(
       '2027-04-24T19:00-04:00',
@@ -38,6 +48,10 @@ describe('the start of a poster', () => {
     'April 23, 24, 25',
     '23RD 24TH 25TH APRIL',
     '23 · 24 · 25 April 2027',
+    '23.24.25 APRIL',
+    'APRIL 23.24.25',
+    '23 April\n25 April 2027',
+    '23.04\n25.04.2027',
   ])('is the first of the days in %j', (days) => {
     expect(extractEvent(`# Lantern Walk\nElm Park\n${days}`).fields).toMatchObject({
       start: '2027-04-23',
@@ -52,6 +66,41 @@ describe('the start of a poster', () => {
   it('is not a date with the label of something else', () => {
     const { fields } = extractEvent('# River Run\nKit pickup: April 22-23\nApril 24\nElm Park');
     expect(fields.start).toBe('2027-04-24');
+  });
+});
+
+describe('a weekday whose day number was not joined to it', () => {
+  it('is in the month that the poster prints', () => {
+    const { fields } = extractEvent('# Lantern Walk\nAPRIL\nSATURDAY\n7pm');
+    expect(fields.start).toBe('2027-04-03T19:00-04:00');
+  });
+
+  it('offers the later weeks of that month', () => {
+    const { suggestions } = extractEvent('# Lantern Walk\nAPRIL\nSATURDAY');
+    expect(suggestions.start).toEqual(['2027-04-10', '2027-04-17', '2027-04-24']);
+  });
+
+  it('takes the week of a number beside it', () => {
+    expect(extractEvent('# Lantern Walk\nSAT\n20TH\nElm Park').fields.start).toBe('2027-03-20');
+  });
+});
+
+describe('day numbers under a month heading', () => {
+  function listStarts(text: string) {
+    const drafts = extractDraftsAsKind(createInputFromText(text), 'event');
+    return drafts.map((draft) => serializeDraft(draft).fields.start);
+  }
+
+  it.each([
+    'APRIL\n2 | Quiz Night\n10 | Paper Moons\nMAY\n7 | Open Mic',
+    "What's on in April\nFri 2 Quiz Night\nSat 10 Paper Moons\nMay\nFri 7 Open Mic",
+    'April 2027\n2nd Quiz Night\n10th Paper Moons\nMay 2027\n7th Open Mic',
+  ])('give an event each in %j', (rows) => {
+    expect(listStarts(`# Elm Hall\n${rows}`)).toEqual(['2027-04-02', '2027-04-10', '2027-05-07']);
+  });
+
+  it('are no list unless they ascend', () => {
+    expect(listStarts('# Elm Fair\nAPRIL\n24\n3 stages\n2 bars')).toEqual(['2027-04-24']);
   });
 });
 

@@ -67,6 +67,14 @@ describe('uncertain fields of an event', () => {
     ]);
   });
 
+  it.each([
+    ['repeats its weekday with the time', '10 April\nFree entry\nSaturday, 7pm'],
+    ['has its last day beside it', '10 April | 28 June'],
+    ['has a dotted time', '10 April\n19.00'],
+  ])('omit the start of a poster that %s', (_, date) => {
+    expect(getUncertainFields(`# Lantern Walk\nElm Park\n${date}`)).toEqual([]);
+  });
+
   it('include a relative date when the capture time is estimated', () => {
     expect(getUncertainFields('Dinner tomorrow at 8pm', true)).toEqual([
       { fieldName: 'start', sourceText: 'tomorrow at 8pm', alternatives: [] },

@@ -58,6 +58,13 @@ describe('a misspelled month', () => {
   });
 });
 
+describe('a day number that lost its first digit', () => {
+  it('is restored by its weekday, with the printed day as an alternative', () => {
+    const [{ date, alternativeDates }] = parseText('Tuesday April 3');
+    expect([date, alternativeDates[0]]).toEqual(['2027-04-13', '2027-04-03']);
+  });
+});
+
 describe('an hour above 12 with pm', () => {
   it('is read and marked', () => {
     expect(parseText('17pm')).toMatchObject([{ time: '17:00', isGarbled: true }]);
