@@ -1,5 +1,6 @@
 import type { RecognizedLine, Screenshot } from '@/domain/images/screenshot';
 import type { Draft } from '@/domain/leaves/draft';
+import { memoizeByObject } from '@/domain/memoize-function';
 import { MINUTE_MS } from '@/domain/time/duration';
 import { getFieldValue } from '@/domain/updates/plan-fields';
 import { splitWords } from '@/domain/words';
@@ -27,8 +28,8 @@ interface Overlap {
   lowerIndex: number;
 }
 
-function listLines({ lines, width }: Page): ComparableLine[] {
-  return lines
+const listLines = memoizeByObject(({ lines, width }: Page): ComparableLine[] =>
+  lines
     .filter(({ frame }) => frame.top + frame.height > STATUS_BAR_BOTTOM * width)
     .map((line) => ({ ...line, key: splitWords(line.text).join('') }))
     .filter(({ key }) => key !== '')
@@ -36,8 +37,8 @@ function listLines({ lines, width }: Page): ComparableLine[] {
       Math.abs(first.top - second.top) < first.height / 2
         ? first.left - second.left
         : first.top - second.top,
-    );
-}
+    ),
+);
 
 function countMatchingLines(
   first: ComparableLine[],

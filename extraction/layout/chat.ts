@@ -52,6 +52,7 @@ export function isChatLayout(rows: TextRow[]): boolean {
   if (rows.slice(Math.max(0, lastSentenceRowIndex - 1)).some(isComposer)) return true;
   const bubbles = rows.map((row) => row.lines[0]).filter((line) => !isCentered(line));
   const outgoingBubbles = bubbles.filter((line) => isOutgoing(line) && /[a-z]{2}/i.test(line.text));
+  if (outgoingBubbles.length === 0) return false;
   const informalCount = bubbles.filter(isConversational).length;
   const informalOutgoingCount = outgoingBubbles.filter(isConversational).length;
   if (informalCount < Math.max(1, MIN_INFORMAL_SHARE * bubbles.length)) return false;

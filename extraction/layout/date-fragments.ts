@@ -33,7 +33,9 @@ export const SHAPE_RULES = [
     'MAR 13': 'Start Weekday? Month DayNumber to? DayNumber? End',
     '13 MAR': 'Start Weekday? DayNumber to? DayNumber? of? Month End',
   }),
-  createRule('month', { 'MAR 2027': "Start Weekday? Month '? Year|TwoDigits? Time* End" }),
+  createRule('month', {
+    'MAR 2027': "Start Weekday|of? Month '? Year|TwoDigits? Weekday|Time* End",
+  }),
   createRule('year', { '2027': 'Start Year End' }),
   createRule('numberPair', { '13.03': 'Start DayNumber InnerDot|InnerSlash DayNumber|Minute End' }),
   createRule('time', { '9pm': 'Start Time End' }),

@@ -12,7 +12,7 @@ import { splitWords } from '@/domain/words';
 import type { ExtractedDraft } from '@/extraction/extractor';
 import { findContactName } from '@/extraction/layout/chat';
 import type { ScreenDocument } from '@/extraction/layout/screen-document';
-import { findCategories, tokenizeText, type Token } from '@/extraction/lexicon/lexicon';
+import { findCategories, type Token } from '@/extraction/lexicon/lexicon';
 import { FORMAL_WORDS, NOTICE_TOPICS, PARTIAL_CUES } from '@/extraction/lexicon/notice-words';
 import { ACTS, CONVERSATION_ACTS, type Act } from '@/extraction/lexicon/statement-words';
 import { isExtra } from '@/extraction/notices/changed-nouns';
@@ -127,7 +127,7 @@ function findRebooking(subjects: Subject[], notices: (Notice | null)[]): Notice 
 export function readNotices(document: ScreenDocument, draft: ExtractedDraft): Notice[] {
   const { text, messages } = document;
   if (NON_NOTICE_KINDS.includes(draft.kind)) return [];
-  const tokens = tokenizeText(text).map(applySynonym);
+  const tokens = document.paragraphs.flatMap((paragraph) => paragraph.tokens).map(applySynonym);
   const acts = findCategories(ACTS, tokens);
   const isPlanPage =
     messages.length === 0 && PLAN_KINDS.includes(draft.kind) && !!getLeafPeriod(draft);

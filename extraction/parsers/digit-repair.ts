@@ -17,7 +17,9 @@ export function repairDigits(text: string): string {
 
 /** Rewrites "7:3O" as "7:30" and "Spm" as "5pm". The length of `text` does not change. */
 export function repairClockDigits(text: string): string {
-  return /:\w|[ap]m\b|\d\w?[hap]/i.test(text) ? text.replace(MISREAD_CLOCK, repairDigits) : text;
+  return /:\w|[ap]m\b|\d[oil]{0,3}[hap]/i.test(text)
+    ? text.replace(MISREAD_CLOCK, repairDigits)
+    : text;
 }
 
 /** Rewrites "R0AD" as "ROAD" and "Room 3o6" as "Room 306", but keeps a postcode such as "N1 0AB". */

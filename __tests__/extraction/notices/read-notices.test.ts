@@ -18,6 +18,8 @@ function readChanges(...messages: string[]): string[] {
 describe('a company’s message', () => {
   it.each([
     ['KL 1008 now departs at 18:40.', ['departure 18:40']],
+    ['KL 1008 is delayed: 18:05 → 18:40', ['start 18:40']],
+    ['KL 1008 is delayed. Departure 18:05 → 18:40', ['departure 18:40']],
     ['KL 1008 is running 45 minutes late.', ['start by 45']],
     ['KL 1008 is back on schedule.', ['start by 0']],
     ['KL 1008 will now depart at 17:05 instead of 19:40.', ['departure 17:05']],

@@ -11,7 +11,8 @@ import {
 } from '@/extraction/extractors/event/event-plan';
 import { isAligned } from '@/extraction/extractors/event/event-rows';
 import { getDistance } from '@/extraction/layout/box';
-import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
+import { findLineBeside } from '@/extraction/layout/neighbors';
+import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
 import { getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
 import { isCalendarForm } from '@/extraction/parsers/dates/date-phrase';
@@ -25,7 +26,7 @@ const MIN_LIST_LENGTH = 3;
 /** "MARCH", "March events" or "What's on in March". */
 const MONTH_HEADING = composePattern`(?:^\W*| in )(${MONTH_NAME})(?![a-z])(?: \d{4}| \D+|\S*)$`;
 /** Ends before the day number that starts a row: "Fri 5 Quiz night". */
-const DAY_NUMBER_PREFIX = composePattern`^(?:${WEEKDAY_NAME}\W+)?(?=\d\d?(?:st|[nr]d|th)?,? (?!\d\d? |[ap]\.?m\b))`;
+const DAY_PREFIX = composePattern`^(?:${WEEKDAY_NAME}\W+)?(?=\d\d?(?:st|[nr]d|th)?,? (?!\d\d?(?: |$)|(?:[ap]\.?m|of|${MONTH_NAME})\b)\S)`;
 /** Recognition reads the bars of "14|03|27" and "MAY 14|7PM" as ones. */
 const MISREAD_BAR = /(?<=\b(?!201\d\b)\d\d|^\d\d1\d\d)1/g;
 
@@ -35,8 +36,8 @@ function repairGuessText(text: string): string {
   return joinedText.replace(MISREAD_BAR, '|').replace(/\b[il]st\b/i, '1st');
 }
 
-function findMonthHeading({ lines }: Paragraph | ScreenDocument): string | undefined {
-  return lines.flatMap(({ text }) => MONTH_HEADING.exec(text)?.[1] ?? []).at(0);
+function readMonthHeading({ text }: TextLine): string | undefined {
+  return MONTH_HEADING.exec(text)?.[1];
 }
 
 /**
@@ -48,8 +49,8 @@ export function listWeekdayDates(
   weekday: DateEntity,
   nextDate: string,
 ): string[] {
-  const [monthEnd] = parseDates(`28 ${findMonthHeading(document) ?? ''}`, document.dateContext);
-  const monthStart = monthEnd?.date?.replace(/28$/, '01') ?? nextDate;
+  const month = document.lines.map(readMonthHeading).find(Boolean) ?? '';
+  const monthStart = parseDates(`1 ${month}`, document.dateContext).at(0)?.date ?? nextDate;
   const firstDate =
     monthStart > nextDate ? getUpcomingWeekday(monthStart, getWeekday(nextDate)) : nextDate;
   const numbers = document.paragraphs
@@ -63,27 +64,22 @@ export function listWeekdayDates(
 
 /** Reads a column of ascending day numbers as days of the month in the heading above them. */
 function listDaysUnderHeadings(document: ScreenDocument): DateEntity[] {
-  let month: string | undefined;
-  const days = collectEntities(document, (paragraph) => {
-    const { text, lines } = paragraph;
-    const heading = findMonthHeading(paragraph);
-    month = heading ?? month;
-    const printedDay = document.dates.find(
-      (date) => date.paragraph === paragraph && isCalendarForm(date.dateForm),
-    );
-    // Layout can join a heading and the first number.
-    if (printedDay) return heading ? [printedDay] : [];
-    const prefix = month && DAY_NUMBER_PREFIX.exec(document.rows[lines[0].rowIndex].text)?.[0];
-    if (prefix === undefined) return [];
-    const fullText = `${prefix}${month} ${text.slice(prefix.length)}`;
-    const [phrase] = parseDates(fullText, document.dateContext);
+  const headings = document.lines.filter(readMonthHeading);
+  if (headings.length === 0) return [];
+  const days = collectEntities(document, ({ lines: [line] }) => {
+    const { text } = line;
+    const heading = headings.filter(({ index }) => index < line.index).at(-1);
+    const [prefix] = DAY_PREFIX.exec(`${text} ${findLineBeside(document, line)?.text ?? ''}`) ?? [];
+    if (!heading || prefix === undefined) return [];
+    const month = `${readMonthHeading(heading)} `;
+    const [phrase] = parseDates(text.replace(prefix, prefix + month), document.dateContext);
     if (phrase?.index !== 0 || phrase.dateForm !== 'monthName') return [];
-    const endIndex = phrase.endIndex - (fullText.length - text.length);
-    return [{ ...phrase, endIndex, text: text.slice(0, endIndex) }];
+    return [{ ...phrase, endIndex: phrase.endIndex - month.length }];
   }).filter(
     (day, index, all) => isAligned(day, all[0]) && (day.date ?? '') > (all[index - 1]?.date ?? ''),
   );
-  return days.length >= MIN_LIST_LENGTH ? days : [];
+  // Calendar tiles have a month for each day.
+  return days.length >= Math.max(MIN_LIST_LENGTH, headings.length + 1) ? days : [];
 }
 
 /** Reads the short lines again with the rules that guess, for a day or time that `mentions` lack. */
@@ -100,6 +96,7 @@ function guessMissingValues(document: ScreenDocument, mentions: DateMention[]): 
 
   function isMissingValue(guess: DateEntity): boolean {
     const { date, dateForm, line } = guess;
+    if (mentions.some(({ text }) => text === guess.text)) return false;
     if (!hasTime && guess.time !== null) return true;
     const isRangeStart = rangeEnd && [0, 1].includes(rangeEnd.line.rowIndex - line.rowIndex);
     if (!date || (day && !(isRangeStart && line.index < rangeEnd.line.index))) return false;

@@ -8,7 +8,7 @@ import { getLocaleRegion } from '@/extraction/parsers/locale-region';
 /** The evidence for pm that each hour from 12 to 11 gives on its own. A negative score is for am. */
 const HOUR_SCORES = {
   conversation: [9, 9, 9, 9, 6, 6, 1, 1, 0.5, 0.5, 0.5, -4],
-  page: [9, 9, 9, 9, 6, 6, 2, 2, 0.5, -1, -2, -4],
+  page: [9, 9, 9, 9, 6, 6, 1, 2, 0.5, -1, -2, -4],
 };
 const MIN_CERTAIN_SCORE = 2;
 /** The score of "dinner". "Run" has its negative, which leaves 6 and 7 uncertain. */

@@ -62,8 +62,10 @@ function computePageFeatures(
   start: DateValue,
 ): Features {
   const mentions = [day, time].filter((mention) => mention !== null);
-  const lastDate = end?.date ?? day?.endDate;
-  const dayCount = countDaysBetween(dateContext.referenceDate, lastDate ?? start.date);
+  const dayCount = countDaysBetween(
+    dateContext.referenceDate,
+    end?.date ?? day?.endDate ?? start.date,
+  );
   // The rest of a date is in its own paragraph, or in a wordless one beside it.
   const wordlessParagraphs = paragraphs.filter(({ text }) => !/[a-z]{4}/i.test(text));
   const nearbyTexts = mentions
@@ -83,7 +85,6 @@ function computePageFeatures(
     isDisplayType: (day?.line.relativeHeight ?? 1) > MIN_DISPLAY_HEIGHT,
     hasUnrelatedLabel: mentions.some(({ role }) => role === 'unrelated' || role === 'end'),
     hasEntryLabel: day?.role === 'entry',
-    hasNoTime: start.time === null && !lastDate,
     isOddTime: start.time !== null && (start.time < '05:00' || /[^059]$/.test(start.time)),
   };
 }
@@ -110,6 +111,7 @@ export function isStartUncertain(
       isRelative && (document.input.isCaptureTimeEstimated || document.dateContext.isForeignText),
     isGarbled: day?.isGarbled || time?.isGarbled,
     hasUnreadQualifier: hasQualifier || (source !== 'page' && UNREAD_CHANGE.test(unreadText)),
+    hasNoTime: source === 'page' && !time && !(plan.end ?? day?.endDate) && /\d/.test(unreadText),
     hasUnreadTime: time === null && TIME_FRAGMENT.test(unreadText),
     ...(source === 'page' ? computePageFeatures(document, plan, start) : { isConversation: true }),
   };

@@ -126,12 +126,6 @@ const readYear: Reader = ({ Day: { day }, Year, next, count, detached }, context
   return { day: { ...day, year: getYear(context.referenceDate) + distance } };
 };
 
-/** The third digit of "APRIL 241" is a misread bar or superscript. */
-const readLongDayNumber: Reader = ({ ThreeDigits }) => ({
-  tags: ['DayNumber'],
-  value: Math.floor(ThreeDigits.value / 10),
-});
-
 /** These run before the rules for times, which would take their numbers. */
 export const NUMBER_RULES = [
   createRule(readMonthDate, {
@@ -143,7 +137,6 @@ export const NUMBER_RULES = [
   }),
   createRule('Separator', {
     '14.15.16 MAY': '[InnerDot] DayNumber InnerDot|DayNumber* Month !DayNumber',
-    'MAY 14.15.16': 'Month DayNumber [InnerDot] DayNumber InnerDot DayNumber',
   }),
   createRule(readNumericDate, {
     '3/14/2027': `!Infix|Month [${TWO_NUMBERS} Year]`,
@@ -152,10 +145,6 @@ export const NUMBER_RULES = [
   }),
   createRule(readShortNumericDate, {
     '3/14/27': `!Infix|Month [${TWO_NUMBERS} Year=TwoDigits] !Infix|Month`,
-  }),
-  createGuess(readLongDayNumber, {
-    'MAY 141': 'Month [ThreeDigits]',
-    '141 MAY': '[ThreeDigits] OrdinalSuffix? Month',
   }),
   createRule('Ordinal DayNumber DigitOrdinal', {
     'the 14th': '!InnerColon|InnerDot [DayNumber OrdinalSuffix]',
@@ -207,6 +196,7 @@ export const CALENDAR_RULES = [
     'Gig 3/14, 7-9pm': '[pair=SlashPair] Separator* at|from? Hour Range',
     'Gig 3/14 at 7': '[pair=SlashPair] at BareHour',
     '14.3. 19:00': '[pair=DottedPair TrailingDot] Separator* Clock',
+    'Sun 14.11.': 'Weekday Separator* [pair=DottedPair TrailingDot]',
     '14.03.': 'Start [pair=DottedPair TrailingDot] End',
     '14.3 - 2.4.2027': '[pair=SlashPair|DottedPair .?] Range NumberedDay',
     '14.03-16.03': '[pair=PaddedPair .?] Range DottedPair|SlashPair',

@@ -16,7 +16,6 @@ const NUMBER_TYPES = Object.entries({
   DayNumber: /^(?:0?[1-9]|[12]\d|3[01])$/,
   Year: /^(?:19|20)\d\d$/,
   TwoDigits: /^\d\d$/,
-  ThreeDigits: /^[123]\d\d$/,
   Hour: /^(?:[01]?\d|2[0-4])$/,
   Hour24: /^(?:0\d|1[3-9]|2[0-3])$/,
   Minute: /^[0-5]\d$/,

@@ -89,10 +89,8 @@ export function createRule<Context = unknown, Token extends DateToken = DateToke
   const tags = patterns
     .flatMap(({ rest }) => rest.slice(0, 1 + rest.findIndex(({ quantifier }) => !quantifier)))
     .flatMap((element) => element.tags);
-  return { patterns, start: { tags: [...new Set(tags)], isNegated: false }, read } as Rule<
-    Context,
-    Token
-  >;
+  const start = { tags: [...new Set(tags)], isNegated: false };
+  return { patterns, start, read } as Rule<Context, Token>;
 }
 
 /** Creates a rule that applies only with `DateContext.allowsGuesses`. */
@@ -179,12 +177,12 @@ export function applyRules<Context, Token extends DateToken>(
     const match: Record<string, Token> = {};
     rest.forEach(({ name }, offset) => (match[name] ??= tokens[index + offset]));
     before.forEach(({ name }, offset) => (match[name] ??= tokens[index - 1 - offset]));
-    const reading = read(match, context);
-    if (!reading) return 0;
+    const fields = read(match, context);
+    if (!fields) return 0;
     const count = rest.filter(({ isContext }) => !isContext).length;
     const { endIndex } = tokens[index + count - 1];
-    tokens.splice(index, count, { ...tokens[index], endIndex, ...reading });
-    reading.tags?.forEach(addTag);
+    tokens.splice(index, count, { ...tokens[index], endIndex, ...fields });
+    fields.tags?.forEach(addTag);
     return count;
   }
 

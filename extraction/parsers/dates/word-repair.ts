@@ -14,7 +14,7 @@ const TIME_AT_END = /(?:^|\D)\d\d?[ap]m$/;
 /** The cost of a part as printed, with letters read as digits, and with digits read as letters. */
 const SPELLING_COSTS = [1, 1.9, 2.5, 2.5];
 
-/** True when `word` can be the reading of the characters of `run` from `index`. */
+/** True when the characters of `run` from `index` can stand for `word`. */
 function isRunPart(word: string, run: string, index: number, lexicon: Lexicon<string>): boolean {
   const endIndex = index + word.length;
   const [textBefore, printed] = [run.slice(0, index), run.slice(index, endIndex)];
