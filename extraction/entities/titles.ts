@@ -32,6 +32,7 @@ const priors = {
   sizeOfLargest: 2,
   distanceFromTop: -1.2,
   hasSeveralWords: 1,
+  extraWordCount: -0.1,
   itemRole: 1.5,
   venueRole: 1,
   organizationRole: -1.5,

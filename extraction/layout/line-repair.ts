@@ -4,6 +4,8 @@ import { getCharacterWidth, sliceBox, type TextBox } from '@/extraction/layout/r
 
 /** Recognition reads "ß" as "B". */
 const MISREAD_STREET = /traBB?e/g;
+/** In a label of capitals, recognition reads "I" as "l". A value keeps its letters, since it can be a password. */
+const CAPITAL_LABEL = /^(?=\w*[A-Z]{2})[A-Z]*l[A-Zl -]*:/;
 const FULL_WIDTH_CHARACTER = /[\uff01-\uff5e]/g;
 const IRREGULAR_TEXT = /[^ -{]| {2}/;
 /** Recognition reads the pronoun "I" as a bar. */
@@ -27,7 +29,10 @@ export function isRecognitionNoise({ text }: TextBox): boolean {
 }
 
 export function normalizeText(text: string): string {
-  const repairedText = /\d/.test(text) ? text.replace(MISREAD_STREET, 'traße') : text;
+  const repairedText = (/\d/.test(text) ? text.replace(MISREAD_STREET, 'traße') : text).replace(
+    CAPITAL_LABEL,
+    (label) => label.replaceAll('l', 'I'),
+  );
   if (!IRREGULAR_TEXT.test(text)) return repairedText.trim();
   return repairedText
     .normalize('NFC')

@@ -13,6 +13,10 @@ describe('normalizeText', () => {
   ])('writes %j with plain characters', (text, expectedText) => {
     expect(normalizeText(text)).toBe(expectedText);
   });
+
+  it('repairs a capital I in a label, but not in its value', () => {
+    expect(normalizeText('WIFl: ABCl23')).toBe('WIFI: ABCl23');
+  });
 });
 
 describe('removeIcons', () => {

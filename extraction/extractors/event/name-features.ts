@@ -9,7 +9,7 @@ import { findEventWords } from '@/extraction/extractors/event/event-words';
 import { getDistance, getVerticalGap } from '@/extraction/layout/box';
 import { findLineAbove, findLineBelow } from '@/extraction/layout/neighbors';
 import { locateOffset } from '@/extraction/layout/paragraphs';
-import type { Paragraph, ScreenDocument } from '@/extraction/layout/screen-document';
+import type { Paragraph, ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { hasHeadingSize } from '@/extraction/layout/title';
 import { STREET_TYPE } from '@/extraction/lexicon/address-words';
 import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
@@ -59,6 +59,20 @@ export function isLabelCell({ rows }: ScreenDocument, paragraph: Paragraph): boo
     /\d/.test(secondCell?.text ?? '') &&
     !hasHeadingSize(paragraph)
   );
+}
+
+/** True when a street follows `name`: in its line, in the line below, or within an address that names a building. */
+function precedesAddress(
+  { addresses }: ScreenDocument,
+  name: NameEntity,
+  lineBelow: TextLine | null,
+): boolean {
+  return addresses.some(({ address, paragraph, line, index, text }) => {
+    if (/^, \d+ [a-z]/i.test(address.split(name.text)[1] ?? '') && !/\d/.test(name.text))
+      return true;
+    if (paragraph === name.paragraph) return index >= name.endIndex && index <= name.endIndex + 3;
+    return line === lineBelow && name.level !== 'run' && index === 0 && /^[^,]*\d/.test(text);
+  });
 }
 
 function listPlanParagraphs({ day, time, end }: EventPlan): Paragraph[] {
@@ -139,14 +153,7 @@ function computeContextFeatures(document: ScreenDocument, name: NameEntity): Fea
     // A fixture list prints "vs" or "at" before the other team, over the name of the ground.
     isOpponent:
       /^(?:vs?\.?|at) /i.test(line.text) && !hasVenueType(text) && hasVenueType(textAfter),
-    precedesAddress: document.addresses.some((address) =>
-      address.paragraph === paragraph
-        ? address.index >= endIndex && address.index <= endIndex + 3
-        : address.line === lineBelow &&
-          level !== 'run' &&
-          address.index === 0 &&
-          /^[^,]*\d/.test(address.text),
-    ),
+    precedesAddress: precedesAddress(document, name, lineBelow),
     precedesLocality:
       paragraph.text === text &&
       (STREET_TYPE.test(textAfter) || textAfter.split(/, ?/).some(isCityName)),
