@@ -116,7 +116,6 @@ export function findTerms<Category extends string>(
 /** Returns the tokens that are in no phrase of `lexicon`. */
 export function removeTerms(lexicon: Lexicon<string>, tokens: readonly Token[]): Token[] {
   const terms = findTerms(lexicon, tokens);
-  if (terms.length === 0) return tokens.slice();
   if (terms.length === 0) return [...tokens];
   return tokens.filter(
     ({ index }) => !terms.some((term) => term.index <= index && index < term.endIndex),
