@@ -8,17 +8,17 @@ import {
 import type { FieldProps } from '@/components/ui/field-frame';
 import { PressableField } from '@/components/ui/pressable-field';
 import { TextButton } from '@/components/ui/text-button';
-import { formatDateValue } from '@/domain/time/date-format';
+import { formatDateValue, type LocatedDate } from '@/domain/time/date-format';
 import { type DateValue, type TimeContext } from '@/domain/time/date-value';
 
 interface DateFieldProps extends FieldProps {
-  value: DateValue | null;
+  value: LocatedDate | null;
   onChange: (value: DateValue | null) => void;
   time: TimeContext;
   /** Hides the time and time zone controls. */
   isDateOnly?: boolean;
   /** The picker's initial value while `value` is null. */
-  defaultValue: DateValue;
+  defaultValue: LocatedDate;
   placeholder?: string;
   renderSuggestions?: (sheet: DateSheetState) => ReactNode;
 }

@@ -14,9 +14,13 @@ import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
-import { formatCalendarDay, formatTime } from '@/domain/time/date-format';
+import {
+  formatCalendarDay,
+  formatTime,
+  formatTimeZone,
+  type LocatedDate,
+} from '@/domain/time/date-format';
 import { createDateValue, type DateValue, type TimeContext } from '@/domain/time/date-value';
-import { getTimeZoneCity } from '@/domain/time/time-zone';
 
 const DEFAULT_TIME = '12:00';
 
@@ -30,7 +34,7 @@ export type DateSheetPage = 'date' | 'time';
 
 interface DateSheetProps {
   title: string;
-  initialValue: DateValue;
+  initialValue: LocatedDate;
   time: TimeContext;
   isDateOnly: boolean;
   /** Opening on the time gives a whole day a time. */
@@ -94,7 +98,7 @@ export function DateSheet({
         <SettingsRow
           icon={GlobalIcon}
           label="Time zone"
-          value={getTimeZoneCity(timeZone)}
+          value={formatTimeZone({ ...initialValue, timeZone })}
           onPress={() => setIsTimeZoneSheetOpen(true)}
         />
       </SettingsGroup>

@@ -6,6 +6,7 @@ import { DateSuggestions } from '@/components/editor/date-suggestions';
 import type { LeafEditor } from '@/components/editor/use-leaf-editor';
 import { getDefaultDate } from '@/domain/editing/dependent-fields';
 import type { Screenshot } from '@/domain/images/screenshot';
+import { locateDate } from '@/domain/leaves/date-location';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import type { DateEditorField } from '@/workflows/editing/editor-fields';
 import { FIELD_LOOKUPS } from '@/workflows/editing/leaf-form';
@@ -29,8 +30,8 @@ export function DateControl({ trailing, ...sourceProps }: DateControlProps): Rea
       placeholder={field.placeholder}
       trailing={trailing}
       isDateOnly={field.type === 'date'}
-      value={values[name]}
-      defaultValue={getDefaultDate(name, values, time, FIELD_LOOKUPS)}
+      value={values[name] && locateDate(values[name], name, values)}
+      defaultValue={locateDate(getDefaultDate(name, values, time, FIELD_LOOKUPS), name, values)}
       time={time}
       error={fieldState.error?.message}
       onChange={(value) => editor.setInputs({ [name]: value })}

@@ -58,7 +58,7 @@ export function SuggestionChips({
           >
             <View style={styles.chip}>
               <AppText variant="caption" align="center" numberOfLines={1}>
-                {formatSuggestion(value, values[name], time)}
+                {formatSuggestion(value, name, values, time)}
               </AppText>
             </View>
           </AppPressable>

@@ -53,7 +53,7 @@ export function UncertainFieldCard({ leaf, field }: UncertainFieldCardProps): Re
       {alternatives.map((alternative, index) => (
         <Chip
           key={index}
-          label={formatFieldValue(alternative, time)}
+          label={formatFieldValue(alternative, fieldName, leaf, time)}
           onPress={() => saveEdit(leaf.id, createAlternativeEdit(leaf, fieldName, alternative))}
         />
       ))}

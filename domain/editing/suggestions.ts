@@ -1,3 +1,4 @@
+import { locateDate } from '@/domain/leaves/date-location';
 import type { Draft, FieldValue, LeafContent } from '@/domain/leaves/draft';
 import { isSameValue } from '@/domain/leaves/leaf-edit';
 import { formatMoney, moneySchema } from '@/domain/money';
@@ -39,15 +40,17 @@ export function collectSuggestions(content: LeafContent, drafts: Draft[]): Draft
   );
 }
 
-/** A date on the day of `currentValue` gives only its time. */
+/** A date on the day of the form's current value gives only its time. */
 export function formatSuggestion(
   value: FieldValue,
-  currentValue: unknown,
+  fieldName: string,
+  formValues: Record<string, unknown>,
   time: TimeContext,
 ): string {
   if (typeof value === 'string') return value;
   // The only numeric fields hold minutes.
   if (typeof value === 'number') return `${value} min`;
   if ('currency' in value) return formatMoney(value, time.locale);
-  return formatDateDifference(value, dateValueSchema.safeParse(currentValue).data ?? null, time);
+  const currentDate = dateValueSchema.safeParse(formValues[fieldName]).data ?? null;
+  return formatDateDifference(locateDate(value, fieldName, formValues), currentDate, time);
 }

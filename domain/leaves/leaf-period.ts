@@ -1,3 +1,4 @@
+import { locateDate } from '@/domain/leaves/date-location';
 import type { LeafDetails, LeafFields } from '@/domain/leaves/leaf-fields';
 import type { LocatedDate } from '@/domain/time/date-format';
 import {
@@ -17,11 +18,6 @@ export interface LeafPeriod {
   end: LocatedDate | null;
 }
 
-function locateDate(value: DateValue, ...placeNames: (string | null)[]): LocatedDate {
-  const locationText = placeNames.find((name) => name !== null);
-  return locationText ? { ...value, locationText } : value;
-}
-
 function resolveEventEnd(start: DateValue, end: DateValue | null): DateValue | null {
   if (end === null || endsAfter(end, start)) return end;
   if (end.time === null || end.time === start.time) return null;
@@ -39,11 +35,11 @@ function getTripStart({ departAt, boardingAt, arriveAt }: LeafFields<'trip'>): D
 function getTripPeriod(fields: LeafFields<'trip'>): LeafPeriod | null {
   const start = getTripStart(fields);
   if (start === null) return null;
-  const { arriveAt, originName, destinationName, address, mode } = fields;
+  const { arriveAt } = fields;
   const hasEnd = arriveAt !== null && endsAfter(arriveAt, start);
   return {
-    start: locateDate(start, mode === 'stay' ? destinationName : originName, address),
-    end: hasEnd ? locateDate(arriveAt, destinationName, address) : null,
+    start: locateDate(start, 'departAt', fields),
+    end: hasEnd ? locateDate(arriveAt, 'arriveAt', fields) : null,
   };
 }
 
@@ -53,7 +49,7 @@ export function getLeafPeriod({ kind, fields }: LeafDetails): LeafPeriod | null 
     case 'event':
       return (
         fields.start && {
-          start: locateDate(fields.start, fields.address, fields.venue),
+          start: locateDate(fields.start, 'start', fields),
           end: resolveEventEnd(fields.start, fields.end),
         }
       );

@@ -1,3 +1,4 @@
+import { locateDate } from '@/domain/leaves/date-location';
 import type { Leaf } from '@/domain/leaves/leaf';
 import { listChangedFields } from '@/domain/leaves/leaf-edit';
 import { getFieldLabels } from '@/domain/presentation/leaf-facts';
@@ -24,7 +25,9 @@ const LEADING_FIELDS = ['gate', 'seat', 'terminal', 'departAt', 'boardingAt', 'a
 
 function getChangedValue(leaf: Leaf, fieldName: string): ChangedValue | null {
   const value = getFieldValue(leaf, fieldName);
-  return typeof value === 'string' ? value : (dateValueSchema.safeParse(value).data ?? null);
+  if (typeof value === 'string') return value;
+  const date = dateValueSchema.safeParse(value).data;
+  return date ? locateDate(date, fieldName, leaf.fields) : null;
 }
 
 function formatValue(value: ChangedValue, other: ChangedValue | null, time: TimeContext): string {

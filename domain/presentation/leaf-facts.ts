@@ -1,3 +1,4 @@
+import { locateDate } from '@/domain/leaves/date-location';
 import type { LeafContent } from '@/domain/leaves/draft';
 import type { LeafDetails, LeafFields, LeafKind } from '@/domain/leaves/leaf-fields';
 import { formatMoney, type Money } from '@/domain/money';
@@ -44,10 +45,16 @@ export function getFieldLabels({ kind, fields }: LeafDetails): Record<string, st
   };
 }
 
-export function formatFieldValue(value: FactValue, time: TimeContext): string {
+export function formatFieldValue(
+  value: FactValue,
+  fieldName: string,
+  { fields }: LeafDetails,
+  time: TimeContext,
+): string {
   if (typeof value !== 'object') return String(value);
   if (Array.isArray(value)) return value.join('\n');
-  return 'currency' in value ? formatMoney(value, time.locale) : formatAbsoluteDate(value, time);
+  if ('currency' in value) return formatMoney(value, time.locale);
+  return formatAbsoluteDate(locateDate(value, fieldName, fields), time);
 }
 
 function getFieldValues({ kind, fields }: LeafDetails, locale: string): object {
@@ -62,7 +69,7 @@ export function listLeafFacts(details: LeafDetails, time: TimeContext): LeafFact
     .map(([fieldName, label]) => ({
       fieldName,
       label,
-      value: formatFieldValue(values[fieldName] ?? '', time),
+      value: formatFieldValue(values[fieldName] ?? '', fieldName, details, time),
     }))
     .filter(({ value }) => value !== '');
 }

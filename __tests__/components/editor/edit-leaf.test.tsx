@@ -86,6 +86,17 @@ describe('EditLeafScreen', () => {
     expect(await submitEditor()).toMatchObject([{ fields: { venue: 'Lupa' } }]);
   });
 
+  it('names the zone of a date and of its suggestions after the city in the form', async () => {
+    const start = buildDate('2027-03-12T20:00', 'America/Chicago');
+    const alternatives = [{ ...start, date: '2027-03-19' }];
+    await openEditor({
+      kind: 'event',
+      fields: { start, address: '12 Oak St, Austin' },
+      uncertainFields: [{ fieldName: 'start', sourceText: null, alternatives }],
+    });
+    expect(screen.getAllByText(/8:00\sPM Austin time/)).toHaveLength(2);
+  });
+
   it('adds a time to an all-day event', async () => {
     await openEditor({ kind: 'event', fields: { start: buildDate('2027-03-12') } });
     await pressControl('Add time: Starts');

@@ -37,6 +37,13 @@ describe('listChangeTexts', () => {
     expect(describeUpdate(existing, incoming)).toEqual(['Boards 20:45']);
   });
 
+  it('names the zone of an arrival after the destination', () => {
+    const incoming = { arriveAt: buildDate('2027-03-12T20:45', 'America/Chicago') };
+    expect(describeUpdate({ destinationName: 'Austin' }, incoming)).toEqual([
+      'Lands Fri 12 Mar, 20:45 Austin time',
+    ]);
+  });
+
   it('does not show the path of a ticket image', () => {
     expect(describeUpdate({}, { ticketImagePath: 'images/a.png' })).toEqual(['Ticket added']);
   });

@@ -18,3 +18,15 @@ test('the copied text of a place includes its opening hours', () => {
     /^Mon 10:00\s–\s18:00$/m,
   );
 });
+
+test('the dates of a stay name their zone after its city', () => {
+  const fields = {
+    mode: 'stay' as const,
+    destinationName: 'Austin',
+    departAt: buildDate('2027-03-12T15:00', 'America/Chicago'),
+  };
+
+  expect(getClipboardText(buildLeaf({ kind: 'trip', fields }), TIME)).toContain(
+    'Check-in: Fri 12 Mar, 15:00 Austin time',
+  );
+});

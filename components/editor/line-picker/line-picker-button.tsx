@@ -100,6 +100,7 @@ export function LinePickerButton({
         <LinePickerSheet
           field={field}
           screenshots={screenshots}
+          formValues={values}
           baseDate={getBaseDate()}
           onSelect={applyValues}
           onClose={() => setIsOpen(false)}

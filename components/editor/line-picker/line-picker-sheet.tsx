@@ -18,6 +18,7 @@ import type { DateValue } from '@/domain/time/date-value';
 import { parseSelectedText } from '@/extraction/selected-text';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import type { EditorField } from '@/workflows/editing/editor-fields';
+import type { LeafFormValues } from '@/workflows/editing/leaf-form';
 
 const LAYOUT_OPTIONS = [
   { value: 'image', label: 'Picture' },
@@ -49,6 +50,7 @@ interface LineSelection {
 interface LinePickerSheetProps {
   field: EditorField;
   screenshots: Screenshot[];
+  formValues: LeafFormValues;
   baseDate: DateValue;
   onSelect: (fieldValues: FieldValues) => void;
   onClose: () => void;
@@ -57,6 +59,7 @@ interface LinePickerSheetProps {
 export function LinePickerSheet({
   field,
   screenshots,
+  formValues,
   baseDate,
   onSelect,
   onClose,
@@ -112,7 +115,12 @@ export function LinePickerSheet({
       isFieldValue(value) && (
         <Chip
           key={index}
-          label={formatSuggestion(value, baseDate, time)}
+          label={formatSuggestion(
+            value,
+            field.name,
+            { ...formValues, [field.name]: baseDate },
+            time,
+          )}
           onPress={() => onSelect(option)}
         />
       )
