@@ -8,6 +8,7 @@ import {
   listContentTexts,
   listSecretValues,
 } from '@/domain/secrets/leaf-secrets';
+import { scanText } from '@/domain/secrets/scanned-text';
 import type { SecretType } from '@/domain/secrets/secret';
 
 const SECRET_LABELS: Record<SecretType, string> = {
@@ -28,7 +29,7 @@ const SECRET_LABELS: Record<SecretType, string> = {
   doorCode: 'Door code',
   bookingPin: 'Booking PIN',
 };
-const WIFI_NAME = /\b(?:wi-?fi|wlan|ssid)/i;
+const WIFI_NAME = /\b(?:wi-?fi|wlan|ssid)/;
 /** A single word, a digit or a symbol could be a secret that no detector located. */
 const POSSIBLE_SECRET = /^\S+$|[\d#$%*=@_]/;
 
@@ -64,7 +65,8 @@ function assessPrivacy(content: LeafContent, texts: string[]): PrivacyAssessment
     (!isSensitive || isScheduledContent(content) || !POSSIBLE_SECRET.test(title));
 
   const { type } = mainSecret ?? secrets[0];
-  const isWifiPassword = type === 'password' && texts.some((text) => WIFI_NAME.test(text));
+  const isWifiPassword =
+    type === 'password' && texts.some((text) => WIFI_NAME.test(scanText(text).text));
   const isPlaceholderTitle = content.title.toLowerCase() === content.kind;
   const visibleLabel =
     hasDate(content) && !isPlaceholderTitle && isSafeTitle(content.title)

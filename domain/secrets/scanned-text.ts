@@ -10,7 +10,7 @@ export interface TextMatch extends Span {
 export interface ScannedText {
   /** Without accents, and with ASCII digits, spaces, quotes and hyphens. */
   casedText: string;
-  /** `casedText` in lower case. */
+  /** `casedText` in lower case, with each misread capital I restored. */
   text: string;
   /** The runs of letters in `text`. */
   words: TextMatch[];
@@ -23,6 +23,9 @@ export const WORD = new RegExp(`[${LETTERS}]+`, 'g');
 // Unicode gives these no decomposition. Each maps to the character at the same index.
 const IRREGULAR_CHARACTERS = 'øØłŁđĐðıßæÆœς‘’“”‐–—−\r';
 const IRREGULAR_REPLACEMENTS = 'oOlLdDdisaAoσ\'\'""---- ';
+
+/** Recognition reads the I of a word in capitals as l: "PlN". "All" and "El" are not in capitals. */
+const MISREAD_UPPERCASE_WORD = /\b(?![A-Z]?l+\b)[A-Z]*l[A-Zl]*\b/g;
 
 const foldCharacter = memoizeFunction((character: string): string => {
   const baseCharacter = character.normalize('NFKD')[0];
@@ -45,7 +48,10 @@ export function listMatches(text: string, globalPattern: RegExp): TextMatch[] {
 
 export function scanText(originalText: string): ScannedText {
   const casedText = foldCharacters(originalText);
-  const text = casedText.toLowerCase().replace(/ς/g, 'σ');
+  const text = casedText
+    .replace(MISREAD_UPPERCASE_WORD, (word) => word.replace(/l/g, 'I'))
+    .toLowerCase()
+    .replace(/ς/g, 'σ');
   return { casedText, text, words: listMatches(text, WORD) };
 }
 

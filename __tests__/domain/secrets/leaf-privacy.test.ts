@@ -73,6 +73,12 @@ describe('detectVisibleLabel', () => {
     expect(detectVisibleLabel(buildDraft({ kind: 'note' }), '4242424242424242')).toBe('Bank card');
   });
 
+  it('names Wi-Fi when recognition misread its capital I', () => {
+    const text = 'WIFl: Attic\nPASSWORD: otter2291';
+
+    expect(detectVisibleLabel(buildDraft({ kind: 'note' }), text)).toBe('Wi-Fi password');
+  });
+
   it('is the name of a network', () => {
     expect(detectVisibleLabel(buildWifiDraft('Attic', 'otter'), '')).toBe('Attic Wi-Fi');
   });
