@@ -25,6 +25,16 @@ test('an event after the return is not flagged', () => {
 });
 
 test.each([
+  ['2027-03-14', 1],
+  ['2027-03-13', 0],
+])('a stay that ends on %s flags %i fields of an event on 14 March', (endDate, expectedCount) => {
+  const arriveAt = buildDate(endDate, 'Europe/London');
+  const stay = buildLeaf({ kind: 'trip', fields: { mode: 'stay', arriveAt } });
+
+  expect(flagTripTimeZone(DINNER, stay).uncertainFields).toHaveLength(expectedCount);
+});
+
+test.each([
   ['America/Chicago', 'Austin time'],
   ['America/Denver', 'Denver time'],
 ])('a departure from Austin in the zone %s is in "%s"', (timeZone, expectedText) => {
