@@ -40,6 +40,9 @@ export function mapEditedValues(source: EditedContent, target: LeafContent): Fie
       const isPresent = targetNames.some((other) => isSameValue(targetValues[other], value));
       if (targetNames.length === 0 || isPresent) return [];
       const [targetName] = targetNames;
+      // A venue or destination substitutes for a missing address, but is less exact than one.
+      if (targetName === 'address' && name !== 'address' && targetValues.address !== null)
+        return [];
       return [[targetName, convertValue(value, name, targetName, targetValues[targetName])]];
     },
   );

@@ -37,6 +37,15 @@ describe('mapEditedValues', () => {
     });
   });
 
+  it('does not replace the address of a place with a venue', () => {
+    expect(
+      mapValues(
+        { kind: 'event', fields: { venue: 'Lupa' } },
+        { kind: 'place', fields: { address: '170 Thompson St' } },
+      ),
+    ).toEqual({});
+  });
+
   it('does not copy a value that an equivalent field already has', () => {
     expect(
       mapValues(
