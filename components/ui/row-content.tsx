@@ -10,6 +10,8 @@ import { FIXED_COLORS, SPACING } from '@/constants/theme';
 export interface RowContentProps {
   label: string;
   description?: string;
+  /** Follows `description`, in a stronger style. */
+  emphasizedText?: string;
   value?: string;
   icon?: Icon;
   iconColor?: string;
@@ -21,6 +23,7 @@ export interface RowContentProps {
 export function RowContent({
   label,
   description,
+  emphasizedText,
   value,
   icon,
   iconColor,
@@ -49,6 +52,7 @@ export function RowContent({
             {description}
           </AppText>
         )}
+        {emphasizedText ? <AppText variant="captionStrong">{emphasizedText}</AppText> : null}
       </View>
       {children}
     </View>

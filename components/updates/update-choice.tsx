@@ -24,14 +24,14 @@ interface UpdateChoiceProps {
   onChange: (targetLeafId: string | null) => void;
 }
 
+function formatChanges(changeTexts: string[]): string {
+  return changeTexts.slice(0, MAX_LISTED_CHANGES).join('\n');
+}
+
 /** Shows what saving `draft` does to the saved leaves, and lets the user choose another outcome. */
 export function UpdateChoice({ draft, screenshot, onChange }: UpdateChoiceProps): ReactNode {
   const time = useCurrentTime();
   const { update, matches, affectedLeaves } = useUpdatePreview(draft, screenshot);
-
-  function describeChanges(leaf: LeafSummary, changeTexts: string[]): string {
-    return [getLeafSubtitle(leaf, time), ...changeTexts.slice(0, MAX_LISTED_CHANGES)].join('\n');
-  }
 
   function renderMatch(leaf: LeafSummary): ReactNode {
     const isSelected = leaf.id === update?.leafId;
@@ -41,7 +41,8 @@ export function UpdateChoice({ draft, screenshot, onChange }: UpdateChoiceProps)
         icon={RefreshCircleIcon}
         iconColor={KIND_COLORS[leaf.kind]}
         label={`Update ${leaf.title}`}
-        description={describeChanges(leaf, isSelected ? update.changeTexts : [])}
+        description={getLeafSubtitle(leaf, time)}
+        emphasizedText={isSelected ? formatChanges(update.changeTexts) : undefined}
         isSelected={isSelected}
         onPress={() => onChange(leaf.id)}
       />
@@ -68,7 +69,7 @@ export function UpdateChoice({ draft, screenshot, onChange }: UpdateChoiceProps)
           tone="pending"
           icon={RefreshCircleIcon}
           title={`Also changes ${leaf.title}`}
-          message={describeChanges(leaf, changeTexts)}
+          message={`${getLeafSubtitle(leaf, time)}\n${formatChanges(changeTexts)}`.trim()}
         />
       ))}
       {update === null && isCancelledDraft(draft) && (
