@@ -46,3 +46,31 @@ test('an event at the destination of a trip can join its trip group in one tap',
 
   expect(await screen.findByText('Twig with 1 booking · 1 event')).toBeOnTheScreen();
 });
+
+test('a single leg that is offered a trip group does not also link to its own', async () => {
+  const fields = { destinationName: 'Boston', departAt: buildDate('2027-03-12') };
+  await addLeaf(context, { kind: 'trip', fields: { ...fields, mode: 'stay' } });
+  await renderLeaf((await addLeaf(context, { kind: 'trip', fields })).id);
+
+  await screen.findByText('Add to Trip to Boston');
+
+  expect(screen.queryByText('Twig with 1 booking')).toBeNull();
+});
+
+test('a cancelled flight does not offer its ticket', async () => {
+  const { id } = await addLeaf(context, {
+    kind: 'trip',
+    fields: {
+      flightNumber: 'DL 1432',
+      departAt: buildDate('2027-03-12T16:05'),
+      ticketImagePath: 'images/ticket.png',
+    },
+  });
+  context.services.clock.advanceTime(HOUR_MS);
+  await importScreen(context, buildChat('Delta', 'Flight DL1432 on Mar 12 has been cancelled'));
+  await renderLeaf(id);
+
+  await screen.findByText('It was cancelled.');
+
+  expect(screen.queryByText('Show ticket')).toBeNull();
+});

@@ -65,7 +65,7 @@ export function TripGroupRows({ leaf }: { leaf: Leaf }): ReactNode {
   return (
     <>
       <SettingsGroup>
-        {ownGroup && (
+        {ownGroup && !offeredGroup && (
           <SettingsRow
             icon={RouteIcon}
             label={ownGroup.name}

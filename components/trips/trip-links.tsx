@@ -21,7 +21,10 @@ export function TripLinks({ leaf }: { leaf: LeafOfKind<'trip'> }): ReactNode {
   const { now } = useCurrentTime();
   const [isDelaySheetOpen, setIsDelaySheetOpen] = useState(false);
   const primaryAction = getPrimaryAction(createUnredactedSummary(leaf, now), now);
-  const hasTicketRow = leaf.fields.ticketImagePath !== null && primaryAction?.type !== 'ticket';
+  const hasTicketRow =
+    leaf.fields.ticketImagePath !== null &&
+    leaf.cancelledAt === null &&
+    primaryAction?.type !== 'ticket';
   return (
     <>
       <SettingsGroup>
