@@ -96,12 +96,11 @@ function extractDrafts(screenDocument: ScreenDocument): ExtractedDraft[] {
   const getStart = ({ departAt }: TripChoices): number =>
     departAt?.value ? getEndTimestamp(departAt.value) : 0;
   // Without a certain time for every leg, the printed order is the better evidence.
-  if (
-    legs.every(({ departAt, mode }) => (departAt?.value?.time || mode) && !departAt?.isUncertain) ||
-    isRental(document.mode)
-  ) {
+  const isDated = legs.every(
+    ({ departAt, mode }) => (departAt?.value?.time || mode) && !departAt?.isUncertain,
+  );
+  if (isDated || isRental(document.mode))
     legs.sort((first, second) => getStart(first) - getStart(second));
-  }
   const mode = createChoice(document.mode, [], document.isModeUncertain);
   return legs.map((choices) => createDraft(document, { mode, ...choices }));
 }

@@ -18,6 +18,7 @@ export interface Choice<Value extends FieldValue = string> {
 /** The result for one draft. */
 export type TripChoices = { [Name in keyof TripFields]?: Choice<NonNullable<TripFields[Name]>> };
 
+/** Ranks candidates that another decision has already scored. */
 const BY_SCORE = { name: 'trip/side', fieldName: '', priors: { score: 1 }, weights: {} };
 
 export function createChoice<Value extends FieldValue = string>(

@@ -192,7 +192,6 @@ export const DECISIONS = {
     labelCount: 4,
     skippedCount: -0.3,
     isRange: -5,
-    hasOtherDay: -6,
     innerRangeEndCount: -3,
     isMirrored: 3,
     isOnAnchorRow: 2.5,

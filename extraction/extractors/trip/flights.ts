@@ -1,6 +1,7 @@
 import { findMatches } from '@/domain/pattern';
 import { collectEntities, isOverlapping } from '@/extraction/entities/entity';
 import { hasDirectLabel } from '@/extraction/entities/labels';
+import { listCategories } from '@/extraction/entities/term-context';
 import type { TripEntity } from '@/extraction/extractors/trip/pairs';
 import {
   findFlightCandidates,
@@ -12,7 +13,6 @@ import {
   computeLabelFeatures,
   type LabelledDocument,
 } from '@/extraction/extractors/trip/ticket-labels';
-import { findCategories } from '@/extraction/lexicon/lexicon';
 import { AIRLINE_NAMES } from '@/extraction/lexicon/trip/airlines';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
 
@@ -22,9 +22,8 @@ const BARE_NUMBER = /\b\d{2,4}\b/g;
 
 /** Reads "Flight 2231" with the designator of the airline that the screenshot names. */
 function findBareNumbers(document: LabelledDocument): TripEntity[] {
-  const designator = document.paragraphs
-    .flatMap(({ tokens }) => [...findCategories(AIRLINE_NAMES, tokens)])
-    .find((name) => name !== 'none');
+  const airlines = listCategories(document.paragraphs, AIRLINE_NAMES);
+  const designator = airlines.find((name) => name !== 'none');
   if (designator === undefined) return [];
   return collectEntities(document, ({ text }) =>
     findMatches(text, BARE_NUMBER).filter(isWholeCode).map(getSpan),

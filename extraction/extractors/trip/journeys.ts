@@ -19,6 +19,8 @@ import {
   type TripDocument,
 } from '@/extraction/extractors/trip/trip-document';
 
+const MAX_SCORE_GAP = 6;
+
 /** Pairs each leg of a barcode with the printed leg that describes it. A pass shows its first leg. */
 function matchBarcodes(barcodes: BarcodeLeg[], legs: Leg[]): Leg[] {
   const matches = barcodes.map(({ flightNumber, originCode }) =>
@@ -48,7 +50,12 @@ function findOverlandMode({ flights }: TripDocument, { flight, route }: Leg): Mo
   return (['train', 'coach', 'ferry'] as const).find((mode) => wordCounts[mode] > 0);
 }
 
-function chooseRoute(route: Leg['route']): TripChoices {
+function chooseRoute(selection: Leg['route']): TripChoices {
+  // Any proper name is a candidate, so only the close rivals are worth suggesting.
+  const candidates = selection.candidates.filter(
+    ({ score }) => score > selection.score - MAX_SCORE_GAP,
+  );
+  const route = { ...selection, candidates };
   const [origin, destination] = SIDES.map((side) => {
     const name = chooseSide(route, side, (end) => end.name);
     const code = chooseSide(route, side, (end) =>

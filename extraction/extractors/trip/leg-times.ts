@@ -5,13 +5,7 @@ import { hasLabel } from '@/extraction/entities/labels';
 import { DECISIONS } from '@/extraction/extractors/trip/decisions';
 import { isSameLocation } from '@/extraction/extractors/trip/locations';
 import { listEnds, listPairs, type Side } from '@/extraction/extractors/trip/pairs';
-import {
-  getPrefix,
-  getRowOffset,
-  listOnRow,
-  measureDistance,
-  measureSize,
-} from '@/extraction/extractors/trip/position';
+import { getRowOffset, listOnRow, measureDistance } from '@/extraction/extractors/trip/position';
 import {
   addSides,
   MAX_CLOCK_ROW_INDEX,
@@ -22,7 +16,6 @@ import { splitIntoLegs, type Selection } from '@/extraction/extractors/trip/sele
 import { findContext } from '@/extraction/extractors/trip/ticket-labels';
 import type { TripDocument } from '@/extraction/extractors/trip/trip-document';
 import { getHeight, getHorizontalOverlap } from '@/extraction/layout/box';
-import type { TextLine } from '@/extraction/layout/screen-document';
 import { parseMinutes } from '@/extraction/parsers/dates/clock-time';
 import { isNamedForm } from '@/extraction/parsers/dates/date-phrase';
 import type { Features } from '@/extraction/ranking/rank-candidates';
@@ -43,16 +36,11 @@ function listFormerTimes({ lines }: TripDocument, times: ScheduleEntity[]): Sche
   const former = lines.find(({ text }) => FORMER_HEADING.test(text));
   const current = former && lines.find(({ text }) => CURRENT_HEADING.test(text));
   if (!former || !current) return [];
-  return times.filter(({ line, frame }) => {
-    const isAfter = (heading: TextLine): boolean =>
-      former.rowIndex === current.rowIndex
-        ? frame.right > heading.left
-        : line.index > heading.index;
-    const heading = [former, current]
-      .sort((first, second) => second.index - first.index)
-      .find(isAfter);
-    return heading === former && line.index > former.index;
-  });
+  const isTable = former.rowIndex === current.rowIndex;
+  const endIndex = isTable || current.index < former.index ? Infinity : current.index;
+  return times
+    .filter(({ line }) => line.index > former.index && line.index < endIndex)
+    .filter(({ frame }) => !isTable || getHorizontalOverlap(frame, former) > 0);
 }
 
 /** A status page has the timetable's time in small print, directly over or under the live one. */
@@ -73,6 +61,7 @@ function listInapplicableTimes(document: TripDocument, times: ScheduleEntity[]):
   );
   // A status page prints the timetable's times as well as the revised ones.
   const replaced = [...former, ...(revised.length >= timetable.length ? timetable : [])];
+  replaced.push(...listFormerTimes(document, times));
   return times.filter(
     (time) =>
       (replaced.includes(time) && !revised.includes(time) && !time.isRangeEnd) ||
@@ -85,17 +74,14 @@ function listInapplicableTimes(document: TripDocument, times: ScheduleEntity[]):
 function isDuration(time: ScheduleEntity, start?: ScheduleEntity, end?: ScheduleEntity): boolean {
   if (!start || !end || /m$/i.test(time.text)) return false;
   const error = parseMinutes(start.value) + parseMinutes(time.value) - parseMinutes(end.value);
-  const isSmall = getRowOffset(start, end) === 0 && measureSize(time) < measureSize(start);
+  const isSmall = getRowOffset(start, end) === 0 && getHeight(time.line) < getHeight(start.line);
   return isSmall ? error % 60 === 0 : error === 0 && time.value < start.value;
 }
 
 function listLegTimes(document: TripDocument): ScheduleEntity[] {
   const { flights, locations, mode, dateContext } = document;
   const times = addSides(document.times, mode === 'coach' ? COACH_ROLES : LEG_ROLES);
-  const inapplicableTimes = [
-    ...listInapplicableTimes(document, times),
-    ...listFormerTimes(document, times),
-  ];
+  const inapplicableTimes = listInapplicableTimes(document, times);
   const boarding = times.find((time) => hasLabel(time, 'boarding'));
   const content = [...flights, ...locations.filter(({ features }) => features.isKnown)];
   return times.map((time, index) => {
@@ -105,14 +91,11 @@ function listLegTimes(document: TripDocument): ScheduleEntity[] {
       line.rowIndex <= MAX_CLOCK_ROW_INDEX && content.every((item) => getRowOffset(item, time) > 0);
     const hasOtherDay = !!phrase.date && document.days.some((day) => day.value !== phrase.date);
     const isNow = value === dateContext.referenceTime || isNamedForm(phrase.dateForm);
+    const followsWord = /[a-z]\w[a-z]\W*$/i.test(paragraph.text.slice(0, phrase.index));
+    const isWithRoute = [...flights, ...locations].some((item) => item.paragraph === paragraph);
     const features = {
       hasOtherLabel: time.features.hasOtherLabel || inapplicableTimes.includes(time),
-      hasUnknownLabel:
-        !side &&
-        !hasLabel(time, 'start') &&
-        (hasLabel(time, 'gate', 'openingHours') ||
-          (/[a-z]\w[a-z]\W*$/i.test(getPrefix(phrase)) &&
-            ![...flights, ...locations].some((item) => item.paragraph === paragraph))),
+      hasUnknownLabel: !side && !hasLabel(time, 'start') && followsWord && !isWithRoute,
       // A clock over the content, or the time at which a message was sent.
       isTimestamp: isAlone && isAtTop && (line.rowIndex === 0 || isNow),
       // A pass can repeat its boarding time, or say when it was saved.

@@ -38,14 +38,18 @@ export const EMPTY_LEG: Leg = {
   route: NO_SELECTION,
 };
 const MAX_LEG_COUNT = 16;
-const MAX_STOP_ROW_DISTANCE = 3;
+/** In rows. A time that is further from every other is not in a list of calling points. */
+const MAX_STOP_GAP = 3;
 
 /** A list of calling points has one time and a new location on each row, while a change repeats its station. */
 function removeCallingPoints(document: TripDocument): TripDocument {
   const { locations, flightNumbers } = document;
   const times = document.times.filter(
     (time, _, all) =>
-      all.filter((other) => countRowsTo(time, [other]) <= MAX_STOP_ROW_DISTANCE).length > 1,
+      countRowsTo(
+        time,
+        all.filter((other) => other !== time),
+      ) <= MAX_STOP_GAP,
   );
   const stops = times.flatMap((time) => listOnRow(locations, time).slice(0, 1));
   const stopCount = new Set(stops.map(({ value }) => value)).size;
@@ -73,25 +77,16 @@ function selectRoutes(document: TripDocument, legs: Entity[][], flights: Pair[])
   // Stops are often streets, and a train shows its terminus, so "Leeds to York" is better evidence.
   const isOverland = legs.length === 1 && document.mode !== 'flight';
   const routes = listPairs(DECISIONS.route, document.locations, (start, end) => {
+    if (isSameLocation(start, end)) return null;
     const isWritten = isWrittenRoute(start, end);
-    return isSameLocation(start, end)
-      ? null
-      : { isWritten, isWrittenOverland: isWritten && isOverland };
+    return { isWritten, isWrittenOverland: isWritten && isOverland };
   }).filter(({ features }) => !features.isOneEnd || features.labelCount);
-  return assignToLegs(
-    document,
-    DECISIONS.route,
-    legs,
-    routes,
-    ({ start, end, features }, legIndex) => ({
-      isWithFlight:
-        start &&
-        end &&
-        start.side !== 'end' &&
-        (start.line === end.line || features.isWritten) &&
-        start.line === flights[legIndex].start?.line,
-    }),
-  );
+  return assignToLegs(document, DECISIONS.route, legs, routes, (route, legIndex) => {
+    const { start, end, features } = route;
+    const isOnePhrase = end && (start?.line === end.line || features.isWritten);
+    const flightLine = flights[legIndex].start?.line;
+    return { isWithFlight: isOnePhrase && start?.side !== 'end' && start?.line === flightLine };
+  });
 }
 
 function selectDays(

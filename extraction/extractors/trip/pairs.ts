@@ -28,6 +28,8 @@ export interface TripEntity extends Entity {
 /** Two times, days or locations of one leg. Either can be missing, and a code has only `start`. */
 export type Pair<Item extends TripEntity = TripEntity> = TextCandidate & { [Key in Side]?: Item };
 
+/** The least left edge of a right-hand column, in image widths. */
+const RIGHT_COLUMN = 0.45;
 /** How many entities after a start can be its end. */
 const MAX_PAIR_DISTANCE = 5;
 
@@ -44,7 +46,9 @@ export function isAtEnd(entity: Entity, { start, end }: Pair): boolean {
   if (!start || !end || start.paragraph === end.paragraph || compareEntities(entity, end) < 0)
     return false;
   if (entity.label && entity.label.position !== 'inline') return false;
-  return getRowOffset(start, end) === 0 ? entity.line.left > 0.45 : getRowOffset(entity, end) <= 2;
+  return getRowOffset(start, end) === 0
+    ? entity.line.left > RIGHT_COLUMN
+    : getRowOffset(entity, end) <= 2;
 }
 
 /** Adds the features of both ends, and of their labels, to `pairFeatures`. */

@@ -38,17 +38,14 @@ function isDurationPlausible(document: TripDocument, leg: Leg, minutes: number):
   const maxOffset = times.length > 3 ? 0 : MAX_DURATION_ROW_DISTANCE;
   const anchors = listEnds(leg.times);
   if (durations.some((item) => Math.abs(getLegOffset(item, anchors)) <= maxOffset)) return false;
-  const [origin, destination] = SIDES.map((side) => leg.route[side]?.airports.at(0)?.coordinates);
-  if (STOPOVER.test(text)) return minutes <= MAX_LEG_MINUTES.dated;
-  if (SIDES.every((side) => leg.route[side]?.airports.length) && (!origin || !destination))
-    return minutes <= MAX_LEG_MINUTES.regional;
-  if (!origin || !destination)
-    return minutes <= MAX_LEG_MINUTES[leg.days.end ? 'dated' : 'undated'];
-  const meters = getDistance(origin, destination);
-  return (
-    minutes >= meters / FLIGHT_METERS_PER_MINUTE.max &&
-    minutes <= meters / FLIGHT_METERS_PER_MINUTE.min + MAX_GROUND_MINUTES
-  );
+  const [origin, destination] = SIDES.map((side) => leg.route[side]?.airports.at(0));
+  const { regional, undated, dated } = MAX_LEG_MINUTES;
+  if (!origin || !destination) return minutes <= (leg.days.end ? dated : undated);
+  if (STOPOVER.test(text)) return minutes <= dated;
+  if (!origin.coordinates || !destination.coordinates) return minutes <= regional;
+  const meters = getDistance(origin.coordinates, destination.coordinates);
+  const { min, max } = FLIGHT_METERS_PER_MINUTE;
+  return minutes >= meters / max && minutes <= meters / min + MAX_GROUND_MINUTES;
 }
 
 /** True when a leg has at most one time, and neither a label nor a sentence says which end it is. */

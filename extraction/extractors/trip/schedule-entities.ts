@@ -1,5 +1,4 @@
 import { composePattern, createGlobalPattern, findMatches } from '@/domain/pattern';
-import { getWeekday } from '@/domain/time/date-value';
 import {
   collectEntities,
   createEntity,
@@ -8,6 +7,7 @@ import {
 } from '@/extraction/entities/entity';
 import type { DateEntity } from '@/extraction/entities/find-entities';
 import { hasDirectLabel, hasLabel, type Label } from '@/extraction/entities/labels';
+import { matchEntities } from '@/extraction/entities/term-context';
 import { SIDES, type Pair, type Side, type TripEntity } from '@/extraction/extractors/trip/pairs';
 import {
   countRowsTo,
@@ -18,7 +18,6 @@ import {
 import {
   listLabelEntities,
   listLabels,
-  type LabelEntity,
   type LabelledDocument,
 } from '@/extraction/extractors/trip/ticket-labels';
 import type { Paragraph } from '@/extraction/layout/screen-document';
@@ -27,6 +26,7 @@ import { WAIT } from '@/extraction/lexicon/trip/trip-words';
 import { CLOCK_TIME } from '@/extraction/parsers/dates/clock-time';
 import { isCalendarForm, type DatePhrase } from '@/extraction/parsers/dates/date-phrase';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
+import { parseDurationMinutes } from '@/extraction/parsers/dates/duration';
 import { parseDates } from '@/extraction/parsers/dates/parse-dates';
 import { maskSpans } from '@/extraction/parsers/dates/token-mask';
 import { repairClockDigits } from '@/extraction/parsers/digit-repair';
@@ -51,6 +51,7 @@ export interface Schedule {
 
 /** In a framed or cropped image, the clock of the status bar can be in these first rows. */
 export const MAX_CLOCK_ROW_INDEX = 2;
+const MIN_TABLE_COLUMN_COUNT = 3;
 const TRAVEL_ROLES: LabelRole[] = ['departure', 'arrival', 'boarding', 'checkIn', 'checkOut'];
 const NOTE_ROLES = ['cutoff', 'travelTime', 'issueDate', 'record', 'expiry', 'deadline'] as const;
 
@@ -61,7 +62,7 @@ const CLOCK = createGlobalPattern(
 /** "2130", "21.30", "21h30" and "930P", which can also be a year, a price, a duration and a code. */
 const TIME_WITHOUT_COLON =
   /\b(?<![$£€₹] ?|\d[:.,/]|\b\w{2,3}-)(?:[0-2]\d[.h]?[0-5]\d(?=h?\b)|1?\d[0-5]\d[ap]\b)(?![:.,/]\d|\. \d|-\d\d\b| ?(?:€|min|[ap]?m\b))/gi;
-const DURATION = /\b(\d\d?) ?h[a-z]{0,4},? ?(\d\d?) ?m/gi;
+const DURATION = /\b\d\d? ?h[a-z]{0,4},? ?\d\d? ?m(?:in[a-z]*)?\b/gi;
 const NIGHT_COUNT =
   /\b\d\d?(?=[ -]?(?:night|n[äa]cht|nuit|noche|nott[ei]|noite))|(?<=^nights\W+)\d\d?$/gim;
 const NEXT_DAY = /\b(?:next|following) (?:day|morning)\b/i;
@@ -76,16 +77,12 @@ function isTime({ dates }: LabelledDocument, number: Entity): boolean {
   if (/^(?:-\d{4})? ?h(?:rs)?\b/i.test(paragraph.text.slice(number.endIndex))) return true;
   const isLabelValue = label?.position === 'inline' || text === paragraph.text;
   if (isLabelValue && hasDirectLabel(number, ...TRAVEL_ROLES)) return true;
-  if (
-    dates.some(
-      (date) => date.date && date.paragraph === paragraph && date.endIndex + 1 === number.index,
-    )
-  )
-    return true;
+  const ownDays = dates.filter((phrase) => phrase.date && phrase.paragraph === paragraph);
+  if (ownDays.some(({ endIndex }) => endIndex + 1 === number.index)) return true;
   if (dates.some((date) => date.line.rowIndex > MAX_CLOCK_ROW_INDEX && /\d:\d\d/.test(date.text)))
     return false;
   const compactDates = dates.filter((date) => COMPACT_DATE.test(date.text));
-  return /\D/.test(text) || countRowsTo(number, compactDates) <= Number(text === paragraph.text);
+  return /\D/.test(text) || countRowsTo(number, compactDates) <= (text === paragraph.text ? 1 : 0);
 }
 
 /** Returns the dates and times of `paragraph`, read with the conventions of tickets. */
@@ -152,73 +149,59 @@ function findTrailingLabel(document: LabelledDocument, entity: Entity): Label | 
     : null;
 }
 
-/** Returns the headings on the row of `last`, or also on the row over it when they wrap. */
-function listColumnHeadings(headings: LabelEntity[], last: Entity, count: number): LabelEntity[] {
-  const row = listOnRow(headings, last);
-  const wrappedRow = headings.filter((heading) => countRowsTo(heading, [last]) <= 1);
-  if (row.length === count) return row;
-  return row.length < count && wrappedRow.length >= count ? wrappedRow : [];
-}
-
-/** In a table, a row's values take the last row of as many headings: "Boards Departs" for "9:10 9:50". */
-function addLabels(
-  document: LabelledDocument,
-  entities: ScheduleEntity[],
-  otherHeading: RegExp,
-): ScheduleEntity[] {
+/** In a table, the times of a row take the headings in order: "Boards Departs Lands". */
+function findColumnLabel(document: LabelledDocument, time: Entity, row: Entity[]): Label | null {
+  if (row.length < MIN_TABLE_COLUMN_COUNT) return null;
   const headings = listLabelEntities(document, [...TRAVEL_ROLES, ...NOTE_ROLES]).filter(
-    ({ isHeading, text }) => isHeading && !otherHeading.test(text),
+    (term) => term.isHeading && getRowOffset(term, time) < 0 && !/date/i.test(term.text),
   );
-  return sortEntities(entities).map((entity, _, all) => {
-    const row = listOnRow(all, entity);
-    const last = headings.filter((heading) => getRowOffset(heading, entity) < 0).at(-1);
-    const columns = last && row.length > 2 ? listColumnHeadings(headings, last, row.length) : [];
-    const roles = columns.at(row.indexOf(entity))?.categories;
-    if (roles) return { ...entity, label: { roles, position: 'above', wordDistance: 0 } };
-    const label = findTrailingLabel(document, entity) ?? listLabels(document, entity).at(0) ?? null;
-    return { ...entity, label };
-  });
+  const [lastRow, wrappedRow] = [0, 1].map((rowCount) =>
+    headings.filter((term) => countRowsTo(term, headings.slice(-1)) <= rowCount),
+  );
+  if (lastRow.length > row.length || wrappedRow.length < row.length) return null;
+  const heading = (lastRow.length === row.length ? lastRow : wrappedRow)[row.indexOf(time)];
+  return { roles: heading.categories, position: 'above', wordDistance: 0 };
 }
 
-/** After "Fri 9 April", the days "Sat", "the 12th" and "the next morning" count from that date. */
-function resolveFromPrevious(
-  { dateContext }: LabelledDocument,
-  phrases: DateEntity[],
-): DateEntity[] {
-  return phrases.map((phrase, index) => {
-    const { dateForm, text } = phrase;
-    if (dateForm !== 'weekday' && dateForm !== 'dayOfMonth' && !NEXT_DAY.test(text)) return phrase;
-    const dates = phrases
-      .slice(0, index)
-      .flatMap((item) => (isCalendarForm(item.dateForm) && item.date) || []);
-    const isSameWeekday = (date: string): boolean =>
-      dateForm === 'weekday' && getWeekday(date) === getWeekday(phrase.date ?? '');
-    const referenceDate = dates.slice(-2).find(isSameWeekday) ?? dates.at(-1);
-    if (!referenceDate || referenceDate <= dateContext.referenceDate) return phrase;
-    const { date, endDate } = parseDates(text, { ...dateContext, referenceDate }).at(0) ?? phrase;
-    return { ...phrase, date, endDate };
-  });
+function addLabel(
+  document: LabelledDocument,
+  entity: ScheduleEntity,
+  row: Entity[] = [],
+): ScheduleEntity {
+  const label = findColumnLabel(document, entity, row) ?? findTrailingLabel(document, entity);
+  return { ...entity, label: label ?? listLabels(document, entity).at(0) ?? null };
+}
+
+/** After "9 April", the days "Sat", "the 12th" and "the next morning" count from that date. */
+function resolveAfter(
+  phrase: DateEntity,
+  earlier: DateEntity[],
+  document: LabelledDocument,
+): DateEntity {
+  const { dateForm, text } = phrase;
+  if (dateForm !== 'dayOfMonth' && dateForm !== 'weekday' && !NEXT_DAY.test(text)) return phrase;
+  const referenceDate = earlier
+    .filter((item) => isCalendarForm(item.dateForm) && item.line.left < phrase.line.right)
+    .at(-1)?.date;
+  if (!referenceDate || referenceDate <= document.dateContext.referenceDate) return phrase;
+  const context = { ...document.dateContext, referenceDate };
+  const { date, endDate } = parseDates(text, context).at(0) ?? phrase;
+  return { ...phrase, date, endDate };
 }
 
 export function findSchedule(document: LabelledDocument, flights: Entity[]): Schedule {
-  const printed = collectEntities(document, (item) => readPhrases(document, item, flights));
-  const phrases = resolveFromPrevious(document, printed);
-  const days = phrases.flatMap((phrase) => listDays(document, phrase));
-  const times = phrases.flatMap((phrase) => listTimes(document, phrase));
-  const durations = collectEntities(document, ({ text }) =>
-    findMatches(text, DURATION).map((match) => ({
-      ...getSpan(match),
-      minutes: 60 * Number(match[1]) + Number(match[2]),
-    })),
-  )
-    .filter((duration) => !times.some((time) => isOverlapping(time, duration)))
-    .filter(({ line }) => !WAIT.test(document.rows[line.rowIndex].text));
-  const nightCounts = findMatches(document.text, NIGHT_COUNT).map(Number);
+  const phrases = collectEntities(document, (item) => readPhrases(document, item, flights)).map(
+    (phrase, index, all) => resolveAfter(phrase, all.slice(0, index), document),
+  );
+  const days = sortEntities(phrases.flatMap((phrase) => listDays(document, phrase)));
+  const times = sortEntities(phrases.flatMap((phrase) => listTimes(document, phrase)));
   return {
-    days: addLabels(document, days, /time/i),
-    times: addLabels(document, times, /date/i),
-    durations,
-    nightCounts,
+    days: days.map((day) => addLabel(document, day)),
+    times: times.map((time) => addLabel(document, time, listOnRow(times, time))),
+    durations: matchEntities(document, DURATION)
+      .filter(({ line }) => !WAIT.test(document.rows[line.rowIndex].text))
+      .map((duration) => ({ ...duration, minutes: parseDurationMinutes(duration.text) ?? 0 })),
+    nightCounts: findMatches(document.text, NIGHT_COUNT).map(Number),
   };
 }
 

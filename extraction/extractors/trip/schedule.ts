@@ -9,6 +9,7 @@ import {
   type DateValue,
 } from '@/domain/time/date-value';
 import { HOUR_MS } from '@/domain/time/duration';
+import { hasLabel } from '@/extraction/entities/labels';
 import {
   chooseSide,
   createChoice,
@@ -115,7 +116,10 @@ function chooseFirstDay(document: TripDocument, source: ScheduleSource, timeZone
 }
 
 function chooseTime({ times }: TripDocument, selection: Leg['times'], side: Side): Choice {
-  const [time, choice] = [selection[side], extendChoice(chooseSide(selection, side), [], times)];
+  const others = times.filter(
+    (item) => side === 'start' || !hasLabel(item, 'boarding', 'departure'),
+  );
+  const [time, choice] = [selection[side], extendChoice(chooseSide(selection, side), [], others)];
   if (!time) return choice;
   // After a departure at "11:15am", "2:40" is on the 12-hour clock too.
   const { text = '', value = '' } = selection.start ?? {};
@@ -160,8 +164,11 @@ function chooseArrival(
     date && (time || isStay) ? { date, time, timeZone: zone } : [],
   );
   const value = [...printed, next].find((item) => item && getEndTimestamp(item) > start);
-  if (!value)
-    return { ...joinDayAndTime({ ...day, value: departAt.date }, clock, timeZone), value: null };
+  if (!value) {
+    const laterDays = day.suggestions.filter((other) => other > departAt.date);
+    const choice = joinDayAndTime(createChoice(departAt.date, laterDays), clock, timeZone);
+    return { ...choice, value: null };
+  }
   const isImplausible = isStay
     ? value === next && !times.end?.isRangeEnd
     : value.timeZone !== timeZone;

@@ -77,9 +77,6 @@ function selectStayTimes(document: TripDocument, stays: Period[]): Period[] {
   }));
   return assignToLegs(document, DECISIONS.stayTimes, stays.map(listEnds), pairs, (pair, index) => ({
     ...compareWithAnchors(pair, stays[index]),
-    hasOtherDay: listEnds(pair).some(
-      ({ phrase: { date } }) => date && listEnds(stays[index]).every((day) => day.value !== date),
-    ),
     // Check-in "14:00 - 22:00" starts the stay at 14:00, and check-out "07:00 - 11:00" ends it at 11:00.
     innerRangeEndCount:
       pair.start?.isRangeEnd || (!!pair.end?.phrase.endTime && !pair.end.isRangeEnd),

@@ -35,6 +35,7 @@ export interface TripDocument extends LabelledDocument, Schedule {
 export const MAX_USUAL_DAY_COUNT = 30;
 const MODES: readonly Mode[] = ['flight', 'train', 'coach', 'ferry', 'stay', 'car'];
 
+/** A stay or a car hire has a first and a last day, where a journey has a route. */
 export function isRental(mode: Mode): boolean {
   return mode === 'stay' || mode === 'car';
 }
@@ -56,11 +57,8 @@ export function hasPeriod({ dates }: ScreenDocument): boolean {
     const start = days[index];
     const dayCount = countDaysBetween(start.date ?? '', end.date ?? '');
     const hasStayHours = !!start.time && !!end.time && start.time > '12:00' && end.time <= '12:00';
-    return (
-      dayCount > 1 &&
-      dayCount <= MAX_USUAL_DAY_COUNT &&
-      (hasStayHours || getRowOffset(start, end) === 0)
-    );
+    const isPair = hasStayHours || getRowOffset(start, end) === 0;
+    return isPair && dayCount > 1 && dayCount <= MAX_USUAL_DAY_COUNT;
   });
 }
 
@@ -105,13 +103,8 @@ export function buildTripDocument(screenDocument: ScreenDocument): TripDocument 
   const flightNumbers = [...new Set(flights.map(({ value }) => value))];
   const { mode, isModeUncertain } = chooseMode(document, flightNumbers.length);
   const locations = isRental(mode) ? [] : findLocations(document, mode === 'flight');
-  const result = {
-    ...document,
-    ...findSchedule(document, flights),
-    locations,
-    mode,
-    isModeUncertain,
-  };
+  const schedule = findSchedule(document, flights);
+  const result = { ...document, ...schedule, locations, mode, isModeUncertain };
   return mode === 'flight'
     ? { ...result, flightCandidates, flights, flightNumbers }
     : { ...result, flightCandidates: [], flights: [], flightNumbers: [] };

@@ -26,7 +26,7 @@ export const PLACE_WORD = createPhrasePattern(
 export const PROPERTY_WORDS = createLexicon({
   name: `${PROPERTY_TYPES}, ${HOTEL_BRANDS}, cabin(s), studio, flat, residency, residence, palace, house, retreat`,
   nonName: `confirmed, confirmation, booking(s), booked, reservation(s), check in/out, you, your, you're,
-    thank(s), trip(s), guest(s), total, details, itinerary, receipt, reference, hosted, airbnb, expedia, agoda,
+    thank(s), trip(s), guest(s), total, details, itinerary, receipt, reference, hosted, hosted by, airbnb, expedia, agoda,
     vrbo, getting there, directions, things to know, address, voucher, message, rules, policy, policies, room, app, dear, hi, hello`,
   caption: 'hosted by, entire home, check in',
 });

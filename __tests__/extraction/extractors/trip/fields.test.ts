@@ -166,3 +166,19 @@ describe('times', () => {
     expect(fields).toMatchObject(EXPECTED_TIMES);
   });
 });
+
+describe('suggestions', () => {
+  it('leaves out a heading that is far less likely than the station', () => {
+    const { suggestions } = extractTrip(
+      '# Saver Plus\n\nTrain 171\n12 March\n08:10 | > 09:25\nLeeds | > York',
+    );
+
+    expect(suggestions.originName ?? []).not.toContain('Saver Plus');
+  });
+
+  it('offers no boarding or departure time as the arrival', () => {
+    const { suggestions } = extractTrip(`${FLIGHT}\nBoarding 20:50\nDeparts 21:30`);
+
+    expect(suggestions.arriveAt).toBeUndefined();
+  });
+});

@@ -26,7 +26,6 @@ const WORD_WITH_VOWEL = /[aeiou](?![A-Z])|^[AEIOU][a-z]{2}/;
 /** A reservation system prints "12MAR JFKLHR". */
 const CODE_PAIR = /\b(\d\d[A-Z]{3}\b.{1,4}\b)([A-Z]{3})([A-Z]{3})\b/;
 const CODE_ROUTE = /\b([A-Z]{3})(?: to | TO | ?[-→>] ?)(?!\1)([A-Z]{3})\b/;
-const TYPED_ROUTE = /\b([a-z0]{3})(?: to | ?[-→>]+ ?)([a-z0]{3})\b/;
 /** India's time zone, and Saturday. */
 const DATE_WORD =
   /:\d\d(?: ?[ap]m| ?hrs)? \(?IST(?! istanbul)|SAT[,.]? (?:[a-z]{3,9} )?\d\d?(?![\d:])/i;
@@ -55,8 +54,6 @@ function isCodeInContext(code: string, { input: text, index }: RegExpExecArray):
   );
 }
 
-const repairCode = (text: string): string => text.toUpperCase().replaceAll('0', 'O');
-
 function createCodeLocation(code: string, index: number): Location {
   const airport = findAirport(code);
   const airports = airport === null ? [] : [airport];
@@ -64,20 +61,14 @@ function createCodeLocation(code: string, index: number): Location {
 }
 
 /** Finds airport codes. A code that the table lacks has no `airports`. */
-export function findAirportCodes(printedText: string): Location[] {
-  const text = printedText.replace(TYPED_ROUTE, (route, ...ends: string[]) => {
-    const codes = ends.slice(0, 2).map(repairCode);
-    return codes.every((code) => isMajorCode(code) && !WORD_CODES.has(code))
-      ? repairCode(route)
-      : route;
-  });
+export function findAirportCodes(text: string): Location[] {
   const pair = CODE_PAIR.exec(text);
   if (pair?.slice(2).some(isMajorCode)) {
     const index = pair.index + pair[1].length;
     return [createCodeLocation(pair[2], index), createCodeLocation(pair[3], index + 3)];
   }
   return findMatches(text, CODE).flatMap((match) => {
-    const code = repairCode(match[0]);
+    const code = match[0].toUpperCase().replace('0', 'O');
     const isMisread = isMajorCode(code) && !WORD_CODES.has(code) && !WORD_WITH_VOWEL.test(match[0]);
     const isCode = (code === match[0] || isMisread) && isCodeInContext(code, match);
     return isCode ? createCodeLocation(code, match.index) : [];
