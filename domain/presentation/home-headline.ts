@@ -4,6 +4,7 @@ import { getLeafStatusText, getLeafTone } from '@/domain/presentation/leaf-statu
 import { formatTime } from '@/domain/time/date-format';
 import { createDateValue, type TimeContext } from '@/domain/time/date-value';
 import { getDayOffset } from '@/domain/time/relative-time';
+import { sortTimeline } from '@/domain/trips/trip-timeline';
 
 /** The two lines with which Home says what is next. */
 export interface HomeHeadline {
@@ -34,7 +35,13 @@ export function findHeadlineLeaf(leaves: readonly LeafSummary[], now: number): L
     const rank = getHeadlineRank(leaf, now);
     if (rank < bestRank) [bestLeaf, bestRank] = [leaf, rank];
   }
-  return bestLeaf;
+  if (bestLeaf?.kind !== 'trip' || bestLeaf.period === null) return bestLeaf;
+  // A check-in time can precede the departure of the journey that leads to it.
+  const { date } = bestLeaf.period.start;
+  const sameDayLeaves = leaves.filter(
+    (leaf) => leaf.period?.start.date === date && getHeadlineRank(leaf, now) === bestRank,
+  );
+  return sortTimeline(sameDayLeaves)[0];
 }
 
 function getLeaveText(leaveAt: number, time: TimeContext): string | null {

@@ -36,6 +36,19 @@ test.each([
   expect(getHomeHeadline(leaf, null, TEST_TIME)).toEqual({ subject, status });
 });
 
+test('the headline prefers an evening flight to the afternoon check-in of the same day', () => {
+  const stay = buildSummary({
+    kind: 'trip',
+    fields: { mode: 'stay', departAt: buildDate('2027-03-10T15:00') },
+  });
+  const flight = buildSummary({
+    kind: 'trip',
+    fields: { departAt: buildDate('2027-03-10T18:00') },
+  });
+
+  expect(findHeadlineLeaf([stay, flight], TEST_TIME.now)).toBe(flight);
+});
+
 test.each([
   ['2027-03-09T23:59:59.999-05:00', 'In 20 hours'],
   ['2027-03-10T00:00:00.000-05:00', 'Leave around 7:20 PM'],
