@@ -136,9 +136,10 @@ function computeKindFeatures(screenDocument: ScreenDocument): Features {
       isTripCancelled,
       hasStayDates: stays.length > 0 && (isCar || OVERNIGHT.test(text)),
       hasStayHoursOrNights: stays.some(
-        ({ days, times: { start, end } }) =>
+        ({ days, times }) =>
           days.features.matchesDuration ||
-          (start && end && (isCar || (end.value <= '12:00' && start.value > '12:00'))),
+          times.features.hasStayHours ||
+          (isCar && times.start && times.end),
       ),
     };
   }

@@ -192,6 +192,7 @@ export const DECISIONS = {
     labelCount: 4,
     skippedCount: -0.3,
     isRange: -5,
+    hasStayHours: 1.5,
     innerRangeEndCount: -3,
     isMirrored: 3,
     isOnAnchorRow: 2.5,

@@ -74,6 +74,7 @@ function selectStayTimes(document: TripDocument, stays: Period[]): Period[] {
   const times = addSides(document.times, STAY_ROLES);
   const pairs = listPairs(DECISIONS.stayTimes, times, (start, end) => ({
     isRange: document.mode === 'stay' && start.phrase === end.phrase,
+    hasStayHours: document.mode === 'stay' && start.value > '12:00' && end.value <= '12:00',
   }));
   return assignToLegs(document, DECISIONS.stayTimes, stays.map(listEnds), pairs, (pair, index) => ({
     ...compareWithAnchors(pair, stays[index]),
