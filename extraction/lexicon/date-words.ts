@@ -186,7 +186,7 @@ export const DATE_LEXICON = createTagLexicon({
   /** Before a number, these make it an hour. */
   HourCue: `around, by, til(l), until, after, before, between, make it/that, say, how/what about, do,
     still, on for, prob(s), probably, maybe, now, not, instead of`,
-  TimeLabel: 'doors, doors open, start(s), kick off',
+  TimeLabel: 'doors, doors open, show, start(s), kick off',
   /** After a number, these make it an hour. */
   Approval: `it is, work(s), then, sharp, instead, suits, as usual, ok, okay, good, onwards,
     would work/suit/be, is/sounds fine/good/great/perfect/better/easier/ok/too`,

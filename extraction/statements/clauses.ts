@@ -2,7 +2,7 @@ import { createWordSet, findMatches } from '@/domain/pattern';
 import { findTerms, tokenizeText, type Token } from '@/extraction/lexicon/lexicon';
 import { ACTS, CONVERSATION_ACTS, SYNONYMS, type Act } from '@/extraction/lexicon/statement-words';
 import type { TextSpan } from '@/extraction/parsers/dates/date-phrase';
-import { findDurations } from '@/extraction/parsers/dates/duration';
+import { findDurations, type DurationPhrase } from '@/extraction/parsers/dates/duration';
 import { maskSpans } from '@/extraction/parsers/dates/token-mask';
 
 /** These state that a plan has changed. */
@@ -39,7 +39,7 @@ export interface Clause extends TextSpan {
   changeIndex: number;
   /** The offset from which its sentence is conditional, or Infinity. */
   conditionIndex: number;
-  durations: (TextSpan & { minutes: number })[];
+  durations: DurationPhrase[];
 }
 
 export function hasAct({ acts }: Pick<Clause, 'acts'>, ...names: Act[]): boolean {

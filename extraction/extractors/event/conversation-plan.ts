@@ -143,9 +143,8 @@ export function findConversationPlan(document: ScreenDocument): EventPlan {
     })),
   );
   const proposals = mentions.filter((item) => canBeStart(item, document));
-  const topic = findActivity(
-    proposals.at(0)?.sentence.clauses.flatMap(({ tokens }) => tokens) ?? [],
-  );
+  const firstClauses = proposals.at(0)?.sentence.clauses ?? [];
+  const topic = findActivity(firstClauses.flatMap(({ tokens }) => tokens));
   const [days, times] = [rankPart(proposals, 'date', topic), rankPart(proposals, 'time', topic)];
   const [day, time] = [days[0].mention, times[0].mention];
   const last = proposals.filter((item) => item === day || item === time).at(-1);
@@ -157,13 +156,6 @@ export function findConversationPlan(document: ScreenDocument): EventPlan {
     ? { isCancelled: true }
     : last && readOutcome(sentences, last, topic);
   // "Starts at 6pm and ends at 8pm on Friday" gives the day with the end.
-  return {
-    source: 'conversation',
-    day: day ?? (end?.date ? end : null),
-    time,
-    end,
-    days,
-    times,
-    ...outcome,
-  };
+  const planDay = day ?? (end?.date ? end : null);
+  return { source: 'conversation', day: planDay, time, end, days, times, ...outcome };
 }

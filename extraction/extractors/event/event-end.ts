@@ -1,6 +1,8 @@
+import { countDaysBetween } from '@/domain/time/date-value';
 import {
   getPrefix,
   getSuffix,
+  MIN_LONG_RUN_DAYS,
   type DateMention,
   type EventPlan,
 } from '@/extraction/extractors/event/event-plan';
@@ -13,7 +15,7 @@ import type { ScreenDocument } from '@/extraction/layout/screen-document';
 const MAX_LABEL_DISTANCE = 0.6;
 const RANGE_SEPARATOR = /^ *(?:-|→|to:?) *(?:\S )?$/i;
 /** "Your pass ends on" is not about the event. */
-const OWN_SUBJECT = /(?:\w+ ){3}/;
+const OWN_SUBJECT = /(?!event )\b(?:\w+ ){3}/i;
 const LATEST_NIGHT_TIME = '07:00';
 
 /** Gives a day the time that is printed in a cell beside or under it. */
@@ -41,6 +43,24 @@ function canBeEnd(end: DateMention, { day, time }: EventPlan): boolean {
   );
 }
 
+/** True when no word joins two values, but they are placed like the two ends of a range. */
+function isEndByPosition(start: DateMention, end: DateMention, document: ScreenDocument): boolean {
+  const { dates, rows, paragraphs } = document;
+  const { rowIndex } = end.line;
+  const rowDistance = rowIndex - Math.max(...start.paragraph.lines.map((line) => line.rowIndex));
+  // The last time of a range can wrap to the next line.
+  if (rowDistance <= (start.endDate ? 1 : 0)) return true;
+  if (end.date === null) return false;
+  if (end.date === start.date && rowDistance <= (start.time ? 1 : 2)) return true;
+  if (dates.filter(({ dateForm }) => dateForm === end.dateForm).length > 2) return false;
+  // Recognition can lose the dash of a stacked range. Two performances are closer, and repeat the year.
+  const isStacked = rowDistance === 1 && !start.time && end.dateForm === start.dateForm;
+  const isLongRun = countDaysBetween(start.date ?? end.date, end.date) >= MIN_LONG_RUN_DAYS;
+  const sharesYear = end.hasYear && !start.hasYear;
+  if (isStacked && (sharesYear || (isLongRun && rows[rowIndex].text === end.text))) return true;
+  return findEventWords(...paragraphs).has('calendarEntry');
+}
+
 function isEndOf(start: DateMention, end: DateMention, document: ScreenDocument): boolean {
   const { paragraph, line } = end;
   const isInline = paragraph === start.paragraph;
@@ -59,17 +79,8 @@ function isEndOf(start: DateMention, end: DateMention, document: ScreenDocument)
       isInline ||
       (!OWN_SUBJECT.test(getPrefix(end)) && getVerticalGap(line, start.line) < MAX_LABEL_DISTANCE)
     );
-  if (/[a-z]{3}/i.test(gap) || (isInline && end.date && /[,&]/.test(gap))) return false;
-  const rowDistance = line.rowIndex - (start.paragraph.lines.at(-1)?.rowIndex ?? 0);
-  const isCalendarEntry =
-    document.dates.filter(({ date }) => date).length === 2 &&
-    findEventWords(...document.paragraphs).has('calendarEntry');
-  const repeatsDay =
-    end.date !== null && end.date === start.date && rowDistance <= (start.time ? 1 : 2);
-  // A range prints its year once.
-  const sharesYear = rowDistance === 1 && end.hasYear && !start.hasYear && !start.time;
-  if (sharesYear && end.dateForm === start.dateForm) return true;
-  return rowDistance === 0 || repeatsDay || (isCalendarEntry && end.date !== null);
+  if (/[a-z]{3}/i.test(gap) || (isInline && /[,&]/.test(gap))) return false;
+  return isEndByPosition(start, end, document);
 }
 
 /** Finds an end that is printed apart from the start: "Ends 11pm", or a calendar entry's second row. */

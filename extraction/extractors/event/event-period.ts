@@ -45,10 +45,9 @@ function findDurationMinutes({ day, time }: EventPlan, document: ScreenDocument)
 
 function getEndTime({ time, end }: EventPlan, startTime: string): string | null {
   const endTime = end?.endTime ?? end?.time;
-  if (!endTime)
-    return time?.endTime && time.time !== startTime
-      ? addHalfDay(time.endTime)
-      : (time?.endTime ?? null);
+  // The end of "7-9" moves to the evening with its start.
+  if (!endTime && time?.endTime && time.time !== startTime) return addHalfDay(time.endTime);
+  if (!endTime) return time?.endTime ?? null;
   const isSameHalfDay =
     end?.isMeridiemMissing && endTime < startTime && addHalfDay(endTime) > startTime;
   return isSameHalfDay ? addHalfDay(endTime) : endTime;

@@ -3,14 +3,23 @@ import type { Entity } from '@/extraction/entities/entity';
 import type { DateEntity } from '@/extraction/entities/find-entities';
 import { hasDirectLabel, hasLabel } from '@/extraction/entities/labels';
 import type { Paragraph } from '@/extraction/layout/screen-document';
+import { LABELS } from '@/extraction/lexicon/labels';
+import { findCategories, tokenizeText } from '@/extraction/lexicon/lexicon';
 import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
 import { maskSpans } from '@/extraction/parsers/dates/token-mask';
 
+/** A range this long is an exhibition or a season, and the times beside it are opening hours. */
+export const MIN_LONG_RUN_DAYS = 14;
 const CONTEXT_LENGTH = 60;
 /** "Booked for Friday" gives the day of the event, unlike "booked on Friday". */
 const OCCASION_CUE = /\b(?:valid on|(?:valid|booked)(?: it)? (?:for|at|the)) $/i;
-/** Follows the first time in "6pm doors" and in "6pm for 6.30pm". */
-const TRAILING_ENTRY_LABEL = /^ doors(?:$| ?[,/|·•])|^ for (?:an? )?\d\d?(?:[:.]\d\d| ?[ap]m)/i;
+/** Follows the first time in "6pm for 6.30pm". */
+const ENTRY_SUFFIX = /^ for (?:an? )?\d\d?(?:[:.]\d\d| ?[ap]m)/i;
+/** One or two words that end the clause of a time: "6pm doors", "7:30 - race start". */
+const TRAILING_LABEL = /^[ :-]+[a-z]+(?: [a-z]+)?(?=$| ?[,/|·•.)])/i;
+const TIME_LIMIT_CUE = /\b(?:before|after|free (?:entry )?(?:un)?till?) $/i;
+/** Precedes the end in "8pm - May 5, 1am". */
+const RANGE_PREFIX = /^[\d:]+ ?(?:[ap]m )?- $/i;
 
 export interface DateMention extends DateEntity {
   /** What its label says that it is. `entry` is a time such as "Doors 7pm". */
@@ -67,13 +76,20 @@ export function countRangeDays(day: DateEntity | null): number {
 function getRole(date: DateEntity): DateMention['role'] {
   const prefix = getPrefix(date);
   const isUnrelated =
-    (date.date === null ? /\b(?:before|after) $/i : /\b(?:by|before|except) $/i).test(prefix) ||
+    (date.date === null ? TIME_LIMIT_CUE : /\b(?:by|before|except) $/i).test(prefix) ||
     (date.endTime !== null && /\w open:? $/i.test(prefix)) ||
     hasLabel(date, 'onSale', 'openingHours') ||
     (hasDirectLabel(date, 'deadline', 'record', 'former', 'expiry') && !OCCASION_CUE.test(prefix));
   if (isUnrelated) return 'unrelated';
-  if (hasDirectLabel(date, 'entry') || TRAILING_ENTRY_LABEL.test(getSuffix(date))) return 'entry';
-  if (hasDirectLabel(date, 'end')) return 'end';
+  const suffix = date.time ? getSuffix(date) : '';
+  const trailingRoles = findCategories(
+    LABELS,
+    tokenizeText(TRAILING_LABEL.exec(suffix)?.[0] ?? ''),
+  );
+  if (trailingRoles.has('entry') || ENTRY_SUFFIX.test(suffix)) return 'entry';
+  if (hasDirectLabel(date, 'end') || (date.time && RANGE_PREFIX.test(prefix))) return 'end';
+  if (trailingRoles.has('start')) return 'start';
+  if (hasDirectLabel(date, 'entry')) return 'entry';
   return hasDirectLabel(date, 'start') ? 'start' : 'unknown';
 }
 

@@ -10,7 +10,7 @@ import {
   type DateMention,
 } from '@/extraction/extractors/event/event-plan';
 import { isAligned } from '@/extraction/extractors/event/event-rows';
-import { getDistance } from '@/extraction/layout/box';
+import { getVerticalGap } from '@/extraction/layout/box';
 import { findLineBeside } from '@/extraction/layout/neighbors';
 import type { ScreenDocument, TextLine } from '@/extraction/layout/screen-document';
 import { MONTH_NAME, WEEKDAY_NAME } from '@/extraction/lexicon/date-words';
@@ -54,7 +54,7 @@ export function listWeekdayDates(
   const firstDate =
     monthStart > nextDate ? getUpcomingWeekday(monthStart, getWeekday(nextDate)) : nextDate;
   const numbers = document.paragraphs
-    .filter((paragraph) => getDistance(paragraph, weekday.line) < MAX_PART_DISTANCE)
+    .filter((paragraph) => getVerticalGap(paragraph, weekday.line) < MAX_PART_DISTANCE)
     .flatMap((paragraph) => getUnreadText(document, paragraph).match(/\d+/g)?.map(Number) ?? []);
   const countPrinted = (date: string): number => Number(numbers.includes(Number(date.slice(8))));
   return [0, 1, 2, 3, 4]

@@ -4,6 +4,7 @@ import {
   countRangeDays,
   getPrefix,
   isPast,
+  MIN_LONG_RUN_DAYS,
   type DateMention,
   type EventPlan,
   type RankedMention,
@@ -19,11 +20,8 @@ import timeWeights from '@/extraction/weights/event/time.generated.json';
 
 /** In units of the image width. */
 const MAX_NEIGHBOR_DISTANCE = 0.08;
-/** The times beside such a range are opening hours. */
-const MIN_LONG_RUN_DAYS = 14;
 /** Each time's am or pm can need a search of the whole text. */
 const MAX_TIME_COUNT = 30;
-const COUNTDOWN = /^(?:with)?in\b|later$|from now$/i;
 
 const SHARED_PRIORS = {
   hasStartLabel: 2,
@@ -48,7 +46,6 @@ const DAY_DECISION = {
     isRange: 1.5,
     isPast: -3.5,
     isDistant: -2,
-    isCountdown: -3,
     hasOtherLabel: -3.5,
     isTodayAlone: -1,
   },
@@ -85,7 +82,7 @@ function computeSharedFeatures(
     hasUnrelatedLabel: role === 'unrelated',
     isTimestamp: /[^059]$/.test(time ?? '') || line.interfaceRole !== undefined,
     size: Math.max(-1, Math.min(1, Math.log(line.relativeHeight))),
-    isFirst: index === 0,
+    isFirst: index === 0 && role !== 'entry',
   };
 }
 
@@ -116,7 +113,6 @@ function rankDays(document: ScreenDocument, mentions: DateMention[]): RankedMent
         isRange: endDate !== null && isCalendarForm(dateForm),
         isPast: isPast(mention, dateContext),
         isDistant: isDistantGuess(mention, dateContext),
-        isCountdown: COUNTDOWN.test(mention.text),
         // "Kit collection: 4 May". The label of a start is a common one.
         hasOtherLabel: mention.role === 'unknown' && /[a-z] ?: ?$/i.test(getPrefix(mention)),
         isTodayAlone: date === dateContext.referenceDate && time === null,
@@ -140,11 +136,12 @@ function rankTimes(
   const times = mentions
     .filter((item) => item.time && canBeOnDay(item, day))
     .slice(0, MAX_TIME_COUNT);
+  const hasStartTime = times.some(({ role }) => role === 'start' || role === 'unknown');
   const candidates = times.map((mention, index) => {
     const { text, time, line, isMeridiemMissing } = mention;
     const features = {
       ...computeSharedFeatures(mention, index),
-      hasEntryLabel: mention.role === 'entry' && times.length > 1,
+      hasEntryLabel: mention.role === 'entry' && hasStartTime,
       hasUnrelatedLabel: mention.role === 'unrelated' && mention !== day,
       isInDayPhrase: mention.date === day?.date,
       distanceFromDay: day ? Math.min(1, getDistance(line, day.paragraph)) : 0,
@@ -153,7 +150,8 @@ function rankTimes(
       isInPhoneZone:
         mention.timeZone === document.input.timeZone &&
         times.some((other) => other.timeZone && other.timeZone !== mention.timeZone),
-      isBareNumber: isMeridiemMissing && /^(?:\d+|[a-z]+)$/i.test(text),
+      isBareNumber:
+        isMeridiemMissing && times[0].role !== 'entry' && /^(?:\d+|[a-z]+)$/i.test(text),
       isBeforeDawn: !isMeridiemMissing && (time ?? '') < '05:00',
       isDefaultTime: text.includes('00:00:00'),
       isMeridiemMissing,
@@ -179,6 +177,8 @@ export function findPagePlan(document: ScreenDocument, mentions: DateMention[]):
   const end = findEnd(document, mentions, plan);
   // The end is no alternative to the start.
   const removeEnd = (ranked: RankedMention[], part: 'date' | 'time'): RankedMention[] =>
-    ranked.filter(({ mention }, index) => !index || !end?.[part] || mention?.[part] !== end[part]);
+    ranked.filter(
+      ({ mention }, index) => index === 0 || !end?.[part] || mention?.[part] !== end[part],
+    );
   return { ...plan, end, days: removeEnd(days, 'date'), times: removeEnd(times, 'time') };
 }

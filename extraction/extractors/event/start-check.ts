@@ -67,7 +67,7 @@ function computePageFeatures(
     end?.date ?? day?.endDate ?? start.date,
   );
   // The rest of a date is in its own paragraph, or in a wordless one beside it.
-  const wordlessParagraphs = paragraphs.filter(({ text }) => !/[a-z]{4}/i.test(text));
+  const wordlessParagraphs = paragraphs.filter(({ text }) => !/[a-z]{4}|[$£€₹%]|\d\+$/i.test(text));
   const nearbyTexts = mentions
     .flatMap(({ paragraph, line }) => [
       paragraph,

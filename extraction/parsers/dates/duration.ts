@@ -7,10 +7,7 @@ import { applyRules, createRule, type Reader } from '@/extraction/parsers/dates/
 const UNIT_HINT = /min|hour|hr|day|week|wk|fortnight|\d ?[hm]/i;
 
 export interface DurationPhrase extends TextSpan {
-  text: string;
   minutes: number;
-  textBefore: string;
-  textAfter: string;
 }
 
 /** `Days` and `Weeks` count calendar days, unlike "24 hours". */
@@ -40,14 +37,7 @@ export function findDurations(text: string): DurationPhrase[] {
   if (!UNIT_HINT.test(text)) return [];
   return applyRules(lexText(text, DATE_LEXICON), DURATION_RULES, null)
     .filter((token) => hasTag(token, 'Duration'))
-    .map(({ index, endIndex, value }) => ({
-      index,
-      endIndex,
-      text: text.slice(index, endIndex),
-      minutes: value,
-      textBefore: text.slice(0, index),
-      textAfter: text.slice(endIndex),
-    }));
+    .map(({ index, endIndex, value }) => ({ index, endIndex, minutes: value }));
 }
 
 /** Parses the duration at the start of `text`. */

@@ -64,6 +64,7 @@ export const PHRASE_RULES = [
   createRule(({ Day }) => ({ tags: Day.tags, day: Day.day }), {
     'evening at 7': `Period ${LINK} Day|Time`,
   }),
+  createRule('Word', { '8pm - May 5, 1am': 'Start Time [Range] Day ,|at? Time' }),
   createRule('TimeRange', { '7pm - 9pm': `Time ${RANGE} Time` }),
   createRule(joinConsecutiveDays, { 'Sat & Sun': 'first=Day|DayRange Separator|.* and? Day' }),
   createRule('DayRange', { 'May 4 - June 2': `Day ${RANGE} Day` }),

@@ -151,6 +151,7 @@ export const RELATIVE_RULES = [
     'Friday after next': 'Weekday after next',
     'Friday week': 'Weekday after=week',
     'Friday in two weeks': 'Weekday ,? in Days',
+    'in two weeks on Friday': 'in Days ,|on Weekday',
     'next Friday': 'next Weekday',
     'last Friday': 'this? last|past Weekday',
     'this Friday': '!first|second|third|fourth [this? coming|upcoming? Weekday]',

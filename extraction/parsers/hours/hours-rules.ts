@@ -4,15 +4,10 @@ import { applyRules, createRule, keepFirstToken } from '@/extraction/parsers/dat
 import { findHoursParts } from '@/extraction/parsers/hours/hours-parts';
 import type { HoursReader, HoursRule, HoursToken } from '@/extraction/parsers/hours/hours-parts';
 
-const joinDays: HoursReader = ({
-  Days: { days = [] },
-  other: { days: otherDays = [] },
-  except,
-}) => ({
-  days: except
-    ? days.filter((day) => !otherDays.includes(day))
-    : [...new Set([...days, ...otherDays])],
-});
+const joinDays: HoursReader = ({ Days, other, except }) => {
+  const remainingDays = (Days.days ?? []).filter((day) => !other.days?.includes(day));
+  return { days: except ? remainingDays : remainingDays.concat(other.days ?? []) };
+};
 
 const joinShifts: HoursReader = ({ first: { ranges = [] }, Times }) =>
   ranges.length > 0 ? { ranges: ranges.concat(Times.ranges ?? []) } : null;

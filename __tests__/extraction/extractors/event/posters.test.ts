@@ -51,11 +51,23 @@ describe('the start of a poster', () => {
     '23.24.25 APRIL',
     '23 April\n25 April 2027',
     '23.04\n25.04.2027',
+    'APR | APR\n23 | 25',
   ])('is the first of the days in %j', (days) => {
     expect(extractEvent(`# Lantern Walk\nElm Park\n${days}`).fields).toMatchObject({
       start: '2027-04-23',
       end: '2027-04-25',
     });
+  });
+
+  it.each([
+    '7PM Doors 8PM Show',
+    '7PM Doors\n8PM Show',
+    '7:00 PM - Doors open\n8:00 PM - Concert',
+    'Doors 7 / Show 8',
+    'Doors at 7, music at 8',
+  ])('is the show time in %j', (times) => {
+    const { fields } = extractEvent(`# Paper Moons\nApril 24\n${times}`);
+    expect(fields.start).toBe('2027-04-24T20:00-04:00');
   });
 
   it('does not take a price as its time', () => {
@@ -65,6 +77,26 @@ describe('the start of a poster', () => {
   it('is not a date with the label of something else', () => {
     const { fields } = extractEvent('# River Run\nKit pickup: April 22-23\nApril 24\nElm Park');
     expect(fields.start).toBe('2027-04-24');
+  });
+});
+
+describe('the end of a page’s event', () => {
+  it.each([
+    'Saturday, April 24\n8:00 PM - Apr 25, 1:00 AM',
+    '24 Apr 2027 20:00 - 25 Apr 2027\n01:00',
+  ])('is on the next day in %j', (dates) => {
+    expect(extractEvent(`# Paper Moons\nElm Hall\n${dates}`).fields).toMatchObject({
+      start: '2027-04-24T20:00-04:00',
+      end: '2027-04-25T01:00-04:00',
+    });
+  });
+
+  it('is a much later date on the line under the start', () => {
+    expect(extractEvent('# Paper Moons\nApril 23\nJune 28').fields.end).toBe('2027-06-28');
+  });
+
+  it.each(['2pm & 7pm', '9pm\nFree till 11pm'])('is not the second time in %j', (times) => {
+    expect(extractEvent(`# Paper Moons\nApril 24\n${times}`).fields.end).toBeNull();
   });
 });
 
