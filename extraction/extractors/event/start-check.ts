@@ -40,7 +40,7 @@ const DECISION = {
   },
 };
 /** Low, because the weights are fitted on cases that have fewer errors than unseen ones. */
-const MAX_ERROR_PROBABILITY = 0.045;
+const MAX_ERROR_PROBABILITY = 0.06;
 const MAX_NEAR_DAY_COUNT = 180;
 const MIN_DISPLAY_HEIGHT = 1.5;
 
