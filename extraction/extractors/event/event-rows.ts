@@ -178,10 +178,15 @@ export function splitEventRows(
   }
   const anchors = listAnchors(days, mentions);
   const isOneParagraph = anchors.every(({ paragraph }) => paragraph === anchors[0].paragraph);
+  const regions = splitRegions(document, anchors);
+  // When no row has its own time, one above or below the list is that of every row.
+  const hasRowTimes =
+    !isOneParagraph && regions.some(({ dates }) => dates.some(({ time }) => time));
   const sharedTimes = mentions.filter(
-    ({ date, paragraph }) => !date && (isOneParagraph || SHARED_TIME_CUE.test(paragraph.text)),
+    ({ date, paragraph, line }) =>
+      !date && (SHARED_TIME_CUE.test(paragraph.text) || (!hasRowTimes && line.rowIndex > 0)),
   );
-  return splitRegions(document, anchors).flatMap((row, rowIndex) => {
+  return regions.flatMap((row, rowIndex) => {
     const anchor = anchors[rowIndex];
     const isShared = anchors.some(
       (other) => other !== anchor && row.paragraphs.includes(other.paragraph),

@@ -207,7 +207,7 @@ export const CALENDAR_RULES = [
     'Fair (3/14)': 'pair=SlashPair',
     'Fair 14.3.': 'pair=DottedPair TrailingDot',
   }),
-  createGuess(readUpcomingPair, { '3.14': 'Start [pair=DottedPair] Range? End' }),
+  createGuess(readUpcomingPair, { '3.14': 'Start [pair=DottedPair] Range? End|Word' }),
   createRule(readSiblingDay, {
     'May 4-9': `Day=MonthFirst (|Weekday|)|,* link=Range|and Weekday? the? [DayNumber] !InnerHyphen|${COUNTED}`,
     'May 4, 11 & 18': 'Day=MonthFirst , [DayNumber] link=,|and DayNumber',

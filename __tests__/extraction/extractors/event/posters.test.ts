@@ -6,6 +6,11 @@ function extractEvent(text: string) {
   return serializeDraft(extractDraftsAsKind(createInputFromText(text), 'event')[0]);
 }
 
+function listStarts(text: string) {
+  const drafts = extractDraftsAsKind(createInputFromText(text), 'event');
+  return drafts.map((draft) => serializeDraft(draft).fields.start);
+}
+
 describe('the start of a poster', () => {
   it.each([
     'Z4 APR\n7pm',
@@ -116,12 +121,14 @@ describe('a weekday whose day number was not joined to it', () => {
   });
 });
 
-describe('day numbers under a month heading', () => {
-  function listStarts(text: string) {
-    const drafts = extractDraftsAsKind(createInputFromText(text), 'event');
-    return drafts.map((draft) => serializeDraft(draft).fields.start);
-  }
+describe('a time outside a list whose rows have none', () => {
+  it('is the time of every row', () => {
+    const starts = listStarts('# Concerts\n7pm at Elm Park\nJune 5 - The Owls\nJune 12 - Fox Trio');
+    expect(starts).toEqual(['2027-06-05T19:00-04:00', '2027-06-12T19:00-04:00']);
+  });
+});
 
+describe('day numbers under a month heading', () => {
   it.each([
     'APRIL\n2 | Quiz Night\n10 | Paper Moons\nMAY\n7 | Open Mic',
     "What's on in April\nFri 2 Quiz Night\nSat 10 Paper Moons\nMay\nFri 7 Open Mic",
