@@ -179,13 +179,13 @@ export function splitEventRows(
   const anchors = listAnchors(days, mentions);
   const isOneParagraph = anchors.every(({ paragraph }) => paragraph === anchors[0].paragraph);
   const regions = splitRegions(document, anchors);
-  // When no row has its own time, one above or below the list is that of every row.
-  const hasRowTimes =
-    !isOneParagraph && regions.some(({ dates }) => dates.some(({ time }) => time));
-  const sharedTimes = mentions.filter(
-    ({ date, paragraph, line }) =>
-      !date && (SHARED_TIME_CUE.test(paragraph.text) || (!hasRowTimes && line.rowIndex > 0)),
-  );
+  const hasRowTimes = regions.some(({ dates }) => dates.some(({ time }) => time));
+  const sharedTimes = mentions.flatMap((time) => {
+    if (time.date) return [];
+    if (isOneParagraph || SHARED_TIME_CUE.test(time.paragraph.text)) return time;
+    // When no row has its own time, one above or below the list is a guess for every row.
+    return hasRowTimes || time.line.rowIndex === 0 ? [] : { ...time, isGarbled: true };
+  });
   return regions.flatMap((row, rowIndex) => {
     const anchor = anchors[rowIndex];
     const isShared = anchors.some(

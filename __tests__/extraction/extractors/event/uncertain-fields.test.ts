@@ -59,6 +59,7 @@ describe('uncertain fields of an event', () => {
 
   it.each([
     ['is past', 'February 20 at 7pm'],
+    ['prints one time outside its list', '7pm\nJune 5 - The Owls\nJune 12 - Fox Trio'],
     ['was repaired', 'Aprll 9\n7pm'],
     ['has unread digits and no time', 'April 9 6:3OOn'],
   ])('include the start of a poster that %s', (_, date) => {
