@@ -200,7 +200,7 @@ test('a note opened on day 20 is archived on day 50, is found by search, and sta
 });
 
 test('a bill has two reminders, becomes overdue, and is archived by "Done"', async () => {
-  const title = 'Brightline Energy';
+  const title = 'Brightline Energy bill';
   await importScreenText(BILL);
   expect(await findLeafCard(title)).toHaveTextContent(/\$86\.40 · Mon, Mar 15/);
   await waitFor(() =>

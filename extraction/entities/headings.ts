@@ -44,7 +44,7 @@ export const HEADING_PRIORS = {
   isControl: -4,
   isLink: -3,
   isOverlong: -2,
-  hasStraySymbol: -1,
+  hasNoiseSymbol: -1,
   detailRole: -2,
   interfaceRole: -3,
 };

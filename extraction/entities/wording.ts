@@ -11,7 +11,7 @@ const MAX_NAME_WORD_COUNT = 6;
 const CONTROLS = createLexicon({ control: CONTROL_LABELS });
 const UNPRONOUNCEABLE_WORD = /^[^aeiouy]*$|[^aeiouy]{5}|(.)\1\1/;
 const NON_LATIN_CHARACTER = /[^\0-\u024f]/;
-const STRAY_SYMBOL = /[©¢¥§=~_\\[\]{}<>«»]|^\(/;
+const NOISE_SYMBOL = /[©¢¥§=~_\\[\]{}<>«»]|^\(/;
 const LINK_OR_EMAIL = /^\S*(?:[/@]|\.[a-z]{2,})\S*$|https?:|www\.|\.com\b(?!\))/i;
 
 /** What a phrase can name or be. An item is a product or a dish, and a detail is a line such as "Free entry". */
@@ -70,7 +70,7 @@ export function computeWordingFeatures(text: string, tokens: readonly Token[]): 
     isControl: isControlText(tokens),
     isLink: LINK_OR_EMAIL.test(text),
     isOverlong: text.length > MAX_TITLE_LENGTH,
-    hasStraySymbol: STRAY_SYMBOL.test(text),
+    hasNoiseSymbol: NOISE_SYMBOL.test(text),
     startsWithNumber: /^\d[\d,.]* /.test(text),
   };
   const scores = scoreTerms(listPhraseTerms(tokens), roleWeights, PHRASE_ROLES);

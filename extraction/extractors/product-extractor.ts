@@ -124,7 +124,7 @@ function listPrices(document: ScreenDocument): Price[] {
 }
 
 /** Only its position tells the price of one variant or search result from that of another. */
-function isRival({ isLowConfidence, features }: Price): boolean {
+function isCompeting({ isLowConfidence, features }: Price): boolean {
   const isRuledOut = isLowConfidence || features.isHigherOfPair || features.isAfterRecommendations;
   return !isRuledOut && Number(features.sizeOfLargest) > MIN_RIVAL_SIZE;
 }
@@ -139,7 +139,7 @@ function computeKindFeatures({ amounts, rows }: ScreenDocument): Features {
 
 function extractProduct(document: ScreenDocument): ExtractedDraft[] {
   const price = rankField(document, DECISION, listPrices(document));
-  price.isUncertain ||= price.candidates.filter(isRival).length > 1;
+  price.isUncertain ||= price.candidates.filter(isCompeting).length > 1;
   const anchors = price.best ? [price.best.line] : [];
   const titles = rankTitles(document, { words: PRODUCT_TITLE_WORDS, anchors });
   return [createDraft('product', titles, { price, storeUrl: listPageLinks(document) })];

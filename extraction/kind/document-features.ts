@@ -29,6 +29,8 @@ const MIN_DISPLAY_LINE_COUNT = 2;
 const LINES_PER_PARAGRAPH = 3;
 
 const RATING = /\b[1-5][.,]\d\b[^\n\d]{0,12}\(\d|★ ?(?:★|[1-5][.,]\d\b)|\b[1-5][.,]\d ?★/;
+/** Part of a flight number, a gate, a seat or a reference. */
+const BOOKING_NUMBER = /\d{3}|[a-z]\d|\d[a-z]|\b(?!by|in)[a-z]{2} \d/i;
 const DISCOUNT = /\d ?% ?(?:off|discount|cashback)|[$£€₹]\d+ off\b/i;
 const CALENDAR_ROW = /^(?:\d\d? ){3,}\d\d?$/;
 const NUMERIC_LINE = /^(?!.*[a-z]{3}).*\d/i;
@@ -130,6 +132,9 @@ function computeValueFeatures(document: ScreenDocument): Features {
       amounts.length > 0 && amounts.length <= MIN_LIST_LENGTH && priceRowIndexes.size <= 2,
     isFareList: fareCount >= MIN_LIST_LENGTH && !hasReference,
     hasNoDateOrNumber: dates.length === 0 && !/\d/.test(text),
+    hasNoBookingValue:
+      !BOOKING_NUMBER.test(text) &&
+      !dates.some(({ time, dateForm }) => time !== null || isCalendarForm(dateForm)),
     hasAddress: document.addresses.some((address) => !hasLabel(address, 'otherAddress')),
     hasPhoneNumber: document.phoneNumbers.length > 0,
     hasLink: document.links.length > 0,

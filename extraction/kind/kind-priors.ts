@@ -59,7 +59,7 @@ export const PRIORS_BY_KIND = {
   },
   trip: {
     hasBoardingPass: 15,
-    hasNoDateOrNumber: -2,
+    hasNoBookingValue: -5,
     hasSearchButton: -6,
     seating: -1.5,
     invitation: -1.5,

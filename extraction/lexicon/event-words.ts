@@ -84,7 +84,8 @@ export const EVENT_WORDS = createLexicon({
     upcoming, save the date, join us, invite(s) you, together with, booking id/ref/details/summary,
     order number/details/summary, order #, table for, party of, admit one, general admission, e ticket,
     cordially, invited, all day, updated, rescheduled, scheduled, sold out, coming soon, don't miss, all welcome, link in bio,
-    eventbrite, ticketmaster, opentable, resy, live nation, bookmyshow, partiful, evite, whatsapp, instagram,
+    eventbrite, ticketmaster, opentable, resy, thefork, sevenrooms, quandoo, zomato, yelp,
+    live nation, bookmyshow, partiful, evite, whatsapp, instagram,
     facebook`,
   /** Words of a line about admission, people or actions. */
   detail: `ground/first/dance/main floor, dining room, main dining room, seating,

@@ -30,7 +30,7 @@ export const DEADLINE_WORDS = createLexicon({
     ordering, reservations, ballot, voting, bids`,
   saleVerb: 'open(s), close, go(es) live, released',
   trailingLabel: 'is the/your deadline/last/due/closing/cutoff',
-  exclusion: 'not valid',
+  exclusion: 'not valid, cancelled/canceled/delayed/closed/postponed/moved/unavailable due to',
   formerlyDue: FORMERLY_DUE,
   promise: `arrive(s), arriving, delivery, deliver(ed), get it, ships, dispatched, ready, expected, estimated,
     posted, announced, refund(ed), credited, processed, receive, appear, hear, get back to, be in touch, allow,

@@ -89,7 +89,7 @@ export const ACTS = createLexicon({
   delay: `delayed, a/%/flight/train/delivery/estimated delay, delay of/to/is/has/on/notice/notification/alert/:,
     running late, behind schedule, % late, estimated/expected departure, estimated/expected to depart/leave,
     verspatet, verspatung, retarde, retrasado, ritardo`,
-  rebooking: `rebooked, re booked, reaccommodated, moved/booked/put/confirmed/transferred you, we/have/we've moved you,
+  rebooking: `rebooked, re booked, reaccommodated, moved/transferred you, booked/put/confirmed you on/onto, we/have/we've moved you,
     you have/are been/now moved/booked/confirmed/transferred, you've/you're been/now moved/booked/confirmed/transferred,
     your new itinerary/journey, new/replacement/updated/revised itinerary, new/replacement flight(s)/train`,
   /** Between people, this asks for a change. On a page it is a button or small print. */

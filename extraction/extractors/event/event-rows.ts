@@ -131,17 +131,25 @@ function measureRowOffset(
   return anchor.paragraph.top - rowTop;
 }
 
-/** Returns the region of each anchor. Anchors in one paragraph, or side by side, share theirs. */
-function splitRegions(document: ScreenDocument, anchors: Entity[]): ScreenDocument[] {
-  const offset = Math.min(
-    ...anchors.slice(1).map((anchor, index) => measureRowOffset(document, anchors[index], anchor)),
-  );
+/** Returns the region from `offset` above each anchor. Anchors in one paragraph, or side by side, share theirs. */
+function selectRows(document: ScreenDocument, anchors: Entity[], offset: number): ScreenDocument[] {
   const margin = getHeight(anchors[0].line) / 2;
   const tops = anchors.map(({ paragraph }) => paragraph.top - offset - margin);
   const height = Math.max(2 * margin, ...tops.slice(1).map((top, index) => top - tops[index]));
   return tops.map((top) =>
     selectRegion(document, top, tops.find((other) => other > top + margin) ?? top + height),
   );
+}
+
+/** A row starts after the widest gap, or at its anchor if more rows then have a time. */
+function splitRegions(document: ScreenDocument, anchors: Entity[]): ScreenDocument[] {
+  const offset = Math.min(
+    ...anchors.slice(1).map((anchor, index) => measureRowOffset(document, anchors[index], anchor)),
+  );
+  const [rows, anchoredRows] = [offset, 0].map((value) => selectRows(document, anchors, value));
+  const countTimedRows = (regions: ScreenDocument[]): number =>
+    regions.filter(({ dates }) => dates.some(({ time }) => time)).length;
+  return countTimedRows(anchoredRows) > countTimedRows(rows) ? anchoredRows : rows;
 }
 
 /** Splits a list of dated events, or a timetable of weekly ones, into a document for each row that is not past. */

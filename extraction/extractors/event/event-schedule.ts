@@ -131,12 +131,14 @@ export function resolveEventSchedule(document: ScreenDocument, plan: EventPlan):
   const isUncertain = best.probability <= 0.5 || isStartUncertain(document, plan, start);
   const sourceText = [...new Set([plan.day?.text, plan.time?.text])].filter(Boolean).join(' … ');
   const uncertainFields = (['start', 'end'] as const).flatMap((name) => {
-    const rivals = interpretations.filter(
+    const competitors = interpretations.filter(
       (interpretation) => listOtherValues(name, [interpretation], best).length > 0,
     );
-    const probability = rivals.reduce((sum, rival) => sum + rival.probability, 0);
+    const probability = competitors.reduce((sum, competitor) => sum + competitor.probability, 0);
     if (best[name] === null || (!isUncertain && probability <= MAX_RIVAL_PROBABILITY)) return [];
-    const alternatives = rivals.filter((rival) => rival.probability >= MIN_ALTERNATIVE_PROBABILITY);
+    const alternatives = competitors.filter(
+      (competitor) => competitor.probability >= MIN_ALTERNATIVE_PROBABILITY,
+    );
     return createUncertainField(name, sourceText, listOtherValues(name, alternatives, best));
   });
   const ends = listOtherValues(

@@ -10,7 +10,10 @@ import {
   type BarcodeLeg,
 } from '@/extraction/extractors/trip/parsers/boarding-pass-barcode';
 import { chooseSchedule } from '@/extraction/extractors/trip/schedule';
-import { isJourneyDoubtful, markDatesUncertain } from '@/extraction/extractors/trip/schedule-check';
+import {
+  isJourneyUncertain,
+  markDatesUncertain,
+} from '@/extraction/extractors/trip/schedule-check';
 import { assignToLegs } from '@/extraction/extractors/trip/selection';
 import { findRouteTimeZone } from '@/extraction/extractors/trip/time-zones';
 import {
@@ -51,7 +54,7 @@ function findOverlandMode({ flights }: TripDocument, { flight, route }: Leg): Mo
 }
 
 function chooseRoute(selection: Leg['route']): TripChoices {
-  // Any proper name is a candidate, so only the close rivals are worth suggesting.
+  // Any proper name is a candidate, so only the close competitors are worth suggesting.
   const candidates = selection.candidates.filter(
     ({ score }) => score > selection.score - MAX_SCORE_GAP,
   );
@@ -121,7 +124,7 @@ export function chooseJourneys(document: TripDocument): TripChoices[] {
     ({ departAt }, index) => legs[index].times.start && !departAt?.value,
   );
   return journeys.map((choices, index) =>
-    lacksDay || isJourneyDoubtful(document, legs[index], choices)
+    lacksDay || isJourneyUncertain(document, legs[index], choices)
       ? markDatesUncertain(choices)
       : choices,
   );

@@ -86,9 +86,9 @@ export function listPairs<Item extends TripEntity>(
       const [start, end] = isReversed(first, second) ? [second, first] : [first, second];
       const features = comparePair(start, end);
       if (features === null) return [];
-      // A rival has another value, and is about as likely an end as these two.
+      // A competitor has another value, and is about as likely an end as these two.
       const minScore = Math.min(scores[index], scores[index + 1 + offset]) - 1;
-      const rivals = entities.filter(
+      const competitors = entities.filter(
         ({ value }, at) => scores[at] >= minScore && value !== start.value && value !== end.value,
       );
       const isSameRow = start.paragraph === end.paragraph || getRowOffset(start, end) === 0;
@@ -96,10 +96,12 @@ export function listPairs<Item extends TripEntity>(
         ...features,
         isSameRow,
         splitsRow: isSameRow
-          ? listOnRow(rivals, start).filter((rival) => compareEntities(rival, start) < 0).length % 2
-          : [start, end].some((item) => listOnRow(rivals, item).length > 0),
+          ? listOnRow(competitors, start).filter(
+              (competitor) => compareEntities(competitor, start) < 0,
+            ).length % 2
+          : [start, end].some((item) => listOnRow(competitors, item).length > 0),
         rowDistance: measureDistance(start, [end]),
-        skippedCount: others.slice(0, offset).filter((other) => rivals.includes(other)).length,
+        skippedCount: others.slice(0, offset).filter((other) => competitors.includes(other)).length,
         size: Math.min(measureSize(start), measureSize(end)),
         sizeDifference: Math.abs(measureSize(start) - measureSize(end)),
       });

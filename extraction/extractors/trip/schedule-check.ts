@@ -59,7 +59,11 @@ function hasUnconfirmedTime(document: TripDocument, { times, days, route }: Leg)
 }
 
 /** A misread digit, a misplaced value and a wrong zone usually contradict another value of `leg`. */
-export function isJourneyDoubtful(document: TripDocument, leg: Leg, choices: TripChoices): boolean {
+export function isJourneyUncertain(
+  document: TripDocument,
+  leg: Leg,
+  choices: TripChoices,
+): boolean {
   const [departAt, arriveAt] = [choices.departAt?.value, choices.arriveAt?.value];
   const minutes = countMinutesBetween(departAt, arriveAt);
   const boardingMinutes = countMinutesBetween(choices.boardingAt?.value, departAt) ?? 0;
@@ -76,7 +80,7 @@ export function isJourneyDoubtful(document: TripDocument, leg: Leg, choices: Tri
 }
 
 /** True for an unusual hour of check-in or check-out, or days that contradict the printed nights. */
-export function isStayDoubtful({ days, times }: Leg, nightCounts: number[]): boolean {
+export function isStayUncertain({ days, times }: Leg, nightCounts: number[]): boolean {
   const dayCount = days.start && days.end && countDaysBetween(days.start.value, days.end.value);
   const hasUnusualTime = SIDES.some((side) => {
     const [time, { min, max }] = [times[side]?.value, USUAL_STAY_TIMES[side]];

@@ -106,7 +106,7 @@ function readPhrases(
   const spans = [...ownFlights, ...times, ...findMatches(text, LABELLED_NUMBER).map(getSpan)];
   const maskedText = maskSpans(text, spans);
   const isMisread = phrases.some((phrase) => !maskedText.includes(phrase.text));
-  // A page without a day probably has a doubtful one, such as "27.04".
+  // A page without a day probably has an ambiguous one, such as "27.04".
   const allowsGuesses = !document.dates.some(({ date }) => date);
   const context = { ...document.dateContext, allowsGuesses };
   return [...(isMisread || allowsGuesses ? parseDates(maskedText, context) : phrases), ...times];

@@ -70,7 +70,7 @@ function extendChoice(choice: Choice, alternatives: string[], printed: ScheduleE
   return createChoice(choice.value, suggestions, choice.isUncertain || alternatives.length > 0);
 }
 
-/** Marks a day that is ambiguous, past or doubtful, or that depends on an estimated capture time. */
+/** Marks a day that is ambiguous, past or guessed, or that depends on an estimated capture time. */
 function choosePrintedDay(document: TripDocument, days: Leg['days'], side: Side): Choice {
   const day = days[side];
   const isConfirmed = document.days.some(

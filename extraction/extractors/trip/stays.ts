@@ -16,7 +16,7 @@ import { EMPTY_LEG, type Leg } from '@/extraction/extractors/trip/legs';
 import { listEnds, listPairs } from '@/extraction/extractors/trip/pairs';
 import { formatName, isTicketWord } from '@/extraction/extractors/trip/parsers/name-parser';
 import { chooseSchedule } from '@/extraction/extractors/trip/schedule';
-import { isStayDoubtful, markDatesUncertain } from '@/extraction/extractors/trip/schedule-check';
+import { isStayUncertain, markDatesUncertain } from '@/extraction/extractors/trip/schedule-check';
 import {
   addSides,
   compareWithAnchors,
@@ -164,7 +164,7 @@ export function chooseStays(document: TripDocument): TripChoices[] {
       destinationName: createChoice(name),
     };
     // An itinerary can print only the total of its nights.
-    const isDoubtful = isStayDoubtful(leg, legs.length === 1 ? document.nightCounts : []);
-    return mode === 'stay' && isDoubtful ? markDatesUncertain(choices) : choices;
+    const isUncertain = isStayUncertain(leg, legs.length === 1 ? document.nightCounts : []);
+    return mode === 'stay' && isUncertain ? markDatesUncertain(choices) : choices;
   });
 }

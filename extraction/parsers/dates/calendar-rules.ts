@@ -89,21 +89,21 @@ const readForeignPair: Reader = (match, context) =>
   context.isForeignText ? acceptPair(match, context) : null;
 
 /** True when the day of "2 March 14" is the second number: by an ordinal, a year or the locale. */
-function isRivalDay(match: Record<string, DateToken>, context: DateContext): boolean {
-  const { previous, rival, next } = match;
+function isCompetingDay(match: Record<string, DateToken>, context: DateContext): boolean {
+  const { previous, competitor, next } = match;
   const isYear = (token: DateToken): boolean =>
     Math.abs(getYearDistance(token, context)) <= YEAR_DISTANCES.maxForTwoDigits;
   if (hasTag(next, 'Month')) return false;
-  if (hasTag(rival, 'Ordinal') || (hasTag(next, 'Year') && isYear(next))) return true;
+  if (hasTag(competitor, 'Ordinal') || (hasTag(next, 'Year') && isYear(next))) return true;
   // The range is of hours in "2 March 10-4", and of days in "Week 2 March 10-14".
   if (hasTag(next, 'Range') && !hasTag(previous, 'Word', 'Unit')) return false;
-  return isMonthFirst(context) && !isYear(rival) && !hasTag(next, 'Infix', 'Number', 'ish');
+  return isMonthFirst(context) && !isYear(competitor) && !hasTag(next, 'Infix', 'Number', 'ish');
 }
 
 const readMonthDate: Reader = (match, context) => {
-  const { Year, Month, DayNumber, rival } = match;
+  const { Year, Month, DayNumber, competitor } = match;
   const isCertain = hasTag(DayNumber, 'Ordinal') || DayNumber.endIndex === Month.index;
-  if (rival && !isCertain && isRivalDay(match, context)) return null;
+  if (competitor && !isCertain && isCompetingDay(match, context)) return null;
   const form = hasTag(Month, 'Month') ? 'monthName' : 'numeric';
   const day = { form, year: Year?.value, month: Month.value, dayNumber: DayNumber.value } as const;
   return createDay(day, DayNumber.index < Month.index);
@@ -164,7 +164,7 @@ export const CALENDAR_RULES = [
   // In Romance languages, "mar" is also Tuesday.
   createRule('Word', { 'mar 8 giu': '[mar] ,? DayNumber .|of? Month !DayNumber' }),
   createRule(readMonthDate, {
-    'on 14 March': `previous=!InnerDot|InnerColon [DayNumber of? ${GAP} Month] ${GAP} rival=DayNumber? ,? next=!Start`,
+    'on 14 March': `previous=!InnerDot|InnerColon [DayNumber of? ${GAP} Month] ${GAP} competitor=DayNumber? ,? next=!Start`,
     '14th day of March': 'DayNumber=Ordinal day of Month',
     'March 14 Gala': `[${MONTH_FIRST}] !WordSuffix|%|InnerDot|InnerColon`,
     'March 14.7pm': `[${MONTH_FIRST}] InnerDot|l|i Time|Year|BareHour`,

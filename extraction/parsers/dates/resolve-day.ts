@@ -41,9 +41,13 @@ export function resolveDay(day: PrintedDay, context: DateContext): ResolvedDay |
   const swappedDay = { ...day, month: day.dayNumber, dayNumber: day.month };
   const swappedDates = day.isSwappable ? listDates(swappedDay, context).slice(0, 1) : [];
   if (day.weekday === undefined) {
-    const isRival = (other: string): boolean =>
+    const isCompeting = (other: string): boolean =>
       isUpcoming(other, context) && (other < date || !isUpcoming(date, context));
-    return { ...day, date, alternativeDates: day.dates?.slice(1) ?? swappedDates.filter(isRival) };
+    return {
+      ...day,
+      date,
+      alternativeDates: day.dates?.slice(1) ?? swappedDates.filter(isCompeting),
+    };
   }
   const match = [date, ...swappedDates, ...otherDates].find(
     (one) => getWeekday(one) === day.weekday,
