@@ -78,13 +78,15 @@ function splitLines(paragraph: Paragraph, phrase: Token[]): Token[][] {
 }
 
 /** Removes a dangling word such as "at", and the single character that an icon is recognised as. */
-function trimTokens(tokens: Token[]): Token[] {
+function trimTokens(text: string, tokens: Token[]): Token[] {
   const [first, last] = [tokens.at(0), tokens.at(-1)];
   if (first === undefined || last === undefined) return tokens;
-  if (/^(?:and|of|the|at|in|on|from|for|to|every)$/.test(last.word))
-    return trimTokens(tokens.slice(0, -1));
+  if (/^(?:and|of|the|at|in|on|from|for|to|every)$/.test(last.word) && text[last.index - 1] !== '-')
+    return trimTokens(text, tokens.slice(0, -1));
   const isIcon = /^[oq019]$/.test(first.word) && tokens[1]?.index === first.endIndex + 1;
-  return isIcon || /^(?:and|of|at|in|on)$/.test(first.word) ? trimTokens(tokens.slice(1)) : tokens;
+  return isIcon || /^(?:and|of|at|in|on)$/.test(first.word)
+    ? trimTokens(text, tokens.slice(1))
+    : tokens;
 }
 
 function canBeName(tokens: Token[]): boolean {
@@ -164,7 +166,7 @@ export function findNames(document: ScreenDocument): NameEntity[] {
       ...otherEntities.filter((entity) => entity.paragraph === paragraph),
     ];
     return splitParagraph(paragraph, entities).flatMap((unit) => {
-      const tokens = trimTokens(unit.tokens);
+      const tokens = trimTokens(paragraph.text, unit.tokens);
       if (!canBeName(tokens)) return [];
       const { index, endIndex } = getNameSpan(paragraph.text, tokens);
       return { index, endIndex, tokens, level: unit.level, cues: findCues(paragraph, index) };
