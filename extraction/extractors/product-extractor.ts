@@ -14,7 +14,7 @@ import { rankField, type FieldCandidate } from '@/extraction/ranking/review-hint
 import weights from '@/extraction/weights/product/price.generated.json';
 
 const MAX_AMOUNT_COUNT = 40;
-const MIN_RIVAL_SIZE = 0.9;
+const MIN_ALTERNATIVE_SIZE_RATIO = 0.9;
 const MIN_REDUCED_PRICE_SIZE = 0.75;
 /** In image widths. */
 const MAX_GAP = { pair: 0.2, pairRows: 0.05, button: 0.02 };
@@ -125,8 +125,8 @@ function listPrices(document: ScreenDocument): Price[] {
 
 /** Only its position tells the price of one variant or search result from that of another. */
 function isCompeting({ isLowConfidence, features }: Price): boolean {
-  const isRuledOut = isLowConfidence || features.isHigherOfPair || features.isAfterRecommendations;
-  return !isRuledOut && Number(features.sizeOfLargest) > MIN_RIVAL_SIZE;
+  const isExcluded = isLowConfidence || features.isHigherOfPair || features.isAfterRecommendations;
+  return !isExcluded && Number(features.sizeOfLargest) > MIN_ALTERNATIVE_SIZE_RATIO;
 }
 
 /** A statement or a receipt puts each amount beside a label, while a shop gives its price a row. */

@@ -44,7 +44,7 @@ function listTopics(text: string, tokens: Token[], draft: ExtractedDraft): Notic
 }
 
 /** True for a chat between people, who propose and refuse. A company's messages only announce. */
-function isBetweenPeople(
+function isPersonalConversation(
   { messages }: ScreenDocument,
   tokens: Token[],
   topics: NoticeTopic[],
@@ -71,18 +71,18 @@ function readNotice(
   const clauses = sentences.flatMap((sentence) => sentence.clauses);
   const hasAnyAct = (...acts: Act[]): boolean => clauses.some((item) => hasAct(item, ...acts));
   const acts = context.changeActs.filter((act) => hasAnyAct(act));
-  const isOnly = (act: Act): boolean => acts.length === 1 && acts[0] === act;
+  const isOnlyAct = (act: Act): boolean => acts.length === 1 && acts[0] === act;
   // A page with a plan on it is read as that plan, unless it announces a change.
   if (acts.length === 0 && (isPlanPage || !hasAnyAct(...STATUS_ACTS))) return null;
 
   const stated = readChanges(sentences, context);
   // "How about tennis on Sunday?" names its own activity and day, and no earlier plan.
   const isNewPlan =
-    isOnly('suggestion') &&
+    isOnlyAct('suggestion') &&
     stated.changes.some((change) => change.type === 'time' && change.date !== null) &&
     clauses.some((clause) => hasAct(clause, 'suggestion') && findActivity(clause.tokens));
   const isRestated = acts.length > 0 && stated.changes.length === 0;
-  if (isNewPlan || (isRestated && isPlanPage && isOnly('weakMove'))) return null;
+  if (isNewPlan || (isRestated && isPlanPage && isOnlyAct('weakMove'))) return null;
   const result =
     isRestated && !isPlanPage ? readChanges(sentences, { ...context, isRestated }) : stated;
   const isRebooking = !isConversation && (hasAnyAct('rebooking') || !!replacedIdentifier);
@@ -153,7 +153,7 @@ export function readNotices(document: ScreenDocument, draft: ExtractedDraft): No
     : groupSubjects(sentences, topics);
   const [{ identifier }] = subjects;
   if (identifier && !topics.includes('parcel') && !hasJourneyTopic(topics)) topics.push('flight');
-  const isConversation = identifier === null && isBetweenPeople(document, tokens, topics);
+  const isConversation = identifier === null && isPersonalConversation(document, tokens, topics);
   if (isConversation && !topics.includes('event')) topics.push('event');
   const isParcel =
     draft.kind === 'parcel' ||

@@ -39,10 +39,10 @@ export function findDetailChanges(sentence: Sentence, maskedText: string): Notic
 
 /** Finds a new venue and its address. Beside a new date that no other word announces, "at" is enough. */
 export function findVenueChanges(maskedText: string, isNewPlan: boolean): NoticeChange[] {
-  const rests = (isNewPlan ? [/\bat /gi] : VENUE_PREFIXES)
+  const suffixTexts = (isNewPlan ? [/\bat /gi] : VENUE_PREFIXES)
     .flatMap((prefix) => findMatches(maskedText, prefix))
     .map((match) => maskedText.slice(getSpan(match).endIndex));
-  for (const rest of rests) {
+  for (const rest of suffixTexts) {
     const name = NAME.exec(rest)?.[0];
     if (name === undefined || !/[A-Z][a-zA-Z]/.test(name)) continue;
     const address = readAddress(rest.slice(name.length).replace(/^\W+(?:at )?|\.$/g, ''), []);

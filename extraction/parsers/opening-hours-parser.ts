@@ -63,9 +63,10 @@ function addBreakDays(token: HoursToken, tokens: HoursToken[]): HoursToken {
 /** Reads weekly hours from text that has one row of the screen on each line. */
 export function parseOpeningHours(text: string): OpeningHours {
   const tokens = findHoursStatements(text);
-  const select = (tag: string): HoursToken[] => tokens.filter((token) => hasTag(token, tag));
-  const [rules, unpairedTimes] = [select('Hours'), select('Times')];
-  const breaks = select('BreakHours').map((token) => addBreakDays(token, tokens));
+  const filterTokensByTag = (tag: string): HoursToken[] =>
+    tokens.filter((token) => hasTag(token, tag));
+  const [rules, unpairedTimes] = [filterTokensByTag('Hours'), filterTokensByTag('Times')];
+  const breaks = filterTokensByTag('BreakHours').map((token) => addBreakDays(token, tokens));
   const hasTimes = rules.some(({ ranges }) => ranges?.length);
   const dailyRules = hasTimes || !HOURS_LABEL.test(text) ? [] : unpairedTimes.slice(0, 1);
   const intervals = EVERY_WEEKDAY.flatMap((day) => resolveDay(day, [...rules, ...dailyRules]));

@@ -11,7 +11,7 @@ const VALUE_END =
   /[,;.](?: |$)| [/|·•(]|(?:^| )(?:and (?:the )?)?(?:pass(?:word|code)?|pwd?)(?![\w-])/i;
 const PASSWORD = /^(?![•*·.●]+$).{6,63}$/;
 const PASSWORD_MENTION = /\bwi-?fi(?: pass| pw| code|\?)/i;
-const LONE_PASSWORD = /^(?=.*(?:[\d_]|-.+-))\S{8,63}$/;
+const UNLABELLED_PASSWORD = /^(?=.*(?:[\d_]|-.+-))\S{8,63}$/;
 const NAME_AND_PASSWORD = /\bwi-?fi: [^\n/:]{1,32} \/ (\S{8,63})$/im;
 const QUOTED_NETWORK_NAME = /\b(?:connect to|join|network) "([^"]{1,32})"/i;
 
@@ -54,7 +54,7 @@ export function findWifiCredentials(
   const passwords = [
     ...findLabelledTexts(document, 'password').flatMap(readValue),
     ...(NAME_AND_PASSWORD.exec(text)?.slice(1) ?? []),
-    ...nearbyLines.map((line) => line.text).filter((word) => LONE_PASSWORD.test(word)),
+    ...nearbyLines.map((line) => line.text).filter((word) => UNLABELLED_PASSWORD.test(word)),
   ].filter((password) => PASSWORD.test(password));
   // "Wi-Fi" is also a card's heading, so a more specific label comes first.
   const networkNames = [

@@ -189,6 +189,9 @@ export function splitEventRows(
   const regions = splitRegions(document, anchors);
   const hasRowTimes = regions.some(({ dates }) => dates.some(({ time }) => time));
   const sharedTimes = mentions.flatMap((time) => {
+    // In "May 4, May 11 and May 18 at 7pm", the last date has the time of all.
+    if (isOneParagraph && time === anchors.find((anchor) => anchor.time) && time === anchors.at(-1))
+      return { ...time, date: null };
     if (time.date) return [];
     if (isOneParagraph || SHARED_TIME_CUE.test(time.paragraph.text)) return time;
     // When no row has its own time, one above or below the list is a guess for every row.

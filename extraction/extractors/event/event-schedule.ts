@@ -15,7 +15,7 @@ import { getUpcomingWeekday } from '@/extraction/parsers/dates/calendar';
 import { MAX_SUGGESTION_COUNT, removeDuplicateValues } from '@/extraction/ranking/rank-candidates';
 
 /** A value is marked "Check this" above this total probability of the other interpretations. */
-const MAX_RIVAL_PROBABILITY = 0.15;
+const MAX_TOTAL_ALTERNATIVE_PROBABILITY = 0.15;
 /** "Check this" offers the other interpretations that are at least this likely. */
 const MIN_ALTERNATIVE_PROBABILITY = 0.1;
 const NEXT_WEEK_QUESTION = /\b(?:next week(?:end)?|the week after)\?/i;
@@ -131,12 +131,16 @@ export function resolveEventSchedule(document: ScreenDocument, plan: EventPlan):
   const isUncertain = best.probability <= 0.5 || isStartUncertain(document, plan, start);
   const sourceText = [...new Set([plan.day?.text, plan.time?.text])].filter(Boolean).join(' … ');
   const uncertainFields = (['start', 'end'] as const).flatMap((name) => {
-    const competitors = interpretations.filter(
+    const otherInterpretations = interpretations.filter(
       (interpretation) => listOtherValues(name, [interpretation], best).length > 0,
     );
-    const probability = competitors.reduce((sum, competitor) => sum + competitor.probability, 0);
-    if (best[name] === null || (!isUncertain && probability <= MAX_RIVAL_PROBABILITY)) return [];
-    const alternatives = competitors.filter(
+    const probability = otherInterpretations.reduce(
+      (sum, competitor) => sum + competitor.probability,
+      0,
+    );
+    if (best[name] === null || (!isUncertain && probability <= MAX_TOTAL_ALTERNATIVE_PROBABILITY))
+      return [];
+    const alternatives = otherInterpretations.filter(
       (competitor) => competitor.probability >= MIN_ALTERNATIVE_PROBABILITY,
     );
     return createUncertainField(name, sourceText, listOtherValues(name, alternatives, best));

@@ -6,7 +6,7 @@ import type { FieldCandidate } from '@/extraction/ranking/review-hints';
 
 const MAX_COMPARED_VALUE_COUNT = 10;
 const MIN_SUGGESTED_PROBABILITY = 0.002;
-/** A part of the best name is suggested only from this probability. */
+/** A part of the best name, or a name with a date in it, is suggested only from this probability. */
 const MIN_PART_PROBABILITY = 0.1;
 const MAX_SIMILAR_LENGTH_RATIO = 1.4;
 const MIN_CERTAIN_PROBABILITY = 0.65;
@@ -34,7 +34,10 @@ export function rankNames(
 ): Ranking<FieldCandidate<string>> {
   const ranking = rankCandidates(document, decision, candidates);
   const names = ranking.candidates
-    .filter(({ probability }) => probability > MIN_SUGGESTED_PROBABILITY)
+    .filter(
+      ({ probability, features }) =>
+        probability > (features.hasDate ? MIN_PART_PROBABILITY : MIN_SUGGESTED_PROBABILITY),
+    )
     .slice(0, MAX_COMPARED_VALUE_COUNT)
     .flatMap(({ value, probability }) =>
       value === null ? [] : { value, probability, key: getKey(value) },

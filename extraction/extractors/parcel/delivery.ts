@@ -44,12 +44,12 @@ export function readDelivery(document: ScreenDocument): {
 } {
   const { referenceDate, timeZone } = document.dateContext;
   const createDay = (date: string): DateValue => ({ date, time: null, timeZone });
-  const saysDelivered = hasStatus(document, 'delivered');
+  const hasDeliveredStatus = hasStatus(document, 'delivered');
   const candidates = listDueDates(document, PARCEL_WORDS).map((day): FieldCandidate<DateValue> => {
     const { value, entity, features } = day;
     // "Delivered Monday" is last Monday, while the date parser looks ahead.
     const isLastWeek =
-      saysDelivered && value.date > referenceDate && WEEKDAY_ALONE.test(entity.text);
+      hasDeliveredStatus && value.date > referenceDate && WEEKDAY_ALONE.test(entity.text);
     const date = addDays(value.date, isLastWeek ? -7 : 0);
     const followsDelivered = features['nearest.delivered'] || features['nearest.deliveredStage'];
     return {
@@ -63,13 +63,13 @@ export function readDelivery(document: ScreenDocument): {
   const isAwaited = candidates.some(
     ({ value, features }) => features['nearest.forecast'] && value && value.date > referenceDate,
   );
-  if (!isAwaited && (saysDelivered || hasStatus(document, 'outForDelivery'))) {
+  if (!isAwaited && (hasDeliveredStatus || hasStatus(document, 'outForDelivery'))) {
     const features = { isImpliedToday: true };
     candidates.push({ value: createDay(referenceDate), isLowConfidence: true, features });
   }
   const dates = rankField(document, DECISION, candidates);
   return {
     dates,
-    isDelivered: (saysDelivered && !isAwaited) || !!dates.best?.features.isDayDelivered,
+    isDelivered: (hasDeliveredStatus && !isAwaited) || !!dates.best?.features.isDayDelivered,
   };
 }

@@ -81,8 +81,8 @@ function isSubheading(line: ListLine, next = line): boolean {
     (getSize) => getSize(line) >= MIN_SUBHEADING_SIZE * getSize(next),
   );
   const isOverMarker = BULLET.test(next.text) || /^\d[.)] /.test(next.text);
-  const standsOut = isLarger || (isOverMarker && line.left < next.left + ALIGNMENT_TOLERANCE);
-  return SUBHEADING.test(text) || (standsOut && SHORT_NAME.test(text) && hasName(next.text));
+  const isEmphasized = isLarger || (isOverMarker && line.left < next.left + ALIGNMENT_TOLERANCE);
+  return SUBHEADING.test(text) || (isEmphasized && SHORT_NAME.test(text) && hasName(next.text));
 }
 
 function joinItems(lines: ListLine[], isContinuation: (line: ListLine) => boolean): string[] {

@@ -71,12 +71,12 @@ function stackColumns(rows: TextLine[][]): TextLine[][] {
   if (index === -1) return rows;
   const [leftCell, rightCell] = rows[index];
   // Under two tabs, a line spans both of them.
-  const isRight = ({ left, right }: TextLine): boolean =>
+  const isInRightColumn = ({ left, right }: TextLine): boolean =>
     left > leftCell.right && right > rightCell.left;
   const endIndex = rows.findIndex(([{ text }]) => getRowRole(text) === 'notes');
   const listRows = rows.slice(index, endIndex > index ? endIndex : undefined);
-  const leftColumn = listRows.map((row) => row.filter((cell) => !isRight(cell)));
-  const rightColumn = listRows.map((row) => row.filter(isRight));
+  const leftColumn = listRows.map((row) => row.filter((cell) => !isInRightColumn(cell)));
+  const rightColumn = listRows.map((row) => row.filter(isInRightColumn));
   if (!rightColumn.some((cells) => getRowRole(joinText(cells, ' ')) === 'instruction')) return rows;
   const rowsAbove = getRowRole(leftCell.text) === 'ingredient' ? rows.slice(0, index) : [];
   return [...rowsAbove, ...leftColumn, ...rightColumn].filter(({ length }) => length > 0);
@@ -139,8 +139,8 @@ export function findRecipeSections(document: ScreenDocument): Record<Section, Te
     if (startsIngredients && sections.steps.length === 0 && section !== 'notes') {
       section = role === 'ingredient' ? 'ingredients' : (section ?? 'ingredients');
     }
-    const isListOver = roles[index + 1] !== 'ingredient' && !roles.includes('steps', index);
-    if (startsSteps && isListOver && section !== 'notes') section = 'steps';
+    const isListEnd = roles[index + 1] !== 'ingredient' && !roles.includes('steps', index);
+    if (startsSteps && isListEnd && section !== 'notes') section = 'steps';
     section = SECTIONS.find((name) => name === role) ?? section;
     const isAdvertised =
       roles[index - 1] === 'advertisement' &&

@@ -59,7 +59,7 @@ const DETAIL_PRIORS = {
   isRegular: 1,
 };
 /** For a detail whose typical form needs no label, such as "T3". */
-const SELF_EVIDENT_PRIORS = { ...DETAIL_PRIORS, hasTypicalForm: 6, isTypicalCell: 0 };
+const UNLABELLED_DETAIL_PRIORS = { ...DETAIL_PRIORS, hasTypicalForm: 6, isTypicalCell: 0 };
 
 /** For a detail that all legs of a booking share. */
 const BOOKING_PRIORS = {
@@ -225,10 +225,10 @@ export const DECISIONS = {
     followsCarriage: 3,
   }),
   terminal: createDecision('terminal', 'terminal', terminal, {
-    ...SELF_EVIDENT_PRIORS,
+    ...UNLABELLED_DETAIL_PRIORS,
     isAtDestination: -6,
   }),
-  service: createDecision('service', 'serviceNumber', service, SELF_EVIDENT_PRIORS),
+  service: createDecision('service', 'serviceNumber', service, UNLABELLED_DETAIL_PRIORS),
   passenger: createDecision('passenger', 'passengerName', passenger, {
     ...BOOKING_PRIORS,
     hasTypicalForm: 7,

@@ -44,7 +44,7 @@ function listFormerTimes({ lines }: TripDocument, times: ScheduleEntity[]): Sche
 }
 
 /** A status page has the timetable's time in small print, directly over or under the live one. */
-function isStruckOut(time: ScheduleEntity, liveTime: ScheduleEntity): boolean {
+function isSupersededBy(time: ScheduleEntity, liveTime: ScheduleEntity): boolean {
   return (
     [time, liveTime].every(({ text, line, side }) => text === line.text && !side) &&
     Math.abs(getRowOffset(time, liveTime)) === 1 &&
@@ -65,7 +65,7 @@ function listInapplicableTimes(document: TripDocument, times: ScheduleEntity[]):
   return times.filter(
     (time) =>
       (replaced.includes(time) && !revised.includes(time) && !time.isRangeEnd) ||
-      times.some((other) => isStruckOut(time, other)) ||
+      times.some((other) => isSupersededBy(time, other)) ||
       (!time.side && findContext(document, time, 1).includes('limit')),
   );
 }

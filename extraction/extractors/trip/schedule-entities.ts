@@ -22,7 +22,7 @@ import {
 } from '@/extraction/extractors/trip/ticket-labels';
 import type { Paragraph } from '@/extraction/layout/screen-document';
 import type { LabelRole } from '@/extraction/lexicon/labels';
-import { WAIT } from '@/extraction/lexicon/trip/trip-words';
+import { NON_LEG_DURATION_CUE } from '@/extraction/lexicon/trip/trip-words';
 import { CLOCK_TIME } from '@/extraction/parsers/dates/clock-time';
 import { isCalendarForm, type DatePhrase } from '@/extraction/parsers/dates/date-phrase';
 import { getSpan } from '@/extraction/parsers/dates/date-token';
@@ -199,7 +199,7 @@ export function findSchedule(document: LabelledDocument, flights: Entity[]): Sch
     days: days.map((day) => addLabel(document, day)),
     times: times.map((time) => addLabel(document, time, listOnRow(times, time))),
     durations: matchEntities(document, DURATION)
-      .filter(({ line }) => !WAIT.test(document.rows[line.rowIndex].text))
+      .filter(({ line }) => !NON_LEG_DURATION_CUE.test(document.rows[line.rowIndex].text))
       .map((duration) => ({ ...duration, minutes: parseDurationMinutes(duration.text) ?? 0 })),
     nightCounts: findMatches(document.text, NIGHT_COUNT).map(Number),
   };

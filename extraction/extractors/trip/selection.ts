@@ -41,7 +41,7 @@ export const NO_SELECTION: Selection<never> = {
   candidates: [],
 };
 
-export function findBest<Item extends { score: number }>(items: Item[]): Item {
+export function findHighestScoringItem<Item extends { score: number }>(items: Item[]): Item {
   return items.reduce((best, item) => (item.score > best.score ? item : best));
 }
 
@@ -70,14 +70,14 @@ export function splitIntoLegs<Item extends TripEntity>(
       const score = earlier.score + indexes[pairIndex].length * (pair.score - minScore);
       return { pairs: [...earlier.pairs, pair], score };
     });
-    best.push(findBest([best[index], ...sequences]));
+    best.push(findHighestScoringItem([best[index], ...sequences]));
   }
   const sequence = best[entities.length].pairs;
   const legs = sequence.filter(({ score, features }) => {
     const betterLegs = sequence.filter((other) => other.score > score);
     const isWeak = betterLegs.some((other) => {
-      const isFuller = other.end || (other.features.labelCount && !features.labelCount);
-      return other.score - score > MAX_SCORE_GAP.alone || (features.isOneEnd && isFuller);
+      const isMoreComplete = other.end || (other.features.labelCount && !features.labelCount);
+      return other.score - score > MAX_SCORE_GAP.alone || (features.isOneEnd && isMoreComplete);
     });
     return !isWeak || betterLegs.length < expectedCount;
   });
@@ -154,13 +154,15 @@ export function assignToLegs<Item extends TripEntity>(
       .filter(({ value }, rank) => rank < MAX_CANDIDATES_PER_LEG || value === null);
   });
   const appendPair = (sequence: Sequence<Item>, pair: ScoredPair<Item>): Sequence<Item> => {
-    const bonus = scoreFeatures(decision, computeSequenceFeatures(pair, sequence.pairs));
-    return { pairs: [...sequence.pairs, pair], score: sequence.score + pair.score + bonus };
+    const sequenceScore = scoreFeatures(decision, computeSequenceFeatures(pair, sequence.pairs));
+    return { pairs: [...sequence.pairs, pair], score: sequence.score + pair.score + sequenceScore };
   };
   let sequences: Sequence<Item>[] = [{ pairs: [], score: 0 }];
   for (const candidates of candidatesByLeg)
-    sequences = candidates.map((pair) => findBest(sequences.map((item) => appendPair(item, pair))));
-  return findBest(sequences).pairs.map((pair, legIndex, taken) => {
+    sequences = candidates.map((pair) =>
+      findHighestScoringItem(sequences.map((item) => appendPair(item, pair))),
+    );
+  return findHighestScoringItem(sequences).pairs.map((pair, legIndex, taken) => {
     const isAvailable = ({ value }: Pair): boolean =>
       value === pair.value || !taken.some((other) => value && other.value === value);
     return { ...pair, candidates: candidatesByLeg[legIndex].filter(isAvailable) };

@@ -24,7 +24,7 @@ import {
 } from '@/extraction/extractors/trip/schedule-entities';
 import {
   assignToLegs,
-  findBest,
+  findHighestScoringItem,
   NO_SELECTION,
   splitIntoLegs,
 } from '@/extraction/extractors/trip/selection';
@@ -64,8 +64,12 @@ function selectStayDays(document: TripDocument): Period[] {
     !!end && !!other.start && !!other.end && end.value <= other.start.value;
   // A booking can repeat its days, so only the best of the periods that overlap is a stay.
   const stays = periods.filter((period) => {
-    const isApart = (other: Period): boolean => isBefore(period, other) || isBefore(other, period);
-    return findBest(periods.filter((other) => other === period || !isApart(other))) === period;
+    const isDisjoint = (other: Period): boolean =>
+      isBefore(period, other) || isBefore(other, period);
+    return (
+      findHighestScoringItem(periods.filter((other) => other === period || !isDisjoint(other))) ===
+      period
+    );
   });
   return stays.length > 0 ? stays : [NO_SELECTION];
 }

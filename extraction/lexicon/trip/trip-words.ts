@@ -41,7 +41,7 @@ export const STOPOVER = createPhrasePattern(
   '# stop(s), stopover, via, escala(s), escale(s), scalo',
 );
 /** A duration beside one of these is not that of a leg. */
-export const WAIT = createPhrasePattern(`
+export const NON_LEG_DURATION_CUE = createPhrasePattern(`
   layover, stopover, change, transfer, connection, wait, in, left, remaining, ago, late, delay(ed), before`);
 export const HONORIFIC = createPhrasePattern(
   'mr, mrs, ms, miss, mstr, mx, dr, herr, frau, mme, sr, sra',

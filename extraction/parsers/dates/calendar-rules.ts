@@ -14,7 +14,7 @@ const INNER_SEPARATOR = 'InnerHyphen|InnerSlash|InnerDot';
 const GAP = '.|-|/? .|-|/?';
 const MONTH_FIRST = `Month ,? ${GAP} the? DayNumber|Spelled`;
 /** These make the number before them a count or a price. */
-const COUNTED = 'WordSuffix|Quantity|Currency';
+const QUANTITY_TAGS = 'WordSuffix|Quantity|Currency';
 /** What can stand between the days of a list. */
 const LIST = 'Separator|and|.|Weekday';
 
@@ -173,7 +173,7 @@ export const CALENDAR_RULES = [
   createRule(readMonthDate, {
     '14 • MAY': 'Start|Weekday|Range|and Separator? [DayNumber Separator|Weekday* Month]',
     'Gala 14th, May': 'DayNumber=Ordinal Separator|Weekday* Month',
-    'MAY | 14': `[Month Separator|Weekday* DayNumber] !Word|Infix|Month|${COUNTED}`,
+    'MAY | 14': `[Month Separator|Weekday* DayNumber] !Word|Infix|Month|${QUANTITY_TAGS}`,
   }),
   createRule(readNumberPair, {
     'on 3/14':
@@ -209,10 +209,10 @@ export const CALENDAR_RULES = [
   }),
   createGuess(readUpcomingPair, { '3.14': 'Start [pair=DottedPair] Range? End|Word' }),
   createRule(readSiblingDay, {
-    'May 4-9': `Day=MonthFirst (|Weekday|)|,* link=Range|and Weekday? the? [DayNumber] !InnerHyphen|${COUNTED}`,
+    'May 4-9': `Day=MonthFirst (|Weekday|)|,* link=Range|and Weekday? the? [DayNumber] !InnerHyphen|${QUANTITY_TAGS}`,
     'May 4, 11 & 18': 'Day=MonthFirst , [DayNumber] link=,|and DayNumber',
     'May 4, 11, 18': 'link=MonthFirst , Day=MonthFirst , [DayNumber] !Range|Word',
-    'MAY 4 • 5 • 6': `Day=MonthFirst ${LIST}* [DayNumber] !Range|${COUNTED}`,
+    'MAY 4 • 5 • 6': `Day=MonthFirst ${LIST}* [DayNumber] !Range|${QUANTITY_TAGS}`,
   }),
   createRule(readYear, {
     'May 4, 2028': 'Day Separator|.|of* Year',

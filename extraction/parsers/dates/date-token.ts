@@ -33,7 +33,7 @@ export interface DateToken extends TextSpan {
   time?: ClockTime;
 }
 
-/** True when `token` has any of `tags`. */
+/** True when `token` has one of `tags`. */
 export function hasTag(token: DateToken | undefined, ...tags: string[]): boolean {
   return token !== undefined && tags.some((tag) => token.tags.includes(tag));
 }

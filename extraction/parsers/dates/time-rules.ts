@@ -3,7 +3,7 @@ import { hasTag, type ClockTime, type DateToken } from '@/extraction/parsers/dat
 import { createGuess, createRule, type Reader } from '@/extraction/parsers/dates/rule-engine';
 
 /** A `Clock` is any token that could be a time. These are "7", "730", "7.30" and "19h". */
-const BARE = 'Clock=BareHour|LikelyTime';
+const BARE_CLOCK = 'Clock=BareHour|LikelyTime';
 /** What can follow an hour or a day that is only a number. */
 export const BOUNDARY = 'Boundary|Approval|HourCue|Range|Day|Time|Period';
 
@@ -143,48 +143,50 @@ export const BARE_HOUR_RULES = [
   }),
   createRule(readTime, {
     '7ish': '[Clock -? ish] !Unit',
-    '11 till 3': `[${BARE}] '? til|till|until BareHour|LikelyTime`,
-    'for 8 in the morning': `[${BARE}] in|at|this the? Period`,
-    'Sat 10-4 Elm Hall': `Day Separator* from? [${BARE}] InnerHyphen|to end=Clock !Time|Currency|Infix`,
+    '11 till 3': `[${BARE_CLOCK}] '? til|till|until BareHour|LikelyTime`,
+    'for 8 in the morning': `[${BARE_CLOCK}] in|at|this the? Period`,
+    'Sat 10-4 Elm Hall': `Day Separator* from? [${BARE_CLOCK}] InnerHyphen|to end=Clock !Time|Currency|Infix`,
     'Friday 1400-1800': 'Day Separator* from? [Clock=FourDigitClock] Range FourDigitClock',
     '19.00-21.00': '[Clock=LikelyTime] Range LikelyTime !Currency',
     '4 May · 19.30': 'Day Separator* [Clock=LikelyTime] !Currency|Number|Unit',
     'at 1645 tomorrow': 'at [Clock=FourDigitClock] on? Day',
     '1900 hrs - 2200': 'Time Range [Clock=LikelyTime|FourDigitClock] !Word|Number',
     '19:00 - 22': 'Time Range [Clock=Hour24] End',
-    '9:30-11 Elm Hall': `Time InnerHyphen [${BARE}] !WordSuffix`,
+    '9:30-11 Elm Hall': `Time InnerHyphen [${BARE_CLOCK}] !WordSuffix`,
   }),
-  createRule(readTime, { '7-9pm': `[${BARE}] '? Range|or Time|late` }),
+  createRule(readTime, { '7-9pm': `[${BARE_CLOCK}] '? Range|or Time|late` }),
   // The number is a count or part of a name.
   createRule('Word', {
-    'from 2 to 4 people': `[${BARE} Range BareHour] !${BOUNDARY}|Zone|of`,
-    'at 12 High Street': `[${BARE}] !${BOUNDARY}|Zone|of`,
-    'by 3 of us': `[${BARE} Range? BareHour?] of !Day`,
-    'at 5-star hotels': `[${BARE}] TrailingHyphen Word|Unit|Quantity`,
+    'from 2 to 4 people': `[${BARE_CLOCK} Range BareHour] !${BOUNDARY}|Zone|of`,
+    'at 12 High Street': `[${BARE_CLOCK}] !${BOUNDARY}|Zone|of`,
+    'by 3 of us': `[${BARE_CLOCK} Range? BareHour?] of !Day`,
+    'at 5-star hotels': `[${BARE_CLOCK}] TrailingHyphen Word|Unit|Quantity`,
   }),
   createRule(readTime, {
-    'make it 8': `at|from|HourCue about|like? [${BARE}]`,
-    'doors: 7': `TimeLabel :|is? [${BARE}]`,
-    'Time: 7': `Start|Separator|TimeLabel time :? [${BARE}]`,
-    'move brunch to 10': `ChangeVerb|back !Symbol? !Symbol? !Symbol? to [${BARE}]`,
-    'make dinner 8': `make Word [${BARE}]`,
-    'too early, 9': `early|late ,|. [${BARE}]`,
-    '*8': `Start Asterisk|like [${BARE}]`,
+    'make it 8': `at|from|HourCue about|like? [${BARE_CLOCK}]`,
+    'doors: 7': `TimeLabel :|is? [${BARE_CLOCK}]`,
+    'Time: 7': `Start|Separator|TimeLabel time :? [${BARE_CLOCK}]`,
+    'move brunch to 10': `ChangeVerb|back !Symbol? !Symbol? !Symbol? to [${BARE_CLOCK}]`,
+    'make dinner 8': `make Word [${BARE_CLOCK}]`,
+    'too early, 9': `early|late ,|. [${BARE_CLOCK}]`,
+    '*8': `Start Asterisk|like [${BARE_CLOCK}]`,
     'Friday at 20': `Day at [Clock=Hour|FourDigitClock] ${BOUNDARY}`,
-    'out 3-4 tomorrow': `!CountCue [${BARE}] Range BareHour Day`,
+    'out 3-4 tomorrow': `!CountCue [${BARE_CLOCK}] Range BareHour Day`,
     // With a hyphen, this is a score.
-    '3 to 4 on Friday': `!CountCue [${BARE}] to BareHour on Day`,
-    'eight tomorrow night': `!CountCue [${BARE}] ,? Day Period`,
-    'ten tonight': `!CountCue [${BARE}] ,? DayWithPeriod`,
+    '3 to 4 on Friday': `!CountCue [${BARE_CLOCK}] to BareHour on Day`,
+    'eight tomorrow night': `!CountCue [${BARE_CLOCK}] ,? Day Period`,
+    'ten tonight': `!CountCue [${BARE_CLOCK}] ,? DayWithPeriod`,
     'an 8.20 start': '[Clock=LikelyTime] ,? Day|Question|start',
     'take the 7.45': 'for|is|it|the|a|an [Clock=QuarterHour]',
   }),
   createRule(readDigitTime, {
-    'Friday 7': `NamedDay|Period ,? [${BARE}] !Time`,
-    'May 4, 10 - 2': `Day ,? [${BARE}] Range|Question`,
-    '8 it is': `!CountCue [${BARE}] Approval|TrailingAsterisk`,
-    'or 9?': `Start|SentenceEnd|,|or|ok|so|yes|yeah|yep|actually [${BARE}] Question|at|NamedDay`,
+    'Friday 7': `NamedDay|Period ,? [${BARE_CLOCK}] !Time`,
+    'May 4, 10 - 2': `Day ,? [${BARE_CLOCK}] Range|Question`,
+    '8 it is': `!CountCue [${BARE_CLOCK}] Approval|TrailingAsterisk`,
+    'or 9?': `Start|SentenceEnd|,|or|ok|so|yes|yeah|yep|actually [${BARE_CLOCK}] Question|at|NamedDay`,
   }),
-  createRule(readTime, { '2 in the afternoon to 4': `Time in|the|Period|'* Range|or [${BARE}]` }),
+  createRule(readTime, {
+    '2 in the afternoon to 4': `Time in|the|Period|'* Range|or [${BARE_CLOCK}]`,
+  }),
   createRule(readZoneName, { '7pm (Pacific Time)': 'Time [,? (? Zone ZoneSuffix? )?] .? Word?' }),
 ];

@@ -1,17 +1,4 @@
-import type { DateContext } from '@/extraction/parsers/dates/date-phrase';
-import { parseDates } from '@/extraction/parsers/dates/parse-dates';
-
-/** A Wednesday. */
-const CONTEXT: DateContext = {
-  referenceDate: '2027-03-03',
-  referenceTime: '12:00',
-  timeZone: 'America/New_York',
-  locale: 'en-US',
-};
-
-function parseText(text: string, overrides: Partial<DateContext> = {}) {
-  return parseDates(text, { ...CONTEXT, ...overrides });
-}
+import { parseDateText } from '@/test/parse-date-text';
 
 describe('calendar dates', () => {
   it.each([
@@ -43,7 +30,7 @@ describe('calendar dates', () => {
     'Sunday 14',
     '14th of this month',
   ])('reads "%s" as 14 March', (text) => {
-    expect(parseText(text)).toMatchObject([
+    expect(parseDateText(text)).toMatchObject([
       { date: '2027-03-14', time: null, alternativeDates: [] },
     ]);
   });
@@ -56,7 +43,7 @@ describe('calendar dates', () => {
     ['14 March, 20 guests', '2027-03-14'],
     ['14 March 1200 Main Street', '2027-03-14'],
   ])('infers the year of "%s" as in %s', (text, date) => {
-    expect(parseText(text)).toMatchObject([{ date, hasYear: false }]);
+    expect(parseDateText(text)).toMatchObject([{ date, hasYear: false }]);
   });
 
   it.each([
@@ -65,37 +52,37 @@ describe('calendar dates', () => {
     ['en-AU', '2027-05-04'],
     ['en-IN', '2027-05-04'],
   ])('orders day and month by the locale %s', (locale, date) => {
-    expect(parseText('04/05/2027', { locale })).toMatchObject([{ date }]);
+    expect(parseDateText('04/05/2027', { locale })).toMatchObject([{ date }]);
   });
 
   it.each([
     ['en-US', '2027-05-06'],
     ['en-GB', '2027-05-02'],
   ])('takes the day on either side of a month by the locale %s', (locale, date) => {
-    expect(parseText('Studio 2 May 6', { locale })).toMatchObject([{ date }]);
+    expect(parseDateText('Studio 2 May 6', { locale })).toMatchObject([{ date }]);
   });
 
   it('lets a weekday override the order of the locale', () => {
-    expect(parseText('Tue 04/05/2027')).toMatchObject([
+    expect(parseDateText('Tue 04/05/2027')).toMatchObject([
       { date: '2027-05-04', alternativeDates: [] },
     ]);
   });
 
   it('gives each of two adjacent dates its own weekday', () => {
-    expect(parseText('Fri, Jun 4 Mon, Jun 7')).toMatchObject([
+    expect(parseDateText('Fri, Jun 4 Mon, Jun 7')).toMatchObject([
       { date: '2027-06-04', alternativeDates: [] },
       { date: '2027-06-07', alternativeDates: [] },
     ]);
   });
 
   it('offers the swapped order when only that is in the near future', () => {
-    expect(parseText('10/03/2027')).toMatchObject([
+    expect(parseDateText('10/03/2027')).toMatchObject([
       { date: '2027-10-03', alternativeDates: ['2027-03-10'] },
     ]);
   });
 
   it('offers the nearest such weekday when the weekday contradicts the date', () => {
-    expect(parseText('Saturday 14 March 2027')).toMatchObject([
+    expect(parseDateText('Saturday 14 March 2027')).toMatchObject([
       { date: '2027-03-14', alternativeDates: ['2027-03-13'] },
     ]);
   });
@@ -122,36 +109,38 @@ describe('relative dates', () => {
     ['5 June next year', '2028-06-05'],
     ['the day before 5 June', '2027-06-04'],
   ])('reads "%s" as %s', (text, date) => {
-    expect(parseText(text)).toMatchObject([{ date, alternativeDates: [] }]);
+    expect(parseDateText(text)).toMatchObject([{ date, alternativeDates: [] }]);
   });
 
   it('gives both interpretations of "next" for a weekday later in the same week', () => {
-    expect(parseText('next Friday')).toMatchObject([
+    expect(parseDateText('next Friday')).toMatchObject([
       { date: '2027-03-12', alternativeDates: ['2027-03-05'] },
     ]);
   });
 
   it('gives both interpretations of a weekday some weeks ahead', () => {
-    expect(parseText('Tuesday in two weeks')).toMatchObject([
+    expect(parseDateText('Tuesday in two weeks')).toMatchObject([
       { date: '2027-03-16', alternativeDates: ['2027-03-23'] },
     ]);
   });
 
   it("moves today's weekday to next week when its time has passed", () => {
-    expect(parseText('Wednesday 9am')).toMatchObject([{ date: '2027-03-10' }]);
+    expect(parseDateText('Wednesday 9am')).toMatchObject([{ date: '2027-03-10' }]);
   });
 
   it("keeps today's weekday when the evening interpretation of its time is still ahead", () => {
-    expect(parseText('Wednesday at 7')).toMatchObject([{ date: '2027-03-03' }]);
+    expect(parseDateText('Wednesday at 7')).toMatchObject([{ date: '2027-03-03' }]);
   });
 
   it('puts the small hours of a night on the next day', () => {
-    expect(parseText('tonight at 1')).toMatchObject([{ date: '2027-03-04', time: '01:00' }]);
+    expect(parseDateText('tonight at 1')).toMatchObject([{ date: '2027-03-04', time: '01:00' }]);
   });
 
   it('counts an offset in elapsed time across a daylight saving change', () => {
     const context = { referenceDate: '2027-03-14', referenceTime: '01:00' };
-    expect(parseText('in 2 hours', context)).toMatchObject([{ date: '2027-03-14', time: '04:00' }]);
+    expect(parseDateText('in 2 hours', context)).toMatchObject([
+      { date: '2027-03-14', time: '04:00' },
+    ]);
   });
 });
 
@@ -175,7 +164,7 @@ describe('times', () => {
     '7.30 til late',
     '2027-03-14T19:30:00',
   ])('reads "%s" as 19:30', (text) => {
-    expect(parseText(text)).toMatchObject([{ time: '19:30', isMeridiemMissing: false }]);
+    expect(parseDateText(text)).toMatchObject([{ time: '19:30', isMeridiemMissing: false }]);
   });
 
   it.each([
@@ -194,7 +183,7 @@ describe('times', () => {
     ['11 till 3', '11:00'],
     ['3/14 at 8', '08:00'],
   ])('reads "%s" as %s without a meridiem', (text, time) => {
-    expect(parseText(text)).toMatchObject([{ time, isMeridiemMissing: true }]);
+    expect(parseDateText(text)).toMatchObject([{ time, isMeridiemMissing: true }]);
   });
 
   it.each([
@@ -212,7 +201,7 @@ describe('times', () => {
     ['12:15am', '00:15'],
     ['at midnight', '00:00'],
   ])('reads "%s" as %s', (text, time) => {
-    expect(parseText(text)).toMatchObject([{ time }]);
+    expect(parseDateText(text)).toMatchObject([{ time }]);
   });
 
   it.each([
@@ -226,94 +215,7 @@ describe('times', () => {
     ['7pm UTC+5:30', 'Asia/Kolkata'],
     ['7pm Central Park', null],
   ])('reads the zone of "%s" as %s', (text, timeZone) => {
-    expect(parseText(text)).toMatchObject([{ time: '19:00', timeZone }]);
-  });
-});
-
-describe('ranges', () => {
-  it.each([
-    '23-25 July',
-    'July 23 - 25, 2027',
-    'Friday 23 - Sunday 25 July',
-    '23rd to 25th July',
-    'July 23, 24 & 25',
-    'FRI 23 / SAT 24 / SUN 25 JULY',
-    'Fri-Sun, July 23-25',
-    'July 23 (Fri) - 25 (Sun)',
-    '07/23-25',
-    '23.07.-25.07.27',
-  ])('reads "%s" as three days', (text) => {
-    expect(parseText(text)).toMatchObject([{ date: '2027-07-23', endDate: '2027-07-25' }]);
-  });
-
-  it.each(['July 3, 10, 17', '3, 10 & 17 July', '3, 10, 17 July'])(
-    'reads "%s" as separate days',
-    (text) => {
-      const dates = parseText(text).map(({ date }) => date);
-
-      expect(dates).toEqual(['2027-07-03', '2027-07-10', '2027-07-17']);
-    },
-  );
-
-  it.each([
-    ['2 March 10-4', { date: '2027-03-02', endTime: '16:00' }],
-    ['Week 2 March 10-14', { date: '2027-03-10', endDate: '2027-03-14' }],
-  ])('tells hours from days in "%s"', (text, expectedPhrase) => {
-    expect(parseText(text)).toMatchObject([expectedPhrase]);
-  });
-
-  it('does not take the end day of a range for a year', () => {
-    expect(parseText('25 July-27 July')).toMatchObject([
-      { date: '2027-07-25', endDate: '2027-07-27' },
-    ]);
-  });
-
-  it('starts a range across months in the earlier month', () => {
-    expect(parseText('Wed 30 - Fri 2 July')).toMatchObject([
-      { date: '2027-06-30', endDate: '2027-07-02' },
-    ]);
-  });
-
-  it('starts a range across New Year in the earlier year', () => {
-    expect(parseText('30 Dec - 2 Jan 2028')).toMatchObject([
-      { date: '2027-12-30', endDate: '2028-01-02' },
-    ]);
-  });
-
-  it('keeps a range that is in progress in the current year', () => {
-    expect(parseText('10 January - 25 April')).toMatchObject([
-      { date: '2027-01-10', endDate: '2027-04-25' },
-    ]);
-  });
-
-  it.each([
-    ['7-9pm', '19:00', '21:00'],
-    ['11-2pm', '11:00', '14:00'],
-    ['10a-2p', '10:00', '14:00'],
-    ['14-18h', '14:00', '18:00'],
-    ['7 to 10 in the evening', '19:00', '22:00'],
-    ['11 to 4 in the afternoon', '11:00', '16:00'],
-    ['between 2 p.m. and 4', '14:00', '16:00'],
-    ['9am till 1', '09:00', '13:00'],
-    ['10pm - 2am', '22:00', '02:00'],
-    ['between 2 and 4:30pm', '14:00', '16:30'],
-    ['11:00 - 23:30', '11:00', '23:30'],
-  ])('reads "%s" as %s to %s', (text, time, endTime) => {
-    expect(parseText(text)).toMatchObject([{ time, endTime }]);
-  });
-
-  it.each(['my shift is from 9am to 5pm', 'moving house on Saturday from 9am to 5pm'])(
-    'does not take "%s" for a rescheduling',
-    (text) => {
-      expect(parseText(text)).toMatchObject([{ time: '09:00', endTime: '17:00' }]);
-    },
-  );
-
-  it('reads a rescheduling as two phrases', () => {
-    expect(parseText('moved from 6pm to 7pm')).toMatchObject([
-      { time: '18:00', endTime: null },
-      { time: '19:00' },
-    ]);
+    expect(parseDateText(text)).toMatchObject([{ time: '19:00', timeZone }]);
   });
 });
 
@@ -339,6 +241,6 @@ describe('text without a date', () => {
     'the total is 12.50',
     '20 minutes later than planned',
   ])('finds nothing in "%s"', (text) => {
-    expect(parseText(text)).toEqual([]);
+    expect(parseDateText(text)).toEqual([]);
   });
 });

@@ -2,7 +2,11 @@ import type { DateToken } from '@/extraction/parsers/dates/date-token';
 import { applyRules, createRule, type Reader } from '@/extraction/parsers/dates/rule-engine';
 
 /** Each letter of `letters` is a token with that tag. Returns the first tags after the rule. */
-function rewrite(letters: string, pattern: string, reader: string | Reader<unknown> = 'X'): string {
+function applyTestRule(
+  letters: string,
+  pattern: string,
+  reader: string | Reader<unknown> = 'X',
+): string {
   const tokens = [...letters].map((word, index): DateToken => ({
     word,
     tags: [word],
@@ -25,20 +29,20 @@ describe('applyRules', () => {
     ['context on both sides', 'a c* [b] d', 'accbdbd', 'accXdbd'],
     ['its own result in a list', 'a|X b', 'abbb', 'X'],
   ])('matches %s', (_, pattern, letters, expectedLetters) => {
-    expect(rewrite(letters, pattern)).toBe(expectedLetters);
+    expect(applyTestRule(letters, pattern)).toBe(expectedLetters);
   });
 
   it('passes a named token to the reader', () => {
-    expect(rewrite('cab', 'a second=b', ({ second }) => ({ tags: [`${second.value}`] }))).toBe(
-      'c2',
-    );
+    expect(
+      applyTestRule('cab', 'a second=b', ({ second }) => ({ tags: [`${second.value}`] })),
+    ).toBe('c2');
   });
 
   it('replaces nothing when the reader returns null', () => {
-    expect(rewrite('ab', 'a b', () => null)).toBe('ab');
+    expect(applyTestRule('ab', 'a b', () => null)).toBe('ab');
   });
 
   it('ends when a rule matches its own single token', () => {
-    expect(rewrite('aa', 'a', 'a')).toBe('aa');
+    expect(applyTestRule('aa', 'a', 'a')).toBe('aa');
   });
 });
